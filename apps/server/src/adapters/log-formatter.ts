@@ -1,0 +1,5 @@
+import type { FormattedLog } from '@logbook/domain';
+
+export interface LogFormatter {
+  formatTranscript(transcript: string): Promise<FormattedLog>;
+}

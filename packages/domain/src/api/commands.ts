@@ -1,0 +1,18 @@
+import { attendanceCommands } from '../attendance/attendance-api';
+import { logCommands } from '../log/log-api';
+import { projectCommands } from '../projects/project-api';
+import type { InputOf } from './endpoint';
+
+/** Every write that a phone can queue in its outbox. Outboxes store these keys, so a released key is never renamed. */
+export const COMMANDS = {
+  ...projectCommands,
+  ...attendanceCommands,
+  ...logCommands,
+};
+
+export type CommandName = keyof typeof COMMANDS;
+
+export type CommandInput<Name extends CommandName> = InputOf<(typeof COMMANDS)[Name]>;
+
+/** The discriminated union of every command name with its input. */
+export type Command = { [Name in CommandName]: { name: Name; input: CommandInput<Name> } }[CommandName];

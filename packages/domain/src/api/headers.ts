@@ -1,0 +1,8 @@
+/** A UUID per command. A repeated key returns the first result and changes nothing. */
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
+
+/** The phone's time when the user performed the command; earlier than sending time after an offline period. */
+export const RECORDED_AT_HEADER = 'x-recorded-at';
+
+/** The phone's time when it sent the request, from which the server detects clock skew. */
+export const SENT_AT_HEADER = 'x-sent-at';

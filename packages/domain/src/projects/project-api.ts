@@ -1,0 +1,62 @@
+import Joi from 'joi';
+import { defineCommand } from '../api/endpoint';
+import { createNullableTextSchema, createTextSchema, daySchema, idSchema } from '../api/field-schemas';
+import { coordinateSchemas, MAX_RADIUS_M, MIN_RADIUS_M } from './geofence';
+import type { ProjectFields } from './project';
+
+export interface ProjectKey {
+  companyId: string;
+  id: string;
+}
+
+export interface ProjectInput extends ProjectKey, ProjectFields {
+  memberUids: string[];
+}
+
+/** Holds only what the user changed, so that concurrent edits of different fields or members all survive. */
+export interface ProjectUpdateInput extends ProjectKey, Partial<ProjectFields> {
+  addedMemberUids?: string[];
+  removedMemberUids?: string[];
+}
+
+export const MAX_ADDRESS_LENGTH = 200;
+
+export const projectFieldSchemas = {
+  name: createTextSchema(120),
+  client: createNullableTextSchema(120),
+  address: createTextSchema(MAX_ADDRESS_LENGTH).allow(''),
+  ...coordinateSchemas,
+  radiusM: Joi.number().integer().min(MIN_RADIUS_M).max(MAX_RADIUS_M),
+  startDate: daySchema,
+};
+
+const PROJECT_PATH = '/projects/:companyId/:id';
+const projectKeySchemas = { companyId: idSchema, id: idSchema };
+const memberUidsSchema = Joi.array().items(idSchema.optional()).max(1000).unique();
+
+export const projectCommands = {
+  createProject: defineCommand<ProjectInput>({
+    method: 'PUT',
+    path: PROJECT_PATH,
+    summary: 'Create a project.',
+    access: 'manager',
+    inputSchema: Joi.object<ProjectInput, true>({
+      ...projectKeySchemas,
+      ...projectFieldSchemas,
+      memberUids: memberUidsSchema,
+    }),
+  }),
+
+  updateProject: defineCommand<ProjectUpdateInput>({
+    method: 'PATCH',
+    path: PROJECT_PATH,
+    summary: 'Change fields or members of a project.',
+    access: 'manager',
+    inputSchema: Joi.object<ProjectUpdateInput, true>({
+      ...projectKeySchemas,
+      ...projectFieldSchemas,
+      addedMemberUids: memberUidsSchema.optional(),
+      removedMemberUids: memberUidsSchema.optional(),
+    }).fork(Object.keys(projectFieldSchemas), (schema) => schema.optional()),
+  }),
+};

@@ -1,0 +1,25 @@
+import type { Day } from '../time/day';
+import type { Instant } from '../time/local-time';
+import type { Geofence } from './geofence';
+
+/** The fields of the project editor, without the members. */
+export interface ProjectFields extends Geofence {
+  name: string;
+  client: string | null;
+  /** Empty when no address is known; the app then shows the coordinates. */
+  address: string;
+  startDate: Day;
+}
+
+export interface Project extends ProjectFields {
+  id: string;
+  companyId: string;
+  status: 'active' | 'closed';
+  closedAt: Instant | null;
+  memberUids: string[];
+}
+
+/** Returns `site.address`, or the coordinates when the address is empty. */
+export function formatSiteAddress(site: Pick<Project, 'address' | 'lat' | 'lng'>): string {
+  return site.address || `${site.lat.toFixed(5)}, ${site.lng.toFixed(5)}`;
+}

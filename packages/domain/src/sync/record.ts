@@ -1,0 +1,23 @@
+import type { Shift } from '../attendance/shift';
+import type { Company } from '../company/company';
+import type { LogEntry } from '../log/log-entry';
+import type { MaterialMove } from '../materials/material-move';
+import type { Member } from '../members/member';
+import type { Project } from '../projects/project';
+
+/** Every synced entity, by its record type. */
+export interface EntityByType {
+  company: Company;
+  member: Member;
+  project: Project;
+  shift: Shift;
+  materialMove: MaterialMove;
+  logEntry: LogEntry;
+}
+
+export type RecordType = keyof EntityByType;
+
+/** The current version of one entity. `data` is `null` for a tombstone. A member's `id` is its `uid`. */
+export type SyncRecord = {
+  [Type in RecordType]: { type: Type; id: string; data: EntityByType[Type] | null };
+}[RecordType];

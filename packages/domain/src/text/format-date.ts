@@ -1,0 +1,56 @@
+import type { Day } from '../time/day';
+import { getLocalMinuteOfDay, type Instant } from '../time/local-time';
+import { type Language, LOCALE_BY_LANGUAGE } from './language';
+
+const DAY_STYLES = {
+  /** 8. 1. 2027 */
+  numeric: { day: 'numeric', month: 'numeric', year: 'numeric' },
+  /** 8. januára */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** 8. januára 2027 */
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** piatok 8. januára */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** piatok 8. januára 2027 */
+  full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+  /** piatok */
+  weekday: { weekday: 'long' },
+  /** pi */
+  shortWeekday: { weekday: 'short' },
+  /** január */
+  month: { month: 'long' },
+  /** január 2027 */
+  monthYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+const dayFormatCache = new Map<string, Intl.DateTimeFormat>();
+
+export function formatDay(day: Day, style: DayStyle, language: Language): string {
+  const cacheKey = `${language}:${style}`;
+  let dayFormat = dayFormatCache.get(cacheKey);
+  if (!dayFormat) {
+    dayFormat = new Intl.DateTimeFormat(LOCALE_BY_LANGUAGE[language], { ...DAY_STYLES[style], timeZone: 'UTC' });
+    dayFormatCache.set(cacheKey, dayFormat);
+  }
+  return dayFormat.format(new Date(day));
+}
+
+/** Formats minutes as `h:mm`, or seconds as `m:ss`. */
+export function formatSexagesimal(count: number): string {
+  return `${Math.floor(count / 60)}:${String(count % 60).padStart(2, '0')}`;
+}
+
+/** Formats the Europe/Bratislava time of `instant`, such as `7:00`. */
+export function formatTime(instant: Instant): string {
+  return formatSexagesimal(getLocalMinuteOfDay(instant));
+}
+
+/** Formats `durationMin` as `8 h 30 min`, `8 h` or `30 min`, with no-break spaces before the units. */
+export function formatDuration(durationMin: number): string {
+  const hours = `${Math.floor(durationMin / 60)}\u00a0h`;
+  const minutes = `${durationMin % 60}\u00a0min`;
+  if (durationMin < 60) return minutes;
+  return durationMin % 60 === 0 ? hours : `${hours} ${minutes}`;
+}

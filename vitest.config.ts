@@ -1,0 +1,33 @@
+import { defineConfig } from 'vitest/config';
+
+const DATABASE_SETUP = 'apps/server/test/support/global-setup.ts';
+
+export default defineConfig({
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'domain', include: ['packages/domain/test/**/*.test.ts'] } },
+      { extends: true, test: { name: 'formatter', include: ['apps/server/test/formatter/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['apps/server/test/**/*.test.ts'],
+          exclude: ['apps/server/test/formatter/**'],
+          globalSetup: DATABASE_SETUP,
+        },
+      },
+      { extends: true, test: { name: 'sync', include: ['test/sync/**/*.test.ts'], globalSetup: DATABASE_SETUP } },
+      {
+        extends: true,
+        test: {
+          name: 'acceptance',
+          include: ['test/acceptance/**/*.test.ts'],
+          globalSetup: DATABASE_SETUP,
+          testTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});
