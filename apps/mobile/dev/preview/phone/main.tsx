@@ -1,0 +1,33 @@
+import '../fonts.css';
+import './phone.css';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../../src/app/App';
+import { createPersistentSettings } from '../create-persistent-settings';
+import { parsePhoneParameters } from '../phone-protocol';
+import { createPreviewPlatform } from './create-preview-platform';
+import { provisionPhone } from './provision-phone';
+import { SystemBars } from './SystemBars';
+
+const rootElement = document.getElementById('root');
+if (!rootElement) throw new Error('phone.html has no #root element');
+const root = createRoot(rootElement);
+
+async function startPhone(): Promise<void> {
+  const parameters = parsePhoneParameters(window.location.search);
+  const settings = createPersistentSettings(parameters.phone);
+  const platform = await createPreviewPlatform(parameters.phone, settings);
+  await provisionPhone(parameters, platform);
+
+  window.fakeServices = platform;
+  root.render(
+    <>
+      <App platform={platform} />
+      <SystemBars settings={settings} clock={platform.clock} />
+    </>,
+  );
+}
+
+startPhone().catch((error: unknown) => {
+  root.render(<p className="startup-error">{String(error)}</p>);
+  reportError(error);
+});

@@ -1,0 +1,57 @@
+import './views.css';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import type { ImageProps, ImageSource } from '../../../src/platform/native-views';
+import type { FakeFileStore } from '../../fakes/fake-file-store';
+
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+
+const objectUrlsByFilePath = new Map<string, string>();
+
+function getFilePath(source: ImageSource): string {
+  return 'url' in source ? `image-cache/${encodeURIComponent(source.url)}` : source.filePath;
+}
+
+/** Downloads a remote image once into `files`, so that it stays available offline as on a phone. */
+async function loadObjectUrl(source: ImageSource, files: FakeFileStore): Promise<string> {
+  const filePath = getFilePath(source);
+  if ('url' in source && !(await files.hasFile(filePath))) {
+    await files.downloadFile({ ...source, filePath, signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
+  }
+  const objectUrl =
+    objectUrlsByFilePath.get(filePath) ?? URL.createObjectURL(new Blob([await files.readFile(filePath)]));
+  objectUrlsByFilePath.set(filePath, objectUrl);
+  return objectUrl;
+}
+
+export function FakeImage({
+  source,
+  contentFit,
+  accessibilityLabel,
+  files,
+}: ImageProps & { files: FakeFileStore }): ReactElement {
+  const filePath = getFilePath(source);
+  const [objectUrl, setObjectUrl] = useState(objectUrlsByFilePath.get(filePath));
+  // An image that cannot be loaded stays blank, as the native view does.
+  const loadSource = useEffectEvent(() => loadObjectUrl(source, files).catch(() => undefined));
+
+  useEffect(() => {
+    let isCurrent = true;
+    void loadSource().then((loadedUrl) => {
+      if (isCurrent) setObjectUrl(loadedUrl);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [filePath]);
+
+  return (
+    <img
+      className="fill-parent"
+      src={objectUrl}
+      alt={accessibilityLabel ?? ''}
+      hidden={!objectUrl}
+      draggable={false}
+      style={{ objectFit: contentFit }}
+    />
+  );
+}

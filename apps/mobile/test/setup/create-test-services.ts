@@ -1,0 +1,38 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { WebSocket } from 'ws';
+import { createStore } from 'zustand/vanilla';
+import { createFakeServices, type FakeServices } from '../../dev/fakes/create-fake-services';
+import { DEFAULT_FAKE_SETTINGS, type FakeSettings } from '../../dev/fakes/fake-settings';
+import { FakeSqliteDriver } from './fake-sqlite-driver';
+
+const DEMO_PHOTO_DIRECTORY = join(__dirname, '../../../../dev/demo-photos');
+
+const PLACEHOLDER_API_URL = 'http://api.invalid';
+
+export interface TestServicesOptions {
+  /** Without it, requests and sockets fail as if the server were down, and no connection is opened. */
+  apiUrl?: string;
+  settings?: Partial<FakeSettings>;
+}
+
+export interface TestServices extends FakeServices {
+  /** Closes and deletes the SQLite databases. */
+  dispose: () => void;
+}
+
+/** Creates one phone for Node. To restart the app, pass the same services to a new instance of it. */
+export function createTestServices({ apiUrl, settings }: TestServicesOptions = {}): TestServices {
+  const sqlite = new FakeSqliteDriver();
+  const services = createFakeServices({
+    apiUrl: apiUrl ?? PLACEHOLDER_API_URL,
+    hasServer: apiUrl !== undefined,
+    settings: createStore(() => ({ ...DEFAULT_FAKE_SETTINGS, ...settings })),
+    sqlite,
+    fileStorage: new Map(),
+    keystoreStorage: new Map(),
+    createWebSocket: (url) => new WebSocket(url),
+    readDemoImage: (fileName) => readFile(join(DEMO_PHOTO_DIRECTORY, fileName)),
+  });
+  return { ...services, dispose: () => sqlite.deleteDatabases() };
+}

@@ -1,0 +1,36 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import sqlite, { type Database } from 'node-sqlite3-wasm';
+import type { SqliteConnection, SqliteDriver } from '../../src/platform/storage';
+
+/** Real SQLite on files in a temporary directory, so that a database survives closing and reopening. */
+export class FakeSqliteDriver implements SqliteDriver {
+  private directory: string | undefined;
+  private readonly openDatabases = new Map<string, Database>();
+
+  /** Closes an earlier connection to `fileName` first, which rolls back its transaction as a killed process does. */
+  openDatabase(fileName: string): Promise<SqliteConnection> {
+    closeDatabase(this.openDatabases.get(fileName));
+    this.directory ??= mkdtempSync(join(tmpdir(), 'logbook-sqlite-'));
+    const database = new sqlite.Database(join(this.directory, fileName));
+    // This build has no shared memory, so `journal_mode = WAL` works only under an exclusive lock.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF');
+    this.openDatabases.set(fileName, database);
+
+    return Promise.resolve({
+      executeSql: (sql, parameters) => Promise.resolve().then(() => database.all(sql, [...parameters])),
+      close: () => Promise.resolve(database).then(closeDatabase),
+    });
+  }
+
+  deleteDatabases(): void {
+    this.openDatabases.forEach(closeDatabase);
+    if (this.directory) rmSync(this.directory, { recursive: true });
+    this.directory = undefined;
+  }
+}
+
+function closeDatabase(database: Database | undefined): void {
+  if (database?.isOpen) database.close();
+}
