@@ -1,0 +1,29 @@
+/** Packages that publish only ES modules, Flow or TypeScript to React Native. */
+const UNCOMPILED_PACKAGES = [
+  '@formatjs',
+  '@react-native',
+  '@react-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  'kysely',
+  'lucide-react-native',
+  'react-native',
+];
+
+/** @returns {import('jest').Config} */
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver.js',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform } }] },
+    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/set-up-libraries.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
