@@ -1,0 +1,49 @@
+import type { Verb } from '../dictionary/reading';
+import type { Constituent, NounPhrase } from '../phrases/noun-phrase';
+import type { Token } from '../words/token';
+
+/** At most one finite verb with its dependents, and any verbless fragments after it. */
+export interface Segment {
+  parts: Constituent[];
+  /** The comma or the terminator that was spoken after the segment. */
+  punctuation?: Token;
+}
+
+export type VerbToken = Token & { verb: Verb };
+
+/** `indefinite` is the subjectless plural: "doviezli tehly". */
+export type Voice = 'firstPerson' | 'indefinite' | 'thirdPerson';
+
+export interface Clause extends Segment {
+  finiteVerb?: VerbToken;
+  infinitive?: VerbToken;
+  voice: Voice;
+  /** The subject, which can stand in an earlier clause. */
+  subject?: NounPhrase;
+  /** The direct objects. */
+  objects: NounPhrase[];
+  /** "ho", "ju" or "ich" in place of an object. */
+  objectPronoun?: Constituent;
+  /** The phrase of an earlier clause that `objectPronoun` refers to. */
+  antecedent?: NounPhrase;
+}
+
+export function isFiniteVerb(part: Constituent | undefined): part is VerbToken {
+  return part?.verb !== undefined && part.verb.form !== 'infinitive';
+}
+
+export function isInfinitive(part: Constituent | undefined): part is VerbToken {
+  return part?.verb?.form === 'infinitive';
+}
+
+export function isConjunction(part: Constituent | undefined): boolean {
+  return part?.role === 'coordinator' || part?.role === 'adversative' || part?.role === 'subordinator';
+}
+
+export function isIntransitive({ verbClass }: Verb): boolean {
+  return ['arrive', 'go', 'remain', 'personal', 'weather', 'be'].includes(verbClass);
+}
+
+export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
+  return parts.some(({ key }) => key !== undefined && keys.includes(key));
+}

@@ -1,0 +1,81 @@
+import { createAdjectiveForms } from '../morphology/decline-adjective';
+import { listFormReadings } from './dictionary';
+import { createNouns, listNounReadings } from './noun-readings';
+import type { Reading } from './reading';
+import { listVerbReadings } from './verb-readings';
+
+/** An inflectional ending and the ending of the lemma that it implies. */
+type LemmaRule = [ending: RegExp, replacement: string];
+
+const CERTAIN_VERB_RULES: LemmaRule[] = [
+  [/(?:oval[aoi]?|uj(?:e|ú|em|eme))$/, 'ovať'],
+  [/(?<=.{3})([ai])(?:li|lo|ť)$/, '$1ť'],
+  [/(?<=^(?:ne)?(?:vy|za|na|do|od|roz|pre|pri|po).{3,})([ai])la?$/, '$1ť'],
+  [/(?<=.{3})íme$/, 'iť'],
+  [/(?<=.{3})áme$/, 'ať'],
+];
+
+const PAST_VERB_RULES: LemmaRule[] = [
+  [/([ai])l[ai]?$/, '$1ť'],
+  [/el[ai]?$/, 'ieť'],
+  [/(?<=[^aeiouy])(?:ol|li)$/, 'núť'],
+];
+
+const NOUN_RULES: LemmaRule[] = [
+  [/(?<=[nt])(?:ie|ia|iu|ím|í)$/, 'ie'],
+  [/(?:ov|om|och)$/, ''],
+  [/(?:ou|ami|ách|u|y)$/, 'a'],
+  [/(?<=[cčšžji])e$/, 'a'],
+  [/iek$/, 'ka'],
+  [/íc$/, 'ica'],
+  [/á$/, 'o'],
+  [/(?<=[^eiíéúý])$/, ''],
+];
+
+/** These rules come first where only a genitive can stand: "3 vrecia sanovitu". */
+const GENITIVE_RULES: LemmaRule[] = [
+  [/(?<=dl|iv)a$/, 'o'],
+  [/(?<!i)[au]$/, ''],
+  [/(?<=[^eo])ok$/, 'ka'],
+  [/diel$/, 'dlo'],
+];
+
+const ADJECTIVE_ENDING =
+  /..(?:[ýéú]|[nvkt]á|ého|ému|ých|ými?|ej|(?:ov|[^aeiouí]n|sk)ou|ovom|(?:ac|[jš]š)(?:í|i[aeu]|ieho|ích|ou)|[^aeiou]ov[aeuy]|ych|eho)$/;
+const ADVERB_ENDING = /(?:[^aeiou]ne|ovo|[sc]ky|krát|krat)$|^na.{3,}o$/;
+
+function findLemma(word: string, rules: LemmaRule[]): string | undefined {
+  const rule = rules.find(([ending]) => ending.test(word));
+  return rule && word.replace(...rule);
+}
+
+function guessVerb(word: string, rules: LemmaRule[]): Reading | undefined {
+  const affirmative = word.replace(/^ne(?=.{5})/, '');
+  const infinitive = findLemma(affirmative, rules);
+  if (!infinitive) return undefined;
+
+  const verbClass = /^(?:od|de)/.test(infinitive) ? 'remove' : 'install';
+  const verb = listVerbReadings(infinitive, infinitive, verbClass).find(({ text }) => text === affirmative)?.verb;
+  return verb && { role: 'verb', text: word, verb: { ...verb, isNegated: affirmative !== word } };
+}
+
+export function guessNoun(word: string, isGenitive = false): Reading | undefined {
+  const head = findLemma(word, isGenitive ? [...GENITIVE_RULES, ...NOUN_RULES] : NOUN_RULES);
+  if (!head) return undefined;
+  const standard = { modifiers: [], head, tail: '', options: {} };
+  return createNouns({ standard, synonyms: [], slang: [] }, 'unknown')
+    .flatMap(listNounReadings)
+    .find(({ text }) => text === word);
+}
+
+/** Guesses the reading of a lower-case `word` that the lexicon lacks, from its suffix. */
+export function guessReading(word: string, isVerbExpected: boolean): Reading | undefined {
+  if (word.length < 3) return undefined;
+
+  const verb = guessVerb(word, isVerbExpected ? [...CERTAIN_VERB_RULES, ...PAST_VERB_RULES] : CERTAIN_VERB_RULES);
+  if (verb) return verb;
+  if (ADJECTIVE_ENDING.test(word)) {
+    return { ...listFormReadings(createAdjectiveForms(word))[0], role: 'adjective', text: word };
+  }
+  return ADVERB_ENDING.test(word) ? { role: 'adverb', text: word } : guessNoun(word);
+}

@@ -1,0 +1,67 @@
+import type { WordOptions } from '../morphology/decline-noun';
+
+/** One lexicon word with its context, written as `modifiers head(options) [tail]`. */
+export interface Expression {
+  modifiers: string[];
+  head: string;
+  /** Words after the head that never inflect. */
+  tail: string;
+  options: WordOptions;
+}
+
+/** One lexicon entry, written as `standard = synonym, synonym < slang, slang`. */
+export interface Entry {
+  standard: Expression;
+  /** Formal alternatives, which stay in the text. */
+  synonyms: Expression[];
+  /** Words that `standard` replaces in the text. */
+  slang: Expression[];
+}
+
+const EXPRESSION_PATTERN = /^([^([]+)(?:\((.*)\))?\s*(?:\[(.*)\])?$/;
+
+function splitList(text: string, separator: RegExp): string[] {
+  return text
+    .split(separator)
+    .map((item) => item.trim())
+    .filter((item) => item !== '');
+}
+
+export function splitWords(text: string): string[] {
+  return splitList(text, /\s/);
+}
+
+/** Splits lexicon text at line breaks and semicolons. */
+export function splitLines(text: string): string[] {
+  return splitList(text, /[;\n]/);
+}
+
+export function splitRows(text: string): string[][] {
+  return splitLines(text).map(splitWords);
+}
+
+function parseExpression(text: string): Expression {
+  const [, words = '', optionList = '', tail = ''] = EXPRESSION_PATTERN.exec(text) ?? [];
+  const modifiers = splitWords(words);
+  const head = modifiers.pop();
+  if (!head) throw new Error(`lexicon expression "${text}" does not match "modifiers head(options) [tail]"`);
+
+  const options: WordOptions = {};
+  for (const option of splitWords(optionList)) {
+    const [name = '', value = ''] = option.split('=');
+    options[name] = value;
+  }
+  return { modifiers, head, tail, options };
+}
+
+export function parseEntries(text: string): Entry[] {
+  return splitLines(text).map((line) => {
+    const [formalPart = '', slangList = ''] = line.split(' < ');
+    const [standard = '', synonymList = ''] = formalPart.split(' = ');
+    return {
+      standard: parseExpression(standard),
+      synonyms: splitList(synonymList, /,/).map(parseExpression),
+      slang: splitList(slangList, /,/).map(parseExpression),
+    };
+  });
+}

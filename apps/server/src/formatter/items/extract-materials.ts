@@ -1,0 +1,67 @@
+import { type DetectedMaterial, MAX_ITEM_COUNT } from '@logbook/domain';
+import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { findMention } from './find-mention';
+import { formatMaterialName } from './format-material-name';
+import { listAssertedPhrases } from './list-asserted-phrases';
+import type { Mention } from './mention';
+import { findBareQuantity, resolveQuantity } from './resolve-quantity';
+
+/** How many clauses can separate a material from its quantity. */
+const MAX_QUANTITY_DISTANCE = 3;
+const MAX_RECENT_MENTION_COUNT = 8;
+
+function listRecentMentions(mentions: Mention[], clauseIndex: number): Mention[] {
+  return mentions
+    .slice(-MAX_RECENT_MENTION_COUNT)
+    .filter((mention) => clauseIndex - mention.clauseIndex <= MAX_QUANTITY_DISTANCE);
+}
+
+/** Returns the use of a delivered material that a pronoun names: "doviezli 8 okien a hneď sme ich osadili". */
+function findPronounUse(clause: ClassifiedClause, recentMentions: Mention[]): Mention | undefined {
+  const usesObject = clause.status === 'done' && (clause.action === 'install' || clause.action === 'consume');
+  if (!usesObject || clause.objects.length > 0) return undefined;
+  const mention = recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head);
+  return mention && mention.direction !== 'used' ? { ...mention, direction: 'used' } : undefined;
+}
+
+function listMentions(clauses: ClassifiedClause[]): Mention[] {
+  const mentions: Mention[] = [];
+  for (const [clauseIndex, clause] of clauses.entries()) {
+    const pronounUse = findPronounUse(clause, listRecentMentions(mentions, clauseIndex));
+    if (pronounUse) mentions.push({ ...pronounUse, clauseIndex });
+
+    for (const phrase of listAssertedPhrases(clause)) {
+      const quantity = findBareQuantity(phrase, clause);
+      const mention = quantity
+        ? resolveQuantity(quantity, clause, listRecentMentions(mentions, clauseIndex))
+        : findMention(phrase, clause, clauseIndex);
+      if (mention) mentions.push({ ...mention, clauseIndex });
+    }
+  }
+  return mentions;
+}
+
+function getMentionKey({ phrase, direction }: Mention): string {
+  return `${direction} ${phrase.head?.noun?.standard.forms['nom.sg']}`;
+}
+
+/** Removes a mention without a quantity when the same material is listed again in the same direction. */
+function removeDuplicates(mentions: Mention[]): Mention[] {
+  const listedKeys = new Set(mentions.filter(({ quantity }) => quantity).map(getMentionKey));
+  return mentions.filter((mention) => {
+    const isDuplicate = !mention.quantity && listedKeys.has(getMentionKey(mention));
+    listedKeys.add(getMentionKey(mention));
+    return !isDuplicate;
+  });
+}
+
+/** Returns the materials that were used or delivered, in spoken order. */
+export function extractMaterials(clauses: ClassifiedClause[]): DetectedMaterial[] {
+  return removeDuplicates(listMentions(clauses))
+    .flatMap(({ phrase, quantity, direction }) =>
+      direction
+        ? [{ name: formatMaterialName(phrase), qty: quantity?.qty ?? null, unit: quantity?.unit ?? null, direction }]
+        : [],
+    )
+    .slice(0, MAX_ITEM_COUNT);
+}

@@ -1,0 +1,93 @@
+import type { MaterialDirection } from '@logbook/domain';
+import type { ClassifiedClause } from '../clauses/classify-clauses';
+import type { VerbClass } from '../dictionary/reading';
+import { hasCategory, hasKey, hasOption, isArgument, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { findQuantity, isExtentUnit, type Mention } from './mention';
+
+/** Returns whether a noun that the lexicon does not list as a material is one here, because of its quantity. */
+function isMeasuredMaterial(phrase: NounPhrase, { action, status }: ClassifiedClause): boolean {
+  const unit = findQuantity(phrase)?.unit;
+  if (!unit || hasOption(phrase, 'unstocked')) return false;
+  const isStockMove = status === 'delivered' || action === 'consume' || action === 'go';
+  if (hasCategory(phrase, 'general', 'part')) return isStockMove && phrase.unit !== undefined;
+  return (
+    hasCategory(phrase, 'unknown') && (isStockMove || action === 'install' || (unit !== 'ks' && !isExtentUnit(unit)))
+  );
+}
+
+/** Returns the material in `phrase`, which can be its genitive: "zvyšok tehál", "v lepení polystyrénu". */
+function findMaterialPhrase(phrase: NounPhrase, clause: ClassifiedClause): NounPhrase | undefined {
+  if (isMaterialPhrase(phrase) || isMeasuredMaterial(phrase, clause)) return phrase;
+  const isTransparent =
+    hasOption(phrase, 'portion') ||
+    hasOption(phrase, 'action') ||
+    hasCategory(phrase, 'machine', 'unit') ||
+    phrase.head?.sourceVerbClass === 'install';
+  return isTransparent && phrase.attribute ? findMaterialPhrase(phrase.attribute, clause) : undefined;
+}
+
+function isUsedObject(material: NounPhrase, action: VerbClass | undefined): boolean {
+  const unit = findQuantity(material)?.unit;
+  const isProduct = hasCategory(material, 'product');
+  switch (action) {
+    case 'install':
+    case 'consume':
+      return true;
+    case 'treat':
+      return !isProduct && !isExtentUnit(unit) && (unit !== undefined || !hasOption(material, 'surface'));
+    case 'go':
+      return true;
+    case 'process':
+    case 'phase':
+    case undefined:
+      return unit !== undefined && (isProduct || !isExtentUnit(unit));
+    default:
+      return false;
+  }
+}
+
+function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClause): boolean {
+  const { action } = clause;
+  if (action === 'remove' || material.modifiers.some(({ key }) => /^(?:star|povodn)/.test(key))) return false;
+  const isWork = action === 'install' || action === 'treat' || action === 'process';
+  if (phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part'))
+    return !hasKey(phrase.preposition, 'na', 'pred', 'pre');
+  if (phrase.preposition) {
+    if (hasKey(phrase.preposition, 'do') && hasCategory(material, 'compound'))
+      return action === 'install' && material.count !== undefined;
+    return (
+      isWork &&
+      hasKey(phrase.preposition, 'z', 'zo', 's', 'so') &&
+      !phrase.qualifiers.some(({ adjective }) => adjective)
+    );
+  }
+  if (!isArgument(phrase, 'nom', 'acc', 'gen')) return phrase.cases.includes('ins') && (isWork || action === 'handle');
+
+  // A quantity after the object lists what the work used: "sieťkovali sme štít, dve rolky perlinky".
+  const [firstObject] = clause.objects;
+  const isListed = firstObject !== undefined && !isMaterialPhrase(firstObject) && firstObject !== phrase && isWork;
+  const isPackaged = ['vrece', 'vedro', 'kartuša', 'rolka', 'balík'].includes(findQuantity(material)?.unit ?? '');
+  return isUsedObject(material, action) || (isListed && material.count !== undefined) || (isWork && isPackaged);
+}
+
+function findDirection(
+  phrase: NounPhrase,
+  material: NounPhrase,
+  clause: ClassifiedClause,
+): MaterialDirection | undefined {
+  if (clause.status === 'delivered')
+    return !phrase.preposition || hasKey(phrase.preposition, 's', 'so') ? 'in' : undefined;
+  return clause.status === 'done' && isUsed(phrase, material, clause) ? 'used' : undefined;
+}
+
+/** Returns the material that `phrase` names, with the direction in which `clause` moves it. */
+export function findMention(phrase: NounPhrase, clause: ClassifiedClause, clauseIndex: number): Mention | undefined {
+  const material = findMaterialPhrase(phrase, clause);
+  if (!material) return undefined;
+  return {
+    phrase: material,
+    clauseIndex,
+    quantity: findQuantity(material),
+    direction: findDirection(phrase, material, clause),
+  };
+}

@@ -1,0 +1,26 @@
+import { capitalizeText, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
+import { splitWords } from '../dictionary/parse-entries';
+import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
+import { hasCategory, type NounPhrase } from '../phrases/noun-phrase';
+import { formatNominal } from '../rewriting/format-nominal';
+import { findSize } from '../rewriting/format-size';
+
+const PRODUCT_ADJECTIVE_SET = new Set(splitWords(PRODUCT_ADJECTIVES));
+
+/** Formats the stock name of a material: its standard term with the spoken kind, grade and size. */
+export function formatMaterialName(phrase: NounPhrase): string {
+  const term = phrase.head?.noun?.standard;
+  const modifiers = phrase.modifiers.filter(
+    ({ role, adjective }) => role === 'code' || PRODUCT_ADJECTIVE_SET.has(adjective?.[0] ?? ''),
+  );
+  const isCoordinated = phrase.modifiers.some(({ role }) => role === 'coordinator');
+  const nominal = formatNominal(isCoordinated ? [] : modifiers, phrase.head, term, 'nom.sg');
+
+  const gradeDetails = hasCategory(phrase.attribute, 'parameter') ? (phrase.attribute?.details ?? []) : [];
+  const sizes = phrase.modifiers.filter(({ role }) => role === 'size');
+  const details = [...sizes, ...phrase.details, ...gradeDetails].map(
+    (token) => findSize(token, term)?.value ?? token.noun?.standard.tail ?? token.text,
+  );
+  const name = capitalizeText([nominal, ...details].filter(Boolean).join(' '));
+  return name.slice(0, MAX_ITEM_NAME_LENGTH).replace(/[\p{Cs}\s]$/u, '');
+}

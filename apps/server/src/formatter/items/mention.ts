@@ -1,0 +1,27 @@
+import { type MaterialDirection, type MaterialUnit, MAX_QUANTITY, roundQuantity } from '@logbook/domain';
+import type { NounPhrase } from '../phrases/noun-phrase';
+
+export interface Quantity {
+  qty: number;
+  unit: MaterialUnit;
+}
+
+/** A material that the transcript names. Only a mention with a `direction` becomes an item. */
+export interface Mention {
+  phrase: NounPhrase;
+  clauseIndex: number;
+  quantity?: Quantity;
+  direction?: MaterialDirection;
+}
+
+/** Returns the quantity of `phrase` when it is in a stock unit and in range. A bare number has `defaultUnit`. */
+export function findQuantity(phrase: NounPhrase, defaultUnit: MaterialUnit = 'ks'): Quantity | undefined {
+  const qty = roundQuantity(phrase.count?.value ?? 0);
+  const unit = phrase.unit ? phrase.unit.noun?.unit : defaultUnit;
+  return unit && qty > 0 && qty <= MAX_QUANTITY ? { qty, unit } : undefined;
+}
+
+/** Returns whether `unit` can measure the extent of work instead of a material. */
+export function isExtentUnit(unit: MaterialUnit | undefined): boolean {
+  return unit === 'm' || unit === 'm²';
+}

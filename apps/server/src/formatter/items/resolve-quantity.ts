@@ -1,0 +1,78 @@
+import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
+import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord } from '../clauses/clause';
+import {
+  hasCategory,
+  hasKey,
+  hasOption,
+  isBareQuantity,
+  isMaterialPhrase,
+  type NounPhrase,
+} from '../phrases/noun-phrase';
+import { findQuantity, isExtentUnit, type Mention } from './mention';
+
+const COMPOUND_UNITS: (MaterialUnit | undefined)[] = ['vrece', 'vedro', 'kartuša', 'l'];
+
+/** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
+export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClause): NounPhrase | undefined {
+  if (hasOption(phrase, 'amount') && isBareQuantity(phrase.attribute)) return phrase.attribute;
+  const isDirect = !phrase.preposition || (hasKey(phrase.preposition, 'na') && action === 'go');
+  return isDirect && isBareQuantity(phrase) && /\d/.test(phrase.count?.text ?? '') ? phrase : undefined;
+}
+
+/** Returns whether the quantity measures the work, as in "natreli sme steny penetráciou, 40 štvorcov". */
+function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause: ClassifiedClause): boolean {
+  if (unit !== undefined && unit !== 'ks' && !isExtentUnit(unit)) return false;
+  if (clause.status === 'delivered' || clause.action === 'consume') return false;
+  const hasOtherObject = clause.objects.some((object) => object.head && !isMaterialPhrase(object));
+  const isMeans = mention.phrase.preposition !== undefined || mention.phrase.cases[0] === 'ins';
+  const isCoating = isMeans && (clause.action !== 'go' || hasCategory(mention.phrase, 'compound'));
+  return clause.action === 'treat'
+    ? isExtentUnit(unit)
+    : (isExtentUnit(unit) && isCoating) || (hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase));
+}
+
+function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDirection | undefined {
+  const { status, action } = clause;
+  if (status === 'delivered') return 'in';
+  if (status === 'state') return hasWord(clause, 'to', 'toho', 'ho', 'jej', 'ich') ? mention.direction : undefined;
+  if (status !== 'done' || action === 'remove') return undefined;
+  if (action === 'install' || action === 'consume' || action === 'go') return 'used';
+  if (action === 'process' || action === 'phase')
+    return clause.objects.includes(mention.phrase) ? 'used' : mention.direction;
+  return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
+}
+
+function findOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): Mention | undefined {
+  const candidates = recentMentions.filter(
+    ({ phrase }) => !COMPOUND_UNITS.includes(unit) || !hasCategory(phrase, 'product'),
+  );
+  const lastCandidates = candidates.filter(({ clauseIndex }) => clauseIndex === candidates.at(-1)?.clauseIndex);
+  return (
+    lastCandidates.findLast(({ direction, quantity }) => direction && !quantity) ??
+    lastCandidates.findLast(({ phrase }) => !phrase.preposition) ??
+    lastCandidates.at(-1)
+  );
+}
+
+/** Returns a mention that gives the bare quantity `phrase` to the recent material that it measures. */
+export function resolveQuantity(
+  phrase: NounPhrase,
+  clause: ClassifiedClause,
+  recentMentions: Mention[],
+): Mention | undefined {
+  const unit = phrase.unit?.noun?.unit;
+  const owner = findOwner(unit, recentMentions);
+  if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
+  if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;
+
+  const direction = findDirection(owner, clause);
+  const quantity = findQuantity(phrase, owner.quantity?.unit);
+  // "10 paliet, to je 600 kusov" and a total repeat a quantity that is already listed.
+  const isTotal = clause.status === 'state' || phrase.qualifiers.some((word) => hasKey(word, 'spolu', 'celkom'));
+  const isRepeated =
+    owner.quantity !== undefined &&
+    owner.direction === direction &&
+    (isTotal || owner.quantity.unit !== quantity?.unit);
+  return isRepeated ? undefined : { ...owner, quantity, direction };
+}

@@ -1,0 +1,32 @@
+import { splitRows } from '../dictionary/parse-entries';
+
+export const VERB_PREFIXES = 'roz pod nad pre pri od ob do na vy za po zo pre u o z s v'.split(' ');
+
+/** Endings of the infinitive, masculine past, third person singular, third person plural and passive participle. */
+export const CONJUGATION_CLASSES = splitRows(`
+  ovať oval uje ujú ovaný; núť ol ne nú nutý; nuť ol ne nú nutý; ieť el í ia ený; iť il í ia ený; ať al á ajú aný
+`);
+
+/** The same principal parts of irregular roots. A prefixed verb conjugates like its root. */
+export const IRREGULAR_VERBS = splitRows(`
+  byť bol bude budú; ísť išiel ide idú; prísť prišiel príde prídu; odísť odišiel odíde odídu; pôjsť pošiel pôjde pôjdu
+  dôjsť došiel dôjde dôjdu; vyjsť vyšiel vyjde vyjdú; prejsť prešiel prejde prejdú prejdený; zísť zišiel zíde zídu
+  nájsť našiel nájde nájdu nájdený; chcieť chcel chce chcú; vedieť vedel vie vedia; smieť smel smie smú
+  môcť mohol môže môžu; stáť stál stojí stoja; stať stal stane stanú; vzdať vzdal vzdá vzdajú vzdaný
+  liať lial leje lejú liaty; hriať hrial hreje hrejú hriaty; siať sial seje sejú siaty; viať vial veje vejú viaty
+  niesť niesol nesie nesú nesený; viezť viezol vezie vezú vezený; viesť viedol vedie vedú vedený
+  liezť liezol lezie lezú; klásť kládol kladie kladú kladený; miesť mietol metie metú metený; tiecť tiekol tečie tečú
+  biť bil bije bijú bitý; kryť kryl kryje kryjú krytý; myť myl myje myjú mytý; ryť ryl ryje ryjú rytý
+  užiť užil užije užijú užitý; piť pil pije pijú pitý; šiť šil šije šijú šitý; brať bral berie berú braný
+  trieť trel trie trú tretý; prieť prel prie prú pretý; vrieť vrel vrie vrú vretý; zrieť zrel zrie zrú zretý
+  drieť drel drie drú dretý; vziať vzal vezme vezmú vzatý; začať začal začne začnú začatý
+  najať najal najme najmú najatý; kopať kopal kope kopú kopaný; sypať sypal sype sypú sypaný
+  rezať rezal reže režú rezaný; mazať mazal maže mažú mazaný; viazať viazal viaže viažu viazaný
+  písať písal píše píšu písaný; kázať kázal káže kážu kázaný; tesať tesal teše tešú tesaný
+  škrabať škrabal škrabe škrabú škrabaný; hrabať hrabal hrabe hrabú hrabaný; klepať klepal klepe klepú klepaný
+  lámať lámal láme lámu lámaný; dlabať dlabal dlabe dlabú dlabaný; poslať poslal pošle pošlú poslaný
+  povedať povedal povie povedia povedaný; pratať pratal prace pracú prataný; sať sal saje sajú satý
+  minúť minul minie minú minutý; hrnúť hrnul hrnie hrnú hrnutý; sunúť sunul sunie sunú sunutý
+  vinúť vinul vinie vinú vinutý; rozumieť rozumel rozumie rozumejú; stavať staval stavia stavajú stavaný
+  merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
+`);

@@ -1,0 +1,36 @@
+import type { FunctionRole } from '../dictionary/reading';
+
+/** Each preposition with the cases that it governs, most frequent first. */
+export const PREPOSITIONS = `
+  na loc acc; v loc acc; vo loc acc; do gen; z gen; zo gen; s ins; so ins; k dat; ku dat; o loc acc; od gen; odo gen
+  po loc acc; pod ins acc; nad ins acc; pred ins acc; za ins acc gen; medzi ins acc; pri loc; popri loc; pre acc
+  cez acc; u gen; bez gen; okolo gen; vedľa gen; podľa gen; počas gen; okrem gen; namiesto gen; pozdĺž gen; kvôli dat
+  proti dat; oproti dat; napriek dat; vďaka dat; popod acc; ponad acc; poza acc; spod gen; spoza gen; pomocou gen
+  vrátane gen; ohľadom gen; mimo gen acc; blízko gen; uprostred gen; koncom gen; začiatkom gen
+`;
+
+export const FUNCTION_WORDS: Record<FunctionRole, string> = {
+  coordinator: 'a i alebo plus',
+  adversative: 'ale avšak lenže',
+  subordinator:
+    'že aby lebo pretože keďže keď kým ak keby pokiaľ hoci kde kam kedy odkiaľ čo či prečo takže tak preto pričom akonáhle čiže než',
+  auxiliary: 'sme som',
+  clitic: 'sa si by nám mi mu im nás ma',
+  pronoun:
+    'to toto ho ju ich jej toho tom tomu tým všetko nič niečo nikto niekto nikomu nikoho my ja on ona oni ňu ňou nej neho ňom ním nich nimi ne nim nemu nami mnou sebou seba sebe',
+  timeAdverb: `dnes ráno doobeda dopoludnia predpoludním popoludní napoludnie večer podvečer potom najprv najskôr nakoniec následne
+    neskôr medzitým zatiaľ teraz hneď včera predvčerom zajtra pozajtra minule vtedy predtým odvtedy dovtedy zároveň súčasne`,
+  adverb: `tu tam sem hore dole dolu vonku von vnútri dnu dovnútra vpredu vzadu vľavo vpravo zvonku zvnútra zhora zdola naspäť
+    späť preč domov doma všade inde dookola ručne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno veľmi úplne
+    poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr načas včas údajne sám sami
+    ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno určite zase výdatne príliš mínus zima teplo
+    chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno
+    osobne telefonicky písomne denne jeho nahor nadol vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne`,
+  particle: 'aj ani ešte už len iba až tiež nie práve',
+  approximator: 'približne asi cca zhruba takmer skoro spolu celkom presne aspoň vyše minimálne maximálne odhadom',
+  quantifier: 'veľa málo trochu pár niekoľko dosť viac menej mnoho toľko koľko',
+  correction: 'teda vlastne pardon počkaj počkať počkajte opravujem prepáč prepáčte sorry respektíve',
+};
+
+/** Words whose full stop does not end a sentence. */
+export const ABBREVIATIONS = 'č Ing ing Mgr Bc arch p ul tzv napr resp hr tj str atď min max ev parc'.split(' ');

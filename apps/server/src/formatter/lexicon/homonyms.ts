@@ -1,0 +1,79 @@
+/**
+ * The senses of words that have several lexicon entries. A sense is the entry's standard term and a cue, which is
+ * matched against the nearby words without diacritics; `@` marks the start of the word itself. The first match
+ * applies, and the last sense is the default.
+ */
+export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
+  [
+    'žaba',
+    [
+      [
+        'žaba',
+        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)/,
+      ],
+      ['vibračné ubíjadlo'],
+    ],
+  ],
+  ['mix', [['kombinácia', /@\w+ (?:\w+(?:ej|ych|eho) |farieb|odtien|dvoch|piesku|cementu|strku)/], ['autodomiešavač']]],
+  [
+    'hruška',
+    [
+      [
+        'hruška',
+        /(?:\bstar\w+|\bpod|vyrub\w+|spilil\w*|vypilil\w*|orezal\w*|zrezal\w*|vytrh\w+|koren\w*|such\w+) (?:\w+ ){0,2}@|jablo|strom|konar/,
+      ],
+      ['autodomiešavač'],
+    ],
+  ],
+  [
+    'pumpa',
+    [
+      [
+        'čerpacia stanica',
+        /\bna @pumpe|(?:tank|naft|benzin)\w* (?:\w+ ){0,3}(?:na|z) @|(?:na|z) @\w+ (?:\w+ ){0,3}(?:natank|naft|benzin)/,
+      ],
+      ['kalové čerpadlo', /\bvod[auy]\b|cerpa|zatop|zaplav|kalov/],
+      ['čerpadlo na betón'],
+    ],
+  ],
+  ['píla', [['píla', /\b(?:z|na|od) @pil[ye]\b/], ['elektrická píla']]],
+  [
+    'krabica',
+    [
+      [
+        'balenie',
+        /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic|[^\sa]u|by)\b(?<!\b(?:tu|ju|ku|mu|stvrtok|utorok|piatok|pondelok))|(?:srob|skrut|klinc|vrut|hmozd|samorez|obklad|dlazb|kriz)\w* (?:\S+ ){0,6}@/,
+      ],
+      ['elektroinštalačná krabica'],
+    ],
+  ],
+  [
+    'doska',
+    [
+      ['vibračná doska', /(?:hutn|ubi[jl]|vibrov)\w* (?:\w+ ){0,5}@doskou|@doskou (?:\w+ ){0,3}z?hutn/],
+      ['doska', /@dos(?:iek|kami|kach)|(?<!betonaz |debnenie |vystuz |do |z |okraj |kraj |okolo )@dosky/],
+      ['betónová doska'],
+    ],
+  ],
+  [
+    'kladivo',
+    [
+      ['búracie kladivo', /(?:bura|seka|zbija|rozbija)\w* (?:\w+ ){0,5}@|@\w+ (?:\w+ ){0,3}\w*(?:bura|seka)/],
+      ['kladivo'],
+    ],
+  ],
+  [
+    'ruka',
+    [
+      [
+        'hydraulická ruka',
+        /(?:auto|autom|kamion|nakladiak|tatr\w+|avia) s @rukou|(?:zloz|sklad|vyloz|vyklad)\w* (?:\w+ ){0,3}@rukou/,
+      ],
+      ['ruka'],
+    ],
+  ],
+  ['dodávka', [['dodávkové vozidlo', /@dodavkou|@dodavka (?:\w+ )?(?:dov|priv|odv)|\b(?:v|do) @/], ['dodávka']]],
+  ['sieťka', [['sieť proti hmyzu', /hmyz|okn|okien|komar/], ['sklotextilná mriežka']]],
+  ['pás', [['asfaltový pás', /natav|ipa\b|izol|horak|roliek|rolk/], ['pás']]],
+  ['krížik', [['dištančný krížik']]],
+]);

@@ -1,0 +1,41 @@
+/** The keys of this file have no diacritics. */
+
+// prettier-ignore
+export const NUMERAL_MORPHEMES: Record<string, number> = {
+  nula: 0, jeden: 1, jedna: 1, jedno: 1, jednu: 1, dva: 2, dve: 2, tri: 3, styri: 4, styry: 4, pat: 5, sest: 6,
+  sedem: 7, osem: 8, devat: 9, desat: 10, jedenast: 11, dvanast: 12, trinast: 13, strnast: 14, patnast: 15,
+  sestnast: 16, sedemnast: 17, osemnast: 18, devatnast: 19, dvadsat: 20, tridsat: 30, styridsat: 40, patdesiat: 50,
+  sestdesiat: 60, sedemdesiat: 70, osemdesiat: 80, devatdesiat: 90, sto: 100, tisic: 1000,
+  // Colloquial, Czech and eastern forms.
+  ctyri: 4, stiri: 4, pet: 5, pejc: 5, sesc: 6, sedm: 7, osm: 8, devet: 9, dzevec: 9, deset: 10, dzesec: 10,
+  petnast: 15, dvacat: 20, dvacet: 20, dvacec: 20, tricat: 30, tricet: 30, styricat: 40, padesat: 50, pedesiat: 50,
+};
+
+/** Numerals that count persons or stand in an oblique case. */
+// prettier-ignore
+export const INFLECTED_NUMERALS = new Map(Object.entries({
+  dvaja: 2, traja: 3, styria: 4, piati: 5, siesti: 6, siedmi: 7, osmi: 8, deviati: 9, desiati: 10, jedenasti: 11,
+  dvanasti: 12, dvoch: 2, troch: 3, styroch: 4, piatich: 5, siestich: 6, siedmich: 7, osmich: 8, deviatich: 9,
+  desiatich: 10, dvanastich: 12, patnastich: 15, dvadsiatich: 20, tridsiatich: 30, styridsiatich: 40,
+  patdesiatich: 50, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, styrmi: 4, piatimi: 5, siestimi: 6, siedmimi: 7,
+  osmimi: 8, deviatimi: 9, desiatimi: 10,
+}));
+
+export const FRACTIONS = new Map(Object.entries({ pol: 0.5, stvrt: 0.25, tristvrte: 0.75, poldruha: 1.5 }));
+
+/** The ordinals of clock hours, from 1 to 20. */
+export const HOUR_ORDINALS = `jednej druhej tretej stvrtej piatej siestej siedmej osmej deviatej desiatej jedenastej
+  dvanastej trinastej strnastej patnastej sestnastej sedemnastej osemnastej devatnastej dvadsiatej`.split(/\s+/);
+
+/** Rewrites of the stem of a numeral noun ("osmič-ka") to its cardinal ("osem"). */
+export const SIZE_STEMS: [RegExp, string][] = [
+  [/jednot$/, 'jeden'],
+  [/dvoj$/, 'dva'],
+  [/troj$/, 'tri'],
+  [/stvor$/, 'styri'],
+  [/sedmic$/, 'sedem'],
+  [/osmic$/, 'osem'],
+  [/^(sto)?desiat$/, '$1desat'],
+  [/dsiat$/, 'dsat'],
+  [/stov$/, 'sto'],
+];

@@ -1,0 +1,19 @@
+import type { MaterialUnit } from '@logbook/domain';
+
+/** The words for each stock unit. A unit with a `symbol` is written as that symbol. */
+export const UNITS: Record<MaterialUnit, string> = {
+  'm³': 'm³(indeclinable symbol=m³) < kubík, m3(indeclinable), kubický meter',
+  'm²': 'm²(indeclinable symbol=m²) < štvorec, štvorák, kvadrát, m2(indeclinable), štvorcový meter',
+  m: 'meter(symbol=m) < m(indeclinable), bm(indeclinable), bežný meter, bežák',
+  kg: 'kilogram(symbol=kg) < kilo, kg(indeclinable)',
+  t: 'tona(symbol=t gen.pl=ton) < t(indeclinable žena), tuna',
+  l: 'liter(symbol=l stem=litr stroj) < l(indeclinable)',
+  ks: 'kus(symbol=ks) < ks(indeclinable)',
+  vrece: 'vrece = vrecko < pytel(stem=pytl stroj), pytľa, mech, mecho, sáčok',
+  paleta: 'paleta < paletka',
+  balík: 'balík = balenie, balíček; balenie < krabica, škatuľa, krabička, bal',
+  rolka: 'rolka = kotúč, zvitok < rola(gen.pl=rolí), rolňa, klbko',
+  vedro: 'vedro = vedierko < kýbeľ(stem=kýbľ), kýbel(stem=kýbl stroj), kýblik, amper',
+  kartuša: 'kartuša = tuba < kartuš(dlaň)',
+  fúra: 'fúra < fóra, fúrka',
+};

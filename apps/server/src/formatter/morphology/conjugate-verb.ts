@@ -1,0 +1,55 @@
+import { CONJUGATION_CLASSES, IRREGULAR_VERBS, VERB_PREFIXES } from '../lexicon/conjugation-classes';
+import type { Agreement } from './grammar';
+import { appendRhythmicEnding } from './syllables';
+
+export type VerbForm =
+  | 'infinitive'
+  | 'participle'
+  | `past.${'masculine' | 'feminine' | 'neuter' | 'plural'}`
+  | `present.${'1sg' | '1pl' | '3sg' | '3pl'}`;
+
+export type Conjugation = Record<VerbForm, string>;
+
+const PREFIX_SEQUENCE = new RegExp(`^(?:${VERB_PREFIXES.join('|')}){0,2}$`);
+
+/** Returns the masculine past, the third persons of the present and the passive participle. */
+function listPrincipalParts(infinitive: string): string[] {
+  for (const [root = '', ...parts] of IRREGULAR_VERBS) {
+    const prefix = infinitive.slice(0, -root.length);
+    if (infinitive.endsWith(root) && PREFIX_SEQUENCE.test(prefix)) return parts.map((part) => prefix + part);
+  }
+
+  const [suffix = '', ...endings] = CONJUGATION_CLASSES.find(([ending = '']) => infinitive.endsWith(ending)) ?? [];
+  const stem = infinitive.slice(0, -suffix.length);
+  // The third-person ending -ia is exempt from the rhythmic law: "kúpia".
+  return endings.map((ending) => (ending === 'ia' ? stem + ending : appendRhythmicEnding(stem, ending)));
+}
+
+export function conjugateVerb(infinitive: string): Conjugation {
+  const [past = '', singular = '', plural = '', participle = ''] = listPrincipalParts(infinitive);
+  const pastStem = past === 'bol' ? past : past.replace(/ol$/, 'l').replace(/šiel$/, 'šl');
+  return {
+    infinitive,
+    participle,
+    'past.masculine': past,
+    'past.feminine': `${pastStem}a`,
+    'past.neuter': `${pastStem}o`,
+    'past.plural': `${pastStem}i`,
+    'present.1sg': `${singular}m`,
+    'present.1pl': `${singular}me`,
+    'present.3sg': singular,
+    'present.3pl': plural,
+  };
+}
+
+export function isPastForm(form: VerbForm): boolean {
+  return form.startsWith('past');
+}
+
+/** Returns the third-person form for a subject. A genitive subject ("8 vriec") takes the neuter singular. */
+export function getAgreeingForm({ gender, slot }: Agreement, isPast: boolean): VerbForm {
+  if (slot === 'nom.pl') return isPast ? 'past.plural' : 'present.3pl';
+  if (!isPast) return 'present.3sg';
+  if (slot !== 'nom.sg') return 'past.neuter';
+  return `past.${gender === 'animate' ? 'masculine' : gender}`;
+}

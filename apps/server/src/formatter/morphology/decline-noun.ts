@@ -1,0 +1,88 @@
+import { DECLENSION_CLASSES, type DeclensionClass } from '../lexicon/declension-classes';
+import { createGenitivePlural } from './genitive-plural';
+import { createSlot, type Gender, getCase, type Slot, SLOTS } from './grammar';
+import { appendEnding, appendRhythmicEnding } from './syllables';
+
+/** The options in a lexicon word's parentheses. A flag has an empty value. */
+export type WordOptions = Partial<Record<string, string>>;
+
+export interface Declension {
+  gender: Gender;
+  forms: Record<Slot, string>;
+  /** Other endings that speakers use. They are recognised and never generated. */
+  variants: [Slot, string][];
+}
+
+const CLASS_BY_ENDING: [RegExp, DeclensionClass][] = [
+  [/ie$/, 'vysvedčenie'],
+  [/o$/, 'mesto'],
+  [/e$/, 'srdce'],
+  [/[cčšžjňľďťi]a$/, 'ulica'],
+  [/a$/, 'žena'],
+  [/sť$/, 'kosť'],
+  [/(?:áž|áreň|ť|ď)$/, 'dlaň'],
+  [/[cčšžjňľ]$/, 'stroj'],
+];
+
+function getDeclensionClass(lemma: string, options: WordOptions): DeclensionClass {
+  const explicitClass = Object.keys(options).find((name): name is DeclensionClass => name in DECLENSION_CLASSES);
+  if (explicitClass) return explicitClass;
+  if ('person' in options && !lemma.endsWith('ka')) return lemma.endsWith('a') ? 'hrdina' : 'chlap';
+  return CLASS_BY_ENDING.find(([ending]) => ending.test(lemma))?.[1] ?? 'dub';
+}
+
+function getStem(lemma: string): string {
+  const hasMobileVowel = /[aäeiouyáéíóúýôrĺŕ].*[^aeiou](?:ok|ec)$/.test(lemma) && !/(?:blok|[dzoýv]tok)$/.test(lemma);
+  if (!hasMobileVowel) return lemma.replace(/(?:ie|[aeoyá])$/, '');
+  return lemma.slice(0, -2) + lemma.slice(-1);
+}
+
+/** Returns the forms in which a suffix departs from its declension class. */
+function getSuffixForms(declensionClass: DeclensionClass, stem: string): Partial<Record<Slot, string>> {
+  if (declensionClass === 'chlap') {
+    const plural = stem.endsWith('teľ') ? appendEnding(stem, 'ia') : appendEnding(stem.replace(/k$/, 'c'), 'i');
+    return { 'nom.pl': plural };
+  }
+  if (declensionClass === 'dub') {
+    return {
+      ...(/(?:[íáč]k|[nľ]ik|iak|or|er)$/.test(stem) && { 'gen.sg': `${stem}a` }),
+      ...(/[kgh]$/.test(stem) && { 'loc.sg': `${stem}u` }),
+      ...(/(?:el|[eé]r)$/.test(stem) && { 'loc.sg': `${stem}i` }),
+    };
+  }
+  if (declensionClass !== 'ulica') return {};
+  if (stem.endsWith('i')) return { 'gen.pl': `${stem}í`, 'dat.pl': `${stem}ám`, 'loc.pl': `${stem}ách` };
+  return /[ňšžľj]$/.test(stem) ? { 'gen.pl': appendEnding(stem, 'í') } : {};
+}
+
+function listVariants(gender: Gender, stem: string): [Slot, string][] {
+  if (gender === 'masculine') {
+    return [
+      ['gen.sg', `${stem}a`],
+      ['gen.sg', `${stem}u`],
+      ['loc.sg', appendEnding(stem, 'e')],
+    ];
+  }
+  if (gender === 'animate' || !/[^aeiouáíú]k$/.test(stem)) return [];
+  return ['iek', 'ok', 'ek'].map((ending) => ['gen.pl', appendEnding(stem.slice(0, -1), ending)]);
+}
+
+/** Declines `lemma` by the class that `options` names or that its ending implies. */
+export function declineNoun(lemma: string, options: WordOptions = {}): Declension {
+  const declensionClass = getDeclensionClass(lemma, options);
+  const { gender, endings } = DECLENSION_CLASSES[declensionClass];
+  const stem = options.stem ?? getStem(lemma);
+  const explicitForms: WordOptions = { ...getSuffixForms(declensionClass, stem), ...options };
+
+  function createForm(slot: Slot): string {
+    const explicitForm = explicitForms[slot === 'acc.pl' && gender !== 'animate' ? 'nom.pl' : slot];
+    if (explicitForm) return explicitForm;
+    if (slot === 'nom.sg' || 'indeclinable' in options) return lemma;
+    const ending = endings[SLOTS.indexOf(slot)] ?? '';
+    if (slot === 'gen.pl') return ending === '' ? createGenitivePlural(stem) : appendEnding(stem, ending);
+    return ending === '' ? lemma : appendRhythmicEnding(stem, ending);
+  }
+
+  const forms = SLOTS.map((slot) => [slot, createForm('plural' in options ? createSlot(getCase(slot), true) : slot)]);
+  return { gender, forms: Object.fromEntries(forms) as Record<Slot, string>, variants: listVariants(gender, stem) };
+}

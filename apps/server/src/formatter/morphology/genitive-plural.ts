@@ -1,0 +1,20 @@
+import { appendEnding, hasLongLastSyllable } from './syllables';
+
+const LONG_VOWELS: Record<string, string> = { a: 'á', ä: 'ia', e: 'ie', i: 'í', o: 'ô', u: 'ú', y: 'ý' };
+const FINAL_CLUSTER = /^(.*[^aäeiouyáéíóúýôĺŕ])([klrnňľvbm])$/;
+const LAST_SHORT_VOWEL = /^(.*[^i]|)([aäeiouy])([^aäeiouyáéíóúýô]+)$/;
+
+/** Returns the endingless genitive plural of a feminine or neuter `stem`: dosiek, drážok, lát. */
+export function createGenitivePlural(stem: string): string {
+  const [, clusterStart, lastConsonant] = FINAL_CLUSTER.exec(stem) ?? [];
+  if (clusterStart && lastConsonant) {
+    const needsShortVowel = hasLongLastSyllable(clusterStart) || clusterStart.endsWith('j');
+    const shortVowel = lastConsonant === 'k' ? 'o' : 'e';
+    return appendEnding(clusterStart, (needsShortVowel ? shortVowel : 'ie') + lastConsonant);
+  }
+
+  const [, start = '', vowel, consonants = ''] = LAST_SHORT_VOWEL.exec(stem) ?? [];
+  if (!vowel || hasLongLastSyllable(start)) return stem;
+  const longVowel = vowel === 'a' && /[čšžľťďň]$/.test(start) ? 'ia' : (LONG_VOWELS[vowel] ?? vowel);
+  return appendEnding(start, longVowel + consonants);
+}

@@ -1,0 +1,42 @@
+export const CASES = ['nom', 'gen', 'dat', 'acc', 'loc', 'ins'] as const;
+
+export type GrammaticalCase = (typeof CASES)[number];
+
+/** `animate` is the masculine gender of persons. */
+export type Gender = 'masculine' | 'animate' | 'feminine' | 'neuter';
+
+/** One cell of a declension table. */
+export type Slot = `${GrammaticalCase}.${'sg' | 'pl'}`;
+
+export interface Agreement {
+  gender: Gender;
+  slot: Slot;
+}
+
+/** The agreement of a verb that has no subject: "pršalo", "pracovalo sa". */
+export const IMPERSONAL_AGREEMENT: Agreement = { gender: 'neuter', slot: 'nom.sg' };
+
+export function createSlot(grammaticalCase: GrammaticalCase, isPlural: boolean): Slot {
+  return `${grammaticalCase}.${isPlural ? 'pl' : 'sg'}`;
+}
+
+export const SLOTS = [false, true].flatMap((isPlural) => CASES.map((name) => createSlot(name, isPlural)));
+
+export function getCase(slot: Slot): GrammaticalCase {
+  return slot.slice(0, 3) as GrammaticalCase;
+}
+
+export function isPluralSlot(slot: Slot): boolean {
+  return slot.endsWith('pl');
+}
+
+export function isDirectCase(grammaticalCase: GrammaticalCase): boolean {
+  return grammaticalCase === 'nom' || grammaticalCase === 'acc';
+}
+
+/** Returns the slot of a noun after the numeral `count`: 1 vrece, 3 vrecia, 8 vriec, 1,5 vreca. */
+export function getCountedSlot(count: number, grammaticalCase: GrammaticalCase): Slot {
+  if (!Number.isInteger(count)) return 'gen.sg';
+  if (isDirectCase(grammaticalCase) && (count === 0 || count > 4)) return 'gen.pl';
+  return createSlot(grammaticalCase, count !== 1);
+}

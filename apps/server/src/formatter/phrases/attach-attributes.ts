@@ -1,0 +1,74 @@
+import {
+  type Constituent,
+  hasCategory,
+  hasRole,
+  isArgument,
+  isBareQuantity,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPerson,
+  isTimeExpression,
+  type NounPhrase,
+  selectCase,
+} from './noun-phrase';
+
+const LOOKAHEAD_COUNT = 5;
+const MAX_ATTRIBUTE_DEPTH = 4;
+
+/** Returns whether a genitive belongs to a later quantity, as "lepidla" does in "lepidla išlo päť vriec". */
+function isPartitive(followingParts: Constituent[]): boolean {
+  const next = followingParts.find(
+    (part) => hasRole(part, 'comma', 'terminator', 'coordinator') || isArgument(part, 'nom', 'acc'),
+  );
+  return isBareQuantity(next);
+}
+
+function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
+  if (phrase.preposition || !phrase.cases.includes('gen') || !phrase.head) return false;
+  if (hasCategory(parent, 'part', 'parameter')) return true;
+  if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;
+  if (isMaterialPhrase(phrase) && isPartitive(followingParts)) return false;
+  if (!isArgument(phrase, 'nom', 'acc')) return true;
+
+  // The form is ambiguous: "steny" is a genitive singular or a direct plural.
+  const [next] = followingParts;
+  if (isPerson(phrase) || isMaterialPhrase(parent) || hasCategory(parent, 'machine')) return false;
+  if (!parent.preposition) return !hasRole(next, 'auxiliary') && !isMaterialPhrase(phrase);
+  return (
+    !isMaterialPhrase(phrase) &&
+    isArgument(
+      followingParts.find((part) => isNounPhrase(part) || hasRole(part, 'coordinator', 'comma', 'terminator')),
+      'acc',
+    ) &&
+    !next?.verb
+  );
+}
+
+function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): NounPhrase | undefined {
+  const isValue = phrase.count !== undefined && !phrase.head && !phrase.preposition;
+  if (isValue)
+    return hasCategory(parent, 'parameter') || (isMaterialPhrase(parent) && phrase.unit?.noun?.category === 'measure')
+      ? phrase
+      : undefined;
+  if (isMaterialPhrase(parent) && hasCategory(phrase, 'parameter') && !phrase.preposition)
+    return { ...phrase, cases: ['gen'] };
+  return isGenitiveAttribute(parent, phrase, followingParts) ? selectCase(phrase, 'gen') : undefined;
+}
+
+function calculateDepth(phrase: NounPhrase): number {
+  return phrase.attribute ? calculateDepth(phrase.attribute) + 1 : 0;
+}
+
+/** Moves genitives and values into the phrase before them: "strana strechy", "do hĺbky 1,2 m". */
+export function attachAttributes(parts: Constituent[]): Constituent[] {
+  const reversedParts: Constituent[] = [];
+  for (const part of parts.toReversed()) {
+    const [next, ...followingParts] = reversedParts.slice(-1 - LOOKAHEAD_COUNT).reverse();
+    const canAttach =
+      isNounPhrase(part) && part.head && isNounPhrase(next) && calculateDepth(next) < MAX_ATTRIBUTE_DEPTH;
+    const attribute = canAttach ? findAttribute(part, next, followingParts) : undefined;
+    if (attribute) reversedParts.pop();
+    reversedParts.push(attribute && isNounPhrase(part) ? { ...part, attribute } : part);
+  }
+  return reversedParts.reverse();
+}

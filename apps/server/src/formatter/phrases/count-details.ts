@@ -1,0 +1,45 @@
+import { normalizeText } from '@logbook/domain';
+import { isMaterial } from '../dictionary/reading';
+import type { Token } from '../words/token';
+import { listCountedCases } from './resolve-cases';
+
+/** Returns whether the number at `index` counts the noun after it. */
+export function isCounting(tokens: Token[], index: number): boolean {
+  const count = tokens[index];
+  const counted = tokens.slice(index + 1, index + 5).find(({ role }) => role !== 'adjective' && role !== 'code');
+  if (!count || !counted?.noun || !counted.slots) return false;
+  if (['unit', 'measure'].includes(counted.noun.category)) return true;
+  if (counted.noun.category === 'time' && !Number.isInteger(count.value)) return true;
+  return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
+    (name) => name === 'nom' || name === 'acc' || !/\d/.test(count.text) || tokens[index - 1]?.cases?.includes(name),
+  );
+}
+
+/** Returns whether `token` is a brand or a slang word that names `head` again: "kábel cyky", "sieťka perlinka". */
+function isApposition(token: Token, head: Token | undefined): boolean {
+  if (!token.noun || !head?.noun || token.noun.category !== head.noun.category) return false;
+  if (!isMaterial(token.noun) && token.noun.category !== 'machine') return false;
+  if (token.key === normalizeText(token.noun.standard.tail)) return true;
+  return token.noun.standard === head.noun.standard && token.noun !== head.noun;
+}
+
+function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCount: boolean): boolean {
+  const token = tokens[index];
+  if (!token) return false;
+  if (token.role === 'name')
+    return head?.noun?.category !== 'time' && (head?.noun?.category === 'person' || !tokens[index + 1]?.verb || !head);
+  if (token.role === 'clockTime') return !head;
+  if (token.role !== 'number') return token.role === 'code' || token.role === 'size' || isApposition(token, head);
+
+  const followsCode = tokens[index - 1]?.role === 'code';
+  if (isCounting(tokens, index) || !/\d/.test(token.text) || head?.noun?.category === 'time') return false;
+  // A number after a genitive plural is its count: "zásuviek 24".
+  return followsCode || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));
+}
+
+/** Returns how many tokens from `start` are grades, sizes or names of `head`. */
+export function countDetails(tokens: Token[], start: number, head: Token | undefined, hasCount: boolean): number {
+  let end = start;
+  while (isDetail(tokens, end, head, hasCount)) end++;
+  return end - start;
+}

@@ -1,0 +1,83 @@
+import { isMaterial, type NounCategory, type Role } from '../dictionary/reading';
+import { getCase, type GrammaticalCase, type Slot } from '../morphology/grammar';
+import type { Token } from '../words/token';
+
+/** The fields are in spoken order: "na približne tri veľké vedrá bielej farby RAL 9010". */
+export interface NounPhrase {
+  role: 'nounPhrase';
+  preposition?: Token;
+  qualifiers: Token[];
+  count?: Token;
+  unitModifiers: Token[];
+  unit?: Token;
+  modifiers: Token[];
+  head?: Token;
+  /** Grades, sizes and names after the head. */
+  details: Token[];
+  /** A genitive or a value that belongs to the head: "strana strechy", "hrúbka 6 cm". */
+  attribute?: NounPhrase;
+  /** The slots that the spoken head can have. */
+  slots: Slot[];
+  /** The cases that the whole phrase can have, most probable first. */
+  cases: GrammaticalCase[];
+  key?: undefined;
+  verb?: undefined;
+}
+
+export type Constituent = Token | NounPhrase;
+
+export function isNounPhrase(part: Constituent | undefined): part is NounPhrase {
+  return part?.role === 'nounPhrase';
+}
+
+export function hasRole(part: Constituent | undefined, ...roles: Role[]): boolean {
+  return roles.some((role) => part?.role === role);
+}
+
+export function hasKey(part: Constituent | undefined, ...keys: string[]): boolean {
+  return part?.key !== undefined && keys.includes(part.key);
+}
+
+export function hasCategory(part: Constituent | undefined, ...categories: NounCategory[]): boolean {
+  return isNounPhrase(part) && categories.some((category) => part.head?.noun?.category === category);
+}
+
+/** Returns whether the lexicon gives the head of `phrase` the flag `option`. */
+export function hasOption(phrase: NounPhrase | undefined, option: string): boolean {
+  return option in (phrase?.head?.noun?.standard.options ?? {});
+}
+
+export function isMaterialPhrase(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && isMaterial(part.head?.noun);
+}
+
+export function isTimeExpression(part: Constituent | undefined): boolean {
+  if (!isNounPhrase(part)) return part?.role === 'timeAdverb';
+  return hasCategory(part, 'time') || part.details[0]?.role === 'clockTime';
+}
+
+export function isPerson(part: Constituent | undefined): boolean {
+  return hasCategory(part, 'person') || (isNounPhrase(part) && !part.head && part.details[0]?.role === 'name');
+}
+
+/** Returns whether `part` is a noun phrase without a preposition that can be in one of `cases`, and is not a time. */
+export function isArgument(part: Constituent | undefined, ...cases: GrammaticalCase[]): boolean {
+  if (!isNounPhrase(part) || part.preposition || isTimeExpression(part)) return false;
+  return cases.some((grammaticalCase) => part.cases.includes(grammaticalCase));
+}
+
+/** Returns whether `part` is a nominative that can perform an action. */
+export function isAgent(part: Constituent | undefined): boolean {
+  return isArgument(part, 'nom') && (isPerson(part) || hasCategory(part, 'machine', 'organization'));
+}
+
+/** Returns whether `part` is a quantity that names no material: "3 kubíky", "osem". */
+export function isBareQuantity(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && part.count?.value !== undefined && !part.head && part.unit?.noun?.category !== 'measure';
+}
+
+/** Narrows `phrase` to `grammaticalCase`. */
+export function selectCase(phrase: NounPhrase, grammaticalCase: GrammaticalCase): NounPhrase {
+  const slots = phrase.count ? phrase.slots : phrase.slots.filter((slot) => getCase(slot) === grammaticalCase);
+  return { ...phrase, cases: [grammaticalCase], slots };
+}

@@ -1,0 +1,116 @@
+import { isMaterial } from '../dictionary/reading';
+import type { Token } from '../words/token';
+import { countDetails, isCounting } from './count-details';
+import { type Constituent, hasRole, type NounPhrase } from './noun-phrase';
+import { listAgreeingSlots, resolveCases } from './resolve-cases';
+
+interface Parsed<Result> {
+  result: Result;
+  end: number;
+}
+
+type Quantity = Pick<NounPhrase, 'qualifiers' | 'count' | 'unitModifiers' | 'unit'>;
+
+const MAX_MODIFIER_COUNT = 6;
+const IMPLICIT_COUNT: Token = { role: 'number', text: '1', key: '', value: 1 };
+
+function takeWhile(tokens: Token[], start: number, isIncluded: (token: Token, index: number) => boolean): Token[] {
+  const candidates = tokens.slice(start, start + MAX_MODIFIER_COUNT);
+  const length = candidates.findIndex((token, offset) => !isIncluded(token, start + offset));
+  return length < 0 ? candidates : candidates.slice(0, length);
+}
+
+function takeModifiers(tokens: Token[], start: number): Token[] {
+  return takeWhile(tokens, start, (token, index) => {
+    if (token.role === 'code' || token.role === 'size') return hasRole(tokens[index + 1], 'noun', 'adjective');
+    if (token.role !== 'coordinator') return token.role === 'adjective';
+    const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+    return index > start && next?.role === 'adjective' && previous?.key.at(-1) === next.key.at(-1);
+  });
+}
+
+/** Returns whether a unit without a number means one: "paletu tehál", "lepidla išlo vrece". */
+function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
+  const unit = tokens[unitIndex];
+  if (!unit?.noun?.unit || !unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg'))
+    return false;
+
+  const next = tokens[unitIndex + 1 + takeModifiers(tokens, unitIndex + 1).length];
+  if (next?.slots?.some((slot) => slot.startsWith('gen'))) return unit.noun.unit !== 'ks' || isMaterial(next.noun);
+  const precedingTokens = tokens.slice(Math.max(unitIndex - 4, 0), unitIndex);
+  const followsMaterial = precedingTokens.some(
+    ({ noun, verb }) => isMaterial(noun) || verb?.verbClass === 'consume' || verb?.verbClass === 'go',
+  );
+  return followsMaterial && tokens[unitIndex - 1]?.role !== 'preposition';
+}
+
+function parseQuantity(tokens: Token[], start: number): Parsed<Quantity> {
+  const qualifiers = takeWhile(tokens, start, (token, index) => {
+    const precedesNumber = tokens[index + 1]?.role === 'number';
+    return (
+      token.role === 'approximator' || (token.role === 'adjective' && precedesNumber && /(?:e|ch)$/.test(token.key))
+    );
+  });
+  const countIndex = start + qualifiers.length;
+  const spokenCount = hasRole(tokens[countIndex], 'number', 'quantifier') ? tokens[countIndex] : undefined;
+  const countEnd = countIndex + (spokenCount ? 1 : 0);
+  const unitModifiers = takeModifiers(tokens, countEnd);
+  const unitIndex = countEnd + unitModifiers.length;
+  const unit = tokens[unitIndex];
+  const count = spokenCount ?? (isImplicitQuantity(tokens, unitIndex) ? IMPLICIT_COUNT : undefined);
+
+  if (!count) return { result: { qualifiers: [], unitModifiers: [] }, end: start };
+  if (unit?.noun?.category === 'unit' || unit?.noun?.category === 'measure') {
+    return { result: { qualifiers, count, unitModifiers, unit }, end: unitIndex + 1 };
+  }
+  return { result: { qualifiers, count, unitModifiers: [] }, end: countEnd };
+}
+
+function parseHead(tokens: Token[], start: number, quantity: Quantity): Parsed<Pick<NounPhrase, 'modifiers' | 'head'>> {
+  const modifiers = takeModifiers(tokens, start);
+  const head = tokens[start + modifiers.length];
+  const slots = listAgreeingSlots(modifiers, head);
+  const fitsQuantity = quantity.unit
+    ? slots.some((slot) => slot.startsWith('gen')) && head?.noun?.category !== 'time'
+    : !quantity.count || isCounting(tokens, start - 1);
+  if (slots.length === 0 || !fitsQuantity) return { result: { modifiers: [] }, end: start };
+  return { result: { modifiers, head }, end: start + modifiers.length + 1 };
+}
+
+function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | undefined {
+  const preposition = tokens[start]?.role === 'preposition' ? tokens[start] : undefined;
+  const quantity = parseQuantity(tokens, start + (preposition ? 1 : 0));
+  const { result: nominal, end: headEnd } = parseHead(tokens, quantity.end, quantity.result);
+  const hasCount = quantity.result.count !== undefined;
+  let end = headEnd + countDetails(tokens, headEnd, nominal.head, hasCount);
+
+  if (preposition && end === start + 1) {
+    // The complement is a pronoun or a word without a noun reading: "na to", "na zajtra".
+    if (!hasRole(tokens[end], 'pronoun', 'clitic', 'timeAdverb', 'adjective', 'adverb', 'unknown')) return undefined;
+    end++;
+  }
+  if (end === start) return undefined;
+
+  const details = tokens.slice(headEnd, end);
+  const phrase: NounPhrase = {
+    role: 'nounPhrase',
+    preposition,
+    ...quantity.result,
+    ...nominal,
+    details,
+    slots: [],
+    cases: [],
+  };
+  return { result: resolveCases(phrase), end };
+}
+
+/** Groups prepositions, quantities, adjectives, nouns and grades into noun phrases. Other tokens stay. */
+export function parseNounPhrases(tokens: Token[]): Constituent[] {
+  const parts: Constituent[] = [];
+  for (let index = 0; index < tokens.length;) {
+    const parsed = parseNounPhrase(tokens, index);
+    parts.push(...(parsed ? [parsed.result] : tokens.slice(index, index + 1)));
+    index = parsed?.end ?? index + 1;
+  }
+  return parts;
+}

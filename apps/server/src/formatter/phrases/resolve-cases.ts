@@ -1,0 +1,52 @@
+import { normalizeText } from '@logbook/domain';
+import { declineAdjective } from '../morphology/decline-adjective';
+import { type Agreement, getCase, getCountedSlot, type GrammaticalCase, type Slot } from '../morphology/grammar';
+import type { Token } from '../words/token';
+import type { NounPhrase } from './noun-phrase';
+
+const CASES_WITHOUT_PREPOSITION: GrammaticalCase[] = ['nom', 'acc', 'ins', 'gen', 'dat'];
+
+export function isAgreeing(modifier: Token, agreement: Agreement): boolean {
+  const forms = modifier.spokenAdjective;
+  return !forms || normalizeText(declineAdjective(forms, agreement)) === modifier.key;
+}
+
+/** Returns the slots of the noun `head` with which all `modifiers` agree. */
+export function listAgreeingSlots(modifiers: Token[], head: Token | undefined): Slot[] {
+  const gender = head?.noun?.spoken.gender;
+  if (!gender || !head.slots) return [];
+  return head.slots.filter((slot) => modifiers.every((modifier) => isAgreeing(modifier, { gender, slot })));
+}
+
+/** Returns the cases in which `count` can count a noun that has one of `slots`. */
+export function listCountedCases(count: Token, slots: Slot[], cases = CASES_WITHOUT_PREPOSITION): GrammaticalCase[] {
+  const { value } = count;
+  // Speakers vary after a fraction or a compound numeral: "dva a pol kubíky", "dvadsaťdva vrecia".
+  const isAnyDirectForm = value === undefined || !Number.isInteger(value) || value > 20;
+  return cases.filter((name) => {
+    if (slots.includes(getCountedSlot(value ?? 0, name))) return true;
+    return isAnyDirectForm && ['nom', 'acc'].includes(name) && slots.some((slot) => /^gen|^nom\.pl/.test(slot));
+  });
+}
+
+/** Sets the cases and slots that the preposition, the count and the modifiers of `phrase` allow. */
+export function resolveCases(phrase: NounPhrase): NounPhrase {
+  const { preposition, count, unit, modifiers, head } = phrase;
+  const allowedCases = preposition?.cases ?? CASES_WITHOUT_PREPOSITION;
+  const headSlots = listAgreeingSlots(modifiers, head);
+  if (count) {
+    const countedCases = listCountedCases(count, unit?.slots ?? headSlots, allowedCases);
+    const isDirect = /\d/.test(count.text) && countedCases.includes('acc');
+    const cases = isDirect ? countedCases.filter((name) => name !== 'gen') : countedCases;
+    const genitiveSlots = headSlots.filter((slot) => getCase(slot) === 'gen');
+    return {
+      ...phrase,
+      cases: cases.length > 0 ? cases : allowedCases.slice(0, 2),
+      slots: unit && genitiveSlots.length > 0 ? genitiveSlots : headSlots,
+    };
+  }
+  if (!head) return { ...phrase, cases: allowedCases.slice(0, 1) };
+
+  const slots = allowedCases.flatMap((name) => headSlots.filter((slot) => getCase(slot) === name));
+  return { ...phrase, slots, cases: [...new Set(slots.map(getCase))] };
+}

@@ -1,0 +1,44 @@
+import { type Clause, hasWord, type VerbToken } from '../clauses/clause';
+import { VERB_SENSES } from '../lexicon/verb-senses';
+import { conjugateVerb } from '../morphology/conjugate-verb';
+import { isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+
+function describePhrase(role: string, { head, count, unit }: NounPhrase): string {
+  const isQuantity = count !== undefined && (!head || (head.noun?.category === 'unknown' && unit !== undefined));
+  return `${role}:${isQuantity ? 'quantity' : head?.noun?.category}:${head?.noun?.standard.forms['nom.sg']}`;
+}
+
+/** Describes the arguments of `clause` in the notation of the cues in `VERB_SENSES`. */
+function describeArguments(clause: Clause): string {
+  const isWeather = clause.finiteVerb?.verb.form === 'past.neuter' && !clause.subject && !hasWord(clause, 'sa');
+  if (isWeather && clause.objects.length === 0) return 'weather';
+
+  const instruments = clause.parts.filter(isNounPhrase).filter(({ cases }) => cases[0] === 'ins');
+  return [
+    ...(clause.subject ? [describePhrase(hasWord(clause, 'sa') ? 'object' : 'subject', clause.subject)] : []),
+    ...[...clause.objects, ...(clause.antecedent ? [clause.antecedent] : [])].map((phrase) =>
+      describePhrase('object', phrase),
+    ),
+    ...instruments.map((phrase) => describePhrase('instrument', phrase)),
+    ...(hasWord(clause, 'to', 'nic', 'vsetko', 'co') ? ['object:pronoun'] : []),
+    ...(clause.infinitive ? ['infinitive'] : []),
+  ].join(' ');
+}
+
+function chooseSense(token: VerbToken, clause: Clause): VerbToken {
+  const senses = VERB_SENSES.filter(([spokenVerbs]) => spokenVerbs.includes(token.verb.conjugation.infinitive));
+  const description = senses.length > 0 ? describeArguments(clause) : '';
+  const standardVerb = senses.find(([, cue]) => cue.test(description))?.[2];
+  return standardVerb ? { ...token, verb: { ...token.verb, conjugation: conjugateVerb(standardVerb) } } : token;
+}
+
+/** Replaces vague verbs by the standard verb for their arguments: "ťahať štuk" becomes "nanášať". */
+export function chooseVerbSenses<Result extends Clause>(clause: Result): Result {
+  const finiteVerb = clause.finiteVerb && chooseSense(clause.finiteVerb, clause);
+  const infinitive = clause.infinitive && chooseSense(clause.infinitive, clause);
+  const parts = clause.parts.map((part) => {
+    if (finiteVerb && part === clause.finiteVerb) return finiteVerb;
+    return infinitive && part === clause.infinitive ? infinitive : part;
+  });
+  return { ...clause, parts, finiteVerb, infinitive };
+}

@@ -1,0 +1,98 @@
+import { type Clause, hasWord } from '../clauses/clause';
+import type { Verb } from '../dictionary/reading';
+import { PRESENT_COPULA } from '../dictionary/verb-readings';
+import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
+import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
+import { isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { getObjectAgreement } from './get-object-agreement';
+import { COPULA, createPassive, formatVerb, type Predicate } from './predicate';
+
+const PLURAL: Agreement = { gender: 'animate', slot: 'nom.pl' };
+const REMAIN = conjugateVerb('zostávať');
+
+const IMPERSONAL_MODALS: Partial<Record<string, string>> = {
+  musieť: 'potrebné',
+  potrebovať: 'potrebné',
+  môcť: 'možné',
+  vedieť: 'možné',
+  smieť: 'dovolené',
+};
+
+/** The fallback for a verb without an impersonal form: "zliezli sme" becomes "pracovníci zliezli". */
+function createWorkerPredicate(verb: Verb): Predicate {
+  if (/plural|1pl/.test(verb.form)) return { subject: 'pracovníci', text: formatVerb(verb, PLURAL) };
+  const isFeminine = verb.form === 'past.feminine';
+  const text = formatVerb(verb, { gender: isFeminine ? 'feminine' : 'animate', slot: 'nom.sg' });
+  return { subject: isFeminine ? 'pracovníčka' : 'pracovník', text };
+}
+
+/** "musíme" becomes "je potrebné", and "potrebujeme piesok" becomes "je potrebné zabezpečiť piesok". */
+function findModalPredicate({ infinitive }: Clause, verb: Verb): Predicate | undefined {
+  const isNeed = [verb, infinitive?.verb].findLast(Boolean)?.spokenInfinitive === 'potrebovať';
+  const copula = formatVerb(verb, IMPERSONAL_AGREEMENT, verb.verbClass === 'be' ? COPULA : PRESENT_COPULA);
+  if (isNeed) return { text: `${copula} potrebné zabezpečiť`, includesInfinitive: true };
+  const adjective = IMPERSONAL_MODALS[verb.spokenInfinitive];
+  return adjective && infinitive ? { text: `${copula} ${adjective}` } : undefined;
+}
+
+/** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */
+function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
+  const words = clause.parts.flatMap((part) => (isNounPhrase(part) ? [...part.qualifiers, ...part.modifiers] : [part]));
+  const isResult = words.some(({ key, sourceVerbClass }) => sourceVerbClass !== undefined || key.startsWith('hotov'));
+  const isSupply = clause.objects.some(
+    ({ head, count }) =>
+      count !== undefined ||
+      !['general', 'part', 'unknown'].includes(head?.noun?.category ?? '') ||
+      'unstocked' in (head?.noun?.standard.options ?? {}),
+  );
+  if (!isResult && isSupply && !verb.isNegated && hasWord(clause, 'este', 'len', 'iba')) {
+    return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
+  }
+  const copula = formatVerb(verb, agreement, PRESENT_COPULA);
+  return { text: isSupply && !isResult ? `${copula} k dispozícii` : copula, promotesObjects: true };
+}
+
+function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
+  if (verb.spokenInfinitive === 'stáť') return { subject: 'práce', text: formatVerb(verb, PLURAL) };
+  const hasComplement =
+    clause.objects.length > 0 ||
+    clause.parts.some(
+      (part) => part.role === 'pronoun' || (isNounPhrase(part) && /^so?$/.test(part.preposition?.key ?? '')),
+    );
+  if (hasComplement || !/^(?:zač|s?konč)/.test(verb.conjugation.infinitive)) return undefined;
+  return { subject: 'práce', text: formatVerb(verb, PLURAL), isReflexive: true };
+}
+
+/** Returns the impersonal predicate for a clause in the first person. */
+export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicate {
+  const agreement = getObjectAgreement(clause);
+  const reflexivePassive = { text: formatVerb(verb, agreement), isReflexive: true, promotesObjects: true };
+  const specialPredicate =
+    findModalPredicate(clause, verb) ?? (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
+  if (specialPredicate) return specialPredicate;
+  if (hasWord(clause, 'sa') || verb.spokenInfinitive === 'chcieť') return createWorkerPredicate(verb);
+
+  // A reflexive passive with a person reads as a true reflexive: "zavolal sa statik".
+  const hasNamedObject = clause.parts.some(
+    (part) =>
+      isNounPhrase(part) &&
+      isPerson(part) &&
+      !part.head &&
+      !part.preposition &&
+      /[au]$/.test(part.details[0]?.key ?? ''),
+  );
+  if (hasNamedObject) return createWorkerPredicate(verb);
+  if (isPerson(clause.objects[0] ?? clause.antecedent) && verb.verbClass !== 'have') {
+    return clause.infinitive || verb.conjugation.participle === ''
+      ? createWorkerPredicate(verb)
+      : createPassive(verb, agreement);
+  }
+
+  if (clause.infinitive && !isPastForm(verb.form) && (verb.verbClass === 'go' || verb.verbClass === 'be')) {
+    return { ...reflexivePassive, text: formatVerb(verb, agreement, COPULA) };
+  }
+  if (verb.verbClass === 'have' && !clause.infinitive) return createPossessionPredicate(clause, verb, agreement);
+  return ['arrive', 'go', 'remain', 'personal', 'be'].includes(verb.verbClass)
+    ? createWorkerPredicate(verb)
+    : reflexivePassive;
+}

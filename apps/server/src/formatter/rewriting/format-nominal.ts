@@ -1,0 +1,25 @@
+import { normalizeText } from '@logbook/domain';
+import type { Term } from '../dictionary/reading';
+import { declineAdjective } from '../morphology/decline-adjective';
+import { createSlot, getCase, type Slot } from '../morphology/grammar';
+import type { Token } from '../words/token';
+
+function formatHead(head: Token, term: Term, slot: Slot): string {
+  const form = term.forms[slot];
+  const isSpokenVariant = term === head.noun?.spoken && head.slots?.includes(slot) === true;
+  const restoresDiacritics = head.noun?.category !== 'unknown' && normalizeText(form) === head.key;
+  return isSpokenVariant && !restoresDiacritics ? head.text : form;
+}
+
+/** Formats `modifiers` and the noun `head`, written as `term`, in `slot`. */
+export function formatNominal(modifiers: Token[], head: Token | undefined, term: Term | undefined, slot: Slot): string {
+  if (!head || !term) return '';
+  const headText = term.options.symbol ?? formatHead(head, term, slot);
+  const agreement = { gender: term.gender, slot: 'plural' in term.options ? createSlot(getCase(slot), true) : slot };
+  const headWords = headText.split(' ');
+  const modifierWords = modifiers
+    .map(({ adjective, text }) => (adjective ? declineAdjective(adjective, agreement) : text))
+    // The standard term can contain a spoken modifier: "minerálna vata" becomes "minerálna vlna".
+    .filter((word) => !headWords.includes(word));
+  return [...modifierWords, headText].join(' ');
+}

@@ -1,0 +1,86 @@
+import { isPluralTerm } from '../clauses/agreement';
+import { createSlot, getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
+import { hasCategory, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import type { Token } from '../words/token';
+import { formatNominal } from './format-nominal';
+import { findSize } from './format-size';
+
+const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna', neuter: 'jedno' };
+
+/** The short form of a preposition, its vocalised form, and the start of a word that needs the latter. */
+const VOCALIZED_PREPOSITIONS: [string, string, RegExp][] = [
+  ['v', 'vo', /^[vf]/],
+  ['z', 'zo', /^[szšž]/],
+  ['s', 'so', /^[szšž]/],
+  ['k', 'ku', /^[kg]/],
+];
+
+function formatPreposition({ preposition, head }: NounPhrase, nextWords: string): string {
+  const forms = VOCALIZED_PREPOSITIONS.find(([short, vocalized]) =>
+    [short, vocalized].includes(preposition?.key ?? ''),
+  );
+  if (!forms || head?.noun?.written === head?.noun?.spoken) return preposition?.text ?? '';
+  const [short, vocalized, trigger] = forms;
+  return trigger.test(nextWords) ? vocalized : short;
+}
+
+/** Returns the slot of `counted`, the noun directly after the count of `phrase`. */
+function getSlotAfterCount({ count, cases: [phraseCase = 'nom'] }: NounPhrase, counted: Token): Slot {
+  const slot = getCountedSlot(count?.value ?? 0, phraseCase);
+  const isDigits = /\d/.test(count?.text ?? '');
+  if (isDigits || counted.slots?.includes(slot)) return slot;
+  return counted.slots?.find((spoken) => (count?.value ? isPluralSlot(spoken) : spoken.startsWith('gen'))) ?? slot;
+}
+
+/** Returns whether pieces of a mass noun are counted: "20 roxorov" becomes "20 ks betonárskej výstuže". */
+function needsPieceUnit({ count, unit, head }: NounPhrase): boolean {
+  return count?.value !== undefined && !unit && 'mass' in (head?.noun?.written.options ?? {});
+}
+
+function getHeadSlot(phrase: NounPhrase, head: Token): Slot {
+  const isPlural = head.noun !== undefined && isPluralTerm(phrase, head.noun.written);
+  if (phrase.unit || needsPieceUnit(phrase)) return createSlot('gen', isPlural);
+  if (phrase.count) return getSlotAfterCount(phrase, head);
+  const [phraseCase] = phrase.cases;
+  return phraseCase ? createSlot(phraseCase, isPlural) : (head.slots?.[0] ?? 'nom.sg');
+}
+
+function formatCount(phrase: NounPhrase): string {
+  const { count, unit, head, unitModifiers, cases } = phrase;
+  if (!count) return '';
+  if (needsPieceUnit(phrase)) return `${count.text} ks`;
+  if (count.key === 'pol' && (hasCategory(phrase, 'time') || !unit)) return count.key;
+  if (
+    count.key === '' &&
+    (unitModifiers.length > 0 || !cases.some(isDirectCase)) &&
+    !unit?.noun?.written.options.symbol
+  )
+    return '';
+  if (unit || !count.key.startsWith('jed') || count.value !== 1) return count.text;
+
+  const gender = head?.noun?.written.gender;
+  if (!gender) return count.key;
+  return gender === 'feminine' && cases[0] === 'acc' ? 'jednu' : ONE_BY_GENDER[gender];
+}
+
+function formatDetail(token: Token, phrase: NounPhrase): string {
+  const size = hasCategory(phrase, 'time', 'person') ? undefined : findSize(token, phrase.head?.noun?.standard);
+  return size ? size.label + size.value : (token.noun?.standard.tail ?? token.text);
+}
+
+/** Formats `phrase` in its first case, with standard terms, digits and unit symbols. */
+export function formatNounPhrase(phrase: NounPhrase): string {
+  const { unit, head, attribute } = phrase;
+  const sizes = phrase.modifiers.filter(({ role }) => role === 'size' && isMaterialPhrase(phrase));
+  const modifiers = phrase.modifiers.filter((modifier) => !sizes.includes(modifier));
+  const words = [
+    ...phrase.qualifiers.map(({ text }) => text),
+    formatCount(phrase),
+    unit && formatNominal(phrase.unitModifiers, unit, unit.noun?.written, getSlotAfterCount(phrase, unit)),
+    head && formatNominal(modifiers, head, head.noun?.written, getHeadSlot(phrase, head)),
+    ...[...phrase.details, ...sizes].map((token) => formatDetail(token, phrase)),
+    attribute && formatNounPhrase(attribute),
+  ];
+  const text = words.filter(Boolean).join(' ');
+  return `${formatPreposition(phrase, text)} ${text}`.trim();
+}

@@ -1,0 +1,76 @@
+import { capitalizeText } from '@logbook/domain';
+import { isConjunction, type Segment } from '../clauses/clause';
+import { type Constituent, hasKey, hasRole, isNounPhrase } from '../phrases/noun-phrase';
+import { formatNounPhrase } from './format-noun-phrase';
+
+/** From this many clauses on, a spoken "a" starts a new sentence. */
+const MAX_CLAUSE_COUNT = 3;
+
+function formatConstituent(part: Constituent): string {
+  if (isNounPhrase(part)) return formatNounPhrase(part);
+  return part.verb ? (part.verb.isNegated ? 'ne' : '') + part.verb.conjugation[part.verb.form] : part.text;
+}
+
+function isAttached(part: Constituent): boolean {
+  if (!isNounPhrase(part)) return part.role === 'comma' || part.isAttached === true;
+  const words = [
+    part.preposition,
+    ...part.qualifiers,
+    part.count,
+    part.unit,
+    ...part.modifiers,
+    part.head,
+    ...part.details,
+  ];
+  return words.find(Boolean)?.isAttached === true;
+}
+
+function formatParts(parts: Constituent[]): string {
+  return parts
+    .map((part) => (isAttached(part) ? '' : ' ') + formatConstituent(part))
+    .join('')
+    .trim();
+}
+
+/** Returns the text that joins `next` to `sentence`, or `undefined` when `next` starts a sentence. */
+function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean): string | undefined {
+  const punctuation = sentence.at(-1)?.punctuation;
+  if (punctuation?.role === 'terminator') return undefined;
+  if (punctuation && (isPunctuated || punctuation.text !== ',')) return `${punctuation.text} `;
+
+  const [first] = next.parts;
+  if (hasRole(sentence.at(-1)?.parts.at(-1), 'symbol')) return first && isAttached(first) ? '' : ' ';
+  if (hasRole(first, 'coordinator'))
+    return isPunctuated || sentence.length < MAX_CLAUSE_COUNT || !hasRole(next.parts[1], 'timeAdverb')
+      ? ' '
+      : undefined;
+  const awaitsMainClause =
+    sentence.length === 1 && hasKey(sentence[0]?.parts[0], 'ked', 'ak', 'kym', 'kedze', 'pokial', 'hoci');
+  return isConjunction(first) || hasRole(first, 'preposition', 'clitic') || awaitsMainClause ? ', ' : undefined;
+}
+
+/**
+ * Joins `segments` into capitalised sentences. A comma between two independent clauses stays when the transcript
+ * `isPunctuated` with full stops, and otherwise ends the sentence.
+ */
+export function formatText(segments: Segment[], isPunctuated: boolean): string {
+  const sentences: string[] = [];
+  let sentence: Segment[] = [];
+  let text = '';
+  for (const [index, segment] of segments.entries()) {
+    const dropsConjunction = sentence.length === 0 && hasKey(segment.parts[0], 'a');
+    text += formatParts(segment.parts.slice(dropsConjunction ? 1 : 0));
+    sentence.push(segment);
+
+    const next = segments[index + 1];
+    const separator = next && findSeparator(sentence, next, isPunctuated);
+    if (separator === undefined) {
+      const terminator = segment.punctuation?.text.includes('?') ? '?' : '.';
+      sentences.push(capitalizeText(text.replace(/\.$/, '')) + terminator);
+      [sentence, text] = [[], ''];
+    } else {
+      text += separator;
+    }
+  }
+  return sentences.join(' ');
+}

@@ -1,0 +1,42 @@
+import type { Verb } from '../dictionary/reading';
+import { PRESENT_COPULA } from '../dictionary/verb-readings';
+import { conjugateVerb, type Conjugation, getAgreeingForm, isPastForm } from '../morphology/conjugate-verb';
+import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
+import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
+
+/** The replacement of a clause's finite verb. */
+export interface Predicate {
+  text: string;
+  /** Whether the clause needs the reflexive "sa". */
+  isReflexive?: boolean;
+  /** Whether the objects become the nominative subject. */
+  promotesObjects?: boolean;
+  /** Whether `text` also replaces the infinitive. */
+  includesInfinitive?: boolean;
+  /** A subject to insert, for a verb without an impersonal form. */
+  subject?: string;
+}
+
+export const COPULA = conjugateVerb('byť');
+
+/** Conjugates `conjugation` for `agreement` in the tense and the polarity of `verb`. */
+export function formatVerb(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): string {
+  const text = conjugation[getAgreeingForm(agreement, isPastForm(verb.form))];
+  if (!verb.isNegated) return text;
+  return conjugation === PRESENT_COPULA && !isPastForm(verb.form) ? `nie ${text}` : `ne${text}`;
+}
+
+export function formatParticiple({ participle }: Conjugation, agreement: Agreement): string {
+  return declineAdjective(
+    createAdjectiveForms(participle),
+    agreement.slot === 'gen.sg' ? IMPERSONAL_AGREEMENT : agreement,
+  );
+}
+
+/** Returns the passive of `conjugation` in the tense of `verb`: "boli dodané", "nebude dodaný". */
+export function createPassive(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): Predicate {
+  return {
+    text: `${formatVerb(verb, agreement, COPULA)} ${formatParticiple(conjugation, agreement)}`,
+    promotesObjects: true,
+  };
+}

@@ -1,0 +1,113 @@
+import { getAgreement } from '../clauses/agreement';
+import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord } from '../clauses/clause';
+import type { Verb } from '../dictionary/reading';
+import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
+import type { Agreement } from '../morphology/grammar';
+import {
+  hasCategory,
+  hasKey,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPerson,
+  isTimeExpression,
+  type NounPhrase,
+  selectCase,
+} from '../phrases/noun-phrase';
+import { canBeSubject } from '../clauses/agreement';
+import { getObjectAgreement } from './get-object-agreement';
+import { COPULA, createPassive, formatParticiple, formatVerb, type Predicate } from './predicate';
+
+const DELIVER = conjugateVerb('dodať');
+const CONSUME = conjugateVerb('spotrebovať');
+
+/** Returns the passive of a subjectless plural: "doviezli nám 4 palety" becomes "boli dodané 4 palety". */
+export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): Predicate | undefined {
+  const agreement = getObjectAgreement(clause);
+  const hasObject =
+    clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'nic', 'vsetko');
+  if (!hasObject) return undefined;
+
+  const mainVerb = clause.infinitive?.verb ?? verb;
+  const conjugation =
+    /(?:viezť|niesť|dodať)$/.test(mainVerb.conjugation.infinitive) && mainVerb.verbClass === 'deliver'
+      ? DELIVER
+      : mainVerb.conjugation;
+  if (verb.verbClass === 'have') {
+    if (!clause.infinitive)
+      return isPastForm(verb.form)
+        ? { text: `${formatVerb(verb, agreement, COPULA)} k dispozícii`, promotesObjects: true }
+        : undefined;
+    if (conjugation.participle === '') return undefined;
+    const text = `${formatVerb(verb, agreement)} byť ${formatParticiple(conjugation, agreement)}`;
+    return { text, promotesObjects: true, includesInfinitive: true };
+  }
+  if (clause.infinitive || conjugation.participle === '') return undefined;
+  if (conjugation === DELIVER || isPerson(clause.objects[0] ?? clause.antecedent) || hasWord(clause, 'nam'))
+    return createPassive(verb, agreement, conjugation);
+  return { text: formatVerb(verb, agreement), isReflexive: true, promotesObjects: true };
+}
+
+/** Returns whether "ísť" or "bežať" says that a machine was running, not that it travelled. */
+function isMachineRunning(clause: ClassifiedClause, verb: Verb): boolean {
+  const hasDestination = clause.parts.some(
+    (part) =>
+      isNounPhrase(part) &&
+      hasKey(part.preposition, 'do', 'na', 'po', 'k') &&
+      !isTimeExpression(part) &&
+      !hasCategory(part, 'machine') &&
+      !part.cases.includes('loc'),
+  );
+  return (
+    ['ísť', 'bežať'].includes(verb.spokenInfinitive) &&
+    isPastForm(verb.form) &&
+    !hasDestination &&
+    !clause.infinitive &&
+    !hasWord(clause, 'prec')
+  );
+}
+
+function findMaterialPredicate(
+  clause: ClassifiedClause,
+  verb: Verb,
+  subject: NounPhrase,
+  agreement: Agreement,
+): Predicate | undefined {
+  if (
+    !isMaterialPhrase(subject) &&
+    !subject.unit?.noun?.unit &&
+    !(subject.count && !subject.head && /\d/.test(subject.count.text))
+  )
+    return undefined;
+  const ranOut = clause.status === 'remaining' && verb.verbClass === 'arrive';
+  if (
+    ranOut ||
+    (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !hasWord(clause, 'spat', 'naspat', 'prec'))
+  ) {
+    return { text: formatVerb(verb, agreement, CONSUME), isReflexive: true };
+  }
+  if (verb.verbClass === 'have' && clause.infinitive?.verb.verbClass === 'arrive') {
+    return {
+      text: `${formatVerb(verb, agreement)} byť ${formatParticiple(DELIVER, agreement)}`,
+      includesInfinitive: true,
+    };
+  }
+  return verb.verbClass === 'arrive' ? { text: createPassive(verb, agreement, DELIVER).text } : undefined;
+}
+
+/** Returns the agreement of the subject of `clause` as it is written, which can differ in gender from the slang. */
+export function findSubjectAgreement({ subject, finiteVerb }: ClassifiedClause): Agreement | undefined {
+  if (!subject || !finiteVerb || (!subject.head && !subject.count)) return undefined;
+  const agreement = getAgreement(selectCase(subject, 'nom'), 'written');
+  return canBeSubject(subject, finiteVerb.verb) ? agreement : { ...agreement, slot: 'nom.pl' };
+}
+
+/** Returns the predicate for a clause with a subject: "išlo 9 roliek" becomes "spotrebovalo sa 9 roliek". */
+export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): Predicate | undefined {
+  const agreement = findSubjectAgreement(clause);
+  if (!clause.subject || !agreement || verb.spokenInfinitive === 'treba') return undefined;
+  if (hasCategory(clause.subject, 'machine') && isMachineRunning(clause, verb)) {
+    return { text: `${formatVerb(verb, agreement, COPULA)} v prevádzke` };
+  }
+  return findMaterialPredicate(clause, verb, clause.subject, agreement) ?? { text: formatVerb(verb, agreement) };
+}

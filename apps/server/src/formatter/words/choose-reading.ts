@@ -1,0 +1,50 @@
+import { listReadings } from '../dictionary/dictionary';
+import type { Reading } from '../dictionary/reading';
+import { HOMONYMS } from '../lexicon/homonyms';
+import { getCase } from '../morphology/grammar';
+import { joinKeys, type Token } from './token';
+
+const CONTEXT_WORD_COUNT = 12;
+
+function findHomonymSense(candidates: readonly Reading[], tokens: Token[], index: number): Reading | undefined {
+  const senses = candidates.map(({ noun }) => HOMONYMS.get(noun?.spoken.forms['nom.sg'] ?? '')).find(Boolean);
+  if (!senses) return undefined;
+
+  const wordsBefore = joinKeys(tokens, index - CONTEXT_WORD_COUNT, index);
+  const context = `${wordsBefore} @${joinKeys(tokens, index, index + CONTEXT_WORD_COUNT)}`;
+  const [term] = senses.find(([, cue]) => cue?.test(context) ?? true) ?? [];
+  return candidates.find(({ noun }) => noun?.standard.forms['nom.sg'] === term);
+}
+
+/** Scores how well `reading` fits between the tagged `previous` token and the readings of the next word. */
+function calculateScore(reading: Reading, previous: Token | undefined, nextReadings: readonly Reading[]): number {
+  const precedesNominal = nextReadings.some(({ role }) => role === 'noun' || role === 'adjective');
+  const isInsidePhrase =
+    previous?.role === 'preposition' || previous?.role === 'adjective' || previous?.role === 'number';
+  if (reading.verb) {
+    if (previous?.role === 'preposition') return -2;
+    const isBesideAuxiliary = [previous, nextReadings[0]].some((word) => word?.role === 'auxiliary');
+    if (reading.verb.form === 'present.1sg') return -1;
+    return isBesideAuxiliary && reading.verb.form === 'past.plural' ? 3 : 0;
+  }
+  if (reading.adjective) return precedesNominal && isInsidePhrase ? 1 : 0;
+  if (!reading.slots) return 0;
+
+  const expectedCases = previous?.cases ?? (previous?.noun?.unit ? ['gen'] : ['nom', 'acc', 'ins', 'gen']);
+  if (!reading.slots.some((slot) => expectedCases.includes(getCase(slot)))) return -1;
+  return isInsidePhrase ? 2 : 0;
+}
+
+/** Chooses among the `candidates` for the word at `index`. A tie goes to the first in lexicon order. */
+export function chooseReading(candidates: readonly Reading[], tokens: Token[], index: number): Reading | undefined {
+  if (candidates.length <= 1) return candidates[0];
+
+  const nextReadings = listReadings(tokens[index + 1]?.key ?? '');
+  const scores = candidates.map((candidate) => calculateScore(candidate, tokens[index - 1], nextReadings));
+  const reading = findHomonymSense(candidates, tokens, index) ?? candidates[scores.indexOf(Math.max(...scores))];
+  if (!reading?.noun) return reading;
+
+  // Without diacritics, several spellings of one noun fit: "okna" and "okná".
+  const slots = candidates.flatMap((candidate) => (candidate.noun === reading.noun ? (candidate.slots ?? []) : []));
+  return { ...reading, slots };
+}

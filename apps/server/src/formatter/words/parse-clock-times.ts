@@ -1,0 +1,70 @@
+import { listReadings } from '../dictionary/dictionary';
+import { HOUR_ORDINALS } from '../lexicon/numerals';
+import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+
+const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
+const LAST_AFTERNOON_HOUR = 5;
+
+/** Decides between morning and afternoon from the adjacent words and from usual working hours. */
+function isAfternoon(hour: number, wordsBefore: string, wordAfter: string): boolean {
+  if (hour >= 12 || /\b(?:rano|noci) \w+$/.test(wordsBefore)) return false;
+  if (wordAfter === 'vecer' || /\b(?:vecer|popoludni) \w+$/.test(wordsBefore)) return true;
+  const isEndOfWork = /\bdo$|konc|odis/.test(wordsBefore);
+  if (isEndOfWork) return hour <= LAST_AFTERNOON_HOUR + 2;
+  return hour <= LAST_AFTERNOON_HOUR && !(hour >= 4 && wordAfter === 'rano');
+}
+
+/** Returns whether the ordinal modifies `token`, as in "do druhej izby". */
+function isModifiedNoun(preposition: string, token: Token | undefined): boolean {
+  const cases = listReadings(preposition)[0]?.cases ?? [];
+  return listReadings(token?.key ?? '').some(
+    ({ noun, slots }) =>
+      noun?.spoken.gender === 'feminine' &&
+      ['general', 'part', 'unit'].includes(noun.category) &&
+      cases.some((name) => name !== 'acc' && slots?.includes(`${name}.sg`)),
+  );
+}
+
+function findMinutes(tokens: Token[], index: number): number | undefined {
+  const { role, value = 0 } = tokens[index] ?? {};
+  const countsNoun = listReadings(tokens[index + 1]?.key ?? '').some(({ slots }) => slots?.includes('gen.pl'));
+  return role === 'number' && value >= 10 && value < 60 && value % 5 === 0 && !countsNoun ? value : undefined;
+}
+
+function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined {
+  const preposition = tokens[start - 1]?.key ?? '';
+  if (!TIME_PREPOSITION.test(preposition)) return undefined;
+
+  const isHalf = tokens[start]?.key === 'pol';
+  let end = start + (isHalf ? 2 : 1);
+  const ordinal = HOUR_ORDINALS.indexOf(tokens[end - 1]?.key.replace(/ou$/, 'ej') ?? '') + 1;
+  if (ordinal === 0 || (!isHalf && isModifiedNoun(preposition, tokens[end]))) return undefined;
+
+  const minutes = isHalf ? undefined : findMinutes(tokens, end);
+  if (minutes !== undefined || /^hodin(?:e|y|ou)$/.test(tokens[end]?.key ?? '')) end++;
+
+  const hour = isHalf ? ordinal - 1 : ordinal;
+  const offset = isAfternoon(ordinal, joinKeys(tokens, start - 4, start), tokens[end]?.key ?? '') ? 12 : 0;
+  const text = `${hour + offset}.${isHalf ? 30 : (minutes ?? '00')} h`;
+  return { tokens: [createToken(text, 'clockTime')], length: end - start };
+}
+
+function matchDigitalTime(tokens: Token[], index: number): TokenMatch | undefined {
+  const { role, text = '' } = tokens[index] ?? {};
+  const hasHourWord = /^(?:h|hod\.?|hodine)$/.test(tokens[index + 1]?.key ?? '');
+  const hasPreposition = TIME_PREPOSITION.test(tokens[index - 1]?.key ?? '');
+  const isTime = role === 'clockTime' ? hasPreposition || hasHourWord : hasHourWord && /^\d+\.\d\d$/.test(text);
+  if (!isTime) return undefined;
+  return { tokens: [createToken(`${text.replace(':', '.')} h`, 'clockTime')], length: hasHourWord ? 2 : 1 };
+}
+
+/** Converts clock times to the form "8.30 h". A range has one symbol: "od 7.00 do 15.30 h". */
+export function parseClockTimes(tokens: Token[]): Token[] {
+  return replaceMatches(tokens, (index) => matchDigitalTime(tokens, index) ?? matchClockTime(tokens, index)).map(
+    (token, index, result) => {
+      const startsRange =
+        token.role === 'clockTime' && result[index + 1]?.key === 'do' && result[index + 2]?.role === 'clockTime';
+      return startsRange ? { ...token, text: token.text.replace(' h', '') } : token;
+    },
+  );
+}

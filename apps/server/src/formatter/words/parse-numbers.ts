@@ -1,0 +1,116 @@
+import { formatNumber } from '@logbook/domain';
+import { listReadings } from '../dictionary/dictionary';
+import { FRACTIONS, INFLECTED_NUMERALS, NUMERAL_MORPHEMES, SIZE_STEMS } from '../lexicon/numerals';
+import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+
+interface NumberMatch {
+  value: number;
+  length: number;
+}
+
+const MORPHEMES = Object.keys(NUMERAL_MORPHEMES).sort((left, right) => right.length - left.length);
+const MORPHEME_PATTERN = new RegExp(MORPHEMES.join('|'), 'gy');
+const MAX_NUMERAL_LENGTH = 50;
+
+function parseCardinal(key: string): number | undefined {
+  const morphemes = key.match(MORPHEME_PATTERN);
+  if (morphemes?.join('') !== key || key.length > MAX_NUMERAL_LENGTH) return undefined;
+
+  return morphemes.reduce((total, morpheme) => {
+    const value = NUMERAL_MORPHEMES[morpheme] ?? 0;
+    const multiplier = total % 1000;
+    return value < 100 ? total + value : total - multiplier + Math.max(multiplier, 1) * value;
+  }, 0);
+}
+
+/** Returns whether `next` continues the numeral `value`, as in "sto päťdesiat" and "dve sto". */
+function canContinueCardinal(value: number, next: number): boolean {
+  if (next === 1000 || (next === 100 && value < 10)) return value < 1000;
+  return value >= 20 && next > 0 && value % 10 ** String(next).length === 0;
+}
+
+function matchInteger(tokens: Token[], start: number): NumberMatch | undefined {
+  const first = tokens[start];
+  if (first?.value !== undefined) return { value: first.value, length: 1 };
+
+  let match: NumberMatch | undefined;
+  for (let end = start + 1; end <= tokens.length; end++) {
+    const next = parseCardinal(tokens[end - 1]?.key ?? '');
+    if (next === undefined || (match && !canContinueCardinal(match.value, next))) break;
+    match = { value: parseCardinal(joinKeys(tokens, start, end).replaceAll(' ', '')) ?? next, length: end - start };
+  }
+  return match;
+}
+
+function matchNumber(tokens: Token[], start: number): NumberMatch | undefined {
+  const fraction = FRACTIONS.get(tokens[start]?.key ?? '');
+  const integer = matchInteger(tokens, start);
+  if (!integer) return fraction ? { value: fraction, length: 1 } : undefined;
+
+  const end = start + integer.length;
+  if (joinKeys(tokens, end, end + 2) === 'a pol') return { value: integer.value + 0.5, length: integer.length + 2 };
+
+  const decimals = /^cel(?:a|e|ych)$/.test(tokens[end]?.key ?? '') ? matchInteger(tokens, end + 1) : undefined;
+  const value = Number(`${integer.value}.${decimals?.value}`);
+  return decimals && value > 0 ? { value, length: integer.length + 1 + decimals.length } : integer;
+}
+
+function createNumberToken(value: number, key = String(value)): Token {
+  return { role: 'number', text: formatNumber(value, 'sk').replace(/\s/g, ''), key, value };
+}
+
+function isUnitWord(token: Token | undefined): boolean {
+  return listReadings(token?.key ?? '').some(({ noun }) => noun && ['unit', 'measure', 'time'].includes(noun.category));
+}
+
+/** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať". */
+function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch | undefined {
+  const unit = tokens[index];
+  if (!unit || !isUnitWord(unit)) return undefined;
+  if (joinKeys(tokens, index + 1, index + 3) === 'a pol' && !isUnitWord(tokens[index + 3])) {
+    return { tokens: [createNumberToken(count + 0.5), unit], length: 3 };
+  }
+
+  const centimetres = /^met(?:er|re)$/.test(unit.key) ? parseCardinal(tokens[index + 1]?.key ?? '') : undefined;
+  if (!centimetres || centimetres < 10 || centimetres > 99 || isUnitWord(tokens[index + 2])) return undefined;
+  return { tokens: [createNumberToken(count + centimetres / 100), unit], length: 2 };
+}
+
+/** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
+function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
+  const first = matchNumber(tokens, index);
+  const firstToken = tokens[index];
+  if (!first || !firstToken) return undefined;
+
+  const end = index + first.length;
+  const isWrittenInDigits = first.length === 1 && firstToken.role === 'number';
+  const number = isWrittenInDigits ? firstToken : createNumberToken(first.value, joinKeys(tokens, index, end));
+  const operator = tokens[end]?.key ?? '';
+  const second = /^(?:krat|x|×|na|lomeno)$/.test(operator) ? matchNumber(tokens, end + 1) : undefined;
+  if (second && (operator !== 'na' || second.value >= 5)) {
+    const text = [number.text, createNumberToken(second.value).text].join(operator === 'lomeno' ? '/' : ' × ');
+    return { tokens: [createToken(text, 'code')], length: first.length + 1 + second.length };
+  }
+
+  const unitMatch = matchLeadingUnit(tokens, end, first.value);
+  return { tokens: unitMatch?.tokens ?? [number], length: first.length + (unitMatch?.length ?? 0) };
+}
+
+/** Matches a numeral that stays a word: "traja", "dvoch", "dvanástka". */
+function matchInflectedNumeral(token: Token | undefined): TokenMatch | undefined {
+  if (!token) return undefined;
+  const count = INFLECTED_NUMERALS.get(token.key);
+  if (count) return { tokens: [{ ...token, role: 'number', value: count }], length: 1 };
+
+  const stem = /^(.+)k(?:[auye]|ou|ami)$/.exec(token.key)?.[1];
+  const size = stem && parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
+  return size ? { tokens: [{ ...token, role: 'size', value: size }], length: 1 } : undefined;
+}
+
+/** Converts number words to `number`, `size` and dimension tokens. */
+export function parseNumbers(tokens: Token[]): Token[] {
+  return replaceMatches(
+    tokens,
+    (index) => matchNumeral(tokens, index) ?? matchLeadingUnit(tokens, index) ?? matchInflectedNumeral(tokens[index]),
+  );
+}

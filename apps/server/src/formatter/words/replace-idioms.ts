@@ -1,0 +1,39 @@
+import { normalizeText } from '@logbook/domain';
+import { splitLines, splitWords } from '../dictionary/parse-entries';
+import { FILLERS, IDIOMS } from '../lexicon/idioms';
+import { replaceMatches, type Token } from './token';
+import { tokenize } from './tokenize';
+
+interface Idiom {
+  /** The accepted spellings at each position. */
+  pattern: Set<string>[];
+  tokens: Token[];
+}
+
+function parseIdiom(line: string): Idiom {
+  const [source = '', replacement = ''] = line.split(' > ');
+  const pattern = splitWords(source).map((words) => new Set([...words.split('|'), ...normalizeText(words).split('|')]));
+  return { pattern, tokens: tokenize(replacement) };
+}
+
+function indexIdioms(): Map<string, Idiom[]> {
+  const idioms = splitLines(`${IDIOMS};${FILLERS}`).map(parseIdiom);
+  const idiomsByWord = new Map<string, Idiom[]>();
+  for (const idiom of idioms.sort((left, right) => right.pattern.length - left.pattern.length)) {
+    for (const word of idiom.pattern[0] ?? []) idiomsByWord.set(word, [...(idiomsByWord.get(word) ?? []), idiom]);
+  }
+  return idiomsByWord;
+}
+
+const IDIOMS_BY_FIRST_WORD = indexIdioms();
+
+/** Removes fillers and swearing, and replaces uninflected slang, fixed phrases and spoken punctuation. */
+export function replaceIdioms(tokens: Token[]): Token[] {
+  const words = tokens.map((token) => token.text.toLowerCase());
+  return replaceMatches(tokens, (index) => {
+    const idiom = IDIOMS_BY_FIRST_WORD.get(words[index] ?? '')?.find(({ pattern }) =>
+      pattern.every((spellings, offset) => spellings.has(words[index + offset] ?? '')),
+    );
+    return idiom && { tokens: idiom.tokens, length: idiom.pattern.length };
+  });
+}

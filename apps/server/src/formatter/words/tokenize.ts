@@ -1,0 +1,46 @@
+import { parseQuantity } from '@logbook/domain';
+import type { Role } from '../dictionary/reading';
+import { ABBREVIATIONS } from '../lexicon/function-words';
+import { createToken, type Token } from './token';
+
+const TOKEN_PATTERN = new RegExp(
+  [
+    String.raw`(?:${ABBREVIATIONS.join('|')})\.`,
+    String.raw`\d{1,2}\.(?: ?\d{1,2}\.(?!\d\d?\b)(?: ?\d{4})?|(?= ?(?:\p{Ll}|[NP]P)))`, // 15. 3. 2027 and 2. NP
+    String.raw`\d{1,2} \d00(?![\d\p{L}])`, // 1 200
+    String.raw`\d+(?:[.,]\d+)?(?=(?:m[23²³]?|bm|cm|mm|kg|ks|t|l)(?![\p{L}\p{N}]))`, // The number of 25kg
+    String.raw`[\p{L}\p{N}]+(?:(?:[-/+@_]|(?<=\d)[.,:×](?=\d)|\.(?=(?:sk|cz|com|eu)\b))[\p{L}\p{N}]+)*`,
+    String.raw`°C|[.!?]+|\S|\n`,
+  ].join('|'),
+  'gu',
+);
+
+const ROLE_PATTERNS: [RegExp, Role][] = [
+  [/^(?:[.!?]+|\n)$/, 'terminator'],
+  [/^[,;:]$/, 'comma'],
+  [/^(?:\d{1,2}:[0-5]\d|\d{1,2}\.[03]0)$/, 'clockTime'],
+  [/^m[23]$/, 'unknown'],
+  [/\d|\.$/, 'code'],
+  [/^[^\p{L}]$/u, 'symbol'],
+];
+
+function classifyText(text: string): Token {
+  const role = ROLE_PATTERNS.find(([pattern]) => pattern.test(text))?.[1];
+  const value = role === 'code' && /\d$/.test(text) ? parseQuantity(text) : null;
+  return value === null ? createToken(text, role) : { ...createToken(text, 'number'), value };
+}
+
+/** Splits `transcript` into words, numbers, codes and punctuation. */
+export function tokenize(transcript: string): Token[] {
+  const printableText = transcript.normalize('NFC').replace(/(?!\n)[\p{Cc}\p{Cf}\p{Cs}\p{Z}]/gu, ' ');
+  const isUpperCase = !/\p{Ll}/u.test(printableText) && /\p{Lu}{5}/u.test(printableText);
+  const text = isUpperCase ? printableText.toLowerCase() : printableText;
+
+  let previousRole: Role | undefined;
+  return [...text.matchAll(TOKEN_PATTERN)].map((match) => {
+    const token = classifyText(match[0]);
+    const isBesideSymbol = token.role === 'symbol' || previousRole === 'symbol';
+    previousRole = token.role;
+    return isBesideSymbol && /\S/.test(text.charAt(match.index - 1)) ? { ...token, isAttached: true } : token;
+  });
+}
