@@ -11,6 +11,7 @@ export * from './attendance/hours';
 export * from './attendance/shift';
 export * from './auth/auth-api';
 export * from './auth/session';
+export * from './collections/group-by';
 export * from './company/company-api';
 export * from './company/company';
 export * from './log/formatted-log';

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/group-by';
 import { normalizeText } from '../text/search';
 import type { MaterialMove } from './material-move';
 import { roundQuantity } from './quantity';
@@ -35,12 +36,5 @@ function createStockItem(key: string, moves: [StockMove, ...StockMove[]]): Stock
 
 /** Totals `moves` per stock key. An item takes the spelling of its first move. */
 export function calculateStock(moves: readonly StockMove[]): StockItem[] {
-  const movesByKey = new Map<string, [StockMove, ...StockMove[]]>();
-  for (const move of moves) {
-    const key = getStockKey(move);
-    const group = movesByKey.get(key);
-    if (group) group.push(move);
-    else movesByKey.set(key, [move]);
-  }
-  return [...movesByKey].map(([key, group]) => createStockItem(key, group));
+  return [...groupBy(moves, getStockKey)].map(([key, group]) => createStockItem(key, group));
 }
