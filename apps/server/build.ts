@@ -1,0 +1,22 @@
+import { rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+import packageJson from './package.json';
+import { extractSlovakTowns } from './src/adapters/extract-slovak-towns';
+
+const outputDirectory = path.join(import.meta.dirname, 'dist');
+
+await rm(outputDirectory, { recursive: true, force: true });
+await build({
+  entryPoints: [path.join(import.meta.dirname, 'src/main.ts')],
+  outdir: outputDirectory,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The domain package is TypeScript source, so it is bundled. Node loads the other packages from node_modules.
+  external: Object.keys(packageJson.dependencies).filter((name) => name !== '@logbook/domain'),
+  logLevel: 'info',
+});
+await writeFile(path.join(outputDirectory, 'towns.json'), JSON.stringify(await extractSlovakTowns()));

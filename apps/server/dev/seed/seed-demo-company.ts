@@ -1,0 +1,47 @@
+import { addDays, type Day, getLocalDay, getWeekday, listDays } from '@logbook/domain';
+import { KeyedQueue } from '../../src/database/keyed-queue';
+import { runCompanyTransaction } from '../../src/database/run-company-transaction';
+import type { Change } from '../../src/database/write-context';
+import { listMembers } from '../../src/features/members/member-queries';
+import type { ServerDependencies, Services } from '../../src/services';
+import { seedAttendance } from './seed-attendance';
+import { seedCompany } from './seed-company';
+import type { SeedContext } from './seed-context';
+import { seedLog } from './seed-log';
+import { DEMO_COMPANY_ID, seedMembers } from './seed-members';
+import { seedProjects } from './seed-projects';
+
+const HISTORY_DAY_COUNT = 42;
+const FRIDAY = 5;
+const FIXED_HOLIDAYS = ['01-01', '01-06', '05-01', '07-05', '08-29', '11-01', '12-24', '12-25', '12-26'];
+
+/** One step per feature; a step can use the records of the earlier ones. */
+const SEED_STEPS = [seedCompany, seedMembers, seedProjects, seedAttendance, seedLog];
+
+function isWorkday(day: Day): boolean {
+  return getWeekday(day) <= FRIDAY && !FIXED_HOLIDAYS.some((monthAndDay) => day.endsWith(monthAndDay));
+}
+
+/** Creates the demo company in one transaction, unless it exists. */
+export async function seedDemoCompany(dependencies: ServerDependencies): Promise<void> {
+  const services: Services = { ...dependencies, writeQueue: new KeyedQueue() };
+  const now = services.clock.getNow();
+  const today = getLocalDay(now);
+  const pastDays = listDays({ from: addDays(today, -HISTORY_DAY_COUNT), to: addDays(today, -1) });
+
+  await runCompanyTransaction(services, DEMO_COMPANY_ID, async (transaction) => {
+    const changes: Change[] = [];
+    const storedMembers = await listMembers(transaction, DEMO_COMPANY_ID);
+    if (storedMembers.length > 0) return { changes };
+
+    const seed: SeedContext = {
+      services: { ...services, database: transaction },
+      now,
+      today,
+      pastWorkdays: pastDays.filter(isWorkday),
+      recordChange: (change) => changes.push(change),
+    };
+    for (const runStep of SEED_STEPS) await runStep(seed);
+    return { changes };
+  });
+}

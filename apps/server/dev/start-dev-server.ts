@@ -1,0 +1,75 @@
+import { type Clock, systemClock } from '@logbook/domain';
+import { createClimateWeatherSource } from '../src/adapters/climate-weather-source';
+import { createDiskFileStorage } from '../src/adapters/disk-file-storage';
+import type { ErrorReporter } from '../src/adapters/error-reporter';
+import { extractSlovakTowns } from '../src/adapters/extract-slovak-towns';
+import { createTownGeocoder } from '../src/adapters/town-geocoder';
+import { createServer } from '../src/create-server';
+import { createRuleBasedFormatter } from '../src/formatter/rule-based-formatter';
+import { listenOnPort } from '../src/http/listen-on-port';
+import type { ServerDependencies } from '../src/services';
+import { prepareDatabase } from './database-administration';
+import { type Faults, InjectedFaultError, injectFormatterFault, injectWeatherFault } from './faults';
+import { registerDevRoutes } from './register-dev-routes';
+import { seedDemoCompany } from './seed/seed-demo-company';
+import { startMailbox } from './start-mailbox';
+
+export { DEFAULT_DATABASE_URL } from './database-administration';
+
+interface DevServerOptions {
+  databaseUrl: string;
+  /** 0 selects any free port. */
+  port: number;
+  mediaDirectory: string;
+  clock?: Clock;
+}
+
+export interface DevServer {
+  url: string;
+  /** Does nothing when the demo company exists. */
+  seedDemoCompany(): Promise<void>;
+  close(): Promise<void>;
+}
+
+const POOL_SIZE = 4;
+
+const consoleErrorReporter: ErrorReporter = {
+  reportError(error, { operation }) {
+    if (!(error instanceof InjectedFaultError)) console.error(`${operation} failed:`, error);
+  },
+};
+
+/** Starts the API on loopback with the production adapters, a local mailbox and the `/dev` routes. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { databaseUrl, port, mediaDirectory, clock = systemClock } = options;
+  const database = await prepareDatabase(databaseUrl, POOL_SIZE);
+  const mailbox = await startMailbox(clock);
+  const faults: Faults = { isFormatterFailing: false, isWeatherFailing: false };
+  const dependencies: ServerDependencies = {
+    database,
+    databaseUrl,
+    clock,
+    errorReporter: consoleErrorReporter,
+    fileStorage: createDiskFileStorage(mediaDirectory),
+    geocoder: createTownGeocoder(await extractSlovakTowns()),
+    logFormatter: injectFormatterFault(createRuleBasedFormatter(), faults),
+    mailer: mailbox.mailer,
+    weatherSource: injectWeatherFault(createClimateWeatherSource(), faults),
+  };
+  const app = await createServer(dependencies, { forceCloseConnections: true });
+  registerDevRoutes(app, mailbox, faults);
+
+  async function close(): Promise<void> {
+    await app.close();
+    await mailbox.close();
+    await database.destroy();
+  }
+
+  try {
+    const url = await listenOnPort(app, '127.0.0.1', port);
+    return { url, seedDemoCompany: () => seedDemoCompany(dependencies), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import fastifyCompress from '@fastify/compress';
+import { ApiError, ENDPOINTS, MAX_BATCH_BYTES, MINUTE_MS } from '@logbook/domain';
+import { fastify, type FastifyInstance } from 'fastify';
+import { pingDatabase } from './database/connection';
+import { KeyedQueue } from './database/keyed-queue';
+import { authRoutes } from './features/auth/auth-routes';
+import { scheduleExpiryCleanup } from './features/auth/schedule-expiry-cleanup';
+import { companyRoutes } from './features/company/company-routes';
+import { logRoutes } from './features/log/log-routes';
+import { addressRoutes } from './features/projects/address-routes';
+import { reportRoutes } from './features/reports/report-routes';
+import { registerCommandRoutes } from './features/sync/register-command-routes';
+import { registerSocket } from './features/sync/register-socket';
+import { syncRoutes } from './features/sync/sync-routes';
+import { createLoggerOptions, type LogStream } from './http/logger-options';
+import { createOpenApiDocument } from './http/openapi-document';
+import { registerRoutes } from './http/register-route';
+import { reportServerError, sendError } from './http/send-error';
+import { registerReceiptTime } from './http/write-headers';
+import type { ServerDependencies, Services } from './services';
+
+interface ServerOptions {
+  /** Receives one JSON line per log event. Without it nothing is logged. */
+  logStream?: LogStream;
+  /** Comma-separated addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
+  trustedProxies?: string;
+  /** Makes `close` abort the requests in progress instead of waiting for them. */
+  forceCloseConnections?: true;
+}
+
+/** Long enough for the largest upload over a weak mobile connection. */
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+
+function createServices(app: FastifyInstance, dependencies: ServerDependencies): Services {
+  return {
+    ...dependencies,
+    writeQueue: new KeyedQueue(),
+    errorReporter: {
+      reportError(error, tags) {
+        app.log.error({ err: error, ...tags }, 'operation failed');
+        dependencies.errorReporter.reportError(error, tags);
+      },
+    },
+  };
+}
+
+function registerHooks(app: FastifyInstance, services: Services): void {
+  app.decorateRequest('session');
+  registerReceiptTime(app, services.clock);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    done();
+  });
+  app.setNotFoundHandler((_request, reply) =>
+    sendError(reply, new ApiError('not_found', 'no route matches the request')),
+  );
+  app.setErrorHandler((error, request, reply) => {
+    reportServerError(services.errorReporter, request, error);
+    sendError(reply, error);
+  });
+}
+
+/** Builds the API on a migrated database. The caller calls `listen` and `close`. */
+export async function createServer(
+  dependencies: ServerDependencies,
+  options: ServerOptions = {},
+): Promise<FastifyInstance> {
+  const app = fastify({
+    logger: options.logStream && createLoggerOptions(options.logStream),
+    trustProxy: options.trustedProxies,
+    forceCloseConnections: options.forceCloseConnections,
+    genReqId: () => randomUUID(),
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+  });
+  const services = createServices(app, dependencies);
+  registerHooks(app, services);
+  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await registerSocket(app, services);
+
+  const openApiDocument = createOpenApiDocument();
+  app.get('/openapi.json', () => Promise.resolve(openApiDocument));
+  app.get('/health', async () => {
+    await pingDatabase(services.database);
+    return { status: 'ok' };
+  });
+
+  registerRoutes(app, services, {
+    endpoints: ENDPOINTS,
+    handlers: { ...authRoutes, ...addressRoutes, ...logRoutes, ...reportRoutes, ...companyRoutes, ...syncRoutes },
+    maxBodyBytes: { runBatch: MAX_BATCH_BYTES },
+  });
+  registerCommandRoutes(app, services);
+  scheduleExpiryCleanup(app, services);
+  return app;
+}

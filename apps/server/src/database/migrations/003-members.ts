@@ -1,0 +1,14 @@
+export const membersMigration = `
+  create table members (
+    uid uuid primary key,
+    company_id uuid not null references companies,
+    account_id uuid references accounts,
+    display_name text not null,
+    role text not null check (role in ('owner', 'manager', 'worker')),
+    trade text,
+    hourly_rate numeric(8, 2) check (hourly_rate >= 0),
+    active boolean not null default true,
+    unique (company_id, uid)
+  );
+  create unique index members_one_active_per_account on members (account_id) where active;
+`;

@@ -1,0 +1,77 @@
+import type {
+  Account,
+  CodePurpose,
+  Company,
+  Instant,
+  LogEntry,
+  LogMaterial,
+  MaterialMove,
+  Member,
+  Project,
+  RecordType,
+  Shift,
+} from '@logbook/domain';
+import type { Generated, GeneratedAlways, JSONColumnType, Kysely } from 'kysely';
+
+interface CompanyColumn {
+  companyId: string;
+}
+
+interface AttemptColumns {
+  attemptCount: number;
+  expiresAt: Instant;
+}
+
+interface MemberTable extends Omit<Member, 'hourlyRate' | 'active' | 'hasAccount'> {
+  accountId: string | null;
+  hourlyRate: number | null;
+  active: Generated<boolean>;
+}
+
+interface ChangeTable {
+  scopeId: string;
+  sequence: number;
+  /** Random, so that it differs from the change that has the same `sequence` after a backup is restored. */
+  id: Generated<string>;
+  recordType: RecordType;
+  recordId: string;
+  subjectUid: string | null;
+}
+
+interface ShiftTable extends Shift, CompanyColumn {
+  inReceivedAt: Instant;
+  outReceivedAt: Instant | null;
+  /** Ascends in the order in which the server received the check-ins. */
+  receiptIndex: GeneratedAlways<number>;
+}
+
+interface LogEntryRevisionTable extends CompanyColumn {
+  id: string;
+  logEntryId: string;
+  createdBy: string;
+  content: Pick<LogEntry, 'formalText' | 'materials' | 'machines' | 'weather'>;
+  recordedAt: Instant;
+  receivedAt: Instant;
+}
+
+/** `CamelCasePlugin` maps these names to the snake_case names of the migrations. */
+export interface Tables {
+  accounts: Account & { passwordHash: string; createdAt: Instant };
+  sessions: { tokenHash: string; accountId: string; createdAt: Instant };
+  verificationCodes: AttemptColumns & { email: string; purpose: CodePurpose; codeHash: string };
+  rateLimits: AttemptColumns & { keyHash: string };
+  companies: Required<Company>;
+  members: MemberTable;
+  changeCounters: CompanyColumn & { lastSequence: Generated<number> };
+  changes: ChangeTable;
+  idempotencyKeys: CompanyColumn & { key: string };
+  projects: Omit<Project, 'memberUids'>;
+  projectMembers: CompanyColumn & { projectId: string; uid: string; removedAt: Instant | null };
+  shifts: ShiftTable;
+  logEntries: Omit<LogEntry, 'materials'> & CompanyColumn & { materials: JSONColumnType<LogMaterial[]> };
+  logEntryRevisions: LogEntryRevisionTable;
+  materialMoves: MaterialMove & CompanyColumn;
+}
+
+/** The connection pool, or one transaction. */
+export type Database = Kysely<Tables>;

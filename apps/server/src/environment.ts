@@ -1,0 +1,60 @@
+import Joi from 'joi';
+import { StartupError } from './errors/startup-error';
+
+export interface Environment {
+  DATABASE_URL: string;
+  DATABASE_POOL_SIZE: number;
+  SMTP_URL: string;
+  MAIL_FROM: string;
+  MEDIA_DIRECTORY: string;
+  HOST: string;
+  PORT: number;
+  TRUSTED_PROXIES?: string;
+  SENTRY_DSN?: string;
+}
+
+const ipRangeSchema = Joi.string().trim().ip();
+
+function validateIpRanges(text: string, helpers: Joi.CustomHelpers): string | Joi.ErrorReport {
+  return text.split(',').some((range) => ipRangeSchema.validate(range).error) ? helpers.error('any.invalid') : text;
+}
+
+const environmentSchema = Joi.object<Environment, true>({
+  DATABASE_URL: Joi.string()
+    .pattern(/^postgres(ql)?:\/\//)
+    .required(),
+  DATABASE_POOL_SIZE: Joi.number().integer().min(1).default(10),
+  SMTP_URL: Joi.string()
+    .uri({ scheme: ['smtp', 'smtps'] })
+    .required(),
+  MAIL_FROM: Joi.string().pattern(/\S@\S/).required(),
+  MEDIA_DIRECTORY: Joi.string().required(),
+  HOST: Joi.string().hostname().default('0.0.0.0'),
+  PORT: Joi.number().port().default(3000),
+  TRUSTED_PROXIES: Joi.string().empty('').custom(validateIpRanges),
+  SENTRY_DSN: Joi.string().empty('').uri(),
+});
+
+const EXPECTED_VALUES: Record<keyof Environment, string> = {
+  DATABASE_URL: 'the address of PostgreSQL: postgres://USER:PASSWORD@HOST:5432/DATABASE',
+  DATABASE_POOL_SIZE: 'a positive integer',
+  SMTP_URL: 'the address of the mail server: smtps://USER:PASSWORD@HOST:465',
+  MAIL_FROM: 'the sender address of e-mails',
+  MEDIA_DIRECTORY: 'a persistent directory for uploaded files',
+  HOST: 'the address to listen on',
+  PORT: 'a port number',
+  TRUSTED_PROXIES: 'comma-separated IP addresses or CIDR ranges',
+  SENTRY_DSN: 'the DSN of a Sentry project',
+};
+
+/** Throws a `StartupError` with one line per faulty variable. It omits the values, which can hold passwords. */
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const result = environmentSchema.validate({ ...variables }, { abortEarly: false, stripUnknown: true });
+  if (!result.error) return result.value;
+
+  const faultyNames = new Set(result.error.details.map((detail) => detail.path[0] as keyof Environment));
+  const lines = [...faultyNames].map(
+    (name) => `${name} is ${variables[name] ? 'invalid' : 'not set'}. Set it to ${EXPECTED_VALUES[name]}.`,
+  );
+  throw new StartupError(lines.join('\n'));
+}

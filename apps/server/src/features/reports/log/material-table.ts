@@ -1,0 +1,46 @@
+import {
+  formatQuantity,
+  groupBy,
+  type LogEntry,
+  type MaterialDirection,
+  type MaterialUnit,
+  normalizeText,
+} from '@logbook/domain';
+import type { Table } from '../pdf/table';
+import { formatItemName, NO_VALUE } from '../report-texts';
+import type { LogReportDay } from './load-log-report';
+
+function formatMovedQuantity(qty: number, unit: MaterialUnit): string {
+  return qty === 0 ? NO_VALUE : formatQuantity(qty, unit, 'sk');
+}
+
+function listMovedRows({ movedStock, closingStock }: LogReportDay): string[][] {
+  return movedStock.map(({ key, name, unit, inQty, usedQty }) => {
+    const closingItem = closingStock.find((item) => item.key === key);
+    const remainder = closingItem ? formatQuantity(closingItem.remainingQty, closingItem.unit, 'sk') : NO_VALUE;
+    return [formatItemName(name), formatMovedQuantity(inQty, unit), formatMovedQuantity(usedQty, unit), remainder];
+  });
+}
+
+/** Lists the materials that `entries` name without a quantity, which therefore have no move. */
+function listUnquantifiedRows(entries: LogEntry[]): string[][] {
+  const materials = entries.flatMap((entry) => entry.materials).filter((material) => material.qty === null);
+  return [...groupBy(materials, (material) => normalizeText(material.name)).values()].map((group) => {
+    const formatCell = (direction: MaterialDirection): string =>
+      group.some((material) => material.direction === direction) ? 'bez množstva' : NO_VALUE;
+    return [formatItemName(group[0].name), formatCell('in'), formatCell('used'), NO_VALUE];
+  });
+}
+
+export function createMaterialTable(reportDay: LogReportDay): Table {
+  return {
+    title: 'Materiál',
+    columns: [
+      { header: 'Názov', width: 120 },
+      { header: 'Dodané', width: 66, align: 'right' },
+      { header: 'Spotrebované', width: 75, align: 'right' },
+      { header: 'Zostatok', width: 75, align: 'right' },
+    ],
+    rows: [...listMovedRows(reportDay), ...listUnquantifiedRows(reportDay.entries)],
+  };
+}

@@ -1,0 +1,52 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { createDocument, type PdfDocument } from './create-document';
+import { drawPageFooter, drawPageHeader, type PageFrame } from './page-frame';
+import { drawText } from './text';
+import { BLOCK_GAP, PAGE, TEXT_STYLES, type TextStyle } from './theme';
+
+/** A part of a report that starts on a new page, such as one day of the log. */
+export interface ReportSection {
+  title: string;
+  /** Draws the content from `document.y` downwards. */
+  draw: (document: PdfDocument) => void;
+}
+
+const TITLE_GAP = 8;
+
+/** Returns a PDF with `frame` on every page. A page that continues a section repeats its title. */
+export async function renderReport(frame: PageFrame, sections: ReportSection[]): Promise<Buffer> {
+  const document = createDocument({
+    title: `${frame.title}, ${frame.period}`,
+    author: frame.companyName,
+    createdAt: frame.createdAt,
+  });
+  const logo = frame.logo && document.openImage(frame.logo);
+
+  function drawPageTop(title: string, style: TextStyle): void {
+    drawPageHeader(document, frame, logo);
+    drawText(document, title, style, { x: PAGE.left, y: document.y + BLOCK_GAP, width: PAGE.width });
+    document.y += TITLE_GAP;
+  }
+
+  for (const { title, draw } of sections) {
+    document.addPage();
+    document.outline.addItem(title);
+    drawPageTop(title, TEXT_STYLES.title);
+
+    const handlePageAdded = (): void => drawPageTop(`${title} · pokračovanie`, TEXT_STYLES.figure);
+    document.on('pageAdded', handlePageAdded);
+    draw(document);
+    document.off('pageAdded', handlePageAdded);
+    // Lets other requests run during a long report.
+    await yieldToEventLoop();
+  }
+
+  const { count: pageCount } = document.bufferedPageRange();
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    document.switchToPage(pageIndex);
+    drawPageFooter(document, frame, pageIndex + 1, pageCount);
+  }
+  document.end();
+  return buffer(document);
+}

@@ -1,0 +1,19 @@
+import type { PdfDocument } from './create-document';
+
+const RULE_THICKNESS = 0.6;
+
+export function drawHorizontalRule(
+  document: PdfDocument,
+  color: string,
+  line: { x: number; y: number; width: number },
+): void {
+  document.rect(line.x, line.y, line.width, RULE_THICKNESS).fill(color);
+}
+
+export function drawVerticalRule(
+  document: PdfDocument,
+  color: string,
+  line: { x: number; y: number; height: number },
+): void {
+  document.rect(line.x, line.y, RULE_THICKNESS, line.height).fill(color);
+}

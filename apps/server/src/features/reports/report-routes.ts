@@ -1,0 +1,8 @@
+import type { reportEndpoints } from '@logbook/domain';
+import { getCaller } from '../../http/authentication';
+import type { RouteHandlers } from '../../http/register-route';
+import { createLogPdf } from './log/create-log-pdf';
+
+export const reportRoutes: RouteHandlers<typeof reportEndpoints> = {
+  downloadLogReport: (services, query, request) => createLogPdf(services, getCaller(request).companyId, query),
+};

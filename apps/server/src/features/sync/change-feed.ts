@@ -1,0 +1,66 @@
+import { ApiError, type ScopeState, type SyncPage, type SyncPageQuery } from '@logbook/domain';
+import type { Database } from '../../database/tables';
+import type { Caller, RecordKey } from '../../database/write-context';
+import { hasChange, listHeads, listVisibleChanges } from './change-queries';
+import { formatCursor, parseCursor } from './cursor';
+import { loadRecords } from './load-records';
+import { listScopes, type Scope } from './scopes';
+
+const MAX_PAGE_SIZE = 5000;
+
+export async function listScopeStates(database: Database, caller: Caller): Promise<ScopeState[]> {
+  const scopes = await listScopes(database, caller.companyId);
+  const scopeIds = scopes.filter((scope) => scope.canRead(caller)).map((scope) => scope.id);
+  const heads = await listHeads(database, caller, scopeIds);
+
+  return scopeIds.map((id) => {
+    const head = heads.find(({ scopeId }) => scopeId === id);
+    return { id, cursor: formatCursor({ role: caller.role, sequence: head?.sequence ?? 0, head }) };
+  });
+}
+
+/** Returns the sequence number of `query.cursor`, or `undefined` when the scope must be reset. */
+async function findResumeSequence(
+  snapshot: Database,
+  caller: Caller,
+  query: SyncPageQuery,
+): Promise<number | undefined> {
+  const cursor = parseCursor(query.cursor ?? '');
+  if (cursor?.role !== caller.role) return undefined;
+  // An unknown head means that the database was restored from a backup older than the phone's copy.
+  if (cursor.head && !(await hasChange(snapshot, query.scopeId, cursor.head))) return undefined;
+  return cursor.sequence;
+}
+
+/** Returns the keys of the page that follows `afterSequence`, and the sequence number at which that page ends. */
+async function selectPageKeys(
+  snapshot: Database,
+  caller: Caller,
+  scope: Scope,
+  afterSequence: number | undefined,
+): Promise<{ keys: RecordKey[]; sequence: number }> {
+  if (afterSequence === undefined) return { keys: await scope.listResetKeys(snapshot, caller), sequence: 0 };
+  const changes = await listVisibleChanges(snapshot, caller, {
+    scopeId: scope.id,
+    afterSequence,
+    limit: MAX_PAGE_SIZE,
+  });
+  return { keys: changes, sequence: changes.at(-1)?.sequence ?? afterSequence };
+}
+
+/** `snapshot` must be a REPEATABLE READ transaction, so that the records and the cursor describe the same state. */
+export async function getSyncPage(snapshot: Database, caller: Caller, query: SyncPageQuery): Promise<SyncPage> {
+  const scopes = await listScopes(snapshot, caller.companyId);
+  const scope = scopes.find(({ id }) => id === query.scopeId);
+  if (!scope?.canRead(caller)) throw new ApiError('forbidden', '"scopeId" is not a scope that the caller may read');
+
+  const [head] = await listHeads(snapshot, caller, [scope.id]);
+  const afterSequence = await findResumeSequence(snapshot, caller, query);
+  const { keys, sequence } = await selectPageKeys(snapshot, caller, scope, afterSequence);
+  return {
+    records: await loadRecords(snapshot, caller, keys),
+    cursor: formatCursor({ role: caller.role, sequence, head }),
+    hasMore: head !== undefined && sequence < head.sequence,
+    isReset: afterSequence === undefined,
+  };
+}

@@ -1,0 +1,24 @@
+import { hasRole, type RecordType } from '@logbook/domain';
+import type { RecordSource } from '../../database/record-source';
+import type { Caller } from '../../database/write-context';
+import { shiftRecordSource } from '../attendance/shift-records';
+import { companyRecordSource } from '../company/company-records';
+import { logEntryRecordSource } from '../log/log-entry-records';
+import { materialMoveRecordSource } from '../materials/material-move-records';
+import { memberRecordSource } from '../members/member-records';
+import { projectRecordSource } from '../projects/project-records';
+
+export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
+  company: companyRecordSource,
+  member: memberRecordSource,
+  project: projectRecordSource,
+  shift: shiftRecordSource,
+  materialMove: materialMoveRecordSource,
+  logEntry: logEntryRecordSource,
+};
+
+/** Returns the record types of which `caller` receives every record of a readable scope. */
+export function listReadableTypes(caller: Caller): RecordType[] {
+  const recordTypes = Object.keys(recordSources) as RecordType[];
+  return recordTypes.filter((type) => hasRole(caller, recordSources[type].minimumRole));
+}

@@ -1,0 +1,21 @@
+import type { syncEndpoints } from '@logbook/domain';
+import { readSnapshot } from '../../database/connection';
+import { getCaller } from '../../http/authentication';
+import type { RouteHandlers } from '../../http/register-route';
+import { parseWriteHeaders } from '../../http/write-headers';
+import { getSyncPage, listScopeStates } from './change-feed';
+import { runBatch } from './run-batch';
+
+export const syncRoutes: RouteHandlers<typeof syncEndpoints> = {
+  listScopes: async ({ database }, _input, request) => ({
+    scopes: await listScopeStates(database, getCaller(request)),
+  }),
+
+  getSyncPage: ({ database }, query, request) =>
+    readSnapshot(database, (snapshot) => getSyncPage(snapshot, getCaller(request), query)),
+
+  async runBatch(services, { entries }, request) {
+    const { timing } = parseWriteHeaders(request);
+    return { results: await runBatch(services, getCaller(request), entries, timing) };
+  },
+};

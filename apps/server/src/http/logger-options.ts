@@ -1,0 +1,20 @@
+import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import { redactError } from '../errors/redact-error';
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/** Logs the route pattern instead of the URL, whose query can hold coordinates or searched text. */
+export function createLoggerOptions(stream: LogStream): FastifyServerOptions['logger'] {
+  return {
+    stream,
+    serializers: {
+      req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
+      err(error: unknown) {
+        const { name, message, stack } = redactError(error);
+        return { type: name, message, stack };
+      },
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import {
+  COMMANDS,
+  type Endpoint,
+  ENDPOINTS,
+  ERROR_STATUSES,
+  IDEMPOTENCY_KEY_HEADER,
+  RECORDED_AT_HEADER,
+  SENT_AT_HEADER,
+} from '@logbook/domain';
+import packageJson from '../../package.json';
+
+interface ObjectSchema {
+  properties?: Record<string, object>;
+  required?: string[];
+}
+
+const PATH_PARAMETER_PATTERN = /:(\w+)/g;
+const FILE_CONTENT = { '*/*': {} };
+
+const COMMAND_HEADERS = [
+  { name: IDEMPOTENCY_KEY_HEADER, in: 'header', schema: { type: 'string', format: 'uuid' } },
+  { name: RECORDED_AT_HEADER, in: 'header', schema: { type: 'string', format: 'date-time' } },
+  { name: SENT_AT_HEADER, in: 'header', schema: { type: 'string', format: 'date-time' } },
+];
+
+const ERROR_SCHEMA = {
+  type: 'object',
+  required: ['code', 'message'],
+  properties: { code: { enum: Object.keys(ERROR_STATUSES) }, message: { type: 'string' } },
+};
+
+/** Distributes the keys of `endpoint.inputSchema` over path parameters, query parameters and the request body. */
+function describeInput(endpoint: Endpoint): { parameters: object[]; requestBody?: object } {
+  const { jsonSchema } = endpoint.inputSchema.prefs({ presence: 'required' })['~standard'];
+  const { properties = {}, required = [] } = jsonSchema.input({ target: 'draft-2020-12' }) as ObjectSchema;
+  const pathNames = [...endpoint.path.matchAll(PATH_PARAMETER_PATTERN)].map((match) => match[1]);
+  const isBodyField = (name: string): boolean => endpoint.method !== 'GET' && !pathNames.includes(name);
+
+  const parameters = Object.entries(properties)
+    .filter(([name]) => !isBodyField(name))
+    .map(([name, schema]) => ({
+      name,
+      in: pathNames.includes(name) ? 'path' : 'query',
+      required: required.includes(name),
+      schema,
+    }));
+  if (endpoint.fileTransfer === 'upload') return { parameters, requestBody: { required: true, content: FILE_CONTENT } };
+
+  const bodyFields = Object.entries(properties).filter(([name]) => isBodyField(name));
+  if (bodyFields.length === 0) return { parameters };
+
+  const schema = {
+    type: 'object',
+    properties: Object.fromEntries(bodyFields),
+    required: required.filter(isBodyField),
+    additionalProperties: false,
+  };
+  return { parameters, requestBody: { required: true, content: { 'application/json': { schema } } } };
+}
+
+function describeOperation(name: string, endpoint: Endpoint): object {
+  const { parameters, requestBody } = describeInput(endpoint);
+  const content = endpoint.fileTransfer === 'download' ? FILE_CONTENT : { 'application/json': {} };
+  return {
+    operationId: name,
+    summary: endpoint.summary,
+    description: `Minimum access level: ${endpoint.access}.`,
+    security: endpoint.access === 'anonymous' ? [] : [{ sessionToken: [] }],
+    parameters: name in COMMANDS ? [...parameters, ...COMMAND_HEADERS] : parameters,
+    requestBody,
+    responses: { 200: { description: 'Success', content }, default: { $ref: '#/components/responses/error' } },
+  };
+}
+
+export function createOpenApiDocument(): object {
+  const paths: Record<string, object> = {};
+  for (const [name, endpoint] of Object.entries<Endpoint>({ ...ENDPOINTS, ...COMMANDS })) {
+    const path = endpoint.path.replace(PATH_PARAMETER_PATTERN, '{$1}');
+    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: describeOperation(name, endpoint) };
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Stavebný denník API', version: packageJson.version },
+    paths,
+    components: {
+      securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
+      responses: { error: { description: 'Error', content: { 'application/json': { schema: ERROR_SCHEMA } } } },
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { Readable } from 'node:stream';
+import { normalizeText } from '@logbook/domain';
+import type { FastifyReply } from 'fastify';
+
+export interface FileDownload {
+  content: Buffer | Readable;
+  contentType: string;
+  /** Makes the response an attachment. It is reduced to lowercase ASCII, so it can contain users' text. */
+  fileName?: string;
+  /** Lets the client cache a file whose URL changes with its content. */
+  isImmutable?: boolean;
+}
+
+export function sendDownload(reply: FastifyReply, download: FileDownload): FastifyReply {
+  if (download.isImmutable) reply.header('cache-control', 'private, max-age=31536000, immutable');
+  if (download.fileName) {
+    const asciiFileName = normalizeText(download.fileName).replace(/[^a-z0-9.]+/g, '-');
+    reply.header('content-disposition', `attachment; filename="${asciiFileName}"`);
+  }
+  return reply.type(download.contentType).send(download.content);
+}

@@ -1,0 +1,75 @@
+import { access, constants, mkdir, readFile } from 'node:fs/promises';
+import { systemClock } from '@logbook/domain';
+import { createClimateWeatherSource } from './adapters/climate-weather-source';
+import { createDiskFileStorage } from './adapters/disk-file-storage';
+import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createTownGeocoder, type Town } from './adapters/town-geocoder';
+import { createServer } from './create-server';
+import { connectDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate-database';
+import { type Environment, parseEnvironment } from './environment';
+import { redactError } from './errors/redact-error';
+import { createRuleBasedFormatter } from './formatter/rule-based-formatter';
+import { listenOnPort } from './http/listen-on-port';
+import { StartupError } from './errors/startup-error';
+
+async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (cause) {
+    throw new StartupError(`Cannot write to ${mediaDirectory}. Set MEDIA_DIRECTORY to a writable directory.`, {
+      cause,
+    });
+  }
+}
+
+/** `npm run build` writes `towns.json` beside the bundle. */
+async function readBundledTowns(): Promise<Town[]> {
+  return JSON.parse(await readFile(`${import.meta.dirname}/towns.json`, 'utf8')) as Town[];
+}
+
+async function startServer(environment: Environment): Promise<void> {
+  const errorReporter = createSentryErrorReporter(environment.SENTRY_DSN);
+  process.once('uncaughtException', (error) => {
+    console.error(redactError(error).stack);
+    errorReporter.reportError(error, { operation: 'uncaughtException' });
+    void errorReporter.close().finally(() => process.exit(1));
+  });
+
+  const database = await connectDatabase(environment.DATABASE_URL, environment.DATABASE_POOL_SIZE);
+  await migrateDatabase(database);
+  await prepareMediaDirectory(environment.MEDIA_DIRECTORY);
+
+  const app = await createServer(
+    {
+      database,
+      databaseUrl: environment.DATABASE_URL,
+      clock: systemClock,
+      errorReporter,
+      fileStorage: createDiskFileStorage(environment.MEDIA_DIRECTORY),
+      geocoder: createTownGeocoder(await readBundledTowns()),
+      logFormatter: createRuleBasedFormatter(),
+      mailer: createSmtpMailer({ smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM }),
+      weatherSource: createClimateWeatherSource(),
+    },
+    { logStream: process.stdout, trustedProxies: environment.TRUSTED_PROXIES },
+  );
+
+  async function stopServer(): Promise<void> {
+    await app.close();
+    await database.destroy();
+    await errorReporter.close();
+  }
+  process.once('SIGINT', () => void stopServer());
+  process.once('SIGTERM', () => void stopServer());
+  await listenOnPort(app, environment.HOST, environment.PORT);
+}
+
+try {
+  await startServer(parseEnvironment(process.env));
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,28 @@
+import type { Clock } from '@logbook/domain';
+import type { ErrorReporter } from './adapters/error-reporter';
+import type { FileStorage } from './adapters/file-storage';
+import type { Geocoder } from './adapters/geocoder';
+import type { LogFormatter } from './adapters/log-formatter';
+import type { Mailer } from './adapters/mailer';
+import type { WeatherSource } from './adapters/weather-source';
+import type { KeyedQueue } from './database/keyed-queue';
+import type { Database } from './database/tables';
+
+/** The outside services. The entry point that creates them also closes them. */
+export interface ServerDependencies {
+  database: Database;
+  /** The address of `database`, for the LISTEN connection, which cannot be pooled. */
+  databaseUrl: string;
+  clock: Clock;
+  errorReporter: ErrorReporter;
+  fileStorage: FileStorage;
+  geocoder: Geocoder;
+  logFormatter: LogFormatter;
+  mailer: Mailer;
+  weatherSource: WeatherSource;
+}
+
+export interface Services extends ServerDependencies {
+  /** Keyed by company id. */
+  writeQueue: KeyedQueue;
+}

@@ -1,0 +1,60 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as baseTest } from 'vitest';
+import { dropDatabase } from '../../dev/database-administration';
+import { type ApiClient, createApiClient } from './api-client';
+import { createTemporaryDatabaseUrl } from './create-temporary-database-url';
+import { createTestCompany, type TestCompany, type TestMember } from './create-test-company';
+import { startTestServer, type TestServer } from './start-test-server';
+import { createTestProject } from './test-records';
+
+interface Fixtures {
+  server: TestServer;
+  /** A client of `server` without a token. */
+  anonymous: ApiClient;
+  company: TestCompany;
+  owner: TestMember;
+  manager: TestMember;
+  worker: TestMember;
+  /** A project of `company` that lists `worker`. */
+  projectId: string;
+  otherCompany: TestCompany;
+  /** Stands for a second process on the database of `server`. */
+  secondServer: TestServer;
+  /** The URL of a database that does not exist yet, and is dropped after the test. */
+  unusedDatabaseUrl: string;
+  temporaryDirectory: string;
+}
+
+async function provideServer(use: (server: TestServer) => Promise<void>): Promise<void> {
+  const server = await startTestServer();
+  await use(server);
+  await server.close();
+}
+
+/* eslint-disable no-empty-pattern -- Vitest reads the dependencies of a fixture from its destructuring pattern. */
+
+/** A `test` whose fixtures are created anew for each test that names them. */
+export const test = baseTest.extend<Fixtures>({
+  server: ({}, use) => provideServer(use),
+  secondServer: ({}, use) => provideServer(use),
+  anonymous: ({ server }, use) => use(createApiClient(server.url)),
+  company: async ({ server }, use) => use(await createTestCompany(server)),
+  otherCompany: async ({ server }, use) => use(await createTestCompany(server, 'Iná firma s.r.o.')),
+  owner: ({ company }, use) => use(company.owner),
+  manager: ({ company }, use) => use(company.manager),
+  worker: ({ company }, use) => use(company.worker),
+  projectId: async ({ manager, worker }, use) => use(await createTestProject(manager, { memberUids: [worker.uid] })),
+  unusedDatabaseUrl: async ({ onTestFinished }, use) => {
+    const databaseUrl = createTemporaryDatabaseUrl();
+    // These hooks run in reverse order, so a server that the test closes in its own hook is closed first.
+    onTestFinished(() => dropDatabase(databaseUrl));
+    await use(databaseUrl);
+  },
+  temporaryDirectory: async ({}, use) => {
+    const directory = await mkdtemp(path.join(tmpdir(), 'logbook-test-'));
+    await use(directory);
+    await rm(directory, { recursive: true });
+  },
+});

@@ -1,0 +1,75 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { inject } from 'vitest';
+import { type Mailbox, startMailbox } from '../../dev/start-mailbox';
+import { createDiskFileStorage } from '../../src/adapters/disk-file-storage';
+import { createServer } from '../../src/create-server';
+import { connectDatabase } from '../../src/database/connection';
+import { listenOnPort } from '../../src/http/listen-on-port';
+import type { ServerDependencies } from '../../src/services';
+import { FakeClock } from './fake-clock';
+import { FakeErrorReporter } from './fake-error-reporter';
+import { FakeGeocoder } from './fake-geocoder';
+import { FakeLogFormatter } from './fake-log-formatter';
+import { FakeWeatherSource } from './fake-weather-source';
+import type {} from './provided-context';
+
+export interface TestServer extends ServerDependencies {
+  url: string;
+  mediaDirectory: string;
+  mailbox: Mailbox;
+  logLines: string[];
+  clock: FakeClock;
+  errorReporter: FakeErrorReporter;
+  geocoder: FakeGeocoder;
+  logFormatter: FakeLogFormatter;
+  weatherSource: FakeWeatherSource;
+  close(): Promise<void>;
+}
+
+/** Small, because test files run in parallel and PostgreSQL allows 100 connections by default. */
+const POOL_SIZE = 2;
+
+/** Starts the API on a free loopback port, with real PostgreSQL, SMTP and disk storage, and fakes for the rest. */
+export async function startTestServer(options: { databaseUrl?: string; clock?: FakeClock } = {}): Promise<TestServer> {
+  const { databaseUrl = inject('databaseUrl'), clock = new FakeClock() } = options;
+  const fakes = {
+    clock,
+    errorReporter: new FakeErrorReporter(),
+    geocoder: new FakeGeocoder(),
+    logFormatter: new FakeLogFormatter(),
+    weatherSource: new FakeWeatherSource(),
+  };
+  const database = await connectDatabase(databaseUrl, POOL_SIZE);
+  const mailbox = await startMailbox(clock);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'logbook-media-'));
+  const logLines: string[] = [];
+  const dependencies = {
+    ...fakes,
+    database,
+    databaseUrl,
+    fileStorage: createDiskFileStorage(mediaDirectory),
+    mailer: mailbox.mailer,
+  };
+  const app = await createServer(dependencies, {
+    logStream: { write: (line) => logLines.push(line) },
+    trustedProxies: '127.0.0.1',
+    forceCloseConnections: true,
+  });
+
+  return {
+    ...dependencies,
+    url: await listenOnPort(app, '127.0.0.1', 0),
+    database,
+    mediaDirectory,
+    mailbox,
+    logLines,
+    async close() {
+      await app.close();
+      await mailbox.close();
+      await database.destroy();
+      await rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}
