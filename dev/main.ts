@@ -22,7 +22,7 @@ async function startDevelopment(): Promise<void> {
     mediaDirectory: MEDIA_DIRECTORY,
   });
   await server.seedDemoCompany();
-  const preview = await startPreview({ apiUrl: server.url, port: previewPort });
+  const preview = await startPreview({ apiUrl: server.url, port: previewPort, host: process.env.PREVIEW_HOST });
 
   console.log(`
 Stavebný denník is running. Press Ctrl-C to stop it.

@@ -11,6 +11,8 @@ export interface PreviewOptions {
   apiUrl: string;
   /** `0` selects a free port. */
   port: number;
+  /** The address to listen on; loopback by default. */
+  host?: string;
 }
 
 export interface Preview {
@@ -19,8 +21,9 @@ export interface Preview {
   close: () => Promise<void>;
 }
 
-function createServerOptions({ apiUrl, port }: PreviewOptions): CommonServerOptions {
+function createServerOptions({ apiUrl, port, host = '127.0.0.1' }: PreviewOptions): CommonServerOptions {
   return {
+    host,
     port,
     strictPort: true,
     proxy: { '/api/': { target: apiUrl, ws: true, rewrite: (path) => path.slice('/api'.length) } },
@@ -28,9 +31,9 @@ function createServerOptions({ apiUrl, port }: PreviewOptions): CommonServerOpti
 }
 
 function getOrigin(urls: ResolvedServerUrls | null): string {
-  const localUrl = urls?.local[0];
-  if (!localUrl) throw new Error('the preview server has no local URL');
-  return new URL(localUrl).origin;
+  const url = urls?.local[0] ?? urls?.network[0];
+  if (!url) throw new Error('the preview server has no URL');
+  return new URL(url).origin;
 }
 
 /** Serves the preview from source, with hot reload. */

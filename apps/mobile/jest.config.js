@@ -5,6 +5,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@sentry',
   '@shopify/flash-list',
+  'expo/virtual',
   'kysely',
   'lucide-react-native',
   'react-native',
@@ -14,6 +15,7 @@ const UNCOMPILED_PACKAGES = [
 function createProject(platform) {
   return {
     displayName: platform,
+    clearMocks: true,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver.js',

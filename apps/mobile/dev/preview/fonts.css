@@ -1,17 +1,17 @@
 @font-face {
   font-family: Barlow-Medium;
   font-weight: 100 900;
-  src: url('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf');
+  src: url('../../assets/fonts/Barlow-Medium.ttf');
 }
 
 @font-face {
   font-family: Barlow-SemiBold;
   font-weight: 100 900;
-  src: url('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf');
+  src: url('../../assets/fonts/Barlow-SemiBold.ttf');
 }
 
 @font-face {
   font-family: Barlow-Bold;
   font-weight: 100 900;
-  src: url('@expo-google-fonts/barlow/700Bold/Barlow_700Bold.ttf');
+  src: url('../../assets/fonts/Barlow-Bold.ttf');
 }

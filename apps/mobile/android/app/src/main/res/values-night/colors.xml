@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#0E1114</color>
+</resources>

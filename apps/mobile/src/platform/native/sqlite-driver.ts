@@ -1,0 +1,16 @@
+import { open } from '@op-engineering/op-sqlite';
+import type { SqliteConnection, SqliteDriver } from '../storage';
+import { getAbsolutePath, prepareDocumentFile } from './document-files';
+
+function openConnection(fileName: string): SqliteConnection {
+  const { parentDirectory } = prepareDocumentFile(`databases/${fileName}`);
+  const database = open({ name: fileName, location: getAbsolutePath(parentDirectory) });
+  return {
+    executeSql: async (sql, parameters) => (await database.execute(sql, [...parameters])).rows,
+    close: () => database.closeAsync(),
+  };
+}
+
+export const sqliteDriver: SqliteDriver = {
+  openDatabase: (fileName) => Promise.resolve(fileName).then(openConnection),
+};
