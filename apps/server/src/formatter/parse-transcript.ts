@@ -1,3 +1,4 @@
+import { attachSurplusGenitives } from './clauses/attach-surplus-genitives';
 import { type ClassifiedClause, classifyClauses } from './clauses/classify-clauses';
 import { mergeQuantities } from './clauses/merge-quantities';
 import { parseClauses } from './clauses/parse-clauses';
@@ -6,6 +7,7 @@ import { applyCorrections } from './phrases/apply-corrections';
 import { attachAttributes } from './phrases/attach-attributes';
 import type { Constituent } from './phrases/noun-phrase';
 import { parseNounPhrases } from './phrases/parse-noun-phrases';
+import { rebindQuantities } from './phrases/rebind-quantities';
 import { parseClockTimes } from './words/parse-clock-times';
 import { parseNumbers } from './words/parse-numbers';
 import { replaceIdioms } from './words/replace-idioms';
@@ -20,10 +22,10 @@ export function parseWords(transcript: string): Token[] {
 }
 
 export function parsePhrases(transcript: string): Constituent[] {
-  return attachAttributes(applyCorrections(parseNounPhrases(parseWords(transcript))));
+  return attachAttributes(rebindQuantities(applyCorrections(parseNounPhrases(parseWords(transcript)))));
 }
 
 export function parseTranscript(transcript: string): ClassifiedClause[] {
-  const segments = splitSegments(parsePhrases(transcript)).map(mergeQuantities);
+  const segments = splitSegments(parsePhrases(transcript)).map(mergeQuantities).map(attachSurplusGenitives);
   return classifyClauses(parseClauses(segments));
 }

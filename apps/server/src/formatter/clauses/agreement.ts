@@ -1,7 +1,8 @@
 import type { Term, Verb } from '../dictionary/reading';
 import { getAgreeingForm, isPastForm } from '../morphology/conjugate-verb';
 import { type Agreement, createSlot, getCountedSlot, isPluralSlot } from '../morphology/grammar';
-import { isArgument, type NounPhrase, selectCase } from '../phrases/noun-phrase';
+import { isArgument, type NounPhrase, removeQuantity, selectCase } from '../phrases/noun-phrase';
+import { isDigits, isPersonCount } from '../words/token';
 
 /** Returns whether the head of `phrase` is plural as `term`, which can differ from the spoken word: "ipa", "pásy". */
 export function isPluralTerm(phrase: NounPhrase, term: Term): boolean {
@@ -18,13 +19,15 @@ export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'):
   const gender = term?.gender ?? (phrase.details[0]?.key.endsWith('a') ? 'feminine' : 'masculine');
   if (!phrase.count) return { gender, slot: createSlot('nom', term !== undefined && isPluralTerm(phrase, term)) };
 
-  const countsPersons = /^\D+[ai]$/.test(phrase.count.text) && phrase.count.role === 'number';
-  return { gender, slot: countsPersons ? 'nom.pl' : getCountedSlot(phrase.count.value ?? 0, 'nom') };
+  return { gender, slot: isPersonCount(phrase.count) ? 'nom.pl' : getCountedSlot(phrase.count.value ?? 0, 'nom') };
 }
 
 export function canBeSubject(phrase: NounPhrase, verb: Verb): boolean {
   if (!isArgument(phrase, 'nom')) return false;
   if (!phrase.head && !phrase.count)
     return phrase.details[0]?.role === 'name' && /masculine|feminine|3sg/.test(verb.form);
+  // Speakers use either number with a quantity, or agree with its material: "prišiel betón, 7 kubíkov".
+  if (isDigits(phrase.count) && phrase.count?.value !== 1 && /neuter|plural|present.3/.test(verb.form)) return true;
+  if (phrase.count && phrase.slots[0]?.startsWith('nom') && canBeSubject(removeQuantity(phrase), verb)) return true;
   return getAgreeingForm(getAgreement(selectCase(phrase, 'nom'), 'spoken'), isPastForm(verb.form)) === verb.form;
 }

@@ -56,6 +56,8 @@ function findNominalAction({ parts, finiteVerb }: Clause): VerbClass | undefined
 function findAction(clause: Clause): VerbClass | undefined {
   const verbClass = clause.finiteVerb?.verb.verbClass;
   if (verbClass === 'plan') return verbClass;
+  // When unnamed people tip a load, it is a delivery: "vysypali nám štrk pred bránu".
+  if (clause.voice === 'indefinite' && clause.finiteVerb?.verb.spokenInfinitive === 'vysypať') return 'deliver';
   if (clause.infinitive && verbClass !== 'install' && verbClass !== 'consume') return clause.infinitive.verb.verbClass;
   return !verbClass || verbClass === 'be' || verbClass === 'have'
     ? (findNominalAction(clause) ?? verbClass)

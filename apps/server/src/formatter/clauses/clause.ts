@@ -7,6 +7,8 @@ export interface Segment {
   parts: Constituent[];
   /** The comma or the terminator that was spoken after the segment. */
   punctuation?: Token;
+  /** Whether the segment resumes a clause that a relative clause interrupted. */
+  isResumed?: boolean;
 }
 
 export type VerbToken = Token & { verb: Verb };
@@ -46,4 +48,8 @@ export function isIntransitive({ verbClass }: Verb): boolean {
 
 export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
   return parts.some(({ key }) => key !== undefined && keys.includes(key));
+}
+
+export function isFirstPerson(parts: Constituent[], verb: Verb): boolean {
+  return verb.form.startsWith('present.1') || parts.some((part) => part.role === 'auxiliary');
 }

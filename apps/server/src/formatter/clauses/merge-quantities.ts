@@ -1,33 +1,30 @@
 import {
   type Constituent,
   hasCategory,
+  hasOption,
   hasRole,
   isArgument,
   isBareQuantity,
+  isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
   type NounPhrase,
   selectCase,
 } from '../phrases/noun-phrase';
-import type { Segment } from './clause';
+import { isDigits } from '../words/token';
+import { isFiniteVerb, type Segment } from './clause';
 
 function canTakeQuantity(phrase: Constituent | undefined, quantity: NounPhrase): phrase is NounPhrase {
   if (!isNounPhrase(phrase) || phrase.count || !isArgument(phrase, 'nom', 'acc', 'gen')) return false;
-  if (isMaterialPhrase(phrase)) return /\d/.test(quantity.count?.text ?? '');
-  const unit = quantity.unit?.noun?.unit;
-  return hasCategory(phrase, 'unknown') && unit !== undefined;
+  if (isMaterialPhrase(phrase)) return isDigits(quantity.count) && isCompatibleUnit(phrase, quantity.unit?.noun?.unit);
+  return (hasCategory(phrase, 'unknown') || hasOption(phrase, 'unstocked')) && quantity.unit !== undefined;
 }
 
 function mergeQuantity(material: NounPhrase, quantity: NounPhrase): NounPhrase {
   const { qualifiers, count, unitModifiers, unit, cases } = quantity;
   // "malty" is the genitive of a mass noun, and "laty" is the plural of a countable one.
-  const isGenitive =
-    material.cases.includes('gen') &&
-    (hasCategory(material, 'compound') || !['ks', 'm', 'paleta', undefined].includes(unit?.noun?.unit));
-  const { slots } =
-    isGenitive && !/^(?:dosk|tehl|skrutk|tvarnic|hmozdink|srob)/.test(material.head?.key ?? '')
-      ? selectCase(material, 'gen')
-      : material;
+  const isMass = hasCategory(material, 'compound') || hasOption(material, 'mass') || unit?.noun?.unit === 'rolka';
+  const { slots } = isMass && material.cases.includes('gen') ? selectCase(material, 'gen') : material;
   return {
     ...material,
     qualifiers,
@@ -40,17 +37,28 @@ function mergeQuantity(material: NounPhrase, quantity: NounPhrase): NounPhrase {
   };
 }
 
-/** Moves a quantity into the material that it directly follows: "betón, 3 kubíky" becomes "3 kubíky betónu". */
+/** Merges `quantity` with its material in `parts`, or returns `undefined` when it has none there. */
+function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent[] | undefined {
+  const adjacentIndex = parts.length - (hasRole(parts.at(-1), 'comma') ? 2 : 1);
+  const adjacent = parts[adjacentIndex];
+  if (canTakeQuantity(adjacent, quantity)) return [...parts.slice(0, adjacentIndex), mergeQuantity(adjacent, quantity)];
+
+  const topicIndex = parts.findLastIndex((part) => isArgument(part, 'nom', 'acc', 'gen') || hasRole(part, 'comma'));
+  const topic = parts[topicIndex];
+  const isPartitive = isArgument(topic, 'gen') && parts.slice(topicIndex).some(isFiniteVerb);
+  if (!isPartitive || !canTakeQuantity(topic, quantity)) return undefined;
+  return [...parts.toSpliced(topicIndex, 1), mergeQuantity(selectCase(topic, 'gen'), quantity)];
+}
+
+const MAX_MERGE_DISTANCE = 7;
+
+/** Joins a material and its later quantity in one clause: "betón, 3 kubíky", "lepidla išlo 13 vriec". */
 export function mergeQuantities(segment: Segment): Segment {
   const parts: Constituent[] = [];
   for (const part of segment.parts) {
-    const materialIndex = parts.length - (hasRole(parts.at(-1), 'comma') ? 2 : 1);
-    const material = parts[materialIndex];
-    if (isNounPhrase(part) && isBareQuantity(part) && !part.preposition && canTakeQuantity(material, part)) {
-      parts.splice(materialIndex, 2, mergeQuantity(material, part));
-    } else {
-      parts.push(part);
-    }
+    const recentParts = parts.splice(-MAX_MERGE_DISTANCE);
+    const isQuantity = isNounPhrase(part) && isBareQuantity(part) && !part.preposition;
+    parts.push(...((isQuantity ? mergeIntoParts(recentParts, part) : undefined) ?? [...recentParts, part]));
   }
   return { ...segment, parts };
 }

@@ -1,65 +1,46 @@
-import { type Constituent, hasRole, isArgument, isNounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
 import { isConjunction, isFiniteVerb, type Segment } from './clause';
-import { findClauseStart } from './find-clause-start';
+import { listClauseStarts } from './list-clause-starts';
 
 function splitSentences(parts: Constituent[]): Segment[] {
   const sentences: Segment[] = [];
   let sentenceParts: Constituent[] = [];
   for (const part of parts) {
+    const previous = sentenceParts.at(-1);
+    const isLeftByFiller =
+      part.role === 'comma' && (!previous || previous.role === 'comma' || hasRole(previous, 'coordinator'));
     if (part.role === 'terminator') {
       sentences.push({ parts: sentenceParts, punctuation: part });
       sentenceParts = [];
-    } else if (
-      part.role !== 'comma' ||
-      (sentenceParts.length > 0 && !hasRole(sentenceParts.at(-1), 'comma') && !isConjunction(sentenceParts.at(-1)))
-    ) {
-      // The other commas are what removed fillers left.
+    } else if (!isLeftByFiller) {
       sentenceParts.push(part);
     }
   }
   return [...sentences, { parts: sentenceParts }];
 }
 
-/** Returns the length of a verbless heading before the first clause: "fasáda východná strana | ráno sme …". */
-function findHeadingLength(parts: Constituent[], verbIndex: number): number {
-  const cliticIndex = parts
-    .slice(0, verbIndex + 2)
-    .findIndex((part) => hasRole(part, 'auxiliary', 'clitic') || part.key === 'tu');
-  const hostIndex = cliticIndex - 1;
-  if (hostIndex !== verbIndex && !hasRole(parts[hostIndex], 'timeAdverb')) return 0;
-
-  const heading = parts.slice(0, hostIndex);
-  const hasTopic = heading.some((part) =>
-    hostIndex === verbIndex && parts[cliticIndex]?.key !== 'tu' ? isNounPhrase(part) : isArgument(part, 'nom'),
-  );
-  return hasTopic ? heading.findLastIndex((part) => !isConjunction(part)) + 1 : 0;
-}
-
-function listClauseStarts(parts: Constituent[]): number[] {
-  const verbs = parts.flatMap((part, index) => (isFiniteVerb(part) ? [{ verb: part, index }] : []));
-  const starts = [0];
-  for (const [position, { verb, index }] of verbs.entries()) {
-    const gapStart = (verbs[position - 1]?.index ?? -1) + 1;
-    const gap = {
-      before: parts.slice(starts.at(-1), gapStart),
-      parts: parts.slice(gapStart, index),
-      verb,
-      after: parts.slice(index + 1, verbs[position + 1]?.index),
-    };
-    starts.push(position === 0 ? findHeadingLength(parts, index) : gapStart + findClauseStart(gap));
-  }
-  return starts;
+/** A main clause that a relative clause interrupts resumes at its clitic: "tehly, čo prišli ráno, | sme vyniesli". */
+function resumeInterruptedClause(parts: Constituent[], starts: number[]): number[] {
+  const [, relativeStart = 0, mainStart] = starts;
+  const isRelative = /^(?:co|ktor)/.test(parts[relativeStart]?.key ?? '');
+  if (relativeStart === 0 || !isRelative || mainStart === undefined) return starts;
+  const resumeIndex = parts.findIndex((part, index) => index >= mainStart && (isClitic(part) || isFiniteVerb(part)));
+  return isClitic(parts[resumeIndex]) ? starts.with(2, resumeIndex) : starts;
 }
 
 function splitSentence({ parts, punctuation }: Segment): Segment[] {
-  const starts = listClauseStarts(parts);
+  const starts = resumeInterruptedClause(parts, listClauseStarts(parts));
   return starts.map((start, position) => {
-    const segmentParts = parts.slice(start, starts[position + 1]);
-    const last = segmentParts.at(-1);
+    const end = starts[position + 1] ?? parts.length;
+    const last = end > start ? parts[end - 1] : undefined;
     const comma = last?.role === 'comma' ? last : undefined;
+    const precedesPlainAnd =
+      hasKey(parts[end], 'a') && !isConjunction(parts[end + 1]) && !hasRole(parts[start], 'subordinator');
+    const innerPunctuation = precedesPlainAnd ? undefined : comma;
     return {
-      parts: comma ? segmentParts.slice(0, -1) : segmentParts,
-      punctuation: position === starts.length - 1 ? punctuation : comma,
+      parts: parts.slice(start, comma ? end - 1 : end),
+      punctuation: position === starts.length - 1 ? punctuation : innerPunctuation,
+      isResumed: start > 0 && isClitic(parts[start]),
     };
   });
 }

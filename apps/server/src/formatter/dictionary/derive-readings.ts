@@ -1,6 +1,6 @@
 import { normalizeText } from '@logbook/domain';
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
-import { conjugateVerb } from '../morphology/conjugate-verb';
+import { conjugateVerb, negateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import { listFormReadings, listReadings } from './dictionary';
 import { createNouns, listNounReadings } from './noun-readings';
@@ -47,8 +47,9 @@ function listAffirmativeVerbs(key: string): Reading[] {
 
 function listNegatedVerbs(key: string): Reading[] {
   if (!key.startsWith('ne')) return [];
-  return listAffirmativeVerbs(key.slice(2)).flatMap(({ text, verb }): Reading[] =>
-    verb ? [{ role: 'verb', text: `ne${text}`, verb: { ...verb, isNegated: true } }] : [],
+  return listAffirmativeVerbs(key.slice(2).replace(/^(?=s(?:iel|l[aoi])$)|^j(?=d)/, 'i')).flatMap(
+    ({ text, verb }): Reading[] =>
+      verb ? [{ role: 'verb', text: negateVerb(text), verb: { ...verb, isNegated: true } }] : [],
   );
 }
 

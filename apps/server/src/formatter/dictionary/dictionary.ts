@@ -7,7 +7,7 @@ import { listNounEntries, listVerbEntries } from './lexicon-entries';
 import { createNouns, isInflectedModifier, listNounReadings } from './noun-readings';
 import { parseEntries, splitRows, splitWords } from './parse-entries';
 import type { FunctionRole, Noun, Reading } from './reading';
-import { DEFECTIVE_VERB_READINGS, listVerbReadings } from './verb-readings';
+import { listVerbReadings, PRESENT_COPULA_READINGS } from './verb-readings';
 
 function listFunctionWordReadings(): Reading[] {
   return [
@@ -47,7 +47,7 @@ function buildDictionary(): Map<string, Reading[]> {
   const nouns = listNounEntries().flatMap((entry) => createNouns(entry, entry.section, entry.unit));
   const readings = [
     ...listFunctionWordReadings(),
-    ...DEFECTIVE_VERB_READINGS,
+    ...PRESENT_COPULA_READINGS,
     ...nouns.flatMap(listNounReadings),
     ...listVerbEntries().flatMap(({ standard, slang, section }) =>
       [standard, ...slang].flatMap(({ head }) => listVerbReadings(head, standard.head, section)),

@@ -1,7 +1,6 @@
 import { createAdjectiveForms } from '../morphology/decline-adjective';
-import { listFormReadings } from './dictionary';
 import { createNouns, listNounReadings } from './noun-readings';
-import type { Reading } from './reading';
+import type { Reading, VerbClass } from './reading';
 import { listVerbReadings } from './verb-readings';
 
 /** An inflectional ending and the ending of the lemma that it implies. */
@@ -9,7 +8,7 @@ type LemmaRule = [ending: RegExp, replacement: string];
 
 const CERTAIN_VERB_RULES: LemmaRule[] = [
   [/(?:oval[aoi]?|uj(?:e|ú|em|eme))$/, 'ovať'],
-  [/(?<=.{3})([ai])(?:li|lo|ť)$/, '$1ť'],
+  [/(?<=.{2})([ai])(?:li|lo|ť)$/, '$1ť'],
   [/(?<=^(?:ne)?(?:vy|za|na|do|od|roz|pre|pri|po).{3,})([ai])la?$/, '$1ť'],
   [/(?<=.{3})íme$/, 'iť'],
   [/(?<=.{3})áme$/, 'ať'],
@@ -38,10 +37,12 @@ const GENITIVE_RULES: LemmaRule[] = [
   [/(?<!i)[au]$/, ''],
   [/(?<=[^eo])ok$/, 'ka'],
   [/diel$/, 'dlo'],
+  [/ien$/, 'na'],
+  [/(?<!ov|iek|íc|[aeiouyáéíú])$/, 'a'],
 ];
 
 const ADJECTIVE_ENDING =
-  /..(?:[ýéú]|[nvkt]á|ého|ému|ých|ými?|ej|(?:ov|[^aeiouí]n|sk)ou|ovom|(?:ac|[jš]š)(?:í|i[aeu]|ieho|ích|ou)|[^aeiou]ov[aeuy]|ych|eho)$/;
+  /..(?:[ýéú]|[nvkt]á|ého|ému|ých|ými?|ej|(?:ov|[^aeiouí]n|sk)ou|ovom|(?:ac|[jš]š)(?:í|i[aeu]|i?eho|[ií]ch|ou)|[^aeiou]ov[aeuy]|ych|eho)$/;
 const ADVERB_ENDING = /(?:[^aeiou]ne|ovo|[sc]ky|krát|krat)$|^na.{3,}o$/;
 
 function findLemma(word: string, rules: LemmaRule[]): string | undefined {
@@ -49,20 +50,36 @@ function findLemma(word: string, rules: LemmaRule[]): string | undefined {
   return rule && word.replace(...rule);
 }
 
+/** An unknown verb of the crew most often installs its object. For any other, only a quantity shows that. */
+function guessVerbClass(word: string): VerbClass {
+  if (/^(?:od|de)/.test(word)) return 'remove';
+  return /(?:li|me)$/.test(word) ? 'install' : 'process';
+}
+
 function guessVerb(word: string, rules: LemmaRule[]): Reading | undefined {
   const affirmative = word.replace(/^ne(?=.{5})/, '');
   const infinitive = findLemma(affirmative, rules);
   if (!infinitive) return undefined;
 
-  const verbClass = /^(?:od|de)/.test(infinitive) ? 'remove' : 'install';
+  const verbClass = guessVerbClass(affirmative);
   const verb = listVerbReadings(infinitive, infinitive, verbClass).find(({ text }) => text === affirmative)?.verb;
   return verb && { role: 'verb', text: word, verb: { ...verb, isNegated: affirmative !== word } };
+}
+
+export function guessAdjective(word: string): Reading {
+  const forms = createAdjectiveForms(word);
+  return { role: 'adjective', text: word, adjective: forms, spokenAdjective: forms };
 }
 
 export function guessNoun(word: string, isGenitive = false): Reading | undefined {
   const head = findLemma(word, isGenitive ? [...GENITIVE_RULES, ...NOUN_RULES] : NOUN_RULES);
   if (!head) return undefined;
-  const standard = { modifiers: [], head, tail: '', options: {} };
+  const standard = {
+    modifiers: [],
+    head,
+    tail: '',
+    options: isGenitive && /[^aeiouyáéíú]$/.test(word) ? { 'gen.pl': word } : {},
+  };
   return createNouns({ standard, synonyms: [], slang: [] }, 'unknown')
     .flatMap(listNounReadings)
     .find(({ text }) => text === word);
@@ -74,8 +91,6 @@ export function guessReading(word: string, isVerbExpected: boolean): Reading | u
 
   const verb = guessVerb(word, isVerbExpected ? [...CERTAIN_VERB_RULES, ...PAST_VERB_RULES] : CERTAIN_VERB_RULES);
   if (verb) return verb;
-  if (ADJECTIVE_ENDING.test(word)) {
-    return { ...listFormReadings(createAdjectiveForms(word))[0], role: 'adjective', text: word };
-  }
+  if (ADJECTIVE_ENDING.test(word)) return guessAdjective(word);
   return ADVERB_ENDING.test(word) ? { role: 'adverb', text: word } : guessNoun(word);
 }

@@ -21,16 +21,8 @@ export function listVerbReadings(
 /** The present tense of "byť". The conjugation of "byť" itself holds the future tense in those forms. */
 export const PRESENT_COPULA = { ...conjugateVerb('byť'), 'present.3sg': 'je', 'present.3pl': 'sú' };
 
-const NECESSITY = { ...PRESENT_COPULA, infinitive: 'treba', 'present.3sg': 'treba' };
-
-export const DEFECTIVE_VERB_READINGS = (
-  [
-    ['be', PRESENT_COPULA, 'present.3sg'],
-    ['be', PRESENT_COPULA, 'present.3pl'],
-    ['plan', NECESSITY, 'present.3sg'],
-  ] as const
-).map(([verbClass, conjugation, form]): Reading => ({
+export const PRESENT_COPULA_READINGS = (['present.3sg', 'present.3pl'] as const).map((form): Reading => ({
   role: 'verb',
-  text: conjugation[form],
-  verb: { verbClass, conjugation, spokenInfinitive: conjugation.infinitive, form, isNegated: false },
+  text: PRESENT_COPULA[form],
+  verb: { verbClass: 'be', conjugation: PRESENT_COPULA, spokenInfinitive: 'byť', form, isNegated: false },
 }));

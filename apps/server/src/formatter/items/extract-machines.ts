@@ -1,24 +1,46 @@
-import { capitalizeText } from '@logbook/domain';
+import { capitalizeText, MAX_ITEM_COUNT, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasCategory, hasKey, type NounPhrase } from '../phrases/noun-phrase';
+import { formatNominal } from '../rewriting/format-nominal';
 import { listAssertedPhrases } from './list-asserted-phrases';
 
-/** Returns whether the machine is only expected: "plocha pre žeriav", "čakali sme na pumpu". */
-function isExpected({ preposition }: NounPhrase, { finiteVerb }: ClassifiedClause): boolean {
-  return hasKey(preposition, 'pre') || (hasKey(preposition, 'na') && finiteVerb?.key.includes('caka') === true);
+const ABSENCE_VERBS = ['chýbať', 'zmiznúť', 'ukradnúť', 'hľadať', 'volať', 'zavolať'];
+const POWER_MODIFIER = /^(?:elektrick|motorov|akumulatorov|vibracn|pneumatick|hydraulick|benzinov|naftov)/;
+const MACHINE_SUFFIX = /(?:[ai][cč]ka|ova[cč]|[aá]tor)$/;
+
+/** Returns whether the machine is expected or missing: "plocha pre žeriav", "čakali sme na pumpu", "chýba flexa". */
+function isAbsent({ preposition }: NounPhrase, { finiteVerb }: ClassifiedClause): boolean {
+  const infinitive = finiteVerb?.verb.conjugation.infinitive ?? '';
+  if (!preposition) return ABSENCE_VERBS.includes(infinitive);
+  return hasKey(preposition, 'pre') || (hasKey(preposition, 'na') && infinitive === 'čakať');
+}
+
+/** Returns the name of a lexicon machine, or of an instrument whose suffix or adjective shows that it is powered. */
+function findMachineName(phrase: NounPhrase): string | undefined {
+  const { head, modifiers, cases } = phrase;
+  const term = head?.noun?.standard;
+  if (!term || hasCategory(phrase, 'machine')) return term?.forms['nom.sg'];
+
+  const kindModifiers = modifiers.filter(({ key }) => POWER_MODIFIER.test(key) || key.includes('ac'));
+  const isPowered =
+    modifiers.some(({ key }) => POWER_MODIFIER.test(key)) ||
+    (hasCategory(phrase, 'unknown') && MACHINE_SUFFIX.test(term.head));
+  const isInstrument = cases[0] === 'ins' && !phrase.preposition && hasCategory(phrase, 'unknown', 'general');
+  const isMachine = (isInstrument && isPowered) || (term.head === 'stroj' && kindModifiers.length > 0);
+  return isMachine ? formatNominal(kindModifiers, head, term, 'nom.sg') : undefined;
 }
 
 function listMachineNames(phrase: NounPhrase | undefined): string[] {
   if (!phrase) return [];
-  const term = hasCategory(phrase, 'machine') ? phrase.head?.noun?.standard : undefined;
-  return [...(term ? [capitalizeText(term.forms['nom.sg'])] : []), ...listMachineNames(phrase.attribute)];
+  const name = capitalizeText(findMachineName(phrase) ?? '');
+  return [...(name !== '' && name.length <= MAX_ITEM_NAME_LENGTH ? [name] : []), ...listMachineNames(phrase.attribute)];
 }
 
 /** Returns the standard name of each kind of machine that was present or used. */
 export function extractMachines(clauses: ClassifiedClause[]): string[] {
   const names = clauses
     .filter(({ status }) => status !== 'negated' && status !== 'planned' && status !== 'earlier')
-    .flatMap((clause) => listAssertedPhrases(clause).filter((phrase) => !isExpected(phrase, clause)))
+    .flatMap((clause) => listAssertedPhrases(clause).filter((phrase) => !isAbsent(phrase, clause)))
     .flatMap(listMachineNames);
-  return [...new Set(names)];
+  return [...new Set(names)].slice(0, MAX_ITEM_COUNT);
 }

@@ -1,10 +1,12 @@
 import { type DetectedMaterial, MAX_ITEM_COUNT } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord } from '../clauses/clause';
+import { findImpliedMaterial } from './find-implied-material';
 import { findMention } from './find-mention';
 import { formatMaterialName } from './format-material-name';
 import { listAssertedPhrases } from './list-asserted-phrases';
 import type { Mention } from './mention';
-import { findBareQuantity, resolveQuantity } from './resolve-quantity';
+import { findBareQuantity, isPieceCount, resolveQuantity } from './resolve-quantity';
 
 /** How many clauses can separate a material from its quantity. */
 const MAX_QUANTITY_DISTANCE = 3;
@@ -20,7 +22,10 @@ function listRecentMentions(mentions: Mention[], clauseIndex: number): Mention[]
 function findPronounUse(clause: ClassifiedClause, recentMentions: Mention[]): Mention | undefined {
   const usesObject = clause.status === 'done' && (clause.action === 'install' || clause.action === 'consume');
   if (!usesObject || clause.objects.length > 0) return undefined;
-  const mention = recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head);
+  const refersToDelivery = hasWord(clause, 'vsetko', 'vsetky', 'to');
+  const mention = recentMentions.findLast(
+    ({ phrase, direction }) => phrase.head === clause.antecedent?.head || (refersToDelivery && direction === 'in'),
+  );
   return mention && mention.direction !== 'used' ? { ...mention, direction: 'used' } : undefined;
 }
 
@@ -30,10 +35,19 @@ function listMentions(clauses: ClassifiedClause[]): Mention[] {
     const pronounUse = findPronounUse(clause, listRecentMentions(mentions, clauseIndex));
     if (pronounUse) mentions.push({ ...pronounUse, clauseIndex });
 
+    const impliedMaterial = findImpliedMaterial(clause);
+    if (impliedMaterial) mentions.push({ phrase: impliedMaterial, clauseIndex });
+
     for (const phrase of listAssertedPhrases(clause)) {
-      const quantity = findBareQuantity(phrase, clause);
+      const recentMentions = listRecentMentions(mentions, clauseIndex);
+      const quantity = isPieceCount(
+        phrase,
+        recentMentions.findLast(({ direction }) => direction),
+      )
+        ? phrase
+        : findBareQuantity(phrase, clause);
       const mention = quantity
-        ? resolveQuantity(quantity, clause, listRecentMentions(mentions, clauseIndex))
+        ? resolveQuantity(quantity, clause, recentMentions)
         : findMention(phrase, clause, clauseIndex);
       if (mention) mentions.push({ ...mention, clauseIndex });
     }

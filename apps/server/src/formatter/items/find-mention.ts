@@ -1,4 +1,4 @@
-import type { MaterialDirection } from '@logbook/domain';
+import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import type { VerbClass } from '../dictionary/reading';
 import { hasCategory, hasKey, hasOption, isArgument, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
@@ -15,8 +15,22 @@ function isMeasuredMaterial(phrase: NounPhrase, { action, status }: ClassifiedCl
   );
 }
 
+/** Returns whether a later quantity can make an unknown noun a material: "natreli sme to akvaizolom, dve vedrá". */
+function isPossibleBrand(phrase: NounPhrase, { action }: ClassifiedClause): boolean {
+  const isObject = (action === 'install' || action === 'consume' || action === 'deliver') && isArgument(phrase, 'acc');
+  return hasCategory(phrase, 'unknown') && (isObject || isArgument(phrase, 'ins'));
+}
+
+/** Returns the stock unit of a noun that counts its genitive: "18 tabúľ plechu", "dve tatry štrku". */
+function findContainerUnit(phrase: NounPhrase): MaterialUnit | undefined {
+  if (hasOption(phrase, 'load')) return 'fúra';
+  return hasOption(phrase, 'piece') ? 'ks' : undefined;
+}
+
 /** Returns the material in `phrase`, which can be its genitive: "zvyšok tehál", "v lepení polystyrénu". */
 function findMaterialPhrase(phrase: NounPhrase, clause: ClassifiedClause): NounPhrase | undefined {
+  if (findContainerUnit(phrase) && hasCategory(phrase.attribute, 'product', 'compound', 'unknown'))
+    return phrase.attribute;
   if (isMaterialPhrase(phrase) || isMeasuredMaterial(phrase, clause)) return phrase;
   const isTransparent =
     hasOption(phrase, 'portion') ||
@@ -48,7 +62,7 @@ function isUsedObject(material: NounPhrase, action: VerbClass | undefined): bool
 
 function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClause): boolean {
   const { action } = clause;
-  if (action === 'remove' || material.modifiers.some(({ key }) => /^(?:star|povodn)/.test(key))) return false;
+  if (action === 'remove') return false;
   const isWork = action === 'install' || action === 'treat' || action === 'process';
   if (phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part'))
     return !hasKey(phrase.preposition, 'na', 'pred', 'pre');
@@ -75,6 +89,10 @@ function findDirection(
   material: NounPhrase,
   clause: ClassifiedClause,
 ): MaterialDirection | undefined {
+  if (material.modifiers.some(({ adjective }) => adjective?.[0] === 'starý' || adjective?.[0] === 'pôvodný'))
+    return undefined;
+  // "Dozor prevzal výstuž" is an inspection.
+  if (clause.finiteVerb?.verb.spokenInfinitive === 'prevziať' && !material.count) return undefined;
   if (clause.status === 'delivered')
     return !phrase.preposition || hasKey(phrase.preposition, 's', 'so') ? 'in' : undefined;
   return clause.status === 'done' && isUsed(phrase, material, clause) ? 'used' : undefined;
@@ -83,11 +101,8 @@ function findDirection(
 /** Returns the material that `phrase` names, with the direction in which `clause` moves it. */
 export function findMention(phrase: NounPhrase, clause: ClassifiedClause, clauseIndex: number): Mention | undefined {
   const material = findMaterialPhrase(phrase, clause);
-  if (!material) return undefined;
-  return {
-    phrase: material,
-    clauseIndex,
-    quantity: findQuantity(material),
-    direction: findDirection(phrase, material, clause),
-  };
+  if (!material) return isPossibleBrand(phrase, clause) ? { phrase, clauseIndex } : undefined;
+  const containerUnit = findContainerUnit(phrase);
+  const quantity = findQuantity(material) ?? (containerUnit && findQuantity(phrase, containerUnit));
+  return { phrase: material, clauseIndex, quantity, direction: findDirection(phrase, material, clause) };
 }

@@ -2,7 +2,7 @@ import { capitalizeText, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
 import { splitWords } from '../dictionary/parse-entries';
 import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
 import { hasCategory, type NounPhrase } from '../phrases/noun-phrase';
-import { formatNominal } from '../rewriting/format-nominal';
+import { formatApposition, formatNominal } from '../rewriting/format-nominal';
 import { findSize } from '../rewriting/format-size';
 
 const PRODUCT_ADJECTIVE_SET = new Set(splitWords(PRODUCT_ADJECTIVES));
@@ -19,7 +19,7 @@ export function formatMaterialName(phrase: NounPhrase): string {
   const gradeDetails = hasCategory(phrase.attribute, 'parameter') ? (phrase.attribute?.details ?? []) : [];
   const sizes = phrase.modifiers.filter(({ role }) => role === 'size');
   const details = [...sizes, ...phrase.details, ...gradeDetails].map(
-    (token) => findSize(token, term)?.value ?? token.noun?.standard.tail ?? token.text,
+    (token) => findSize(token, term)?.value ?? formatApposition(token),
   );
   const name = capitalizeText([nominal, ...details].filter(Boolean).join(' '));
   return name.slice(0, MAX_ITEM_NAME_LENGTH).replace(/[\p{Cs}\s]$/u, '');

@@ -6,27 +6,35 @@ import {
   hasKey,
   hasOption,
   isBareQuantity,
+  isCompatibleUnit,
   isMaterialPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
+import { isDigits } from '../words/token';
 import { findQuantity, isExtentUnit, type Mention } from './mention';
-
-const COMPOUND_UNITS: (MaterialUnit | undefined)[] = ['vrece', 'vedro', 'kartuša', 'l'];
 
 /** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
 export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClause): NounPhrase | undefined {
   if (hasOption(phrase, 'amount') && isBareQuantity(phrase.attribute)) return phrase.attribute;
   const isDirect = !phrase.preposition || (hasKey(phrase.preposition, 'na') && action === 'go');
-  return isDirect && isBareQuantity(phrase) && /\d/.test(phrase.count?.text ?? '') ? phrase : undefined;
+  return isDirect && isBareQuantity(phrase) && isDigits(phrase.count) ? phrase : undefined;
+}
+
+/** Returns whether `phrase` counts the pieces of the product in `mention`: "montovali sme sadroš, 22 dosiek". */
+export function isPieceCount(phrase: NounPhrase, mention: Mention | undefined): boolean {
+  if (!hasOption(phrase, 'piece') || !phrase.count || phrase.attribute || phrase.modifiers.length > 0) return false;
+  return mention?.direction !== undefined && !mention.quantity && hasCategory(mention.phrase, 'product');
 }
 
 /** Returns whether the quantity measures the work, as in "natreli sme steny penetráciou, 40 štvorcov". */
 function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause: ClassifiedClause): boolean {
   if (unit !== undefined && unit !== 'ks' && !isExtentUnit(unit)) return false;
   if (clause.status === 'delivered' || clause.action === 'consume') return false;
-  const hasOtherObject = clause.objects.some((object) => object.head && !isMaterialPhrase(object));
+  const hasOtherObject = clause.objects.some(
+    (object) => object.head && !isMaterialPhrase(object) && !hasOption(object, 'piece'),
+  );
   const isMeans = mention.phrase.preposition !== undefined || mention.phrase.cases[0] === 'ins';
-  const isCoating = isMeans && (clause.action !== 'go' || hasCategory(mention.phrase, 'compound'));
+  const isCoating = (isMeans && clause.action !== 'go' && unit === 'm²') || hasCategory(mention.phrase, 'compound');
   return clause.action === 'treat'
     ? isExtentUnit(unit)
     : (isExtentUnit(unit) && isCoating) || (hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase));
@@ -38,19 +46,27 @@ function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDire
   if (status === 'state') return hasWord(clause, 'to', 'toho', 'ho', 'jej', 'ich') ? mention.direction : undefined;
   if (status !== 'done' || action === 'remove') return undefined;
   if (action === 'install' || action === 'consume' || action === 'go') return 'used';
+  if (action === 'treat' && hasCategory(mention.phrase, 'compound')) return 'used';
   if (action === 'process' || action === 'phase')
     return clause.objects.includes(mention.phrase) ? 'used' : mention.direction;
   return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
 }
 
+function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
+  const isUncertain = hasCategory(material, 'unknown') && !material.count;
+  return isUncertain ? unit !== undefined && !isExtentUnit(unit) : isCompatibleUnit(material, unit);
+}
+
+/** Prefers the latest clause, and in it a material that was moved and has no quantity yet. */
 function findOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): Mention | undefined {
-  const candidates = recentMentions.filter(
-    ({ phrase }) => !COMPOUND_UNITS.includes(unit) || !hasCategory(phrase, 'product'),
-  );
+  const candidates = recentMentions.filter(({ phrase }) => canOwnUnit(phrase, unit));
   const lastCandidates = candidates.filter(({ clauseIndex }) => clauseIndex === candidates.at(-1)?.clauseIndex);
   return (
     lastCandidates.findLast(({ direction, quantity }) => direction && !quantity) ??
-    lastCandidates.findLast(({ phrase }) => !phrase.preposition) ??
+    lastCandidates.findLast(
+      ({ phrase, quantity }) => !phrase.preposition && (!unit || !quantity || quantity.unit === unit),
+    ) ??
+    candidates.findLast(({ quantity }) => unit && !quantity) ??
     lastCandidates.at(-1)
   );
 }

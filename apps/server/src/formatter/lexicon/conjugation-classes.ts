@@ -28,5 +28,6 @@ export const IRREGULAR_VERBS = splitRows(`
   povedať povedal povie povedia povedaný; pratať pratal prace pracú prataný; sať sal saje sajú satý
   minúť minul minie minú minutý; hrnúť hrnul hrnie hrnú hrnutý; sunúť sunul sunie sunú sunutý
   vinúť vinul vinie vinú vinutý; rozumieť rozumel rozumie rozumejú; stavať staval stavia stavajú stavaný
+  tĺcť tĺkol tlčie tlčú tlčený; zoťať zoťal zotne zotnú zoťatý; stlať stlal stelie stelú stlaný
   merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
 `);

@@ -15,7 +15,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   subordinator:
     'že aby lebo pretože keďže keď kým ak keby pokiaľ hoci kde kam kedy odkiaľ čo či prečo takže tak preto pričom akonáhle čiže než',
   auxiliary: 'sme som',
-  clitic: 'sa si by nám mi mu im nás ma',
+  clitic: 'sa si by nám mi mu im nás',
   pronoun:
     'to toto ho ju ich jej toho tom tomu tým všetko nič niečo nikto niekto nikomu nikoho my ja on ona oni ňu ňou nej neho ňom ním nich nimi ne nim nemu nami mnou sebou seba sebe',
   timeAdverb: `dnes ráno doobeda dopoludnia predpoludním popoludní napoludnie večer podvečer potom najprv najskôr nakoniec následne
@@ -33,4 +33,4 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
 };
 
 /** Words whose full stop does not end a sentence. */
-export const ABBREVIATIONS = 'č Ing ing Mgr Bc arch p ul tzv napr resp hr tj str atď min max ev parc'.split(' ');
+export const ABBREVIATIONS = 'č c Ing ing Mgr Bc arch p ul tzv napr resp hr tj str atď min max ev parc'.split(' ');

@@ -25,8 +25,9 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     stavebný dozor = technický dozor, autorský dozor < dozor; bezpečnostný technik < bezpečák, bozpák; revízny technik < revizák; technik
     koordinátor; inšpektor; kontrolór; starosta; policajt; hasič; lekár < doktor; záchranár; mechanik; servisný technik < servisák; brigádnik; učeň(stem=učň)
     majster(stem=majstr) < parťák; šéf(nom.pl=šéfovia); kolega(nom.pl=kolegovia); sused(nom.pl=susedia); suseda(žena); zlodej; archeológ; pamiatkar
-    pán; pani(žena indeclinable); inžinier; inžinierka; nájomník; skladník; strážnik
+    pani(žena indeclinable); pán; inžinier; inžinierka; nájomník; skladník; strážnik
     stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom ins.sg=stavbyvedúcim nom.pl=stavbyvedúci)
+    kopáč; búrač; kamenár; záhradník; sklenár; vzduchotechnik; živnostník; zamestnanec; zástupca; zhotoviteľ; rozpočtár; viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec
   `,
   organization: `
     firma; polícia; inšpekcia; úrad; obec(dlaň stem=obc); čata < partia, parta; záchranná služba < sanitka, záchranka; betonáreň(stem=betonárn) < betonárka
@@ -42,12 +43,13 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     montáž(action=install); pokládka(action=install); inštalácia(action=install); aplikácia(action=install); spotreba(action=consume)
     dodávka(action=deliver); dovoz(action=deliver); príjem(stem=príjm action=deliver); objednávka(action=plan); zostatok(action=remain); zásoba(action=remain)
     demontáž; odvoz; vývoz; vykládka; nakládka; betonáž < betónovačka, betonáčka; oprava; výmena; kontrola; skúška; príprava; úprava; porucha; výpadok; vzorka; druh; typ
+    tabuľa(piece gen.pl=tabúľ); plát(piece); hárok(piece); plechovka(piece); fľaša(piece); kanister(stem=kanistr stroj piece) < bandaska; sud(piece); dóza(piece)
     kombinácia < mix; obhliadka; prehliadka; revízia; údržba; obsluha; nedostatok; príchod; presun; realizácia; únik
   `,
   general: `
     stavba; stavenisko; dom(gen.sg=domu) < barák; budova; objekt; byt; bytový dom < bytovka, panelák; hala; škola; škôlka; chata; stodola; kôlňa < šopa; prístavba; nadstavba
     prízemie; poschodie < patro, štok; podlažie; podkrovie; povala < pôjd; suterén; pivnica; garáž; izba < cimra; miestnosť; obývacia izba < obývačka, obývak
-    spálňa; kuchyňa; kúpeľňa < kúpelka; záchod < vécko, hajzlík; toaleta; sprcha; chodba; predsieň(dlaň); zádverie; komora < špajza, špajz; šatník; šatňa; pracovňa
+    spálňa; kuchyňa; kúpeľňa < kúpelka; záchod < vécko, hajzlík; toaleta; sprcha; chodba; predsieň(dlaň); zádverie; komora < špajza, špajz(stroj); šatník; šatňa; pracovňa
     kotolňa; práčovňa; dielňa; kancelária; jedáleň(dlaň stem=jedálň); telocvičňa; sklad(action=remain); schodisko; schod; podesta; výťah; balkón(gen.sg=balkóna); lodžia; terasa
     vchod; vstup; vjazd; dvor(loc.sg=dvore); záhrada; pozemok; parcela; ulica; cesta; chodník; parkovisko; križovatka; most(gen.sg=mosta); potok(gen.sg=potoka stem=potok); skládka
     brána; plot(gen.sg=plota); oplotenie; pergola; prístrešok; altánok; bazén(gen.sg=bazéna); studňa; žumpa; stavebná bunka < unimobunka, bunka; kontajner(unstocked); rampa
@@ -59,11 +61,16 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     rám; krídlo; rošt; konštrukcia; záklop; oplechovanie; drenáž; bleskozvod < hromozvod; maľba < maľovka; trhlina; prasklina; nerovnosť; pleseň(dlaň stem=plesň); škvrna < fľak
     debnenie(unstocked) < šalung, šalunk, šalovanie, bednenie, šalovačka; debniaca doska(unstocked) = debniaci dielec(unstocked) < šalovacia doska, doka; lešenie(unstocked) < lešeňo; stojka(unstocked); podpera(unstocked)
     sutina(unstocked) < suť, sutiny(žena plural); odpad(unstocked); neporiadok < bordel, binec, svinčík, brajgel; šrot(unstocked); prach; blato; materiál(unstocked) < matroš; tovar(unstocked)
-    náradie(unstocked) < vercajg, vercajk, vercajch; fúrik < táčky(žena plural), kolečko; lopata; krompáč; kladivo; rebrík; koza; vodováha < vaserváha; hladidlo; valček; štetec; štetka; metla; šnúra; plachta
+    náradie(unstocked) < vercajg, vercajk, vercajch; fúrik(portion) < táčky(žena plural), kolečko; lopata(portion); naberačka; krompáč; kladivo; rebrík; koza; vodováha < vaserváha; hladidlo; valček; štetec; štetka; metla; šnúra; plachta
     murárska lyžica < kelňa, fanka; sekera; páčidlo < pajser; prilba < helma; vesta; rukavica; postroj; lekárnička; kľúč; laser; nôž(stem=nož); auto; stroj; technika; píla; žaba; hruška; strom; koreň; tráva
-    dážď(stroj stem=dažď); lejak; búrka; prehánka; vietor(stem=vetr gen.sg=vetra); mráz(stem=mraz); námraza; sneh; ľad; hmla; slnko; počasie; horúčava < hic, pálava; čerpacia stanica < pumpa, benzínka
-    práca < robota, fuška, makačka; búracie práce(ulica plural) < búračka; koniec [pracovného času] < fajront, padla; prestávka < pauza; prestoj; porada; kontrolný deň; školenie; dovolenka; voľno
+    dážď(stroj stem=dažď event); lejak(event); búrka(event); prehánka(event); vietor(stem=vetr gen.sg=vetra event); mráz(stem=mraz event); námraza(event); sneh(event); ľad; hmla(event); slnko(event); počasie(event); horúčava(event) < hic, pálava; čerpacia stanica < pumpa, benzínka
+    práca < robota, fuška, makačka; búracie práce(ulica plural) < búračka; koniec [pracovného času] < fajront, padla; prestávka < pauza; prestoj(event); porada(event); kontrolný deň(event); školenie(event); dovolenka(event); voľno(event)
     projekt; výkres; dokumentácia; správa; zápis; protokol; denník; faktúra; dodací list < dodák; reklamácia; termín; plán; problém < prúser, trabel, malér; chyba; závada; škoda; pripomienka; poriadok; výsledok
-    fotografia < fotka; úraz; zranenie; pohotovosť; nemocnica; ruka; noha; prst; hlava; oko; členok; chrbát(stem=chrbt); dlaň(dlaň); miesto; vec(kosť); odtieň; vzor; hluk; prevádzka; dispozícia; cena; záver
+    fotografia < fotka; úraz(event); zranenie; pohotovosť; nemocnica; ruka; noha; prst; hlava; oko; členok; chrbát(stem=chrbt); dlaň(dlaň); miesto; vec(kosť); odtieň; vzor; hluk; prevádzka; dispozícia; cena; záver
+    konár(stroj); peň(stem=pň); krík; trávnik; záhon; svetlík; nika; výklenok; ostrovček; kozub < krb; pec(dlaň); sauna; veranda; pavlač(dlaň); lávka; priepust; jarok; rigol; krajnica; vozovka; námestie; ihrisko; areál(stroj gen.sg=areálu nom.pl=areály)
+    podbitie; latovanie; obloženie; zateplenie; odvodnenie; vetranie; uzemnenie; vzduchotechnika; rekuperácia; klimatizácia; slaboprúd; sanita; kuchynská linka = linka; nábytok; skriňa; skrinka; stôl(stem=stol gen.sg=stola); polica
+    dilatácia; výtlk; kaverna; hniezdo; hrdza; kaluž(dlaň); skala; balvan; eternit(unstocked); azbest(unstocked); obal; smeti(kosť plural nom.pl=smeti); paletový vozík < paleťák; vozík; hrable(ulica plural); kliešte(ulica plural gen.pl=klieští); sekáč; špachtľa; škrabka; kefa; špongia; handra; pištoľ(dlaň); pásmo; nivelačný prístroj = prístroj; predlžovací kábel < predlžovačka; lano; reťaz(dlaň); motor; koleso; pneumatika; ložisko
+    trasa; pole; os(kosť); bod; línia; sekcia; trakt; vetva; záber; fáza; pracovisko; priestor(gen.sg=priestoru); okolie; interiér(gen.sg=interiéru); exteriér(gen.sg=exteriéru); kostol(gen.sg=kostola); hotel(gen.sg=hotela); obchod; predajňa; ambulancia; učebňa; apartmán; chalupa; dedina; mesto; zápcha; nehoda; pokuta; povolenie; zmluva; ponuka; požiadavka; súhlas; postup; stav; kvalita; pevnosť; tesnosť; rovinnosť; dôvod; okuliare(stroj plural stem=okuliar); rameno; päta
+    bytové jadro = umakartové jadro; tlaková skúška < tlakovka; práceneschopnosť < péenka, maródka; elektrická energia; káva; kolaudácia < kolaudačka; práca [navyše] < viacpráca
   `,
 };

@@ -75,5 +75,4 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
   ['dodávka', [['dodávkové vozidlo', /@dodavkou|@dodavka (?:\w+ )?(?:dov|priv|odv)|\b(?:v|do) @/], ['dodávka']]],
   ['sieťka', [['sieť proti hmyzu', /hmyz|okn|okien|komar/], ['sklotextilná mriežka']]],
   ['pás', [['asfaltový pás', /natav|ipa\b|izol|horak|roliek|rolk/], ['pás']]],
-  ['krížik', [['dištančný krížik']]],
 ]);

@@ -6,5 +6,5 @@ export const IRREGULAR_NOUNS = `
   okno(gen.pl=okien); sklo(gen.pl=skiel); pás(gen.sg=pásu); náter(gen.sg=náteru loc.sg=nátere); poter(gen.sg=poteru loc.sg=potere)
   panel(gen.sg=panela); ventil(gen.sg=ventilu); hranol(gen.sg=hranola); stĺp(gen.sg=stĺpa); rúra(size=diameter); rúrka(size=diameter)
   klinec(ins.pl=klincami); valec(ins.pl=valcami); stroj(ins.pl=strojmi); práca(gen.pl=prác); deň(stem=dň nom.pl=dni gen.pl=dní ins.pl=dňami)
-  tvárnica(size=cm); lišta(gen.pl=líšt); kameň(ins.pl=kameňmi); žľab(gen.sg=žľabu); vozidlo(gen.pl=vozidiel); žeriav(gen.sg=žeriava)
+  tvárnica(size=cm); lišta(gen.pl=líšt); kameň(ins.pl=kameňmi); žľab(gen.sg=žľabu); vozidlo(gen.pl=vozidiel load); auto(load); žeriav(gen.sg=žeriava)
 `;

@@ -1,5 +1,4 @@
-/** The keys of this file have no diacritics. */
-
+/** The parts of cardinal numerals, without diacritics. */
 // prettier-ignore
 export const NUMERAL_MORPHEMES: Record<string, number> = {
   nula: 0, jeden: 1, jedna: 1, jedno: 1, jednu: 1, dva: 2, dve: 2, tri: 3, styri: 4, styry: 4, pat: 5, sest: 6,
@@ -13,13 +12,13 @@ export const NUMERAL_MORPHEMES: Record<string, number> = {
 
 /** Numerals that count persons or stand in an oblique case. */
 // prettier-ignore
-export const INFLECTED_NUMERALS = new Map(Object.entries({
-  dvaja: 2, traja: 3, styria: 4, piati: 5, siesti: 6, siedmi: 7, osmi: 8, deviati: 9, desiati: 10, jedenasti: 11,
-  dvanasti: 12, dvoch: 2, troch: 3, styroch: 4, piatich: 5, siestich: 6, siedmich: 7, osmich: 8, deviatich: 9,
-  desiatich: 10, dvanastich: 12, patnastich: 15, dvadsiatich: 20, tridsiatich: 30, styridsiatich: 40,
-  patdesiatich: 50, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, styrmi: 4, piatimi: 5, siestimi: 6, siedmimi: 7,
-  osmimi: 8, deviatimi: 9, desiatimi: 10,
-}));
+export const INFLECTED_NUMERALS = {
+  dvaja: 2, traja: 3, štyria: 4, piati: 5, šiesti: 6, siedmi: 7, ôsmi: 8, deviati: 9, desiati: 10, jedenásti: 11,
+  dvanásti: 12, dvoch: 2, troch: 3, štyroch: 4, piatich: 5, šiestich: 6, siedmich: 7, ôsmich: 8, deviatich: 9,
+  desiatich: 10, dvanástich: 12, pätnástich: 15, dvadsiatich: 20, tridsiatich: 30, štyridsiatich: 40,
+  päťdesiatich: 50, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, štyrmi: 4, piatimi: 5, šiestimi: 6, siedmimi: 7,
+  ôsmimi: 8, deviatimi: 9, desiatimi: 10,
+};
 
 export const FRACTIONS = new Map(Object.entries({ pol: 0.5, stvrt: 0.25, tristvrte: 0.75, poldruha: 1.5 }));
 

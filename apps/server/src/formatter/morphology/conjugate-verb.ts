@@ -42,8 +42,17 @@ export function conjugateVerb(infinitive: string): Conjugation {
   };
 }
 
+/** Prefixes "ne", which contracts with the forms of "ísť": "nešiel", "nejde". */
+export function negateVerb(text: string): string {
+  return `ne${text.replace(/^iš/, 'š').replace(/^id(?=[eú])/, 'jd')}`;
+}
+
 export function isPastForm(form: VerbForm): boolean {
   return form.startsWith('past');
+}
+
+export function isPluralForm(form: VerbForm): boolean {
+  return form === 'past.plural' || form.endsWith('pl');
 }
 
 /** Returns the third-person form for a subject. A genitive subject ("8 vriec") takes the neuter singular. */

@@ -1,9 +1,11 @@
 import {
   type Constituent,
   hasCategory,
+  hasOption,
   hasRole,
   isArgument,
   isBareQuantity,
+  isClitic,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
@@ -23,25 +25,23 @@ function isPartitive(followingParts: Constituent[]): boolean {
   return isBareQuantity(next);
 }
 
+function isActionNoun(phrase: NounPhrase): boolean {
+  return hasCategory(phrase, 'part') && (hasOption(phrase, 'action') || phrase.head?.sourceVerbClass !== undefined);
+}
+
 function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
   if (phrase.preposition || !phrase.cases.includes('gen') || !phrase.head) return false;
-  if (hasCategory(parent, 'part', 'parameter')) return true;
-  if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;
+  if (isActionNoun(parent) || (hasCategory(parent, 'part') && !parent.preposition)) return true;
   if (isMaterialPhrase(phrase) && isPartitive(followingParts)) return false;
+  const canBeObject = isMaterialPhrase(phrase) && isArgument(phrase, 'acc');
+  if (hasCategory(parent, 'part', 'parameter') && !canBeObject) return true;
+  if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;
   if (!isArgument(phrase, 'nom', 'acc')) return true;
 
   // The form is ambiguous: "steny" is a genitive singular or a direct plural.
   const [next] = followingParts;
   if (isPerson(phrase) || isMaterialPhrase(parent) || hasCategory(parent, 'machine')) return false;
-  if (!parent.preposition) return !hasRole(next, 'auxiliary') && !isMaterialPhrase(phrase);
-  return (
-    !isMaterialPhrase(phrase) &&
-    isArgument(
-      followingParts.find((part) => isNounPhrase(part) || hasRole(part, 'coordinator', 'comma', 'terminator')),
-      'acc',
-    ) &&
-    !next?.verb
-  );
+  return !parent.preposition && !isPerson(parent) && !isClitic(next) && !next?.verb && !isMaterialPhrase(phrase);
 }
 
 function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): NounPhrase | undefined {
@@ -50,8 +50,9 @@ function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: C
     return hasCategory(parent, 'parameter') || (isMaterialPhrase(parent) && phrase.unit?.noun?.category === 'measure')
       ? phrase
       : undefined;
+  if (phrase.head?.key === 'cislo' && !phrase.preposition) return phrase;
   if (isMaterialPhrase(parent) && hasCategory(phrase, 'parameter') && !phrase.preposition)
-    return { ...phrase, cases: ['gen'] };
+    return { ...phrase, cases: ['gen'], slots: ['gen.sg'] };
   return isGenitiveAttribute(parent, phrase, followingParts) ? selectCase(phrase, 'gen') : undefined;
 }
 

@@ -1,6 +1,6 @@
 import { normalizeText } from '@logbook/domain';
 import { isMaterial } from '../dictionary/reading';
-import type { Token } from '../words/token';
+import { isDigits, type Token } from '../words/token';
 import { listCountedCases } from './resolve-cases';
 
 /** Returns whether the number at `index` counts the noun after it. */
@@ -11,7 +11,7 @@ export function isCounting(tokens: Token[], index: number): boolean {
   if (['unit', 'measure'].includes(counted.noun.category)) return true;
   if (counted.noun.category === 'time' && !Number.isInteger(count.value)) return true;
   return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
-    (name) => name === 'nom' || name === 'acc' || !/\d/.test(count.text) || tokens[index - 1]?.cases?.includes(name),
+    (name) => name === 'nom' || name === 'acc' || !isDigits(count) || tokens[index - 1]?.cases?.includes(name),
   );
 }
 
@@ -19,7 +19,7 @@ export function isCounting(tokens: Token[], index: number): boolean {
 function isApposition(token: Token, head: Token | undefined): boolean {
   if (!token.noun || !head?.noun || token.noun.category !== head.noun.category) return false;
   if (!isMaterial(token.noun) && token.noun.category !== 'machine') return false;
-  if (token.key === normalizeText(token.noun.standard.tail)) return true;
+  if (token.key === normalizeText(token.noun.standard.tail) || /^[A-Z]+$/.test(token.text)) return true;
   return token.noun.standard === head.noun.standard && token.noun !== head.noun;
 }
 
@@ -32,9 +32,11 @@ function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCo
   if (token.role !== 'number') return token.role === 'code' || token.role === 'size' || isApposition(token, head);
 
   const followsCode = tokens[index - 1]?.role === 'code';
-  if (isCounting(tokens, index) || !/\d/.test(token.text) || head?.noun?.category === 'time') return false;
+  if (isCounting(tokens, index) || !isDigits(token) || token.key.startsWith('jedn') || head?.noun?.category === 'time')
+    return false;
   // A number after a genitive plural is its count: "zásuviek 24".
-  return followsCode || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));
+  const followsUnit = tokens[index - 1]?.noun?.category === 'unit';
+  return followsCode || followsUnit || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));
 }
 
 /** Returns how many tokens from `start` are grades, sizes or names of `head`. */

@@ -1,6 +1,7 @@
+import type { MaterialUnit } from '@logbook/domain';
 import { isMaterial, type NounCategory, type Role } from '../dictionary/reading';
 import { getCase, type GrammaticalCase, type Slot } from '../morphology/grammar';
-import type { Token } from '../words/token';
+import { isPersonCount, type Token } from '../words/token';
 
 /** The fields are in spoken order: "na približne tri veľké vedrá bielej farby RAL 9010". */
 export interface NounPhrase {
@@ -57,7 +58,8 @@ export function isTimeExpression(part: Constituent | undefined): boolean {
 }
 
 export function isPerson(part: Constituent | undefined): boolean {
-  return hasCategory(part, 'person') || (isNounPhrase(part) && !part.head && part.details[0]?.role === 'name');
+  if (!isNounPhrase(part) || part.head) return hasCategory(part, 'person');
+  return part.details[0]?.role === 'name' || isPersonCount(part.count);
 }
 
 /** Returns whether `part` is a noun phrase without a preposition that can be in one of `cases`, and is not a time. */
@@ -76,8 +78,26 @@ export function isBareQuantity(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && part.count?.value !== undefined && !part.head && part.unit?.noun?.category !== 'measure';
 }
 
+/** Returns whether `unit` can measure `material`. A product does not come in bags, buckets, cartridges or litres. */
+export function isCompatibleUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
+  if (hasCategory(material, 'compound')) return unit !== 'm';
+  return !hasCategory(material, 'product') || !['vrece', 'vedro', 'kartuša', 'l'].includes(unit ?? '');
+}
+
 /** Narrows `phrase` to `grammaticalCase`. */
 export function selectCase(phrase: NounPhrase, grammaticalCase: GrammaticalCase): NounPhrase {
   const slots = phrase.count ? phrase.slots : phrase.slots.filter((slot) => getCase(slot) === grammaticalCase);
   return { ...phrase, cases: [grammaticalCase], slots };
+}
+
+export function removeQuantity(phrase: NounPhrase): NounPhrase {
+  return { ...phrase, qualifiers: [], count: undefined, unitModifiers: [], unit: undefined };
+}
+
+export function isClitic(part: Constituent | undefined): boolean {
+  return hasRole(part, 'auxiliary', 'clitic');
+}
+
+export function isPrepositional(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && part.preposition !== undefined;
 }

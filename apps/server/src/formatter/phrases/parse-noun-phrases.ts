@@ -32,8 +32,9 @@ function takeModifiers(tokens: Token[], start: number): Token[] {
 /** Returns whether a unit without a number means one: "paletu tehál", "lepidla išlo vrece". */
 function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
   const unit = tokens[unitIndex];
-  if (!unit?.noun?.unit || !unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg'))
-    return false;
+  if (!unit?.noun?.unit) return false;
+  if (tokens[unitIndex - 1]?.adjective?.[0] === 'jeden' || /^(?:kubik|kilo|tonu|liter)$/.test(unit.key)) return true;
+  if (!unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg')) return false;
 
   const next = tokens[unitIndex + 1 + takeModifiers(tokens, unitIndex + 1).length];
   if (next?.slots?.some((slot) => slot.startsWith('gen'))) return unit.noun.unit !== 'ks' || isMaterial(next.noun);

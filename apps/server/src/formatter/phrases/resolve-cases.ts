@@ -1,7 +1,7 @@
 import { normalizeText } from '@logbook/domain';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, getCase, getCountedSlot, type GrammaticalCase, type Slot } from '../morphology/grammar';
-import type { Token } from '../words/token';
+import { isDigits, isPersonCount, type Token } from '../words/token';
 import type { NounPhrase } from './noun-phrase';
 
 const CASES_WITHOUT_PREPOSITION: GrammaticalCase[] = ['nom', 'acc', 'ins', 'gen', 'dat'];
@@ -20,6 +20,8 @@ export function listAgreeingSlots(modifiers: Token[], head: Token | undefined): 
 
 /** Returns the cases in which `count` can count a noun that has one of `slots`. */
 export function listCountedCases(count: Token, slots: Slot[], cases = CASES_WITHOUT_PREPOSITION): GrammaticalCase[] {
+  if (isPersonCount(count)) return slots.length === 0 || slots.includes('nom.pl') ? ['nom'] : [];
+
   const { value } = count;
   // Speakers vary after a fraction or a compound numeral: "dva a pol kubíky", "dvadsaťdva vrecia".
   const isAnyDirectForm = value === undefined || !Number.isInteger(value) || value > 20;
@@ -36,7 +38,7 @@ export function resolveCases(phrase: NounPhrase): NounPhrase {
   const headSlots = listAgreeingSlots(modifiers, head);
   if (count) {
     const countedCases = listCountedCases(count, unit?.slots ?? headSlots, allowedCases);
-    const isDirect = /\d/.test(count.text) && countedCases.includes('acc');
+    const isDirect = isDigits(count) && countedCases.includes('acc');
     const cases = isDirect ? countedCases.filter((name) => name !== 'gen') : countedCases;
     const genitiveSlots = headSlots.filter((slot) => getCase(slot) === 'gen');
     return {

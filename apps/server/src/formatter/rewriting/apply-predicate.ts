@@ -1,5 +1,5 @@
 import type { Clause } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isNounPhrase, selectCase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic, isNounPhrase } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import type { Predicate } from './predicate';
 
@@ -26,7 +26,6 @@ function insertSubject(parts: Constituent[], verb: Constituent, subject: string)
 
 /** Removes the auxiliary, and moves the clitics, with a new "sa" if needed, to the second position. */
 function placeClitics(parts: Constituent[], verb: Constituent, isReflexive: boolean): Constituent[] {
-  const isClitic = (part: Constituent): boolean => hasRole(part, 'auxiliary', 'clitic');
   const spokenIndex = parts.findIndex(isClitic);
   const spokenClitics = parts.filter((part) => part.role === 'clitic' && !(isReflexive && hasKey(part, 'sa', 'si')));
   const clitics = isReflexive
@@ -42,18 +41,23 @@ function placeClitics(parts: Constituent[], verb: Constituent, isReflexive: bool
 
 /** Returns the constituents of `clause` with `predicate` in place of its verb. */
 export function applyPredicate(clause: Clause, predicate: Predicate): Constituent[] {
-  const verb = createToken(predicate.text);
+  const verb = createToken(predicate.text, 'verb');
   const promotedObjects = new Set<Constituent>(predicate.promotesObjects ? clause.objects : []);
   const dropsPronouns = predicate.promotesObjects === true || predicate.isReflexive === true;
   const hasBareCount = clause.parts.some((part) => isNounPhrase(part) && part.count && !part.unit && !part.head);
 
   const parts = clause.parts.flatMap((part): Constituent[] => {
     if (part === clause.finiteVerb) return [verb];
+    if (dropsPronouns && hasKey(part, 'to') && clause.subject?.count) return [];
     if (part === clause.infinitive && predicate.includesInfinitive) return [];
-    if (dropsPronouns && (hasKey(part, 'ho', 'ju', 'jej') || (hasKey(part, 'ich', 'toho') && !hasBareCount))) return [];
-    return isNounPhrase(part) && promotedObjects.has(part) ? [{ ...selectCase(part, 'acc'), cases: ['nom'] }] : [part];
+    if (dropsPronouns && (hasKey(part, 'ho', 'ju', 'jej') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount)))
+      return [];
+    return isNounPhrase(part) && promotedObjects.has(part) ? [{ ...part, cases: ['nom'] }] : [part];
   });
   const partsWithSubject = predicate.subject ? insertSubject(parts, verb, predicate.subject) : parts;
-  const changesClitics = clause.voice !== 'thirdPerson' || predicate.isReflexive === true;
+  const changesClitics =
+    clause.voice !== 'thirdPerson' ||
+    predicate.isReflexive === true ||
+    isClitic(parts.find((part) => !hasRole(part, 'coordinator')));
   return changesClitics ? placeClitics(partsWithSubject, verb, predicate.isReflexive ?? false) : partsWithSubject;
 }

@@ -1,10 +1,11 @@
 import { type Clause, hasWord, type VerbToken } from '../clauses/clause';
 import { VERB_SENSES } from '../lexicon/verb-senses';
 import { conjugateVerb } from '../morphology/conjugate-verb';
-import { isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasOption, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 
-function describePhrase(role: string, { head, count, unit }: NounPhrase): string {
-  const isQuantity = count !== undefined && (!head || (head.noun?.category === 'unknown' && unit !== undefined));
+function describePhrase(role: string, phrase: NounPhrase): string {
+  const { head, unit } = hasOption(phrase, 'portion') ? (phrase.attribute ?? phrase) : phrase;
+  const isQuantity = isBareQuantity(phrase) || (head?.noun?.category === 'unknown' && unit !== undefined);
   return `${role}:${isQuantity ? 'quantity' : head?.noun?.category}:${head?.noun?.standard.forms['nom.sg']}`;
 }
 

@@ -1,13 +1,22 @@
 import { type Clause, hasWord } from '../clauses/clause';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
+import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
-import { isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import {
+  type Constituent,
+  hasCategory,
+  hasKey,
+  hasOption,
+  hasRole,
+  isNounPhrase,
+  isPerson,
+} from '../phrases/noun-phrase';
 import { getObjectAgreement } from './get-object-agreement';
 import { COPULA, createPassive, formatVerb, type Predicate } from './predicate';
 
 const PLURAL: Agreement = { gender: 'animate', slot: 'nom.pl' };
+const MOVE = conjugateVerb('presunúť');
 const REMAIN = conjugateVerb('zostávať');
 
 const IMPERSONAL_MODALS: Partial<Record<string, string>> = {
@@ -20,7 +29,7 @@ const IMPERSONAL_MODALS: Partial<Record<string, string>> = {
 
 /** The fallback for a verb without an impersonal form: "zliezli sme" becomes "pracovníci zliezli". */
 function createWorkerPredicate(verb: Verb): Predicate {
-  if (/plural|1pl/.test(verb.form)) return { subject: 'pracovníci', text: formatVerb(verb, PLURAL) };
+  if (isPluralForm(verb.form)) return { subject: 'pracovníci', text: formatVerb(verb, PLURAL) };
   const isFeminine = verb.form === 'past.feminine';
   const text = formatVerb(verb, { gender: isFeminine ? 'feminine' : 'animate', slot: 'nom.sg' });
   return { subject: isFeminine ? 'pracovníčka' : 'pracovník', text };
@@ -39,12 +48,14 @@ function findModalPredicate({ infinitive }: Clause, verb: Verb): Predicate | und
 function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
   const words = clause.parts.flatMap((part) => (isNounPhrase(part) ? [...part.qualifiers, ...part.modifiers] : [part]));
   const isResult = words.some(({ key, sourceVerbClass }) => sourceVerbClass !== undefined || key.startsWith('hotov'));
-  const isSupply = clause.objects.some(
-    ({ head, count }) =>
-      count !== undefined ||
-      !['general', 'part', 'unknown'].includes(head?.noun?.category ?? '') ||
-      'unstocked' in (head?.noun?.standard.options ?? {}),
-  );
+  const isSupply =
+    hasWord(clause, 'co') ||
+    clause.objects.some(
+      (object) =>
+        object.count !== undefined ||
+        !hasCategory(object, 'general', 'part', 'unknown') ||
+        hasOption(object, 'unstocked'),
+    );
   if (!isResult && isSupply && !verb.isNegated && hasWord(clause, 'este', 'len', 'iba')) {
     return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
   }
@@ -53,14 +64,28 @@ function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreem
 }
 
 function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
+  const hasNextWorkplace = clause.parts.some(
+    (part) => isNounPhrase(part) && hasKey(part.preposition, 'na') && !hasCategory(part, 'time', 'machine'),
+  );
+  if (verb.spokenInfinitive === 'ísť' && !isPastForm(verb.form) && hasNextWorkplace) {
+    return { subject: 'práce', text: formatVerb(verb, PLURAL, MOVE), isReflexive: true };
+  }
   if (verb.spokenInfinitive === 'stáť') return { subject: 'práce', text: formatVerb(verb, PLURAL) };
   const hasComplement =
     clause.objects.length > 0 ||
     clause.parts.some(
       (part) => part.role === 'pronoun' || (isNounPhrase(part) && /^so?$/.test(part.preposition?.key ?? '')),
     );
-  if (hasComplement || !/^(?:zač|s?konč)/.test(verb.conjugation.infinitive)) return undefined;
+  if (hasComplement || !/^(?:začať|začínať|s?končiť)$/.test(verb.conjugation.infinitive)) return undefined;
   return { subject: 'práce', text: formatVerb(verb, PLURAL), isReflexive: true };
+}
+
+/** Returns whether the object can be a name, an unknown word or a phrase outside the clause. */
+function hasUndeclinableObject({ parts, objects, objectPronoun, isResumed }: Clause): boolean {
+  if (objects.length > 0 || objectPronoun) return isResumed === true;
+  const isName = (part: Constituent): boolean =>
+    isNounPhrase(part) && isPerson(part) && !part.head && !part.preposition;
+  return isResumed === true || parts.some((part) => hasRole(part, 'unknown', 'noun') || isName(part));
 }
 
 /** Returns the impersonal predicate for a clause in the first person. */
@@ -70,18 +95,10 @@ export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicat
   const specialPredicate =
     findModalPredicate(clause, verb) ?? (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
   if (specialPredicate) return specialPredicate;
-  if (hasWord(clause, 'sa') || verb.spokenInfinitive === 'chcieť') return createWorkerPredicate(verb);
+  if (hasWord(clause, 'sa') || verb.spokenInfinitive === 'chcieť' || hasUndeclinableObject(clause))
+    return createWorkerPredicate(verb);
 
   // A reflexive passive with a person reads as a true reflexive: "zavolal sa statik".
-  const hasNamedObject = clause.parts.some(
-    (part) =>
-      isNounPhrase(part) &&
-      isPerson(part) &&
-      !part.head &&
-      !part.preposition &&
-      /[au]$/.test(part.details[0]?.key ?? ''),
-  );
-  if (hasNamedObject) return createWorkerPredicate(verb);
   if (isPerson(clause.objects[0] ?? clause.antecedent) && verb.verbClass !== 'have') {
     return clause.infinitive || verb.conjugation.participle === ''
       ? createWorkerPredicate(verb)

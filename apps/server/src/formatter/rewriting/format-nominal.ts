@@ -11,10 +11,15 @@ function formatHead(head: Token, term: Term, slot: Slot): string {
   return isSpokenVariant && !restoresDiacritics ? head.text : form;
 }
 
+/** Formats a word after a head. A brand or an abbreviation stays, and slang for the head itself is left out. */
+export function formatApposition({ noun, text }: Token): string {
+  return !noun || 'indeclinable' in noun.spoken.options ? text : noun.standard.tail;
+}
+
 /** Formats `modifiers` and the noun `head`, written as `term`, in `slot`. */
 export function formatNominal(modifiers: Token[], head: Token | undefined, term: Term | undefined, slot: Slot): string {
   if (!head || !term) return '';
-  const headText = term.options.symbol ?? formatHead(head, term, slot);
+  const headText = formatHead(head, term, slot);
   const agreement = { gender: term.gender, slot: 'plural' in term.options ? createSlot(getCase(slot), true) : slot };
   const headWords = headText.split(' ');
   const modifierWords = modifiers

@@ -1,8 +1,8 @@
 import { isPluralTerm } from '../clauses/agreement';
 import { createSlot, getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
 import { hasCategory, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
-import type { Token } from '../words/token';
-import { formatNominal } from './format-nominal';
+import { isDigits, type Token } from '../words/token';
+import { formatApposition, formatNominal } from './format-nominal';
 import { findSize } from './format-size';
 
 const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna', neuter: 'jedno' };
@@ -24,11 +24,16 @@ function formatPreposition({ preposition, head }: NounPhrase, nextWords: string)
   return trigger.test(nextWords) ? vocalized : short;
 }
 
+/** Returns whether `count` has the form that counts persons as objects: "dvoch chlapov". */
+function isAccusativeCount(count: Token | undefined): boolean {
+  return count?.role === 'number' && count.key.endsWith('ch');
+}
+
 /** Returns the slot of `counted`, the noun directly after the count of `phrase`. */
 function getSlotAfterCount({ count, cases: [phraseCase = 'nom'] }: NounPhrase, counted: Token): Slot {
   const slot = getCountedSlot(count?.value ?? 0, phraseCase);
-  const isDigits = /\d/.test(count?.text ?? '');
-  if (isDigits || counted.slots?.includes(slot)) return slot;
+  if (isDigits(count) || counted.slots?.includes(slot) || (phraseCase === 'nom' && isAccusativeCount(count)))
+    return slot;
   return counted.slots?.find((spoken) => (count?.value ? isPluralSlot(spoken) : spoken.startsWith('gen'))) ?? slot;
 }
 
@@ -49,6 +54,7 @@ function formatCount(phrase: NounPhrase): string {
   const { count, unit, head, unitModifiers, cases } = phrase;
   if (!count) return '';
   if (needsPieceUnit(phrase)) return `${count.text} ks`;
+  if (cases[0] === 'nom' && isAccusativeCount(count)) return String(count.value);
   if (count.key === 'pol' && (hasCategory(phrase, 'time') || !unit)) return count.key;
   if (
     count.key === '' &&
@@ -65,21 +71,42 @@ function formatCount(phrase: NounPhrase): string {
 
 function formatDetail(token: Token, phrase: NounPhrase): string {
   const size = hasCategory(phrase, 'time', 'person') ? undefined : findSize(token, phrase.head?.noun?.standard);
-  return size ? size.label + size.value : (token.noun?.standard.tail ?? token.text);
+  return size ? size.label + size.value : formatApposition(token);
+}
+
+/** Returns the size of a package that `modifier` names: "25-kilové" gives "po 25 kg". */
+function findPackageSize({ key }: Token): string | undefined {
+  const [, size, unit] = /^([\d,]+)-?(kilov|litrov)/.exec(key) ?? [];
+  return size && `po ${size} ${unit === 'kilov' ? 'kg' : 'l'}`;
+}
+
+function formatUnitWords(phrase: NounPhrase, unit: Token): string {
+  const modifiers = phrase.unitModifiers.filter((modifier) => !findPackageSize(modifier));
+  const symbol = unit.noun?.written.options.symbol;
+  if (symbol) return [...modifiers.map(({ text }) => text), symbol].join(' ');
+  return formatNominal(modifiers, unit, unit.noun?.written, getSlotAfterCount(phrase, unit));
+}
+
+/** Speech uses "ten" as an article, and "náš" is the first person. */
+function isFormalModifier({ adjective }: Token): boolean {
+  return adjective?.[0] !== 'ten' && adjective?.[0] !== 'náš';
 }
 
 /** Formats `phrase` in its first case, with standard terms, digits and unit symbols. */
 export function formatNounPhrase(phrase: NounPhrase): string {
   const { unit, head, attribute } = phrase;
   const sizes = phrase.modifiers.filter(({ role }) => role === 'size' && isMaterialPhrase(phrase));
-  const modifiers = phrase.modifiers.filter((modifier) => !sizes.includes(modifier));
+  const modifiers = phrase.modifiers.filter(
+    (modifier) => !sizes.includes(modifier) && (isFormalModifier(modifier) || hasCategory(phrase, 'time')),
+  );
   const words = [
-    ...phrase.qualifiers.map(({ text }) => text),
+    ...phrase.qualifiers.filter(isFormalModifier).map(({ text }) => text),
     formatCount(phrase),
-    unit && formatNominal(phrase.unitModifiers, unit, unit.noun?.written, getSlotAfterCount(phrase, unit)),
+    unit && formatUnitWords(phrase, unit),
     head && formatNominal(modifiers, head, head.noun?.written, getHeadSlot(phrase, head)),
     ...[...phrase.details, ...sizes].map((token) => formatDetail(token, phrase)),
     attribute && formatNounPhrase(attribute),
+    ...phrase.unitModifiers.map(findPackageSize),
   ];
   const text = words.filter(Boolean).join(' ');
   return `${formatPreposition(phrase, text)} ${text}`.trim();

@@ -1,6 +1,7 @@
 import { capitalizeText } from '@logbook/domain';
 import { isConjunction, type Segment } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isNounPhrase } from '../phrases/noun-phrase';
+import { negateVerb } from '../morphology/conjugate-verb';
+import { type Constituent, hasKey, hasRole, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
 import { formatNounPhrase } from './format-noun-phrase';
 
 /** From this many clauses on, a spoken "a" starts a new sentence. */
@@ -8,7 +9,9 @@ const MAX_CLAUSE_COUNT = 3;
 
 function formatConstituent(part: Constituent): string {
   if (isNounPhrase(part)) return formatNounPhrase(part);
-  return part.verb ? (part.verb.isNegated ? 'ne' : '') + part.verb.conjugation[part.verb.form] : part.text;
+  if (!part.verb) return part.text;
+  const text = part.verb.conjugation[part.verb.form];
+  return part.verb.isNegated ? negateVerb(text) : text;
 }
 
 function isAttached(part: Constituent): boolean {
@@ -46,7 +49,8 @@ function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean
       : undefined;
   const awaitsMainClause =
     sentence.length === 1 && hasKey(sentence[0]?.parts[0], 'ked', 'ak', 'kym', 'kedze', 'pokial', 'hoci');
-  return isConjunction(first) || hasRole(first, 'preposition', 'clitic') || awaitsMainClause ? ', ' : undefined;
+  const continuesSentence = isConjunction(first) || hasRole(first, 'preposition') || isBareQuantity(first);
+  return continuesSentence || awaitsMainClause || next.isResumed ? ', ' : undefined;
 }
 
 /**

@@ -1,11 +1,15 @@
 import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
-import { hasKey, hasRole, selectCase } from '../phrases/noun-phrase';
+import { hasKey, hasOption, hasRole, removeQuantity } from '../phrases/noun-phrase';
 
 function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
-  const agreement = antecedent && getAgreement({ ...antecedent, count: undefined, unit: undefined }, 'written');
-  if (hasKey(objectPronoun, 'ich', 'tie')) return { gender: agreement?.gender ?? 'masculine', slot: 'nom.pl' };
+  const includesQuantity = !objectPronoun || (antecedent?.count?.value === 1 && !hasKey(objectPronoun, 'ich'));
+  const referent = includesQuantity ? antecedent : antecedent && removeQuantity(antecedent);
+  const agreement = referent && getAgreement(referent, 'written');
+  const becomesMassNoun = hasOption(antecedent, 'mass') && !antecedent?.unit;
+  if (hasKey(objectPronoun, 'ich', 'tie') && !becomesMassNoun)
+    return { gender: agreement?.gender ?? 'masculine', slot: 'nom.pl' };
   if (agreement) return agreement;
   if (hasKey(objectPronoun, 'ktore')) return { gender: 'masculine', slot: 'nom.pl' };
   return { gender: objectPronoun?.key?.endsWith('u') ? 'feminine' : 'masculine', slot: 'nom.sg' };
@@ -19,11 +23,11 @@ export function getObjectAgreement(clause: Clause): Agreement {
   const [object, secondObject] = objects;
   const isInFragment = object !== undefined && commaIndex >= 0 && parts.indexOf(object) > commaIndex;
   if (!object || isInFragment || (hasWord(clause, 'to') && !object.count && parts.indexOf(object) > verbIndex)) {
-    return clause.objectPronoun ? getPronounAgreement(clause) : IMPERSONAL_AGREEMENT;
+    return clause.objectPronoun || clause.antecedent ? getPronounAgreement(clause) : IMPERSONAL_AGREEMENT;
   }
 
   // A verb agrees with the nearest of the subjects after it, and with all of those before it.
-  const agreement = getAgreement(selectCase(object, 'acc'), 'written');
+  const agreement = getAgreement(object, 'written');
   const hasTwoLeadingObjects = secondObject !== undefined && parts.indexOf(secondObject) < verbIndex;
   return hasTwoLeadingObjects && agreement.slot === 'nom.sg' ? { ...agreement, slot: 'nom.pl' } : agreement;
 }

@@ -1,6 +1,6 @@
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { conjugateVerb, type Conjugation, getAgreeingForm, isPastForm } from '../morphology/conjugate-verb';
+import { conjugateVerb, type Conjugation, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
 
@@ -23,7 +23,7 @@ export const COPULA = conjugateVerb('byť');
 export function formatVerb(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): string {
   const text = conjugation[getAgreeingForm(agreement, isPastForm(verb.form))];
   if (!verb.isNegated) return text;
-  return conjugation === PRESENT_COPULA && !isPastForm(verb.form) ? `nie ${text}` : `ne${text}`;
+  return conjugation === PRESENT_COPULA && !isPastForm(verb.form) ? `nie ${text}` : negateVerb(text);
 }
 
 export function formatParticiple({ participle }: Conjugation, agreement: Agreement): string {

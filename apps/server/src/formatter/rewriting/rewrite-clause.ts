@@ -1,9 +1,18 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { isConjunction } from '../clauses/clause';
+import type { Clause } from '../clauses/clause';
 import { declineAdjective } from '../morphology/decline-adjective';
 import type { Agreement } from '../morphology/grammar';
-import { type Constituent, hasKey, isNounPhrase, selectCase } from '../phrases/noun-phrase';
+import {
+  type Constituent,
+  hasCategory,
+  hasKey,
+  hasOption,
+  isArgument,
+  isNounPhrase,
+  removeQuantity,
+  selectCase,
+} from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
 import { createToken } from '../words/token';
 import { applyPredicate } from './apply-predicate';
@@ -13,6 +22,7 @@ import { getObjectAgreement } from './get-object-agreement';
 import type { Predicate } from './predicate';
 import { rewriteHeadcount } from './rewrite-headcount';
 import { findIndefinitePredicate, findSubjectAgreement, findThirdPersonPredicate } from './third-person-predicate';
+import { tidyWordOrder } from './tidy-word-order';
 
 function findPredicate(clause: ClassifiedClause): Predicate | undefined {
   const verb = clause.finiteVerb?.verb;
@@ -37,10 +47,7 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
   const parts = applyPredicate(clause, predicate);
   const object = clause.objects[0] ?? clause.antecedent;
   if (predicate.promotesObjects && object) {
-    const { gender, slot } = getAgreement(
-      { ...selectCase(object, 'acc'), count: undefined, unit: undefined },
-      'spoken',
-    );
+    const { gender, slot } = getAgreement(removeQuantity(object), 'spoken');
     return declineFreeAdjectives(
       parts,
       { gender, slot: slot === 'nom.pl' ? 'acc.pl' : 'acc.sg' },
@@ -53,21 +60,31 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
     : parts;
 }
 
-/** Replaces "tu" by "na stavbe", which moves before a verb that opens the clause: "bol tu dozor". */
-function rewriteSiteAdverb(parts: Constituent[], verbIndex: number): Constituent[] {
-  const index = parts.findIndex((part) => part.role === 'adverb' && part.key === 'tu');
-  if (index < 0) return parts;
-  const opensWithVerb = index === verbIndex + 1 && parts.slice(0, verbIndex).every(isConjunction);
-  return parts.toSpliced(index, 1).toSpliced(opensWithVerb ? verbIndex : index, 0, createToken('na stavbe'));
+/** Gives "ho", "ju" and "ich" the gender and number of the standard term that replaced their antecedent. */
+function declinePronoun(part: Constituent, clause: Clause): Constituent {
+  const noun = clause.antecedent?.head?.noun;
+  if (!hasKey(part, 'ho', 'ju', 'ich') || noun?.written === noun?.spoken) return part;
+  const { gender, slot } = getObjectAgreement({ ...clause, objects: [] });
+  if (slot === 'nom.pl') return createToken('ich', 'pronoun');
+  return createToken(gender === 'feminine' ? 'ju' : 'ho', 'pronoun');
+}
+
+/** Rewrites the verbless "dnes strecha" to "dnešné práce: strecha". */
+function rewriteHeading(parts: Constituent[]): Constituent[] {
+  const [first, topic] = parts;
+  const isWorkTopic = isNounPhrase(topic) && isArgument(topic, 'nom') && !topic.count && !hasOption(topic, 'event');
+  if (!hasKey(first, 'dnes') || !isWorkTopic || !hasCategory(topic, 'general', 'part', 'product', 'compound'))
+    return parts;
+  return parts.with(0, createToken('dnešné práce:'));
 }
 
 /** Returns the constituents of `spokenClause` in the impersonal voice, with standard verbs. */
 export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
-  if (!spokenClause.finiteVerb) return spokenClause.parts;
+  if (!spokenClause.finiteVerb) return tidyWordOrder(rewriteHeading(spokenClause.parts));
 
-  const parts = spokenClause.parts.filter((part) => !hasKey(part, 'my', 'ja', 'nam', 'mi'));
+  const parts = spokenClause.parts
+    .filter((part) => !hasKey(part, 'my', 'ja', 'nam', 'mi'))
+    .map((part) => declinePronoun(part, spokenClause));
   const clause = chooseVerbSenses({ ...spokenClause, parts });
-  return (
-    rewriteHeadcount(clause) ?? rewriteSiteAdverb(rewritePredicate(clause), parts.indexOf(spokenClause.finiteVerb))
-  );
+  return tidyWordOrder(rewriteHeadcount(clause) ?? rewritePredicate(clause));
 }

@@ -1,4 +1,4 @@
-import { getAgreement } from '../clauses/agreement';
+import { canBeSubject, getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import type { Verb } from '../dictionary/reading';
@@ -9,16 +9,16 @@ import {
   hasKey,
   isMaterialPhrase,
   isNounPhrase,
-  isPerson,
   isTimeExpression,
   type NounPhrase,
   selectCase,
 } from '../phrases/noun-phrase';
-import { canBeSubject } from '../clauses/agreement';
+import { isDigits } from '../words/token';
 import { getObjectAgreement } from './get-object-agreement';
 import { COPULA, createPassive, formatParticiple, formatVerb, type Predicate } from './predicate';
 
 const DELIVER = conjugateVerb('dodať');
+const USE = conjugateVerb('použiť');
 const CONSUME = conjugateVerb('spotrebovať');
 
 /** Returns the passive of a subjectless plural: "doviezli nám 4 palety" becomes "boli dodané 4 palety". */
@@ -42,10 +42,9 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
     const text = `${formatVerb(verb, agreement)} byť ${formatParticiple(conjugation, agreement)}`;
     return { text, promotesObjects: true, includesInfinitive: true };
   }
-  if (clause.infinitive || conjugation.participle === '') return undefined;
-  if (conjugation === DELIVER || isPerson(clause.objects[0] ?? clause.antecedent) || hasWord(clause, 'nam'))
-    return createPassive(verb, agreement, conjugation);
-  return { text: formatVerb(verb, agreement), isReflexive: true, promotesObjects: true };
+  return clause.infinitive || conjugation.participle === '' || hasWord(clause, 'si')
+    ? undefined
+    : createPassive(verb, agreement, conjugation);
 }
 
 /** Returns whether "ísť" or "bežať" says that a machine was running, not that it travelled. */
@@ -76,7 +75,7 @@ function findMaterialPredicate(
   if (
     !isMaterialPhrase(subject) &&
     !subject.unit?.noun?.unit &&
-    !(subject.count && !subject.head && /\d/.test(subject.count.text))
+    !(subject.count && !subject.head && isDigits(subject.count))
   )
     return undefined;
   const ranOut = clause.status === 'remaining' && verb.verbClass === 'arrive';
@@ -84,7 +83,8 @@ function findMaterialPredicate(
     ranOut ||
     (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !hasWord(clause, 'spat', 'naspat', 'prec'))
   ) {
-    return { text: formatVerb(verb, agreement, CONSUME), isReflexive: true };
+    const hasTarget = clause.parts.some((part) => isNounPhrase(part) && hasKey(part.preposition, 'do', 'pod'));
+    return { text: formatVerb(verb, agreement, hasTarget ? USE : CONSUME), isReflexive: true };
   }
   if (verb.verbClass === 'have' && clause.infinitive?.verb.verbClass === 'arrive') {
     return {
@@ -105,9 +105,13 @@ export function findSubjectAgreement({ subject, finiteVerb }: ClassifiedClause):
 /** Returns the predicate for a clause with a subject: "išlo 9 roliek" becomes "spotrebovalo sa 9 roliek". */
 export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): Predicate | undefined {
   const agreement = findSubjectAgreement(clause);
-  if (!clause.subject || !agreement || verb.spokenInfinitive === 'treba') return undefined;
+  if (!clause.subject || !agreement) return undefined;
   if (hasCategory(clause.subject, 'machine') && isMachineRunning(clause, verb)) {
     return { text: `${formatVerb(verb, agreement, COPULA)} v prevádzke` };
   }
-  return findMaterialPredicate(clause, verb, clause.subject, agreement) ?? { text: formatVerb(verb, agreement) };
+  const { head, count } = clause.subject;
+  const isOwnSubject = clause.parts.includes(clause.subject);
+  const materialPredicate = isOwnSubject ? findMaterialPredicate(clause, verb, clause.subject, agreement) : undefined;
+  const canChangeAgreement = head?.noun?.written !== head?.noun?.spoken || (isOwnSubject && count !== undefined);
+  return materialPredicate ?? (canChangeAgreement ? { text: formatVerb(verb, agreement) } : undefined);
 }

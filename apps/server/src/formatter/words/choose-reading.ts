@@ -1,6 +1,7 @@
 import { listReadings } from '../dictionary/dictionary';
 import type { Reading } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
+import { isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
 import { joinKeys, type Token } from './token';
 
@@ -24,13 +25,18 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
   if (reading.verb) {
     if (previous?.role === 'preposition') return -2;
     const isBesideAuxiliary = [previous, nextReadings[0]].some((word) => word?.role === 'auxiliary');
-    if (reading.verb.form === 'present.1sg') return -1;
-    return isBesideAuxiliary && reading.verb.form === 'past.plural' ? 3 : 0;
+    const isPluralWeather = reading.verb.verbClass === 'weather' && isPluralForm(reading.verb.form);
+    if (reading.verb.form === 'present.1sg' || isPluralWeather) return -1;
+    const isBesideClitic = [previous, nextReadings[0]].some((word) => word?.role === 'clitic');
+    return isBesideAuxiliary && reading.verb.form === 'past.plural'
+      ? 3
+      : Number(isBesideClitic && reading.verb.verbClass === 'remain');
   }
   if (reading.adjective) return precedesNominal && isInsidePhrase ? 1 : 0;
-  if (!reading.slots) return 0;
+  if (!reading.slots) return previous?.role === 'number' ? 2 : 0;
 
-  const expectedCases = previous?.cases ?? (previous?.noun?.unit ? ['gen'] : ['nom', 'acc', 'ins', 'gen']);
+  const freeCases = previous?.noun || isInsidePhrase ? ['nom', 'acc', 'ins', 'gen'] : ['nom', 'acc', 'ins'];
+  const expectedCases = previous?.cases ?? (previous?.noun?.unit ? ['gen'] : freeCases);
   if (!reading.slots.some((slot) => expectedCases.includes(getCase(slot)))) return -1;
   return isInsidePhrase ? 2 : 0;
 }

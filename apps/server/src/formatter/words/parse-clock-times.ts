@@ -1,8 +1,10 @@
 import { listReadings } from '../dictionary/dictionary';
 import { HOUR_ORDINALS } from '../lexicon/numerals';
+import { isUnitWord } from './parse-numbers';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
+const QUARTER_MINUTES = new Map(Object.entries({ 'stvrt na': 15, 'tristvrte na': 45 }));
 const LAST_AFTERNOON_HOUR = 5;
 
 /** Decides between morning and afternoon from the adjacent words and from usual working hours. */
@@ -20,8 +22,8 @@ function isModifiedNoun(preposition: string, token: Token | undefined): boolean 
   return listReadings(token?.key ?? '').some(
     ({ noun, slots }) =>
       noun?.spoken.gender === 'feminine' &&
-      ['general', 'part', 'unit'].includes(noun.category) &&
-      cases.some((name) => name !== 'acc' && slots?.includes(`${name}.sg`)),
+      ['general', 'part', 'parameter', 'unit'].includes(noun.category) &&
+      cases.some((name) => (name === 'acc') === (preposition === 'na') && slots?.includes(`${name}.sg`)),
   );
 }
 
@@ -33,11 +35,13 @@ function findMinutes(tokens: Token[], index: number): number | undefined {
 
 function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined {
   const preposition = tokens[start - 1]?.key ?? '';
-  if (!TIME_PREPOSITION.test(preposition)) return undefined;
+  const isAppointment = preposition === 'na' && /(?:u|pol)$/.test(tokens[start]?.key ?? '');
+  if (!TIME_PREPOSITION.test(preposition) && !isAppointment) return undefined;
 
   const isHalf = tokens[start]?.key === 'pol';
   let end = start + (isHalf ? 2 : 1);
-  const ordinal = HOUR_ORDINALS.indexOf(tokens[end - 1]?.key.replace(/ou$/, 'ej') ?? '') + 1;
+  const ordinal =
+    HOUR_ORDINALS.indexOf(tokens[end - 1]?.key.replace(isAppointment ? /(?<!jedn)i?u$/ : /ou$/, 'ej') ?? '') + 1;
   if (ordinal === 0 || (!isHalf && isModifiedNoun(preposition, tokens[end]))) return undefined;
 
   const minutes = isHalf ? undefined : findMinutes(tokens, end);
@@ -49,22 +53,32 @@ function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined 
   return { tokens: [createToken(text, 'clockTime')], length: end - start };
 }
 
+/** Matches "štvrť na osem" and "trištvrte na osem". */
+function matchQuarterHour(tokens: Token[], index: number): TokenMatch | undefined {
+  const minutes = QUARTER_MINUTES.get(joinKeys(tokens, index, index + 2));
+  const nextHour = tokens[index + 2]?.value;
+  if (!minutes || !nextHour) return undefined;
+  const offset = isAfternoon(nextHour, joinKeys(tokens, index - 4, index), tokens[index + 3]?.key ?? '') ? 12 : 0;
+  return { tokens: [createToken(`${nextHour - 1 + offset}.${minutes} h`, 'clockTime')], length: 3 };
+}
+
 function matchDigitalTime(tokens: Token[], index: number): TokenMatch | undefined {
   const { role, text = '' } = tokens[index] ?? {};
   const hasHourWord = /^(?:h|hod\.?|hodine)$/.test(tokens[index + 1]?.key ?? '');
   const hasPreposition = TIME_PREPOSITION.test(tokens[index - 1]?.key ?? '');
-  const isTime = role === 'clockTime' ? hasPreposition || hasHourWord : hasHourWord && /^\d+\.\d\d$/.test(text);
-  if (!isTime) return undefined;
+  const hasTimeFormat = role === 'clockTime' || (/^[012]?\d\.[0-5]\d$/.test(text) && !isUnitWord(tokens[index + 1]));
+  if (!hasTimeFormat || !(hasPreposition || hasHourWord)) return undefined;
   return { tokens: [createToken(`${text.replace(':', '.')} h`, 'clockTime')], length: hasHourWord ? 2 : 1 };
 }
 
 /** Converts clock times to the form "8.30 h". A range has one symbol: "od 7.00 do 15.30 h". */
 export function parseClockTimes(tokens: Token[]): Token[] {
-  return replaceMatches(tokens, (index) => matchDigitalTime(tokens, index) ?? matchClockTime(tokens, index)).map(
-    (token, index, result) => {
-      const startsRange =
-        token.role === 'clockTime' && result[index + 1]?.key === 'do' && result[index + 2]?.role === 'clockTime';
-      return startsRange ? { ...token, text: token.text.replace(' h', '') } : token;
-    },
-  );
+  return replaceMatches(
+    tokens,
+    (index) => matchDigitalTime(tokens, index) ?? matchClockTime(tokens, index) ?? matchQuarterHour(tokens, index),
+  ).map((token, index, result) => {
+    const startsRange =
+      token.role === 'clockTime' && result[index + 1]?.key === 'do' && result[index + 2]?.role === 'clockTime';
+    return startsRange ? { ...token, text: token.text.replace(' h', '') } : token;
+  });
 }

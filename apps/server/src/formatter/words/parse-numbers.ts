@@ -1,4 +1,4 @@
-import { formatNumber } from '@logbook/domain';
+import { formatNumber, normalizeText } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, INFLECTED_NUMERALS, NUMERAL_MORPHEMES, SIZE_STEMS } from '../lexicon/numerals';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
@@ -10,6 +10,10 @@ interface NumberMatch {
 
 const MORPHEMES = Object.keys(NUMERAL_MORPHEMES).sort((left, right) => right.length - left.length);
 const MORPHEME_PATTERN = new RegExp(MORPHEMES.join('|'), 'gy');
+const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
+const INFLECTED_NUMERALS_BY_KEY = new Map(
+  Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeText(text), { text, value }]),
+);
 const MAX_NUMERAL_LENGTH = 50;
 
 function parseCardinal(key: string): number | undefined {
@@ -59,7 +63,7 @@ function createNumberToken(value: number, key = String(value)): Token {
   return { role: 'number', text: formatNumber(value, 'sk').replace(/\s/g, ''), key, value };
 }
 
-function isUnitWord(token: Token | undefined): boolean {
+export function isUnitWord(token: Token | undefined): boolean {
   return listReadings(token?.key ?? '').some(({ noun }) => noun && ['unit', 'measure', 'time'].includes(noun.category));
 }
 
@@ -78,6 +82,7 @@ function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch
 
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
 function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
+  if (/^(?:tri)?stvrte? na$/.test(joinKeys(tokens, index, index + 2))) return undefined;
   const first = matchNumber(tokens, index);
   const firstToken = tokens[index];
   if (!first || !firstToken) return undefined;
@@ -86,11 +91,14 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   const isWrittenInDigits = first.length === 1 && firstToken.role === 'number';
   const number = isWrittenInDigits ? firstToken : createNumberToken(first.value, joinKeys(tokens, index, end));
   const operator = tokens[end]?.key ?? '';
-  const second = /^(?:krat|x|×|na|lomeno)$/.test(operator) ? matchNumber(tokens, end + 1) : undefined;
+  const second = DIMENSION_SEPARATORS.has(operator) ? matchNumber(tokens, end + 1) : undefined;
   if (second && (operator !== 'na' || second.value >= 5)) {
-    const text = [number.text, createNumberToken(second.value).text].join(operator === 'lomeno' ? '/' : ' × ');
+    const text = [number.text, createNumberToken(second.value).text].join(DIMENSION_SEPARATORS.get(operator));
     return { tokens: [createToken(text, 'code')], length: first.length + 1 + second.length };
   }
+
+  const upperBound = !isWrittenInDigits && first.value < 10 ? matchNumber(tokens, end) : undefined;
+  if (upperBound?.value === first.value + 1) return { tokens: [number, createToken('až')], length: first.length };
 
   const unitMatch = matchLeadingUnit(tokens, end, first.value);
   return { tokens: unitMatch?.tokens ?? [number], length: first.length + (unitMatch?.length ?? 0) };
@@ -99,18 +107,47 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
 /** Matches a numeral that stays a word: "traja", "dvoch", "dvanástka". */
 function matchInflectedNumeral(token: Token | undefined): TokenMatch | undefined {
   if (!token) return undefined;
-  const count = INFLECTED_NUMERALS.get(token.key);
-  if (count) return { tokens: [{ ...token, role: 'number', value: count }], length: 1 };
+  const count = INFLECTED_NUMERALS_BY_KEY.get(token.key);
+  if (count) return { tokens: [{ ...token, role: 'number', ...count }], length: 1 };
+
+  const [, numeral = '', unitAdjective = ''] = /^(.+?)((?:kilov|litrov).+)$/.exec(token.text) ?? [];
+  const packageSize = parseCardinal(normalizeText(numeral));
+  if (packageSize) return { tokens: [createToken(`${packageSize}-${unitAdjective}`, 'code')], length: 1 };
 
   const stem = /^(.+)k(?:[auye]|ou|ami)$/.exec(token.key)?.[1];
-  const size = stem && parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
+  const isLexiconWord = listReadings(token.key).length > 0 && !token.text.includes('ť'); // "pätka", unlike "päťka"
+  const size =
+    stem && !isLexiconWord && parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
   return size ? { tokens: [{ ...token, role: 'size', value: size }], length: 1 } : undefined;
+}
+
+/** Matches a concrete grade that was spoken in parts: "cé dvadsaťpäť tridsať", "c 25/30", "bé dvadsať". */
+function matchGrade(tokens: Token[], index: number): TokenMatch | undefined {
+  const key = tokens[index]?.key ?? '';
+  if (/^[bc]\d\d?(?:\/\d\d)?$/.test(key)) return { tokens: [createToken(key.toUpperCase(), 'code')], length: 1 };
+  if (!/^[bc]e?$/.test(key)) return undefined;
+
+  const [strength, cubeStrength] = tokens
+    .slice(index + 1, index + 3)
+    .map((token) => String(parseCardinal(token.key) ?? token.text));
+  if (!/^\d/.test(strength ?? '')) return undefined;
+  const strengthGap = Number(cubeStrength) - Number(strength);
+  const strengths =
+    key.startsWith('c') && strengthGap >= 2 && strengthGap <= 10 ? [strength, cubeStrength] : [strength];
+  return {
+    tokens: [createToken(key.charAt(0).toUpperCase() + strengths.join('/'), 'code')],
+    length: 1 + strengths.length,
+  };
 }
 
 /** Converts number words to `number`, `size` and dimension tokens. */
 export function parseNumbers(tokens: Token[]): Token[] {
   return replaceMatches(
     tokens,
-    (index) => matchNumeral(tokens, index) ?? matchLeadingUnit(tokens, index) ?? matchInflectedNumeral(tokens[index]),
+    (index) =>
+      matchGrade(tokens, index) ??
+      matchNumeral(tokens, index) ??
+      matchLeadingUnit(tokens, index) ??
+      matchInflectedNumeral(tokens[index]),
   );
 }

@@ -27,13 +27,21 @@ function indexIdioms(): Map<string, Idiom[]> {
 
 const IDIOMS_BY_FIRST_WORD = indexIdioms();
 
+function findIdiom(words: string[], index: number): Idiom | undefined {
+  return IDIOMS_BY_FIRST_WORD.get(words[index] ?? '')?.find(({ pattern }) =>
+    pattern.every((spellings, offset) => spellings.has(words[index + offset] ?? '')),
+  );
+}
+
 /** Removes fillers and swearing, and replaces uninflected slang, fixed phrases and spoken punctuation. */
 export function replaceIdioms(tokens: Token[]): Token[] {
   const words = tokens.map((token) => token.text.toLowerCase());
   return replaceMatches(tokens, (index) => {
-    const idiom = IDIOMS_BY_FIRST_WORD.get(words[index] ?? '')?.find(({ pattern }) =>
-      pattern.every((spellings, offset) => spellings.has(words[index + offset] ?? '')),
-    );
+    const interjection = words[index] === ',' ? findIdiom(words, index + 1) : undefined;
+    if (interjection?.tokens.length === 0 && words[index + 1 + interjection.pattern.length] === ',') {
+      return { tokens: [], length: interjection.pattern.length + 2 };
+    }
+    const idiom = findIdiom(words, index);
     return idiom && { tokens: idiom.tokens, length: idiom.pattern.length };
   });
 }

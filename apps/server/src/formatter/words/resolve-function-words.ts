@@ -1,10 +1,12 @@
-import { createToken, type Token } from './token';
+import { isMaterial } from '../dictionary/reading';
+import { isClitic } from '../phrases/noun-phrase';
+import { createToken, isDigits, type Token } from './token';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
 const APPROXIMATELY = createToken('približne', 'approximator');
 
 function startsQuantity(token: Token | undefined): boolean {
-  return token?.role === 'number' ? /\d/.test(token.text) : token?.noun?.category === 'unit';
+  return token?.role === 'number' ? isDigits(token) : token?.noun?.category === 'unit';
 }
 
 /** Resolves "tak" and "takže", which are a filler at the start of a sentence and otherwise mean "preto". */
@@ -23,6 +25,14 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
     if (startsQuantity(next)) return [APPROXIMATELY];
   }
   if (token.key === 'tak' || token.key === 'takze') return resolveConsequence(token, previous, next);
+  if (/^(?:minus|plus)$/.test(token.key) && next?.role === 'number' && !isMaterial(previous?.noun)) {
+    return [{ ...token, role: 'approximator' }];
+  }
+  if (token.adjective?.[0] === 'ten' && !['noun', 'adjective', 'number'].includes(next?.role ?? ''))
+    return [{ ...token, role: 'pronoun' }];
+  if (token.key === 'preto' && isClitic(previous)) return [{ ...token, role: 'adverb' }];
+  if (token.key === 'skoro')
+    return [startsQuantity(next) ? createToken('takmer', 'approximator') : { ...token, role: 'adverb' }];
   if (token.adjective?.[0] === 'ktorý') return [{ ...token, role: 'subordinator' }];
   return [token];
 }

@@ -26,7 +26,8 @@ function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly 
 
   const isExact = (reading: Reading): boolean => reading.text.toLowerCase() === text.toLowerCase();
   const readings = listedReadings.some(isExact) ? listedReadings : [...listedReadings, ...deriveReadings(key)];
-  return readings.some(isExact) || key.length < MIN_MISSPELLED_LENGTH ? readings.filter(isExact) : readings;
+  if (readings.some(isExact) || key.length < MIN_MISSPELLED_LENGTH) return readings.filter(isExact);
+  return readings.filter(({ noun }) => key === text.toLowerCase() || noun !== undefined);
 }
 
 /** Returns whether a capitalised word names a material or a machine: "Ytong", "DT-čka". */

@@ -38,3 +38,13 @@ export function joinKeys(tokens: readonly Token[], start: number, end: number): 
     .map((token) => token.key)
     .join(' ');
 }
+
+/** Returns whether `count` is a numeral that only counts persons: "traja", "piati". */
+export function isPersonCount(count: Token | undefined): boolean {
+  return count?.role === 'number' && /^\D+(?:[ij]a|[^m]i|[ds]mi)$/.test(count.text);
+}
+
+/** Returns whether `count` is written in digits, unlike "traja", "dvoch" or "pár". */
+export function isDigits(count: Token | undefined): boolean {
+  return /\d/.test(count?.text ?? '');
+}

@@ -18,7 +18,7 @@ const TOKEN_PATTERN = new RegExp(
 const ROLE_PATTERNS: [RegExp, Role][] = [
   [/^(?:[.!?]+|\n)$/, 'terminator'],
   [/^[,;:]$/, 'comma'],
-  [/^(?:\d{1,2}:[0-5]\d|\d{1,2}\.[03]0)$/, 'clockTime'],
+  [/^\d{1,2}:[0-5]\d$/, 'clockTime'],
   [/^m[23]$/, 'unknown'],
   [/\d|\.$/, 'code'],
   [/^[^\p{L}]$/u, 'symbol'],

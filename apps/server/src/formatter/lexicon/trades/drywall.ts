@@ -6,9 +6,11 @@ export const DRYWALL: Trade = {
       tmel; tmel [Uniflott] < uniflott, uniflot; sadra < gyps, gips; finálna stierka < finiš; akrylový tmel < akryl, akrylát
     `,
     product: `
-      sadrokartónová doska = sadrokartón, SDK doska, doska [sadrokartónu] < doska [sadroša], platňa [sadrokartónu], tabuľa [sadrokartónu], tabuľa [sadroša], platňa [sadroša], sadroš(collective), sádroš(collective), rigips(collective), knauf(collective), esdékáčko(collective)
+      sadrokartón = sadrokartónová doska, SDK doska < sadroš, sádroš, sádrokarton, esdékáčko
+      sadrokartón [Rigips] < rigips; sadrokartón [Knauf] < knauf
       sadrovláknitá doska < fermacell(collective); profil; profil [CD] < cédéčko, CD-čko; profil [UD] < údéčko, UD-čko; profil [CW] < cévéčko, CW-čko; profil [UW] < úvéčko, UW-čko
       záves = priamy záves < nonius; krížová spojka; spojka; výstužná páska < bandáž, bandážka; tesniaca páska; páska; parozábrana = parotesná fólia; stropná kazeta = kazeta; revízne dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok)
+      akustická páska; rýchlozáves; rožný profil; stavebné puzdro = puzdro; natĺkacia hmoždinka < natĺkačka
     `,
     machine: `
       brúska [na sadrokartón] < žirafa; zdvihák [dosiek]; priemyselný vysávač = vysávač; nastreľovacia pištoľ(dlaň) < nastreľovačka

@@ -5,11 +5,12 @@ export const EARTHWORKS: Trade = {
     compound: `
       štrk < šuter(stem=šutr gen.sg=šutra), šoter(stem=šotr gen.sg=šotra), šterk; piesok < písek(stem=písk); makadam; štrkodrvina = štrkodrva; štrkopiesok
       kamenná drvina = drvina < drť, drva; kamenivo; lomový kameň = kameň; recyklát; zemina = hlina; ornica; íl; substrát; riečny štrk < kačírek(stem=kačírk), kačírok, dunaják
-      kamenná múčka < prosievka; mulčovacia kôra = kôra; trávne osivo = osivo, trávne semeno; nafta; benzín; bentonit
+      kamenná múčka < prosievka; mulčovacia kôra = kôra; trávne osivo = osivo, semeno; nafta; benzín; bentonit
     `,
     product: `
       geotextília(mass) = textília < geotextilka, geoška, geotex; geomreža; drenážna rúra = drenážna hadica < drenážka; výstražná fólia = výstražná páska; gabión = gabiónový kôš(stem=koš)
       vsakovací blok; betónová skruž(dlaň) = skruž(dlaň); vytyčovací kolík = kolík; štetovnica; trávny koberec
+      kokosová rohož; koreňová bariéra; sadenica; retenčná nádrž(dlaň); vodomerná šachta; čistiareň(stem=čistiarn) [odpadových vôd] < čovka, čistička
     `,
     machine: `
       rýpadlo = pásové rýpadlo, kolesové rýpadlo < bager(stem=bagr stroj), bagr(stroj), pásak, exkavátor, kolesák; minirýpadlo < minibager(stem=minibagr stroj), minibagr(stroj), bagrík, mini bager(stem=bagr stroj)
@@ -19,6 +20,7 @@ export const EARTHWORKS: Trade = {
       nákladné vozidlo [Avia] < avia, avka; nákladné vozidlo [Liaz] < liazka; nákladné vozidlo [Multicar] < multikára; dodávkové vozidlo < dodávka, tranzit; traktor; podvalník
       buldozér = dozér; grejder(stem=grejdr stroj) < gréder; damper = minidamper < dumper, dempr, minidumper; ryhovač; zemný vrták; vrtná súprava; baranidlo; cisterna
       vibračné ubíjadlo = ubíjadlo < žaba, žabka, pech, vibračná noha, vibračný pech, skokan, dusadlo; kalové čerpadlo = ponorné čerpadlo < kalovka, pumpa, kalová pumpa; čerpadlo
+      pásový nakladač; skrejper(stem=skrejpr stroj); triedička; krovinorez < krovinák; kosačka; štiepkovač; motorový fúrik; sacie rýpadlo < sací bager(stem=bagr stroj); fekálne vozidlo < fekál; pretláčacie zariadenie < krtko(dub stem=krtk acc.sg=krtka)
     `,
   },
   verbs: {

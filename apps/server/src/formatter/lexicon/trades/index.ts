@@ -13,8 +13,8 @@ import { PLUMBING } from './plumbing';
 import { ROOFING } from './roofing';
 import { SCREED } from './screed';
 import { TILING } from './tiling';
-import { WINDOWS } from './windows';
 import type { Trade } from './trade';
+import { WINDOWS } from './windows';
 
 export const TRADES: Trade[] = [
   EARTHWORKS,

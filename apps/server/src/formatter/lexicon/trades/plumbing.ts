@@ -10,6 +10,7 @@ export const PLUMBING: Trade = {
       koleno; odbočka < téčko; redukcia; tvarovka < fiting, fitinka; nátrubok < mufňa; objímka; tesnenie; ventil = guľový ventil, kohút < guľák; rohový ventil < roháčik; spätná klapka; sifón; filter(stem=filtr stroj); vodomer
       radiátor = vykurovacie teleso; termostatická hlavica = hlavica; rozdeľovač; kotol; ohrievač [vody] = zásobník < bojler; tepelné čerpadlo; obehové čerpadlo; expanzná nádoba < expanzka; nádrž(dlaň); izolácia [potrubia] < tubolit, tubex
       umývadlo; drez; vaňa; sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab; záchodová misa = WC misa, misa, závesné WC(indeclinable mesto); podomietkový modul < geberit; bidet; pisoár; batéria; revízna šachta; poklop; ventilátor; rekuperačná jednotka
+      prechodka; záslepka; šróbenie; príruba; posúvač < šupátko, šúpatko; hydrant; manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust < guľa; lapač; klimatizačná jednotka < klíma; výustka; tlmič
     `,
     machine: `
       lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, lis; polyfúzna zváračka < polyfúzka; závitorez; tlaková pumpa

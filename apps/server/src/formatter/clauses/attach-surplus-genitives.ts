@@ -1,0 +1,30 @@
+import { type Constituent, hasCategory, isAgent, isArgument, isNounPhrase, selectCase } from '../phrases/noun-phrase';
+import type { Segment } from './clause';
+
+/** Returns whether `part` can be either an argument or the genitive of `previous`: "na poschodí školy". */
+export function canBeAttribute(part: Constituent | undefined, previous: Constituent | undefined): boolean {
+  if (!isNounPhrase(part) || !isNounPhrase(previous) || previous.attribute || part.count) return false;
+  return (
+    isArgument(part, 'gen') && hasCategory(previous, 'general', 'unknown') && hasCategory(part, 'general', 'unknown')
+  );
+}
+
+/** Reads an ambiguous noun as a genitive when its clause has another subject or object. */
+export function attachSurplusGenitives(segment: Segment): Segment {
+  const hasOtherArgument = segment.parts.some(
+    (part, index) =>
+      isArgument(part, 'nom', 'acc') && !isAgent(part) && !canBeAttribute(part, segment.parts[index - 1]),
+  );
+  if (!hasOtherArgument) return segment;
+
+  const parts: Constituent[] = [];
+  for (const part of segment.parts) {
+    const previous = parts.at(-1);
+    if (isNounPhrase(part) && isNounPhrase(previous) && canBeAttribute(part, previous)) {
+      parts[parts.length - 1] = { ...previous, attribute: selectCase(part, 'gen') };
+    } else {
+      parts.push(part);
+    }
+  }
+  return { ...segment, parts };
+}

@@ -1,0 +1,59 @@
+import type { Verb } from '../dictionary/reading';
+import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isArgument,
+  isNounPhrase,
+  isPerson,
+  isTimeExpression,
+  type NounPhrase,
+  removeQuantity,
+} from '../phrases/noun-phrase';
+import { getAgreement } from './agreement';
+import type { Clause, Segment } from './clause';
+
+const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
+const PERSON_OBJECT_VERBS = ['odviezť', 'zaviezť', 'ošetriť', 'poslať', 'upozorniť', 'poučiť'];
+const FEMININE_PRONOUNS = ['ju', 'tu', 'ktoru'];
+
+export function isObjectPronoun(part: Constituent): boolean {
+  return part.role !== 'adverb' && hasKey(part, 'ho', 'ten', 'ktory', ...FEMININE_PRONOUNS, ...PLURAL_PRONOUNS);
+}
+
+function canBeAntecedent(phrase: NounPhrase, pronoun: Constituent): boolean {
+  const { gender, slot } = getAgreement(removeQuantity(phrase), 'spoken');
+  if (hasKey(pronoun, ...PLURAL_PRONOUNS)) {
+    return slot === 'nom.pl' || phrase.count !== undefined || (gender === 'neuter' && pronoun.key === 'ktore');
+  }
+  const singularGenders = [slot === 'nom.sg' && gender, phrase.count?.value === 1 && phrase.unit?.noun?.spoken.gender];
+  return singularGenders.some((name) => name && (name === 'feminine') === hasKey(pronoun, ...FEMININE_PRONOUNS));
+}
+
+/** Returns the nearest phrase that agrees with `pronoun`, preferring an object to a subject and a subject to the rest. */
+export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses: Clause[]): NounPhrase | undefined {
+  const candidates = previousClauses
+    .toReversed()
+    .flatMap(({ objects, antecedent, subject, parts }) => [...objects, antecedent, subject, ...parts])
+    .filter(isNounPhrase)
+    .filter(
+      (phrase) =>
+        (phrase.head !== undefined || isPerson(phrase)) &&
+        !isTimeExpression(phrase) &&
+        canBeAntecedent(phrase, pronoun),
+    );
+  return (PERSON_OBJECT_VERBS.includes(verb.spokenInfinitive) ? candidates.find(isPerson) : undefined) ?? candidates[0];
+}
+
+/** Returns the object that a coordinated verb shares with the one before: "nádrž sme osadili a obsypali". */
+export function findSharedObject({ parts }: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
+  const needsObject =
+    ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verb.verbClass) &&
+    !OBJECTLESS_VERBS.test(verb.conjugation.infinitive);
+  const isComplete = parts.some(
+    (part) => isArgument(part, 'nom', 'acc') || hasRole(part, 'pronoun', 'auxiliary', 'clitic'),
+  );
+  if (!needsObject || isComplete || previous?.finiteVerb?.verb.form !== verb.form) return undefined;
+  return previous.objects[0] ?? previous.antecedent;
+}
