@@ -1,0 +1,106 @@
+import { buildRequest, type Endpoint, hasErrorCode, SENT_AT_HEADER, type UploadReceipt } from '@logbook/domain';
+import type { DeviceServices } from '../platform/app-platform';
+import type { ImageSource } from '../platform/native-views';
+import type { HttpResponse } from '../platform/network';
+import { NetworkError } from './network-error';
+import { parseResponse } from './parse-response';
+import { sendWithTimeout } from './send-with-timeout';
+
+interface RequestOptions {
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+interface TransferOptions {
+  /** The API path with its query string. */
+  url: string;
+  filePath: string;
+  mimeType: string;
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+export interface ApiClient {
+  fetchEndpoint<Input extends object, Output>(
+    endpoint: Endpoint<Input, Output>,
+    input: NoInfer<Input>,
+    options?: RequestOptions,
+  ): Promise<Output>;
+  uploadFile(options: TransferOptions): Promise<void>;
+  downloadFile(options: TransferOptions): Promise<void>;
+  /** Returns the authenticated source for the API path `url` of an image. */
+  getImageSource(url: string): ImageSource;
+}
+
+export interface Authentication {
+  token: string;
+  /** Called when the server no longer accepts `token`. */
+  onUnauthenticated: () => void;
+}
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const TRANSFER_TIMEOUT_MS = 300_000;
+
+export function createApiClient(services: DeviceServices, authentication?: Authentication): ApiClient {
+  const { apiUrl, clock, files, network } = services;
+  const authHeaders: Record<string, string> = authentication ? { authorization: `Bearer ${authentication.token}` } : {};
+
+  function readResponse(response: HttpResponse): unknown {
+    try {
+      return parseResponse(response);
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthenticated')) authentication?.onUnauthenticated();
+      throw error;
+    }
+  }
+
+  async function fetchEndpoint<Input extends object, Output>(
+    endpoint: Endpoint<Input, Output>,
+    input: Input,
+    options: RequestOptions = {},
+  ): Promise<Output> {
+    const { method, url, body } = buildRequest(endpoint, input);
+    const headers = {
+      ...authHeaders,
+      ...options.headers,
+      ...(body && { 'content-type': 'application/json' }),
+      [SENT_AT_HEADER]: clock.getNow(),
+    };
+    const response = await sendWithTimeout(
+      (signal) =>
+        network.sendRequest({ method, url: apiUrl + url, headers, body: body && JSON.stringify(body), signal }),
+      { timeoutMs: REQUEST_TIMEOUT_MS, ...options },
+    );
+    return readResponse(response) as Output;
+  }
+
+  async function uploadFile({ url, mimeType, ...transfer }: TransferOptions): Promise<void> {
+    const headers = { ...authHeaders, 'content-type': mimeType };
+    const response = await sendWithTimeout(
+      (signal) => files.uploadFile({ ...transfer, url: apiUrl + url, headers, signal }),
+      { timeoutMs: TRANSFER_TIMEOUT_MS, signal: transfer.signal },
+    );
+    const receipt = readResponse(response) as UploadReceipt | null;
+    if (receipt?.url !== url) throw new NetworkError('upload response has no matching receipt');
+  }
+
+  async function downloadFile({ url, mimeType, ...transfer }: TransferOptions): Promise<void> {
+    const response = await sendWithTimeout(
+      (signal) => files.downloadFile({ ...transfer, url: apiUrl + url, headers: authHeaders, signal }),
+      { timeoutMs: TRANSFER_TIMEOUT_MS, signal: transfer.signal },
+    );
+    if (response.status !== 200) readResponse(response);
+    if (!response.contentType.startsWith(mimeType)) {
+      await files.deletePath(transfer.filePath);
+      throw new NetworkError(`expected content type ${mimeType}, received ${response.contentType}`);
+    }
+  }
+
+  return {
+    fetchEndpoint,
+    uploadFile,
+    downloadFile,
+    getImageSource: (url) => ({ url: apiUrl + url, headers: authHeaders }),
+  };
+}

@@ -1,0 +1,19 @@
+import { ApiError, isErrorCode } from '@logbook/domain';
+import type { HttpResponse } from '../platform/network';
+import { NetworkError } from './network-error';
+
+function parseJsonBody(response: HttpResponse): Record<string, unknown> | null {
+  try {
+    return JSON.parse(response.body) as Record<string, unknown> | null;
+  } catch {
+    throw new NetworkError(`response with status ${response.status} has no JSON body`);
+  }
+}
+
+/** Returns the JSON body of a 2xx `response`. Throws `ApiError` for one of our error codes, else `NetworkError`. */
+export function parseResponse(response: HttpResponse): unknown {
+  const body = parseJsonBody(response);
+  if (response.status >= 200 && response.status < 300) return body;
+  if (isErrorCode(body?.code)) throw new ApiError(body.code, String(body.message));
+  throw new NetworkError(`response with status ${response.status} has no known error code`);
+}

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import type { Database } from './tables';
+
+/** `PRAGMA user_version` counts the applied migrations. A released migration is never edited. */
+const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE records (
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      scope_id TEXT NOT NULL,
+      sort_key TEXT NOT NULL,
+      data TEXT,
+      server_data TEXT,
+      patch_state TEXT,
+      PRIMARY KEY (id, type)
+    )`,
+    `CREATE INDEX records_by_scope ON records (type, scope_id, sort_key)`,
+    `CREATE INDEX shifts_by_member ON records (type, scope_id, data ->> 'uid', sort_key) WHERE type = 'shift'`,
+    `CREATE INDEX shifts_by_status ON records (type, scope_id, data ->> 'status', sort_key) WHERE type = 'shift'`,
+    `CREATE TABLE scopes (id TEXT PRIMARY KEY, cursor TEXT NOT NULL)`,
+    `CREATE TABLE outbox (
+      position INTEGER PRIMARY KEY AUTOINCREMENT,
+      idempotency_key TEXT NOT NULL UNIQUE,
+      name TEXT NOT NULL,
+      input TEXT NOT NULL,
+      recorded_at TEXT NOT NULL,
+      status TEXT NOT NULL,
+      error_code TEXT,
+      failure_count INTEGER NOT NULL DEFAULT 0
+    )`,
+    `CREATE TABLE outbox_patches (
+      position INTEGER PRIMARY KEY AUTOINCREMENT,
+      idempotency_key TEXT NOT NULL REFERENCES outbox (idempotency_key) ON DELETE CASCADE,
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      scope_id TEXT NOT NULL,
+      operation TEXT NOT NULL,
+      data TEXT NOT NULL
+    )`,
+    `CREATE INDEX outbox_patches_by_entry ON outbox_patches (idempotency_key)`,
+    `CREATE INDEX outbox_patches_by_record ON outbox_patches (id, type)`,
+    `CREATE TABLE log_drafts (id TEXT PRIMARY KEY, data TEXT NOT NULL)`,
+    `CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)`,
+  ],
+];
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { rows } = await sql<{ userVersion: number }>`PRAGMA user_version`.execute(database);
+  const statements = MIGRATIONS.slice(rows[0]?.userVersion).flat();
+  if (statements.length === 0) return;
+
+  await database.transaction().execute(async (transaction) => {
+    for (const statement of statements) await sql.raw(statement).execute(transaction);
+    await sql`PRAGMA user_version = ${sql.lit(MIGRATIONS.length)}`.execute(transaction);
+  });
+}

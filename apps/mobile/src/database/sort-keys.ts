@@ -1,0 +1,15 @@
+import type { EntityByType, RecordType } from '@logbook/domain';
+
+type SortKeyFunctions = { [Type in RecordType]?: (entity: EntityByType[Type]) => string };
+
+/** A key that starts with the entity's day also supports the `days` filter of `listRecords`. */
+const SORT_KEY_FUNCTIONS: SortKeyFunctions = {
+  shift: (shift) => `${shift.day} ${shift.inAt}`,
+  materialMove: (move) => `${move.day} ${move.at}`,
+  logEntry: (entry) => `${entry.day} ${entry.createdAt}`,
+};
+
+/** Returns an empty key for the types that screens sort by name. */
+export function getSortKey<Type extends RecordType>(type: Type, entity: EntityByType[Type]): string {
+  return SORT_KEY_FUNCTIONS[type]?.(entity) ?? '';
+}

@@ -1,0 +1,86 @@
+import { hasErrorCode, type Instant } from '@logbook/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../api/api-client';
+import { NetworkError } from '../api/network-error';
+import type { LocalStore } from '../database/local-store';
+import { findLocalValue, upsertLocalValue } from '../database/local-values';
+import type { DeviceServices } from '../platform/app-platform';
+import { deleteOutboxEntry, listOutboxEntries } from './outbox';
+import { pullPages, purgeScopes } from './pull-pages';
+import { pushOutbox } from './push-outbox';
+import { createRetryLoop } from './retry-loop';
+import type { SyncContext } from './sync-context';
+
+export interface SyncState {
+  /** The outcome of the last pass. `revoked` means that the member was deactivated. */
+  status: 'connecting' | 'online' | 'offline' | 'error' | 'revoked';
+  isDownloadingHistory: boolean;
+  /** Whether a complete pull has ever finished on this phone. */
+  hasCompletedInitialSync: boolean;
+  /** The last complete pull since the app started. */
+  lastSyncedAt: Instant | null;
+}
+
+export interface SyncEngine {
+  state: StoreApi<SyncState>;
+  /** Pushes, then pulls. Never rejects: a failure is reflected in `state` and retried with backoff. */
+  requestSync: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+const POLL_INTERVAL_MS = 60_000;
+
+export async function createSyncEngine(
+  services: DeviceServices,
+  api: ApiClient,
+  store: LocalStore,
+): Promise<SyncEngine> {
+  const initialSyncCompletedAt = await findLocalValue(store.database, 'initialSyncCompletedAt');
+  const state = createStore<SyncState>(() => ({
+    status: 'connecting',
+    isDownloadingHistory: false,
+    hasCompletedInitialSync: initialSyncCompletedAt !== undefined,
+    lastSyncedAt: null,
+  }));
+
+  /** A complete pull includes the result of every accepted entry, so their patches are no longer needed. */
+  async function completePull(): Promise<void> {
+    const now = services.clock.getNow();
+    await store.runWrite(async (write) => {
+      const acceptedEntries = await listOutboxEntries(write.transaction, ['accepted']);
+      for (const entry of acceptedEntries) await deleteOutboxEntry(write, entry.idempotencyKey);
+      if (!state.getState().hasCompletedInitialSync) await upsertLocalValue(write, 'initialSyncCompletedAt', now);
+    });
+    state.setState({ hasCompletedInitialSync: true, lastSyncedAt: now });
+  }
+
+  async function pushAndPull(context: SyncContext): Promise<void> {
+    const pushError = await pushOutbox(context);
+    const { hasMore } = await pullPages(context);
+    state.setState({ status: 'online', isDownloadingHistory: hasMore });
+    if (hasMore) return pushAndPull(context);
+
+    await completePull();
+    if (pushError) throw pushError;
+  }
+
+  async function runPass(signal: AbortSignal): Promise<void> {
+    try {
+      await pushAndPull({ api, store, signal });
+    } catch (error) {
+      if (!hasErrorCode(error, 'no_membership')) throw error;
+      state.setState({ status: 'revoked' });
+      await purgeScopes(store, []);
+    }
+  }
+
+  function handleError(error: unknown, failureCount: number): void {
+    const isOffline = error instanceof NetworkError;
+    state.setState({ status: isOffline ? 'offline' : 'error' });
+    if (hasErrorCode(error, 'unauthenticated')) void loop.stop();
+    else if (!isOffline && failureCount === 1) services.errorReporter.reportError('sync', error);
+  }
+
+  const loop = createRetryLoop({ runPass, onError: handleError, pollIntervalMs: POLL_INTERVAL_MS });
+  return { state, requestSync: loop.requestPass, stop: loop.stop };
+}
