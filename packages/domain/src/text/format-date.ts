@@ -1,10 +1,12 @@
-import type { Day } from '../time/day';
+import type { Day, DayRange } from '../time/day';
 import { getLocalMinuteOfDay, type Instant } from '../time/local-time';
 import { type Language, LOCALE_BY_LANGUAGE } from './language';
 
 const DAY_STYLES = {
   /** 8. 1. 2027 */
   numeric: { day: 'numeric', month: 'numeric', year: 'numeric' },
+  /** 8. */
+  dayOfMonth: { day: 'numeric' },
   /** 8. januára */
   dayMonth: { day: 'numeric', month: 'long' },
   /** 8. januára 2027 */
@@ -35,6 +37,17 @@ export function formatDay(day: Day, style: DayStyle, language: Language): string
     dayFormatCache.set(cacheKey, dayFormat);
   }
   return dayFormat.format(new Date(day));
+}
+
+/** Formats a range without repeating its month or year, such as `4. – 8. januára 2027`. */
+export function formatDayRange({ from, to }: DayRange, language: Language): string {
+  const end = formatDay(to, 'dayMonthYear', language);
+  if (from === to) return end;
+
+  const [fromYear, fromMonth] = from.split('-');
+  const [toYear, toMonth] = to.split('-');
+  if (fromYear !== toYear) return `${formatDay(from, 'dayMonthYear', language)} – ${end}`;
+  return `${formatDay(from, fromMonth === toMonth ? 'dayOfMonth' : 'dayMonth', language)} – ${end}`;
 }
 
 /** Formats minutes as `h:mm`, or seconds as `m:ss`. */

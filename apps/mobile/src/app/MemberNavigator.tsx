@@ -1,0 +1,54 @@
+import { hasRole } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useRuntime } from '../data/runtime-context';
+import { useLocalQuery } from '../data/use-local-query';
+import { LogDraftScreen } from '../features/log/LogDraftScreen';
+import { TypedEntryScreen } from '../features/log/TypedEntryScreen';
+import { CurrentMemberContext, findCurrentMember } from '../features/members/current-member';
+import { SyncScreen } from '../features/profile/SyncScreen';
+import { EditProjectScreen } from '../features/projects/EditProjectScreen';
+import { NewProjectScreen } from '../features/projects/NewProjectScreen';
+import { ExportScreen } from '../features/reports/ExportScreen';
+import { RootStack } from '../navigation/routes';
+import { BottomTabs } from './BottomTabs';
+import { FirstSyncScreen } from './FirstSyncScreen';
+import { ProjectScreen } from './project/ProjectScreen';
+import { RootNavigator } from './RootNavigator';
+
+const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+/** Registers only the screens of the member's role, so a demotion also closes the screens that it takes away. */
+export function MemberNavigator(): ReactElement | null {
+  const runtime = useRuntime();
+  const { data: currentMember, error } = useLocalQuery({
+    key: ['currentMember'],
+    topics: ['member', 'company'],
+    read: async (database) => (await findCurrentMember(database, runtime)) ?? null,
+  });
+  if (error) throw error;
+  if (currentMember === undefined) return null;
+
+  return (
+    <CurrentMemberContext value={currentMember}>
+      <RootNavigator>
+        {!currentMember && <RootStack.Screen name="FirstSync" component={FirstSyncScreen} />}
+        {currentMember && (
+          <>
+            <RootStack.Screen name="Tabs" component={BottomTabs} options={{ animation: 'fade' }} />
+            <RootStack.Screen name="Project" component={ProjectScreen} />
+          </>
+        )}
+        {currentMember && hasRole(currentMember.member, 'manager') && (
+          <>
+            <RootStack.Screen name="NewProject" component={NewProjectScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="EditProject" component={EditProjectScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="TypedEntry" component={TypedEntryScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="LogDraft" component={LogDraftScreen} />
+            <RootStack.Screen name="Export" component={ExportScreen} options={EDITOR_OPTIONS} />
+          </>
+        )}
+        <RootStack.Screen name="Sync" component={SyncScreen} navigationKey={currentMember ? 'member' : 'none'} />
+      </RootNavigator>
+    </CurrentMemberContext>
+  );
+}

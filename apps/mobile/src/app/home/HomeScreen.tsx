@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { SyncBanner } from '../../data/SyncBanner';
+import { usePullToRefresh } from '../../data/use-pull-to-refresh';
+import { OnSiteSection } from '../../features/attendance/OnSiteSection';
+import { useWorkStatus } from '../../features/attendance/work-status';
+import { useHasRole } from '../../features/members/current-member';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { Screen } from '../../ui/layout/Screen';
+import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { AttentionList } from './AttentionList';
+import { FirstSteps } from './FirstSteps';
+import { HomeHeader } from './HomeHeader';
+import { HomePanel } from './HomePanel';
+
+export function HomeScreen(): ReactElement {
+  const isManager = useHasRole('manager');
+  const refresh = usePullToRefresh();
+  const workStatusQuery = useWorkStatus();
+
+  return (
+    <Screen>
+      <QueryView query={workStatusQuery}>
+        {(workStatus) => (
+          <>
+            <HomeHeader hasProject={workStatus.currentProject !== undefined} />
+            <SyncBanner />
+            <ScrollContent refresh={refresh}>
+              {isManager && <AttentionList />}
+              <FirstSteps currentProjectId={workStatus.currentProject?.id} />
+              {isManager && <OnSiteSection />}
+            </ScrollContent>
+            <HomePanel workStatus={workStatus} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

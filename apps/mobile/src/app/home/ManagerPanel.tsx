@@ -1,0 +1,82 @@
+import { formatDuration, type Project, type Shift } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/use-now';
+import { CheckInButton } from '../../features/attendance/CheckInButton';
+import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
+import { OpenShiftSummary } from '../../features/attendance/OpenShiftPanel';
+import type { CheckInFlow } from '../../features/attendance/use-check-in';
+import { useCheckOut } from '../../features/attendance/use-check-out';
+import { useElapsedMin } from '../../features/attendance/use-elapsed-min';
+import type { WorkStatus } from '../../features/attendance/work-status';
+import { RecordButton } from '../../features/log/recording/RecordButton';
+import { useIsSoleTrader } from '../../features/members/member-queries';
+import { Button } from '../../ui/input/Button';
+import { Touchable } from '../../ui/input/Touchable';
+import { ControlRow } from '../../ui/layout/ControlRow';
+import { Panel } from '../../ui/layout/Panel';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+
+interface ManagerPanelProps extends Pick<WorkStatus, 'openShift' | 'activeProjects'> {
+  project: Project;
+  checkInFlow: CheckInFlow;
+}
+
+const CONTROL_HEIGHT = 60;
+
+function CompactTimer({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const durationText = formatDuration(useElapsedMin(shift));
+
+  return (
+    <Touchable
+      label={`${t('attendance.myShift')}, ${durationText}`}
+      style={{ minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.md }}
+      onPress={() => navigation.navigate('Project', { projectId: shift.projectId })}
+    >
+      <Text variant="caption" color="onPanelSecondary">
+        {t('attendance.myShift')}
+      </Text>
+      <Text variant="title" color="onPanel" style={{ fontSize: 21 }}>
+        {durationText}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Dictation beside the manager's own shift. A sole trader's Home has no team sections, and room for the full timer. */
+export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }: ManagerPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const checkOut = useCheckOut();
+  const isSoleTrader = useIsSoleTrader();
+  const isCompact = openShift !== undefined && !isSoleTrader;
+
+  return (
+    <Panel>
+      {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
+      {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} />}
+      <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
+        {isCompact && <CompactTimer shift={openShift} />}
+        {openShift ? (
+          <Button
+            label={t('attendance.departure')}
+            variant="panel"
+            isBusy={checkOut.isPending}
+            onPress={checkOut.mutate}
+          />
+        ) : (
+          <CheckInButton project={project} checkInFlow={checkInFlow} variant="panel" />
+        )}
+        <RecordButton
+          target={{ projectId: project.id, day: today }}
+          label={t('dictation.dictate')}
+          minHeight={CONTROL_HEIGHT}
+        />
+      </ControlRow>
+    </Panel>
+  );
+}

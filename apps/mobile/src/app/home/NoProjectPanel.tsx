@@ -1,0 +1,49 @@
+import { hasRole } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSyncState } from '../../data/runtime-context';
+import { useHasRole } from '../../features/members/current-member';
+import { useMembers } from '../../features/members/member-queries';
+import { StateIllustration } from '../../ui/illustrations/StateIllustration';
+import { Button } from '../../ui/input/Button';
+import { Column } from '../../ui/layout/Box';
+import { Panel } from '../../ui/layout/Panel';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 780;
+
+/** Invites a manager to create a project, and tells a worker whom to ask. */
+export function NoProjectPanel(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const isManager = useHasRole('manager');
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
+  const managers = useMembers().data?.filter((member) => member.active && hasRole(member, 'manager')) ?? [];
+  if (!hasSynced) return null;
+
+  return (
+    <Panel>
+      <Column align="center" gap="xs" paddingX="md" paddingY="sm">
+        {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
+          <StateIllustration name="empty" width={196} outlineColor="onPanel" />
+        )}
+        <Text variant="title" role="heading" color="onPanel" align="center" style={{ marginTop: SPACING.sm }}>
+          {t('projects.emptyTitle')}
+        </Text>
+        <Text variant="detail" color="onPanelSecondary" align="center">
+          {isManager
+            ? t('home.noProjectHint')
+            : t('home.askForProject', { names: managers.map((member) => member.displayName).join(', ') })}
+        </Text>
+      </Column>
+      {isManager && (
+        <Button label={t('projects.createFirst')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,96 @@
+import { matchesQuery, type Project } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { usePullToRefresh } from '../../data/use-pull-to-refresh';
+import type { Local } from '../../database/record-queries';
+import { useRunningShifts } from '../../features/attendance/shift-queries';
+import { useHasRole } from '../../features/members/current-member';
+import { StateMessage } from '../../ui/feedback/StateView';
+import { Button } from '../../ui/input/Button';
+import { SearchField } from '../../ui/input/SearchField';
+import { SegmentedControl } from '../../ui/input/SegmentedControl';
+import { Column } from '../../ui/layout/Box';
+import { Separator } from '../../ui/layout/Separator';
+import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
+import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
+
+const STATUSES = ['active', 'closed'] as const;
+
+function RowSeparator(): ReactElement {
+  return (
+    <Column fill="surface">
+      <Separator inset={SPACING.gutter + PROJECT_THUMBNAIL_SIZE + SPACING.md} />
+    </Column>
+  );
+}
+
+export function ProjectList({ projects }: { projects: Local<Project>[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isManager = useHasRole('manager');
+  const refresh = usePullToRefresh();
+  const runningShifts = useRunningShifts();
+  const [query, setQuery] = useState('');
+  const [selectedStatus, setSelectedStatus] = useState<Project['status']>('active');
+
+  function listMatches(status: Project['status']): Local<Project>[] {
+    return projects.filter(
+      (project) => project.status === status && matchesQuery(query, [project.name, project.client, project.address]),
+    );
+  }
+
+  const emptyCause = query.trim() === '' ? selectedStatus : 'search';
+  const statusOptions = STATUSES.map((status) => ({
+    value: status,
+    label: `${t(`projects.statuses.${status}`)} · ${listMatches(status).length}`,
+  }));
+
+  return (
+    <>
+      <Column gap="sm" paddingX="gutter" style={styles.controls}>
+        <SearchField label={t('projects.search')} value={query} onChangeText={setQuery} />
+        <SegmentedControl options={statusOptions} value={selectedStatus} onChange={setSelectedStatus} />
+      </Column>
+      <Separator />
+      <FlashList
+        {...refresh}
+        data={listMatches(selectedStatus)}
+        renderItem={({ item }) => (
+          <ProjectRow
+            project={item}
+            onSiteCount={runningShifts.filter((shift) => shift.projectId === item.id).length}
+          />
+        )}
+        keyExtractor={(project) => project.id}
+        contentContainerStyle={styles.list}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={RowSeparator}
+        ListEmptyComponent={
+          <StateMessage
+            illustration="empty"
+            isCompact
+            title={t(`projects.noMatch.${emptyCause}.title`)}
+            hint={t(`projects.noMatch.${emptyCause}.hint`)}
+          />
+        }
+      />
+      {isManager && (
+        <Column radius="button" style={styles.floatingButton}>
+          <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: SPACING.xs, paddingBottom: SPACING.gutter },
+  list: { paddingBottom: 92 },
+  floatingButton: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.gutter, boxShadow: FLOATING_SHADOW },
+});

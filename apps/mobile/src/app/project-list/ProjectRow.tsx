@@ -1,0 +1,74 @@
+import { formatDay, formatSiteAddress, type Project } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/use-now';
+import type { Local } from '../../database/record-queries';
+import { useHasRole } from '../../features/members/current-member';
+import { ProjectThumbnail } from '../../features/projects/ProjectThumbnail';
+import { useLanguage } from '../../i18n/use-language';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/input/Touchable';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+
+interface ProjectRowProps {
+  project: Local<Project>;
+  onSiteCount: number;
+}
+
+export const PROJECT_THUMBNAIL_SIZE = 76;
+
+/** A worker's phone holds no colleague's shifts, so only managers see the headcount. */
+function ProjectActivity({ project, onSiteCount }: ProjectRowProps): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const isManager = useHasRole('manager');
+
+  if (project.isPending) return <StatusLabel color="info" icon={Clock} text={t('sync.pending')} />;
+  if (project.status === 'closed') return null;
+  if (project.startDate > today)
+    return (
+      <StatusLabel
+        color="info"
+        icon={Calendar}
+        text={t('projects.startsOn', { day: formatDay(project.startDate, 'dayMonth', language) })}
+      />
+    );
+  if (!isManager) return null;
+  if (onSiteCount === 0) return <StatusLabel icon={HardHat} text={t('projects.nobodyOnSite')} />;
+  return <StatusLabel color="success" icon={HardHat} text={t('projects.onSiteCount', { headcount: onSiteCount })} />;
+}
+
+export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElement {
+  const navigation = useNavigation();
+  const address = formatSiteAddress(project);
+
+  return (
+    <Touchable
+      label={`${project.name}, ${address}`}
+      fill="surface"
+      onPress={() => navigation.navigate('Project', { projectId: project.id })}
+    >
+      <Row gap="md" paddingX="gutter" style={{ paddingVertical: 14 }}>
+        <ProjectThumbnail projectId={project.id} size={PROJECT_THUMBNAIL_SIZE} />
+        <Column isFlexible style={{ gap: 2 }}>
+          <Text variant="headline" numberOfLines={2}>
+            {project.name}
+          </Text>
+          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+            {address}
+          </Text>
+          <ProjectActivity project={project} onSiteCount={onSiteCount} />
+        </Column>
+        <Icon icon={ChevronRight} size={20} color="textSecondary" />
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Membership } from '@logbook/domain';
+import type { Authentication } from '../api/api-client';
+import { type DictationService, startDictationService } from '../features/log/dictation/dictation-service';
+import type { DeviceServices } from '../platform/app-platform';
+import { type MemberRuntime, openMemberRuntime } from '../sync/member-runtime';
+import { startSyncTriggers } from '../sync/start-sync-triggers';
+
+export interface MemberServices {
+  runtime: MemberRuntime;
+  dictation: DictationService;
+  stop: () => Promise<void>;
+}
+
+/** Opens the member's database and starts everything that runs in the background while they are signed in. */
+export async function startMemberServices(
+  services: DeviceServices,
+  membership: Membership,
+  authentication: Authentication,
+): Promise<MemberServices> {
+  services.errorReporter.setUid(membership.uid);
+  const runtime = await openMemberRuntime(services, membership, authentication);
+  const dictation = await startDictationService(runtime);
+  const stopSyncTriggers = startSyncTriggers(services, authentication.token, runtime.sync);
+
+  return {
+    runtime,
+    dictation,
+    async stop() {
+      services.errorReporter.setUid(null);
+      stopSyncTriggers();
+      await dictation.stop();
+      await runtime.close();
+    },
+  };
+}

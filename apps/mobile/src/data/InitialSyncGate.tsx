@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { QueryView } from '../ui/feedback/QueryView';
+import { useRuntime, useSyncState } from './runtime-context';
+
+/** Wraps an empty state: until the first sync completes, an empty list means "loading" or "failed", not "empty". */
+export function InitialSyncGate({
+  skeleton,
+  children,
+}: {
+  skeleton?: ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  const { sync } = useRuntime();
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
+  const isError = useSyncState((state) => state.status === 'offline' || state.status === 'error');
+
+  return (
+    <QueryView query={{ data: hasSynced || undefined, isError, refetch: sync.requestSync }} skeleton={skeleton}>
+      {() => children}
+    </QueryView>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasEntryFailed } from '../sync/outbox';
+import { Banner } from '../ui/feedback/Banner';
+import { useSyncState } from './runtime-context';
+import { useUnsentEntries } from './use-outbox';
+
+/** Sits under a screen's header while the phone is offline or a write has failed, and opens the Sync screen. */
+export function SyncBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useSyncState((state) => state.status);
+  const isInitialDownload = useSyncState((state) => state.isDownloadingHistory && !state.hasCompletedInitialSync);
+  const failedCount = useUnsentEntries().data?.filter(hasEntryFailed).length ?? 0;
+  const openSync = (): void => navigation.navigate('Sync');
+
+  if (failedCount > 0) {
+    return (
+      <Banner
+        tone="danger"
+        icon={CircleAlert}
+        text={t('sync.failedCount', { count: failedCount })}
+        onPress={openSync}
+      />
+    );
+  }
+  if (status === 'offline')
+    return <Banner tone="warning" icon={CloudOff} text={t('sync.offlineBanner')} onPress={openSync} />;
+  if (status === 'error')
+    return <Banner tone="warning" icon={CloudOff} text={t('sync.errorBanner')} onPress={openSync} />;
+  if (isInitialDownload)
+    return <Banner tone="info" icon={CloudDownload} text={t('sync.downloadBanner')} onPress={openSync} />;
+  return null;
+}

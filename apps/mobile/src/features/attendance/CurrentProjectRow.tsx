@@ -1,0 +1,71 @@
+import { formatSiteAddress, type Project } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { Button } from '../../ui/input/Button';
+import { IconButton } from '../../ui/input/IconButton';
+import { Touchable } from '../../ui/input/Touchable';
+import { Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
+import { ProjectPickerSheet } from '../projects/ProjectPickerSheet';
+import { selectCurrentProject } from './shift-actions';
+
+/** The project that the next check-in is for, at the top of a `Panel`. */
+export function CurrentProjectRow({
+  project,
+  activeProjects,
+}: {
+  project: Project;
+  activeProjects: Project[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const isLargeText = useIsLargeText();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const selectProject = useAction((projectId: string) => selectCurrentProject(runtime, projectId));
+  const changeProps = { label: t('common.change'), onPress: () => setIsPickerOpen(true) };
+  const changeButton = isLargeText ? (
+    <IconButton {...changeProps} icon={ChevronDown} color="onPanel" />
+  ) : (
+    <Button {...changeProps} variant="panel" size="small" />
+  );
+
+  return (
+    <Row gap="sm" paddingY="sm" style={{ paddingLeft: SPACING.md, paddingRight: SPACING.xs }}>
+      <Touchable
+        label={project.name}
+        style={{ flex: 1 }}
+        onPress={() => navigation.navigate('Project', { projectId: project.id })}
+      >
+        {!isLargeText && (
+          <Text variant="caption" color="onPanelSecondary">
+            {t('attendance.todaysProject')}
+          </Text>
+        )}
+        <Text variant={isLargeText ? 'label' : 'title'} color="onPanel" numberOfLines={1}>
+          {project.name}
+        </Text>
+        {!isLargeText && (
+          <Text variant="detail" color="onPanelSecondary" numberOfLines={1}>
+            {formatSiteAddress(project)}
+          </Text>
+        )}
+      </Touchable>
+      {activeProjects.length > 1 && changeButton}
+      {isPickerOpen && (
+        <ProjectPickerSheet
+          projects={activeProjects}
+          value={project.id}
+          onSelect={selectProject.mutate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}

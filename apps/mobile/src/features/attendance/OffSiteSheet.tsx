@@ -1,0 +1,45 @@
+import { formatDistance, formatTime, type Shift } from '@logbook/domain';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
+import { StatRow } from '../../ui/layout/StatRow';
+import { MessageSheet } from '../../ui/sheets/MessageSheet';
+
+export function OffSiteSheet({
+  shift,
+  radiusM,
+  onClose,
+}: {
+  shift: Shift;
+  radiusM: number;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return (
+    <MessageSheet
+      icon={MapPinOff}
+      tone="warning"
+      title={t('attendance.offSiteTitle')}
+      text={t('attendance.offSiteText')}
+      buttons={[{ label: t('common.understood'), onPress: onClose }]}
+      onClose={onClose}
+    >
+      <StatRow
+        isInset
+        valueVariant="title"
+        stats={[
+          { label: t('attendance.arrival'), value: formatTime(shift.inAt) },
+          {
+            label: t('attendance.distance'),
+            value: formatDistance(shift.inDistanceM ?? 0, language),
+            color: 'warning',
+          },
+          { label: t('projects.radius'), value: formatDistance(radiusM, language) },
+        ]}
+      />
+    </MessageSheet>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Member } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import { Avatar } from '../../ui/feedback/Avatar';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { Column, Row } from '../../ui/layout/Box';
+import { ListGroup } from '../../ui/layout/ListGroup';
+import { ListRow } from '../../ui/layout/ListRow';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { getFirstName } from '../members/first-name';
+import { useIsSoleTrader, useMembers } from '../members/member-queries';
+import { useProjects } from '../projects/project-queries';
+import { useRunningShifts } from './shift-queries';
+
+function AvatarGrid({ crew }: { crew: Member[] }): ReactElement {
+  const { t } = useTranslation();
+  const { uid } = useRuntime();
+
+  return (
+    <Row paddingX="sm" isWrapping style={{ marginTop: -SPACING.sm, paddingBottom: SPACING.md, rowGap: SPACING.sm }}>
+      {crew.map((member) => (
+        <Column key={member.uid} align="center" gap="xs" style={{ width: '16.6%' }}>
+          <Avatar member={member} size={42} />
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {member.uid === uid ? t('members.you') : getFirstName(member)}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+/** Who is checked in now, by project, with avatars for the largest crew. A sole trader sees nothing. */
+export function OnSiteSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const shifts = useRunningShifts();
+  const { data: members = [] } = useMembers();
+  const { data: projects = [] } = useProjects();
+  if (useIsSoleTrader() || projects.length === 0) return null;
+
+  const projectIdByUid = new Map(shifts.map((shift) => [shift.uid, shift.projectId]));
+  const sites = projects
+    .map((project) => ({ project, crew: members.filter((member) => projectIdByUid.get(member.uid) === project.id) }))
+    .filter(({ crew }) => crew.length > 0)
+    .sort((left, right) => right.crew.length - left.crew.length);
+
+  return (
+    <>
+      <SectionHeader
+        title={t('attendance.whoIsOnSite')}
+        detail={shifts.length > 0 ? t('members.count', { count: shifts.length }) : undefined}
+      />
+      <ListGroup>
+        {sites.length === 0 && (
+          <ListRow title={t('attendance.nobodyOnSite')} subtitle={t('attendance.nobodyOnSiteHint')} />
+        )}
+        {sites.map(({ project, crew }, index) => (
+          <Column key={project.id}>
+            <ListRow
+              title={project.name}
+              subtitle={index === 0 ? undefined : crew.map(getFirstName).join(', ')}
+              trailing={
+                <StatusLabel color="success" icon={MapPinCheck} text={t('members.count', { count: crew.length })} />
+              }
+              hasChevron={false}
+              onPress={() => navigation.navigate('Project', { projectId: project.id })}
+            />
+            {index === 0 && <AvatarGrid crew={crew} />}
+          </Column>
+        ))}
+      </ListGroup>
+    </>
+  );
+}

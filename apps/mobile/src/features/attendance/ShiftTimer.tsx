@@ -1,0 +1,71 @@
+import { addMinutes, formatDuration, formatTime, type Shift, type WorkRules } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { useElapsedMin } from './use-elapsed-min';
+
+/** Returns the gross length of a shift that is exactly one standard day. */
+function calculateStandardGrossMin(rules: WorkRules): number {
+  return rules.standardDayMinutes + (rules.standardDayMinutes >= rules.breakAfterMinutes ? rules.breakMinutes : 0);
+}
+
+function TimerPart({ value, unit }: { value: number; unit: string }): ReactElement {
+  return (
+    <>
+      <Text variant="timer" color="onPanel" isTabular>
+        {value}
+      </Text>
+      <Text variant="title" color="onPanelSecondary" maxFontSizeMultiplier={1.3} style={{ marginRight: SPACING.sm }}>
+        {unit}
+      </Text>
+    </>
+  );
+}
+
+export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const elapsedMin = useElapsedMin(shift);
+  const { breakMinutes, breakAfterMinutes } = shift.rules;
+  const standardGrossMin = calculateStandardGrossMin(shift.rules);
+
+  return (
+    <Column gap="sm">
+      <Row justify="space-between" align="flex-end" isWrapping>
+        <Row accessible role="timer" aria-label={formatDuration(elapsedMin)} align="baseline" gap="xs">
+          <TimerPart value={Math.floor(elapsedMin / 60)} unit="h" />
+          <TimerPart value={elapsedMin % 60} unit="min" />
+        </Row>
+        <Column align="flex-end" paddingY="xs">
+          <Text variant="caption" color="onPanelSecondary">
+            {t('attendance.arrival')}
+          </Text>
+          <Text variant="headline" color="onPanel">
+            {formatTime(shift.inAt)}
+          </Text>
+        </Column>
+      </Row>
+      <TickProgressBar
+        value={elapsedMin}
+        maximum={standardGrossMin}
+        minorStep={15}
+        majorStep={60}
+        formatLabel={(minutes) => String(minutes / 60)}
+      />
+      <Row justify="space-between" isWrapping>
+        <Text variant="detail" color="onPanelSecondary">
+          {breakMinutes > 0 &&
+            t('attendance.breakRule', {
+              duration: formatDuration(breakMinutes),
+              after: formatDuration(breakAfterMinutes),
+            })}
+        </Text>
+        <Text variant="detail" color="onPanelSecondary">
+          {t('attendance.overtimeFrom', { time: formatTime(addMinutes(shift.inAt, standardGrossMin)) })}
+        </Text>
+      </Row>
+    </Column>
+  );
+}

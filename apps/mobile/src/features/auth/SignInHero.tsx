@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SvgXml } from 'react-native-svg';
+import { APP_ICON_SVG, SIGN_IN_SVG } from '../../ui/illustrations/brand-illustrations';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
+
+const ILLUSTRATION_ASPECT_RATIO = 390 / 220;
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 780;
+
+/** The brand panel of the sign-in screen. It collapses when the keyboard or a small display needs the space. */
+export function SignInHero(): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCollapsed = useIsLargeText() || isKeyboardVisible;
+
+  return (
+    <Column fill="panel" style={{ paddingTop: insets.top, flexGrow: isCollapsed ? 0 : 1 }}>
+      <Column gap="lg" padding="gutter">
+        <Row gap="md">
+          <SvgXml xml={APP_ICON_SVG} width={44} height={44} />
+          <Text variant="headline" color="onPanel">
+            {t('common.appName')}
+          </Text>
+        </Row>
+        {!isCollapsed && (
+          <Text variant="largeTitle" role="heading" color="onPanel" style={styles.tagline}>
+            {t('auth.tagline')}
+            {'\n'}
+            <Text variant="largeTitle" color="accent" style={styles.tagline}>
+              {t('auth.taglineEmphasis')}
+            </Text>
+          </Text>
+        )}
+      </Column>
+      {!isCollapsed && height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
+        <Column aria-hidden isFlexible style={styles.illustrationFrame}>
+          <Column style={styles.illustration}>
+            <SvgXml xml={SIGN_IN_SVG} width={width} height={width / ILLUSTRATION_ASPECT_RATIO} />
+          </Column>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tagline: { fontSize: 36, lineHeight: 42 },
+  illustrationFrame: { overflow: 'hidden' },
+  illustration: { position: 'absolute', bottom: 0 },
+});

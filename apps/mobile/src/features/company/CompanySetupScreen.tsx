@@ -1,0 +1,102 @@
+import { companyNameSchema, INVITE_CODE_LENGTH, inviteCodeSchema } from '@logbook/domain';
+import { useMutation } from '@tanstack/react-query';
+import Joi from 'joi';
+import Building2 from 'lucide-react-native/icons/building-2';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../../data/ErrorNotice';
+import type { PickedImage } from '../../platform/image-picker';
+import { usePlatform } from '../../platform/platform-context';
+import { Button } from '../../ui/input/Button';
+import { FormTextField } from '../../ui/input/FormTextField';
+import { OptionCard } from '../../ui/input/OptionCard';
+import { useSchemaForm } from '../../ui/input/use-schema-form';
+import { FormBody } from '../../ui/layout/FormBody';
+import { NavigationBar } from '../../ui/layout/NavigationBar';
+import { Screen } from '../../ui/layout/Screen';
+import { ScreenIntro } from '../../ui/layout/ScreenIntro';
+import { useSessionManager } from '../auth/session-context';
+import { SignOutSheet } from '../auth/SignOutSheet';
+import { createCompany, joinCompany, type SetupIds } from './company-setup-actions';
+import { LogoField } from './LogoField';
+
+const companyFormSchema = Joi.object<{ name: string }, true>({ name: companyNameSchema });
+const inviteFormSchema = Joi.object<{ inviteCode: string }, true>({ inviteCode: inviteCodeSchema });
+
+/** The last onboarding step: create a company, or join one. */
+export function CompanySetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const platform = usePlatform();
+  const sessionManager = useSessionManager();
+  const [ids] = useState<SetupIds>(() => ({ companyId: platform.createId(), uid: platform.createId() }));
+  const [option, setOption] = useState<'create' | 'join'>('create');
+  const [logo, setLogo] = useState<PickedImage | null>(null);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const companyForm = useSchemaForm(companyFormSchema, { name: '' });
+  const inviteForm = useSchemaForm(inviteFormSchema, { inviteCode: '' });
+
+  const submitHandlers = {
+    create: companyForm.handleSubmit(({ name }) => createCompany(platform, sessionManager, { ...ids, name, logo })),
+    join: inviteForm.handleSubmit(({ inviteCode }) => joinCompany(sessionManager, { uid: ids.uid, inviteCode })),
+  };
+  const setup = useMutation({ mutationFn: () => submitHandlers[option]() });
+  const submitForm = (): void => setup.mutate();
+
+  const actions = (
+    <>
+      <ErrorNotice error={setup.error} />
+      <Button
+        label={t(setup.isPending ? `company.${option}.busy` : `company.${option}.title`)}
+        isBusy={setup.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen>
+      <NavigationBar subtitle={t('auth.step', { step: 3, stepCount: 3 })} onLeave={() => setIsSignOutOpen(true)} />
+      <FormBody actions={actions}>
+        <ScreenIntro title={t('company.setupTitle')}>{t('company.setupIntro')}</ScreenIntro>
+        <OptionCard
+          icon={Building2}
+          title={t('company.create.title')}
+          description={t('company.create.description')}
+          isSelected={option === 'create'}
+          onSelect={() => setOption('create')}
+        >
+          <FormTextField
+            control={companyForm.control}
+            name="name"
+            label={t('company.name')}
+            autoComplete="organization"
+            autoCapitalize="words"
+            onFocus={() => setOption('create')}
+          />
+          <LogoField source={logo} onPick={setLogo} />
+        </OptionCard>
+        <OptionCard
+          icon={HardHat}
+          title={t('company.join.title')}
+          description={t('company.join.description')}
+          isSelected={option === 'join'}
+          onSelect={() => setOption('join')}
+        >
+          <FormTextField
+            control={inviteForm.control}
+            name="inviteCode"
+            label={t('company.inviteCode')}
+            placeholder={t('company.inviteCodeHint', { length: INVITE_CODE_LENGTH })}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onFocus={() => setOption('join')}
+            onSubmitEditing={submitForm}
+          />
+        </OptionCard>
+      </FormBody>
+      {isSignOutOpen && <SignOutSheet unsentCount={0} onClose={() => setIsSignOutOpen(false)} />}
+    </Screen>
+  );
+}

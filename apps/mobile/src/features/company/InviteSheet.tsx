@@ -1,0 +1,41 @@
+import { formatInviteCode } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { upsertLocalValue } from '../../database/local-values';
+import { Button } from '../../ui/input/Button';
+import { Column } from '../../ui/layout/Box';
+import { ShareIcon } from '../../ui/platform-icons';
+import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { Text } from '../../ui/Text';
+import { useShareInvite } from './use-share-invite';
+
+/** The invite step of the owner's checklist. Sharing the code completes it, and so does working alone. */
+export function InviteSheet({ inviteCode, onClose }: { inviteCode: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useRuntime();
+  const shareInvite = useShareInvite();
+  const completeStep = useAction(async (shouldShare: boolean) => {
+    if (shouldShare) await shareInvite(inviteCode);
+    await store.runWrite((write) => upsertLocalValue(write, 'isInviteStepDone', true));
+    onClose();
+  });
+
+  const actions = (
+    <>
+      <Button label={t('company.sendInvitation')} icon={ShareIcon} onPress={() => completeStep.mutate(true)} />
+      <Button label={t('company.workingAlone')} variant="neutral" onPress={() => completeStep.mutate(false)} />
+    </>
+  );
+
+  return (
+    <BottomSheet title={t('company.inviteCode')} subtitle={t('company.inviteHint')} actions={actions} onClose={onClose}>
+      <Column fill="surfaceInset" radius="button" align="center" paddingY="lg">
+        <Text variant="largeTitle" selectable style={{ letterSpacing: 2 }}>
+          {formatInviteCode(inviteCode)}
+        </Text>
+      </Column>
+    </BottomSheet>
+  );
+}

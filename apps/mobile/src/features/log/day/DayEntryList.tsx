@@ -1,0 +1,62 @@
+import type { Day, LogEntry } from '@logbook/domain';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
+import type { Local } from '../../../database/record-queries';
+import { StateMessage } from '../../../ui/feedback/StateView';
+import { Column } from '../../../ui/layout/Box';
+import { Separator } from '../../../ui/layout/Separator';
+import { useDrafts } from '../drafts/draft-queries';
+import type { LogDraft } from '../drafts/log-draft';
+import { DayHeader } from './DayHeader';
+import { DaySummary } from './DaySummary';
+import { DraftItem } from './DraftItem';
+import { LogEntryItem } from './LogEntryItem';
+
+interface DayEntryListProps {
+  projectId: string;
+  day: Day;
+  entries: Local<LogEntry>[];
+  onSelectDay: (day: Day) => void;
+}
+
+function renderItem({ item }: { item: Local<LogEntry> | LogDraft }): ReactElement {
+  return item.status === 'saved' ? <LogEntryItem entry={item} /> : <DraftItem draft={item} />;
+}
+
+/** The day's summary, then its entries and the member's drafts, newest first. */
+export function DayEntryList({ projectId, day, entries, onSelectDay }: DayEntryListProps): ReactElement {
+  const { t } = useTranslation();
+  const refresh = usePullToRefresh();
+  const drafts = useDrafts().data?.filter((draft) => draft.projectId === projectId && draft.day === day) ?? [];
+  // A confirmed draft shares its id with its entry, and the two queries refresh one after the other.
+  const itemsById = new Map([...drafts, ...entries].map((item) => [item.id, item]));
+  const items = [...itemsById.values()].sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+
+  const header = (
+    <>
+      <Column gap="xs" paddingX="gutter" paddingY="md">
+        <DayHeader day={day} onSelect={onSelectDay} />
+        <DaySummary projectId={projectId} day={day} entries={entries} />
+      </Column>
+      <Separator />
+    </>
+  );
+
+  return (
+    <FlashList
+      {...refresh}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.status}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <StateMessage illustration="empty" isCompact title={t('log.emptyTitle')} hint={t('log.emptyHint')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction, useErrorToast } from '../../../data/use-action';
+import { useToast } from '../../../ui/feedback/toast-store';
+import { Button } from '../../../ui/input/Button';
+import { ControlRow } from '../../../ui/layout/ControlRow';
+import { FormBody } from '../../../ui/layout/FormBody';
+import { type EntryForm, isEntryFormValid } from '../editor/entry-form';
+import { EntryFields } from '../editor/EntryFields';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { confirmDraft, saveDraftForm } from './draft-actions';
+import { getRawTranscript, isFullyTranscribed, type LogDraft } from './log-draft';
+import { PlaybackButton } from './PlaybackButton';
+import { useDraftAddress } from './use-draft-address';
+
+/** Every change is stored at once, so leaving the screen or losing the app keeps the edits. */
+export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const addressText = useDraftAddress(draft);
+  const [editedForm, setEditedForm] = useState<EntryForm | null>(null);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const form = editedForm ?? draft.form;
+  const rawTranscript = getRawTranscript(draft);
+
+  function changeForm(changes: Partial<EntryForm>): void {
+    const changedForm = { ...form, ...changes };
+    setEditedForm(changedForm);
+    saveDraftForm(runtime, draft.id, changedForm).catch(showErrorToast);
+  }
+
+  const confirmAndLeave = useAction(async () => {
+    setShowsErrors(true);
+    if (!isEntryFormValid(form)) {
+      runtime.services.haptics.playFeedback('error');
+      showToast({ tone: 'danger', text: t('validation.checkFields') });
+      return;
+    }
+    await confirmDraft(runtime, draft.id, form);
+    runtime.services.haptics.playFeedback('success');
+    showToast({ tone: 'success', text: t('log.saved') });
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  const actions = (
+    <ControlRow weights={[0, 1]}>
+      <DiscardDraftButton draftId={draft.id} />
+      <Button
+        label={t('log.confirm')}
+        icon={Check}
+        isBusy={confirmAndLeave.isPending}
+        onPress={confirmAndLeave.mutate}
+      />
+    </ControlRow>
+  );
+
+  return (
+    <FormBody actions={actions}>
+      {(rawTranscript === '' || !isFullyTranscribed(draft)) && <PlaybackButton draft={draft} />}
+      <EntryFields
+        projectId={draft.projectId}
+        form={form}
+        rawTranscript={rawTranscript}
+        addressText={addressText}
+        showsErrors={showsErrors}
+        onChange={changeForm}
+      />
+    </FormBody>
+  );
+}

@@ -1,0 +1,93 @@
+import { formatSexagesimal } from '@logbook/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useLanguage } from '../../../i18n/use-language';
+import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
+import { DoneMark, STEP_MARKER_SIZE } from '../../../ui/feedback/StepMarker';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row, Square } from '../../../ui/layout/Box';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useColors } from '../../../ui/theme/theme-context';
+import { formatWeather } from '../weather/weather-text';
+import { isFullyTranscribed, type LogDraft } from './log-draft';
+import { useDraftAddress } from './use-draft-address';
+
+function PendingMark({ isOffline }: { isOffline: boolean }): ReactElement {
+  const colors = useColors();
+  return (
+    <Square size={STEP_MARKER_SIZE} radius="badge" fill={isOffline ? 'infoMuted' : undefined}>
+      {isOffline ? <Icon icon={Clock} size={18} color="info" /> : <ActivityIndicator color={colors.text} />}
+    </Square>
+  );
+}
+
+function TextSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Column
+        gap="sm"
+        paddingX="gutter"
+        style={{ marginLeft: STEP_MARKER_SIZE + SPACING.md, paddingBottom: SPACING.gutter }}
+      >
+        <SkeletonBlock width="100%" height={14} />
+        <SkeletonBlock width="90%" height={14} />
+        <SkeletonBlock width="54%" height={14} />
+        <Row gap="sm" paddingY="xs">
+          <SkeletonBlock width={104} height={32} />
+          <SkeletonBlock width={84} height={32} />
+        </Row>
+      </Column>
+    </Skeleton>
+  );
+}
+
+export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffline: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const addressText = useDraftAddress(draft);
+  const { weather } = draft.form;
+  const isTranscribed = isFullyTranscribed(draft);
+  const durationText =
+    draft.durationSeconds > 0
+      ? t('processing.duration', { duration: formatSexagesimal(draft.durationSeconds) })
+      : undefined;
+  const pendingMark = <PendingMark isOffline={isOffline} />;
+
+  return (
+    <ListGroup leadingWidth={STEP_MARKER_SIZE}>
+      {draft.typedText === '' ? (
+        <ListRow
+          title={t(isTranscribed ? 'processing.transcriptSaved' : 'processing.audioSaved')}
+          subtitle={durationText}
+          leading={<DoneMark />}
+        />
+      ) : (
+        <ListRow title={t('processing.textSaved')} leading={<DoneMark />} />
+      )}
+      {!isTranscribed && (
+        <ListRow
+          title={t('processing.transcription')}
+          subtitle={t('processing.transcriptionHint')}
+          leading={pendingMark}
+        />
+      )}
+      <ListRow
+        title={t('processing.weatherAndAddress')}
+        subtitle={weather ? `${formatWeather(weather, t, language)} · ${addressText}` : addressText}
+        leading={weather ? <DoneMark /> : pendingMark}
+      />
+      <Column>
+        <ListRow
+          title={t(isOffline ? 'processing.formattingQueued' : 'processing.formatting')}
+          subtitle={t('processing.formattingHint')}
+          leading={pendingMark}
+        />
+        {!isOffline && <TextSkeleton />}
+      </Column>
+    </ListGroup>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  ApiError,
+  createLogEntry,
+  getProjectScopeId,
+  listMaterialMoves,
+  type LogEntry,
+  type LogEntryInput,
+} from '@logbook/domain';
+import { findRecord } from '../../../database/record-queries';
+import type { MemberRuntime } from '../../../sync/member-runtime';
+import type { RecordPatch } from '../../../sync/rebuild-record';
+import { type EntryForm, parseEntryForm } from '../editor/entry-form';
+import { attachLocation, requestFirstLocation } from './draft-location';
+import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
+import { createDraft, type DraftTarget, getAudioDirectory, getRawTranscript } from './log-draft';
+
+/** Stores a typed entry, to be formatted or else edited as it is. Returns the id of the draft. */
+export async function createTypedDraft(
+  runtime: MemberRuntime,
+  { typedText, shouldFormat, ...target }: DraftTarget & { typedText: string; shouldFormat: boolean },
+): Promise<string> {
+  const { createId, clock } = runtime.services;
+  const draft = createDraft({
+    ...target,
+    id: createId(),
+    createdAt: clock.getNow(),
+    status: shouldFormat ? 'processing' : 'draft',
+  });
+  const content = shouldFormat ? { typedText } : { form: { ...draft.form, formalText: typedText } };
+  await runtime.store.runWrite((write) => upsertDraft(write, { ...draft, ...content }));
+  attachLocation(runtime, draft.id);
+  await requestFirstLocation(runtime, draft.id);
+  return draft.id;
+}
+
+/** After `noSpeech`, the audio is transcribed again. */
+export function retryDraft({ store }: MemberRuntime, draftId: string): Promise<void> {
+  return updateDraft(store, draftId, (draft) => ({
+    status: 'processing',
+    failure: null,
+    segments: draft.segments.map((segment) => ({
+      ...segment,
+      isTranscribed: segment.isTranscribed && draft.failure !== 'noSpeech',
+    })),
+  }));
+}
+
+/** Skips formatting, so that the author edits the transcript themselves. */
+export function editDraftManually({ store }: MemberRuntime, draftId: string): Promise<void> {
+  return updateDraft(store, draftId, (draft) =>
+    draft.status === 'draft'
+      ? {}
+      : { status: 'draft', failure: null, form: { ...draft.form, formalText: getRawTranscript(draft) } },
+  );
+}
+
+export function saveDraftForm({ store }: MemberRuntime, draftId: string, form: EntryForm): Promise<void> {
+  return updateDraft(store, draftId, () => ({ form }));
+}
+
+function listEntryPatches(entry: LogEntry): RecordPatch[] {
+  const scopeId = getProjectScopeId(entry.projectId);
+  const movePatches = listMaterialMoves(entry).map((move): RecordPatch => ({
+    type: 'materialMove',
+    id: move.id,
+    scopeId,
+    operation: 'create',
+    data: move,
+  }));
+  return [{ type: 'logEntry', id: entry.id, scopeId, operation: 'create', data: entry }, ...movePatches];
+}
+
+/** Replaces the draft with a queued entry in one transaction, so that a repeated tap finds no draft and adds nothing. */
+export async function confirmDraft(runtime: MemberRuntime, draftId: string, form: EntryForm): Promise<void> {
+  await runtime.runAction(async (write) => {
+    const draft = await findDraft(write.transaction, draftId);
+    if (!draft) return;
+    const { id, projectId, day, createdAt, fix } = draft;
+    const project = await findRecord(write.transaction, 'project', projectId);
+    if (!project) throw new ApiError('forbidden', `project ${projectId} is not readable by member ${runtime.uid}`);
+
+    const revisionId = runtime.services.createId();
+    const input: LogEntryInput = {
+      id,
+      revisionId,
+      projectId,
+      day,
+      createdAt,
+      fix,
+      rawTranscript: getRawTranscript(draft),
+      ...parseEntryForm(form),
+    };
+    const entry = createLogEntry(input, { authorUid: runtime.uid, project, town: null });
+    await write.enqueueCommand({ name: 'createLogEntry', input, patches: listEntryPatches(entry) });
+    await deleteDraft(write, draftId);
+  });
+  await runtime.services.files.deletePath(getAudioDirectory(draftId));
+}
+
+export async function discardDraft({ store, services }: MemberRuntime, draftId: string): Promise<void> {
+  await store.runWrite((write) => deleteDraft(write, draftId));
+  await services.files.deletePath(getAudioDirectory(draftId));
+}

@@ -1,0 +1,56 @@
+import type { Day, Instant, LocationFix } from '@logbook/domain';
+import type { EntryForm } from '../editor/entry-form';
+
+/** One run of the recogniser, or one file of the audio recorder. */
+export interface DictationSegment {
+  audioPath: string;
+  sampleRateHz: number;
+  /** The text heard so far. While `isTranscribed` is false it can be incomplete, and the audio is the source. */
+  transcript: string;
+  isTranscribed: boolean;
+}
+
+export type DraftFailure = 'transcription' | 'noSpeech' | 'formatter';
+
+export interface DraftTarget {
+  projectId: string;
+  day: Day;
+}
+
+/** An entry before its author confirms it. It exists only on the author's phone, and its id becomes the entry's. */
+export interface LogDraft extends DraftTarget {
+  id: string;
+  createdAt: Instant;
+  status: 'recording' | 'processing' | 'failed' | 'draft';
+  failure: DraftFailure | null;
+  /** The text of a typed entry; a dictation has `segments` instead. */
+  typedText: string;
+  segments: DictationSegment[];
+  durationSeconds: number;
+  fix: LocationFix | null;
+  form: EntryForm;
+}
+
+export function createDraft(fields: Pick<LogDraft, 'id' | 'projectId' | 'day' | 'createdAt' | 'status'>): LogDraft {
+  const form = { formalText: '', materials: [], machines: [], weather: null };
+  return { ...fields, failure: null, typedText: '', segments: [], durationSeconds: 0, fix: null, form };
+}
+
+export function joinTranscripts(transcripts: string[]): string {
+  return transcripts
+    .map((transcript) => transcript.trim())
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function getRawTranscript(draft: LogDraft): string {
+  return joinTranscripts([draft.typedText, ...draft.segments.map((segment) => segment.transcript)]);
+}
+
+export function isFullyTranscribed(draft: LogDraft): boolean {
+  return draft.segments.every((segment) => segment.isTranscribed);
+}
+
+export function getAudioDirectory(draftId: string): string {
+  return `dictations/${draftId}`;
+}

@@ -1,0 +1,72 @@
+import { hasErrorCode } from '@logbook/domain';
+import { NetworkError, TimeoutError } from '../../../api/network-error';
+import type { MemberRuntime } from '../../../sync/member-runtime';
+import type { Transcriber } from '../dictation/transcriber';
+import { fetchDraftWeather, fetchFormattedFields } from './draft-requests';
+import { findDraft, updateDraft } from './draft-table';
+import { type DraftFailure, getRawTranscript, type LogDraft } from './log-draft';
+
+/** Changes nothing once the author has taken the draft over to type it themselves. */
+function updateWhileProcessing(
+  { store }: MemberRuntime,
+  draftId: string,
+  getChanges: (draft: LogDraft) => Partial<LogDraft>,
+): Promise<void> {
+  return updateDraft(store, draftId, (draft) => (draft.status === 'processing' ? getChanges(draft) : {}));
+}
+
+function markFailed(runtime: MemberRuntime, draftId: string, failure: DraftFailure): Promise<void> {
+  return updateWhileProcessing(runtime, draftId, () => ({ status: 'failed', failure }));
+}
+
+/** Returns whether `error` leaves the draft queued. Any other error, a timeout included, marks it failed. */
+function isTransientError(error: unknown): boolean {
+  if (error instanceof NetworkError) return !(error instanceof TimeoutError);
+  return hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'rate_limited');
+}
+
+async function transcribeSegments(runtime: MemberRuntime, transcriber: Transcriber, draft: LogDraft): Promise<void> {
+  for (const pendingSegment of draft.segments.filter((segment) => !segment.isTranscribed)) {
+    const transcribedSegment = {
+      ...pendingSegment,
+      transcript: await transcriber.transcribeSegment(pendingSegment),
+      isTranscribed: true,
+    };
+    await updateWhileProcessing(runtime, draft.id, ({ segments }) => ({
+      segments: segments.map((segment) =>
+        segment.audioPath === pendingSegment.audioPath ? transcribedSegment : segment,
+      ),
+    }));
+  }
+}
+
+async function formatDraft(runtime: MemberRuntime, draftId: string, signal: AbortSignal): Promise<void> {
+  const draft = await findDraft(runtime.store.database, draftId);
+  if (draft?.status !== 'processing') return;
+  if (getRawTranscript(draft) === '') return markFailed(runtime, draftId, 'noSpeech');
+
+  const weather = draft.form.weather ?? (await fetchDraftWeather(runtime, draft, signal));
+  await updateWhileProcessing(runtime, draftId, ({ form }) => ({ form: { ...form, weather } }));
+
+  const formattedFields = await fetchFormattedFields(runtime, draft, signal);
+  await updateWhileProcessing(runtime, draftId, () => ({ status: 'draft', form: { ...formattedFields, weather } }));
+}
+
+/** Takes a `processing` draft to `draft` or `failed`. Throws when it must stay queued and be tried again. */
+export async function processDraft(
+  runtime: MemberRuntime,
+  transcriber: Transcriber,
+  draft: LogDraft,
+  signal: AbortSignal,
+): Promise<void> {
+  let step: 'transcription' | 'formatter' = 'transcription';
+  try {
+    await transcribeSegments(runtime, transcriber, draft);
+    step = 'formatter';
+    await formatDraft(runtime, draft.id, signal);
+  } catch (error) {
+    if (isTransientError(error)) throw error;
+    runtime.services.errorReporter.reportError(step, error);
+    await markFailed(runtime, draft.id, step);
+  }
+}

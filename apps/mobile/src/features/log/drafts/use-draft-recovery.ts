@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import type { ButtonProps } from '../../../ui/input/Button';
+import { useDictationService } from '../dictation/dictation-context';
+import { editDraftManually, retryDraft } from './draft-actions';
+
+/** Returns the two ways forward for a draft that failed or waits for a signal. */
+export function useDraftRecovery(draftId: string): { retryButton: ButtonProps; typeButton: ButtonProps } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const { requestProcessing } = useDictationService();
+
+  const retryProcessing = useAction(async () => {
+    await retryDraft(runtime, draftId);
+    void requestProcessing();
+  });
+  const editManually = useAction(async () => {
+    await editDraftManually(runtime, draftId);
+    navigation.navigate('LogDraft', { draftId });
+  });
+
+  return {
+    retryButton: { label: t('common.retry'), icon: RefreshCw, onPress: retryProcessing.mutate },
+    typeButton: { label: t('log.typeManually'), icon: Pencil, variant: 'neutral', onPress: editManually.mutate },
+  };
+}

@@ -1,0 +1,90 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Tractor from 'lucide-react-native/icons/tractor';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/use-language';
+import { Icon, type IconComponent } from '../../../ui/Icon';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { ObservedWeatherSheet } from '../weather/ObservedWeatherSheet';
+import { getWeatherIcon } from '../weather/weather-icons';
+import { formatWeather } from '../weather/weather-text';
+import type { EntryForm } from './entry-form';
+import { EntryTextField } from './EntryTextField';
+import { MachinesSheet } from './MachinesSheet';
+import { MaterialsSection } from './MaterialsSection';
+
+interface EntryFieldsProps {
+  projectId: string;
+  form: EntryForm;
+  rawTranscript: string;
+  addressText: string;
+  /** Set after the first attempt to save. */
+  showsErrors: boolean;
+  onChange: (changes: Partial<EntryForm>) => void;
+}
+
+function FactRow({
+  icon,
+  ...rowProps
+}: {
+  icon: IconComponent;
+  title: string;
+  value: string;
+  onPress?: () => void;
+}): ReactElement {
+  return <ListRow {...rowProps} isValueEmphasized leading={<Icon icon={icon} color="textSecondary" />} />;
+}
+
+/** The text, materials, machines, weather and address of an entry. */
+export function EntryFields({
+  projectId,
+  form,
+  rawTranscript,
+  addressText,
+  showsErrors,
+  onChange,
+}: EntryFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [openSheet, setOpenSheet] = useState<'machines' | 'weather' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <>
+      <EntryTextField
+        formalText={form.formalText}
+        rawTranscript={rawTranscript}
+        showsErrors={showsErrors}
+        onChange={(formalText) => onChange({ formalText })}
+      />
+      <MaterialsSection
+        projectId={projectId}
+        rows={form.materials}
+        showsErrors={showsErrors}
+        onChange={(materials) => onChange({ materials })}
+      />
+      <ListGroup leadingWidth={24}>
+        <FactRow
+          icon={Tractor}
+          title={t('log.machines')}
+          value={form.machines.join(', ') || t('log.noMachines')}
+          onPress={() => setOpenSheet('machines')}
+        />
+        <FactRow
+          icon={getWeatherIcon(form.weather)}
+          title={t('weather.title')}
+          value={formatWeather(form.weather, t, language)}
+          onPress={() => setOpenSheet('weather')}
+        />
+        <FactRow icon={MapPin} title={t('projects.address')} value={addressText} />
+      </ListGroup>
+      {openSheet === 'machines' && (
+        <MachinesSheet machines={form.machines} onChange={(machines) => onChange({ machines })} onClose={closeSheet} />
+      )}
+      {openSheet === 'weather' && (
+        <ObservedWeatherSheet weather={form.weather} onSave={(weather) => onChange({ weather })} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

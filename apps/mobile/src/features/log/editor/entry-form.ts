@@ -1,0 +1,70 @@
+import {
+  type LogEntryInput,
+  type LogMaterial,
+  type MaterialDirection,
+  parseQuantity,
+  type StockItem,
+  type StockMove,
+  type Weather,
+} from '@logbook/domain';
+import {
+  findQuantityError,
+  formatQuantityInput,
+  type QuantityError,
+  type QuantityValue,
+} from '../../materials/quantity-value';
+import { listMatchingStockNames } from '../../materials/stock-matching';
+
+export interface MaterialRow extends QuantityValue {
+  id: string;
+  name: string;
+  direction: MaterialDirection;
+  /** The stock rows that `name` can mean. The author must choose while there are any. */
+  candidateNames: string[];
+}
+
+/** The editable content of an entry, with quantities as typed. */
+export interface EntryForm {
+  formalText: string;
+  materials: MaterialRow[];
+  machines: string[];
+  weather: Weather | null;
+}
+
+/** Creates the row for `material`, under the name of the stock row that it means when exactly one fits. */
+export function createMaterialRow({ qty, ...material }: LogMaterial, stock: StockItem[]): MaterialRow {
+  const matchingNames = listMatchingStockNames(material, stock);
+  const isAmbiguous = matchingNames.length > 1;
+  return {
+    ...material,
+    name: isAmbiguous ? material.name : (matchingNames[0] ?? material.name),
+    qtyText: formatQuantityInput(qty),
+    candidateNames: isAmbiguous ? matchingNames : [],
+  };
+}
+
+/** A row without a quantity is valid: it is listed in the entry and moves no stock. */
+export function findMaterialRowError(row: MaterialRow): QuantityError | 'nameAmbiguous' | undefined {
+  if (row.candidateNames.length > 0) return 'nameAmbiguous';
+  return row.qtyText.trim() === '' ? undefined : findQuantityError(row);
+}
+
+export function isEntryFormValid(form: EntryForm): boolean {
+  return form.formalText.trim() !== '' && form.materials.every((row) => findMaterialRowError(row) === undefined);
+}
+
+export function parseEntryForm(form: EntryForm): Pick<LogEntryInput, keyof EntryForm> {
+  const materials = form.materials.map(({ id, name, direction, qtyText, unit }): LogMaterial => {
+    const qty = parseQuantity(qtyText);
+    return { id, name, direction, qty, unit: qty === null ? null : unit };
+  });
+  return { ...form, formalText: form.formalText.trim(), materials };
+}
+
+/** Returns the stock moves that confirming `rows` would create. */
+export function listStockMoves(rows: MaterialRow[]): StockMove[] {
+  return rows.flatMap(({ name, unit, direction, qtyText }) => {
+    const qty = parseQuantity(qtyText);
+    return qty === null || unit === null ? [] : [{ name, unit, direction, qty }];
+  });
+}

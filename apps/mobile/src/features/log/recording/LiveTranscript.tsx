@@ -1,0 +1,57 @@
+import { capitalizeText } from '@logbook/domain';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { memo, type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Column } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import type { Recording } from '../dictation/recording-state';
+import { joinTranscripts } from '../drafts/log-draft';
+
+type LiveTranscriptProps = Pick<Recording, 'finalText' | 'partialText' | 'isAudioOnly'>;
+
+/** The recogniser revises mostly its last words, so only those are dimmed. */
+const UNSTABLE_WORD_COUNT = 3;
+
+export const LiveTranscript = memo(function LiveTranscript({
+  finalText,
+  partialText,
+  isAudioOnly,
+}: LiveTranscriptProps): ReactElement {
+  const { t } = useTranslation();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const text = capitalizeText(joinTranscripts([finalText, partialText]));
+  const unstableLength = partialText.trim().split(' ').slice(-UNSTABLE_WORD_COUNT).join(' ').length;
+  const stableText = text.slice(0, text.length - unstableLength);
+
+  return (
+    <Column isFlexible gap="sm">
+      {isAudioOnly ? (
+        <Notice
+          tone="warning"
+          icon={CloudOff}
+          title={t('dictation.audioOnlyTitle')}
+          text={t('dictation.audioOnlyText')}
+        />
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          {t('dictation.liveTranscript')}
+        </Text>
+      )}
+      <ScrollView ref={scrollRef} onContentSizeChange={() => scrollRef.current?.scrollToEnd()}>
+        <Text variant="transcript">
+          {stableText}
+          <Text variant="transcript" weight="medium" color="textSecondary">
+            {text === '' ? t('dictation.prompt') : text.slice(stableText.length)}
+          </Text>
+          {!isAudioOnly && (
+            <Text variant="transcript" weight="bold" color="accent">
+              {'\u00a0|'}
+            </Text>
+          )}
+        </Text>
+      </ScrollView>
+    </Column>
+  );
+});

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout/Box';
+import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
+import { Text } from '../../../ui/Text';
+import { useDictationService } from '../dictation/dictation-context';
+import { requestFirstLocation } from '../drafts/draft-location';
+import type { DraftTarget } from '../drafts/log-draft';
+import { useRecordGesture } from './use-record-gesture';
+
+interface RecordButtonProps {
+  target: DraftTarget;
+  label: string;
+  minHeight: number;
+}
+
+/** Starts a dictation, which `RecordingOverlay` shows, and opens its draft afterwards. */
+export function RecordButton({ target, label, minHeight }: RecordButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const { recorder } = useDictationService();
+  const { requestPermission, permissionSheet } = usePermissionRequest('microphone', {
+    title: t('dictation.permissionTitle'),
+    reason: t('dictation.permissionReason'),
+  });
+
+  const dictateEntry = useAction(async (isButtonHeld: () => boolean) => {
+    if (!(await requestPermission())) return;
+    const draftId = await recorder.startRecording(target, { isLocked: !isButtonHeld() });
+    if (draftId === null) return;
+    navigation.navigate('LogDraft', { draftId });
+    await requestFirstLocation(runtime, draftId);
+  });
+  const gesture = useRecordGesture(dictateEntry.mutate);
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <Row
+          accessible
+          role="button"
+          aria-label={label}
+          accessibilityActions={[{ name: 'activate' }]}
+          fill="accent"
+          radius="button"
+          gap="xs"
+          paddingX="md"
+          justify="center"
+          style={{ minHeight }}
+          onAccessibilityAction={() => dictateEntry.mutate(() => false)}
+        >
+          <Icon icon={Mic} color="onAccent" />
+          <Text variant="headline" color="onAccent" align="center">
+            {label}
+          </Text>
+        </Row>
+      </GestureDetector>
+      {permissionSheet}
+    </>
+  );
+}

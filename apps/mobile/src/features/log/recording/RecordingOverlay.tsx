@@ -1,0 +1,94 @@
+import { formatDay } from '@logbook/domain';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { useLanguage } from '../../../i18n/use-language';
+import { StatusBadge } from '../../../ui/feedback/StatusBadge';
+import { useBottomPadding } from '../../../ui/layout/ActionBar';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Screen } from '../../../ui/layout/Screen';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
+import { ColorSchemeContext, useIsLargeText } from '../../../ui/theme/theme-context';
+import { useProject } from '../../projects/project-queries';
+import { useDictationService } from '../dictation/dictation-context';
+import type { Recording } from '../dictation/recording-state';
+import { HoldHints } from './HoldHints';
+import { LevelMeter } from './LevelMeter';
+import { LiveTranscript } from './LiveTranscript';
+import { LockedControls } from './LockedControls';
+import { RecordingTimer } from './RecordingTimer';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+
+function RecordingView({ recording }: { recording: Recording }): ReactElement {
+  const { t } = useTranslation();
+  const dayText = formatDay(recording.day, 'weekdayDayMonth', useLanguage());
+  const projectName = useProject(recording.projectId).data?.name;
+  const paddingBottom = useBottomPadding();
+  const { height } = useWindowDimensions();
+  const isCompact = useIsLargeText() || height < MIN_REGULAR_WINDOW_HEIGHT;
+
+  return (
+    <Screen>
+      <StatusBar barStyle="light-content" />
+      <Column
+        isFlexible
+        gap={isCompact ? 'md' : 'lg'}
+        paddingX="gutter"
+        style={{ paddingTop: SPACING.md, paddingBottom }}
+      >
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="headline" role="heading">
+              {t('log.newEntry')}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {[projectName, dayText].filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
+        </Row>
+        <LiveTranscript
+          finalText={recording.finalText}
+          partialText={recording.partialText}
+          isAudioOnly={recording.isAudioOnly}
+        />
+        <LevelMeter levels={recording.levels} height={isCompact ? 40 : 76} />
+        <RecordingTimer elapsedSeconds={recording.elapsedSeconds} />
+        {recording.isLocked ? (
+          <LockedControls isStopping={recording.stopReason !== null} isCompact={isCompact} />
+        ) : (
+          <HoldHints level={recording.levels.at(-1) ?? 0} />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+/**
+ * Covers the app during a dictation. While the button is held this is a plain view, because presenting a screen or
+ * a modal would cancel the touch. Once locked it is a modal, which traps the screen reader and Android's back button.
+ */
+export function RecordingOverlay(): ReactElement | null {
+  const { recorder } = useDictationService();
+  const recording = useStore(recorder.state, (state) => state.recording);
+  if (!recording) return null;
+
+  const view = <RecordingView recording={recording} />;
+  return (
+    <ColorSchemeContext value="dark">
+      <Column fill="background" style={StyleSheet.absoluteFill}>
+        {recording.isLocked ? (
+          <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={recorder.finishRecording}>
+            {view}
+          </Modal>
+        ) : (
+          view
+        )}
+      </Column>
+    </ColorSchemeContext>
+  );
+}

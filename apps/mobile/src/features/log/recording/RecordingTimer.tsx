@@ -1,0 +1,44 @@
+import { formatSexagesimal } from '@logbook/domain';
+import TimerIcon from 'lucide-react-native/icons/timer';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBadge } from '../../../ui/feedback/StatusBadge';
+import { TickProgressBar } from '../../../ui/feedback/TickProgressBar';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import { MAX_DICTATION_SECONDS, WARNING_SECONDS } from '../dictation/supervise-recording';
+
+export const RecordingTimer = memo(function RecordingTimer({
+  elapsedSeconds,
+}: {
+  elapsedSeconds: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const remainingSeconds = Math.max(0, MAX_DICTATION_SECONDS - elapsedSeconds);
+
+  return (
+    <Column gap="xs">
+      <Row justify="space-between" isWrapping>
+        <Row accessible role="timer" align="baseline" gap="sm">
+          <Text variant="timer" isTabular>
+            {formatSexagesimal(MAX_DICTATION_SECONDS - remainingSeconds)}
+          </Text>
+          <Text variant="title" weight="medium" color="textSecondary">
+            {t('dictation.ofLimit', { limit: formatSexagesimal(MAX_DICTATION_SECONDS) })}
+          </Text>
+        </Row>
+        {elapsedSeconds >= WARNING_SECONDS && (
+          <StatusBadge tone="warning" icon={TimerIcon} text={t('dictation.remaining', { seconds: remainingSeconds })} />
+        )}
+      </Row>
+      <TickProgressBar
+        value={elapsedSeconds}
+        maximum={MAX_DICTATION_SECONDS}
+        minorStep={10}
+        majorStep={60}
+        trackFill="surfaceMuted"
+        formatLabel={(seconds) => `${seconds / 60} min`}
+      />
+    </Column>
+  );
+});

@@ -1,0 +1,88 @@
+import { formatUnit, MATERIAL_UNITS, type MaterialUnit, parseQuantity } from '@logbook/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../i18n/use-language';
+import { BareInput } from '../../ui/input/BareInput';
+import { ChoiceChip } from '../../ui/input/ChoiceChip';
+import { FieldFrame } from '../../ui/input/FieldFrame';
+import { Touchable } from '../../ui/input/Touchable';
+import { Row } from '../../ui/layout/Box';
+import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
+import type { QuantityValue } from './quantity-value';
+
+interface QuantityFieldProps {
+  label: string;
+  value: QuantityValue;
+  hasError: boolean;
+  onChange: (value: QuantityValue) => void;
+}
+
+/** A number with its unit. Tapping the unit opens the list of units. */
+export function QuantityField({
+  label,
+  value: { qtyText, unit },
+  hasError,
+  onChange,
+}: QuantityFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
+  const unitText = unit ? formatUnit(unit, parseQuantity(qtyText) ?? 1, language) : t('materials.unitPlaceholder');
+
+  function selectUnit(selectedUnit: MaterialUnit): void {
+    setIsUnitSheetOpen(false);
+    onChange({ qtyText, unit: selectedUnit });
+  }
+
+  return (
+    <FieldFrame isFocused={isFocused} hasError={hasError} minHeight={MIN_TOUCH_SIZE}>
+      <BareInput
+        aria-label={label}
+        variant="headline"
+        inputMode="decimal"
+        placeholder="–"
+        selectTextOnFocus
+        value={qtyText}
+        style={styles.input}
+        onChangeText={(text) => onChange({ qtyText: text, unit })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      <Touchable
+        label={`${t('materials.unit')}, ${unitText}`}
+        hitSlop={SPACING.xs}
+        style={styles.unit}
+        onPress={() => setIsUnitSheetOpen(true)}
+      >
+        <Text variant="detail" weight="semiBold" color="textSecondary">
+          {unitText}
+        </Text>
+      </Touchable>
+      {isUnitSheetOpen && (
+        <BottomSheet title={t('materials.unit')} onClose={() => setIsUnitSheetOpen(false)}>
+          <Row role="radiogroup" gap="sm" isWrapping>
+            {MATERIAL_UNITS.map((option) => (
+              <Row key={option} style={styles.unitOption}>
+                <ChoiceChip
+                  label={formatUnit(option, 1, language)}
+                  isSelected={option === unit}
+                  onPress={() => selectUnit(option)}
+                />
+              </Row>
+            ))}
+          </Row>
+        </BottomSheet>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, alignSelf: 'stretch', paddingLeft: SPACING.md },
+  unit: { minWidth: 40, minHeight: 44, paddingRight: SPACING.sm, alignItems: 'flex-end', justifyContent: 'center' },
+  unitOption: { minWidth: '23%' },
+});

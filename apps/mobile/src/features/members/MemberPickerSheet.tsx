@@ -1,0 +1,65 @@
+import { matchesQuery, type Member } from '@logbook/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../ui/feedback/Avatar';
+import { SearchField } from '../../ui/input/SearchField';
+import { Column } from '../../ui/layout/Box';
+import { ListGroup } from '../../ui/layout/ListGroup';
+import { ListRow } from '../../ui/layout/ListRow';
+import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { Text } from '../../ui/Text';
+
+interface MemberPickerSheetProps {
+  title: string;
+  subtitle?: string;
+  members: Member[];
+  /** `radio` selects one member and `checkbox` any number. */
+  selectionRole: 'radio' | 'checkbox';
+  selectedUids: string[];
+  onChange: (selectedUids: string[]) => void;
+  actions: ReactNode;
+  onClose: () => void;
+}
+
+const MIN_MEMBER_COUNT_FOR_SEARCH = 7;
+
+export function MemberPickerSheet({
+  members,
+  selectionRole,
+  selectedUids,
+  onChange,
+  ...sheetProps
+}: MemberPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matchingMembers = members.filter((member) => matchesQuery(query, [member.displayName, member.trade]));
+
+  function toggleMember(uid: string): void {
+    if (selectionRole === 'radio') onChange([uid]);
+    else if (selectedUids.includes(uid)) onChange(selectedUids.filter((selectedUid) => selectedUid !== uid));
+    else onChange([...selectedUids, uid]);
+  }
+
+  return (
+    <BottomSheet {...sheetProps} isList>
+      <Column gap="gutter" paddingX="gutter" paddingY="xs">
+        {members.length >= MIN_MEMBER_COUNT_FOR_SEARCH && (
+          <SearchField label={t('members.search')} value={query} onChangeText={setQuery} />
+        )}
+        {matchingMembers.length === 0 && <Text color="textSecondary">{t('members.noMatch')}</Text>}
+      </Column>
+      <ListGroup leadingWidth={40}>
+        {matchingMembers.map((member) => (
+          <ListRow
+            key={member.uid}
+            title={member.displayName}
+            subtitle={member.trade ?? t(`members.roles.${member.role}`)}
+            leading={<Avatar member={member} />}
+            selection={{ role: selectionRole, isSelected: selectedUids.includes(member.uid) }}
+            onPress={() => toggleMember(member.uid)}
+          />
+        ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}

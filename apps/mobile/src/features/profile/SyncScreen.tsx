@@ -1,0 +1,76 @@
+import { formatTime } from '@logbook/domain';
+import { FlashList } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime, useSyncState } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { useUnsentEntries } from '../../data/use-outbox';
+import { IconTile } from '../../ui/feedback/IconTile';
+import { Notice } from '../../ui/feedback/Notice';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { Button } from '../../ui/input/Button';
+import { ActionBar } from '../../ui/layout/ActionBar';
+import { Column } from '../../ui/layout/Box';
+import { NavigationBar } from '../../ui/layout/NavigationBar';
+import { Screen } from '../../ui/layout/Screen';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { OutboxItem } from './OutboxItem';
+import { useSyncSummary } from './use-sync-summary';
+
+function SyncOverview(): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone, text } = useSyncSummary();
+  const status = useSyncState((state) => state.status);
+  const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
+
+  return (
+    <>
+      <Column align="center" gap="sm" paddingY="gutter">
+        <IconTile icon={icon} tone={tone} size={72} />
+        <Text variant="title" role="heading" align="center">
+          {text}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {lastSyncedAt === null ? t('sync.automaticHint') : t('sync.lastSyncedAt', { time: formatTime(lastSyncedAt) })}
+        </Text>
+      </Column>
+      {(status === 'offline' || status === 'error') && (
+        <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
+      )}
+    </>
+  );
+}
+
+export function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const entriesQuery = useUnsentEntries();
+  const syncNow = useAction(useRuntime().sync.requestSync);
+
+  return (
+    <Screen>
+      <NavigationBar title={t('sync.title')} />
+      <QueryView query={entriesQuery}>
+        {(entries) => (
+          <FlashList
+            data={entries}
+            renderItem={({ item }) => <OutboxItem entry={item} />}
+            keyExtractor={(entry) => entry.idempotencyKey}
+            contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
+            ListHeaderComponent={SyncOverview}
+          />
+        )}
+      </QueryView>
+      <ActionBar>
+        <Button
+          label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
+          icon={RefreshCw}
+          isBusy={syncNow.isPending}
+          onPress={syncNow.mutate}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { CommandInput, CommandName, COMMANDS, Language } from '@logbook/domain';
+import type { ContentFormatters } from '../../sync/command-content';
+import { attendanceContentFormatters } from '../attendance/attendance-command-content';
+import { logContentFormatters } from '../log/log-command-content';
+import { projectContentFormatters } from '../projects/project-command-content';
+
+const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
+  ...projectContentFormatters,
+  ...attendanceContentFormatters,
+  ...logContentFormatters,
+};
+
+export function formatCommandContent<Name extends CommandName>(
+  command: { name: Name; input: CommandInput<Name> },
+  language: Language,
+): string {
+  return CONTENT_FORMATTERS[command.name](command.input, language);
+}

@@ -1,0 +1,20 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { useUnsentEntries } from '../../data/use-outbox';
+import { hasEntryFailed } from '../../sync/outbox';
+import type { Status } from '../../ui/feedback/StatusBadge';
+
+export function useSyncSummary(): Status & { unsentCount: number } {
+  const { t } = useTranslation();
+  const { data: entries = [] } = useUnsentEntries();
+  const unsentCount = entries.length;
+  const failedCount = entries.filter(hasEntryFailed).length;
+
+  if (failedCount > 0)
+    return { unsentCount, tone: 'danger', icon: CircleAlert, text: t('sync.failedCount', { count: failedCount }) };
+  if (unsentCount > 0)
+    return { unsentCount, tone: 'info', icon: CloudUpload, text: t('sync.pendingCount', { count: unsentCount }) };
+  return { unsentCount, tone: 'success', icon: CloudCheck, text: t('sync.allSent') };
+}

@@ -1,0 +1,51 @@
+import Users from 'lucide-react-native/icons/users';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../ui/feedback/IconTile';
+import { Button } from '../../../ui/input/Button';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { getFirstName } from '../../members/first-name';
+import { useMembers } from '../../members/member-queries';
+import { MemberPickerSheet } from '../../members/MemberPickerSheet';
+
+/** The project's members. A sole trader has no one to choose, and sees nothing. */
+export function CrewField({
+  memberUids,
+  onChange,
+}: {
+  memberUids: string[];
+  onChange: (memberUids: string[]) => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const members = useMembers().data?.filter((member) => member.active) ?? [];
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  if (members.length <= 1) return null;
+
+  const crew = members.filter((member) => memberUids.includes(member.uid));
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          title={t('projects.crew')}
+          subtitle={crew.length > 0 ? crew.map(getFirstName).join(', ') : t('projects.crewEmpty')}
+          leading={<IconTile icon={Users} />}
+          onPress={() => setIsOpen(true)}
+        />
+      </ListGroup>
+      {isOpen && (
+        <MemberPickerSheet
+          title={t('projects.crew')}
+          subtitle={t('projects.crewHint')}
+          members={members}
+          selectionRole="checkbox"
+          selectedUids={memberUids}
+          actions={<Button label={t('common.done')} onPress={closeSheet} />}
+          onChange={onChange}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../data/use-action';
+import { Button } from '../../../ui/input/Button';
+import { DayField } from '../../../ui/input/DayField';
+import { FormTextField } from '../../../ui/input/FormTextField';
+import { useSchemaForm } from '../../../ui/input/use-schema-form';
+import { ControlRow } from '../../../ui/layout/ControlRow';
+import { FormBody } from '../../../ui/layout/FormBody';
+import { NavigationBar } from '../../../ui/layout/NavigationBar';
+import { useLeaveGuard } from '../../../ui/sheets/use-leave-guard';
+import type { ProjectValues } from '../project-actions';
+import { CrewField } from './CrewField';
+import { projectFormSchema, type ProjectFormValues } from './project-form';
+import { SiteFields } from './SiteFields';
+
+interface ProjectFormProps<Result> {
+  title: string;
+  initialValues: ProjectFormValues;
+  saveProject: (values: ProjectValues) => Promise<Result>;
+  onSaved: (result: Result) => void;
+}
+
+export function ProjectForm<Result>({
+  title,
+  initialValues,
+  saveProject,
+  onSaved,
+}: ProjectFormProps<Result>): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm(projectFormSchema, initialValues);
+  const { allowLeaving, leaveSheet } = useLeaveGuard(form.formState.isDirty);
+
+  async function saveValues({ pin, ...values }: ProjectFormValues): Promise<void> {
+    if (!pin) return;
+    const result = await saveProject({ ...values, ...pin });
+    allowLeaving();
+    onSaved(result);
+  }
+
+  const submitForm = useAction(() => form.handleSubmit(saveValues)());
+
+  return (
+    <>
+      <NavigationBar title={title} leaveAction="close" />
+      <FormBody
+        actions={<Button label={t('projects.save')} isBusy={submitForm.isPending} onPress={submitForm.mutate} />}
+      >
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('projects.name')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('client')}
+        />
+        <ControlRow weights={[4, 3]}>
+          <FormTextField
+            control={form.control}
+            name="client"
+            label={t('projects.client')}
+            placeholder={t('common.optional')}
+            autoCapitalize="words"
+            enterKeyHint="done"
+          />
+          <Controller
+            control={form.control}
+            name="startDate"
+            render={({ field }) => (
+              <DayField label={t('projects.startDate')} value={field.value} onChange={field.onChange} />
+            )}
+          />
+        </ControlRow>
+        <SiteFields form={form} />
+        <Controller
+          control={form.control}
+          name="memberUids"
+          render={({ field }) => <CrewField memberUids={field.value} onChange={field.onChange} />}
+        />
+      </FormBody>
+      {leaveSheet}
+    </>
+  );
+}

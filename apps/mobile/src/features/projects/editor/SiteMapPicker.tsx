@@ -1,0 +1,85 @@
+import { type Coordinates, formatDistance, formatSiteAddress } from '@logbook/domain';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Move from 'lucide-react-native/icons/move';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../../i18n/use-language';
+import { usePlatform } from '../../../platform/platform-context';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import { FLOATING_SHADOW, SPACING } from '../../../ui/theme/metrics';
+import { MyLocationButton } from './MyLocationButton';
+import { RadiusSlider } from './RadiusSlider';
+import { SitePin } from './SitePin';
+
+interface SiteMapPickerProps {
+  /** `null` until the user has placed the pin. */
+  pin: Coordinates | null;
+  radiusM: number;
+  onPinChange: (pin: Coordinates) => void;
+  onRadiusChange: (radiusM: number) => void;
+}
+
+const SLOVAKIA_CENTER: Coordinates = { lat: 48.7, lng: 19.7 };
+
+export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: SiteMapPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { SiteMap } = usePlatform().views;
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const unavailableText = pin ? formatSiteAddress({ ...pin, address: '' }) : t('projects.mapUnavailable');
+
+  return (
+    <Column fill="surface" radius="button" style={styles.card}>
+      <Column fill="surfaceMuted" style={styles.map}>
+        <SiteMap
+          center={pin ?? SLOVAKIA_CENTER}
+          radiusM={pin && radiusM}
+          onCenterChange={onPinChange}
+          onLoadError={() => setHasLoadFailed(true)}
+        />
+        <SitePin />
+        <Row fill="surface" radius="badge" paddingX="sm" paddingY="xs" style={styles.hint}>
+          <StatusLabel
+            color="text"
+            icon={hasLoadFailed ? MapPinOff : Move}
+            text={hasLoadFailed ? unavailableText : t('projects.moveMap')}
+          />
+        </Row>
+        <Column style={styles.locationButton}>
+          <MyLocationButton onLocate={onPinChange} />
+        </Column>
+      </Column>
+      <Column gap="md" paddingX="gutter" paddingY="md">
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="label">{t('projects.radius')}</Text>
+            <Text variant="detail" color="textSecondary">
+              {t('projects.radiusHint')}
+            </Text>
+          </Column>
+          <Text variant="largeTitle" aria-live="polite">
+            {formatDistance(radiusM, language)}
+          </Text>
+        </Row>
+        <RadiusSlider radiusM={radiusM} onChange={onRadiusChange} />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', marginTop: SPACING.xs },
+  map: { height: 256 },
+  hint: {
+    position: 'absolute',
+    left: 10,
+    bottom: 10,
+    maxWidth: '75%',
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
+  },
+  locationButton: { position: 'absolute', right: 10, bottom: 10 },
+});

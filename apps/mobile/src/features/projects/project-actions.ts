@@ -1,0 +1,58 @@
+import { getProjectScopeId, type Project, type ProjectFields } from '@logbook/domain';
+import type { MemberRuntime } from '../../sync/member-runtime';
+
+export interface ProjectValues extends ProjectFields {
+  memberUids: string[];
+}
+
+/** Returns the id of the new project. */
+export async function createProject(runtime: MemberRuntime, values: ProjectValues): Promise<string> {
+  const input = { ...values, id: runtime.services.createId(), companyId: runtime.companyId };
+  const project: Project = { ...input, status: 'active', closedAt: null };
+
+  await runtime.runAction(({ enqueueCommand }) =>
+    enqueueCommand({
+      name: 'createProject',
+      input,
+      patches: [
+        { type: 'project', id: project.id, scopeId: getProjectScopeId(project.id), operation: 'create', data: project },
+      ],
+    }),
+  );
+  return project.id;
+}
+
+function pickChangedFields(original: ProjectFields, fields: ProjectFields): Partial<ProjectFields> {
+  const changedEntries = Object.entries(fields).filter(
+    ([name, value]) => original[name as keyof ProjectFields] !== value,
+  );
+  return Object.fromEntries(changedEntries);
+}
+
+/** Sends only the differences from `original`, the version that the editor opened with. */
+export async function updateProject(
+  runtime: MemberRuntime,
+  original: Project,
+  { memberUids, ...fields }: ProjectValues,
+): Promise<void> {
+  const { id, companyId } = original;
+  const changedFields = pickChangedFields(original, fields);
+  const addedMemberUids = memberUids.filter((uid) => !original.memberUids.includes(uid));
+  const removedMemberUids = original.memberUids.filter((uid) => !memberUids.includes(uid));
+
+  await runtime.runAction(({ enqueueCommand }) =>
+    enqueueCommand({
+      name: 'updateProject',
+      input: { id, companyId, ...changedFields, addedMemberUids, removedMemberUids },
+      patches: [
+        {
+          type: 'project',
+          id,
+          scopeId: getProjectScopeId(id),
+          operation: 'update',
+          data: { ...changedFields, memberUids },
+        },
+      ],
+    }),
+  );
+}

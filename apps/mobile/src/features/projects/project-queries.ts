@@ -1,0 +1,23 @@
+import { compareText, type Project } from '@logbook/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalQuery } from '../../data/use-local-query';
+import { findRecord, listRecords, type Local } from '../../database/record-queries';
+import type { Database } from '../../database/tables';
+
+export async function listProjects(database: Database): Promise<Local<Project>[]> {
+  const projects = await listRecords(database, 'project');
+  return projects.sort((left, right) => compareText(left.name, right.name));
+}
+
+export function useProjects(): UseQueryResult<Local<Project>[]> {
+  return useLocalQuery({ key: ['projects'], topics: ['project'], read: listProjects });
+}
+
+/** The data is `null` when the member has no access to the project. */
+export function useProject(projectId: string): UseQueryResult<Local<Project> | null> {
+  return useLocalQuery({
+    key: ['project', projectId],
+    topics: ['project'],
+    read: async (database) => (await findRecord(database, 'project', projectId)) ?? null,
+  });
+}

@@ -1,0 +1,72 @@
+import {
+  capitalizeText,
+  type Day,
+  type DayRange,
+  findReportRangeError,
+  formatDay,
+  getMonthRange,
+  getWeekRange,
+} from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/use-now';
+import { useLanguage } from '../../i18n/use-language';
+import { ChoiceChip } from '../../ui/input/ChoiceChip';
+import { DayField } from '../../ui/input/DayField';
+import { FieldError } from '../../ui/input/FieldFrame';
+import { Row } from '../../ui/layout/Box';
+import { ControlRow } from '../../ui/layout/ControlRow';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
+
+export function getWeekToDate(today: Day): DayRange {
+  return { from: getWeekRange(today).from, to: today };
+}
+
+export function PeriodFields({
+  range,
+  onChange,
+}: {
+  range: DayRange;
+  onChange: (range: DayRange) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const rangeError = findReportRangeError(range);
+  const months = [{ from: getMonthRange(today).from, to: today }, getMonthRange(today, -1)];
+  const presets = [
+    { label: t('reports.thisWeek'), ...getWeekToDate(today) },
+    ...months.map((month) => ({ label: capitalizeText(formatDay(month.from, 'month', language)), ...month })),
+  ];
+
+  return (
+    <>
+      <SectionHeader title={t('reports.period')} />
+      <Row role="radiogroup" gap="sm" isWrapping>
+        {presets.map(({ label, from, to }) => (
+          <ChoiceChip
+            key={label}
+            label={label}
+            isSelected={from === range.from && to === range.to}
+            onPress={() => onChange({ from, to })}
+          />
+        ))}
+      </Row>
+      <ControlRow>
+        <DayField
+          label={t('reports.from')}
+          value={range.from}
+          maximum={today}
+          onChange={(from) => onChange({ ...range, from })}
+        />
+        <DayField
+          label={t('reports.to')}
+          value={range.to}
+          maximum={today}
+          onChange={(to) => onChange({ ...range, to })}
+        />
+      </ControlRow>
+      <FieldError text={rangeError && t(`reports.rangeErrors.${rangeError}`)} />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+export const home = {
+  title: 'Home',
+  welcome: 'Welcome, {{name}}',
+  greetings: {
+    morning: 'Good morning, {{name}}',
+    day: 'Hello, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  firstSteps: 'First steps',
+  stepsDone_one: '{{count}} of 4 done',
+  stepsDone_other: '{{count}} of 4 done',
+  steps: {
+    company: {
+      title: 'Company created',
+      hint: '{{companyName}}',
+    },
+    project: {
+      title: 'Create a project',
+      hint: 'Just a name and a spot on the map',
+    },
+    invite: {
+      title: 'Invite your crew',
+      hint: 'Send them the code {{code}}',
+    },
+    entry: {
+      title: 'Dictate your first entry',
+      hint: 'Speak as you do on site',
+    },
+  },
+  noProjectHint: 'Create your first, and start recording.',
+  askForProject: 'A manager adds you to a project. Ask one of them: {{names}}.',
+  needsAttention: 'Needs attention',
+  attention: {
+    draftReady: 'A draft needs confirming',
+    draftQueued: 'An entry is being processed',
+  },
+};

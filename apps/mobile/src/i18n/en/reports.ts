@@ -1,0 +1,21 @@
+export const reports = {
+  title: 'Export report',
+  description: 'The log as a PDF',
+  period: 'Period',
+  thisWeek: 'This week',
+  from: 'From',
+  to: 'To',
+  rangeErrors: {
+    reversed: 'The period ends before it starts.',
+    tooLong: 'One export can cover at most three years.',
+  },
+  logReport: 'Site diary',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  withLogo: 'PDF with the company logo',
+  withoutLogo: 'PDF with the company name',
+  emptyHint: 'This period has no records. Choose another one.',
+  noProjectHint: 'You can export once you have a project.',
+  createAndShare: 'Create and share',
+  creating: 'Creating report…',
+};

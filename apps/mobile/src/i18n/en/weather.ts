@@ -1,0 +1,28 @@
+export const weather = {
+  title: 'Weather',
+  unavailable: 'unavailable',
+  entryUnavailable: 'weather unavailable',
+  dayUnavailable: 'Weather unavailable',
+  addedWhenOnline: 'added once online',
+  addedWithEntry: 'added with an entry',
+  windAndPrecipitation: 'wind {{wind}}\u00a0km/h · {{precipitation}}\u00a0mm',
+  sources: {
+    climate: 'long-term average',
+    provider: 'from a weather service',
+    observed: 'observed on site',
+  },
+  sky: {
+    clear: 'clear',
+    partlyCloudy: 'partly cloudy',
+    overcast: 'overcast',
+    fog: 'fog',
+    rain: 'rain',
+    snow: 'snow',
+    thunderstorm: 'thunderstorm',
+  },
+  observedTitle: 'What is the weather?',
+  observedHint: 'It is recorded as observed on site.',
+  colder: 'Lower the temperature',
+  warmer: 'Raise the temperature',
+  save: 'Record weather',
+};

@@ -1,0 +1,39 @@
+export const home = {
+  title: 'Domov',
+  welcome: 'Vitajte, {{name}}',
+  greetings: {
+    morning: 'Dobré ráno, {{name}}',
+    day: 'Dobrý deň, {{name}}',
+    evening: 'Dobrý večer, {{name}}',
+  },
+  firstSteps: 'Prvé kroky',
+  stepsDone_one: 'Hotový {{count}} zo 4',
+  stepsDone_few: 'Hotové {{count}} zo 4',
+  stepsDone_many: 'Hotové {{count}} zo 4',
+  stepsDone_other: 'Hotových {{count}} zo 4',
+  steps: {
+    company: {
+      title: 'Firma je založená',
+      hint: '{{companyName}}',
+    },
+    project: {
+      title: 'Vytvorte zákazku',
+      hint: 'Stačí názov a miesto na mape',
+    },
+    invite: {
+      title: 'Pozvite partiu',
+      hint: 'Pošlite im kód {{code}}',
+    },
+    entry: {
+      title: 'Nadiktujte prvý záznam',
+      hint: 'Hovorte tak, ako na stavbe',
+    },
+  },
+  noProjectHint: 'Vytvorte prvú a môžete začať zapisovať.',
+  askForProject: 'K zákazke vás pridá vedúci. Ozvite sa niekomu z nich: {{names}}.',
+  needsAttention: 'Vyžaduje pozornosť',
+  attention: {
+    draftReady: 'Návrh čaká na potvrdenie',
+    draftQueued: 'Záznam čaká na spracovanie',
+  },
+};

@@ -1,0 +1,23 @@
+export const reports = {
+  title: 'Export výkazu',
+  description: 'Denník v PDF',
+  period: 'Obdobie',
+  thisWeek: 'Tento týždeň',
+  from: 'Od',
+  to: 'Do',
+  rangeErrors: {
+    reversed: 'Koniec obdobia je pred jeho začiatkom.',
+    tooLong: 'Naraz sa dajú exportovať najviac tri roky.',
+  },
+  logReport: 'Stavebný denník',
+  dayCount_one: '{{count}} deň',
+  dayCount_few: '{{count}} dni',
+  dayCount_many: '{{count}} dňa',
+  dayCount_other: '{{count}} dní',
+  withLogo: 'PDF s logom firmy',
+  withoutLogo: 'PDF s názvom firmy',
+  emptyHint: 'V tomto období nie sú žiadne záznamy. Vyberte iné.',
+  noProjectHint: 'Výkaz vytvoríte, keď budete mať prvú zákazku.',
+  createAndShare: 'Vytvoriť a zdieľať',
+  creating: 'Vytvárame výkaz…',
+};

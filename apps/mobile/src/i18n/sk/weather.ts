@@ -1,0 +1,28 @@
+export const weather = {
+  title: 'Počasie',
+  unavailable: 'nedostupné',
+  entryUnavailable: 'počasie nedostupné',
+  dayUnavailable: 'Počasie nedostupné',
+  addedWhenOnline: 'doplní sa po pripojení',
+  addedWithEntry: 'doplní sa so záznamom',
+  windAndPrecipitation: 'vietor {{wind}}\u00a0km/h · {{precipitation}}\u00a0mm',
+  sources: {
+    climate: 'dlhodobý priemer',
+    provider: 'z meteorologickej služby',
+    observed: 'pozorované na stavbe',
+  },
+  sky: {
+    clear: 'jasno',
+    partlyCloudy: 'polooblačno',
+    overcast: 'zamračené',
+    fog: 'hmla',
+    rain: 'dážď',
+    snow: 'sneženie',
+    thunderstorm: 'búrka',
+  },
+  observedTitle: 'Aké je počasie?',
+  observedHint: 'Zapíše sa ako pozorované na stavbe.',
+  colder: 'Znížiť teplotu',
+  warmer: 'Zvýšiť teplotu',
+  save: 'Zapísať počasie',
+};

@@ -1,0 +1,48 @@
+import type { Day, Project } from '@logbook/domain';
+import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** React Navigation needs an index signature on its parameter lists, which a mapped type has and an interface lacks. */
+type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
+
+export type BottomTabParams = ParamList<{
+  Home: undefined;
+  Projects: undefined;
+  Profile: undefined;
+}>;
+
+export type ProjectTabParams = ParamList<{
+  Log: { day?: Day } | undefined;
+}>;
+
+type RootStackParams = ParamList<{
+  SignIn: undefined;
+  Registration: undefined;
+  PasswordReset: { email: string };
+  CompanySetup: undefined;
+  FirstSync: undefined;
+  Tabs: NavigatorScreenParams<BottomTabParams> | undefined;
+  Sync: undefined;
+  Project: { projectId: string } | ({ projectId: string } & NavigatorScreenParams<ProjectTabParams>);
+  NewProject: undefined;
+  EditProject: { projectId: string };
+  TypedEntry: { projectId: string; day: Day };
+  LogDraft: { draftId: string };
+  Export: { projectId?: string } | undefined;
+}>;
+
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type ProjectTabProps<Name extends keyof ProjectTabParams> = { project: Project } & CompositeScreenProps<
+  MaterialTopTabScreenProps<ProjectTabParams, Name>,
+  ScreenProps<'Project'>
+>;
+
+export const RootStack = createNativeStackNavigator<RootStackParams>();
+
+type RootStackNavigator = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackNavigator {}
+}

@@ -1,0 +1,37 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../layout/Box';
+import { ListSkeleton } from './Skeleton';
+import { StateView } from './StateView';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  isError: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  skeleton?: ReactElement;
+  children: (data: Data) => ReactNode;
+}
+
+export function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      illustration="error"
+      title={t('common.loadFailed')}
+      hint={t('common.loadFailedHint')}
+      action={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
+    />
+  );
+}
+
+/** Renders the data of `query`, or its loading or error state. */
+export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (query.isError) return <LoadErrorView onRetry={() => void query.refetch()} />;
+  return <Column isFlexible>{skeleton}</Column>;
+}

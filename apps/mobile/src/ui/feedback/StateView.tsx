@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { StateIllustration, type StateIllustrationName } from '../illustrations/StateIllustration';
+import { Button, type ButtonProps } from '../input/Button';
+import { ActionBar } from '../layout/ActionBar';
+import { Column } from '../layout/Box';
+import { Text } from '../Text';
+import { SPACING } from '../theme/metrics';
+
+interface StateMessageProps {
+  illustration: StateIllustrationName;
+  title: string;
+  hint: string;
+  /** A smaller illustration, for a state that shares the screen with other content. */
+  isCompact?: boolean;
+}
+
+export function StateMessage({ illustration, title, hint, isCompact }: StateMessageProps): ReactElement {
+  return (
+    <Column align="center" gap="sm" padding="lg">
+      <StateIllustration name={illustration} width={isCompact ? 180 : 260} />
+      <Text variant="title" role="heading" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {hint}
+      </Text>
+    </Column>
+  );
+}
+
+/** An empty, error or no-access state that fills the rest of the screen. */
+export function StateView({ action, ...message }: StateMessageProps & { action?: ButtonProps }): ReactElement {
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <StateMessage {...message} />
+      </ScrollView>
+      {action && (
+        <ActionBar>
+          <Button {...action} />
+        </ActionBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  title: { marginTop: SPACING.gutter },
+});

@@ -1,0 +1,32 @@
+import { type ReactElement, type Ref, use } from 'react';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { ColorSchemeContext, useColors } from '../theme/theme-context';
+import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
+  variant?: TextVariant;
+}
+
+/** A `TextInput` in the app's type and colours, without an outline. */
+export function BareInput({ variant = 'body', style, ...inputProps }: BareInputProps): ReactElement {
+  const colors = useColors();
+  // A line height misplaces the text of a single-line input on iOS.
+  const { lineHeight, ...font } = TYPOGRAPHY[variant];
+
+  return (
+    <TextInput
+      keyboardAppearance={use(ColorSchemeContext)}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.text}
+      style={[
+        font,
+        { color: colors.text, padding: 0, minHeight: lineHeight, minWidth: 0 },
+        inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
+        style,
+      ]}
+      {...inputProps}
+    />
+  );
+}

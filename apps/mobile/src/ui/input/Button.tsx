@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Icon, type IconComponent } from '../Icon';
+import { Row } from '../layout/Box';
+import { Text } from '../Text';
+import type { ColorName } from '../theme/colors';
+import { RADIUS } from '../theme/metrics';
+import { useColors } from '../theme/theme-context';
+import type { TextVariant } from '../theme/typography';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { fill: 'accent', color: 'onAccent' },
+  neutral: { fill: 'surfaceMuted', color: 'text' },
+  solid: { fill: 'selected', color: 'onSelected' },
+  danger: { fill: 'surfaceMuted', color: 'danger' },
+  panel: { fill: 'panelMuted', color: 'onPanel' },
+  panelInverse: { fill: 'onPanel', color: 'onAccent' },
+} satisfies Record<string, { fill: ColorName; color: ColorName }>;
+
+const SIZES = {
+  small: { minHeight: 48, iconSize: 20, textVariant: 'label' },
+  regular: { minHeight: 60, iconSize: 24, textVariant: 'headline' },
+  large: { minHeight: 72, iconSize: 26, textVariant: 'title' },
+  huge: { minHeight: 104, iconSize: 34, textVariant: 'transcript' },
+} satisfies Record<string, { minHeight: number; iconSize: number; textVariant: TextVariant }>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: IconComponent;
+  /** Shows a spinner and ignores presses. Pass a verb as `label` meanwhile. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { minHeight, iconSize, textVariant } = SIZES[size];
+  const fill = isDisabled ? 'surfaceMuted' : VARIANTS[variant].fill;
+  const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
+  const isEmphasized = variant === 'primary' || variant === 'panelInverse';
+
+  return (
+    <Touchable
+      label={label}
+      fill={fill}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      style={{ borderRadius: size === 'small' ? RADIUS.field : RADIUS.button }}
+      onPress={() => onPress()}
+    >
+      <Row gap="sm" justify="center" paddingY="xs" style={{ minHeight, paddingHorizontal: 14 }}>
+        {isBusy ? (
+          <ActivityIndicator color={colors[color]} />
+        ) : (
+          icon && <Icon icon={icon} size={iconSize} color={color} />
+        )}
+        <Text variant={textVariant} weight={isEmphasized ? 'bold' : 'semiBold'} color={color} align="center">
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { usePlatform } from '../../platform/platform-context';
+import { Icon, type IconComponent } from '../Icon';
+import { Row } from '../layout/Box';
+import { Text } from '../Text';
+import type { ColorName } from '../theme/colors';
+import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { useColors } from '../theme/theme-context';
+import { Touchable } from './Touchable';
+
+interface ChoiceChipProps {
+  label: string;
+  icon?: IconComponent;
+  isSelected: boolean;
+  unselectedColor?: ColorName;
+  onPress: () => void;
+}
+
+const BORDER_WIDTH = 2;
+
+/** One of a row of choices. The chips grow to fill their row. */
+export function ChoiceChip({
+  label,
+  icon,
+  isSelected,
+  unselectedColor = 'text',
+  onPress,
+}: ChoiceChipProps): ReactElement {
+  const colors = useColors();
+  const { haptics } = usePlatform();
+  const color = isSelected ? 'text' : unselectedColor;
+  const borderColor = isSelected ? colors.selected : colors.surfaceMuted;
+
+  function handlePress(): void {
+    haptics.playFeedback('selection');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      fill={isSelected ? 'surface' : 'surfaceMuted'}
+      style={{ flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.field, borderWidth: BORDER_WIDTH, borderColor }}
+      onPress={handlePress}
+    >
+      <Row
+        justify="center"
+        paddingX="sm"
+        style={{ minHeight: MIN_TOUCH_SIZE - 2 * BORDER_WIDTH, minWidth: MIN_TOUCH_SIZE, gap: 6 }}
+      >
+        {icon && <Icon icon={icon} size={20} color={color} />}
+        <Text variant="control" color={color} weight={isSelected ? 'bold' : 'semiBold'} align="center">
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

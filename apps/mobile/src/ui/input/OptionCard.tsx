@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { IconTile } from '../feedback/IconTile';
+import type { IconComponent } from '../Icon';
+import { Column, Row } from '../layout/Box';
+import { Text } from '../Text';
+import { useColors } from '../theme/theme-context';
+import { SelectionMark } from './SelectionMark';
+import { Touchable } from './Touchable';
+
+interface OptionCardProps {
+  icon: IconComponent;
+  title: string;
+  description: string;
+  isSelected: boolean;
+  onSelect: () => void;
+  /** The fields that belong to this option. */
+  children?: ReactNode;
+}
+
+export function OptionCard({
+  icon,
+  title,
+  description,
+  isSelected,
+  onSelect,
+  children,
+}: OptionCardProps): ReactElement {
+  const colors = useColors();
+  const borderWidth = isSelected ? 2 : 1;
+  const borderColor = isSelected ? colors.selected : colors.separator;
+
+  return (
+    <Column fill="surface" radius="button" gap="gutter" style={{ borderWidth, borderColor, padding: 17 - borderWidth }}>
+      <Touchable role="radio" label={`${title}, ${description}`} aria-checked={isSelected} onPress={onSelect}>
+        <Row gap="md">
+          <IconTile icon={icon} size={52} />
+          <Column isFlexible>
+            <Text variant="headline">{title}</Text>
+            <Text variant="detail" color="textSecondary">
+              {description}
+            </Text>
+          </Column>
+          <SelectionMark role="radio" isSelected={isSelected} />
+        </Row>
+      </Touchable>
+      {children}
+    </Column>
+  );
+}

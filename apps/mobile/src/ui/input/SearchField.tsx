@@ -1,0 +1,40 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../Icon';
+import { Column } from '../layout/Box';
+import { SPACING } from '../theme/metrics';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...props}
+      isLabelHidden
+      placeholder={props.label}
+      minHeight={52}
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={
+        <Column style={{ paddingLeft: SPACING.md, marginRight: -SPACING.xs }}>
+          <Icon icon={Search} color="textSecondary" />
+        </Column>
+      }
+      trailing={
+        props.value !== '' && (
+          <IconButton icon={X} color="textSecondary" label={t('common.clear')} onPress={() => props.onChangeText('')} />
+        )
+      }
+    />
+  );
+}

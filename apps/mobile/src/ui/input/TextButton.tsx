@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Icon } from '../Icon';
+import { Row } from '../layout/Box';
+import { Text } from '../Text';
+import type { ColorName } from '../theme/colors';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import type { ButtonProps } from './Button';
+import { Touchable } from './Touchable';
+
+interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'icon'> {
+  color?: ColorName;
+}
+
+/** A button without a fill. Its touch target extends beyond the line of text that it occupies. */
+export function TextButton({ label, onPress, icon, color }: TextButtonProps): ReactElement {
+  return (
+    <Touchable
+      label={label}
+      style={{ marginVertical: -SPACING.md, marginHorizontal: -SPACING.sm }}
+      onPress={() => onPress()}
+    >
+      <Row gap="xs" paddingX="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
+        {icon && <Icon icon={icon} size={20} color={color} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconComponent } from '../Icon';
+import { Column } from '../layout/Box';
+import { Text } from '../Text';
+import { RADIUS } from '../theme/metrics';
+import { Touchable } from './Touchable';
+
+/** A compact button with its label under the icon, beside a screen's main action. */
+export function TileButton({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <Touchable label={label} fill="surfaceMuted" style={{ borderRadius: RADIUS.button }} onPress={() => onPress()}>
+      <Column align="center" justify="center" paddingX="sm" style={{ minWidth: 60, minHeight: 64, gap: 2 }}>
+        <Icon icon={icon} />
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}

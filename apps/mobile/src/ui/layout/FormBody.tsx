@@ -1,0 +1,37 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SPACING } from '../theme/metrics';
+import { ActionBar, useBottomPadding } from './ActionBar';
+import { SCROLL_CONTENT_STYLE } from './ScrollContent';
+
+interface FormBodyProps {
+  children: ReactNode;
+  /** The buttons of the `ActionBar`. */
+  actions: ReactNode;
+  contentStyle?: ViewStyle;
+}
+
+/** The body of a screen with text fields. It keeps `actions` above the keyboard, and the focused field above both. */
+export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYLE }: FormBodyProps): ReactElement {
+  const bottomPadding = useBottomPadding();
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={actionBarHeight + SPACING.lg}
+        contentContainerStyle={contentStyle}
+        keyboardShouldPersistTaps="handled"
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomPadding - SPACING.md }}
+        onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
+      >
+        <ActionBar>{actions}</ActionBar>
+      </KeyboardStickyView>
+    </>
+  );
+}

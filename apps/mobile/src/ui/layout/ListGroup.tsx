@@ -1,0 +1,28 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { SPACING } from '../theme/metrics';
+import { Column } from './Box';
+import { Separator } from './Separator';
+
+interface ListGroupProps {
+  children: ReactNode;
+  /** The width of the rows' leading element; separators start where the text does. */
+  leadingWidth?: number;
+}
+
+/** A rounded surface with a separator between its children. */
+export function ListGroup({ children, leadingWidth }: ListGroupProps): ReactElement {
+  const separatorInset = SPACING.gutter + (leadingWidth === undefined ? 0 : leadingWidth + SPACING.md);
+
+  return (
+    <Column fill="surface" radius="button" style={{ overflow: 'hidden' }}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Separator inset={separatorInset} />}
+            {child}
+          </Fragment>
+        ))}
+    </Column>
+  );
+}

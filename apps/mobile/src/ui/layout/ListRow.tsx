@@ -1,0 +1,82 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { Icon } from '../Icon';
+import { SelectionMark } from '../input/SelectionMark';
+import { Touchable } from '../input/Touchable';
+import { Text } from '../Text';
+import type { ColorName } from '../theme/colors';
+import { Column, Row } from './Box';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** Secondary text at the trailing edge. */
+  value?: string;
+  /** Makes `value` the row's main content and `title` its label. */
+  isValueEmphasized?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a radio button or a checkbox, with its mark in place of the chevron. */
+  selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
+  /** Defaults to `true` for a row that opens another screen. */
+  hasChevron?: boolean;
+}
+
+const MAIN_TEXT = { variant: 'label' } as const;
+const SECONDARY_TEXT = { variant: 'body', color: 'textSecondary' } as const;
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const {
+    title,
+    titleColor,
+    subtitle,
+    subtitleColor,
+    value,
+    isValueEmphasized,
+    leading,
+    trailing,
+    onPress,
+    selection,
+  } = props;
+  const { hasChevron = onPress !== undefined && !selection } = props;
+
+  const content = (
+    <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: subtitle === undefined ? 56 : 64 }}>
+      {leading}
+      <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized ? 0 : 1 }}>
+        <Text {...(isValueEmphasized ? SECONDARY_TEXT : { ...MAIN_TEXT, color: titleColor })} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text
+            variant="detail"
+            color={subtitleColor ?? 'textSecondary'}
+            weight={subtitleColor && 'semiBold'}
+            numberOfLines={2}
+          >
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {value !== undefined && (
+        <Text {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)} align="right">
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {selection && <SelectionMark {...selection} />}
+      {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+    </Row>
+  );
+  if (!onPress) return content;
+
+  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  return (
+    <Touchable label={label} role={selection?.role} aria-checked={selection?.isSelected} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}

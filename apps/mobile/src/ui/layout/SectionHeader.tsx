@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text } from '../Text';
+import { SPACING } from '../theme/metrics';
+import { Row } from './Box';
+
+interface SectionHeaderProps {
+  title: string;
+  detail?: string;
+  /** A badge or a button at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function SectionHeader({ title, detail, children }: SectionHeaderProps): ReactElement {
+  return (
+    <Row gap="sm" justify="space-between" isWrapping style={{ paddingTop: SPACING.sm }}>
+      <Text variant="headline" role="heading">
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="detail" weight="semiBold" color="textSecondary">
+          {detail}
+        </Text>
+      )}
+      {children}
+    </Row>
+  );
+}

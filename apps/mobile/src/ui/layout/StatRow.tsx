@@ -1,0 +1,42 @@
+import { Fragment, type ReactElement } from 'react';
+import { Text } from '../Text';
+import type { ColorName } from '../theme/colors';
+import { useIsLargeText } from '../theme/theme-context';
+import { Column, Row } from './Box';
+import { VerticalSeparator } from './Separator';
+
+interface Stat {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+interface StatRowProps {
+  stats: Stat[];
+  valueVariant?: 'title' | 'headline';
+  /** Draws the row on its own fill, for use on a surface. */
+  isInset?: boolean;
+}
+
+export function StatRow({ stats, valueVariant = 'headline', isInset }: StatRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
+
+  return (
+    <Container gap="md" align="stretch" {...(isInset && { fill: 'surfaceInset', radius: 'field', padding: 'md' })}>
+      {stats.map((stat, index) => (
+        <Fragment key={stat.label}>
+          {index > 0 && !isLargeText && <VerticalSeparator />}
+          <Column accessible aria-label={`${stat.label}: ${stat.value}`} style={{ flexGrow: 1, flexShrink: 1 }}>
+            <Text variant="caption" color="textSecondary">
+              {stat.label}
+            </Text>
+            <Text variant={valueVariant} color={stat.color}>
+              {stat.value}
+            </Text>
+          </Column>
+        </Fragment>
+      ))}
+    </Container>
+  );
+}

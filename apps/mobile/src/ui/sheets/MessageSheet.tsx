@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { IconTile } from '../feedback/IconTile';
+import type { IconComponent } from '../Icon';
+import { Button, type ButtonProps } from '../input/Button';
+import { ScreenIntro } from '../layout/ScreenIntro';
+import type { Tone } from '../theme/colors';
+import { BottomSheet } from './BottomSheet';
+
+interface MessageSheetProps {
+  icon: IconComponent;
+  tone: Tone;
+  title: string;
+  text: string;
+  buttons: ButtonProps[];
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Explains one event, and offers what to do about it. */
+export function MessageSheet({ icon, tone, title, text, buttons, onClose, children }: MessageSheetProps): ReactElement {
+  return (
+    <BottomSheet
+      onClose={onClose}
+      actions={buttons.map((button) => (
+        <Button key={button.label} {...button} />
+      ))}
+    >
+      <IconTile icon={icon} tone={tone} size={72} />
+      <ScreenIntro title={title}>{text}</ScreenIntro>
+      {children}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,10 @@
+export const SPACING = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
+
+export type SpacingName = keyof typeof SPACING;
+
+export const RADIUS = { badge: 8, field: 12, button: 16, panel: 24, round: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 48;
+
+/** Only floating elements have a shadow. */
+export const FLOATING_SHADOW = '0 6px 16px rgba(14, 17, 20, 0.22)';

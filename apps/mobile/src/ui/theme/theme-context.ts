@@ -1,0 +1,18 @@
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { ColorScheme } from '../../platform/system-services';
+import { type Colors, COLORS_BY_SCHEME } from './colors';
+
+const LARGE_FONT_SCALE = 1.4;
+
+/** Provide `dark` around content that is dark in both themes. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColors(): Colors {
+  return COLORS_BY_SCHEME[use(ColorSchemeContext)];
+}
+
+/** Returns whether the system font is so large that paired controls must stack. */
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
