@@ -16,6 +16,6 @@ function assertReleaseApiUrl({ NODE_ENV, EXPO_PUBLIC_API_URL = '' }) {
 module.exports = ({ config }) => {
   assertReleaseApiUrl(process.env);
   const purposeStrings = Object.entries(slovakStrings.ios).filter(([key]) => key.endsWith('UsageDescription'));
-  const infoPlist = { ...config.ios.infoPlist, ...Object.fromEntries(purposeStrings) };
+  const infoPlist = { ...config.ios?.infoPlist, ...Object.fromEntries(purposeStrings) };
   return { ...config, ios: { ...config.ios, infoPlist } };
 };
