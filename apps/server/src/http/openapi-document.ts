@@ -8,11 +8,7 @@ import {
   SENT_AT_HEADER,
 } from '@logbook/domain';
 import packageJson from '../../package.json';
-
-interface ObjectSchema {
-  properties?: Record<string, object>;
-  required?: string[];
-}
+import { convertToJsonSchema } from './convert-to-json-schema';
 
 const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 const FILE_CONTENT = { '*/*': {} };
@@ -31,8 +27,7 @@ const ERROR_SCHEMA = {
 
 /** Distributes the keys of `endpoint.inputSchema` over path parameters, query parameters and the request body. */
 function describeInput(endpoint: Endpoint): { parameters: object[]; requestBody?: object } {
-  const { jsonSchema } = endpoint.inputSchema.prefs({ presence: 'required' })['~standard'];
-  const { properties = {}, required = [] } = jsonSchema.input({ target: 'draft-2020-12' }) as ObjectSchema;
+  const { properties = {}, required = [] } = convertToJsonSchema(endpoint.inputSchema);
   const pathNames = [...endpoint.path.matchAll(PATH_PARAMETER_PATTERN)].map((match) => match[1]);
   const isBodyField = (name: string): boolean => endpoint.method !== 'GET' && !pathNames.includes(name);
 

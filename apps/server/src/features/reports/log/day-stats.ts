@@ -66,7 +66,8 @@ function formatWorkingTime(shifts: Shift[]): string {
   const outTimes = validShifts.flatMap((shift) => shift.outAt ?? []).sort();
   const lastOutAt = outTimes.at(-1);
   if (!firstInAt) return NO_VALUE;
-  return lastOutAt ? `${formatTime(firstInAt)} – ${formatTime(lastOutAt)}` : `od ${formatTime(firstInAt)}`;
+  if (!lastOutAt || validShifts.some((shift) => shift.status === 'open')) return `od ${formatTime(firstInAt)}`;
+  return `${formatTime(firstInAt)} – ${formatTime(lastOutAt)}`;
 }
 
 export function listDayStats({ entries, shifts }: LogReportDay): LabelledValue[] {

@@ -18,7 +18,7 @@ export interface PageFrame {
 }
 
 const LOGO = { y: 37, height: 36, maxWidth: 110, gap: 9 };
-const HEADLINE_Y = 40;
+const HEADLINE_Y = 41;
 const TITLE_WIDTH = 180;
 const RULER = { height: 6.5, tickGap: 7.5, ticksPerMajorTick: 5 };
 const FACT_GAP = 12;
@@ -46,7 +46,7 @@ function drawFacts(document: PdfDocument, facts: LabelledValue[], y: number): vo
   for (const [index, { label, value }] of facts.entries()) {
     const column = { x: PAGE.left + index * columnWidth, width: columnWidth - FACT_GAP };
     drawText(document, label, TEXT_STYLES.label, { ...column, y });
-    drawText(document, formatSingleLine(value), TEXT_STYLES.strong, { ...column, y: document.y + 1 });
+    drawText(document, formatSingleLine(value), TEXT_STYLES.strong, { ...column, y: document.y });
     bottom = Math.max(bottom, document.y);
   }
   document.y = bottom;
@@ -65,7 +65,7 @@ export function drawPageHeader(document: PdfDocument, frame: PageFrame, logo: PD
 
   const rulerY = document.y + 13;
   drawRuler(document, rulerY);
-  drawFacts(document, frame.facts, rulerY + RULER.height + 10);
+  drawFacts(document, frame.facts, rulerY + RULER.height + 11.5);
 }
 
 export function drawPageFooter(document: PdfDocument, frame: PageFrame, pageNumber: number, pageCount: number): void {

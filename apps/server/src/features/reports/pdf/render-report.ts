@@ -12,7 +12,7 @@ export interface ReportSection {
   draw: (document: PdfDocument) => void;
 }
 
-const TITLE_GAP = 8;
+const TITLE_GAP = 9;
 
 /** Returns a PDF with `frame` on every page. A page that continues a section repeats its title. */
 export async function renderReport(frame: PageFrame, sections: ReportSection[]): Promise<Buffer> {

@@ -74,7 +74,11 @@ function drawHead(document: PdfDocument, tables: PositionedTable[]): void {
   if (headerCells.some((cell) => cell.text !== '')) drawRow(document, measureRow(document, headerCells));
   else document.y += 3;
 
-  for (const table of tables) drawHorizontalRule(document, COLORS.text, { ...table, y: document.y });
+  for (const { title, x, width } of tables) {
+    // A table without a title continues the one on its left, so one rule spans both.
+    const leftExtension = !title && x > PAGE.left ? TABLE_GAP : 0;
+    drawHorizontalRule(document, COLORS.text, { x: x - leftExtension, y: document.y, width: width + leftExtension });
+  }
 }
 
 /** Draws the non-empty `tables` side by side with aligned rows, repeating their heads on each page. */

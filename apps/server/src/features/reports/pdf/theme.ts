@@ -28,4 +28,4 @@ export const TEXT_STYLES = {
   pageNumber: { font: 'medium', size: 8, color: COLORS.text },
 } satisfies Record<string, TextStyle>;
 
-export const BLOCK_GAP = 15;
+export const BLOCK_GAP = 16;

@@ -4,7 +4,8 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 
 /** Returns the pieces between which a line may break: words, or the characters of a word that exceeds `maxWidth`. */
 function splitIntoPieces(paragraph: string, maxWidth: number, measureWidth: MeasureWidth): string[] {
-  const wordsWithTrailingSpace = paragraph.match(/[^ ]+ ?/g) ?? [];
+  // Slovak typography keeps a one-letter word on the line of the next word.
+  const wordsWithTrailingSpace = paragraph.match(/(?:\p{Letter} )?[^ ]+ ?/gu) ?? [];
   return wordsWithTrailingSpace.flatMap((word) => (measureWidth(word.trimEnd()) > maxWidth ? Array.from(word) : word));
 }
 
