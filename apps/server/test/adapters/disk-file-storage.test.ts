@@ -1,0 +1,30 @@
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { expect } from 'vitest';
+import { createDiskFileStorage } from '../../src/adapters/disk-file-storage';
+import { test } from '../support/server-test';
+
+function* generateInterruptedContent() {
+  yield 'partial';
+  throw new Error('interrupted');
+}
+
+test('keeps only the previous file when a write is interrupted', async ({ temporaryDirectory }) => {
+  const storage = createDiskFileStorage(temporaryDirectory);
+  await storage.writeFile('/logo.png', Buffer.from('complete'));
+
+  const write = storage.writeFile('/logo.png', Readable.from(generateInterruptedContent()));
+
+  await expect(write).rejects.toThrow('interrupted');
+  expect(await readdir(temporaryDirectory)).toEqual(['logo.png']);
+  expect(await readFile(path.join(temporaryDirectory, 'logo.png'), 'utf8')).toBe('complete');
+});
+
+test('refuses a key outside its directory', async ({ temporaryDirectory }) => {
+  const storage = createDiskFileStorage(path.join(temporaryDirectory, 'media'));
+
+  await expect(storage.writeFile('/../media-copy/logo.png', Buffer.from('x'))).rejects.toThrow(
+    'outside mediaDirectory',
+  );
+});

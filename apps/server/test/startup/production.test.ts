@@ -1,0 +1,112 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { beforeAll, expect, inject, onTestFinished } from 'vitest';
+import { createApiClient } from '../support/api-client';
+import { test } from '../support/server-test';
+
+const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
+const BUNDLE_PATH = path.join(SERVER_DIRECTORY, 'dist/main.js');
+const runProcess = promisify(execFile);
+
+function createEnvironment(mediaDirectory: string) {
+  return {
+    DATABASE_URL: inject('databaseUrl'),
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'dennik@example.com',
+    MEDIA_DIRECTORY: mediaDirectory,
+    HOST: '127.0.0.1',
+    PORT: '0',
+  };
+}
+
+function runBundle(environment: NodeJS.ProcessEnv) {
+  return runProcess(process.execPath, [BUNDLE_PATH], { env: environment });
+}
+
+async function startBundle(environment: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, [BUNDLE_PATH], { env: environment, stdio: ['ignore', 'pipe', 'inherit'] });
+  onTestFinished(() => void child.kill());
+  const [firstLogLine] = (await once(createInterface(child.stdout), 'line')) as [string];
+  return { child, url: /http:[^"]+/.exec(firstLogLine)?.[0] ?? '' };
+}
+
+beforeAll(async () => {
+  await runProcess(process.execPath, ['--import', 'tsx', 'build.ts'], { cwd: SERVER_DIRECTORY });
+});
+
+test('serves addresses from the bundled towns', async ({ temporaryDirectory, worker }) => {
+  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+
+  const response = await createApiClient(url, worker.session).findAddress({ lat: 48.7144, lng: 21.258 });
+
+  expect(response.body.address).toBe('Košice');
+});
+
+test('formats a transcript with the production formatter', async ({ temporaryDirectory, manager }) => {
+  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+
+  const response = await createApiClient(url, manager.session).formatTranscript({
+    transcript: 'ráno sme liali betón, 3 kubíky',
+  });
+
+  expect(response.body.materials).toMatchObject([{ qty: 3, unit: 'm³', direction: 'used' }]);
+});
+
+test('exits with code 0 on SIGTERM', async ({ temporaryDirectory }) => {
+  const { child } = await startBundle(createEnvironment(temporaryDirectory));
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+test('stops with one message when DATABASE_URL is not set', async ({ temporaryDirectory }) => {
+  const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: undefined });
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr:
+      'DATABASE_URL is not set. Set it to the address of PostgreSQL: postgres://USER:PASSWORD@HOST:5432/DATABASE.\n',
+  });
+});
+
+test('stops with one message, without the password, when the database is unreachable', async ({
+  temporaryDirectory,
+}) => {
+  const databaseUrl = `postgres://user:${randomUUID()}@localhost/logbook?host=${temporaryDirectory}`;
+
+  const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: databaseUrl });
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr:
+      `Cannot connect to PostgreSQL (connect ENOENT ${temporaryDirectory}/.s.PGSQL.5432). ` +
+      'Start PostgreSQL, or set DATABASE_URL to its address: postgres://USER:PASSWORD@HOST:5432/DATABASE.\n',
+  });
+});
+
+test('stops with one message when the database does not exist', async ({ temporaryDirectory, unusedDatabaseUrl }) => {
+  const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: unusedDatabaseUrl });
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(
+      /^Cannot connect to PostgreSQL \(.+\)\. Create the database, or set DATABASE_URL .+\n$/,
+    ),
+  });
+});
+
+test('stops with one message when the port is in use', async ({ temporaryDirectory, server }) => {
+  const { port } = new URL(server.url);
+
+  const result = runBundle({ ...createEnvironment(temporaryDirectory), PORT: port });
+
+  await expect(result).rejects.toMatchObject({
+    code: 1,
+    stderr: `Cannot listen on 127.0.0.1:${port} (EADDRINUSE). Set PORT to a free port.\n`,
+  });
+});
