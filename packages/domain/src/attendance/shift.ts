@@ -39,7 +39,7 @@ export interface Shift extends CheckInFields, CheckOutFields, ShiftHours {
   day: Day;
   status: 'open' | 'closed' | 'corrected';
   flags: ShiftFlag[];
-  /** The company's rules at check-in, so that a settings change never rewrites history. */
+  /** The company's rules at the day's first check-in, so that a settings change never rewrites history. */
   rules: WorkRules;
 }
 

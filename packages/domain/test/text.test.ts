@@ -1,0 +1,69 @@
+import { expect, test } from 'vitest';
+import {
+  compareText,
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatInviteCode,
+  formatTemperature,
+  formatTime,
+  matchesQuery,
+} from '../src';
+
+test.for([
+  { instant: '2027-01-08T06:00:50Z', expected: '7:00' },
+  { instant: '2027-01-08T12:01:10Z', expected: '13:01' },
+  { instant: '2027-07-08T22:05:00Z', expected: '0:05' },
+])('formats $instant as $expected', ({ instant, expected }) => {
+  expect(formatTime(instant)).toBe(expected);
+});
+
+test.for([
+  { style: 'full', language: 'sk', expected: 'piatok 8. januára 2027' },
+  { style: 'numeric', language: 'sk', expected: '8. 1. 2027' },
+  { style: 'monthYear', language: 'sk', expected: 'január 2027' },
+  { style: 'dayMonth', language: 'en', expected: '8 January' },
+] as const)('formats a day as $expected', ({ style, language, expected }) => {
+  expect(formatDay('2027-01-08', style, language)).toBe(expected);
+});
+
+test.for([
+  { durationMin: 0, expected: '0\u00a0min' },
+  { durationMin: 510, expected: '8\u00a0h 30\u00a0min' },
+  { durationMin: 2700, expected: '45\u00a0h' },
+])('formats $durationMin minutes as $expected', ({ durationMin, expected }) => {
+  expect(formatDuration(durationMin)).toBe(expected);
+});
+
+test.for([
+  { distanceM: 349.6, expected: '350\u00a0m' },
+  { distanceM: 2140, expected: '2,1\u00a0km' },
+])('formats $distanceM m as $expected', ({ distanceM, expected }) => {
+  expect(formatDistance(distanceM, 'sk')).toBe(expected);
+});
+
+test.for([
+  { tempC: -2.2, expected: '−2\u00a0°C' },
+  { tempC: -0.4, expected: '0\u00a0°C' },
+])('formats $tempC °C as $expected', ({ tempC, expected }) => {
+  expect(formatTemperature(tempC, 'sk')).toBe(expected);
+});
+
+test('formats an invite code in two groups', () => {
+  expect(formatInviteCode('K7MP4XR9')).toBe('K7MP\u00a04XR9');
+});
+
+test.for([
+  { query: '  TRNAVA lipova ', expected: true },
+  { query: '', expected: true },
+  { query: 'lipova nitra', expected: false },
+  { query: 'null', expected: false },
+])('matchesQuery is $expected for $query', ({ query, expected }) => {
+  expect(matchesQuery(query, ['Bytový dom Lipová', null, 'Trnava'])).toBe(expected);
+});
+
+test('sorts in Slovak alphabetical order, with numbers by value', () => {
+  const names = ['Chata', 'Dom 10', 'Čadca', 'Hala', 'Dom 2', 'Cífer'];
+
+  expect(names.sort(compareText)).toEqual(['Cífer', 'Čadca', 'Dom 2', 'Dom 10', 'Hala', 'Chata']);
+});
