@@ -7,7 +7,7 @@ interface ItemScore {
   itemCount: number;
 }
 
-export interface CaseScore {
+interface CaseScore {
   materials: ItemScore;
   machines: ItemScore;
   missingPatterns: string[];

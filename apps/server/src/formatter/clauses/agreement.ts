@@ -24,8 +24,7 @@ export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'):
 
 export function canBeSubject(phrase: NounPhrase, verb: Verb): boolean {
   if (!isArgument(phrase, 'nom')) return false;
-  if (!phrase.head && !phrase.count)
-    return phrase.details[0]?.role === 'name' && /masculine|feminine|3sg/.test(verb.form);
+  if (!phrase.head && !phrase.count) return phrase.details[0]?.role === 'name' && verb.form !== 'past.neuter';
   // Speakers use either number with a quantity, or agree with its material: "prišiel betón, 7 kubíkov".
   if (isDigits(phrase.count) && phrase.count?.value !== 1 && /neuter|plural|present.3/.test(verb.form)) return true;
   if (phrase.count && phrase.slots[0]?.startsWith('nom') && canBeSubject(removeQuantity(phrase), verb)) return true;

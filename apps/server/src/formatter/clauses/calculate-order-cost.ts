@@ -1,50 +1,6 @@
-import {
-  type Constituent,
-  hasKey,
-  hasOption,
-  hasRole,
-  isArgument,
-  isBareQuantity,
-  isClitic,
-  isNounPhrase,
-  isPerson,
-  isPrepositional,
-  isTimeExpression,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic, isPrepositional } from '../phrases/noun-phrase';
+import { UNGRAMMATICAL_COST } from './calculate-boundary-cost';
 import { isConjunction } from './clause';
-
-/** The cost of a word order that Slovak does not allow. The other costs are relative preferences. */
-const UNGRAMMATICAL_COST = 10;
-
-function calculateStartCost([first, second]: Constituent[], previous: Constituent | undefined): number {
-  if (hasRole(first, 'comma', 'auxiliary', 'clitic') || hasKey(first, 'ho', 'ju', 'ich', 'jej'))
-    return UNGRAMMATICAL_COST;
-  if (hasRole(first, 'subordinator', 'adversative')) return -4;
-  // "v kúpeľni a na chodbe" is more often one constituent than the end of one clause and the start of another.
-  if (hasRole(first, 'coordinator')) return isPrepositional(previous) && isPrepositional(second) ? -1.5 : -2.5;
-  if (first?.verb?.form === 'infinitive' || hasKey(first, 'tu') || (isBareQuantity(first) && !isPerson(first)))
-    return 1.5;
-  if (hasRole(first, 'timeAdverb')) return -0.2;
-  if (isPerson(first) && isPerson(previous) && !isPrepositional(previous)) return 2;
-  if (!isNounPhrase(first)) return hasRole(first, 'adverb', 'adjective') ? 0.4 : 0;
-
-  const isFrontedTime =
-    isTimeExpression(first) && hasKey(first.preposition, 'o', 'okolo', 'po', 'pred', 'na', 'v', 'vo', 'cez');
-  const isStorage = hasOption(first, 'action') && first.cases.includes('loc');
-  if ((isFrontedTime || isStorage) && !previous?.verb && !isClitic(previous)) return -0.6;
-  return isArgument(first, 'nom', 'acc') ? 0.1 : 0.4;
-}
-
-function calculateEndCost(tail: Constituent[]): number {
-  const last = tail.at(-1);
-  if (hasRole(last, 'comma')) return -4;
-  if (hasKey(last, 'nie', 'tiez')) return 0.5;
-  if (hasRole(last, 'pronoun') && !tail.slice(0, -1).every(isClitic)) return 3;
-  if (isConjunction(last) || hasRole(last, 'preposition')) return UNGRAMMATICAL_COST;
-  if (hasRole(last, 'particle', 'approximator') || hasKey(last, 'potom', 'najprv', 'nakoniec')) return 3;
-  if (!hasRole(last, 'timeAdverb')) return 0;
-  return tail.slice(0, -1).every(isClitic) ? 0.3 : 1.5;
-}
 
 /** Clitics stand second in their clause, so each further constituent before them has a cost. */
 function calculateCliticCost(parts: Constituent[], verbIndex: number): number {
@@ -63,9 +19,8 @@ function calculateCliticCost(parts: Constituent[], verbIndex: number): number {
   return extraHostCosts.reduce((sum, cost) => sum + cost, strayClitics.length * UNGRAMMATICAL_COST);
 }
 
-/** Returns how unusual the word order of `parts` is for one clause that follows the constituent `previous`. */
-export function calculateOrderCost(parts: Constituent[], verbIndex: number, previous: Constituent | undefined): number {
-  const tail = parts.slice(verbIndex + 1);
+/** Returns how unusual the word order of `parts` is for one clause. */
+export function calculateOrderCost(parts: Constituent[], verbIndex: number): number {
   const innerConjunctions = parts.filter(
     (part, index) =>
       index > 0 &&
@@ -76,11 +31,5 @@ export function calculateOrderCost(parts: Constituent[], verbIndex: number, prev
   const isIncomplete =
     parts.every((part) => part.verb !== undefined || isClitic(part)) ||
     hasKey(parts.at(-1), 'je', 'su', 'bol', 'bola', 'bolo', 'boli');
-  return (
-    calculateStartCost(parts, previous) +
-    calculateEndCost(tail) +
-    calculateCliticCost(parts, verbIndex) +
-    innerConjunctions.length * 2 +
-    (isIncomplete ? 1.5 : 0)
-  );
+  return calculateCliticCost(parts, verbIndex) + innerConjunctions.length * 4 + (isIncomplete ? 1.5 : 0);
 }

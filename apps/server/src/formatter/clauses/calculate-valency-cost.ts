@@ -33,6 +33,9 @@ const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
   handle: 1,
 };
 
+/** The classes whose verbs govern no infinitive. */
+const WORK_CLASSES: VerbClass[] = ['install', 'consume', 'treat', 'process', 'remove', 'deliver'];
+
 const DIRECT_PRONOUNS = splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tie ktory ktora ktoru ktore co');
 
 function isDirectArgument(part: Constituent): boolean {
@@ -110,6 +113,7 @@ export function calculateValencyCost(parts: Constituent[], verbIndex: number, ve
   const surplusGroups = others
     .slice(Number(hasObject))
     .filter(([first]) => !first || !canBeAttribute(first, parts[parts.indexOf(first) - 1]));
-  const surplusCount = surplusGroups.length + countStrayGenitives(parts);
+  const hasStrayInfinitive = mainVerb !== verb && WORK_CLASSES.includes(verb.verbClass);
+  const surplusCount = surplusGroups.length + countStrayGenitives(parts) + Number(hasStrayInfinitive);
   return (takesSubject && !subject ? subjectCost : 0) + objectCost + surplusCount * SURPLUS_ARGUMENT_COST;
 }

@@ -4,7 +4,7 @@ import { type Constituent, hasKey, isNounPhrase } from '../phrases/noun-phrase';
 import { type Clause, hasWord } from './clause';
 
 /** `earlier` is an event of a previous day, and `state` is a description with "byť". */
-export type ClauseStatus = 'done' | 'delivered' | 'planned' | 'negated' | 'remaining' | 'earlier' | 'state';
+type ClauseStatus = 'done' | 'delivered' | 'planned' | 'negated' | 'remaining' | 'earlier' | 'state';
 
 export interface ClassifiedClause extends Clause {
   status: ClauseStatus;

@@ -1,5 +1,6 @@
 import type { Verb } from '../dictionary/reading';
 import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { isPluralSlot } from '../morphology/grammar';
 import {
   type Constituent,
   hasKey,
@@ -27,7 +28,8 @@ function canBeAntecedent(phrase: NounPhrase, pronoun: Constituent): boolean {
   if (hasKey(pronoun, ...PLURAL_PRONOUNS)) {
     return slot === 'nom.pl' || phrase.count !== undefined || (gender === 'neuter' && pronoun.key === 'ktore');
   }
-  const singularGenders = [slot === 'nom.sg' && gender, phrase.count?.value === 1 && phrase.unit?.noun?.spoken.gender];
+  const isSingular = slot === 'nom.sg' || !phrase.slots.every(isPluralSlot);
+  const singularGenders = [isSingular && gender, phrase.count?.value === 1 && phrase.unit?.noun?.spoken.gender];
   return singularGenders.some((name) => name && (name === 'feminine') === hasKey(pronoun, ...FEMININE_PRONOUNS));
 }
 
@@ -37,6 +39,7 @@ export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses
     .toReversed()
     .flatMap(({ objects, antecedent, subject, parts }) => [...objects, antecedent, subject, ...parts])
     .filter(isNounPhrase)
+    .flatMap((phrase) => (phrase.attribute ? [phrase, phrase.attribute] : [phrase]))
     .filter(
       (phrase) =>
         (phrase.head !== undefined || isPerson(phrase)) &&

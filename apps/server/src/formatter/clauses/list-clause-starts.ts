@@ -1,4 +1,6 @@
-import { type Constituent, hasKey, hasRole, isArgument, isClitic } from '../phrases/noun-phrase';
+import type { Verb } from '../dictionary/reading';
+import { type Constituent, hasKey, hasRole, isAgent, isArgument, isClitic } from '../phrases/noun-phrase';
+import { calculateBoundaryCost } from './calculate-boundary-cost';
 import { calculateOrderCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
 import { isConjunction, isFiniteVerb } from './clause';
@@ -12,6 +14,11 @@ interface Boundary {
 
 /** How many constituents on each side of a verb are scored. The limit keeps the search linear. */
 const MAX_SIDE_LENGTH = 9;
+
+/** The search keeps this many boundaries for each verb, and only those within `BEAM_COST` of the cheapest. */
+const BEAM_WIDTH = 4;
+const BEAM_COST = 3.5;
+
 const HEADING_COST = 2.4;
 
 /** Returns the cost of a verbless heading before the first clause: "fasáda východná strana | ráno sme …". */
@@ -23,6 +30,7 @@ function calculateHeadingCost(parts: Constituent[], length: number): number {
   const heading = parts.slice(0, length);
   const last = heading.at(-1);
   if (heading.some(isClitic) || isConjunction(last) || hasRole(last, 'particle', 'preposition')) return Infinity;
+  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return 0;
   return heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST;
 }
 
@@ -31,32 +39,46 @@ function listIndexes(first: number, last: number): number[] {
   return Array.from({ length: last - start + 1 }, (_value, offset) => start + offset);
 }
 
-/** Returns where each clause of a sentence starts. A Viterbi search minimises the total cost of the clauses. */
+function keepCheapest(boundaries: Boundary[]): Boundary[] {
+  const sorted = boundaries.toSorted((left, right) => left.cost - right.cost);
+  const maxCost = (sorted[0]?.cost ?? 0) + BEAM_COST;
+  return sorted.slice(0, BEAM_WIDTH).filter(({ cost }) => cost <= maxCost);
+}
+
+function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Verb): number {
+  return (
+    calculateOrderCost(clause, verbIndex) +
+    calculateValencyCost(clause.slice(0, verbIndex + MAX_SIDE_LENGTH), verbIndex, verb)
+  );
+}
+
+/** Returns where each clause of a sentence starts. A beam search minimises the total cost of the clauses. */
 export function listClauseStarts(parts: Constituent[]): number[] {
   const verbs = parts.flatMap((part, index) => (isFiniteVerb(part) ? [{ verb: part.verb, index }] : []));
-  let boundaries = listIndexes(0, verbs[0]?.index ?? 0).map((index): Boundary => ({
+  let boundaries: Boundary[] = listIndexes(0, verbs[0]?.index ?? 0).map((index) => ({
     index,
     cost: calculateHeadingCost(parts, index),
   }));
 
   for (const [position, { verb, index: verbIndex }] of verbs.entries()) {
     const nextVerb = verbs[position + 1];
-    const ends = nextVerb ? listIndexes(verbIndex + 1, nextVerb.index) : [parts.length];
-    boundaries = ends.map((end) =>
-      boundaries
-        .map((start): Boundary => {
-          const clause = parts.slice(start.index, end);
-          const offset = verbIndex - start.index;
-          const cost =
-            calculateOrderCost(clause, offset, parts[start.index - 1]) +
-            calculateValencyCost(clause.slice(0, offset + MAX_SIDE_LENGTH), offset, verb);
-          return { index: end, cost: start.cost + cost, previous: start };
-        })
-        .reduce((cheapest, candidate) => (candidate.cost < cheapest.cost ? candidate : cheapest)),
-    );
+    const starts = keepCheapest(boundaries);
+    const ends = nextVerb
+      ? listIndexes(verbIndex + 1, nextVerb.index).map((index) => ({
+          index,
+          cost: calculateBoundaryCost(parts, verbIndex, index),
+        }))
+      : [{ index: parts.length, cost: 0 }];
+    boundaries = keepCheapest(ends).flatMap((end) => {
+      const paths = starts.map((start) => {
+        const clauseCost = calculateClauseCost(parts.slice(start.index, end.index), verbIndex - start.index, verb);
+        return { index: end.index, cost: start.cost + clauseCost + end.cost, previous: start };
+      });
+      return keepCheapest(paths).slice(0, 1);
+    });
   }
 
-  const starts: number[] = [];
-  for (let boundary = boundaries[0]?.previous; boundary; boundary = boundary.previous) starts.push(boundary.index);
-  return [0, ...starts.reverse()];
+  const indexes: number[] = [];
+  for (let boundary = boundaries[0]?.previous; boundary; boundary = boundary.previous) indexes.push(boundary.index);
+  return [0, ...indexes.reverse()];
 }

@@ -1,16 +1,5 @@
 import { isPluralForm } from '../morphology/conjugate-verb';
-import {
-  type Constituent,
-  hasCategory,
-  hasKey,
-  hasRole,
-  isAgent,
-  isArgument,
-  isNounPhrase,
-  isPerson,
-  type NounPhrase,
-  selectCase,
-} from '../phrases/noun-phrase';
+import { hasKey, hasRole, isAgent, isArgument, isNounPhrase, isPerson, type NounPhrase } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
 import {
   type Clause,
@@ -24,6 +13,7 @@ import {
   type Voice,
 } from './clause';
 import { findAntecedent, findSharedObject, isObjectPronoun } from './find-antecedent';
+import { markObjects } from './mark-objects';
 
 const MAX_ANTECEDENT_DISTANCE = 2;
 
@@ -90,15 +80,10 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb, subject, previous);
   const takesObject =
     !isIntransitive((infinitive ?? finiteVerb).verb) && (voice !== 'thirdPerson' || !hasWord(segment, 'sa'));
-  const isObject = (part: Constituent): part is NounPhrase =>
-    takesObject && part !== subject && isArgument(part, 'acc');
-  const objectCount = segment.parts.filter((part) => isObject(part) || hasRole(part, 'pronoun')).length;
-  const parts = segment.parts.map((part) => {
-    // An indeclinable machine beside another object is the instrument: "skladali sme to manitou".
-    const isInstrument = objectCount > 1 && hasCategory(part, 'machine') && isArgument(part, 'ins');
-    return isObject(part) ? selectCase(part, isInstrument ? 'ins' : 'acc') : part;
-  });
-  const objects = parts.filter(isObject);
+  const parts = takesObject ? markObjects(segment.parts, subject) : segment.parts;
+  const objects = parts
+    .filter(isNounPhrase)
+    .filter((part) => takesObject && part !== subject && isArgument(part, 'acc'));
   const objectPronoun = segment.parts.find(isObjectPronoun);
   const antecedent = objectPronoun
     ? findAntecedent(objectPronoun, finiteVerb.verb, previousClauses)

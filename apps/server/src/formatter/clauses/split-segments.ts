@@ -21,11 +21,12 @@ function splitSentences(parts: Constituent[]): Segment[] {
 
 /** A main clause that a relative clause interrupts resumes at its clitic: "tehly, čo prišli ráno, | sme vyniesli". */
 function resumeInterruptedClause(parts: Constituent[], starts: number[]): number[] {
-  const [, relativeStart = 0, mainStart] = starts;
-  const isRelative = /^(?:co|ktor)/.test(parts[relativeStart]?.key ?? '');
-  if (relativeStart === 0 || !isRelative || mainStart === undefined) return starts;
+  const verbIndex = parts.findIndex(isFiniteVerb);
+  const relativeStart = parts.slice(0, verbIndex).findIndex(({ key }) => /^(?:co$|ktor)/.test(key ?? ''));
+  const [, , mainStart, ...laterStarts] = starts;
+  if (relativeStart <= 0 || mainStart === undefined) return starts;
   const resumeIndex = parts.findIndex((part, index) => index >= mainStart && (isClitic(part) || isFiniteVerb(part)));
-  return isClitic(parts[resumeIndex]) ? starts.with(2, resumeIndex) : starts;
+  return isClitic(parts[resumeIndex]) ? [0, relativeStart, resumeIndex, ...laterStarts] : starts;
 }
 
 function splitSentence({ parts, punctuation }: Segment): Segment[] {

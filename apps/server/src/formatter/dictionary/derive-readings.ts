@@ -69,7 +69,8 @@ function listNominalForms({ spokenInfinitive, conjugation, verbClass }: Verb): R
 function listDeverbalWords(key: string): Reading[] {
   const [, stem, suffix = ''] = PARTICIPLE_PATTERN.exec(key) ?? [];
   if (!stem) return [];
-  return listAffirmativeVerbs(stem + (INFINITIVE_SUFFIXES[suffix] ?? suffix))
+  const infinitive = stem + (INFINITIVE_SUFFIXES[suffix] ?? suffix);
+  return listAffirmativeVerbs(infinitive.replace(/vezit$/, 'viezt').replace(/nesit$/, 'niest'))
     .flatMap(({ verb }) => (verb ? listNominalForms(verb) : []))
     .filter((reading) => normalizeText(reading.text) === key);
 }

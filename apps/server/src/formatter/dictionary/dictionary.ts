@@ -65,6 +65,15 @@ function buildDictionary(): Map<string, Reading[]> {
 
 const DICTIONARY = buildDictionary();
 
+const TERM_STARTS = new Set(
+  [...DICTIONARY.keys()].filter((key) => key.includes(' ')).map((key) => key.slice(0, key.indexOf(' '))),
+);
+
+/** Returns whether the normalized word `key` is the first of a term of several words. */
+export function isTermStart(key: string): boolean {
+  return TERM_STARTS.has(key);
+}
+
 /** Returns the readings of the normalized word or term `key`, in lexicon order. */
 export function listReadings(key: string): readonly Reading[] {
   return DICTIONARY.get(key) ?? [];

@@ -1,8 +1,8 @@
 import type { MaterialUnit } from '@logbook/domain';
 import { IRREGULAR_NOUNS } from '../lexicon/irregular-nouns';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
-import { declineNoun } from '../morphology/decline-noun';
-import { createSlot, getCase, type Slot, SLOTS } from '../morphology/grammar';
+import { declineNoun, getInflectedSlot } from '../morphology/decline-noun';
+import { createForms, isPluralSlot, type Slot, SLOTS } from '../morphology/grammar';
 import { type Entry, type Expression, parseEntries } from './parse-entries';
 import type { Noun, NounCategory, Reading, Term } from './reading';
 
@@ -23,20 +23,21 @@ function createTerm(expression: Expression, category: NounCategory): Term {
     ...expression.options,
   };
   const { gender, forms, variants } = declineNoun(head, options);
+  const term = { modifiers: expression.modifiers, head, tail, options, gender, forms, variants };
+  if (expression.modifiers.length === 0 && tail === '') return term;
+
   const modifiers = expression.modifiers.map((word) => (isInflectedModifier(word) ? createAdjectiveForms(word) : word));
 
-  function expandForm(slot: Slot, headForm: string): [Slot, string] {
-    const agreement = { gender, slot: 'plural' in options ? createSlot(getCase(slot), true) : slot };
+  function expandForm(slot: Slot, headForm: string): string {
+    const agreement = { gender, slot: getInflectedSlot(slot, options) };
     const words = modifiers.map((word) => (typeof word === 'string' ? word : declineAdjective(word, agreement)));
-    return [slot, [...words, headForm, tail].join(' ').trimEnd()];
+    return [...words, headForm, tail].join(' ').trimEnd();
   }
 
   return {
-    ...expression,
-    options,
-    gender,
-    forms: Object.fromEntries(SLOTS.map((slot) => expandForm(slot, forms[slot]))) as Record<Slot, string>,
-    variants: variants.map(([slot, form]) => expandForm(slot, form)),
+    ...term,
+    forms: createForms((slot) => expandForm(slot, forms[slot])),
+    variants: variants.map(([slot, form]) => [slot, expandForm(slot, form)]),
   };
 }
 
@@ -54,10 +55,15 @@ export function createNouns(entry: Entry, category: NounCategory, unit?: Materia
 /** Returns one reading for each distinct spelling of `noun`. */
 export function listNounReadings(noun: Noun): Reading[] {
   const { forms, variants, options } = noun.spoken;
-  const slots = 'plural' in options ? SLOTS.filter((slot) => slot.endsWith('pl')) : SLOTS;
-  const slotsByText = new Map<string, Slot[]>();
-  for (const [slot, text] of [...slots.map((slot) => [slot, forms[slot]] as const), ...variants]) {
-    slotsByText.set(text, [...(slotsByText.get(text) ?? []), slot]);
+  const readings: Reading[] = [];
+
+  function addForm(slot: Slot, text: string): void {
+    const reading = readings.find((candidate) => candidate.text === text);
+    if (reading) reading.slots = reading.slots?.concat(slot);
+    else readings.push({ role: 'noun', text, noun, slots: [slot] });
   }
-  return [...slotsByText].map(([text, textSlots]) => ({ role: 'noun', text, noun, slots: textSlots }));
+
+  for (const slot of 'plural' in options ? SLOTS.filter(isPluralSlot) : SLOTS) addForm(slot, forms[slot]);
+  for (const [slot, text] of variants) addForm(slot, text);
+  return readings;
 }

@@ -35,9 +35,8 @@ function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause
   );
   const isMeans = mention.phrase.preposition !== undefined || mention.phrase.cases[0] === 'ins';
   const isCoating = (isMeans && clause.action !== 'go' && unit === 'm²') || hasCategory(mention.phrase, 'compound');
-  return clause.action === 'treat'
-    ? isExtentUnit(unit)
-    : (isExtentUnit(unit) && isCoating) || (hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase));
+  if (isExtentUnit(unit) && (isCoating || (clause.action === 'treat' && !isMeans))) return true;
+  return hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase);
 }
 
 function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDirection | undefined {

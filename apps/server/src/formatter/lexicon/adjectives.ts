@@ -1,25 +1,29 @@
 /** Adjectives that distinguish one product from another, and so stay in an item's name. */
 export const PRODUCT_ADJECTIVES = `
-  biely čierny sivý šedý červený modrý zelený žltý hnedý béžový oranžový antracitový transparentný farebný tehlový betónový železobetónový
-  cementový vápenný vápennocementový sadrový anhydritový silikónový silikátový akrylátový akrylový epoxidový polyuretánový disperzný
-  minerálny grafitový drevený smrekový dubový agátový oceľový pozinkovaný nerezový hliníkový medený liatinový plastový gumový sklenený
-  keramický kamenný žulový mramorový gresový vinylový laminátový asfaltový bitúmenový papierový plechový kovový fasádny strešný podlahový
-  stropný stenový soklový rohový vonkajší vnútorný interiérový exteriérový vchodový balkónový posuvný protipožiarny akustický tepelný
-  izolačný impregnovaný flexibilný mrazuvzdorný jemný hrubý riečny kopaný praný drvený lomový triedený plný pálený dierovaný brúsený
-  nosný priečkový obvodový záhradný cestný chodníkový parkový kanalizačný vodovodný odpadový dažďový drenážny plynový elektrický dátový
-  murovací lepiaci škárovací montážny sanitárny sanačný tenkovrstvový mozaikový okenný dverový dvojitý dvojkrídlový syntetický latexový
-  základný vrchný podkladový finálny tekutý suchý kročajový trapézový šamotový lícový tanierový chemický závitový doskový rebríkový nopový
+  biely čierny sivý šedý červený modrý zelený žltý hnedý béžový oranžový antracitový transparentný farebný tehlový
+  betónový železobetónový cementový vápenný vápennocementový sadrový anhydritový silikónový silikátový akrylátový
+  akrylový epoxidový polyuretánový disperzný minerálny grafitový drevený smrekový dubový agátový oceľový pozinkovaný
+  nerezový hliníkový medený liatinový plastový gumový sklenený keramický kamenný žulový mramorový gresový vinylový
+  laminátový asfaltový bitúmenový papierový plechový kovový fasádny strešný podlahový stropný stenový soklový rohový
+  vonkajší vnútorný interiérový exteriérový vchodový balkónový posuvný protipožiarny akustický tepelný izolačný
+  impregnovaný flexibilný mrazuvzdorný jemný hrubý riečny kopaný praný drvený lomový triedený plný pálený dierovaný
+  brúsený nosný priečkový obvodový záhradný cestný chodníkový parkový kanalizačný vodovodný odpadový dažďový drenážny
+  plynový elektrický dátový murovací lepiaci škárovací montážny sanitárny sanačný tenkovrstvový mozaikový okenný dverový
+  dvojitý dvojkrídlový syntetický latexový základný vrchný podkladový finálny tekutý suchý kročajový trapézový šamotový
+  lícový tanierový chemický závitový doskový rebríkový nopový
 `;
 
-export const ADJECTIVES = `${PRODUCT_ADJECTIVES}
-  ktorý každý celý ďalší iný ostatný nejaký niektorý žiadny taký samý rovnaký prvý druhý štvrtý piaty šiesty siedmy ôsmy deviaty desiaty
-  posledný zvyšný minulý budúci dnešný včerajší zajtrajší ranný nočný nasledujúci nový starý pôvodný veľký malý väčší menší vysoký nízky dlhý
-  krátky široký úzky hlboký tenký ťažký ľahký silný slabý dobrý zlý mokrý vlhký čistý špinavý čerstvý tvrdý mäkký krivý rovný šikmý plochý
-  hotový prázdny voľný chorý studený teplý horný dolný spodný predný zadný bočný stredný ľavý pravý severný južný východný západný hlavný
-  vedľajší susedný spoločný stavebný základový oporný príjazdový prístupový vodomerný revízny kontrolný tlakový technický mestský obecný
-  detský obývací bytový rodinný pracovný dočasný potrebný možný nutný plesnivý hnilý chybný vadný nesprávny správny nedotknutý prítomný
-  funkčný nefunkčný nevyhovujúci zvislý vodorovný priečny pozdĺžny komínový schodiskový výťahový garážový kuchynský kúpeľňový pivničný
-  verejný podzemný nadzemný požiarny bezpečnostný ochranný pomocný náhradný drobný riedky hustý prudký mierny úplný jednotlivý samostatný
+export const ADJECTIVES = `
+  ${PRODUCT_ADJECTIVES} ktorý každý celý ďalší iný ostatný nejaký niektorý žiadny taký samý rovnaký prvý druhý štvrtý
+  piaty šiesty siedmy ôsmy deviaty desiaty posledný zvyšný minulý budúci dnešný včerajší zajtrajší ranný nočný
+  nasledujúci nový starý pôvodný veľký malý väčší menší vysoký nízky dlhý krátky široký úzky hlboký tenký ťažký ľahký
+  silný slabý dobrý zlý mokrý vlhký čistý špinavý čerstvý tvrdý mäkký krivý rovný šikmý plochý hotový prázdny voľný
+  chorý studený teplý horný dolný spodný predný zadný bočný stredný ľavý pravý severný južný východný západný hlavný
+  vedľajší susedný spoločný stavebný základový oporný príjazdový prístupový vodomerný revízny kontrolný tlakový
+  technický mestský obecný detský obývací bytový rodinný pracovný dočasný potrebný možný nutný plesnivý hnilý chybný
+  vadný nesprávny správny nedotknutý prítomný funkčný nefunkčný nevyhovujúci zvislý vodorovný priečny pozdĺžny komínový
+  schodiskový výťahový garážový kuchynský kúpeľňový pivničný verejný podzemný nadzemný požiarny bezpečnostný ochranný
+  pomocný náhradný drobný riedky hustý prudký mierny úplný jednotlivý samostatný
 `;
 
 export const SLANG_ADJECTIVES = `

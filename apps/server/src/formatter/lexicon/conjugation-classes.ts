@@ -1,6 +1,6 @@
 import { splitRows } from '../dictionary/parse-entries';
 
-export const VERB_PREFIXES = 'roz pod nad pre pri od ob do na vy za po zo pre u o z s v'.split(' ');
+export const VERB_PREFIXES = 'roz pod nad pre pri od ob do na vy za po zo u o z s v'.split(' ');
 
 /** Endings of the infinitive, masculine past, third person singular, third person plural and passive participle. */
 export const CONJUGATION_CLASSES = splitRows(`
@@ -28,6 +28,11 @@ export const IRREGULAR_VERBS = splitRows(`
   povedať povedal povie povedia povedaný; pratať pratal prace pracú prataný; sať sal saje sajú satý
   minúť minul minie minú minutý; hrnúť hrnul hrnie hrnú hrnutý; sunúť sunul sunie sunú sunutý
   vinúť vinul vinie vinú vinutý; rozumieť rozumel rozumie rozumejú; stavať staval stavia stavajú stavaný
-  tĺcť tĺkol tlčie tlčú tlčený; zoťať zoťal zotne zotnú zoťatý; stlať stlal stelie stelú stlaný
+  tĺcť tĺkol tlčie tlčú tlčený; stlať stlal stelie stelú stlaný
+  ležať ležal leží ležia; bežať bežal beží bežia; pršať pršal prší pršia; držať držal drží držia držaný
+  hučať hučal hučí hučia; vrčať vrčal vrčí vrčia; hádzať hádzal hádže hádžu hádzaný; sušiť sušil suší sušia sušený
+  rúbať rúbal rúbe rúbu rúbaný; požičať požičal požičia požičajú požičaný; vadzať vadzal vadzia vadzajú
+  hovieť hovel hovie hovejú; chorieť chorel chorie chorejú; strieť strel strie strú stretý
+  vliecť vliekol vlečie vlečú vlečený; pomôcť pomohol pomôže pomôžu; zoťať zoťal zotne zotnú zoťatý
   merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
 `);

@@ -12,20 +12,31 @@ export const PREPOSITIONS = `
 export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   coordinator: 'a i alebo plus',
   adversative: 'ale avšak lenže',
-  subordinator:
-    'že aby lebo pretože keďže keď kým ak keby pokiaľ hoci kde kam kedy odkiaľ čo či prečo takže tak preto pričom akonáhle čiže než',
+  subordinator: `
+    že aby lebo pretože keďže keď kým ak keby pokiaľ hoci kde kam kedy odkiaľ čo či prečo takže tak preto pričom
+    akonáhle čiže než
+  `,
   auxiliary: 'sme som',
   clitic: 'sa si by nám mi mu im nás',
-  pronoun:
-    'to toto ho ju ich jej toho tom tomu tým všetko nič niečo nikto niekto nikomu nikoho my ja on ona oni ňu ňou nej neho ňom ním nich nimi ne nim nemu nami mnou sebou seba sebe',
-  timeAdverb: `dnes ráno doobeda dopoludnia predpoludním popoludní napoludnie večer podvečer potom najprv najskôr nakoniec následne
-    neskôr medzitým zatiaľ teraz hneď včera predvčerom zajtra pozajtra minule vtedy predtým odvtedy dovtedy zároveň súčasne`,
-  adverb: `tu tam sem hore dole dolu vonku von vnútri dnu dovnútra vpredu vzadu vľavo vpravo zvonku zvnútra zhora zdola naspäť
-    späť preč domov doma všade inde dookola ručne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno veľmi úplne
-    poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr načas včas údajne sám sami
-    ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno určite zase výdatne príliš mínus zima teplo
-    chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno
-    osobne telefonicky písomne denne jeho nahor nadol vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne`,
+  pronoun: `
+    to toto ho ju ich jej toho tom tomu tým všetko nič niečo nikto niekto nikomu nikoho my ja on ona oni ňu ňou nej neho
+    ňom ním nich nimi ne nim nemu nami mnou sebou seba sebe
+  `,
+  timeAdverb: `
+    dnes ráno doobeda dopoludnia predpoludním popoludní napoludnie večer podvečer potom najprv najskôr nakoniec následne
+    neskôr medzitým zatiaľ teraz hneď včera predvčerom zajtra pozajtra minule vtedy predtým odvtedy dovtedy zároveň
+    súčasne
+  `,
+  adverb: `
+    tu tam sem hore dole dolu vonku von vnútri dnu dovnútra vpredu vzadu vľavo vpravo zvonku zvnútra zhora zdola naspäť
+    späť preč domov doma všade inde dookola ručne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno
+    veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr
+    načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno
+    určite zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
+    celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky písomne denne jeho nahor nadol
+    vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz
+    zvlášť husto jemne ťažko ľahko často takto sotva tentoraz
+  `,
   particle: 'aj ani ešte už len iba až tiež nie práve',
   approximator: 'približne asi cca zhruba takmer skoro spolu celkom presne aspoň vyše minimálne maximálne odhadom',
   quantifier: 'veľa málo trochu pár niekoľko dosť viac menej mnoho toľko koľko',

@@ -36,13 +36,14 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
       ['čerpadlo na betón'],
     ],
   ],
+  ['čerpadlo', [['obehové čerpadlo', /(?:osad|montov|vymen|zapoj)\w* (?:\w+ ){0,3}@/], ['čerpadlo']]],
   ['píla', [['píla', /\b(?:z|na|od) @pil[ye]\b/], ['elektrická píla']]],
   [
     'krabica',
     [
       [
         'balenie',
-        /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic|[^\sa]u|by)\b(?<!\b(?:tu|ju|ku|mu|stvrtok|utorok|piatok|pondelok))|(?:srob|skrut|klinc|vrut|hmozd|samorez|obklad|dlazb|kriz)\w* (?:\S+ ){0,6}@/,
+        /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic|[^\sa]u|by)\b(?<!\b(?:tu|ju|ku|mu|stvrtok|utorok|piatok|pondelok))|(?:srob|skrut|klinc|vrut|hmozd|samorez|obklad|dlazb|kriz)\w* (?:\S+ ){0,11}@/,
       ],
       ['elektroinštalačná krabica'],
     ],

@@ -4,14 +4,16 @@
  */
 
 export const FILLERS = `
-  no; nó; noo; hej; akože; proste; prosto; jednoducho; skrátka; ehm; hm; hmm; eee; ee; ééé; éé; aha; nuž; oné; oný; ono; tak nejak
-  ta co; ta čo; no čo; ta hej; ta nič; ta tak; tak teda; no teda; ako tak; tak či tak; no veď; ďakujem; dovidenia; dobrý deň; koniec zápisu
-  no tak; no a; no nič; vieš; viete; vieš čo; vieš ako; chápeš; rozumieš; že jo; jo; šak; veď; fakt; normálne; reku; okej; oukej
-  v podstate; v zásade; ako sa hovorí; ako by som povedal; dajme tomu; povedzme; čo ja viem; paráda; super; bohužiaľ; chvalabohu
-  a tak ďalej; a hotovo; to je všetko; to je asi všetko; to je na dnes všetko; a to je všetko; toľko na dnes; čau; ahoj; jasné; jaj; joj
-  kurva; kurňa; kurník; kurnik šopa; kua; kurde; kokos; ty kokos; ty vole; sakra; sakriš; dočerta; doprdele; doriti; dopekla; dofrasa
-  do frasa|riti|kelu|prdele|piče|pekla|čerta|psej|paroma|boha|šľaka|prčíc|hája|pičky|kotla|prkvančic; do psej matere; dokelu; dopiče
-  boha; boha jeho; bohuprisám; pre boha; preboha; ježiš; ježišmária; krucinál; kruci; krucifix; hergot; himl; fakt už; piči; kokot; jebať
+  no; nó; noo; hej; akože; proste; prosto; jednoducho; skrátka; ehm; hm; hmm; eee; ee; ééé; éé; aha; nuž; oné; oný; ono
+  tak nejak; ta co; ta čo; no čo; ta hej; ta nič; ta tak; tak teda; no teda; ako tak; tak či tak; no veď; ďakujem
+  dovidenia; dobrý deň; koniec zápisu; no tak; no a; no nič; vieš; viete; vieš čo; vieš ako; chápeš; rozumieš; že jo; jo
+  šak; veď; fakt; normálne; reku; okej; oukej; v podstate; v zásade; ako sa hovorí; ako by som povedal; dajme tomu
+  povedzme; čo ja viem; paráda; super; bohužiaľ; chvalabohu; a tak ďalej; a hotovo; to je všetko; to je asi všetko
+  to je na dnes všetko; a to je všetko; toľko na dnes; čau; ahoj; jasné; jaj; joj; kurva; kurňa; kurník; kurnik šopa
+  kua; kurde; kokos; ty kokos; ty vole; sakra; sakriš; dočerta; doprdele; doriti; dopekla; dofrasa
+  do frasa|riti|kelu|prdele|piče|pekla|čerta|psej|paroma|boha|šľaka|prčíc|hája|pičky|kotla|prkvančic; do psej matere
+  dokelu; dopiče; boha; boha jeho; bohuprisám; pre boha; preboha; ježiš; ježišmária; krucinál; kruci; krucifix; hergot
+  himl; fakt už; piči; kokot; jebať
   ten|tá|tú|to|tie|tí zasraný|zasraná|zasranú|zasrané|zasraní|posraný|posraná|posranú|posrané|skurvený|skurvená|skurvenú|skurvené
   zasraný|zasraná|zasranú|zasrané|zasraného|zasranej|posraný|posraná|posranú|posrané|posraného|posranej
   skurvený|skurvená|skurvenú|skurvené|skurveného|jebnutý|jebnutá|jebnuté|jebnutú|prekliaty|prekliata|prekliatu|prekliate
@@ -21,26 +23,29 @@ export const FILLERS = `
 export const IDIOMS = `
   čiarka > ,; bodka > .; dvojbodka > :; otáznik > ?; výkričník > .; nový riadok|odsek > .; nová veta > .
   meter|metra|metre|metrov|metroch štvorcový|štvorcového|štvorcové|štvorcových|štvorečných > m²
-  meter|metra|metre|metrov|metroch kubický|kubického|kubické|kubických > m³
-  stupeň|stupne|stupňov celzia > °C; polhodinu|polhodinku > pol hodiny; pol druha > poldruha; tri štvrte > trištvrte
-  polkubíka > pol kubíka
-  čo to hovorím|trepem|kecám|táram > pardon; chcel|chcela som povedať > pardon; lepšie povedané > pardon; alebo nie > pardon
-  či vlastne > pardon; alebo vlastne > pardon; nie nie > pardon; zle hovorím > pardon; moment|blbosť|omyl|kecám > pardon
-  zme > sme; sce > ste; dneska|neška|neská|dneskaj|nyní|ňeška > dnes; jutre|zítra|zitra|zajtrá > zajtra; včéra|včeraj > včera
-  poobede|poobedu|odpoledne|odpoludnia > popoludní; po obede > popoludní; doobeda|doobedu|dopoledne > dopoludnia; pak > potom
-  furt|pořád|porád|fúrt > stále; lem|jen|jenom|len-len > len; bo|bó|lebo|protože > pretože; bars|barz|moc|strašne|hrozne|děsne > veľmi
-  kurevsky|sakramentsky|pekelne|brutálne > veľmi; ešče|ešči|ještě|išče > ešte; dokopy|dohromady > spolu; vraj|prý > údajne
-  zas|zasa|zase > opäť; tuná|tuto|tady > tu; teraz|teráz|terazky|ted|teď > teraz; dačo|voľačo|něco > niečo; dakto|voľakto > niekto
-  daktorí > niektorí; nist|ništ > nič; kedz|kec|když > keď; jak > ako; neni|není|nieje > nie je; niesu > nie sú; trocha|kúsok|kapku > trochu
-  ta zme|sme|som > tak sme; ta som > tak som; ta dneska|neška|dnes > dnes; ta ráno > ráno; ta potom > potom; ta še|sa > tak sa; še > sa
-  dovezli > doviezli; dovezol|dovezl > doviezol; dovezla > doviezla; privezli|přivezli > priviezli; privezol > priviezol
-  odvezli > odviezli; nedovezli > nedoviezli; prišol|přijel > prišiel; neprišol|nepřijel > neprišiel; cihel|cehli > tehál
-  dvě > dve; stě > sto; taky > tiež; hodně|kopec|hafo|mrte > veľa; akorát > práve; spodem > zdola; šrégom|šrégem > šikmo; vonka > vonku
-  šiel > išiel; šla > išla; šlo > išlo; šli > išli
-  bul > bol; bula > bola; bulo > bolo; buli > boli; mame > máme; trebalo > bolo treba; bolo treba > bolo potrebné; bude treba > bude potrebné
-  netreba > nie je potrebné; treba > je potrebné; je treba > je potrebné; nebolo treba > nebolo potrebné; nebude treba > nebude potrebné
+  meter|metra|metre|metrov|metroch kubický|kubického|kubické|kubických > m³; stupeň|stupne|stupňov celzia > °C
+  polhodinu|polhodinku > pol hodiny; pol druha > poldruha; tri štvrte > trištvrte; polkubíka > pol kubíka
+  čo to hovorím|trepem|kecám|táram > pardon; chcel|chcela som povedať > pardon; lepšie povedané > pardon
+  alebo nie > pardon; či vlastne > pardon; alebo vlastne > pardon; nie nie > pardon; zle hovorím > pardon
+  moment|blbosť|omyl|kecám > pardon; zme > sme; sce > ste; dneska|neška|neská|dneskaj|nyní|ňeška > dnes
+  jutre|zítra|zitra|zajtrá > zajtra; včéra|včeraj > včera; poobede|poobedu|odpoledne|odpoludnia > popoludní
+  po obede > popoludní; doobeda|doobedu|dopoledne > dopoludnia; pak > potom; furt|pořád|porád|fúrt > stále
+  lem|jen|jenom|len-len > len; bo|bó|lebo|protože > pretože; bars|barz|moc|strašne|hrozne|děsne > veľmi
+  kurevsky|sakramentsky|pekelne|brutálne > veľmi; ešče|ešči|ještě|išče > ešte; dokopy|dohromady > spolu
+  vraj|prý > údajne; zas|zasa|zase > opäť; tuná|tuto|tady > tu; teraz|teráz|terazky|ted|teď > teraz
+  dačo|voľačo|něco > niečo; dakto|voľakto > niekto; daktorí > niektorí; nist|ništ > nič; kedz|kec|když > keď; jak > ako
+  neni|není|nieje > nie je; niesu > nie sú; trocha|kúsok|kapku > trochu; ta zme|sme|som > tak sme; ta som > tak som
+  ta dneska|neška|dnes > dnes; ta ráno > ráno; ta potom > potom; ta še|sa > tak sa; še > sa; dovezli > doviezli
+  dovezol|dovezl > doviezol; dovezla > doviezla; privezli|přivezli > priviezli; privezol > priviezol; odvezli > odviezli
+  nedovezli > nedoviezli; prišol|přijel > prišiel; neprišol|nepřijel > neprišiel; cihel|cehli > tehál; dvě > dve
+  stě > sto; taky > tiež; hodně|kopec|hafo|mrte > veľa; akorát > práve; spodem > zdola; šrégom|šrégem > šikmo
+  vonka > vonku; šiel > išiel; šla > išla; šlo > išlo; šli > išli; bul > bol; bula > bola; bulo > bolo; buli > boli
+  mame > máme; trebalo > bolo treba; bolo treba > bolo potrebné; bude treba > bude potrebné; netreba > nie je potrebné
+  treba > je potrebné; je treba > je potrebné; nebolo treba > nebolo potrebné; nebude treba > nebude potrebné
   to zabalili|zapichli|zbalili|odpískali > ukončili práce; zabalili|zapichli|odpískali sme to > ukončili sme práce
-  to zabalil|zapichol > ukončil práce; na dvakrát > dvakrát; na trikrát > trikrát; v pohode|poho|cajku|porádku > v poriadku; ok > v poriadku
-  ako|jak z krhly|konvy > výdatne; ako|jak sviňa|kone|kôň|mulice|hovado|prasa|blázon|šľak|hrom|divé > veľmi; na hovno|prd|figu|nič > nevyhovujúce
-  plus mínus > približne; viac menej > približne; raz dva > rýchlo; hodinku > hodinu; hodinky > hodiny; u nás > na stavbe; k nám > na stavbu
+  to zabalil|zapichol > ukončil práce; na dvakrát > dvakrát; na trikrát > trikrát
+  v pohode|poho|cajku|porádku > v poriadku; ok > v poriadku; ako|jak z krhly|konvy > výdatne
+  ako|jak sviňa|kone|kôň|mulice|hovado|prasa|blázon|šľak|hrom|divé > veľmi; na hovno|prd|figu|nič > nevyhovujúce
+  plus mínus > približne; viac menej > približne; raz dva > rýchlo; hodinku > hodinu; hodinky > hodiny
+  u nás > na stavbe; k nám > na stavbu
 `;

@@ -10,13 +10,15 @@ export type VerbForm =
 
 export type Conjugation = Record<VerbForm, string>;
 
+const PARTS_BY_ROOT = new Map(IRREGULAR_VERBS.map(([root, ...parts]) => [root, parts]));
 const PREFIX_SEQUENCE = new RegExp(`^(?:${VERB_PREFIXES.join('|')}){0,2}$`);
 
 /** Returns the masculine past, the third persons of the present and the passive participle. */
 function listPrincipalParts(infinitive: string): string[] {
-  for (const [root = '', ...parts] of IRREGULAR_VERBS) {
-    const prefix = infinitive.slice(0, -root.length);
-    if (infinitive.endsWith(root) && PREFIX_SEQUENCE.test(prefix)) return parts.map((part) => prefix + part);
+  for (let prefixLength = 0; prefixLength < infinitive.length; prefixLength++) {
+    const prefix = infinitive.slice(0, prefixLength);
+    const parts = PARTS_BY_ROOT.get(infinitive.slice(prefixLength));
+    if (parts && PREFIX_SEQUENCE.test(prefix)) return parts.map((part) => prefix + part);
   }
 
   const [suffix = '', ...endings] = CONJUGATION_CLASSES.find(([ending = '']) => infinitive.endsWith(ending)) ?? [];

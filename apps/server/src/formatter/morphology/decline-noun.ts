@@ -1,6 +1,6 @@
 import { DECLENSION_CLASSES, type DeclensionClass } from '../lexicon/declension-classes';
 import { createGenitivePlural } from './genitive-plural';
-import { createSlot, type Gender, getCase, type Slot, SLOTS } from './grammar';
+import { createForms, createSlot, type Gender, getCase, type Slot, SLOTS } from './grammar';
 import { appendEnding, appendRhythmicEnding } from './syllables';
 
 /** The options in a lexicon word's parentheses. A flag has an empty value. */
@@ -21,7 +21,7 @@ const CLASS_BY_ENDING: [RegExp, DeclensionClass][] = [
   [/a$/, 'žena'],
   [/sť$/, 'kosť'],
   [/(?:áž|áreň|ť|ď)$/, 'dlaň'],
-  [/[cčšžjňľ]$/, 'stroj'],
+  [/(?:[cčšžjňľ]|ár|ier)$/, 'stroj'],
 ];
 
 function getDeclensionClass(lemma: string, options: WordOptions): DeclensionClass {
@@ -41,11 +41,12 @@ function getStem(lemma: string): string {
 function getSuffixForms(declensionClass: DeclensionClass, stem: string): Partial<Record<Slot, string>> {
   if (declensionClass === 'chlap') {
     const plural = stem.endsWith('teľ') ? appendEnding(stem, 'ia') : appendEnding(stem.replace(/k$/, 'c'), 'i');
-    return { 'nom.pl': plural };
+    return { 'nom.pl': stem.endsWith('g') ? `${stem}ovia` : plural };
   }
+  if (declensionClass === 'hrdina' && stem.endsWith('c')) return { 'nom.pl': `${stem}ovia` };
   if (declensionClass === 'dub') {
     return {
-      ...(/(?:[íáč]k|[nľ]ik|iak|or|er)$/.test(stem) && { 'gen.sg': `${stem}a` }),
+      ...(/(?:[íáč]k|ček|[nľ]ik|iak|or|er)$/.test(stem) && { 'gen.sg': `${stem}a` }),
       ...(/[kgh]$/.test(stem) && { 'loc.sg': `${stem}u` }),
       ...(/(?:el|[eé]r)$/.test(stem) && { 'loc.sg': `${stem}i` }),
     };
@@ -53,6 +54,11 @@ function getSuffixForms(declensionClass: DeclensionClass, stem: string): Partial
   if (declensionClass !== 'ulica') return {};
   if (stem.endsWith('i')) return { 'gen.pl': `${stem}í`, 'dat.pl': `${stem}ám`, 'loc.pl': `${stem}ách` };
   return /[ňšžľj]$/.test(stem) ? { 'gen.pl': appendEnding(stem, 'í') } : {};
+}
+
+/** Returns whether the instrumental plural ends in -ami instead of -mi: "zvyškami", "trámami". */
+function needsLinkingVowel(lemma: string, stem: string): boolean {
+  return stem.length < lemma.length || /(?:m|st)$/.test(stem);
 }
 
 function listVariants(gender: Gender, stem: string): [Slot, string][] {
@@ -67,6 +73,11 @@ function listVariants(gender: Gender, stem: string): [Slot, string][] {
   return ['iek', 'ok', 'ek'].map((ending) => ['gen.pl', appendEnding(stem.slice(0, -1), ending)]);
 }
 
+/** Returns `slot`, or its plural for a noun that has no singular. */
+export function getInflectedSlot(slot: Slot, options: WordOptions): Slot {
+  return 'plural' in options ? createSlot(getCase(slot), true) : slot;
+}
+
 /** Declines `lemma` by the class that `options` names or that its ending implies. */
 export function declineNoun(lemma: string, options: WordOptions = {}): Declension {
   const declensionClass = getDeclensionClass(lemma, options);
@@ -79,10 +90,11 @@ export function declineNoun(lemma: string, options: WordOptions = {}): Declensio
     if (explicitForm) return explicitForm;
     if (slot === 'nom.sg' || 'indeclinable' in options) return lemma;
     const ending = endings[SLOTS.indexOf(slot)] ?? '';
+    if (ending === 'mi' && needsLinkingVowel(lemma, stem)) return `${stem}ami`;
     if (slot === 'gen.pl') return ending === '' ? createGenitivePlural(stem) : appendEnding(stem, ending);
     return ending === '' ? lemma : appendRhythmicEnding(stem, ending);
   }
 
-  const forms = SLOTS.map((slot) => [slot, createForm('plural' in options ? createSlot(getCase(slot), true) : slot)]);
-  return { gender, forms: Object.fromEntries(forms) as Record<Slot, string>, variants: listVariants(gender, stem) };
+  const forms = createForms((slot) => createForm(getInflectedSlot(slot, options)));
+  return { gender, forms, variants: listVariants(gender, stem) };
 }

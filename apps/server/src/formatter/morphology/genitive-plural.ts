@@ -2,10 +2,13 @@ import { appendEnding, hasLongLastSyllable } from './syllables';
 
 const LONG_VOWELS: Record<string, string> = { a: 'á', ä: 'ia', e: 'ie', i: 'í', o: 'ô', u: 'ú', y: 'ý' };
 const FINAL_CLUSTER = /^(.*[^aäeiouyáéíóúýôĺŕ])([klrnňľvbm])$/;
+const UNLENGTHENED_ENDING = /(?:ov|[^k]ol|ent)$/;
 const LAST_SHORT_VOWEL = /^(.*[^i]|)([aäeiouy])([^aäeiouyáéíóúýô]+)$/;
 
 /** Returns the endingless genitive plural of a feminine or neuter `stem`: dosiek, drážok, lát. */
 export function createGenitivePlural(stem: string): string {
+  if (stem.endsWith('isk')) return `${stem.slice(0, -3)}ísk`;
+
   const [, clusterStart, lastConsonant] = FINAL_CLUSTER.exec(stem) ?? [];
   if (clusterStart && lastConsonant) {
     const needsShortVowel = hasLongLastSyllable(clusterStart) || clusterStart.endsWith('j');
@@ -14,7 +17,7 @@ export function createGenitivePlural(stem: string): string {
   }
 
   const [, start = '', vowel, consonants = ''] = LAST_SHORT_VOWEL.exec(stem) ?? [];
-  if (!vowel || hasLongLastSyllable(start)) return stem;
+  if (!vowel || hasLongLastSyllable(start) || UNLENGTHENED_ENDING.test(stem)) return stem;
   const longVowel = vowel === 'a' && /[čšžľťďň]$/.test(start) ? 'ia' : (LONG_VOWELS[vowel] ?? vowel);
   return appendEnding(start, longVowel + consonants);
 }

@@ -1,4 +1,4 @@
-export const CASES = ['nom', 'gen', 'dat', 'acc', 'loc', 'ins'] as const;
+const CASES = ['nom', 'gen', 'dat', 'acc', 'loc', 'ins'] as const;
 
 export type GrammaticalCase = (typeof CASES)[number];
 
@@ -16,11 +16,27 @@ export interface Agreement {
 /** The agreement of a verb that has no subject: "pršalo", "pracovalo sa". */
 export const IMPERSONAL_AGREEMENT: Agreement = { gender: 'neuter', slot: 'nom.sg' };
 
+const SLOTS_BY_CASE: Record<GrammaticalCase, [singular: Slot, plural: Slot]> = {
+  nom: ['nom.sg', 'nom.pl'],
+  gen: ['gen.sg', 'gen.pl'],
+  dat: ['dat.sg', 'dat.pl'],
+  acc: ['acc.sg', 'acc.pl'],
+  loc: ['loc.sg', 'loc.pl'],
+  ins: ['ins.sg', 'ins.pl'],
+};
+
 export function createSlot(grammaticalCase: GrammaticalCase, isPlural: boolean): Slot {
-  return `${grammaticalCase}.${isPlural ? 'pl' : 'sg'}`;
+  return SLOTS_BY_CASE[grammaticalCase][isPlural ? 1 : 0];
 }
 
 export const SLOTS = [false, true].flatMap((isPlural) => CASES.map((name) => createSlot(name, isPlural)));
+
+/** Creates a declension table from the form of each slot. */
+export function createForms(createForm: (slot: Slot) => string): Record<Slot, string> {
+  const forms: Partial<Record<Slot, string>> = {};
+  for (const slot of SLOTS) forms[slot] = createForm(slot);
+  return forms as Record<Slot, string>;
+}
 
 export function getCase(slot: Slot): GrammaticalCase {
   return slot.slice(0, 3) as GrammaticalCase;

@@ -7,6 +7,7 @@ import {
   isNounPhrase,
   isTimeExpression,
   type NounPhrase,
+  selectCase,
 } from './noun-phrase';
 
 /** How many constituents can separate a quantity from its correction. */
@@ -39,7 +40,8 @@ function correctNoun(original: NounPhrase, correction: NounPhrase): NounPhrase |
   const areMaterials = isMaterialPhrase(original) && isMaterialPhrase(correction);
   const category = original.head?.noun?.category;
   if (correction.preposition || !(areMaterials || (category && hasCategory(correction, category)))) return undefined;
-  const { modifiers, head, details, slots, attribute } = correction;
+  const isGenitive = original.unit !== undefined && correction.cases.includes('gen');
+  const { modifiers, head, details, slots, attribute } = isGenitive ? selectCase(correction, 'gen') : correction;
   return correction.count ? correction : { ...original, modifiers, head, details, slots, attribute };
 }
 

@@ -47,7 +47,8 @@ function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingPa
 function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): NounPhrase | undefined {
   const isValue = phrase.count !== undefined && !phrase.head && !phrase.preposition;
   if (isValue)
-    return hasCategory(parent, 'parameter') || (isMaterialPhrase(parent) && phrase.unit?.noun?.category === 'measure')
+    return (hasCategory(parent, 'parameter') && parent.details.length === 0) ||
+      (isMaterialPhrase(parent) && phrase.unit?.noun?.category === 'measure')
       ? phrase
       : undefined;
   if (phrase.head?.key === 'cislo' && !phrase.preposition) return phrase;

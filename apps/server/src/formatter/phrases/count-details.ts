@@ -17,7 +17,7 @@ export function isCounting(tokens: Token[], index: number): boolean {
 
 /** Returns whether `token` is a brand or a slang word that names `head` again: "kábel cyky", "sieťka perlinka". */
 function isApposition(token: Token, head: Token | undefined): boolean {
-  if (!token.noun || !head?.noun || token.noun.category !== head.noun.category) return false;
+  if (!head?.noun || token.noun?.category !== head.noun.category) return false;
   if (!isMaterial(token.noun) && token.noun.category !== 'machine') return false;
   if (token.key === normalizeText(token.noun.standard.tail) || /^[A-Z]+$/.test(token.text)) return true;
   return token.noun.standard === head.noun.standard && token.noun !== head.noun;

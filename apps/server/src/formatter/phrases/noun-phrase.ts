@@ -32,7 +32,7 @@ export function isNounPhrase(part: Constituent | undefined): part is NounPhrase 
 }
 
 export function hasRole(part: Constituent | undefined, ...roles: Role[]): boolean {
-  return roles.some((role) => part?.role === role);
+  return part !== undefined && part.role !== 'nounPhrase' && roles.includes(part.role);
 }
 
 export function hasKey(part: Constituent | undefined, ...keys: string[]): boolean {
@@ -40,7 +40,8 @@ export function hasKey(part: Constituent | undefined, ...keys: string[]): boolea
 }
 
 export function hasCategory(part: Constituent | undefined, ...categories: NounCategory[]): boolean {
-  return isNounPhrase(part) && categories.some((category) => part.head?.noun?.category === category);
+  const noun = isNounPhrase(part) ? part.head?.noun : undefined;
+  return noun !== undefined && categories.includes(noun.category);
 }
 
 /** Returns whether the lexicon gives the head of `phrase` the flag `option`. */

@@ -13,7 +13,7 @@ import {
   isPerson,
 } from '../phrases/noun-phrase';
 import { getObjectAgreement } from './get-object-agreement';
-import { COPULA, createPassive, formatVerb, type Predicate } from './predicate';
+import { COPULA, createPassive, formatComplement, formatVerb, type Predicate } from './predicate';
 
 const PLURAL: Agreement = { gender: 'animate', slot: 'nom.pl' };
 const MOVE = conjugateVerb('presunúť');
@@ -35,11 +35,20 @@ function createWorkerPredicate(verb: Verb): Predicate {
   return { subject: isFeminine ? 'pracovníčka' : 'pracovník', text };
 }
 
-/** "musíme" becomes "je potrebné", and "potrebujeme piesok" becomes "je potrebné zabezpečiť piesok". */
-function findModalPredicate({ infinitive }: Clause, verb: Verb): Predicate | undefined {
+/** "musíme" becomes "je potrebné", and "potrebujeme piesok" becomes "je potrebný piesok". */
+function findModalPredicate({ infinitive }: Clause, verb: Verb, agreement: Agreement): Predicate | undefined {
   const isNeed = [verb, infinitive?.verb].findLast(Boolean)?.spokenInfinitive === 'potrebovať';
-  const copula = formatVerb(verb, IMPERSONAL_AGREEMENT, verb.verbClass === 'be' ? COPULA : PRESENT_COPULA);
-  if (isNeed) return { text: `${copula} potrebné zabezpečiť`, includesInfinitive: true };
+  const copula = formatVerb(
+    verb,
+    isNeed ? agreement : IMPERSONAL_AGREEMENT,
+    verb.verbClass === 'be' ? COPULA : PRESENT_COPULA,
+  );
+  if (isNeed)
+    return {
+      text: `${copula} ${formatComplement('potrebný', agreement)}`,
+      includesInfinitive: true,
+      promotesObjects: true,
+    };
   const adjective = IMPERSONAL_MODALS[verb.spokenInfinitive];
   return adjective && infinitive ? { text: `${copula} ${adjective}` } : undefined;
 }
@@ -93,7 +102,8 @@ export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicat
   const agreement = getObjectAgreement(clause);
   const reflexivePassive = { text: formatVerb(verb, agreement), isReflexive: true, promotesObjects: true };
   const specialPredicate =
-    findModalPredicate(clause, verb) ?? (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
+    findModalPredicate(clause, verb, agreement) ??
+    (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
   if (specialPredicate) return specialPredicate;
   if (hasWord(clause, 'sa') || verb.spokenInfinitive === 'chcieť' || hasUndeclinableObject(clause))
     return createWorkerPredicate(verb);

@@ -1,7 +1,8 @@
 import { normalizeText } from '@logbook/domain';
 import type { Term } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
-import { createSlot, getCase, type Slot } from '../morphology/grammar';
+import { getInflectedSlot } from '../morphology/decline-noun';
+import type { Slot } from '../morphology/grammar';
 import type { Token } from '../words/token';
 
 function formatHead(head: Token, term: Term, slot: Slot): string {
@@ -20,7 +21,7 @@ export function formatApposition({ noun, text }: Token): string {
 export function formatNominal(modifiers: Token[], head: Token | undefined, term: Term | undefined, slot: Slot): string {
   if (!head || !term) return '';
   const headText = formatHead(head, term, slot);
-  const agreement = { gender: term.gender, slot: 'plural' in term.options ? createSlot(getCase(slot), true) : slot };
+  const agreement = { gender: term.gender, slot: getInflectedSlot(slot, term.options) };
   const headWords = headText.split(' ');
   const modifierWords = modifiers
     .map(({ adjective, text }) => (adjective ? declineAdjective(adjective, agreement) : text))

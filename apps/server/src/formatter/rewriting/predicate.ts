@@ -1,6 +1,6 @@
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { conjugateVerb, type Conjugation, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
+import { conjugateVerb, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
 
@@ -26,9 +26,10 @@ export function formatVerb(verb: Verb, agreement: Agreement, conjugation = verb.
   return conjugation === PRESENT_COPULA && !isPastForm(verb.form) ? `nie ${text}` : negateVerb(text);
 }
 
-export function formatParticiple({ participle }: Conjugation, agreement: Agreement): string {
+/** Declines the adjective or participle after a copula: "bolo dodaných 8 vriec", "bolo dodané 1,5 vreca". */
+export function formatComplement(adjective: string, agreement: Agreement): string {
   return declineAdjective(
-    createAdjectiveForms(participle),
+    createAdjectiveForms(adjective),
     agreement.slot === 'gen.sg' ? IMPERSONAL_AGREEMENT : agreement,
   );
 }
@@ -36,7 +37,7 @@ export function formatParticiple({ participle }: Conjugation, agreement: Agreeme
 /** Returns the passive of `conjugation` in the tense of `verb`: "boli dodané", "nebude dodaný". */
 export function createPassive(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): Predicate {
   return {
-    text: `${formatVerb(verb, agreement, COPULA)} ${formatParticiple(conjugation, agreement)}`,
+    text: `${formatVerb(verb, agreement, COPULA)} ${formatComplement(conjugation.participle, agreement)}`,
     promotesObjects: true,
   };
 }

@@ -10,6 +10,7 @@ import {
   hasOption,
   isArgument,
   isNounPhrase,
+  type NounPhrase,
   removeQuantity,
   selectCase,
 } from '../phrases/noun-phrase';
@@ -40,6 +41,11 @@ function declineFreeAdjectives(parts: Constituent[], spoken: Agreement, written:
   );
 }
 
+/** A predicate agrees with a material whose quantity was spoken after it: "dovezený bol štrk, 12 ton". */
+function getSpokenSubject(subject: NounPhrase): NounPhrase {
+  return subject.unit && subject.slots[0]?.startsWith('nom') ? removeQuantity(subject) : subject;
+}
+
 function rewritePredicate(clause: ClassifiedClause): Constituent[] {
   const predicate = findPredicate(clause);
   if (!predicate) return clause.parts;
@@ -56,7 +62,11 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
   }
   const agreement = findSubjectAgreement(clause);
   return clause.subject && agreement
-    ? declineFreeAdjectives(parts, getAgreement(selectCase(clause.subject, 'nom'), 'spoken'), agreement)
+    ? declineFreeAdjectives(
+        parts,
+        getAgreement(selectCase(getSpokenSubject(clause.subject), 'nom'), 'spoken'),
+        agreement,
+      )
     : parts;
 }
 

@@ -15,10 +15,11 @@ import {
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { getObjectAgreement } from './get-object-agreement';
-import { COPULA, createPassive, formatParticiple, formatVerb, type Predicate } from './predicate';
+import { COPULA, createPassive, formatComplement, formatVerb, type Predicate } from './predicate';
 
 const DELIVER = conjugateVerb('dodať');
 const USE = conjugateVerb('použiť');
+const RUN_OUT = conjugateVerb('minúť');
 const CONSUME = conjugateVerb('spotrebovať');
 
 /** Returns the passive of a subjectless plural: "doviezli nám 4 palety" becomes "boli dodané 4 palety". */
@@ -30,7 +31,7 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
 
   const mainVerb = clause.infinitive?.verb ?? verb;
   const conjugation =
-    /(?:viezť|niesť|dodať)$/.test(mainVerb.conjugation.infinitive) && mainVerb.verbClass === 'deliver'
+    /(?:viezť|niesť|dodať|poslať)$/.test(mainVerb.conjugation.infinitive) && mainVerb.verbClass === 'deliver'
       ? DELIVER
       : mainVerb.conjugation;
   if (verb.verbClass === 'have') {
@@ -39,7 +40,7 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
         ? { text: `${formatVerb(verb, agreement, COPULA)} k dispozícii`, promotesObjects: true }
         : undefined;
     if (conjugation.participle === '') return undefined;
-    const text = `${formatVerb(verb, agreement)} byť ${formatParticiple(conjugation, agreement)}`;
+    const text = `${formatVerb(verb, agreement)} byť ${formatComplement(conjugation.participle, agreement)}`;
     return { text, promotesObjects: true, includesInfinitive: true };
   }
   return clause.infinitive || conjugation.participle === '' || hasWord(clause, 'si')
@@ -79,16 +80,14 @@ function findMaterialPredicate(
   )
     return undefined;
   const ranOut = clause.status === 'remaining' && verb.verbClass === 'arrive';
-  if (
-    ranOut ||
-    (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !hasWord(clause, 'spat', 'naspat', 'prec'))
-  ) {
+  if (ranOut) return { text: formatVerb(verb, agreement, RUN_OUT), isReflexive: true };
+  if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !hasWord(clause, 'spat', 'naspat', 'prec')) {
     const hasTarget = clause.parts.some((part) => isNounPhrase(part) && hasKey(part.preposition, 'do', 'pod'));
     return { text: formatVerb(verb, agreement, hasTarget ? USE : CONSUME), isReflexive: true };
   }
   if (verb.verbClass === 'have' && clause.infinitive?.verb.verbClass === 'arrive') {
     return {
-      text: `${formatVerb(verb, agreement)} byť ${formatParticiple(DELIVER, agreement)}`,
+      text: `${formatVerb(verb, agreement)} byť ${formatComplement(DELIVER.participle, agreement)}`,
       includesInfinitive: true,
     };
   }

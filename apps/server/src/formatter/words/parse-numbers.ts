@@ -1,63 +1,13 @@
 import { formatNumber, normalizeText } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
-import { FRACTIONS, INFLECTED_NUMERALS, NUMERAL_MORPHEMES, SIZE_STEMS } from '../lexicon/numerals';
+import { INFLECTED_NUMERALS, SIZE_STEMS } from '../lexicon/numerals';
+import { matchNumber, parseCardinal } from './match-number';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
-interface NumberMatch {
-  value: number;
-  length: number;
-}
-
-const MORPHEMES = Object.keys(NUMERAL_MORPHEMES).sort((left, right) => right.length - left.length);
-const MORPHEME_PATTERN = new RegExp(MORPHEMES.join('|'), 'gy');
 const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
 const INFLECTED_NUMERALS_BY_KEY = new Map(
   Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeText(text), { text, value }]),
 );
-const MAX_NUMERAL_LENGTH = 50;
-
-function parseCardinal(key: string): number | undefined {
-  const morphemes = key.match(MORPHEME_PATTERN);
-  if (morphemes?.join('') !== key || key.length > MAX_NUMERAL_LENGTH) return undefined;
-
-  return morphemes.reduce((total, morpheme) => {
-    const value = NUMERAL_MORPHEMES[morpheme] ?? 0;
-    const multiplier = total % 1000;
-    return value < 100 ? total + value : total - multiplier + Math.max(multiplier, 1) * value;
-  }, 0);
-}
-
-/** Returns whether `next` continues the numeral `value`, as in "sto päťdesiat" and "dve sto". */
-function canContinueCardinal(value: number, next: number): boolean {
-  if (next === 1000 || (next === 100 && value < 10)) return value < 1000;
-  return value >= 20 && next > 0 && value % 10 ** String(next).length === 0;
-}
-
-function matchInteger(tokens: Token[], start: number): NumberMatch | undefined {
-  const first = tokens[start];
-  if (first?.value !== undefined) return { value: first.value, length: 1 };
-
-  let match: NumberMatch | undefined;
-  for (let end = start + 1; end <= tokens.length; end++) {
-    const next = parseCardinal(tokens[end - 1]?.key ?? '');
-    if (next === undefined || (match && !canContinueCardinal(match.value, next))) break;
-    match = { value: parseCardinal(joinKeys(tokens, start, end).replaceAll(' ', '')) ?? next, length: end - start };
-  }
-  return match;
-}
-
-function matchNumber(tokens: Token[], start: number): NumberMatch | undefined {
-  const fraction = FRACTIONS.get(tokens[start]?.key ?? '');
-  const integer = matchInteger(tokens, start);
-  if (!integer) return fraction ? { value: fraction, length: 1 } : undefined;
-
-  const end = start + integer.length;
-  if (joinKeys(tokens, end, end + 2) === 'a pol') return { value: integer.value + 0.5, length: integer.length + 2 };
-
-  const decimals = /^cel(?:a|e|ych)$/.test(tokens[end]?.key ?? '') ? matchInteger(tokens, end + 1) : undefined;
-  const value = Number(`${integer.value}.${decimals?.value}`);
-  return decimals && value > 0 ? { value, length: integer.length + 1 + decimals.length } : integer;
-}
 
 function createNumberToken(value: number, key = String(value)): Token {
   return { role: 'number', text: formatNumber(value, 'sk').replace(/\s/g, ''), key, value };

@@ -10,6 +10,9 @@ const NAMES_BY_KEY = new Map(splitWords(PROPER_NAMES).map((name) => [normalizeTe
 const ACRONYM_KEYS = new Set(splitWords(normalizeText(ACRONYMS)));
 const MAX_LOOKBEHIND_COUNT = 5;
 
+/** A longer word is not guessed, because suffix patterns take quadratic time in its length. */
+const MAX_WORD_LENGTH = 40;
+
 /** Returns whether a nearby "sme" or "som" has no other verb. */
 function isVerbExpected(precedingTokens: Token[], followingTokens: Token[]): boolean {
   if (followingTokens[0]?.role === 'auxiliary') return !followingTokens.some((token) => token.verb);
@@ -45,6 +48,7 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
 /** Tags the word at `index`, which the lexicon lacks, as a code, a name or by its suffix. */
 export function tagUnknownWord(token: Token, tokens: Token[], index: number): Token {
   const { text, key } = token;
+  if (text.length > MAX_WORD_LENGTH) return token;
   if (ACRONYM_KEYS.has(key) || /^(?:\p{Lu}+|[b-df-hjkmnp-qstv-xz]{3,4})$/u.test(text))
     return { ...token, role: 'code', text: text.toUpperCase() };
 

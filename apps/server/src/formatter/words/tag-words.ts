@@ -1,5 +1,5 @@
 import { deriveReadings } from '../dictionary/derive-readings';
-import { listReadings } from '../dictionary/dictionary';
+import { isTermStart, listReadings } from '../dictionary/dictionary';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { chooseReading } from './choose-reading';
 import { tagUnknownWord } from './tag-unknown-word';
@@ -12,6 +12,7 @@ const MIN_MISSPELLED_LENGTH = 5;
 
 /** Joins the words of the longest lexicon term that starts at `index`: "vibračnou doskou". */
 function matchTerm(tokens: Token[], index: number): TokenMatch | undefined {
+  if (!isTermStart(tokens[index]?.key ?? '')) return undefined;
   for (let length = Math.min(MAX_TERM_LENGTH, tokens.length - index); length > 1; length--) {
     const key = joinKeys(tokens, index, index + length);
     const [reading] = listReadings(key);
@@ -39,7 +40,9 @@ function tagKnownWord(tokens: Token[], index: number, token: Token, hasDiacritic
   const previous = tokens[index - 1];
   const startsSentence = !previous || ['terminator', 'symbol'].includes(previous.role) || previous.text === ':';
   const isProperName = !startsSentence && /^\p{Lu}/u.test(token.text);
-  const candidates = listCandidates(token, hasDiacritics).filter((reading) => !isProperName || isProductName(reading));
+  const candidates = listCandidates(token, hasDiacritics).filter(
+    (reading) => !isProperName || (isProductName(reading) && previous.noun?.category !== 'person'),
+  );
   return { ...token, ...chooseReading(candidates, tokens, index) };
 }
 

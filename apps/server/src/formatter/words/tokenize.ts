@@ -7,7 +7,7 @@ const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?:${ABBREVIATIONS.join('|')})\.`,
     String.raw`\d{1,2}\.(?: ?\d{1,2}\.(?!\d\d?\b)(?: ?\d{4})?|(?= ?(?:\p{Ll}|[NP]P)))`, // 15. 3. 2027 and 2. NP
-    String.raw`\d{1,2} \d00(?![\d\p{L}])`, // 1 200
+    String.raw`(?:1 \d{3}|\d{1,2} 000|[2-4] \d00)(?![\d\p{L}])`, // 1 200
     String.raw`\d+(?:[.,]\d+)?(?=(?:m[23²³]?|bm|cm|mm|kg|ks|t|l)(?![\p{L}\p{N}]))`, // The number of 25kg
     String.raw`[\p{L}\p{N}]+(?:(?:[-/+@_]|(?<=\d)[.,:×](?=\d)|\.(?=(?:sk|cz|com|eu)\b))[\p{L}\p{N}]+)*`,
     String.raw`°C|[.!?]+|\S|\n`,

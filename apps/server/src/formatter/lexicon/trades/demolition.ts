@@ -3,13 +3,16 @@ import type { Trade } from './trade';
 export const DEMOLITION: Trade = {
   nouns: {
     machine: `
-      búracie kladivo = zbíjacie kladivo, sekacie kladivo, pneumatické kladivo, elektrické kladivo < zbíjačka, kladivo, zbíječka, sbíječka, kango, pikovačka, sekačka; hydraulické kladivo < impaktor; búracie kliešte(ulica plural gen.pl=klieští) = hydraulické nožnice(ulica plural)
+      búracie kladivo = zbíjacie kladivo, sekacie kladivo, pneumatické kladivo, elektrické kladivo < zbíjačka, kladivo, zbíječka, sbíječka, kango, pikovačka, sekačka
+      hydraulické kladivo < impaktor; búracie kliešte(ulica plural gen.pl=klieští) = hydraulické nožnice(ulica plural)
       drvič = drvička; stenová píla; nosič [kontajnerov] < kontajnerák, ramenáč; rezací horák < autogén
     `,
   },
   verbs: {
     remove: `
-      búrať; zbúrať; vybúrať; demontovať; demolovať; rozobrať; rozoberať; sekať; osekať; vysekať; otĺkať; strhnúť; strhávať; strhať; vytrhať; trhať; zhodiť; zhadzovať; zvaliť; vyrezať; odrezať; rozbíjať; zbíjať; vylámať; zvesiť; vyfrézovať; drviť; odpojiť; vymontovať
+      búrať; zbúrať; vybúrať; demontovať; demolovať; rozobrať; rozoberať; sekať; osekať; vysekať; otĺkať; strhnúť
+      strhávať; strhať; vytrhať; trhať; zhodiť; zhadzovať; zvaliť; vyrezať; odrezať; rozbíjať; zbíjať; vylámať; zvesiť
+      vyfrézovať; drviť; odpojiť; vymontovať
     `,
   },
 };

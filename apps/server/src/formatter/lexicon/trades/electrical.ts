@@ -3,14 +3,22 @@ import type { Trade } from './trade';
 export const ELECTRICAL: Trade = {
   nouns: {
     product: `
-      kábel < kabel(stem=kabl stroj); kábel [CYKY] < CYKY(indeclinable), cykyna, cykáč, ciky(indeclinable); kábel [AYKY] < AYKY(indeclinable); dátový kábel [UTP] < UTP(indeclinable), utépéčko, UTP kábel; koaxiálny kábel < koax, koaxiál; optický kábel < optika
-      uzemňovací vodič; chránička(size=diameter) = ochranná rúrka; ohybná chránička(size=diameter) < husí krk, husák, kopoflex; elektroinštalačná krabica = inštalačná krabica < krabica, elektrikárska krabica, krabička, elektrokrabica
-      zásuvka = dvojzásuvka < štekdóza; vypínač = spínač, prepínač; istič < jistič; prúdový chránič = chránič < prúďák; poistka; rozvádzač = rozvodnica, rozvodná skriňa; elektromer; svietidlo = svetlo, lampa; bodové svietidlo < bodovka
-      reflektor; žiarovka; LED pás = LED pásik; svorka < wago, vago, wagovka; svorkovnica; káblový žľab; káblová lišta; uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemnič; uzemňovacia tyč = zemniaca tyč; snímač = senzor, detektor < čidlo; termostat; sťahovacia páska < eska
-      dutinka; rámček; stýkač; relé(indeclinable mesto); prepäťová ochrana < prepäťovka; zvonček; videovrátnik; kamera; menič = striedač; transformátor < trafo; bleskozvodný drôt; zachytávacia tyč; vykurovacia rohož; hlásič
+      kábel < kabel(stem=kabl stroj); kábel [CYKY] < CYKY(indeclinable), cykyna, cykáč, ciky(indeclinable)
+      kábel [AYKY] < AYKY(indeclinable); dátový kábel [UTP] < UTP(indeclinable), utépéčko, UTP kábel
+      koaxiálny kábel < koax, koaxiál; optický kábel < optika; uzemňovací vodič
+      chránička(size=diameter) = ochranná rúrka; ohybná chránička(size=diameter) < husí krk, husák, kopoflex
+      elektroinštalačná krabica = inštalačná krabica < krabica, elektrikárska krabica, krabička, elektrokrabica
+      zásuvka = dvojzásuvka < štekdóza; vypínač = spínač, prepínač; istič < jistič; prúdový chránič = chránič < prúďák
+      poistka; rozvádzač = rozvodnica, rozvodná skriňa; elektromer; svietidlo = svetlo, lampa
+      bodové svietidlo < bodovka; reflektor; žiarovka; LED pás = LED pásik; svorka < wago, vago, wagovka; svorkovnica
+      káblový žľab; káblová lišta; uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemnič
+      uzemňovacia tyč = zemniaca tyč; snímač = senzor, detektor < čidlo; termostat; sťahovacia páska < eska; dutinka
+      rámček; stýkač; relé(indeclinable mesto); prepäťová ochrana < prepäťovka; zvonček; videovrátnik; kamera
+      menič = striedač; transformátor < trafo; bleskozvodný drôt; zachytávacia tyč; vykurovacia rohož; hlásič
     `,
     machine: `
-      drážkovacia fréza < drážkovačka, šlicovačka; elektrocentrála = generátor, agregát < centrála; vŕtacie kladivo = kombinované kladivo < hiltka, hilti(indeclinable žena), hiltina; jadrová vŕtačka < jadrovačka
+      drážkovacia fréza < drážkovačka, šlicovačka; elektrocentrála = generátor, agregát < centrála
+      vŕtacie kladivo = kombinované kladivo < hiltka, hilti(indeclinable žena), hiltina; jadrová vŕtačka < jadrovačka
     `,
   },
   verbs: {

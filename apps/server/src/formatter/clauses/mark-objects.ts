@@ -1,0 +1,31 @@
+import {
+  type Constituent,
+  hasCategory,
+  hasRole,
+  isArgument,
+  isNounPhrase,
+  type NounPhrase,
+  selectCase,
+} from '../phrases/noun-phrase';
+import { isObjectPronoun } from './find-antecedent';
+
+function isListSeparator(part: Constituent | undefined): boolean {
+  return hasRole(part, 'coordinator', 'comma');
+}
+
+/** Narrows the objects in `parts` to the accusative, and removes that case from the phrases that only resemble one. */
+export function markObjects(parts: Constituent[], subject: NounPhrase | undefined): Constituent[] {
+  const candidates = new Set(parts.filter((part) => part !== subject && isArgument(part, 'acc')));
+  const hasSeveralObjects = candidates.size > 1 || parts.some((part) => part.key === 'to' || isObjectPronoun(part));
+
+  return parts.map((part, index) => {
+    if (!isNounPhrase(part) || !candidates.has(part)) return part;
+    const isSurplus =
+      hasSeveralObjects && !part.count && !isListSeparator(parts[index - 1]) && !isListSeparator(parts[index + 1]);
+    // An indeclinable machine is the instrument ("skladali sme to manitou"), and an unknown word can be an adverb.
+    if (isSurplus && hasCategory(part, 'machine') && isArgument(part, 'ins')) return selectCase(part, 'ins');
+    return isSurplus && hasCategory(part, 'unknown') && part.modifiers.length === 0
+      ? { ...part, cases: [] }
+      : selectCase(part, 'acc');
+  });
+}

@@ -1,0 +1,71 @@
+import { describe, expect, test } from 'vitest';
+import type { Segment } from '../../src/formatter/clauses/clause';
+import { mergeQuantities } from '../../src/formatter/clauses/merge-quantities';
+import { splitSegments } from '../../src/formatter/clauses/split-segments';
+import { parsePhrases, parseTranscript } from '../../src/formatter/parse-transcript';
+import { formatText } from '../../src/formatter/rewriting/format-text';
+
+function formatSegments(segments: Segment[]): string[] {
+  return segments.map((segment) => formatText([segment], false));
+}
+
+test.each([
+  [
+    'before a verb that hosts a clitic',
+    'murovali sme štít minuli sme maltu',
+    ['Murovali sme štít.', 'Spotrebovali sme maltu.'],
+  ],
+  [
+    'before a fronted object',
+    'zliezli sme zo strechy škridlu sme nekládli',
+    ['Zliezli sme zo strechy.', 'Škridlu sme nekládli.'],
+  ],
+  [
+    'before a time',
+    'uložili sme 12 sietí o desiatej prišiel statik',
+    ['Uložili sme 12 sietí.', 'O 10.00 h prišiel statik.'],
+  ],
+  ['after a verbless heading', 'fasáda ráno sme lepili polystyrén', ['Fasáda.', 'Ráno sme lepili polystyrén.']],
+  ['no coordinated locations', 'v kúpeľni a na chodbe sme liali poter', ['V kúpeľni a na chodbe sme liali poter.']],
+])('splitSegments splits %s', (_name, transcript, expected) => {
+  expect(formatSegments(splitSegments(parsePhrases(transcript)))).toEqual(expected);
+});
+
+test.each([
+  ['after a comma', 'liali sme betón, 3 kubíky', 'Liali sme 3 m³ betónu.'],
+  ['across the verb', 'lepidla išlo 13 vriec', 'Išlo 13 vriec lepidla.'],
+  ['only in a unit that fits', 'umývadlo 2 kartuše', 'Umývadlo 2 kartuše.'],
+])('mergeQuantities merges a quantity %s', (_name, transcript, expected) => {
+  expect(formatSegments([mergeQuantities({ parts: parsePhrases(transcript) })])).toEqual([expected]);
+});
+
+describe('parseClauses', () => {
+  test.each([
+    ['položili sme dlažbu a minuli lepidlo', 'firstPerson'],
+    ['doviezli tehly', 'indefinite'],
+    ['tesári osadili krokvy a zarezali konce', 'thirdPerson'],
+  ])('gives the last clause of "%s" the voice %s', (transcript, expected) => {
+    expect(parseTranscript(transcript).at(-1)?.voice).toBe(expected);
+  });
+
+  test('finds the antecedent of a pronoun by its gender', () => {
+    expect(parseTranscript('výkop bol plný vody tak sme ju odčerpali').at(-1)?.antecedent?.head?.text).toBe('vody');
+  });
+});
+
+test.each([
+  ['položili sme dlažbu', 'done'],
+  ['dnes murujeme priečky', 'done'],
+  ['museli sme použiť tmel', 'done'],
+  ['prišli okná', 'delivered'],
+  ['bolo dodaných 8 paliet tehál', 'delivered'],
+  ['položíme dlažbu', 'planned'],
+  ['mali doviezť štuk', 'planned'],
+  ['treba kúpiť lepidlo', 'planned'],
+  ['betón nedoviezli', 'negated'],
+  ['ostalo 5 vriec cementu', 'remaining'],
+  ['došiel nám cement', 'remaining'],
+  ['včera doviezli tehly', 'earlier'],
+])('classifyClauses gives "%s" the status %s', (transcript, expected) => {
+  expect(parseTranscript(transcript).map(({ status }) => status)).toEqual([expected]);
+});

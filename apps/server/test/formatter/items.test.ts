@@ -1,0 +1,52 @@
+import { describe, expect, test } from 'vitest';
+import { extractMachines } from '../../src/formatter/items/extract-machines';
+import { extractMaterials } from '../../src/formatter/items/extract-materials';
+import { parseTranscript } from '../../src/formatter/parse-transcript';
+
+function listMaterials(transcript: string): string[] {
+  return extractMaterials(parseTranscript(transcript)).map(
+    ({ name, qty, unit, direction }) => `${name}|${qty}|${unit}|${direction}`,
+  );
+}
+
+describe('extractMaterials', () => {
+  test.each([
+    ['a spoken grade in the name', 'naliali sme 5 kubíkov betónu C25/30', ['Betón C25/30|5|m³|used']],
+    ['a material without a quantity', 'viazali sme roxory', ['Betonárska výstuž|null|null|used']],
+    ['a count as pieces', 'osadili sme sedem prekladov', ['Preklad|7|ks|used']],
+    ['a quantity in the next clause', 'natavovali sme ipu išlo tam 9 roliek', ['Asfaltový pás|9|rolka|used']],
+    ['the coating and not the surface', 'zábradlie sme natreli farbou', ['Farba|null|null|used']],
+    ['a delivery and a use', 'doviezli 20 vriec malty a 12 sme minuli', ['Malta|20|vrece|in', 'Malta|12|vrece|used']],
+    ['a use named by a pronoun', 'doviezli 8 okien a hneď sme ich osadili', ['Okno|8|ks|in', 'Okno|8|ks|used']],
+    ['an unknown noun with a unit', 'minuli sme 3 vedrá hydrostopu', ['Hydrostop|3|vedro|used']],
+    ['an unknown noun with a later quantity', 'natreli sme to akvaizolom išli dve vedrá', ['Akvaizol|2|vedro|used']],
+    ['a material that only the verb names', 'betónovali sme pätky, 6 kubíkov', ['Betón|6|m³|used']],
+    ['truckloads', 'doviezli dve tatry štrku', ['Štrk|2|fúra|in']],
+    ['no quantity that is out of range', 'minuli sme nula vriec cementu', ['Cement|null|null|used']],
+  ])('lists %s', (_name, transcript, expected) => {
+    expect(listMaterials(transcript)).toEqual(expected);
+  });
+
+  test.each([
+    ['the extent of work', 'omietli sme 40 štvorcov steny'],
+    ['demolished material', 'osekali sme 25 štvorcov obkladu'],
+    ['a location', 'upratali sme okolo okien'],
+    ['scaffolding', 'doviezli 200 štvorcov lešenia'],
+    ['an order', 'objednal som 60 vriec cementu'],
+    ['an inspection', 'dozor prevzal výstuž'],
+  ])('does not list %s', (_name, transcript) => {
+    expect(listMaterials(transcript)).toEqual([]);
+  });
+});
+
+test.each([
+  ['each kind once', 'bager kopal a bagrom sme nakladali', ['Rýpadlo']],
+  ['a broken machine', 'miešačka sa pokazila', ['Miešačka']],
+  ['an unlisted instrument with a machine suffix', 'plech sme tvarovali zakružovačkou', ['Zakružovačka']],
+  ['no absent machine', 'bager neprišiel', []],
+  ['no planned machine', 'valec príde v stredu', []],
+  ['no awaited machine', 'čakali sme na žeriav', []],
+  ['no hand tool', 'kopali sme lopatou', []],
+])('extractMachines lists %s', (_name, transcript, expected) => {
+  expect(extractMachines(parseTranscript(transcript))).toEqual(expected);
+});

@@ -1,0 +1,90 @@
+import { describe, expect, test } from 'vitest';
+import { parseWords } from '../../src/formatter/parse-transcript';
+import { parseClockTimes } from '../../src/formatter/words/parse-clock-times';
+import { parseNumbers } from '../../src/formatter/words/parse-numbers';
+import { replaceIdioms } from '../../src/formatter/words/replace-idioms';
+import type { Token } from '../../src/formatter/words/token';
+import { tokenize } from '../../src/formatter/words/tokenize';
+
+function joinTexts(tokens: Token[]): string {
+  return tokens.map(({ text }) => text).join('|');
+}
+
+test.each([
+  ['a decimal comma', '12,5 kubíka, hej', '12,5|kubíka|,|hej'],
+  ['grades and dimensions', 'C25/30 3x2,5', 'C25/30|3x2,5'],
+  ['a unit attached to its number', '250kg', '250|kg'],
+  ['a thousands separator', '1 250 kusov', '1 250|kusov'],
+  ['an ordinal and an abbreviation', 'Ing. Novák 15. marca.', 'Ing.|Novák|15.|marca|.'],
+])('tokenize handles %s', (_name, transcript, expected) => {
+  expect(joinTexts(tokenize(transcript))).toBe(expected);
+});
+
+test.each([
+  ['removes fillers', 'no proste pršalo', 'pršalo'],
+  ['removes swearing with both of its commas', 'bagrista, do frasa, meškal', 'bagrista|meškal'],
+  ['replaces dialect', 'neška zme lem', 'dnes|sme|len'],
+  ['replaces spoken punctuation', 'vata čiarka tmel bodka', 'vata|,|tmel|.'],
+])('replaceIdioms %s', (_name, transcript, expected) => {
+  expect(joinTexts(replaceIdioms(tokenize(transcript)))).toBe(expected);
+});
+
+test.each([
+  ['dvestoštyridsať', '240'],
+  ['tisíc dvesto', '1200'],
+  ['sto dvadsať päť', '125'],
+  ['tri celé päť', '3,5'],
+  ['dva a pol', '2,5'],
+  ['kubík a pol', '1,5|kubík'],
+  ['meter dvadsať', '1,2|meter'],
+  ['tri krát dva a pol', '3x2,5'],
+  ['dve tri', '2|až|3'],
+  ['cé dvadsaťpäť tridsať', 'C25/30'],
+  ['dvadsať tridsať', '20|30'],
+])('parseNumbers reads "%s" as %s', (transcript, expected) => {
+  expect(joinTexts(parseNumbers(tokenize(transcript)))).toBe(expected);
+});
+
+test.each([
+  ['o pol deviatej', 'o|8.30 h'],
+  ['o druhej', 'o|14.00 h'],
+  ['o štvrť na osem', 'o|7.15 h'],
+  ['od šiestej do šiestej', 'od|6.00|do|18.00 h'],
+  ['o 14:15', 'o|14.15 h'],
+  ['do druhej izby', 'do|druhej|izby'],
+])('parseClockTimes reads "%s" as %s', (transcript, expected) => {
+  expect(joinTexts(parseClockTimes(parseNumbers(tokenize(transcript))))).toBe(expected);
+});
+
+describe('tagWords', () => {
+  test('restores the diacritics of lexicon words', () => {
+    expect(joinTexts(parseWords('polozili sme dlazbu'))).toBe('položili|sme|dlažbu');
+  });
+
+  test('joins the words of a term', () => {
+    expect(joinTexts(parseWords('hutnili vibračnou doskou'))).toBe('hutnili|vibračnou doskou');
+  });
+
+  test('reads a capitalised lexicon word inside a sentence as a name', () => {
+    expect(parseWords('prišiel Murár').at(-1)?.role).toBe('name');
+  });
+
+  test.each([
+    ['ubili sme to žabou', 'vibračné ubíjadlo'],
+    ['v šachte sme našli žabu', 'žaba'],
+    ['vodu ťahala pumpa', 'kalové čerpadlo'],
+    ['bol tu mix aj pumpa', 'čerpadlo na betón'],
+    ['zabudol to na pumpe', 'čerpacia stanica'],
+  ])('resolves the homonym in "%s" to %s', (transcript, expected) => {
+    expect(parseWords(transcript).at(-1)?.noun?.standard.forms['nom.sg']).toBe(expected);
+  });
+});
+
+test.each([
+  ['takže pršalo', 'pršalo'],
+  ['pršalo tak stáli', 'pršalo|preto|stáli'],
+  ['minuli tak zhruba 4', 'minuli|približne|4'],
+  ['okolo komína', 'okolo|komína'],
+])('resolveFunctionWords reads "%s" as %s', (transcript, expected) => {
+  expect(joinTexts(parseWords(transcript))).toBe(expected);
+});
