@@ -8,9 +8,13 @@ interface WebSocketClient extends Socket {
   addEventListener(type: 'message', listener: (event: { data: unknown }) => void): void;
 }
 
+export type ResponseFetcher = (url: string, request: RequestInit & { signal: AbortSignal }) => Promise<Response>;
+
 export interface NetworkEnvironment {
   /** When `false`, requests and sockets fail without opening a connection. */
   hasServer: boolean;
+  /** Replaces `fetch`, whatever `hasServer` is. */
+  fetchResponse?: ResponseFetcher;
   createWebSocket: (url: string) => WebSocketClient;
 }
 
@@ -30,14 +34,17 @@ export class FakeNetwork implements Network {
     url: string,
     request: RequestInit & { signal: AbortSignal },
   ): Promise<{ status: number; contentType: string; bytes: Uint8Array<ArrayBuffer> }> {
-    if (!this.environment.hasServer) throw new TypeError(`request to ${url} failed: hasServer is false`);
+    const { hasServer, fetchResponse = hasServer ? fetch : undefined } = this.environment;
+    if (!fetchResponse) throw new TypeError(`request to ${url} failed: hasServer is false`);
 
     const connection = new AbortController();
     const unsubscribe = this.subscribeToConnectivity((isConnected) => {
       if (!isConnected) connection.abort(new TypeError(`request to ${url} failed: isAirplaneMode is true`));
     });
     try {
-      const response = await fetch(url, { ...request, signal: AbortSignal.any([request.signal, connection.signal]) });
+      const signal = AbortSignal.any([request.signal, connection.signal]);
+      signal.throwIfAborted();
+      const response = await fetchResponse(url, { ...request, signal });
       const bytes = new Uint8Array(await response.arrayBuffer());
       return { status: response.status, contentType: response.headers.get('content-type') ?? '', bytes };
     } finally {
