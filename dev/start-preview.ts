@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -45,18 +45,19 @@ export async function startPreview(options: PreviewOptions): Promise<Preview> {
   return { url: getOrigin(server.resolvedUrls), close: () => server.close() };
 }
 
-/** Builds the preview into a temporary directory and serves it. Its pages load faster and ignore later edits. */
-export async function startBundledPreview(options: PreviewOptions): Promise<Preview> {
-  const outputDirectory = await mkdtemp(join(tmpdir(), 'logbook-preview-'));
-  const config = { configFile, build: { outDir: outputDirectory, emptyOutDir: true } };
-  await build(config);
-  const server = await preview({ ...config, preview: createServerOptions(options) });
+/** Builds the preview into a new temporary directory, which the caller deletes. */
+export async function buildPreviewBundle(): Promise<string> {
+  const bundleDirectory = await mkdtemp(join(tmpdir(), 'logbook-preview-'));
+  await build({ configFile, build: { outDir: bundleDirectory, emptyOutDir: true } });
+  return bundleDirectory;
+}
 
-  return {
-    url: getOrigin(server.resolvedUrls),
-    async close() {
-      await server.close();
-      await rm(outputDirectory, { recursive: true });
-    },
-  };
+/** Serves a bundle from `buildPreviewBundle`. Its pages load faster and ignore later edits. */
+export async function servePreviewBundle(bundleDirectory: string, options: PreviewOptions): Promise<Preview> {
+  const server = await preview({
+    configFile,
+    build: { outDir: bundleDirectory },
+    preview: createServerOptions(options),
+  });
+  return { url: getOrigin(server.resolvedUrls), close: () => server.close() };
 }
