@@ -21,6 +21,8 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver.js',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    // Vitest runs the tests that need no renderer.
+    testPathIgnorePatterns: ['<rootDir>/test/logic/'],
     transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform } }] },
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
