@@ -18,14 +18,24 @@ export default defineConfig({
           globalSetup: DATABASE_SETUP,
         },
       },
-      { extends: true, test: { name: 'sync', include: ['test/sync/**/*.test.ts'], globalSetup: DATABASE_SETUP } },
+      { extends: true, test: { name: 'mobile', include: ['apps/mobile/test/logic/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'sync',
+          include: ['test/sync/**/*.test.ts'],
+          globalSetup: DATABASE_SETUP,
+          expect: { poll: { timeout: 15_000, interval: 20 } },
+        },
+      },
       {
         extends: true,
         test: {
           name: 'acceptance',
           include: ['test/acceptance/**/*.test.ts'],
-          globalSetup: DATABASE_SETUP,
+          globalSetup: 'test/acceptance/support/global-setup.ts',
           testTimeout: 120_000,
+          expect: { poll: { timeout: 20_000 } },
         },
       },
     ],

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import { connectDatabase, isUnknownDatabaseError } from '../src/database/connection';
@@ -47,4 +48,11 @@ export async function prepareDatabase(databaseUrl: string, poolSize: number): Pr
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return administerDatabase(databaseUrl, (name) => sql`drop database if exists ${name} with (force)`);
+}
+
+/** Returns the URL of a database that does not exist yet, on the server of `DATABASE_URL`. */
+export function createTemporaryDatabaseUrl(): string {
+  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  url.pathname = `/logbook_test_${randomBytes(6).toString('hex')}`;
+  return url.href;
 }

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
   compareText,
   formatDay,
+  formatDayRange,
   formatDistance,
   formatDuration,
   formatInviteCode,
@@ -66,4 +67,13 @@ test('sorts in Slovak alphabetical order, with numbers by value', () => {
   const names = ['Chata', 'Dom 10', 'Čadca', 'Hala', 'Dom 2', 'Cífer'];
 
   expect(names.sort(compareText)).toEqual(['Cífer', 'Čadca', 'Dom 2', 'Dom 10', 'Hala', 'Chata']);
+});
+
+test.for([
+  { from: '2027-02-08', expected: '8. februára 2027' },
+  { from: '2027-02-04', expected: '4. – 8. februára 2027' },
+  { from: '2027-01-30', expected: '30. januára – 8. februára 2027' },
+  { from: '2026-02-01', expected: '1. februára 2026 – 8. februára 2027' },
+])('formats the period $expected', ({ from, expected }) => {
+  expect(formatDayRange({ from, to: '2027-02-08' }, 'sk')).toBe(expected);
 });

@@ -14,7 +14,7 @@ export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
-  const isInitialDownload = useSyncState((state) => state.isDownloadingHistory && !state.hasCompletedInitialSync);
+  const isInitialDownload = useSyncState((state) => !state.hasCompletedInitialSync);
   const failedCount = useUnsentEntries().data?.filter(hasEntryFailed).length ?? 0;
   const openSync = (): void => navigation.navigate('Sync');
 

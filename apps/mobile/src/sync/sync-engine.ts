@@ -14,7 +14,6 @@ import type { SyncContext } from './sync-context';
 export interface SyncState {
   /** The outcome of the last pass. `revoked` means that the member was deactivated. */
   status: 'connecting' | 'online' | 'offline' | 'error' | 'revoked';
-  isDownloadingHistory: boolean;
   /** Whether a complete pull has ever finished on this phone. */
   hasCompletedInitialSync: boolean;
   /** The last complete pull since the app started. */
@@ -38,7 +37,6 @@ export async function createSyncEngine(
   const initialSyncCompletedAt = await findLocalValue(store.database, 'initialSyncCompletedAt');
   const state = createStore<SyncState>(() => ({
     status: 'connecting',
-    isDownloadingHistory: false,
     hasCompletedInitialSync: initialSyncCompletedAt !== undefined,
     lastSyncedAt: null,
   }));
@@ -57,7 +55,7 @@ export async function createSyncEngine(
   async function pushAndPull(context: SyncContext): Promise<void> {
     const pushError = await pushOutbox(context);
     const { hasMore } = await pullPages(context);
-    state.setState({ status: 'online', isDownloadingHistory: hasMore });
+    state.setState({ status: 'online' });
     if (hasMore) return pushAndPull(context);
 
     await completePull();

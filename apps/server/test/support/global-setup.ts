@@ -1,6 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { dropDatabase, prepareDatabase } from '../../dev/database-administration';
-import { createTemporaryDatabaseUrl } from './create-temporary-database-url';
+import { createTemporaryDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/database-administration';
 import type {} from './provided-context';
 
 export default async function setUpDatabase(project: TestProject): Promise<() => Promise<void>> {

@@ -23,3 +23,8 @@ export interface Project extends ProjectFields {
 export function formatSiteAddress(site: Pick<Project, 'address' | 'lat' | 'lng'>): string {
   return site.address || `${site.lat.toFixed(5)}, ${site.lng.toFixed(5)}`;
 }
+
+/** Like `formatSiteAddress`, without the postal code, for a single line of a list. */
+export function formatShortSiteAddress(site: Pick<Project, 'address' | 'lat' | 'lng'>): string {
+  return formatSiteAddress(site).replace(/, \d{3} ?\d{2} /, ', ');
+}

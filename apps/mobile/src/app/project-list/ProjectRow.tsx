@@ -1,4 +1,4 @@
-import { formatDay, formatSiteAddress, type Project } from '@logbook/domain';
+import { formatDay, formatShortSiteAddress, type Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -48,7 +48,7 @@ function ProjectActivity({ project, onSiteCount }: ProjectRowProps): ReactElemen
 
 export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElement {
   const navigation = useNavigation();
-  const address = formatSiteAddress(project);
+  const address = formatShortSiteAddress(project);
 
   return (
     <Touchable

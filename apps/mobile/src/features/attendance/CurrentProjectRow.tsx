@@ -1,4 +1,4 @@
-import { formatSiteAddress, type Project } from '@logbook/domain';
+import { formatShortSiteAddress, type Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
@@ -53,7 +53,7 @@ export function CurrentProjectRow({
         </Text>
         {!isLargeText && (
           <Text variant="detail" color="onPanelSecondary" numberOfLines={1}>
-            {formatSiteAddress(project)}
+            {formatShortSiteAddress(project)}
           </Text>
         )}
       </Touchable>

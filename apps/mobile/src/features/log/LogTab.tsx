@@ -11,7 +11,7 @@ import { Column, Row } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
 import { DayEntryList } from './day/DayEntryList';
 import { WeekStrip } from './day/WeekStrip';
-import { useDayEntries } from './log-queries';
+import { useDayLog } from './log-queries';
 import { RecordButton } from './recording/RecordButton';
 
 export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): ReactElement {
@@ -19,7 +19,7 @@ export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): 
   const today = useToday();
   const day = route.params?.day ?? today;
   const target = { projectId: project.id, day };
-  const entriesQuery = useDayEntries(project.id, day);
+  const dayLogQuery = useDayLog(project.id, day);
   // Today is stored as no selection, so that a screen left open overnight does not backdate the next entry.
   const selectDay = (selectedDay: Day): void =>
     navigation.setParams({ day: selectedDay === today ? undefined : selectedDay });
@@ -29,8 +29,8 @@ export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): 
       <WeekStrip projectId={project.id} selectedDay={day} onSelect={selectDay} />
       <Separator />
       <Column isFlexible fill="surface">
-        <QueryView query={entriesQuery}>
-          {(entries) => <DayEntryList {...target} entries={entries} onSelectDay={selectDay} />}
+        <QueryView query={dayLogQuery}>
+          {(dayLog) => <DayEntryList {...target} {...dayLog} onSelectDay={selectDay} />}
         </QueryView>
       </Column>
       {project.status === 'active' && (

@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import { useLocalQuery } from '../../data/use-local-query';
 import { listRecords, type Local, selectRecords } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
+import { listDrafts } from './drafts/draft-table';
+import type { LogDraft } from './drafts/log-draft';
 
 interface DayEntryCount {
   day: Day;
@@ -27,13 +29,31 @@ export function useDayEntryCounts(projectId: string, days: DayRange): UseQueryRe
   });
 }
 
-/** Returns the entries of one day, oldest first. */
-export function useDayEntries(projectId: string, day: Day): UseQueryResult<Local<LogEntry>[]> {
+export interface DayLog {
+  /** Oldest first. */
+  entries: Local<LogEntry>[];
+  drafts: LogDraft[];
+}
+
+async function getDayLog(database: Database, projectId: string, day: Day): Promise<DayLog> {
+  const drafts = await listDrafts(database);
+  return {
+    entries: await listRecords(database, 'logEntry', {
+      scopeId: getProjectScopeId(projectId),
+      days: { from: day, to: day },
+    }),
+    drafts: drafts.filter(
+      (draft) => draft.projectId === projectId && draft.day === day && draft.status !== 'recording',
+    ),
+  };
+}
+
+/** One query reads both lists, so that a confirmed draft turns into its entry in a single render. */
+export function useDayLog(projectId: string, day: Day): UseQueryResult<DayLog> {
   return useLocalQuery({
-    key: ['dayEntries', projectId, day],
-    topics: ['logEntry'],
-    read: (database) =>
-      listRecords(database, 'logEntry', { scopeId: getProjectScopeId(projectId), days: { from: day, to: day } }),
+    key: ['dayLog', projectId, day],
+    topics: ['logEntry', 'logDraft'],
+    read: (database) => getDayLog(database, projectId, day),
     keepsPreviousResult: true,
   });
 }

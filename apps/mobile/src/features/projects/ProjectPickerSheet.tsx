@@ -1,4 +1,4 @@
-import { formatSiteAddress, type Project } from '@logbook/domain';
+import { formatShortSiteAddress, type Project } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../ui/sheets/OptionSheet';
@@ -16,7 +16,7 @@ export function ProjectPickerSheet({ projects, ...sheetProps }: ProjectPickerShe
   const options = projects.map((project) => ({
     value: project.id,
     title: project.name,
-    subtitle: formatSiteAddress(project),
+    subtitle: formatShortSiteAddress(project),
     leading: <ProjectThumbnail projectId={project.id} size={44} />,
   }));
   return <OptionSheet title={t('projects.choose')} options={options} {...sheetProps} />;

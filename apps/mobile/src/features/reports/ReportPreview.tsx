@@ -13,8 +13,7 @@ export function ReportPreview({ title, lines }: { title: string; lines: string[]
     <Row accessible aria-live="polite" gap="md" paddingY="gutter">
       <Svg width={64} height={86} viewBox="0 0 64 86">
         <Rect
-          x={0.5}
-          y={0.5}
+          transform="translate(0.5 0.5)"
           width={63}
           height={85}
           rx={4}

@@ -17,7 +17,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-export function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElement {
+function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <StateView

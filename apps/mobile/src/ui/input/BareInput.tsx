@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, use } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { ColorSchemeContext, useColors } from '../theme/theme-context';
 import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
 
@@ -21,8 +21,9 @@ export function BareInput({ variant = 'body', style, ...inputProps }: BareInputP
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       style={[
+        styles.reset,
         font,
-        { color: colors.text, padding: 0, minHeight: lineHeight, minWidth: 0 },
+        { color: colors.text, minHeight: lineHeight },
         inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}
@@ -30,3 +31,7 @@ export function BareInput({ variant = 'body', style, ...inputProps }: BareInputP
     />
   );
 }
+
+const styles = StyleSheet.create({
+  reset: { padding: 0, minWidth: 0 },
+});

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md + 1,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
 });

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
@@ -19,7 +19,7 @@ interface ActionBarProps {
 /** The screen's main actions, docked in the thumb zone. */
 export function ActionBar({ children, fill = 'background' }: ActionBarProps): ReactElement {
   const bottomPadding = useBottomPadding();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (
     <Column fill={fill}>

@@ -17,7 +17,7 @@ const DISMISS_DISTANCE = 80;
 
 function animateProgress(progress: Animated.Value, toValue: 0 | 1, onEnd?: () => void): void {
   const duration = toValue === 1 ? OPEN_DURATION_MS : CLOSE_DURATION_MS;
-  Animated.timing(progress, { toValue, duration, easing: Easing.out(Easing.cubic), useNativeDriver: true }).start(
+  Animated.timing(progress, { toValue, duration, easing: Easing.out(Easing.poly(3)), useNativeDriver: true }).start(
     onEnd,
   );
 }

@@ -1,4 +1,4 @@
-import { capitalizeText, type DayRange, formatDay, formatTime, getLocalDay, type Instant } from '@logbook/domain';
+import { capitalizeText, formatDay, formatTime, getLocalDay, type Instant } from '@logbook/domain';
 
 export const NO_VALUE = '–';
 
@@ -15,18 +15,6 @@ export function formatItemName(name: string): string {
 /** Formats `instant` as `8. 1. 2027 o 16:05`. */
 export function formatDateTime(instant: Instant): string {
   return `${formatDay(getLocalDay(instant), 'numeric', 'sk')} o ${formatTime(instant)}`;
-}
-
-/** Formats a range without repeating its month or year, such as `4. – 8. januára 2027`. */
-export function formatPeriod({ from, to }: DayRange): string {
-  const end = formatDay(to, 'dayMonthYear', 'sk');
-  if (from === to) return end;
-
-  const [fromYear, fromMonth, fromDayOfMonth] = from.split('-');
-  const [toYear, toMonth] = to.split('-');
-  if (fromYear !== toYear) return `${formatDay(from, 'dayMonthYear', 'sk')} – ${end}`;
-  if (fromMonth !== toMonth) return `${formatDay(from, 'dayMonth', 'sk')} – ${end}`;
-  return `${Number(fromDayOfMonth)}. – ${end}`;
 }
 
 /** The numbers whose Slovak name starts with s or š, which take the preposition `zo` instead of `z`. */

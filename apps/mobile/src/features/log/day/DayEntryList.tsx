@@ -7,17 +7,16 @@ import type { Local } from '../../../database/record-queries';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
-import { useDrafts } from '../drafts/draft-queries';
 import type { LogDraft } from '../drafts/log-draft';
+import type { DayLog } from '../log-queries';
 import { DayHeader } from './DayHeader';
 import { DaySummary } from './DaySummary';
 import { DraftItem } from './DraftItem';
 import { LogEntryItem } from './LogEntryItem';
 
-interface DayEntryListProps {
+interface DayEntryListProps extends DayLog {
   projectId: string;
   day: Day;
-  entries: Local<LogEntry>[];
   onSelectDay: (day: Day) => void;
 }
 
@@ -26,13 +25,10 @@ function renderItem({ item }: { item: Local<LogEntry> | LogDraft }): ReactElemen
 }
 
 /** The day's summary, then its entries and the member's drafts, newest first. */
-export function DayEntryList({ projectId, day, entries, onSelectDay }: DayEntryListProps): ReactElement {
+export function DayEntryList({ projectId, day, entries, drafts, onSelectDay }: DayEntryListProps): ReactElement {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
-  const drafts = useDrafts().data?.filter((draft) => draft.projectId === projectId && draft.day === day) ?? [];
-  // A confirmed draft shares its id with its entry, and the two queries refresh one after the other.
-  const itemsById = new Map([...drafts, ...entries].map((item) => [item.id, item]));
-  const items = [...itemsById.values()].sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
+  const items = [...drafts, ...entries].sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt));
 
   const header = (
     <>

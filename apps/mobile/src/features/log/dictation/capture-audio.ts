@@ -17,7 +17,7 @@ function savePendingSegment(capture: Capture, { sampleRateHz }: AudioRecording, 
 /** Records audio for later transcription, in files short enough for the recogniser, until the dictation stops. */
 export async function captureAudio(capture: Capture): Promise<void> {
   let level = 0;
-  let levelUpdatedAtMs = 0;
+  let levelUpdatedAtMs: number;
   const firstAudioPath = capture.createAudioPath();
   const recording = await capture.services.audioRecorder.startRecording({
     audioPath: firstAudioPath,

@@ -1,4 +1,4 @@
-import { ENDPOINTS, formatSiteAddress, isRecordedOffSite } from '@logbook/domain';
+import { ENDPOINTS, formatShortSiteAddress, isRecordedOffSite } from '@logbook/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
@@ -17,5 +17,5 @@ export function useDraftAddress({ projectId, fix }: LogDraft): string {
   });
 
   if (offSitePosition) return [geocoding?.town, t('log.recordedOffSite')].filter(Boolean).join(', ');
-  return project ? formatSiteAddress(project) : '';
+  return project ? formatShortSiteAddress(project) : '';
 }

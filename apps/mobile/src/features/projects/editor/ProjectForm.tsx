@@ -55,7 +55,7 @@ export function ProjectForm<Result>({
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('client')}
         />
-        <ControlRow weights={[4, 3]}>
+        <ControlRow weights={[7, 5]}>
           <FormTextField
             control={form.control}
             name="client"

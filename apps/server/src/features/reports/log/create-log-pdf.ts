@@ -1,4 +1,11 @@
-import { capitalizeText, formatDay, formatSiteAddress, type LogReportQuery, type Member } from '@logbook/domain';
+import {
+  capitalizeText,
+  formatDay,
+  formatDayRange,
+  formatSiteAddress,
+  type LogReportQuery,
+  type Member,
+} from '@logbook/domain';
 import { readSnapshot } from '../../../database/connection';
 import type { FileDownload } from '../../../http/send-download';
 import type { Services } from '../../../services';
@@ -8,7 +15,7 @@ import { drawSignatureLines } from '../pdf/signature-lines';
 import { drawStatBox } from '../pdf/stat-box';
 import { drawTables } from '../pdf/table';
 import { readLogo } from '../read-logo';
-import { formatPeriod, NO_VALUE } from '../report-texts';
+import { NO_VALUE } from '../report-texts';
 import { createCrewTables } from './crew-tables';
 import { listDayStats } from './day-stats';
 import { createEntryTable } from './entry-table';
@@ -41,7 +48,7 @@ export async function createLogPdf(
     companyName: company.name,
     logo: await readLogo(services, company.logoUrl),
     title: 'Stavebný denník',
-    period: formatPeriod(query),
+    period: formatDayRange(query, 'sk'),
     facts: [
       { label: 'Zákazka', value: project.name },
       { label: 'Miesto stavby', value: formatSiteAddress(project) },

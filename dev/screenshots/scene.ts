@@ -1,0 +1,8 @@
+import type { Phone } from '../browser/open-phone';
+import type { Demo } from '../browser/start-demo';
+
+/** Saves `<screen>--<state>--<theme>.png` for both themes. */
+export type CaptureScreen = (phone: Phone, name: `${string}--${string}`) => Promise<void>;
+
+/** Drives phones of a freshly seeded demo through related states. */
+export type Scene = (demo: Demo, captureScreen: CaptureScreen) => Promise<void>;

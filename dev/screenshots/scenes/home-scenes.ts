@@ -1,0 +1,42 @@
+import { checkIn } from '../../browser/attendance-steps';
+import { getControl, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+export const homeScenes: Record<string, Scene> = {
+  async 'home-worker'(demo, captureScreen) {
+    await demo.setTime('2027-01-08T05:58:00Z');
+    const phone = await demo.openPhone('worker', { settings: { locationPermission: 'denied' } });
+    await getControl(phone, 'Zapísať príchod').waitFor();
+    await captureScreen(phone, 'home--worker');
+    await checkIn(phone);
+    await captureScreen(phone, 'home--permission-denied');
+    await pressButton(phone, 'Teraz nie');
+    await phone.updateSettings({ locationPermission: 'granted', position: 'services_off' });
+    await pressButton(phone, 'Zapísať príchod');
+    await captureScreen(phone, 'home--no-fix');
+    await phone.updateSettings({ position: 'on_site' });
+    await pressButton(phone, 'Skúsiť znova');
+    await getControl(phone, 'Zapísať odchod').waitFor();
+    await demo.setTime('2027-01-08T11:24:00Z');
+    await phone.getByRole('timer', { name: /^5/ }).waitFor();
+    await captureScreen(phone, 'home--during-shift');
+  },
+
+  async 'home-off-site'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker', { settings: { position: 'far' } });
+    await checkIn(phone);
+    await waitForText(phone, 'Vzdialenosť');
+    await captureScreen(phone, 'home--off-site');
+  },
+
+  async 'home-manager'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await waitForText(phone, 'Milan');
+    await captureScreen(phone, 'home--manager');
+    await checkIn(phone);
+    await waitForText(phone, 'Moja zmena');
+    await demo.setTime('2027-01-08T15:25:00Z');
+    await getControl(phone, /Moja zmena, 3/).waitFor();
+    await captureScreen(phone, 'home--manager-during-shift');
+  },
+};

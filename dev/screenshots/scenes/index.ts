@@ -1,0 +1,14 @@
+import type { Scene } from '../scene';
+import { homeScenes } from './home-scenes';
+import { logScenes } from './log-scenes';
+import { onboardingScenes } from './onboarding-scenes';
+import { projectScenes } from './project-scenes';
+import { syncScenes } from './sync-scenes';
+
+export const SCENES: Record<string, Scene> = {
+  ...onboardingScenes,
+  ...homeScenes,
+  ...projectScenes,
+  ...logScenes,
+  ...syncScenes,
+};

@@ -1,0 +1,71 @@
+import {
+  dictateSentence,
+  fillField,
+  getControl,
+  holdRecordButton,
+  openProject,
+  pressButton,
+  waitForText,
+} from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+const SENTENCE =
+  'ráno sme liali betón do venca, tri a pol kubíka, bager tu bol do obeda a doviezli nám osem paliet tehál';
+
+export const logScenes: Record<string, Scene> = {
+  async 'log-dictation'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager', { settings: { sentence: SENTENCE } });
+    await openProject(phone);
+    await waitForText(phone, 'Peter Hudák');
+    await captureScreen(phone, 'log-day--filled');
+    await holdRecordButton(phone);
+    await waitForText(phone, 'paliet');
+    await captureScreen(phone, 'recording--held');
+    await phone.mouse.move(195, 600, { steps: 5 });
+    await phone.mouse.up();
+    await captureScreen(phone, 'recording--locked');
+
+    // The formatter answers only after the processing state is captured.
+    await phone.route('**/formatter', async (route) => {
+      await waitForText(phone, 'Spracúvame záznam');
+      await captureScreen(phone, 'log-draft--processing');
+      await route.continue();
+    });
+    await pressButton(phone, 'Ukončiť a spracovať');
+    await waitForText(phone, 'Zostane');
+    await captureScreen(phone, 'log-draft--filled');
+    await pressButton(phone, 'Počasie');
+    await getControl(phone, 'Polooblačno', 'radio').click();
+    await captureScreen(phone, 'log-draft--weather');
+    await pressButton(phone, 'Zapísať počasie');
+    await pressButton(phone, 'Stroje');
+    await captureScreen(phone, 'log-draft--machines');
+    await pressButton(phone, 'Hotovo');
+    await pressButton(phone, /^Pridať$/);
+    await captureScreen(phone, 'log-draft--add-material');
+  },
+
+  async 'log-offline'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager', {
+      settings: { sentence: 'bol tu dozor, pozrel veniec, máme ho na noc prikryť' },
+    });
+    await demo.setFaults({ isFormatterFailing: true, isWeatherFailing: true });
+    await openProject(phone);
+    await dictateSentence(phone);
+    await getControl(phone, 'Prehrať nahrávku').waitFor();
+    await captureScreen(phone, 'log-draft--error');
+    await pressButton(phone, 'Späť');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, /^Písať$/);
+    await fillField(phone, 'Čo sa na stavbe dialo', 'chalani domurovali priečky v byte štyri, minuli dve palety tehál');
+    await captureScreen(phone, 'typed-entry--filled');
+    await pressButton(phone, 'Upraviť text');
+    await waitForText(phone, 'Záznam čaká na signál');
+    await captureScreen(phone, 'log-draft--offline');
+    await pressButton(phone, 'Späť do denníka');
+    await captureScreen(phone, 'log-day--offline');
+    await pressButton(phone, 'Podržte a diktujte');
+    await waitForText(phone, 'Nahrávame zvuk');
+    await captureScreen(phone, 'recording--offline');
+  },
+};

@@ -1,0 +1,53 @@
+import {
+  fillField,
+  getControl,
+  openTab,
+  pressButton,
+  submitProjectForm,
+  submitRegistrationForm,
+  waitForText,
+} from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+export const onboardingScenes: Record<string, Scene> = {
+  async 'onboarding-sign-in'(demo, captureScreen) {
+    const phone = await demo.openPhone(null);
+    await fillField(phone, 'E-mail', 'martin.kovac@example.com');
+    await fillField(phone, 'Heslo', 'nespravne-heslo');
+    await captureScreen(phone, 'sign-in--filled');
+    await pressButton(phone, 'Prihlásiť sa');
+    await waitForText(phone, 'E-mail alebo heslo nesedí');
+    await captureScreen(phone, 'sign-in--error');
+    await pressButton(phone, 'Zabudli ste heslo?');
+    await captureScreen(phone, 'password-reset--filled');
+  },
+
+  async 'onboarding-new-company'(demo, captureScreen) {
+    const phone = await demo.openPhone(null);
+    await pressButton(phone, 'Vytvoriť účet');
+    await pressButton(phone, 'Poslať kód');
+    await captureScreen(phone, 'registration--error');
+    await submitRegistrationForm(phone);
+    await fillField(phone, 'Overovací kód', '4827');
+    await captureScreen(phone, 'verification-code--filled');
+    await fillField(phone, 'Overovací kód', await demo.fetchLatestCode());
+    await fillField(phone, 'Názov firmy', 'Stavby Kováč s.r.o.');
+    await pressButton(phone, 'Vybrať');
+    await getControl(phone, 'Zmeniť').waitFor();
+    await captureScreen(phone, 'company-setup--filled');
+    await pressButton(phone, 'Založiť firmu');
+    await waitForText(phone, 'Prvé kroky');
+    await captureScreen(phone, 'home--empty');
+    await pressButton(phone, 'Pozvite partiu');
+    await captureScreen(phone, 'home--invite');
+    await pressButton(phone, 'Poslať pozvánku');
+    await openTab(phone, 'Zákazky');
+    await captureScreen(phone, 'project-list--empty');
+    await pressButton(phone, 'Vytvoriť prvú zákazku');
+    await submitProjectForm(phone, 'Rodinný dom Cífer');
+    await captureScreen(phone, 'log-day--empty');
+    await pressButton(phone, 'Späť');
+    await openTab(phone, 'Domov');
+    await captureScreen(phone, 'home--sole-trader');
+  },
+};
