@@ -25,6 +25,11 @@ test.each([
     'uložili sme 12 sietí o desiatej prišiel statik',
     ['Uložili sme 12 sietí.', 'O 10.00 h prišiel statik.'],
   ],
+  [
+    'before a subject after a long list',
+    'minuli sme na to tehly a malty 12 vriec miešačka sa o druhej pokazila',
+    ['Spotrebovali sme na to tehly a malty 12 vriec.', 'Miešačka sa o 14.00 h pokazila.'],
+  ],
   ['after a verbless heading', 'fasáda ráno sme lepili polystyrén', ['Fasáda.', 'Ráno sme lepili polystyrén.']],
   ['no coordinated locations', 'v kúpeľni a na chodbe sme liali poter', ['V kúpeľni a na chodbe sme liali poter.']],
 ])('splitSegments splits %s', (_name, transcript, expected) => {

@@ -21,6 +21,11 @@ describe('extractMaterials', () => {
     ['an unknown noun with a unit', 'minuli sme 3 vedrá hydrostopu', ['Hydrostop|3|vedro|used']],
     ['an unknown noun with a later quantity', 'natreli sme to akvaizolom išli dve vedrá', ['Akvaizol|2|vedro|used']],
     ['a material that only the verb names', 'betónovali sme pätky, 6 kubíkov', ['Betón|6|m³|used']],
+    [
+      'a delivery and a use that share an object',
+      'ráno sme doviezli a rozhrnuli 5 ton štrku',
+      ['Štrk|5|t|in', 'Štrk|5|t|used'],
+    ],
     ['truckloads', 'doviezli dve tatry štrku', ['Štrk|2|fúra|in']],
     ['no quantity that is out of range', 'minuli sme nula vriec cementu', ['Cement|null|null|used']],
   ])('lists %s', (_name, transcript, expected) => {

@@ -41,6 +41,7 @@ test.each([
 test.each([
   'Uložilo sa 14,5 m³ betónu C25/30, ktorý sa zhutnil ponorným vibrátorom.',
   'Stavebný dozor Ing. Novák prevzal výstuž stropu nad 1. NP (bez pripomienok) a povolil betonáž.',
+  'Stena má v strede odchýlku 2 cm a je potrebné ju prerobiť.',
   'Teplota o 7.00 h: -2 °C, o 13.00 h: +4 °C.',
   'Muroval sa štít z tvárnic Ytong hrúbky 30 cm. Okolo 14.00 h došlo k poruche miešačky.',
 ])('leaves the formal text "%s" unchanged', (text) => {

@@ -1,8 +1,10 @@
 import type { Term, Verb } from '../dictionary/reading';
-import { getAgreeingForm, isPastForm } from '../morphology/conjugate-verb';
+import { getAgreeingForm, isPastForm, type VerbForm } from '../morphology/conjugate-verb';
 import { type Agreement, createSlot, getCountedSlot, isPluralSlot } from '../morphology/grammar';
 import { isArgument, type NounPhrase, removeQuantity, selectCase } from '../phrases/noun-phrase';
 import { isDigits, isPersonCount } from '../words/token';
+
+const QUANTITY_VERB_FORMS: VerbForm[] = ['past.neuter', 'past.plural', 'present.3sg', 'present.3pl'];
 
 /** Returns whether the head of `phrase` is plural as `term`, which can differ from the spoken word: "ipa", "pásy". */
 export function isPluralTerm(phrase: NounPhrase, term: Term): boolean {
@@ -26,7 +28,7 @@ export function canBeSubject(phrase: NounPhrase, verb: Verb): boolean {
   if (!isArgument(phrase, 'nom')) return false;
   if (!phrase.head && !phrase.count) return phrase.details[0]?.role === 'name' && verb.form !== 'past.neuter';
   // Speakers use either number with a quantity, or agree with its material: "prišiel betón, 7 kubíkov".
-  if (isDigits(phrase.count) && phrase.count?.value !== 1 && /neuter|plural|present.3/.test(verb.form)) return true;
+  if (isDigits(phrase.count) && phrase.count?.value !== 1 && QUANTITY_VERB_FORMS.includes(verb.form)) return true;
   if (phrase.count && phrase.slots[0]?.startsWith('nom') && canBeSubject(removeQuantity(phrase), verb)) return true;
   return getAgreeingForm(getAgreement(selectCase(phrase, 'nom'), 'spoken'), isPastForm(verb.form)) === verb.form;
 }

@@ -6,6 +6,7 @@ import {
   isArgument,
   isBareQuantity,
   isClitic,
+  isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isPrepositional,
@@ -32,7 +33,8 @@ function calculateStartCost([first, second]: Constituent[], previous: Constituen
     isTimeExpression(first) && hasKey(first.preposition, 'o', 'okolo', 'po', 'pred', 'na', 'v', 'vo', 'cez');
   const isStorage = hasOption(first, 'action') && first.cases.includes('loc');
   if ((isFrontedTime || isStorage) && !previous?.verb && !isClitic(previous)) return -0.6;
-  return isArgument(first, 'nom', 'acc') ? 0.1 : 0.4;
+  if (!isArgument(first, 'nom', 'acc')) return previous?.verb && first.preposition ? 1.2 : 0.4;
+  return isMaterialPhrase(first) && (first.count?.value ?? 1) !== 1 ? 1.5 : 0.1;
 }
 
 function calculateEndCost(tail: Constituent[]): number {

@@ -2,34 +2,37 @@ import { type Constituent, hasKey, hasRole, isClitic, isPrepositional } from '..
 import { UNGRAMMATICAL_COST } from './calculate-boundary-cost';
 import { isConjunction } from './clause';
 
-/** Clitics stand second in their clause, so each further constituent before them has a cost. */
-function calculateCliticCost(parts: Constituent[], verbIndex: number): number {
-  const cliticIndex = parts.findIndex((part) => isClitic(part) || (part.role === 'adverb' && part.key === 'tu'));
+const INNER_CONJUNCTION_COST = 4;
+const INCOMPLETE_CLAUSE_COST = 1.5;
+
+/** Returns the cost of the constituents before a clause's first clitic, which Slovak puts in second position. */
+export function calculateOpeningCost(opening: Constituent[]): number {
+  const cliticIndex = opening.findIndex((part) => isClitic(part) || (part.role === 'adverb' && part.key === 'tu'));
   if (cliticIndex < 0) return 0;
-  const strayClitics = parts.filter(
-    (part, index) => isClitic(part) && index > verbIndex + 1 && !isClitic(parts[index - 1]) && !parts[index - 1]?.verb,
-  );
-  const hosts = parts
+
+  const hosts = opening
     .slice(0, cliticIndex)
     .filter((part) => !hasRole(part, 'coordinator', 'adversative', 'particle', 'preposition'));
   const extraHostCosts = hosts.slice(1).map((host, index): number => {
     if (host.verb) return hasRole(hosts[index], 'subordinator', 'comma') ? 0.5 : 4;
     return isPrepositional(host) || hasRole(hosts[index], 'timeAdverb') ? 0.8 : 1.5;
   });
-  return extraHostCosts.reduce((sum, cost) => sum + cost, strayClitics.length * UNGRAMMATICAL_COST);
+  return extraHostCosts.reduce((sum, cost) => sum + cost, 0);
 }
 
-/** Returns how unusual the word order of `parts` is for one clause. */
+/** Returns the cost of the words that belong to another clause, and of a clause that ends too early. */
 export function calculateOrderCost(parts: Constituent[], verbIndex: number): number {
-  const innerConjunctions = parts.filter(
-    (part, index) =>
-      index > 0 &&
-      hasRole(part, 'subordinator', 'adversative') &&
-      !isConjunction(parts[index - 1]) &&
-      !hasRole(parts[index - 1], 'preposition', 'particle'),
-  );
+  const misplacedWordCosts = parts.slice(1).map((part, previousIndex): number => {
+    const previous = parts[previousIndex];
+    if (isClitic(part))
+      return previousIndex > verbIndex && !isClitic(previous) && !previous?.verb ? UNGRAMMATICAL_COST : 0;
+    const opensClause = hasRole(part, 'subordinator', 'adversative');
+    return opensClause && !isConjunction(previous) && !hasRole(previous, 'preposition', 'particle')
+      ? INNER_CONJUNCTION_COST
+      : 0;
+  });
   const isIncomplete =
     parts.every((part) => part.verb !== undefined || isClitic(part)) ||
     hasKey(parts.at(-1), 'je', 'su', 'bol', 'bola', 'bolo', 'boli');
-  return calculateCliticCost(parts, verbIndex) + innerConjunctions.length * 4 + (isIncomplete ? 1.5 : 0);
+  return misplacedWordCosts.reduce((sum, cost) => sum + cost, isIncomplete ? INCOMPLETE_CLAUSE_COST : 0);
 }

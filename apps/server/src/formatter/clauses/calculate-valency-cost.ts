@@ -15,7 +15,6 @@ import {
 import { canBeSubject } from './agreement';
 import { canBeAttribute } from './attach-surplus-genitives';
 import { hasWord, isFirstPerson, isInfinitive, isIntransitive } from './clause';
-import { isObjectPronoun } from './find-antecedent';
 
 const SURPLUS_ARGUMENT_COST = 3;
 const MISSING_SUBJECT_COST = 2;
@@ -36,10 +35,13 @@ const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
 /** The classes whose verbs govern no infinitive. */
 const WORK_CLASSES: VerbClass[] = ['install', 'consume', 'treat', 'process', 'remove', 'deliver'];
 
-const DIRECT_PRONOUNS = splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tie ktory ktora ktoru ktore co');
+const DIRECT_PRONOUNS = new Set(
+  splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tu tie ktory ktora ktoru ktore co'),
+);
 
 function isDirectArgument(part: Constituent): boolean {
-  return isArgument(part, 'nom', 'acc') || hasKey(part, ...DIRECT_PRONOUNS) || isObjectPronoun(part);
+  if (isNounPhrase(part)) return isArgument(part, 'nom', 'acc');
+  return part.role !== 'adverb' && DIRECT_PRONOUNS.has(part.key);
 }
 
 /** Returns whether `part` continues a list that has no conjunction: "dozor pán Kováč", "cement 2 tony piesku". */

@@ -1,6 +1,7 @@
 import type { VerbClass } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasKey, isNounPhrase } from '../phrases/noun-phrase';
+import type { Token } from '../words/token';
 import { type Clause, hasWord } from './clause';
 
 /** `earlier` is an event of a previous day, and `state` is a description with "byť". */
@@ -39,18 +40,19 @@ function isPastExpression(part: Constituent): boolean {
   );
 }
 
-/** Returns the action of a clause without a full verb: "bolo dodaných", "máme objednané", "dovoz tehál". */
+/** Returns the class of the action that a participle, a verbal noun or a noun with the `action` option names. */
+function findNamedAction(word: Token | undefined): VerbClass | undefined {
+  return word?.sourceVerbClass ?? (word?.noun?.standard.options.action as VerbClass | undefined);
+}
+
+/** Returns the action of a clause without a full verb: "bolo dodaných", "dovoz tehál", "na sklade". */
 function findNominalAction({ parts, finiteVerb }: Clause): VerbClass | undefined {
   const words = parts.flatMap((part) => {
     if (!isNounPhrase(part)) return [part];
-    const head = part.head && (!finiteVerb || part.head.key.startsWith('sklad')) ? [part.head] : [];
-    return part.preposition
-      ? head.filter(({ key }) => key.startsWith('sklad'))
-      : [...part.qualifiers, ...(part.count ? [] : part.modifiers), ...head];
+    if (part.preposition) return findNamedAction(part.head) === 'remain' ? [part.head] : [];
+    return [...(part.count ? part.qualifiers : part.modifiers), finiteVerb ? undefined : part.head];
   });
-  return words
-    .map((word) => word.sourceVerbClass ?? (word.noun?.standard.options.action as VerbClass | undefined))
-    .find(Boolean);
+  return words.map(findNamedAction).find(Boolean);
 }
 
 function findAction(clause: Clause): VerbClass | undefined {

@@ -14,6 +14,7 @@ import {
 } from '../phrases/noun-phrase';
 import { getAgreement } from './agreement';
 import type { Clause, Segment } from './clause';
+import { isTrailingAmount } from './merge-quantities';
 
 const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
 const PERSON_OBJECT_VERBS = ['odviezť', 'zaviezť', 'ošetriť', 'poslať', 'upozorniť', 'poučiť'];
@@ -55,7 +56,9 @@ export function findSharedObject({ parts }: Segment, verb: Verb, previous: Claus
     ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verb.verbClass) &&
     !OBJECTLESS_VERBS.test(verb.conjugation.infinitive);
   const isComplete = parts.some(
-    (part) => isArgument(part, 'nom', 'acc') || hasRole(part, 'pronoun', 'auxiliary', 'clitic'),
+    (part, index) =>
+      (isArgument(part, 'nom', 'acc') && !isTrailingAmount(part, parts[index - 1])) ||
+      hasRole(part, 'pronoun', 'auxiliary', 'clitic'),
   );
   if (!needsObject || isComplete || previous?.finiteVerb?.verb.form !== verb.form) return undefined;
   return previous.objects[0] ?? previous.antecedent;

@@ -1,7 +1,7 @@
 import type { Verb } from '../dictionary/reading';
 import { type Constituent, hasKey, hasRole, isAgent, isArgument, isClitic } from '../phrases/noun-phrase';
 import { calculateBoundaryCost } from './calculate-boundary-cost';
-import { calculateOrderCost } from './calculate-order-cost';
+import { calculateOpeningCost, calculateOrderCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
 import { isConjunction, isFiniteVerb } from './clause';
 
@@ -15,8 +15,8 @@ interface Boundary {
 /** How many constituents on each side of a verb are scored. The limit keeps the search linear. */
 const MAX_SIDE_LENGTH = 9;
 
-/** The search keeps this many boundaries for each verb, and only those within `BEAM_COST` of the cheapest. */
-const BEAM_WIDTH = 4;
+/** The search extends this many paths at each verb, and only those within `BEAM_COST` of the cheapest. */
+const BEAM_WIDTH = 3;
 const BEAM_COST = 3.5;
 
 const HEADING_COST = 2.4;
@@ -26,6 +26,8 @@ function calculateHeadingCost(parts: Constituent[], length: number): number {
   if (length === 0) return 0;
   // A verb can open the clause after a heading only as the host of a clitic.
   if (parts[length]?.verb && !isClitic(parts[length + 1]) && !hasKey(parts[length + 1], 'tu')) return Infinity;
+
+  if (hasRole(parts[length], 'comma') || isClitic(parts[length])) return Infinity;
 
   const heading = parts.slice(0, length);
   const last = heading.at(-1);
@@ -42,7 +44,7 @@ function listIndexes(first: number, last: number): number[] {
 function keepCheapest(boundaries: Boundary[]): Boundary[] {
   const sorted = boundaries.toSorted((left, right) => left.cost - right.cost);
   const maxCost = (sorted[0]?.cost ?? 0) + BEAM_COST;
-  return sorted.slice(0, BEAM_WIDTH).filter(({ cost }) => cost <= maxCost);
+  return sorted.filter(({ cost }) => cost <= maxCost);
 }
 
 function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Verb): number {
@@ -55,18 +57,21 @@ function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Ver
 /** Returns where each clause of a sentence starts. A beam search minimises the total cost of the clauses. */
 export function listClauseStarts(parts: Constituent[]): number[] {
   const verbs = parts.flatMap((part, index) => (isFiniteVerb(part) ? [{ verb: part.verb, index }] : []));
-  let boundaries: Boundary[] = listIndexes(0, verbs[0]?.index ?? 0).map((index) => ({
+  const firstVerbIndex = verbs[0]?.index ?? 0;
+  let boundaries: Boundary[] = listIndexes(0, firstVerbIndex).map((index) => ({
     index,
-    cost: calculateHeadingCost(parts, index),
+    cost: calculateHeadingCost(parts, index) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
   for (const [position, { verb, index: verbIndex }] of verbs.entries()) {
     const nextVerb = verbs[position + 1];
-    const starts = keepCheapest(boundaries);
+    const starts = keepCheapest(boundaries).slice(0, position === 0 ? MAX_SIDE_LENGTH : BEAM_WIDTH);
     const ends = nextVerb
       ? listIndexes(verbIndex + 1, nextVerb.index).map((index) => ({
           index,
-          cost: calculateBoundaryCost(parts, verbIndex, index),
+          cost:
+            calculateBoundaryCost(parts, verbIndex, index) +
+            calculateOpeningCost(parts.slice(index, nextVerb.index + 2)),
         }))
       : [{ index: parts.length, cost: 0 }];
     boundaries = keepCheapest(ends).flatMap((end) => {

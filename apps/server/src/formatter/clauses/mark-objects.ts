@@ -7,6 +7,7 @@ import {
   type NounPhrase,
   selectCase,
 } from '../phrases/noun-phrase';
+import { isFiniteVerb } from './clause';
 import { isObjectPronoun } from './find-antecedent';
 
 function isListSeparator(part: Constituent | undefined): boolean {
@@ -16,10 +17,15 @@ function isListSeparator(part: Constituent | undefined): boolean {
 /** Narrows the objects in `parts` to the accusative, and removes that case from the phrases that only resemble one. */
 export function markObjects(parts: Constituent[], subject: NounPhrase | undefined): Constituent[] {
   const candidates = new Set(parts.filter((part) => part !== subject && isArgument(part, 'acc')));
+  const verbIndex = parts.findIndex(isFiniteVerb);
+  const subordinatorIndex = parts.findIndex((part, index) => index > verbIndex && hasRole(part, 'subordinator'));
   const hasSeveralObjects = candidates.size > 1 || parts.some((part) => part.key === 'to' || isObjectPronoun(part));
 
   return parts.map((part, index) => {
     if (!isNounPhrase(part) || !candidates.has(part)) return part;
+    // The verb of a later subordinate clause was not recognised, and the phrase is its argument.
+    if (subordinatorIndex >= 0 && index > subordinatorIndex) return { ...part, cases: [] };
+
     const isSurplus =
       hasSeveralObjects && !part.count && !isListSeparator(parts[index - 1]) && !isListSeparator(parts[index + 1]);
     // An indeclinable machine is the instrument ("skladali sme to manitou"), and an unknown word can be an adverb.

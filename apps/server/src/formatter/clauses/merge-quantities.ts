@@ -14,6 +14,8 @@ import {
 import { isDigits } from '../words/token';
 import { isFiniteVerb, type Segment } from './clause';
 
+const MAX_MERGE_DISTANCE = 7;
+
 function canTakeQuantity(phrase: Constituent | undefined, quantity: NounPhrase): phrase is NounPhrase {
   if (!isNounPhrase(phrase) || phrase.count || !isArgument(phrase, 'nom', 'acc', 'gen')) return false;
   if (isMaterialPhrase(phrase)) return isDigits(quantity.count) && isCompatibleUnit(phrase, quantity.unit?.noun?.unit);
@@ -50,8 +52,6 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
   return [...parts.toSpliced(topicIndex, 1), mergeQuantity(selectCase(topic, 'gen'), quantity)];
 }
 
-const MAX_MERGE_DISTANCE = 7;
-
 /** Joins a material and its later quantity in one clause: "betón, 3 kubíky", "lepidla išlo 13 vriec". */
 export function mergeQuantities(segment: Segment): Segment {
   const parts: Constituent[] = [];
@@ -61,4 +61,10 @@ export function mergeQuantities(segment: Segment): Segment {
     parts.push(...((isQuantity ? mergeIntoParts(recentParts, part) : undefined) ?? [...recentParts, part]));
   }
   return { ...segment, parts };
+}
+
+/** Returns whether `part` is the unmerged amount of the material `previous`: "natreli lazúrou dve plechovky". */
+export function isTrailingAmount(part: Constituent, previous: Constituent | undefined): boolean {
+  if (!isMaterialPhrase(previous) || !isNounPhrase(part) || !part.count || part.preposition) return false;
+  return part.head ? hasOption(part, 'piece') && !part.attribute : isBareQuantity(part) && part.unit !== undefined;
 }

@@ -1,6 +1,5 @@
 import { isPluralForm } from '../morphology/conjugate-verb';
-import { hasKey, hasRole, isAgent, isArgument, isNounPhrase, isPerson, type NounPhrase } from '../phrases/noun-phrase';
-import { canBeSubject } from './agreement';
+import { hasKey, hasRole, isArgument, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import {
   type Clause,
   hasWord,
@@ -13,39 +12,10 @@ import {
   type Voice,
 } from './clause';
 import { findAntecedent, findSharedObject, isObjectPronoun } from './find-antecedent';
+import { findSubject } from './find-subject';
 import { markObjects } from './mark-objects';
 
 const MAX_ANTECEDENT_DISTANCE = 2;
-
-function findSubject(segment: Segment, finiteVerb: VerbToken, previous: Clause | undefined): NounPhrase | undefined {
-  const { parts } = segment;
-  const { verb } = finiteVerb;
-  const isPlural = isPluralForm(verb.form);
-  const candidates = parts.filter((part, index): part is NounPhrase => {
-    const isCoordinated =
-      isPlural &&
-      isArgument(part, 'nom') &&
-      (hasKey(parts[index + 1], 'a', 'aj') || (isPerson(part) && isPerson(parts[index + 1])));
-    return isNounPhrase(part) && (isCoordinated || canBeSubject(part, verb));
-  });
-  const hasNoObject = isIntransitive(verb) || hasWord(segment, 'sa');
-  const ownSubject = candidates.find(
-    (phrase) =>
-      hasNoObject ||
-      (isAgent(phrase) && (!isPlural || isPerson(phrase) || parts.indexOf(phrase) < parts.indexOf(finiteVerb))),
-  );
-  if (ownSubject) return ownSubject;
-
-  if (hasWord(segment, 'to', 'co', 'vsetko', 'nic') && /neuter|3sg/.test(verb.form) && !isAgent(previous?.subject))
-    return undefined;
-
-  const isNewSentence = previous?.punctuation?.role === 'terminator';
-  const inherited = isNewSentence && !isAgent(previous.subject) ? undefined : previous?.subject;
-  const startsNewTopic = verb.verbClass === 'deliver' && isPlural && !hasKey(parts[0], 'a');
-  if (inherited && canBeSubject(inherited, verb) && !startsNewTopic && (isAgent(inherited) || hasNoObject || !isPlural))
-    return inherited;
-  return isPlural || previous?.voice === 'firstPerson' ? undefined : candidates[0];
-}
 
 function getVoice(
   segment: Segment,

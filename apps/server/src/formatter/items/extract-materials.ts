@@ -1,6 +1,7 @@
 import { type DetectedMaterial, MAX_ITEM_COUNT } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { hasKey } from '../phrases/noun-phrase';
 import { findImpliedMaterial } from './find-implied-material';
 import { findMention } from './find-mention';
 import { formatMaterialName } from './format-material-name';
@@ -29,6 +30,15 @@ function findPronounUse(clause: ClassifiedClause, recentMentions: Mention[]): Me
   return mention && mention.direction !== 'used' ? { ...mention, direction: 'used' } : undefined;
 }
 
+/** Returns whether the object of `clause` is also that of a delivery: "doviezli a rozhrnuli sme 5 ton štrku". */
+function sharesObjectWithDelivery(
+  { parts, finiteVerb }: ClassifiedClause,
+  previous: ClassifiedClause | undefined,
+): boolean {
+  if (previous?.status !== 'delivered' || previous.action !== 'deliver' || previous.objects.length > 0) return false;
+  return previous.parts.at(-1) === previous.finiteVerb && hasKey(parts[0], 'a') && parts[1] === finiteVerb;
+}
+
 function listMentions(clauses: ClassifiedClause[]): Mention[] {
   const mentions: Mention[] = [];
   for (const [clauseIndex, clause] of clauses.entries()) {
@@ -49,6 +59,9 @@ function listMentions(clauses: ClassifiedClause[]): Mention[] {
       const mention = quantity
         ? resolveQuantity(quantity, clause, recentMentions)
         : findMention(phrase, clause, clauseIndex);
+      if (mention?.direction === 'used' && sharesObjectWithDelivery(clause, clauses[clauseIndex - 1])) {
+        mentions.push({ ...mention, direction: 'in' });
+      }
       if (mention) mentions.push({ ...mention, clauseIndex });
     }
   }

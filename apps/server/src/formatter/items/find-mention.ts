@@ -46,11 +46,10 @@ function isUsedObject(material: NounPhrase, action: VerbClass | undefined): bool
   switch (action) {
     case 'install':
     case 'consume':
+    case 'go':
       return true;
     case 'treat':
       return !isProduct && !isExtentUnit(unit) && (unit !== undefined || !hasOption(material, 'surface'));
-    case 'go':
-      return true;
     case 'process':
     case 'phase':
     case undefined:
@@ -64,16 +63,17 @@ function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClau
   const { action } = clause;
   if (action === 'remove') return false;
   const isWork = action === 'install' || action === 'treat' || action === 'process';
-  if (phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part'))
-    return !hasKey(phrase.preposition, 'na', 'pred', 'pre');
+
+  // "v lepení polystyrénu" is work in progress, and "na lepenie polystyrénu" is its purpose.
+  const isObjectOfActionNoun = phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part');
+  if (isObjectOfActionNoun) return !hasKey(phrase.preposition, 'na', 'pred', 'pre');
+
   if (phrase.preposition) {
-    if (hasKey(phrase.preposition, 'do') && hasCategory(material, 'compound'))
-      return action === 'install' && material.count !== undefined;
-    return (
-      isWork &&
-      hasKey(phrase.preposition, 'z', 'zo', 's', 'so') &&
-      !phrase.qualifiers.some(({ adjective }) => adjective)
-    );
+    const isBedding =
+      hasKey(phrase.preposition, 'do') && hasCategory(material, 'compound') && material.count !== undefined;
+    const isMeans =
+      hasKey(phrase.preposition, 'z', 'zo', 's', 'so') && !phrase.qualifiers.some(({ adjective }) => adjective);
+    return (isBedding && action === 'install') || (isMeans && isWork);
   }
   if (!isArgument(phrase, 'nom', 'acc', 'gen')) return phrase.cases.includes('ins') && (isWork || action === 'handle');
 

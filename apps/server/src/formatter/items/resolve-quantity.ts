@@ -20,10 +20,11 @@ export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClaus
   return isDirect && isBareQuantity(phrase) && isDigits(phrase.count) ? phrase : undefined;
 }
 
-/** Returns whether `phrase` counts the pieces of the product in `mention`: "montovali sme sadroš, 22 dosiek". */
+/** Returns whether `phrase` counts the pieces of the material in `mention`: "montovali sme sadroš, 22 dosiek". */
 export function isPieceCount(phrase: NounPhrase, mention: Mention | undefined): boolean {
   if (!hasOption(phrase, 'piece') || !phrase.count || phrase.attribute || phrase.modifiers.length > 0) return false;
-  return mention?.direction !== undefined && !mention.quantity && hasCategory(mention.phrase, 'product');
+  if (!mention?.direction || mention.quantity) return false;
+  return hasCategory(mention.phrase, 'product') || !isMaterialPhrase(phrase);
 }
 
 /** Returns whether the quantity measures the work, as in "natreli sme steny penetráciou, 40 štvorcov". */

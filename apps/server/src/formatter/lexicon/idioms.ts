@@ -5,15 +5,15 @@
 
 export const FILLERS = `
   no; nó; noo; hej; akože; proste; prosto; jednoducho; skrátka; ehm; hm; hmm; eee; ee; ééé; éé; aha; nuž; oné; oný; ono
-  tak nejak; ta co; ta čo; no čo; ta hej; ta nič; ta tak; tak teda; no teda; ako tak; tak či tak; no veď; ďakujem
-  dovidenia; dobrý deň; koniec zápisu; no tak; no a; no nič; vieš; viete; vieš čo; vieš ako; chápeš; rozumieš; že jo; jo
-  šak; veď; fakt; normálne; reku; okej; oukej; v podstate; v zásade; ako sa hovorí; ako by som povedal; dajme tomu
-  povedzme; čo ja viem; paráda; super; bohužiaľ; chvalabohu; a tak ďalej; a hotovo; to je všetko; to je asi všetko
-  to je na dnes všetko; a to je všetko; toľko na dnes; čau; ahoj; jasné; jaj; joj; kurva; kurňa; kurník; kurnik šopa
-  kua; kurde; kokos; ty kokos; ty vole; sakra; sakriš; dočerta; doprdele; doriti; dopekla; dofrasa
-  do frasa|riti|kelu|prdele|piče|pekla|čerta|psej|paroma|boha|šľaka|prčíc|hája|pičky|kotla|prkvančic; do psej matere
-  dokelu; dopiče; boha; boha jeho; bohuprisám; pre boha; preboha; ježiš; ježišmária; krucinál; kruci; krucifix; hergot
-  himl; fakt už; piči; kokot; jebať
+  tak nejak; ten oný; tú onú; to oné; ta co; ta čo; no čo; ta hej; ta nič; ta tak; tak teda; no teda; ako tak
+  tak či tak; no veď; ďakujem; dovidenia; dobrý deň; koniec zápisu; no tak; no a; no nič; vieš; viete; vieš čo; vieš ako
+  chápeš; rozumieš; že jo; jo; šak; veď; fakt; normálne; reku; okej; oukej; v podstate; v zásade; ako sa hovorí
+  ako by som povedal; dajme tomu; povedzme; čo ja viem; paráda; super; bohužiaľ; chvalabohu; a tak ďalej; a hotovo
+  to je všetko; to je asi všetko; to je na dnes všetko; a to je všetko; toľko na dnes; čau; ahoj; jasné; jaj; joj; kurva
+  kurňa; kurník; kurnik šopa; kua; kurde; kokos; ty kokos; ty vole; sakra; sakriš; dočerta; doprdele; doriti; dopekla
+  dofrasa; do frasa|riti|kelu|prdele|piče|pekla|čerta|psej|paroma|boha|šľaka|prčíc|hája|pičky|kotla|prkvančic
+  do psej matere; dokelu; dopiče; boha; boha jeho; bohuprisám; pre boha; preboha; ježiš; ježišmária; krucinál; kruci
+  krucifix; hergot; himl; fakt už; piči; kokot; jebať
   ten|tá|tú|to|tie|tí zasraný|zasraná|zasranú|zasrané|zasraní|posraný|posraná|posranú|posrané|skurvený|skurvená|skurvenú|skurvené
   zasraný|zasraná|zasranú|zasrané|zasraného|zasranej|posraný|posraná|posranú|posrané|posraného|posranej
   skurvený|skurvená|skurvenú|skurvené|skurveného|jebnutý|jebnutá|jebnuté|jebnutú|prekliaty|prekliata|prekliatu|prekliate
@@ -39,9 +39,12 @@ export const IDIOMS = `
   dovezol|dovezl > doviezol; dovezla > doviezla; privezli|přivezli > priviezli; privezol > priviezol; odvezli > odviezli
   nedovezli > nedoviezli; prišol|přijel > prišiel; neprišol|nepřijel > neprišiel; cihel|cehli > tehál; dvě > dve
   stě > sto; taky > tiež; hodně|kopec|hafo|mrte > veľa; akorát > práve; spodem > zdola; šrégom|šrégem > šikmo
-  vonka > vonku; šiel > išiel; šla > išla; šlo > išlo; šli > išli; bul > bol; bula > bola; bulo > bolo; buli > boli
-  mame > máme; trebalo > bolo treba; bolo treba > bolo potrebné; bude treba > bude potrebné; netreba > nie je potrebné
-  treba > je potrebné; je treba > je potrebné; nebolo treba > nebolo potrebné; nebude treba > nebude potrebné
+  vonka > vonku; šiel > išiel; šla > išla; šlo > išlo; šli > išli; dali sme dole|dolu > demontovali sme
+  dali dole|dolu > demontovali; dali sme preč > odstránili sme; dali preč > odstránili
+  dali sme si pauzu|prestávku > prerušili sme práce; nebul > nebol; nebula > nebola; nebulo > nebolo; nebuli > neboli
+  bul > bol; bula > bola; bulo > bolo; buli > boli; mame > máme; trebalo > bolo treba; bolo treba > bolo potrebné
+  bude treba > bude potrebné; netreba > nie je potrebné; treba > je potrebné; je treba > je potrebné
+  nebolo treba > nebolo potrebné; nebude treba > nebude potrebné
   to zabalili|zapichli|zbalili|odpískali > ukončili práce; zabalili|zapichli|odpískali sme to > ukončili sme práce
   to zabalil|zapichol > ukončil práce; na dvakrát > dvakrát; na trikrát > trikrát
   v pohode|poho|cajku|porádku > v poriadku; ok > v poriadku; ako|jak z krhly|konvy > výdatne

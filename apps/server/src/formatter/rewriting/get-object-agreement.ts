@@ -1,5 +1,6 @@
 import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
+import { isTrailingAmount } from '../clauses/merge-quantities';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
 import { hasKey, hasOption, hasRole, removeQuantity } from '../phrases/noun-phrase';
 
@@ -20,7 +21,9 @@ export function getObjectAgreement(clause: Clause): Agreement {
   const { parts, objects } = clause;
   const verbIndex = parts.findIndex((part) => part === clause.finiteVerb);
   const commaIndex = parts.findIndex((part, index) => index > verbIndex && hasRole(part, 'comma'));
-  const [object, secondObject] = objects;
+  const [object, secondObject] = objects
+    .slice(0, 2)
+    .filter((phrase) => !clause.antecedent || !isTrailingAmount(phrase, parts[parts.indexOf(phrase) - 1]));
   const isInFragment = object !== undefined && commaIndex >= 0 && parts.indexOf(object) > commaIndex;
   if (!object || isInFragment || (hasWord(clause, 'to') && !object.count && parts.indexOf(object) > verbIndex)) {
     return clause.objectPronoun || clause.antecedent ? getPronounAgreement(clause) : IMPERSONAL_AGREEMENT;

@@ -7,6 +7,8 @@ import type { Agreement } from '../morphology/grammar';
 import {
   hasCategory,
   hasKey,
+  hasOption,
+  isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
   isTimeExpression,
@@ -73,15 +75,13 @@ function findMaterialPredicate(
   subject: NounPhrase,
   agreement: Agreement,
 ): Predicate | undefined {
-  if (
-    !isMaterialPhrase(subject) &&
-    !subject.unit?.noun?.unit &&
-    !(subject.count && !subject.head && isDigits(subject.count))
-  )
-    return undefined;
+  const isQuantity = subject.unit?.noun?.unit !== undefined || (isBareQuantity(subject) && isDigits(subject.count));
+  if (!isMaterialPhrase(subject) && !isQuantity) return undefined;
+
   const ranOut = clause.status === 'remaining' && verb.verbClass === 'arrive';
   if (ranOut) return { text: formatVerb(verb, agreement, RUN_OUT), isReflexive: true };
-  if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !hasWord(clause, 'spat', 'naspat', 'prec')) {
+  const isRemoval = hasWord(clause, 'spat', 'naspat', 'prec') || hasOption(subject, 'unstocked');
+  if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !isRemoval) {
     const hasTarget = clause.parts.some((part) => isNounPhrase(part) && hasKey(part.preposition, 'do', 'pod'));
     return { text: formatVerb(verb, agreement, hasTarget ? USE : CONSUME), isReflexive: true };
   }

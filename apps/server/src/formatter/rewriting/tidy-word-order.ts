@@ -1,4 +1,5 @@
 import { isConjunction } from '../clauses/clause';
+import { isTrailingAmount } from '../clauses/merge-quantities';
 import { TITLES } from '../lexicon/names';
 import {
   type Constituent,
@@ -11,6 +12,7 @@ import {
   isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
+  isPrepositional,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { createToken, isDigits } from '../words/token';
@@ -73,19 +75,19 @@ function needsComma(
   );
 }
 
-function isAmount(part: Constituent): boolean {
-  if (!isNounPhrase(part) || !part.count || part.preposition) return false;
-  return part.head ? hasOption(part, 'piece') && !part.attribute : isBareQuantity(part) && part.unit !== undefined;
-}
-
 function insertListCommas(parts: Constituent[]): Constituent[] {
   let previousArgument: NounPhrase | undefined;
   return parts.flatMap((part, index) => {
     const previous = parts[index - 1];
-    const isTrailingAmount = isMaterialPhrase(previous) && isAmount(part);
+
     const result =
-      isTrailingAmount || needsComma(part, previous, parts[index + 1], previousArgument) ? [COMMA, part] : [part];
-    if (hasRole(part, 'verb', 'coordinator', 'comma')) previousArgument = undefined;
+      isTrailingAmount(part, previous) || needsComma(part, previous, parts[index + 1], previousArgument)
+        ? [COMMA, part]
+        : [part];
+    const hasComplement = isCopula(part) || part.verb?.verbClass === 'have';
+    const endsList =
+      part.role === 'verb' && (hasComplement || isAgent(previousArgument) || !isPrepositional(parts[index + 1]));
+    if (endsList || hasRole(part, 'coordinator', 'comma')) previousArgument = undefined;
     else if (isNounPhrase(part) && isArgument(part, 'nom', 'acc') && !hasCategory(part, 'person', 'organization'))
       previousArgument = part;
     return result;

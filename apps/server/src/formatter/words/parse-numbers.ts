@@ -4,6 +4,7 @@ import { INFLECTED_NUMERALS, SIZE_STEMS } from '../lexicon/numerals';
 import { matchNumber, parseCardinal } from './match-number';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
+const QUARTER_HOUR = /^(?:stvrt|tristvrte) na$/;
 const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
 const INFLECTED_NUMERALS_BY_KEY = new Map(
   Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeText(text), { text, value }]),
@@ -32,10 +33,9 @@ function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch
 
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
 function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
-  if (/^(?:tri)?stvrte? na$/.test(joinKeys(tokens, index, index + 2))) return undefined;
   const first = matchNumber(tokens, index);
   const firstToken = tokens[index];
-  if (!first || !firstToken) return undefined;
+  if (!first || !firstToken || QUARTER_HOUR.test(joinKeys(tokens, index, index + 2))) return undefined;
 
   const end = index + first.length;
   const isWrittenInDigits = first.length === 1 && firstToken.role === 'number';
@@ -45,6 +45,14 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   if (second && (operator !== 'na' || second.value >= 5)) {
     const text = [number.text, createNumberToken(second.value).text].join(DIMENSION_SEPARATORS.get(operator));
     return { tokens: [createToken(text, 'code')], length: first.length + 1 + second.length };
+  }
+
+  const [size] = matchInflectedNumeral(tokens[end])?.tokens ?? [];
+  if (first.value === 100 && size?.role === 'size' && size.value && !isWrittenInDigits) {
+    return {
+      tokens: [{ ...size, text: firstToken.text + size.text, value: first.value + size.value }],
+      length: first.length + 1,
+    };
   }
 
   const upperBound = !isWrittenInDigits && first.value < 10 ? matchNumber(tokens, end) : undefined;

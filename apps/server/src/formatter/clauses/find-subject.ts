@@ -1,0 +1,64 @@
+import type { Verb } from '../dictionary/reading';
+import { isPluralForm } from '../morphology/conjugate-verb';
+import {
+  type Constituent,
+  hasKey,
+  isAgent,
+  isArgument,
+  isNounPhrase,
+  isPerson,
+  type NounPhrase,
+} from '../phrases/noun-phrase';
+import { canBeSubject } from './agreement';
+import { type Clause, hasWord, isIntransitive, type Segment, type VerbToken } from './clause';
+
+/** Returns whether `part` opens a list that takes a plural verb: "bager a valec prišli". */
+function opensSubjectList(part: Constituent, next: Constituent | undefined): boolean {
+  return isArgument(part, 'nom') && (hasKey(next, 'a', 'aj') || (isPerson(part) && isPerson(next)));
+}
+
+/** Returns the subject of the clause before when `verb` continues it: "bager prišiel a začal kopať". */
+function findInheritedSubject(segment: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
+  const subject = previous?.subject;
+  const isPlural = isPluralForm(verb.form);
+  const isNewDelivery = verb.verbClass === 'deliver' && isPlural && !hasKey(segment.parts[0], 'a');
+  if (!subject || !canBeSubject(subject, verb) || isNewDelivery) return undefined;
+  if (isAgent(subject)) return subject;
+
+  const isSameSentence = previous.punctuation?.role !== 'terminator';
+  return isSameSentence && (!isPlural || isObjectless(segment, verb)) ? subject : undefined;
+}
+
+function isObjectless(segment: Segment, verb: Verb): boolean {
+  return isIntransitive(verb) || hasWord(segment, 'sa');
+}
+
+/** Returns the subject of a verb in the third person. With a transitive verb, an agent is preferred to a thing. */
+export function findSubject(
+  segment: Segment,
+  finiteVerb: VerbToken,
+  previous: Clause | undefined,
+): NounPhrase | undefined {
+  const { parts } = segment;
+  const { verb } = finiteVerb;
+  const isPlural = isPluralForm(verb.form);
+  const candidates = parts.filter(
+    (part, index): part is NounPhrase =>
+      isNounPhrase(part) && (canBeSubject(part, verb) || (isPlural && opensSubjectList(part, parts[index + 1]))),
+  );
+
+  // Machines after a transitive plural are its object: "doviezli dva bagre".
+  const frontedParts = new Set(parts.slice(0, parts.indexOf(finiteVerb)));
+  const agent = candidates.find(
+    (phrase) => isAgent(phrase) && (!isPlural || isPerson(phrase) || frontedParts.has(phrase)),
+  );
+  const ownSubject = isObjectless(segment, verb) ? candidates[0] : agent;
+  if (ownSubject) return ownSubject;
+
+  const hasPronounSubject =
+    hasWord(segment, 'to', 'co', 'vsetko', 'nic') && (verb.form === 'past.neuter' || verb.form === 'present.3sg');
+  if (hasPronounSubject && !isAgent(previous?.subject)) return undefined;
+
+  const thing = isPlural || previous?.voice === 'firstPerson' ? undefined : candidates[0];
+  return findInheritedSubject(segment, verb, previous) ?? thing;
+}
