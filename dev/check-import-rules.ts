@@ -8,7 +8,7 @@ const CANARY_RULE: IForbiddenRuleType = {
   to: { path: 'node_modules/expo-location/' },
 };
 
-const { output } = await cruise(['packages', 'apps', 'dev', 'test'], {
+const { output } = await cruise(['packages', 'apps', 'dev', 'test', 'benchmarks'], {
   validate: true,
   ruleSet: { forbidden: [...IMPORT_RULES, CANARY_RULE] },
   tsPreCompilationDeps: true,
