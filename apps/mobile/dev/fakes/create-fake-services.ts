@@ -9,6 +9,7 @@ import { FakeKeystore } from './fake-keystore';
 import { FakeLocationService } from './fake-location-service';
 import { FakeMicrophone } from './fake-microphone';
 import { FakeNetwork, type NetworkEnvironment } from './fake-network';
+import { FakeNotifications } from './fake-notifications';
 import { FakePermissions } from './fake-permissions';
 import type { FakeSettings, FakeSettingsStore } from './fake-settings';
 import { FakeShareSheet, type SharedItem } from './fake-share-sheet';
@@ -34,6 +35,7 @@ export interface FakeServices extends DeviceServices {
   speechRecognizer: FakeSpeechRecognizer;
   audioPlayer: FakeAudioPlayer;
   shareSheet: FakeShareSheet;
+  notifications: FakeNotifications;
   haptics: FakeHaptics;
   lifecycle: FakeAppLifecycle;
   errorReporter: FakeErrorReporter;
@@ -61,6 +63,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     audioPlayer: new FakeAudioPlayer(),
     imagePicker: new FakeImagePicker(files, environment.readDemoImage),
     shareSheet: new FakeShareSheet(files, environment.onShare),
+    notifications: new FakeNotifications(),
     haptics: new FakeHaptics(),
     lifecycle: new FakeAppLifecycle(settings),
     appearance: new FakeAppearance(settings),

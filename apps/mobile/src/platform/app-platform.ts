@@ -6,6 +6,7 @@ import type { ImagePicker } from './image-picker';
 import type { LocationService } from './location-service';
 import type { NativeViews } from './native-views';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { SpeechRecognizer } from './speech-recognizer';
 import type { Keystore, SqliteDriver } from './storage';
@@ -29,6 +30,7 @@ export interface DeviceServices {
   audioPlayer: AudioPlayer;
   imagePicker: ImagePicker;
   shareSheet: ShareSheet;
+  notifications: Notifications;
   haptics: Haptics;
   lifecycle: AppLifecycle;
   appearance: Appearance;

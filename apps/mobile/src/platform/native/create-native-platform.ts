@@ -20,6 +20,7 @@ import { locationService } from './location-service';
 import { NativeImage } from './NativeImage';
 import { NativeSiteMap } from './NativeSiteMap';
 import { network } from './network';
+import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { shareSheet } from './share-sheet';
 import { createSpeechRecognizer } from './speech-recognizer';
@@ -46,6 +47,7 @@ export function createNativePlatform(): AppPlatform {
     audioPlayer,
     imagePicker,
     shareSheet,
+    notifications: createNotifications(),
     haptics,
     lifecycle: createLifecycle(permissions.isPromptVisible),
     appearance,
