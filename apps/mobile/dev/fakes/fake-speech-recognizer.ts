@@ -54,12 +54,13 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     };
 
     this.microphone.openInput((frame) => {
+      if (frame.kind === 'word') words.push(frame.word);
+
       if (this.settings.getState().isAirplaneMode) {
         void finishRun('network', { canResume: true });
       } else if (frame.kind === 'pause') {
         void finishRun('completed', { canResume: true });
       } else if (frame.kind === 'word') {
-        words.push(frame.word);
         onResult({ transcript: words.join(' '), isFinal: false });
       }
       onLevel(frame.level);

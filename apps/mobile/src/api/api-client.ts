@@ -1,4 +1,11 @@
-import { buildRequest, type Endpoint, hasErrorCode, SENT_AT_HEADER, type UploadReceipt } from '@logbook/domain';
+import {
+  ApiError,
+  buildRequest,
+  type Endpoint,
+  hasErrorCode,
+  SENT_AT_HEADER,
+  type UploadReceipt,
+} from '@logbook/domain';
 import type { DeviceServices } from '../platform/app-platform';
 import type { ImageSource } from '../platform/native-views';
 import type { HttpResponse } from '../platform/network';
@@ -43,7 +50,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 300_000;
 
 export function createApiClient(services: DeviceServices, authentication?: Authentication): ApiClient {
-  const { apiUrl, clock, files, network } = services;
+  const { apiUrl, clock, errorReporter, files, network } = services;
   const authHeaders: Record<string, string> = authentication ? { authorization: `Bearer ${authentication.token}` } : {};
 
   function readResponse(response: HttpResponse): unknown {
@@ -75,14 +82,22 @@ export function createApiClient(services: DeviceServices, authentication?: Authe
     return readResponse(response) as Output;
   }
 
+  function readUploadReceipt(response: HttpResponse): UploadReceipt | null {
+    try {
+      return readResponse(response) as UploadReceipt | null;
+    } catch (error) {
+      if (error instanceof ApiError && error.code !== 'unauthenticated') errorReporter.reportError('upload', error);
+      throw error;
+    }
+  }
+
   async function uploadFile({ url, mimeType, ...transfer }: TransferOptions): Promise<void> {
     const headers = { ...authHeaders, 'content-type': mimeType };
     const response = await sendWithTimeout(
       (signal) => files.uploadFile({ ...transfer, url: apiUrl + url, headers, signal }),
       { timeoutMs: TRANSFER_TIMEOUT_MS, signal: transfer.signal },
     );
-    const receipt = readResponse(response) as UploadReceipt | null;
-    if (receipt?.url !== url) throw new NetworkError('upload response has no matching receipt');
+    if (readUploadReceipt(response)?.url !== url) throw new NetworkError('upload response has no matching receipt');
   }
 
   async function downloadFile({ url, mimeType, ...transfer }: TransferOptions): Promise<void> {

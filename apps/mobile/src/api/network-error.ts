@@ -3,6 +3,11 @@ export class NetworkError extends Error {
   override name = 'NetworkError';
 }
 
+/** The body starts like a JSON object but does not parse, so it is no captive portal's page. */
+export class MalformedJsonError extends NetworkError {
+  override name = 'MalformedJsonError';
+}
+
 export class TimeoutError extends NetworkError {
   override name = 'TimeoutError';
 }

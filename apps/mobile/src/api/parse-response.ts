@@ -1,11 +1,14 @@
 import { ApiError, isErrorCode } from '@logbook/domain';
 import type { HttpResponse } from '../platform/network';
-import { NetworkError } from './network-error';
+import { MalformedJsonError, NetworkError } from './network-error';
 
 function parseJsonBody(response: HttpResponse): Record<string, unknown> | null {
   try {
     return JSON.parse(response.body) as Record<string, unknown> | null;
   } catch {
+    if (response.body.startsWith('{')) {
+      throw new MalformedJsonError(`response with status ${response.status} has a malformed JSON body`);
+    }
     throw new NetworkError(`response with status ${response.status} has no JSON body`);
   }
 }

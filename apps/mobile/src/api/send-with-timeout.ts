@@ -5,6 +5,8 @@ export async function sendWithTimeout<Response>(
   send: (signal: AbortSignal) => Promise<Response>,
   { timeoutMs, signal }: { timeoutMs: number; signal?: AbortSignal },
 ): Promise<Response> {
+  if (signal?.aborted) throw new NetworkError('signal was aborted before the request started');
+
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, timeoutMs);

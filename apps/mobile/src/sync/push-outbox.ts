@@ -22,30 +22,47 @@ function isRejection(code: ErrorCode): boolean {
   return status < 500 && status !== 401 && status !== 429;
 }
 
+/** Returns whether `error` concerns the request. The excluded codes concern the caller, and pause the whole outbox. */
+function isRequestError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.code !== 'unauthenticated' && error.code !== 'no_membership';
+}
+
 async function sendEntry({ api, signal }: SyncContext, entry: OutboxEntry): Promise<BatchResult> {
   const command: Endpoint<object, CommandReceipt> = COMMANDS[entry.name];
   const headers = { [IDEMPOTENCY_KEY_HEADER]: entry.idempotencyKey, [RECORDED_AT_HEADER]: entry.recordedAt };
   try {
     return { ...(await api.fetchEndpoint(command, entry.input, { headers, signal })), error: null };
   } catch (error) {
-    if (!(error instanceof ApiError) || error.code === 'unauthenticated') throw error;
+    if (!isRequestError(error)) throw error;
     return { idempotencyKey: entry.idempotencyKey, error };
   }
 }
 
-/** Sends one entry as its REST call, and a backlog as a batch. */
-async function sendEntries(context: SyncContext, outboxEntries: OutboxEntry[]): Promise<BatchResult[]> {
-  const [firstEntry] = outboxEntries;
-  if (firstEntry && outboxEntries.length === 1) return [await sendEntry(context, firstEntry)];
-
+async function sendBatch({ api, signal }: SyncContext, outboxEntries: OutboxEntry[]): Promise<BatchResult[]> {
   const entries = outboxEntries.map(({ idempotencyKey, recordedAt, name, input }) => ({
     idempotencyKey,
     recordedAt,
     name,
     input,
   }));
-  const { results } = await context.api.fetchEndpoint(ENDPOINTS.runBatch, { entries }, { signal: context.signal });
+  const { results } = await api.fetchEndpoint(ENDPOINTS.runBatch, { entries }, { signal });
   return results;
+}
+
+/** Sends one entry as its REST call, and a backlog as a batch. */
+async function sendEntries(
+  context: SyncContext,
+  firstEntry: OutboxEntry,
+  laterEntries: OutboxEntry[],
+): Promise<BatchResult[]> {
+  if (laterEntries.length === 0) return [await sendEntry(context, firstEntry)];
+  try {
+    return await sendBatch(context, [firstEntry, ...laterEntries]);
+  } catch (error) {
+    if (!isRequestError(error) || !isRejection(error.code)) throw error;
+    // A batch that is refused as a whole names no entry, and would block the outbox forever.
+    return [await sendEntry(context, firstEntry)];
+  }
 }
 
 function storeResult(write: LocalWrite, { idempotencyKey, error }: BatchResult): Promise<void> {
@@ -59,11 +76,11 @@ function storeResult(write: LocalWrite, { idempotencyKey, error }: BatchResult):
  * the later ones stay pending.
  */
 export async function pushOutbox(context: SyncContext): Promise<ApiError | undefined> {
-  const entries = await listOutboxEntries(context.store.database, ['pending'], MAX_BATCH_SIZE);
-  if (entries.length === 0) return undefined;
+  const [firstEntry, ...laterEntries] = await listOutboxEntries(context.store.database, ['pending'], MAX_BATCH_SIZE);
+  if (!firstEntry) return undefined;
 
-  const results = await sendEntries(context, entries);
-  if (results[0]?.idempotencyKey !== entries[0]?.idempotencyKey) {
+  const results = await sendEntries(context, firstEntry, laterEntries);
+  if (results[0]?.idempotencyKey !== firstEntry.idempotencyKey) {
     throw new NetworkError('response has no receipt for the first outbox entry');
   }
   await context.store.runWrite(async (write) => {

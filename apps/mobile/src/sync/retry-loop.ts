@@ -3,7 +3,7 @@ import { calculateBackoffMs } from './backoff';
 interface RetryLoopOptions {
   /** `signal` aborts when the loop stops. */
   runPass: (signal: AbortSignal) => Promise<void>;
-  onError: (error: unknown, failureCount: number) => void;
+  onError: (error: unknown) => void;
   /** The delay between successful passes. Without it, only `requestPass` starts a pass. */
   pollIntervalMs?: number;
 }
@@ -33,7 +33,7 @@ export function createRetryLoop({ runPass, onError, pollIntervalMs }: RetryLoopO
       failureCount = 0;
     } catch (error) {
       failureCount += 1;
-      if (!isStopped()) onError(error, failureCount);
+      if (!isStopped()) onError(error);
     }
     const delayMs = failureCount > 0 ? calculateBackoffMs(failureCount) : pollIntervalMs;
     if (delayMs !== undefined && !isStopped()) timer = setTimeout(() => void requestPass(), delayMs);

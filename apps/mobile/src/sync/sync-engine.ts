@@ -29,6 +29,11 @@ export interface SyncEngine {
 
 const POLL_INTERVAL_MS = 60_000;
 
+/** Returns whether the server answered the last pass, even if only with an error. */
+export function isServerReachable({ status }: SyncState): boolean {
+  return status === 'online' || status === 'error';
+}
+
 export async function createSyncEngine(
   services: DeviceServices,
   api: ApiClient,
@@ -40,6 +45,7 @@ export async function createSyncEngine(
     hasCompletedInitialSync: initialSyncCompletedAt !== undefined,
     lastSyncedAt: null,
   }));
+  let hasReportedFailure = false;
 
   /** A complete pull includes the result of every accepted entry, so their patches are no longer needed. */
   async function completePull(): Promise<void> {
@@ -55,7 +61,7 @@ export async function createSyncEngine(
   async function pushAndPull(context: SyncContext): Promise<void> {
     const pushError = await pushOutbox(context);
     const { hasMore } = await pullPages(context);
-    state.setState({ status: 'online' });
+    state.setState({ status: pushError ? 'error' : 'online' });
     if (hasMore) return pushAndPull(context);
 
     await completePull();
@@ -65,6 +71,7 @@ export async function createSyncEngine(
   async function runPass(signal: AbortSignal): Promise<void> {
     try {
       await pushAndPull({ api, store, signal });
+      hasReportedFailure = false;
     } catch (error) {
       if (!hasErrorCode(error, 'no_membership')) throw error;
       state.setState({ status: 'revoked' });
@@ -72,11 +79,15 @@ export async function createSyncEngine(
     }
   }
 
-  function handleError(error: unknown, failureCount: number): void {
+  function handleError(error: unknown): void {
     const isOffline = error instanceof NetworkError;
     state.setState({ status: isOffline ? 'offline' : 'error' });
-    if (hasErrorCode(error, 'unauthenticated')) void loop.stop();
-    else if (!isOffline && failureCount === 1) services.errorReporter.reportError('sync', error);
+    if (hasErrorCode(error, 'unauthenticated')) {
+      void loop.stop();
+    } else if (!isOffline && !hasReportedFailure) {
+      hasReportedFailure = true;
+      services.errorReporter.reportError('sync', error);
+    }
   }
 
   const loop = createRetryLoop({ runPass, onError: handleError, pollIntervalMs: POLL_INTERVAL_MS });

@@ -39,20 +39,15 @@ export async function updateProject(
   const changedFields = pickChangedFields(original, fields);
   const addedMemberUids = memberUids.filter((uid) => !original.memberUids.includes(uid));
   const removedMemberUids = original.memberUids.filter((uid) => !memberUids.includes(uid));
+  const hasCrewChanged = addedMemberUids.length + removedMemberUids.length > 0;
+  const data: Partial<Project> = hasCrewChanged ? { ...changedFields, memberUids } : changedFields;
+  if (Object.keys(data).length === 0) return;
 
   await runtime.runAction(({ enqueueCommand }) =>
     enqueueCommand({
       name: 'updateProject',
       input: { id, companyId, ...changedFields, addedMemberUids, removedMemberUids },
-      patches: [
-        {
-          type: 'project',
-          id,
-          scopeId: getProjectScopeId(id),
-          operation: 'update',
-          data: { ...changedFields, memberUids },
-        },
-      ],
+      patches: [{ type: 'project', id, scopeId: getProjectScopeId(id), operation: 'update', data }],
     }),
   );
 }

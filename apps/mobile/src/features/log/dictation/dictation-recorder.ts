@@ -38,7 +38,8 @@ export function createDictationRecorder(
   }
 
   function lockRecording(): void {
-    if (state.getState().recording?.isLocked !== false) return;
+    const { recording } = state.getState();
+    if (!recording || recording.isLocked || recording.stopReason) return;
     services.haptics.playFeedback('medium');
     updateRecording(() => ({ isLocked: true }));
   }

@@ -14,7 +14,10 @@ export function superviseRecording(
   const startedAtMs = performance.now();
   const tickTimer = setInterval(() => onTick(Math.floor((performance.now() - startedAtMs) / 1000)), TICK_INTERVAL_MS);
   const warningTimer = setTimeout(() => haptics.playFeedback('warning'), WARNING_SECONDS * 1000);
-  const limitTimer = setTimeout(finishRecording, MAX_DICTATION_SECONDS * 1000);
+  const limitTimer = setTimeout(() => {
+    onTick(MAX_DICTATION_SECONDS);
+    finishRecording();
+  }, MAX_DICTATION_SECONDS * 1000);
   const allowScreenSleep = lifecycle.keepScreenAwake();
   const unsubscribeFromForeground = lifecycle.subscribeToForeground((isInForeground) => {
     if (!isInForeground) finishRecording();

@@ -5,6 +5,7 @@ import {
   getWeatherInstant,
   parseInput,
   type Weather,
+  weatherSchema,
 } from '@logbook/domain';
 import { findRecord } from '../../../database/record-queries';
 import type { MemberRuntime } from '../../../sync/member-runtime';
@@ -24,7 +25,12 @@ export async function fetchDraftWeather(
   if (!project) return null;
 
   const query = { lat: project.lat, lng: project.lng, recordedAt: getWeatherInstant(draft) };
-  return api.fetchEndpoint(ENDPOINTS.getWeather, query, { signal, timeoutMs: WEATHER_TIMEOUT_MS }).catch(() => null);
+  try {
+    const response = await api.fetchEndpoint(ENDPOINTS.getWeather, query, { signal, timeoutMs: WEATHER_TIMEOUT_MS });
+    return parseInput(weatherSchema.prefs({ stripUnknown: true }), response);
+  } catch {
+    return null;
+  }
 }
 
 /** Throws after 30 s and for malformed output. The materials are matched with the project's stock. */

@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@logbook/domain';
-import { NetworkError, TimeoutError } from '../../../api/network-error';
+import { MalformedJsonError, NetworkError, TimeoutError } from '../../../api/network-error';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import type { Transcriber } from '../dictation/transcriber';
 import { fetchDraftWeather, fetchFormattedFields } from './draft-requests';
@@ -19,10 +19,10 @@ function markFailed(runtime: MemberRuntime, draftId: string, failure: DraftFailu
   return updateWhileProcessing(runtime, draftId, () => ({ status: 'failed', failure }));
 }
 
-/** Returns whether `error` leaves the draft queued. Any other error, a timeout included, marks it failed. */
-function isTransientError(error: unknown): boolean {
-  if (error instanceof NetworkError) return !(error instanceof TimeoutError);
-  return hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'rate_limited');
+/** Returns whether `error` leaves the draft queued. A timeout, malformed JSON and any other error mark it failed. */
+export function isTransientError(error: unknown): boolean {
+  if (error instanceof TimeoutError || error instanceof MalformedJsonError) return false;
+  return error instanceof NetworkError || hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'rate_limited');
 }
 
 async function transcribeSegments(runtime: MemberRuntime, transcriber: Transcriber, draft: LogDraft): Promise<void> {

@@ -1,9 +1,9 @@
-import { NetworkError } from '../../../api/network-error';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import { createRetryLoop } from '../../../sync/retry-loop';
+import { isServerReachable } from '../../../sync/sync-engine';
 import type { Transcriber } from '../dictation/transcriber';
 import { listDrafts, updateDraft } from './draft-table';
-import { processDraft } from './process-draft';
+import { isTransientError, processDraft } from './process-draft';
 
 export interface DraftQueue {
   /** Processes the queued drafts now. Never rejects: a draft without a connection is tried again with backoff. */
@@ -31,13 +31,13 @@ export async function startDraftQueue(runtime: MemberRuntime, transcriber: Trans
       if (errors.length > 0) throw errors[0];
     },
     onError(error) {
-      if (!(error instanceof NetworkError)) runtime.services.errorReporter.reportError('formatter', error);
+      if (!isTransientError(error)) runtime.services.errorReporter.reportError('formatter', error);
     },
   });
 
   await recoverInterruptedDrafts(runtime);
   const unsubscribeFromSync = runtime.sync.state.subscribe((state, previousState) => {
-    if (state.status === 'online' && previousState.status !== 'online') void loop.requestPass();
+    if (isServerReachable(state) && !isServerReachable(previousState)) void loop.requestPass();
   });
   void loop.requestPass();
 

@@ -13,6 +13,7 @@ export function useRecordGesture(onPress: (isButtonHeld: () => boolean) => void)
   const isUnlocked = (): boolean => recorder.state.getState().recording?.isLocked === false;
 
   return usePanGesture({
+    testID: 'record-gesture',
     runOnJS: true,
     // Activating at once keeps the tab pager from taking over a slide to the left.
     minDistance: 0,
