@@ -14,7 +14,7 @@ import type { OutboxEntry } from '../../../apps/mobile/src/sync/outbox';
 import { createProjectInput, getInstant, ON_SITE_FIX, TODAY } from '../../../apps/server/test/support/test-inputs';
 import type { TestPhone } from './test-phone';
 
-async function getProject(phone: TestPhone, projectId: string): Promise<Project> {
+export async function getProject(phone: TestPhone, projectId: string): Promise<Project> {
   const project = await findRecord(phone.runtime.store.database, 'project', projectId);
   if (!project) throw new Error(`the phone has no project ${projectId}`);
   return project;

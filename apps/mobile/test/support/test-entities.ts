@@ -30,6 +30,8 @@ export const SESSION: Session = {
   membership: MEMBERSHIP,
 };
 
+export const AUTHENTICATION = { token: SESSION.token, onUnauthenticated: () => undefined };
+
 export const WEATHER: Weather = { tempC: 4, precipMm: 0, windKmh: 12, code: 2, source: 'provider' };
 
 const SITE_FIX = { ...DEMO_SITE, accuracyM: 8 };

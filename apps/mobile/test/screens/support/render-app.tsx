@@ -1,6 +1,6 @@
 import { afterEach, jest } from '@jest/globals';
 import type { Role, Session } from '@logbook/domain';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { cleanup, render } from '@testing-library/react-native';
 import type { FakeSettings } from '../../../dev/fakes/fake-settings';
 import { App } from '../../../src/app/App';
 import { SESSION_KEY } from '../../../src/features/auth/session-manager';
@@ -9,7 +9,7 @@ import { FakeApi, type FakeResponses } from '../../support/fake-api';
 import { buildCompany, buildCurrentMember, buildProject, NOW, SESSION } from '../../support/test-entities';
 import type { TestRecords } from '../../support/test-records';
 import { type LocalSeed, seedDatabase } from './seed-database';
-import { settleApp } from './user-steps';
+import { runStep, settleApp } from './user-steps';
 
 export interface RenderOptions extends LocalSeed {
   /** The signed-in member's role. The default is `manager`. */
@@ -61,9 +61,8 @@ export async function renderApp(options: RenderOptions = {}): Promise<RenderedAp
   await render(<App platform={platform} />);
   await settleApp();
 
-  async function updateSettings(changes: Partial<FakeSettings>): Promise<void> {
-    await act(() => platform.updateSettings(changes));
-    await settleApp();
+  function updateSettings(changes: Partial<FakeSettings>): Promise<void> {
+    return runStep(() => platform.updateSettings(changes));
   }
 
   async function syncRecords(changedRecords: TestRecords): Promise<void> {

@@ -2,7 +2,7 @@ import { upsertDraft } from '../../../src/features/log/drafts/draft-table';
 import type { LogDraft } from '../../../src/features/log/drafts/log-draft';
 import type { DeviceServices } from '../../../src/platform/app-platform';
 import { type MemberRuntime, openMemberRuntime } from '../../../src/sync/member-runtime';
-import { MEMBERSHIP, SESSION } from '../../support/test-entities';
+import { AUTHENTICATION, MEMBERSHIP } from '../../support/test-entities';
 
 /** The data that exists only on the phone. */
 export interface LocalSeed {
@@ -13,8 +13,7 @@ export interface LocalSeed {
 
 /** Leaves the member's database as an earlier run of the app would: synced once, then changed offline. */
 export async function seedDatabase(services: DeviceServices, { drafts = [], queueActions }: LocalSeed): Promise<void> {
-  const authentication = { token: SESSION.token, onUnauthenticated: () => undefined };
-  const runtime = await openMemberRuntime(services, MEMBERSHIP, authentication);
+  const runtime = await openMemberRuntime(services, MEMBERSHIP, AUTHENTICATION);
   await runtime.sync.requestSync();
   await runtime.sync.stop();
 

@@ -1,7 +1,7 @@
 import type { Day } from '@logbook/domain';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { pressButton, sendEvent, settleApp } from './user-steps';
+import { pressButton, runStep, sendEvent } from './user-steps';
 
 /** Chooses `day` in the open date picker. The iOS wheels need a confirmation, and Android's dialog is one. */
 export async function pickDay(day: Day): Promise<void> {
@@ -10,10 +10,12 @@ export async function pickDay(day: Day): Promise<void> {
 }
 
 /** Android delivers its back button to the topmost modal, and to the app only when there is none. */
-export async function pressAndroidBack(): Promise<void> {
+function pressAndroidBack(): Promise<void> {
   const modal = screen.container.queryAll((element) => element.type === 'Modal').at(-1);
-  if (modal) return sendEvent(modal, 'requestClose');
+  return modal ? sendEvent(modal, 'requestClose') : runStep(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
 
-  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-  await settleApp();
+/** Uses the system's back button on Android, and the topmost back or close button on iOS. */
+export function goBack(): Promise<void> {
+  return Platform.OS === 'android' ? pressAndroidBack() : pressButton(/^(Back|Close)$/);
 }

@@ -21,6 +21,12 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await settleApp();
 }
 
+/** Runs a change from outside React, such as a gesture or a system event, and lets the app settle. */
+export async function runStep(step: () => void): Promise<void> {
+  await act(step);
+  await settleApp();
+}
+
 /** Fires the event and lets the app settle. */
 export async function sendEvent(...parameters: Parameters<typeof fireEvent>): Promise<void> {
   await fireEvent(...parameters);

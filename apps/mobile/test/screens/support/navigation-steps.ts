@@ -1,0 +1,17 @@
+import { pressButton, pressControl } from './user-steps';
+
+export function openTab(name: string): Promise<void> {
+  return pressControl('tab', name);
+}
+
+/** Opens the default project of `buildProject`. */
+export async function openProject(): Promise<void> {
+  await openTab('Projects');
+  await pressButton(/^Bytový dom Lipová/);
+}
+
+export async function openProjectMenuItem(name: string): Promise<void> {
+  await openProject();
+  await pressButton('More options');
+  await pressButton(name);
+}
