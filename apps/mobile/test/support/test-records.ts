@@ -15,6 +15,8 @@ type ScopedRecord = SyncRecord & { scopeId: string };
 const KEY_FUNCTIONS: { [Type in RecordType]: (entity: EntityByType[Type]) => { id: string; scopeId: string } } = {
   company: ({ id }) => ({ id, scopeId: getCompanyScopeId(COMPANY_ID) }),
   member: ({ uid }) => ({ id: uid, scopeId: getCompanyScopeId(COMPANY_ID) }),
+  tool: ({ id }) => ({ id, scopeId: getCompanyScopeId(COMPANY_ID) }),
+  toolMove: ({ id }) => ({ id, scopeId: getCompanyScopeId(COMPANY_ID) }),
   project: ({ id }) => ({ id, scopeId: getProjectScopeId(id) }),
   shift: ({ id }) => ({ id, scopeId: getAttendanceScopeId(COMPANY_ID) }),
   materialMove: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),

@@ -8,6 +8,7 @@ import { projectsMigration } from './migrations/005-projects';
 import { attendanceMigration } from './migrations/006-attendance';
 import { logMigration } from './migrations/007-log';
 import { materialsMigration } from './migrations/008-materials';
+import { toolsMigration } from './migrations/020-tools';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-attendance': createMigration(attendanceMigration),
   '007-log': createMigration(logMigration),
   '008-materials': createMigration(materialsMigration),
+  '020-tools': createMigration(toolsMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

@@ -10,6 +10,8 @@ import type {
   Project,
   RecordType,
   Shift,
+  Tool,
+  ToolMove,
 } from '@logbook/domain';
 import type { Generated, GeneratedAlways, JSONColumnType, Kysely } from 'kysely';
 
@@ -65,12 +67,14 @@ export interface Tables {
   changeCounters: CompanyColumn & { lastSequence: Generated<number> };
   changes: ChangeTable;
   idempotencyKeys: CompanyColumn & { key: string };
-  projects: Omit<Project, 'memberUids'>;
+  projects: Omit<Project, 'memberUids'> & { deletedAt: Instant | null };
   projectMembers: CompanyColumn & { projectId: string; uid: string; removedAt: Instant | null };
   shifts: ShiftTable;
   logEntries: Omit<LogEntry, 'materials'> & CompanyColumn & { materials: JSONColumnType<LogMaterial[]> };
   logEntryRevisions: LogEntryRevisionTable;
   materialMoves: MaterialMove & CompanyColumn;
+  tools: Tool;
+  toolMoves: ToolMove & CompanyColumn;
 }
 
 /** The connection pool, or one transaction. */

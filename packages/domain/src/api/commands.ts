@@ -1,6 +1,8 @@
 import { attendanceCommands } from '../attendance/attendance-api';
 import { logCommands } from '../log/log-api';
+import { materialCommands } from '../materials/material-api';
 import { projectCommands } from '../projects/project-api';
+import { toolCommands } from '../tools/tool-api';
 import type { InputOf } from './endpoint';
 
 /** Every write that a phone can queue in its outbox. Outboxes store these keys, so a released key is never renamed. */
@@ -8,6 +10,8 @@ export const COMMANDS = {
   ...projectCommands,
   ...attendanceCommands,
   ...logCommands,
+  ...materialCommands,
+  ...toolCommands,
 };
 
 export type CommandName = keyof typeof COMMANDS;

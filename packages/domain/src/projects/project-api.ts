@@ -32,6 +32,7 @@ export const projectFieldSchemas = {
 
 const PROJECT_PATH = '/projects/:companyId/:id';
 const projectKeySchemas = { companyId: idSchema, id: idSchema };
+const projectKeySchema = Joi.object<ProjectKey, true>(projectKeySchemas);
 const memberUidsSchema = Joi.array().items(idSchema.optional()).max(1000).unique();
 
 export const projectCommands = {
@@ -58,5 +59,26 @@ export const projectCommands = {
       addedMemberUids: memberUidsSchema.optional(),
       removedMemberUids: memberUidsSchema.optional(),
     }).fork(Object.keys(projectFieldSchemas), (schema) => schema.optional()),
+  }),
+  closeProject: defineCommand<ProjectKey>({
+    method: 'POST',
+    path: `${PROJECT_PATH}/close`,
+    summary: 'Close a project, which makes it read-only.',
+    access: 'manager',
+    inputSchema: projectKeySchema,
+  }),
+  reopenProject: defineCommand<ProjectKey>({
+    method: 'POST',
+    path: `${PROJECT_PATH}/reopen`,
+    summary: 'Make a closed project active again.',
+    access: 'manager',
+    inputSchema: projectKeySchema,
+  }),
+  deleteProject: defineCommand<ProjectKey>({
+    method: 'DELETE',
+    path: PROJECT_PATH,
+    summary: 'Delete a closed project. Its shifts stay.',
+    access: 'manager',
+    inputSchema: projectKeySchema,
   }),
 };

@@ -4,11 +4,15 @@ import type { LogEntry } from '../log/log-entry';
 import type { MaterialMove } from '../materials/material-move';
 import type { Member } from '../members/member';
 import type { Project } from '../projects/project';
+import type { Tool } from '../tools/tool';
+import type { ToolMove } from '../tools/tool-move';
 
 /** Every synced entity, by its record type. */
 export interface EntityByType {
   company: Company;
   member: Member;
+  tool: Tool;
+  toolMove: ToolMove;
   project: Project;
   shift: Shift;
   materialMove: MaterialMove;

@@ -2,12 +2,16 @@ import type { CommandInput, CommandName, COMMANDS, Language } from '@logbook/dom
 import type { ContentFormatters } from '../../sync/command-content';
 import { attendanceContentFormatters } from '../attendance/attendance-command-content';
 import { logContentFormatters } from '../log/log-command-content';
+import { materialContentFormatters } from '../materials/material-command-content';
 import { projectContentFormatters } from '../projects/project-command-content';
+import { toolContentFormatters } from '../tools/tool-command-content';
 
 const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
   ...projectContentFormatters,
   ...attendanceContentFormatters,
   ...logContentFormatters,
+  ...materialContentFormatters,
+  ...toolContentFormatters,
 };
 
 export function formatCommandContent<Name extends CommandName>(

@@ -8,4 +8,7 @@ function formatProjectFields({ name, client, address }: Partial<ProjectFields>):
 export const projectContentFormatters: ContentFormatters<typeof projectCommands> = {
   createProject: formatProjectFields,
   updateProject: formatProjectFields,
+  closeProject: () => '',
+  reopenProject: () => '',
+  deleteProject: () => '',
 };

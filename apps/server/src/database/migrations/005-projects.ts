@@ -11,6 +11,8 @@ export const projectsMigration = `
     start_date date not null,
     status text not null check (status in ('active', 'closed')),
     closed_at timestamptz,
+    deleted_at timestamptz,
+    check (deleted_at is null or status = 'closed'),
     check ((status = 'closed') = (closed_at is not null)),
     unique (company_id, id)
   );

@@ -1,7 +1,7 @@
 import { ApiError, type CheckInInput, createOpenShift, getLocalDay } from '@logbook/domain';
 import type { WriteContext } from '../../database/write-context';
 import { getCompany } from '../company/company-queries';
-import { getWritableProject } from '../projects/get-writable-project';
+import { getProjectForNewShift } from '../projects/get-writable-project';
 import { getRecalculationRange, recalculateShifts } from './recalculate-shifts';
 import { saveRecalculatedShifts } from './save-recalculated-shifts';
 import { hasClockSkew, setFlags } from './shift-flags';
@@ -10,7 +10,7 @@ import { listMemberShifts } from './shift-queries';
 /** Stores the shift even when the caller has an open one, because refusing it would lose work recorded offline. */
 export async function checkIn(context: WriteContext, input: CheckInInput): Promise<void> {
   const { database, caller } = context;
-  const project = await getWritableProject(context, input.projectId);
+  const project = await getProjectForNewShift(context, input.projectId);
   const day = getLocalDay(input.inAt);
   const storedShifts = await listMemberShifts(database, caller, getRecalculationRange(day));
 

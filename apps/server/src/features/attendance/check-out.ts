@@ -8,7 +8,7 @@ import {
   type Shift,
 } from '@logbook/domain';
 import type { WriteContext, WriteTiming } from '../../database/write-context';
-import { getProject } from '../projects/project-queries';
+import { getProjectIncludingDeleted } from '../projects/project-queries';
 import { getRecalculationRange, recalculateShifts } from './recalculate-shifts';
 import { saveRecalculatedShifts } from './save-recalculated-shifts';
 import { hasClockSkew, setFlags } from './shift-flags';
@@ -41,7 +41,7 @@ export async function checkOut(context: WriteContext, input: CheckOutInput): Pro
     throw new ApiError('shift_already_closed', `shift ${input.id} ended at ${openShift.outAt}`);
   }
 
-  const project = await getProject(database, caller.companyId, input.projectId);
+  const project = await getProjectIncludingDeleted(database, caller.companyId, input.projectId);
   const closedShift = createClosedShift(openShift, input, project, context);
   const storedShifts = await listMemberShifts(database, caller, getRecalculationRange(closedShift.day));
   const shifts = storedShifts.map((shift) => (shift.id === closedShift.id ? closedShift : shift));

@@ -1,4 +1,4 @@
-import type { Day, MaterialMove, ProjectKey } from '@logbook/domain';
+import type { Day, MaterialMove, MaterialMoveUpdateInput, ProjectKey } from '@logbook/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { matchAny } from '../../database/match-any';
 import type { Database, Tables } from '../../database/tables';
@@ -37,4 +37,21 @@ export async function insertMaterialMoves(database: Database, companyId: string,
     .insertInto('materialMoves')
     .values(moves.map((move) => ({ ...move, companyId })))
     .execute();
+}
+
+export async function updateMoveFields(
+  database: Database,
+  companyId: string,
+  { projectId, id, ...fields }: MaterialMoveUpdateInput,
+): Promise<void> {
+  await database
+    .updateTable('materialMoves')
+    .set(fields)
+    .where('companyId', '=', companyId)
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function deleteMove(database: Database, companyId: string, id: string): Promise<void> {
+  await database.deleteFrom('materialMoves').where('companyId', '=', companyId).where('id', '=', id).execute();
 }

@@ -1,16 +1,13 @@
 import { ApiError, canReadProject, type Project } from '@logbook/domain';
 import type { WriteContext } from '../../database/write-context';
-import { findRemovalTime, getProject } from './project-queries';
+import { findRemovalTime, getProject, getProjectIncludingDeleted } from './project-queries';
 
 /**
- * Returns the project if the caller could add work to it at `recordedAt`. Work recorded offline before the caller
+ * Throws unless the caller could add work to `project` at `recordedAt`. Work recorded offline before the caller
  * was removed from the project, or before the project closed, is accepted.
  */
-export async function getWritableProject(
-  { database, caller, recordedAt }: WriteContext,
-  projectId: string,
-): Promise<Project> {
-  const project = await getProject(database, caller.companyId, projectId);
+async function assertProjectWritable({ database, caller, recordedAt }: WriteContext, project: Project): Promise<void> {
+  const projectId = project.id;
 
   if (!canReadProject(caller, project)) {
     const removedAt = await findRemovalTime(database, projectId, caller.uid);
@@ -21,5 +18,18 @@ export async function getWritableProject(
   if (project.closedAt !== null && project.closedAt < recordedAt) {
     throw new ApiError('project_closed', `project ${projectId} closed at ${project.closedAt}`);
   }
+}
+
+/** Returns the project if it is not deleted and the caller could add work to it at `context.recordedAt`. */
+export async function getWritableProject(context: WriteContext, projectId: string): Promise<Project> {
+  const project = await getProject(context.database, context.caller.companyId, projectId);
+  await assertProjectWritable(context, project);
+  return project;
+}
+
+/** Like `getWritableProject`, but also returns a deleted project, because a shift recorded offline must be paid. */
+export async function getProjectForNewShift(context: WriteContext, projectId: string): Promise<Project> {
+  const project = await getProjectIncludingDeleted(context.database, context.caller.companyId, projectId);
+  await assertProjectWritable(context, project);
   return project;
 }

@@ -7,10 +7,13 @@ import { logEntryRecordSource } from '../log/log-entry-records';
 import { materialMoveRecordSource } from '../materials/material-move-records';
 import { memberRecordSource } from '../members/member-records';
 import { projectRecordSource } from '../projects/project-records';
+import { toolMoveRecordSource, toolRecordSource } from '../tools/tool-records';
 
 export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
   company: companyRecordSource,
   member: memberRecordSource,
+  tool: toolRecordSource,
+  toolMove: toolMoveRecordSource,
   project: projectRecordSource,
   shift: shiftRecordSource,
   materialMove: materialMoveRecordSource,
