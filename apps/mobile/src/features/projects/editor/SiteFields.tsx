@@ -44,7 +44,13 @@ export function SiteFields({ form }: { form: UseFormReturn<ProjectFormValues> })
 
   const setInitialPin = useEffectEvent(async () => {
     const fix = pinField.value ? null : await findLocationFix(services);
-    if (fix && !form.getValues('pin')) await movePin(fix);
+    if (!fix || form.getValues('pin')) return;
+
+    // The phone's position and its address become defaults, so that leaving an untouched form asks nothing.
+    form.resetField('pin', { defaultValue: { lat: fix.lat, lng: fix.lng } });
+    await movePin(fix);
+    const address = form.getValues('address');
+    if (address === suggestedAddressRef.current) form.resetField('address', { defaultValue: address });
   });
   useEffect(() => {
     void setInitialPin();
