@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { queueCheckIn } from '../support/queue-check-in';
+import { buildCompany, buildLogEntry, buildMember, buildProject, buildShift } from '../support/test-entities';
+import { openTab } from './support/navigation-steps';
+import { renderApp } from './support/render-app';
+import { pressButton, pressControl } from './support/user-steps';
+
+describe('Home', () => {
+  const colleague = buildMember();
+
+  test('invites a manager without projects to create one', async () => {
+    await renderApp({ records: { project: [] } });
+
+    await pressButton('Create your first project');
+
+    expect(screen.getByLabelText('Project name')).toBeOnTheScreen();
+  });
+
+  test('tells a worker without projects whom to ask', async () => {
+    await renderApp({ role: 'worker', records: { project: [], member: [buildMember({ role: 'owner' })] } });
+
+    expect(screen.getByText(/Ask one of them: Jozef Baláž/)).toBeOnTheScreen();
+  });
+
+  test('checks in to the project that the worker chose', async () => {
+    const otherProject = buildProject({ id: randomUUID(), name: 'Hala Senec' });
+    const { api } = await renderApp({ role: 'worker', records: { project: [buildProject(), otherProject] } });
+
+    await pressButton('Change');
+    await pressControl('radio', /^Hala Senec/);
+    await pressButton('Check in');
+
+    expect(api.listInputs('checkIn')).toMatchObject([{ projectId: otherProject.id }]);
+  });
+
+  test('shows a manager who is on site', async () => {
+    await renderApp({ records: { member: [colleague], shift: [buildShift({ uid: colleague.uid })] } });
+
+    expect(screen.getByText('Jozef')).toBeOnTheScreen();
+  });
+
+  test('does not count a shift that has been open for over 16 h', async () => {
+    const shift = buildShift({ uid: colleague.uid, inAt: '2027-01-07T16:59:00.000Z' });
+
+    await renderApp({ records: { member: [colleague], shift: [shift] } });
+
+    expect(screen.getByText('Nobody right now')).toBeOnTheScreen();
+  });
+});
+
+describe("the owner's first steps", () => {
+  const company = [buildCompany({ inviteCode: 'K7MP4XR9' })];
+
+  test('start with only the company done', async () => {
+    await renderApp({ role: 'owner', records: { company, project: [] } });
+
+    expect(screen.getByText('1 of 4 done')).toBeOnTheScreen();
+  });
+
+  test('complete the invitation by sharing the code', async () => {
+    const { platform } = await renderApp({ role: 'owner', records: { company } });
+
+    await pressButton(/^Invite your crew/);
+    await pressButton('Send invitation');
+
+    expect(platform.shareSheet.sharedTexts).toEqual([expect.stringContaining('K7MP\u00a04XR9')]);
+    expect(screen.getByText('3 of 4 done')).toBeOnTheScreen();
+  });
+
+  test('disappear when all are done', async () => {
+    await renderApp({ role: 'owner', records: { company, member: [buildMember()], logEntry: [buildLogEntry()] } });
+
+    expect(screen.getByText('Who is on site')).toBeOnTheScreen();
+    expect(screen.queryByText('First steps')).toBeNull();
+  });
+});
+
+describe('Profile', () => {
+  test('switches the language', async () => {
+    await renderApp();
+    await openTab('Profile');
+
+    await pressButton(/^Language/);
+    await pressControl('radio', 'Slovenčina');
+
+    expect(screen.getByRole('tab', { name: 'Domov' })).toBeOnTheScreen();
+  });
+
+  test('switches to the dark theme', async () => {
+    await renderApp();
+    await openTab('Profile');
+
+    await pressButton(/^Appearance/);
+    await pressControl('radio', 'Dark');
+
+    expect(screen.getByText('Peter Hudák')).toHaveStyle({ color: '#F6F4EE' });
+  });
+
+  test('offers a worker no export', async () => {
+    await renderApp({ role: 'worker' });
+
+    await openTab('Profile');
+
+    expect(screen.getByText('Worker')).toBeOnTheScreen();
+    expect(screen.queryByText('Export report')).toBeNull();
+  });
+
+  test('warns about unsent items before signing out', async () => {
+    await renderApp({ queueActions: queueCheckIn });
+    await openTab('Profile');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^1 item has not been sent/)).toBeOnTheScreen();
+  });
+
+  test('signs out offline', async () => {
+    await renderApp({ settings: { isAirplaneMode: true } });
+    await openTab('Profile');
+    await pressButton('Sign out');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
+
+test('hides the splash screen when it opens offline', async () => {
+  const { platform } = await renderApp({ settings: { isAirplaneMode: true } });
+
+  expect(platform.lifecycle.isSplashScreenVisible).toBe(false);
+});
+
+describe('a render error', () => {
+  afterEach(() => jest.spyOn(console, 'error').mockRestore());
+
+  async function crashProjectEditor() {
+    const { platform } = await renderApp({ records: { project: [] } });
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockReturnValue();
+    platform.views.SiteMap = () => {
+      throw new Error('SiteMap failed to render');
+    };
+    await pressButton('Create your first project');
+    return platform;
+  }
+
+  test('shows the recovery screen and is reported', async () => {
+    const platform = await crashProjectEditor();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(platform.errorReporter.reports).toMatchObject([{ operation: 'render' }]);
+  });
+
+  test('is left by restarting on Home', async () => {
+    await crashProjectEditor();
+
+    await pressButton('Restart');
+
+    expect(screen.getByText('Welcome, Peter')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,144 @@
+import { describe, expect, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { queueCheckIn } from '../support/queue-check-in';
+import { buildCurrentMember } from '../support/test-entities';
+import { openProject, openProjectMenuItem, openTab } from './support/navigation-steps';
+import { renderApp } from './support/render-app';
+import { pressButton } from './support/user-steps';
+
+async function openSyncScreen(): Promise<void> {
+  await openTab('Profile');
+  await pressButton(/^Sync,/);
+}
+
+describe('the banner', () => {
+  test('says that the phone is offline', async () => {
+    await renderApp({ settings: { isAirplaneMode: true } });
+
+    expect(screen.getByText('No signal. Everything is saved on this phone.')).toBeOnTheScreen();
+  });
+
+  test('disappears on reconnection', async () => {
+    const { updateSettings } = await renderApp({ settings: { isAirplaneMode: true } });
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.queryByText(/^No signal/)).toBeNull();
+  });
+
+  test('says that the server fails', async () => {
+    await renderApp({ responses: { listScopes: new ApiError('internal_error', 'query failed') } });
+
+    expect(screen.getByText(/^Sync is not working right now/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Sync screen', () => {
+  test('says when everything is sent', async () => {
+    await renderApp();
+
+    await openSyncScreen();
+
+    expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+    expect(screen.getByText('Last synced at 10:00')).toBeOnTheScreen();
+  });
+
+  test('lists a pending item, which cannot be discarded', async () => {
+    await renderApp({ queueActions: queueCheckIn });
+
+    await openSyncScreen();
+
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+});
+
+describe('a rejected item', () => {
+  async function openRejectedItem() {
+    const responses = { checkIn: new ApiError('forbidden', 'not a project member') };
+    const app = await renderApp({ queueActions: queueCheckIn, responses });
+    await pressButton('1 item was not sent');
+    return app;
+  }
+
+  test('shows its content, and a 403 as "You don\'t have access"', async () => {
+    await openRejectedItem();
+
+    expect(screen.getByText('7:00')).toBeOnTheScreen();
+    expect(screen.getByText("You don't have access")).toBeOnTheScreen();
+  });
+
+  test('is sent again on a retry', async () => {
+    const { api } = await openRejectedItem();
+
+    await pressButton('Try again');
+
+    expect(api.listInputs('checkIn')).toHaveLength(2);
+  });
+
+  test.each([
+    { choice: 'Discard item', expected: 'Everything is sent' },
+    { choice: 'Keep', expected: '1 item was not sent' },
+  ])('asks before it is discarded, and "$choice" leads to "$expected"', async ({ choice, expected }) => {
+    await openRejectedItem();
+    await pressButton('Discard');
+
+    await pressButton(choice);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('the first sync', () => {
+  test('needs a signal', async () => {
+    await renderApp({ hasSynced: false, settings: { isAirplaneMode: true } });
+
+    expect(screen.getByText(/^The first sign-in needs a signal/)).toBeOnTheScreen();
+  });
+
+  test('opens Home by itself on reconnection', async () => {
+    const { updateSettings } = await renderApp({ hasSynced: false, settings: { isAirplaneMode: true } });
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
+  });
+});
+
+describe('losing access', () => {
+  const noMembership = new ApiError('no_membership', 'member is deactivated');
+
+  test('replaces an open project', async () => {
+    const { syncRecords } = await renderApp({ role: 'worker' });
+    await openProject();
+
+    await syncRecords({ project: [] });
+
+    expect(screen.getByText("You don't have access")).toBeOnTheScreen();
+  });
+
+  test("closes a manager's screen after a demotion", async () => {
+    const { syncRecords } = await renderApp();
+    await openProjectMenuItem('Export report');
+
+    await syncRecords({ member: [buildCurrentMember('worker')] });
+
+    expect(screen.getByRole('heading', { name: 'Bytový dom Lipová' })).toBeOnTheScreen();
+    expect(screen.queryByText('Export report')).toBeNull();
+  });
+
+  test('tells a deactivated member why', async () => {
+    await renderApp({ responses: { listScopes: noMembership } });
+
+    expect(screen.getByText(/^You are no longer a member of this company/)).toBeOnTheScreen();
+  });
+
+  test('lets a deactivated member read their unsent items', async () => {
+    await renderApp({ queueActions: queueCheckIn, responses: { checkIn: noMembership, listScopes: noMembership } });
+
+    await pressButton('Show unsent items');
+
+    expect(screen.getByText('7:00')).toBeOnTheScreen();
+  });
+});
