@@ -8,6 +8,8 @@ import { authRoutes } from './features/auth/auth-routes';
 import { scheduleExpiryCleanup } from './features/auth/schedule-expiry-cleanup';
 import { companyRoutes } from './features/company/company-routes';
 import { logRoutes } from './features/log/log-routes';
+import { photoRoutes } from './features/photos/photo-routes';
+import { schedulePhotoCleanup } from './features/photos/schedule-photo-cleanup';
 import { addressRoutes } from './features/projects/address-routes';
 import { reportRoutes } from './features/reports/report-routes';
 import { registerCommandRoutes } from './features/sync/register-command-routes';
@@ -88,10 +90,19 @@ export async function createServer(
 
   registerRoutes(app, services, {
     endpoints: ENDPOINTS,
-    handlers: { ...authRoutes, ...addressRoutes, ...logRoutes, ...reportRoutes, ...companyRoutes, ...syncRoutes },
+    handlers: {
+      ...authRoutes,
+      ...addressRoutes,
+      ...photoRoutes,
+      ...logRoutes,
+      ...reportRoutes,
+      ...companyRoutes,
+      ...syncRoutes,
+    },
     maxBodyBytes: { runBatch: MAX_BATCH_BYTES },
   });
   registerCommandRoutes(app, services);
   scheduleExpiryCleanup(app, services);
+  schedulePhotoCleanup(app, services);
   return app;
 }

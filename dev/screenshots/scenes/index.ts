@@ -2,6 +2,7 @@ import type { Scene } from '../scene';
 import { homeScenes } from './home-scenes';
 import { logScenes } from './log-scenes';
 import { onboardingScenes } from './onboarding-scenes';
+import { photoScenes } from './photo-scenes';
 import { projectScenes } from './project-scenes';
 import { syncScenes } from './sync-scenes';
 
@@ -9,6 +10,7 @@ export const SCENES: Record<string, Scene> = {
   ...onboardingScenes,
   ...homeScenes,
   ...projectScenes,
+  ...photoScenes,
   ...logScenes,
   ...syncScenes,
 };

@@ -4,6 +4,7 @@ import { FakeAudioPlayer } from './fake-audio-player';
 import { FakeAudioRecorder } from './fake-audio-recorder';
 import { FakeErrorReporter } from './fake-error-reporter';
 import { FakeFileStore, type FileBytes } from './fake-file-store';
+import { FakeImageCache } from './fake-image-cache';
 import { type DemoImageReader, FakeImagePicker } from './fake-image-picker';
 import { FakeKeystore } from './fake-keystore';
 import { FakeLocationService } from './fake-location-service';
@@ -34,6 +35,7 @@ export interface FakeServices extends DeviceServices {
   permissions: FakePermissions;
   speechRecognizer: FakeSpeechRecognizer;
   audioPlayer: FakeAudioPlayer;
+  imagePicker: FakeImagePicker;
   shareSheet: FakeShareSheet;
   notifications: FakeNotifications;
   haptics: FakeHaptics;
@@ -61,6 +63,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     speechRecognizer: new FakeSpeechRecognizer(settings, microphone, files),
     audioRecorder: new FakeAudioRecorder(microphone, files),
     audioPlayer: new FakeAudioPlayer(),
+    imageCache: new FakeImageCache(files),
     imagePicker: new FakeImagePicker(files, environment.readDemoImage),
     shareSheet: new FakeShareSheet(files, environment.onShare),
     notifications: new FakeNotifications(),

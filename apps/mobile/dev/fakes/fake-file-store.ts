@@ -38,6 +38,8 @@ export class FakeFileStore implements FileStore {
 
   async uploadFile({ url, headers, filePath, signal, onProgress }: FileTransfer): Promise<HttpResponse> {
     const body = await this.readFile(filePath);
+    // `fetch` reports no upload progress, so a request in flight counts as half sent.
+    onProgress?.(0.5);
     const { status, bytes } = await this.network.fetchBytes(url, { method: 'PUT', headers, body, signal });
     onProgress?.(1);
     return { status, body: new TextDecoder().decode(bytes) };

@@ -12,6 +12,8 @@ const MAX_SELECTION_COUNT = 3;
 
 /** Returns the demo logo for `png`, and the demo photos in rotation for `jpeg`. */
 export class FakeImagePicker implements ImagePicker {
+  /** The result of a camera behind which Android killed the app. */
+  pendingImages: PickedImage[] = [];
   private photoIndex = 0;
 
   constructor(
@@ -31,7 +33,7 @@ export class FakeImagePicker implements ImagePicker {
   }
 
   recoverPendingImages(): Promise<PickedImage[]> {
-    return Promise.resolve([]);
+    return Promise.resolve(this.pendingImages.splice(0));
   }
 
   private async storeImage(fileName: string, sizePx: number): Promise<PickedImage> {

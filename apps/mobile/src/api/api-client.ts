@@ -7,7 +7,7 @@ import {
   type UploadReceipt,
 } from '@logbook/domain';
 import type { DeviceServices } from '../platform/app-platform';
-import type { ImageSource } from '../platform/native-views';
+import type { RemoteImageSource } from '../platform/image-cache';
 import type { HttpResponse } from '../platform/network';
 import { NetworkError } from './network-error';
 import { parseResponse } from './parse-response';
@@ -37,7 +37,7 @@ export interface ApiClient {
   uploadFile(options: TransferOptions): Promise<void>;
   downloadFile(options: TransferOptions): Promise<void>;
   /** Returns the authenticated source for the API path `url` of an image. */
-  getImageSource(url: string): ImageSource;
+  getImageSource(url: string): RemoteImageSource;
 }
 
 export interface Authentication {

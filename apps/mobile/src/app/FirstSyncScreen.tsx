@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../data/runtime-context';
 import { useAction } from '../data/use-action';
-import { useUnsentEntries } from '../data/use-outbox';
+import { useUnsentItems } from '../data/use-unsent-items';
 import { SignOutSheet } from '../features/auth/SignOutSheet';
 import { ListSkeleton } from '../ui/feedback/Skeleton';
 import { StateView } from '../ui/feedback/StateView';
@@ -19,7 +19,7 @@ export function FirstSyncScreen(): ReactElement {
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
   const retrySync = useAction(useRuntime().sync.requestSync);
-  const unsentCount = useUnsentEntries().data?.length ?? 0;
+  const unsentCount = useUnsentItems().data?.length ?? 0;
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   if (status === 'connecting' || status === 'online') {

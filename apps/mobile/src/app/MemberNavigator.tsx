@@ -5,6 +5,9 @@ import { useLocalQuery } from '../data/use-local-query';
 import { LogDraftScreen } from '../features/log/LogDraftScreen';
 import { TypedEntryScreen } from '../features/log/TypedEntryScreen';
 import { CurrentMemberContext, findCurrentMember } from '../features/members/current-member';
+import { PhotoAnnotationScreen } from '../features/photos/PhotoAnnotationScreen';
+import { PhotoDraftsScreen } from '../features/photos/PhotoDraftsScreen';
+import { PhotoViewerScreen } from '../features/photos/PhotoViewerScreen';
 import { SyncScreen } from '../features/profile/SyncScreen';
 import { EditProjectScreen } from '../features/projects/EditProjectScreen';
 import { NewProjectScreen } from '../features/projects/NewProjectScreen';
@@ -16,6 +19,9 @@ import { ProjectScreen } from './project/ProjectScreen';
 import { RootNavigator } from './RootNavigator';
 
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+/** The back swipe of iOS would take over a stroke, or a swipe to the previous photo. */
+const PHOTO_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 /** Registers only the screens of the member's role, so a demotion also closes the screens that it takes away. */
 export function MemberNavigator(): ReactElement | null {
@@ -36,6 +42,9 @@ export function MemberNavigator(): ReactElement | null {
           <>
             <RootStack.Screen name="Tabs" component={BottomTabs} options={{ animation: 'fade' }} />
             <RootStack.Screen name="Project" component={ProjectScreen} />
+            <RootStack.Screen name="PhotoDrafts" component={PhotoDraftsScreen} options={PHOTO_OPTIONS} />
+            <RootStack.Screen name="PhotoAnnotation" component={PhotoAnnotationScreen} options={PHOTO_OPTIONS} />
+            <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
           </>
         )}
         {currentMember && hasRole(currentMember.member, 'manager') && (

@@ -1,6 +1,8 @@
 import type { Membership } from '@logbook/domain';
 import type { Authentication } from '../api/api-client';
 import { type DictationService, startDictationService } from '../features/log/dictation/dictation-service';
+import { recoverCapturedPhotos } from '../features/photos/drafts/capture-photos';
+import { startPhotoCache } from '../features/photos/start-photo-cache';
 import type { DeviceServices } from '../platform/app-platform';
 import { type MemberRuntime, openMemberRuntime } from '../sync/member-runtime';
 import { startSyncTriggers } from '../sync/start-sync-triggers';
@@ -20,6 +22,8 @@ export async function startMemberServices(
   services.errorReporter.setUid(membership.uid);
   const runtime = await openMemberRuntime(services, membership, authentication);
   const dictation = await startDictationService(runtime);
+  const photoCache = startPhotoCache(runtime);
+  await recoverCapturedPhotos(runtime).catch((error: unknown) => services.errorReporter.reportError('storage', error));
   const stopSyncTriggers = startSyncTriggers(services, authentication.token, runtime.sync);
 
   return {
@@ -29,6 +33,7 @@ export async function startMemberServices(
       services.errorReporter.setUid(null);
       stopSyncTriggers();
       await dictation.stop();
+      await photoCache.stop();
       await runtime.close();
     },
   };

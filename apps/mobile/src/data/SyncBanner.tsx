@@ -4,10 +4,9 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasEntryFailed } from '../sync/outbox';
 import { Banner } from '../ui/feedback/Banner';
 import { useSyncState } from './runtime-context';
-import { useUnsentEntries } from './use-outbox';
+import { useUnsentItems } from './use-unsent-items';
 
 /** Sits under a screen's header while the phone is offline or a write has failed, and opens the Sync screen. */
 export function SyncBanner(): ReactElement | null {
@@ -15,7 +14,7 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
   const isInitialDownload = useSyncState((state) => !state.hasCompletedInitialSync);
-  const failedCount = useUnsentEntries().data?.filter(hasEntryFailed).length ?? 0;
+  const failedCount = useUnsentItems().data?.filter((item) => item.hasFailed).length ?? 0;
   const openSync = (): void => navigation.navigate('Sync');
 
   if (failedCount > 0) {

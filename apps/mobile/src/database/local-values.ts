@@ -1,6 +1,15 @@
-import type { Instant } from '@logbook/domain';
+import type { Day, Instant, Photo, PhotoKind } from '@logbook/domain';
 import type { LocalWrite } from './local-store';
 import type { Database } from './tables';
+
+/** Where a picked photo belongs. */
+export interface PhotoTarget {
+  projectId: string;
+  kind: PhotoKind;
+  day: Day;
+  /** The existing record whose form holds the photo. */
+  parentId?: string;
+}
 
 /** Small per-member values that stay on the phone. */
 export interface LocalValues {
@@ -9,6 +18,10 @@ export interface LocalValues {
   /** The project that the member last chose on Home. */
   projectSelection: { projectId: string; selectedAt: Instant };
   isInviteStepDone: boolean;
+  /** Set while the camera or the gallery is open. */
+  pendingPhotoCapture: { target: PhotoTarget; source: 'camera' | 'gallery' } | null;
+  /** The shapes in the annotator of a saved photo. */
+  unsavedAnnotation: Pick<Photo, 'id' | 'shapes'> | null;
 }
 
 export async function findLocalValue<Key extends keyof LocalValues>(

@@ -39,6 +39,17 @@ const MIGRATIONS: string[][] = [
     )`,
     `CREATE INDEX outbox_patches_by_entry ON outbox_patches (idempotency_key)`,
     `CREATE INDEX outbox_patches_by_record ON outbox_patches (id, type)`,
+    `CREATE TABLE uploads (
+      id TEXT PRIMARY KEY,
+      url TEXT NOT NULL,
+      file_path TEXT NOT NULL,
+      mime_type TEXT NOT NULL,
+      queued_at TEXT NOT NULL,
+      status TEXT NOT NULL,
+      error_code TEXT,
+      failure_count INTEGER NOT NULL DEFAULT 0
+    )`,
+    `CREATE TABLE photo_drafts (position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, data TEXT NOT NULL)`,
     `CREATE TABLE log_drafts (id TEXT PRIMARY KEY, data TEXT NOT NULL)`,
     `CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)`,
   ],

@@ -43,7 +43,7 @@ export function selectRecords<Type extends RecordType>(
 }
 
 /** Runs a query from `selectRecords` and parses its entities. */
-async function readEntities<Entity>(query: RecordQuery): Promise<Local<Entity>[]> {
+export async function readEntities<Entity>(query: RecordQuery): Promise<Local<Entity>[]> {
   const rows = await query.select(['data', 'patchState']).$narrowType<{ data: string }>().execute();
   return rows.map((row) => ({ ...(JSON.parse(row.data) as Entity), isPending: row.patchState === 'pending' }));
 }

@@ -2,10 +2,14 @@ import type { EntityByType, RecordType } from '@logbook/domain';
 
 type SortKeyFunctions = { [Type in RecordType]?: (entity: EntityByType[Type]) => string };
 
+/** Sorts after every day, so that one index range holds the site photos and another the attachments. */
+export const ATTACHMENT_KEY_PREFIX = 'attachment';
+
 /** A key that starts with the entity's day also supports the `days` filter of `listRecords`. */
 const SORT_KEY_FUNCTIONS: SortKeyFunctions = {
   shift: (shift) => `${shift.day} ${shift.inAt}`,
   materialMove: (move) => `${move.day} ${move.at}`,
+  photo: ({ kind, day, takenAt, id }) => `${kind === 'site' ? day : ATTACHMENT_KEY_PREFIX} ${takenAt} ${id}`,
   logEntry: (entry) => `${entry.day} ${entry.createdAt}`,
 };
 

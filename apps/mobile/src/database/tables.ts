@@ -44,6 +44,19 @@ interface OutboxPatchesTable {
   data: JsonText;
 }
 
+export interface UploadsTable {
+  /** The id of the record that the file belongs to. */
+  id: string;
+  url: string;
+  filePath: string;
+  mimeType: string;
+  queuedAt: Instant;
+  /** An `uploaded` or `cancelled` row keeps its file until the outbox has no entry for the record. */
+  status: 'queued' | 'failed' | 'uploaded' | 'cancelled';
+  errorCode: ErrorCode | null;
+  failureCount: Generated<number>;
+}
+
 interface KeyValueTable {
   key: string;
   value: JsonText;
@@ -54,6 +67,8 @@ export interface Tables {
   scopes: ScopesTable;
   outbox: OutboxTable;
   outboxPatches: OutboxPatchesTable;
+  uploads: UploadsTable;
+  photoDrafts: { position: Generated<number>; id: string; data: JsonText };
   logDrafts: { id: string; data: JsonText };
   localValues: KeyValueTable;
 }

@@ -14,6 +14,7 @@ export type BottomTabParams = ParamList<{
 
 export type ProjectTabParams = ParamList<{
   Log: { day?: Day } | undefined;
+  Photos: undefined;
 }>;
 
 type RootStackParams = ParamList<{
@@ -27,6 +28,9 @@ type RootStackParams = ParamList<{
   Project: { projectId: string } | ({ projectId: string } & NavigatorScreenParams<ProjectTabParams>);
   NewProject: undefined;
   EditProject: { projectId: string };
+  PhotoDrafts: { draftIds: string[] };
+  PhotoAnnotation: { photoId: string };
+  PhotoViewer: { photoId: string } & ({ projectId: string } | { photoIds: string[] });
   TypedEntry: { projectId: string; day: Day };
   LogDraft: { draftId: string };
   Export: { projectId?: string } | undefined;

@@ -2,6 +2,7 @@ import type { Clock } from '@logbook/domain';
 import type { AudioPlayer, AudioRecorder } from './audio';
 import type { ErrorReporter } from './error-reporter';
 import type { FileStore } from './file-store';
+import type { ImageCache } from './image-cache';
 import type { ImagePicker } from './image-picker';
 import type { LocationService } from './location-service';
 import type { NativeViews } from './native-views';
@@ -28,6 +29,7 @@ export interface DeviceServices {
   speechRecognizer: SpeechRecognizer;
   audioRecorder: AudioRecorder;
   audioPlayer: AudioPlayer;
+  imageCache: ImageCache;
   imagePicker: ImagePicker;
   shareSheet: ShareSheet;
   notifications: Notifications;

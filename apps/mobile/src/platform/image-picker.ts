@@ -1,8 +1,13 @@
+import type { Coordinates, Instant } from '@logbook/domain';
+
 /** An upright image of at most 2048 px on its longer side, stored in the `FileStore`. */
 export interface PickedImage {
   filePath: string;
   widthPx: number;
   heightPx: number;
+  /** From the EXIF data of a gallery image, as is `position`. The stored file has neither. */
+  takenAt?: Instant;
+  position?: Coordinates;
 }
 
 export interface GalleryOptions {

@@ -1,5 +1,6 @@
 import type { Coordinates, Instant, Language } from '@logbook/domain';
 import type { ComponentType } from 'react';
+import type { RemoteImageSource } from './image-cache';
 import type { ColorScheme } from './system-services';
 
 /** A north-up map that fills its parent and draws a circle of `radiusM` around its centre. The app overlays the pin. */
@@ -27,7 +28,7 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
-export type ImageSource = { filePath: string } | { url: string; headers: Record<string, string> };
+export type ImageSource = { filePath: string } | RemoteImageSource;
 
 /** An image that fills its parent. Remote images are cached on disk by URL. */
 export interface ImageProps {

@@ -4,6 +4,7 @@ import { type LocalStore, type LocalWrite, openLocalStore } from '../database/lo
 import type { DeviceServices } from '../platform/app-platform';
 import { type CommandWithPatches, insertOutboxEntry } from './outbox';
 import { createSyncEngine, type SyncEngine } from './sync-engine';
+import { startUploadQueue, type UploadQueue } from './upload-queue';
 
 export interface ActionWrite extends LocalWrite {
   /** Adds `command` to the outbox and applies its patches. Throws `invalid_input` as the server would. */
@@ -16,6 +17,7 @@ export interface MemberRuntime extends Membership {
   api: ApiClient;
   store: LocalStore;
   sync: SyncEngine;
+  uploads: UploadQueue;
   /** Runs `action` in one transaction, so that its reads and its commands are atomic, and then starts a sync. */
   runAction<Result>(action: (write: ActionWrite) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -29,6 +31,7 @@ export async function openMemberRuntime(
   const api = createApiClient(services, authentication);
   const store = await openLocalStore(services.sqlite, membership.uid);
   const sync = await createSyncEngine(services, api, store);
+  const uploads = startUploadQueue({ services, api, store, sync });
 
   async function enqueueCommand(write: LocalWrite, command: CommandWithPatches): Promise<void> {
     const endpoint: Endpoint = COMMANDS[command.name];
@@ -45,15 +48,18 @@ export async function openMemberRuntime(
     api,
     store,
     sync,
+    uploads,
     async runAction(action) {
-      const result = await store.runWrite((write) =>
-        action({ ...write, enqueueCommand: (command) => enqueueCommand(write, command) }),
-      );
+      const { result, changedTopics } = await store.runWrite(async (write) => ({
+        result: await action({ ...write, enqueueCommand: (command) => enqueueCommand(write, command) }),
+        changedTopics: write.changedTopics,
+      }));
       void sync.requestSync();
+      if (changedTopics.has('upload')) void uploads.requestUploads();
       return result;
     },
     async close() {
-      await sync.stop();
+      await Promise.all([uploads.stop(), sync.stop()]);
       await store.close();
     },
   };

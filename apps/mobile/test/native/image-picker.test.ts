@@ -50,3 +50,28 @@ test.each([
 
   expect(await imagePicker.recoverPendingImages()).toHaveLength(imageCount);
 });
+
+test.each([
+  { name: 'a local time', exif: { DateTimeOriginal: '2027:07:01 00:30:15' }, takenAt: '2027-06-30T22:30:15.000Z' },
+  {
+    name: 'a time with a UTC offset',
+    exif: { DateTimeOriginal: '2027:07:01 00:30:15', OffsetTimeOriginal: '+03:00' },
+    takenAt: '2027-06-30T21:30:15.000Z',
+  },
+  {
+    name: 'an unsigned western position',
+    exif: { GPSLatitude: 48.4, GPSLongitude: 4.5, GPSLongitudeRef: 'W' },
+    position: { lat: 48.4, lng: -4.5 },
+  },
+  {
+    name: 'nothing from zeroed tags',
+    exif: { DateTimeOriginal: '0000:00:00 00:00:00', GPSLatitude: 0, GPSLongitude: 0 },
+  },
+])('reads $name of a gallery image', async ({ exif, takenAt, position }) => {
+  const assets = [{ uri: 'photo.heic', width: 3024, height: 4032, exif }];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  const images = await imagePicker.pickImages({ selectionLimit: 1, format: 'jpeg' });
+
+  expect(images).toMatchObject([{ takenAt, position }]);
+});

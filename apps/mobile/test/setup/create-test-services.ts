@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
@@ -36,7 +36,8 @@ export function createTestServices({ apiUrl, fetchResponse, settings }: TestServ
     fileStorage: new Map(),
     keystoreStorage: new Map(),
     createWebSocket: (url) => new WebSocket(url),
-    readDemoImage: (fileName) => readFile(join(DEMO_PHOTO_DIRECTORY, fileName)),
+    // Fake timers do not wait for asynchronous file reads.
+    readDemoImage: (fileName) => Promise.resolve(readFileSync(join(DEMO_PHOTO_DIRECTORY, fileName))),
   });
   return { ...services, dispose: () => sqlite.deleteDatabases() };
 }

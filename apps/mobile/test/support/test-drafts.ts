@@ -24,7 +24,7 @@ export function buildMaterialRow(overrides: Partial<MaterialRow> = {}): Material
 }
 
 export function buildEntryForm(overrides: Partial<EntryForm> = {}): EntryForm {
-  return { formalText: 'Prebehla betonáž.', materials: [], machines: [], weather: WEATHER, ...overrides };
+  return { formalText: 'Prebehla betonáž.', materials: [], machines: [], weather: WEATHER, photoIds: [], ...overrides };
 }
 
 /** The default is a typed, formatted draft that waits for confirmation. */

@@ -20,6 +20,7 @@ const KEY_FUNCTIONS: { [Type in RecordType]: (entity: EntityByType[Type]) => { i
   project: ({ id }) => ({ id, scopeId: getProjectScopeId(id) }),
   shift: ({ id }) => ({ id, scopeId: getAttendanceScopeId(COMPANY_ID) }),
   materialMove: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
+  photo: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   logEntry: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
 };
 

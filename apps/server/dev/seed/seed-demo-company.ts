@@ -10,6 +10,7 @@ import type { SeedContext } from './seed-context';
 import { seedLog } from './seed-log';
 import { seedMaterials } from './seed-materials';
 import { DEMO_COMPANY_ID, seedMembers } from './seed-members';
+import { seedPhotos } from './seed-photos';
 import { seedProjects } from './seed-projects';
 import { seedTools } from './seed-tools';
 
@@ -18,7 +19,16 @@ const FRIDAY = 5;
 const FIXED_HOLIDAYS = ['01-01', '01-06', '05-01', '07-05', '08-29', '11-01', '12-24', '12-25', '12-26'];
 
 /** One step per feature; a step can use the records of the earlier ones. */
-const SEED_STEPS = [seedCompany, seedMembers, seedProjects, seedAttendance, seedLog, seedMaterials, seedTools];
+const SEED_STEPS = [
+  seedCompany,
+  seedMembers,
+  seedProjects,
+  seedAttendance,
+  seedLog,
+  seedMaterials,
+  seedTools,
+  seedPhotos,
+];
 
 function isWorkday(day: Day): boolean {
   return getWeekday(day) <= FRIDAY && !FIXED_HOLIDAYS.some((monthAndDay) => day.endsWith(monthAndDay));

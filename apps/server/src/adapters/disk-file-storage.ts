@@ -26,6 +26,8 @@ export function createDiskFileStorage(mediaDirectory: string): FileStorage {
       }
     },
 
+    deleteDirectory: (key) => rm(getFilePath(key), { recursive: true, force: true }),
+
     async openFile(key) {
       try {
         const fileHandle = await open(getFilePath(key));

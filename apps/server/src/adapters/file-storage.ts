@@ -6,4 +6,6 @@ export interface FileStorage {
   writeFile(key: string, content: Buffer | Readable): Promise<void>;
   /** Returns `undefined` when no file has `key`. */
   openFile(key: string): Promise<Readable | undefined>;
+  /** Deletes every file whose key starts with `key` and a slash. A missing directory is not an error. */
+  deleteDirectory(key: string): Promise<void>;
 }

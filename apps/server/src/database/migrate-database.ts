@@ -9,6 +9,7 @@ import { attendanceMigration } from './migrations/006-attendance';
 import { logMigration } from './migrations/007-log';
 import { materialsMigration } from './migrations/008-materials';
 import { toolsMigration } from './migrations/020-tools';
+import { photosMigration } from './migrations/030-photos';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-log': createMigration(logMigration),
   '008-materials': createMigration(materialsMigration),
   '020-tools': createMigration(toolsMigration),
+  '030-photos': createMigration(photosMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

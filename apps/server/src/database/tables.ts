@@ -7,8 +7,10 @@ import type {
   LogMaterial,
   MaterialMove,
   Member,
+  PhotoFields,
   Project,
   RecordType,
+  Shape,
   Shift,
   Tool,
   ToolMove,
@@ -56,6 +58,11 @@ interface LogEntryRevisionTable extends CompanyColumn {
   receivedAt: Instant;
 }
 
+interface PhotoTable extends Omit<PhotoFields, 'shapes'>, CompanyColumn {
+  shapes: JSONColumnType<Shape[]>;
+  deletedAt: Instant | null;
+}
+
 /** `CamelCasePlugin` maps these names to the snake_case names of the migrations. */
 export interface Tables {
   accounts: Account & { passwordHash: string; createdAt: Instant };
@@ -72,6 +79,8 @@ export interface Tables {
   shifts: ShiftTable;
   logEntries: Omit<LogEntry, 'materials'> & CompanyColumn & { materials: JSONColumnType<LogMaterial[]> };
   logEntryRevisions: LogEntryRevisionTable;
+  photos: PhotoTable;
+  photoFiles: CompanyColumn & { id: string; projectId: string; uid: string; contentType: string };
   materialMoves: MaterialMove & CompanyColumn;
   tools: Tool;
   toolMoves: ToolMove & CompanyColumn;

@@ -1,6 +1,7 @@
 import { attendanceCommands } from '../attendance/attendance-api';
 import { logCommands } from '../log/log-api';
 import { materialCommands } from '../materials/material-api';
+import { photoCommands } from '../photos/photo-api';
 import { projectCommands } from '../projects/project-api';
 import { toolCommands } from '../tools/tool-api';
 import type { InputOf } from './endpoint';
@@ -9,6 +10,7 @@ import type { InputOf } from './endpoint';
 export const COMMANDS = {
   ...projectCommands,
   ...attendanceCommands,
+  ...photoCommands,
   ...logCommands,
   ...materialCommands,
   ...toolCommands,

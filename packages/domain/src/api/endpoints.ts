@@ -1,6 +1,7 @@
 import { authEndpoints } from '../auth/auth-api';
 import { companyEndpoints } from '../company/company-api';
 import { logEndpoints } from '../log/log-api';
+import { photoEndpoints } from '../photos/photo-api';
 import { addressEndpoints } from '../projects/address-api';
 import { reportEndpoints } from '../reports/report-api';
 import { syncEndpoints } from '../sync/sync-api';
@@ -9,6 +10,7 @@ import { syncEndpoints } from '../sync/sync-api';
 export const ENDPOINTS = {
   ...authEndpoints,
   ...addressEndpoints,
+  ...photoEndpoints,
   ...logEndpoints,
   ...reportEndpoints,
   ...companyEndpoints,

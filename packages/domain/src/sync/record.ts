@@ -3,6 +3,7 @@ import type { Company } from '../company/company';
 import type { LogEntry } from '../log/log-entry';
 import type { MaterialMove } from '../materials/material-move';
 import type { Member } from '../members/member';
+import type { Photo } from '../photos/photo';
 import type { Project } from '../projects/project';
 import type { Tool } from '../tools/tool';
 import type { ToolMove } from '../tools/tool-move';
@@ -16,6 +17,7 @@ export interface EntityByType {
   project: Project;
   shift: Shift;
   materialMove: MaterialMove;
+  photo: Photo;
   logEntry: LogEntry;
 }
 

@@ -2,21 +2,20 @@ import './views.css';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import type { ImageProps, ImageSource } from '../../../src/platform/native-views';
 import type { FakeFileStore } from '../../fakes/fake-file-store';
+import { FakeImageCache, getCachedImagePath } from '../../fakes/fake-image-cache';
 
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 const objectUrlsByFilePath = new Map<string, string>();
 
 function getFilePath(source: ImageSource): string {
-  return 'url' in source ? `image-cache/${encodeURIComponent(source.url)}` : source.filePath;
+  return 'url' in source ? getCachedImagePath(source.url) : source.filePath;
 }
 
 /** Downloads a remote image once into `files`, so that it stays available offline as on a phone. */
 async function loadObjectUrl(source: ImageSource, files: FakeFileStore): Promise<string> {
   const filePath = getFilePath(source);
-  if ('url' in source && !(await files.hasFile(filePath))) {
-    await files.downloadFile({ ...source, filePath, signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-  }
+  if ('url' in source) await new FakeImageCache(files).prefetchImage(source, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS));
   const objectUrl =
     objectUrlsByFilePath.get(filePath) ?? URL.createObjectURL(new Blob([await files.readFile(filePath)]));
   objectUrlsByFilePath.set(filePath, objectUrl);

@@ -4,6 +4,7 @@ import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import { OnSiteSection } from '../../features/attendance/OnSiteSection';
 import { useWorkStatus } from '../../features/attendance/work-status';
 import { useHasRole } from '../../features/members/current-member';
+import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactElement {
           <>
             <HomeHeader hasProject={workStatus.currentProject !== undefined} />
             <SyncBanner />
+            <PhotoDraftBanner />
             <ScrollContent refresh={refresh}>
               {isManager && <AttentionList />}
               <FirstSteps currentProjectId={workStatus.currentProject?.id} />

@@ -1,4 +1,5 @@
 import type { Day } from '@logbook/domain';
+import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { TileButton } from '../../ui/input/TileButton';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column, Row } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
+import { useSitePhotoCapture } from '../photos/drafts/use-photo-capture';
 import { DayEntryList } from './day/DayEntryList';
 import { WeekStrip } from './day/WeekStrip';
 import { useDayLog } from './log-queries';
@@ -20,6 +22,7 @@ export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): 
   const day = route.params?.day ?? today;
   const target = { projectId: project.id, day };
   const dayLogQuery = useDayLog(project.id, day);
+  const { takePhoto, permissionSheet } = useSitePhotoCapture(target);
   // Today is stored as no selection, so that a screen left open overnight does not backdate the next entry.
   const selectDay = (selectedDay: Day): void =>
     navigation.setParams({ day: selectedDay === today ? undefined : selectedDay });
@@ -40,9 +43,11 @@ export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): 
             <Column isFlexible>
               <RecordButton target={target} label={t('dictation.holdToDictate')} minHeight={64} />
             </Column>
+            <TileButton icon={Camera} label={t('photos.takeShort')} onPress={takePhoto} />
           </Row>
         </ActionBar>
       )}
+      {permissionSheet}
     </>
   );
 }

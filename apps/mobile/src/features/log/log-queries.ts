@@ -1,9 +1,10 @@
-import { type Day, type DayRange, getProjectScopeId, type LogEntry } from '@logbook/domain';
+import { type Day, type DayRange, getProjectScopeId, type LogEntry, type Photo } from '@logbook/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { sql } from 'kysely';
 import { useLocalQuery } from '../../data/use-local-query';
 import { listRecords, type Local, selectRecords } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
+import { listDayPhotos } from '../photos/photo-lists';
 import { listDrafts } from './drafts/draft-table';
 import type { LogDraft } from './drafts/log-draft';
 
@@ -33,6 +34,8 @@ export interface DayLog {
   /** Oldest first. */
   entries: Local<LogEntry>[];
   drafts: LogDraft[];
+  /** Oldest first. */
+  photos: Local<Photo>[];
 }
 
 async function getDayLog(database: Database, projectId: string, day: Day): Promise<DayLog> {
@@ -42,17 +45,18 @@ async function getDayLog(database: Database, projectId: string, day: Day): Promi
       scopeId: getProjectScopeId(projectId),
       days: { from: day, to: day },
     }),
+    photos: await listDayPhotos(database, projectId, day),
     drafts: drafts.filter(
       (draft) => draft.projectId === projectId && draft.day === day && draft.status !== 'recording',
     ),
   };
 }
 
-/** One query reads both lists, so that a confirmed draft turns into its entry in a single render. */
+/** One query reads all lists, so that a confirmed draft turns into its entry in a single render. */
 export function useDayLog(projectId: string, day: Day): UseQueryResult<DayLog> {
   return useLocalQuery({
     key: ['dayLog', projectId, day],
-    topics: ['logEntry', 'logDraft'],
+    topics: ['logEntry', 'logDraft', 'photo'],
     read: (database) => getDayLog(database, projectId, day),
     keepsPreviousResult: true,
   });

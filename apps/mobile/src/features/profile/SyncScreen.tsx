@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { useUnsentEntries } from '../../data/use-outbox';
+import { useUnsentItems } from '../../data/use-unsent-items';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -18,6 +18,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { OutboxItem } from './OutboxItem';
+import { UploadItem } from './UploadItem';
 import { useSyncSummary } from './use-sync-summary';
 
 function SyncOverview(): ReactElement {
@@ -46,18 +47,25 @@ function SyncOverview(): ReactElement {
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const entriesQuery = useUnsentEntries();
-  const syncNow = useAction(useRuntime().sync.requestSync);
+  const itemsQuery = useUnsentItems();
+  const { sync, uploads } = useRuntime();
+  const syncNow = useAction(async () => {
+    await sync.requestSync();
+    void uploads.requestUploads();
+  });
 
   return (
     <Screen>
       <NavigationBar title={t('sync.title')} />
-      <QueryView query={entriesQuery}>
-        {(entries) => (
+      <QueryView query={itemsQuery}>
+        {(items) => (
           <FlashList
-            data={entries}
-            renderItem={({ item }) => <OutboxItem entry={item} />}
-            keyExtractor={(entry) => entry.idempotencyKey}
+            data={items}
+            renderItem={({ item }) =>
+              item.type === 'command' ? <OutboxItem entry={item.entry} /> : <UploadItem upload={item.upload} />
+            }
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
             contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
             ListHeaderComponent={SyncOverview}
           />

@@ -3,12 +3,14 @@ import type { ContentFormatters } from '../../sync/command-content';
 import { attendanceContentFormatters } from '../attendance/attendance-command-content';
 import { logContentFormatters } from '../log/log-command-content';
 import { materialContentFormatters } from '../materials/material-command-content';
+import { photoContentFormatters } from '../photos/photo-command-content';
 import { projectContentFormatters } from '../projects/project-command-content';
 import { toolContentFormatters } from '../tools/tool-command-content';
 
 const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
   ...projectContentFormatters,
   ...attendanceContentFormatters,
+  ...photoContentFormatters,
   ...logContentFormatters,
   ...materialContentFormatters,
   ...toolContentFormatters,

@@ -2,15 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { useUnsentEntries } from '../../data/use-outbox';
-import { hasEntryFailed } from '../../sync/outbox';
+import { useUnsentItems } from '../../data/use-unsent-items';
 import type { Status } from '../../ui/feedback/StatusBadge';
 
 export function useSyncSummary(): Status & { unsentCount: number } {
   const { t } = useTranslation();
-  const { data: entries = [] } = useUnsentEntries();
-  const unsentCount = entries.length;
-  const failedCount = entries.filter(hasEntryFailed).length;
+  const { data: items = [] } = useUnsentItems();
+  const unsentCount = items.length;
+  const failedCount = items.filter((item) => item.hasFailed).length;
 
   if (failedCount > 0)
     return { unsentCount, tone: 'danger', icon: CircleAlert, text: t('sync.failedCount', { count: failedCount }) };

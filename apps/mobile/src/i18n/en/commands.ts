@@ -12,5 +12,9 @@ export const commands = {
   moveTool: 'Tool move',
   checkIn: 'Check-in',
   checkOut: 'Check-out',
+  createPhoto: 'Photo',
+  updatePhoto: 'Photo change',
+  deletePhoto: 'Photo deletion',
+  linkPhotos: 'Photos of an entry',
   createLogEntry: 'Log entry',
 };

@@ -12,5 +12,9 @@ export const commands = {
   moveTool: 'Pohyb náradia',
   checkIn: 'Príchod',
   checkOut: 'Odchod',
+  createPhoto: 'Fotka',
+  updatePhoto: 'Úprava fotky',
+  deletePhoto: 'Zmazanie fotky',
+  linkPhotos: 'Fotky k záznamu',
   createLogEntry: 'Záznam v denníku',
 };

@@ -10,6 +10,7 @@ export * from './log';
 export * from './materials';
 export * from './members';
 export * from './permissions';
+export * from './photos';
 export * from './profile';
 export * from './projects';
 export * from './reports';

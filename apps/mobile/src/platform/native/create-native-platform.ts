@@ -13,6 +13,7 @@ import { getDevelopmentApiUrl } from './development-api-url';
 import { createErrorReporter } from './error-reporter';
 import { excludeFilesFromBackup, fileStore } from './file-store';
 import { haptics } from './haptics';
+import { imageCache } from './image-cache';
 import { imagePicker } from './image-picker';
 import { keystore } from './keystore';
 import { createLifecycle } from './lifecycle';
@@ -45,6 +46,7 @@ export function createNativePlatform(): AppPlatform {
     speechRecognizer: createSpeechRecognizer(),
     audioRecorder,
     audioPlayer,
+    imageCache,
     imagePicker,
     shareSheet,
     notifications: createNotifications(),

@@ -1,3 +1,4 @@
+import { MAX_PHOTO_SIZE_PX } from '@logbook/domain';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -9,15 +10,15 @@ import {
 } from 'expo-image-picker';
 import type { GalleryOptions, ImagePicker, PickedImage } from '../image-picker';
 import { prepareDocumentFile } from './document-files';
+import { parseExif } from './parse-exif';
 
 type ImageFormat = GalleryOptions['format'];
 
-const MAX_SIZE_PX = 2048;
 const SAVE_OPTIONS = { jpeg: { format: SaveFormat.JPEG, compress: 0.8 }, png: { format: SaveFormat.PNG } };
 
 /** Decoding applies the EXIF orientation, and encoding converts HEIC and drops the metadata. */
 async function storeImage(sourceUri: string, format: ImageFormat): Promise<PickedImage> {
-  const context = ImageManipulator.manipulate(sourceUri, { maxWidth: MAX_SIZE_PX, maxHeight: MAX_SIZE_PX });
+  const context = ImageManipulator.manipulate(sourceUri, { maxWidth: MAX_PHOTO_SIZE_PX, maxHeight: MAX_PHOTO_SIZE_PX });
   const bitmap = await context.renderAsync().finally(() => context.release());
   const { uri, width, height } = await bitmap.saveAsync(SAVE_OPTIONS[format]).finally(() => bitmap.release());
 
@@ -29,7 +30,9 @@ async function storeImage(sourceUri: string, format: ImageFormat): Promise<Picke
 /** Converts sequentially, so that one bitmap is in memory at a time. */
 async function storeImages({ assets }: ImagePickerResult, format: ImageFormat): Promise<PickedImage[]> {
   const images: PickedImage[] = [];
-  for (const asset of assets ?? []) images.push(await storeImage(asset.uri, format));
+  for (const asset of assets ?? []) {
+    images.push({ ...(await storeImage(asset.uri, format)), ...parseExif(asset.exif ?? {}) });
+  }
   return images;
 }
 
@@ -39,6 +42,7 @@ export const imagePicker: ImagePicker = {
       mediaTypes: ['images'],
       allowsMultipleSelection: selectionLimit > 1,
       selectionLimit,
+      exif: true,
     });
     return storeImages(result, format);
   },

@@ -9,8 +9,14 @@ interface LeaveGuard {
   leaveSheet: ReactNode;
 }
 
+interface LeaveGuardOptions {
+  texts?: { title: string; text: string; confirmLabel: string };
+  /** Called when the user confirms, for input that is also stored outside the screen. */
+  onDiscard?: () => void;
+}
+
 /** Asks before the back button or gesture discards unsaved input. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
+export function useLeaveGuard(hasUnsavedChanges: boolean, { texts, onDiscard }: LeaveGuardOptions = {}): LeaveGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
@@ -31,7 +37,11 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveGuard {
       text={t('common.discardChangesText')}
       confirmLabel={t('common.discardChanges')}
       cancelLabel={t('common.keepEditing')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      {...texts}
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

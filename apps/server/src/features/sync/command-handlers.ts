@@ -3,6 +3,7 @@ import type { CommandHandler } from '../../database/command-handler';
 import { attendanceCommandHandlers } from '../attendance/attendance-commands';
 import { logCommandHandlers } from '../log/log-commands';
 import { materialCommandHandlers } from '../materials/material-commands';
+import { photoCommandHandlers } from '../photos/photo-commands';
 import { projectCommandHandlers } from '../projects/project-commands';
 import { toolCommandHandlers } from '../tools/tool-commands';
 
@@ -10,6 +11,7 @@ import { toolCommandHandlers } from '../tools/tool-commands';
 export const commandHandlers: { [Name in CommandName]: CommandHandler<CommandInput<Name>> } = {
   ...projectCommandHandlers,
   ...attendanceCommandHandlers,
+  ...photoCommandHandlers,
   ...logCommandHandlers,
   ...materialCommandHandlers,
   ...toolCommandHandlers,

@@ -6,6 +6,7 @@ import { companyRecordSource } from '../company/company-records';
 import { logEntryRecordSource } from '../log/log-entry-records';
 import { materialMoveRecordSource } from '../materials/material-move-records';
 import { memberRecordSource } from '../members/member-records';
+import { photoRecordSource } from '../photos/photo-records';
 import { projectRecordSource } from '../projects/project-records';
 import { toolMoveRecordSource, toolRecordSource } from '../tools/tool-records';
 
@@ -17,6 +18,7 @@ export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
   project: projectRecordSource,
   shift: shiftRecordSource,
   materialMove: materialMoveRecordSource,
+  photo: photoRecordSource,
   logEntry: logEntryRecordSource,
 };
 

@@ -1,4 +1,4 @@
-import { formatQuantity, type Language, type LogEntry, type LogMaterial } from '@logbook/domain';
+import { formatQuantity, type Language, type LogEntry, type LogMaterial, type Photo } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Package from 'lucide-react-native/icons/package';
 import Tractor from 'lucide-react-native/icons/tractor';
@@ -11,6 +11,7 @@ import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { Tag } from '../../../ui/feedback/Tag';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { PhotoStrip } from '../../photos/PhotoStrip';
 import { formatEntryContext } from './entry-context';
 import { EntryHeader } from './EntryHeader';
 
@@ -19,7 +20,7 @@ function formatSignedQuantity({ qty, unit, direction }: LogMaterial, language: L
   return (direction === 'in' ? '+' : '−') + formatQuantity(qty, unit, language);
 }
 
-export function LogEntryItem({ entry }: { entry: Local<LogEntry> }): ReactElement {
+export function LogEntryItem({ entry, photos }: { entry: Local<LogEntry>; photos: Local<Photo>[] }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
 
@@ -50,6 +51,7 @@ export function LogEntryItem({ entry }: { entry: Local<LogEntry> }): ReactElemen
           ))}
         </Row>
       )}
+      <PhotoStrip photos={photos} />
     </Column>
   );
 }

@@ -64,7 +64,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     <FormBody actions={actions}>
       {(rawTranscript === '' || !isFullyTranscribed(draft)) && <PlaybackButton draft={draft} />}
       <EntryFields
-        projectId={draft.projectId}
+        entry={draft}
         form={form}
         rawTranscript={rawTranscript}
         addressText={addressText}

@@ -9,6 +9,7 @@ import {
 import { findRecord } from '../../../database/record-queries';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import type { RecordPatch } from '../../../sync/rebuild-record';
+import { linkEntryPhotos } from '../../photos/photo-actions';
 import { type EntryForm, parseEntryForm } from '../editor/entry-form';
 import { attachLocation, requestFirstLocation } from './draft-location';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
@@ -92,6 +93,7 @@ export async function confirmDraft(runtime: MemberRuntime, draftId: string, form
     };
     const entry = createLogEntry(input, { authorUid: runtime.uid, project, town: null });
     await write.enqueueCommand({ name: 'createLogEntry', input, patches: listEntryPatches(entry) });
+    await linkEntryPhotos(write, entry, form.photoIds);
     await deleteDraft(write, draftId);
   });
   await runtime.services.files.deletePath(getAudioDirectory(draftId));

@@ -38,7 +38,7 @@ export async function fetchFormattedFields(
   { api, store, services }: MemberRuntime,
   draft: LogDraft,
   signal: AbortSignal,
-): Promise<Omit<EntryForm, 'weather'>> {
+): Promise<Omit<EntryForm, 'weather' | 'photoIds'>> {
   const transcript = getRawTranscript(draft);
   const response = await api.fetchEndpoint(
     ENDPOINTS.formatTranscript,

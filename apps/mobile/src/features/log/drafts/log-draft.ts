@@ -32,7 +32,7 @@ export interface LogDraft extends DraftTarget {
 }
 
 export function createDraft(fields: Pick<LogDraft, 'id' | 'projectId' | 'day' | 'createdAt' | 'status'>): LogDraft {
-  const form = { formalText: '', materials: [], machines: [], weather: null };
+  const form = { formalText: '', materials: [], machines: [], weather: null, photoIds: [] };
   return { ...fields, failure: null, typedText: '', segments: [], durationSeconds: 0, fix: null, form };
 }
 

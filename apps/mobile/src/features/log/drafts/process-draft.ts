@@ -49,7 +49,10 @@ async function formatDraft(runtime: MemberRuntime, draftId: string, signal: Abor
   await updateWhileProcessing(runtime, draftId, ({ form }) => ({ form: { ...form, weather } }));
 
   const formattedFields = await fetchFormattedFields(runtime, draft, signal);
-  await updateWhileProcessing(runtime, draftId, () => ({ status: 'draft', form: { ...formattedFields, weather } }));
+  await updateWhileProcessing(runtime, draftId, ({ form }) => ({
+    status: 'draft',
+    form: { ...form, ...formattedFields },
+  }));
 }
 
 /** Takes a `processing` draft to `draft` or `failed`. Throws when it must stay queued and be tried again. */

@@ -1,3 +1,4 @@
+import type { LogEntry } from '@logbook/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tractor from 'lucide-react-native/icons/tractor';
 import { type ReactElement, useState } from 'react';
@@ -6,6 +7,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
+import { PhotoLinkField } from '../../photos/PhotoLinkField';
 import { ObservedWeatherSheet } from '../weather/ObservedWeatherSheet';
 import { getWeatherIcon } from '../weather/weather-icons';
 import { formatWeather } from '../weather/weather-text';
@@ -15,7 +17,7 @@ import { MachinesSheet } from './MachinesSheet';
 import { MaterialsSection } from './MaterialsSection';
 
 interface EntryFieldsProps {
-  projectId: string;
+  entry: Pick<LogEntry, 'id' | 'projectId' | 'day'>;
   form: EntryForm;
   rawTranscript: string;
   addressText: string;
@@ -36,9 +38,9 @@ function FactRow({
   return <ListRow {...rowProps} isValueEmphasized leading={<Icon icon={icon} color="textSecondary" />} />;
 }
 
-/** The text, materials, machines, weather and address of an entry. */
+/** The text, materials, machines, weather, address and photos of an entry. */
 export function EntryFields({
-  projectId,
+  entry,
   form,
   rawTranscript,
   addressText,
@@ -59,7 +61,7 @@ export function EntryFields({
         onChange={(formalText) => onChange({ formalText })}
       />
       <MaterialsSection
-        projectId={projectId}
+        projectId={entry.projectId}
         rows={form.materials}
         showsErrors={showsErrors}
         onChange={(materials) => onChange({ materials })}
@@ -79,6 +81,7 @@ export function EntryFields({
         />
         <FactRow icon={MapPin} title={t('projects.address')} value={addressText} />
       </ListGroup>
+      <PhotoLinkField entry={entry} photoIds={form.photoIds} onChange={(photoIds) => onChange({ photoIds })} />
       {openSheet === 'machines' && (
         <MachinesSheet machines={form.machines} onChange={(machines) => onChange({ machines })} onClose={closeSheet} />
       )}

@@ -29,6 +29,8 @@ export interface EntryForm {
   materials: MaterialRow[];
   machines: string[];
   weather: Weather | null;
+  /** Saved by `linkEntryPhotos`, because the link is a field of each photo. */
+  photoIds: string[];
 }
 
 /** Creates the row for `material`, under the name of the stock row that it means when exactly one fits. */
@@ -53,7 +55,7 @@ export function isEntryFormValid(form: EntryForm): boolean {
   return form.formalText.trim() !== '' && form.materials.every((row) => findMaterialRowError(row) === undefined);
 }
 
-export function parseEntryForm(form: EntryForm): Pick<LogEntryInput, keyof EntryForm> {
+export function parseEntryForm({ photoIds, ...form }: EntryForm): Pick<LogEntryInput, keyof typeof form> {
   const materials = form.materials.map(({ id, name, direction, qtyText, unit }): LogMaterial => {
     const qty = parseQuantity(qtyText);
     return { id, name, direction, qty, unit: qty === null ? null : unit };

@@ -1,0 +1,84 @@
+import { formatTime, type Photo } from '@logbook/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import ImageIcon from 'lucide-react-native/icons/image';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRuntime } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { useUpload } from '../../data/use-uploads';
+import type { Local } from '../../database/record-queries';
+import { usePlatform } from '../../platform/platform-context';
+import { Icon } from '../../ui/Icon';
+import { SelectionMark } from '../../ui/input/SelectionMark';
+import { Touchable } from '../../ui/input/Touchable';
+import { Column, Square } from '../../ui/layout/Box';
+import { RADIUS } from '../../ui/theme/metrics';
+import { retryUpload } from './photo-actions';
+import { ShapeLayer } from './ShapeLayer';
+import { TileBadge, UploadOverlay } from './TileOverlays';
+import { useUploadStatus } from './use-upload-status';
+
+interface PhotoTileProps {
+  photo: Local<Photo>;
+  size: number;
+  radius?: keyof typeof RADIUS;
+  /** Makes the tile a checkbox. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+const MIN_BADGED_TILE_SIZE = 100;
+
+/** A square thumbnail with its upload state. Unless the tile is a checkbox, pressing a failed upload retries it. */
+export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { Image } = usePlatform().views;
+  const runtime = useRuntime();
+  const upload = useUpload(photo.id);
+  const status = useUploadStatus(photo.id);
+  const retry = useAction(() => retryUpload(runtime, photo.id));
+  const isCheckbox = isSelected !== undefined;
+  const isAnnotated = photo.shapes.length > 0;
+  const remoteSource = photo.thumbnailUrl === null ? undefined : runtime.api.getImageSource(photo.thumbnailUrl);
+  const source = upload ? { filePath: upload.filePath } : remoteSource;
+  const labelParts = [
+    t('photos.photoAt', { time: formatTime(photo.takenAt) }),
+    photo.caption,
+    isAnnotated && t('photos.annotated'),
+    source ? status?.text : t('photos.notUploaded'),
+  ];
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      fill="surfaceMuted"
+      style={{ borderRadius: radius && RADIUS[radius] }}
+      onPress={() => (upload?.status === 'failed' && !isCheckbox ? retry.mutate() : onPress())}
+    >
+      <Square size={size} gap="xs">
+        <Square size={size} style={StyleSheet.absoluteFill}>
+          <Icon icon={source ? ImageIcon : Clock} color="border" />
+        </Square>
+        {source && <Image source={source} contentFit="cover" />}
+        {(upload !== undefined || photo.isPending) && (
+          <ShapeLayer shapes={photo.shapes} size={photo} contentFit="cover" />
+        )}
+        {status && <UploadOverlay status={status} tileSize={size} />}
+        {!status && isAnnotated && size >= MIN_BADGED_TILE_SIZE && <TileBadge icon={PenLine} />}
+        {isCheckbox && (
+          <Column fill="surface" radius="badge" style={styles.selectionMark}>
+            <SelectionMark role="checkbox" isSelected={isSelected} />
+          </Column>
+        )}
+      </Square>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  selectionMark: { position: 'absolute', top: 6, right: 6 },
+});

@@ -1,0 +1,113 @@
+import { formatDay, MAX_SHAPE_COUNT, MAX_SHAPE_TEXT_LENGTH, type Photo, type Point, type Shape } from '@logbook/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../../i18n/use-language';
+import { usePlatform } from '../../../platform/platform-context';
+import { useToast } from '../../../ui/feedback/toast-store';
+import { ActionBar } from '../../../ui/layout/ActionBar';
+import { Column } from '../../../ui/layout/Box';
+import { NavigationBar } from '../../../ui/layout/NavigationBar';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useProject } from '../../projects/project-queries';
+import { TextSheet } from '../TextSheet';
+import { AnnotationCanvas } from './AnnotationCanvas';
+import { AnnotationToolbar, type Brush } from './AnnotationToolbar';
+
+interface AnnotatorProps {
+  photo: Pick<Photo, 'projectId' | 'day' | 'caption' | 'shapes' | 'widthPx' | 'heightPx'>;
+  /** The photo without its annotation. */
+  image: ReactNode;
+  onChange: (shapes: Shape[]) => void;
+  /** A button in the navigation bar. */
+  trailing?: ReactNode;
+  /** Content between the navigation bar and the photo. */
+  header?: ReactNode;
+  /** The buttons below the tools. */
+  children: ReactNode;
+}
+
+export function Annotator({ photo, image, onChange, trailing, header, children }: AnnotatorProps): ReactElement {
+  const { shapes } = photo;
+  const { t } = useTranslation();
+  const { haptics } = usePlatform();
+  const showToast = useToast();
+  const subtitleParts = [
+    useProject(photo.projectId).data?.name,
+    formatDay(photo.day, 'weekdayDayMonth', useLanguage()),
+  ];
+  const [brush, setBrush] = useState<Brush>({ tool: 'arrow', color: 'red' });
+  const [textCenter, setTextCenter] = useState<Point | null>(null);
+  const showsTextHint = brush.tool === 'text' && !shapes.some((shape) => shape.type === 'text');
+
+  function addShape(shape: Shape): void {
+    if (shapes.length < MAX_SHAPE_COUNT) onChange([...shapes, shape]);
+    else showToast({ tone: 'danger', text: t('annotator.tooManyShapes') });
+  }
+
+  function changeBrush(changedBrush: Brush): void {
+    haptics.playFeedback('selection');
+    setBrush(changedBrush);
+  }
+
+  function handleTextClose(text: string | null): void {
+    if (textCenter && text !== null) addShape({ type: 'text', color: brush.color, center: textCenter, text });
+    setTextCenter(null);
+  }
+
+  return (
+    <>
+      <NavigationBar
+        title={t('annotator.title')}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        leaveAction="close"
+        trailing={trailing}
+      />
+      {header}
+      <Column isFlexible>
+        <AnnotationCanvas
+          {...brush}
+          size={photo}
+          image={image}
+          shapes={shapes}
+          onStroke={addShape}
+          onTextPoint={setTextCenter}
+        />
+        {showsTextHint && (
+          <Column fill="panel" radius="field" paddingX="md" paddingY="sm" style={styles.hint}>
+            <Text variant="control" align="center" maxFontSizeMultiplier={1.3}>
+              {t('annotator.textHint')}
+            </Text>
+          </Column>
+        )}
+      </Column>
+      <ActionBar>
+        {photo.caption !== null && (
+          <Text variant="detail" color="textSecondary" align="center" numberOfLines={1}>
+            {photo.caption}
+          </Text>
+        )}
+        <AnnotationToolbar
+          brush={brush}
+          canUndo={shapes.length > 0}
+          onChange={changeBrush}
+          onUndo={() => onChange(shapes.slice(0, -1))}
+        />
+        {children}
+      </ActionBar>
+      {textCenter && (
+        <TextSheet
+          title={t('annotator.textTitle')}
+          placeholder={t('annotator.textPlaceholder')}
+          maxLength={MAX_SHAPE_TEXT_LENGTH}
+          onClose={handleTextClose}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { position: 'absolute', top: SPACING.sm, alignSelf: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,40 @@
+import { ApiError, createPhotoFields, createQueuedPhoto, getOriginalUrl, getProjectScopeId } from '@logbook/domain';
+import { findRecord } from '../../../database/record-queries';
+import type { ActionWrite, MemberRuntime } from '../../../sync/member-runtime';
+import { insertUpload } from '../../../sync/uploads';
+import { deletePhotoDraft } from './photo-draft-table';
+
+/**
+ * Replaces the draft with a queued photo of the same id and its upload, inside the caller's action. Call it before
+ * enqueueing a command that refers to the photo. A repeated call finds no draft and adds nothing.
+ */
+export async function savePhotoDraft(runtime: MemberRuntime, write: ActionWrite, draftId: string): Promise<void> {
+  const draft = await deletePhotoDraft(write, draftId);
+  if (!draft) return;
+  const { filePath, parentId, ...input } = draft;
+  const { id, projectId } = input;
+  const project = await findRecord(write.transaction, 'project', projectId);
+  if (!project) throw new ApiError('forbidden', `project ${projectId} is not readable by member ${runtime.uid}`);
+
+  const url = getOriginalUrl({ companyId: runtime.companyId, projectId, id });
+  const photo = createQueuedPhoto(createPhotoFields(input, runtime.uid, project), url);
+  await write.enqueueCommand({
+    name: 'createPhoto',
+    input,
+    patches: [{ type: 'photo', id, scopeId: getProjectScopeId(projectId), operation: 'create', data: photo }],
+  });
+  await insertUpload(write, { id, url, filePath, mimeType: 'image/jpeg', queuedAt: runtime.services.clock.getNow() });
+}
+
+export function savePhotoDrafts(runtime: MemberRuntime, draftIds: string[]): Promise<void> {
+  return runtime.runAction(async (write) => {
+    for (const draftId of draftIds) await savePhotoDraft(runtime, write, draftId);
+  });
+}
+
+export async function discardPhotoDrafts({ store, services }: MemberRuntime, draftIds: string[]): Promise<void> {
+  for (const draftId of draftIds) {
+    const draft = await store.runWrite((write) => deletePhotoDraft(write, draftId));
+    if (draft) await services.files.deletePath(draft.filePath);
+  }
+}

@@ -1,0 +1,65 @@
+import type { Photo, PhotoEdit } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { useUpload } from '../../../data/use-uploads';
+import type { Local } from '../../../database/record-queries';
+import { useToast } from '../../../ui/feedback/toast-store';
+import { Button } from '../../../ui/input/Button';
+import { TileButton } from '../../../ui/input/TileButton';
+import { Column, Row } from '../../../ui/layout/Box';
+import { ShareIcon } from '../../../ui/platform-icons';
+import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
+import { CaptionButton } from '../CaptionButton';
+import { sharePhoto } from './share-photo';
+
+interface PhotoActionsProps {
+  photo: Local<Photo>;
+  canChange: boolean;
+  onEdit: (edit: PhotoEdit) => void;
+  onDelete: () => void;
+}
+
+export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const showToast = useToast();
+  const upload = useUpload(photo.id);
+  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const share = useAction(async () => {
+    if (!(await sharePhoto(runtime, photo, upload))) showToast({ tone: 'danger', text: t('photos.shareAfterUpload') });
+  });
+
+  return (
+    <Row gap="sm" isWrapping>
+      {canChange && (
+        <>
+          <TileButton icon={Trash} label={t('photos.delete')} onPress={() => setIsConfirmOpen(true)} />
+          <CaptionButton caption={photo.caption} onChange={(caption) => onEdit({ caption })} />
+          <TileButton
+            icon={PenLine}
+            label={t('photos.annotate')}
+            onPress={() => navigation.navigate('PhotoAnnotation', { photoId: photo.id })}
+          />
+        </>
+      )}
+      <Column style={{ flexGrow: 1 }}>
+        <Button label={t('photos.share')} icon={ShareIcon} isBusy={share.isPending} onPress={share.mutate} />
+      </Column>
+      {isConfirmOpen && (
+        <ConfirmSheet
+          title={t('photos.deleteTitle')}
+          text={t('photos.deleteText')}
+          confirmLabel={t('photos.deleteConfirm')}
+          onConfirm={onDelete}
+          onClose={() => setIsConfirmOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatDistance, formatTime, getLocalDay, type Photo } from '@logbook/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useUpload } from '../../../data/use-uploads';
+import { useLanguage } from '../../../i18n/use-language';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { Button } from '../../../ui/input/Button';
+import { Row } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useMember } from '../../members/member-queries';
+import { retryUpload } from '../photo-actions';
+import { useUploadStatus } from '../use-upload-status';
+
+function PositionLabel({ photo }: { photo: Photo }): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (photo.offSiteDistanceM !== null) {
+    const distance = formatDistance(photo.offSiteDistanceM, language);
+    return <StatusLabel color="warning" icon={MapPinOff} text={t('photos.offSite', { distance })} />;
+  }
+  return photo.lat === null ? null : <StatusLabel color="success" icon={MapPin} text={t('photos.onSite')} />;
+}
+
+function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const upload = useUpload(photo.id);
+  const status = useUploadStatus(photo.id);
+  const retry = useAction(() => retryUpload(runtime, photo.id));
+
+  if (!upload && photo.uploadState === 'queued')
+    return <StatusLabel color="info" icon={Clock} text={t('photos.notUploaded')} />;
+  if (!status) return null;
+  if (upload?.status !== 'failed') return <StatusLabel color={status.tone} icon={status.icon} text={status.text} />;
+  return <Button label={status.text} icon={status.icon} variant="danger" size="small" onPress={retry.mutate} />;
+}
+
+/** The caption, author, capture time, position and upload state. A long caption scrolls. */
+export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
+  const formatRelativeDay = useRelativeDayFormat();
+  const authorName = useMember(photo.uid)?.displayName;
+  const timeText = `${formatRelativeDay(getLocalDay(photo.takenAt))} ${formatTime(photo.takenAt)}`;
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.frame} contentContainerStyle={styles.content}>
+      {photo.caption !== null && (
+        <Text variant="label" selectable>
+          {photo.caption}
+        </Text>
+      )}
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Text variant="detail" color="textSecondary">
+          {[authorName, timeText].filter(Boolean).join(' · ')}
+        </Text>
+        <PositionLabel photo={photo} />
+      </Row>
+      <UploadLabel photo={photo} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0, maxHeight: 160 },
+  // The minimum height fits a caption, so that the photo does not move between pages with and without one.
+  content: { minHeight: 52, justifyContent: 'flex-end', gap: SPACING.xs, paddingBottom: SPACING.xs },
+});

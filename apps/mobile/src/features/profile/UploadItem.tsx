@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import type { Upload } from '../../sync/uploads';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { deletePhoto, retryUpload } from '../photos/photo-actions';
+import { useUploadStatus } from '../photos/use-upload-status';
+import { FailureDetails, UnsentItemCard } from './UnsentItemCard';
+import { UnsentPhoto } from './UnsentPhoto';
+
+/** A photo whose record the server has, and whose file it lacks. Discarding it deletes the photo. */
+export function UploadItem({ upload }: { upload: Upload }): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const status = useUploadStatus(upload.id);
+
+  return (
+    <UnsentItemCard title={t('photos.photo')} recordedAt={upload.queuedAt}>
+      <UnsentPhoto photoId={upload.id} />
+      {upload.status === 'failed' ? (
+        <FailureDetails
+          key={upload.id}
+          errorCode={upload.errorCode}
+          onRetry={() => retryUpload(runtime, upload.id)}
+          onDiscard={() => deletePhoto(runtime, upload.id)}
+        />
+      ) : (
+        status && <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
+      )}
+    </UnsentItemCard>
+  );
+}

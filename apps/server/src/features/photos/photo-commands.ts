@@ -1,0 +1,82 @@
+import {
+  ApiError,
+  createPhotoFields,
+  getLocalDay,
+  getPhotoChanges,
+  type Day,
+  type photoCommands,
+  type PhotoInput,
+  type PhotoKey,
+  type PhotoLinkInput,
+  type PhotoUpdateInput,
+} from '@logbook/domain';
+import type { CommandHandlers } from '../../database/command-handler';
+import type { WriteContext } from '../../database/write-context';
+import { assertRole } from '../../errors/access-assertions';
+import { listLogEntriesByIds } from '../log/log-entry-queries';
+import { getWritableProject } from '../projects/get-writable-project';
+import { createProjectContentChange } from '../projects/project-records';
+import { changePhoto } from './change-photo';
+import { getStoredParts } from './get-stored-parts';
+import { findPhoto, insertPhoto, listPhotosByIds } from './photo-queries';
+
+function assertDayHasStarted({ recordedAt }: WriteContext, day: Day): void {
+  const recordingDay = getLocalDay(recordedAt);
+  if (day > recordingDay) throw new ApiError('invalid_input', `"day" must not be after ${recordingDay}`);
+}
+
+async function createPhoto(context: WriteContext, input: PhotoInput): Promise<void> {
+  const { database, caller } = context;
+  const project = await getWritableProject(context, input.projectId);
+  assertDayHasStarted(context, input.day);
+  if (input.day < getLocalDay(input.takenAt)) assertRole(caller, 'manager');
+
+  // Saving one photo again changes nothing, and does not restore a deleted photo.
+  const { record } = await getStoredParts(database, caller.uid, input);
+  if (record) return;
+
+  await insertPhoto(database, caller.companyId, createPhotoFields(input, caller.uid, project));
+  context.recordChange(createProjectContentChange('photo', input));
+}
+
+async function updatePhoto(context: WriteContext, { projectId, id, ...edit }: PhotoUpdateInput): Promise<void> {
+  const { companyId } = await getWritableProject(context, projectId);
+  const photo = await findPhoto(context.database, { companyId, projectId, id });
+  if (!photo) throw new ApiError('not_found', `photo ${id} does not exist`);
+  if (edit.day !== undefined) {
+    assertRole(context.caller, 'manager');
+    assertDayHasStarted(context, edit.day);
+  }
+
+  await changePhoto(context, photo, getPhotoChanges(photo, edit));
+}
+
+/** Succeeds for a photo that is already deleted, because two offline phones can delete the same one. */
+async function deletePhoto(context: WriteContext, key: PhotoKey): Promise<void> {
+  const { companyId } = await getWritableProject(context, key.projectId);
+  const photo = await findPhoto(context.database, { companyId, ...key });
+  if (photo) await changePhoto(context, photo, { deletedAt: context.receivedAt, logEntryId: null });
+}
+
+/** Skips a photo that another phone has deleted or moved in the meantime. */
+async function linkPhotos(context: WriteContext, input: PhotoLinkInput): Promise<void> {
+  const { projectId, logEntryId, linkedIds, unlinkedIds } = input;
+  const { companyId } = await getWritableProject(context, projectId);
+  const [entry] = await listLogEntriesByIds(context.database, companyId, [logEntryId]);
+  if (entry?.projectId !== projectId) throw new ApiError('not_found', `log entry ${logEntryId} does not exist`);
+
+  for (const photo of await listPhotosByIds(context.database, companyId, unlinkedIds)) {
+    if (photo.logEntryId === logEntryId) await changePhoto(context, photo, { logEntryId: null });
+  }
+  for (const photo of await listPhotosByIds(context.database, companyId, linkedIds)) {
+    const isOfEntryDay = photo.kind === 'site' && photo.projectId === projectId && photo.day === entry.day;
+    if (isOfEntryDay) await changePhoto(context, photo, { logEntryId });
+  }
+}
+
+export const photoCommandHandlers: CommandHandlers<typeof photoCommands> = {
+  createPhoto,
+  updatePhoto,
+  deletePhoto,
+  linkPhotos,
+};

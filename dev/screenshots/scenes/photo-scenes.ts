@@ -1,0 +1,116 @@
+import {
+  dictateSentence,
+  fillField,
+  getControl,
+  openProject,
+  openTab,
+  pressButton,
+  registerOwner,
+  submitProjectForm,
+  waitForText,
+} from '../../browser/phone-steps';
+import { beginStroke, drawStroke, swipeToNextPhoto } from '../../browser/photo-steps';
+import type { Scene } from '../scene';
+
+const UPLOAD_URL_PATTERN = /\/photos\/[^/]+\/[^/]+\/[^/]+\.jpg$/;
+
+export const photoScenes: Record<string, Scene> = {
+  async 'photos-browsing'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Zákazky');
+    await captureScreen(phone, 'photos--project-list');
+    await openProject(phone);
+    await waitForText(phone, 'Fotky dňa');
+    await captureScreen(phone, 'photos--log-day');
+    await dictateSentence(phone);
+    await getControl(phone, 'Výstuž pred betonážou', 'checkbox').click();
+    await getControl(phone, 'Odfotiť').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'photos--link-field');
+    await pressButton(phone, 'Späť');
+    await openTab(phone, 'Fotky');
+    await waitForText(phone, '6 fotiek');
+    await captureScreen(phone, 'photos--grid');
+    await pressButton(phone, 'Preklad nad oknom');
+    await waitForText(phone, 'Fotka 4 z');
+    await captureScreen(phone, 'photo-viewer--annotated');
+    await phone.mouse.dblclick(195, 300);
+    await captureScreen(phone, 'photo-viewer--zoomed');
+    await phone.mouse.dblclick(195, 300);
+    await pressButton(phone, 'Zmazať');
+    await captureScreen(phone, 'photo-viewer--delete');
+    await pressButton(phone, 'Ponechať');
+    await swipeToNextPhoto(phone);
+    await waitForText(phone, 'Fotka 5 z');
+    await phone.setViewportSize({ width: 360, height: 640 });
+    await captureScreen(phone, 'photo-viewer--small');
+  },
+
+  async 'photos-annotator'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await pressButton(phone, 'Fotiť');
+    await drawStroke(phone, [0.3, 0.82], [0.48, 0.52]);
+    await getControl(phone, 'Žltá', 'radio').click();
+    await getControl(phone, 'Obdĺžnik', 'radio').click();
+    await beginStroke(phone, [0.2, 0.3], [0.8, 0.48]);
+    await captureScreen(phone, 'photo-annotator--drawing');
+    await phone.mouse.up();
+    await getControl(phone, 'Biela', 'radio').click();
+    await getControl(phone, 'Text', 'radio').click();
+    await drawStroke(phone, [0.35, 0.9]);
+    await fillField(phone, 'Text na fotke', 'Vľavo o 2 cm nižšie');
+    await captureScreen(phone, 'photo-annotator--text');
+    await pressButton(phone, 'Hotovo');
+    await pressButton(phone, 'Popis');
+    await fillField(phone, 'Popis fotky', 'Preklady na 2. NP');
+    await pressButton(phone, 'Hotovo');
+    await captureScreen(phone, 'photo-annotator--filled');
+    await phone.restartApp();
+    await waitForText(phone, 'Máte neuloženú fotku');
+    await captureScreen(phone, 'photos--recovered');
+    await pressButton(phone, 'Máte neuloženú fotku');
+    await pressButton(phone, 'Zavrieť');
+    await captureScreen(phone, 'photo-annotator--discard');
+    await pressButton(phone, 'Zahodiť');
+    await phone.setViewportSize({ width: 360, height: 640 });
+    await openProject(phone);
+    await captureScreen(phone, 'photos--log-day-small');
+    await openTab(phone, 'Fotky');
+    await pressButton(phone, 'Z galérie');
+    await waitForText(phone, 'Uložiť 3 fotky');
+    await captureScreen(phone, 'photo-annotator--several-small');
+  },
+
+  async 'photos-uploads'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
+    await openProject(phone);
+    await openTab(phone, 'Fotky');
+    await phone.route(UPLOAD_URL_PATTERN, (route) =>
+      route.fulfill({ status: 415, json: { code: 'invalid_image', message: 'injected error' } }),
+    );
+    await pressButton(phone, 'Odfotiť');
+    await pressButton(phone, 'Uložiť do denníka');
+    await waitForText(phone, 'Zlyhalo');
+    // A handler that never answers keeps the next upload in flight.
+    await phone.route(UPLOAD_URL_PATTERN, () => undefined);
+    await pressButton(phone, 'Z galérie');
+    await pressButton(phone, 'Uložiť 3 fotky');
+    await waitForText(phone, 'Odosiela sa');
+    await captureScreen(phone, 'photos--uploading');
+    await pressButton(phone, '1 položka sa neodoslala');
+    await captureScreen(phone, 'photos--sync');
+  },
+
+  async 'photos-empty'(demo, captureScreen) {
+    const phone = await demo.openPhone(null, { settings: { cameraPermission: 'denied' } });
+    await registerOwner(demo, phone);
+    await pressButton(phone, 'Vytvoriť prvú zákazku');
+    await submitProjectForm(phone, 'Rodinný dom Cífer');
+    await openTab(phone, 'Fotky');
+    await waitForText(phone, 'Zatiaľ žiadne fotky');
+    await captureScreen(phone, 'photos--empty');
+    await pressButton(phone, 'Odfotiť');
+    await waitForText(phone, 'Bez fotoaparátu');
+    await captureScreen(phone, 'photos--camera-denied');
+  },
+};
