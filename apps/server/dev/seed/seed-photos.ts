@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { getInstantAtLocalTime, getLocalDay, type Instant, type PhotoKind, type Shape } from '@logbook/domain';
+import { getInstantAtLocalTime, getLocalDay, type Instant, type Shape } from '@logbook/domain';
 import { listProjectLogEntries } from '../../src/features/log/log-entry-queries';
 import { getOriginalStorageKey } from '../../src/features/photos/photo-paths';
 import { registerPhotoFile } from '../../src/features/photos/upload-photo';
@@ -29,7 +29,6 @@ interface DemoPhoto {
   project: DemoProject;
   author: DemoMember;
   takenAt: Instant;
-  kind?: PhotoKind;
   shapes?: Shape[];
 }
 
@@ -66,7 +65,7 @@ const PAST_PHOTOS: { project: DemoProject; author: DemoMember; workdayIndex: num
 
 /** Stores an uploaded photo and returns its id. It decodes nothing: renditions are rendered on their first read. */
 async function seedPhoto(seed: SeedContext, photo: DemoPhoto): Promise<string> {
-  const { imageName, project, author, takenAt, kind = 'site', shapes = [] } = photo;
+  const { imageName, project, author, takenAt, shapes = [] } = photo;
   const key = { companyId: DEMO_COMPANY_ID, projectId: project.id, id: randomUUID() };
   const image = await readFile(new URL(`${imageName}.jpg`, DEMO_PHOTO_DIRECTORY));
   await seed.services.fileStorage.writeFile(getOriginalStorageKey(key), image);
@@ -76,7 +75,7 @@ async function seedPhoto(seed: SeedContext, photo: DemoPhoto): Promise<string> {
     input: {
       id: key.id,
       projectId: project.id,
-      kind,
+      kind: 'site',
       day: getLocalDay(takenAt),
       takenAt,
       caption: CAPTION_BY_IMAGE_NAME[imageName],

@@ -47,4 +47,4 @@ const shapeSchema = Joi.alternatives(
   Joi.object({ type: 'text', color: colorSchema, center: pointSchema, text: createTextSchema(MAX_SHAPE_TEXT_LENGTH) }),
 );
 
-export const shapesSchema = Joi.array().items(shapeSchema.optional()).max(MAX_SHAPE_COUNT);
+export const shapesSchema = Joi.array().items<Shape>(shapeSchema.optional()).max(MAX_SHAPE_COUNT);

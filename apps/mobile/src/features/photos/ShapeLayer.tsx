@@ -42,8 +42,7 @@ export function ShapeLayer({ shapes, ...overlayProps }: ImageOverlayProps & { sh
         <G key={index}>
           <Rect {...label.box} />
           <Text
-            x={label.centerX}
-            y={label.baselineY}
+            transform={`translate(${label.centerX} ${label.baselineY})`}
             fill={label.textColor}
             fontFamily={FONT_FAMILIES.semiBold}
             fontSize={label.fontSizePx}

@@ -20,7 +20,7 @@ export async function beginStroke({ x, y }: Touch) {
   return gesture;
 }
 
-export async function drawStroke(start: Touch, { x, y }: Touch = start): Promise<void> {
+export async function drawStroke(start: Touch, { x, y } = start): Promise<void> {
   const gesture = await beginStroke(start);
   await runStep(() => {
     gesture.update({ x, y });
