@@ -45,11 +45,17 @@ export class FakeAppLifecycle implements AppLifecycle {
 }
 
 export class FakeAppearance implements Appearance {
+  colorSchemeOverride: ColorScheme | 'system' = 'system';
+
   constructor(private readonly settings: FakeSettingsStore) {}
 
   getLanguage = (): Language => this.settings.getState().language;
 
   getColorScheme = (): ColorScheme => this.settings.getState().colorScheme;
+
+  setColorScheme = (colorScheme: ColorScheme | 'system'): void => {
+    this.colorSchemeOverride = colorScheme;
+  };
 
   subscribeToColorScheme = (listener: () => void): Unsubscribe =>
     subscribeToSetting(this.settings, 'colorScheme', listener);

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useSyncExternalStore } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { usePreferences } from '../features/profile/preferences';
@@ -15,6 +15,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const colorScheme = preferences.colorScheme === 'system' ? systemColorScheme : preferences.colorScheme;
   const language = preferences.language === 'system' ? appearance.getLanguage() : preferences.language;
   const i18n = useMemo(() => createI18n(language), [language]);
+  useEffect(() => appearance.setColorScheme(preferences.colorScheme), [appearance, preferences.colorScheme]);
   if (!isLoaded) return null;
 
   return (

@@ -18,7 +18,8 @@ import { FirstSyncScreen } from './FirstSyncScreen';
 import { ProjectScreen } from './project/ProjectScreen';
 import { RootNavigator } from './RootNavigator';
 
-const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+/** The back swipe starts only at the edge, so that it does not compete with a map, a slider or a drawing. */
+const EDITOR_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
 
 /** The back swipe of iOS would take over a stroke, or a swipe to the previous photo. */
 const PHOTO_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;

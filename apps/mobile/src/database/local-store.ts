@@ -29,6 +29,8 @@ export async function openLocalStore(sqlite: SqliteDriver, uid: string): Promise
     dialect: createSqliteDialect(await sqlite.openDatabase(`member-${uid}.sqlite`)),
     plugins: [new CamelCasePlugin()],
   });
+  // When Android recreates the activity, the previous connection can still be closing.
+  await sql`PRAGMA busy_timeout = 5000`.execute(database);
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   await sql`PRAGMA synchronous = FULL`.execute(database);
   await sql`PRAGMA foreign_keys = ON`.execute(database);

@@ -36,4 +36,6 @@ export interface SpeechRecognizer {
   /** Whether it can write and transcribe audio files; `false` on Android 12 and older. */
   supportsAudioFiles: boolean;
   startRecognition(options: RecognitionOptions): RecognitionRun;
+  /** Lets the audio of other apps resume. Call it once a dictation has ended. */
+  releaseAudioSession(): void;
 }

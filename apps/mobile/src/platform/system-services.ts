@@ -29,4 +29,6 @@ export interface Appearance {
   getLanguage: () => Language;
   getColorScheme: () => ColorScheme;
   subscribeToColorScheme: (listener: () => void) => Unsubscribe;
+  /** Overrides the phone's scheme for this app, its system dialogs and navigation bar included. */
+  setColorScheme: (colorScheme: ColorScheme | 'system') => void;
 }

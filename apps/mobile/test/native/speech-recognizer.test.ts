@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { Platform } from 'react-native';
 import { fakeDirectories } from './fakes/fake-file-system';
 import { fakeNetInfo } from './fakes/fake-net-info';
 import { fakeSpeechModule } from './fakes/fake-speech-module';
@@ -132,14 +133,14 @@ test('ends after a timeout when an error has no end event', async () => {
   expect(onEnd.mock.calls).toEqual([['failed']]);
 });
 
-test('aborts a recogniser that ignores stop', async () => {
+test('aborts a recogniser that ignores stop, and ends with network', async () => {
   const { run, onEnd } = startRun();
 
   run.stop();
   await jest.runAllTimersAsync();
 
   expect(fakeSpeechModule.abort).toHaveBeenCalledTimes(1);
-  expect(onEnd.mock.calls).toEqual([['completed']]);
+  expect(onEnd.mock.calls).toEqual([['network']]);
 });
 
 test('ignores stop and abort of an ended run', () => {
@@ -151,4 +152,22 @@ test('ignores stop and abort of an ended run', () => {
 
   expect(fakeSpeechModule.stop).not.toHaveBeenCalled();
   expect(fakeSpeechModule.abort).not.toHaveBeenCalled();
+});
+
+test('ignores an end event of the previous run', async () => {
+  fakeSpeechModule.start.mockReturnValueOnce(undefined);
+  const { onEnd } = startRun();
+
+  fakeSpeechModule.emit('end');
+  await jest.runAllTimersAsync();
+
+  expect(onEnd).not.toHaveBeenCalled();
+});
+
+test('deactivates the audio session on iOS only', () => {
+  createSpeechRecognizer().releaseAudioSession();
+
+  expect(fakeSpeechModule.setAudioSessionActiveIOS.mock.calls).toEqual(
+    Platform.select({ ios: [[false, { notifyOthersOnDeactivation: true }]], default: [] }),
+  );
 });

@@ -51,6 +51,10 @@ export function NativeSiteMap({
       <MapView
         mapStyle={BUILD_SETTINGS.mapStyleUrl}
         androidView="texture"
+        // Android keeps a parent ScrollView from intercepting a drag only when this is set explicitly.
+        dragPan
+        // Android does not report the camera move of a double tap as a user interaction.
+        doubleTapZoom={false}
         touchRotate={false}
         touchPitch={false}
         logo={false}

@@ -3,6 +3,7 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule as recognizer,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 import type { RecognitionEndReason, RecognitionOptions, RecognitionRun, SpeechRecognizer } from '../speech-recognizer';
 import { normalizeLevel } from './normalize-level';
 import { createRecognitionOptions } from './recognition-options';
@@ -27,11 +28,14 @@ async function resolveEndReason(reason: RecognitionEndReason): Promise<Recogniti
 }
 
 function startRecognition(options: RecognitionOptions): RecognitionRun {
-  let state: 'listening' | 'stopping' | 'ended' = 'listening';
+  let state: 'starting' | 'listening' | 'stopping' | 'ended' = 'starting';
   let endReason: RecognitionEndReason | undefined;
   let endTimer: ReturnType<typeof setTimeout> | undefined;
 
   const subscriptions = [
+    recognizer.addListener('audiostart', () => {
+      if (state === 'starting') state = 'listening';
+    }),
     recognizer.addListener('result', ({ results: [result], isFinal }) => {
       const transcript = result?.transcript.trim();
       if (transcript) options.onResult({ transcript, isFinal });
@@ -42,7 +46,10 @@ function startRecognition(options: RecognitionOptions): RecognitionRun {
       endReason ??= isAndroidStopReply ? 'completed' : (END_REASON_BY_ERROR[error] ?? 'failed');
       startEndTimeout();
     }),
-    recognizer.addListener('end', finishRun),
+    recognizer.addListener('end', () => {
+      // Android can emit `end` twice, and the second one then reaches the run that follows.
+      if (state !== 'starting' || endReason) finishRun();
+    }),
   ];
 
   function finishRun(): void {
@@ -55,7 +62,8 @@ function startRecognition(options: RecognitionOptions): RecognitionRun {
   /** Some failure paths of the library emit no `end`. Aborting releases the microphone in that case. */
   function startEndTimeout(): void {
     endTimer ??= setTimeout(() => {
-      endReason ??= 'completed';
+      // The service has not returned the last words, so the run must not count as completely transcribed.
+      endReason ??= 'network';
       endTimer = setTimeout(finishRun, ABORT_TIMEOUT_MS);
       recognizer.abort();
     }, END_TIMEOUT_MS);
@@ -70,7 +78,7 @@ function startRecognition(options: RecognitionOptions): RecognitionRun {
 
   return {
     stop() {
-      if (state !== 'listening') return;
+      if (state === 'stopping' || state === 'ended') return;
       state = 'stopping';
       startEndTimeout();
       recognizer.stop();
@@ -85,6 +93,15 @@ function startRecognition(options: RecognitionOptions): RecognitionRun {
   };
 }
 
+function releaseAudioSession(): void {
+  if (Platform.OS !== 'ios') return;
+  try {
+    recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // iOS refuses while a call holds the session, and then resumes other apps by itself.
+  }
+}
+
 export function createSpeechRecognizer(): SpeechRecognizer {
-  return { supportsAudioFiles: recognizer.supportsRecording(), startRecognition };
+  return { supportsAudioFiles: recognizer.supportsRecording(), startRecognition, releaseAudioSession };
 }

@@ -3,6 +3,7 @@ import { Icon, type IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { Tone } from '../theme/colors';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   /** Without a tone the notice is neutral. */
@@ -13,10 +14,10 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, icon, title, text }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       fill={tone ? `${tone}Muted` : 'surface'}
       radius="field"
       gap="md"

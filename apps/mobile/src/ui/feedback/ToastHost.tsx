@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, use, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { Icon } from '../Icon';
@@ -11,6 +11,7 @@ import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import { FLOATING_SHADOW, SPACING } from '../theme/metrics';
 import { ToastContext } from './toast-store';
+import { useAnnouncement } from './use-announcement';
 
 const TOAST_DURATION_MS = 5000;
 const ACTION_BAR_CLEARANCE = 84;
@@ -20,10 +21,10 @@ export function ToastHost(): ReactElement | null {
   const store = use(ToastContext);
   const toast = useStore(store, (state) => state.toast);
   const bottom = useBottomPadding() + ACTION_BAR_CLEARANCE;
+  useAnnouncement(toast?.text);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(() => store.setState({ toast: null }), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [store, toast]);

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StatusLabel } from '../feedback/StatusLabel';
+import { useAnnouncement } from '../feedback/use-announcement';
 import { Column, Row } from '../layout/Box';
 import { useColors } from '../theme/theme-context';
 
@@ -34,9 +35,10 @@ export function FieldFrame({
 }
 
 export function FieldError({ text }: { text: string | undefined }): ReactElement | null {
+  useAnnouncement(text);
   if (text === undefined) return null;
   return (
-    <Column role="alert" aria-live="polite" paddingY="xs">
+    <Column role="alert" paddingY="xs">
       <StatusLabel color="danger" icon={CircleAlert} text={text} />
     </Column>
   );

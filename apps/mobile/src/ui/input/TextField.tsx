@@ -1,10 +1,20 @@
-import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, type TextInputInstance } from 'react-native';
 import { Column } from '../layout/Box';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldError, FieldFrame } from './FieldFrame';
+import { WindowFocusContext } from './window-focus-context';
 
 export interface TextFieldProps extends Omit<BareInputProps, 'ref' | 'onFocus' | 'onBlur'> {
   ref?: Ref<{ focus: () => void }>;
@@ -27,6 +37,7 @@ export function TextField({
   leading,
   trailing,
   minHeight,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,6 +46,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
+
+  const shouldFocus = use(WindowFocusContext) && autoFocus;
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   function handleFocus(): void {
     setIsFocused(true);

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastHost } from '../feedback/ToastHost';
 import { IconButton } from '../input/IconButton';
+import { WindowFocusContext } from '../input/window-focus-context';
 import { useBottomPadding } from '../layout/ActionBar';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
@@ -33,9 +34,16 @@ export function BottomSheet({ title, subtitle, onClose, children, actions, isLis
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
   const { scrimStyle, sheetStyle, dragGesture, dismissSheet } = useSheetMotion(onClose);
+  const [isShown, setIsShown] = useState(false);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onShow={() => setIsShown(true)}
+      onRequestClose={dismissSheet}
+    >
       <GestureHandlerRootView style={styles.root}>
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}>
           <Pressable accessible={false} tabIndex={-1} style={styles.root} onPress={dismissSheet} />
@@ -74,7 +82,7 @@ export function BottomSheet({ title, subtitle, onClose, children, actions, isLis
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={!isList && styles.content}
             >
-              {children}
+              <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
             </ScrollView>
             {actions !== undefined && <Column style={styles.content}>{actions}</Column>}
           </Animated.View>

@@ -2,7 +2,8 @@ import { beforeEach, jest } from '@jest/globals';
 import { FakeEventEmitter } from './fake-event-emitter';
 
 class FakeSpeechModule extends FakeEventEmitter {
-  start = jest.fn();
+  start = jest.fn(() => this.emit('audiostart'));
+  setAudioSessionActiveIOS = jest.fn();
   stop = jest.fn();
   abort = jest.fn(() => this.emitFailure('aborted'));
   supportsRecording = jest.fn<() => boolean>();

@@ -6,8 +6,19 @@ const POLL_INTERVAL_MS = 100;
 /** The recorder reports no interruption; its level updates just stop when a call takes the microphone. */
 const LEVEL_TIMEOUT_MS = 3000;
 
-function waitForNextPoll(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+/** Also resolves on `stopSignal`, because Android runs no timer once the app is in the background. */
+function waitForNextPoll(stopSignal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      stopSignal.removeEventListener('abort', finishWaiting);
+      resolve();
+    }
+
+    const timer = setTimeout(finishWaiting, POLL_INTERVAL_MS);
+    if (stopSignal.aborted) finishWaiting();
+    else stopSignal.addEventListener('abort', finishWaiting);
+  });
 }
 
 function savePendingSegment(capture: Capture, { sampleRateHz }: AudioRecording, audioPath: string): Promise<void> {
@@ -40,7 +51,7 @@ export async function captureAudio(capture: Capture): Promise<void> {
         await savePendingSegment(capture, recording, audioPath);
         segmentStartedAtMs = performance.now();
       }
-      await waitForNextPoll();
+      await waitForNextPoll(capture.stopSignal);
     }
   } finally {
     await recording.stop();

@@ -1,17 +1,33 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { Column } from '../../../ui/layout/Box';
-import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { useDictationService } from '../dictation/dictation-context';
 
 export function LockedControls({ isStopping, isCompact }: { isStopping: boolean; isCompact: boolean }): ReactElement {
   const { t } = useTranslation();
   const { recorder } = useDictationService();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+
+  // This is not a sheet: iOS freezes when the recording ends by itself and two nested modals unmount together.
+  if (isConfirmOpen) {
+    return (
+      <Column gap="sm">
+        <Notice tone="danger" icon={Trash} title={t('dictation.cancelTitle')} text={t('dictation.cancelText')} />
+        <Button
+          label={t('dictation.keepRecording')}
+          variant="solid"
+          size="huge"
+          onPress={() => setIsConfirmOpen(false)}
+        />
+        <Button label={t('dictation.cancelConfirm')} variant="danger" onPress={recorder.cancelRecording} />
+      </Column>
+    );
+  }
 
   return (
     <Column gap="gutter">
@@ -26,16 +42,6 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
           onPress={recorder.finishRecording}
         />
       </Column>
-      {isConfirmOpen && (
-        <ConfirmSheet
-          title={t('dictation.cancelTitle')}
-          text={t('dictation.cancelText')}
-          confirmLabel={t('dictation.cancelConfirm')}
-          cancelLabel={t('dictation.keepRecording')}
-          onConfirm={recorder.cancelRecording}
-          onClose={() => setIsConfirmOpen(false)}
-        />
-      )}
     </Column>
   );
 }

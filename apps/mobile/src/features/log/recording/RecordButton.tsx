@@ -9,6 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
 import type { DraftTarget } from '../drafts/log-draft';
@@ -39,6 +40,7 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
     await requestFirstLocation(runtime, draftId);
   });
   const gesture = useRecordGesture(dictateEntry.mutate);
+  const dictateLocked = (): void => dictateEntry.mutate(() => false);
 
   return (
     <>
@@ -47,14 +49,14 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
           accessible
           role="button"
           aria-label={label}
-          accessibilityActions={[{ name: 'activate' }]}
+          accessibilityActions={[{ name: 'activate', label }]}
           fill="accent"
           radius="button"
           gap="xs"
-          paddingX="md"
           justify="center"
-          style={{ minHeight }}
-          onAccessibilityAction={() => dictateEntry.mutate(() => false)}
+          style={{ minHeight, paddingLeft: SPACING.md, paddingRight: SPACING.gutter }}
+          onAccessibilityAction={dictateLocked}
+          onAccessibilityTap={dictateLocked}
         >
           <Icon icon={Mic} color="onAccent" />
           <Text variant="headline" color="onAccent" align="center">

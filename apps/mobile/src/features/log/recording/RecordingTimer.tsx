@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { TickProgressBar } from '../../../ui/feedback/TickProgressBar';
+import { useAnnouncement } from '../../../ui/feedback/use-announcement';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MAX_DICTATION_SECONDS, WARNING_SECONDS } from '../dictation/supervise-recording';
@@ -15,19 +16,23 @@ export const RecordingTimer = memo(function RecordingTimer({
 }): ReactElement {
   const { t } = useTranslation();
   const remainingSeconds = Math.max(0, MAX_DICTATION_SECONDS - elapsedSeconds);
+  const isNearLimit = elapsedSeconds >= WARNING_SECONDS;
+  useAnnouncement(
+    isNearLimit ? t('dictation.remaining', { seconds: MAX_DICTATION_SECONDS - WARNING_SECONDS }) : undefined,
+  );
 
   return (
     <Column gap="xs">
       <Row justify="space-between" isWrapping>
         <Row accessible role="timer" align="baseline" gap="sm">
-          <Text variant="timer" isTabular>
+          <Text variant="timer" color={isNearLimit ? 'warning' : 'text'} isTabular>
             {formatSexagesimal(MAX_DICTATION_SECONDS - remainingSeconds)}
           </Text>
           <Text variant="title" weight="medium" color="textSecondary">
             {t('dictation.ofLimit', { limit: formatSexagesimal(MAX_DICTATION_SECONDS) })}
           </Text>
         </Row>
-        {elapsedSeconds >= WARNING_SECONDS && (
+        {isNearLimit && (
           <StatusBadge tone="warning" icon={TimerIcon} text={t('dictation.remaining', { seconds: remainingSeconds })} />
         )}
       </Row>
