@@ -1,4 +1,5 @@
 import { type Clock, systemClock } from '@logbook/domain';
+import { createRegisterGeocoder } from '../src/adapters/address-register/register-geocoder';
 import { createClimateWeatherSource } from '../src/adapters/climate-weather-source';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage';
 import type { ErrorReporter } from '../src/adapters/error-reporter';
@@ -51,7 +52,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     errorReporter: consoleErrorReporter,
     fileStorage: createDiskFileStorage(mediaDirectory),
-    geocoder: createTownGeocoder(await extractSlovakTowns()),
+    geocoder: createRegisterGeocoder(database, createTownGeocoder(await extractSlovakTowns())),
     logFormatter: injectFormatterFault(createRuleBasedFormatter(), faults),
     mailer: mailbox.mailer,
     weatherSource: injectWeatherFault(createClimateWeatherSource(), faults),

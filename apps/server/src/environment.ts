@@ -11,9 +11,15 @@ export interface Environment {
   PORT: number;
   TRUSTED_PROXIES?: string;
   SENTRY_DSN?: string;
+  OPEN_METEO_URL?: string;
+  OPEN_METEO_ARCHIVE_URL?: string;
+  OPEN_METEO_API_KEY?: string;
 }
 
 const ipRangeSchema = Joi.string().trim().ip();
+const optionalHttpUrlSchema = Joi.string()
+  .empty('')
+  .uri({ scheme: /https?/ });
 
 function validateIpRanges(text: string, helpers: Joi.CustomHelpers): string | Joi.ErrorReport {
   return text.split(',').some((range) => ipRangeSchema.validate(range).error) ? helpers.error('any.invalid') : text;
@@ -33,6 +39,9 @@ const environmentSchema = Joi.object<Environment, true>({
   PORT: Joi.number().port().default(3000),
   TRUSTED_PROXIES: Joi.string().empty('').custom(validateIpRanges),
   SENTRY_DSN: Joi.string().empty('').uri(),
+  OPEN_METEO_URL: optionalHttpUrlSchema,
+  OPEN_METEO_ARCHIVE_URL: optionalHttpUrlSchema,
+  OPEN_METEO_API_KEY: Joi.string().empty(''),
 });
 
 const EXPECTED_VALUES: Record<keyof Environment, string> = {
@@ -45,6 +54,9 @@ const EXPECTED_VALUES: Record<keyof Environment, string> = {
   PORT: 'a port number',
   TRUSTED_PROXIES: 'comma-separated IP addresses or CIDR ranges',
   SENTRY_DSN: 'the DSN of a Sentry project',
+  OPEN_METEO_URL: 'the origin of an Open-Meteo forecast API: https://HOST',
+  OPEN_METEO_ARCHIVE_URL: 'the origin of an Open-Meteo archive API: https://HOST',
+  OPEN_METEO_API_KEY: 'the key of an Open-Meteo subscription',
 };
 
 /** Throws a `StartupError` with one line per faulty variable. It omits the values, which can hold passwords. */

@@ -1,10 +1,13 @@
 import { access, constants, mkdir, readFile } from 'node:fs/promises';
 import { systemClock } from '@logbook/domain';
+import { createRegisterGeocoder } from './adapters/address-register/register-geocoder';
 import { createClimateWeatherSource } from './adapters/climate-weather-source';
 import { createDiskFileStorage } from './adapters/disk-file-storage';
+import { createOpenMeteoWeatherSource } from './adapters/open-meteo-weather-source';
 import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createTownGeocoder, type Town } from './adapters/town-geocoder';
+import type { WeatherSource } from './adapters/weather-source';
 import { createServer } from './create-server';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate-database';
@@ -30,6 +33,12 @@ async function readBundledTowns(): Promise<Town[]> {
   return JSON.parse(await readFile(`${import.meta.dirname}/towns.json`, 'utf8')) as Town[];
 }
 
+function createWeatherSource(environment: Environment): WeatherSource {
+  const { OPEN_METEO_URL: forecastUrl, OPEN_METEO_ARCHIVE_URL: archiveUrl, OPEN_METEO_API_KEY: apiKey } = environment;
+  if (forecastUrl === undefined) return createClimateWeatherSource();
+  return createOpenMeteoWeatherSource({ forecastUrl, archiveUrl, apiKey, clock: systemClock });
+}
+
 async function startServer(environment: Environment): Promise<void> {
   const errorReporter = createSentryErrorReporter(environment.SENTRY_DSN);
   process.once('uncaughtException', (error) => {
@@ -49,10 +58,10 @@ async function startServer(environment: Environment): Promise<void> {
       clock: systemClock,
       errorReporter,
       fileStorage: createDiskFileStorage(environment.MEDIA_DIRECTORY),
-      geocoder: createTownGeocoder(await readBundledTowns()),
+      geocoder: createRegisterGeocoder(database, createTownGeocoder(await readBundledTowns())),
       logFormatter: createRuleBasedFormatter(),
       mailer: createSmtpMailer({ smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM }),
-      weatherSource: createClimateWeatherSource(),
+      weatherSource: createWeatherSource(environment),
     },
     { logStream: process.stdout, trustedProxies: environment.TRUSTED_PROXIES },
   );

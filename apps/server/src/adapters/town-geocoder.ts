@@ -1,4 +1,5 @@
-import { compareText, type Coordinates, normalizeText } from '@logbook/domain';
+import { compareText, type Coordinates } from '@logbook/domain';
+import { listAddressWords } from './address-words';
 import { findNearest } from './find-nearest';
 import type { Geocoder } from './geocoder';
 
@@ -8,9 +9,9 @@ export interface Town extends Coordinates {
 }
 
 /** Beyond this distance the nearest listed town is often another municipality. */
-const TOWN_RADIUS_M = 1500;
+export const TOWN_RADIUS_M = 1500;
 const VICINITY_RADIUS_M = 20_000;
-const MAX_MATCH_COUNT = 10;
+export const MAX_MATCH_COUNT = 10;
 
 /** Ordered from the best kind of match. The third finds the town in a full address, such as `Lipová 14, Trnava`. */
 const MATCHERS: ((name: string, query: string) => boolean)[] = [
@@ -21,7 +22,7 @@ const MATCHERS: ((name: string, query: string) => boolean)[] = [
 ];
 
 function normalizeWords(text: string): string {
-  return normalizeText(text.replace(/\p{Punctuation}/gu, ' '));
+  return listAddressWords(text).join(' ');
 }
 
 /** Creates a geocoder that knows the centres of `towns`, and no streets. */

@@ -10,6 +10,7 @@ import { logMigration } from './migrations/007-log';
 import { materialsMigration } from './migrations/008-materials';
 import { toolsMigration } from './migrations/020-tools';
 import { photosMigration } from './migrations/030-photos';
+import { addressesMigration } from './migrations/020-addresses';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-materials': createMigration(materialsMigration),
   '020-tools': createMigration(toolsMigration),
   '030-photos': createMigration(photosMigration),
+  '020-addresses': createMigration(addressesMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

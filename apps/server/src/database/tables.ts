@@ -69,6 +69,7 @@ export interface Tables {
   sessions: { tokenHash: string; accountId: string; createdAt: Instant };
   verificationCodes: AttemptColumns & { email: string; purpose: CodePurpose; codeHash: string };
   rateLimits: AttemptColumns & { keyHash: string };
+  addresses: { address: string; town: string; district: string; lat: number; lng: number };
   companies: Required<Company>;
   members: MemberTable;
   changeCounters: CompanyColumn & { lastSequence: Generated<number> };
