@@ -6,7 +6,7 @@ import type { RegisterAddress } from './parse-register-row';
 import { readRegister } from './read-register';
 import { RegisterFileError } from './register-file-error';
 
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 500;
 
 async function insertAddresses(transaction: Database, addresses: RegisterAddress[]): Promise<void> {
   const rows = addresses.map((address) => ({ ...address, words: listAddressWords(address.address).join(' ') }));
