@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const DATABASE_SETUP = 'apps/server/test/support/global-setup.ts';
 
 export default defineConfig({
   test: {
+    // Each worker can hold eight PostgreSQL connections, and the default limit is 100.
+    maxWorkers: Math.min(availableParallelism(), 6),
     testTimeout: 30_000,
     hookTimeout: 120_000,
     projects: [

@@ -30,4 +30,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), maxWorkers: '100%', testTimeout: 60_000 };

@@ -17,6 +17,7 @@ const LONG_RUN_MS = 30_000;
 export class FakeSpeechRecognizer implements SpeechRecognizer {
   /** Set to `false` to simulate Android 12 and older. */
   supportsAudioFiles = true;
+  audioSessionReleaseCount = 0;
   private isRunning = false;
 
   constructor(
@@ -24,6 +25,10 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     private readonly microphone: FakeMicrophone,
     private readonly files: FakeFileStore,
   ) {}
+
+  releaseAudioSession(): void {
+    this.audioSessionReleaseCount += 1;
+  }
 
   startRecognition(options: RecognitionOptions): RecognitionRun {
     if (this.isRunning) throw new Error('startRecognition was called before onEnd of the previous run');

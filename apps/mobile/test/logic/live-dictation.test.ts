@@ -194,3 +194,12 @@ test('lets the screen sleep after a recording', async () => {
 
   expect(app.services.lifecycle.isScreenKeptAwake).toBe(false);
 });
+
+test('releases the audio session after a recording', async () => {
+  const app = await startTestApp({ settings });
+  await recordFor(app, 1000);
+
+  await finishRecording(app);
+
+  expect(app.services.speechRecognizer).toMatchObject({ audioSessionReleaseCount: 1 });
+});

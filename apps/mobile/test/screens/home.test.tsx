@@ -98,6 +98,16 @@ describe('Profile', () => {
     expect(screen.getByText('Peter Hudák')).toHaveStyle({ color: '#F6F4EE' });
   });
 
+  test('applies the chosen theme to system dialogs', async () => {
+    const { platform } = await renderApp();
+    await openTab('Profile');
+
+    await pressButton(/^Appearance/);
+    await pressControl('radio', 'Dark');
+
+    expect(platform.appearance).toMatchObject({ colorSchemeOverride: 'dark' });
+  });
+
   test('offers a worker no export', async () => {
     await renderApp({ role: 'worker' });
 

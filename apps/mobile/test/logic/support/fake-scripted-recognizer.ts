@@ -12,6 +12,8 @@ export class FakeScriptedRecognizer implements SpeechRecognizer {
   reasonAfterStop: RecognitionEndReason = 'completed';
   private currentRun: RecognitionOptions | undefined;
 
+  releaseAudioSession = (): void => undefined;
+
   startRecognition(options: RecognitionOptions): RecognitionRun {
     this.currentRun = options;
     return {

@@ -65,6 +65,7 @@ export function createDictationRecorder(
     } finally {
       // What was captured before an error is kept and processed too.
       stopSupervision();
+      services.speechRecognizer.releaseAudioSession();
       const durationSeconds = state.getState().recording?.elapsedSeconds ?? 0;
       if (isCancelled()) await discardDraft(runtime, draft.id);
       else await updateDraft(store, draft.id, () => ({ status: 'processing', durationSeconds }));
