@@ -10,7 +10,6 @@ import { logMigration } from './migrations/007-log';
 import { materialsMigration } from './migrations/008-materials';
 import { toolsMigration } from './migrations/020-tools';
 import { photosMigration } from './migrations/030-photos';
-import { addressesMigration } from './migrations/020-addresses';
 import { addressesMigration } from './migrations/030-addresses';
 import type { Database } from './tables';
 
@@ -34,7 +33,6 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-materials': createMigration(materialsMigration),
   '020-tools': createMigration(toolsMigration),
   '030-photos': createMigration(photosMigration),
-  '020-addresses': createMigration(addressesMigration),
   '030-addresses': createMigration(addressesMigration),
 };
 
