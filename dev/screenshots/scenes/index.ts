@@ -1,16 +1,20 @@
 import type { Scene } from '../scene';
 import { homeScenes } from './home-scenes';
 import { logScenes } from './log-scenes';
+import { materialScenes } from './material-scenes';
 import { onboardingScenes } from './onboarding-scenes';
 import { photoScenes } from './photo-scenes';
 import { projectScenes } from './project-scenes';
 import { syncScenes } from './sync-scenes';
+import { toolScenes } from './tool-scenes';
 
 export const SCENES: Record<string, Scene> = {
   ...onboardingScenes,
   ...homeScenes,
   ...projectScenes,
   ...photoScenes,
+  ...materialScenes,
+  ...toolScenes,
   ...logScenes,
   ...syncScenes,
 };

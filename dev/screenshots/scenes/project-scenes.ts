@@ -39,4 +39,27 @@ export const projectScenes: Record<string, Scene> = {
     await waitForText(phone, 'Stavebný denník,');
     await captureScreen(phone, 'export--filled');
   },
+
+  async 'projects-lifecycle'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Vymazať zákazku');
+    await captureScreen(phone, 'project-delete--refused');
+    await pressButton(phone, 'Rozumiem');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Uzavrieť zákazku');
+    await captureScreen(phone, 'project--close');
+    await pressButton(phone, 'Uzavrieť zákazku');
+    await waitForText(phone, /Uzavretá dnes/);
+    await captureScreen(phone, 'project--closed');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Vymazať zákazku');
+    await captureScreen(phone, 'project-delete--export');
+    await pressButton(phone, 'Pokračovať vo vymazaní');
+    await captureScreen(phone, 'project-delete--confirm');
+    await pressButton(phone, 'Vymazať zákazku');
+    await waitForText(phone, 'Zákazka je vymazaná');
+    await captureScreen(phone, 'project-delete--done');
+  },
 };

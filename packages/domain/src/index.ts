@@ -41,6 +41,7 @@ export * from './sync/scope';
 export * from './sync/socket-protocol';
 export * from './sync/sync-api';
 export * from './text/capitalize-text';
+export * from './text/collation-key';
 export * from './text/format-date';
 export * from './text/format-number';
 export * from './text/language';

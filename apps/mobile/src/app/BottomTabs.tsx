@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Building2 from 'lucide-react-native/icons/building-2';
+import Drill from 'lucide-react-native/icons/drill';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { ToolListScreen } from '../features/tools/ToolListScreen';
 import type { BottomTabParams } from '../navigation/routes';
 import { BottomTabBar, createTabOptions } from '../ui/layout/BottomTabBar';
 import { HomeScreen } from './home/HomeScreen';
@@ -22,6 +24,7 @@ export function BottomTabs(): ReactElement {
         component={ProjectListScreen}
         options={createTabOptions(t('projects.title'), Building2)}
       />
+      <Tab.Screen name="Tools" component={ToolListScreen} options={createTabOptions(t('tools.title'), Drill)} />
       <Tab.Screen name="Profile" component={ProfileScreen} options={createTabOptions(t('profile.title'), UserRound)} />
     </Tab.Navigator>
   );

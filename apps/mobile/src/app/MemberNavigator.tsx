@@ -4,6 +4,9 @@ import { useRuntime } from '../data/runtime-context';
 import { useLocalQuery } from '../data/use-local-query';
 import { LogDraftScreen } from '../features/log/LogDraftScreen';
 import { TypedEntryScreen } from '../features/log/TypedEntryScreen';
+import { EditMaterialMoveScreen } from '../features/materials/EditMaterialMoveScreen';
+import { MaterialScreen } from '../features/materials/MaterialScreen';
+import { NewMaterialMoveScreen } from '../features/materials/NewMaterialMoveScreen';
 import { CurrentMemberContext, findCurrentMember } from '../features/members/current-member';
 import { PhotoAnnotationScreen } from '../features/photos/PhotoAnnotationScreen';
 import { PhotoDraftsScreen } from '../features/photos/PhotoDraftsScreen';
@@ -12,6 +15,9 @@ import { SyncScreen } from '../features/profile/SyncScreen';
 import { EditProjectScreen } from '../features/projects/EditProjectScreen';
 import { NewProjectScreen } from '../features/projects/NewProjectScreen';
 import { ExportScreen } from '../features/reports/ExportScreen';
+import { EditToolScreen } from '../features/tools/EditToolScreen';
+import { NewToolScreen } from '../features/tools/NewToolScreen';
+import { ToolScreen } from '../features/tools/ToolScreen';
 import { RootStack } from '../navigation/routes';
 import { BottomTabs } from './BottomTabs';
 import { FirstSyncScreen } from './FirstSyncScreen';
@@ -46,12 +52,18 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="PhotoDrafts" component={PhotoDraftsScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoAnnotation" component={PhotoAnnotationScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
+            <RootStack.Screen name="Tool" component={ToolScreen} />
           </>
         )}
         {currentMember && hasRole(currentMember.member, 'manager') && (
           <>
             <RootStack.Screen name="NewProject" component={NewProjectScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="EditProject" component={EditProjectScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="Material" component={MaterialScreen} />
+            <RootStack.Screen name="NewMaterialMove" component={NewMaterialMoveScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="EditMaterialMove" component={EditMaterialMoveScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="NewTool" component={NewToolScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="EditTool" component={EditToolScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="TypedEntry" component={TypedEntryScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="LogDraft" component={LogDraftScreen} />
             <RootStack.Screen name="Export" component={ExportScreen} options={EDITOR_OPTIONS} />

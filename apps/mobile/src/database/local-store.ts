@@ -36,6 +36,8 @@ export async function openLocalStore(sqlite: SqliteDriver, uid: string): Promise
   await sql`PRAGMA foreign_keys = ON`.execute(database);
   // Records that a role change or a purge removes must not stay readable in free pages.
   await sql`PRAGMA secure_delete = ON`.execute(database);
+  // Makes `REPLACE` fire the delete trigger that maintains `stock_totals`.
+  await sql`PRAGMA recursive_triggers = ON`.execute(database);
   await migrateDatabase(database);
 
   const listeners = new Set<(topics: ReadonlySet<ChangeTopic>) => void>();

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { STOCK_MIGRATION } from './stock-migration';
 import type { Database } from './tables';
 
 /** `PRAGMA user_version` counts the applied migrations. A released migration is never edited. */
@@ -17,6 +18,10 @@ const MIGRATIONS: string[][] = [
     `CREATE INDEX records_by_scope ON records (type, scope_id, sort_key)`,
     `CREATE INDEX shifts_by_member ON records (type, scope_id, data ->> 'uid', sort_key) WHERE type = 'shift'`,
     `CREATE INDEX shifts_by_status ON records (type, scope_id, data ->> 'status', sort_key) WHERE type = 'shift'`,
+    `CREATE INDEX tools_by_holder ON records (type, data ->> 'holderUid') WHERE type = 'tool'`,
+    `CREATE INDEX tools_by_rental_end ON records (type, data ->> 'archived', data ->> 'rentalEnd') WHERE type = 'tool'`,
+    `CREATE INDEX tool_moves_by_tool ON records (type, data ->> 'toolId') WHERE type = 'toolMove'`,
+    ...STOCK_MIGRATION,
     `CREATE TABLE scopes (id TEXT PRIMARY KEY, cursor TEXT NOT NULL)`,
     `CREATE TABLE outbox (
       position INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -1,4 +1,4 @@
-import type { EntityByType, RecordType } from '@logbook/domain';
+import { type EntityByType, getCollationKey, getStockKey, type RecordType } from '@logbook/domain';
 
 type SortKeyFunctions = { [Type in RecordType]?: (entity: EntityByType[Type]) => string };
 
@@ -8,8 +8,10 @@ export const ATTACHMENT_KEY_PREFIX = 'attachment';
 /** A key that starts with the entity's day also supports the `days` filter of `listRecords`. */
 const SORT_KEY_FUNCTIONS: SortKeyFunctions = {
   shift: (shift) => `${shift.day} ${shift.inAt}`,
-  materialMove: (move) => `${move.day} ${move.at}`,
   photo: ({ kind, day, takenAt, id }) => `${kind === 'site' ? day : ATTACHMENT_KEY_PREFIX} ${takenAt} ${id}`,
+  // `STOCK_MIGRATION` reads the stock key from here.
+  materialMove: (move) => `${move.day} ${move.at}|${getStockKey(move)}`,
+  tool: (tool) => getCollationKey(tool.name),
   logEntry: (entry) => `${entry.day} ${entry.createdAt}`,
 };
 

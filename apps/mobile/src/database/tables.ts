@@ -1,5 +1,5 @@
-import type { CommandName, ErrorCode, Instant, RecordType } from '@logbook/domain';
-import type { Generated, Kysely } from 'kysely';
+import type { CommandName, ErrorCode, Instant, MaterialUnit, RecordType } from '@logbook/domain';
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 
 type JsonText = string;
 
@@ -14,6 +14,17 @@ interface RecordsTable {
   serverData: JsonText | null;
   /** The status of the outbox entries whose patches `data` includes. */
   patchState: 'pending' | 'accepted' | null;
+  /** Set for a visible material move. */
+  stockKey: GeneratedAlways<string | null>;
+}
+
+/** Written only by the triggers of `STOCK_MIGRATION`. Integer thousandths keep the sums exact. */
+interface StockTotalsTable {
+  scopeId: string;
+  stockKey: string;
+  unit: MaterialUnit;
+  inThousandths: number;
+  usedThousandths: number;
 }
 
 interface ScopesTable {
@@ -64,6 +75,7 @@ interface KeyValueTable {
 
 export interface Tables {
   records: RecordsTable;
+  stockTotals: StockTotalsTable;
   scopes: ScopesTable;
   outbox: OutboxTable;
   outboxPatches: OutboxPatchesTable;

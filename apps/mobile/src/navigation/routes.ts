@@ -1,4 +1,4 @@
-import type { Day, Project } from '@logbook/domain';
+import type { Day, DayRange, MaterialDirection, MaterialMove, MaterialUnit, Project, Tool } from '@logbook/domain';
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -9,12 +9,14 @@ type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
 export type BottomTabParams = ParamList<{
   Home: undefined;
   Projects: undefined;
+  Tools: undefined;
   Profile: undefined;
 }>;
 
 export type ProjectTabParams = ParamList<{
   Log: { day?: Day } | undefined;
   Photos: undefined;
+  Materials: undefined;
 }>;
 
 type RootStackParams = ParamList<{
@@ -31,9 +33,15 @@ type RootStackParams = ParamList<{
   PhotoDrafts: { draftIds: string[] };
   PhotoAnnotation: { photoId: string };
   PhotoViewer: { photoId: string } & ({ projectId: string } | { photoIds: string[] });
+  Material: { projectId: string; stockKey: string };
+  NewMaterialMove: { projectId: string; direction: MaterialDirection; name?: string; unit?: MaterialUnit };
+  EditMaterialMove: { move: MaterialMove };
+  Tool: { toolId: string };
+  NewTool: undefined;
+  EditTool: { tool: Tool };
   TypedEntry: { projectId: string; day: Day };
   LogDraft: { draftId: string };
-  Export: { projectId?: string } | undefined;
+  Export: { projectId?: string; range?: DayRange } | undefined;
 }>;
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

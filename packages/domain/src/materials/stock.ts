@@ -15,7 +15,7 @@ export interface StockItem {
   remainingQty: number;
 }
 
-const KILOGRAMS_PER_TONNE = 1000;
+export const KILOGRAMS_PER_TONNE = 1000;
 
 /** Returns the key that groups moves: the name without case, diacritics and extra spaces, and the unit, with t as kg. */
 export function getStockKey({ name, unit }: Pick<StockMove, 'name' | 'unit'>): string {

@@ -6,10 +6,12 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { useDraftAttention } from './attention/use-draft-attention';
+import { useRentalAttention } from './attention/use-rental-attention';
+import { useStockAttention } from './attention/use-stock-attention';
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
-  const items = useDraftAttention();
+  const items = [...useDraftAttention(), ...useRentalAttention(), ...useStockAttention()];
   if (items.length === 0) return null;
 
   return (

@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../../data/SyncBanner';
 import { LogTab } from '../../features/log/LogTab';
+import { MaterialsTab } from '../../features/materials/MaterialsTab';
 import { useHasRole } from '../../features/members/current-member';
 import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
 import { PhotosTab } from '../../features/photos/PhotosTab';
+import { ClosedProjectBanner } from '../../features/projects/lifecycle/ClosedProjectBanner';
 import { ProjectGate } from '../../features/projects/ProjectGate';
 import type { ProjectTabParams, ScreenProps } from '../../navigation/routes';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
@@ -38,6 +40,11 @@ function ProjectTabs({ project }: { project: Project }): ReactElement {
       <Tab.Screen name="Photos" options={{ title: t('photos.title') }}>
         {(props) => <PhotosTab {...props} project={project} />}
       </Tab.Screen>
+      {isManager && (
+        <Tab.Screen name="Materials" options={{ title: t('materials.title') }}>
+          {(props) => <MaterialsTab {...props} project={project} />}
+        </Tab.Screen>
+      )}
     </Tab.Navigator>
   );
 }
@@ -49,6 +56,7 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
       {(project) => (
         <>
           <NavigationBar title={project.name} trailing={isManager && <ProjectMenu project={project} />} />
+          <ClosedProjectBanner project={project} />
           <ProjectTabs project={project} />
         </>
       )}

@@ -1,17 +1,15 @@
-import { formatUnit, MATERIAL_UNITS, type MaterialUnit, parseQuantity } from '@logbook/domain';
+import { formatUnit, parseQuantity } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { BareInput } from '../../ui/input/BareInput';
-import { ChoiceChip } from '../../ui/input/ChoiceChip';
 import { FieldFrame } from '../../ui/input/FieldFrame';
 import { Touchable } from '../../ui/input/Touchable';
-import { Row } from '../../ui/layout/Box';
-import { BottomSheet } from '../../ui/sheets/BottomSheet';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
 import type { QuantityValue } from './quantity-value';
+import { UnitSheet } from './UnitSheet';
 
 interface QuantityFieldProps {
   label: string;
@@ -32,11 +30,6 @@ export function QuantityField({
   const [isFocused, setIsFocused] = useState(false);
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const unitText = unit ? formatUnit(unit, parseQuantity(qtyText) ?? 1, language) : t('materials.unitPlaceholder');
-
-  function selectUnit(selectedUnit: MaterialUnit): void {
-    setIsUnitSheetOpen(false);
-    onChange({ qtyText, unit: selectedUnit });
-  }
 
   return (
     <FieldFrame isFocused={isFocused} hasError={hasError} minHeight={MIN_TOUCH_SIZE}>
@@ -63,19 +56,11 @@ export function QuantityField({
         </Text>
       </Touchable>
       {isUnitSheetOpen && (
-        <BottomSheet title={t('materials.unit')} onClose={() => setIsUnitSheetOpen(false)}>
-          <Row role="radiogroup" gap="sm" isWrapping>
-            {MATERIAL_UNITS.map((option) => (
-              <Row key={option} style={styles.unitOption}>
-                <ChoiceChip
-                  label={formatUnit(option, 1, language)}
-                  isSelected={option === unit}
-                  onPress={() => selectUnit(option)}
-                />
-              </Row>
-            ))}
-          </Row>
-        </BottomSheet>
+        <UnitSheet
+          value={unit}
+          onSelect={(selectedUnit) => onChange({ qtyText, unit: selectedUnit })}
+          onClose={() => setIsUnitSheetOpen(false)}
+        />
       )}
     </FieldFrame>
   );
@@ -84,5 +69,4 @@ export function QuantityField({
 const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: 'stretch', paddingLeft: SPACING.md },
   unit: { minWidth: 40, minHeight: 44, paddingRight: SPACING.sm, alignItems: 'flex-end', justifyContent: 'center' },
-  unitOption: { minWidth: '23%' },
 });

@@ -13,6 +13,8 @@ interface MemberPickerSheetProps {
   title: string;
   subtitle?: string;
   members: Member[];
+  /** The text under a member's name. The default is their trade or role. */
+  findSubtitle?: (member: Member) => string | undefined;
   /** `radio` selects one member and `checkbox` any number. */
   selectionRole: 'radio' | 'checkbox';
   selectedUids: string[];
@@ -25,6 +27,7 @@ const MIN_MEMBER_COUNT_FOR_SEARCH = 7;
 
 export function MemberPickerSheet({
   members,
+  findSubtitle,
   selectionRole,
   selectedUids,
   onChange,
@@ -53,7 +56,7 @@ export function MemberPickerSheet({
           <ListRow
             key={member.uid}
             title={member.displayName}
-            subtitle={member.trade ?? t(`members.roles.${member.role}`)}
+            subtitle={findSubtitle?.(member) ?? member.trade ?? t(`members.roles.${member.role}`)}
             leading={<Avatar member={member} />}
             selection={{ role: selectionRole, isSelected: selectedUids.includes(member.uid) }}
             onPress={() => toggleMember(member.uid)}

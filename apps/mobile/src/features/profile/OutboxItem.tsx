@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Text } from '../../ui/Text';
+import { QueuedToolMove } from '../tools/QueuedToolMove';
 import { formatCommandContent } from './format-command-content';
 import { discardOutboxEntry, retryOutboxEntry } from './outbox-actions';
 import { FailureDetails, UnsentItemCard } from './UnsentItemCard';
@@ -21,6 +22,7 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>
       {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} />}
       {content !== '' && <Text selectable>{content}</Text>}
+      {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} isRejected={entry.status === 'rejected'} />}
       {hasEntryFailed(entry) ? (
         <FailureDetails
           key={entry.idempotencyKey}

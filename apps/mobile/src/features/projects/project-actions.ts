@@ -1,5 +1,6 @@
 import { getProjectScopeId, type Project, type ProjectFields } from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
+import { pickChangedFields } from '../../sync/pick-changed-fields';
 
 export interface ProjectValues extends ProjectFields {
   memberUids: string[];
@@ -20,13 +21,6 @@ export async function createProject(runtime: MemberRuntime, values: ProjectValue
     }),
   );
   return project.id;
-}
-
-function pickChangedFields(original: ProjectFields, fields: ProjectFields): Partial<ProjectFields> {
-  const changedEntries = Object.entries(fields).filter(
-    ([name, value]) => original[name as keyof ProjectFields] !== value,
-  );
-  return Object.fromEntries(changedEntries);
 }
 
 /** Sends only the differences from `original`, the version that the editor opened with. */

@@ -1,4 +1,4 @@
-import { findReportRangeError, type Project } from '@logbook/domain';
+import { type DayRange, findReportRangeError, type Project } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
@@ -22,13 +22,16 @@ import { shareLogReport } from './share-report';
 function ExportForm({
   projects,
   initialProjectId,
+  initialRange,
 }: {
   projects: Project[];
   initialProjectId: string | undefined;
+  initialRange: DayRange | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const [range, setRange] = useState(getWeekToDate(useToday()));
+  const today = useToday();
+  const [range, setRange] = useState(initialRange ?? getWeekToDate(today));
   const [projectId, setProjectId] = useState(initialProjectId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const project = projects.find(({ id }) => id === projectId) ?? projects[0];
@@ -74,7 +77,13 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
     <Screen>
       <NavigationBar title={t('reports.title')} leaveAction="close" />
       <QueryView query={projectsQuery}>
-        {(projects) => <ExportForm projects={projects} initialProjectId={route.params?.projectId} />}
+        {(projects) => (
+          <ExportForm
+            projects={projects}
+            initialProjectId={route.params?.projectId}
+            initialRange={route.params?.range}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -15,4 +15,5 @@ export * from './profile';
 export * from './projects';
 export * from './reports';
 export * from './sync';
+export * from './tools';
 export * from './weather';

@@ -57,4 +57,20 @@ export const projects = {
   crewEmpty: 'Vyberte, kto tu pracuje',
   crewHint: 'Pracovníci vidia iba zákazky, ku ktorým patria.',
   save: 'Uložiť zákazku',
+  close: 'Uzavrieť zákazku',
+  closeTitle: 'Uzavrieť zákazku?',
+  closeText:
+    'Zostane iba na čítanie a export. Kto je ešte na stavbe, odchod si zapíše. Kedykoľvek ju môžete znova otvoriť.',
+  closedBanner: 'Uzavretá {{day}} · iba na čítanie',
+  reopen: 'Znova otvoriť zákazku',
+  delete: 'Vymazať zákazku',
+  cannotDelete: 'Zákazka sa nedá vymazať',
+  exportFirstTitle: 'Najprv si uložte denník',
+  exportFirstText: 'Po vymazaní zákazky sa jej denník už nebude dať otvoriť ani exportovať.',
+  exportLog: 'Exportovať denník',
+  continueDeleting: 'Pokračovať vo vymazaní',
+  deleteTitle: 'Vymazať zákazku {{name}}?',
+  deleteText:
+    'Denník, fotky, úlohy, materiál a chat zmiznú všetkým a nedá sa to vrátiť. Odpracované hodiny zostanú v dochádzke.',
+  deleted: 'Zákazka je vymazaná',
 };

@@ -18,6 +18,8 @@ interface ListRowProps {
   isValueEmphasized?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** What a screen reader announces for `trailing`. */
+  trailingLabel?: string;
   onPress?: () => void;
   /** Makes the row a radio button or a checkbox, with its mark in place of the chevron. */
   selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
@@ -73,7 +75,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   if (!onPress) return content;
 
-  const label = [title, subtitle, value].filter(Boolean).join(', ');
+  const label = [title, subtitle, value, props.trailingLabel].filter(Boolean).join(', ');
   return (
     <Touchable label={label} role={selection?.role} aria-checked={selection?.isSelected} onPress={onPress}>
       {content}

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import { useTranslation } from 'react-i18next';
+import { useNegativeStock } from '../../../features/materials/stock-queries';
+import type { AttentionItem } from './attention-item';
+
+export function useStockAttention(): AttentionItem[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: negativeStock = [] } = useNegativeStock();
+
+  return negativeStock.map(({ project, name, materialCount }) => ({
+    key: `stock-${project.id}`,
+    icon: PackageMinus,
+    tone: 'warning',
+    title: t('materials.negativeStock'),
+    subtitle: `${materialCount === 1 ? name : t('materials.count', { count: materialCount })} · ${project.name}`,
+    onPress: () => navigation.navigate('Project', { projectId: project.id, screen: 'Materials' }),
+  }));
+}

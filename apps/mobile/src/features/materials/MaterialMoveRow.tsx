@@ -1,0 +1,55 @@
+import { capitalizeText, type MaterialMove, type Project } from '@logbook/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRelativeDayFormat } from '../../data/use-relative-day-format';
+import type { Local } from '../../database/record-queries';
+import { useLanguage } from '../../i18n/use-language';
+import { IconTile } from '../../ui/feedback/IconTile';
+import { ListRow } from '../../ui/layout/ListRow';
+import { Text } from '../../ui/Text';
+import { useMember } from '../members/member-queries';
+import { formatMoveQuantity } from './material-command-content';
+
+function MoveIcon({ move }: { move: Local<MaterialMove> }): ReactElement {
+  if (move.isPending) return <IconTile icon={Clock} tone="info" />;
+  if (move.source === 'log') return <IconTile icon={NotebookPen} />;
+  return <IconTile icon={move.direction === 'in' ? PackagePlus : PackageMinus} />;
+}
+
+/** A move of a log entry opens the entry's day. A manual move opens its correction while the project is active. */
+export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; project: Project }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const formatRelativeDay = useRelativeDayFormat();
+  const author = useMember(move.createdBy);
+  const sourceText = [t(`materials.sources.${move.source}`), author?.displayName].filter(Boolean).join(' · ');
+  const canOpen = move.source === 'log' || project.status === 'active';
+
+  function openMove(): void {
+    const { projectId, day } = move;
+    if (move.source === 'manual') navigation.navigate('EditMaterialMove', { move });
+    else navigation.dispatch(StackActions.push('Project', { projectId, screen: 'Log', params: { day } }));
+  }
+
+  return (
+    <ListRow
+      title={capitalizeText(formatRelativeDay(move.day))}
+      subtitle={move.isPending ? t('sync.pending') : sourceText}
+      subtitleColor={move.isPending ? 'info' : undefined}
+      leading={<MoveIcon move={move} />}
+      trailing={
+        <Text variant="headline" color={move.direction === 'in' ? 'success' : 'text'} style={{ flexShrink: 0 }}>
+          {formatMoveQuantity(move, language)}
+        </Text>
+      }
+      trailingLabel={formatMoveQuantity(move, language)}
+      onPress={canOpen ? openMove : undefined}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { formatNumber, formatQuantity, formatUnit, type StockItem } from '@logbook/domain';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
+import { Notice } from '../../ui/feedback/Notice';
+import { Touchable } from '../../ui/input/Touchable';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+
+/** A bar of the remaining share, or the warning when the remainder is negative. */
+export function StockLevel({ item }: { item: StockItem }): ReactElement {
+  const { t } = useTranslation();
+  if (item.remainingQty < 0) return <Notice tone="danger" icon={TriangleAlert} text={t('materials.negativeWarning')} />;
+
+  return (
+    <Column aria-hidden fill="surfaceMuted" radius="round">
+      <Column
+        fill="selected"
+        radius="round"
+        style={{ height: 6, width: `${(item.remainingQty / item.inQty) * 100}%` }}
+      />
+    </Column>
+  );
+}
+
+export function MaterialRow({ item, onPress }: { item: StockItem; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isNegative = item.remainingQty < 0;
+  const label = `${item.name}, ${t('materials.remaining')} ${formatQuantity(item.remainingQty, item.unit, language)}`;
+
+  return (
+    <Touchable label={label} fill="surface" onPress={onPress}>
+      <Column gap="sm" padding="gutter">
+        <Row gap="md" justify="space-between" isWrapping style={{ rowGap: 0 }}>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: '55%' }}>
+            <Text variant="headline" weight="semiBold" numberOfLines={2}>
+              {item.name}
+            </Text>
+            <Text variant="detail" color="textSecondary">
+              {`${t('materials.delivered')}\u00a0`}
+              <Text variant="detail" weight="semiBold">
+                {formatNumber(item.inQty, language)}
+              </Text>
+              {` · ${t('materials.used').toLowerCase()}\u00a0`}
+              <Text variant="detail" weight="semiBold">
+                {formatNumber(item.usedQty, language)}
+              </Text>
+            </Text>
+          </Column>
+          <Text variant="title" color={isNegative ? 'danger' : 'text'}>
+            {formatNumber(item.remainingQty, language)}
+            <Text variant="detail" weight="semiBold" color={isNegative ? 'danger' : 'textSecondary'}>
+              {`\u00a0${formatUnit(item.unit, item.remainingQty, language)}`}
+            </Text>
+          </Text>
+        </Row>
+        <StockLevel item={item} />
+      </Column>
+    </Touchable>
+  );
+}

@@ -1,0 +1,101 @@
+import { formatQuantity, type Project, type StockItem } from '@logbook/domain';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SyncBanner } from '../../data/SyncBanner';
+import { useLanguage } from '../../i18n/use-language';
+import type { ScreenProps } from '../../navigation/routes';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { StateView } from '../../ui/feedback/StateView';
+import { useBottomPadding } from '../../ui/layout/ActionBar';
+import { Column } from '../../ui/layout/Box';
+import { NavigationBar } from '../../ui/layout/NavigationBar';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { Separator } from '../../ui/layout/Separator';
+import { StatRow } from '../../ui/layout/StatRow';
+import { ProjectGate } from '../projects/ProjectGate';
+import { MaterialActionBar } from './MaterialActionBar';
+import { MaterialMoveRow } from './MaterialMoveRow';
+import { StockLevel } from './MaterialRow';
+import { useMaterialMoves, useStock } from './stock-queries';
+
+const PAGE_SIZE = 100;
+
+function StockSummary({ item }: { item: StockItem }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatQty = (qty: number): string => formatQuantity(qty, item.unit, language);
+
+  return (
+    <Column gap="sm" paddingX="gutter" paddingY="sm">
+      <Column fill="surface" radius="button" gap="md" padding="gutter">
+        <StatRow
+          stats={[
+            { label: t('materials.delivered'), value: formatQty(item.inQty) },
+            { label: t('materials.used'), value: formatQty(item.usedQty) },
+            {
+              label: t('materials.remaining'),
+              value: formatQty(item.remainingQty),
+              color: item.remainingQty < 0 ? 'danger' : 'text',
+            },
+          ]}
+        />
+        <StockLevel item={item} />
+      </Column>
+      <SectionHeader title={t('materials.history')} />
+    </Column>
+  );
+}
+
+function MoveList({ project, item }: { project: Project; item: StockItem }): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const movesQuery = useMaterialMoves(project.id, item.key, limit);
+
+  return (
+    <QueryView query={movesQuery}>
+      {(moves) => (
+        <FlashList
+          data={moves}
+          renderItem={({ item: move }) => (
+            <Column fill="surface">
+              <Separator />
+              <MaterialMoveRow move={move} project={project} />
+            </Column>
+          )}
+          keyExtractor={(move) => move.id}
+          contentContainerStyle={{ paddingBottom }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={<StockSummary item={item} />}
+          ListFooterComponent={<Separator />}
+          onEndReached={moves.length === limit ? () => setLimit(limit + PAGE_SIZE) : undefined}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+export function MaterialScreen({ route }: ScreenProps<'Material'>): ReactElement {
+  const { t } = useTranslation();
+  const { projectId, stockKey } = route.params;
+  const stockQuery = useStock(projectId);
+  const item = stockQuery.data?.find(({ key }) => key === stockKey);
+  const emptyState = (
+    <StateView illustration="empty" title={t('materials.noMovesTitle')} hint={t('materials.noMovesHint')} />
+  );
+
+  return (
+    <ProjectGate projectId={projectId}>
+      {(project) => (
+        <>
+          <NavigationBar title={item?.name ?? t('materials.title')} subtitle={project.name} />
+          <SyncBanner />
+          <QueryView query={stockQuery}>
+            {() => (item ? <MoveList project={project} item={item} /> : emptyState)}
+          </QueryView>
+          <MaterialActionBar project={project} material={item} />
+        </>
+      )}
+    </ProjectGate>
+  );
+}

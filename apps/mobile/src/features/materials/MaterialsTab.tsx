@@ -1,0 +1,73 @@
+import type { StockItem } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InitialSyncGate } from '../../data/InitialSyncGate';
+import { usePullToRefresh } from '../../data/use-pull-to-refresh';
+import type { ProjectTabProps } from '../../navigation/routes';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { StateView } from '../../ui/feedback/StateView';
+import { useBottomPadding } from '../../ui/layout/ActionBar';
+import { Column } from '../../ui/layout/Box';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { Separator } from '../../ui/layout/Separator';
+import { MaterialActionBar } from './MaterialActionBar';
+import { MaterialRow } from './MaterialRow';
+import { useStock } from './stock-queries';
+
+function StockList({ projectId, stock }: { projectId: string; stock: StockItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refresh = usePullToRefresh();
+  const paddingBottom = useBottomPadding();
+  const negativeItems = stock.filter((item) => item.remainingQty < 0);
+  const otherItems = stock.filter((item) => item.remainingQty >= 0);
+
+  return (
+    <FlashList
+      {...refresh}
+      data={[...negativeItems, ...otherItems]}
+      renderItem={({ item }) => (
+        <>
+          <MaterialRow item={item} onPress={() => navigation.navigate('Material', { projectId, stockKey: item.key })} />
+          <Separator />
+        </>
+      )}
+      keyExtractor={(item) => item.key}
+      contentContainerStyle={{ paddingBottom }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <Column paddingX="gutter" paddingY="sm">
+            <SectionHeader title={t('materials.onSite')} detail={t('materials.remaining')} />
+          </Column>
+          <Separator />
+        </>
+      }
+    />
+  );
+}
+
+export function MaterialsTab({ project }: ProjectTabProps<'Materials'>): ReactElement {
+  const { t } = useTranslation();
+  const stockQuery = useStock(project.id);
+  const emptyState = (
+    <InitialSyncGate>
+      <StateView
+        illustration="empty"
+        title={t('materials.emptyTitle')}
+        hint={t(`materials.emptyHints.${project.status}`)}
+      />
+    </InitialSyncGate>
+  );
+
+  return (
+    <>
+      <QueryView query={stockQuery}>
+        {(stock) => (stock.length > 0 ? <StockList projectId={project.id} stock={stock} /> : emptyState)}
+      </QueryView>
+      <MaterialActionBar project={project} />
+    </>
+  );
+}

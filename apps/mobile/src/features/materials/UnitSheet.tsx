@@ -1,0 +1,39 @@
+import { formatUnit, MATERIAL_UNITS, type MaterialUnit } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
+import { ChoiceChip } from '../../ui/input/ChoiceChip';
+import { Row } from '../../ui/layout/Box';
+import { BottomSheet } from '../../ui/sheets/BottomSheet';
+
+interface UnitSheetProps {
+  value: MaterialUnit | null;
+  onSelect: (unit: MaterialUnit) => void;
+  onClose: () => void;
+}
+
+export function UnitSheet({ value, onSelect, onClose }: UnitSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  function selectUnit(unit: MaterialUnit): void {
+    onClose();
+    onSelect(unit);
+  }
+
+  return (
+    <BottomSheet title={t('materials.unit')} onClose={onClose}>
+      <Row role="radiogroup" gap="sm" isWrapping>
+        {MATERIAL_UNITS.map((unit) => (
+          <Row key={unit} style={{ minWidth: '23%' }}>
+            <ChoiceChip
+              label={formatUnit(unit, 1, language)}
+              isSelected={unit === value}
+              onPress={() => selectUnit(unit)}
+            />
+          </Row>
+        ))}
+      </Row>
+    </BottomSheet>
+  );
+}

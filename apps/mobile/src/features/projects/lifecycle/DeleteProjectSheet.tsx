@@ -1,0 +1,82 @@
+import type { Project } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { useToast } from '../../../ui/feedback/toast-store';
+import { ShareIcon } from '../../../ui/platform-icons';
+import { MessageSheet } from '../../../ui/sheets/MessageSheet';
+import { useDeletionStatus } from './deletion-queries';
+import { deleteProject } from './lifecycle-actions';
+
+/** Explains a refusal, or offers the export and then asks for confirmation, all in one sheet. */
+export function DeleteProjectSheet({
+  project,
+  onClose,
+}: {
+  project: Project;
+  onClose: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  const showToast = useToast();
+  const { data: status, isPending } = useDeletionStatus(project.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmDeletion = useAction(async () => {
+    onClose();
+    await deleteProject(runtime, project.id);
+    navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
+    showToast({ tone: 'success', text: t('projects.deleted') });
+  });
+
+  function openExport(): void {
+    onClose();
+    navigation.navigate('Export', { projectId: project.id, range: status?.logRange });
+  }
+
+  if (isPending) return null;
+  if (status?.errorCode) {
+    return (
+      <MessageSheet
+        icon={Lock}
+        tone="warning"
+        title={t('projects.cannotDelete')}
+        text={t(`errors.${status.errorCode}`)}
+        buttons={[{ label: t('common.understood'), variant: 'solid', onPress: onClose }]}
+        onClose={onClose}
+      />
+    );
+  }
+  if (!isConfirming) {
+    return (
+      <MessageSheet
+        icon={ShareIcon}
+        tone="warning"
+        title={t('projects.exportFirstTitle')}
+        text={t('projects.exportFirstText')}
+        buttons={[
+          { label: t('projects.exportLog'), icon: ShareIcon, onPress: openExport },
+          { label: t('projects.continueDeleting'), variant: 'danger', onPress: () => setIsConfirming(true) },
+        ]}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <MessageSheet
+      icon={Trash}
+      tone="danger"
+      title={t('projects.deleteTitle', { name: project.name })}
+      text={t('projects.deleteText')}
+      buttons={[
+        { label: t('projects.delete'), variant: 'danger', onPress: confirmDeletion.mutate },
+        { label: t('common.keep'), variant: 'solid', onPress: onClose },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

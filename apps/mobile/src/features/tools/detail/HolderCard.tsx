@@ -1,0 +1,52 @@
+import { getLocalDay, type Tool, type ToolMove } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../data/use-now';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { Avatar } from '../../../ui/feedback/Avatar';
+import { IconTile } from '../../../ui/feedback/IconTile';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import { useMembers } from '../../members/member-queries';
+import { useProjects } from '../../projects/project-queries';
+import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
+
+const LEADING_SIZE = 48;
+
+export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolMove | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const formatRelativeDay = useRelativeDayFormat();
+  const today = useToday();
+  const holder = useMembers().data?.find(({ uid }) => uid === tool.holderUid);
+  const project = useProjects().data?.find(({ id }) => id === tool.projectId);
+  const status = getDisplayStatus(tool);
+  const caption = t(holder ? 'tools.holder' : 'tools.status');
+  const title = holder?.displayName ?? t(`tools.statuses.${status}`);
+  const moveDay = latestMove && getLocalDay(latestMove.at);
+  const sinceText =
+    moveDay === today ? t('tools.sinceToday') : moveDay && t('tools.since', { day: formatRelativeDay(moveDay) });
+  const detail = [project?.name, sinceText].filter(Boolean).join(' · ');
+
+  return (
+    <Row fill="surface" radius="button" gap="md" paddingX="gutter" paddingY="md">
+      {holder ? (
+        <Avatar member={holder} size={LEADING_SIZE} />
+      ) : (
+        <IconTile {...STATUS_STYLES[status]} size={LEADING_SIZE} />
+      )}
+      <Column isFlexible>
+        <Column accessible aria-label={`${caption}: ${title}`}>
+          <Text variant="caption" color="textSecondary">
+            {caption}
+          </Text>
+          <Text variant="headline">{title}</Text>
+        </Column>
+        {detail !== '' && (
+          <Text variant="detail" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Tool, ToolMoveKind } from '@logbook/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../ui/input/Button';
+import { ActionBar } from '../../../ui/layout/ActionBar';
+import { ControlRow } from '../../../ui/layout/ControlRow';
+import { Text } from '../../../ui/Text';
+import { HandoverSheet } from '../HandoverSheet';
+import { MOVE_ICONS } from '../tool-icons';
+import { useToolMover } from '../use-tool-mover';
+
+/** The first kind that applies is the primary button. */
+const BUTTON_KINDS = ['return', 'take', 'handover', 'found', 'restore'] as const;
+
+export function ToolActionBar({ tool }: { tool: Tool }): ReactElement {
+  const { t } = useTranslation();
+  const { canMove, submitMove } = useToolMover(tool);
+  const [isHandoverOpen, setIsHandoverOpen] = useState(false);
+  const [primaryKind, ...secondaryKinds] = BUTTON_KINDS.filter(canMove);
+
+  function renderButton(kind: ToolMoveKind): ReactElement {
+    return (
+      <Button
+        key={kind}
+        label={t(`tools.actions.${kind}`)}
+        icon={MOVE_ICONS[kind]}
+        variant={kind === primaryKind ? 'primary' : 'neutral'}
+        onPress={() => (kind === 'handover' ? setIsHandoverOpen(true) : submitMove({ kind }))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ActionBar>
+        {secondaryKinds.length > 0 && <ControlRow>{secondaryKinds.map(renderButton)}</ControlRow>}
+        {primaryKind ? (
+          renderButton(primaryKind)
+        ) : (
+          <Text variant="detail" color="textSecondary" align="center">
+            {t(tool.status === 'issued' ? 'tools.askHolder' : 'tools.askManager')}
+          </Text>
+        )}
+      </ActionBar>
+      {isHandoverOpen && <HandoverSheet tool={tool} onClose={() => setIsHandoverOpen(false)} />}
+    </>
+  );
+}

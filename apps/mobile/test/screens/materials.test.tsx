@@ -1,0 +1,122 @@
+import { describe, expect, test } from '@jest/globals';
+import type { MaterialMove } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { buildLogEntry, buildMaterialMove } from '../support/test-entities';
+import type { TestRecords } from '../support/test-records';
+import { renderApp } from './support/render-app';
+import { fillField, pressButton, pressControl } from './support/user-steps';
+
+async function openMaterials(moves: MaterialMove[], records: TestRecords = {}) {
+  await renderApp({ records: { ...records, materialMove: moves } });
+  await pressControl('tab', 'Projects');
+  await pressButton(/^Bytový dom Lipová, /);
+  await pressControl('tab', 'Materials');
+}
+
+async function recordConcreteUsage(qtyText: string) {
+  await pressButton('Usage');
+  await pressControl('radio', 'Betón · m³');
+  await fillField('Quantity', qtyText);
+  await pressButton('Record usage');
+}
+
+describe('the stock', () => {
+  test('explains its empty state', async () => {
+    await openMaterials([]);
+
+    expect(screen.getByText('No materials yet')).toBeOnTheScreen();
+  });
+
+  test('lists a negative remainder first', async () => {
+    await openMaterials([buildMaterialMove(), buildMaterialMove({ name: 'Poter', direction: 'used' })]);
+
+    expect(screen.getAllByLabelText(/, Remaining/)[0]).toHaveAccessibleName('Poter, Remaining −10 m³');
+  });
+
+  test("opens from Home's warning about a negative remainder", async () => {
+    await renderApp({ records: { materialMove: [buildMaterialMove({ direction: 'used' })] } });
+
+    await pressButton('Negative material stock, Betón · Bytový dom Lipová');
+
+    expect(screen.getByText(/More was used than delivered/)).toBeOnTheScreen();
+  });
+});
+
+describe('a manual move', () => {
+  test('leaves 7.5 of 10 m³ when a usage of "2,5" is saved again unchanged', async () => {
+    await openMaterials([buildMaterialMove()]);
+    await recordConcreteUsage('2,5');
+    await pressButton(/^Betón, /);
+
+    await pressButton(/−2.5/);
+    await pressButton('Save correction');
+
+    expect(screen.getByLabelText('Remaining: 7.5 m³')).toBeOnTheScreen();
+  });
+
+  test('records the delivery of a new material', async () => {
+    await openMaterials([]);
+    await pressButton('Delivery');
+
+    await fillField('Material name', 'Výstuž');
+    await fillField('Quantity', '1 250,5');
+    await pressButton(/^Unit, /);
+    await pressControl('radio', 'kg');
+    await pressButton('Record delivery');
+
+    expect(screen.getByLabelText('Výstuž, Remaining 1,250.5 kg')).toBeOnTheScreen();
+  });
+
+  test.each([
+    { qtyText: '0', error: /Enter a number above zero/ },
+    { qtyText: '1.250', error: /The dot could separate/ },
+  ])('explains why "$qtyText" is refused', async ({ qtyText, error }) => {
+    await openMaterials([buildMaterialMove()]);
+
+    await recordConcreteUsage(qtyText);
+
+    expect(screen.getByText(error)).toBeOnTheScreen();
+  });
+
+  test('previews a correction in place of the stored quantity', async () => {
+    await openMaterials([buildMaterialMove()]);
+    await pressButton(/^Betón, /);
+    await pressButton(/\+10/);
+
+    await fillField('Quantity', '8');
+
+    expect(screen.getByText('8 m³ will remain')).toBeOnTheScreen();
+  });
+
+  test('is deleted after a confirmation', async () => {
+    await openMaterials([buildMaterialMove()]);
+    await pressButton(/^Betón, /);
+    await pressButton(/\+10/);
+
+    await pressButton('Delete move');
+    await pressButton('Delete move');
+
+    expect(screen.getByText('No moves')).toBeOnTheScreen();
+  });
+});
+
+test('a move from the log opens its entry', async () => {
+  const entry = buildLogEntry({ day: '2027-01-05' });
+  await openMaterials([buildMaterialMove({ source: 'log', logEntryId: entry.id, day: entry.day })], {
+    logEntry: [entry],
+  });
+  await pressButton(/^Betón, /);
+
+  await pressButton(/From the log/);
+
+  expect(screen.getByText('Prebehla betonáž.')).toBeOnTheScreen();
+});
+
+test('a worker has no Materials tab', async () => {
+  await renderApp({ role: 'worker' });
+
+  await pressControl('tab', 'Projects');
+  await pressButton(/^Bytový dom Lipová, /);
+
+  expect(screen.queryByRole('tab', { name: 'Materials' })).toBeNull();
+});

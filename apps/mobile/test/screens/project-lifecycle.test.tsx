@@ -1,0 +1,84 @@
+import { expect, test } from '@jest/globals';
+import type { Project } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { buildLogEntry, buildProject, NOW } from '../support/test-entities';
+import { renderApp } from './support/render-app';
+import { pressButton, pressControl } from './support/user-steps';
+
+const CLOSED_PROJECT = buildProject({ status: 'closed', closedAt: NOW });
+
+async function openProject(project: Project) {
+  const app = await renderApp({
+    records: { project: [project], logEntry: [buildLogEntry({ day: '2026-10-10' }), buildLogEntry()] },
+  });
+  await pressControl('tab', 'Projects');
+  await pressControl('radio', /· 1$/);
+  await pressButton(/^Bytový dom Lipová, /);
+  return app;
+}
+
+async function selectMenuItem(label: string) {
+  await pressButton('More options');
+  await pressButton(label);
+}
+
+test('closing marks the project as read-only', async () => {
+  await openProject(buildProject());
+
+  await selectMenuItem('Close project');
+  await pressButton('Close project');
+
+  expect(screen.getByText('Closed today · read-only')).toBeOnTheScreen();
+});
+
+test('a closed project has no editor', async () => {
+  await openProject(CLOSED_PROJECT);
+
+  await pressButton('More options');
+
+  expect(screen.queryByText('Edit project')).toBeNull();
+});
+
+test('a closed project takes no material move', async () => {
+  await openProject(CLOSED_PROJECT);
+
+  await pressControl('tab', 'Materials');
+
+  expect(screen.getByText(/No delivery or usage was recorded/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delivery' })).toBeNull();
+});
+
+test('reopening removes the read-only mark', async () => {
+  await openProject(CLOSED_PROJECT);
+
+  await selectMenuItem('Reopen project');
+
+  expect(screen.queryByText(/read-only/)).toBeNull();
+});
+
+test('deleting an active project says to close it first', async () => {
+  await openProject(buildProject());
+
+  await selectMenuItem('Delete project');
+
+  expect(screen.getByText(/Close it first/)).toBeOnTheScreen();
+});
+
+test('deleting offers the export from the first log entry', async () => {
+  await openProject(CLOSED_PROJECT);
+
+  await selectMenuItem('Delete project');
+  await pressButton('Export the log');
+
+  expect(screen.getByRole('button', { name: 'From, 10/10/2026' })).toBeOnTheScreen();
+});
+
+test('a confirmed deletion returns to the list without the project', async () => {
+  await openProject(CLOSED_PROJECT);
+
+  await selectMenuItem('Delete project');
+  await pressButton('Continue deleting');
+  await pressButton('Delete project');
+
+  expect(screen.getByText(/^No projects yet/)).toBeOnTheScreen();
+});

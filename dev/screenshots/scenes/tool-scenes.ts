@@ -1,0 +1,56 @@
+import { fillField, getControl, openTab, pressButton, registerOwner, waitForText } from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+export const toolScenes: Record<string, Scene> = {
+  async 'tools-manager'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await captureScreen(phone, 'home--rentals-and-stock');
+    await openTab(phone, 'Náradie');
+    await waitForText(phone, 'Aku vŕtačka');
+    await captureScreen(phone, 'tool-list--filled');
+    await pressButton(phone, /^Búracie kladivo, /);
+    await captureScreen(phone, 'tool--overdue');
+    await pressButton(phone, 'Odovzdať…');
+    await getControl(phone, 'Ľuboš Kráľ', 'radio').click();
+    await captureScreen(phone, 'tool--handover');
+    await pressButton(phone, 'Odovzdať náradie');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await captureScreen(phone, 'tool--menu');
+    await pressButton(phone, 'Predĺžiť prenájom');
+    await captureScreen(phone, 'tool--extend');
+    await pressButton(phone, 'Predĺžiť prenájom');
+    await pressButton(phone, 'Späť');
+    await pressButton(phone, 'Hľadať');
+    await fillField(phone, 'Názov, číslo, meno alebo zákazka', 'žeriav');
+    await captureScreen(phone, 'tool-list--no-match');
+    await pressButton(phone, 'Pridať');
+    await fillField(phone, 'Názov náradia', 'Elektrocentrála');
+    await getControl(phone, 'Prenajaté', 'radio').click();
+    await captureScreen(phone, 'tool-editor--filled');
+  },
+
+  async 'tools-conflict'(demo, captureScreen) {
+    const managerPhone = await demo.openPhone('manager');
+    const phone = await demo.openPhone('worker', { viewport: { width: 360, height: 640 } });
+    await phone.updateSettings({ isAirplaneMode: true });
+    for (const takingPhone of [managerPhone, phone]) {
+      await openTab(takingPhone, 'Náradie');
+      await pressButton(takingPhone, 'Prevziať: Rotačný laser');
+    }
+    await getControl(managerPhone, /^Rotačný laser, Peter Hudák[^,]*$/).waitFor();
+    await captureScreen(phone, 'tool-list--pending');
+    await getControl(phone, 'Moje', 'radio').click();
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');
+    await captureScreen(phone, 'tool-list--conflict');
+    await pressButton(phone, '1 položka sa neodoslala');
+    await captureScreen(phone, 'sync--tool-conflict');
+  },
+
+  async 'tools-empty'(demo, captureScreen) {
+    const phone = await demo.openPhone(null);
+    await registerOwner(demo, phone);
+    await openTab(phone, 'Náradie');
+    await captureScreen(phone, 'tool-list--empty');
+  },
+};
