@@ -4,4 +4,21 @@ import { pressButton } from './phone-steps';
 /** Performs the member's first check-in on this phone, from Home. */
 export async function checkIn(phone: Phone): Promise<void> {
   await pressButton(phone, 'Zapísať príchod');
+  await pressButton(phone, 'Beriem na vedomie');
+}
+
+/** Sets the time field whose label matches `fieldName` to a `time` such as `16:30`. */
+export async function pickTime(phone: Phone, fieldName: RegExp, time: string): Promise<void> {
+  const [hour, minute] = time.split(':');
+  await pressButton(phone, fieldName);
+  // A real click would scroll the wheel first, which selects another value.
+  await phone
+    .getByRole('listbox', { name: 'hour' })
+    .getByText(hour ?? '', { exact: true })
+    .dispatchEvent('click');
+  await phone
+    .getByRole('listbox', { name: 'minute' })
+    .getByText(minute ?? '', { exact: true })
+    .dispatchEvent('click');
+  await pressButton(phone, 'Hotovo');
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { NetworkError } from '../../apps/mobile/src/api/network-error';
-import { shareLogReport } from '../../apps/mobile/src/features/reports/share-report';
+import { shareReport } from '../../apps/mobile/src/features/reports/share-report';
 import { createTestImage } from '../../apps/server/test/support/create-test-image';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { TODAY } from '../../apps/server/test/support/test-inputs';
@@ -25,7 +25,7 @@ async function shareTodaysReport(
   signal = new AbortController().signal,
 ): Promise<void> {
   const project = await getProject(phone, projectId);
-  await shareLogReport(phone.runtime, { project, range: { from: TODAY, to: TODAY } }, signal);
+  await shareReport(phone.runtime, { type: 'log', format: 'pdf', project, range: { from: TODAY, to: TODAY } }, signal);
 }
 
 describe('an upload', () => {

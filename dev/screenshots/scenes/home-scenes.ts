@@ -1,4 +1,4 @@
-import { checkIn } from '../../browser/attendance-steps';
+import { checkIn, pickTime } from '../../browser/attendance-steps';
 import { getControl, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
@@ -8,7 +8,10 @@ export const homeScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('worker', { settings: { locationPermission: 'denied' } });
     await getControl(phone, 'Zapísať príchod').waitFor();
     await captureScreen(phone, 'home--worker');
-    await checkIn(phone);
+    await pressButton(phone, 'Zapísať príchod');
+    await waitForText(phone, 'Beriem na vedomie');
+    await captureScreen(phone, 'home--location-notice');
+    await pressButton(phone, 'Beriem na vedomie');
     await captureScreen(phone, 'home--permission-denied');
     await pressButton(phone, 'Teraz nie');
     await phone.updateSettings({ locationPermission: 'granted', position: 'services_off' });
@@ -20,6 +23,27 @@ export const homeScenes: Record<string, Scene> = {
     await demo.setTime('2027-01-08T11:24:00Z');
     await phone.getByRole('timer', { name: /^5/ }).waitFor();
     await captureScreen(phone, 'home--during-shift');
+    await pressButton(phone, 'Iná stavba');
+    await captureScreen(phone, 'home--switch-site');
+  },
+
+  async 'home-forgotten-check-out'(demo, captureScreen) {
+    await demo.setTime('2027-01-08T05:58:00Z');
+    const phone = await demo.openPhone('worker');
+    await pressButton(phone, 'Zmeniť');
+    await getControl(phone, 'Rodinný dom Modranka', 'radio').click();
+    await getControl(phone, 'Rodinný dom Modranka').waitFor();
+    await checkIn(phone);
+    await waitForText(phone, 'Ste na inej stavbe');
+    await captureScreen(phone, 'home--other-site');
+    await pressButton(phone, 'Bytový dom Lipová');
+    await getControl(phone, 'Zapísať odchod').waitFor();
+    await demo.setTime('2027-01-09T05:55:00Z');
+    await waitForText(phone, 'Kedy ste odišli?');
+    await pickTime(phone, /^Odchod/, '16:30');
+    await captureScreen(phone, 'home--forgotten-check-out');
+    await pressButton(phone, 'Teraz nie');
+    await captureScreen(phone, 'home--forgotten-check-out-postponed');
   },
 
   async 'home-off-site'(demo, captureScreen) {

@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { attendanceScenes } from './attendance-scenes';
 import { homeScenes } from './home-scenes';
 import { logScenes } from './log-scenes';
 import { materialScenes } from './material-scenes';
@@ -11,6 +12,7 @@ import { toolScenes } from './tool-scenes';
 export const SCENES: Record<string, Scene> = {
   ...onboardingScenes,
   ...homeScenes,
+  ...attendanceScenes,
   ...projectScenes,
   ...photoScenes,
   ...materialScenes,

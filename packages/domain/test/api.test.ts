@@ -7,10 +7,11 @@ import {
   createTextSchema,
   type Endpoint,
   ENDPOINTS,
-  findReportRangeError,
+  findDayRangeError,
   formattedLogSchema,
   instantSchema,
   isErrorCode,
+  OPTIONS_BY_REPORT_TYPE,
   parseInput,
 } from '../src';
 import { PROPERTY_OPTIONS } from './property-options';
@@ -101,7 +102,7 @@ test.for([
   { to: '2030-01-01', expected: 'tooLong' },
   { to: '2026-12-31', expected: 'reversed' },
 ])('the error of a report from 2027-01-01 to $to is $expected', ({ to, expected }) => {
-  expect(findReportRangeError({ from: '2027-01-01', to })).toBe(expected);
+  expect(findDayRangeError({ from: '2027-01-01', to }, OPTIONS_BY_REPORT_TYPE.log.maxDayCount)).toBe(expected);
 });
 
 test('isErrorCode accepts only the codes of the API', () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createCheckOutFields, createOpenShift, DEFAULT_WORK_RULES, isShiftUnresolved } from '../src';
+import { createClosedShift, createOpenShift, DEFAULT_WORK_RULES, isShiftUnresolved } from '../src';
 import { createFix, PROJECT } from './site';
 
 const CHECK_IN = { projectId: PROJECT.id, id: 'shift-1', inAt: '2027-01-31T21:00:00.000Z', fix: null };
@@ -26,10 +26,11 @@ test('a shift copies only the work rules from a company', () => {
 
 test('a check-out keeps the distance but not the coordinates', () => {
   const outAt = '2027-02-01T05:30:00.000Z';
+  const openShift = createOpenShift(CHECK_IN, CONTEXT);
 
-  const fields = createCheckOutFields({ ...CHECK_IN, outAt, fix: createFix(2000) }, PROJECT);
+  const shift = createClosedShift(openShift, { outAt, fix: createFix(2000) }, { site: PROJECT, recordedAt: outAt });
 
-  expect(fields).toEqual({ outAt, outDistanceM: 2000, outOnSite: false });
+  expect(shift).toEqual({ ...openShift, status: 'closed', outAt, outDistanceM: 2000, outOnSite: false });
 });
 
 test.for([

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { invalidateQueriesOnChange } from '../data/query-client';
 import { RuntimeContext } from '../data/runtime-context';
+import { ShiftReminder } from '../features/attendance/ShiftReminder';
 import { useSessionManager } from '../features/auth/session-context';
 import { DictationContext } from '../features/log/dictation/dictation-context';
 import { RecordingOverlay } from '../features/log/recording/RecordingOverlay';
@@ -47,6 +48,7 @@ export function MemberApp({ token, companyId, uid }: Membership & { token: strin
         <DictationContext value={services.dictation}>
           <MemberNavigator />
           <RecordingOverlay />
+          <ShiftReminder />
         </DictationContext>
       </RuntimeContext>
     )

@@ -2,6 +2,10 @@ import { hasRole } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../data/runtime-context';
 import { useLocalQuery } from '../data/use-local-query';
+import { NewAbsenceScreen } from '../features/attendance/absences/NewAbsenceScreen';
+import { CrewScreen } from '../features/attendance/crew/CrewScreen';
+import { NewShiftScreen } from '../features/attendance/editor/NewShiftScreen';
+import { MemberMonthScreen } from '../features/attendance/month/MemberMonthScreen';
 import { LogDraftScreen } from '../features/log/LogDraftScreen';
 import { TypedEntryScreen } from '../features/log/TypedEntryScreen';
 import { EditMaterialMoveScreen } from '../features/materials/EditMaterialMoveScreen';
@@ -59,6 +63,10 @@ export function MemberNavigator(): ReactElement | null {
           <>
             <RootStack.Screen name="NewProject" component={NewProjectScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="EditProject" component={EditProjectScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="Crew" component={CrewScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="NewShift" component={NewShiftScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="NewAbsence" component={NewAbsenceScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="MemberMonth" component={MemberMonthScreen} />
             <RootStack.Screen name="Material" component={MaterialScreen} />
             <RootStack.Screen name="NewMaterialMove" component={NewMaterialMoveScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="EditMaterialMove" component={EditMaterialMoveScreen} options={EDITOR_OPTIONS} />

@@ -5,7 +5,7 @@ import { usePlatform } from '../platform/platform-context';
 const CLOCK_POLL_INTERVAL_MS = 1000;
 
 /** Re-renders only when the result of `select` changes. */
-function useClock(select: (now: Instant) => string): string {
+export function useClock<Value extends string | number>(select: (now: Instant) => Value): Value {
   const { clock } = usePlatform();
   const subscribeToClock = useCallback((listener: () => void) => {
     const timer = setInterval(listener, CLOCK_POLL_INTERVAL_MS);

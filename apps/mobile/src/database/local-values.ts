@@ -17,6 +17,7 @@ export interface LocalValues {
   initialSyncCompletedAt: Instant;
   /** The project that the member last chose on Home. */
   projectSelection: { projectId: string; selectedAt: Instant };
+  isLocationNoticeAcknowledged: boolean;
   isInviteStepDone: boolean;
   /** Set while the camera or the gallery is open. */
   pendingPhotoCapture: { target: PhotoTarget; source: 'camera' | 'gallery' } | null;

@@ -17,6 +17,7 @@ const MIGRATIONS: string[][] = [
     )`,
     `CREATE INDEX records_by_scope ON records (type, scope_id, sort_key)`,
     `CREATE INDEX shifts_by_member ON records (type, scope_id, data ->> 'uid', sort_key) WHERE type = 'shift'`,
+    `CREATE INDEX shifts_by_flag_count ON records (type, scope_id, json_array_length(data, '$.flags')) WHERE type = 'shift'`,
     `CREATE INDEX shifts_by_status ON records (type, scope_id, data ->> 'status', sort_key) WHERE type = 'shift'`,
     `CREATE INDEX tools_by_holder ON records (type, data ->> 'holderUid') WHERE type = 'tool'`,
     `CREATE INDEX tools_by_rental_end ON records (type, data ->> 'archived', data ->> 'rentalEnd') WHERE type = 'tool'`,

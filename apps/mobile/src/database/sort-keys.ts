@@ -8,6 +8,7 @@ export const ATTACHMENT_KEY_PREFIX = 'attachment';
 /** A key that starts with the entity's day also supports the `days` filter of `listRecords`. */
 const SORT_KEY_FUNCTIONS: SortKeyFunctions = {
   shift: (shift) => `${shift.day} ${shift.inAt}`,
+  absence: (absence) => absence.to,
   photo: ({ kind, day, takenAt, id }) => `${kind === 'site' ? day : ATTACHMENT_KEY_PREFIX} ${takenAt} ${id}`,
   // `STOCK_MIGRATION` reads the stock key from here.
   materialMove: (move) => `${move.day} ${move.at}|${getStockKey(move)}`,

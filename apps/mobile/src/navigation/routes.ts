@@ -1,4 +1,14 @@
-import type { Day, DayRange, MaterialDirection, MaterialMove, MaterialUnit, Project, Tool } from '@logbook/domain';
+import type {
+  Day,
+  DayRange,
+  MaterialDirection,
+  MaterialMove,
+  MaterialUnit,
+  Project,
+  ReportType,
+  Tool,
+} from '@logbook/domain';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { MaterialTopTabScreenProps } from '@react-navigation/material-top-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -9,6 +19,7 @@ type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
 export type BottomTabParams = ParamList<{
   Home: undefined;
   Projects: undefined;
+  Attendance: { day?: Day; shiftId?: string } | undefined;
   Tools: undefined;
   Profile: undefined;
 }>;
@@ -33,6 +44,10 @@ type RootStackParams = ParamList<{
   PhotoDrafts: { draftIds: string[] };
   PhotoAnnotation: { photoId: string };
   PhotoViewer: { photoId: string } & ({ projectId: string } | { photoIds: string[] });
+  Crew: { direction: 'in' | 'out'; projectId: string };
+  NewShift: { day: Day; projectId: string };
+  NewAbsence: { day: Day };
+  MemberMonth: { uid: string; day?: Day };
   Material: { projectId: string; stockKey: string };
   NewMaterialMove: { projectId: string; direction: MaterialDirection; name?: string; unit?: MaterialUnit };
   EditMaterialMove: { move: MaterialMove };
@@ -41,10 +56,15 @@ type RootStackParams = ParamList<{
   EditTool: { tool: Tool };
   TypedEntry: { projectId: string; day: Day };
   LogDraft: { draftId: string };
-  Export: { projectId?: string; range?: DayRange } | undefined;
+  Export: { type?: ReportType; projectId?: string; range?: DayRange } | undefined;
 }>;
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+export type BottomTabProps<Name extends keyof BottomTabParams> = CompositeScreenProps<
+  BottomTabScreenProps<BottomTabParams, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 export type ProjectTabProps<Name extends keyof ProjectTabParams> = { project: Project } & CompositeScreenProps<
   MaterialTopTabScreenProps<ProjectTabParams, Name>,

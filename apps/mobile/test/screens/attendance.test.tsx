@@ -1,14 +1,49 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { buildShift } from '../support/test-entities';
-import { renderApp } from './support/render-app';
-import { advanceTime, pressButton } from './support/user-steps';
+import { Dimensions, Platform } from 'react-native';
+import { acknowledgeLocationNotice } from '../../src/features/attendance/shift-actions';
+import { buildAbsence, buildClosedShift, getInstant, YESTERDAY } from '../support/test-attendance';
+import { buildProject, buildShift, MEMBERSHIP, NOW, PROJECT_ID } from '../support/test-entities';
+import { openTab } from './support/navigation-steps';
+import { renderApp, type RenderOptions } from './support/render-app';
+import { pickTime } from './support/system-steps';
+import { advanceTime, pressButton, pressControl } from './support/user-steps';
+
+/** Sorts before the default project and lies far from the fake position. */
+const distantProject = buildProject({ id: randomUUID(), name: 'Apartmány Donovaly', lat: 48.88, lng: 19.22 });
+
+/** Renders the app of a worker who has already read the location notice. */
+function renderWorkerApp(options: RenderOptions = {}) {
+  return renderApp({ role: 'worker', queueActions: acknowledgeLocationNotice, ...options });
+}
+
+describe('location notice', () => {
+  test('precedes the permission prompt of the first check-in', async () => {
+    const { platform } = await renderApp({ role: 'worker' });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('Who sees it')).toBeOnTheScreen();
+    expect(platform.permissions.requestedNames).toEqual([]);
+  });
+
+  test('is shown only once', async () => {
+    await renderApp({ role: 'worker' });
+    await pressButton('Check in');
+    await pressButton('I acknowledge');
+    await pressButton('Check out');
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+});
 
 describe('check-in', () => {
   test('starts the timer of an on-site shift', async () => {
-    await renderApp({ role: 'worker' });
+    await renderWorkerApp();
 
     await pressButton('Check in');
 
@@ -17,7 +52,7 @@ describe('check-in', () => {
   });
 
   test('explains an off-site check-in with its distance', async () => {
-    await renderApp({ role: 'worker', settings: { position: 'far' } });
+    await renderWorkerApp({ settings: { position: 'far' } });
 
     await pressButton('Check in');
 
@@ -26,7 +61,7 @@ describe('check-in', () => {
   });
 
   test('marks an offline check-in as waiting', async () => {
-    await renderApp({ role: 'worker', settings: { isAirplaneMode: true } });
+    await renderWorkerApp({ settings: { isAirplaneMode: true } });
 
     await pressButton('Check in');
 
@@ -34,7 +69,7 @@ describe('check-in', () => {
   });
 
   test('rolls a rejected check-in back and says so', async () => {
-    await renderApp({ role: 'worker', responses: { checkIn: new ApiError('project_closed', 'project is closed') } });
+    await renderWorkerApp({ responses: { checkIn: new ApiError('project_closed', 'project is closed') } });
 
     await pressButton('Check in');
 
@@ -45,7 +80,7 @@ describe('check-in', () => {
 
 describe('check-in without the location permission', () => {
   test('creates no shift and opens the settings', async () => {
-    const { api, platform } = await renderApp({ role: 'worker', settings: { locationPermission: 'denied' } });
+    const { api, platform } = await renderWorkerApp({ settings: { locationPermission: 'denied' } });
 
     await pressButton('Check in');
     await pressButton('Open settings');
@@ -55,7 +90,7 @@ describe('check-in without the location permission', () => {
   });
 
   test("lists the steps in this platform's settings", async () => {
-    await renderApp({ role: 'worker', settings: { locationPermission: 'denied' } });
+    await renderWorkerApp({ settings: { locationPermission: 'denied' } });
 
     await pressButton('Check in');
 
@@ -64,7 +99,7 @@ describe('check-in without the location permission', () => {
   });
 
   test('asks for precise location when only an approximate one is allowed', async () => {
-    await renderApp({ role: 'worker', settings: { locationPermission: 'approximate' } });
+    await renderWorkerApp({ settings: { locationPermission: 'approximate' } });
 
     await pressButton('Check in');
 
@@ -74,7 +109,7 @@ describe('check-in without the location permission', () => {
 
 describe('check-in without a fix', () => {
   test('shows a busy button while it waits', async () => {
-    await renderApp({ role: 'worker', settings: { position: 'no_fix' } });
+    await renderWorkerApp({ settings: { position: 'no_fix' } });
 
     await pressButton('Check in');
 
@@ -82,7 +117,7 @@ describe('check-in without a fix', () => {
   });
 
   test('offers an unverified check-in after 20 s', async () => {
-    await renderApp({ role: 'worker', settings: { position: 'no_fix' } });
+    await renderWorkerApp({ settings: { position: 'no_fix' } });
     await pressButton('Check in');
     await advanceTime(20_000);
 
@@ -92,7 +127,7 @@ describe('check-in without a fix', () => {
   });
 
   test('says at once that location is switched off', async () => {
-    await renderApp({ role: 'worker', settings: { position: 'services_off' } });
+    await renderWorkerApp({ settings: { position: 'services_off' } });
 
     await pressButton('Check in');
 
@@ -100,7 +135,7 @@ describe('check-in without a fix', () => {
   });
 
   test('checks in on a retry that gets a fix', async () => {
-    const { updateSettings } = await renderApp({ role: 'worker', settings: { position: 'services_off' } });
+    const { updateSettings } = await renderWorkerApp({ settings: { position: 'services_off' } });
     await pressButton('Check in');
     await updateSettings({ position: 'on_site' });
 
@@ -114,7 +149,7 @@ describe('open shift', () => {
   const records = { shift: [buildShift()] };
 
   test('derives the timer from inAt', async () => {
-    await renderApp({ role: 'worker', records });
+    await renderWorkerApp({ records });
 
     await advanceTime(60_000);
 
@@ -122,7 +157,7 @@ describe('open shift', () => {
   });
 
   test('confirms a check-out with its time', async () => {
-    await renderApp({ role: 'worker', records });
+    await renderWorkerApp({ records });
 
     await pressButton('Check out');
 
@@ -131,7 +166,7 @@ describe('open shift', () => {
   });
 
   test('checks out although location is denied', async () => {
-    const { api } = await renderApp({ role: 'worker', records, settings: { locationPermission: 'denied' } });
+    const { api } = await renderWorkerApp({ records, settings: { locationPermission: 'denied' } });
 
     await pressButton('Check out');
 
@@ -139,10 +174,145 @@ describe('open shift', () => {
   });
 
   test('checks out a worker who was removed from the project', async () => {
-    await renderApp({ role: 'worker', records: { ...records, project: [] } });
+    await renderWorkerApp({ records: { ...records, project: [] } });
 
     await pressButton('Check out');
 
     expect(screen.getByText('Checked out at 10:00')).toBeOnTheScreen();
+  });
+});
+
+describe('several sites', () => {
+  const project = [distantProject, buildProject()];
+  const distantShift = buildShift({ projectId: distantProject.id, projectName: distantProject.name });
+
+  test('offers the site that contains the fix', async () => {
+    const { api } = await renderWorkerApp({ records: { project } });
+    await pressButton('Check in');
+
+    await pressButton('Bytový dom Lipová');
+
+    expect(api.listInputs('checkIn')).toMatchObject([{ projectId: PROJECT_ID }]);
+  });
+
+  test("switches site in one step and keeps the day's overtime start", async () => {
+    await renderWorkerApp({ records: { project, shift: [distantShift] } });
+    await pressButton('Other site');
+
+    await pressButton('Check out and check in');
+
+    expect(screen.getByRole('button', { name: 'Bytový dom Lipová, On site' })).toBeOnTheScreen();
+    expect(screen.getByText('Overtime from 15:30')).toBeOnTheScreen();
+  });
+
+  test('asks to check out first when a shift syncs during the check-in', async () => {
+    const { syncRecords } = await renderWorkerApp({ records: { project }, settings: { position: 'services_off' } });
+    await pressButton('Check in');
+    await syncRecords({ shift: [buildShift()] });
+
+    await pressButton('Check in without location');
+
+    expect(screen.getByRole('button', { name: 'Check out and check in' })).toBeOnTheScreen();
+  });
+});
+
+describe('shift reminder', () => {
+  const records = { shift: [buildShift()] };
+
+  test('is due two hours after the standard day', async () => {
+    const { platform } = await renderWorkerApp({ records });
+
+    expect(platform.notifications.scheduledNotifications).toMatchObject([{ deliverAt: getInstant('17:30') }]);
+  });
+
+  test('is cancelled by the check-out', async () => {
+    const { platform } = await renderWorkerApp({ records });
+
+    await pressButton('Check out');
+
+    expect(platform.notifications.scheduledNotifications).toEqual([]);
+  });
+
+  test('is skipped without the permission, which does not block the check-in', async () => {
+    const { platform } = await renderWorkerApp();
+    platform.notifications.isAllowed = false;
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+    expect(platform.notifications.scheduledNotifications).toEqual([]);
+  });
+});
+
+describe('forgotten check-out', () => {
+  const records = { shift: [buildShift({ inAt: getInstant('07:00', YESTERDAY) })] };
+
+  test('proposes no time', async () => {
+    await renderWorkerApp({ records });
+
+    expect(screen.getByRole('button', { name: 'Send for confirmation' })).toBeDisabled();
+  });
+
+  test('sends the stated time and keeps the shift out of the totals', async () => {
+    const { api } = await renderWorkerApp({ records });
+    await pressButton(/^Check-out ·/);
+    await pickTime(getInstant('16:30'));
+
+    await pressButton('Send for confirmation');
+    await openTab('Attendance');
+
+    expect(api.listInputs('checkOut')).toMatchObject([{ outAt: getInstant('16:30', YESTERDAY) }]);
+    expect(screen.getByText('1 unresolved shift is not in the total')).toBeOnTheScreen();
+  });
+
+  test('allows a new check-in at once', async () => {
+    await renderWorkerApp({ records });
+    await pressButton('Not now');
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('timer', { name: '0 min' })).toBeOnTheScreen();
+  });
+});
+
+describe('month', () => {
+  const correction = { kind: 'added', byUid: MEMBERSHIP.uid, at: NOW, reason: 'No phone' } as const;
+  const records = {
+    shift: [buildClosedShift('2027-01-05'), buildClosedShift(YESTERDAY, { corrections: [correction] })],
+    absence: [buildAbsence({ from: '2026-12-31', to: '2027-01-04' })],
+  };
+
+  async function openMonth(width = 390): Promise<void> {
+    Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
+    await renderWorkerApp({ records });
+    await openTab('Attendance');
+  }
+
+  test('totals the shifts', async () => {
+    await openMonth();
+
+    expect(screen.getByLabelText('Worked: 18 h')).toBeOnTheScreen();
+  });
+
+  test('shows the corrections of the selected day', async () => {
+    await openMonth();
+
+    await pressControl('radio', /\b7 January, 9\sh/);
+
+    expect(screen.getByText('Added: No phone')).toBeOnTheScreen();
+  });
+
+  test('marks an absence in the previous month', async () => {
+    await openMonth();
+
+    await pressButton('Previous month');
+
+    expect(screen.getByRole('radio', { name: /31 December, Leave/ })).toBeOnTheScreen();
+  });
+
+  test('lists the days with entries on a narrow phone', async () => {
+    await openMonth(360);
+
+    expect(screen.getAllByRole('heading', { name: /\d January/ })).toHaveLength(3);
   });
 });

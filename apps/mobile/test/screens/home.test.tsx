@@ -31,6 +31,7 @@ describe('Home', () => {
     await pressButton('Change');
     await pressControl('radio', /^Hala Senec/);
     await pressButton('Check in');
+    await pressButton('I acknowledge');
 
     expect(api.listInputs('checkIn')).toMatchObject([{ projectId: otherProject.id }]);
   });

@@ -19,6 +19,7 @@ const KEY_FUNCTIONS: { [Type in RecordType]: (entity: EntityByType[Type]) => { i
   toolMove: ({ id }) => ({ id, scopeId: getCompanyScopeId(COMPANY_ID) }),
   project: ({ id }) => ({ id, scopeId: getProjectScopeId(id) }),
   shift: ({ id }) => ({ id, scopeId: getAttendanceScopeId(COMPANY_ID) }),
+  absence: ({ id }) => ({ id, scopeId: getAttendanceScopeId(COMPANY_ID) }),
   materialMove: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   photo: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   logEntry: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),

@@ -1,4 +1,4 @@
-import { addDays, type Day, getLocalDay, getWeekday, listDays } from '@logbook/domain';
+import { addDays, getLocalDay, isWorkday, listDays } from '@logbook/domain';
 import { KeyedQueue } from '../../src/database/keyed-queue';
 import { runCompanyTransaction } from '../../src/database/run-company-transaction';
 import type { Change } from '../../src/database/write-context';
@@ -15,8 +15,6 @@ import { seedProjects } from './seed-projects';
 import { seedTools } from './seed-tools';
 
 const HISTORY_DAY_COUNT = 42;
-const FRIDAY = 5;
-const FIXED_HOLIDAYS = ['01-01', '01-06', '05-01', '07-05', '08-29', '11-01', '12-24', '12-25', '12-26'];
 
 /** One step per feature; a step can use the records of the earlier ones. */
 const SEED_STEPS = [
@@ -29,10 +27,6 @@ const SEED_STEPS = [
   seedTools,
   seedPhotos,
 ];
-
-function isWorkday(day: Day): boolean {
-  return getWeekday(day) <= FRIDAY && !FIXED_HOLIDAYS.some((monthAndDay) => day.endsWith(monthAndDay));
-}
 
 /** Creates the demo company in one transaction, unless it exists. */
 export async function seedDemoCompany(dependencies: ServerDependencies): Promise<void> {

@@ -1,4 +1,5 @@
 import type {
+  Absence,
   Account,
   CodePurpose,
   Company,
@@ -14,6 +15,7 @@ import type {
   Shift,
   Tool,
   ToolMove,
+  ShiftCorrection,
 } from '@logbook/domain';
 import type { Generated, GeneratedAlways, JSONColumnType, Kysely } from 'kysely';
 
@@ -42,7 +44,8 @@ interface ChangeTable {
   subjectUid: string | null;
 }
 
-interface ShiftTable extends Shift, CompanyColumn {
+interface ShiftTable extends Omit<Shift, 'corrections'>, CompanyColumn {
+  corrections: JSONColumnType<ShiftCorrection[]>;
   inReceivedAt: Instant;
   outReceivedAt: Instant | null;
   /** Ascends in the order in which the server received the check-ins. */
@@ -78,6 +81,7 @@ export interface Tables {
   projects: Omit<Project, 'memberUids'> & { deletedAt: Instant | null };
   projectMembers: CompanyColumn & { projectId: string; uid: string; removedAt: Instant | null };
   shifts: ShiftTable;
+  absences: Absence & CompanyColumn;
   logEntries: Omit<LogEntry, 'materials'> & CompanyColumn & { materials: JSONColumnType<LogMaterial[]> };
   logEntryRevisions: LogEntryRevisionTable;
   photos: PhotoTable;

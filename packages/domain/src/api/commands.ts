@@ -1,16 +1,20 @@
+import { absenceCommands } from '../attendance/absence-api';
 import { attendanceCommands } from '../attendance/attendance-api';
 import { logCommands } from '../log/log-api';
 import { materialCommands } from '../materials/material-api';
 import { photoCommands } from '../photos/photo-api';
+import { memberCommands } from '../members/member-api';
 import { projectCommands } from '../projects/project-api';
 import { toolCommands } from '../tools/tool-api';
 import type { InputOf } from './endpoint';
 
 /** Every write that a phone can queue in its outbox. Outboxes store these keys, so a released key is never renamed. */
 export const COMMANDS = {
+  ...memberCommands,
   ...projectCommands,
   ...attendanceCommands,
   ...photoCommands,
+  ...absenceCommands,
   ...logCommands,
   ...materialCommands,
   ...toolCommands,

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { isValidDay } from '../time/day';
+import { type DayRange, findDayRangeError, isValidDay } from '../time/day';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[+-][01]\d:[0-5]\d)$/;
@@ -12,6 +12,14 @@ export const idSchema = Joi.string().lowercase().pattern(UUID_PATTERN, 'UUID');
 export const daySchema = Joi.string().custom((text: string, helpers) =>
   isValidDay(text) ? text : helpers.message({ custom: '{{#label}} must be an existing date in YYYY-MM-DD format' }),
 );
+
+/** Returns the rule for an object whose `from` and `to` must span 1 to `maxDayCount` days. */
+export function createDayRangeValidator(maxDayCount: number): Joi.CustomValidator<DayRange> {
+  return (range, helpers) =>
+    findDayRangeError(range, maxDayCount)
+      ? helpers.message({ custom: `"to" must be 0 to ${maxDayCount - 1} days after "from"` })
+      : range;
+}
 
 /** Converts to UTC with milliseconds, so that instants compare correctly as strings. */
 export const instantSchema = Joi.string().custom((text: string, helpers) =>

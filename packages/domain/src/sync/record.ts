@@ -1,3 +1,4 @@
+import type { Absence } from '../attendance/absence';
 import type { Shift } from '../attendance/shift';
 import type { Company } from '../company/company';
 import type { LogEntry } from '../log/log-entry';
@@ -16,6 +17,7 @@ export interface EntityByType {
   toolMove: ToolMove;
   project: Project;
   shift: Shift;
+  absence: Absence;
   materialMove: MaterialMove;
   photo: Photo;
   logEntry: LogEntry;

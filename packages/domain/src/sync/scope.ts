@@ -3,7 +3,7 @@ export function getCompanyScopeId(companyId: string): string {
   return `company-${companyId}`;
 }
 
-/** Returns the id of the scope that holds the company's shifts; a worker reads only their own. */
+/** Returns the id of the scope that holds the company's shifts and absences; a worker reads only their own. */
 export function getAttendanceScopeId(companyId: string): string {
   return `attendance-${companyId}`;
 }

@@ -5,6 +5,8 @@ import { type Language, LOCALE_BY_LANGUAGE } from './language';
 const DAY_STYLES = {
   /** 8. 1. 2027 */
   numeric: { day: 'numeric', month: 'numeric', year: 'numeric' },
+  /** 8. 1. */
+  numericDayMonth: { day: 'numeric', month: 'numeric' },
   /** 8. */
   dayOfMonth: { day: 'numeric' },
   /** 8. januára */
@@ -66,4 +68,9 @@ export function formatDuration(durationMin: number): string {
   const minutes = `${durationMin % 60}\u00a0min`;
   if (durationMin < 60) return minutes;
   return durationMin % 60 === 0 ? hours : `${hours} ${minutes}`;
+}
+
+/** Like `formatDuration`, with a dash for zero. */
+export function formatOptionalDuration(durationMin: number): string {
+  return durationMin > 0 ? formatDuration(durationMin) : '–';
 }

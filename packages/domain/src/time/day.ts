@@ -30,6 +30,16 @@ export function countDays(range: DayRange): number {
   return (Date.parse(range.to) - Date.parse(range.from)) / DAY_MS + 1;
 }
 
+export function findDayRangeError(range: DayRange, maxDayCount: number): 'reversed' | 'tooLong' | undefined {
+  if (range.to < range.from) return 'reversed';
+  return countDays(range) > maxDayCount ? 'tooLong' : undefined;
+}
+
+/** Returns the days that both ranges contain. Without any, the result is reversed and `listDays` lists nothing. */
+export function intersectDayRanges(left: DayRange, right: DayRange): DayRange {
+  return { from: left.from > right.from ? left.from : right.from, to: left.to < right.to ? left.to : right.to };
+}
+
 export function listDays(range: DayRange): Day[] {
   return Array.from({ length: countDays(range) }, (_, index) => addDays(range.from, index));
 }

@@ -1,4 +1,4 @@
-import { type Day, getUtcDay, HOUR_MS, MINUTE_MS } from './day';
+import { addDays, type Day, getUtcDay, HOUR_MS, MINUTE_MS } from './day';
 
 /** A point in time, as an ISO 8601 string in UTC. */
 export type Instant = string;
@@ -49,6 +49,12 @@ export function getLocalMinuteOfDay(instant: Instant): number {
 export function getInstantAtLocalTime(day: Day, minuteOfDay: number): Instant {
   const wallClockMs = Date.parse(day) + minuteOfDay * MINUTE_MS;
   return new Date(wallClockMs - getUtcOffsetMs(wallClockMs - getUtcOffsetMs(wallClockMs))).toISOString();
+}
+
+/** Returns the first instant after `start` whose wall-clock time is `minuteOfDay`. */
+export function getNextInstantAtLocalTime(start: Instant, minuteOfDay: number): Instant {
+  const dayOffset = minuteOfDay > getLocalMinuteOfDay(start) ? 0 : 1;
+  return getInstantAtLocalTime(addDays(getLocalDay(start), dayOffset), minuteOfDay);
 }
 
 export function addMinutes(instant: Instant, minuteCount: number): Instant {

@@ -7,11 +7,12 @@ import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { useDraftAttention } from './attention/use-draft-attention';
 import { useRentalAttention } from './attention/use-rental-attention';
+import { useShiftAttention } from './attention/use-shift-attention';
 import { useStockAttention } from './attention/use-stock-attention';
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
-  const items = [...useDraftAttention(), ...useRentalAttention(), ...useStockAttention()];
+  const items = [...useDraftAttention(), ...useShiftAttention(), ...useRentalAttention(), ...useStockAttention()];
   if (items.length === 0) return null;
 
   return (

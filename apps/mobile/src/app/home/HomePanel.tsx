@@ -1,23 +1,54 @@
+import type { Shift } from '@logbook/domain';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { Local } from '../../database/record-queries';
 import { CheckInButton } from '../../features/attendance/CheckInButton';
+import { CheckOutActions } from '../../features/attendance/CheckOutActions';
 import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
-import { OpenShiftPanel } from '../../features/attendance/OpenShiftPanel';
+import { ForgottenCheckOutPrompt } from '../../features/attendance/ForgottenCheckOutPrompt';
+import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
 import { type CheckInFlow, useCheckIn } from '../../features/attendance/use-check-in';
-import type { WorkStatus } from '../../features/attendance/work-status';
+import { useCurrentShifts, type WorkStatus } from '../../features/attendance/work-status';
 import { useHasRole } from '../../features/members/current-member';
+import { Column } from '../../ui/layout/Box';
 import { Panel } from '../../ui/layout/Panel';
 import { ManagerPanel } from './ManagerPanel';
 import { NoProjectPanel } from './NoProjectPanel';
 
-function ShiftPanel({ workStatus, checkInFlow }: { workStatus: WorkStatus; checkInFlow: CheckInFlow }): ReactElement {
-  const isManager = useHasRole('manager');
-  const { openShift, currentProject: project, activeProjects } = workStatus;
+interface ShiftPanelProps {
+  workStatus: WorkStatus;
+  runningShift: Local<Shift> | undefined;
+  checkInFlow: CheckInFlow;
+}
 
-  if (isManager && project)
+function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps): ReactElement {
+  const isManager = useHasRole('manager');
+  const { currentProject, activeProjects } = workStatus;
+  const project = activeProjects.find(({ id }) => id === runningShift?.projectId) ?? currentProject;
+
+  if (isManager && project) {
     return (
-      <ManagerPanel project={project} activeProjects={activeProjects} openShift={openShift} checkInFlow={checkInFlow} />
+      <ManagerPanel
+        project={project}
+        activeProjects={activeProjects}
+        openShift={runningShift}
+        checkInFlow={checkInFlow}
+      />
     );
-  if (openShift) return <OpenShiftPanel shift={openShift} />;
+  }
+  if (runningShift) {
+    return (
+      <Panel>
+        <OpenShiftSummary shift={runningShift} />
+        <CheckOutActions
+          shift={runningShift}
+          activeProjects={activeProjects}
+          checkInFlow={checkInFlow}
+          placement="panel"
+        />
+      </Panel>
+    );
+  }
   if (!project) return <NoProjectPanel />;
 
   return (
@@ -30,10 +61,18 @@ function ShiftPanel({ workStatus, checkInFlow }: { workStatus: WorkStatus; check
 
 /** The main action of Home, docked in the thumb zone. */
 export function HomePanel({ workStatus }: { workStatus: WorkStatus }): ReactElement {
-  const checkInFlow = useCheckIn();
+  const isFocused = useIsFocused();
+  const checkInFlow = useCheckIn(workStatus.activeProjects);
+  const { runningShift, forgottenShift } = useCurrentShifts(workStatus.openShifts);
+
   return (
     <>
-      <ShiftPanel workStatus={workStatus} checkInFlow={checkInFlow} />
+      {forgottenShift && (
+        <Column padding="sm">
+          <ForgottenCheckOutPrompt shift={forgottenShift} isInitiallyOpen={isFocused} />
+        </Column>
+      )}
+      <ShiftPanel workStatus={workStatus} runningShift={runningShift} checkInFlow={checkInFlow} />
       {checkInFlow.checkInSheets}
     </>
   );

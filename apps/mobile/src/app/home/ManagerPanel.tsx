@@ -3,9 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
+import type { Local } from '../../database/record-queries';
 import { CheckInButton } from '../../features/attendance/CheckInButton';
 import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
-import { OpenShiftSummary } from '../../features/attendance/OpenShiftPanel';
+import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
 import type { CheckInFlow } from '../../features/attendance/use-check-in';
 import { useCheckOut } from '../../features/attendance/use-check-out';
 import { useElapsedMin } from '../../features/attendance/use-elapsed-min';
@@ -19,7 +20,8 @@ import { Panel } from '../../ui/layout/Panel';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 
-interface ManagerPanelProps extends Pick<WorkStatus, 'openShift' | 'activeProjects'> {
+interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
+  openShift: Local<Shift> | undefined;
   project: Project;
   checkInFlow: CheckInFlow;
 }
@@ -35,7 +37,7 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
     <Touchable
       label={`${t('attendance.myShift')}, ${durationText}`}
       style={{ minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.md }}
-      onPress={() => navigation.navigate('Project', { projectId: shift.projectId })}
+      onPress={() => navigation.navigate('MemberMonth', { uid: shift.uid })}
     >
       <Text variant="caption" color="onPanelSecondary">
         {t('attendance.myShift')}

@@ -1,4 +1,4 @@
-import { addMinutes, formatDuration, formatTime, type Shift, type WorkRules } from '@logbook/domain';
+import { calculateMinutesBetween, formatDuration, formatTime, type Shift } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
@@ -6,11 +6,10 @@ import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useElapsedMin } from './use-elapsed-min';
+import { useOvertimeStart } from './use-overtime-start';
 
-/** Returns the gross length of a shift that is exactly one standard day. */
-function calculateStandardGrossMin(rules: WorkRules): number {
-  return rules.standardDayMinutes + (rules.standardDayMinutes >= rules.breakAfterMinutes ? rules.breakMinutes : 0);
-}
+/** Keeps the scale readable in a shift that starts when the standard day is almost over. */
+const MIN_SCALE_MIN = 60;
 
 function TimerPart({ value, unit }: { value: number; unit: string }): ReactElement {
   return (
@@ -29,7 +28,7 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const elapsedMin = useElapsedMin(shift);
   const { breakMinutes, breakAfterMinutes } = shift.rules;
-  const standardGrossMin = calculateStandardGrossMin(shift.rules);
+  const overtimeStart = useOvertimeStart(shift);
 
   return (
     <Column gap="sm">
@@ -49,7 +48,7 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
       </Row>
       <TickProgressBar
         value={elapsedMin}
-        maximum={standardGrossMin}
+        maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
         minorStep={15}
         majorStep={60}
         formatLabel={(minutes) => String(minutes / 60)}
@@ -63,7 +62,7 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
             })}
         </Text>
         <Text variant="detail" color="onPanelSecondary">
-          {t('attendance.overtimeFrom', { time: formatTime(addMinutes(shift.inAt, standardGrossMin)) })}
+          {t('attendance.overtimeFrom', { time: formatTime(overtimeStart) })}
         </Text>
       </Row>
     </Column>

@@ -1,7 +1,56 @@
-import { type attendanceCommands, formatTime } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
+import {
+  type absenceCommands,
+  type attendanceCommands,
+  formatDay,
+  formatDayRange,
+  formatShiftTimes,
+  formatTime,
+  getLocalDay,
+  type Language,
+  type MemberShiftKey,
+  type ShiftCorrectionInput,
+} from '@logbook/domain';
+import type { ContentContext, ContentFormatters } from '../../sync/command-content';
 
-export const attendanceContentFormatters: ContentFormatters<typeof attendanceCommands> = {
-  checkIn: ({ inAt }) => formatTime(inAt),
-  checkOut: ({ outAt }) => formatTime(outAt),
+function joinParts(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function formatMemberShift(
+  { uid, projectId }: MemberShiftKey,
+  context: ContentContext,
+  details: string[] = [],
+): string {
+  return joinParts([context.getMemberName(uid), context.findProjectName(projectId), ...details]);
+}
+
+function formatCorrection(input: ShiftCorrectionInput, language: Language, context: ContentContext): string {
+  const dayText = formatDay(getLocalDay(input.inAt), 'numeric', language);
+  return formatMemberShift(input, context, [`${dayText}, ${formatShiftTimes(input)}`, input.reason]);
+}
+
+export const attendanceContentFormatters: ContentFormatters<typeof attendanceCommands & typeof absenceCommands> = {
+  checkIn: ({ projectId, fix }, _language, { t, findProjectName }) =>
+    joinParts([findProjectName(projectId), t(fix ? 'attendance.withPosition' : 'attendance.withoutPosition')]),
+  // A check-out without a fix can be a forgotten one, whose time differs from the time at which it was queued.
+  checkOut: ({ projectId, outAt, fix }, _language, { t, findProjectName }) =>
+    joinParts([
+      findProjectName(projectId),
+      fix ? t('attendance.withPosition') : t('attendance.shiftUntil', { time: formatTime(outAt) }),
+    ]),
+  checkInMember: (input, _language, context) => formatMemberShift(input, context, [formatTime(input.inAt)]),
+  checkOutMember: (input, _language, context) => formatMemberShift(input, context, [formatTime(input.outAt)]),
+  addShift: formatCorrection,
+  correctShift: formatCorrection,
+  confirmShift: (input, _language, context) => formatMemberShift(input, context),
+  discardShift: (input, _language, context) => formatMemberShift(input, context, [input.reason]),
+  keepShift: (input, _language, context) => formatMemberShift(input, context),
+  createAbsence: (input, language, { t, getMemberName }) =>
+    joinParts([
+      getMemberName(input.uid),
+      t(`absences.kinds.${input.kind}`),
+      formatDayRange(input, language),
+      input.note,
+    ]),
+  deleteAbsence: ({ uid }, _language, { getMemberName }) => getMemberName(uid),
 };

@@ -1,75 +1,94 @@
 import {
-  calculateShiftHours,
   type CheckInInput,
   type CheckOutInput,
-  createCheckOutFields,
+  createClosedShift,
   createOpenShift,
-  getAttendanceScopeId,
+  type Instant,
+  isShiftRunning,
   type Project,
   type Shift,
   type WorkRules,
 } from '@logbook/domain';
 import { upsertLocalValue } from '../../database/local-values';
 import { findRecord } from '../../database/record-queries';
-import type { MemberRuntime } from '../../sync/member-runtime';
-import { findOpenShift } from './shift-queries';
+import type { ActionWrite, MemberRuntime } from '../../sync/member-runtime';
+import { createShiftPatches } from './shift-patches';
+import { listMemberOpenShifts } from './shift-queries';
 
 interface CheckIn extends Pick<CheckInInput, 'inAt' | 'fix'> {
   project: Project;
   rules: WorkRules;
 }
 
-/** Returns the open shift. When one exists already, as after a double tap, nothing is written. */
-export function checkIn(runtime: MemberRuntime, { project, rules, inAt, fix }: CheckIn): Promise<Shift> {
-  return runtime.runAction(async ({ transaction, enqueueCommand }) => {
-    const existingShift = await findOpenShift(transaction, runtime);
-    if (existingShift) return existingShift;
+type CheckOut = Pick<CheckOutInput, 'outAt' | 'fix'>;
 
-    const input = { id: runtime.services.createId(), projectId: project.id, inAt, fix };
-    const shift = createOpenShift(input, { uid: runtime.uid, project, rules });
-    await enqueueCommand({
-      name: 'checkIn',
-      input,
-      patches: [
-        {
-          type: 'shift',
-          id: shift.id,
-          scopeId: getAttendanceScopeId(runtime.companyId),
-          operation: 'create',
-          data: shift,
-        },
-      ],
-    });
-    return shift;
+async function enqueueCheckIn(
+  runtime: MemberRuntime,
+  { transaction, enqueueCommand }: ActionWrite,
+  { project, rules, inAt, fix }: CheckIn,
+): Promise<Shift> {
+  const openShifts = await listMemberOpenShifts(transaction, runtime);
+  const runningShift = openShifts.findLast((shift) => isShiftRunning(shift, inAt));
+  if (runningShift) return runningShift;
+
+  const input = { id: runtime.services.createId(), projectId: project.id, inAt, fix };
+  const shift = createOpenShift(input, { uid: runtime.uid, project, rules });
+  const patches = await createShiftPatches(transaction, runtime.companyId, shift);
+  await enqueueCommand({ name: 'checkIn', input, patches });
+  return shift;
+}
+
+/** Closes each of the member's open shifts for which `shouldClose` holds. */
+async function enqueueCheckOuts(
+  runtime: MemberRuntime,
+  { transaction, enqueueCommand }: ActionWrite,
+  { outAt, fix }: CheckOut,
+  shouldClose: (shift: Shift) => boolean,
+): Promise<void> {
+  const openShifts = await listMemberOpenShifts(transaction, runtime);
+  for (const shift of openShifts.filter(shouldClose)) {
+    const input = { id: shift.id, projectId: shift.projectId, outAt, fix };
+    const site = await findRecord(transaction, 'project', shift.projectId);
+    const closedShift = createClosedShift(shift, input, { site, recordedAt: runtime.services.clock.getNow() });
+    const patches = await createShiftPatches(transaction, runtime.companyId, closedShift);
+    await enqueueCommand({ name: 'checkOut', input, patches });
+  }
+}
+
+/** Returns the running shift. When one exists already, as after a double tap, nothing is written. */
+export function checkIn(runtime: MemberRuntime, values: CheckIn): Promise<Shift> {
+  return runtime.runAction((write) => enqueueCheckIn(runtime, write, values));
+}
+
+/** Closes the member's running shift, and any duplicate of it. */
+export function checkOut(runtime: MemberRuntime, values: CheckOut): Promise<void> {
+  return runtime.runAction((write) =>
+    enqueueCheckOuts(runtime, write, values, (shift) => isShiftRunning(shift, values.outAt)),
+  );
+}
+
+/** Checks out and in at one instant. The fix belongs to the new site, so the check-out has none. */
+export function switchSite(runtime: MemberRuntime, values: CheckIn): Promise<Shift> {
+  const shouldClose = (shift: Shift): boolean =>
+    isShiftRunning(shift, values.inAt) && shift.projectId !== values.project.id;
+  return runtime.runAction(async (write) => {
+    await enqueueCheckOuts(runtime, write, { outAt: values.inAt, fix: null }, shouldClose);
+    return enqueueCheckIn(runtime, write, values);
   });
 }
 
-/** Closes the member's open shift, if any. */
-export function checkOut(runtime: MemberRuntime, { outAt, fix }: Pick<CheckOutInput, 'outAt' | 'fix'>): Promise<void> {
-  return runtime.runAction(async ({ transaction, enqueueCommand }) => {
-    const shift = await findOpenShift(transaction, runtime);
-    if (!shift) return;
-
-    const input = { id: shift.id, projectId: shift.projectId, outAt, fix };
-    // The project is absent when the member was removed from it during the shift.
-    const project = await findRecord(transaction, 'project', shift.projectId);
-    const data: Partial<Shift> = {
-      ...(project ? createCheckOutFields(input, project) : { outAt }),
-      ...calculateShiftHours({ inAt: shift.inAt, outAt }, shift.rules),
-      status: 'closed',
-    };
-    await enqueueCommand({
-      name: 'checkOut',
-      input,
-      patches: [
-        { type: 'shift', id: shift.id, scopeId: getAttendanceScopeId(runtime.companyId), operation: 'update', data },
-      ],
-    });
-  });
+export function closeForgottenShift(runtime: MemberRuntime, shiftId: string, outAt: Instant): Promise<void> {
+  return runtime.runAction((write) =>
+    enqueueCheckOuts(runtime, write, { outAt, fix: null }, (shift) => shift.id === shiftId),
+  );
 }
 
 export function selectCurrentProject({ store, services }: MemberRuntime, projectId: string): Promise<void> {
   return store.runWrite((write) =>
     upsertLocalValue(write, 'projectSelection', { projectId, selectedAt: services.clock.getNow() }),
   );
+}
+
+export function acknowledgeLocationNotice({ store }: MemberRuntime): Promise<void> {
+  return store.runWrite((write) => upsertLocalValue(write, 'isLocationNoticeAcknowledged', true));
 }

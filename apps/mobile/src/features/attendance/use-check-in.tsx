@@ -1,17 +1,22 @@
-import type { Instant, LocationFix, Project, Shift } from '@logbook/domain';
-import { type ReactNode, useState } from 'react';
+import { findOtherSite, type Instant, type LocationFix, type Project, type Shift } from '@logbook/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
+import { findLocalValue } from '../../database/local-values';
 import { usePermissionRequest } from '../../ui/sheets/use-permission-request';
 import { useCurrentMember } from '../members/current-member';
 import { findLocationFix } from '../projects/find-location-fix';
+import { LocationNoticeSheet } from './LocationNoticeSheet';
 import { NoFixSheet } from './NoFixSheet';
 import { OffSiteSheet } from './OffSiteSheet';
-import { checkIn } from './shift-actions';
+import { OtherSiteSheet } from './OtherSiteSheet';
+import { acknowledgeLocationNotice, checkIn, switchSite } from './shift-actions';
+import { SwitchSiteSheet } from './SwitchSiteSheet';
 
 export interface CheckInFlow {
   startCheckIn: (project: Project) => void;
+  startSiteSwitch: (runningShift: Shift) => void;
   isLocating: boolean;
   /** Render this in a component that stays mounted after the shift opens. */
   checkInSheets: ReactNode;
@@ -21,55 +26,110 @@ export interface CheckInFlow {
 interface Attempt {
   project: Project;
   inAt: Instant;
+  /** The project of the running shift that this check-in ends. */
+  previousProjectId?: string;
 }
 
-type Outcome =
-  { kind: 'noFix'; attempt: Attempt; isServiceEnabled: boolean } | { kind: 'offSite'; shift: Shift; project: Project };
+type Step =
+  | { kind: 'notice'; attempt: Attempt }
+  | { kind: 'noFix'; attempt: Attempt; isServiceEnabled: boolean }
+  | { kind: 'otherSite'; attempt: Attempt; fix: LocationFix; otherProject: Project }
+  | { kind: 'switchSite'; runningShift: Shift; project?: Project }
+  | { kind: 'offSite'; shift: Shift; project: Project };
 
-export function useCheckIn(): CheckInFlow {
+export function useCheckIn(activeProjects: Project[]): CheckInFlow {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { services } = runtime;
+  const { services, store } = runtime;
   const { company } = useCurrentMember();
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
-  const closeSheet = (): void => setOutcome(null);
+  const [currentStep, setStep] = useState<Step | null>(null);
+  const closeSheet = (): void => setStep(null);
   const { requestPermission, permissionSheet } = usePermissionRequest('location', {
     title: t('attendance.permissionTitle'),
     reason: t('attendance.permissionReason'),
   });
 
-  async function saveCheckIn(attempt: Attempt, fix: LocationFix | null): Promise<void> {
-    const shift = await checkIn(runtime, { ...attempt, fix, rules: company });
-    const isOffSite = fix !== null && !shift.inOnSite;
+  async function saveCheckIn({
+    project,
+    inAt,
+    fix,
+    previousProjectId,
+  }: Attempt & { fix: LocationFix | null }): Promise<void> {
+    closeSheet();
+    const values = { project, inAt, fix, rules: company };
+    const shift = await (previousProjectId ? switchSite(runtime, values) : checkIn(runtime, values));
+    // A crew check-in on another project can sync while the phone waits for the fix.
+    if (shift.projectId !== project.id) return setStep({ kind: 'switchSite', runningShift: shift, project });
+
+    const isOffSite = shift.inDistanceM !== null && !shift.inOnSite;
     services.haptics.playFeedback(isOffSite ? 'warning' : 'success');
-    setOutcome(isOffSite ? { kind: 'offSite', shift, project: attempt.project } : null);
+    if (isOffSite) setStep({ kind: 'offSite', shift, project });
   }
 
-  const locateAndCheckIn = useAction(async (attempt: Attempt) => {
+  const locateAndSave = useAction(async (attempt: Attempt) => {
     closeSheet();
+    if (!(await findLocalValue(store.database, 'isLocationNoticeAcknowledged')))
+      return setStep({ kind: 'notice', attempt });
     if (!(await requestPermission())) return;
-    const fix = await findLocationFix(services);
-    if (fix) await saveCheckIn(attempt, fix);
-    else setOutcome({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
-  });
-  const checkInUnverified = useAction((attempt: Attempt) => saveCheckIn(attempt, null));
-  const startCheckIn = (project: Project): void => locateAndCheckIn.mutate({ project, inAt: services.clock.getNow() });
 
-  const checkInSheets = (
-    <>
-      {permissionSheet}
-      {outcome?.kind === 'offSite' && (
-        <OffSiteSheet shift={outcome.shift} radiusM={outcome.project.radiusM} onClose={closeSheet} />
-      )}
-      {outcome?.kind === 'noFix' && (
-        <NoFixSheet
-          isServiceEnabled={outcome.isServiceEnabled}
-          onRetry={() => startCheckIn(outcome.attempt.project)}
-          onCheckInUnverified={() => checkInUnverified.mutate(outcome.attempt)}
-          onClose={closeSheet}
-        />
-      )}
-    </>
-  );
-  return { startCheckIn, isLocating: locateAndCheckIn.isPending, checkInSheets };
+    const fix = await findLocationFix(services);
+    if (!fix) return setStep({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
+
+    const candidates = activeProjects.filter(({ id }) => id !== attempt.previousProjectId);
+    const otherProject = findOtherSite(attempt.project, candidates, fix);
+    if (otherProject) setStep({ kind: 'otherSite', attempt, fix, otherProject });
+    else await saveCheckIn({ ...attempt, fix });
+  });
+  const saveLocatedAttempt = useAction(saveCheckIn);
+  const acknowledgeNotice = useAction(async (attempt: Attempt) => {
+    await acknowledgeLocationNotice(runtime);
+    locateAndSave.mutate(attempt);
+  });
+  const startAttempt = (target: Omit<Attempt, 'inAt'>): void =>
+    locateAndSave.mutate({ ...target, inAt: services.clock.getNow() });
+
+  function renderSheet(step: Step): ReactElement {
+    switch (step.kind) {
+      case 'notice':
+        return (
+          <LocationNoticeSheet onAcknowledge={() => acknowledgeNotice.mutate(step.attempt)} onClose={closeSheet} />
+        );
+      case 'noFix':
+        return (
+          <NoFixSheet
+            isServiceEnabled={step.isServiceEnabled}
+            onRetry={() => startAttempt(step.attempt)}
+            onCheckInUnverified={() => saveLocatedAttempt.mutate({ ...step.attempt, fix: null })}
+            onClose={closeSheet}
+          />
+        );
+      case 'otherSite':
+        return (
+          <OtherSiteSheet
+            chosenProject={step.attempt.project}
+            otherProject={step.otherProject}
+            onSelect={(project) => saveLocatedAttempt.mutate({ ...step.attempt, project, fix: step.fix })}
+            onClose={closeSheet}
+          />
+        );
+      case 'switchSite':
+        return (
+          <SwitchSiteSheet
+            runningShift={step.runningShift}
+            projects={step.project ? [step.project] : activeProjects}
+            onSelect={(project) => startAttempt({ project, previousProjectId: step.runningShift.projectId })}
+            onClose={closeSheet}
+          />
+        );
+      case 'offSite':
+        return <OffSiteSheet shift={step.shift} radiusM={step.project.radiusM} onClose={closeSheet} />;
+    }
+  }
+
+  return {
+    startCheckIn: (project) => startAttempt({ project }),
+    startSiteSwitch: (runningShift) => setStep({ kind: 'switchSite', runningShift }),
+    isLocating: locateAndSave.isPending,
+    checkInSheets: currentStep ? renderSheet(currentStep) : permissionSheet,
+  };
 }

@@ -3,9 +3,9 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { useToast } from '../../ui/feedback/toast-store';
 import { findLocationFix } from '../projects/find-location-fix';
 import { checkOut } from './shift-actions';
+import { useSuccessFeedback } from './use-success-feedback';
 
 /** A check-out is never blocked: without a fix by then, it is saved without one. */
 const FIX_TIMEOUT_MS = 4000;
@@ -13,12 +13,11 @@ const FIX_TIMEOUT_MS = 4000;
 export function useCheckOut(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
 
   return useAction(async () => {
     const outAt = runtime.services.clock.getNow();
     await checkOut(runtime, { outAt, fix: await findLocationFix(runtime.services, FIX_TIMEOUT_MS) });
-    runtime.services.haptics.playFeedback('success');
-    showToast({ tone: 'success', text: t('attendance.checkedOut', { time: formatTime(outAt) }) });
+    showSuccess(t('attendance.checkedOut', { time: formatTime(outAt) }));
   });
 }

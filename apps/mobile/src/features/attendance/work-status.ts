@@ -1,30 +1,37 @@
-import type { Membership, Project, Shift } from '@logbook/domain';
+import { isCheckOutForgotten, type Membership, type Project, type Shift } from '@logbook/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../../data/runtime-context';
 import { useLocalQuery } from '../../data/use-local-query';
+import { useClock } from '../../data/use-now';
 import { findLocalValue } from '../../database/local-values';
 import type { Local } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
 import { listProjects } from '../projects/project-queries';
-import { findLatestShift, findOpenShift } from './shift-queries';
+import { findLatestShift, listMemberOpenShifts } from './shift-queries';
 
 export interface WorkStatus {
-  openShift: Local<Shift> | undefined;
+  /** Oldest first. */
+  openShifts: Local<Shift>[];
   activeProjects: Project[];
   /** The project that the member last chose or worked on, or else their first active one. */
   currentProject: Project | undefined;
 }
 
+interface CurrentShifts {
+  runningShift: Local<Shift> | undefined;
+  forgottenShift: Shift | undefined;
+}
+
 async function getWorkStatus(database: Database, membership: Membership): Promise<WorkStatus> {
   const activeProjects = (await listProjects(database)).filter((project) => project.status === 'active');
-  const openShift = await findOpenShift(database, membership);
+  const openShifts = await listMemberOpenShifts(database, membership);
   const latestShift = await findLatestShift(database, membership);
   const selection = await findLocalValue(database, 'projectSelection');
 
   const isSelectionNewer = selection !== undefined && (!latestShift || selection.selectedAt > latestShift.inAt);
-  const projectId = (openShift ?? (isSelectionNewer ? selection : latestShift))?.projectId;
+  const projectId = (isSelectionNewer ? selection : latestShift)?.projectId;
   const currentProject = activeProjects.find((project) => project.id === projectId) ?? activeProjects[0];
-  return { openShift, activeProjects, currentProject };
+  return { openShifts, activeProjects, currentProject };
 }
 
 export function useWorkStatus(): UseQueryResult<WorkStatus> {
@@ -34,4 +41,10 @@ export function useWorkStatus(): UseQueryResult<WorkStatus> {
     topics: ['project', 'shift', 'localValue'],
     read: (database) => getWorkStatus(database, runtime),
   });
+}
+
+/** Returns the latest running and the latest forgotten one of `openShifts`. Re-renders when a shift passes 16 h. */
+export function useCurrentShifts(openShifts: Local<Shift>[]): CurrentShifts {
+  const forgottenCount = useClock((now) => openShifts.filter((shift) => isCheckOutForgotten(shift, now)).length);
+  return { runningShift: openShifts.slice(forgottenCount).at(-1), forgottenShift: openShifts[forgottenCount - 1] };
 }

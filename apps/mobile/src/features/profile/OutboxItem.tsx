@@ -6,6 +6,8 @@ import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Text } from '../../ui/Text';
+import { useMemberNameLookup } from '../members/use-member-name-lookup';
+import { useProjects } from '../projects/project-queries';
 import { QueuedToolMove } from '../tools/QueuedToolMove';
 import { formatCommandContent } from './format-command-content';
 import { discardOutboxEntry, retryOutboxEntry } from './outbox-actions';
@@ -16,7 +18,10 @@ import { UnsentPhoto } from './UnsentPhoto';
 export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const content = formatCommandContent(entry, useLanguage());
+  const getMemberName = useMemberNameLookup();
+  const { data: projects } = useProjects();
+  const findProjectName = (projectId: string): string | undefined => projects?.find(({ id }) => id === projectId)?.name;
+  const content = formatCommandContent(entry, useLanguage(), { t, getMemberName, findProjectName });
 
   return (
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>

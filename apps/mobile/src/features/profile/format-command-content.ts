@@ -1,13 +1,15 @@
 import type { CommandInput, CommandName, COMMANDS, Language } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
+import type { ContentContext, ContentFormatters } from '../../sync/command-content';
 import { attendanceContentFormatters } from '../attendance/attendance-command-content';
 import { logContentFormatters } from '../log/log-command-content';
 import { materialContentFormatters } from '../materials/material-command-content';
 import { photoContentFormatters } from '../photos/photo-command-content';
+import { memberContentFormatters } from '../members/member-command-content';
 import { projectContentFormatters } from '../projects/project-command-content';
 import { toolContentFormatters } from '../tools/tool-command-content';
 
 const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
+  ...memberContentFormatters,
   ...projectContentFormatters,
   ...attendanceContentFormatters,
   ...photoContentFormatters,
@@ -19,6 +21,7 @@ const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
 export function formatCommandContent<Name extends CommandName>(
   command: { name: Name; input: CommandInput<Name> },
   language: Language,
+  context: ContentContext,
 ): string {
-  return CONTENT_FORMATTERS[command.name](command.input, language);
+  return CONTENT_FORMATTERS[command.name](command.input, language, context);
 }

@@ -1,70 +1,86 @@
-import { type DayRange, findReportRangeError, type Project } from '@logbook/domain';
+import {
+  type DayRange,
+  findDayRangeError,
+  OPTIONS_BY_REPORT_TYPE,
+  type Project,
+  type ReportFormat,
+  type ReportType,
+} from '@logbook/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
+import { SyncBanner } from '../../data/SyncBanner';
 import { useToday } from '../../data/use-now';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
-import { ListGroup } from '../../ui/layout/ListGroup';
-import { ListRow } from '../../ui/layout/ListRow';
+import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { useProjects } from '../projects/project-queries';
-import { ProjectPickerSheet } from '../projects/ProjectPickerSheet';
-import { ProjectThumbnail } from '../projects/ProjectThumbnail';
+import { AttendanceReportPreview } from './AttendanceReportPreview';
 import { ExportActions } from './ExportActions';
+import { FormatField } from './FormatField';
 import { LogReportPreview } from './LogReportPreview';
 import { getWeekToDate, PeriodFields } from './PeriodFields';
-import { shareLogReport } from './share-report';
+import { ReportProjectRow } from './ReportProjectRow';
+import { shareReport } from './share-report';
 
-function ExportForm({
-  projects,
-  initialProjectId,
-  initialRange,
-}: {
+interface ExportFormProps {
   projects: Project[];
+  initialType: ReportType;
   initialProjectId: string | undefined;
   initialRange: DayRange | undefined;
-}): ReactElement {
+}
+
+function ExportForm({ projects, initialType, initialProjectId, initialRange }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const today = useToday();
+  const [type, setType] = useState(initialType);
   const [range, setRange] = useState(initialRange ?? getWeekToDate(today));
   const [projectId, setProjectId] = useState(initialProjectId);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const project = projects.find(({ id }) => id === projectId) ?? projects[0];
-  const isRangeValid = findReportRangeError(range) === undefined;
-  if (!project)
+  const [chosenFormat, setChosenFormat] = useState<ReportFormat>();
+
+  const { formats, maxDayCount } = OPTIONS_BY_REPORT_TYPE[type];
+  const format = formats.find((candidate) => candidate === chosenFormat) ?? formats[0];
+  const rangeError = findDayRangeError(range, maxDayCount);
+  const isLog = type === 'log';
+  const project = projects.find(({ id }) => id === projectId) ?? (isLog ? projects[0] : undefined);
+  if (isLog && !project) {
     return <StateView illustration="empty" title={t('errors.nothing_to_export')} hint={t('reports.noProjectHint')} />;
+  }
 
   return (
     <>
       <ScrollContent>
-        <ListGroup>
-          <ListRow
-            title={project.name}
-            subtitle={t('projects.project')}
-            leading={<ProjectThumbnail projectId={project.id} size={44} />}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        </ListGroup>
-        <PeriodFields range={range} onChange={setRange} />
-        {isRangeValid && <LogReportPreview projectId={project.id} range={range} />}
+        <ReportProjectRow projects={projects} value={project} isProjectRequired={isLog} onChange={setProjectId} />
+        <SectionHeader title={t('reports.type')} />
+        <SegmentedControl
+          options={[
+            { value: 'log', label: t('reports.types.log.name'), icon: NotebookPen },
+            { value: 'attendance', label: t('reports.types.attendance.name'), icon: Clock },
+          ]}
+          value={type}
+          onChange={setType}
+        />
+        <PeriodFields
+          range={range}
+          error={rangeError && t(rangeError === 'reversed' ? 'reports.reversedRange' : `reports.types.${type}.tooLong`)}
+          onChange={setRange}
+        />
+        <FormatField type={type} value={format} onChange={setChosenFormat} />
+        {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} />}
+        {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
       </ScrollContent>
       <ExportActions
-        isDisabled={!isRangeValid}
-        shareReport={(signal) => shareLogReport(runtime, { project, range }, signal)}
+        isDisabled={rangeError !== undefined}
+        shareReport={(signal) => shareReport(runtime, { type, format, project, range }, signal)}
       />
-      {isPickerOpen && (
-        <ProjectPickerSheet
-          projects={projects}
-          value={project.id}
-          onSelect={setProjectId}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </>
   );
 }
@@ -72,17 +88,15 @@ function ExportForm({
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
   const projectsQuery = useProjects();
+  const { type = 'log', projectId, range } = route.params ?? {};
 
   return (
     <Screen>
       <NavigationBar title={t('reports.title')} leaveAction="close" />
+      <SyncBanner />
       <QueryView query={projectsQuery}>
         {(projects) => (
-          <ExportForm
-            projects={projects}
-            initialProjectId={route.params?.projectId}
-            initialRange={route.params?.range}
-          />
+          <ExportForm projects={projects} initialType={type} initialProjectId={projectId} initialRange={range} />
         )}
       </QueryView>
     </Screen>

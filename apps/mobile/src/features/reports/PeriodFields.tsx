@@ -1,12 +1,4 @@
-import {
-  capitalizeText,
-  type Day,
-  type DayRange,
-  findReportRangeError,
-  formatDay,
-  getMonthRange,
-  getWeekRange,
-} from '@logbook/domain';
+import { capitalizeText, type Day, type DayRange, formatDay, getMonthRange, getWeekRange } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
@@ -24,15 +16,16 @@ export function getWeekToDate(today: Day): DayRange {
 
 export function PeriodFields({
   range,
+  error,
   onChange,
 }: {
   range: DayRange;
+  error: string | undefined;
   onChange: (range: DayRange) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const rangeError = findReportRangeError(range);
   const months = [{ from: getMonthRange(today).from, to: today }, getMonthRange(today, -1)];
   const presets = [
     { label: t('reports.thisWeek'), ...getWeekToDate(today) },
@@ -66,7 +59,7 @@ export function PeriodFields({
           onChange={(to) => onChange({ ...range, to })}
         />
       </ControlRow>
-      <FieldError text={rangeError && t(`reports.rangeErrors.${rangeError}`)} />
+      <FieldError text={error} />
     </>
   );
 }

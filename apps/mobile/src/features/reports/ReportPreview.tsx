@@ -1,14 +1,37 @@
-import type { ReactElement } from 'react';
+import { type DayRange, formatDayRange, type ReportType } from '@logbook/domain';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { useLanguage } from '../../i18n/use-language';
+import { Notice } from '../../ui/feedback/Notice';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { COLORS_BY_SCHEME } from '../../ui/theme/colors';
+import { useCurrentMember } from '../members/current-member';
+
+interface ReportPreviewProps {
+  type: ReportType;
+  range: DayRange;
+  summary: string;
+  children?: ReactNode;
+}
 
 /** Paper is white in both themes. */
 const PAPER_COLORS = COLORS_BY_SCHEME.light;
 
+export function EmptyReportNotice(): ReactElement {
+  const { t } = useTranslation();
+  return <Notice tone="warning" icon={FileX} title={t('errors.nothing_to_export')} text={t('reports.emptyHint')} />;
+}
+
 /** A drawing of a page beside what the report will hold. */
-export function ReportPreview({ title, lines }: { title: string; lines: string[] }): ReactElement {
+export function ReportPreview({ type, range, summary, children }: ReportPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { company } = useCurrentMember();
+  const title = `${t(`reports.types.${type}.title`)}, ${formatDayRange(range, useLanguage())}`;
+  const lines = [summary, t(company.logoUrl === null ? 'reports.withoutLogo' : 'reports.withLogo')];
+
   return (
     <Row accessible aria-live="polite" gap="md" paddingY="gutter">
       <Svg width={64} height={86} viewBox="0 0 64 86">
@@ -35,6 +58,7 @@ export function ReportPreview({ title, lines }: { title: string; lines: string[]
             {line}
           </Text>
         ))}
+        {children}
       </Column>
     </Row>
   );

@@ -1,24 +1,51 @@
-import { buildRequest, type DayRange, ENDPOINTS, normalizeText, type Project } from '@logbook/domain';
+import {
+  buildRequest,
+  CONTENT_TYPE_BY_REPORT_FORMAT,
+  type DayRange,
+  ENDPOINTS,
+  normalizeText,
+  type Project,
+  type ReportFormat,
+  type ReportType,
+} from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
+
+export interface ReportRequest {
+  type: ReportType;
+  format: ReportFormat;
+  /** `undefined` stands for the whole company. */
+  project: Project | undefined;
+  range: DayRange;
+}
 
 const REPORT_DIRECTORY = 'reports';
 
+const SOURCE_BY_REPORT_TYPE = {
+  log: { endpoint: ENDPOINTS.downloadLogReport, fileNamePrefix: 'Stavebny-dennik' },
+  attendance: { endpoint: ENDPOINTS.downloadAttendanceReport, fileNamePrefix: 'Dochadzka' },
+};
+
 /** Returns an ASCII name such as `Stavebny-dennik_bytovy-dom-lipova_2027-01-04_2027-01-08.pdf`. */
-function getReportFileName(project: Project, { from, to }: DayRange): string {
-  const projectSlug = normalizeText(project.name)
+function getReportFileName({ type, format, project, range: { from, to } }: ReportRequest): string {
+  const projectSlug = normalizeText(project?.name ?? '')
     .match(/[a-z0-9]+/g)
     ?.join('-');
-  return `${['Stavebny-dennik', projectSlug, from, from !== to && to].filter(Boolean).join('_')}.pdf`;
+  const parts = [SOURCE_BY_REPORT_TYPE[type].fileNamePrefix, projectSlug, from, from !== to && to];
+  return `${parts.filter(Boolean).join('_')}.${format}`;
 }
 
 /** Downloads the report and opens the share sheet. The previous report is deleted only now, when no app reads it. */
-export async function shareLogReport(
+export async function shareReport(
   { api, services, sync }: MemberRuntime,
-  { project, range }: { project: Project; range: DayRange },
+  request: ReportRequest,
   signal: AbortSignal,
 ): Promise<void> {
-  const { url } = buildRequest(ENDPOINTS.downloadLogReport, { projectId: project.id, ...range });
-  const file = { filePath: `${REPORT_DIRECTORY}/${getReportFileName(project, range)}`, mimeType: 'application/pdf' };
+  const { type, format, project, range } = request;
+  const { url } = buildRequest(SOURCE_BY_REPORT_TYPE[type].endpoint, { projectId: project?.id, ...range, format });
+  const file = {
+    filePath: `${REPORT_DIRECTORY}/${getReportFileName(request)}`,
+    mimeType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
+  };
   // The server builds the report, so entries that are still in the outbox must reach it first.
   await Promise.race([sync.requestSync(), new Promise((resolve) => signal.addEventListener('abort', resolve))]);
   await services.files.deletePath(REPORT_DIRECTORY);

@@ -37,6 +37,7 @@ export const common = {
     yesterday: 'yesterday',
     tomorrow: 'tomorrow',
   },
+  notificationChannel: 'Alerts',
 };
 
 export const validation = {

@@ -10,4 +10,12 @@ export const members = {
   you: 'You',
   search: 'Search by name',
   noMatch: 'Nobody matches.',
+  add: 'Add a worker',
+  added: '{{name}} was added',
+  newTitle: 'New worker',
+  newHint: 'No phone or e-mail is needed.',
+  fullName: 'Full name',
+  trade: 'Trade',
+  tradePlaceholder: 'For example, mason',
+  namesake: 'Someone with this name is already in the company.',
 };

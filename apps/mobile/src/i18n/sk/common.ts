@@ -37,6 +37,7 @@ export const common = {
     yesterday: 'včera',
     tomorrow: 'zajtra',
   },
+  notificationChannel: 'Upozornenia',
 };
 
 export const validation = {

@@ -12,4 +12,12 @@ export const members = {
   you: 'Vy',
   search: 'Hľadať meno',
   noMatch: 'Nikoho takého sme nenašli.',
+  add: 'Pridať pracovníka',
+  added: '{{name}} je v zozname ľudí',
+  newTitle: 'Nový pracovník',
+  newHint: 'Nepotrebuje telefón ani e-mail.',
+  fullName: 'Meno a priezvisko',
+  trade: 'Profesia',
+  tradePlaceholder: 'Napríklad murár',
+  namesake: 'Niekto s týmto menom už vo firme je.',
 };

@@ -1,4 +1,4 @@
-import { type Day, getInstantAtLocalTime, getLocalDay, type Instant } from '@logbook/domain';
+import { type Day, getInstantAtLocalTime, getLocalDay, getLocalMinuteOfDay, type Instant } from '@logbook/domain';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
@@ -66,4 +66,11 @@ export function DayPicker({ value, maximum, onSelect, ...props }: PickerProps<Da
       onSelect={(instant) => onSelect(getLocalDay(instant))}
     />
   );
+}
+
+export function TimePicker({
+  onSelect,
+  ...props
+}: Omit<PickerProps<Instant>, 'onSelect'> & { onSelect: (minuteOfDay: number) => void }): ReactElement {
+  return <SystemPicker {...props} mode="time" onSelect={(instant) => onSelect(getLocalMinuteOfDay(instant))} />;
 }

@@ -1,28 +1,58 @@
-import { ApiError, type CheckInInput, createOpenShift, getLocalDay } from '@logbook/domain';
+import {
+  ApiError,
+  type CheckInInput,
+  createAddedShift,
+  createOpenShift,
+  type MemberCheckInInput,
+  type MemberShiftKey,
+  type ShiftAdditionInput,
+  type ShiftOrigin,
+} from '@logbook/domain';
 import type { WriteContext } from '../../database/write-context';
 import { getCompany } from '../company/company-queries';
+import { getMember } from '../members/member-queries';
 import { getProjectForNewShift } from '../projects/get-writable-project';
-import { getRecalculationRange, recalculateShifts } from './recalculate-shifts';
-import { saveRecalculatedShifts } from './save-recalculated-shifts';
-import { hasClockSkew, setFlags } from './shift-flags';
-import { listMemberShifts } from './shift-queries';
+import { saveShift, validateAndSaveShift } from './save-shift';
+import { listShiftsByIds } from './shift-queries';
+import { flagClockSkew, getCorrectionAuthor } from './write-timing';
 
-/** Stores the shift even when the caller has an open one, because refusing it would lose work recorded offline. */
-export async function checkIn(context: WriteContext, input: CheckInInput): Promise<void> {
-  const { database, caller } = context;
-  const project = await getProjectForNewShift(context, input.projectId);
-  const day = getLocalDay(input.inAt);
-  const storedShifts = await listMemberShifts(database, caller, getRecalculationRange(day));
+async function getShiftOrigin(context: WriteContext, { uid, projectId }: MemberShiftKey): Promise<ShiftOrigin> {
+  const project = await getProjectForNewShift(context, projectId);
+  return { uid, project, rules: await getCompany(context.database, context.caller.companyId) };
+}
 
-  const sameIdShift = storedShifts.find((shift) => shift.id === input.id);
-  if (sameIdShift?.inAt === input.inAt && sameIdShift.projectId === input.projectId) return;
-  if (sameIdShift) throw new ApiError('id_conflict', `shift ${input.id} exists with another inAt or projectId`);
+/** Returns whether the check-in `input` is already stored. Throws when `input.id` belongs to another shift. */
+async function isRepeated({ database, caller }: WriteContext, input: MemberCheckInInput): Promise<boolean> {
+  const [shift] = await listShiftsByIds(database, caller.companyId, [input.id]);
+  if (!shift) return false;
+  if (shift.uid === input.uid && shift.projectId === input.projectId && shift.inAt === input.inAt) return true;
+  throw new ApiError('id_conflict', `shift ${input.id} exists with another uid, projectId or inAt`);
+}
 
-  // One formula covers a member's whole day, so a further shift keeps the rules of that day.
-  const rules =
-    storedShifts.find((shift) => shift.day === day)?.rules ?? (await getCompany(database, caller.companyId));
-  const openShift = setFlags(createOpenShift(input, { uid: caller.uid, project, rules }), {
-    clock_skew: hasClockSkew(context, input.inAt),
-  });
-  await saveRecalculatedShifts(context, storedShifts, recalculateShifts([...storedShifts, openShift], day));
+/** Stores the shift even when the member has an open one, because refusing it would lose work recorded offline. */
+async function openShift(
+  context: WriteContext,
+  input: CheckInInput & MemberShiftKey,
+  enteredBy?: string,
+): Promise<void> {
+  const origin = await getShiftOrigin(context, input);
+  if (await isRepeated(context, input)) return;
+  await saveShift(context, flagClockSkew(createOpenShift(input, { ...origin, enteredBy }), context, input.inAt));
+}
+
+export function checkIn(context: WriteContext, input: CheckInInput): Promise<void> {
+  return openShift(context, { ...input, uid: context.caller.uid });
+}
+
+export async function checkInMember(context: WriteContext, input: MemberCheckInInput): Promise<void> {
+  await getMember(context.database, context.caller.companyId, input.uid);
+  await openShift(context, { ...input, fix: null }, context.caller.uid);
+}
+
+export async function addShift(context: WriteContext, input: ShiftAdditionInput): Promise<void> {
+  await getMember(context.database, context.caller.companyId, input.uid);
+  // A closed project accepts a shift that started before it closed.
+  const origin = await getShiftOrigin({ ...context, recordedAt: input.inAt }, input);
+  if (await isRepeated(context, input)) return;
+  await validateAndSaveShift(context, createAddedShift(input, origin, getCorrectionAuthor(context)));
 }

@@ -1,49 +1,50 @@
 import {
   ApiError,
-  calculateMinutesBetween,
+  assertNotDiscarded,
   type CheckOutInput,
-  createCheckOutFields,
-  type Geofence,
-  MAX_SHIFT_MIN,
+  createClosedShift,
+  listOverlappingShifts,
+  type MemberCheckOutInput,
+  type MemberShiftKey,
   type Shift,
 } from '@logbook/domain';
-import type { WriteContext, WriteTiming } from '../../database/write-context';
+import type { WriteContext } from '../../database/write-context';
 import { getProjectIncludingDeleted } from '../projects/project-queries';
-import { getRecalculationRange, recalculateShifts } from './recalculate-shifts';
-import { saveRecalculatedShifts } from './save-recalculated-shifts';
-import { hasClockSkew, setFlags } from './shift-flags';
-import { listMemberShifts, listShiftsByIds } from './shift-queries';
+import { listRelatedShifts, saveShift } from './save-shift';
+import { getShift } from './shift-queries';
+import { flagClockSkew } from './write-timing';
 
-function createClosedShift(shift: Shift, input: CheckOutInput, site: Geofence, timing: WriteTiming): Shift {
-  const grossMin = calculateMinutesBetween(shift.inAt, input.outAt);
-  // After a forgotten check-out the worker states `outAt` from memory, so only `recordedAt` shows the delay.
-  const openMin = calculateMinutesBetween(shift.inAt, timing.recordedAt);
+/** An offline phone can check out of a duplicate that a manager has discarded. That closes the shift that was kept. */
+async function getShiftToClose(context: WriteContext, key: MemberShiftKey): Promise<Shift> {
+  const shift = await getShift(context.database, context.caller.companyId, key);
+  if (shift.status === 'open') return shift;
 
-  return setFlags(
-    { ...shift, ...createCheckOutFields(input, site), status: 'closed' },
-    {
-      too_long: grossMin > MAX_SHIFT_MIN || openMin > MAX_SHIFT_MIN,
-      out_before_in: grossMin < 0,
-      mocked_location: shift.flags.includes('mocked_location') || input.fix?.isMocked === true,
-      clock_skew: shift.flags.includes('clock_skew') || hasClockSkew(timing, input.outAt),
-    },
-  );
+  if (shift.status === 'discarded' && shift.outAt === null) {
+    const overlappingShifts = listOverlappingShifts(shift, await listRelatedShifts(context, shift));
+    const keptShift = overlappingShifts.find((other) => other.status === 'open');
+    if (keptShift) return keptShift;
+  }
+  assertNotDiscarded(shift);
+  throw new ApiError('shift_already_closed', `shift ${shift.id} ended at ${shift.outAt}`);
 }
 
 /** Needs no access to the project, because a check-out is never blocked. */
-export async function checkOut(context: WriteContext, input: CheckOutInput): Promise<void> {
-  const { database, caller } = context;
-  const [openShift] = await listShiftsByIds(database, caller.companyId, [input.id]);
-  if (openShift?.uid !== caller.uid || openShift.projectId !== input.projectId) {
-    throw new ApiError('not_found', `the caller has no shift ${input.id} in project ${input.projectId}`);
-  }
-  if (openShift.status !== 'open') {
-    throw new ApiError('shift_already_closed', `shift ${input.id} ended at ${openShift.outAt}`);
-  }
+async function closeShift(
+  context: WriteContext,
+  input: CheckOutInput & MemberShiftKey,
+  enteredBy?: string,
+): Promise<void> {
+  const { database, caller, recordedAt } = context;
+  const openShift = await getShiftToClose(context, input);
+  const site = await getProjectIncludingDeleted(database, caller.companyId, openShift.projectId);
+  const closedShift = createClosedShift(openShift, input, { site, recordedAt, enteredBy });
+  await saveShift(context, flagClockSkew(closedShift, context, input.outAt));
+}
 
-  const project = await getProjectIncludingDeleted(database, caller.companyId, input.projectId);
-  const closedShift = createClosedShift(openShift, input, project, context);
-  const storedShifts = await listMemberShifts(database, caller, getRecalculationRange(closedShift.day));
-  const shifts = storedShifts.map((shift) => (shift.id === closedShift.id ? closedShift : shift));
-  await saveRecalculatedShifts(context, storedShifts, recalculateShifts(shifts, closedShift.day));
+export function checkOut(context: WriteContext, input: CheckOutInput): Promise<void> {
+  return closeShift(context, { ...input, uid: context.caller.uid });
+}
+
+export function checkOutMember(context: WriteContext, input: MemberCheckOutInput): Promise<void> {
+  return closeShift(context, { ...input, fix: null }, context.caller.uid);
 }

@@ -13,6 +13,13 @@ export function listMembers(database: Database, companyId: string, uids?: string
   return (uids ? query.where('uid', '=', matchAny(uids)) : query).execute();
 }
 
+/** Throws `not_found` also for a member of another company. */
+export async function getMember(database: Database, companyId: string, uid: string): Promise<Member> {
+  const [member] = await listMembers(database, companyId, [uid]);
+  if (!member) throw new ApiError('not_found', `member ${uid} does not exist`);
+  return member;
+}
+
 export function findMembership(database: Database, accountId: string): Promise<Membership | undefined> {
   return database
     .selectFrom('members')

@@ -3,7 +3,10 @@ import sharp from 'sharp';
 import type { Services } from '../../services';
 
 /** Returns `undefined` when the logo is absent, unreadable or corrupt, so that it never fails a report. */
-export async function readLogo(services: Services, logoUrl: string | null): Promise<Buffer | undefined> {
+export async function readLogo(
+  services: Pick<Services, 'fileStorage' | 'errorReporter'>,
+  logoUrl: string | null,
+): Promise<Buffer | undefined> {
   if (logoUrl === null) return undefined;
   try {
     const file = await services.fileStorage.openFile(logoUrl);

@@ -1,17 +1,21 @@
 import type { CommandInput, CommandName } from '@logbook/domain';
 import type { CommandHandler } from '../../database/command-handler';
+import { absenceCommandHandlers } from '../attendance/absence-commands';
 import { attendanceCommandHandlers } from '../attendance/attendance-commands';
 import { logCommandHandlers } from '../log/log-commands';
 import { materialCommandHandlers } from '../materials/material-commands';
 import { photoCommandHandlers } from '../photos/photo-commands';
+import { memberCommandHandlers } from '../members/member-commands';
 import { projectCommandHandlers } from '../projects/project-commands';
 import { toolCommandHandlers } from '../tools/tool-commands';
 
 /** Each handler serves its REST route and its entries in `POST /sync/batch`. */
 export const commandHandlers: { [Name in CommandName]: CommandHandler<CommandInput<Name>> } = {
+  ...memberCommandHandlers,
   ...projectCommandHandlers,
   ...attendanceCommandHandlers,
   ...photoCommandHandlers,
+  ...absenceCommandHandlers,
   ...logCommandHandlers,
   ...materialCommandHandlers,
   ...toolCommandHandlers,

@@ -1,6 +1,7 @@
 import { hasRole, type RecordType } from '@logbook/domain';
 import type { RecordSource } from '../../database/record-source';
 import type { Caller } from '../../database/write-context';
+import { absenceRecordSource } from '../attendance/absence-records';
 import { shiftRecordSource } from '../attendance/shift-records';
 import { companyRecordSource } from '../company/company-records';
 import { logEntryRecordSource } from '../log/log-entry-records';
@@ -17,6 +18,7 @@ export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
   toolMove: toolMoveRecordSource,
   project: projectRecordSource,
   shift: shiftRecordSource,
+  absence: absenceRecordSource,
   materialMove: materialMoveRecordSource,
   photo: photoRecordSource,
   logEntry: logEntryRecordSource,

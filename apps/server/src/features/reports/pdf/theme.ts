@@ -7,6 +7,9 @@ export const COLORS = {
   separator: '#DFDBD1',
   panel: '#F2F0EA',
   accent: '#FFD21E',
+  danger: '#B01E17',
+  warning: '#8F4300',
+  info: '#1A529F',
 };
 
 export interface TextStyle {
@@ -18,6 +21,7 @@ export interface TextStyle {
 export const TEXT_STYLES = {
   title: { font: 'bold', size: 22, color: COLORS.text },
   headline: { font: 'bold', size: 13.5, color: COLORS.text },
+  titleDetail: { font: 'regular', size: 13.5, color: COLORS.textSecondary },
   figure: { font: 'medium', size: 12, color: COLORS.text },
   heading: { font: 'bold', size: 10.5, color: COLORS.text },
   strong: { font: 'medium', size: 9.5, color: COLORS.text },

@@ -1,4 +1,4 @@
-import { type Day, DAY_MS, getWallClockDate, type Instant, MINUTE_MS } from '@logbook/domain';
+import { type Day, DAY_MS, getWallClockDate, type Instant, MINUTE_MS, sumBy } from '@logbook/domain';
 import type { Cell } from 'write-excel-file/node';
 
 export interface SheetColumn<Row> {
@@ -34,7 +34,7 @@ function createNumericColumn<Row, Value>(
 }
 
 function sumValues<Row>(rows: Row[], getValue: ValueGetter<Row, number>): number {
-  return rows.reduce((sum, row) => sum + (getValue(row) ?? 0), 0);
+  return sumBy(rows, (row) => getValue(row) ?? 0);
 }
 
 /** The cells are typed as strings, so that text such as `=1+1` is never evaluated. */

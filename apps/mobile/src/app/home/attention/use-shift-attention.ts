@@ -1,0 +1,65 @@
+import {
+  formatDistance,
+  formatTime,
+  getPrimaryShiftLabel,
+  isResolutionNeeded,
+  isReviewNeeded,
+  SEVERITY_BY_SHIFT_LABEL,
+  type Shift,
+  type ShiftLabel,
+} from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useCurrentMinute } from '../../../data/use-now';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useAttentionCandidates } from '../../../features/attendance/shift-queries';
+import { ICON_BY_SHIFT_LABEL } from '../../../features/attendance/use-shift-statuses';
+import { useMemberNameLookup } from '../../../features/members/use-member-name-lookup';
+import { useLanguage } from '../../../i18n/use-language';
+import type { AttentionItem } from './attention-item';
+
+export function useShiftAttention(): AttentionItem[] {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { uid } = useRuntime();
+  const now = useCurrentMinute();
+  const formatRelativeDay = useRelativeDayFormat();
+  const getMemberName = useMemberNameLookup();
+  const candidates = useAttentionCandidates();
+
+  function formatTitle(shift: Shift, label: ShiftLabel): string {
+    switch (label) {
+      case 'too_long':
+        return t(shift.outAt === null ? 'attendance.attention.forgotten' : 'attendance.attention.unconfirmed');
+      case 'overlap':
+      case 'out_before_in':
+      case 'mocked_location':
+      case 'clock_skew':
+        return t(`attendance.attention.${label}`);
+      default:
+        return t('attendance.attention.offSite');
+    }
+  }
+
+  function createItem(shift: Shift): AttentionItem {
+    const label = getPrimaryShiftLabel(shift, now);
+    const detail = label === 'in_off_site' ? formatDistance(shift.inDistanceM ?? 0, language) : formatTime(shift.inAt);
+    return {
+      key: shift.id,
+      icon: ICON_BY_SHIFT_LABEL[label],
+      tone: SEVERITY_BY_SHIFT_LABEL[label],
+      title: formatTitle(shift, label),
+      subtitle: [getMemberName(shift.uid), formatRelativeDay(shift.day), detail].join(' · '),
+      onPress: () =>
+        navigation.navigate('Tabs', { screen: 'Attendance', params: { day: shift.day, shiftId: shift.id } }),
+    };
+  }
+
+  // A manager has already seen the explanation of their own off-site check-in.
+  return candidates
+    .filter((shift) => isResolutionNeeded(shift, now) || (isReviewNeeded(shift) && shift.uid !== uid))
+    .sort((left, right) => right.inAt.localeCompare(left.inAt))
+    .map(createItem);
+}

@@ -1,0 +1,68 @@
+import type { Project, Shift } from '@logbook/domain';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../ui/Icon';
+import { Button } from '../../ui/input/Button';
+import { Touchable } from '../../ui/input/Touchable';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { RADIUS } from '../../ui/theme/metrics';
+import type { CheckInFlow } from './use-check-in';
+import { useCheckOut } from './use-check-out';
+
+export interface CheckOutActionsProps {
+  shift: Shift;
+  activeProjects: Project[];
+  checkInFlow: CheckInFlow;
+}
+
+const STYLE_BY_PLACEMENT = {
+  panel: { variant: 'panelInverse', size: 'large', switchFill: 'panelMuted', switchColor: 'onPanel' },
+  actionBar: { variant: 'solid', size: 'regular', switchFill: 'surfaceMuted', switchColor: 'text' },
+} as const;
+
+/** The check-out button, beside the site switch when the member has another project. */
+export function CheckOutActions({
+  shift,
+  activeProjects,
+  checkInFlow: { startSiteSwitch, isLocating },
+  placement,
+}: CheckOutActionsProps & { placement: keyof typeof STYLE_BY_PLACEMENT }): ReactElement {
+  const { t } = useTranslation();
+  const checkOut = useCheckOut();
+  const { switchFill, switchColor, ...buttonStyle } = STYLE_BY_PLACEMENT[placement];
+  const isBusy = checkOut.isPending || isLocating;
+  const busyLabel = t(isLocating ? 'common.locating' : 'attendance.checkingOut');
+  const canSwitchSite = !isBusy && activeProjects.some((project) => project.id !== shift.projectId);
+
+  return (
+    <Row gap="sm" align="stretch">
+      <Column isFlexible>
+        <Button
+          {...buttonStyle}
+          label={isBusy ? busyLabel : t('attendance.checkOut')}
+          icon={LogOut}
+          isBusy={isBusy}
+          onPress={checkOut.mutate}
+        />
+      </Column>
+      {canSwitchSite && (
+        <Touchable
+          label={t('attendance.otherSite')}
+          fill={switchFill}
+          style={{ borderRadius: RADIUS.button, justifyContent: 'center' }}
+          onPress={() => startSiteSwitch(shift)}
+        >
+          <Column align="center" paddingX="md">
+            <Icon icon={ArrowLeftRight} color={switchColor} />
+            <Text variant="caption" color={switchColor} maxFontSizeMultiplier={1.3}>
+              {t('attendance.otherSite')}
+            </Text>
+          </Column>
+        </Touchable>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,30 @@
+import { formatShiftTimes, formatTime, getLocalDay, type ShiftCorrection } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRelativeDayFormat } from '../../data/use-relative-day-format';
+import { Column } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { useMemberNameLookup } from '../members/use-member-name-lookup';
+
+export function CorrectionHistory({ corrections }: { corrections: ShiftCorrection[] }): ReactElement[] {
+  const { t } = useTranslation();
+  const formatRelativeDay = useRelativeDayFormat();
+  const getMemberName = useMemberNameLookup();
+
+  return corrections.map(({ kind, byUid, at, reason, times }, index) => (
+    <Column key={index} accessible fill="surfaceInset" radius="field" paddingX="md" paddingY="sm">
+      <Text variant="control">
+        {t(`corrections.kinds.${kind}`)}
+        {reason !== null && `: ${reason}`}
+      </Text>
+      {times && (
+        <Text variant="detail">
+          {t('corrections.times', { before: formatShiftTimes(times.before), after: formatShiftTimes(times.after) })}
+        </Text>
+      )}
+      <Text variant="detail" color="textSecondary">
+        {getMemberName(byUid)} · {formatRelativeDay(getLocalDay(at))} {formatTime(at)}
+      </Text>
+    </Column>
+  ));
+}

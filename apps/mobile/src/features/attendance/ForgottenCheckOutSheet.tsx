@@ -1,0 +1,74 @@
+import {
+  findTimesError,
+  formatDay,
+  formatTime,
+  getLocalDay,
+  getNextInstantAtLocalTime,
+  type Instant,
+  type Shift,
+} from '@logbook/domain';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { useCurrentMinute } from '../../data/use-now';
+import { useRelativeDayFormat } from '../../data/use-relative-day-format';
+import { useLanguage } from '../../i18n/use-language';
+import { TimeField } from '../../ui/input/TimeField';
+import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { closeForgottenShift } from './shift-actions';
+import { useOvertimeStart } from './use-overtime-start';
+import { useSuccessFeedback } from './use-success-feedback';
+
+/** The time starts empty, because the app never invents a check-out. */
+export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const runtime = useRuntime();
+  const now = useCurrentMinute();
+  const formatRelativeDay = useRelativeDayFormat();
+  const showSuccess = useSuccessFeedback();
+  const standardEnd = useOvertimeStart(shift);
+  const [outAt, setOutAt] = useState<Instant | null>(null);
+  const timesError = findTimesError({ inAt: shift.inAt, outAt }, now);
+  const outDayText = formatDay(getLocalDay(outAt ?? shift.inAt), 'weekdayDayMonth', language);
+
+  const saveCheckOut = useAction(async () => {
+    if (outAt === null) return;
+    await closeForgottenShift(runtime, shift.id, outAt);
+    showSuccess(t('attendance.forgotten.saved'));
+    onClose();
+  });
+
+  return (
+    <MessageSheet
+      icon={ClockAlert}
+      tone="warning"
+      title={t('attendance.forgotten.title')}
+      text={t('attendance.forgotten.text', {
+        project: shift.projectName,
+        day: formatRelativeDay(shift.day),
+        time: formatTime(shift.inAt),
+      })}
+      buttons={[
+        {
+          label: t('attendance.forgotten.save'),
+          isBusy: saveCheckOut.isPending,
+          isDisabled: outAt === null || timesError !== undefined,
+          onPress: saveCheckOut.mutate,
+        },
+        { label: t('common.notNow'), variant: 'neutral', onPress: onClose },
+      ]}
+      onClose={onClose}
+    >
+      <TimeField
+        label={`${t('attendance.departure')} · ${outDayText}`}
+        value={outAt ?? standardEnd}
+        isEmpty={outAt === null}
+        error={timesError && t(`errors.${timesError}`)}
+        onChange={(minuteOfDay) => setOutAt(getNextInstantAtLocalTime(shift.inAt, minuteOfDay))}
+      />
+    </MessageSheet>
+  );
+}

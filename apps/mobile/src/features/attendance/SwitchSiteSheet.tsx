@@ -1,0 +1,56 @@
+import { formatShortSiteAddress, formatTime, type Project, type Shift } from '@logbook/domain';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/input/Button';
+import { Column } from '../../ui/layout/Box';
+import { ListGroup } from '../../ui/layout/ListGroup';
+import { ListRow } from '../../ui/layout/ListRow';
+import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { Text } from '../../ui/Text';
+import { ProjectThumbnail } from '../projects/ProjectThumbnail';
+
+interface SwitchSiteSheetProps {
+  runningShift: Shift;
+  projects: Project[];
+  onSelect: (project: Project) => void;
+  onClose: () => void;
+}
+
+/** Offers the check-out of `runningShift` and a check-in on another of `projects` as one step. */
+export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: SwitchSiteSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const otherProjects = projects.filter((project) => project.id !== runningShift.projectId);
+  const [target, setTarget] = useState(otherProjects[0]);
+
+  return (
+    <BottomSheet
+      title={t('attendance.switchSite')}
+      isList
+      actions={
+        target && (
+          <Button label={t('attendance.switchSiteConfirm')} icon={ArrowLeftRight} onPress={() => onSelect(target)} />
+        )
+      }
+      onClose={onClose}
+    >
+      <Column paddingX="gutter" paddingY="xs">
+        <Text color="textSecondary">
+          {t('attendance.switchSiteText', { project: runningShift.projectName, time: formatTime(runningShift.inAt) })}
+        </Text>
+      </Column>
+      <ListGroup leadingWidth={44}>
+        {otherProjects.map((project) => (
+          <ListRow
+            key={project.id}
+            title={project.name}
+            subtitle={formatShortSiteAddress(project)}
+            leading={<ProjectThumbnail projectId={project.id} size={44} />}
+            selection={{ role: 'radio', isSelected: project.id === target?.id }}
+            onPress={() => setTarget(project)}
+          />
+        ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}

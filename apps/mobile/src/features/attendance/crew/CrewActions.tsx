@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { Button } from '../../../ui/input/Button';
+import { ActionBar } from '../../../ui/layout/ActionBar';
+import { ControlRow } from '../../../ui/layout/ControlRow';
+import { useRunningShifts } from '../shift-queries';
+
+/** The check-out starts at the project where the manager checked a crew in, unless `isProjectFixed`. */
+export function CrewActions({
+  projectId,
+  isProjectFixed,
+}: {
+  projectId: string;
+  isProjectFixed: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { uid } = useRuntime();
+  const enteredShift = useRunningShifts().findLast((shift) => shift.inEnteredBy === uid);
+  const checkOutProjectId = enteredShift && !isProjectFixed ? enteredShift.projectId : projectId;
+
+  return (
+    <ActionBar fill="surface">
+      <ControlRow>
+        <Button
+          label={t('attendance.crew.in.title')}
+          onPress={() => navigation.navigate('Crew', { direction: 'in', projectId })}
+        />
+        <Button
+          label={t('attendance.crew.out.title')}
+          variant="neutral"
+          onPress={() => navigation.navigate('Crew', { direction: 'out', projectId: checkOutProjectId })}
+        />
+      </ControlRow>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatTime } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../ui/feedback/Avatar';
+import { TextButton } from '../../../ui/input/TextButton';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { SectionHeader } from '../../../ui/layout/SectionHeader';
+import type { CrewCandidate } from './crew-candidates';
+
+interface CrewListProps {
+  candidates: CrewCandidate[];
+  selectedUids: string[];
+  onChange: (selectedUids: string[]) => void;
+}
+
+export function CrewList({ candidates, selectedUids, onChange }: CrewListProps): ReactElement {
+  const { t } = useTranslation();
+  const isEveryoneSelected = selectedUids.length === candidates.length;
+
+  function formatSubtitle({ member, shift, absence }: CrewCandidate): string {
+    if (shift) return t('attendance.crew.since', { time: formatTime(shift.inAt) });
+    if (absence) return t(`absences.kinds.${absence.kind}`);
+    return member.trade ?? t(`members.roles.${member.role}`);
+  }
+
+  function toggleMember(uid: string): void {
+    onChange(selectedUids.includes(uid) ? selectedUids.filter((other) => other !== uid) : [...selectedUids, uid]);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('attendance.people')}>
+        <TextButton
+          label={t(isEveryoneSelected ? 'attendance.crew.selectNone' : 'attendance.crew.selectAll')}
+          onPress={() => onChange(isEveryoneSelected ? [] : candidates.map(({ member }) => member.uid))}
+        />
+      </SectionHeader>
+      <ListGroup leadingWidth={40}>
+        {candidates.map((candidate) => (
+          <ListRow
+            key={candidate.member.uid}
+            title={candidate.member.displayName}
+            subtitle={formatSubtitle(candidate)}
+            subtitleColor={candidate.absence && 'warning'}
+            leading={<Avatar member={candidate.member} />}
+            selection={{ role: 'checkbox', isSelected: selectedUids.includes(candidate.member.uid) }}
+            onPress={() => toggleMember(candidate.member.uid)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

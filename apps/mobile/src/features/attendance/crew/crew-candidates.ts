@@ -1,0 +1,43 @@
+import type { Absence, Member, Project, Shift } from '@logbook/domain';
+
+export type CrewDirection = 'in' | 'out';
+
+export interface CrewCandidate {
+  member: Member;
+  /** Present for a check-out. */
+  shift?: Shift;
+  absence?: Absence;
+  isPreselected: boolean;
+}
+
+interface CrewState {
+  project: Project;
+  /** Without the signed-in manager, who checks in with their own position. */
+  members: Member[];
+  runningShifts: Shift[];
+  absences: Absence[];
+}
+
+/** Lists the project's members first, and preselects those of them who have no account and are not absent. */
+function listCheckInCandidates({ project, members, runningShifts, absences }: CrewState): CrewCandidate[] {
+  const isListed = (member: Member): boolean => project.memberUids.includes(member.uid);
+  return members
+    .filter((member) => member.active && !runningShifts.some((shift) => shift.uid === member.uid))
+    .sort((left, right) => Number(isListed(right)) - Number(isListed(left)))
+    .map((member) => {
+      const absence = absences.find(({ uid }) => uid === member.uid);
+      return { member, absence, isPreselected: isListed(member) && !member.hasAccount && !absence };
+    });
+}
+
+/** Preselects the members whom a manager checked in, or who cannot check out themselves. */
+function listCheckOutCandidates({ project, members, runningShifts }: CrewState): CrewCandidate[] {
+  return members.flatMap((member) => {
+    const shift = runningShifts.find(({ uid, projectId }) => uid === member.uid && projectId === project.id);
+    return shift ? { member, shift, isPreselected: !member.hasAccount || shift.inEnteredBy !== null } : [];
+  });
+}
+
+export function listCrewCandidates(direction: CrewDirection, state: CrewState): CrewCandidate[] {
+  return direction === 'in' ? listCheckInCandidates(state) : listCheckOutCandidates(state);
+}

@@ -1,0 +1,18 @@
+import { formatOptionalDuration, type ShiftHours } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatRow } from '../../../ui/layout/StatRow';
+
+export function HoursPreview({ hours }: { hours: ShiftHours }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatRow
+      isInset
+      stats={[
+        { label: t('attendance.break'), value: formatOptionalDuration(hours.breakMin) },
+        { label: t('attendance.worked'), value: formatOptionalDuration(hours.workedMin) },
+        { label: t('attendance.ofWhichOvertime'), value: formatOptionalDuration(hours.overtimeMin), color: 'info' },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { Shift } from '@logbook/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { Button } from '../../../ui/input/Button';
+import { Text } from '../../../ui/Text';
+import { discardShift } from './correction-actions';
+import { ReasonField } from './ReasonField';
+import type { SheetPage } from './sheet-page';
+
+export function useDiscardPage(shift: Shift, onSaved: (successText: string) => void, onCancel: () => void): SheetPage {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [reason, setReason] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const saveDiscard = useAction(async () => {
+    setIsSubmitted(true);
+    if (reason.trim() === '') return;
+    await discardShift(runtime, shift.id, reason.trim());
+    onSaved(t('corrections.discard.saved'));
+  });
+
+  return {
+    title: t('corrections.discard.title'),
+    content: (
+      <>
+        <Text color="textSecondary">{t('corrections.discard.text')}</Text>
+        <ReasonField purpose="discard" value={reason} isSubmitted={isSubmitted} onChange={setReason} />
+      </>
+    ),
+    actions: (
+      <>
+        <Button
+          label={t('corrections.discard.save')}
+          variant="danger"
+          isBusy={saveDiscard.isPending}
+          onPress={saveDiscard.mutate}
+        />
+        <Button label={t('common.keep')} variant="solid" onPress={onCancel} />
+      </>
+    ),
+  };
+}

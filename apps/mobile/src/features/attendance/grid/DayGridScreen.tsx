@@ -1,0 +1,100 @@
+import type { Absence } from '@logbook/domain';
+import { type ReactElement, useState } from 'react';
+import { useRuntime } from '../../../data/runtime-context';
+import { SyncBanner } from '../../../data/SyncBanner';
+import { useLocalQuery } from '../../../data/use-local-query';
+import { useCurrentMinute, useToday } from '../../../data/use-now';
+import type { BottomTabProps } from '../../../navigation/routes';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { Button } from '../../../ui/input/Button';
+import { Column } from '../../../ui/layout/Box';
+import { ControlRow } from '../../../ui/layout/ControlRow';
+import { Screen } from '../../../ui/layout/Screen';
+import { useIsSoleTrader } from '../../members/member-queries';
+import { useProjects } from '../../projects/project-queries';
+import { AbsenceSheet } from '../absences/AbsenceSheet';
+import { CrewActions } from '../crew/CrewActions';
+import { ShiftSheet } from '../editor/ShiftSheet';
+import { useWorkStatus } from '../work-status';
+import { createDayGrid, getDayEntries } from './day-grid';
+import { DayPager } from './DayPager';
+import { GridList } from './GridList';
+import { GridToolbar } from './GridToolbar';
+import { useEntryActions } from './use-entry-actions';
+
+/** The day and the open shift are route parameters, so that Home can link to a shift. */
+export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'>): ReactElement {
+  const { companyId } = useRuntime();
+  const now = useCurrentMinute();
+  const today = useToday();
+  const isSoleTrader = useIsSoleTrader();
+  const { data: projects = [] } = useProjects();
+  const currentProject = useWorkStatus().data?.currentProject;
+  const [projectId, setProjectId] = useState<string>();
+  const [selectedAbsence, setSelectedAbsence] = useState<Absence>();
+
+  const { day = today, shiftId } = route.params ?? {};
+  const entriesQuery = useLocalQuery({
+    key: ['dayEntries', day],
+    topics: ['shift', 'absence', 'member'],
+    read: (database) => getDayEntries(database, companyId, day),
+    keepsPreviousResult: true,
+  });
+  const selectedShift = entriesQuery.data?.shifts.find(({ id }) => id === shiftId);
+  const project = projects.find(({ id }) => id === projectId);
+  const targetProject = project ?? currentProject ?? projects[0];
+  const entryActions = useEntryActions(day, targetProject?.id);
+  const selectShift = (id?: string): void => navigation.setParams({ shiftId: id });
+
+  function openMemberMonth(uid: string): void {
+    selectShift();
+    navigation.navigate('MemberMonth', { uid, day });
+  }
+
+  return (
+    <Screen>
+      <GridToolbar projectId={project?.id} entryActions={entryActions} />
+      <SyncBanner />
+      <QueryView query={entriesQuery}>
+        {(entries) => (
+          <GridList
+            grid={createDayGrid(entries, project, now)}
+            now={now}
+            pager={
+              <DayPager
+                day={day}
+                projects={projects}
+                project={project}
+                // Without the parameter, the grid follows the date past midnight.
+                onDayChange={(newDay) => navigation.setParams({ day: newDay === today ? undefined : newDay })}
+                onProjectChange={setProjectId}
+              />
+            }
+            footer={
+              <Column padding="gutter">
+                <ControlRow>
+                  {entryActions.map(({ label, onPress }) => (
+                    <Button key={label} label={label} variant="neutral" size="small" onPress={onPress} />
+                  ))}
+                </ControlRow>
+              </Column>
+            }
+            onShiftPress={selectShift}
+            onAbsencePress={setSelectedAbsence}
+          />
+        )}
+      </QueryView>
+      {day === today && !isSoleTrader && targetProject?.status === 'active' && (
+        <CrewActions projectId={targetProject.id} isProjectFixed={project !== undefined} />
+      )}
+      {selectedShift && (
+        <ShiftSheet
+          shift={selectedShift}
+          onOpenMonth={() => openMemberMonth(selectedShift.uid)}
+          onClose={() => selectShift()}
+        />
+      )}
+      {selectedAbsence && <AbsenceSheet absence={selectedAbsence} onClose={() => setSelectedAbsence(undefined)} />}
+    </Screen>
+  );
+}

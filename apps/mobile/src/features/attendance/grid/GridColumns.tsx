@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Separator } from '../../../ui/layout/Separator';
+import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
+
+interface GridColumnsProps extends Record<'member' | 'times' | 'breakTime' | 'worked', ReactNode> {
+  isHeader?: boolean;
+}
+
+/** The width that the columns need at a font scale of 1. */
+const MIN_GRID_WIDTH = 330;
+
+/** At a font scale of 1. */
+const COLUMN_WIDTHS = { times: 56, breakTime: 68, worked: 92 };
+
+export function useIsStacked(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return useIsLargeText() || width < MIN_GRID_WIDTH * fontScale;
+}
+
+/** The second line of the `worked` cell, which also takes the empty space below the break. */
+export function OvertimeLine({ text }: { text: string }): ReactElement {
+  const width = (COLUMN_WIDTHS.breakTime + COLUMN_WIDTHS.worked) * useWindowDimensions().fontScale;
+  return (
+    <Text variant="detail" weight="semiBold" color="info" align="right" style={!useIsStacked() && { width }}>
+      {text}
+    </Text>
+  );
+}
+
+/** Lays out the four cells of a row, and stacks them where they do not fit. */
+export function GridColumns({ member, times, breakTime, worked, isHeader }: GridColumnsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  if (useIsStacked()) {
+    return (
+      <Column paddingX="gutter" paddingY="md" gap="xs">
+        {member}
+        <Row gap="md" isWrapping>
+          {times}
+        </Row>
+        {breakTime}
+        <Row gap="md" isWrapping>
+          {worked}
+        </Row>
+      </Column>
+    );
+  }
+  return (
+    <Row paddingX="gutter" paddingY={isHeader ? 'sm' : 'md'} align={isHeader ? 'center' : 'flex-start'}>
+      <Column isFlexible>{member}</Column>
+      <Column align="flex-end" style={{ minWidth: COLUMN_WIDTHS.times * fontScale }}>
+        {times}
+      </Column>
+      <Column align="flex-end" style={{ width: COLUMN_WIDTHS.breakTime * fontScale }}>
+        {breakTime}
+      </Column>
+      <Column align="flex-end" style={{ width: COLUMN_WIDTHS.worked * fontScale }}>
+        {worked}
+      </Column>
+    </Row>
+  );
+}
+
+export function GridHeader(): ReactElement {
+  const { t } = useTranslation();
+  const renderLabel = (label: string): ReactElement => (
+    <Text variant="caption" color="textSecondary">
+      {label}
+    </Text>
+  );
+  if (useIsStacked()) return <Separator />;
+
+  return (
+    <Column fill="surface" aria-hidden>
+      <Separator />
+      <GridColumns
+        member={renderLabel(t('attendance.worker'))}
+        times={
+          <>
+            {renderLabel(t('attendance.columns.in'))}
+            {renderLabel(t('attendance.columns.out'))}
+          </>
+        }
+        breakTime={renderLabel(t('attendance.break'))}
+        worked={renderLabel(t('attendance.worked'))}
+      />
+      <Separator />
+    </Column>
+  );
+}

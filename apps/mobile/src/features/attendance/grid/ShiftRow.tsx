@@ -1,0 +1,123 @@
+import {
+  formatCheckOutTime,
+  formatDuration,
+  formatOptionalDuration,
+  formatShiftTimes,
+  formatTime,
+  type Instant,
+  isResolutionNeeded,
+  type Shift,
+} from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { Touchable } from '../../../ui/input/Touchable';
+import { Column } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import { PendingLabel } from '../PendingLabel';
+import { useShiftStatuses } from '../use-shift-statuses';
+import type { GridEntry } from './day-grid';
+import { GridColumns, OvertimeLine, useIsStacked } from './GridColumns';
+
+interface ShiftRowProps {
+  shift: GridEntry<Shift>;
+  now: Instant;
+  onPress: () => void;
+}
+
+/** Looks like a button, but the whole row is the control. */
+function ResolveMark(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column fill="selected" radius="field" paddingX="md" justify="center" style={{ minHeight: 44 }}>
+      <Text variant="label" color="onSelected">
+        {t('attendance.resolve')}
+      </Text>
+    </Column>
+  );
+}
+
+function WorkedCell({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  if (shift.status === 'open')
+    return (
+      <Text variant="detail" color="textSecondary">
+        {t('attendance.running')}
+      </Text>
+    );
+
+  return (
+    <>
+      <Text variant="label" weight="bold">
+        {formatOptionalDuration(shift.workedMin)}
+      </Text>
+      {shift.overtimeMin > 0 && (
+        <OvertimeLine text={t('attendance.overtimeValue', { duration: formatDuration(shift.overtimeMin) })} />
+      )}
+    </>
+  );
+}
+
+export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isStacked = useIsStacked();
+  const status = useShiftStatuses().getPrimaryStatus(shift);
+  const isUnresolved = isResolutionNeeded(shift, now);
+  const isCheckOutMissing = isUnresolved && shift.outAt === null;
+
+  const formatLabelledDuration = (label: string, durationMin: number): string | false =>
+    durationMin > 0 && `${label} ${formatDuration(durationMin)}`;
+  const labelledBreak = formatLabelledDuration(t('attendance.break'), shift.breakMin);
+  const labelParts = [
+    shift.memberName,
+    status.text,
+    formatShiftTimes(shift),
+    labelledBreak,
+    formatLabelledDuration(t('attendance.worked'), shift.workedMin),
+    formatLabelledDuration(t('attendance.overtime'), shift.overtimeMin),
+  ];
+
+  return (
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      fill={isUnresolved ? 'dangerMuted' : 'surface'}
+      onPress={onPress}
+    >
+      <GridColumns
+        member={
+          <>
+            <Text variant="label" color={shift.status === 'discarded' ? 'textSecondary' : 'text'} numberOfLines={2}>
+              {shift.memberName}
+            </Text>
+            <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
+            {shift.isPending && <PendingLabel />}
+          </>
+        }
+        times={
+          <>
+            <Text variant="label" isTabular>
+              {formatTime(shift.inAt)}
+            </Text>
+            {isCheckOutMissing ? (
+              <Text variant="control" color="danger">
+                {t('attendance.missing')}
+              </Text>
+            ) : (
+              <Text variant="label" weight="medium" color="textSecondary" isTabular>
+                {formatCheckOutTime(shift) ?? '–'}
+              </Text>
+            )}
+          </>
+        }
+        breakTime={
+          labelledBreak && (
+            <Text variant="detail" color="textSecondary">
+              {isStacked ? labelledBreak : formatDuration(shift.breakMin)}
+            </Text>
+          )
+        }
+        worked={isUnresolved ? <ResolveMark /> : <WorkedCell shift={shift} />}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,120 @@
+import {
+  type Day,
+  formatDay,
+  formatOptionalDuration,
+  getMonthRange,
+  type Instant,
+  isResolutionNeeded,
+} from '@logbook/domain';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { InitialSyncGate } from '../../../data/InitialSyncGate';
+import { useCurrentMinute, useToday } from '../../../data/use-now';
+import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
+import { useLanguage } from '../../../i18n/use-language';
+import { QueryView } from '../../../ui/feedback/QueryView';
+import { StateMessage } from '../../../ui/feedback/StateView';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { Column } from '../../../ui/layout/Box';
+import { ScrollContent } from '../../../ui/layout/ScrollContent';
+import { StatRow } from '../../../ui/layout/StatRow';
+import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { PeriodPager } from '../PeriodPager';
+import { DayCard } from './DayCard';
+import { type CalendarDay, type MemberMonth, useMemberMonth } from './member-month';
+import { MonthCalendar } from './MonthCalendar';
+
+/** On a narrower display the calendar's cells are too small for a gloved finger. */
+const MIN_CALENDAR_WIDTH = 390;
+
+function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): ReactElement {
+  const { t } = useTranslation();
+  const unresolvedCount = month.shifts.filter((shift) => isResolutionNeeded(shift, now)).length;
+
+  return (
+    <Column gap="sm" paddingY="xs">
+      <StatRow
+        stats={[
+          { label: t('attendance.worked'), value: formatOptionalDuration(month.workedMin) },
+          { label: t('attendance.ofWhichOvertime'), value: formatOptionalDuration(month.overtimeMin), color: 'info' },
+          { label: t('attendance.breaks'), value: formatOptionalDuration(month.breakMin) },
+        ]}
+      />
+      {unresolvedCount > 0 && (
+        <StatusLabel
+          color="danger"
+          icon={ClockAlert}
+          text={t('attendance.unresolvedCount', { count: unresolvedCount })}
+        />
+      )}
+    </Column>
+  );
+}
+
+function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNode {
+  const { t } = useTranslation();
+  const daysWithEntries = days.filter(({ shifts, absence }) => shifts.length > 0 || absence !== undefined).reverse();
+  if (daysWithEntries.length > 0) {
+    return daysWithEntries.map((calendarDay) => <DayCard key={calendarDay.day} calendarDay={calendarDay} now={now} />);
+  }
+  return (
+    <InitialSyncGate>
+      <StateMessage
+        illustration="empty"
+        isCompact
+        title={t('attendance.emptyMonth')}
+        hint={t('attendance.emptyMonthHint')}
+      />
+    </InitialSyncGate>
+  );
+}
+
+/** The month of the member `uid`, as a calendar with one selected day, or as a list where a calendar does not fit. */
+export function MonthView({ uid, initialDay }: { uid: string; initialDay?: Day }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const now = useCurrentMinute();
+  const today = useToday();
+  const refresh = usePullToRefresh();
+  const isLargeText = useIsLargeText();
+  const hasCalendar = useWindowDimensions().width >= MIN_CALENDAR_WIDTH && !isLargeText;
+  const [selectedDay = today, setSelectedDay] = useState(initialDay);
+  const monthQuery = useMemberMonth(uid, selectedDay);
+
+  function stepMonth(offset: number): void {
+    const { from } = getMonthRange(selectedDay, offset);
+    setSelectedDay(from === getMonthRange(today).from ? undefined : from);
+  }
+
+  function renderCalendar(days: CalendarDay[]): ReactElement {
+    const selectedCalendarDay = days.find(({ day }) => day === selectedDay);
+    return (
+      <>
+        <MonthCalendar days={days} now={now} selectedDay={selectedDay} onSelect={setSelectedDay} />
+        {selectedCalendarDay && <DayCard calendarDay={selectedCalendarDay} now={now} />}
+      </>
+    );
+  }
+
+  return (
+    <QueryView query={monthQuery}>
+      {(month) => (
+        <ScrollContent refresh={refresh}>
+          <PeriodPager unit="month" onStep={stepMonth}>
+            <Text variant="headline" align="center">
+              {formatDay(selectedDay, 'monthYear', language)}
+            </Text>
+            <Text variant="detail" color="textSecondary" align="center">
+              {t('attendance.workedDayCount', { count: month.workedDayCount })}
+            </Text>
+          </PeriodPager>
+          <MonthTotals month={month} now={now} />
+          {hasCalendar ? renderCalendar(month.days) : <DayList days={month.days} now={now} />}
+        </ScrollContent>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,13 @@
+import { usePlatform } from '../../platform/platform-context';
+import { useToast } from '../../ui/feedback/toast-store';
+
+/** Returns a function that confirms a saved action with a haptic and a toast. */
+export function useSuccessFeedback(): (text: string) => void {
+  const { haptics } = usePlatform();
+  const showToast = useToast();
+
+  return (text) => {
+    haptics.playFeedback('success');
+    showToast({ tone: 'success', text });
+  };
+}

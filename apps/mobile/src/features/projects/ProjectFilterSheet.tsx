@@ -1,0 +1,40 @@
+import type { Project } from '@logbook/domain';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../ui/feedback/IconTile';
+import { OptionSheet } from '../../ui/sheets/OptionSheet';
+import { ProjectThumbnail } from './ProjectThumbnail';
+
+interface ProjectFilterSheetProps {
+  projects: Project[];
+  /** `undefined` stands for all projects. */
+  value: string | undefined;
+  onSelect: (projectId: string | undefined) => void;
+  onClose: () => void;
+}
+
+const ALL_PROJECTS_VALUE = 'all';
+
+/** Chooses one project or all of them. */
+export function ProjectFilterSheet({ projects, value, onSelect, onClose }: ProjectFilterSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const options = [
+    { value: ALL_PROJECTS_VALUE, title: t('attendance.allProjects'), leading: <IconTile icon={Layers} size={44} /> },
+    ...projects.map(({ id, name }) => ({
+      value: id,
+      title: name,
+      leading: <ProjectThumbnail projectId={id} size={44} />,
+    })),
+  ];
+
+  return (
+    <OptionSheet
+      title={t('projects.choose')}
+      options={options}
+      value={value ?? ALL_PROJECTS_VALUE}
+      onSelect={(selectedValue) => onSelect(selectedValue === ALL_PROJECTS_VALUE ? undefined : selectedValue)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+export const absences = {
+  title: 'Absence',
+  who: 'Who is absent',
+  kind: 'Reason',
+  note: 'Note',
+  until: 'until {{day}}',
+  save: 'Save absence',
+  saved: 'Absence saved',
+  delete: 'Delete absence',
+  deleted: 'Absence deleted',
+  conflict: 'Already absent in this period: {{names}}.',
+  kinds: {
+    leave: 'Leave',
+    sickness: 'Sickness',
+    doctor: 'Doctor',
+    bad_weather: 'Bad weather',
+  },
+  rangeErrors: {
+    reversed: 'The period ends before it starts.',
+    tooLong: 'One absence can cover at most a year.',
+  },
+};

@@ -1,0 +1,62 @@
+import {
+  CONTENT_TYPE_BY_REPORT_FORMAT,
+  formatDayRange,
+  formatSiteAddress,
+  OPTIONS_BY_REPORT_TYPE,
+  type Project,
+  type ReportQuery,
+} from '@logbook/domain';
+import { readSnapshot } from '../../../database/connection';
+import type { FileDownload } from '../../../http/send-download';
+import type { Services } from '../../../services';
+import type { PageFrame } from '../pdf/page-frame';
+import { renderReport } from '../pdf/render-report';
+import type { LabelledValue } from '../pdf/stat-box';
+import { readLogo } from '../read-logo';
+import { formatSingleLine, NO_VALUE } from '../report-texts';
+import { renderWorkbook } from '../xlsx/render-workbook';
+import { createAttendanceSheets } from './attendance-sheets';
+import type { TextContext } from './attendance-texts';
+import { loadAttendanceReport } from './load-attendance-report';
+import { createTimesheetSections } from './timesheet-sections';
+
+function listFacts(project: Project | undefined): LabelledValue[] {
+  if (!project) return [{ label: 'Zákazka', value: 'Všetky zákazky' }];
+  return [
+    { label: 'Zákazka', value: project.name },
+    { label: 'Miesto stavby', value: formatSiteAddress(project) },
+    { label: 'Klient', value: project.client ?? NO_VALUE },
+  ];
+}
+
+export async function createAttendanceReport(
+  services: Pick<Services, 'database' | 'clock' | 'fileStorage' | 'errorReporter'>,
+  companyId: string,
+  query: ReportQuery,
+): Promise<FileDownload> {
+  const { format = OPTIONS_BY_REPORT_TYPE.attendance.formats[0] } = query;
+  const report = await readSnapshot(services.database, (snapshot) => loadAttendanceReport(snapshot, companyId, query));
+  const { company, project, members, timesheets } = report;
+
+  const frame: PageFrame = {
+    companyName: company.name,
+    logo: await readLogo(services, company.logoUrl),
+    title: 'Výkaz dochádzky',
+    period: formatDayRange(query, 'sk'),
+    facts: listFacts(project),
+    createdAt: services.clock.getNow(),
+  };
+  const nameByUid = new Map<string | null, string>(
+    members.map((member) => [member.uid, formatSingleLine(member.displayName)]),
+  );
+  const context: TextContext = { now: frame.createdAt, getMemberName: (uid) => nameByUid.get(uid) ?? NO_VALUE };
+
+  return {
+    content:
+      format === 'pdf'
+        ? await renderReport(frame, createTimesheetSections(report, context))
+        : await renderWorkbook(frame, createAttendanceSheets(timesheets, context)),
+    contentType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
+    fileName: `${frame.title} ${(project ?? company).name} ${query.from} ${query.to}.${format}`,
+  };
+}

@@ -1,0 +1,96 @@
+import { pickTime } from '../../browser/attendance-steps';
+import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+
+export const attendanceScenes: Record<string, Scene> = {
+  async 'attendance-grid'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Dochádzka');
+    await waitForText(phone, 'Príchod partie');
+    await captureScreen(phone, 'attendance--today');
+    await pressButton(phone, 'Predchádzajúci deň');
+    await waitForText(phone, 'chýba');
+    await captureScreen(phone, 'attendance--grid');
+    await pressButton(phone, 'Ondrej Žiak, ');
+    await pickTime(phone, /^Odchod,/, '16:30');
+    await pressButton(phone, 'Uložiť opravu');
+    await captureScreen(phone, 'attendance--correction');
+    await pressButton(phone, 'Vyradiť zmenu');
+    await captureScreen(phone, 'attendance--discard');
+    await pressButton(phone, 'Zavrieť');
+    await openTab(phone, 'Domov');
+    await pressButton(phone, 'Zmena zapísaná dvakrát');
+    await waitForText(phone, 'Ktorá zmena platí?');
+    await captureScreen(phone, 'attendance--duplicate');
+    await pressButton(phone, 'Ponechať vybranú');
+    await openTab(phone, 'Domov');
+    await pressButton(phone, 'Príchod mimo stavby');
+    await captureScreen(phone, 'attendance--confirmation');
+  },
+
+  async 'attendance-crew'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Dochádzka');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Odchod partie');
+    await captureScreen(phone, 'attendance--crew-out');
+    await pressButton(phone, 'Zapísať odchod');
+    await captureScreen(phone, 'attendance--offline');
+    await pressButton(phone, 'Príchod partie');
+    await pressButton(phone, 'Pridať pracovníka');
+    await fillField(phone, 'Meno a priezvisko', 'Štefan Lakatoš');
+    await captureScreen(phone, 'attendance--new-member');
+    await pressButton(phone, 'Pridať pracovníka');
+    await getControl(phone, 'Zapísať príchod (4)').waitFor();
+    await captureScreen(phone, 'attendance--crew-in');
+  },
+
+  async 'attendance-entries'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Dochádzka');
+    await pressButton(phone, 'Predchádzajúci deň');
+    await pressButton(phone, 'Predchádzajúci deň');
+    await waitForText(phone, 'Zatiaľ žiadna dochádzka');
+    await captureScreen(phone, 'attendance--empty');
+    await pressButton(phone, 'Neprítomnosť');
+    await pressButton(phone, 'Kto chýba');
+    await getControl(phone, 'Milan Šimko', 'checkbox').click();
+    await getControl(phone, 'Jozef Baláž', 'checkbox').click();
+    await pressButton(phone, 'Hotovo');
+    await getControl(phone, 'Zlé počasie', 'radio').click();
+    await captureScreen(phone, 'attendance--new-absence');
+    await pressButton(phone, 'Zapísať neprítomnosť');
+    await pressButton(phone, 'Milan Šimko, Zlé počasie');
+    await captureScreen(phone, 'attendance--absence');
+    await pressButton(phone, 'Ponechať');
+    await pressButton(phone, 'Doplniť zmenu');
+    await pressButton(phone, 'Pracovník, ');
+    await getControl(phone, 'Tomáš Ďurica', 'radio').click();
+    await captureScreen(phone, 'attendance--new-shift');
+  },
+
+  async 'attendance-month'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
+    await openTab(phone, 'Dochádzka');
+    await pressButton(phone, 'Predchádzajúci mesiac');
+    await getControl(phone, '16. decembra', 'radio').click();
+    await captureScreen(phone, 'attendance--month');
+    await phone.setViewportSize(SMALL_VIEWPORT);
+    await phone.getByText('Opravené: Vybitý telefón').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'attendance--month-small');
+  },
+
+  async 'attendance-export'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Dochádzka');
+    await pressButton(phone, 'Export');
+    await waitForText(phone, /Výkaz dochádzky/);
+    await captureScreen(phone, 'export--attendance');
+    await pressButton(phone, 'Zavrieť');
+    await phone.setViewportSize(SMALL_VIEWPORT);
+    await pressButton(phone, 'Predchádzajúci deň');
+    await captureScreen(phone, 'attendance--grid-small');
+  },
+};

@@ -1,0 +1,56 @@
+import type { Instant } from '../time/local-time';
+import { hasCorrectedTimes, type Shift } from './shift';
+import { isCheckOutForgotten } from './shift-flags';
+
+/** Ordered from the most to the least important. */
+const LABEL_PREDICATES = {
+  discarded: (shift) => shift.status === 'discarded',
+  overlap: (shift) => shift.flags.includes('overlap'),
+  too_long: (shift, now) => shift.flags.includes('too_long') || isCheckOutForgotten(shift, now),
+  out_before_in: (shift) => shift.flags.includes('out_before_in'),
+  mocked_location: (shift) => shift.flags.includes('mocked_location'),
+  in_off_site: (shift) => !shift.inOnSite && shift.inDistanceM !== null,
+  clock_skew: (shift) => shift.flags.includes('clock_skew'),
+  out_off_site: (shift) => shift.outOnSite === false,
+  unverified: (shift) => shift.inDistanceM === null && shift.inEnteredBy === null,
+  corrected: hasCorrectedTimes,
+  in_entered: (shift) => shift.inEnteredBy !== null,
+  on_site: (shift) => shift.inOnSite && !shift.flags.includes('mocked_location'),
+  out_entered: (shift) => shift.outEnteredBy !== null && shift.outEnteredBy !== shift.inEnteredBy,
+} satisfies Record<string, (shift: Shift, now: Instant) => boolean>;
+
+export type ShiftLabel = keyof typeof LABEL_PREDICATES;
+
+export const SEVERITY_BY_SHIFT_LABEL: Record<ShiftLabel, 'danger' | 'warning' | 'info' | 'success'> = {
+  discarded: 'info',
+  overlap: 'danger',
+  too_long: 'danger',
+  out_before_in: 'danger',
+  mocked_location: 'warning',
+  in_off_site: 'warning',
+  clock_skew: 'warning',
+  out_off_site: 'warning',
+  unverified: 'warning',
+  corrected: 'info',
+  in_entered: 'info',
+  on_site: 'success',
+  out_entered: 'info',
+};
+
+const SHIFT_LABELS = Object.keys(LABEL_PREDICATES) as ShiftLabel[];
+const SUSPICIOUS_LABELS = ['mocked_location', 'in_off_site', 'clock_skew'] as const;
+
+/** Returns what screens and reports state about `shift`, most important first. */
+export function listShiftLabels(shift: Shift, now: Instant): ShiftLabel[] {
+  return SHIFT_LABELS.filter((label) => LABEL_PREDICATES[label](shift, now));
+}
+
+/** Every shift has one of the labels that describe its check-in. */
+export function getPrimaryShiftLabel(shift: Shift, now: Instant): ShiftLabel {
+  return listShiftLabels(shift, now)[0] ?? 'unverified';
+}
+
+/** Returns whether `shift` has a suspicious position or clock, and no manager has acted on it. Its hours still count. */
+export function isReviewNeeded(shift: Shift): boolean {
+  return shift.corrections.length === 0 && SUSPICIOUS_LABELS.some((label) => LABEL_PREDICATES[label](shift));
+}
