@@ -19,7 +19,11 @@ export const attendanceScenes: Record<string, Scene> = {
     await captureScreen(phone, 'attendance--correction');
     await pressButton(phone, 'Vyradiť zmenu');
     await captureScreen(phone, 'attendance--discard');
-    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Ponechať');
+    await getControl(phone, 'Zabudnutý odchod', 'radio').click();
+    await pressButton(phone, 'Uložiť opravu');
+    await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await captureScreen(phone, 'attendance--corrected');
     await openTab(phone, 'Domov');
     await pressButton(phone, 'Zmena zapísaná dvakrát');
     await waitForText(phone, 'Ktorá zmena platí?');

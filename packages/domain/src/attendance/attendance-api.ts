@@ -57,7 +57,7 @@ export interface DuplicateResolutionInput extends MemberShiftKey {
 }
 
 export const MAX_REASON_LENGTH = 300;
-export const reasonSchema = createTextSchema(MAX_REASON_LENGTH);
+const reasonSchema = createTextSchema(MAX_REASON_LENGTH);
 
 const SHIFT_PATH = '/shifts/:projectId/:id';
 const shiftKeySchemas = { projectId: idSchema, id: idSchema };

@@ -59,7 +59,10 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
     const values = { project, inAt, fix, rules: company };
     const shift = await (previousProjectId ? switchSite(runtime, values) : checkIn(runtime, values));
     // A crew check-in on another project can sync while the phone waits for the fix.
-    if (shift.projectId !== project.id) return setStep({ kind: 'switchSite', runningShift: shift, project });
+    if (shift.projectId !== project.id) {
+      setStep({ kind: 'switchSite', runningShift: shift, project });
+      return;
+    }
 
     const isOffSite = shift.inDistanceM !== null && !shift.inOnSite;
     services.haptics.playFeedback(isOffSite ? 'warning' : 'success');
@@ -68,12 +71,17 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
 
   const locateAndSave = useAction(async (attempt: Attempt) => {
     closeSheet();
-    if (!(await findLocalValue(store.database, 'isLocationNoticeAcknowledged')))
-      return setStep({ kind: 'notice', attempt });
+    if (!(await findLocalValue(store.database, 'isLocationNoticeAcknowledged'))) {
+      setStep({ kind: 'notice', attempt });
+      return;
+    }
     if (!(await requestPermission())) return;
 
     const fix = await findLocationFix(services);
-    if (!fix) return setStep({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
+    if (!fix) {
+      setStep({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
+      return;
+    }
 
     const candidates = activeProjects.filter(({ id }) => id !== attempt.previousProjectId);
     const otherProject = findOtherSite(attempt.project, candidates, fix);

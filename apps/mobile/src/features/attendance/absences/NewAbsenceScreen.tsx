@@ -66,14 +66,18 @@ export function NewAbsenceScreen({ route, navigation }: ScreenProps<'NewAbsence'
   const rangeError = findDayRangeError(range, MAX_ABSENCE_DAY_COUNT);
 
   const saveAbsences = useAction(async () => {
-    if (selectedUids.length === 0) return setMembersError(t('attendance.workerMissing'));
+    if (selectedUids.length === 0) {
+      setMembersError(t('attendance.workerMissing'));
+      return;
+    }
     const { conflictingUids } = await createAbsences(runtime, selectedUids, {
       ...range,
       kind,
       note: note.trim() || null,
     });
     if (conflictingUids.length > 0) {
-      return setMembersError(t('absences.conflict', { names: conflictingUids.map(getMemberName).join(', ') }));
+      setMembersError(t('absences.conflict', { names: conflictingUids.map(getMemberName).join(', ') }));
+      return;
     }
     showSuccess(t('absences.saved'));
     allowLeaving();

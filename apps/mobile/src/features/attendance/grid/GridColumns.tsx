@@ -77,6 +77,7 @@ export function GridHeader(): ReactElement {
     <Column fill="surface" aria-hidden>
       <Separator />
       <GridColumns
+        isHeader
         member={renderLabel(t('attendance.worker'))}
         times={
           <>

@@ -49,11 +49,8 @@ export function hasEntries({ shifts, absences, range }: Timesheet): boolean {
   return shifts.length > 0 || absences.some((absence) => listAbsenceDays(absence, range).length > 0);
 }
 
-/** Extends `shift` in place, because copying every row would be a large part of a long report's memory. */
-function attachPremiums(shift: Shift): ReportShift {
-  return Object.assign(shift, {
-    premiums: isShiftCounted(shift) ? calculatePremiumMinutes(shift) : ZERO_PREMIUM_MINUTES,
-  });
+function createReportShift(shift: Shift): ReportShift {
+  return { ...shift, premiums: isShiftCounted(shift) ? calculatePremiumMinutes(shift) : ZERO_PREMIUM_MINUTES };
 }
 
 /** A report of the whole company reads no project, so it includes the shifts of deleted ones. */
@@ -69,7 +66,7 @@ export async function loadAttendanceReport(
   const companyAbsences = await listAbsences(snapshot, companyId, range);
   const absences = project ? filterProjectAbsences(companyAbsences, project, shifts) : companyAbsences;
 
-  const shiftsByUid = groupBy(shifts.map(attachPremiums), (shift) => shift.uid);
+  const shiftsByUid = groupBy(shifts.map(createReportShift), (shift) => shift.uid);
   const absencesByUid = groupBy(absences, (absence) => absence.uid);
   const timesheets = members
     .toSorted((left, right) => compareText(left.displayName, right.displayName))
