@@ -7,6 +7,7 @@ import { onboardingScenes } from './onboarding-scenes';
 import { photoScenes } from './photo-scenes';
 import { projectScenes } from './project-scenes';
 import { syncScenes } from './sync-scenes';
+import { taskScenes } from './task-scenes';
 import { toolScenes } from './tool-scenes';
 
 export const SCENES: Record<string, Scene> = {
@@ -15,6 +16,7 @@ export const SCENES: Record<string, Scene> = {
   ...attendanceScenes,
   ...projectScenes,
   ...photoScenes,
+  ...taskScenes,
   ...materialScenes,
   ...toolScenes,
   ...logScenes,

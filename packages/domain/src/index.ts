@@ -54,6 +54,8 @@ export * from './sync/record';
 export * from './sync/scope';
 export * from './sync/socket-protocol';
 export * from './sync/sync-api';
+export * from './tasks/task';
+export * from './tasks/task-api';
 export * from './text/capitalize-text';
 export * from './text/collation-key';
 export * from './text/format-date';

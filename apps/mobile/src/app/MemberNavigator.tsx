@@ -19,6 +19,9 @@ import { SyncScreen } from '../features/profile/SyncScreen';
 import { EditProjectScreen } from '../features/projects/EditProjectScreen';
 import { NewProjectScreen } from '../features/projects/NewProjectScreen';
 import { ExportScreen } from '../features/reports/ExportScreen';
+import { EditTaskScreen } from '../features/tasks/EditTaskScreen';
+import { NewTaskScreen } from '../features/tasks/NewTaskScreen';
+import { TaskScreen } from '../features/tasks/TaskScreen';
 import { EditToolScreen } from '../features/tools/EditToolScreen';
 import { NewToolScreen } from '../features/tools/NewToolScreen';
 import { ToolScreen } from '../features/tools/ToolScreen';
@@ -53,6 +56,7 @@ export function MemberNavigator(): ReactElement | null {
           <>
             <RootStack.Screen name="Tabs" component={BottomTabs} options={{ animation: 'fade' }} />
             <RootStack.Screen name="Project" component={ProjectScreen} />
+            <RootStack.Screen name="Task" component={TaskScreen} />
             <RootStack.Screen name="PhotoDrafts" component={PhotoDraftsScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoAnnotation" component={PhotoAnnotationScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
@@ -67,6 +71,8 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="NewShift" component={NewShiftScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="NewAbsence" component={NewAbsenceScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="MemberMonth" component={MemberMonthScreen} />
+            <RootStack.Screen name="NewTask" component={NewTaskScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="EditTask" component={EditTaskScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="Material" component={MaterialScreen} />
             <RootStack.Screen name="NewMaterialMove" component={NewMaterialMoveScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="EditMaterialMove" component={EditMaterialMoveScreen} options={EDITOR_OPTIONS} />

@@ -23,6 +23,8 @@ const MIGRATIONS: string[][] = [
     `CREATE INDEX tools_by_rental_end ON records (type, data ->> 'archived', data ->> 'rentalEnd') WHERE type = 'tool'`,
     `CREATE INDEX tool_moves_by_tool ON records (type, data ->> 'toolId') WHERE type = 'toolMove'`,
     ...STOCK_MIGRATION,
+    `CREATE INDEX tasks_by_status ON records (type, data ->> 'status', scope_id, sort_key) WHERE type = 'task'`,
+    `CREATE INDEX tasks_by_assignee ON records (type, data ->> 'assigneeUid', sort_key) WHERE type = 'task'`,
     `CREATE TABLE scopes (id TEXT PRIMARY KEY, cursor TEXT NOT NULL)`,
     `CREATE TABLE outbox (
       position INTEGER PRIMARY KEY AUTOINCREMENT,

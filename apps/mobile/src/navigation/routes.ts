@@ -26,6 +26,7 @@ export type BottomTabParams = ParamList<{
 
 export type ProjectTabParams = ParamList<{
   Log: { day?: Day } | undefined;
+  Tasks: undefined;
   Photos: undefined;
   Materials: undefined;
 }>;
@@ -48,6 +49,9 @@ type RootStackParams = ParamList<{
   NewShift: { day: Day; projectId: string };
   NewAbsence: { day: Day };
   MemberMonth: { uid: string; day?: Day };
+  Task: { projectId: string; taskId: string };
+  NewTask: { projectId: string };
+  EditTask: { projectId: string; taskId: string };
   Material: { projectId: string; stockKey: string };
   NewMaterialMove: { projectId: string; direction: MaterialDirection; name?: string; unit?: MaterialUnit };
   EditMaterialMove: { move: MaterialMove };

@@ -22,6 +22,7 @@ const KEY_FUNCTIONS: { [Type in RecordType]: (entity: EntityByType[Type]) => { i
   absence: ({ id }) => ({ id, scopeId: getAttendanceScopeId(COMPANY_ID) }),
   materialMove: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   photo: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
+  task: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   logEntry: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
 };
 

@@ -12,6 +12,7 @@ import { seedMaterials } from './seed-materials';
 import { DEMO_COMPANY_ID, seedMembers } from './seed-members';
 import { seedPhotos } from './seed-photos';
 import { seedProjects } from './seed-projects';
+import { seedTasks } from './seed-tasks';
 import { seedTools } from './seed-tools';
 
 const HISTORY_DAY_COUNT = 42;
@@ -26,6 +27,7 @@ const SEED_STEPS = [
   seedMaterials,
   seedTools,
   seedPhotos,
+  seedTasks,
 ];
 
 /** Creates the demo company in one transaction, unless it exists. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { getInstantAtLocalTime, getLocalDay, type Instant, type Shape } from '@logbook/domain';
+import { getInstantAtLocalTime, getLocalDay, type Instant, type PhotoKind, type Shape } from '@logbook/domain';
 import { listProjectLogEntries } from '../../src/features/log/log-entry-queries';
 import { getOriginalStorageKey } from '../../src/features/photos/photo-paths';
 import { registerPhotoFile } from '../../src/features/photos/upload-photo';
@@ -24,7 +24,8 @@ const CAPTION_BY_IMAGE_NAME = {
 
 type ImageName = keyof typeof CAPTION_BY_IMAGE_NAME;
 
-interface DemoPhoto {
+export interface DemoPhoto {
+  kind?: PhotoKind;
   imageName: ImageName;
   project: DemoProject;
   author: DemoMember;
@@ -32,7 +33,7 @@ interface DemoPhoto {
   shapes?: Shape[];
 }
 
-const LINTEL_SHAPES: Shape[] = [
+export const LINTEL_SHAPES: Shape[] = [
   {
     type: 'rectangle',
     color: 'yellow',
@@ -64,8 +65,8 @@ const PAST_PHOTOS: { project: DemoProject; author: DemoMember; workdayIndex: num
 ];
 
 /** Stores an uploaded photo and returns its id. It decodes nothing: renditions are rendered on their first read. */
-async function seedPhoto(seed: SeedContext, photo: DemoPhoto): Promise<string> {
-  const { imageName, project, author, takenAt, shapes = [] } = photo;
+export async function seedPhoto(seed: SeedContext, photo: DemoPhoto): Promise<string> {
+  const { kind = 'site', imageName, project, author, takenAt, shapes = [] } = photo;
   const key = { companyId: DEMO_COMPANY_ID, projectId: project.id, id: randomUUID() };
   const image = await readFile(new URL(`${imageName}.jpg`, DEMO_PHOTO_DIRECTORY));
   await seed.services.fileStorage.writeFile(getOriginalStorageKey(key), image);
@@ -75,7 +76,7 @@ async function seedPhoto(seed: SeedContext, photo: DemoPhoto): Promise<string> {
     input: {
       id: key.id,
       projectId: project.id,
-      kind: 'site',
+      kind,
       day: getLocalDay(takenAt),
       takenAt,
       caption: CAPTION_BY_IMAGE_NAME[imageName],

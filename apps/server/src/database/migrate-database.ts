@@ -11,6 +11,7 @@ import { materialsMigration } from './migrations/008-materials';
 import { toolsMigration } from './migrations/020-tools';
 import { photosMigration } from './migrations/030-photos';
 import { addressesMigration } from './migrations/030-addresses';
+import { tasksMigration } from './migrations/040-tasks';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -34,6 +35,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '020-tools': createMigration(toolsMigration),
   '030-photos': createMigration(photosMigration),
   '030-addresses': createMigration(addressesMigration),
+  '040-tasks': createMigration(tasksMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

@@ -13,6 +13,7 @@ import type {
   RecordType,
   Shape,
   Shift,
+  Task,
   Tool,
   ToolMove,
   ShiftCorrection,
@@ -86,6 +87,7 @@ export interface Tables {
   logEntryRevisions: LogEntryRevisionTable;
   photos: PhotoTable;
   photoFiles: CompanyColumn & { id: string; projectId: string; uid: string; contentType: string };
+  tasks: Task & CompanyColumn;
   materialMoves: MaterialMove & CompanyColumn;
   tools: Tool;
   toolMoves: ToolMove & CompanyColumn;

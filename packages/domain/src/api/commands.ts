@@ -5,6 +5,7 @@ import { materialCommands } from '../materials/material-api';
 import { photoCommands } from '../photos/photo-api';
 import { memberCommands } from '../members/member-api';
 import { projectCommands } from '../projects/project-api';
+import { taskCommands } from '../tasks/task-api';
 import { toolCommands } from '../tools/tool-api';
 import type { InputOf } from './endpoint';
 
@@ -15,6 +16,7 @@ export const COMMANDS = {
   ...attendanceCommands,
   ...photoCommands,
   ...absenceCommands,
+  ...taskCommands,
   ...logCommands,
   ...materialCommands,
   ...toolCommands,

@@ -6,6 +6,7 @@ import type { MaterialMove } from '../materials/material-move';
 import type { Member } from '../members/member';
 import type { Photo } from '../photos/photo';
 import type { Project } from '../projects/project';
+import type { Task } from '../tasks/task';
 import type { Tool } from '../tools/tool';
 import type { ToolMove } from '../tools/tool-move';
 
@@ -20,6 +21,7 @@ export interface EntityByType {
   absence: Absence;
   materialMove: MaterialMove;
   photo: Photo;
+  task: Task;
   logEntry: LogEntry;
 }
 

@@ -5,6 +5,7 @@ import { OnSiteSection } from '../../features/attendance/OnSiteSection';
 import { useWorkStatus } from '../../features/attendance/work-status';
 import { useHasRole } from '../../features/members/current-member';
 import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
+import { TodayTasksSection } from '../../features/tasks/TodayTasksSection';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactElement {
               {isManager && <AttentionList />}
               <FirstSteps currentProjectId={workStatus.currentProject?.id} />
               {isManager && <OnSiteSection />}
+              <TodayTasksSection />
             </ScrollContent>
             <HomePanel workStatus={workStatus} />
           </>

@@ -4,18 +4,21 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
 import type { Local } from '../../database/record-queries';
 import { useHasRole } from '../../features/members/current-member';
 import { ProjectThumbnail } from '../../features/projects/ProjectThumbnail';
+import { useUnfinishedTaskCount } from '../../features/tasks/task-queries';
 import { useLanguage } from '../../i18n/use-language';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 
 interface ProjectRowProps {
   project: Local<Project>;
@@ -47,7 +50,9 @@ function ProjectActivity({ project, onSiteCount }: ProjectRowProps): ReactElemen
 }
 
 export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const taskCount = useUnfinishedTaskCount(project.id);
   const address = formatShortSiteAddress(project);
 
   return (
@@ -65,7 +70,10 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
           <Text variant="detail" color="textSecondary" numberOfLines={1}>
             {address}
           </Text>
-          <ProjectActivity project={project} onSiteCount={onSiteCount} />
+          <Row isWrapping style={{ columnGap: SPACING.md }}>
+            <ProjectActivity project={project} onSiteCount={onSiteCount} />
+            {taskCount > 0 && <StatusLabel icon={ListChecks} text={t('tasks.count', { count: taskCount })} />}
+          </Row>
         </Column>
         <Icon icon={ChevronRight} size={20} color="textSecondary" />
       </Row>

@@ -10,6 +10,7 @@ import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner'
 import { PhotosTab } from '../../features/photos/PhotosTab';
 import { ClosedProjectBanner } from '../../features/projects/lifecycle/ClosedProjectBanner';
 import { ProjectGate } from '../../features/projects/ProjectGate';
+import { TasksTab } from '../../features/tasks/TasksTab';
 import type { ProjectTabParams, ScreenProps } from '../../navigation/routes';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { TopTabBar } from '../../ui/layout/TopTabBar';
@@ -37,6 +38,9 @@ function ProjectTabs({ project }: { project: Project }): ReactElement {
           {(props) => <LogTab {...props} project={project} />}
         </Tab.Screen>
       )}
+      <Tab.Screen name="Tasks" options={{ title: t('tasks.title') }}>
+        {(props) => <TasksTab {...props} project={project} />}
+      </Tab.Screen>
       <Tab.Screen name="Photos" options={{ title: t('photos.title') }}>
         {(props) => <PhotosTab {...props} project={project} />}
       </Tab.Screen>

@@ -14,7 +14,7 @@ export function useMembers(): UseQueryResult<Member[]> {
   return useLocalQuery({ key: ['members'], topics: ['member'], read: listMembers });
 }
 
-export function useMember(uid: string): Member | undefined {
+export function useMember(uid: string | null): Member | undefined {
   return useMembers().data?.find((member) => member.uid === uid);
 }
 

@@ -6,6 +6,7 @@ import { materialContentFormatters } from '../materials/material-command-content
 import { photoContentFormatters } from '../photos/photo-command-content';
 import { memberContentFormatters } from '../members/member-command-content';
 import { projectContentFormatters } from '../projects/project-command-content';
+import { taskContentFormatters } from '../tasks/task-command-content';
 import { toolContentFormatters } from '../tools/tool-command-content';
 
 const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
@@ -13,6 +14,7 @@ const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
   ...projectContentFormatters,
   ...attendanceContentFormatters,
   ...photoContentFormatters,
+  ...taskContentFormatters,
   ...logContentFormatters,
   ...materialContentFormatters,
   ...toolContentFormatters,

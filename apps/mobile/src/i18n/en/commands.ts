@@ -26,5 +26,9 @@ export const commands = {
   createAbsence: 'Absence',
   deleteAbsence: 'Deleted absence',
   createMember: 'New worker',
+  createTask: 'New task',
+  updateTask: 'Task edit',
+  changeTaskStatus: 'Task status',
+  deleteTask: 'Task deletion',
   createLogEntry: 'Log entry',
 };

@@ -13,6 +13,8 @@ export const photos = {
   take: 'Take photo',
   takeShort: 'Photo',
   pick: 'Gallery',
+  removeAttachment: 'Remove photo',
+  annotateAttachment: 'Mark up the photo',
   permissionTitle: 'Photos need the camera',
   permissionReason: 'We use the camera only while you take a photo. You can add photos from the gallery without it.',
   caption: 'Caption',

@@ -26,5 +26,9 @@ export const commands = {
   createAbsence: 'Neprítomnosť',
   deleteAbsence: 'Vymazanie neprítomnosti',
   createMember: 'Nový pracovník',
+  createTask: 'Nová úloha',
+  updateTask: 'Úprava úlohy',
+  changeTaskStatus: 'Stav úlohy',
+  deleteTask: 'Vymazanie úlohy',
   createLogEntry: 'Záznam v denníku',
 };

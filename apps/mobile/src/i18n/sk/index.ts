@@ -17,5 +17,6 @@ export * from './profile';
 export * from './projects';
 export * from './reports';
 export * from './sync';
+export * from './tasks';
 export * from './tools';
 export * from './weather';

@@ -15,6 +15,8 @@ export const photos = {
   take: 'Odfotiť',
   takeShort: 'Fotiť',
   pick: 'Z galérie',
+  removeAttachment: 'Odobrať fotku',
+  annotateAttachment: 'Označiť na fotke',
   permissionTitle: 'Bez fotoaparátu sa nedá fotiť',
   permissionReason: 'Fotoaparát používame len vtedy, keď fotíte. Fotky z galérie môžete pridať aj bez neho.',
   caption: 'Popis',

@@ -7,6 +7,7 @@ import { materialCommandHandlers } from '../materials/material-commands';
 import { photoCommandHandlers } from '../photos/photo-commands';
 import { memberCommandHandlers } from '../members/member-commands';
 import { projectCommandHandlers } from '../projects/project-commands';
+import { taskCommandHandlers } from '../tasks/task-commands';
 import { toolCommandHandlers } from '../tools/tool-commands';
 
 /** Each handler serves its REST route and its entries in `POST /sync/batch`. */
@@ -16,6 +17,7 @@ export const commandHandlers: { [Name in CommandName]: CommandHandler<CommandInp
   ...attendanceCommandHandlers,
   ...photoCommandHandlers,
   ...absenceCommandHandlers,
+  ...taskCommandHandlers,
   ...logCommandHandlers,
   ...materialCommandHandlers,
   ...toolCommandHandlers,

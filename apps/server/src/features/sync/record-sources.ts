@@ -9,6 +9,7 @@ import { materialMoveRecordSource } from '../materials/material-move-records';
 import { memberRecordSource } from '../members/member-records';
 import { photoRecordSource } from '../photos/photo-records';
 import { projectRecordSource } from '../projects/project-records';
+import { taskRecordSource } from '../tasks/task-records';
 import { toolMoveRecordSource, toolRecordSource } from '../tools/tool-records';
 
 export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
@@ -21,6 +22,7 @@ export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
   absence: absenceRecordSource,
   materialMove: materialMoveRecordSource,
   photo: photoRecordSource,
+  task: taskRecordSource,
   logEntry: logEntryRecordSource,
 };
 

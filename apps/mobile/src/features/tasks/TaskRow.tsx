@@ -1,0 +1,91 @@
+import { isTaskOverdue, type Task } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../data/use-now';
+import { useRelativeDayFormat } from '../../data/use-relative-day-format';
+import type { Local } from '../../database/record-queries';
+import type { Status } from '../../ui/feedback/StatusBadge';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { Touchable } from '../../ui/input/Touchable';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { TaskCheckbox } from './TaskCheckbox';
+
+interface TaskRowProps {
+  task: Local<Task>;
+  /** The pending or the overdue label replaces it. */
+  subtitle: string | null;
+  subtitleColor?: 'info';
+  isReadOnly?: boolean;
+  isStruckThrough?: boolean;
+  /** Decoration inside the row's touch target. */
+  trailing: ReactNode;
+  /** A control beside the row's touch target. */
+  action?: ReactNode;
+}
+
+function useUrgentStatus(task: Local<Task>): Status | undefined {
+  const { t } = useTranslation();
+  const today = useToday();
+  const formatRelativeDay = useRelativeDayFormat();
+
+  if (task.isPending) return { tone: 'info', icon: Clock, text: t('sync.pending') };
+  if (task.dueDate === null || !isTaskOverdue(task, today)) return undefined;
+  return { tone: 'danger', icon: CircleAlert, text: t('tasks.wasDue', { day: formatRelativeDay(task.dueDate) }) };
+}
+
+export function TaskRow(props: TaskRowProps): ReactElement {
+  const { task, subtitle, subtitleColor, isReadOnly = false, isStruckThrough = false, trailing, action } = props;
+  const navigation = useNavigation();
+  const urgentStatus = useUrgentStatus(task);
+
+  return (
+    <Row fill="surface">
+      <TaskCheckbox task={task} isDisabled={isReadOnly} />
+      <Touchable
+        label={[task.title, urgentStatus?.text, subtitle].filter(Boolean).join(', ')}
+        style={styles.touchTarget}
+        onPress={() => navigation.navigate('Task', { projectId: task.projectId, taskId: task.id })}
+      >
+        <Row gap="sm" paddingY="sm" style={styles.content}>
+          <Column isFlexible>
+            <Text
+              variant="label"
+              color={isStruckThrough ? 'textSecondary' : 'text'}
+              numberOfLines={2}
+              style={isStruckThrough && styles.struckTitle}
+            >
+              {task.title}
+            </Text>
+            {urgentStatus && (
+              <StatusLabel color={urgentStatus.tone} icon={urgentStatus.icon} text={urgentStatus.text} />
+            )}
+            {!urgentStatus && subtitle !== null && (
+              <Text
+                variant="detail"
+                color={subtitleColor ?? 'textSecondary'}
+                weight={subtitleColor && 'semiBold'}
+                numberOfLines={task.status === 'done' ? 2 : 1}
+              >
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {trailing}
+        </Row>
+      </Touchable>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { flex: 1 },
+  content: { minHeight: 64, paddingRight: SPACING.gutter },
+  struckTitle: { textDecorationLine: 'line-through' },
+});

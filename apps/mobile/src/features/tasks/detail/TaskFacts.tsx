@@ -1,0 +1,67 @@
+import {
+  capitalizeText,
+  formatDay,
+  formatTime,
+  getLocalDay,
+  type Instant,
+  isTaskOverdue,
+  type Task,
+} from '@logbook/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../data/use-now';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useLanguage } from '../../../i18n/use-language';
+import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { ListRow } from '../../../ui/layout/ListRow';
+import { useMember } from '../../members/member-queries';
+import { AssigneeAvatar } from '../AssigneeAvatar';
+
+export function TaskFacts({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const formatRelativeDay = useRelativeDayFormat();
+  const assignee = useMember(task.assigneeUid);
+  const creator = useMember(task.createdBy);
+  const finisher = useMember(task.doneBy);
+
+  function formatInstantParts(instant: Instant): { day: string; time: string } {
+    return { day: formatRelativeDay(getLocalDay(instant)), time: formatTime(instant) };
+  }
+
+  return (
+    <ListGroup leadingWidth={ICON_TILE_SIZE}>
+      {finisher && task.doneAt !== null && (
+        <ListRow
+          title={finisher.displayName}
+          subtitle={t('tasks.finishedOn', formatInstantParts(task.doneAt))}
+          leading={<IconTile icon={Check} tone="success" />}
+        />
+      )}
+      <ListRow
+        title={assignee?.displayName ?? t('tasks.unassigned')}
+        subtitle={t('tasks.assignee')}
+        leading={<AssigneeAvatar assignee={assignee} size={ICON_TILE_SIZE} />}
+      />
+      <ListRow
+        title={
+          task.dueDate === null ? t('tasks.ranges.undated') : capitalizeText(formatDay(task.dueDate, 'full', language))
+        }
+        subtitle={t('tasks.dueDate')}
+        leading={<IconTile icon={Calendar} tone={isTaskOverdue(task, today) ? 'danger' : undefined} />}
+      />
+      {creator && (
+        <ListRow
+          title={creator.displayName}
+          subtitle={t('tasks.createdOn', formatInstantParts(task.createdAt))}
+          leading={<IconTile icon={PenLine} />}
+        />
+      )}
+    </ListGroup>
+  );
+}

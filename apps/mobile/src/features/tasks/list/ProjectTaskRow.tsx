@@ -1,0 +1,96 @@
+import { addDays, canChangeTaskStatus, formatTime, type Task } from '@logbook/domain';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useToday } from '../../../data/use-now';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import type { Local } from '../../../database/record-queries';
+import { usePlatform } from '../../../platform/platform-context';
+import { Icon } from '../../../ui/Icon';
+import { Button } from '../../../ui/input/Button';
+import { IconButton } from '../../../ui/input/IconButton';
+import { Column, Square } from '../../../ui/layout/Box';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useCurrentMember } from '../../members/current-member';
+import { useMember } from '../../members/member-queries';
+import { usePhotosByIds } from '../../photos/photo-queries';
+import { AssigneeAvatar } from '../AssigneeAvatar';
+import { TaskRow } from '../TaskRow';
+import { useStatusChange } from '../use-status-change';
+
+const DECORATION_SIZE = 36;
+
+function TaskThumbnail({ photoId }: { photoId: string }): ReactElement | undefined {
+  const { Image } = usePlatform().views;
+  const { api } = useRuntime();
+  const photo = usePhotosByIds([photoId]).data?.[0];
+
+  return (
+    photo && (
+      <Square size={DECORATION_SIZE} fill="surfaceMuted" radius="badge" style={{ overflow: 'hidden' }}>
+        <Icon icon={ImageIcon} size={20} color="textSecondary" />
+        {photo.thumbnailUrl !== null && <Image source={api.getImageSource(photo.thumbnailUrl)} contentFit="cover" />}
+      </Square>
+    )
+  );
+}
+
+function StartButton({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const changeStatus = useStatusChange(task);
+  const buttonProps = { label: t('tasks.start'), onPress: () => changeStatus('in_progress') };
+  return (
+    <Column style={{ paddingRight: SPACING.gutter }}>
+      {isLargeText ? (
+        <IconButton {...buttonProps} icon={Play} fill="surfaceMuted" />
+      ) : (
+        <Button {...buttonProps} variant="neutral" size="small" />
+      )}
+    </Column>
+  );
+}
+
+export function ProjectTaskRow({
+  task,
+  isProjectActive,
+}: {
+  task: Local<Task>;
+  isProjectActive: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useCurrentMember();
+  const today = useToday();
+  const formatRelativeDay = useRelativeDayFormat();
+  const isLargeText = useIsLargeText();
+  const shownMember = useMember(task.doneBy ?? task.assigneeUid);
+  const hasStartButton = isProjectActive && task.status === 'open' && task.assigneeUid === member.uid;
+
+  function formatSubtitle(): string {
+    const name = shownMember?.displayName ?? t('tasks.unassigned');
+    if (task.doneAt !== null) return t('tasks.doneByAt', { name, time: formatTime(task.doneAt) });
+    // The section header names the earlier days.
+    if (task.dueDate === null || task.dueDate <= addDays(today, 1)) return name;
+    return t('tasks.assigneeAndDueDate', { name, day: formatRelativeDay(task.dueDate) });
+  }
+
+  const decoration = (
+    <>
+      {task.photoId !== null && <TaskThumbnail photoId={task.photoId} />}
+      {!hasStartButton && <AssigneeAvatar assignee={shownMember} size={DECORATION_SIZE} />}
+    </>
+  );
+
+  return (
+    <TaskRow
+      task={task}
+      subtitle={formatSubtitle()}
+      isReadOnly={!isProjectActive || !canChangeTaskStatus(member, task)}
+      trailing={!isLargeText && decoration}
+      action={hasStartButton && <StartButton task={task} />}
+    />
+  );
+}
