@@ -4,10 +4,13 @@ import { ApiError, ENDPOINTS, MAX_BATCH_BYTES, MINUTE_MS } from '@logbook/domain
 import { fastify, type FastifyInstance } from 'fastify';
 import { pingDatabase } from './database/connection';
 import { KeyedQueue } from './database/keyed-queue';
+import { accountRoutes } from './features/auth/account-routes';
 import { authRoutes } from './features/auth/auth-routes';
+import { registerDeletionPage } from './features/auth/deletion/register-deletion-page';
 import { scheduleExpiryCleanup } from './features/auth/schedule-expiry-cleanup';
 import { companyRoutes } from './features/company/company-routes';
 import { logRoutes } from './features/log/log-routes';
+import { membershipRoutes } from './features/members/membership-routes';
 import { photoRoutes } from './features/photos/photo-routes';
 import { schedulePhotoCleanup } from './features/photos/schedule-photo-cleanup';
 import { addressRoutes } from './features/projects/address-routes';
@@ -97,11 +100,14 @@ export async function createServer(
       ...logRoutes,
       ...reportRoutes,
       ...companyRoutes,
+      ...membershipRoutes,
+      ...accountRoutes,
       ...syncRoutes,
     },
     maxBodyBytes: { runBatch: MAX_BATCH_BYTES },
   });
   registerCommandRoutes(app, services);
+  registerDeletionPage(app, services);
   scheduleExpiryCleanup(app, services);
   schedulePhotoCleanup(app, services);
   return app;

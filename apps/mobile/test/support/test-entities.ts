@@ -37,7 +37,16 @@ export const WEATHER: Weather = { tempC: 4, precipMm: 0, windKmh: 12, code: 2, s
 const SITE_FIX = { ...DEMO_SITE, accuracyM: 8 };
 
 export function buildCompany(overrides: Partial<Company> = {}): Company {
-  return { id: COMPANY_ID, name: 'Stavby Kováč', logoUrl: null, createdAt: NOW, ...DEFAULT_WORK_RULES, ...overrides };
+  return {
+    id: COMPANY_ID,
+    name: 'Stavby Kováč',
+    ico: null,
+    address: null,
+    logoUrl: null,
+    createdAt: NOW,
+    ...DEFAULT_WORK_RULES,
+    ...overrides,
+  };
 }
 
 export function buildMember(overrides: Partial<Member> = {}): Member {

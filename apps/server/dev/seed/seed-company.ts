@@ -21,6 +21,8 @@ export async function seedCompany(seed: SeedContext): Promise<void> {
   await insertCompany(seed.services.database, {
     id: DEMO_COMPANY_ID,
     name: 'Stavby Kováč s.r.o.',
+    ico: '12345678',
+    address: 'Priemyselná 5, 917 01 Trnava',
     logoUrl: null,
     inviteCode: generateInviteCode(),
     createdAt: getInstantAtLocalTime(addDays(seed.today, -COMPANY_AGE_DAY_COUNT), 9 * 60),

@@ -42,7 +42,7 @@ async function insertWriteEffects(
 
 /**
  * Runs `write` under the company lock, which makes sequence order equal commit order, so that a cursor never
- * skips a change. Call it directly only to create the caller's member; all else goes through `runCompanyWrite`.
+ * skips a change. Call it directly only without an active member; all else goes through `runCompanyWrite`.
  */
 export async function runCompanyTransaction(
   services: Services,

@@ -29,9 +29,12 @@ interface AttemptColumns {
   expiresAt: Instant;
 }
 
-interface MemberTable extends Omit<Member, 'hourlyRate' | 'active' | 'hasAccount'> {
+interface MemberTable extends Omit<Member, 'hourlyRate' | 'inviteCode' | 'active' | 'hasAccount'> {
   accountId: string | null;
   hourlyRate: number | null;
+  /** A redeemed code stays, so that its account can repeat the request. */
+  inviteCode: string | null;
+  lastSyncedAt: Instant | null;
   active: Generated<boolean>;
 }
 
@@ -74,7 +77,7 @@ export interface Tables {
   verificationCodes: AttemptColumns & { email: string; purpose: CodePurpose; codeHash: string };
   rateLimits: AttemptColumns & { keyHash: string };
   addresses: { address: string; town: string; district: string; lat: number; lng: number };
-  companies: Required<Company>;
+  companies: Required<Company> & { closedAt: Instant | null };
   members: MemberTable;
   changeCounters: CompanyColumn & { lastSequence: Generated<number> };
   changes: ChangeTable;

@@ -1,4 +1,4 @@
-import { type AccessLevel, ApiError } from '@logbook/domain';
+import { type AccessLevel, ApiError, MEMBER_UID_HEADER } from '@logbook/domain';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../database/tables';
 import type { Caller } from '../database/write-context';
@@ -18,10 +18,16 @@ export function getSession(request: FastifyRequest): StoredSession {
   return request.session;
 }
 
-/** Returns the active member of the session of `request`, or throws `no_membership`. */
+/** Returns the active member of the session of `request`, or throws `no_membership` or `stale_membership`. */
 export function getCaller(request: FastifyRequest): Caller {
   const { caller } = getSession(request);
   if (!caller) throw new ApiError('no_membership', 'the account is not an active member of a company');
+
+  // A token outlives a membership: the account can join another company on another phone.
+  const expectedUid = request.headers[MEMBER_UID_HEADER] ?? caller.uid;
+  if (expectedUid !== caller.uid) {
+    throw new ApiError('stale_membership', `"${MEMBER_UID_HEADER}" is not the account's active member ${caller.uid}`);
+  }
   return caller;
 }
 

@@ -20,6 +20,8 @@ describe('createCompany', () => {
       {
         id: input.id,
         name: 'Murárstvo Žiak',
+        ico: null,
+        address: null,
         logoUrl: null,
         inviteCode: expect.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/),
         standardDayMinutes: 480,
@@ -44,6 +46,7 @@ describe('createCompany', () => {
         role: 'owner',
         trade: null,
         hourlyRate: null,
+        inviteCode: null,
         active: true,
         hasAccount: true,
       },

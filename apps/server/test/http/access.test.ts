@@ -36,6 +36,8 @@ test('admits a deactivated member only to the account operations', async ({ serv
     'deleteSession',
     'createCompany',
     'joinCompany',
+    'changePassword',
+    'deleteAccount',
   ]);
 });
 

@@ -16,7 +16,7 @@ function attachMembership(account: TestAccount, membership: Membership): TestMem
   return { ...account, ...membership, session: { ...account.session, membership } };
 }
 
-/** Sets fields for which the API has no command. It writes no change, so phones are not notified. */
+/** Sets `fields` without the API's checks. It writes no change, so phones are not notified. */
 export async function updateMemberRow(
   server: TestServer,
   uid: string,

@@ -1,9 +1,11 @@
 import { absenceCommands } from '../attendance/absence-api';
 import { attendanceCommands } from '../attendance/attendance-api';
+import { accountCommands } from '../auth/account-api';
+import { companyCommands } from '../company/company-api';
 import { logCommands } from '../log/log-api';
 import { materialCommands } from '../materials/material-api';
-import { photoCommands } from '../photos/photo-api';
 import { memberCommands } from '../members/member-api';
+import { photoCommands } from '../photos/photo-api';
 import { projectCommands } from '../projects/project-api';
 import { taskCommands } from '../tasks/task-api';
 import { toolCommands } from '../tools/tool-api';
@@ -12,6 +14,8 @@ import type { InputOf } from './endpoint';
 /** Every write that a phone can queue in its outbox. Outboxes store these keys, so a released key is never renamed. */
 export const COMMANDS = {
   ...memberCommands,
+  ...accountCommands,
+  ...companyCommands,
   ...projectCommands,
   ...attendanceCommands,
   ...photoCommands,

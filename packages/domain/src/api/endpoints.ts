@@ -1,6 +1,8 @@
+import { accountEndpoints } from '../auth/account-api';
 import { authEndpoints } from '../auth/auth-api';
 import { companyEndpoints } from '../company/company-api';
 import { logEndpoints } from '../log/log-api';
+import { membershipEndpoints } from '../members/membership-api';
 import { photoEndpoints } from '../photos/photo-api';
 import { addressEndpoints } from '../projects/address-api';
 import { reportEndpoints } from '../reports/report-api';
@@ -14,5 +16,7 @@ export const ENDPOINTS = {
   ...logEndpoints,
   ...reportEndpoints,
   ...companyEndpoints,
+  ...membershipEndpoints,
+  ...accountEndpoints,
   ...syncEndpoints,
 };

@@ -6,3 +6,6 @@ export const RECORDED_AT_HEADER = 'x-recorded-at';
 
 /** The phone's time when it sent the request, from which the server detects clock skew. */
 export const SENT_AT_HEADER = 'x-sent-at';
+
+/** The member whose database the phone has open. The server refuses a request of another as `stale_membership`. */
+export const MEMBER_UID_HEADER = 'x-member-uid';

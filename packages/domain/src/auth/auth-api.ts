@@ -34,9 +34,10 @@ export interface RegistrationInput extends PasswordResetInput {
 }
 
 export const emailSchema = Joi.string().trim().lowercase().max(254).email({ tlds: false });
-export const newPasswordSchema = Joi.string().normalize('NFC').min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+export const passwordSchema = Joi.string().normalize('NFC').max(MAX_PASSWORD_LENGTH);
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+export const languageSchema = Joi.string().valid(...LANGUAGES);
 
-const languageSchema = Joi.string().valid(...LANGUAGES);
 const verificationCodeSchema = Joi.string().replace(/[\s-]/g, '').length(VERIFICATION_CODE_LENGTH).alphanum();
 
 export const authEndpoints = {
@@ -86,7 +87,7 @@ export const authEndpoints = {
     access: 'anonymous',
     inputSchema: Joi.object<Credentials, true>({
       email: emailSchema,
-      password: Joi.string().normalize('NFC').max(MAX_PASSWORD_LENGTH),
+      password: passwordSchema,
     }),
   }),
 

@@ -13,6 +13,8 @@ export interface Member {
   trade: string | null;
   /** EUR per hour. The key is sent to owners only. */
   hourlyRate?: number | null;
+  /** Attaches an account to this member. Sent to owners only, and only while the member has no account. */
+  inviteCode?: string | null;
   active: boolean;
   hasAccount: boolean;
 }

@@ -1,4 +1,7 @@
 export const commands = {
+  updateProfile: 'Profile change',
+  updateCompany: 'Company settings',
+  updateMember: 'Member change',
   createProject: 'New project',
   updateProject: 'Project change',
   closeProject: 'Closing a project',

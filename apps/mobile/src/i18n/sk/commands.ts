@@ -1,4 +1,7 @@
 export const commands = {
+  updateProfile: 'Úprava profilu',
+  updateCompany: 'Nastavenia firmy',
+  updateMember: 'Úprava člena',
   createProject: 'Nová zákazka',
   updateProject: 'Úprava zákazky',
   closeProject: 'Uzavretie zákazky',

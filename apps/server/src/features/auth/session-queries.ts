@@ -67,3 +67,11 @@ export async function deleteSession(database: Database, tokenHash: string): Prom
 export async function deleteAccountSessions(database: Database, accountId: string): Promise<void> {
   await database.deleteFrom('sessions').where('accountId', '=', accountId).execute();
 }
+
+export async function deleteOtherSessions(database: Database, { account, tokenHash }: StoredSession): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .where('accountId', '=', account.accountId)
+    .where('tokenHash', '!=', tokenHash)
+    .execute();
+}

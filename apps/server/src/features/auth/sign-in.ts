@@ -13,8 +13,13 @@ async function verifyCredentials(database: Database, { email, password }: Creden
   return account;
 }
 
-export async function signIn(services: Services, credentials: Credentials, ipAddress: string): Promise<Session> {
-  const account = await limitFailedAttempts(
+/** Every password check goes through this function, so that all of them share the rate limits of sign-in. */
+export function authenticateAccount(
+  services: Services,
+  credentials: Credentials,
+  ipAddress: string,
+): Promise<StoredAccount> {
+  return limitFailedAttempts(
     services,
     [
       ['signInPerEmailAndIp', `${credentials.email} ${ipAddress}`],
@@ -23,5 +28,9 @@ export async function signIn(services: Services, credentials: Credentials, ipAdd
     ],
     () => verifyCredentials(services.database, credentials),
   );
+}
+
+export async function signIn(services: Services, credentials: Credentials, ipAddress: string): Promise<Session> {
+  const account = await authenticateAccount(services, credentials, ipAddress);
   return startSession(services.database, account, services.clock.getNow());
 }

@@ -2,8 +2,12 @@ import { ApiError, type companyEndpoints } from '@logbook/domain';
 import { runCompanyWrite } from '../../database/run-company-write';
 import { getCaller, getSession } from '../../http/authentication';
 import type { RouteHandlers } from '../../http/register-route';
+import { runOwnerRequest } from '../../http/run-owner-request';
 import { parseWriteHeaders } from '../../http/write-headers';
+import { authenticateAccount } from '../auth/sign-in';
+import { changeCompany, closeCompany } from './company-commands';
 import { createCompany } from './create-company';
+import { generateInviteCode } from './generate-invite-code';
 import { joinCompany } from './join-company';
 import { getLogoUrl, setCompanyLogo, storeLogo } from './logo';
 
@@ -11,6 +15,17 @@ export const companyRoutes: RouteHandlers<typeof companyEndpoints> = {
   createCompany: (services, input, request) => createCompany(services, getSession(request).account, input),
 
   joinCompany: (services, input, request) => joinCompany(services, getSession(request).account, input, request.ip),
+
+  async renewInviteCode(services, _input, request) {
+    const inviteCode = generateInviteCode();
+    await runOwnerRequest(services, request, (context) => changeCompany(context, { inviteCode }));
+    return { inviteCode };
+  },
+
+  async closeCompany(services, { password }, request) {
+    await authenticateAccount(services, { email: getSession(request).account.email, password }, request.ip);
+    return runOwnerRequest(services, request, closeCompany);
+  },
 
   async uploadLogo(services, key, request) {
     const url = getLogoUrl(key);

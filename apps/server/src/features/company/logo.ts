@@ -4,8 +4,7 @@ import sharp from 'sharp';
 import type { FileStorage } from '../../adapters/file-storage';
 import type { WriteContext } from '../../database/write-context';
 import { receiveImage } from '../../http/receive-image';
-import { updateLogoUrl } from './company-queries';
-import { createCompanyChange } from './company-records';
+import { changeCompany } from './company-commands';
 
 const MAX_LOGO_SIZE_PX = 512;
 
@@ -25,7 +24,6 @@ export function storeLogo(fileStorage: FileStorage, logoUrl: string, body: Reada
   });
 }
 
-export async function setCompanyLogo(context: WriteContext, logoUrl: string): Promise<void> {
-  await updateLogoUrl(context.database, context.caller.companyId, logoUrl);
-  context.recordChange(createCompanyChange(context.caller.companyId));
+export function setCompanyLogo(context: WriteContext, logoUrl: string): Promise<void> {
+  return changeCompany(context, { logoUrl });
 }

@@ -9,6 +9,7 @@ export function listMembers(database: Database, companyId: string, uids?: string
     .selectFrom('members')
     .select(['uid', 'companyId', 'displayName', 'role', 'trade', 'hourlyRate', 'active'])
     .select(sql<boolean>`account_id is not null`.as('hasAccount'))
+    .select(sql<string | null>`case when account_id is null then invite_code end`.as('inviteCode'))
     .where('companyId', '=', companyId);
   return (uids ? query.where('uid', '=', matchAny(uids)) : query).execute();
 }

@@ -7,7 +7,8 @@ export const memberRecordSource: RecordSource<'member'> = {
   minimumRole: 'worker',
   listByIds: listMembers,
   getId: (member) => member.uid,
-  filterFields: (member, caller) => (hasRole(caller, 'owner') ? member : { ...member, hourlyRate: undefined }),
+  filterFields: (member, caller) =>
+    hasRole(caller, 'owner') ? member : { ...member, hourlyRate: undefined, inviteCode: undefined },
 };
 
 export function createMemberChange({ companyId, uid }: Membership): Change {

@@ -3,13 +3,16 @@ import { readSnapshot } from '../../database/connection';
 import { getCaller } from '../../http/authentication';
 import type { RouteHandlers } from '../../http/register-route';
 import { parseWriteHeaders } from '../../http/write-headers';
+import { updateLastSyncedAt } from '../members/membership-queries';
 import { getSyncPage, listScopeStates } from './change-feed';
 import { runBatch } from './run-batch';
 
 export const syncRoutes: RouteHandlers<typeof syncEndpoints> = {
-  listScopes: async ({ database }, _input, request) => ({
-    scopes: await listScopeStates(database, getCaller(request)),
-  }),
+  async listScopes({ database }, _input, request) {
+    const caller = getCaller(request);
+    await updateLastSyncedAt(database, caller.uid, request.receivedAt);
+    return { scopes: await listScopeStates(database, caller) };
+  },
 
   getSyncPage: ({ database }, query, request) =>
     readSnapshot(database, (snapshot) => getSyncPage(snapshot, getCaller(request), query)),
