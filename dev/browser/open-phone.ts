@@ -2,7 +2,7 @@ import type { Browser, Page, ViewportSize } from 'playwright-core';
 import type { FakeSettings } from '../../apps/mobile/dev/fakes/fake-settings';
 import { formatPhonePath } from '../../apps/mobile/dev/preview/phone-protocol';
 
-const DEFAULT_VIEWPORT: ViewportSize = { width: 390, height: 844 };
+export const DEFAULT_VIEWPORT: ViewportSize = { width: 390, height: 844 };
 
 export interface PhoneOptions {
   previewUrl: string;

@@ -31,7 +31,11 @@ async function waitUntilSynced(phone: Phone): Promise<void> {
   await phone.getByText(/Sťahujeme staršie záznamy|Downloading earlier records/).waitFor({ state: 'hidden' });
 }
 
-export async function startDemo(browser: Browser, bundleDirectory: string): Promise<Demo> {
+export async function startDemo(
+  browser: Browser,
+  bundleDirectory: string,
+  defaultSettings?: PhoneOptions['settings'],
+): Promise<Demo> {
   let clockOffsetMs = Date.parse(START_TIME) - Date.now();
   const clock: Clock = { getNow: () => new Date(Date.now() + clockOffsetMs).toISOString() };
   const databaseUrl = createTemporaryDatabaseUrl();
@@ -49,7 +53,7 @@ export async function startDemo(browser: Browser, bundleDirectory: string): Prom
         ...options,
         previewUrl: preview.url,
         account,
-        settings: { clockOffsetMs, ...options?.settings },
+        settings: { clockOffsetMs, ...defaultSettings, ...options?.settings },
       });
       phones.push(phone);
       if (role) await waitUntilSynced(phone);

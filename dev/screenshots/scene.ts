@@ -1,7 +1,7 @@
 import type { Phone } from '../browser/open-phone';
 import type { Demo } from '../browser/start-demo';
 
-/** Saves `<screen>--<state>--<theme>.png` for both themes. */
+/** Saves `<screen>--<state>--<theme>.png` for both themes, and for a 360 × 640 display. */
 export type CaptureScreen = (phone: Phone, name: `${string}--${string}`) => Promise<void>;
 
 /** Drives phones of a freshly seeded demo through related states. */

@@ -2,8 +2,6 @@ import { pickTime } from '../../browser/attendance-steps';
 import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
-const SMALL_VIEWPORT = { width: 360, height: 640 };
-
 export const attendanceScenes: Record<string, Scene> = {
   async 'attendance-grid'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
@@ -81,9 +79,6 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Predchádzajúci mesiac');
     await getControl(phone, '16. decembra', 'radio').click();
     await captureScreen(phone, 'attendance--month');
-    await phone.setViewportSize(SMALL_VIEWPORT);
-    await phone.getByText('Opravené: Vybitý telefón').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'attendance--month-small');
   },
 
   async 'attendance-export'(demo, captureScreen) {
@@ -92,9 +87,5 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Export');
     await waitForText(phone, /Výkaz dochádzky/);
     await captureScreen(phone, 'export--attendance');
-    await pressButton(phone, 'Zavrieť');
-    await phone.setViewportSize(SMALL_VIEWPORT);
-    await pressButton(phone, 'Predchádzajúci deň');
-    await captureScreen(phone, 'attendance--grid-small');
   },
 };

@@ -41,8 +41,7 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Ponechať');
     await swipeToNextPhoto(phone);
     await waitForText(phone, 'Fotka 5 z');
-    await phone.setViewportSize({ width: 360, height: 640 });
-    await captureScreen(phone, 'photo-viewer--small');
+    await captureScreen(phone, 'photo-viewer--filled');
   },
 
   async 'photos-annotator'(demo, captureScreen) {
@@ -72,13 +71,11 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zavrieť');
     await captureScreen(phone, 'photo-annotator--discard');
     await pressButton(phone, 'Zahodiť');
-    await phone.setViewportSize({ width: 360, height: 640 });
     await openProject(phone);
-    await captureScreen(phone, 'photos--log-day-small');
     await openTab(phone, 'Fotky');
     await pressButton(phone, 'Z galérie');
     await waitForText(phone, 'Uložiť 3 fotky');
-    await captureScreen(phone, 'photo-annotator--several-small');
+    await captureScreen(phone, 'photo-annotator--several');
   },
 
   async 'photos-uploads'(demo, captureScreen) {

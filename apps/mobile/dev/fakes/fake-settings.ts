@@ -17,6 +17,8 @@ export interface FakeSettings {
   sentence: string;
   colorScheme: ColorScheme;
   language: Language;
+  /** Only the preview applies it, when the app starts. */
+  fontScale: number;
   clockOffsetMs: number;
 }
 
@@ -32,6 +34,7 @@ export const DEFAULT_FAKE_SETTINGS: FakeSettings = {
   sentence: 'ráno sme liali betón, 3 kubíky, bager tu bol do obeda',
   colorScheme: 'light',
   language: 'sk',
+  fontScale: 1,
   clockOffsetMs: 0,
 };
 

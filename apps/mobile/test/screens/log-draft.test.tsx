@@ -180,6 +180,16 @@ describe('a material row', () => {
     expect(screen.getByRole('button', { name: 'Unit, m³' })).toBeOnTheScreen();
   });
 
+  test('ask before a closing sheet discards a typed name', async () => {
+    await openDraft({ form });
+    await pressButton('Add');
+    await fillField('Material name', 'Cement');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('can be removed', async () => {
     await openDraft({ form });
 

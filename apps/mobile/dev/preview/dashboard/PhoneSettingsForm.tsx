@@ -26,6 +26,11 @@ const LANGUAGE_OPTIONS = [
   ['sk', 'Slovenčina'],
   ['en', 'English'],
 ] as const;
+const FONT_SCALE_OPTIONS = [
+  [1, '100 %'],
+  [1.3, '130 %'],
+  [2, '200 %'],
+] as const;
 const CLOCK_OPTIONS = [
   [0, 'Real time'],
   [HOUR_MS, '+1 h'],
@@ -60,6 +65,7 @@ export function PhoneSettingsForm({ settings }: { settings: FakeSettingsStore })
       <h3>System</h3>
       <SelectField label="Theme" options={THEME_OPTIONS} {...bindSetting('colorScheme')} />
       <SelectField label="Language" options={LANGUAGE_OPTIONS} {...bindSetting('language')} />
+      <SelectField label="Font size" options={FONT_SCALE_OPTIONS} {...bindSetting('fontScale')} />
       <SelectField label="Clock" options={CLOCK_OPTIONS} {...bindSetting('clockOffsetMs')} />
     </>
   );

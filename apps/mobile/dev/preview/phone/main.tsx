@@ -2,10 +2,12 @@ import '../fonts.css';
 import './phone.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../src/app/App';
+import { subscribeToSetting } from '../../fakes/fake-settings';
 import { createPersistentSettings } from '../create-persistent-settings';
 import { parsePhoneParameters } from '../phone-protocol';
 import { createPreviewPlatform } from './create-preview-platform';
 import { provisionPhone } from './provision-phone';
+import { simulateFontScale } from './simulate-font-scale';
 import { SystemBars } from './SystemBars';
 
 const rootElement = document.getElementById('root');
@@ -17,6 +19,8 @@ async function startPhone(): Promise<void> {
   const settings = createPersistentSettings(parameters.phone);
   const platform = await createPreviewPlatform(parameters.phone, settings);
   await provisionPhone(parameters, platform);
+  simulateFontScale(settings.getState().fontScale);
+  subscribeToSetting(settings, 'fontScale', () => window.location.reload());
 
   window.fakeServices = platform;
   root.render(

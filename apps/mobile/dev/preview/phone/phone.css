@@ -74,3 +74,8 @@ body > [style*='safe-area-inset'] {
   height: 5px;
   border-radius: 3px;
 }
+
+[style*='--scaled-size'] {
+  font-size: var(--scaled-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}

@@ -49,6 +49,7 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
       title={t('materials.title')}
       isList
       actions={<Button label={t('common.done')} onPress={submitForm} />}
+      hasUnsavedInput={typedName !== initialName}
       onClose={onClose}
     >
       <Column paddingX="gutter" paddingY="sm">

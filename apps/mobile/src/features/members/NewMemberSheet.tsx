@@ -46,6 +46,7 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
       title={t('members.newTitle')}
       subtitle={t('members.newHint')}
       actions={<Button label={t('members.add')} isBusy={saveMember.isPending} onPress={submitForm} />}
+      hasUnsavedInput={typedName !== ''}
       onClose={onClose}
     >
       <FormTextField

@@ -1,14 +1,20 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-interface Toast {
+export interface Toast {
   tone: 'success' | 'danger';
   text: string;
   action?: { label: string; onPress: () => void };
 }
 
-export function createToastStore(): StoreApi<{ toast: Toast | null }> {
-  return createStore<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The visible `ToastAnchor` components. The last one is on top, and shows the toast. */
+  anchorIds: string[];
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore<ToastState>(() => ({ toast: null, anchorIds: [] }));
 }
 
 export const ToastContext = createContext(createToastStore());

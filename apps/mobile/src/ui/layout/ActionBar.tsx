@@ -1,6 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastAnchor } from '../feedback/ToastAnchor';
 import { SPACING } from '../theme/metrics';
 import { Column } from './Box';
 import { Separator } from './Separator';
@@ -23,6 +24,7 @@ export function ActionBar({ children, fill = 'background' }: ActionBarProps): Re
 
   return (
     <Column fill={fill}>
+      <ToastAnchor />
       {fill === 'surface' && <Separator />}
       <Column
         gap="sm"

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { ToastAnchor } from '../feedback/ToastAnchor';
 import { SPACING } from '../theme/metrics';
 import { Column } from './Box';
 
@@ -12,6 +13,7 @@ export function Panel({ children }: { children: ReactNode }): ReactElement {
       gap="sm"
       style={{ marginHorizontal: SPACING.sm, marginBottom: SPACING.sm }}
     >
+      <ToastAnchor />
       {children}
     </Column>
   );

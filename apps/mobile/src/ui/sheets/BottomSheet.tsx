@@ -1,18 +1,16 @@
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastHost } from '../feedback/ToastHost';
-import { IconButton } from '../input/IconButton';
+import { ToastAnchor } from '../feedback/ToastAnchor';
 import { WindowFocusContext } from '../input/window-focus-context';
 import { useBottomPadding } from '../layout/ActionBar';
-import { Column, Row } from '../layout/Box';
-import { Text } from '../Text';
+import { Column } from '../layout/Box';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
+import { DiscardPrompt } from './DiscardPrompt';
+import { SheetHeader } from './SheetHeader';
 import { useSheetMotion } from './use-sheet-motion';
 
 interface BottomSheetProps {
@@ -25,15 +23,21 @@ interface BottomSheetProps {
   actions?: ReactNode;
   /** Lets `ListRow` children reach the sheet's edges. */
   isList?: boolean;
+  /** Makes the sheet ask before a swipe, the scrim or a back action closes it. */
+  hasUnsavedInput?: boolean;
 }
 
 /** A modal sheet that is open for as long as it is mounted. Android's back button closes it. */
-export function BottomSheet({ title, subtitle, onClose, children, actions, isList }: BottomSheetProps): ReactElement {
-  const { t } = useTranslation();
+export function BottomSheet(props: BottomSheetProps): ReactElement {
+  const { title, subtitle, onClose, children, actions, isList, hasUnsavedInput } = props;
   const colors = useColors();
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
-  const { scrimStyle, sheetStyle, dragGesture, dismissSheet } = useSheetMotion(onClose);
+  const [isPromptShown, setIsPromptShown] = useState(false);
+  const { scrimStyle, sheetStyle, dragGesture, dismissSheet } = useSheetMotion(
+    onClose,
+    hasUnsavedInput ? () => setIsPromptShown(true) : undefined,
+  );
   const [isShown, setIsShown] = useState(false);
 
   return (
@@ -60,21 +64,7 @@ export function BottomSheet({ title, subtitle, onClose, children, actions, isLis
             <GestureDetector gesture={dragGesture}>
               <Column gap="md" paddingX="gutter" paddingY="sm">
                 <Column fill="separator" radius="round" style={styles.grabber} />
-                {title !== undefined && (
-                  <Row gap="sm">
-                    <Column isFlexible>
-                      <Text variant="title" role="heading">
-                        {title}
-                      </Text>
-                      {subtitle !== undefined && (
-                        <Text variant="detail" color="textSecondary">
-                          {subtitle}
-                        </Text>
-                      )}
-                    </Column>
-                    <IconButton icon={X} fill="surfaceMuted" label={t('common.close')} onPress={dismissSheet} />
-                  </Row>
-                )}
+                {title !== undefined && <SheetHeader title={title} subtitle={subtitle} onClose={dismissSheet} />}
               </Column>
             </GestureDetector>
             <ScrollView
@@ -84,10 +74,12 @@ export function BottomSheet({ title, subtitle, onClose, children, actions, isLis
             >
               <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
             </ScrollView>
-            {actions !== undefined && <Column style={styles.content}>{actions}</Column>}
+            <Column style={actions !== undefined && styles.content}>
+              <ToastAnchor />
+              {isPromptShown ? <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} /> : actions}
+            </Column>
           </Animated.View>
         </KeyboardAvoidingView>
-        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

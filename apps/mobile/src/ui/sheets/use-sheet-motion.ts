@@ -22,12 +22,23 @@ function animateProgress(progress: Animated.Value, toValue: 0 | 1, onEnd?: () =>
   );
 }
 
-/** Slides a sheet in on mount, and out before `onClose`. With reduced motion it fades. */
-export function useSheetMotion(onClose: () => void): SheetMotion {
+/**
+ * Slides a sheet in on mount, and out before `onClose`; with reduced motion it fades. With `onBlockedDismiss`, a
+ * dismissal leaves the sheet open and calls that instead.
+ */
+export function useSheetMotion(onClose: () => void, onBlockedDismiss?: () => void): SheetMotion {
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
-  const dismissSheet = (): void => animateProgress(progress, 0, () => onClose());
+
+  function dismissSheet(): void {
+    if (onBlockedDismiss) {
+      animateProgress(progress, 1);
+      onBlockedDismiss();
+    } else {
+      animateProgress(progress, 0, () => onClose());
+    }
+  }
 
   useEffect(() => animateProgress(progress, 1), [progress]);
 

@@ -61,6 +61,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
       title={page.title}
       subtitle={`${getMemberName(shift.uid)} · ${formatDay(shift.day, 'weekdayDayMonth', language)}`}
       actions={page.actions}
+      hasUnsavedInput={page.hasUnsavedInput}
       onClose={onClose}
     >
       {page.content}

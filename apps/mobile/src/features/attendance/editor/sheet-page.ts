@@ -5,4 +5,5 @@ export interface SheetPage {
   title: string;
   content: ReactNode;
   actions?: ReactNode;
+  hasUnsavedInput?: boolean;
 }

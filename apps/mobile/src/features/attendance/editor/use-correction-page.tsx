@@ -60,6 +60,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
 
   return {
     title: t('corrections.correct.title'),
+    hasUnsavedInput: hasChanges || reason !== '',
     content: (
       <>
         <ShiftStatusList shift={shift} />

@@ -24,6 +24,7 @@ export function useDiscardPage(shift: Shift, onSaved: (successText: string) => v
 
   return {
     title: t('corrections.discard.title'),
+    hasUnsavedInput: reason !== '',
     content: (
       <>
         <Text color="textSecondary">{t('corrections.discard.text')}</Text>

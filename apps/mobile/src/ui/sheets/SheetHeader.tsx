@@ -1,0 +1,33 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../input/IconButton';
+import { Column, Row } from '../layout/Box';
+import { Text } from '../Text';
+
+export function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+}: {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Column isFlexible>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="detail" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <IconButton icon={X} fill="surfaceMuted" label={t('common.close')} onPress={onClose} />
+    </Row>
+  );
+}
