@@ -19,7 +19,7 @@ export const logScenes: Record<string, Scene> = {
     await waitForText(phone, 'Peter Hudák');
     await captureScreen(phone, 'log-day--filled');
     await holdRecordButton(phone);
-    await waitForText(phone, 'paliet');
+    await waitForText(phone, 'paliet tehál |');
     await captureScreen(phone, 'recording--held');
     await phone.mouse.move(195, 600, { steps: 5 });
     await phone.mouse.up();

@@ -15,7 +15,12 @@ interface TextProps extends NativeTextProps {
   isFlexible?: boolean;
 }
 
-const DISPLAY_FONT_SIZE = 32;
+const MAX_SCALED_FONT_SIZE = 42;
+
+/** Small text may double. Larger text stops at 42 points, so that it never outgrows a title, but gains at least 30 %. */
+function getMaxFontScale(fontSize: number): number {
+  return Math.max(1.3, Math.min(2, MAX_SCALED_FONT_SIZE / fontSize));
+}
 
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'text', weight, align, isTabular, isFlexible, style, ...nativeProps } = props;
@@ -24,7 +29,7 @@ export function Text(props: TextProps): ReactElement {
 
   return (
     <NativeText
-      maxFontSizeMultiplier={typography.fontSize >= DISPLAY_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
       style={[
         typography,
         { color: colors[color], textAlign: align, flexShrink: 1 },

@@ -5,7 +5,7 @@ import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { RADIUS } from '../theme/metrics';
-import { useColors } from '../theme/theme-context';
+import { useColors, useIsLargeText } from '../theme/theme-context';
 import type { TextVariant } from '../theme/typography';
 import { Touchable } from './Touchable';
 
@@ -46,6 +46,7 @@ export function Button({
   isDisabled = false,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { minHeight, iconSize, textVariant } = SIZES[size];
   const fill = isDisabled ? 'surfaceMuted' : VARIANTS[variant].fill;
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
@@ -64,7 +65,7 @@ export function Button({
         {isBusy ? (
           <ActivityIndicator color={colors[color]} />
         ) : (
-          icon && <Icon icon={icon} size={iconSize} color={color} />
+          icon && !isLargeText && <Icon icon={icon} size={iconSize} color={color} />
         )}
         <Text variant={textVariant} weight={isEmphasized ? 'bold' : 'semiBold'} color={color} align="center">
           {label}
