@@ -1,5 +1,6 @@
 import type { Scene } from '../scene';
 import { attendanceScenes } from './attendance-scenes';
+import { chatScenes } from './chat-scenes';
 import { homeScenes } from './home-scenes';
 import { logScenes } from './log-scenes';
 import { materialScenes } from './material-scenes';
@@ -17,6 +18,7 @@ export const SCENES: Record<string, Scene> = {
   ...projectScenes,
   ...photoScenes,
   ...taskScenes,
+  ...chatScenes,
   ...materialScenes,
   ...toolScenes,
   ...logScenes,

@@ -23,6 +23,8 @@ export * from './attendance/shift';
 export * from './auth/account-api';
 export * from './auth/auth-api';
 export * from './auth/session';
+export * from './chat/chat-api';
+export * from './chat/message';
 export * from './collections/group-by';
 export * from './collections/sum-by';
 export * from './company/company-api';

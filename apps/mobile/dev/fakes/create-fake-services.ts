@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../src/platform/app-platform';
 import type { SqliteDriver } from '../../src/platform/storage';
 import { FakeAudioPlayer } from './fake-audio-player';
 import { FakeAudioRecorder } from './fake-audio-recorder';
+import { FakeClipboard } from './fake-clipboard';
 import { FakeErrorReporter } from './fake-error-reporter';
 import { FakeFileStore, type FileBytes } from './fake-file-store';
 import { FakeImageCache } from './fake-image-cache';
@@ -37,6 +38,7 @@ export interface FakeServices extends DeviceServices {
   audioPlayer: FakeAudioPlayer;
   imagePicker: FakeImagePicker;
   shareSheet: FakeShareSheet;
+  clipboard: FakeClipboard;
   notifications: FakeNotifications;
   haptics: FakeHaptics;
   lifecycle: FakeAppLifecycle;
@@ -66,6 +68,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     imageCache: new FakeImageCache(files),
     imagePicker: new FakeImagePicker(files, environment.readDemoImage),
     shareSheet: new FakeShareSheet(files, environment.onShare),
+    clipboard: new FakeClipboard(),
     notifications: new FakeNotifications(),
     haptics: new FakeHaptics(),
     lifecycle: new FakeAppLifecycle(settings),

@@ -1,5 +1,6 @@
 import type { Membership } from '@logbook/domain';
 import type { Authentication } from '../api/api-client';
+import { startChatTracking } from '../features/chat/start-chat-tracking';
 import { type DictationService, startDictationService } from '../features/log/dictation/dictation-service';
 import { recoverCapturedPhotos } from '../features/photos/drafts/capture-photos';
 import { startPhotoCache } from '../features/photos/start-photo-cache';
@@ -23,6 +24,7 @@ export async function startMemberServices(
   const runtime = await openMemberRuntime(services, membership, authentication);
   const dictation = await startDictationService(runtime);
   const photoCache = startPhotoCache(runtime);
+  const stopChatTracking = startChatTracking(runtime);
   await recoverCapturedPhotos(runtime).catch((error: unknown) => services.errorReporter.reportError('storage', error));
   const stopSyncTriggers = startSyncTriggers(services, authentication.token, runtime.sync);
 
@@ -32,6 +34,7 @@ export async function startMemberServices(
     async stop() {
       services.errorReporter.setUid(null);
       stopSyncTriggers();
+      stopChatTracking();
       await dictation.stop();
       await photoCache.stop();
       await runtime.close();

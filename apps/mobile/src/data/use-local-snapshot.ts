@@ -4,7 +4,7 @@ import type { Database } from '../database/tables';
 import { useLocalQuery } from './use-local-query';
 
 /** Reads the phone's database once per mount, for the initial values of an editor. */
-export function useLocalSnapshot<Result extends object | null>(
+export function useLocalSnapshot<Result extends object | string | null>(
   read: (database: Database) => Promise<Result>,
 ): UseQueryResult<Result> {
   return useLocalQuery({ key: ['snapshot', useId()], topics: [], read });

@@ -7,7 +7,7 @@ import { createSqliteDialect } from './sqlite-dialect';
 import type { Database, Tables } from './tables';
 
 /** What a write changed, and what a query depends on. */
-export type ChangeTopic = RecordType | 'outbox' | 'upload' | 'photoDraft' | 'logDraft' | 'localValue';
+export type ChangeTopic = RecordType | 'outbox' | 'upload' | 'photoDraft' | 'logDraft' | 'chat' | 'localValue';
 
 export interface LocalWrite {
   transaction: Database;

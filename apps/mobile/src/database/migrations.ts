@@ -59,6 +59,12 @@ const MIGRATIONS: string[][] = [
     )`,
     `CREATE TABLE photo_drafts (position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, data TEXT NOT NULL)`,
     `CREATE TABLE log_drafts (id TEXT PRIMARY KEY, data TEXT NOT NULL)`,
+    `CREATE TABLE chats (
+      scope_id TEXT PRIMARY KEY,
+      unread_since TEXT NOT NULL,
+      read_sort_key TEXT NOT NULL DEFAULT '',
+      draft_text TEXT NOT NULL DEFAULT ''
+    )`,
     `CREATE TABLE local_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)`,
   ],
 ];

@@ -21,12 +21,17 @@ export function getUnfinishedTaskSortKey({ dueDate, createdAt, id }: Task): stri
   return `unfinished ${dueDate ?? 'undated'} ${createdAt} ${id}`;
 }
 
+export function getMessageSortKey(sequence: number): string {
+  return String(sequence).padStart(10, '0');
+}
+
 /** A key that starts with the entity's day also supports the `days` filter of `listRecords`. */
 const SORT_KEY_FUNCTIONS: SortKeyFunctions = {
   shift: (shift) => `${shift.day} ${shift.inAt}`,
   absence: (absence) => absence.to,
   photo: ({ kind, day, takenAt, id }) => `${kind === 'site' ? day : ATTACHMENT_KEY_PREFIX} ${takenAt} ${id}`,
   task: (task) => (task.doneAt === null ? getUnfinishedTaskSortKey(task) : getDoneTaskSortKey(task.doneAt)),
+  message: (message) => getMessageSortKey(message.sequence),
   // `STOCK_MIGRATION` reads the stock key from here.
   materialMove: (move) => `${move.day} ${move.at}|${getStockKey(move)}`,
   tool: (tool) => getCollationKey(tool.name),

@@ -68,6 +68,16 @@ export interface UploadsTable {
   failureCount: Generated<number>;
 }
 
+/** The state of one project's chat that stays on this phone. */
+interface ChatsTable {
+  scopeId: string;
+  /** Earlier messages never count as unread. */
+  unreadSince: Instant;
+  /** The sort key of the newest message that the member has seen. */
+  readSortKey: Generated<string>;
+  draftText: Generated<string>;
+}
+
 interface KeyValueTable {
   key: string;
   value: JsonText;
@@ -82,6 +92,7 @@ export interface Tables {
   uploads: UploadsTable;
   photoDrafts: { position: Generated<number>; id: string; data: JsonText };
   logDrafts: { id: string; data: JsonText };
+  chats: ChatsTable;
   localValues: KeyValueTable;
 }
 

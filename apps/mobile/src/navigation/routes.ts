@@ -29,6 +29,7 @@ export type ProjectTabParams = ParamList<{
   Tasks: undefined;
   Photos: undefined;
   Materials: undefined;
+  Chat: undefined;
 }>;
 
 type RootStackParams = ParamList<{

@@ -11,7 +11,7 @@ import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { SpeechRecognizer } from './speech-recognizer';
 import type { Keystore, SqliteDriver } from './storage';
-import type { Appearance, AppLifecycle, Haptics, ShareSheet } from './system-services';
+import type { Appearance, AppLifecycle, Clipboard, Haptics, ShareSheet } from './system-services';
 
 /** Every outside service of the app that is not a view. */
 export interface DeviceServices {
@@ -32,6 +32,7 @@ export interface DeviceServices {
   imageCache: ImageCache;
   imagePicker: ImagePicker;
   shareSheet: ShareSheet;
+  clipboard: Clipboard;
   notifications: Notifications;
   haptics: Haptics;
   lifecycle: AppLifecycle;

@@ -7,6 +7,10 @@ export interface ShareSheet {
   shareText(text: string): Promise<void>;
 }
 
+export interface Clipboard {
+  copyText(text: string): Promise<void>;
+}
+
 export type HapticKind = 'selection' | 'medium' | 'success' | 'warning' | 'error';
 
 export interface Haptics {

@@ -23,6 +23,7 @@ const KEY_FUNCTIONS: { [Type in RecordType]: (entity: EntityByType[Type]) => { i
   materialMove: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   photo: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   task: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
+  message: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   logEntry: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
 };
 

@@ -5,6 +5,7 @@ import type { Change } from '../../src/database/write-context';
 import { listMembers } from '../../src/features/members/member-queries';
 import type { ServerDependencies, Services } from '../../src/services';
 import { seedAttendance } from './seed-attendance';
+import { seedChat } from './seed-chat';
 import { seedCompany } from './seed-company';
 import type { SeedContext } from './seed-context';
 import { seedLog } from './seed-log';
@@ -28,6 +29,7 @@ const SEED_STEPS = [
   seedTools,
   seedPhotos,
   seedTasks,
+  seedChat,
 ];
 
 /** Creates the demo company in one transaction, unless it exists. */

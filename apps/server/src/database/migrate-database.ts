@@ -12,6 +12,7 @@ import { toolsMigration } from './migrations/020-tools';
 import { photosMigration } from './migrations/030-photos';
 import { addressesMigration } from './migrations/030-addresses';
 import { tasksMigration } from './migrations/040-tasks';
+import { chatMigration } from './migrations/041-chat';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -36,6 +37,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '030-photos': createMigration(photosMigration),
   '030-addresses': createMigration(addressesMigration),
   '040-tasks': createMigration(tasksMigration),
+  '041-chat': createMigration(chatMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

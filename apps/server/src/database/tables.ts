@@ -8,6 +8,7 @@ import type {
   LogMaterial,
   MaterialMove,
   Member,
+  Message,
   PhotoFields,
   Project,
   RecordType,
@@ -91,6 +92,7 @@ export interface Tables {
   photos: PhotoTable;
   photoFiles: CompanyColumn & { id: string; projectId: string; uid: string; contentType: string };
   tasks: Task & CompanyColumn;
+  messages: Omit<Message, 'photoUrl'> & CompanyColumn;
   materialMoves: MaterialMove & CompanyColumn;
   tools: Tool;
   toolMoves: ToolMove & CompanyColumn;

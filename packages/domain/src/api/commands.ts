@@ -2,6 +2,7 @@ import { absenceCommands } from '../attendance/absence-api';
 import { attendanceCommands } from '../attendance/attendance-api';
 import { accountCommands } from '../auth/account-api';
 import { companyCommands } from '../company/company-api';
+import { chatCommands } from '../chat/chat-api';
 import { logCommands } from '../log/log-api';
 import { materialCommands } from '../materials/material-api';
 import { memberCommands } from '../members/member-api';
@@ -21,6 +22,7 @@ export const COMMANDS = {
   ...photoCommands,
   ...absenceCommands,
   ...taskCommands,
+  ...chatCommands,
   ...logCommands,
   ...materialCommands,
   ...toolCommands,

@@ -1,5 +1,6 @@
 import type { Absence } from '../attendance/absence';
 import type { Shift } from '../attendance/shift';
+import type { Message } from '../chat/message';
 import type { Company } from '../company/company';
 import type { LogEntry } from '../log/log-entry';
 import type { MaterialMove } from '../materials/material-move';
@@ -22,6 +23,7 @@ export interface EntityByType {
   materialMove: MaterialMove;
   photo: Photo;
   task: Task;
+  message: Message;
   logEntry: LogEntry;
 }
 

@@ -5,6 +5,7 @@ import { App } from '../../../src/app/App';
 import { subscribeToSetting } from '../../fakes/fake-settings';
 import { createPersistentSettings } from '../create-persistent-settings';
 import { parsePhoneParameters } from '../phone-protocol';
+import { correctInvertedWheel } from './correct-inverted-wheel';
 import { createPreviewPlatform } from './create-preview-platform';
 import { provisionPhone } from './provision-phone';
 import { simulateFontScale } from './simulate-font-scale';
@@ -13,6 +14,7 @@ import { SystemBars } from './SystemBars';
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('phone.html has no #root element');
 const root = createRoot(rootElement);
+rootElement.addEventListener('wheel', correctInvertedWheel, { passive: false });
 
 async function startPhone(): Promise<void> {
   const parameters = parsePhoneParameters(window.location.search);

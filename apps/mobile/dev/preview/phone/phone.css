@@ -22,6 +22,11 @@ body,
   -webkit-tap-highlight-color: transparent;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* SafeAreaProvider measures the padding of a probe element that it styles with env(safe-area-inset-*). */
 body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;

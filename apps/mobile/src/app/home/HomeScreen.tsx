@@ -3,6 +3,7 @@ import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import { OnSiteSection } from '../../features/attendance/OnSiteSection';
 import { useWorkStatus } from '../../features/attendance/work-status';
+import { NewMessagesSection } from '../../features/chat/NewMessagesSection';
 import { useHasRole } from '../../features/members/current-member';
 import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
 import { TodayTasksSection } from '../../features/tasks/TodayTasksSection';
@@ -13,6 +14,7 @@ import { AttentionList } from './AttentionList';
 import { FirstSteps } from './FirstSteps';
 import { HomeHeader } from './HomeHeader';
 import { HomePanel } from './HomePanel';
+import { WorkerEmptyState } from './WorkerEmptyState';
 
 export function HomeScreen(): ReactElement {
   const isManager = useHasRole('manager');
@@ -32,6 +34,8 @@ export function HomeScreen(): ReactElement {
               <FirstSteps currentProjectId={workStatus.currentProject?.id} />
               {isManager && <OnSiteSection />}
               <TodayTasksSection />
+              <NewMessagesSection />
+              {!isManager && workStatus.currentProject && <WorkerEmptyState />}
             </ScrollContent>
             <HomePanel workStatus={workStatus} />
           </>

@@ -9,10 +9,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
 import type { Local } from '../../database/record-queries';
+import { useUnreadCount } from '../../features/chat/chat-queries';
 import { useHasRole } from '../../features/members/current-member';
 import { ProjectThumbnail } from '../../features/projects/ProjectThumbnail';
 import { useUnfinishedTaskCount } from '../../features/tasks/task-queries';
 import { useLanguage } from '../../i18n/use-language';
+import { CountBadge } from '../../ui/feedback/CountBadge';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
@@ -53,11 +55,13 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const taskCount = useUnfinishedTaskCount(project.id);
+  const unreadCount = useUnreadCount(project.id);
   const address = formatShortSiteAddress(project);
+  const labelParts = [project.name, address, unreadCount > 0 && t('chat.unreadCount', { count: unreadCount })];
 
   return (
     <Touchable
-      label={`${project.name}, ${address}`}
+      label={labelParts.filter(Boolean).join(', ')}
       fill="surface"
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
@@ -75,6 +79,7 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
             {taskCount > 0 && <StatusLabel icon={ListChecks} text={t('tasks.count', { count: taskCount })} />}
           </Row>
         </Column>
+        <CountBadge count={unreadCount} />
         <Icon icon={ChevronRight} size={20} color="textSecondary" />
       </Row>
     </Touchable>

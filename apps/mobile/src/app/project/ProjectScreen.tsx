@@ -3,6 +3,8 @@ import { createMaterialTopTabNavigator, type MaterialTopTabBarProps } from '@rea
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../../data/SyncBanner';
+import { useUnreadCount } from '../../features/chat/chat-queries';
+import { ChatTab } from '../../features/chat/ChatTab';
 import { LogTab } from '../../features/log/LogTab';
 import { MaterialsTab } from '../../features/materials/MaterialsTab';
 import { useHasRole } from '../../features/members/current-member';
@@ -12,6 +14,7 @@ import { ClosedProjectBanner } from '../../features/projects/lifecycle/ClosedPro
 import { ProjectGate } from '../../features/projects/ProjectGate';
 import { TasksTab } from '../../features/tasks/TasksTab';
 import type { ProjectTabParams, ScreenProps } from '../../navigation/routes';
+import { CountBadge } from '../../ui/feedback/CountBadge';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { TopTabBar } from '../../ui/layout/TopTabBar';
 import { ProjectMenu } from './ProjectMenu';
@@ -26,6 +29,10 @@ function renderTabBar(props: MaterialTopTabBarProps): ReactElement {
       <PhotoDraftBanner />
     </>
   );
+}
+
+function UnreadBadge({ projectId }: { projectId: string }): ReactElement {
+  return <CountBadge count={useUnreadCount(projectId)} />;
 }
 
 function ProjectTabs({ project }: { project: Project }): ReactElement {
@@ -49,6 +56,12 @@ function ProjectTabs({ project }: { project: Project }): ReactElement {
           {(props) => <MaterialsTab {...props} project={project} />}
         </Tab.Screen>
       )}
+      <Tab.Screen
+        name="Chat"
+        options={{ title: t('chat.title'), tabBarBadge: () => <UnreadBadge projectId={project.id} /> }}
+      >
+        {(props) => <ChatTab {...props} project={project} />}
+      </Tab.Screen>
     </Tab.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import type { CommandInput, CommandName, COMMANDS, Language } from '@logbook/dom
 import type { ContentContext, ContentFormatters } from '../../sync/command-content';
 import { attendanceContentFormatters } from '../attendance/attendance-command-content';
 import { companyContentFormatters } from '../company/company-command-content';
+import { chatContentFormatters } from '../chat/chat-command-content';
 import { logContentFormatters } from '../log/log-command-content';
 import { materialContentFormatters } from '../materials/material-command-content';
 import { memberContentFormatters } from '../members/member-command-content';
@@ -17,6 +18,7 @@ const CONTENT_FORMATTERS: ContentFormatters<typeof COMMANDS> = {
   ...attendanceContentFormatters,
   ...photoContentFormatters,
   ...taskContentFormatters,
+  ...chatContentFormatters,
   ...logContentFormatters,
   ...materialContentFormatters,
   ...toolContentFormatters,

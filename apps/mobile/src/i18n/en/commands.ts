@@ -33,5 +33,6 @@ export const commands = {
   updateTask: 'Task edit',
   changeTaskStatus: 'Task status',
   deleteTask: 'Task deletion',
+  sendMessage: 'Chat message',
   createLogEntry: 'Log entry',
 };

@@ -6,6 +6,8 @@ export const home = {
     day: 'Hello, {{name}}',
     evening: 'Good evening, {{name}}',
   },
+  emptyTitle: 'No tasks for today',
+  emptyHint: 'New tasks and messages appear here.',
   firstSteps: 'First steps',
   stepsDone_one: '{{count}} of 4 done',
   stepsDone_other: '{{count}} of 4 done',

@@ -33,5 +33,6 @@ export const commands = {
   updateTask: 'Úprava úlohy',
   changeTaskStatus: 'Stav úlohy',
   deleteTask: 'Vymazanie úlohy',
+  sendMessage: 'Správa v chate',
   createLogEntry: 'Záznam v denníku',
 };

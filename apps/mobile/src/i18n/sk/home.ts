@@ -6,6 +6,8 @@ export const home = {
     day: 'Dobrý deň, {{name}}',
     evening: 'Dobrý večer, {{name}}',
   },
+  emptyTitle: 'Na dnes nemáte žiadne úlohy',
+  emptyHint: 'Nové úlohy a správy sa ukážu tu.',
   firstSteps: 'Prvé kroky',
   stepsDone_one: 'Hotový {{count}} zo 4',
   stepsDone_few: 'Hotové {{count}} zo 4',

@@ -1,6 +1,7 @@
 export * from './absences';
 export * from './attendance';
 export * from './auth';
+export * from './chat';
 export * from './commands';
 export * from './common';
 export * from './company';

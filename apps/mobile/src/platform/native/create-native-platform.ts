@@ -7,6 +7,7 @@ import { appearance } from './appearance';
 import { audioPlayer } from './audio-player';
 import { audioRecorder } from './audio-recorder';
 import { BUILD_SETTINGS } from './build-settings';
+import { clipboard } from './clipboard';
 import { DateTimeDialog } from './DateTimeDialog';
 import { DateTimeWheels } from './DateTimeWheels';
 import { getDevelopmentApiUrl } from './development-api-url';
@@ -49,6 +50,7 @@ export function createNativePlatform(): AppPlatform {
     imageCache,
     imagePicker,
     shareSheet,
+    clipboard,
     notifications: createNotifications(),
     haptics,
     lifecycle: createLifecycle(permissions.isPromptVisible),

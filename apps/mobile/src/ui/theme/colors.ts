@@ -16,6 +16,8 @@ const LIGHT_COLORS = {
   onSelected: '#FFFFFF',
   panel: '#14181D',
   panelMuted: '#2F353D',
+  /** The bubble of a sent message. Its content uses the `onPanel` colours. */
+  ownMessage: '#14181D',
   onPanel: '#F6F4EE',
   onPanelSecondary: '#B4B6B5',
   success: '#12653A',
@@ -51,6 +53,7 @@ const DARK_COLORS: Colors = {
   onSelected: '#14181D',
   panel: '#242930',
   panelMuted: '#3A414A',
+  ownMessage: '#3A414A',
   success: '#72DB9C',
   warning: '#FFB36B',
   danger: '#FF988E',

@@ -4,6 +4,7 @@ import { absenceCommandHandlers } from '../attendance/absence-commands';
 import { attendanceCommandHandlers } from '../attendance/attendance-commands';
 import { accountCommandHandlers } from '../auth/account-commands';
 import { companyCommandHandlers } from '../company/company-commands';
+import { chatCommandHandlers } from '../chat/chat-commands';
 import { logCommandHandlers } from '../log/log-commands';
 import { materialCommandHandlers } from '../materials/material-commands';
 import { memberCommandHandlers } from '../members/member-commands';
@@ -22,6 +23,7 @@ export const commandHandlers: { [Name in CommandName]: CommandHandler<CommandInp
   ...photoCommandHandlers,
   ...absenceCommandHandlers,
   ...taskCommandHandlers,
+  ...chatCommandHandlers,
   ...logCommandHandlers,
   ...materialCommandHandlers,
   ...toolCommandHandlers,

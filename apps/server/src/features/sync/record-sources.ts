@@ -3,6 +3,7 @@ import type { RecordSource } from '../../database/record-source';
 import type { Caller } from '../../database/write-context';
 import { absenceRecordSource } from '../attendance/absence-records';
 import { shiftRecordSource } from '../attendance/shift-records';
+import { messageRecordSource } from '../chat/message-records';
 import { companyRecordSource } from '../company/company-records';
 import { logEntryRecordSource } from '../log/log-entry-records';
 import { materialMoveRecordSource } from '../materials/material-move-records';
@@ -23,6 +24,7 @@ export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
   materialMove: materialMoveRecordSource,
   photo: photoRecordSource,
   task: taskRecordSource,
+  message: messageRecordSource,
   logEntry: logEntryRecordSource,
 };
 

@@ -19,6 +19,11 @@ function sendEvent(socket: WebSocket, event: SocketEvent): void {
   socket.send(JSON.stringify(event));
 }
 
+function createChangeEvent(scopeId: string, changes: ChangeAudience[]): SocketEvent {
+  const hasMessage = changes.some((change) => change.scopeId === scopeId && change.recordType === 'message');
+  return { type: hasMessage ? 'message_added' : 'scope_changed', scopeId };
+}
+
 function hasVisibleChange(scope: Scope, changes: ChangeAudience[], caller: Caller): boolean {
   return (
     changes.some((change) => change.scopeId === scope.id && isChangeVisible(change, caller)) && scope.canRead(caller)
@@ -50,7 +55,7 @@ export class SocketHub {
     const changes = await listChangeAudiences(this.database, scopeIds, notification.sequenceRange);
     for (const [socket, caller] of callerBySocket) {
       const changedScopes = scopes.filter((scope) => hasVisibleChange(scope, changes, caller));
-      for (const scope of changedScopes) sendEvent(socket, { type: 'scope_changed', scopeId: scope.id });
+      for (const scope of changedScopes) sendEvent(socket, createChangeEvent(scope.id, changes));
     }
   }
 

@@ -1,0 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { InitialSyncGate } from '../../data/InitialSyncGate';
+import { useIsInForeground } from '../../data/use-is-in-foreground';
+import { useLocalSnapshot } from '../../data/use-local-snapshot';
+import type { ProjectTabProps } from '../../navigation/routes';
+import { QueryView } from '../../ui/feedback/QueryView';
+import { StateView } from '../../ui/feedback/StateView';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { ActionBar, useBottomPadding } from '../../ui/layout/ActionBar';
+import { Column } from '../../ui/layout/Box';
+import { SPACING } from '../../ui/theme/metrics';
+import { useMessagePages } from './chat-queries';
+import { getDraftText } from './chat-table';
+import { MessageComposer } from './composer/MessageComposer';
+import { MessageList } from './list/MessageList';
+
+export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
+  const { t } = useTranslation();
+  const bottomPadding = useBottomPadding();
+  const isInForeground = useIsInForeground();
+  const isVisible = useIsFocused() && isInForeground;
+  const pagesQuery = useMessagePages(project.id);
+  const draftQuery = useLocalSnapshot((database) => getDraftText(database, project.id));
+  const isActive = project.status === 'active';
+
+  const emptyState = (
+    <InitialSyncGate>
+      <StateView
+        illustration="empty"
+        isCompact
+        title={t('chat.emptyTitle')}
+        hint={t(isActive ? 'chat.emptyHint' : 'errors.project_closed')}
+      />
+    </InitialSyncGate>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={SPACING.md - bottomPadding}
+      style={{ flex: 1 }}
+    >
+      <Column isFlexible>
+        <QueryView query={pagesQuery}>
+          {({ pages }) =>
+            pages.some((page) => page.messages.length + page.outboxEntries.length > 0) ? (
+              <MessageList
+                projectId={project.id}
+                pages={pages}
+                isVisible={isVisible}
+                onOldestReached={() => void pagesQuery.fetchNextPage({ cancelRefetch: false })}
+              />
+            ) : (
+              emptyState
+            )
+          }
+        </QueryView>
+      </Column>
+      <ActionBar fill="surface">
+        {!isActive && <StatusLabel icon={Lock} text={t('chat.closed')} />}
+        {isActive && !draftQuery.isPending && (
+          <MessageComposer projectId={project.id} initialText={draftQuery.data ?? ''} />
+        )}
+      </ActionBar>
+    </KeyboardAvoidingView>
+  );
+}

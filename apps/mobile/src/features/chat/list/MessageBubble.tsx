@@ -1,0 +1,101 @@
+import { formatTime } from '@logbook/domain';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../../data/use-action';
+import { usePlatform } from '../../../platform/platform-context';
+import { useToast } from '../../../ui/feedback/toast-store';
+import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/input/Touchable';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
+import type { ChatRow } from './chat-rows';
+import { MESSAGE_PHOTO_SIZE, MessagePhoto } from './MessagePhoto';
+
+const BUBBLE_COLORS = {
+  received: { fill: 'surface', text: 'text', time: 'textSecondary' },
+  sent: { fill: 'ownMessage', text: 'onPanel', time: 'onPanelSecondary' },
+  pending: { fill: 'surfaceMuted', text: 'text', time: 'textSecondary' },
+  failed: { fill: 'dangerMuted', text: 'text', time: 'textSecondary' },
+} as const;
+
+const PHOTO_MARGIN = 6;
+
+/** A long press on the text copies it. */
+export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: string }): ReactElement {
+  const { t } = useTranslation();
+  const { clipboard, haptics } = usePlatform();
+  const showToast = useToast();
+  const { text, photoId, isOwn, delivery } = row;
+  const colors = BUBBLE_COLORS[isOwn ? delivery : 'received'];
+  const hasHeader = !isOwn && row.isFirstOfGroup;
+  const time = formatTime(row.sentAt);
+
+  const copyText = useAction(async () => {
+    await clipboard.copyText(text);
+    haptics.playFeedback('medium');
+    showToast({ tone: 'success', text: t('chat.copied') });
+  });
+
+  const timeLabel = (
+    <Row gap="xs" style={styles.time}>
+      <Text variant="caption" color={colors.time}>
+        {time}
+      </Text>
+      {isOwn && <Icon icon={Check} size={14} color={colors.time} />}
+    </Row>
+  );
+
+  return (
+    <Column
+      fill={colors.fill}
+      radius="button"
+      style={[isOwn ? styles.ownBubble : styles.receivedBubble, photoId !== null && styles.photoBubble]}
+    >
+      {hasHeader && (
+        <Row aria-hidden gap="gutter" paddingX="md" style={styles.header}>
+          <Text variant="caption" weight="bold" numberOfLines={1}>
+            {senderName}
+          </Text>
+          {timeLabel}
+        </Row>
+      )}
+      {photoId !== null && (
+        <Column style={styles.photo}>
+          <MessagePhoto photoId={photoId} />
+        </Column>
+      )}
+      <Touchable
+        label={`${senderName}, ${time}: ${text || t('photos.photo')}`}
+        disabled={text === ''}
+        accessibilityActions={[{ name: 'activate', label: t('chat.copy') }]}
+        onAccessibilityAction={() => copyText.mutate()}
+        onLongPress={() => copyText.mutate()}
+        hitSlop={hasHeader && photoId === null ? { top: SPACING.lg } : undefined}
+      >
+        <Row
+          align="flex-end"
+          paddingX="md"
+          isWrapping
+          style={[styles.content, hasHeader && (photoId === null || text === '') && styles.contentBelowHeader]}
+        >
+          {text !== '' && <Text color={colors.text}>{text}</Text>}
+          {!hasHeader && delivery === 'sent' && timeLabel}
+        </Row>
+      </Touchable>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  ownBubble: { flexShrink: 1, borderBottomRightRadius: 4 },
+  receivedBubble: { flexShrink: 1, borderBottomLeftRadius: 4 },
+  photoBubble: { width: MESSAGE_PHOTO_SIZE + 2 * PHOTO_MARGIN, flexShrink: 0 },
+  header: { paddingTop: SPACING.sm },
+  photo: { paddingTop: PHOTO_MARGIN, paddingHorizontal: PHOTO_MARGIN },
+  content: { columnGap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
+  contentBelowHeader: { paddingTop: 0 },
+  time: { marginLeft: 'auto' },
+});

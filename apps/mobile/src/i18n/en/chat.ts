@@ -1,0 +1,15 @@
+export const chat = {
+  title: 'Chat',
+  newMessages: 'New messages',
+  unreadCount_one: '{{count}} new message',
+  unreadCount_other: '{{count}} new messages',
+  newest: 'Latest',
+  emptyTitle: 'No messages yet',
+  emptyHint: 'Write to the crew or send a photo. Everyone in this project sees it.',
+  placeholder: 'Write a message',
+  send: 'Send',
+  tooLong: 'The message is too long ({{length}}/{{limit}}). Shorten it.',
+  copy: 'Copy',
+  copied: 'Message copied',
+  closed: 'A closed project takes no new messages.',
+};

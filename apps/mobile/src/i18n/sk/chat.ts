@@ -1,0 +1,17 @@
+export const chat = {
+  title: 'Chat',
+  newMessages: 'Nové správy',
+  unreadCount_one: '{{count}} nová správa',
+  unreadCount_few: '{{count}} nové správy',
+  unreadCount_many: '{{count}} novej správy',
+  unreadCount_other: '{{count}} nových správ',
+  newest: 'Najnovšie',
+  emptyTitle: 'Zatiaľ žiadne správy',
+  emptyHint: 'Napíšte partii alebo pošlite fotku. Uvidí to každý v tejto zákazke.',
+  placeholder: 'Napíšte správu',
+  send: 'Odoslať',
+  tooLong: 'Správa je pridlhá ({{length}}/{{limit}}). Skráťte ju.',
+  copy: 'Kopírovať',
+  copied: 'Správa je skopírovaná',
+  closed: 'Do uzavretej zákazky sa už nedá písať.',
+};

@@ -1,0 +1,64 @@
+import { openChat, sendChatMessage } from '../../browser/chat-steps';
+import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+export const chatScenes: Record<string, Scene> = {
+  async 'chat-manager'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await phone.getByText('Nové správy').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'chat--manager-home');
+    await openTab(phone, 'Zákazky');
+    await captureScreen(phone, 'chat--project-list');
+    await openChat(phone, 'Skladová hala Zavar');
+    await captureScreen(phone, 'chat--empty');
+    await pressButton(phone, 'Späť');
+    await openChat(phone);
+    await captureScreen(phone, 'chat--history');
+
+    await phone.route('**/messages/**', (route) =>
+      route.fulfill({ status: 409, json: { code: 'project_closed', message: 'injected error' } }),
+    );
+    await sendChatMessage(phone, 'Malta je objednaná.');
+    await waitForText(phone, 'Skúsiť znova');
+    await captureScreen(phone, 'chat--failed');
+    await phone.unrouteAll();
+    await pressButton(phone, 'Skúsiť znova');
+    await getControl(phone, 'Malta je objednaná.')
+      .getByText(/^12:5\d$/)
+      .waitFor();
+
+    await phone.updateSettings({ isAirplaneMode: true });
+    await sendChatMessage(phone, 'V pondelok dovezú 40 vriec, treba ich zložiť pod strechu a prikryť fóliou.');
+    await waitForText(phone, 'Čaká na odoslanie');
+    await captureScreen(phone, 'chat--pending');
+    await phone.setViewportSize({ width: 360, height: 640 });
+    await pressButton(phone, 'Z galérie');
+    await fillField(phone, 'Napíšte správu', 'Takto to vyzerá od vjazdu, zajtra pokračujeme.');
+    await getControl(phone, 'Odobrať fotku').waitFor();
+    await captureScreen(phone, 'chat--composing-small');
+    await pressButton(phone, /^Odoslať$/);
+    await getControl(phone, 'Takto to vyzerá').waitFor();
+    await captureScreen(phone, 'chat--photo-pending-small');
+    await phone.mouse.move(100, 300);
+    await phone.mouse.wheel(0, -2000);
+    await waitForText(phone, 'Najnovšie');
+    await captureScreen(phone, 'chat--scrolled-small');
+  },
+
+  async 'chat-worker'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
+    await waitForText(phone, 'Nové správy');
+    await captureScreen(phone, 'chat--worker-home');
+    for (const preview of ['Milan: ', 'Zuzana: ']) {
+      await pressButton(phone, preview);
+      await phone.getByRole('heading', { name: 'Dnes', exact: true }).waitFor();
+      await pressButton(phone, 'Späť');
+    }
+    await getControl(phone, 'Vymurovať priečky', 'checkbox').click();
+    await getControl(phone, 'Zakryť čerstvý betón', 'checkbox').click();
+    await waitForText(phone, /Hotové 3 z\s3/);
+    await demo.setTime('2027-01-08T23:10:00.000Z');
+    await phone.getByText('Úloha je hotová').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'chat--worker-home-empty');
+  },
+};
