@@ -1,9 +1,10 @@
 import { ApiError, type FormattedLog, MAX_FORMAL_TEXT_LENGTH, MAX_TRANSCRIPT_LENGTH } from '@logbook/domain';
 import { extractMachines } from './items/extract-machines';
 import { extractMaterials } from './items/extract-materials';
+import { listMentions } from './items/list-mentions';
 import { parseTranscript } from './parse-transcript';
 import { formatText } from './rewriting/format-text';
-import { rewriteClause } from './rewriting/rewrite-clause';
+import { rewriteClauses } from './rewriting/rewrite-clauses';
 import { tokenize } from './words/tokenize';
 
 function validateTranscript(transcript: string): void {
@@ -20,11 +21,11 @@ function validateTranscript(transcript: string): void {
 export function formatTranscript(transcript: string): FormattedLog {
   validateTranscript(transcript);
   const clauses = parseTranscript(transcript);
-  const segments = clauses.map((clause) => ({ ...clause, parts: rewriteClause(clause) }));
-  const rewrittenText = formatText(segments, /[.!?]$/.test(transcript.trimEnd()));
+  const mentions = listMentions(clauses);
+  const rewrittenText = formatText(rewriteClauses(clauses, mentions), /[.!?]$/.test(transcript.trimEnd()));
 
   // Fillers alone leave no text, and slang alone can outgrow the limit. The spoken words are then kept.
   const isUsable = rewrittenText !== '' && rewrittenText.length <= MAX_FORMAL_TEXT_LENGTH;
   const formalText = isUsable ? rewrittenText : formatText([{ parts: tokenize(transcript) }], false);
-  return { formalText, materials: extractMaterials(clauses), machines: extractMachines(clauses) };
+  return { formalText, materials: extractMaterials(mentions), machines: extractMachines(clauses) };
 }

@@ -1,7 +1,9 @@
+import { attachPostposedAdjectives } from './clauses/attach-postposed-adjectives';
 import { attachSurplusGenitives } from './clauses/attach-surplus-genitives';
 import { type ClassifiedClause, classifyClauses } from './clauses/classify-clauses';
 import { mergeQuantities } from './clauses/merge-quantities';
 import { parseClauses } from './clauses/parse-clauses';
+import { resolveRelativePronouns } from './clauses/resolve-relative-pronouns';
 import { splitSegments } from './clauses/split-segments';
 import { applyCorrections } from './phrases/apply-corrections';
 import { attachAttributes } from './phrases/attach-attributes';
@@ -26,6 +28,9 @@ export function parsePhrases(transcript: string): Constituent[] {
 }
 
 export function parseTranscript(transcript: string): ClassifiedClause[] {
-  const segments = splitSegments(parsePhrases(transcript)).map(mergeQuantities).map(attachSurplusGenitives);
-  return classifyClauses(parseClauses(segments));
+  const segments = splitSegments(parsePhrases(transcript))
+    .map(attachPostposedAdjectives)
+    .map(mergeQuantities)
+    .map(attachSurplusGenitives);
+  return classifyClauses(parseClauses(resolveRelativePronouns(segments)));
 }

@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { extractMachines } from '../../src/formatter/items/extract-machines';
 import { extractMaterials } from '../../src/formatter/items/extract-materials';
+import { listMentions } from '../../src/formatter/items/list-mentions';
 import { parseTranscript } from '../../src/formatter/parse-transcript';
 
 function listMaterials(transcript: string): string[] {
-  return extractMaterials(parseTranscript(transcript)).map(
+  return extractMaterials(listMentions(parseTranscript(transcript))).map(
     ({ name, qty, unit, direction }) => `${name}|${qty}|${unit}|${direction}`,
   );
 }

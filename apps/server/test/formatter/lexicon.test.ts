@@ -1,14 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { deriveReadings } from '../../src/formatter/dictionary/derive-readings';
 import { guessReading } from '../../src/formatter/dictionary/guess-reading';
-import { listNounEntries, listVerbEntries } from '../../src/formatter/dictionary/lexicon-entries';
+import { NOUN_ENTRIES, VERB_ENTRIES } from '../../src/formatter/dictionary/lexicon-entries';
 import { createNouns } from '../../src/formatter/dictionary/noun-readings';
 import { type Expression, parseEntries } from '../../src/formatter/dictionary/parse-entries';
 import { HOMONYMS } from '../../src/formatter/lexicon/homonyms';
 import { TRADES } from '../../src/formatter/lexicon/trades';
-
-const nounEntries = listNounEntries();
-const verbEntries = listVerbEntries();
 
 function countDistinct(expressions: Expression[]): number {
   return new Set(expressions.map(({ modifiers, head, tail }) => [...modifiers, head, tail].join(' '))).size;
@@ -20,13 +17,13 @@ describe('lexicon size', () => {
     { name: 'machines', sections: ['machine'], minimum: 100 },
     { name: 'work verbs', sections: ['install', 'consume', 'treat', 'process', 'remove'], minimum: 300 },
   ])('has at least $minimum $name', ({ sections, minimum }) => {
-    const entries = [...nounEntries, ...verbEntries].filter(({ section }) => sections.includes(section));
+    const entries = [...NOUN_ENTRIES, ...VERB_ENTRIES].filter(({ section }) => sections.includes(section));
 
     expect(countDistinct(entries.map(({ standard }) => standard))).toBeGreaterThanOrEqual(minimum);
   });
 
   test('has at least 300 slang words, Czechisms and brands', () => {
-    expect(countDistinct([...nounEntries, ...verbEntries].flatMap(({ slang }) => slang))).toBeGreaterThanOrEqual(300);
+    expect(countDistinct([...NOUN_ENTRIES, ...VERB_ENTRIES].flatMap(({ slang }) => slang))).toBeGreaterThanOrEqual(300);
   });
 
   test('covers 16 trades', () => {
@@ -35,7 +32,7 @@ describe('lexicon size', () => {
 });
 
 test('has an entry for every sense of a homonym', () => {
-  const nouns = nounEntries.flatMap((entry) => createNouns(entry, entry.section));
+  const nouns = NOUN_ENTRIES.flatMap((entry) => createNouns(entry, entry.section));
   const listedSenses = new Set(
     nouns.map(({ spoken, standard }) => `${spoken.forms['nom.sg']}: ${standard.forms['nom.sg']}`),
   );

@@ -1,4 +1,4 @@
-import { listNounEntries, listVerbEntries } from '../../src/formatter/dictionary/lexicon-entries';
+import { NOUN_ENTRIES, VERB_ENTRIES } from '../../src/formatter/dictionary/lexicon-entries';
 import { createNouns } from '../../src/formatter/dictionary/noun-readings';
 import { splitWords } from '../../src/formatter/dictionary/parse-entries';
 import type { Term } from '../../src/formatter/dictionary/reading';
@@ -21,13 +21,11 @@ function listTermParadigms({ forms }: Term): Paradigm[] {
 
 /** Lists the generated forms of every standard word, except participles, which the spelling dictionary mostly lacks. */
 export function listParadigms(): Paradigm[] {
-  const terms = new Set(
-    listNounEntries().flatMap((entry) => createNouns(entry, entry.section).map((noun) => noun.written)),
-  );
+  const terms = new Set(NOUN_ENTRIES.flatMap((entry) => createNouns(entry, entry.section).map((noun) => noun.written)));
   return [
     ...[...terms].flatMap(listTermParadigms),
     ...splitWords(ADJECTIVES).map((lemma) => ({ lemma, forms: [...createAdjectiveForms(lemma)] })),
-    ...listVerbEntries().map(({ standard: { head } }) => {
+    ...VERB_ENTRIES.map(({ standard: { head } }) => {
       const { participle, ...forms } = conjugateVerb(head);
       return { lemma: head, forms: Object.values(forms) };
     }),

@@ -29,7 +29,7 @@ test.each([
   ['a headcount', 'bolo nás šesť', 'Na stavbe bolo 6 pracovníkov.'],
   ['a person as the object', 'zavolali sme statika', 'Bol zavolaný statik.'],
   ['a reflexive verb', 'dohodli sme sa s investorom', 'Pracovníci sa dohodli s investorom.'],
-  ['a shared object', 'stenu sme obrúsili a natreli', 'Stena sa obrúsila a natrela sa.'],
+  ['a shared object', 'stenu sme obrúsili a natreli', 'Stena sa obrúsila a natrela.'],
   ['a running machine', 'miešačka išla celý deň', 'Miešačka bola v prevádzke celý deň.'],
   ['unlisted words', 'torkrétovali sme čadičovú balustrádu', 'Torkrétovala sa čadičová balustráda.'],
   ['a reason', 'nebetónovali sme lebo pršalo', 'Nebetónovalo sa, pretože pršalo.'],

@@ -1,8 +1,9 @@
 import type { Term, Verb } from '../dictionary/reading';
 import { getAgreeingForm, isPastForm, type VerbForm } from '../morphology/conjugate-verb';
-import { type Agreement, createSlot, getCountedSlot, isPluralSlot } from '../morphology/grammar';
+import { type Agreement, createSlot, getCountedSlot, IMPERSONAL_AGREEMENT, isPluralSlot } from '../morphology/grammar';
 import { isArgument, type NounPhrase, removeQuantity, selectCase } from '../phrases/noun-phrase';
 import { isDigits, isPersonCount } from '../words/token';
+import { isIntransitive } from './clause';
 
 const QUANTITY_VERB_FORMS: VerbForm[] = ['past.neuter', 'past.plural', 'present.3sg', 'present.3pl'];
 
@@ -21,6 +22,7 @@ export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'):
   const gender = term?.gender ?? (phrase.details[0]?.key.endsWith('a') ? 'feminine' : 'masculine');
   if (!phrase.count) return { gender, slot: createSlot('nom', term !== undefined && isPluralTerm(phrase, term)) };
 
+  if (!term && phrase.count.value === undefined) return IMPERSONAL_AGREEMENT;
   return { gender, slot: isPersonCount(phrase.count) ? 'nom.pl' : getCountedSlot(phrase.count.value ?? 0, 'nom') };
 }
 
@@ -28,6 +30,7 @@ export function canBeSubject(phrase: NounPhrase, verb: Verb): boolean {
   if (!isArgument(phrase, 'nom')) return false;
   if (!phrase.head && !phrase.count) return phrase.details[0]?.role === 'name' && verb.form !== 'past.neuter';
   // Speakers use either number with a quantity, or agree with its material: "prišiel betón, 7 kubíkov".
+  if (!Number.isInteger(phrase.count?.value ?? 1) && isIntransitive(verb)) return true;
   if (isDigits(phrase.count) && phrase.count?.value !== 1 && QUANTITY_VERB_FORMS.includes(verb.form)) return true;
   if (phrase.count && phrase.slots[0]?.startsWith('nom') && canBeSubject(removeQuantity(phrase), verb)) return true;
   return getAgreeingForm(getAgreement(selectCase(phrase, 'nom'), 'spoken'), isPastForm(verb.form)) === verb.form;

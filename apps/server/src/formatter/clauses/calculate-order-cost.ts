@@ -1,9 +1,25 @@
-import { type Constituent, hasKey, hasRole, isClitic, isPrepositional } from '../phrases/noun-phrase';
+import type { Verb } from '../dictionary/reading';
+import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isArgument,
+  isClitic,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPrepositional,
+  isTimeExpression,
+} from '../phrases/noun-phrase';
 import { UNGRAMMATICAL_COST } from './calculate-boundary-cost';
-import { isConjunction } from './clause';
+import { hasWord, isConjunction } from './clause';
 
 const INNER_CONJUNCTION_COST = 4;
 const INCOMPLETE_CLAUSE_COST = 1.5;
+const EARLY_COMMA_COST = 1.5;
+const LATE_TIME_ADVERB_COST = 1;
+const LATE_PARTITIVE_COST = 1.2;
+const TENSE_CONFLICT_COST = 4;
 
 /** Returns the cost of the constituents before a clause's first clitic, which Slovak puts in second position. */
 export function calculateOpeningCost(opening: Constituent[]): number {
@@ -14,7 +30,7 @@ export function calculateOpeningCost(opening: Constituent[]): number {
     .slice(0, cliticIndex)
     .filter((part) => !hasRole(part, 'coordinator', 'adversative', 'particle', 'preposition'));
   const extraHostCosts = hosts.slice(1).map((host, index): number => {
-    if (host.verb) return hasRole(hosts[index], 'subordinator', 'comma') ? 0.5 : 4;
+    if (host.verb) return hasRole(hosts[index], 'subordinator', 'comma') || !isClitic(opening[cliticIndex]) ? 0.5 : 4;
     return isPrepositional(host) || hasRole(hosts[index], 'timeAdverb') ? 0.8 : 1.5;
   });
   return extraHostCosts.reduce((sum, cost) => sum + cost, 0);
@@ -26,6 +42,16 @@ export function calculateOrderCost(parts: Constituent[], verbIndex: number): num
     const previous = parts[previousIndex];
     if (isClitic(part))
       return previousIndex > verbIndex && !isClitic(previous) && !previous?.verb ? UNGRAMMATICAL_COST : 0;
+    if (previousIndex < verbIndex && hasRole(part, 'comma')) return EARLY_COMMA_COST;
+    if (previousIndex < verbIndex && hasRole(part, 'timeAdverb') && isPrepositional(previous)) {
+      return isTimeExpression(previous) ? 0 : LATE_TIME_ADVERB_COST;
+    }
+    if (previousIndex > 0 && previousIndex < verbIndex && hasRole(previous, 'coordinator') && !isNounPhrase(part)) {
+      return INNER_CONJUNCTION_COST;
+    }
+    // A genitive whose quantity follows the verb opens its clause: "tehál sme minuli 4 palety".
+    const isPartitive = isMaterialPhrase(part) && isArgument(part, 'gen') && !isArgument(part, 'acc');
+    if (previousIndex < verbIndex && isPartitive && isNounPhrase(previous)) return LATE_PARTITIVE_COST;
     const opensClause = hasRole(part, 'subordinator', 'adversative');
     return opensClause && !isConjunction(previous) && !hasRole(previous, 'preposition', 'particle')
       ? INNER_CONJUNCTION_COST
@@ -35,4 +61,14 @@ export function calculateOrderCost(parts: Constituent[], verbIndex: number): num
     parts.every((part) => part.verb !== undefined || isClitic(part)) ||
     hasKey(parts.at(-1), 'je', 'su', 'bol', 'bola', 'bolo', 'boli');
   return misplacedWordCosts.reduce((sum, cost) => sum + cost, isIncomplete ? INCOMPLETE_CLAUSE_COST : 0);
+}
+
+/** Returns the cost of an auxiliary or a day that contradicts the form of `verb`: "vyhovela sme", "zajtra zostalo". */
+export function calculateVerbFormCost(parts: Constituent[], verb: Verb): number {
+  const auxiliary = parts.find((part) => part.role === 'auxiliary');
+  if (auxiliary && (!isPastForm(verb.form) || isPluralForm(verb.form) !== (auxiliary.key === 'sme')))
+    return UNGRAMMATICAL_COST;
+
+  const conflictingDays = isPastForm(verb.form) ? ['zajtra', 'pozajtra'] : ['vcera', 'predvcerom'];
+  return hasWord({ parts }, ...conflictingDays) && !hasWord({ parts }, 'by', 'aby') ? TENSE_CONFLICT_COST : 0;
 }

@@ -1,24 +1,29 @@
-import { splitWords } from '../dictionary/parse-entries';
+import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb, VerbClass } from '../dictionary/reading';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import {
   type Constituent,
   hasKey,
-  hasRole,
+  hasPreposition,
   isAgent,
   isArgument,
   isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
-  isPerson,
+  type NounPhrase,
 } from '../phrases/noun-phrase';
+import { isPersonCount } from '../words/token';
 import { canBeSubject } from './agreement';
 import { canBeAttribute } from './attach-surplus-genitives';
-import { hasWord, isFirstPerson, isInfinitive, isIntransitive } from './clause';
+import { hasWord, isFirstPerson, isInfinitive, isIntransitive, needsObject } from './clause';
+import { groupArguments, isDirectArgument } from './group-arguments';
 
 const SURPLUS_ARGUMENT_COST = 3;
+const APPENDED_AMOUNT_COST = 1.4;
 const MISSING_SUBJECT_COST = 2;
 const OMITTED_SUBJECT_COST = 0.5;
+const SHARED_OBJECT_COST = 0.8;
+const MISSING_PERFECTIVE_OBJECT_COST = 2.3;
 
 const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
   consume: 3,
@@ -29,49 +34,17 @@ const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
   plan: 1.5,
   process: 1.2,
   treat: 1.2,
-  handle: 1,
+  handle: 1.2,
 };
 
 /** The classes whose verbs govern no infinitive. */
 const WORK_CLASSES: VerbClass[] = ['install', 'consume', 'treat', 'process', 'remove', 'deliver'];
 
-const DIRECT_PRONOUNS = new Set(
-  splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tu tie ktory ktora ktoru ktore co'),
-);
+/** The classes after whose verbs speech appends an amount: "poter sme zaliali, 20 vriec cementu". */
+const AMOUNT_CLASSES: VerbClass[] = ['install', 'treat', 'process', 'handle', 'arrive', 'be'];
 
-function isDirectArgument(part: Constituent): boolean {
-  if (isNounPhrase(part)) return isArgument(part, 'nom', 'acc');
-  return part.role !== 'adverb' && DIRECT_PRONOUNS.has(part.key);
-}
-
-/** Returns whether `part` continues a list that has no conjunction: "dozor pán Kováč", "cement 2 tony piesku". */
-function isParallel(part: Constituent, previous: Constituent): boolean {
-  if (isPerson(part)) return isPerson(previous);
-  return (
-    isNounPhrase(part) &&
-    part.count !== undefined &&
-    (isMaterialPhrase(previous) || (isNounPhrase(previous) && previous.count !== undefined))
-  );
-}
-
-/** Lists the subjects and objects of `parts`. A list, an apposition or a material with its quantity is one group. */
-function groupArguments(parts: Constituent[], verbIndex: number): Constituent[][] {
-  const groups: Constituent[][] = [];
-  let previousIndex = -1;
-  for (const [index, part] of parts.entries()) {
-    if (!isDirectArgument(part)) continue;
-    const previous = parts[previousIndex];
-    const isListed = parts
-      .slice(previousIndex + 1, index)
-      .some((word) => hasRole(word, 'coordinator', 'comma') || hasKey(word, 'aj', 'ani'));
-    const isQuantity = isBareQuantity(part) && !isAgent(previous) && !(isNounPhrase(previous) && previous.count);
-    const isOnSameSide = previousIndex > verbIndex || index < verbIndex;
-    if (previous && (isQuantity || (isOnSameSide && (isListed || isParallel(part, previous)))))
-      groups.at(-1)?.push(part);
-    else groups.push([part]);
-    previousIndex = index;
-  }
-  return groups;
+function isAmount(part: Constituent | undefined): part is NounPhrase {
+  return isNounPhrase(part) && part.count !== undefined && (isMaterialPhrase(part) || isBareQuantity(part));
 }
 
 function isPossibleSubject(group: Constituent[], verb: Verb): boolean {
@@ -90,32 +63,62 @@ function countStrayGenitives(parts: Constituent[]): number {
     .filter((part) => isArgument(part, 'gen') && !isDirectArgument(part)).length;
 }
 
+function canTakeObject(parts: Constituent[], verb: Verb): boolean {
+  const hasPhaseComplement = verb.verbClass === 'phase' && parts.some((part) => hasPreposition(part, 's', 'so'));
+  return !isIntransitive(verb) && !hasPhaseComplement && !hasWord({ parts }, 'sa');
+}
+
+function getMissingObjectCost(verb: Verb): number {
+  const cost = MISSING_OBJECT_COSTS[verb.verbClass] ?? 0;
+  return needsObject(verb) && isPerfective(verb) ? Math.max(cost, MISSING_PERFECTIVE_OBJECT_COST) : cost;
+}
+
+function isImpersonal({ form, verbClass }: Verb): boolean {
+  return verbClass === 'weather' || (form === 'past.neuter' && verbClass !== 'remain');
+}
+
+/** Returns the cost of the argument `groups` that are neither the subject nor the object of `verb`. */
+function calculateSurplusCost(groups: Constituent[][], parts: Constituent[], verbIndex: number, verb: Verb): number {
+  const costs = groups.map(([first]): number => {
+    const index = first ? parts.indexOf(first) : 0;
+    if (canBeAttribute(first, parts[index - 1])) return 0;
+    const isAppended = isAmount(first) && index > verbIndex && AMOUNT_CLASSES.includes(verb.verbClass);
+    return isAppended ? APPENDED_AMOUNT_COST : SURPLUS_ARGUMENT_COST;
+  });
+  return costs.reduce((sum, cost) => sum + cost, countStrayGenitives(parts) * SURPLUS_ARGUMENT_COST);
+}
+
 /** Returns how badly the subjects and objects in `parts` fit the finite `verb` at `verbIndex`. */
 export function calculateValencyCost(parts: Constituent[], verbIndex: number, verb: Verb): number {
   const mainVerb = parts.findLast(isInfinitive)?.verb ?? verb;
-  const takesObject = !isIntransitive(mainVerb) && !hasWord({ parts }, 'sa');
+  const isPlural = isPluralForm(verb.form);
+  const takesObject = canTakeObject(parts, mainVerb);
   const takesSubject = !isFirstPerson(parts, verb) && !hasWord({ parts }, 'potrebne');
+  // A verb in a series shares the subject and the object of the verb before.
+  const isInSeries =
+    takesSubject && ((parts.length === 1 && verb.form === 'past.plural') || (verbIndex === 1 && hasKey(parts[0], 'a')));
 
-  const groups = groupArguments(parts, verbIndex);
+  // A headcount restates the subject "we": "ťahali sme kábel štyria".
+  const groups = groupArguments(parts, verbIndex).filter(
+    ([first]) => takesSubject || !isNounPhrase(first) || !isPersonCount(first.count),
+  );
   const candidates = takesSubject ? groups.filter((group) => isPossibleSubject(group, verb)) : [];
   const isFronted = parts.slice(0, verbIndex).some((part) => candidates[0]?.includes(part));
-  const acceptsInanimateSubject = !takesObject || (groups.length > 1 && isFronted && !isPluralForm(verb.form));
-  const subject =
-    candidates.find((group) => group.some(isAgent)) ?? (acceptsInanimateSubject ? candidates[0] : undefined);
+  const acceptsThing = !takesObject || (groups.length > 1 && isFronted && (!isPlural || verb.verbClass === 'have'));
+  const subject = candidates.find((group) => group.some(isAgent)) ?? (acceptsThing ? candidates[0] : undefined);
   const others = groups.filter((group) => group !== subject);
   const takesNominal = verb.verbClass === 'be' && (!takesSubject || hasKey(subject?.[0], 'to', 'co'));
   const hasObject = others.some(
     ([first]) => takesNominal || (takesObject && (!isNounPhrase(first) || isArgument(first, 'acc'))),
   );
 
-  const canOmitSubject =
-    verb.form === 'past.neuter' || verb.verbClass === 'weather' || (takesObject && isPluralForm(verb.form));
-  const subjectCost = canOmitSubject ? OMITTED_SUBJECT_COST : MISSING_SUBJECT_COST;
-  const objectCost = takesObject && !hasObject ? (MISSING_OBJECT_COSTS[mainVerb.verbClass] ?? 0) : 0;
-  const surplusGroups = others
-    .slice(Number(hasObject))
-    .filter(([first]) => !first || !canBeAttribute(first, parts[parts.indexOf(first) - 1]));
-  const hasStrayInfinitive = mainVerb !== verb && WORK_CLASSES.includes(verb.verbClass);
-  const surplusCount = surplusGroups.length + countStrayGenitives(parts) + Number(hasStrayInfinitive);
-  return (takesSubject && !subject ? subjectCost : 0) + objectCost + surplusCount * SURPLUS_ARGUMENT_COST;
+  let cost = calculateSurplusCost(others.slice(Number(hasObject)), parts, verbIndex, mainVerb);
+  if (takesSubject && !subject) {
+    const canOmitSubject = isImpersonal(verb) || (takesObject && (isPlural || isInSeries));
+    cost += canOmitSubject ? OMITTED_SUBJECT_COST : MISSING_SUBJECT_COST;
+  }
+  if (takesObject && !hasObject) cost += isInSeries ? SHARED_OBJECT_COST : getMissingObjectCost(mainVerb);
+  const hasStrayInfinitive =
+    mainVerb !== verb && WORK_CLASSES.includes(verb.verbClass) && verb.spokenInfinitive !== 'dať';
+  return hasStrayInfinitive ? cost + SURPLUS_ARGUMENT_COST : cost;
 }

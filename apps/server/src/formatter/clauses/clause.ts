@@ -1,4 +1,5 @@
 import type { Verb } from '../dictionary/reading';
+import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/general-verbs';
 import type { Constituent, NounPhrase } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 
@@ -7,7 +8,7 @@ export interface Segment {
   parts: Constituent[];
   /** The comma or the terminator that was spoken after the segment. */
   punctuation?: Token;
-  /** Whether the segment resumes a clause that a relative clause interrupted. */
+  /** Whether the segment continues an earlier clause, after a relative clause or in a series of verbs. */
   isResumed?: boolean;
 }
 
@@ -26,7 +27,7 @@ export interface Clause extends Segment {
   objects: NounPhrase[];
   /** "ho", "ju" or "ich" in place of an object. */
   objectPronoun?: Constituent;
-  /** The phrase of an earlier clause that `objectPronoun` refers to. */
+  /** The phrase of another clause that `objectPronoun` refers to, or that is the omitted object. */
   antecedent?: NounPhrase;
 }
 
@@ -42,8 +43,11 @@ export function isConjunction(part: Constituent | undefined): boolean {
   return part?.role === 'coordinator' || part?.role === 'adversative' || part?.role === 'subordinator';
 }
 
-export function isIntransitive({ verbClass }: Verb): boolean {
-  return ['arrive', 'go', 'remain', 'personal', 'weather', 'be'].includes(verbClass);
+export function isIntransitive({ verbClass, conjugation }: Verb): boolean {
+  return (
+    INTRANSITIVE_WORK_VERBS.includes(conjugation.infinitive) ||
+    ['arrive', 'go', 'remain', 'personal', 'weather', 'be'].includes(verbClass)
+  );
 }
 
 export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
@@ -52,4 +56,9 @@ export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
 
 export function isFirstPerson(parts: Constituent[], verb: Verb): boolean {
   return verb.form.startsWith('present.1') || parts.some((part) => part.role === 'auxiliary');
+}
+
+export function needsObject({ verbClass, conjugation }: Verb): boolean {
+  const isTransitive = ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verbClass);
+  return isTransitive && !OBJECTLESS_VERBS.test(conjugation.infinitive);
 }

@@ -1,5 +1,4 @@
 import type { Verb } from '../dictionary/reading';
-import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
 import { isPluralSlot } from '../morphology/grammar';
 import {
   type Constituent,
@@ -13,11 +12,22 @@ import {
   removeQuantity,
 } from '../phrases/noun-phrase';
 import { getAgreement } from './agreement';
-import type { Clause, Segment } from './clause';
+import { type Clause, needsObject, type Segment } from './clause';
 import { isTrailingAmount } from './merge-quantities';
+import { findRelativeReferent } from './resolve-relative-pronouns';
 
 const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
-const PERSON_OBJECT_VERBS = ['odviezť', 'zaviezť', 'ošetriť', 'poslať', 'upozorniť', 'poučiť'];
+const PERSON_OBJECT_VERBS = [
+  'odviezť',
+  'zaviezť',
+  'ošetriť',
+  'poslať',
+  'upozorniť',
+  'poučiť',
+  'pustiť',
+  'zavolať',
+  'pochváliť',
+];
 const FEMININE_PRONOUNS = ['ju', 'tu', 'ktoru'];
 
 export function isObjectPronoun(part: Constituent): boolean {
@@ -36,6 +46,9 @@ function canBeAntecedent(phrase: NounPhrase, pronoun: Constituent): boolean {
 
 /** Returns the nearest phrase that agrees with `pronoun`, preferring an object to a subject and a subject to the rest. */
 export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses: Clause[]): NounPhrase | undefined {
+  const referent = pronoun.role === 'subordinator' ? findRelativeReferent(previousClauses.at(-1)) : undefined;
+  if (referent && canBeAntecedent(referent, pronoun)) return referent;
+
   const candidates = previousClauses
     .toReversed()
     .flatMap(({ objects, antecedent, subject, parts }) => [...objects, antecedent, subject, ...parts])
@@ -52,14 +65,14 @@ export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses
 
 /** Returns the object that a coordinated verb shares with the one before: "nádrž sme osadili a obsypali". */
 export function findSharedObject({ parts }: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
-  const needsObject =
-    ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verb.verbClass) &&
-    !OBJECTLESS_VERBS.test(verb.conjugation.infinitive);
-  const isComplete = parts.some(
-    (part, index) =>
-      (isArgument(part, 'nom', 'acc') && !isTrailingAmount(part, parts[index - 1])) ||
-      hasRole(part, 'pronoun', 'auxiliary', 'clitic'),
-  );
-  if (!needsObject || isComplete || previous?.finiteVerb?.verb.form !== verb.form) return undefined;
+  const commaIndex = parts.findIndex((part) => part.role === 'comma');
+  const isComplete = parts
+    .slice(0, commaIndex < 0 ? undefined : commaIndex)
+    .some(
+      (part, index) =>
+        (isArgument(part, 'nom', 'acc') && !isTrailingAmount(part, parts[index - 1])) ||
+        hasRole(part, 'pronoun', 'auxiliary', 'clitic'),
+    );
+  if (!needsObject(verb) || isComplete || previous?.finiteVerb?.verb.form !== verb.form) return undefined;
   return previous.objects[0] ?? previous.antecedent;
 }

@@ -2,6 +2,7 @@ import type { Verb } from '../dictionary/reading';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import {
   type Constituent,
+  hasCategory,
   hasKey,
   isAgent,
   isArgument,
@@ -10,7 +11,8 @@ import {
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
-import { type Clause, hasWord, isIntransitive, type Segment, type VerbToken } from './clause';
+import { type Clause, hasWord, isIntransitive, needsObject, type Segment, type VerbToken } from './clause';
+import { findRelativeReferent } from './resolve-relative-pronouns';
 
 /** Returns whether `part` opens a list that takes a plural verb: "bager a valec prišli". */
 function opensSubjectList(part: Constituent, next: Constituent | undefined): boolean {
@@ -19,14 +21,23 @@ function opensSubjectList(part: Constituent, next: Constituent | undefined): boo
 
 /** Returns the subject of the clause before when `verb` continues it: "bager prišiel a začal kopať". */
 function findInheritedSubject(segment: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
-  const subject = previous?.subject;
+  const subject = (segment.isResumed ? previous?.antecedent : undefined) ?? previous?.subject;
   const isPlural = isPluralForm(verb.form);
   const isNewDelivery = verb.verbClass === 'deliver' && isPlural && !hasKey(segment.parts[0], 'a');
   if (!subject || !canBeSubject(subject, verb) || isNewDelivery) return undefined;
   if (isAgent(subject)) return subject;
 
-  const isSameSentence = previous.punctuation?.role !== 'terminator';
+  const isSameSentence = previous?.punctuation?.role !== 'terminator';
   return isSameSentence && (!isPlural || isObjectless(segment, verb)) ? subject : undefined;
+}
+
+/** Returns the noun for which "ktorý" is the subject: "žabu, ktorá sa pokazila". */
+function findRelativeSubject(segment: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
+  const referent = hasKey(segment.parts[0], 'ktory', 'ktora', 'ktore', 'ktori')
+    ? findRelativeReferent(previous)
+    : undefined;
+  const canAct = isObjectless(segment, verb) || isAgent(referent);
+  return referent && canAct && canBeSubject(referent, verb) ? referent : undefined;
 }
 
 function isObjectless(segment: Segment, verb: Verb): boolean {
@@ -49,16 +60,24 @@ export function findSubject(
 
   // Machines after a transitive plural are its object: "doviezli dva bagre".
   const frontedParts = new Set(parts.slice(0, parts.indexOf(finiteVerb)));
+  const lacksObject =
+    isPlural && needsObject(verb) && !parts.some((part) => isArgument(part, 'acc') && !hasCategory(part, 'machine'));
   const agent = candidates.find(
-    (phrase) => isAgent(phrase) && (!isPlural || isPerson(phrase) || frontedParts.has(phrase)),
+    (phrase) => isAgent(phrase) && (!lacksObject || isPerson(phrase) || frontedParts.has(phrase)),
   );
   const ownSubject = isObjectless(segment, verb) ? candidates[0] : agent;
   if (ownSubject) return ownSubject;
+
+  const referent = findRelativeSubject(segment, verb, previous);
+  if (referent) return referent;
 
   const hasPronounSubject =
     hasWord(segment, 'to', 'co', 'vsetko', 'nic') && (verb.form === 'past.neuter' || verb.form === 'present.3sg');
   if (hasPronounSubject && !isAgent(previous?.subject)) return undefined;
 
-  const thing = isPlural || previous?.voice === 'firstPerson' ? undefined : candidates[0];
+  // An unlisted verb can be intransitive, so a thing before it is not made the subject of a passive: "dvere vŕzgali".
+  const frontedThing = verb.isUnlisted ? candidates.find((phrase) => frontedParts.has(phrase)) : undefined;
+  const continuesFirstPerson = previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
+  const thing = isPlural || continuesFirstPerson ? frontedThing : candidates[0];
   return findInheritedSubject(segment, verb, previous) ?? thing;
 }

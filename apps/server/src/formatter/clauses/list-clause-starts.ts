@@ -1,7 +1,7 @@
 import type { Verb } from '../dictionary/reading';
 import { type Constituent, hasKey, hasRole, isAgent, isArgument, isClitic } from '../phrases/noun-phrase';
 import { calculateBoundaryCost } from './calculate-boundary-cost';
-import { calculateOpeningCost, calculateOrderCost } from './calculate-order-cost';
+import { calculateOpeningCost, calculateOrderCost, calculateVerbFormCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
 import { isConjunction, isFiniteVerb } from './clause';
 
@@ -22,12 +22,13 @@ const BEAM_COST = 3.5;
 const HEADING_COST = 2.4;
 
 /** Returns the cost of a verbless heading before the first clause: "fasáda východná strana | ráno sme …". */
-function calculateHeadingCost(parts: Constituent[], length: number): number {
+function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: number): number {
   if (length === 0) return 0;
+  if (hasRole(parts[length], 'comma') || isClitic(parts[length])) return Infinity;
+  if (hasRole(parts[length - 1], 'comma')) return isArgument(parts[length], 'nom', 'acc') ? HEADING_COST : 0;
+  if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return Infinity;
   // A verb can open the clause after a heading only as the host of a clitic.
   if (parts[length]?.verb && !isClitic(parts[length + 1]) && !hasKey(parts[length + 1], 'tu')) return Infinity;
-
-  if (hasRole(parts[length], 'comma') || isClitic(parts[length])) return Infinity;
 
   const heading = parts.slice(0, length);
   const last = heading.at(-1);
@@ -50,6 +51,7 @@ function keepCheapest(boundaries: Boundary[]): Boundary[] {
 function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Verb): number {
   return (
     calculateOrderCost(clause, verbIndex) +
+    calculateVerbFormCost(clause, verb) +
     calculateValencyCost(clause.slice(0, verbIndex + MAX_SIDE_LENGTH), verbIndex, verb)
   );
 }
@@ -60,7 +62,8 @@ export function listClauseStarts(parts: Constituent[]): number[] {
   const firstVerbIndex = verbs[0]?.index ?? 0;
   let boundaries: Boundary[] = listIndexes(0, firstVerbIndex).map((index) => ({
     index,
-    cost: calculateHeadingCost(parts, index) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
+    cost:
+      calculateHeadingCost(parts, index, firstVerbIndex) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
   for (const [position, { verb, index: verbIndex }] of verbs.entries()) {

@@ -1,6 +1,7 @@
 import {
   type Constituent,
   hasCategory,
+  hasOption,
   hasRole,
   isArgument,
   isNounPhrase,
@@ -9,6 +10,7 @@ import {
 } from '../phrases/noun-phrase';
 import { isFiniteVerb } from './clause';
 import { isObjectPronoun } from './find-antecedent';
+import { isTrailingAmount } from './merge-quantities';
 
 function isListSeparator(part: Constituent | undefined): boolean {
   return hasRole(part, 'coordinator', 'comma');
@@ -19,7 +21,10 @@ export function markObjects(parts: Constituent[], subject: NounPhrase | undefine
   const candidates = new Set(parts.filter((part) => part !== subject && isArgument(part, 'acc')));
   const verbIndex = parts.findIndex(isFiniteVerb);
   const subordinatorIndex = parts.findIndex((part, index) => index > verbIndex && hasRole(part, 'subordinator'));
-  const hasSeveralObjects = candidates.size > 1 || parts.some((part) => part.key === 'to' || isObjectPronoun(part));
+  const objectCount = parts.filter(
+    (part, index) => candidates.has(part) && !isTrailingAmount(part, parts[index - 1]),
+  ).length;
+  const hasSeveralObjects = objectCount > 1 || parts.some((part) => part.key === 'to' || isObjectPronoun(part));
 
   return parts.map((part, index) => {
     if (!isNounPhrase(part) || !candidates.has(part)) return part;
@@ -30,7 +35,7 @@ export function markObjects(parts: Constituent[], subject: NounPhrase | undefine
       hasSeveralObjects && !part.count && !isListSeparator(parts[index - 1]) && !isListSeparator(parts[index + 1]);
     // An indeclinable machine is the instrument ("skladali sme to manitou"), and an unknown word can be an adverb.
     if (isSurplus && hasCategory(part, 'machine') && isArgument(part, 'ins')) return selectCase(part, 'ins');
-    return isSurplus && hasCategory(part, 'unknown') && part.modifiers.length === 0
+    return isSurplus && hasCategory(part, 'unknown') && !hasOption(part, 'attested') && part.modifiers.length === 0
       ? { ...part, cases: [] }
       : selectCase(part, 'acc');
   });

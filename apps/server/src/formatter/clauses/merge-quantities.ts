@@ -43,13 +43,23 @@ function mergeQuantity(material: NounPhrase, quantity: NounPhrase): NounPhrase {
 function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent[] | undefined {
   const adjacentIndex = parts.length - (hasRole(parts.at(-1), 'comma') ? 2 : 1);
   const adjacent = parts[adjacentIndex];
+  // "zásuvky a vypínače, spolu 40 kusov" counts both materials.
+  const isTotal =
+    quantity.qualifiers.some(({ key }) => key === 'spolu') && hasRole(parts[adjacentIndex - 1], 'coordinator');
+  if (isTotal) return undefined;
   if (canTakeQuantity(adjacent, quantity)) return [...parts.slice(0, adjacentIndex), mergeQuantity(adjacent, quantity)];
 
   const topicIndex = parts.findLastIndex((part) => isArgument(part, 'nom', 'acc', 'gen') || hasRole(part, 'comma'));
   const topic = parts[topicIndex];
-  const isPartitive = isArgument(topic, 'gen') && parts.slice(topicIndex).some(isFiniteVerb);
+  // In a list, the verb stands before the first item: "minuli sme 4 palety tehál, malty z miešačky 11 vriec".
+  const followsAmount = parts
+    .slice(Math.max(topicIndex - 2, 0), topicIndex)
+    .some((part) => isNounPhrase(part) && part.unit);
+  const precedesVerb = parts.slice(topicIndex).some(isFiniteVerb);
+  const isPartitive = isArgument(topic, 'gen') && (followsAmount || precedesVerb);
   if (!isPartitive || !canTakeQuantity(topic, quantity)) return undefined;
-  return [...parts.toSpliced(topicIndex, 1), mergeQuantity(selectCase(topic, 'gen'), quantity)];
+  const amount = mergeQuantity(selectCase(topic, 'gen'), quantity);
+  return precedesVerb ? [...parts.toSpliced(topicIndex, 1), amount] : parts.with(topicIndex, amount);
 }
 
 /** Joins a material and its later quantity in one clause: "betón, 3 kubíky", "lepidla išlo 13 vriec". */
@@ -63,8 +73,10 @@ export function mergeQuantities(segment: Segment): Segment {
   return { ...segment, parts };
 }
 
-/** Returns whether `part` is the unmerged amount of the material `previous`: "natreli lazúrou dve plechovky". */
+/** Returns whether `part` is an amount that completes no verb: "natreli lazúrou dve plechovky". */
 export function isTrailingAmount(part: Constituent, previous: Constituent | undefined): boolean {
-  if (!isMaterialPhrase(previous) || !isNounPhrase(part) || !part.count || part.preposition) return false;
+  if (!isNounPhrase(part) || !part.count || part.preposition) return false;
+  if (hasRole(previous, 'comma')) return true;
+  if (!hasCategory(previous, 'product', 'compound', 'unknown')) return false;
   return part.head ? hasOption(part, 'piece') && !part.attribute : isBareQuantity(part) && part.unit !== undefined;
 }

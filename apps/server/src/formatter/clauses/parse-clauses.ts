@@ -1,5 +1,5 @@
 import { isPluralForm } from '../morphology/conjugate-verb';
-import { hasKey, hasRole, isArgument, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasKey, hasRole, isAgent, isArgument, isClitic, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import {
   type Clause,
   hasWord,
@@ -7,6 +7,7 @@ import {
   isFirstPerson,
   isInfinitive,
   isIntransitive,
+  needsObject,
   type Segment,
   type VerbToken,
   type Voice,
@@ -17,6 +18,13 @@ import { markObjects } from './mark-objects';
 
 const MAX_ANTECEDENT_DISTANCE = 2;
 
+/** Returns whether `clause` interrupts the crew's actions without a new agent: "išli dve rolky", "čo zostalo". */
+function isAside({ subject, voice, parts }: Clause): boolean {
+  return (
+    voice === 'thirdPerson' && !isAgent(subject) && (subject?.count !== undefined || hasRole(parts[0], 'subordinator'))
+  );
+}
+
 function getVoice(
   segment: Segment,
   { verb }: VerbToken,
@@ -25,6 +33,7 @@ function getVoice(
 ): Voice {
   if (subject) return 'thirdPerson';
   // "položili sme dlažbu a minuli 9 vriec" omits the second auxiliary.
+
   const continuesFirstPerson = previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
   const [first] = segment.parts;
   const hasOtherAgent =
@@ -40,30 +49,51 @@ function getVoice(
 
 function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   const previous = previousClauses.at(-1);
+  const mainClause = previousClauses.findLast((clause) => !isAside(clause));
   const finiteVerb = segment.parts.find(isFiniteVerb);
   const infinitive = segment.parts.findLast(isInfinitive);
   if (!finiteVerb) return { ...segment, infinitive, voice: 'thirdPerson', objects: [] };
 
   const hasFirstPersonForm = isFirstPerson(segment.parts, finiteVerb.verb);
   const isImpersonal = infinitive !== undefined && hasWord(segment, 'potrebne', 'mozne', 'nutne');
-  const subject = hasFirstPersonForm || isImpersonal ? undefined : findSubject(segment, finiteVerb, previous);
-  const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb, subject, previous);
+  const subject =
+    hasFirstPersonForm || isImpersonal
+      ? undefined
+      : findSubject(segment, finiteVerb, isAgent(mainClause?.subject) ? mainClause : previous);
+  const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb, subject, mainClause);
   const takesObject =
     !isIntransitive((infinitive ?? finiteVerb).verb) && (voice !== 'thirdPerson' || !hasWord(segment, 'sa'));
   const parts = takesObject ? markObjects(segment.parts, subject) : segment.parts;
   const objects = parts
     .filter(isNounPhrase)
     .filter((part) => takesObject && part !== subject && isArgument(part, 'acc'));
-  const objectPronoun = segment.parts.find(isObjectPronoun);
-  const antecedent = objectPronoun
-    ? findAntecedent(objectPronoun, finiteVerb.verb, previousClauses)
+  const ownPronoun = segment.parts.find(isObjectPronoun);
+  const antecedent = ownPronoun
+    ? findAntecedent(ownPronoun, finiteVerb.verb, previousClauses)
     : findSharedObject(segment, finiteVerb.verb, previous);
+  const objectPronoun = ownPronoun ?? (antecedent && previous?.objectPronoun);
   return { ...segment, parts, finiteVerb, infinitive, voice, subject, objects, objectPronoun, antecedent };
+}
+
+/** Gives the first of two coordinated verbs the voice and the object of the second: "narezali a osadili sme hranoly". */
+function shareFollowingObject(clause: Clause, next: Clause | undefined): Clause {
+  const { finiteVerb, parts } = clause;
+  if (!finiteVerb || parts.findLast((part) => !isClitic(part)) !== finiteVerb || !next) return clause;
+  const isCoordinated = hasKey(next.parts[0], 'a') && next.parts[1]?.verb?.form === finiteVerb.verb.form;
+  const hasArgument =
+    clause.objects.length > 0 || clause.subject !== undefined || parts.some((part) => hasRole(part, 'pronoun'));
+  if (!isCoordinated || hasArgument || next.voice === 'thirdPerson' || isIntransitive(finiteVerb.verb)) return clause;
+  const sharedObject = needsObject(finiteVerb.verb) ? next.objects[0] : undefined;
+  return {
+    ...clause,
+    voice: clause.voice === 'indefinite' ? next.voice : clause.voice,
+    antecedent: clause.antecedent ?? sharedObject,
+  };
 }
 
 /** Finds the verbs, the voice, the subject and the objects of each segment. */
 export function parseClauses(segments: Segment[]): Clause[] {
   const clauses: Clause[] = [];
   for (const segment of segments) clauses.push(parseClause(segment, clauses.slice(-MAX_ANTECEDENT_DISTANCE)));
-  return clauses;
+  return clauses.map((clause, index) => shareFollowingObject(clause, clauses[index + 1]));
 }

@@ -19,14 +19,27 @@ function splitSentences(parts: Constituent[]): Segment[] {
   return [...sentences, { parts: sentenceParts }];
 }
 
+function isRelativePronoun(part: Constituent | undefined): boolean {
+  return /^(?:co$|ktor)/.test(part?.key ?? '');
+}
+
 /** A main clause that a relative clause interrupts resumes at its clitic: "tehly, čo prišli ráno, | sme vyniesli". */
 function resumeInterruptedClause(parts: Constituent[], starts: number[]): number[] {
   const verbIndex = parts.findIndex(isFiniteVerb);
-  const relativeStart = parts.slice(0, verbIndex).findIndex(({ key }) => /^(?:co$|ktor)/.test(key ?? ''));
+  const relativeStart = parts.slice(0, verbIndex).findIndex(isRelativePronoun);
   const [, , mainStart, ...laterStarts] = starts;
   if (relativeStart <= 0 || mainStart === undefined) return starts;
-  const resumeIndex = parts.findIndex((part, index) => index >= mainStart && (isClitic(part) || isFiniteVerb(part)));
+  const resumeIndex = parts.findIndex((part, index) => index > verbIndex && (isClitic(part) || isFiniteVerb(part)));
   return isClitic(parts[resumeIndex]) ? [0, relativeStart, resumeIndex, ...laterStarts] : starts;
+}
+
+/** Returns whether the clause at `position` has its subject before a relative clause: "bager, čo tu stojí, | tečie". */
+function isDelayedPredicate(parts: Constituent[], starts: number[], position: number): boolean {
+  const [subjectStart = 0, relativeStart = 0, start = 0] = position < 2 ? [] : starts.slice(position - 2, position + 1);
+  if (!isRelativePronoun(parts[relativeStart]) || !isFiniteVerb(parts[start]) || hasRole(parts[start + 1], 'auxiliary'))
+    return false;
+  const earlierParts = parts.slice(subjectStart, relativeStart - 1);
+  return !earlierParts.slice(earlierParts.findLastIndex((part) => part.role === 'comma') + 1).some(isFiniteVerb);
 }
 
 function splitSentence({ parts, punctuation }: Segment): Segment[] {
@@ -41,7 +54,7 @@ function splitSentence({ parts, punctuation }: Segment): Segment[] {
     return {
       parts: parts.slice(start, comma ? end - 1 : end),
       punctuation: position === starts.length - 1 ? punctuation : innerPunctuation,
-      isResumed: start > 0 && isClitic(parts[start]),
+      isResumed: start > 0 && (isClitic(parts[start]) || isDelayedPredicate(parts, starts, position)),
     };
   });
 }

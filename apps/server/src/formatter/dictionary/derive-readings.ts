@@ -1,12 +1,14 @@
 import { normalizeText } from '@logbook/domain';
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
-import { conjugateVerb, negateVerb } from '../morphology/conjugate-verb';
+import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
+import { conjugateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
-import { listFormReadings, listReadings } from './dictionary';
+import { listReadings } from './dictionary';
 import { createNouns, listNounReadings } from './noun-readings';
 import { parseEntries } from './parse-entries';
 import type { Reading, Verb, VerbClass } from './reading';
-import { listVerbReadings } from './verb-readings';
+import { listNegatedReadings, listVerbReadings } from './verb-readings';
+import { listFormReadings } from './word-families';
 
 const MIN_ROOT_LENGTH = 5;
 const PREFIXABLE_CLASSES: VerbClass[] = [
@@ -18,39 +20,62 @@ const PREFIXABLE_CLASSES: VerbClass[] = [
   'remove',
   'weather',
   'plan',
+  'personal',
 ];
 const PARTICIPLE_PATTERN = /^(.{3,}?)(an|en|ut|it|yt|et|at)(?:[yaeui]|eho|emu|ej|o[mu]|ych|ymi?|i[aeum])$/;
 const INFINITIVE_SUFFIXES: Record<string, string> = { an: 'at', en: 'it', et: 'iet' };
+
+/** "odskrutkovať" removes its object and "obetónovať" covers it, although their roots install it. */
+function getPrefixedClass(prefix: string, rootClass: VerbClass): VerbClass {
+  if (prefix === 'od' && rootClass !== 'personal') return 'remove';
+  return rootClass === 'install' && ['o', 'ob', 'pod'].includes(prefix) ? 'treat' : rootClass;
+}
+
+/** The distributive "po-" can precede another prefix: "po-za-šalovať". */
+function listRootReadings(prefix: string, root: string): readonly Reading[] {
+  const readings = listReadings(root);
+  return readings.length === 0 && prefix === 'po' && !root.startsWith('po') ? listPrefixedVerbs(root) : readings;
+}
 
 function listPrefixedVerbs(key: string): Reading[] {
   const prefixes = VERB_PREFIXES.filter(
     (prefix) => key.startsWith(prefix) && key.length - prefix.length >= MIN_ROOT_LENGTH,
   );
   return prefixes.flatMap((prefix) =>
-    listReadings(key.slice(prefix.length)).flatMap(({ verb }) => {
+    listRootReadings(prefix, key.slice(prefix.length)).flatMap(({ verb }) => {
       if (!verb || !PREFIXABLE_CLASSES.includes(verb.verbClass)) return [];
-      const verbClass = prefix === 'od' ? 'remove' : verb.verbClass;
+      const { infinitive } = verb.conjugation;
+      // The standard verb for slang can have a prefix of its own: "do-štelovať" is "nastavovať".
+      const isStandardPrefixed =
+        infinitive !== verb.spokenInfinitive && /^(?:na|vy|od|u|om|ob|po|s[kp]o)/.test(infinitive);
       const readings = listVerbReadings(
         prefix + verb.spokenInfinitive,
-        prefix + verb.conjugation.infinitive,
-        verbClass,
+        isStandardPrefixed ? infinitive : prefix + infinitive,
+        getPrefixedClass(prefix, verb.verbClass),
       );
       return readings.filter((reading) => reading.verb?.form === verb.form);
     }),
   );
 }
 
+/** Returns the readings of a verb in "-ovávať" by those of its base in "-ovať". */
+function listIterativeVerbs(key: string): Reading[] {
+  const stem = /^(.+)ovava(?:t|l[aoi]?|me?|ju)?$/.exec(key)?.[1];
+  const verb = stem && listAffirmativeVerbs(`${stem}ovat`)[0]?.verb;
+  if (!verb) return [];
+  const spoken = verb.spokenInfinitive.replace(/ovať$/, 'ovávať');
+  const standard = verb.spokenInfinitive === verb.conjugation.infinitive ? spoken : verb.conjugation.infinitive;
+  return listVerbReadings(spoken, standard, verb.verbClass).filter(({ text }) => normalizeText(text) === key);
+}
+
 function listAffirmativeVerbs(key: string): Reading[] {
   const listedVerbs = listReadings(key).filter((reading) => reading.verb);
-  return listedVerbs.length > 0 ? listedVerbs : listPrefixedVerbs(key);
+  return listedVerbs.length > 0 ? listedVerbs : [...listPrefixedVerbs(key), ...listIterativeVerbs(key)];
 }
 
 function listNegatedVerbs(key: string): Reading[] {
   if (!key.startsWith('ne')) return [];
-  return listAffirmativeVerbs(key.slice(2).replace(/^(?=s(?:iel|l[aoi])$)|^j(?=d)/, 'i')).flatMap(
-    ({ text, verb }): Reading[] =>
-      verb ? [{ role: 'verb', text: negateVerb(text), verb: { ...verb, isNegated: true } }] : [],
-  );
+  return listAffirmativeVerbs(key.slice(2).replace(/^(?=s(?:iel|l[aoi])$)|^j(?=d)/, 'i')).flatMap(listNegatedReadings);
 }
 
 /** Returns the forms of the passive participle and the verbal noun of `verb`: "zašalovaný", "zašalovanie". */
@@ -75,7 +100,22 @@ function listDeverbalWords(key: string): Reading[] {
     .filter((reading) => normalizeText(reading.text) === key);
 }
 
-/** Returns the readings of `key` as a negated or prefixed lexicon verb, or as its participle or verbal noun. */
+/** Returns the readings of the possessive adjective of a person: "susedova", "investorovho". */
+function listPossessives(key: string): Reading[] {
+  const ownerKey = /^(.+ov)(?:[aeiou]|ho|mu|ej|o[mu]|ych|ymi?)$/.exec(key)?.[1] ?? '';
+  const owner = listReadings(ownerKey).find(({ noun }) => noun?.category === 'person');
+  if (!owner) return [];
+  const forms = POSSESSIVE_ENDINGS.map((ending) => owner.text + ending);
+  return listFormReadings(forms).filter(({ text }) => normalizeText(text) === key);
+}
+
+/** Returns the readings of `key` as a word that derives from a lexicon word by a regular affix. */
 export function deriveReadings(key: string): Reading[] {
-  return [...listNegatedVerbs(key), ...listPrefixedVerbs(key), ...listDeverbalWords(key)];
+  return [
+    ...listNegatedVerbs(key),
+    ...listPrefixedVerbs(key),
+    ...listIterativeVerbs(key),
+    ...listDeverbalWords(key),
+    ...listPossessives(key),
+  ];
 }

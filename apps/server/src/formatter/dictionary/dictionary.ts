@@ -1,80 +1,58 @@
 import { normalizeText } from '@logbook/domain';
-import { ADJECTIVES, DETERMINERS, SLANG_ADJECTIVES } from '../lexicon/adjectives';
-import { FUNCTION_WORDS, PREPOSITIONS } from '../lexicon/function-words';
-import { type AdjectiveForms, createAdjectiveForms } from '../morphology/decline-adjective';
-import type { GrammaticalCase } from '../morphology/grammar';
-import { listNounEntries, listVerbEntries } from './lexicon-entries';
-import { createNouns, isInflectedModifier, listNounReadings } from './noun-readings';
-import { parseEntries, splitRows, splitWords } from './parse-entries';
-import type { FunctionRole, Noun, Reading } from './reading';
-import { listVerbReadings, PRESENT_COPULA_READINGS } from './verb-readings';
+import type { Reading } from './reading';
+import { listWordFamilies, MAX_PREFIX_LENGTH } from './word-families';
 
-function listFunctionWordReadings(): Reading[] {
-  return [
-    ...splitRows(PREPOSITIONS).map(([text = '', ...cases]): Reading => ({
-      role: 'preposition',
-      text,
-      cases: cases as GrammaticalCase[],
-    })),
-    ...(Object.entries(FUNCTION_WORDS) as [FunctionRole, string][]).flatMap(([role, words]) =>
-      splitWords(words).map((text) => ({ role, text })),
-    ),
-  ];
-}
+// Inflecting the whole lexicon takes a quarter of a second, so a family is inflected at the first look-up of a key with
+// its prefix. The result of a look-up does not depend on the look-ups before it.
 
-export function listFormReadings(spokenForms: AdjectiveForms, adjective = spokenForms): Reading[] {
-  return [...new Set(spokenForms)].map((text) => ({
-    role: 'adjective',
-    text,
-    adjective,
-    spokenAdjective: spokenForms,
-  }));
-}
+const FAMILIES = listWordFamilies();
+const pendingIndexesByPrefix = groupFamilyIndexes();
+const inflectedIndexes = new Set<number>();
+const familyIndexByReading = new Map<Reading, number>();
+const readingsByKey = new Map<string, Reading[]>();
+const termStarts = new Set<string>();
 
-function listAdjectiveReadings(nouns: Noun[]): Reading[] {
-  const modifiers = nouns.flatMap((noun) => noun.spoken.modifiers.filter(isInflectedModifier));
-  const regularForms = [...new Set([...splitWords(ADJECTIVES), ...modifiers])].map(createAdjectiveForms);
-  const distinctForms = new Map(regularForms.map((forms) => [forms[0], forms])).values();
-  return [
-    ...parseEntries(SLANG_ADJECTIVES).flatMap(({ standard, slang }) =>
-      slang.flatMap(({ head }) => listFormReadings(createAdjectiveForms(head), createAdjectiveForms(standard.head))),
-    ),
-    ...[...splitRows(DETERMINERS), ...distinctForms].flatMap((forms) => listFormReadings(forms)),
-  ];
-}
-
-function buildDictionary(): Map<string, Reading[]> {
-  const nouns = listNounEntries().flatMap((entry) => createNouns(entry, entry.section, entry.unit));
-  const readings = [
-    ...listFunctionWordReadings(),
-    ...PRESENT_COPULA_READINGS,
-    ...nouns.flatMap(listNounReadings),
-    ...listVerbEntries().flatMap(({ standard, slang, section }) =>
-      [standard, ...slang].flatMap(({ head }) => listVerbReadings(head, standard.head, section)),
-    ),
-    ...listAdjectiveReadings(nouns),
-  ];
-
-  const dictionary = new Map<string, Reading[]>();
-  for (const reading of readings) {
-    const key = normalizeText(reading.text);
-    dictionary.set(key, dictionary.get(key)?.concat(reading) ?? [reading]);
+function groupFamilyIndexes(): Map<string, number[]> {
+  const indexesByPrefix = new Map<string, number[]>();
+  for (const [index, { prefixes }] of FAMILIES.entries()) {
+    for (const prefix of prefixes) indexesByPrefix.set(prefix, indexesByPrefix.get(prefix)?.concat(index) ?? [index]);
   }
-  return dictionary;
+  return indexesByPrefix;
 }
 
-const DICTIONARY = buildDictionary();
+function compareLexiconOrder(left: Reading, right: Reading): number {
+  return (familyIndexByReading.get(left) ?? 0) - (familyIndexByReading.get(right) ?? 0);
+}
 
-const TERM_STARTS = new Set(
-  [...DICTIONARY.keys()].filter((key) => key.includes(' ')).map((key) => key.slice(0, key.indexOf(' '))),
-);
+function inflectFamily(index: number): void {
+  if (inflectedIndexes.has(index)) return;
+  inflectedIndexes.add(index);
+  for (const reading of FAMILIES[index]?.createReadings() ?? []) {
+    const key = normalizeText(reading.text);
+    familyIndexByReading.set(reading, index);
+    readingsByKey.set(key, readingsByKey.get(key)?.concat(reading).sort(compareLexiconOrder) ?? [reading]);
+    if (key.includes(' ')) termStarts.add(key.slice(0, key.indexOf(' ')));
+  }
+}
+
+function inflectPendingFamilies(key: string): void {
+  for (let length = 0; length <= MAX_PREFIX_LENGTH; length++) {
+    const prefix = key.slice(0, length);
+    const indexes = pendingIndexesByPrefix.get(prefix);
+    if (!indexes) continue;
+    indexes.forEach(inflectFamily);
+    pendingIndexesByPrefix.delete(prefix);
+  }
+}
 
 /** Returns whether the normalized word `key` is the first of a term of several words. */
 export function isTermStart(key: string): boolean {
-  return TERM_STARTS.has(key);
+  inflectPendingFamilies(key);
+  return termStarts.has(key);
 }
 
 /** Returns the readings of the normalized word or term `key`, in lexicon order. */
 export function listReadings(key: string): readonly Reading[] {
-  return DICTIONARY.get(key) ?? [];
+  inflectPendingFamilies(key);
+  return readingsByKey.get(key) ?? [];
 }

@@ -1,7 +1,7 @@
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import { createNouns, listNounReadings } from './noun-readings';
-import type { Reading, VerbClass } from './reading';
-import { listVerbReadings } from './verb-readings';
+import type { Reading } from './reading';
+import { listUnlistedVerbReadings } from './verb-readings';
 
 /** An inflectional ending and the ending of the lemma that it implies. */
 type LemmaRule = [ending: RegExp, replacement: string];
@@ -22,7 +22,7 @@ const PAST_VERB_RULES: LemmaRule[] = [
 
 const NOUN_RULES: LemmaRule[] = [
   [/(?<=[nt])(?:ie|ia|iu|ím|í)$/, 'ie'],
-  [/(?:ov|om|och)$/, ''],
+  [/(?:ov|om|och)$|(?<=x|[ao]l|it|[ao]n|ur|op|nd)u$/, ''],
   [/(?:ou|ami|ách|u|y)$/, 'a'],
   [/(?<=[cčšžji])e$/, 'a'],
   [/iek$/, 'ka'],
@@ -50,19 +50,12 @@ function findLemma(word: string, rules: LemmaRule[]): string | undefined {
   return rule && word.replace(...rule);
 }
 
-/** An unknown verb of the crew most often installs its object. For any other, only a quantity shows that. */
-function guessVerbClass(word: string): VerbClass {
-  if (/^(?:od|de)/.test(word)) return 'remove';
-  return /(?:li|me)$/.test(word) ? 'install' : 'process';
-}
-
 function guessVerb(word: string, rules: LemmaRule[]): Reading | undefined {
   const affirmative = word.replace(/^ne(?=.{5})/, '');
   const infinitive = findLemma(affirmative, rules);
   if (!infinitive) return undefined;
 
-  const verbClass = guessVerbClass(affirmative);
-  const verb = listVerbReadings(infinitive, infinitive, verbClass).find(({ text }) => text === affirmative)?.verb;
+  const verb = listUnlistedVerbReadings(infinitive).find(({ text }) => text === affirmative)?.verb;
   return verb && { role: 'verb', text: word, verb: { ...verb, isNegated: affirmative !== word } };
 }
 

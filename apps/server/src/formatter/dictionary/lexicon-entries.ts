@@ -6,7 +6,7 @@ import { UNITS } from '../lexicon/units';
 import { type Entry, parseEntries } from './parse-entries';
 import type { NounCategory, VerbClass } from './reading';
 
-interface NounEntry extends Entry {
+export interface NounEntry extends Entry {
   section: NounCategory;
   unit?: MaterialUnit;
 }
@@ -17,13 +17,9 @@ function parseSections<Name extends string>(sections: Partial<Record<Name, strin
   );
 }
 
-export function listNounEntries(): NounEntry[] {
-  return [
-    ...MATERIAL_UNITS.flatMap((unit) => parseSections({ unit: UNITS[unit] }).map((entry) => ({ ...entry, unit }))),
-    ...[GENERAL_NOUNS, ...TRADES.map((trade) => trade.nouns)].flatMap(parseSections<NounCategory>),
-  ];
-}
+export const NOUN_ENTRIES: NounEntry[] = [
+  ...MATERIAL_UNITS.flatMap((unit) => parseSections({ unit: UNITS[unit] }).map((entry) => ({ ...entry, unit }))),
+  ...[GENERAL_NOUNS, ...TRADES.map((trade) => trade.nouns)].flatMap(parseSections<NounCategory>),
+];
 
-export function listVerbEntries(): (Entry & { section: VerbClass })[] {
-  return [GENERAL_VERBS, ...TRADES.map((trade) => trade.verbs)].flatMap(parseSections<VerbClass>);
-}
+export const VERB_ENTRIES = [GENERAL_VERBS, ...TRADES.map((trade) => trade.verbs)].flatMap(parseSections<VerbClass>);

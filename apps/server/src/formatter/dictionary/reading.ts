@@ -17,13 +17,13 @@ export type NounCategory =
   | 'part' // A noun that expects a genitive: "strana strechy".
   | 'parameter' // A noun that expects a value: "hrúbka 6 cm".
   | 'general'
-  | 'unknown';
+  | 'unknown'; // Not in the lexicon. It has the option `attested` when the spelling dictionary lists it.
 
 export type VerbClass =
   | 'install' // Uses up its object.
   | 'consume' // Uses up its object, which is always a material.
   | 'treat' // Applies a compound to its object.
-  | 'process' // Uses up its object only when a quantity is spoken.
+  | 'process' // Uses up a compound, and any other object only when a quantity is spoken.
   | 'handle' // Never uses up its object.
   | 'remove'
   | 'deliver'
@@ -88,6 +88,8 @@ export interface Verb {
   spokenInfinitive: string;
   form: VerbForm;
   isNegated: boolean;
+  /** Whether the lexicon lacks the verb, so that `verbClass` is a guess. */
+  isUnlisted?: boolean;
 }
 
 /** One interpretation of a word. */

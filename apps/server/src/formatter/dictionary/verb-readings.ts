@@ -1,4 +1,4 @@
-import { conjugateVerb, type VerbForm } from '../morphology/conjugate-verb';
+import { conjugateVerb, negateVerb, type VerbForm } from '../morphology/conjugate-verb';
 import type { Reading, VerbClass } from './reading';
 
 /** Returns a reading for each finite form and the infinitive of a verb that is written as `standardInfinitive`. */
@@ -16,6 +16,24 @@ export function listVerbReadings(
       text,
       verb: { verbClass, conjugation, spokenInfinitive, form, isNegated: false },
     }));
+}
+
+/** Returns the negation of a verb reading, and nothing for any other reading. */
+export function listNegatedReadings({ text, verb }: Reading): Reading[] {
+  return verb ? [{ role: 'verb', text: negateVerb(text), verb: { ...verb, isNegated: true } }] : [];
+}
+
+function guessVerbClass(infinitive: string): VerbClass {
+  if (/[^r]ieť$/.test(infinitive)) return 'personal';
+  return /^(?:od|de)/.test(infinitive) ? 'remove' : 'process';
+}
+
+export function listUnlistedVerbReadings(infinitive: string): Reading[] {
+  return listVerbReadings(infinitive, infinitive, guessVerbClass(infinitive)).map(({ role, text, verb }) => ({
+    role,
+    text,
+    verb: verb && { ...verb, isUnlisted: true },
+  }));
 }
 
 /** The present tense of "byť". The conjugation of "byť" itself holds the future tense in those forms. */

@@ -1,5 +1,6 @@
 import { capitalizeText, MAX_ITEM_COUNT, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord } from '../clauses/clause';
 import { hasCategory, hasKey, type NounPhrase } from '../phrases/noun-phrase';
 import { formatNominal } from '../rewriting/format-nominal';
 import { listAssertedPhrases } from './list-asserted-phrases';
@@ -9,8 +10,10 @@ const POWER_MODIFIER = /^(?:elektrick|motorov|akumulatorov|vibracn|pneumatick|hy
 const MACHINE_SUFFIX = /(?:[ai][cč]ka|ova[cč]|[aá]tor)$/;
 
 /** Returns whether the machine is expected or missing: "plocha pre žeriav", "čakali sme na pumpu", "chýba flexa". */
-function isAbsent({ preposition }: NounPhrase, { finiteVerb }: ClassifiedClause): boolean {
-  const infinitive = finiteVerb?.verb.conjugation.infinitive ?? '';
+function isAbsent({ preposition }: NounPhrase, clause: ClassifiedClause): boolean {
+  // "pokazil sa im kamión" is about the supplier's machine.
+  if (hasWord(clause, 'im') && hasKey(clause.parts[0], 'pretoze')) return true;
+  const infinitive = clause.finiteVerb?.verb.conjugation.infinitive ?? '';
   if (!preposition) return ABSENCE_VERBS.includes(infinitive);
   return hasKey(preposition, 'pre') || (hasKey(preposition, 'na') && infinitive === 'čakať');
 }

@@ -1,7 +1,17 @@
 import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord, isFiniteVerb } from '../clauses/clause';
 import type { VerbClass } from '../dictionary/reading';
-import { hasCategory, hasKey, hasOption, isArgument, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  hasKey,
+  hasOption,
+  hasRole,
+  isAgent,
+  isArgument,
+  isMaterialPhrase,
+  type NounPhrase,
+} from '../phrases/noun-phrase';
 import { findQuantity, isExtentUnit, type Mention } from './mention';
 
 /** Returns whether a noun that the lexicon does not list as a material is one here, because of its quantity. */
@@ -51,6 +61,8 @@ function isUsedObject(material: NounPhrase, action: VerbClass | undefined): bool
     case 'treat':
       return !isProduct && !isExtentUnit(unit) && (unit !== undefined || !hasOption(material, 'surface'));
     case 'process':
+      if (unit === undefined) return hasCategory(material, 'compound') && !hasOption(material, 'surface');
+      return isProduct || !isExtentUnit(unit);
     case 'phase':
     case undefined:
       return unit !== undefined && (isProduct || !isExtentUnit(unit));
@@ -59,9 +71,19 @@ function isUsedObject(material: NounPhrase, action: VerbClass | undefined): bool
   }
 }
 
+/** Returns whether a counted material follows a complete statement of work: "komín je hotový, 13 tvárnic". */
+function isAppendedAmount(phrase: NounPhrase, { parts, objects, subject }: ClassifiedClause): boolean {
+  const topic = objects[0] ?? subject;
+  if (!phrase.count || !topic || topic === phrase || isMaterialPhrase(topic)) return false;
+  return parts
+    .slice(parts.findIndex(isFiniteVerb) + 1, parts.indexOf(phrase))
+    .some((part) => hasRole(part, 'comma', 'adjective'));
+}
+
 function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClause): boolean {
   const { action } = clause;
-  if (action === 'remove') return false;
+  if (action === 'remove' || (action === 'go' && (clause.voice !== 'thirdPerson' || isAgent(clause.subject))))
+    return false;
   const isWork = action === 'install' || action === 'treat' || action === 'process';
 
   // "v lepení polystyrénu" is work in progress, and "na lepenie polystyrénu" is its purpose.
@@ -79,9 +101,15 @@ function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClau
 
   // A quantity after the object lists what the work used: "sieťkovali sme štít, dve rolky perlinky".
   const [firstObject] = clause.objects;
-  const isListed = firstObject !== undefined && !isMaterialPhrase(firstObject) && firstObject !== phrase && isWork;
+  const isCoordinated = isMaterialPhrase(firstObject) && (firstObject?.count !== undefined || hasWord(clause, 'a'));
+  const isListed = firstObject !== undefined && firstObject !== phrase && !isCoordinated && isWork;
   const isPackaged = ['vrece', 'vedro', 'kartuša', 'rolka', 'balík'].includes(findQuantity(material)?.unit ?? '');
-  return isUsedObject(material, action) || (isListed && material.count !== undefined) || (isWork && isPackaged);
+  return (
+    isUsedObject(material, action) ||
+    isAppendedAmount(phrase, clause) ||
+    (isListed && material.count !== undefined) ||
+    (isWork && isPackaged)
+  );
 }
 
 function findDirection(
@@ -95,6 +123,7 @@ function findDirection(
   if (clause.finiteVerb?.verb.spokenInfinitive === 'prevziať' && !material.count) return undefined;
   if (clause.status === 'delivered')
     return !phrase.preposition || hasKey(phrase.preposition, 's', 'so') ? 'in' : undefined;
+  if (clause.status === 'state') return isAppendedAmount(phrase, clause) ? 'used' : undefined;
   return clause.status === 'done' && isUsed(phrase, material, clause) ? 'used' : undefined;
 }
 

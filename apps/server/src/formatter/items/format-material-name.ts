@@ -1,17 +1,14 @@
 import { capitalizeText, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
-import { splitWords } from '../dictionary/parse-entries';
 import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
 import { hasCategory, type NounPhrase } from '../phrases/noun-phrase';
 import { formatApposition, formatNominal } from '../rewriting/format-nominal';
 import { findSize } from '../rewriting/format-size';
 
-const PRODUCT_ADJECTIVE_SET = new Set(splitWords(PRODUCT_ADJECTIVES));
-
 /** Formats the stock name of a material: its standard term with the spoken kind, grade and size. */
 export function formatMaterialName(phrase: NounPhrase): string {
   const term = phrase.head?.noun?.standard;
   const modifiers = phrase.modifiers.filter(
-    ({ role, adjective }) => role === 'code' || PRODUCT_ADJECTIVE_SET.has(adjective?.[0] ?? ''),
+    ({ role, adjective }) => role === 'code' || PRODUCT_ADJECTIVES.has(adjective?.[0] ?? ''),
   );
   const isCoordinated = phrase.modifiers.some(({ role }) => role === 'coordinator');
   const nominal = formatNominal(isCoordinated ? [] : modifiers, phrase.head, term, 'nom.sg');

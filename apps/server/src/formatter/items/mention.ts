@@ -10,6 +10,8 @@ export interface Quantity {
 export interface Mention {
   phrase: NounPhrase;
   clauseIndex: number;
+  /** The constituent of the clause that gave the mention, which can be a quantity without the material. */
+  source?: NounPhrase;
   quantity?: Quantity;
   direction?: MaterialDirection;
 }

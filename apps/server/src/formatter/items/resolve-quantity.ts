@@ -5,6 +5,8 @@ import {
   hasCategory,
   hasKey,
   hasOption,
+  isArgument,
+  isBarePieceCount,
   isBareQuantity,
   isCompatibleUnit,
   isMaterialPhrase,
@@ -22,8 +24,7 @@ export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClaus
 
 /** Returns whether `phrase` counts the pieces of the material in `mention`: "montovali sme sadroš, 22 dosiek". */
 export function isPieceCount(phrase: NounPhrase, mention: Mention | undefined): boolean {
-  if (!hasOption(phrase, 'piece') || !phrase.count || phrase.attribute || phrase.modifiers.length > 0) return false;
-  if (!mention?.direction || mention.quantity) return false;
+  if (!isBarePieceCount(phrase) || !mention?.direction || mention.quantity) return false;
   return hasCategory(mention.phrase, 'product') || !isMaterialPhrase(phrase);
 }
 
@@ -32,10 +33,12 @@ function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause
   if (unit !== undefined && unit !== 'ks' && !isExtentUnit(unit)) return false;
   if (clause.status === 'delivered' || clause.action === 'consume') return false;
   const hasOtherObject = clause.objects.some(
-    (object) => object.head && !isMaterialPhrase(object) && !hasOption(object, 'piece'),
+    (object) =>
+      object.head && !isMaterialPhrase(object) && !hasOption(object, 'piece') && !hasOption(object, 'portion'),
   );
   const isMeans = mention.phrase.preposition !== undefined || mention.phrase.cases[0] === 'ins';
-  const isCoating = (isMeans && clause.action !== 'go' && unit === 'm²') || hasCategory(mention.phrase, 'compound');
+  const isMasonry = mention.phrase.preposition !== undefined && clause.action !== 'go' && unit === 'm²';
+  const isCoating = isMasonry || hasCategory(mention.phrase, 'compound');
   if (isExtentUnit(unit) && (isCoating || (clause.action === 'treat' && !isMeans))) return true;
   return hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase);
 }
@@ -46,7 +49,8 @@ function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDire
   if (status === 'state') return hasWord(clause, 'to', 'toho', 'ho', 'jej', 'ich') ? mention.direction : undefined;
   if (status !== 'done' || action === 'remove') return undefined;
   if (action === 'install' || action === 'consume' || action === 'go') return 'used';
-  if (action === 'treat' && hasCategory(mention.phrase, 'compound')) return 'used';
+  const isApplied = hasCategory(mention.phrase, 'unknown') && isArgument(mention.phrase, 'ins');
+  if (isApplied || (action === 'treat' && hasCategory(mention.phrase, 'compound'))) return 'used';
   if (action === 'process' || action === 'phase')
     return clause.objects.includes(mention.phrase) ? 'used' : mention.direction;
   return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
@@ -54,12 +58,19 @@ function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDire
 
 function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
   const isUncertain = hasCategory(material, 'unknown') && !material.count;
-  return isUncertain ? unit !== undefined && !isExtentUnit(unit) : isCompatibleUnit(material, unit);
+  return isUncertain
+    ? unit !== undefined && unit !== 'm²' && !(unit === 'm' && hasOption(material, 'attested'))
+    : isCompatibleUnit(material, unit);
 }
 
 /** Prefers the latest clause, and in it a material that was moved and has no quantity yet. */
 function findOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): Mention | undefined {
-  const candidates = recentMentions.filter(({ phrase }) => canOwnUnit(phrase, unit));
+  const owners = recentMentions.filter(({ phrase }) => canOwnUnit(phrase, unit));
+  // In "ťahali sme kábel, na svetlá išlo 200 m", the lights are only a location.
+  const hasOpenItem = owners.some(({ direction, quantity }) => direction && !quantity);
+  const candidates = owners.filter(
+    ({ phrase, direction }) => !hasOpenItem || direction !== undefined || !phrase.preposition,
+  );
   const lastCandidates = candidates.filter(({ clauseIndex }) => clauseIndex === candidates.at(-1)?.clauseIndex);
   return (
     lastCandidates.findLast(({ direction, quantity }) => direction && !quantity) ??
@@ -71,16 +82,35 @@ function findOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): M
   );
 }
 
+/** Returns the material that a verb installs without naming it again: "soklíky sme narezali a nalepili, 22 m". */
+function findOmittedObject(
+  unit: MaterialUnit | undefined,
+  clause: ClassifiedClause,
+  recentMentions: Mention[],
+): Mention | undefined {
+  if (clause.action !== 'install' || recentMentions.some(({ phrase }) => clause.parts.includes(phrase)))
+    return undefined;
+  return recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head && canOwnUnit(phrase, unit));
+}
+
 /** Returns a mention that gives the bare quantity `phrase` to the recent material that it measures. */
 export function resolveQuantity(
   phrase: NounPhrase,
   clause: ClassifiedClause,
   recentMentions: Mention[],
 ): Mention | undefined {
+  // The quantity restates something that is not stock: "7 fúr sutiny, asi 80 ton".
+  const topic = clause.objects[0] ?? clause.subject;
+  if (topic?.count && hasOption(topic, 'unstocked')) return undefined;
+
   const unit = phrase.unit?.noun?.unit;
-  const owner = findOwner(unit, recentMentions);
+  const owner = findOmittedObject(unit, clause, recentMentions) ?? findOwner(unit, recentMentions);
   if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
   if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;
+
+  // A second number counts the same material only as the argument of its own verb, unlike in "byty 1 až 4".
+  if (!phrase.unit && !phrase.head && owner.quantity && phrase !== (clause.objects[0] ?? clause.subject))
+    return undefined;
 
   const direction = findDirection(owner, clause);
   const quantity = findQuantity(phrase, owner.quantity?.unit);

@@ -1,5 +1,6 @@
-/** Adjectives that distinguish one product from another, and so stay in an item's name. */
-export const PRODUCT_ADJECTIVES = `
+import { splitWords } from '../dictionary/parse-entries';
+
+const PRODUCT_ADJECTIVE_LIST = `
   biely čierny sivý šedý červený modrý zelený žltý hnedý béžový oranžový antracitový transparentný farebný tehlový
   betónový železobetónový cementový vápenný vápennocementový sadrový anhydritový silikónový silikátový akrylátový
   akrylový epoxidový polyuretánový disperzný minerálny grafitový drevený smrekový dubový agátový oceľový pozinkovaný
@@ -10,11 +11,17 @@ export const PRODUCT_ADJECTIVES = `
   brúsený nosný priečkový obvodový záhradný cestný chodníkový parkový kanalizačný vodovodný odpadový dažďový drenážny
   plynový elektrický dátový murovací lepiaci škárovací montážny sanitárny sanačný tenkovrstvový mozaikový okenný dverový
   dvojitý dvojkrídlový syntetický latexový základný vrchný podkladový finálny tekutý suchý kročajový trapézový šamotový
-  lícový tanierový chemický závitový doskový rebríkový nopový
-`;
+   lícový tanierový chemický závitový doskový rebríkový nopový mosadzný titánzinkový poplastovaný smrekovcový borovicový
+   bukový pórobetónový sadrokartónový lepený hobľovaný matný lesklý protišmykový samolepiaci modifikovaný armovací
+   ohybný polcolový trojštvrťový colový zámkový krajný
+ `;
+
+/** Adjectives that distinguish one product from another, and so stay in an item's name. */
+export const PRODUCT_ADJECTIVES = new Set(splitWords(PRODUCT_ADJECTIVE_LIST));
 
 export const ADJECTIVES = `
-  ${PRODUCT_ADJECTIVES} ktorý každý celý ďalší iný ostatný nejaký niektorý žiadny taký samý rovnaký prvý druhý štvrtý
+  ${PRODUCT_ADJECTIVE_LIST}
+  ktorý každý celý ďalší iný ostatný nejaký niektorý žiadny taký samý rovnaký prvý druhý štvrtý
   piaty šiesty siedmy ôsmy deviaty desiaty posledný zvyšný minulý budúci dnešný včerajší zajtrajší ranný nočný
   nasledujúci nový starý pôvodný veľký malý väčší menší vysoký nízky dlhý krátky široký úzky hlboký tenký ťažký ľahký
   silný slabý dobrý zlý mokrý vlhký čistý špinavý čerstvý tvrdý mäkký krivý rovný šikmý plochý hotový prázdny voľný
@@ -29,6 +36,8 @@ export const ADJECTIVES = `
 export const SLANG_ADJECTIVES = `
   silný < svinský, kurevský, brutálny, šialený, hrozný, strašný, sakramentský, pekelný; nejaký < dajaký, daký, voľajaký
   nepriaznivý < hnusný, mizerný; pokazený < dodrbaný, rozbabraný, dojebaný, dosratý, pokašľaný
+  poškodený < rozflákaný, rozmlátený, rozjebaný, rozdrbaný; nespokojný < nasratý, naštvaný, nasraný, vytočený
+  krivý < šišatý, šrégový; zvyšný < zbytkový; veľký < obrovitánsky
 `;
 
 /** Irregular determiners, with their forms in the order of `HARD_ADJECTIVE_ENDINGS`. */

@@ -34,5 +34,9 @@ export const IRREGULAR_VERBS = splitRows(`
   rúbať rúbal rúbe rúbu rúbaný; požičať požičal požičia požičajú požičaný; vadzať vadzal vadzia vadzajú
   hovieť hovel hovie hovejú; chorieť chorel chorie chorejú; strieť strel strie strú stretý
   vliecť vliekol vlečie vlečú vlečený; pomôcť pomohol pomôže pomôžu; zoťať zoťal zotne zotnú zoťatý
+  ujsť ušiel ujde ujdú; obísť obišiel obíde obídu obídený; zájsť zašiel zájde zájdu
+  hrdzavieť hrdzavel hrdzavie hrdzavejú; plesnivieť plesnivel plesnivie plesnivejú; mdlieť mdlel mdlie mdlejú
+  lúpať lúpal lúpe lúpu lúpaný; vracať vracal vracia vracajú vracaný
+  vojsť vošiel vojde vojdú; trčať trčal trčí trčia; ozvať ozval ozve ozvú; žrať žral žerie žerú žratý
   merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
 `);

@@ -24,3 +24,5 @@ export type DeclensionClass = keyof typeof DECLENSION_CLASSES;
 export const HARD_ADJECTIVE_ENDINGS = 'ý á é ého ému om ým ú ej ou é í ých ými'.split(' ');
 
 export const SOFT_ADJECTIVE_ENDINGS = 'í ia ie ieho iemu om ím iu ej ou ie í ích ími'.split(' ');
+
+export const POSSESSIVE_ENDINGS = ['', ...'a o ho mu om ým u ej ou e i ých ými'.split(' ')];

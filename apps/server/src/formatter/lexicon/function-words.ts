@@ -6,7 +6,9 @@ export const PREPOSITIONS = `
   po loc acc; pod ins acc; nad ins acc; pred ins acc; za ins acc gen; medzi ins acc; pri loc; popri loc; pre acc
   cez acc; u gen; bez gen; okolo gen; vedľa gen; podľa gen; počas gen; okrem gen; namiesto gen; pozdĺž gen; kvôli dat
   proti dat; oproti dat; napriek dat; vďaka dat; popod acc; ponad acc; poza acc; spod gen; spoza gen; pomocou gen
-  vrátane gen; ohľadom gen; mimo gen acc; blízko gen; uprostred gen; koncom gen; začiatkom gen
+  vrátane gen; ohľadom gen; mimo gen acc; blízko gen; uprostred gen; koncom gen; začiatkom gen; spred gen; sponad gen
+  spomedzi gen; pomedzi acc; popred acc; poniže gen; povyše gen; naproti dat; voči dat; neďaleko gen; vinou gen
+  vplyvom gen
 `;
 
 export const FUNCTION_WORDS: Record<FunctionRole, string> = {
@@ -14,7 +16,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   adversative: 'ale avšak lenže',
   subordinator: `
     že aby lebo pretože keďže keď kým ak keby pokiaľ hoci kde kam kedy odkiaľ čo či prečo takže tak preto pričom
-    akonáhle čiže než
+    akonáhle čiže než nech akoby
   `,
   auxiliary: 'sme som',
   clitic: 'sa si by nám mi mu im nás',
@@ -35,7 +37,15 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
     určite zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
     celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky písomne denne jeho nahor nadol
     vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz
-    zvlášť husto jemne ťažko ľahko často takto sotva tentoraz
+    zvlášť husto jemne ťažko ľahko často takto sotva tentoraz doľava doprava naľavo napravo navrch navrchu naspodku
+    zospodu odspodu odvrchu zboku nadoraz natvrdo najemno nahladko namokro nabielo nastojato naležato naplocho napevno
+    nadobro  narýchlo akosi nejako nijako niekde nikam inam kompletne dodatočne predbežne postupne okamžite
+    dôkladne opatrne zbytočne náhodou omylom zadarmo lepšie horšie dlhšie rýchlejšie naplno nepretržite päťkrát prvýkrát
+    druhýkrát odtiaľ odtiaľto tade doteraz odteraz dávno vždy občas miestami opačne naopak nakrivo zvisle vodorovne
+    šikmo obojstranne zvonka zdnu zvrchu zospodku sprava zľava naprieč nakoso natesno navoľno nadvakrát natrikrát
+    nakrátko nadlho naslepo naostro načierno nažlto nasivo nahnedo nazeleno dohladka dočista dosucha doplna dvojmo
+    trojmo dvojnásobne doň naň zaň preň podeň cezeň nazad nazvyš navrchol naokolo pritom popritom predsa vcelku sčasti
+    spolovice dopoly hotovo voľne najmä napríklad prípadne pravidelne znútra vedno osve kdesi hocikde odvšadiaľ pešo
   `,
   particle: 'aj ani ešte už len iba až tiež nie práve',
   approximator: 'približne asi cca zhruba takmer skoro spolu celkom presne aspoň vyše minimálne maximálne odhadom',

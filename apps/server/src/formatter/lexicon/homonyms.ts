@@ -32,12 +32,19 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
         'čerpacia stanica',
         /\bna @pumpe|(?:tank|naft|benzin)\w* (?:\w+ ){0,3}(?:na|z) @|(?:na|z) @\w+ (?:\w+ ){0,3}(?:natank|naft|benzin)/,
       ],
-      ['kalové čerpadlo', /\bvod[auy]\b|cerpa|zatop|zaplav|kalov/],
-      ['čerpadlo na betón'],
+      ['kalové čerpadlo', /\bvod[auy]\b|cerpa|zatop|zaplav|vytop|kalov/],
+      ['čerpadlo na betón', /beton|mix|hrusk|domiesav|kubik|liali/],
+      ['čerpadlo'],
     ],
   ],
   ['čerpadlo', [['obehové čerpadlo', /(?:osad|montov|vymen|zapoj)\w* (?:\w+ ){0,3}@/], ['čerpadlo']]],
-  ['píla', [['píla', /\b(?:z|na|od) @pil[ye]\b/], ['elektrická píla']]],
+  [
+    'píla',
+    [
+      ['píla', /\b(?:z|od) @pily|\bna @pilu|(?<!(?:rez|pil)\w+ (?:\w+ ){0,3})\bna @pile(?! (?:\w+ ){0,2}\w*rez)/],
+      ['elektrická píla'],
+    ],
+  ],
   [
     'krabica',
     [
@@ -51,7 +58,7 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
   [
     'doska',
     [
-      ['vibračná doska', /(?:hutn|ubi[jl]|vibrov)\w* (?:\w+ ){0,5}@doskou|@doskou (?:\w+ ){0,3}z?hutn/],
+      ['vibračná doska', /(?:hutn|ubi[jl]|vibrov|presl|prebehl)\w* (?:\w+ ){0,5}@doskou|@doskou (?:\w+ ){0,3}z?hutn/],
       ['doska', /@dos(?:iek|kami|kach)|(?<!betonaz |debnenie |vystuz |do |z |okraj |kraj |okolo )@dosky/],
       ['betónová doska'],
     ],
@@ -70,10 +77,43 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
         'hydraulická ruka',
         /(?:auto|autom|kamion|nakladiak|tatr\w+|avia) s @rukou|(?:zloz|sklad|vyloz|vyklad)\w* (?:\w+ ){0,3}@rukou/,
       ],
+      ['vrstva', /(?:prv|druh|treti|posledn|dve|tri|jedn)\w* @/],
       ['ruka'],
     ],
   ],
   ['dodávka', [['dodávkové vozidlo', /@dodavkou|@dodavka (?:\w+ )?(?:dov|priv|odv)|\b(?:v|do) @/], ['dodávka']]],
+  [
+    'výťah',
+    [['stavebný výťah', /@vytahom|@\w+ (?:\w+ ){0,2}(?:isiel|bezal|vozil|vyvaz|vyviez|dvihal|pokazil)/], ['výťah']],
+  ],
+  ['jadro', [['bytové jadro', /umakart|panelak|bura|rozobr|@\w+ (?:\w+ )?von\b/], ['jadrová omietka']]],
+  [
+    'bordel',
+    [
+      ['odpad', /@bordelu|(?:odv|vyv|vyn|nal|nakl)\w+ (?:\w+ ){0,3}@|@\w+ (?:\w+ ){0,2}(?:odv|vyv|vyn|nal)/],
+      ['neporiadok'],
+    ],
+  ],
+  [
+    'voda',
+    [
+      [
+        'rozvod vody',
+        /(?:zvar|rozvied|tlakov|lisov)\w+ (?:sme )?@vodu|@vodu (?:\w+ ){0,4}\w*(?:zvar|rozvied|tlakoval|lisoval)/,
+      ],
+      ['voda'],
+    ],
+  ],
+  ['jadrovka', [['jadrová vŕtačka', /vrt|prestup|otvor|dier/], ['jadrová omietka']]],
+  [
+    'obaľovačka',
+    [
+      ['obaľovňa', /\b(?:z|v|na|do) @|@obalovacka (?:\w+ )?(?:ne)?(?:stal|mal|isl|sl|fung|posl|dod)/],
+      ['asfaltová zmes'],
+    ],
+  ],
+  ['železo', [['železo', /zber|srot|tried|\bstar\w+ @|odvi?e?z|hrdz/], ['betonárska výstuž']]],
+  ['lata', [['sťahovacia lata', /@latou/], ['strešná lata']]],
   ['sieťka', [['sieť proti hmyzu', /hmyz|okn|okien|komar/], ['sklotextilná mriežka']]],
   ['pás', [['asfaltový pás', /natav|ipa\b|izol|horak|roliek|rolk/], ['pás']]],
 ]);

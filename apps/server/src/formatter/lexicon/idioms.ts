@@ -17,7 +17,13 @@ export const FILLERS = `
   ten|tá|tú|to|tie|tí zasraný|zasraná|zasranú|zasrané|zasraní|posraný|posraná|posranú|posrané|skurvený|skurvená|skurvenú|skurvené
   zasraný|zasraná|zasranú|zasrané|zasraného|zasranej|posraný|posraná|posranú|posrané|posraného|posranej
   skurvený|skurvená|skurvenú|skurvené|skurveného|jebnutý|jebnutá|jebnuté|jebnutú|prekliaty|prekliata|prekliatu|prekliate
-  sprostý|sprostá|sprostú|sprosté|blbý|blbá|blbú|blbé|debilný|debilná|debilnú|debilné
+  sprostý|sprostá|sprostú|sprosté|blbý|blbá|blbú|blbé|debilný|debilná|debilnú|debilné; kurvafix; do paroma; doparoma
+  do psej riti; do riti aj s tým; pre pána; prepána; panebože; bože; ježišmarja; kristepane; krista; kriste; došľaka
+  dokotla; doboha; dohája; do pičky matere; kurde balans; ja sa poseriem; ty brďo; čo už; čo narobíš; no nazdar; nazdar
+  čože; tentok; tento no; takpovediac; ako sa to volá; jak sa to volá; ako vravím; ako hovorím; pravdupovediac; počúvaj
+  počuj; hele; vole; mhm; ehmm; eh; hmmm; prosím ťa; to je tak všetko; to je celé; to by bolo všetko
+  no a to je tak všetko; na dnes všetko; hotovo dvadsať; ta dobre; no dobre; dobre teda; ta ňe; šak hej; chvála bohu
+  vďakabohu
 `;
 
 export const IDIOMS = `
@@ -34,7 +40,7 @@ export const IDIOMS = `
   kurevsky|sakramentsky|pekelne|brutálne > veľmi; ešče|ešči|ještě|išče > ešte; dokopy|dohromady > spolu
   vraj|prý > údajne; zas|zasa|zase > opäť; tuná|tuto|tady > tu; teraz|teráz|terazky|ted|teď > teraz
   dačo|voľačo|něco > niečo; dakto|voľakto > niekto; daktorí > niektorí; nist|ništ > nič; kedz|kec|když > keď; jak > ako
-  neni|není|nieje > nie je; niesu > nie sú; trocha|kúsok|kapku > trochu; ta zme|sme|som > tak sme; ta som > tak som
+  neni|není|nieje > nie je; niesu > nie sú; trocha|kapku > trochu; ta zme|sme|som > tak sme; ta som > tak som
   ta dneska|neška|dnes > dnes; ta ráno > ráno; ta potom > potom; ta še|sa > tak sa; še > sa; dovezli > doviezli
   dovezol|dovezl > doviezol; dovezla > doviezla; privezli|přivezli > priviezli; privezol > priviezol; odvezli > odviezli
   nedovezli > nedoviezli; prišol|přijel > prišiel; neprišol|nepřijel > neprišiel; cihel|cehli > tehál; dvě > dve
@@ -51,4 +57,39 @@ export const IDIOMS = `
   ako|jak sviňa|kone|kôň|mulice|hovado|prasa|blázon|šľak|hrom|divé > veľmi; na hovno|prd|figu|nič > nevyhovujúce
   plus mínus > približne; viac menej > približne; raz dva > rýchlo; hodinku > hodinu; hodinky > hodiny
   u nás > na stavbe; k nám > na stavbu
+  zobralo|zhltlo|vzalo|zožralo|zjedlo|zabralo|spapalo|vypilo|spolklo|zhltalo to > išlo na to
+  zobralo|zhltlo|vzalo|zožralo|zjedlo si|nám to > išlo na to; necelý|necelá|necelú|necelé|necelých > takmer
+  jeden|jedna|jedno za druhým|druhou > postupne; ale nič vážne > ale nie je to nič vážne; s nami > s pracovníkmi
+  po nás > po pracovníkoch; pre nás > pre pracovníkov; od nás > od pracovníkov; na nás > na pracovníkov
+  za nami > za pracovníkmi; komplet > kompletne; fest > veľmi; nonstop > nepretržite; v kuse > nepretržite
+  v jednom kuse > nepretržite; napokon > nakoniec; ihneď|hned|hneďka|zaraz > hneď; z fleku > hneď; naobed > na obed
+  zrána > ráno; šicko|šitko|všecko|všechno > všetko; šicke|všecky|všechny > všetky; šicci|všeci > všetci; toten > ten
+  tota > tá; totu > tú; tote > tie; co > čo; dakus|kapánek|trošku|trošička > trochu; daskeľo|dakoľko|zopár > niekoľko
+  dze|gde > kde; dagde|dakde|voľakde > niekde; přišel > prišiel; přišli|přijeli > prišli; pošol > odišiel
+  mušime|mušíme > musíme; mušeli > museli; budzeme > budeme; budze > bude; idzeme > ideme; ňebul > nebol
+  jsme > sme; jsem > som; jsou > sú; se > sa; tež|tiž|takisto > tiež; včil|včul > teraz; dopoludní > dopoludnia
+  kvôlivá|kvôliva|skrz > kvôli; vodorovno > vodorovne; do vágy|vasra|vodováhy > do roviny; do lajny > do línie
+  do vinkla|vinklu > do pravého uhla; nakomplet > kompletne; akurát tak > presne; tip top > v poriadku
+  v keli|riti|prdeli|háji|čudu > mimo prevádzky; kaput > mimo prevádzky; dali sme dokopy > opravili sme
+  dal dokopy > opravil; vypovedal službu > zlyhal; vypovedala službu > zlyhala; vypovedalo službu > zlyhalo
+  tým pádom > takže; kvôli tomu že > pretože; preto lebo > pretože; nakoľko > keďže; i keď > hoci; aj keď > hoci
+  zatiaľ čo > kým; dvaapolka|dvaapolku|dvaapolky > 2,5; jedenapolka|jedenapolku|jedenapolky > 1,5
+  bol fajront > skončili sme; bola padla > skončili sme; dali sme fajront|padla > skončili sme
+  mali sme fajront|padla > skončili sme; dali fajront|padla > skončili
+  sme si dali pauzu|prestávku > sme prerušili práce; polovica|polovicu|polovička|polovičku palety > pol palety
+  polovica|polovicu|polovička|polovičku vreca > pol vreca; polovica|polovicu|polovička|polovičku vedra > pol vedra
+  polovica|polovicu|polovička|polovičku balíka > pol balíka; polovica|polovicu|polovička|polovičku rolky > pol rolky
+  polovica|polovicu|polovička|polovičku kubíka > pol kubíka; fajn|parádne|fešne > dobre; bola kosa > bola zima
+  sa na to vykašlal|vysral|vyprdol > to nevykonal; sa na to vykašlali|vysrali|vyprdli > to nevykonali; jakživ > nikdy
+  dajako|voľajako > nejako; ledva|ledvaže|horko-ťažko > s ťažkosťami; horko ťažko > s ťažkosťami; od oka > odhadom
+  na fest > napevno; nafest > napevno; do foroty > do zásoby; šup šup > rýchlo; na blint > naslepo
 `;
+
+/** Eastern and Czech sounds in a normalized word, with their standard equivalents: "pridze", "robeli", "murovac". */
+export const DIALECT_SOUNDS: [dialect: RegExp, standard: string][] = [
+  [/dz/, 'd'],
+  [/(?<=[aei])c$|(?<=s)c(?=[ei])/, 't'],
+  [/el(?=[aoi]?$)/, 'il'],
+  [/(?<=[vn])e(?=[zs]l[aoi]$)/, 'ie'],
+  [/ou(?=.)/, 'u'],
+];

@@ -16,7 +16,9 @@ export const INFLECTED_NUMERALS = {
   dvaja: 2, traja: 3, štyria: 4, piati: 5, šiesti: 6, siedmi: 7, ôsmi: 8, deviati: 9, desiati: 10, jedenásti: 11,
   dvanásti: 12, dvoch: 2, troch: 3, štyroch: 4, piatich: 5, šiestich: 6, siedmich: 7, ôsmich: 8, deviatich: 9,
   desiatich: 10, dvanástich: 12, pätnástich: 15, dvadsiatich: 20, tridsiatich: 30, štyridsiatich: 40,
-  päťdesiatich: 50, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, štyrmi: 4, piatimi: 5, šiestimi: 6, siedmimi: 7,
+  päťdesiatich: 50, šesťdesiatich: 60, sedemdesiatich: 70, osemdesiatich: 80, deväťdesiatich: 90, jedenástich: 11,
+  trinástich: 13, štrnástich: 14, šestnástich: 16, sedemnástich: 17, osemnástich: 18, devätnástich: 19, trinásti: 13,
+  štrnásti: 14, pätnásti: 15, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, štyrmi: 4, piatimi: 5, šiestimi: 6, siedmimi: 7,
   ôsmimi: 8, deviatimi: 9, desiatimi: 10,
 };
 

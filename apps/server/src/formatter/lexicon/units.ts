@@ -9,11 +9,11 @@ export const UNITS: Record<MaterialUnit, string> = {
   t: 'tona(symbol=t gen.pl=ton) < t(indeclinable žena), tuna',
   l: 'liter(symbol=l stem=litr stroj) < l(indeclinable)',
   ks: 'kus(symbol=ks) < ks(indeclinable)',
-  vrece: 'vrece = vrecko < pytel(stem=pytl stroj), pytľa, mech, mecho, sáčok',
+  vrece: 'vrece = vrecko < pytel(stem=pytl stroj), pytľa, mech, mecho, sáčok, vrecúško, miech',
   paleta: 'paleta < paletka',
   balík: 'balík = balenie, balíček; balenie < krabica, škatuľa, krabička, bal',
   rolka: 'rolka = kotúč, zvitok < rola(gen.pl=rolí), rolňa, klbko',
   vedro: 'vedro = vedierko < kýbeľ(stem=kýbľ), kýbel(stem=kýbl stroj), kýblik, amper',
-  kartuša: 'kartuša = tuba < kartuš(dlaň)',
+  kartuša: 'kartuša = tuba < kartuš(dlaň), saláma, salám, patróna',
   fúra: 'fúra < fóra, fúrka',
 };

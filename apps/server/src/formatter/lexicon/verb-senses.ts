@@ -1,15 +1,22 @@
 /**
  * Verbs whose standard equivalent depends on the clause. The cue is matched against the clause's subject, objects and
- * instrument, each written as `role:category:term`. The first match applies.
+ * instrument, each written as `role:category:term`, then `location` for any place and `target` for one between, under
+ * or above others. The first match applies.
  */
 export const VERB_SENSES: [spokenVerbs: string[], cue: RegExp, standardVerb: string][] = [
   [['liať'], /object:compound:betón/, 'ukladať'],
   [['naliať', 'vyliať'], /object:compound:betón/, 'uložiť'],
   [['liať'], /^weather$/, 'pršať'],
-  [['dať', 'hodiť', 'šupnúť', 'capnúť'], /object:(?:compound|product|quantity)/, 'použiť'],
+  [['dať', 'hodiť'], /object:product.*target/, 'uložiť'],
+  [['dať', 'hodiť'], /object:(?:compound|product|quantity)/, 'použiť'],
+  [['dať'], /object:part:vrstva/, 'naniesť'],
+  [['dať'], /object:(?:general|part):.*location/, 'umiestniť'],
   [['dávať'], /object:(?:compound|quantity)/, 'používať'],
   [['dávať'], /object:product/, 'osádzať'],
+  [['nahádzať'], /object:compound:(?:piesok|štrk|cement|zemina|kamen)/, 'nasypať'],
+  [['ťahať'], /object:compound:asfaltová zmes/, 'ukladať'],
   [['ťahať', 'naťahovať', 'hádzať'], /object:compound/, 'nanášať'],
+  [['natiahnuť'], /object:compound:asfaltová zmes/, 'položiť'],
   [['natiahnuť', 'nahodiť', 'nahádzať'], /object:compound/, 'naniesť'],
   [['ťahať', 'naťahovať'], /object:product/, 'ukladať'],
   [['natiahnuť', 'naťahať'], /object:product:.*(?:kábel|vodič|rúr|chránička)/, 'uložiť'],
@@ -22,9 +29,15 @@ export const VERB_SENSES: [spokenVerbs: string[], cue: RegExp, standardVerb: str
   [['zvýšiť'], /subject:(?:compound|product|quantity)/, 'zostať'],
   [['pustiť'], /object:machine/, 'spustiť'],
   [['zhodiť'], /object:general/, 'odstrániť'],
+  [['robiť'], /object:general:(?:hluk|prach|neporiadok|problém)/, 'spôsobovať'],
   [['robiť'], /object:/, 'realizovať'],
   [['robiť'], /^/, 'pracovať'],
+  [['spraviť', 'urobiť'], /object:\w+:.*(?:skúška|revízia|kontrola|oprava|obhliadka|meranie)/, 'vykonať'],
   [['spraviť', 'urobiť'], /object:/, 'zrealizovať'],
   [['chcieť'], /subject:person(?!.*infinitive)/, 'požadovať'],
-  [['dôjsť'], /subject:(?:person|machine)/, 'prísť'],
+  [['dôjsť', 'nabehnúť'], /subject:(?:person|machine|organization)/, 'prísť'],
+  [['ísť'], /^instrument:machine:(?!.*vozidlo)/, 'pokračovať'],
+  [['zbaliť', 'zabaliť'], /^(?!.*object)/, 'skončiť'],
+  [['točiť'], /object:machine/, 'striedať'],
+  [['odísť'], /subject:general:(?:motor|ložisko)/, 'zlyhať'],
 ];

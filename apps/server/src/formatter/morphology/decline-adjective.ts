@@ -15,9 +15,13 @@ const FORM_INDEXES: Record<Gender, number[]> = {
 
 const ADJECTIVE_ENDING = /(?:i?[eé]ho|i?[eé]mu|[ýyíi]ch|[ýyíi]mi?|ej|o[um]|i[aeu]|[ýyáaéeúuíi])$/;
 
+export function getAdjectiveStem(word: string): string {
+  return word.replace(ADJECTIVE_ENDING, '');
+}
+
 /** Returns every form of the regular adjective that has the form `word`. */
 export function createAdjectiveForms(word: string): AdjectiveForms {
-  const stem = word.replace(ADJECTIVE_ENDING, '');
+  const stem = getAdjectiveStem(word);
   const isSoft = /(?:[cčšž]|dz)$/.test(stem) || /^i[aeu]/.test(word.slice(stem.length)) || word.endsWith('sí');
   return (isSoft ? SOFT_ADJECTIVE_ENDINGS : HARD_ADJECTIVE_ENDINGS).map((ending) => appendRhythmicEnding(stem, ending));
 }

@@ -96,5 +96,5 @@ export function declineNoun(lemma: string, options: WordOptions = {}): Declensio
   }
 
   const forms = createForms((slot) => createForm(getInflectedSlot(slot, options)));
-  return { gender, forms, variants: listVariants(gender, stem) };
+  return { gender, forms, variants: 'indeclinable' in options ? [] : listVariants(gender, stem) };
 }

@@ -29,17 +29,27 @@ function isActionNoun(phrase: NounPhrase): boolean {
   return hasCategory(phrase, 'part') && (hasOption(phrase, 'action') || phrase.head?.sourceVerbClass !== undefined);
 }
 
+/** A site has one building, so "na streche haly" is not about halls. */
+function isMostlySingular(phrase: NounPhrase): boolean {
+  return hasOption(phrase, 'building') && !phrase.count;
+}
+
 function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
   if (phrase.preposition || !phrase.cases.includes('gen') || !phrase.head) return false;
-  if (isActionNoun(parent) || (hasCategory(parent, 'part') && !parent.preposition)) return true;
-  if (isMaterialPhrase(phrase) && isPartitive(followingParts)) return false;
+  if (isActionNoun(parent)) return true;
+  const [next] = followingParts;
+  const expectsGenitive = hasCategory(parent, 'part') && !parent.preposition;
+  const opensClause = (isClitic(next) || next?.verb !== undefined) && !hasOption(parent, 'piece');
+  if (isMaterialPhrase(phrase) && isPartitive(followingParts)) return expectsGenitive && !opensClause;
+  if (expectsGenitive) return true;
   const canBeObject = isMaterialPhrase(phrase) && isArgument(phrase, 'acc');
   if (hasCategory(parent, 'part', 'parameter') && !canBeObject) return true;
   if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;
   if (!isArgument(phrase, 'nom', 'acc')) return true;
 
   // The form is ambiguous: "steny" is a genitive singular or a direct plural.
-  const [next] = followingParts;
+  if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && !isClitic(next)) return true;
+  if (phrase.head.key.endsWith('osti') && isPerson(parent)) return true;
   if (isPerson(phrase) || isMaterialPhrase(parent) || hasCategory(parent, 'machine')) return false;
   return !parent.preposition && !isPerson(parent) && !isClitic(next) && !next?.verb && !isMaterialPhrase(phrase);
 }
@@ -52,7 +62,12 @@ function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: C
       ? phrase
       : undefined;
   if (phrase.head?.key === 'cislo' && !phrase.preposition) return phrase;
-  if (isMaterialPhrase(parent) && hasCategory(phrase, 'parameter') && !phrase.preposition)
+  if (
+    isMaterialPhrase(parent) &&
+    hasCategory(phrase, 'parameter') &&
+    !phrase.preposition &&
+    (phrase.attribute ?? phrase.details[0])
+  )
     return { ...phrase, cases: ['gen'], slots: ['gen.sg'] };
   return isGenitiveAttribute(parent, phrase, followingParts) ? selectCase(phrase, 'gen') : undefined;
 }

@@ -1,5 +1,6 @@
 import { normalizeText } from '@logbook/domain';
 import { isMaterial } from '../dictionary/reading';
+import { NAMES_BY_KEY } from '../lexicon/names';
 import { isDigits, type Token } from '../words/token';
 import { listCountedCases } from './resolve-cases';
 
@@ -23,17 +24,33 @@ function isApposition(token: Token, head: Token | undefined): boolean {
   return token.noun.standard === head.noun.standard && token.noun !== head.noun;
 }
 
+/** A first name, or a name before a verb or a clitic, is the subject of its own clause unless `head` is a person. */
+function isNameOfHead(name: Token, head: Token | undefined, next: Token | undefined): boolean {
+  const category = head?.noun?.category;
+  if (!head || category === 'person' || head.key === 'firma') return true;
+  const isSubject = NAMES_BY_KEY.has(name.key) || next?.verb !== undefined || next?.key === 'si';
+  return category !== 'time' && !isSubject;
+}
+
+/** Returns whether a quantity replaces the number at `index`: "dve, počkaj, tri vedrá". */
+function isRetractedCount(tokens: Token[], index: number): boolean {
+  const words = tokens.slice(index + 1, index + 8).filter(({ role }) => role !== 'comma');
+  const countIndex = words.findIndex(({ role, key }) => role !== 'correction' && key !== 'nie');
+  return countIndex > 0 && words[countIndex]?.role === 'number' && words[countIndex + 1]?.noun?.category === 'unit';
+}
+
 function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCount: boolean): boolean {
   const token = tokens[index];
   if (!token) return false;
   if (token.role === 'name')
-    return head?.noun?.category !== 'time' && (head?.noun?.category === 'person' || !tokens[index + 1]?.verb || !head);
+    return !(hasCount && NAMES_BY_KEY.has(token.key)) && isNameOfHead(token, head, tokens[index + 1]);
   if (token.role === 'clockTime') return !head;
   if (token.role !== 'number') return token.role === 'code' || token.role === 'size' || isApposition(token, head);
 
   const followsCode = tokens[index - 1]?.role === 'code';
   if (isCounting(tokens, index) || !isDigits(token) || token.key.startsWith('jedn') || head?.noun?.category === 'time')
     return false;
+  if (isRetractedCount(tokens, index)) return false;
   // A number after a genitive plural is its count: "zásuviek 24".
   const followsUnit = tokens[index - 1]?.noun?.category === 'unit';
   return followsCode || followsUnit || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));

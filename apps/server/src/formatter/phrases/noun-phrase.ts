@@ -79,6 +79,17 @@ export function isBareQuantity(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && part.count?.value !== undefined && !part.head && part.unit?.noun?.category !== 'measure';
 }
 
+/** Returns whether `part` counts pieces without naming their material: "22 dosiek". */
+export function isBarePieceCount(part: Constituent): boolean {
+  return (
+    isNounPhrase(part) &&
+    hasOption(part, 'piece') &&
+    part.count !== undefined &&
+    !part.attribute &&
+    part.modifiers.length === 0
+  );
+}
+
 /** Returns whether `unit` can measure `material`. A product does not come in bags, buckets, cartridges or litres. */
 export function isCompatibleUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
   if (hasCategory(material, 'compound')) return unit !== 'm';
@@ -101,4 +112,8 @@ export function isClitic(part: Constituent | undefined): boolean {
 
 export function isPrepositional(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && part.preposition !== undefined;
+}
+
+export function hasPreposition(part: Constituent | undefined, ...keys: string[]): boolean {
+  return isNounPhrase(part) && hasKey(part.preposition, ...keys);
 }

@@ -1,5 +1,5 @@
 import { isMaterial } from '../dictionary/reading';
-import type { Token } from '../words/token';
+import { isResultAdjective, type Token } from '../words/token';
 import { countDetails, isCounting } from './count-details';
 import { type Constituent, hasRole, type NounPhrase } from './noun-phrase';
 import { listAgreeingSlots, resolveCases } from './resolve-cases';
@@ -72,7 +72,7 @@ function parseHead(tokens: Token[], start: number, quantity: Quantity): Parsed<P
   const head = tokens[start + modifiers.length];
   const slots = listAgreeingSlots(modifiers, head);
   const fitsQuantity = quantity.unit
-    ? slots.some((slot) => slot.startsWith('gen')) && head?.noun?.category !== 'time'
+    ? slots.some((slot) => slot.startsWith('gen')) && !['time', 'person'].includes(head?.noun?.category ?? '')
     : !quantity.count || isCounting(tokens, start - 1);
   if (slots.length === 0 || !fitsQuantity) return { result: { modifiers: [] }, end: start };
   return { result: { modifiers, head }, end: start + modifiers.length + 1 };
@@ -105,11 +105,18 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
   return { result: resolveCases(phrase), end };
 }
 
+/** Returns whether `token` completes a copula instead of modifying the next noun: "žľaby sú hotové | zvody chýbajú". */
+function isPredicateAdjective(token: Token | undefined, precedingParts: Constituent[]): boolean {
+  if (!token || !isResultAdjective(token)) return false;
+  const previous = precedingParts.slice(-MAX_MODIFIER_COUNT).findLast((part) => !hasRole(part, 'particle', 'adverb'));
+  return previous?.verb?.verbClass === 'be';
+}
+
 /** Groups prepositions, quantities, adjectives, nouns and grades into noun phrases. Other tokens stay. */
 export function parseNounPhrases(tokens: Token[]): Constituent[] {
   const parts: Constituent[] = [];
   for (let index = 0; index < tokens.length;) {
-    const parsed = parseNounPhrase(tokens, index);
+    const parsed = isPredicateAdjective(tokens[index], parts) ? undefined : parseNounPhrase(tokens, index);
     parts.push(...(parsed ? [parsed.result] : tokens.slice(index, index + 1)));
     index = parsed?.end ?? index + 1;
   }

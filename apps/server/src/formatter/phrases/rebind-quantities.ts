@@ -6,6 +6,7 @@ import {
   isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
+  isPrepositional,
   type NounPhrase,
   removeQuantity,
 } from './noun-phrase';
@@ -19,10 +20,13 @@ function isSkipped(part: Constituent): boolean {
 
 /** Returns whether the last of `precedingParts` is a material or a pronoun that still awaits its quantity. */
 function awaitsQuantity(precedingParts: Constituent[]): boolean {
+  const adjacent = precedingParts.findLast((part) => !isPrepositional(part) || isMaterialPhrase(part));
+  if (isNounPhrase(adjacent) && isMaterialPhrase(adjacent)) return !adjacent.count;
+
   const owner = precedingParts.findLast((part) => !isSkipped(part));
   if (!isNounPhrase(owner)) return hasKey(owner, 'ho', 'jej', 'ich');
   if (owner.count || !isMaterialPhrase(owner)) return false;
-  if (owner === precedingParts.at(-1)) return isArgument(owner, 'nom', 'acc', 'gen');
+
   const followsVerb = hasRole(precedingParts[precedingParts.indexOf(owner) - 1], 'verb', 'auxiliary');
   return isArgument(owner, 'gen') && !followsVerb;
 }
@@ -34,7 +38,12 @@ function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], next: Con
   }
   // The noun can also open the next clause: "hrebenáče 60 kusov | laty neprišli".
   const canBeDirect = phrase.head.slots?.includes('nom.pl') === true && phrase.unit !== undefined;
-  return canBeDirect && isMaterialPhrase(precedingParts.at(-1)) && awaitsQuantity(precedingParts);
+  return (
+    canBeDirect &&
+    isMaterialPhrase(precedingParts.at(-1)) &&
+    isArgument(precedingParts.at(-1), 'nom', 'acc', 'gen') &&
+    awaitsQuantity(precedingParts)
+  );
 }
 
 function splitPhrase(phrase: NounPhrase): NounPhrase[] {
@@ -48,7 +57,9 @@ function splitPhrase(phrase: NounPhrase): NounPhrase[] {
 export function rebindQuantities(parts: Constituent[]): Constituent[] {
   const result: Constituent[] = [];
   for (const [index, part] of parts.entries()) {
-    const next = parts.slice(index + 1, index + 1 + MAX_DISTANCE).find((word) => !isSkipped(word));
+    const next = parts
+      .slice(index + 1, index + 1 + MAX_DISTANCE)
+      .find((word) => !isSkipped(word) && !isPrepositional(word));
     const precedingParts = result.slice(-1 - MAX_DISTANCE);
     result.push(...(isNounPhrase(part) && isMisbound(part, precedingParts, next) ? splitPhrase(part) : [part]));
   }

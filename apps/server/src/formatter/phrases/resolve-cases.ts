@@ -1,4 +1,5 @@
 import { normalizeText } from '@logbook/domain';
+import type { Reading } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, getCase, getCountedSlot, type GrammaticalCase, type Slot } from '../morphology/grammar';
 import { isDigits, isPersonCount, type Token } from '../words/token';
@@ -12,7 +13,7 @@ export function isAgreeing(modifier: Token, agreement: Agreement): boolean {
 }
 
 /** Returns the slots of the noun `head` with which all `modifiers` agree. */
-export function listAgreeingSlots(modifiers: Token[], head: Token | undefined): Slot[] {
+export function listAgreeingSlots(modifiers: Token[], head: Reading | undefined): Slot[] {
   const gender = head?.noun?.spoken.gender;
   if (!gender || !head.slots) return [];
   return head.slots.filter((slot) => modifiers.every((modifier) => isAgreeing(modifier, { gender, slot })));
@@ -24,7 +25,8 @@ export function listCountedCases(count: Token, slots: Slot[], cases = CASES_WITH
 
   const { value } = count;
   // Speakers vary after a fraction or a compound numeral: "dva a pol kubíky", "dvadsaťdva vrecia".
-  const isAnyDirectForm = value === undefined || !Number.isInteger(value) || value > 20;
+  const isAnyDirectForm =
+    value === undefined || !Number.isInteger(value) || (value > 20 && [1, 2, 3, 4].includes(value % 10));
   return cases.filter((name) => {
     if (slots.includes(getCountedSlot(value ?? 0, name))) return true;
     return isAnyDirectForm && ['nom', 'acc'].includes(name) && slots.some((slot) => /^gen|^nom\.pl/.test(slot));
@@ -50,5 +52,9 @@ export function resolveCases(phrase: NounPhrase): NounPhrase {
   if (!head) return { ...phrase, cases: allowedCases.slice(0, 1) };
 
   const slots = allowedCases.flatMap((name) => headSlots.filter((slot) => getCase(slot) === name));
+  // A dialect ending fits no slot, and a preposition with one case then decides.
+  if (slots.length === 0 && allowedCases.length === 1 && head.noun?.written !== head.noun?.spoken) {
+    return { ...phrase, slots: headSlots, cases: allowedCases };
+  }
   return { ...phrase, slots, cases: [...new Set(slots.map(getCase))] };
 }

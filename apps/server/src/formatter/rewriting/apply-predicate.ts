@@ -1,9 +1,9 @@
 import type { Clause } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isClitic, isNounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isBareQuantity, isClitic, isNounPhrase } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import type { Predicate } from './predicate';
 
-const REFLEXIVE = createToken('sa', 'clitic');
+export const REFLEXIVE = createToken('sa', 'clitic');
 
 /** Returns the index after the first constituent of a clause, where Slovak puts its clitics. */
 function findSecondPosition(parts: Constituent[], verb: Constituent): number {
@@ -21,7 +21,12 @@ function insertSubject(parts: Constituent[], verb: Constituent, subject: string)
   const verbIndex = parts.indexOf(verb);
   const afterClitics = parts.findIndex((part, index) => index > auxiliaryIndex && !hasRole(part, 'clitic', 'pronoun'));
   const index = auxiliaryIndex >= 0 && auxiliaryIndex < verbIndex ? afterClitics : verbIndex;
-  return parts.toSpliced(index, 0, createToken(subject, 'noun'));
+  // An unstressed pronoun follows the new subject: "pracovník ho poslal".
+  const pronouns =
+    index === verbIndex ? parts.slice(index).filter((part) => hasKey(part, 'ho', 'ju', 'jej', 'ich', 'to')) : [];
+  const otherParts = parts.slice(index).filter((part) => !pronouns.includes(part));
+
+  return [...parts.slice(0, index), createToken(subject, 'noun'), ...pronouns, ...otherParts];
 }
 
 /** Removes the auxiliary, and moves the clitics, with a new "sa" if needed, to the second position. */
@@ -50,7 +55,8 @@ export function applyPredicate(clause: Clause, predicate: Predicate): Constituen
     if (part === clause.finiteVerb) return [verb];
     if (dropsPronouns && hasKey(part, 'to') && clause.subject?.count) return [];
     if (part === clause.infinitive && predicate.includesInfinitive) return [];
-    if (dropsPronouns && (hasKey(part, 'ho', 'ju', 'jej') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount)))
+    if (dropsPronouns && hasKey(part, 'jej', 'tej') && clause.parts.some(isBareQuantity)) return [];
+    if (dropsPronouns && (hasKey(part, 'ho', 'ju') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount)))
       return [];
     return isNounPhrase(part) && promotedObjects.has(part) ? [{ ...part, cases: ['nom'] }] : [part];
   });

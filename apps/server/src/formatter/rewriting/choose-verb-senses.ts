@@ -1,7 +1,15 @@
 import { type Clause, hasWord, type VerbToken } from '../clauses/clause';
 import { VERB_SENSES } from '../lexicon/verb-senses';
 import { conjugateVerb } from '../morphology/conjugate-verb';
-import { hasOption, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  hasKey,
+  hasOption,
+  isBareQuantity,
+  isNounPhrase,
+  isPrepositional,
+  type NounPhrase,
+} from '../phrases/noun-phrase';
 
 function describePhrase(role: string, phrase: NounPhrase): string {
   const { head, unit } = hasOption(phrase, 'portion') ? (phrase.attribute ?? phrase) : phrase;
@@ -11,18 +19,29 @@ function describePhrase(role: string, phrase: NounPhrase): string {
 
 /** Describes the arguments of `clause` in the notation of the cues in `VERB_SENSES`. */
 function describeArguments(clause: Clause): string {
-  const isWeather = clause.finiteVerb?.verb.form === 'past.neuter' && !clause.subject && !hasWord(clause, 'sa');
+  const isWeather =
+    ['past.neuter', 'present.3sg'].includes(clause.finiteVerb?.verb.form ?? '') &&
+    !clause.subject &&
+    !hasWord(clause, 'sa');
   if (isWeather && clause.objects.length === 0) return 'weather';
 
+  const object = clause.objects[0] ?? clause.antecedent;
+  const hasTarget = clause.parts.some((part) =>
+    hasKey(isNounPhrase(part) ? part.preposition : part, 'medzi', 'pod', 'nad', 'dovnutra'),
+  );
   const instruments = clause.parts.filter(isNounPhrase).filter(({ cases }) => cases[0] === 'ins');
   return [
     ...(clause.subject ? [describePhrase(hasWord(clause, 'sa') ? 'object' : 'subject', clause.subject)] : []),
-    ...[...clause.objects, ...(clause.antecedent ? [clause.antecedent] : [])].map((phrase) =>
-      describePhrase('object', phrase),
-    ),
+    ...(object ? [describePhrase('object', object)] : []),
     ...instruments.map((phrase) => describePhrase('instrument', phrase)),
     ...(hasWord(clause, 'to', 'nic', 'vsetko', 'co') ? ['object:pronoun'] : []),
     ...(clause.infinitive ? ['infinitive'] : []),
+    ...(clause.parts.some(
+      (part) => hasKey(part, 'tam') || (isPrepositional(part) && hasCategory(part, 'general', 'part')),
+    )
+      ? ['location']
+      : []),
+    ...(hasTarget ? ['target'] : []),
   ].join(' ');
 }
 

@@ -12,6 +12,7 @@ import {
   isNounPhrase,
   isPerson,
 } from '../phrases/noun-phrase';
+import { isResultAdjective } from '../words/token';
 import { getObjectAgreement } from './get-object-agreement';
 import { COPULA, createPassive, formatComplement, formatVerb, type Predicate } from './predicate';
 
@@ -56,9 +57,10 @@ function findModalPredicate({ infinitive }: Clause, verb: Verb, agreement: Agree
 /** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */
 function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
   const words = clause.parts.flatMap((part) => (isNounPhrase(part) ? [...part.qualifiers, ...part.modifiers] : [part]));
-  const isResult = words.some(({ key, sourceVerbClass }) => sourceVerbClass !== undefined || key.startsWith('hotov'));
+  const isResult = words.some(isResultAdjective);
   const isSupply =
     hasWord(clause, 'co') ||
+    clause.objectPronoun !== undefined ||
     clause.objects.some(
       (object) =>
         object.count !== undefined ||
@@ -105,8 +107,10 @@ export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicat
     findModalPredicate(clause, verb, agreement) ??
     (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
   if (specialPredicate) return specialPredicate;
-  if (hasWord(clause, 'sa') || verb.spokenInfinitive === 'chcieť' || hasUndeclinableObject(clause))
-    return createWorkerPredicate(verb);
+  // "chce sa" and "dá sa natónovať" have meanings of their own.
+  const changesMeaning =
+    verb.spokenInfinitive === 'chcieť' || (verb.spokenInfinitive === 'dať' && clause.infinitive !== undefined);
+  if (hasWord(clause, 'sa') || changesMeaning || hasUndeclinableObject(clause)) return createWorkerPredicate(verb);
 
   // A reflexive passive with a person reads as a true reflexive: "zavolal sa statik".
   if (isPerson(clause.objects[0] ?? clause.antecedent) && verb.verbClass !== 'have') {

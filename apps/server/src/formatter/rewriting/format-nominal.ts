@@ -1,15 +1,35 @@
-import { normalizeText } from '@logbook/domain';
+import { capitalizeText, normalizeText } from '@logbook/domain';
 import type { Term } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { getInflectedSlot } from '../morphology/decline-noun';
-import type { Slot } from '../morphology/grammar';
+import type { Agreement, Slot } from '../morphology/grammar';
 import type { Token } from '../words/token';
+
+const BRAND_SUFFIX = /..(?:x|[aeioy]l|[aiy]t|[aeio]n|op|nd|[ou]r|rm|st)$/;
+
+/** Returns whether `head` is in no dictionary and ends like a product name: "Hydrobarex", "Tesnolit". */
+function isBrand(head: Token, term: Term): boolean {
+  return (
+    head.noun?.category === 'unknown' &&
+    !('attested' in term.options) &&
+    BRAND_SUFFIX.test(term.head) &&
+    /(?:u|om)$/.test(head.key)
+  );
+}
 
 function formatHead(head: Token, term: Term, slot: Slot): string {
   const form = term.forms[slot];
   const isSpokenVariant = term === head.noun?.spoken && head.slots?.includes(slot) === true;
   const restoresDiacritics = head.noun?.category !== 'unknown' && normalizeText(form) === head.key;
-  return isSpokenVariant && !restoresDiacritics ? head.text : form;
+  const text = isSpokenVariant && !restoresDiacritics ? head.text : form;
+  return isBrand(head, term) ? capitalizeText(text) : text;
+}
+
+/** A guessed paradigm must not respell a word whose ending stays the same. */
+function formatModifier({ adjective, text, key }: Token, agreement: Agreement): string {
+  if (!adjective) return text;
+  const form = declineAdjective(adjective, agreement);
+  return adjective.includes(text) || normalizeText(form) !== key ? form : text;
 }
 
 /** Formats a word after a head. A brand or an abbreviation stays, and slang for the head itself is left out. */
@@ -24,7 +44,7 @@ export function formatNominal(modifiers: Token[], head: Token | undefined, term:
   const agreement = { gender: term.gender, slot: getInflectedSlot(slot, term.options) };
   const headWords = headText.split(' ');
   const modifierWords = modifiers
-    .map(({ adjective, text }) => (adjective ? declineAdjective(adjective, agreement) : text))
+    .map((modifier) => formatModifier(modifier, agreement))
     // The standard term can contain a spoken modifier: "minerálna vata" becomes "minerálna vlna".
     .filter((word) => !headWords.includes(word));
   return [...modifierWords, headText].join(' ');

@@ -1,10 +1,11 @@
 import { isPluralTerm } from '../clauses/agreement';
 import { createSlot, getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
-import { hasCategory, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasCategory, hasPreposition, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { isDigits, type Token } from '../words/token';
 import { formatApposition, formatNominal } from './format-nominal';
 import { findSize } from './format-size';
 
+const NUMBERED_PLACE = /^(?:byt|dom|vchod|objekt|hal|izb)/;
 const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna', neuter: 'jedno' };
 
 /** The short form of a preposition, its vocalised form, and the start of a word that needs the latter. */
@@ -15,11 +16,12 @@ const VOCALIZED_PREPOSITIONS: [string, string, RegExp][] = [
   ['k', 'ku', /^[kg]/],
 ];
 
-function formatPreposition({ preposition, head }: NounPhrase, nextWords: string): string {
+function formatPreposition({ preposition, head, details }: NounPhrase, nextWords: string): string {
   const forms = VOCALIZED_PREPOSITIONS.find(([short, vocalized]) =>
     [short, vocalized].includes(preposition?.key ?? ''),
   );
-  if (!forms || head?.noun?.written === head?.noun?.spoken) return preposition?.text ?? '';
+  const isReworded = head ? head.noun?.written !== head.noun?.spoken : details[0]?.role === 'size';
+  if (!forms || !isReworded) return preposition?.text ?? '';
   const [short, vocalized, trigger] = forms;
   return trigger.test(nextWords) ? vocalized : short;
 }
@@ -55,6 +57,7 @@ function formatCount(phrase: NounPhrase): string {
   if (!count) return '';
   if (needsPieceUnit(phrase)) return `${count.text} ks`;
   if (cases[0] === 'nom' && isAccusativeCount(count)) return String(count.value);
+  if (count.value && !isDigits(count) && unit?.noun?.written.options.symbol) return String(count.value);
   if (count.key === 'pol' && (hasCategory(phrase, 'time') || !unit)) return count.key;
   if (
     count.key === '' &&
@@ -69,7 +72,17 @@ function formatCount(phrase: NounPhrase): string {
   return gender === 'feminine' && cases[0] === 'acc' ? 'jednu' : ONE_BY_GENDER[gender];
 }
 
+/** A size without a noun is a product, as in "z osmičky", or the number of a place, as in "v dvojke". */
+function getBareSizeLabel(phrase: NounPhrase, size = 0): string {
+  if (hasPreposition(phrase, 'z', 'zo') && size >= 8) return 'materiálu s rozmerom';
+  if (phrase.preposition) return 'č.';
+  return phrase.count ? 's rozmerom' : 'rozmer';
+}
+
 function formatDetail(token: Token, phrase: NounPhrase): string {
+  if (token.role === 'size' && !phrase.head) return `${getBareSizeLabel(phrase, token.value)} ${token.value}`;
+  if (token.role === 'size' && hasCategory(phrase, 'general') && NUMBERED_PLACE.test(phrase.head?.key ?? ''))
+    return `č. ${token.value}`;
   const size = hasCategory(phrase, 'time', 'person') ? undefined : findSize(token, phrase.head?.noun?.standard);
   return size ? size.label + size.value : formatApposition(token);
 }

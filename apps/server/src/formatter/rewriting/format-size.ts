@@ -13,7 +13,7 @@ const MIN_THICKNESS_MM = 50;
 export function findSize({ role, value = 0 }: Token, term: Term | undefined): Size | undefined {
   if (role !== 'size' || !term) return undefined;
   const convention = term.options.size;
-  if (!convention) return { label: '', value: String(value) };
+  if (!convention) return { label: term.tail === '' ? 's rozmerom ' : '', value: String(value) };
   if (convention === 'diameter') return { label: 's priemerom ', value: `${value} mm` };
   return { label: 'hrúbky ', value: `${value} ${value >= MIN_THICKNESS_MM ? 'mm' : convention}` };
 }

@@ -1,7 +1,8 @@
 import { capitalizeText } from '@logbook/domain';
 import { isConjunction, type Segment } from '../clauses/clause';
 import { negateVerb } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isBareQuantity, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { createToken, FULL_STOP } from '../words/token';
 import { formatNounPhrase } from './format-noun-phrase';
 
 /** From this many clauses on, a spoken "a" starts a new sentence. */
@@ -35,11 +36,37 @@ function formatParts(parts: Constituent[]): string {
     .trim();
 }
 
+function isCondition(segment: Segment | undefined): boolean {
+  return hasKey(
+    segment?.parts.find((part) => !hasKey(part, 'a', 'ale')),
+    'ked',
+    'ak',
+    'kym',
+    'kedze',
+    'pokial',
+    'hoci',
+  );
+}
+
+/** In "keď to zavädlo, tak …", the condition opens a sentence, and "tak" does not mean "preto". */
+function markLeadingConditions(segments: Segment[]): Segment[] {
+  const isLeading = (index: number): boolean =>
+    isCondition(segments[index]) &&
+    segments[index]?.punctuation?.role !== 'terminator' &&
+    hasKey(segments[index + 1]?.parts[0], 'preto');
+  return segments.map((segment, index) => {
+    const parts = isLeading(index - 1) ? segment.parts.with(0, createToken('tak', 'subordinator')) : segment.parts;
+    const endsSentence = isLeading(index + 1) && hasRole(segments[index + 1]?.parts[0], 'subordinator');
+    return { ...segment, parts, punctuation: endsSentence ? FULL_STOP : segment.punctuation };
+  });
+}
+
 /** Returns the text that joins `next` to `sentence`, or `undefined` when `next` starts a sentence. */
 function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean): string | undefined {
   const punctuation = sentence.at(-1)?.punctuation;
   if (punctuation?.role === 'terminator') return undefined;
-  if (punctuation && (isPunctuated || punctuation.text !== ',')) return `${punctuation.text} `;
+  if (punctuation && (isPunctuated || punctuation.text !== ',' || hasKey(next.parts[0], 'a')))
+    return `${punctuation.text} `;
 
   const [first] = next.parts;
   if (hasRole(sentence.at(-1)?.parts.at(-1), 'symbol')) return first && isAttached(first) ? '' : ' ';
@@ -47,17 +74,19 @@ function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean
     return isPunctuated || sentence.length < MAX_CLAUSE_COUNT || !hasRole(next.parts[1], 'timeAdverb')
       ? ' '
       : undefined;
-  const awaitsMainClause =
-    sentence.length === 1 && hasKey(sentence[0]?.parts[0], 'ked', 'ak', 'kym', 'kedze', 'pokial', 'hoci');
-  const continuesSentence = isConjunction(first) || hasRole(first, 'preposition') || isBareQuantity(first);
+  const last = sentence.at(-1);
+  const awaitsMainClause = isCondition(last) && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));
+  const continuesSentence =
+    isConjunction(first) || hasRole(first, 'preposition') || (isBareQuantity(first) && !isPerson(first));
   return continuesSentence || awaitsMainClause || next.isResumed ? ', ' : undefined;
 }
 
 /**
- * Joins `segments` into capitalised sentences. A comma between two independent clauses stays when the transcript
+ * Joins `spokenSegments` into capitalised sentences. A comma between two independent clauses stays when the transcript
  * `isPunctuated` with full stops, and otherwise ends the sentence.
  */
-export function formatText(segments: Segment[], isPunctuated: boolean): string {
+export function formatText(spokenSegments: Segment[], isPunctuated: boolean): string {
+  const segments = markLeadingConditions(spokenSegments);
   const sentences: string[] = [];
   let sentence: Segment[] = [];
   let text = '';

@@ -1,8 +1,9 @@
 import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/merge-quantities';
-import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
+import { type Agreement, IMPERSONAL_AGREEMENT, type Slot } from '../morphology/grammar';
 import { hasKey, hasOption, hasRole, removeQuantity } from '../phrases/noun-phrase';
+import { isAgreeing } from '../phrases/resolve-cases';
 
 function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
   const includesQuantity = !objectPronoun || (antecedent?.count?.value === 1 && !hasKey(objectPronoun, 'ich'));
@@ -11,9 +12,25 @@ function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
   const becomesMassNoun = hasOption(antecedent, 'mass') && !antecedent?.unit;
   if (hasKey(objectPronoun, 'ich', 'tie') && !becomesMassNoun)
     return { gender: agreement?.gender ?? 'masculine', slot: 'nom.pl' };
-  if (agreement) return agreement;
+  // "vody" can be a singular or a plural, and a singular pronoun decides.
+  const isSingular =
+    hasKey(objectPronoun, 'ju', 'ho') && antecedent?.head?.noun?.written === antecedent?.head?.noun?.spoken;
+  if (agreement) return isSingular ? { ...agreement, slot: 'nom.sg' } : agreement;
   if (hasKey(objectPronoun, 'ktore')) return { gender: 'masculine', slot: 'nom.pl' };
   return { gender: objectPronoun?.key?.endsWith('u') ? 'feminine' : 'masculine', slot: 'nom.sg' };
+}
+
+/** Returns the agreement of an adjective that stands for the object: "novú sme osadili". */
+export function findAdjectiveAgreement({ parts }: Clause): Agreement | undefined {
+  const word = parts.find((part) => part.role === 'adjective');
+  if (word?.role !== 'adjective' || hasWord({ parts }, 'to', 'vsetko', 'ostatne', 'cele')) return undefined;
+  const candidates: [accusative: Agreement, nominative: Slot][] = [
+    [{ gender: 'feminine', slot: 'acc.sg' }, 'nom.sg'],
+    [{ gender: 'masculine', slot: 'acc.sg' }, 'nom.sg'],
+    [{ gender: 'masculine', slot: 'acc.pl' }, 'nom.pl'],
+  ];
+  const [accusative, slot] = candidates.find(([agreement]) => isAgreeing(word, agreement)) ?? [];
+  return accusative && slot && { ...accusative, slot };
 }
 
 /** Returns the agreement of the verb of `clause` after its object becomes the subject. */
@@ -26,7 +43,8 @@ export function getObjectAgreement(clause: Clause): Agreement {
     .filter((phrase) => !clause.antecedent || !isTrailingAmount(phrase, parts[parts.indexOf(phrase) - 1]));
   const isInFragment = object !== undefined && commaIndex >= 0 && parts.indexOf(object) > commaIndex;
   if (!object || isInFragment || (hasWord(clause, 'to') && !object.count && parts.indexOf(object) > verbIndex)) {
-    return clause.objectPronoun || clause.antecedent ? getPronounAgreement(clause) : IMPERSONAL_AGREEMENT;
+    if (clause.objectPronoun || clause.antecedent) return getPronounAgreement(clause);
+    return findAdjectiveAgreement(clause) ?? IMPERSONAL_AGREEMENT;
   }
 
   // A verb agrees with the nearest of the subjects after it, and with all of those before it.

@@ -1,8 +1,10 @@
+import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { conjugateVerb, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
+import type { Constituent } from '../phrases/noun-phrase';
 
 /** The replacement of a clause's finite verb. */
 export interface Predicate {
@@ -18,6 +20,8 @@ export interface Predicate {
 }
 
 export const COPULA = conjugateVerb('byť');
+export const CONSUME = conjugateVerb('spotrebovať');
+export const USE = conjugateVerb('použiť');
 
 /** Conjugates `conjugation` for `agreement` in the tense and the polarity of `verb`. */
 export function formatVerb(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): string {
@@ -34,10 +38,15 @@ export function formatComplement(adjective: string, agreement: Agreement): strin
   );
 }
 
-/** Returns the passive of `conjugation` in the tense of `verb`: "boli dodané", "nebude dodaný". */
+/** Returns the passive of `conjugation` in the tense of `verb`: "boli dodané", "je hlásený", "nebude dodaný". */
 export function createPassive(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): Predicate {
+  const copula = isPerfective(verb) ? COPULA : PRESENT_COPULA;
   return {
-    text: `${formatVerb(verb, agreement, COPULA)} ${formatComplement(conjugation.participle, agreement)}`,
+    text: `${formatVerb(verb, agreement, copula)} ${formatComplement(conjugation.participle, agreement)}`,
     promotesObjects: true,
   };
+}
+
+export function isCopula(part: Constituent | undefined): boolean {
+  return /^(?:ne|nie )?(?:bol[aoi]?|je|su|bud[eu])$/.test(part?.key ?? '');
 }

@@ -1,27 +1,25 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import type { Clause } from '../clauses/clause';
 import { declineAdjective } from '../morphology/decline-adjective';
 import type { Agreement } from '../morphology/grammar';
 import {
   type Constituent,
-  hasCategory,
   hasKey,
-  hasOption,
-  isArgument,
+  hasRole,
   isNounPhrase,
   type NounPhrase,
   removeQuantity,
   selectCase,
 } from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
-import { createToken } from '../words/token';
 import { applyPredicate } from './apply-predicate';
 import { chooseVerbSenses } from './choose-verb-senses';
+import { repeatAntecedent } from './decline-pronouns';
 import { createFirstPersonPredicate } from './first-person-predicate';
-import { getObjectAgreement } from './get-object-agreement';
+import { findAdjectiveAgreement, getObjectAgreement } from './get-object-agreement';
 import type { Predicate } from './predicate';
-import { rewriteHeadcount } from './rewrite-headcount';
+import { nameWorkers, rewriteHeadcount } from './rewrite-headcount';
+import { rewriteHeading } from './rewrite-heading';
 import { findIndefinitePredicate, findSubjectAgreement, findThirdPersonPredicate } from './third-person-predicate';
 import { tidyWordOrder } from './tidy-word-order';
 
@@ -34,8 +32,11 @@ function findPredicate(clause: ClassifiedClause): Predicate | undefined {
 
 /** Declines the adjectives outside noun phrases that agreed with `spoken`: "žaba je pokazená", "ktorú sme". */
 function declineFreeAdjectives(parts: Constituent[], spoken: Agreement, written: Agreement): Constituent[] {
-  return parts.map((part) =>
-    !isNounPhrase(part) && part.adjective && isAgreeing(part, spoken)
+  return parts.map((part, index) =>
+    !isNounPhrase(part) &&
+    part.adjective &&
+    isAgreeing(part, spoken) &&
+    (written.slot.startsWith('nom') || !hasRole(parts[index - 1], 'comma'))
       ? { ...part, text: declineAdjective(part.adjective, written) }
       : part,
   );
@@ -52,8 +53,9 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
 
   const parts = applyPredicate(clause, predicate);
   const object = clause.objects[0] ?? clause.antecedent;
-  if (predicate.promotesObjects && object) {
-    const { gender, slot } = getAgreement(removeQuantity(object), 'spoken');
+  const spokenAgreement = object ? getAgreement(removeQuantity(object), 'spoken') : findAdjectiveAgreement(clause);
+  if (predicate.promotesObjects && spokenAgreement) {
+    const { gender, slot } = spokenAgreement;
     return declineFreeAdjectives(
       parts,
       { gender, slot: slot === 'nom.pl' ? 'acc.pl' : 'acc.sg' },
@@ -70,31 +72,13 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
     : parts;
 }
 
-/** Gives "ho", "ju" and "ich" the gender and number of the standard term that replaced their antecedent. */
-function declinePronoun(part: Constituent, clause: Clause): Constituent {
-  const noun = clause.antecedent?.head?.noun;
-  if (!hasKey(part, 'ho', 'ju', 'ich') || noun?.written === noun?.spoken) return part;
-  const { gender, slot } = getObjectAgreement({ ...clause, objects: [] });
-  if (slot === 'nom.pl') return createToken('ich', 'pronoun');
-  return createToken(gender === 'feminine' ? 'ju' : 'ho', 'pronoun');
-}
-
-/** Rewrites the verbless "dnes strecha" to "dnešné práce: strecha". */
-function rewriteHeading(parts: Constituent[]): Constituent[] {
-  const [first, topic] = parts;
-  const isWorkTopic = isNounPhrase(topic) && isArgument(topic, 'nom') && !topic.count && !hasOption(topic, 'event');
-  if (!hasKey(first, 'dnes') || !isWorkTopic || !hasCategory(topic, 'general', 'part', 'product', 'compound'))
-    return parts;
-  return parts.with(0, createToken('dnešné práce:'));
-}
-
 /** Returns the constituents of `spokenClause` in the impersonal voice, with standard verbs. */
 export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
   if (!spokenClause.finiteVerb) return tidyWordOrder(rewriteHeading(spokenClause.parts));
 
-  const parts = spokenClause.parts
-    .filter((part) => !hasKey(part, 'my', 'ja', 'nam', 'mi'))
-    .map((part) => declinePronoun(part, spokenClause));
-  const clause = chooseVerbSenses({ ...spokenClause, parts });
-  return tidyWordOrder(rewriteHeadcount(clause) ?? rewritePredicate(clause));
+  const parts = spokenClause.parts.filter(
+    (part) => part.verb !== undefined || !hasKey(part, 'my', 'ja', 'nam', 'mi', 'ma'),
+  );
+  const clause = chooseVerbSenses(repeatAntecedent({ ...spokenClause, parts }));
+  return tidyWordOrder(rewriteHeadcount(clause) ?? nameWorkers(clause, rewritePredicate(clause)));
 }

@@ -10,7 +10,7 @@ import {
   isTimeExpression,
   type NounPhrase,
 } from '../phrases/noun-phrase';
-import { createToken } from '../words/token';
+import { createToken, isPersonCount } from '../words/token';
 import { formatVerb } from './predicate';
 
 const WORKER = declineNoun('pracovník', { person: '' });
@@ -25,19 +25,35 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
   const { finiteVerb, parts } = clause;
   const headcount = parts.find(isHeadcount);
   const isAlone = hasWord(clause, 'sam') && finiteVerb?.verb.verbClass === 'be';
+  const isPresence = !clause.infinitive && ['byť', 'pracovať'].includes(finiteVerb?.verb.conjugation.infinitive ?? '');
   const isAboutSpeaker =
-    hasWord(clause, 'nas') ||
-    (clause.voice === 'firstPerson' &&
-      (finiteVerb?.verb.verbClass === 'be' || finiteVerb?.verb.conjugation.infinitive === 'pracovať'));
-  if (!finiteVerb || !isAboutSpeaker || clause.infinitive || (!headcount && !isAlone)) return undefined;
+    (hasWord(clause, 'nas') && (isPresence || !headcount?.head)) ||
+    (clause.voice === 'firstPerson' && (isPresence || isPersonCount(headcount?.count)));
+  if (!finiteVerb || !isAboutSpeaker || (!headcount && !isAlone)) return undefined;
 
   const slot = headcount ? getAgreement(headcount, 'written').slot : 'nom.sg';
   const hasLocation = parts.some((part) => isNounPhrase(part) && part.cases.includes('loc') && !isTimeExpression(part));
   const verbText = formatVerb(finiteVerb.verb, { gender: 'animate', slot });
   return parts.flatMap((part): Constituent[] => {
-    if (part === finiteVerb) return [createToken(hasLocation ? verbText : `na stavbe ${verbText}`)];
+    if (part === finiteVerb)
+      return [createToken(isPresence && !hasLocation ? `na stavbe ${verbText}` : verbText, 'verb')];
     if (hasKey(part, 'sam')) return [createToken('jeden pracovník')];
     if (part === headcount && !headcount.head) return [part, createToken(WORKER.forms[slot])];
     return hasRole(part, 'auxiliary') || hasKey(part, 'nas', 'tu', 'tam') ? [] : [part];
+  });
+}
+
+/** Adds the noun that speech omits for people: "prišli traja", "boli tu z elektrární", "upozornil nás". */
+export function nameWorkers({ subject, finiteVerb, voice }: Clause, parts: Constituent[]): Constituent[] {
+  const isAnonymousVisit = !subject && voice === 'thirdPerson' && hasKey(finiteVerb, 'boli', 'prisli');
+  const hasCrewObject = hasWord({ parts }, 'nas');
+  const lastVerb = parts.findLast((part) => part.role === 'verb');
+  return parts.flatMap((part): Constituent[] => {
+    if (hasKey(part, 'nas')) return [];
+    if (hasCrewObject && part === lastVerb) return [part, createToken(WORKER.forms['acc.pl'])];
+    if (!isNounPhrase(part)) return [part];
+    if (part === subject && !part.head && isPersonCount(part.count)) return [part, createToken(WORKER.forms['nom.pl'])];
+    const isEmployer = hasKey(part.preposition, 'z', 'zo') && hasCategory(part, 'organization');
+    return isAnonymousVisit && isEmployer ? [createToken(WORKER.forms['nom.pl']), part] : [part];
   });
 }

@@ -17,12 +17,12 @@ import {
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { getObjectAgreement } from './get-object-agreement';
-import { COPULA, createPassive, formatComplement, formatVerb, type Predicate } from './predicate';
+import { CONSUME, COPULA, createPassive, formatComplement, formatVerb, type Predicate, USE } from './predicate';
 
 const DELIVER = conjugateVerb('dodať');
-const USE = conjugateVerb('použiť');
+
+const KEEP_USING = conjugateVerb('používať');
 const RUN_OUT = conjugateVerb('minúť');
-const CONSUME = conjugateVerb('spotrebovať');
 
 /** Returns the passive of a subjectless plural: "doviezli nám 4 palety" becomes "boli dodané 4 palety". */
 export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): Predicate | undefined {
@@ -80,10 +80,12 @@ function findMaterialPredicate(
 
   const ranOut = clause.status === 'remaining' && verb.verbClass === 'arrive';
   if (ranOut) return { text: formatVerb(verb, agreement, RUN_OUT), isReflexive: true };
-  const isRemoval = hasWord(clause, 'spat', 'naspat', 'prec') || hasOption(subject, 'unstocked');
+  const isRemoval = clause.action === 'remove' || hasOption(subject, 'unstocked');
   if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !isRemoval) {
     const hasTarget = clause.parts.some((part) => isNounPhrase(part) && hasKey(part.preposition, 'do', 'pod'));
-    return { text: formatVerb(verb, agreement, hasTarget ? USE : CONSUME), isReflexive: true };
+    const perfective = hasTarget ? USE : CONSUME;
+    const isOngoing = !isPastForm(verb.form) && clause.status !== 'planned';
+    return { text: formatVerb(verb, agreement, isOngoing ? KEEP_USING : perfective), isReflexive: true };
   }
   if (verb.verbClass === 'have' && clause.infinitive?.verb.verbClass === 'arrive') {
     return {

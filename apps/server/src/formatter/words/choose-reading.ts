@@ -1,8 +1,10 @@
+import { normalizeText } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import type { Reading } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
+import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { joinKeys, type Token } from './token';
 
 const CONTEXT_WORD_COUNT = 12;
@@ -32,7 +34,11 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
       ? 3
       : Number(isBesideClitic && reading.verb.verbClass === 'remain');
   }
-  if (reading.adjective) return precedesNominal && isInsidePhrase ? 1 : 0;
+  if (reading.adjective) {
+    const modifier = { ...reading, key: normalizeText(reading.text) };
+    const agreesWithNext = nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0);
+    return agreesWithNext ? 2.5 : Number(precedesNominal && isInsidePhrase);
+  }
   if (!reading.slots) return previous?.role === 'number' ? 2 : 0;
 
   const freeCases = previous?.noun || isInsidePhrase ? ['nom', 'acc', 'ins', 'gen'] : ['nom', 'acc', 'ins'];

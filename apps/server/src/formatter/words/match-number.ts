@@ -1,3 +1,4 @@
+import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
 import { joinKeys, type Token } from './token';
 
@@ -53,4 +54,8 @@ export function matchNumber(tokens: Token[], start: number): NumberMatch | undef
   const decimals = /^cel(?:a|e|ych)$/.test(tokens[end]?.key ?? '') ? matchInteger(tokens, end + 1) : undefined;
   const value = Number(`${integer.value}.${decimals?.value}`);
   return decimals && value > 0 ? { value, length: integer.length + 1 + decimals.length } : integer;
+}
+
+export function isUnitWord(token: Token | undefined): boolean {
+  return listReadings(token?.key ?? '').some(({ noun }) => noun && ['unit', 'measure', 'time'].includes(noun.category));
 }

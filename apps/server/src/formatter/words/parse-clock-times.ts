@@ -1,6 +1,6 @@
 import { listReadings } from '../dictionary/dictionary';
 import { HOUR_ORDINALS } from '../lexicon/numerals';
-import { isUnitWord } from './parse-numbers';
+import { isUnitWord } from './match-number';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
@@ -65,9 +65,11 @@ function matchQuarterHour(tokens: Token[], index: number): TokenMatch | undefine
 function matchDigitalTime(tokens: Token[], index: number): TokenMatch | undefined {
   const { role, text = '' } = tokens[index] ?? {};
   const hasHourWord = /^(?:h|hod\.?|hodine)$/.test(tokens[index + 1]?.key ?? '');
-  const hasPreposition = TIME_PREPOSITION.test(tokens[index - 1]?.key ?? '');
+  const followsPreposition = TIME_PREPOSITION.test(tokens[index - 1]?.key ?? '');
   const hasTimeFormat = role === 'clockTime' || (/^[012]?\d\.[0-5]\d$/.test(text) && !isUnitWord(tokens[index + 1]));
-  if (!hasTimeFormat || !(hasPreposition || hasHourWord)) return undefined;
+  const isInRange =
+    role === 'clockTime' && [tokens[index - 2], tokens[index + 2]].some((token) => token?.role === role);
+  if (!hasTimeFormat || !(followsPreposition || hasHourWord || isInRange)) return undefined;
   return { tokens: [createToken(`${text.replace(':', '.')} h`, 'clockTime')], length: hasHourWord ? 2 : 1 };
 }
 
@@ -78,7 +80,9 @@ export function parseClockTimes(tokens: Token[]): Token[] {
     (index) => matchDigitalTime(tokens, index) ?? matchClockTime(tokens, index) ?? matchQuarterHour(tokens, index),
   ).map((token, index, result) => {
     const startsRange =
-      token.role === 'clockTime' && result[index + 1]?.key === 'do' && result[index + 2]?.role === 'clockTime';
+      token.role === 'clockTime' &&
+      /^(?:do|az|[-–])$/.test(result[index + 1]?.key ?? '') &&
+      result[index + 2]?.role === 'clockTime';
     return startsRange ? { ...token, text: token.text.replace(' h', '') } : token;
   });
 }

@@ -1,11 +1,14 @@
-import { formatNumber, normalizeText } from '@logbook/domain';
+import { formatNumber, normalizeText, roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
+import { guessAdjective } from '../dictionary/guess-reading';
 import { INFLECTED_NUMERALS, SIZE_STEMS } from '../lexicon/numerals';
-import { matchNumber, parseCardinal } from './match-number';
+import { isUnitWord, matchNumber, parseCardinal } from './match-number';
+import { matchProductCode } from './match-product-code';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const QUARTER_HOUR = /^(?:stvrt|tristvrte) na$/;
 const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
+const SUBUNIT_COUNTS = new Map(Object.entries({ meter: 100, metre: 100, tona: 1000, tonu: 1000, tony: 1000 }));
 const INFLECTED_NUMERALS_BY_KEY = new Map(
   Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeText(text), { text, value }]),
 );
@@ -14,11 +17,7 @@ function createNumberToken(value: number, key = String(value)): Token {
   return { role: 'number', text: formatNumber(value, 'sk').replace(/\s/g, ''), key, value };
 }
 
-export function isUnitWord(token: Token | undefined): boolean {
-  return listReadings(token?.key ?? '').some(({ noun }) => noun && ['unit', 'measure', 'time'].includes(noun.category));
-}
-
-/** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať". */
+/** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať", "tona dvesto". */
 function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch | undefined {
   const unit = tokens[index];
   if (!unit || !isUnitWord(unit)) return undefined;
@@ -26,9 +25,10 @@ function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch
     return { tokens: [createNumberToken(count + 0.5), unit], length: 3 };
   }
 
-  const centimetres = /^met(?:er|re)$/.test(unit.key) ? parseCardinal(tokens[index + 1]?.key ?? '') : undefined;
-  if (!centimetres || centimetres < 10 || centimetres > 99 || isUnitWord(tokens[index + 2])) return undefined;
-  return { tokens: [createNumberToken(count + centimetres / 100), unit], length: 2 };
+  const fraction = (parseCardinal(tokens[index + 1]?.key ?? '') ?? 0) / (SUBUNIT_COUNTS.get(unit.key) ?? Infinity);
+  const countsNoun = listReadings(tokens[index + 2]?.key ?? '').some(({ slots }) => slots?.includes('gen.pl'));
+  if (fraction < 0.1 || fraction >= 1 || countsNoun) return undefined;
+  return { tokens: [createNumberToken(roundQuantity(count + fraction)), unit], length: 2 };
 }
 
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
@@ -62,6 +62,10 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   return { tokens: unitMatch?.tokens ?? [number], length: first.length + (unitMatch?.length ?? 0) };
 }
 
+function parseSizeStem(stem: string): number | undefined {
+  return parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
+}
+
 /** Matches a numeral that stays a word: "traja", "dvoch", "dvanástka". */
 function matchInflectedNumeral(token: Token | undefined): TokenMatch | undefined {
   if (!token) return undefined;
@@ -70,32 +74,19 @@ function matchInflectedNumeral(token: Token | undefined): TokenMatch | undefined
 
   const [, numeral = '', unitAdjective = ''] = /^(.+?)((?:kilov|litrov).+)$/.exec(token.text) ?? [];
   const packageSize = parseCardinal(normalizeText(numeral));
-  if (packageSize) return { tokens: [createToken(`${packageSize}-${unitAdjective}`, 'code')], length: 1 };
+  if (packageSize) {
+    const text = `${packageSize}-${unitAdjective}`;
+    return { tokens: [{ ...createToken(text), ...guessAdjective(text) }], length: 1 };
+  }
 
-  const stem = /^(.+)k(?:[auye]|ou|ami)$/.exec(token.key)?.[1];
+  const lengthNumeral = /^(.*)metrov(?:k(?:[auye]|ou|ami)|iek)$/.exec(token.key)?.[1];
+  const lengthM = lengthNumeral === '' ? 1 : lengthNumeral && parseSizeStem(lengthNumeral);
+  if (lengthM) return { tokens: [createToken(`(${lengthM} m)`, 'code')], length: 1 };
+
+  const stem = /^(?!stok|trik)(.+?)(?:k(?:[auye]|ou|ami|ach|ov(?:[yaeu]|eho|ej|ych))|ok|iek)$/.exec(token.key)?.[1];
   const isLexiconWord = listReadings(token.key).length > 0 && !token.text.includes('ť'); // "pätka", unlike "päťka"
-  const size =
-    stem && !isLexiconWord && parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
+  const size = stem && !isLexiconWord && parseSizeStem(stem);
   return size ? { tokens: [{ ...token, role: 'size', value: size }], length: 1 } : undefined;
-}
-
-/** Matches a concrete grade that was spoken in parts: "cé dvadsaťpäť tridsať", "c 25/30", "bé dvadsať". */
-function matchGrade(tokens: Token[], index: number): TokenMatch | undefined {
-  const key = tokens[index]?.key ?? '';
-  if (/^[bc]\d\d?(?:\/\d\d)?$/.test(key)) return { tokens: [createToken(key.toUpperCase(), 'code')], length: 1 };
-  if (!/^[bc]e?$/.test(key)) return undefined;
-
-  const [strength, cubeStrength] = tokens
-    .slice(index + 1, index + 3)
-    .map((token) => String(parseCardinal(token.key) ?? token.text));
-  if (!/^\d/.test(strength ?? '')) return undefined;
-  const strengthGap = Number(cubeStrength) - Number(strength);
-  const strengths =
-    key.startsWith('c') && strengthGap >= 2 && strengthGap <= 10 ? [strength, cubeStrength] : [strength];
-  return {
-    tokens: [createToken(key.charAt(0).toUpperCase() + strengths.join('/'), 'code')],
-    length: 1 + strengths.length,
-  };
 }
 
 /** Converts number words to `number`, `size` and dimension tokens. */
@@ -103,7 +94,7 @@ export function parseNumbers(tokens: Token[]): Token[] {
   return replaceMatches(
     tokens,
     (index) =>
-      matchGrade(tokens, index) ??
+      matchProductCode(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
       matchInflectedNumeral(tokens[index]),

@@ -1,6 +1,7 @@
 import { isMaterial } from '../dictionary/reading';
-import { isClitic } from '../phrases/noun-phrase';
-import { createToken, isDigits, type Token } from './token';
+import { hasKey, isClitic } from '../phrases/noun-phrase';
+import { listAgreeingSlots } from '../phrases/resolve-cases';
+import { createToken, isDigits, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
 const APPROXIMATELY = createToken('približne', 'approximator');
@@ -9,11 +10,16 @@ function startsQuantity(token: Token | undefined): boolean {
   return token?.role === 'number' ? isDigits(token) : token?.noun?.category === 'unit';
 }
 
+function isDeterminer(token: Token, next: Token | undefined): boolean {
+  if (next?.noun) return listAgreeingSlots([token], next).length > 0;
+  return next?.role === 'adjective' || (next?.role === 'number' && token.key !== 'to');
+}
+
 /** Resolves "tak" and "takže", which are a filler at the start of a sentence and otherwise mean "preto". */
 function resolveConsequence(token: Token, previous: Token | undefined, next: Token | undefined): Token[] {
   if (!previous || !next || previous.role === 'terminator' || next.role === 'terminator') return [];
   if (previous.key === 'tak' || previous.key === 'takze') return [];
-  const isManner = next.role === 'comma' || /^(?:ako|aby|ze|isto)$/.test(next.key) || previous.role === 'particle';
+  const isManner = next.role === 'comma' || /^(?:a|ako|aby|ze|isto)$/.test(next.key) || previous.role === 'particle';
   if (token.key === 'tak' && isManner) return [{ ...token, role: 'adverb' }];
   return [token.key === 'tak' ? createToken('preto', 'subordinator') : token];
 }
@@ -28,8 +34,12 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
   if (/^(?:minus|plus)$/.test(token.key) && next?.role === 'number' && !isMaterial(previous?.noun)) {
     return [{ ...token, role: 'approximator' }];
   }
-  if (token.adjective?.[0] === 'ten' && !['noun', 'adjective', 'number'].includes(next?.role ?? ''))
-    return [{ ...token, role: 'pronoun' }];
+  // Eastern speech opens a sentence with the filler "ta".
+  if (token.key === 'ta' && (!previous || !token.adjective)) return [];
+  if (token.adjective?.[0] === 'ten' && !isDeterminer(token, next)) return [{ ...token, role: 'pronoun' }];
+  if (token.key === 'ako' && (next?.verb !== undefined || isClitic(next))) return [{ ...token, role: 'subordinator' }];
+  // In "strmene z osmičky", the size is that of the material.
+  if (hasKey(token, 'z', 'zo') && next?.role === 'size' && isMaterial(previous?.noun)) return [];
   if (token.key === 'preto' && isClitic(previous)) return [{ ...token, role: 'adverb' }];
   if (token.key === 'skoro')
     return [startsQuantity(next) ? createToken('takmer', 'approximator') : { ...token, role: 'adverb' }];
@@ -37,7 +47,25 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
   return [token];
 }
 
+/** Reorders "vyšlo to na 9 balíkov" to "vyšlo na to 9 balíkov", whose quantity is the subject. */
+function matchResultAmount(tokens: Token[], index: number): TokenMatch | undefined {
+  if (tokens[index - 1]?.key !== 'vyslo' || joinKeys(tokens, index, index + 2) !== 'to na') return undefined;
+  const hasStockUnit = tokens.slice(index + 2, index + 6).some(({ noun }) => noun?.unit);
+  return hasStockUnit ? { tokens: tokens.slice(index, index + 2).reverse(), length: 2 } : undefined;
+}
+
+/** Joins a particle to its conjunction, so that the comma precedes both: "až keď". */
+function matchLimitedCondition(tokens: Token[], index: number): TokenMatch | undefined {
+  const [particle, conjunction] = [tokens[index], tokens[index + 1]];
+  if (!hasKey(particle, 'az', 'len', 'iba', 'ani') || !hasKey(conjunction, 'ked', 'ak', 'kym', 'aby')) return undefined;
+  return { tokens: [createToken(`${particle?.text} ${conjunction?.text}`, 'subordinator')], length: 2 };
+}
+
 /** Resolves the function words whose role depends on their neighbours. */
-export function resolveFunctionWords(tokens: Token[]): Token[] {
+export function resolveFunctionWords(spokenTokens: Token[]): Token[] {
+  const tokens = replaceMatches(
+    spokenTokens,
+    (index) => matchResultAmount(spokenTokens, index) ?? matchLimitedCondition(spokenTokens, index),
+  );
   return tokens.flatMap((token, index) => resolveWord(token, tokens[index - 1], tokens[index + 1]));
 }

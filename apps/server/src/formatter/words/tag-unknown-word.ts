@@ -1,12 +1,18 @@
 import { capitalizeText, normalizeText } from '@logbook/domain';
+import { deriveReadings } from '../dictionary/derive-readings';
+import { listReadings } from '../dictionary/dictionary';
+import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
+import { listContractedTerms } from '../dictionary/list-contracted-terms';
 import { splitWords } from '../dictionary/parse-entries';
 import { isMaterial, type Reading } from '../dictionary/reading';
-import { ACRONYMS, PROPER_NAMES, TITLES } from '../lexicon/names';
+import { DIALECT_SOUNDS } from '../lexicon/idioms';
+import { ACRONYMS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
+import { hasRole } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
+import { chooseReading } from './choose-reading';
 import type { Token } from './token';
 
-const NAMES_BY_KEY = new Map(splitWords(PROPER_NAMES).map((name) => [normalizeText(name), name]));
 const ACRONYM_KEYS = new Set(splitWords(normalizeText(ACRONYMS)));
 const MAX_LOOKBEHIND_COUNT = 5;
 
@@ -20,9 +26,10 @@ function isVerbExpected(precedingTokens: Token[], followingTokens: Token[]): boo
   return auxiliaryIndex >= 0 && !precedingTokens.slice(Math.max(auxiliaryIndex - 1, 0)).some((token) => token.verb);
 }
 
-/** Returns whether a unit, or a number that counts in the genitive, stands before the word and its adjectives. */
+/** Returns whether a unit, a preposition or a number that governs the genitive stands before the word and its adjectives. */
 function isGenitiveExpected(precedingTokens: Token[]): boolean {
   const governor = precedingTokens.findLast(({ adjective }) => !adjective);
+  if (governor?.cases?.join() === 'gen') return true;
   const isCountedPart = governor?.noun?.category === 'part' && 'piece' in governor.noun.spoken.options;
   return (
     governor?.noun?.category === 'unit' || isCountedPart || (governor?.role === 'number' && (governor.value ?? 0) > 4)
@@ -45,8 +52,51 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
     : guess;
 }
 
-/** Tags the word at `index`, which the lexicon lacks, as a code, a name or by its suffix. */
-export function tagUnknownWord(token: Token, tokens: Token[], index: number): Token {
+function listColloquialReadings(key: string): Reading[] {
+  const standardKeys = DIALECT_SOUNDS.map((sound) => key.replace(...sound)).filter(
+    (standardKey) => standardKey !== key,
+  );
+  return [
+    ...standardKeys.flatMap((standardKey) => [...listReadings(standardKey), ...deriveReadings(standardKey)]),
+    ...listContractedTerms(key),
+  ];
+}
+
+function findGeneralReading(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Reading | undefined {
+  const candidates = listGeneralReadings(token.key).filter((reading) => {
+    if (hasDiacritics) return reading.text === token.text.toLowerCase();
+    // Without diacritics, the adverb "dokladne" looks like the adjective "dôkladné".
+    return (
+      !reading.adjective || !token.key.endsWith('ne') || hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown')
+    );
+  });
+  return chooseReading(candidates.length > 0 ? candidates : listColloquialReadings(token.key), tokens, index);
+}
+
+/** Returns the capitalised text of a first name, or of the word after a title. */
+function findName({ text, key }: Token, previous: Token | undefined, next: Token | undefined): string | undefined {
+  const name = NAMES_BY_KEY.get(key);
+  if (name && text === key) return name;
+  const followsTitle = TITLES.includes(previous?.noun?.spoken.head ?? '') && !/^\p{Lu}/u.test(next?.text ?? '');
+  const isSurname = followsTitle && !listGeneralReadings(key).some(({ verb }) => verb);
+  return name || isSurname ? capitalizeText(text) : undefined;
+}
+
+/** Tags a word that no dictionary lists as the brand of the material beside it: "lepidlo flexis", "spiro potrubie". */
+function findBrandReading(
+  { text, key }: Token,
+  precedingTokens: Token[],
+  next: Token | undefined,
+): Reading | undefined {
+  const isUninflected = !/(?:[aeiouy]|[oyi]m|ov|ch|ej|[aie]l|at|iek)$/.test(key) && !text.endsWith('ť');
+  if (isUninflected && isMaterial(precedingTokens.at(-1)?.noun)) return { role: 'name', text: capitalizeText(text) };
+  const isModifier =
+    isGenitiveExpected(precedingTokens) && isMaterial(next?.noun) && (isUninflected || /[io]$/.test(key));
+  return isModifier ? { role: 'code', text } : undefined;
+}
+
+/** Tags the word at `index`, which the lexicon lacks, as a code, a name, a general word or by its suffix. */
+export function tagUnknownWord(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Token {
   const { text, key } = token;
   if (text.length > MAX_WORD_LENGTH) return token;
   if (ACRONYM_KEYS.has(key) || /^(?:\p{Lu}+|[b-df-hjkmnp-qstv-xz]{3,4})$/u.test(text))
@@ -55,20 +105,20 @@ export function tagUnknownWord(token: Token, tokens: Token[], index: number): To
   const precedingTokens = tokens.slice(Math.max(index - MAX_LOOKBEHIND_COUNT, 0), index);
   const followingTokens = tokens.slice(index + 1, index + 4);
   const [previous, next] = [precedingTokens.at(-1), followingTokens[0]];
-  const isUninflected = !/(?:[aeiouy]|[oyi]m|ov|ch|ej|[aie]l|at|iek)$/.test(key) && !text.endsWith('ť');
-  const isName = TITLES.includes(previous?.noun?.spoken.head ?? '') || (isUninflected && isMaterial(previous?.noun));
-  const name = isName ? capitalizeText(text) : NAMES_BY_KEY.get(key);
-  if (name) return { ...token, role: 'name', text: text === key ? name : capitalizeText(text) };
-
-  // An indeclinable modifier: "40 metrov spiro potrubia".
-  const followsCount = isGenitiveExpected(precedingTokens);
-  if (followsCount && isMaterial(next?.noun) && (isUninflected || /[io]$/.test(key))) return { ...token, role: 'code' };
+  const name = findName(token, previous, next);
+  if (name) return { ...token, role: 'name', text: name };
 
   const word = text.toLowerCase();
-  const reading = guessInContext(word, precedingTokens, followingTokens);
-  if (word === text || previous?.noun?.category === 'unit') return { ...token, ...reading, text };
+  const generalReading = findGeneralReading(token, tokens, index, hasDiacritics);
+  const reading =
+    generalReading ??
+    findBrandReading(token, precedingTokens, next) ??
+    guessInContext(word, precedingTokens, followingTokens);
+  if (word === text) return { ...token, ...reading };
+  const isProduct = previous?.noun?.category === 'unit' || (previous?.verb !== undefined && key.endsWith('om'));
+  if (isProduct) return { ...token, ...reading, text };
 
   const startsSentence = !previous || previous.role === 'terminator';
-  const isCommonWord = reading?.role !== 'noun' || next?.role === 'auxiliary';
+  const isCommonWord = generalReading !== undefined || reading?.role !== 'noun' || next?.role === 'auxiliary';
   return startsSentence && isCommonWord ? { ...token, ...reading } : { ...token, role: 'name' };
 }

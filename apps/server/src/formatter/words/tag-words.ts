@@ -1,5 +1,6 @@
 import { deriveReadings } from '../dictionary/derive-readings';
 import { isTermStart, listReadings } from '../dictionary/dictionary';
+import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { chooseReading } from './choose-reading';
 import { tagUnknownWord } from './tag-unknown-word';
@@ -28,7 +29,9 @@ function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly 
   const isExact = (reading: Reading): boolean => reading.text.toLowerCase() === text.toLowerCase();
   const readings = listedReadings.some(isExact) ? listedReadings : [...listedReadings, ...deriveReadings(key)];
   if (readings.some(isExact) || key.length < MIN_MISSPELLED_LENGTH) return readings.filter(isExact);
-  return readings.filter(({ noun }) => key === text.toLowerCase() || noun !== undefined);
+  const respellings = readings.filter(({ noun }) => key === text.toLowerCase() || noun !== undefined);
+  // "látka" is a word of its own, not a misspelled "latka".
+  return respellings.length > 0 && listGeneralReadings(key).some(isExact) ? [] : respellings;
 }
 
 /** Returns whether a capitalised word names a material or a machine: "Ytong", "DT-čka". */
@@ -55,7 +58,7 @@ export function tagWords(tokens: Token[], transcript: string): Token[] {
     if (token.role === 'unknown') taggedTokens[index] = tagKnownWord(taggedTokens, index, token, hasDiacritics);
   }
   for (const [index, token] of taggedTokens.entries()) {
-    if (token.role === 'unknown') taggedTokens[index] = tagUnknownWord(token, taggedTokens, index);
+    if (token.role === 'unknown') taggedTokens[index] = tagUnknownWord(token, taggedTokens, index, hasDiacritics);
   }
   return taggedTokens;
 }

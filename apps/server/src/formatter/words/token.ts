@@ -1,5 +1,6 @@
 import { normalizeText } from '@logbook/domain';
 import type { Reading, Role } from '../dictionary/reading';
+import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
 
 export interface Token extends Reading {
   /** The spoken word in lower case, without diacritics. */
@@ -19,6 +20,9 @@ export interface TokenMatch {
 export function createToken(text: string, role: Role = 'unknown'): Token {
   return { role, text, key: normalizeText(text) };
 }
+
+export const COMMA = createToken(',', 'comma');
+export const FULL_STOP = createToken('.', 'terminator');
 
 /** Scans `tokens` once and replaces every sequence for which `findMatch` returns a match. */
 export function replaceMatches(tokens: Token[], findMatch: (index: number) => TokenMatch | undefined): Token[] {
@@ -47,4 +51,10 @@ export function isPersonCount(count: Token | undefined): boolean {
 /** Returns whether `count` is written in digits, unlike "traja", "dvoch" or "pár". */
 export function isDigits(count: Token | undefined): boolean {
   return /\d/.test(count?.text ?? '');
+}
+
+/** Returns whether `token` is a passive participle or "hotový". */
+export function isResultAdjective({ adjective: [lemma = ''] = [], sourceVerbClass }: Token): boolean {
+  if (lemma === '' || PRODUCT_ADJECTIVES.has(lemma)) return false;
+  return sourceVerbClass !== undefined || /(?:an|en|ut|hotov)[ýy]$/.test(lemma);
 }

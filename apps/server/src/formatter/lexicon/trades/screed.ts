@@ -5,25 +5,33 @@ export const SCREED: Trade = {
     compound: `
       poter(surface) = poterová zmes, mazanina < estrich; anhydritový poter(surface) < anhydrit, anhydrid
       samonivelačná hmota(surface) = nivelačná hmota, samonivelačná stierka, nivelačná stierka < nivelačka, samonivelačka, nivelák, nivelka
-      penetračný náter < penetrácia, penetrák, penetračka, penetrál; epoxidová živica = živica < epoxid
-      kremičitý piesok; polypropylénové vlákno = vlákno
+      penetračný náter < penetrácia, penetrák, penetračka, penetrál, grunt; epoxidová živica = živica < epoxid
+      kremičitý piesok; polypropylénové vlákno = vlákno; cementový poter(surface); liaty poter(surface)
+      rýchlotuhnúci poter(surface) < rýchlopoter; vyrovnávací podsyp; epoxidový náter; polyuretánový náter
+      lepidlo [na parkety]; hĺbková penetrácia < hĺbkovka; parketový lak; cementová pena
     `,
     product: `
       dilatačná páska = dilatačný pás, dilatačný pásik, okrajová páska < dilatačka; dilatačný profil
       penová izolácia [Mirelon] < mirelon, miralon; separačná fólia < separačka; polyetylénová fólia < igelit
       kročajová izolácia(size=cm) < kročajovka, kročajka; systémová doska < systémovka
       laminátová podlaha = plávajúca podlaha < plávačka, laminát, laminátka; vinylová podlaha < vinyl; parketa
-      linoleum(mesto stem=linole acc.sg=linoleum gen.pl=linoleí) < lino; koberec; prechodová lišta
-      soklová lišta < soklovka
+      linoleum(mesto stem=linole acc.sg=linoleum loc.sg=linoleu gen.pl=linoleí) < lino; koberec; prechodová lišta
+      soklová lišta < soklovka; poterová sieť; podložka [pod podlahu]; korková podlaha; drevená podlaha
+      kobercový štvorec; obvodová lišta; podlahová lišta; čistiaca rohož; schodová hrana; zváracia šnúra
+      marmoleum(mesto stem=marmole acc.sg=marmoleum loc.sg=marmoleu gen.pl=marmoleí); obvodová páska = obvodový pás
     `,
     machine: `
       čerpadlo [na poter] = poterové čerpadlo, poterový stroj < mixokret, poterovačka, putzmeister, estrichovačka
       brúska [na betón] = podlahová brúska; brúska = pásová brúska, excentrická brúska, vibračná brúska; leštička
+      parketová brúska; podlahová fréza; strhávač [podláh]; čistiaci stroj; jednokotúčová brúska
     `,
   },
   verbs: {
+    install: `
+      rozrábať; rozrobiť; zarábať; rozotierať
+    `,
     treat: `
-      penetrovať; napenetrovať; nivelovať; dilatovať
+      penetrovať < gruntovať; napenetrovať; nivelovať; dilatovať; znivelovať; vynivelovať; zošívať; oddilatovať
     `,
   },
 };

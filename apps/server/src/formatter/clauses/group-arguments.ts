@@ -1,0 +1,53 @@
+import { splitWords } from '../dictionary/parse-entries';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isAgent,
+  isArgument,
+  isBareQuantity,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPerson,
+} from '../phrases/noun-phrase';
+
+const DIRECT_PRONOUNS = new Set(
+  splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tu tie ktory ktora ktoru ktore co'),
+);
+
+export function isDirectArgument(part: Constituent): boolean {
+  if (isNounPhrase(part)) return isArgument(part, 'nom', 'acc');
+  return part.role !== 'adverb' && DIRECT_PRONOUNS.has(part.key);
+}
+
+/** Returns whether `part` continues a list that has no conjunction: "dozor pán Kováč", "cement 2 tony piesku". */
+function isParallel(part: Constituent, previous: Constituent): boolean {
+  if (isPerson(part)) return isPerson(previous);
+  return (
+    isNounPhrase(part) &&
+    part.count !== undefined &&
+    (isMaterialPhrase(previous) ||
+      (isNounPhrase(previous) && previous.count !== undefined && (previous.unit ?? previous.head) !== undefined))
+  );
+}
+
+/** Lists the subjects and objects of `parts`. A list, an apposition or a material with its quantity is one group. */
+export function groupArguments(parts: Constituent[], verbIndex: number): Constituent[][] {
+  const groups: Constituent[][] = [];
+  let previousIndex = -1;
+  for (const [index, part] of parts.entries()) {
+    if (!isDirectArgument(part)) continue;
+    const previous = parts[previousIndex];
+    const isListed = parts
+      .slice(previousIndex + 1, index)
+      .some((word) => hasRole(word, 'coordinator', 'comma') || hasKey(word, 'aj', 'ani'));
+    const isQuantity =
+      isBareQuantity(part) && !isPerson(part) && !isAgent(previous) && !(isNounPhrase(previous) && previous.count);
+    const isOnSameSide = previousIndex > verbIndex || index < verbIndex;
+    if (previous && (isQuantity || (isOnSameSide && (isListed || isParallel(part, previous)))))
+      groups.at(-1)?.push(part);
+    else groups.push([part]);
+    previousIndex = index;
+  }
+  return groups;
+}

@@ -1,0 +1,55 @@
+import { isPluralForm } from '../morphology/conjugate-verb';
+import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
+import { createSlot, type GrammaticalCase, isPluralSlot } from '../morphology/grammar';
+import {
+  hasKey,
+  hasRole,
+  isAgent,
+  isArgument,
+  isNounPhrase,
+  isTimeExpression,
+  type NounPhrase,
+  removeQuantity,
+} from '../phrases/noun-phrase';
+import { createToken } from '../words/token';
+import { canBeSubject, getAgreement } from './agreement';
+import { hasWord, isFiniteVerb, isFirstPerson, isInfinitive, isIntransitive, type Segment } from './clause';
+
+const RELATIVE_FORMS = createAdjectiveForms('ktorý');
+
+/** Returns the last noun of `segment` as a nominative, which a relative clause after it can describe. */
+export function findRelativeReferent(segment: Segment | undefined): NounPhrase | undefined {
+  const phrase = segment?.parts.at(-1);
+  if (!isNounPhrase(phrase) || !phrase.head || isTimeExpression(phrase) || segment?.punctuation?.role === 'terminator')
+    return undefined;
+  const slot = createSlot('nom', phrase.slots.slice(0, 1).some(isPluralSlot));
+  return { ...removeQuantity(phrase), preposition: undefined, cases: ['nom'], slots: [slot] };
+}
+
+function findPronounCase({ parts }: Segment, referent: NounPhrase): GrammaticalCase | undefined {
+  const verb = parts.find(isFiniteVerb)?.verb;
+  if (!verb || parts.some((part) => hasRole(part, 'pronoun'))) return undefined;
+  const hasOwnSubject = isFirstPerson(parts, verb) || parts.some(isAgent);
+  const takesObject = !isIntransitive((parts.findLast(isInfinitive) ?? { verb }).verb) && !hasWord({ parts }, 'sa');
+  const hasThing = parts.some((part) => isArgument(part, 'nom', 'acc') && !isAgent(part));
+  if (takesObject && !hasThing && (hasOwnSubject || (isPluralForm(verb.form) && !isAgent(referent)))) return 'acc';
+  return !hasOwnSubject && canBeSubject(referent, verb) && (takesObject || !hasThing) ? 'nom' : undefined;
+}
+
+/** Replaces the colloquial "čo" after a noun by the form of "ktorý" that its clause needs: "spoj, čo kvapkal". */
+export function resolveRelativePronouns(segments: Segment[]): Segment[] {
+  return segments.map((segment, index) => {
+    const referent = hasKey(segment.parts[0], 'co') ? findRelativeReferent(segments[index - 1]) : undefined;
+    const pronounCase = referent && findPronounCase(segment, referent);
+    if (!pronounCase) return segment;
+
+    const { gender, slot } = getAgreement(referent, 'spoken');
+    const text = declineAdjective(RELATIVE_FORMS, { gender, slot: createSlot(pronounCase, slot === 'nom.pl') });
+    const pronoun = {
+      ...createToken(text, 'subordinator'),
+      adjective: RELATIVE_FORMS,
+      spokenAdjective: RELATIVE_FORMS,
+    };
+    return { ...segment, parts: segment.parts.with(0, pronoun) };
+  });
+}

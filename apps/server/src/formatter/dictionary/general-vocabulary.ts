@@ -1,0 +1,82 @@
+import { normalizeText } from '@logbook/domain';
+import { createAdjectiveForms } from '../morphology/decline-adjective';
+import type { WordOptions } from '../morphology/decline-noun';
+import { createNouns, listNounReadings } from './noun-readings';
+import type { NounCategory, Reading } from './reading';
+import { listSpellingEntries, type SpellingEntry } from './spelling-dictionary';
+import { listNegatedReadings, listUnlistedVerbReadings } from './verb-readings';
+import { listFormReadings } from './word-families';
+
+const NOUN_OPTIONS_BY_FLAG: [flag: RegExp, options: WordOptions][] = [
+  [/[zZ]/, { žena: '' }],
+  [/U/, { ulica: '' }],
+  [/D/, { dlaň: '' }],
+  [/K/, { kosť: '' }],
+  [/J/, { stroj: '' }],
+  [/[BOLMSVCcH]/, {}],
+];
+
+/** A normalized inflectional ending, and the endings that its lemma can have. */
+const LEMMA_ENDINGS: [ending: RegExp, replacements: string[]][] = [
+  [/$/, ['', 'a', 'o']],
+  [/(?:[aeiouy]|o[muv]|ovia?|i?am|a?mi|i?ach|och|im)$/, ['', 'a', 'o', 'e', 'ie', 'ia', 'y', 'i']],
+  [/([kclrn])(?:[aeiuy]|o[mv]|ami|och)$/, ['o$1', 'e$1']],
+  [/(?:ie|o)([klnr])$/, ['$1a', '$1o']],
+  [/ci$/, ['k']],
+  [/(?:i?eho|i?emu|[yi]ch|[yi]mi?|ej|i[aeu])$/, ['y', 'i', '']],
+  [/o?l[aoi]?$/, ['t', 'nut']],
+  [/(?:el[aoi]?|ia?|ime?)$/, ['it', 'iet']],
+  [/uj(?:[eu]|eme?)$/, ['ovat']],
+  [/a(?:me?|ju)?$/, ['at']],
+  [/n(?:[eu]|eme?)$/, ['nut']],
+];
+
+function isPersonEntry({ flags }: SpellingEntry): boolean {
+  return /[CcH]/.test(flags);
+}
+
+function getNounCategory(entry: SpellingEntry): NounCategory {
+  const { lemma } = entry;
+  if (isPersonEntry(entry)) return 'person';
+  // "matrikárka" is a person because "matrikár" is one.
+  const masculineEntries = /(?:[áa]r|teľ|nt|or|ér)ka$/.test(lemma)
+    ? listSpellingEntries(normalizeText(lemma.slice(0, -2)))
+    : [];
+  if (masculineEntries.some(isPersonEntry)) return 'person';
+  return /[ae]nie$/.test(lemma) ? 'part' : 'unknown';
+}
+
+/** The flag Q marks a noun without a singular, whose gender then matters little: "nožnice", "dreváky". */
+function findPluralOptions({ lemma, flags }: SpellingEntry): WordOptions | undefined {
+  if (!flags.includes('Q') || !/(?:y|[^i]e)$/.test(lemma)) return undefined;
+  return { plural: '', [lemma.endsWith('y') ? 'žena' : 'ulica']: '' };
+}
+
+function listEntryReadings(entry: SpellingEntry): Reading[] {
+  const { lemma, flags } = entry;
+  if (/[YIP]/.test(flags)) return /[ýyíi]$/.test(lemma) ? listFormReadings(createAdjectiveForms(lemma)) : [];
+
+  const options = NOUN_OPTIONS_BY_FLAG.find(([flag]) => flag.test(flags))?.[1] ?? findPluralOptions(entry);
+  if (!options) return /(?<!os)ť$/.test(lemma) ? listUnlistedVerbReadings(lemma) : [];
+  const standard = { modifiers: [], head: lemma, tail: '', options: { ...options, attested: '' } };
+  return createNouns({ standard, synonyms: [], slang: [] }, getNounCategory(entry)).flatMap(listNounReadings);
+}
+
+function listInflectedReadings(key: string): Reading[] {
+  const lemmaKeys = LEMMA_ENDINGS.filter(([ending]) => ending.test(key)).flatMap(([ending, replacements]) =>
+    replacements.map((replacement) => key.replace(ending, replacement)),
+  );
+  return [...new Set(lemmaKeys)]
+    .flatMap(listSpellingEntries)
+    .flatMap(listEntryReadings)
+    .filter(({ text }) => text.length === key.length && normalizeText(text) === key);
+}
+
+/**
+ * Returns the readings of the normalized word `key` by the spelling dictionary. They have a part of speech, a gender
+ * and a paradigm, but no meaning in the trade.
+ */
+export function listGeneralReadings(key: string): Reading[] {
+  const negatedVerbs = key.startsWith('ne') ? listInflectedReadings(key.slice(2)).flatMap(listNegatedReadings) : [];
+  return [...negatedVerbs, ...listInflectedReadings(key)];
+}

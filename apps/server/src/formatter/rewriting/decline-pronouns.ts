@@ -1,0 +1,105 @@
+import { getAgreement } from '../clauses/agreement';
+import type { Clause } from '../clauses/clause';
+import { createSlot, type GrammaticalCase } from '../morphology/grammar';
+import {
+  type Constituent,
+  hasKey,
+  isArgument,
+  isBareQuantity,
+  isNounPhrase,
+  type NounPhrase,
+  removeQuantity,
+} from '../phrases/noun-phrase';
+import type { Token } from '../words/token';
+
+type PronounClass = 'masculine' | 'feminine' | 'plural';
+
+/** The third-person pronoun after a preposition. The neuter has the masculine forms. */
+const PREPOSITIONAL_FORMS: Record<PronounClass, Partial<Record<GrammaticalCase, string>>> = {
+  masculine: { gen: 'neho', dat: 'nemu', acc: 'neho', loc: 'ňom', ins: 'ním' },
+  feminine: { gen: 'nej', dat: 'nej', acc: 'ňu', loc: 'nej', ins: 'ňou' },
+  plural: { gen: 'nich', dat: 'nim', acc: 'ne', loc: 'nich', ins: 'nimi' },
+};
+
+const OBJECT_FORMS: Record<PronounClass, string> = { masculine: 'ho', feminine: 'ju', plural: 'ich' };
+const PARTITIVE_FORMS: Record<PronounClass, string> = { ...OBJECT_FORMS, feminine: 'jej' };
+
+function getPronounClass(phrase: NounPhrase, variant: 'spoken' | 'written'): PronounClass {
+  const { gender, slot } = getAgreement(removeQuantity(phrase), variant);
+  if (slot === 'nom.pl') return 'plural';
+  return gender === 'feminine' ? 'feminine' : 'masculine';
+}
+
+/** Returns the form of `pronoun` for the written term of the last of `referents` that it agrees with. */
+function declinePronoun(
+  pronoun: Token,
+  referents: NounPhrase[],
+  getForm: (name: PronounClass) => string | undefined,
+): Token {
+  const referent = referents.findLast((phrase) => getForm(getPronounClass(phrase, 'spoken')) === pronoun.text);
+  const text = referent && getForm(getPronounClass(referent, 'written'));
+  return text ? { ...pronoun, text } : pronoun;
+}
+
+/** Gives each pronoun of `clause` the gender and number of the standard term that replaced its referent. */
+export function declinePronouns(clause: Clause, previous: Clause | undefined): Constituent[] {
+  function listReferents(index: number): NounPhrase[] {
+    return [...(previous?.parts ?? []), ...clause.parts.slice(0, index)]
+      .filter(isNounPhrase)
+      .filter((phrase) => isArgument(phrase, 'nom', 'acc', 'ins') && !isBareQuantity(phrase));
+  }
+
+  return clause.parts.map((part, index) => {
+    if (!isNounPhrase(part)) {
+      if (!hasKey(part, 'ho', 'ju', 'jej', 'ich')) return part;
+      if (clause.parts.some(isBareQuantity))
+        return declinePronoun(part, listReferents(index), (name) => PARTITIVE_FORMS[name]);
+      return clause.antecedent ? declinePronoun(part, [clause.antecedent], (name) => OBJECT_FORMS[name]) : part;
+    }
+    const [pronoun] = part.details;
+    if (pronoun?.role !== 'pronoun') return part;
+    const pronounCase = part.preposition?.cases?.find((name) =>
+      Object.values(PREPOSITIONAL_FORMS).some((forms) => forms[name] === pronoun.text),
+    );
+    if (!pronounCase) return part;
+    return {
+      ...part,
+      details: [declinePronoun(pronoun, listReferents(index), (name) => PREPOSITIONAL_FORMS[name][pronounCase])],
+    };
+  });
+}
+
+/**
+ * The passive omits an object pronoun, which then seems to mean the previous subject. A noun in another role is
+ * repeated instead: "výkop bol plný vody, tak sme ju odčerpali".
+ */
+export function repeatAntecedent<Result extends Clause>(clause: Result): Result {
+  const { antecedent, objectPronoun, parts, objects, voice } = clause;
+  const index = parts.findIndex((part) => part === objectPronoun && hasKey(part, 'ho', 'ju', 'ich'));
+  if (
+    voice !== 'firstPerson' ||
+    index < 0 ||
+    objects.length > 0 ||
+    !antecedent?.head ||
+    isArgument(antecedent, 'nom', 'acc')
+  )
+    return clause;
+
+  const slots = [createSlot('acc', hasKey(objectPronoun, 'ich'))];
+  const object: NounPhrase = {
+    ...removeQuantity(antecedent),
+    preposition: undefined,
+    modifiers: [],
+    details: [],
+    attribute: undefined,
+    cases: ['acc'],
+    slots,
+  };
+  return {
+    ...clause,
+    parts: parts.with(index, object),
+    objects: [object],
+    objectPronoun: undefined,
+    antecedent: undefined,
+  };
+}

@@ -1,0 +1,80 @@
+import { isConjunction, isInfinitive } from '../clauses/clause';
+import { isTrailingAmount } from '../clauses/merge-quantities';
+import { TITLES } from '../lexicon/names';
+import {
+  type Constituent,
+  hasCategory,
+  hasKey,
+  hasOption,
+  hasRole,
+  isAgent,
+  isArgument,
+  isBareQuantity,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPrepositional,
+  type NounPhrase,
+} from '../phrases/noun-phrase';
+import { COMMA, createToken, isDigits } from '../words/token';
+import { isCopula } from './predicate';
+
+function isTitle(part: Constituent): boolean {
+  return isNounPhrase(part) && TITLES.includes(part.head?.text ?? '');
+}
+
+/** Returns whether `phrase` continues a list after `lastThing`, or restates it by a quantity or a parameter. */
+function isListItem(phrase: NounPhrase, previous: Constituent, lastThing: NounPhrase): boolean {
+  if (hasKey(previous, 'ako', 'az') || hasOption(lastThing, 'action')) return false;
+  if (hasCategory(phrase, 'parameter') || hasOption(phrase, 'action')) return true;
+  if (isDigits(phrase.count)) return isBareQuantity(phrase) || isMaterialPhrase(phrase) || phrase.unit !== undefined;
+  if (previous !== lastThing || !phrase.head || hasCategory(phrase, 'unknown')) return false;
+  return isAgent(phrase) === isAgent(lastThing) && phrase.cases[0] === lastThing.cases[0];
+}
+
+function needsComma([previous, part, next]: (Constituent | undefined)[], lastThing: NounPhrase | undefined): boolean {
+  if (!previous || hasRole(previous, 'comma', 'symbol', 'particle', 'preposition') || isConjunction(previous))
+    return false;
+  if (!isNounPhrase(part))
+    return hasRole(part, 'adversative') || (hasRole(part, 'subordinator') && !isInfinitive(next));
+  if (isTrailingAmount(part, previous)) return true;
+  if ([previous, part].every((phrase) => hasCategory(phrase, 'person') && isAgent(phrase))) {
+    return !isTitle(previous) && !isTitle(part);
+  }
+  // A phrase with a pronoun opens a list item: "geotextília, na ňu štrk".
+  if (!isArgument(part, 'nom', 'acc')) {
+    return previous === lastThing && hasRole(part.details[0], 'pronoun') && isArgument(next, 'nom', 'acc');
+  }
+  if (hasCategory(part, 'parameter') && isMaterialPhrase(previous)) return true;
+  return lastThing !== undefined && isListItem(part, previous, lastThing);
+}
+
+function insertCommas(parts: Constituent[]): Constituent[] {
+  let lastThing: NounPhrase | undefined;
+  return parts.flatMap((part, index) => {
+    const next = parts[index + 1];
+    const result = needsComma([parts[index - 1], part, next], lastThing) ? [COMMA, part] : [part];
+
+    const hasComplement = isCopula(part) || part.verb?.verbClass === 'have';
+    const endsList = part.role === 'verb' && (hasComplement || isAgent(lastThing) || !isPrepositional(next));
+    if (endsList || hasRole(part, 'coordinator', 'comma')) lastThing = undefined;
+    else if (isNounPhrase(part) && isArgument(part, 'nom', 'acc') && !hasCategory(part, 'person', 'organization'))
+      lastThing = part;
+    return result;
+  });
+}
+
+/** Joins the last two amounts of a clause with "a". */
+function closeList(parts: Constituent[]): Constituent[] {
+  const [previous, separator, last] = parts.slice(-3);
+  const areAmounts = [previous, last].every((part) => isNounPhrase(part) && isDigits(part.count) && !part.preposition);
+  return areAmounts && separator?.key === ',' && isMaterialPhrase(last)
+    ? parts.with(-2, createToken('a', 'coordinator'))
+    : parts;
+}
+
+/** Inserts the commas that speech omits inside a clause, and removes those before a plain "a". */
+export function placeCommas(spokenParts: Constituent[]): Constituent[] {
+  return closeList(insertCommas(spokenParts)).filter(
+    (part, index, parts) => part.key !== ',' || !hasKey(parts[index + 1], 'a') || hasKey(parts[index + 2], 'to'),
+  );
+}
