@@ -12,10 +12,20 @@ export interface CorpusCase {
   referenceText: string;
 }
 
-/** Reads one case from each line of the file at `path`, by default the bundled corpus. */
-export function readCorpus(path: string | URL = new URL('corpus.jsonl', import.meta.url)): CorpusCase[] {
+export const CORPUS_SETS = ['development', 'round-1', 'round-2', 'round-3'];
+
+function readCases(path: string | URL): CorpusCase[] {
   return readFileSync(path, 'utf8')
     .split('\n')
     .filter((line) => line.trim() !== '')
     .map((line) => JSON.parse(line) as CorpusCase);
+}
+
+export function readCorpusSet(name: string): CorpusCase[] {
+  return readCases(new URL(`corpus/${name}.jsonl`, import.meta.url));
+}
+
+/** Reads one case from each line of the file at `path`, by default from every set of the bundled corpus. */
+export function readCorpus(path?: string): CorpusCase[] {
+  return path === undefined ? CORPUS_SETS.flatMap(readCorpusSet) : readCases(path);
 }

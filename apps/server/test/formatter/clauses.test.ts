@@ -74,3 +74,44 @@ test.each([
 ])('classifyClauses gives "%s" the status %s', (transcript, expected) => {
   expect(parseTranscript(transcript).map(({ status }) => status)).toEqual([expected]);
 });
+
+test.each([
+  [
+    'a day that fits only one tense',
+    'atiku dokončíme zajtra zostalo sedem roliek',
+    ['Atiku dokončíme zajtra.', 'Zostalo 7 roliek.'],
+  ],
+  [
+    'a genitive before its quantity',
+    'potom sme stierkovali malty išli dve vrecia',
+    ['Potom sme stierkovali.', 'Malty išli 2 vrecia.'],
+  ],
+  [
+    'the object of a perfective verb',
+    'ráno sme zmerali vlhkosť bola v norme',
+    ['Ráno sme zmerali vlhkosť.', 'Bola v norme.'],
+  ],
+  ['the adjective after a copula', 'žľaby sú namontované zvody chýbajú', ['Žľaby sú namontované.', 'Zvody chýbajú.']],
+  [
+    'an adjective without a noun',
+    'dozor prvú vrstvu schválil druhú odmietol',
+    ['Stavebný dozor prvú vrstvu schválil.', 'Druhú odmietol.'],
+  ],
+  [
+    'the place of an event',
+    'vietor odfúkol plachtu do podkrovia napršalo',
+    ['Vietor odfúkol plachtu.', 'Do podkrovia napršalo.'],
+  ],
+  [
+    'an infinitive before its auxiliary',
+    'skúška vyhovela kotviť sme nemohli',
+    ['Skúška vyhovela.', 'Kotviť sme nemohli.'],
+  ],
+  [
+    'a first name after a machine',
+    'tehly dvíhal žeriav Rasťo si popálil ruku',
+    ['Tehly dvíhal žeriav.', 'Rasťo si popálil ruku.'],
+  ],
+])('splitSegments gives the right clause %s', (_name, transcript, expected) => {
+  expect(formatSegments(splitSegments(parsePhrases(transcript)))).toEqual(expected);
+});

@@ -1,17 +1,16 @@
 import { normalizeText } from '@logbook/domain';
 import { describe, expect, test } from 'vitest';
-import { type CorpusCase, readCorpus } from '../../dev/formatter/read-corpus';
+import { CORPUS_SETS, type CorpusCase, readCorpusSet } from '../../dev/formatter/read-corpus';
 import { scoreCase, scoreCorpus } from '../../dev/formatter/score-corpus';
 import { formatTranscript } from '../../src/formatter/format-transcript';
-
-const corpus = readCorpus();
 
 function formatItems(transcript: string): string {
   const { materials, machines } = formatTranscript(transcript);
   return normalizeText(JSON.stringify({ materials, machines }));
 }
 
-describe('the development corpus', () => {
+describe.each(CORPUS_SETS)('the corpus set %s', (name) => {
+  const corpus = readCorpusSet(name);
   const figures = scoreCorpus(
     corpus.map((corpusCase) => scoreCase(corpusCase, formatTranscript(corpusCase.transcript))),
   );

@@ -27,6 +27,17 @@ describe('extractMaterials', () => {
       'ráno sme doviezli a rozhrnuli 5 ton štrku',
       ['Štrk|5|t|in', 'Štrk|5|t|used'],
     ],
+    ['an amount that the work contains', 'vystužili sme veniec roxoru tam je 90 kíl', ['Betonárska výstuž|90|kg|used']],
+    ['a load that fills the structure', 'medzi pásy sme navozili 30 ton štrku', ['Štrk|30|t|used']],
+    ['a load that others put down', 'zhodili nám paletu tehál', ['Tehla|1|paleta|in']],
+    ['a delivery named by a pronoun', 'roxory sú tu, 2 tony, doviezli ich ráno', ['Betonárska výstuž|2|t|in']],
+    ['no use for a stored delivery', 'prišlo 8 okien uložili sme ich do garáže', ['Okno|8|ks|in']],
+    ['the instrumental of a transport verb', 'priekopu sme vyložili žľabovkami, 80 kusov', ['Žľabovka|80|ks|used']],
+    ['the area of a covering product', 'štít sme obili palubovkami, 12 štvorcov', ['Palubovka|12|m²|used']],
+    ['a corrected count after a material', 'natreli sme to farbou dve počkaj tri vedrá', ['Farba|3|vedro|used']],
+    ['a kind and its general term once', 'liali sme podkladový betón išli 3 kubíky betónu', ['Betón|3|m³|used']],
+    ['the material and not its location', 'ťahali sme kábel, na svetlá išlo 200 metrov', ['Kábel|200|m|used']],
+    ['the bedding of a product', 'obklad sme kládli do lepidla', ['Obklad|null|null|used', 'Lepidlo|null|null|used']],
     ['truckloads', 'doviezli dve tatry štrku', ['Štrk|2|fúra|in']],
     ['no quantity that is out of range', 'minuli sme nula vriec cementu', ['Cement|null|null|used']],
   ])('lists %s', (_name, transcript, expected) => {
@@ -38,6 +49,9 @@ describe('extractMaterials', () => {
     ['demolished material', 'osekali sme 25 štvorcov obkladu'],
     ['a location', 'upratali sme okolo okien'],
     ['scaffolding', 'doviezli 200 štvorcov lešenia'],
+    ['the uncounted object of an unlisted verb', 'lokalizovali sme káble'],
+    ['a load lifted inside the site', 'tri palety tehál sme vyložili na strop'],
+    ['a theft', 'niekto potiahol paletu tehál'],
     ['an order', 'objednal som 60 vriec cementu'],
     ['an inspection', 'dozor prevzal výstuž'],
   ])('does not list %s', (_name, transcript) => {
@@ -52,6 +66,10 @@ test.each([
   ['no absent machine', 'bager neprišiel', []],
   ['no planned machine', 'valec príde v stredu', []],
   ['no awaited machine', 'čakali sme na žeriav', []],
+  ['a hoist as the instrument', 'tehly sme vyvážali výťahom', ['Stavebný výťah']],
+  ['a pump of no stated kind', 'pumpa sa pokazila', ['Čerpadlo']],
+  ['a homonym by its verb', 'prestupy sme vŕtali jadrovkou', ['Jadrová vŕtačka']],
+  ['no sawmill', 'volal som na pílu', []],
   ['no hand tool', 'kopali sme lopatou', []],
 ])('extractMachines lists %s', (_name, transcript, expected) => {
   expect(extractMachines(parseTranscript(transcript))).toEqual(expected);

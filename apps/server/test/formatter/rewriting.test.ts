@@ -47,3 +47,48 @@ test.each([
 ])('leaves the formal text "%s" unchanged', (text) => {
   expect(formatTranscript(text).formalText).toBe(text);
 });
+
+test.each([
+  ['the present tense in a passive', 'hlásia mráz', 'Je hlásený mráz.'],
+  ['the future tense in a passive', 'okná privezú v utorok', 'Okná budú dodané v utorok.'],
+  ['the short ending of a possessive', 'poškodili sme susedovu bránu', 'Poškodila sa susedova brána.'],
+  ['the subject of an unlisted verb', 'dvere škrípali', 'Dvere škrípali.'],
+  [
+    'the case of both nouns after „medzi“',
+    'medzi dno a steny sme nalepili pásku',
+    'Medzi dno a steny sa nalepila páska.',
+  ],
+])('keeps %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test.each([
+  [
+    'an object after two verbs',
+    'napustili a odvzdušnili sme podlahovku',
+    'Napustilo sa a odvzdušnilo podlahové vykurovanie.',
+  ],
+  ['a series of three verbs', 'steny sme oškrabali, umyli a natreli', 'Steny sa oškrabali, umyli a natreli.'],
+  ['two passives', 'doviezli a vysypali fúru štrku', 'Bola dodaná a vysypaná 1 fúra štrku.'],
+  ['an adjective after its noun', 'vymenili sme päť ventilov mosadzných', 'Vymenilo sa 5 mosadzných ventilov.'],
+  ['an adjective in place of its noun', 'novú sme osadili', 'Nová sa osadila.'],
+  ['a pronoun for replaced slang', 'prišla žaba a za ňou valec', 'Prišlo vibračné ubíjadlo a za ním valec.'],
+  ['„čo“ as a subject', 'opravili sme žabu čo sa pokazila', 'Opravilo sa vibračné ubíjadlo, ktoré sa pokazilo.'],
+  ['a predicate after a relative clause', 'bager čo sme si požičali tečie', 'Rýpadlo, ktoré sa požičalo, tečie.'],
+  ['a headcount with a work verb', 'kábel sme ťahali štyria', 'Kábel ukladali štyria pracovníci.'],
+  ['a headcount without a verb', 'partia päť ľudí', 'Na stavbe bolo 5 ľudí.'],
+  ['the crew as an object', 'správca nás upozornil', 'Správca upozornil pracovníkov.'],
+  ['unnamed visitors', 'prišli z vodární', 'Prišli pracovníci z vodární.'],
+  ['a heading of two topics', 'dom v Stupave strecha', 'Dom v Stupave, strecha.'],
+  [
+    'a condition with „tak“',
+    'liali sme poter keď zatvrdol tak sme ho zakryli',
+    'Lial sa poter. Keď zatvrdol, tak sa zakryl.',
+  ],
+  ['a limited condition', 'geodet príde až keď bude výkop', 'Geodet príde, až keď bude výkop.'],
+  ['an embedded clause', 'otĺkli sme čo bolo duté a umyli stenu', 'Otĺklo sa, čo bolo duté, a umyla sa stena.'],
+  ['„vyšlo to na“', 'vyšlo to na 9 balíkov', 'Spotrebovalo sa na to 9 balíkov.'],
+  ['a size without a noun', 'v dvojke zatieklo', 'V č. 2 zatieklo.'],
+])('gives a written form to %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});

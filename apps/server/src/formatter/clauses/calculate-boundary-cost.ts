@@ -23,6 +23,7 @@ export const UNGRAMMATICAL_COST = 10;
 
 function calculatePhraseStartCost(first: NounPhrase, previous: Constituent | undefined): number {
   if (isBareQuantity(first) && !isPerson(first)) return previous?.verb ? 3 : 1.5;
+  if (isBareQuantity(first) && previous?.verb?.verbClass === 'be') return 3;
   if (isPerson(first) && isPerson(previous) && !isPrepositional(previous)) return 2;
   // "prišiel kamión s dlažbou" is one phrase.
   if (hasPreposition(first, 's', 'so') && isMaterialPhrase(first) && isAgent(previous)) return 2.5;
@@ -31,6 +32,7 @@ function calculatePhraseStartCost(first: NounPhrase, previous: Constituent | und
     isTimeExpression(first) && hasPreposition(first, 'o', 'okolo', 'po', 'pred', 'na', 'v', 'vo', 'cez');
   const isStorage = hasOption(first, 'action') && first.cases.includes('loc');
   if ((isFrontedTime || isStorage) && !previous?.verb && !isClitic(previous)) return -0.6;
+  if (isFrontedTime && hasPreposition(first, 'o')) return 0.6;
   if (!isArgument(first, 'nom', 'acc')) return previous?.verb && !isArgument(first, 'gen') ? 1.2 : 0.4;
   return isMaterialPhrase(first) && (first.count?.value ?? 1) !== 1 ? 1.5 : 0.1;
 }
@@ -43,7 +45,11 @@ function calculateVerbStartCost(
   if (verb.form === 'infinitive') return isClitic(second) || second?.verb?.verbClass === 'be' ? 0.3 : 1.5;
   // The genitive belongs to the quantity after the verb: "omietky padlo 32 vriec".
   const takesPartitive = ['go', 'remain'].includes(verb.verbClass) && isBareQuantity(second);
-  if (takesPartitive && isMaterialPhrase(previous) && isArgument(previous, 'gen')) return 1.1;
+  if (takesPartitive && isMaterialPhrase(previous) && isArgument(previous, 'gen')) return 1.4;
+  // An event rarely opens its clause after a place or a time that can open it: "do podkrovia napršalo".
+  const isEvent = ['personal', 'weather'].includes(verb.verbClass) || (verb.verbClass === 'go' && isAgent(second));
+  const followsOwnTime = hasPreposition(previous, 'o') && isTimeExpression(previous) && !isTimeExpression(second);
+  if (isPrepositional(previous) && !isClitic(second) && (isEvent || followsOwnTime)) return 0.8;
   // A transitive verb rarely precedes both its subject and its object.
   return needsObject(verb) && isAgent(second) ? 1.2 : 0;
 }
@@ -75,7 +81,7 @@ function calculateEndCost(tail: Constituent[]): number {
   if (isAgent(last) && isArgument(tail.at(-2), 'acc') && !isAgent(tail.at(-2))) return 1.2;
   if (isConjunction(last) || hasRole(last, 'preposition')) return UNGRAMMATICAL_COST;
   if (hasRole(last, 'particle', 'approximator') || hasKey(last, 'potom', 'najprv', 'nakoniec')) return 3;
-  if (!hasRole(last, 'timeAdverb') && !hasKey(last, 'tam', 'stale')) return 0;
+  if (!hasRole(last, 'timeAdverb') && !hasKey(last, 'tu', 'tam', 'stale')) return 0;
   return tail.slice(0, -1).every(isClitic) ? 0.3 : 1.5;
 }
 
@@ -91,9 +97,7 @@ function isPronominal(part: Constituent | undefined): boolean {
 export function calculateBoundaryCost(parts: Constituent[], verbIndex: number, index: number): number {
   // An adjective without a noun belongs to a copula before it, and otherwise opens the next clause.
   const isCopular = parts[verbIndex]?.verb?.verbClass === 'be';
-  const isAdjectiveMisplaced = isCopular
-    ? hasRole(parts[index], 'adjective')
-    : isPronominal(parts[index - 1]) && isNounPhrase(parts[index - 2]);
+  const isAdjectiveMisplaced = isCopular ? hasRole(parts[index], 'adjective') : isPronominal(parts[index - 1]);
   return (
     (isAdjectiveMisplaced ? 2 : 0) +
     calculateEndCost(parts.slice(verbIndex + 1, index)) +

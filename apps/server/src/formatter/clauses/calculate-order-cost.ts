@@ -4,6 +4,7 @@ import {
   type Constituent,
   hasKey,
   hasRole,
+  isAgent,
   isArgument,
   isClitic,
   isMaterialPhrase,
@@ -36,26 +37,31 @@ export function calculateOpeningCost(opening: Constituent[]): number {
   return extraHostCosts.reduce((sum, cost) => sum + cost, 0);
 }
 
+/** Returns the cost of `part` after `previous`, when both stand before the finite `verb`. */
+function calculatePreverbalCost(part: Constituent, previous: Constituent | undefined, verb: Verb): number {
+  if (hasRole(part, 'comma')) return EARLY_COMMA_COST;
+  if (hasRole(previous, 'comma')) return hasRole(part, 'pronoun') ? INNER_CONJUNCTION_COST : 0;
+  if (hasRole(previous, 'coordinator')) {
+    // A singular verb has no coordinated subjects: "30 cm | a traktor to vozil".
+    return !isNounPhrase(part) || (isAgent(part) && !isPluralForm(verb.form)) ? INNER_CONJUNCTION_COST : 0;
+  }
+  if (hasRole(part, 'timeAdverb'))
+    return isPrepositional(previous) && !isTimeExpression(previous) ? LATE_TIME_ADVERB_COST : 0;
+  // A genitive whose quantity follows the verb opens its clause: "tehál sme minuli 4 palety".
+  const isPartitive = isMaterialPhrase(part) && isArgument(part, 'gen') && !isArgument(part, 'acc');
+  return isPartitive && isNounPhrase(previous) ? LATE_PARTITIVE_COST : 0;
+}
+
 /** Returns the cost of the words that belong to another clause, and of a clause that ends too early. */
-export function calculateOrderCost(parts: Constituent[], verbIndex: number): number {
+export function calculateOrderCost(parts: Constituent[], verbIndex: number, verb: Verb): number {
   const misplacedWordCosts = parts.slice(1).map((part, previousIndex): number => {
     const previous = parts[previousIndex];
     if (isClitic(part))
       return previousIndex > verbIndex && !isClitic(previous) && !previous?.verb ? UNGRAMMATICAL_COST : 0;
-    if (previousIndex < verbIndex && hasRole(part, 'comma')) return EARLY_COMMA_COST;
-    if (previousIndex < verbIndex && hasRole(part, 'timeAdverb') && isPrepositional(previous)) {
-      return isTimeExpression(previous) ? 0 : LATE_TIME_ADVERB_COST;
-    }
-    if (previousIndex > 0 && previousIndex < verbIndex && hasRole(previous, 'coordinator') && !isNounPhrase(part)) {
-      return INNER_CONJUNCTION_COST;
-    }
-    // A genitive whose quantity follows the verb opens its clause: "tehál sme minuli 4 palety".
-    const isPartitive = isMaterialPhrase(part) && isArgument(part, 'gen') && !isArgument(part, 'acc');
-    if (previousIndex < verbIndex && isPartitive && isNounPhrase(previous)) return LATE_PARTITIVE_COST;
-    const opensClause = hasRole(part, 'subordinator', 'adversative');
-    return opensClause && !isConjunction(previous) && !hasRole(previous, 'preposition', 'particle')
-      ? INNER_CONJUNCTION_COST
-      : 0;
+    if (hasRole(part, 'subordinator', 'adversative'))
+      return isConjunction(previous) || hasRole(previous, 'preposition', 'particle') ? 0 : INNER_CONJUNCTION_COST;
+    const followsOpeningConjunction = previousIndex === 0 && isConjunction(previous);
+    return previousIndex < verbIndex && !followsOpeningConjunction ? calculatePreverbalCost(part, previous, verb) : 0;
   });
   const isIncomplete =
     parts.every((part) => part.verb !== undefined || isClitic(part)) ||

@@ -50,7 +50,7 @@ function isUnloading(clause: Clause): boolean {
 function isFilling({ finiteVerb, parts, voice, subject }: Clause): boolean {
   if (!FILLING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '') || voice === 'indefinite') return false;
   const hasTarget = parts.some(
-    (part) => isNounPhrase(part) && hasKey(part.preposition, 'medzi', 'pod', 'do') && !hasOption(part, 'action'),
+    (part) => isNounPhrase(part) && hasPreposition(part, 'medzi', 'pod', 'do') && !hasOption(part, 'action'),
   );
   const isOwnTransport = voice === 'firstPerson' || (hasCategory(subject, 'machine') && !hasOption(subject, 'load'));
   return (
@@ -73,7 +73,7 @@ function isBuiltInAmount(clause: Clause, previousWork: VerbClass | undefined): b
 function isStoring({ finiteVerb, parts, objects }: Clause): boolean {
   if (!STORING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '')) return false;
   const places = parts.flatMap((part) =>
-    isNounPhrase(part) && hasKey(part.preposition, 'do', 'v', 'na', 'pod') ? (part.head?.key ?? []) : [],
+    isNounPhrase(part) && hasPreposition(part, 'do', 'v', 'na', 'pod') ? (part.head?.key ?? []) : [],
   );
   return places.some((key) => STORAGE_PLACE.test(key) || (objects.length === 0 && STORAGE_ROOM.test(key)));
 }

@@ -51,7 +51,13 @@ export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses
 
   const candidates = previousClauses
     .toReversed()
-    .flatMap(({ objects, antecedent, subject, parts }) => [...objects, antecedent, subject, ...parts])
+    .flatMap(({ objects, antecedent, subject, parts }) => [
+      ...objects,
+      antecedent,
+      subject,
+      ...parts.filter((part) => isArgument(part, 'nom')),
+      ...parts,
+    ])
     .filter(isNounPhrase)
     .flatMap((phrase) => (phrase.attribute ? [phrase, phrase.attribute] : [phrase]))
     .filter(

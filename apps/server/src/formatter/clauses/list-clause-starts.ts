@@ -1,5 +1,14 @@
 import type { Verb } from '../dictionary/reading';
-import { type Constituent, hasKey, hasRole, isAgent, isArgument, isClitic } from '../phrases/noun-phrase';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isAgent,
+  isArgument,
+  isClitic,
+  isPrepositional,
+  isTimeExpression,
+} from '../phrases/noun-phrase';
 import { calculateBoundaryCost } from './calculate-boundary-cost';
 import { calculateOpeningCost, calculateOrderCost, calculateVerbFormCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
@@ -34,7 +43,9 @@ function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: n
   const last = heading.at(-1);
   if (heading.some(isClitic) || isConjunction(last) || hasRole(last, 'particle', 'preposition')) return Infinity;
   if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return 0;
-  return heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST;
+  // A place after the heading's noun usually belongs to it: "násyp pod novú halu | od 6.30 h …".
+  const placeCost = isPrepositional(parts[length]) && !isTimeExpression(parts[length]) ? 0.4 : 0;
+  return placeCost + (heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST);
 }
 
 function listIndexes(first: number, last: number): number[] {
@@ -50,7 +61,7 @@ function keepCheapest(boundaries: Boundary[]): Boundary[] {
 
 function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Verb): number {
   return (
-    calculateOrderCost(clause, verbIndex) +
+    calculateOrderCost(clause, verbIndex, verb) +
     calculateVerbFormCost(clause, verb) +
     calculateValencyCost(clause.slice(0, verbIndex + MAX_SIDE_LENGTH), verbIndex, verb)
   );

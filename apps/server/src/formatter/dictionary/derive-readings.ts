@@ -10,7 +10,8 @@ import type { Reading, Verb, VerbClass } from './reading';
 import { listNegatedReadings, listVerbReadings } from './verb-readings';
 import { listFormReadings } from './word-families';
 
-const MIN_ROOT_LENGTH = 5;
+/** Shorter roots, such as those of "dať" and "liať", occur by chance at the end of other words. */
+const MIN_ROOT_INFINITIVE_LENGTH = 5;
 const PREFIXABLE_CLASSES: VerbClass[] = [
   'install',
   'consume',
@@ -38,12 +39,11 @@ function listRootReadings(prefix: string, root: string): readonly Reading[] {
 }
 
 function listPrefixedVerbs(key: string): Reading[] {
-  const prefixes = VERB_PREFIXES.filter(
-    (prefix) => key.startsWith(prefix) && key.length - prefix.length >= MIN_ROOT_LENGTH,
-  );
+  const prefixes = VERB_PREFIXES.filter((prefix) => key.startsWith(prefix));
   return prefixes.flatMap((prefix) =>
     listRootReadings(prefix, key.slice(prefix.length)).flatMap(({ verb }) => {
-      if (!verb || !PREFIXABLE_CLASSES.includes(verb.verbClass)) return [];
+      if (!verb || verb.spokenInfinitive.length < MIN_ROOT_INFINITIVE_LENGTH) return [];
+      if (!PREFIXABLE_CLASSES.includes(verb.verbClass)) return [];
       const { infinitive } = verb.conjugation;
       // The standard verb for slang can have a prefix of its own: "do-štelovať" is "nastavovať".
       const isStandardPrefixed =

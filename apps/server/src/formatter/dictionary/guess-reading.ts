@@ -10,6 +10,7 @@ const CERTAIN_VERB_RULES: LemmaRule[] = [
   [/(?:oval[aoi]?|uj(?:e|ú|em|eme))$/, 'ovať'],
   [/(?<=.{2})([ai])(?:li|lo|ť)$/, '$1ť'],
   [/(?<=^(?:ne)?(?:vy|za|na|do|od|roz|pre|pri|po).{3,})([ai])la?$/, '$1ť'],
+  [/(?<=^(?:vy|za|na|do|od|roz|pre|pri|po|u).{2,}[szdhk])li$/, 'núť'],
   [/(?<=.{3})íme$/, 'iť'],
   [/(?<=.{3})áme$/, 'ať'],
 ];
@@ -20,7 +21,10 @@ const PAST_VERB_RULES: LemmaRule[] = [
   [/(?<=[^aeiouy])(?:ol|li)$/, 'núť'],
 ];
 
+const PERSON_SUFFIX = /..(?:technik|lóg|ista|ári|iari)$/;
+
 const NOUN_RULES: LemmaRule[] = [
+  [/(?<=ár|iar)i$/, ''],
   [/(?<=[nt])(?:ie|ia|iu|ím|í)$/, 'ie'],
   [/(?:ov|om|och)$|(?<=x|[ao]l|it|[ao]n|ur|op|nd)u$/, ''],
   [/(?:ou|ami|ách|u|y)$/, 'a'],
@@ -73,7 +77,7 @@ export function guessNoun(word: string, isGenitive = false): Reading | undefined
     tail: '',
     options: isGenitive && /[^aeiouyáéíú]$/.test(word) ? { 'gen.pl': word } : {},
   };
-  return createNouns({ standard, synonyms: [], slang: [] }, 'unknown')
+  return createNouns({ standard, synonyms: [], slang: [] }, PERSON_SUFFIX.test(word) ? 'person' : 'unknown')
     .flatMap(listNounReadings)
     .find(({ text }) => text === word);
 }

@@ -4,7 +4,7 @@ import { listReadings } from './dictionary';
 import type { Verb } from './reading';
 
 const IMPERFECTIVE_SUFFIX =
-  /(?:[áa]va|ádza|áša|áža|ieva|iera|klada|ája|íja|[íý]va|úšťa|ína|ieta|ieňa|ŕňa|ĺňa|ára|ába|úva|áha|áňa|ýpa|teka|[bz]era|áča)ť$/;
+  /(?:[áa]va|ádza|áša|áža|ieva|iera|klada|ája|íja|[íý]va|úšťa|ína|ieta|meta|ieňa|ŕňa|ĺňa|ára|ába|úva|áha|áňa|ýpa|teka|[bz]era|áča)ť$/;
 const PERFECTIVE_START =
   /^(?:roz|pre|pr[ií]|od|ob|d[oô]|na|vy|za|p[oô]|[uoz]|s[pk]|sti|vlož|vrát|dať|kúpiť|minúť|hodiť|pustiť)/;
 

@@ -6,7 +6,7 @@ import { UNITS } from '../lexicon/units';
 import { type Entry, parseEntries } from './parse-entries';
 import type { NounCategory, VerbClass } from './reading';
 
-export interface NounEntry extends Entry {
+interface NounEntry extends Entry {
   section: NounCategory;
   unit?: MaterialUnit;
 }

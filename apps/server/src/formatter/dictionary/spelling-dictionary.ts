@@ -39,13 +39,11 @@ const PAGES = indexPages();
 export function listSpellingEntries(key: string): SpellingEntry[] {
   const { text = '', normalizedText = '' } = PAGES.get(key.slice(0, PREFIX_LENGTH)) ?? {};
   const entries: SpellingEntry[] = [];
-  for (
-    let offset = normalizedText.indexOf(` ${key}/`);
-    offset >= 0;
-    offset = normalizedText.indexOf(` ${key}/`, offset + 1)
-  ) {
+  let offset = normalizedText.indexOf(` ${key}/`);
+  while (offset >= 0) {
     const [lemma = '', flags = ''] = text.slice(offset + 1).split(/[/ ]/, 2);
     entries.push({ lemma, flags });
+    offset = normalizedText.indexOf(` ${key}/`, offset + 1);
   }
   return entries;
 }

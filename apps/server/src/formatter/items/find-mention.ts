@@ -4,8 +4,8 @@ import { hasWord, isFiniteVerb } from '../clauses/clause';
 import type { VerbClass } from '../dictionary/reading';
 import {
   hasCategory,
-  hasKey,
   hasOption,
+  hasPreposition,
   hasRole,
   isAgent,
   isArgument,
@@ -88,20 +88,24 @@ function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClau
 
   // "v lepení polystyrénu" is work in progress, and "na lepenie polystyrénu" is its purpose.
   const isObjectOfActionNoun = phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part');
-  if (isObjectOfActionNoun) return !hasKey(phrase.preposition, 'na', 'pred', 'pre');
+  if (isObjectOfActionNoun) return !hasPreposition(phrase, 'na', 'pred', 'pre');
 
   if (phrase.preposition) {
     const isBedding =
-      hasKey(phrase.preposition, 'do') && hasCategory(material, 'compound') && material.count !== undefined;
+      hasPreposition(phrase, 'do') &&
+      hasCategory(material, 'compound') &&
+      (material.count !== undefined || hasOption(material, 'bedding'));
     const isMeans =
-      hasKey(phrase.preposition, 'z', 'zo', 's', 'so') && !phrase.qualifiers.some(({ adjective }) => adjective);
+      hasPreposition(phrase, 'z', 'zo', 's', 'so') && !phrase.qualifiers.some(({ adjective }) => adjective);
     return (isBedding && action === 'install') || (isMeans && isWork);
   }
   if (!isArgument(phrase, 'nom', 'acc', 'gen')) return phrase.cases.includes('ins') && (isWork || action === 'handle');
 
   // A quantity after the object lists what the work used: "sieťkovali sme štít, dve rolky perlinky".
   const [firstObject] = clause.objects;
-  const isCoordinated = isMaterialPhrase(firstObject) && (firstObject?.count !== undefined || hasWord(clause, 'a'));
+  const earlierWords = { parts: clause.parts.slice(1, clause.parts.indexOf(phrase)) };
+  const isCoordinated =
+    isMaterialPhrase(firstObject) && (firstObject?.count !== undefined || hasWord(earlierWords, 'a'));
   const isListed = firstObject !== undefined && firstObject !== phrase && !isCoordinated && isWork;
   const isPackaged = ['vrece', 'vedro', 'kartuša', 'rolka', 'balík'].includes(findQuantity(material)?.unit ?? '');
   return (
@@ -121,8 +125,7 @@ function findDirection(
     return undefined;
   // "Dozor prevzal výstuž" is an inspection.
   if (clause.finiteVerb?.verb.spokenInfinitive === 'prevziať' && !material.count) return undefined;
-  if (clause.status === 'delivered')
-    return !phrase.preposition || hasKey(phrase.preposition, 's', 'so') ? 'in' : undefined;
+  if (clause.status === 'delivered') return !phrase.preposition || hasPreposition(phrase, 's', 'so') ? 'in' : undefined;
   if (clause.status === 'state') return isAppendedAmount(phrase, clause) ? 'used' : undefined;
   return clause.status === 'done' && isUsed(phrase, material, clause) ? 'used' : undefined;
 }

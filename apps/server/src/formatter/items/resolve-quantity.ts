@@ -5,6 +5,7 @@ import {
   hasCategory,
   hasKey,
   hasOption,
+  hasPreposition,
   isArgument,
   isBarePieceCount,
   isBareQuantity,
@@ -18,7 +19,7 @@ import { findQuantity, isExtentUnit, type Mention } from './mention';
 /** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
 export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClause): NounPhrase | undefined {
   if (hasOption(phrase, 'amount') && isBareQuantity(phrase.attribute)) return phrase.attribute;
-  const isDirect = !phrase.preposition || (hasKey(phrase.preposition, 'na') && action === 'go');
+  const isDirect = !phrase.preposition || (hasPreposition(phrase, 'na') && action === 'go');
   return isDirect && isBareQuantity(phrase) && isDigits(phrase.count) ? phrase : undefined;
 }
 

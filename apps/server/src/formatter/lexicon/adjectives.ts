@@ -11,10 +11,10 @@ const PRODUCT_ADJECTIVE_LIST = `
   brúsený nosný priečkový obvodový záhradný cestný chodníkový parkový kanalizačný vodovodný odpadový dažďový drenážny
   plynový elektrický dátový murovací lepiaci škárovací montážny sanitárny sanačný tenkovrstvový mozaikový okenný dverový
   dvojitý dvojkrídlový syntetický latexový základný vrchný podkladový finálny tekutý suchý kročajový trapézový šamotový
-   lícový tanierový chemický závitový doskový rebríkový nopový mosadzný titánzinkový poplastovaný smrekovcový borovicový
-   bukový pórobetónový sadrokartónový lepený hobľovaný matný lesklý protišmykový samolepiaci modifikovaný armovací
-   ohybný polcolový trojštvrťový colový zámkový krajný
- `;
+  lícový tanierový chemický závitový doskový rebríkový nopový mosadzný titánzinkový poplastovaný smrekovcový borovicový
+  bukový pórobetónový sadrokartónový lepený hobľovaný matný lesklý protišmykový samolepiaci modifikovaný armovací
+  ohybný polcolový trojštvrťový colový zámkový krajný
+`;
 
 /** Adjectives that distinguish one product from another, and so stay in an item's name. */
 export const PRODUCT_ADJECTIVES = new Set(splitWords(PRODUCT_ADJECTIVE_LIST));
@@ -51,3 +51,6 @@ export const DETERMINERS = `
   tretí tretia tretie tretieho tretiemu treťom tretím tretiu tretej treťou tretie tretí tretích tretími
   oba obe obe oboch obom oboch obom obe oboch oboma obe obaja oboch oboma
 `;
+
+/** Adjectives that are the predicate when they follow a copula. */
+export const STATE_ADJECTIVES = splitWords('spokojný nespokojný chorý mokrý vlhký krivý prázdny prítomný');

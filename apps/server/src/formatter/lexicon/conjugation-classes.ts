@@ -36,7 +36,7 @@ export const IRREGULAR_VERBS = splitRows(`
   vliecť vliekol vlečie vlečú vlečený; pomôcť pomohol pomôže pomôžu; zoťať zoťal zotne zotnú zoťatý
   ujsť ušiel ujde ujdú; obísť obišiel obíde obídu obídený; zájsť zašiel zájde zájdu
   hrdzavieť hrdzavel hrdzavie hrdzavejú; plesnivieť plesnivel plesnivie plesnivejú; mdlieť mdlel mdlie mdlejú
-  lúpať lúpal lúpe lúpu lúpaný; vracať vracal vracia vracajú vracaný
+  lúpať lúpal lúpe lúpu lúpaný; vracať vracal vracia vracajú vracaný; spať spal spí spia
   vojsť vošiel vojde vojdú; trčať trčal trčí trčia; ozvať ozval ozve ozvú; žrať žral žerie žerú žratý
   merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
 `);

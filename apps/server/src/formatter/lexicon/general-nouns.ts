@@ -21,10 +21,10 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     pracovník < chlap, chalan, chlapec, chlop, chlapík, týpek(stem=týpk), borec, maník, makač, chalanisko(stem=chalanisk), chlapisko(stem=chlapisk)
     robotník; pomocník < pomocák, podržtaška, pomocňák
     človek(nom.pl=ľudia gen.pl=ľudí acc.pl=ľudí dat.pl=ľuďom loc.pl=ľuďoch ins.pl=ľuďmi) < debil, idiot, blbec, kretén, chuj, magor, somár, hajzel(stem=hajzl)
-    murár < zedník; tesár < tesař; klampiar; pokrývač < strechár; elektrikár < elektrikant
-    inštalatér = vodár, vodoinštalatér < inštalák; kúrenár; plynár; maliar; natierač; obkladač; dlaždič; omietkar
-    fasádnik; sadrokartonista = sadrokartonár < sadrošák; železiar; betonár; izolatér; lešenár; zvárač; zámočník; stolár
-    oknár; podlahár; poterár; asfaltér; cestár; kominár; studniar; montážnik; montér; strojník
+    murár < zedník; tesár < tesař; klampiar < klempíř; pokrývač < strechár; elektrikár < elektrikant, elektrikář
+    inštalatér = vodár, vodoinštalatér < inštalák, instalatér; kúrenár; plynár; maliar < malíř; natierač; obkladač
+    dlaždič; omietkar; fasádnik; sadrokartonista = sadrokartonár < sadrošák; železiar; betonár; izolatér; lešenár
+    zvárač; zámočník; stolár; oknár; podlahár; poterár; asfaltér; cestár; kominár; studniar; montážnik; montér; strojník
     strojník [rýpadla] < bagrista; žeriavnik; vodič < šofér; geodet < zememerač; statik; geológ; projektant
     projektantka; architekt; architektka; investor; investorka; stavebník; majiteľ; majiteľka; zákazník; zákazníčka
     klient; klientka; objednávateľ; dodávateľ; subdodávateľ < subka(žena), subkár; riaditeľ; riaditeľka; správca
@@ -35,11 +35,12 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     sused(nom.pl=susedia); suseda(žena); zlodej; archeológ; pamiatkar; pani(žena indeclinable); pán; inžinier
     inžinierka; nájomník; skladník; strážnik
     stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom ins.sg=stavbyvedúcim nom.pl=stavbyvedúci)
-    kopáč; búrač; kamenár; záhradník; sklenár; vzduchotechnik; živnostník; zamestnanec; zástupca; zhotoviteľ; rozpočtár
-    viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec; doktorka; laborant; prevádzkar; pracovníčka
+    kopáč; búrač; kamenár; záhradník; sklenár; vzduchotechnik < vzduchár; živnostník; zamestnanec; zástupca; zhotoviteľ
+    rozpočtár; viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec; doktorka; laborant; prevádzkar; pracovníčka
     správkyňa(ulica gen.pl=správkýň); technológ; energetik; autožeriavnik; obchodný zástupca < obchoďák; dispečer
     strojník [valca] < valciar; vodič [autodomiešavača] < mixár; obsluhovateľ [čerpadla] < pumpár; mestský policajt
-    elektromontér; pomocný pracovník < nádenník
+    elektromontér; pomocný pracovník < nádenník; geotechnik; pyrotechnik
+    deti(nom.pl=deti gen.pl=detí acc.pl=deti dat.pl=deťom loc.pl=deťoch ins.pl=deťmi plural)
   `,
   organization: `
     firma; polícia; inšpekcia; úrad; obec(dlaň stem=obc); čata < partia, parta; záchranná služba < sanitka, záchranka
@@ -97,7 +98,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     lešenie(unstocked) < lešeňo, haki(indeclinable mesto); stojka(unstocked) < štajfa, štica
     podpera(unstocked) < šprajc; sutina(unstocked) < suť, sutiny(žena plural), rumovisko, sajrajt
     odpad(unstocked) < bordel; neporiadok < bordel, binec, svinčík, brajgel; šrot(unstocked); prach
-    blato < marast, bačkanica, bahno, brečka, čľapkanica; materiál(unstocked) < matroš; tovar(unstocked)
+    blato < marast, bačkanica,  brečka, čľapkanica; materiál(unstocked) < matroš; tovar(unstocked)
     náradie(unstocked) < vercajg, vercajk, vercajch; fúrik(portion) < táčky(žena plural), kolečko, tragač, japonka
     lopata(portion) < šaufľa; naberačka; krompáč; kladivo; rebrík; koza; vodováha < vaserváha; hladidlo < rajbák; valček
     štetec; štetka; metla; šnúra < špagát; plachta; murárska lyžica < kelňa, fanka; sekera; páčidlo < pajser
@@ -113,7 +114,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     poriadok; výsledok; fotografia < fotka; úraz(event); zranenie; pohotovosť; nemocnica(building) < špitál(stroj); ruka
     noha; prst; hlava; oko; členok; chrbát(stem=chrbt); dlaň(dlaň); miesto < pľac, plac; vec(kosť); vzor; hluk
     prevádzka; dispozícia; cena; záver; konár(stroj); peň(stem=pň); krík; trávnik; záhon; svetlík; nika; výklenok
-    ostrovček; kozub < krb; pec(dlaň); sauna; veranda; pavlač(dlaň); lávka; priepust; jarok; rigol; krajnica; vozovka
+    ostrovček; kozub; pec(dlaň); sauna; veranda; pavlač(dlaň); lávka; priepust; jarok; rigol; krajnica; vozovka
     námestie; ihrisko; areál(stroj gen.sg=areálu nom.pl=areály); podbitie; latovanie; obloženie; zateplenie; odvodnenie
     vetranie; uzemnenie; vzduchotechnika; rekuperácia; klimatizácia; slaboprúd; sanita; kuchynská linka = linka; nábytok
     skriňa; skrinka; stôl(stem=stol gen.sg=stola); polica; dilatácia; výtlk; kaverna; hniezdo; hrdza; kaluž(dlaň); skala
@@ -136,6 +137,6 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     nekvalitná práca < fušerina; olovrant; hadica [na vodu] < šlauch, šlauf; murárska šnúra < brnkačka
     výšková značka < vágris, vagris, váhorys; dvojitý rebrík < štafle(ulica plural stem=štafľ); maltovník < kalfas
     zdvihák < hever; upínací popruh < gurtňa, kurtňa; palica < pucka; železo(unstocked); trativod; strojovňa
-    sťahovacia lata = lata
+    sťahovacia lata = lata; ihla; vráta(mesto plural nom.pl=vráta gen.pl=vrát); krb
   `,
 };

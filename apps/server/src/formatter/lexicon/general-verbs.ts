@@ -40,23 +40,23 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     prebiehať; zlyhať < zdochnúť, skapať, kľaknúť, kiksnúť, zgegnúť, odkväcnúť, zhebnúť, dodýchať, zakapať; zhorieť
     zapadnúť; ochorieť; odpadnúť; vzniknúť; nastať; zmiznúť; obedovať; utiecť; hroziť; pomôcť; odchádzať; pribudnúť
     pretekať; presakovať; sadnúť; praskať; popraskať; opadať; stuhnúť; zatuhnúť; vyzerať; maródovať; odbehnúť; skočiť
-    šliapnuť; hučať; vrčať; držať; zavadzať; prekážať; drieť; drhnúť; dunieť; vŕzgať; podtiecť; pretiecť; natiecť
-    stiecť; unikať; vlhnúť; navlhnúť; premoknúť; premrznúť; rozmrznúť; preschnúť; zavädnúť; zrieť; vyzrieť; hrdzavieť
+    šliapnuť; hučať; vrčať; držať; zavadzať; prekážať; drieť; dunieť; vŕzgať; podtiecť; pretiecť; natiecť; stiecť
+    unikať; vlhnúť; navlhnúť; premoknúť; premrznúť; rozmrznúť; preschnúť; zavädnúť; zrieť; vyzrieť; hrdzavieť
     plesnivieť; klesnúť; klesať; stúpať; trčať; visieť; odstávať; opadávať; odpadávať; parkovať; zaparkovať; uviaznuť
     cúvať; nacúvať; vbehnúť; vliezť; preliezť; štartovať; štrajkovať; vyhorieť; skratovať; krvácať; bolieť; opuchnúť
     zakopnúť; omdlieť; oddychovať; rátať; páčiť; protestovať; reagovať; dohliadať; asistovať
     zlyhávať < blbnúť, haprovať; horieť; puknúť; lietať; uletieť; zdať; hnevať; ponáhľať; vletieť; dopadnúť; poblúdiť
-    zablúdiť; ujsť; zájsť; zbehnúť; vybehnúť; zabehnúť; vysychať
+    zablúdiť; ujsť; zájsť; zbehnúť; vybehnúť; zabehnúť; vysychať; spať; vystreknúť < frknúť, fŕknuť; hniezdiť
   `,
   consume: `
     spotrebovať < minúť, zožrať, pomíňať, zhltnúť, zhltať, vypiť, spapať, vycucnúť; zabrať; spotrebúvať < míňať
     použiť < šľahnúť, fláknuť, vraziť, narvať, nadrbať, šmariť; používať; využiť; spracovať; zapracovať; zabudovať
   `,
   install: `
-    dať < šupnúť, capnúť, plesnúť, bachnúť, ťapnúť, strčiť, prdnúť, frknúť; dávať; hodiť; položiť; klásť; pokladať
-    uložiť; ukladať; osadiť; osádzať; osadzovať; vsadiť; nasadiť; usadiť; montovať; namontovať; inštalovať; nainštalovať
-    pridať; pridávať; doplniť; dopĺňať; vložiť; vkladať; rozložiť; natiahnuť; naťahovať; ťahať; naťahať; zatiahnuť
-    pretiahnuť; roztiahnuť; lepiť; nalepiť; prilepiť; zavesiť; vešať; upevniť; pripevniť; prichytiť; uchytiť; aplikovať
+    dať < šupnúť, capnúť, plesnúť, bachnúť, ťapnúť, strčiť, prdnúť; dávať; hodiť; položiť; klásť; pokladať; uložiť
+    ukladať; osadiť; osádzať; osadzovať; vsadiť; nasadiť; usadiť; montovať; namontovať; inštalovať; nainštalovať; pridať
+    pridávať; doplniť; dopĺňať; vložiť; vkladať; rozložiť; natiahnuť; naťahovať; ťahať; naťahať; zatiahnuť; pretiahnuť
+    roztiahnuť; lepiť; nalepiť; prilepiť; zavesiť; vešať; upevniť; pripevniť; prichytiť; uchytiť; aplikovať
     naniesť < nacapať, naplácať, napatlať; nanášať; vymeniť; vymieňať; meniť; umiestniť; postaviť; stavať
     miešať < míchať; namiešať < namíchať; zamiešať; rozmiešať; zarobiť; napchať; natlačiť; rozvinúť; rozprestrieť
     založiť; zakladať; tankovať; zbiť; napasovať; zacvaknúť; nacvaknúť; zasunúť; navliecť; prevliecť; nastreliť
@@ -64,7 +64,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     primiešať; rozriediť; prikotviť; nakotviť; zakotviť; vlepiť; predĺžiť; nadstaviť; vybudovať; budovať; zabudovávať
     rozmiestniť; rozmiestňovať; umiestňovať; rozkladať; naukladať; poukladať; priložiť; prikladať; nahradiť; povymieňať
     pripnúť; nasunúť; zapustiť; rozvíjať; riediť; priliať; natankovať; dotankovať; odliať; odlievať; nastrieľať
-    pristreliť; zapichnúť; nastoknúť; zaklapnúť; naklikať; zaklikať
+    pristreliť; zapichnúť; nastoknúť; zaklapnúť; naklikať; zaklikať; viesť; vtiahnuť; vťahovať
   `,
   treat: `
     utesniť; tesniť; vyplniť; vypĺňať; zakryť; prikryť; prekryť; zakrývať; obaliť; ošetriť; opraviť < zreparovať
@@ -78,7 +78,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
   process: `
     robiť < dělať, delať; spraviť < zrobiť, udělať, udelať, sfúknuť, zmáknuť; urobiť; porobiť
     dokončiť < dorobiť, doklepnúť; dokončovať < dorábať; zhotoviť < zmastiť, zbúchať, zmajstrovať; zhotovovať
-    realizovať; zrealizovať; vykonať; vykonávať; vyrobiť; vytvoriť; rezať; narezať; prerobiť; prerábať; dotiahnuť; viesť
+    realizovať; zrealizovať; vykonať; vykonávať; vyrobiť; vytvoriť; rezať; narezať; prerobiť; prerábať; dotiahnuť
     rozviesť; kompletovať; zalepiť; zamurovať; ukotviť; zasekať; pustiť; púšťať; spustiť; spúšťať; tlačiť; vytlačiť
     napumpovať; prečerpať; oddeliť; oddeľovať; zdvojiť; doplátať
   `,
@@ -117,7 +117,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     rokovať; prezrieť; prehliadnuť; posúdiť; zhodnotiť; zisťovať; premeriavať; zameriavať; vymeriavať; označovať
     zaznamenať; zaevidovať; zaplatiť; vyfakturovať; zdržať; zdržiavať; blokovať; uvoľniť; sprístupniť; vyslobodiť
     pomýliť; zameniť; kritizovať < frflať, pindať, hundrať, šomrať, remcať; pokarhať < zjebať, zdrbať, sprdnúť, zprdnúť
-    točiť; striedať; spôsobovať; obísť; zbaliť; baliť
+    točiť; striedať; spôsobovať; obísť; zbaliť; baliť; drhnúť
   `,
   remove: `
     odstrániť; odstraňovať; odviezť < odšikovať; odvážať; vyviezť; vyvážať; odniesť; vyhodiť < vyšmariť; vyhadzovať

@@ -9,7 +9,7 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
     [
       [
         'žaba',
-        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)/,
+        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)|ochranar|jazierk\w* (?:\w+ ){0,5}@zab[ay]/,
       ],
       ['vibračné ubíjadlo'],
     ],
@@ -114,6 +114,7 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
   ],
   ['železo', [['železo', /zber|srot|tried|\bstar\w+ @|odvi?e?z|hrdz/], ['betonárska výstuž']]],
   ['lata', [['sťahovacia lata', /@latou/], ['strešná lata']]],
+  ['ihla', [['ponorný vibrátor', /beton|hutn|vibr|mix|lial/], ['ihla']]],
   ['sieťka', [['sieť proti hmyzu', /hmyz|okn|okien|komar/], ['sklotextilná mriežka']]],
   ['pás', [['asfaltový pás', /natav|ipa\b|izol|horak|roliek|rolk/], ['pás']]],
 ]);

@@ -1,9 +1,19 @@
+import { splitWords } from '../dictionary/parse-entries';
+import { createAdjectiveForms } from '../morphology/decline-adjective';
+
 /**
  * Both lists are matched word by word, before any other stage. `a|b` accepts either word, and each word also matches
  * without its diacritics.
  */
 
+const SWEARING_ADJECTIVES = splitWords(`
+  zasraný zasratý posraný posratý skurvený jebnutý pojebaný vyjebaný drbnutý prekliaty sprostý blbý debilný poondiaty
+`)
+  .flatMap((adjective) => createAdjectiveForms(adjective))
+  .join('|');
+
 export const FILLERS = `
+  ${SWEARING_ADJECTIVES}; ten|tá|tú|to|tie|tí ${SWEARING_ADJECTIVES}
   no; nó; noo; hej; akože; proste; prosto; jednoducho; skrátka; ehm; hm; hmm; eee; ee; ééé; éé; aha; nuž; oné; oný; ono
   tak nejak; ten oný; tú onú; to oné; ta co; ta čo; no čo; ta hej; ta nič; ta tak; tak teda; no teda; ako tak
   tak či tak; no veď; ďakujem; dovidenia; dobrý deň; koniec zápisu; no tak; no a; no nič; vieš; viete; vieš čo; vieš ako
@@ -14,10 +24,7 @@ export const FILLERS = `
   dofrasa; do frasa|riti|kelu|prdele|piče|pekla|čerta|psej|paroma|boha|šľaka|prčíc|hája|pičky|kotla|prkvančic
   do psej matere; dokelu; dopiče; boha; boha jeho; bohuprisám; pre boha; preboha; ježiš; ježišmária; krucinál; kruci
   krucifix; hergot; himl; fakt už; piči; kokot; jebať
-  ten|tá|tú|to|tie|tí zasraný|zasraná|zasranú|zasrané|zasraní|posraný|posraná|posranú|posrané|skurvený|skurvená|skurvenú|skurvené
-  zasraný|zasraná|zasranú|zasrané|zasraného|zasranej|posraný|posraná|posranú|posrané|posraného|posranej
-  skurvený|skurvená|skurvenú|skurvené|skurveného|jebnutý|jebnutá|jebnuté|jebnutú|prekliaty|prekliata|prekliatu|prekliate
-  sprostý|sprostá|sprostú|sprosté|blbý|blbá|blbú|blbé|debilný|debilná|debilnú|debilné; kurvafix; do paroma; doparoma
+  kurvafix; do paroma; doparoma
   do psej riti; do riti aj s tým; pre pána; prepána; panebože; bože; ježišmarja; kristepane; krista; kriste; došľaka
   dokotla; doboha; dohája; do pičky matere; kurde balans; ja sa poseriem; ty brďo; čo už; čo narobíš; no nazdar; nazdar
   čože; tentok; tento no; takpovediac; ako sa to volá; jak sa to volá; ako vravím; ako hovorím; pravdupovediac; počúvaj

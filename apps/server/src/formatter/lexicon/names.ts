@@ -9,16 +9,18 @@ const PROPER_NAMES = `
   Jano Jožo Fero Mišo Peťo Paľo Ďuro Maťo Laco Miro Rišo Robo Stano Tóno Vlado Števo Pišta Kubo Rasťo Braňo Dano Edo
   Igor Ivan Milan Marek Martin Peter Pavol Jozef Ján Juraj Michal Tomáš Lukáš Štefan Roman Dušan Marián Ondrej Andrej
   Patrik Jakub Matúš Tibor Karol Jana Joža Fera Miša Peťa Paľa Ďura Maťa Laca Mira Janovi Jožovi Ferovi Mišovi Peťovi
-   Paľovi Ďurovi Janom Jožom Ferom Mišom Peťom Ďuri Jojo Julo Feri Laci Lacko Janko Jožko Ferko Miško Peťko Palo Ondro
-   Ivo Ľubo Ľuboš Maroš Miloš Slavo Vilo Vinco Zdeno Gabo Imro Emil Erik Filip Adam Dávid Denis Daniel Kamil Marcel
-   Matej Norbert Richard Róbert Rudo Stanislav Viktor Vladimír Vojto Zoli Anton František Ladislav Miroslav Jaro Tomi
-   Vasiľ
- `;
+  Paľovi Ďurovi Janom Jožom Ferom Mišom Peťom Ďuri Jojo Julo Feri Laci Lacko Janko Jožko Ferko Miško Peťko Palo Ondro
+  Ivo Ľubo Ľuboš Maroš Miloš Slavo Vilo Vinco Zdeno Gabo Imro Emil Erik Filip Adam Dávid Denis Daniel Kamil Marcel
+  Matej Norbert Richard Róbert Rudo Stanislav Viktor Vladimír Vojto Zoli Anton František Ladislav Miroslav Jaro Tomi
+  Vasiľ
+`;
 
 export const NAMES_BY_KEY = new Map(splitWords(PROPER_NAMES).map((name) => [normalizeText(name), name]));
 
 /** Abbreviations that are written in upper case. */
-export const ACRONYMS = `
+const ACRONYMS = `
   CW UW CD UD UA HT PPR PVC PE HDPE DN NP PP RAL LED BOZP WC IPE HEB HEA UPN SDK KVH BSH TZB ZTI VZT NN TÚV AC PUR PIR
   EPDM OBI DEK PN ZSE SPP VSD SSD TDI ČOV
 `;
+
+export const ACRONYM_KEYS = new Set(splitWords(normalizeText(ACRONYMS)));

@@ -15,7 +15,7 @@ export interface Declension {
 
 const CLASS_BY_ENDING: [RegExp, DeclensionClass][] = [
   [/ie$/, 'vysvedčenie'],
-  [/o$/, 'mesto'],
+  [/(?:o|[ie]um)$/, 'mesto'],
   [/e$/, 'srdce'],
   [/[cčšžjňľďťi]a$/, 'ulica'],
   [/a$/, 'žena'],
@@ -33,7 +33,7 @@ function getDeclensionClass(lemma: string, options: WordOptions): DeclensionClas
 
 function getStem(lemma: string): string {
   const hasMobileVowel = /[aäeiouyáéíóúýôrĺŕ].*[^aeiou](?:ok|ec)$/.test(lemma) && !/(?:blok|[dzoýv]tok)$/.test(lemma);
-  if (!hasMobileVowel) return lemma.replace(/(?:ie|[aeoyá])$/, '');
+  if (!hasMobileVowel) return lemma.replace(/(?:ie|[aeoyá]|(?<=[ie])um)$/, '');
   return lemma.slice(0, -2) + lemma.slice(-1);
 }
 
@@ -51,6 +51,7 @@ function getSuffixForms(declensionClass: DeclensionClass, stem: string): Partial
       ...(/(?:el|[eé]r)$/.test(stem) && { 'loc.sg': `${stem}i` }),
     };
   }
+  if (declensionClass === 'mesto' && /[ie]$/.test(stem)) return { 'loc.sg': `${stem}u`, 'gen.pl': `${stem}í` };
   if (declensionClass !== 'ulica') return {};
   if (stem.endsWith('i')) return { 'gen.pl': `${stem}í`, 'dat.pl': `${stem}ám`, 'loc.pl': `${stem}ách` };
   return /[ňšžľj]$/.test(stem) ? { 'gen.pl': appendEnding(stem, 'í') } : {};
@@ -88,7 +89,7 @@ export function declineNoun(lemma: string, options: WordOptions = {}): Declensio
   function createForm(slot: Slot): string {
     const explicitForm = explicitForms[slot === 'acc.pl' && gender !== 'animate' ? 'nom.pl' : slot];
     if (explicitForm) return explicitForm;
-    if (slot === 'nom.sg' || 'indeclinable' in options) return lemma;
+    if (slot === 'nom.sg' || (slot === 'acc.sg' && gender === 'neuter') || 'indeclinable' in options) return lemma;
     const ending = endings[SLOTS.indexOf(slot)] ?? '';
     if (ending === 'mi' && needsLinkingVowel(lemma, stem)) return `${stem}ami`;
     if (slot === 'gen.pl') return ending === '' ? createGenitivePlural(stem) : appendEnding(stem, ending);

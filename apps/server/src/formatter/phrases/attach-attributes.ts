@@ -58,7 +58,7 @@ function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: C
   const isValue = phrase.count !== undefined && !phrase.head && !phrase.preposition;
   if (isValue)
     return (hasCategory(parent, 'parameter') && parent.details.length === 0) ||
-      (isMaterialPhrase(parent) && phrase.unit?.noun?.category === 'measure')
+      ((isMaterialPhrase(parent) || hasOption(parent, 'portion')) && phrase.unit?.noun?.category === 'measure')
       ? phrase
       : undefined;
   if (phrase.head?.key === 'cislo' && !phrase.preposition) return phrase;

@@ -47,7 +47,7 @@ function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCo
   if (token.role === 'clockTime') return !head;
   if (token.role !== 'number') return token.role === 'code' || token.role === 'size' || isApposition(token, head);
 
-  const followsCode = tokens[index - 1]?.role === 'code';
+  const followsCode = tokens[index - 1]?.role === 'code' || / [A-Z]+$/.test(tokens[index - 1]?.text ?? '');
   if (isCounting(tokens, index) || !isDigits(token) || token.key.startsWith('jedn') || head?.noun?.category === 'time')
     return false;
   if (isRetractedCount(tokens, index)) return false;

@@ -55,7 +55,7 @@ export function isMaterialPhrase(part: Constituent | undefined): boolean {
 
 export function isTimeExpression(part: Constituent | undefined): boolean {
   if (!isNounPhrase(part)) return part?.role === 'timeAdverb';
-  return hasCategory(part, 'time') || part.details[0]?.role === 'clockTime';
+  return hasCategory(part, 'time') || hasRole(part.details[0], 'clockTime', 'timeAdverb');
 }
 
 export function isPerson(part: Constituent | undefined): boolean {

@@ -1,7 +1,9 @@
 import { isMaterial } from '../dictionary/reading';
+import { STATE_ADJECTIVES } from '../lexicon/adjectives';
+import { isPluralSlot } from '../morphology/grammar';
 import { isResultAdjective, type Token } from '../words/token';
 import { countDetails, isCounting } from './count-details';
-import { type Constituent, hasRole, type NounPhrase } from './noun-phrase';
+import { type Constituent, hasRole, isNounPhrase, type NounPhrase } from './noun-phrase';
 import { listAgreeingSlots, resolveCases } from './resolve-cases';
 
 interface Parsed<Result> {
@@ -107,9 +109,18 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
 
 /** Returns whether `token` completes a copula instead of modifying the next noun: "žľaby sú hotové | zvody chýbajú". */
 function isPredicateAdjective(token: Token | undefined, precedingParts: Constituent[]): boolean {
-  if (!token || !isResultAdjective(token)) return false;
+  if (!token || !(isResultAdjective(token) || STATE_ADJECTIVES.includes(token.adjective?.[0] ?? ''))) return false;
   const previous = precedingParts.slice(-MAX_MODIFIER_COUNT).findLast((part) => !hasRole(part, 'particle', 'adverb'));
   return previous?.verb?.verbClass === 'be';
+}
+
+/** Gives the second noun of "medzi dno a steny" a silent copy of the preposition, so that it is no object. */
+function sharePreposition(phrase: NounPhrase, precedingParts: Constituent[]): NounPhrase {
+  const [first, conjunction] = precedingParts.slice(-2);
+  const preposition = isNounPhrase(first) && !first.slots.some(isPluralSlot) ? first.preposition : undefined;
+  if (preposition?.key !== 'medzi' || preposition.text === '' || conjunction?.key !== 'a' || phrase.preposition)
+    return phrase;
+  return resolveCases({ ...phrase, preposition: { ...preposition, text: '' } });
 }
 
 /** Groups prepositions, quantities, adjectives, nouns and grades into noun phrases. Other tokens stay. */
@@ -117,7 +128,7 @@ export function parseNounPhrases(tokens: Token[]): Constituent[] {
   const parts: Constituent[] = [];
   for (let index = 0; index < tokens.length;) {
     const parsed = isPredicateAdjective(tokens[index], parts) ? undefined : parseNounPhrase(tokens, index);
-    parts.push(...(parsed ? [parsed.result] : tokens.slice(index, index + 1)));
+    parts.push(...(parsed ? [sharePreposition(parsed.result, parts)] : tokens.slice(index, index + 1)));
     index = parsed?.end ?? index + 1;
   }
   return parts;

@@ -1,6 +1,6 @@
 import { getAgreement } from '../clauses/agreement';
 import type { Clause } from '../clauses/clause';
-import { createSlot, type GrammaticalCase } from '../morphology/grammar';
+import type { GrammaticalCase } from '../morphology/grammar';
 import {
   type Constituent,
   hasKey,
@@ -67,39 +67,4 @@ export function declinePronouns(clause: Clause, previous: Clause | undefined): C
       details: [declinePronoun(pronoun, listReferents(index), (name) => PREPOSITIONAL_FORMS[name][pronounCase])],
     };
   });
-}
-
-/**
- * The passive omits an object pronoun, which then seems to mean the previous subject. A noun in another role is
- * repeated instead: "výkop bol plný vody, tak sme ju odčerpali".
- */
-export function repeatAntecedent<Result extends Clause>(clause: Result): Result {
-  const { antecedent, objectPronoun, parts, objects, voice } = clause;
-  const index = parts.findIndex((part) => part === objectPronoun && hasKey(part, 'ho', 'ju', 'ich'));
-  if (
-    voice !== 'firstPerson' ||
-    index < 0 ||
-    objects.length > 0 ||
-    !antecedent?.head ||
-    isArgument(antecedent, 'nom', 'acc')
-  )
-    return clause;
-
-  const slots = [createSlot('acc', hasKey(objectPronoun, 'ich'))];
-  const object: NounPhrase = {
-    ...removeQuantity(antecedent),
-    preposition: undefined,
-    modifiers: [],
-    details: [],
-    attribute: undefined,
-    cases: ['acc'],
-    slots,
-  };
-  return {
-    ...clause,
-    parts: parts.with(index, object),
-    objects: [object],
-    objectPronoun: undefined,
-    antecedent: undefined,
-  };
 }

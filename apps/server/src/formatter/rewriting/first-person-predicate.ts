@@ -6,8 +6,8 @@ import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
 import {
   type Constituent,
   hasCategory,
-  hasKey,
   hasOption,
+  hasPreposition,
   hasRole,
   isNounPhrase,
   isPerson,
@@ -76,7 +76,7 @@ function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreem
 
 function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
   const hasNextWorkplace = clause.parts.some(
-    (part) => isNounPhrase(part) && hasKey(part.preposition, 'na') && !hasCategory(part, 'time', 'machine'),
+    (part) => isNounPhrase(part) && hasPreposition(part, 'na') && !hasCategory(part, 'time', 'machine'),
   );
   if (verb.spokenInfinitive === 'ísť' && !isPastForm(verb.form) && hasNextWorkplace) {
     return { subject: 'práce', text: formatVerb(verb, PLURAL, MOVE), isReflexive: true };

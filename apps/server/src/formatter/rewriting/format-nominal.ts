@@ -5,15 +5,15 @@ import { getInflectedSlot } from '../morphology/decline-noun';
 import type { Agreement, Slot } from '../morphology/grammar';
 import type { Token } from '../words/token';
 
-const BRAND_SUFFIX = /..(?:x|[aeioy]l|[aiy]t|[aeio]n|op|nd|[ou]r|rm|st)$/;
+const BRAND_SUFFIX = /..(?:x|[aeioy]l|[aiy]t|[aeio]n|op|nd|[ou]r|rm|st|blok|stab)$/;
 
 /** Returns whether `head` is in no dictionary and ends like a product name: "Hydrobarex", "Tesnolit". */
-function isBrand(head: Token, term: Term): boolean {
+function isBrand(head: Token, term: Term, text: string): boolean {
   return (
     head.noun?.category === 'unknown' &&
     !('attested' in term.options) &&
     BRAND_SUFFIX.test(term.head) &&
-    /(?:u|om)$/.test(head.key)
+    /(?:u|om)$/.test(text)
   );
 }
 
@@ -22,7 +22,7 @@ function formatHead(head: Token, term: Term, slot: Slot): string {
   const isSpokenVariant = term === head.noun?.spoken && head.slots?.includes(slot) === true;
   const restoresDiacritics = head.noun?.category !== 'unknown' && normalizeText(form) === head.key;
   const text = isSpokenVariant && !restoresDiacritics ? head.text : form;
-  return isBrand(head, term) ? capitalizeText(text) : text;
+  return isBrand(head, term, text) ? capitalizeText(text) : text;
 }
 
 /** A guessed paradigm must not respell a word whose ending stays the same. */

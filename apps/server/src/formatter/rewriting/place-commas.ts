@@ -34,6 +34,7 @@ function isListItem(phrase: NounPhrase, previous: Constituent, lastThing: NounPh
 function needsComma([previous, part, next]: (Constituent | undefined)[], lastThing: NounPhrase | undefined): boolean {
   if (!previous || hasRole(previous, 'comma', 'symbol', 'particle', 'preposition') || isConjunction(previous))
     return false;
+  if (part?.role === 'adjective') return part.key.startsWith('kazd') && previous === lastThing;
   if (!isNounPhrase(part))
     return hasRole(part, 'adversative') || (hasRole(part, 'subordinator') && !isInfinitive(next));
   if (isTrailingAmount(part, previous)) return true;
@@ -72,9 +73,15 @@ function closeList(parts: Constituent[]): Constituent[] {
     : parts;
 }
 
-/** Inserts the commas that speech omits inside a clause, and removes those before a plain "a". */
+/** Returns whether `parts[index]` is a comma before a plain "a", or between an amount and its parameter. */
+function isSurplusComma(parts: Constituent[], index: number): boolean {
+  const [comma, next, afterNext] = parts.slice(index, index + 3);
+  if (comma?.key !== ',') return false;
+  if (hasKey(next, 'a')) return !hasKey(afterNext, 'to');
+  return isMaterialPhrase(parts[index - 1]) && isPrepositional(next) && hasCategory(next, 'parameter');
+}
+
+/** Inserts the commas that speech omits inside a clause, and removes those that writing omits. */
 export function placeCommas(spokenParts: Constituent[]): Constituent[] {
-  return closeList(insertCommas(spokenParts)).filter(
-    (part, index, parts) => part.key !== ',' || !hasKey(parts[index + 1], 'a') || hasKey(parts[index + 2], 'to'),
-  );
+  return closeList(insertCommas(spokenParts)).filter((_part, index, parts) => !isSurplusComma(parts, index));
 }

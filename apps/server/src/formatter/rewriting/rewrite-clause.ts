@@ -14,7 +14,6 @@ import {
 import { isAgreeing } from '../phrases/resolve-cases';
 import { applyPredicate } from './apply-predicate';
 import { chooseVerbSenses } from './choose-verb-senses';
-import { repeatAntecedent } from './decline-pronouns';
 import { createFirstPersonPredicate } from './first-person-predicate';
 import { findAdjectiveAgreement, getObjectAgreement } from './get-object-agreement';
 import type { Predicate } from './predicate';
@@ -79,6 +78,6 @@ export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
   const parts = spokenClause.parts.filter(
     (part) => part.verb !== undefined || !hasKey(part, 'my', 'ja', 'nam', 'mi', 'ma'),
   );
-  const clause = chooseVerbSenses(repeatAntecedent({ ...spokenClause, parts }));
+  const clause = chooseVerbSenses({ ...spokenClause, parts });
   return tidyWordOrder(rewriteHeadcount(clause) ?? nameWorkers(clause, rewritePredicate(clause)));
 }

@@ -5,6 +5,7 @@ import {
   type Constituent,
   hasCategory,
   hasKey,
+  hasPreposition,
   hasRole,
   isNounPhrase,
   isTimeExpression,
@@ -53,7 +54,7 @@ export function nameWorkers({ subject, finiteVerb, voice }: Clause, parts: Const
     if (hasCrewObject && part === lastVerb) return [part, createToken(WORKER.forms['acc.pl'])];
     if (!isNounPhrase(part)) return [part];
     if (part === subject && !part.head && isPersonCount(part.count)) return [part, createToken(WORKER.forms['nom.pl'])];
-    const isEmployer = hasKey(part.preposition, 'z', 'zo') && hasCategory(part, 'organization');
+    const isEmployer = hasPreposition(part, 'z', 'zo') && hasCategory(part, 'organization');
     return isAnonymousVisit && isEmployer ? [createToken(WORKER.forms['nom.pl']), part] : [part];
   });
 }

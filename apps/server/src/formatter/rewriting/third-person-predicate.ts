@@ -6,8 +6,8 @@ import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
 import {
   hasCategory,
-  hasKey,
   hasOption,
+  hasPreposition,
   isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
@@ -29,7 +29,9 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
   const agreement = getObjectAgreement(clause);
   const hasObject =
     clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'nic', 'vsetko');
-  if (!hasObject) return undefined;
+  // An unlisted verb can be intransitive, and its seeming object the subject: "zahniezdili dážďovníky".
+  const isUncertain = verb.isUnlisted === true && clause.objects.some((object) => hasCategory(object, 'unknown'));
+  if (!hasObject || isUncertain) return undefined;
 
   const mainVerb = clause.infinitive?.verb ?? verb;
   const conjugation =
@@ -55,7 +57,7 @@ function isMachineRunning(clause: ClassifiedClause, verb: Verb): boolean {
   const hasDestination = clause.parts.some(
     (part) =>
       isNounPhrase(part) &&
-      hasKey(part.preposition, 'do', 'na', 'po', 'k') &&
+      hasPreposition(part, 'do', 'na', 'po', 'k') &&
       !isTimeExpression(part) &&
       !hasCategory(part, 'machine') &&
       !part.cases.includes('loc'),
@@ -82,8 +84,9 @@ function findMaterialPredicate(
   if (ranOut) return { text: formatVerb(verb, agreement, RUN_OUT), isReflexive: true };
   const isRemoval = clause.action === 'remove' || hasOption(subject, 'unstocked');
   if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !isRemoval) {
-    const hasTarget = clause.parts.some((part) => isNounPhrase(part) && hasKey(part.preposition, 'do', 'pod'));
-    const perfective = hasTarget ? USE : CONSUME;
+    const hasTarget = clause.parts.some((part) => hasPreposition(part, 'do', 'pod'));
+    const isUncountedProduct = hasCategory(subject, 'product') && !subject.count;
+    const perfective = hasTarget || isUncountedProduct ? USE : CONSUME;
     const isOngoing = !isPastForm(verb.form) && clause.status !== 'planned';
     return { text: formatVerb(verb, agreement, isOngoing ? KEEP_USING : perfective), isReflexive: true };
   }

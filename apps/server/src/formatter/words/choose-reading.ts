@@ -32,7 +32,7 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
     const isBesideClitic = [previous, nextReadings[0]].some((word) => word?.role === 'clitic');
     return isBesideAuxiliary && reading.verb.form === 'past.plural'
       ? 3
-      : Number(isBesideClitic && reading.verb.verbClass === 'remain');
+      : Number(reading.verb.verbClass === 'go' || (isBesideClitic && reading.verb.verbClass === 'remain'));
   }
   if (reading.adjective) {
     const modifier = { ...reading, key: normalizeText(reading.text) };
@@ -40,6 +40,9 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
     return agreesWithNext ? 2.5 : Number(precedesNominal && isInsidePhrase);
   }
   if (!reading.slots) return previous?.role === 'number' ? 2 : 0;
+
+  // A person is never what a unit measures: "18 vriec | technik" has no genitive of "technika".
+  if (previous?.noun?.unit && reading.noun?.category === 'person') return 3;
 
   const freeCases = previous?.noun || isInsidePhrase ? ['nom', 'acc', 'ins', 'gen'] : ['nom', 'acc', 'ins'];
   const expectedCases = previous?.cases ?? (previous?.noun?.unit ? ['gen'] : freeCases);

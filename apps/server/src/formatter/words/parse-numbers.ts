@@ -67,7 +67,7 @@ function parseSizeStem(stem: string): number | undefined {
 }
 
 /** Matches a numeral that stays a word: "traja", "dvoch", "dvanástka". */
-function matchInflectedNumeral(token: Token | undefined): TokenMatch | undefined {
+function matchInflectedNumeral(token: Token | undefined, previous?: Token): TokenMatch | undefined {
   if (!token) return undefined;
   const count = INFLECTED_NUMERALS_BY_KEY.get(token.key);
   if (count) return { tokens: [{ ...token, role: 'number', ...count }], length: 1 };
@@ -84,8 +84,12 @@ function matchInflectedNumeral(token: Token | undefined): TokenMatch | undefined
   if (lengthM) return { tokens: [createToken(`(${lengthM} m)`, 'code')], length: 1 };
 
   const stem = /^(?!stok|trik)(.+?)(?:k(?:[auye]|ou|ami|ach|ov(?:[yaeu]|eho|ej|ych))|ok|iek)$/.exec(token.key)?.[1];
-  const isLexiconWord = listReadings(token.key).length > 0 && !token.text.includes('ť'); // "pätka", unlike "päťka"
-  const size = stem && !isLexiconWord && parseSizeStem(stem);
+  if (!stem) return undefined;
+  // Without diacritics, "päťka" differs from the noun "pätka" only by the material before it.
+  const followsMaterial = listReadings(previous?.key ?? '').some(({ noun }) => noun?.standard.options.size);
+  const isNumeral = token.text.includes('ť') || (token.text === token.key && followsMaterial);
+  const isLexiconWord = !isNumeral && listReadings(token.key).length > 0;
+  const size = !isLexiconWord && parseSizeStem(stem);
   return size ? { tokens: [{ ...token, role: 'size', value: size }], length: 1 } : undefined;
 }
 
@@ -97,6 +101,6 @@ export function parseNumbers(tokens: Token[]): Token[] {
       matchProductCode(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
-      matchInflectedNumeral(tokens[index]),
+      matchInflectedNumeral(tokens[index], tokens[index - 1]),
   );
 }

@@ -31,7 +31,12 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
     if (startsQuantity(next)) return [APPROXIMATELY];
   }
   if (token.key === 'tak' || token.key === 'takze') return resolveConsequence(token, previous, next);
-  if (/^(?:minus|plus)$/.test(token.key) && next?.role === 'number' && !isMaterial(previous?.noun)) {
+  if (
+    /^(?:minus|plus)$/.test(token.key) &&
+    next?.role === 'number' &&
+    !isMaterial(previous?.noun) &&
+    !(token.key === 'plus' && previous?.role === 'comma')
+  ) {
     return [{ ...token, role: 'approximator' }];
   }
   // Eastern speech opens a sentence with the filler "ta".

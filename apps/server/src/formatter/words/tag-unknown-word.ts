@@ -3,17 +3,14 @@ import { deriveReadings } from '../dictionary/derive-readings';
 import { listReadings } from '../dictionary/dictionary';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
-import { listContractedTerms } from '../dictionary/list-contracted-terms';
-import { splitWords } from '../dictionary/parse-entries';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { DIALECT_SOUNDS } from '../lexicon/idioms';
-import { ACRONYMS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
+import { ACRONYM_KEYS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
 import { hasRole } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { chooseReading } from './choose-reading';
 import type { Token } from './token';
 
-const ACRONYM_KEYS = new Set(splitWords(normalizeText(ACRONYMS)));
 const MAX_LOOKBEHIND_COUNT = 5;
 
 /** A longer word is not guessed, because suffix patterns take quadratic time in its length. */
@@ -52,14 +49,11 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
     : guess;
 }
 
-function listColloquialReadings(key: string): Reading[] {
+function listDialectReadings(key: string): Reading[] {
   const standardKeys = DIALECT_SOUNDS.map((sound) => key.replace(...sound)).filter(
     (standardKey) => standardKey !== key,
   );
-  return [
-    ...standardKeys.flatMap((standardKey) => [...listReadings(standardKey), ...deriveReadings(standardKey)]),
-    ...listContractedTerms(key),
-  ];
+  return standardKeys.flatMap((standardKey) => [...listReadings(standardKey), ...deriveReadings(standardKey)]);
 }
 
 function findGeneralReading(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Reading | undefined {
@@ -67,10 +61,13 @@ function findGeneralReading(token: Token, tokens: Token[], index: number, hasDia
     if (hasDiacritics) return reading.text === token.text.toLowerCase();
     // Without diacritics, the adverb "dokladne" looks like the adjective "dôkladné".
     return (
-      !reading.adjective || !token.key.endsWith('ne') || hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown')
+      !reading.adjective ||
+      !token.key.endsWith('ne') ||
+      tokens[index - 1]?.verb?.verbClass === 'be' ||
+      hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown')
     );
   });
-  return chooseReading(candidates.length > 0 ? candidates : listColloquialReadings(token.key), tokens, index);
+  return chooseReading(candidates.length > 0 ? candidates : listDialectReadings(token.key), tokens, index);
 }
 
 /** Returns the capitalised text of a first name, or of the word after a title. */

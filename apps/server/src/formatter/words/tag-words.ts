@@ -2,6 +2,7 @@ import { deriveReadings } from '../dictionary/derive-readings';
 import { isTermStart, listReadings } from '../dictionary/dictionary';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { isMaterial, type Reading } from '../dictionary/reading';
+import { ACRONYM_KEYS } from '../lexicon/names';
 import { chooseReading } from './choose-reading';
 import { tagUnknownWord } from './tag-unknown-word';
 import { joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
@@ -44,7 +45,8 @@ function tagKnownWord(tokens: Token[], index: number, token: Token, hasDiacritic
   const startsSentence = !previous || ['terminator', 'symbol'].includes(previous.role) || previous.text === ':';
   const isProperName = !startsSentence && /^\p{Lu}/u.test(token.text);
   const candidates = listCandidates(token, hasDiacritics).filter(
-    (reading) => !isProperName || (isProductName(reading) && previous.noun?.category !== 'person'),
+    (reading) =>
+      !isProperName || (isProductName(reading) && previous.noun?.category !== 'person' && !ACRONYM_KEYS.has(token.key)),
   );
   return { ...token, ...chooseReading(candidates, tokens, index) };
 }

@@ -40,6 +40,9 @@ export const CONCRETE: Trade = {
     `,
   },
   verbs: {
+    process: `
+      ohýbať
+    `,
     install: `
       liať; naliať; vyliať; doliať; vylievať; betónovať; zabetónovať; vybetónovať; viazať; naviazať; zviazať; uviazať
       vyviazať; zvárať; privariť; navariť; dobetónovať; nadbetónovať; dolievať; nalievať; rozliať; rozlievať; vyväzovať
@@ -49,8 +52,8 @@ export const CONCRETE: Trade = {
       zaliať; zalievať; podliať; vystužovať < armovať; zvariť; obetónovať; podbetónovať; podlievať; reprofilovať
     `,
     handle: `
-      debniť < šalovať, bedniť; oddebniť < odšalovať; oddebňovať < odšalovávať; vibrovať; hladiť; ošetrovať; ohýbať
-      ohnúť; strihať; zavibrovať; zhutniť < zvibrovať; stykovať; rozoprieť; podopierať; podstojkovať
+      debniť < šalovať, bedniť; oddebniť < odšalovať; oddebňovať < odšalovávať; vibrovať; hladiť; ošetrovať; ohnúť
+      strihať; zavibrovať; zhutniť < zvibrovať; stykovať; rozoprieť; podopierať; podstojkovať
     `,
   },
 };

@@ -10,11 +10,12 @@ export const ELECTRICAL: Trade = {
       elektroinštalačná krabica = inštalačná krabica < krabica, elektrikárska krabica, krabička, elektrokrabica
       zásuvka = dvojzásuvka < štekdóza; vypínač = spínač, prepínač; istič < jistič; prúdový chránič = chránič < prúďák
       poistka; rozvádzač = rozvodnica, rozvodná skriňa; elektromer; svietidlo = svetlo, lampa
-      bodové svietidlo < bodovka; reflektor; žiarovka; LED pás = LED pásik; svorka < wago, vago, wagovka; svorkovnica
-      káblový žľab; káblová lišta; uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemnič
-      uzemňovacia tyč = zemniaca tyč; snímač = senzor, detektor < čidlo; termostat; sťahovacia páska < eska; dutinka
-      rámček; stýkač; relé(indeclinable mesto); prepäťová ochrana < prepäťovka; zvonček; videovrátnik; kamera
-      menič = striedač; transformátor < trafo; bleskozvodný drôt; zachytávacia tyč; vykurovacia rohož; hlásič
+      bodové svietidlo < bodovka; reflektor; žiarovka; LED pás = LED pásik; svorka < wago, vago, wagovka, wago svorka
+      svorkovnica; káblový žľab; káblová lišta
+      uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemnič; uzemňovacia tyč = zemniaca tyč
+      snímač = senzor, detektor < čidlo; termostat; sťahovacia páska < eska; dutinka; rámček; stýkač
+      relé(indeclinable mesto); prepäťová ochrana < prepäťovka; zvonček; videovrátnik; kamera; menič = striedač
+      transformátor < trafo; bleskozvodný drôt; zachytávacia tyč; vykurovacia rohož; hlásič
       kábel [CYSY] < CYSY(indeclinable); kábel [FTP] < FTP(indeclinable), eftépéčko; bezhalogénový kábel; silový kábel
       prívodný kábel; solárny kábel; káblová príchytka; káblový rošt; káblová spojka; káblová koncovka
       vývodka = priechodka; prístrojová krabica; rozbočovacia krabica = odbočná krabica; dátová zásuvka; tlačidlo

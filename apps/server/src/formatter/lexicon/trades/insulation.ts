@@ -3,7 +3,7 @@ import type { Trade } from './trade';
 export const INSULATION: Trade = {
   nouns: {
     compound: `
-      lepidlo = lepiaca malta, lepiaca stierka, lepiaci tmel < lepák; lepiaca pena; fúkaná izolácia = celulóza
+      lepidlo(bedding) = lepiaca malta, lepiaca stierka, lepiaci tmel < lepák; lepiaca pena; fúkaná izolácia = celulóza
       striekaná izolácia; hydroizolácia; hydroizolačná stierka = tekutá hydroizolácia < tekutá lepenka; perlit
       keramzit < liapor; armovacia stierka = armovacia malta; fasádne lepidlo; lepidlo [Ceresit] < ceresit
       lepidlo [Baumit] < baumit; bitúmenová stierka; injektážny krém; penové sklo < penosklo; fasádny čistič; vermikulit

@@ -3,10 +3,10 @@ import type { Trade } from './trade';
 export const MASONRY: Trade = {
   nouns: {
     compound: `
-      malta = murovacia zmes < mišung, malter(stem=maltr); zakladacia malta; tenkovrstvová malta; vápno = vápenný hydrát
-      murovacia pena; murovacia pena [Dryfix] < dryfix; šamot; tepelnoizolačná malta; šamotová malta
-      cementová malta < cementovka; vápenná kaša; murovacie lepidlo; spojivo [Multibat] < multibat; hlinená malta
-      kachliarsky tmel
+      malta(bedding) = murovacia zmes < mišung, malter(stem=maltr); zakladacia malta; tenkovrstvová malta
+      vápno = vápenný hydrát; murovacia pena; murovacia pena [Dryfix] < dryfix; šamot; tepelnoizolačná malta
+      šamotová malta; cementová malta < cementovka; vápenná kaša; murovacie lepidlo; spojivo [Multibat] < multibat
+      hlinená malta; kachliarsky tmel
     `,
     product: `
       tehla(size=cm) < cihla(gen.pl=cihiel), cehla, cigla, cegla
@@ -39,10 +39,10 @@ export const MASONRY: Trade = {
   },
   verbs: {
     install: `
-      murovať < zdiť; vymurovať < vyzdiť; domurovať < dozdiť; primurovať; nadmurovať; vymurovávať; premurovať
+      murovať < zdiť; vymurovať < vyzdiť; domurovať < dozdiť; primurovať; vymurovávať; premurovať
     `,
     treat: `
-      obmurovať; podmurovať; premaltovať; klinovať; vyškárovať < vyšpárovať, vyfugovať; maltovať; previazať
+      obmurovať; podmurovať; premaltovať; klinovať; vyškárovať < vyšpárovať, vyfugovať; maltovať; previazať; nadmurovať
     `,
   },
 };

@@ -12,7 +12,7 @@ export const PAVING: Trade = {
       zámková dlažba(mass size=cm) < zámkovka, zámka
       zatrávňovacia tvárnica = zatrávňovacia dlažba < zatrávňovačka, zatrávňovák; dlažobná kocka = kocka
       obrubník < obrubák, obruba; prídlažba; palisáda; betónová platňa(piece); platňa(piece)
-      odvodňovací žľab = líniový žľab; priekopová tvárnica < žľabovka; uličný vpust; mreža; dopravná značka; zvodidlo
+      odvodňovací žľab = líniový žľab; žľabovka = priekopová tvárnica; uličný vpust; mreža; dopravná značka; zvodidlo
       cestný panel; dlažobná platňa; neviditeľný obrubník; retardér; lavička; stožiar(stroj)
       vyrovnávací prstenec = prstenec; kónus; cestný obrubník < cesťák; parkový obrubník < parkáč; záhonový obrubník
       nábehový obrubník; žulová kocka < mačacia hlava; dlažba(mass) [Premac] < premac
@@ -23,7 +23,7 @@ export const PAVING: Trade = {
     machine: `
       vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička
       valec = vibračný valec, cestný valec < válec, ježko; finišer; cestná fréza = fréza
-      rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt]; zametacie vozidlo < zametač, zametačka
+      rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt]; zametacie vozidlo < zametač, zametačka, zameták
       kropiace vozidlo < kropička; tandemový valec; pneumatikový valec < gumák; distribútor [emulzie]; ukladač [dlažby]
       reverzná vibračná doska < reverzka; sypač; recyklér
     `,

@@ -17,8 +17,8 @@ export const ROOFING: Trade = {
       dažďový zvod = zvod, zvodová rúra; žľabový hák = hák; žľabový kotlík = kotlík
       odkvapový plech = odkvapnica < okapnica, okapnička
       snehová zábrana = zachytávač [snehu], snehový zachytávač < snehlap, sneholam; záveterná lišta; vetrací pás
-      hrebeňový pás; strešný výlez = výlez; strešný vpust = vpust < vpusť; svetlík; príchytka; nit; polykarbonát < lexan
-      lemovanie; úžľabný plech; vetracia hlavica; odvetrávací komínček; manžeta; strešná lávka
+      hrebeňový pás; strešný výlez = výlez; strešný vpust = vpust < vpusť, vpusť(dlaň); svetlík; príchytka; nit
+      polykarbonát < lexan; lemovanie; úžľabný plech; vetracia hlavica; odvetrávací komínček; manžeta; strešná lávka
       plechová krytina(mass) < lindab; šablóna; fotovoltický panel = solárny panel; pozinkovaný plech < pozink
       titánzinkový plech < titánzinok; krajná škridla < krajovka; vetracia škridla < vetračka; protisnehový hák
       bridlica; vlnitý plech < vlnitka; vlnitá doska [Onduline] < ondulína, ondulin; hrebeňová lata

@@ -15,10 +15,9 @@ export const SCREED: Trade = {
       penová izolácia [Mirelon] < mirelon, miralon; separačná fólia < separačka; polyetylénová fólia < igelit
       kročajová izolácia(size=cm) < kročajovka, kročajka; systémová doska < systémovka
       laminátová podlaha = plávajúca podlaha < plávačka, laminát, laminátka; vinylová podlaha < vinyl; parketa
-      linoleum(mesto stem=linole acc.sg=linoleum loc.sg=linoleu gen.pl=linoleí) < lino; koberec; prechodová lišta
-      soklová lišta < soklovka; poterová sieť; podložka [pod podlahu]; korková podlaha; drevená podlaha
-      kobercový štvorec; obvodová lišta; podlahová lišta; čistiaca rohož; schodová hrana; zváracia šnúra
-      marmoleum(mesto stem=marmole acc.sg=marmoleum loc.sg=marmoleu gen.pl=marmoleí); obvodová páska = obvodový pás
+      linoleum < lino; koberec; prechodová lišta; soklová lišta < soklovka; poterová sieť; podložka [pod podlahu]
+      korková podlaha; drevená podlaha; kobercový štvorec; obvodová lišta; podlahová lišta; čistiaca rohož
+      schodová hrana; zváracia šnúra; marmoleum; obvodová páska = obvodový pás
     `,
     machine: `
       čerpadlo [na poter] = poterové čerpadlo, poterový stroj < mixokret, poterovačka, putzmeister, estrichovačka

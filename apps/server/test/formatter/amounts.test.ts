@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { formatTranscript } from '../../src/formatter/format-transcript';
+
+test.each([
+  [
+    'an amount after an instrumental',
+    'prestupy sme utesnili tesnolitom jedna kartuša',
+    'Prestupy sa utesnili Tesnolitom. Spotrebovala sa 1 kartuša.',
+  ],
+  [
+    'a list after the object',
+    'omietli sme sokel, tri vrecia cementu, vrece vápna',
+    'Omietol sa sokel. Spotrebovali sa 3 vrecia cementu a 1 vrece vápna.',
+  ],
+  ['a count after a result', 'komín je hotový, 13 tvárnic', 'Komín je hotový. Použilo sa 13 tvárnic.'],
+  [
+    'an amount after the noun „spotreba“',
+    'lepili sme polystyrén, spotreba 17 balíkov',
+    'Lepil sa polystyrén. Spotrebovalo sa 17 balíkov.',
+  ],
+  [
+    'an amount with its own place',
+    'omietli sme štít, na sokel dve vrecia malty',
+    'Omietol sa štít. Na sokel sa spotrebovali 2 vrecia malty.',
+  ],
+  [
+    'an amount between two actions',
+    'dosku sme odliali z betónu, 6 kubíkov, a zahladili',
+    'Doska sa odliala z betónu a zahladila. Spotrebovalo sa 6 m³.',
+  ],
+  [
+    'an amount before the tool',
+    'natreli sme strop, dve vedrá farby, airlessom',
+    'Natrel sa strop striekacím zariadením. Spotrebovali sa 2 vedrá farby.',
+  ],
+])('makes a sentence of %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test.each([
+  ['a delivered amount', 'doviezli rezivo na krov, 6 kubíkov', 'Bolo dodané rezivo na krov v množstve 6 m³.'],
+  ['the extent of work', 'vykopali sme ryhu, 48 metrov', 'Vykopala sa ryha v dĺžke 48 m.'],
+  ['a count of pieces', 'doviezli sadroš štyridsať dosiek', 'Bol dodaný sadrokartón v množstve 40 dosiek.'],
+])('labels %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});

@@ -1,0 +1,70 @@
+import { normalizeText } from '@logbook/domain';
+import { expect, test } from 'vitest';
+import { deriveReadings } from '../../src/formatter/dictionary/derive-readings';
+import { listReadings } from '../../src/formatter/dictionary/dictionary';
+import { listGeneralReadings } from '../../src/formatter/dictionary/general-vocabulary';
+import { isPerfective } from '../../src/formatter/dictionary/is-perfective';
+import { listSpellingEntries } from '../../src/formatter/dictionary/spelling-dictionary';
+import { listWordFamilies } from '../../src/formatter/dictionary/word-families';
+import { parseWords } from '../../src/formatter/parse-transcript';
+
+test('every form of a word family starts with one of its prefixes', () => {
+  const unreachableKeys = listWordFamilies().flatMap(({ prefixes, createReadings }) =>
+    createReadings()
+      .map(({ text }) => normalizeText(text))
+      .filter((key) => !prefixes.some((prefix) => key.startsWith(prefix))),
+  );
+
+  expect(unreachableKeys).toEqual([]);
+});
+
+test.each([
+  ['a lemma near the start', 'abdikacia', [{ lemma: 'abdikácia', flags: 'U' }]],
+  ['a lemma near the end', 'zuvacka', [{ lemma: 'žuvačka', flags: 'zZ' }]],
+  ['an infinitive without flags', 'preplachovat', [{ lemma: 'preplachovať', flags: '' }]],
+  ['nothing for the start of a lemma', 'abdikac', []],
+])('listSpellingEntries returns %s', (_name, key, expected) => {
+  expect(listSpellingEntries(key)).toEqual(expected);
+});
+
+test.each([
+  ['a person', 'farari', { text: 'farári', noun: { category: 'person' } }],
+  ['a woman whose masculine noun is a person', 'matrikarka', { noun: { category: 'person' } }],
+  ['the gender of a noun', 'podium', { noun: { spoken: { gender: 'neuter' } } }],
+  ['a noun without a singular', 'leginami', { text: 'legínami', slots: ['ins.pl'] }],
+  ['a negated verb', 'neabdikoval', { verb: { isNegated: true, isUnlisted: true } }],
+])('listGeneralReadings recognises %s', (_name, key, expected) => {
+  expect(listGeneralReadings(key)[0]).toMatchObject(expected);
+});
+
+test.each([
+  ['a verb with two prefixes', 'pozasalovali', { verb: { conjugation: { infinitive: 'pozadebniť' } } }],
+  ['an iterative verb', 'premalovavali', { text: 'premaľovávali', verb: { verbClass: 'treat' } }],
+  ['the prefix ob- as covering', 'obviazali', { verb: { verbClass: 'treat' } }],
+  ['a prefixed intransitive verb', 'potrva', { verb: { verbClass: 'personal' } }],
+  ['a possessive adjective', 'investorovho', { role: 'adjective' }],
+])('deriveReadings derives %s', (_name, key, expected) => {
+  expect(deriveReadings(key)[0]).toMatchObject(expected);
+});
+
+test.each([
+  ['namontovat', true],
+  ['polozit', true],
+  ['opravovat', false],
+  ['zametat', false],
+])('isPerfective of %s is %s', (key, expected) => {
+  expect(listReadings(key).map(({ verb }) => verb && isPerfective(verb))).toEqual([expected]);
+});
+
+test.each([
+  ['an eastern verb', 'pridze', ['príde']],
+  ['a dictionary word that resembles slang', 'látka', ['látka']],
+  ['an acronym that resembles slang', 'nosníky IPE', ['nosníky', 'IPE']],
+  ['a fraction of aggregate', 'štrk osem šestnásť', ['štrk', '8/16']],
+  ['a cable size', 'kábel trikrát dva a pol', ['kábel', '3x2,5']],
+  ['tonnes with kilograms', 'tona dvesto', ['1,2', 'tona']],
+  ['a length named by a noun', 'rúry dvojmetrovky', ['rúry', '(2 m)']],
+  ['a swearing adjective in any case', 's posratým žeriavom', ['s', 'žeriavom']],
+])('parseWords reads %s', (_name, transcript, expected) => {
+  expect(parseWords(transcript).map(({ text }) => text)).toEqual(expected);
+});
