@@ -1,11 +1,13 @@
 import type { Scene } from '../scene';
 import { attendanceScenes } from './attendance-scenes';
 import { chatScenes } from './chat-scenes';
+import { companyScenes } from './company-scenes';
 import { homeScenes } from './home-scenes';
 import { logScenes } from './log-scenes';
 import { materialScenes } from './material-scenes';
 import { onboardingScenes } from './onboarding-scenes';
 import { photoScenes } from './photo-scenes';
+import { profileScenes } from './profile-scenes';
 import { projectScenes } from './project-scenes';
 import { syncScenes } from './sync-scenes';
 import { taskScenes } from './task-scenes';
@@ -23,4 +25,6 @@ export const SCENES: Record<string, Scene> = {
   ...toolScenes,
   ...logScenes,
   ...syncScenes,
+  ...companyScenes,
+  ...profileScenes,
 };

@@ -3,6 +3,7 @@ import {
   buildRequest,
   type Endpoint,
   hasErrorCode,
+  MEMBER_UID_HEADER,
   SENT_AT_HEADER,
   type UploadReceipt,
 } from '@logbook/domain';
@@ -49,9 +50,17 @@ export interface Authentication {
 const REQUEST_TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 300_000;
 
-export function createApiClient(services: DeviceServices, authentication?: Authentication): ApiClient {
+/** With `memberUid`, the server refuses the client's requests once the account has another membership. */
+export function createApiClient(
+  services: DeviceServices,
+  authentication?: Authentication,
+  memberUid?: string,
+): ApiClient {
   const { apiUrl, clock, errorReporter, files, network } = services;
-  const authHeaders: Record<string, string> = authentication ? { authorization: `Bearer ${authentication.token}` } : {};
+  const authHeaders: Record<string, string> = {
+    ...(authentication && { authorization: `Bearer ${authentication.token}` }),
+    ...(memberUid && { [MEMBER_UID_HEADER]: memberUid }),
+  };
 
   function readResponse(response: HttpResponse): unknown {
     try {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +11,19 @@ import { Button } from '../ui/input/Button';
 import { ActionBar } from '../ui/layout/ActionBar';
 import { Screen } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
+import { AccessEndedView } from './AccessEndedView';
 
 /** Shown while the phone has no company data: before the first sync, or after the member was deactivated. */
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const retrySync = useAction(useRuntime().sync.requestSync);
   const unsentCount = useUnsentItems().data?.length ?? 0;
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+  // Only a purge removes the company from a synced phone, which identifies a deactivation without a connection too.
+  if (status === 'revoked' || (hasSynced && status !== 'online')) return <AccessEndedView />;
 
   if (status === 'connecting' || status === 'online') {
     return (
@@ -33,15 +36,8 @@ export function FirstSyncScreen(): ReactElement {
 
   return (
     <Screen>
-      {status === 'revoked' ? (
-        <StateView illustration="noAccess" title={t('common.noAccess')} hint={t('sync.revokedHint')} />
-      ) : (
-        <StateView illustration="error" title={t('common.loadFailed')} hint={t('sync.firstSyncHint')} />
-      )}
+      <StateView illustration="error" title={t('common.loadFailed')} hint={t('sync.firstSyncHint')} />
       <ActionBar>
-        {unsentCount > 0 && (
-          <Button label={t('sync.showUnsent')} variant="neutral" onPress={() => navigation.navigate('Sync')} />
-        )}
         <Button label={t('common.retry')} icon={RefreshCw} isBusy={retrySync.isPending} onPress={retrySync.mutate} />
         <Button label={t('auth.signOut')} variant="neutral" onPress={() => setIsSignOutOpen(true)} />
       </ActionBar>

@@ -6,15 +6,28 @@ import { NewAbsenceScreen } from '../features/attendance/absences/NewAbsenceScre
 import { CrewScreen } from '../features/attendance/crew/CrewScreen';
 import { NewShiftScreen } from '../features/attendance/editor/NewShiftScreen';
 import { MemberMonthScreen } from '../features/attendance/month/MemberMonthScreen';
+import { CloseCompanyScreen } from '../features/company/CloseCompanyScreen';
+import { CompanySettingsScreen } from '../features/company/CompanySettingsScreen';
+import { CompanySetupScreen } from '../features/company/CompanySetupScreen';
+import { EditCompanyScreen } from '../features/company/EditCompanyScreen';
+import { OwnershipScreen } from '../features/company/OwnershipScreen';
 import { LogDraftScreen } from '../features/log/LogDraftScreen';
 import { TypedEntryScreen } from '../features/log/TypedEntryScreen';
 import { EditMaterialMoveScreen } from '../features/materials/EditMaterialMoveScreen';
 import { MaterialScreen } from '../features/materials/MaterialScreen';
 import { NewMaterialMoveScreen } from '../features/materials/NewMaterialMoveScreen';
 import { CurrentMemberContext, findCurrentMember } from '../features/members/current-member';
+import { EditMemberScreen } from '../features/members/EditMemberScreen';
+import { MemberProjectsScreen } from '../features/members/MemberProjectsScreen';
+import { MemberScreen } from '../features/members/MemberScreen';
+import { MembersScreen } from '../features/members/MembersScreen';
 import { PhotoAnnotationScreen } from '../features/photos/PhotoAnnotationScreen';
 import { PhotoDraftsScreen } from '../features/photos/PhotoDraftsScreen';
 import { PhotoViewerScreen } from '../features/photos/PhotoViewerScreen';
+import { ChangePasswordScreen } from '../features/profile/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
+import { LicencesScreen } from '../features/profile/LicencesScreen';
+import { PermissionsScreen } from '../features/profile/PermissionsScreen';
 import { SyncScreen } from '../features/profile/SyncScreen';
 import { EditProjectScreen } from '../features/projects/EditProjectScreen';
 import { NewProjectScreen } from '../features/projects/NewProjectScreen';
@@ -51,7 +64,12 @@ export function MemberNavigator(): ReactElement | null {
   return (
     <CurrentMemberContext value={currentMember}>
       <RootNavigator>
-        {!currentMember && <RootStack.Screen name="FirstSync" component={FirstSyncScreen} />}
+        {!currentMember && (
+          <>
+            <RootStack.Screen name="FirstSync" component={FirstSyncScreen} />
+            <RootStack.Screen name="CompanySetup" component={CompanySetupScreen} />
+          </>
+        )}
         {currentMember && (
           <>
             <RootStack.Screen name="Tabs" component={BottomTabs} options={{ animation: 'fade' }} />
@@ -61,6 +79,9 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="PhotoAnnotation" component={PhotoAnnotationScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="Tool" component={ToolScreen} />
+            <RootStack.Screen name="Permissions" component={PermissionsScreen} />
+            <RootStack.Screen name="Licences" component={LicencesScreen} />
+            <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} options={EDITOR_OPTIONS} />
           </>
         )}
         {currentMember && hasRole(currentMember.member, 'manager') && (
@@ -81,9 +102,24 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="TypedEntry" component={TypedEntryScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="LogDraft" component={LogDraftScreen} />
             <RootStack.Screen name="Export" component={ExportScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="MemberProjects" component={MemberProjectsScreen} />
           </>
         )}
-        <RootStack.Screen name="Sync" component={SyncScreen} navigationKey={currentMember ? 'member' : 'none'} />
+        {currentMember && hasRole(currentMember.member, 'owner') && (
+          <>
+            <RootStack.Screen name="CompanySettings" component={CompanySettingsScreen} />
+            <RootStack.Screen name="EditCompany" component={EditCompanyScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="Ownership" component={OwnershipScreen} />
+            <RootStack.Screen name="CloseCompany" component={CloseCompanyScreen} />
+            <RootStack.Screen name="Members" component={MembersScreen} />
+            <RootStack.Screen name="Member" component={MemberScreen} />
+            <RootStack.Screen name="EditMember" component={EditMemberScreen} options={EDITOR_OPTIONS} />
+          </>
+        )}
+        <RootStack.Group navigationKey={currentMember ? 'member' : 'none'}>
+          <RootStack.Screen name="Sync" component={SyncScreen} />
+          <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </RootStack.Group>
       </RootNavigator>
     </CurrentMemberContext>
   );

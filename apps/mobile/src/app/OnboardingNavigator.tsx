@@ -3,6 +3,7 @@ import { PasswordResetScreen } from '../features/auth/PasswordResetScreen';
 import { RegistrationScreen } from '../features/auth/RegistrationScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { CompanySetupScreen } from '../features/company/CompanySetupScreen';
+import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
 import { RootStack } from '../navigation/routes';
 import { RootNavigator } from './RootNavigator';
 
@@ -11,7 +12,10 @@ export function OnboardingNavigator({ hasAccount }: { hasAccount: boolean }): Re
   return (
     <RootNavigator>
       {hasAccount ? (
-        <RootStack.Screen name="CompanySetup" component={CompanySetupScreen} />
+        <>
+          <RootStack.Screen name="CompanySetup" component={CompanySetupScreen} />
+          <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
       ) : (
         <>
           <RootStack.Screen name="SignIn" component={SignInScreen} />

@@ -4,7 +4,7 @@ import { listUploads, type Upload } from '../sync/uploads';
 import { useRuntime } from './runtime-context';
 import { useLocalQuery } from './use-local-query';
 
-function useUploads(): UseQueryResult<Upload[]> {
+export function useUploads(): UseQueryResult<Upload[]> {
   return useLocalQuery({ key: ['uploads'], topics: ['upload', 'outbox'], read: listUploads });
 }
 

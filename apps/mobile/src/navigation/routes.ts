@@ -4,6 +4,7 @@ import type {
   MaterialDirection,
   MaterialMove,
   MaterialUnit,
+  Member,
   Project,
   ReportType,
   Tool,
@@ -40,6 +41,18 @@ type RootStackParams = ParamList<{
   FirstSync: undefined;
   Tabs: NavigatorScreenParams<BottomTabParams> | undefined;
   Sync: undefined;
+  Permissions: undefined;
+  Licences: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  CompanySettings: undefined;
+  EditCompany: undefined;
+  Ownership: { isDeletingAccount: boolean };
+  CloseCompany: undefined;
+  Members: undefined;
+  Member: { uid: string };
+  EditMember: { member: Member };
+  MemberProjects: { uid: string };
   Project: { projectId: string } | ({ projectId: string } & NavigatorScreenParams<ProjectTabParams>);
   NewProject: undefined;
   EditProject: { projectId: string };

@@ -9,7 +9,10 @@ interface ChangeSocket {
   close(): void;
 }
 
-/** `onEvent` is also called on each connection, which covers the changes made while the socket was down. */
+/**
+ * `onEvent` is also called on each connection, which covers the changes made while the socket was down, and when an
+ * authenticated socket is closed, which is how the server announces the end of a session or membership.
+ */
 export function createChangeSocket(
   { apiUrl, network }: DeviceServices,
   token: string,
@@ -17,6 +20,7 @@ export function createChangeSocket(
 ): ChangeSocket {
   const authentication: SocketAuthentication = { token };
   let socket: Socket | undefined;
+  let isAuthenticated = false;
   let failureCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -25,6 +29,7 @@ export function createChangeSocket(
     socket ??= network.openSocket(apiUrl.replace(/^http/, 'ws') + SOCKET_PATH, {
       onOpen: () => socket?.send(JSON.stringify(authentication)),
       onMessage: () => {
+        isAuthenticated = true;
         failureCount = 0;
         onEvent();
       },
@@ -32,6 +37,8 @@ export function createChangeSocket(
         socket = undefined;
         failureCount += 1;
         reconnectTimer = setTimeout(openSocket, calculateBackoffMs(failureCount));
+        if (isAuthenticated) onEvent();
+        isAuthenticated = false;
       },
     });
   }
@@ -39,6 +46,7 @@ export function createChangeSocket(
   function closeSocket(): void {
     clearTimeout(reconnectTimer);
     socket?.close();
+    isAuthenticated = false;
     socket = undefined;
   }
 

@@ -28,7 +28,7 @@ export async function openMemberRuntime(
   membership: Membership,
   authentication: Authentication,
 ): Promise<MemberRuntime> {
-  const api = createApiClient(services, authentication);
+  const api = createApiClient(services, authentication, membership.uid);
   const store = await openLocalStore(services.sqlite, membership.uid);
   const sync = await createSyncEngine(services, api, store);
   const uploads = startUploadQueue({ services, api, store, sync });

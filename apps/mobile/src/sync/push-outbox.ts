@@ -8,6 +8,7 @@ import {
   ERROR_STATUSES,
   type ErrorCode,
   IDEMPOTENCY_KEY_HEADER,
+  isMembershipError,
   MAX_BATCH_SIZE,
   RECORDED_AT_HEADER,
 } from '@logbook/domain';
@@ -24,7 +25,7 @@ function isRejection(code: ErrorCode): boolean {
 
 /** Returns whether `error` concerns the request. The excluded codes concern the caller, and pause the whole outbox. */
 function isRequestError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.code !== 'unauthenticated' && error.code !== 'no_membership';
+  return error instanceof ApiError && error.code !== 'unauthenticated' && !isMembershipError(error);
 }
 
 async function sendEntry({ api, signal }: SyncContext, entry: OutboxEntry): Promise<BatchResult> {

@@ -1,4 +1,4 @@
-import { hasErrorCode, type Instant } from '@logbook/domain';
+import { hasErrorCode, type Instant, isMembershipError } from '@logbook/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
 import { NetworkError } from '../api/network-error';
@@ -14,6 +14,8 @@ import type { SyncContext } from './sync-context';
 export interface SyncState {
   /** The outcome of the last pass. `revoked` means that the member was deactivated. */
   status: 'connecting' | 'online' | 'offline' | 'error' | 'revoked';
+  /** Whether the deactivated member's account has another active membership. */
+  isMembershipStale: boolean;
   /** Whether a complete pull has ever finished on this phone. */
   hasCompletedInitialSync: boolean;
   /** The last complete pull since the app started. */
@@ -42,6 +44,7 @@ export async function createSyncEngine(
   const initialSyncCompletedAt = await findLocalValue(store.database, 'initialSyncCompletedAt');
   const state = createStore<SyncState>(() => ({
     status: 'connecting',
+    isMembershipStale: false,
     hasCompletedInitialSync: initialSyncCompletedAt !== undefined,
     lastSyncedAt: null,
   }));
@@ -73,8 +76,8 @@ export async function createSyncEngine(
       await pushAndPull({ api, store, signal });
       hasReportedFailure = false;
     } catch (error) {
-      if (!hasErrorCode(error, 'no_membership')) throw error;
-      state.setState({ status: 'revoked' });
+      if (!isMembershipError(error)) throw error;
+      state.setState({ status: 'revoked', isMembershipStale: hasErrorCode(error, 'stale_membership') });
       await purgeScopes(store, []);
     }
   }

@@ -4,7 +4,7 @@ import { buildMember, COMPANY_ID, PROJECT_ID } from '../support/test-entities';
 import { openProjectMenuItem } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { goBack, pickDay } from './support/system-steps';
-import { fillField, pressButton, pressControl, sendEvent } from './support/user-steps';
+import { advanceTime, fillField, pressButton, pressControl, sendEvent } from './support/user-steps';
 
 const GEOCODING = { address: 'Hlavná 1, Senec', town: 'Senec' };
 
@@ -20,12 +20,37 @@ function moveMap(): Promise<void> {
 
 describe('a new project', () => {
   test('needs a name and a pin', async () => {
-    await openNewProject({ settings: { locationPermission: 'undetermined' } });
+    await openNewProject({ settings: { locationPermission: 'denied' } });
 
     await pressButton('Save project');
 
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
     expect(screen.getByText('Mark the site on the map.')).toBeOnTheScreen();
+  });
+
+  test('needs only a name when location has never been requested', async () => {
+    const { api } = await renderApp({
+      role: 'owner',
+      records: { project: [] },
+      settings: { locationPermission: 'undetermined' },
+    });
+    await pressButton(/^Create .*first project/);
+    await fillField('Project name', 'Hala Senec');
+
+    await pressButton('Save project');
+
+    expect(api.listInputs('createProject')).toMatchObject([{ name: 'Hala Senec', lat: expect.closeTo(48.38) }]);
+  });
+
+  test('is saved when a slow position arrives', async () => {
+    const { api, updateSettings } = await openNewProject({ settings: { position: 'no_fix' } });
+    await fillField('Project name', 'Hala Senec');
+    await pressButton('Save project');
+
+    await updateSettings({ position: 'on_site' });
+    await advanceTime(2000);
+
+    expect(api.listInputs('createProject')).toMatchObject([{ name: 'Hala Senec' }]);
   });
 
   test('opens after it is saved offline', async () => {

@@ -66,3 +66,8 @@ export function isErrorCode(value: unknown): value is ErrorCode {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Returns whether `error` means that the member who sent the request is no longer active. */
+export function isMembershipError(error: unknown): boolean {
+  return hasErrorCode(error, 'no_membership') || hasErrorCode(error, 'stale_membership');
+}

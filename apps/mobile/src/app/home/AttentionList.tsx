@@ -1,19 +1,32 @@
-import type { ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountBadge } from '../../ui/feedback/CountBadge';
 import { ICON_TILE_SIZE, IconTile } from '../../ui/feedback/IconTile';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { selectPreviewItems } from './attention/select-preview-items';
 import { useDraftAttention } from './attention/use-draft-attention';
+import { useMemberAttention } from './attention/use-member-attention';
 import { useRentalAttention } from './attention/use-rental-attention';
 import { useShiftAttention } from './attention/use-shift-attention';
 import { useStockAttention } from './attention/use-stock-attention';
 
 export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
-  const items = [...useDraftAttention(), ...useShiftAttention(), ...useRentalAttention(), ...useStockAttention()];
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = [
+    ...useDraftAttention(),
+    ...useMemberAttention(),
+    ...useShiftAttention(),
+    ...useRentalAttention(),
+    ...useStockAttention(),
+  ];
   if (items.length === 0) return null;
+
+  const previewItems = selectPreviewItems(items);
 
   return (
     <>
@@ -21,9 +34,17 @@ export function AttentionList(): ReactElement | null {
         <CountBadge count={items.length} />
       </SectionHeader>
       <ListGroup leadingWidth={ICON_TILE_SIZE}>
-        {items.map(({ key, icon, tone, ...rowProps }) => (
+        {(isExpanded ? items : previewItems).map(({ key, icon, tone, ...rowProps }) => (
           <ListRow key={key} {...rowProps} leading={<IconTile icon={icon} tone={tone} />} />
         ))}
+        {previewItems.length < items.length && (
+          <ListRow
+            title={isExpanded ? t('home.showFewer') : t('home.showMore', { count: items.length - previewItems.length })}
+            leading={<IconTile icon={isExpanded ? ChevronUp : ChevronDown} />}
+            hasChevron={false}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
       </ListGroup>
     </>
   );

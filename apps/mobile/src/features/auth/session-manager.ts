@@ -2,6 +2,7 @@ import { ENDPOINTS, type Session } from '@logbook/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../../api/api-client';
 import type { DeviceServices } from '../../platform/app-platform';
+import { deleteAccount } from '../profile/profile-actions';
 
 interface SessionState {
   session: Session | null;
@@ -19,6 +20,8 @@ export interface SessionManager {
   expireSession: (token: string) => void;
   /** Keeps the member's database, so that unsent work is sent after their next sign-in. */
   signOut: () => Promise<void>;
+  /** Runs `deleteAccount`, and signs out if it succeeds. Until then no 401 closes the member's database. */
+  runAccountDeletion: (deleteAccount: () => Promise<void>) => Promise<void>;
 }
 
 export const SESSION_KEY = 'session';
@@ -30,6 +33,7 @@ export async function loadSessionManager(services: DeviceServices): Promise<Sess
     session: storedSession === null ? null : (JSON.parse(storedSession) as Session),
     expiredEmail: null,
   }));
+  let pendingDeletion = Promise.resolve();
 
   function createClient(): ApiClient {
     const token = state.getState().session?.token;
@@ -56,9 +60,11 @@ export async function loadSessionManager(services: DeviceServices): Promise<Sess
   }
 
   function expireSession(token: string): void {
-    const { session } = state.getState();
-    // A late 401 for an earlier token must not end the session of whoever signed in since.
-    if (session?.token === token) void clearSession(session.account.email);
+    void pendingDeletion.then(async () => {
+      const { session } = state.getState();
+      // A late 401 for an earlier token must not end the session of whoever signed in since.
+      if (session?.token === token) await clearSession(session.account.email);
+    });
   }
 
   async function signOut(): Promise<void> {
@@ -68,5 +74,11 @@ export async function loadSessionManager(services: DeviceServices): Promise<Sess
     client.fetchEndpoint(ENDPOINTS.deleteSession, {}).catch(() => undefined);
   }
 
-  return { state, createClient, storeSession, refreshIdentity, expireSession, signOut };
+  function runAccountDeletion(deleteAccount: () => Promise<void>): Promise<void> {
+    const deletion = deleteAccount().then(() => clearSession(null));
+    pendingDeletion = deletion.catch(() => undefined);
+    return deletion;
+  }
+
+  return { state, createClient, storeSession, refreshIdentity, expireSession, signOut, runAccountDeletion };
 }

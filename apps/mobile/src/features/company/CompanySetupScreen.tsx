@@ -6,12 +6,15 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../data/ErrorNotice';
+import type { ScreenProps } from '../../navigation/routes';
 import type { PickedImage } from '../../platform/image-picker';
 import { usePlatform } from '../../platform/platform-context';
 import { Button } from '../../ui/input/Button';
 import { FormTextField } from '../../ui/input/FormTextField';
 import { OptionCard } from '../../ui/input/OptionCard';
+import { TextButton } from '../../ui/input/TextButton';
 import { useSchemaForm } from '../../ui/input/use-schema-form';
+import { Column } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
@@ -24,8 +27,8 @@ import { LogoField } from './LogoField';
 const companyFormSchema = Joi.object<{ name: string }, true>({ name: companyNameSchema });
 const inviteFormSchema = Joi.object<{ inviteCode: string }, true>({ inviteCode: inviteCodeSchema });
 
-/** The last onboarding step: create a company, or join one. */
-export function CompanySetupScreen(): ReactElement {
+/** Creates a company or joins one: the last onboarding step, and the next step of a deactivated member. */
+export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>): ReactElement {
   const { t } = useTranslation();
   const platform = usePlatform();
   const sessionManager = useSessionManager();
@@ -56,7 +59,11 @@ export function CompanySetupScreen(): ReactElement {
 
   return (
     <Screen>
-      <NavigationBar subtitle={t('auth.step', { step: 3, stepCount: 3 })} onLeave={() => setIsSignOutOpen(true)} />
+      {navigation.canGoBack() ? (
+        <NavigationBar />
+      ) : (
+        <NavigationBar subtitle={t('auth.step', { step: 3, stepCount: 3 })} onLeave={() => setIsSignOutOpen(true)} />
+      )}
       <FormBody actions={actions}>
         <ScreenIntro title={t('company.setupTitle')}>{t('company.setupIntro')}</ScreenIntro>
         <OptionCard
@@ -95,6 +102,13 @@ export function CompanySetupScreen(): ReactElement {
             onSubmitEditing={submitForm}
           />
         </OptionCard>
+        <Column align="center">
+          <TextButton
+            label={t('profile.deletion.title')}
+            color="textSecondary"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Column>
       </FormBody>
       {isSignOutOpen && <SignOutSheet unsentCount={0} onClose={() => setIsSignOutOpen(false)} />}
     </Screen>

@@ -5,7 +5,7 @@ import type { Database } from '../../database/tables';
 
 interface CurrentMember {
   member: Member;
-  company: Company;
+  company: Company & { isPending?: boolean };
 }
 
 export const CurrentMemberContext = createContext<CurrentMember | null>(null);

@@ -1,5 +1,7 @@
-import { getCompanyScopeId, type Member, type MemberFields } from '@logbook/domain';
+import { getCompanyScopeId, type Member, type MemberDetails, type MemberFields, type Project } from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
+import { pickChangedFields } from '../../sync/pick-changed-fields';
+import { updateProject } from '../projects/project-actions';
 
 /** Adds a worker without an account, and returns their `uid`. */
 export async function createMember(runtime: MemberRuntime, fields: MemberFields): Promise<string> {
@@ -14,4 +16,26 @@ export async function createMember(runtime: MemberRuntime, fields: MemberFields)
     }),
   );
   return member.uid;
+}
+
+/** Sends only the differences from `original`, the version that the editor opened with. */
+export async function updateMember(runtime: MemberRuntime, original: Member, details: MemberDetails): Promise<void> {
+  const { companyId, uid } = original;
+  const changes = pickChangedFields({ ...original, hourlyRate: original.hourlyRate ?? null }, details);
+  if (Object.keys(changes).length === 0) return;
+
+  await runtime.runAction(({ enqueueCommand }) =>
+    enqueueCommand({
+      name: 'updateMember',
+      input: { companyId, uid, ...changes },
+      patches: [{ type: 'member', id: uid, scopeId: getCompanyScopeId(companyId), operation: 'update', data: changes }],
+    }),
+  );
+}
+
+/** Adds member `uid` to `project`, or removes them when it lists them. */
+export function toggleProjectMember(runtime: MemberRuntime, project: Project, uid: string): Promise<void> {
+  const otherUids = project.memberUids.filter((memberUid) => memberUid !== uid);
+  const memberUids = project.memberUids.includes(uid) ? otherUids : [...otherUids, uid];
+  return updateProject(runtime, project, { ...project, memberUids });
 }

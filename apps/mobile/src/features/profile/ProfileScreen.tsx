@@ -1,23 +1,24 @@
-import { LANGUAGES } from '@logbook/domain';
+import { type Language, LANGUAGES } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
-import Power from 'lucide-react-native/icons/power';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
 import { ICON_TILE_SIZE, IconTile } from '../../ui/feedback/IconTile';
-import { Icon } from '../../ui/Icon';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { ShareIcon } from '../../ui/platform-icons';
-import { SignOutSheet } from '../auth/SignOutSheet';
 import { CompanyLogo } from '../company/CompanyLogo';
 import { useCurrentMember, useHasRole } from '../members/current-member';
+import { AccountSection } from './AccountSection';
+import { PermissionsRow } from './PermissionsRow';
 import { PreferenceRow } from './PreferenceRow';
 import { usePreferences } from './preferences';
+import { updateProfile } from './profile-actions';
 import { ProfileHeader } from './ProfileHeader';
 import { useSyncSummary } from './use-sync-summary';
 
@@ -26,9 +27,17 @@ export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const { member, company } = useCurrentMember();
   const isManager = useHasRole('manager');
+  const isOwner = useHasRole('owner');
+  const runtime = useRuntime();
   const syncSummary = useSyncSummary();
   const { preferences, updatePreferences } = usePreferences();
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+
+  async function saveLanguage(language: Language | 'system'): Promise<void> {
+    await updatePreferences({ language });
+    await updateProfile(runtime, {
+      language: language === 'system' ? runtime.services.appearance.getLanguage() : language,
+    });
+  }
 
   return (
     <Screen>
@@ -37,8 +46,9 @@ export function ProfileScreen(): ReactElement {
         <ListGroup leadingWidth={ICON_TILE_SIZE}>
           <ListRow
             title={company.name}
-            subtitle={t(`members.roles.${member.role}`)}
+            subtitle={isOwner ? t('profile.ownerSubtitle') : t(`members.roles.${member.role}`)}
             leading={<CompanyLogo size={ICON_TILE_SIZE} />}
+            onPress={isOwner ? () => navigation.navigate('CompanySettings') : undefined}
           />
           {isManager && (
             <ListRow
@@ -72,20 +82,12 @@ export function ProfileScreen(): ReactElement {
             options={['system', ...LANGUAGES]}
             value={preferences.language}
             formatOption={(option) => t(`profile.options.${option}`)}
-            saveValue={(language) => updatePreferences({ language })}
+            saveValue={saveLanguage}
           />
+          <PermissionsRow />
         </ListGroup>
-        <ListGroup leadingWidth={24}>
-          <ListRow
-            title={t('auth.signOut')}
-            titleColor="danger"
-            leading={<Icon icon={Power} color="danger" />}
-            hasChevron={false}
-            onPress={() => setIsSignOutOpen(true)}
-          />
-        </ListGroup>
+        <AccountSection unsentCount={syncSummary.unsentCount} />
       </ScrollContent>
-      {isSignOutOpen && <SignOutSheet unsentCount={syncSummary.unsentCount} onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }

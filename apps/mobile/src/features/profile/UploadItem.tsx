@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import type { Upload } from '../../sync/uploads';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { isLogoUpload } from '../company/company-actions';
 import { deletePhoto, retryUpload } from '../photos/photo-actions';
 import { useUploadStatus } from '../photos/use-upload-status';
 import { FailureDetails, UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 
-/** A photo whose record the server has, and whose file it lacks. Discarding it deletes the photo. */
+/** A logo, or the file of a photo whose record the server has. Discarding a photo's file deletes the photo. */
 export function UploadItem({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const status = useUploadStatus(upload.id);
 
   return (
-    <UnsentItemCard title={t('photos.photo')} recordedAt={upload.queuedAt}>
+    <UnsentItemCard title={t(isLogoUpload(upload) ? 'company.logo' : 'photos.photo')} recordedAt={upload.queuedAt}>
       <UnsentPhoto photoId={upload.id} />
       {upload.status === 'failed' ? (
         <FailureDetails

@@ -32,7 +32,11 @@ export const home = {
   noProjectHint: 'Create your first, and start recording.',
   askForProject: 'A manager adds you to a project. Ask one of them: {{names}}.',
   needsAttention: 'Needs attention',
+  showMore_one: 'Show {{count}} more',
+  showMore_other: 'Show {{count}} more',
+  showFewer: 'Show fewer',
   attention: {
+    memberWithoutProject: 'A new member has no project',
     draftReady: 'A draft needs confirming',
     draftQueued: 'An entry is being processed',
   },

@@ -34,7 +34,13 @@ export const home = {
   noProjectHint: 'Vytvorte prvú a môžete začať zapisovať.',
   askForProject: 'K zákazke vás pridá vedúci. Ozvite sa niekomu z nich: {{names}}.',
   needsAttention: 'Vyžaduje pozornosť',
+  showMore_one: 'Zobraziť {{count}} ďalšiu',
+  showMore_few: 'Zobraziť ďalšie {{count}}',
+  showMore_many: 'Zobraziť ďalších {{count}}',
+  showMore_other: 'Zobraziť ďalších {{count}}',
+  showFewer: 'Zobraziť menej',
   attention: {
+    memberWithoutProject: 'Nový člen nemá zákazku',
     draftReady: 'Návrh čaká na potvrdenie',
     draftQueued: 'Záznam čaká na spracovanie',
   },

@@ -14,6 +14,7 @@ import type { ProjectValues } from '../project-actions';
 import { CrewField } from './CrewField';
 import { projectFormSchema, type ProjectFormValues } from './project-form';
 import { SiteFields } from './SiteFields';
+import { usePinActions } from './use-pin-actions';
 
 interface ProjectFormProps<Result> {
   title: string;
@@ -30,6 +31,7 @@ export function ProjectForm<Result>({
 }: ProjectFormProps<Result>): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(projectFormSchema, initialValues);
+  const pinActions = usePinActions(form);
   const { allowLeaving, leaveSheet } = useLeaveGuard(form.formState.isDirty);
 
   async function saveValues({ pin, ...values }: ProjectFormValues): Promise<void> {
@@ -39,18 +41,29 @@ export function ProjectForm<Result>({
     onSaved(result);
   }
 
-  const submitForm = useAction(() => form.handleSubmit(saveValues)());
+  const submitForm = useAction(async () => {
+    await pinActions.waitForInitialPin();
+    await form.handleSubmit(saveValues)();
+  });
+  const isLocating = submitForm.isPending && !form.getValues('pin');
 
   return (
     <>
       <NavigationBar title={title} leaveAction="close" />
       <FormBody
-        actions={<Button label={t('projects.save')} isBusy={submitForm.isPending} onPress={submitForm.mutate} />}
+        actions={
+          <Button
+            label={t(isLocating ? 'common.locating' : 'projects.save')}
+            isBusy={submitForm.isPending}
+            onPress={submitForm.mutate}
+          />
+        }
       >
         <FormTextField
           control={form.control}
           name="name"
           label={t('projects.name')}
+          autoFocus={initialValues.name === ''}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('client')}
@@ -72,7 +85,7 @@ export function ProjectForm<Result>({
             )}
           />
         </ControlRow>
-        <SiteFields form={form} />
+        <SiteFields form={form} pinActions={pinActions} />
         <Controller
           control={form.control}
           name="memberUids"

@@ -1,0 +1,77 @@
+import type { Member } from '@logbook/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import { SyncBanner } from '../../data/SyncBanner';
+import type { Local } from '../../database/record-queries';
+import type { ScreenProps } from '../../navigation/routes';
+import { Avatar } from '../../ui/feedback/Avatar';
+import { StateView } from '../../ui/feedback/StateView';
+import { IconButton } from '../../ui/input/IconButton';
+import { BottomInset } from '../../ui/layout/BottomInset';
+import { Column, Row } from '../../ui/layout/Box';
+import { NavigationBar } from '../../ui/layout/NavigationBar';
+import { Screen } from '../../ui/layout/Screen';
+import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { Text } from '../../ui/Text';
+import { PendingLabel } from '../attendance/PendingLabel';
+import { DeactivationRow } from './detail/DeactivationRow';
+import { MemberDetailRows } from './detail/MemberDetailRows';
+import { PersonalInviteCard } from './detail/PersonalInviteCard';
+import { ReactivationCard } from './detail/ReactivationCard';
+import { useMember } from './member-queries';
+
+function MemberHeader({ member }: { member: Local<Member> }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap="gutter" paddingY="sm">
+      <Avatar member={member} size={64} />
+      <Column isFlexible>
+        <Text variant="largeTitle" role="heading">
+          {member.displayName}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {t(member.hasAccount ? 'members.accountAttached' : 'members.accountMissing')}
+        </Text>
+        {member.isPending && <PendingLabel />}
+      </Column>
+    </Row>
+  );
+}
+
+export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): ReactElement {
+  const { t } = useTranslation();
+  const { uid } = useRuntime();
+  const member = useMember(route.params.uid);
+
+  return (
+    <Screen>
+      <NavigationBar
+        trailing={
+          member && (
+            <IconButton
+              icon={Pencil}
+              label={t('members.edit')}
+              onPress={() => navigation.navigate('EditMember', { member })}
+            />
+          )
+        }
+      />
+      <SyncBanner />
+      {member ? (
+        <ScrollContent>
+          <MemberHeader member={member} />
+          {!member.active && <ReactivationCard member={member} />}
+          <MemberDetailRows member={member} />
+          {member.active && !member.hasAccount && <PersonalInviteCard member={member} />}
+          {member.active && member.uid !== uid && <DeactivationRow member={member} />}
+          <BottomInset />
+        </ScrollContent>
+      ) : (
+        <StateView illustration="empty" title={t('members.noMatch')} hint={t('errors.not_found')} />
+      )}
+    </Screen>
+  );
+}

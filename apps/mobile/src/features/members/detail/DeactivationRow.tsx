@@ -1,0 +1,53 @@
+import type { Member } from '@logbook/domain';
+import UserX from 'lucide-react-native/icons/user-x';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConnectionNotice } from '../../../data/ConnectionNotice';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { Button } from '../../../ui/input/Button';
+import { Column } from '../../../ui/layout/Box';
+import { IconRow } from '../../../ui/layout/IconRow';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { BottomSheet } from '../../../ui/sheets/BottomSheet';
+import { Text } from '../../../ui/Text';
+import { deactivateMember } from '../membership-actions';
+import { DeactivationChecklist } from './DeactivationChecklist';
+
+export function DeactivationRow({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  const deactivation = useAction(() => deactivateMember(runtime, member.uid).then(closeSheet));
+  const label = t('members.deactivation.submit');
+
+  const actions = (
+    <>
+      <ConnectionNotice />
+      <Button label={label} variant="danger" isBusy={deactivation.isPending} onPress={deactivation.mutate} />
+    </>
+  );
+
+  return (
+    <>
+      <ListGroup>
+        <IconRow icon={UserX} title={label} titleColor="danger" hasChevron={false} onPress={() => setIsOpen(true)} />
+      </ListGroup>
+      {isOpen && (
+        <BottomSheet
+          title={t('members.deactivation.title')}
+          subtitle={member.displayName}
+          isList
+          actions={actions}
+          onClose={closeSheet}
+        >
+          <Column paddingX="gutter" paddingY="sm">
+            <Text color="textSecondary">{t('members.deactivation.text')}</Text>
+          </Column>
+          <DeactivationChecklist member={member} onNavigate={closeSheet} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

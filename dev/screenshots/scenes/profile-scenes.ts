@@ -1,0 +1,32 @@
+import { fillField, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+export const profileScenes: Record<string, Scene> = {
+  async 'profile-account'(demo, captureScreen) {
+    const phone = await demo.openPhone('owner', {
+      settings: { microphonePermission: 'denied', cameraPermission: 'undetermined' },
+    });
+    await openTab(phone, 'Profil');
+    await captureScreen(phone, 'profile--owner');
+    await pressButton(phone, 'Upraviť meno');
+    await captureScreen(phone, 'profile--name');
+    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Povolenia');
+    await captureScreen(phone, 'profile-permissions--missing');
+    await pressButton(phone, 'Späť');
+    await pressButton(phone, 'Zmeniť heslo');
+    await fillField(phone, 'Súčasné heslo', 'nespravne-heslo');
+    await fillField(phone, 'Nové heslo', 'tajne-heslo-123');
+    await pressButton(phone, 'Uložiť nové heslo');
+    await waitForText(phone, 'Heslo nesedí');
+    await captureScreen(phone, 'profile-password--error');
+    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Zdroje údajov');
+    await captureScreen(phone, 'profile-licences--filled');
+    await pressButton(phone, 'Späť');
+    await pressButton(phone, 'Vymazať účet');
+    await captureScreen(phone, 'profile-deletion--empty');
+    await phone.goto(`${demo.apiUrl}/account-deletion`);
+    await captureScreen(phone, 'profile-deletion--web');
+  },
+};
