@@ -30,6 +30,7 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={t('profile.editName')}
       subtitle={t('profile.nameHint')}
       actions={<Button label={t('profile.saveName')} isBusy={submitForm.isPending} onPress={submitForm.mutate} />}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
     >
       <FormTextField
