@@ -48,6 +48,7 @@ export const companyScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--new-member');
     await pressButton(phone, 'Nový člen nemá zákazku');
     await getControl(phone, 'Bytový dom Lipová', 'checkbox').click();
+    await phone.getByRole('checkbox', { name: 'Bytový dom Lipová', checked: true }).waitFor();
     await captureScreen(phone, 'member-projects--filled');
   },
 
@@ -60,6 +61,7 @@ export const companyScenes: Record<string, Scene> = {
     await openMember(ownerPhone, 'Jozef Baláž');
     await pressButton(ownerPhone, 'Ukončiť prístup');
     await waitForText(ownerPhone, 'Telefón sa synchronizoval');
+    await waitForText(ownerPhone, 'Nevrátené náradie');
     await captureScreen(ownerPhone, 'member--deactivation');
     await pressButton(ownerPhone, 'Ukončiť prístup');
     await waitForText(ownerPhone, 'Prístup je ukončený');
@@ -70,7 +72,7 @@ export const companyScenes: Record<string, Scene> = {
   },
 
   async 'company-ownership'(demo, captureScreen) {
-    const phone = await demo.openPhone('owner', { viewport: { width: 360, height: 640 } });
+    const phone = await demo.openPhone('owner');
     await openTab(phone, 'Profil');
     await pressButton(phone, 'Vymazať účet');
     await captureScreen(phone, 'company-ownership--last-owner');

@@ -3,11 +3,11 @@ import type { Scene } from '../scene';
 
 export const profileScenes: Record<string, Scene> = {
   async 'profile-account'(demo, captureScreen) {
-    const phone = await demo.openPhone('owner', {
+    const phone = await demo.openPhone('manager', {
       settings: { microphonePermission: 'denied', cameraPermission: 'undetermined' },
     });
     await openTab(phone, 'Profil');
-    await captureScreen(phone, 'profile--owner');
+    await captureScreen(phone, 'profile--manager');
     await pressButton(phone, 'Upraviť meno');
     await captureScreen(phone, 'profile--name');
     await pressButton(phone, 'Zavrieť');

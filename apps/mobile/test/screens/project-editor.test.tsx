@@ -53,6 +53,19 @@ describe('a new project', () => {
     expect(api.listInputs('createProject')).toMatchObject([{ name: 'Hala Senec' }]);
   });
 
+  test('is not saved when it is discarded before the position arrives', async () => {
+    const { api, updateSettings } = await openNewProject({ settings: { position: 'no_fix' } });
+    await fillField('Project name', 'Hala Senec');
+    await pressButton('Save project');
+    await goBack();
+    await pressButton('Discard changes');
+
+    await updateSettings({ position: 'on_site' });
+    await advanceTime(2000);
+
+    expect(api.listInputs('createProject')).toEqual([]);
+  });
+
   test('opens after it is saved offline', async () => {
     await openNewProject({ settings: { isAirplaneMode: true } });
     await fillField('Project name', 'Hala Senec');

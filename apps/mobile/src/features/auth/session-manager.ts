@@ -2,7 +2,6 @@ import { ENDPOINTS, type Session } from '@logbook/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../../api/api-client';
 import type { DeviceServices } from '../../platform/app-platform';
-import { deleteAccount } from '../profile/profile-actions';
 
 interface SessionState {
   session: Session | null;

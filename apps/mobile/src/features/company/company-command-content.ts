@@ -1,4 +1,4 @@
-import { accountCommands, companyCommands, formatDuration, formatIco } from '@logbook/domain';
+import { type accountCommands, type companyCommands, formatDuration, formatIco } from '@logbook/domain';
 import type { ContentFormatters } from '../../sync/command-content';
 
 function joinValues(values: (string | null | undefined)[]): string {

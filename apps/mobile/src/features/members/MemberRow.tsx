@@ -7,16 +7,19 @@ import { ListRow } from '../../ui/layout/ListRow';
 
 export const MEMBER_AVATAR_SIZE = 36;
 
-/** A member in the company settings. */
-export function MemberRow({ member, subtitle }: { member: Member; subtitle?: string }): ReactElement {
+/** A member in the company settings. `isDetailed` adds the trade and a missing account to the role. */
+export function MemberRow({ member, isDetailed }: { member: Member; isDetailed?: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const roleText = t(`members.roles.${member.role}`);
+  const detailsText = [roleText, member.trade, !member.hasAccount && t('members.noAccount')]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <ListRow
       title={member.displayName}
-      subtitle={subtitle}
-      value={t(`members.roles.${member.role}`)}
+      {...(isDetailed ? { subtitle: detailsText } : { value: roleText })}
       leading={<Avatar member={member} size={MEMBER_AVATAR_SIZE} />}
       onPress={() => navigation.navigate('Member', { uid: member.uid })}
     />

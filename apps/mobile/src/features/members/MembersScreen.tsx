@@ -24,16 +24,12 @@ function MemberGroup({ title, members }: { title: string; members: Member[] }): 
   const { t } = useTranslation();
   if (members.length === 0) return null;
 
-  function formatSubtitle({ trade, hasAccount }: Member): string | undefined {
-    return [trade, !hasAccount && t('members.noAccount')].filter(Boolean).join(' · ') || undefined;
-  }
-
   return (
     <>
       <SectionHeader title={title} detail={t('members.count', { count: members.length })} />
       <ListGroup leadingWidth={MEMBER_AVATAR_SIZE}>
         {members.map((member) => (
-          <MemberRow key={member.uid} member={member} subtitle={formatSubtitle(member)} />
+          <MemberRow key={member.uid} member={member} isDetailed />
         ))}
       </ListGroup>
     </>

@@ -1,4 +1,5 @@
 import { ENDPOINTS, getCompanyScopeId, type PasswordChangeInput, type ProfileChanges } from '@logbook/domain';
+import { deleteAllRows } from '../../database/delete-all-rows';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import type { RecordPatch } from '../../sync/rebuild-record';
 import { listUploads } from '../../sync/uploads';
@@ -32,11 +33,7 @@ async function eraseLocalData({ services, store, sync, uploads }: MemberRuntime)
     ...(await listDrafts(store.database)).map((draft) => getAudioDirectory(draft.id)),
   ];
   for (const path of paths) await services.files.deletePath(path);
-
-  const tableNames = ['outbox', 'records', 'scopes', 'uploads', 'photoDrafts', 'logDrafts', 'localValues'] as const;
-  await store.runWrite(async ({ transaction }) => {
-    for (const tableName of tableNames) await transaction.deleteFrom(tableName).execute();
-  });
+  await store.runWrite(({ transaction }) => deleteAllRows(transaction));
 }
 
 export function deleteAccount(

@@ -1,4 +1,4 @@
-import { accountCommands, type ProfileChanges } from '@logbook/domain';
+import type { accountCommands, ProfileChanges } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
 import { createMemberChange } from '../members/member-records';

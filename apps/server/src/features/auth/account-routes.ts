@@ -1,4 +1,4 @@
-import { accountEndpoints } from '@logbook/domain';
+import type { accountEndpoints } from '@logbook/domain';
 import { getSession } from '../../http/authentication';
 import type { RouteHandlers } from '../../http/register-route';
 import { changePassword } from './change-password';

@@ -1,4 +1,4 @@
-import { companyCommands } from '@logbook/domain';
+import type { companyCommands } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
 import { deactivateAllMembers } from '../members/membership-queries';

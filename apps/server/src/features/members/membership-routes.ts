@@ -1,4 +1,4 @@
-import { membershipEndpoints } from '@logbook/domain';
+import type { membershipEndpoints } from '@logbook/domain';
 import type { RouteHandlers } from '../../http/register-route';
 import { runOwnerRequest } from '../../http/run-owner-request';
 import { generateInviteCode } from '../company/generate-invite-code';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +31,7 @@ export function ProjectForm<Result>({
   onSaved,
 }: ProjectFormProps<Result>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const form = useSchemaForm(projectFormSchema, initialValues);
   const pinActions = usePinActions(form);
   const { allowLeaving, leaveSheet } = useLeaveGuard(form.formState.isDirty);
@@ -42,8 +44,9 @@ export function ProjectForm<Result>({
   }
 
   const submitForm = useAction(async () => {
-    await pinActions.waitForInitialPin();
-    await form.handleSubmit(saveValues)();
+    if (await form.trigger('name')) await pinActions.waitForInitialPin();
+    // The user can discard the form while it waits for the position.
+    if (navigation.isFocused()) await form.handleSubmit(saveValues)();
   });
   const isLocating = submitForm.isPending && !form.getValues('pin');
 
