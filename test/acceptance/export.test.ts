@@ -21,5 +21,6 @@ test('check 11: the PDF of one week has the logo header and one section per day'
     'Štvrtok 7. januára 2027',
     'Piatok 8. januára 2027',
   ]);
+  expect(text).toMatch(/Stavby Kováč s\.r\.o\..*Titulný list.*Podpísané a uzamknuté.*betonáž\spovoľujem/s);
   expect(await extractImages(new Uint8Array(file?.bytes ?? []), 1)).toHaveLength(1);
 });

@@ -3,6 +3,7 @@ import { attendanceScenes } from './attendance-scenes';
 import { chatScenes } from './chat-scenes';
 import { companyScenes } from './company-scenes';
 import { homeScenes } from './home-scenes';
+import { logHistoryScenes } from './log-history-scenes';
 import { logScenes } from './log-scenes';
 import { materialScenes } from './material-scenes';
 import { onboardingScenes } from './onboarding-scenes';
@@ -24,6 +25,7 @@ export const SCENES: Record<string, Scene> = {
   ...materialScenes,
   ...toolScenes,
   ...logScenes,
+  ...logHistoryScenes,
   ...syncScenes,
   ...companyScenes,
   ...profileScenes,

@@ -16,7 +16,7 @@ import { FakePermissions } from './fake-permissions';
 import type { FakeSettings, FakeSettingsStore } from './fake-settings';
 import { FakeShareSheet, type SharedItem } from './fake-share-sheet';
 import { FakeSpeechRecognizer } from './fake-speech-recognizer';
-import { FakeAppearance, FakeAppLifecycle, FakeClock, FakeHaptics } from './fake-system-services';
+import { FakeAppearance, FakeAppLifecycle, FakeClock, FakeHaptics, FakeWebBrowser } from './fake-system-services';
 import type { KeyValueStorage } from './key-value-storage';
 
 /** What differs between the browser and Node. */
@@ -41,6 +41,7 @@ export interface FakeServices extends DeviceServices {
   clipboard: FakeClipboard;
   notifications: FakeNotifications;
   haptics: FakeHaptics;
+  webBrowser: FakeWebBrowser;
   lifecycle: FakeAppLifecycle;
   errorReporter: FakeErrorReporter;
   updateSettings: (changes: Partial<FakeSettings>) => void;
@@ -71,6 +72,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     clipboard: new FakeClipboard(),
     notifications: new FakeNotifications(),
     haptics: new FakeHaptics(),
+    webBrowser: new FakeWebBrowser(),
     lifecycle: new FakeAppLifecycle(settings),
     appearance: new FakeAppearance(settings),
     errorReporter: new FakeErrorReporter(),

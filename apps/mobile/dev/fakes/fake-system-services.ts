@@ -1,5 +1,12 @@
 import type { Clock, Instant, Language } from '@logbook/domain';
-import type { Appearance, AppLifecycle, ColorScheme, HapticKind, Haptics } from '../../src/platform/system-services';
+import type {
+  Appearance,
+  AppLifecycle,
+  ColorScheme,
+  HapticKind,
+  Haptics,
+  WebBrowser,
+} from '../../src/platform/system-services';
 import type { Unsubscribe } from '../../src/platform/unsubscribe';
 import { type FakeSettingsStore, subscribeToSetting } from './fake-settings';
 
@@ -16,6 +23,15 @@ export class FakeHaptics implements Haptics {
 
   playFeedback(kind: HapticKind): void {
     this.playedKinds.push(kind);
+  }
+}
+
+export class FakeWebBrowser implements WebBrowser {
+  readonly openedUrls: string[] = [];
+
+  openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
+    return Promise.resolve();
   }
 }
 

@@ -11,8 +11,13 @@ import { CompanySettingsScreen } from '../features/company/CompanySettingsScreen
 import { CompanySetupScreen } from '../features/company/CompanySetupScreen';
 import { EditCompanyScreen } from '../features/company/EditCompanyScreen';
 import { OwnershipScreen } from '../features/company/OwnershipScreen';
+import { CountersignScreen } from '../features/log/CountersignScreen';
+import { EditLogEntryScreen } from '../features/log/EditLogEntryScreen';
 import { LogDraftScreen } from '../features/log/LogDraftScreen';
+import { LogEntryScreen } from '../features/log/LogEntryScreen';
+import { LogSearchScreen } from '../features/log/LogSearchScreen';
 import { TypedEntryScreen } from '../features/log/TypedEntryScreen';
+import { VisitorEntryScreen } from '../features/log/VisitorEntryScreen';
 import { EditMaterialMoveScreen } from '../features/materials/EditMaterialMoveScreen';
 import { MaterialScreen } from '../features/materials/MaterialScreen';
 import { NewMaterialMoveScreen } from '../features/materials/NewMaterialMoveScreen';
@@ -29,6 +34,7 @@ import { DeleteAccountScreen } from '../features/profile/DeleteAccountScreen';
 import { LicencesScreen } from '../features/profile/LicencesScreen';
 import { PermissionsScreen } from '../features/profile/PermissionsScreen';
 import { SyncScreen } from '../features/profile/SyncScreen';
+import { ProjectDetailsScreen } from '../features/projects/details/ProjectDetailsScreen';
 import { EditProjectScreen } from '../features/projects/EditProjectScreen';
 import { NewProjectScreen } from '../features/projects/NewProjectScreen';
 import { ExportScreen } from '../features/reports/ExportScreen';
@@ -49,6 +55,9 @@ const EDITOR_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnable
 
 /** The back swipe of iOS would take over a stroke, or a swipe to the previous photo. */
 const PHOTO_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
+
+/** The back swipe of iOS would show a visitor the screen underneath. */
+const VISITOR_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 /** Registers only the screens of the member's role, so a demotion also closes the screens that it takes away. */
 export function MemberNavigator(): ReactElement | null {
@@ -101,6 +110,12 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="EditTool" component={EditToolScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="TypedEntry" component={TypedEntryScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="LogDraft" component={LogDraftScreen} />
+            <RootStack.Screen name="LogEntry" component={LogEntryScreen} />
+            <RootStack.Screen name="EditLogEntry" component={EditLogEntryScreen} options={EDITOR_OPTIONS} />
+            <RootStack.Screen name="LogSearch" component={LogSearchScreen} />
+            <RootStack.Screen name="VisitorEntry" component={VisitorEntryScreen} options={VISITOR_OPTIONS} />
+            <RootStack.Screen name="Countersign" component={CountersignScreen} options={VISITOR_OPTIONS} />
+            <RootStack.Screen name="ProjectDetails" component={ProjectDetailsScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="Export" component={ExportScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="MemberProjects" component={MemberProjectsScreen} />
           </>

@@ -1,6 +1,7 @@
 import {
   type EntityByType,
   getCollationKey,
+  getSearchText,
   getStockKey,
   type Instant,
   type RecordType,
@@ -35,7 +36,9 @@ const SORT_KEY_FUNCTIONS: SortKeyFunctions = {
   // `STOCK_MIGRATION` reads the stock key from here.
   materialMove: (move) => `${move.day} ${move.at}|${getStockKey(move)}`,
   tool: (tool) => getCollationKey(tool.name),
-  logEntry: (entry) => `${entry.day} ${entry.createdAt}`,
+  // `searchLogEntries` reads the normalised text from here.
+  logEntry: (entry) => `${entry.day} ${entry.createdAt}|${getSearchText(entry)}`,
+  daySignature: (signature) => `${signature.day} ${signature.signedAt}`,
 };
 
 /** Returns an empty key for the types that screens sort by name. */

@@ -74,6 +74,12 @@ type RootStackParams = ParamList<{
   EditTool: { tool: Tool };
   TypedEntry: { projectId: string; day: Day };
   LogDraft: { draftId: string };
+  LogEntry: { entryId: string };
+  EditLogEntry: { entryId: string };
+  LogSearch: { projectId: string };
+  VisitorEntry: { projectId: string; day: Day };
+  Countersign: { projectId: string; day: Day };
+  ProjectDetails: { projectId: string };
   Export: { type?: ReportType; projectId?: string; range?: DayRange } | undefined;
 }>;
 

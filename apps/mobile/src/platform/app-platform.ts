@@ -11,7 +11,7 @@ import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { SpeechRecognizer } from './speech-recognizer';
 import type { Keystore, SqliteDriver } from './storage';
-import type { Appearance, AppLifecycle, Clipboard, Haptics, ShareSheet } from './system-services';
+import type { Appearance, AppLifecycle, Clipboard, Haptics, ShareSheet, WebBrowser } from './system-services';
 
 /** Every outside service of the app that is not a view. */
 export interface DeviceServices {
@@ -33,6 +33,7 @@ export interface DeviceServices {
   imagePicker: ImagePicker;
   shareSheet: ShareSheet;
   clipboard: Clipboard;
+  webBrowser: WebBrowser;
   notifications: Notifications;
   haptics: Haptics;
   lifecycle: AppLifecycle;

@@ -11,6 +11,11 @@ export interface Clipboard {
   copyText(text: string): Promise<void>;
 }
 
+export interface WebBrowser {
+  /** Opens `url` outside the app. */
+  openUrl(url: string): Promise<void>;
+}
+
 export type HapticKind = 'selection' | 'medium' | 'success' | 'warning' | 'error';
 
 export interface Haptics {

@@ -5,7 +5,7 @@ import { buildDraft, FORMATTED_LOG } from '../support/test-drafts';
 import { buildLogEntry, buildProject, buildShift, WEATHER } from '../support/test-entities';
 import { openProject } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
-import { goBack, pickDay } from './support/system-steps';
+import { goBack } from './support/system-steps';
 import { fillField, pressButton, pressControl } from './support/user-steps';
 
 async function openLog(options?: RenderOptions) {
@@ -52,16 +52,17 @@ describe('the log day', () => {
   test('shows when a backdated entry was written', async () => {
     await openLog({ records: { logEntry: [buildLogEntry({ day: '2027-01-05' })] } });
 
-    await pressControl('radio', /5 January, 1 entry$/);
+    await pressControl('radio', /5 January, 1 entry, unsigned$/);
 
     expect(screen.getByText('Written on 08/01/2027 at 10:00')).toBeOnTheScreen();
   });
 
-  test('opens the day from the date picker', async () => {
+  test('opens the day from the calendar', async () => {
     await openLog({ records: { logEntry: [buildLogEntry({ day: '2026-12-01' })] } });
 
     await pressButton(/^Choose a day/);
-    await pickDay('2026-12-01');
+    await pressButton('Previous month');
+    await pressControl('radio', / 1 December/);
 
     expect(screen.getByText('Prebehla betonáž.')).toBeOnTheScreen();
   });

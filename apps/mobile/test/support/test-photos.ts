@@ -21,6 +21,7 @@ export function buildPhoto(overrides: Partial<Photo> = {}): Photo {
     logEntryId: null,
     ...DEMO_SITE,
     offSiteDistanceM: null,
+    isSigned: false,
     uploadState: 'done',
     originalUrl: getOriginalUrl({ companyId: COMPANY_ID, projectId, id }),
     annotatedUrl: overrides.shapes ? `${renditionDirectory}/annotated.jpg` : null,

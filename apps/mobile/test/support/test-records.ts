@@ -24,6 +24,8 @@ const KEY_FUNCTIONS: { [Type in RecordType]: (entity: EntityByType[Type]) => { i
   photo: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   task: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   message: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
+  projectDetails: ({ id }) => ({ id, scopeId: getProjectScopeId(id) }),
+  daySignature: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
   logEntry: ({ id, projectId }) => ({ id, scopeId: getProjectScopeId(projectId) }),
 };
 

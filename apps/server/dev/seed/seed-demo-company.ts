@@ -9,6 +9,7 @@ import { seedChat } from './seed-chat';
 import { seedCompany } from './seed-company';
 import type { SeedContext } from './seed-context';
 import { seedLog } from './seed-log';
+import { seedLogHistory } from './seed-log-history';
 import { seedMaterials } from './seed-materials';
 import { DEMO_COMPANY_ID, seedMembers } from './seed-members';
 import { seedPhotos } from './seed-photos';
@@ -30,6 +31,7 @@ const SEED_STEPS = [
   seedPhotos,
   seedTasks,
   seedChat,
+  seedLogHistory,
 ];
 
 /** Creates the demo company in one transaction, unless it exists. */

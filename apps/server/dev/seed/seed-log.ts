@@ -21,13 +21,13 @@ import { runSeedCommand, type SeedContext } from './seed-context';
 import { DEMO_MEMBERS, type DemoMember } from './seed-members';
 import { DEMO_PROJECTS, type DemoProject } from './seed-projects';
 
-interface ProjectLog {
+export interface ProjectLog {
   project: DemoProject;
   author: DemoMember;
 }
 
-const LIPOVA_LOG: ProjectLog = { project: DEMO_PROJECTS.lipova, author: DEMO_MEMBERS.peter };
-const MODRANKA_LOG: ProjectLog = { project: DEMO_PROJECTS.modranka, author: DEMO_MEMBERS.zuzana };
+export const LIPOVA_LOG: ProjectLog = { project: DEMO_PROJECTS.lipova, author: DEMO_MEMBERS.peter };
+export const MODRANKA_LOG: ProjectLog = { project: DEMO_PROJECTS.modranka, author: DEMO_MEMBERS.zuzana };
 const ZAVAR_LOG: ProjectLog = { project: DEMO_PROJECTS.zavar, author: DEMO_MEMBERS.martin };
 
 /** Returns `null` on about one day in four, so that the server adds the long-term average. */
@@ -44,7 +44,7 @@ async function createObservedWeather(
   return { tempC, precipMm: null, windKmh: null, code: pickInteger(`${day} sky`, 1, 3), source: 'observed' };
 }
 
-async function seedEntry(
+export async function seedEntry(
   seed: SeedContext,
   { project, author }: ProjectLog,
   createdAt: Instant,

@@ -13,6 +13,8 @@ import { photosMigration } from './migrations/030-photos';
 import { addressesMigration } from './migrations/030-addresses';
 import { tasksMigration } from './migrations/040-tasks';
 import { chatMigration } from './migrations/041-chat';
+import { logSignaturesMigration } from './migrations/040-log-signatures';
+import { projectDetailsMigration } from './migrations/041-project-details';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -38,6 +40,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '030-addresses': createMigration(addressesMigration),
   '040-tasks': createMigration(tasksMigration),
   '041-chat': createMigration(chatMigration),
+  '040-log-signatures': createMigration(logSignaturesMigration),
+  '041-project-details': createMigration(projectDetailsMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

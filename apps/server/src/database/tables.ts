@@ -3,18 +3,22 @@ import type {
   Account,
   CodePurpose,
   Company,
+  DaySignature,
   Instant,
   LogEntry,
   LogMaterial,
+  LogRevision,
   MaterialMove,
   Member,
   Message,
   PhotoFields,
   Project,
+  ProjectDetails,
   RecordType,
   Shape,
   Shift,
   Task,
+  SignatureStrokes,
   Tool,
   ToolMove,
   ShiftCorrection,
@@ -61,8 +65,14 @@ interface LogEntryRevisionTable extends CompanyColumn {
   id: string;
   logEntryId: string;
   createdBy: string;
-  content: Pick<LogEntry, 'formalText' | 'materials' | 'machines' | 'weather'>;
+  content: LogRevision;
   recordedAt: Instant;
+  receivedAt: Instant;
+  receiptIndex: GeneratedAlways<number>;
+}
+
+interface DaySignatureTable extends Omit<DaySignature, 'strokes'>, CompanyColumn {
+  strokes: JSONColumnType<SignatureStrokes>;
   receivedAt: Instant;
 }
 
@@ -87,8 +97,11 @@ export interface Tables {
   projectMembers: CompanyColumn & { projectId: string; uid: string; removedAt: Instant | null };
   shifts: ShiftTable;
   absences: Absence & CompanyColumn;
-  logEntries: Omit<LogEntry, 'materials'> & CompanyColumn & { materials: JSONColumnType<LogMaterial[]> };
+  logEntries: Omit<LogEntry, 'materials' | 'earlierRevisions'> &
+    CompanyColumn & { materials: JSONColumnType<LogMaterial[]> };
   logEntryRevisions: LogEntryRevisionTable;
+  daySignatures: DaySignatureTable;
+  projectDetails: ProjectDetails & CompanyColumn;
   photos: PhotoTable;
   photoFiles: CompanyColumn & { id: string; projectId: string; uid: string; contentType: string };
   tasks: Task & CompanyColumn;

@@ -25,6 +25,10 @@ test('round-trips a log entry', async ({ manager, owner, projectId }) => {
       isOffSite: false,
       status: 'saved',
       editedAt: null,
+      editedBy: null,
+      isDeleted: false,
+      earlierRevisions: [],
+      visitor: null,
     },
   ]);
 });

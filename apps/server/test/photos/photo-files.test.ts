@@ -164,10 +164,11 @@ describe('download', () => {
   });
 });
 
-test('purges only the files of deleted photos', async ({ server, worker, projectId }) => {
+test('purges only the files of photos deleted 30 days ago', async ({ server, worker, projectId }) => {
   const keptPhoto = await createTestPhoto(worker, projectId);
   const { id } = await createTestPhoto(worker, projectId);
   await worker.deletePhoto({ projectId, id });
+  server.clock.advanceMinutes(30 * 24 * 60);
 
   await purgeDeletedPhotoFiles(server);
 

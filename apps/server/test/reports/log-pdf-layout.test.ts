@@ -74,11 +74,11 @@ test('continues a long entry on further pages without losing a word', async ({ m
 });
 
 test('splits an entry that has no spaces', async ({ manager, projectId }) => {
-  await createTestLogEntry(manager, projectId, { formalText: 'W'.repeat(30_000) });
+  await createTestLogEntry(manager, projectId, { formalText: 'Q'.repeat(30_000) });
 
   const pages = await downloadLogPages(manager, projectId);
 
-  expect(pages.join('').match(/W/g)).toHaveLength(30_000);
+  expect(pages.join('').match(/Q/g)).toHaveLength(30_000);
 });
 
 test('repeats the head of a table on the next page', async ({ manager, projectId }) => {

@@ -9,6 +9,10 @@ export async function downloadLogPdf(client: ApiClient, projectId: string): Prom
   return new Uint8Array(await getBody(client.downloadLogReport({ projectId, ...THIS_WEEK })));
 }
 
+export function downloadLogWorkbook(client: ApiClient, projectId: string): Promise<Buffer> {
+  return getBody(client.downloadLogReport({ projectId, ...THIS_WEEK, format: 'xlsx' }));
+}
+
 /** Returns the text of each page of this week's log report, with every run of whitespace as one space. */
 export async function downloadLogPages(client: ApiClient, projectId: string): Promise<string[]> {
   const { text: pages } = await extractText(await downloadLogPdf(client, projectId));

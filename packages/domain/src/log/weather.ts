@@ -33,3 +33,15 @@ export function getSkyCondition(code: number): SkyCondition {
   if (code >= 95) return 'thunderstorm';
   return (code >= 70 && code < 80) || code >= 85 ? 'snow' : 'rain';
 }
+
+/** The licence of `provider` weather requires this link wherever that weather is shown. */
+export const WEATHER_ATTRIBUTION = { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' };
+
+export function hasProviderWeather(readings: (Weather | null)[]): boolean {
+  return readings.some((reading) => reading?.source === 'provider');
+}
+
+/** Leaves out the long-term averages. */
+export function listActualReadings(readings: Weather[]): Weather[] {
+  return readings.filter((reading) => reading.source !== 'climate');
+}

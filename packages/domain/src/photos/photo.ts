@@ -34,6 +34,8 @@ export interface PhotoFields extends PhotoContent {
   lng: number | null;
   /** The distance from the site pin; `null` for a photo taken on site or without a position. */
   offSiteDistanceM: number | null;
+  /** Set once a signature of the log covers the photo. Nobody can change it afterwards. */
+  isSigned: boolean;
 }
 
 /** The URLs are API paths. A rendition's URL is `null` until the upload is done, and changes with `shapes`. */
@@ -51,7 +53,15 @@ export type PhotoEdit = Partial<Pick<PhotoFields, 'caption' | 'day' | 'shapes'>>
 
 export function createPhotoFields({ fix, ...content }: PhotoInput, uid: string, site: Geofence): PhotoFields {
   const offSiteDistanceM = fix && !isOnSite(site, fix) ? Math.round(calculateDistanceM(site, fix)) : null;
-  return { ...content, uid, logEntryId: null, lat: fix?.lat ?? null, lng: fix?.lng ?? null, offSiteDistanceM };
+  return {
+    ...content,
+    uid,
+    logEntryId: null,
+    lat: fix?.lat ?? null,
+    lng: fix?.lng ?? null,
+    offSiteDistanceM,
+    isSigned: false,
+  };
 }
 
 /** Creates the record of a photo whose file the server does not have yet. */

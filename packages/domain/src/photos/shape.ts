@@ -39,10 +39,11 @@ export const MAX_STROKE_POINT_COUNT = 500;
 const coordinateSchema = Joi.number().integer().min(0).max(MAX_PHOTO_SIZE_PX);
 const pointSchema = Joi.array().items(coordinateSchema.optional()).length(2);
 const pointsSchema = Joi.array().items(pointSchema.optional());
+export const penPointsSchema = pointsSchema.min(1).max(MAX_STROKE_POINT_COUNT);
 const colorSchema = Joi.valid(...SHAPE_COLORS);
 
 const shapeSchema = Joi.alternatives(
-  Joi.object({ type: 'pen', color: colorSchema, points: pointsSchema.min(1).max(MAX_STROKE_POINT_COUNT) }),
+  Joi.object({ type: 'pen', color: colorSchema, points: penPointsSchema }),
   Joi.object({ type: Joi.valid('arrow', 'rectangle'), color: colorSchema, points: pointsSchema.length(2) }),
   Joi.object({ type: 'text', color: colorSchema, center: pointSchema, text: createTextSchema(MAX_SHAPE_TEXT_LENGTH) }),
 );

@@ -28,7 +28,7 @@ export function calculatePointDistancePx([fromX, fromY]: Point, [toX, toY]: Poin
 }
 
 /** Curves through the midpoints of consecutive points, which hides the corners between touch samples. */
-function formatPenPath([start, ...points]: StrokeShape['points']): string {
+export function formatPenPath([start, ...points]: StrokeShape['points']): string {
   let [x, y] = start;
   let pathData = `M${x} ${y}`;
   for (const [nextX, nextY] of points) {

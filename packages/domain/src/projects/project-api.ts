@@ -3,6 +3,7 @@ import { defineCommand } from '../api/endpoint';
 import { createNullableTextSchema, createTextSchema, daySchema, idSchema } from '../api/field-schemas';
 import { coordinateSchemas, MAX_RADIUS_M, MIN_RADIUS_M } from './geofence';
 import type { ProjectFields } from './project';
+import { type ProjectDetailFields, projectDetailSchemas } from './project-details';
 
 export interface ProjectKey {
   companyId: string;
@@ -18,6 +19,9 @@ export interface ProjectUpdateInput extends ProjectKey, Partial<ProjectFields> {
   addedMemberUids?: string[];
   removedMemberUids?: string[];
 }
+
+/** Holds only the changed fields. */
+export type ProjectDetailsInput = ProjectKey & Partial<ProjectDetailFields>;
 
 export const MAX_ADDRESS_LENGTH = 200;
 
@@ -60,6 +64,14 @@ export const projectCommands = {
       removedMemberUids: memberUidsSchema.optional(),
     }).fork(Object.keys(projectFieldSchemas), (schema) => schema.optional()),
   }),
+  updateProjectDetails: defineCommand<ProjectDetailsInput>({
+    method: 'PATCH',
+    path: `${PROJECT_PATH}/details`,
+    summary: "Change the optional details that the log report's title page prints.",
+    access: 'manager',
+    inputSchema: Joi.object<ProjectDetailsInput, true>({ ...projectKeySchemas, ...projectDetailSchemas }),
+  }),
+
   closeProject: defineCommand<ProjectKey>({
     method: 'POST',
     path: `${PROJECT_PATH}/close`,

@@ -15,6 +15,6 @@ interface ReportOptions {
 
 /** The API accepts, and the Export screen offers, exactly these formats and ranges. */
 export const OPTIONS_BY_REPORT_TYPE: Record<ReportType, ReportOptions> = {
-  log: { formats: ['pdf'], maxDayCount: 3 * 365 + 1 },
+  log: { formats: ['pdf', 'xlsx'], maxDayCount: 3 * 365 + 1 },
   attendance: { formats: ['xlsx', 'pdf'], maxDayCount: 366 },
 };

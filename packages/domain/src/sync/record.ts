@@ -2,12 +2,14 @@ import type { Absence } from '../attendance/absence';
 import type { Shift } from '../attendance/shift';
 import type { Message } from '../chat/message';
 import type { Company } from '../company/company';
+import type { DaySignature } from '../log/day-signature';
 import type { LogEntry } from '../log/log-entry';
 import type { MaterialMove } from '../materials/material-move';
 import type { Member } from '../members/member';
 import type { Photo } from '../photos/photo';
 import type { Project } from '../projects/project';
 import type { Task } from '../tasks/task';
+import type { ProjectDetails } from '../projects/project-details';
 import type { Tool } from '../tools/tool';
 import type { ToolMove } from '../tools/tool-move';
 
@@ -25,6 +27,8 @@ export interface EntityByType {
   task: Task;
   message: Message;
   logEntry: LogEntry;
+  daySignature: DaySignature;
+  projectDetails: ProjectDetails;
 }
 
 export type RecordType = keyof EntityByType;

@@ -10,6 +10,7 @@ import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { selectPreviewItems } from './attention/select-preview-items';
 import { useDraftAttention } from './attention/use-draft-attention';
 import { useMemberAttention } from './attention/use-member-attention';
+import { useMissingLogAttention } from './attention/use-missing-log-attention';
 import { useRentalAttention } from './attention/use-rental-attention';
 import { useShiftAttention } from './attention/use-shift-attention';
 import { useStockAttention } from './attention/use-stock-attention';
@@ -21,6 +22,7 @@ export function AttentionList(): ReactElement | null {
     ...useDraftAttention(),
     ...useMemberAttention(),
     ...useShiftAttention(),
+    ...useMissingLogAttention(),
     ...useRentalAttention(),
     ...useStockAttention(),
   ];

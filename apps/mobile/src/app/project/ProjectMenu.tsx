@@ -1,8 +1,10 @@
 import type { Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +33,9 @@ export function ProjectMenu({ project }: { project: Project }): ReactElement {
     closed: [{ icon: LockOpen, label: t('projects.reopen'), onPress: submitReopening.mutate }],
   };
   const items: MenuItem[] = [
+    { icon: Search, label: t('log.search'), onPress: () => navigation.navigate('LogSearch', params) },
     { icon: ShareIcon, label: t('reports.title'), onPress: () => navigation.navigate('Export', params) },
+    { icon: FileText, label: t('projectDetails.title'), onPress: () => navigation.navigate('ProjectDetails', params) },
     ...itemsByStatus[project.status],
     { icon: Trash, label: t('projects.delete'), color: 'danger', onPress: () => setSheetName('delete') },
   ];

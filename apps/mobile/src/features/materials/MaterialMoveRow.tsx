@@ -1,5 +1,5 @@
 import { capitalizeText, type MaterialMove, type Project } from '@logbook/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
@@ -21,7 +21,7 @@ function MoveIcon({ move }: { move: Local<MaterialMove> }): ReactElement {
   return <IconTile icon={move.direction === 'in' ? PackagePlus : PackageMinus} />;
 }
 
-/** A move of a log entry opens the entry's day. A manual move opens its correction while the project is active. */
+/** A move of a log entry opens that entry. A manual move opens its correction while the project is active. */
 export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; project: Project }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -32,9 +32,8 @@ export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; 
   const canOpen = move.source === 'log' || project.status === 'active';
 
   function openMove(): void {
-    const { projectId, day } = move;
-    if (move.source === 'manual') navigation.navigate('EditMaterialMove', { move });
-    else navigation.dispatch(StackActions.push('Project', { projectId, screen: 'Log', params: { day } }));
+    if (move.logEntryId === null) navigation.navigate('EditMaterialMove', { move });
+    else navigation.navigate('LogEntry', { entryId: move.logEntryId });
   }
 
   return (

@@ -1,8 +1,14 @@
-import { formatQuantity, type Language, type materialCommands, type MaterialMoveFields } from '@logbook/domain';
+import {
+  formatQuantity,
+  type Language,
+  type materialCommands,
+  type MaterialMoveFields,
+  type StockMove,
+} from '@logbook/domain';
 import type { ContentFormatters } from '../../sync/command-content';
 
 /** Formats a delivery as `+3 m³` and a usage as `−3 m³`. */
-export function formatMoveQuantity({ qty, unit, direction }: MaterialMoveFields, language: Language): string {
+export function formatMoveQuantity({ qty, unit, direction }: StockMove, language: Language): string {
   return (direction === 'in' ? '+' : '−') + formatQuantity(qty, unit, language);
 }
 

@@ -20,13 +20,15 @@ interface PhotoLinkFieldProps {
   onChange: (photoIds: string[]) => void;
 }
 
-/** Selects an entry's photos among those of its day that no other entry has. `linkEntryPhotos` saves the selection. */
+/** Selects an entry's photos among the unsigned ones of its day that no other entry has. `linkEntryPhotos` saves the selection. */
 export function PhotoLinkField({ entry, photoIds, onChange }: PhotoLinkFieldProps): ReactElement {
   const { projectId, day } = entry;
   const { t } = useTranslation();
   const size = useStripTileSize();
   const { data: dayPhotos = [] } = useDayPhotos(projectId, day);
-  const photos = dayPhotos.filter(({ logEntryId }) => logEntryId === null || logEntryId === entry.id);
+  const photos = dayPhotos.filter(
+    ({ logEntryId, isSigned }) => !isSigned && (logEntryId === null || logEntryId === entry.id),
+  );
   const selectedCount = photos.filter(({ id }) => photoIds.includes(id)).length;
   const capture = useSitePhotoCapture({ projectId, day }, (draftIds) => onChange([...photoIds, ...draftIds]));
 

@@ -21,14 +21,20 @@ export function useStripTileSize(): number {
   return Math.floor((width - 2 * SPACING.gutter - (COLUMN_COUNT - 1) * STRIP_GAP) / COLUMN_COUNT);
 }
 
-/** Up to two rows of thumbnails. Each opens the viewer on all of `photos`. */
-export function PhotoStrip({ photos }: { photos: Local<Photo>[] }): ReactElement | null {
+/** Up to two rows of thumbnails. Each opens the viewer on all of `photos`. `isReadOnly` shows all and opens none. */
+export function PhotoStrip({
+  photos,
+  isReadOnly,
+}: {
+  photos: Local<Photo>[];
+  isReadOnly?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const size = useStripTileSize();
   if (photos.length === 0) return null;
 
-  const visiblePhotos = photos.length > MAX_TILE_COUNT ? photos.slice(0, MAX_TILE_COUNT - 1) : photos;
+  const visiblePhotos = !isReadOnly && photos.length > MAX_TILE_COUNT ? photos.slice(0, MAX_TILE_COUNT - 1) : photos;
   const firstHiddenPhoto = photos[visiblePhotos.length];
   const openViewer = (photoId: string): void =>
     navigation.navigate('PhotoViewer', { photoId, photoIds: photos.map(({ id }) => id) });
@@ -36,7 +42,13 @@ export function PhotoStrip({ photos }: { photos: Local<Photo>[] }): ReactElement
   return (
     <Row isWrapping style={{ gap: STRIP_GAP }}>
       {visiblePhotos.map((photo) => (
-        <PhotoTile key={photo.id} photo={photo} size={size} radius="badge" onPress={() => openViewer(photo.id)} />
+        <PhotoTile
+          key={photo.id}
+          photo={photo}
+          size={size}
+          radius="badge"
+          onPress={isReadOnly ? undefined : () => openViewer(photo.id)}
+        />
       ))}
       {firstHiddenPhoto && (
         <Touchable

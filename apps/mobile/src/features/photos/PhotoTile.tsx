@@ -26,7 +26,7 @@ interface PhotoTileProps {
   radius?: keyof typeof RADIUS;
   /** Makes the tile a checkbox. */
   isSelected?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 const MIN_BADGED_TILE_SIZE = 100;
@@ -55,9 +55,10 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
       label={labelParts.filter(Boolean).join(', ')}
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isSelected}
+      disabled={!onPress}
       fill="surfaceMuted"
       style={{ borderRadius: radius && RADIUS[radius] }}
-      onPress={() => (upload?.status === 'failed' && !isCheckbox ? retry.mutate() : onPress())}
+      onPress={() => (upload?.status === 'failed' && !isCheckbox ? retry.mutate() : onPress?.())}
     >
       <Square size={size} gap="xs">
         <Square size={size} style={StyleSheet.absoluteFill}>

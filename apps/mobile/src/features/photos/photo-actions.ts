@@ -64,7 +64,7 @@ export async function linkEntryPhotos(
   photoIds: string[],
 ): Promise<void> {
   const { id: logEntryId, projectId, day } = entry;
-  const photos = await listDayPhotos(write.transaction, projectId, day);
+  const photos = (await listDayPhotos(write.transaction, projectId, day)).filter((photo) => !photo.isSigned);
   const linkedIds = photos
     .filter((photo) => photo.logEntryId !== logEntryId && photoIds.includes(photo.id))
     .map(({ id }) => id);

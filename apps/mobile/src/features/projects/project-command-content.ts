@@ -1,4 +1,4 @@
-import type { projectCommands, ProjectFields } from '@logbook/domain';
+import { PROJECT_DETAIL_NAMES, type projectCommands, type ProjectFields } from '@logbook/domain';
 import type { ContentFormatters } from '../../sync/command-content';
 
 function formatProjectFields({ name, client, address }: Partial<ProjectFields>): string {
@@ -8,6 +8,7 @@ function formatProjectFields({ name, client, address }: Partial<ProjectFields>):
 export const projectContentFormatters: ContentFormatters<typeof projectCommands> = {
   createProject: formatProjectFields,
   updateProject: formatProjectFields,
+  updateProjectDetails: (details) => PROJECT_DETAIL_NAMES.flatMap((name) => details[name] ?? []).join('\n'),
   closeProject: () => '',
   reopenProject: () => '',
   deleteProject: () => '',

@@ -1,47 +1,72 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
+import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
 import { Button } from '../../ui/input/Button';
-import { ActionBar } from '../../ui/layout/ActionBar';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { ShareIcon } from '../../ui/platform-icons';
+import { type ReportRequest, shareReport } from './share-report';
 
-/** Runs `shareReport`, which the cancel button or leaving the screen aborts. */
-export function ExportActions({
-  isDisabled,
-  shareReport,
-}: {
-  isDisabled: boolean;
-  shareReport: (signal: AbortSignal) => Promise<void>;
-}): ReactElement {
+interface ExportActionsProps {
+  label: string;
+  request: ReportRequest;
+  isDisabled?: boolean;
+  /** A second button, which the cancel button replaces during an export. */
+  children?: ReactNode;
+}
+
+/** Exports and shares `request` with progress. The cancel button or leaving the screen aborts it. */
+export function ExportActions({ label, request, isDisabled, children }: ExportActionsProps): ReactElement {
   const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [downloadedPercent, setDownloadedPercent] = useState(0);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   const exportReport = useAction(async () => {
     const controller = new AbortController();
     controllerRef.current = controller;
+    setDownloadedPercent(0);
     try {
-      await shareReport(controller.signal);
+      await shareReport(runtime, request, controller.signal, (fraction) =>
+        setDownloadedPercent(Math.floor(fraction * 100)),
+      );
     } catch (error) {
       if (!controller.signal.aborted) throw error;
     }
   });
+  const { isPending } = exportReport;
+  const isDownloading = isPending && downloadedPercent > 0;
+  const busyLabel = isDownloading ? t('reports.downloading', { percent: downloadedPercent }) : t('reports.creating');
 
   return (
-    <ActionBar>
+    <>
+      {isDownloading && (
+        <TickProgressBar
+          value={downloadedPercent}
+          maximum={100}
+          minorStep={2}
+          majorStep={10}
+          trackFill="surfaceMuted"
+          tickColor="border"
+          height={14}
+        />
+      )}
       <ControlRow weights={[0, 1]}>
-        {exportReport.isPending && (
+        {isPending ? (
           <Button label={t('common.cancel')} variant="neutral" onPress={() => controllerRef.current?.abort()} />
+        ) : (
+          children
         )}
         <Button
-          label={t(exportReport.isPending ? 'reports.creating' : 'reports.createAndShare')}
+          label={isPending ? busyLabel : label}
           icon={ShareIcon}
-          isBusy={exportReport.isPending}
+          isBusy={isPending}
           isDisabled={isDisabled}
           onPress={exportReport.mutate}
         />
       </ControlRow>
-    </ActionBar>
+    </>
   );
 }

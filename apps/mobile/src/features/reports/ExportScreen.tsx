@@ -10,13 +10,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../data/runtime-context';
 import { SyncBanner } from '../../data/SyncBanner';
 import { useToday } from '../../data/use-now';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
+import { ActionBar } from '../../ui/layout/ActionBar';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
@@ -28,7 +28,7 @@ import { FormatField } from './FormatField';
 import { LogReportPreview } from './LogReportPreview';
 import { getWeekToDate, PeriodFields } from './PeriodFields';
 import { ReportProjectRow } from './ReportProjectRow';
-import { shareReport } from './share-report';
+import { UnsentLogNotice } from './UnsentLogNotice';
 
 interface ExportFormProps {
   projects: Project[];
@@ -39,7 +39,6 @@ interface ExportFormProps {
 
 function ExportForm({ projects, initialType, initialProjectId, initialRange }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
-  const runtime = useRuntime();
   const today = useToday();
   const [type, setType] = useState(initialType);
   const [range, setRange] = useState(initialRange ?? getWeekToDate(today));
@@ -74,13 +73,17 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
           onChange={setRange}
         />
         <FormatField type={type} value={format} onChange={setChosenFormat} />
-        {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} />}
+        {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
         {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
       </ScrollContent>
-      <ExportActions
-        isDisabled={rangeError !== undefined}
-        shareReport={(signal) => shareReport(runtime, { type, format, project, range }, signal)}
-      />
+      <ActionBar>
+        {isLog && project && <UnsentLogNotice projectId={project.id} />}
+        <ExportActions
+          label={t('reports.createAndShare')}
+          request={{ type, format, project, range }}
+          isDisabled={rangeError !== undefined}
+        />
+      </ActionBar>
     </>
   );
 }

@@ -1,16 +1,55 @@
-import { type DayRange, sumBy } from '@logbook/domain';
+import type { DayRange, ReportFormat } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDayEntryCounts } from '../log/log-queries';
+import { IconTile } from '../../ui/feedback/IconTile';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { ListGroup } from '../../ui/layout/ListGroup';
+import { ListRow } from '../../ui/layout/ListRow';
+import { useLogSummary } from './log-summary';
 import { EmptyReportNotice, ReportPreview } from './ReportPreview';
 
-export function LogReportPreview({ projectId, range }: { projectId: string; range: DayRange }): ReactElement | null {
-  const { t } = useTranslation();
-  const { data: days } = useDayEntryCounts(projectId, range);
-  if (!days) return null;
-  if (days.length === 0) return <EmptyReportNotice />;
+interface LogReportPreviewProps {
+  projectId: string;
+  range: DayRange;
+  format: ReportFormat;
+}
 
-  const entryCount = sumBy(days, (day) => day.entryCount);
-  const summary = `${t('reports.dayCount', { count: days.length })} · ${t('log.entryCount', { count: entryCount })}`;
-  return <ReportPreview type="log" range={range} summary={summary} />;
+export function LogReportPreview({ projectId, range, format }: LogReportPreviewProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: summary } = useLogSummary(projectId, range);
+  if (!summary) return null;
+  if (summary.dayCount === 0) return <EmptyReportNotice />;
+
+  const counts = [
+    t('reports.dayCount', { count: summary.dayCount }),
+    t('log.entryCount', { count: summary.entryCount }),
+    summary.photoCount > 0 && t('photos.count', { count: summary.photoCount }),
+  ];
+  return (
+    <>
+      <ReportPreview type="log" range={range} summary={counts.filter(Boolean).join(' · ')}>
+        {summary.unsignedDayCount > 0 && (
+          <StatusLabel
+            color="warning"
+            icon={LockOpen}
+            text={t('reports.unsignedDays', { dayCount: summary.unsignedDayCount })}
+          />
+        )}
+      </ReportPreview>
+      {format === 'pdf' && (
+        <ListGroup>
+          <ListRow
+            title={t('projectDetails.titlePage')}
+            subtitle={t(summary.hasTitlePage ? 'projectDetails.titlePageIncluded' : 'projectDetails.titlePageMissing')}
+            leading={<IconTile icon={FileText} />}
+            onPress={() => navigation.navigate('ProjectDetails', { projectId })}
+          />
+        </ListGroup>
+      )}
+    </>
+  );
 }

@@ -39,6 +39,7 @@ export async function shareReport(
   { api, services, sync }: MemberRuntime,
   request: ReportRequest,
   signal: AbortSignal,
+  onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const { type, format, project, range } = request;
   const { url } = buildRequest(SOURCE_BY_REPORT_TYPE[type].endpoint, { projectId: project?.id, ...range, format });
@@ -49,6 +50,6 @@ export async function shareReport(
   // The server builds the report, so entries that are still in the outbox must reach it first.
   await Promise.race([sync.requestSync(), new Promise((resolve) => signal.addEventListener('abort', resolve))]);
   await services.files.deletePath(REPORT_DIRECTORY);
-  await api.downloadFile({ ...file, url, signal });
+  await api.downloadFile({ ...file, url, signal, onProgress });
   await services.shareSheet.shareFile(file);
 }

@@ -35,4 +35,9 @@ export const commands = {
   deleteTask: 'Task deletion',
   sendMessage: 'Chat message',
   createLogEntry: 'Log entry',
+  updateLogEntry: 'Entry edit',
+  deleteLogEntry: 'Entry deletion',
+  createVisitorEntry: "Visitor's entry",
+  signDay: 'Day signature',
+  updateProjectDetails: 'Project details',
 };

@@ -35,4 +35,9 @@ export const commands = {
   deleteTask: 'Vymazanie úlohy',
   sendMessage: 'Správa v chate',
   createLogEntry: 'Záznam v denníku',
+  updateLogEntry: 'Úprava záznamu',
+  deleteLogEntry: 'Zmazanie záznamu',
+  createVisitorEntry: 'Zápis návštevy',
+  signDay: 'Podpis dňa',
+  updateProjectDetails: 'Údaje o stavbe',
 };

@@ -27,6 +27,7 @@ import { createPermissions } from './permissions';
 import { shareSheet } from './share-sheet';
 import { createSpeechRecognizer } from './speech-recognizer';
 import { sqliteDriver } from './sqlite-driver';
+import { webBrowser } from './web-browser';
 
 export function createNativePlatform(): AppPlatform {
   const errorReporter = createErrorReporter(BUILD_SETTINGS.sentryDsn);
@@ -51,6 +52,7 @@ export function createNativePlatform(): AppPlatform {
     imagePicker,
     shareSheet,
     clipboard,
+    webBrowser,
     notifications: createNotifications(),
     haptics,
     lifecycle: createLifecycle(permissions.isPromptVisible),

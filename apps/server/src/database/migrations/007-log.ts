@@ -18,8 +18,13 @@ export const logMigration = `
     status text not null check (status = 'saved'),
     created_at timestamptz not null,
     edited_at timestamptz,
+    edited_by uuid,
+    is_deleted boolean not null,
+    visitor jsonb,
+    check (visitor is null or edited_at is null),
     unique (company_id, id),
     foreign key (company_id, project_id) references projects (company_id, id),
+    foreign key (company_id, edited_by) references members (company_id, uid),
     foreign key (company_id, author_uid) references members (company_id, uid)
   );
   create index on log_entries (project_id, day);
@@ -32,6 +37,7 @@ export const logMigration = `
     content jsonb not null,
     recorded_at timestamptz not null,
     received_at timestamptz not null,
+    receipt_index bigint generated always as identity,
     foreign key (company_id, log_entry_id) references log_entries (company_id, id),
     foreign key (company_id, created_by) references members (company_id, uid)
   );

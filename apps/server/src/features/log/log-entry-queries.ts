@@ -1,14 +1,20 @@
-import type { DayRange, LogEntry, ProjectKey } from '@logbook/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { type DayRange, getCurrentRevision, type LogEntry, type LogRevision, type ProjectKey } from '@logbook/domain';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { matchAny } from '../../database/match-any';
 import type { Database, Tables } from '../../database/tables';
 import type { WriteContext } from '../../database/write-context';
+
+const earlierRevisionsExpression = sql<LogRevision[]>`(
+  select coalesce(jsonb_agg(content order by receipt_index), '[]') from log_entry_revisions
+  where log_entries.edited_at is not null and log_entry_id = log_entries.id and id <> log_entries.revision_id
+)`;
 
 function selectLogEntries(database: Database, companyId: string): SelectQueryBuilder<Tables, 'logEntries', LogEntry> {
   return database
     .selectFrom('logEntries')
     .select(['id', 'revisionId', 'projectId', 'day', 'authorUid', 'status', 'createdAt', 'editedAt'])
     .select(['rawTranscript', 'formalText', 'materials', 'machines', 'weather', 'lat', 'lng', 'address', 'isOffSite'])
+    .select(['visitor', 'editedBy', 'isDeleted', earlierRevisionsExpression.as('earlierRevisions')])
     .where('companyId', '=', companyId);
 }
 
@@ -27,17 +33,29 @@ export function listProjectLogEntries(database: Database, project: ProjectKey, r
     .execute();
 }
 
-export async function insertLogEntry(database: Database, companyId: string, entry: LogEntry): Promise<void> {
+export async function insertLogEntry(
+  database: Database,
+  companyId: string,
+  { earlierRevisions, ...entry }: LogEntry,
+): Promise<void> {
   await database
     .insertInto('logEntries')
     .values({ ...entry, companyId, materials: JSON.stringify(entry.materials) })
     .execute();
 }
 
+export async function updateCurrentRevision(database: Database, companyId: string, entry: LogEntry): Promise<void> {
+  await database
+    .updateTable('logEntries')
+    .set({ ...getCurrentRevision(entry), materials: JSON.stringify(entry.materials) })
+    .where('companyId', '=', companyId)
+    .where('id', '=', entry.id)
+    .execute();
+}
+
 /** Appends the current content of `entry` to its history. */
 export async function insertLogEntryRevision(context: WriteContext, entry: LogEntry): Promise<void> {
   const { database, caller, recordedAt, receivedAt } = context;
-  const { formalText, materials, machines, weather } = entry;
   await database
     .insertInto('logEntryRevisions')
     .values({
@@ -45,7 +63,7 @@ export async function insertLogEntryRevision(context: WriteContext, entry: LogEn
       companyId: caller.companyId,
       logEntryId: entry.id,
       createdBy: caller.uid,
-      content: { formalText, materials, machines, weather },
+      content: getCurrentRevision(entry),
       recordedAt,
       receivedAt,
     })

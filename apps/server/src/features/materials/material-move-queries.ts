@@ -55,3 +55,12 @@ export async function updateMoveFields(
 export async function deleteMove(database: Database, companyId: string, id: string): Promise<void> {
   await database.deleteFrom('materialMoves').where('companyId', '=', companyId).where('id', '=', id).execute();
 }
+
+export function deleteEntryMoves(database: Database, companyId: string, logEntryId: string): Promise<{ id: string }[]> {
+  return database
+    .deleteFrom('materialMoves')
+    .where('companyId', '=', companyId)
+    .where('logEntryId', '=', logEntryId)
+    .returning('id')
+    .execute();
+}

@@ -9,6 +9,7 @@ export async function changePhoto(context: WriteContext, photo: Photo, changes: 
   if (!canChangePhoto(caller, photo)) {
     throw new ApiError('forbidden', `member ${caller.uid} is not the author of photo ${photo.id}`);
   }
+  if (photo.isSigned) throw new ApiError('day_signed', `photo ${photo.id} is locked by a signature`);
 
   await updatePhotoRow(database, { companyId: caller.companyId, ...photo }, changes);
   context.recordChange(createProjectContentChange('photo', photo));

@@ -3,7 +3,6 @@ import {
   createPhotoFields,
   getLocalDay,
   getPhotoChanges,
-  type Day,
   type photoCommands,
   type PhotoInput,
   type PhotoKey,
@@ -13,17 +12,13 @@ import {
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
 import { assertRole } from '../../errors/access-assertions';
+import { assertDayHasStarted } from '../../errors/assert-day-has-started';
 import { listLogEntriesByIds } from '../log/log-entry-queries';
 import { getWritableProject } from '../projects/get-writable-project';
 import { createProjectContentChange } from '../projects/project-records';
 import { changePhoto } from './change-photo';
 import { getStoredParts } from './get-stored-parts';
 import { findPhoto, insertPhoto, listPhotosByIds } from './photo-queries';
-
-function assertDayHasStarted({ recordedAt }: WriteContext, day: Day): void {
-  const recordingDay = getLocalDay(recordedAt);
-  if (day > recordingDay) throw new ApiError('invalid_input', `"day" must not be after ${recordingDay}`);
-}
 
 async function createPhoto(context: WriteContext, input: PhotoInput): Promise<void> {
   const { database, caller } = context;
@@ -58,7 +53,7 @@ async function deletePhoto(context: WriteContext, key: PhotoKey): Promise<void> 
   if (photo) await changePhoto(context, photo, { deletedAt: context.receivedAt, logEntryId: null });
 }
 
-/** Skips a photo that another phone has deleted or moved in the meantime. */
+/** Skips a photo that another phone has deleted, moved or signed in the meantime. */
 async function linkPhotos(context: WriteContext, input: PhotoLinkInput): Promise<void> {
   const { projectId, logEntryId, linkedIds, unlinkedIds } = input;
   const { companyId } = await getWritableProject(context, projectId);
@@ -66,11 +61,11 @@ async function linkPhotos(context: WriteContext, input: PhotoLinkInput): Promise
   if (entry?.projectId !== projectId) throw new ApiError('not_found', `log entry ${logEntryId} does not exist`);
 
   for (const photo of await listPhotosByIds(context.database, companyId, unlinkedIds)) {
-    if (photo.logEntryId === logEntryId) await changePhoto(context, photo, { logEntryId: null });
+    if (photo.logEntryId === logEntryId && !photo.isSigned) await changePhoto(context, photo, { logEntryId: null });
   }
   for (const photo of await listPhotosByIds(context.database, companyId, linkedIds)) {
     const isOfEntryDay = photo.kind === 'site' && photo.projectId === projectId && photo.day === entry.day;
-    if (isOfEntryDay) await changePhoto(context, photo, { logEntryId });
+    if (isOfEntryDay && !photo.isSigned) await changePhoto(context, photo, { logEntryId });
   }
 }
 

@@ -21,7 +21,7 @@ function selectPhotos(database: Database, companyId: string): SelectQueryBuilder
   return database
     .selectFrom('photos')
     .select(['id', 'projectId', 'uid', 'kind', 'day', 'takenAt', 'caption', 'widthPx', 'heightPx', 'shapes'])
-    .select(['logEntryId', 'lat', 'lng', 'offSiteDistanceM'])
+    .select(['logEntryId', 'lat', 'lng', 'offSiteDistanceM', 'isSigned'])
     .select(sql<boolean>`exists (select from photo_files where photo_files.id = photos.id)`.as('hasFile'))
     .where('companyId', '=', companyId)
     .where('deletedAt', 'is', null);
@@ -78,4 +78,18 @@ export async function updatePhotoRow(database: Database, key: PhotoFileKey, chan
     .where('companyId', '=', key.companyId)
     .where('id', '=', key.id)
     .execute();
+}
+
+/** Locks the site photos among `ids` and returns their ids. It restores one that another phone has deleted. */
+export async function markPhotosSigned(database: Database, project: ProjectKey, ids: string[]): Promise<string[]> {
+  const rows = await database
+    .updateTable('photos')
+    .set({ isSigned: true, deletedAt: null })
+    .where('companyId', '=', project.companyId)
+    .where('projectId', '=', project.id)
+    .where('kind', '=', 'site')
+    .where('id', '=', matchAny(ids))
+    .returning('id')
+    .execute();
+  return rows.map((row) => row.id);
 }

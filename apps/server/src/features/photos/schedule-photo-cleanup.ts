@@ -1,15 +1,18 @@
-import { HOUR_MS } from '@logbook/domain';
+import { addMinutes, HOUR_MS } from '@logbook/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../services';
 import { getPhotoDirectory } from './photo-paths';
 
+/** A signature from a phone that was offline for up to this long can still restore a deleted photo with its file. */
+const FILE_RETENTION_MIN = 30 * 24 * 60;
+
 /** Removes the files of deleted photos. A command cannot do it, because its transaction can still roll back. */
-export async function purgeDeletedPhotoFiles({ database, fileStorage }: ServerDependencies): Promise<void> {
+export async function purgeDeletedPhotoFiles({ database, fileStorage, clock }: ServerDependencies): Promise<void> {
   const keys = await database
     .selectFrom('photos')
     .innerJoin('photoFiles', 'photoFiles.id', 'photos.id')
     .select(['photos.companyId', 'photos.projectId', 'photos.id'])
-    .where('deletedAt', 'is not', null)
+    .where('deletedAt', '<=', addMinutes(clock.getNow(), -FILE_RETENTION_MIN))
     .execute();
   for (const key of keys) {
     await fileStorage.deleteDirectory(getPhotoDirectory(key));

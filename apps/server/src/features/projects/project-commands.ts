@@ -3,6 +3,7 @@ import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
 import { updateShiftProjectName } from '../attendance/shift-queries';
 import { createShiftChange } from '../attendance/shift-records';
+import { updateProjectDetails } from './project-details';
 import { closeProject, deleteProject, reopenProject } from './project-lifecycle';
 import { addProjectMembers, removeProjectMembers } from './project-members';
 import { getWritableProject } from './get-writable-project';
@@ -33,6 +34,7 @@ async function updateProject(context: WriteContext, input: ProjectUpdateInput): 
 export const projectCommandHandlers: CommandHandlers<typeof projectCommands> = {
   createProject,
   updateProject,
+  updateProjectDetails,
   closeProject,
   reopenProject,
   deleteProject,

@@ -1,5 +1,6 @@
 import { ApiError, type Project, type ProjectKey } from '@logbook/domain';
 import type { WriteContext } from '../../database/write-context';
+import { hasSignedDays } from '../log/day-signature-queries';
 import { createMemberChange } from '../members/member-records';
 import { clearToolProject } from '../tools/tool-queries';
 import { createToolChange } from '../tools/tool-records';
@@ -26,6 +27,9 @@ export async function reopenProject(context: WriteContext, { id }: ProjectKey): 
 async function getDeletableProject({ database, caller }: WriteContext, id: string): Promise<Project> {
   const project = await getProject(database, caller.companyId, id);
   if (project.status !== 'closed') throw new ApiError('project_not_closed', `project ${id} is ${project.status}`);
+  if (await hasSignedDays(database, project)) {
+    throw new ApiError('project_has_signed_days', `project ${id} has a signed day`);
+  }
   return project;
 }
 

@@ -5,10 +5,12 @@ import { absenceRecordSource } from '../attendance/absence-records';
 import { shiftRecordSource } from '../attendance/shift-records';
 import { messageRecordSource } from '../chat/message-records';
 import { companyRecordSource } from '../company/company-records';
+import { daySignatureRecordSource } from '../log/day-signature-records';
 import { logEntryRecordSource } from '../log/log-entry-records';
 import { materialMoveRecordSource } from '../materials/material-move-records';
 import { memberRecordSource } from '../members/member-records';
 import { photoRecordSource } from '../photos/photo-records';
+import { projectDetailsRecordSource } from '../projects/project-details';
 import { projectRecordSource } from '../projects/project-records';
 import { taskRecordSource } from '../tasks/task-records';
 import { toolMoveRecordSource, toolRecordSource } from '../tools/tool-records';
@@ -26,6 +28,8 @@ export const recordSources: { [Type in RecordType]: RecordSource<Type> } = {
   task: taskRecordSource,
   message: messageRecordSource,
   logEntry: logEntryRecordSource,
+  daySignature: daySignatureRecordSource,
+  projectDetails: projectDetailsRecordSource,
 };
 
 /** Returns the record types of which `caller` receives every record of a readable scope. */

@@ -1,49 +1,83 @@
-import { type Day, formatDay } from '@logbook/domain';
+import { type Day, formatDay, omitDeletedEntries, type Project } from '@logbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
+import Signature from 'lucide-react-native/icons/signature';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../../data/use-now';
 import { useLanguage } from '../../../i18n/use-language';
+import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
-import { DayPicker } from '../../../ui/input/SystemPicker';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { LogCalendarSheet } from '../calendar/LogCalendarSheet';
+import type { DayLog } from '../log-queries';
+import { SignOffSheet } from '../signing/SignOffSheet';
 
-/** The day's name, which opens the date picker. */
-export function DayHeader({ day, onSelect }: { day: Day; onSelect: (day: Day) => void }): ReactElement {
+export interface DayViewProps {
+  project: Project;
+  dayLog: DayLog;
+  onSelectDay: (day: Day) => void;
+}
+
+/** The average for a date in the title size. */
+const TITLE_CHARACTER_WIDTH = 10.5;
+
+/** The gutters, the chevron and the sign button. */
+const CONTROLS_WIDTH = 190;
+
+/** The day's name, which opens the calendar, and its lock or the button that signs it. */
+export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  const { day, entries, signatures } = dayLog;
+  const isThisYear = day.slice(0, 4) === useToday().slice(0, 4);
   const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', useLanguage());
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const fitsAsTitle = dayText.length * TITLE_CHARACTER_WIDTH <= useWindowDimensions().width - CONTROLS_WIDTH;
+  const isLargeText = useIsLargeText();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  // A snapshot, so that an entry which syncs while the sheet covers the list is not signed unseen.
+  const [dayLogToSign, setDayLogToSign] = useState<DayLog | null>(null);
+  const isSigned = signatures.length > 0;
+  const canSign = !isSigned && project.status === 'active' && omitDeletedEntries(entries).length > 0;
 
   return (
-    <Row gap="sm" justify="space-between">
-      <Touchable
-        label={`${t('log.chooseDay')}, ${dayText}`}
-        style={{ flexShrink: 1 }}
-        onPress={() => setIsPickerOpen(true)}
-      >
-        <Row gap="xs" style={{ minHeight: MIN_TOUCH_SIZE }}>
-          <Text variant="title">{dayText}</Text>
-          <Icon icon={ChevronDown} size={22} color="textSecondary" />
-        </Row>
-      </Touchable>
-      {day !== today && (
-        <Button label={t('common.today')} variant="neutral" size="small" onPress={() => onSelect(today)} />
-      )}
-      {isPickerOpen && (
-        <DayPicker
-          title={t('log.chooseDay')}
-          value={day}
-          maximum={today}
-          onSelect={onSelect}
-          onClose={() => setIsPickerOpen(false)}
+    <>
+      <Row gap="sm" justify="space-between" isWrapping={isLargeText}>
+        <Touchable
+          label={`${t('log.chooseDay')}, ${dayText}`}
+          style={{ flexShrink: 1 }}
+          onPress={() => setIsCalendarOpen(true)}
+        >
+          <Row gap="xs" style={{ minHeight: MIN_TOUCH_SIZE }}>
+            <Text variant={fitsAsTitle ? 'title' : 'headline'}>{dayText}</Text>
+            <Icon icon={ChevronDown} size={22} color="textSecondary" />
+          </Row>
+        </Touchable>
+        {isSigned && <StatusBadge tone="success" icon={Lock} text={t('signing.locked')} />}
+        {canSign && (
+          <Button
+            label={t('signing.sign')}
+            icon={Signature}
+            variant="neutral"
+            size="small"
+            onPress={() => setDayLogToSign(dayLog)}
+          />
+        )}
+      </Row>
+      {isCalendarOpen && (
+        <LogCalendarSheet
+          projectId={project.id}
+          selectedDay={day}
+          onSelect={onSelectDay}
+          onClose={() => setIsCalendarOpen(false)}
         />
       )}
-    </Row>
+      {dayLogToSign && <SignOffSheet project={project} dayLog={dayLogToSign} onClose={() => setDayLogToSign(null)} />}
+    </>
   );
 }

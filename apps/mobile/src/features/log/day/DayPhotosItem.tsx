@@ -8,12 +8,12 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { PhotoStrip } from '../../photos/PhotoStrip';
 
 /** The photos of a day that belong to none of its entries. */
-export function DayPhotosItem({ photos }: { photos: Local<Photo>[] }): ReactElement {
+export function DayPhotosItem({ photos, isReadOnly }: { photos: Local<Photo>[]; isReadOnly?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap="sm" paddingX="gutter" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.gutter }}>
       <SectionHeader title={t('photos.dayPhotos')} detail={t('photos.count', { count: photos.length })} />
-      <PhotoStrip photos={photos} />
+      <PhotoStrip photos={photos} isReadOnly={isReadOnly} />
     </Column>
   );
 }

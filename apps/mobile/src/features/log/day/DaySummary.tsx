@@ -1,4 +1,16 @@
-import { type Day, formatTemperature, type LogEntry, type Weather } from '@logbook/domain';
+import {
+  capitalizeText,
+  countCrewByTrade,
+  type CrewMember,
+  type DayContent,
+  formatDuration,
+  formatTemperature,
+  formatWorkingHours,
+  listActualReadings,
+  sumCrewMinutes,
+  type Weather,
+} from '@logbook/domain';
+import type { TFunction } from 'i18next';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +20,13 @@ import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout/Box';
 import { VerticalSeparator } from '../../../ui/layout/Separator';
 import { Text } from '../../../ui/Text';
-import { useDayShifts } from '../../attendance/shift-queries';
 import { getWeatherIcon } from '../weather/weather-icons';
 import { formatWeather, formatWeatherDetail } from '../weather/weather-text';
+import { WeatherAttribution } from '../weather/WeatherAttribution';
 
 /** Returns the day's latest real weather, and a long-term average only when there is none. */
-function findDayWeather(entries: LogEntry[]): Weather | null {
-  const readings = entries.flatMap((entry) => entry.weather ?? []);
-  return readings.findLast((weather) => weather.source !== 'climate') ?? readings.at(-1) ?? null;
+function findDayWeather(readings: Weather[]): Weather | null {
+  return listActualReadings(readings).at(-1) ?? readings.at(-1) ?? null;
 }
 
 function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: string; detail: string }): ReactElement {
@@ -32,11 +43,11 @@ function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: stri
   );
 }
 
-function WeatherCell({ entries }: { entries: LogEntry[] }): ReactElement {
+function WeatherCell({ readings, hasEntries }: { readings: Weather[]; hasEntries: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useSyncState((state) => state.status === 'offline');
-  const weather = findDayWeather(entries);
+  const weather = findDayWeather(readings);
   const icon = getWeatherIcon(weather);
 
   if (!weather && isOffline)
@@ -46,7 +57,7 @@ function WeatherCell({ entries }: { entries: LogEntry[] }): ReactElement {
       <SummaryCell
         icon={icon}
         value={t('weather.title')}
-        detail={t(entries.length > 0 ? 'weather.unavailable' : 'weather.addedWithEntry')}
+        detail={t(hasEntries ? 'weather.unavailable' : 'weather.addedWithEntry')}
       />
     );
 
@@ -55,28 +66,42 @@ function WeatherCell({ entries }: { entries: LogEntry[] }): ReactElement {
   return <SummaryCell icon={icon} value={value} detail={formatWeatherDetail(weather, t, language)} />;
 }
 
-export function DaySummary({
-  projectId,
-  day,
-  entries,
-}: {
-  projectId: string;
-  day: Day;
-  entries: LogEntry[];
-}): ReactElement {
+/** Formats the headcount by trade and the total hours, such as `Murár 3 · tesár 2 · spolu 40 h`. */
+function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
+  const tradeCounts = crew.some(({ trade }) => trade !== null) ? countCrewByTrade(crew) : [];
+  const parts = tradeCounts.map(
+    ({ trade, memberCount }) => `${trade?.toLowerCase() ?? t('log.otherTrades')}\u00a0${memberCount}`,
+  );
+  const workedMin = sumCrewMinutes(crew);
+  if (workedMin > 0) parts.push(t('log.totalHours', { duration: formatDuration(workedMin) }));
+  return capitalizeText(parts.join(' · '));
+}
+
+/** The weather, working hours and headcount. On a signed day they are those that the signer saw. */
+export function DaySummary({ content: { summary, entries, addenda } }: { content: DayContent }): ReactElement {
   const { t } = useTranslation();
-  const projectShifts = useDayShifts(day).data?.filter((shift) => shift.projectId === projectId);
-  const headcount = new Set(projectShifts?.map((shift) => shift.uid)).size;
+  const language = useLanguage();
+  const { crew, weatherReadings } = summary;
+  const crewDetail = formatCrewDetail(crew, t);
+  const entryReadings = [...entries, ...addenda.entries].map((entry) => entry.weather);
 
   return (
-    <Row gap="md" isWrapping>
-      <WeatherCell entries={entries} />
-      <VerticalSeparator />
-      <SummaryCell
-        icon={HardHat}
-        value={headcount > 0 ? t('members.count', { count: headcount }) : t('members.nobody')}
-        detail={t('log.fromAttendance')}
-      />
-    </Row>
+    <Column gap="sm">
+      <Row gap="md" isWrapping>
+        <WeatherCell readings={weatherReadings} hasEntries={entries.length > 0} />
+        <VerticalSeparator />
+        <SummaryCell
+          icon={HardHat}
+          value={crew.length > 0 ? t('members.count', { count: crew.length }) : t('members.nobody')}
+          detail={formatWorkingHours(summary, language) ?? t('log.fromAttendance')}
+        />
+      </Row>
+      {crewDetail !== '' && (
+        <Text variant="detail" color="textSecondary">
+          {crewDetail}
+        </Text>
+      )}
+      <WeatherAttribution readings={[...weatherReadings, ...entryReadings]} />
+    </Column>
   );
 }

@@ -8,7 +8,7 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { useMember } from '../../members/member-queries';
 
 interface EntryHeaderProps {
-  entry: Pick<LogEntry, 'day' | 'createdAt' | 'authorUid'>;
+  entry: Pick<LogEntry, 'day' | 'createdAt' | 'authorUid'> & Partial<Pick<LogEntry, 'visitor'>>;
   /** The entry's status or weather, at the trailing edge. */
   children: ReactNode;
 }
@@ -31,7 +31,7 @@ export function EntryHeader({ entry, children }: EntryHeaderProps): ReactElement
           <Text variant="headline">{time}</Text>
         )}
         <Text variant="detail" color="textSecondary">
-          {author?.displayName}
+          {entry.visitor?.name ?? author?.displayName}
         </Text>
       </Row>
       {children}

@@ -1,31 +1,40 @@
-import { formatQuantity, type Language, type LogEntry, type LogMaterial, type Photo } from '@logbook/domain';
+import { formatTime, type LogEntry, type Photo } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import Package from 'lucide-react-native/icons/package';
-import Tractor from 'lucide-react-native/icons/tractor';
-import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Local } from '../../../database/record-queries';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusBadge } from '../../../ui/feedback/StatusBadge';
-import { Tag } from '../../../ui/feedback/Tag';
-import { Column, Row } from '../../../ui/layout/Box';
+import { Touchable } from '../../../ui/input/Touchable';
+import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { PhotoStrip } from '../../photos/PhotoStrip';
+import { EntryContent } from '../entry/EntryContent';
+import { RevisionLabel } from '../entry/RevisionLabel';
 import { formatEntryContext } from './entry-context';
 import { EntryHeader } from './EntryHeader';
 
-function formatSignedQuantity({ qty, unit, direction }: LogMaterial, language: Language): string | undefined {
-  if (qty === null || unit === null) return undefined;
-  return (direction === 'in' ? '+' : '−') + formatQuantity(qty, unit, language);
+interface LogEntryItemProps {
+  entry: Local<LogEntry>;
+  photos: Local<Photo>[];
+  isAddendum?: boolean;
+  isReadOnly?: boolean;
 }
 
-export function LogEntryItem({ entry, photos }: { entry: Local<LogEntry>; photos: Local<Photo>[] }): ReactElement {
+export function LogEntryItem({ entry, photos, isAddendum, isReadOnly }: LogEntryItemProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const navigation = useNavigation();
+  const labelParts = [
+    formatTime(entry.createdAt),
+    entry.visitor?.name,
+    entry.isDeleted && t('entry.deleted'),
+    entry.formalText,
+  ];
 
-  return (
-    <Column gap="xs" paddingX="gutter" paddingY="md">
+  const content = (
+    <Column gap="xs">
       <EntryHeader entry={entry}>
         {entry.isPending ? (
           <StatusBadge tone="info" icon={Clock} text={t('sync.pending')} />
@@ -35,23 +44,24 @@ export function LogEntryItem({ entry, photos }: { entry: Local<LogEntry>; photos
           </Text>
         )}
       </EntryHeader>
-      <Text>{entry.formalText}</Text>
-      {entry.materials.length + entry.machines.length > 0 && (
-        <Row paddingY="xs" isWrapping style={{ gap: 6 }}>
-          {entry.materials.map((material) => (
-            <Tag
-              key={material.id}
-              icon={material.direction === 'in' ? Truck : Package}
-              text={material.name}
-              value={formatSignedQuantity(material, language)}
-            />
-          ))}
-          {entry.machines.map((machine) => (
-            <Tag key={machine} icon={Tractor} text={machine} />
-          ))}
-        </Row>
+      <EntryContent entry={entry} />
+      {(isAddendum === true || entry.editedAt !== null) && <RevisionLabel version={entry} isAddendum={isAddendum} />}
+    </Column>
+  );
+
+  return (
+    <Column gap="xs" paddingX="gutter" paddingY="md">
+      {isReadOnly ? (
+        content
+      ) : (
+        <Touchable
+          label={labelParts.filter(Boolean).join(', ')}
+          onPress={() => navigation.navigate('LogEntry', { entryId: entry.id })}
+        >
+          {content}
+        </Touchable>
       )}
-      <PhotoStrip photos={photos} />
+      <PhotoStrip photos={photos} isReadOnly={isReadOnly} />
     </Column>
   );
 }

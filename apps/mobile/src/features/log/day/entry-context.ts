@@ -7,7 +7,7 @@ function formatShortWeather(weather: Weather | null, t: TFunction, language: Lan
   return weather.source === 'climate' ? null : formatTemperature(weather.tempC, language);
 }
 
-function formatShortAddress({ address, lat, lng, isOffSite }: LogEntry, t: TFunction): string | undefined {
+export function formatShortAddress({ address, lat, lng, isOffSite }: LogEntry, t: TFunction): string | undefined {
   if (isOffSite) return [address, t('log.recordedOffSite')].filter(Boolean).join(', ');
   if (address !== null) return address.split(',')[0];
   return lat === null || lng === null ? undefined : formatSiteAddress({ address: '', lat, lng });

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
-import { useAction, useErrorToast } from '../../../data/use-action';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useErrorToast } from '../../../data/use-action';
+import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { FormBody } from '../../../ui/layout/FormBody';
-import { type EntryForm, isEntryFormValid } from '../editor/entry-form';
+import type { EntryForm } from '../editor/entry-form';
 import { EntryFields } from '../editor/EntryFields';
+import { useEntrySubmit } from '../editor/use-entry-submit';
+import { useIsDaySigned } from '../log-queries';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { confirmDraft, saveDraftForm } from './draft-actions';
 import { getRawTranscript, isFullyTranscribed, type LogDraft } from './log-draft';
@@ -21,11 +24,10 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const showToast = useToast();
+  const isDaySigned = useIsDaySigned(draft);
   const showErrorToast = useErrorToast();
   const addressText = useDraftAddress(draft);
   const [editedForm, setEditedForm] = useState<EntryForm | null>(null);
-  const [showsErrors, setShowsErrors] = useState(false);
   const form = editedForm ?? draft.form;
   const rawTranscript = getRawTranscript(draft);
 
@@ -35,33 +37,21 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     saveDraftForm(runtime, draft.id, changedForm).catch(showErrorToast);
   }
 
-  const confirmAndLeave = useAction(async () => {
-    setShowsErrors(true);
-    if (!isEntryFormValid(form)) {
-      runtime.services.haptics.playFeedback('error');
-      showToast({ tone: 'danger', text: t('validation.checkFields') });
-      return;
-    }
+  const { showsErrors, submitForm } = useEntrySubmit(form, t('log.saved'), async () => {
     await confirmDraft(runtime, draft.id, form);
-    runtime.services.haptics.playFeedback('success');
-    showToast({ tone: 'success', text: t('log.saved') });
     if (navigation.isFocused()) navigation.goBack();
   });
 
   const actions = (
     <ControlRow weights={[0, 1]}>
       <DiscardDraftButton draftId={draft.id} />
-      <Button
-        label={t('log.confirm')}
-        icon={Check}
-        isBusy={confirmAndLeave.isPending}
-        onPress={confirmAndLeave.mutate}
-      />
+      <Button label={t('log.confirm')} icon={Check} isBusy={submitForm.isPending} onPress={submitForm.mutate} />
     </ControlRow>
   );
 
   return (
     <FormBody actions={actions}>
+      {isDaySigned && <Notice tone="info" icon={Lock} text={t('signing.addendumHint')} />}
       {(rawTranscript === '' || !isFullyTranscribed(draft)) && <PlaybackButton draft={draft} />}
       <EntryFields
         entry={draft}

@@ -13,6 +13,7 @@ import { ListRow } from '../../../ui/layout/ListRow';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useColors } from '../../../ui/theme/theme-context';
 import { formatWeather } from '../weather/weather-text';
+import { WeatherAttribution } from '../weather/WeatherAttribution';
 import { isFullyTranscribed, type LogDraft } from './log-draft';
 import { useDraftAddress } from './use-draft-address';
 
@@ -58,36 +59,39 @@ export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffli
   const pendingMark = <PendingMark isOffline={isOffline} />;
 
   return (
-    <ListGroup leadingWidth={STEP_MARKER_SIZE}>
-      {draft.typedText === '' ? (
+    <>
+      <ListGroup leadingWidth={STEP_MARKER_SIZE}>
+        {draft.typedText === '' ? (
+          <ListRow
+            title={t(isTranscribed ? 'processing.transcriptSaved' : 'processing.audioSaved')}
+            subtitle={durationText}
+            leading={<DoneMark />}
+          />
+        ) : (
+          <ListRow title={t('processing.textSaved')} leading={<DoneMark />} />
+        )}
+        {!isTranscribed && (
+          <ListRow
+            title={t('processing.transcription')}
+            subtitle={t('processing.transcriptionHint')}
+            leading={pendingMark}
+          />
+        )}
         <ListRow
-          title={t(isTranscribed ? 'processing.transcriptSaved' : 'processing.audioSaved')}
-          subtitle={durationText}
-          leading={<DoneMark />}
+          title={t('processing.weatherAndAddress')}
+          subtitle={weather ? `${formatWeather(weather, t, language)} · ${addressText}` : addressText}
+          leading={weather ? <DoneMark /> : pendingMark}
         />
-      ) : (
-        <ListRow title={t('processing.textSaved')} leading={<DoneMark />} />
-      )}
-      {!isTranscribed && (
-        <ListRow
-          title={t('processing.transcription')}
-          subtitle={t('processing.transcriptionHint')}
-          leading={pendingMark}
-        />
-      )}
-      <ListRow
-        title={t('processing.weatherAndAddress')}
-        subtitle={weather ? `${formatWeather(weather, t, language)} · ${addressText}` : addressText}
-        leading={weather ? <DoneMark /> : pendingMark}
-      />
-      <Column>
-        <ListRow
-          title={t(isOffline ? 'processing.formattingQueued' : 'processing.formatting')}
-          subtitle={t('processing.formattingHint')}
-          leading={pendingMark}
-        />
-        {!isOffline && <TextSkeleton />}
-      </Column>
-    </ListGroup>
+        <Column>
+          <ListRow
+            title={t(isOffline ? 'processing.formattingQueued' : 'processing.formatting')}
+            subtitle={t('processing.formattingHint')}
+            leading={pendingMark}
+          />
+          {!isOffline && <TextSkeleton />}
+        </Column>
+      </ListGroup>
+      <WeatherAttribution readings={[weather]} />
+    </>
   );
 }

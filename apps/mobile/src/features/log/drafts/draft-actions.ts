@@ -1,16 +1,9 @@
-import {
-  ApiError,
-  createLogEntry,
-  getProjectScopeId,
-  listMaterialMoves,
-  type LogEntry,
-  type LogEntryInput,
-} from '@logbook/domain';
+import { ApiError, createLogEntry, type LogEntryInput } from '@logbook/domain';
 import { findRecord } from '../../../database/record-queries';
 import type { MemberRuntime } from '../../../sync/member-runtime';
-import type { RecordPatch } from '../../../sync/rebuild-record';
 import { linkEntryPhotos } from '../../photos/photo-actions';
 import { type EntryForm, parseEntryForm } from '../editor/entry-form';
+import { listNewEntryPatches } from '../entry/entry-patches';
 import { attachLocation, requestFirstLocation } from './draft-location';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
 import { createDraft, type DraftTarget, getAudioDirectory, getRawTranscript } from './log-draft';
@@ -59,18 +52,6 @@ export function saveDraftForm({ store }: MemberRuntime, draftId: string, form: E
   return updateDraft(store, draftId, () => ({ form }));
 }
 
-function listEntryPatches(entry: LogEntry): RecordPatch[] {
-  const scopeId = getProjectScopeId(entry.projectId);
-  const movePatches = listMaterialMoves(entry).map((move): RecordPatch => ({
-    type: 'materialMove',
-    id: move.id,
-    scopeId,
-    operation: 'create',
-    data: move,
-  }));
-  return [{ type: 'logEntry', id: entry.id, scopeId, operation: 'create', data: entry }, ...movePatches];
-}
-
 /** Replaces the draft with a queued entry in one transaction, so that a repeated tap finds no draft and adds nothing. */
 export async function confirmDraft(runtime: MemberRuntime, draftId: string, form: EntryForm): Promise<void> {
   await runtime.runAction(async (write) => {
@@ -92,7 +73,7 @@ export async function confirmDraft(runtime: MemberRuntime, draftId: string, form
       ...parseEntryForm(form),
     };
     const entry = createLogEntry(input, { authorUid: runtime.uid, project, town: null });
-    await write.enqueueCommand({ name: 'createLogEntry', input, patches: listEntryPatches(entry) });
+    await write.enqueueCommand({ name: 'createLogEntry', input, patches: listNewEntryPatches(entry) });
     await linkEntryPhotos(write, entry, form.photoIds);
     await deleteDraft(write, draftId);
   });

@@ -1,4 +1,4 @@
-import type { LogEntry } from '@logbook/domain';
+import type { LogEntry, StockMove } from '@logbook/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tractor from 'lucide-react-native/icons/tractor';
 import { type ReactElement, useState } from 'react';
@@ -11,6 +11,7 @@ import { PhotoLinkField } from '../../photos/PhotoLinkField';
 import { ObservedWeatherSheet } from '../weather/ObservedWeatherSheet';
 import { getWeatherIcon } from '../weather/weather-icons';
 import { formatWeather } from '../weather/weather-text';
+import { WeatherAttribution } from '../weather/WeatherAttribution';
 import type { EntryForm } from './entry-form';
 import { EntryTextField } from './EntryTextField';
 import { MachinesSheet } from './MachinesSheet';
@@ -19,6 +20,8 @@ import { MaterialsSection } from './MaterialsSection';
 interface EntryFieldsProps {
   entry: Pick<LogEntry, 'id' | 'projectId' | 'day'>;
   form: EntryForm;
+  /** The moves of a saved entry, which saving `form` replaces. */
+  savedMoves?: StockMove[];
   rawTranscript: string;
   addressText: string;
   /** Set after the first attempt to save. */
@@ -42,6 +45,7 @@ function FactRow({
 export function EntryFields({
   entry,
   form,
+  savedMoves = [],
   rawTranscript,
   addressText,
   showsErrors,
@@ -63,6 +67,7 @@ export function EntryFields({
       <MaterialsSection
         projectId={entry.projectId}
         rows={form.materials}
+        savedMoves={savedMoves}
         showsErrors={showsErrors}
         onChange={(materials) => onChange({ materials })}
       />
@@ -81,6 +86,7 @@ export function EntryFields({
         />
         <FactRow icon={MapPin} title={t('projects.address')} value={addressText} />
       </ListGroup>
+      <WeatherAttribution readings={[form.weather]} />
       <PhotoLinkField entry={entry} photoIds={form.photoIds} onChange={(photoIds) => onChange({ photoIds })} />
       {openSheet === 'machines' && (
         <MachinesSheet machines={form.machines} onChange={(machines) => onChange({ machines })} onClose={closeSheet} />

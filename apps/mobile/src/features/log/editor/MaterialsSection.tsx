@@ -1,4 +1,4 @@
-import { getStockKey } from '@logbook/domain';
+import { getStockKey, type StockMove } from '@logbook/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +16,24 @@ import { MaterialRowEditor } from './MaterialRowEditor';
 interface MaterialsSectionProps {
   projectId: string;
   rows: MaterialRow[];
+  savedMoves: StockMove[];
   showsErrors: boolean;
   onChange: (rows: MaterialRow[]) => void;
 }
 
-export function MaterialsSection({ projectId, rows, showsErrors, onChange }: MaterialsSectionProps): ReactElement {
+export function MaterialsSection({
+  projectId,
+  rows,
+  savedMoves,
+  showsErrors,
+  onChange,
+}: MaterialsSectionProps): ReactElement {
   const { t } = useTranslation();
   const { createId } = usePlatform();
   const { data: stock } = useStock(projectId);
   const [namedRow, setNamedRow] = useState<MaterialRow | null>(null);
-  const resultingStock = stock && calculateStockAfter(stock, listStockMoves(rows));
+  const reversedMoves = savedMoves.map((move) => ({ ...move, qty: -move.qty }));
+  const resultingStock = stock && calculateStockAfter(stock, [...reversedMoves, ...listStockMoves(rows)]);
 
   function updateRow(rowId: string, changes: Partial<MaterialRow>): void {
     onChange(rows.map((row) => (row.id === rowId ? { ...row, ...changes } : row)));

@@ -1,5 +1,6 @@
 import {
-  type LogEntryInput,
+  type LogEntry,
+  type LogEntryEdit,
   type LogMaterial,
   type MaterialDirection,
   parseQuantity,
@@ -45,6 +46,14 @@ export function createMaterialRow({ qty, ...material }: LogMaterial, stock: Stoc
   };
 }
 
+export function createEntryForm(
+  { formalText, materials, machines, weather }: LogEntry,
+  photos: { id: string }[],
+): EntryForm {
+  const rows = materials.map((material) => createMaterialRow(material, []));
+  return { formalText, materials: rows, machines, weather, photoIds: photos.map((photo) => photo.id) };
+}
+
 /** A row without a quantity is valid: it is listed in the entry and moves no stock. */
 export function findMaterialRowError(row: MaterialRow): QuantityError | 'nameAmbiguous' | undefined {
   if (row.candidateNames.length > 0) return 'nameAmbiguous';
@@ -55,12 +64,28 @@ export function isEntryFormValid(form: EntryForm): boolean {
   return form.formalText.trim() !== '' && form.materials.every((row) => findMaterialRowError(row) === undefined);
 }
 
-export function parseEntryForm({ photoIds, ...form }: EntryForm): Pick<LogEntryInput, keyof typeof form> {
+export function parseEntryForm({ photoIds, ...form }: EntryForm): LogEntryEdit {
   const materials = form.materials.map(({ id, name, direction, qtyText, unit }): LogMaterial => {
     const qty = parseQuantity(qtyText);
     return { id, name, direction, qty, unit: qty === null ? null : unit };
   });
   return { ...form, formalText: form.formalText.trim(), materials };
+}
+
+/** Each part is present only when the user changed it. */
+export interface EntryChanges {
+  edit?: LogEntryEdit;
+  photoIds?: string[];
+}
+
+/** Saving unchanged content appends no revision, so it does not mark the entry as edited. */
+export function getEntryChanges(initialForm: EntryForm, form: EntryForm): EntryChanges {
+  const edit = parseEntryForm(form);
+  const isEdited = JSON.stringify(edit) !== JSON.stringify(parseEntryForm(initialForm));
+  return {
+    edit: isEdited ? edit : undefined,
+    photoIds: form.photoIds === initialForm.photoIds ? undefined : form.photoIds,
+  };
 }
 
 /** Returns the stock moves that confirming `rows` would create. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
@@ -9,7 +10,6 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
 import type { DraftTarget } from '../drafts/log-draft';
@@ -21,11 +21,15 @@ interface RecordButtonProps {
   minHeight: number;
 }
 
+/** In a narrower window, a label in the headline size would wrap between the two tile buttons. */
+const MIN_HEADLINE_WINDOW_WIDTH = 375;
+
 /** Starts a dictation, which `RecordingOverlay` shows, and opens its draft afterwards. */
 export function RecordButton({ target, label, minHeight }: RecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
+  const isNarrow = useWindowDimensions().width < MIN_HEADLINE_WINDOW_WIDTH;
   const { recorder } = useDictationService();
   const { requestPermission, permissionSheet } = usePermissionRequest('microphone', {
     title: t('dictation.permissionTitle'),
@@ -54,12 +58,13 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
           radius="button"
           gap="xs"
           justify="center"
-          style={{ minHeight, paddingLeft: SPACING.md, paddingRight: SPACING.gutter }}
+          paddingX="sm"
+          style={{ minHeight }}
           onAccessibilityAction={dictateLocked}
           onAccessibilityTap={dictateLocked}
         >
           <Icon icon={Mic} color="onAccent" />
-          <Text variant="headline" color="onAccent" align="center">
+          <Text variant={isNarrow ? 'label' : 'headline'} weight="bold" color="onAccent" align="center">
             {label}
           </Text>
         </Row>

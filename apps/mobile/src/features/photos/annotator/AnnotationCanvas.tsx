@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createAnimatedComponent, useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
+import { type DrawingOptions, useDrawingGesture } from '../../../ui/input/use-drawing-gesture';
 import { Column } from '../../../ui/layout/Box';
 import { ImageOverlay, ShapeLayer } from '../ShapeLayer';
-import { type DrawingOptions, useDrawingGesture } from './use-drawing-gesture';
 
 interface AnnotationCanvasProps extends DrawingOptions {
   /** The photo without its annotation. */

@@ -1,5 +1,6 @@
 import { formatDistance, formatTime, getLocalDay, type Photo } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
@@ -45,6 +46,7 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
 
 /** The caption, author, capture time, position and upload state. A long caption scrolls. */
 export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
+  const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
   const authorName = useMember(photo.uid)?.displayName;
   const timeText = `${formatRelativeDay(getLocalDay(photo.takenAt))} ${formatTime(photo.takenAt)}`;
@@ -63,6 +65,7 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
         <PositionLabel photo={photo} />
       </Row>
       <UploadLabel photo={photo} />
+      {photo.isSigned && <StatusLabel icon={Lock} text={t('signing.signedPhoto')} />}
     </ScrollView>
   );
 }

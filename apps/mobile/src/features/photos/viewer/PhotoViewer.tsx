@@ -29,7 +29,7 @@ const LOAD_AHEAD_COUNT = 10;
 /** The one check behind every control that edits, moves or deletes a saved photo. */
 function useCanChangePhoto(photo: Photo): boolean {
   const { member } = useCurrentMember();
-  return useProject(photo.projectId).data?.status === 'active' && canChangePhoto(member, photo);
+  return useProject(photo.projectId).data?.status === 'active' && canChangePhoto(member, photo) && !photo.isSigned;
 }
 
 function CurrentPhotoView({ hasMore, ...pagerProps }: PhotoPagerProps & { hasMore: boolean }): ReactElement {

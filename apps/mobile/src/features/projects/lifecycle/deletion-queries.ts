@@ -24,7 +24,7 @@ async function getDeletionStatus(database: Database, projectId: string): Promise
 export function useDeletionStatus(projectId: string): UseQueryResult<DeletionStatus> {
   return useLocalQuery({
     key: ['deletionStatus', projectId],
-    topics: ['project', 'logEntry'],
+    topics: ['project', 'logEntry', 'daySignature'],
     read: (database) => getDeletionStatus(database, projectId),
   });
 }

@@ -1,5 +1,5 @@
 import { ApiError, type ErrorCode, getProjectScopeId } from '@logbook/domain';
-import { findRecord } from '../../../database/record-queries';
+import { findRecord, listRecords } from '../../../database/record-queries';
 import type { Database } from '../../../database/tables';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import type { RecordKey } from '../../../sync/rebuild-record';
@@ -34,7 +34,8 @@ export async function findDeletionError(database: Database, id: string): Promise
   const project = await findRecord(database, 'project', id);
   if (!project) return 'not_found';
   if (project.status !== 'closed') return 'project_not_closed';
-  return undefined;
+  const signatures = await listRecords(database, 'daySignature', { scopeId: getProjectScopeId(id), limit: 1 });
+  return signatures.length > 0 ? 'project_has_signed_days' : undefined;
 }
 
 export function deleteProject(runtime: MemberRuntime, id: string): Promise<void> {

@@ -1,17 +1,15 @@
 import {
   CONTENT_TYPE_BY_REPORT_FORMAT,
   formatDayRange,
-  formatSiteAddress,
   OPTIONS_BY_REPORT_TYPE,
-  type Project,
   type ReportQuery,
 } from '@logbook/domain';
 import { readSnapshot } from '../../../database/connection';
 import type { FileDownload } from '../../../http/send-download';
 import type { Services } from '../../../services';
+import { listProjectFacts } from '../list-project-facts';
 import type { PageFrame } from '../pdf/page-frame';
 import { renderReport } from '../pdf/render-report';
-import type { LabelledValue } from '../pdf/stat-box';
 import { readLogo } from '../read-logo';
 import { formatSingleLine, NO_VALUE } from '../report-texts';
 import { renderWorkbook } from '../xlsx/render-workbook';
@@ -19,15 +17,6 @@ import { createAttendanceSheets } from './attendance-sheets';
 import type { TextContext } from './attendance-texts';
 import { loadAttendanceReport } from './load-attendance-report';
 import { createTimesheetSections } from './timesheet-sections';
-
-function listFacts(project: Project | undefined): LabelledValue[] {
-  if (!project) return [{ label: 'Zákazka', value: 'Všetky zákazky' }];
-  return [
-    { label: 'Zákazka', value: project.name },
-    { label: 'Miesto stavby', value: formatSiteAddress(project) },
-    { label: 'Klient', value: project.client ?? NO_VALUE },
-  ];
-}
 
 export async function createAttendanceReport(
   services: Pick<Services, 'database' | 'clock' | 'fileStorage' | 'errorReporter'>,
@@ -43,7 +32,7 @@ export async function createAttendanceReport(
     logo: await readLogo(services, company.logoUrl),
     title: 'Výkaz dochádzky',
     period: formatDayRange(query, 'sk'),
-    facts: listFacts(project),
+    facts: listProjectFacts(project),
     createdAt: services.clock.getNow(),
   };
   const nameByUid = new Map<string | null, string>(

@@ -86,7 +86,7 @@ function createMonthSection(timesheet: Timesheet, context: RowContext): ReportSe
       });
       const notes = [...listSummaryLines(timesheet, totals, context), ...listFootnotes(context)].join('\n');
       drawMultiPageText(document, notes, TEXT_STYLES.note, { x: PAGE.left, y: document.y, width: PAGE.width });
-      drawSignatureLines(document, [`Pracovník: ${name}`, 'Za zhotoviteľa']);
+      drawSignatureLines(document, [{ label: `Pracovník: ${name}` }, { label: 'Za zhotoviteľa' }]);
     },
   };
 }

@@ -1,27 +1,15 @@
 import {
+  capitalizeText,
+  type DaySummary,
   formatNumber,
   formatTemperature,
-  formatTime,
-  getSkyCondition,
-  isShiftUnresolved,
-  type Shift,
-  type SkyCondition,
+  formatWorkingHours,
+  listActualReadings,
   type Weather,
-  capitalizeText,
 } from '@logbook/domain';
 import type { LabelledValue } from '../pdf/stat-box';
 import { NO_VALUE } from '../report-texts';
-import type { LogReportDay } from './load-log-report';
-
-const SKY_NAMES: Record<SkyCondition, string> = {
-  clear: 'jasno',
-  partlyCloudy: 'polooblačno',
-  overcast: 'zamračené',
-  fog: 'hmla',
-  rain: 'dážď',
-  snow: 'sneženie',
-  thunderstorm: 'búrka',
-};
+import { findSkyName } from './entry-texts';
 
 function formatTemperatureRange(readings: Weather[]): string {
   const temperatures = readings.map((reading) => Math.round(reading.tempC));
@@ -38,7 +26,7 @@ function formatMaximum(values: (number | null)[], unit: string): string {
 }
 
 function listActualWeatherStats(readings: Weather[]): LabelledValue[] {
-  const skyNames = new Set(readings.flatMap(({ code }) => (code === null ? [] : SKY_NAMES[getSkyCondition(code)])));
+  const skyNames = new Set(readings.flatMap((reading) => findSkyName(reading) ?? []));
   const windSpeeds = readings.map((reading) => reading.windKmh);
   const precipitations = readings.map((reading) => reading.precipMm);
   return [
@@ -51,7 +39,7 @@ function listActualWeatherStats(readings: Weather[]): LabelledValue[] {
 
 /** A `climate` value is a long-term average, so it is labelled as one and never mixed with actual weather. */
 function listWeatherStats(readings: Weather[]): LabelledValue[] {
-  const actualReadings = readings.filter((reading) => reading.source !== 'climate');
+  const actualReadings = listActualReadings(readings);
   if (actualReadings.length > 0) return listActualWeatherStats(actualReadings);
   if (readings.length === 0) return [{ label: 'Počasie', value: 'Nedostupné' }];
   return [
@@ -60,17 +48,7 @@ function listWeatherStats(readings: Weather[]): LabelledValue[] {
   ];
 }
 
-function formatWorkingTime(shifts: Shift[]): string {
-  const validShifts = shifts.filter((shift) => !isShiftUnresolved(shift));
-  const [firstInAt] = validShifts.map((shift) => shift.inAt).sort();
-  const outTimes = validShifts.flatMap((shift) => shift.outAt ?? []).sort();
-  const lastOutAt = outTimes.at(-1);
-  if (!firstInAt) return NO_VALUE;
-  if (!lastOutAt || validShifts.some((shift) => shift.status === 'open')) return `od ${formatTime(firstInAt)}`;
-  return `${formatTime(firstInAt)} – ${formatTime(lastOutAt)}`;
-}
-
-export function listDayStats({ entries, shifts }: LogReportDay): LabelledValue[] {
-  const readings = entries.flatMap((entry) => entry.weather ?? []);
-  return [...listWeatherStats(readings), { label: 'Pracovný čas', value: formatWorkingTime(shifts) }];
+export function listDayStats(summary: DaySummary): LabelledValue[] {
+  const workingHours = { label: 'Pracovný čas', value: formatWorkingHours(summary, 'sk') ?? NO_VALUE };
+  return [...listWeatherStats(summary.weatherReadings), workingHours];
 }

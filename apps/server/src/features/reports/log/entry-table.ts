@@ -1,36 +1,83 @@
-import { capitalizeText, formatTime, isBackdated, type LogEntry, type Member } from '@logbook/domain';
+import { capitalizeText, getRevisionTime, listEntryVersions, type LogEntry } from '@logbook/domain';
 import type { Table } from '../pdf/table';
+import type { CellContent } from '../pdf/table-row';
 import { PAGE, TEXT_STYLES } from '../pdf/theme';
-import { formatDateTime, formatSingleLine, NO_VALUE } from '../report-texts';
+import { formatDateTime } from '../report-texts';
+import {
+  formatAuthorName,
+  formatEntryReference,
+  formatEntryTime,
+  formatRevisionAuthor,
+  listOriginNotes,
+  listRevisionFacts,
+} from './entry-texts';
+import type { LogReportDay, MemberNameLookup } from './load-log-report';
 
 const TIME_WIDTH = 42;
+const DATE_TIME_WIDTH = 98;
 const AUTHOR_WIDTH = 88;
+const DELETED_TEXT = 'Záznam bol zmazaný.';
 
-/** A backdated entry has no time on its own day. */
-export function formatEntryTime(entry: LogEntry): string {
-  return isBackdated(entry) ? NO_VALUE : formatTime(entry.createdAt);
+function createColumns(timeWidth: number): Table['columns'] {
+  return [
+    { width: timeWidth, style: TEXT_STYLES.strong },
+    { width: PAGE.width - timeWidth - AUTHOR_WIDTH },
+    { width: AUTHOR_WIDTH, align: 'right', style: TEXT_STYLES.secondary },
+  ];
 }
 
-function formatEntryNote(entry: LogEntry): string {
-  const notes: string[] = [];
-  if (isBackdated(entry)) notes.push(`zapísané dodatočne ${formatDateTime(entry.createdAt)}`);
-  if (entry.isOffSite) notes.push(entry.address ? `zapísané mimo stavby (${entry.address})` : 'zapísané mimo stavby');
-  if (entry.editedAt) notes.push(`upravené ${formatDateTime(entry.editedAt)}`);
-  return capitalizeText(notes.join(' · '));
+/** A correction leaves the original legible, so each change is followed by the content that it replaced. */
+function listHistoryLines(entry: LogEntry, getMemberName: MemberNameLookup): string[] {
+  return listEntryVersions(entry).flatMap((version) => {
+    const replacedRevision = version.earlierRevisions.at(-1);
+    if (!replacedRevision) return [];
+
+    const action = version.isDeleted ? 'Zmazané' : 'Upravené';
+    const change = `${action} ${formatDateTime(getRevisionTime(version))} (${formatRevisionAuthor(version, getMemberName)})`;
+    if (replacedRevision.isDeleted) return change;
+    const content = [`„${replacedRevision.formalText}“`, ...listRevisionFacts(replacedRevision)].join(' · ');
+    return `${change}. Predchádzajúce znenie: ${content}`;
+  });
 }
 
-export function createEntryTable(members: Member[], entries: LogEntry[]): Table {
+function createTextCell(entry: LogEntry, noteLines: string[]): CellContent {
+  const originNote = capitalizeText(listOriginNotes(entry).join(' · '));
+  return {
+    text: entry.isDeleted ? DELETED_TEXT : entry.formalText,
+    note: [originNote, ...noteLines].filter(Boolean).join('\n'),
+  };
+}
+
+export function createEntryTable(entries: LogEntry[], getMemberName: MemberNameLookup): Table {
   return {
     title: 'Vykonané práce',
-    columns: [
-      { width: TIME_WIDTH, style: TEXT_STYLES.strong },
-      { width: PAGE.width - TIME_WIDTH - AUTHOR_WIDTH },
-      { width: AUTHOR_WIDTH, align: 'right', style: TEXT_STYLES.secondary },
-    ],
+    columns: createColumns(TIME_WIDTH),
     rows: entries.map((entry) => [
       formatEntryTime(entry),
-      { text: entry.formalText, note: formatEntryNote(entry) },
-      formatSingleLine(members.find((member) => member.uid === entry.authorUid)?.displayName ?? NO_VALUE),
+      createTextCell(entry, listHistoryLines(entry, getMemberName)),
+      { text: formatAuthorName(entry, getMemberName), signature: entry.visitor?.strokes },
+    ]),
+  };
+}
+
+export function createAddendumTable({ entries, addenda }: LogReportDay, getMemberName: MemberNameLookup): Table {
+  function listNoteLines(version: LogEntry): string[] {
+    const facts = version.isDeleted || version.visitor ? '' : listRevisionFacts(version).join(' · ');
+    const isOfSignedEntry = entries.some((entry) => entry.id === version.id);
+    if (!isOfSignedEntry) return [facts, ...listHistoryLines(version, getMemberName)];
+
+    const action = version.isDeleted ? 'Zmazanie' : 'Úprava';
+    return [`${action} podpísaného záznamu ${formatEntryReference(version)}`, facts];
+  }
+
+  return {
+    title: 'Dodatky',
+    subtitle: 'neboli súčasťou dňa pri jeho podpise',
+    columns: createColumns(DATE_TIME_WIDTH),
+    rows: addenda.entries.map((version) => [
+      formatDateTime(getRevisionTime(version)),
+      createTextCell(version, listNoteLines(version)),
+      { text: formatRevisionAuthor(version, getMemberName), signature: version.visitor?.strokes },
     ]),
   };
 }

@@ -1,7 +1,7 @@
 import { groupBy, type LogEntry, normalizeText } from '@logbook/domain';
 import type { Table } from '../pdf/table';
 import { formatItemName } from '../report-texts';
-import { formatEntryTime } from './entry-table';
+import { formatEntryTime } from './entry-texts';
 
 /** Lists each machine once, with the times of the entries that name it. */
 export function createMachineTable(entries: LogEntry[]): Table {

@@ -1,4 +1,6 @@
+import type { SignatureStrokes } from '@logbook/domain';
 import type { PdfDocument } from './create-document';
+import { drawSignatureInk, INK_HEIGHT } from './signature-ink';
 import { drawMultiPageText, measureTextHeight, type TextBox } from './text';
 import { TEXT_STYLES, type TextStyle } from './theme';
 
@@ -6,6 +8,8 @@ export interface CellContent {
   text: string;
   /** Smaller text below `text`. */
   note?: string;
+  /** Drawn below `text` and `note`. */
+  signature?: SignatureStrokes;
 }
 
 export interface PositionedCell extends CellContent, Omit<TextBox, 'y'> {
@@ -15,9 +19,9 @@ export interface PositionedCell extends CellContent, Omit<TextBox, 'y'> {
 const TOP_PADDING = 6.5;
 const BOTTOM_PADDING = 2.5;
 
-function measureCellHeight(document: PdfDocument, { text, note, style, width }: PositionedCell): number {
+function measureCellHeight(document: PdfDocument, { text, note, signature, style, width }: PositionedCell): number {
   const noteHeight = note ? measureTextHeight(document, note, TEXT_STYLES.note, width) : 0;
-  return measureTextHeight(document, text, style, width) + noteHeight;
+  return measureTextHeight(document, text, style, width) + noteHeight + (signature ? INK_HEIGHT : 0);
 }
 
 export interface MeasuredRow {
@@ -39,6 +43,10 @@ export function drawRow(document: PdfDocument, row: MeasuredRow): void {
   for (const cell of row.cells) {
     drawMultiPageText(document, cell.text, cell.style, { ...cell, y });
     if (cell.note) drawMultiPageText(document, cell.note, TEXT_STYLES.note, { ...cell, y: document.y });
+    if (cell.signature) {
+      drawSignatureInk(document, cell.signature, { ...cell, y: document.y });
+      document.y += INK_HEIGHT;
+    }
   }
   document.y += BOTTOM_PADDING;
 }

@@ -2,7 +2,7 @@ import type { PdfDocument } from './create-document';
 import { reserveHeight } from './reserve-height';
 import { drawHorizontalRule } from './rule';
 import { type CellContent, drawRow, measureRow, type PositionedCell } from './table-row';
-import { drawText, measureTextWidth, type TextBox } from './text';
+import { drawMultiPageText, drawText, measureTextWidth, type TextBox } from './text';
 import { BLOCK_GAP, COLORS, PAGE, TEXT_STYLES, type TextStyle } from './theme';
 
 interface Column extends Pick<TextBox, 'width' | 'align'> {
@@ -18,6 +18,8 @@ export interface Table {
   subtitle?: string;
   columns: Column[];
   rows: Row[];
+  /** Small text under the last row, across the whole page. */
+  footnote?: string;
 }
 
 type PositionedTable = Table & Pick<TextBox, 'x' | 'width'>;
@@ -98,6 +100,10 @@ export function drawTables(document: PdfDocument, tables: Table[]): void {
 
     drawRow(document, row);
     for (const table of activeTables) drawHorizontalRule(document, COLORS.separator, { ...table, y: document.y });
+  }
+  for (const { footnote } of positionedTables) {
+    if (footnote)
+      drawMultiPageText(document, footnote, TEXT_STYLES.note, { x: PAGE.left, y: document.y + 5, width: PAGE.width });
   }
   document.y += BLOCK_GAP;
 }

@@ -7,6 +7,7 @@ export const COLORS = {
   separator: '#DFDBD1',
   panel: '#F2F0EA',
   accent: '#FFD21E',
+  success: '#12653A',
   danger: '#B01E17',
   warning: '#8F4300',
   info: '#1A529F',

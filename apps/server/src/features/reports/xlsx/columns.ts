@@ -1,5 +1,6 @@
 import { type Day, DAY_MS, getWallClockDate, type Instant, MINUTE_MS, sumBy } from '@logbook/domain';
 import type { Cell } from 'write-excel-file/node';
+import { COLORS } from '../pdf/theme';
 
 export interface SheetColumn<Row> {
   header: string;
@@ -44,6 +45,32 @@ export function createTextColumn<Row>(
   getText: ValueGetter<Row, string>,
 ): SheetColumn<Row> {
   return { header, width, align: 'left', createCell: getText };
+}
+
+/** Like `createTextColumn`, for text that needs several lines. */
+export function createWrappedTextColumn<Row>(
+  header: string,
+  width: number,
+  getText: (row: Row) => string,
+): SheetColumn<Row> {
+  return { header, width, align: 'left', createCell: (row) => ({ value: getText(row), type: String, wrap: true }) };
+}
+
+/** The link becomes part of a formula, so it must be a constant and never a user's text. */
+export function createLinkColumn<Row>(
+  header: string,
+  width: number,
+  getLink: ValueGetter<Row, { text: string; url: string }>,
+): SheetColumn<Row> {
+  return {
+    header,
+    width,
+    align: 'left',
+    createCell(row) {
+      const link = getLink(row);
+      return link && { value: link.text, formula: `HYPERLINK("${link.url}","${link.text}")`, textColor: COLORS.info };
+    },
+  };
 }
 
 export function createNumberColumn<Row>(header: string, getNumber: ValueGetter<Row, number>): SheetColumn<Row> {

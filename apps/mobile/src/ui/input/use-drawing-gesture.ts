@@ -20,7 +20,7 @@ export interface DrawingOptions {
   color: ShapeColor;
   onStroke: (stroke: StrokeShape) => void;
   /** Called when the user taps with the text tool. */
-  onTextPoint: (center: Point) => void;
+  onTextPoint?: (center: Point) => void;
 }
 
 interface Drawing {
@@ -63,7 +63,7 @@ export function useDrawingGesture(
     },
     onUpdate: (touch) => moveStroke(convertToImagePoint(touch, scale, size)),
     onFinalize: (touch) => {
-      if (tool === 'text') onTextPoint(convertToImagePoint(touch, scale, size));
+      if (tool === 'text') onTextPoint?.(convertToImagePoint(touch, scale, size));
       if (strokeRef.current && isStrokeVisible(strokeRef.current, size)) onStroke(strokeRef.current);
       setStroke(null);
     },

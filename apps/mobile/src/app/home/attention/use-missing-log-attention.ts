@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useTranslation } from 'react-i18next';
+import { useSyncState } from '../../../data/runtime-context';
+import { useToday } from '../../../data/use-now';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useRecentMissingDays } from '../../../features/log/calendar/day-activity-queries';
+import { useHasRole } from '../../../features/members/current-member';
+import { useProjects } from '../../../features/projects/project-queries';
+import type { AttentionItem } from './attention-item';
+
+/** One item for each active project with a recent worked day that has no entry. It opens the latest such day. */
+export function useMissingLogAttention(): AttentionItem[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatRelativeDay = useRelativeDayFormat();
+  const isManager = useHasRole('manager');
+  const { data: missingDays = [] } = useRecentMissingDays(useToday());
+  const { data: projects = [] } = useProjects();
+  // During the first sync the shifts can arrive before the entries.
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
+  if (!isManager || !hasSynced) return [];
+
+  return projects.flatMap(({ id: projectId, name, status }): AttentionItem[] => {
+    const days = missingDays.filter((missingDay) => missingDay.projectId === projectId);
+    const day = days.at(-1)?.day;
+    if (day === undefined || status !== 'active') return [];
+    return [
+      {
+        key: `missingLog ${projectId}`,
+        icon: CalendarX,
+        tone: 'warning',
+        title: t('log.missingDays', { count: days.length }),
+        subtitle: `${name} · ${formatRelativeDay(day)}`,
+        onPress: () => navigation.navigate('Project', { projectId, screen: 'Log', params: { day } }),
+      },
+    ];
+  });
+}

@@ -1,0 +1,77 @@
+import { capitalizeText, type Day, type DayActivity, formatDay, getDayStatus } from '@logbook/domain';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../../i18n/use-language';
+import { Touchable } from '../../../ui/input/Touchable';
+import { Text } from '../../../ui/Text';
+import { RADIUS } from '../../../ui/theme/metrics';
+import { DayMark } from './DayMark';
+
+interface DayCellProps {
+  activity: DayActivity;
+  today: Day;
+  /** A `week` cell also names its weekday. */
+  variant: 'week' | 'month';
+  isSelected: boolean;
+  onSelect: (day: Day) => void;
+}
+
+const MONTH_FILL_BY_STATUS = {
+  signed: 'successMuted',
+  unsigned: 'surfaceInset',
+  missing: 'warningMuted',
+  empty: 'surface',
+} as const;
+
+/** Formats the state of a day in words, such as `2 záznamy, podpísaný`. */
+export function formatDayActivity(activity: DayActivity, today: Day, t: TFunction): string {
+  const status = getDayStatus(activity, today);
+  const statusText = t(`log.dayStatuses.${status}`);
+  return activity.entryCount === 0
+    ? statusText
+    : `${t('log.entryCount', { count: activity.entryCount })}, ${statusText}`;
+}
+
+export function DayCell({ activity, today, variant, isSelected, onSelect }: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { day } = activity;
+  const status = getDayStatus(activity, today);
+  const fill = variant === 'week' ? 'background' : MONTH_FILL_BY_STATUS[status];
+  const color = status === 'empty' ? 'textSecondary' : 'text';
+
+  return (
+    <Touchable
+      role="radio"
+      label={`${formatDay(day, 'weekdayDayMonth', language)}, ${formatDayActivity(activity, today, t)}`}
+      aria-checked={isSelected}
+      disabled={day > today}
+      fill={isSelected ? 'selected' : fill}
+      style={[styles.cell, styles[variant]]}
+      onPress={() => onSelect(day)}
+    >
+      {variant === 'week' && (
+        <Text variant="caption" color={isSelected ? 'onSelected' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
+          {capitalizeText(formatDay(day, 'shortWeekday', language))}
+        </Text>
+      )}
+      <Text
+        variant="headline"
+        weight={status !== 'empty' || isSelected ? 'bold' : 'medium'}
+        color={isSelected ? 'onSelected' : color}
+        maxFontSizeMultiplier={1.3}
+      >
+        {Number(day.slice(-2))}
+      </Text>
+      <DayMark status={status} isSelected={isSelected} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', paddingTop: 6, borderRadius: RADIUS.field },
+  week: { flex: 1, paddingBottom: 4 },
+  month: { paddingBottom: 6 },
+});

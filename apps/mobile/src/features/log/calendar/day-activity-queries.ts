@@ -1,0 +1,97 @@
+import {
+  addDays,
+  type Day,
+  type DayActivity,
+  type DayRange,
+  getAttendanceScopeId,
+  getDayStatus,
+  getProjectScopeId,
+  groupBy,
+  listDays,
+} from '@logbook/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { sql } from 'kysely';
+import { useRuntime } from '../../../data/runtime-context';
+import { useLocalQuery } from '../../../data/use-local-query';
+import { selectField, selectRecords } from '../../../database/record-queries';
+import type { Database } from '../../../database/tables';
+import type { DayKey } from '../log-queries';
+
+const RECENT_DAY_COUNT = 7;
+
+const dayExpression = sql<Day>`substr(sort_key, 1, 10)`.as('day');
+
+/** Counts a project's records of `type` on each day of `days` that has one. Deleted entries are not counted. */
+export async function countRecordsByDay(
+  database: Database,
+  type: 'logEntry' | 'daySignature' | 'photo',
+  { projectId, days }: { projectId: string; days: DayRange },
+): Promise<Map<Day, number>> {
+  const countExpression =
+    type === 'logEntry' ? sql<number>`sum(NOT ${selectField('isDeleted')})` : sql<number>`count(*)`;
+  const rows = await selectRecords(database, type, { scopeId: getProjectScopeId(projectId), days })
+    .select([dayExpression, countExpression.as('recordCount')])
+    .groupBy('day')
+    .execute();
+  return new Map(rows.map(({ day, recordCount }) => [day, recordCount]));
+}
+
+/** Returns the days on which somebody worked, by project id. */
+async function listWorkedDays(database: Database, companyId: string, days: DayRange): Promise<Map<string, DayKey[]>> {
+  const rows = await selectRecords(database, 'shift', { scopeId: getAttendanceScopeId(companyId), days })
+    .where(selectField('status'), '!=', 'discarded')
+    .select([dayExpression, selectField('projectId').as('projectId')])
+    .distinct()
+    .execute();
+  return groupBy(rows, (row) => row.projectId);
+}
+
+async function listDayActivities(
+  database: Database,
+  filter: { projectId: string; days: DayRange },
+  workedDays: DayKey[] = [],
+): Promise<DayActivity[]> {
+  const entryCounts = await countRecordsByDay(database, 'logEntry', filter);
+  const signatureCounts = await countRecordsByDay(database, 'daySignature', filter);
+  return listDays(filter.days).map((day) => ({
+    day,
+    entryCount: entryCounts.get(day) ?? 0,
+    isSigned: signatureCounts.has(day),
+    hasShifts: workedDays.some((workedDay) => workedDay.day === day),
+  }));
+}
+
+/** Returns one item for each of `days` at once, without activity until the query completes. */
+export function useDayActivities(projectId: string, days: DayRange): DayActivity[] {
+  const { companyId } = useRuntime();
+  const { data: activities } = useLocalQuery({
+    key: ['dayActivities', projectId, days],
+    topics: ['logEntry', 'daySignature', 'shift'],
+    async read(database) {
+      const workedDays = await listWorkedDays(database, companyId, days);
+      return listDayActivities(database, { projectId, days }, workedDays.get(projectId));
+    },
+  });
+  return activities ?? listDays(days).map((day) => ({ day, entryCount: 0, isSigned: false, hasShifts: false }));
+}
+
+async function listRecentMissingDays(database: Database, companyId: string, today: Day): Promise<DayKey[]> {
+  const days = { from: addDays(today, -RECENT_DAY_COUNT), to: today };
+  const missingDays: DayKey[] = [];
+  for (const [projectId, workedDays] of await listWorkedDays(database, companyId, days)) {
+    for (const activity of await listDayActivities(database, { projectId, days }, workedDays)) {
+      if (getDayStatus(activity, today) === 'missing') missingDays.push({ projectId, day: activity.day });
+    }
+  }
+  return missingDays;
+}
+
+/** Returns the worked days of the last week that have no entry, oldest first within each project. */
+export function useRecentMissingDays(today: Day): UseQueryResult<DayKey[]> {
+  const { companyId } = useRuntime();
+  return useLocalQuery({
+    key: ['recentMissingDays', today],
+    topics: ['logEntry', 'daySignature', 'shift'],
+    read: (database) => listRecentMissingDays(database, companyId, today),
+  });
+}

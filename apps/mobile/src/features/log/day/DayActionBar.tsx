@@ -1,0 +1,79 @@
+import type { Day, Project } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { Button } from '../../../ui/input/Button';
+import { TextButton } from '../../../ui/input/TextButton';
+import { TileButton } from '../../../ui/input/TileButton';
+import { ActionBar } from '../../../ui/layout/ActionBar';
+import { Column, Row } from '../../../ui/layout/Box';
+import { useSitePhotoCapture } from '../../photos/drafts/use-photo-capture';
+import { ExportActions } from '../../reports/ExportActions';
+import type { DayKey } from '../log-queries';
+import { RecordButton } from '../recording/RecordButton';
+
+function EntryButtons({ target }: { target: DayKey }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { takePhoto, permissionSheet } = useSitePhotoCapture(target);
+  return (
+    <>
+      <Row gap="sm">
+        <TileButton icon={Pencil} label={t('log.type')} onPress={() => navigation.navigate('TypedEntry', target)} />
+        <Column isFlexible>
+          <RecordButton target={target} label={t('dictation.holdToDictate')} minHeight={64} />
+        </Column>
+        <TileButton icon={Camera} label={t('photos.takeShort')} onPress={takePhoto} />
+      </Row>
+      {permissionSheet}
+    </>
+  );
+}
+
+/** The buttons that add an entry. A signed day offers its PDF instead, and shows them again for an addendum. */
+export function DayActionBar({
+  project,
+  day,
+  isSigned,
+}: {
+  project: Project;
+  day: Day;
+  isSigned: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const [addendumDay, setAddendumDay] = useState<Day | null>(null);
+  const isActive = project.status === 'active';
+
+  if (isActive && (!isSigned || addendumDay === day)) {
+    return (
+      <ActionBar fill="surface">
+        {isSigned && (
+          <Row gap="sm" justify="space-between" paddingY="xs">
+            <StatusLabel color="info" icon={Plus} text={t('signing.addendumMode')} />
+            <TextButton label={t('common.done')} onPress={() => setAddendumDay(null)} />
+          </Row>
+        )}
+        <EntryButtons target={{ projectId: project.id, day }} />
+      </ActionBar>
+    );
+  }
+  if (!isSigned) return null;
+
+  return (
+    <ActionBar fill="surface">
+      <ExportActions
+        key={day}
+        label={t('signing.sharePdf')}
+        request={{ type: 'log', format: 'pdf', project, range: { from: day, to: day } }}
+      >
+        {isActive && (
+          <Button label={t('signing.addendum')} icon={Plus} variant="neutral" onPress={() => setAddendumDay(day)} />
+        )}
+      </ExportActions>
+    </ActionBar>
+  );
+}

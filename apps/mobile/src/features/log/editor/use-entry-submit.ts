@@ -1,0 +1,34 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../data/use-action';
+import { usePlatform } from '../../../platform/platform-context';
+import { useToast } from '../../../ui/feedback/toast-store';
+import { type EntryForm, isEntryFormValid } from './entry-form';
+
+interface EntrySubmit {
+  /** Set after the first attempt to save. */
+  showsErrors: boolean;
+  submitForm: UseMutationResult<void, Error, void>;
+}
+
+/** Runs `saveEntry` when `form` is valid, and tells the user the outcome. */
+export function useEntrySubmit(form: EntryForm, successText: string, saveEntry: () => Promise<void>): EntrySubmit {
+  const { t } = useTranslation();
+  const { haptics } = usePlatform();
+  const showToast = useToast();
+  const [showsErrors, setShowsErrors] = useState(false);
+
+  const submitForm = useAction(async () => {
+    setShowsErrors(true);
+    if (!isEntryFormValid(form)) {
+      haptics.playFeedback('error');
+      showToast({ tone: 'danger', text: t('validation.checkFields') });
+      return;
+    }
+    await saveEntry();
+    haptics.playFeedback('success');
+    showToast({ tone: 'success', text: successText });
+  });
+  return { showsErrors, submitForm };
+}

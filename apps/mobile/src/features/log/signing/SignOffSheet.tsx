@@ -1,0 +1,86 @@
+import { formatDay, formatDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { useLanguage } from '../../../i18n/use-language';
+import { Icon, type IconComponent } from '../../../ui/Icon';
+import { Button } from '../../../ui/input/Button';
+import { SignaturePad } from '../../../ui/input/SignaturePad';
+import { Row } from '../../../ui/layout/Box';
+import { StatRow } from '../../../ui/layout/StatRow';
+import { BottomSheet } from '../../../ui/sheets/BottomSheet';
+import { Text } from '../../../ui/Text';
+import { useSuccessFeedback } from '../../attendance/use-success-feedback';
+import { useCurrentMember } from '../../members/current-member';
+import type { DayLog } from '../log-queries';
+import { signDay } from './sign-day';
+import { useSignatureField } from './use-signature-field';
+
+function SignOffNote({ icon, text, color }: { icon: IconComponent; text: string; color?: 'warning' }): ReactElement {
+  return (
+    <Row gap="md" paddingY="xs">
+      <Icon icon={icon} size={22} color={color} />
+      <Text variant="detail" color={color ?? 'textSecondary'} isFlexible>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function SignOffSheet({
+  project,
+  dayLog,
+  onClose,
+}: {
+  project: Project;
+  dayLog: DayLog;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { day, entries, photos, summary, drafts } = dayLog;
+  const dayText = formatDay(day, 'dayMonth', useLanguage());
+  const runtime = useRuntime();
+  const { member } = useCurrentMember();
+  const confirmSuccess = useSuccessFeedback();
+  const { strokes, padProps, validateSignature } = useSignatureField();
+  const hasOpenShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'open');
+
+  const submitSignature = useAction(async () => {
+    if (!validateSignature()) return;
+    await signDay(runtime, dayLog, { strokes, supervisorName: null });
+    onClose();
+    confirmSuccess(t('signing.signed'));
+  });
+
+  return (
+    <BottomSheet
+      title={t('signing.title', { day: dayText })}
+      subtitle={project.name}
+      actions={
+        <Button label={t('signing.signAndLock')} isBusy={submitSignature.isPending} onPress={submitSignature.mutate} />
+      }
+      onClose={onClose}
+    >
+      <StatRow
+        isInset
+        stats={[
+          { label: t('signing.entries'), value: String(omitDeletedEntries(entries).length) },
+          { label: t('signing.people'), value: String(summary.crew.length) },
+          { label: t('signing.hours'), value: formatDuration(sumCrewMinutes(summary.crew)) },
+          { label: t('photos.title'), value: String(photos.length) },
+        ]}
+      />
+      {drafts.length > 0 && <SignOffNote icon={NotebookPen} color="warning" text={t('signing.draftWarning')} />}
+      {hasOpenShifts && <SignOffNote icon={Clock} color="warning" text={t('signing.openShiftWarning')} />}
+      <SignaturePad
+        label={`${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`}
+        {...padProps}
+      />
+      <SignOffNote icon={Lock} text={t('signing.lockHint')} />
+    </BottomSheet>
+  );
+}

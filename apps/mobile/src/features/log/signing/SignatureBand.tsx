@@ -1,0 +1,45 @@
+import { type DaySignature, formatDay, formatTime, getLocalDay } from '@logbook/domain';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Local } from '../../../database/record-queries';
+import { useLanguage } from '../../../i18n/use-language';
+import { SignatureView } from '../../../ui/feedback/SignatureView';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Text } from '../../../ui/Text';
+
+function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactElement {
+  const { t } = useTranslation();
+  const { day, signedAt, signerName, signerRole, strokes, isPending } = signature;
+  const signingDay = getLocalDay(signedAt);
+  const values = { day: formatDay(signingDay, 'numericDayMonth', useLanguage()), time: formatTime(signedAt) };
+
+  return (
+    <Row accessible gap="sm">
+      <Icon icon={BadgeCheck} size={28} color="success" />
+      <Column isFlexible>
+        <Text variant="label" color="success">
+          {t(signingDay === day ? 'signing.signedAt' : 'signing.signedOn', values)}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {signerName} · {t(`signing.signerRoles.${signerRole}`)}
+        </Text>
+        {isPending && <StatusLabel color="info" icon={Clock} text={t('sync.pending')} />}
+      </Column>
+      <SignatureView strokes={strokes} fill="successMuted" />
+    </Row>
+  );
+}
+
+export function SignatureBand({ signatures }: { signatures: Local<DaySignature>[] }): ReactElement {
+  return (
+    <Column fill="successMuted" gap="sm" paddingX="gutter" paddingY="sm">
+      {signatures.map((signature) => (
+        <SignatureRow key={signature.id} signature={signature} />
+      ))}
+    </Column>
+  );
+}

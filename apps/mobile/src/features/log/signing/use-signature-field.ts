@@ -1,0 +1,33 @@
+import { isSignatureDrawn, type SignatureStrokes } from '@logbook/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../../platform/platform-context';
+import { useToast } from '../../../ui/feedback/toast-store';
+import type { SignaturePadProps } from '../../../ui/input/SignaturePad';
+
+interface SignatureField {
+  strokes: SignatureStrokes;
+  padProps: Omit<SignaturePadProps, 'label'>;
+  /** Returns whether the pad holds a signature. A toast repeats the error, because the pad can be scrolled away. */
+  validateSignature: () => boolean;
+}
+
+export function useSignatureField(): SignatureField {
+  const { t } = useTranslation();
+  const { haptics } = usePlatform();
+  const showToast = useToast();
+  const [strokes, setStrokes] = useState<SignatureStrokes>([]);
+  const [showsError, setShowsError] = useState(false);
+  const isDrawn = isSignatureDrawn(strokes);
+
+  function validateSignature(): boolean {
+    if (isDrawn) return true;
+    setShowsError(true);
+    haptics.playFeedback('error');
+    showToast({ tone: 'danger', text: t('signing.missing') });
+    return false;
+  }
+
+  const error = showsError && !isDrawn ? t('signing.required') : undefined;
+  return { strokes, padProps: { strokes, error, onChange: setStrokes }, validateSignature };
+}

@@ -1,0 +1,33 @@
+import { getProjectDetailFields, getProjectScopeId, type ProjectDetailFields } from '@logbook/domain';
+import { findRecord } from '../../../database/record-queries';
+import type { Database } from '../../../database/tables';
+import type { MemberRuntime } from '../../../sync/member-runtime';
+import { pickChangedFields } from '../../../sync/pick-changed-fields';
+import type { RecordKey } from '../../../sync/rebuild-record';
+
+export async function getProjectDetails(database: Database, projectId: string): Promise<ProjectDetailFields> {
+  return getProjectDetailFields(await findRecord(database, 'projectDetails', projectId));
+}
+
+export async function updateProjectDetails(
+  runtime: MemberRuntime,
+  id: string,
+  original: ProjectDetailFields,
+  fields: ProjectDetailFields,
+): Promise<void> {
+  const changes = pickChangedFields(original, fields);
+  if (Object.keys(changes).length === 0) return;
+
+  const key: RecordKey<'projectDetails'> = { type: 'projectDetails', id, scopeId: getProjectScopeId(id) };
+  await runtime.runAction(({ enqueueCommand }) =>
+    enqueueCommand({
+      name: 'updateProjectDetails',
+      input: { companyId: runtime.companyId, id, ...changes },
+      // The `create` patch has no effect when the project already has details.
+      patches: [
+        { ...key, operation: 'create', data: { id, ...fields } },
+        { ...key, operation: 'update', data: changes },
+      ],
+    }),
+  );
+}

@@ -1,0 +1,33 @@
+export const projectDetails = {
+  title: 'Project details',
+  hint: "They are printed on the log's title page. All are optional.",
+  save: 'Save details',
+  saved: 'The details are saved',
+  titlePage: 'Title page',
+  titlePageIncluded: 'Printed from the project details',
+  titlePageMissing: 'Fill in the project details to add it',
+  sections: {
+    parties: 'Parties',
+    building: 'Building',
+  },
+  labels: {
+    client: 'Client',
+    contractor: 'Contractor',
+    siteManager: 'Site manager',
+    supervisor: 'Supervisor',
+    designer: 'Designer',
+    permit: 'Permit',
+    cadastralArea: 'Cadastral area',
+    parcels: 'Parcels',
+  },
+  placeholders: {
+    client: 'Name, address, company ID',
+    contractor: 'Name, address, company ID',
+    siteManager: 'Name, licence number, contact',
+    supervisor: 'Name, licence number, contact',
+    designer: 'Name, licence number, contact',
+    permit: 'Number, date, authority, building ID',
+    cadastralArea: 'for example Trnava',
+    parcels: 'for example 5671/12, 5671/13',
+  },
+};

@@ -1,0 +1,33 @@
+export const projectDetails = {
+  title: 'Údaje o stavbe',
+  hint: 'Vytlačia sa na titulnom liste denníka. Všetky sú nepovinné.',
+  save: 'Uložiť údaje',
+  saved: 'Údaje sú uložené',
+  titlePage: 'Titulný list',
+  titlePageIncluded: 'Vytlačí sa z údajov o stavbe',
+  titlePageMissing: 'Pridáte ho vyplnením údajov o stavbe',
+  sections: {
+    parties: 'Účastníci výstavby',
+    building: 'Stavba',
+  },
+  labels: {
+    client: 'Stavebník',
+    contractor: 'Zhotoviteľ',
+    siteManager: 'Stavbyvedúci',
+    supervisor: 'Stavebný dozor',
+    designer: 'Projektant',
+    permit: 'Povolenie stavby',
+    cadastralArea: 'Katastrálne územie',
+    parcels: 'Parcely',
+  },
+  placeholders: {
+    client: 'Názov, adresa, IČO',
+    contractor: 'Názov, adresa, IČO',
+    siteManager: 'Meno, číslo oprávnenia, kontakt',
+    supervisor: 'Meno, číslo oprávnenia, kontakt',
+    designer: 'Meno, číslo oprávnenia, kontakt',
+    permit: 'Číslo, dátum, úrad, ID stavby',
+    cadastralArea: 'napríklad Trnava',
+    parcels: 'napríklad 5671/12, 5671/13',
+  },
+};

@@ -1,0 +1,72 @@
+import {
+  CONTENT_TYPE_BY_REPORT_FORMAT,
+  formatDayRange,
+  hasProjectDetails,
+  type LogReportQuery,
+  OPTIONS_BY_REPORT_TYPE,
+  type Photo,
+} from '@logbook/domain';
+import sharp from 'sharp';
+import { readSnapshot } from '../../../database/connection';
+import type { FileDownload } from '../../../http/send-download';
+import type { Services } from '../../../services';
+import { readPhotoRendition } from '../../photos/photo-renditions';
+import { listProjectFacts } from '../list-project-facts';
+import type { PageFrame } from '../pdf/page-frame';
+import { renderReport, type ReportSection } from '../pdf/render-report';
+import { readLogo } from '../read-logo';
+import { renderWorkbook } from '../xlsx/render-workbook';
+import { createDaySection } from './day-section';
+import { loadLogReport, type LogReport } from './load-log-report';
+import { createLogSheets } from './log-sheets';
+import { createTitleSection } from './title-section';
+
+type ReportServices = Pick<Services, 'database' | 'clock' | 'fileStorage' | 'errorReporter'>;
+
+/** Returns `undefined` when the file is absent, unreadable or corrupt, so that it never fails a report. */
+async function readReportPhoto(services: ReportServices, companyId: string, photo: Photo): Promise<Buffer | undefined> {
+  try {
+    const jpeg = await readPhotoRendition(services.fileStorage, companyId, photo, 'preview');
+    // pdfkit parses only the header, so a valid header is enough.
+    if (jpeg) await sharp(jpeg).metadata();
+    return jpeg;
+  } catch (error) {
+    services.errorReporter.reportError(error, { operation: 'readReportPhoto' });
+    return undefined;
+  }
+}
+
+/** Without project details, a title page would only repeat the page header. */
+function createLogSections(services: ReportServices, report: LogReport): ReportSection[] {
+  const { company, details, days, getMemberName } = report;
+  const readPhoto = (photo: Photo): Promise<Buffer | undefined> => readReportPhoto(services, company.id, photo);
+  const daySections = days.map((reportDay) => createDaySection(reportDay, { getMemberName, readPhoto }));
+  return hasProjectDetails(details) ? [createTitleSection(report), ...daySections] : daySections;
+}
+
+/** `signal` stops the rendering of a PDF whose download was cancelled. */
+export async function createLogReport(
+  services: ReportServices,
+  companyId: string,
+  query: LogReportQuery,
+  signal?: AbortSignal,
+): Promise<FileDownload> {
+  const { format = OPTIONS_BY_REPORT_TYPE.log.formats[0] } = query;
+  const report = await readSnapshot(services.database, (snapshot) => loadLogReport(snapshot, companyId, query));
+  const frame: PageFrame = {
+    companyName: report.company.name,
+    logo: await readLogo(services, report.company.logoUrl),
+    title: 'Stavebný denník',
+    period: formatDayRange(query, 'sk'),
+    facts: listProjectFacts(report.project),
+    createdAt: services.clock.getNow(),
+  };
+  return {
+    content:
+      format === 'pdf'
+        ? await renderReport(frame, createLogSections(services, report), signal)
+        : await renderWorkbook(frame, createLogSheets(report, query)),
+    contentType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
+    fileName: `${frame.title} ${report.project.name} ${query.from} ${query.to}.${format}`,
+  };
+}

@@ -1,0 +1,97 @@
+import { expect } from 'vitest';
+import { pullEntities } from '../support/pull-records';
+import { test } from '../support/server-test';
+import { createLogMaterial, getInstant } from '../support/test-inputs';
+import { createEditInput, createRevisionKey, createVisitorEntryInput } from '../support/test-log';
+import { createRecordedAtOptions, createTestLogEntry } from '../support/test-records';
+
+test('sets editedAt and keeps the earlier revision', async ({ manager, owner, projectId }) => {
+  const entry = await createTestLogEntry(manager, projectId);
+
+  await owner.updateLogEntry(createEditInput(entry), createRecordedAtOptions(getInstant('15:00')));
+
+  expect(await pullEntities(manager, 'logEntry')).toMatchObject([
+    {
+      formalText: 'Opravený text.',
+      authorUid: manager.uid,
+      editedAt: getInstant('15:00'),
+      editedBy: owner.uid,
+      earlierRevisions: [{ formalText: entry.formalText, editedAt: null }],
+    },
+  ]);
+});
+
+test('replaces the moves of an edited entry', async ({ manager, projectId }) => {
+  const concrete = createLogMaterial({ qty: 3 });
+  const entry = await createTestLogEntry(manager, projectId, {
+    materials: [concrete, createLogMaterial({ name: 'Piesok' })],
+  });
+
+  await manager.updateLogEntry(createEditInput(entry, { materials: [{ ...concrete, qty: 2.5 }] }));
+
+  expect(await pullEntities(manager, 'materialMove')).toMatchObject([{ name: 'Betón', qty: 2.5 }]);
+});
+
+test('keeps the text of a deleted entry and removes its moves', async ({ manager, projectId }) => {
+  const entry = await createTestLogEntry(manager, projectId, { materials: [createLogMaterial()] });
+
+  await manager.deleteLogEntry(createRevisionKey(entry));
+
+  expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ isDeleted: true, formalText: entry.formalText }]);
+  expect(await pullEntities(manager, 'materialMove')).toEqual([]);
+});
+
+test('restores a deleted entry when an edit arrives later', async ({ manager, owner, projectId }) => {
+  const entry = await createTestLogEntry(manager, projectId);
+  await owner.deleteLogEntry(createRevisionKey(entry));
+
+  await manager.updateLogEntry(createEditInput(entry));
+
+  expect(await pullEntities(manager, 'logEntry')).toMatchObject([
+    { isDeleted: false, earlierRevisions: [{ isDeleted: false }, { isDeleted: true }] },
+  ]);
+});
+
+test('stores a repeated edit once', async ({ manager, projectId }) => {
+  const edit = createEditInput(await createTestLogEntry(manager, projectId));
+  await manager.updateLogEntry(edit);
+
+  await manager.updateLogEntry(edit);
+
+  expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ earlierRevisions: [{ editedAt: null }] }]);
+});
+
+test('forbids a worker to delete an entry', async ({ manager, worker, projectId }) => {
+  const entry = await createTestLogEntry(manager, projectId);
+
+  expect(await worker.deleteLogEntry(createRevisionKey(entry))).toMatchObject({ status: 403 });
+});
+
+test("refuses to edit another company's entry", async ({ manager, otherCompany, projectId }) => {
+  const entry = await createTestLogEntry(manager, projectId);
+
+  expect(await otherCompany.owner.updateLogEntry(createEditInput(entry))).toMatchObject({ status: 404 });
+});
+
+test("stores a visitor's entry with their name, role and signature", async ({ manager, projectId }) => {
+  const input = createVisitorEntryInput(projectId);
+
+  await manager.createVisitorEntry(input);
+
+  expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ visitor: input.visitor, authorUid: manager.uid }]);
+});
+
+test("lets not even an owner edit or delete a visitor's entry", async ({ owner, projectId }) => {
+  const entry = createVisitorEntryInput(projectId);
+  await owner.createVisitorEntry(entry);
+
+  const responses = [
+    await owner.updateLogEntry(createEditInput(entry)),
+    await owner.deleteLogEntry(createRevisionKey(entry)),
+  ];
+
+  expect(responses).toMatchObject([
+    { body: { code: 'visitor_entry_locked' } },
+    { body: { code: 'visitor_entry_locked' } },
+  ]);
+});

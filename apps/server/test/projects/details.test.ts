@@ -1,0 +1,27 @@
+import { expect } from 'vitest';
+import { pullEntities } from '../support/pull-records';
+import { test } from '../support/server-test';
+
+test('keeps concurrent edits of different details', async ({ owner, manager, projectId }) => {
+  const key = { companyId: owner.companyId, id: projectId };
+
+  await owner.updateProjectDetails({ ...key, permit: ' 4127/2026 ' });
+  await manager.updateProjectDetails({ ...key, parcels: '5671/12', designer: '' });
+
+  expect(await pullEntities(owner, 'projectDetails')).toMatchObject([
+    { permit: '4127/2026', parcels: '5671/12', designer: null },
+  ]);
+});
+
+test('sends a worker the project without its details', async ({ manager, worker, projectId }) => {
+  await manager.updateProjectDetails({ companyId: manager.companyId, id: projectId, permit: '4127/2026' });
+
+  expect(await pullEntities(worker, 'projectDetails')).toEqual([]);
+  expect(await pullEntities(worker, 'project')).toMatchObject([{ id: projectId }]);
+});
+
+test("refuses the details of another company's project", async ({ projectId, otherCompany: { owner } }) => {
+  const response = await owner.updateProjectDetails({ companyId: owner.companyId, id: projectId, permit: '1' });
+
+  expect(response).toMatchObject({ status: 404 });
+});

@@ -1,0 +1,115 @@
+import { drawSignature } from '../../browser/log-steps';
+import type { Phone } from '../../browser/open-phone';
+import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Scene } from '../scene';
+
+async function waitUntilToastCloses(phone: Phone, text: string): Promise<void> {
+  await waitForText(phone, text);
+  await phone.getByText(text).waitFor({ state: 'hidden' });
+}
+
+export const logHistoryScenes: Record<string, Scene> = {
+  async 'log-signing'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await waitForText(phone, 'Fotky dňa');
+    await captureScreen(phone, 'log-day--unsigned');
+    await pressButton(phone, /^Podpísať$/);
+    await drawSignature(phone, 'Peter Hudák');
+    await captureScreen(phone, 'log-sign-off--drawn');
+    await pressButton(phone, 'Podpísať a uzamknúť');
+    await waitUntilToastCloses(phone, 'Deň je podpísaný');
+    await captureScreen(phone, 'log-day--signed');
+    await pressButton(phone, 'Podpis dozoru');
+    await waitForText(phone, 'Prečítajte si');
+    await captureScreen(phone, 'log-countersign--day');
+    await fillField(phone, 'Meno a priezvisko', 'Ing. Jana Horváthová');
+    await drawSignature(phone, 'Ing. Jana Horváthová');
+    await captureScreen(phone, 'log-countersign--drawn');
+    await pressButton(phone, 'Podpísať za dozor');
+    await waitForText(phone, 'Vráťte telefón');
+    await captureScreen(phone, 'log-countersign--saved');
+    await pressButton(phone, 'Som stavbyvedúci');
+    await getControl(phone, 'utorok 5.', 'radio').click();
+    await pressButton(phone, /^Dodatok$/);
+    await waitForText(phone, 'Dodatky po podpise');
+    await captureScreen(phone, 'log-day--addendum');
+    await pressButton(phone, 'Vyberte deň');
+    await pressButton(phone, 'Predchádzajúci mesiac');
+    await getControl(phone, /1\. decembra, .*podpísaný/, 'radio').waitFor();
+    await captureScreen(phone, 'log-calendar--month');
+  },
+
+  async 'log-entry'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await pressButton(phone, /^\d+:\d\d, /);
+    await pressButton(phone, 'Upraviť záznam');
+    await fillField(phone, 'Text záznamu', 'Vykonala sa kontrola debnenia venca na 2. NP. Dve podpery boli doplnené.');
+    await captureScreen(phone, 'log-entry--editor');
+    await pressButton(phone, 'Uložiť zmeny');
+    await waitUntilToastCloses(phone, 'Zmeny sú uložené');
+    await captureScreen(phone, 'log-entry--edited');
+    await pressButton(phone, /^Zmazať$/);
+    await captureScreen(phone, 'log-entry--delete');
+    await pressButton(phone, 'Zmazať záznam');
+    await waitForText(phone, 'Záznam je zmazaný');
+    await pressButton(phone, 'Otvoriť celý deň');
+    await getControl(phone, 'Hľadať v denníku').hover();
+    await captureScreen(phone, 'log-day--deleted-entry');
+    await pressButton(phone, 'Hľadať v denníku');
+    await captureScreen(phone, 'log-search--empty');
+    await fillField(phone, 'Text, materiál alebo stroj', 'vystuz');
+    await waitForText(phone, 'Horváthová');
+    await captureScreen(phone, 'log-search--results');
+    await pressButton(phone, 'Skontrolovala som');
+    await captureScreen(phone, 'log-entry--visitor');
+  },
+
+  async 'log-visitor'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await pressButton(phone, 'Zápis návštevy');
+    await pressButton(phone, 'Podpísať a zapísať');
+    await captureScreen(phone, 'log-visitor--errors');
+    await getControl(phone, 'Geodet', 'radio').click();
+    await fillField(phone, 'Meno a priezvisko', 'Ing. Pavol Malý');
+    await fillField(phone, 'Text záznamu', 'Vytýčil som osi stien na 3. NP.');
+    await drawSignature(phone, 'Ing. Pavol Malý');
+    await captureScreen(phone, 'log-visitor--drawn');
+    await pressButton(phone, 'Zavrieť');
+    await captureScreen(phone, 'log-visitor--leaving');
+  },
+
+  async 'log-export'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, /^Podpísať$/);
+    await drawSignature(phone, 'Peter Hudák');
+    await pressButton(phone, 'Podpísať a uzamknúť');
+    await waitUntilToastCloses(phone, 'Deň je podpísaný');
+    await captureScreen(phone, 'log-day--signed-offline');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Export výkazu');
+    await getControl(phone, 'Titulný list').hover();
+    await captureScreen(phone, 'log-export--unsent');
+    await pressButton(phone, 'Titulný list');
+    await captureScreen(phone, 'project-details--filled');
+  },
+
+  async 'log-narrow'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager', { viewport: { width: 360, height: 640 } });
+    await openProject(phone);
+    await waitForText(phone, 'Fotky dňa');
+    await captureScreen(phone, 'log-day--narrow');
+    await getControl(phone, 'štvrtok 7.', 'radio').click();
+    await waitForText(phone, 'Horváthová · dozor');
+    await captureScreen(phone, 'log-day--narrow-countersigned');
+    await pressButton(phone, 'Vyberte deň');
+    await captureScreen(phone, 'log-calendar--narrow');
+    await pressButton(phone, /^Dnes$/);
+    await pressButton(phone, /^Podpísať$/);
+    await captureScreen(phone, 'log-sign-off--narrow');
+  },
+};
