@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import type { Readable } from 'node:stream';
 import { MAX_PHOTO_SIZE_PX, type Photo, type Rendition, RENDITION_SIZES_PX } from '@logbook/domain';
 import sharp from 'sharp';
 import type { FileStorage } from '../../adapters/file-storage';
@@ -6,6 +6,11 @@ import { createAnnotationSvg } from './create-annotation-svg';
 import { getOriginalStorageKey, getPhotoDirectory, getRenditionUrl } from './photo-paths';
 
 const JPEG_QUALITY = 82;
+
+/** `buffer` of `node:stream/consumers` makes more copies, which adds up over the photos of a report. */
+async function readStream(stream: Readable): Promise<Buffer> {
+  return Buffer.concat((await stream.toArray()) as Buffer[]);
+}
 
 /** Returns `original` as an upright JPEG of at most `sizePx`, with the shapes of `photo` and without metadata. */
 async function renderPhoto(original: Buffer, photo: Photo, sizePx: number): Promise<Buffer> {
@@ -31,11 +36,11 @@ async function readRenderedCopy(
 ): Promise<Buffer | undefined> {
   if (photo.uploadState !== 'done') return undefined;
   const storedCopy = await fileStorage.openFile(storageKey);
-  if (storedCopy) return buffer(storedCopy);
+  if (storedCopy) return readStream(storedCopy);
 
   const original = await fileStorage.openFile(getOriginalStorageKey({ companyId, ...photo }));
   if (!original) return undefined;
-  const copy = await renderPhoto(await buffer(original), photo, sizePx);
+  const copy = await renderPhoto(await readStream(original), photo, sizePx);
   await fileStorage.writeFile(storageKey, copy);
   return copy;
 }

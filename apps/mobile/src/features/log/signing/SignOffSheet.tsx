@@ -60,6 +60,7 @@ export function SignOffSheet({
     <BottomSheet
       title={t('signing.title', { day: dayText })}
       subtitle={project.name}
+      hasUnsavedInput={strokes.length > 0}
       actions={
         <Button label={t('signing.signAndLock')} isBusy={submitSignature.isPending} onPress={submitSignature.mutate} />
       }

@@ -40,11 +40,12 @@ export async function createAttendanceReport(
   );
   const context: TextContext = { now: frame.createdAt, getMemberName: (uid) => nameByUid.get(uid) ?? NO_VALUE };
 
+  const file =
+    format === 'pdf'
+      ? await renderReport(frame, createTimesheetSections(report, context))
+      : { content: await renderWorkbook(frame, createAttendanceSheets(timesheets, context)) };
   return {
-    content:
-      format === 'pdf'
-        ? await renderReport(frame, createTimesheetSections(report, context))
-        : await renderWorkbook(frame, createAttendanceSheets(timesheets, context)),
+    ...file,
     contentType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
     fileName: `${frame.title} ${(project ?? company).name} ${query.from} ${query.to}.${format}`,
   };

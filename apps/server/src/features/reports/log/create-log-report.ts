@@ -61,11 +61,12 @@ export async function createLogReport(
     facts: listProjectFacts(report.project),
     createdAt: services.clock.getNow(),
   };
+  const file =
+    format === 'pdf'
+      ? await renderReport(frame, createLogSections(services, report), signal)
+      : { content: await renderWorkbook(frame, createLogSheets(report, query)) };
   return {
-    content:
-      format === 'pdf'
-        ? await renderReport(frame, createLogSections(services, report), signal)
-        : await renderWorkbook(frame, createLogSheets(report, query)),
+    ...file,
     contentType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
     fileName: `${frame.title} ${report.project.name} ${query.from} ${query.to}.${format}`,
   };

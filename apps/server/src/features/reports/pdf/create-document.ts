@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import type { Instant } from '@logbook/domain';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 
 export type PdfDocument = PDFKit.PDFDocument;
@@ -25,4 +26,12 @@ export function createDocument(metadata: { title: string; author: string; create
   });
   for (const [name, fontPath] of Object.entries(FONT_PATHS)) document.registerFont(name, fontPath);
   return document;
+}
+
+/** The first use of a font parses its tables. This gives each font its own turn of the event loop. */
+export async function loadFonts(document: PdfDocument): Promise<void> {
+  for (const name of Object.keys(FONT_PATHS)) {
+    await yieldToEventLoop();
+    document.font(name).widthOfString('Av');
+  }
 }

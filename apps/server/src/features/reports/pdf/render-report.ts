@@ -1,9 +1,10 @@
-import { once } from 'node:events';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiError } from '@logbook/domain';
-import { createDocument, type PdfDocument } from './create-document';
+import { createDocument, loadFonts, type PdfDocument } from './create-document';
+import { flushPageContent } from './flush-page-content';
 import { drawPageFooter, drawPageHeader, type PageFrame } from './page-frame';
 import { drawSectionStatus, type SectionStatus } from './section-status';
+import { spoolDocument, type SpooledFile } from './spool-document';
 import { drawText } from './text';
 import { BLOCK_GAP, PAGE, TEXT_STYLES, type TextStyle } from './theme';
 
@@ -21,53 +22,65 @@ export interface ReportSection {
 const TITLE_GAP = 9;
 const DETAIL_WIDTH = 150;
 
-/** Returns a PDF with `frame` on every page. A page that continues a section repeats its title. */
-export async function renderReport(frame: PageFrame, sections: ReportSection[], signal?: AbortSignal): Promise<Buffer> {
+function drawSectionTitle(
+  document: PdfDocument,
+  { title, detail, status }: Omit<ReportSection, 'draw'>,
+  style: TextStyle,
+): void {
+  const box = { x: PAGE.left, y: document.y + BLOCK_GAP, width: PAGE.width };
+  if (detail) {
+    const y = box.y + style.size - TEXT_STYLES.titleDetail.size;
+    drawText(document, detail, TEXT_STYLES.titleDetail, { ...box, y, align: 'right' });
+  }
+  if (status) drawSectionStatus(document, status, box.y + style.size);
+  drawText(document, title, style, { ...box, width: PAGE.width - (detail || status ? DETAIL_WIDTH : 0) });
+  document.y += TITLE_GAP;
+}
+
+async function drawSection(document: PdfDocument, section: ReportSection): Promise<void> {
+  const { title, detail, draw } = section;
+  const pages = [document.addPage().page];
+  document.outline.addItem(title);
+  drawSectionTitle(document, section, TEXT_STYLES.title);
+
+  function handlePageAdded(): void {
+    pages.push(document.page);
+    drawSectionTitle(document, { title: `${title} · pokračovanie`, detail }, TEXT_STYLES.figure);
+  }
+  document.on('pageAdded', handlePageAdded);
+  await draw(document);
+  document.off('pageAdded', handlePageAdded);
+  for (const page of pages) flushPageContent(document, page);
+}
+
+/**
+ * Returns a PDF with `frame` on every page. A page that continues a section repeats its title. It yields after each
+ * font, section and footer, so that other requests run during a long report.
+ */
+export function renderReport(frame: PageFrame, sections: ReportSection[], signal?: AbortSignal): Promise<SpooledFile> {
   const document = createDocument({
     title: `${frame.title}, ${frame.period}`,
     author: frame.companyName,
     createdAt: frame.createdAt,
   });
-  // Collecting the chunks as they are written keeps one copy of each photo. `stream/consumers` would make three.
-  const chunks: Buffer[] = [];
-  document.on('data', (chunk: Buffer) => chunks.push(chunk));
   const logo = frame.logo && document.openImage(frame.logo);
+  document.on('pageAdded', () => drawPageHeader(document, frame, logo));
 
-  function drawPageTop(title: string, style: TextStyle, { detail, status }: Partial<ReportSection>): void {
-    drawPageHeader(document, frame, logo);
-    const box = { x: PAGE.left, y: document.y + BLOCK_GAP, width: PAGE.width };
-    if (detail) {
-      const y = box.y + style.size - TEXT_STYLES.titleDetail.size;
-      drawText(document, detail, TEXT_STYLES.titleDetail, { ...box, y, align: 'right' });
+  return spoolDocument(document, async () => {
+    await loadFonts(document);
+    for (const section of sections) {
+      if (signal?.aborted) throw new ApiError('invalid_input', 'the client closed the connection');
+      await drawSection(document, section);
+      await yieldToEventLoop();
     }
-    if (status) drawSectionStatus(document, status, box.y + style.size);
-    drawText(document, title, style, { ...box, width: PAGE.width - (detail || status ? DETAIL_WIDTH : 0) });
-    document.y += TITLE_GAP;
-  }
 
-  for (const section of sections) {
-    if (signal?.aborted) throw new ApiError('invalid_input', 'the client closed the connection');
-    const { title, detail, draw } = section;
-    document.addPage();
-    document.outline.addItem(title);
-    drawPageTop(title, TEXT_STYLES.title, section);
-
-    const handlePageAdded = (): void => drawPageTop(`${title} · pokračovanie`, TEXT_STYLES.figure, { detail });
-    document.on('pageAdded', handlePageAdded);
-    await draw(document);
-    document.off('pageAdded', handlePageAdded);
-    // Lets other requests run during a long report.
+    const { count: pageCount } = document.bufferedPageRange();
+    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+      document.switchToPage(pageIndex);
+      drawPageFooter(document, frame, pageIndex + 1, pageCount);
+      await yieldToEventLoop();
+    }
+    document.flushPages();
     await yieldToEventLoop();
-  }
-
-  const { count: pageCount } = document.bufferedPageRange();
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    document.switchToPage(pageIndex);
-    drawPageFooter(document, frame, pageIndex + 1, pageCount);
-    await yieldToEventLoop();
-  }
-  const ended = once(document, 'end');
-  document.end();
-  await ended;
-  return Buffer.concat(chunks);
+  });
 }
