@@ -112,17 +112,3 @@ export function useRunningShifts(): Shift[] {
   const runningShifts = openShifts.filter((shift) => isShiftRunning(shift, now));
   return [...new Map(runningShifts.map((shift) => [shift.uid, shift])).values()];
 }
-
-/** Leaves out the discarded shifts. */
-export function useDayShifts(day: Day): UseQueryResult<Local<Shift>[]> {
-  const { companyId } = useRuntime();
-  return useLocalQuery({
-    key: ['dayShifts', day],
-    topics: ['shift'],
-    async read(database) {
-      const shifts = await listShifts(database, companyId, { from: day, to: day });
-      return shifts.filter((shift) => shift.status !== 'discarded');
-    },
-    keepsPreviousResult: true,
-  });
-}
