@@ -38,7 +38,10 @@ function listPartyLines(signatures: DaySignature[], role: DaySignature['signerRo
 /** The lines lie at the bottom of the page, unless more content follows them. */
 export function drawDaySignatures(document: PdfDocument, signatures: DaySignature[], isLastBlock: boolean): void {
   const lines = [...listPartyLines(signatures, 'manager'), ...listPartyLines(signatures, 'supervisor')];
-  if (isLastBlock && lines.length === LINES_PER_ROW) return drawSignatureLines(document, lines);
+  if (isLastBlock && lines.length === LINES_PER_ROW) {
+    drawSignatureLines(document, lines);
+    return;
+  }
 
   for (let index = 0; index < lines.length; index += LINES_PER_ROW) {
     if (index > 0) reserveHeight(document, 0);

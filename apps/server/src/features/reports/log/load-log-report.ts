@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   ApiError,
   calculateStock,
@@ -101,6 +102,7 @@ export async function loadLogReport(snapshot: Database, companyId: string, query
       members,
     });
     days.push({ ...content, day, moves: movesByDay.get(day) ?? [], closingStock: closingStockByDay.get(day) ?? [] });
+    await yieldToEventLoop();
   }
 
   const [details] = await listProjectDetails(snapshot, companyId, [project.id]);

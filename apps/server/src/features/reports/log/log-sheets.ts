@@ -67,7 +67,7 @@ function createEntrySheet(name: string, rows: EntryRow[], { getMemberName }: Log
     createWrappedTextColumn('Text', 80, (row) => row.formalText),
     createWrappedTextColumn('Materiál', 36, formatMaterials),
     createWrappedTextColumn('Stroje', 24, formatMachines),
-    createNumberColumn('Teplota (°C)', ({ weather }) => weather && weather.tempC),
+    createNumberColumn('Teplota (°C)', ({ weather }) => weather?.tempC ?? null),
     createTextColumn('Počasie', 14, ({ weather }) => (weather && findSkyName(weather)) ?? null),
     createTextColumn('Zdroj počasia', 24, ({ weather }) => weather && WEATHER_SOURCE_NAMES[weather.source]),
     createLinkColumn('Poskytovateľ', 32, ({ weather }) =>

@@ -58,14 +58,16 @@ function drawImage(
   document.image(image, x, y, { scale }).restore();
 }
 
-/** Draws `photos` in rows of four. It reads the files of one row at a time. */
+/** Draws `photos` in rows of four. */
 export async function drawPhotoGrid(document: PdfDocument, grid: PhotoGrid): Promise<void> {
   const { title, photos, reportDay, readPhoto } = grid;
   if (photos.length === 0) return;
 
   for (let startIndex = 0; startIndex < photos.length; startIndex += COLUMN_COUNT) {
     const rowPhotos = photos.slice(startIndex, startIndex + COLUMN_COUNT);
-    const jpegs = await Promise.all(rowPhotos.map(readPhoto));
+    // In sequence, because rendering four missing previews at once would occupy the whole thread pool.
+    const jpegs: (Buffer | undefined)[] = [];
+    for (const photo of rowPhotos) jpegs.push(await readPhoto(photo));
     const captions = rowPhotos.map((photo) => formatCaption(photo, reportDay));
     const fittedHeights = rowPhotos.map((photo) => (CELL_WIDTH * photo.heightPx) / photo.widthPx);
     const height = Math.min(IMAGE_HEIGHT.max, Math.max(IMAGE_HEIGHT.min, ...fittedHeights));

@@ -17,7 +17,7 @@ const WRITE_BUFFER_BYTES = 2 ** 22;
 
 /**
  * Writes `document` to a temporary file while `drawPages` runs, so that memory does not grow with the photos and a
- * failure can still be answered with an error status. The file is unlinked at once and lasts until `content` closes.
+ * failure can still be answered with an error status. The file is then unlinked, and lasts until `content` closes.
  */
 export async function spoolDocument(document: PdfDocument, drawPages: () => Promise<void>): Promise<SpooledFile> {
   const filePath = path.join(tmpdir(), `logbook-report-${randomUUID()}.pdf`);
