@@ -6,10 +6,12 @@ import type { ErrorReporter } from '../src/adapters/error-reporter';
 import { extractSlovakTowns } from '../src/adapters/extract-slovak-towns';
 import { createTownGeocoder } from '../src/adapters/town-geocoder';
 import { createServer } from '../src/create-server';
+import { AlertDispatcher } from '../src/features/alerts/alert-dispatcher';
 import { createRuleBasedFormatter } from '../src/formatter/rule-based-formatter';
 import { listenOnPort } from '../src/http/listen-on-port';
 import type { ServerDependencies } from '../src/services';
 import { prepareDatabase } from './database-administration';
+import { FakePushSender } from './fake-push-sender';
 import { type Faults, InjectedFaultError, injectFormatterFault, injectWeatherFault } from './faults';
 import { registerDevRoutes } from './register-dev-routes';
 import { seedDemoCompany } from './seed/seed-demo-company';
@@ -46,9 +48,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const database = await prepareDatabase(databaseUrl, POOL_SIZE);
   const mailbox = await startMailbox(clock);
   const faults: Faults = { isFormatterFailing: false, isWeatherFailing: false };
+  const pushSender = new FakePushSender();
   const dependencies: ServerDependencies = {
     database,
     databaseUrl,
+    alertDispatcher: new AlertDispatcher({ fcm: pushSender }),
     clock,
     errorReporter: consoleErrorReporter,
     fileStorage: createDiskFileStorage(mediaDirectory),
@@ -58,10 +62,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     weatherSource: injectWeatherFault(createClimateWeatherSource(), faults),
   };
   const app = await createServer(dependencies, { forceCloseConnections: true });
-  registerDevRoutes(app, mailbox, faults);
+  registerDevRoutes(app, mailbox, faults, pushSender);
 
   async function close(): Promise<void> {
     await app.close();
+    await dependencies.alertDispatcher.close();
     await mailbox.close();
     await database.destroy();
   }

@@ -4,6 +4,7 @@ import { ApiError, ENDPOINTS, MAX_BATCH_BYTES, MINUTE_MS } from '@logbook/domain
 import { fastify, type FastifyInstance } from 'fastify';
 import { pingDatabase } from './database/connection';
 import { KeyedQueue } from './database/keyed-queue';
+import { alertRoutes } from './features/alerts/alert-routes';
 import { accountRoutes } from './features/auth/account-routes';
 import { authRoutes } from './features/auth/auth-routes';
 import { registerDeletionPage } from './features/auth/deletion/register-deletion-page';
@@ -102,6 +103,7 @@ export async function createServer(
       ...companyRoutes,
       ...membershipRoutes,
       ...accountRoutes,
+      ...alertRoutes,
       ...syncRoutes,
     },
     maxBodyBytes: { runBatch: MAX_BATCH_BYTES },

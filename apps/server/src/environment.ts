@@ -14,6 +14,12 @@ export interface Environment {
   OPEN_METEO_URL?: string;
   OPEN_METEO_ARCHIVE_URL?: string;
   OPEN_METEO_API_KEY?: string;
+  APNS_KEY_FILE?: string;
+  APNS_KEY_ID?: string;
+  APNS_TEAM_ID?: string;
+  APNS_TOPIC: string;
+  APNS_ENVIRONMENT: 'production' | 'sandbox';
+  FCM_SERVICE_ACCOUNT_FILE?: string;
 }
 
 const ipRangeSchema = Joi.string().trim().ip();
@@ -42,6 +48,12 @@ const environmentSchema = Joi.object<Environment, true>({
   OPEN_METEO_URL: optionalHttpUrlSchema,
   OPEN_METEO_ARCHIVE_URL: optionalHttpUrlSchema,
   OPEN_METEO_API_KEY: Joi.string().empty(''),
+  APNS_KEY_FILE: Joi.string().empty(''),
+  APNS_KEY_ID: Joi.string().empty(''),
+  APNS_TEAM_ID: Joi.string().empty(''),
+  APNS_TOPIC: Joi.string().empty('').default('sk.stavebnydennik.app'),
+  APNS_ENVIRONMENT: Joi.string().empty('').valid('production', 'sandbox').default('production'),
+  FCM_SERVICE_ACCOUNT_FILE: Joi.string().empty(''),
 });
 
 const EXPECTED_VALUES: Record<keyof Environment, string> = {
@@ -57,6 +69,12 @@ const EXPECTED_VALUES: Record<keyof Environment, string> = {
   OPEN_METEO_URL: 'the origin of an Open-Meteo forecast API: https://HOST',
   OPEN_METEO_ARCHIVE_URL: 'the origin of an Open-Meteo archive API: https://HOST',
   OPEN_METEO_API_KEY: 'the key of an Open-Meteo subscription',
+  APNS_KEY_FILE: 'the path of an APNs .p8 key',
+  APNS_KEY_ID: 'the id of the APNs key',
+  APNS_TEAM_ID: 'the id of the Apple team',
+  APNS_TOPIC: 'the bundle identifier of the app',
+  APNS_ENVIRONMENT: 'production or sandbox',
+  FCM_SERVICE_ACCOUNT_FILE: 'the path of the JSON key of a Firebase service account',
 };
 
 /** Throws a `StartupError` with one line per faulty variable. It omits the values, which can hold passwords. */

@@ -2,6 +2,7 @@ import { access, constants, mkdir, readFile } from 'node:fs/promises';
 import { systemClock } from '@logbook/domain';
 import { createRegisterGeocoder } from './adapters/address-register/register-geocoder';
 import { createClimateWeatherSource } from './adapters/climate-weather-source';
+import { createPushSenders, formatPushWarning } from './adapters/create-push-senders';
 import { createDiskFileStorage } from './adapters/disk-file-storage';
 import { createOpenMeteoWeatherSource } from './adapters/open-meteo-weather-source';
 import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
@@ -13,6 +14,7 @@ import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate-database';
 import { type Environment, parseEnvironment } from './environment';
 import { redactError } from './errors/redact-error';
+import { AlertDispatcher } from './features/alerts/alert-dispatcher';
 import { createRuleBasedFormatter } from './formatter/rule-based-formatter';
 import { listenOnPort } from './http/listen-on-port';
 import { StartupError } from './errors/startup-error';
@@ -47,6 +49,8 @@ async function startServer(environment: Environment): Promise<void> {
     void errorReporter.close().finally(() => process.exit(1));
   });
 
+  const pushSenders = await createPushSenders(environment);
+  const alertDispatcher = new AlertDispatcher(pushSenders);
   const database = await connectDatabase(environment.DATABASE_URL, environment.DATABASE_POOL_SIZE);
   await migrateDatabase(database);
   await prepareMediaDirectory(environment.MEDIA_DIRECTORY);
@@ -55,6 +59,7 @@ async function startServer(environment: Environment): Promise<void> {
     {
       database,
       databaseUrl: environment.DATABASE_URL,
+      alertDispatcher,
       clock: systemClock,
       errorReporter,
       fileStorage: createDiskFileStorage(environment.MEDIA_DIRECTORY),
@@ -68,12 +73,16 @@ async function startServer(environment: Environment): Promise<void> {
 
   async function stopServer(): Promise<void> {
     await app.close();
+    await alertDispatcher.close();
     await database.destroy();
     await errorReporter.close();
   }
   process.once('SIGINT', () => void stopServer());
   process.once('SIGTERM', () => void stopServer());
   await listenOnPort(app, environment.HOST, environment.PORT);
+
+  const pushWarning = formatPushWarning(pushSenders);
+  if (pushWarning) app.log.warn(pushWarning);
 }
 
 try {

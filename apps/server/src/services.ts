@@ -7,12 +7,14 @@ import type { Mailer } from './adapters/mailer';
 import type { WeatherSource } from './adapters/weather-source';
 import type { KeyedQueue } from './database/keyed-queue';
 import type { Database } from './database/tables';
+import type { AlertDispatcher } from './features/alerts/alert-dispatcher';
 
 /** The outside services. The entry point that creates them also closes them. */
 export interface ServerDependencies {
   database: Database;
   /** The address of `database`, for the LISTEN connection, which cannot be pooled. */
   databaseUrl: string;
+  alertDispatcher: AlertDispatcher;
   clock: Clock;
   errorReporter: ErrorReporter;
   fileStorage: FileStorage;

@@ -45,6 +45,12 @@ export const chatScenes: Record<string, Scene> = {
     await captureScreen(phone, 'chat--scrolled-small');
   },
 
+  async 'chat-large-font'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker', { settings: { fontScale: 2 } });
+    await openChat(phone);
+    await captureScreen(phone, 'chat--large-font');
+  },
+
   async 'chat-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await waitForText(phone, 'Nové správy');

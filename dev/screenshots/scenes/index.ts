@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { alertScenes } from './alert-scenes';
 import { attendanceScenes } from './attendance-scenes';
 import { chatScenes } from './chat-scenes';
 import { companyScenes } from './company-scenes';
@@ -22,6 +23,7 @@ export const SCENES: Record<string, Scene> = {
   ...photoScenes,
   ...taskScenes,
   ...chatScenes,
+  ...alertScenes,
   ...materialScenes,
   ...toolScenes,
   ...logScenes,

@@ -37,6 +37,20 @@ export const taskScenes: Record<string, Scene> = {
     await captureScreen(phone, 'tasks--offline-small');
   },
 
+  async 'tasks-large-font'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker', { settings: { fontScale: 2 } });
+    await captureScreen(phone, 'tasks--home-large-font');
+    await openProject(phone);
+    await waitForText(phone, 'Po termíne');
+    await captureScreen(phone, 'tasks--large-font');
+
+    const managerPhone = await demo.openPhone('manager', { settings: { fontScale: 2 } });
+    await openProject(managerPhone);
+    await openTab(managerPhone, 'Úlohy');
+    await pressButton(managerPhone, 'Nová úloha');
+    await captureScreen(managerPhone, 'task-editor--large-font');
+  },
+
   async 'tasks-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await captureScreen(phone, 'tasks--home');

@@ -1,3 +1,5 @@
+export * from './alerts/alert-api';
+export * from './alerts/alert-target';
 export * from './api/build-request';
 export * from './api/commands';
 export * from './api/endpoint';

@@ -70,7 +70,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     imagePicker: new FakeImagePicker(files, environment.readDemoImage),
     shareSheet: new FakeShareSheet(files, environment.onShare),
     clipboard: new FakeClipboard(),
-    notifications: new FakeNotifications(),
+    notifications: new FakeNotifications(settings),
     haptics: new FakeHaptics(),
     webBrowser: new FakeWebBrowser(),
     lifecycle: new FakeAppLifecycle(settings),

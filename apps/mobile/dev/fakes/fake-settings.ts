@@ -9,10 +9,11 @@ export interface FakeSettings {
   position: 'on_site' | 'far' | 'no_fix' | 'services_off';
   isAirplaneMode: boolean;
   isInForeground: boolean;
-  /** A request changes `undetermined` to `granted`, here and in the next two fields. */
+  /** A request changes `undetermined` to `granted`, here and in the next three fields. */
   locationPermission: PermissionStatus;
   microphonePermission: Exclude<PermissionStatus, 'approximate'>;
   cameraPermission: Exclude<PermissionStatus, 'approximate'>;
+  notificationPermission: Exclude<PermissionStatus, 'approximate'>;
   /** The speech input of each dictation. `…` or `...` marks a pause. */
   sentence: string;
   colorScheme: ColorScheme;
@@ -31,6 +32,7 @@ export const DEFAULT_FAKE_SETTINGS: FakeSettings = {
   locationPermission: 'granted',
   microphonePermission: 'granted',
   cameraPermission: 'granted',
+  notificationPermission: 'granted',
   sentence: 'ráno sme liali betón, 3 kubíky, bager tu bol do obeda',
   colorScheme: 'light',
   language: 'sk',

@@ -6,6 +6,7 @@ import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlerts } from '../features/alerts/use-alerts';
 import { DayGridScreen } from '../features/attendance/grid/DayGridScreen';
 import { OwnMonthScreen } from '../features/attendance/month/OwnMonthScreen';
 import { useHasRole } from '../features/members/current-member';
@@ -21,6 +22,8 @@ const Tab = createBottomTabNavigator<BottomTabParams>();
 export function BottomTabs(): ReactElement {
   const { t } = useTranslation();
   const isManager = useHasRole('manager');
+  useAlerts();
+
   return (
     <Tab.Navigator tabBar={(props) => <BottomTabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions(t('home.title'), House)} />

@@ -2,6 +2,7 @@ import { hasRole } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../data/runtime-context';
 import { useLocalQuery } from '../data/use-local-query';
+import { AlertScreen } from '../features/alerts/AlertScreen';
 import { NewAbsenceScreen } from '../features/attendance/absences/NewAbsenceScreen';
 import { CrewScreen } from '../features/attendance/crew/CrewScreen';
 import { NewShiftScreen } from '../features/attendance/editor/NewShiftScreen';
@@ -84,6 +85,7 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="Tabs" component={BottomTabs} options={{ animation: 'fade' }} />
             <RootStack.Screen name="Project" component={ProjectScreen} />
             <RootStack.Screen name="Task" component={TaskScreen} />
+            <RootStack.Screen name="Alert" component={AlertScreen} options={{ animation: 'none' }} />
             <RootStack.Screen name="PhotoDrafts" component={PhotoDraftsScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoAnnotation" component={PhotoAnnotationScreen} options={PHOTO_OPTIONS} />
             <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_OPTIONS} />

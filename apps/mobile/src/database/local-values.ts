@@ -19,6 +19,8 @@ export interface LocalValues {
   projectSelection: { projectId: string; selectedAt: Instant };
   isLocationNoticeAcknowledged: boolean;
   isInviteStepDone: boolean;
+  /** Absent until the notification permission is first requested for alerts. */
+  alertPreference: 'on' | 'off';
   /** Set while the camera or the gallery is open. */
   pendingPhotoCapture: { target: PhotoTarget; source: 'camera' | 'gallery' } | null;
   /** The shapes in the annotator of a saved photo. */

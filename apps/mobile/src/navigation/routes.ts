@@ -1,4 +1,5 @@
 import type {
+  AlertTarget,
   Day,
   DayRange,
   MaterialDirection,
@@ -66,6 +67,7 @@ type RootStackParams = ParamList<{
   Task: { projectId: string; taskId: string };
   NewTask: { projectId: string };
   EditTask: { projectId: string; taskId: string };
+  Alert: { target: AlertTarget };
   Material: { projectId: string; stockKey: string };
   NewMaterialMove: { projectId: string; direction: MaterialDirection; name?: string; unit?: MaterialUnit };
   EditMaterialMove: { move: MaterialMove };

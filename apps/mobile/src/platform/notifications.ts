@@ -1,4 +1,5 @@
-import type { Instant } from '@logbook/domain';
+import type { AlertTarget, Instant, PushToken } from '@logbook/domain';
+import type { Unsubscribe } from './unsubscribe';
 
 export interface LocalNotification {
   /** Scheduling the same `id` again replaces the earlier notification. */
@@ -10,6 +11,8 @@ export interface LocalNotification {
 }
 
 export interface Notifications {
+  /** Never shows a prompt. */
+  hasPermission(): Promise<boolean>;
   /**
    * Shows the system prompt if the system still allows one, and returns whether notifications are allowed. Call it
    * before scheduling. `channelName` is the name under which Android's settings list the app's notifications.
@@ -18,4 +21,12 @@ export interface Notifications {
   scheduleNotification(notification: LocalNotification): Promise<void>;
   /** Removes the notification `id`, whether it is scheduled, already shown or unknown. */
   cancelNotification(id: string): Promise<void>;
+  /** Requests a push token, and reports it and each replacement. Offline or in a build without push it reports none. */
+  subscribeToPushToken(listener: (token: PushToken) => void): Unsubscribe;
+  /** Also reports, once, a tap from before the subscription, such as the one that started the app. */
+  subscribeToAlertTaps(listener: (target: AlertTarget) => void): Unsubscribe;
+  /** Dismisses the alerts of `target`, and hides those that arrive in the foreground until the result is called. */
+  muteAlerts(target: AlertTarget): Unsubscribe;
+  /** Dismisses all notifications and gives up the push token. Android cannot give it up offline. */
+  unregisterFromPush(): void;
 }

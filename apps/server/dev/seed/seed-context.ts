@@ -15,7 +15,15 @@ export interface SeedContext {
 
 export function createWriteContext(seed: SeedContext, caller: Caller, recordedAt: Instant): WriteContext {
   const { services, recordChange } = seed;
-  return { database: services.database, caller, recordedAt, receivedAt: recordedAt, clockSkewMs: 0, recordChange };
+  return {
+    database: services.database,
+    caller,
+    recordedAt,
+    receivedAt: recordedAt,
+    clockSkewMs: 0,
+    recordChange,
+    queueAlert: () => undefined,
+  };
 }
 
 /** Runs `command` through its production handler, as if `caller` had sent it at `recordedAt`. */

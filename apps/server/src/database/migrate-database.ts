@@ -15,6 +15,7 @@ import { tasksMigration } from './migrations/040-tasks';
 import { chatMigration } from './migrations/041-chat';
 import { logSignaturesMigration } from './migrations/040-log-signatures';
 import { projectDetailsMigration } from './migrations/041-project-details';
+import { alertsMigration } from './migrations/042-alerts';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -42,6 +43,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '041-chat': createMigration(chatMigration),
   '040-log-signatures': createMigration(logSignaturesMigration),
   '041-project-details': createMigration(projectDetailsMigration),
+  '042-alerts': createMigration(alertsMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */

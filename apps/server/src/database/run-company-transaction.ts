@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 import type { Services } from '../services';
 import { publishNotification } from './notifications';
 import type { Database } from './tables';
-import type { Change } from './write-context';
+import type { Alert, Change } from './write-context';
 
-/** What a transaction appends to the change log and to the known idempotency keys. */
+/** What a transaction appends to the change log and to the known idempotency keys, and sends after its commit. */
 export interface WriteEffects {
   changes: Change[];
   idempotencyKeys?: string[];
+  alerts?: Alert[];
 }
 
 /** Locks the counter row of `companyId` until the transaction ends, and returns its last sequence number. */
@@ -50,12 +51,15 @@ export async function runCompanyTransaction(
   write: (transaction: Database) => Promise<WriteEffects>,
 ): Promise<void> {
   // Writes wait in `writeQueue` without a connection, so one busy company cannot exhaust the pool.
-  const sequenceRange = await services.writeQueue.runTask(companyId, () =>
+  const { sequenceRange, alerts = [] } = await services.writeQueue.runTask(companyId, () =>
     services.database.transaction().execute(async (transaction) => {
       const lastSequence = await lockChangeCounter(transaction, companyId);
       const effects = await write(transaction);
       await insertWriteEffects(transaction, { companyId, lastSequence }, effects);
-      return { from: lastSequence + 1, to: lastSequence + effects.changes.length };
+      return {
+        sequenceRange: { from: lastSequence + 1, to: lastSequence + effects.changes.length },
+        alerts: effects.alerts,
+      };
     }),
   );
 
@@ -63,4 +67,5 @@ export async function runCompanyTransaction(
   if (sequenceRange.from <= sequenceRange.to) {
     await publishNotification(services, { type: 'changes_committed', companyId, sequenceRange });
   }
+  services.alertDispatcher.dispatchAlerts({ ...services, companyId }, alerts);
 }

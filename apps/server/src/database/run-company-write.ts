@@ -5,7 +5,7 @@ import { convertToApiError } from '../errors/convert-to-api-error';
 import type { Services } from '../services';
 import { runCompanyTransaction } from './run-company-transaction';
 import type { Database } from './tables';
-import type { Caller, Change, WriteStep, WriteTiming } from './write-context';
+import type { Alert, Caller, Change, WriteStep, WriteTiming } from './write-context';
 
 export interface CompanyWrite {
   minimumRole: Role;
@@ -15,6 +15,11 @@ export interface CompanyWrite {
 }
 
 export type BatchWrite = Required<CompanyWrite>;
+
+interface CommandEffects {
+  changes: Change[];
+  alerts: Alert[];
+}
 
 interface BatchOutcome {
   idempotencyKey: string;
@@ -42,11 +47,18 @@ async function reloadCaller(
   return { caller: { companyId, uid, role: row.role }, knownKeys: row.knownKeys };
 }
 
-async function applyWrite(transaction: Database, caller: Caller, write: CompanyWrite): Promise<Change[]> {
+async function applyWrite(transaction: Database, caller: Caller, write: CompanyWrite): Promise<CommandEffects> {
   assertRole(caller, write.minimumRole);
   const changes: Change[] = [];
-  await write.run({ ...write.timing, database: transaction, caller, recordChange: (change) => changes.push(change) });
-  return changes;
+  const alerts: Alert[] = [];
+  await write.run({
+    ...write.timing,
+    database: transaction,
+    caller,
+    recordChange: (change) => changes.push(change),
+    queueAlert: (alert) => alerts.push(alert),
+  });
+  return { changes, alerts };
 }
 
 /** Commits `write` on behalf of `membership`, or does nothing when its `idempotencyKey` is already committed. */
@@ -55,7 +67,7 @@ export async function runCompanyWrite(services: Services, membership: Membership
   await runCompanyTransaction(services, membership.companyId, async (transaction) => {
     const { caller, knownKeys } = await reloadCaller(transaction, membership, idempotencyKeys);
     if (knownKeys.length > 0) return { changes: [] };
-    return { changes: await applyWrite(transaction, caller, write), idempotencyKeys };
+    return { ...(await applyWrite(transaction, caller, write)), idempotencyKeys };
   });
 }
 
@@ -72,15 +84,15 @@ export async function runCompanyBatch(
   await runCompanyTransaction(services, membership.companyId, async (transaction) => {
     const requestedKeys = writes.map((write) => write.idempotencyKey);
     const { caller, knownKeys } = await reloadCaller(transaction, membership, requestedKeys);
-    const changesByKey = new Map<string, Change[]>();
+    const effectsByKey = new Map<string, CommandEffects>();
 
     for (const write of writes) {
       const { idempotencyKey } = write;
       let error: ApiError | null = null;
-      if (!knownKeys.includes(idempotencyKey) && !changesByKey.has(idempotencyKey)) {
+      if (!knownKeys.includes(idempotencyKey) && !effectsByKey.has(idempotencyKey)) {
         await sql`savepoint batch_write`.execute(transaction);
         try {
-          changesByKey.set(idempotencyKey, await applyWrite(transaction, caller, write));
+          effectsByKey.set(idempotencyKey, await applyWrite(transaction, caller, write));
         } catch (cause) {
           await sql`rollback to savepoint batch_write`.execute(transaction);
           error = convertToApiError(cause);
@@ -89,7 +101,12 @@ export async function runCompanyBatch(
       outcomes.push({ idempotencyKey, error });
       if (error && error.status >= 500) break;
     }
-    return { changes: [...changesByKey.values()].flat(), idempotencyKeys: [...changesByKey.keys()] };
+    const effects = [...effectsByKey.values()];
+    return {
+      changes: effects.flatMap(({ changes }) => changes),
+      alerts: effects.flatMap(({ alerts }) => alerts),
+      idempotencyKeys: [...effectsByKey.keys()],
+    };
   });
   return outcomes;
 }

@@ -14,6 +14,7 @@ import type {
   PhotoFields,
   Project,
   ProjectDetails,
+  PushRegistration,
   RecordType,
   Shape,
   Shift,
@@ -106,6 +107,7 @@ export interface Tables {
   photoFiles: CompanyColumn & { id: string; projectId: string; uid: string; contentType: string };
   tasks: Task & CompanyColumn;
   messages: Omit<Message, 'photoUrl'> & CompanyColumn;
+  pushTokens: PushRegistration & { sessionTokenHash: string };
   materialMoves: MaterialMove & CompanyColumn;
   tools: Tool;
   toolMoves: ToolMove & CompanyColumn;

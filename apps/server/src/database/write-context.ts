@@ -1,4 +1,4 @@
-import type { Instant, Member, RecordType } from '@logbook/domain';
+import type { AlertTarget, Instant, Member, RecordType } from '@logbook/domain';
 import type { Database } from './tables';
 
 /** The active member on whose behalf a request runs. */
@@ -13,6 +13,15 @@ export interface Change extends RecordKey {
   scopeId: string;
   /** A member who receives the record whatever their role, such as the worker of a shift. */
   subjectUid?: string;
+}
+
+export interface Alert {
+  target: AlertTarget;
+  senderUid: string;
+  /** Without it, the alert is for every member who may read the project. */
+  recipientUid?: string;
+  /** The task's title or the message's text. */
+  text: string;
 }
 
 export interface WriteTiming {
@@ -31,6 +40,8 @@ export interface WriteContext extends WriteTiming {
   caller: Caller;
   /** Adds an inserted, updated or deleted record to the change feed. */
   recordChange: (change: Change) => void;
+  /** Sends `alert` after the commit. A write that is rolled back sends none. */
+  queueAlert: (alert: Alert) => void;
 }
 
 /** The part of a write that runs under the company lock. */

@@ -30,8 +30,10 @@ function runBundle(environment: NodeJS.ProcessEnv) {
 async function startBundle(environment: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, [BUNDLE_PATH], { env: environment, stdio: ['ignore', 'pipe', 'inherit'] });
   onTestFinished(() => void child.kill());
-  const [firstLogLine] = (await once(createInterface(child.stdout), 'line')) as [string];
-  return { child, url: /http:[^"]+/.exec(firstLogLine)?.[0] ?? '' };
+  const logLines: string[] = [];
+  const logReader = createInterface(child.stdout).on('line', (line) => logLines.push(line));
+  const [firstLogLine] = (await once(logReader, 'line')) as [string];
+  return { child, logLines, url: /http:[^"]+/.exec(firstLogLine)?.[0] ?? '' };
 }
 
 beforeAll(async () => {
@@ -54,6 +56,12 @@ test('formats a transcript with the production formatter', async ({ temporaryDir
   });
 
   expect(response.body.materials).toMatchObject([{ qty: 3, unit: 'm³', direction: 'used' }]);
+});
+
+test('says once that push is off without credentials', async ({ temporaryDirectory }) => {
+  const { logLines } = await startBundle(createEnvironment(temporaryDirectory));
+
+  await expect.poll(() => logLines.filter((line) => line.includes('Push is off'))).toHaveLength(1);
 });
 
 test('exits with code 0 on SIGTERM', async ({ temporaryDirectory }) => {

@@ -2,10 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { inject } from 'vitest';
+import { FakePushSender } from '../../dev/fake-push-sender';
 import { type Mailbox, startMailbox } from '../../dev/start-mailbox';
 import { createDiskFileStorage } from '../../src/adapters/disk-file-storage';
 import { createServer } from '../../src/create-server';
 import { connectDatabase } from '../../src/database/connection';
+import { AlertDispatcher } from '../../src/features/alerts/alert-dispatcher';
 import { listenOnPort } from '../../src/http/listen-on-port';
 import type { ServerDependencies } from '../../src/services';
 import { FakeClock } from './fake-clock';
@@ -24,6 +26,7 @@ export interface TestServer extends ServerDependencies {
   errorReporter: FakeErrorReporter;
   geocoder: FakeGeocoder;
   logFormatter: FakeLogFormatter;
+  pushSender: FakePushSender;
   weatherSource: FakeWeatherSource;
   close(): Promise<void>;
 }
@@ -39,6 +42,7 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
     errorReporter: new FakeErrorReporter(),
     geocoder: new FakeGeocoder(),
     logFormatter: new FakeLogFormatter(),
+    pushSender: new FakePushSender(),
     weatherSource: new FakeWeatherSource(),
   };
   const database = await connectDatabase(databaseUrl, POOL_SIZE);
@@ -49,6 +53,7 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
     ...fakes,
     database,
     databaseUrl,
+    alertDispatcher: new AlertDispatcher({ apns: fakes.pushSender, fcm: fakes.pushSender }),
     fileStorage: createDiskFileStorage(mediaDirectory),
     mailer: mailbox.mailer,
   };
@@ -67,6 +72,7 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
     logLines,
     async close() {
       await app.close();
+      await dependencies.alertDispatcher.close();
       await mailbox.close();
       await database.destroy();
       await rm(mediaDirectory, { recursive: true, force: true });

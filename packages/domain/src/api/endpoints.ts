@@ -1,3 +1,4 @@
+import { alertEndpoints } from '../alerts/alert-api';
 import { accountEndpoints } from '../auth/account-api';
 import { authEndpoints } from '../auth/auth-api';
 import { companyEndpoints } from '../company/company-api';
@@ -18,5 +19,6 @@ export const ENDPOINTS = {
   ...companyEndpoints,
   ...membershipEndpoints,
   ...accountEndpoints,
+  ...alertEndpoints,
   ...syncEndpoints,
 };

@@ -61,6 +61,7 @@ export function PhoneSettingsForm({ settings }: { settings: FakeSettingsStore })
       <SelectField label="Location" options={LOCATION_PERMISSION_OPTIONS} {...bindSetting('locationPermission')} />
       <SelectField label="Microphone" options={PERMISSION_OPTIONS} {...bindSetting('microphonePermission')} />
       <SelectField label="Camera" options={PERMISSION_OPTIONS} {...bindSetting('cameraPermission')} />
+      <SelectField label="Notifications" options={PERMISSION_OPTIONS} {...bindSetting('notificationPermission')} />
 
       <h3>System</h3>
       <SelectField label="Theme" options={THEME_OPTIONS} {...bindSetting('colorScheme')} />

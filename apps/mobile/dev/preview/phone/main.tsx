@@ -5,6 +5,7 @@ import { App } from '../../../src/app/App';
 import { subscribeToSetting } from '../../fakes/fake-settings';
 import { createPersistentSettings } from '../create-persistent-settings';
 import { parsePhoneParameters } from '../phone-protocol';
+import { AlertBanners } from './AlertBanners';
 import { correctInvertedWheel } from './correct-inverted-wheel';
 import { createPreviewPlatform } from './create-preview-platform';
 import { provisionPhone } from './provision-phone';
@@ -28,6 +29,7 @@ async function startPhone(): Promise<void> {
   root.render(
     <>
       <App platform={platform} />
+      <AlertBanners settings={settings} notifications={platform.notifications} />
       <SystemBars settings={settings} clock={platform.clock} />
     </>,
   );

@@ -32,6 +32,28 @@ body > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
+/* Gives the renderer's switch (a track, a thumb and an input) the proportions of a phone's. */
+div:has(> input[role='switch']) {
+  width: 52px !important;
+  height: 32px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(1) {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > :nth-child(2) {
+  top: 3px;
+  width: 26px !important;
+  height: 26px !important;
+  margin-left: 3px !important;
+}
+
+div:has(> input[role='switch']:checked) > :nth-child(2) {
+  margin-left: -29px !important;
+}
+
 .startup-error {
   margin: auto 24px;
   padding: 16px;
@@ -83,4 +105,53 @@ body > [style*='safe-area-inset'] {
 [style*='--scaled-size'] {
   font-size: var(--scaled-size) !important;
   line-height: var(--scaled-line-height) !important;
+}
+
+.alert-banners {
+  position: fixed;
+  z-index: 99999;
+  top: 50px;
+  right: 8px;
+  left: 8px;
+  display: grid;
+  gap: 6px;
+}
+
+.alert-banner {
+  display: flex;
+  align-items: center;
+  padding-left: 14px;
+  border-radius: 22px;
+  background: #2f353d;
+  box-shadow: 0 6px 16px rgb(14 17 20 / 22%);
+}
+
+.alert-banner img {
+  width: 38px;
+  border-radius: 9px;
+}
+
+.alert-banner button {
+  padding: 14px 12px;
+  border: 0;
+  background: none;
+  color: #f6f4ee;
+  cursor: pointer;
+}
+
+.alert-content {
+  flex: 1;
+  font: 15px/20px Barlow-Medium;
+  text-align: left;
+  overflow-wrap: anywhere;
+}
+
+.alert-content strong {
+  display: block;
+  font: 15px/20px Barlow-Bold;
+}
+
+.alert-dismiss {
+  width: 48px;
+  font-size: 22px;
 }

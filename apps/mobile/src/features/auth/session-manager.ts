@@ -55,6 +55,7 @@ export async function loadSessionManager(services: DeviceServices): Promise<Sess
 
   async function clearSession(expiredEmail: string | null): Promise<void> {
     await services.keystore.deleteItem(SESSION_KEY);
+    services.notifications.unregisterFromPush();
     state.setState({ session: null, expiredEmail });
   }
 

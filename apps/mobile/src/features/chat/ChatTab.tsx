@@ -1,18 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { InitialSyncGate } from '../../data/InitialSyncGate';
 import { useIsInForeground } from '../../data/use-is-in-foreground';
 import { useLocalSnapshot } from '../../data/use-local-snapshot';
 import type { ProjectTabProps } from '../../navigation/routes';
+import { usePlatform } from '../../platform/platform-context';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { ActionBar, useBottomPadding } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { SPACING } from '../../ui/theme/metrics';
+import { useFirstPermissionRequest } from '../alerts/use-first-permission-request';
 import { useMessagePages } from './chat-queries';
 import { getDraftText } from './chat-table';
 import { MessageComposer } from './composer/MessageComposer';
@@ -20,12 +22,19 @@ import { MessageList } from './list/MessageList';
 
 export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
   const { t } = useTranslation();
+  const { notifications } = usePlatform();
   const bottomPadding = useBottomPadding();
   const isInForeground = useIsInForeground();
   const isVisible = useIsFocused() && isInForeground;
   const pagesQuery = useMessagePages(project.id);
   const draftQuery = useLocalSnapshot((database) => getDraftText(database, project.id));
   const isActive = project.status === 'active';
+
+  useFirstPermissionRequest();
+  useEffect(
+    () => (isVisible ? notifications.muteAlerts({ kind: 'chat', projectId: project.id }) : undefined),
+    [notifications, isVisible, project.id],
+  );
 
   const emptyState = (
     <InitialSyncGate>

@@ -12,6 +12,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { ShareIcon } from '../../ui/platform-icons';
+import { AlertsRow } from '../alerts/AlertsRow';
 import { CompanyLogo } from '../company/CompanyLogo';
 import { useCurrentMember, useHasRole } from '../members/current-member';
 import { AccountSection } from './AccountSection';
@@ -68,6 +69,7 @@ export function ProfileScreen(): ReactElement {
         </ListGroup>
         <SectionHeader title={t('profile.app')} />
         <ListGroup leadingWidth={24}>
+          <AlertsRow />
           <PreferenceRow
             icon={SunMoon}
             title={t('profile.appearance')}

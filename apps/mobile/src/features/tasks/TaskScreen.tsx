@@ -4,13 +4,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { SyncBanner } from '../../data/SyncBanner';
 import { useToday } from '../../data/use-now';
 import type { Local } from '../../database/record-queries';
 import type { ScreenProps } from '../../navigation/routes';
+import { usePlatform } from '../../platform/platform-context';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column, Row } from '../../ui/layout/Box';
@@ -18,6 +19,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useFirstPermissionRequest } from '../alerts/use-first-permission-request';
 import { useCurrentMember } from '../members/current-member';
 import { AttachedPhoto } from '../photos/attachments/AttachedPhoto';
 import { TaskFacts } from './detail/TaskFacts';
@@ -70,9 +72,15 @@ function TaskDetail({ task, project }: { task: Local<Task>; project: Project }):
 }
 
 export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
-  const taskQuery = useTask(route.params.taskId);
+  const { projectId, taskId } = route.params;
+  const { notifications } = usePlatform();
+  const taskQuery = useTask(taskId);
+
+  useFirstPermissionRequest();
+  useEffect(() => notifications.muteAlerts({ kind: 'task', projectId, taskId }), [notifications, projectId, taskId]);
+
   return (
-    <TaskGate projectId={route.params.projectId} taskQuery={taskQuery}>
+    <TaskGate projectId={projectId} taskQuery={taskQuery}>
       {(task, project) => <TaskDetail task={task} project={project} />}
     </TaskGate>
   );

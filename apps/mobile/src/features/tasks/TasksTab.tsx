@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { SPACING } from '../../ui/theme/metrics';
+import { useFirstPermissionRequest } from '../alerts/use-first-permission-request';
 import { useHasRole } from '../members/current-member';
 import { TaskList } from './list/TaskList';
 import { useTaskListing } from './task-queries';
@@ -29,6 +30,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
   const [filter, setFilter] = useState<{ status: TaskStatus; limit: number }>({ status: 'open', limit: PAGE_SIZE });
   const listingQuery = useTaskListing(project.id, filter.status, filter.limit);
   const counts = listingQuery.data?.counts;
+  useFirstPermissionRequest();
 
   function formatFilterLabel(status: TaskStatus): string {
     const name = t(`tasks.filters.${status}`);

@@ -1,4 +1,5 @@
 export * from './absences';
+export * from './alerts';
 export * from './attendance';
 export * from './auth';
 export * from './chat';

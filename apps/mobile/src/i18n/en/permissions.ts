@@ -31,6 +31,16 @@ export const permissions = {
       allow: 'Choose <bold>Allow only while using the app</bold>',
     },
   },
+  notifications: {
+    ios: {
+      find: 'Tap <bold>Notifications</bold>',
+      allow: 'Turn on <bold>Allow Notifications</bold>',
+    },
+    android: {
+      find: 'Tap <bold>Notifications</bold>',
+      allow: 'Turn them <bold>on</bold>',
+    },
+  },
   camera: {
     ios: {
       find: 'Find <bold>Camera</bold>',

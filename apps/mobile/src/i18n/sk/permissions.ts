@@ -31,6 +31,16 @@ export const permissions = {
       allow: 'Vyberte <bold>Povoliť iba pri používaní aplikácie</bold>',
     },
   },
+  notifications: {
+    ios: {
+      find: 'Ťuknite na položku <bold>Hlásenia</bold>',
+      allow: 'Zapnite <bold>Povoliť hlásenia</bold>',
+    },
+    android: {
+      find: 'Ťuknite na <bold>Upozornenia</bold>',
+      allow: '<bold>Zapnite</bold> ich',
+    },
+  },
   camera: {
     ios: {
       find: 'Nájdite položku <bold>Kamera</bold>',

@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MicOff from 'lucide-react-native/icons/mic-off';
@@ -15,7 +16,7 @@ import { SPACING } from '../theme/metrics';
 import { MessageSheet } from './MessageSheet';
 
 /** `preciseLocation` is for a user who allowed only an approximate position. */
-export type MissingPermission = PermissionName | 'preciseLocation';
+export type MissingPermission = PermissionName | 'preciseLocation' | 'notifications';
 
 interface PermissionSheetProps {
   permission: MissingPermission;
@@ -25,7 +26,13 @@ interface PermissionSheetProps {
   onClose: () => void;
 }
 
-const ICONS = { location: MapPinOff, preciseLocation: MapPinOff, microphone: MicOff, camera: CameraOff };
+const ICONS = {
+  location: MapPinOff,
+  preciseLocation: MapPinOff,
+  microphone: MicOff,
+  camera: CameraOff,
+  notifications: BellOff,
+};
 
 /** Shown after a denial: the reason, the steps in this platform's settings, and a link to them. */
 export function PermissionSheet({ permission, title, reason, onClose }: PermissionSheetProps): ReactElement {

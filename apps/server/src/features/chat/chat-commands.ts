@@ -13,6 +13,7 @@ async function sendMessage(context: WriteContext, input: MessageInput): Promise<
 
   await insertMessage(context.database, { ...input, companyId, uid, sentAt: context.receivedAt });
   context.recordChange(createProjectContentChange('message', input));
+  context.queueAlert({ target: { kind: 'chat', projectId: input.projectId }, senderUid: uid, text: input.text });
 }
 
 export const chatCommandHandlers: CommandHandlers<typeof chatCommands> = { sendMessage };

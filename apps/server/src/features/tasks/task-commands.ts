@@ -47,6 +47,16 @@ async function deleteTaskPhoto(context: WriteContext, { projectId, photoId }: Ta
   if (photo) await changePhoto(context, photo, { deletedAt: context.receivedAt });
 }
 
+function queueAssignmentAlert(context: WriteContext, { projectId, id, title, assigneeUid }: TaskInput): void {
+  if (assigneeUid === null) return;
+  context.queueAlert({
+    target: { kind: 'task', projectId, taskId: id },
+    senderUid: context.caller.uid,
+    recipientUid: assigneeUid,
+    text: title,
+  });
+}
+
 async function createTask(context: WriteContext, input: TaskInput): Promise<void> {
   const { database, caller, recordedAt } = context;
   await getWritableProject(context, input.projectId);
@@ -55,6 +65,7 @@ async function createTask(context: WriteContext, input: TaskInput): Promise<void
 
   await insertTask(database, caller.companyId, createOpenTask(input, caller.uid, recordedAt));
   context.recordChange(createProjectContentChange('task', input));
+  queueAssignmentAlert(context, input);
 }
 
 async function updateTask(context: WriteContext, input: TaskUpdateInput): Promise<void> {
@@ -63,7 +74,10 @@ async function updateTask(context: WriteContext, input: TaskUpdateInput): Promis
   await assertAttachmentExists(context, 'task', input);
 
   await updateTaskRow(context.database, context.caller.companyId, input);
-  if (input.photoId !== undefined && input.photoId !== task.photoId) await deleteTaskPhoto(context, task);
+  const updatedTask = { ...task, ...input };
+  if (updatedTask.photoId !== task.photoId) await deleteTaskPhoto(context, task);
+  if (updatedTask.assigneeUid !== task.assigneeUid && task.status !== 'done')
+    queueAssignmentAlert(context, updatedTask);
   context.recordChange(createProjectContentChange('task', task));
 }
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useUpload } from '../../../data/use-uploads';
 import type { Local } from '../../../database/record-queries';
 import { usePlatform } from '../../../platform/platform-context';
 import { Icon } from '../../../ui/Icon';
@@ -27,12 +28,15 @@ function TaskThumbnail({ photoId }: { photoId: string }): ReactElement | undefin
   const { Image } = usePlatform().views;
   const { api } = useRuntime();
   const photo = usePhotosByIds([photoId]).data?.[0];
+  const upload = useUpload(photoId);
+  const remoteSource = photo?.thumbnailUrl ? api.getImageSource(photo.thumbnailUrl) : undefined;
+  const source = upload ? { filePath: upload.filePath } : remoteSource;
 
   return (
     photo && (
       <Square size={DECORATION_SIZE} fill="surfaceMuted" radius="badge" style={{ overflow: 'hidden' }}>
         <Icon icon={ImageIcon} size={20} color="textSecondary" />
-        {photo.thumbnailUrl !== null && <Image source={api.getImageSource(photo.thumbnailUrl)} contentFit="cover" />}
+        {source && <Image source={source} contentFit="cover" />}
       </Square>
     )
   );
