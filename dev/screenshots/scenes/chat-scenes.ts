@@ -31,24 +31,17 @@ export const chatScenes: Record<string, Scene> = {
     await sendChatMessage(phone, 'V pondelok dovezú 40 vriec, treba ich zložiť pod strechu a prikryť fóliou.');
     await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'chat--pending');
-    await phone.setViewportSize({ width: 360, height: 640 });
     await pressButton(phone, 'Z galérie');
     await fillField(phone, 'Napíšte správu', 'Takto to vyzerá od vjazdu, zajtra pokračujeme.');
     await getControl(phone, 'Odobrať fotku').waitFor();
-    await captureScreen(phone, 'chat--composing-small');
+    await captureScreen(phone, 'chat--composing');
     await pressButton(phone, /^Odoslať$/);
     await getControl(phone, 'Takto to vyzerá').waitFor();
-    await captureScreen(phone, 'chat--photo-pending-small');
+    await captureScreen(phone, 'chat--photo-pending');
     await phone.mouse.move(100, 300);
     await phone.mouse.wheel(0, -2000);
     await waitForText(phone, 'Najnovšie');
-    await captureScreen(phone, 'chat--scrolled-small');
-  },
-
-  async 'chat-large-font'(demo, captureScreen) {
-    const phone = await demo.openPhone('worker', { settings: { fontScale: 2 } });
-    await openChat(phone);
-    await captureScreen(phone, 'chat--large-font');
+    await captureScreen(phone, 'chat--scrolled');
   },
 
   async 'chat-worker'(demo, captureScreen) {

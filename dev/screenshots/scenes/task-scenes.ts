@@ -1,8 +1,6 @@
 import { fillField, getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
-const SMALL_VIEWPORT = { width: 360, height: 640 };
-
 export const taskScenes: Record<string, Scene> = {
   async 'tasks-manager'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
@@ -28,27 +26,11 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, 'Odfotiť');
     await waitForText(phone, 'Odfotiť znova');
     await captureScreen(phone, 'task-editor--filled');
-    await phone.setViewportSize(SMALL_VIEWPORT);
-    await captureScreen(phone, 'task-editor--small');
     await phone.updateSettings({ isAirplaneMode: true });
     await getControl(phone, 'Dnes', 'radio').click();
     await pressButton(phone, 'Prideliť úlohu');
     await waitForText(phone, 'Čaká na odoslanie');
-    await captureScreen(phone, 'tasks--offline-small');
-  },
-
-  async 'tasks-large-font'(demo, captureScreen) {
-    const phone = await demo.openPhone('worker', { settings: { fontScale: 2 } });
-    await captureScreen(phone, 'tasks--home-large-font');
-    await openProject(phone);
-    await waitForText(phone, 'Po termíne');
-    await captureScreen(phone, 'tasks--large-font');
-
-    const managerPhone = await demo.openPhone('manager', { settings: { fontScale: 2 } });
-    await openProject(managerPhone);
-    await openTab(managerPhone, 'Úlohy');
-    await pressButton(managerPhone, 'Nová úloha');
-    await captureScreen(managerPhone, 'task-editor--large-font');
+    await captureScreen(phone, 'tasks--offline');
   },
 
   async 'tasks-worker'(demo, captureScreen) {

@@ -25,6 +25,8 @@ const MIGRATIONS: string[][] = [
     ...STOCK_MIGRATION,
     `CREATE INDEX tasks_by_status ON records (type, data ->> 'status', scope_id, sort_key) WHERE type = 'task'`,
     `CREATE INDEX tasks_by_assignee ON records (type, data ->> 'assigneeUid', sort_key) WHERE type = 'task'`,
+    `CREATE INDEX messages_for_unread_counts ON records (type, scope_id, sort_key, data ->> 'sentAt', data ->> 'uid')
+      WHERE type = 'message'`,
     `CREATE TABLE scopes (id TEXT PRIMARY KEY, cursor TEXT NOT NULL)`,
     `CREATE TABLE outbox (
       position INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -125,7 +125,7 @@ describe('muting', () => {
 });
 
 describe('a tap on an alert', () => {
-  test('opens the task, also when it started the app', async () => {
+  test('opens the task when it precedes the first sync', async () => {
     const { notifications, updateSettings } = await renderWorkerApp({
       records: { task: [TASK] },
       hasSynced: false,

@@ -54,17 +54,20 @@ export async function getDraftText(database: Database, projectId: string): Promi
 
 /** Lists the chats with messages that member `uid` has neither read nor written, the most recent first. */
 export async function listUnreadChats(database: Database, uid: string): Promise<UnreadChat[]> {
-  // SQLite takes the bare column `data` from the row that has the `max`. CROSS JOIN fixes the join order.
-  const { rows } = await sql<{ unreadCount: number; data: string }>`
-    SELECT count(*) AS unread_count, message.data, max(message.sort_key)
-    FROM chats CROSS JOIN records AS message ON message.rowid IN (
-      SELECT rowid FROM records
+  // This subquery reads only the index `messages_for_unread_counts`.
+  const unreadMessages = sql`(
+    SELECT record_rowid, sort_key FROM (
+      SELECT rowid AS record_rowid, sort_key, data ->> 'sentAt' AS sent_at, data ->> 'uid' AS uid
+      FROM records INDEXED BY messages_for_unread_counts
       WHERE type = 'message' AND scope_id = chats.scope_id AND sort_key > chats.read_sort_key
       ORDER BY sort_key DESC LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
-    )
-    WHERE message.data ->> 'sentAt' > chats.unread_since AND message.data ->> 'uid' != ${uid}
-    GROUP BY chats.scope_id
-    ORDER BY message.data ->> 'sentAt' DESC
+    ) WHERE sent_at > chats.unread_since AND uid != ${uid}
+  )`;
+  const { rows } = await sql<{ unreadCount: number; data: string }>`
+    SELECT (SELECT count(*) FROM ${unreadMessages}) AS unread_count, newest.data
+    FROM chats JOIN records AS newest
+      ON newest.rowid = (SELECT record_rowid FROM ${unreadMessages} ORDER BY sort_key DESC LIMIT 1)
+    ORDER BY newest.data ->> 'sentAt' DESC
   `.execute(database);
   return rows.map(({ unreadCount, data }) => ({ unreadCount, newestMessage: JSON.parse(data) as Message }));
 }
