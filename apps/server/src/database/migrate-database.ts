@@ -8,14 +8,14 @@ import { projectsMigration } from './migrations/005-projects';
 import { attendanceMigration } from './migrations/006-attendance';
 import { logMigration } from './migrations/007-log';
 import { materialsMigration } from './migrations/008-materials';
-import { toolsMigration } from './migrations/020-tools';
-import { photosMigration } from './migrations/030-photos';
-import { addressesMigration } from './migrations/030-addresses';
-import { tasksMigration } from './migrations/040-tasks';
-import { chatMigration } from './migrations/041-chat';
-import { logSignaturesMigration } from './migrations/040-log-signatures';
-import { projectDetailsMigration } from './migrations/041-project-details';
-import { alertsMigration } from './migrations/042-alerts';
+import { toolsMigration } from './migrations/009-tools';
+import { photosMigration } from './migrations/010-photos';
+import { addressesMigration } from './migrations/011-addresses';
+import { tasksMigration } from './migrations/012-tasks';
+import { chatMigration } from './migrations/013-chat';
+import { logSignaturesMigration } from './migrations/014-log-signatures';
+import { projectDetailsMigration } from './migrations/015-project-details';
+import { alertsMigration } from './migrations/016-alerts';
 import type { Database } from './tables';
 
 function createMigration(statements: string): Migration {
@@ -36,14 +36,14 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-attendance': createMigration(attendanceMigration),
   '007-log': createMigration(logMigration),
   '008-materials': createMigration(materialsMigration),
-  '020-tools': createMigration(toolsMigration),
-  '030-photos': createMigration(photosMigration),
-  '030-addresses': createMigration(addressesMigration),
-  '040-tasks': createMigration(tasksMigration),
-  '041-chat': createMigration(chatMigration),
-  '040-log-signatures': createMigration(logSignaturesMigration),
-  '041-project-details': createMigration(projectDetailsMigration),
-  '042-alerts': createMigration(alertsMigration),
+  '009-tools': createMigration(toolsMigration),
+  '010-photos': createMigration(photosMigration),
+  '011-addresses': createMigration(addressesMigration),
+  '012-tasks': createMigration(tasksMigration),
+  '013-chat': createMigration(chatMigration),
+  '014-log-signatures': createMigration(logSignaturesMigration),
+  '015-project-details': createMigration(projectDetailsMigration),
+  '016-alerts': createMigration(alertsMigration),
 };
 
 /** Applies the pending migrations. `Migrator` takes an advisory lock, so several processes can start together. */
@@ -51,7 +51,6 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({
     db: database,
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
-    allowUnorderedMigrations: true,
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw new Error('database migration failed', { cause: error });
