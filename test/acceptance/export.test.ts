@@ -15,7 +15,7 @@ test('check 11: the PDF of one week has the logo header and one section per day'
   await expect.poll(() => phone.listSharedFiles()).toMatchObject([{ mimeType: 'application/pdf' }]);
   const [file] = await phone.listSharedFiles();
   const { text } = await extractText(new Uint8Array(file?.bytes ?? []), { mergePages: true });
-  expect(text.match(/(Pondelok|Utorok|Streda|Štvrtok|Piatok) \d+\. januára 2027/g)).toEqual([
+  expect(text.match(/(Pondelok|Utorok|Streda|Štvrtok|Piatok) \d+\. januára 2027(?! · pokračovanie)/g)).toEqual([
     'Pondelok 4. januára 2027',
     'Utorok 5. januára 2027',
     'Štvrtok 7. januára 2027',

@@ -55,6 +55,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zmazať záznam');
     await waitForText(phone, 'Záznam je zmazaný');
     await pressButton(phone, 'Otvoriť celý deň');
+    await getControl(phone, 'zmazaný záznam').waitFor();
     await getControl(phone, 'Hľadať v denníku').hover();
     await captureScreen(phone, 'log-day--deleted-entry');
     await pressButton(phone, 'Hľadať v denníku');

@@ -73,7 +73,7 @@ function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
     ({ trade, memberCount }) => `${trade?.toLowerCase() ?? t('log.otherTrades')}\u00a0${memberCount}`,
   );
   const workedMin = sumCrewMinutes(crew);
-  if (workedMin > 0) parts.push(t('log.totalHours', { duration: formatDuration(workedMin) }));
+  if (workedMin > 0) parts.push(t('log.totalHours', { duration: formatDuration(workedMin).replace(' ', '\u00a0') }));
   return capitalizeText(parts.join(' · '));
 }
 
