@@ -42,7 +42,7 @@ export const projectScenes: Record<string, Scene> = {
 
   async 'projects-lifecycle'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
-    await openProject(phone);
+    await openProject(phone, 'Skladová hala Zavar');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Vymazať zákazku');
     await captureScreen(phone, 'project-delete--refused');
