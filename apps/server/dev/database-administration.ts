@@ -9,7 +9,7 @@ import { StartupError } from '../src/errors/startup-error';
 export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/logbook';
 
 /** Runs a statement about the database of `databaseUrl` from the `postgres` database of the same server. */
-async function administerDatabase(
+export async function administerDatabase(
   databaseUrl: string,
   buildStatement: (databaseName: RawBuilder<unknown>) => RawBuilder<unknown>,
 ): Promise<void> {
@@ -24,7 +24,7 @@ async function administerDatabase(
   }
 }
 
-async function createDatabase(databaseUrl: string): Promise<void> {
+export async function createDatabase(databaseUrl: string): Promise<void> {
   try {
     await administerDatabase(databaseUrl, (name) => sql`create database ${name} template template0 encoding 'UTF8'`);
   } catch (cause) {

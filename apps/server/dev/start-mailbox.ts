@@ -20,6 +20,7 @@ interface MailboxMessage {
 export interface Mailbox {
   /** The production mailer, configured to send to this mailbox. */
   mailer: Mailer;
+  port: number;
   /** Newest first. */
   messages: readonly MailboxMessage[];
   close(): Promise<void>;
@@ -31,8 +32,8 @@ async function parseMessage(stream: Readable, clock: Clock): Promise<MailboxMess
   return { to: to?.[0]?.address ?? '', subject, text, code, receivedAt: clock.getNow() };
 }
 
-/** Starts an SMTP server on a free loopback port that keeps the received messages in memory. */
-export async function startMailbox(clock: Clock): Promise<Mailbox> {
+/** Starts an SMTP server on loopback, by default on a free port, that keeps the received messages in memory. */
+export async function startMailbox(clock: Clock, requestedPort = 0): Promise<Mailbox> {
   const messages: MailboxMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -44,12 +45,13 @@ export async function startMailbox(clock: Clock): Promise<Mailbox> {
       }, callback);
     },
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(requestedPort, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
 
   return {
     mailer: createSmtpMailer({ smtpUrl: `smtp://127.0.0.1:${port}`, from: 'Stavebný denník <dennik@example.com>' }),
+    port,
     messages,
     close: () => new Promise((resolve) => smtpServer.close(resolve)),
   };

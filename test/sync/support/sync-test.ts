@@ -4,7 +4,7 @@ import { type PhoneOptions, TestPhone } from './test-phone';
 
 interface Fixtures {
   /** Signs `member` in on a new phone and completes its first sync. */
-  openPhone: (member: TestMember, options?: PhoneOptions) => Promise<TestPhone>;
+  openPhone: (member: Pick<TestMember, 'session'>, options?: PhoneOptions) => Promise<TestPhone>;
 }
 
 /** The server's `test` with all its fixtures, and phones that connect to that server. */

@@ -12,7 +12,7 @@ export function InitialSyncGate({
 }): ReactElement {
   const { sync } = useRuntime();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
-  const isError = useSyncState((state) => state.status === 'offline' || state.status === 'error');
+  const isError = useSyncState((state) => ['offline', 'error', 'storageFull'].includes(state.status));
 
   return (
     <QueryView query={{ data: hasSynced || undefined, isError, refetch: sync.requestSync }} skeleton={skeleton}>

@@ -17,6 +17,8 @@ export function SyncBanner(): ReactElement | null {
   const failedCount = useUnsentItems().data?.filter((item) => item.hasFailed).length ?? 0;
   const openSync = (): void => navigation.navigate('Sync');
 
+  if (status === 'storageFull')
+    return <Banner tone="danger" icon={CircleAlert} text={t('sync.storageFullBanner')} onPress={openSync} />;
   if (failedCount > 0) {
     return (
       <Banner

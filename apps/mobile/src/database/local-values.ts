@@ -15,6 +15,8 @@ export interface PhotoTarget {
 export interface LocalValues {
   /** When the history first finished downloading. */
   initialSyncCompletedAt: Instant;
+  /** Set when the phone last noticed that the server was restored from a backup. */
+  restoreRecovery: { startedAt: Instant; retriedAt: Instant };
   /** The project that the member last chose on Home. */
   projectSelection: { projectId: string; selectedAt: Instant };
   isLocationNoticeAcknowledged: boolean;

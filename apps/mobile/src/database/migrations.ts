@@ -49,6 +49,16 @@ const MIGRATIONS: string[][] = [
     )`,
     `CREATE INDEX outbox_patches_by_entry ON outbox_patches (idempotency_key)`,
     `CREATE INDEX outbox_patches_by_record ON outbox_patches (id, type)`,
+    `CREATE TABLE sent_commands (
+      position INTEGER PRIMARY KEY,
+      idempotency_key TEXT NOT NULL,
+      name TEXT NOT NULL,
+      scope_id TEXT,
+      recorded_at TEXT NOT NULL,
+      archived_at TEXT NOT NULL,
+      input TEXT NOT NULL
+    )`,
+    `CREATE TABLE last_receipt (id INTEGER PRIMARY KEY CHECK (id = 1), idempotency_key TEXT NOT NULL)`,
     `CREATE TABLE uploads (
       id TEXT PRIMARY KEY,
       url TEXT NOT NULL,

@@ -55,6 +55,15 @@ interface OutboxPatchesTable {
   data: JsonText;
 }
 
+/** Accepted commands, kept so that they can be sent again to a server that was restored from a backup. */
+interface SentCommandsTable extends Pick<OutboxTable, 'idempotencyKey' | 'name' | 'input' | 'recordedAt'> {
+  /** The position that the command had in the outbox, which never reuses one. */
+  position: number;
+  /** The project scope without which the member may not read `input`. */
+  scopeId: string | null;
+  archivedAt: Instant;
+}
+
 export interface UploadsTable {
   /** The id of the record that the file belongs to. */
   id: string;
@@ -89,6 +98,8 @@ export interface Tables {
   scopes: ScopesTable;
   outbox: OutboxTable;
   outboxPatches: OutboxPatchesTable;
+  sentCommands: SentCommandsTable;
+  lastReceipt: { id: 1; idempotencyKey: string };
   uploads: UploadsTable;
   photoDrafts: { position: Generated<number>; id: string; data: JsonText };
   logDrafts: { id: string; data: JsonText };

@@ -30,7 +30,7 @@ export async function openMemberRuntime(
 ): Promise<MemberRuntime> {
   const api = createApiClient(services, authentication, membership.uid);
   const store = await openLocalStore(services.sqlite, membership.uid);
-  const sync = await createSyncEngine(services, api, store);
+  const sync = await createSyncEngine(services, api, store, membership.uid);
   const uploads = startUploadQueue({ services, api, store, sync });
 
   async function enqueueCommand(write: LocalWrite, command: CommandWithPatches): Promise<void> {

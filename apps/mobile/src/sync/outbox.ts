@@ -8,10 +8,12 @@ export type OutboxEntry = Command & Omit<Selectable<OutboxTable>, 'name' | 'inpu
 
 export type CommandWithPatches = Command & { patches: RecordPatch[] };
 
-/** A pending entry is shown as failed after this many server errors, because it holds back the queue. */
+export type PatchedRecord = RecordKey & Pick<RecordPatch, 'operation'>;
+
+/** After this many server errors, a pending entry is shown as failed and independent entries overtake it. */
 const VISIBLE_FAILURE_COUNT = 3;
 
-export function hasEntryFailed(entry: OutboxEntry): boolean {
+export function hasEntryFailed(entry: Pick<OutboxEntry, 'status' | 'failureCount'>): boolean {
   return entry.status === 'rejected' || entry.failureCount >= VISIBLE_FAILURE_COUNT;
 }
 
@@ -45,10 +47,10 @@ export async function insertOutboxEntry(
   write.changedTopics.add('outbox');
 }
 
-function listPatchedRecords(database: Database, idempotencyKey: string): Promise<RecordKey[]> {
+export function listPatchedRecords(database: Database, idempotencyKey: string): Promise<PatchedRecord[]> {
   return database
     .selectFrom('outboxPatches')
-    .select(['type', 'id', 'scopeId'])
+    .select(['type', 'id', 'scopeId', 'operation'])
     .where('idempotencyKey', '=', idempotencyKey)
     .execute();
 }

@@ -1,5 +1,6 @@
 import { ENDPOINTS } from '@logbook/domain';
 import type { LocalStore } from '../database/local-store';
+import { getReceiptHeaders } from './sent-commands';
 import { deleteScope, storePage } from './store-page';
 import type { SyncContext } from './sync-context';
 
@@ -39,7 +40,8 @@ async function pullPage(
  */
 export async function pullPages(context: SyncContext): Promise<{ hasMore: boolean }> {
   const { api, store, signal } = context;
-  const { scopes } = await api.fetchEndpoint(ENDPOINTS.listScopes, {}, { signal });
+  const headers = await getReceiptHeaders(store.database);
+  const { scopes } = await api.fetchEndpoint(ENDPOINTS.listScopes, {}, { headers, signal });
   await purgeScopes(
     store,
     scopes.map((scope) => scope.id),

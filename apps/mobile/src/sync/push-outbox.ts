@@ -9,12 +9,13 @@ import {
   type ErrorCode,
   IDEMPOTENCY_KEY_HEADER,
   isMembershipError,
-  MAX_BATCH_SIZE,
   RECORDED_AT_HEADER,
 } from '@logbook/domain';
 import { NetworkError } from '../api/network-error';
 import type { LocalWrite } from '../database/local-store';
-import { incrementFailureCount, listOutboxEntries, type OutboxEntry, updateOutboxStatus } from './outbox';
+import { listSendableEntries } from './list-sendable-entries';
+import { hasEntryFailed, incrementFailureCount, type OutboxEntry, updateOutboxStatus } from './outbox';
+import { getReceiptHeaders, upsertLastReceipt } from './sent-commands';
 import type { SyncContext } from './sync-context';
 
 /** Returns whether the server refused the command itself, so that sending it again would not help. */
@@ -25,12 +26,21 @@ function isRejection(code: ErrorCode): boolean {
 
 /** Returns whether `error` concerns the request. The excluded codes concern the caller, and pause the whole outbox. */
 function isRequestError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.code !== 'unauthenticated' && !isMembershipError(error);
+  return (
+    error instanceof ApiError &&
+    error.code !== 'unauthenticated' &&
+    error.code !== 'receipt_unknown' &&
+    !isMembershipError(error)
+  );
 }
 
-async function sendEntry({ api, signal }: SyncContext, entry: OutboxEntry): Promise<BatchResult> {
+async function sendEntry({ api, store, signal }: SyncContext, entry: OutboxEntry): Promise<BatchResult> {
   const command: Endpoint<object, CommandReceipt> = COMMANDS[entry.name];
-  const headers = { [IDEMPOTENCY_KEY_HEADER]: entry.idempotencyKey, [RECORDED_AT_HEADER]: entry.recordedAt };
+  const headers = {
+    ...(await getReceiptHeaders(store.database)),
+    [IDEMPOTENCY_KEY_HEADER]: entry.idempotencyKey,
+    [RECORDED_AT_HEADER]: entry.recordedAt,
+  };
   try {
     return { ...(await api.fetchEndpoint(command, entry.input, { headers, signal })), error: null };
   } catch (error) {
@@ -39,14 +49,15 @@ async function sendEntry({ api, signal }: SyncContext, entry: OutboxEntry): Prom
   }
 }
 
-async function sendBatch({ api, signal }: SyncContext, outboxEntries: OutboxEntry[]): Promise<BatchResult[]> {
+async function sendBatch({ api, store, signal }: SyncContext, outboxEntries: OutboxEntry[]): Promise<BatchResult[]> {
   const entries = outboxEntries.map(({ idempotencyKey, recordedAt, name, input }) => ({
     idempotencyKey,
     recordedAt,
     name,
     input,
   }));
-  const { results } = await api.fetchEndpoint(ENDPOINTS.runBatch, { entries }, { signal });
+  const headers = await getReceiptHeaders(store.database);
+  const { results } = await api.fetchEndpoint(ENDPOINTS.runBatch, { entries }, { headers, signal });
   return results;
 }
 
@@ -60,8 +71,8 @@ async function sendEntries(
   try {
     return await sendBatch(context, [firstEntry, ...laterEntries]);
   } catch (error) {
-    if (!isRequestError(error) || !isRejection(error.code)) throw error;
-    // A batch that is refused as a whole names no entry, and would block the outbox forever.
+    if (!isRequestError(error) || error.code === 'rate_limited') throw error;
+    // A batch that fails as a whole names no entry, and would block the outbox forever.
     return [await sendEntry(context, firstEntry)];
   }
 }
@@ -72,22 +83,36 @@ function storeResult(write: LocalWrite, { idempotencyKey, error }: BatchResult):
   return incrementFailureCount(write, idempotencyKey, error.code);
 }
 
+async function storeResults(write: LocalWrite, results: BatchResult[]): Promise<void> {
+  for (const result of results) await storeResult(write, result);
+
+  const lastReceipt = results.findLast(({ error }) => !error);
+  if (lastReceipt) await upsertLastReceipt(write, lastReceipt.idempotencyKey);
+}
+
 /**
- * Sends the pending entries in order. Returns the server error that stopped the queue, if any; that entry and
- * the later ones stay pending.
+ * Sends the pending entries in order, except those of `skippedKeys` and their dependents. Returns the first server
+ * error, whose entry stays pending. That entry stops the queue until it is shown as failed; from then on it is tried
+ * once per call and then skipped.
  */
-export async function pushOutbox(context: SyncContext): Promise<ApiError | undefined> {
-  const [firstEntry, ...laterEntries] = await listOutboxEntries(context.store.database, ['pending'], MAX_BATCH_SIZE);
+export async function pushOutbox(context: SyncContext, skippedKeys: string[] = []): Promise<ApiError | undefined> {
+  const entries = await listSendableEntries(context.store.database, skippedKeys);
+  const [firstEntry, ...laterEntries] = entries;
   if (!firstEntry) return undefined;
 
   const results = await sendEntries(context, firstEntry, laterEntries);
   if (results[0]?.idempotencyKey !== firstEntry.idempotencyKey) {
     throw new NetworkError('response has no receipt for the first outbox entry');
   }
-  await context.store.runWrite(async (write) => {
-    for (const result of results) await storeResult(write, result);
-  });
+  await context.store.runWrite((write) => storeResults(write, results));
 
-  const serverError = results.find(({ error }) => error && !isRejection(error.code))?.error;
-  return serverError ? new ApiError(serverError.code, serverError.message) : pushOutbox(context);
+  const failure = results.find(({ error }) => error && !isRejection(error.code));
+  const failedEntry = entries.find(({ idempotencyKey }) => idempotencyKey === failure?.idempotencyKey);
+  if (!failure?.error || !failedEntry) return pushOutbox(context, skippedKeys);
+
+  const { code, message } = failure.error;
+  if (code !== 'rate_limited' && hasEntryFailed({ ...failedEntry, failureCount: failedEntry.failureCount + 1 })) {
+    await pushOutbox(context, [...skippedKeys, failedEntry.idempotencyKey]);
+  }
+  return new ApiError(code, message);
 }

@@ -61,7 +61,7 @@ export async function rebuildRecord({ transaction, changedTopics }: LocalWrite, 
   const entity = patches.reduce(applyPatch, serverData === null ? null : (JSON.parse(serverData) as Entity));
   if (entity === null && serverData === null) return;
 
-  const patchState = patches.at(-1)?.status ?? null;
+  const patchState = (patches.find(({ status }) => status === 'pending') ?? patches[0])?.status ?? null;
   await transaction
     .insertInto('records')
     .values({

@@ -5,15 +5,17 @@ import { NetworkError } from '../api/network-error';
 import type { LocalStore } from '../database/local-store';
 import { findLocalValue, upsertLocalValue } from '../database/local-values';
 import type { DeviceServices } from '../platform/app-platform';
-import { deleteOutboxEntry, listOutboxEntries } from './outbox';
+import { isStorageFullError } from '../platform/is-storage-full-error';
 import { pullPages, purgeScopes } from './pull-pages';
 import { pushOutbox } from './push-outbox';
+import { retryRestoreRejections, startRestoreRecovery } from './restore-recovery';
 import { createRetryLoop } from './retry-loop';
+import { archiveAcceptedEntries, pruneSentCommands } from './sent-commands';
 import type { SyncContext } from './sync-context';
 
 export interface SyncState {
   /** The outcome of the last pass. `revoked` means that the member was deactivated. */
-  status: 'connecting' | 'online' | 'offline' | 'error' | 'revoked';
+  status: 'connecting' | 'online' | 'offline' | 'error' | 'storageFull' | 'revoked';
   /** Whether the deactivated member's account has another active membership. */
   isMembershipStale: boolean;
   /** Whether a complete pull has ever finished on this phone. */
@@ -36,10 +38,16 @@ export function isServerReachable({ status }: SyncState): boolean {
   return status === 'online' || status === 'error';
 }
 
+function getFailureStatus(error: unknown): SyncState['status'] {
+  if (error instanceof NetworkError) return 'offline';
+  return isStorageFullError(error) ? 'storageFull' : 'error';
+}
+
 export async function createSyncEngine(
   services: DeviceServices,
   api: ApiClient,
   store: LocalStore,
+  uid: string,
 ): Promise<SyncEngine> {
   const initialSyncCompletedAt = await findLocalValue(store.database, 'initialSyncCompletedAt');
   const state = createStore<SyncState>(() => ({
@@ -54,8 +62,8 @@ export async function createSyncEngine(
   async function completePull(): Promise<void> {
     const now = services.clock.getNow();
     await store.runWrite(async (write) => {
-      const acceptedEntries = await listOutboxEntries(write.transaction, ['accepted']);
-      for (const entry of acceptedEntries) await deleteOutboxEntry(write, entry.idempotencyKey);
+      await archiveAcceptedEntries(write, now);
+      await pruneSentCommands(write, uid, now);
       if (!state.getState().hasCompletedInitialSync) await upsertLocalValue(write, 'initialSyncCompletedAt', now);
     });
     state.setState({ hasCompletedInitialSync: true, lastSyncedAt: now });
@@ -73,21 +81,29 @@ export async function createSyncEngine(
 
   async function runPass(signal: AbortSignal): Promise<void> {
     try {
+      await retryRestoreRejections(store, services.clock.getNow());
       await pushAndPull({ api, store, signal });
       hasReportedFailure = false;
     } catch (error) {
+      if (hasErrorCode(error, 'receipt_unknown')) {
+        await store.runWrite((write) => startRestoreRecovery(write, services.clock.getNow()));
+        // The change of status also starts the upload queue.
+        state.setState({ status: 'connecting' });
+        return runPass(signal);
+      }
       if (!isMembershipError(error)) throw error;
       state.setState({ status: 'revoked', isMembershipStale: hasErrorCode(error, 'stale_membership') });
       await purgeScopes(store, []);
+      await store.runWrite((write) => pruneSentCommands(write, uid, services.clock.getNow()));
     }
   }
 
   function handleError(error: unknown): void {
-    const isOffline = error instanceof NetworkError;
-    state.setState({ status: isOffline ? 'offline' : 'error' });
+    const status = getFailureStatus(error);
+    state.setState({ status });
     if (hasErrorCode(error, 'unauthenticated')) {
       void loop.stop();
-    } else if (!isOffline && !hasReportedFailure) {
+    } else if (status === 'error' && !hasReportedFailure) {
       hasReportedFailure = true;
       services.errorReporter.reportError('sync', error);
     }

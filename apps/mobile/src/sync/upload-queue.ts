@@ -1,4 +1,4 @@
-import { ApiError } from '@logbook/domain';
+import { addMinutes, ApiError } from '@logbook/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
 import { NetworkError } from '../api/network-error';
@@ -6,7 +6,7 @@ import type { LocalStore } from '../database/local-store';
 import type { DeviceServices } from '../platform/app-platform';
 import { createRetryLoop } from './retry-loop';
 import type { SyncEngine } from './sync-engine';
-import { listUploads, updateUpload, type Upload } from './uploads';
+import { listUploads, requeueServerFailures, updateUpload, type Upload } from './uploads';
 
 interface UploadQueueState {
   /** The running transfer. `fraction` runs from 0 to 1. */
@@ -29,12 +29,16 @@ interface UploadDependencies {
 
 const MAX_RETRY_COUNT = 3;
 
+/** The interval between automatic attempts of an upload that has used up its retries. */
+const RECOVERY_INTERVAL_MIN = 5;
+
 /** These use no retry. A 403 also answers an upload that precedes its project, when that was created offline. */
 const DEFERRING_STATUSES = [401, 403, 429];
 
 /** Uploads files one at a time and apart from the outbox, so that a photo never delays a check-in. */
 export function startUploadQueue({ services, api, store, sync }: UploadDependencies): UploadQueue {
   const state = createStore<UploadQueueState>(() => ({ transfer: null }));
+  let nextRecoveryAt = addMinutes(services.clock.getNow(), RECOVERY_INTERVAL_MIN);
 
   /** `api.uploadFile` reports the server's errors itself. */
   async function transferFile({ id, url, filePath, mimeType }: Upload, signal: AbortSignal): Promise<void> {
@@ -76,7 +80,16 @@ export function startUploadQueue({ services, api, store, sync }: UploadDependenc
     return uploads.filter((upload) => upload.status === 'queued' && upload.creationStatus !== 'rejected');
   }
 
+  async function recoverFailedUploads(): Promise<void> {
+    const now = services.clock.getNow();
+    if (now < nextRecoveryAt) return;
+
+    nextRecoveryAt = addMinutes(now, RECOVERY_INTERVAL_MIN);
+    await store.runWrite(requeueServerFailures);
+  }
+
   async function runPass(signal: AbortSignal): Promise<void> {
+    await recoverFailedUploads();
     const attemptedIds = new Set<string>();
     while (!signal.aborted && sync.state.getState().status !== 'offline') {
       // The queue is read before each transfer, because the user can delete a photo during the previous one.
@@ -95,8 +108,9 @@ export function startUploadQueue({ services, api, store, sync }: UploadDependenc
       if (!(error instanceof NetworkError)) services.errorReporter.reportError('upload', error);
     },
   });
-  const unsubscribeFromSync = sync.state.subscribe(({ status }, previousState) => {
-    if (status !== previousState.status) void loop.requestPass();
+  const unsubscribeFromSync = sync.state.subscribe(({ status, lastSyncedAt }, previousState) => {
+    const isRecoveryDue = lastSyncedAt !== null && lastSyncedAt >= nextRecoveryAt;
+    if (status !== previousState.status || isRecoveryDue) void loop.requestPass();
   });
 
   return {

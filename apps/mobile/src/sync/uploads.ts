@@ -66,3 +66,15 @@ export async function deleteUpload({ transaction, changedTopics }: LocalWrite, i
   await transaction.deleteFrom('uploads').where('id', '=', id).execute();
   changedTopics.add('upload');
 }
+
+/** Queues the uploads that failed through a fault of the server. They keep `failureCount`, so each gets one attempt. */
+export async function requeueServerFailures({ transaction, changedTopics }: LocalWrite): Promise<void> {
+  const requeuedRows = await transaction
+    .updateTable('uploads')
+    .set({ status: 'queued' })
+    .where('status', '=', 'failed')
+    .where('errorCode', '=', 'internal_error')
+    .returning('id')
+    .execute();
+  if (requeuedRows.length > 0) changedTopics.add('upload');
+}

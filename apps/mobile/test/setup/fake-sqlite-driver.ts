@@ -12,8 +12,7 @@ export class FakeSqliteDriver implements SqliteDriver {
   /** Closes an earlier connection to `fileName` first, which rolls back its transaction as a killed process does. */
   openDatabase(fileName: string): Promise<SqliteConnection> {
     closeDatabase(this.openDatabases.get(fileName));
-    this.directory ??= mkdtempSync(join(tmpdir(), 'logbook-sqlite-'));
-    const database = new sqlite.Database(join(this.directory, fileName));
+    const database = new sqlite.Database(this.getDatabasePath(fileName));
     // This build has no shared memory, so `journal_mode = WAL` works only under an exclusive lock.
     database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF');
     this.openDatabases.set(fileName, database);
@@ -22,6 +21,11 @@ export class FakeSqliteDriver implements SqliteDriver {
       executeSql: (sql, parameters) => Promise.resolve().then(() => database.all(sql, [...parameters])),
       close: () => Promise.resolve(database).then(closeDatabase),
     });
+  }
+
+  getDatabasePath(fileName: string): string {
+    this.directory ??= mkdtempSync(join(tmpdir(), 'logbook-sqlite-'));
+    return join(this.directory, fileName);
   }
 
   deleteDatabases(): void {

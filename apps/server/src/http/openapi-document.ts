@@ -4,6 +4,7 @@ import {
   ENDPOINTS,
   ERROR_STATUSES,
   IDEMPOTENCY_KEY_HEADER,
+  LAST_RECEIPT_HEADER,
   RECORDED_AT_HEADER,
   SENT_AT_HEADER,
 } from '@logbook/domain';
@@ -15,6 +16,7 @@ const FILE_CONTENT = { '*/*': {} };
 
 const COMMAND_HEADERS = [
   { name: IDEMPOTENCY_KEY_HEADER, in: 'header', schema: { type: 'string', format: 'uuid' } },
+  { name: LAST_RECEIPT_HEADER, in: 'header', schema: { type: 'string', format: 'uuid' } },
   { name: RECORDED_AT_HEADER, in: 'header', schema: { type: 'string', format: 'date-time' } },
   { name: SENT_AT_HEADER, in: 'header', schema: { type: 'string', format: 'date-time' } },
 ];

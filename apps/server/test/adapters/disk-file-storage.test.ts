@@ -1,8 +1,8 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { expect } from 'vitest';
-import { createDiskFileStorage } from '../../src/adapters/disk-file-storage';
+import { createDiskFileStorage, STAGING_DIRECTORY_NAME } from '../../src/adapters/disk-file-storage';
 import { test } from '../support/server-test';
 
 function* generateInterruptedContent() {
@@ -17,8 +17,22 @@ test('keeps only the previous file when a write is interrupted', async ({ tempor
   const write = storage.writeFile('/logo.png', Readable.from(generateInterruptedContent()));
 
   await expect(write).rejects.toThrow('interrupted');
-  expect(await readdir(temporaryDirectory)).toEqual(['logo.png']);
+  expect(await readdir(temporaryDirectory, { recursive: true })).toEqual([STAGING_DIRECTORY_NAME, 'logo.png']);
   expect(await readFile(path.join(temporaryDirectory, 'logo.png'), 'utf8')).toBe('complete');
+});
+
+test('deletes an abandoned partial file, but not one that another process is writing', async ({
+  temporaryDirectory,
+}) => {
+  const stagingDirectory = path.join(temporaryDirectory, STAGING_DIRECTORY_NAME);
+  const activeFileName = `${Date.now()}-active`;
+  await mkdir(stagingDirectory);
+  await writeFile(path.join(stagingDirectory, '1000-abandoned'), 'partial');
+  await writeFile(path.join(stagingDirectory, activeFileName), 'partial');
+
+  await createDiskFileStorage(temporaryDirectory).writeFile('/logo.png', Buffer.from('complete'));
+
+  expect(await readdir(stagingDirectory)).toEqual([activeFileName]);
 });
 
 test('refuses a key outside its directory', async ({ temporaryDirectory }) => {

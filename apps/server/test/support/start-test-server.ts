@@ -75,7 +75,8 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
       await dependencies.alertDispatcher.close();
       await mailbox.close();
       await database.destroy();
-      await rm(mediaDirectory, { recursive: true, force: true });
+      // The handler of an aborted upload can still be writing.
+      await rm(mediaDirectory, { recursive: true, force: true, maxRetries: 5 });
     },
   };
 }

@@ -5,7 +5,9 @@ import { companyCommands } from '../company/company-api';
 import { chatCommands } from '../chat/chat-api';
 import { logCommands } from '../log/log-api';
 import { materialCommands } from '../materials/material-api';
+import type { Member } from '../members/member';
 import { memberCommands } from '../members/member-api';
+import { hasRole } from '../members/permissions';
 import { photoCommands } from '../photos/photo-api';
 import { projectCommands } from '../projects/project-api';
 import { taskCommands } from '../tasks/task-api';
@@ -34,3 +36,7 @@ export type CommandInput<Name extends CommandName> = InputOf<(typeof COMMANDS)[N
 
 /** The discriminated union of every command name with its input. */
 export type Command = { [Name in CommandName]: { name: Name; input: CommandInput<Name> } }[CommandName];
+
+export function listPermittedCommands(member: Pick<Member, 'role'>): CommandName[] {
+  return (Object.keys(COMMANDS) as CommandName[]).filter((name) => hasRole(member, COMMANDS[name].access));
+}

@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   member_state_changed: 409,
   member_joined_elsewhere: 409,
   id_conflict: 409,
+  receipt_unknown: 409,
   project_closed: 409,
   project_not_closed: 409,
   project_has_signed_days: 409,

@@ -9,3 +9,6 @@ export const SENT_AT_HEADER = 'x-sent-at';
 
 /** The member whose database the phone has open. The server refuses a request of another as `stale_membership`. */
 export const MEMBER_UID_HEADER = 'x-member-uid';
+
+/** The idempotency key of the client's latest accepted command. A server that has lost it answers `receipt_unknown`. */
+export const LAST_RECEIPT_HEADER = 'x-last-receipt';

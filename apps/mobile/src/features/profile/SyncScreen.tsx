@@ -1,5 +1,6 @@
 import { formatTime } from '@logbook/domain';
 import { FlashList } from '@shopify/flash-list';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -38,6 +39,7 @@ function SyncOverview(): ReactElement {
           {lastSyncedAt === null ? t('sync.automaticHint') : t('sync.lastSyncedAt', { time: formatTime(lastSyncedAt) })}
         </Text>
       </Column>
+      {status === 'storageFull' && <Notice tone="danger" icon={CircleAlert} text={t('sync.storageFullBanner')} />}
       {(status === 'offline' || status === 'error') && (
         <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
       )}

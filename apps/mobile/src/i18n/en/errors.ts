@@ -1,6 +1,8 @@
 export const errors = {
   network: 'This needs a connection. Try again when you have a signal.',
   unexpected: 'That did not work. Try again.',
+  storageFull: "This phone's storage is full. Free up some space and try again.",
+  receipt_unknown: 'The server was restored from a backup. Your records are being sent again.',
   invalid_input: 'Some of the details are not valid.',
   invalid_code: 'The code is wrong or has expired.',
   invalid_invite_code: "We don't know that invite code. Check it with the company's owner.",

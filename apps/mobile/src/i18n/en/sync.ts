@@ -2,6 +2,7 @@ export const sync = {
   title: 'Sync',
   offlineBanner: 'No signal. Everything is saved on this phone.',
   errorBanner: 'Sync is not working right now. Everything is saved on this phone.',
+  storageFullBanner: "This phone's storage is full. Free up some space. Unsent items are kept.",
   downloadBanner: 'Downloading earlier records…',
   pending: 'Waiting to send',
   pendingCount_one: '{{count}} item is waiting to send',

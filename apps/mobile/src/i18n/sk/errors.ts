@@ -1,6 +1,8 @@
 export const errors = {
   network: 'Na toto treba pripojenie. Skúste to, keď budete mať signál.',
   unexpected: 'Nepodarilo sa to. Skúste to znova.',
+  storageFull: 'Úložisko telefónu je plné. Uvoľnite miesto a skúste to znova.',
+  receipt_unknown: 'Server bol obnovený zo zálohy. Vaše záznamy odosielame znova.',
   invalid_input: 'Niektorý údaj nie je správny.',
   invalid_code: 'Kód nesedí alebo už neplatí.',
   invalid_invite_code: 'Taký pozývací kód nepoznáme. Overte si ho u majiteľa firmy.',

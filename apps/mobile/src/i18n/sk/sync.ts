@@ -2,6 +2,7 @@ export const sync = {
   title: 'Synchronizácia',
   offlineBanner: 'Ste bez signálu. Všetko sa ukladá v telefóne.',
   errorBanner: 'Odosielanie teraz nejde. Všetko sa ukladá v telefóne.',
+  storageFullBanner: 'Úložisko telefónu je plné. Uvoľnite miesto. Neodoslané položky sa nestratia.',
   downloadBanner: 'Sťahujeme staršie záznamy…',
   pending: 'Čaká na odoslanie',
   pendingCount_one: '{{count}} položka čaká na odoslanie',

@@ -19,13 +19,15 @@ function assertDayNotInFuture({ recordedAt }: WriteContext, day: Day): void {
   if (day > recordingDay) throw new ApiError('invalid_input', `"day" must not be after ${recordingDay}`);
 }
 
-async function assertMoveEditable(context: WriteContext, { projectId, id }: MaterialMoveKey): Promise<void> {
+/** Returns whether the move exists. Throws for a move that belongs to a log entry. */
+async function hasEditableMove(context: WriteContext, { projectId, id }: MaterialMoveKey): Promise<boolean> {
   await getWritableProject(context, projectId);
   const [move] = await listMaterialMovesByIds(context.database, context.caller.companyId, [id]);
-  if (move?.projectId !== projectId) throw new ApiError('not_found', `project ${projectId} has no material move ${id}`);
+  if (move?.projectId !== projectId) return false;
   if (move.source === 'log') {
     throw new ApiError('forbidden', `material move ${id} changes only with log entry ${move.logEntryId}`);
   }
+  return true;
 }
 
 async function createMaterialMove(context: WriteContext, input: MaterialMoveInput): Promise<void> {
@@ -38,15 +40,18 @@ async function createMaterialMove(context: WriteContext, input: MaterialMoveInpu
 }
 
 async function updateMaterialMove(context: WriteContext, input: MaterialMoveUpdateInput): Promise<void> {
-  await assertMoveEditable(context, input);
+  if (!(await hasEditableMove(context, input))) {
+    throw new ApiError('not_found', `project ${input.projectId} has no material move ${input.id}`);
+  }
   assertDayNotInFuture(context, input.day);
 
   await updateMoveFields(context.database, context.caller.companyId, input);
   context.recordChange(createProjectContentChange('materialMove', input));
 }
 
+/** Succeeds for a move that is already deleted, because two offline phones can delete the same one. */
 async function deleteMaterialMove(context: WriteContext, key: MaterialMoveKey): Promise<void> {
-  await assertMoveEditable(context, key);
+  if (!(await hasEditableMove(context, key))) return;
 
   await deleteMove(context.database, context.caller.companyId, key.id);
   context.recordChange(createProjectContentChange('materialMove', key));

@@ -1,10 +1,7 @@
 import {
   ApiError,
-  createPhotoFields,
-  getLocalDay,
   getPhotoChanges,
   type photoCommands,
-  type PhotoInput,
   type PhotoKey,
   type PhotoLinkInput,
   type PhotoUpdateInput,
@@ -17,22 +14,8 @@ import { listLogEntriesByIds } from '../log/log-entry-queries';
 import { getWritableProject } from '../projects/get-writable-project';
 import { createProjectContentChange } from '../projects/project-records';
 import { changePhoto } from './change-photo';
-import { getStoredParts } from './get-stored-parts';
-import { findPhoto, insertPhoto, listPhotosByIds } from './photo-queries';
-
-async function createPhoto(context: WriteContext, input: PhotoInput): Promise<void> {
-  const { database, caller } = context;
-  const project = await getWritableProject(context, input.projectId);
-  assertDayHasStarted(context, input.day);
-  if (input.day < getLocalDay(input.takenAt)) assertRole(caller, 'manager');
-
-  // Saving one photo again changes nothing, and does not restore a deleted photo.
-  const { record } = await getStoredParts(database, caller.uid, input);
-  if (record) return;
-
-  await insertPhoto(database, caller.companyId, createPhotoFields(input, caller.uid, project));
-  context.recordChange(createProjectContentChange('photo', input));
-}
+import { preparePhoto } from './create-photo';
+import { findPhoto, listPhotosByIds } from './photo-queries';
 
 async function updatePhoto(context: WriteContext, { projectId, id, ...edit }: PhotoUpdateInput): Promise<void> {
   const { companyId } = await getWritableProject(context, projectId);
@@ -70,7 +53,7 @@ async function linkPhotos(context: WriteContext, input: PhotoLinkInput): Promise
 }
 
 export const photoCommandHandlers: CommandHandlers<typeof photoCommands> = {
-  createPhoto,
+  createPhoto: { prepare: preparePhoto },
   updatePhoto,
   deletePhoto,
   linkPhotos,

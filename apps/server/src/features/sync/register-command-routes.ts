@@ -6,6 +6,7 @@ import { getCaller } from '../../http/authentication';
 import { registerRoute } from '../../http/register-route';
 import { parseWriteHeaders } from '../../http/write-headers';
 import type { Services } from '../../services';
+import { assertReceiptKnown } from './assert-receipt-known';
 import { prepareCommand } from './prepare-command';
 
 /** Serves each of `COMMANDS` as a REST route. */
@@ -17,6 +18,7 @@ export function registerCommandRoutes(app: FastifyInstance, services: Services):
       async handler(_services, input, request): Promise<CommandReceipt> {
         const caller = getCaller(request);
         const { timing, idempotencyKey = randomUUID() } = parseWriteHeaders(request);
+        await assertReceiptKnown(services.database, request);
         // `registerRoute` has validated `input` with the schema of `name`.
         const command = { name, input } as Command;
         const preparedCommand = await prepareCommand({ services, caller, earlierCommands: [] }, command);

@@ -4,12 +4,14 @@ import { getCaller } from '../../http/authentication';
 import type { RouteHandlers } from '../../http/register-route';
 import { parseWriteHeaders } from '../../http/write-headers';
 import { updateLastSyncedAt } from '../members/membership-queries';
+import { assertReceiptKnown } from './assert-receipt-known';
 import { getSyncPage, listScopeStates } from './change-feed';
 import { runBatch } from './run-batch';
 
 export const syncRoutes: RouteHandlers<typeof syncEndpoints> = {
   async listScopes({ database }, _input, request) {
     const caller = getCaller(request);
+    await assertReceiptKnown(database, request);
     await updateLastSyncedAt(database, caller.uid, request.receivedAt);
     return { scopes: await listScopeStates(database, caller) };
   },
@@ -19,6 +21,7 @@ export const syncRoutes: RouteHandlers<typeof syncEndpoints> = {
 
   async runBatch(services, { entries }, request) {
     const { timing } = parseWriteHeaders(request);
+    await assertReceiptKnown(services.database, request);
     return { results: await runBatch(services, getCaller(request), entries, timing) };
   },
 };

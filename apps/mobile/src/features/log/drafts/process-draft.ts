@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@logbook/domain';
 import { MalformedJsonError, NetworkError, TimeoutError } from '../../../api/network-error';
+import { isStorageFullError } from '../../../platform/is-storage-full-error';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import type { Transcriber } from '../dictation/transcriber';
 import { fetchDraftWeather, fetchFormattedFields } from './draft-requests';
@@ -22,7 +23,12 @@ function markFailed(runtime: MemberRuntime, draftId: string, failure: DraftFailu
 /** Returns whether `error` leaves the draft queued. A timeout, malformed JSON and any other error mark it failed. */
 export function isTransientError(error: unknown): boolean {
   if (error instanceof TimeoutError || error instanceof MalformedJsonError) return false;
-  return error instanceof NetworkError || hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'rate_limited');
+  return (
+    error instanceof NetworkError ||
+    isStorageFullError(error) ||
+    hasErrorCode(error, 'unauthenticated') ||
+    hasErrorCode(error, 'rate_limited')
+  );
 }
 
 async function transcribeSegments(runtime: MemberRuntime, transcriber: Transcriber, draft: LogDraft): Promise<void> {

@@ -35,7 +35,10 @@ export async function startDraftQueue(runtime: MemberRuntime, transcriber: Trans
     },
   });
 
-  await recoverInterruptedDrafts(runtime);
+  // A full storage must not prevent the app from starting. The next start recovers the drafts.
+  await recoverInterruptedDrafts(runtime).catch((error: unknown) =>
+    runtime.services.errorReporter.reportError('storage', error),
+  );
   const unsubscribeFromSync = runtime.sync.state.subscribe((state, previousState) => {
     if (isServerReachable(state) && !isServerReachable(previousState)) void loop.requestPass();
   });
