@@ -8,7 +8,7 @@ const outputDirectory = path.join(import.meta.dirname, 'dist');
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-  entryPoints: [path.join(import.meta.dirname, 'src/main.ts')],
+  entryPoints: ['src/main.ts', 'src/report-worker.ts'].map((filePath) => path.join(import.meta.dirname, filePath)),
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import { extractSlovakTowns } from '../src/adapters/extract-slovak-towns';
 import { createTownGeocoder } from '../src/adapters/town-geocoder';
 import { createServer } from '../src/create-server';
 import { AlertDispatcher } from '../src/features/alerts/alert-dispatcher';
+import { writeReport } from '../src/features/reports/write-report';
 import { createRuleBasedFormatter } from '../src/formatter/rule-based-formatter';
 import { listenOnPort } from '../src/http/listen-on-port';
 import type { ServerDependencies } from '../src/services';
@@ -59,6 +60,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     geocoder: createRegisterGeocoder(database, createTownGeocoder(await extractSlovakTowns())),
     logFormatter: injectFormatterFault(createRuleBasedFormatter(), faults),
     mailer: mailbox.mailer,
+    reportWriter: { writeReport: (job) => writeReport(dependencies, job) },
     weatherSource: injectWeatherFault(createClimateWeatherSource(), faults),
   };
   const app = await createServer(dependencies, { forceCloseConnections: true });

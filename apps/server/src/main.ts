@@ -9,6 +9,7 @@ import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createTownGeocoder, type Town } from './adapters/town-geocoder';
 import type { WeatherSource } from './adapters/weather-source';
+import { createWorkerReportWriter } from './adapters/worker-report-writer';
 import { createServer } from './create-server';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate-database';
@@ -55,6 +56,12 @@ async function startServer(environment: Environment): Promise<void> {
   await migrateDatabase(database);
   await prepareMediaDirectory(environment.MEDIA_DIRECTORY);
 
+  const reportWriter = createWorkerReportWriter({
+    workerPath: `${import.meta.dirname}/report-worker.js`,
+    databaseUrl: environment.DATABASE_URL,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
+    errorReporter,
+  });
   const app = await createServer(
     {
       database,
@@ -66,6 +73,7 @@ async function startServer(environment: Environment): Promise<void> {
       geocoder: createRegisterGeocoder(database, createTownGeocoder(await readBundledTowns())),
       logFormatter: createRuleBasedFormatter(),
       mailer: createSmtpMailer({ smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM }),
+      reportWriter,
       weatherSource: createWeatherSource(environment),
     },
     { logStream: process.stdout, trustedProxies: environment.TRUSTED_PROXIES },
@@ -74,6 +82,7 @@ async function startServer(environment: Environment): Promise<void> {
   async function stopServer(): Promise<void> {
     await app.close();
     await alertDispatcher.close();
+    await reportWriter.close();
     await database.destroy();
     await errorReporter.close();
   }

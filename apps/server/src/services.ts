@@ -8,6 +8,7 @@ import type { WeatherSource } from './adapters/weather-source';
 import type { KeyedQueue } from './database/keyed-queue';
 import type { Database } from './database/tables';
 import type { AlertDispatcher } from './features/alerts/alert-dispatcher';
+import type { ReportWriter } from './features/reports/report-writer';
 
 /** The outside services. The entry point that creates them also closes them. */
 export interface ServerDependencies {
@@ -21,6 +22,7 @@ export interface ServerDependencies {
   geocoder: Geocoder;
   logFormatter: LogFormatter;
   mailer: Mailer;
+  reportWriter: ReportWriter;
   weatherSource: WeatherSource;
 }
 

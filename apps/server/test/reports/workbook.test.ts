@@ -1,4 +1,7 @@
-import { expect, test } from 'vitest';
+import { readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
 import type { PageFrame } from '../../src/features/reports/pdf/page-frame';
 import {
   createCountColumn,
@@ -9,7 +12,7 @@ import {
   createTextColumn,
   type SheetColumn,
 } from '../../src/features/reports/xlsx/columns';
-import { createSheet } from '../../src/features/reports/xlsx/create-sheet';
+import { createSheet, type ReportSheet } from '../../src/features/reports/xlsx/create-sheet';
 import { renderWorkbook } from '../../src/features/reports/xlsx/render-workbook';
 import { createTestImage } from '../support/create-test-image';
 import { readSheetRows, readWorkbookParts } from '../support/read-workbook';
@@ -25,8 +28,15 @@ const FRAME: PageFrame = {
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const DURATION_SHEET = createSheet('List', [540, 540], [createDurationColumn('Value', Number)]);
 
+async function renderToBuffer(frame: PageFrame, sheets: ReportSheet[]) {
+  const outputPath = path.join(tmpdir(), `logbook-${crypto.randomUUID()}.xlsx`);
+  onTestFinished(() => rm(outputPath));
+  await renderWorkbook(frame, sheets, outputPath);
+  return readFile(outputPath);
+}
+
 async function roundTripColumn<Row>(rows: Row[], column: SheetColumn<Row>) {
-  const workbook = await renderWorkbook(FRAME, [createSheet('List', rows, [column])]);
+  const workbook = await renderToBuffer(FRAME, [createSheet('List', rows, [column])]);
   return (await readSheetRows(workbook, 'List')).map((row) => row.Value);
 }
 
@@ -53,19 +63,19 @@ test('stores an instant as its Bratislava time without seconds', async () => {
 });
 
 test('sums durations with a formula over the data rows', async () => {
-  const parts = readWorkbookParts(await renderWorkbook(FRAME, [DURATION_SHEET]));
+  const parts = readWorkbookParts(await renderToBuffer(FRAME, [DURATION_SHEET]));
 
   expect(parts[SHEET_PATH]).toContain('<f>SUBTOTAL(9,A5:A6)</f><v>0.75</v>');
 });
 
 test('formats durations so that the hours can exceed 24', async () => {
-  const parts = readWorkbookParts(await renderWorkbook(FRAME, [DURATION_SHEET]));
+  const parts = readWorkbookParts(await renderToBuffer(FRAME, [DURATION_SHEET]));
 
   expect(parts['xl/styles.xml']).toContain('formatCode="[h]:mm"');
 });
 
 test('freezes the rows down to the header', async () => {
-  const parts = readWorkbookParts(await renderWorkbook(FRAME, [DURATION_SHEET]));
+  const parts = readWorkbookParts(await renderToBuffer(FRAME, [DURATION_SHEET]));
 
   expect(parts[SHEET_PATH]).toMatch(/<pane ySplit="4"[^>]* state="frozen"/);
 });
@@ -73,7 +83,7 @@ test('freezes the rows down to the header', async () => {
 test('embeds the logo', async () => {
   const logo = await createTestImage(300, 100).png().toBuffer();
 
-  const parts = readWorkbookParts(await renderWorkbook({ ...FRAME, logo }, [DURATION_SHEET]));
+  const parts = readWorkbookParts(await renderToBuffer({ ...FRAME, logo }, [DURATION_SHEET]));
 
   expect(Object.keys(parts)).toContainEqual(expect.stringMatching(/^xl\/media\/.*\.png$/));
 });

@@ -6,7 +6,9 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { beforeAll, expect, inject, onTestFinished } from 'vitest';
 import { createApiClient } from '../support/api-client';
+import { downloadLogPages, THIS_WEEK } from '../support/download-report';
 import { test } from '../support/server-test';
+import { createTestLogEntry } from '../support/test-records';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 const BUNDLE_PATH = path.join(SERVER_DIRECTORY, 'dist/main.js');
@@ -56,6 +58,27 @@ test('formats a transcript with the production formatter', async ({ temporaryDir
   });
 
   expect(response.body.materials).toMatchObject([{ qty: 3, unit: 'm³', direction: 'used' }]);
+});
+
+test('writes a report on a worker thread', async ({ temporaryDirectory, manager, projectId }) => {
+  await createTestLogEntry(manager, projectId, { formalText: 'Betonáž základov.' });
+  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+
+  const pages = await downloadLogPages(createApiClient(url, manager.session), projectId);
+
+  expect(pages).toEqual([expect.stringContaining('Betonáž základov.')]);
+});
+
+test('returns the error code of a report that a worker thread refuses', async ({
+  temporaryDirectory,
+  manager,
+  projectId,
+}) => {
+  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+
+  const response = await createApiClient(url, manager.session).downloadLogReport({ projectId, ...THIS_WEEK });
+
+  expect(response).toMatchObject({ status: 404, body: { code: 'nothing_to_export' } });
 });
 
 test('says once that push is off without credentials', async ({ temporaryDirectory }) => {

@@ -8,6 +8,7 @@ import { createDiskFileStorage } from '../../src/adapters/disk-file-storage';
 import { createServer } from '../../src/create-server';
 import { connectDatabase } from '../../src/database/connection';
 import { AlertDispatcher } from '../../src/features/alerts/alert-dispatcher';
+import { writeReport } from '../../src/features/reports/write-report';
 import { listenOnPort } from '../../src/http/listen-on-port';
 import type { ServerDependencies } from '../../src/services';
 import { FakeClock } from './fake-clock';
@@ -49,13 +50,14 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
   const mailbox = await startMailbox(clock);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'logbook-media-'));
   const logLines: string[] = [];
-  const dependencies = {
+  const dependencies: ServerDependencies & typeof fakes = {
     ...fakes,
     database,
     databaseUrl,
     alertDispatcher: new AlertDispatcher({ apns: fakes.pushSender, fcm: fakes.pushSender }),
     fileStorage: createDiskFileStorage(mediaDirectory),
     mailer: mailbox.mailer,
+    reportWriter: { writeReport: (job) => writeReport(dependencies, job) },
   };
   const app = await createServer(dependencies, {
     logStream: { write: (line) => logLines.push(line) },

@@ -1,12 +1,9 @@
 import type { reportEndpoints } from '@logbook/domain';
-import { getCaller } from '../../http/authentication';
 import type { RouteHandlers } from '../../http/register-route';
-import { createAttendanceReport } from './attendance/create-attendance-report';
-import { createLogReport } from './log/create-log-report';
+import { createReportDownload } from './create-report-download';
 
 export const reportRoutes: RouteHandlers<typeof reportEndpoints> = {
-  downloadLogReport: (services, query, request) =>
-    createLogReport(services, getCaller(request).companyId, query, request.signal),
+  downloadLogReport: (services, query, request) => createReportDownload(services, { type: 'log', query }, request),
   downloadAttendanceReport: (services, query, request) =>
-    createAttendanceReport(services, getCaller(request).companyId, query),
+    createReportDownload(services, { type: 'attendance', query }, request),
 };

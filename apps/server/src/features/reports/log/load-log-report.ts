@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import {
   ApiError,
   calculateStock,
@@ -102,7 +101,6 @@ export async function loadLogReport(snapshot: Database, companyId: string, query
       members,
     });
     days.push({ ...content, day, moves: movesByDay.get(day) ?? [], closingStock: closingStockByDay.get(day) ?? [] });
-    await yieldToEventLoop();
   }
 
   const [details] = await listProjectDetails(snapshot, companyId, [project.id]);

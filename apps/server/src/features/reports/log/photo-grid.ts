@@ -65,9 +65,7 @@ export async function drawPhotoGrid(document: PdfDocument, grid: PhotoGrid): Pro
 
   for (let startIndex = 0; startIndex < photos.length; startIndex += COLUMN_COUNT) {
     const rowPhotos = photos.slice(startIndex, startIndex + COLUMN_COUNT);
-    // In sequence, because rendering four missing previews at once would occupy the whole thread pool.
-    const jpegs: (Buffer | undefined)[] = [];
-    for (const photo of rowPhotos) jpegs.push(await readPhoto(photo));
+    const jpegs = await Promise.all(rowPhotos.map(readPhoto));
     const captions = rowPhotos.map((photo) => formatCaption(photo, reportDay));
     const fittedHeights = rowPhotos.map((photo) => (CELL_WIDTH * photo.heightPx) / photo.widthPx);
     const height = Math.min(IMAGE_HEIGHT.max, Math.max(IMAGE_HEIGHT.min, ...fittedHeights));

@@ -1,6 +1,5 @@
 import { createRequire } from 'node:module';
 import type { Instant } from '@logbook/domain';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 
 export type PdfDocument = PDFKit.PDFDocument;
@@ -8,7 +7,7 @@ export type PdfDocument = PDFKit.PDFDocument;
 const require = createRequire(import.meta.url);
 
 /** Roboto covers Slovak and Cyrillic. The standard PDF fonts cover neither, and pdfkit has no font fallback. */
-const FONT_PATHS = {
+export const FONT_PATHS = {
   regular: require.resolve('@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'),
   medium: require.resolve('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf'),
   bold: require.resolve('@expo-google-fonts/roboto/700Bold/Roboto_700Bold.ttf'),
@@ -26,12 +25,4 @@ export function createDocument(metadata: { title: string; author: string; create
   });
   for (const [name, fontPath] of Object.entries(FONT_PATHS)) document.registerFont(name, fontPath);
   return document;
-}
-
-/** The first use of a font parses its tables. This gives each font its own turn of the event loop. */
-export async function loadFonts(document: PdfDocument): Promise<void> {
-  for (const name of Object.keys(FONT_PATHS)) {
-    await yieldToEventLoop();
-    document.font(name).widthOfString('Av');
-  }
 }

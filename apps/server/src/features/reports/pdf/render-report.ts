@@ -1,10 +1,10 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { ApiError } from '@logbook/domain';
-import { createDocument, loadFonts, type PdfDocument } from './create-document';
+import { createDocument, type PdfDocument } from './create-document';
 import { flushPageContent } from './flush-page-content';
 import { drawPageFooter, drawPageHeader, type PageFrame } from './page-frame';
 import { drawSectionStatus, type SectionStatus } from './section-status';
-import { spoolDocument, type SpooledFile } from './spool-document';
 import { drawText } from './text';
 import { BLOCK_GAP, PAGE, TEXT_STYLES, type TextStyle } from './theme';
 
@@ -21,6 +21,8 @@ export interface ReportSection {
 
 const TITLE_GAP = 9;
 const DETAIL_WIDTH = 150;
+/** Larger than a day's photos, so that writing keeps up with drawing. */
+const WRITE_BUFFER_BYTES = 2 ** 22;
 
 function drawSectionTitle(
   document: PdfDocument,
@@ -53,34 +55,31 @@ async function drawSection(document: PdfDocument, section: ReportSection): Promi
   for (const page of pages) flushPageContent(document, page);
 }
 
-/**
- * Returns a PDF with `frame` on every page. A page that continues a section repeats its title. It yields after each
- * font, section and footer, so that other requests run during a long report.
- */
-export function renderReport(frame: PageFrame, sections: ReportSection[], signal?: AbortSignal): Promise<SpooledFile> {
+async function drawPages(document: PdfDocument, frame: PageFrame, sections: ReportSection[]): Promise<void> {
+  const logo = frame.logo && document.openImage(frame.logo);
+  document.on('pageAdded', () => drawPageHeader(document, frame, logo));
+  for (const section of sections) {
+    await drawSection(document, section);
+    // Lets the output stream drain, so that finished sections leave memory.
+    await yieldToEventLoop();
+  }
+
+  const { count: pageCount } = document.bufferedPageRange();
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    document.switchToPage(pageIndex);
+    drawPageFooter(document, frame, pageIndex + 1, pageCount);
+  }
+}
+
+/** Writes a PDF with `frame` on every page. A page that continues a section repeats its title. */
+export async function renderReport(frame: PageFrame, sections: ReportSection[], outputPath: string): Promise<void> {
   const document = createDocument({
     title: `${frame.title}, ${frame.period}`,
     author: frame.companyName,
     createdAt: frame.createdAt,
   });
-  const logo = frame.logo && document.openImage(frame.logo);
-  document.on('pageAdded', () => drawPageHeader(document, frame, logo));
-
-  return spoolDocument(document, async () => {
-    await loadFonts(document);
-    for (const section of sections) {
-      if (signal?.aborted) throw new ApiError('invalid_input', 'the client closed the connection');
-      await drawSection(document, section);
-      await yieldToEventLoop();
-    }
-
-    const { count: pageCount } = document.bufferedPageRange();
-    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-      document.switchToPage(pageIndex);
-      drawPageFooter(document, frame, pageIndex + 1, pageCount);
-      await yieldToEventLoop();
-    }
-    document.flushPages();
-    await yieldToEventLoop();
-  });
+  await Promise.all([
+    pipeline(document, createWriteStream(outputPath, { highWaterMark: WRITE_BUFFER_BYTES })),
+    drawPages(document, frame, sections).finally(() => document.end()),
+  ]);
 }

@@ -37,11 +37,11 @@ function createTitleRows(frame: PageFrame): Row[] {
   return cells.map((cell) => (frame.logo ? [null, cell] : [cell]));
 }
 
-/** Returns an XLSX file with the logo and the texts of `frame` above the table of each sheet. */
-export async function renderWorkbook(frame: PageFrame, sheets: ReportSheet[]): Promise<Buffer> {
+/** Writes an XLSX file with the logo and the texts of `frame` above the table of each sheet. */
+export async function renderWorkbook(frame: PageFrame, sheets: ReportSheet[], outputPath: string): Promise<void> {
   const images = frame.logo && [await createLogoImage(frame.logo)];
   const titleRows = createTitleRows(frame);
-  return writeExcelFile(
+  await writeExcelFile(
     sheets.map(({ tableRows, ...options }) => ({ ...options, images, data: [...titleRows, ...tableRows] })),
-  ).toBuffer();
+  ).toFile(outputPath);
 }

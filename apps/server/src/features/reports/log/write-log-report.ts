@@ -1,27 +1,20 @@
-import {
-  CONTENT_TYPE_BY_REPORT_FORMAT,
-  formatDayRange,
-  hasProjectDetails,
-  type LogReportQuery,
-  OPTIONS_BY_REPORT_TYPE,
-  type Photo,
-} from '@logbook/domain';
+import { formatDayRange, hasProjectDetails, type LogReportQuery, type Photo } from '@logbook/domain';
 import sharp from 'sharp';
 import { readSnapshot } from '../../../database/connection';
-import type { FileDownload } from '../../../http/send-download';
 import type { Services } from '../../../services';
 import { readPhotoRendition } from '../../photos/photo-renditions';
 import { listProjectFacts } from '../list-project-facts';
 import type { PageFrame } from '../pdf/page-frame';
 import { renderReport, type ReportSection } from '../pdf/render-report';
 import { readLogo } from '../read-logo';
+import type { ReportJob } from '../report-writer';
 import { renderWorkbook } from '../xlsx/render-workbook';
 import { createDaySection } from './day-section';
 import { loadLogReport, type LogReport } from './load-log-report';
 import { createLogSheets } from './log-sheets';
 import { createTitleSection } from './title-section';
 
-type ReportServices = Pick<Services, 'database' | 'clock' | 'fileStorage' | 'errorReporter'>;
+type ReportServices = Pick<Services, 'database' | 'fileStorage' | 'errorReporter'>;
 
 /** Returns `undefined` when the file is absent, unreadable or corrupt, so that it never fails a report. */
 async function readReportPhoto(services: ReportServices, companyId: string, photo: Photo): Promise<Buffer | undefined> {
@@ -44,14 +37,9 @@ function createLogSections(services: ReportServices, report: LogReport): ReportS
   return hasProjectDetails(details) ? [createTitleSection(report), ...daySections] : daySections;
 }
 
-/** `signal` stops the rendering of a PDF whose download was cancelled. */
-export async function createLogReport(
-  services: ReportServices,
-  companyId: string,
-  query: LogReportQuery,
-  signal?: AbortSignal,
-): Promise<FileDownload> {
-  const { format = OPTIONS_BY_REPORT_TYPE.log.formats[0] } = query;
+/** Returns the report's name. */
+export async function writeLogReport(services: ReportServices, job: ReportJob<LogReportQuery>): Promise<string> {
+  const { companyId, query, format, createdAt, outputPath } = job;
   const report = await readSnapshot(services.database, (snapshot) => loadLogReport(snapshot, companyId, query));
   const frame: PageFrame = {
     companyName: report.company.name,
@@ -59,15 +47,9 @@ export async function createLogReport(
     title: 'Stavebný denník',
     period: formatDayRange(query, 'sk'),
     facts: listProjectFacts(report.project),
-    createdAt: services.clock.getNow(),
+    createdAt,
   };
-  const file =
-    format === 'pdf'
-      ? await renderReport(frame, createLogSections(services, report), signal)
-      : { content: await renderWorkbook(frame, createLogSheets(report, query)) };
-  return {
-    ...file,
-    contentType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
-    fileName: `${frame.title} ${report.project.name} ${query.from} ${query.to}.${format}`,
-  };
+  if (format === 'pdf') await renderReport(frame, createLogSections(services, report), outputPath);
+  else await renderWorkbook(frame, createLogSheets(report, query), outputPath);
+  return `${frame.title} ${report.project.name}`;
 }
