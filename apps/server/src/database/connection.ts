@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { StartupError } from '../errors/startup-error';
+import { createPreparingPool } from './create-preparing-pool';
 import type { Database, Tables } from './tables';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
@@ -47,7 +48,7 @@ export async function pingDatabase(database: Database): Promise<void> {
 /** Returns a tested connection pool, or throws a `StartupError` whose `cause` is the driver's error. */
 export async function connectDatabase(databaseUrl: string, poolSize: number): Promise<Database> {
   const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl, poolSize) }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(createPool(databaseUrl, poolSize)) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   try {

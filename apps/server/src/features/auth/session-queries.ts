@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Account, Instant } from '@logbook/domain';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { matchAny } from '../../database/match-any';
 import type { Database } from '../../database/tables';
 import type { Caller } from '../../database/write-context';
@@ -18,7 +18,7 @@ function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-export async function listSessions(database: Database, tokenHashes: string[]): Promise<StoredSession[]> {
+async function readSessions(database: Database, tokenHash: string | RawBuilder<string>): Promise<StoredSession[]> {
   const rows = await database
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.accountId', 'sessions.accountId')
@@ -33,7 +33,7 @@ export async function listSessions(database: Database, tokenHashes: string[]): P
       'uid',
       'role',
     ])
-    .where('tokenHash', '=', matchAny(tokenHashes))
+    .where('tokenHash', '=', tokenHash)
     .execute();
   return rows.map(({ tokenHash, companyId, uid, role, ...account }) => ({
     tokenHash,
@@ -42,8 +42,13 @@ export async function listSessions(database: Database, tokenHashes: string[]): P
   }));
 }
 
+export function listSessions(database: Database, tokenHashes: string[]): Promise<StoredSession[]> {
+  return readSessions(database, matchAny(tokenHashes));
+}
+
 export async function findSession(database: Database, token: string): Promise<StoredSession | undefined> {
-  const [session] = await listSessions(database, [hashToken(token)]);
+  // Every request runs this. With a one-element array, PostgreSQL would plan the join again each time.
+  const [session] = await readSessions(database, hashToken(token));
   return session;
 }
 
