@@ -14,6 +14,7 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
   const isInitialDownload = useSyncState((state) => !state.hasCompletedInitialSync);
+  const percent = useSyncState((state) => state.downloadPercent);
   const failedCount = useUnsentItems().data?.filter((item) => item.hasFailed).length ?? 0;
   const openSync = (): void => navigation.navigate('Sync');
 
@@ -34,6 +35,6 @@ export function SyncBanner(): ReactElement | null {
   if (status === 'error')
     return <Banner tone="warning" icon={CloudOff} text={t('sync.errorBanner')} onPress={openSync} />;
   if (isInitialDownload)
-    return <Banner tone="info" icon={CloudDownload} text={t('sync.downloadBanner')} onPress={openSync} />;
+    return <Banner tone="info" icon={CloudDownload} text={t('sync.downloadBanner', { percent })} onPress={openSync} />;
   return null;
 }

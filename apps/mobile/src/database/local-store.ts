@@ -31,6 +31,8 @@ export async function openLocalStore(sqlite: SqliteDriver, uid: string): Promise
   });
   // When Android recreates the activity, the previous connection can still be closing.
   await sql`PRAGMA busy_timeout = 5000`.execute(database);
+  // Records of about 1 kB fill larger pages with fewer splits. The size cannot change once the file is in WAL mode.
+  await sql`PRAGMA page_size = 16384`.execute(database);
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   await sql`PRAGMA synchronous = FULL`.execute(database);
   await sql`PRAGMA foreign_keys = ON`.execute(database);

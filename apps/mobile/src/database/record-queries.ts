@@ -30,15 +30,13 @@ export function selectRecords<Type extends RecordType>(
   type: Type,
   { scopeId, days, fields = {} }: RecordFilter<EntityByType[Type]> = {},
 ): RecordQuery {
-  let query = database
-    .selectFrom('records')
-    .where('type', '=', sql.lit<RecordType>(type))
-    .where('data', 'is not', null);
+  const fieldFilters = Object.entries<string | undefined>(fields).filter(([, value]) => value !== undefined);
+  let query = database.selectFrom('records').where('type', '=', sql.lit<RecordType>(type));
+  // A field filter implies this condition, which would keep a count from reading only an index.
+  if (fieldFilters.length === 0) query = query.where('data', 'is not', null);
   if (scopeId) query = query.where('scopeId', '=', scopeId);
   if (days) query = query.where('sortKey', '>=', days.from).where('sortKey', '<', addDays(days.to, 1));
-  for (const [fieldName, value] of Object.entries<string | undefined>(fields)) {
-    if (value !== undefined) query = query.where(selectField(fieldName), '=', value);
-  }
+  for (const [fieldName, value] of fieldFilters) query = query.where(selectField<unknown>(fieldName), '=', value);
   return query;
 }
 
@@ -68,4 +66,9 @@ export async function findRecord<Type extends RecordType>(
 
 export async function hasRecords(database: Database, type: RecordType): Promise<boolean> {
   return (await selectRecords(database, type).select('id').limit(1).executeTakeFirst()) !== undefined;
+}
+
+export async function countAllRecords(database: Database): Promise<number> {
+  const query = database.selectFrom('records').select(database.fn.countAll<number>().as('recordCount'));
+  return (await query.executeTakeFirstOrThrow()).recordCount;
 }

@@ -1,10 +1,21 @@
-import { ENDPOINTS } from '@logbook/domain';
+import { ENDPOINTS, sumBy, type SyncPageQuery } from '@logbook/domain';
 import type { LocalStore } from '../database/local-store';
+import { countAllRecords } from '../database/record-queries';
+import { drainQueue } from './drain-queue';
 import { getReceiptHeaders } from './sent-commands';
 import { deleteScope, storePage } from './store-page';
 import type { SyncContext } from './sync-context';
 
-const CONCURRENT_PAGE_COUNT = 4;
+export interface ScopeBacklog extends Required<SyncPageQuery> {
+  /** The number of changes after `cursor`. */
+  remainingCount: number;
+}
+
+/** Android's HTTP client runs at most five requests per host. */
+const CONCURRENT_PAGE_COUNT = 5;
+
+/** Lets pages download while another is stored. More would raise the peak memory, because these pages are full. */
+const CONCURRENT_HISTORY_PAGE_COUNT = 3;
 
 /** A full page can take minutes on a weak signal, and a shorter timeout would restart it forever. */
 const PAGE_TIMEOUT_MS = 180_000;
@@ -19,26 +30,24 @@ export async function purgeScopes(store: LocalStore, readableScopeIds: string[])
   for (const scope of scopes) await store.runWrite((write) => deleteScope(write, scope.id));
 }
 
-/** Returns whether the scope has more pages. */
 async function pullPage(
   { api, store, signal }: SyncContext,
-  scopeId: string,
-  cursor: string | undefined,
-): Promise<boolean> {
+  { scopeId, cursor }: SyncPageQuery,
+): Promise<ScopeBacklog> {
   const page = await api.fetchEndpoint(
     ENDPOINTS.getSyncPage,
     { scopeId, cursor },
     { signal, timeoutMs: PAGE_TIMEOUT_MS },
   );
   await store.runWrite((write) => storePage(write, scopeId, page));
-  return page.hasMore;
+  return { scopeId, cursor: page.cursor, remainingCount: page.remainingCount ?? 0 };
 }
 
 /**
- * Pulls the next page of every scope that changed. One page per scope and call means that every project arrives
- * before any history, and that the caller can push between pages.
+ * Pulls the next page of every scope that changed, so that every project arrives before any history. Returns the
+ * scopes that have more pages.
  */
-export async function pullPages(context: SyncContext): Promise<{ hasMore: boolean }> {
+export async function pullPages(context: SyncContext): Promise<ScopeBacklog[]> {
   const { api, store, signal } = context;
   const headers = await getReceiptHeaders(store.database);
   const { scopes } = await api.fetchEndpoint(ENDPOINTS.listScopes, {}, { headers, signal });
@@ -51,14 +60,30 @@ export async function pullPages(context: SyncContext): Promise<{ hasMore: boolea
   const cursorByScopeId = new Map(storedScopes.map((scope) => [scope.id, scope.cursor]));
   const changedScopes = scopes.filter((scope) => scope.cursor !== cursorByScopeId.get(scope.id));
 
-  let hasMore = false;
-  while (changedScopes.length > 0) {
-    const pulls = changedScopes
-      .splice(0, CONCURRENT_PAGE_COUNT)
-      .map(({ id }) => pullPage(context, id, cursorByScopeId.get(id)));
-    // Wait for all of them before throwing: a page stored during the next pass could overwrite a newer one.
-    await Promise.allSettled(pulls);
-    if ((await Promise.all(pulls)).includes(true)) hasMore = true;
-  }
-  return { hasMore };
+  const backlogs: ScopeBacklog[] = [];
+  await drainQueue(changedScopes, CONCURRENT_PAGE_COUNT, async ({ id }) => {
+    const backlog = await pullPage(context, { scopeId: id, cursor: cursorByScopeId.get(id) });
+    if (backlog.remainingCount > 0) backlogs.push(backlog);
+  });
+  return backlogs;
+}
+
+/** Pulls all remaining pages of `backlogs`. The percentage includes the records that earlier calls stored. */
+export async function pullHistory(
+  context: SyncContext,
+  backlogs: ScopeBacklog[],
+  onProgress: (percent: number) => void,
+): Promise<void> {
+  let remainingCount = sumBy(backlogs, (backlog) => backlog.remainingCount);
+  const totalCount = remainingCount + (await countAllRecords(context.store.database));
+  const reportProgress = (): void => onProgress(Math.max(0, Math.floor(100 * (1 - remainingCount / totalCount))));
+  reportProgress();
+
+  const queue = [...backlogs];
+  await drainQueue(queue, CONCURRENT_HISTORY_PAGE_COUNT, async (backlog) => {
+    const nextBacklog = await pullPage(context, backlog);
+    if (nextBacklog.remainingCount > 0) queue.push(nextBacklog);
+    remainingCount -= backlog.remainingCount - nextBacklog.remainingCount;
+    reportProgress();
+  });
 }

@@ -22,7 +22,7 @@ async function replaceRecords(write: LocalWrite, scopeId: string, records: SyncR
   const rows = records.flatMap(({ type, id, data }) => (data ? [[type, id, getSortKey(type, data), data]] : []));
   await sql`
     REPLACE INTO records (scope_id, type, id, sort_key, data)
-    SELECT ${scopeId}, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(${JSON.stringify(rows)})
+    SELECT ${scopeId}, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM jsonb_each(${JSON.stringify(rows)})
   `.execute(write.transaction);
 
   for (const { type, id, data } of records) {

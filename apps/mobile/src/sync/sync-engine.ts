@@ -6,10 +6,10 @@ import type { LocalStore } from '../database/local-store';
 import { findLocalValue, upsertLocalValue } from '../database/local-values';
 import type { DeviceServices } from '../platform/app-platform';
 import { isStorageFullError } from '../platform/is-storage-full-error';
-import { pullPages, purgeScopes } from './pull-pages';
+import { pullHistory, pullPages, purgeScopes, type ScopeBacklog } from './pull-pages';
 import { pushOutbox } from './push-outbox';
 import { retryRestoreRejections, startRestoreRecovery } from './restore-recovery';
-import { createRetryLoop } from './retry-loop';
+import { createRetryLoop, type RetryLoop } from './retry-loop';
 import { archiveAcceptedEntries, pruneSentCommands } from './sent-commands';
 import type { SyncContext } from './sync-context';
 
@@ -20,6 +20,8 @@ export interface SyncState {
   isMembershipStale: boolean;
   /** Whether a complete pull has ever finished on this phone. */
   hasCompletedInitialSync: boolean;
+  /** The progress of the latest download of history. */
+  downloadPercent: number;
   /** The last complete pull since the app started. */
   lastSyncedAt: Instant | null;
 }
@@ -54,9 +56,11 @@ export async function createSyncEngine(
     status: 'connecting',
     isMembershipStale: false,
     hasCompletedInitialSync: initialSyncCompletedAt !== undefined,
+    downloadPercent: 0,
     lastSyncedAt: null,
   }));
   let hasReportedFailure = false;
+  let historyPushLoop: RetryLoop | undefined;
 
   /** A complete pull includes the result of every accepted entry, so their patches are no longer needed. */
   async function completePull(): Promise<void> {
@@ -69,11 +73,31 @@ export async function createSyncEngine(
     state.setState({ hasCompletedInitialSync: true, lastSyncedAt: now });
   }
 
+  /** History can take minutes on a weak signal, so `requestSync` pushes beside it. */
+  async function pullHistoryWhilePushing(context: SyncContext, backlogs: ScopeBacklog[]): Promise<void> {
+    historyPushLoop = createRetryLoop({
+      async runPass() {
+        await pushOutbox(context);
+      },
+      // The push that follows the history meets the same error and handles it.
+      onError: () => undefined,
+    });
+    try {
+      await pullHistory(context, backlogs, (downloadPercent) => state.setState({ downloadPercent }));
+    } finally {
+      await historyPushLoop.stop();
+      historyPushLoop = undefined;
+    }
+  }
+
   async function pushAndPull(context: SyncContext): Promise<void> {
     const pushError = await pushOutbox(context);
-    const { hasMore } = await pullPages(context);
+    const backlogs = await pullPages(context);
     state.setState({ status: pushError ? 'error' : 'online' });
-    if (hasMore) return pushAndPull(context);
+    if (backlogs.length > 0) {
+      await pullHistoryWhilePushing(context, backlogs);
+      return pushAndPull(context);
+    }
 
     await completePull();
     if (pushError) throw pushError;
@@ -109,6 +133,11 @@ export async function createSyncEngine(
     }
   }
 
+  function requestSync(): Promise<void> {
+    void historyPushLoop?.requestPass();
+    return loop.requestPass();
+  }
+
   const loop = createRetryLoop({ runPass, onError: handleError, pollIntervalMs: POLL_INTERVAL_MS });
-  return { state, requestSync: loop.requestPass, stop: loop.stop };
+  return { state, requestSync, stop: loop.stop };
 }

@@ -20,6 +20,8 @@ export interface SyncPage {
   records: SyncRecord[];
   cursor: string;
   hasMore: boolean;
+  /** The number of changes after this page. Present exactly when `hasMore` is set. */
+  remainingCount?: number;
   /**
    * Set when the request's cursor was absent, or was issued for another role or change history. The phone then
    * replaces its copy of the scope. A reset page holds only what check-in needs (the company and its members,

@@ -3,7 +3,7 @@ export const sync = {
   offlineBanner: 'No signal. Everything is saved on this phone.',
   errorBanner: 'Sync is not working right now. Everything is saved on this phone.',
   storageFullBanner: "This phone's storage is full. Free up some space. Unsent items are kept.",
-  downloadBanner: 'Downloading earlier records…',
+  downloadBanner: 'Downloading earlier records… {{percent}}%',
   pending: 'Waiting to send',
   pendingCount_one: '{{count}} item is waiting to send',
   pendingCount_other: '{{count}} items are waiting to send',

@@ -3,7 +3,7 @@ export const sync = {
   offlineBanner: 'Ste bez signálu. Všetko sa ukladá v telefóne.',
   errorBanner: 'Odosielanie teraz nejde. Všetko sa ukladá v telefóne.',
   storageFullBanner: 'Úložisko telefónu je plné. Uvoľnite miesto. Neodoslané položky sa nestratia.',
-  downloadBanner: 'Sťahujeme staršie záznamy…',
+  downloadBanner: 'Sťahujeme staršie záznamy… {{percent}}\u00a0%',
   pending: 'Čaká na odoslanie',
   pendingCount_one: '{{count}} položka čaká na odoslanie',
   pendingCount_few: '{{count}} položky čakajú na odoslanie',

@@ -1,7 +1,7 @@
 import { ApiError, type ScopeState, type SyncPage, type SyncPageQuery } from '@logbook/domain';
 import type { Database } from '../../database/tables';
 import type { Caller, RecordKey } from '../../database/write-context';
-import { hasChange, listHeads, listVisibleChanges } from './change-queries';
+import { countVisibleChanges, hasChange, listHeads, listVisibleChanges } from './change-queries';
 import { formatCursor, parseCursor } from './cursor';
 import { loadRecords } from './load-records';
 import { listScopes, type Scope } from './scopes';
@@ -57,10 +57,14 @@ export async function getSyncPage(snapshot: Database, caller: Caller, query: Syn
   const [head] = await listHeads(snapshot, caller, [scope.id]);
   const afterSequence = await findResumeSequence(snapshot, caller, query);
   const { keys, sequence } = await selectPageKeys(snapshot, caller, scope, afterSequence);
+  const hasMore = head !== undefined && sequence < head.sequence;
   return {
     records: await loadRecords(snapshot, caller, keys),
     cursor: formatCursor({ role: caller.role, sequence, head }),
-    hasMore: head !== undefined && sequence < head.sequence,
+    hasMore,
+    remainingCount: hasMore
+      ? await countVisibleChanges(snapshot, caller, { scopeId: scope.id, afterSequence: sequence })
+      : undefined,
     isReset: afterSequence === undefined,
   };
 }

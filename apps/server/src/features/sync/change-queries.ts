@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { matchAny } from '../../database/match-any';
 import type { SequenceRange } from '../../database/notifications';
 import type { Database, Tables } from '../../database/tables';
@@ -9,7 +9,12 @@ import { listReadableTypes } from './record-sources';
 /** The columns that decide who may see a change. */
 export type ChangeAudience = Pick<Tables['changes'], 'scopeId' | 'recordType' | 'subjectUid'>;
 
-/** The visibility rule within a readable scope. `listHeads` and `listVisibleChanges` state the same rule in SQL. */
+interface ChangeFilter {
+  scopeId: string;
+  afterSequence: number;
+}
+
+/** The visibility rule within a readable scope. `listHeads` and `selectVisibleChanges` state the same rule in SQL. */
 export function isChangeVisible(change: ChangeAudience, caller: Caller): boolean {
   return listReadableTypes(caller).includes(change.recordType) || change.subjectUid === caller.uid;
 }
@@ -40,22 +45,35 @@ export async function listHeads(
   return rows;
 }
 
-export function listVisibleChanges(
+function selectVisibleChanges(
   database: Database,
   caller: Caller,
-  { scopeId, afterSequence, limit }: { scopeId: string; afterSequence: number; limit: number },
-): Promise<(RecordKey & { sequence: number })[]> {
+  { scopeId, afterSequence }: ChangeFilter,
+): SelectQueryBuilder<Tables, 'changes', object> {
   return database
     .selectFrom('changes')
-    .select(['sequence', 'recordType', 'recordId'])
     .where('scopeId', '=', scopeId)
     .where('sequence', '>', afterSequence)
     .where((builder) =>
       builder('recordType', '=', matchAny(listReadableTypes(caller))).or('subjectUid', '=', caller.uid),
-    )
+    );
+}
+
+export function listVisibleChanges(
+  database: Database,
+  caller: Caller,
+  { limit, ...filter }: ChangeFilter & { limit: number },
+): Promise<(RecordKey & { sequence: number })[]> {
+  return selectVisibleChanges(database, caller, filter)
+    .select(['sequence', 'recordType', 'recordId'])
     .orderBy('sequence')
     .limit(limit)
     .execute();
+}
+
+export async function countVisibleChanges(database: Database, caller: Caller, filter: ChangeFilter): Promise<number> {
+  const query = selectVisibleChanges(database, caller, filter).select(database.fn.countAll<number>().as('changeCount'));
+  return (await query.executeTakeFirstOrThrow()).changeCount;
 }
 
 export async function hasChange(
