@@ -14,6 +14,12 @@ export function useClock<Value extends string | number>(select: (now: Instant) =
   return useSyncExternalStore(subscribeToClock, () => select(clock.getNow()));
 }
 
+/** Returns the current time, but re-renders only when the result of `getRenderKey` changes. */
+export function useKeyedNow(getRenderKey: (now: Instant) => string): Instant {
+  useClock(getRenderKey);
+  return usePlatform().clock.getNow();
+}
+
 export function useCurrentMinute(): Instant {
   return useClock((now) => new Date(Math.floor(Date.parse(now) / MINUTE_MS) * MINUTE_MS).toISOString());
 }

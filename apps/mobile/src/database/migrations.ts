@@ -18,10 +18,11 @@ const MIGRATIONS: string[][] = [
     `CREATE INDEX records_by_scope ON records (type, scope_id, sort_key)`,
     `CREATE INDEX shifts_by_member ON records (type, scope_id, data ->> 'uid', sort_key) WHERE type = 'shift'`,
     `CREATE INDEX shifts_by_flag_count ON records (type, scope_id, json_array_length(data, '$.flags')) WHERE type = 'shift'`,
-    `CREATE INDEX shifts_by_status ON records (type, scope_id, data ->> 'status', sort_key) WHERE type = 'shift'`,
+    `CREATE INDEX shifts_by_status ON records (type, scope_id, data ->> 'status', sort_key, data ->> 'projectId')
+      WHERE type = 'shift'`,
     `CREATE INDEX tools_by_holder ON records (type, data ->> 'holderUid') WHERE type = 'tool'`,
     `CREATE INDEX tools_by_rental_end ON records (type, data ->> 'archived', data ->> 'rentalEnd') WHERE type = 'tool'`,
-    `CREATE INDEX tool_moves_by_tool ON records (type, data ->> 'toolId') WHERE type = 'toolMove'`,
+    `CREATE INDEX tool_moves_by_tool ON records (type, data ->> 'toolId', data ->> 'sequence') WHERE type = 'toolMove'`,
     ...STOCK_MIGRATION,
     `CREATE INDEX tasks_by_status ON records (type, data ->> 'status', scope_id, sort_key) WHERE type = 'task'`,
     `CREATE INDEX tasks_by_assignee ON records (type, data ->> 'assigneeUid', sort_key) WHERE type = 'task'`,

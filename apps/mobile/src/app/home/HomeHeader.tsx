@@ -1,7 +1,7 @@
-import { formatDay, getLocalDay, getLocalMinuteOfDay, type Instant } from '@logbook/domain';
+import { formatDay, getLocalMinuteOfDay, type Instant } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentMinute } from '../../data/use-now';
+import { useClock, useToday } from '../../data/use-now';
 import { useCurrentMember } from '../../features/members/current-member';
 import { getFirstName } from '../../features/members/first-name';
 import { useLanguage } from '../../i18n/use-language';
@@ -16,15 +16,16 @@ function getDayPart(now: Instant): 'morning' | 'day' | 'evening' {
 export function HomeHeader({ hasProject }: { hasProject: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const now = useCurrentMinute();
+  const today = useToday();
+  const dayPart = useClock(getDayPart);
   const { member, company } = useCurrentMember();
   const name = getFirstName(member);
 
   if (!hasProject) return <ScreenHeader overline={company.name} title={t('home.welcome', { name })} />;
   return (
     <ScreenHeader
-      overline={formatDay(getLocalDay(now), 'weekdayDayMonth', language)}
-      title={t(`home.greetings.${getDayPart(now)}`, { name })}
+      overline={formatDay(today, 'weekdayDayMonth', language)}
+      title={t(`home.greetings.${dayPart}`, { name })}
     />
   );
 }

@@ -14,7 +14,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { sql } from 'kysely';
 import { useRuntime } from '../../data/runtime-context';
 import { useLocalQuery } from '../../data/use-local-query';
-import { useCurrentMinute, useToday } from '../../data/use-now';
+import { useKeyedNow, useToday } from '../../data/use-now';
 import { listRecords, type Local, readEntities, selectRecords } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
 
@@ -103,12 +103,12 @@ export function useRelatedShifts({ uid, day }: Pick<Shift, 'uid' | 'day'>): UseQ
 /** Returns one open shift per member who is at work now. */
 export function useRunningShifts(): Shift[] {
   const { companyId } = useRuntime();
-  const now = useCurrentMinute();
   const { data: openShifts = [] } = useLocalQuery({
     key: ['openShifts'],
     topics: ['shift'],
     read: (database) => listOpenShifts(database, companyId),
   });
+  const now = useKeyedNow((time) => openShifts.map((shift) => isShiftRunning(shift, time)).join());
   const runningShifts = openShifts.filter((shift) => isShiftRunning(shift, now));
   return [...new Map(runningShifts.map((shift) => [shift.uid, shift])).values()];
 }

@@ -22,7 +22,7 @@ interface CurrentShifts {
   forgottenShift: Shift | undefined;
 }
 
-async function getWorkStatus(database: Database, membership: Membership): Promise<WorkStatus> {
+export async function getWorkStatus(database: Database, membership: Membership): Promise<WorkStatus> {
   const activeProjects = (await listProjects(database)).filter((project) => project.status === 'active');
   const openShifts = await listMemberOpenShifts(database, membership);
   const latestShift = await findLatestShift(database, membership);

@@ -94,6 +94,14 @@ export function useKnownMaterials(projectId: string): UseQueryResult<KnownMateri
 }
 
 /** Returns the newest `limit` moves of one stock item. */
+export function listStockMoves(
+  database: Database,
+  { projectId, stockKey, limit }: { projectId: string; stockKey: string; limit: number },
+): Promise<Local<MaterialMove>[]> {
+  const moves = selectRecords(database, 'materialMove', { scopeId: getProjectScopeId(projectId) });
+  return readEntities<MaterialMove>(moves.where('stockKey', '=', stockKey).orderBy('sortKey', 'desc').limit(limit));
+}
+
 export function useMaterialMoves(
   projectId: string,
   stockKey: string,
@@ -102,13 +110,7 @@ export function useMaterialMoves(
   return useLocalQuery({
     key: ['materialMoves', projectId, stockKey, limit],
     topics: ['materialMove'],
-    read: (database) =>
-      readEntities<MaterialMove>(
-        selectRecords(database, 'materialMove', { scopeId: getProjectScopeId(projectId) })
-          .where('stockKey', '=', stockKey)
-          .orderBy('sortKey', 'desc')
-          .limit(limit),
-      ),
+    read: (database) => listStockMoves(database, { projectId, stockKey, limit }),
     keepsPreviousResult: true,
   });
 }

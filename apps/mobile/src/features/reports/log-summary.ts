@@ -13,7 +13,7 @@ interface LogSummary {
   hasTitlePage: boolean;
 }
 
-async function getLogSummary(database: Database, projectId: string, days: DayRange): Promise<LogSummary> {
+export async function getLogSummary(database: Database, projectId: string, days: DayRange): Promise<LogSummary> {
   const entryCounts = await countRecordsByDay(database, 'logEntry', { projectId, days });
   const photoCounts = await countRecordsByDay(database, 'photo', { projectId, days });
   const signatureCounts = await countRecordsByDay(database, 'daySignature', { projectId, days });

@@ -57,7 +57,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   const refresh = usePullToRefresh();
   const findRentalLabel = useRentalLabel();
   const toolQuery = useTool(toolId);
-  const movesQuery = useToolMoves(toolId);
+  const latestMove = useToolMoves(toolId, 1).data?.[0];
   const [sheetName, setSheetName] = useState<ToolSheetName | null>(null);
 
   function renderTool(tool: Local<Tool> | null): ReactElement {
@@ -85,9 +85,9 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
               />
             </ControlRow>
           )}
-          <HolderCard tool={tool} latestMove={movesQuery.data?.[0]} />
+          <HolderCard tool={tool} latestMove={latestMove} />
           <SectionHeader title={t('tools.history')} />
-          <QueryView query={movesQuery}>{(moves) => <ToolHistory moves={moves} />}</QueryView>
+          <ToolHistory toolId={toolId} />
         </ScrollContent>
         <ToolActionBar tool={tool} />
         {sheetName && <ToolSheet name={sheetName} tool={tool} onClose={() => setSheetName(null)} />}

@@ -41,15 +41,18 @@ export function useTool(toolId: string): UseQueryResult<Local<Tool> | null> {
   });
 }
 
-/** Returns the moves of a tool, newest first. */
-export function useToolMoves(toolId: string): UseQueryResult<Local<ToolMove>[]> {
+/** Returns the newest `limit` moves of a tool, newest first. */
+export function listToolMoves(database: Database, toolId: string, limit: number): Promise<Local<ToolMove>[]> {
+  const moves = selectRecords(database, 'toolMove', { fields: { toolId } });
+  return readEntities<ToolMove>(moves.orderBy(selectField('sequence'), 'desc').limit(limit));
+}
+
+export function useToolMoves(toolId: string, limit: number): UseQueryResult<Local<ToolMove>[]> {
   return useLocalQuery({
-    key: ['toolMoves', toolId],
+    key: ['toolMoves', toolId, limit],
     topics: ['toolMove'],
-    read: (database) =>
-      readEntities<ToolMove>(
-        selectRecords(database, 'toolMove', { fields: { toolId } }).orderBy(selectField('sequence'), 'desc'),
-      ),
+    read: (database) => listToolMoves(database, toolId, limit),
+    keepsPreviousResult: true,
   });
 }
 

@@ -11,7 +11,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
-import { useCurrentMinute } from '../../../data/use-now';
+import { useKeyedNow } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { useAttentionCandidates } from '../../../features/attendance/shift-queries';
 import { ICON_BY_SHIFT_LABEL } from '../../../features/attendance/use-shift-statuses';
@@ -24,10 +24,10 @@ export function useShiftAttention(): AttentionItem[] {
   const language = useLanguage();
   const navigation = useNavigation();
   const { uid } = useRuntime();
-  const now = useCurrentMinute();
   const formatRelativeDay = useRelativeDayFormat();
   const getMemberName = useMemberNameLookup();
   const candidates = useAttentionCandidates();
+  const now = useKeyedNow((time) => candidates.map((shift) => getPrimaryShiftLabel(shift, time)).join());
 
   function formatTitle(shift: Shift, label: ShiftLabel): string {
     switch (label) {

@@ -8,6 +8,7 @@ import {
   getProjectScopeId,
   groupBy,
   listDays,
+  type Shift,
 } from '@logbook/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { sql } from 'kysely';
@@ -18,6 +19,7 @@ import type { Database } from '../../../database/tables';
 import type { DayKey } from '../log-queries';
 
 const RECENT_DAY_COUNT = 7;
+const WORKED_SHIFT_STATUSES: Shift['status'][] = ['open', 'closed', 'corrected'];
 
 const dayExpression = sql<Day>`substr(sort_key, 1, 10)`.as('day');
 
@@ -38,12 +40,14 @@ export async function countRecordsByDay(
 
 /** Returns the days on which somebody worked, by project id. */
 async function listWorkedDays(database: Database, companyId: string, days: DayRange): Promise<Map<string, DayKey[]>> {
-  const rows = await selectRecords(database, 'shift', { scopeId: getAttendanceScopeId(companyId), days })
-    .where(selectField('status'), '!=', 'discarded')
-    .select([dayExpression, selectField('projectId').as('projectId')])
-    .distinct()
-    .execute();
-  return groupBy(rows, (row) => row.projectId);
+  // With one status per query, SQLite reads only the index `shifts_by_status` and parses no record.
+  const queries = WORKED_SHIFT_STATUSES.map((status) =>
+    selectRecords(database, 'shift', { scopeId: getAttendanceScopeId(companyId), days, fields: { status } })
+      .select([dayExpression, selectField('projectId').as('projectId')])
+      .distinct()
+      .execute(),
+  );
+  return groupBy((await Promise.all(queries)).flat(), (row) => row.projectId);
 }
 
 async function listDayActivities(
@@ -61,21 +65,27 @@ async function listDayActivities(
   }));
 }
 
+export async function listProjectActivities(
+  database: Database,
+  companyId: string,
+  filter: { projectId: string; days: DayRange },
+): Promise<DayActivity[]> {
+  const workedDays = await listWorkedDays(database, companyId, filter.days);
+  return listDayActivities(database, filter, workedDays.get(filter.projectId));
+}
+
 /** Returns one item for each of `days` at once, without activity until the query completes. */
 export function useDayActivities(projectId: string, days: DayRange): DayActivity[] {
   const { companyId } = useRuntime();
   const { data: activities } = useLocalQuery({
     key: ['dayActivities', projectId, days],
     topics: ['logEntry', 'daySignature', 'shift'],
-    async read(database) {
-      const workedDays = await listWorkedDays(database, companyId, days);
-      return listDayActivities(database, { projectId, days }, workedDays.get(projectId));
-    },
+    read: (database) => listProjectActivities(database, companyId, { projectId, days }),
   });
   return activities ?? listDays(days).map((day) => ({ day, entryCount: 0, isSigned: false, hasShifts: false }));
 }
 
-async function listRecentMissingDays(database: Database, companyId: string, today: Day): Promise<DayKey[]> {
+export async function listRecentMissingDays(database: Database, companyId: string, today: Day): Promise<DayKey[]> {
   const days = { from: addDays(today, -RECENT_DAY_COUNT), to: today };
   const missingDays: DayKey[] = [];
   for (const [projectId, workedDays] of await listWorkedDays(database, companyId, days)) {

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import type { Local } from '../../../database/record-queries';
+import { QueryView } from '../../../ui/feedback/QueryView';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
@@ -13,6 +14,7 @@ import { Text } from '../../../ui/Text';
 import { useMember } from '../../members/member-queries';
 import { MoveParties } from '../MoveParties';
 import { MOVE_ICONS } from '../tool-icons';
+import { useToolMoves } from '../tool-queries';
 
 const PAGE_SIZE = 30;
 const ICON_SIZE = 22;
@@ -45,26 +47,33 @@ function MoveRow({ move }: { move: Local<ToolMove> }): ReactElement {
   );
 }
 
-export function ToolHistory({ moves }: { moves: Local<ToolMove>[] }): ReactElement {
+export function ToolHistory({ toolId }: { toolId: string }): ReactElement {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  if (moves.length === 0) return <Text color="textSecondary">{t('tools.noHistory')}</Text>;
+  // The extra move tells whether older ones exist.
+  const movesQuery = useToolMoves(toolId, rowCount + 1);
 
-  return (
-    <>
-      <ListGroup leadingWidth={ICON_SIZE}>
-        {moves.slice(0, rowCount).map((move) => (
-          <MoveRow key={move.id} move={move} />
-        ))}
-      </ListGroup>
-      {moves.length > rowCount && (
-        <Button
-          label={t('tools.showOlder')}
-          variant="neutral"
-          size="small"
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-        />
-      )}
-    </>
-  );
+  function renderMoves(moves: Local<ToolMove>[]): ReactElement {
+    if (moves.length === 0) return <Text color="textSecondary">{t('tools.noHistory')}</Text>;
+
+    return (
+      <>
+        <ListGroup leadingWidth={ICON_SIZE}>
+          {moves.slice(0, rowCount).map((move) => (
+            <MoveRow key={move.id} move={move} />
+          ))}
+        </ListGroup>
+        {moves.length > rowCount && (
+          <Button
+            label={t('tools.showOlder')}
+            variant="neutral"
+            size="small"
+            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          />
+        )}
+      </>
+    );
+  }
+
+  return <QueryView query={movesQuery}>{renderMoves}</QueryView>;
 }
