@@ -18,19 +18,25 @@ test('a new message renders only its own row', async () => {
   expect(texts.filter((text) => text.startsWith('Správa'))).toEqual(['Správa 6']);
 });
 
-test.each(['worker', 'manager'] as const)(
-  'a minute of a shift renders only the timer on the Home of a %s',
-  async (role) => {
-    await renderApp({ role, records: { shift: [buildShift()] } });
+test("a minute renders only the shift timer on a worker's Home", async () => {
+  await renderApp({ role: 'worker', records: { shift: [buildShift()] } });
 
-    const texts = await listRenderedTexts(() => advanceTime(MINUTE_MS));
+  const texts = await listRenderedTexts(() => advanceTime(MINUTE_MS));
 
-    expect(texts).toEqual([]);
-  },
-);
+  expect(texts.join(' ')).toBe('3 h 1 min Check-in 7:00 1 2 3 4 5 6 7 8 30 min break after 6 h Overtime from 15:30');
+});
+
+test("a minute renders only the shift timer on a manager's Home", async () => {
+  const offSiteShift = buildShift({ uid: SENDER.uid, inOnSite: false, inDistanceM: 2000 });
+  await renderApp({ role: 'manager', records: { member: [SENDER], shift: [buildShift(), offSiteShift] } });
+
+  const texts = await listRenderedTexts(() => advanceTime(MINUTE_MS));
+
+  expect(texts).toEqual(['My shift', '3 h 1 min']);
+});
 
 test('an idle app makes one request a minute', async () => {
-  const { platform } = await renderApp();
+  const { platform } = await renderApp({ responses: { registerPushToken: {}, deletePushToken: {} } });
   const sendRequest = jest.spyOn(platform.network, 'sendRequest');
 
   await advanceTime(10 * MINUTE_MS);

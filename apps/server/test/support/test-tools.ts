@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ToolInput, ToolMoveInput } from '@logbook/domain';
+import type { Membership, ToolInput, ToolMoveInput } from '@logbook/domain';
 import { getBody } from './api-client';
 import type { TestMember } from './create-test-company';
 import { getInstant } from './test-inputs';
@@ -11,7 +11,7 @@ export function createToolInput(companyId: string, overrides: Partial<ToolInput>
 
 /** The default is `member` taking the tool from the store. */
 export function createToolMoveInput(
-  { companyId, uid }: TestMember,
+  { companyId, uid }: Membership,
   toolId: string,
   overrides: Partial<ToolMoveInput> = {},
 ): ToolMoveInput {

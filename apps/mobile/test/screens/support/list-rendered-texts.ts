@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { getDefaultNormalizer, screen } from '@testing-library/react-native';
 
 /** Returns the content of each text that `runChange` mounts or renders again. A render replaces an element's props. */
 export async function listRenderedTexts(runChange: () => Promise<void>): Promise<string[]> {
@@ -9,5 +9,6 @@ export async function listRenderedTexts(runChange: () => Promise<void>): Promise
 
   return listTextElements()
     .filter((element) => !earlierProps.has(element.props))
-    .map((element) => element.children.filter((child) => typeof child === 'string').join(''));
+    .map((element) => element.children.filter((child) => typeof child === 'string').join(''))
+    .map(getDefaultNormalizer());
 }
