@@ -4,6 +4,7 @@ import { type ClassifiedClause, classifyClauses } from './clauses/classify-claus
 import { mergeQuantities } from './clauses/merge-quantities';
 import { parseClauses } from './clauses/parse-clauses';
 import { resolveRelativePronouns } from './clauses/resolve-relative-pronouns';
+import { separateLeadingConditions } from './clauses/separate-leading-conditions';
 import { splitSegments } from './clauses/split-segments';
 import { applyCorrections } from './phrases/apply-corrections';
 import { attachAttributes } from './phrases/attach-attributes';
@@ -13,18 +14,24 @@ import { rebindQuantities } from './phrases/rebind-quantities';
 import { parseClockTimes } from './words/parse-clock-times';
 import { parseNumbers } from './words/parse-numbers';
 import { replaceIdioms } from './words/replace-idioms';
+import { resolveCopulas } from './words/resolve-copulas';
 import { resolveFunctionWords } from './words/resolve-function-words';
 import { tagWords } from './words/tag-words';
 import type { Token } from './words/token';
 import { tokenize } from './words/tokenize';
 
 export function parseWords(transcript: string): Token[] {
-  const tokens = parseNumbers(replaceIdioms(tokenize(transcript)));
-  return resolveFunctionWords(tagWords(parseClockTimes(tokens), transcript));
+  const spokenTokens = tokenize(transcript);
+  const tokens = parseNumbers(replaceIdioms(spokenTokens));
+  return resolveCopulas(resolveFunctionWords(tagWords(parseClockTimes(tokens), spokenTokens)));
+}
+
+export function groupPhrases(words: Token[]): Constituent[] {
+  return attachAttributes(rebindQuantities(applyCorrections(parseNounPhrases(words))));
 }
 
 export function parsePhrases(transcript: string): Constituent[] {
-  return attachAttributes(rebindQuantities(applyCorrections(parseNounPhrases(parseWords(transcript)))));
+  return groupPhrases(parseWords(transcript));
 }
 
 export function parseTranscript(transcript: string): ClassifiedClause[] {
@@ -32,5 +39,5 @@ export function parseTranscript(transcript: string): ClassifiedClause[] {
     .map(attachPostposedAdjectives)
     .map(mergeQuantities)
     .map(attachSurplusGenitives);
-  return classifyClauses(parseClauses(resolveRelativePronouns(segments)));
+  return classifyClauses(parseClauses(separateLeadingConditions(resolveRelativePronouns(segments))));
 }

@@ -95,7 +95,7 @@ test.each([
   [
     'an adjective without a noun',
     'dozor prvú vrstvu schválil druhú odmietol',
-    ['Stavebný dozor prvú vrstvu schválil.', 'Druhú odmietol.'],
+    ['Dozor prvú vrstvu schválil.', 'Druhú odmietol.'],
   ],
   [
     'the place of an event',

@@ -1,7 +1,7 @@
 import type { Term, Verb } from '../dictionary/reading';
-import { getAgreeingForm, isPastForm, type VerbForm } from '../morphology/conjugate-verb';
+import { getAgreeingForm, isPastForm, isPluralForm, type VerbForm } from '../morphology/conjugate-verb';
 import { type Agreement, createSlot, getCountedSlot, IMPERSONAL_AGREEMENT, isPluralSlot } from '../morphology/grammar';
-import { isArgument, type NounPhrase, removeQuantity, selectCase } from '../phrases/noun-phrase';
+import { hasCategory, isArgument, type NounPhrase, removeQuantity, selectCase } from '../phrases/noun-phrase';
 import { isDigits, isPersonCount } from '../words/token';
 import { isIntransitive } from './clause';
 
@@ -29,6 +29,9 @@ export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'):
 export function canBeSubject(phrase: NounPhrase, verb: Verb): boolean {
   if (!isArgument(phrase, 'nom')) return false;
   if (!phrase.head && !phrase.count) return phrase.details[0]?.role === 'name' && verb.form !== 'past.neuter';
+  // Speakers give an indeclinable brand any gender.
+  if ('indeclinable' in (phrase.head?.noun?.spoken.options ?? {}) && hasCategory(phrase, 'machine') && !phrase.count)
+    return !isPluralForm(verb.form);
   // Speakers use either number with a quantity, or agree with its material: "prišiel betón, 7 kubíkov".
   if (!Number.isInteger(phrase.count?.value ?? 1) && isIntransitive(verb)) return true;
   if (isDigits(phrase.count) && phrase.count?.value !== 1 && QUANTITY_VERB_FORMS.includes(verb.form)) return true;

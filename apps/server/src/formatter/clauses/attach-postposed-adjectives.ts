@@ -1,12 +1,8 @@
-import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
 import { getCase } from '../morphology/grammar';
 import { type Constituent, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import type { Token } from '../words/token';
-import type { Segment } from './clause';
-
-/** After these verbs, an adjective can be the predicate: "máme strop hotový". */
-const LINKING_VERBS = /^(?:byť|mať|z?ostať|z?ostávať|stáť|ležať|nechať|nájsť|vyzerať|chcieť)$/;
+import { isKindAdjective } from '../words/token';
+import { isLinkingVerb, type Segment } from './clause';
 
 function findModifiedPhrase(phrase: Constituent | undefined, adjective: Constituent): NounPhrase | undefined {
   if (!isNounPhrase(phrase) || adjective.role !== 'adjective' || adjective.sourceVerbClass) return undefined;
@@ -21,14 +17,9 @@ function findModifiedPhrase(phrase: Constituent | undefined, adjective: Constitu
   return { ...phrase, modifiers: [...phrase.modifiers, adjective], slots, cases };
 }
 
-/** Returns whether `adjective` names a kind, unlike a state or an amount: "medený", not "mokrý" or "celý". */
-function isKindAdjective({ adjective: [lemma = ''] = [] }: Token): boolean {
-  return PRODUCT_ADJECTIVES.has(lemma) || /(?:(?<!hot)ový|[sc]k[ýy]|[ai]c[íi]|čn[ýy])$/.test(lemma);
-}
-
 /** Moves an adjective that was spoken after its noun into the noun's phrase: "rúrku medenú". */
 export function attachPostposedAdjectives(segment: Segment): Segment {
-  const hasLinkingVerb = segment.parts.some(({ verb }) => verb && LINKING_VERBS.test(verb.spokenInfinitive));
+  const hasLinkingVerb = segment.parts.some(({ verb }) => isLinkingVerb(verb));
   if (hasLinkingVerb && !segment.parts.some(isBareQuantity)) return segment;
 
   const parts: Constituent[] = [];

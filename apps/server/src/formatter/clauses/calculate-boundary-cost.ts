@@ -1,106 +1,110 @@
 import type { Verb } from '../dictionary/reading';
+import { SEQUENCE_ADVERB_KEYS } from '../lexicon/function-words';
 import {
   type Constituent,
+  findFirstToken,
   hasKey,
-  hasOption,
   hasPreposition,
   hasRole,
   isAgent,
   isArgument,
   isBareQuantity,
   isClitic,
-  isMaterialPhrase,
   isNounPhrase,
-  isPerson,
-  isPrepositional,
   isTimeExpression,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
-import { isConjunction, needsObject } from './clause';
+import { calculateStartCost, UNGRAMMATICAL_COST } from './calculate-start-cost';
+import { isConjunction, isFutureTense, isLinkingVerb, isRelativePronoun } from './clause';
 
-/** The cost of a word order that Slovak does not allow. The other costs are relative preferences. */
-export const UNGRAMMATICAL_COST = 10;
+/** An ordinal, a selecting adjective, or any adjective in the genitive. */
+const PRONOMINAL_ADJECTIVE =
+  /^(?:prv|druh|tret|stvrt|piat|posledn|ostatn|zvysn|dals|nov|star|kazd|niektor)|(?:ej|eho|ych)$/;
+const RESUMED_CLAUSE_COST = 0.5;
+/** How many constituents can separate a conjunction from its verb. */
+const MAX_OPENING_LENGTH = 6;
 
-function calculatePhraseStartCost(first: NounPhrase, previous: Constituent | undefined): number {
-  if (isBareQuantity(first) && !isPerson(first)) return previous?.verb ? 3 : 1.5;
-  if (isBareQuantity(first) && previous?.verb?.verbClass === 'be') return 3;
-  if (isPerson(first) && isPerson(previous) && !isPrepositional(previous)) return 2;
-  // "prišiel kamión s dlažbou" is one phrase.
-  if (hasPreposition(first, 's', 'so') && isMaterialPhrase(first) && isAgent(previous)) return 2.5;
-
-  const isFrontedTime =
-    isTimeExpression(first) && hasPreposition(first, 'o', 'okolo', 'po', 'pred', 'na', 'v', 'vo', 'cez');
-  const isStorage = hasOption(first, 'action') && first.cases.includes('loc');
-  if ((isFrontedTime || isStorage) && !previous?.verb && !isClitic(previous)) return -0.6;
-  if (isFrontedTime && hasPreposition(first, 'o')) return 0.6;
-  if (!isArgument(first, 'nom', 'acc')) return previous?.verb && !isArgument(first, 'gen') ? 1.2 : 0.4;
-  return isMaterialPhrase(first) && (first.count?.value ?? 1) !== 1 ? 1.5 : 0.1;
-}
-
-function calculateVerbStartCost(
-  verb: Verb,
-  second: Constituent | undefined,
-  previous: Constituent | undefined,
-): number {
-  if (verb.form === 'infinitive') return isClitic(second) || second?.verb?.verbClass === 'be' ? 0.3 : 1.5;
-  // The genitive belongs to the quantity after the verb: "omietky padlo 32 vriec".
-  const takesPartitive = ['go', 'remain'].includes(verb.verbClass) && isBareQuantity(second);
-  if (takesPartitive && isMaterialPhrase(previous) && isArgument(previous, 'gen')) return 1.4;
-  // An event rarely opens its clause after a place or a time that can open it: "do podkrovia napršalo".
-  const isEvent = ['personal', 'weather'].includes(verb.verbClass) || (verb.verbClass === 'go' && isAgent(second));
-  const followsOwnTime = hasPreposition(previous, 'o') && isTimeExpression(previous) && !isTimeExpression(second);
-  if (isPrepositional(previous) && !isClitic(second) && (isEvent || followsOwnTime)) return 0.8;
-  // A transitive verb rarely precedes both its subject and its object.
-  return needsObject(verb) && isAgent(second) ? 1.2 : 0;
-}
-
-function calculateStartCost([first, second]: Constituent[], previous: Constituent | undefined): number {
-  if (isNounPhrase(first)) return calculatePhraseStartCost(first, previous);
-  if (first?.verb) return calculateVerbStartCost(first.verb, second, previous);
-  if (hasRole(first, 'comma', 'auxiliary', 'clitic') || hasKey(first, 'ho', 'ju', 'ich', 'jej'))
-    return UNGRAMMATICAL_COST;
-  if (hasRole(first, 'subordinator', 'adversative')) return -4;
-  // "v kúpeľni a na chodbe" is more often one constituent than the end of one clause and the start of another.
-  if (hasRole(first, 'coordinator')) return isPrepositional(previous) && isPrepositional(second) ? -1.5 : -2.5;
-  if (hasKey(first, 'tu')) return 1.5;
-  if (hasKey(first, 'to'))
-    return hasKey(previous, 'dalej') || (isPrepositional(previous) && !hasKey(second, 'bolo', 'je')) ? 0.7 : 0;
-  if (hasRole(first, 'timeAdverb')) return -0.2;
-  if (hasRole(first, 'adjective')) return isClitic(second) || second?.verb ? 0.4 : 2;
-  if (hasRole(first, 'adverb')) return previous?.verb ? 0.9 : 0.4;
-  return 0;
-}
-
-function calculateEndCost(tail: Constituent[]): number {
+function calculateEndCost(tail: Constituent[], isPlan: boolean): number {
   const last = tail.at(-1);
   if (hasRole(last, 'comma')) return -4;
   if (hasKey(last, 'nie', 'tiez')) return 0.5;
-  if (hasRole(last, 'pronoun') && !tail.slice(0, -1).every(isClitic)) return 3;
+  // An adverb is coordinated only with another adverb, so it opens the clause in "betón | a dobre to zhutnili".
+  if (hasRole(last, 'adverb') && hasRole(tail.at(-2), 'coordinator') && !hasRole(tail.at(-3), 'adverb')) return 3;
+  if (hasRole(last, 'pronoun') && !hasKey(last, 'nic', 'vsetko', 'nikto') && !tail.slice(0, -1).every(isClitic))
+    return 3;
   if (isNounPhrase(last) && hasRole(last.details[0], 'pronoun') && isNounPhrase(tail.at(-2))) return 1.5;
   // A subject rarely follows an object that follows the verb.
   if (isAgent(last) && isArgument(tail.at(-2), 'acc') && !isAgent(tail.at(-2))) return 1.2;
   if (isConjunction(last) || hasRole(last, 'preposition')) return UNGRAMMATICAL_COST;
-  if (hasRole(last, 'particle', 'approximator') || hasKey(last, 'potom', 'najprv', 'nakoniec')) return 3;
+  if (hasRole(last, 'particle', 'approximator') || hasKey(last, ...SEQUENCE_ADVERB_KEYS)) return 3;
+  // A plan usually ends with its date.
+  if (hasRole(last, 'timeAdverb') && isPlan && !tail.slice(0, -1).some(isTimeExpression)) return -0.4;
   if (!hasRole(last, 'timeAdverb') && !hasKey(last, 'tu', 'tam', 'stale')) return 0;
   return tail.slice(0, -1).every(isClitic) ? 0.3 : 1.5;
+}
+
+/** Returns the negative cost of a boundary where the speaker used a filler. */
+export function calculatePauseCost(first: Constituent | undefined): number {
+  return findFirstToken(first)?.followsPause ? -1 : 0;
 }
 
 /** Returns whether `part` stands for a noun: "štvrté", "jedna". */
 function isPronominal(part: Constituent | undefined): boolean {
   if (isNounPhrase(part)) return isBareQuantity(part) && !part.unit && part.count?.value === 1;
-  return (
-    part?.role === 'adjective' && /^(?:prv|druh|tret|stvrt|piat|posledn|ostatn|zvysn|dals|nov|star)/.test(part.key)
-  );
+  return part?.role === 'adjective' && PRONOMINAL_ADJECTIVE.test(part.key);
+}
+
+/** An adjective without a noun belongs to a linking `verb` that still lacks one, and otherwise opens the next clause. */
+function calculateAdjectiveCost(tail: Constituent[], [first, second]: Constituent[], verb: Verb | undefined): number {
+  const last = tail.at(-1);
+  const hasComplement = tail.slice(0, -1).some((part) => part.role === 'adjective') && isNounPhrase(tail.at(-2));
+  if (hasRole(last, 'adjective') && hasKey(first, 'a') && hasRole(second, 'adjective')) return 3;
+  if (verb?.verbClass === 'be' && !hasComplement)
+    return hasRole(first, 'adjective') && !hasRole(last, 'adjective') && !hasKey(second, 'to') ? 2 : 0;
+  if (hasRole(last, 'adjective') && hasRole(first, 'adjective')) return 4;
+  if (isPronominal(last)) return 2;
+  return hasRole(last, 'adjective') && !isLinkingVerb(verb) ? 0.8 : 0;
+}
+
+/** Returns whether `second` completes the time or the range that `first` opens: "zajtra o 9.00 h", "od plota po dom". */
+function isOneExpression(first: Constituent | undefined, second: Constituent | undefined): boolean {
+  if (hasPreposition(first, 'od') && hasPreposition(second, 'do', 'po'))
+    return isTimeExpression(first) === isTimeExpression(second);
+  const hour = findHour(first);
+  if (hour !== undefined) return hasKey(second, hour < 12 ? 'rano' : 'vecer');
+  const isDay = hasRole(first, 'timeAdverb') || (isTimeExpression(first) && hasPreposition(first, 'v', 'vo'));
+  if (hasPreposition(first, 'na') && hasPreposition(second, 'na'))
+    return isTimeExpression(first) && isTimeExpression(second);
+  return isDay && findHour(second) !== undefined && hasPreposition(second, 'o');
+}
+
+function findHour(part: Constituent | undefined): number | undefined {
+  const time = isNounPhrase(part) ? part.details[0] : undefined;
+  return time?.role === 'clockTime' ? Number.parseInt(time.text) : undefined;
+}
+
+/** Returns whether the clitic at `index` resumes a main clause: "tehly, čo zostali, | sme vyniesli". */
+function isResumingClitic(parts: Constituent[], verbIndex: number, index: number): boolean {
+  if (!isClitic(parts[index]) || isClitic(parts[index - 1])) return false;
+  if (hasRole(parts[index - 1], 'comma')) return true;
+  const opening = parts.slice(Math.max(verbIndex - MAX_OPENING_LENGTH, 0), verbIndex);
+  const start = opening.findLastIndex((part) => hasRole(part, 'subordinator', 'verb'));
+  const host = opening.slice(0, start).findLast((part) => part.role !== 'comma');
+  if (index > verbIndex + 1) return false;
+  return hasKey(opening[start], 'ked')
+    ? isTimeExpression(host)
+    : isRelativePronoun(opening[start]) && isNounPhrase(host);
 }
 
 /** Returns how unusual a clause boundary before `parts[index]` is, after the clause whose verb is at `verbIndex`. */
 export function calculateBoundaryCost(parts: Constituent[], verbIndex: number, index: number): number {
-  // An adjective without a noun belongs to a copula before it, and otherwise opens the next clause.
-  const isCopular = parts[verbIndex]?.verb?.verbClass === 'be';
-  const isAdjectiveMisplaced = isCopular ? hasRole(parts[index], 'adjective') : isPronominal(parts[index - 1]);
+  if (isResumingClitic(parts, verbIndex, index)) return RESUMED_CLAUSE_COST;
+  const verb = parts[verbIndex]?.verb;
+  const tail = parts.slice(verbIndex + 1, index);
   return (
-    (isAdjectiveMisplaced ? 2 : 0) +
-    calculateEndCost(parts.slice(verbIndex + 1, index)) +
-    calculateStartCost(parts.slice(index, index + 2), parts[index - 1])
+    calculateAdjectiveCost(tail, parts.slice(index, index + 2), verb) +
+    (isOneExpression(parts[index - 1], parts[index]) ? 2 : 0) +
+    calculatePauseCost(parts[index]) +
+    calculateEndCost(tail, verb !== undefined && isFutureTense(verb)) +
+    calculateStartCost(parts[index], parts[index + 1], parts[index - 1])
   );
 }

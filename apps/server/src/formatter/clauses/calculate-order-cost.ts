@@ -1,4 +1,5 @@
 import type { Verb } from '../dictionary/reading';
+import { SEQUENCE_ADVERB_KEYS } from '../lexicon/function-words';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import {
   type Constituent,
@@ -12,14 +13,15 @@ import {
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { UNGRAMMATICAL_COST } from './calculate-boundary-cost';
-import { hasWord, isConjunction } from './clause';
+import { UNGRAMMATICAL_COST } from './calculate-start-cost';
+import { hasWord, isConjunction, isInfinitive } from './clause';
 
 const INNER_CONJUNCTION_COST = 4;
 const INCOMPLETE_CLAUSE_COST = 1.5;
 const EARLY_COMMA_COST = 1.5;
 const LATE_TIME_ADVERB_COST = 1;
 const LATE_PARTITIVE_COST = 1.2;
+const LATE_INFINITIVE_COST = 1.2;
 const TENSE_CONFLICT_COST = 4;
 
 /** Returns the cost of the constituents before a clause's first clitic, which Slovak puts in second position. */
@@ -45,28 +47,35 @@ function calculatePreverbalCost(part: Constituent, previous: Constituent | undef
     // A singular verb has no coordinated subjects: "30 cm | a traktor to vozil".
     return !isNounPhrase(part) || (isAgent(part) && !isPluralForm(verb.form)) ? INNER_CONJUNCTION_COST : 0;
   }
+  if (hasKey(part, ...SEQUENCE_ADVERB_KEYS) && isTimeExpression(previous)) return LATE_TIME_ADVERB_COST;
   if (hasRole(part, 'timeAdverb'))
     return isPrepositional(previous) && !isTimeExpression(previous) ? LATE_TIME_ADVERB_COST : 0;
+  if (isInfinitive(part) && isNounPhrase(previous)) return LATE_INFINITIVE_COST;
   // A genitive whose quantity follows the verb opens its clause: "tehál sme minuli 4 palety".
   const isPartitive = isMaterialPhrase(part) && isArgument(part, 'gen') && !isArgument(part, 'acc');
   return isPartitive && isNounPhrase(previous) ? LATE_PARTITIVE_COST : 0;
+}
+
+function isIncomplete(parts: Constituent[], verb: Verb): boolean {
+  const isEmpty = parts.every((part) => part.verb !== undefined || isClitic(part));
+  if (verb.verbClass !== 'be') return isEmpty;
+  return isEmpty || parts.at(-1)?.verb === verb || (parts.length === 2 && hasKey(parts[1], 'to'));
 }
 
 /** Returns the cost of the words that belong to another clause, and of a clause that ends too early. */
 export function calculateOrderCost(parts: Constituent[], verbIndex: number, verb: Verb): number {
   const misplacedWordCosts = parts.slice(1).map((part, previousIndex): number => {
     const previous = parts[previousIndex];
-    if (isClitic(part))
-      return previousIndex > verbIndex && !isClitic(previous) && !previous?.verb ? UNGRAMMATICAL_COST : 0;
+    if (isClitic(part)) {
+      const hasHost = isClitic(previous) || (isInfinitive(previous) && part.role !== 'auxiliary');
+      return previousIndex > verbIndex && !hasHost ? UNGRAMMATICAL_COST : 0;
+    }
     if (hasRole(part, 'subordinator', 'adversative'))
       return isConjunction(previous) || hasRole(previous, 'preposition', 'particle') ? 0 : INNER_CONJUNCTION_COST;
     const followsOpeningConjunction = previousIndex === 0 && isConjunction(previous);
     return previousIndex < verbIndex && !followsOpeningConjunction ? calculatePreverbalCost(part, previous, verb) : 0;
   });
-  const isIncomplete =
-    parts.every((part) => part.verb !== undefined || isClitic(part)) ||
-    hasKey(parts.at(-1), 'je', 'su', 'bol', 'bola', 'bolo', 'boli');
-  return misplacedWordCosts.reduce((sum, cost) => sum + cost, isIncomplete ? INCOMPLETE_CLAUSE_COST : 0);
+  return misplacedWordCosts.reduce((sum, cost) => sum + cost, isIncomplete(parts, verb) ? INCOMPLETE_CLAUSE_COST : 0);
 }
 
 /** Returns the cost of an auxiliary or a day that contradicts the form of `verb`: "vyhovela sme", "zajtra zostalo". */

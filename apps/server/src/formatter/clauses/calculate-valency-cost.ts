@@ -3,8 +3,10 @@ import type { Verb, VerbClass } from '../dictionary/reading';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import {
   type Constituent,
+  hasCategory,
   hasKey,
   hasPreposition,
+  hasRole,
   isAgent,
   isArgument,
   isBareQuantity,
@@ -15,15 +17,17 @@ import {
 import { isPersonCount } from '../words/token';
 import { canBeSubject } from './agreement';
 import { canBeAttribute } from './attach-surplus-genitives';
-import { hasWord, isFirstPerson, isInfinitive, isIntransitive, needsObject } from './clause';
+import { hasWord, isFirstPerson, isInfinitive, isIntransitive, isWeatherVerb, needsObject } from './clause';
 import { groupArguments, isDirectArgument } from './group-arguments';
 
 const SURPLUS_ARGUMENT_COST = 3;
 const APPENDED_AMOUNT_COST = 1.4;
 const MISSING_SUBJECT_COST = 2;
 const OMITTED_SUBJECT_COST = 0.5;
+const OMITTED_AGENT_COST = 1;
+const INANIMATE_AGENT_COST = 0.9;
 const SHARED_OBJECT_COST = 0.8;
-const MISSING_PERFECTIVE_OBJECT_COST = 2.3;
+const MISSING_PERFECTIVE_OBJECT_COST = 2.9;
 
 const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
   consume: 3,
@@ -37,14 +41,15 @@ const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
   handle: 1.2,
 };
 
-/** The classes whose verbs govern no infinitive. */
-const WORK_CLASSES: VerbClass[] = ['install', 'consume', 'treat', 'process', 'remove', 'deliver'];
-
 /** The classes after whose verbs speech appends an amount: "poter sme zaliali, 20 vriec cementu". */
 const AMOUNT_CLASSES: VerbClass[] = ['install', 'treat', 'process', 'handle', 'arrive', 'be'];
 
 function isAmount(part: Constituent | undefined): part is NounPhrase {
   return isNounPhrase(part) && part.count !== undefined && (isMaterialPhrase(part) || isBareQuantity(part));
+}
+
+function isInanimate(part: Constituent): boolean {
+  return hasCategory(part, 'product', 'compound', 'part', 'general');
 }
 
 function isPossibleSubject(group: Constituent[], verb: Verb): boolean {
@@ -59,7 +64,10 @@ function isPossibleSubject(group: Constituent[], verb: Verb): boolean {
 /** Counts the genitives that no later quantity explains. */
 function countStrayGenitives(parts: Constituent[]): number {
   return parts
-    .slice(parts.findLastIndex(isBareQuantity) + 1)
+    .slice(
+      parts.findLastIndex((part) => isBareQuantity(part) || (isNounPhrase(part) && part.count?.role === 'quantifier')) +
+        1,
+    )
     .filter((part) => isArgument(part, 'gen') && !isDirectArgument(part)).length;
 }
 
@@ -69,12 +77,22 @@ function canTakeObject(parts: Constituent[], verb: Verb): boolean {
 }
 
 function getMissingObjectCost(verb: Verb): number {
+  // An unlisted verb can be intransitive.
+  if (verb.isUnlisted) return SHARED_OBJECT_COST;
   const cost = MISSING_OBJECT_COSTS[verb.verbClass] ?? 0;
   return needsObject(verb) && isPerfective(verb) ? Math.max(cost, MISSING_PERFECTIVE_OBJECT_COST) : cost;
 }
 
-function isImpersonal({ form, verbClass }: Verb): boolean {
+/** Returns whether the clause can lack a subject: "pršalo", "bude sa pokračovať". */
+function isImpersonal(parts: Constituent[], { form, verbClass }: Verb): boolean {
+  if (form === 'present.3sg' && hasWord({ parts }, 'sa')) return true;
   return verbClass === 'weather' || (form === 'past.neuter' && verbClass !== 'remain');
+}
+
+function getMissingSubjectCost(parts: Constituent[], verb: Verb, takesObject: boolean, isInSeries: boolean): number {
+  if (isImpersonal(parts, verb) || (takesObject && isInSeries)) return OMITTED_SUBJECT_COST;
+  if (!takesObject || !isPluralForm(verb.form)) return MISSING_SUBJECT_COST;
+  return verb.verbClass === 'deliver' ? OMITTED_SUBJECT_COST : OMITTED_AGENT_COST;
 }
 
 /** Returns the cost of the argument `groups` that are neither the subject nor the object of `verb`. */
@@ -82,7 +100,8 @@ function calculateSurplusCost(groups: Constituent[][], parts: Constituent[], ver
   const costs = groups.map(([first]): number => {
     const index = first ? parts.indexOf(first) : 0;
     if (canBeAttribute(first, parts[index - 1])) return 0;
-    const isAppended = isAmount(first) && index > verbIndex && AMOUNT_CLASSES.includes(verb.verbClass);
+    const canAppend = AMOUNT_CLASSES.includes(verb.verbClass) || hasRole(parts[index - 1], 'comma');
+    const isAppended = isAmount(first) && index > verbIndex && canAppend;
     return isAppended ? APPENDED_AMOUNT_COST : SURPLUS_ARGUMENT_COST;
   });
   return costs.reduce((sum, cost) => sum + cost, countStrayGenitives(parts) * SURPLUS_ARGUMENT_COST);
@@ -104,7 +123,10 @@ export function calculateValencyCost(parts: Constituent[], verbIndex: number, ve
   );
   const candidates = takesSubject ? groups.filter((group) => isPossibleSubject(group, verb)) : [];
   const isFronted = parts.slice(0, verbIndex).some((part) => candidates[0]?.includes(part));
-  const acceptsThing = !takesObject || (groups.length > 1 && isFronted && (!isPlural || verb.verbClass === 'have'));
+  const acceptsThing =
+    !takesObject ||
+    (isFronted && verb.isUnlisted === true) ||
+    (groups.length > 1 && isFronted && (!isPlural || verb.verbClass === 'have'));
   const subject = candidates.find((group) => group.some(isAgent)) ?? (acceptsThing ? candidates[0] : undefined);
   const others = groups.filter((group) => group !== subject);
   const takesNominal = verb.verbClass === 'be' && (!takesSubject || hasKey(subject?.[0], 'to', 'co'));
@@ -113,12 +135,10 @@ export function calculateValencyCost(parts: Constituent[], verbIndex: number, ve
   );
 
   let cost = calculateSurplusCost(others.slice(Number(hasObject)), parts, verbIndex, mainVerb);
-  if (takesSubject && !subject) {
-    const canOmitSubject = isImpersonal(verb) || (takesObject && (isPlural || isInSeries));
-    cost += canOmitSubject ? OMITTED_SUBJECT_COST : MISSING_SUBJECT_COST;
-  }
-  if (takesObject && !hasObject) cost += isInSeries ? SHARED_OBJECT_COST : getMissingObjectCost(mainVerb);
-  const hasStrayInfinitive =
-    mainVerb !== verb && WORK_CLASSES.includes(verb.verbClass) && verb.spokenInfinitive !== 'dať';
-  return hasStrayInfinitive ? cost + SURPLUS_ARGUMENT_COST : cost;
+  if (takesSubject && !subject) cost += getMissingSubjectCost(parts, verb, takesObject, isInSeries);
+  if (hasObject && needsObject(mainVerb) && subject?.every(isInanimate)) cost += INANIMATE_AGENT_COST;
+
+  if (takesObject && !hasObject && !isWeatherVerb(verb))
+    cost += isInSeries ? SHARED_OBJECT_COST : getMissingObjectCost(mainVerb);
+  return cost;
 }

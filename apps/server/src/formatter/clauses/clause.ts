@@ -1,5 +1,8 @@
+import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
-import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { PRESENT_COPULA } from '../dictionary/verb-readings';
+import { INTRANSITIVE_WORK_VERBS, LINKING_VERBS, OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { isPastForm } from '../morphology/conjugate-verb';
 import type { Constituent, NounPhrase } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 
@@ -41,6 +44,25 @@ export function isInfinitive(part: Constituent | undefined): part is VerbToken {
 
 export function isConjunction(part: Constituent | undefined): boolean {
   return part?.role === 'coordinator' || part?.role === 'adversative' || part?.role === 'subordinator';
+}
+
+export function isRelativePronoun(part: Constituent | undefined): boolean {
+  return /^(?:co$|ktor)/.test(part?.key ?? '');
+}
+
+export function isFutureTense(verb: Verb): boolean {
+  if (isPastForm(verb.form)) return false;
+  return verb.verbClass === 'be' ? verb.conjugation !== PRESENT_COPULA : isPerfective(verb);
+}
+
+/** Returns whether `verb` describes the weather, as the impersonal "lialo" does. */
+export function isWeatherVerb({ verbClass, spokenInfinitive, form }: Verb): boolean {
+  return verbClass === 'weather' || (spokenInfinitive === 'liať' && (form === 'past.neuter' || form === 'present.3sg'));
+}
+
+/** Returns whether an adjective can be the predicate after `verb`: "máme strop hotový". */
+export function isLinkingVerb(verb: Verb | undefined): boolean {
+  return verb !== undefined && LINKING_VERBS.test(verb.spokenInfinitive);
 }
 
 export function isIntransitive({ verbClass, conjugation }: Verb): boolean {

@@ -19,7 +19,7 @@ const STORING_VERBS = ['dať', 'uložiť', 'poukladať', 'naukladať', 'umiestni
 const LIFTING_VERBS = ['vyložiť', 'vykladať', 'doniesť', 'priniesť', 'dostať'];
 
 const UPPER_LEVEL = /^(?:strop|strechu|poschodie|lesenie|povalu)$/;
-const STORAGE_PLACE = /^(?:sklad|bunk|unimobunk|kontajner|palet|placht)/;
+const STORAGE_PLACE = /^(?:sklad|bunk|unimobunk|kontajner|palet|placht|koz[ay]|kopu)/;
 const STORAGE_ROOM = /^(?:pivnic|garaz|koln|hal[aeuy]$|sutere|pristres|stodol)/;
 
 /** Returns the class of the action that a participle, a verbal noun or a noun with the `action` option names. */
@@ -101,13 +101,16 @@ function isCovering({ finiteVerb, parts }: Clause): boolean {
 export function findAction(clause: Clause, previousWork: VerbClass | undefined): VerbClass | undefined {
   const verbClass = clause.finiteVerb?.verb.verbClass;
   if (verbClass === 'plan') return verbClass;
-  if (isBuiltInAmount(clause, previousWork)) return 'consume';
+  if (verbClass === 'have' && clause.parts.some((part) => part.key?.startsWith('hotov'))) return 'be';
+  if (isBuiltInAmount(clause, previousWork) || /^stacil[aoi]?$/.test(clause.finiteVerb?.key ?? '')) return 'consume';
+  if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
   if (isStoring(clause) || isLifting(clause)) return 'handle';
   if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';
   if (isCovering(clause)) return 'treat';
+  if (clause.parts.some((part) => isNounPhrase(part) && part.head?.key === 'skladku')) return 'remove';
   if (isUnloading(clause)) return 'deliver';
   if (isFilling(clause)) return 'install';
-  if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat')) return 'remove';
+  if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';
   if (clause.infinitive && verbClass !== 'install' && verbClass !== 'consume') return clause.infinitive.verb.verbClass;
   return !verbClass || verbClass === 'be' || verbClass === 'have'
     ? (findNominalAction(clause) ?? verbClass)

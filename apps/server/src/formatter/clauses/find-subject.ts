@@ -1,3 +1,4 @@
+import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
 import { type Clause, hasWord, isIntransitive, needsObject, type Segment, type VerbToken } from './clause';
+import { isObjectPronoun } from './find-antecedent';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
 /** Returns whether `part` opens a list that takes a plural verb: "bager a valec prišli". */
@@ -60,12 +62,18 @@ export function findSubject(
 
   // Machines after a transitive plural are its object: "doviezli dva bagre".
   const frontedParts = new Set(parts.slice(0, parts.indexOf(finiteVerb)));
-  const lacksObject =
-    isPlural && needsObject(verb) && !parts.some((part) => isArgument(part, 'acc') && !hasCategory(part, 'machine'));
+  const hasOtherObject = parts.some(
+    (part) => isObjectPronoun(part) || part.key === 'to' || (isArgument(part, 'acc') && !hasCategory(part, 'machine')),
+  );
+  const lacksObject = isPlural && needsObject(verb) && !hasOtherObject && (isPerfective(verb) || hasKey(parts[0], 'a'));
   const agent = candidates.find(
     (phrase) => isAgent(phrase) && (!lacksObject || isPerson(phrase) || frontedParts.has(phrase)),
   );
-  const ownSubject = isObjectless(segment, verb) ? candidates[0] : agent;
+  // A reflexive verb can agree with the unit of a fraction: "minula sa paleta a pol".
+  const fraction = parts
+    .filter(isNounPhrase)
+    .find((phrase) => isArgument(phrase, 'nom') && !Number.isInteger(phrase.count?.value ?? 1));
+  const ownSubject = isObjectless(segment, verb) ? (candidates[0] ?? fraction) : agent;
   if (ownSubject) return ownSubject;
 
   const referent = findRelativeSubject(segment, verb, previous);

@@ -9,7 +9,8 @@ import {
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { calculateBoundaryCost } from './calculate-boundary-cost';
+import { calculateBoundaryCost, calculatePauseCost } from './calculate-boundary-cost';
+import { calculateInfinitiveCost } from './calculate-infinitive-cost';
 import { calculateOpeningCost, calculateOrderCost, calculateVerbFormCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
 import { isConjunction, isFiniteVerb } from './clause';
@@ -42,9 +43,10 @@ function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: n
   const heading = parts.slice(0, length);
   const last = heading.at(-1);
   if (heading.some(isClitic) || isConjunction(last) || hasRole(last, 'particle', 'preposition')) return Infinity;
-  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return 0;
+
   // A place after the heading's noun usually belongs to it: "násyp pod novú halu | od 6.30 h …".
   const placeCost = isPrepositional(parts[length]) && !isTimeExpression(parts[length]) ? 0.4 : 0;
+  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return placeCost;
   return placeCost + (heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST);
 }
 
@@ -63,6 +65,7 @@ function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Ver
   return (
     calculateOrderCost(clause, verbIndex, verb) +
     calculateVerbFormCost(clause, verb) +
+    calculateInfinitiveCost(clause, verb) +
     calculateValencyCost(clause.slice(0, verbIndex + MAX_SIDE_LENGTH), verbIndex, verb)
   );
 }
@@ -74,7 +77,9 @@ export function listClauseStarts(parts: Constituent[]): number[] {
   let boundaries: Boundary[] = listIndexes(0, firstVerbIndex).map((index) => ({
     index,
     cost:
-      calculateHeadingCost(parts, index, firstVerbIndex) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
+      calculateHeadingCost(parts, index, firstVerbIndex) +
+      (index > 0 ? calculatePauseCost(parts[index]) : 0) +
+      calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
   for (const [position, { verb, index: verbIndex }] of verbs.entries()) {

@@ -1,6 +1,7 @@
 import {
   type Constituent,
   hasCategory,
+  hasKey,
   hasOption,
   hasRole,
   isArgument,
@@ -14,6 +15,10 @@ import { isTrailingAmount } from './merge-quantities';
 
 function isListSeparator(part: Constituent | undefined): boolean {
   return hasRole(part, 'coordinator', 'comma');
+}
+
+function governsAccusative(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && part.preposition !== undefined && part.cases.includes('acc');
 }
 
 /** Narrows the objects in `parts` to the accusative, and removes that case from the phrases that only resemble one. */
@@ -31,6 +36,14 @@ export function markObjects(parts: Constituent[], subject: NounPhrase | undefine
     // The verb of a later subordinate clause was not recognised, and the phrase is its argument.
     if (subordinatorIndex >= 0 && index > subordinatorIndex) return { ...part, cases: [] };
 
+    // An object before the verb has no second part after a preposition: "štít sme obili doskami na pero a drážku".
+    const sharesPreposition = hasKey(parts[index - 1], 'a') && governsAccusative(parts[index - 2]);
+    if (
+      sharesPreposition &&
+      !part.count &&
+      parts.slice(0, Math.min(verbIndex, index)).some((word) => candidates.has(word))
+    )
+      return { ...part, cases: [] };
     const isSurplus =
       hasSeveralObjects && !part.count && !isListSeparator(parts[index - 1]) && !isListSeparator(parts[index + 1]);
     // An indeclinable machine is the instrument ("skladali sme to manitou"), and an unknown word can be an adverb.

@@ -1,3 +1,4 @@
+import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { hasKey, hasRole, isAgent, isArgument, isClitic, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import {
@@ -39,10 +40,18 @@ function getVoice(
   const hasOtherAgent =
     hasWord(segment, 'nam') ||
     hasRole(first, 'subordinator') ||
+    (verb.conjugation.infinitive === 'poslať' && !hasKey(first, 'a')) ||
     (/viezť$|dodať$/.test(verb.conjugation.infinitive) && verb.verbClass === 'deliver');
-  if (continuesFirstPerson && !hasOtherAgent && (!isIntransitive(verb) || hasKey(first, 'a', 'potom')))
+  if (
+    continuesFirstPerson &&
+    !(hasOtherAgent && isPluralForm(verb.form)) &&
+    (!isIntransitive(verb) || hasKey(first, 'a', 'potom'))
+  )
     return 'firstPerson';
-  return isPluralForm(verb.form) && !isIntransitive(verb) && !hasWord(segment, 'sa', 'oni')
+  // "vyzdvihli sa a osadili 2 okná" omits the second "sa".
+  const continuesReflexive =
+    previous?.voice === 'thirdPerson' && hasWord(previous, 'sa') && hasKey(first, 'a') && !hasOtherAgent;
+  return isPluralForm(verb.form) && !isIntransitive(verb) && !hasWord(segment, 'sa', 'oni') && !continuesReflexive
     ? 'indefinite'
     : 'thirdPerson';
 }
@@ -55,7 +64,7 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   if (!finiteVerb) return { ...segment, infinitive, voice: 'thirdPerson', objects: [] };
 
   const hasFirstPersonForm = isFirstPerson(segment.parts, finiteVerb.verb);
-  const isImpersonal = infinitive !== undefined && hasWord(segment, 'potrebne', 'mozne', 'nutne');
+  const isImpersonal = infinitive !== undefined && hasWord(segment, ...MODAL_ADJECTIVE_KEYS, 'podarilo', 'nepodarilo');
   const subject =
     hasFirstPersonForm || isImpersonal
       ? undefined

@@ -29,6 +29,8 @@ export function findRelativeReferent(segment: Segment | undefined): NounPhrase |
 function findPronounCase({ parts }: Segment, referent: NounPhrase): GrammaticalCase | undefined {
   const verb = parts.find(isFiniteVerb)?.verb;
   if (!verb || parts.some((part) => hasRole(part, 'pronoun'))) return undefined;
+  // "čo" refers to the whole statement in "zostali 3 vrecia tmelu, čo stačí".
+  if (parts.some((part) => /stač(?:iť|ovať)$/.test(part.verb?.spokenInfinitive ?? ''))) return undefined;
   const hasOwnSubject = isFirstPerson(parts, verb) || parts.some(isAgent);
   const takesObject = !isIntransitive((parts.findLast(isInfinitive) ?? { verb }).verb) && !hasWord({ parts }, 'sa');
   const hasThing = parts.some((part) => isArgument(part, 'nom', 'acc') && !isAgent(part));

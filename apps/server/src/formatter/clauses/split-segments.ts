@@ -1,5 +1,5 @@
 import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
-import { isConjunction, isFiniteVerb, type Segment } from './clause';
+import { isConjunction, isFiniteVerb, isRelativePronoun, type Segment } from './clause';
 import { listClauseStarts } from './list-clause-starts';
 
 function splitSentences(parts: Constituent[]): Segment[] {
@@ -19,10 +19,6 @@ function splitSentences(parts: Constituent[]): Segment[] {
   return [...sentences, { parts: sentenceParts }];
 }
 
-function isRelativePronoun(part: Constituent | undefined): boolean {
-  return /^(?:co$|ktor)/.test(part?.key ?? '');
-}
-
 /** A main clause that a relative clause interrupts resumes at its clitic: "tehly, čo prišli ráno, | sme vyniesli". */
 function resumeInterruptedClause(parts: Constituent[], starts: number[]): number[] {
   const verbIndex = parts.findIndex(isFiniteVerb);
@@ -31,6 +27,16 @@ function resumeInterruptedClause(parts: Constituent[], starts: number[]): number
   if (relativeStart <= 0 || mainStart === undefined) return starts;
   const resumeIndex = parts.findIndex((part, index) => index > verbIndex && (isClitic(part) || isFiniteVerb(part)));
   return isClitic(parts[resumeIndex]) ? [0, relativeStart, resumeIndex, ...laterStarts] : starts;
+}
+
+/** Separates the opening phrase of each resumed clause from the clause before: "… | na obed, keď to zavädlo, sme …". */
+function separateHosts(parts: Constituent[], starts: number[]): number[] {
+  return starts.flatMap((start, position) => {
+    const isEmbedded = hasRole(parts[start], 'subordinator') && isClitic(parts[starts[position + 1] ?? start]);
+    const hostIndex = start - 1;
+    if (!isEmbedded || hostIndex < 0 || hasRole(parts[hostIndex], 'comma')) return [start];
+    return parts.slice(starts[position - 1], hostIndex).some(isFiniteVerb) ? [hostIndex, start] : [start];
+  });
 }
 
 /** Returns whether the clause at `position` has its subject before a relative clause: "bager, čo tu stojí, | tečie". */
@@ -43,7 +49,7 @@ function isDelayedPredicate(parts: Constituent[], starts: number[], position: nu
 }
 
 function splitSentence({ parts, punctuation }: Segment): Segment[] {
-  const starts = resumeInterruptedClause(parts, listClauseStarts(parts));
+  const starts = separateHosts(parts, resumeInterruptedClause(parts, listClauseStarts(parts)));
   return starts.map((start, position) => {
     const end = starts[position + 1] ?? parts.length;
     const last = end > start ? parts[end - 1] : undefined;

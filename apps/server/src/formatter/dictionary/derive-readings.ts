@@ -4,11 +4,11 @@ import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import { listReadings } from './dictionary';
+import { listFormReadings } from './lexicon-readings';
 import { createNouns, listNounReadings } from './noun-readings';
 import { parseEntries } from './parse-entries';
 import type { Reading, Verb, VerbClass } from './reading';
 import { listNegatedReadings, listVerbReadings } from './verb-readings';
-import { listFormReadings } from './word-families';
 
 /** Shorter roots, such as those of "dať" and "liať", occur by chance at the end of other words. */
 const MIN_ROOT_INFINITIVE_LENGTH = 5;

@@ -1,11 +1,11 @@
 import { normalizeText } from '@logbook/domain';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import type { WordOptions } from '../morphology/decline-noun';
+import { listFormReadings } from './lexicon-readings';
 import { createNouns, listNounReadings } from './noun-readings';
 import type { NounCategory, Reading } from './reading';
 import { listSpellingEntries, type SpellingEntry } from './spelling-dictionary';
 import { listNegatedReadings, listUnlistedVerbReadings } from './verb-readings';
-import { listFormReadings } from './word-families';
 
 const NOUN_OPTIONS_BY_FLAG: [flag: RegExp, options: WordOptions][] = [
   [/[zZ]/, { žena: '' }],
@@ -29,6 +29,7 @@ const LEMMA_ENDINGS: [ending: RegExp, replacements: string[]][] = [
   [/uj(?:[eu]|eme?)$/, ['ovat']],
   [/a(?:me?|ju)?$/, ['at']],
   [/n(?:[eu]|eme?)$/, ['nut']],
+  [/(?<=[pbm])(?:[eu]|eme?)$/, ['at']],
 ];
 
 function isPersonEntry({ flags }: SpellingEntry): boolean {
@@ -39,11 +40,11 @@ function getNounCategory(entry: SpellingEntry): NounCategory {
   const { lemma } = entry;
   if (isPersonEntry(entry)) return 'person';
   // "matrikárka" is a person because "matrikár" is one.
-  const masculineEntries = /(?:[áa]r|teľ|nt|or|ér)ka$/.test(lemma)
-    ? listSpellingEntries(normalizeText(lemma.slice(0, -2)))
+  const masculineEntries = /(?:[áa]r|teľ|nt|or|ér|[tn]ič|et)ka$/.test(lemma)
+    ? listSpellingEntries(normalizeText(lemma.slice(0, -2).replace(/č$/, 'k')))
     : [];
   if (masculineEntries.some(isPersonEntry)) return 'person';
-  return /[ae]nie$/.test(lemma) ? 'part' : 'unknown';
+  return /(?:[ae]n|[iuy]t)ie$/.test(lemma) ? 'part' : 'unknown';
 }
 
 /** The flag Q marks a noun without a singular, whose gender then matters little: "nožnice", "dreváky". */

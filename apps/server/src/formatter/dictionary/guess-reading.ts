@@ -25,7 +25,7 @@ const PERSON_SUFFIX = /..(?:technik|lóg|ista|ári|iari)$/;
 
 const NOUN_RULES: LemmaRule[] = [
   [/(?<=ár|iar)i$/, ''],
-  [/(?<=[nt])(?:ie|ia|iu|ím|í)$/, 'ie'],
+  [/(?<=[ntvbčž])(?:ie|ia|iu|ím|í)$/, 'ie'],
   [/(?:ov|om|och)$|(?<=x|[ao]l|it|[ao]n|ur|op|nd)u$/, ''],
   [/(?:ou|ami|ách|u|y)$/, 'a'],
   [/(?<=[cčšžji])e$/, 'a'],

@@ -1,49 +1,43 @@
 import { normalizeText } from '@logbook/domain';
 import dictionary from 'dictionary-sk';
 
-/** A lemma with its Hunspell affix flags, which name its paradigm. */
+/** A word with its Hunspell affix flags, which name its paradigm. An irregular form has no flags. */
 export interface SpellingEntry {
   lemma: string;
   flags: string;
 }
 
-/** Lines, each between a space and a slash. A line has the same offset in both texts. */
-interface Page {
-  text: string;
-  normalizedText: string;
-}
+const PREFIX_LENGTH = 4;
+const LINES_WITH_SAME_PREFIX = new RegExp(String.raw`\n([^\n/]{${PREFIX_LENGTH}}).*(?:\n\1.*)*|\n([^\n/]+).*`, 'g');
 
-/** A lower-case lemma with flags, or an infinitive without them. The other lines are inflected forms and names. */
-const LEMMA_LINE = /^[a-záčďéíľňóôšťúž].{2,}(?:\/\w+|ť)$/gm;
-const PREFIX_LENGTH = 3;
-const LINES_WITH_SAME_PREFIX = new RegExp(String.raw` (\S{${PREFIX_LENGTH}})\S*(?: \1\S*)*`, 'g');
-
-/** Groups the lines by their first letters. A map with a key for each lemma needs more time and memory. */
-function indexPages(): Map<string, Page> {
-  const lines = new TextDecoder().decode(dictionary.dic).match(LEMMA_LINE) ?? [];
-  const text = ` ${lines.join('/ ')}/`;
-  const pages = new Map<string, Page>();
-  for (const match of ` ${normalizeText(text)}`.matchAll(LINES_WITH_SAME_PREFIX)) {
-    const [normalizedLines, prefix = ''] = match;
-    const page = pages.get(prefix) ?? { text: '', normalizedText: '' };
-    page.text += text.slice(match.index, match.index + normalizedLines.length);
-    page.normalizedText += normalizedLines;
-    pages.set(prefix, page);
+/** Groups the lines by the start of their normalized word. Parsing all 265,000 lines would slow the start-up. */
+function indexPages(): Map<string, string> {
+  const pages = new Map<string, string>();
+  for (const match of new TextDecoder().decode(dictionary.dic).matchAll(LINES_WITH_SAME_PREFIX)) {
+    const prefix = normalizeText(match[1] ?? match[2] ?? '');
+    pages.set(prefix, (pages.get(prefix) ?? '') + match[0]);
   }
   return pages;
 }
 
 const PAGES = indexPages();
+const parsedPrefixes = new Set<string>();
+const entriesByKey = new Map<string, SpellingEntry[]>();
 
-/** Returns the entries of `dictionary-sk` whose normalized lemma is `key`. */
-export function listSpellingEntries(key: string): SpellingEntry[] {
-  const { text = '', normalizedText = '' } = PAGES.get(key.slice(0, PREFIX_LENGTH)) ?? {};
-  const entries: SpellingEntry[] = [];
-  let offset = normalizedText.indexOf(` ${key}/`);
-  while (offset >= 0) {
-    const [lemma = '', flags = ''] = text.slice(offset + 1).split(/[/ ]/, 2);
-    entries.push({ lemma, flags });
-    offset = normalizedText.indexOf(` ${key}/`, offset + 1);
+function parsePage(page: string): void {
+  for (const [, lemma = '', flags = ''] of page.matchAll(/^(\p{Ll}+)(?:\/(\S+))?$/gmu)) {
+    const key = normalizeText(lemma);
+    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), { lemma, flags }]);
   }
-  return entries;
+}
+
+/** Returns the lower-case entries of `dictionary-sk` whose normalized word is `key`. */
+export function listSpellingEntries(key: string): SpellingEntry[] {
+  const prefix = key.slice(0, PREFIX_LENGTH);
+  const page = PAGES.get(prefix);
+  if (page && !parsedPrefixes.has(prefix)) {
+    parsePage(page);
+    parsedPrefixes.add(prefix);
+  }
+  return entriesByKey.get(key) ?? [];
 }

@@ -37,7 +37,13 @@ export function listUnlistedVerbReadings(infinitive: string): Reading[] {
 }
 
 /** The present tense of "byť". The conjugation of "byť" itself holds the future tense in those forms. */
-export const PRESENT_COPULA = { ...conjugateVerb('byť'), 'present.3sg': 'je', 'present.3pl': 'sú' };
+export const PRESENT_COPULA = {
+  ...conjugateVerb('byť'),
+  'present.1sg': 'som',
+  'present.1pl': 'sme',
+  'present.3sg': 'je',
+  'present.3pl': 'sú',
+};
 
 export const PRESENT_COPULA_READINGS = (['present.3sg', 'present.3pl'] as const).map((form): Reading => ({
   role: 'verb',

@@ -11,6 +11,8 @@ const MATERIAL_BY_ROOT: [RegExp, string][] = [
   [/stuk(?:ova[lnt]|uj)/, 'stuk'],
   [/stierk(?:ova[lnt]|uj)/, 'stierka'],
   [/silikon(?:ova[lnt]|uj)/, 'silikon'],
+  [/peni[lmt]|penova[lt]/, 'pena'],
+  [/s[kp]arova[lnt]/, 'skarovacia hmota'],
   [/tmel(?:i[lmt]|en)/, 'tmel'],
 ];
 

@@ -1,15 +1,16 @@
 import { capitalizeText, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
-import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
 import { hasCategory, type NounPhrase } from '../phrases/noun-phrase';
 import { formatApposition, formatNominal } from '../rewriting/format-nominal';
 import { findSize } from '../rewriting/format-size';
+import { isKindAdjective } from '../words/token';
 
 /** Formats the stock name of a material: its standard term with the spoken kind, grade and size. */
 export function formatMaterialName(phrase: NounPhrase): string {
-  const term = phrase.head?.noun?.standard;
-  const modifiers = phrase.modifiers.filter(
-    ({ role, adjective }) => role === 'code' || PRODUCT_ADJECTIVES.has(adjective?.[0] ?? ''),
-  );
+  const modifiers = phrase.modifiers.filter((modifier) => modifier.role === 'code' || isKindAdjective(modifier));
+  // A synonym with an adjective is more exact than the standard term: "šamotová vložka" is no "stropná vložka".
+  const { written, standard } = phrase.head?.noun ?? {};
+  const hasOwnKind = modifiers.length + (written?.modifiers.length ?? 0) > 0;
+  const term = hasOwnKind && standard?.modifiers.length ? written : standard;
   const isCoordinated = phrase.modifiers.some(({ role }) => role === 'coordinator');
   const nominal = formatNominal(isCoordinated ? [] : modifiers, phrase.head, term, 'nom.sg');
 

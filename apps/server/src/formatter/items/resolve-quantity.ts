@@ -1,6 +1,7 @@
 import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { isPluralSlot } from '../morphology/grammar';
 import {
   hasCategory,
   hasKey,
@@ -15,6 +16,8 @@ import {
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { findQuantity, isExtentUnit, type Mention } from './mention';
+
+const PARTITIVE_PRONOUNS = ['ho', 'jej', 'ich', 'toho', 'tej', 'tych'];
 
 /** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
 export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClause): NounPhrase | undefined {
@@ -47,11 +50,12 @@ function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause
 function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDirection | undefined {
   const { status, action } = clause;
   if (status === 'delivered') return 'in';
-  if (status === 'state') return hasWord(clause, 'to', 'toho', 'ho', 'jej', 'ich') ? mention.direction : undefined;
+  if (status === 'state') return hasWord(clause, 'to', ...PARTITIVE_PRONOUNS) ? mention.direction : undefined;
   if (status !== 'done' || action === 'remove') return undefined;
   if (action === 'install' || action === 'consume' || action === 'go') return 'used';
   const isApplied = hasCategory(mention.phrase, 'unknown') && isArgument(mention.phrase, 'ins');
-  if (isApplied || (action === 'treat' && hasCategory(mention.phrase, 'compound'))) return 'used';
+  const isBuiltFrom = hasPreposition(mention.phrase, 'z', 'zo') && clause.parts.includes(mention.phrase);
+  if (isApplied || isBuiltFrom || (action === 'treat' && hasCategory(mention.phrase, 'compound'))) return 'used';
   if (action === 'process' || action === 'phase')
     return clause.objects.includes(mention.phrase) ? 'used' : mention.direction;
   return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
@@ -94,6 +98,18 @@ function findOmittedObject(
   return recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head && canOwnUnit(phrase, unit));
 }
 
+/** Returns the last material when a plural pronoun counts it: "kotvili sme na tyče, tých išlo 18". */
+function findPronounOwner(
+  unit: MaterialUnit | undefined,
+  clause: ClassifiedClause,
+  recentMentions: Mention[],
+): Mention | undefined {
+  const mention = recentMentions.at(-1);
+  if (!mention || mention.quantity || !mention.phrase.slots.some(isPluralSlot) || !canOwnUnit(mention.phrase, unit))
+    return undefined;
+  return hasWord(clause, 'tych') || (hasWord(clause, 'ich') && mention.direction) ? mention : undefined;
+}
+
 /** Returns a mention that gives the bare quantity `phrase` to the recent material that it measures. */
 export function resolveQuantity(
   phrase: NounPhrase,
@@ -104,8 +120,13 @@ export function resolveQuantity(
   const topic = clause.objects[0] ?? clause.subject;
   if (topic?.count && hasOption(topic, 'unstocked')) return undefined;
 
+  // The quantity is a property: "každé sklo má 200 kíl".
+  if (clause.action === 'have' && clause.voice === 'thirdPerson') return undefined;
   const unit = phrase.unit?.noun?.unit;
-  const owner = findOmittedObject(unit, clause, recentMentions) ?? findOwner(unit, recentMentions);
+  const owner =
+    findPronounOwner(unit, clause, recentMentions) ??
+    findOmittedObject(unit, clause, recentMentions) ??
+    findOwner(unit, recentMentions);
   if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
   if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;
 

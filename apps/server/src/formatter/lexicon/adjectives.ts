@@ -49,7 +49,6 @@ export const DETERMINERS = `
   náš naša naše nášho nášmu našom naším našu našej našou naše naši našich našimi
   svoj svoja svoje svojho svojmu svojom svojím svoju svojej svojou svoje svoji svojich svojimi
   tretí tretia tretie tretieho tretiemu treťom tretím tretiu tretej treťou tretie tretí tretích tretími
-  oba obe obe oboch obom oboch obom obe oboch oboma obe obaja oboch oboma
 `;
 
 /** Adjectives that are the predicate when they follow a copula. */

@@ -41,7 +41,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
     zospodu odspodu odvrchu zboku nadoraz natvrdo najemno nahladko namokro nabielo nastojato naležato naplocho napevno
     nadobro  narýchlo akosi nejako nijako niekde nikam inam kompletne dodatočne predbežne postupne okamžite
     dôkladne opatrne zbytočne náhodou omylom zadarmo lepšie horšie dlhšie rýchlejšie naplno nepretržite päťkrát prvýkrát
-    druhýkrát odtiaľ odtiaľto tade doteraz odteraz dávno vždy občas miestami opačne naopak nakrivo zvisle vodorovne
+    druhýkrát tretíkrát odtiaľ odtiaľto tade doteraz odteraz dávno vždy občas miestami opačne naopak nakrivo zvisle vodorovne
     šikmo obojstranne zvonka zdnu zvrchu zospodku sprava zľava naprieč nakoso natesno navoľno nadvakrát natrikrát
     nakrátko nadlho naslepo naostro načierno nažlto nasivo nahnedo nazeleno dohladka dočista dosucha doplna dvojmo
     trojmo dvojnásobne doň naň zaň preň podeň cezeň nazad nazvyš navrchol naokolo pritom popritom predsa vcelku sčasti
@@ -52,6 +52,12 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   quantifier: 'veľa málo trochu pár niekoľko dosť viac menej mnoho toľko koľko',
   correction: 'teda vlastne pardon počkaj počkať počkajte opravujem prepáč prepáčte sorry respektíve',
 };
+
+/** The normalized adjectives that make a copula modal: "je potrebné". */
+export const MODAL_ADJECTIVE_KEYS = ['potrebne', 'mozne', 'nutne'];
+
+/** The normalized adverbs that relate a clause to the one before, and so open it. */
+export const SEQUENCE_ADVERB_KEYS = ['potom', 'najprv', 'nakoniec', 'dovtedy', 'medzitym', 'nasledne', 'zatial'];
 
 /** Words whose full stop does not end a sentence. */
 export const ABBREVIATIONS = 'č c Ing ing Mgr Bc arch p ul tzv napr resp hr tj str atď min max ev parc'.split(' ');

@@ -22,13 +22,13 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     robotník; pomocník < pomocák, podržtaška, pomocňák
     človek(nom.pl=ľudia gen.pl=ľudí acc.pl=ľudí dat.pl=ľuďom loc.pl=ľuďoch ins.pl=ľuďmi) < debil, idiot, blbec, kretén, chuj, magor, somár, hajzel(stem=hajzl)
     murár < zedník; tesár < tesař; klampiar < klempíř; pokrývač < strechár; elektrikár < elektrikant, elektrikář
-    inštalatér = vodár, vodoinštalatér < inštalák, instalatér; kúrenár; plynár; maliar < malíř; natierač; obkladač
+    inštalatér = vodár, vodoinštalatér < inštalák, instalatér; kúrenár < topenár; plynár; maliar < malíř; natierač; obkladač
     dlaždič; omietkar; fasádnik; sadrokartonista = sadrokartonár < sadrošák; železiar; betonár; izolatér; lešenár
     zvárač; zámočník; stolár; oknár; podlahár; poterár; asfaltér; cestár; kominár; studniar; montážnik; montér; strojník
-    strojník [rýpadla] < bagrista; žeriavnik; vodič < šofér; geodet < zememerač; statik; geológ; projektant
+    strojník [rýpadla] < bagrista; žeriavnik; vodič = šofér; geodet = zememerač; statik; geológ; projektant
     projektantka; architekt; architektka; investor; investorka; stavebník; majiteľ; majiteľka; zákazník; zákazníčka
     klient; klientka; objednávateľ; dodávateľ; subdodávateľ < subka(žena), subkár; riaditeľ; riaditeľka; správca
-    stavebný dozor = technický dozor, autorský dozor < dozor; bezpečnostný technik < bezpečák, bozpák
+    stavebný dozor = technický dozor, autorský dozor, dozor; bezpečnostný technik < bezpečák, bozpák
     revízny technik < revizák; technik; koordinátor; inšpektor; kontrolór; starosta; policajt < fízel(stem=fízl), poliš
     hasič; lekár; doktor; záchranár; mechanik; servisný technik < servisák; brigádnik; učeň(stem=učň)
     majster(stem=majstr) < parťák; šéf(nom.pl=šéfovia) < šéfko(stem=šéfk); kolega(nom.pl=kolegovia)
@@ -39,11 +39,11 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     rozpočtár; viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec; doktorka; laborant; prevádzkar; pracovníčka
     správkyňa(ulica gen.pl=správkýň); technológ; energetik; autožeriavnik; obchodný zástupca < obchoďák; dispečer
     strojník [valca] < valciar; vodič [autodomiešavača] < mixár; obsluhovateľ [čerpadla] < pumpár; mestský policajt
-    elektromontér; pomocný pracovník < nádenník; geotechnik; pyrotechnik
+    elektromontér; pomocný pracovník < nádenník; geotechnik; pyrotechnik; farár; predseda(nom.pl=predsedovia); primátor
     deti(nom.pl=deti gen.pl=detí acc.pl=deti dat.pl=deťom loc.pl=deťoch ins.pl=deťmi plural)
   `,
   organization: `
-    firma; polícia; inšpekcia; úrad; obec(dlaň stem=obc); čata < partia, parta; záchranná služba < sanitka, záchranka
+    firma; polícia; inšpekcia; úrad; obec(dlaň stem=obc); čata < partia, parta; záchranná služba = sanitka < záchranka
     betonáreň(stem=betonárň) < betonárka; vodáreň(stem=vodárň); elektráreň(stem=elektrárň); plynáreň(stem=plynárň)
     stavebniny(žena plural); veľkoobchod; servis; požičovňa; lom; štrkovňa; veľkosklad; obaľovňa < obaľovačka; tehelňa
     pieskovňa; kameňolom; výrobca(hrdina); družstvo; železiarstvo(gen.pl=železiarstiev); stavebný úrad < stavebák
@@ -52,7 +52,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
   parameter: `
     hĺbka; výška; šírka; dĺžka; hrúbka; priemer(gen.sg=priemeru loc.sg=priemere); rozmer(gen.sg=rozmeru loc.sg=rozmere)
     odtieň; frakcia; trieda; formát; spád; sklon; teplota; tlak; vlhkosť; rozstup; číslo; plocha; objem; vzdialenosť
-    úroveň(dlaň stem=úrovň); odchýlka; množstvo(amount); počet(stem=počt amount)
+    úroveň(dlaň stem=úrovň); odchýlka; zrno(gen.pl=zŕn); rozdiel; zrnitosť; prierez; veľkosť; výkon; množstvo(amount); počet(stem=počt amount)
   `,
   part: `
     strana; časť(gen.sg=časti); roh; kút(gen.sg=kúta); okraj < rantel(stem=rantl stroj); kraj; koniec(stem=konc)
@@ -88,10 +88,10 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     sokel < cokel(stem=cokl stroj), cokeľ(stem=cokľ), coklík; podhľad; predstena
     betónová doska = doska, základová doska, stropná doska < deka; ostenie < špaleta; nadpražie; otvor(gen.sg=otvoru)
     diera < dzira; drážka < šlic; škára < špára, fuga; spoj; prestup; prieraz; výkop; ryha; jama; priekopa; svah; terén
-    podklad; podložie; pláň(dlaň); lôžko; zásyp; násyp; podsyp; obsyp; šachta; prípojka; rozvod; kanalizácia < kanál
+    podklad; podložie; pláň(dlaň); lôžko; zásyp; násyp; podsyp; obsyp; šachta; prípojka; rozvod; kanalizácia = kanál
     vodovod; odtok; stúpačka; podlahové vykurovanie < podlahovka; kúrenie < topenie; vykurovanie; elektroinštalácia
     elektrina(unstocked) < elektrika, šťava; prúd(unstocked); plyn; voda(unstocked); osvetlenie; okruh; vývod; prívod
-    rám; krídlo; rošt; konštrukcia; záklop; oplechovanie; drenáž; bleskozvod < hromozvod; maľba < maľovka; trhlina
+    rám; krídlo; rošt; konštrukcia; záklop; oplechovanie; drenáž; bleskozvod = hromozvod; maľba < maľovka; trhlina
     prasklina; nerovnosť; pleseň(dlaň stem=plesň); škvrna < fľak
     debnenie(unstocked) < šalung, šalunk, šalovanie, bednenie, šalovačka
     debniaca doska(unstocked) = debniaci dielec(unstocked) < šalovacia doska, doka
@@ -101,11 +101,11 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     blato < marast, bačkanica,  brečka, čľapkanica; materiál(unstocked) < matroš; tovar(unstocked)
     náradie(unstocked) < vercajg, vercajk, vercajch; fúrik(portion) < táčky(žena plural), kolečko, tragač, japonka
     lopata(portion) < šaufľa; naberačka; krompáč; kladivo; rebrík; koza; vodováha < vaserváha; hladidlo < rajbák; valček
-    štetec; štetka; metla; šnúra < špagát; plachta; murárska lyžica < kelňa, fanka; sekera; páčidlo < pajser
+    štetec; štetka; metla; šnúra = špagát; plachta; murárska lyžica < kelňa, fanka; sekera; páčidlo < pajser
     prilba < helma; vesta; rukavica; postroj; lekárnička; kľúč; laser; nôž(stem=nož); auto; stroj < mašina, mašinka
     technika; píla; žaba; hruška; strom; koreň; tráva; dážď(stroj stem=dažď event)
-    lejak(event) < slejvák, prietrž(dlaň); búrka(event); prehánka(event); vietor(stem=vetr gen.sg=vetra event)
-    mráz(stem=mraz event); námraza(event); sneh(event); ľad; hmla(event); slnko(event); počasie(event)
+    lejak(event) < slejvák; prietrž(dlaň event); búrka(event); prehánka(event); vietor(stem=vetr gen.sg=vetra event)
+    mráz(stem=mraz event); námraza(event); sneh(event) < šnih; ľad; hmla(event); slnko(event); počasie(event)
     horúčava(event) < hic, pálava; čerpacia stanica < pumpa, benzínka; práca < robota, fuška, makačka
     búracie práce(ulica plural) < búračka; koniec [pracovného času] < fajront, padla; prestávka < pauza, cigpauza
     prestoj(event); porada(event); kontrolný deň(event) < kontrolák; školenie(event); dovolenka(event); voľno(event)
@@ -133,7 +133,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     administratívna budova < administratívka; príjazdová cesta < príjazdovka; oporný múr(gen.sg=múru) < oporák, operák
     obvodová stena < obvodovka; nosná stena < nosňák; revízna správa; šikmina; valba(gen.pl=válb); maštaľ(dlaň)
     nádvorie; výkopok(unstocked); navážka(unstocked); umakart(unstocked); nános(unstocked); kal(unstocked); medziskládka
-    dorez; krupobitie(event); poľadovica(event); víchrica(event); prievan; tma; telefón < mobil; zákazka < kšeft
+    dorez; krupobitie(event); poľadovica(event); víchrica(event); prievan; tma; telefón = mobil; zákazka < kšeft
     nekvalitná práca < fušerina; olovrant; hadica [na vodu] < šlauch, šlauf; murárska šnúra < brnkačka
     výšková značka < vágris, vagris, váhorys; dvojitý rebrík < štafle(ulica plural stem=štafľ); maltovník < kalfas
     zdvihák < hever; upínací popruh < gurtňa, kurtňa; palica < pucka; železo(unstocked); trativod; strojovňa

@@ -1,3 +1,4 @@
+import { splitWords } from '../dictionary/parse-entries';
 import type { VerbClass } from '../dictionary/reading';
 
 /** Verbs that belong to no single trade. Prefixed and negated forms follow by rule. */
@@ -7,7 +8,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
   modal: 'musieť; môcť; smieť; vedieť',
   phase: 'začať; začínať; skončiť; končiť; prestať; stihnúť; stíhať; podariť; pokračovať; skúsiť; zvládnuť',
   plan: `
-    chcieť; potrebovať; objednať; objednávať; doobjednať; plánovať; požadovať; žiadať; nariadiť < kázať, prikázať
+    chcieť; potrebovať; objednať; objednávať; doobjednať; plánovať; požadovať; žiadať; nariadiť < kázať; prikázať
     sľúbiť; navrhnúť; odporučiť; vybrať; vyberať; zabezpečiť < zohnať, splašiť; vybaviť; zháňať; očakávať; rezervovať
     zrušiť; odložiť; zabudnúť; reklamovať; odmietnuť; preobjednať; odvolať; stornovať; vypýtať; prisľúbiť; urgovať
     zvažovať; hodlať; odkladať; vynechať; želať; naplánovať; požiadať; poprosiť; zjednať; zajednať; dojednať; zvoliť
@@ -58,7 +59,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     pridávať; doplniť; dopĺňať; vložiť; vkladať; rozložiť; natiahnuť; naťahovať; ťahať; naťahať; zatiahnuť; pretiahnuť
     roztiahnuť; lepiť; nalepiť; prilepiť; zavesiť; vešať; upevniť; pripevniť; prichytiť; uchytiť; aplikovať
     naniesť < nacapať, naplácať, napatlať; nanášať; vymeniť; vymieňať; meniť; umiestniť; postaviť; stavať
-    miešať < míchať; namiešať < namíchať; zamiešať; rozmiešať; zarobiť; napchať; natlačiť; rozvinúť; rozprestrieť
+    miešať < míchať, mišať; namiešať < namíchať; zamiešať; rozmiešať; zarobiť; napchať; natlačiť; rozvinúť; rozprestrieť
     založiť; zakladať; tankovať; zbiť; napasovať; zacvaknúť; nacvaknúť; zasunúť; navliecť; prevliecť; nastreliť
     prisponkovať; zatĺcť; zaraziť; podsunúť; vtlačiť; zatlačiť; vtláčať; rozotrieť; rozťahovať; vyskladať; zostaviť
     primiešať; rozriediť; prikotviť; nakotviť; zakotviť; vlepiť; predĺžiť; nadstaviť; vybudovať; budovať; zabudovávať
@@ -84,15 +85,15 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
   `,
   handle: `
     pracovať < makať, fachčiť, hákovať, hrdlačiť; čakať < čekať; počkať < počekať; pomáhať; volať
-    zavolať < brnknúť, cinknúť; privolať; telefonovať; povedať; hovoriť < hutoriť, vravieť, kecať; oznámiť; nahlásiť
-    hlásiť; upozorniť; vytknúť < vynadať; písať; zapísať; podpísať; dohodnúť; riešiť; vyriešiť; rozhodnúť; povoliť
+    zavolať < brnknúť, cinknúť; privolať; telefonovať; povedať; hovoriť < hutoriť, hvarieť, vravieť, říkať, kecať; oznámiť; nahlásiť
+    hlásiť; upozorniť; vytknúť; vynadať; písať; zapísať; podpísať; dohodnúť; riešiť; vyriešiť; rozhodnúť; povoliť
     schváliť; odsúhlasiť; zakázať; sťažovať; pýtať; ukázať; vidieť
     pozrieť < kuknúť, mrknúť, okuknúť, obkuknúť, popatriť; pozerať < kukať, čumieť; zistiť; nájsť; objaviť; hľadať
     naraziť; kontrolovať; skontrolovať < čeknúť, omrknúť; skúšať; vyskúšať; odskúšať; otestovať; preveriť; merať; zmerať
     zamerať; vymerať; odmerať; označiť; vyznačiť; odfotografovať < nafotiť, odfotiť; fotografovať < fotiť; odovzdať
     prebrať; preberať; upratať < spratať, uklidiť, poriadiť, popratať; upratovať; čistiť < pucovať
     vyčistiť < vypucovať, opucovať; očistiť; umyť; umývať; zamiesť; zametať; vysať; vysávať
-    pripraviť < nachystať, prichystať; pripravovať < chystať; nosiť < vláčiť, trepať, teperiť; niesť
+    pripraviť < nachystať; prichystať; pripravovať < chystať; nosiť < vláčiť, trepať, teperiť; niesť
     vyniesť < vyteperiť, vytrepať, vyvláčiť; vynášať; preniesť; prenášať; presunúť; presúvať; posunúť; premiestniť
     preložiť; voziť; rozviezť < rozvoziť; previezť; dvíhať; zdvihnúť; vytiahnuť; podávať; skladať; uskladniť; schovať
     naložiť; nakladať; naplniť; otvoriť; zatvoriť; zavrieť; uzavrieť; zamknúť; zapnúť; vypnúť; naštartovať
@@ -132,3 +133,11 @@ export const OBJECTLESS_VERBS =
 
 /** Verbs that have an impersonal form but never an object. */
 export const INTRANSITIVE_WORK_VERBS = ['pokračovať', 'pracovať', 'pomáhať', 'telefonovať', 'rokovať'];
+
+/** Verbs that can govern an infinitive although their class cannot. */
+export const INFINITIVE_GOVERNORS = splitWords(`
+  dať dávať nechať pomôcť pomáhať chodiť skočiť odbehnúť zabehnúť povoliť dovoliť zakázať rozhodnúť skúšať zostať
+  zostávať stačiť poslať
+`);
+
+export const LINKING_VERBS = /^(?:byť|mať|z?ostať|z?ostávať|stáť|ležať|nechať|nájsť|vyzerať|chcieť)$/;

@@ -1,15 +1,26 @@
+type Sense = [term: string, cue?: RegExp];
+
+const BOX_SENSES: Sense[] = [
+  ['balenie', /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic)\b(?<!\b(?:stvrtok|utorok|piatok|pondelok))/],
+  [
+    'elektroinštalačná krabica',
+    /kab[el]|cyky|elektr|svork|zasuv|vypinac|sadrova[lt]|draz|slic|chranick|(?:osad|vrt|sek|zapoj|zapaj)\w* (?:\S+ ){0,3}@/,
+  ],
+  ['balenie'],
+];
+
 /**
  * The senses of words that have several lexicon entries. A sense is the entry's standard term and a cue, which is
  * matched against the nearby words without diacritics; `@` marks the start of the word itself. The first match
  * applies, and the last sense is the default.
  */
-export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
+export const HOMONYMS = new Map<string, Sense[]>([
   [
     'žaba',
     [
       [
         'žaba',
-        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)|ochranar|jazierk\w* (?:\w+ ){0,5}@zab[ay]/,
+        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)|ochranar|rybnik|potok|jazierk\w* (?:\w+ ){0,5}@zab[ay]/,
       ],
       ['vibračné ubíjadlo'],
     ],
@@ -30,7 +41,7 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
     [
       [
         'čerpacia stanica',
-        /\bna @pumpe|(?:tank|naft|benzin)\w* (?:\w+ ){0,3}(?:na|z) @|(?:na|z) @\w+ (?:\w+ ){0,3}(?:natank|naft|benzin)/,
+        /\bna @pumpe|(?:skocil|siel|sli|behol)\w* (?:\w+ ){0,3}na @|\bpo @|(?:tank|naft|benzin)\w* (?:\w+ ){0,3}(?:na|z) @|(?:na|z) @\w+ (?:\w+ ){0,3}(?:natank|naft|benzin)/,
       ],
       ['kalové čerpadlo', /\bvod[auy]\b|cerpa|zatop|zaplav|vytop|kalov/],
       ['čerpadlo na betón', /beton|mix|hrusk|domiesav|kubik|liali/],
@@ -45,16 +56,9 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
       ['elektrická píla'],
     ],
   ],
-  [
-    'krabica',
-    [
-      [
-        'balenie',
-        /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic|[^\sa]u|by)\b(?<!\b(?:tu|ju|ku|mu|stvrtok|utorok|piatok|pondelok))|(?:srob|skrut|klinc|vrut|hmozd|samorez|obklad|dlazb|kriz)\w* (?:\S+ ){0,11}@/,
-      ],
-      ['elektroinštalačná krabica'],
-    ],
-  ],
+  ['krabica', BOX_SENSES],
+  ['krabička', BOX_SENSES],
+  ['teleskop', [['teleskopická kotva', /kotv|foli|fatrafol/], ['teleskopický manipulátor']]],
   [
     'doska',
     [
@@ -86,6 +90,8 @@ export const HOMONYMS = new Map<string, [term: string, cue?: RegExp][]>([
     'výťah',
     [['stavebný výťah', /@vytahom|@\w+ (?:\w+ ){0,2}(?:isiel|bezal|vozil|vyvaz|vyviez|dvihal|pokazil)/], ['výťah']],
   ],
+  ['flexa', [['flexibilné lepidlo', /@\w+ (?:\S+ ){0,3}vri?ec|vri?ec\w* @/], ['uhlová brúska']]],
+  ['pásovka', [['pásová brúska', /brus/], ['pásová píla']]],
   ['jadro', [['bytové jadro', /umakart|panelak|bura|rozobr|@\w+ (?:\w+ )?von\b/], ['jadrová omietka']]],
   [
     'bordel',

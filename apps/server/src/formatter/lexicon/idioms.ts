@@ -61,7 +61,8 @@ export const IDIOMS = `
   to zabalili|zapichli|zbalili|odpískali > ukončili práce; zabalili|zapichli|odpískali sme to > ukončili sme práce
   to zabalil|zapichol > ukončil práce; na dvakrát > dvakrát; na trikrát > trikrát
   v pohode|poho|cajku|porádku > v poriadku; ok > v poriadku; ako|jak z krhly|konvy > výdatne
-  ako|jak sviňa|kone|kôň|mulice|hovado|prasa|blázon|šľak|hrom|divé > veľmi; na hovno|prd|figu|nič > nevyhovujúce
+  ako|jak kone|kôň|mulice|somári|somár|blázni|blbci|debili|otroci|diví|šialení|hovädá > namáhavo
+  ako|jak sviňa|hovado|prasa|blázon|šľak|hrom|divé|fras|hovno|čert|kráva|krava > veľmi; na hovno|prd|figu|nič > nevyhovujúce
   plus mínus > približne; viac menej > približne; raz dva > rýchlo; hodinku > hodinu; hodinky > hodiny
   u nás > na stavbe; k nám > na stavbu
   zobralo|zhltlo|vzalo|zožralo|zjedlo|zabralo|spapalo|vypilo|spolklo|zhltalo to > išlo na to
@@ -81,7 +82,10 @@ export const IDIOMS = `
   dal dokopy > opravil; vypovedal službu > zlyhal; vypovedala službu > zlyhala; vypovedalo službu > zlyhalo
   tým pádom > takže; kvôli tomu že > pretože; preto lebo > pretože; nakoľko > keďže; i keď > hoci; aj keď > hoci
   zatiaľ čo > kým; dvaapolka|dvaapolku|dvaapolky > 2,5; jedenapolka|jedenapolku|jedenapolky > 1,5
-  bol fajront > skončili sme; bola padla > skončili sme; dali sme fajront|padla > skončili sme
+  dali sme si obed > obedovali sme; dali si obed > obedovali sme; sme si dali obed > sme obedovali; večar > večer
+  večara > večera; to zabalili do > to obalili do; zabalili sme to do > obalili sme to do; buc > byť; ma buc > má byť
+  neznam > neviem; cma > tma; po obedze > popoludní
+  fajront o > skončili sme o; fajront bol > skončili sme; bol fajront > skončili sme; bola padla > skončili sme; dali sme fajront|padla > skončili sme
   mali sme fajront|padla > skončili sme; dali fajront|padla > skončili
   sme si dali pauzu|prestávku > sme prerušili práce; polovica|polovicu|polovička|polovičku palety > pol palety
   polovica|polovicu|polovička|polovičku vreca > pol vreca; polovica|polovicu|polovička|polovičku vedra > pol vedra
@@ -99,4 +103,5 @@ export const DIALECT_SOUNDS: [dialect: RegExp, standard: string][] = [
   [/el(?=[aoi]?$)/, 'il'],
   [/(?<=[vn])e(?=[zs]l[aoi]$)/, 'ie'],
   [/ou(?=.)/, 'u'],
+  [/la(?=l[aoi]?$)/, 'lia'],
 ];

@@ -8,6 +8,9 @@ export const NUMERAL_MORPHEMES: Record<string, number> = {
   // Colloquial, Czech and eastern forms.
   ctyri: 4, stiri: 4, pet: 5, pejc: 5, sesc: 6, sedm: 7, osm: 8, devet: 9, dzevec: 9, deset: 10, dzesec: 10,
   petnast: 15, dvacat: 20, dvacet: 20, dvacec: 20, tricat: 30, tricet: 30, styricat: 40, padesat: 50, pedesiat: 50,
+  sejsc: 6, dzevjec: 9, trycec: 30, trycet: 30, styracec: 40, stiricat: 40, ctyricet: 40, sedesat: 60, sedmdesat: 70,
+  osmdesat: 80, devadesat: 90, dvanact: 12, patnact: 15, jedenac: 11, trinac: 13, sesnac: 16, osemnac: 18,
+  pejdzesat: 50, sesdzesat: 60, sedemdzesat: 70, osemdzesat: 80, dvanac: 12, petnac: 15, tricec: 30, steracec: 40,
 };
 
 /** Numerals that count persons or stand in an oblique case. */
@@ -19,7 +22,8 @@ export const INFLECTED_NUMERALS = {
   päťdesiatich: 50, šesťdesiatich: 60, sedemdesiatich: 70, osemdesiatich: 80, deväťdesiatich: 90, jedenástich: 11,
   trinástich: 13, štrnástich: 14, šestnástich: 16, sedemnástich: 17, osemnástich: 18, devätnástich: 19, trinásti: 13,
   štrnásti: 14, pätnásti: 15, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, štyrmi: 4, piatimi: 5, šiestimi: 6, siedmimi: 7,
-  ôsmimi: 8, deviatimi: 9, desiatimi: 10,
+  ôsmimi: 8, deviatimi: 9, desiatimi: 10, oba: 2, obe: 2, obaja: 2, oboch: 2, oboma: 2, obidva: 2, obidve: 2,
+  obidvaja: 2, dvoje: 2, troje: 3, obidvoch: 2,
 };
 
 export const FRACTIONS = new Map(Object.entries({ pol: 0.5, stvrt: 0.25, tristvrte: 0.75, poldruha: 1.5 }));

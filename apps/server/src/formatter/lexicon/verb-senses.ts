@@ -1,3 +1,6 @@
+const COATING =
+  /object:compound:.*(?:omietk|malta|stierk|lepidlo|náter|nástrek|postrek|hmota|farba|tmel|izolácia|silikón|lak|mostík)/;
+
 /**
  * Verbs whose standard equivalent depends on the clause. The cue is matched against the clause's subject, objects and
  * instrument, each written as `role:category:term`, then `location` for any place and `target` for one between, under
@@ -15,9 +18,9 @@ export const VERB_SENSES: [spokenVerbs: string[], cue: RegExp, standardVerb: str
   [['dávať'], /object:product/, 'osádzať'],
   [['nahádzať'], /object:compound:(?:piesok|štrk|cement|zemina|kamen)/, 'nasypať'],
   [['ťahať'], /object:compound:asfaltová zmes/, 'ukladať'],
-  [['ťahať', 'naťahovať', 'hádzať'], /object:compound/, 'nanášať'],
+  [['ťahať', 'naťahovať', 'hádzať'], COATING, 'nanášať'],
   [['natiahnuť'], /object:compound:asfaltová zmes/, 'položiť'],
-  [['natiahnuť', 'nahodiť', 'nahádzať'], /object:compound/, 'naniesť'],
+  [['natiahnuť', 'nahodiť', 'nahádzať'], COATING, 'naniesť'],
   [['ťahať', 'naťahovať'], /object:product/, 'ukladať'],
   [['natiahnuť', 'naťahať'], /object:product:.*(?:kábel|vodič|rúr|chránička)/, 'uložiť'],
   [['natiahnuť'], /object:product:.*(?:fólia|textília)/, 'položiť'],
@@ -30,11 +33,12 @@ export const VERB_SENSES: [spokenVerbs: string[], cue: RegExp, standardVerb: str
   [['pustiť'], /object:machine/, 'spustiť'],
   [['zhodiť'], /object:general/, 'odstrániť'],
   [['robiť'], /object:general:(?:hluk|prach|neporiadok|problém)/, 'spôsobovať'],
+  [['robiť'], /object:pronoun/, 'robiť'],
   [['robiť'], /object:/, 'realizovať'],
   [['robiť'], /^/, 'pracovať'],
   [['spraviť', 'urobiť'], /object:\w+:.*(?:skúška|revízia|kontrola|oprava|obhliadka|meranie)/, 'vykonať'],
   [['spraviť', 'urobiť'], /object:/, 'zrealizovať'],
-  [['chcieť'], /subject:person(?!.*infinitive)/, 'požadovať'],
+  [['chcieť'], /subject:person/, 'požadovať'],
   [['dôjsť', 'nabehnúť'], /subject:(?:person|machine|organization)/, 'prísť'],
   [['ísť'], /^instrument:machine:(?!.*vozidlo)/, 'pokračovať'],
   [['zbaliť', 'zabaliť'], /^(?!.*object)/, 'skončiť'],

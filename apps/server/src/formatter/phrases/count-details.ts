@@ -1,8 +1,18 @@
 import { normalizeText } from '@logbook/domain';
 import { isMaterial } from '../dictionary/reading';
 import { NAMES_BY_KEY } from '../lexicon/names';
+import { isPluralSlot } from '../morphology/grammar';
 import { isDigits, type Token } from '../words/token';
+import { hasKey, hasRole } from './noun-phrase';
 import { listCountedCases } from './resolve-cases';
+
+/** Returns whether the number at `index` counts a pronoun before it: "dali sme ich tam 45", "bolo nás 9". */
+function isCountingPronoun(tokens: Token[], index: number): boolean {
+  const word = tokens
+    .slice(Math.max(index - 4, 0), index)
+    .findLast((token) => !hasRole(token, 'adverb', 'particle', 'approximator'));
+  return isDigits(tokens[index]) && hasKey(word, 'ich', 'nas');
+}
 
 /** Returns whether the number at `index` counts the noun after it. */
 export function isCounting(tokens: Token[], index: number): boolean {
@@ -11,6 +21,8 @@ export function isCounting(tokens: Token[], index: number): boolean {
   if (!count || !counted?.noun || !counted.slots) return false;
   if (['unit', 'measure'].includes(counted.noun.category)) return true;
   if (counted.noun.category === 'time' && !Number.isInteger(count.value)) return true;
+  const restatesPronoun = counted.slots.every(isPluralSlot) && ['person', 'time'].includes(counted.noun.category);
+  if (isCountingPronoun(tokens, index) && !restatesPronoun) return false;
   return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
     (name) => name === 'nom' || name === 'acc' || !isDigits(count) || tokens[index - 1]?.cases?.includes(name),
   );
@@ -48,7 +60,12 @@ function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCo
   if (token.role !== 'number') return token.role === 'code' || token.role === 'size' || isApposition(token, head);
 
   const followsCode = tokens[index - 1]?.role === 'code' || / [A-Z]+$/.test(tokens[index - 1]?.text ?? '');
-  if (isCounting(tokens, index) || !isDigits(token) || token.key.startsWith('jedn') || head?.noun?.category === 'time')
+  if (
+    isCounting(tokens, index) ||
+    !isDigits(token) ||
+    /^jed(?:n.|en)$/.test(token.key) ||
+    head?.noun?.category === 'time'
+  )
     return false;
   if (isRetractedCount(tokens, index)) return false;
   // A number after a genitive plural is its count: "zásuviek 24".

@@ -85,6 +85,7 @@ export function isBarePieceCount(part: Constituent): boolean {
     isNounPhrase(part) &&
     hasOption(part, 'piece') &&
     part.count !== undefined &&
+    !part.unit &&
     !part.attribute &&
     part.modifiers.length === 0
   );
@@ -104,6 +105,11 @@ export function selectCase(phrase: NounPhrase, grammaticalCase: GrammaticalCase)
 
 export function removeQuantity(phrase: NounPhrase): NounPhrase {
   return { ...phrase, qualifiers: [], count: undefined, unitModifiers: [], unit: undefined };
+}
+
+export function findFirstToken(part: Constituent | undefined): Token | undefined {
+  if (!isNounPhrase(part)) return part;
+  return part.preposition ?? part.qualifiers[0] ?? part.count ?? part.modifiers[0] ?? part.head ?? part.details[0];
 }
 
 export function isClitic(part: Constituent | undefined): boolean {

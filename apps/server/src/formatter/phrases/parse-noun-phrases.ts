@@ -1,9 +1,17 @@
 import { isMaterial } from '../dictionary/reading';
 import { STATE_ADJECTIVES } from '../lexicon/adjectives';
-import { isPluralSlot } from '../morphology/grammar';
-import { isResultAdjective, type Token } from '../words/token';
+import { getCase, isPluralSlot } from '../morphology/grammar';
+import { createToken, isResultAdjective, type Token } from '../words/token';
 import { countDetails, isCounting } from './count-details';
-import { type Constituent, hasRole, isNounPhrase, type NounPhrase } from './noun-phrase';
+import {
+  type Constituent,
+  hasKey,
+  hasPreposition,
+  hasRole,
+  isNounPhrase,
+  isTimeExpression,
+  type NounPhrase,
+} from './noun-phrase';
 import { listAgreeingSlots, resolveCases } from './resolve-cases';
 
 interface Parsed<Result> {
@@ -14,7 +22,7 @@ interface Parsed<Result> {
 type Quantity = Pick<NounPhrase, 'qualifiers' | 'count' | 'unitModifiers' | 'unit'>;
 
 const MAX_MODIFIER_COUNT = 6;
-const IMPLICIT_COUNT: Token = { role: 'number', text: '1', key: '', value: 1 };
+const IMPLICIT_COUNT: Token = { ...createToken('1', 'number'), key: '', value: 1 };
 
 function takeWhile(tokens: Token[], start: number, isIncluded: (token: Token, index: number) => boolean): Token[] {
   const candidates = tokens.slice(start, start + MAX_MODIFIER_COUNT);
@@ -76,7 +84,10 @@ function parseHead(tokens: Token[], start: number, quantity: Quantity): Parsed<P
   const fitsQuantity = quantity.unit
     ? slots.some((slot) => slot.startsWith('gen')) && !['time', 'person'].includes(head?.noun?.category ?? '')
     : !quantity.count || isCounting(tokens, start - 1);
-  if (slots.length === 0 || !fitsQuantity) return { result: { modifiers: [] }, end: start };
+  // In "na dvadsiateho | drôtu zostalo", the noun agrees with the adjective in a case that the preposition excludes.
+  const governedCases = modifiers.length > 0 ? tokens[start - 1]?.cases : undefined;
+  const fitsPreposition = !governedCases || slots.some((slot) => governedCases.includes(getCase(slot)));
+  if (slots.length === 0 || !fitsQuantity || !fitsPreposition) return { result: { modifiers: [] }, end: start };
   return { result: { modifiers, head }, end: start + modifiers.length + 1 };
 }
 
@@ -95,12 +106,19 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
   if (end === start) return undefined;
 
   const details = tokens.slice(headEnd, end);
+  const { qualifiers, count, unitModifiers, unit } = quantity.result;
+  // Every field is set for the same reason as in `createToken`.
   const phrase: NounPhrase = {
     role: 'nounPhrase',
     preposition,
-    ...quantity.result,
-    ...nominal,
+    qualifiers,
+    count,
+    unitModifiers,
+    unit,
+    modifiers: nominal.modifiers,
+    head: nominal.head,
     details,
+    attribute: undefined,
     slots: [],
     cases: [],
   };
@@ -109,9 +127,15 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
 
 /** Returns whether `token` completes a copula instead of modifying the next noun: "žľaby sú hotové | zvody chýbajú". */
 function isPredicateAdjective(token: Token | undefined, precedingParts: Constituent[]): boolean {
-  if (!token || !(isResultAdjective(token) || STATE_ADJECTIVES.includes(token.adjective?.[0] ?? ''))) return false;
-  const previous = precedingParts.slice(-MAX_MODIFIER_COUNT).findLast((part) => !hasRole(part, 'particle', 'adverb'));
-  return previous?.verb?.verbClass === 'be';
+  const lemma = token?.adjective?.[0];
+  if (!token || !lemma) return false;
+  const recentParts = precedingParts.slice(-MAX_MODIFIER_COUNT).filter((part) => !hasRole(part, 'particle', 'adverb'));
+  const previous = recentParts.at(-1);
+  // A comparative follows its difference: "o 3 cm užší".
+  if (/š[íi]$/.test(lemma) && isNounPhrase(previous))
+    return hasPreposition(previous, 'o') && !isTimeExpression(previous);
+  const governor = hasKey(previous, 'a') && hasRole(recentParts.at(-2), 'adjective') ? recentParts.at(-3) : previous;
+  return (isResultAdjective(token) || STATE_ADJECTIVES.includes(lemma)) && governor?.verb?.verbClass === 'be';
 }
 
 /** Gives the second noun of "medzi dno a steny" a silent copy of the preposition, so that it is no object. */

@@ -1,8 +1,10 @@
 import {
   type Constituent,
+  hasCategory,
   hasKey,
   hasRole,
   isArgument,
+  isBareQuantity,
   isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
@@ -34,7 +36,14 @@ function awaitsQuantity(precedingParts: Constituent[]): boolean {
 function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], next: Constituent | undefined): boolean {
   if (!phrase.count || phrase.preposition || !phrase.head) return false;
   if (isMaterialPhrase(phrase) && isNounPhrase(next) && next.count && !next.preposition) {
-    return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || awaitsQuantity(precedingParts);
+    const unit = phrase.unit?.noun?.unit;
+    // An area measures the work, and the compound has the next quantity: "210 m² | omietky išlo 80 vriec".
+    const isExtent =
+      unit === 'm²' &&
+      hasCategory(phrase, 'compound') &&
+      isBareQuantity(next) &&
+      !hasRole(precedingParts.at(-1), 'verb', 'auxiliary');
+    return isExtent || !isCompatibleUnit(phrase, unit) || awaitsQuantity(precedingParts);
   }
   // The noun can also open the next clause: "hrebenáče 60 kusov | laty neprišli".
   const canBeDirect = phrase.head.slots?.includes('nom.pl') === true && phrase.unit !== undefined;

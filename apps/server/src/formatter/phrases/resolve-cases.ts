@@ -1,7 +1,14 @@
 import { normalizeText } from '@logbook/domain';
 import type { Reading } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
-import { type Agreement, getCase, getCountedSlot, type GrammaticalCase, type Slot } from '../morphology/grammar';
+import {
+  type Agreement,
+  getCase,
+  getCountedSlot,
+  type GrammaticalCase,
+  isDirectCase,
+  type Slot,
+} from '../morphology/grammar';
 import { isDigits, isPersonCount, type Token } from '../words/token';
 import type { NounPhrase } from './noun-phrase';
 
@@ -33,6 +40,10 @@ export function listCountedCases(count: Token, slots: Slot[], cases = CASES_WITH
   });
 }
 
+function listDefaultCases(allowedCases: GrammaticalCase[]): GrammaticalCase[] {
+  return allowedCases.some(isDirectCase) ? allowedCases.filter(isDirectCase) : allowedCases;
+}
+
 /** Sets the cases and slots that the preposition, the count and the modifiers of `phrase` allow. */
 export function resolveCases(phrase: NounPhrase): NounPhrase {
   const { preposition, count, unit, modifiers, head } = phrase;
@@ -45,11 +56,12 @@ export function resolveCases(phrase: NounPhrase): NounPhrase {
     const genitiveSlots = headSlots.filter((slot) => getCase(slot) === 'gen');
     return {
       ...phrase,
-      cases: cases.length > 0 ? cases : allowedCases.slice(0, 2),
+      cases: cases.length > 0 ? cases : listDefaultCases(allowedCases),
       slots: unit && genitiveSlots.length > 0 ? genitiveSlots : headSlots,
     };
   }
-  if (!head) return { ...phrase, cases: allowedCases.slice(0, 1) };
+  const isDativeName = !preposition && phrase.details[0]?.role === 'name' && phrase.details[0].key.endsWith('ovi');
+  if (!head) return { ...phrase, cases: isDativeName ? ['dat'] : allowedCases.slice(0, 1) };
 
   const slots = allowedCases.flatMap((name) => headSlots.filter((slot) => getCase(slot) === name));
   // A dialect ending fits no slot, and a preposition with one case then decides.

@@ -23,7 +23,9 @@ function insertSubject(parts: Constituent[], verb: Constituent, subject: string)
   const index = auxiliaryIndex >= 0 && auxiliaryIndex < verbIndex ? afterClitics : verbIndex;
   // An unstressed pronoun follows the new subject: "pracovník ho poslal".
   const pronouns =
-    index === verbIndex ? parts.slice(index).filter((part) => hasKey(part, 'ho', 'ju', 'jej', 'ich', 'to')) : [];
+    index === verbIndex
+      ? parts.slice(index).filter((part) => hasKey(part, 'ho', 'ju', 'jej', 'ich', 'to', 'toho', 'tomu', 'tam'))
+      : [];
   const otherParts = parts.slice(index).filter((part) => !pronouns.includes(part));
 
   return [...parts.slice(0, index), createToken(subject, 'noun'), ...pronouns, ...otherParts];

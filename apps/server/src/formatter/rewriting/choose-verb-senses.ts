@@ -1,4 +1,5 @@
-import { type Clause, hasWord, type VerbToken } from '../clauses/clause';
+import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord, type VerbToken } from '../clauses/clause';
 import { VERB_SENSES } from '../lexicon/verb-senses';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import {
@@ -11,6 +12,8 @@ import {
   type NounPhrase,
 } from '../phrases/noun-phrase';
 
+const TARGET_KEYS = ['medzi', 'pod', 'nad', 'dovnutra', 'nabok', 'bokom', 'von', 'spat', 'naspat'];
+
 function describePhrase(role: string, phrase: NounPhrase): string {
   const { head, unit } = hasOption(phrase, 'portion') ? (phrase.attribute ?? phrase) : phrase;
   const isQuantity = isBareQuantity(phrase) || (head?.noun?.category === 'unknown' && unit !== undefined);
@@ -18,7 +21,7 @@ function describePhrase(role: string, phrase: NounPhrase): string {
 }
 
 /** Describes the arguments of `clause` in the notation of the cues in `VERB_SENSES`. */
-function describeArguments(clause: Clause): string {
+function describeArguments(clause: ClassifiedClause): string {
   const isWeather =
     ['past.neuter', 'present.3sg'].includes(clause.finiteVerb?.verb.form ?? '') &&
     !clause.subject &&
@@ -26,16 +29,16 @@ function describeArguments(clause: Clause): string {
   if (isWeather && clause.objects.length === 0) return 'weather';
 
   const object = clause.objects[0] ?? clause.antecedent;
-  const hasTarget = clause.parts.some((part) =>
-    hasKey(isNounPhrase(part) ? part.preposition : part, 'medzi', 'pod', 'nad', 'dovnutra'),
-  );
+  const hasTarget =
+    clause.action === 'handle' ||
+    clause.parts.some((part) => hasKey(isNounPhrase(part) ? part.preposition : part, ...TARGET_KEYS));
   const instruments = clause.parts.filter(isNounPhrase).filter(({ cases }) => cases[0] === 'ins');
   return [
     ...(clause.subject ? [describePhrase(hasWord(clause, 'sa') ? 'object' : 'subject', clause.subject)] : []),
     ...(object ? [describePhrase('object', object)] : []),
     ...instruments.map((phrase) => describePhrase('instrument', phrase)),
     ...(hasWord(clause, 'to', 'nic', 'vsetko', 'co') ? ['object:pronoun'] : []),
-    ...(clause.infinitive ? ['infinitive'] : []),
+
     ...(clause.parts.some(
       (part) => hasKey(part, 'tam') || (isPrepositional(part) && hasCategory(part, 'general', 'part')),
     )
@@ -45,7 +48,7 @@ function describeArguments(clause: Clause): string {
   ].join(' ');
 }
 
-function chooseSense(token: VerbToken, clause: Clause): VerbToken {
+function chooseSense(token: VerbToken, clause: ClassifiedClause): VerbToken {
   const senses = VERB_SENSES.filter(([spokenVerbs]) => spokenVerbs.includes(token.verb.conjugation.infinitive));
   const description = senses.length > 0 ? describeArguments(clause) : '';
   const standardVerb = senses.find(([, cue]) => cue.test(description))?.[2];
@@ -53,8 +56,10 @@ function chooseSense(token: VerbToken, clause: Clause): VerbToken {
 }
 
 /** Replaces vague verbs by the standard verb for their arguments: "ťahať štuk" becomes "nanášať". */
-export function chooseVerbSenses<Result extends Clause>(clause: Result): Result {
-  const finiteVerb = clause.finiteVerb && chooseSense(clause.finiteVerb, clause);
+export function chooseVerbSenses(clause: ClassifiedClause): ClassifiedClause {
+  // The arguments belong to the infinitive in "nedalo sa liať betón".
+  const finiteVerb =
+    clause.finiteVerb && !clause.infinitive ? chooseSense(clause.finiteVerb, clause) : clause.finiteVerb;
   const infinitive = clause.infinitive && chooseSense(clause.infinitive, clause);
   const parts = clause.parts.map((part) => {
     if (finiteVerb && part === clause.finiteVerb) return finiteVerb;

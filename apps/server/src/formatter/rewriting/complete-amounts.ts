@@ -1,6 +1,6 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { isConjunction } from '../clauses/clause';
+import { hasWord, isConjunction } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/merge-quantities';
 import { getAgreeingForm } from '../morphology/conjugate-verb';
 import {
@@ -51,6 +51,7 @@ function isDetachedAmount(clause: ClassifiedClause, part: Constituent, index: nu
   if (isConjunction(previous) || hasKey(previous, ':', 'az', 'aj', 'ako')) return false;
   if (!finiteVerb) return action === undefined && !earlierParts.some((word) => hasKey(word, ':'));
   if (!earlierParts.includes(finiteVerb) || action === 'go') return false;
+  if (previous === finiteVerb && clause.voice === 'thirdPerson' && hasWord(clause, 'sa')) return false;
 
   const thing = earlierParts.findLast(isThing);
   if (!thing) return isTrailingAmount(part, previous) || (clause.antecedent !== undefined && part.head !== undefined);

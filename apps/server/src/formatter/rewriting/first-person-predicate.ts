@@ -11,6 +11,7 @@ import {
   hasRole,
   isNounPhrase,
   isPerson,
+  isPrepositional,
 } from '../phrases/noun-phrase';
 import { isResultAdjective } from '../words/token';
 import { getObjectAgreement } from './get-object-agreement';
@@ -71,7 +72,11 @@ function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreem
     return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
   }
   const copula = formatVerb(verb, agreement, PRESENT_COPULA);
-  return { text: isSupply && !isResult ? `${copula} k dispozícii` : copula, promotesObjects: true };
+  const lacksComplement = clause.parts.at(-1) === clause.finiteVerb && !clause.parts.some(isPrepositional);
+  return {
+    text: (isSupply || lacksComplement) && !isResult ? `${copula} k dispozícii` : copula,
+    promotesObjects: true,
+  };
 }
 
 function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
@@ -85,7 +90,8 @@ function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | unde
   const hasComplement =
     clause.objects.length > 0 ||
     clause.parts.some(
-      (part) => part.role === 'pronoun' || (isNounPhrase(part) && /^so?$/.test(part.preposition?.key ?? '')),
+      (part) =>
+        hasRole(part, 'pronoun', 'adjective') || (isNounPhrase(part) && /^so?$/.test(part.preposition?.key ?? '')),
     );
   if (hasComplement || !/^(?:začať|začínať|s?končiť)$/.test(verb.conjugation.infinitive)) return undefined;
   return { subject: 'práce', text: formatVerb(verb, PLURAL), isReflexive: true };

@@ -6,6 +6,8 @@ import { formatApposition, formatNominal } from './format-nominal';
 import { findSize } from './format-size';
 
 const NUMBERED_PLACE = /^(?:byt|dom|vchod|objekt|hal|izb)/;
+const MIN_BARE_SIZE = 8;
+const FRACTION_WORDS = new Map(Object.entries({ pol: 'pol', stvrt: 'štvrť', tristvrte: 'trištvrte' }));
 const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna', neuter: 'jedno' };
 
 /** The short form of a preposition, its vocalised form, and the start of a word that needs the latter. */
@@ -33,6 +35,8 @@ function isAccusativeCount(count: Token | undefined): boolean {
 
 /** Returns the slot of `counted`, the noun directly after the count of `phrase`. */
 function getSlotAfterCount({ count, cases: [phraseCase = 'nom'] }: NounPhrase, counted: Token): Slot {
+  // "pol" does not inflect, and its noun can: "po pol hodine".
+  if (count?.key === 'pol' && counted.noun?.category === 'time') return counted.slots?.[0] ?? 'gen.sg';
   const slot = getCountedSlot(count?.value ?? 0, phraseCase);
   if (isDigits(count) || counted.slots?.includes(slot) || (phraseCase === 'nom' && isAccusativeCount(count)))
     return slot;
@@ -58,7 +62,10 @@ function formatCount(phrase: NounPhrase): string {
   if (needsPieceUnit(phrase)) return `${count.text} ks`;
   if (cases[0] === 'nom' && isAccusativeCount(count)) return String(count.value);
   if (count.value && !isDigits(count) && unit?.noun?.written.options.symbol) return String(count.value);
-  if (count.key === 'pol' && (hasCategory(phrase, 'time') || !unit)) return count.key;
+  if (/^ob(?:idv)?[ae]$/.test(count.key) && head)
+    return count.key.slice(0, -1) + (head.noun?.written.gender === 'masculine' ? 'a' : 'e');
+  const fraction = unit ? undefined : FRACTION_WORDS.get(count.key);
+  if (fraction) return fraction;
   if (
     count.key === '' &&
     (unitModifiers.length > 0 || !cases.some(isDirectCase)) &&
@@ -72,15 +79,16 @@ function formatCount(phrase: NounPhrase): string {
   return gender === 'feminine' && cases[0] === 'acc' ? 'jednu' : ONE_BY_GENDER[gender];
 }
 
-/** A size without a noun is a product, as in "z osmičky", or the number of a place, as in "v dvojke". */
-function getBareSizeLabel(phrase: NounPhrase, size = 0): string {
-  if (hasPreposition(phrase, 'z', 'zo') && size >= 8) return 'materiálu s rozmerom';
-  if (phrase.preposition) return 'č.';
-  return phrase.count ? 's rozmerom' : 'rozmer';
+/** A size without a noun is that of a product. A low one can also be a flat or a floor, so its word stays: "v dvojke". */
+function formatBareSize({ text, value = 0 }: Token, phrase: NounPhrase): string {
+  if (phrase.count) return `s rozmerom ${value}`;
+  if (value < MIN_BARE_SIZE) return text;
+  if (hasPreposition(phrase, 'z', 'zo')) return `materiálu s rozmerom ${value}`;
+  return phrase.preposition ? text : `rozmer ${value}`;
 }
 
 function formatDetail(token: Token, phrase: NounPhrase): string {
-  if (token.role === 'size' && !phrase.head) return `${getBareSizeLabel(phrase, token.value)} ${token.value}`;
+  if (token.role === 'size' && !phrase.head) return formatBareSize(token, phrase);
   if (token.role === 'size' && hasCategory(phrase, 'general') && NUMBERED_PLACE.test(phrase.head?.key ?? ''))
     return `č. ${token.value}`;
   const size = hasCategory(phrase, 'time', 'person') ? undefined : findSize(token, phrase.head?.noun?.standard);

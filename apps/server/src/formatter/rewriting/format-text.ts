@@ -1,7 +1,16 @@
 import { capitalizeText } from '@logbook/domain';
 import { isConjunction, type Segment } from '../clauses/clause';
+import { isCondition } from '../clauses/separate-leading-conditions';
 import { negateVerb } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole, isBareQuantity, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import {
+  type Constituent,
+  findFirstToken,
+  hasKey,
+  hasRole,
+  isBareQuantity,
+  isNounPhrase,
+  isPerson,
+} from '../phrases/noun-phrase';
 import { createToken, FULL_STOP } from '../words/token';
 import { formatNounPhrase } from './format-noun-phrase';
 
@@ -16,17 +25,7 @@ function formatConstituent(part: Constituent): string {
 }
 
 function isAttached(part: Constituent): boolean {
-  if (!isNounPhrase(part)) return part.role === 'comma' || part.isAttached === true;
-  const words = [
-    part.preposition,
-    ...part.qualifiers,
-    part.count,
-    part.unit,
-    ...part.modifiers,
-    part.head,
-    ...part.details,
-  ];
-  return words.find(Boolean)?.isAttached === true;
+  return part.role === 'comma' || findFirstToken(part)?.isAttached === true;
 }
 
 function formatParts(parts: Constituent[]): string {
@@ -34,18 +33,6 @@ function formatParts(parts: Constituent[]): string {
     .map((part) => (isAttached(part) ? '' : ' ') + formatConstituent(part))
     .join('')
     .trim();
-}
-
-function isCondition(segment: Segment | undefined): boolean {
-  return hasKey(
-    segment?.parts.find((part) => !hasKey(part, 'a', 'ale')),
-    'ked',
-    'ak',
-    'kym',
-    'kedze',
-    'pokial',
-    'hoci',
-  );
 }
 
 /** In "keď to zavädlo, tak …", the condition opens a sentence, and "tak" does not mean "preto". */

@@ -42,7 +42,10 @@ export function getObjectAgreement(clause: Clause): Agreement {
     .slice(0, 2)
     .filter((phrase) => !clause.antecedent || !isTrailingAmount(phrase, parts[parts.indexOf(phrase) - 1]));
   const isInFragment = object !== undefined && commaIndex >= 0 && parts.indexOf(object) > commaIndex;
-  if (!object || isInFragment || (hasWord(clause, 'to') && !object.count && parts.indexOf(object) > verbIndex)) {
+  const objectIndex = object ? parts.indexOf(object) : -1;
+  const restatesPronoun =
+    !object?.count && objectIndex > verbIndex && hasWord({ parts: parts.slice(0, objectIndex) }, 'to');
+  if (!object || isInFragment || restatesPronoun) {
     if (clause.objectPronoun || clause.antecedent) return getPronounAgreement(clause);
     return findAdjectiveAgreement(clause) ?? IMPERSONAL_AGREEMENT;
   }

@@ -22,10 +22,15 @@ function isTitle(part: Constituent): boolean {
   return isNounPhrase(part) && TITLES.includes(part.head?.text ?? '');
 }
 
+function isTemperature(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && hasKey(part.qualifiers[0], 'minus', 'plus');
+}
+
 /** Returns whether `phrase` continues a list after `lastThing`, or restates it by a quantity or a parameter. */
 function isListItem(phrase: NounPhrase, previous: Constituent, lastThing: NounPhrase): boolean {
   if (hasKey(previous, 'ako', 'az') || hasOption(lastThing, 'action')) return false;
   if (hasCategory(phrase, 'parameter') || hasOption(phrase, 'action')) return true;
+  if (phrase.unit?.noun?.category === 'measure' && !phrase.head) return previous !== lastThing;
   if (isDigits(phrase.count)) return isBareQuantity(phrase) || isMaterialPhrase(phrase) || phrase.unit !== undefined;
   if (previous !== lastThing || !phrase.head || hasCategory(phrase, 'unknown')) return false;
   return isAgent(phrase) === isAgent(lastThing) && phrase.cases[0] === lastThing.cases[0];
@@ -35,9 +40,12 @@ function needsComma([previous, part, next]: (Constituent | undefined)[], lastThi
   if (!previous || hasRole(previous, 'comma', 'symbol', 'particle', 'preposition') || isConjunction(previous))
     return false;
   if (part?.role === 'adjective') return part.key.startsWith('kazd') && previous === lastThing;
+  if (hasKey(part, 'nic') && hasRole(next, 'adjective')) return isNounPhrase(previous);
   if (!isNounPhrase(part))
     return hasRole(part, 'adversative') || (hasRole(part, 'subordinator') && !isInfinitive(next));
-  if (isTrailingAmount(part, previous)) return true;
+  if (isTrailingAmount(part, previous) || (isTemperature(previous) && isTemperature(next))) return true;
+  if (isTemperature(part)) return false;
+  if (isNounPhrase(previous) && hasRole(previous.details[0], 'pronoun')) return false;
   if ([previous, part].every((phrase) => hasCategory(phrase, 'person') && isAgent(phrase))) {
     return !isTitle(previous) && !isTitle(part);
   }

@@ -1,24 +1,28 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord } from '../clauses/clause';
 import { declineAdjective } from '../morphology/decline-adjective';
 import type { Agreement } from '../morphology/grammar';
 import {
   type Constituent,
   hasKey,
   hasRole,
+  isArgument,
   isNounPhrase,
   type NounPhrase,
   removeQuantity,
   selectCase,
 } from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
+import { createToken } from '../words/token';
 import { applyPredicate } from './apply-predicate';
 import { chooseVerbSenses } from './choose-verb-senses';
 import { createFirstPersonPredicate } from './first-person-predicate';
 import { findAdjectiveAgreement, getObjectAgreement } from './get-object-agreement';
-import type { Predicate } from './predicate';
+import { formatComplement, formatVerb, type Predicate } from './predicate';
 import { nameWorkers, rewriteHeadcount } from './rewrite-headcount';
 import { rewriteHeading } from './rewrite-heading';
+import { separateEllipticalClauses } from './separate-elliptical-clauses';
 import { findIndefinitePredicate, findSubjectAgreement, findThirdPersonPredicate } from './third-person-predicate';
 import { tidyWordOrder } from './tidy-word-order';
 
@@ -35,6 +39,7 @@ function declineFreeAdjectives(parts: Constituent[], spoken: Agreement, written:
     !isNounPhrase(part) &&
     part.adjective &&
     isAgreeing(part, spoken) &&
+    !hasKey(parts[index - 1], 'vsetko', 'nic') &&
     (written.slot.startsWith('nom') || !hasRole(parts[index - 1], 'comma'))
       ? { ...part, text: declineAdjective(part.adjective, written) }
       : part,
@@ -71,13 +76,30 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
     : parts;
 }
 
+/** Makes the object of "treba" the subject of its replacement: "treba novú flexu" is "je potrebná nová brúska". */
+function rewriteNeed(clause: ClassifiedClause): Constituent[] | undefined {
+  const verb = clause.finiteVerb?.verb;
+  if (verb?.verbClass !== 'be' || clause.infinitive || !hasWord(clause, 'potrebne')) return undefined;
+  const objects = clause.parts.filter(isNounPhrase).filter((phrase) => isArgument(phrase, 'acc'));
+  if (!objects[0]) return undefined;
+
+  const agreement = getAgreement(selectCase(objects[0], 'acc'), 'written');
+  return clause.parts.map((part): Constituent => {
+    if (part === clause.finiteVerb) return createToken(formatVerb(verb, agreement), 'verb');
+    if (part.key === 'potrebne') return createToken(formatComplement('potrebný', agreement));
+    return isNounPhrase(part) && objects.includes(part) ? { ...selectCase(part, 'acc'), cases: ['nom'] } : part;
+  });
+}
+
 /** Returns the constituents of `spokenClause` in the impersonal voice, with standard verbs. */
 export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
   if (!spokenClause.finiteVerb) return tidyWordOrder(rewriteHeading(spokenClause.parts));
 
-  const parts = spokenClause.parts.filter(
+  const parts = separateEllipticalClauses(spokenClause).filter(
     (part) => part.verb !== undefined || !hasKey(part, 'my', 'ja', 'nam', 'mi', 'ma'),
   );
   const clause = chooseVerbSenses({ ...spokenClause, parts });
-  return tidyWordOrder(rewriteHeadcount(clause) ?? nameWorkers(clause, rewritePredicate(clause)));
+  return tidyWordOrder(
+    rewriteHeadcount(clause) ?? rewriteNeed(clause) ?? nameWorkers(clause, rewritePredicate(clause)),
+  );
 }

@@ -7,6 +7,7 @@ import {
   hasKey,
   hasPreposition,
   hasRole,
+  isClitic,
   isNounPhrase,
   isTimeExpression,
   type NounPhrase,
@@ -32,6 +33,9 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
     (clause.voice === 'firstPerson' && (isPresence || isPersonCount(headcount?.count)));
   if (!finiteVerb || !isAboutSpeaker || (!headcount && !isAlone)) return undefined;
 
+  // A headcount after a comma is an afterthought, not the subject: "štukovali sme klenbu, traja ľudia".
+  if (!isPresence && headcount && hasRole(parts[parts.indexOf(headcount) - 1], 'comma')) return undefined;
+
   const slot = headcount ? getAgreement(headcount, 'written').slot : 'nom.sg';
   const hasLocation = parts.some((part) => isNounPhrase(part) && part.cases.includes('loc') && !isTimeExpression(part));
   const verbText = formatVerb(finiteVerb.verb, { gender: 'animate', slot });
@@ -47,11 +51,11 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
 /** Adds the noun that speech omits for people: "prišli traja", "boli tu z elektrární", "upozornil nás". */
 export function nameWorkers({ subject, finiteVerb, voice }: Clause, parts: Constituent[]): Constituent[] {
   const isAnonymousVisit = !subject && voice === 'thirdPerson' && hasKey(finiteVerb, 'boli', 'prisli');
-  const hasCrewObject = hasWord({ parts }, 'nas');
+  const crewObject = parts.find((part) => part.key === 'nas' && isClitic(part));
   const lastVerb = parts.findLast((part) => part.role === 'verb');
   return parts.flatMap((part): Constituent[] => {
-    if (hasKey(part, 'nas')) return [];
-    if (hasCrewObject && part === lastVerb) return [part, createToken(WORKER.forms['acc.pl'])];
+    if (part === crewObject) return [];
+    if (crewObject && part === lastVerb) return [part, createToken(WORKER.forms['acc.pl'])];
     if (!isNounPhrase(part)) return [part];
     if (part === subject && !part.head && isPersonCount(part.count)) return [part, createToken(WORKER.forms['nom.pl'])];
     const isEmployer = hasPreposition(part, 'z', 'zo') && hasCategory(part, 'organization');

@@ -64,15 +64,7 @@ function separateTopics(parts: Constituent[]): Constituent[] {
   });
 }
 
-/** Without another verb, "sme" and "som" are the copula: "sme hotoví". Before a headcount they are omitted. */
-function rewriteCopula(parts: Constituent[]): Constituent[] {
-  return parts.flatMap((part) => {
-    if (part.role !== 'auxiliary') return [part];
-    return parts.some(isCrewSize) ? [] : [createToken(part.key === 'sme' ? 'sú pracovníci' : 'je pracovník', 'verb')];
-  });
-}
-
 /** Returns the written form of a clause without a verb. */
 export function rewriteHeading(parts: Constituent[]): Constituent[] {
-  return completeHeadcount(separateTopics(labelTopic(rewriteCopula(parts))));
+  return completeHeadcount(separateTopics(labelTopic(parts)));
 }

@@ -1,6 +1,7 @@
 import { canBeSubject, getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
@@ -47,7 +48,9 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
     const text = `${formatVerb(verb, agreement)} byť ${formatComplement(conjugation.participle, agreement)}`;
     return { text, promotesObjects: true, includesInfinitive: true };
   }
-  return clause.infinitive || conjugation.participle === '' || hasWord(clause, 'si')
+  // The passive of a past activity is stilted: "boli pozerané zmluvy".
+  const isPastActivity = isPastForm(verb.form) && !isPerfective(verb);
+  return clause.infinitive || isPastActivity || conjugation.participle === '' || hasWord(clause, 'si')
     ? undefined
     : createPassive(verb, agreement, conjugation);
 }
@@ -85,8 +88,8 @@ function findMaterialPredicate(
   const isRemoval = clause.action === 'remove' || hasOption(subject, 'unstocked');
   if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !isRemoval) {
     const hasTarget = clause.parts.some((part) => hasPreposition(part, 'do', 'pod'));
-    const isUncountedProduct = hasCategory(subject, 'product') && !subject.count;
-    const perfective = hasTarget || isUncountedProduct ? USE : CONSUME;
+    const isWholeProduct = hasCategory(subject, 'product') && !subject.unit;
+    const perfective = hasTarget || isWholeProduct ? USE : CONSUME;
     const isOngoing = !isPastForm(verb.form) && clause.status !== 'planned';
     return { text: formatVerb(verb, agreement, isOngoing ? KEEP_USING : perfective), isReflexive: true };
   }
@@ -96,7 +99,9 @@ function findMaterialPredicate(
       includesInfinitive: true,
     };
   }
-  return verb.verbClass === 'arrive' ? { text: createPassive(verb, agreement, DELIVER).text } : undefined;
+  return verb.verbClass === 'arrive' && !clause.infinitive
+    ? { text: createPassive(verb, agreement, DELIVER).text }
+    : undefined;
 }
 
 /** Returns the agreement of the subject of `clause` as it is written, which can differ in gender from the slang. */

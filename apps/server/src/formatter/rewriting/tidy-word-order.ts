@@ -1,5 +1,5 @@
-import { isConjunction } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isArgument } from '../phrases/noun-phrase';
+import { isConjunction, isInfinitive } from '../clauses/clause';
+import { type Constituent, hasKey, hasRole, isArgument, isClitic, isNounPhrase } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import { placeCommas } from './place-commas';
 import { isCopula } from './predicate';
@@ -23,7 +23,30 @@ function movePronoun(parts: Constituent[]): Constituent[] {
   return parts.toSpliced(index, 2, ...parts.slice(index, index + 2).reverse());
 }
 
+function isUnstressed(part: Constituent | undefined): part is Constituent {
+  return (
+    hasKey(part, 'to', 'tam', 'don', 'nan', 'mu', 'im') || (isNounPhrase(part) && hasRole(part.details[0], 'pronoun'))
+  );
+}
+
+/** Moves an unstressed word between a copula and its complement: "bolo dodané to" becomes "bolo to dodané". */
+function splitPredicate(parts: Constituent[]): Constituent[] {
+  const index = parts.findIndex((part) => part.role === 'verb');
+  const [verb, next] = [parts[index], parts[index + 1]];
+  if (verb?.role !== 'verb' || !isUnstressed(next) || parts.some(isInfinitive)) return parts;
+  const [copula, ...complement] = verb.text.split(' ').map((word) => createToken(word, 'verb'));
+  return copula && isCopula(copula) ? parts.toSpliced(index, 2, copula, next, ...complement) : parts;
+}
+
+/** Moves a final "veľmi", which replaces a spoken comparison, before its word: "krivá ako hovado". */
+function moveIntensifier(parts: Constituent[]): Constituent[] {
+  const last = parts.at(-1);
+  const index = parts.findLastIndex((part) => hasRole(part, 'adjective', 'verb', 'comma'));
+  if (last?.key !== 'velmi' || !hasRole(parts[index], 'adjective', 'verb') || isClitic(parts[index + 1])) return parts;
+  return parts.slice(0, -1).toSpliced(index, 0, last);
+}
+
 /** Adapts the word order and the inner commas of one rewritten clause to written Slovak. */
 export function tidyWordOrder(parts: Constituent[]): Constituent[] {
-  return placeCommas(movePronoun(rewriteSiteAdverb(parts)));
+  return placeCommas(moveIntensifier(movePronoun(splitPredicate(rewriteSiteAdverb(parts)))));
 }

@@ -36,7 +36,8 @@ function findMinutes(tokens: Token[], index: number): number | undefined {
 function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined {
   const preposition = tokens[start - 1]?.key ?? '';
   const isAppointment = preposition === 'na' && /(?:u|pol)$/.test(tokens[start]?.key ?? '');
-  if (!TIME_PREPOSITION.test(preposition) && !isAppointment) return undefined;
+  const endsRange = preposition === 'a' && tokens[start - 3]?.key === 'medzi';
+  if (!TIME_PREPOSITION.test(preposition) && !isAppointment && !endsRange) return undefined;
 
   const isHalf = tokens[start]?.key === 'pol';
   let end = start + (isHalf ? 2 : 1);
@@ -81,7 +82,7 @@ export function parseClockTimes(tokens: Token[]): Token[] {
   ).map((token, index, result) => {
     const startsRange =
       token.role === 'clockTime' &&
-      /^(?:do|az|[-–])$/.test(result[index + 1]?.key ?? '') &&
+      /^(?:do|az?|[-–])$/.test(result[index + 1]?.key ?? '') &&
       result[index + 2]?.role === 'clockTime';
     return startsRange ? { ...token, text: token.text.replace(' h', '') } : token;
   });

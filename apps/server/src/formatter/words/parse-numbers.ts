@@ -14,7 +14,7 @@ const INFLECTED_NUMERALS_BY_KEY = new Map(
 );
 
 function createNumberToken(value: number, key = String(value)): Token {
-  return { role: 'number', text: formatNumber(value, 'sk').replace(/\s/g, ''), key, value };
+  return { ...createToken(formatNumber(value, 'sk').replace(/\s/g, ''), 'number'), key, value };
 }
 
 /** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať", "tona dvesto". */

@@ -36,12 +36,18 @@ function findIdiom(words: string[], index: number): Idiom | undefined {
 /** Removes fillers and swearing, and replaces uninflected slang, fixed phrases and spoken punctuation. */
 export function replaceIdioms(tokens: Token[]): Token[] {
   const words = tokens.map((token) => token.text.toLowerCase());
+  let pauseIndex: number | undefined;
   return replaceMatches(tokens, (index) => {
     const interjection = words[index] === ',' ? findIdiom(words, index + 1) : undefined;
     if (interjection?.tokens.length === 0 && words[index + 1 + interjection.pattern.length] === ',') {
-      return { tokens: [], length: interjection.pattern.length + 2 };
+      pauseIndex = index + interjection.pattern.length + 2;
+      return { tokens: [], length: pauseIndex - index };
     }
     const idiom = findIdiom(words, index);
-    return idiom && { tokens: idiom.tokens, length: idiom.pattern.length };
+    const token = tokens[index];
+    if (!idiom)
+      return token && index === pauseIndex ? { tokens: [{ ...token, followsPause: true }], length: 1 } : undefined;
+    if (idiom.tokens.length === 0) pauseIndex = index + idiom.pattern.length;
+    return { tokens: idiom.tokens, length: idiom.pattern.length };
   });
 }

@@ -1,13 +1,23 @@
+import { isConjunction } from '../clauses/clause';
 import { isMaterial } from '../dictionary/reading';
-import { hasKey, isClitic } from '../phrases/noun-phrase';
+import { hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { createToken, isDigits, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
+const ADVERBIAL_PREPOSITION = /^(?:vedla|okolo|blizko|mimo|oproti|uprostred)$/;
 const APPROXIMATELY = createToken('približne', 'approximator');
 
 function startsQuantity(token: Token | undefined): boolean {
   return token?.role === 'number' ? isDigits(token) : token?.noun?.category === 'unit';
+}
+
+function canFollowPreposition(token: Token | undefined): boolean {
+  return (
+    token !== undefined &&
+    !isConjunction(token) &&
+    !hasRole(token, 'comma', 'terminator', 'verb', 'auxiliary', 'preposition', 'timeAdverb')
+  );
 }
 
 function isDeterminer(token: Token, next: Token | undefined): boolean {
@@ -30,6 +40,10 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
       return [];
     if (startsQuantity(next)) return [APPROXIMATELY];
   }
+  // "zo" with an uninflected numeral is an estimate: "zo dvesto tehál".
+  if (token.key === 'zo' && next?.role === 'number' && isDigits(next) && !/\d/.test(next.key)) return [APPROXIMATELY];
+  if (ADVERBIAL_PREPOSITION.test(token.key) && !canFollowPreposition(next))
+    return [{ ...token, role: 'adverb', cases: undefined }];
   if (token.key === 'tak' || token.key === 'takze') return resolveConsequence(token, previous, next);
   if (
     /^(?:minus|plus)$/.test(token.key) &&
@@ -66,11 +80,26 @@ function matchLimitedCondition(tokens: Token[], index: number): TokenMatch | und
   return { tokens: [createToken(`${particle?.text} ${conjunction?.text}`, 'subordinator')], length: 2 };
 }
 
+/** Reads "preto" after the first phrase of a clause as an adverb, which takes no comma: "podlahu preto necháme". */
+function matchInnerConsequence(tokens: Token[], index: number): TokenMatch | undefined {
+  const token = tokens[index];
+  if (token?.key !== 'preto' || !hasRole(tokens[index - 1], 'noun', 'timeAdverb', 'pronoun')) return undefined;
+  const boundary = tokens
+    .slice(Math.max(index - 8, 0), index)
+    .findLast((word) => hasRole(word, 'verb', 'comma', 'terminator'));
+  return boundary?.role === 'verb' || isClitic(tokens[index + 1])
+    ? undefined
+    : { tokens: [{ ...token, role: 'adverb' }], length: 1 };
+}
+
 /** Resolves the function words whose role depends on their neighbours. */
 export function resolveFunctionWords(spokenTokens: Token[]): Token[] {
   const tokens = replaceMatches(
     spokenTokens,
-    (index) => matchResultAmount(spokenTokens, index) ?? matchLimitedCondition(spokenTokens, index),
+    (index) =>
+      matchResultAmount(spokenTokens, index) ??
+      matchLimitedCondition(spokenTokens, index) ??
+      matchInnerConsequence(spokenTokens, index),
   );
   return tokens.flatMap((token, index) => resolveWord(token, tokens[index - 1], tokens[index + 1]));
 }

@@ -4,6 +4,7 @@ import { listReadings } from '../dictionary/dictionary';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
 import { isMaterial, type Reading } from '../dictionary/reading';
+import { restoreDiacritics } from '../dictionary/restore-diacritics';
 import { DIALECT_SOUNDS } from '../lexicon/idioms';
 import { ACRONYM_KEYS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
 import { hasRole } from '../phrases/noun-phrase';
@@ -96,7 +97,7 @@ function findBrandReading(
 export function tagUnknownWord(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Token {
   const { text, key } = token;
   if (text.length > MAX_WORD_LENGTH) return token;
-  if (ACRONYM_KEYS.has(key) || /^(?:\p{Lu}+|[b-df-hjkmnp-qstv-xz]{3,4})$/u.test(text))
+  if (ACRONYM_KEYS.has(key) || /^(?:\p{Lu}+|[b-df-hjkmnp-qstv-xz]{2,4})$/u.test(text))
     return { ...token, role: 'code', text: text.toUpperCase() };
 
   const precedingTokens = tokens.slice(Math.max(index - MAX_LOOKBEHIND_COUNT, 0), index);
@@ -107,11 +108,12 @@ export function tagUnknownWord(token: Token, tokens: Token[], index: number, has
 
   const word = text.toLowerCase();
   const generalReading = findGeneralReading(token, tokens, index, hasDiacritics);
+  const spelling = hasDiacritics || generalReading ? word : restoreDiacritics(key);
   const reading =
     generalReading ??
     findBrandReading(token, precedingTokens, next) ??
-    guessInContext(word, precedingTokens, followingTokens);
-  if (word === text) return { ...token, ...reading };
+    guessInContext(spelling, precedingTokens, followingTokens);
+  if (word === text) return { ...token, text: spelling, ...reading };
   const isProduct = previous?.noun?.category === 'unit' || (previous?.verb !== undefined && key.endsWith('om'));
   if (isProduct) return { ...token, ...reading, text };
 

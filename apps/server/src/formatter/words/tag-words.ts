@@ -2,6 +2,7 @@ import { deriveReadings } from '../dictionary/derive-readings';
 import { isTermStart, listReadings } from '../dictionary/dictionary';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { isMaterial, type Reading } from '../dictionary/reading';
+import { listSpellingEntries } from '../dictionary/spelling-dictionary';
 import { ACRONYM_KEYS } from '../lexicon/names';
 import { chooseReading } from './choose-reading';
 import { tagUnknownWord } from './tag-unknown-word';
@@ -9,8 +10,10 @@ import { joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const MAX_TERM_LENGTH = 4;
 
-/** The shortest word that may lack diacritics in a text that has them. Shorter words collide: "sud" and "súd". */
-const MIN_MISSPELLED_LENGTH = 5;
+/** The shortest word that may lack diacritics in a text that has them. Shorter words collide: "ma" and "má". */
+const MIN_MISSPELLED_LENGTH = 3;
+/** About half of all Slovak words have a diacritic. A far lower share comes from a keyboard's corrections. */
+const MIN_ACCENTED_SHARE = 0.15;
 
 /** Joins the words of the longest lexicon term that starts at `index`: "vibračnou doskou". */
 function matchTerm(tokens: Token[], index: number): TokenMatch | undefined {
@@ -23,6 +26,17 @@ function matchTerm(tokens: Token[], index: number): TokenMatch | undefined {
   return undefined;
 }
 
+function isDictionaryWord(word: string, key: string): boolean {
+  return (
+    listSpellingEntries(key).some(({ lemma }) => lemma === word) ||
+    listGeneralReadings(key).some(({ text }) => text === word)
+  );
+}
+
+function isAccented({ text, key }: Token): boolean {
+  return text.toLowerCase() !== key;
+}
+
 function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly Reading[] {
   const listedReadings = listReadings(key);
   if (!hasDiacritics || key.includes(' ')) return listedReadings.length > 0 ? listedReadings : deriveReadings(key);
@@ -32,7 +46,7 @@ function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly 
   if (readings.some(isExact) || key.length < MIN_MISSPELLED_LENGTH) return readings.filter(isExact);
   const respellings = readings.filter(({ noun }) => key === text.toLowerCase() || noun !== undefined);
   // "látka" is a word of its own, not a misspelled "latka".
-  return respellings.length > 0 && listGeneralReadings(key).some(isExact) ? [] : respellings;
+  return respellings.length > 0 && isDictionaryWord(text.toLowerCase(), key) ? [] : respellings;
 }
 
 /** Returns whether a capitalised word names a material or a machine: "Ytong", "DT-čka". */
@@ -40,27 +54,33 @@ function isProductName({ noun }: Reading): boolean {
   return (isMaterial(noun) || noun?.category === 'machine') && noun?.spoken !== noun?.standard;
 }
 
-function tagKnownWord(tokens: Token[], index: number, token: Token, hasDiacritics: boolean): Token {
+/** Returns whether a capitalised word after this one is a name: "pán Hruška", "u Hrušku", "keramzit Liapor". */
+function introducesName({ noun, key }: Token): boolean {
+  return noun?.category === 'person' || noun?.category === 'compound' || key === 'u';
+}
+
+function tagKnownWord(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Token {
   const previous = tokens[index - 1];
   const startsSentence = !previous || ['terminator', 'symbol'].includes(previous.role) || previous.text === ':';
   const isProperName = !startsSentence && /^\p{Lu}/u.test(token.text);
   const candidates = listCandidates(token, hasDiacritics).filter(
-    (reading) =>
-      !isProperName || (isProductName(reading) && previous.noun?.category !== 'person' && !ACRONYM_KEYS.has(token.key)),
+    (reading) => !isProperName || (isProductName(reading) && !introducesName(previous) && !ACRONYM_KEYS.has(token.key)),
   );
   return { ...token, ...chooseReading(candidates, tokens, index) };
 }
 
 /** Gives every word one reading, and restores the diacritics of lexicon words. */
-export function tagWords(tokens: Token[], transcript: string): Token[] {
-  const hasDiacritics = /\p{M}/u.test(transcript.normalize('NFD'));
+export function tagWords(tokens: Token[], spokenTokens: Token[]): Token[] {
+  const words = spokenTokens.filter(({ role }) => role === 'unknown');
+  const isAccentedText = words.filter(isAccented).length >= words.length * MIN_ACCENTED_SHARE;
   const taggedTokens = replaceMatches(tokens, (index) => matchTerm(tokens, index));
-  // Each word is chosen with the readings of the words before it.
-  for (const [index, token] of taggedTokens.entries()) {
-    if (token.role === 'unknown') taggedTokens[index] = tagKnownWord(taggedTokens, index, token, hasDiacritics);
-  }
-  for (const [index, token] of taggedTokens.entries()) {
-    if (token.role === 'unknown') taggedTokens[index] = tagUnknownWord(token, taggedTokens, index, hasDiacritics);
+
+  // Each word is chosen with the readings of the words before it, and an unlisted word with those around it.
+  for (const tagWord of [tagKnownWord, tagUnknownWord]) {
+    taggedTokens.forEach((token, index) => {
+      if (token.role === 'unknown')
+        taggedTokens[index] = tagWord(token, taggedTokens, index, isAccentedText || isAccented(token));
+    });
   }
   return taggedTokens;
 }

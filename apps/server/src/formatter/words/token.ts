@@ -9,6 +9,8 @@ export interface Token extends Reading {
   value?: number;
   /** Whether no space precedes the token. */
   isAttached?: boolean;
+  /** Whether an interjection was removed before the token, which suggests a pause in speech. */
+  followsPause?: boolean;
 }
 
 /** The tokens that replace the next `length` tokens. */
@@ -17,8 +19,23 @@ export interface TokenMatch {
   length: number;
 }
 
+/** Sets the optional fields too, because V8 copies and reads objects of a single shape much faster. */
 export function createToken(text: string, role: Role = 'unknown'): Token {
-  return { role, text, key: normalizeText(text) };
+  return {
+    role,
+    text,
+    key: normalizeText(text),
+    noun: undefined,
+    slots: undefined,
+    adjective: undefined,
+    spokenAdjective: undefined,
+    verb: undefined,
+    sourceVerbClass: undefined,
+    cases: undefined,
+    value: undefined,
+    isAttached: undefined,
+    followsPause: undefined,
+  };
 }
 
 export const COMMA = createToken(',', 'comma');
@@ -28,9 +45,11 @@ export const FULL_STOP = createToken('.', 'terminator');
 export function replaceMatches(tokens: Token[], findMatch: (index: number) => TokenMatch | undefined): Token[] {
   const result: Token[] = [];
   for (let index = 0; index < tokens.length;) {
-    const match = findMatch(index) ?? { tokens: tokens.slice(index, index + 1), length: 1 };
-    result.push(...match.tokens);
-    index += match.length;
+    const token = tokens[index];
+    const match = findMatch(index);
+    if (match) result.push(...match.tokens);
+    else if (token) result.push(token);
+    index += match?.length ?? 1;
   }
   return result;
 }
@@ -57,4 +76,9 @@ export function isDigits(count: Token | undefined): boolean {
 export function isResultAdjective({ adjective: [lemma = ''] = [], sourceVerbClass }: Token): boolean {
   if (lemma === '' || PRODUCT_ADJECTIVES.has(lemma)) return false;
   return sourceVerbClass !== undefined || /(?:an|en|ut|hotov)[ýy]$/.test(lemma);
+}
+
+/** Returns whether the adjective names a kind, unlike a state or an amount: "medený", not "mokrý" or "celý". */
+export function isKindAdjective({ adjective: [lemma = ''] = [] }: Token): boolean {
+  return PRODUCT_ADJECTIVES.has(lemma) || /(?:(?<!hot|^n)ový|[sc]k[ýy]|[ai]c[íi]|čn[ýy])$/.test(lemma);
 }

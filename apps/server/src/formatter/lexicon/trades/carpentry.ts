@@ -29,8 +29,8 @@ export const CARPENTRY: Trade = {
       motorová píla = reťazová píla < motorovka, štilka, stihlka, husqvarna, reťazovka, benzínovka
       okružná píla = kotúčová píla < cirkulárka, cirkulár, cirkula, okružka, mafl, maflík, kotúčovka
       pokosová píla < pokosovka; priamočiara píla < priamočiarka, priamočiarovka; chvostová píla < chvostovka, mečovka
-      akumulátorový skrutkovač = skrutkovač, aku skrutkovač, uťahovač, rázový uťahovač < akučka, akuška, akumulátorka, aku(indeclinable žena), uťahovačka, šróbovačka, rázovka
-      vŕtačka = aku vŕtačka < príklepovka, bormašina; elektrický hoblík = hoblík < hobľovačka
+      akumulátorový skrutkovač = skrutkovač, aku skrutkovač, uťahovač, rázový uťahovač < akučka, akuška, akumulátorka, aku(indeclinable žena), uťahovačka, šróbovačka, rázovka, uťahovák, rázový uťahovák
+      vŕtačka = aku vŕtačka < akuvŕtačka, príklepovka, bormašina; elektrický hoblík = hoblík < hobľovačka
       klincovačka = pneumatická klincovačka; sponkovačka; horná fréza; kompresor < kompresorík; dlabačka; hrúbkovačka
       oscilačné náradie < multitool, oscilačka; nitovačka; magnetická vŕtačka; formátovacia píla < formátovka
       ponorná píla; tesárska píla; reťazová dlabačka; zrovnávačka; frézka; lamelovačka; stojanová vŕtačka
@@ -41,7 +41,7 @@ export const CARPENTRY: Trade = {
     install: `
       pribiť; pribíjať; nabiť; zatĺkať; skrutkovať < šróbovať, šraubovať, šroubovať
       priskrutkovať < prišróbovať, prišraubovať; zmontovať; stĺkať; naskrutkovať; zoskrutkovať; sponkovať; nastreľovať
-      pritĺcť; natĺcť; stĺcť
+      tĺcť; pritĺcť; natĺcť; stĺcť
     `,
     treat: `
       impregnovať; moriť; obiť; podbiť; podbíjať; obíjať; zadoskovať; napúšťať

@@ -7,7 +7,7 @@ export const CONCRETE: Trade = {
       penobetón; plastifikátor; urýchľovač [tuhnutia]; prísada; oddebňovací olej < odformovací olej, šalovací olej
       zálievková malta = zálievka; sanačná malta; vsyp; kryštalická hydroizolácia; nemrznúca prísada; ošetrovací postrek
       spomaľovač [tuhnutia]; popolček
-      podkladový betón(surface) < podkladák, podkladňák, podkladniak, podkladka, podkladný betón; suchý betón < sucháč
+      podkladový betón(surface) < podkladák, podkladňák, podkladniak, podkladka, podkladný betón; suchý betón(bedding) < sucháč
       samozhutniteľný betón; vláknobetón; ľahčený betón; striekaný betón < torkrét; cementové mlieko
       injektážna živica = injektážna zmes; reprofilačná malta = opravná malta; spojovací mostík; vytvrdzovací nástrek
       prevzdušňovacia prísada; kotviaca malta; kryštalizačný náter [Xypex] < xypex; železobetón(surface)

@@ -10,7 +10,7 @@ export const DRYWALL: Trade = {
     product: `
       sadrokartón = sadrokartónová doska, SDK doska < sadroš, sádroš, sádrokarton, esdékáčko, sadrák, sádrák, sadrokartónka, gipskartón
       sadrokartón [Rigips] < rigips; sadrokartón [Knauf] < knauf; sadrovláknitá doska < fermacell(collective); profil
-      profil [CD] < cédéčko, CD-čko, cdčko; profil [UD] < údéčko, UD-čko, udčko; profil [CW] < cévéčko, CW-čko, cwčko
+      profil [CD] < cédéčko, cédečko, CD-čko, cdčko; profil [UD] < údéčko, UD-čko, udčko; profil [CW] < cévéčko, CW-čko, cwčko
       profil [UW] < úvéčko, UW-čko, uwčko; záves = priamy záves < nonius; krížová spojka; spojka
       výstužná páska < bandáž, bandážka; tesniaca páska; páska; parozábrana = parotesná fólia < parozábranka, parotes
       stropná kazeta = kazeta; revízne dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); akustická páska; rýchlozáves

@@ -12,7 +12,7 @@ export const ELECTRICAL: Trade = {
       poistka; rozvádzač = rozvodnica, rozvodná skriňa; elektromer; svietidlo = svetlo, lampa
       bodové svietidlo < bodovka; reflektor; žiarovka; LED pás = LED pásik; svorka < wago, vago, wagovka, wago svorka
       svorkovnica; káblový žľab; káblová lišta
-      uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemnič; uzemňovacia tyč = zemniaca tyč
+      uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemniaca pásovina, zemnič; uzemňovacia tyč = zemniaca tyč
       snímač = senzor, detektor < čidlo; termostat; sťahovacia páska < eska; dutinka; rámček; stýkač
       relé(indeclinable mesto); prepäťová ochrana < prepäťovka; zvonček; videovrátnik; kamera; menič = striedač
       transformátor < trafo; bleskozvodný drôt; zachytávacia tyč; vykurovacia rohož; hlásič

@@ -12,7 +12,8 @@ export const INSULATION: Trade = {
       polystyrén(size=cm) = EPS(indeclinable), polystyrénová doska < polystyrol, polyš, polák, épéesko, polystyrénka
       extrudovaný polystyrén(size=cm) = XPS(indeclinable) < styrodur, styrodúr, extrudák, xpéesko
       perimetrický polystyrén(size=cm) < perimeter(stem=perimetr stroj)
-      minerálna vlna(mass size=cm) = vlna, kamenná vlna, sklená vlna, čadičová vlna < vata, minerálka, sklená vata, kamenná vata
+      minerálna vlna(mass size=cm) = vlna < vata, minerálka; sklená vlna(mass size=cm) < sklená vata
+      kamenná vlna(mass size=cm) = čadičová vlna < kamenná vata, čadičová vata
       minerálna vlna(mass size=cm) [Nobasil] < nobasil; minerálna vlna(mass size=cm) [Isover] < isover, izover
       minerálna vlna(mass size=cm) [Rockwool] < rockwool; izolácia(size=cm); izolačná doska(size=cm)
       sklotextilná mriežka = sklotextilná sieťka, výstužná sieťka, výstužná tkanina, armovacia sieťka < perlinka, sieťka, vertex

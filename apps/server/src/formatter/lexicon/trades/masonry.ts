@@ -17,7 +17,7 @@ export const MASONRY: Trade = {
       tvárnica [Silka] < silka(collective); priečková tvárnica < priečkovka; vápennopiesková tehla; plotová tvárnica
       komínová tvárnica; komínová vložka; vencová tvárnica < vencovka; preklad; stropný nosník; nosník
       stropná vložka = vložka < miako, miakovka; murivová spojka; sklobetónová tvárnica < luxfera
-      krycia strieška = strieška; lícová tehla < klinker; murivová kotva; nárožná tehla; komínová hlavica
+      krycia strieška = strieška; lícová tehla < klinker, lícovka; murivová kotva; nárožná tehla; komínová hlavica
       komínové dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); roletový preklad
       tvárnica [Hebel] < hebel(collective); tehla [Britterm] < britterm(collective)
       tvárnica [Durisol] < durisol(collective); komínový systém [Schiedel] < schiedel, šídel; šamotová tehla < šamotka

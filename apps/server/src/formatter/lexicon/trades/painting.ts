@@ -5,7 +5,7 @@ export const PAINTING: Trade = {
     compound: `
       farba = maliarska farba < barva, farbička; farba [Primalex] < primalex; farba [Jupol] < jupol
       farba [Dulux] < dulux; fasádna farba < fasádka; latexová farba < latex; syntetická farba < syntetika; náter
-      základný náter = základná farba < základovka; antikorózny náter; protiplesňový prípravok = prípravok < savo; lak
+      základný náter = základná farba < základovka; antikorózny náter = antikorózny základ; abrazivo; protiplesňový prípravok = prípravok < savo; lak
       lazúra; lazúra [Luxol] < luxol; email; riedidlo; tónovacia pasta = pigment; vosk; odstraňovač; tužidlo
       hydrofóbny náter; vápenné mlieko; protipožiarny náter; odhrdzovač; odmasťovač
       disperzná farba < disperzia, disperzka; olejová farba < olejovka; vrchný náter; farba [Farmal] < farmal

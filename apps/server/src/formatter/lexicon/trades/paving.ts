@@ -23,8 +23,8 @@ export const PAVING: Trade = {
     machine: `
       vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička
       valec = vibračný valec, cestný valec < válec, ježko; finišer; cestná fréza = fréza
-      rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt]; zametacie vozidlo < zametač, zametačka, zameták
-      kropiace vozidlo < kropička; tandemový valec; pneumatikový valec < gumák; distribútor [emulzie]; ukladač [dlažby]
+      rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt]; zametacie vozidlo = zametacie auto < zametač, zametačka, zameták
+      kropiace vozidlo = kropiace auto < kropička; tandemový valec; pneumatikový valec < gumák; distribútor [emulzie]; ukladač [dlažby]
       reverzná vibračná doska < reverzka; sypač; recyklér
     `,
   },
@@ -33,8 +33,9 @@ export const PAVING: Trade = {
       vmiesť; vmetať; zamietať; vyukladať; dokladať
     `,
     treat: `
-      asfaltovať; vydláždiť; zapieskovať; zaasfaltovať; vyasfaltovať; pieskovať; predláždiť; plátať
+      asfaltovať; zapieskovať; zaasfaltovať; vyasfaltovať; pieskovať; predláždiť; plátať
     `,
+    process: 'vydláždiť',
     handle: `
       valcovať; uvalcovať; rozostaviť; uzatvoriť; uzatvárať; sprejazdniť
     `,

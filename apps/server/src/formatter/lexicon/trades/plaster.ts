@@ -19,7 +19,7 @@ export const PLASTER: Trade = {
       ozdobná lišta
     `,
     machine: `
-      omietací stroj = strojová omietačka < omietačka, péefťéčko, PFT(indeclinable mesto); odvlhčovač = vysúšač
+      omietací stroj = strojová omietačka < omietačka, péefťéčko, péefťéčka, péeftéčko, péeftéčka, PFT(indeclinable mesto); odvlhčovač = vysúšač
       ohrievač = teplovzdušný agregát < teplomet, delo; silomat; hladička [omietok] < filcovačka; omietacie čerpadlo
       brúska [na omietku]; naftový ohrievač < naftové delo
     `,

@@ -10,9 +10,9 @@ export const PLUMBING: Trade = {
       kanalizačná rúra [KG] < kágéčko, KG-čko, kgčko, KG rúra, rúra [KG], kanalizačka
       odpadová rúra [HT] < hátéčko, htčko, HT-čko; rúrka [PPR] < pépéerka, PPR-ka, pprka
       plastohliníková rúrka < plastohliník, pex, alpex, pexka; hadica(size=diameter); koleno < kolienko; odbočka < téčko
-      redukcia; tvarovka < fiting, fitinka; nátrubok < mufňa; objímka; tesnenie; ventil = guľový ventil, kohút < guľák
+      redukcia; tvarovka < fiting, fitinka; nátrubok < mufňa; objímka; tesnenie; ventil = kohút; guľový ventil < guľák
       rohový ventil < roháčik; spätná klapka; sifón; filter(stem=filtr stroj); vodomer; radiátor = vykurovacie teleso
-      termostatická hlavica = hlavica; rozdeľovač; kotol; ohrievač [vody] = zásobník < bojler; tepelné čerpadlo
+      termostatická hlavica = hlavica; rozdeľovač; kotol < kotel(stem=kotl); ohrievač [vody] = zásobník, bojler; tepelné čerpadlo
       obehové čerpadlo = čerpadlo; expanzná nádoba < expanzka; nádrž(dlaň); izolácia [potrubia] < tubolit, tubex
       umývadlo; drez; vaňa; sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab
       záchodová misa = WC misa, misa, závesné WC(indeclinable mesto); podomietkový modul < geberit; bidet
@@ -39,8 +39,9 @@ export const PLUMBING: Trade = {
     install: `
       lisovať; spájkovať < letovať, pájkovať; zalisovať; nalisovať; pozvárať; naspájkovať
     `,
+    process: 'napustiť',
     handle: `
-      tlakovať; napustiť; vypustiť; odvzdušniť; prepláchnuť; preplachovať; vypúšťať; odvzdušňovať; natlakovať
+      tlakovať; vypustiť; odvzdušniť; prepláchnuť; preplachovať; vypúšťať; odvzdušňovať; natlakovať
       odtlakovať; prečistiť; dezinfikovať; zaregulovať; zakúriť; odstaviť
     `,
   },

@@ -7,7 +7,7 @@ export const ROOFING: Trade = {
       strešný náter; bitúmenový tmel; asfaltová stierka; strešný substrát
     `,
     product: `
-      škridla = strešná taška < škridlica, taška; škridla [Bramac] < bramac, bramak; škridla [Tondach] < tondach
+      škridla = strešná taška < škridlica, škridľa, taška; škridla [Bramac] < bramac, bramak; škridla [Tondach] < tondach
       bobrovka; strešná krytina(mass) = krytina; hrebenáč; asfaltový šindeľ(stem=šindľ) = šindeľ(stem=šindľ); plech
       trapézový plech < trapéz; falcovaný plech; sendvičový panel
       difúzna fólia = paropriepustná fólia, poistná hydroizolácia, difúzna membrána < difúzka, paropriepustka; fólia
@@ -17,14 +17,14 @@ export const ROOFING: Trade = {
       dažďový zvod = zvod, zvodová rúra; žľabový hák = hák; žľabový kotlík = kotlík
       odkvapový plech = odkvapnica < okapnica, okapnička
       snehová zábrana = zachytávač [snehu], snehový zachytávač < snehlap, sneholam; záveterná lišta; vetrací pás
-      hrebeňový pás; strešný výlez = výlez; strešný vpust = vpust < vpusť, vpusť(dlaň); svetlík; príchytka; nit
+      hrebeňový pás; strešný výlez = výlez; strešný vpust; vpust < vpusť, vpusť(dlaň); svetlík; príchytka; nit
       polykarbonát < lexan; lemovanie; úžľabný plech; vetracia hlavica; odvetrávací komínček; manžeta; strešná lávka
       plechová krytina(mass) < lindab; šablóna; fotovoltický panel = solárny panel; pozinkovaný plech < pozink
       titánzinkový plech < titánzinok; krajná škridla < krajovka; vetracia škridla < vetračka; protisnehový hák
       bridlica; vlnitý plech < vlnitka; vlnitá doska [Onduline] < ondulína, ondulin; hrebeňová lata
       ochranný pás [proti vtákom]; vetrací hrebeň; žľabové čelo; lapač [strešných splavenín] < gajger
       poplastovaný plech < viplanyl; atikový plech; krycí plech; lemovací plech; PVC fólia < pévécéčko, mäkčenka; chrlič
-      atikový klin = nábehový klin; spádový klin = spádová doska; teleskopická kotva; svetlovod; stúpacia plošina
+      atikový klin = nábehový klin; spádový klin = spádová doska; teleskopická kotva < teleskop; svetlovod; stúpacia plošina
       klampiarska skrutka < farmárka; lepenkový klinec < papiak, lepenkáč; podkladový pás; samolepiaci pás < samolepka
       medený plech; strešná fólia; anténny prestup; záveterný plech < záveterka; rozchodníkový koberec
     `,

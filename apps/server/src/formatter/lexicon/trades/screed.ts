@@ -20,9 +20,9 @@ export const SCREED: Trade = {
       schodová hrana; zváracia šnúra; marmoleum; obvodová páska = obvodový pás
     `,
     machine: `
-      čerpadlo [na poter] = poterové čerpadlo, poterový stroj < mixokret, poterovačka, putzmeister, estrichovačka
-      brúska [na betón] = podlahová brúska; brúska = pásová brúska, excentrická brúska, vibračná brúska; leštička
-      parketová brúska; podlahová fréza; strhávač [podláh]; čistiaci stroj; jednokotúčová brúska
+      čerpadlo [na poter] = poterové čerpadlo, poterový stroj < pumpa [na poter], mixokret, poterovačka, putzmeister, estrichovačka
+      brúska [na betón] = podlahová brúska; pásová brúska < pásovka; brúska = excentrická brúska, vibračná brúska; leštička
+      parketová brúska; podlahová fréza; strhávač [podláh]; čistiaci stroj; jednokotúčová brúska < jednokotúčovka
     `,
   },
   verbs: {

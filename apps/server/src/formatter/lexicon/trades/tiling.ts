@@ -4,7 +4,7 @@ export const TILING: Trade = {
   nouns: {
     compound: `
       škárovacia hmota = škárovacia malta < špárovačka, škárovačka, fugovačka, spárovačka, špárovacia hmota, fugovka, špárovka, spárovka
-      silikón = silikónový tmel; flexibilné lepidlo < flexko, flexilepidlo, flex lepidlo; čistič
+      silikón = silikónový tmel; flexibilné lepidlo < flexko, flex, flexa, flexilepidlo, flex lepidlo; čistič
       epoxidová škárovacia hmota; lepidlo [Mapei] < mapei(indeclinable); disperzné lepidlo; impregnácia [kameňa]
       odstraňovač [cementu]; montážne lepidlo < mamut
     `,

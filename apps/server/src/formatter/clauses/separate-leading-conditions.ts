@@ -1,0 +1,30 @@
+import { isPastForm } from '../morphology/conjugate-verb';
+import { hasKey, hasRole, isTimeExpression } from '../phrases/noun-phrase';
+import { FULL_STOP } from '../words/token';
+import { isConjunction, isFiniteVerb, type Segment } from './clause';
+
+export function isCondition(segment: Segment | undefined): boolean {
+  const conjunction = segment?.parts.find((part) => !hasKey(part, 'a', 'ale'));
+  return hasKey(conjunction, 'ked', 'ak', 'kym', 'kedze', 'pokial', 'hoci');
+}
+
+function isPastTense(segment: Segment): boolean {
+  return segment.parts.some((part) => isFiniteVerb(part) && isPastForm(part.verb.form));
+}
+
+/** A condition belongs to the neighbour in its own tense. Where both fit, a narrative puts it first and a plan last. */
+function isLeadingCondition(previous: Segment, condition: Segment | undefined, next: Segment | undefined): boolean {
+  if (!condition || !next || !isCondition(condition) || !hasRole(condition.parts[0], 'subordinator')) return false;
+  if (condition.punctuation?.role === 'terminator' || isConjunction(next.parts[0]) || next.isResumed) return false;
+  if (isPastTense(next) !== isPastTense(condition)) return false;
+  return isPastTense(previous) !== isPastTense(condition) || (isPastTense(next) && !isTimeExpression(next.parts[0]));
+}
+
+/** Ends the sentence before a condition that belongs to the clause after it: "… | kým to schlo, upratali sme". */
+export function separateLeadingConditions(segments: Segment[]): Segment[] {
+  return segments.map((segment, index) =>
+    isLeadingCondition(segment, segments[index + 1], segments[index + 2])
+      ? { ...segment, punctuation: FULL_STOP }
+      : segment,
+  );
+}
