@@ -1,8 +1,8 @@
 import { getCase } from '../morphology/grammar';
 import { type Constituent, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { isKindAdjective } from '../words/token';
-import { isLinkingVerb, type Segment } from './clause';
+import { isKindAdjective, isLinkingVerb } from '../words/token';
+import type { Segment } from './clause';
 
 function findModifiedPhrase(phrase: Constituent | undefined, adjective: Constituent): NounPhrase | undefined {
   if (!isNounPhrase(phrase) || adjective.role !== 'adjective' || adjective.sourceVerbClass) return undefined;

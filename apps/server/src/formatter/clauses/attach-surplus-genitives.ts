@@ -1,5 +1,6 @@
+import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
 import { type Constituent, hasCategory, isAgent, isArgument, isNounPhrase, selectCase } from '../phrases/noun-phrase';
-import type { Segment } from './clause';
+import { isFiniteVerb, isFirstPerson, type Segment } from './clause';
 
 /** Returns whether `part` can be either an argument or the genitive of `previous`: "na poschodí školy". */
 export function canBeAttribute(part: Constituent | undefined, previous: Constituent | undefined): boolean {
@@ -9,13 +10,19 @@ export function canBeAttribute(part: Constituent | undefined, previous: Constitu
   );
 }
 
-/** Reads an ambiguous noun as a genitive when its clause has another subject or object. */
+/** Reads an ambiguous noun as a genitive when its clause has another subject or object, or needs none. */
 export function attachSurplusGenitives(segment: Segment): Segment {
   const hasOtherArgument = segment.parts.some(
     (part, index) =>
       isArgument(part, 'nom', 'acc') && !isAgent(part) && !canBeAttribute(part, segment.parts[index - 1]),
   );
-  if (!hasOtherArgument) return segment;
+  const verb = segment.parts.find(isFiniteVerb)?.verb;
+  const isComplete =
+    verb &&
+    isFirstPerson(segment.parts, verb) &&
+    OBJECTLESS_VERBS.test(verb.spokenInfinitive) &&
+    verb.verbClass === 'handle';
+  if (!hasOtherArgument && !isComplete) return segment;
 
   const parts: Constituent[] = [];
   for (const part of segment.parts) {

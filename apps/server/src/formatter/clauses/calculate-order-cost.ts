@@ -1,27 +1,21 @@
 import type { Verb } from '../dictionary/reading';
-import { SEQUENCE_ADVERB_KEYS } from '../lexicon/function-words';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import {
   type Constituent,
   hasKey,
   hasRole,
   isAgent,
-  isArgument,
   isClitic,
-  isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
-  isTimeExpression,
 } from '../phrases/noun-phrase';
-import { UNGRAMMATICAL_COST } from './calculate-start-cost';
 import { hasWord, isConjunction, isInfinitive } from './clause';
 
+/** The cost of a word order that Slovak does not allow. The other costs are relative preferences. */
+export const UNGRAMMATICAL_COST = 10;
 const INNER_CONJUNCTION_COST = 4;
 const INCOMPLETE_CLAUSE_COST = 1.5;
 const EARLY_COMMA_COST = 1.5;
-const LATE_TIME_ADVERB_COST = 1;
-const LATE_PARTITIVE_COST = 1.2;
-const LATE_INFINITIVE_COST = 1.2;
 const TENSE_CONFLICT_COST = 4;
 
 /** Returns the cost of the constituents before a clause's first clitic, which Slovak puts in second position. */
@@ -47,13 +41,7 @@ function calculatePreverbalCost(part: Constituent, previous: Constituent | undef
     // A singular verb has no coordinated subjects: "30 cm | a traktor to vozil".
     return !isNounPhrase(part) || (isAgent(part) && !isPluralForm(verb.form)) ? INNER_CONJUNCTION_COST : 0;
   }
-  if (hasKey(part, ...SEQUENCE_ADVERB_KEYS) && isTimeExpression(previous)) return LATE_TIME_ADVERB_COST;
-  if (hasRole(part, 'timeAdverb'))
-    return isPrepositional(previous) && !isTimeExpression(previous) ? LATE_TIME_ADVERB_COST : 0;
-  if (isInfinitive(part) && isNounPhrase(previous)) return LATE_INFINITIVE_COST;
-  // A genitive whose quantity follows the verb opens its clause: "tehál sme minuli 4 palety".
-  const isPartitive = isMaterialPhrase(part) && isArgument(part, 'gen') && !isArgument(part, 'acc');
-  return isPartitive && isNounPhrase(previous) ? LATE_PARTITIVE_COST : 0;
+  return 0;
 }
 
 function isIncomplete(parts: Constituent[], verb: Verb): boolean {

@@ -1,8 +1,8 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { INTRANSITIVE_WORK_VERBS, LINKING_VERBS, OBJECTLESS_VERBS } from '../lexicon/general-verbs';
-import { isPastForm } from '../morphology/conjugate-verb';
+import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Constituent, NounPhrase } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 
@@ -17,6 +17,11 @@ export interface Segment {
 
 export type VerbToken = Token & { verb: Verb };
 
+export interface VerbPosition {
+  verb: Verb;
+  index: number;
+}
+
 /** `indefinite` is the subjectless plural: "doviezli tehly". */
 export type Voice = 'firstPerson' | 'indefinite' | 'thirdPerson';
 
@@ -28,7 +33,7 @@ export interface Clause extends Segment {
   subject?: NounPhrase;
   /** The direct objects. */
   objects: NounPhrase[];
-  /** "ho", "ju" or "ich" in place of an object. */
+  /** "ho", "ju" or "ich" in place of an object, or the adjective that the clause before has in place of one. */
   objectPronoun?: Constituent;
   /** The phrase of another clause that `objectPronoun` refers to, or that is the omitted object. */
   antecedent?: NounPhrase;
@@ -36,6 +41,10 @@ export interface Clause extends Segment {
 
 export function isFiniteVerb(part: Constituent | undefined): part is VerbToken {
   return part?.verb !== undefined && part.verb.form !== 'infinitive';
+}
+
+export function listFiniteVerbs(parts: Constituent[]): VerbPosition[] {
+  return parts.flatMap((part, index) => (isFiniteVerb(part) ? [{ verb: part.verb, index }] : []));
 }
 
 export function isInfinitive(part: Constituent | undefined): part is VerbToken {
@@ -60,11 +69,6 @@ export function isWeatherVerb({ verbClass, spokenInfinitive, form }: Verb): bool
   return verbClass === 'weather' || (spokenInfinitive === 'liať' && (form === 'past.neuter' || form === 'present.3sg'));
 }
 
-/** Returns whether an adjective can be the predicate after `verb`: "máme strop hotový". */
-export function isLinkingVerb(verb: Verb | undefined): boolean {
-  return verb !== undefined && LINKING_VERBS.test(verb.spokenInfinitive);
-}
-
 export function isIntransitive({ verbClass, conjugation }: Verb): boolean {
   return (
     INTRANSITIVE_WORK_VERBS.includes(conjugation.infinitive) ||
@@ -77,7 +81,10 @@ export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
 }
 
 export function isFirstPerson(parts: Constituent[], verb: Verb): boolean {
-  return verb.form.startsWith('present.1') || parts.some((part) => part.role === 'auxiliary');
+  return (
+    verb.form.startsWith('present.1') ||
+    parts.some((part) => part.role === 'auxiliary' || (part.key === 'ja' && !isPluralForm(verb.form)))
+  );
 }
 
 export function needsObject({ verbClass, conjugation }: Verb): boolean {

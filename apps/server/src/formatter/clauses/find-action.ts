@@ -1,4 +1,5 @@
 import type { VerbClass } from '../dictionary/reading';
+import { isPastForm } from '../morphology/conjugate-verb';
 import {
   type Constituent,
   hasCategory,
@@ -66,7 +67,11 @@ function isBuiltInAmount(clause: Clause, previousWork: VerbClass | undefined): b
   const refersToWork = clause.parts.some((part) =>
     isNounPhrase(part) ? hasKey(part.details[0], 'nom', 'nej', 'nich', 'tom') : part.key === 'tam',
   );
-  return followsWork && refersToWork && !hasWord(clause, 'este') && findNominalAction(clause) === undefined;
+  const isPastTotal =
+    isPastForm(clause.finiteVerb.verb.form) && isMaterialPhrase(clause.subject) && clause.parts.length === 2;
+  return (
+    followsWork && (refersToWork || isPastTotal) && !hasWord(clause, 'este') && findNominalAction(clause) === undefined
+  );
 }
 
 /** Returns whether the object is put into storage. A room is a store only for a pronoun: "uložili sme ich do garáže". */
@@ -76,6 +81,10 @@ function isStoring({ finiteVerb, parts, objects }: Clause): boolean {
     isNounPhrase(part) && hasPreposition(part, 'do', 'v', 'na', 'pod') ? (part.head?.key ?? []) : [],
   );
   return places.some((key) => STORAGE_PLACE.test(key) || (objects.length === 0 && STORAGE_ROOM.test(key)));
+}
+
+function isDisposalSite(part: Constituent): boolean {
+  return isNounPhrase(part) && hasPreposition(part, 'na', 'do') && hasKey(part.head, 'skladku', 'srotu', 'zberu');
 }
 
 /** Returns whether the crew moves a load up inside the site: "tehly sme vyložili na strop". */
@@ -107,7 +116,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   if (isStoring(clause) || isLifting(clause)) return 'handle';
   if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';
   if (isCovering(clause)) return 'treat';
-  if (clause.parts.some((part) => isNounPhrase(part) && part.head?.key === 'skladku')) return 'remove';
+  if (clause.parts.some(isDisposalSite)) return 'remove';
   if (isUnloading(clause)) return 'deliver';
   if (isFilling(clause)) return 'install';
   if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';

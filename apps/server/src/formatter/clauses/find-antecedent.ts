@@ -12,7 +12,7 @@ import {
   removeQuantity,
 } from '../phrases/noun-phrase';
 import { getAgreement } from './agreement';
-import { type Clause, needsObject, type Segment } from './clause';
+import { type Clause, isFiniteVerb, needsObject, type Segment } from './clause';
 import { isTrailingAmount } from './merge-quantities';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
@@ -69,16 +69,16 @@ export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses
   return (PERSON_OBJECT_VERBS.includes(verb.spokenInfinitive) ? candidates.find(isPerson) : undefined) ?? candidates[0];
 }
 
-/** Returns the object that a coordinated verb shares with the one before: "nádrž sme osadili a obsypali". */
-export function findSharedObject({ parts }: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
+/** Returns whether a coordinated verb shares the object of the one before: "nádrž sme osadili a obsypali". */
+export function omitsObject({ parts }: Segment, verb: Verb, previous: Clause): boolean {
   const commaIndex = parts.findIndex((part) => part.role === 'comma');
   const isComplete = parts
     .slice(0, commaIndex < 0 ? undefined : commaIndex)
     .some(
       (part, index) =>
         (isArgument(part, 'nom', 'acc') && !isTrailingAmount(part, parts[index - 1])) ||
-        hasRole(part, 'pronoun', 'auxiliary', 'clitic'),
+        hasRole(part, 'pronoun', 'auxiliary', 'clitic') ||
+        (part.role === 'adjective' && isFiniteVerb(parts[index + 1])),
     );
-  if (!needsObject(verb) || isComplete || previous?.finiteVerb?.verb.form !== verb.form) return undefined;
-  return previous.objects[0] ?? previous.antecedent;
+  return needsObject(verb) && !isComplete && previous.finiteVerb?.verb.form === verb.form;
 }

@@ -1,6 +1,7 @@
 import type { Verb } from '../dictionary/reading';
 import {
   type Constituent,
+  findFirstToken,
   hasKey,
   hasRole,
   isAgent,
@@ -9,11 +10,11 @@ import {
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { calculateBoundaryCost, calculatePauseCost } from './calculate-boundary-cost';
+import { calculateBoundaryCost } from './calculate-boundary-cost';
 import { calculateInfinitiveCost } from './calculate-infinitive-cost';
 import { calculateOpeningCost, calculateOrderCost, calculateVerbFormCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
-import { isConjunction, isFiniteVerb } from './clause';
+import { isConjunction, listFiniteVerbs } from './clause';
 
 /** A clause boundary with the cheapest sequence of boundaries before it. */
 interface Boundary {
@@ -27,7 +28,7 @@ const MAX_SIDE_LENGTH = 9;
 
 /** The search extends this many paths at each verb, and only those within `BEAM_COST` of the cheapest. */
 const BEAM_WIDTH = 3;
-const BEAM_COST = 3.5;
+const BEAM_COST = 5;
 
 const HEADING_COST = 2.4;
 
@@ -38,7 +39,8 @@ function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: n
   if (hasRole(parts[length - 1], 'comma')) return isArgument(parts[length], 'nom', 'acc') ? HEADING_COST : 0;
   if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return Infinity;
   // A verb can open the clause after a heading only as the host of a clitic.
-  if (parts[length]?.verb && !isClitic(parts[length + 1]) && !hasKey(parts[length + 1], 'tu')) return Infinity;
+  if (parts[length]?.verb && !isClitic(parts[length + 1]) && !hasKey(parts[length + 1], 'tu', 'tam', 'to'))
+    return Infinity;
 
   const heading = parts.slice(0, length);
   const last = heading.at(-1);
@@ -46,8 +48,9 @@ function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: n
 
   // A place after the heading's noun usually belongs to it: "násyp pod novú halu | od 6.30 h …".
   const placeCost = isPrepositional(parts[length]) && !isTimeExpression(parts[length]) ? 0.4 : 0;
-  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return placeCost;
-  return placeCost + (heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST);
+  const startCost = findFirstToken(parts[length])?.followsPause ? -1 : placeCost;
+  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return startCost;
+  return startCost + (heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST);
 }
 
 function listIndexes(first: number, last: number): number[] {
@@ -61,7 +64,7 @@ function keepCheapest(boundaries: Boundary[]): Boundary[] {
   return sorted.filter(({ cost }) => cost <= maxCost);
 }
 
-function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Verb): number {
+export function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Verb): number {
   return (
     calculateOrderCost(clause, verbIndex, verb) +
     calculateVerbFormCost(clause, verb) +
@@ -72,14 +75,12 @@ function calculateClauseCost(clause: Constituent[], verbIndex: number, verb: Ver
 
 /** Returns where each clause of a sentence starts. A beam search minimises the total cost of the clauses. */
 export function listClauseStarts(parts: Constituent[]): number[] {
-  const verbs = parts.flatMap((part, index) => (isFiniteVerb(part) ? [{ verb: part.verb, index }] : []));
+  const verbs = listFiniteVerbs(parts);
   const firstVerbIndex = verbs[0]?.index ?? 0;
   let boundaries: Boundary[] = listIndexes(0, firstVerbIndex).map((index) => ({
     index,
     cost:
-      calculateHeadingCost(parts, index, firstVerbIndex) +
-      (index > 0 ? calculatePauseCost(parts[index]) : 0) +
-      calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
+      calculateHeadingCost(parts, index, firstVerbIndex) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
   for (const [position, { verb, index: verbIndex }] of verbs.entries()) {
@@ -89,7 +90,7 @@ export function listClauseStarts(parts: Constituent[]): number[] {
       ? listIndexes(verbIndex + 1, nextVerb.index).map((index) => ({
           index,
           cost:
-            calculateBoundaryCost(parts, verbIndex, index) +
+            calculateBoundaryCost(parts, { verb, index: verbIndex }, index, nextVerb) +
             calculateOpeningCost(parts.slice(index, nextVerb.index + 2)),
         }))
       : [{ index: parts.length, cost: 0 }];

@@ -1,6 +1,7 @@
 import {
   type Constituent,
   hasCategory,
+  hasKey,
   hasOption,
   hasRole,
   isArgument,
@@ -44,9 +45,9 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
   const adjacentIndex = parts.length - (hasRole(parts.at(-1), 'comma') ? 2 : 1);
   const adjacent = parts[adjacentIndex];
   // "zásuvky a vypínače, spolu 40 kusov" counts both materials.
-  const isTotal =
-    quantity.qualifiers.some(({ key }) => key === 'spolu') && hasRole(parts[adjacentIndex - 1], 'coordinator');
-  if (isTotal) return undefined;
+  const conjunction = isNounPhrase(parts[adjacentIndex - 2]) ? parts[adjacentIndex - 1] : undefined;
+  const isTotal = quantity.qualifiers.some(({ key }) => key === 'spolu') && hasRole(conjunction, 'coordinator');
+  if (isTotal || hasKey(conjunction, 'aj')) return undefined;
   if (canTakeQuantity(adjacent, quantity)) return [...parts.slice(0, adjacentIndex), mergeQuantity(adjacent, quantity)];
 
   const topicIndex = parts.findLastIndex((part) => isArgument(part, 'nom', 'acc', 'gen') || hasRole(part, 'comma'));

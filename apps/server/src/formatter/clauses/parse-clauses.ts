@@ -1,3 +1,4 @@
+import { isPerfective } from '../dictionary/is-perfective';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { hasKey, hasRole, isAgent, isArgument, isClitic, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
@@ -13,11 +14,12 @@ import {
   type VerbToken,
   type Voice,
 } from './clause';
-import { findAntecedent, findSharedObject, isObjectPronoun } from './find-antecedent';
+import { findAntecedent, isObjectPronoun, omitsObject } from './find-antecedent';
 import { findSubject } from './find-subject';
 import { markObjects } from './mark-objects';
 
 const MAX_ANTECEDENT_DISTANCE = 2;
+const PERSONAL_SUBJECT_KEYS = ['oni', 'ti', 'vsetci', 'ostatni', 'niektori', 'zvysni', 'ini', 'ktori'];
 
 /** Returns whether `clause` interrupts the crew's actions without a new agent: "išli dve rolky", "čo zostalo". */
 function isAside({ subject, voice, parts }: Clause): boolean {
@@ -32,26 +34,23 @@ function getVoice(
   subject: NounPhrase | undefined,
   previous: Clause | undefined,
 ): Voice {
-  if (subject) return 'thirdPerson';
+  if (subject || hasWord(segment, ...PERSONAL_SUBJECT_KEYS)) return 'thirdPerson';
   // "položili sme dlažbu a minuli 9 vriec" omits the second auxiliary.
 
   const continuesFirstPerson = previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
   const [first] = segment.parts;
+  const isWork = !isIntransitive(verb) && (!verb.isUnlisted || isPerfective(verb));
   const hasOtherAgent =
     hasWord(segment, 'nam') ||
     hasRole(first, 'subordinator') ||
     (verb.conjugation.infinitive === 'poslať' && !hasKey(first, 'a')) ||
     (/viezť$|dodať$/.test(verb.conjugation.infinitive) && verb.verbClass === 'deliver');
-  if (
-    continuesFirstPerson &&
-    !(hasOtherAgent && isPluralForm(verb.form)) &&
-    (!isIntransitive(verb) || hasKey(first, 'a', 'potom'))
-  )
+  if (continuesFirstPerson && !(hasOtherAgent && isPluralForm(verb.form)) && (isWork || hasKey(first, 'a', 'potom')))
     return 'firstPerson';
   // "vyzdvihli sa a osadili 2 okná" omits the second "sa".
   const continuesReflexive =
     previous?.voice === 'thirdPerson' && hasWord(previous, 'sa') && hasKey(first, 'a') && !hasOtherAgent;
-  return isPluralForm(verb.form) && !isIntransitive(verb) && !hasWord(segment, 'sa', 'oni') && !continuesReflexive
+  return isPluralForm(verb.form) && !isIntransitive(verb) && !hasWord(segment, 'sa') && !continuesReflexive
     ? 'indefinite'
     : 'thirdPerson';
 }
@@ -77,10 +76,12 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
     .filter(isNounPhrase)
     .filter((part) => takesObject && part !== subject && isArgument(part, 'acc'));
   const ownPronoun = segment.parts.find(isObjectPronoun);
+  const source = previous && omitsObject(segment, finiteVerb.verb, previous) ? previous : undefined;
   const antecedent = ownPronoun
     ? findAntecedent(ownPronoun, finiteVerb.verb, previousClauses)
-    : findSharedObject(segment, finiteVerb.verb, previous);
-  const objectPronoun = ownPronoun ?? (antecedent && previous?.objectPronoun);
+    : (source?.objects[0] ?? source?.antecedent);
+  const sharedAdjective = antecedent ? undefined : source?.parts.slice(0, 1).find((part) => part.role === 'adjective');
+  const objectPronoun = ownPronoun ?? source?.objectPronoun ?? sharedAdjective;
   return { ...segment, parts, finiteVerb, infinitive, voice, subject, objects, objectPronoun, antecedent };
 }
 

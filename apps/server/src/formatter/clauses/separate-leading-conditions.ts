@@ -5,7 +5,7 @@ import { isConjunction, isFiniteVerb, type Segment } from './clause';
 
 export function isCondition(segment: Segment | undefined): boolean {
   const conjunction = segment?.parts.find((part) => !hasKey(part, 'a', 'ale'));
-  return hasKey(conjunction, 'ked', 'ak', 'kym', 'kedze', 'pokial', 'hoci');
+  return hasKey(conjunction, 'ked', 'ak', 'kym', 'kedze', 'pokial', 'hoci', 'keby', 'akonahle');
 }
 
 function isPastTense(segment: Segment): boolean {

@@ -2,7 +2,7 @@ import { normalizeText } from '@logbook/domain';
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
 import { conjugateVerb } from '../morphology/conjugate-verb';
-import { createAdjectiveForms } from '../morphology/decline-adjective';
+import { type AdjectiveForms, createAdjectiveForms } from '../morphology/decline-adjective';
 import { listReadings } from './dictionary';
 import { listFormReadings } from './lexicon-readings';
 import { createNouns, listNounReadings } from './noun-readings';
@@ -29,6 +29,7 @@ const INFINITIVE_SUFFIXES: Record<string, string> = { an: 'at', en: 'it', et: 'i
 /** "odskrutkovať" removes its object and "obetónovať" covers it, although their roots install it. */
 function getPrefixedClass(prefix: string, rootClass: VerbClass): VerbClass {
   if (prefix === 'od' && rootClass !== 'personal') return 'remove';
+  if (rootClass === 'handle' && ['za', 'pri', 'v'].includes(prefix)) return 'process';
   return rootClass === 'install' && ['o', 'ob', 'pod'].includes(prefix) ? 'treat' : rootClass;
 }
 
@@ -100,6 +101,16 @@ function listDeverbalWords(key: string): Reading[] {
     .filter((reading) => normalizeText(reading.text) === key);
 }
 
+function listNegatedParticiples(key: string): Reading[] {
+  if (!key.startsWith('ne')) return [];
+  const negateForms = (forms: AdjectiveForms): string[] => forms.map((form) => `ne${form}`);
+  return listDeverbalWords(key.slice(2))
+    .flatMap(({ adjective, spokenAdjective }) =>
+      adjective && spokenAdjective ? listFormReadings(negateForms(spokenAdjective), negateForms(adjective)) : [],
+    )
+    .filter(({ text }) => normalizeText(text) === key);
+}
+
 /** Returns the readings of the possessive adjective of a person: "susedova", "investorovho". */
 function listPossessives(key: string): Reading[] {
   const ownerKey = /^(.+ov)(?:[aeiou]|ho|mu|ej|o[mu]|ych|ymi?)$/.exec(key)?.[1] ?? '';
@@ -116,6 +127,7 @@ export function deriveReadings(key: string): Reading[] {
     ...listPrefixedVerbs(key),
     ...listIterativeVerbs(key),
     ...listDeverbalWords(key),
+    ...listNegatedParticiples(key),
     ...listPossessives(key),
   ];
 }

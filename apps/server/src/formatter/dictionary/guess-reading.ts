@@ -24,7 +24,8 @@ const PAST_VERB_RULES: LemmaRule[] = [
 const PERSON_SUFFIX = /..(?:technik|lóg|ista|ári|iari)$/;
 
 const NOUN_RULES: LemmaRule[] = [
-  [/(?<=ár|iar)i$/, ''],
+  [/(?<=ár|iar)i$|(?<=[ai]č)e$/, ''],
+  [/(?<=[nmplvdt])k(?:ov|om|och)$/, 'ok'],
   [/(?<=[ntvbčž])(?:ie|ia|iu|ím|í)$/, 'ie'],
   [/(?:ov|om|och)$|(?<=x|[ao]l|it|[ao]n|ur|op|nd)u$/, ''],
   [/(?:ou|ami|ách|u|y)$/, 'a'],
@@ -42,7 +43,7 @@ const GENITIVE_RULES: LemmaRule[] = [
   [/(?<=[^eo])ok$/, 'ka'],
   [/diel$/, 'dlo'],
   [/ien$/, 'na'],
-  [/(?<!ov|iek|íc|[aeiouyáéíú])$/, 'a'],
+  [/(?<!ov|iek|íc|[aeiouyáéíúwx])$/, 'a'],
 ];
 
 const ADJECTIVE_ENDING =

@@ -2,6 +2,7 @@ import { normalizeText } from '@logbook/domain';
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { listReadings } from './dictionary';
 import type { Verb } from './reading';
+import { listSpellingEntries } from './spelling-dictionary';
 
 const IMPERFECTIVE_SUFFIX =
   /(?:[áa]va|ádza|áša|áža|ieva|iera|klada|ája|íja|[íý]va|úšťa|ína|ieta|meta|ieňa|ŕňa|ĺňa|ára|ába|úva|áha|áňa|ýpa|teka|[bz]era|áča)ť$/;
@@ -15,5 +16,7 @@ export function isPerfective({ spokenInfinitive }: Verb): boolean {
   }
   // A prefix makes "montovať" perfective, whereas "opravovať" has no unprefixed root.
   const key = normalizeText(spokenInfinitive);
-  return VERB_PREFIXES.some((prefix) => key.startsWith(prefix) && listReadings(key.slice(prefix.length)).length > 0);
+  return VERB_PREFIXES.filter((prefix) => key.startsWith(prefix))
+    .map((prefix) => key.slice(prefix.length))
+    .some((root) => listReadings(root).length > 0 || listSpellingEntries(root).length > 0);
 }

@@ -1,6 +1,8 @@
 import { capitalizeText, MAX_ITEM_COUNT, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { isPerfective } from '../dictionary/is-perfective';
+import { isPastForm } from '../morphology/conjugate-verb';
 import { hasCategory, hasKey, type NounPhrase } from '../phrases/noun-phrase';
 import { formatNominal } from '../rewriting/format-nominal';
 import { listAssertedPhrases } from './list-asserted-phrases';
@@ -39,11 +41,19 @@ function listMachineNames(phrase: NounPhrase | undefined): string[] {
   return [...(name !== '' && name.length <= MAX_ITEM_NAME_LENGTH ? [name] : []), ...listMachineNames(phrase.attribute)];
 }
 
+function listPresentPhrases(clause: ClassifiedClause): NounPhrase[] {
+  const { status, subject, finiteVerb } = clause;
+  if (status === 'planned' || status === 'earlier') return [];
+  if (status !== 'negated') return listAssertedPhrases(clause).filter((phrase) => !isAbsent(phrase, clause));
+  // A machine that failed at a task was there: "pumpa nedočiahla".
+  const verb = finiteVerb?.verb;
+  const isFailedTask =
+    verb && isPastForm(verb.form) && isPerfective(verb) && ['handle', 'process'].includes(verb.verbClass);
+  return isFailedTask && subject && !hasWord(clause, 'sa') ? [subject] : [];
+}
+
 /** Returns the standard name of each kind of machine that was present or used. */
 export function extractMachines(clauses: ClassifiedClause[]): string[] {
-  const names = clauses
-    .filter(({ status }) => status !== 'negated' && status !== 'planned' && status !== 'earlier')
-    .flatMap((clause) => listAssertedPhrases(clause).filter((phrase) => !isAbsent(phrase, clause)))
-    .flatMap(listMachineNames);
+  const names = clauses.flatMap(listPresentPhrases).flatMap(listMachineNames);
   return [...new Set(names)].slice(0, MAX_ITEM_COUNT);
 }

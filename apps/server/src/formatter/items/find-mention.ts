@@ -12,14 +12,23 @@ import {
   isMaterialPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
+import { isKindAdjective } from '../words/token';
 import { findQuantity, isExtentUnit, type Mention } from './mention';
 
+/** Verbs whose object is a finished product, unlike that of "vymurovať". */
+const MOUNTING_VERBS = /^(?:osadiť|osádzať|namontovať|dať|uložiť|položiť|zavesiť|pripevniť|priskrutkovať)$/;
+
 /** Returns whether a noun that the lexicon does not list as a material is one here, because of its quantity. */
-function isMeasuredMaterial(phrase: NounPhrase, { action, status }: ClassifiedClause): boolean {
+function isMeasuredMaterial(phrase: NounPhrase, { action, status, finiteVerb }: ClassifiedClause): boolean {
   const unit = findQuantity(phrase)?.unit;
   if (!unit || hasOption(phrase, 'unstocked')) return false;
   const isStockMove = status === 'delivered' || action === 'consume' || action === 'go';
-  if (hasCategory(phrase, 'general', 'part')) return isStockMove && phrase.unit !== undefined;
+  if (hasCategory(phrase, 'general', 'part')) {
+    const isProduct = phrase.modifiers.some(isKindAdjective);
+    return isStockMove
+      ? phrase.unit !== undefined || isProduct
+      : isProduct && MOUNTING_VERBS.test(finiteVerb?.verb.spokenInfinitive ?? '');
+  }
   return (
     hasCategory(phrase, 'unknown') && (isStockMove || action === 'install' || (unit !== 'ks' && !isExtentUnit(unit)))
   );

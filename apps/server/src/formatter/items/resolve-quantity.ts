@@ -1,6 +1,7 @@
 import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import { isPluralSlot } from '../morphology/grammar';
 import {
   hasCategory,
@@ -16,8 +17,6 @@ import {
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { findQuantity, isExtentUnit, type Mention } from './mention';
-
-const PARTITIVE_PRONOUNS = ['ho', 'jej', 'ich', 'toho', 'tej', 'tych'];
 
 /** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
 export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClause): NounPhrase | undefined {
@@ -50,7 +49,7 @@ function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause
 function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDirection | undefined {
   const { status, action } = clause;
   if (status === 'delivered') return 'in';
-  if (status === 'state') return hasWord(clause, 'to', ...PARTITIVE_PRONOUNS) ? mention.direction : undefined;
+  if (status === 'state') return hasWord(clause, 'to', ...PARTITIVE_PRONOUN_KEYS) ? mention.direction : undefined;
   if (status !== 'done' || action === 'remove') return undefined;
   if (action === 'install' || action === 'consume' || action === 'go') return 'used';
   const isApplied = hasCategory(mention.phrase, 'unknown') && isArgument(mention.phrase, 'ins');

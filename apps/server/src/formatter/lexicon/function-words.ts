@@ -34,14 +34,14 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
     späť preč domov doma všade inde dookola ručne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno
     veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr
     načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno
-    určite zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
+    určite snáď hádam azda zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
     celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky písomne denne jeho nahor nadol
     vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz
     zvlášť husto jemne ťažko ľahko často takto sotva tentoraz doľava doprava naľavo napravo navrch navrchu naspodku
     zospodu odspodu odvrchu zboku nadoraz natvrdo najemno nahladko namokro nabielo nastojato naležato naplocho napevno
     nadobro  narýchlo akosi nejako nijako niekde nikam inam kompletne dodatočne predbežne postupne okamžite
     dôkladne opatrne zbytočne náhodou omylom zadarmo lepšie horšie dlhšie rýchlejšie naplno nepretržite päťkrát prvýkrát
-    druhýkrát tretíkrát odtiaľ odtiaľto tade doteraz odteraz dávno vždy občas miestami opačne naopak nakrivo zvisle vodorovne
+    druhýkrát tretíkrát odtiaľ odtiaľto tade doteraz odteraz dávno vždy občas miestami opačne naopak nakrivo zvisle zvislo kolmo vodorovne
     šikmo obojstranne zvonka zdnu zvrchu zospodku sprava zľava naprieč nakoso natesno navoľno nadvakrát natrikrát
     nakrátko nadlho naslepo naostro načierno nažlto nasivo nahnedo nazeleno dohladka dočista dosucha doplna dvojmo
     trojmo dvojnásobne doň naň zaň preň podeň cezeň nazad nazvyš navrchol naokolo pritom popritom predsa vcelku sčasti
@@ -56,8 +56,8 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
 /** The normalized adjectives that make a copula modal: "je potrebné". */
 export const MODAL_ADJECTIVE_KEYS = ['potrebne', 'mozne', 'nutne'];
 
-/** The normalized adverbs that relate a clause to the one before, and so open it. */
-export const SEQUENCE_ADVERB_KEYS = ['potom', 'najprv', 'nakoniec', 'dovtedy', 'medzitym', 'nasledne', 'zatial'];
+/** The normalized pronouns that a quantity can count: "išlo ho 5 vriec". */
+export const PARTITIVE_PRONOUN_KEYS = ['ho', 'jej', 'ich', 'toho', 'tej', 'tych'];
 
 /** Words whose full stop does not end a sentence. */
 export const ABBREVIATIONS = 'č c Ing ing Mgr Bc arch p ul tzv napr resp hr tj str atď min max ev parc'.split(' ');

@@ -18,7 +18,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     december(stem=decembr stroj); motohodina
   `,
   person: `
-    pracovník < chlap, chalan, chlapec, chlop, chlapík, týpek(stem=týpk), borec, maník, makač, chalanisko(stem=chalanisk), chlapisko(stem=chlapisk)
+    pracovník < chlap, chalan, chlapec, chlop, kluk, chlapík, týpek(stem=týpk), borec, maník, makač, chalanisko(stem=chalanisk), chlapisko(stem=chlapisk)
     robotník; pomocník < pomocák, podržtaška, pomocňák
     človek(nom.pl=ľudia gen.pl=ľudí acc.pl=ľudí dat.pl=ľuďom loc.pl=ľuďoch ins.pl=ľuďmi) < debil, idiot, blbec, kretén, chuj, magor, somár, hajzel(stem=hajzl)
     murár < zedník; tesár < tesař; klampiar < klempíř; pokrývač < strechár; elektrikár < elektrikant, elektrikář
@@ -82,7 +82,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     dvor(loc.sg=dvore); záhrada; pozemok; parcela; ulica; cesta; chodník; parkovisko; križovatka; most(gen.sg=mosta)
     potok(gen.sg=potoka stem=potok); skládka; brána; plot(gen.sg=plota); oplotenie; pergola; prístrešok; altánok
     bazén(gen.sg=bazéna); studňa; žumpa; stavebná bunka < unimobunka, bunka; kontajner(unstocked) < konťas, konťák
-    rampa; stena < zeď(kosť stem=zď); múr(gen.sg=múru); múrik; murivo; priečka; strop < plafón; podlaha
+    rampa; stena < zeď(kosť stem=zď); múr(gen.sg=múru); múrik; murivo; priečka < příčka; strop < plafón; podlaha
     strecha(building) < střecha, dach; fasáda; štít; atika; komín(gen.sg=komína); krov; vikier; hrebeň; úžľabie; nárožie
     rímsa; základ < fundament; pás; základový pás; pätka; pilóta; pilier; stĺp; veniec(stem=venc); prievlak; podmurovka
     sokel < cokel(stem=cokl stroj), cokeľ(stem=cokľ), coklík; podhľad; predstena
@@ -138,5 +138,6 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     výšková značka < vágris, vagris, váhorys; dvojitý rebrík < štafle(ulica plural stem=štafľ); maltovník < kalfas
     zdvihák < hever; upínací popruh < gurtňa, kurtňa; palica < pucka; železo(unstocked); trativod; strojovňa
     sťahovacia lata = lata; ihla; vráta(mesto plural nom.pl=vráta gen.pl=vrát); krb
+    dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok)
   `,
 };

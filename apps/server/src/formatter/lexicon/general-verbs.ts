@@ -38,7 +38,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     zísť; zliezť; vyliezť; liezť; bežať; jazdiť; chodiť; spadnúť < zletieť, žuchnúť; stúpiť; sedieť; meškať; trvať
     tiecť; zatiecť; zatekať; vytiecť; kvapkať; prasknúť; vypadnúť; schnúť; vyschnúť; zaschnúť; uschnúť; tvrdnúť
     zatvrdnúť; vytvrdnúť; tuhnúť; zamrznúť; zmoknúť; fungovať; vyhovovať < pasovať, štimovať; vyhovieť; súhlasiť; stať
-    prebiehať; zlyhať < zdochnúť, skapať, kľaknúť, kiksnúť, zgegnúť, odkväcnúť, zhebnúť, dodýchať, zakapať; zhorieť
+    prebiehať; presvitať; zlyhať < zdochnúť, skapať, kľaknúť, kiksnúť, zgegnúť, odkväcnúť, zhebnúť, dodýchať, zakapať; zhorieť
     zapadnúť; ochorieť; odpadnúť; vzniknúť; nastať; zmiznúť; obedovať; utiecť; hroziť; pomôcť; odchádzať; pribudnúť
     pretekať; presakovať; sadnúť; praskať; popraskať; opadať; stuhnúť; zatuhnúť; vyzerať; maródovať; odbehnúť; skočiť
     šliapnuť; hučať; vrčať; držať; zavadzať; prekážať; drieť; dunieť; vŕzgať; podtiecť; pretiecť; natiecť; stiecť
@@ -129,7 +129,7 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
 
 /** Transitive verbs that are complete without an object, and so never share that of the clause before. */
 export const OBJECTLESS_VERBS =
-  /^(?:pracovať|robiť|uprat|zamiesť|zametať|čakať|počkať|volať|zavolať|zamknúť|vetrať|vyvetrať|kúriť|pomáhať|povedať|zistiť)/;
+  /^(?:pracovať|robiť|(?:po)?(?:uprat|zamiesť|zametať|vysávať)|čakať|počkať|volať|zavolať|zamknúť|vetrať|vyvetrať|kúriť|pomáhať|povedať|zistiť)/;
 
 /** Verbs that have an impersonal form but never an object. */
 export const INTRANSITIVE_WORK_VERBS = ['pokračovať', 'pracovať', 'pomáhať', 'telefonovať', 'rokovať'];

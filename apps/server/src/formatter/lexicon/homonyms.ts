@@ -1,11 +1,9 @@
 type Sense = [term: string, cue?: RegExp];
 
 const BOX_SENSES: Sense[] = [
+  ['elektroinštalačná krabica', /(?:osad|sadrova[lt]|vrt|sek|zapoj|zapaj)\w* (?:\S+ ){0,2}@/],
   ['balenie', /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic)\b(?<!\b(?:stvrtok|utorok|piatok|pondelok))/],
-  [
-    'elektroinštalačná krabica',
-    /kab[el]|cyky|elektr|svork|zasuv|vypinac|sadrova[lt]|draz|slic|chranick|(?:osad|vrt|sek|zapoj|zapaj)\w* (?:\S+ ){0,3}@/,
-  ],
+  ['elektroinštalačná krabica', /kab[el]|cyky|elektr|svork|zasuv|vypinac|sadrova[lt]|draz|slic|chranick/],
   ['balenie'],
 ];
 
@@ -92,6 +90,8 @@ export const HOMONYMS = new Map<string, Sense[]>([
   ],
   ['flexa', [['flexibilné lepidlo', /@\w+ (?:\S+ ){0,3}vri?ec|vri?ec\w* @/], ['uhlová brúska']]],
   ['pásovka', [['pásová brúska', /brus/], ['pásová píla']]],
+  ['fuga', [['škárovacia hmota', /@\w+ (?:\S+ ){0,5}(?:kil|kg|vri?ec|vedr)|(?:kil|kg|vri?ec|vedr)\w* @/], ['škára']]],
+  ['búračka', [['búracie kladivo', /@\w+ou\b/], ['búracie práce']]],
   ['jadro', [['bytové jadro', /umakart|panelak|bura|rozobr|@\w+ (?:\w+ )?von\b/], ['jadrová omietka']]],
   [
     'bordel',
@@ -114,7 +114,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
   [
     'obaľovačka',
     [
-      ['obaľovňa', /\b(?:z|v|na|do) @|@obalovacka (?:\w+ )?(?:ne)?(?:stal|mal|isl|sl|fung|posl|dod)/],
+      ['obaľovňa', /\b(?:z|v|na|do) @|@obalovacka (?:\w+ )?(?:ne)?(?:stal|mal|isl|sl|fung|posl|dod|vyr)/],
       ['asfaltová zmes'],
     ],
   ],

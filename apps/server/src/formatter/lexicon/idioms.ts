@@ -50,7 +50,7 @@ export const IDIOMS = `
   neni|není|nieje > nie je; niesu > nie sú; trocha|kapku > trochu; ta zme|sme|som > tak sme; ta som > tak som
   ta dneska|neška|dnes > dnes; ta ráno > ráno; ta potom > potom; ta še|sa > tak sa; še > sa; dovezli > doviezli
   dovezol|dovezl > doviezol; dovezla > doviezla; privezli|přivezli > priviezli; privezol > priviezol; odvezli > odviezli
-  nedovezli > nedoviezli; prišol|přijel > prišiel; neprišol|nepřijel > neprišiel; cihel|cehli > tehál; dvě > dve
+  nedovezli > nedoviezli; prišol|přijel > prišiel; došol > došiel; nedošol > nedošiel; odišol > odišiel; išol > išiel; neprišol|nepřijel > neprišiel; cihel|cehli > tehál; dvě > dve
   stě > sto; taky > tiež; hodně|kopec|hafo|mrte > veľa; akorát > práve; spodem > zdola; šrégom|šrégem > šikmo
   vonka > vonku; šiel > išiel; šla > išla; šlo > išlo; šli > išli; dali sme dole|dolu > demontovali sme
   dali dole|dolu > demontovali; dali sme preč > odstránili sme; dali preč > odstránili
@@ -82,7 +82,8 @@ export const IDIOMS = `
   dal dokopy > opravil; vypovedal službu > zlyhal; vypovedala službu > zlyhala; vypovedalo službu > zlyhalo
   tým pádom > takže; kvôli tomu že > pretože; preto lebo > pretože; nakoľko > keďže; i keď > hoci; aj keď > hoci
   zatiaľ čo > kým; dvaapolka|dvaapolku|dvaapolky > 2,5; jedenapolka|jedenapolku|jedenapolky > 1,5
-  dali sme si obed > obedovali sme; dali si obed > obedovali sme; sme si dali obed > sme obedovali; večar > večer
+  dali sme si obed > obedovali sme; dali si obed > obedovali sme; sme si dali obed > sme obedovali; večar > večer; jede > ide; nejede > nejde; meter na meter > 1x1 m
+  , blbec|debil|idiot|kretén|somár|hajzel|magor|chuj , > ,
   večara > večera; to zabalili do > to obalili do; zabalili sme to do > obalili sme to do; buc > byť; ma buc > má byť
   neznam > neviem; cma > tma; po obedze > popoludní
   fajront o > skončili sme o; fajront bol > skončili sme; bol fajront > skončili sme; bola padla > skončili sme; dali sme fajront|padla > skončili sme
@@ -101,7 +102,10 @@ export const DIALECT_SOUNDS: [dialect: RegExp, standard: string][] = [
   [/dz/, 'd'],
   [/(?<=[aei])c$|(?<=s)c(?=[ei])/, 't'],
   [/el(?=[aoi]?$)/, 'il'],
-  [/(?<=[vn])e(?=[zs]l[aoi]$)/, 'ie'],
+  [/(?<=[vn])e(?=[zs]o?l[aoi]?$)|(?<=^(?:na|za|vy)?(?:m|pr|p|sn))i(?=[sch])/, 'ie'],
+  [/(?<=..)c(?=[ei])/, 't'],
+  [/(?<=^[^aeiouy]+)e/, 'ie'],
   [/ou(?=.)/, 'u'],
+
   [/la(?=l[aoi]?$)/, 'lia'],
 ];

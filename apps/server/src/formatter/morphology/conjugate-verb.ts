@@ -23,8 +23,10 @@ function listPrincipalParts(infinitive: string): string[] {
 
   const [suffix = '', ...endings] = CONJUGATION_CLASSES.find(([ending = '']) => infinitive.endsWith(ending)) ?? [];
   const stem = infinitive.slice(0, -suffix.length);
-  // The third-person ending -ia is exempt from the rhythmic law: "kúpia".
-  return endings.map((ending) => (ending === 'ia' ? stem + ending : appendRhythmicEnding(stem, ending)));
+  // The third-person ending -ia is exempt from the rhythmic law ("kúpia"), and is -a after j ("napoja").
+  return endings.map((ending) =>
+    ending === 'ia' ? `${stem}ia`.replace(/jia$/, 'ja') : appendRhythmicEnding(stem, ending),
+  );
 }
 
 export function conjugateVerb(infinitive: string): Conjugation {

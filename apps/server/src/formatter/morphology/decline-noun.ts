@@ -93,6 +93,8 @@ export function declineNoun(lemma: string, options: WordOptions = {}): Declensio
     const ending = endings[SLOTS.indexOf(slot)] ?? '';
     if (ending === 'mi' && needsLinkingVowel(lemma, stem)) return `${stem}ami`;
     if (slot === 'gen.pl') return ending === '' ? createGenitivePlural(stem) : appendEnding(stem, ending);
+    // The rhythmic law does not apply to this class: "státia".
+    if (declensionClass === 'vysvedčenie') return stem + ending;
     return ending === '' ? lemma : appendRhythmicEnding(stem, ending);
   }
 

@@ -4,13 +4,16 @@ import {
   hasOption,
   hasRole,
   isArgument,
+  isBarePieceCount,
   isBareQuantity,
   isClitic,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isTimeExpression,
+  isWeakPronoun,
   type NounPhrase,
+  opensPredicate,
   selectCase,
 } from './noun-phrase';
 
@@ -22,7 +25,8 @@ function isPartitive(followingParts: Constituent[]): boolean {
   const next = followingParts.find(
     (part) => hasRole(part, 'comma', 'terminator', 'coordinator') || isArgument(part, 'nom', 'acc'),
   );
-  return isBareQuantity(next);
+  if (!isNounPhrase(next)) return false;
+  return isBareQuantity(next) || isBarePieceCount(next) || (next.count?.role === 'quantifier' && !next.head);
 }
 
 function isActionNoun(phrase: NounPhrase): boolean {
@@ -39,9 +43,17 @@ function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingPa
   if (isActionNoun(parent)) return true;
   const [next] = followingParts;
   const expectsGenitive = hasCategory(parent, 'part') && !parent.preposition;
-  const opensClause = (isClitic(next) || next?.verb !== undefined) && !hasOption(parent, 'piece');
-  if (isMaterialPhrase(phrase) && isPartitive(followingParts)) return expectsGenitive && !opensClause;
+  const opensClause = opensPredicate(next) && !hasOption(parent, 'piece');
+  const isSubstance = isMaterialPhrase(phrase) || hasOption(phrase, 'unstocked');
+  if (isSubstance && isPartitive(followingParts)) return expectsGenitive && !opensClause;
   if (expectsGenitive) return true;
+  if (
+    next?.verb?.verbClass === 'be' &&
+    phrase.slots.includes('gen.pl') &&
+    isPartitive(followingParts) &&
+    !isWeakPronoun(followingParts[1])
+  )
+    return false;
   const canBeObject = isMaterialPhrase(phrase) && isArgument(phrase, 'acc');
   if (hasCategory(parent, 'part', 'parameter') && !canBeObject) return true;
   if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;
@@ -49,7 +61,7 @@ function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingPa
 
   // The form is ambiguous: "steny" is a genitive singular or a direct plural.
   if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && !isClitic(next)) return true;
-  if (phrase.head.key.endsWith('osti') && isPerson(parent)) return true;
+  if (phrase.head.key.endsWith('osti') && (isPerson(parent) || !opensPredicate(next))) return true;
   if (isPerson(phrase) || isMaterialPhrase(parent) || hasCategory(parent, 'machine')) return false;
   return !parent.preposition && !isPerson(parent) && !isClitic(next) && !next?.verb && !isMaterialPhrase(phrase);
 }

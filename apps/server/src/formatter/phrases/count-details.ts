@@ -2,8 +2,8 @@ import { normalizeText } from '@logbook/domain';
 import { isMaterial } from '../dictionary/reading';
 import { NAMES_BY_KEY } from '../lexicon/names';
 import { isPluralSlot } from '../morphology/grammar';
-import { isDigits, type Token } from '../words/token';
-import { hasKey, hasRole } from './noun-phrase';
+import { isDigits, isPersonCount, type Token } from '../words/token';
+import { hasKey, hasRole, opensPredicate } from './noun-phrase';
 import { listCountedCases } from './resolve-cases';
 
 /** Returns whether the number at `index` counts a pronoun before it: "dali sme ich tam 45", "bolo nás 9". */
@@ -21,6 +21,9 @@ export function isCounting(tokens: Token[], index: number): boolean {
   if (!count || !counted?.noun || !counted.slots) return false;
   if (['unit', 'measure'].includes(counted.noun.category)) return true;
   if (counted.noun.category === 'time' && !Number.isInteger(count.value)) return true;
+  // Eastern speech counts with the nominative: "20 tabule".
+  if ('piece' in counted.noun.spoken.options && counted.noun.category === 'part') return true;
+  if (isPersonCount(count) && !['person', 'unknown'].includes(counted.noun.category)) return false;
   const restatesPronoun = counted.slots.every(isPluralSlot) && ['person', 'time'].includes(counted.noun.category);
   if (isCountingPronoun(tokens, index) && !restatesPronoun) return false;
   return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
@@ -68,6 +71,9 @@ function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCo
   )
     return false;
   if (isRetractedCount(tokens, index)) return false;
+  // The number is the subject of the next clause: "vynášali sme dosky | dve sa zlomili".
+  if (!followsCode && (token.value ?? 0) < 10 && head?.slots?.some(isPluralSlot) && opensPredicate(tokens[index + 1]))
+    return false;
   // A number after a genitive plural is its count: "zásuviek 24".
   const followsUnit = tokens[index - 1]?.noun?.category === 'unit';
   return followsCode || followsUnit || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));

@@ -116,6 +116,21 @@ export function isClitic(part: Constituent | undefined): boolean {
   return hasRole(part, 'auxiliary', 'clitic');
 }
 
+/** Returns whether `part` is an unstressed pronoun, which cannot open a clause. */
+export function isWeakPronoun(part: Constituent | undefined): boolean {
+  return hasKey(part, 'ho', 'ju', 'ich', 'jej');
+}
+
+/** Returns whether `part` is a verb or a clitic, so that the word before it can be the first of a clause. */
+export function opensPredicate(part: Constituent | undefined): boolean {
+  return part?.verb !== undefined || isClitic(part);
+}
+
+/** Returns whether `part` is an adjective that a quantity completes: "ryha dlhá 15 m". */
+export function isDimensionAdjective(part: Constituent | undefined): boolean {
+  return part?.role === 'adjective' && /^(?:dlh|vysok|hlbok|sirok|hrub)/.test(part.key);
+}
+
 export function isPrepositional(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && part.preposition !== undefined;
 }

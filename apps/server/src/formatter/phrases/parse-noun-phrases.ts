@@ -1,17 +1,9 @@
 import { isMaterial } from '../dictionary/reading';
-import { STATE_ADJECTIVES } from '../lexicon/adjectives';
 import { getCase, isPluralSlot } from '../morphology/grammar';
 import { createToken, isResultAdjective, type Token } from '../words/token';
 import { countDetails, isCounting } from './count-details';
-import {
-  type Constituent,
-  hasKey,
-  hasPreposition,
-  hasRole,
-  isNounPhrase,
-  isTimeExpression,
-  type NounPhrase,
-} from './noun-phrase';
+import { isPredicateAdjective } from './is-predicate-adjective';
+import { type Constituent, hasRole, isNounPhrase, type NounPhrase, opensPredicate } from './noun-phrase';
 import { listAgreeingSlots, resolveCases } from './resolve-cases';
 
 interface Parsed<Result> {
@@ -52,12 +44,14 @@ function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
   const followsMaterial = precedingTokens.some(
     ({ noun, verb }) => isMaterial(noun) || verb?.verbClass === 'consume' || verb?.verbClass === 'go',
   );
-  return followsMaterial && tokens[unitIndex - 1]?.role !== 'preposition';
+
+  return followsMaterial && !hasRole(tokens[unitIndex - 1], 'preposition', 'clockTime');
 }
 
 function parseQuantity(tokens: Token[], start: number): Parsed<Quantity> {
   const qualifiers = takeWhile(tokens, start, (token, index) => {
-    const precedesNumber = tokens[index + 1]?.role === 'number';
+    const precedesNumber =
+      tokens[index + 1]?.role === 'number' && !(isResultAdjective(token) && opensPredicate(tokens[index + 2]));
     return (
       token.role === 'approximator' || (token.role === 'adjective' && precedesNumber && /(?:e|ch)$/.test(token.key))
     );
@@ -123,19 +117,6 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
     cases: [],
   };
   return { result: resolveCases(phrase), end };
-}
-
-/** Returns whether `token` completes a copula instead of modifying the next noun: "žľaby sú hotové | zvody chýbajú". */
-function isPredicateAdjective(token: Token | undefined, precedingParts: Constituent[]): boolean {
-  const lemma = token?.adjective?.[0];
-  if (!token || !lemma) return false;
-  const recentParts = precedingParts.slice(-MAX_MODIFIER_COUNT).filter((part) => !hasRole(part, 'particle', 'adverb'));
-  const previous = recentParts.at(-1);
-  // A comparative follows its difference: "o 3 cm užší".
-  if (/š[íi]$/.test(lemma) && isNounPhrase(previous))
-    return hasPreposition(previous, 'o') && !isTimeExpression(previous);
-  const governor = hasKey(previous, 'a') && hasRole(recentParts.at(-2), 'adjective') ? recentParts.at(-3) : previous;
-  return (isResultAdjective(token) || STATE_ADJECTIVES.includes(lemma)) && governor?.verb?.verbClass === 'be';
 }
 
 /** Gives the second noun of "medzi dno a steny" a silent copy of the preposition, so that it is no object. */

@@ -1,15 +1,19 @@
+import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import {
   type Constituent,
   hasCategory,
   hasKey,
+  hasOption,
   hasRole,
   isArgument,
-  isBareQuantity,
+  isClitic,
   isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
+  isWeakPronoun,
   type NounPhrase,
+  opensPredicate,
   removeQuantity,
 } from './noun-phrase';
 import { resolveCases } from './resolve-cases';
@@ -26,33 +30,42 @@ function awaitsQuantity(precedingParts: Constituent[]): boolean {
   if (isNounPhrase(adjacent) && isMaterialPhrase(adjacent)) return !adjacent.count;
 
   const owner = precedingParts.findLast((part) => !isSkipped(part));
-  if (!isNounPhrase(owner)) return hasKey(owner, 'ho', 'jej', 'ich');
+  if (!isNounPhrase(owner)) return hasKey(owner, ...PARTITIVE_PRONOUN_KEYS);
   if (owner.count || !isMaterialPhrase(owner)) return false;
 
   const followsVerb = hasRole(precedingParts[precedingParts.indexOf(owner) - 1], 'verb', 'auxiliary');
   return isArgument(owner, 'gen') && !followsVerb;
 }
 
-function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], next: Constituent | undefined): boolean {
-  if (!phrase.count || phrase.preposition || !phrase.head) return false;
-  if (isMaterialPhrase(phrase) && isNounPhrase(next) && next.count && !next.preposition) {
-    const unit = phrase.unit?.noun?.unit;
-    // An area measures the work, and the compound has the next quantity: "210 m² | omietky išlo 80 vriec".
-    const isExtent =
-      unit === 'm²' &&
-      hasCategory(phrase, 'compound') &&
-      isBareQuantity(next) &&
-      !hasRole(precedingParts.at(-1), 'verb', 'auxiliary');
-    return isExtent || !isCompatibleUnit(phrase, unit) || awaitsQuantity(precedingParts);
-  }
-  // The noun can also open the next clause: "hrebenáče 60 kusov | laty neprišli".
-  const canBeDirect = phrase.head.slots?.includes('nom.pl') === true && phrase.unit !== undefined;
+/** Returns whether the unit of `phrase` measures the work instead of its material: "210 m² | omietky išlo 80 vriec". */
+function isExtent(phrase: NounPhrase): boolean {
   return (
-    canBeDirect &&
-    isMaterialPhrase(precedingParts.at(-1)) &&
-    isArgument(precedingParts.at(-1), 'nom', 'acc', 'gen') &&
-    awaitsQuantity(precedingParts)
+    phrase.unit?.noun?.category === 'measure' || (phrase.unit?.noun?.unit === 'm²' && hasCategory(phrase, 'compound'))
   );
+}
+
+/** Returns whether the noun of `phrase` is a plural that opens a clause: "hrebenáče 60 kusov | laty neprišli". */
+function opensNextClause(phrase: NounPhrase, precedingParts: Constituent[], next: Constituent | undefined): boolean {
+  if (!phrase.head?.slots?.includes('nom.pl')) return false;
+  const isCountable = hasCategory(phrase, 'product') && !hasOption(phrase, 'mass');
+  if (!phrase.unit) return phrase.count?.role === 'quantifier' && isCountable && awaitsQuantity(precedingParts);
+  if (isCountable && !isCompatibleUnit(phrase, phrase.unit.noun?.unit)) return true;
+
+  const previous = precedingParts.at(-1);
+  const followsOwner = isMaterialPhrase(previous) ? isArgument(previous, 'nom', 'acc', 'gen') : opensPredicate(next);
+  return followsOwner && awaitsQuantity(precedingParts);
+}
+
+function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
+  const next = followingParts.find((word) => !isSkipped(word) && !isPrepositional(word));
+  const precedesQuantity = isMaterialPhrase(phrase) && isNounPhrase(next) && next.count && !next.preposition;
+  // A verb that hosts a clitic opens its clause itself.
+  const precedesClause = followingParts[0]?.verb && (isClitic(followingParts[1]) || isWeakPronoun(followingParts[1]));
+  if (precedesQuantity && isExtent(phrase) && opensPredicate(followingParts[0]) && !precedesClause) return true;
+  if (phrase.preposition) return false;
+
+  if (precedesQuantity) return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || awaitsQuantity(precedingParts);
+  return opensNextClause(phrase, precedingParts, followingParts[0]);
 }
 
 function splitPhrase(phrase: NounPhrase): NounPhrase[] {
@@ -66,11 +79,12 @@ function splitPhrase(phrase: NounPhrase): NounPhrase[] {
 export function rebindQuantities(parts: Constituent[]): Constituent[] {
   const result: Constituent[] = [];
   for (const [index, part] of parts.entries()) {
-    const next = parts
-      .slice(index + 1, index + 1 + MAX_DISTANCE)
-      .find((word) => !isSkipped(word) && !isPrepositional(word));
-    const precedingParts = result.slice(-1 - MAX_DISTANCE);
-    result.push(...(isNounPhrase(part) && isMisbound(part, precedingParts, next) ? splitPhrase(part) : [part]));
+    const isSplit =
+      isNounPhrase(part) &&
+      part.count &&
+      part.head &&
+      isMisbound(part, result.slice(-1 - MAX_DISTANCE), parts.slice(index + 1, index + 1 + MAX_DISTANCE));
+    result.push(...(isSplit ? splitPhrase(part) : [part]));
   }
   return result;
 }

@@ -55,7 +55,7 @@ export function applyPredicate(clause: Clause, predicate: Predicate): Constituen
 
   const parts = clause.parts.flatMap((part): Constituent[] => {
     if (part === clause.finiteVerb) return [verb];
-    if (dropsPronouns && hasKey(part, 'to') && clause.subject?.count) return [];
+    if (dropsPronouns && hasKey(part, 'to', 'mu', 'im') && clause.subject?.count) return [];
     if (part === clause.infinitive && predicate.includesInfinitive) return [];
     if (dropsPronouns && hasKey(part, 'jej', 'tej') && clause.parts.some(isBareQuantity)) return [];
     if (dropsPronouns && (hasKey(part, 'ho', 'ju') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount)))

@@ -11,6 +11,7 @@ import {
   isPrepositional,
   type NounPhrase,
 } from '../phrases/noun-phrase';
+import { findAdjectiveAgreement } from './get-object-agreement';
 
 const TARGET_KEYS = ['medzi', 'pod', 'nad', 'dovnutra', 'nabok', 'bokom', 'von', 'spat', 'naspat'];
 
@@ -36,6 +37,7 @@ function describeArguments(clause: ClassifiedClause): string {
   return [
     ...(clause.subject ? [describePhrase(hasWord(clause, 'sa') ? 'object' : 'subject', clause.subject)] : []),
     ...(object ? [describePhrase('object', object)] : []),
+    ...(!object && findAdjectiveAgreement(clause) && clause.voice === 'firstPerson' ? ['object:product:'] : []),
     ...instruments.map((phrase) => describePhrase('instrument', phrase)),
     ...(hasWord(clause, 'to', 'nic', 'vsetko', 'co') ? ['object:pronoun'] : []),
 

@@ -12,6 +12,7 @@ import {
   isArgument,
   isBarePieceCount,
   isBareQuantity,
+  isDimensionAdjective,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
@@ -49,6 +50,7 @@ function isDetachedAmount(clause: ClassifiedClause, part: Constituent, index: nu
   const previous = earlierParts.at(-1);
   if (part.qualifiers.some(({ adjective }) => adjective)) return false;
   if (isConjunction(previous) || hasKey(previous, ':', 'az', 'aj', 'ako')) return false;
+  if (isDimensionAdjective(previous)) return false;
   if (!finiteVerb) return action === undefined && !earlierParts.some((word) => hasKey(word, ':'));
   if (!earlierParts.includes(finiteVerb) || action === 'go') return false;
   if (previous === finiteVerb && clause.voice === 'thirdPerson' && hasWord(clause, 'sa')) return false;

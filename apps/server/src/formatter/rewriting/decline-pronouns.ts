@@ -4,6 +4,7 @@ import type { GrammaticalCase } from '../morphology/grammar';
 import {
   type Constituent,
   hasKey,
+  hasRole,
   isArgument,
   isBareQuantity,
   isNounPhrase,
@@ -44,7 +45,12 @@ function declinePronoun(
 /** Gives each pronoun of `clause` the gender and number of the standard term that replaced its referent. */
 export function declinePronouns(clause: Clause, previous: Clause | undefined): Constituent[] {
   function listReferents(index: number): NounPhrase[] {
-    return [...(previous?.parts ?? []), ...clause.parts.slice(0, index)]
+    // A pronoun refers to the subject of its own clause only after a conjunction: "prišla žaba a za ňou valec".
+    const end = clause.parts.slice(0, index).findLastIndex((part) => hasRole(part, 'coordinator', 'comma'));
+    const ownParts = clause.parts
+      .slice(0, index)
+      .filter((part, partIndex) => part !== clause.subject || partIndex < end);
+    return [...(previous?.parts ?? []), ...ownParts]
       .filter(isNounPhrase)
       .filter((phrase) => isArgument(phrase, 'nom', 'acc', 'ins') && !isBareQuantity(phrase));
   }

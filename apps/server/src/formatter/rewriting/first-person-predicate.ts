@@ -1,4 +1,5 @@
 import { type Clause, hasWord } from '../clauses/clause';
+import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
@@ -37,8 +38,8 @@ function createWorkerPredicate(verb: Verb): Predicate {
   return { subject: isFeminine ? 'pracovníčka' : 'pracovník', text };
 }
 
-/** "musíme" becomes "je potrebné", and "potrebujeme piesok" becomes "je potrebný piesok". */
-function findModalPredicate({ infinitive }: Clause, verb: Verb, agreement: Agreement): Predicate | undefined {
+/** "musíme" becomes "je potrebné", "potrebujeme piesok" "je potrebný piesok", and "nemáme kam" "nie je kam". */
+function findModalPredicate({ infinitive, parts }: Clause, verb: Verb, agreement: Agreement): Predicate | undefined {
   const isNeed = [verb, infinitive?.verb].findLast(Boolean)?.spokenInfinitive === 'potrebovať';
   const copula = formatVerb(
     verb,
@@ -51,6 +52,8 @@ function findModalPredicate({ infinitive }: Clause, verb: Verb, agreement: Agree
       includesInfinitive: true,
       promotesObjects: true,
     };
+  if (verb.verbClass === 'have' && infinitive && hasWord({ parts: parts.slice(1) }, 'co', 'kam', 'kde', 'kedy', 'cim'))
+    return { text: copula };
   const adjective = IMPERSONAL_MODALS[verb.spokenInfinitive];
   return adjective && infinitive ? { text: `${copula} ${adjective}` } : undefined;
 }
@@ -64,9 +67,10 @@ function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreem
     clause.objectPronoun !== undefined ||
     clause.objects.some(
       (object) =>
-        object.count !== undefined ||
-        !hasCategory(object, 'general', 'part', 'unknown') ||
-        hasOption(object, 'unstocked'),
+        object.unit?.noun?.category !== 'measure' &&
+        (object.count !== undefined ||
+          !hasCategory(object, 'general', 'part', 'unknown') ||
+          hasOption(object, 'unstocked')),
     );
   if (!isResult && isSupply && !verb.isNegated && hasWord(clause, 'este', 'len', 'iba')) {
     return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
@@ -105,6 +109,12 @@ function hasUndeclinableObject({ parts, objects, objectPronoun, isResumed }: Cla
   return isResumed === true || parts.some((part) => hasRole(part, 'unknown', 'noun') || isName(part));
 }
 
+/** Returns whether "sa" would give `verb` another meaning: "stratil sa", "dostal sa", "dá sa natónovať". */
+function hasReflexiveMeaning({ infinitive }: Clause, { spokenInfinitive, verbClass }: Verb): boolean {
+  if (infinitive && (spokenInfinitive === 'dať' || verbClass === 'plan')) return true;
+  return ['chcieť', 'stratiť', 'dostať'].includes(spokenInfinitive);
+}
+
 /** Returns the impersonal predicate for a clause in the first person. */
 export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicate {
   const agreement = getObjectAgreement(clause);
@@ -113,14 +123,17 @@ export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicat
     findModalPredicate(clause, verb, agreement) ??
     (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
   if (specialPredicate) return specialPredicate;
-  // "chce sa" and "dá sa natónovať" have meanings of their own.
-  const changesMeaning =
-    verb.spokenInfinitive === 'chcieť' || (verb.spokenInfinitive === 'dať' && clause.infinitive !== undefined);
-  if (hasWord(clause, 'sa') || changesMeaning || hasUndeclinableObject(clause)) return createWorkerPredicate(verb);
+
+  if (
+    hasWord(clause, 'sa', 'sam', 'sami', 'sebe', 'sebou') ||
+    hasReflexiveMeaning(clause, verb) ||
+    hasUndeclinableObject(clause)
+  )
+    return createWorkerPredicate(verb);
 
   // A reflexive passive with a person reads as a true reflexive: "zavolal sa statik".
   if (isPerson(clause.objects[0] ?? clause.antecedent) && verb.verbClass !== 'have') {
-    return clause.infinitive || verb.conjugation.participle === ''
+    return clause.infinitive || !isPerfective(verb) || verb.conjugation.participle === ''
       ? createWorkerPredicate(verb)
       : createPassive(verb, agreement);
   }

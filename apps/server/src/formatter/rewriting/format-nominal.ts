@@ -3,6 +3,7 @@ import type { Term } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { getInflectedSlot } from '../morphology/decline-noun';
 import type { Agreement, Slot } from '../morphology/grammar';
+import { hasRole } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 
 const BRAND_SUFFIX = /..(?:x|[aeioy]l|[aiy]t|[aeio]n|op|nd|[ou]r|rm|st|blok|stab)$/;
@@ -40,7 +41,8 @@ export function formatApposition({ noun, text }: Token): string {
 /** Formats `modifiers` and the noun `head`, written as `term`, in `slot`. */
 export function formatNominal(modifiers: Token[], head: Token | undefined, term: Term | undefined, slot: Slot): string {
   if (!head || !term) return '';
-  const headText = formatHead(head, term, slot);
+  const symbol = hasRole(modifiers.at(-1), 'code') ? term.options.symbol : undefined;
+  const headText = symbol ?? formatHead(head, term, slot);
   const agreement = { gender: term.gender, slot: getInflectedSlot(slot, term.options) };
   const headWords = headText.split(' ');
   const modifierWords = modifiers

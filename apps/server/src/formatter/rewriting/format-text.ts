@@ -19,7 +19,7 @@ const MAX_CLAUSE_COUNT = 3;
 
 function formatConstituent(part: Constituent): string {
   if (isNounPhrase(part)) return formatNounPhrase(part);
-  if (!part.verb) return part.text;
+  if (!part.verb) return part.adjective?.[part.spokenAdjective?.indexOf(part.text) ?? -1] ?? part.text;
   const text = part.verb.conjugation[part.verb.form];
   return part.verb.isNegated ? negateVerb(text) : text;
 }
@@ -48,6 +48,11 @@ function markLeadingConditions(segments: Segment[]): Segment[] {
   });
 }
 
+/** Returns whether `part` counts something of the clause before: "doviezli 17 krokiev, 2 sú krivé". */
+function isBareNumber(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && isBareQuantity(part) && !part.unit && !isPerson(part) && part.count?.value !== 1;
+}
+
 /** Returns the text that joins `next` to `sentence`, or `undefined` when `next` starts a sentence. */
 function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean): string | undefined {
   const punctuation = sentence.at(-1)?.punctuation;
@@ -62,9 +67,9 @@ function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean
       ? ' '
       : undefined;
   const last = sentence.at(-1);
-  const awaitsMainClause = isCondition(last) && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));
-  const continuesSentence =
-    isConjunction(first) || hasRole(first, 'preposition') || (isBareQuantity(first) && !isPerson(first));
+  const isDependent = isCondition(last) || hasKey(last?.parts[0], 'co', 'kde', 'aby');
+  const awaitsMainClause = isDependent && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));
+  const continuesSentence = isConjunction(first) || hasRole(first, 'preposition') || isBareNumber(first);
   return continuesSentence || awaitsMainClause || next.isResumed ? ', ' : undefined;
 }
 

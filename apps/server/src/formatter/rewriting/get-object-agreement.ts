@@ -1,9 +1,10 @@
 import { getAgreement } from '../clauses/agreement';
-import { type Clause, hasWord } from '../clauses/clause';
+import { type Clause, hasWord, isFiniteVerb } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/merge-quantities';
 import { type Agreement, IMPERSONAL_AGREEMENT, type Slot } from '../morphology/grammar';
-import { hasKey, hasOption, hasRole, removeQuantity } from '../phrases/noun-phrase';
+import { hasKey, hasOption, hasRole, isPerson, removeQuantity } from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
+import { isResultAdjective } from '../words/token';
 
 function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
   const includesQuantity = !objectPronoun || (antecedent?.count?.value === 1 && !hasKey(objectPronoun, 'ich'));
@@ -11,18 +12,25 @@ function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
   const agreement = referent && getAgreement(referent, 'written');
   const becomesMassNoun = hasOption(antecedent, 'mass') && !antecedent?.unit;
   if (hasKey(objectPronoun, 'ich', 'tie') && !becomesMassNoun)
-    return { gender: agreement?.gender ?? 'masculine', slot: 'nom.pl' };
+    return {
+      gender: isPerson(antecedent) && !antecedent?.head ? 'animate' : (agreement?.gender ?? 'masculine'),
+      slot: 'nom.pl',
+    };
   // "vody" can be a singular or a plural, and a singular pronoun decides.
   const isSingular =
     hasKey(objectPronoun, 'ju', 'ho') && antecedent?.head?.noun?.written === antecedent?.head?.noun?.spoken;
   if (agreement) return isSingular ? { ...agreement, slot: 'nom.sg' } : agreement;
-  if (hasKey(objectPronoun, 'ktore')) return { gender: 'masculine', slot: 'nom.pl' };
+  if (objectPronoun?.key?.endsWith('e')) return { gender: 'masculine', slot: 'nom.pl' };
   return { gender: objectPronoun?.key?.endsWith('u') ? 'feminine' : 'masculine', slot: 'nom.sg' };
 }
 
 /** Returns the agreement of an adjective that stands for the object: "novú sme osadili". */
 export function findAdjectiveAgreement({ parts }: Clause): Agreement | undefined {
-  const word = parts.find((part) => part.role === 'adjective');
+  // A participle after the verb is its complement: "máme zašalované".
+  const verbIndex = parts.findIndex(isFiniteVerb);
+  const word = parts.find(
+    (part, index) => part.role === 'adjective' && (index < verbIndex || !isResultAdjective(part)),
+  );
   if (word?.role !== 'adjective' || hasWord({ parts }, 'to', 'vsetko', 'ostatne', 'cele')) return undefined;
   const candidates: [accusative: Agreement, nominative: Slot][] = [
     [{ gender: 'feminine', slot: 'acc.sg' }, 'nom.sg'],

@@ -6,10 +6,12 @@ import {
   hasCategory,
   hasKey,
   hasOption,
+  hasPreposition,
   hasRole,
   isAgent,
   isArgument,
   isBareQuantity,
+  isDimensionAdjective,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
@@ -28,7 +30,8 @@ function isTemperature(part: Constituent | undefined): boolean {
 
 /** Returns whether `phrase` continues a list after `lastThing`, or restates it by a quantity or a parameter. */
 function isListItem(phrase: NounPhrase, previous: Constituent, lastThing: NounPhrase): boolean {
-  if (hasKey(previous, 'ako', 'az') || hasOption(lastThing, 'action')) return false;
+  if (hasKey(previous, 'ako', 'az') || isDimensionAdjective(previous) || hasOption(lastThing, 'action')) return false;
+  if (isAgent(lastThing) && phrase.cases.join() === 'acc') return false;
   if (hasCategory(phrase, 'parameter') || hasOption(phrase, 'action')) return true;
   if (phrase.unit?.noun?.category === 'measure' && !phrase.head) return previous !== lastThing;
   if (isDigits(phrase.count)) return isBareQuantity(phrase) || isMaterialPhrase(phrase) || phrase.unit !== undefined;
@@ -49,6 +52,8 @@ function needsComma([previous, part, next]: (Constituent | undefined)[], lastThi
   if ([previous, part].every((phrase) => hasCategory(phrase, 'person') && isAgent(phrase))) {
     return !isTitle(previous) && !isTitle(part);
   }
+  if (hasPreposition(part, 'z') && hasKey(part.details[0], 'toho'))
+    return isNounPhrase(previous) && previous.count !== undefined;
   // A phrase with a pronoun opens a list item: "geotextília, na ňu štrk".
   if (!isArgument(part, 'nom', 'acc')) {
     return previous === lastThing && hasRole(part.details[0], 'pronoun') && isArgument(next, 'nom', 'acc');

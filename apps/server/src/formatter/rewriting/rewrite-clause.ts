@@ -40,7 +40,7 @@ function declineFreeAdjectives(parts: Constituent[], spoken: Agreement, written:
     part.adjective &&
     isAgreeing(part, spoken) &&
     !hasKey(parts[index - 1], 'vsetko', 'nic') &&
-    (written.slot.startsWith('nom') || !hasRole(parts[index - 1], 'comma'))
+    (written.slot.startsWith('nom') || !parts.slice(1, index).some((word) => hasRole(word, 'comma', 'coordinator')))
       ? { ...part, text: declineAdjective(part.adjective, written) }
       : part,
   );

@@ -52,10 +52,10 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
 export function nameWorkers({ subject, finiteVerb, voice }: Clause, parts: Constituent[]): Constituent[] {
   const isAnonymousVisit = !subject && voice === 'thirdPerson' && hasKey(finiteVerb, 'boli', 'prisli');
   const crewObject = parts.find((part) => part.key === 'nas' && isClitic(part));
-  const lastVerb = parts.findLast((part) => part.role === 'verb');
+  const lastWord = parts.findLast((part) => part.role === 'verb' || part.key === 'to');
   return parts.flatMap((part): Constituent[] => {
     if (part === crewObject) return [];
-    if (crewObject && part === lastVerb) return [part, createToken(WORKER.forms['acc.pl'])];
+    if (crewObject && part === lastWord) return [part, createToken(WORKER.forms['acc.pl'])];
     if (!isNounPhrase(part)) return [part];
     if (part === subject && !part.head && isPersonCount(part.count)) return [part, createToken(WORKER.forms['nom.pl'])];
     const isEmployer = hasPreposition(part, 'z', 'zo') && hasCategory(part, 'organization');

@@ -60,7 +60,8 @@ function separateTopics(parts: Constituent[]): Constituent[] {
   const firstIndex = parts.findIndex((part) => isArgument(part, 'nom'));
   return parts.flatMap((part, index) => {
     const isTopic = isArgument(part, 'nom') && hasCategory(part, 'general', 'part', 'product', 'compound', 'unknown');
-    return isTopic && index > firstIndex && isNounPhrase(parts[index - 1]) ? [COMMA, part] : [part];
+    const followsTopic = index > firstIndex && (isNounPhrase(parts[index - 1]) || hasRole(parts[index - 1], 'adverb'));
+    return isTopic && followsTopic ? [COMMA, part] : [part];
   });
 }
 

@@ -3,7 +3,8 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
-import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
+import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
 import {
   hasCategory,
@@ -31,8 +32,8 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
   const hasObject =
     clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'nic', 'vsetko');
   // An unlisted verb can be intransitive, and its seeming object the subject: "zahniezdili dážďovníky".
-  const isUncertain = verb.isUnlisted === true && clause.objects.some((object) => hasCategory(object, 'unknown'));
-  if (!hasObject || isUncertain) return undefined;
+  const isUncertain = verb.isUnlisted === true && !hasWord(clause, 'ho', 'ju', 'ich') && clause.action !== 'deliver';
+  if (!hasObject || isUncertain || OBJECTLESS_VERBS.test(verb.conjugation.infinitive)) return undefined;
 
   const mainVerb = clause.infinitive?.verb ?? verb;
   const conjugation =
@@ -48,9 +49,8 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
     const text = `${formatVerb(verb, agreement)} byť ${formatComplement(conjugation.participle, agreement)}`;
     return { text, promotesObjects: true, includesInfinitive: true };
   }
-  // The passive of a past activity is stilted: "boli pozerané zmluvy".
-  const isPastActivity = isPastForm(verb.form) && !isPerfective(verb);
-  return clause.infinitive || isPastActivity || conjugation.participle === '' || hasWord(clause, 'si')
+  // The passive of an imperfective verb is stilted: "boli pozerané zmluvy".
+  return clause.infinitive || !isPerfective(verb) || conjugation.participle === '' || hasWord(clause, 'si')
     ? undefined
     : createPassive(verb, agreement, conjugation);
 }
@@ -83,14 +83,17 @@ function findMaterialPredicate(
   const isQuantity = subject.unit?.noun?.unit !== undefined || (isBareQuantity(subject) && isDigits(subject.count));
   if (!isMaterialPhrase(subject) && !isQuantity) return undefined;
 
-  const ranOut = clause.status === 'remaining' && verb.verbClass === 'arrive';
+  const ranOut = clause.status === 'remaining' && (verb.verbClass === 'arrive' || verb.verbClass === 'consume');
   if (ranOut) return { text: formatVerb(verb, agreement, RUN_OUT), isReflexive: true };
   const isRemoval = clause.action === 'remove' || hasOption(subject, 'unstocked');
-  if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !isRemoval) {
+  const isMeasurement = verb.spokenInfinitive === 'vyjsť' && hasWord(clause, 'mu', 'im');
+  if (verb.verbClass === 'go' && !clause.infinitive && !verb.isNegated && !isRemoval && !isMeasurement) {
     const hasTarget = clause.parts.some((part) => hasPreposition(part, 'do', 'pod'));
     const isWholeProduct = hasCategory(subject, 'product') && !subject.unit;
     const perfective = hasTarget || isWholeProduct ? USE : CONSUME;
     const isOngoing = !isPastForm(verb.form) && clause.status !== 'planned';
+    // In the present tense, a product "goes" along a route: "zvody idú za odkvapom".
+    if (isOngoing && isWholeProduct && !subject.count) return undefined;
     return { text: formatVerb(verb, agreement, isOngoing ? KEEP_USING : perfective), isReflexive: true };
   }
   if (verb.verbClass === 'have' && clause.infinitive?.verb.verbClass === 'arrive') {
@@ -108,7 +111,8 @@ function findMaterialPredicate(
 export function findSubjectAgreement({ subject, finiteVerb }: ClassifiedClause): Agreement | undefined {
   if (!subject || !finiteVerb || (!subject.head && !subject.count)) return undefined;
   const agreement = getAgreement(selectCase(subject, 'nom'), 'written');
-  return canBeSubject(subject, finiteVerb.verb) ? agreement : { ...agreement, slot: 'nom.pl' };
+  const opensList = isPluralForm(finiteVerb.verb.form) && !canBeSubject(subject, finiteVerb.verb);
+  return opensList ? { ...agreement, slot: 'nom.pl' } : agreement;
 }
 
 /** Returns the predicate for a clause with a subject: "išlo 9 roliek" becomes "spotrebovalo sa 9 roliek". */

@@ -23,9 +23,17 @@ function movePronoun(parts: Constituent[]): Constituent[] {
   return parts.toSpliced(index, 2, ...parts.slice(index, index + 2).reverse());
 }
 
+/** Keeps an unstressed "to" next to "sa": "preto sa snáď to stihne" becomes "preto sa to snáď stihne". */
+function joinPronounToClitic(parts: Constituent[]): Constituent[] {
+  const index = parts.findIndex((part) => part.key === 'sa') + 1;
+  const isSeparated = index > 0 && hasRole(parts[index], 'adverb', 'timeAdverb') && hasKey(parts[index + 1], 'to');
+  return isSeparated ? parts.toSpliced(index, 2, ...parts.slice(index, index + 2).reverse()) : parts;
+}
+
 function isUnstressed(part: Constituent | undefined): part is Constituent {
   return (
-    hasKey(part, 'to', 'tam', 'don', 'nan', 'mu', 'im') || (isNounPhrase(part) && hasRole(part.details[0], 'pronoun'))
+    hasKey(part, 'by', 'to', 'tam', 'don', 'nan', 'mu', 'im') ||
+    (isNounPhrase(part) && hasRole(part.details[0], 'pronoun'))
   );
 }
 
@@ -33,7 +41,7 @@ function isUnstressed(part: Constituent | undefined): part is Constituent {
 function splitPredicate(parts: Constituent[]): Constituent[] {
   const index = parts.findIndex((part) => part.role === 'verb');
   const [verb, next] = [parts[index], parts[index + 1]];
-  if (verb?.role !== 'verb' || !isUnstressed(next) || parts.some(isInfinitive)) return parts;
+  if (verb?.role !== 'verb' || !isUnstressed(next) || (parts.some(isInfinitive) && next.key !== 'by')) return parts;
   const [copula, ...complement] = verb.text.split(' ').map((word) => createToken(word, 'verb'));
   return copula && isCopula(copula) ? parts.toSpliced(index, 2, copula, next, ...complement) : parts;
 }
@@ -48,5 +56,6 @@ function moveIntensifier(parts: Constituent[]): Constituent[] {
 
 /** Adapts the word order and the inner commas of one rewritten clause to written Slovak. */
 export function tidyWordOrder(parts: Constituent[]): Constituent[] {
-  return placeCommas(moveIntensifier(movePronoun(splitPredicate(rewriteSiteAdverb(parts)))));
+  const steps = [rewriteSiteAdverb, splitPredicate, movePronoun, joinPronounToClitic, moveIntensifier, placeCommas];
+  return steps.reduce((result, applyStep) => applyStep(result), parts);
 }

@@ -44,6 +44,7 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
   // A person is never what a unit measures: "18 vriec | technik" has no genitive of "technika".
   if (previous?.noun?.unit && reading.noun?.category === 'person') return 3;
 
+  if (previous?.adjective && listAgreeingSlots([previous], reading).length === 0) return -0.5;
   const freeCases = previous?.noun || isInsidePhrase ? ['nom', 'acc', 'ins', 'gen'] : ['nom', 'acc', 'ins'];
   const expectedCases = previous?.cases ?? (previous?.noun?.unit ? ['gen'] : freeCases);
   if (!reading.slots.some((slot) => expectedCases.includes(getCase(slot)))) return -1;

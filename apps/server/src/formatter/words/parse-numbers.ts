@@ -31,6 +31,13 @@ function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch
   return { tokens: [createNumberToken(roundQuantity(count + fraction)), unit], length: 2 };
 }
 
+/** Returns whether the number at `index` ends a spoken range: "dve tri vrecia", "dvadsať dvadsaťpäť štvorcov". */
+function isRangeEnd(tokens: Token[], index: number, lowerBound: number): boolean {
+  const { value = 0, length = 0 } = matchNumber(tokens, index) ?? {};
+  if (lowerBound < 10) return value === lowerBound + 1;
+  return value > lowerBound && value <= lowerBound * 1.5 && isUnitWord(tokens[index + length]);
+}
+
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
 function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   const first = matchNumber(tokens, index);
@@ -55,8 +62,8 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
     };
   }
 
-  const upperBound = !isWrittenInDigits && first.value < 10 ? matchNumber(tokens, end) : undefined;
-  if (upperBound?.value === first.value + 1) return { tokens: [number, createToken('až')], length: first.length };
+  if (!isWrittenInDigits && isRangeEnd(tokens, end, first.value))
+    return { tokens: [number, createToken('až')], length: first.length };
 
   const unitMatch = matchLeadingUnit(tokens, end, first.value);
   return { tokens: unitMatch?.tokens ?? [number], length: first.length + (unitMatch?.length ?? 0) };

@@ -1,4 +1,5 @@
-import { isConjunction } from '../clauses/clause';
+import { isConjunction, isInfinitive } from '../clauses/clause';
+import { listReadings } from '../dictionary/dictionary';
 import { isMaterial } from '../dictionary/reading';
 import { hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
@@ -53,6 +54,8 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
   ) {
     return [{ ...token, role: 'approximator' }];
   }
+  // Eastern speech has no long vowels: "ma pršať".
+  if (token.key === 'ma' && isInfinitive(next)) return [{ ...token, ...listReadings('ma')[0] }];
   // Eastern speech opens a sentence with the filler "ta".
   if (token.key === 'ta' && (!previous || !token.adjective)) return [];
   if (token.adjective?.[0] === 'ten' && !isDeterminer(token, next)) return [{ ...token, role: 'pronoun' }];

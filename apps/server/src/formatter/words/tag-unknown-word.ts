@@ -5,12 +5,13 @@ import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { restoreDiacritics } from '../dictionary/restore-diacritics';
+import { listSpellingEntries } from '../dictionary/spelling-dictionary';
 import { DIALECT_SOUNDS } from '../lexicon/idioms';
 import { ACRONYM_KEYS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
 import { hasRole } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { chooseReading } from './choose-reading';
-import type { Token } from './token';
+import { isLinkingVerb, type Token } from './token';
 
 const MAX_LOOKBEHIND_COUNT = 5;
 
@@ -51,10 +52,11 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
 }
 
 function listDialectReadings(key: string): Reading[] {
-  const standardKeys = DIALECT_SOUNDS.map((sound) => key.replace(...sound)).filter(
-    (standardKey) => standardKey !== key,
-  );
-  return standardKeys.flatMap((standardKey) => [...listReadings(standardKey), ...deriveReadings(standardKey)]);
+  const applySounds = (word: string): string[] => [word, ...DIALECT_SOUNDS.map((sound) => word.replace(...sound))];
+  return [...new Set(applySounds(key).flatMap(applySounds))].flatMap((standardKey) => [
+    ...listReadings(standardKey),
+    ...deriveReadings(standardKey),
+  ]);
 }
 
 function findGeneralReading(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Reading | undefined {
@@ -64,11 +66,13 @@ function findGeneralReading(token: Token, tokens: Token[], index: number, hasDia
     return (
       !reading.adjective ||
       !token.key.endsWith('ne') ||
-      tokens[index - 1]?.verb?.verbClass === 'be' ||
+      isLinkingVerb(tokens[index - 1]?.verb) ||
       hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown')
     );
   });
-  return chooseReading(candidates.length > 0 ? candidates : listDialectReadings(token.key), tokens, index);
+  const isStandardWord = candidates.length > 0 || listSpellingEntries(token.key).length > 0;
+  const reading = chooseReading(isStandardWord ? candidates : listDialectReadings(token.key), tokens, index);
+  return reading?.verb && tokens[index - 1]?.role === 'preposition' ? undefined : reading;
 }
 
 /** Returns the capitalised text of a first name, or of the word after a title. */
@@ -89,7 +93,7 @@ function findBrandReading(
   const isUninflected = !/(?:[aeiouy]|[oyi]m|ov|ch|ej|[aie]l|at|iek)$/.test(key) && !text.endsWith('ť');
   if (isUninflected && isMaterial(precedingTokens.at(-1)?.noun)) return { role: 'name', text: capitalizeText(text) };
   const isModifier =
-    isGenitiveExpected(precedingTokens) && isMaterial(next?.noun) && (isUninflected || /[io]$/.test(key));
+    isMaterial(next?.noun) && ((isUninflected && isGenitiveExpected(precedingTokens)) || /(?<!l|ar)[io]$/.test(key));
   return isModifier ? { role: 'code', text } : undefined;
 }
 

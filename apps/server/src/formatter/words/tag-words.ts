@@ -4,6 +4,7 @@ import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { listSpellingEntries } from '../dictionary/spelling-dictionary';
 import { ACRONYM_KEYS } from '../lexicon/names';
+import { hasKey } from '../phrases/noun-phrase';
 import { chooseReading } from './choose-reading';
 import { tagUnknownWord } from './tag-unknown-word';
 import { joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
@@ -54,9 +55,15 @@ function isProductName({ noun }: Reading): boolean {
   return (isMaterial(noun) || noun?.category === 'machine') && noun?.spoken !== noun?.standard;
 }
 
-/** Returns whether a capitalised word after this one is a name: "pán Hruška", "u Hrušku", "keramzit Liapor". */
-function introducesName({ noun, key }: Token): boolean {
-  return noun?.category === 'person' || noun?.category === 'compound' || key === 'u';
+/** Returns whether a capitalised word at `index` is a name: "pán Hruška", "u Hrušku", "technik z Baumitu". */
+function isNameExpected(tokens: Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  const owner = hasKey(previous, 'z', 'zo', 'od') ? tokens[index - 2] : previous;
+  return (
+    owner?.noun?.category === 'person' ||
+    previous?.noun?.category === 'compound' ||
+    hasKey(previous, 'u', 'firma', 'firmy')
+  );
 }
 
 function tagKnownWord(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Token {
@@ -64,7 +71,8 @@ function tagKnownWord(token: Token, tokens: Token[], index: number, hasDiacritic
   const startsSentence = !previous || ['terminator', 'symbol'].includes(previous.role) || previous.text === ':';
   const isProperName = !startsSentence && /^\p{Lu}/u.test(token.text);
   const candidates = listCandidates(token, hasDiacritics).filter(
-    (reading) => !isProperName || (isProductName(reading) && !introducesName(previous) && !ACRONYM_KEYS.has(token.key)),
+    (reading) =>
+      !isProperName || (isProductName(reading) && !isNameExpected(tokens, index) && !ACRONYM_KEYS.has(token.key)),
   );
   return { ...token, ...chooseReading(candidates, tokens, index) };
 }

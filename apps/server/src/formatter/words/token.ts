@@ -1,6 +1,7 @@
 import { normalizeText } from '@logbook/domain';
-import type { Reading, Role } from '../dictionary/reading';
+import type { Reading, Role, Verb } from '../dictionary/reading';
 import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
+import { LINKING_VERBS } from '../lexicon/general-verbs';
 
 export interface Token extends Reading {
   /** The spoken word in lower case, without diacritics. */
@@ -81,4 +82,9 @@ export function isResultAdjective({ adjective: [lemma = ''] = [], sourceVerbClas
 /** Returns whether the adjective names a kind, unlike a state or an amount: "medený", not "mokrý" or "celý". */
 export function isKindAdjective({ adjective: [lemma = ''] = [] }: Token): boolean {
   return PRODUCT_ADJECTIVES.has(lemma) || /(?:(?<!hot|^n)ový|[sc]k[ýy]|[ai]c[íi]|čn[ýy])$/.test(lemma);
+}
+
+/** Returns whether an adjective can be the predicate after `verb`: "máme strop hotový". */
+export function isLinkingVerb(verb: Verb | undefined): boolean {
+  return verb !== undefined && LINKING_VERBS.test(verb.spokenInfinitive);
 }

@@ -4,7 +4,7 @@ export const CONCRETE: Trade = {
   nouns: {
     compound: `
       betón(surface) = betónová zmes; cement < ciment; prostý betón; vodostavebný betón; drátkobetón; polystyrénbetón
-      penobetón; plastifikátor; urýchľovač [tuhnutia]; prísada; oddebňovací olej < odformovací olej, šalovací olej
+      penobetón; plastifikátor; urýchľovač [tuhnutia] = urýchľovač; prísada; oddebňovací olej < odformovací olej, šalovací olej
       zálievková malta = zálievka; sanačná malta; vsyp; kryštalická hydroizolácia; nemrznúca prísada; ošetrovací postrek
       spomaľovač [tuhnutia]; popolček
       podkladový betón(surface) < podkladák, podkladňák, podkladniak, podkladka, podkladný betón; suchý betón(bedding) < sucháč
@@ -41,7 +41,7 @@ export const CONCRETE: Trade = {
   },
   verbs: {
     process: `
-      ohýbať
+      ohýbať; zavibrovať
     `,
     install: `
       liať; naliať; vyliať; doliať; vylievať; betónovať; zabetónovať; vybetónovať; viazať; naviazať; zviazať; uviazať
@@ -53,7 +53,7 @@ export const CONCRETE: Trade = {
     `,
     handle: `
       debniť < šalovať, bedniť; oddebniť < odšalovať; oddebňovať < odšalovávať; vibrovať; hladiť; ošetrovať; ohnúť
-      strihať; zavibrovať; zhutniť < zvibrovať; stykovať; rozoprieť; podopierať; podstojkovať
+      strihať; zhutniť < zvibrovať; stykovať; rozoprieť; podopierať; podstojkovať
     `,
   },
 };

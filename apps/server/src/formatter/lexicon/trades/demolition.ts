@@ -3,7 +3,7 @@ import type { Trade } from './trade';
 export const DEMOLITION: Trade = {
   nouns: {
     machine: `
-      búracie kladivo = zbíjacie kladivo, sekacie kladivo, pneumatické kladivo, elektrické kladivo < zbíjačka, kladivo, zbíječka, sbíječka, kango, pikovačka, sekačka, búrak
+      búracie kladivo = zbíjacie kladivo, sekacie kladivo, pneumatické kladivo, elektrické kladivo < zbíjačka, kladivo, zbíječka, sbíječka, kango, pikovačka, sekačka, búrak, búračka
       hydraulické kladivo < impaktor; búracie kliešte(ulica plural gen.pl=klieští) = hydraulické nožnice(ulica plural)
       drvič = drvička; stenová píla; nosič [kontajnerov] < kontajnerák, ramenáč; rezací horák < autogén; búrací robot
       lanová píla; rozbrusovacia píla = motorová rozbrusovačka; demolačné rýpadlo; triediaci drapák = drapák; vodné delo

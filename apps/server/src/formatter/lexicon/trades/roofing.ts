@@ -31,7 +31,8 @@ export const ROOFING: Trade = {
     machine: `
       plynový horák = horák; teplovzdušná zváračka < leister(stem=leistr), lajster(stem=lajstr)
       teplovzdušná pištoľ(dlaň); falcovačka; šikmý výťah = strešný výťah; elektrické nožnice(ulica plural)
-      pracovná plošina = plošina, vysokozdvižná plošina, nožnicová plošina, montážna plošina < nožnicovka, plošinka, kĺbovka
+      pracovná plošina = plošina, vysokozdvižná plošina, montážna plošina < plošinka
+      nožnicová plošina < nožnicovka; kĺbová plošina < kĺbovka
       zvárací automat; ohýbačka [plechu]; profilovačka; prestrihovač; elektrická spájkovačka = spájkovačka < pájkovačka
     `,
   },

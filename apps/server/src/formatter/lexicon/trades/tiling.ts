@@ -3,7 +3,7 @@ import type { Trade } from './trade';
 export const TILING: Trade = {
   nouns: {
     compound: `
-      škárovacia hmota = škárovacia malta < špárovačka, škárovačka, fugovačka, spárovačka, špárovacia hmota, fugovka, špárovka, spárovka
+      škárovacia hmota = škárovacia malta < fuga, špárovačka, škárovačka, fugovačka, spárovačka, špárovacia hmota, fugovka, špárovka, spárovka
       silikón = silikónový tmel; flexibilné lepidlo < flexko, flex, flexa, flexilepidlo, flex lepidlo; čistič
       epoxidová škárovacia hmota; lepidlo [Mapei] < mapei(indeclinable); disperzné lepidlo; impregnácia [kameňa]
       odstraňovač [cementu]; montážne lepidlo < mamut

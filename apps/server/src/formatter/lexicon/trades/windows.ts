@@ -9,7 +9,7 @@ export const WINDOWS: Trade = {
     `,
     product: `
       okno < oblok(stem=oblok); strešné okno < velux; dvere < dveře(dlaň plural gen.pl=dveří)
-      zárubňa < zárubeň(dlaň stem=zárubň), futro; obložková zárubňa < obložka; dverové krídlo; parapet = parapetná doska
+      zárubňa < zárubeň(dlaň stem=zárubň), futro; obložková zárubňa < obložka; dverové krídlo = dverné krídlo; parapet = parapetná doska
       prah; kľučka; zámok; pánt; sklo = izolačné sklo, trojsklo, dvojsklo; garážová brána; žalúzia; roleta
       sieť [proti hmyzu] < sieťka, sieťka [proti hmyzu]; okenná páska = parotesná páska, paropriepustná páska
       kompresná páska < komprimačka; okenná skrutka < turbošrób, turboskrutka; krycia lišta; presklená stena

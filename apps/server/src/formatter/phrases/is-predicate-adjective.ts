@@ -1,0 +1,40 @@
+import { STATE_ADJECTIVES } from '../lexicon/adjectives';
+import { getCase, isDirectCase } from '../morphology/grammar';
+import { isLinkingVerb, isResultAdjective, type Token } from '../words/token';
+import {
+  type Constituent,
+  hasKey,
+  hasPreposition,
+  hasRole,
+  isAgent,
+  isArgument,
+  isClitic,
+  isNounPhrase,
+  isTimeExpression,
+} from './noun-phrase';
+import { listAgreeingSlots } from './resolve-cases';
+
+const LOOKBEHIND_COUNT = 6;
+
+function describesPhrase(adjective: Token, part: Constituent | undefined): boolean {
+  if (!isNounPhrase(part) || !isArgument(part, 'nom', 'acc') || isAgent(part)) return false;
+  return listAgreeingSlots([adjective], part.head).some((slot) => isDirectCase(getCase(slot)));
+}
+
+/** Returns whether `token` completes a verb instead of modifying the next noun: "žľaby sú hotové | zvody chýbajú". */
+export function isPredicateAdjective(token: Token | undefined, precedingParts: Constituent[]): boolean {
+  const lemma = token?.adjective?.[0];
+  if (!token || !lemma) return false;
+
+  const recentParts = precedingParts
+    .slice(-LOOKBEHIND_COUNT)
+    .filter((part) => !hasRole(part, 'particle', 'adverb') && !isClitic(part));
+  const [previous, secondLast, thirdLast] = recentParts.reverse();
+  // A comparative follows its difference: "o 3 cm užší".
+  if (/š[íi]$/.test(lemma) && isNounPhrase(previous))
+    return hasPreposition(previous, 'o') && !isTimeExpression(previous);
+  if (isLinkingVerb(previous?.verb) && describesPhrase(token, secondLast) && !thirdLast?.verb) return true;
+
+  const governor = hasKey(previous, 'a') && hasRole(secondLast, 'adjective') ? thirdLast : previous;
+  return (isResultAdjective(token) || STATE_ADJECTIVES.includes(lemma)) && governor?.verb?.verbClass === 'be';
+}
