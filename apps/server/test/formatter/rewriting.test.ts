@@ -52,6 +52,11 @@ test.each([
   ['the active voice of an imperfective verb', 'hlásia mráz', 'Hlásia mráz.'],
   ['the future tense in a passive', 'okná privezú v utorok', 'Okná budú dodané v utorok.'],
   ['the short ending of a possessive', 'poškodili sme susedovu bránu', 'Poškodila sa susedova brána.'],
+  ['a standard word that has a synonym', 'šofér zložil bojler', 'Šofér zložil bojler.'],
+  ['a brand', 'nasypali sme liapor', 'Nasypal sa keramzit Liapor.'],
+  ['the meaning of a verb that „sa“ would change', 'dostali sme pokutu', 'Pracovníci dostali pokutu.'],
+  ['the sense of running out', 'lepidlo sa nám minulo', 'Lepidlo sa minulo.'],
+  ['a „sa“ that two verbs share', 'Vyzdvihli sa a osadili 2 okná.', 'Vyzdvihli sa a osadili 2 okná.'],
   ['the subject of an unlisted verb', 'dvere škrípali', 'Dvere škrípali.'],
   [
     'the case of both nouns after „medzi“',
@@ -88,6 +93,16 @@ test.each([
   ['a limited condition', 'geodet príde až keď bude výkop', 'Geodet príde, až keď bude výkop.'],
   ['an embedded clause', 'otĺkli sme čo bolo duté a umyli stenu', 'Otĺklo sa, čo bolo duté, a umyla sa stena.'],
   ['„vyšlo to na“', 'vyšlo to na 9 balíkov', 'Spotrebovalo sa na to 9 balíkov.'],
+  ['the object of „treba“', 'treba novú flexu', 'Je potrebná nová uhlová brúska.'],
+  ['„sme“ as a copula', 'sme v sklze', 'Pracovníci sú v sklze.'],
+  [
+    'a clause that omits its verb',
+    'steny sme natreli dvakrát strop iba raz',
+    'Steny sa natreli dvakrát, strop iba raz.',
+  ],
+  ['a spoken range', 'položili sme dvadsať dvadsaťpäť štvorcov dlažby', 'Položilo sa 20 až 25 m² dlažby.'],
+  ['a slang participle', 'múr je odšalovaný', 'Múr je oddebnený.'],
+  ['a compound word without diacritics', 'steny su tenkostenne', 'Steny sú tenkostenné.'],
   ['a size without a noun', 'v dvojke zatieklo', 'V dvojke zatieklo.'],
 ])('gives a written form to %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);

@@ -41,9 +41,9 @@ export function listBoundaryFeatures(
     `| ${firstFunction} … verb, ${describeFunction(follower)}`,
     `| [${opening.map(describeFunction).join(', ')}] verb`,
     `${describeTense(left.verb)} verb … ${lastFunction} |`,
-    ...tail.map(describeForm).flatMap((form) => [`${form} after verb`, `${form} after ${verbKind} verb`]),
-    ...opening.map((part) => `${describeForm(part)} before ${nextVerbKind} verb`),
   ];
+  for (const form of tail.map(describeForm)) features.push(`${form} after verb`, `${form} after ${verbKind} verb`);
+  for (const form of opening.map(describeForm)) features.push(`${form} before ${nextVerbKind} verb`);
   if (index === right.index)
     features.push(
       `| ${nextVerbKind} verb, ${describeFunction(follower)}`,

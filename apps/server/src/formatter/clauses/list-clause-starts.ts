@@ -1,20 +1,11 @@
 import type { Verb } from '../dictionary/reading';
-import {
-  type Constituent,
-  findFirstToken,
-  hasKey,
-  hasRole,
-  isAgent,
-  isArgument,
-  isClitic,
-  isPrepositional,
-  isTimeExpression,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasRole } from '../phrases/noun-phrase';
 import { calculateBoundaryCost } from './calculate-boundary-cost';
+import { calculateHeadingCost } from './calculate-heading-cost';
 import { calculateInfinitiveCost } from './calculate-infinitive-cost';
 import { calculateOpeningCost, calculateOrderCost, calculateVerbFormCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
-import { isConjunction, listFiniteVerbs } from './clause';
+import { isConjunction, isInfinitive, listFiniteVerbs, type VerbPosition } from './clause';
 
 /** A clause boundary with the cheapest sequence of boundaries before it. */
 interface Boundary {
@@ -28,30 +19,7 @@ const MAX_SIDE_LENGTH = 9;
 
 /** The search extends this many paths at each verb, and only those within `BEAM_COST` of the cheapest. */
 const BEAM_WIDTH = 3;
-const BEAM_COST = 5;
-
-const HEADING_COST = 2.4;
-
-/** Returns the cost of a verbless heading before the first clause: "fasáda východná strana | ráno sme …". */
-function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: number): number {
-  if (length === 0) return 0;
-  if (hasRole(parts[length], 'comma') || isClitic(parts[length])) return Infinity;
-  if (hasRole(parts[length - 1], 'comma')) return isArgument(parts[length], 'nom', 'acc') ? HEADING_COST : 0;
-  if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return Infinity;
-  // A verb can open the clause after a heading only as the host of a clitic.
-  if (parts[length]?.verb && !isClitic(parts[length + 1]) && !hasKey(parts[length + 1], 'tu', 'tam', 'to'))
-    return Infinity;
-
-  const heading = parts.slice(0, length);
-  const last = heading.at(-1);
-  if (heading.some(isClitic) || isConjunction(last) || hasRole(last, 'particle', 'preposition')) return Infinity;
-
-  // A place after the heading's noun usually belongs to it: "násyp pod novú halu | od 6.30 h …".
-  const placeCost = isPrepositional(parts[length]) && !isTimeExpression(parts[length]) ? 0.4 : 0;
-  const startCost = findFirstToken(parts[length])?.followsPause ? -1 : placeCost;
-  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return startCost;
-  return startCost + (heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST);
-}
+const BEAM_COST = 4;
 
 function listIndexes(first: number, last: number): number[] {
   const start = Math.max(first, last - MAX_SIDE_LENGTH);
@@ -59,6 +27,7 @@ function listIndexes(first: number, last: number): number[] {
 }
 
 function keepCheapest(boundaries: Boundary[]): Boundary[] {
+  if (boundaries.length === 1) return boundaries;
   const sorted = boundaries.toSorted((left, right) => left.cost - right.cost);
   const maxCost = (sorted[0]?.cost ?? 0) + BEAM_COST;
   return sorted.filter(({ cost }) => cost <= maxCost);
@@ -73,6 +42,42 @@ export function calculateClauseCost(clause: Constituent[], verbIndex: number, ve
   );
 }
 
+/** Returns whether a comma or a conjunction marks a boundary before `parts[index]`. */
+function isMarked(parts: Constituent[], index: number): boolean {
+  const opensRelativeClause = hasRole(parts[index], 'preposition') && hasRole(parts[index + 1], 'subordinator');
+  return hasRole(parts[index - 1], 'comma') || isConjunction(parts[index]) || opensRelativeClause;
+}
+
+/** Returns the possible boundaries between the verbs `left` and `right`. A comma or "lebo" leaves few of them. */
+function listEnds(parts: Constituent[], left: VerbPosition, right: VerbPosition): Boundary[] {
+  const allIndexes = listIndexes(left.index + 1, right.index);
+  const gap = parts.slice(allIndexes[0], right.index);
+  const hasMarker = gap.some((part) => hasRole(part, 'comma', 'subordinator')) && !gap.some(isInfinitive);
+  const indexes = hasMarker ? allIndexes.filter((index) => isMarked(parts, index)) : allIndexes;
+  if (indexes.length === 1) return indexes.map((index) => ({ index, cost: 0 }));
+
+  // The opening cost is cheaper to calculate, so it prunes first.
+  const openings = indexes.map((index) => ({ index, cost: calculateOpeningCost(parts.slice(index, right.index + 2)) }));
+  return openings
+    .filter(({ cost }) => hasMarker || cost < BEAM_COST)
+    .map(({ index, cost }) => ({ index, cost: cost + calculateBoundaryCost(parts, left, index, right) }));
+}
+
+/** Returns the cheapest path to each of `ends` through the clause of `finiteVerb`. */
+function extendPaths(parts: Constituent[], finiteVerb: VerbPosition, starts: Boundary[], ends: Boundary[]): Boundary[] {
+  const hasAlternatives = starts.length * ends.length > 1;
+  return ends.flatMap((end) => {
+    const paths = starts.map((start) => {
+      const clause = parts.slice(start.index, end.index);
+      const clauseCost = hasAlternatives
+        ? calculateClauseCost(clause, finiteVerb.index - start.index, finiteVerb.verb)
+        : 0;
+      return { index: end.index, cost: start.cost + clauseCost + end.cost, previous: start };
+    });
+    return keepCheapest(paths).slice(0, 1);
+  });
+}
+
 /** Returns where each clause of a sentence starts. A beam search minimises the total cost of the clauses. */
 export function listClauseStarts(parts: Constituent[]): number[] {
   const verbs = listFiniteVerbs(parts);
@@ -83,24 +88,11 @@ export function listClauseStarts(parts: Constituent[]): number[] {
       calculateHeadingCost(parts, index, firstVerbIndex) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
-  for (const [position, { verb, index: verbIndex }] of verbs.entries()) {
+  for (const [position, verb] of verbs.entries()) {
     const nextVerb = verbs[position + 1];
     const starts = keepCheapest(boundaries).slice(0, position === 0 ? MAX_SIDE_LENGTH : BEAM_WIDTH);
-    const ends = nextVerb
-      ? listIndexes(verbIndex + 1, nextVerb.index).map((index) => ({
-          index,
-          cost:
-            calculateBoundaryCost(parts, { verb, index: verbIndex }, index, nextVerb) +
-            calculateOpeningCost(parts.slice(index, nextVerb.index + 2)),
-        }))
-      : [{ index: parts.length, cost: 0 }];
-    boundaries = keepCheapest(ends).flatMap((end) => {
-      const paths = starts.map((start) => {
-        const clauseCost = calculateClauseCost(parts.slice(start.index, end.index), verbIndex - start.index, verb);
-        return { index: end.index, cost: start.cost + clauseCost + end.cost, previous: start };
-      });
-      return keepCheapest(paths).slice(0, 1);
-    });
+    const ends = nextVerb ? listEnds(parts, verb, nextVerb) : [{ index: parts.length, cost: 0 }];
+    boundaries = extendPaths(parts, verb, starts, keepCheapest(ends));
   }
 
   const indexes: number[] = [];

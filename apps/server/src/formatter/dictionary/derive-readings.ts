@@ -1,10 +1,10 @@
-import { normalizeText } from '@logbook/domain';
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import { type AdjectiveForms, createAdjectiveForms } from '../morphology/decline-adjective';
 import { listReadings } from './dictionary';
 import { listFormReadings } from './lexicon-readings';
+import { normalizeWord } from './normalize-word';
 import { createNouns, listNounReadings } from './noun-readings';
 import { parseEntries } from './parse-entries';
 import type { Reading, Verb, VerbClass } from './reading';
@@ -66,7 +66,7 @@ function listIterativeVerbs(key: string): Reading[] {
   if (!verb) return [];
   const spoken = verb.spokenInfinitive.replace(/ovať$/, 'ovávať');
   const standard = verb.spokenInfinitive === verb.conjugation.infinitive ? spoken : verb.conjugation.infinitive;
-  return listVerbReadings(spoken, standard, verb.verbClass).filter(({ text }) => normalizeText(text) === key);
+  return listVerbReadings(spoken, standard, verb.verbClass).filter(({ text }) => normalizeWord(text) === key);
 }
 
 function listAffirmativeVerbs(key: string): Reading[] {
@@ -98,7 +98,7 @@ function listDeverbalWords(key: string): Reading[] {
   const infinitive = stem + (INFINITIVE_SUFFIXES[suffix] ?? suffix);
   return listAffirmativeVerbs(infinitive.replace(/vezit$/, 'viezt').replace(/nesit$/, 'niest'))
     .flatMap(({ verb }) => (verb ? listNominalForms(verb) : []))
-    .filter((reading) => normalizeText(reading.text) === key);
+    .filter((reading) => normalizeWord(reading.text) === key);
 }
 
 function listNegatedParticiples(key: string): Reading[] {
@@ -108,7 +108,7 @@ function listNegatedParticiples(key: string): Reading[] {
     .flatMap(({ adjective, spokenAdjective }) =>
       adjective && spokenAdjective ? listFormReadings(negateForms(spokenAdjective), negateForms(adjective)) : [],
     )
-    .filter(({ text }) => normalizeText(text) === key);
+    .filter(({ text }) => normalizeWord(text) === key);
 }
 
 /** Returns the readings of the possessive adjective of a person: "susedova", "investorovho". */
@@ -117,7 +117,7 @@ function listPossessives(key: string): Reading[] {
   const owner = listReadings(ownerKey).find(({ noun }) => noun?.category === 'person');
   if (!owner) return [];
   const forms = POSSESSIVE_ENDINGS.map((ending) => owner.text + ending);
-  return listFormReadings(forms).filter(({ text }) => normalizeText(text) === key);
+  return listFormReadings(forms).filter(({ text }) => normalizeWord(text) === key);
 }
 
 /** Returns the readings of `key` as a word that derives from a lexicon word by a regular affix. */

@@ -1,10 +1,10 @@
-import { normalizeText } from '@logbook/domain';
 import { listLexiconReadings } from './lexicon-readings';
+import { normalizeWord } from './normalize-word';
 import type { Reading } from './reading';
 
 function indexReadings(readings: Reading[]): Map<string, Reading[]> {
   // Normalizing all forms in one call is faster than a call for each.
-  const keys = normalizeText(readings.map(({ text }) => text).join('|')).split('|');
+  const keys = normalizeWord(readings.map(({ text }) => text).join('|')).split('|');
   const readingsByKey = new Map<string, Reading[]>();
   readings.forEach((reading, index) => {
     const key = keys[index] ?? '';

@@ -1,7 +1,7 @@
-import { normalizeText } from '@logbook/domain';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import type { WordOptions } from '../morphology/decline-noun';
 import { listFormReadings } from './lexicon-readings';
+import { normalizeWord } from './normalize-word';
 import { createNouns, listNounReadings } from './noun-readings';
 import type { NounCategory, Reading } from './reading';
 import { listSpellingEntries, type SpellingEntry } from './spelling-dictionary';
@@ -41,7 +41,7 @@ function getNounCategory(entry: SpellingEntry): NounCategory {
   if (isPersonEntry(entry)) return 'person';
   // "matrikárka" is a person because "matrikár" is one.
   const masculineEntries = /(?:[áa]r|teľ|nt|or|ér|[tn]ič|et)ka$/.test(lemma)
-    ? listSpellingEntries(normalizeText(lemma.slice(0, -2).replace(/č$/, 'k')))
+    ? listSpellingEntries(normalizeWord(lemma.slice(0, -2).replace(/č$/, 'k')))
     : [];
   if (masculineEntries.some(isPersonEntry)) return 'person';
   return /(?:[ae]n|[iuy]t)ie$/.test(lemma) ? 'part' : 'unknown';
@@ -70,7 +70,7 @@ function listInflectedReadings(key: string): Reading[] {
   return [...new Set(lemmaKeys)]
     .flatMap(listSpellingEntries)
     .flatMap(listEntryReadings)
-    .filter(({ text }) => text.length === key.length && normalizeText(text) === key);
+    .filter(({ text }) => text.length === key.length && normalizeWord(text) === key);
 }
 
 /**

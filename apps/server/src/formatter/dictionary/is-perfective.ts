@@ -1,6 +1,6 @@
-import { normalizeText } from '@logbook/domain';
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { listReadings } from './dictionary';
+import { normalizeWord } from './normalize-word';
 import type { Verb } from './reading';
 import { listSpellingEntries } from './spelling-dictionary';
 
@@ -15,7 +15,7 @@ export function isPerfective({ spokenInfinitive }: Verb): boolean {
     return PERFECTIVE_START.test(spokenInfinitive) && !IMPERFECTIVE_SUFFIX.test(spokenInfinitive);
   }
   // A prefix makes "montovať" perfective, whereas "opravovať" has no unprefixed root.
-  const key = normalizeText(spokenInfinitive);
+  const key = normalizeWord(spokenInfinitive);
   return VERB_PREFIXES.filter((prefix) => key.startsWith(prefix))
     .map((prefix) => key.slice(prefix.length))
     .some((root) => listReadings(root).length > 0 || listSpellingEntries(root).length > 0);

@@ -52,18 +52,19 @@ export function createNouns(entry: Entry, category: NounCategory, unit?: Materia
   ];
 }
 
+function addForm(readings: Reading[], noun: Noun, slot: Slot, text: string): void {
+  const reading = readings.find((candidate) => candidate.text === text);
+  if (reading) reading.slots?.push(slot);
+  else readings.push({ role: 'noun', text, noun, slots: [slot] });
+}
+
 /** Returns one reading for each distinct spelling of `noun`. */
 export function listNounReadings(noun: Noun): Reading[] {
   const { forms, variants, options } = noun.spoken;
   const readings: Reading[] = [];
 
-  function addForm(slot: Slot, text: string): void {
-    const reading = readings.find((candidate) => candidate.text === text);
-    if (reading) reading.slots = reading.slots?.concat(slot);
-    else readings.push({ role: 'noun', text, noun, slots: [slot] });
-  }
-
-  for (const slot of 'plural' in options ? SLOTS.filter(isPluralSlot) : SLOTS) addForm(slot, forms[slot]);
-  for (const [slot, text] of variants) addForm(slot, text);
+  for (const slot of 'plural' in options ? SLOTS.filter(isPluralSlot) : SLOTS)
+    addForm(readings, noun, slot, forms[slot]);
+  for (const [slot, text] of variants) addForm(readings, noun, slot, text);
   return readings;
 }

@@ -1,5 +1,5 @@
-import { normalizeText } from '@logbook/domain';
 import { listGeneralReadings } from './general-vocabulary';
+import { normalizeWord } from './normalize-word';
 import { splitWords } from './parse-entries';
 import { listSpellingEntries } from './spelling-dictionary';
 
@@ -15,7 +15,7 @@ function findSpelling(key: string): string | undefined {
 
 /** Returns the normalized word `key` with the diacritics that the spelling dictionary gives it or its parts. */
 export function restoreDiacritics(key: string): string {
-  const start = COMPOUND_STARTS.find((word) => key.startsWith(normalizeText(word)));
+  const start = COMPOUND_STARTS.find((word) => key.startsWith(normalizeWord(word)));
   const end = start && findSpelling(key.slice(start.length));
   return findSpelling(key) ?? (end ? start + end : key);
 }

@@ -1,5 +1,5 @@
-import { normalizeText } from '@logbook/domain';
 import dictionary from 'dictionary-sk';
+import { normalizeWord } from './normalize-word';
 
 /** A word with its Hunspell affix flags, which name its paradigm. An irregular form has no flags. */
 export interface SpellingEntry {
@@ -7,37 +7,42 @@ export interface SpellingEntry {
   flags: string;
 }
 
-const PREFIX_LENGTH = 4;
-const LINES_WITH_SAME_PREFIX = new RegExp(String.raw`\n([^\n/]{${PREFIX_LENGTH}}).*(?:\n\1.*)*|\n([^\n/]+).*`, 'g');
+/** The lines whose normalized words have the same prefix. A line has the same offset in both texts. */
+interface Page {
+  text: string;
+  /** Set at the page's first look-up, because normalizing all 265,000 lines would slow the start-up. */
+  normalizedText?: string;
+}
 
-/** Groups the lines by the start of their normalized word. Parsing all 265,000 lines would slow the start-up. */
-function indexPages(): Map<string, string> {
-  const pages = new Map<string, string>();
-  for (const match of new TextDecoder().decode(dictionary.dic).matchAll(LINES_WITH_SAME_PREFIX)) {
-    const prefix = normalizeText(match[1] ?? match[2] ?? '');
-    pages.set(prefix, (pages.get(prefix) ?? '') + match[0]);
+const PREFIX_LENGTH = 3;
+const LINES_WITH_SAME_PREFIX = new RegExp(String.raw`\n([a-záčďéíľňóôšťúž].{${PREFIX_LENGTH - 1}}).*(?:\n\1.*)*`, 'g');
+
+function indexPages(): Map<string, Page> {
+  const pages = new Map<string, Page>();
+  for (const [lines, prefix = ''] of new TextDecoder().decode(dictionary.dic).matchAll(LINES_WITH_SAME_PREFIX)) {
+    const key = normalizeWord(prefix);
+    pages.set(key, { text: (pages.get(key)?.text ?? '') + lines });
   }
+
   return pages;
 }
 
 const PAGES = indexPages();
-const parsedPrefixes = new Set<string>();
-const entriesByKey = new Map<string, SpellingEntry[]>();
-
-function parsePage(page: string): void {
-  for (const [, lemma = '', flags = ''] of page.matchAll(/^(\p{Ll}+)(?:\/(\S+))?$/gmu)) {
-    const key = normalizeText(lemma);
-    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), { lemma, flags }]);
-  }
-}
 
 /** Returns the lower-case entries of `dictionary-sk` whose normalized word is `key`. */
 export function listSpellingEntries(key: string): SpellingEntry[] {
-  const prefix = key.slice(0, PREFIX_LENGTH);
-  const page = PAGES.get(prefix);
-  if (page && !parsedPrefixes.has(prefix)) {
-    parsePage(page);
-    parsedPrefixes.add(prefix);
+  const page = PAGES.get(key.slice(0, PREFIX_LENGTH));
+  if (!page) return [];
+  page.normalizedText ??= normalizeWord(page.text);
+
+  const entries: SpellingEntry[] = [];
+  const lineStart = `\n${key}`;
+  let offset = page.normalizedText.indexOf(lineStart);
+  while (offset >= 0) {
+    const wordEnd = offset + lineStart.length;
+    const match = /^(?:\/(\S+)|\n|$)/.exec(page.text.slice(wordEnd));
+    if (match) entries.push({ lemma: page.text.slice(offset + 1, wordEnd), flags: match[1] ?? '' });
+    offset = page.normalizedText.indexOf(lineStart, wordEnd);
   }
-  return entriesByKey.get(key) ?? [];
+  return entries;
 }

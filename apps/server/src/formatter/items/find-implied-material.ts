@@ -5,7 +5,7 @@ import { parseNounPhrases } from '../phrases/parse-noun-phrases';
 
 /** The root of a verb or an action noun, and the compound that the action applies. */
 const MATERIAL_BY_ROOT: [RegExp, string][] = [
-  [/beton(?:ova[lnt]|uj|az)/, 'beton'],
+  [/beton(?:ova[lnt]|uj|az)|\bmix[uy]?\b/, 'beton'],
   [/asfalt(?:ova[lnt]|uj)/, 'asfalt'],
   [/penetr(?:ova[lnt]|uj)/, 'penetracia'],
   [/stuk(?:ova[lnt]|uj)/, 'stuk'],

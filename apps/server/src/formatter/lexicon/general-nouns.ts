@@ -81,7 +81,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     schodisko < schodište; schod; podesta; výťah; balkón(gen.sg=balkóna); lodžia; terasa; vchod; vstup; vjazd
     dvor(loc.sg=dvore); záhrada; pozemok; parcela; ulica; cesta; chodník; parkovisko; križovatka; most(gen.sg=mosta)
     potok(gen.sg=potoka stem=potok); skládka; brána; plot(gen.sg=plota); oplotenie; pergola; prístrešok; altánok
-    bazén(gen.sg=bazéna); studňa; žumpa; stavebná bunka < unimobunka, bunka; kontajner(unstocked) < konťas, konťák
+    bazén(gen.sg=bazéna); studňa; žumpa; stavebná bunka = bunka < unimobunka; kontajner(unstocked) < konťas, konťák
     rampa; stena < zeď(kosť stem=zď); múr(gen.sg=múru); múrik; murivo; priečka < příčka; strop < plafón; podlaha
     strecha(building) < střecha, dach; fasáda; štít; atika; komín(gen.sg=komína); krov; vikier; hrebeň; úžľabie; nárožie
     rímsa; základ < fundament; pás; základový pás; pätka; pilóta; pilier; stĺp; veniec(stem=venc); prievlak; podmurovka

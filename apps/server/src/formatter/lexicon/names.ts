@@ -1,4 +1,4 @@
-import { normalizeText } from '@logbook/domain';
+import { normalizeWord } from '../dictionary/normalize-word';
 import { splitWords } from '../dictionary/parse-entries';
 
 /** Nouns that a surname follows. */
@@ -15,7 +15,7 @@ const PROPER_NAMES = `
   Vasiľ
 `;
 
-export const NAMES_BY_KEY = new Map(splitWords(PROPER_NAMES).map((name) => [normalizeText(name), name]));
+export const NAMES_BY_KEY = new Map(splitWords(PROPER_NAMES).map((name) => [normalizeWord(name), name]));
 
 /** Abbreviations that are written in upper case. */
 const ACRONYMS = `
@@ -23,4 +23,4 @@ const ACRONYMS = `
   EPDM OBI DEK PN ZSE SPP VSD SSD TDI ČOV
 `;
 
-export const ACRONYM_KEYS = new Set(splitWords(normalizeText(ACRONYMS)));
+export const ACRONYM_KEYS = new Set(splitWords(normalizeWord(ACRONYMS)));

@@ -1,4 +1,4 @@
-import { normalizeText } from '@logbook/domain';
+import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial } from '../dictionary/reading';
 import { NAMES_BY_KEY } from '../lexicon/names';
 import { isPluralSlot } from '../morphology/grammar';
@@ -35,7 +35,7 @@ export function isCounting(tokens: Token[], index: number): boolean {
 function isApposition(token: Token, head: Token | undefined): boolean {
   if (!head?.noun || token.noun?.category !== head.noun.category) return false;
   if (!isMaterial(token.noun) && token.noun.category !== 'machine') return false;
-  if (token.key === normalizeText(token.noun.standard.tail) || /^[A-Z]+$/.test(token.text)) return true;
+  if (token.key === normalizeWord(token.noun.standard.tail) || /^[A-Z]+$/.test(token.text)) return true;
   return token.noun.standard === head.noun.standard && token.noun !== head.noun;
 }
 

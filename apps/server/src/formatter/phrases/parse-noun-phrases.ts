@@ -85,6 +85,11 @@ function parseHead(tokens: Token[], start: number, quantity: Quantity): Parsed<P
   return { result: { modifiers, head }, end: start + modifiers.length + 1 };
 }
 
+/** Returns whether two adjectives have the same ending: "do každého druhého". */
+function isAdjectivePair(first: Token | undefined, second: Token | undefined): boolean {
+  return first?.role === 'adjective' && second?.role === 'adjective' && first.key.slice(-2) === second.key.slice(-2);
+}
+
 function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | undefined {
   const preposition = tokens[start]?.role === 'preposition' ? tokens[start] : undefined;
   const quantity = parseQuantity(tokens, start + (preposition ? 1 : 0));
@@ -95,7 +100,7 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
   if (preposition && end === start + 1) {
     // The complement is a pronoun or a word without a noun reading: "na to", "na zajtra".
     if (!hasRole(tokens[end], 'pronoun', 'clitic', 'timeAdverb', 'adjective', 'adverb', 'unknown')) return undefined;
-    end++;
+    end += isAdjectivePair(tokens[end], tokens[end + 1]) ? 2 : 1;
   }
   if (end === start) return undefined;
 

@@ -1,4 +1,4 @@
-import { normalizeText } from '@logbook/domain';
+import { normalizeWord } from '../dictionary/normalize-word';
 import type { Reading } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import {
@@ -16,7 +16,7 @@ const CASES_WITHOUT_PREPOSITION: GrammaticalCase[] = ['nom', 'acc', 'ins', 'gen'
 
 export function isAgreeing(modifier: Token, agreement: Agreement): boolean {
   const forms = modifier.spokenAdjective;
-  return !forms || normalizeText(declineAdjective(forms, agreement)) === modifier.key;
+  return !forms || normalizeWord(declineAdjective(forms, agreement)) === modifier.key;
 }
 
 /** Returns the slots of the noun `head` with which all `modifiers` agree. */

@@ -1,4 +1,5 @@
-import { capitalizeText, normalizeText } from '@logbook/domain';
+import { capitalizeText } from '@logbook/domain';
+import { normalizeWord } from '../dictionary/normalize-word';
 import type { Term } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { getInflectedSlot } from '../morphology/decline-noun';
@@ -21,7 +22,7 @@ function isBrand(head: Token, term: Term, text: string): boolean {
 function formatHead(head: Token, term: Term, slot: Slot): string {
   const form = term.forms[slot];
   const isSpokenVariant = term === head.noun?.spoken && head.slots?.includes(slot) === true;
-  const restoresDiacritics = head.noun?.category !== 'unknown' && normalizeText(form) === head.key;
+  const restoresDiacritics = head.noun?.category !== 'unknown' && normalizeWord(form) === head.key;
   const text = isSpokenVariant && !restoresDiacritics ? head.text : form;
   return isBrand(head, term, text) ? capitalizeText(text) : text;
 }
@@ -30,7 +31,7 @@ function formatHead(head: Token, term: Term, slot: Slot): string {
 function formatModifier({ adjective, text, key }: Token, agreement: Agreement): string {
   if (!adjective) return text;
   const form = declineAdjective(adjective, agreement);
-  return adjective.includes(text) || normalizeText(form) !== key ? form : text;
+  return adjective.includes(text) || normalizeWord(form) !== key ? form : text;
 }
 
 /** Formats a word after a head. A brand or an abbreviation stays, and slang for the head itself is left out. */

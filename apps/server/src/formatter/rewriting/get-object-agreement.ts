@@ -1,5 +1,5 @@
 import { getAgreement } from '../clauses/agreement';
-import { type Clause, hasWord, isFiniteVerb } from '../clauses/clause';
+import { type Clause, hasWord } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/merge-quantities';
 import { type Agreement, IMPERSONAL_AGREEMENT, type Slot } from '../morphology/grammar';
 import { hasKey, hasOption, hasRole, isPerson, removeQuantity } from '../phrases/noun-phrase';
@@ -25,12 +25,10 @@ function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
 }
 
 /** Returns the agreement of an adjective that stands for the object: "novú sme osadili". */
-export function findAdjectiveAgreement({ parts }: Clause): Agreement | undefined {
-  // A participle after the verb is its complement: "máme zašalované".
-  const verbIndex = parts.findIndex(isFiniteVerb);
-  const word = parts.find(
-    (part, index) => part.role === 'adjective' && (index < verbIndex || !isResultAdjective(part)),
-  );
+export function findAdjectiveAgreement({ parts, finiteVerb }: Clause): Agreement | undefined {
+  // A participle after "mať" is its complement: "máme zašalované".
+  const isPerfect = finiteVerb?.verb.verbClass === 'have';
+  const word = parts.find((part) => part.role === 'adjective' && !(isPerfect && isResultAdjective(part)));
   if (word?.role !== 'adjective' || hasWord({ parts }, 'to', 'vsetko', 'ostatne', 'cele')) return undefined;
   const candidates: [accusative: Agreement, nominative: Slot][] = [
     [{ gender: 'feminine', slot: 'acc.sg' }, 'nom.sg'],

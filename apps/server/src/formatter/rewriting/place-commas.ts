@@ -31,7 +31,7 @@ function isTemperature(part: Constituent | undefined): boolean {
 /** Returns whether `phrase` continues a list after `lastThing`, or restates it by a quantity or a parameter. */
 function isListItem(phrase: NounPhrase, previous: Constituent, lastThing: NounPhrase): boolean {
   if (hasKey(previous, 'ako', 'az') || isDimensionAdjective(previous) || hasOption(lastThing, 'action')) return false;
-  if (isAgent(lastThing) && phrase.cases.join() === 'acc') return false;
+  if (isAgent(lastThing) && phrase.head && phrase.cases.join() === 'acc') return false;
   if (hasCategory(phrase, 'parameter') || hasOption(phrase, 'action')) return true;
   if (phrase.unit?.noun?.category === 'measure' && !phrase.head) return previous !== lastThing;
   if (isDigits(phrase.count)) return isBareQuantity(phrase) || isMaterialPhrase(phrase) || phrase.unit !== undefined;
@@ -63,18 +63,20 @@ function needsComma([previous, part, next]: (Constituent | undefined)[], lastThi
 }
 
 function insertCommas(parts: Constituent[]): Constituent[] {
+  const result: Constituent[] = [];
   let lastThing: NounPhrase | undefined;
-  return parts.flatMap((part, index) => {
+  for (const [index, part] of parts.entries()) {
     const next = parts[index + 1];
-    const result = needsComma([parts[index - 1], part, next], lastThing) ? [COMMA, part] : [part];
+    if (needsComma([parts[index - 1], part, next], lastThing)) result.push(COMMA);
+    result.push(part);
 
     const hasComplement = isCopula(part) || part.verb?.verbClass === 'have';
     const endsList = part.role === 'verb' && (hasComplement || isAgent(lastThing) || !isPrepositional(next));
     if (endsList || hasRole(part, 'coordinator', 'comma')) lastThing = undefined;
     else if (isNounPhrase(part) && isArgument(part, 'nom', 'acc') && !hasCategory(part, 'person', 'organization'))
       lastThing = part;
-    return result;
-  });
+  }
+  return result;
 }
 
 /** Joins the last two amounts of a clause with "a". */

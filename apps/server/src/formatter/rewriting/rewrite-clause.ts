@@ -80,7 +80,7 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
 function rewriteNeed(clause: ClassifiedClause): Constituent[] | undefined {
   const verb = clause.finiteVerb?.verb;
   if (verb?.verbClass !== 'be' || clause.infinitive || !hasWord(clause, 'potrebne')) return undefined;
-  const objects = clause.parts.filter(isNounPhrase).filter((phrase) => isArgument(phrase, 'acc'));
+  const objects = clause.parts.filter(isNounPhrase).filter((phrase) => isArgument(phrase, phrase.head ? 'acc' : 'nom'));
   if (!objects[0]) return undefined;
 
   const agreement = getAgreement(selectCase(objects[0], 'acc'), 'written');

@@ -1,5 +1,5 @@
-import { normalizeText } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
+import { normalizeWord } from '../dictionary/normalize-word';
 import type { Reading } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
 import { isPluralForm } from '../morphology/conjugate-verb';
@@ -35,7 +35,7 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
       : Number(reading.verb.verbClass === 'go' || (isBesideClitic && reading.verb.verbClass === 'remain'));
   }
   if (reading.adjective) {
-    const modifier = { ...reading, key: normalizeText(reading.text) };
+    const modifier = { ...reading, key: normalizeWord(reading.text) };
     const agreesWithNext = nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0);
     return agreesWithNext ? 2.5 : Number(precedesNominal && isInsidePhrase);
   }

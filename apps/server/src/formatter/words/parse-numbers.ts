@@ -1,7 +1,8 @@
-import { formatNumber, normalizeText, roundQuantity } from '@logbook/domain';
+import { formatNumber, roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { guessAdjective } from '../dictionary/guess-reading';
-import { INFLECTED_NUMERALS, SIZE_STEMS } from '../lexicon/numerals';
+import { normalizeWord } from '../dictionary/normalize-word';
+import { FRACTIONS, INFLECTED_NUMERALS, NUMERAL_MORPHEMES, SIZE_STEMS } from '../lexicon/numerals';
 import { isUnitWord, matchNumber, parseCardinal } from './match-number';
 import { matchProductCode } from './match-product-code';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
@@ -10,8 +11,19 @@ const QUARTER_HOUR = /^(?:stvrt|tristvrte) na$/;
 const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
 const SUBUNIT_COUNTS = new Map(Object.entries({ meter: 100, metre: 100, tona: 1000, tonu: 1000, tony: 1000 }));
 const INFLECTED_NUMERALS_BY_KEY = new Map(
-  Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeText(text), { text, value }]),
+  Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeWord(text), { text, value }]),
 );
+
+const NUMERAL_PREFIXES = new Set(
+  [...Object.keys(NUMERAL_MORPHEMES), ...FRACTIONS.keys(), ...INFLECTED_NUMERALS_BY_KEY.keys(), 'metrovka'].map((key) =>
+    key.slice(0, 3),
+  ),
+);
+
+/** A quick test that spares most words the matchers. A concrete grade starts with "b" or "c". */
+function canStartNumber(token: Token | undefined): boolean {
+  return token !== undefined && (NUMERAL_PREFIXES.has(token.key.slice(0, 3)) || /\d|^[bc]e?$/.test(token.key));
+}
 
 function createNumberToken(value: number, key = String(value)): Token {
   return { ...createToken(formatNumber(value, 'sk').replace(/\s/g, ''), 'number'), key, value };
@@ -20,7 +32,8 @@ function createNumberToken(value: number, key = String(value)): Token {
 /** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať", "tona dvesto". */
 function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch | undefined {
   const unit = tokens[index];
-  if (!unit || !isUnitWord(unit)) return undefined;
+  const precedesNumber = canStartNumber(tokens[index + 1]) || tokens[index + 2]?.key === 'pol';
+  if (!unit || !precedesNumber || !isUnitWord(unit)) return undefined;
   if (joinKeys(tokens, index + 1, index + 3) === 'a pol' && !isUnitWord(tokens[index + 3])) {
     return { tokens: [createNumberToken(count + 0.5), unit], length: 3 };
   }
@@ -80,7 +93,7 @@ function matchInflectedNumeral(token: Token | undefined, previous?: Token): Toke
   if (count) return { tokens: [{ ...token, role: 'number', ...count }], length: 1 };
 
   const [, numeral = '', unitAdjective = ''] = /^(.+?)((?:kilov|litrov).+)$/.exec(token.text) ?? [];
-  const packageSize = parseCardinal(normalizeText(numeral));
+  const packageSize = parseCardinal(normalizeWord(numeral));
   if (packageSize) {
     const text = `${packageSize}-${unitAdjective}`;
     return { tokens: [{ ...createToken(text), ...guessAdjective(text) }], length: 1 };
@@ -102,12 +115,13 @@ function matchInflectedNumeral(token: Token | undefined, previous?: Token): Toke
 
 /** Converts number words to `number`, `size` and dimension tokens. */
 export function parseNumbers(tokens: Token[]): Token[] {
-  return replaceMatches(
-    tokens,
-    (index) =>
+  return replaceMatches(tokens, (index) => {
+    if (!canStartNumber(tokens[index])) return matchLeadingUnit(tokens, index);
+    return (
       matchProductCode(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
-      matchInflectedNumeral(tokens[index], tokens[index - 1]),
-  );
+      matchInflectedNumeral(tokens[index], tokens[index - 1])
+    );
+  });
 }

@@ -1,4 +1,4 @@
-import { normalizeText } from '@logbook/domain';
+import { normalizeWord } from '../dictionary/normalize-word';
 import { splitLines, splitWords } from '../dictionary/parse-entries';
 import { FILLERS, IDIOMS } from '../lexicon/idioms';
 import { replaceMatches, type Token } from './token';
@@ -12,7 +12,7 @@ interface Idiom {
 
 function parseIdiom(line: string): Idiom {
   const [source = '', replacement = ''] = line.split(' > ');
-  const pattern = splitWords(source).map((words) => new Set([...words.split('|'), ...normalizeText(words).split('|')]));
+  const pattern = splitWords(source).map((words) => new Set([...words.split('|'), ...normalizeWord(words).split('|')]));
   return { pattern, tokens: tokenize(replacement) };
 }
 

@@ -1,8 +1,9 @@
-import { capitalizeText, normalizeText } from '@logbook/domain';
+import { capitalizeText } from '@logbook/domain';
 import { deriveReadings } from '../dictionary/derive-readings';
 import { listReadings } from '../dictionary/dictionary';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
+import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { restoreDiacritics } from '../dictionary/restore-diacritics';
 import { listSpellingEntries } from '../dictionary/spelling-dictionary';
@@ -14,6 +15,7 @@ import { chooseReading } from './choose-reading';
 import { isLinkingVerb, type Token } from './token';
 
 const MAX_LOOKBEHIND_COUNT = 5;
+const MIN_DIALECT_LENGTH = 4;
 
 /** A longer word is not guessed, because suffix patterns take quadratic time in its length. */
 const MAX_WORD_LENGTH = 40;
@@ -42,7 +44,7 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
   // Short adjective endings look like those of nouns, so they count only before a noun that they agree with.
   const isModifier =
     /(?:[nv]|[sc]k|ac|aci)(?:[aeiuy]|om|ou)$/.test(word) &&
-    listAgreeingSlots([{ ...adjective, key: normalizeText(word) }], followingTokens[0]).length > 0;
+    listAgreeingSlots([{ ...adjective, key: normalizeWord(word) }], followingTokens[0]).length > 0;
   const guess = isModifier
     ? adjective
     : guessReading(word, !isNominal && isVerbExpected(precedingTokens, followingTokens));
@@ -51,9 +53,14 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
     : guess;
 }
 
+function listSoundVariants(key: string): string[] {
+  const sounds = DIALECT_SOUNDS.filter(([dialect]) => dialect.test(key));
+  return [key, ...sounds.map((sound) => key.replace(...sound))];
+}
+
+/** Returns the readings of the standard words that differ from `key` by up to two dialect sounds. */
 function listDialectReadings(key: string): Reading[] {
-  const applySounds = (word: string): string[] => [word, ...DIALECT_SOUNDS.map((sound) => word.replace(...sound))];
-  return [...new Set(applySounds(key).flatMap(applySounds))].flatMap((standardKey) => [
+  return [...new Set(listSoundVariants(key).flatMap(listSoundVariants))].flatMap((standardKey) => [
     ...listReadings(standardKey),
     ...deriveReadings(standardKey),
   ]);
@@ -70,7 +77,8 @@ function findGeneralReading(token: Token, tokens: Token[], index: number, hasDia
       hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown')
     );
   });
-  const isStandardWord = candidates.length > 0 || listSpellingEntries(token.key).length > 0;
+  const isStandardWord =
+    candidates.length > 0 || token.key.length < MIN_DIALECT_LENGTH || listSpellingEntries(token.key).length > 0;
   const reading = chooseReading(isStandardWord ? candidates : listDialectReadings(token.key), tokens, index);
   return reading?.verb && tokens[index - 1]?.role === 'preposition' ? undefined : reading;
 }

@@ -38,16 +38,24 @@ function isAccented({ text, key }: Token): boolean {
   return text.toLowerCase() !== key;
 }
 
+function filterBySpelling(readings: readonly Reading[], word: string): Reading[] {
+  return readings.filter(({ text }) => text === word || text.toLowerCase() === word);
+}
+
 function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly Reading[] {
   const listedReadings = listReadings(key);
   if (!hasDiacritics || key.includes(' ')) return listedReadings.length > 0 ? listedReadings : deriveReadings(key);
 
-  const isExact = (reading: Reading): boolean => reading.text.toLowerCase() === text.toLowerCase();
-  const readings = listedReadings.some(isExact) ? listedReadings : [...listedReadings, ...deriveReadings(key)];
-  if (readings.some(isExact) || key.length < MIN_MISSPELLED_LENGTH) return readings.filter(isExact);
-  const respellings = readings.filter(({ noun }) => key === text.toLowerCase() || noun !== undefined);
+  const word = text.toLowerCase();
+  const exactListedReadings = filterBySpelling(listedReadings, word);
+  if (exactListedReadings.length > 0) return exactListedReadings;
+  const readings = [...listedReadings, ...deriveReadings(key)];
+  const exactReadings = filterBySpelling(readings, word);
+  if (exactReadings.length > 0 || key.length < MIN_MISSPELLED_LENGTH) return exactReadings;
+
+  const respellings = readings.filter(({ noun }) => key === word || noun !== undefined);
   // "látka" is a word of its own, not a misspelled "latka".
-  return respellings.length > 0 && isDictionaryWord(text.toLowerCase(), key) ? [] : respellings;
+  return respellings.length > 0 && isDictionaryWord(word, key) ? [] : respellings;
 }
 
 /** Returns whether a capitalised word names a material or a machine: "Ytong", "DT-čka". */

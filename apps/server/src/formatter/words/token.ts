@@ -1,4 +1,4 @@
-import { normalizeText } from '@logbook/domain';
+import { normalizeWord } from '../dictionary/normalize-word';
 import type { Reading, Role, Verb } from '../dictionary/reading';
 import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
 import { LINKING_VERBS } from '../lexicon/general-verbs';
@@ -25,7 +25,7 @@ export function createToken(text: string, role: Role = 'unknown'): Token {
   return {
     role,
     text,
-    key: normalizeText(text),
+    key: normalizeWord(text),
     noun: undefined,
     slots: undefined,
     adjective: undefined,
@@ -45,13 +45,14 @@ export const FULL_STOP = createToken('.', 'terminator');
 /** Scans `tokens` once and replaces every sequence for which `findMatch` returns a match. */
 export function replaceMatches(tokens: Token[], findMatch: (index: number) => TokenMatch | undefined): Token[] {
   const result: Token[] = [];
-  for (let index = 0; index < tokens.length;) {
-    const token = tokens[index];
+  let matchEnd = 0;
+  tokens.forEach((token, index) => {
+    if (index < matchEnd) return;
     const match = findMatch(index);
     if (match) result.push(...match.tokens);
-    else if (token) result.push(token);
-    index += match?.length ?? 1;
-  }
+    else result.push(token);
+    matchEnd = index + (match?.length ?? 1);
+  });
   return result;
 }
 

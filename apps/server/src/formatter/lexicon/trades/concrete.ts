@@ -19,7 +19,8 @@ export const CONCRETE: Trade = {
       tyč(piece) < štangľa; viazací drôt < viazák; drôt < drát
       dištančná podložka = dištančná lišta, dištančník < dištanc, dištančka; armokôš(stem=armokoš)
       debniaca tvárnica < détečko, DT-čko, détéčko, DT-čka, detečka, DT tvárnica, šalovacia tvárnica, šalovačka, šalovák, dtčko
-      tesniaci pás = bentonitový pás; panel; stropný panel < spiroll; filigránová doska < filigrán; prefabrikát
+      tesniaci pás = bentonitový pás; panel; stropný panel; stropný panel [Spiroll] < spiroll
+      filigránová doska < filigrán; prefabrikát
       kotevná platňa; závitová tyč(size=diameter) < závitovka; oceľový nosník < traverza, íčko
       oceľový profil < jokel(stem=jokl stroj), jakel(stem=jakl stroj); elektróda; kotevná skrutka
       spínacia tyč < šuptyč(dlaň); tŕň; izolačný nosník < isokorb; schodiskové rameno; trojhranná lišta

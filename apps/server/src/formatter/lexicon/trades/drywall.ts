@@ -9,13 +9,15 @@ export const DRYWALL: Trade = {
     `,
     product: `
       sadrokartón = sadrokartónová doska, SDK doska < sadroš, sádroš, sádrokarton, esdékáčko, sadrák, sádrák, sadrokartónka, gipskartón
-      sadrokartón [Rigips] < rigips; sadrokartón [Knauf] < knauf; sadrovláknitá doska < fermacell(collective); profil
+      sadrokartón [Rigips] < rigips; sadrokartón [Knauf] < knauf; sadrovláknitá doska
+      sadrovláknitá doska [Fermacell] < fermacell(collective); profil
       profil [CD] < cédéčko, cédečko, CD-čko, cdčko; profil [UD] < údéčko, UD-čko, udčko; profil [CW] < cévéčko, CW-čko, cwčko
       profil [UW] < úvéčko, UW-čko, uwčko; záves = priamy záves < nonius; krížová spojka; spojka
       výstužná páska < bandáž, bandážka; tesniaca páska; páska; parozábrana = parotesná fólia < parozábranka, parotes
       stropná kazeta = kazeta; revízne dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); akustická páska; rýchlozáves
       rožný profil; stavebné puzdro = puzdro; natĺkacia hmoždinka < natĺkačka; profil [UA] < úáčko, UA-čko
-      obvodový profil; nosný profil; akustická doska; protipožiarna doska; cementová doska < aquapanel; minerálna kazeta
+      obvodový profil; nosný profil; akustická doska; protipožiarna doska; cementová doska
+      cementová doska [Aquapanel] < aquapanel(collective); minerálna kazeta
       drôt [s okom]; pérový záves; krokvový záves; rýchloskrutka; sklotextilná páska < sklopáska; papierová páska
       stropný klinec; dutinová hmoždinka < molly(indeclinable žena); revízna klapka; hliníková páska; akustický panel
       parobrzda(gen.pl=parobŕzd); penová páska

@@ -10,7 +10,8 @@ export const ELECTRICAL: Trade = {
       elektroinštalačná krabica = inštalačná krabica < krabica, elektrikárska krabica, krabička, elektrokrabica
       zásuvka = dvojzásuvka < štekdóza; vypínač = spínač, prepínač; istič < jistič; prúdový chránič = chránič < prúďák
       poistka; rozvádzač = rozvodnica, rozvodná skriňa; elektromer; svietidlo = svetlo, lampa
-      bodové svietidlo < bodovka; reflektor; žiarovka; LED pás = LED pásik; svorka < wago, vago, wagovka, wago svorka
+      bodové svietidlo < bodovka; reflektor; žiarovka; LED pás = LED pásik; svorka
+      svorka [Wago] < wago, vago, wagovka, wago svorka
       svorkovnica; káblový žľab; káblová lišta
       uzemňovací pás = zemniaci pás, zemniaci pásik, zemniaca páska < pásovina, zemniaca pásovina, zemnič; uzemňovacia tyč = zemniaca tyč
       snímač = senzor, detektor < čidlo; termostat; sťahovacia páska < eska; dutinka; rámček; stýkač

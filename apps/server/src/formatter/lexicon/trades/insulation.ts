@@ -5,7 +5,8 @@ export const INSULATION: Trade = {
     compound: `
       lepidlo(bedding) = lepiaca malta, lepiaca stierka, lepiaci tmel < lepák; lepiaca pena; fúkaná izolácia = celulóza
       striekaná izolácia; hydroizolácia; hydroizolačná stierka = tekutá hydroizolácia < tekutá lepenka; perlit
-      keramzit < liapor; armovacia stierka = armovacia malta; fasádne lepidlo; lepidlo [Ceresit] < ceresit
+      keramzit; keramzit [Liapor] < liapor
+      armovacia stierka = armovacia malta; fasádne lepidlo; lepidlo [Ceresit] < ceresit
       lepidlo [Baumit] < baumit; bitúmenová stierka; injektážny krém; penové sklo < penosklo; fasádny čistič; vermikulit
     `,
     product: `

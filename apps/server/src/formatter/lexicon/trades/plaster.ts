@@ -5,7 +5,7 @@ export const PLASTER: Trade = {
     compound: `
       omietka(surface) = omietková zmes < omítka, vakovka; jadrová omietka(surface) < jadro, jadrovka
       štuková omietka(surface) < štuk, štuka, štukovka, fajnovka; sadrová omietka(surface) < sadrovka
-      sadrová omietka [Rotband] < rotband; mozaiková omietka < marmolit
+      sadrová omietka [Rotband] < rotband; mozaiková omietka; mozaiková omietka [Marmolit] < marmolit
       fasádna omietka < šúchanka, zatieranka, brizolit; cementový prednástrek = prednástrek, cementový postrek < špric
       stierka(surface) = stierková hmota < glet; adhézny mostík = kontaktný mostík < betonkontakt, betónkontakt
       vápennocementová omietka(surface) < vápenocementovka, vépéceška; silikónová omietka(surface) < silikónovka

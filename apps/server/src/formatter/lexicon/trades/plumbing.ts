@@ -15,7 +15,8 @@ export const PLUMBING: Trade = {
       termostatická hlavica = hlavica; rozdeľovač; kotol < kotel(stem=kotl); ohrievač [vody] = zásobník, bojler; tepelné čerpadlo
       obehové čerpadlo = čerpadlo; expanzná nádoba < expanzka; nádrž(dlaň); izolácia [potrubia] < tubolit, tubex
       umývadlo; drez; vaňa; sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab
-      záchodová misa = WC misa, misa, závesné WC(indeclinable mesto); podomietkový modul < geberit; bidet
+      záchodová misa = WC misa, misa, závesné WC(indeclinable mesto); podomietkový modul
+      podomietkový modul [Geberit] < geberit; bidet
       pisoár < mušľa; batéria; revízna šachta; poklop; ventilátor; rekuperačná jednotka; prechodka; záslepka
       skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba; posúvač < šupátko, šúpatko; hydrant
       manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust < guľa; lapač

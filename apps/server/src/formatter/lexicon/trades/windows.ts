@@ -8,7 +8,8 @@ export const WINDOWS: Trade = {
       hybridný tmel; polyuretánový tmel < polyuretán
     `,
     product: `
-      okno < oblok(stem=oblok); strešné okno < velux; dvere < dveře(dlaň plural gen.pl=dveří)
+      okno < oblok(stem=oblok); strešné okno; strešné okno [Velux] < velux
+      dvere < dveře(dlaň plural gen.pl=dveří)
       zárubňa < zárubeň(dlaň stem=zárubň), futro; obložková zárubňa < obložka; dverové krídlo = dverné krídlo; parapet = parapetná doska
       prah; kľučka; zámok; pánt; sklo = izolačné sklo, trojsklo, dvojsklo; garážová brána; žalúzia; roleta
       sieť [proti hmyzu] < sieťka, sieťka [proti hmyzu]; okenná páska = parotesná páska, paropriepustná páska
