@@ -52,7 +52,7 @@ export const company = {
   ownership: {
     title: 'Odovzdať alebo uzavrieť firmu',
     intro: 'Firma môže pokračovať s iným majiteľom, alebo ju môžete natrvalo uzavrieť.',
-    deletionIntro: 'Ste jej jediný majiteľ. Účet si budete môcť vymazať, keď firmu odovzdáte alebo uzavriete.',
+    deletionIntro: 'Ste jediný majiteľ firmy. Účet si budete môcť vymazať, keď ju odovzdáte alebo uzavriete.',
   },
   transfer: {
     title: 'Odovzdať firmu',
@@ -64,8 +64,8 @@ export const company = {
   },
   closing: {
     title: 'Uzavrieť firmu',
-    hint: 'Všetkým sa skončí prístup',
-    intro: 'Všetci vrátane vás stratia prístup do firmy {{name}} a nedá sa to vrátiť späť.',
+    hint: 'Všetci stratia prístup',
+    intro: 'Všetci vrátane vás stratia prístup do firmy {{name}} a nedá sa to vrátiť.',
     exportTitle: 'Najprv si stiahnite výkazy',
     exportText: 'Záznamy zostanú uchované na serveri, ale v aplikácii ich už neotvoríte.',
     exports: { log: 'Exportovať denník', attendance: 'Exportovať dochádzku' },

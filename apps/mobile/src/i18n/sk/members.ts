@@ -36,7 +36,7 @@ export const members = {
     manager: 'Všetky zákazky, denník, materiál, dochádzka a výkazy',
     owner: 'Všetko vrátane členov, sadzieb a nastavení firmy',
   },
-  lastOwnerHint: 'Firma musí mať majiteľa s účtom. Najprv ním urobte niekoho ďalšieho.',
+  lastOwnerHint: 'Firma musí mať majiteľa s účtom. Najprv určte ďalšieho majiteľa.',
   hourlyRate: 'Hodinová sadzba',
   rateLabel: 'Hodinová sadzba (€)',
   rateHint: 'Sadzbu vidia iba majitelia',
