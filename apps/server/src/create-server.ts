@@ -8,12 +8,10 @@ import { alertRoutes } from './features/alerts/alert-routes';
 import { accountRoutes } from './features/auth/account-routes';
 import { authRoutes } from './features/auth/auth-routes';
 import { registerDeletionPage } from './features/auth/deletion/register-deletion-page';
-import { scheduleExpiryCleanup } from './features/auth/schedule-expiry-cleanup';
 import { companyRoutes } from './features/company/company-routes';
 import { logRoutes } from './features/log/log-routes';
 import { membershipRoutes } from './features/members/membership-routes';
 import { photoRoutes } from './features/photos/photo-routes';
-import { schedulePhotoCleanup } from './features/photos/schedule-photo-cleanup';
 import { addressRoutes } from './features/projects/address-routes';
 import { reportRoutes } from './features/reports/report-routes';
 import { registerCommandRoutes } from './features/sync/register-command-routes';
@@ -24,6 +22,7 @@ import { createOpenApiDocument } from './http/openapi-document';
 import { registerRoutes } from './http/register-route';
 import { reportServerError, sendError } from './http/send-error';
 import { registerReceiptTime } from './http/write-headers';
+import { scheduleCleanup } from './schedule-cleanup';
 import type { ServerDependencies, Services } from './services';
 
 interface ServerOptions {
@@ -110,7 +109,6 @@ export async function createServer(
   });
   registerCommandRoutes(app, services);
   registerDeletionPage(app, services);
-  scheduleExpiryCleanup(app, services);
-  schedulePhotoCleanup(app, services);
+  scheduleCleanup(app, services);
   return app;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { purgeDeletedPhotoFiles } from '../../src/features/photos/schedule-photo-cleanup';
+import { purgeDeletedPhotoFiles } from '../../src/features/photos/purge-deleted-photo-files';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createEditInput, createRevisionKey, prepareSignature, signToday } from '../support/test-log';
@@ -58,6 +58,8 @@ test('restores a photo that was deleted before the signature arrived', async ({
   await createTestLogEntry(manager, projectId);
   const { id } = await createTestPhoto(worker, projectId);
   const signature = await prepareSignature(manager, projectId);
+  // A later deletion time keeps the photo out of the purge that other test files run on the same database.
+  server.clock.advanceMinutes(1);
   await worker.deletePhoto({ projectId, id });
   await purgeDeletedPhotoFiles(server);
 

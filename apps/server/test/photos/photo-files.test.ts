@@ -4,7 +4,7 @@ import { MAX_UPLOAD_BYTES } from '@logbook/domain';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 import { createAnnotationSvg } from '../../src/features/photos/create-annotation-svg';
-import { purgeDeletedPhotoFiles } from '../../src/features/photos/schedule-photo-cleanup';
+import { purgeDeletedPhotoFiles } from '../../src/features/photos/purge-deleted-photo-files';
 import { getBody } from '../support/api-client';
 import type { TestMember } from '../support/create-test-company';
 import { createTestImage } from '../support/create-test-image';
@@ -175,6 +175,18 @@ test('purges only the files of photos deleted 30 days ago', async ({ server, wor
   expect(await readdir(path.join(server.mediaDirectory, 'photos', worker.companyId, projectId))).toEqual([
     keptPhoto.id,
   ]);
+});
+
+test('purges the files of a project deleted 30 days ago', async ({ server, manager, projectId }) => {
+  const projectKey = { companyId: manager.companyId, id: projectId };
+  await createTestPhoto(manager, projectId);
+  await manager.closeProject(projectKey);
+  await manager.deleteProject(projectKey);
+  server.clock.advanceMinutes(30 * 24 * 60);
+
+  await purgeDeletedPhotoFiles(server);
+
+  expect(await readdir(path.join(server.mediaDirectory, 'photos', manager.companyId, projectId))).toEqual([]);
 });
 
 describe('annotation text', () => {

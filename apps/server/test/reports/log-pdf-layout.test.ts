@@ -101,6 +101,15 @@ test('names the file in ASCII', async ({ manager }) => {
   );
 });
 
+test("prints the company's IČO and address in the header", async ({ owner, projectId }) => {
+  await owner.updateCompany({ companyId: owner.companyId, ico: '12345678', address: 'Hlavná 1, Trnava' });
+  await createTestLogEntry(owner, projectId);
+
+  expect(await downloadLogPages(owner, projectId)).toEqual([
+    expect.stringContaining('Zhotoviteľ · IČO 12 345 678 · Hlavná 1, Trnava'),
+  ]);
+});
+
 test('answers nothing_to_export for a range without entries', async ({ manager, projectId }) => {
   const response = await manager.downloadLogReport({ projectId, ...THIS_WEEK });
 

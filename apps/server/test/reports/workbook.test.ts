@@ -19,6 +19,7 @@ import { readSheetRows, readWorkbookParts } from '../support/read-workbook';
 
 const FRAME: PageFrame = {
   companyName: 'Stavby Kováč s.r.o.',
+  companyDetails: 'Zhotoviteľ',
   logo: undefined,
   title: 'Výkaz',
   period: '8. januára 2027',

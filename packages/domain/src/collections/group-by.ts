@@ -1,4 +1,4 @@
-/** Groups `items` in order of first occurrence. It replaces `Map.groupBy`, which Node 20 lacks. */
+/** Groups `items` in order of first occurrence. It replaces `Map.groupBy`, which is newer than the ES2023 target. */
 export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, [Item, ...Item[]]> {
   const groups = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {

@@ -1,17 +1,13 @@
 import type { accountCommands, ProfileChanges } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
-import { createMemberChange } from '../members/member-records';
-import { updateMemberFields } from '../members/membership-queries';
+import { changeMember } from '../members/member-commands';
 import { updateMemberAccount } from './account-queries';
 
 async function updateProfile(context: WriteContext, changes: ProfileChanges): Promise<void> {
-  const { database, caller } = context;
-  await updateMemberAccount(database, caller.uid, changes);
-  if (changes.displayName === undefined) return;
-
-  await updateMemberFields(database, caller, { displayName: changes.displayName });
-  context.recordChange(createMemberChange(caller));
+  const { uid } = context.caller;
+  await updateMemberAccount(context.database, uid, changes);
+  if (changes.displayName !== undefined) await changeMember(context, uid, { displayName: changes.displayName });
 }
 
 export const accountCommandHandlers: CommandHandlers<typeof accountCommands> = { updateProfile };

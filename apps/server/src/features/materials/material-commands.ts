@@ -1,8 +1,6 @@
 import {
   ApiError,
   createManualMove,
-  type Day,
-  getLocalDay,
   type materialCommands,
   type MaterialMoveInput,
   type MaterialMoveKey,
@@ -10,14 +8,10 @@ import {
 } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
+import { assertDayHasStarted } from '../../errors/assert-day-has-started';
 import { getWritableProject } from '../projects/get-writable-project';
 import { createProjectContentChange } from '../projects/project-records';
 import { deleteMove, insertMaterialMoves, listMaterialMovesByIds, updateMoveFields } from './material-move-queries';
-
-function assertDayNotInFuture({ recordedAt }: WriteContext, day: Day): void {
-  const recordingDay = getLocalDay(recordedAt);
-  if (day > recordingDay) throw new ApiError('invalid_input', `"day" must not be after ${recordingDay}`);
-}
 
 /** Returns whether the move exists. Throws for a move that belongs to a log entry. */
 async function hasEditableMove(context: WriteContext, { projectId, id }: MaterialMoveKey): Promise<boolean> {
@@ -33,7 +27,7 @@ async function hasEditableMove(context: WriteContext, { projectId, id }: Materia
 async function createMaterialMove(context: WriteContext, input: MaterialMoveInput): Promise<void> {
   const { database, caller } = context;
   await getWritableProject(context, input.projectId);
-  assertDayNotInFuture(context, input.day);
+  assertDayHasStarted(context, input.day);
 
   await insertMaterialMoves(database, caller.companyId, [createManualMove(input, caller.uid)]);
   context.recordChange(createProjectContentChange('materialMove', input));
@@ -43,7 +37,7 @@ async function updateMaterialMove(context: WriteContext, input: MaterialMoveUpda
   if (!(await hasEditableMove(context, input))) {
     throw new ApiError('not_found', `project ${input.projectId} has no material move ${input.id}`);
   }
-  assertDayNotInFuture(context, input.day);
+  assertDayHasStarted(context, input.day);
 
   await updateMoveFields(context.database, context.caller.companyId, input);
   context.recordChange(createProjectContentChange('materialMove', input));

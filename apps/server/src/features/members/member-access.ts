@@ -2,7 +2,7 @@ import { ApiError, isLastOwner, type Member, type Membership, type RoleChangeInp
 import type { Database } from '../../database/tables';
 import type { WriteContext } from '../../database/write-context';
 import { changeMember } from './member-commands';
-import { listMembers } from './member-queries';
+import { getMember, listMembers } from './member-queries';
 import { isSecondMembershipError } from './membership-queries';
 
 /** Throws `last_owner` when `isLastOwner` holds for `uid`. `database` must hold the company lock. */
@@ -17,8 +17,7 @@ async function assertActiveMember(
   { companyId, uid }: Membership,
   expected: Pick<Member, 'hasAccount'>,
 ): Promise<void> {
-  const [member] = await listMembers(database, companyId, [uid]);
-  if (!member) throw new ApiError('not_found', `member ${uid} does not exist`);
+  const member = await getMember(database, companyId, uid);
   if (!member.active || member.hasAccount !== expected.hasAccount) {
     throw new ApiError(
       'member_state_changed',

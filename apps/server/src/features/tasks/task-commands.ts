@@ -11,7 +11,7 @@ import {
 } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
-import { listMembers } from '../members/member-queries';
+import { getMember } from '../members/member-queries';
 import { assertAttachmentExists } from '../photos/assert-attachment-exists';
 import { changePhoto } from '../photos/change-photo';
 import { findPhoto } from '../photos/photo-queries';
@@ -36,9 +36,7 @@ async function assertAssigneeExists(
   { database, caller }: WriteContext,
   { assigneeUid }: TaskUpdateInput,
 ): Promise<void> {
-  if (!assigneeUid) return;
-  const [assignee] = await listMembers(database, caller.companyId, [assigneeUid]);
-  if (!assignee) throw new ApiError('not_found', `member ${assigneeUid} does not exist`);
+  if (assigneeUid) await getMember(database, caller.companyId, assigneeUid);
 }
 
 async function deleteTaskPhoto(context: WriteContext, { projectId, photoId }: Task): Promise<void> {

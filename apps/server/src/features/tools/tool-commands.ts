@@ -10,7 +10,7 @@ import {
 } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
-import { listMembers } from '../members/member-queries';
+import { getMember } from '../members/member-queries';
 import { listProjects } from '../projects/project-queries';
 import { getTool, insertTool, insertToolMove, updateToolFields } from './tool-queries';
 import { createToolChange } from './tool-records';
@@ -29,8 +29,7 @@ async function normalizeFields(context: WriteContext, fields: ToolFields): Promi
 }
 
 async function assertActiveRecipient({ database, caller }: WriteContext, uid: string): Promise<void> {
-  const [member] = await listMembers(database, caller.companyId, [uid]);
-  if (!member) throw new ApiError('not_found', `member ${uid} does not exist`);
+  const member = await getMember(database, caller.companyId, uid);
   if (!member.active) throw new ApiError('tool_recipient_inactive', `member ${uid} is deactivated`);
 }
 

@@ -6,7 +6,7 @@ const SLOVAK_TEXTS = {
   erased: 'Natrvalo vymažeme váš e-mail, heslo, všetky prihlásenia a súradnice, ktoré zaznamenal váš telefón.',
   email: 'E-mail',
   password: 'Heslo',
-  confirmation: 'Rozumiem, že sa to nedá vrátiť späť.',
+  confirmation: 'Rozumiem, že sa to nedá vrátiť.',
   submit: 'Natrvalo vymazať účet',
   forgottenPassword: 'Zabudnuté heslo si obnovíte v aplikácii na prihlasovacej obrazovke.',
   deletedTitle: 'Účet je vymazaný',

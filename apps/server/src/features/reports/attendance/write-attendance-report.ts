@@ -1,10 +1,8 @@
-import { formatDayRange, type ReportQuery } from '@logbook/domain';
+import { type ReportQuery } from '@logbook/domain';
 import { readSnapshot } from '../../../database/connection';
 import type { Services } from '../../../services';
-import { listProjectFacts } from '../list-project-facts';
-import type { PageFrame } from '../pdf/page-frame';
+import { createPageFrame } from '../create-page-frame';
 import { renderReport } from '../pdf/render-report';
-import { readLogo } from '../read-logo';
 import { formatSingleLine, NO_VALUE } from '../report-texts';
 import type { ReportJob } from '../report-writer';
 import { renderWorkbook } from '../xlsx/render-workbook';
@@ -16,19 +14,13 @@ import { createTimesheetSections } from './timesheet-sections';
 /** Returns the report's name. */
 export async function writeAttendanceReport(
   services: Pick<Services, 'database' | 'fileStorage' | 'errorReporter'>,
-  { companyId, query, format, createdAt, outputPath }: ReportJob<ReportQuery>,
+  job: ReportJob<ReportQuery>,
 ): Promise<string> {
+  const { companyId, query, format, createdAt, outputPath } = job;
   const report = await readSnapshot(services.database, (snapshot) => loadAttendanceReport(snapshot, companyId, query));
   const { company, project, members, timesheets } = report;
 
-  const frame: PageFrame = {
-    companyName: company.name,
-    logo: await readLogo(services, company.logoUrl),
-    title: 'Výkaz dochádzky',
-    period: formatDayRange(query, 'sk'),
-    facts: listProjectFacts(project),
-    createdAt,
-  };
+  const frame = await createPageFrame(services, job, { ...report, title: 'Výkaz dochádzky' });
   const nameByUid = new Map<string | null, string>(
     members.map((member) => [member.uid, formatSingleLine(member.displayName)]),
   );

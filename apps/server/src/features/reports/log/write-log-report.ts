@@ -1,12 +1,10 @@
-import { formatDayRange, hasProjectDetails, type LogReportQuery, type Photo } from '@logbook/domain';
+import { hasProjectDetails, type LogReportQuery, type Photo } from '@logbook/domain';
 import sharp from 'sharp';
 import { readSnapshot } from '../../../database/connection';
 import type { Services } from '../../../services';
 import { readPhotoRendition } from '../../photos/photo-renditions';
-import { listProjectFacts } from '../list-project-facts';
-import type { PageFrame } from '../pdf/page-frame';
+import { createPageFrame } from '../create-page-frame';
 import { renderReport, type ReportSection } from '../pdf/render-report';
-import { readLogo } from '../read-logo';
 import type { ReportJob } from '../report-writer';
 import { renderWorkbook } from '../xlsx/render-workbook';
 import { createDaySection } from './day-section';
@@ -39,16 +37,9 @@ function createLogSections(services: ReportServices, report: LogReport): ReportS
 
 /** Returns the report's name. */
 export async function writeLogReport(services: ReportServices, job: ReportJob<LogReportQuery>): Promise<string> {
-  const { companyId, query, format, createdAt, outputPath } = job;
+  const { companyId, query, format, outputPath } = job;
   const report = await readSnapshot(services.database, (snapshot) => loadLogReport(snapshot, companyId, query));
-  const frame: PageFrame = {
-    companyName: report.company.name,
-    logo: await readLogo(services, report.company.logoUrl),
-    title: 'Stavebný denník',
-    period: formatDayRange(query, 'sk'),
-    facts: listProjectFacts(report.project),
-    createdAt,
-  };
+  const frame = await createPageFrame(services, job, { ...report, title: 'Stavebný denník' });
   if (format === 'pdf') await renderReport(frame, createLogSections(services, report), outputPath);
   else await renderWorkbook(frame, createLogSheets(report, query), outputPath);
   return `${frame.title} ${report.project.name}`;

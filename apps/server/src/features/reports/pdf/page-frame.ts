@@ -9,6 +9,8 @@ import { COLORS, PAGE, TEXT_STYLES } from './theme';
 /** The content that every page of a report repeats. */
 export interface PageFrame {
   companyName: string;
+  /** The line below `companyName`. */
+  companyDetails: string;
   /** A valid PNG image. */
   logo: Buffer | undefined;
   title: string;
@@ -61,7 +63,7 @@ export function drawPageHeader(document: PdfDocument, frame: PageFrame, logo: PD
   const companyX = PAGE.left + drawLogo(document, logo);
   const companyColumn = { x: companyX, width: titleColumn.x - companyX };
   drawText(document, formatSingleLine(frame.companyName), TEXT_STYLES.headline, { ...companyColumn, y: HEADLINE_Y });
-  drawText(document, 'Zhotoviteľ', TEXT_STYLES.note, { ...companyColumn, y: document.y });
+  drawText(document, formatSingleLine(frame.companyDetails), TEXT_STYLES.note, { ...companyColumn, y: document.y });
 
   const rulerY = document.y + 13;
   drawRuler(document, rulerY);
