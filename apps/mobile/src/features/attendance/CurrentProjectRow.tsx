@@ -10,7 +10,7 @@ import { IconButton } from '../../ui/input/IconButton';
 import { Touchable } from '../../ui/input/Touchable';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ProjectPickerSheet } from '../projects/ProjectPickerSheet';
 import { selectCurrentProject } from './shift-actions';
@@ -40,7 +40,7 @@ export function CurrentProjectRow({
     <Row gap="sm" paddingY="sm" style={{ paddingLeft: SPACING.md, paddingRight: SPACING.xs }}>
       <Touchable
         label={project.name}
-        style={{ flex: 1 }}
+        style={{ flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}
         onPress={() => navigation.navigate('Project', { projectId: project.id })}
       >
         {!isLargeText && (

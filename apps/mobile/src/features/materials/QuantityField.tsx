@@ -47,7 +47,6 @@ export function QuantityField({
       />
       <Touchable
         label={`${t('materials.unit')}, ${unitText}`}
-        hitSlop={SPACING.xs}
         style={styles.unit}
         onPress={() => setIsUnitSheetOpen(true)}
       >
@@ -66,7 +65,10 @@ export function QuantityField({
   );
 }
 
+// Both targets extend over the frame's 2-point edge.
+const TARGET_STYLE = { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, marginVertical: -2 };
+
 const styles = StyleSheet.create({
-  input: { flex: 1, alignSelf: 'stretch', paddingLeft: SPACING.md },
-  unit: { minWidth: 40, minHeight: 44, paddingRight: SPACING.sm, alignItems: 'flex-end', justifyContent: 'center' },
+  input: { ...TARGET_STYLE, flex: 1, alignSelf: 'stretch', paddingLeft: SPACING.md },
+  unit: { ...TARGET_STYLE, paddingRight: SPACING.sm, alignItems: 'flex-end', justifyContent: 'center' },
 });

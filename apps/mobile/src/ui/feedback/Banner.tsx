@@ -3,13 +3,14 @@ import { Icon } from '../Icon';
 import { Touchable } from '../input/Touchable';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
+import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import type { Status } from './StatusBadge';
 
 /** A full-width status line under a screen's header. */
 export function Banner({ tone, icon, text, onPress }: Status & { onPress: () => void }): ReactElement {
   return (
-    <Touchable label={text} aria-live="polite" fill={`${tone}Muted`} hitSlop={4} onPress={onPress}>
-      <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: 40 }}>
+    <Touchable label={text} aria-live="polite" fill={`${tone}Muted`} onPress={onPress}>
+      <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
         <Icon icon={icon} size={20} color={tone} />
         <Text variant="detail" weight="semiBold" color={tone} isFlexible>
           {text}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../Text';
+import { SPACING } from '../theme/metrics';
 import { Column, Row } from './Box';
 
 interface MonthGridProps<Item> {
@@ -13,6 +14,7 @@ interface MonthGridProps<Item> {
 
 /** Rounded down, so that seven cells never exceed a row. */
 const CELL_WIDTH_PERCENT = 14.28;
+export const MONTH_CELL_PADDING = 1.5;
 
 /** The weekday names, and under them a month in rows from Monday to Sunday. */
 export function MonthGrid<Item extends { day: Day }>({ items, renderCell }: MonthGridProps<Item>): ReactElement {
@@ -20,7 +22,7 @@ export function MonthGrid<Item extends { day: Day }>({ items, renderCell }: Mont
   const firstWeek = items[0] ? listDays(getWeekRange(items[0].day)) : [];
 
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ marginHorizontal: -SPACING.xs }}>
       <Row aria-hidden>
         {firstWeek.map((day) => (
           <Text key={day} variant="caption" color="textSecondary" align="center" isFlexible>
@@ -42,4 +44,4 @@ export function MonthGrid<Item extends { day: Day }>({ items, renderCell }: Mont
   );
 }
 
-const styles = StyleSheet.create({ cell: { width: `${CELL_WIDTH_PERCENT}%`, padding: 1.5 } });
+const styles = StyleSheet.create({ cell: { width: `${CELL_WIDTH_PERCENT}%`, padding: MONTH_CELL_PADDING } });

@@ -10,6 +10,7 @@ import { DayPicker } from '../../../ui/input/SystemPicker';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 import { ProjectFilterSheet } from '../../projects/ProjectFilterSheet';
 import { PeriodPager } from '../PeriodPager';
 
@@ -65,6 +66,6 @@ export function DayPager({ day, projects, project, onDayChange, onProjectChange 
 
 // The two texts touch, so each touch target extends away from the other.
 const styles = StyleSheet.create({
-  dayButton: { alignSelf: 'stretch', minHeight: 44, justifyContent: 'flex-end' },
-  projectButton: { alignSelf: 'stretch', minHeight: 44 },
+  dayButton: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
+  projectButton: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE },
 });

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
 import { Touchable } from '../../../ui/input/Touchable';
+import { Column } from '../../../ui/layout/Box';
+import { MONTH_CELL_PADDING } from '../../../ui/layout/MonthGrid';
 import { Text } from '../../../ui/Text';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { DayMark } from './DayMark';
@@ -48,30 +50,33 @@ export function DayCell({ activity, today, variant, isSelected, onSelect }: DayC
       label={`${formatDay(day, 'weekdayDayMonth', language)}, ${formatDayActivity(activity, today, t)}`}
       aria-checked={isSelected}
       disabled={day > today}
-      fill={isSelected ? 'selected' : fill}
-      style={[styles.cell, styles[variant]]}
+      style={[styles.target, styles[variant]]}
       onPress={() => onSelect(day)}
     >
-      {variant === 'week' && (
-        <Text variant="caption" color={isSelected ? 'onSelected' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
-          {capitalizeText(formatDay(day, 'shortWeekday', language))}
+      <Column fill={isSelected ? 'selected' : fill} radius="field" align="center" style={styles.content}>
+        {variant === 'week' && (
+          <Text variant="caption" color={isSelected ? 'onSelected' : 'textSecondary'} maxFontSizeMultiplier={1.3}>
+            {capitalizeText(formatDay(day, 'shortWeekday', language))}
+          </Text>
+        )}
+        <Text
+          variant="headline"
+          weight={status !== 'empty' || isSelected ? 'bold' : 'medium'}
+          color={isSelected ? 'onSelected' : color}
+          maxFontSizeMultiplier={1.3}
+        >
+          {Number(day.slice(-2))}
         </Text>
-      )}
-      <Text
-        variant="headline"
-        weight={status !== 'empty' || isSelected ? 'bold' : 'medium'}
-        color={isSelected ? 'onSelected' : color}
-        maxFontSizeMultiplier={1.3}
-      >
-        {Number(day.slice(-2))}
-      </Text>
-      <DayMark status={status} isSelected={isSelected} />
+        <DayMark status={status} isSelected={isSelected} />
+      </Column>
     </Touchable>
   );
 }
 
+// The target includes the gap between cells, so that seven 48-point targets fit a 360-point window.
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingTop: 6, borderRadius: RADIUS.field },
-  week: { flex: 1, paddingBottom: 4 },
-  month: { paddingBottom: 6 },
+  target: { borderRadius: RADIUS.field, overflow: 'hidden' },
+  week: { flex: 1, paddingHorizontal: 1 },
+  month: { marginHorizontal: -MONTH_CELL_PADDING, paddingHorizontal: MONTH_CELL_PADDING },
+  content: { paddingTop: 6, paddingBottom: 4 },
 });

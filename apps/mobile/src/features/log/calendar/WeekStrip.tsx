@@ -17,7 +17,7 @@ export function WeekStrip({ projectId, selectedDay, onSelect }: DaySelectorProps
   const activities = useDayActivities(projectId, getWeekRange(selectedDay));
 
   return (
-    <Row role="radiogroup" paddingX="md" paddingY="sm" style={{ gap: 2 }}>
+    <Row role="radiogroup" paddingX="md" paddingY="sm">
       {activities.map((activity) => (
         <DayCell
           key={activity.day}

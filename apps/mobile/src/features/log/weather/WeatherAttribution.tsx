@@ -16,8 +16,7 @@ export function WeatherAttribution({ readings }: { readings: (Weather | null)[] 
     <Touchable
       role="link"
       label={WEATHER_ATTRIBUTION.text}
-      hitSlop={SPACING.gutter}
-      style={{ alignSelf: 'flex-start' }}
+      style={{ alignSelf: 'flex-start', paddingVertical: SPACING.gutter, marginVertical: -SPACING.gutter }}
       onPress={() => openProvider.mutate()}
     >
       <Text variant="caption" color="info" style={{ textDecorationLine: 'underline' }}>
