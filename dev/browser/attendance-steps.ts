@@ -1,5 +1,5 @@
 import type { Phone } from './open-phone';
-import { pressButton } from './phone-steps';
+import { getControl, pressButton } from './phone-steps';
 
 /** Performs the member's first check-in on this phone, from Home. */
 export async function checkIn(phone: Phone): Promise<void> {
@@ -21,4 +21,10 @@ export async function pickTime(phone: Phone, fieldName: RegExp, time: string): P
     .getByText(minute ?? '', { exact: true })
     .dispatchEvent('click');
   await pressButton(phone, 'Hotovo');
+}
+
+/** Selects `name` in the open project picker of Home, and waits until the shift panel shows it. */
+export async function pickCurrentProject(phone: Phone, name: string): Promise<void> {
+  await getControl(phone, name, 'radio').click();
+  await getControl(phone, 'Zmeniť').locator('..').getByRole('button', { name }).waitFor();
 }

@@ -13,6 +13,7 @@ import { openPhone, type Phone, type PhoneOptions } from './open-phone';
 /** A server with its own freshly seeded database, and the phones connected to it. */
 export interface Demo {
   apiUrl: string;
+  databaseUrl: string;
   /** Opens a phone signed in to the demo account of `role`, or signed out for `null`. */
   openPhone: (role: Role | null, options?: Partial<PhoneOptions>) => Promise<Phone>;
   /** Moves the clocks of the server and of every open phone. */
@@ -28,6 +29,8 @@ const START_TIME = '2027-01-08T11:50:00.000Z';
 
 async function waitUntilSynced(phone: Phone): Promise<void> {
   await phone.getByRole('tablist').waitFor();
+  // The tab bar precedes the content of Home, whose heading appears together with the download banner.
+  await phone.getByRole('heading').first().waitFor();
   await phone.getByText(/Sťahujeme staršie záznamy|Downloading earlier records/).waitFor({ state: 'hidden' });
 }
 
@@ -47,6 +50,7 @@ export async function startDemo(
 
   return {
     apiUrl: server.url,
+    databaseUrl,
     async openPhone(role, options) {
       const account = role ? DEMO_ACCOUNTS[role] : undefined;
       const phone = await openPhone(browser, {

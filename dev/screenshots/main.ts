@@ -25,11 +25,17 @@ if (queuedScenes.length === 0) {
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const bundleDirectory = await buildPreviewBundle();
 
+const captureScreen = options['large-text'] ? captureLargeText : captureThemesAndSizes;
+
 async function captureScene(name: string, runScene: Scene): Promise<void> {
   const browser = await launchChromium();
   const demo = await startDemo(browser, bundleDirectory, { fontScale: options['large-text'] ? 2 : 1 });
   try {
-    await runScene(demo, options['large-text'] ? captureLargeText : captureThemesAndSizes);
+    const violations: string[] = [];
+    await runScene(demo, async (phone, screenName) => {
+      for (const violation of await captureScreen(phone, screenName)) violations.push(`${screenName}: ${violation}`);
+    });
+    if (violations.length > 0) throw new Error(`the control audit failed:\n${violations.join('\n')}`);
     console.log(`captured ${name}`);
   } catch (error) {
     console.error(`scene ${name} failed:`, error);

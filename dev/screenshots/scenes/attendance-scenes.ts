@@ -39,6 +39,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Odchod partie');
     await captureScreen(phone, 'attendance--crew-out');
     await pressButton(phone, 'Zapísať odchod');
+    await waitForText(phone, 'Všetky zákazky');
     await captureScreen(phone, 'attendance--offline');
     await pressButton(phone, 'Príchod partie');
     await pressButton(phone, 'Pridať pracovníka');
@@ -77,8 +78,15 @@ export const attendanceScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('worker');
     await openTab(phone, 'Dochádzka');
     await pressButton(phone, 'Predchádzajúci mesiac');
-    await getControl(phone, '16. decembra', 'radio').click();
+    await waitForText(phone, 'december 2026');
+    // At a large font size the month is a list, which has no day to select.
+    const dayCell = getControl(phone, '16. decembra', 'radio');
+    if (await dayCell.isVisible()) await dayCell.click();
     await captureScreen(phone, 'attendance--month');
+    await pressButton(phone, 'Nasledujúci mesiac');
+    await pressButton(phone, 'Nasledujúci mesiac');
+    await waitForText(phone, '0 odpracovaných dní');
+    await captureScreen(phone, 'attendance--month-empty');
   },
 
   async 'attendance-export'(demo, captureScreen) {
@@ -87,5 +95,14 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Export');
     await waitForText(phone, /Výkaz dochádzky/);
     await captureScreen(phone, 'export--attendance');
+    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, /^Zákazka, /);
+    await captureScreen(phone, 'attendance--project-filter');
+    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await captureScreen(phone, 'attendance--menu');
+    await pressButton(phone, 'Moja dochádzka');
+    await waitForText(phone, 'január 2027');
+    await captureScreen(phone, 'attendance--member-month');
   },
 };

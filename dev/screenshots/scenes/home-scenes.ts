@@ -1,4 +1,4 @@
-import { checkIn, pickTime } from '../../browser/attendance-steps';
+import { checkIn, pickCurrentProject, pickTime } from '../../browser/attendance-steps';
 import { getControl, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
@@ -31,8 +31,7 @@ export const homeScenes: Record<string, Scene> = {
     await demo.setTime('2027-01-08T05:58:00Z');
     const phone = await demo.openPhone('worker');
     await pressButton(phone, 'Zmeniť');
-    await getControl(phone, 'Rodinný dom Modranka', 'radio').click();
-    await getControl(phone, 'Rodinný dom Modranka').waitFor();
+    await pickCurrentProject(phone, 'Rodinný dom Modranka');
     await checkIn(phone);
     await waitForText(phone, 'Ste na inej stavbe');
     await captureScreen(phone, 'home--other-site');
@@ -49,7 +48,7 @@ export const homeScenes: Record<string, Scene> = {
   async 'home-off-site'(demo, captureScreen) {
     const phone = await demo.openPhone('worker', { settings: { position: 'far' } });
     await checkIn(phone);
-    await waitForText(phone, 'Vzdialenosť');
+    await waitForText(phone, 'ale ste mimo stavby');
     await captureScreen(phone, 'home--off-site');
   },
 

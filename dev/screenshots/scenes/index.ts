@@ -6,6 +6,7 @@ import { companyScenes } from './company-scenes';
 import { homeScenes } from './home-scenes';
 import { logHistoryScenes } from './log-history-scenes';
 import { logScenes } from './log-scenes';
+import { longTextScenes } from './long-text-scenes';
 import { materialScenes } from './material-scenes';
 import { onboardingScenes } from './onboarding-scenes';
 import { photoScenes } from './photo-scenes';
@@ -29,6 +30,7 @@ export const SCENES: Record<string, Scene> = {
   ...logScenes,
   ...logHistoryScenes,
   ...syncScenes,
+  ...longTextScenes,
   ...companyScenes,
   ...profileScenes,
 };

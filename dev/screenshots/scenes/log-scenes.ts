@@ -24,6 +24,9 @@ export const logScenes: Record<string, Scene> = {
     await phone.mouse.move(195, 600, { steps: 5 });
     await phone.mouse.up();
     await captureScreen(phone, 'recording--locked');
+    await pressButton(phone, 'Zrušiť nahrávanie');
+    await captureScreen(phone, 'recording--discard');
+    await pressButton(phone, 'Nahrávať ďalej');
 
     // The formatter answers only after the processing state is captured.
     await phone.route('**/formatter', async (route) => {
@@ -51,6 +54,12 @@ export const logScenes: Record<string, Scene> = {
     });
     await demo.setFaults({ isFormatterFailing: true, isWeatherFailing: true });
     await openProject(phone);
+    await phone.updateSettings({ microphonePermission: 'denied' });
+    await pressButton(phone, 'Podržte a diktujte');
+    await waitForText(phone, 'povoliť mikrofón');
+    await captureScreen(phone, 'recording--permission-denied');
+    await pressButton(phone, 'Teraz nie');
+    await phone.updateSettings({ microphonePermission: 'granted' });
     await dictateSentence(phone);
     await getControl(phone, 'Prehrať nahrávku').waitFor();
     await captureScreen(phone, 'log-draft--error');

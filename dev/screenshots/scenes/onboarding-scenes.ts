@@ -12,6 +12,8 @@ import type { Scene } from '../scene';
 export const onboardingScenes: Record<string, Scene> = {
   async 'onboarding-sign-in'(demo, captureScreen) {
     const phone = await demo.openPhone(null);
+    await pressButton(phone, 'Prihlásiť sa');
+    await captureScreen(phone, 'sign-in--invalid');
     await fillField(phone, 'E-mail', 'martin.kovac@example.com');
     await fillField(phone, 'Heslo', 'nespravne-heslo');
     await captureScreen(phone, 'sign-in--filled');
@@ -20,6 +22,15 @@ export const onboardingScenes: Record<string, Scene> = {
     await captureScreen(phone, 'sign-in--error');
     await pressButton(phone, 'Zabudli ste heslo?');
     await captureScreen(phone, 'password-reset--filled');
+    await fillField(phone, 'Nové heslo', 'tajne-heslo-123');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Poslať kód');
+    await captureScreen(phone, 'password-reset--offline');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await pressButton(phone, 'Poslať kód');
+    await fillField(phone, 'Overovací kód', '000000');
+    await phone.getByRole('alert').waitFor();
+    await captureScreen(phone, 'verification-code--error');
   },
 
   async 'onboarding-new-company'(demo, captureScreen) {
@@ -31,6 +42,10 @@ export const onboardingScenes: Record<string, Scene> = {
     await fillField(phone, 'Overovací kód', '4827');
     await captureScreen(phone, 'verification-code--filled');
     await fillField(phone, 'Overovací kód', await demo.fetchLatestCode());
+    await fillField(phone, 'Pozývací kód', 'K7MP4XR2');
+    await pressButton(phone, 'Pridať sa k firme');
+    await phone.getByRole('alert').waitFor();
+    await captureScreen(phone, 'company-setup--error');
     await fillField(phone, 'Názov firmy', 'Stavby Kováč s.r.o.');
     await pressButton(phone, 'Vybrať');
     await getControl(phone, 'Zmeniť').waitFor();

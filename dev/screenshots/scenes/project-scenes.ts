@@ -1,5 +1,19 @@
-import { fillField, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Phone } from '../../browser/open-phone';
+import { fillField, getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
+
+const THROTTLED_BYTES_PER_SECOND = 30_000;
+
+async function throttleDownloads(phone: Phone): Promise<void> {
+  const session = await phone.context().newCDPSession(phone);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: THROTTLED_BYTES_PER_SECOND,
+    uploadThroughput: -1,
+  });
+}
 
 export const projectScenes: Record<string, Scene> = {
   async 'projects-editor'(demo, captureScreen) {
@@ -38,6 +52,16 @@ export const projectScenes: Record<string, Scene> = {
     await pressButton(phone, 'Export výkazu');
     await waitForText(phone, 'Stavebný denník,');
     await captureScreen(phone, 'export--filled');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Vytvoriť a zdieľať');
+    await phone.getByRole('status').waitFor();
+    await captureScreen(phone, 'export--offline');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await throttleDownloads(phone);
+    await pressButton(phone, 'Vytvoriť a zdieľať');
+    await getControl(phone, /Sťahujeme [2-9]\d/).waitFor();
+    await captureScreen(phone, 'export--downloading');
   },
 
   async 'projects-lifecycle'(demo, captureScreen) {
@@ -45,6 +69,7 @@ export const projectScenes: Record<string, Scene> = {
     await openProject(phone, 'Skladová hala Zavar');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Vymazať zákazku');
+    await waitForText(phone, 'Zákazka sa nedá vymazať');
     await captureScreen(phone, 'project-delete--refused');
     await pressButton(phone, 'Rozumiem');
     await pressButton(phone, 'Ďalšie možnosti');
@@ -55,11 +80,35 @@ export const projectScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project--closed');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Vymazať zákazku');
+    await waitForText(phone, 'Najprv si uložte denník');
     await captureScreen(phone, 'project-delete--export');
     await pressButton(phone, 'Pokračovať vo vymazaní');
     await captureScreen(phone, 'project-delete--confirm');
     await pressButton(phone, 'Vymazať zákazku');
     await waitForText(phone, 'Zákazka je vymazaná');
     await captureScreen(phone, 'project-delete--done');
+  },
+
+  async 'projects-no-access'(demo, captureScreen) {
+    const workerPhone = await demo.openPhone('worker');
+    await openProject(workerPhone);
+    const managerPhone = await demo.openPhone('manager', { settings: { locationPermission: 'denied' } });
+    await openProject(managerPhone);
+    await pressButton(managerPhone, 'Ďalšie možnosti');
+    await pressButton(managerPhone, 'Upraviť zákazku');
+    await pressButton(managerPhone, 'Použiť moju polohu');
+    await captureScreen(managerPhone, 'project-editor--permission-denied');
+    await pressButton(managerPhone, 'Teraz nie');
+    await pressButton(managerPhone, 'Partia');
+    await getControl(managerPhone, 'Jozef Baláž', 'checkbox').click();
+    await pressButton(managerPhone, 'Hotovo');
+    await managerPhone.updateSettings({ isAirplaneMode: true });
+    await captureScreen(managerPhone, 'project-editor--offline');
+    await pressButton(managerPhone, 'Uložiť zákazku');
+    await pressButton(managerPhone, 'Späť');
+    await captureScreen(managerPhone, 'project-list--pending');
+    await managerPhone.updateSettings({ isAirplaneMode: false });
+    await waitForText(workerPhone, 'Nemáte prístup');
+    await captureScreen(workerPhone, 'project--no-access');
   },
 };

@@ -1,6 +1,19 @@
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../../apps/server/dev/demo-accounts';
 import { checkIn } from '../../browser/attendance-steps';
-import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Phone } from '../../browser/open-phone';
+import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Demo } from '../../browser/start-demo';
 import type { Scene } from '../scene';
+
+/** Signs in as the manager on a phone whose requests that match `urlPattern` never get a response. */
+async function signInWithStalledRequests(demo: Demo, urlPattern: string): Promise<Phone> {
+  const phone = await demo.openPhone(null);
+  await phone.route(urlPattern, () => undefined);
+  await fillField(phone, 'E-mail', DEMO_ACCOUNTS.manager);
+  await fillField(phone, 'Heslo', DEMO_PASSWORD);
+  await pressButton(phone, 'Prihlásiť sa');
+  return phone;
+}
 
 export const syncScenes: Record<string, Scene> = {
   async 'sync-outbox'(demo, captureScreen) {
@@ -23,8 +36,39 @@ export const syncScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Zákazka je už uzavretá');
     await captureScreen(phone, 'sync--rejected');
+    await pressButton(phone, 'Zahodiť');
+    await captureScreen(phone, 'sync--discard');
+    await pressButton(phone, 'Ponechať');
     await pressButton(phone, 'Skúsiť znova');
     await waitForText(phone, 'Všetko je odoslané');
     await captureScreen(phone, 'sync--empty');
+  },
+
+  async 'sync-first-download'(demo, captureScreen) {
+    const phone = await signInWithStalledRequests(demo, '**/api/sync');
+    await waitForText(phone, 'Načítavame firmu');
+    await captureScreen(phone, 'first-sync--loading');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await waitForText(phone, 'Nepodarilo sa načítať');
+    await captureScreen(phone, 'first-sync--error');
+    await pressButton(phone, 'Odhlásiť sa');
+    await captureScreen(phone, 'first-sync--sign-out');
+  },
+
+  async 'sync-partial-download'(demo, captureScreen) {
+    const phone = await signInWithStalledRequests(demo, '**/api/sync/{project,attendance}-*');
+    await phone.getByRole('tablist').waitFor();
+    await captureScreen(phone, 'home--loading');
+    await openTab(phone, 'Dochádzka');
+    await captureScreen(phone, 'attendance--loading');
+    await openTab(phone, 'Zákazky');
+    await captureScreen(phone, 'project-list--loading');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await waitForText(phone, 'Nepodarilo sa načítať');
+    await captureScreen(phone, 'project-list--error');
+    await openTab(phone, 'Dochádzka');
+    await captureScreen(phone, 'attendance--error');
+    await openTab(phone, 'Domov');
+    await captureScreen(phone, 'home--error');
   },
 };

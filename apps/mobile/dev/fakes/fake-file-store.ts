@@ -47,7 +47,7 @@ export class FakeFileStore implements FileStore {
 
   async downloadFile(transfer: FileTransfer): Promise<HttpResponse & { contentType: string }> {
     const { url, headers, filePath, signal, onProgress } = transfer;
-    const { status, contentType, bytes } = await this.network.fetchBytes(url, { headers, signal });
+    const { status, contentType, bytes } = await this.network.fetchBytes(url, { headers, signal }, onProgress);
     if (status !== 200) return { status, contentType, body: new TextDecoder().decode(bytes) };
 
     await this.writeFile(filePath, bytes);

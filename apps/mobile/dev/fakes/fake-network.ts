@@ -18,6 +18,22 @@ export interface NetworkEnvironment {
   createWebSocket: (url: string) => WebSocketClient;
 }
 
+/** Calls `onProgress` with the received fraction after each chunk, if `response` has a `content-length`. */
+function readBody(response: Response, onProgress?: (fraction: number) => void): Promise<ArrayBuffer> {
+  const totalByteCount = Number(response.headers.get('content-length'));
+  if (!onProgress || totalByteCount === 0) return response.arrayBuffer();
+
+  let receivedByteCount = 0;
+  const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      receivedByteCount += chunk.length;
+      onProgress(Math.min(1, receivedByteCount / totalByteCount));
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body?.pipeThrough(byteCounter)).arrayBuffer();
+}
+
 /** Real HTTP and WebSocket connections, which `isAirplaneMode` refuses and interrupts. */
 export class FakeNetwork implements Network {
   constructor(
@@ -33,6 +49,7 @@ export class FakeNetwork implements Network {
   async fetchBytes(
     url: string,
     request: RequestInit & { signal: AbortSignal },
+    onProgress?: (fraction: number) => void,
   ): Promise<{ status: number; contentType: string; bytes: Uint8Array<ArrayBuffer> }> {
     const { hasServer, fetchResponse = hasServer ? fetch : undefined } = this.environment;
     if (!fetchResponse) throw new TypeError(`request to ${url} failed: hasServer is false`);
@@ -45,7 +62,7 @@ export class FakeNetwork implements Network {
       const signal = AbortSignal.any([request.signal, connection.signal]);
       signal.throwIfAborted();
       const response = await fetchResponse(url, { ...request, signal });
-      const bytes = new Uint8Array(await response.arrayBuffer());
+      const bytes = new Uint8Array(await readBody(response, onProgress));
       return { status: response.status, contentType: response.headers.get('content-type') ?? '', bytes };
     } finally {
       unsubscribe();

@@ -1,0 +1,54 @@
+import type { Page } from 'playwright-core';
+
+const MIN_TARGET_SIZE = 48;
+const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'menuitem'];
+/** An enabled `Pressable` has `tabindex="0"`, with or without a role. */
+const CONTROL_SELECTORS = ['[tabindex="0"]', 'input', 'textarea', ...CONTROL_ROLES.map((role) => `[role="${role}"]`)];
+
+interface Control {
+  role: string | null;
+  name: string;
+  width: number;
+  height: number;
+  html: string;
+}
+
+/** Runs in the page, so it cannot refer to this module's other declarations. */
+function measureControls(elements: HTMLElement[]): Control[] {
+  return elements
+    .filter(
+      (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden="true"]'),
+    )
+    .map((element) => {
+      const isTextInput = element.matches('input, textarea');
+      // A `TextField` focuses its input from a pressable parent.
+      const target = isTextInput && element.parentElement?.hasAttribute('tabindex') ? element.parentElement : element;
+      return {
+        role: isTextInput ? 'textbox' : element.getAttribute('role'),
+        name: (element.getAttribute('aria-label') ?? element.innerText).trim(),
+        width: target.offsetWidth,
+        height: target.offsetHeight,
+        html: element.outerHTML.slice(0, 120),
+      };
+    });
+}
+
+function listViolations({ role, name, width, height, html }: Control): string[] {
+  const violations: string[] = [];
+  const subject = name === '' ? html : `"${name}"`;
+  if (role === null) violations.push(`${subject} has no role`);
+  if (name === '') violations.push(`${subject} has no accessible name`);
+  if (Math.min(width, height) < MIN_TARGET_SIZE) {
+    violations.push(`${subject} is ${width} × ${height}, under ${MIN_TARGET_SIZE} points`);
+  }
+  return violations;
+}
+
+/**
+ * Returns a message for each visible control that lacks a role, an accessible name or a 48-point target.
+ * The target is the layout box: `hitSlop` does not count, because a phone clips it to the parent's bounds.
+ */
+export async function auditControls(page: Page): Promise<string[]> {
+  const controls = page.locator(CONTROL_SELECTORS.join(', '));
+  return (await controls.evaluateAll(measureControls)).flatMap(listViolations);
+}
