@@ -1,6 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { generateResponseSchemas } from './dev/generate-response-schemas';
 import packageJson from './package.json';
 import { extractSlovakTowns } from './src/adapters/extract-slovak-towns';
 
@@ -20,3 +21,4 @@ await build({
   logLevel: 'info',
 });
 await writeFile(path.join(outputDirectory, 'towns.json'), JSON.stringify(await extractSlovakTowns()));
+await writeFile(path.join(outputDirectory, 'response-schemas.json'), JSON.stringify(await generateResponseSchemas()));

@@ -14,6 +14,7 @@ import type { ServerDependencies } from '../src/services';
 import { prepareDatabase } from './database-administration';
 import { FakePushSender } from './fake-push-sender';
 import { type Faults, InjectedFaultError, injectFormatterFault, injectWeatherFault } from './faults';
+import { generateResponseSchemas } from './generate-response-schemas';
 import { registerDevRoutes } from './register-dev-routes';
 import { seedDemoCompany } from './seed/seed-demo-company';
 import { startMailbox } from './start-mailbox';
@@ -63,7 +64,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     reportWriter: { writeReport: (job) => writeReport(dependencies, job) },
     weatherSource: injectWeatherFault(createClimateWeatherSource(), faults),
   };
-  const app = await createServer(dependencies, { forceCloseConnections: true });
+  const app = await createServer(dependencies, {
+    forceCloseConnections: true,
+    loadResponseSchemas: generateResponseSchemas,
+  });
   registerDevRoutes(app, mailbox, faults, pushSender);
 
   async function close(): Promise<void> {

@@ -18,8 +18,10 @@ import { registerCommandRoutes } from './features/sync/register-command-routes';
 import { registerSocket } from './features/sync/register-socket';
 import { syncRoutes } from './features/sync/sync-routes';
 import { createLoggerOptions, type LogStream } from './http/logger-options';
-import { createOpenApiDocument } from './http/openapi-document';
+import { registerOpenApiDocument, type ResponseSchemas } from './http/openapi-document';
+import { registerConnectionDraining } from './http/register-connection-draining';
 import { registerRoutes } from './http/register-route';
+import { registerResponseHeaders, setResponseHeaders } from './http/response-headers';
 import { reportServerError, sendError } from './http/send-error';
 import { registerReceiptTime } from './http/write-headers';
 import { scheduleCleanup } from './schedule-cleanup';
@@ -32,6 +34,8 @@ interface ServerOptions {
   trustedProxies?: string;
   /** Makes `close` abort the requests in progress instead of waiting for them. */
   forceCloseConnections?: true;
+  /** Called at the first request for `/openapi.json`. Without it the document describes no success body. */
+  loadResponseSchemas?: () => Promise<ResponseSchemas>;
 }
 
 /** Long enough for the largest upload over a weak mobile connection. */
@@ -53,10 +57,8 @@ function createServices(app: FastifyInstance, dependencies: ServerDependencies):
 function registerHooks(app: FastifyInstance, services: Services): void {
   app.decorateRequest('session');
   registerReceiptTime(app, services.clock);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
-    done();
-  });
+  registerResponseHeaders(app);
+  registerConnectionDraining(app);
   app.setNotFoundHandler((_request, reply) =>
     sendError(reply, new ApiError('not_found', 'no route matches the request')),
   );
@@ -77,15 +79,14 @@ export async function createServer(
     forceCloseConnections: options.forceCloseConnections,
     genReqId: () => randomUUID(),
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+    frameworkErrors: (error, _request, reply) => sendError(setResponseHeaders(reply), error),
   });
   const services = createServices(app, dependencies);
   registerHooks(app, services);
   await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await registerSocket(app, services);
 
-  const openApiDocument = createOpenApiDocument();
-  app.get('/openapi.json', () => Promise.resolve(openApiDocument));
+  registerOpenApiDocument(app, options.loadResponseSchemas);
   app.get('/health', async () => {
     await pingDatabase(services.database);
     return { status: 'ok' };

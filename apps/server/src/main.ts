@@ -31,9 +31,9 @@ async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
   }
 }
 
-/** `npm run build` writes `towns.json` beside the bundle. */
-async function readBundledTowns(): Promise<Town[]> {
-  return JSON.parse(await readFile(`${import.meta.dirname}/towns.json`, 'utf8')) as Town[];
+/** Reads a JSON file that `npm run build` writes beside the bundle. */
+async function readBundledJson<Content>(fileName: string): Promise<Content> {
+  return JSON.parse(await readFile(`${import.meta.dirname}/${fileName}`, 'utf8')) as Content;
 }
 
 function createWeatherSource(environment: Environment): WeatherSource {
@@ -70,16 +70,21 @@ async function startServer(environment: Environment): Promise<void> {
       clock: systemClock,
       errorReporter,
       fileStorage: createDiskFileStorage(environment.MEDIA_DIRECTORY),
-      geocoder: createRegisterGeocoder(database, createTownGeocoder(await readBundledTowns())),
+      geocoder: createRegisterGeocoder(database, createTownGeocoder(await readBundledJson<Town[]>('towns.json'))),
       logFormatter: createRuleBasedFormatter(),
       mailer: createSmtpMailer({ smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM }),
       reportWriter,
       weatherSource: createWeatherSource(environment),
     },
-    { logStream: process.stdout, trustedProxies: environment.TRUSTED_PROXIES },
+    {
+      logStream: process.stdout,
+      trustedProxies: environment.TRUSTED_PROXIES,
+      loadResponseSchemas: () => readBundledJson('response-schemas.json'),
+    },
   );
 
   async function stopServer(): Promise<void> {
+    app.log.info('shutting down');
     await app.close();
     await alertDispatcher.close();
     await reportWriter.close();

@@ -23,6 +23,11 @@ export interface LocalStore {
   close(): Promise<void>;
 }
 
+/** Until this has run, the log and the database file still hold the pages of deleted records. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
+  await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(database);
+}
+
 /** Opens the database of member `uid`. Each member has their own file, so no one's work is sent as someone else. */
 export async function openLocalStore(sqlite: SqliteDriver, uid: string): Promise<LocalStore> {
   const database = new Kysely<Tables>({
@@ -58,7 +63,7 @@ export async function openLocalStore(sqlite: SqliteDriver, uid: string): Promise
     },
     async close() {
       // Queries run in order, so this one completes after every write that was already queued.
-      await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(database);
+      await truncateWriteAheadLog(database);
       await database.destroy();
     },
   };

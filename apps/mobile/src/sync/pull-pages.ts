@@ -1,5 +1,5 @@
 import { ENDPOINTS, sumBy, type SyncPageQuery } from '@logbook/domain';
-import type { LocalStore } from '../database/local-store';
+import { type LocalStore, truncateWriteAheadLog } from '../database/local-store';
 import { countAllRecords } from '../database/record-queries';
 import { drainQueue } from './drain-queue';
 import { getReceiptHeaders } from './sent-commands';
@@ -28,6 +28,7 @@ export async function purgeScopes(store: LocalStore, readableScopeIds: string[])
     .where('id', 'not in', readableScopeIds)
     .execute();
   for (const scope of scopes) await store.runWrite((write) => deleteScope(write, scope.id));
+  if (scopes.length > 0) await truncateWriteAheadLog(store.database);
 }
 
 async function pullPage(
@@ -40,6 +41,7 @@ async function pullPage(
     { signal, timeoutMs: PAGE_TIMEOUT_MS },
   );
   await store.runWrite((write) => storePage(write, scopeId, page));
+  if (page.isReset && cursor !== undefined) await truncateWriteAheadLog(store.database);
   return { scopeId, cursor: page.cursor, remainingCount: page.remainingCount ?? 0 };
 }
 

@@ -20,6 +20,7 @@ export interface TestServicesOptions {
 }
 
 export interface TestServices extends FakeServices {
+  readDatabaseFiles: () => string;
   /** Closes and deletes the SQLite databases. */
   dispose: () => void;
 }
@@ -39,5 +40,5 @@ export function createTestServices({ apiUrl, fetchResponse, settings }: TestServ
     // Fake timers do not wait for asynchronous file reads.
     readDemoImage: (fileName) => Promise.resolve(readFileSync(join(DEMO_PHOTO_DIRECTORY, fileName))),
   });
-  return { ...services, dispose: () => sqlite.deleteDatabases() };
+  return { ...services, readDatabaseFiles: () => sqlite.readFiles(), dispose: () => sqlite.deleteDatabases() };
 }

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sqlite, { type Database } from 'node-sqlite3-wasm';
@@ -26,6 +26,14 @@ export class FakeSqliteDriver implements SqliteDriver {
   getDatabasePath(fileName: string): string {
     this.directory ??= mkdtempSync(join(tmpdir(), 'logbook-sqlite-'));
     return join(this.directory, fileName);
+  }
+
+  /** Returns the bytes of every database and write-ahead log, decoded as UTF-8. */
+  readFiles(): string {
+    const { directory } = this;
+    if (!directory) return '';
+    const files = readdirSync(directory, { withFileTypes: true }).filter((entry) => entry.isFile());
+    return files.map(({ name }) => readFileSync(join(directory, name), 'utf8')).join('');
   }
 
   deleteDatabases(): void {

@@ -9,6 +9,15 @@ export interface LogStream {
 export function createLoggerOptions(stream: LogStream): FastifyServerOptions['logger'] {
   return {
     stream,
+    // @fastify/websocket logs the URL of a refused upgrade as `path`.
+    redact: { paths: ['path'], remove: true },
+    hooks: {
+      // Without a message, pino would log the unredacted message of the error.
+      logMethod(logArguments, method) {
+        const [subject, message] = logArguments;
+        method.apply(this, typeof subject === 'object' ? [subject, message ?? 'operation failed'] : logArguments);
+      },
+    },
     serializers: {
       req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions.url }),
       err(error: unknown) {

@@ -8,8 +8,17 @@ import {
   RECORDED_AT_HEADER,
   SENT_AT_HEADER,
 } from '@logbook/domain';
+import type { FastifyInstance } from 'fastify';
 import packageJson from '../../package.json';
 import { convertToJsonSchema } from './convert-to-json-schema';
+import { PLAIN_ROUTE_PATHS } from './plain-route-paths';
+
+/** JSON Schemas generated from the domain's TypeScript types. */
+export interface ResponseSchemas {
+  schemaByOperationName: Record<string, object>;
+  /** The targets of `$ref`. */
+  schemaByTypeName: Record<string, object>;
+}
 
 const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 const FILE_CONTENT = { '*/*': {} };
@@ -55,9 +64,9 @@ function describeInput(endpoint: Endpoint): { parameters: object[]; requestBody?
   return { parameters, requestBody: { required: true, content: { 'application/json': { schema } } } };
 }
 
-function describeOperation(name: string, endpoint: Endpoint): object {
+function describeOperation(name: string, endpoint: Endpoint, schema: object | undefined): object {
   const { parameters, requestBody } = describeInput(endpoint);
-  const content = endpoint.fileTransfer === 'download' ? FILE_CONTENT : { 'application/json': {} };
+  const content = endpoint.fileTransfer === 'download' ? FILE_CONTENT : { 'application/json': { schema } };
   return {
     operationId: name,
     summary: endpoint.summary,
@@ -69,19 +78,32 @@ function describeOperation(name: string, endpoint: Endpoint): object {
   };
 }
 
-export function createOpenApiDocument(): object {
-  const paths: Record<string, object> = {};
+function createOpenApiDocument(responseSchemas: ResponseSchemas | undefined): object {
+  const paths = { ...PLAIN_ROUTE_PATHS };
   for (const [name, endpoint] of Object.entries<Endpoint>({ ...ENDPOINTS, ...COMMANDS })) {
     const path = endpoint.path.replace(PATH_PARAMETER_PATTERN, '{$1}');
-    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: describeOperation(name, endpoint) };
+    const operation = describeOperation(name, endpoint, responseSchemas?.schemaByOperationName[name]);
+    paths[path] = { ...paths[path], [endpoint.method.toLowerCase()]: operation };
   }
   return {
     openapi: '3.1.0',
     info: { title: 'Stavebný denník API', version: packageJson.version },
     paths,
     components: {
+      schemas: responseSchemas?.schemaByTypeName,
       securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
       responses: { error: { description: 'Error', content: { 'application/json': { schema: ERROR_SCHEMA } } } },
     },
   };
+}
+
+export function registerOpenApiDocument(
+  app: FastifyInstance,
+  loadResponseSchemas?: () => Promise<ResponseSchemas>,
+): void {
+  let document: object | undefined;
+  app.get('/openapi.json', async () => {
+    document ??= createOpenApiDocument(await loadResponseSchemas?.());
+    return document;
+  });
 }

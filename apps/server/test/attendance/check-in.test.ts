@@ -5,7 +5,7 @@ import { pullEntities } from '../support/pull-records';
 import { runConcurrently } from '../support/run-concurrently';
 import { test } from '../support/server-test';
 import { createCheckInInput, getInstant, OFF_SITE_FIX, ON_SITE_FIX } from '../support/test-inputs';
-import { closeProjectRow, createRecordedAtOptions, createTestProject, createTestShift } from '../support/test-records';
+import { closeProjectRow, createRecordedAtOptions, createTestShift } from '../support/test-records';
 
 test('round-trips an open shift 50 m from the pin', async ({ worker, projectId }) => {
   const input = createCheckInInput(projectId);
@@ -84,18 +84,6 @@ test("refuses the id of a colleague's shift", async ({ manager, worker, projectI
   const response = await worker.checkIn(createCheckInInput(projectId, { id }));
 
   expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
-});
-
-test('refuses a worker who was never in the project', async ({ manager, worker }) => {
-  const response = await worker.checkIn(createCheckInInput(await createTestProject(manager)));
-
-  expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
-});
-
-test("refuses another company's project", async ({ projectId, otherCompany }) => {
-  const response = await otherCompany.owner.checkIn(createCheckInInput(projectId));
-
-  expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
 });
 
 test.for([

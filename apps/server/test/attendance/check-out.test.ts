@@ -132,11 +132,3 @@ test('refuses a second check-out', async ({ worker, projectId }) => {
 
   expect(response).toMatchObject({ status: 409, body: { code: 'shift_already_closed' } });
 });
-
-test("refuses to close a colleague's shift", async ({ manager, worker, projectId }) => {
-  const key = await createTestShift(manager, projectId, getInstant('7:00'));
-
-  const response = await worker.checkOut({ ...key, outAt: getInstant('8:00'), fix: null });
-
-  expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
-});

@@ -48,14 +48,6 @@ test('forbids a worker to correct their own shift', async ({ worker, projectId }
   expect(await worker.correctShift({ ...key, uid: worker.uid, ...CORRECTION })).toMatchObject({ status: 403 });
 });
 
-test("refuses to correct another company's shift", async ({ worker, projectId, otherCompany }) => {
-  const key = await createTestShift(worker, projectId, getInstant('7:00'));
-
-  const response = await otherCompany.owner.correctShift({ ...key, uid: worker.uid, ...CORRECTION });
-
-  expect(response).toMatchObject({ status: 404 });
-});
-
 test('keeps a check-out that synced before a correction of the check-in', async ({ manager, worker, projectId }) => {
   const key = await createTestShift(worker, projectId, getInstant('8:00'), getInstant('12:00'));
 

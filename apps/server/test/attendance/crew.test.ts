@@ -34,16 +34,6 @@ test('creates a worker without an account', async ({ manager }) => {
   );
 });
 
-test('forbids a worker to create a member', async ({ worker }) => {
-  expect(await worker.createMember(createMemberInput(worker))).toMatchObject({ status: 403 });
-});
-
-test("refuses a new member with the uid of another company's member", async ({ worker, otherCompany }) => {
-  const response = await otherCompany.owner.createMember(createMemberInput(otherCompany.owner, worker.uid));
-
-  expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
-});
-
 test('records who entered a crew shift, which has no position', async ({ owner, manager, worker, projectId }) => {
   const key = { projectId, id: randomUUID(), uid: worker.uid };
 
@@ -61,18 +51,6 @@ test("flags a crew check-in that overlaps the worker's own", async ({ manager, w
   await getBody(manager.checkInMember({ projectId, id: randomUUID(), uid: worker.uid, inAt }));
 
   expect(await pullEntities(worker, 'shift')).toMatchObject([{ flags: [] }, { flags: ['overlap'] }]);
-});
-
-test('forbids a worker to check a colleague in', async ({ manager, worker, projectId }) => {
-  const response = await worker.checkInMember({ projectId, id: randomUUID(), uid: manager.uid, inAt });
-
-  expect(response).toMatchObject({ status: 403 });
-});
-
-test("refuses to check another company's member in", async ({ manager, projectId, otherCompany }) => {
-  const response = await manager.checkInMember({ projectId, id: randomUUID(), uid: otherCompany.worker.uid, inAt });
-
-  expect(response).toMatchObject({ status: 404 });
 });
 
 test('adds a missing shift with its reason', async ({ manager, worker, projectId }) => {

@@ -201,3 +201,12 @@ describe('the web page', () => {
     expect(await submitForm(server, { email: '"><b>' })).toContain('value="&quot;&gt;&lt;b&gt;"');
   });
 });
+
+test('deleting an account deletes its push tokens', async ({ server, worker }) => {
+  const token = `push-${worker.uid}`;
+  await getBody(worker.registerPushToken({ service: 'fcm', token, language: 'sk' }));
+
+  await getBody(worker.deleteAccount({ password: TEST_PASSWORD }));
+
+  expect(await server.database.selectFrom('pushTokens').selectAll().where('token', '=', token).execute()).toEqual([]);
+});

@@ -92,3 +92,28 @@ test('deletes only the expired counters', async ({ server }) => {
     .execute();
   expect(rows).toEqual([{ expiresAt: '2001-01-01T10:30:00.000Z' }]);
 });
+
+test('applies the limit of code requests in another server process', async ({ anonymous, secondServer }) => {
+  const input = { email: generateEmail(), purpose: 'registration', language: 'sk' } as const;
+  await runConcurrently(5, () => anonymous.sendVerificationCode(input));
+
+  const response = await createApiClient(secondServer.url).sendVerificationCode(input);
+
+  expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+});
+
+test('applies the limit of invite codes in another server process', async ({ server, secondServer }) => {
+  const account = await createTestAccount(server);
+  const input = { inviteCode: '00000000', uid: randomUUID() };
+  await runConcurrently(10, () => account.joinCompany(input));
+
+  const response = await createApiClient(secondServer.url, account.session).joinCompany(input);
+
+  expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+});
+
+test('ignores an address that the client puts before that of the trusted proxy', async ({ server, worker }) => {
+  await failSignIn(server, worker, 10);
+
+  expect(await signIn(server, worker, { ipAddress: `192.0.2.99, ${SITE_IP_ADDRESS}` })).toMatchObject({ status: 429 });
+});

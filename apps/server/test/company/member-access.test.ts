@@ -22,16 +22,6 @@ describe('updateMember', () => {
 
     expect(await pullMember(company[role], worker.uid)).not.toHaveProperty('hourlyRate');
   });
-
-  test("does not find another company's member", async ({ owner, otherCompany }) => {
-    const response = await owner.updateMember({
-      companyId: owner.companyId,
-      uid: otherCompany.worker.uid,
-      trade: 'Murár',
-    });
-
-    expect(response.status).toBe(404);
-  });
 });
 
 describe('roles', () => {

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { type Membership, ROLES } from '@logbook/domain';
+import { ROLES } from '@logbook/domain';
 import { describe, expect } from 'vitest';
-import { type ApiClient, type ApiResponse, getBody } from '../support/api-client';
+import { getBody } from '../support/api-client';
 import { connectSocket } from '../support/connect-socket';
 import { createTestAccount, TEST_PASSWORD } from '../support/create-test-account';
 import type { TestMember } from '../support/create-test-company';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { getInstant } from '../support/test-inputs';
-import { getMemberKey } from '../support/test-members';
 import { createTestLogEntry, createTestShift } from '../support/test-records';
 
 describe('updateCompany', () => {
@@ -87,32 +86,5 @@ describe('closeCompany', () => {
 
     expect(response.body).toMatchObject({ code: 'invalid_credentials' });
     expect(await owner.listScopes({})).toMatchObject({ status: 200 });
-  });
-});
-
-describe.for<{ name: string; send: (client: ApiClient, key: Membership) => Promise<ApiResponse<unknown>> }>([
-  { name: 'updateCompany', send: (client, { companyId }) => client.updateCompany({ companyId, name: 'Nová' }) },
-  { name: 'renewInviteCode', send: (client, { companyId }) => client.renewInviteCode({ companyId }) },
-  {
-    name: 'closeCompany',
-    send: (client, { companyId }) => client.closeCompany({ companyId, password: TEST_PASSWORD }),
-  },
-  { name: 'updateMember', send: (client, key) => client.updateMember({ ...key, hourlyRate: 99 }) },
-  { name: 'changeMemberRole', send: (client, key) => client.changeMemberRole({ ...key, role: 'owner' }) },
-  { name: 'transferOwnership', send: (client, key) => client.transferOwnership(key) },
-  { name: 'deactivateMember', send: (client, key) => client.deactivateMember(key) },
-  { name: 'reactivateMember', send: (client, key) => client.reactivateMember(key) },
-  { name: 'renewPersonalInviteCode', send: (client, key) => client.renewPersonalInviteCode(key) },
-  { name: 'getLastSync', send: (client, key) => client.getLastSync(key) },
-])('$name', ({ send }) => {
-  test('is forbidden to a manager', async ({ manager, worker }) => {
-    expect(await send(manager, getMemberKey(worker))).toMatchObject({ status: 403, body: { code: 'forbidden' } });
-  });
-
-  test("is forbidden to another company's owner", async ({ otherCompany, worker }) => {
-    expect(await send(otherCompany.owner, getMemberKey(worker))).toMatchObject({
-      status: 403,
-      body: { code: 'forbidden' },
-    });
   });
 });

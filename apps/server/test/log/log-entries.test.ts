@@ -97,9 +97,3 @@ test('refuses an entry for a future day', async ({ manager, projectId }) => {
 
   expect(response).toMatchObject({ status: 400, body: { message: '"day" must not be after 2027-01-08' } });
 });
-
-test("refuses an entry in another company's project", async ({ projectId, otherCompany }) => {
-  const response = await otherCompany.owner.createLogEntry(createLogEntryInput(projectId));
-
-  expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
-});

@@ -5,7 +5,7 @@ import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createLogMaterial, TODAY } from '../support/test-inputs';
 import { createMaterialMoveInput, createTestDelivery } from '../support/test-materials';
-import { createTestLogEntry, createTestProject } from '../support/test-records';
+import { createTestLogEntry } from '../support/test-records';
 
 test('stores a manual move with its author', async ({ manager, projectId }) => {
   const input = createMaterialMoveInput(projectId, { qty: 1250.125 });
@@ -48,19 +48,6 @@ test.for([
   const response = await manager.createMaterialMove(createMaterialMoveInput(projectId, overrides));
 
   expect(response).toMatchObject({ status: 400, body: { code: 'invalid_input' } });
-});
-
-test('forbids a worker to record a move', async ({ worker, projectId }) => {
-  expect(await worker.createMaterialMove(createMaterialMoveInput(projectId))).toMatchObject({ status: 403 });
-});
-
-test("does not find another company's move", async ({ manager, projectId, otherCompany }) => {
-  const { id } = await createTestDelivery(manager, projectId);
-  const otherProjectId = await createTestProject(otherCompany.owner);
-
-  const response = await otherCompany.owner.deleteMaterialMove({ projectId: otherProjectId, id });
-
-  expect(response).toMatchObject({ status: 404 });
 });
 
 test('rejects a correction in a closed project', async ({ server, manager, projectId }) => {

@@ -4,7 +4,7 @@ import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { getInstant, OFF_SITE_FIX, TODAY } from '../support/test-inputs';
 import { createPhotoInput, createTestPhoto, pullPhoto } from '../support/test-photos';
-import { createTestLogEntry, createTestProject } from '../support/test-records';
+import { createTestLogEntry } from '../support/test-records';
 
 const YESTERDAY = '2027-01-07';
 
@@ -25,12 +25,6 @@ test('sends off-site coordinates only to the author', async ({ owner, worker, pr
 
   expect(photo).toMatchObject({ lat: OFF_SITE_FIX.lat, lng: OFF_SITE_FIX.lng });
   expect(await pullPhoto(owner, photo.id)).toMatchObject({ lat: null, lng: null, offSiteDistanceM: 2000 });
-});
-
-test('forbids a photo in a project that does not list the worker', async ({ manager, worker }) => {
-  const response = await worker.createPhoto(createPhotoInput(await createTestProject(manager)));
-
-  expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
 });
 
 test.for([
@@ -82,12 +76,6 @@ test('does not restore a deleted photo when its record arrives again', async ({ 
   await worker.createPhoto(input);
 
   expect(await pullEntities(worker, 'photo')).toEqual([]);
-});
-
-test('refuses a deletion by another company', async ({ worker, otherCompany, projectId }) => {
-  const { id } = await createTestPhoto(worker, projectId);
-
-  expect(await otherCompany.owner.deletePhoto({ projectId, id })).toMatchObject({ status: 404 });
 });
 
 test("links only the site photos of the entry's day", async ({ manager, projectId }) => {

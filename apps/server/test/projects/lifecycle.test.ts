@@ -19,16 +19,6 @@ async function closeAndDeleteProject(manager: TestMember, key: ProjectKey) {
   await getBody(manager.deleteProject(key));
 }
 
-describe.for(['closeProject', 'reopenProject', 'deleteProject'] as const)('%s', (name) => {
-  test('is forbidden to a worker', async ({ worker, key }) => {
-    expect(await worker[name](key)).toMatchObject({ status: 403 });
-  });
-
-  test("does not find another company's project", async ({ otherCompany: { owner, companyId }, projectId }) => {
-    expect(await owner[name]({ companyId, id: projectId })).toMatchObject({ status: 404 });
-  });
-});
-
 describe('a closed project', () => {
   test('keeps its first closing time', async ({ server, manager, worker, key }) => {
     await manager.closeProject(key);

@@ -66,30 +66,6 @@ test('stores nothing when a member belongs to another company', async ({ manager
   expect(await pullEntities(manager, 'project')).toEqual([]);
 });
 
-test('refuses the companyId of another company', async ({ manager, otherCompany }) => {
-  const response = await manager.createProject(createProjectInput(otherCompany.companyId));
-
-  expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
-});
-
-test("refuses to create a project with the id of another company's project", async ({ projectId, otherCompany }) => {
-  const response = await otherCompany.owner.createProject(
-    createProjectInput(otherCompany.companyId, { id: projectId }),
-  );
-
-  expect(response).toMatchObject({ status: 409, body: { code: 'id_conflict' } });
-});
-
-test("refuses to update another company's project", async ({ projectId, otherCompany }) => {
-  const response = await otherCompany.owner.updateProject({
-    companyId: otherCompany.companyId,
-    id: projectId,
-    name: 'X',
-  });
-
-  expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
-});
-
 test("returns the geocoder's address of a position", async ({ worker }) => {
   const response = await worker.findAddress({ lat: 48.3777, lng: 17.586 });
 

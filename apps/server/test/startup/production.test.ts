@@ -1,17 +1,21 @@
 import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { beforeAll, expect, inject, onTestFinished } from 'vitest';
+import { beforeAll, expect, inject, onTestFinished, vi } from 'vitest';
+import { createDatabase } from '../../dev/database-administration';
 import { createApiClient } from '../support/api-client';
 import { downloadLogPages, THIS_WEEK } from '../support/download-report';
 import { test } from '../support/server-test';
+import { TEST_JPEG } from '../support/test-photos';
 import { createTestLogEntry } from '../support/test-records';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 const BUNDLE_PATH = path.join(SERVER_DIRECTORY, 'dist/main.js');
+const WAIT_OPTIONS = { timeout: 10_000 };
 const runProcess = promisify(execFile);
 
 function createEnvironment(mediaDirectory: string) {
@@ -93,6 +97,58 @@ test('exits with code 0 on SIGTERM', async ({ temporaryDirectory }) => {
   child.kill('SIGTERM');
 
   expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+test('finishes an upload in progress before it exits on SIGTERM', async ({ temporaryDirectory, owner }) => {
+  const { child, url, logLines } = await startBundle(createEnvironment(temporaryDirectory));
+  const upload = request(`${url}/logos/${owner.companyId}/${randomUUID()}.png`, {
+    method: 'PUT',
+    headers: { authorization: `Bearer ${owner.session.token}` },
+    // Like a proxy, this agent keeps an idle connection open.
+    agent: new Agent({ keepAlive: true }),
+  });
+  upload.write(TEST_JPEG.subarray(0, 100));
+  await vi.waitUntil(() => logLines.some((line) => line.includes('/logos/')), WAIT_OPTIONS);
+
+  child.kill('SIGTERM');
+  await vi.waitUntil(() => logLines.some((line) => line.includes('shutting down')), WAIT_OPTIONS);
+  upload.end(TEST_JPEG.subarray(100));
+
+  expect(await once(upload, 'response')).toMatchObject([{ statusCode: 200 }]);
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+test('starts two processes together on an empty database, without a demo account', async ({
+  temporaryDirectory,
+  unusedDatabaseUrl,
+}) => {
+  await createDatabase(unusedDatabaseUrl);
+  const environment = { ...createEnvironment(temporaryDirectory), DATABASE_URL: unusedDatabaseUrl };
+
+  const processes = await Promise.all([startBundle(environment), startBundle(environment)]);
+
+  const credentials = { email: 'owner@example.com', password: 'logbook-demo' };
+  const responses = await Promise.all(processes.map(({ url }) => createApiClient(url).createSession(credentials)));
+  expect(responses).toMatchObject([{ status: 401 }, { status: 401 }]);
+});
+
+test('describes success bodies in /openapi.json', async ({ temporaryDirectory }) => {
+  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+
+  const response = await fetch(`${url}/openapi.json`);
+
+  const content = { 'application/json': { schema: { $ref: '#/components/schemas/Session' } } };
+  expect(await response.json()).toMatchObject({
+    paths: { '/sessions': { post: { responses: { 200: { content } } } } },
+    components: { schemas: { Session: { properties: { token: { type: 'string' } } } } },
+  });
+});
+
+test('names every required variable that is not set', async () => {
+  await expect(runBundle({})).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^DATABASE_URL .+\nSMTP_URL .+\nMAIL_FROM .+\nMEDIA_DIRECTORY .+\n$/),
+  });
 });
 
 test('stops with one message when DATABASE_URL is not set', async ({ temporaryDirectory }) => {

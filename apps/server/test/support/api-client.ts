@@ -13,7 +13,9 @@ interface RequestOptions {
   file?: Uint8Array;
 }
 
-const OPERATIONS = { ...ENDPOINTS, ...COMMANDS };
+export const OPERATIONS = { ...ENDPOINTS, ...COMMANDS };
+
+export type OperationName = keyof typeof OPERATIONS;
 
 /** One method per endpoint and command. It resolves for every HTTP status; a download's body is a `Buffer`. */
 export type ApiClient = {
@@ -22,7 +24,7 @@ export type ApiClient = {
     : never;
 };
 
-async function sendRequest(
+export async function sendRequest(
   serverUrl: string,
   endpoint: Endpoint,
   input: object,

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { SOCKET_PATH, type SocketEvent } from '@logbook/domain';
 import { WebSocket } from 'ws';
 
-interface TestSocket {
+export interface TestSocket {
   socket: WebSocket;
   events: SocketEvent[];
   /** Resolves when the socket closes. */

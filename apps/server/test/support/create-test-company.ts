@@ -12,7 +12,7 @@ export interface TestCompany extends Record<Role, TestMember> {
   inviteCode: string;
 }
 
-function attachMembership(account: TestAccount, membership: Membership): TestMember {
+export function attachMembership(account: TestAccount, membership: Membership): TestMember {
   return { ...account, ...membership, session: { ...account.session, membership } };
 }
 

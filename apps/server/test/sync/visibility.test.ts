@@ -5,7 +5,7 @@ import { updateMemberRow } from '../support/create-test-company';
 import { pullEntities, pullScope } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createCheckInInput, createLogMaterial, getInstant, OFF_SITE_FIX } from '../support/test-inputs';
-import { createTestLogEntry, createTestProject, createTestShift } from '../support/test-records';
+import { createTestLogEntry, createTestShift } from '../support/test-records';
 
 test('sends an owner the hourly rates', async ({ server, owner, worker }) => {
   await updateMemberRow(server, worker.uid, { hourlyRate: 12.5 });
@@ -82,12 +82,6 @@ test('sends the coordinates of an off-site log entry only to its author', async 
 
   expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ lat: 48.395386, lng: 17.5872 }]);
   expect(await pullEntities(owner, 'logEntry')).toMatchObject([{ lat: null, lng: null }]);
-});
-
-test('refuses a worker the scope of a project that does not list them', async ({ manager, worker }) => {
-  const scopeId = getProjectScopeId(await createTestProject(manager));
-
-  expect(await worker.getSyncPage({ scopeId })).toMatchObject({ status: 403, body: { code: 'forbidden' } });
 });
 
 test('refuses every scope of another company', async ({ company, projectId, otherCompany }) => {

@@ -41,16 +41,6 @@ describe('creating', () => {
     expect(await manager.createTask(createTaskInput(projectId, { title }))).toMatchObject({ status });
   });
 
-  test('forbids a worker to create a task', async ({ worker, projectId }) => {
-    expect(await worker.createTask(createTaskInput(projectId))).toMatchObject(FORBIDDEN);
-  });
-
-  test('rejects an assignee of another company', async ({ manager, projectId, otherCompany }) => {
-    const input = createTaskInput(projectId, { assigneeUid: otherCompany.worker.uid });
-
-    expect(await manager.createTask(input)).toMatchObject(NOT_FOUND);
-  });
-
   test('rejects a site photo as the attachment', async ({ manager, projectId }) => {
     const photo = await createTestPhoto(manager, projectId);
 
@@ -67,12 +57,6 @@ describe('creating', () => {
 describe('editing', () => {
   test('forbids the assignee to edit the task', async ({ worker, task }) => {
     expect(await worker.updateTask({ ...task, title: 'Obed' })).toMatchObject(FORBIDDEN);
-  });
-
-  test('rejects an edit from another company', async ({ otherCompany, task }) => {
-    const projectId = await createTestProject(otherCompany.manager);
-
-    expect(await otherCompany.manager.updateTask({ ...task, projectId, title: 'Obed' })).toMatchObject(NOT_FOUND);
   });
 
   test('accepts an edit without fields', async ({ manager, task }) => {

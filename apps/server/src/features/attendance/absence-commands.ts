@@ -17,6 +17,7 @@ async function createAbsence({ database, caller, recordChange }: WriteContext, i
 }
 
 async function deleteAbsence({ database, caller, recordChange }: WriteContext, key: AbsenceKey): Promise<void> {
+  await getMember(database, caller.companyId, key.uid);
   if (await deleteAbsenceRow(database, caller.companyId, key)) recordChange(createAbsenceChange(caller.companyId, key));
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   ApiError,
   type BatchEntry,
@@ -10,6 +11,7 @@ import {
 import { type BatchWrite, runCompanyBatch } from '../../database/run-company-write';
 import type { Caller, WriteTiming } from '../../database/write-context';
 import { assertOwnCompany, assertRole } from '../../errors/access-assertions';
+import { assertValueCount } from '../../errors/assert-value-count';
 import { convertToApiError } from '../../errors/convert-to-api-error';
 import type { Services } from '../../services';
 import { prepareCommand, type PreparedCommand } from './prepare-command';
@@ -21,6 +23,7 @@ function isCommandName(name: string): name is CommandName {
 function parseCommand({ name, input: rawInput }: BatchEntry, caller: Caller): Command {
   if (!isCommandName(name)) throw new ApiError('invalid_input', `"name" ${name} is not a command`);
   assertRole(caller, COMMANDS[name].access);
+  assertValueCount(rawInput);
   const input = parseInput<object>(COMMANDS[name].inputSchema, rawInput);
   assertOwnCompany(input, caller);
   return { name, input } as Command;
@@ -32,7 +35,7 @@ function createFailingCommand(error: unknown): PreparedCommand {
 }
 
 /** Prepares all `entries` concurrently, so that a slow look-up delays the batch once. */
-function prepareWrites(
+async function prepareWrites(
   services: Services,
   caller: Caller,
   entries: BatchEntry[],
@@ -47,13 +50,21 @@ function prepareWrites(
     return prepareCommand({ services, caller, earlierCommands }, command);
   }
 
-  return Promise.all(
-    entries.map(async (entry) => ({
+  async function prepareWrite(entry: BatchEntry): Promise<BatchWrite> {
+    return {
       ...(await prepareEntry(entry).catch(createFailingCommand)),
       idempotencyKey: entry.idempotencyKey,
       timing: { ...timing, recordedAt: entry.recordedAt },
-    })),
-  );
+    };
+  }
+
+  const writes: Promise<BatchWrite>[] = [];
+  for (const entry of entries) {
+    writes.push(prepareWrite(entry));
+    // Validation is synchronous, so other requests get a turn between entries.
+    await setImmediate();
+  }
+  return Promise.all(writes);
 }
 
 export async function runBatch(

@@ -1,0 +1,70 @@
+import { getProjectScopeId, RECORDED_AT_HEADER } from '@logbook/domain';
+import { expect } from 'vitest';
+import { getBody } from '../support/api-client';
+import { getInstant } from '../support/test-inputs';
+import { getMemberKey } from '../support/test-members';
+import { createMessageInput } from '../support/test-messages';
+import { createTestTask } from '../support/test-tasks';
+import { test, type TestSite } from './support/access-test';
+import { createValidInput } from './support/create-valid-input';
+import { sendOperation } from './support/send-operation';
+
+const headers = { [RECORDED_AT_HEADER]: getInstant('9:30') };
+
+async function removeWorkerFromProject({ owner, worker, companyId, projectId }: TestSite): Promise<void> {
+  await getBody(owner.updateProject({ companyId, id: projectId, removedMemberUids: [worker.uid] }));
+}
+
+test.for(['getSyncPage', 'downloadPhoto', 'downloadPhotoRendition'] as const)(
+  '%s refuses a backdated request of a removed worker',
+  async (name, { server, site }) => {
+    const input = await createValidInput(site, name);
+    await removeWorkerFromProject(site);
+
+    const response = await sendOperation(server, { name, input, headers, token: site.worker.session.token });
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+  },
+);
+
+test('a backdated write of a removed worker returns only a receipt', async ({ server, site }) => {
+  const input = await createValidInput(site, 'changeTaskStatus');
+  await removeWorkerFromProject(site);
+
+  const response = await sendOperation(server, {
+    name: 'changeTaskStatus',
+    input,
+    headers,
+    token: site.worker.session.token,
+  });
+
+  expect(response.body).toEqual({ idempotencyKey: expect.any(String) });
+});
+
+test("a backdated write does not give a removed worker the project's scope", async ({ site }) => {
+  await removeWorkerFromProject(site);
+  await getBody(site.worker.sendMessage(createMessageInput(site.projectId), { headers }));
+
+  const { scopes } = await getBody(site.worker.listScopes({}, { headers }));
+
+  expect(scopes.map((scope) => scope.id)).not.toContain(getProjectScopeId(site.projectId));
+});
+
+test('a removed worker gets no push for a task that is assigned to them', async ({ server, site }) => {
+  const token = `push-${site.worker.uid}`;
+  await getBody(site.worker.registerPushToken({ service: 'fcm', token, language: 'sk' }));
+  await removeWorkerFromProject(site);
+
+  await createTestTask(site.owner, site.projectId, { assigneeUid: site.worker.uid });
+  await server.alertDispatcher.waitUntilIdle();
+
+  expect(server.pushSender.dequeueMessages(token)).toEqual([]);
+});
+
+test('a backdated write of a deactivated member is refused', async ({ site: { owner, worker, projectId } }) => {
+  await getBody(owner.deactivateMember(getMemberKey(worker)));
+
+  const response = await worker.sendMessage(createMessageInput(projectId), { headers });
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'no_membership' } });
+});
