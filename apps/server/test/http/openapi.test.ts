@@ -43,6 +43,7 @@ test('separates the path parameters, headers and body of a command', async ({ se
       { name: 'projectId', in: 'path', required: true },
       { name: 'id', in: 'path', required: true },
       { name: 'idempotency-key', in: 'header' },
+      { name: 'x-last-receipt', in: 'header' },
       { name: 'x-recorded-at', in: 'header' },
       { name: 'x-sent-at', in: 'header' },
     ],
