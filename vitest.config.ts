@@ -34,6 +34,27 @@ export default defineConfig({
       {
         extends: true,
         test: {
+          name: 'faults',
+          include: ['test/faults/**/*.test.ts', 'test/stored-data/**/*.test.ts'],
+          exclude: ['**/*.long.test.ts'],
+          globalSetup: DATABASE_SETUP,
+          testTimeout: 60_000,
+          expect: { poll: { timeout: 15_000, interval: 20 } },
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'long-faults',
+          include: ['test/faults/**/*.long.test.ts'],
+          globalSetup: DATABASE_SETUP,
+          testTimeout: 900_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
+      {
+        extends: true,
+        test: {
           name: 'acceptance',
           include: ['test/acceptance/**/*.test.ts'],
           globalSetup: 'test/acceptance/support/global-setup.ts',

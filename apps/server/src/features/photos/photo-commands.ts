@@ -12,7 +12,6 @@ import { assertRole } from '../../errors/access-assertions';
 import { assertDayHasStarted } from '../../errors/assert-day-has-started';
 import { listLogEntriesByIds } from '../log/log-entry-queries';
 import { getWritableProject } from '../projects/get-writable-project';
-import { createProjectContentChange } from '../projects/project-records';
 import { changePhoto } from './change-photo';
 import { preparePhoto } from './create-photo';
 import { findPhoto, listPhotosByIds } from './photo-queries';
