@@ -13,15 +13,13 @@ import { getWritableProject } from '../projects/get-writable-project';
 import { createProjectContentChange } from '../projects/project-records';
 import { deleteMove, insertMaterialMoves, listMaterialMovesByIds, updateMoveFields } from './material-move-queries';
 
-/** Returns whether the move exists. Throws for a move that belongs to a log entry. */
-async function hasEditableMove(context: WriteContext, { projectId, id }: MaterialMoveKey): Promise<boolean> {
+async function assertMoveEditable(context: WriteContext, { projectId, id }: MaterialMoveKey): Promise<void> {
   await getWritableProject(context, projectId);
   const [move] = await listMaterialMovesByIds(context.database, context.caller.companyId, [id]);
-  if (move?.projectId !== projectId) return false;
+  if (move?.projectId !== projectId) throw new ApiError('not_found', `project ${projectId} has no material move ${id}`);
   if (move.source === 'log') {
     throw new ApiError('forbidden', `material move ${id} changes only with log entry ${move.logEntryId}`);
   }
-  return true;
 }
 
 async function createMaterialMove(context: WriteContext, input: MaterialMoveInput): Promise<void> {
@@ -34,18 +32,15 @@ async function createMaterialMove(context: WriteContext, input: MaterialMoveInpu
 }
 
 async function updateMaterialMove(context: WriteContext, input: MaterialMoveUpdateInput): Promise<void> {
-  if (!(await hasEditableMove(context, input))) {
-    throw new ApiError('not_found', `project ${input.projectId} has no material move ${input.id}`);
-  }
+  await assertMoveEditable(context, input);
   assertDayHasStarted(context, input.day);
 
   await updateMoveFields(context.database, context.caller.companyId, input);
   context.recordChange(createProjectContentChange('materialMove', input));
 }
 
-/** Succeeds for a move that is already deleted, because two offline phones can delete the same one. */
 async function deleteMaterialMove(context: WriteContext, key: MaterialMoveKey): Promise<void> {
-  if (!(await hasEditableMove(context, key))) return;
+  await assertMoveEditable(context, key);
 
   await deleteMove(context.database, context.caller.companyId, key.id);
   context.recordChange(createProjectContentChange('materialMove', key));
