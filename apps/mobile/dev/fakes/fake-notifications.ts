@@ -68,8 +68,9 @@ export class FakeNotifications implements Notifications {
     return () => this.mutedTargets.delete(target);
   }
 
-  unregisterFromPush(): void {
+  resetNotifications(): void {
     this.pushToken = undefined;
+    this.scheduledNotifications = [];
     this.presentedAlerts.setState({ alerts: [] });
   }
 

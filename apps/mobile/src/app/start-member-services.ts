@@ -32,7 +32,6 @@ export async function startMemberServices(
     runtime,
     dictation,
     async stop() {
-      services.errorReporter.setUid(null);
       stopSyncTriggers();
       stopChatTracking();
       await dictation.stop();

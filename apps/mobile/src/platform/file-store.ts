@@ -1,5 +1,8 @@
 import type { HttpResponse } from './network';
 
+/** Each holds the latest download for the share sheet, which another app can still be reading. */
+export const SHARE_DIRECTORIES = { report: 'reports', photo: 'shared-photos' };
+
 export interface FileTransfer {
   url: string;
   headers: Record<string, string>;

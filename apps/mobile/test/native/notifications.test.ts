@@ -134,8 +134,17 @@ test('dismisses a background alert of the muted chat by its tag', async () => {
   expect([...notificationCenter.presentedIds]).toEqual(['reminder']);
 });
 
-test('gives up the device token', () => {
-  createNotifications().unregisterFromPush();
+test('cancels the scheduled notifications on a reset', async () => {
+  const notifications = createNotifications();
+  await notifications.scheduleNotification(REMINDER);
+
+  notifications.resetNotifications();
+
+  expect(notificationCenter.requestById.size).toBe(0);
+});
+
+test('unregisters the device token on a reset', () => {
+  createNotifications().resetNotifications();
 
   expect(notificationCenter.deviceToken).toBeNull();
 });

@@ -258,6 +258,16 @@ describe('export', () => {
     ]);
   });
 
+  test('offers the attendance report after the last project was deleted', async () => {
+    await renderApp({ records: { project: [], shift: [buildClosedShift(YESTERDAY)] } });
+    await openTab('Profile');
+    await pressButton(/^Export/);
+
+    await pressControl('radio', 'Attendance');
+
+    expect(screen.getByRole('button', { name: 'Create and share' })).toBeEnabled();
+  });
+
   test('warns of unresolved shifts in the period', async () => {
     await openGrid({ shift: [closedShift, forgottenShift] });
 

@@ -233,6 +233,16 @@ describe('shift reminder', () => {
     expect(platform.notifications.scheduledNotifications).toEqual([]);
   });
 
+  test('is cancelled by signing out', async () => {
+    const { platform } = await renderWorkerApp({ records });
+    await openTab('Profile');
+    await pressButton('Sign out');
+
+    await pressButton('Sign out');
+
+    expect(platform.notifications.scheduledNotifications).toEqual([]);
+  });
+
   test('is skipped without the permission, which does not block the check-in', async () => {
     const { platform } = await renderWorkerApp();
     platform.notifications.isAllowed = false;

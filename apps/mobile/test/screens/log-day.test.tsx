@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import type { LogEntry } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { buildDraft, FORMATTED_LOG } from '../support/test-drafts';
@@ -6,7 +6,7 @@ import { buildLogEntry, buildProject, buildShift, WEATHER } from '../support/tes
 import { openProject } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { goBack } from './support/system-steps';
-import { fillField, pressButton, pressControl } from './support/user-steps';
+import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
 
 async function openLog(options?: RenderOptions) {
   const app = await renderApp(options);
@@ -17,6 +17,17 @@ async function openLog(options?: RenderOptions) {
 describe('the log day', () => {
   test('says when it has no entries', async () => {
     await openLog();
+
+    expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+  });
+
+  test("follows the date past midnight after it was opened from today's entry", async () => {
+    await openLog({ records: { logEntry: [buildLogEntry()] } });
+    await pressButton(/Prebehla betonáž/);
+    await pressButton(/Open the whole day$/);
+
+    jest.setSystemTime(Date.parse('2027-01-09T06:00:00.000Z'));
+    await advanceTime(1000);
 
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });

@@ -90,6 +90,19 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž stropu.');
   });
 
+  test('keeps text that is typed while gallery photos are being compressed', async () => {
+    const { platform } = await openDraft();
+    const images = await platform.imagePicker.pickImages({ selectionLimit: 1, format: 'jpeg' });
+    platform.imagePicker.pickImages = () => new Promise((resolve) => setTimeout(() => resolve(images), 5000));
+    await pressButton('Gallery');
+
+    await fillField('Entry text', 'Prebehla betonáž stropu.');
+    await advanceTime(5000);
+    await pressButton('Save to log');
+
+    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž stropu.');
+  });
+
   test('keeps the draft when its project is gone', async () => {
     await openDraft({}, { records: { project: [] } });
 

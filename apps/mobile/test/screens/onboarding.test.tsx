@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import type { FakeResponses } from '../support/fake-api';
@@ -110,6 +110,15 @@ describe('registration', () => {
     await pressButton('Send again');
 
     expect(api.listInputs('sendVerificationCode')).toHaveLength(2);
+  });
+
+  test('counts the time in the mail app, when no timer runs, towards the resend delay', async () => {
+    await submitRegistration();
+
+    jest.setSystemTime(Date.now() + 60_000);
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
   });
 
   test('goes back from the code to the filled form', async () => {

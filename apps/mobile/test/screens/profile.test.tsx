@@ -86,6 +86,18 @@ test.each<{ options: RenderOptions; expected: RegExp }>([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+test.each(['reports/Dochadzka_2026-12-01_2026-12-31.xlsx', 'shared-photos/2027-01-08_0a1b2c3d.jpg'])(
+  'signing out deletes the shared file %s',
+  async (filePath) => {
+    const { platform } = await openProfileItem('Sign out');
+    await platform.files.writeFile(filePath, new Uint8Array([1]));
+
+    await pressButton('Sign out');
+
+    expect(await platform.files.hasFile(filePath)).toBe(false);
+  },
+);
+
 describe('account deletion', () => {
   test('says first that the name stays', async () => {
     await openProfileItem('Delete account');
@@ -146,6 +158,14 @@ describe('a deactivated member', () => {
     const { platform } = await renderApp({ responses: staleResponses });
 
     expect(await platform.keystore.getItem(SESSION_KEY)).toContain(newMembership.uid);
+  });
+
+  test('has errors reported with their new uid after that switch', async () => {
+    const { platform } = await renderApp({ responses: staleResponses });
+
+    platform.errorReporter.reportError('render', new Error('render failed'));
+
+    expect(platform.errorReporter.reports.at(-1)?.uid).toBe(newMembership.uid);
   });
 
   test('sees their remaining work before that switch', async () => {

@@ -1,9 +1,11 @@
-import { formatSexagesimal } from '@logbook/domain';
+import { formatSexagesimal, type Instant } from '@logbook/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../data/use-action';
+import { useClock } from '../../data/use-now';
+import { usePlatform } from '../../platform/platform-context';
 import { Icon } from '../../ui/Icon';
 import { TextButton } from '../../ui/input/TextButton';
 import { Row } from '../../ui/layout/Box';
@@ -11,7 +13,12 @@ import { Text } from '../../ui/Text';
 
 const RESEND_DELAY_SECONDS = 60;
 
-/** A countdown that turns into a button. */
+function calculateRemainingSeconds(sentAt: Instant, now: Instant): number {
+  const elapsedSeconds = Math.floor((Date.parse(now) - Date.parse(sentAt)) / 1000);
+  return Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
+}
+
+/** A countdown that turns into a button. It reads the clock, because no timer runs while the mail app is open. */
 export function ResendCodeButton({
   resendCode,
   onSent,
@@ -20,17 +27,14 @@ export function ResendCodeButton({
   onSent: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+  const { clock } = usePlatform();
+  const [sentAt, setSentAt] = useState(() => clock.getNow());
+  const remainingSeconds = useClock((now) => calculateRemainingSeconds(sentAt, now));
   const codeRequest = useAction(async () => {
     await resendCode();
-    setRemainingSeconds(RESEND_DELAY_SECONDS);
+    setSentAt(clock.getNow());
     onSent();
   });
-
-  useEffect(() => {
-    const timer = setInterval(() => setRemainingSeconds((seconds) => Math.max(0, seconds - 1)), 1000);
-    return () => clearInterval(timer);
-  }, []);
 
   if (remainingSeconds === 0 && !codeRequest.isPending)
     return <TextButton icon={RefreshCw} label={t('auth.resendCode')} onPress={codeRequest.mutate} />;

@@ -2,6 +2,7 @@ import { ENDPOINTS, type Session } from '@logbook/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient } from '../../api/api-client';
 import type { DeviceServices } from '../../platform/app-platform';
+import { SHARE_DIRECTORIES } from '../../platform/file-store';
 
 interface SessionState {
   session: Session | null;
@@ -24,6 +25,15 @@ export interface SessionManager {
 }
 
 export const SESSION_KEY = 'session';
+
+/** Removes the account's data that the phone holds outside the member's database. */
+function clearDeviceState({ notifications, errorReporter, files }: DeviceServices): void {
+  notifications.resetNotifications();
+  errorReporter.setUid(null);
+  for (const directory of Object.values(SHARE_DIRECTORIES)) {
+    files.deletePath(directory).catch((error: unknown) => errorReporter.reportError('storage', error));
+  }
+}
 
 /** Restores the session from the keystore, without a request, so that the app opens with no signal. */
 export async function loadSessionManager(services: DeviceServices): Promise<SessionManager> {
@@ -55,7 +65,7 @@ export async function loadSessionManager(services: DeviceServices): Promise<Sess
 
   async function clearSession(expiredEmail: string | null): Promise<void> {
     await services.keystore.deleteItem(SESSION_KEY);
-    services.notifications.unregisterFromPush();
+    clearDeviceState(services);
     state.setState({ session: null, expiredEmail });
   }
 

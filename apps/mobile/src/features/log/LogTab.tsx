@@ -1,6 +1,6 @@
 import type { Day } from '@logbook/domain';
 import type { ReactElement } from 'react';
-import { useToday } from '../../data/use-now';
+import { useDayParameter } from '../../data/use-day-parameter';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Column } from '../../ui/layout/Box';
@@ -11,13 +11,10 @@ import { DayEntryList } from './day/DayEntryList';
 import { useDayLog } from './log-queries';
 
 export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): ReactElement {
-  const today = useToday();
-  const day = route.params?.day ?? today;
+  const day = useDayParameter({ route, navigation });
   const dayLogQuery = useDayLog({ projectId: project.id, day });
   const isSigned = (dayLogQuery.data?.signatures.length ?? 0) > 0;
-  // Today is stored as no selection, so that a screen left open overnight does not backdate the next entry.
-  const selectDay = (selectedDay: Day): void =>
-    navigation.setParams({ day: selectedDay === today ? undefined : selectedDay });
+  const selectDay = (selectedDay: Day): void => navigation.setParams({ day: selectedDay });
 
   return (
     <>

@@ -17,6 +17,7 @@ import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { ActionBar } from '../../ui/layout/ActionBar';
+import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
@@ -50,8 +51,26 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
   const rangeError = findDayRangeError(range, maxDayCount);
   const isLog = type === 'log';
   const project = projects.find(({ id }) => id === projectId) ?? (isLog ? projects[0] : undefined);
+  const typeControl = (
+    <SegmentedControl
+      options={[
+        { value: 'log', label: t('reports.types.log.name'), icon: NotebookPen },
+        { value: 'attendance', label: t('reports.types.attendance.name'), icon: Clock },
+      ]}
+      value={type}
+      onChange={setType}
+    />
+  );
+
   if (isLog && !project) {
-    return <StateView illustration="empty" title={t('errors.nothing_to_export')} hint={t('reports.noProjectHint')} />;
+    return (
+      <>
+        <Column paddingX="gutter" paddingY="sm">
+          {typeControl}
+        </Column>
+        <StateView illustration="empty" title={t('errors.nothing_to_export')} hint={t('reports.noProjectHint')} />
+      </>
+    );
   }
 
   return (
@@ -59,14 +78,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       <ScrollContent>
         <ReportProjectRow projects={projects} value={project} isProjectRequired={isLog} onChange={setProjectId} />
         <SectionHeader title={t('reports.type')} />
-        <SegmentedControl
-          options={[
-            { value: 'log', label: t('reports.types.log.name'), icon: NotebookPen },
-            { value: 'attendance', label: t('reports.types.attendance.name'), icon: Clock },
-          ]}
-          value={type}
-          onChange={setType}
-        />
+        {typeControl}
         <PeriodFields
           range={range}
           error={rangeError && t(rangeError === 'reversed' ? 'reports.reversedRange' : `reports.types.${type}.tooLong`)}

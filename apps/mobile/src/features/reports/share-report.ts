@@ -8,6 +8,7 @@ import {
   type ReportFormat,
   type ReportType,
 } from '@logbook/domain';
+import { SHARE_DIRECTORIES } from '../../platform/file-store';
 import type { MemberRuntime } from '../../sync/member-runtime';
 
 export interface ReportRequest {
@@ -17,8 +18,6 @@ export interface ReportRequest {
   project: Project | undefined;
   range: DayRange;
 }
-
-const REPORT_DIRECTORY = 'reports';
 
 const SOURCE_BY_REPORT_TYPE = {
   log: { endpoint: ENDPOINTS.downloadLogReport, fileNamePrefix: 'Stavebny-dennik' },
@@ -44,12 +43,12 @@ export async function shareReport(
   const { type, format, project, range } = request;
   const { url } = buildRequest(SOURCE_BY_REPORT_TYPE[type].endpoint, { projectId: project?.id, ...range, format });
   const file = {
-    filePath: `${REPORT_DIRECTORY}/${getReportFileName(request)}`,
+    filePath: `${SHARE_DIRECTORIES.report}/${getReportFileName(request)}`,
     mimeType: CONTENT_TYPE_BY_REPORT_FORMAT[format],
   };
   // The server builds the report, so entries that are still in the outbox must reach it first.
   await Promise.race([sync.requestSync(), new Promise((resolve) => signal.addEventListener('abort', resolve))]);
-  await services.files.deletePath(REPORT_DIRECTORY);
+  await services.files.deletePath(SHARE_DIRECTORIES.report);
   await api.downloadFile({ ...file, url, signal, onProgress });
   await services.shareSheet.shareFile(file);
 }

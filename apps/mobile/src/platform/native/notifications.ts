@@ -3,6 +3,7 @@ import {
   addNotificationResponseReceivedListener,
   addPushTokenListener,
   AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
   type DevicePushToken,
@@ -116,9 +117,13 @@ export function createNotifications(): Notifications {
       return () => mutes.delete(mute);
     },
 
-    unregisterFromPush() {
+    resetNotifications() {
       // On Android, unregistering rejects offline and without a Firebase file.
-      void Promise.allSettled([dismissAllNotificationsAsync(), unregisterForNotificationsAsync()]);
+      void Promise.allSettled([
+        cancelAllScheduledNotificationsAsync(),
+        dismissAllNotificationsAsync(),
+        unregisterForNotificationsAsync(),
+      ]);
     },
   };
 }

@@ -60,6 +60,7 @@ export const fakeExpoNotifications = {
   scheduleNotificationAsync: (request: NotificationRequestInput) =>
     Promise.resolve(notificationCenter.requestById.set(request.identifier, request)),
   cancelScheduledNotificationAsync: (id: string) => Promise.resolve(notificationCenter.requestById.delete(id)),
+  cancelAllScheduledNotificationsAsync: () => Promise.resolve((notificationCenter.requestById = new Map())),
   dismissNotificationAsync: (id: string) => Promise.resolve(notificationCenter.presentedIds.delete(id)),
   dismissAllNotificationsAsync: () => Promise.resolve((notificationCenter.presentedIds = new Set())),
   getPresentedNotificationsAsync: () =>

@@ -2,6 +2,7 @@ import type { Absence } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useRuntime } from '../../../data/runtime-context';
 import { SyncBanner } from '../../../data/SyncBanner';
+import { useDayParameter } from '../../../data/use-day-parameter';
 import { useLocalQuery } from '../../../data/use-local-query';
 import { useCurrentMinute, useToday } from '../../../data/use-now';
 import type { BottomTabProps } from '../../../navigation/routes';
@@ -33,14 +34,14 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const [projectId, setProjectId] = useState<string>();
   const [selectedAbsence, setSelectedAbsence] = useState<Absence>();
 
-  const { day = today, shiftId } = route.params ?? {};
+  const day = useDayParameter({ route, navigation });
   const entriesQuery = useLocalQuery({
     key: ['dayEntries', day],
     topics: ['shift', 'absence', 'member'],
     read: (database) => getDayEntries(database, companyId, day),
     keepsPreviousResult: true,
   });
-  const selectedShift = entriesQuery.data?.shifts.find(({ id }) => id === shiftId);
+  const selectedShift = entriesQuery.data?.shifts.find(({ id }) => id === route.params?.shiftId);
   const project = projects.find(({ id }) => id === projectId);
   const targetProject = project ?? currentProject ?? projects[0];
   const entryActions = useEntryActions(day, targetProject?.id);
@@ -65,8 +66,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
                 day={day}
                 projects={projects}
                 project={project}
-                // Without the parameter, the grid follows the date past midnight.
-                onDayChange={(newDay) => navigation.setParams({ day: newDay === today ? undefined : newDay })}
+                onDayChange={(newDay) => navigation.setParams({ day: newDay })}
                 onProjectChange={setProjectId}
               />
             }

@@ -14,7 +14,7 @@ import { EntryFields } from '../editor/EntryFields';
 import { useEntrySubmit } from '../editor/use-entry-submit';
 import { useIsDaySigned } from '../log-queries';
 import { DiscardDraftButton } from './DiscardDraftButton';
-import { confirmDraft, saveDraftForm } from './draft-actions';
+import { confirmDraft, updateDraftForm } from './draft-actions';
 import { getRawTranscript, isFullyTranscribed, type LogDraft } from './log-draft';
 import { PlaybackButton } from './PlaybackButton';
 import { useDraftAddress } from './use-draft-address';
@@ -27,14 +27,14 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
   const isDaySigned = useIsDaySigned(draft);
   const showErrorToast = useErrorToast();
   const addressText = useDraftAddress(draft);
-  const [editedForm, setEditedForm] = useState<EntryForm | null>(null);
-  const form = editedForm ?? draft.form;
+  const [editedFields, setEditedFields] = useState<Partial<EntryForm>>({});
+  const form = { ...draft.form, ...editedFields };
   const rawTranscript = getRawTranscript(draft);
 
+  /** Must not read `form`: the photo picker calls the instance from the render in which it was opened. */
   function changeForm(changes: Partial<EntryForm>): void {
-    const changedForm = { ...form, ...changes };
-    setEditedForm(changedForm);
-    saveDraftForm(runtime, draft.id, changedForm).catch(showErrorToast);
+    setEditedFields((fields) => ({ ...fields, ...changes }));
+    updateDraftForm(runtime, draft.id, changes).catch(showErrorToast);
   }
 
   const { showsErrors, submitForm } = useEntrySubmit(form, t('log.saved'), async () => {

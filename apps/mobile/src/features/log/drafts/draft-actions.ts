@@ -48,8 +48,8 @@ export function editDraftManually({ store }: MemberRuntime, draftId: string): Pr
   );
 }
 
-export function saveDraftForm({ store }: MemberRuntime, draftId: string, form: EntryForm): Promise<void> {
-  return updateDraft(store, draftId, () => ({ form }));
+export function updateDraftForm({ store }: MemberRuntime, draftId: string, changes: Partial<EntryForm>): Promise<void> {
+  return updateDraft(store, draftId, ({ form }) => ({ form: { ...form, ...changes } }));
 }
 
 /** Replaces the draft with a queued entry in one transaction, so that a repeated tap finds no draft and adds nothing. */

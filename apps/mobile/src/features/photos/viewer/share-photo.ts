@@ -1,9 +1,8 @@
 import type { Photo } from '@logbook/domain';
 import type { Local } from '../../../database/record-queries';
+import { SHARE_DIRECTORIES } from '../../../platform/file-store';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import type { Upload } from '../../../sync/uploads';
-
-const SHARE_DIRECTORY = 'shared-photos';
 
 /**
  * Opens the share sheet with `photo` and its annotation. Returns `false` when no such file exists yet, because only the
@@ -20,8 +19,11 @@ export async function sharePhoto(
   }
   if (photo.uploadState !== 'done' || photo.isPending) return false;
 
-  const file = { filePath: `${SHARE_DIRECTORY}/${photo.day}_${photo.id.slice(0, 8)}.jpg`, mimeType: 'image/jpeg' };
-  await services.files.deletePath(SHARE_DIRECTORY);
+  const file = {
+    filePath: `${SHARE_DIRECTORIES.photo}/${photo.day}_${photo.id.slice(0, 8)}.jpg`,
+    mimeType: 'image/jpeg',
+  };
+  await services.files.deletePath(SHARE_DIRECTORIES.photo);
   await api.downloadFile({ ...file, url: photo.annotatedUrl ?? photo.originalUrl });
   await services.shareSheet.shareFile(file);
   return true;
