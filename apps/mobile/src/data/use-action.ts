@@ -1,19 +1,18 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../platform/platform-context';
-import { useToast } from '../ui/feedback/toast-store';
+import { useFailureFeedback } from '../ui/feedback/use-feedback';
 import { getErrorTextKey } from './error-text';
 
 export function useErrorToast(): (error: unknown) => void {
   const { t } = useTranslation();
-  const { errorReporter, haptics } = usePlatform();
-  const showToast = useToast();
+  const { errorReporter } = usePlatform();
+  const showFailure = useFailureFeedback();
 
   return (error) => {
     const textKey = getErrorTextKey(error);
     if (textKey === 'errors.unexpected') errorReporter.reportError('storage', error);
-    haptics.playFeedback('error');
-    showToast({ tone: 'danger', text: t(textKey) });
+    showFailure(t(textKey));
   };
 }
 

@@ -27,6 +27,6 @@ export interface Notifications {
   subscribeToAlertTaps(listener: (target: AlertTarget) => void): Unsubscribe;
   /** Dismisses the alerts of `target`, and hides those that arrive in the foreground until the result is called. */
   muteAlerts(target: AlertTarget): Unsubscribe;
-  /** Cancels and dismisses all notifications, and gives up the push token. Android cannot give it up offline. */
+  /** Cancels and dismisses all notifications, and unregisters the push token, which Android cannot do offline. */
   resetNotifications(): void;
 }

@@ -16,3 +16,8 @@ export type ContentFormatters<Commands> = {
     context: ContentContext,
   ) => string;
 };
+
+/** Joins the non-empty `parts` of a command's content. */
+export function joinContentParts(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

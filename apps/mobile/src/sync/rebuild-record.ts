@@ -1,4 +1,4 @@
-import type { EntityByType, RecordType } from '@logbook/domain';
+import { type EntityByType, getProjectScopeId, type RecordType } from '@logbook/domain';
 import type { LocalWrite } from '../database/local-store';
 import { getSortKey } from '../database/sort-keys';
 
@@ -6,6 +6,13 @@ export interface RecordKey<Type extends RecordType = RecordType> {
   type: Type;
   id: string;
   scopeId: string;
+}
+
+export function getProjectRecordKey<Type extends RecordType>(
+  type: Type,
+  { id, projectId }: { id: string; projectId: string },
+): RecordKey<Type> {
+  return { type, id, scopeId: getProjectScopeId(projectId) };
 }
 
 /** The expected effect of a command on one record, shown until a pull brings the server's version. */

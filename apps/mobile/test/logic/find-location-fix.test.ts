@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { FakeSettings } from '../../dev/fakes/fake-settings';
-import { findLocationFix } from '../../src/features/projects/find-location-fix';
+import { findLocationFix } from '../../src/platform/find-location-fix';
 import { createTestServices } from '../setup/create-test-services';
 
 beforeEach(() => void vi.useFakeTimers());

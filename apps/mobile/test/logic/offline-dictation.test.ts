@@ -45,7 +45,7 @@ test('splits 110 s of audio into three segments, and loses no word', async () =>
   expect(await listStoredDrafts(app)).toMatchObject([{ transcript: sentence, segments: { length: 3 } }]);
 });
 
-test('transcribes every segment while a server error holds back the outbox', async () => {
+test('transcribes every segment while a server error blocks the outbox', async () => {
   const app = await startTestApp({ settings });
   app.api.responses.checkIn = new ApiError('internal_error', 'injected error');
   await queueCheckIn(app.runtime);

@@ -59,7 +59,7 @@ describe('the push token', () => {
     expect(api.listInputs('registerPushToken')).toHaveLength(2);
   });
 
-  test('is given up at a sign-out without signal', async () => {
+  test('is unregistered by an offline sign-out', async () => {
     const { notifications, updateSettings } = await renderWorkerApp();
     await updateSettings({ isAirplaneMode: true });
     await openTab('Profile');
@@ -88,7 +88,7 @@ describe('the permission', () => {
     expect(await notifications.hasPermission()).toBe(true);
   });
 
-  test('is explained when the switch meets a denial', async () => {
+  test('is explained when the switch is turned on after a denial', async () => {
     await renderWorkerApp({ settings: { notificationPermission: 'denied' } });
     await openTab('Profile');
 

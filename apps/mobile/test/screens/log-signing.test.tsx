@@ -191,7 +191,7 @@ describe('signing', () => {
     expect(screen.getByRole('button', { name: 'Share PDF' })).toBeOnTheScreen();
   });
 
-  test('leaves out an entry that syncs while the sheet is open', async () => {
+  test('excludes an entry that syncs while the sheet is open', async () => {
     const { api, syncRecords } = await openLog(UNSIGNED_DAY);
     await pressButton('Sign');
     await syncRecords({ logEntry: [ENTRY, buildLogEntry()] });
@@ -215,7 +215,7 @@ describe('signing', () => {
     expect(screen.getByText('Written 08/01/2027 at 10:00')).toBeOnTheScreen();
   });
 
-  test('takes away the controls that change a photo', async () => {
+  test('hides the controls that change a photo', async () => {
     await openLog({ photo: [buildPhoto({ isSigned: true })] });
 
     await pressButton(/^Photo.*10:00/);

@@ -130,7 +130,7 @@ describe('registration', () => {
   });
 });
 
-test('a password reset takes over the typed e-mail and signs in', async () => {
+test('a password reset reuses the typed e-mail and signs in', async () => {
   const { api } = await renderApp({ session: null, responses: { sendVerificationCode: {}, resetPassword: SESSION } });
   await fillField('E-mail', ' Peter@Example.com');
   await pressButton('Forgot your password?');

@@ -55,7 +55,7 @@ describe('the project list', () => {
     expect(screen.getByText('Nothing found')).toBeOnTheScreen();
   });
 
-  test('lists closed projects apart', async () => {
+  test('lists closed projects separately', async () => {
     await openProjectList();
 
     await pressControl('radio', 'Closed · 1');

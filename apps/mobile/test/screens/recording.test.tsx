@@ -136,7 +136,7 @@ describe('an offline recording', () => {
     expect(screen.getByRole('heading', { name: 'Waiting for a signal' })).toBeOnTheScreen();
   });
 
-  test('turns into the draft by itself on reconnection', async () => {
+  test('is processed automatically on reconnection', async () => {
     const { updateSettings } = await renderHome({ isAirplaneMode: true });
     await activateRecordButton();
     await pressButton('Finish and process');

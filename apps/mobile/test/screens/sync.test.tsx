@@ -97,7 +97,7 @@ describe('the first sync', () => {
     expect(screen.getByText(/^The first sign-in needs a signal/)).toBeOnTheScreen();
   });
 
-  test('opens Home by itself on reconnection', async () => {
+  test('opens Home automatically on reconnection', async () => {
     const { updateSettings } = await renderApp({ hasSynced: false, settings: { isAirplaneMode: true } });
 
     await updateSettings({ isAirplaneMode: false });

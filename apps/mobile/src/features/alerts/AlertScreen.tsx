@@ -33,7 +33,7 @@ async function completeSync(sync: SyncEngine): Promise<true> {
 }
 
 /**
- * Stands in for the target of a tapped alert, which can arrive before its data. It opens the target once that is on
+ * The loading screen of a tapped alert, which can arrive before its data. It opens the target once that is on
  * the phone, or once a sync has shown that it is gone.
  */
 export function AlertScreen({ route, navigation }: ScreenProps<'Alert'>): ReactElement {

@@ -1,14 +1,14 @@
-import { formatShiftTimes, formatTime, getLocalDay, type ShiftCorrection } from '@logbook/domain';
+import { formatShiftTimes, type ShiftCorrection } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRelativeDayFormat } from '../../data/use-relative-day-format';
+import { useInstantFormat } from '../../data/use-instant-format';
 import { Column } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
 export function CorrectionHistory({ corrections }: { corrections: ShiftCorrection[] }): ReactElement[] {
   const { t } = useTranslation();
-  const formatRelativeDay = useRelativeDayFormat();
+  const formatInstant = useInstantFormat();
   const getMemberName = useMemberNameLookup();
 
   return corrections.map(({ kind, byUid, at, reason, times }, index) => (
@@ -23,7 +23,7 @@ export function CorrectionHistory({ corrections }: { corrections: ShiftCorrectio
         </Text>
       )}
       <Text variant="detail" color="textSecondary">
-        {getMemberName(byUid)} · {formatRelativeDay(getLocalDay(at))} {formatTime(at)}
+        {getMemberName(byUid)} · {formatInstant(at)}
       </Text>
     </Column>
   ));

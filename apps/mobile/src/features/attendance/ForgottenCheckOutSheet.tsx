@@ -15,11 +15,11 @@ import { useAction } from '../../data/use-action';
 import { useCurrentMinute } from '../../data/use-now';
 import { useRelativeDayFormat } from '../../data/use-relative-day-format';
 import { useLanguage } from '../../i18n/use-language';
+import { useSuccessFeedback } from '../../ui/feedback/use-feedback';
 import { TimeField } from '../../ui/input/TimeField';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
 import { closeForgottenShift } from './shift-actions';
 import { useOvertimeStart } from './use-overtime-start';
-import { useSuccessFeedback } from './use-success-feedback';
 
 /** The time starts empty, because the app never invents a check-out. */
 export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {

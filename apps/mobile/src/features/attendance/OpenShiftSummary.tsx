@@ -2,6 +2,7 @@ import type { Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingLabel } from '../../data/PendingLabel';
 import type { Local } from '../../database/record-queries';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
 import { Touchable } from '../../ui/input/Touchable';
@@ -9,7 +10,6 @@ import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
 import { ColorSchemeContext } from '../../ui/theme/theme-context';
-import { PendingLabel } from './PendingLabel';
 import { getPositionStatus } from './position-status';
 import { ShiftTimer } from './ShiftTimer';
 

@@ -10,18 +10,14 @@ import {
   type MemberShiftKey,
   type ShiftCorrectionInput,
 } from '@logbook/domain';
-import type { ContentContext, ContentFormatters } from '../../sync/command-content';
-
-function joinParts(parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { type ContentContext, type ContentFormatters, joinContentParts } from '../../sync/command-content';
 
 function formatMemberShift(
   { uid, projectId }: MemberShiftKey,
   context: ContentContext,
   details: string[] = [],
 ): string {
-  return joinParts([context.getMemberName(uid), context.findProjectName(projectId), ...details]);
+  return joinContentParts([context.getMemberName(uid), context.findProjectName(projectId), ...details]);
 }
 
 function formatCorrection(input: ShiftCorrectionInput, language: Language, context: ContentContext): string {
@@ -31,10 +27,10 @@ function formatCorrection(input: ShiftCorrectionInput, language: Language, conte
 
 export const attendanceContentFormatters: ContentFormatters<typeof attendanceCommands & typeof absenceCommands> = {
   checkIn: ({ projectId, fix }, _language, { t, findProjectName }) =>
-    joinParts([findProjectName(projectId), t(fix ? 'attendance.withPosition' : 'attendance.withoutPosition')]),
+    joinContentParts([findProjectName(projectId), t(fix ? 'attendance.withPosition' : 'attendance.withoutPosition')]),
   // A check-out without a fix can be a forgotten one, whose time differs from the time at which it was queued.
   checkOut: ({ projectId, outAt, fix }, _language, { t, findProjectName }) =>
-    joinParts([
+    joinContentParts([
       findProjectName(projectId),
       fix ? t('attendance.withPosition') : t('attendance.shiftUntil', { time: formatTime(outAt) }),
     ]),
@@ -46,7 +42,7 @@ export const attendanceContentFormatters: ContentFormatters<typeof attendanceCom
   discardShift: (input, _language, context) => formatMemberShift(input, context, [input.reason]),
   keepShift: (input, _language, context) => formatMemberShift(input, context),
   createAbsence: (input, language, { t, getMemberName }) =>
-    joinParts([
+    joinContentParts([
       getMemberName(input.uid),
       t(`absences.kinds.${input.kind}`),
       formatDayRange(input, language),

@@ -1,14 +1,8 @@
 import { getAttendanceScopeId, recalculateShifts, type Shift } from '@logbook/domain';
 import type { Database } from '../../database/tables';
+import { pickChangedFields } from '../../sync/pick-changed-fields';
 import type { RecordPatch } from '../../sync/rebuild-record';
 import { listRelatedShifts } from './shift-queries';
-
-function pickChangedFields(storedShift: Shift, shift: Shift): Partial<Shift> {
-  const changedEntries = Object.entries(shift).filter(
-    ([name, value]) => JSON.stringify(storedShift[name as keyof Shift]) !== JSON.stringify(value),
-  );
-  return Object.fromEntries(changedEntries);
-}
 
 /** Returns the patches that save `changedShift` and recalculate the member's related shifts, as the server will. */
 export async function createShiftPatches(

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { findLocalValue } from '../../database/local-values';
+import { findLocationFix } from '../../platform/find-location-fix';
 import { usePermissionRequest } from '../../ui/sheets/use-permission-request';
 import { useCurrentMember } from '../members/current-member';
-import { findLocationFix } from '../projects/find-location-fix';
 import { LocationNoticeSheet } from './LocationNoticeSheet';
 import { NoFixSheet } from './NoFixSheet';
 import { OffSiteSheet } from './OffSiteSheet';
@@ -42,8 +42,8 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
   const runtime = useRuntime();
   const { services, store } = runtime;
   const { company } = useCurrentMember();
-  const [currentStep, setStep] = useState<Step | null>(null);
-  const closeSheet = (): void => setStep(null);
+  const [currentStep, setCurrentStep] = useState<Step | null>(null);
+  const closeSheet = (): void => setCurrentStep(null);
   const { requestPermission, permissionSheet } = usePermissionRequest('location', {
     title: t('attendance.permissionTitle'),
     reason: t('attendance.permissionReason'),
@@ -60,32 +60,32 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
     const shift = await (previousProjectId ? switchSite(runtime, values) : checkIn(runtime, values));
     // A crew check-in on another project can sync while the phone waits for the fix.
     if (shift.projectId !== project.id) {
-      setStep({ kind: 'switchSite', runningShift: shift, project });
+      setCurrentStep({ kind: 'switchSite', runningShift: shift, project });
       return;
     }
 
     const isOffSite = shift.inDistanceM !== null && !shift.inOnSite;
     services.haptics.playFeedback(isOffSite ? 'warning' : 'success');
-    if (isOffSite) setStep({ kind: 'offSite', shift, project });
+    if (isOffSite) setCurrentStep({ kind: 'offSite', shift, project });
   }
 
   const locateAndSave = useAction(async (attempt: Attempt) => {
     closeSheet();
     if (!(await findLocalValue(store.database, 'isLocationNoticeAcknowledged'))) {
-      setStep({ kind: 'notice', attempt });
+      setCurrentStep({ kind: 'notice', attempt });
       return;
     }
     if (!(await requestPermission())) return;
 
     const fix = await findLocationFix(services);
     if (!fix) {
-      setStep({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
+      setCurrentStep({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
       return;
     }
 
     const candidates = activeProjects.filter(({ id }) => id !== attempt.previousProjectId);
     const otherProject = findOtherSite(attempt.project, candidates, fix);
-    if (otherProject) setStep({ kind: 'otherSite', attempt, fix, otherProject });
+    if (otherProject) setCurrentStep({ kind: 'otherSite', attempt, fix, otherProject });
     else await saveCheckIn({ ...attempt, fix });
   });
   const saveLocatedAttempt = useAction(saveCheckIn);
@@ -136,7 +136,7 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
 
   return {
     startCheckIn: (project) => startAttempt({ project }),
-    startSiteSwitch: (runningShift) => setStep({ kind: 'switchSite', runningShift }),
+    startSiteSwitch: (runningShift) => setCurrentStep({ kind: 'switchSite', runningShift }),
     isLocating: locateAndSave.isPending,
     checkInSheets: currentStep ? renderSheet(currentStep) : permissionSheet,
   };

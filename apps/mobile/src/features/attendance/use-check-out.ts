@@ -3,11 +3,11 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { findLocationFix } from '../projects/find-location-fix';
+import { findLocationFix } from '../../platform/find-location-fix';
+import { useSuccessFeedback } from '../../ui/feedback/use-feedback';
 import { checkOut } from './shift-actions';
-import { useSuccessFeedback } from './use-success-feedback';
 
-/** A check-out is never blocked: without a fix by then, it is saved without one. */
+/** A check-out is never blocked: without a fix within this timeout, it is saved without one. */
 const FIX_TIMEOUT_MS = 4000;
 
 export function useCheckOut(): UseMutationResult<void, Error, void> {

@@ -80,7 +80,7 @@ export async function loadSessionManager(services: DeviceServices): Promise<Sess
   async function signOut(): Promise<void> {
     const client = createClient();
     await clearSession(null);
-    // Signing out works offline: the token is gone from the phone even when the server cannot be told.
+    // Signing out works offline: the token is deleted from the keystore even when this request fails.
     client.fetchEndpoint(ENDPOINTS.deleteSession, {}).catch(() => undefined);
   }
 

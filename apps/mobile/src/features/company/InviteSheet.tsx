@@ -3,22 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { upsertLocalValue } from '../../database/local-values';
 import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
 import { ShareIcon } from '../../ui/platform-icons';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
 import { Text } from '../../ui/Text';
+import { completeInviteStep } from './company-actions';
 import { useShareInvite } from './use-share-invite';
 
 /** The invite step of the owner's checklist. Sharing the code completes it, and so does working alone. */
 export function InviteSheet({ inviteCode, onClose }: { inviteCode: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { store } = useRuntime();
+  const runtime = useRuntime();
   const shareInvite = useShareInvite();
   const completeStep = useAction(async (shouldShare: boolean) => {
     if (shouldShare) await shareInvite(inviteCode);
-    await store.runWrite((write) => upsertLocalValue(write, 'isInviteStepDone', true));
+    await completeInviteStep(runtime);
     onClose();
   });
 

@@ -1,4 +1,5 @@
 import { buildRequest, type Company, type CompanyChanges, ENDPOINTS, getCompanyScopeId } from '@logbook/domain';
+import { upsertLocalValue } from '../../database/local-values';
 import type { PickedImage } from '../../platform/image-picker';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { pickChangedFields } from '../../sync/pick-changed-fields';
@@ -35,6 +36,10 @@ export function replaceLogo(runtime: MemberRuntime, { filePath }: PickedImage): 
     for (const { id } of earlierUploads) await updateUpload(write, id, { status: 'cancelled' });
     await insertUpload(write, { id: logoId, url, filePath, mimeType: 'image/png', queuedAt: services.clock.getNow() });
   });
+}
+
+export function completeInviteStep({ store }: MemberRuntime): Promise<void> {
+  return store.runWrite((write) => upsertLocalValue(write, 'isInviteStepDone', true));
 }
 
 export function renewInviteCode(runtime: MemberRuntime): Promise<void> {

@@ -1,15 +1,11 @@
 import { type accountCommands, type companyCommands, formatDuration, formatIco } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
-
-function joinValues(values: (string | null | undefined)[]): string {
-  return values.filter(Boolean).join(' · ');
-}
+import { type ContentFormatters, joinContentParts } from '../../sync/command-content';
 
 export const companyContentFormatters: ContentFormatters<typeof accountCommands & typeof companyCommands> = {
-  updateProfile: ({ displayName, language }) => joinValues([displayName, language?.toUpperCase()]),
+  updateProfile: ({ displayName, language }) => joinContentParts([displayName, language?.toUpperCase()]),
 
   updateCompany({ name, ico, address, standardDayMinutes, breakMinutes, breakAfterMinutes }) {
     const durationsMin = [standardDayMinutes, breakMinutes, breakAfterMinutes].filter((value) => value !== undefined);
-    return joinValues([name, ico && formatIco(ico), address, ...durationsMin.map(formatDuration)]);
+    return joinContentParts([name, ico && formatIco(ico), address, ...durationsMin.map(formatDuration)]);
   },
 };

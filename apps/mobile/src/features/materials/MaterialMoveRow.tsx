@@ -13,7 +13,7 @@ import { IconTile } from '../../ui/feedback/IconTile';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Text } from '../../ui/Text';
 import { useMember } from '../members/member-queries';
-import { formatMoveQuantity } from './material-command-content';
+import { formatMoveQuantity } from './format-move-quantity';
 
 function MoveIcon({ move }: { move: Local<MaterialMove> }): ReactElement {
   if (move.isPending) return <IconTile icon={Clock} tone="info" />;

@@ -1,28 +1,11 @@
 import { formatNumber, formatQuantity, formatUnit, type StockItem } from '@logbook/domain';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
-import { Notice } from '../../ui/feedback/Notice';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-
-/** A bar of the remaining share, or the warning when the remainder is negative. */
-export function StockLevel({ item }: { item: StockItem }): ReactElement {
-  const { t } = useTranslation();
-  if (item.remainingQty < 0) return <Notice tone="danger" icon={TriangleAlert} text={t('materials.negativeWarning')} />;
-
-  return (
-    <Column aria-hidden fill="surfaceMuted" radius="round">
-      <Column
-        fill="selected"
-        radius="round"
-        style={{ height: 6, width: `${(item.remainingQty / item.inQty) * 100}%` }}
-      />
-    </Column>
-  );
-}
+import { StockLevel } from './StockLevel';
 
 export function MaterialRow({ item, onPress }: { item: StockItem; onPress: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -16,8 +16,8 @@ import { StatRow } from '../../ui/layout/StatRow';
 import { ProjectGate } from '../projects/ProjectGate';
 import { MaterialActionBar } from './MaterialActionBar';
 import { MaterialMoveRow } from './MaterialMoveRow';
-import { StockLevel } from './MaterialRow';
 import { useMaterialMoves, useStock } from './stock-queries';
+import { StockLevel } from './StockLevel';
 
 const PAGE_SIZE = 100;
 

@@ -1,10 +1,6 @@
-import { createManualMove, getProjectScopeId, type MaterialMoveFields, type MaterialMoveKey } from '@logbook/domain';
+import { createManualMove, type MaterialMoveFields, type MaterialMoveKey } from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
-import type { RecordKey } from '../../sync/rebuild-record';
-
-function getRecordKey({ projectId, id }: MaterialMoveKey): RecordKey<'materialMove'> {
-  return { type: 'materialMove', id, scopeId: getProjectScopeId(projectId) };
-}
+import { getProjectRecordKey } from '../../sync/rebuild-record';
 
 export function createMaterialMove(
   runtime: MemberRuntime,
@@ -16,7 +12,13 @@ export function createMaterialMove(
     enqueueCommand({
       name: 'createMaterialMove',
       input,
-      patches: [{ ...getRecordKey(input), operation: 'create', data: createManualMove(input, runtime.uid) }],
+      patches: [
+        {
+          ...getProjectRecordKey('materialMove', input),
+          operation: 'create',
+          data: createManualMove(input, runtime.uid),
+        },
+      ],
     }),
   );
 }
@@ -30,7 +32,7 @@ export function updateMaterialMove(
     enqueueCommand({
       name: 'updateMaterialMove',
       input: { ...fields, projectId: move.projectId, id: move.id },
-      patches: [{ ...getRecordKey(move), operation: 'update', data: fields }],
+      patches: [{ ...getProjectRecordKey('materialMove', move), operation: 'update', data: fields }],
     }),
   );
 }
@@ -40,7 +42,7 @@ export function deleteMaterialMove(runtime: MemberRuntime, move: MaterialMoveKey
     enqueueCommand({
       name: 'deleteMaterialMove',
       input: { projectId: move.projectId, id: move.id },
-      patches: [{ ...getRecordKey(move), operation: 'delete', data: null }],
+      patches: [{ ...getProjectRecordKey('materialMove', move), operation: 'delete', data: null }],
     }),
   );
 }

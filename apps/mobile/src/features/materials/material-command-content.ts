@@ -1,16 +1,6 @@
-import {
-  formatQuantity,
-  type Language,
-  type materialCommands,
-  type MaterialMoveFields,
-  type StockMove,
-} from '@logbook/domain';
+import type { Language, materialCommands, MaterialMoveFields } from '@logbook/domain';
 import type { ContentFormatters } from '../../sync/command-content';
-
-/** Formats a delivery as `+3 m³` and a usage as `−3 m³`. */
-export function formatMoveQuantity({ qty, unit, direction }: StockMove, language: Language): string {
-  return (direction === 'in' ? '+' : '−') + formatQuantity(qty, unit, language);
-}
+import { formatMoveQuantity } from './format-move-quantity';
 
 function formatMove(move: MaterialMoveFields, language: Language): string {
   return `${move.name} ${formatMoveQuantity(move, language)}`;

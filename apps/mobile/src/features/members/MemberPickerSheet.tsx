@@ -1,6 +1,7 @@
 import { matchesQuery, type Member } from '@logbook/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleId } from '../../data/toggle-id';
 import { Avatar } from '../../ui/feedback/Avatar';
 import { SearchField } from '../../ui/input/SearchField';
 import { Column } from '../../ui/layout/Box';
@@ -38,9 +39,7 @@ export function MemberPickerSheet({
   const matchingMembers = members.filter((member) => matchesQuery(query, [member.displayName, member.trade]));
 
   function toggleMember(uid: string): void {
-    if (selectionRole === 'radio') onChange([uid]);
-    else if (selectedUids.includes(uid)) onChange(selectedUids.filter((selectedUid) => selectedUid !== uid));
-    else onChange([...selectedUids, uid]);
+    onChange(selectionRole === 'radio' ? [uid] : toggleId(selectedUids, uid));
   }
 
   return (

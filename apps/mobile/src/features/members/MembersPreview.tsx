@@ -14,7 +14,7 @@ import { MEMBER_AVATAR_SIZE, MemberRow } from './MemberRow';
 
 const PREVIEW_MEMBER_COUNT = 4;
 
-/** The first active members by descending role, and the way to all of them. */
+/** The first active members by descending role, and a link to the full list. */
 export function MembersPreview(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -31,7 +31,7 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
   const showToast = useToast();
   const { control, handleSubmit, setFocus } = useSchemaForm(memberFormSchema, { displayName: '', trade: null });
   const typedName = normalizeText(useWatch({ control, name: 'displayName' }));
-  const hasNamesake = members.some((member) => normalizeText(member.displayName) === typedName);
+  const hasDuplicateName = members.some((member) => normalizeText(member.displayName) === typedName);
 
   const saveMember = useAction(async (fields: MemberFields) => {
     const uid = await createMember(runtime, fields);
@@ -58,7 +58,9 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
         returnKeyType="next"
         onSubmitEditing={() => setFocus('trade')}
       />
-      {hasNamesake && !saveMember.isPending && <Notice tone="warning" icon={UsersRound} text={t('members.namesake')} />}
+      {hasDuplicateName && !saveMember.isPending && (
+        <Notice tone="warning" icon={UsersRound} text={t('members.namesake')} />
+      )}
       <FormTextField
         control={control}
         name="trade"

@@ -1,4 +1,5 @@
 import { getCompanyScopeId, type Member, type MemberDetails, type MemberFields, type Project } from '@logbook/domain';
+import { toggleId } from '../../data/toggle-id';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { pickChangedFields } from '../../sync/pick-changed-fields';
 import { updateProject } from '../projects/project-actions';
@@ -35,7 +36,5 @@ export async function updateMember(runtime: MemberRuntime, original: Member, det
 
 /** Adds member `uid` to `project`, or removes them when it lists them. */
 export function toggleProjectMember(runtime: MemberRuntime, project: Project, uid: string): Promise<void> {
-  const otherUids = project.memberUids.filter((memberUid) => memberUid !== uid);
-  const memberUids = project.memberUids.includes(uid) ? otherUids : [...otherUids, uid];
-  return updateProject(runtime, project, { ...project, memberUids });
+  return updateProject(runtime, project, { ...project, memberUids: toggleId(project.memberUids, uid) });
 }

@@ -1,10 +1,10 @@
 import { formatHourlyRate, type memberCommands } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
+import { type ContentFormatters, joinContentParts } from '../../sync/command-content';
 
 export const memberContentFormatters: ContentFormatters<typeof memberCommands> = {
-  createMember: ({ displayName, trade }) => [displayName, trade].filter(Boolean).join(', '),
+  createMember: ({ displayName, trade }) => joinContentParts([displayName, trade]),
   updateMember({ displayName, trade, hourlyRate }, language) {
     const rateText = typeof hourlyRate === 'number' ? formatHourlyRate(hourlyRate, language) : null;
-    return [displayName, trade, rateText].filter(Boolean).join(', ');
+    return joinContentParts([displayName, trade, rateText]);
   },
 };

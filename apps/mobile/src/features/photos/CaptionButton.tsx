@@ -3,7 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TileButton } from '../../ui/input/TileButton';
-import { TextSheet } from './TextSheet';
+import { TextSheet } from '../../ui/sheets/TextSheet';
 
 interface CaptionButtonProps {
   caption: string | null;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useLocalSnapshot } from '../../data/use-local-snapshot';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
-import { DarkScreen } from './DarkScreen';
+import { DarkScreen } from '../../ui/layout/DarkScreen';
 import { listPhotoDrafts } from './drafts/photo-draft-table';
 import { PhotoDraftEditor } from './drafts/PhotoDraftEditor';
 import { MissingPhotoView } from './MissingPhotoView';

@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleId } from '../../data/toggle-id';
 import { Button } from '../../ui/input/Button';
 import { Row } from '../../ui/layout/Box';
 import { ControlRow } from '../../ui/layout/ControlRow';
@@ -32,10 +33,6 @@ export function PhotoLinkField({ entry, photoIds, onChange }: PhotoLinkFieldProp
   const selectedCount = photos.filter(({ id }) => photoIds.includes(id)).length;
   const capture = useSitePhotoCapture({ projectId, day }, (draftIds) => onChange([...photoIds, ...draftIds]));
 
-  function togglePhoto(photoId: string): void {
-    onChange(photoIds.includes(photoId) ? photoIds.filter((id) => id !== photoId) : [...photoIds, photoId]);
-  }
-
   return (
     <>
       <SectionHeader
@@ -55,7 +52,7 @@ export function PhotoLinkField({ entry, photoIds, onChange }: PhotoLinkFieldProp
                 size={size}
                 radius="badge"
                 isSelected={photoIds.includes(photo.id)}
-                onPress={() => togglePhoto(photo.id)}
+                onPress={() => onChange(toggleId(photoIds, photo.id))}
               />
             ))}
           </Row>

@@ -18,6 +18,7 @@ import { RADIUS } from '../../ui/theme/metrics';
 import { retryUpload } from './photo-actions';
 import { ShapeLayer } from './ShapeLayer';
 import { TileBadge, UploadOverlay } from './TileOverlays';
+import { useThumbnailSource } from './use-thumbnail-source';
 import { useUploadStatus } from './use-upload-status';
 
 interface PhotoTileProps {
@@ -41,8 +42,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
   const retry = useAction(() => retryUpload(runtime, photo.id));
   const isCheckbox = isSelected !== undefined;
   const isAnnotated = photo.shapes.length > 0;
-  const remoteSource = photo.thumbnailUrl === null ? undefined : runtime.api.getImageSource(photo.thumbnailUrl);
-  const source = upload ? { filePath: upload.filePath } : remoteSource;
+  const source = useThumbnailSource(photo.id, photo.thumbnailUrl);
   const labelParts = [
     t('photos.photoAt', { time: formatTime(photo.takenAt) }),
     photo.caption,

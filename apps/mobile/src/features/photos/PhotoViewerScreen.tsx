@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
-import { DarkScreen } from './DarkScreen';
+import { DarkScreen } from '../../ui/layout/DarkScreen';
 import { usePhotoPages, usePhotosByIds } from './photo-queries';
 import { PhotoViewer } from './viewer/PhotoViewer';
 

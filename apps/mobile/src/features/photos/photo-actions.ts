@@ -1,24 +1,13 @@
-import {
-  type Day,
-  getPhotoChanges,
-  getProjectScopeId,
-  type Photo,
-  type PhotoEdit,
-  type PhotoKey,
-} from '@logbook/domain';
+import { type Day, getPhotoChanges, type Photo, type PhotoEdit, type PhotoKey } from '@logbook/domain';
 import { upsertLocalValue } from '../../database/local-values';
 import { findRecord } from '../../database/record-queries';
 import type { ActionWrite, MemberRuntime } from '../../sync/member-runtime';
-import type { RecordKey, RecordPatch } from '../../sync/rebuild-record';
+import { getProjectRecordKey, type RecordPatch } from '../../sync/rebuild-record';
 import { updateUpload } from '../../sync/uploads';
 import { listDayPhotos } from './photo-lists';
 
-function getRecordKey({ id, projectId }: PhotoKey): RecordKey<'photo'> {
-  return { type: 'photo', id, scopeId: getProjectScopeId(projectId) };
-}
-
 function createUpdatePatch(photo: PhotoKey, data: Partial<Photo>): RecordPatch {
-  return { ...getRecordKey(photo), operation: 'update', data };
+  return { ...getProjectRecordKey('photo', photo), operation: 'update', data };
 }
 
 export function updatePhoto(runtime: MemberRuntime, photo: Photo, edit: PhotoEdit): Promise<void> {
@@ -31,7 +20,7 @@ export function updatePhoto(runtime: MemberRuntime, photo: Photo, edit: PhotoEdi
   );
 }
 
-/** Stores the shapes that are being drawn on a saved photo, or forgets them for `null`. */
+/** Stores the shapes that are being drawn on a saved photo, or deletes them for `null`. */
 export function storeUnsavedAnnotation(
   { store }: MemberRuntime,
   annotation: Pick<Photo, 'id' | 'shapes'> | null,
@@ -48,7 +37,7 @@ export function deletePhoto(runtime: MemberRuntime, id: string): Promise<void> {
     await write.enqueueCommand({
       name: 'deletePhoto',
       input: { projectId: photo.projectId, id },
-      patches: [{ ...getRecordKey(photo), operation: 'delete', data: null }],
+      patches: [{ ...getProjectRecordKey('photo', photo), operation: 'delete', data: null }],
     });
   });
 }

@@ -4,6 +4,7 @@ import { findRecord, listRecords } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { createRetryLoop, type RetryLoop } from '../../sync/retry-loop';
+import { subscribeToReconnection } from '../../sync/subscribe-to-reconnection';
 import { isServerReachable } from '../../sync/sync-engine';
 import {
   deleteUpload,
@@ -75,9 +76,7 @@ export function startPhotoCache({ services, api, store, sync, uploads }: MemberR
   const unsubscribeFromStore = store.subscribeToChanges((topics) => {
     if (topics.has('photo') || topics.has('upload')) void loop.requestPass();
   });
-  const unsubscribeFromSync = sync.state.subscribe((state, previousState) => {
-    if (isServerReachable(state) && !isServerReachable(previousState)) void loop.requestPass();
-  });
+  const unsubscribeFromSync = subscribeToReconnection(sync, () => void loop.requestPass());
 
   return {
     requestPass: loop.requestPass,

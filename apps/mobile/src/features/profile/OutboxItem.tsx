@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailureDetails } from '../../data/FailureDetails';
 import { useRuntime } from '../../data/runtime-context';
 import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
@@ -11,7 +12,7 @@ import { useProjects } from '../projects/project-queries';
 import { QueuedToolMove } from '../tools/QueuedToolMove';
 import { formatCommandContent } from './format-command-content';
 import { discardOutboxEntry, retryOutboxEntry } from './outbox-actions';
-import { FailureDetails, UnsentItemCard } from './UnsentItemCard';
+import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 
 /** An unsent write with its content, which stays readable and copyable after a rejection. */

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailureDetails } from '../../data/FailureDetails';
 import { useRuntime } from '../../data/runtime-context';
 import type { Upload } from '../../sync/uploads';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { isLogoUpload } from '../company/company-actions';
 import { deletePhoto, retryUpload } from '../photos/photo-actions';
 import { useUploadStatus } from '../photos/use-upload-status';
-import { FailureDetails, UnsentItemCard } from './UnsentItemCard';
+import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 
 /** A logo, or the file of a photo whose record the server has. Discarding a photo's file deletes the photo. */

@@ -1,8 +1,8 @@
 import { PROJECT_DETAIL_NAMES, type projectCommands, type ProjectFields } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
+import { type ContentFormatters, joinContentParts } from '../../sync/command-content';
 
 function formatProjectFields({ name, client, address }: Partial<ProjectFields>): string {
-  return [name, client, address].filter(Boolean).join(', ');
+  return joinContentParts([name, client, address]);
 }
 
 export const projectContentFormatters: ContentFormatters<typeof projectCommands> = {

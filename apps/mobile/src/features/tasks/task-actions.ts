@@ -1,19 +1,8 @@
-import {
-  createOpenTask,
-  getProjectScopeId,
-  type Task,
-  type TaskFields,
-  type TaskKey,
-  type TaskStatus,
-} from '@logbook/domain';
+import { createOpenTask, type Task, type TaskFields, type TaskKey, type TaskStatus } from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { pickChangedFields } from '../../sync/pick-changed-fields';
-import type { RecordKey } from '../../sync/rebuild-record';
+import { getProjectRecordKey } from '../../sync/rebuild-record';
 import { savePhotoDraft } from '../photos/drafts/photo-draft-actions';
-
-function getRecordKey({ id, projectId }: TaskKey): RecordKey<'task'> {
-  return { type: 'task', id, scopeId: getProjectScopeId(projectId) };
-}
 
 /** `fields.photoId` is the id of a photo draft, or `null`. */
 export async function createTask(runtime: MemberRuntime, projectId: string, fields: TaskFields): Promise<Task> {
@@ -24,7 +13,7 @@ export async function createTask(runtime: MemberRuntime, projectId: string, fiel
     await write.enqueueCommand({
       name: 'createTask',
       input,
-      patches: [{ ...getRecordKey(task), operation: 'create', data: task }],
+      patches: [{ ...getProjectRecordKey('task', task), operation: 'create', data: task }],
     });
   });
   return task;
@@ -40,7 +29,7 @@ export async function updateTask(runtime: MemberRuntime, original: Task, fields:
     await write.enqueueCommand({
       name: 'updateTask',
       input: { projectId: original.projectId, id: original.id, ...changes },
-      patches: [{ ...getRecordKey(original), operation: 'update', data: changes }],
+      patches: [{ ...getProjectRecordKey('task', original), operation: 'update', data: changes }],
     });
   });
 }
@@ -51,7 +40,7 @@ function enqueueStatus(runtime: MemberRuntime, task: Task, { isUndo }: { isUndo:
     enqueueCommand({
       name: 'changeTaskStatus',
       input: { projectId, id, status, isUndo },
-      patches: [{ ...getRecordKey(task), operation: 'update', data: { status, doneAt, doneBy } }],
+      patches: [{ ...getProjectRecordKey('task', task), operation: 'update', data: { status, doneAt, doneBy } }],
     }),
   );
 }
@@ -74,7 +63,7 @@ export function deleteTask(runtime: MemberRuntime, task: TaskKey): Promise<void>
     enqueueCommand({
       name: 'deleteTask',
       input: { projectId: task.projectId, id: task.id },
-      patches: [{ ...getRecordKey(task), operation: 'delete', data: null }],
+      patches: [{ ...getProjectRecordKey('task', task), operation: 'delete', data: null }],
     }),
   );
 }

@@ -1,8 +1,8 @@
 import { formatDay, type Language, type taskCommands, type TaskFields } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
+import { type ContentFormatters, joinContentParts } from '../../sync/command-content';
 
 function formatTaskContent({ title, description, dueDate }: Partial<TaskFields>, language: Language): string {
-  return [title, description, dueDate && formatDay(dueDate, 'weekdayDayMonth', language)].filter(Boolean).join(' · ');
+  return joinContentParts([title, description, dueDate && formatDay(dueDate, 'weekdayDayMonth', language)]);
 }
 
 export const taskContentFormatters: ContentFormatters<typeof taskCommands> = {

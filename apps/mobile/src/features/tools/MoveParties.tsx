@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { useMembers } from '../members/member-queries';
+import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
 /** Shows from where and to where a move took the tool: a member, the store, the archive or a loss. */
 export function MoveParties({ move }: { move: Pick<ToolMove, 'kind' | 'fromUid' | 'toUid'> }): ReactElement {
   const { t } = useTranslation();
-  const { data: members = [] } = useMembers();
+  const getMemberName = useMemberNameLookup();
 
   function getHolderName(uid: string | null): string {
-    if (uid === null) return t('tools.locations.store');
-    return members.find((member) => member.uid === uid)?.displayName ?? '';
+    return uid === null ? t('tools.locations.store') : getMemberName(uid);
   }
 
   function getSourceName(): string {

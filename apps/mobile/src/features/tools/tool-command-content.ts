@@ -1,8 +1,8 @@
 import { formatDay, type Language, type toolCommands, type ToolFields } from '@logbook/domain';
-import type { ContentFormatters } from '../../sync/command-content';
+import { type ContentFormatters, joinContentParts } from '../../sync/command-content';
 
 function formatToolFields({ name, serial, rentalEnd }: Partial<ToolFields>, language: Language): string {
-  return [name, serial, rentalEnd && formatDay(rentalEnd, 'numeric', language)].filter(Boolean).join(', ');
+  return joinContentParts([name, serial, rentalEnd && formatDay(rentalEnd, 'numeric', language)]);
 }
 
 export const toolContentFormatters: ContentFormatters<typeof toolCommands> = {

@@ -1,11 +1,11 @@
 import type { Tool } from '@logbook/domain';
 import { useTranslation } from 'react-i18next';
-import { useMembers } from '../members/member-queries';
+import { useMember } from '../members/member-queries';
 import { getDisplayStatus } from './tool-status';
 
 /** Returns the sentence that says who has `tool` now, or where it is. */
 export function useStatusText(tool: Tool | null | undefined): string {
   const { t } = useTranslation();
-  const holder = useMembers().data?.find(({ uid }) => uid === tool?.holderUid);
+  const holder = useMember(tool?.holderUid ?? null);
   return tool ? t(`tools.currentStatus.${getDisplayStatus(tool)}`, { name: holder?.displayName ?? '' }) : '';
 }

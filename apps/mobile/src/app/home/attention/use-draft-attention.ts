@@ -1,10 +1,9 @@
-import { formatTime, getLocalDay } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
-import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useInstantFormat } from '../../../data/use-instant-format';
 import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useProjects } from '../../../features/projects/project-queries';
 import type { AttentionItem } from './attention-item';
@@ -20,7 +19,7 @@ const STYLE_BY_STATUS = {
 export function useDraftAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatRelativeDay = useRelativeDayFormat();
+  const formatInstant = useInstantFormat();
   const { data: drafts = [] } = useDrafts();
   const { data: projects = [] } = useProjects();
 
@@ -31,9 +30,7 @@ export function useDraftAttention(): AttentionItem[] {
       ...style,
       key: draft.id,
       title: t(titleKey),
-      subtitle: [projectName, `${formatRelativeDay(getLocalDay(draft.createdAt))} ${formatTime(draft.createdAt)}`]
-        .filter(Boolean)
-        .join(' · '),
+      subtitle: [projectName, formatInstant(draft.createdAt)].filter(Boolean).join(' · '),
       onPress: () => navigation.navigate('LogDraft', { draftId: draft.id }),
     };
   });

@@ -5,7 +5,6 @@ import { useSyncState } from '../../../data/runtime-context';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { useRecentMissingDays } from '../../../features/log/calendar/day-activity-queries';
-import { useHasRole } from '../../../features/members/current-member';
 import { useProjects } from '../../../features/projects/project-queries';
 import type { AttentionItem } from './attention-item';
 
@@ -14,12 +13,11 @@ export function useMissingLogAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatRelativeDay = useRelativeDayFormat();
-  const isManager = useHasRole('manager');
   const { data: missingDays = [] } = useRecentMissingDays(useToday());
   const { data: projects = [] } = useProjects();
   // During the first sync the shifts can arrive before the entries.
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
-  if (!isManager || !hasSynced) return [];
+  if (!hasSynced) return [];
 
   return projects.flatMap(({ id: projectId, name, status }): AttentionItem[] => {
     const days = missingDays.filter((missingDay) => missingDay.projectId === projectId);

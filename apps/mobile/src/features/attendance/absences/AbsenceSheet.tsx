@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
+import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { MessageSheet } from '../../../ui/sheets/MessageSheet';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
-import { useSuccessFeedback } from '../use-success-feedback';
 import { deleteAbsence } from './absence-actions';
 import { ICON_BY_ABSENCE_KIND } from './absence-icons';
 

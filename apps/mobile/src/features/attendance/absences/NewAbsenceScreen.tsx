@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Button } from '../../../ui/input/Button';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
 import { DayField } from '../../../ui/input/DayField';
@@ -25,7 +26,6 @@ import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { useLeaveGuard } from '../../../ui/sheets/use-leave-guard';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { MembersField } from '../MembersField';
-import { useSuccessFeedback } from '../use-success-feedback';
 import { createAbsences } from './absence-actions';
 import { ICON_BY_ABSENCE_KIND } from './absence-icons';
 

@@ -1,6 +1,7 @@
 import { formatTime } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleId } from '../../../data/toggle-id';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { TextButton } from '../../../ui/input/TextButton';
 import { ListGroup } from '../../../ui/layout/ListGroup';
@@ -24,10 +25,6 @@ export function CrewList({ candidates, selectedUids, onChange }: CrewListProps):
     return member.trade ?? t(`members.roles.${member.role}`);
   }
 
-  function toggleMember(uid: string): void {
-    onChange(selectedUids.includes(uid) ? selectedUids.filter((other) => other !== uid) : [...selectedUids, uid]);
-  }
-
   return (
     <>
       <SectionHeader title={t('attendance.people')}>
@@ -45,7 +42,7 @@ export function CrewList({ candidates, selectedUids, onChange }: CrewListProps):
             subtitleColor={candidate.absence && 'warning'}
             leading={<Avatar member={candidate.member} />}
             selection={{ role: 'checkbox', isSelected: selectedUids.includes(candidate.member.uid) }}
-            onPress={() => toggleMember(candidate.member.uid)}
+            onPress={() => onChange(toggleId(selectedUids, candidate.member.uid))}
           />
         ))}
       </ListGroup>

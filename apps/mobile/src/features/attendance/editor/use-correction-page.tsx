@@ -42,7 +42,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
     : isReviewNeeded(shift);
   const isConfirmation = isConfirmable && !hasChanges;
 
-  function findOmissionText(): string | undefined {
+  function findMissingInputText(): string | undefined {
     if (values.outAt === null && isCheckOutForgotten(shift, now)) return t('corrections.checkOutMissing');
     return hasChanges ? undefined : t('corrections.nothingChanged');
   }
@@ -53,7 +53,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
   });
   const saveCorrection = useAction(async () => {
     setIsSubmitted(true);
-    if (errorText || findOmissionText() || values.reason === '') return;
+    if (errorText || findMissingInputText() || values.reason === '') return;
     await correctShift(runtime, shift.id, values);
     onSaved(t('corrections.correct.saved'));
   });
@@ -68,7 +68,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
           times={values}
           originalTimes={shift}
           suggestedOutAt={suggestedOutAt}
-          error={errorText ?? (isSubmitted ? findOmissionText() : undefined)}
+          error={errorText ?? (isSubmitted ? findMissingInputText() : undefined)}
           onChange={(changes) => setChangedTimes({ ...changedTimes, ...changes })}
         />
         <HoursPreview hours={hours} />

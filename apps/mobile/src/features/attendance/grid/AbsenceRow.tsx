@@ -1,13 +1,13 @@
 import { type Absence, formatDay } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingLabel } from '../../../data/PendingLabel';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { ICON_BY_ABSENCE_KIND } from '../absences/absence-icons';
-import { PendingLabel } from '../PendingLabel';
 import type { GridEntry } from './day-grid';
 
 export function AbsenceRow({ absence, onPress }: { absence: GridEntry<Absence>; onPress: () => void }): ReactElement {

@@ -9,10 +9,10 @@ import { Icon } from '../../../ui/Icon';
 import { DayPicker } from '../../../ui/input/SystemPicker';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Row } from '../../../ui/layout/Box';
+import { PeriodPager } from '../../../ui/layout/PeriodPager';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 import { ProjectFilterSheet } from '../../projects/ProjectFilterSheet';
-import { PeriodPager } from '../PeriodPager';
 
 interface DayPagerProps {
   day: Day;

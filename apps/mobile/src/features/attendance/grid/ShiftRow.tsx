@@ -10,11 +10,11 @@ import {
 } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingLabel } from '../../../data/PendingLabel';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { PendingLabel } from '../PendingLabel';
 import { useShiftStatuses } from '../use-shift-statuses';
 import type { GridEntry } from './day-grid';
 import { GridColumns, OvertimeLine, useIsStacked } from './GridColumns';

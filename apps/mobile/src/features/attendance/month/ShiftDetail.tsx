@@ -9,6 +9,7 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingLabel } from '../../../data/PendingLabel';
 import type { Local } from '../../../database/record-queries';
 import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -18,7 +19,6 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { useHasRole } from '../../members/current-member';
 import { CorrectionHistory } from '../CorrectionHistory';
 import { ShiftSheet } from '../editor/ShiftSheet';
-import { PendingLabel } from '../PendingLabel';
 import { ShiftStatusList } from '../ShiftStatusList';
 
 export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant }): ReactElement {

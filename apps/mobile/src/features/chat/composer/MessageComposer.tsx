@@ -11,7 +11,7 @@ import { FieldError } from '../../../ui/input/FieldFrame';
 import { IconButton } from '../../../ui/input/IconButton';
 import { TextField } from '../../../ui/input/TextField';
 import { Column, Row } from '../../../ui/layout/Box';
-import { AttachmentDraftPreview } from '../../photos/attachments/RemovablePhoto';
+import { AttachmentDraftPreview } from '../../photos/attachments/AttachmentDraftPreview';
 import { usePhotoAttachment } from '../../photos/attachments/use-photo-attachment';
 import { sendMessage, storeDraftText } from '../chat-actions';
 import { COMPOSER_CONTROL_SIZE, ComposerButton } from './ComposerButton';

@@ -1,7 +1,7 @@
-import { ApiError, createLogEntry, type LogEntryInput } from '@logbook/domain';
-import { findRecord } from '../../../database/record-queries';
+import { createLogEntry, type LogEntryInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import { linkEntryPhotos } from '../../photos/photo-actions';
+import { getProject } from '../../projects/project-queries';
 import { type EntryForm, parseEntryForm } from '../editor/entry-form';
 import { listNewEntryPatches } from '../entry/entry-patches';
 import { attachLocation, requestFirstLocation } from './draft-location';
@@ -58,8 +58,7 @@ export async function confirmDraft(runtime: MemberRuntime, draftId: string, form
     const draft = await findDraft(write.transaction, draftId);
     if (!draft) return;
     const { id, projectId, day, createdAt, fix } = draft;
-    const project = await findRecord(write.transaction, 'project', projectId);
-    if (!project) throw new ApiError('forbidden', `project ${projectId} is not readable by member ${runtime.uid}`);
+    const project = await getProject(write.transaction, projectId);
 
     const revisionId = runtime.services.createId();
     const input: LogEntryInput = {

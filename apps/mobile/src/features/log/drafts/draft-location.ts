@@ -1,5 +1,6 @@
+import { findLocationFix } from '../../../platform/find-location-fix';
+import { requestLocationOnce } from '../../../platform/request-location-once';
 import type { MemberRuntime } from '../../../sync/member-runtime';
-import { findLocationFix } from '../../projects/find-location-fix';
 import { updateDraft } from './draft-table';
 
 /** Adds the phone's position to the draft when a fix arrives. Nothing waits for it. */
@@ -11,8 +12,5 @@ export function attachLocation({ services, store }: MemberRuntime, draftId: stri
 
 /** Asks for the location permission on first use. A denial leaves the entry without a position. */
 export async function requestFirstLocation(runtime: MemberRuntime, draftId: string): Promise<void> {
-  const { permissions } = runtime.services;
-  if ((await permissions.checkPermission('location')) !== 'undetermined') return;
-  await permissions.requestPermission('location');
-  attachLocation(runtime, draftId);
+  if (await requestLocationOnce(runtime.services.permissions)) attachLocation(runtime, draftId);
 }

@@ -1,6 +1,6 @@
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import { createRetryLoop } from '../../../sync/retry-loop';
-import { isServerReachable } from '../../../sync/sync-engine';
+import { subscribeToReconnection } from '../../../sync/subscribe-to-reconnection';
 import type { Transcriber } from '../dictation/transcriber';
 import { listDrafts, updateDraft } from './draft-table';
 import { isTransientError, processDraft } from './process-draft';
@@ -39,9 +39,7 @@ export async function startDraftQueue(runtime: MemberRuntime, transcriber: Trans
   await recoverInterruptedDrafts(runtime).catch((error: unknown) =>
     runtime.services.errorReporter.reportError('storage', error),
   );
-  const unsubscribeFromSync = runtime.sync.state.subscribe((state, previousState) => {
-    if (isServerReachable(state) && !isServerReachable(previousState)) void loop.requestPass();
-  });
+  const unsubscribeFromSync = subscribeToReconnection(runtime.sync, () => void loop.requestPass());
   void loop.requestPass();
 
   return {

@@ -8,7 +8,7 @@ import type { ButtonProps } from '../../../ui/input/Button';
 import { useDictationService } from '../dictation/dictation-context';
 import { editDraftManually, retryDraft } from './draft-actions';
 
-/** Returns the two ways forward for a draft that failed or waits for a signal. */
+/** Returns the retry and the manual-edit button of a draft that has failed or is queued offline. */
 export function useDraftRecovery(draftId: string): { retryButton: ButtonProps; typeButton: ButtonProps } {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -2,8 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../data/use-action';
-import { usePlatform } from '../../../platform/platform-context';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useFailureFeedback, useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { type EntryForm, isEntryFormValid } from './entry-form';
 
 interface EntrySubmit {
@@ -15,20 +14,18 @@ interface EntrySubmit {
 /** Runs `saveEntry` when `form` is valid, and tells the user the outcome. */
 export function useEntrySubmit(form: EntryForm, successText: string, saveEntry: () => Promise<void>): EntrySubmit {
   const { t } = useTranslation();
-  const { haptics } = usePlatform();
-  const showToast = useToast();
+  const showSuccess = useSuccessFeedback();
+  const showFailure = useFailureFeedback();
   const [showsErrors, setShowsErrors] = useState(false);
 
   const submitForm = useAction(async () => {
     setShowsErrors(true);
     if (!isEntryFormValid(form)) {
-      haptics.playFeedback('error');
-      showToast({ tone: 'danger', text: t('validation.checkFields') });
+      showFailure(t('validation.checkFields'));
       return;
     }
     await saveEntry();
-    haptics.playFeedback('success');
-    showToast({ tone: 'success', text: successText });
+    showSuccess(successText);
   });
   return { showsErrors, submitForm };
 }

@@ -1,5 +1,5 @@
 import type { Language, LogMaterial } from '@logbook/domain';
-import { formatMoveQuantity } from '../../materials/material-command-content';
+import { formatMoveQuantity } from '../../materials/format-move-quantity';
 
 /** Formats `−3 m³` or `+8 paliet`. Returns `undefined` for a material without a quantity. */
 export function formatMaterialQuantity(

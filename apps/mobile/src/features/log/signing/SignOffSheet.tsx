@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
+import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
 import { SignaturePad } from '../../../ui/input/SignaturePad';
@@ -14,7 +15,6 @@ import { Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
-import { useSuccessFeedback } from '../../attendance/use-success-feedback';
 import { useCurrentMember } from '../../members/current-member';
 import type { DayLog } from '../log-queries';
 import { signDay } from './sign-day';
@@ -45,7 +45,7 @@ export function SignOffSheet({
   const dayText = formatDay(day, 'dayMonth', useLanguage());
   const runtime = useRuntime();
   const { member } = useCurrentMember();
-  const confirmSuccess = useSuccessFeedback();
+  const showSuccess = useSuccessFeedback();
   const { strokes, padProps, validateSignature } = useSignatureField();
   const hasOpenShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'open');
 
@@ -53,7 +53,7 @@ export function SignOffSheet({
     if (!validateSignature()) return;
     await signDay(runtime, dayLog, { strokes, supervisorName: null });
     onClose();
-    confirmSuccess(t('signing.signed'));
+    showSuccess(t('signing.signed'));
   });
 
   return (

@@ -1,8 +1,7 @@
 import { isSignatureDrawn, type SignatureStrokes } from '@logbook/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../../../platform/platform-context';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import type { SignaturePadProps } from '../../../ui/input/SignaturePad';
 
 interface SignatureField {
@@ -14,8 +13,7 @@ interface SignatureField {
 
 export function useSignatureField(): SignatureField {
   const { t } = useTranslation();
-  const { haptics } = usePlatform();
-  const showToast = useToast();
+  const showFailure = useFailureFeedback();
   const [strokes, setStrokes] = useState<SignatureStrokes>([]);
   const [showsError, setShowsError] = useState(false);
   const isDrawn = isSignatureDrawn(strokes);
@@ -23,8 +21,7 @@ export function useSignatureField(): SignatureField {
   function validateSignature(): boolean {
     if (isDrawn) return true;
     setShowsError(true);
-    haptics.playFeedback('error');
-    showToast({ tone: 'danger', text: t('signing.missing') });
+    showFailure(t('signing.missing'));
     return false;
   }
 

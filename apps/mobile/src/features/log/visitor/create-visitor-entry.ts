@@ -1,6 +1,6 @@
-import { ApiError, convertToEntryInput, createLogEntry, type VisitorEntryInput } from '@logbook/domain';
-import { findRecord } from '../../../database/record-queries';
+import { convertToEntryInput, createLogEntry, type VisitorEntryInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
+import { getProject } from '../../projects/project-queries';
 import { listNewEntryPatches } from '../entry/entry-patches';
 
 export function createVisitorEntry(
@@ -11,9 +11,7 @@ export function createVisitorEntry(
   const input: VisitorEntryInput = { ...content, id: createId(), revisionId: createId(), createdAt: clock.getNow() };
 
   return runtime.runAction(async ({ transaction, enqueueCommand }) => {
-    const project = await findRecord(transaction, 'project', input.projectId);
-    if (!project)
-      throw new ApiError('forbidden', `project ${input.projectId} is not readable by member ${runtime.uid}`);
+    const project = await getProject(transaction, input.projectId);
 
     const entry = createLogEntry(convertToEntryInput(input), { authorUid: runtime.uid, project, town: null });
     await enqueueCommand({ name: 'createVisitorEntry', input, patches: listNewEntryPatches(entry) });

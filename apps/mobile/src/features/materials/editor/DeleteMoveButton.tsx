@@ -7,8 +7,8 @@ import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
 import { IconButton } from '../../../ui/input/IconButton';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
+import { formatMoveQuantity } from '../format-move-quantity';
 import { deleteMaterialMove } from '../material-actions';
-import { formatMoveQuantity } from '../material-command-content';
 
 export function DeleteMoveButton({ move, onDeleted }: { move: MaterialMove; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
-import { formatTime, getLocalDay, type Instant, type Member, type Shift } from '@logbook/domain';
+import type { Member, Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useInstantFormat } from '../../../data/use-instant-format';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
@@ -31,11 +31,6 @@ function LastSyncRow({ member }: { member: Member }): ReactElement {
       leading={<IconTile icon={Smartphone} tone="info" />}
     />
   );
-}
-
-function useInstantFormat(): (instant: Instant) => string {
-  const formatRelativeDay = useRelativeDayFormat();
-  return (instant) => `${formatRelativeDay(getLocalDay(instant))}\u00a0${formatTime(instant)}`;
 }
 
 /** What the member leaves unfinished. Each such row calls `onNavigate` and opens the screen that resolves it. */

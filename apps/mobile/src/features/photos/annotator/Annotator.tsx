@@ -8,10 +8,10 @@ import { useToast } from '../../../ui/feedback/toast-store';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column } from '../../../ui/layout/Box';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
+import { TextSheet } from '../../../ui/sheets/TextSheet';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useProject } from '../../projects/project-queries';
-import { TextSheet } from '../TextSheet';
 import { AnnotationCanvas } from './AnnotationCanvas';
 import { AnnotationToolbar, type Brush } from './AnnotationToolbar';
 

@@ -6,9 +6,6 @@ import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Square } from '../../../ui/layout/Box';
 import { SPACING } from '../../../ui/theme/metrics';
-import type { PhotoDraft } from '../drafts/photo-draft-table';
-import { PhotoDraftThumbnail } from '../drafts/PhotoDraftThumbnail';
-import type { PhotoAttachment } from './use-photo-attachment';
 
 /** Adds a remove button to the corner of a thumbnail. */
 export function RemovablePhoto({ children, onRemove }: { children: ReactNode; onRemove: () => void }): ReactElement {
@@ -22,26 +19,6 @@ export function RemovablePhoto({ children, onRemove }: { children: ReactNode; on
         </Square>
       </Touchable>
     </Column>
-  );
-}
-
-/** The unsaved photo of a form. A press opens the annotator. */
-export function AttachmentDraftPreview({
-  attachment,
-  draft,
-  size,
-}: {
-  attachment: PhotoAttachment;
-  draft: PhotoDraft;
-  size: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <RemovablePhoto onRemove={attachment.discardDraft}>
-      <Touchable label={t('photos.annotateAttachment')} onPress={attachment.annotateDraft}>
-        <PhotoDraftThumbnail draft={draft} size={size} />
-      </Touchable>
-    </RemovablePhoto>
   );
 }
 

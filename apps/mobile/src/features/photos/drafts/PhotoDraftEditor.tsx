@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction, useErrorToast } from '../../../data/use-action';
 import { usePlatform } from '../../../platform/platform-context';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
 import { useLeaveGuard } from '../../../ui/sheets/use-leave-guard';
@@ -25,8 +25,8 @@ export function PhotoDraftEditor({ initialDrafts }: { initialDrafts: PhotoDraft[
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const { views, haptics } = usePlatform();
-  const showToast = useToast();
+  const { views } = usePlatform();
+  const showSuccess = useSuccessFeedback();
   const showErrorToast = useErrorToast();
   const [drafts, setDrafts] = useState(initialDrafts);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -46,8 +46,7 @@ export function PhotoDraftEditor({ initialDrafts }: { initialDrafts: PhotoDraft[
 
   const saveAndLeave = useAction(async () => {
     await savePhotoDrafts(runtime, draftIds);
-    haptics.playFeedback('success');
-    showToast({ tone: 'success', text: t('photos.saved', { count }) });
+    showSuccess(t('photos.saved', { count }));
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();
   });

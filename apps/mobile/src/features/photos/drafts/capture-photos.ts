@@ -1,8 +1,9 @@
 import { type Day, getLocalDay, type Instant } from '@logbook/domain';
 import { findLocalValue, type LocalValues, type PhotoTarget, upsertLocalValue } from '../../../database/local-values';
+import { findLocationFix } from '../../../platform/find-location-fix';
 import type { PickedImage } from '../../../platform/image-picker';
+import { requestLocationOnce } from '../../../platform/request-location-once';
 import type { MemberRuntime } from '../../../sync/member-runtime';
-import { findLocationFix } from '../../projects/find-location-fix';
 import { insertPhotoDraft, type PhotoDraft, updatePhotoDraft } from './photo-draft-table';
 
 type PhotoCapture = NonNullable<LocalValues['pendingPhotoCapture']>;
@@ -29,9 +30,7 @@ function createPhotoDraft(id: string, target: PhotoTarget, image: PickedImage, n
 
 /** Adds the phone's position to the draft when a fix arrives. It asks for the permission on first use. */
 async function attachLocation({ services, store }: MemberRuntime, draftId: string): Promise<void> {
-  const { permissions } = services;
-  if ((await permissions.checkPermission('location')) === 'undetermined')
-    await permissions.requestPermission('location');
+  await requestLocationOnce(services.permissions);
   const fix = await findLocationFix(services);
   if (fix) await updatePhotoDraft(store, draftId, { fix });
 }

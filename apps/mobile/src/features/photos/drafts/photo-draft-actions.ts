@@ -1,7 +1,7 @@
-import { ApiError, createPhotoFields, createQueuedPhoto, getOriginalUrl, getProjectScopeId } from '@logbook/domain';
-import { findRecord } from '../../../database/record-queries';
+import { createPhotoFields, createQueuedPhoto, getOriginalUrl, getProjectScopeId } from '@logbook/domain';
 import type { ActionWrite, MemberRuntime } from '../../../sync/member-runtime';
 import { insertUpload } from '../../../sync/uploads';
+import { getProject } from '../../projects/project-queries';
 import { deletePhotoDraft } from './photo-draft-table';
 
 /**
@@ -13,8 +13,7 @@ export async function savePhotoDraft(runtime: MemberRuntime, write: ActionWrite,
   if (!draft) return;
   const { filePath, parentId, ...input } = draft;
   const { id, projectId } = input;
-  const project = await findRecord(write.transaction, 'project', projectId);
-  if (!project) throw new ApiError('forbidden', `project ${projectId} is not readable by member ${runtime.uid}`);
+  const project = await getProject(write.transaction, projectId);
 
   const url = getOriginalUrl({ companyId: runtime.companyId, projectId, id });
   const photo = createQueuedPhoto(createPhotoFields(input, runtime.uid, project), url);

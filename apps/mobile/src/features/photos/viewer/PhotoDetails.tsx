@@ -1,4 +1,4 @@
-import { formatDistance, formatTime, getLocalDay, type Photo } from '@logbook/domain';
+import { formatDistance, type Photo } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
-import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { useInstantFormat } from '../../../data/use-instant-format';
 import { useUpload } from '../../../data/use-uploads';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
@@ -47,9 +47,9 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
 /** The caption, author, capture time, position and upload state. A long caption scrolls. */
 export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
-  const formatRelativeDay = useRelativeDayFormat();
+  const formatInstant = useInstantFormat();
   const authorName = useMember(photo.uid)?.displayName;
-  const timeText = `${formatRelativeDay(getLocalDay(photo.takenAt))} ${formatTime(photo.takenAt)}`;
+  const timeText = formatInstant(photo.takenAt);
 
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.frame} contentContainerStyle={styles.content}>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../../data/use-action';
+import { findLocationFix } from '../../../platform/find-location-fix';
 import { usePlatform } from '../../../platform/platform-context';
 import { useToast } from '../../../ui/feedback/toast-store';
 import { IconButton } from '../../../ui/input/IconButton';
@@ -11,7 +12,6 @@ import { Square } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 import { useColors } from '../../../ui/theme/theme-context';
-import { findLocationFix } from '../find-location-fix';
 
 export function MyLocationButton({ onLocate }: { onLocate: (position: Coordinates) => void }): ReactElement {
   const { t } = useTranslation();

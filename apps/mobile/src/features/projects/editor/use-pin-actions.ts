@@ -2,7 +2,8 @@ import { type AddressMatch, type Coordinates, ENDPOINTS, matchesQuery } from '@l
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useRuntime } from '../../../data/runtime-context';
-import { findLocationFix } from '../find-location-fix';
+import { findLocationFix } from '../../../platform/find-location-fix';
+import { requestLocationOnce } from '../../../platform/request-location-once';
 import type { ProjectFormValues } from './project-form';
 
 export interface PinActions {
@@ -43,9 +44,7 @@ export function usePinActions(form: UseFormReturn<ProjectFormValues>): PinAction
 
   const setInitialPin = useEffectEvent(async () => {
     if (pinField.value) return;
-    const { permissions } = services;
-    if ((await permissions.checkPermission('location')) === 'undetermined')
-      await permissions.requestPermission('location');
+    await requestLocationOnce(services.permissions);
 
     const fix = await findLocationFix(services);
     if (!fix || form.getValues('pin')) return;

@@ -28,7 +28,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
   const formatRelativeDay = useRelativeDayFormat();
   const assignee = useMember(task.assigneeUid);
   const creator = useMember(task.createdBy);
-  const finisher = useMember(task.doneBy);
+  const completingMember = useMember(task.doneBy);
 
   function formatInstantParts(instant: Instant): { day: string; time: string } {
     return { day: formatRelativeDay(getLocalDay(instant)), time: formatTime(instant) };
@@ -36,9 +36,9 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
 
   return (
     <ListGroup leadingWidth={ICON_TILE_SIZE}>
-      {finisher && task.doneAt !== null && (
+      {completingMember && task.doneAt !== null && (
         <ListRow
-          title={finisher.displayName}
+          title={completingMember.displayName}
           subtitle={t('tasks.finishedOn', formatInstantParts(task.doneAt))}
           leading={<IconTile icon={Check} tone="success" />}
         />

@@ -8,7 +8,8 @@ import { Column } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { AttachedPhoto } from '../../photos/attachments/AttachedPhoto';
-import { AttachmentDraftPreview, RemovablePhoto } from '../../photos/attachments/RemovablePhoto';
+import { AttachmentDraftPreview } from '../../photos/attachments/AttachmentDraftPreview';
+import { RemovablePhoto } from '../../photos/attachments/RemovablePhoto';
 import type { PhotoAttachment } from '../../photos/attachments/use-photo-attachment';
 
 interface TaskPhotoFieldProps {

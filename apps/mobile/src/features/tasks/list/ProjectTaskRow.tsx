@@ -3,10 +3,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../data/runtime-context';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
-import { useUpload } from '../../../data/use-uploads';
 import type { Local } from '../../../database/record-queries';
 import { usePlatform } from '../../../platform/platform-context';
 import { Icon } from '../../../ui/Icon';
@@ -18,6 +16,7 @@ import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import { useMember } from '../../members/member-queries';
 import { usePhotosByIds } from '../../photos/photo-queries';
+import { useThumbnailSource } from '../../photos/use-thumbnail-source';
 import { AssigneeAvatar } from '../AssigneeAvatar';
 import { TaskRow } from '../TaskRow';
 import { useStatusChange } from '../use-status-change';
@@ -26,11 +25,8 @@ const DECORATION_SIZE = 36;
 
 function TaskThumbnail({ photoId }: { photoId: string }): ReactElement | undefined {
   const { Image } = usePlatform().views;
-  const { api } = useRuntime();
   const photo = usePhotosByIds([photoId]).data?.[0];
-  const upload = useUpload(photoId);
-  const remoteSource = photo?.thumbnailUrl ? api.getImageSource(photo.thumbnailUrl) : undefined;
-  const source = upload ? { filePath: upload.filePath } : remoteSource;
+  const source = useThumbnailSource(photoId, photo?.thumbnailUrl ?? null);
 
   return (
     photo && (

@@ -7,7 +7,7 @@ import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { useMembers } from '../../members/member-queries';
+import { useMember } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 
@@ -17,7 +17,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
   const today = useToday();
-  const holder = useMembers().data?.find(({ uid }) => uid === tool.holderUid);
+  const holder = useMember(tool.holderUid);
   const project = useProjects().data?.find(({ id }) => id === tool.projectId);
   const status = getDisplayStatus(tool);
   const caption = t(holder ? 'tools.holder' : 'tools.status');

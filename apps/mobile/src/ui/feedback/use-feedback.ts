@@ -1,5 +1,5 @@
 import { usePlatform } from '../../platform/platform-context';
-import { useToast } from '../../ui/feedback/toast-store';
+import { useToast } from './toast-store';
 
 /** Returns a function that confirms a saved action with a haptic and a toast. */
 export function useSuccessFeedback(): (text: string) => void {
@@ -9,5 +9,16 @@ export function useSuccessFeedback(): (text: string) => void {
   return (text) => {
     haptics.playFeedback('success');
     showToast({ tone: 'success', text });
+  };
+}
+
+/** Returns a function that reports a refused or failed action with a haptic and a toast. */
+export function useFailureFeedback(): (text: string) => void {
+  const { haptics } = usePlatform();
+  const showToast = useToast();
+
+  return (text) => {
+    haptics.playFeedback('error');
+    showToast({ tone: 'danger', text });
   };
 }

@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSyncState } from '../../data/runtime-context';
-import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { StatusLabel } from '../ui/feedback/StatusLabel';
+import { useSyncState } from './runtime-context';
 
 /** Marks an unsent change. While the phone is online it would only flash, so it is hidden then. */
 export function PendingLabel(): ReactElement | null {

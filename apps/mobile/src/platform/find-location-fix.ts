@@ -1,5 +1,5 @@
 import type { LocationFix } from '@logbook/domain';
-import type { DeviceServices } from '../../platform/app-platform';
+import type { DeviceServices } from './app-platform';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const SUFFICIENT_ACCURACY_M = 50;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar } from 'react-native';
-import { Screen } from '../../ui/layout/Screen';
-import { ColorSchemeContext } from '../../ui/theme/theme-context';
+import { ColorSchemeContext } from '../theme/theme-context';
+import { Screen } from './Screen';
 
 /** A `Screen` that is dark in both themes. */
 export function DarkScreen({ children }: { children: ReactNode }): ReactElement {

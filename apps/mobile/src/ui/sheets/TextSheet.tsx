@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../ui/input/Button';
-import { TextField } from '../../ui/input/TextField';
-import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { Button } from '../input/Button';
+import { TextField } from '../input/TextField';
+import { BottomSheet } from './BottomSheet';
 
 interface TextSheetProps {
   title: string;

@@ -2,8 +2,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../ui/input/IconButton';
-import { Column, Row } from '../../ui/layout/Box';
+import { IconButton } from '../input/IconButton';
+import { Column, Row } from './Box';
 
 interface PeriodPagerProps {
   unit: 'day' | 'month';

@@ -1,0 +1,42 @@
+import type { ErrorCode } from '@logbook/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../ui/feedback/Notice';
+import { Button } from '../ui/input/Button';
+import { ControlRow } from '../ui/layout/ControlRow';
+import { ConfirmSheet } from '../ui/sheets/ConfirmSheet';
+import { useAction } from './use-action';
+
+interface FailureDetailsProps {
+  errorCode: ErrorCode | null;
+  onRetry: () => Promise<void>;
+  onDiscard: () => Promise<void>;
+}
+
+export function FailureDetails({ errorCode, onRetry, onDiscard }: FailureDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const retryItem = useAction(onRetry);
+  const discardItem = useAction(onDiscard);
+
+  return (
+    <>
+      <Notice tone="danger" icon={CircleAlert} text={t(`errors.${errorCode ?? 'unexpected'}`)} />
+      <ControlRow>
+        <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
+        <Button label={t('common.retry')} icon={RefreshCw} variant="neutral" size="small" onPress={retryItem.mutate} />
+      </ControlRow>
+      {isConfirmOpen && (
+        <ConfirmSheet
+          title={t('sync.discardTitle')}
+          text={t('sync.discardText')}
+          confirmLabel={t('sync.discardConfirm')}
+          onConfirm={discardItem.mutate}
+          onClose={() => setIsConfirmOpen(false)}
+        />
+      )}
+    </>
+  );
+}
