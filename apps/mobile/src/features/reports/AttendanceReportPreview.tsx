@@ -2,12 +2,10 @@ import { formatDuration, isResolutionNeeded } from '@logbook/domain';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../data/runtime-context';
-import { useLocalQuery } from '../../data/use-local-query';
 import { useCurrentMinute } from '../../data/use-now';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { useAttentionCandidates } from '../attendance/shift-queries';
-import { getAttendanceSummary } from './attendance-summary';
+import { useAttendanceSummary } from './attendance-summary';
 import { EmptyReportNotice, ReportPreview } from './ReportPreview';
 import type { ReportRequest } from './share-report';
 
@@ -16,17 +14,11 @@ export function AttendanceReportPreview({
   range,
 }: Pick<ReportRequest, 'project' | 'range'>): ReactElement | null {
   const { t } = useTranslation();
-  const { companyId } = useRuntime();
   const now = useCurrentMinute();
   const unresolvedCount = useAttentionCandidates()
     .filter(({ day, projectId }) => day >= range.from && day <= range.to && (!project || projectId === project.id))
     .filter((shift) => isResolutionNeeded(shift, now)).length;
-  const { data: summary } = useLocalQuery({
-    key: ['attendanceSummary', project, range],
-    topics: ['shift', 'absence'],
-    read: (database) => getAttendanceSummary(database, companyId, { project, range }),
-    keepsPreviousResult: true,
-  });
+  const { data: summary } = useAttendanceSummary({ project, range });
   if (!summary) return null;
   if (summary.memberCount === 0) return <EmptyReportNotice />;
 

@@ -1,4 +1,7 @@
 import { filterProjectAbsences, getAttendanceScopeId, listAbsenceDays, sumBy } from '@logbook/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../../data/runtime-context';
+import { useLocalQuery } from '../../data/use-local-query';
 import { selectField, selectRecords } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
 import { listAbsences } from '../attendance/absences/absence-queries';
@@ -10,7 +13,7 @@ interface AttendanceSummary {
 }
 
 /** Sums in SQL, because a year of a large company has tens of thousands of shifts. */
-export async function getAttendanceSummary(
+async function getAttendanceSummary(
   database: Database,
   companyId: string,
   { project, range }: Pick<ReportRequest, 'project' | 'range'>,
@@ -28,4 +31,17 @@ export async function getAttendanceSummary(
     memberCount: new Set([...memberTotals, ...countedAbsences].map(({ uid }) => uid)).size,
     workedMin: sumBy(memberTotals, (total) => total.workedMin),
   };
+}
+
+export function useAttendanceSummary({
+  project,
+  range,
+}: Pick<ReportRequest, 'project' | 'range'>): UseQueryResult<AttendanceSummary> {
+  const { companyId } = useRuntime();
+  return useLocalQuery({
+    key: ['attendanceSummary', project, range],
+    topics: ['shift', 'absence'],
+    read: (database) => getAttendanceSummary(database, companyId, { project, range }),
+    keepsPreviousResult: true,
+  });
 }

@@ -1,9 +1,7 @@
 import type { Absence } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
-import { useRuntime } from '../../../data/runtime-context';
 import { SyncBanner } from '../../../data/SyncBanner';
 import { useDayParameter } from '../../../data/use-day-parameter';
-import { useLocalQuery } from '../../../data/use-local-query';
 import { useCurrentMinute, useToday } from '../../../data/use-now';
 import type { BottomTabProps } from '../../../navigation/routes';
 import { QueryView } from '../../../ui/feedback/QueryView';
@@ -17,7 +15,7 @@ import { AbsenceSheet } from '../absences/AbsenceSheet';
 import { CrewActions } from '../crew/CrewActions';
 import { ShiftSheet } from '../editor/ShiftSheet';
 import { useWorkStatus } from '../work-status';
-import { createDayGrid, getDayEntries } from './day-grid';
+import { createDayGrid, useDayEntries } from './day-grid';
 import { DayPager } from './DayPager';
 import { GridList } from './GridList';
 import { GridToolbar } from './GridToolbar';
@@ -25,7 +23,6 @@ import { useEntryActions } from './use-entry-actions';
 
 /** The day and the open shift are route parameters, so that Home can link to a shift. */
 export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'>): ReactElement {
-  const { companyId } = useRuntime();
   const now = useCurrentMinute();
   const today = useToday();
   const isSoleTrader = useIsSoleTrader();
@@ -35,12 +32,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const [selectedAbsence, setSelectedAbsence] = useState<Absence>();
 
   const day = useDayParameter({ route, navigation });
-  const entriesQuery = useLocalQuery({
-    key: ['dayEntries', day],
-    topics: ['shift', 'absence', 'member'],
-    read: (database) => getDayEntries(database, companyId, day),
-    keepsPreviousResult: true,
-  });
+  const entriesQuery = useDayEntries(day);
   const selectedShift = entriesQuery.data?.shifts.find(({ id }) => id === route.params?.shiftId);
   const project = projects.find(({ id }) => id === projectId);
   const targetProject = project ?? currentProject ?? projects[0];

@@ -11,6 +11,9 @@ import {
   type Shift,
   type ShiftTotals,
 } from '@logbook/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../../../data/runtime-context';
+import { useLocalQuery } from '../../../data/use-local-query';
 import { listRecords, type Local } from '../../../database/record-queries';
 import type { Database } from '../../../database/tables';
 import { listDayAbsences } from '../absences/absence-queries';
@@ -65,4 +68,14 @@ export function createDayGrid(entries: DayEntries, project: Project | undefined,
     absences: project ? filterProjectAbsences(entries.absences, project, shifts) : entries.absences,
     memberCount: new Set(presentUids).size,
   };
+}
+
+export function useDayEntries(day: Day): UseQueryResult<DayEntries> {
+  const { companyId } = useRuntime();
+  return useLocalQuery({
+    key: ['dayEntries', day],
+    topics: ['shift', 'absence', 'member'],
+    read: (database) => getDayEntries(database, companyId, day),
+    keepsPreviousResult: true,
+  });
 }
