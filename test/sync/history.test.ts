@@ -1,6 +1,7 @@
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { createTestLogEntry } from '../../apps/server/test/support/test-records';
+import { withholdResponse } from './support/interceptors';
 import { checkInAt } from './support/phone-actions';
 import { test as syncTest } from './support/sync-test';
 import { TestPhone } from './support/test-phone';
@@ -32,6 +33,22 @@ const test = syncTest.extend<Fixtures>({
 
 test('sends a check-in while a page of the history is still downloading', async ({ download, manager, projectId }) => {
   await checkInAt(download.phone, projectId, '7:00');
+
+  await expect.poll(() => pullEntities(manager, 'shift')).toMatchObject([{ status: 'open' }]);
+});
+
+test('sends a check-in that was queued before the history began', async ({ server, manager, worker, projectId }) => {
+  const phone = new TestPhone(server);
+  const heldCompanyPage = phone.proxy.holdNextResponse('getSyncPage');
+  phone.proxy.interceptRequests('getSyncPage', (forwardRequest) => forwardRequest(), { count: SCOPE_COUNT - 1 });
+  phone.proxy.interceptRequests('getSyncPage', withholdResponse);
+  await phone.signIn(worker.session);
+  onTestFinished(() => phone.stopApp().finally(phone.services.dispose));
+  const releaseCompanyPage = await heldCompanyPage;
+  await expect.poll(() => phone.listRecords('project')).toHaveLength(1);
+
+  await checkInAt(phone, projectId, '7:00');
+  releaseCompanyPage();
 
   await expect.poll(() => pullEntities(manager, 'shift')).toMatchObject([{ status: 'open' }]);
 });

@@ -82,6 +82,8 @@ export async function createSyncEngine(
       // The push that follows the history meets the same error and handles it.
       onError: () => undefined,
     });
+    // Sends what was queued while the first pages were pulled.
+    void historyPushLoop.requestPass();
     try {
       await pullHistory(context, backlogs, (downloadPercent) => state.setState({ downloadPercent }));
     } finally {
