@@ -24,8 +24,8 @@ function createFieldArbitrary(validInput: object, kind: keyof FieldValues) {
   return fc.constantFrom(...fields);
 }
 
-test.for(NAMES_WITHOUT_BATCH)('%s refuses a malformed field with a clear 4xx', async (name, { server, sharedSite }) => {
-  const request = await createValidRequest(sharedSite, name);
+test.for(NAMES_WITHOUT_BATCH)('%s refuses a malformed field with a clear 4xx', async (name, { server, site }) => {
+  const request = await createValidRequest(site, name);
 
   const property = fc.asyncProperty(createFieldArbitrary(request.input, 'malformed'), async (field) => {
     const { status, body } = await sendOperation(server, { ...request, input: replaceField(request.input, field) });

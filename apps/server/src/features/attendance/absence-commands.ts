@@ -1,6 +1,7 @@
 import { type absenceCommands, type AbsenceInput, type AbsenceKey, ApiError } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { getMember } from '../members/member-queries';
 import { deleteAbsenceRow, insertAbsence, listAbsences } from './absence-queries';
 import { createAbsenceChange } from './absence-records';
@@ -16,7 +17,9 @@ async function createAbsence({ database, caller, recordChange }: WriteContext, i
   recordChange(createAbsenceChange(companyId, input));
 }
 
-async function deleteAbsence({ database, caller, recordChange }: WriteContext, key: AbsenceKey): Promise<void> {
+async function deleteAbsence(context: WriteContext, key: AbsenceKey): Promise<void> {
+  const { database, caller, recordChange } = context;
+  await assertNoForeignIds(context, 'absences', [key.id]);
   await getMember(database, caller.companyId, key.uid);
   if (await deleteAbsenceRow(database, caller.companyId, key)) recordChange(createAbsenceChange(caller.companyId, key));
 }

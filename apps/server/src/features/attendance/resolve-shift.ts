@@ -11,6 +11,7 @@ import {
   type ShiftDiscardInput,
 } from '@logbook/domain';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { listRelatedShifts, saveShift, validateAndSaveShift } from './save-shift';
 import { getShift } from './shift-queries';
 import { getCorrectionAuthor } from './write-timing';
@@ -36,6 +37,7 @@ export async function discardShift(context: WriteContext, input: ShiftDiscardInp
 /** Does nothing when the two shifts no longer overlap, so that it never discards hours that count. */
 export async function keepShift(context: WriteContext, input: DuplicateResolutionInput): Promise<void> {
   const keptShift = await getShift(context.database, context.caller.companyId, input);
+  await assertNoForeignIds(context, 'shifts', [input.duplicateId]);
   // Two offline managers can keep opposite shifts; the first to commit wins.
   assertNotDiscarded(keptShift);
 

@@ -5,8 +5,8 @@ import {
   listEntryVersions,
   type ProjectKey,
 } from '@logbook/domain';
-import { matchAny } from '../../database/match-any';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { assertDayHasStarted } from '../../errors/assert-day-has-started';
 import { getMember } from '../members/member-queries';
 import { markPhotosSigned } from '../photos/photo-queries';
@@ -26,24 +26,15 @@ async function listKnownRevisionIds(
   return revisionIds.filter((id) => storedIds.has(id));
 }
 
-/** Accepts an unknown `uid`, because a restored backup can lack a member whom the signer saw. */
-async function assertOwnCrew({ database, caller }: WriteContext, { summary }: DaySignatureInput): Promise<void> {
-  const foreignMember = await database
-    .selectFrom('members')
-    .select('uid')
-    .where('uid', '=', matchAny(summary.crew.map((member) => member.uid)))
-    .where('companyId', '!=', caller.companyId)
-    .executeTakeFirst();
-  if (foreignMember) throw new ApiError('not_found', `member ${foreignMember.uid} does not exist`);
-}
-
 /** Also accepts a day that is already signed, because two offline phones can sign the same one. */
 export async function signDay(context: WriteContext, input: DaySignatureInput): Promise<void> {
   const { database, caller } = context;
   const { projectId, day } = input;
   const project = await getWritableProject(context, projectId);
   assertDayHasStarted(context, day);
-  await assertOwnCrew(context, input);
+  const crewUids = input.summary.crew.map((member) => member.uid);
+  await assertNoForeignIds(context, 'members', crewUids);
+  await assertNoForeignIds(context, 'photos', input.photoIds);
 
   const earlierSignatures = await listProjectSignatures(database, project, { from: day, to: day });
   if (earlierSignatures.some(({ id }) => id === input.id)) return;

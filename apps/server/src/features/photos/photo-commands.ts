@@ -8,6 +8,7 @@ import {
 } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { assertRole } from '../../errors/access-assertions';
 import { assertDayHasStarted } from '../../errors/assert-day-has-started';
 import { listLogEntriesByIds } from '../log/log-entry-queries';
@@ -31,6 +32,7 @@ async function updatePhoto(context: WriteContext, { projectId, id, ...edit }: Ph
 /** Succeeds for a photo that is already deleted, because two offline phones can delete the same one. */
 async function deletePhoto(context: WriteContext, key: PhotoKey): Promise<void> {
   const { companyId } = await getWritableProject(context, key.projectId);
+  await assertNoForeignIds(context, 'photos', [key.id]);
   const photo = await findPhoto(context.database, { companyId, ...key });
   if (photo) await changePhoto(context, photo, { deletedAt: context.receivedAt, logEntryId: null });
 }
@@ -39,6 +41,7 @@ async function deletePhoto(context: WriteContext, key: PhotoKey): Promise<void> 
 async function linkPhotos(context: WriteContext, input: PhotoLinkInput): Promise<void> {
   const { projectId, logEntryId, linkedIds, unlinkedIds } = input;
   const { companyId } = await getWritableProject(context, projectId);
+  await assertNoForeignIds(context, 'photos', [...linkedIds, ...unlinkedIds]);
   const [entry] = await listLogEntriesByIds(context.database, companyId, [logEntryId]);
   if (entry?.projectId !== projectId) throw new ApiError('not_found', `log entry ${logEntryId} does not exist`);
 

@@ -1,6 +1,7 @@
 import { ApiError } from '@logbook/domain';
 import { matchAny } from '../../database/match-any';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { listMembers } from '../members/member-queries';
 import { createMemberChange } from '../members/member-records';
 
@@ -27,6 +28,7 @@ export async function addProjectMembers(
 export async function removeProjectMembers(context: WriteContext, projectId: string, uids: string[]): Promise<void> {
   if (uids.length === 0) return;
 
+  await assertNoForeignIds(context, 'members', uids);
   const removedMembers = await context.database
     .updateTable('projectMembers')
     .set({ removedAt: context.receivedAt })

@@ -11,6 +11,7 @@ import {
 } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { getMember } from '../members/member-queries';
 import { assertAttachmentExists } from '../photos/assert-attachment-exists';
 import { changePhoto } from '../photos/change-photo';
@@ -97,7 +98,7 @@ async function changeTaskStatus(context: WriteContext, { status, isUndo, ...key 
 /** Succeeds for a task that is already deleted, because two offline phones can delete the same one. */
 async function deleteTask(context: WriteContext, key: TaskKey): Promise<void> {
   const task = await findWritableTask(context, key);
-  if (!task) return;
+  if (!task) return assertNoForeignIds(context, 'tasks', [key.id]);
 
   await deleteTaskRow(context.database, context.caller.companyId, task.id);
   await deleteTaskPhoto(context, task);

@@ -10,15 +10,17 @@ import {
 } from '@logbook/domain';
 import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
+import { assertNoForeignIds } from '../../errors/assert-no-foreign-ids';
 import { getMember } from '../members/member-queries';
 import { listProjects } from '../projects/project-queries';
 import { getTool, insertTool, insertToolMove, updateToolFields } from './tool-queries';
 import { createToolChange } from './tool-records';
 
 /** Returns `null` for an unknown project, so that deleting a project rejects no tool command recorded offline. */
-async function resolveProjectId({ database, caller }: WriteContext, projectId: string | null): Promise<string | null> {
+async function resolveProjectId(context: WriteContext, projectId: string | null): Promise<string | null> {
   if (projectId === null) return null;
-  const [project] = await listProjects(database, caller.companyId, [projectId]);
+  await assertNoForeignIds(context, 'projects', [projectId]);
+  const [project] = await listProjects(context.database, context.caller.companyId, [projectId]);
   return project?.id ?? null;
 }
 
