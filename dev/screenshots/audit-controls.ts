@@ -2,8 +2,13 @@ import type { Page } from 'playwright-core';
 
 const MIN_TARGET_SIZE = 48;
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'menuitem'];
-/** An enabled `Pressable` has `tabindex="0"`, with or without a role. */
-const CONTROL_SELECTORS = ['[tabindex="0"]', 'input', 'textarea', ...CONTROL_ROLES.map((role) => `[role="${role}"]`)];
+/** An enabled `Pressable` has `tabindex="0"`, with or without a role. A modal's focus guards are `presentation`. */
+const CONTROL_SELECTORS = [
+  '[tabindex="0"]:not([role="presentation"])',
+  'input',
+  'textarea',
+  ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
+];
 
 interface Control {
   role: string | null;
