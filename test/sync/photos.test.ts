@@ -5,7 +5,7 @@ import { capturePhotos } from '../../apps/mobile/src/features/photos/drafts/capt
 import { savePhotoDraft, savePhotoDrafts } from '../../apps/mobile/src/features/photos/drafts/photo-draft-actions';
 import { listPhotoDrafts } from '../../apps/mobile/src/features/photos/drafts/photo-draft-table';
 import { deletePhoto, retryUpload } from '../../apps/mobile/src/features/photos/photo-actions';
-import { discardOutboxEntry, retryOutboxEntry } from '../../apps/mobile/src/features/profile/outbox-actions';
+import { discardOutboxEntry, retryOutboxEntry } from '../../apps/mobile/src/sync/outbox-actions';
 import { listUploads } from '../../apps/mobile/src/sync/uploads';
 import { listSitePhotos } from '../../apps/server/src/features/photos/photo-queries';
 import { pullEntities } from '../../apps/server/test/support/pull-records';

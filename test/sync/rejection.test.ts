@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { discardOutboxEntry, retryOutboxEntry } from '../../apps/mobile/src/features/profile/outbox-actions';
 import { hasEntryFailed } from '../../apps/mobile/src/sync/outbox';
+import { discardOutboxEntry, retryOutboxEntry } from '../../apps/mobile/src/sync/outbox-actions';
 import { updateMemberRow } from '../../apps/server/test/support/create-test-company';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { getInstant } from '../../apps/server/test/support/test-inputs';

@@ -9,22 +9,20 @@ import {
   type toolCommands,
 } from '@logbook/domain';
 import { updateCompany } from '../../../apps/mobile/src/features/company/company-actions';
-import {
-  createMember,
-  toggleProjectMember,
-  updateMember,
-} from '../../../apps/mobile/src/features/members/member-actions';
+import { createMember, updateMember } from '../../../apps/mobile/src/features/members/member-actions';
 import { updateProfile } from '../../../apps/mobile/src/features/profile/profile-actions';
-import {
-  getProjectDetails,
-  updateProjectDetails,
-} from '../../../apps/mobile/src/features/projects/details/project-details';
+import { updateProjectDetails } from '../../../apps/mobile/src/features/projects/details/details-actions';
+import { getProjectDetails } from '../../../apps/mobile/src/features/projects/details/details-queries';
 import {
   closeProject,
   deleteProject,
   reopenProject,
 } from '../../../apps/mobile/src/features/projects/lifecycle/lifecycle-actions';
-import { createProject, updateProject } from '../../../apps/mobile/src/features/projects/project-actions';
+import {
+  createProject,
+  toggleProjectMember,
+  updateProject,
+} from '../../../apps/mobile/src/features/projects/project-actions';
 import { createTool, moveTool, updateTool } from '../../../apps/mobile/src/features/tools/tool-actions';
 import { createProjectInput } from '../../../apps/server/test/support/test-inputs';
 import type { ActionGenerators } from './action-context';

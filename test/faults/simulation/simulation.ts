@@ -4,8 +4,8 @@ import {
   deactivateMember,
   reactivateMember,
 } from '../../../apps/mobile/src/features/members/membership-actions';
-import { discardOutboxEntry, retryOutboxEntry } from '../../../apps/mobile/src/features/profile/outbox-actions';
 import { listOutboxEntries } from '../../../apps/mobile/src/sync/outbox';
+import { discardOutboxEntry, retryOutboxEntry } from '../../../apps/mobile/src/sync/outbox-actions';
 import type { TestCompany } from '../../../apps/server/test/support/create-test-company';
 import type { TestServer } from '../../../apps/server/test/support/start-test-server';
 import { SeededRandom } from './seeded-random';

@@ -1,9 +1,9 @@
 import type { MessageInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { listOutboxEntries, type OutboxEntry } from '../../sync/outbox';
+import { discardOutboxEntry, retryOutboxEntry } from '../../sync/outbox-actions';
 import { savePhotoDraft } from '../photos/drafts/photo-draft-actions';
 import { deletePhoto } from '../photos/photo-actions';
-import { discardOutboxEntry, retryOutboxEntry } from '../profile/outbox-actions';
 import { updateDraftText, updateReadSequence } from './chat-table';
 
 type MessageKey = Pick<MessageInput, 'id' | 'photoId'>;

@@ -16,9 +16,9 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Text } from '../../ui/Text';
+import { toggleProjectMember } from '../projects/project-actions';
 import { useProjects } from '../projects/project-queries';
 import { ProjectThumbnail } from '../projects/ProjectThumbnail';
-import { toggleProjectMember } from './member-actions';
 import { useMember } from './member-queries';
 
 function ProjectChecklist({ uid, projects }: { uid: string; projects: Project[] }): ReactElement {

@@ -1,8 +1,6 @@
-import { getCompanyScopeId, type Member, type MemberDetails, type MemberFields, type Project } from '@logbook/domain';
-import { toggleId } from '../../data/toggle-id';
+import { getCompanyScopeId, type Member, type MemberDetails, type MemberFields } from '@logbook/domain';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { pickChangedFields } from '../../sync/pick-changed-fields';
-import { updateProject } from '../projects/project-actions';
 
 /** Adds a worker without an account, and returns their `uid`. */
 export async function createMember(runtime: MemberRuntime, fields: MemberFields): Promise<string> {
@@ -32,9 +30,4 @@ export async function updateMember(runtime: MemberRuntime, original: Member, det
       patches: [{ type: 'member', id: uid, scopeId: getCompanyScopeId(companyId), operation: 'update', data: changes }],
     }),
   );
-}
-
-/** Adds member `uid` to `project`, or removes them when it lists them. */
-export function toggleProjectMember(runtime: MemberRuntime, project: Project, uid: string): Promise<void> {
-  return updateProject(runtime, project, { ...project, memberUids: toggleId(project.memberUids, uid) });
 }

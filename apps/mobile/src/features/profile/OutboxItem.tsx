@@ -5,13 +5,13 @@ import { FailureDetails } from '../../data/FailureDetails';
 import { useRuntime } from '../../data/runtime-context';
 import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
+import { discardOutboxEntry, retryOutboxEntry } from '../../sync/outbox-actions';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Text } from '../../ui/Text';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 import { useProjects } from '../projects/project-queries';
 import { QueuedToolMove } from '../tools/QueuedToolMove';
 import { formatCommandContent } from './format-command-content';
-import { discardOutboxEntry, retryOutboxEntry } from './outbox-actions';
 import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 

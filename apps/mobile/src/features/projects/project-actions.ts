@@ -1,4 +1,5 @@
 import { getProjectScopeId, type Project, type ProjectFields } from '@logbook/domain';
+import { toggleId } from '../../data/toggle-id';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { pickChangedFields } from '../../sync/pick-changed-fields';
 
@@ -44,4 +45,9 @@ export async function updateProject(
       patches: [{ type: 'project', id, scopeId: getProjectScopeId(id), operation: 'update', data }],
     }),
   );
+}
+
+/** Adds member `uid` to `project`, or removes them when it lists them. */
+export function toggleProjectMember(runtime: MemberRuntime, project: Project, uid: string): Promise<void> {
+  return updateProject(runtime, project, { ...project, memberUids: toggleId(project.memberUids, uid) });
 }

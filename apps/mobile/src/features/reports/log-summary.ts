@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../../data/use-local-query';
 import type { Database } from '../../database/tables';
 import { countRecordsByDay } from '../log/calendar/day-activity-queries';
-import { getProjectDetails } from '../projects/details/project-details';
+import { getProjectDetails } from '../projects/details/details-queries';
 
 interface LogSummary {
   dayCount: number;

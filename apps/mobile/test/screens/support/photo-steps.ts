@@ -9,7 +9,7 @@ interface Touch {
 
 /** Lays the annotator's canvas out at 400 × 400 and touches it. The result continues or ends the stroke. */
 export async function beginStroke({ x, y }: Touch) {
-  await sendEvent(screen.getByLabelText(/^Drawing area/), 'layout', {
+  await sendEvent(screen.getByTestId('annotation-frame'), 'layout', {
     nativeEvent: { layout: { width: 400, height: 400 } },
   });
   const gesture = createGestureController('drawing');

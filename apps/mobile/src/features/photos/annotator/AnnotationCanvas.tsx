@@ -28,7 +28,13 @@ export function AnnotationCanvas({ image, shapes, ...options }: AnnotationCanvas
   const { outline, line } = getStrokeStyles(color, size);
 
   return (
-    <Column isFlexible align="center" justify="center" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+    <Column
+      testID="annotation-frame"
+      isFlexible
+      align="center"
+      justify="center"
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+    >
       <GestureDetector gesture={gesture}>
         <Column
           accessible

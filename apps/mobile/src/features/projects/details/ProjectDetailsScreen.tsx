@@ -18,7 +18,8 @@ import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { useLeaveGuard } from '../../../ui/sheets/use-leave-guard';
 import { Text } from '../../../ui/Text';
 import { ProjectGate } from '../ProjectGate';
-import { getProjectDetails, updateProjectDetails } from './project-details';
+import { updateProjectDetails } from './details-actions';
+import { getProjectDetails } from './details-queries';
 
 const detailsSchema = Joi.object<ProjectDetailFields, true>(projectDetailSchemas);
 

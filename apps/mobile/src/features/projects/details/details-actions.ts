@@ -1,13 +1,7 @@
-import { getProjectDetailFields, getProjectScopeId, type ProjectDetailFields } from '@logbook/domain';
-import { findRecord } from '../../../database/record-queries';
-import type { Database } from '../../../database/tables';
+import { getProjectScopeId, type ProjectDetailFields } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import { pickChangedFields } from '../../../sync/pick-changed-fields';
 import type { RecordKey } from '../../../sync/rebuild-record';
-
-export async function getProjectDetails(database: Database, projectId: string): Promise<ProjectDetailFields> {
-  return getProjectDetailFields(await findRecord(database, 'projectDetails', projectId));
-}
 
 export async function updateProjectDetails(
   runtime: MemberRuntime,

@@ -1,6 +1,6 @@
-import type { MemberRuntime } from '../../sync/member-runtime';
-import { deleteOutboxEntry, type OutboxEntry, updateOutboxStatus } from '../../sync/outbox';
-import { updateUpload } from '../../sync/uploads';
+import type { MemberRuntime } from './member-runtime';
+import { deleteOutboxEntry, type OutboxEntry, updateOutboxStatus } from './outbox';
+import { updateUpload } from './uploads';
 
 export function retryOutboxEntry(runtime: MemberRuntime, entry: OutboxEntry): Promise<void> {
   return runtime.runAction(async (write) => {
