@@ -101,6 +101,7 @@ test.each([
     'Steny sa natreli dvakrát, strop iba raz.',
   ],
   ['a spoken range', 'položili sme dvadsať dvadsaťpäť štvorcov dlažby', 'Položilo sa 20 až 25 m² dlažby.'],
+  ['an early shift', 'robili sme od piatej do jednej', 'Pracovalo sa od 5.00 do 13.00 h.'],
   ['a slang participle', 'múr je odšalovaný', 'Múr je oddebnený.'],
   ['a compound word without diacritics', 'steny su tenkostenne', 'Steny sú tenkostenné.'],
   ['a size without a noun', 'v dvojke zatieklo', 'V dvojke zatieklo.'],

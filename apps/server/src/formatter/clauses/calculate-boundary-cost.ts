@@ -33,7 +33,8 @@ function isResumingClitic(parts: Constituent[], verbIndex: number, index: number
 }
 
 function isInseparable(last: Constituent | undefined, first: Constituent | undefined): boolean {
-  if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, 'ako')) return true;
+  if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, 'ako', 'nastastie', 'zial', 'udajne'))
+    return true;
   return (
     hasRole(first, 'comma') ||
     isWeakPronoun(first) ||

@@ -19,6 +19,7 @@ const MAX_MERGE_DISTANCE = 7;
 
 function canTakeQuantity(phrase: Constituent | undefined, quantity: NounPhrase): phrase is NounPhrase {
   if (!isNounPhrase(phrase) || phrase.count || !isArgument(phrase, 'nom', 'acc', 'gen')) return false;
+  if (hasCategory(phrase, 'compound') && !quantity.unit) return false;
   if (isMaterialPhrase(phrase)) return isDigits(quantity.count) && isCompatibleUnit(phrase, quantity.unit?.noun?.unit);
   return (hasCategory(phrase, 'unknown') || hasOption(phrase, 'unstocked')) && quantity.unit !== undefined;
 }

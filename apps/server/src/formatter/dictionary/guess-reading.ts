@@ -47,7 +47,7 @@ const GENITIVE_RULES: LemmaRule[] = [
 ];
 
 const ADJECTIVE_ENDING =
-  /..(?:[ýéú]|[nvkt]á|ého|ému|ých|ými?|ej|(?:ov|[^aeiouí]n|sk)ou|ovom|(?:ac|[jš]š)(?:í|i[aeu]|i?eho|[ií]ch|ou)|[^aeiou]ov[aeuy]|ych|eho)$/;
+  /..(?:[ýéú]|[nvkt]á|ého|ému|ých|ými?|ej|(?:ov|[^aeiouí]n|sk)ou|ovom|(?:ac|[^aeiouyáíú]š)(?:í|i[aeu]|i?eho|[ií]ch|ou)|[^aeiou]ov[aeuy]|ych|eho)$/;
 const ADVERB_ENDING = /(?:[^aeiou]ne|ovo|[sc]ky|krát|krat)$|^na.{3,}o$/;
 
 function findLemma(word: string, rules: LemmaRule[]): string | undefined {

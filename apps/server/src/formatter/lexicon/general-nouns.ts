@@ -138,6 +138,6 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     výšková značka < vágris, vagris, váhorys; dvojitý rebrík < štafle(ulica plural stem=štafľ); maltovník < kalfas
     zdvihák < hever; upínací popruh < gurtňa, kurtňa; palica < pucka; železo(unstocked); trativod; strojovňa
     sťahovacia lata = lata; ihla; vráta(mesto plural nom.pl=vráta gen.pl=vrát); krb
-    dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok)
+    dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); krabica = krabička
   `,
 };

@@ -4,6 +4,7 @@ const BOX_SENSES: Sense[] = [
   ['elektroinštalačná krabica', /(?:osad|sadrova[lt]|vrt|sek|zapoj|zapaj)\w* (?:\S+ ){0,2}@/],
   ['balenie', /@\w+ (?:\w+ych )?\w+(?:ov|iek|ok|ic)\b(?<!\b(?:stvrtok|utorok|piatok|pondelok))/],
   ['elektroinštalačná krabica', /kab[el]|cyky|elektr|svork|zasuv|vypinac|sadrova[lt]|draz|slic|chranick/],
+  ['krabica', /\b(?:do|v|z|pri) @/],
   ['balenie'],
 ];
 

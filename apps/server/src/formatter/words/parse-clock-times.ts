@@ -6,14 +6,17 @@ import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } fr
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
 const QUARTER_MINUTES = new Map(Object.entries({ 'stvrt na': 15, 'tristvrte na': 45 }));
 const LAST_AFTERNOON_HOUR = 5;
+/** A range that ends between 9.00 and 15.00 h starts in the morning: "od piatej do jednej". */
+const EARLY_SHIFT_END = /^do (?:pol )?(?:obeda|deviatej|desiatej|jedenastej|dvanastej|jednej|druhej|tretej)/;
 
 /** Decides between morning and afternoon from the adjacent words and from usual working hours. */
-function isAfternoon(hour: number, wordsBefore: string, wordAfter: string): boolean {
+function isAfternoon(hour: number, wordsBefore: string, wordsAfter: string): boolean {
   if (hour >= 12 || /\b(?:rano|noci) \w+$/.test(wordsBefore)) return false;
-  if (wordAfter === 'vecer' || /\b(?:vecer|popoludni) \w+$/.test(wordsBefore)) return true;
+  if (/^vecer\b/.test(wordsAfter) || /\b(?:vecer|popoludni) \w+$/.test(wordsBefore)) return true;
   const isEndOfWork = /\bdo$|konc|odis/.test(wordsBefore);
   if (isEndOfWork) return hour <= LAST_AFTERNOON_HOUR + 2;
-  return hour <= LAST_AFTERNOON_HOUR && !(hour >= 4 && wordAfter === 'rano');
+  const isEarlyStart = hour >= 4 && (/^rano\b/.test(wordsAfter) || EARLY_SHIFT_END.test(wordsAfter));
+  return hour <= LAST_AFTERNOON_HOUR && !isEarlyStart;
 }
 
 /** Returns whether the ordinal modifies `token`, as in "do druhej izby". */
@@ -49,7 +52,7 @@ function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined 
   if (minutes !== undefined || /^hodin(?:e|y|ou)$/.test(tokens[end]?.key ?? '')) end++;
 
   const hour = isHalf ? ordinal - 1 : ordinal;
-  const offset = isAfternoon(ordinal, joinKeys(tokens, start - 4, start), tokens[end]?.key ?? '') ? 12 : 0;
+  const offset = isAfternoon(ordinal, joinKeys(tokens, start - 4, start), joinKeys(tokens, end, end + 3)) ? 12 : 0;
   const text = `${hour + offset}.${isHalf ? 30 : (minutes ?? '00')} h`;
   return { tokens: [createToken(text, 'clockTime')], length: end - start };
 }
@@ -59,7 +62,9 @@ function matchQuarterHour(tokens: Token[], index: number): TokenMatch | undefine
   const minutes = QUARTER_MINUTES.get(joinKeys(tokens, index, index + 2));
   const nextHour = tokens[index + 2]?.value;
   if (!minutes || !nextHour) return undefined;
-  const offset = isAfternoon(nextHour, joinKeys(tokens, index - 4, index), tokens[index + 3]?.key ?? '') ? 12 : 0;
+  const offset = isAfternoon(nextHour, joinKeys(tokens, index - 4, index), joinKeys(tokens, index + 3, index + 6))
+    ? 12
+    : 0;
   return { tokens: [createToken(`${nextHour - 1 + offset}.${minutes} h`, 'clockTime')], length: 3 };
 }
 
