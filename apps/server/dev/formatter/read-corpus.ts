@@ -12,7 +12,7 @@ export interface CorpusCase {
   referenceText: string;
 }
 
-export const CORPUS_SETS = ['development', 'round-1', 'round-2', 'round-3'];
+export const CORPUS_SETS = ['development', 'round-1', 'round-2', 'round-3', 'round-4'];
 
 function readCases(path: string | URL): CorpusCase[] {
   return readFileSync(path, 'utf8')

@@ -14,7 +14,17 @@ import {
 import type { Token } from '../words/token';
 import { type Clause, hasWord } from './clause';
 
-const UNLOADING_VERBS = ['vysypať', 'zhodiť', 'hodiť', 'nechať', 'dotiahnuť', 'skladať', 'voziť', 'vyvaliť'];
+const UNLOADING_VERBS = [
+  'vysypať',
+  'zhodiť',
+  'hodiť',
+  'nechať',
+  'dotiahnuť',
+  'skladať',
+  'voziť',
+  'vyvaliť',
+  'odovzdať',
+];
 const FILLING_VERBS = ['naviezť', 'navoziť', 'navážať', 'voziť', 'nanosiť'];
 const STORING_VERBS = ['dať', 'uložiť', 'poukladať', 'naukladať', 'umiestniť'];
 const LIFTING_VERBS = ['vyložiť', 'vykladať', 'doniesť', 'priniesť', 'dostať'];

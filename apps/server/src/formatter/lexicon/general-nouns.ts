@@ -56,7 +56,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
   `,
   part: `
     strana; časť(gen.sg=časti); roh; kút(gen.sg=kúta); okraj < rantel(stem=rantl stroj); kraj; koniec(stem=konc)
-    začiatok; stred; spodok; vrch; dno; hrana; povrch; obvod; úsek; etapa; zvyšok(portion) < zbytok
+    začiatok; stred; spodok; vrch; dno; hrana; povrch; obvod; úsek; etapa; zvyšok(portion) < zbytok, zbytek(stem=zbytk)
     polovica(portion) < polka, polovička; vrstva(portion) < ruka; rad(portion) < šár; várka(portion); dávka(portion)
     kopa(portion); sada(portion); montáž(action=install); pokládka(action=install); inštalácia(action=install)
     aplikácia(action=install); spotreba(action=consume); dodávka(action=deliver); dovoz(action=deliver)
@@ -124,7 +124,7 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     predlžovací kábel < predlžovačka, predlžka, predlžovák; lano; reťaz(dlaň); motor; koleso; pneumatika; ložisko; trasa
     pole; os(kosť); bod; línia; sekcia; trakt; vetva; záber; fáza; pracovisko; priestor(gen.sg=priestoru); okolie
     interiér(gen.sg=interiéru); exteriér(gen.sg=exteriéru); kostol(gen.sg=kostola); hotel(gen.sg=hotela); obchod
-    predajňa(building); ambulancia; učebňa; apartmán; chalupa(building); dedina; mesto; zápcha; nehoda; pokuta
+    predajňa(building); ambulancia; učebňa; apartmán; chalupa(building); dedina < valal; mesto; zápcha; nehoda; pokuta
     povolenie; zmluva; ponuka; požiadavka; súhlas; postup; stav; kvalita; pevnosť; tesnosť; rovinnosť; dôvod
     okuliare(stroj plural stem=okuliar); rameno; päta; bytové jadro = jadro, umakartové jadro; tlaková skúška < tlakovka
     práceneschopnosť < péenka, maródka; elektrická energia; káva; kolaudácia < kolaudačka; práca [navyše] < viacpráca
@@ -139,5 +139,6 @@ export const GENERAL_NOUNS: Partial<Record<NounCategory, string>> = {
     zdvihák < hever; upínací popruh < gurtňa, kurtňa; palica < pucka; železo(unstocked); trativod; strojovňa
     sťahovacia lata = lata; ihla; vráta(mesto plural nom.pl=vráta gen.pl=vrát); krb
     dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); krabica = krabička
+    dažďová voda(unstocked) < dažďovka; sociálne zariadenie < sociálka
   `,
 };

@@ -60,11 +60,11 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     roztiahnuť; lepiť; nalepiť; prilepiť; zavesiť; vešať; upevniť; pripevniť; prichytiť; uchytiť; aplikovať
     naniesť < nacapať, naplácať, napatlať; nanášať; vymeniť; vymieňať; meniť; umiestniť; postaviť; stavať
     miešať < míchať, mišať; namiešať < namíchať; zamiešať; rozmiešať; zarobiť; napchať; natlačiť; rozvinúť; rozprestrieť
-    založiť; zakladať; tankovať; zbiť; napasovať; zacvaknúť; nacvaknúť; zasunúť; navliecť; prevliecť; nastreliť
+    založiť; zakladať; tankovať; zbiť; napasovať; zacvaknúť; pripnúť < nacvaknúť; zasunúť; navliecť; prevliecť; nastreliť
     prisponkovať; zatĺcť; zaraziť; podsunúť; vtlačiť; zatlačiť; vtláčať; rozotrieť; rozťahovať; vyskladať; zostaviť
     primiešať; rozriediť; prikotviť; nakotviť; zakotviť; vlepiť; predĺžiť; nadstaviť; vybudovať; budovať; zabudovávať
     rozmiestniť; rozmiestňovať; umiestňovať; rozkladať; naukladať; poukladať; priložiť; prikladať; nahradiť; povymieňať
-    pripnúť; nasunúť; zapustiť; rozvíjať; riediť; priliať; natankovať; dotankovať; odliať; odlievať; nastrieľať
+    nasunúť; zapustiť; rozvíjať; riediť; priliať; natankovať; dotankovať; odliať; odlievať; nastrieľať
     pristreliť; zapichnúť; nastoknúť; zaklapnúť; naklikať; zaklikať; viesť; vtiahnuť; vťahovať
   `,
   treat: `
@@ -94,7 +94,8 @@ export const GENERAL_VERBS: Record<VerbClass, string> = {
     prebrať; preberať; upratať < spratať, uklidiť, poriadiť, popratať; upratovať; čistiť < pucovať
     vyčistiť < vypucovať, opucovať; očistiť; umyť; umývať; zamiesť; zametať; vysať; vysávať
     pripraviť < nachystať; prichystať; pripravovať < chystať; nosiť < vláčiť, trepať, teperiť; niesť
-    vyniesť < vyteperiť, vytrepať, vyvláčiť; vynášať; preniesť; prenášať; presunúť; presúvať; posunúť; premiestniť
+    vyniesť < vyteperiť, vytrepať, vyvláčiť; vynášať; preniesť; prenášať; presunúť; presúvať; posunúť < cuknúť, šuchnúť
+    premiestniť
     preložiť; voziť; rozviezť < rozvoziť; previezť; dvíhať; zdvihnúť; vytiahnuť; podávať; skladať; uskladniť; schovať
     naložiť; nakladať; naplniť; otvoriť; zatvoriť; zavrieť; uzavrieť; zamknúť; zapnúť; vypnúť; naštartovať
     zastaviť < stopnúť; prerušiť; ukončiť

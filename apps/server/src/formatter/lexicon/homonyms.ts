@@ -19,7 +19,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
     [
       [
         'žaba',
-        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)|ochranar|rybnik|potok|jazierk\w* (?:\w+ ){0,5}@zab[ay]/,
+        /(?:nasl|nasiel|chyti|vylovi|skak|skoci|kvak|sedel|ziv[aeu]|zachran)\w* (?:\w+ ){0,3}@|@\w+ (?:\w+ )?(?:skak|vyskoc|kvak)|ochranar|ryb[na]|potok|jazierk\w* (?:\w+ ){0,5}@zab[ay]/,
       ],
       ['vibračné ubíjadlo'],
     ],
@@ -40,7 +40,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
     [
       [
         'čerpacia stanica',
-        /\bna @pumpe|(?:skocil|siel|sli|behol)\w* (?:\w+ ){0,3}na @|\bpo @|(?:tank|naft|benzin)\w* (?:\w+ ){0,3}(?:na|z) @|(?:na|z) @\w+ (?:\w+ ){0,3}(?:natank|naft|benzin)/,
+        /\bna @pumpe|(?:skocil|siel|sli|behol)\w* (?:\w+ ){0,3}na @|\bpo @|jazd\w* (?:z|na) @|(?:tank|naft|benzin)\w* (?:\w+ ){0,3}(?:na|z) @|(?:na|z) @\w+ (?:\w+ ){0,3}(?:natank|naft|benzin)/,
       ],
       ['kalové čerpadlo', /\bvod[auy]\b|cerpa|zatop|zaplav|vytop|kalov/],
       ['čerpadlo na betón', /beton|mix|hrusk|domiesav|kubik|liali/],

@@ -30,7 +30,7 @@ export const FILLERS = `
   čože; tentok; tento no; takpovediac; ako sa to volá; jak sa to volá; ako vravím; ako hovorím; pravdupovediac; počúvaj
   počuj; hele; vole; mhm; ehmm; eh; hmmm; prosím ťa; to je tak všetko; to je celé; to by bolo všetko
   no a to je tak všetko; na dnes všetko; hotovo dvadsať; ta dobre; no dobre; dobre teda; ta ňe; šak hej; chvála bohu
-  vďakabohu
+  vďakabohu; zbohom; sviňa|potvora|mrcha|kurva jedna; hajzel|debil|somár|blbec jeden
 `;
 
 export const IDIOMS = `
@@ -82,7 +82,8 @@ export const IDIOMS = `
   dal dokopy > opravil; vypovedal službu > zlyhal; vypovedala službu > zlyhala; vypovedalo službu > zlyhalo
   tým pádom > takže; kvôli tomu že > pretože; preto lebo > pretože; nakoľko > keďže; i keď > hoci; aj keď > hoci
   zatiaľ čo > kým; dvaapolka|dvaapolku|dvaapolky > 2,5; jedenapolka|jedenapolku|jedenapolky > 1,5
-  dali sme si obed > obedovali sme; dali si obed > obedovali sme; sme si dali obed > sme obedovali; večar > večer; jede > ide; nejede > nejde; meter na meter > 1x1 m
+  dali sme si obed > obedovali sme; dali si obed > obedovali sme; sme si dali obed > sme obedovali; večar > večer; zbyl > zostal; zbyla > zostala; zbylo > zostalo; zbyli|zbyly > zostali
+  jede > ide; nejede > nejde; meter na meter > 1x1 m
   , blbec|debil|idiot|kretén|somár|hajzel|magor|chuj , > ,
   večara > večera; to zabalili do > to obalili do; zabalili sme to do > obalili sme to do; buc > byť; ma buc > má byť
   neznam > neviem; cma > tma; po obedze > popoludní

@@ -23,7 +23,8 @@ export const INFLECTED_NUMERALS = {
   trinástich: 13, štrnástich: 14, šestnástich: 16, sedemnástich: 17, osemnástich: 18, devätnástich: 19, trinásti: 13,
   štrnásti: 14, pätnásti: 15, dvoma: 2, dvomi: 2, troma: 3, tromi: 3, štyrmi: 4, piatimi: 5, šiestimi: 6, siedmimi: 7,
   ôsmimi: 8, deviatimi: 9, desiatimi: 10, oba: 2, obe: 2, obaja: 2, oboch: 2, oboma: 2, obidva: 2, obidve: 2,
-  obidvaja: 2, dvoje: 2, troje: 3, obidvoch: 2,
+  obidvaja: 2, dvoje: 2, troje: 3,
+  dvanástimi: 12, pätnástimi: 15, dvadsiatimi: 20, tridsiatimi: 30, štyridsiatimi: 40, päťdesiatimi: 50, obidvoch: 2,
 };
 
 export const FRACTIONS = new Map(Object.entries({ pol: 0.5, stvrt: 0.25, tristvrte: 0.75, poldruha: 1.5 }));

@@ -9,7 +9,7 @@ export const UNITS: Record<MaterialUnit, string> = {
   t: 'tona(symbol=t gen.pl=ton) < t(indeclinable žena), tuna',
   l: 'liter(symbol=l stem=litr stroj) < l(indeclinable)',
   ks: 'kus(symbol=ks) < ks(indeclinable)',
-  vrece: 'vrece = vrecko < pytel(stem=pytl stroj), pytľa, mech, mecho, sáčok, vrecúško, miech',
+  vrece: 'vrece = vrecko < pytel(stem=pytl stroj), pytľa, pytlík, mech, mecho, sáčok, vrecúško, miech',
   paleta: 'paleta < paletka',
   balík: 'balík = balenie, balíček; balenie < krabica, škatuľa, krabička, bal',
   rolka: 'rolka = kotúč, zvitok < rola(gen.pl=rolí), rolňa, klbko',

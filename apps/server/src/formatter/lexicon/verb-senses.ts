@@ -21,7 +21,7 @@ export const VERB_SENSES: [spokenVerbs: string[], cue: RegExp, standardVerb: str
   [['ťahať', 'naťahovať', 'hádzať'], COATING, 'nanášať'],
   [['natiahnuť'], /object:compound:asfaltová zmes/, 'položiť'],
   [['natiahnuť', 'nahodiť', 'nahádzať'], COATING, 'naniesť'],
-  [['ťahať', 'naťahovať'], /object:product/, 'ukladať'],
+  [['ťahať', 'naťahovať'], /object:product(?!.*instrument:machine)/, 'ukladať'],
   [['natiahnuť', 'naťahať'], /object:product:.*(?:kábel|vodič|rúr|chránička)/, 'uložiť'],
   [['natiahnuť'], /object:product:.*(?:fólia|textília)/, 'položiť'],
   [['zavesiť'], /object:product/, 'namontovať'],
@@ -38,7 +38,7 @@ export const VERB_SENSES: [spokenVerbs: string[], cue: RegExp, standardVerb: str
   [['robiť'], /^/, 'pracovať'],
   [['spraviť', 'urobiť'], /object:\w+:.*(?:skúška|revízia|kontrola|oprava|obhliadka|meranie)/, 'vykonať'],
   [['spraviť', 'urobiť'], /object:/, 'zrealizovať'],
-  [['chcieť'], /subject:person/, 'požadovať'],
+
   [['dôjsť', 'nabehnúť'], /subject:(?:person|machine|organization)/, 'prísť'],
   [['ísť'], /^instrument:machine:(?!.*vozidlo)/, 'pokračovať'],
   [['zbaliť', 'zabaliť'], /^(?!.*object)/, 'skončiť'],

@@ -51,7 +51,7 @@ function isNameOfHead(name: Token, head: Token | undefined, next: Token | undefi
 function isRetractedCount(tokens: Token[], index: number): boolean {
   const words = tokens.slice(index + 1, index + 8).filter(({ role }) => role !== 'comma');
   const countIndex = words.findIndex(({ role, key }) => role !== 'correction' && key !== 'nie');
-  return countIndex > 0 && words[countIndex]?.role === 'number' && words[countIndex + 1]?.noun?.category === 'unit';
+  return countIndex > 0 && words[countIndex]?.role === 'number' && isCounting(words, countIndex);
 }
 
 function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCount: boolean): boolean {

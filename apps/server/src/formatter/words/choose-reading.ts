@@ -4,6 +4,7 @@ import type { Reading } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
+import { hasRole } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { joinKeys, type Token } from './token';
 
@@ -30,7 +31,8 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
     const isPluralWeather = reading.verb.verbClass === 'weather' && isPluralForm(reading.verb.form);
     if (reading.verb.form === 'present.1sg' || isPluralWeather) return -1;
     const isBesideClitic = [previous, nextReadings[0]].some((word) => word?.role === 'clitic');
-    return isBesideAuxiliary && reading.verb.form === 'past.plural'
+    // Without diacritics, "mali" is far more often the verb than the adjective "malí".
+    return (isBesideAuxiliary || reading.verb.verbClass === 'have') && reading.verb.form === 'past.plural'
       ? 3
       : Number(reading.verb.verbClass === 'go' || (isBesideClitic && reading.verb.verbClass === 'remain'));
   }
@@ -39,6 +41,8 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
     const agreesWithNext = nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0);
     return agreesWithNext ? 2.5 : Number(precedesNominal && isInsidePhrase);
   }
+  // A correction follows a quantity or a pause, so "počkať" is the verb in "máme týždeň počkať".
+  if (reading.role === 'correction' && !hasRole(previous, 'number', 'comma') && !previous?.noun?.unit) return -1;
   if (!reading.slots) return previous?.role === 'number' ? 2 : 0;
 
   // A person is never what a unit measures: "18 vriec | technik" has no genitive of "technika".

@@ -86,6 +86,16 @@ function parseSizeStem(stem: string): number | undefined {
   return parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
 }
 
+/** Matches tens and units that are inflected separately: "dvadsiatimi šiestimi". */
+function matchInflectedCompound(tokens: Token[], index: number): TokenMatch | undefined {
+  const [tens, units] = tokens.slice(index, index + 2).map(({ key }) => INFLECTED_NUMERALS_BY_KEY.get(key));
+  if (!tens || !units || tens.value < 20 || units.value > 9) return undefined;
+  return {
+    tokens: [{ ...createToken(`${tens.text} ${units.text}`, 'number'), value: tens.value + units.value }],
+    length: 2,
+  };
+}
+
 /** Matches a numeral that stays a word: "traja", "dvoch", "dvanástka". */
 function matchInflectedNumeral(token: Token | undefined, previous?: Token): TokenMatch | undefined {
   if (!token) return undefined;
@@ -106,7 +116,7 @@ function matchInflectedNumeral(token: Token | undefined, previous?: Token): Toke
   const stem = /^(?!stok|trik)(.+?)(?:k(?:[auye]|ou|ami|ach|ov(?:[yaeu]|eho|ej|ych))|ok|iek)$/.exec(token.key)?.[1];
   if (!stem) return undefined;
   // Without diacritics, "päťka" differs from the noun "pätka" only by the material before it.
-  const followsMaterial = listReadings(previous?.key ?? '').some(({ noun }) => noun?.standard.options.size);
+  const followsMaterial = listReadings(previous?.key ?? '').some(({ noun }) => noun?.category === 'product');
   const isNumeral = token.text.includes('ť') || (token.text === token.key && followsMaterial);
   const isLexiconWord = !isNumeral && listReadings(token.key).length > 0;
   const size = !isLexiconWord && parseSizeStem(stem);
@@ -121,6 +131,7 @@ export function parseNumbers(tokens: Token[]): Token[] {
       matchProductCode(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
+      matchInflectedCompound(tokens, index) ??
       matchInflectedNumeral(tokens[index], tokens[index - 1])
     );
   });

@@ -31,7 +31,7 @@ export const PLUMBING: Trade = {
       izolačná trubica = trubica, návlek; nástenka; jednotka
     `,
     machine: `
-      lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, lis; polyfúzna zváračka < polyfúzka; závitorez
+      lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka; polyfúzna zváračka < polyfúzka; závitorez
       tlaková pumpa; čistička [potrubia]; vákuové čerpadlo = výveva; zváračka [na tupo]; zmrazovačka
       preplachovacie čerpadlo
     `,
