@@ -56,6 +56,10 @@ export const onboardingScenes: Record<string, Scene> = {
     await pressButton(phone, 'Pozvite partiu');
     await captureScreen(phone, 'home--invite');
     await pressButton(phone, 'Poslať pozvánku');
+    await openTab(phone, 'Profil');
+    await pressButton(phone, 'Export výkazu');
+    await captureScreen(phone, 'export--empty');
+    await pressButton(phone, 'Zavrieť');
     await openTab(phone, 'Zákazky');
     await captureScreen(phone, 'project-list--empty');
     await pressButton(phone, 'Vytvoriť prvú zákazku');
