@@ -173,6 +173,15 @@ describe('open shift', () => {
     expect(api.listInputs('checkOut')).toMatchObject([{ fix: null }]);
   });
 
+  test('removes the check-out toast when a sheet opens', async () => {
+    await renderWorkerApp({ records, settings: { locationPermission: 'denied' } });
+    await pressButton('Check out');
+
+    await pressButton('Check in');
+
+    expect(screen.queryByText('Checked out at 10:00')).toBeNull();
+  });
+
   test('checks out a worker who was removed from the project', async () => {
     await renderWorkerApp({ records: { ...records, project: [] } });
 

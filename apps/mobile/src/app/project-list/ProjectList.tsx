@@ -10,20 +10,23 @@ import type { Local } from '../../database/record-queries';
 import { useRunningShifts } from '../../features/attendance/shift-queries';
 import { useHasRole } from '../../features/members/current-member';
 import { StateMessage } from '../../ui/feedback/StateView';
+import { ToastAnchor } from '../../ui/feedback/ToastAnchor';
 import { Button } from '../../ui/input/Button';
 import { SearchField } from '../../ui/input/SearchField';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
 import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
 
 const STATUSES = ['active', 'closed'] as const;
 
 function RowSeparator(): ReactElement {
+  const thumbnailWidth = useIsLargeText() ? 0 : PROJECT_THUMBNAIL_SIZE + SPACING.md;
   return (
     <Column fill="surface">
-      <Separator inset={SPACING.gutter + PROJECT_THUMBNAIL_SIZE + SPACING.md} />
+      <Separator inset={SPACING.gutter + thumbnailWidth} />
     </Column>
   );
 }
@@ -81,8 +84,11 @@ export function ProjectList({ projects }: { projects: Local<Project>[] }): React
         }
       />
       {isManager && (
-        <Column radius="button" style={styles.floatingButton}>
-          <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+        <Column align="flex-end" paddingX="gutter" style={styles.floatingBar}>
+          <ToastAnchor />
+          <Column radius="button" style={styles.floatingButton}>
+            <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+          </Column>
         </Column>
       )}
     </>
@@ -92,5 +98,13 @@ export function ProjectList({ projects }: { projects: Local<Project>[] }): React
 const styles = StyleSheet.create({
   controls: { paddingTop: SPACING.xs, paddingBottom: SPACING.gutter },
   list: { paddingBottom: 92 },
-  floatingButton: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.gutter, boxShadow: FLOATING_SHADOW },
+  floatingBar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  floatingButton: { boxShadow: FLOATING_SHADOW },
 });

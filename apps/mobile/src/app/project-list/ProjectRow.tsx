@@ -21,6 +21,7 @@ import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 interface ProjectRowProps {
   project: Local<Project>;
@@ -54,6 +55,7 @@ function ProjectActivity({ project, onSiteCount }: ProjectRowProps): ReactElemen
 export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const taskCount = useUnfinishedTaskCount(project.id);
   const unreadCount = useUnreadCount(project.id);
   const address = formatShortSiteAddress(project);
@@ -66,7 +68,7 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
       onPress={() => navigation.navigate('Project', { projectId: project.id })}
     >
       <Row gap="md" paddingX="gutter" style={{ paddingVertical: 14 }}>
-        <ProjectThumbnail projectId={project.id} size={PROJECT_THUMBNAIL_SIZE} />
+        {!isLargeText && <ProjectThumbnail projectId={project.id} size={PROJECT_THUMBNAIL_SIZE} />}
         <Column isFlexible style={{ gap: 2 }}>
           <Text variant="headline" numberOfLines={2}>
             {project.name}

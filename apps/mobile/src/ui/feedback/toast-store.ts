@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface Toast {
@@ -23,4 +23,12 @@ export const ToastContext = createContext(createToastStore());
 export function useToast(): (toast: Toast) => void {
   const store = use(ToastContext);
   return (toast) => store.setState({ toast });
+}
+
+/** Removes a success toast that predates the calling component, so that it does not cover unrelated content. */
+export function useDismissSuccessToastOnMount(): void {
+  const store = use(ToastContext);
+  useEffect(() => {
+    if (store.getState().toast?.tone === 'success') store.setState({ toast: null });
+  }, [store]);
 }

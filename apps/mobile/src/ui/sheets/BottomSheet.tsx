@@ -3,6 +3,7 @@ import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissSuccessToastOnMount } from '../feedback/toast-store';
 import { ToastAnchor } from '../feedback/ToastAnchor';
 import { WindowFocusContext } from '../input/window-focus-context';
 import { useBottomPadding } from '../layout/ActionBar';
@@ -39,6 +40,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
     hasUnsavedInput ? () => setIsPromptShown(true) : undefined,
   );
   const [isShown, setIsShown] = useState(false);
+  useDismissSuccessToastOnMount();
 
   return (
     <Modal
