@@ -11,6 +11,7 @@ import { QueryView } from '../../ui/feedback/QueryView';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { AttentionList } from './AttentionList';
+import { FirstDownloadState } from './FirstDownloadState';
 import { FirstSteps } from './FirstSteps';
 import { HomeHeader } from './HomeHeader';
 import { HomePanel } from './HomePanel';
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactElement {
               <TodayTasksSection />
               <NewMessagesSection />
               {!isManager && workStatus.currentProject && <WorkerEmptyState />}
+              <FirstDownloadState />
             </ScrollContent>
             <HomePanel workStatus={workStatus} />
           </>
