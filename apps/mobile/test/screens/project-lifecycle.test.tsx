@@ -82,3 +82,11 @@ test('a confirmed deletion returns to the list without the project', async () =>
 
   expect(screen.getByText(/^No projects yet/)).toBeOnTheScreen();
 });
+
+test('an empty day of a closed project does not invite dictation', async () => {
+  await openProject(CLOSED_PROJECT);
+
+  await pressControl('radio', /^Thursday/);
+
+  expect(screen.getByText(/^The project is closed\. Find its earlier entries/)).toBeOnTheScreen();
+});

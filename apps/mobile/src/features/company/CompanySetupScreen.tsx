@@ -43,12 +43,12 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
     create: companyForm.handleSubmit(({ name }) => createCompany(platform, sessionManager, { ...ids, name, logo })),
     join: inviteForm.handleSubmit(({ inviteCode }) => joinCompany(sessionManager, { uid: ids.uid, inviteCode })),
   };
-  const setup = useMutation({ mutationFn: () => submitHandlers[option]() });
-  const submitForm = (): void => setup.mutate();
+  const setup = useMutation({ mutationFn: (submittedOption: typeof option) => submitHandlers[submittedOption]() });
+  const submitForm = (): void => setup.mutate(option);
 
   const actions = (
     <>
-      <ErrorNotice error={setup.error} />
+      <ErrorNotice error={setup.variables === option ? setup.error : null} />
       <Button
         label={t(setup.isPending ? `company.${option}.busy` : `company.${option}.title`)}
         isBusy={setup.isPending}

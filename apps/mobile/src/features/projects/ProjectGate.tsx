@@ -3,10 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../ui/feedback/QueryView';
+import { ListSkeleton } from '../../ui/feedback/Skeleton';
 import { StateView } from '../../ui/feedback/StateView';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { useProject } from './project-queries';
+
+const SKELETON = (
+  <>
+    <NavigationBar />
+    <ListSkeleton />
+  </>
+);
 
 function NoAccessView(): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +45,9 @@ export function ProjectGate({
   const projectQuery = useProject(projectId);
   return (
     <Screen>
-      <QueryView query={projectQuery}>{(project) => (project ? children(project) : <NoAccessView />)}</QueryView>
+      <QueryView query={projectQuery} skeleton={SKELETON}>
+        {(project) => (project ? children(project) : <NoAccessView />)}
+      </QueryView>
     </Screen>
   );
 }

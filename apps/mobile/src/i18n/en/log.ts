@@ -26,6 +26,7 @@ export const log = {
   },
   emptyTitle: 'No entries yet',
   emptyHint: 'Say what happened on site, in Slovak. We write the formal text for you.',
+  emptyClosedHint: 'The project is closed. Find its earlier entries in the calendar or by searching.',
   type: 'Type',
   newEntry: 'New entry',
   typedLabel: 'What happened on site',

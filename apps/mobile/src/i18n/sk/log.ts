@@ -30,6 +30,7 @@ export const log = {
   },
   emptyTitle: 'Zatiaľ žiadny záznam',
   emptyHint: 'Povedzte, čo sa na stavbe dialo. Spisovný text napíšeme za vás.',
+  emptyClosedHint: 'Zákazka je uzavretá. Staršie záznamy nájdete v kalendári alebo hľadaním.',
   type: 'Písať',
   newEntry: 'Nový záznam',
   typedLabel: 'Čo sa na stavbe dialo',

@@ -24,7 +24,7 @@ export function DayEntryList(props: DayViewProps): ReactElement {
 
   const header = (
     <>
-      <Column gap="xs" paddingX="gutter" paddingY="md">
+      <Column gap="sm" paddingX="gutter" paddingY="md">
         <DayHeader {...props} />
         <DaySummary content={dayLog} />
       </Column>
@@ -45,7 +45,12 @@ export function DayEntryList(props: DayViewProps): ReactElement {
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <StateMessage illustration="empty" isCompact title={t('log.emptyTitle')} hint={t('log.emptyHint')} />
+        <StateMessage
+          illustration="empty"
+          isCompact
+          title={t('log.emptyTitle')}
+          hint={t(project.status === 'active' ? 'log.emptyHint' : 'log.emptyClosedHint')}
+        />
       }
       ListFooterComponent={<DayFooter project={project} dayLog={dayLog} />}
     />

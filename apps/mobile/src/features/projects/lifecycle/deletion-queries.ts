@@ -1,5 +1,6 @@
 import { type DayRange, type ErrorCode, getProjectScopeId } from '@logbook/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
 import { useLocalQuery } from '../../../data/use-local-query';
 import { listRecords } from '../../../database/record-queries';
 import type { Database } from '../../../database/tables';
@@ -21,9 +22,10 @@ async function getDeletionStatus(database: Database, projectId: string): Promise
   };
 }
 
+/** Each mount has its own cache entry, so that a refusal from before the project was closed never reappears. */
 export function useDeletionStatus(projectId: string): UseQueryResult<DeletionStatus> {
   return useLocalQuery({
-    key: ['deletionStatus', projectId],
+    key: ['deletionStatus', projectId, useId()],
     topics: ['project', 'logEntry', 'daySignature'],
     read: (database) => getDeletionStatus(database, projectId),
   });
