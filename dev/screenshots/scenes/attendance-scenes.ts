@@ -39,7 +39,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Odchod partie');
     await captureScreen(phone, 'attendance--crew-out');
     await pressButton(phone, 'Zapísať odchod');
-    await waitForText(phone, 'Všetky zákazky');
+    await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'attendance--offline');
     await pressButton(phone, 'Príchod partie');
     await pressButton(phone, 'Pridať pracovníka');
@@ -78,7 +78,7 @@ export const attendanceScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('worker');
     await openTab(phone, 'Dochádzka');
     await pressButton(phone, 'Predchádzajúci mesiac');
-    await waitForText(phone, 'december 2026');
+    await waitForText(phone, '17 odpracovaných dní');
     // At a large font size the month is a list, which has no day to select.
     const dayCell = getControl(phone, '16. decembra', 'radio');
     if (await dayCell.isVisible()) await dayCell.click();

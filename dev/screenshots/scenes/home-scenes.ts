@@ -12,10 +12,12 @@ export const homeScenes: Record<string, Scene> = {
     await waitForText(phone, 'Beriem na vedomie');
     await captureScreen(phone, 'home--location-notice');
     await pressButton(phone, 'Beriem na vedomie');
+    await waitForText(phone, 'treba povoliť polohu');
     await captureScreen(phone, 'home--permission-denied');
     await pressButton(phone, 'Teraz nie');
     await phone.updateSettings({ locationPermission: 'granted', position: 'services_off' });
     await pressButton(phone, 'Zapísať príchod');
+    await getControl(phone, 'Zapísať bez polohy').waitFor();
     await captureScreen(phone, 'home--no-fix');
     await phone.updateSettings({ position: 'on_site' });
     await pressButton(phone, 'Skúsiť znova');

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createProject } from '../../src/features/projects/project-actions';
+import { rejectOnAbort } from '../support/reject-on-abort';
 import { buildLogEntry, buildProject } from '../support/test-entities';
 import { openProject, openProjectMenuItem, openTab } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
@@ -125,6 +126,18 @@ describe('the export', () => {
     expect(platform.shareSheet.sharedFiles).toMatchObject([
       { filePath: 'reports/Stavebny-dennik_bytovy-dom-lipova_2027-01-04_2027-01-08.pdf' },
     ]);
+  });
+
+  test('shows the downloaded percentage', async () => {
+    const { platform } = await openExport();
+    jest.spyOn(platform.files, 'downloadFile').mockImplementation(({ signal, onProgress }) => {
+      onProgress?.(0.425);
+      return rejectOnAbort(signal);
+    });
+
+    await pressButton('Create and share');
+
+    expect(screen.getByRole('button', { name: 'Downloading 42%' })).toBeBusy();
   });
 
   test('says offline that it needs a connection', async () => {
