@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useSyncState } from '../../data/runtime-context';
 import { useHasRole } from '../../features/members/current-member';
 import { useMembers } from '../../features/members/member-queries';
@@ -13,14 +12,13 @@ import { Column } from '../../ui/layout/Box';
 import { Panel } from '../../ui/layout/Panel';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-
-const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 780;
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 
 /** Invites a manager to create a project, and tells a worker whom to ask. */
 export function NoProjectPanel(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isCompactHeight = useIsCompactHeight();
   const isManager = useHasRole('manager');
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const managers = useMembers().data?.filter((member) => member.active && hasRole(member, 'manager')) ?? [];
@@ -29,9 +27,7 @@ export function NoProjectPanel(): ReactElement | null {
   return (
     <Panel>
       <Column align="center" gap="xs" paddingX="md" paddingY="sm">
-        {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
-          <StateIllustration name="empty" width={196} outlineColor="onPanel" />
-        )}
+        {!isCompactHeight && <StateIllustration name="empty" width={196} outlineColor="onPanel" />}
         <Text variant="title" role="heading" color="onPanel" align="center" style={{ marginTop: SPACING.sm }}>
           {t('projects.emptyTitle')}
         </Text>

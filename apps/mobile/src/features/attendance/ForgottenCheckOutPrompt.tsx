@@ -3,8 +3,8 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRelativeDayFormat } from '../../data/use-relative-day-format';
-import { IconTile } from '../../ui/feedback/IconTile';
-import { ListGroup } from '../../ui/layout/ListGroup';
+import { Icon } from '../../ui/Icon';
+import { Column } from '../../ui/layout/Box';
 import { ListRow } from '../../ui/layout/ListRow';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
@@ -22,14 +22,15 @@ export function ForgottenCheckOutPrompt({
 
   return (
     <>
-      <ListGroup>
+      <Column fill="dangerMuted" radius="button" style={{ overflow: 'hidden' }}>
         <ListRow
           title={t('attendance.forgotten.prompt')}
+          titleColor="danger"
           subtitle={`${shift.projectName} · ${formatRelativeDay(shift.day)} ${formatTime(shift.inAt)}`}
-          leading={<IconTile icon={ClockAlert} tone="danger" />}
+          leading={<Icon icon={ClockAlert} color="danger" />}
           onPress={() => setIsSheetOpen(true)}
         />
-      </ListGroup>
+      </Column>
       {isSheetOpen && <ForgottenCheckOutSheet shift={shift} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -9,7 +9,7 @@ import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
-import { ColorSchemeContext } from '../../ui/theme/theme-context';
+import { ColorSchemeContext, useIsLargeText } from '../../ui/theme/theme-context';
 import { getPositionStatus } from './position-status';
 import { ShiftTimer } from './ShiftTimer';
 
@@ -17,6 +17,7 @@ import { ShiftTimer } from './ShiftTimer';
 export function OpenShiftSummary({ shift }: { shift: Local<Shift> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const positionStatus = getPositionStatus(shift, t);
 
   return (
@@ -26,9 +27,9 @@ export function OpenShiftSummary({ shift }: { shift: Local<Shift> }): ReactEleme
         onPress={() => navigation.navigate('Project', { projectId: shift.projectId })}
       >
         <ColorSchemeContext value="dark">
-          <Row gap="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
-            <Column isFlexible>
-              <Text variant="headline" color="onPanel" numberOfLines={1}>
+          <Row gap="sm" isWrapping={isLargeText} style={{ minHeight: MIN_TOUCH_SIZE }}>
+            <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
+              <Text variant={isLargeText ? 'label' : 'headline'} color="onPanel" numberOfLines={1}>
                 {shift.projectName}
               </Text>
               {shift.isPending && <PendingLabel />}

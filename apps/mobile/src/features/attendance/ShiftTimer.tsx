@@ -5,6 +5,7 @@ import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useElapsedMin } from './use-elapsed-min';
 import { useOvertimeStart } from './use-overtime-start';
 
@@ -26,6 +27,7 @@ function TimerPart({ value, unit }: { value: number; unit: string }): ReactEleme
 
 export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const elapsedMin = useElapsedMin(shift);
   const { breakMinutes, breakAfterMinutes } = shift.rules;
   const overtimeStart = useOvertimeStart(shift);
@@ -46,13 +48,15 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
           </Text>
         </Column>
       </Row>
-      <TickProgressBar
-        value={elapsedMin}
-        maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
-        minorStep={15}
-        majorStep={60}
-        formatLabel={(minutes) => String(minutes / 60)}
-      />
+      {!isLargeText && (
+        <TickProgressBar
+          value={elapsedMin}
+          maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
+          minorStep={15}
+          majorStep={60}
+          formatLabel={(minutes) => String(minutes / 60)}
+        />
+      )}
       <Row justify="space-between" isWrapping>
         <Text variant="detail" color="onPanelSecondary">
           {breakMinutes > 0 &&

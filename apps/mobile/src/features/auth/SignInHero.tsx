@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
 import { APP_ICON_SVG, SIGN_IN_SVG } from '../../ui/illustrations/brand-illustrations';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme/theme-context';
-
-const ILLUSTRATION_ASPECT_RATIO = 390 / 220;
-const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 780;
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 
 /** The brand panel of the sign-in screen. It collapses when the keyboard or a small display needs the space. */
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const isCompactHeight = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isCollapsed = useIsLargeText() || isKeyboardVisible;
@@ -39,10 +36,10 @@ export function SignInHero(): ReactElement {
           </Text>
         )}
       </Column>
-      {!isCollapsed && height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && (
-        <Column aria-hidden isFlexible style={styles.illustrationFrame}>
-          <Column style={styles.illustration}>
-            <SvgXml xml={SIGN_IN_SVG} width={width} height={width / ILLUSTRATION_ASPECT_RATIO} />
+      {!isCollapsed && !isCompactHeight && (
+        <Column aria-hidden isFlexible>
+          <Column style={StyleSheet.absoluteFill}>
+            <SvgXml xml={SIGN_IN_SVG} width="100%" height="100%" preserveAspectRatio="xMaxYMax meet" />
           </Column>
         </Column>
       )}
@@ -52,6 +49,4 @@ export function SignInHero(): ReactElement {
 
 const styles = StyleSheet.create({
   tagline: { fontSize: 36, lineHeight: 42 },
-  illustrationFrame: { overflow: 'hidden' },
-  illustration: { position: 'absolute', bottom: 0 },
 });

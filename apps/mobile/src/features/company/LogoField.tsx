@@ -10,6 +10,7 @@ import { ImageTile } from '../../ui/feedback/ImageTile';
 import { Button } from '../../ui/input/Button';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 const LOGO_SIZE = 52;
 
@@ -21,6 +22,7 @@ export function LogoField({
   onPick: (logo: PickedImage) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { imagePicker } = usePlatform();
   const pickLogo = useAction(async () => {
     const [logo] = await imagePicker.pickImages({ selectionLimit: 1, format: 'png' });
@@ -28,13 +30,13 @@ export function LogoField({
   });
 
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping>
       {source ? (
         <ImageTile size={LOGO_SIZE} source={source} contentFit="contain" />
       ) : (
         <IconTile icon={ImagePlus} size={LOGO_SIZE} />
       )}
-      <Column isFlexible>
+      <Column isFlexible style={isLargeText && { minWidth: '70%' }}>
         <Text variant="label">{t('company.logo')}</Text>
         <Text variant="detail" color="textSecondary">
           {t('company.logoHint')}

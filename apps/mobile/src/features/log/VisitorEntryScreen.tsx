@@ -7,10 +7,10 @@ import { useRuntime } from '../../data/runtime-context';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/input/Button';
 import { ChoiceChip } from '../../ui/input/ChoiceChip';
+import { ChoiceGrid } from '../../ui/input/ChoiceGrid';
 import { FormTextField } from '../../ui/input/FormTextField';
 import { SignaturePad } from '../../ui/input/SignaturePad';
 import { useSchemaForm } from '../../ui/input/use-schema-form';
-import { Row } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Text } from '../../ui/Text';
@@ -39,7 +39,7 @@ export function VisitorEntryScreen({ route: { params: target } }: ScreenProps<'V
         actions={<Button label={t('visitor.signAndSave')} isBusy={submitForm.isPending} onPress={submitForm.mutate} />}
       >
         <SectionHeader title={t('visitor.whoAreYou')} />
-        <Row role="radiogroup" gap="sm" isWrapping>
+        <ChoiceGrid>
           {VISITOR_ROLES.map((role) => (
             <ChoiceChip
               key={role}
@@ -48,7 +48,7 @@ export function VisitorEntryScreen({ route: { params: target } }: ScreenProps<'V
               onPress={() => selectRole(role)}
             />
           ))}
-        </Row>
+        </ChoiceGrid>
         <FormTextField
           control={control}
           name="name"

@@ -6,19 +6,21 @@ import { ActionBar } from '../layout/ActionBar';
 import { Column } from '../layout/Box';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
+import { useIsCompactHeight } from '../theme/theme-context';
 
 interface StateMessageProps {
   illustration: StateIllustrationName;
   title: string;
   hint: string;
-  /** A smaller illustration, for a state that shares the screen with other content. */
+  /** For a state that shares the screen with other content: a smaller illustration, and none in a short window. */
   isCompact?: boolean;
 }
 
 export function StateMessage({ illustration, title, hint, isCompact }: StateMessageProps): ReactElement {
+  const isIllustrationHidden = useIsCompactHeight() && isCompact;
   return (
     <Column align="center" gap="sm" padding="lg">
-      <StateIllustration name={illustration} width={isCompact ? 180 : 260} />
+      {!isIllustrationHidden && <StateIllustration name={illustration} width={isCompact ? 180 : 260} />}
       <Text variant="title" role="heading" align="center" style={styles.title}>
         {title}
       </Text>

@@ -5,6 +5,7 @@ import { SelectionMark } from '../input/SelectionMark';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
+import { useIsLargeText } from '../theme/theme-context';
 import { Column, Row } from './Box';
 
 interface ListRowProps {
@@ -12,7 +13,7 @@ interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
-  /** Secondary text at the trailing edge. */
+  /** Secondary text at the trailing edge, or under the title at a large font size. */
   value?: string;
   /** Makes `value` the row's main content and `title` its label. */
   isValueEmphasized?: boolean;
@@ -44,12 +45,22 @@ export function ListRow(props: ListRowProps): ReactElement {
     selection,
   } = props;
   const { hasChevron = onPress !== undefined && !selection } = props;
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 3 : 2;
+  const valueText = value !== undefined && (
+    <Text {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)} align={isLargeText ? undefined : 'right'}>
+      {value}
+    </Text>
+  );
 
   const content = (
     <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: subtitle === undefined ? 56 : 64 }}>
       {leading}
-      <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized ? 0 : 1 }}>
-        <Text {...(isValueEmphasized ? SECONDARY_TEXT : { ...MAIN_TEXT, color: titleColor })} numberOfLines={2}>
+      <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized && !isLargeText ? 0 : 1 }}>
+        <Text
+          {...(isValueEmphasized ? SECONDARY_TEXT : { ...MAIN_TEXT, color: titleColor })}
+          numberOfLines={maxLineCount}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -57,17 +68,14 @@ export function ListRow(props: ListRowProps): ReactElement {
             variant="detail"
             color={subtitleColor ?? 'textSecondary'}
             weight={subtitleColor && 'semiBold'}
-            numberOfLines={2}
+            numberOfLines={maxLineCount}
           >
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </Column>
-      {value !== undefined && (
-        <Text {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)} align="right">
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {selection && <SelectionMark {...selection} />}
       {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}

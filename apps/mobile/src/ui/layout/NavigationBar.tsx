@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { IconButton } from '../input/IconButton';
 import { BackIcon } from '../platform-icons';
 import { Text } from '../Text';
-import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { Column, Row } from './Box';
 
 interface NavigationBarProps {
@@ -30,7 +30,11 @@ export function NavigationBar({
   const navigation = useNavigation();
 
   return (
-    <Row gap="xs" paddingX="xs" style={{ minHeight: 58, paddingTop: 6 }}>
+    <Row
+      gap="xs"
+      paddingX="xs"
+      style={{ minHeight: 58, paddingTop: 6, paddingBottom: subtitle === undefined ? 0 : SPACING.sm }}
+    >
       <IconButton
         icon={leaveAction === 'close' ? X : BackIcon}
         label={t(`common.${leaveAction}`)}

@@ -18,11 +18,11 @@ export function SheetHeader({
   return (
     <Row gap="sm">
       <Column isFlexible>
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

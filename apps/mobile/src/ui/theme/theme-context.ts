@@ -4,6 +4,7 @@ import type { ColorScheme } from '../../platform/system-services';
 import { type Colors, COLORS_BY_SCHEME } from './colors';
 
 const LARGE_FONT_SCALE = 1.4;
+const MIN_REGULAR_WINDOW_HEIGHT = 780;
 
 /** Provide `dark` around content that is dark in both themes. */
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -15,4 +16,10 @@ export function useColors(): Colors {
 /** Returns whether the system font is so large that paired controls must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
+/** Returns whether the window is so short, or the font so large, that decoration must yield its height to content. */
+export function useIsCompactHeight(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsLargeText() || height < MIN_REGULAR_WINDOW_HEIGHT;
 }

@@ -14,10 +14,10 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Button } from '../../../ui/input/Button';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
+import { ChoiceGrid } from '../../../ui/input/ChoiceGrid';
 import { DayField } from '../../../ui/input/DayField';
 import { FieldError } from '../../../ui/input/FieldFrame';
 import { TextField } from '../../../ui/input/TextField';
-import { Column } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { FormBody } from '../../../ui/layout/FormBody';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
@@ -29,26 +29,20 @@ import { MembersField } from '../MembersField';
 import { createAbsences } from './absence-actions';
 import { ICON_BY_ABSENCE_KIND } from './absence-icons';
 
-const KIND_ROWS = [ABSENCE_KINDS.slice(0, 2), ABSENCE_KINDS.slice(2)];
-
 function KindField({ value, onChange }: { value: AbsenceKind; onChange: (kind: AbsenceKind) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column role="radiogroup" gap="sm">
-      {KIND_ROWS.map((kinds) => (
-        <ControlRow key={kinds.join()}>
-          {kinds.map((kind) => (
-            <ChoiceChip
-              key={kind}
-              label={t(`absences.kinds.${kind}`)}
-              icon={ICON_BY_ABSENCE_KIND[kind]}
-              isSelected={kind === value}
-              onPress={() => onChange(kind)}
-            />
-          ))}
-        </ControlRow>
+    <ChoiceGrid>
+      {ABSENCE_KINDS.map((kind) => (
+        <ChoiceChip
+          key={kind}
+          label={t(`absences.kinds.${kind}`)}
+          icon={ICON_BY_ABSENCE_KIND[kind]}
+          isSelected={kind === value}
+          onPress={() => onChange(kind)}
+        />
       ))}
-    </Column>
+    </ChoiceGrid>
   );
 }
 

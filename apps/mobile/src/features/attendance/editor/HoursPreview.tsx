@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatRow } from '../../../ui/layout/StatRow';
 
-export function HoursPreview({ hours }: { hours: ShiftHours }): ReactElement {
+export function HoursPreview({ hours, fill }: { hours: ShiftHours; fill?: 'surface' }): ReactElement {
   const { t } = useTranslation();
   return (
     <StatRow
       isInset
+      fill={fill}
       stats={[
         { label: t('attendance.break'), value: formatOptionalDuration(hours.breakMin) },
         { label: t('attendance.worked'), value: formatOptionalDuration(hours.workedMin) },

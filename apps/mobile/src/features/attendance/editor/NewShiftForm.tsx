@@ -110,7 +110,7 @@ export function NewShiftForm({
         error={isSubmitted ? errorText : undefined}
         onChange={(changes) => setTimes({ ...times, ...changes })}
       />
-      <HoursPreview hours={hours} />
+      <HoursPreview hours={hours} fill="surface" />
       <ReasonField purpose="add" value={reason} isSubmitted={isSubmitted} onChange={setReason} />
       {leaveSheet}
     </FormBody>

@@ -15,7 +15,7 @@ const PRESET_KEYS_BY_PURPOSE = {
 interface ReasonFieldProps {
   purpose: keyof typeof PRESET_KEYS_BY_PURPOSE;
   value: string;
-  /** Shows the error of a blank `value`. */
+  /** Shows the error of a blank `value`, and focuses the field so that it scrolls into view. */
   isSubmitted: boolean;
   onChange: (reason: string) => void;
 }
@@ -24,6 +24,7 @@ export function ReasonField({ purpose, value, isSubmitted, onChange }: ReasonFie
   const { t } = useTranslation();
   const label = t(`corrections.${purpose}.reason`);
   const presets = PRESET_KEYS_BY_PURPOSE[purpose].map((key) => t(`corrections.presets.${key}`));
+  const isMissing = isSubmitted && value.trim() === '';
 
   return (
     <>
@@ -40,7 +41,8 @@ export function ReasonField({ purpose, value, isSubmitted, onChange }: ReasonFie
         value={value}
         maxLength={MAX_REASON_LENGTH}
         multiline
-        error={isSubmitted && value.trim() === '' ? t(`corrections.${purpose}.reasonMissing`) : undefined}
+        autoFocus={isMissing}
+        error={isMissing ? t(`corrections.${purpose}.reasonMissing`) : undefined}
         onChangeText={onChange}
       />
     </>

@@ -20,6 +20,7 @@ import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout/Box';
 import { VerticalSeparator } from '../../../ui/layout/Separator';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { getWeatherIcon } from '../weather/weather-icons';
 import { formatWeather, formatWeatherDetail } from '../weather/weather-text';
 import { WeatherAttribution } from '../weather/WeatherAttribution';
@@ -31,7 +32,7 @@ function findDayWeather(readings: Weather[]): Weather | null {
 
 function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: string; detail: string }): ReactElement {
   return (
-    <Row accessible gap="sm" style={{ flexGrow: 1 }}>
+    <Row accessible gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
       <Icon icon={icon} size={28} />
       <Column style={{ flexShrink: 1 }}>
         <Text variant="label">{value}</Text>
@@ -81,21 +82,23 @@ function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
 export function DaySummary({ content: { summary, entries, addenda } }: { content: DayContent }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   const { crew, weatherReadings } = summary;
   const crewDetail = formatCrewDetail(crew, t);
   const entryReadings = [...entries, ...addenda.entries].map((entry) => entry.weather);
 
   return (
     <Column gap="sm">
-      <Row gap="md" isWrapping>
+      <Container gap="md" align="stretch">
         <WeatherCell readings={weatherReadings} hasEntries={entries.length > 0} />
-        <VerticalSeparator />
+        {!isLargeText && <VerticalSeparator />}
         <SummaryCell
           icon={HardHat}
           value={crew.length > 0 ? t('members.count', { count: crew.length }) : t('members.nobody')}
           detail={formatWorkingHours(summary, language) ?? t('log.fromAttendance')}
         />
-      </Row>
+      </Container>
       {crewDetail !== '' && (
         <Text variant="detail" color="textSecondary">
           {crewDetail}

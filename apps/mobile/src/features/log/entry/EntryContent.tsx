@@ -11,12 +11,13 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Tag } from '../../../ui/feedback/Tag';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { formatMaterialQuantity } from './format-material-quantity';
 
 function VisitorSignature({ visitor }: { visitor: Visitor }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row fill="surfaceInset" radius="field" gap="sm" paddingX="md" paddingY="sm">
+    <Row fill="surfaceInset" radius="field" gap="sm" paddingX="md" paddingY="sm" style={{ marginTop: SPACING.xs }}>
       <Column isFlexible>
         <StatusLabel color="text" icon={UserPen} text={t(`visitor.roles.${visitor.role}`)} />
         <Text variant="detail" color="textSecondary">

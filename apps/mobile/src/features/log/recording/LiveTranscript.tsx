@@ -6,6 +6,7 @@ import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { useIsCompactHeight } from '../../../ui/theme/theme-context';
 import type { Recording } from '../dictation/recording-state';
 import { joinTranscripts } from '../drafts/log-draft';
 
@@ -20,33 +21,37 @@ export const LiveTranscript = memo(function LiveTranscript({
   isAudioOnly,
 }: LiveTranscriptProps): ReactElement {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
+  const variant = isCompactHeight ? 'title' : 'transcript';
   const scrollRef = useRef<ScrollViewInstance>(null);
   const text = capitalizeText(joinTranscripts([finalText, partialText]));
   const unstableLength = partialText.trim().split(' ').slice(-UNSTABLE_WORD_COUNT).join(' ').length;
   const stableText = text.slice(0, text.length - unstableLength);
+  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd();
 
   return (
     <Column isFlexible gap="sm">
-      {isAudioOnly ? (
+      {isAudioOnly && (
         <Notice
           tone="warning"
           icon={CloudOff}
           title={t('dictation.audioOnlyTitle')}
           text={t('dictation.audioOnlyText')}
         />
-      ) : (
+      )}
+      {!isAudioOnly && !isCompactHeight && (
         <Text variant="caption" color="textSecondary">
           {t('dictation.liveTranscript')}
         </Text>
       )}
-      <ScrollView ref={scrollRef} onContentSizeChange={() => scrollRef.current?.scrollToEnd()}>
-        <Text variant="transcript">
+      <ScrollView ref={scrollRef} onLayout={scrollToEnd} onContentSizeChange={scrollToEnd}>
+        <Text variant={variant} weight="semiBold">
           {stableText}
-          <Text variant="transcript" weight="medium" color="textSecondary">
+          <Text variant={variant} weight="medium" color="textSecondary">
             {text === '' ? t('dictation.prompt') : text.slice(stableText.length)}
           </Text>
           {!isAudioOnly && (
-            <Text variant="transcript" weight="bold" color="accent">
+            <Text variant={variant} weight="bold" color="accent">
               {'\u00a0|'}
             </Text>
           )}

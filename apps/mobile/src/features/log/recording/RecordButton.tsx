@@ -10,6 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
 import type { DraftTarget } from '../drafts/log-draft';
@@ -23,12 +24,14 @@ interface RecordButtonProps {
 
 /** In a narrower window, a label in the headline size would wrap between the two tile buttons. */
 const MIN_HEADLINE_WINDOW_WIDTH = 375;
+const MIN_REGULAR_WIDTH = 120;
 
 /** Starts a dictation, which `RecordingOverlay` shows, and opens its draft afterwards. */
 export function RecordButton({ target, label, minHeight }: RecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
+  const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MIN_HEADLINE_WINDOW_WIDTH;
   const { recorder } = useDictationService();
   const { requestPermission, permissionSheet } = usePermissionRequest('microphone', {
@@ -59,11 +62,11 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
           gap="xs"
           justify="center"
           paddingX="sm"
-          style={{ minHeight }}
+          style={{ minHeight, minWidth: isNarrow ? undefined : MIN_REGULAR_WIDTH }}
           onAccessibilityAction={dictateLocked}
           onAccessibilityTap={dictateLocked}
         >
-          <Icon icon={Mic} color="onAccent" />
+          {!isLargeText && <Icon icon={Mic} color="onAccent" />}
           <Text variant={isNarrow ? 'label' : 'headline'} weight="bold" color="onAccent" align="center">
             {label}
           </Text>

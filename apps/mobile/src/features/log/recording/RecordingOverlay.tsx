@@ -2,7 +2,7 @@ import { formatDay } from '@logbook/domain';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusBadge } from '../../../ui/feedback/StatusBadge';
@@ -11,7 +11,7 @@ import { Column, Row } from '../../../ui/layout/Box';
 import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
-import { ColorSchemeContext, useIsLargeText } from '../../../ui/theme/theme-context';
+import { ColorSchemeContext, useIsCompactHeight } from '../../../ui/theme/theme-context';
 import { useProject } from '../../projects/project-queries';
 import { useDictationService } from '../dictation/dictation-context';
 import type { Recording } from '../dictation/recording-state';
@@ -21,15 +21,12 @@ import { LiveTranscript } from './LiveTranscript';
 import { LockedControls } from './LockedControls';
 import { RecordingTimer } from './RecordingTimer';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
-
 function RecordingView({ recording }: { recording: Recording }): ReactElement {
   const { t } = useTranslation();
   const dayText = formatDay(recording.day, 'weekdayDayMonth', useLanguage());
   const projectName = useProject(recording.projectId).data?.name;
   const paddingBottom = useBottomPadding();
-  const { height } = useWindowDimensions();
-  const isCompact = useIsLargeText() || height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
 
   return (
     <Screen>

@@ -1,4 +1,4 @@
-import { formatDay, formatDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
+import { formatDay, formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -71,7 +71,7 @@ export function SignOffSheet({
         stats={[
           { label: t('signing.entries'), value: String(omitDeletedEntries(entries).length) },
           { label: t('signing.people'), value: String(summary.crew.length) },
-          { label: t('signing.hours'), value: formatDuration(sumCrewMinutes(summary.crew)) },
+          { label: t('signing.hours'), value: formatOptionalDuration(sumCrewMinutes(summary.crew)) },
           { label: t('photos.title'), value: String(photos.length) },
         ]}
       />

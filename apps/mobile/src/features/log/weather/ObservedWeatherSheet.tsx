@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/input/Button';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
+import { ChoiceGrid } from '../../../ui/input/ChoiceGrid';
 import { IconButton } from '../../../ui/input/IconButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
@@ -42,7 +43,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
       actions={<Button label={t('weather.save')} isDisabled={code === null} onPress={saveWeather} />}
       onClose={onClose}
     >
-      <Row role="radiogroup" gap="sm" isWrapping>
+      <ChoiceGrid>
         {SKY_CODES.map((skyCode) => {
           const sky = getSkyCondition(skyCode);
           const isSelected = code !== null && getSkyCondition(code) === sky;
@@ -56,7 +57,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
             />
           );
         })}
-      </Row>
+      </ChoiceGrid>
       <Row justify="space-between" paddingX="lg" paddingY="gutter">
         <IconButton
           icon={Minus}
