@@ -15,6 +15,15 @@ async function signInWithStalledRequests(demo: Demo, urlPattern: string): Promis
   return phone;
 }
 
+/** A skeleton is transparent for its first 200 ms, and then pulses between the opacities 0.5 and 1. */
+async function waitForSkeleton(phone: Phone): Promise<void> {
+  const skeleton = await phone.getByRole('progressbar', { name: 'Načítava sa' }).last().elementHandle();
+  await phone.waitForFunction(
+    (element) => !element.isConnected || Number(getComputedStyle(element).opacity) >= 0.5,
+    skeleton,
+  );
+}
+
 export const syncScenes: Record<string, Scene> = {
   async 'sync-outbox'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
@@ -47,6 +56,7 @@ export const syncScenes: Record<string, Scene> = {
   async 'sync-first-download'(demo, captureScreen) {
     const phone = await signInWithStalledRequests(demo, '**/api/sync');
     await waitForText(phone, 'Načítavame firmu');
+    await waitForSkeleton(phone);
     await captureScreen(phone, 'first-sync--loading');
     await phone.updateSettings({ isAirplaneMode: true });
     await waitForText(phone, 'Nepodarilo sa načítať');
@@ -58,10 +68,14 @@ export const syncScenes: Record<string, Scene> = {
   async 'sync-partial-download'(demo, captureScreen) {
     const phone = await signInWithStalledRequests(demo, '**/api/sync/{project,attendance}-*');
     await phone.getByRole('tablist').waitFor();
+    await waitForSkeleton(phone);
     await captureScreen(phone, 'home--loading');
     await openTab(phone, 'Dochádzka');
+    await waitForText(phone, 'Všetky zákazky');
+    await waitForSkeleton(phone);
     await captureScreen(phone, 'attendance--loading');
     await openTab(phone, 'Zákazky');
+    await waitForSkeleton(phone);
     await captureScreen(phone, 'project-list--loading');
     await phone.updateSettings({ isAirplaneMode: true });
     await waitForText(phone, 'Nepodarilo sa načítať');
