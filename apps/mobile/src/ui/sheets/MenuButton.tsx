@@ -21,7 +21,8 @@ export function MenuButton({ title, items }: { title: string; items: MenuItem[] 
 
   function selectItem(item: MenuItem): void {
     setIsOpen(false);
-    item.onPress();
+    // An item can open another sheet, which iOS presents only after this one is dismissed.
+    requestAnimationFrame(() => item.onPress());
   }
 
   return (
