@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { extractImages } from 'unpdf';
 import { expect } from 'vitest';
 import { getOriginalStorageKey } from '../../src/features/photos/photo-paths';
-import { downloadLogPages, downloadLogPdf, THIS_WEEK } from '../support/download-report';
+import { downloadLogPages, downloadLogPdf } from '../support/download-report';
 import { test } from '../support/server-test';
 import { prepareSignature, signToday } from '../support/test-log';
 import { createArrow, createPhotoInput, createTestPhoto, getFileKey, isPixelRed } from '../support/test-photos';

@@ -27,7 +27,7 @@ const FRAME: PageFrame = {
   createdAt: '2027-01-08T19:00:00.000Z',
 };
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
-const DURATION_SHEET = createSheet('List', [540, 540], [createDurationColumn('Value', Number)]);
+const DURATION_SHEET = createSheet('List', [540, 540], [createDurationColumn<number>('Value', Number)]);
 
 async function renderToBuffer(frame: PageFrame, sheets: ReportSheet[]) {
   const outputPath = path.join(tmpdir(), `logbook-${crypto.randomUUID()}.xlsx`);
@@ -42,23 +42,25 @@ async function roundTripColumn<Row>(rows: Row[], column: SheetColumn<Row>) {
 }
 
 test.for(['=1+1', '- bez prestávky', '<b> & "Олексій"', '007'])('stores %s as exactly that text', async (text) => {
-  expect(await roundTripColumn([text], createTextColumn('Value', 20, String))).toEqual([text]);
+  expect(await roundTripColumn([text], createTextColumn<string>('Value', 20, String))).toEqual([text]);
 });
 
 test('stores a negative number as a number', async () => {
-  expect(await roundTripColumn([-2], createNumberColumn('Value', Number))).toEqual([-2]);
+  expect(await roundTripColumn([-2], createNumberColumn<number>('Value', Number))).toEqual([-2]);
 });
 
 test('sums a count column', async () => {
-  expect(await roundTripColumn([2, 3], createCountColumn('Value', Number))).toEqual([2, 3, 5]);
+  expect(await roundTripColumn([2, 3], createCountColumn<number>('Value', Number))).toEqual([2, 3, 5]);
 });
 
 test('stores a day as a date', async () => {
-  expect(await roundTripColumn(['2027-01-08'], createDayColumn('Value', String))).toEqual([new Date('2027-01-08')]);
+  expect(await roundTripColumn(['2027-01-08'], createDayColumn<string>('Value', String))).toEqual([
+    new Date('2027-01-08'),
+  ]);
 });
 
 test('stores an instant as its Bratislava time without seconds', async () => {
-  const cells = await roundTripColumn(['2027-06-30T22:30:50.000Z'], createDateTimeColumn('Value', String));
+  const cells = await roundTripColumn(['2027-06-30T22:30:50.000Z'], createDateTimeColumn<string>('Value', String));
 
   expect(cells).toEqual([new Date('2027-07-01T00:30:00Z')]);
 });

@@ -44,7 +44,7 @@ export function parseRegisterRow(row: RegisterRow, lineNumber: number): Register
     const digits = row.PSC.replace(/\s/g, '');
     if (!/^(\d{4,5})?$/.test(digits)) rejectValue('PSC', 'five digits');
     // A spreadsheet drops the leading zero.
-    return digits && digits.padStart(5, '0').replace(/\d\d$/, ' $&');
+    return digits === '' ? '' : digits.padStart(5, '0').replace(/\d\d$/, ' $&');
   }
 
   const undecodableColumn = REQUIRED_COLUMNS.find((column) => /[\0\ufffd]/.test(row[column]));

@@ -1,4 +1,4 @@
-import { type ReportQuery } from '@logbook/domain';
+import type { ReportQuery } from '@logbook/domain';
 import { readSnapshot } from '../../../database/connection';
 import type { Services } from '../../../services';
 import { createPageFrame } from '../create-page-frame';
