@@ -4,7 +4,7 @@ import { purgeDeletedPhotoFiles } from '../../src/features/photos/purge-deleted-
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createEditInput, createRevisionKey, prepareSignature, signToday } from '../support/test-log';
-import { createTestPhoto } from '../support/test-photos';
+import { createPhotoInput, createTestPhoto } from '../support/test-photos';
 import { createTestLogEntry } from '../support/test-records';
 
 const DAY_SIGNED = { status: 409, body: { code: 'day_signed' } };
@@ -66,6 +66,22 @@ test('restores a photo that was deleted before the signature arrived', async ({
   await manager.signDay(signature);
 
   expect(await pullEntities(worker, 'photo')).toMatchObject([{ id, isSigned: true, uploadState: 'done' }]);
+});
+
+test('counts a photo that was deleted before its upload instead of restoring it', async ({
+  manager,
+  worker,
+  projectId,
+}) => {
+  await createTestLogEntry(manager, projectId);
+  const input = createPhotoInput(projectId);
+  await worker.createPhoto(input);
+  const signature = await prepareSignature(manager, projectId);
+  await worker.deletePhoto({ projectId, id: input.id });
+
+  await manager.signDay(signature);
+
+  expect(await pullEntities(manager, 'daySignature')).toMatchObject([{ photoIds: [], refusedItemCount: 1 }]);
 });
 
 test('counts an unknown revision id instead of storing it', async ({ manager, projectId }) => {

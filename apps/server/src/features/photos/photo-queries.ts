@@ -17,12 +17,14 @@ type PhotoRow = PhotoFields & { hasFile: boolean };
 
 export type PhotoChanges = Partial<PhotoFields> & { deletedAt?: Instant };
 
+const hasFileExpression = sql<boolean>`exists (select from photo_files where photo_files.id = photos.id)`;
+
 function selectPhotos(database: Database, companyId: string): SelectQueryBuilder<Tables, 'photos', PhotoRow> {
   return database
     .selectFrom('photos')
     .select(['id', 'projectId', 'uid', 'kind', 'day', 'takenAt', 'caption', 'widthPx', 'heightPx', 'shapes'])
     .select(['logEntryId', 'lat', 'lng', 'offSiteDistanceM', 'isSigned'])
-    .select(sql<boolean>`exists (select from photo_files where photo_files.id = photos.id)`.as('hasFile'))
+    .select(hasFileExpression.as('hasFile'))
     .where('companyId', '=', companyId)
     .where('deletedAt', 'is', null);
 }
@@ -80,7 +82,7 @@ export async function updatePhotoRow(database: Database, key: PhotoFileKey, chan
     .execute();
 }
 
-/** Locks the site photos among `ids` and returns their ids. It restores one that another phone has deleted. */
+/** Locks the site photos among `ids` and returns their ids. It restores a deleted one whose file the server has. */
 export async function markPhotosSigned(database: Database, project: ProjectKey, ids: string[]): Promise<string[]> {
   const rows = await database
     .updateTable('photos')
@@ -89,6 +91,7 @@ export async function markPhotosSigned(database: Database, project: ProjectKey, 
     .where('projectId', '=', project.id)
     .where('kind', '=', 'site')
     .where('id', '=', matchAny(ids))
+    .where((builder) => builder('deletedAt', 'is', null).or(hasFileExpression))
     .returning('id')
     .execute();
   return rows.map((row) => row.id);
