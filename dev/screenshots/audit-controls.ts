@@ -26,11 +26,12 @@ function measureControls(elements: HTMLElement[]): Control[] {
     )
     .map((element) => {
       const isTextInput = element.matches('input, textarea');
-      // A `TextField` focuses its input from a pressable parent.
-      const target = isTextInput && element.parentElement?.hasAttribute('tabindex') ? element.parentElement : element;
+      // A `TextField` focuses its input from a pressable parent, and an HTML form from a label.
+      const target =
+        isTextInput && element.parentElement?.matches('[tabindex], label') ? element.parentElement : element;
       return {
         role: isTextInput ? 'textbox' : element.getAttribute('role'),
-        name: (element.getAttribute('aria-label') ?? element.innerText).trim(),
+        name: (element.getAttribute('aria-label') ?? (element.closest('label') ?? element).innerText).trim(),
         width: target.offsetWidth,
         height: target.offsetHeight,
         html: element.outerHTML.slice(0, 120),

@@ -10,7 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
 import type { ChatRow } from './chat-rows';
 import { MESSAGE_PHOTO_SIZE, MessagePhoto } from './MessagePhoto';
 
@@ -48,20 +48,22 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
     </Row>
   );
 
+  const header = hasHeader && (
+    <Row aria-hidden gap="gutter" paddingX="md" style={styles.header}>
+      <Text variant="caption" weight="bold" numberOfLines={1}>
+        {senderName}
+      </Text>
+      {timeLabel}
+    </Row>
+  );
+
   return (
     <Column
       fill={colors.fill}
       radius="button"
       style={[isOwn ? styles.ownBubble : styles.receivedBubble, photoId !== null && styles.photoBubble]}
     >
-      {hasHeader && (
-        <Row aria-hidden gap="gutter" paddingX="md" style={styles.header}>
-          <Text variant="caption" weight="bold" numberOfLines={1}>
-            {senderName}
-          </Text>
-          {timeLabel}
-        </Row>
-      )}
+      {photoId !== null && header}
       {photoId !== null && (
         <Column style={styles.photo}>
           <MessagePhoto photoId={photoId} />
@@ -73,8 +75,9 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
         accessibilityActions={[{ name: 'activate', label: t('chat.copy') }]}
         onAccessibilityAction={() => copyText.mutate()}
         onLongPress={() => copyText.mutate()}
-        hitSlop={hasHeader && photoId === null ? { top: SPACING.lg } : undefined}
+        style={text !== '' && styles.copyTarget}
       >
+        {photoId === null && header}
         <Row
           align="flex-end"
           paddingX="md"
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
   photoBubble: { width: MESSAGE_PHOTO_SIZE + 2 * PHOTO_MARGIN, flexShrink: 0 },
   header: { paddingTop: SPACING.sm },
   photo: { paddingTop: PHOTO_MARGIN, paddingHorizontal: PHOTO_MARGIN },
+  copyTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   content: { columnGap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   contentBelowHeader: { paddingTop: 0 },
   time: { marginLeft: 'auto' },
