@@ -35,11 +35,14 @@ export function createWorkerReportWriter(
   const threadPool = new Piscina<ReportTask, ReportTaskResult>({
     filename: workerPath,
     name: 'runReportTask',
-    minThreads: 0,
+    // One thread stays running, because starting it takes about a second.
+    minThreads: 1,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: HEAP_LIMITS,
   });
+  // A thread that fails outside a task would otherwise end the process.
+  threadPool.on('error', (error: unknown) => errorReporter.reportError(error, { operation: 'runReportThread' }));
 
   async function runOnThread(job: TypedReportJob, signal: AbortSignal): Promise<ReportTaskResult> {
     try {
