@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import type { LogDraft } from '../../src/features/log/drafts/log-draft';
 import { buildDraft, buildEntryForm, buildMaterialRow, FORMATTED_LOG } from '../support/test-drafts';
-import { buildMaterialMove } from '../support/test-entities';
+import { buildMaterialMove, buildProject, WEATHER } from '../support/test-entities';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
 
@@ -210,4 +211,29 @@ describe('a material row', () => {
 
     expect(screen.getByText('No materials')).toBeOnTheScreen();
   });
+});
+
+describe('a draft that is moved to another project', () => {
+  const otherProject = buildProject({ id: randomUUID(), name: 'Hala Senec' });
+
+  test.each([
+    { source: 'climate', expectedTempC: -7 },
+    { source: 'observed', expectedTempC: 5 },
+  ] as const)(
+    'is saved there with $expectedTempC °C when its weather was $source',
+    async ({ source, expectedTempC }) => {
+      const { api } = await openDraft(
+        { form: buildEntryForm({ weather: { ...WEATHER, tempC: 5, source } }) },
+        { records: { project: [buildProject(), otherProject] }, responses: { getWeather: { ...WEATHER, tempC: -7 } } },
+      );
+
+      await pressButton('Project, Bytový dom Lipová');
+      await pressControl('radio', /^Hala Senec/);
+      await pressButton('Confirm entry');
+
+      expect(api.listInputs('createLogEntry')).toMatchObject([
+        { projectId: otherProject.id, weather: { tempC: expectedTempC } },
+      ]);
+    },
+  );
 });

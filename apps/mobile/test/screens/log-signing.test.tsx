@@ -327,3 +327,11 @@ describe('the log export', () => {
     expect(screen.getByText('Printed from the project details')).toBeOnTheScreen();
   });
 });
+
+test('warns before signing a day whose hours omit an unresolved shift', async () => {
+  await openLog({ ...UNSIGNED_DAY, shift: [buildClosedShift(TODAY, { flags: ['too_long'] })] });
+
+  await pressButton('Sign');
+
+  expect(screen.getByText(/^The hours omit an unresolved shift/)).toBeOnTheScreen();
+});

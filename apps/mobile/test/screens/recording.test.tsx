@@ -1,3 +1,4 @@
+import { goBack } from './support/system-steps';
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
@@ -29,6 +30,12 @@ describe('the record gesture', () => {
     });
     await advanceTime(1000);
     return gesture;
+  }
+
+  async function tapRecordButton(): Promise<void> {
+    const gesture = createGestureController('record-gesture');
+    await runStep(() => gesture.begin());
+    await runStep(() => gesture.fail());
   }
 
   test('shows the live transcript during a hold', async () => {
@@ -67,12 +74,21 @@ describe('the record gesture', () => {
 
   test('starts a locked recording on a short tap', async () => {
     await renderHome();
-    const gesture = createGestureController('record-gesture');
 
-    await runStep(() => gesture.begin());
-    await runStep(() => gesture.fail());
+    await tapRecordButton();
 
     expect(screen.getByRole('button', { name: 'Finish and process' })).toBeEnabled();
+  });
+
+  test('saves a dictated entry with three touches from Home', async () => {
+    const { api } = await renderHome();
+
+    await tapRecordButton();
+    await advanceTime(1000);
+    await pressButton('Finish and process');
+    await pressButton('Confirm entry');
+
+    expect(api.listInputs('createLogEntry')).toMatchObject([{ formalText: 'Prebehla betonáž.' }]);
   });
 });
 
@@ -134,6 +150,17 @@ describe('an offline recording', () => {
     await pressButton('Finish and process');
 
     expect(screen.getByRole('heading', { name: 'Waiting for a signal' })).toBeOnTheScreen();
+  });
+
+  test('is not shown again on the way from the log back to Home', async () => {
+    await renderHome({ isAirplaneMode: true });
+    await activateRecordButton();
+    await pressButton('Finish and process');
+    await pressButton(/^Back to/);
+
+    await goBack();
+
+    expect(screen.getByRole('heading', { name: 'Hello, Peter' })).toBeOnTheScreen();
   });
 
   test('is processed automatically on reconnection', async () => {

@@ -10,6 +10,8 @@ export const signing = {
   required: 'Sign in the field with your finger.',
   lockHint: 'Signing locks the day. Its entries can no longer be changed, only followed by an addendum.',
   draftWarning: 'You have an unconfirmed draft. After signing it is saved as an addendum.',
+  unresolvedShiftWarning:
+    'The hours omit an unresolved shift. Resolve it in Attendance, or it will follow as an addendum.',
   openShiftWarning: 'Some people have not checked out. Their hours will follow as an addendum.',
   signAndLock: 'Sign and lock',
   signed: 'The day is signed',

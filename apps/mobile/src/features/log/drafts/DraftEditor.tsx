@@ -1,3 +1,4 @@
+import { DraftProjectRow } from './DraftProjectRow';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
@@ -57,6 +58,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
         entry={draft}
         form={form}
         rawTranscript={rawTranscript}
+        projectRow={<DraftProjectRow draft={draft} />}
         addressText={addressText}
         showsErrors={showsErrors}
         onChange={changeForm}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../../data/runtime-context';
@@ -16,7 +16,10 @@ export function ProcessingView({ draft }: { draft: LogDraft }): ReactElement {
   const navigation = useNavigation();
   const { typeButton } = useDraftRecovery(draft.id);
   const isOffline = useSyncState((state) => state.status === 'offline');
-  const openLog = (): void => navigation.navigate('Project', { projectId: draft.projectId }, { pop: true });
+  const openLog = (): void =>
+    navigation.dispatch(
+      StackActions.popTo('Project', { projectId: draft.projectId, screen: 'Log', params: { day: draft.day } }),
+    );
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { fetchDraftWeather } from './draft-requests';
 import { createLogEntry, type LogEntryInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import { linkEntryPhotos } from '../../photos/photo-actions';
@@ -6,7 +7,7 @@ import { type EntryForm, parseEntryForm } from '../editor/entry-form';
 import { listNewEntryPatches } from '../entry/entry-patches';
 import { attachLocation, requestFirstLocation } from './draft-location';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
-import { createDraft, type DraftTarget, getAudioDirectory, getRawTranscript } from './log-draft';
+import { createDraft, type DraftTarget, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
 
 /** Stores a typed entry, to be formatted or else edited as it is. Returns the id of the draft. */
 export async function createTypedDraft(
@@ -50,6 +51,22 @@ export function editDraftManually({ store }: MemberRuntime, draftId: string): Pr
 
 export function updateDraftForm({ store }: MemberRuntime, draftId: string, changes: Partial<EntryForm>): Promise<void> {
   return updateDraft(store, draftId, ({ form }) => ({ form: { ...form, ...changes } }));
+}
+
+/** Assigns `draft` to `projectId`. Unless its author observed the weather, it gets that of the new site. */
+export async function moveDraft(runtime: MemberRuntime, draft: LogDraft, projectId: string): Promise<void> {
+  if (projectId === draft.projectId) return;
+
+  await updateDraft(runtime.store, draft.id, ({ form }) => ({
+    projectId,
+    form: { ...form, weather: form.weather?.source === 'observed' ? form.weather : null },
+  }));
+  const siteWeather = await fetchDraftWeather(runtime, { ...draft, projectId });
+  await updateDraft(runtime.store, draft.id, (storedDraft) =>
+    storedDraft.projectId === projectId && !storedDraft.form.weather
+      ? { form: { ...storedDraft.form, weather: siteWeather } }
+      : {},
+  );
 }
 
 /** Replaces the draft with a queued entry in one transaction, so that a repeated tap finds no draft and adds nothing. */

@@ -19,7 +19,7 @@ const WEATHER_TIMEOUT_MS = 8000;
 export async function fetchDraftWeather(
   { api, store }: MemberRuntime,
   draft: LogDraft,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Weather | null> {
   const project = await findRecord(store.database, 'project', draft.projectId);
   if (!project) return null;

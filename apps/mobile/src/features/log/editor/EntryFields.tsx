@@ -1,12 +1,11 @@
 import type { LogEntry, StockMove } from '@logbook/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Tractor from 'lucide-react-native/icons/tractor';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
-import { Icon, type IconComponent } from '../../../ui/Icon';
+import { IconRow } from '../../../ui/layout/IconRow';
 import { ListGroup } from '../../../ui/layout/ListGroup';
-import { ListRow } from '../../../ui/layout/ListRow';
 import { PhotoLinkField } from '../../photos/PhotoLinkField';
 import { ObservedWeatherSheet } from '../weather/ObservedWeatherSheet';
 import { getWeatherIcon } from '../weather/weather-icons';
@@ -23,22 +22,12 @@ interface EntryFieldsProps {
   /** The moves of a saved entry, which saving `form` replaces. */
   savedMoves?: StockMove[];
   rawTranscript: string;
+  /** A row above the address. */
+  projectRow?: ReactNode;
   addressText: string;
   /** Set after the first attempt to save. */
   showsErrors: boolean;
   onChange: (changes: Partial<EntryForm>) => void;
-}
-
-function FactRow({
-  icon,
-  ...rowProps
-}: {
-  icon: IconComponent;
-  title: string;
-  value: string;
-  onPress?: () => void;
-}): ReactElement {
-  return <ListRow {...rowProps} isValueEmphasized leading={<Icon icon={icon} color="textSecondary" />} />;
 }
 
 /** The text, materials, machines, weather, address and photos of an entry. */
@@ -47,6 +36,7 @@ export function EntryFields({
   form,
   savedMoves = [],
   rawTranscript,
+  projectRow,
   addressText,
   showsErrors,
   onChange,
@@ -72,19 +62,22 @@ export function EntryFields({
         onChange={(materials) => onChange({ materials })}
       />
       <ListGroup leadingWidth={24}>
-        <FactRow
+        <IconRow
+          isValueEmphasized
           icon={Tractor}
           title={t('log.machines')}
           value={form.machines.join(', ') || t('log.noMachines')}
           onPress={() => setOpenSheet('machines')}
         />
-        <FactRow
+        <IconRow
+          isValueEmphasized
           icon={getWeatherIcon(form.weather)}
           title={t('weather.title')}
           value={formatWeather(form.weather, t, language)}
           onPress={() => setOpenSheet('weather')}
         />
-        <FactRow icon={MapPin} title={t('projects.address')} value={addressText} />
+        {projectRow}
+        <IconRow isValueEmphasized icon={MapPin} title={t('projects.address')} value={addressText} />
       </ListGroup>
       <WeatherAttribution readings={[form.weather]} />
       <PhotoLinkField entry={entry} photoIds={form.photoIds} onChange={(photoIds) => onChange({ photoIds })} />

@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { formatDay, formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
@@ -48,6 +49,7 @@ export function SignOffSheet({
   const showSuccess = useSuccessFeedback();
   const { strokes, padProps, validateSignature } = useSignatureField();
   const hasOpenShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'open');
+  const hasUnresolvedShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'unresolved');
 
   const submitSignature = useAction(async () => {
     if (!validateSignature()) return;
@@ -77,6 +79,9 @@ export function SignOffSheet({
       />
       {drafts.length > 0 && <SignOffNote icon={NotebookPen} color="warning" text={t('signing.draftWarning')} />}
       {hasOpenShifts && <SignOffNote icon={Clock} color="warning" text={t('signing.openShiftWarning')} />}
+      {hasUnresolvedShifts && (
+        <SignOffNote icon={ClockAlert} color="warning" text={t('signing.unresolvedShiftWarning')} />
+      )}
       <SignaturePad
         label={`${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`}
         {...padProps}

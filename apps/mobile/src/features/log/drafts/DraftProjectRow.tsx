@@ -1,0 +1,41 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
+import { IconRow } from '../../../ui/layout/IconRow';
+import { useProjects } from '../../projects/project-queries';
+import { ProjectPickerSheet } from '../../projects/ProjectPickerSheet';
+import { moveDraft } from './draft-actions';
+import type { LogDraft } from './log-draft';
+
+/** Names the project of `draft`, and changes it while the draft links none of that project's photos. */
+export function DraftProjectRow({ draft }: { draft: LogDraft }): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { data: projects = [] } = useProjects();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const selectProject = useAction((projectId: string) => moveDraft(runtime, draft, projectId));
+  const options = projects.filter(({ id, status }) => status === 'active' || id === draft.projectId);
+  const canMove = options.some(({ id }) => id !== draft.projectId) && draft.form.photoIds.length === 0;
+
+  return (
+    <>
+      <IconRow
+        icon={Building2}
+        title={t('projects.project')}
+        value={projects.find(({ id }) => id === draft.projectId)?.name}
+        isValueEmphasized
+        onPress={canMove ? () => setIsPickerOpen(true) : undefined}
+      />
+      {isPickerOpen && (
+        <ProjectPickerSheet
+          projects={options}
+          value={draft.projectId}
+          onSelect={selectProject.mutate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
