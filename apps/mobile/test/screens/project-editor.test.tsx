@@ -125,6 +125,23 @@ describe('the map', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('Parcela 12');
   });
 
+  test("warns that a typed address leaves the pin at the phone's position", async () => {
+    await openNewProject({ responses: { findAddress: GEOCODING } });
+
+    await fillField('Address', 'Parcela 12');
+
+    expect(screen.getByText(/^The pin is where you are now/)).toBeOnTheScreen();
+  });
+
+  test('withdraws that warning when it is moved', async () => {
+    await openNewProject({ responses: { findAddress: GEOCODING } });
+    await fillField('Address', 'Parcela 12');
+
+    await moveMap();
+
+    expect(screen.queryByText(/^The pin is where you are now/)).toBeNull();
+  });
+
   test('shows the coordinates when the lookup fails', async () => {
     await openNewProject({ settings: { isAirplaneMode: true } });
 

@@ -48,6 +48,7 @@ export const projects = {
   locationPermissionTitle: 'Allow location to mark the site',
   locationPermissionReason: 'You can also set the site by moving the map.',
   noFix: 'Could not find your location. Move the map instead.',
+  pinNotMoved: 'The pin is where you are now. If the site is elsewhere, search for the address or move the map.',
   pinRequired: 'Mark the site on the map.',
   radius: 'Site radius',
   radiusHint: 'Check-ins inside it are “On site”',

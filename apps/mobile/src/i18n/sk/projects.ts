@@ -48,6 +48,7 @@ export const projects = {
   locationPermissionTitle: 'Na označenie stavby treba povoliť polohu',
   locationPermissionReason: 'Miesto stavby môžete nastaviť aj posunutím mapy.',
   noFix: 'Polohu sa nepodarilo zistiť. Posuňte mapu ručne.',
+  pinNotMoved: 'Značka na mape je tam, kde práve ste. Ak je stavba inde, ťuknite na lupu alebo posuňte mapu.',
   pinRequired: 'Označte miesto stavby na mape.',
   radius: 'Okruh stavby',
   radiusHint: 'V ňom platí príchod „Na stavbe“',

@@ -1,3 +1,5 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { Notice } from '../../../ui/feedback/Notice';
 import { formatSiteAddress } from '@logbook/domain';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
@@ -17,10 +19,14 @@ interface SiteFieldsProps {
 }
 
 /** The address, pin and radius. */
-export function SiteFields({ form, pinActions: { movePin, selectMatch } }: SiteFieldsProps): ReactElement {
+export function SiteFields({
+  form,
+  pinActions: { isPinAutomatic, movePin, selectMatch },
+}: SiteFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field: pinField, fieldState: pinState } = useController({ control: form.control, name: 'pin' });
   const { field: radiusField } = useController({ control: form.control, name: 'radiusM' });
+  const { fieldState: addressState } = useController({ control: form.control, name: 'address' });
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   return (
@@ -41,6 +47,9 @@ export function SiteFields({ form, pinActions: { movePin, selectMatch } }: SiteF
         }
         onSubmitEditing={() => setIsSearchOpen(true)}
       />
+      {isPinAutomatic && addressState.isDirty && (
+        <Notice tone="warning" icon={MapPin} text={t('projects.pinNotMoved')} />
+      )}
       <FieldError text={pinState.error && t('projects.pinRequired')} />
       <SiteMapPicker
         pin={pinField.value}

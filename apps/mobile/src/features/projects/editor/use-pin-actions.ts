@@ -1,5 +1,5 @@
 import { type AddressMatch, type Coordinates, ENDPOINTS, matchesQuery } from '@logbook/domain';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useRuntime } from '../../../data/runtime-context';
 import { findLocationFix } from '../../../platform/find-location-fix';
@@ -7,6 +7,8 @@ import { requestLocationOnce } from '../../../platform/request-location-once';
 import type { ProjectFormValues } from './project-form';
 
 export interface PinActions {
+  /** Whether the pin is still the phone's position, which the user did not choose. */
+  isPinAutomatic: boolean;
   /** Also suggests an address, but never replaces one that the user typed. */
   movePin: (pin: Coordinates) => Promise<void>;
   selectMatch: (match: AddressMatch) => void;
@@ -17,7 +19,8 @@ export interface PinActions {
 /** Manages the pin and the address of `form`. A form without a pin starts at the phone's position. */
 export function usePinActions(form: UseFormReturn<ProjectFormValues>): PinActions {
   const { api, services } = useRuntime();
-  const { field: pinField } = useController({ control: form.control, name: 'pin' });
+  const { field: pinField, fieldState: pinState } = useController({ control: form.control, name: 'pin' });
+  const [hadNoPin] = useState(pinField.value === null);
   const suggestedAddressRef = useRef('');
   const initialPinRef = useRef(Promise.resolve());
 
@@ -63,5 +66,6 @@ export function usePinActions(form: UseFormReturn<ProjectFormValues>): PinAction
     if (!form.getValues('pin')) await initialPinRef.current;
   }
 
-  return { movePin, selectMatch, waitForInitialPin };
+  const isPinAutomatic = hadNoPin && pinField.value !== null && !pinState.isDirty;
+  return { isPinAutomatic, movePin, selectMatch, waitForInitialPin };
 }
