@@ -42,7 +42,7 @@ describe('location notice', () => {
 });
 
 describe('check-in', () => {
-  test('starts the timer of an on-site shift', async () => {
+  test('starts the timer of an on-site shift with one tap from Home', async () => {
     await renderWorkerApp();
 
     await pressButton('Check in');
@@ -165,6 +165,20 @@ describe('open shift', () => {
     expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
   });
 
+  test("shows the day's hours on Home after the check-out", async () => {
+    await renderWorkerApp({ records: { shift: [buildShift()] } });
+
+    await pressButton('Check out');
+
+    expect(screen.getByText('Left at 10:00 · worked 3 h')).toBeOnTheScreen();
+  });
+
+  test("does not show yesterday's hours on Home", async () => {
+    await renderWorkerApp({ records: { shift: [buildClosedShift(YESTERDAY)] } });
+
+    expect(screen.queryByText(/^Left at/)).toBeNull();
+  });
+
   test('checks out although location is denied', async () => {
     const { api } = await renderWorkerApp({ records, settings: { locationPermission: 'denied' } });
 
@@ -212,6 +226,19 @@ describe('several sites', () => {
 
     expect(screen.getByRole('button', { name: 'Bytový dom Lipová, On site' })).toBeOnTheScreen();
     expect(screen.getByText('Overtime from 15:30')).toBeOnTheScreen();
+  });
+
+  test('lets a sole trader switch site from Home', async () => {
+    const records = {
+      project: [distantProject, buildProject()],
+      shift: [buildShift({ projectId: distantProject.id, projectName: distantProject.name })],
+    };
+    await renderApp({ role: 'owner', records, queueActions: acknowledgeLocationNotice });
+
+    await pressButton('Other site');
+    await pressButton('Check out and check in');
+
+    expect(screen.getByRole('button', { name: 'Bytový dom Lipová, On site' })).toBeOnTheScreen();
   });
 
   test('asks to check out first when a shift syncs during the check-in', async () => {
@@ -282,6 +309,18 @@ describe('forgotten check-out', () => {
 
     expect(api.listInputs('checkOut')).toMatchObject([{ outAt: getInstant('16:30', YESTERDAY) }]);
     expect(screen.getByText('1 unresolved shift is not in the total')).toBeOnTheScreen();
+  });
+
+  test("stores a manager's own answer as a correction, which needs no confirmation", async () => {
+    const { api } = await renderApp({ role: 'manager', records });
+    await pressButton(/^Check-out ·/);
+    await pickTime(getInstant('16:30'));
+
+    await pressButton('Save check-out');
+
+    expect(api.listInputs('correctShift')).toMatchObject([
+      { outAt: getInstant('16:30', YESTERDAY), reason: 'Forgot to check out' },
+    ]);
   });
 
   test('allows a new check-in at once', async () => {

@@ -52,5 +52,9 @@ export function getPrimaryShiftLabel(shift: Shift, now: Instant): ShiftLabel {
 
 /** Returns whether `shift` has a suspicious position or clock, and no manager has acted on it. Its hours still count. */
 export function isReviewNeeded(shift: Shift): boolean {
-  return shift.corrections.length === 0 && SUSPICIOUS_LABELS.some((label) => LABEL_PREDICATES[label](shift));
+  if (shift.corrections.length > 0) return false;
+
+  // A worker who remembers the check-out at home in the evening records overtime that they did not work.
+  const hasOffSiteOvertime = LABEL_PREDICATES.out_off_site(shift) && shift.overtimeMin > 0;
+  return hasOffSiteOvertime || SUSPICIOUS_LABELS.some((label) => LABEL_PREDICATES[label](shift));
 }

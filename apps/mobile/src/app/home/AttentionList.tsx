@@ -1,3 +1,4 @@
+import { useCrewAttention } from './attention/use-crew-attention';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
@@ -19,6 +20,7 @@ export function AttentionList(): ReactElement | null {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = [
+    ...useCrewAttention(),
     ...useDraftAttention(),
     ...useMemberAttention(),
     ...useShiftAttention(),

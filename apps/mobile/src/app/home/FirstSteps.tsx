@@ -1,3 +1,4 @@
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { formatInviteCode } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -11,12 +12,13 @@ import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { STEP_NAMES, type StepName, useStepCompletion } from './first-step-queries';
 
-/** The owner's checklist, shown until all four steps are complete. */
+/** The owner's checklist, shown until all four steps are complete. A short display omits the completed ones. */
 export function FirstSteps({ currentProjectId }: { currentProjectId: string | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { inviteCode, name: companyName } = useCurrentMember().company;
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
+  const isCompactHeight = useIsCompactHeight();
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const { data: isDone } = useStepCompletion();
   const remainingSteps = STEP_NAMES.filter((step) => isDone?.[step] === false);
@@ -48,7 +50,7 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
               onPress={() => startStep(step)}
             />
           ) : (
-            <ListRow key={step} {...texts} titleColor="textSecondary" leading={<DoneMark />} />
+            !isCompactHeight && <ListRow key={step} {...texts} titleColor="textSecondary" leading={<DoneMark />} />
           );
         })}
       </ListGroup>

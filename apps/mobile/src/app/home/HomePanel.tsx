@@ -1,3 +1,4 @@
+import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
 import type { Shift } from '@logbook/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -54,6 +55,7 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
   return (
     <Panel>
       <CurrentProjectRow project={project} activeProjects={activeProjects} />
+      <FinishedDayLabel />
       <CheckInButton project={project} checkInFlow={checkInFlow} size="huge" />
     </Panel>
   );

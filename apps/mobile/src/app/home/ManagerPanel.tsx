@@ -1,3 +1,8 @@
+import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { ShiftProjectRow } from '../../features/attendance/ShiftProjectRow';
+import { IconButton } from '../../ui/input/IconButton';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { formatDuration, type Project, type Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -55,21 +60,29 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
   const today = useToday();
   const checkOut = useCheckOut();
   const isSoleTrader = useIsSoleTrader();
+  const isLargeText = useIsLargeText();
   const isCompact = openShift !== undefined && !isSoleTrader;
+  const isBusy = checkOut.isPending || checkInFlow.isLocating;
+  const switchButton = openShift && activeProjects.some(({ id }) => id !== openShift.projectId) && (
+    <IconButton
+      icon={ArrowLeftRight}
+      label={t('attendance.otherSite')}
+      color="onPanel"
+      isDisabled={isBusy}
+      onPress={() => checkInFlow.startSiteSwitch(openShift)}
+    />
+  );
 
   return (
     <Panel>
       {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
-      {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} />}
+      {!openShift && <FinishedDayLabel />}
+      {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
+      {isCompact && !isLargeText && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
         {isCompact && <CompactTimer shift={openShift} />}
         {openShift ? (
-          <Button
-            label={t('attendance.departure')}
-            variant="panel"
-            isBusy={checkOut.isPending}
-            onPress={checkOut.mutate}
-          />
+          <Button label={t('attendance.departure')} variant="panel" isBusy={isBusy} onPress={checkOut.mutate} />
         ) : (
           <CheckInButton project={project} checkInFlow={checkInFlow} variant="panel" />
         )}

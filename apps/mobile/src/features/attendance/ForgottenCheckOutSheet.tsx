@@ -1,3 +1,5 @@
+import { useHasRole } from '../members/current-member';
+import { correctShift } from './editor/correction-actions';
 import {
   findTimesError,
   formatDay,
@@ -21,11 +23,15 @@ import { MessageSheet } from '../../ui/sheets/MessageSheet';
 import { closeForgottenShift } from './shift-actions';
 import { useOvertimeStart } from './use-overtime-start';
 
-/** The time starts empty, because the app never invents a check-out. */
+/**
+ * The time starts empty, because the app never invents a check-out. A worker's answer needs a manager's confirmation,
+ * and a manager's answer is stored as their correction.
+ */
 export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const runtime = useRuntime();
+  const role = useHasRole('manager') ? 'manager' : 'worker';
   const now = useCurrentMinute();
   const formatRelativeDay = useRelativeDayFormat();
   const showSuccess = useSuccessFeedback();
@@ -36,8 +42,13 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
 
   const saveCheckOut = useAction(async () => {
     if (outAt === null) return;
-    await closeForgottenShift(runtime, shift.id, outAt);
-    showSuccess(t('attendance.forgotten.saved'));
+    if (role === 'manager') {
+      const reason = t('corrections.presets.forgottenCheckOut');
+      await correctShift(runtime, shift.id, { inAt: shift.inAt, outAt, reason });
+    } else {
+      await closeForgottenShift(runtime, shift.id, outAt);
+    }
+    showSuccess(t(`attendance.forgotten.${role}.saved`));
     onClose();
   });
 
@@ -46,14 +57,14 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
       icon={ClockAlert}
       tone="warning"
       title={t('attendance.forgotten.title')}
-      text={t('attendance.forgotten.text', {
+      text={t(`attendance.forgotten.${role}.text`, {
         project: shift.projectName,
         day: formatRelativeDay(shift.day),
         time: formatTime(shift.inAt),
       })}
       buttons={[
         {
-          label: t('attendance.forgotten.save'),
+          label: t(`attendance.forgotten.${role}.save`),
           isBusy: saveCheckOut.isPending,
           isDisabled: outAt === null || timesError !== undefined,
           onPress: saveCheckOut.mutate,

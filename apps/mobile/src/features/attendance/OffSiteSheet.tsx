@@ -1,3 +1,4 @@
+import { useHasRole } from '../members/current-member';
 import { formatDistance, formatTime, type Shift } from '@logbook/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
@@ -17,13 +18,14 @@ export function OffSiteSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isManager = useHasRole('manager');
 
   return (
     <MessageSheet
       icon={MapPinOff}
       tone="warning"
       title={t('attendance.offSiteTitle')}
-      text={t('attendance.offSiteText')}
+      text={t(isManager ? 'attendance.offSiteManagerText' : 'attendance.offSiteText')}
       buttons={[{ label: t('common.understood'), onPress: onClose }]}
       onClose={onClose}
     >

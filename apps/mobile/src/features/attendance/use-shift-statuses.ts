@@ -53,7 +53,8 @@ export function useShiftStatuses(): ShiftStatuses {
     const isCheckOutLabel = label === 'out_off_site' || label === 'out_entered';
     const distanceM = isCheckOutLabel ? shift.outDistanceM : shift.inDistanceM;
     const enteredBy = isCheckOutLabel ? shift.outEnteredBy : shift.inEnteredBy;
-    const text = t(`attendance.labels.${label}`, {
+    const textName = label === 'too_long' && shift.outAt !== null ? 'unconfirmed' : label;
+    const text = t(`attendance.labels.${textName}`, {
       distance: formatDistance(distanceM ?? 0, language),
       name: enteredBy === null ? '' : getFirstName({ displayName: getMemberName(enteredBy) }),
     });

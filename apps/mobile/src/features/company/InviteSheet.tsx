@@ -11,21 +11,18 @@ import { Text } from '../../ui/Text';
 import { completeInviteStep } from './company-actions';
 import { useShareInvite } from './use-share-invite';
 
-/** The invite step of the owner's checklist. Sharing the code completes it, and so does working alone. */
+/** The invite step of the owner's checklist. Sharing does not complete it: Android does not report a cancelled share. */
 export function InviteSheet({ inviteCode, onClose }: { inviteCode: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const shareInvite = useShareInvite();
-  const completeStep = useAction(async (shouldShare: boolean) => {
-    if (shouldShare) await shareInvite(inviteCode);
-    await completeInviteStep(runtime);
-    onClose();
-  });
+  const sendInvitation = useAction(() => shareInvite(inviteCode).then(onClose));
+  const skipInvitation = useAction(() => completeInviteStep(runtime).then(onClose));
 
   const actions = (
     <>
-      <Button label={t('company.sendInvitation')} icon={ShareIcon} onPress={() => completeStep.mutate(true)} />
-      <Button label={t('company.workingAlone')} variant="neutral" onPress={() => completeStep.mutate(false)} />
+      <Button label={t('company.sendInvitation')} icon={ShareIcon} onPress={sendInvitation.mutate} />
+      <Button label={t('company.workingAlone')} variant="neutral" onPress={skipInvitation.mutate} />
     </>
   );
 

@@ -1,3 +1,6 @@
+import { useHasRole } from './current-member';
+import { RoleRow } from './detail/RoleRow';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { formatShortSiteAddress, type Project } from '@logbook/domain';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
@@ -24,6 +27,8 @@ import { useMember } from './member-queries';
 function ProjectChecklist({ uid, projects }: { uid: string; projects: Project[] }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const member = useMember(uid);
+  const isOwner = useHasRole('owner');
   const toggleProject = useAction((project: Project) => toggleProjectMember(runtime, project, uid));
   if (projects.length === 0)
     return <StateView illustration="empty" title={t('projects.emptyTitle')} hint={t('members.projects.emptyHint')} />;
@@ -43,6 +48,14 @@ function ProjectChecklist({ uid, projects }: { uid: string; projects: Project[] 
           />
         ))}
       </ListGroup>
+      {isOwner && member && (
+        <>
+          <SectionHeader title={t('members.projects.roleHint')} />
+          <ListGroup>
+            <RoleRow member={member} />
+          </ListGroup>
+        </>
+      )}
     </ScrollContent>
   );
 }

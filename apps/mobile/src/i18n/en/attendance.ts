@@ -3,6 +3,7 @@ export const attendance = {
   checkOut: 'Check out',
   checkingOut: 'Checking out…',
   checkedOut: 'Checked out at {{time}}',
+  finishedDay: 'Left at {{time}} · worked {{duration}}',
   arrival: 'Check-in',
   departure: 'Check-out',
   myShift: 'My shift',
@@ -17,6 +18,8 @@ export const attendance = {
   permissionReason: 'It confirms that you are on site. We do not track you during the shift.',
   offSiteTitle: 'You are checked in, but off site',
   offSiteText: 'Your time is running. Your manager will see this check-in marked “Off site”.',
+  offSiteManagerText:
+    'Your time is running. If you are standing on the site, its pin is misplaced. Move it under “Edit project”.',
   noFixTitle: 'Could not find your location',
   noFixText: 'Step into the open and try again, or check in marked “location unverified”.',
   locationOffTitle: 'Location is switched off',
@@ -86,6 +89,7 @@ export const attendance = {
     discarded: 'Discarded',
     overlap: 'Duplicate',
     too_long: 'Over 16\u00a0h',
+    unconfirmed: 'Unconfirmed',
     out_before_in: 'Invalid check-out',
     mocked_location: 'Mocked location',
     in_off_site: 'Off site · {{distance}}',
@@ -100,6 +104,7 @@ export const attendance = {
   attention: {
     offSite: 'Off-site check-in',
     forgotten: 'Shift open for over 16\u00a0h',
+    out_off_site: 'Off-site check-out with overtime',
     unconfirmed: 'Check-out to confirm',
     overlap: 'Shift recorded twice',
     out_before_in: 'Check-out before check-in',
@@ -126,9 +131,16 @@ export const attendance = {
   forgotten: {
     prompt: 'Add your missing check-out',
     title: 'When did you leave?',
-    text: 'You checked in at {{project}} ({{day}}, {{time}}) but did not check out. The hours count once a manager confirms them.',
-    save: 'Send for confirmation',
-    saved: 'The check-out awaits confirmation',
+    worker: {
+      text: 'You checked in at {{project}} ({{day}}, {{time}}) but did not check out. The hours count once a manager confirms them.',
+      save: 'Send for confirmation',
+      saved: 'The check-out awaits confirmation',
+    },
+    manager: {
+      text: 'You checked in at {{project}} ({{day}}, {{time}}) but did not check out. The time is saved as your correction.',
+      save: 'Save check-out',
+      saved: 'The check-out is saved',
+    },
   },
   crew: {
     since: 'At work since {{time}}',

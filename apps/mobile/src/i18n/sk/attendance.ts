@@ -3,6 +3,7 @@ export const attendance = {
   checkOut: 'Zapísať odchod',
   checkingOut: 'Zapisujeme odchod…',
   checkedOut: 'Odchod je zapísaný o {{time}}',
+  finishedDay: 'Odchod o {{time}} · odpracované {{duration}}',
   arrival: 'Príchod',
   departure: 'Odchod',
   myShift: 'Moja zmena',
@@ -17,6 +18,8 @@ export const attendance = {
   permissionReason: 'Overíme ňou, že ste na stavbe. Počas zmeny váš pohyb nesledujeme.',
   offSiteTitle: 'Príchod je zapísaný, ale ste mimo stavby',
   offSiteText: 'Čas vám už beží. Vedúci uvidí pri tomto príchode označenie „Mimo stavby“.',
+  offSiteManagerText:
+    'Čas vám už beží. Ak na stavbe stojíte, má zákazka zle označené miesto. Opravíte ho cez „Upraviť zákazku“.',
   noFixTitle: 'Polohu sa nepodarilo zistiť',
   noFixText: 'Vyjdite pod holé nebo a skúste to znova. Alebo zapíšte príchod s označením „poloha neoverená“.',
   locationOffTitle: 'Poloha je v telefóne vypnutá',
@@ -90,6 +93,7 @@ export const attendance = {
     discarded: 'Vyradená',
     overlap: 'Duplicita',
     too_long: 'Vyše 16\u00a0h',
+    unconfirmed: 'Na potvrdenie',
     out_before_in: 'Chybný odchod',
     mocked_location: 'Falošná poloha',
     in_off_site: 'Mimo · {{distance}}',
@@ -104,6 +108,7 @@ export const attendance = {
   attention: {
     offSite: 'Príchod mimo stavby',
     forgotten: 'Zmena otvorená vyše 16\u00a0h',
+    out_off_site: 'Odchod mimo stavby s nadčasom',
     unconfirmed: 'Odchod čaká na potvrdenie',
     overlap: 'Zmena zapísaná dvakrát',
     out_before_in: 'Odchod pred príchodom',
@@ -130,9 +135,16 @@ export const attendance = {
   forgotten: {
     prompt: 'Doplňte zabudnutý odchod',
     title: 'Kedy ste odišli?',
-    text: 'Na stavbe {{project}} máte príchod {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
-    save: 'Poslať na potvrdenie',
-    saved: 'Odchod čaká na potvrdenie',
+    worker: {
+      text: 'Na stavbe {{project}} máte príchod {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
+      save: 'Poslať na potvrdenie',
+      saved: 'Odchod čaká na potvrdenie',
+    },
+    manager: {
+      text: 'Na stavbe {{project}} máte príchod {{day}} o {{time}}, ale odchod chýba. Uložíme ho ako vašu opravu.',
+      save: 'Uložiť odchod',
+      saved: 'Odchod je doplnený',
+    },
   },
   crew: {
     since: 'V práci od {{time}}',

@@ -32,7 +32,7 @@ export const home = {
     },
   },
   noProjectHint: 'Vytvorte prvú a môžete začať zapisovať.',
-  askForProject: 'K zákazke vás pridá vedúci. Ozvite sa niekomu z nich: {{names}}.',
+  askForProject: 'K zákazke vás pridá vedúci ({{names}}). Potom si tu zapíšete príchod.',
   needsAttention: 'Vyžaduje pozornosť',
   showMore_one: 'Zobraziť {{count}} ďalšiu',
   showMore_few: 'Zobraziť ďalšie {{count}}',
@@ -41,6 +41,7 @@ export const home = {
   showFewer: 'Zobraziť menej',
   attention: {
     memberWithoutProject: 'Nový člen nemá zákazku',
+    crewNotCheckedOut: 'Partia nemá zapísaný odchod',
     draftReady: 'Návrh čaká na potvrdenie',
     draftQueued: 'Záznam čaká na spracovanie',
   },

@@ -1,3 +1,4 @@
+import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
@@ -8,19 +9,23 @@ import { useRecentMissingDays } from '../../../features/log/calendar/day-activit
 import { useProjects } from '../../../features/projects/project-queries';
 import type { AttentionItem } from './attention-item';
 
-/** One item for each active project with a recent worked day that has no entry. It opens the latest such day. */
+/** One item for each active project with a recent worked day without an entry or a draft. It opens the latest one. */
 export function useMissingLogAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatRelativeDay = useRelativeDayFormat();
   const { data: missingDays = [] } = useRecentMissingDays(useToday());
+  const { data: drafts = [] } = useDrafts();
   const { data: projects = [] } = useProjects();
   // During the first sync the shifts can arrive before the entries.
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   if (!hasSynced) return [];
 
   return projects.flatMap(({ id: projectId, name, status }): AttentionItem[] => {
-    const days = missingDays.filter((missingDay) => missingDay.projectId === projectId);
+    const draftDays = drafts.filter((draft) => draft.projectId === projectId).map((draft) => draft.day);
+    const days = missingDays.filter(
+      (missingDay) => missingDay.projectId === projectId && !draftDays.includes(missingDay.day),
+    );
     const day = days.at(-1)?.day;
     if (day === undefined || status !== 'active') return [];
     return [

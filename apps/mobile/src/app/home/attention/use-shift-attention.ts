@@ -1,5 +1,6 @@
 import {
   formatDistance,
+  formatShiftTimes,
   formatTime,
   getPrimaryShiftLabel,
   isResolutionNeeded,
@@ -37,21 +38,26 @@ export function useShiftAttention(): AttentionItem[] {
       case 'out_before_in':
       case 'mocked_location':
       case 'clock_skew':
+      case 'out_off_site':
         return t(`attendance.attention.${label}`);
       default:
         return t('attendance.attention.offSite');
     }
   }
 
+  function formatDetail(shift: Shift, label: ShiftLabel): string {
+    if (label === 'in_off_site') return formatDistance(shift.inDistanceM ?? 0, language);
+    return shift.outAt === null ? formatTime(shift.inAt) : formatShiftTimes(shift);
+  }
+
   function createItem(shift: Shift): AttentionItem {
     const label = getPrimaryShiftLabel(shift, now);
-    const detail = label === 'in_off_site' ? formatDistance(shift.inDistanceM ?? 0, language) : formatTime(shift.inAt);
     return {
       key: shift.id,
       icon: ICON_BY_SHIFT_LABEL[label],
       tone: SEVERITY_BY_SHIFT_LABEL[label],
       title: formatTitle(shift, label),
-      subtitle: [getMemberName(shift.uid), formatRelativeDay(shift.day), detail].join(' · '),
+      subtitle: [getMemberName(shift.uid), formatRelativeDay(shift.day), formatDetail(shift, label)].join(' · '),
       onPress: () =>
         navigation.navigate('Tabs', { screen: 'Attendance', params: { day: shift.day, shiftId: shift.id } }),
     };

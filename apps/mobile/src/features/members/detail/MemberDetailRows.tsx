@@ -4,21 +4,19 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Clock from 'lucide-react-native/icons/clock';
 import Euro from 'lucide-react-native/icons/euro';
 import HardHat from 'lucide-react-native/icons/hard-hat';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { IconRow } from '../../../ui/layout/IconRow';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { useProjects } from '../../projects/project-queries';
-import { RoleSheet } from './RoleSheet';
+import { RoleRow } from './RoleRow';
 
 export function MemberDetailRows({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const { data: projects = [] } = useProjects();
-  const [isRoleOpen, setIsRoleOpen] = useState(false);
   const { uid, hourlyRate = null } = member;
   const projectNames = projects
     .filter((project) => project.status === 'active' && project.memberUids.includes(uid))
@@ -28,12 +26,7 @@ export function MemberDetailRows({ member }: { member: Member }): ReactElement {
   return (
     <>
       <ListGroup leadingWidth={24}>
-        <IconRow
-          icon={ShieldCheck}
-          title={t('members.role')}
-          value={t(`members.roles.${member.role}`)}
-          onPress={() => setIsRoleOpen(true)}
-        />
+        <RoleRow member={member} />
         <IconRow
           icon={HardHat}
           title={t('members.trade')}
@@ -60,7 +53,6 @@ export function MemberDetailRows({ member }: { member: Member }): ReactElement {
           onPress={() => navigation.navigate('MemberMonth', { uid })}
         />
       </ListGroup>
-      {isRoleOpen && <RoleSheet member={member} onClose={() => setIsRoleOpen(false)} />}
     </>
   );
 }

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../data/runtime-context';
+import { useRunningShifts } from '../../../features/attendance/shift-queries';
+import { useFinishedDay } from '../../../features/attendance/use-finished-day';
+import { useProjects } from '../../../features/projects/project-queries';
+import type { AttentionItem } from './attention-item';
+
+/** After the manager's own check-out, lists each project where members whom they checked in are still at work. */
+export function useCrewAttention(): AttentionItem[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { uid } = useRuntime();
+  const { data: projects = [] } = useProjects();
+  const enteredShifts = useRunningShifts().filter((shift) => shift.inEnteredBy === uid);
+  if (!useFinishedDay()) return [];
+
+  return projects.flatMap(({ id: projectId, name }): AttentionItem[] => {
+    const memberCount = enteredShifts.filter((shift) => shift.projectId === projectId).length;
+    if (memberCount === 0) return [];
+    return [
+      {
+        key: `crew ${projectId}`,
+        icon: LogOut,
+        tone: 'warning',
+        title: t('home.attention.crewNotCheckedOut'),
+        subtitle: `${name} · ${t('members.count', { count: memberCount })}`,
+        onPress: () => navigation.navigate('Crew', { direction: 'out', projectId }),
+      },
+    ];
+  });
+}

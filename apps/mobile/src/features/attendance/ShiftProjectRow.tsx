@@ -1,0 +1,59 @@
+import type { Shift } from '@logbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingLabel } from '../../data/PendingLabel';
+import type { Local } from '../../database/record-queries';
+import { StatusBadge } from '../../ui/feedback/StatusBadge';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/input/Touchable';
+import { Column, Row } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
+import { ColorSchemeContext, useIsLargeText } from '../../ui/theme/theme-context';
+import { getPositionStatus } from './position-status';
+
+export interface ShiftProjectRowProps {
+  shift: Local<Shift>;
+  trailing?: ReactNode;
+}
+
+/** The project and position of a running shift, at the top of a `Panel`. It opens the project. */
+export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const positionStatus = getPositionStatus(shift, t);
+
+  return (
+    <Row gap="xs" style={{ paddingLeft: SPACING.md, paddingRight: trailing ? 0 : SPACING.md }}>
+      <Touchable
+        label={`${shift.projectName}, ${positionStatus.text}`}
+        style={{ flex: 1 }}
+        onPress={() => navigation.navigate('Project', { projectId: shift.projectId })}
+      >
+        <ColorSchemeContext value="dark">
+          <Row gap="sm" isWrapping={isLargeText} style={{ minHeight: MIN_TOUCH_SIZE }}>
+            <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
+              <Row>
+                <Text
+                  variant={isLargeText ? 'label' : 'headline'}
+                  color="onPanel"
+                  numberOfLines={1}
+                  style={{ flexShrink: 1 }}
+                >
+                  {shift.projectName}
+                </Text>
+                <Icon icon={ChevronRight} size={20} color="onPanelSecondary" />
+              </Row>
+              {shift.isPending && <PendingLabel />}
+            </Column>
+            <StatusBadge {...positionStatus} />
+          </Row>
+        </ColorSchemeContext>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
