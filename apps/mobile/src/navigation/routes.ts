@@ -36,7 +36,7 @@ export type ProjectTabParams = ParamList<{
 
 type RootStackParams = ParamList<{
   SignIn: undefined;
-  Registration: undefined;
+  Registration: { email: string };
   PasswordReset: { email: string };
   CompanySetup: undefined;
   FirstSync: undefined;

@@ -32,6 +32,27 @@ describe('the log day', () => {
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });
 
+  test('links an empty day to the previous entry', async () => {
+    const logEntry = [
+      buildLogEntry({ day: '2026-10-09' }),
+      buildLogEntry({ day: '2026-11-20', formalText: 'Stavba bola zazimovaná.' }),
+    ];
+    await openLog({ records: { logEntry } });
+
+    await pressButton(/^Previous entry/);
+
+    expect(screen.getByText('Stavba bola zazimovaná.')).toBeOnTheScreen();
+  });
+
+  test("offers last Friday in Monday's week strip", async () => {
+    await openLog({ records: { logEntry: [buildLogEntry()] } });
+
+    jest.setSystemTime(Date.parse('2027-01-11T06:00:00.000Z'));
+    await advanceTime(1000);
+
+    expect(screen.getByRole('radio', { name: /^Friday.*1 entry/ })).toBeEnabled();
+  });
+
   test('shows an entry with its materials and machines', async () => {
     const materials = [{ id: '1', name: 'Betón', qty: 3, unit: 'm³', direction: 'used' } as const];
 

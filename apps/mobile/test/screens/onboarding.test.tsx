@@ -21,6 +21,15 @@ describe('sign-in', () => {
     expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
   });
 
+  test('passes the typed e-mail address to the registration', async () => {
+    await renderApp({ session: null });
+    await fillField('E-mail', 'peter@example.com');
+
+    await pressButton('Create account');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('peter@example.com');
+  });
+
   test('names each invalid field', async () => {
     await renderApp({ session: null });
     await fillField('E-mail', 'peter');

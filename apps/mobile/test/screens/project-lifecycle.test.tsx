@@ -1,3 +1,5 @@
+import { buildSignature } from '../support/test-signatures';
+import { openProjectMenuItem } from './support/navigation-steps';
 import { expect, test } from '@jest/globals';
 import type { Project } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
@@ -62,6 +64,31 @@ test('deleting an active project says to close it first', async () => {
   await selectMenuItem('Delete project');
 
   expect(screen.getByText(/Close it first/)).toBeOnTheScreen();
+});
+
+test('deleting an active project continues after closing it in the same sheet', async () => {
+  await openProject(buildProject());
+  await selectMenuItem('Delete project');
+
+  await pressButton('Close project');
+
+  expect(screen.getByRole('button', { name: 'Continue deleting' })).toBeOnTheScreen();
+});
+
+test('deleting an active project with a signed day does not ask to close it', async () => {
+  const entry = buildLogEntry();
+  await renderApp({ records: { logEntry: [entry], daySignature: [buildSignature([entry])] } });
+
+  await openProjectMenuItem('Delete project');
+
+  expect(screen.getByText(/has signed days/)).toBeOnTheScreen();
+});
+
+test('Home does not call the next project the first after all were closed', async () => {
+  await renderApp({ records: { project: [CLOSED_PROJECT] } });
+
+  expect(screen.getByRole('heading', { name: 'No active project' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'New project' })).toBeOnTheScreen();
 });
 
 test('deleting offers the export from the first log entry', async () => {

@@ -1,3 +1,4 @@
+import { useProjects } from '../../features/projects/project-queries';
 import { hasRole } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
@@ -22,23 +23,29 @@ export function NoProjectPanel(): ReactElement | null {
   const isManager = useHasRole('manager');
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const managers = useMembers().data?.filter((member) => member.active && hasRole(member, 'manager')) ?? [];
-  if (!hasSynced) return null;
+  const { data: closedProjects } = useProjects();
+  if (!hasSynced || !closedProjects) return null;
 
+  const isFirstProject = closedProjects.length === 0;
   return (
     <Panel>
       <Column align="center" gap="xs" paddingX="md" paddingY="sm">
         {!isCompactHeight && <StateIllustration name="empty" width={196} outlineColor="onPanel" />}
         <Text variant="title" role="heading" color="onPanel" align="center" style={{ marginTop: SPACING.sm }}>
-          {t('projects.emptyTitle')}
+          {t(isFirstProject ? 'projects.emptyTitle' : 'home.noActiveProject')}
         </Text>
         <Text variant="detail" color="onPanelSecondary" align="center">
           {isManager
-            ? t('home.noProjectHint')
+            ? t(isFirstProject ? 'home.noProjectHint' : 'home.noActiveProjectHint')
             : t('home.askForProject', { names: managers.map((member) => member.displayName).join(', ') })}
         </Text>
       </Column>
       {isManager && (
-        <Button label={t('projects.createFirst')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+        <Button
+          label={t(isFirstProject ? 'projects.createFirst' : 'projects.new')}
+          icon={Plus}
+          onPress={() => navigation.navigate('NewProject')}
+        />
       )}
     </Panel>
   );

@@ -1,3 +1,4 @@
+import type { ScreenProps } from '../../navigation/routes';
 import { type Credentials, displayNameSchema, emailSchema, ENDPOINTS, newPasswordSchema } from '@logbook/domain';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
@@ -17,11 +18,11 @@ const formSchema = Joi.object<Credentials & { displayName: string }, true>({
   password: newPasswordSchema,
 });
 
-export function RegistrationScreen(): ReactElement {
+export function RegistrationScreen({ route }: ScreenProps<'Registration'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { createClient } = useSessionManager();
-  const form = useSchemaForm(formSchema, { displayName: '', email: '', password: '' });
+  const form = useSchemaForm(formSchema, { displayName: '', email: route.params.email, password: '' });
 
   return (
     <EmailVerificationFlow

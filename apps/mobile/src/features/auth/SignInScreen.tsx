@@ -39,7 +39,11 @@ export function SignInScreen(): ReactElement {
         isBusy={signIn.isPending}
         onPress={submitForm}
       />
-      <Button label={t('auth.createAccount')} variant="neutral" onPress={() => navigation.navigate('Registration')} />
+      <Button
+        label={t('auth.createAccount')}
+        variant="neutral"
+        onPress={() => navigation.navigate('Registration', { email: form.getValues('email') })}
+      />
     </>
   );
 

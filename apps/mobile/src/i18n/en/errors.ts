@@ -21,8 +21,7 @@ export const errors = {
   id_conflict: 'This item has already been saved.',
   project_closed: 'The project has been closed.',
   project_not_closed: 'Only a closed project can be deleted. Close it first.',
-  project_has_signed_days:
-    'The project has signed days in its log, so it cannot be deleted. It stays among the closed ones.',
+  project_has_signed_days: 'The project has signed days in its log, so it cannot be deleted, only closed.',
   day_signed: 'The day is signed, so this cannot be changed. Write the correction as an addendum.',
   day_not_signed: 'The site manager must sign the day first.',
   visitor_entry_locked: "A visitor's entry is signed and cannot be changed.",

@@ -24,6 +24,7 @@ export const log = {
     title: 'Nothing found',
     hint: 'Try a shorter word or another term.',
   },
+  previousEntry: 'Previous entry',
   emptyTitle: 'No entries yet',
   emptyHint: 'Say what happened on site, in Slovak. We write the formal text for you.',
   emptyClosedHint: 'The project is closed. Find its earlier entries in the calendar or by searching.',

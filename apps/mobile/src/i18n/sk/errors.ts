@@ -21,7 +21,7 @@ export const errors = {
   id_conflict: 'Táto položka je už uložená.',
   project_closed: 'Zákazka je už uzavretá.',
   project_not_closed: 'Vymazať sa dá iba uzavretá zákazka. Najprv ju uzavrite.',
-  project_has_signed_days: 'Zákazka má v denníku podpísané dni, preto sa nedá vymazať. Zostane medzi uzavretými.',
+  project_has_signed_days: 'Zákazka má v denníku podpísané dni, preto sa nedá vymazať, iba uzavrieť.',
   day_signed: 'Deň je už podpísaný a toto sa nedá zmeniť. Opravu zapíšte ako dodatok.',
   day_not_signed: 'Deň musí najprv podpísať stavbyvedúci.',
   visitor_entry_locked: 'Zápis návštevy je podpísaný a nedá sa zmeniť.',

@@ -32,6 +32,8 @@ export const home = {
     },
   },
   noProjectHint: 'Vytvorte prvú a môžete začať zapisovať.',
+  noActiveProject: 'Žiadna aktívna zákazka',
+  noActiveProjectHint: 'Uzavreté zákazky nájdete na karte Zákazky.',
   askForProject: 'K zákazke vás pridá vedúci ({{names}}). Potom si tu zapíšete príchod.',
   needsAttention: 'Vyžaduje pozornosť',
   showMore_one: 'Zobraziť {{count}} ďalšiu',

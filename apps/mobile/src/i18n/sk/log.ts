@@ -28,6 +28,7 @@ export const log = {
     title: 'Nič sme nenašli',
     hint: 'Skúste kratšie slovo alebo iný výraz.',
   },
+  previousEntry: 'Predošlý záznam',
   emptyTitle: 'Zatiaľ žiadny záznam',
   emptyHint: 'Povedzte, čo sa na stavbe dialo. Spisovný text napíšeme za vás.',
   emptyClosedHint: 'Zákazka je uzavretá. Staršie záznamy nájdete v kalendári alebo hľadaním.',

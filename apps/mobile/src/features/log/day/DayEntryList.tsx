@@ -52,7 +52,7 @@ export function DayEntryList(props: DayViewProps): ReactElement {
           hint={t(project.status === 'active' ? 'log.emptyHint' : 'log.emptyClosedHint')}
         />
       }
-      ListFooterComponent={<DayFooter project={project} dayLog={dayLog} />}
+      ListFooterComponent={<DayFooter {...props} />}
     />
   );
 }

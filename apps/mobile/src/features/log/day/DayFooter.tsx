@@ -1,4 +1,7 @@
-import type { Project } from '@logbook/domain';
+import { capitalizeText, formatDay } from '@logbook/domain';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
+import { useLanguage } from '../../../i18n/use-language';
+import { usePreviousEntryDay } from './use-previous-entry-day';
 import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import Signature from 'lucide-react-native/icons/signature';
@@ -9,13 +12,15 @@ import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { Separator } from '../../../ui/layout/Separator';
-import type { DayLog } from '../log-queries';
+import type { DayViewProps } from './DayHeader';
 
 /** The less frequent actions of the log, under the day's entries. */
-export function DayFooter({ project, dayLog }: { project: Project; dayLog: DayLog }): ReactElement {
+export function DayFooter({ project, dayLog, onSelectDay }: DayViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { projectId, day, signatures } = dayLog;
+  const language = useLanguage();
+  const previousDay = usePreviousEntryDay(dayLog);
   const isActive = project.status === 'active';
 
   return (
@@ -28,6 +33,14 @@ export function DayFooter({ project, dayLog }: { project: Project; dayLog: DayLo
             subtitle={t('signing.countersignHint')}
             leading={<IconTile icon={Signature} />}
             onPress={() => navigation.navigate('Countersign', { projectId, day })}
+          />
+        )}
+        {previousDay !== undefined && dayLog.entries.length === 0 && (
+          <ListRow
+            title={t('log.previousEntry')}
+            subtitle={capitalizeText(formatDay(previousDay, 'full', language))}
+            leading={<IconTile icon={ArrowLeftToLine} />}
+            onPress={() => onSelectDay(previousDay)}
           />
         )}
         {isActive && (

@@ -10,7 +10,7 @@ import { useToast } from '../../../ui/feedback/toast-store';
 import { ShareIcon } from '../../../ui/platform-icons';
 import { MessageSheet } from '../../../ui/sheets/MessageSheet';
 import { useDeletionStatus } from './deletion-queries';
-import { deleteProject } from './lifecycle-actions';
+import { closeProject, deleteProject } from './lifecycle-actions';
 
 /** Explains a refusal, or offers the export and then asks for confirmation, all in one sheet. */
 export function DeleteProjectSheet({
@@ -26,6 +26,7 @@ export function DeleteProjectSheet({
   const showToast = useToast();
   const { data: status, isPending } = useDeletionStatus(project.id);
   const [isConfirming, setIsConfirming] = useState(false);
+  const submitClosing = useAction(() => closeProject(runtime, project.id));
   const confirmDeletion = useAction(async () => {
     onClose();
     await deleteProject(runtime, project.id);
@@ -40,13 +41,15 @@ export function DeleteProjectSheet({
 
   if (isPending) return null;
   if (status?.errorCode) {
+    const closeButton = { label: t('projects.close'), isBusy: submitClosing.isPending, onPress: submitClosing.mutate };
+    const dismissButton = { label: t('common.understood'), variant: 'neutral', onPress: onClose } as const;
     return (
       <MessageSheet
         icon={Lock}
         tone="warning"
         title={t('projects.cannotDelete')}
         text={t(`errors.${status.errorCode}`)}
-        buttons={[{ label: t('common.understood'), variant: 'solid', onPress: onClose }]}
+        buttons={status.errorCode === 'project_not_closed' ? [closeButton, dismissButton] : [dismissButton]}
         onClose={onClose}
       />
     );

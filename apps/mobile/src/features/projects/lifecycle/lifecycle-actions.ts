@@ -33,9 +33,9 @@ export function reopenProject(runtime: MemberRuntime, id: string): Promise<void>
 export async function findDeletionError(database: Database, id: string): Promise<ErrorCode | undefined> {
   const project = await findRecord(database, 'project', id);
   if (!project) return 'not_found';
-  if (project.status !== 'closed') return 'project_not_closed';
   const signatures = await listRecords(database, 'daySignature', { scopeId: getProjectScopeId(id), limit: 1 });
-  return signatures.length > 0 ? 'project_has_signed_days' : undefined;
+  if (signatures.length > 0) return 'project_has_signed_days';
+  return project.status === 'closed' ? undefined : 'project_not_closed';
 }
 
 export function deleteProject(runtime: MemberRuntime, id: string): Promise<void> {
