@@ -1,4 +1,4 @@
-import { ENDPOINTS, sumBy, type SyncPageQuery } from '@logbook/domain';
+import { ENDPOINTS, sumBy, type SyncPage, type SyncPageQuery } from '@logbook/domain';
 import { type LocalStore, truncateWriteAheadLog } from '../database/local-store';
 import { countAllRecords } from '../database/record-queries';
 import { drainQueue } from './drain-queue';
@@ -31,18 +31,15 @@ export async function purgeScopes(store: LocalStore, readableScopeIds: string[])
   if (scopes.length > 0) await truncateWriteAheadLog(store.database);
 }
 
-async function pullPage(
-  { api, store, signal }: SyncContext,
-  { scopeId, cursor }: SyncPageQuery,
-): Promise<ScopeBacklog> {
-  const page = await api.fetchEndpoint(
-    ENDPOINTS.getSyncPage,
-    { scopeId, cursor },
-    { signal, timeoutMs: PAGE_TIMEOUT_MS },
-  );
-  await store.runWrite((write) => storePage(write, scopeId, page));
-  if (page.isReset && cursor !== undefined) await truncateWriteAheadLog(store.database);
-  return { scopeId, cursor: page.cursor, remainingCount: page.remainingCount ?? 0 };
+function fetchPage({ api, signal }: SyncContext, { scopeId, cursor }: SyncPageQuery): Promise<SyncPage> {
+  return api.fetchEndpoint(ENDPOINTS.getSyncPage, { scopeId, cursor }, { signal, timeoutMs: PAGE_TIMEOUT_MS });
+}
+
+/** Commits `page`, which is the response to `query`, and returns what remains of its scope. */
+async function commitPage(store: LocalStore, query: SyncPageQuery, page: SyncPage): Promise<ScopeBacklog> {
+  await store.runWrite((write) => storePage(write, query.scopeId, page));
+  if (page.isReset && query.cursor !== undefined) await truncateWriteAheadLog(store.database);
+  return { scopeId: query.scopeId, cursor: page.cursor, remainingCount: page.remainingCount ?? 0 };
 }
 
 /**
@@ -51,20 +48,21 @@ async function pullPage(
  */
 export async function pullPages(context: SyncContext): Promise<ScopeBacklog[]> {
   const { api, store, signal } = context;
+  const storedScopes = await store.database.selectFrom('scopes').selectAll().execute();
+  const listQuery = storedScopes.length === 0 ? { includeResetPages: true } : {};
   const headers = await getReceiptHeaders(store.database);
-  const { scopes } = await api.fetchEndpoint(ENDPOINTS.listScopes, {}, { headers, signal });
+  const { scopes } = await api.fetchEndpoint(ENDPOINTS.listScopes, listQuery, { headers, signal });
   await purgeScopes(
     store,
     scopes.map((scope) => scope.id),
   );
 
-  const storedScopes = await store.database.selectFrom('scopes').selectAll().execute();
   const cursorByScopeId = new Map(storedScopes.map((scope) => [scope.id, scope.cursor]));
   const changedScopes = scopes.filter((scope) => scope.cursor !== cursorByScopeId.get(scope.id));
-
   const backlogs: ScopeBacklog[] = [];
-  await drainQueue(changedScopes, CONCURRENT_PAGE_COUNT, async ({ id }) => {
-    const backlog = await pullPage(context, { scopeId: id, cursor: cursorByScopeId.get(id) });
+  await drainQueue(changedScopes, CONCURRENT_PAGE_COUNT, async ({ id, resetPage }) => {
+    const query = { scopeId: id, cursor: cursorByScopeId.get(id) };
+    const backlog = await commitPage(store, query, resetPage ?? (await fetchPage(context, query)));
     if (backlog.remainingCount > 0) backlogs.push(backlog);
   });
   return backlogs;
@@ -83,7 +81,7 @@ export async function pullHistory(
 
   const queue = [...backlogs];
   await drainQueue(queue, CONCURRENT_HISTORY_PAGE_COUNT, async (backlog) => {
-    const nextBacklog = await pullPage(context, backlog);
+    const nextBacklog = await commitPage(context.store, backlog, await fetchPage(context, backlog));
     if (nextBacklog.remainingCount > 0) queue.push(nextBacklog);
     remainingCount -= backlog.remainingCount - nextBacklog.remainingCount;
     reportProgress();

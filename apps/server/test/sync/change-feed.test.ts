@@ -37,6 +37,19 @@ test.for(['owner', 'manager', 'worker'] as const)(
   },
 );
 
+test('lists the reset page of each readable scope on request', async ({ worker, projectId }) => {
+  const scopeIds = [
+    getCompanyScopeId(worker.companyId),
+    getAttendanceScopeId(worker.companyId),
+    getProjectScopeId(projectId),
+  ];
+  const expectedPages = await Promise.all(scopeIds.map((scopeId) => getBody(worker.getSyncPage({ scopeId }))));
+
+  const { scopes } = await getBody(worker.listScopes({ includeResetPages: true }));
+
+  expect(scopes.map((scope) => scope.resetPage)).toEqual(expectedPages);
+});
+
 test('returns each record that changed after the cursor once', async ({ manager, worker, projectId }) => {
   const scopeId = getAttendanceScopeId(manager.companyId);
   await createTestShift(manager, projectId, getInstant('7:00'));

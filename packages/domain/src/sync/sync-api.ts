@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { type CommandReceipt, defineEndpoint, type EmptyObject } from '../api/endpoint';
+import { type CommandReceipt, defineEndpoint } from '../api/endpoint';
 import type { ErrorBody } from '../api/errors';
 import { createTextSchema, idSchema, instantSchema } from '../api/field-schemas';
 import type { Instant } from '../time/local-time';
@@ -9,6 +9,13 @@ export interface ScopeState {
   id: string;
   /** Opaque. It equals the `cursor` of the scope's last page for as long as the caller has nothing new to pull. */
   cursor: string;
+  /** The page that a request without a cursor would return. Present when `includeResetPages` is set. */
+  resetPage?: SyncPage;
+}
+
+export interface ScopeListQuery {
+  /** Saves a phone with an empty database one request per scope. */
+  includeResetPages?: boolean;
 }
 
 export interface SyncPageQuery {
@@ -56,12 +63,12 @@ const batchEntrySchema = Joi.object<BatchEntry, true>({
 });
 
 export const syncEndpoints = {
-  listScopes: defineEndpoint<EmptyObject, { scopes: ScopeState[] }>({
+  listScopes: defineEndpoint<ScopeListQuery, { scopes: ScopeState[] }>({
     method: 'GET',
     path: '/sync',
     summary: 'List the scopes that the caller may read, with their latest cursors.',
     access: 'worker',
-    inputSchema: Joi.object({}),
+    inputSchema: Joi.object<ScopeListQuery, true>({ includeResetPages: Joi.boolean().optional() }),
   }),
 
   getSyncPage: defineEndpoint<SyncPageQuery, SyncPage>({

@@ -2,21 +2,29 @@ import { ApiError, type ScopeState, type SyncPage, type SyncPageQuery } from '@l
 import type { Database } from '../../database/tables';
 import type { Caller, RecordKey } from '../../database/write-context';
 import { countVisibleChanges, hasChange, listHeads, listVisibleChanges } from './change-queries';
-import { formatCursor, parseCursor } from './cursor';
+import { type ChangeReference, formatCursor, parseCursor } from './cursor';
 import { loadRecords } from './load-records';
 import { listScopes, type Scope } from './scopes';
 
 const MAX_PAGE_SIZE = 5000;
 
-export async function listScopeStates(database: Database, caller: Caller): Promise<ScopeState[]> {
-  const scopes = await listScopes(database, caller.companyId);
-  const scopeIds = scopes.filter((scope) => scope.canRead(caller)).map((scope) => scope.id);
-  const heads = await listHeads(database, caller, scopeIds);
+interface ScopeWithHead extends Scope {
+  head: ChangeReference | undefined;
+}
 
-  return scopeIds.map((id) => {
-    const head = heads.find(({ scopeId }) => scopeId === id);
-    return { id, cursor: formatCursor({ role: caller.role, sequence: head?.sequence ?? 0, head }) };
-  });
+/** Lists the scopes that `caller` may read, or only `scopeId` of them, each with its newest visible change. */
+async function listReadableScopes(database: Database, caller: Caller, scopeId?: string): Promise<ScopeWithHead[]> {
+  const companyScopes = await listScopes(database, caller.companyId);
+  const scopes = companyScopes.filter(
+    ({ id, canRead }) => (scopeId === undefined || id === scopeId) && canRead(caller),
+  );
+  const scopeIds = scopes.map((scope) => scope.id);
+  const heads = await listHeads(database, caller, scopeIds);
+  return scopes.map((scope) => ({ ...scope, head: heads.find((head) => head.scopeId === scope.id) }));
+}
+
+function getScopeState({ role }: Caller, { id, head }: ScopeWithHead): ScopeState {
+  return { id, cursor: formatCursor({ role, sequence: head?.sequence ?? 0, head }) };
 }
 
 /** Returns the sequence number of `query.cursor`, or `undefined` when the scope must be reset. */
@@ -49,13 +57,13 @@ async function selectPageKeys(
 }
 
 /** `snapshot` must be a REPEATABLE READ transaction, so that the records and the cursor describe the same state. */
-export async function getSyncPage(snapshot: Database, caller: Caller, query: SyncPageQuery): Promise<SyncPage> {
-  const scopes = await listScopes(snapshot, caller.companyId);
-  const scope = scopes.find(({ id }) => id === query.scopeId);
-  if (!scope?.canRead(caller)) throw new ApiError('forbidden', '"scopeId" is not a scope that the caller may read');
-
-  const [head] = await listHeads(snapshot, caller, [scope.id]);
-  const afterSequence = await findResumeSequence(snapshot, caller, query);
+async function readPage(
+  snapshot: Database,
+  caller: Caller,
+  scope: ScopeWithHead,
+  afterSequence: number | undefined,
+): Promise<SyncPage> {
+  const { head } = scope;
   const { keys, sequence } = await selectPageKeys(snapshot, caller, scope, afterSequence);
   const hasMore = head !== undefined && sequence < head.sequence;
   return {
@@ -67,4 +75,24 @@ export async function getSyncPage(snapshot: Database, caller: Caller, query: Syn
       : undefined,
     isReset: afterSequence === undefined,
   };
+}
+
+export async function listScopeStates(database: Database, caller: Caller): Promise<ScopeState[]> {
+  const scopes = await listReadableScopes(database, caller);
+  return scopes.map((scope) => getScopeState(caller, scope));
+}
+
+export async function listScopeStatesWithResetPages(snapshot: Database, caller: Caller): Promise<ScopeState[]> {
+  const states: ScopeState[] = [];
+  for (const scope of await listReadableScopes(snapshot, caller)) {
+    states.push({ ...getScopeState(caller, scope), resetPage: await readPage(snapshot, caller, scope, undefined) });
+  }
+  return states;
+}
+
+export async function getSyncPage(snapshot: Database, caller: Caller, query: SyncPageQuery): Promise<SyncPage> {
+  const [scope] = await listReadableScopes(snapshot, caller, query.scopeId);
+  if (!scope) throw new ApiError('forbidden', '"scopeId" is not a scope that the caller may read');
+
+  return readPage(snapshot, caller, scope, await findResumeSequence(snapshot, caller, query));
 }

@@ -5,15 +5,18 @@ import type { RouteHandlers } from '../../http/register-route';
 import { parseWriteHeaders } from '../../http/write-headers';
 import { updateLastSyncedAt } from '../members/membership-queries';
 import { assertReceiptKnown } from './assert-receipt-known';
-import { getSyncPage, listScopeStates } from './change-feed';
+import { getSyncPage, listScopeStates, listScopeStatesWithResetPages } from './change-feed';
 import { runBatch } from './run-batch';
 
 export const syncRoutes: RouteHandlers<typeof syncEndpoints> = {
-  async listScopes({ database }, _input, request) {
+  async listScopes({ database }, { includeResetPages }, request) {
     const caller = getCaller(request);
     await assertReceiptKnown(database, request);
     await updateLastSyncedAt(database, caller.uid, request.receivedAt);
-    return { scopes: await listScopeStates(database, caller) };
+    const scopes = includeResetPages
+      ? await readSnapshot(database, (snapshot) => listScopeStatesWithResetPages(snapshot, caller))
+      : await listScopeStates(database, caller);
+    return { scopes };
   },
 
   getSyncPage: ({ database }, query, request) =>

@@ -68,7 +68,7 @@ export const ENDPOINT_INPUTS: InputFactories<typeof ENDPOINTS> = {
     return { projectId, from: TODAY, to: TODAY, format: 'xlsx' };
   },
 
-  listScopes: () => ({}),
+  listScopes: () => ({ includeResetPages: true }),
   getSyncPage: ({ projectId }) => ({ scopeId: getProjectScopeId(projectId), cursor: 'owner.0' }),
   runBatch: () => ({
     entries: [
