@@ -1,7 +1,7 @@
 import type { Instant } from '@logbook/domain';
 import { formatDateTime, formatPageNumber, formatSingleLine } from '../report-texts';
 import type { PdfDocument } from './create-document';
-import { drawHorizontalRule, drawVerticalRule } from './rule';
+import { drawHorizontalRule, RULE_THICKNESS } from './rule';
 import type { LabelledValue } from './stat-box';
 import { drawText } from './text';
 import { COLORS, PAGE, TEXT_STYLES } from './theme';
@@ -38,8 +38,9 @@ function drawRuler(document: PdfDocument, y: number): void {
   document.rect(PAGE.left, y, PAGE.width, RULER.height).fill(COLORS.accent);
   for (let index = 1; index * RULER.tickGap < PAGE.width; index++) {
     const height = index % RULER.ticksPerMajorTick === 0 ? 4.2 : 2;
-    drawVerticalRule(document, COLORS.text, { x: PAGE.left + index * RULER.tickGap, y, height });
+    document.rect(PAGE.left + index * RULER.tickGap, y, RULE_THICKNESS, height);
   }
+  document.fill(COLORS.text);
 }
 
 function drawFacts(document: PdfDocument, facts: LabelledValue[], y: number): void {

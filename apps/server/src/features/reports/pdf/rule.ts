@@ -1,6 +1,6 @@
 import type { PdfDocument } from './create-document';
 
-const RULE_THICKNESS = 0.6;
+export const RULE_THICKNESS = 0.6;
 
 export function drawHorizontalRule(
   document: PdfDocument,
