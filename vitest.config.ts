@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     // Each worker can hold eight PostgreSQL connections, and the default limit is 100.
     maxWorkers: Math.min(availableParallelism(), 6),
+    // No test mocks a module, so a worker loads the server once for all its files.
+    isolate: false,
     testTimeout: 30_000,
     hookTimeout: 120_000,
     projects: [

@@ -54,7 +54,7 @@ export const syncScenes: Record<string, Scene> = {
   },
 
   async 'sync-first-download'(demo, captureScreen) {
-    const phone = await signInWithStalledRequests(demo, '**/api/sync');
+    const phone = await signInWithStalledRequests(demo, '**/api/sync*');
     await waitForText(phone, 'Načítavame firmu');
     await waitForSkeleton(phone);
     await captureScreen(phone, 'first-sync--loading');
