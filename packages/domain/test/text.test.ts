@@ -20,10 +20,10 @@ test.for([
 });
 
 test.for([
-  { style: 'full', language: 'sk', expected: 'piatok 8. januára 2027' },
+  { style: 'full', language: 'sk', expected: 'piatok 8.\u00a0januára 2027' },
   { style: 'numeric', language: 'sk', expected: '8. 1. 2027' },
   { style: 'monthYear', language: 'sk', expected: 'január 2027' },
-  { style: 'dayMonth', language: 'en', expected: '8 January' },
+  { style: 'dayMonth', language: 'en', expected: '8\u00a0January' },
 ] as const)('formats a day as $expected', ({ style, language, expected }) => {
   expect(formatDay('2027-01-08', style, language)).toBe(expected);
 });
@@ -70,10 +70,10 @@ test('sorts in Slovak alphabetical order, with numbers by value', () => {
 });
 
 test.for([
-  { from: '2027-02-08', expected: '8. februára 2027' },
-  { from: '2027-02-04', expected: '4. – 8. februára 2027' },
-  { from: '2027-01-30', expected: '30. januára – 8. februára 2027' },
-  { from: '2026-02-01', expected: '1. februára 2026 – 8. februára 2027' },
+  { from: '2027-02-08', expected: '8.\u00a0februára 2027' },
+  { from: '2027-02-04', expected: '4. – 8.\u00a0februára 2027' },
+  { from: '2027-01-30', expected: '30.\u00a0januára – 8.\u00a0februára 2027' },
+  { from: '2026-02-01', expected: '1.\u00a0februára 2026 – 8.\u00a0februára 2027' },
 ])('formats the period $expected', ({ from, expected }) => {
   expect(formatDayRange({ from, to: '2027-02-08' }, 'sk')).toBe(expected);
 });

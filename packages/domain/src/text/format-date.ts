@@ -29,8 +29,12 @@ const DAY_STYLES = {
 
 export type DayStyle = keyof typeof DAY_STYLES;
 
+/** Matches a day's number and the space between it and the month's name. */
+const DAY_NUMBER_PATTERN = /(\d\.?) (?=\D)/;
+
 const dayFormatCache = new Map<string, Intl.DateTimeFormat>();
 
+/** Formats `day` in `style`, with a no-break space between the day's number and the month's name. */
 export function formatDay(day: Day, style: DayStyle, language: Language): string {
   const cacheKey = `${language}:${style}`;
   let dayFormat = dayFormatCache.get(cacheKey);
@@ -38,7 +42,7 @@ export function formatDay(day: Day, style: DayStyle, language: Language): string
     dayFormat = new Intl.DateTimeFormat(LOCALE_BY_LANGUAGE[language], { ...DAY_STYLES[style], timeZone: 'UTC' });
     dayFormatCache.set(cacheKey, dayFormat);
   }
-  return dayFormat.format(new Date(day));
+  return dayFormat.format(new Date(day)).replace(DAY_NUMBER_PATTERN, '$1\u00a0');
 }
 
 /** Formats a range without repeating its month or year, such as `4. – 8. januára 2027`. */
