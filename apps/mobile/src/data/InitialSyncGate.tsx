@@ -5,9 +5,11 @@ import { useRuntime, useSyncState } from './runtime-context';
 /** Wraps an empty state: until the first sync completes, an empty list means "loading" or "failed", not "empty". */
 export function InitialSyncGate({
   skeleton,
+  isErrorCompact,
   children,
 }: {
   skeleton?: ReactElement;
+  isErrorCompact?: boolean;
   children: ReactNode;
 }): ReactElement {
   const { sync } = useRuntime();
@@ -15,7 +17,11 @@ export function InitialSyncGate({
   const isError = useSyncState((state) => ['offline', 'error', 'storageFull'].includes(state.status));
 
   return (
-    <QueryView query={{ data: hasSynced || undefined, isError, refetch: sync.requestSync }} skeleton={skeleton}>
+    <QueryView
+      query={{ data: hasSynced || undefined, isError, refetch: sync.requestSync }}
+      skeleton={skeleton}
+      isErrorCompact={isErrorCompact}
+    >
       {() => children}
     </QueryView>
   );

@@ -5,6 +5,7 @@ import '@formatjs/intl-pluralrules/locale-data/sk.js';
 import type { Language } from '@logbook/domain';
 import { createInstance, type i18n, type PostProcessorModule } from 'i18next';
 import * as en from './en';
+import { formatSlovakTotal } from './format-slovak-total';
 import * as sk from './sk';
 
 declare module 'i18next' {
@@ -29,5 +30,6 @@ export function createI18n(language: Language): i18n {
     interpolation: { escapeValue: false },
     postProcess: language === 'sk' && [slovakSpacing.name],
   });
+  instance.services.formatter?.add('slovakTotal', formatSlovakTotal);
   return instance;
 }

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createI18n } from '../../src/i18n/create-i18n';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|few|many|other)$/;
+const FORMAT_NAME_PATTERN = /, \w+(?=\}\})/g;
 const PLACEHOLDER_PATTERN = /\{\{\w+\}\}|\{#\w+\}|<\/?\w+>/g;
 
 /** Slovak `many` is for fractions, and every count is an integer. */
@@ -21,7 +22,8 @@ function listTexts(language: Language) {
 /** Returns each key without its plural suffix, followed by its placeholders. A plural form may omit the count. */
 function listSignatures(language: Language): Set<string> {
   const signatures = listTexts(language).map(({ key, text }) => {
-    const placeholders = text.replace('{{count}}', '').match(PLACEHOLDER_PATTERN) ?? [];
+    const placeholders =
+      text.replace('{{count}}', '').replace(FORMAT_NAME_PATTERN, '').match(PLACEHOLDER_PATTERN) ?? [];
     return [key.replace(PLURAL_SUFFIX_PATTERN, ''), ...placeholders.sort()].join(' ');
   });
   return new Set(signatures);
@@ -63,6 +65,19 @@ test.for([
   { count: 5, expected: '5 záznamov' },
 ])('inflects $expected', ({ count, expected }) => {
   expect(createI18n('sk').t('log.entryCount', { count })).toBe(expected);
+});
+
+test.for([
+  { total: 3, expected: 'Fotka 1 z\u00a03' },
+  { total: 4, expected: 'Fotka 1 zo\u00a04' },
+  { total: 11, expected: 'Fotka 1 z\u00a011' },
+  { total: 17, expected: 'Fotka 1 zo\u00a017' },
+  { total: 24, expected: 'Fotka 1 z\u00a024' },
+  { total: '60+', expected: 'Fotka 1 zo\u00a060+' },
+  { total: 120, expected: 'Fotka 1 zo\u00a0120' },
+  { total: 1400, expected: 'Fotka 1 z\u00a01400' },
+])('chooses the Slovak preposition before $total', ({ total, expected }) => {
+  expect(createI18n('sk').t('photos.position', { number: 1, total })).toBe(expected);
 });
 
 test('joins a one-letter Slovak word to the next one with a no-break space', () => {

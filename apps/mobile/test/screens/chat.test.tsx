@@ -125,6 +125,24 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('keeps the field mounted when a long text expands the composer', async () => {
+    await openChat([]);
+    const field = screen.getByLabelText('Write a message');
+
+    await fillField('Write a message', 'V pondelok dovezú 40 vriec, treba ich zložiť pod strechu.');
+
+    expect(field).toBeOnTheScreen();
+  });
+
+  test('removes an attached photo', async () => {
+    await openChat([]);
+    await pressButton('Take photo');
+
+    await pressButton('Remove photo');
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   test('keeps the draft after leaving the project', async () => {
     await openChat([]);
     await fillField('Write a message', 'Rozpísané');

@@ -66,6 +66,25 @@ describe('company settings', () => {
     expect(api.listInputs('updateCompany')).toEqual([{ companyId: COMPANY_ID, breakMinutes: 35 }]);
   });
 
+  test('ask before discarding a changed work rule', async () => {
+    await openSettings();
+    await pressButton(/^Break,/);
+    await pressButton('Lengthen: Break length');
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Discard changes' })).toBeOnTheScreen();
+  });
+
+  test('play a haptic for a step of a work rule', async () => {
+    const { platform } = await openSettings();
+    await pressButton(/^Break,/);
+
+    await pressButton('Lengthen: Break length');
+
+    expect(platform.haptics.playedKinds).toEqual(['selection']);
+  });
+
   test('share the invite code', async () => {
     const { platform } = await openSettings();
 

@@ -121,6 +121,14 @@ describe('the task editor', () => {
     ]);
   });
 
+  test('plays a haptic when an assignee is selected', async () => {
+    const { platform } = await openNewTask();
+
+    await pressControl('radio', 'Jozef Baláž');
+
+    expect(platform.haptics.playedKinds).toEqual(['selection']);
+  });
+
   test('shows a task with a photo as pending while offline', async () => {
     await openNewTask({ settings: { isAirplaneMode: true } });
     await fillField('What needs doing', 'Preklad');
@@ -171,6 +179,14 @@ describe('the task detail', () => {
     await pressButton('Finish');
 
     expect(screen.getByText('Finished today at 10:00')).toBeOnTheScreen();
+  });
+
+  test("tells a worker who can change a colleague's task", async () => {
+    await openTasks([buildTask({ title: 'Zamiesť dvor', assigneeUid: JOZEF.uid })], { role: 'worker' });
+
+    await pressButton(/^Zamiesť dvor/);
+
+    expect(screen.getByText('Only the assignee or a manager can change the status.')).toBeOnTheScreen();
   });
 
   test('deletes the task after a confirmation', async () => {

@@ -99,6 +99,21 @@ describe('the list', () => {
 });
 
 describe('the detail', () => {
+  test('counts the remaining days of a rental', async () => {
+    await openTool(buildTool({ rented: true, rentalEnd: '2027-01-15' }));
+
+    expect(screen.getByText('7 days left')).toBeOnTheScreen();
+  });
+
+  test('returns to the list from a tool that no longer exists', async () => {
+    const { syncRecords } = await openTool(buildTool());
+    await syncRecords({ tool: [] });
+
+    await pressButton('Got it');
+
+    expect(screen.getByText('Add the first tool')).toBeOnTheScreen();
+  });
+
   test('puts a handover on top of the history', async () => {
     const tool = buildTool({ holderUid: MEMBERSHIP.uid, moveCount: 1 });
     await openTool(tool, { role: 'worker', records: { toolMove: [buildToolMove(tool.id)] } });

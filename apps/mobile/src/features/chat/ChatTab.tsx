@@ -19,6 +19,7 @@ import { useMessagePages } from './chat-queries';
 import { getDraftText } from './chat-table';
 import { MessageComposer } from './composer/MessageComposer';
 import { MessageList } from './list/MessageList';
+import { MessageListSkeleton } from './list/MessageListSkeleton';
 
 export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
   );
 
   const emptyState = (
-    <InitialSyncGate>
+    <InitialSyncGate skeleton={<MessageListSkeleton />} isErrorCompact>
       <StateView
         illustration="empty"
         isCompact
@@ -55,7 +56,7 @@ export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
       style={{ flex: 1 }}
     >
       <Column isFlexible>
-        <QueryView query={pagesQuery}>
+        <QueryView query={pagesQuery} skeleton={<MessageListSkeleton />} isErrorCompact>
           {({ pages }) =>
             pages.some((page) => page.messages.length + page.outboxEntries.length > 0) ? (
               <MessageList

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
+import { usePlatform } from '../../platform/platform-context';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
 import { IconButton } from '../../ui/input/IconButton';
@@ -32,8 +33,14 @@ interface RuleStepperProps {
 
 function RuleStepper({ ruleName, valueMin, onChange }: RuleStepperProps): ReactElement {
   const { t } = useTranslation();
+  const { haptics } = usePlatform();
   const { minimum, maximum } = WORK_RULE_RANGES[ruleName];
   const label = t(`company.rules.labels.${ruleName}`);
+
+  function stepValue(direction: -1 | 1): void {
+    haptics.playFeedback('selection');
+    onChange(Math.min(maximum, Math.max(minimum, valueMin + direction * STEPS_MIN[ruleName])));
+  }
 
   return (
     <Row fill="surfaceInset" radius="button" gap="sm" padding="md">
@@ -42,7 +49,7 @@ function RuleStepper({ ruleName, valueMin, onChange }: RuleStepperProps): ReactE
         fill="surface"
         label={t('company.rules.decrease', { label })}
         isDisabled={valueMin <= minimum}
-        onPress={() => onChange(Math.max(minimum, valueMin - STEPS_MIN[ruleName]))}
+        onPress={() => stepValue(-1)}
       />
       <Column isFlexible align="center">
         <Text variant="caption" color="textSecondary" align="center">
@@ -57,7 +64,7 @@ function RuleStepper({ ruleName, valueMin, onChange }: RuleStepperProps): ReactE
         fill="surface"
         label={t('company.rules.increase', { label })}
         isDisabled={valueMin >= maximum}
-        onPress={() => onChange(Math.min(maximum, valueMin + STEPS_MIN[ruleName]))}
+        onPress={() => stepValue(1)}
       />
     </Row>
   );
@@ -68,6 +75,7 @@ export function WorkRulesSheet({ topic, onClose }: { topic: WorkRuleTopic; onClo
   const runtime = useRuntime();
   const { company } = useCurrentMember();
   const [changes, setChanges] = useState<Partial<WorkRules>>({});
+  const rules = { ...company, ...changes };
   const saveRules = useAction(() => updateCompany(runtime, company, changes).then(onClose));
 
   return (
@@ -75,13 +83,14 @@ export function WorkRulesSheet({ topic, onClose }: { topic: WorkRuleTopic; onClo
       title={t(`company.rules.${topic}.title`)}
       subtitle={t(`company.rules.${topic}.hint`)}
       actions={<Button label={t('company.save')} isBusy={saveRules.isPending} onPress={saveRules.mutate} />}
+      hasUnsavedInput={RULE_NAMES[topic].some((ruleName) => rules[ruleName] !== company[ruleName])}
       onClose={onClose}
     >
       {RULE_NAMES[topic].map((ruleName) => (
         <RuleStepper
           key={ruleName}
           ruleName={ruleName}
-          valueMin={changes[ruleName] ?? company[ruleName]}
+          valueMin={rules[ruleName]}
           onChange={(valueMin) => setChanges({ ...changes, [ruleName]: valueMin })}
         />
       ))}

@@ -12,8 +12,12 @@ import { useLanguage } from '../../i18n/use-language';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useMember } from '../members/member-queries';
 import { formatMoveQuantity } from './format-move-quantity';
+
+/** A longer quantity would leave no room for the day beside it, so it stands above the day. */
+const MAX_TRAILING_QUANTITY_LENGTH = 12;
 
 function MoveIcon({ move }: { move: Local<MaterialMove> }): ReactElement {
   if (move.isPending) return <IconTile icon={Clock} tone="info" />;
@@ -27,9 +31,22 @@ export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; 
   const language = useLanguage();
   const navigation = useNavigation();
   const formatRelativeDay = useRelativeDayFormat();
+  const isLargeText = useIsLargeText();
   const author = useMember(move.createdBy);
   const sourceText = [t(`materials.sources.${move.source}`), author?.displayName].filter(Boolean).join(' · ');
   const canOpen = move.source === 'log' || project.status === 'active';
+
+  const quantityText = formatMoveQuantity(move, language);
+  const trailingQuantity = {
+    trailing: (
+      <Text variant="headline" color={move.direction === 'in' ? 'success' : 'text'} style={{ flexShrink: 0 }}>
+        {quantityText}
+      </Text>
+    ),
+    trailingLabel: quantityText,
+  };
+  const dayText = capitalizeText(formatRelativeDay(move.day));
+  const isQuantityTrailing = !isLargeText && quantityText.length <= MAX_TRAILING_QUANTITY_LENGTH;
 
   function openMove(): void {
     if (move.logEntryId === null) navigation.navigate('EditMaterialMove', { move });
@@ -38,16 +55,11 @@ export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; 
 
   return (
     <ListRow
-      title={capitalizeText(formatRelativeDay(move.day))}
+      title={isQuantityTrailing ? dayText : `${quantityText}\n${dayText}`}
       subtitle={move.isPending ? t('sync.pending') : sourceText}
       subtitleColor={move.isPending ? 'info' : undefined}
       leading={<MoveIcon move={move} />}
-      trailing={
-        <Text variant="headline" color={move.direction === 'in' ? 'success' : 'text'} style={{ flexShrink: 0 }}>
-          {formatMoveQuantity(move, language)}
-        </Text>
-      }
-      trailingLabel={formatMoveQuantity(move, language)}
+      {...(isQuantityTrailing && trailingQuantity)}
       onPress={canOpen ? openMove : undefined}
     />
   );

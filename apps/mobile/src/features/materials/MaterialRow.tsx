@@ -32,7 +32,7 @@ export function MaterialRow({ item, onPress }: { item: StockItem; onPress: () =>
               </Text>
             </Text>
           </Column>
-          <Text variant="title" color={isNegative ? 'danger' : 'text'}>
+          <Text variant="title" color={isNegative ? 'danger' : 'text'} style={{ marginLeft: 'auto' }}>
             {formatNumber(item.remainingQty, language)}
             <Text variant="detail" weight="semiBold" color={isNegative ? 'danger' : 'textSecondary'}>
               {`\u00a0${formatUnit(item.unit, item.remainingQty, language)}`}

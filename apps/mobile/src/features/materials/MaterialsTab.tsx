@@ -7,6 +7,7 @@ import { InitialSyncGate } from '../../data/InitialSyncGate';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
+import { ListSkeleton } from '../../ui/feedback/Skeleton';
 import { StateView } from '../../ui/feedback/StateView';
 import { useBottomPadding } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
@@ -15,6 +16,8 @@ import { Separator } from '../../ui/layout/Separator';
 import { MaterialActionBar } from './MaterialActionBar';
 import { MaterialRow } from './MaterialRow';
 import { useStock } from './stock-queries';
+
+const SKELETON = <ListSkeleton leadingSize={0} />;
 
 function StockList({ projectId, stock }: { projectId: string; stock: StockItem[] }): ReactElement {
   const { t } = useTranslation();
@@ -53,9 +56,10 @@ export function MaterialsTab({ project }: ProjectTabProps<'Materials'>): ReactEl
   const { t } = useTranslation();
   const stockQuery = useStock(project.id);
   const emptyState = (
-    <InitialSyncGate>
+    <InitialSyncGate skeleton={SKELETON} isErrorCompact>
       <StateView
         illustration="empty"
+        isCompact
         title={t('materials.emptyTitle')}
         hint={t(`materials.emptyHints.${project.status}`)}
       />
@@ -64,7 +68,7 @@ export function MaterialsTab({ project }: ProjectTabProps<'Materials'>): ReactEl
 
   return (
     <>
-      <QueryView query={stockQuery}>
+      <QueryView query={stockQuery} skeleton={SKELETON} isErrorCompact>
         {(stock) => (stock.length > 0 ? <StockList projectId={project.id} stock={stock} /> : emptyState)}
       </QueryView>
       <MaterialActionBar project={project} />

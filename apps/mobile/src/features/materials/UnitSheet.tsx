@@ -5,6 +5,8 @@ import { useLanguage } from '../../i18n/use-language';
 import { ChoiceChip } from '../../ui/input/ChoiceChip';
 import { Row } from '../../ui/layout/Box';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 interface UnitSheetProps {
   value: MaterialUnit | null;
@@ -15,6 +17,7 @@ interface UnitSheetProps {
 export function UnitSheet({ value, onSelect, onClose }: UnitSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const cellWidth = useIsLargeText() ? '50%' : '25%';
 
   function selectUnit(unit: MaterialUnit): void {
     onClose();
@@ -23,9 +26,9 @@ export function UnitSheet({ value, onSelect, onClose }: UnitSheetProps): ReactEl
 
   return (
     <BottomSheet title={t('materials.unit')} onClose={onClose}>
-      <Row role="radiogroup" gap="sm" isWrapping>
+      <Row role="radiogroup" isWrapping style={{ margin: -SPACING.xs }}>
         {MATERIAL_UNITS.map((unit) => (
-          <Row key={unit} style={{ minWidth: '23%' }}>
+          <Row key={unit} padding="xs" style={{ width: cellWidth }}>
             <ChoiceChip
               label={formatUnit(unit, 1, language)}
               isSelected={unit === value}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StateView } from '../../ui/feedback/StateView';
+import { MissingItemView } from '../../ui/feedback/MissingItemView';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 
 export function MissingPhotoView(): ReactElement {
@@ -8,7 +8,7 @@ export function MissingPhotoView(): ReactElement {
   return (
     <>
       <NavigationBar leaveAction="close" />
-      <StateView illustration="empty" title={t('photos.unavailable')} hint={t('photos.unavailableHint')} />
+      <MissingItemView title={t('photos.unavailable')} hint={t('photos.unavailableHint')} />
     </>
   );
 }

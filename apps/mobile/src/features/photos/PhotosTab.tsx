@@ -21,9 +21,10 @@ export function PhotosTab({ project }: ProjectTabProps<'Photos'>): ReactElement 
   const isActive = project.status === 'active';
 
   const emptyState = (
-    <InitialSyncGate skeleton={<PhotoGridSkeleton />}>
+    <InitialSyncGate skeleton={<PhotoGridSkeleton />} isErrorCompact>
       <StateView
         illustration="empty"
+        isCompact
         title={t('photos.emptyTitle')}
         hint={t(isActive ? 'photos.emptyHint' : 'errors.project_closed')}
       />
@@ -33,7 +34,7 @@ export function PhotosTab({ project }: ProjectTabProps<'Photos'>): ReactElement 
   return (
     <>
       <Column isFlexible>
-        <QueryView query={pagesQuery} skeleton={<PhotoGridSkeleton />}>
+        <QueryView query={pagesQuery} skeleton={<PhotoGridSkeleton />} isErrorCompact>
           {({ pages }) =>
             pages[0]?.photos.length ? (
               <PhotoGrid pages={pages} onEndReached={() => void pagesQuery.fetchNextPage({ cancelRefetch: false })} />

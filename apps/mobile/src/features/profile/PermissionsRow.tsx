@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { IconRow } from '../../ui/layout/IconRow';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { usePermissionStates } from './use-permission-states';
 
 const MISSING_PERMISSION_ICONS = { location: MapPinOff, microphone: MicOff, camera: CameraOff };
@@ -14,6 +15,7 @@ const MISSING_PERMISSION_ICONS = { location: MapPinOff, microphone: MicOff, came
 export function PermissionsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const missingName = usePermissionStates().data?.find(
     ({ status }) => status === 'denied' || status === 'approximate',
   )?.name;
@@ -22,12 +24,17 @@ export function PermissionsRow(): ReactElement {
     text: t(`profile.permissions.${missingName}.missing`),
   };
 
+  const subtitleProps = { subtitle: warning?.text, subtitleColor: 'warning' } as const;
+  const trailingProps = {
+    trailing: warning && <StatusLabel color="warning" {...warning} />,
+    trailingLabel: warning?.text,
+  };
+
   return (
     <IconRow
       icon={ShieldCheck}
       title={t('profile.permissions.title')}
-      trailing={warning && <StatusLabel color="warning" {...warning} />}
-      trailingLabel={warning?.text}
+      {...(isLargeText ? subtitleProps : trailingProps)}
       onPress={() => navigation.navigate('Permissions')}
     />
   );

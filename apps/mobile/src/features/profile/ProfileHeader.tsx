@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../ui/feedback/Avatar';
 import { IconButton } from '../../ui/input/IconButton';
-import { Column, Row } from '../../ui/layout/Box';
-import { Text } from '../../ui/Text';
+import { Column } from '../../ui/layout/Box';
+import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { useSession } from '../auth/session-context';
 import { useCurrentMember } from '../members/current-member';
 import { NameSheet } from './NameSheet';
@@ -16,23 +16,21 @@ export function ProfileHeader(): ReactElement {
   const [isNameOpen, setIsNameOpen] = useState(false);
 
   return (
-    <Row gap="gutter" paddingY="md">
-      <Avatar member={member} size={72} />
-      <Column isFlexible>
-        <Text variant="largeTitle" role="heading">
-          {member.displayName}
-        </Text>
-        <Text variant="detail" color="textSecondary">
-          {session?.account.email}
-        </Text>
-      </Column>
-      <IconButton
-        icon={Pencil}
-        color="textSecondary"
-        label={t('profile.editName')}
-        onPress={() => setIsNameOpen(true)}
+    <Column paddingY="xs">
+      <DetailHeader
+        leading={<Avatar member={member} size={72} />}
+        title={member.displayName}
+        subtitle={session?.account.email}
+        trailing={
+          <IconButton
+            icon={Pencil}
+            color="textSecondary"
+            label={t('profile.editName')}
+            onPress={() => setIsNameOpen(true)}
+          />
+        }
       />
       {isNameOpen && <NameSheet onClose={() => setIsNameOpen(false)} />}
-    </Row>
+    </Column>
   );
 }

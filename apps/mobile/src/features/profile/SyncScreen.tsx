@@ -18,6 +18,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { OutboxItem } from './OutboxItem';
 import { UploadItem } from './UploadItem';
 import { useSyncSummary } from './use-sync-summary';
@@ -25,13 +26,14 @@ import { useSyncSummary } from './use-sync-summary';
 function SyncOverview(): ReactElement {
   const { t } = useTranslation();
   const { icon, tone, text } = useSyncSummary();
+  const isCompactHeight = useIsCompactHeight();
   const status = useSyncState((state) => state.status);
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
 
   return (
     <>
       <Column align="center" gap="sm" paddingY="gutter">
-        <IconTile icon={icon} tone={tone} size={72} />
+        {!isCompactHeight && <IconTile icon={icon} tone={tone} size={72} />}
         <Text variant="title" role="heading" align="center">
           {text}
         </Text>

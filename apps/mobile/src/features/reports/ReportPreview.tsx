@@ -8,6 +8,7 @@ import { Notice } from '../../ui/feedback/Notice';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { COLORS_BY_SCHEME } from '../../ui/theme/colors';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useCurrentMember } from '../members/current-member';
 
 interface ReportPreviewProps {
@@ -25,32 +26,35 @@ export function EmptyReportNotice(): ReactElement {
   return <Notice tone="warning" icon={FileX} title={t('errors.nothing_to_export')} text={t('reports.emptyHint')} />;
 }
 
+function PageDrawing(): ReactElement {
+  return (
+    <Svg width={64} height={86} viewBox="0 0 64 86">
+      <Rect
+        transform="translate(0.5 0.5)"
+        width={63}
+        height={85}
+        rx={4}
+        fill={PAPER_COLORS.surface}
+        stroke={PAPER_COLORS.separator}
+      />
+      <Path d="M8 8h10v10H8zM34 11h22v4H34z" fill={PAPER_COLORS.text} />
+      <Path d="M8 22h48v3H8z" fill={PAPER_COLORS.accent} />
+      <Path d="M8 33h48M8 39h38M8 45h48M8 51h28M8 63h48M8 69h42M8 75h22" stroke={PAPER_COLORS.border} strokeWidth={2} />
+    </Svg>
+  );
+}
+
 /** A drawing of a page beside what the report will hold. */
 export function ReportPreview({ type, range, summary, children }: ReportPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { company } = useCurrentMember();
   const title = `${t(`reports.types.${type}.title`)}, ${formatDayRange(range, useLanguage())}`;
   const lines = [summary, t(company.logoUrl === null ? 'reports.withoutLogo' : 'reports.withLogo')];
 
   return (
     <Row accessible aria-live="polite" gap="md" paddingY="gutter">
-      <Svg width={64} height={86} viewBox="0 0 64 86">
-        <Rect
-          transform="translate(0.5 0.5)"
-          width={63}
-          height={85}
-          rx={4}
-          fill={PAPER_COLORS.surface}
-          stroke={PAPER_COLORS.separator}
-        />
-        <Path d="M8 8h10v10H8zM34 11h22v4H34z" fill={PAPER_COLORS.text} />
-        <Path d="M8 22h48v3H8z" fill={PAPER_COLORS.accent} />
-        <Path
-          d="M8 33h48M8 39h38M8 45h48M8 51h28M8 63h48M8 69h42M8 75h22"
-          stroke={PAPER_COLORS.border}
-          strokeWidth={2}
-        />
-      </Svg>
+      {!isLargeText && <PageDrawing />}
       <Column isFlexible>
         <Text variant="label">{title}</Text>
         {lines.map((line) => (

@@ -1,10 +1,9 @@
 import type { Project, Task } from '@logbook/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Local } from '../../database/record-queries';
+import { MissingItemView } from '../../ui/feedback/MissingItemView';
 import { type QueryState, QueryView } from '../../ui/feedback/QueryView';
-import { StateView } from '../../ui/feedback/StateView';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { ProjectGate } from '../projects/ProjectGate';
 
@@ -17,16 +16,11 @@ interface TaskGateProps {
 
 function DeletedTaskView(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   return (
     <>
       <NavigationBar title={t('tasks.task')} />
-      <StateView
-        illustration="empty"
-        title={t('tasks.missingTitle')}
-        hint={t('tasks.missingHint')}
-        action={{ label: t('common.understood'), onPress: () => navigation.goBack() }}
-      />
+      <MissingItemView title={t('tasks.missingTitle')} hint={t('tasks.missingHint')} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { useToday } from '../../data/use-now';
 import type { Local } from '../../database/record-queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/platform-context';
+import { Notice } from '../../ui/feedback/Notice';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column, Row } from '../../ui/layout/Box';
@@ -66,7 +68,13 @@ function TaskDetail({ task, project }: { task: Local<Task>; project: Project }):
         {task.photoId !== null && <AttachedPhoto photoId={task.photoId} size={width - 2 * SPACING.gutter} />}
         <TaskFacts task={task} />
       </ScrollContent>
-      <ActionBar>{isProjectActive && canChangeTaskStatus(member, task) && <TaskStatusActions task={task} />}</ActionBar>
+      <ActionBar>
+        {isProjectActive && canChangeTaskStatus(member, task) ? (
+          <TaskStatusActions task={task} />
+        ) : (
+          <Notice icon={Lock} text={t(isProjectActive ? 'tasks.readOnlyHint' : 'errors.project_closed')} />
+        )}
+      </ActionBar>
     </>
   );
 }

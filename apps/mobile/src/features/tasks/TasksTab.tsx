@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { InitialSyncGate } from '../../data/InitialSyncGate';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
+import { ListSkeleton } from '../../ui/feedback/Skeleton';
 import { StateView } from '../../ui/feedback/StateView';
 import { Button } from '../../ui/input/Button';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
@@ -16,11 +17,18 @@ import { useFirstPermissionRequest } from '../alerts/use-first-permission-reques
 import { useHasRole } from '../members/current-member';
 import { TaskList } from './list/TaskList';
 import { useTaskListing } from './task-queries';
+import { TASK_MARK_SIZE } from './TaskCheckbox';
 
 const PAGE_SIZE = 100;
 
 /** In a narrower window, a third count would wrap the filters onto two lines. */
 const MIN_WINDOW_WIDTH_FOR_DONE_COUNT = 390;
+
+const SKELETON = (
+  <Column paddingY="sm">
+    <ListSkeleton leadingSize={TASK_MARK_SIZE} />
+  </Column>
+);
 
 export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +61,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
   }
 
   const emptyState = (
-    <InitialSyncGate>
+    <InitialSyncGate skeleton={SKELETON} isErrorCompact>
       <StateView
         illustration="empty"
         isCompact
@@ -73,7 +81,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
         />
       </Column>
       <Column isFlexible>
-        <QueryView query={listingQuery}>
+        <QueryView query={listingQuery} skeleton={SKELETON} isErrorCompact>
           {({ tasks }) =>
             tasks[0] ? (
               <TaskList

@@ -27,9 +27,15 @@ export function MoveParties({ move }: { move: Pick<ToolMove, 'kind' | 'fromUid' 
 
   return (
     <Row accessible aria-label={`${source} → ${target}`} isWrapping style={{ columnGap: 6 }}>
-      <Text variant="label">{source}</Text>
-      <Icon icon={ArrowRight} size={18} color="textSecondary" />
-      <Text variant="label">{target}</Text>
+      <Text variant="label" numberOfLines={1}>
+        {source}
+      </Text>
+      <Row style={{ flexShrink: 1, columnGap: 6 }}>
+        <Icon icon={ArrowRight} size={18} color="textSecondary" />
+        <Text variant="label" numberOfLines={1}>
+          {target}
+        </Text>
+      </Row>
     </Row>
   );
 }

@@ -6,7 +6,6 @@ import { useAction } from '../../data/use-action';
 import { deleteOutboxEntry } from '../../sync/outbox';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
-import { Column } from '../../ui/layout/Box';
 import { type ToolMoveEntry, useTool, useToolConflicts } from './tool-queries';
 import { useStatusText } from './use-status-text';
 
@@ -19,15 +18,9 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
   if (!tool) return null;
 
   return (
-    <Column fill="surface" radius="button" gap="xs" padding="xs">
-      <Notice
-        tone="danger"
-        icon={CircleAlert}
-        title={t('tools.conflictTitle', { name: tool.name })}
-        text={statusText}
-      />
-      <Button label={t('common.understood')} variant="neutral" size="small" onPress={discardEntry.mutate} />
-    </Column>
+    <Notice tone="danger" icon={CircleAlert} title={t('tools.conflictTitle', { name: tool.name })} text={statusText}>
+      <Button label={t('common.understood')} variant="onNotice" size="small" onPress={discardEntry.mutate} />
+    </Notice>
   );
 }
 

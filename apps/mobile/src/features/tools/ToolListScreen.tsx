@@ -71,7 +71,7 @@ export function ToolListScreen(): ReactElement {
         {hasTools && (
           <IconButton
             icon={isSearchOpen ? X : Search}
-            label={t(isSearchOpen ? 'tools.closeSearch' : 'tools.openSearch')}
+            label={t(isSearchOpen ? 'tools.closeSearch' : 'common.search')}
             fill="surfaceMuted"
             onPress={toggleSearch}
           />

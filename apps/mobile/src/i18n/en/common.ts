@@ -14,6 +14,7 @@ export const common = {
   notNow: 'Not now',
   optional: 'optional',
   retry: 'Try again',
+  search: 'Search',
   today: 'Today',
   understood: 'Got it',
   removeItem: 'Remove {{name}}',

@@ -62,7 +62,7 @@ export const profile = {
   },
   licences: {
     title: 'Data sources and licences',
-    map: { title: 'Map', credit: 'OpenFreeMap, © OpenMapTiles, data © OpenStreetMap contributors · ODbL' },
+    map: { title: 'Map', credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, data ©\u00a0OpenStreetMap contributors · ODbL' },
     towns: { title: 'Towns', credit: 'GeoNames (geonames.org) · CC BY 4.0' },
     addresses: { title: 'Address register', credit: 'Ministerstvo vnútra SR · CC0' },
     weather: { title: 'Weather', credit: 'Open-Meteo.com · CC BY 4.0' },

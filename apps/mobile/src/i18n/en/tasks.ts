@@ -34,6 +34,7 @@ export const tasks = {
   pause: 'Pause',
   finish: 'Finish',
   reopen: 'Reopen',
+  readOnlyHint: 'Only the assignee or a manager can change the status.',
   undo: 'Undo',
   new: 'New task',
   edit: 'Edit task',

@@ -10,7 +10,6 @@ export const tools = {
   ownership: 'Whose tool it is',
   hasRentalEnd: 'A return date is agreed',
   rentalEnd: 'Rental end',
-  openSearch: 'Search',
   closeSearch: 'Close search',
   search: 'Name, serial, holder or project',
   filters: {
@@ -70,6 +69,8 @@ export const tools = {
   askManager: 'Only a manager can put it back in the store.',
   rentalEnds: 'Rental ends {{day}}',
   rentalEnded: 'Rental ended {{day}}',
+  remainingDays_one: '{{count}} day left',
+  remainingDays_other: '{{count}} days left',
   overdue_one: '{{count}} day overdue',
   overdue_other: '{{count}} days overdue',
   extend: 'Extend',

@@ -14,6 +14,7 @@ export const common = {
   notNow: 'Teraz nie',
   optional: 'nepovinné',
   retry: 'Skúsiť znova',
+  search: 'Hľadať',
   today: 'Dnes',
   understood: 'Rozumiem',
   removeItem: 'Odstrániť: {{name}}',

@@ -63,7 +63,10 @@ export const profile = {
   },
   licences: {
     title: 'Zdroje údajov a licencie',
-    map: { title: 'Mapa', credit: 'OpenFreeMap, © OpenMapTiles, údaje © prispievatelia OpenStreetMap · ODbL' },
+    map: {
+      title: 'Mapa',
+      credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, údaje ©\u00a0prispievatelia OpenStreetMap · ODbL',
+    },
     towns: { title: 'Obce', credit: 'GeoNames (geonames.org) · CC BY 4.0' },
     addresses: { title: 'Register adries', credit: 'Ministerstvo vnútra SR · CC0' },
     weather: { title: 'Počasie', credit: 'Open-Meteo.com · CC BY 4.0' },

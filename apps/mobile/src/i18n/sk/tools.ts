@@ -10,7 +10,6 @@ export const tools = {
   ownership: 'Čie je to náradie',
   hasRentalEnd: 'Termín vrátenia je dohodnutý',
   rentalEnd: 'Koniec prenájmu',
-  openSearch: 'Hľadať',
   closeSearch: 'Zavrieť hľadanie',
   search: 'Názov, číslo, meno alebo zákazka',
   filters: {
@@ -70,6 +69,10 @@ export const tools = {
   askManager: 'Do skladu ho môže vrátiť iba vedúci.',
   rentalEnds: 'Prenájom sa končí {{day}}',
   rentalEnded: 'Prenájom sa skončil {{day}}',
+  remainingDays_one: 'Zostáva {{count}} deň',
+  remainingDays_few: 'Zostávajú {{count}} dni',
+  remainingDays_many: 'Zostáva {{count}} dňa',
+  remainingDays_other: 'Zostáva {{count}} dní',
   overdue_one: '{{count}} deň po termíne vrátenia',
   overdue_few: '{{count}} dni po termíne vrátenia',
   overdue_many: '{{count}} dňa po termíne vrátenia',

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Icon, type IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { Tone } from '../theme/colors';
+import { SPACING } from '../theme/metrics';
 import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
@@ -11,30 +12,32 @@ interface NoticeProps {
   icon: IconComponent;
   title?: string;
   text: string;
+  /** Small `onNotice` buttons under the text. */
+  children?: ReactNode;
 }
 
-export function Notice({ tone, icon, title, text }: NoticeProps): ReactElement {
+export function Notice({ tone, icon, title, text, children }: NoticeProps): ReactElement {
   useAnnouncement(tone === 'danger' ? text : undefined);
   return (
-    <Row
-      role={tone === 'danger' ? 'alert' : undefined}
-      fill={tone ? `${tone}Muted` : 'surface'}
-      radius="field"
-      gap="md"
-      paddingX="gutter"
-      paddingY="md"
-    >
-      <Icon icon={icon} size={22} color={tone} />
-      <Column isFlexible>
-        {title !== undefined && (
-          <Text variant="label" color={tone}>
-            {title}
+    <Column fill={tone ? `${tone}Muted` : 'surface'} radius={children ? 'button' : 'field'}>
+      <Row role={tone === 'danger' ? 'alert' : undefined} gap="md" paddingX="gutter" paddingY="md">
+        <Icon icon={icon} size={22} color={tone} />
+        <Column isFlexible>
+          {title !== undefined && (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="detail" weight={title === undefined ? 'semiBold' : 'medium'} color={tone}>
+            {text}
           </Text>
-        )}
-        <Text variant="detail" weight="semiBold" color={tone}>
-          {text}
-        </Text>
-      </Column>
-    </Row>
+        </Column>
+      </Row>
+      {children && (
+        <Column paddingX="sm" style={{ paddingBottom: SPACING.sm }}>
+          {children}
+        </Column>
+      )}
+    </Column>
   );
 }

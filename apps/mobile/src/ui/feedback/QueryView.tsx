@@ -14,14 +14,17 @@ export interface QueryState<Data> {
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactElement;
+  /** Set it on a screen that docks its own main action below the error state. */
+  isErrorCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElement {
+function LoadErrorView({ isCompact, onRetry }: { isCompact: boolean; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <StateView
       illustration="error"
+      isCompact={isCompact}
       title={t('common.loadFailed')}
       hint={t('common.loadFailedHint')}
       action={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
@@ -30,8 +33,17 @@ function LoadErrorView({ onRetry }: { onRetry: () => void }): ReactElement {
 }
 
 /** Renders the data of `query`, or its loading or error state. */
-export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  isErrorCompact = false,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (query.isError) return <LoadErrorView onRetry={() => void query.refetch()} />;
-  return <Column isFlexible>{skeleton}</Column>;
+  if (query.isError) return <LoadErrorView isCompact={isErrorCompact} onRetry={() => void query.refetch()} />;
+  return (
+    <Column isFlexible style={{ overflow: 'hidden' }}>
+      {skeleton}
+    </Column>
+  );
 }

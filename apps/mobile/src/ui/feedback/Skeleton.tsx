@@ -11,6 +11,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Column, Row } from '../layout/Box';
+import { Separator } from '../layout/Separator';
 
 const APPEARANCE_DELAY_MS = 200;
 const PULSE_DURATION_MS = 800;
@@ -43,13 +44,16 @@ export function ListSkeleton({ leadingSize = 44 }: { leadingSize?: number }): Re
   return (
     <Skeleton>
       {TITLE_WIDTHS.map((titleWidth) => (
-        <Row key={titleWidth} fill="surface" gap="md" padding="gutter">
-          <SkeletonBlock width={leadingSize} height={leadingSize} />
-          <Column isFlexible gap="sm">
-            <SkeletonBlock width={titleWidth} height={16} />
-            <SkeletonBlock width="45%" height={12} />
-          </Column>
-        </Row>
+        <Column key={titleWidth} fill="surface">
+          <Row gap="md" padding="gutter">
+            {leadingSize > 0 && <SkeletonBlock width={leadingSize} height={leadingSize} />}
+            <Column isFlexible gap="sm">
+              <SkeletonBlock width={titleWidth} height={16} />
+              <SkeletonBlock width="45%" height={12} />
+            </Column>
+          </Row>
+          <Separator />
+        </Column>
       ))}
     </Skeleton>
   );

@@ -31,14 +31,22 @@ export function StateMessage({ illustration, title, hint, isCompact }: StateMess
   );
 }
 
-/** An empty, error or no-access state that fills the rest of the screen. */
+/**
+ * An empty, error or no-access state that fills the rest of the screen. A compact state has its `action` under the
+ * hint, because the screen docks a main action of its own.
+ */
 export function StateView({ action, ...message }: StateMessageProps & { action?: ButtonProps }): ReactElement {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         <StateMessage {...message} />
+        {action && message.isCompact && (
+          <Column align="center" paddingX="lg" style={styles.inlineAction}>
+            <Button {...action} variant="neutral" size="small" />
+          </Column>
+        )}
       </ScrollView>
-      {action && (
+      {action && !message.isCompact && (
         <ActionBar>
           <Button {...action} />
         </ActionBar>
@@ -50,4 +58,5 @@ export function StateView({ action, ...message }: StateMessageProps & { action?:
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   title: { marginTop: SPACING.gutter },
+  inlineAction: { paddingBottom: SPACING.gutter },
 });

@@ -4,14 +4,22 @@ import { type ReactElement, use } from 'react';
 import { type DimensionValue, StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
 import { TextButton } from '../input/TextButton';
-import { Row } from '../layout/Box';
+import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import { FLOATING_SHADOW, SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { type Toast, ToastContext } from './toast-store';
+
+const ICONS_BY_TONE = {
+  success: { icon: Check, color: 'onPanel' },
+  danger: { icon: CircleAlert, color: 'accent' },
+} as const;
 
 /** Floats `bottom` above the lower edge of its parent. Without an action it lets touches through. */
 export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionValue }): ReactElement {
   const store = use(ToastContext);
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
 
   function handleActionPress(): void {
     store.setState({ toast: null });
@@ -19,21 +27,22 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
   }
 
   return (
-    <Row
+    <Container
       role="status"
       fill="panelMuted"
       radius="button"
       gap="md"
       paddingX="gutter"
       paddingY="md"
+      align={isLargeText ? 'flex-start' : 'center'}
       style={[styles.card, { bottom }, !toast.action && styles.passive]}
     >
-      {toast.tone === 'danger' ? <Icon icon={CircleAlert} color="accent" /> : <Icon icon={Check} color="onPanel" />}
-      <Text variant="label" weight="medium" color="onPanel" isFlexible>
+      {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
+      <Text variant="label" weight="medium" color="onPanel" isFlexible={!isLargeText}>
         {toast.text}
       </Text>
       {toast.action && <TextButton label={toast.action.label} color="accent" onPress={handleActionPress} />}
-    </Row>
+    </Container>
   );
 }
 

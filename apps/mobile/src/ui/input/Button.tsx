@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { fill: 'accent', color: 'onAccent' },
   neutral: { fill: 'surfaceMuted', color: 'text' },
+  onNotice: { fill: 'surface', color: 'text' },
   solid: { fill: 'selected', color: 'onSelected' },
   danger: { fill: 'surfaceMuted', color: 'danger' },
   panel: { fill: 'panelMuted', color: 'onPanel' },
@@ -24,6 +25,9 @@ const SIZES = {
   large: { minHeight: 72, iconSize: 26, textVariant: 'title' },
   huge: { minHeight: 104, iconSize: 34, textVariant: 'transcript' },
 } satisfies Record<string, { minHeight: number; iconSize: number; textVariant: TextVariant }>;
+
+/** Only a label that quotes a long name reaches it. Unlimited, such a label would push its sheet off the display. */
+const MAX_LINE_COUNT = 3;
 
 export interface ButtonProps {
   label: string;
@@ -67,7 +71,13 @@ export function Button({
         ) : (
           icon && !isLargeText && <Icon icon={icon} size={iconSize} color={color} />
         )}
-        <Text variant={textVariant} weight={isEmphasized ? 'bold' : 'semiBold'} color={color} align="center">
+        <Text
+          variant={textVariant}
+          weight={isEmphasized ? 'bold' : 'semiBold'}
+          color={color}
+          align="center"
+          numberOfLines={MAX_LINE_COUNT}
+        >
           {label}
         </Text>
       </Row>

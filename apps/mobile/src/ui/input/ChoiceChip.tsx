@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { usePlatform } from '../../platform/platform-context';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
@@ -27,14 +26,8 @@ export function ChoiceChip({
   onPress,
 }: ChoiceChipProps): ReactElement {
   const colors = useColors();
-  const { haptics } = usePlatform();
   const color = isSelected ? 'text' : unselectedColor;
   const borderColor = isSelected ? colors.selected : colors.surfaceMuted;
-
-  function handlePress(): void {
-    haptics.playFeedback('selection');
-    onPress();
-  }
 
   return (
     <Touchable
@@ -43,11 +36,12 @@ export function ChoiceChip({
       aria-checked={isSelected}
       fill={isSelected ? 'surface' : 'surfaceMuted'}
       style={{ flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.field, borderWidth: BORDER_WIDTH, borderColor }}
-      onPress={handlePress}
+      onPress={() => onPress()}
     >
       <Row
         justify="center"
         paddingX="sm"
+        paddingY="xs"
         style={{ minHeight: MIN_TOUCH_SIZE - 2 * BORDER_WIDTH, minWidth: MIN_TOUCH_SIZE, gap: 6 }}
       >
         {icon && <Icon icon={icon} size={20} color={color} />}

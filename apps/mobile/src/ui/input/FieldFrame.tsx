@@ -1,9 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use, useRef } from 'react';
+import { View, type ViewInstance } from 'react-native';
 import { StatusLabel } from '../feedback/StatusLabel';
 import { useAnnouncement } from '../feedback/use-announcement';
-import { Column, Row } from '../layout/Box';
+import { Row } from '../layout/Box';
+import { SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
+import { ScrollIntoViewContext } from './scroll-into-view-context';
 
 interface FieldFrameProps {
   children: ReactNode;
@@ -35,11 +38,13 @@ export function FieldFrame({
 }
 
 export function FieldError({ text }: { text: string | undefined }): ReactElement | null {
+  const viewRef = useRef<ViewInstance>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
   useAnnouncement(text);
   if (text === undefined) return null;
   return (
-    <Column role="alert" paddingY="xs">
+    <View ref={viewRef} role="alert" style={{ paddingVertical: SPACING.xs }} onLayout={() => scrollIntoView?.(viewRef)}>
       <StatusLabel color="danger" icon={CircleAlert} text={text} />
-    </Column>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { IconTile } from '../feedback/IconTile';
 import type { IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
-import { useColors } from '../theme/theme-context';
+import { useColors, useIsLargeText } from '../theme/theme-context';
 import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
 
@@ -26,6 +26,7 @@ export function OptionCard({
   children,
 }: OptionCardProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const borderWidth = isSelected ? 2 : 1;
   const borderColor = isSelected ? colors.selected : colors.separator;
 
@@ -33,7 +34,7 @@ export function OptionCard({
     <Column fill="surface" radius="button" gap="gutter" style={{ borderWidth, borderColor, padding: 17 - borderWidth }}>
       <Touchable role="radio" label={`${title}, ${description}`} aria-checked={isSelected} onPress={onSelect}>
         <Row gap="md">
-          <IconTile icon={icon} size={52} />
+          {!isLargeText && <IconTile icon={icon} size={52} />}
           <Column isFlexible>
             <Text variant="headline">{title}</Text>
             <Text variant="detail" color="textSecondary">

@@ -35,7 +35,9 @@ export function PickerField({
               <Text variant="caption" color="textSecondary">
                 {label}
               </Text>
-              <Text variant={valueVariant}>{valueText}</Text>
+              <Text variant={valueVariant} numberOfLines={3}>
+                {valueText}
+              </Text>
             </Column>
             <Icon icon={icon} size={22} color="textSecondary" />
           </Row>

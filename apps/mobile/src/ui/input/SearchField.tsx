@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../Icon';
 import { Column } from '../layout/Box';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -17,11 +18,12 @@ interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={isLargeText ? t('common.search') : props.label}
       minHeight={52}
       autoCorrect={false}
       enterKeyHint="search"

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
+import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { ChoiceChip } from './ChoiceChip';
 
 interface SegmentedControlProps<Value extends string> {
@@ -9,13 +12,15 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** At a large font size two segments stack, and more of them scroll sideways, into the gutters. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  return (
-    <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping>
+  const isScrolling = useIsLargeText() && options.length > 2;
+  const segments = (
+    <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping={!isScrolling}>
       {options.map((option) => (
         <ChoiceChip
           key={option.value}
@@ -28,4 +33,22 @@ export function SegmentedControl<Value extends string>({
       ))}
     </Row>
   );
+
+  if (!isScrolling) return segments;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {segments}
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
+  scrollContent: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACING.gutter },
+});

@@ -16,8 +16,13 @@ export function TileButton({
   onPress: () => void;
 }): ReactElement {
   return (
-    <Touchable label={label} fill="surfaceMuted" style={{ borderRadius: RADIUS.button }} onPress={() => onPress()}>
-      <Column align="center" justify="center" paddingX="sm" style={{ minWidth: 60, minHeight: 64, gap: 2 }}>
+    <Touchable
+      label={label}
+      fill="surfaceMuted"
+      style={{ alignSelf: 'stretch', justifyContent: 'center', borderRadius: RADIUS.button }}
+      onPress={() => onPress()}
+    >
+      <Column align="center" justify="center" paddingX="xs" style={{ minWidth: 60, minHeight: 60, gap: 2 }}>
         <Icon icon={icon} />
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
           {label}

@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
+import { usePlatform } from '../../platform/platform-context';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme-context';
 
@@ -10,9 +18,22 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: ViewProps['style'];
 }
 
-/** The base of every control: a role, a label and the platform's press feedback. */
-export function Touchable({ label, role = 'button', fill, style, ...pressableProps }: TouchableProps): ReactElement {
+/** The base of every control: a role, a label and the platform's press feedback, with a haptic for a selection. */
+export function Touchable({
+  label,
+  role = 'button',
+  fill,
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const colors = useColors();
+  const { haptics } = usePlatform();
+
+  function handlePress(event: GestureResponderEvent): void {
+    if (role === 'radio' || role === 'switch') haptics.playFeedback('selection');
+    onPress?.(event);
+  }
   return (
     <Pressable
       role={role}
@@ -23,6 +44,7 @@ export function Touchable({ label, role = 'button', fill, style, ...pressablePro
         style,
         pressed && styles.pressed,
       ]}
+      onPress={handlePress}
       {...pressableProps}
     />
   );

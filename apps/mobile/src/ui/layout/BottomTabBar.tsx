@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from '../Icon';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { Column, Row } from './Box';
 import { Separator } from './Separator';
 
@@ -20,6 +21,8 @@ export function createTabOptions(
 }
 
 export function BottomTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Column fill="surface" style={{ paddingBottom: Math.max(insets.bottom - SPACING.xs, SPACING.sm) }}>
       <Separator />
@@ -33,7 +36,7 @@ export function BottomTabBar({ state, descriptors, navigation, insets }: BottomT
               role="tab"
               label={title}
               aria-selected={isSelected}
-              style={styles.tab}
+              style={[styles.tab, { flexBasis: isLargeText ? 'auto' : 0 }]}
               onPress={() => navigation.navigate(route.name)}
             >
               <Column
@@ -63,6 +66,6 @@ export function BottomTabBar({ state, descriptors, navigation, insets }: BottomT
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 6 },
   indicator: { width: 56, height: 32 },
 });

@@ -12,6 +12,9 @@ interface FormBodyProps {
   contentStyle?: ViewStyle;
 }
 
+/** The room under the caret for the rest of its field and a line of error text. */
+const CARET_CLEARANCE = 56;
+
 /** The body of a screen with text fields. It keeps `actions` above the keyboard, and the focused field above both. */
 export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYLE }: FormBodyProps): ReactElement {
   const bottomPadding = useBottomPadding();
@@ -20,7 +23,7 @@ export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYL
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={actionBarHeight + SPACING.lg}
+        bottomOffset={actionBarHeight + CARET_CLEARANCE}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
       >

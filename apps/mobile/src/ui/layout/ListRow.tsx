@@ -31,6 +31,9 @@ interface ListRowProps {
 const MAIN_TEXT = { variant: 'label' } as const;
 const SECONDARY_TEXT = { variant: 'body', color: 'textSecondary' } as const;
 
+/** A long title wraps before it takes any width from the value beside it. */
+const TRAILING_VALUE_STYLE = { flexShrink: 0, maxWidth: '50%' } as const;
+
 export function ListRow(props: ListRowProps): ReactElement {
   const {
     title,
@@ -48,13 +51,22 @@ export function ListRow(props: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const maxLineCount = isLargeText ? 3 : 2;
   const valueText = value !== undefined && (
-    <Text {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)} align={isLargeText ? undefined : 'right'}>
+    <Text
+      {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)}
+      align={isLargeText ? undefined : 'right'}
+      style={!isValueEmphasized && !isLargeText && TRAILING_VALUE_STYLE}
+    >
       {value}
     </Text>
   );
 
   const content = (
-    <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: subtitle === undefined ? 56 : 64 }}>
+    <Row
+      gap="md"
+      paddingX="gutter"
+      paddingY={isLargeText ? 'md' : 'sm'}
+      style={{ minHeight: subtitle === undefined ? 56 : 64 }}
+    >
       {leading}
       <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized && !isLargeText ? 0 : 1 }}>
         <Text

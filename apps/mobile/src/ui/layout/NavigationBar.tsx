@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { IconButton } from '../input/IconButton';
 import { BackIcon } from '../platform-icons';
 import { Text } from '../Text';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { Column, Row } from './Box';
 
 interface NavigationBarProps {
@@ -42,12 +42,12 @@ export function NavigationBar({
       />
       <Column isFlexible align={Platform.OS === 'android' ? 'flex-start' : 'center'}>
         {title !== undefined && (
-          <Text variant="headline" role="heading" numberOfLines={1}>
+          <Text variant="headline" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {subtitle}
           </Text>
         )}

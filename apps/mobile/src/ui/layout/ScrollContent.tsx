@@ -10,7 +10,7 @@ export interface RefreshProps {
 export const SCROLL_CONTENT_STYLE: ViewStyle = {
   flexGrow: 1,
   gap: SPACING.sm,
-  paddingTop: SPACING.xs,
+  paddingTop: SPACING.sm,
   paddingHorizontal: SPACING.gutter,
   paddingBottom: SPACING.gutter,
 };

@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, children }: SectionHeaderProps): ReactElement {
   return (
-    <Row gap="sm" justify="space-between" isWrapping style={{ paddingTop: SPACING.sm }}>
+    <Row justify="space-between" isWrapping style={{ columnGap: SPACING.sm, paddingTop: SPACING.sm }}>
       <Text variant="headline" role="heading">
         {title}
       </Text>

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Column } from '../layout/Box';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
 import { DiscardPrompt } from './DiscardPrompt';
+import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
 import { useSheetMotion } from './use-sheet-motion';
 
@@ -69,13 +70,10 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
                 {title !== undefined && <SheetHeader title={title} subtitle={subtitle} onClose={dismissSheet} />}
               </Column>
             </GestureDetector>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={!isList && styles.content}
-            >
+            {/* Another title is another page of the sheet, which starts at its top. */}
+            <SheetBody key={title} style={!isList && styles.content}>
               <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
-            </ScrollView>
+            </SheetBody>
             <Column style={actions !== undefined && styles.content}>
               <ToastAnchor />
               {isPromptShown ? <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} /> : actions}

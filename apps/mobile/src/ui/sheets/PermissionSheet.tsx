@@ -66,7 +66,7 @@ export function PermissionSheet({ permission, title, reason, onClose }: Permissi
         {stepKeys.map((stepKey, index) => (
           <Fragment key={stepKey}>
             {index > 0 && <Separator inset={STEP_MARKER_SIZE + SPACING.md} />}
-            <Row gap="md" style={{ minHeight: 52 }}>
+            <Row gap="md" paddingY="sm" style={{ minHeight: 52 }}>
               <StepNumber number={index + 1} />
               <Text>
                 <Trans i18nKey={stepKey} components={{ bold: <Text weight="bold" /> }} />

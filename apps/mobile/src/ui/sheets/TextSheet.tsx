@@ -14,7 +14,7 @@ interface TextSheetProps {
   onClose: (text: string | null) => void;
 }
 
-/** Edits one line of text. */
+/** Edits a short text, which wraps but has no line breaks. */
 export function TextSheet({ title, initialText, onClose, ...fieldProps }: TextSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText ?? '');
@@ -32,6 +32,8 @@ export function TextSheet({ title, initialText, onClose, ...fieldProps }: TextSh
         isLabelHidden
         value={text}
         autoFocus
+        multiline
+        submitBehavior="submit"
         returnKeyType="done"
         onChangeText={setText}
         onSubmitEditing={closeSheet}

@@ -4,23 +4,29 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { FieldError } from '../../../ui/input/FieldFrame';
 import { IconButton } from '../../../ui/input/IconButton';
 import { TextField } from '../../../ui/input/TextField';
 import { Column, Row } from '../../../ui/layout/Box';
-import { AttachmentDraftPreview } from '../../photos/attachments/AttachmentDraftPreview';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { usePhotoAttachment } from '../../photos/attachments/use-photo-attachment';
 import { sendMessage, storeDraftText } from '../chat-actions';
 import { COMPOSER_CONTROL_SIZE, ComposerButton } from './ComposerButton';
+import { ComposerPhoto } from './ComposerPhoto';
 
-const PHOTO_PREVIEW_SIZE = 104;
+/** The number of characters that fill two lines of the field between the buttons. */
+const MAX_INLINE_TEXT_LENGTH = 36;
+/** The fraction of the window's height beyond which the text scrolls, so that the composer fits above the keyboard. */
+const MAX_INPUT_HEIGHT_FRACTION = 0.115;
 
 export function MessageComposer({ projectId, initialText }: { projectId: string; initialText: string }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const isLargeText = useIsLargeText();
+  const { height: windowHeight } = useWindowDimensions();
   const attachment = usePhotoAttachment({ projectId, kind: 'message' });
   const [text, setText] = useState(initialText);
   const storeDraft = useAction((draftText: string) => storeDraftText(runtime, projectId, draftText));
@@ -33,6 +39,8 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
   const { length } = text.trim();
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   const canSend = (length > 0 || photoDraft !== undefined) && !isTooLong && !isPhotoBusy;
+  // Expanded, the field takes the full width and the buttons move under it.
+  const isExpanded = isLargeText || photoDraft !== undefined || text.length > MAX_INLINE_TEXT_LENGTH;
 
   function handleTextChange(changedText: string): void {
     setText(changedText);
@@ -48,18 +56,30 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
     );
   }
 
+  const cameraButton = (
+    <ComposerButton
+      icon={Camera}
+      label={t('photos.take')}
+      variant="neutral"
+      isBusy={isPhotoBusy}
+      onPress={attachment.takePhoto}
+    />
+  );
+  const galleryProps = { icon: ImageIcon, label: t('photos.pick'), onPress: attachment.pickPhotos };
+  const sendButton = (
+    <ComposerButton
+      icon={SendHorizontal}
+      label={t('chat.send')}
+      variant={canSend ? 'primary' : 'disabled'}
+      onPress={handleSend}
+    />
+  );
+
   return (
     <>
-      {photoDraft && <AttachmentDraftPreview attachment={attachment} draft={photoDraft} size={PHOTO_PREVIEW_SIZE} />}
       <FieldError text={isTooLong ? t('chat.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined} />
       <Row gap="sm" align="flex-end">
-        <ComposerButton
-          icon={Camera}
-          label={t('photos.take')}
-          variant="neutral"
-          isBusy={isPhotoBusy}
-          onPress={attachment.takePhoto}
-        />
+        {!isExpanded && cameraButton}
         <Column isFlexible>
           <TextField
             label={t('chat.placeholder')}
@@ -67,31 +87,25 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             placeholder={t('chat.placeholder')}
             multiline
             minHeight={COMPOSER_CONTROL_SIZE}
-            style={styles.input}
+            style={{ maxHeight: windowHeight * MAX_INPUT_HEIGHT_FRACTION }}
             value={text}
             onChangeText={handleTextChange}
-            trailing={
-              <IconButton
-                icon={ImageIcon}
-                label={t('photos.pick')}
-                color="textSecondary"
-                onPress={attachment.pickPhotos}
-              />
-            }
+            trailing={!isExpanded && <IconButton {...galleryProps} color="textSecondary" />}
           />
         </Column>
-        <ComposerButton
-          icon={SendHorizontal}
-          label={t('chat.send')}
-          variant={canSend ? 'primary' : 'disabled'}
-          onPress={handleSend}
-        />
+        {!isExpanded && sendButton}
       </Row>
+      {isExpanded && (
+        <Row justify="space-between">
+          <Row gap="sm">
+            {cameraButton}
+            <ComposerButton {...galleryProps} variant="neutral" />
+            {photoDraft && <ComposerPhoto attachment={attachment} draft={photoDraft} />}
+          </Row>
+          {sendButton}
+        </Row>
+      )}
       {attachment.permissionSheet}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { maxHeight: 120 },
-});

@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
+import { Column } from '../../../ui/layout/Box';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { markChatRead } from '../chat-actions';
 import { useUnreadCount } from '../chat-queries';
@@ -77,13 +78,15 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
       />
       {!isAtNewest && (
         <Animated.View entering={FadeIn.delay(BUTTON_DELAY_MS)} style={styles.floatingButton}>
-          <Button
-            label={t(unreadCount > 0 ? 'chat.newMessages' : 'chat.newest')}
-            icon={ArrowDown}
-            variant="solid"
-            size="small"
-            onPress={scrollToNewest}
-          />
+          <Column fill="background" style={styles.outline}>
+            <Button
+              label={t(unreadCount > 0 ? 'chat.newMessages' : 'chat.newest')}
+              icon={ArrowDown}
+              variant="solid"
+              size="small"
+              onPress={scrollToNewest}
+            />
+          </Column>
         </Animated.View>
       )}
     </>
@@ -96,7 +99,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     bottom: SPACING.md,
-    borderRadius: RADIUS.field,
-    boxShadow: FLOATING_SHADOW,
   },
+  // The outline separates the button from a bubble of the same colour.
+  outline: { padding: 2, borderRadius: RADIUS.field + 2, boxShadow: FLOATING_SHADOW },
 });

@@ -53,12 +53,14 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
         </Row>
       )}
       {row.delivery === 'failed' && (
-        <FailureDetails
-          key={row.id}
-          errorCode={row.errorCode}
-          onRetry={() => retryMessage(runtime, row)}
-          onDiscard={() => discardMessage(runtime, row)}
-        />
+        <Column gap="sm" paddingY="xs">
+          <FailureDetails
+            key={row.id}
+            errorCode={row.errorCode}
+            onRetry={() => retryMessage(runtime, row)}
+            onDiscard={() => discardMessage(runtime, row)}
+          />
+        </Column>
       )}
     </Column>
   );

@@ -1,9 +1,9 @@
 import { formatUnit, getStockKey, matchesQuery, type MaterialUnit } from '@logbook/domain';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
-import { Row } from '../../../ui/layout/Box';
+import { Column, Row } from '../../../ui/layout/Box';
 import { SPACING } from '../../../ui/theme/metrics';
 import { type KnownMaterial, useKnownMaterials } from '../stock-queries';
 
@@ -24,6 +24,7 @@ export function MaterialSuggestions({
   onSelect,
 }: MaterialSuggestionsProps): ReactElement | null {
   const language = useLanguage();
+  const { width: windowWidth } = useWindowDimensions();
   const { data: materials = [] } = useKnownMaterials(projectId);
   const selectedKey = unit && getStockKey({ name, unit });
   const suggestions = materials
@@ -40,12 +41,13 @@ export function MaterialSuggestions({
     >
       <Row role="radiogroup" gap="sm" paddingX="gutter">
         {suggestions.map((material) => (
-          <ChoiceChip
-            key={getStockKey(material)}
-            label={`${material.name} · ${formatUnit(material.unit, 1, language)}`}
-            isSelected={getStockKey(material) === selectedKey}
-            onPress={() => onSelect(material)}
-          />
+          <Column key={getStockKey(material)} style={{ maxWidth: windowWidth - 2 * SPACING.gutter }}>
+            <ChoiceChip
+              label={`${material.name} · ${formatUnit(material.unit, 1, language)}`}
+              isSelected={getStockKey(material) === selectedKey}
+              onPress={() => onSelect(material)}
+            />
+          </Column>
         ))}
       </Row>
     </ScrollView>

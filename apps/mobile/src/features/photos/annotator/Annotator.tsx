@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
-import { usePlatform } from '../../../platform/platform-context';
 import { useToast } from '../../../ui/feedback/toast-store';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column } from '../../../ui/layout/Box';
@@ -31,7 +30,6 @@ interface AnnotatorProps {
 export function Annotator({ photo, image, onChange, trailing, header, children }: AnnotatorProps): ReactElement {
   const { shapes } = photo;
   const { t } = useTranslation();
-  const { haptics } = usePlatform();
   const showToast = useToast();
   const subtitleParts = [
     useProject(photo.projectId).data?.name,
@@ -44,11 +42,6 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
   function addShape(shape: Shape): void {
     if (shapes.length < MAX_SHAPE_COUNT) onChange([...shapes, shape]);
     else showToast({ tone: 'danger', text: t('annotator.tooManyShapes') });
-  }
-
-  function changeBrush(changedBrush: Brush): void {
-    haptics.playFeedback('selection');
-    setBrush(changedBrush);
   }
 
   function handleTextClose(text: string | null): void {
@@ -91,7 +84,7 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
         <AnnotationToolbar
           brush={brush}
           canUndo={shapes.length > 0}
-          onChange={changeBrush}
+          onChange={setBrush}
           onUndo={() => onChange(shapes.slice(0, -1))}
         />
         {children}

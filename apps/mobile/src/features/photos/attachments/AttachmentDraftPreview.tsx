@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Touchable } from '../../../ui/input/Touchable';
 import type { PhotoDraft } from '../drafts/photo-draft-table';
 import { PhotoDraftThumbnail } from '../drafts/PhotoDraftThumbnail';
-import { RemovablePhoto } from './RemovablePhoto';
 import type { PhotoAttachment } from './use-photo-attachment';
 
 /** The unsaved photo of a form. A press opens the annotator. */
@@ -18,10 +17,8 @@ export function AttachmentDraftPreview({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <RemovablePhoto onRemove={attachment.discardDraft}>
-      <Touchable label={t('photos.annotateAttachment')} onPress={attachment.annotateDraft}>
-        <PhotoDraftThumbnail draft={draft} size={size} />
-      </Touchable>
-    </RemovablePhoto>
+    <Touchable label={t('photos.annotateAttachment')} onPress={attachment.annotateDraft}>
+      <PhotoDraftThumbnail draft={draft} size={size} />
+    </Touchable>
   );
 }

@@ -24,5 +24,5 @@ export function RemovablePhoto({ children, onRemove }: { children: ReactNode; on
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'flex-start' },
-  removeButton: { position: 'absolute', right: 0, bottom: 0, padding: SPACING.sm },
+  removeButton: { position: 'absolute', top: 0, right: 0, padding: SPACING.sm },
 });

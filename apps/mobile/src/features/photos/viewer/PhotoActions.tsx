@@ -4,6 +4,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useUpload } from '../../../data/use-uploads';
@@ -12,6 +13,7 @@ import { useToast } from '../../../ui/feedback/toast-store';
 import { Button } from '../../../ui/input/Button';
 import { TileButton } from '../../../ui/input/TileButton';
 import { Column, Row } from '../../../ui/layout/Box';
+import { ControlRow } from '../../../ui/layout/ControlRow';
 import { ShareIcon } from '../../../ui/platform-icons';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { CaptionButton } from '../CaptionButton';
@@ -36,21 +38,28 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
   });
 
   return (
-    <Row gap="sm" isWrapping>
-      {canChange && (
-        <>
-          <TileButton icon={Trash} label={t('photos.delete')} onPress={() => setIsConfirmOpen(true)} />
-          <CaptionButton caption={photo.caption} onChange={(caption) => onEdit({ caption })} />
-          <TileButton
-            icon={PenLine}
-            label={t('photos.annotate')}
-            onPress={() => navigation.navigate('PhotoAnnotation', { photoId: photo.id })}
-          />
-        </>
-      )}
-      <Column style={{ flexGrow: 1 }}>
+    <>
+      <ControlRow weights={[0, 1]}>
+        {canChange && (
+          <Row gap="sm">
+            <Column style={styles.tile}>
+              <TileButton icon={Trash} label={t('photos.delete')} onPress={() => setIsConfirmOpen(true)} />
+            </Column>
+            <Column style={styles.tile}>
+              <CaptionButton caption={photo.caption} onChange={(caption) => onEdit({ caption })} />
+            </Column>
+            <Column style={styles.tile}>
+              <TileButton
+                icon={PenLine}
+                label={t('photos.annotate')}
+                onPress={() => navigation.navigate('PhotoAnnotation', { photoId: photo.id })}
+              />
+            </Column>
+          </Row>
+        )}
+
         <Button label={t('photos.share')} icon={ShareIcon} isBusy={share.isPending} onPress={share.mutate} />
-      </Column>
+      </ControlRow>
       {isConfirmOpen && (
         <ConfirmSheet
           title={t('photos.deleteTitle')}
@@ -60,6 +69,8 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
           onClose={() => setIsConfirmOpen(false)}
         />
       )}
-    </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

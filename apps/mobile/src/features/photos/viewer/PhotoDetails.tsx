@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useInstantFormat } from '../../../data/use-instant-format';
@@ -13,12 +13,14 @@ import { useUpload } from '../../../data/use-uploads';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Button } from '../../../ui/input/Button';
-import { Row } from '../../../ui/layout/Box';
+import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useMember } from '../../members/member-queries';
 import { retryUpload } from '../photo-actions';
 import { useUploadStatus } from '../use-upload-status';
+
+const MAX_CAPTION_HEIGHT_FRACTION = 0.125;
 
 function PositionLabel({ photo }: { photo: Photo }): ReactElement | null {
   const { t } = useTranslation();
@@ -47,16 +49,22 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
 /** The caption, author, capture time, position and upload state. A long caption scrolls. */
 export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const formatInstant = useInstantFormat();
   const authorName = useMember(photo.uid)?.displayName;
   const timeText = formatInstant(photo.takenAt);
 
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.frame} contentContainerStyle={styles.content}>
+    <Column gap="xs" justify="flex-end" style={styles.content}>
       {photo.caption !== null && (
-        <Text variant="label" selectable>
-          {photo.caption}
-        </Text>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={{ flexGrow: 0, maxHeight: windowHeight * MAX_CAPTION_HEIGHT_FRACTION }}
+        >
+          <Text variant="label" selectable>
+            {photo.caption}
+          </Text>
+        </ScrollView>
       )}
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="detail" color="textSecondary">
@@ -66,12 +74,11 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
       </Row>
       <UploadLabel photo={photo} />
       {photo.isSigned && <StatusLabel icon={Lock} text={t('signing.signedPhoto')} />}
-    </ScrollView>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 0, maxHeight: 160 },
   // The minimum height fits a caption, so that the photo does not move between pages with and without one.
-  content: { minHeight: 52, justifyContent: 'flex-end', gap: SPACING.xs, paddingBottom: SPACING.xs },
+  content: { minHeight: 52, paddingBottom: SPACING.xs },
 });

@@ -74,6 +74,8 @@ export function TaskForm({ project, taskId, initialFields, saveTask }: TaskFormP
           name="title"
           label={t('tasks.titleLabel')}
           variant="headline"
+          multiline
+          submitBehavior="blurAndSubmit"
           enterKeyHint="done"
           trailing={
             <Text

@@ -47,18 +47,16 @@ export function TaskPhotoField({ attachment, savedPhotoId, onRemoveSavedPhoto }:
       onPress={attachment.pickPhotos}
     />
   );
-  const savedPhoto = savedPhotoId !== null && (
-    <RemovablePhoto onRemove={onRemoveSavedPhoto}>
-      <AttachedPhoto photoId={savedPhotoId} size={PHOTO_SIZE} />
-    </RemovablePhoto>
-  );
+  const savedPhoto = savedPhotoId !== null && <AttachedPhoto photoId={savedPhotoId} size={PHOTO_SIZE} />;
 
   return (
     <>
       <SectionHeader title={t('photos.photo')} detail={t('tasks.photoOptional')} />
       {hasPhoto ? (
         <ControlRow weights={[0, 1]}>
-          {draft ? <AttachmentDraftPreview attachment={attachment} draft={draft} size={PHOTO_SIZE} /> : savedPhoto}
+          <RemovablePhoto onRemove={draft ? attachment.discardDraft : onRemoveSavedPhoto}>
+            {draft ? <AttachmentDraftPreview attachment={attachment} draft={draft} size={PHOTO_SIZE} /> : savedPhoto}
+          </RemovablePhoto>
           <Column gap="sm">
             {draft && (
               <Button

@@ -39,7 +39,9 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
-          <Text variant="headline">{title}</Text>
+          <Text variant="headline" numberOfLines={2}>
+            {title}
+          </Text>
         </Column>
         {detail !== '' && (
           <Text variant="detail" color="textSecondary">

@@ -4,17 +4,46 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useLanguage } from '../../../i18n/use-language';
 import { Notice } from '../../../ui/feedback/Notice';
+import { Button } from '../../../ui/input/Button';
+import { ControlRow } from '../../../ui/layout/ControlRow';
+import { useHasRole } from '../../members/current-member';
 import { useRentalLabel } from '../use-rental-label';
+import type { ToolSheetName } from './ToolSheet';
 
-export function RentalNotice({ tool }: { tool: Tool }): ReactElement | null {
+interface RentalNoticeProps {
+  tool: Tool;
+  onOpenSheet: (name: ToolSheetName) => void;
+}
+
+const BUTTON_STYLE = { variant: 'onNotice', size: 'small' } as const;
+
+/** Shows the end of a rental. When it is near or past, a manager can extend the rental or close it. */
+export function RentalNotice({ tool, onOpenSheet }: RentalNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
+  const isManager = useHasRole('manager');
   const findRentalLabel = useRentalLabel();
   const label = findRentalLabel(tool);
   if (!label || !tool.rentalEnd) return null;
 
   const overdueDayCount = countDays({ from: tool.rentalEnd, to: today }) - 1;
-  if (overdueDayCount > 0) return <Notice {...label} title={t('tools.overdue', { count: overdueDayCount })} />;
-  return <Notice {...label} title={label.text} text={capitalizeText(formatDay(tool.rentalEnd, 'full', language))} />;
+  const detailText = label.tone
+    ? capitalizeText(formatDay(tool.rentalEnd, 'full', language))
+    : t('tools.remainingDays', { count: -overdueDayCount });
+  const texts =
+    overdueDayCount > 0
+      ? { title: t('tools.overdue', { count: overdueDayCount }) }
+      : { title: label.text, text: detailText };
+
+  return (
+    <Notice {...label} {...texts}>
+      {isManager && label.tone && (
+        <ControlRow weights={[1, 2]}>
+          <Button {...BUTTON_STYLE} label={t('tools.extend')} onPress={() => onOpenSheet('extendRental')} />
+          <Button {...BUTTON_STYLE} label={t('tools.actions.returnToLessor')} onPress={() => onOpenSheet('archive')} />
+        </ControlRow>
+      )}
+    </Notice>
+  );
 }

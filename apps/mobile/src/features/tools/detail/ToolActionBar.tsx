@@ -1,10 +1,11 @@
 import type { Tool, ToolMoveKind } from '@logbook/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { ControlRow } from '../../../ui/layout/ControlRow';
-import { Text } from '../../../ui/Text';
 import { HandoverSheet } from '../HandoverSheet';
 import { MOVE_ICONS } from '../tool-icons';
 import { useToolMover } from '../use-tool-mover';
@@ -37,9 +38,7 @@ export function ToolActionBar({ tool }: { tool: Tool }): ReactElement {
         {primaryKind ? (
           renderButton(primaryKind)
         ) : (
-          <Text variant="detail" color="textSecondary" align="center">
-            {t(tool.status === 'issued' ? 'tools.askHolder' : 'tools.askManager')}
-          </Text>
+          <Notice icon={Lock} text={t(tool.status === 'issued' ? 'tools.askHolder' : 'tools.askManager')} />
         )}
       </ActionBar>
       {isHandoverOpen && <HandoverSheet tool={tool} onClose={() => setIsHandoverOpen(false)} />}

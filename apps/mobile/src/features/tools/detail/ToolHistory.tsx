@@ -37,7 +37,7 @@ function MoveRow({ move }: { move: Local<ToolMove> }): ReactElement {
         <MoveParties move={move} />
         <Text variant="detail" color="textSecondary">{`${t(`tools.moveKinds.${move.kind}`)} ${timeText}`}</Text>
         {author && !isAuthorImplied(move) && (
-          <Text variant="detail" color="textSecondary">
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
             {t('tools.recordedBy', { name: author.displayName })}
           </Text>
         )}

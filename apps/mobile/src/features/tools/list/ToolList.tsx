@@ -12,6 +12,7 @@ import { Column } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { Separator } from '../../../ui/layout/Separator';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useMembers } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { HandoverSheet } from '../HandoverSheet';
@@ -29,10 +30,11 @@ function ItemSeparator({
   leadingItem,
   trailingItem,
 }: Record<'leadingItem' | 'trailingItem', ToolListItem>): ReactElement {
+  const textInset = useIsLargeText() ? SPACING.gutter : SPACING.gutter + TOOL_TILE_SIZE + SPACING.md;
   const isBetweenTools = typeof leadingItem !== 'string' && typeof trailingItem !== 'string';
   return (
     <Column fill="surface">
-      <Separator inset={isBetweenTools ? SPACING.gutter + TOOL_TILE_SIZE + SPACING.md : 0} />
+      <Separator inset={isBetweenTools ? textInset : 0} />
     </Column>
   );
 }

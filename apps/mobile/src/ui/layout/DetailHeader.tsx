@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text } from '../Text';
+import { useIsLargeText } from '../theme/theme-context';
+import { Column, Row } from './Box';
+
+interface DetailHeaderProps {
+  /** An avatar or an icon, which gives its width to the text at a large font size. */
+  leading: ReactNode;
+  title: string;
+  subtitle: string | undefined;
+  /** A status under `subtitle`. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The number of characters that fill two lines of `largeTitle` beside `leading`. */
+const MAX_LARGE_TITLE_LENGTH = 28;
+/** The number of characters that fill three lines of `title` beside `leading`. */
+const MAX_TITLE_LENGTH = 54;
+
+function getTitleVariant(title: string): 'largeTitle' | 'title' | 'headline' {
+  if (title.length <= MAX_LARGE_TITLE_LENGTH) return 'largeTitle';
+  return title.length <= MAX_TITLE_LENGTH ? 'title' : 'headline';
+}
+
+/** Names the person or thing that a screen is about. A long name gets smaller type and is never truncated. */
+export function DetailHeader({ leading, title, subtitle, children, trailing }: DetailHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Row gap="gutter" paddingY="sm">
+      {!isLargeText && leading}
+      <Column isFlexible>
+        <Text variant={getTitleVariant(title)} role="heading">
+          {title}
+        </Text>
+        <Text variant="detail" color="textSecondary">
+          {subtitle}
+        </Text>
+        {children}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

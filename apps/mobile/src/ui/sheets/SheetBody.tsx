@@ -1,0 +1,46 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewInstance,
+  View,
+  type ViewInstance,
+  type ViewProps,
+} from 'react-native';
+import { ScrollIntoViewContext, type ViewRef } from '../input/scroll-into-view-context';
+import { SPACING } from '../theme/metrics';
+
+/** The scrolling part of a sheet. It keeps the latest field error visible, also when the keyboard shrinks it. */
+export function SheetBody({ children, style }: { children: ReactNode; style: ViewProps['style'] }): ReactElement {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  const viewportHeightRef = useRef(0);
+  const latestTargetRef = useRef<ViewRef>(null);
+
+  function scrollIntoView(viewRef: ViewRef): void {
+    latestTargetRef.current = viewRef;
+    if (!contentRef.current) return;
+    viewRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offset = top + height + SPACING.xs - viewportHeightRef.current;
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, offset) });
+    });
+  }
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    viewportHeightRef.current = event.nativeEvent.layout.height;
+    if (latestTargetRef.current) scrollIntoView(latestTargetRef.current);
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={handleLayout}
+    >
+      <View ref={contentRef} collapsable={false} style={style}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </ScrollView>
+  );
+}
