@@ -8,14 +8,22 @@ export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', impor
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const MAX_FRAME_COUNT = 6;
+const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Načítava sa"]:not([aria-hidden="true"] *)';
 const BUSY_STATE_PATTERN = /--.*(loading|processing|busy)/;
+
+/** A skeleton is transparent for its first 200 ms, and then pulses between the opacities 0.5 and 1. */
+async function waitForSkeleton(phone: Phone): Promise<void> {
+  await phone.waitForFunction((selector) => {
+    const skeleton = Array.from(document.querySelectorAll(selector)).at(-1);
+    return skeleton && Number(getComputedStyle(skeleton).opacity) >= 0.5;
+  }, SKELETON_SELECTOR);
+}
 
 /** Waits for skeletons and busy buttons to disappear, unless `name` is itself a busy state. */
 async function waitUntilIdle(phone: Phone, name: string): Promise<void> {
+  if (name.endsWith('--loading')) await waitForSkeleton(phone);
   if (BUSY_STATE_PATTERN.test(name)) return;
-  const busyIndicators = phone
-    .getByRole('progressbar', { name: /^(Načítava sa|Loading)$/ })
-    .or(phone.locator('[aria-busy="true"]'));
+  const busyIndicators = phone.locator(`${SKELETON_SELECTOR}, [aria-busy="true"]`);
   await busyIndicators.filter({ visible: true }).first().waitFor({ state: 'hidden' });
 }
 
@@ -30,13 +38,17 @@ async function saveSettledFrame(phone: Phone, name: string): Promise<void> {
   await writeFile(join(OUTPUT_DIRECTORY, `${name}.png`), frame);
 }
 
-/** Returns the violations of the control audit on the small display, where targets are smallest. */
+function auditScreen(phone: Phone): Promise<string[]> {
+  return auditControls(phone);
+}
+
+/** Returns the audit's violations on the small display, where targets are smallest. */
 export async function captureThemesAndSizes(phone: Phone, name: string): Promise<string[]> {
   await waitUntilIdle(phone, name);
   await saveSettledFrame(phone, `${name}--light`);
   await phone.setViewportSize(SMALL_VIEWPORT);
   await saveSettledFrame(phone, `${name}-small--light`);
-  const violations = await auditControls(phone);
+  const violations = await auditScreen(phone);
   await phone.setViewportSize(DEFAULT_VIEWPORT);
   await phone.updateSettings({ colorScheme: 'dark' });
   await saveSettledFrame(phone, `${name}--dark`);
@@ -44,9 +56,9 @@ export async function captureThemesAndSizes(phone: Phone, name: string): Promise
   return violations;
 }
 
-/** Returns the violations of the control audit. */
+/** Returns the audit's violations. */
 export async function captureLargeText(phone: Phone, name: string): Promise<string[]> {
   await waitUntilIdle(phone, name);
   await saveSettledFrame(phone, `${name}-large-text--light`);
-  return auditControls(phone);
+  return auditScreen(phone);
 }

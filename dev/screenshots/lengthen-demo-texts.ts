@@ -1,29 +1,45 @@
 import { type RawBuilder, sql } from 'kysely';
-import { connectDatabase } from '../../apps/server/src/database/connection';
 import type { Demo } from '../browser/start-demo';
+import { updateDemoDatabase } from './update-demo-database';
 
 const PROJECT_NAME_PADDING = ', druhá etapa rekonštrukcie s prístavbou podzemných garáží';
+const SENTENCE_PADDING = ' Pred betonážou treba skontrolovať hydroizoláciu a zavolať stavebný dozor.';
 
 function padColumn(columnName: string, length: number, padding: string): RawBuilder<string> {
   return sql`rpad(${sql.ref(columnName)}, ${length}, ${padding})`;
 }
 
-/** Pads the names of the company, its members and its projects to their length limits. Call it before `openPhone`. */
-export async function lengthenDemoTexts(demo: Demo): Promise<void> {
-  const database = await connectDatabase(demo.databaseUrl, 1);
+/** Pads the demo's names, titles and captions to their length limits. Call it before `openPhone`. */
+export function lengthenDemoTexts(demo: Demo): Promise<void> {
   const displayName = padColumn('displayName', 80, ' Hviezdoslav Podhradský-Belohorský');
   const project = {
     name: padColumn('name', 120, PROJECT_NAME_PADDING),
     client: padColumn('client', 120, ' a Západoslovenská developerská spoločnosť'),
     address: padColumn('address', 200, ', priemyselná zóna za železničnou stanicou'),
   };
-  const updates = [
+  const task = {
+    title: padColumn('title', 120, ' a odviezť zvyšky debnenia zo schodiska'),
+    description: padColumn('description', 400, SENTENCE_PADDING),
+  };
+  const tool = {
+    name: padColumn('name', 120, ' s príslušenstvom a náhradným akumulátorom'),
+    serial: padColumn('serial', 60, '-20417'),
+  };
+  const materialMove = {
+    name: padColumn('name', 120, ' so zvýšenou mrazuvzdornosťou do exteriéru'),
+    qty: sql<number>`qty * 1001.125`,
+  };
+
+  return updateDemoDatabase(demo, (database) => [
     database.updateTable('companies').set({ name: padColumn('name', 120, ' a pozemné staviteľstvo') }),
     database.updateTable('accounts').set({ displayName }),
     database.updateTable('members').set({ displayName }),
     database.updateTable('projects').set(project),
     database.updateTable('shifts').set({ projectName: padColumn('projectName', 120, PROJECT_NAME_PADDING) }),
-  ];
-  for (const update of updates) await update.execute();
-  await database.destroy();
+    database.updateTable('tasks').set(task),
+    database.updateTable('tools').set(tool),
+    database.updateTable('materialMoves').set(materialMove),
+    database.updateTable('photos').set({ caption: padColumn('caption', 300, SENTENCE_PADDING) }),
+    database.updateTable('messages').set({ text: padColumn('text', 160, SENTENCE_PADDING) }),
+  ]);
 }

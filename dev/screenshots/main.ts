@@ -35,7 +35,7 @@ async function captureScene(name: string, runScene: Scene): Promise<void> {
     await runScene(demo, async (phone, screenName) => {
       for (const violation of await captureScreen(phone, screenName)) violations.push(`${screenName}: ${violation}`);
     });
-    if (violations.length > 0) throw new Error(`the control audit failed:\n${violations.join('\n')}`);
+    if (violations.length > 0) throw new Error(`the audit failed:\n${violations.join('\n')}`);
     console.log(`captured ${name}`);
   } catch (error) {
     console.error(`scene ${name} failed:`, error);

@@ -13,7 +13,7 @@ export const alertScenes: Record<string, Scene> = {
     await captureScreen(phone, 'alerts--banner');
     await pressButton(phone, 'Peter Hudák: Tehly');
     await getControl(phone, /^Peter Hudák, 12:5\d: Tehly/).waitFor();
-    await captureScreen(phone, 'alerts--opened-chat');
+    await captureScreen(phone, 'chat--from-alert');
 
     await pressButton(managerPhone, 'Späť');
     await openTab(managerPhone, 'Profil');

@@ -1,26 +1,32 @@
 import { openChat, sendChatMessage } from '../../browser/chat-steps';
-import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import { fillField, getControl, pressButton, waitForText } from '../../browser/phone-steps';
+import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
+
+const LONG_PRESS_DURATION_MS = 1000;
 
 export const chatScenes: Record<string, Scene> = {
   async 'chat-manager'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await phone.getByText('Nové správy').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'chat--manager-home');
-    await openTab(phone, 'Zákazky');
-    await captureScreen(phone, 'chat--project-list');
+    await captureScreen(phone, 'home--new-messages');
     await openChat(phone, 'Skladová hala Zavar');
     await captureScreen(phone, 'chat--empty');
     await pressButton(phone, 'Späť');
     await openChat(phone);
     await captureScreen(phone, 'chat--history');
 
-    await phone.route('**/messages/**', (route) =>
-      route.fulfill({ status: 409, json: { code: 'project_closed', message: 'injected error' } }),
-    );
+    await getControl(phone, /7:56: Stačí/).click({ delay: LONG_PRESS_DURATION_MS });
+    await waitForText(phone, 'Správa je skopírovaná');
+    await captureScreen(phone, 'chat--copied');
+    await fillField(phone, 'Napíšte správu', 'Treba objednať maltu. '.repeat(100));
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'chat--too-long');
+
+    await rejectRequests(phone, '**/messages/**', 'project_closed');
     await sendChatMessage(phone, 'Malta je objednaná.');
     await waitForText(phone, 'Skúsiť znova');
-    await captureScreen(phone, 'chat--failed');
+    await captureScreen(phone, 'chat--rejected');
     await phone.unrouteAll();
     await pressButton(phone, 'Skúsiť znova');
     await getControl(phone, 'Malta je objednaná.')
@@ -47,7 +53,6 @@ export const chatScenes: Record<string, Scene> = {
   async 'chat-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await waitForText(phone, 'Nové správy');
-    await captureScreen(phone, 'chat--worker-home');
     for (const preview of ['Milan: ', 'Zuzana: ']) {
       await pressButton(phone, preview);
       await phone.getByRole('heading', { name: 'Dnes', exact: true }).waitFor();
@@ -58,6 +63,6 @@ export const chatScenes: Record<string, Scene> = {
     await waitForText(phone, /Hotové 3 z\s3/);
     await demo.setTime('2027-01-08T23:10:00.000Z');
     await phone.getByText('Úloha je hotová').waitFor({ state: 'hidden' });
-    await captureScreen(phone, 'chat--worker-home-empty');
+    await captureScreen(phone, 'home--worker-empty');
   },
 };

@@ -11,6 +11,11 @@ export const companyScenes: Record<string, Scene> = {
     await pressButton(phone, 'Prestávka, ');
     await captureScreen(phone, 'company-settings--break');
     await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Dĺžka zmeny, ');
+    await pressButton(phone, 'Predĺžiť');
+    await pressButton(phone, /^Zavrieť$/);
+    await captureScreen(phone, 'company-settings--discard');
+    await pressButton(phone, 'Zahodiť zmeny');
     await pressButton(phone, 'IČO');
     await fillField(phone, 'IČO', '12 345');
     await pressButton(phone, 'Uložiť zmeny');

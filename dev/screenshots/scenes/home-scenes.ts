@@ -1,6 +1,7 @@
 import { checkIn, pickCurrentProject, pickTime } from '../../browser/attendance-steps';
-import { getControl, pressButton, waitForText } from '../../browser/phone-steps';
+import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
+import { updateDemoDatabase } from '../update-demo-database';
 
 export const homeScenes: Record<string, Scene> = {
   async 'home-worker'(demo, captureScreen) {
@@ -52,6 +53,18 @@ export const homeScenes: Record<string, Scene> = {
     await checkIn(phone);
     await waitForText(phone, 'ale ste mimo stavby');
     await captureScreen(phone, 'home--off-site');
+  },
+
+  async 'home-no-project'(demo, captureScreen) {
+    await updateDemoDatabase(demo, (database) => [database.deleteFrom('projectMembers')]);
+    const phone = await demo.openPhone('worker');
+    await waitForText(phone, 'Zatiaľ žiadne zákazky');
+    await captureScreen(phone, 'home--no-project');
+    await openTab(phone, 'Zákazky');
+    await captureScreen(phone, 'project-list--no-project');
+    await openTab(phone, 'Dochádzka');
+    await waitForText(phone, 'Z toho nadčas');
+    await captureScreen(phone, 'attendance--no-project');
   },
 
   async 'home-manager'(demo, captureScreen) {

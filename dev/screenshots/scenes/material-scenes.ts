@@ -7,6 +7,7 @@ import {
   submitProjectForm,
   waitForText,
 } from '../../browser/phone-steps';
+import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
 export const materialScenes: Record<string, Scene> = {
@@ -16,23 +17,39 @@ export const materialScenes: Record<string, Scene> = {
     await openTab(phone, 'Materiál');
     await waitForText(phone, 'Materiál na stavbe');
     await captureScreen(phone, 'materials--filled');
+    await pressButton(phone, /^Betón, /);
+    await waitForText(phone, 'História');
+    await captureScreen(phone, 'material--filled');
+    await pressButton(phone, 'Späť');
     await pressButton(phone, /^Spotreba$/);
     await pressButton(phone, 'Zapísať spotrebu');
     await captureScreen(phone, 'material-editor--error');
+    await pressButton(phone, 'Jednotka');
+    await captureScreen(phone, 'material-editor--unit');
+    await pressButton(phone, 'Zavrieť');
     await getControl(phone, 'Cement', 'radio').click();
     await fillField(phone, 'Množstvo', '2');
     await captureScreen(phone, 'material-editor--filled');
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Zapísať spotrebu');
     await pressButton(phone, /^Cement, /);
+    await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'material--pending');
+    await pressButton(phone, 'Čaká na odoslanie');
+    await pressButton(phone, 'Vymazať pohyb');
+    await captureScreen(phone, 'material-editor--delete');
+    await pressButton(phone, 'Ponechať');
+    await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Späť');
-    await pressButton(phone, /^Betón, /);
-    await captureScreen(phone, 'material--filled');
+    await captureScreen(phone, 'materials--offline');
+    await rejectRequests(phone, '**/materials/**', 'project_closed');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await pressButton(phone, '1 položka sa neodoslala');
+    await captureScreen(phone, 'sync--rejected-material');
   },
 
   async 'materials-empty'(demo, captureScreen) {
-    const phone = await demo.openPhone('manager', { viewport: { width: 360, height: 640 } });
+    const phone = await demo.openPhone('manager');
     await openTab(phone, 'Zákazky');
     await pressButton(phone, 'Nová zákazka');
     await submitProjectForm(phone, 'Prístavba škôlky');

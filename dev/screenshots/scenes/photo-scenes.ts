@@ -10,6 +10,7 @@ import {
   waitForText,
 } from '../../browser/phone-steps';
 import { beginStroke, drawStroke, swipeToNextPhoto } from '../../browser/photo-steps';
+import { rejectRequests, stallRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
 const UPLOAD_URL_PATTERN = /\/photos\/[^/]+\/[^/]+\/[^/]+\.jpg$/;
@@ -17,15 +18,12 @@ const UPLOAD_URL_PATTERN = /\/photos\/[^/]+\/[^/]+\/[^/]+\.jpg$/;
 export const photoScenes: Record<string, Scene> = {
   async 'photos-browsing'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
-    await openTab(phone, 'Zákazky');
-    await captureScreen(phone, 'photos--project-list');
     await openProject(phone);
     await waitForText(phone, 'Fotky dňa');
-    await captureScreen(phone, 'photos--log-day');
     await dictateSentence(phone);
     await getControl(phone, 'Výstuž pred betonážou', 'checkbox').click();
     await getControl(phone, 'Odfotiť').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'photos--link-field');
+    await captureScreen(phone, 'log-draft--photos');
     await pressButton(phone, 'Späť');
     await openTab(phone, 'Fotky');
     await waitForText(phone, '6 fotiek');
@@ -35,13 +33,22 @@ export const photoScenes: Record<string, Scene> = {
     await captureScreen(phone, 'photo-viewer--annotated');
     await phone.mouse.dblclick(195, 300);
     await captureScreen(phone, 'photo-viewer--zoomed');
-    await phone.mouse.dblclick(195, 300);
-    await pressButton(phone, 'Zmazať');
+    await pressButton(phone, 'Popis');
+    await captureScreen(phone, 'photo-viewer--caption');
+    await pressButton(phone, 'Hotovo');
+    await pressButton(phone, 'Zmeniť deň');
+    await captureScreen(phone, 'photo-viewer--day');
+    await pressButton(phone, 'Hotovo');
+    await pressButton(phone, 'Vymazať');
     await captureScreen(phone, 'photo-viewer--delete');
     await pressButton(phone, 'Ponechať');
     await swipeToNextPhoto(phone);
     await waitForText(phone, 'Fotka 5 z');
     await captureScreen(phone, 'photo-viewer--filled');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Zdieľať');
+    await waitForText(phone, 'Na toto treba pripojenie');
+    await captureScreen(phone, 'photo-viewer--offline');
   },
 
   async 'photos-annotator'(demo, captureScreen) {
@@ -66,7 +73,7 @@ export const photoScenes: Record<string, Scene> = {
     await captureScreen(phone, 'photo-annotator--filled');
     await phone.restartApp();
     await waitForText(phone, 'Máte neuloženú fotku');
-    await captureScreen(phone, 'photos--recovered');
+    await captureScreen(phone, 'home--unsaved-photo');
     await pressButton(phone, 'Máte neuloženú fotku');
     await pressButton(phone, 'Zavrieť');
     await captureScreen(phone, 'photo-annotator--discard');
@@ -82,20 +89,27 @@ export const photoScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('worker');
     await openProject(phone);
     await openTab(phone, 'Fotky');
-    await phone.route(UPLOAD_URL_PATTERN, (route) =>
-      route.fulfill({ status: 415, json: { code: 'invalid_image', message: 'injected error' } }),
-    );
+    await rejectRequests(phone, UPLOAD_URL_PATTERN, 'invalid_image');
+    await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Odfotiť');
     await pressButton(phone, 'Uložiť do denníka');
-    await waitForText(phone, 'Zlyhalo');
-    // A handler that never answers keeps the next upload in flight.
-    await phone.route(UPLOAD_URL_PATTERN, () => undefined);
+    await pressButton(phone, 'Čaká na odoslanie');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Zlyhalo –');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'photo-viewer--rejected');
+    await pressButton(phone, 'Zavrieť');
+    await stallRequests(phone, UPLOAD_URL_PATTERN);
     await pressButton(phone, 'Z galérie');
     await pressButton(phone, 'Uložiť 3 fotky');
     await waitForText(phone, 'Odosiela sa');
     await captureScreen(phone, 'photos--uploading');
+    await pressButton(phone, 'Odosiela sa');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'photo-viewer--pending');
+    await pressButton(phone, 'Zavrieť');
     await pressButton(phone, '1 položka sa neodoslala');
-    await captureScreen(phone, 'photos--sync');
+    await captureScreen(phone, 'sync--uploads');
   },
 
   async 'photos-empty'(demo, captureScreen) {

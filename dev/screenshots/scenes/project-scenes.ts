@@ -1,19 +1,5 @@
-import type { Phone } from '../../browser/open-phone';
 import { fillField, getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
-
-const THROTTLED_BYTES_PER_SECOND = 30_000;
-
-async function throttleDownloads(phone: Phone): Promise<void> {
-  const session = await phone.context().newCDPSession(phone);
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: THROTTLED_BYTES_PER_SECOND,
-    uploadThroughput: -1,
-  });
-}
 
 export const projectScenes: Record<string, Scene> = {
   async 'projects-editor'(demo, captureScreen) {
@@ -44,30 +30,11 @@ export const projectScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project-editor--discard');
   },
 
-  async 'projects-export'(demo, captureScreen) {
-    const phone = await demo.openPhone('manager');
-    await openProject(phone);
-    await pressButton(phone, 'Ďalšie možnosti');
-    await captureScreen(phone, 'project--menu');
-    await pressButton(phone, 'Export výkazu');
-    await waitForText(phone, 'Stavebný denník,');
-    await captureScreen(phone, 'export--filled');
-    await phone.updateSettings({ isAirplaneMode: true });
-    await pressButton(phone, 'Vytvoriť a zdieľať');
-    await phone.getByRole('status').waitFor();
-    await captureScreen(phone, 'export--offline');
-    await phone.updateSettings({ isAirplaneMode: false });
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
-    await throttleDownloads(phone);
-    await pressButton(phone, 'Vytvoriť a zdieľať');
-    await getControl(phone, /Sťahujeme [2-9]\d/).waitFor();
-    await captureScreen(phone, 'export--downloading');
-  },
-
   async 'projects-lifecycle'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openProject(phone, 'Skladová hala Zavar');
     await pressButton(phone, 'Ďalšie možnosti');
+    await captureScreen(phone, 'project--menu');
     await pressButton(phone, 'Vymazať zákazku');
     await waitForText(phone, 'Zákazka sa nedá vymazať');
     await captureScreen(phone, 'project-delete--refused');
@@ -78,6 +45,11 @@ export const projectScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uzavrieť zákazku');
     await waitForText(phone, /Uzavretá dnes/);
     await captureScreen(phone, 'project--closed');
+    await openTab(phone, 'Úlohy');
+    await captureScreen(phone, 'tasks--closed');
+    await openTab(phone, 'Chat');
+    await waitForText(phone, 'Zatiaľ žiadne správy');
+    await captureScreen(phone, 'chat--closed');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Vymazať zákazku');
     await waitForText(phone, 'Najprv si uložte denník');

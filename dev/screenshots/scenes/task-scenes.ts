@@ -1,4 +1,5 @@
 import { fillField, getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
 export const taskScenes: Record<string, Scene> = {
@@ -14,6 +15,7 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, 'Dokončiť');
     await pressButton(phone, /^Späť$/);
     await getControl(phone, 'Hotové', 'radio').click();
+    await waitForText(phone, /hotová o\s12:5\d/);
     await captureScreen(phone, 'tasks--done');
     await pressButton(phone, 'Nová úloha');
     await pressButton(phone, 'Uložiť úlohu');
@@ -21,6 +23,8 @@ export const taskScenes: Record<string, Scene> = {
     await captureScreen(phone, 'task-editor--invalid');
     await fillField(phone, 'Čo treba urobiť', 'Podložiť preklad');
     await fillField(phone, 'Popis (nepovinný)', 'Okno v byte č. 3. Preklad je vľavo o 2 cm nižšie, treba ho podložiť.');
+    await pressButton(phone, /^Ďalší$/);
+    await captureScreen(phone, 'task-editor--assignee');
     await getControl(phone, 'Milan Šimko', 'radio').click();
     await getControl(phone, 'Pondelok', 'radio').click();
     await pressButton(phone, 'Odfotiť');
@@ -29,13 +33,33 @@ export const taskScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: true });
     await getControl(phone, 'Dnes', 'radio').click();
     await pressButton(phone, 'Prideliť úlohu');
-    await waitForText(phone, 'Čaká na odoslanie');
-    await captureScreen(phone, 'tasks--offline');
+    await getControl(phone, 'Podložiť preklad').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'tasks--pending');
+    await pressButton(phone, 'Podložiť preklad');
+    await waitForText(phone, 'Zadané dnes');
+    await captureScreen(phone, 'task--pending');
+  },
+
+  async 'tasks-deletion'(demo, captureScreen) {
+    const workerPhone = await demo.openPhone('worker');
+    await pressButton(workerPhone, 'Zakryť čerstvý betón');
+    const managerPhone = await demo.openPhone('manager');
+    await openProject(managerPhone);
+    await openTab(managerPhone, 'Úlohy');
+    await pressButton(managerPhone, 'Zakryť čerstvý betón');
+    await waitForText(managerPhone, 'Kto to urobí');
+    await pressButton(managerPhone, 'Ďalšie možnosti');
+    await captureScreen(managerPhone, 'task--menu');
+    await pressButton(managerPhone, 'Vymazať úlohu');
+    await waitForText(managerPhone, 'Vymazať úlohu?');
+    await captureScreen(managerPhone, 'task--delete');
+    await pressButton(managerPhone, 'Vymazať úlohu');
+    await waitForText(workerPhone, 'Táto úloha už neexistuje');
+    await captureScreen(workerPhone, 'task--missing');
   },
 
   async 'tasks-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
-    await captureScreen(phone, 'tasks--home');
     await pressButton(phone, 'Skontrolovať debnenie venca');
     await waitForText(phone, 'Kto to urobí');
     await captureScreen(phone, 'task--done');
@@ -43,6 +67,16 @@ export const taskScenes: Record<string, Scene> = {
     await openProject(phone);
     await waitForText(phone, 'Po termíne');
     await captureScreen(phone, 'tasks--worker');
+    await pressButton(phone, 'Doplniť zábradlie');
+    await waitForText(phone, 'Stav úlohy mení');
+    await captureScreen(phone, 'task--read-only');
+    await pressButton(phone, 'Späť');
+    await rejectRequests(phone, '**/tasks/**', 'project_closed');
+    await pressButton(phone, /^Začať$/);
+    await pressButton(phone, '1 položka sa neodoslala');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'sync--rejected-task');
+    await pressButton(phone, 'Späť');
     await pressButton(phone, 'Späť');
     await openProject(phone, 'Rodinný dom Modranka');
     await getControl(phone, 'Hotové', 'radio').click();

@@ -4,7 +4,6 @@ import type { Scene } from '../scene';
 export const toolScenes: Record<string, Scene> = {
   async 'tools-manager'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
-    await captureScreen(phone, 'home--rentals-and-stock');
     await openTab(phone, 'Náradie');
     await waitForText(phone, 'Aku vŕtačka');
     await captureScreen(phone, 'tool-list--filled');
@@ -19,26 +18,44 @@ export const toolScenes: Record<string, Scene> = {
     await pressButton(phone, 'Predĺžiť prenájom');
     await captureScreen(phone, 'tool--extend');
     await pressButton(phone, 'Predĺžiť prenájom');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Nahlásiť stratu');
+    await waitForText(phone, 'Nahlásiť stratu?');
+    await captureScreen(phone, 'tool--report-loss');
+    await pressButton(phone, 'Nahlásiť stratu');
+    await waitForText(phone, 'Našlo sa');
+    await captureScreen(phone, 'tool--lost');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Hľadať');
     await fillField(phone, 'Názov, číslo, meno alebo zákazka', 'žeriav');
     await captureScreen(phone, 'tool-list--no-match');
     await pressButton(phone, 'Pridať');
+    await pressButton(phone, 'Uložiť náradie');
+    await captureScreen(phone, 'tool-editor--error');
     await fillField(phone, 'Názov náradia', 'Elektrocentrála');
     await getControl(phone, 'Prenajaté', 'radio').click();
     await captureScreen(phone, 'tool-editor--filled');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Uložiť náradie');
+    await waitForText(phone, 'zatiaľ nikto neprevzal');
+    await captureScreen(phone, 'tool--pending');
   },
 
   async 'tools-conflict'(demo, captureScreen) {
     const managerPhone = await demo.openPhone('manager');
-    const phone = await demo.openPhone('worker', { viewport: { width: 360, height: 640 } });
+    const phone = await demo.openPhone('worker');
     await phone.updateSettings({ isAirplaneMode: true });
     for (const takingPhone of [managerPhone, phone]) {
       await openTab(takingPhone, 'Náradie');
       await pressButton(takingPhone, 'Prevziať: Rotačný laser');
     }
     await getControl(managerPhone, /^Rotačný laser, Peter Hudák[^,]*$/).waitFor();
+    await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'tool-list--pending');
+    await pressButton(phone, /^Aku vŕtačka, /);
+    await waitForText(phone, 'Ak ho potrebujete');
+    await captureScreen(phone, 'tool--read-only');
+    await pressButton(phone, 'Späť');
     await getControl(phone, 'Moje', 'radio').click();
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');

@@ -9,6 +9,8 @@ export interface FakeSettings {
   position: 'on_site' | 'far' | 'no_fix' | 'services_off';
   isAirplaneMode: boolean;
   isInForeground: boolean;
+  /** Only the preview applies it: every SQLite write fails. */
+  isStorageFull: boolean;
   /** A request changes `undetermined` to `granted`, here and in the next three fields. */
   locationPermission: PermissionStatus;
   microphonePermission: Exclude<PermissionStatus, 'approximate'>;
@@ -29,6 +31,7 @@ export const DEFAULT_FAKE_SETTINGS: FakeSettings = {
   position: 'on_site',
   isAirplaneMode: false,
   isInForeground: true,
+  isStorageFull: false,
   locationPermission: 'granted',
   microphonePermission: 'granted',
   cameraPermission: 'granted',

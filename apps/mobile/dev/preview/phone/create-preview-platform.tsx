@@ -24,7 +24,7 @@ export async function createPreviewPlatform(
     apiUrl: API_URL,
     hasServer: true,
     settings,
-    sqlite: await createOpfsSqliteDriver(phoneName),
+    sqlite: await createOpfsSqliteDriver(phoneName, settings),
     fileStorage: createIndexedDbStorage(`${phoneName}:files`),
     keystoreStorage: createIndexedDbStorage(`${phoneName}:keystore`),
     createWebSocket: (url) => new WebSocket(url),

@@ -1,0 +1,27 @@
+import { ERROR_STATUSES, type ErrorCode } from '@logbook/domain';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../apps/server/dev/demo-accounts';
+import type { Phone } from '../browser/open-phone';
+import { fillField, pressButton } from '../browser/phone-steps';
+import type { Demo } from '../browser/start-demo';
+
+/** Answers the requests that match `urlPattern` with the error `code`, until `phone.unrouteAll()`. */
+export async function rejectRequests(phone: Phone, urlPattern: string | RegExp, code: ErrorCode): Promise<void> {
+  await phone.route(urlPattern, (route) =>
+    route.fulfill({ status: ERROR_STATUSES[code], json: { code, message: 'injected error' } }),
+  );
+}
+
+/** Leaves the requests that match `urlPattern` without a response. */
+export async function stallRequests(phone: Phone, urlPattern: string | RegExp): Promise<void> {
+  await phone.route(urlPattern, () => undefined);
+}
+
+/** Signs in as the manager on a phone whose requests that match `urlPattern` never get a response. */
+export async function signInWithStalledRequests(demo: Demo, urlPattern: string): Promise<Phone> {
+  const phone = await demo.openPhone(null);
+  await stallRequests(phone, urlPattern);
+  await fillField(phone, 'E-mail', DEMO_ACCOUNTS.manager);
+  await fillField(phone, 'Heslo', DEMO_PASSWORD);
+  await pressButton(phone, 'Prihlásiť sa');
+  return phone;
+}

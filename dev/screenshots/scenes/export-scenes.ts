@@ -1,0 +1,62 @@
+import type { Phone } from '../../browser/open-phone';
+import { getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import { rejectRequests, stallRequests } from '../network-faults';
+import type { Scene } from '../scene';
+
+const THROTTLED_BYTES_PER_SECOND = 30_000;
+const REPORT_URL_PATTERN = /\/reports\//;
+
+async function throttleDownloads(phone: Phone): Promise<void> {
+  const session = await phone.context().newCDPSession(phone);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: THROTTLED_BYTES_PER_SECOND,
+    uploadThroughput: -1,
+  });
+}
+
+export const exportScenes: Record<string, Scene> = {
+  async 'export-log'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Profil');
+    await pressButton(phone, 'Export výkazu');
+    await waitForText(phone, 'Stavebný denník,');
+    await captureScreen(phone, 'export--filled');
+    await pressButton(phone, 'Bytový dom Lipová, Zákazka');
+    await captureScreen(phone, 'export--project-picker');
+    await pressButton(phone, 'Zavrieť');
+    await phone.getByText('s logom firmy').scrollIntoViewIfNeeded();
+    await stallRequests(phone, REPORT_URL_PATTERN);
+    await pressButton(phone, 'Vytvoriť a zdieľať');
+    await waitForText(phone, 'Vytvárame výkaz');
+    await captureScreen(phone, 'export--busy');
+    await pressButton(phone, 'Zrušiť');
+    await phone.unrouteAll();
+    await throttleDownloads(phone);
+    await pressButton(phone, 'Vytvoriť a zdieľať');
+    await getControl(phone, /Sťahujeme [2-9]\d/).waitFor();
+    await captureScreen(phone, 'export--downloading');
+  },
+
+  async 'export-failures'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Fotiť');
+    await pressButton(phone, 'Uložiť do denníka');
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Export výkazu');
+    await waitForText(phone, 'Časť denníka ešte čaká');
+    await pressButton(phone, 'Vytvoriť a zdieľať');
+    await waitForText(phone, 'Na toto treba pripojenie');
+    await captureScreen(phone, 'export--offline');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await phone.getByText('Časť denníka ešte čaká').waitFor({ state: 'hidden' });
+    await rejectRequests(phone, REPORT_URL_PATTERN, 'internal_error');
+    await pressButton(phone, 'Vytvoriť a zdieľať');
+    await waitForText(phone, 'Server má poruchu');
+    await captureScreen(phone, 'export--error');
+  },
+};

@@ -1,0 +1,54 @@
+import { openChat, sendChatMessage } from '../../browser/chat-steps';
+import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
+import { rejectRequests } from '../network-faults';
+import type { Scene } from '../scene';
+
+export const failureScenes: Record<string, Scene> = {
+  async 'failure-crash'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
+    await phone.evaluate(() => {
+      if (!window.fakeServices) return;
+      // The task screen calls `muteAlerts` in an effect, so the error reaches the error boundary.
+      window.fakeServices.notifications.muteAlerts = () => {
+        throw new Error('injected error');
+      };
+    });
+    await pressButton(phone, 'Skontrolovať debnenie venca');
+    await waitForText(phone, 'Niečo sa pokazilo');
+    await captureScreen(phone, 'crash--error');
+  },
+
+  async 'failure-storage-full'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
+    const managerPhone = await demo.openPhone('manager');
+    await phone.updateSettings({ isStorageFull: true });
+    await openChat(managerPhone);
+    await sendChatMessage(managerPhone, 'Tehly sú zložené pri bráne.');
+    await waitForText(phone, 'Úložisko telefónu je plné');
+    await captureScreen(phone, 'home--storage-full');
+    await pressButton(phone, 'Úložisko telefónu je plné');
+    await captureScreen(phone, 'sync--storage-full');
+    await pressButton(phone, 'Späť');
+    await openChat(phone);
+    await sendChatMessage(phone, 'Malta je objednaná.');
+    await phone.getByRole('status').waitFor();
+    await captureScreen(phone, 'chat--storage-full');
+  },
+
+  async 'failure-missing-entry'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, /^Písať$/);
+    await fillField(phone, 'Čo sa na stavbe dialo', 'Geodet vytýčil prípojky.');
+    await pressButton(phone, 'Bez úpravy');
+    await pressButton(phone, 'Potvrdiť záznam');
+    await pressButton(phone, /^12:5\d, /);
+    await getControl(phone, /^Upraviť/).waitFor();
+    await rejectRequests(phone, '**/logs/**', 'project_closed');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Záznam sa nenašiel');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'log-entry--missing');
+  },
+};
