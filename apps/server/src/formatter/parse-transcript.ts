@@ -14,8 +14,10 @@ import { rebindQuantities } from './phrases/rebind-quantities';
 import { parseClockTimes } from './words/parse-clock-times';
 import { parseNumbers } from './words/parse-numbers';
 import { replaceIdioms } from './words/replace-idioms';
+import { replacePhrasalVerbs } from './words/replace-phrasal-verbs';
 import { resolveCopulas } from './words/resolve-copulas';
 import { resolveFunctionWords } from './words/resolve-function-words';
+import { restoreOmittedNouns } from './words/restore-omitted-nouns';
 import { tagWords } from './words/tag-words';
 import type { Token } from './words/token';
 import { tokenize } from './words/tokenize';
@@ -23,7 +25,8 @@ import { tokenize } from './words/tokenize';
 export function parseWords(transcript: string): Token[] {
   const spokenTokens = tokenize(transcript);
   const tokens = parseNumbers(replaceIdioms(spokenTokens));
-  return resolveCopulas(resolveFunctionWords(tagWords(parseClockTimes(tokens), spokenTokens)));
+  const words = tagWords(parseClockTimes(tokens), spokenTokens);
+  return restoreOmittedNouns(resolveCopulas(resolveFunctionWords(replacePhrasalVerbs(words))));
 }
 
 export function groupPhrases(words: Token[]): Constituent[] {

@@ -1,11 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { deriveReadings } from '../../src/formatter/dictionary/derive-readings';
+import { listReadings } from '../../src/formatter/dictionary/dictionary';
 import { guessReading } from '../../src/formatter/dictionary/guess-reading';
 import { NOUN_ENTRIES, VERB_ENTRIES } from '../../src/formatter/dictionary/lexicon-entries';
-import { createNouns } from '../../src/formatter/dictionary/noun-readings';
+import { listLexemes } from '../../src/formatter/dictionary/list-lexemes';
+import { normalizeWord } from '../../src/formatter/dictionary/normalize-word';
 import { type Expression, parseEntries } from '../../src/formatter/dictionary/parse-entries';
 import { HOMONYMS } from '../../src/formatter/lexicon/homonyms';
 import { TRADES } from '../../src/formatter/lexicon/trades';
+import { listLexiconNouns } from './list-paradigms';
 
 function countDistinct(expressions: Expression[]): number {
   return new Set(expressions.map(({ modifiers, head, tail }) => [...modifiers, head, tail].join(' '))).size;
@@ -32,14 +35,21 @@ describe('lexicon size', () => {
 });
 
 test('has an entry for every sense of a homonym', () => {
-  const nouns = NOUN_ENTRIES.flatMap((entry) => createNouns(entry, entry.section));
   const listedSenses = new Set(
-    nouns.map(({ spoken, standard }) => `${spoken.forms['nom.sg']}: ${standard.forms['nom.sg']}`),
+    listLexiconNouns().map(({ spoken, standard }) => `${spoken.forms['nom.sg']}: ${standard.forms['nom.sg']}`),
   );
 
   const senses = [...HOMONYMS].flatMap(([word, wordSenses]) => wordSenses.map(([term]) => `${word}: ${term}`));
 
   expect(senses.filter((sense) => !listedSenses.has(sense))).toEqual([]);
+});
+
+test('finds every inflected form of the lexicon by its key', () => {
+  const forms = listLexemes().flatMap((lexeme) => lexeme.listReadings().map(({ text }) => text));
+
+  const missingForms = forms.filter((form) => !listReadings(normalizeWord(form)).some(({ text }) => text === form));
+
+  expect(missingForms).toEqual([]);
 });
 
 describe('parseEntries', () => {

@@ -1,7 +1,7 @@
 import { NOUN_ENTRIES, VERB_ENTRIES } from '../../src/formatter/dictionary/lexicon-entries';
-import { createNouns } from '../../src/formatter/dictionary/noun-readings';
-import { splitWords } from '../../src/formatter/dictionary/parse-entries';
-import type { Term } from '../../src/formatter/dictionary/reading';
+import { createNoun } from '../../src/formatter/dictionary/noun-readings';
+import { listExpressions, splitWords } from '../../src/formatter/dictionary/parse-entries';
+import type { Noun, Term } from '../../src/formatter/dictionary/reading';
 import { ADJECTIVES } from '../../src/formatter/lexicon/adjectives';
 import { conjugateVerb } from '../../src/formatter/morphology/conjugate-verb';
 import { createAdjectiveForms } from '../../src/formatter/morphology/decline-adjective';
@@ -19,9 +19,15 @@ function listTermParadigms({ forms }: Term): Paradigm[] {
   }));
 }
 
+export function listLexiconNouns(): Noun[] {
+  return NOUN_ENTRIES.flatMap((entry) =>
+    listExpressions(entry).map((expression) => createNoun(expression, entry, entry.section)),
+  );
+}
+
 /** Lists the generated forms of every standard word, except participles, which the spelling dictionary mostly lacks. */
 export function listParadigms(): Paradigm[] {
-  const terms = new Set(NOUN_ENTRIES.flatMap((entry) => createNouns(entry, entry.section).map((noun) => noun.written)));
+  const terms = new Set(listLexiconNouns().map((noun) => noun.written));
   return [
     ...[...terms].flatMap(listTermParadigms),
     ...splitWords(ADJECTIVES).map((lemma) => ({ lemma, forms: [...createAdjectiveForms(lemma)] })),

@@ -1,7 +1,14 @@
 import type { Term, Verb } from '../dictionary/reading';
 import { getAgreeingForm, isPastForm, isPluralForm, type VerbForm } from '../morphology/conjugate-verb';
 import { type Agreement, createSlot, getCountedSlot, IMPERSONAL_AGREEMENT, isPluralSlot } from '../morphology/grammar';
-import { hasCategory, isArgument, type NounPhrase, removeQuantity, selectCase } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  isArgument,
+  isTemperature,
+  type NounPhrase,
+  removeQuantity,
+  selectCase,
+} from '../phrases/noun-phrase';
 import { isDigits, isPersonCount } from '../words/token';
 import { isIntransitive } from './clause';
 
@@ -22,7 +29,7 @@ export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'):
   const gender = term?.gender ?? (phrase.details[0]?.key.endsWith('a') ? 'feminine' : 'masculine');
   if (!phrase.count) return { gender, slot: createSlot('nom', term !== undefined && isPluralTerm(phrase, term)) };
 
-  if (!term && phrase.count.value === undefined) return IMPERSONAL_AGREEMENT;
+  if (!term && (phrase.count.value === undefined || isTemperature(phrase))) return IMPERSONAL_AGREEMENT;
   return { gender, slot: isPersonCount(phrase.count) ? 'nom.pl' : getCountedSlot(phrase.count.value ?? 0, 'nom') };
 }
 

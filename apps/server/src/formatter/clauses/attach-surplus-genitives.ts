@@ -1,4 +1,4 @@
-import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { OBJECTLESS_VERBS } from '../lexicon/verb-valency';
 import { type Constituent, hasCategory, isAgent, isArgument, isNounPhrase, selectCase } from '../phrases/noun-phrase';
 import { isFiniteVerb, isFirstPerson, type Segment } from './clause';
 

@@ -1,7 +1,7 @@
 import type { Verb, VerbClass } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
-import { INFINITIVE_GOVERNORS } from '../lexicon/general-verbs';
+import { INFINITIVE_GOVERNORS } from '../lexicon/verb-valency';
 import type { Constituent } from '../phrases/noun-phrase';
 import { hasWord, isFirstPerson, isFutureTense, isInfinitive } from './clause';
 

@@ -1,7 +1,7 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/verb-valency';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Constituent, NounPhrase } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';

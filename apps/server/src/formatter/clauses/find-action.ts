@@ -6,6 +6,7 @@ import {
   hasKey,
   hasOption,
   hasPreposition,
+  isAgent,
   isArgument,
   isMaterialPhrase,
   isNounPhrase,
@@ -50,11 +51,16 @@ function findNominalAction({ parts, finiteVerb }: Clause): VerbClass | undefined
 
 /** Returns whether someone other than the crew puts down a load: "vysypali nám štrk pred bránu". */
 function isUnloading(clause: Clause): boolean {
-  const isCarrier = clause.voice === 'indefinite' || hasOption(clause.subject, 'load');
-  const isLoad = isCarrier && clause.objects.some(({ count }) => count);
-  if (clause.finiteVerb?.verb.isUnlisted)
-    return isLoad && hasWord(clause, 'nam') && clause.finiteVerb.verb.verbClass !== 'remove';
-  return (isLoad || hasWord(clause, 'nam')) && UNLOADING_VERBS.includes(clause.finiteVerb?.verb.spokenInfinitive ?? '');
+  const { voice, subject, objects, finiteVerb } = clause;
+  const isCarrier = voice === 'indefinite' || hasOption(subject, 'load');
+  const isLoad = isCarrier && objects.some(({ count }) => count);
+  if (finiteVerb?.verb.isUnlisted) return isLoad && hasWord(clause, 'nam') && finiteVerb.verb.verbClass !== 'remove';
+
+  const isSupplyForCrew =
+    hasWord(clause, 'nam') &&
+    (!subject || isAgent(subject)) &&
+    !objects.some((object) => hasOption(object, 'unstocked'));
+  return (isLoad || isSupplyForCrew) && UNLOADING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '');
 }
 
 /** Returns whether a load is brought into the structure instead of into stock: "medzi pásy sme navozili štrk". */
@@ -94,7 +100,11 @@ function isStoring({ finiteVerb, parts, objects }: Clause): boolean {
 }
 
 function isDisposalSite(part: Constituent): boolean {
-  return isNounPhrase(part) && hasPreposition(part, 'na', 'do') && hasKey(part.head, 'skladku', 'srotu', 'zberu');
+  return (
+    isNounPhrase(part) &&
+    hasPreposition(part, 'na', 'do') &&
+    hasKey(part.head, 'skladku', 'srotu', 'zberu', 'kontajnera')
+  );
 }
 
 /** Returns whether the crew moves a load up inside the site: "tehly sme vyložili na strop". */

@@ -10,6 +10,7 @@ import {
   isNounPhrase,
   isPerson,
   type NounPhrase,
+  convertToSubject,
 } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
 import { type Clause, hasWord, isIntransitive, needsObject, type Segment, type VerbToken } from './clause';
@@ -33,6 +34,16 @@ function findInheritedSubject(segment: Segment, verb: Verb, previous: Clause | u
   return isSameSentence && (!isPlural || isObjectless(segment, verb)) ? subject : undefined;
 }
 
+/** Returns the object of the clause before when it is the omitted subject: "naniesli sme penetráciu, kým schla". */
+function findFormerObject(segment: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
+  const object = previous?.objects[0];
+  if (!object?.head || !isObjectless(segment, verb) || verb.form === 'past.neuter' || verb.verbClass === 'go')
+    return undefined;
+
+  const subject = convertToSubject(object);
+  return canBeSubject(subject, verb) ? subject : undefined;
+}
+
 /** Returns the noun for which "ktorý" is the subject: "žabu, ktorá sa pokazila". */
 function findRelativeSubject(segment: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
   const referent = hasKey(segment.parts[0], 'ktory', 'ktora', 'ktore', 'ktori')
@@ -42,11 +53,17 @@ function findRelativeSubject(segment: Segment, verb: Verb, previous: Clause | un
   return referent && canAct && canBeSubject(referent, verb) ? referent : undefined;
 }
 
+/** Returns whether an uncounted object follows the verb: "korene nadvihli dlažbu". */
+function hasObjectAfterVerb({ parts }: Segment, finiteVerb: VerbToken): boolean {
+  const next = parts[parts.indexOf(finiteVerb) + 1];
+  return isNounPhrase(next) && isArgument(next, 'acc') && !next.count && finiteVerb.verb.verbClass !== 'deliver';
+}
+
 function isObjectless(segment: Segment, verb: Verb): boolean {
   return isIntransitive(verb) || hasWord(segment, 'sa');
 }
 
-/** Returns the subject of a verb in the third person. With a transitive verb, an agent is preferred to a thing. */
+/** Returns the subject of a verb in the third person. With a transitive verb, an agent is preferred to an inanimate noun. */
 export function findSubject(
   segment: Segment,
   finiteVerb: VerbToken,
@@ -83,9 +100,12 @@ export function findSubject(
     hasWord(segment, 'to', 'co', 'vsetko', 'nic') && (verb.form === 'past.neuter' || verb.form === 'present.3sg');
   if (hasPronounSubject && !isAgent(previous?.subject)) return undefined;
 
-  // An unlisted verb can be intransitive, so a thing before it is not made the subject of a passive: "dvere vŕzgali".
-  const frontedThing = verb.isUnlisted ? candidates.find((phrase) => frontedParts.has(phrase)) : undefined;
+  const frontedCandidate = candidates.find((phrase) => frontedParts.has(phrase));
   const continuesFirstPerson = previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
-  const thing = isPlural || continuesFirstPerson ? frontedThing : candidates[0];
-  return findInheritedSubject(segment, verb, previous) ?? thing;
+  const isAmbiguous = isPlural || continuesFirstPerson;
+  // An unlisted verb can be intransitive ("dvere vŕzgali"), and an object leaves the other noun to be the subject.
+  const isFrontedSubject =
+    verb.isUnlisted === true || (!continuesFirstPerson && hasObjectAfterVerb(segment, finiteVerb));
+  const inanimateSubject = isAmbiguous ? (isFrontedSubject ? frontedCandidate : undefined) : candidates[0];
+  return findInheritedSubject(segment, verb, previous) ?? inanimateSubject ?? findFormerObject(segment, verb, previous);
 }

@@ -34,7 +34,8 @@ function getVoice(
   subject: NounPhrase | undefined,
   previous: Clause | undefined,
 ): Voice {
-  if (subject || hasWord(segment, ...PERSONAL_SUBJECT_KEYS)) return 'thirdPerson';
+  const hasDemonstrativeSubject = !isPluralForm(verb.form) && hasWord(segment, 'ten', 'ta', 'on', 'ona');
+  if (subject || hasDemonstrativeSubject || hasWord(segment, ...PERSONAL_SUBJECT_KEYS)) return 'thirdPerson';
   // "položili sme dlažbu a minuli 9 vriec" omits the second auxiliary.
 
   const continuesFirstPerson = previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;

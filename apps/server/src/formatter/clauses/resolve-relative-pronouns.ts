@@ -1,15 +1,17 @@
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
-import { createSlot, type GrammaticalCase, isPluralSlot } from '../morphology/grammar';
+import { createSlot, type GrammaticalCase } from '../morphology/grammar';
 import {
+  convertToSubject,
   hasKey,
+  hasPreposition,
   hasRole,
   isAgent,
   isArgument,
   isNounPhrase,
   isTimeExpression,
   type NounPhrase,
-  removeQuantity,
+  removeNoun,
 } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import { canBeSubject, getAgreement } from './agreement';
@@ -20,10 +22,14 @@ const RELATIVE_FORMS = createAdjectiveForms('ktorý');
 /** Returns the last noun of `segment` as a nominative, which a relative clause after it can describe. */
 export function findRelativeReferent(segment: Segment | undefined): NounPhrase | undefined {
   const phrase = segment?.parts.at(-1);
-  if (!isNounPhrase(phrase) || !phrase.head || isTimeExpression(phrase) || segment?.punctuation?.role === 'terminator')
+  if (!isNounPhrase(phrase) || isTimeExpression(phrase) || segment?.punctuation?.role === 'terminator')
     return undefined;
-  const slot = createSlot('nom', phrase.slots.slice(0, 1).some(isPluralSlot));
-  return { ...removeQuantity(phrase), preposition: undefined, cases: ['nom'], slots: [slot] };
+
+  // The clause describes the unit in "z dvadsiatich vriec cementu, ktoré zostali".
+  const isUnitReferent = phrase.unit !== undefined && (!phrase.head || hasPreposition(phrase, 'z', 'zo'));
+  if (isUnitReferent)
+    return convertToSubject({ ...removeNoun(phrase), head: phrase.unit, slots: phrase.unit?.slots ?? [] });
+  return phrase.head && convertToSubject(phrase);
 }
 
 function findPronounCase({ parts }: Segment, referent: NounPhrase): GrammaticalCase | undefined {

@@ -2,12 +2,13 @@ import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import { type AdjectiveForms, createAdjectiveForms } from '../morphology/decline-adjective';
+import { listAdjectiveReadings } from './adjective-readings';
 import { listReadings } from './dictionary';
-import { listFormReadings } from './lexicon-readings';
 import { normalizeWord } from './normalize-word';
-import { createNouns, listNounReadings } from './noun-readings';
-import { parseEntries } from './parse-entries';
-import type { Reading, Verb, VerbClass } from './reading';
+import { createNoun, listNounReadings } from './noun-readings';
+import { listExpressions, parseEntries } from './parse-entries';
+import { isSlangVerb, type Reading, type Verb, type VerbClass } from './reading';
+import { listSpellingEntries } from './spelling-dictionary';
 import { listNegatedReadings, listVerbReadings } from './verb-readings';
 
 /** Shorter roots, such as those of "dať" and "liať", occur by chance at the end of other words. */
@@ -39,19 +40,23 @@ function listRootReadings(prefix: string, root: string): readonly Reading[] {
   return readings.length === 0 && prefix === 'po' && !root.startsWith('po') ? listPrefixedVerbs(root) : readings;
 }
 
+/** The standard verb for slang can have a prefix of its own: "do-štelovať" is "nastavovať". */
+function getPrefixedInfinitive(prefix: string, root: Verb): string {
+  const { infinitive } = root.conjugation;
+  const hasOwnPrefix = /^(?:na|vy|od|u|om|ob|op|po|pr[ei]|roz|za|do|z[hnbr]|s[kp]o)/.test(infinitive);
+  const isAttested = listSpellingEntries(normalizeWord(prefix + infinitive)).length > 0;
+  return isSlangVerb(root) && hasOwnPrefix && !isAttested ? infinitive : prefix + infinitive;
+}
+
 function listPrefixedVerbs(key: string): Reading[] {
   const prefixes = VERB_PREFIXES.filter((prefix) => key.startsWith(prefix));
   return prefixes.flatMap((prefix) =>
     listRootReadings(prefix, key.slice(prefix.length)).flatMap(({ verb }) => {
       if (!verb || verb.spokenInfinitive.length < MIN_ROOT_INFINITIVE_LENGTH) return [];
       if (!PREFIXABLE_CLASSES.includes(verb.verbClass)) return [];
-      const { infinitive } = verb.conjugation;
-      // The standard verb for slang can have a prefix of its own: "do-štelovať" is "nastavovať".
-      const isStandardPrefixed =
-        infinitive !== verb.spokenInfinitive && /^(?:na|vy|od|u|om|ob|po|s[kp]o)/.test(infinitive);
       const readings = listVerbReadings(
         prefix + verb.spokenInfinitive,
-        isStandardPrefixed ? infinitive : prefix + infinitive,
+        getPrefixedInfinitive(prefix, verb),
         getPrefixedClass(prefix, verb.verbClass),
       );
       return readings.filter((reading) => reading.verb?.form === verb.form);
@@ -85,9 +90,11 @@ function listNominalForms({ spokenInfinitive, conjugation, verbClass }: Verb): R
   if (participle === '' || conjugation.participle === '') return [];
 
   const verbalNouns = new Set([conjugation.participle, participle].map((word) => `${word.slice(0, -1)}ie`));
-  const nouns = parseEntries([...verbalNouns].join(' < ')).flatMap((entry) => createNouns(entry, 'part'));
+  const nouns = parseEntries([...verbalNouns].join(' < ')).flatMap((entry) =>
+    listExpressions(entry).map((expression) => createNoun(expression, entry, 'part')),
+  );
   return [
-    ...listFormReadings(createAdjectiveForms(participle), createAdjectiveForms(conjugation.participle)),
+    ...listAdjectiveReadings(createAdjectiveForms(participle), createAdjectiveForms(conjugation.participle)),
     ...nouns.flatMap(listNounReadings),
   ].map((reading) => ({ ...reading, sourceVerbClass: verbClass }));
 }
@@ -106,7 +113,7 @@ function listNegatedParticiples(key: string): Reading[] {
   const negateForms = (forms: AdjectiveForms): string[] => forms.map((form) => `ne${form}`);
   return listDeverbalWords(key.slice(2))
     .flatMap(({ adjective, spokenAdjective }) =>
-      adjective && spokenAdjective ? listFormReadings(negateForms(spokenAdjective), negateForms(adjective)) : [],
+      adjective && spokenAdjective ? listAdjectiveReadings(negateForms(spokenAdjective), negateForms(adjective)) : [],
     )
     .filter(({ text }) => normalizeWord(text) === key);
 }
@@ -117,7 +124,7 @@ function listPossessives(key: string): Reading[] {
   const owner = listReadings(ownerKey).find(({ noun }) => noun?.category === 'person');
   if (!owner) return [];
   const forms = POSSESSIVE_ENDINGS.map((ending) => owner.text + ending);
-  return listFormReadings(forms).filter(({ text }) => normalizeWord(text) === key);
+  return listAdjectiveReadings(forms).filter(({ text }) => normalizeWord(text) === key);
 }
 
 /** Returns the readings of `key` as a word that derives from a lexicon word by a regular affix. */

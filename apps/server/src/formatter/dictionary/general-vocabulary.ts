@@ -1,8 +1,10 @@
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import type { WordOptions } from '../morphology/decline-noun';
-import { listFormReadings } from './lexicon-readings';
+import { listAdjectiveReadings } from './adjective-readings';
+import { listAffixedForms, listAffixedWords } from './affix-rules';
+import { findPastConjugation, getAttestedConjugation } from './attested-conjugation';
 import { normalizeWord } from './normalize-word';
-import { createNouns, listNounReadings } from './noun-readings';
+import { createUnlistedNoun, listNounReadings } from './noun-readings';
 import type { NounCategory, Reading } from './reading';
 import { listSpellingEntries, type SpellingEntry } from './spelling-dictionary';
 import { listNegatedReadings, listUnlistedVerbReadings } from './verb-readings';
@@ -53,24 +55,48 @@ function findPluralOptions({ lemma, flags }: SpellingEntry): WordOptions | undef
   return { plural: '', [lemma.endsWith('y') ? 'žena' : 'ulica']: '' };
 }
 
+/** Returns the stem of a noun that drops a vowel when it inflects: "lekáreň", "lekárň-ou". */
+function findShortenedStem(entry: SpellingEntry): string | undefined {
+  if (!/[eo][ňlľrnt]$/.test(entry.lemma)) return undefined;
+  return listAffixedForms(entry)
+    .find((form) => /o[mu]$/.test(form))
+    ?.slice(0, -2);
+}
+
 function listEntryReadings(entry: SpellingEntry): Reading[] {
   const { lemma, flags } = entry;
-  if (/[YIP]/.test(flags)) return /[ýyíi]$/.test(lemma) ? listFormReadings(createAdjectiveForms(lemma)) : [];
+  if (/[YIP]/.test(flags) || (flags === '' && lemma.endsWith('ý'))) {
+    return /[ýyíi]$/.test(lemma) ? listAdjectiveReadings(createAdjectiveForms(lemma)) : [];
+  }
 
   const options = NOUN_OPTIONS_BY_FLAG.find(([flag]) => flag.test(flags))?.[1] ?? findPluralOptions(entry);
-  if (!options) return /(?<!os)ť$/.test(lemma) ? listUnlistedVerbReadings(lemma) : [];
-  const standard = { modifiers: [], head: lemma, tail: '', options: { ...options, attested: '' } };
-  return createNouns({ standard, synonyms: [], slang: [] }, getNounCategory(entry)).flatMap(listNounReadings);
+  if (options) {
+    const nounOptions = { ...options, stem: findShortenedStem(entry), attested: '' };
+    return listNounReadings(createUnlistedNoun(lemma, nounOptions, getNounCategory(entry)));
+  }
+
+  const conjugation = /(?<!os)ť$/.test(lemma) ? getAttestedConjugation(entry) : findPastConjugation(lemma);
+  return conjugation ? listUnlistedVerbReadings(conjugation) : [];
+}
+
+function listMatchingReadings(entries: SpellingEntry[], key: string): Reading[] {
+  return entries
+    .flatMap(listEntryReadings)
+    .filter(({ text }) => text.length === key.length && normalizeWord(text) === key);
 }
 
 function listInflectedReadings(key: string): Reading[] {
   const lemmaKeys = LEMMA_ENDINGS.filter(([ending]) => ending.test(key)).flatMap(([ending, replacements]) =>
     replacements.map((replacement) => key.replace(ending, replacement)),
   );
-  return [...new Set(lemmaKeys)]
-    .flatMap(listSpellingEntries)
-    .flatMap(listEntryReadings)
-    .filter(({ text }) => text.length === key.length && normalizeWord(text) === key);
+  const regularReadings = listMatchingReadings([...new Set(lemmaKeys)].flatMap(listSpellingEntries), key);
+  if (regularReadings.length > 0) return regularReadings;
+
+  // The affix rules are slower, and they also find a lemma whose stem changes: "skáče", "skákať".
+  return listMatchingReadings(
+    listAffixedWords(key).map(({ entry }) => entry),
+    key,
+  );
 }
 
 /**

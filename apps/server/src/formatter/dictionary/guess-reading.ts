@@ -1,5 +1,6 @@
+import { conjugateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
-import { createNouns, listNounReadings } from './noun-readings';
+import { createUnlistedNoun, listNounReadings } from './noun-readings';
 import type { Reading } from './reading';
 import { listUnlistedVerbReadings } from './verb-readings';
 
@@ -10,7 +11,8 @@ const CERTAIN_VERB_RULES: LemmaRule[] = [
   [/(?:oval[aoi]?|uj(?:e|ú|em|eme))$/, 'ovať'],
   [/(?<=.{2})([ai])(?:li|lo|ť)$/, '$1ť'],
   [/(?<=^(?:ne)?(?:vy|za|na|do|od|roz|pre|pri|po).{3,})([ai])la?$/, '$1ť'],
-  [/(?<=^(?:vy|za|na|do|od|roz|pre|pri|po|u).{2,}[szdhk])li$/, 'núť'],
+  [/(?<=^(?:vy|za|na|do|od|roz|pre|pri|po|u).{2,}[bszdhkp])(?:l[aio]|ol)$/, 'núť'],
+  [/(?<=.{3})ne(?:me)$/, 'núť'],
   [/(?<=.{3})íme$/, 'iť'],
   [/(?<=.{3})áme$/, 'ať'],
 ];
@@ -60,7 +62,7 @@ function guessVerb(word: string, rules: LemmaRule[]): Reading | undefined {
   const infinitive = findLemma(affirmative, rules);
   if (!infinitive) return undefined;
 
-  const verb = listUnlistedVerbReadings(infinitive).find(({ text }) => text === affirmative)?.verb;
+  const verb = listUnlistedVerbReadings(conjugateVerb(infinitive)).find(({ text }) => text === affirmative)?.verb;
   return verb && { role: 'verb', text: word, verb: { ...verb, isNegated: affirmative !== word } };
 }
 
@@ -72,15 +74,9 @@ export function guessAdjective(word: string): Reading {
 export function guessNoun(word: string, isGenitive = false): Reading | undefined {
   const head = findLemma(word, isGenitive ? [...GENITIVE_RULES, ...NOUN_RULES] : NOUN_RULES);
   if (!head) return undefined;
-  const standard = {
-    modifiers: [],
-    head,
-    tail: '',
-    options: isGenitive && /[^aeiouyáéíú]$/.test(word) ? { 'gen.pl': word } : {},
-  };
-  return createNouns({ standard, synonyms: [], slang: [] }, PERSON_SUFFIX.test(word) ? 'person' : 'unknown')
-    .flatMap(listNounReadings)
-    .find(({ text }) => text === word);
+  const options = isGenitive && /[^aeiouyáéíú]$/.test(word) ? { 'gen.pl': word } : {};
+  const noun = createUnlistedNoun(head, options, PERSON_SUFFIX.test(word) ? 'person' : 'unknown');
+  return listNounReadings(noun).find(({ text }) => text === word);
 }
 
 /** Guesses the reading of a lower-case `word` that the lexicon lacks, from its suffix. */

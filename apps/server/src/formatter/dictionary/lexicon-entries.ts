@@ -1,6 +1,5 @@
 import { MATERIAL_UNITS, type MaterialUnit } from '@logbook/domain';
-import { GENERAL_NOUNS } from '../lexicon/general-nouns';
-import { GENERAL_VERBS } from '../lexicon/general-verbs';
+import { GENERAL_VOCABULARIES } from '../lexicon/general';
 import { TRADES } from '../lexicon/trades';
 import { UNITS } from '../lexicon/units';
 import { type Entry, parseEntries } from './parse-entries';
@@ -17,9 +16,11 @@ function parseSections<Name extends string>(sections: Partial<Record<Name, strin
   );
 }
 
+const VOCABULARIES = [...GENERAL_VOCABULARIES, ...TRADES];
+
 export const NOUN_ENTRIES: NounEntry[] = [
   ...MATERIAL_UNITS.flatMap((unit) => parseSections({ unit: UNITS[unit] }).map((entry) => ({ ...entry, unit }))),
-  ...[GENERAL_NOUNS, ...TRADES.map((trade) => trade.nouns)].flatMap(parseSections<NounCategory>),
+  ...VOCABULARIES.flatMap(({ nouns = {} }) => parseSections<NounCategory>(nouns)),
 ];
 
-export const VERB_ENTRIES = [GENERAL_VERBS, ...TRADES.map((trade) => trade.verbs)].flatMap(parseSections<VerbClass>);
+export const VERB_ENTRIES = VOCABULARIES.flatMap(({ verbs = {} }) => parseSections<VerbClass>(verbs));

@@ -1,7 +1,7 @@
 import type { MaterialUnit } from '@logbook/domain';
 import { IRREGULAR_NOUNS } from '../lexicon/irregular-nouns';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
-import { declineNoun, getInflectedSlot } from '../morphology/decline-noun';
+import { declineNoun, getInflectedSlot, type WordOptions } from '../morphology/decline-noun';
 import { createForms, isPluralSlot, type Slot, SLOTS } from '../morphology/grammar';
 import { type Entry, type Expression, parseEntries } from './parse-entries';
 import type { Noun, NounCategory, Reading, Term } from './reading';
@@ -41,15 +41,25 @@ function createTerm(expression: Expression, category: NounCategory): Term {
   };
 }
 
-/** Returns the nouns of `entry`: the standard term, its synonyms, then its slang. */
-export function createNouns(entry: Entry, category: NounCategory, unit?: MaterialUnit): Noun[] {
-  const standard = createTerm(entry.standard, category);
-  const formalTerms = [standard, ...entry.synonyms.map((synonym) => createTerm(synonym, category))];
-  const slangTerms = entry.slang.map((slang) => createTerm(slang, category));
-  return [
-    ...formalTerms.map((spoken) => ({ category, spoken, written: spoken, standard, unit })),
-    ...slangTerms.map((spoken) => ({ category, spoken, written: standard, standard, unit })),
-  ];
+/** The nouns of one entry share its standard term, so that they can be compared by identity. */
+const TERMS_BY_EXPRESSION = new WeakMap<Expression, Term>();
+
+function getTerm(expression: Expression, category: NounCategory): Term {
+  const term = TERMS_BY_EXPRESSION.get(expression) ?? createTerm(expression, category);
+  TERMS_BY_EXPRESSION.set(expression, term);
+  return term;
+}
+
+/** Returns the noun for `expression`, which is the standard term, a synonym or a slang word of `entry`. */
+export function createNoun(expression: Expression, entry: Entry, category: NounCategory, unit?: MaterialUnit): Noun {
+  const [spoken, standard] = [getTerm(expression, category), getTerm(entry.standard, category)];
+  return { category, spoken, written: entry.slang.includes(expression) ? standard : spoken, standard, unit };
+}
+
+/** Returns a noun for the lemma `head`, which the lexicon lacks. */
+export function createUnlistedNoun(head: string, options: WordOptions, category: NounCategory): Noun {
+  const term = createTerm({ modifiers: [], head, tail: '', options }, category);
+  return { category, spoken: term, written: term, standard: term, unit: undefined };
 }
 
 function addForm(readings: Reading[], noun: Noun, slot: Slot, text: string): void {

@@ -31,9 +31,9 @@ export function splitWords(text: string): string[] {
   return splitList(text, /\s/);
 }
 
-/** Splits lexicon text at line breaks and semicolons. */
+/** Splits lexicon text at semicolons and line breaks. A line that ends with a comma continues on the next one. */
 export function splitLines(text: string): string[] {
-  return splitList(text, /[;\n]/);
+  return splitList(text, /;|(?<!,)\n/);
 }
 
 export function splitRows(text: string): string[][] {
@@ -64,4 +64,9 @@ export function parseEntries(text: string): Entry[] {
       slang: splitList(slangList, /,/).map(parseExpression),
     };
   });
+}
+
+/** Returns the standard expression of `entry`, its synonyms, then its slang. */
+export function listExpressions({ standard, synonyms, slang }: Entry): Expression[] {
+  return [standard, ...synonyms, ...slang];
 }

@@ -113,3 +113,7 @@ export interface Reading {
 export function isMaterial(noun: Noun | undefined): boolean {
   return noun?.category === 'product' || noun?.category === 'compound';
 }
+
+export function isSlangVerb({ conjugation, spokenInfinitive }: Verb): boolean {
+  return conjugation.infinitive !== spokenInfinitive;
+}

@@ -1,5 +1,11 @@
-import { conjugateVerb, negateVerb, type VerbForm } from '../morphology/conjugate-verb';
-import type { Reading, VerbClass } from './reading';
+import { conjugateVerb, type Conjugation, negateVerb, type VerbForm } from '../morphology/conjugate-verb';
+import type { Reading, Verb, VerbClass } from './reading';
+
+function listFormReadings(spokenConjugation: Conjugation, verb: Omit<Verb, 'form'>): Reading[] {
+  return (Object.entries(spokenConjugation) as [VerbForm, string][])
+    .filter(([form]) => form !== 'participle')
+    .map(([form, text]) => ({ role: 'verb', text, verb: { ...verb, form } }));
+}
 
 /** Returns a reading for each finite form and the infinitive of a verb that is written as `standardInfinitive`. */
 export function listVerbReadings(
@@ -9,13 +15,13 @@ export function listVerbReadings(
 ): Reading[] {
   const conjugation = conjugateVerb(standardInfinitive);
   const spokenConjugation = spokenInfinitive === standardInfinitive ? conjugation : conjugateVerb(spokenInfinitive);
-  return (Object.entries(spokenConjugation) as [VerbForm, string][])
-    .filter(([form]) => form !== 'participle')
-    .map(([form, text]) => ({
-      role: 'verb',
-      text,
-      verb: { verbClass, conjugation, spokenInfinitive, form, isNegated: false },
-    }));
+  return listFormReadings(spokenConjugation, {
+    verbClass,
+    conjugation,
+    spokenInfinitive,
+    isNegated: false,
+    isUnlisted: false,
+  });
 }
 
 /** Returns the negation of a verb reading, and nothing for any other reading. */
@@ -28,12 +34,15 @@ function guessVerbClass(infinitive: string): VerbClass {
   return /^(?:od|de)/.test(infinitive) ? 'remove' : 'process';
 }
 
-export function listUnlistedVerbReadings(infinitive: string): Reading[] {
-  return listVerbReadings(infinitive, infinitive, guessVerbClass(infinitive)).map(({ role, text, verb }) => ({
-    role,
-    text,
-    verb: verb && { ...verb, isUnlisted: true },
-  }));
+export function listUnlistedVerbReadings(conjugation: Conjugation): Reading[] {
+  const { infinitive } = conjugation;
+  return listFormReadings(conjugation, {
+    verbClass: guessVerbClass(infinitive),
+    conjugation,
+    spokenInfinitive: infinitive,
+    isNegated: false,
+    isUnlisted: true,
+  });
 }
 
 /** The present tense of "byť". The conjugation of "byť" itself holds the future tense in those forms. */

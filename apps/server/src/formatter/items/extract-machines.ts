@@ -44,12 +44,16 @@ function listMachineNames(phrase: NounPhrase | undefined): string[] {
 function listPresentPhrases(clause: ClassifiedClause): NounPhrase[] {
   const { status, subject, finiteVerb } = clause;
   if (status === 'planned' || status === 'earlier') return [];
-  if (status !== 'negated') return listAssertedPhrases(clause).filter((phrase) => !isAbsent(phrase, clause));
-  // A machine that failed at a task was there: "pumpa nedočiahla".
-  const verb = finiteVerb?.verb;
-  const isFailedTask =
-    verb && isPastForm(verb.form) && isPerfective(verb) && ['handle', 'process'].includes(verb.verbClass);
-  return isFailedTask && subject && !hasWord(clause, 'sa') ? [subject] : [];
+  if (status !== 'negated') {
+    const omittedSubjects = subject && !clause.parts.includes(subject) ? [subject] : [];
+    return [...listAssertedPhrases(clause), ...omittedSubjects].filter((phrase) => !isAbsent(phrase, clause));
+  }
+
+  // A machine that failed at a task was there: "pumpa nedočiahla", "žaba nechcela naštartovať".
+  const verb = (clause.infinitive ?? finiteVerb)?.verb;
+  const isTask = verb && isPerfective(verb) && ['handle', 'process', 'personal'].includes(verb.verbClass);
+  const isPast = finiteVerb !== undefined && isPastForm(finiteVerb.verb.form);
+  return isTask && isPast && subject && !hasWord(clause, 'sa') ? [subject] : [];
 }
 
 /** Returns the standard name of each kind of machine that was present or used. */

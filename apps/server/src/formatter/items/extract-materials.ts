@@ -1,4 +1,5 @@
 import { type DetectedMaterial, MAX_ITEM_COUNT } from '@logbook/domain';
+import { hasOption } from '../phrases/noun-phrase';
 import { formatMaterialName } from './format-material-name';
 import type { Mention } from './mention';
 
@@ -19,9 +20,15 @@ function removeDuplicates(mentions: Mention[]): Mention[] {
   });
 }
 
+/** A hose or soil is a tool or a part of the site unless it has a quantity. */
+function isIncidental({ phrase, quantity, direction }: Mention): boolean {
+  return hasOption(phrase, 'incidental') && !quantity && direction === 'used';
+}
+
 /** Returns the materials that were used or delivered, in spoken order. */
 export function extractMaterials(mentions: Mention[]): DetectedMaterial[] {
   return removeDuplicates(mentions)
+    .filter((mention) => !isIncidental(mention))
     .flatMap(({ phrase, quantity, direction }) =>
       direction
         ? [{ name: formatMaterialName(phrase), qty: quantity?.qty ?? null, unit: quantity?.unit ?? null, direction }]

@@ -10,6 +10,7 @@ import {
   isAgent,
   isArgument,
   isMaterialPhrase,
+  isNounPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isKindAdjective } from '../words/token';
@@ -112,9 +113,13 @@ function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClau
 
   // A quantity after the object lists what the work used: "sieťkovali sme štít, dve rolky perlinky".
   const [firstObject] = clause.objects;
-  const earlierWords = { parts: clause.parts.slice(1, clause.parts.indexOf(phrase)) };
+  const earlierParts = clause.parts.slice(1, clause.parts.indexOf(phrase));
+  const followsAmount = earlierParts.some(
+    (part) => isNounPhrase(part) && part !== firstObject && part.count && isMaterialPhrase(part),
+  );
   const isCoordinated =
-    isMaterialPhrase(firstObject) && (firstObject?.count !== undefined || hasWord(earlierWords, 'a'));
+    isMaterialPhrase(firstObject) &&
+    (firstObject?.count !== undefined || (hasWord({ parts: earlierParts }, 'a') && !followsAmount));
   const isListed = firstObject !== undefined && firstObject !== phrase && !isCoordinated && isWork;
   const isPackaged = ['vrece', 'vedro', 'kartuša', 'rolka', 'balík'].includes(findQuantity(material)?.unit ?? '');
   return (

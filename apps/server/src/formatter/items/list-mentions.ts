@@ -49,7 +49,7 @@ export function listMentions(clauses: ClassifiedClause[]): Mention[] {
     if (pronounMention) mentions.push({ ...pronounMention, clauseIndex, source: undefined });
 
     const impliedMaterial = findImpliedMaterial(clause);
-    if (impliedMaterial) mentions.push({ phrase: impliedMaterial, clauseIndex });
+    if (impliedMaterial) mentions.push({ phrase: impliedMaterial, clauseIndex, isImplied: true });
 
     for (const phrase of listAssertedPhrases(clause)) {
       const recentMentions = listRecentMentions(mentions, clauseIndex);

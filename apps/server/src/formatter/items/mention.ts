@@ -12,6 +12,8 @@ export interface Mention {
   clauseIndex: number;
   /** The constituent of the clause that gave the mention, which can be a quantity without the material. */
   source?: NounPhrase;
+  /** Whether only the verb names the material: "betónovali sme". */
+  isImplied?: boolean;
   quantity?: Quantity;
   direction?: MaterialDirection;
 }

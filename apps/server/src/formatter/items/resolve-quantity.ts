@@ -103,7 +103,7 @@ function findPronounOwner(
   clause: ClassifiedClause,
   recentMentions: Mention[],
 ): Mention | undefined {
-  const mention = recentMentions.at(-1);
+  const mention = recentMentions.findLast(({ isImplied }) => !isImplied);
   if (!mention || mention.quantity || !mention.phrase.slots.some(isPluralSlot) || !canOwnUnit(mention.phrase, unit))
     return undefined;
   return hasWord(clause, 'tych') || (hasWord(clause, 'ich') && mention.direction) ? mention : undefined;

@@ -1,7 +1,12 @@
 import { splitWords } from '../dictionary/parse-entries';
 
+export const COLOUR_ADJECTIVES = splitWords(`
+  biely čierny sivý šedý červený modrý zelený žltý hnedý béžový oranžový antracitový krémový ružový fialový olivový
+  okrový svetlosivý tmavosivý
+`);
+
 const PRODUCT_ADJECTIVE_LIST = `
-  biely čierny sivý šedý červený modrý zelený žltý hnedý béžový oranžový antracitový transparentný farebný tehlový
+  ${COLOUR_ADJECTIVES.join(' ')} transparentný farebný tehlový
   betónový železobetónový cementový vápenný vápennocementový sadrový anhydritový silikónový silikátový akrylátový
   akrylový epoxidový polyuretánový disperzný minerálny grafitový drevený smrekový dubový agátový oceľový pozinkovaný
   nerezový hliníkový medený liatinový plastový gumový sklenený keramický kamenný žulový mramorový gresový vinylový
@@ -31,13 +36,21 @@ export const ADJECTIVES = `
   vadný nesprávny správny nedotknutý prítomný funkčný nefunkčný nevyhovujúci zvislý vodorovný priečny pozdĺžny komínový
   schodiskový výťahový garážový kuchynský kúpeľňový pivničný verejný podzemný nadzemný požiarny bezpečnostný ochranný
   pomocný náhradný drobný riedky hustý prudký mierny úplný jednotlivý samostatný
+  istý vlastný cudzí bývalý provizórny kompletný súvislý hladký drsný dutý pevný tesný vzdialený tmavý svetlý mastný
+  prašný hrdzavý zhnitý prehnitý šmykľavý nerovný nečakaný výdatný celodenný dlhší kratší širší užší vyšší nižší hlbší
+  tenší hrubší lepší horší ťažší silnejší prebytočný nadbytočný zbytočný použiteľný nepoužiteľný priechodný
+  severovýchodný severozápadný juhovýchodný juhozápadný protiľahlý uličný štítový spokojný práceneschopný
 `;
 
 export const SLANG_ADJECTIVES = `
   silný < svinský, kurevský, brutálny, šialený, hrozný, strašný, sakramentský, pekelný; nejaký < dajaký, daký, voľajaký
   nepriaznivý < hnusný, mizerný; pokazený < dodrbaný, rozbabraný, dojebaný, dosratý, pokašľaný
   poškodený < rozflákaný, rozmlátený, rozjebaný, rozdrbaný; nespokojný < nasratý, naštvaný, nasraný, vytočený
-  krivý < šišatý, šrégový; zvyšný < zbytkový; veľký < obrovitánsky
+  krivý < šišatý, šrégový, šrégovitý, šejdrový; zvyšný < zbytkový, zbylý, zbývajúci; veľký < obrovitánsky, ozrutný
+  malý < malinký, maličký, mrňavý, prťavý, tintítkový; dobrý < fajný, parádny, bezvadný, fasový, šupový
+  nekvalitný < odfláknutý, odflákaný, odfušovaný, lajdácky, šmejdový, šuntový, odrbaný; opitý < ožratý, nadrbaný
+  unavený < uťahaný, zmordovaný, vyšťavený, zdrbaný; nefunkčný < zdochnutý, skapatý, kľaknutý
+  znečistený < zasvinený, zaprasený, zababraný, zafúľaný; nový < novučičký, zbrusunový; riadny < poriadny
 `;
 
 /** Irregular determiners, with their forms in the order of `HARD_ADJECTIVE_ENDINGS`. */
@@ -47,6 +60,7 @@ export const DETERMINERS = `
   jeden jedna jedno jedného jednému jednom jedným jednu jednej jednou jedny jedni jedných jednými
   všetok všetka všetko všetkého všetkému všetkom všetkým všetku všetkej všetkou všetky všetci všetkých všetkými
   náš naša naše nášho nášmu našom naším našu našej našou naše naši našich našimi
+  môj moja moje môjho môjmu mojom mojím moju mojej mojou moje moji mojich mojimi
   svoj svoja svoje svojho svojmu svojom svojím svoju svojej svojou svoje svoji svojich svojimi
   tretí tretia tretie tretieho tretiemu treťom tretím tretiu tretej treťou tretie tretí tretích tretími
 `;

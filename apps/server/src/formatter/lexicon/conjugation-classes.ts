@@ -38,5 +38,15 @@ export const IRREGULAR_VERBS = splitRows(`
   hrdzavieť hrdzavel hrdzavie hrdzavejú; plesnivieť plesnivel plesnivie plesnivejú; mdlieť mdlel mdlie mdlejú
   lúpať lúpal lúpe lúpu lúpaný; vracať vracal vracia vracajú vracaný; spať spal spí spia
   vojsť vošiel vojde vojdú; trčať trčal trčí trčia; ozvať ozval ozve ozvú; žrať žral žerie žerú žratý
+  rásť rástol rastie rastú; jesť jedol je jedia jedený; krasť kradol kradne kradnú kradnutý
+  pliesť plietol pletie pletú pletený; hrýzť hrýzol hryzie hryzú hryzený; hnať hnal ženie ženú hnaný
+  prijať prijal prijme prijmú prijatý; mlieť mlel melie melú mletý; skákať skákal skáče skáču; rvať rval rve rvú rvaný
+  drať dral derie derú dratý; kašľať kašľal kašle kašlú kašľaný; škriabať škriabal škriabe škriabu škriabaný
+  kričať kričal kričí kričia; kľačať kľačal kľačí kľačia; bzučať bzučal bzučí bzučia; škrípať škrípal škrípe škrípu
+  černieť černel černie černejú; silnieť silnel silnie silnejú; chorľavieť chorľavel chorľavie chorľavejú
+  plynúť plynul plynie plynú; slať slal šle šlú slaný; odoslať odoslal odošle odošlú odoslaný
+  menúť menul menie menú menutý; šliapať šliapal šliape šliapu šliapaný; štípať štípal štípe štípu štípaný
+  predpísať predpísal predpíše predpíšu predpísaný; pučať pučal pučí pučia; klepotať klepotal klepoce klepocú
+  hrkotať hrkotal hrkoce hrkocú; báť bál bojí boja; zvať zval zve zvú zvaný; dupať dupal dupe dupú dupaný
   merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
 `);

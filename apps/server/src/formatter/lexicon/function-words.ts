@@ -16,13 +16,13 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   adversative: 'ale avšak lenže',
   subordinator: `
     že aby lebo pretože keďže keď kým ak keby pokiaľ hoci kde kam kedy odkiaľ čo či prečo takže tak preto pričom
-    akonáhle čiže než nech akoby
+    akonáhle čiže než nech akoby čoho čomu čom čím kto koho komu dokedy odkedy kade
   `,
   auxiliary: 'sme som',
   clitic: 'sa si by nám mi mu im nás',
   pronoun: `
     to toto ho ju ich jej toho tom tomu tým všetko nič niečo nikto niekto nikomu nikoho my ja on ona oni ňu ňou nej neho
-    ňom ním nich nimi ne nim nemu nami mnou sebou seba sebe
+    ňom ním nich nimi ne nim nemu nami mnou sebou seba sebe mňa mne ničoho ničím ničom niečím niekoho niekomu
   `,
   timeAdverb: `
     dnes ráno doobeda dopoludnia predpoludním popoludní napoludnie večer podvečer potom najprv najskôr nakoniec následne

@@ -90,6 +90,8 @@ export const HOMONYMS = new Map<string, Sense[]>([
     [['stavebný výťah', /@vytahom|@\w+ (?:\w+ ){0,2}(?:isiel|bezal|vozil|vyvaz|vyviez|dvihal|pokazil)/], ['výťah']],
   ],
   ['flexa', [['flexibilné lepidlo', /@\w+ (?:\S+ ){0,3}vri?ec|vri?ec\w* @/], ['uhlová brúska']]],
+  ['šalovačka', [['debniaca tvárnica', /@\w+(?:ky|iek|kami)\b/], ['debnenie']]],
+  ['vložka', [['komínová vložka', /komin/], ['stropná vložka']]],
   ['pásovka', [['pásová brúska', /brus/], ['pásová píla']]],
   ['fuga', [['škárovacia hmota', /@\w+ (?:\S+ ){0,5}(?:kil|kg|vri?ec|vedr)|(?:kil|kg|vri?ec|vedr)\w* @/], ['škára']]],
   ['búračka', [['búracie kladivo', /@\w+ou\b/], ['búracie práce']]],

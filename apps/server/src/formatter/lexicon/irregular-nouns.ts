@@ -17,5 +17,5 @@ export const IRREGULAR_NOUNS = `
   balíček(stem=balíčk); kolíček(stem=kolíčk); dážď(ins.pl=dažďami); slnko(gen.pl=sĺnk); sauna(gen.pl=sáun)
   tvárnica(size=cm); lišta(gen.pl=líšt); kameň(ins.pl=kameňmi); žľab(gen.sg=žľabu); vozidlo(gen.pl=vozidiel load)
   žeriav(gen.sg=žeriava); oko(nom.pl=oči gen.pl=očí dat.pl=očiam loc.pl=očiach ins.pl=očami); drôt(size=diameter)
-  zvod(size=diameter)
+  zvod(size=diameter); pásik(gen.sg=pásika); fošňa(size=cm); korok(size=mm); chránička(size=diameter)
 `;

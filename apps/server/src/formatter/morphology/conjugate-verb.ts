@@ -29,8 +29,9 @@ function listPrincipalParts(infinitive: string): string[] {
   );
 }
 
-export function conjugateVerb(infinitive: string): Conjugation {
-  const [past = '', singular = '', plural = '', participle = ''] = listPrincipalParts(infinitive);
+/** `principalParts` are the masculine past, the third persons of the present and the passive participle. */
+export function createConjugation(infinitive: string, principalParts: string[]): Conjugation {
+  const [past = '', singular = '', plural = '', participle = ''] = principalParts;
   const pastStem = past === 'bol' ? past : past.replace(/ol$/, 'l').replace(/šiel$/, 'šl');
   return {
     infinitive,
@@ -44,6 +45,10 @@ export function conjugateVerb(infinitive: string): Conjugation {
     'present.3sg': singular,
     'present.3pl': plural,
   };
+}
+
+export function conjugateVerb(infinitive: string): Conjugation {
+  return createConjugation(infinitive, listPrincipalParts(infinitive));
 }
 
 /** Prefixes "ne", which contracts with the forms of "ísť": "nešiel", "nejde". */

@@ -52,6 +52,7 @@ function getSuffixForms(declensionClass: DeclensionClass, stem: string): Partial
     };
   }
   if (declensionClass === 'mesto' && /[ie]$/.test(stem)) return { 'loc.sg': `${stem}u`, 'gen.pl': `${stem}í` };
+  if (declensionClass === 'mesto' && /[kgh]$/.test(stem)) return { 'loc.sg': `${stem}u` };
   if (declensionClass !== 'ulica') return {};
   if (stem.endsWith('i')) return { 'gen.pl': `${stem}í`, 'dat.pl': `${stem}ám`, 'loc.pl': `${stem}ách` };
   return /[ňšžľj]$/.test(stem) ? { 'gen.pl': appendEnding(stem, 'í') } : {};

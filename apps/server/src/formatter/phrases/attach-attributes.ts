@@ -7,11 +7,11 @@ import {
   isBarePieceCount,
   isBareQuantity,
   isClitic,
+  isCliticHost,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isTimeExpression,
-  isWeakPronoun,
   type NounPhrase,
   opensPredicate,
   selectCase,
@@ -22,6 +22,7 @@ const MAX_ATTRIBUTE_DEPTH = 4;
 
 /** Returns whether a genitive belongs to a later quantity, as "lepidla" does in "lepidla išlo päť vriec". */
 function isPartitive(followingParts: Constituent[]): boolean {
+  if (isCliticHost(followingParts[0], followingParts[1])) return false;
   const next = followingParts.find(
     (part) => hasRole(part, 'comma', 'terminator', 'coordinator') || isArgument(part, 'nom', 'acc'),
   );
@@ -47,13 +48,7 @@ function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingPa
   const isSubstance = isMaterialPhrase(phrase) || hasOption(phrase, 'unstocked');
   if (isSubstance && isPartitive(followingParts)) return expectsGenitive && !opensClause;
   if (expectsGenitive) return true;
-  if (
-    next?.verb?.verbClass === 'be' &&
-    phrase.slots.includes('gen.pl') &&
-    isPartitive(followingParts) &&
-    !isWeakPronoun(followingParts[1])
-  )
-    return false;
+  if (next?.verb?.verbClass === 'be' && phrase.slots.includes('gen.pl') && isPartitive(followingParts)) return false;
   const canBeObject = isMaterialPhrase(phrase) && isArgument(phrase, 'acc');
   if (hasCategory(parent, 'part', 'parameter') && !canBeObject) return true;
   if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;

@@ -1,6 +1,6 @@
 import type { MaterialUnit } from '@logbook/domain';
 import { isMaterial, type NounCategory, type Role } from '../dictionary/reading';
-import { getCase, type GrammaticalCase, type Slot } from '../morphology/grammar';
+import { createSlot, getCase, type GrammaticalCase, isPluralSlot, type Slot } from '../morphology/grammar';
 import { isPersonCount, type Token } from '../words/token';
 
 /** The fields are in spoken order: "na približne tri veľké vedrá bielej farby RAL 9010". */
@@ -71,7 +71,8 @@ export function isArgument(part: Constituent | undefined, ...cases: GrammaticalC
 
 /** Returns whether `part` is a nominative that can perform an action. */
 export function isAgent(part: Constituent | undefined): boolean {
-  return isArgument(part, 'nom') && (isPerson(part) || hasCategory(part, 'machine', 'organization'));
+  if (!isNounPhrase(part) || !isArgument(part, 'nom')) return false;
+  return isPerson(part) || hasCategory(part, 'machine', 'organization') || hasOption(part, 'animal');
 }
 
 /** Returns whether `part` is a quantity that names no material: "3 kubíky", "osem". */
@@ -107,6 +108,16 @@ export function removeQuantity(phrase: NounPhrase): NounPhrase {
   return { ...phrase, qualifiers: [], count: undefined, unitModifiers: [], unit: undefined };
 }
 
+export function removeNoun(phrase: NounPhrase): NounPhrase {
+  return { ...phrase, modifiers: [], head: undefined, details: [], attribute: undefined, slots: [] };
+}
+
+/** Returns the noun of `phrase` as a subject, without its preposition and its quantity. */
+export function convertToSubject(phrase: NounPhrase): NounPhrase {
+  const slot = createSlot('nom', phrase.slots.slice(0, 1).some(isPluralSlot));
+  return { ...removeQuantity(phrase), preposition: undefined, cases: ['nom'], slots: [slot] };
+}
+
 export function findFirstToken(part: Constituent | undefined): Token | undefined {
   if (!isNounPhrase(part)) return part;
   return part.preposition ?? part.qualifiers[0] ?? part.count ?? part.modifiers[0] ?? part.head ?? part.details[0];
@@ -124,6 +135,15 @@ export function isWeakPronoun(part: Constituent | undefined): boolean {
 /** Returns whether `part` is a verb or a clitic, so that the word before it can be the first of a clause. */
 export function opensPredicate(part: Constituent | undefined): boolean {
   return part?.verb !== undefined || isClitic(part);
+}
+
+/** Returns whether `part` is a verb before the unstressed word `next`, so that the verb opens its clause. */
+export function isCliticHost(part: Constituent | undefined, next: Constituent | undefined): boolean {
+  return part?.verb !== undefined && (isClitic(next) || isWeakPronoun(next));
+}
+
+export function isTemperature(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && hasKey(part.qualifiers.at(-1), 'minus', 'plus');
 }
 
 /** Returns whether `part` is an adjective that a quantity completes: "ryha dlhá 15 m". */

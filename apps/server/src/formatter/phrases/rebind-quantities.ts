@@ -6,14 +6,14 @@ import {
   hasOption,
   hasRole,
   isArgument,
-  isClitic,
+  isCliticHost,
   isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
-  isWeakPronoun,
   type NounPhrase,
   opensPredicate,
+  removeNoun,
   removeQuantity,
 } from './noun-phrase';
 import { resolveCases } from './resolve-cases';
@@ -33,8 +33,9 @@ function awaitsQuantity(precedingParts: Constituent[]): boolean {
   if (!isNounPhrase(owner)) return hasKey(owner, ...PARTITIVE_PRONOUN_KEYS);
   if (owner.count || !isMaterialPhrase(owner)) return false;
 
-  const followsVerb = hasRole(precedingParts[precedingParts.indexOf(owner) - 1], 'verb', 'auxiliary');
-  return isArgument(owner, 'gen') && !followsVerb;
+  const ownerIndex = precedingParts.indexOf(owner);
+  const isObject = hasRole(precedingParts[ownerIndex - 1], 'verb', 'auxiliary') && isArgument(owner, 'acc');
+  return isArgument(owner, 'gen') && !isObject;
 }
 
 /** Returns whether the unit of `phrase` measures the work instead of its material: "210 m² | omietky išlo 80 vriec". */
@@ -59,17 +60,20 @@ function opensNextClause(phrase: NounPhrase, precedingParts: Constituent[], next
 function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
   const next = followingParts.find((word) => !isSkipped(word) && !isPrepositional(word));
   const precedesQuantity = isMaterialPhrase(phrase) && isNounPhrase(next) && next.count && !next.preposition;
-  // A verb that hosts a clitic opens its clause itself.
-  const precedesClause = followingParts[0]?.verb && (isClitic(followingParts[1]) || isWeakPronoun(followingParts[1]));
+  const precedesClause = isCliticHost(followingParts[0], followingParts[1]);
   if (precedesQuantity && isExtent(phrase) && opensPredicate(followingParts[0]) && !precedesClause) return true;
   if (phrase.preposition) return false;
 
   if (precedesQuantity) return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || awaitsQuantity(precedingParts);
-  return opensNextClause(phrase, precedingParts, followingParts[0]);
+  return opensNextClause(
+    phrase,
+    precedingParts,
+    followingParts.find((part) => !hasRole(part, 'particle', 'adverb')),
+  );
 }
 
 function splitPhrase(phrase: NounPhrase): NounPhrase[] {
-  return [{ ...phrase, modifiers: [], head: undefined, details: [], slots: [] }, resolveCases(removeQuantity(phrase))];
+  return [removeNoun(phrase), resolveCases(removeQuantity(phrase))];
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { Clause } from '../clauses/clause';
+import type { Clause, Segment } from '../clauses/clause';
 import { type Constituent, hasKey, hasRole, isBareQuantity, isClitic, isNounPhrase } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import type { Predicate } from './predicate';
@@ -32,7 +32,7 @@ function insertSubject(parts: Constituent[], verb: Constituent, subject: string)
 }
 
 /** Removes the auxiliary, and moves the clitics, with a new "sa" if needed, to the second position. */
-function placeClitics(parts: Constituent[], verb: Constituent, isReflexive: boolean): Constituent[] {
+function placeClitics({ parts, isResumed }: Segment, verb: Constituent, isReflexive: boolean): Constituent[] {
   const spokenIndex = parts.findIndex(isClitic);
   const spokenClitics = parts.filter((part) => part.role === 'clitic' && !(isReflexive && hasKey(part, 'sa', 'si')));
   const clitics = isReflexive
@@ -40,32 +40,44 @@ function placeClitics(parts: Constituent[], verb: Constituent, isReflexive: bool
     : spokenClitics;
   const otherParts = parts.filter((part) => !isClitic(part));
   const keepsPosition =
-    spokenIndex > 0 &&
+    spokenIndex >= (isResumed ? 0 : 1) &&
     spokenIndex < parts.indexOf(verb) &&
     !hasRole(parts[spokenIndex - 1], 'coordinator', 'adversative');
   return otherParts.toSpliced(keepsPosition ? spokenIndex : findSecondPosition(otherParts, verb), 0, ...clitics);
 }
 
+/** Returns whether `part` is a pronoun that the passive makes redundant: "minuli sme ho 5 kg". */
+function isRedundantPronoun(part: Constituent, { parts, subject }: Clause): boolean {
+  if (hasKey(part, 'to', 'mu', 'im')) return subject?.count !== undefined;
+  if (hasKey(part, 'jej', 'tej')) return parts.some(isBareQuantity);
+  const hasBareCount = parts.some((phrase) => isNounPhrase(phrase) && phrase.count && !phrase.unit && !phrase.head);
+  return hasKey(part, 'ho', 'ju') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount);
+}
+
+function replaceConstituent(part: Constituent, clause: Clause, predicate: Predicate): Constituent[] {
+  const { promotesObjects, demotesSubject, isReflexive, includesInfinitive, includedKeys = [] } = predicate;
+  if (isNounPhrase(part)) {
+    if (demotesSubject && part === clause.subject)
+      return [{ ...part, preposition: createToken('na', 'preposition'), cases: ['acc'] }];
+    return [promotesObjects && clause.objects.includes(part) ? { ...part, cases: ['nom'] } : part];
+  }
+
+  const isIncluded = hasKey(part, ...includedKeys) || (includesInfinitive === true && part === clause.infinitive);
+  const isPassive = promotesObjects === true || isReflexive === true;
+  return isIncluded || (isPassive && isRedundantPronoun(part, clause)) ? [] : [part];
+}
+
 /** Returns the constituents of `clause` with `predicate` in place of its verb. */
 export function applyPredicate(clause: Clause, predicate: Predicate): Constituent[] {
   const verb = createToken(predicate.text, 'verb');
-  const promotedObjects = new Set<Constituent>(predicate.promotesObjects ? clause.objects : []);
-  const dropsPronouns = predicate.promotesObjects === true || predicate.isReflexive === true;
-  const hasBareCount = clause.parts.some((part) => isNounPhrase(part) && part.count && !part.unit && !part.head);
-
-  const parts = clause.parts.flatMap((part): Constituent[] => {
-    if (part === clause.finiteVerb) return [verb];
-    if (dropsPronouns && hasKey(part, 'to', 'mu', 'im') && clause.subject?.count) return [];
-    if (part === clause.infinitive && predicate.includesInfinitive) return [];
-    if (dropsPronouns && hasKey(part, 'jej', 'tej') && clause.parts.some(isBareQuantity)) return [];
-    if (dropsPronouns && (hasKey(part, 'ho', 'ju') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount)))
-      return [];
-    return isNounPhrase(part) && promotedObjects.has(part) ? [{ ...part, cases: ['nom'] }] : [part];
-  });
+  const parts = clause.parts.flatMap((part) =>
+    part === clause.finiteVerb ? [verb] : replaceConstituent(part, clause, predicate),
+  );
   const partsWithSubject = predicate.subject ? insertSubject(parts, verb, predicate.subject) : parts;
   const changesClitics =
     clause.voice !== 'thirdPerson' ||
     predicate.isReflexive === true ||
     isClitic(parts.find((part) => !hasRole(part, 'coordinator')));
-  return changesClitics ? placeClitics(partsWithSubject, verb, predicate.isReflexive ?? false) : partsWithSubject;
+  if (!changesClitics) return partsWithSubject;
+  return placeClitics({ ...clause, parts: partsWithSubject }, verb, predicate.isReflexive ?? false);
 }

@@ -1,59 +1,77 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, type VerbToken } from '../clauses/clause';
-import { VERB_SENSES } from '../lexicon/verb-senses';
+import type { Verb } from '../dictionary/reading';
+import { type SenseCue, VERB_SENSES } from '../lexicon/verb-senses';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import {
-  hasCategory,
-  hasKey,
+  type Constituent,
   hasOption,
+  hasRole,
   isBareQuantity,
   isNounPhrase,
-  isPrepositional,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { findAdjectiveAgreement } from './get-object-agreement';
 
-const TARGET_KEYS = ['medzi', 'pod', 'nad', 'dovnutra', 'nabok', 'bokom', 'von', 'spat', 'naspat'];
+type ArgumentDescription = Record<keyof SenseCue, string>;
 
-function describePhrase(role: string, phrase: NounPhrase): string {
+function describePhrase(phrase: NounPhrase | undefined): string {
+  if (!phrase) return '';
   const { head, unit } = hasOption(phrase, 'portion') ? (phrase.attribute ?? phrase) : phrase;
   const isQuantity = isBareQuantity(phrase) || (head?.noun?.category === 'unknown' && unit !== undefined);
-  return `${role}:${isQuantity ? 'quantity' : head?.noun?.category}:${head?.noun?.standard.forms['nom.sg']}`;
+  return `${isQuantity ? 'quantity' : head?.noun?.category}:${head?.noun?.standard.forms['nom.sg']}`;
 }
 
-/** Describes the arguments of `clause` in the notation of the cues in `VERB_SENSES`. */
-function describeArguments(clause: ClassifiedClause): string {
-  const isWeather =
-    ['past.neuter', 'present.3sg'].includes(clause.finiteVerb?.verb.form ?? '') &&
-    !clause.subject &&
-    !hasWord(clause, 'sa');
-  if (isWeather && clause.objects.length === 0) return 'weather';
+function describeSubject(clause: ClassifiedClause): string {
+  if (hasWord(clause, 'sa')) return 'reflexive:';
+  const isImpersonal = !clause.subject && ['past.neuter', 'present.3sg'].includes(clause.finiteVerb?.verb.form ?? '');
+  return isImpersonal ? 'impersonal:' : describePhrase(clause.subject);
+}
 
-  const object = clause.objects[0] ?? clause.antecedent;
-  const hasTarget =
-    clause.action === 'handle' ||
-    clause.parts.some((part) => hasKey(isNounPhrase(part) ? part.preposition : part, ...TARGET_KEYS));
-  const instruments = clause.parts.filter(isNounPhrase).filter(({ cases }) => cases[0] === 'ins');
-  return [
-    ...(clause.subject ? [describePhrase(hasWord(clause, 'sa') ? 'object' : 'subject', clause.subject)] : []),
-    ...(object ? [describePhrase('object', object)] : []),
-    ...(!object && findAdjectiveAgreement(clause) && clause.voice === 'firstPerson' ? ['object:product:'] : []),
-    ...instruments.map((phrase) => describePhrase('instrument', phrase)),
-    ...(hasWord(clause, 'to', 'nic', 'vsetko', 'co') ? ['object:pronoun'] : []),
+function describeObject(clause: ClassifiedClause): string {
+  // The subject of a reflexive passive is the object of the action.
+  const object = (hasWord(clause, 'sa') ? clause.subject : undefined) ?? clause.objects[0] ?? clause.antecedent;
+  if (object) return describePhrase(object);
+  if (hasWord(clause, 'to', 'nic', 'vsetko', 'co')) return 'pronoun:';
+  return clause.voice === 'firstPerson' && findAdjectiveAgreement(clause) ? 'product:' : '';
+}
 
-    ...(clause.parts.some(
-      (part) => hasKey(part, 'tam') || (isPrepositional(part) && hasCategory(part, 'general', 'part')),
-    )
-      ? ['location']
-      : []),
-    ...(hasTarget ? ['target'] : []),
-  ].join(' ');
+function describeAdverbial(part: Constituent): string {
+  if (!isNounPhrase(part)) return hasRole(part, 'adverb', 'clitic', 'pronoun') ? `${part.key};` : '';
+  return part.preposition ? `${part.preposition.key}+${part.cases[0]} ${describePhrase(part)};` : '';
+}
+
+/** Describes the arguments of `clause` in the notation of `SenseCue`. */
+function describeArguments(clause: ClassifiedClause): ArgumentDescription {
+  const instrument = clause.parts
+    .filter(isNounPhrase)
+    .find(({ cases, preposition }) => cases[0] === 'ins' && !preposition);
+  return {
+    subject: describeSubject(clause),
+    object: describeObject(clause),
+    instrument: describePhrase(instrument),
+    adverbials: clause.parts.map(describeAdverbial).join(' '),
+  };
+}
+
+function matchesCue(description: ArgumentDescription, cue: SenseCue): boolean {
+  return (Object.entries(cue) as [keyof SenseCue, RegExp][]).every(([name, pattern]) =>
+    pattern.test(description[name]),
+  );
+}
+
+function findStandardVerb({ conjugation: { infinitive } }: Verb, clause: ClassifiedClause): string | undefined {
+  if (['hodiť', 'zhodiť'].includes(infinitive) && clause.action === 'deliver') return 'zložiť';
+  if (infinitive === 'dať' && clause.action === 'handle' && !clause.infinitive) return 'uložiť';
+
+  const senses = VERB_SENSES.filter(({ spokenVerbs }) => spokenVerbs.includes(infinitive));
+  if (senses.length === 0) return undefined;
+  const description = describeArguments(clause);
+  return senses.find(({ cue }) => matchesCue(description, cue))?.standardVerb;
 }
 
 function chooseSense(token: VerbToken, clause: ClassifiedClause): VerbToken {
-  const senses = VERB_SENSES.filter(([spokenVerbs]) => spokenVerbs.includes(token.verb.conjugation.infinitive));
-  const description = senses.length > 0 ? describeArguments(clause) : '';
-  const standardVerb = senses.find(([, cue]) => cue.test(description))?.[2];
+  const standardVerb = findStandardVerb(token.verb, clause);
   return standardVerb ? { ...token, verb: { ...token.verb, conjugation: conjugateVerb(standardVerb) } } : token;
 }
 

@@ -2,6 +2,7 @@ import { type Clause, hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
+import { LEXICAL_REFLEXIVE_VERBS, PARTICIPLE_PASSIVE_VERBS } from '../lexicon/verb-valency';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
 import {
@@ -13,6 +14,7 @@ import {
   isNounPhrase,
   isPerson,
   isPrepositional,
+  isTimeExpression,
 } from '../phrases/noun-phrase';
 import { isResultAdjective } from '../words/token';
 import { getObjectAgreement } from './get-object-agreement';
@@ -54,8 +56,10 @@ function findModalPredicate({ infinitive, parts }: Clause, verb: Verb, agreement
     };
   if (verb.verbClass === 'have' && infinitive && hasWord({ parts: parts.slice(1) }, 'co', 'kam', 'kde', 'kedy', 'cim'))
     return { text: copula };
-  const adjective = IMPERSONAL_MODALS[verb.spokenInfinitive];
-  return adjective && infinitive ? { text: `${copula} ${adjective}` } : undefined;
+  // The modal is itself an infinitive in the future tense: "budeme musieť".
+  const modal = parts.find((part) => part !== infinitive && (part.verb?.spokenInfinitive ?? '') in IMPERSONAL_MODALS);
+  if (!infinitive || !modal?.verb) return undefined;
+  return { text: `${copula} ${IMPERSONAL_MODALS[modal.verb.spokenInfinitive]}`, includedKeys: [modal.key] };
 }
 
 /** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */
@@ -90,7 +94,10 @@ function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | unde
   if (verb.spokenInfinitive === 'ísť' && !isPastForm(verb.form) && hasNextWorkplace) {
     return { subject: 'práce', text: formatVerb(verb, PLURAL, MOVE), isReflexive: true };
   }
-  if (verb.spokenInfinitive === 'stáť') return { subject: 'práce', text: formatVerb(verb, PLURAL) };
+  const hasLocation = clause.parts.some(
+    (part) => hasPreposition(part, 'pred', 'pri', 'na', 'v', 'vo') && !isTimeExpression(part),
+  );
+  if (verb.spokenInfinitive === 'stáť' && !hasLocation) return { subject: 'práce', text: formatVerb(verb, PLURAL) };
   const hasComplement =
     clause.objects.length > 0 ||
     clause.parts.some(
@@ -103,7 +110,7 @@ function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | unde
 
 /** Returns whether the object can be a name, an unknown word or a phrase outside the clause. */
 function hasUndeclinableObject({ parts, objects, objectPronoun, isResumed }: Clause): boolean {
-  if (objects.length > 0 || objectPronoun) return isResumed === true;
+  if (objects.length > 0 || objectPronoun) return false;
   const isName = (part: Constituent): boolean =>
     isNounPhrase(part) && isPerson(part) && !part.head && !part.preposition;
   return isResumed === true || parts.some((part) => hasRole(part, 'unknown', 'noun') || isName(part));
@@ -112,7 +119,7 @@ function hasUndeclinableObject({ parts, objects, objectPronoun, isResumed }: Cla
 /** Returns whether "sa" would give `verb` another meaning: "stratil sa", "dostal sa", "dá sa natónovať". */
 function hasReflexiveMeaning({ infinitive }: Clause, { spokenInfinitive, verbClass }: Verb): boolean {
   if (infinitive && (spokenInfinitive === 'dať' || verbClass === 'plan')) return true;
-  return ['chcieť', 'stratiť', 'dostať'].includes(spokenInfinitive);
+  return LEXICAL_REFLEXIVE_VERBS.includes(spokenInfinitive);
 }
 
 /** Returns the impersonal predicate for a clause in the first person. */
@@ -142,7 +149,21 @@ export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicat
     return { ...reflexivePassive, text: formatVerb(verb, agreement, COPULA) };
   }
   if (verb.verbClass === 'have' && !clause.infinitive) return createPossessionPredicate(clause, verb, agreement);
-  return ['arrive', 'go', 'remain', 'personal', 'be'].includes(verb.verbClass)
-    ? createWorkerPredicate(verb)
+  if (['arrive', 'go', 'remain', 'personal', 'be'].includes(verb.verbClass)) return createWorkerPredicate(verb);
+  if (clause.infinitive) return reflexivePassive;
+
+  const hasObject =
+    clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'mu', 'jej', 'im');
+  if (hasObject && PARTICIPLE_PASSIVE_VERBS.includes(verb.conjugation.infinitive))
+    return createPassive(verb, agreement);
+
+  // Speech states a plan in the present tense: "zajtra lejeme".
+  const isPlan =
+    !isPastForm(verb.form) &&
+    !isPerfective(verb) &&
+    hasWord(clause, 'zajtra', 'pozajtra') &&
+    verb.verbClass !== 'phase';
+  return isPlan
+    ? { ...reflexivePassive, text: `${formatVerb(verb, agreement, COPULA)} ${verb.conjugation.infinitive}` }
     : reflexivePassive;
 }

@@ -7,7 +7,7 @@ import type { Agreement, Slot } from '../morphology/grammar';
 import { hasRole } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 
-const BRAND_SUFFIX = /..(?:x|[aeioy]l|[aiy]t|[aeio]n|op|nd|[ou]r|rm|st|blok|stab)$/;
+const BRAND_SUFFIX = /...(?:[xbfdmp]|[aeioy]l|[aeiy]t|[aeio]n|[aeou]r|st|ss|blok)$/;
 
 /** Returns whether `head` is in no dictionary and ends like a product name: "Hydrobarex", "Tesnolit". */
 function isBrand(head: Token, term: Term, text: string): boolean {

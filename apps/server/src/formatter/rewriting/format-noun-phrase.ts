@@ -1,6 +1,7 @@
 import { isPluralTerm } from '../clauses/agreement';
 import { createSlot, getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
 import { hasCategory, hasPreposition, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { isDigits, type Token } from '../words/token';
 import { formatApposition, formatNominal } from './format-nominal';
 import { findSize } from './format-size';
@@ -12,7 +13,7 @@ const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna',
 
 /** The short form of a preposition, its vocalised form, and the start of a word that needs the latter. */
 const VOCALIZED_PREPOSITIONS: [string, string, RegExp][] = [
-  ['v', 'vo', /^[vf]/],
+  ['v', 'vo', /^[vfW]/],
   ['z', 'zo', /^[szšž]/],
   ['s', 'so', /^[szšž]/],
   ['k', 'ku', /^[kg]/],
@@ -23,7 +24,8 @@ function formatPreposition({ preposition, head, details }: NounPhrase, nextWords
     [short, vocalized].includes(preposition?.key ?? ''),
   );
   const isReworded = head ? head.noun?.written !== head.noun?.spoken : details[0]?.role === 'size';
-  if (!forms || !isReworded) return preposition?.text ?? '';
+  if (!forms || !isReworded || /^\d/.test(nextWords)) return preposition?.text ?? '';
+
   const [short, vocalized, trigger] = forms;
   return trigger.test(nextWords) ? vocalized : short;
 }
@@ -53,7 +55,7 @@ function getHeadSlot(phrase: NounPhrase, head: Token): Slot {
   if (phrase.unit || needsPieceUnit(phrase)) return createSlot('gen', isPlural);
   if (phrase.count) return getSlotAfterCount(phrase, head);
   const [phraseCase] = phrase.cases;
-  return phraseCase ? createSlot(phraseCase, isPlural) : (head.slots?.[0] ?? 'nom.sg');
+  return phraseCase ? createSlot(phraseCase, isPlural) : (listAgreeingSlots(phrase.modifiers, head)[0] ?? 'nom.sg');
 }
 
 function formatCount(phrase: NounPhrase): string {
@@ -108,9 +110,19 @@ function formatUnitWords(phrase: NounPhrase, unit: Token): string {
   return formatNominal(modifiers, unit, unit.noun?.written, getSlotAfterCount(phrase, unit));
 }
 
-/** Speech uses "ten" as an article, and "náš" is the first person. */
+/** Speech uses "ten" as an article, and "náš" and "môj" are the first person. */
 function isFormalModifier({ adjective }: Token): boolean {
-  return adjective?.[0] !== 'ten' && adjective?.[0] !== 'náš';
+  return !['ten', 'náš', 'môj'].includes(adjective?.[0] ?? '');
+}
+
+/** Returns whether "ten" points to something in `phrase`: "v ten deň", "na tom mieste", "ten istý okruh". */
+function needsDemonstrative(phrase: NounPhrase): boolean {
+  const isIdentity = phrase.modifiers.some(({ adjective }) => adjective?.[0] === 'istý');
+  return (
+    isIdentity ||
+    hasCategory(phrase, 'time', 'unit') ||
+    /^(?:miesto|časť|úsek|strana)$/.test(phrase.head?.noun?.standard.head ?? '')
+  );
 }
 
 /** Formats `phrase` in its first case, with standard terms, digits and unit symbols. */
@@ -118,7 +130,9 @@ export function formatNounPhrase(phrase: NounPhrase): string {
   const { unit, head, attribute } = phrase;
   const sizes = phrase.modifiers.filter(({ role }) => role === 'size' && isMaterialPhrase(phrase));
   const modifiers = phrase.modifiers.filter(
-    (modifier) => !sizes.includes(modifier) && (isFormalModifier(modifier) || hasCategory(phrase, 'time')),
+    (modifier) =>
+      !sizes.includes(modifier) &&
+      (isFormalModifier(modifier) || (modifier.adjective?.[0] === 'ten' && needsDemonstrative(phrase))),
   );
   const words = [
     ...phrase.qualifiers.filter(isFormalModifier).map(({ text }) => text),

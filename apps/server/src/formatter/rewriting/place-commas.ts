@@ -15,17 +15,14 @@ import {
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
+  isTemperature,
   type NounPhrase,
 } from '../phrases/noun-phrase';
-import { COMMA, createToken, isDigits } from '../words/token';
+import { AND, COMMA, isDigits } from '../words/token';
 import { isCopula } from './predicate';
 
 function isTitle(part: Constituent): boolean {
   return isNounPhrase(part) && TITLES.includes(part.head?.text ?? '');
-}
-
-function isTemperature(part: Constituent | undefined): boolean {
-  return isNounPhrase(part) && hasKey(part.qualifiers[0], 'minus', 'plus');
 }
 
 /** Returns whether `phrase` continues a list after `lastThing`, or restates it by a quantity or a parameter. */
@@ -83,17 +80,19 @@ function insertCommas(parts: Constituent[]): Constituent[] {
 function closeList(parts: Constituent[]): Constituent[] {
   const [previous, separator, last] = parts.slice(-3);
   const areAmounts = [previous, last].every((part) => isNounPhrase(part) && isDigits(part.count) && !part.preposition);
-  return areAmounts && separator?.key === ',' && isMaterialPhrase(last)
-    ? parts.with(-2, createToken('a', 'coordinator'))
-    : parts;
+  return areAmounts && separator?.key === ',' && isMaterialPhrase(last) ? parts.with(-2, AND) : parts;
 }
 
-/** Returns whether `parts[index]` is a comma before a plain "a", or between an amount and its parameter. */
+/** Returns whether `parts[index]` is a comma before a plain "a", or between an amount and a last adverbial. */
 function isSurplusComma(parts: Constituent[], index: number): boolean {
   const [comma, next, afterNext] = parts.slice(index, index + 3);
   if (comma?.key !== ',') return false;
   if (hasKey(next, 'a')) return !hasKey(afterNext, 'to');
-  return isMaterialPhrase(parts[index - 1]) && isPrepositional(next) && hasCategory(next, 'parameter');
+  const previous = parts[index - 1];
+  if (isMaterialPhrase(previous) && isPrepositional(next) && hasCategory(next, 'parameter')) return true;
+
+  const isAdverbial = isPrepositional(next) || (isNounPhrase(next) && next.cases[0] === 'ins');
+  return isAdverbial && !afterNext && isNounPhrase(previous) && previous.count !== undefined;
 }
 
 /** Inserts the commas that speech omits inside a clause, and removes those that writing omits. */

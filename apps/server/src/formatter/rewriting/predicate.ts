@@ -13,6 +13,10 @@ export interface Predicate {
   isReflexive?: boolean;
   /** Whether the objects become the nominative subject. */
   promotesObjects?: boolean;
+  /** Whether the spoken subject becomes the target of the action: "na rampu". */
+  demotesSubject?: boolean;
+  /** The normalized words that `text` also replaces. */
+  includedKeys?: string[];
   /** Whether `text` also replaces the infinitive. */
   includesInfinitive?: boolean;
   /** A subject to insert, for a verb without an impersonal form. */
@@ -49,4 +53,8 @@ export function createPassive(verb: Verb, agreement: Agreement, conjugation = ve
 
 export function isCopula(part: Constituent | undefined): boolean {
   return /^(?:ne|nie )?(?:bol[aoi]?|je|su|bud[eu])$/.test(part?.key ?? '');
+}
+
+export function isConsumptionVerb(part: Constituent | undefined): boolean {
+  return /^(?:spotreboval|pouzil)[aoi]?$/.test(part?.key ?? '');
 }

@@ -1,6 +1,7 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { hasWord } from '../clauses/clause';
+import { hasWord, isIntransitive } from '../clauses/clause';
+import { isSlangVerb, type Verb } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import type { Agreement } from '../morphology/grammar';
 import {
@@ -91,14 +92,20 @@ function rewriteNeed(clause: ClassifiedClause): Constituent[] | undefined {
   });
 }
 
+/** Returns whether `part` is a first-person pronoun, or the "sa" of slang for an intransitive verb: "dotrepal sa". */
+function isOmittedWord(part: Constituent, verb: Verb | undefined): boolean {
+  if (hasKey(part, 'my', 'ja', 'nam', 'mi', 'ma', 'mna', 'mne')) return !part.verb;
+  return hasKey(part, 'sa') && verb !== undefined && isIntransitive(verb) && isSlangVerb(verb);
+}
+
 /** Returns the constituents of `spokenClause` in the impersonal voice, with standard verbs. */
 export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
-  if (!spokenClause.finiteVerb) return tidyWordOrder(rewriteHeading(spokenClause.parts));
-
-  const parts = separateEllipticalClauses(spokenClause).filter(
-    (part) => part.verb !== undefined || !hasKey(part, 'my', 'ja', 'nam', 'mi', 'ma'),
+  const standardClause = chooseVerbSenses(spokenClause);
+  const parts = separateEllipticalClauses(standardClause).filter(
+    (part) => !isOmittedWord(part, spokenClause.finiteVerb?.verb),
   );
-  const clause = chooseVerbSenses({ ...spokenClause, parts });
+  const clause = { ...standardClause, parts };
+  if (!clause.finiteVerb) return tidyWordOrder(rewriteHeading(parts));
   return tidyWordOrder(
     rewriteHeadcount(clause) ?? rewriteNeed(clause) ?? nameWorkers(clause, rewritePredicate(clause)),
   );

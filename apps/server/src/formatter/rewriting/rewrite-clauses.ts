@@ -6,6 +6,7 @@ import { type Constituent, hasKey, hasRole } from '../phrases/noun-phrase';
 import { COMMA, createToken, FULL_STOP, type Token } from '../words/token';
 import { completeAmounts } from './complete-amounts';
 import { declinePronouns } from './decline-pronouns';
+import { regroupSentences } from './regroup-sentences';
 import { rewriteClause } from './rewrite-clause';
 
 const PAST_COPULA = /^bol[aoi]? (?=\S+$)/;
@@ -66,5 +67,5 @@ export function rewriteClauses(clauses: ClassifiedClause[], mentions: Mention[])
     }
     previousParts = parts;
   }
-  return segments;
+  return regroupSentences(segments, mentions);
 }

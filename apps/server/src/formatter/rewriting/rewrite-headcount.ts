@@ -39,9 +39,10 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
   const slot = headcount ? getAgreement(headcount, 'written').slot : 'nom.sg';
   const hasLocation = parts.some((part) => isNounPhrase(part) && part.cases.includes('loc') && !isTimeExpression(part));
   const verbText = formatVerb(finiteVerb.verb, { gender: 'animate', slot });
+  const followsTime = parts.slice(0, parts.indexOf(finiteVerb)).some(isTimeExpression);
+  const presence = followsTime ? `${verbText} na stavbe` : `na stavbe ${verbText}`;
   return parts.flatMap((part): Constituent[] => {
-    if (part === finiteVerb)
-      return [createToken(isPresence && !hasLocation ? `na stavbe ${verbText}` : verbText, 'verb')];
+    if (part === finiteVerb) return [createToken(isPresence && !hasLocation ? presence : verbText, 'verb')];
     if (hasKey(part, 'sam')) return [createToken('jeden pracovník')];
     if (part === headcount && !headcount.head) return [part, createToken(WORKER.forms[slot])];
     return hasRole(part, 'auxiliary') || hasKey(part, 'nas', 'tu', 'tam') ? [] : [part];

@@ -2,14 +2,15 @@ import { canBeSubject, getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
-import type { Verb } from '../dictionary/reading';
-import { OBJECTLESS_VERBS } from '../lexicon/general-verbs';
+import { isSlangVerb, type Verb } from '../dictionary/reading';
+import { OBJECTLESS_VERBS } from '../lexicon/verb-valency';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
 import {
   hasCategory,
   hasOption,
   hasPreposition,
+  isAgent,
   isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
@@ -25,6 +26,8 @@ const DELIVER = conjugateVerb('dodať');
 
 const KEEP_USING = conjugateVerb('používať');
 const RUN_OUT = conjugateVerb('minúť');
+const REMOVE = conjugateVerb('odstrániť');
+const REMOVAL_ADVERB_KEYS = ['dole', 'dolu', 'von', 'prec'];
 
 /** Returns the passive of a subjectless plural: "doviezli nám 4 palety" becomes "boli dodané 4 palety". */
 export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): Predicate | undefined {
@@ -107,6 +110,12 @@ function findMaterialPredicate(
     : undefined;
 }
 
+/** Returns whether speech makes the structure consume its material: "rampa zhltla 9 kubíkov". */
+function isConsumedByStructure({ subject, objects }: ClassifiedClause, verb: Verb): boolean {
+  const isStructure = subject ? !isAgent(subject) : isSlangVerb(verb) && verb.spokenInfinitive !== 'minúť';
+  return verb.verbClass === 'consume' && isStructure && objects.some(({ count }) => count);
+}
+
 /** Returns the agreement of the subject of `clause` as it is written, which can differ in gender from the slang. */
 export function findSubjectAgreement({ subject, finiteVerb }: ClassifiedClause): Agreement | undefined {
   if (!subject || !finiteVerb || (!subject.head && !subject.count)) return undefined;
@@ -117,8 +126,17 @@ export function findSubjectAgreement({ subject, finiteVerb }: ClassifiedClause):
 
 /** Returns the predicate for a clause with a subject: "išlo 9 roliek" becomes "spotrebovalo sa 9 roliek". */
 export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): Predicate | undefined {
+  if (isConsumedByStructure(clause, verb)) {
+    const text = formatVerb(verb, getObjectAgreement(clause), CONSUME);
+    return { text, isReflexive: true, promotesObjects: true, demotesSubject: true };
+  }
   const agreement = findSubjectAgreement(clause);
   if (!clause.subject || !agreement) return undefined;
+  const isDemolished = verb.verbClass === 'go' && !isAgent(clause.subject) && hasWord(clause, ...REMOVAL_ADVERB_KEYS);
+  if (isDemolished && !hasCategory(clause.subject, 'parameter') && !hasOption(clause.subject, 'event')) {
+    return { text: formatVerb(verb, agreement, REMOVE), isReflexive: true, includedKeys: REMOVAL_ADVERB_KEYS };
+  }
+
   if (hasCategory(clause.subject, 'machine') && isMachineRunning(clause, verb)) {
     return { text: `${formatVerb(verb, agreement, COPULA)} v prevádzke` };
   }

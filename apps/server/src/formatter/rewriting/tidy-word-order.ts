@@ -1,16 +1,27 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isArgument, isClitic, isNounPhrase } from '../phrases/noun-phrase';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isClitic,
+  isNounPhrase,
+  isPerson,
+  isPrepositional,
+  type NounPhrase,
+  removeNoun,
+  removeQuantity,
+} from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import { placeCommas } from './place-commas';
-import { isCopula } from './predicate';
+import { isConsumptionVerb, isCopula } from './predicate';
 
 /** Replaces "tu" by "na stavbe": "bol tu dozor" becomes "na stavbe bol dozor", and "tu bol" becomes "bol na stavbe". */
 function rewriteSiteAdverb(parts: Constituent[]): Constituent[] {
   const index = parts.findIndex((part) => part.role === 'adverb' && part.key === 'tu');
   if (index < 0) return parts;
   const followsOpeningVerb = hasRole(parts[index - 1], 'verb') && parts.slice(0, index - 1).every(isConjunction);
-  const followsSubject = isCopula(parts[index + 1]) && isArgument(parts[index - 1], 'nom');
-  const newIndex = index - Number(followsOpeningVerb) + Number(followsSubject);
+  const precedesCopula = isCopula(parts[index + 1]) && !parts.slice(0, index).every(isConjunction);
+  const newIndex = index - Number(followsOpeningVerb) + Number(precedesCopula);
   return parts.toSpliced(index, 1).toSpliced(newIndex, 0, createToken('na stavbe'));
 }
 
@@ -50,12 +61,36 @@ function splitPredicate(parts: Constituent[]): Constituent[] {
 function moveIntensifier(parts: Constituent[]): Constituent[] {
   const last = parts.at(-1);
   const index = parts.findLastIndex((part) => hasRole(part, 'adjective', 'verb', 'comma'));
-  if (last?.key !== 'velmi' || !hasRole(parts[index], 'adjective', 'verb') || isClitic(parts[index + 1])) return parts;
+  const isHost = isClitic(parts[index + 1]) || isUnstressed(parts[index + 1]);
+  if (last?.key !== 'velmi' || !hasRole(parts[index], 'adjective', 'verb') || isHost) return parts;
   return parts.slice(0, -1).toSpliced(index, 0, last);
+}
+
+/** Repairs the opening of a clause whose first word, a material, has moved to its quantity: "lepidla tam išlo 5 kg". */
+function repairOpening(parts: Constituent[]): Constituent[] {
+  const [first, second, third, ...rest] = parts;
+  const amount = parts.at(-1);
+  if (!first || !second || !isNounPhrase(amount) || !amount.count || !amount.head || isPerson(amount)) return parts;
+
+  if (hasKey(first, 'tam') && hasKey(second, 'sa') && third && isConsumptionVerb(third))
+    return [third, second, first, ...rest];
+  const isBareCopula =
+    isCopula(first) && parts.slice(1, -1).every((part) => hasRole(part, 'adverb', 'particle') || isPrepositional(part));
+  if (!isBareCopula || !amount.unit || amount.preposition) return parts;
+  const material: NounPhrase = { ...removeQuantity(amount), cases: ['gen'] };
+  return [material, ...parts.slice(0, -1), removeNoun(amount)];
 }
 
 /** Adapts the word order and the inner commas of one rewritten clause to written Slovak. */
 export function tidyWordOrder(parts: Constituent[]): Constituent[] {
-  const steps = [rewriteSiteAdverb, splitPredicate, movePronoun, joinPronounToClitic, moveIntensifier, placeCommas];
+  const steps = [
+    rewriteSiteAdverb,
+    repairOpening,
+    splitPredicate,
+    movePronoun,
+    joinPronounToClitic,
+    moveIntensifier,
+    placeCommas,
+  ];
   return steps.reduce((result, applyStep) => applyStep(result), parts);
 }

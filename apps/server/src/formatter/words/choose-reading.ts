@@ -1,6 +1,6 @@
 import { listReadings } from '../dictionary/dictionary';
 import { normalizeWord } from '../dictionary/normalize-word';
-import type { Reading } from '../dictionary/reading';
+import type { Reading, Verb } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
@@ -20,22 +20,25 @@ function findHomonymSense(candidates: readonly Reading[], tokens: Token[], index
   return candidates.find(({ noun }) => noun?.standard.forms['nom.sg'] === term);
 }
 
+function calculateVerbScore(verb: Verb, previous: Token | undefined, next: Reading | undefined): number {
+  const { form, verbClass } = verb;
+  if (previous?.role === 'preposition') return -2;
+  if (form === 'present.1sg' || (verbClass === 'weather' && isPluralForm(form))) return -1;
+
+  // Without diacritics, "mali" is far more often the verb than the adjective "malí", and "má byt" is "má byť".
+  const neighbourRoles = [previous?.role, next?.role];
+  if (form === 'past.plural' && (neighbourRoles.includes('auxiliary') || verbClass === 'have')) return 3;
+  if (form === 'infinitive' && ['have', 'modal'].includes(previous?.verb?.verbClass ?? '')) return 1;
+  const isFrequent = verbClass === 'go' || (verbClass === 'have' && form !== 'past.feminine');
+  return Number(isFrequent || (verbClass === 'remain' && neighbourRoles.includes('clitic')));
+}
+
 /** Scores how well `reading` fits between the tagged `previous` token and the readings of the next word. */
 function calculateScore(reading: Reading, previous: Token | undefined, nextReadings: readonly Reading[]): number {
+  if (reading.verb) return calculateVerbScore(reading.verb, previous, nextReadings[0]);
+
   const precedesNominal = nextReadings.some(({ role }) => role === 'noun' || role === 'adjective');
-  const isInsidePhrase =
-    previous?.role === 'preposition' || previous?.role === 'adjective' || previous?.role === 'number';
-  if (reading.verb) {
-    if (previous?.role === 'preposition') return -2;
-    const isBesideAuxiliary = [previous, nextReadings[0]].some((word) => word?.role === 'auxiliary');
-    const isPluralWeather = reading.verb.verbClass === 'weather' && isPluralForm(reading.verb.form);
-    if (reading.verb.form === 'present.1sg' || isPluralWeather) return -1;
-    const isBesideClitic = [previous, nextReadings[0]].some((word) => word?.role === 'clitic');
-    // Without diacritics, "mali" is far more often the verb than the adjective "malí".
-    return (isBesideAuxiliary || reading.verb.verbClass === 'have') && reading.verb.form === 'past.plural'
-      ? 3
-      : Number(reading.verb.verbClass === 'go' || (isBesideClitic && reading.verb.verbClass === 'remain'));
-  }
+  const isInsidePhrase = hasRole(previous, 'preposition', 'adjective', 'number');
   if (reading.adjective) {
     const modifier = { ...reading, key: normalizeWord(reading.text) };
     const agreesWithNext = nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0);

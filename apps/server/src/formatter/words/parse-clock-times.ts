@@ -5,17 +5,19 @@ import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } fr
 
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
 const QUARTER_MINUTES = new Map(Object.entries({ 'stvrt na': 15, 'tristvrte na': 45 }));
+const FIRST_MORNING_HOUR = 4;
 const LAST_AFTERNOON_HOUR = 5;
 /** A range that ends between 9.00 and 15.00 h starts in the morning: "od piatej do jednej". */
 const EARLY_SHIFT_END = /^do (?:pol )?(?:obeda|deviatej|desiatej|jedenastej|dvanastej|jednej|druhej|tretej)/;
 
 /** Decides between morning and afternoon from the adjacent words and from usual working hours. */
 function isAfternoon(hour: number, wordsBefore: string, wordsAfter: string): boolean {
-  if (hour >= 12 || /\b(?:rano|noci) \w+$/.test(wordsBefore)) return false;
+  const isMorning = /\bnoci \w+$/.test(wordsBefore) || (hour >= FIRST_MORNING_HOUR && /\brano \w+$/.test(wordsBefore));
+  if (hour >= 12 || isMorning) return false;
   if (/^vecer\b/.test(wordsAfter) || /\b(?:vecer|popoludni) \w+$/.test(wordsBefore)) return true;
   const isEndOfWork = /\bdo$|konc|odis/.test(wordsBefore);
   if (isEndOfWork) return hour <= LAST_AFTERNOON_HOUR + 2;
-  const isEarlyStart = hour >= 4 && (/^rano\b/.test(wordsAfter) || EARLY_SHIFT_END.test(wordsAfter));
+  const isEarlyStart = hour >= FIRST_MORNING_HOUR && (/^rano\b/.test(wordsAfter) || EARLY_SHIFT_END.test(wordsAfter));
   return hour <= LAST_AFTERNOON_HOUR && !isEarlyStart;
 }
 
@@ -57,6 +59,23 @@ function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined 
   return { tokens: [createToken(text, 'clockTime')], length: end - start };
 }
 
+/** Matches an hour that is spoken as a cardinal at one end of a range: "od siedmej do dvoch". */
+function matchCardinalHour(tokens: Token[], index: number): TokenMatch | undefined {
+  const { key = '', value: hour } = tokens[index] ?? {};
+  if (!hour || hour > 12 || !key.endsWith('ch')) return undefined;
+
+  const [wordsBefore, wordsAfter] = [joinKeys(tokens, index - 4, index), joinKeys(tokens, index + 1, index + 4)];
+  const endsRange = /\bod (?:pol )?(?:\w+(?:ej|ch)|rana|obeda) do$/.test(wordsBefore);
+  const startsRange = /\bod$/.test(wordsBefore) && /^do \w+(?:ej|ch)\b/.test(wordsAfter);
+  const countsNoun = listReadings(tokens[index + (startsRange ? 3 : 1)]?.key ?? '').some(({ slots }) =>
+    slots?.includes('gen.pl'),
+  );
+  if (!(endsRange || startsRange) || countsNoun) return undefined;
+
+  const offset = isAfternoon(hour, wordsBefore, wordsAfter) ? 12 : 0;
+  return { tokens: [createToken(`${hour + offset}.00 h`, 'clockTime')], length: 1 };
+}
+
 /** Matches "štvrť na osem" and "trištvrte na osem". */
 function matchQuarterHour(tokens: Token[], index: number): TokenMatch | undefined {
   const minutes = QUARTER_MINUTES.get(joinKeys(tokens, index, index + 2));
@@ -83,7 +102,11 @@ function matchDigitalTime(tokens: Token[], index: number): TokenMatch | undefine
 export function parseClockTimes(tokens: Token[]): Token[] {
   return replaceMatches(
     tokens,
-    (index) => matchDigitalTime(tokens, index) ?? matchClockTime(tokens, index) ?? matchQuarterHour(tokens, index),
+    (index) =>
+      matchDigitalTime(tokens, index) ??
+      matchClockTime(tokens, index) ??
+      matchQuarterHour(tokens, index) ??
+      matchCardinalHour(tokens, index),
   ).map((token, index, result) => {
     const startsRange =
       token.role === 'clockTime' &&

@@ -51,6 +51,20 @@ function isRangeEnd(tokens: Token[], index: number, lowerBound: number): boolean
   return value > lowerBound && value <= lowerBound * 1.5 && isUnitWord(tokens[index + length]);
 }
 
+function findLengthSymbol(token: Token | undefined): string | undefined {
+  const symbols = listReadings(token?.key ?? '').map(({ noun }) => noun?.standard.options.symbol);
+  return symbols.find((symbol) => symbol === 'm' || symbol === 'cm' || symbol === 'mm');
+}
+
+/** Matches "polovica" before a stock unit, where it is a number: "polovicu palety". */
+function matchHalfUnit(tokens: Token[], index: number): TokenMatch | undefined {
+  if (!/^pol(?:ovic|ovick|k)[au]$/.test(tokens[index]?.key ?? '')) return undefined;
+  const precedesUnit = listReadings(tokens[index + 1]?.key ?? '').some(
+    ({ noun, slots }) => noun?.unit && slots?.includes('gen.sg'),
+  );
+  return precedesUnit ? { tokens: [createNumberToken(0.5, 'pol')], length: 1 } : undefined;
+}
+
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
 function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   const first = matchNumber(tokens, index);
@@ -64,7 +78,9 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   const second = DIMENSION_SEPARATORS.has(operator) ? matchNumber(tokens, end + 1) : undefined;
   if (second && (operator !== 'na' || second.value >= 5)) {
     const text = [number.text, createNumberToken(second.value).text].join(DIMENSION_SEPARATORS.get(operator));
-    return { tokens: [createToken(text, 'code')], length: first.length + 1 + second.length };
+    const length = first.length + 1 + second.length;
+    const symbol = findLengthSymbol(tokens[index + length]);
+    return { tokens: [createToken(symbol ? `${text} ${symbol}` : text, 'code')], length: length + (symbol ? 1 : 0) };
   }
 
   const [size] = matchInflectedNumeral(tokens[end])?.tokens ?? [];
@@ -129,6 +145,7 @@ export function parseNumbers(tokens: Token[]): Token[] {
     if (!canStartNumber(tokens[index])) return matchLeadingUnit(tokens, index);
     return (
       matchProductCode(tokens, index) ??
+      matchHalfUnit(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
       matchInflectedCompound(tokens, index) ??

@@ -1,6 +1,7 @@
 import { normalizeWord } from '../dictionary/normalize-word';
 import { splitLines, splitWords } from '../dictionary/parse-entries';
-import { FILLERS, IDIOMS } from '../lexicon/idioms';
+import { FILLERS } from '../lexicon/fillers';
+import { IDIOMS } from '../lexicon/idioms';
 import { replaceMatches, type Token } from './token';
 import { tokenize } from './tokenize';
 

@@ -1,7 +1,7 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
 import { listReadings } from '../dictionary/dictionary';
-import { isMaterial } from '../dictionary/reading';
-import { hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
+import { isMaterial, type Role } from '../dictionary/reading';
+import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { createToken, isDigits, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
@@ -26,53 +26,82 @@ function isDeterminer(token: Token, next: Token | undefined): boolean {
   return next?.role === 'adjective' || (next?.role === 'number' && token.key !== 'to');
 }
 
-/** Resolves "tak" and "takže", which are a filler at the start of a sentence and otherwise mean "preto". */
-function resolveConsequence(token: Token, previous: Token | undefined, next: Token | undefined): Token[] {
-  if (!previous || !next || previous.role === 'terminator' || next.role === 'terminator') return [];
-  if (previous.key === 'tak' || previous.key === 'takze') return [];
-  const isManner = next.role === 'comma' || /^(?:a|ako|aby|ze|isto)$/.test(next.key) || previous.role === 'particle';
-  if (token.key === 'tak' && isManner) return [{ ...token, role: 'adverb' }];
-  return [token.key === 'tak' ? createToken('preto', 'subordinator') : token];
-}
+/** Returns the replacement of `token`, or `undefined` when the rule does not apply to it. */
+type WordRule = (token: Token, previous: Token | undefined, next: Token | undefined) => Token[] | undefined;
 
-function resolveWord(token: Token, previous: Token | undefined, next: Token | undefined): Token[] {
-  if (COLLOQUIAL_APPROXIMATOR.test(token.key)) {
-    if (next?.key === APPROXIMATELY.key || COLLOQUIAL_APPROXIMATOR.test(next?.key.replace('okolo', '') ?? ''))
-      return [];
-    if (startsQuantity(next)) return [APPROXIMATELY];
-  }
+const resolveEstimate: WordRule = (token, _previous, next) => {
   // "zo" with an uninflected numeral is an estimate: "zo dvesto tehál".
-  if (token.key === 'zo' && next?.role === 'number' && isDigits(next) && !/\d/.test(next.key)) return [APPROXIMATELY];
-  if (ADVERBIAL_PREPOSITION.test(token.key) && !canFollowPreposition(next))
-    return [{ ...token, role: 'adverb', cases: undefined }];
-  if (token.key === 'tak' || token.key === 'takze') return resolveConsequence(token, previous, next);
-  if (
-    /^(?:minus|plus)$/.test(token.key) &&
-    next?.role === 'number' &&
-    !isMaterial(previous?.noun) &&
-    !(token.key === 'plus' && previous?.role === 'comma')
-  ) {
-    return [{ ...token, role: 'approximator' }];
-  }
-  // Eastern speech has no long vowels: "ma pršať".
-  if (token.key === 'ma' && isInfinitive(next)) return [{ ...token, ...listReadings('ma')[0] }];
-  // Eastern speech opens a sentence with the filler "ta".
-  if (token.key === 'ta' && (!previous || !token.adjective)) return [];
-  if (token.adjective?.[0] === 'ten' && !isDeterminer(token, next)) return [{ ...token, role: 'pronoun' }];
-  if (token.key === 'ako' && (next?.verb !== undefined || isClitic(next))) return [{ ...token, role: 'subordinator' }];
-  // In "strmene z osmičky", the size is that of the material.
-  if (hasKey(token, 'z', 'zo') && next?.role === 'size' && isMaterial(previous?.noun)) return [];
-  if (token.key === 'preto' && isClitic(previous)) return [{ ...token, role: 'adverb' }];
+  if (token.key === 'zo')
+    return next?.role === 'number' && isDigits(next) && !/\d/.test(next.key) ? [APPROXIMATELY] : undefined;
   if (token.key === 'skoro')
     return [startsQuantity(next) ? createToken('takmer', 'approximator') : { ...token, role: 'adverb' }];
-  if (token.adjective?.[0] === 'ktorý') return [{ ...token, role: 'subordinator' }];
-  return [token];
+  if (!COLLOQUIAL_APPROXIMATOR.test(token.key)) return undefined;
+
+  const isRepeated =
+    next?.key === APPROXIMATELY.key || (next?.key !== 'okolo' && COLLOQUIAL_APPROXIMATOR.test(next?.key ?? ''));
+  if (isRepeated) return [];
+  return startsQuantity(next) ? [APPROXIMATELY] : undefined;
+};
+
+/** "tak" and "takže" are fillers at the edge of a sentence. Elsewhere "tak" mostly means "preto". */
+const resolveConsequence: WordRule = (token, previous, next) => {
+  if (!hasKey(token, 'tak', 'takze')) return undefined;
+  if (!previous || !next || previous.role === 'terminator' || next.role === 'terminator') return [];
+  if (hasKey(previous, 'tak', 'takze')) return [];
+  if (token.key === 'takze') return [token];
+
+  const isEstimate =
+    (previous.key === 'ze' || previous.verb?.verbClass === 'remain') && hasKey(next, 'o', 'do', 'za', 'na');
+  if (isEstimate) return [APPROXIMATELY];
+  const isManner =
+    next.role === 'comma' || hasKey(next, 'a', 'ako', 'aby', 'ze', 'isto') || previous.role === 'particle';
+  return [isManner ? { ...token, role: 'adverb' } : createToken('preto', 'subordinator')];
+};
+
+/** "mínus" and "plus" are the sign of a number, except where "plus" continues a list of materials. */
+const resolveSign: WordRule = (token, previous, next) => {
+  if (!hasKey(token, 'minus', 'plus') || next?.role !== 'number') return undefined;
+  const continuesList =
+    isMaterial(previous?.noun) ||
+    (token.key === 'plus' && (previous?.role === 'comma' || previous?.noun?.unit !== undefined));
+  return continuesList ? undefined : [{ ...token, role: 'approximator' }];
+};
+
+/** Eastern speech has no long vowels ("ma pršať"), and opens a sentence with the filler "ta". */
+const resolveEasternWord: WordRule = (token, previous, next) => {
+  if (token.key === 'ma' && isInfinitive(next)) return [{ ...token, ...listReadings('ma')[0] }];
+  return token.key === 'ta' && (!previous || !token.adjective) ? [] : undefined;
+};
+
+/** In "strmene z osmičky", the size is that of the material. */
+const removeSizePreposition: WordRule = (token, previous, next) =>
+  hasKey(token, 'z', 'zo') && next?.role === 'size' && isMaterial(previous?.noun) ? [] : undefined;
+
+function findContextualRole(token: Token, previous: Token | undefined, next: Token | undefined): Role | undefined {
+  if (ADVERBIAL_PREPOSITION.test(token.key) && !canFollowPreposition(next)) return 'adverb';
+  if (token.key === 'preto' && isClitic(previous)) return 'adverb';
+  if (token.adjective?.[0] === 'ten' && !isDeterminer(token, next)) return 'pronoun';
+  const isConjunctionUse = token.adjective?.[0] === 'ktorý' || (token.key === 'ako' && opensPredicate(next));
+  return isConjunctionUse ? 'subordinator' : undefined;
+}
+
+const WORD_RULES = [resolveEstimate, resolveConsequence, resolveSign, resolveEasternWord, removeSizePreposition];
+
+function resolveWord(token: Token, previous: Token | undefined, next: Token | undefined): Token[] {
+  if (token.noun) return [token];
+  for (const applyRule of WORD_RULES) {
+    const replacement = applyRule(token, previous, next);
+    if (replacement) return replacement;
+  }
+
+  const role = findContextualRole(token, previous, next);
+  return [role ? { ...token, role, cases: undefined } : token];
 }
 
 /** Reorders "vyšlo to na 9 balíkov" to "vyšlo na to 9 balíkov", whose quantity is the subject. */
 function matchResultAmount(tokens: Token[], index: number): TokenMatch | undefined {
   if (tokens[index - 1]?.key !== 'vyslo' || joinKeys(tokens, index, index + 2) !== 'to na') return undefined;
-  const hasStockUnit = tokens.slice(index + 2, index + 6).some(({ noun }) => noun?.unit);
+  const hasStockUnit = tokens.slice(index + 2, index + 9).some(({ noun }) => noun?.unit);
   return hasStockUnit ? { tokens: tokens.slice(index, index + 2).reverse(), length: 2 } : undefined;
 }
 

@@ -1,13 +1,11 @@
 import { capitalizeText } from '@logbook/domain';
-import { deriveReadings } from '../dictionary/derive-readings';
-import { listReadings } from '../dictionary/dictionary';
+import { listSpellings } from '../dictionary/affix-rules';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
+import { listColloquialReadings } from '../dictionary/list-colloquial-readings';
 import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { restoreDiacritics } from '../dictionary/restore-diacritics';
-import { listSpellingEntries } from '../dictionary/spelling-dictionary';
-import { DIALECT_SOUNDS } from '../lexicon/idioms';
 import { ACRONYM_KEYS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
 import { hasRole } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
@@ -53,19 +51,6 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
     : guess;
 }
 
-function listSoundVariants(key: string): string[] {
-  const sounds = DIALECT_SOUNDS.filter(([dialect]) => dialect.test(key));
-  return [key, ...sounds.map((sound) => key.replace(...sound))];
-}
-
-/** Returns the readings of the standard words that differ from `key` by up to two dialect sounds. */
-function listDialectReadings(key: string): Reading[] {
-  return [...new Set(listSoundVariants(key).flatMap(listSoundVariants))].flatMap((standardKey) => [
-    ...listReadings(standardKey),
-    ...deriveReadings(standardKey),
-  ]);
-}
-
 function findGeneralReading(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Reading | undefined {
   const candidates = listGeneralReadings(token.key).filter((reading) => {
     if (hasDiacritics) return reading.text === token.text.toLowerCase();
@@ -78,8 +63,8 @@ function findGeneralReading(token: Token, tokens: Token[], index: number, hasDia
     );
   });
   const isStandardWord =
-    candidates.length > 0 || token.key.length < MIN_DIALECT_LENGTH || listSpellingEntries(token.key).length > 0;
-  const reading = chooseReading(isStandardWord ? candidates : listDialectReadings(token.key), tokens, index);
+    candidates.length > 0 || token.key.length < MIN_DIALECT_LENGTH || listSpellings(token.key).length > 0;
+  const reading = chooseReading(isStandardWord ? candidates : listColloquialReadings(token.key), tokens, index);
   return reading?.verb && tokens[index - 1]?.role === 'preposition' ? undefined : reading;
 }
 

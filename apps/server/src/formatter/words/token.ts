@@ -1,7 +1,7 @@
 import { normalizeWord } from '../dictionary/normalize-word';
 import type { Reading, Role, Verb } from '../dictionary/reading';
 import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
-import { LINKING_VERBS } from '../lexicon/general-verbs';
+import { LINKING_VERBS } from '../lexicon/verb-valency';
 
 export interface Token extends Reading {
   /** The spoken word in lower case, without diacritics. */
@@ -40,6 +40,7 @@ export function createToken(text: string, role: Role = 'unknown'): Token {
 }
 
 export const COMMA = createToken(',', 'comma');
+export const AND = createToken('a', 'coordinator');
 export const FULL_STOP = createToken('.', 'terminator');
 
 /** Scans `tokens` once and replaces every sequence for which `findMatch` returns a match. */

@@ -1,30 +1,46 @@
-import type { Trade } from './trade';
+import type { Vocabulary } from '../vocabulary';
 
-export const DRYWALL: Trade = {
+export const DRYWALL: Vocabulary = {
   nouns: {
     compound: `
-      tmel < kyt; tmel [Uniflott] < uniflott, uniflot; sadra < gyps, gips; finálna stierka < finiš
-      akrylový tmel < akryl, akrylát; škárovací tmel; sadrové lepidlo < rifix, perlfix; finálny tmel = finálna pasta
-      akustický tmel; protipožiarny tmel; protipožiarna pena
+      tmel < kyt, tmelík, kit; tmel [Uniflott] < uniflott, uniflot; sadra < gyps, gips, sádrička
+      finálna stierka < finiš, finish, finálka, finišovka, superfinish
+      akrylový tmel < akryl, akrylát, akrylák, akrylko, akril; škárovací tmel; sadrové lepidlo < rifix, perlfix
+      finálny tmel = finálna pasta; akustický tmel; protipožiarny tmel; protipožiarna pena; sadrový tmel
+      tmel [Rifino] < rifino; tmel [Fugenfüller] < fugenfüller, fugenfiler; tmel [Vario] < vario
+      finálny tmel [Promix] < promix; brúsny tmel; pastový tmel; výplňový tmel; opravný tmel
+      špachtľovací tmel < špachtľovačka; sadrová stierka; elektrikárska sadra; stavebná sadra; protipožiarna malta
     `,
     product: `
-      sadrokartón = sadrokartónová doska, SDK doska < sadroš, sádroš, sádrokarton, esdékáčko, sadrák, sádrák, sadrokartónka, gipskartón
-      sadrokartón [Rigips] < rigips; sadrokartón [Knauf] < knauf; sadrovláknitá doska
-      sadrovláknitá doska [Fermacell] < fermacell(collective); profil
-      profil [CD] < cédéčko, cédečko, CD-čko, cdčko; profil [UD] < údéčko, UD-čko, udčko; profil [CW] < cévéčko, CW-čko, cwčko
-      profil [UW] < úvéčko, UW-čko, uwčko; záves = priamy záves < nonius; krížová spojka; spojka
-      výstužná páska < bandáž, bandážka; tesniaca páska; páska; parozábrana = parotesná fólia < parozábranka, parotes
-      stropná kazeta = kazeta; revízne dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); akustická páska; rýchlozáves
-      rožný profil; stavebné puzdro = puzdro; natĺkacia hmoždinka < natĺkačka; profil [UA] < úáčko, UA-čko
-      obvodový profil; nosný profil; akustická doska; protipožiarna doska; cementová doska
-      cementová doska [Aquapanel] < aquapanel(collective); minerálna kazeta
-      drôt [s okom]; pérový záves; krokvový záves; rýchloskrutka; sklotextilná páska < sklopáska; papierová páska
+      sadrokartón = sadrokartónová doska, SDK doska < sadroš, esdékáčko, sadrák, sadrokartónka, gipskartón, sadrač,
+        sadrošík, sadrokartoš, gipsák, gipsokartón, esdéká(indeclinable), sdkčko, SDK-čko, kartoš
+      sadrokartón [Rigips] < rigips, rigipska, regips; sadrokartón [Knauf] < knauf, knaufka
+      sadrovláknitá doska < sadrovláknitka, sadrovlákno(collective)
+      sadrovláknitá doska [Fermacell] < fermacell(collective), fermacel(collective), fermacelka
+      profil < profilček(stem=profilčk), profilík; profil [CD] < cédéčko, cédečko, CD-čko, cdčko
+      profil [UD] < údéčko, UD-čko, udčko; profil [CW] < cévéčko, CW-čko, cwčko, cédvojvéčko
+      profil [UW] < úvéčko, UW-čko, uwčko; záves = priamy záves < priamak; krížová spojka < krížovka; spojka
+      výstužná páska < bandáž, bandážka, bandážna páska, bandážovka; tesniaca páska; páska
+      parozábrana = parotesná fólia < parozábranka, parotes, parotěska, parotesnka, parotesná zábrana, parofólia,
+        parotesňák
+      stropná kazeta = kazeta < armstrong(collective); revízne dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok)
+      akustická páska; rýchlozáves; rožný profil; stavebné puzdro = puzdro
+      natĺkacia hmoždinka < natĺkačka, natloukačka, zatĺkačka, natĺkák; profil [UA] < úáčko, UA-čko; obvodový profil
+      nosný profil; akustická doska; protipožiarna doska; cementová doska
+      cementová doska [Aquapanel] < aquapanel(collective); minerálna kazeta; drôt [s okom]; pérový záves < perák
+      krokvový záves; rýchloskrutka < rýchlošrób, téenka, sadrošrób; sklotextilná páska < sklopáska; papierová páska
       stropný klinec; dutinová hmoždinka < molly(indeclinable žena); revízna klapka; hliníková páska; akustický panel
-      parobrzda(gen.pl=parobŕzd); penová páska
+      parobrzda(gen.pl=parobŕzd); penová páska; sadrovláknitá doska [Rigidur] < rigidur(collective)
+      doska [Habito] < habito(collective); impregnovaná doska; stropný profil; stenový profil; výstužný profil
+      hlavný profil; priečny profil; noniusový záves < nonius; profilová spojka; rohová páska; sieťová páska
+      separačná páska; stropná kotva; rohová ochrana; hliníkový roh; protipožiarna manžeta; protipožiarna upchávka
+      protipožiarna klapka; akustická izolácia(size=cm); akustická pena; perforovaná doska; sadrová lišta
     `,
     machine: `
-      brúska [na sadrokartón] < žirafa; zdvihák [dosiek]; priemyselný vysávač = vysávač
-      nastreľovacia pištoľ(dlaň) < nastreľovačka; pásový skrutkovač < páskovačka
+      brúska [na sadrokartón] < žirafa, žirafka, žirafová brúska; zdvihák [dosiek] < zdvihák [na dosky]
+      priemyselný vysávač = vysávač < vysávák
+      nastreľovacia pištoľ(dlaň) < nastreľovačka, nastreľovák, vstreľovačka, spitka; pásový skrutkovač < páskovačka
+      stenová brúska; stavebný vysávač; sadrokartonársky skrutkovač
     `,
   },
   verbs: {
@@ -32,12 +48,15 @@ export const DRYWALL: Trade = {
       roštovať
     `,
     treat: `
-      opláštiť < zaklopiť, okapotovať, zakapotovať, zadeklovať, zasadrošovať
-      oplášťovať < opláštovať, záklopovať, zaklápať, kapotovať, doskovať; tmeliť < kytovať, gitovať; vytmeliť
-      bandážovať; páskovať; sadrovať; prebandážovať; podlepiť; prelepovať
+      opláštiť < zaklopiť, okapotovať, zakapotovať, zadeklovať, zasadrošovať, zasadrokartónovať, osadrošovať,
+        zarigipsovať, zakufrovať, obkapotovať
+      oplášťovať < opláštovať, záklopovať, zaklápať, kapotovať, doskovať, sadrošovať, sadrokartónovať
+      tmeliť < kytovať, gitovať, špachtľovať, špachtlovať; vytmeliť < vykytovať, vygitovať, vyšpachtľovať; bandážovať
+      páskovať; sadrovať < gypsovať, gipsovať, sádrovať; prebandážovať; podlepiť; prelepovať; akrylovať
     `,
     handle: `
-      brúsiť < šmirgľovať; prebrúsiť; obrúsiť
+      brúsiť < šmirgľovať, šmirglovať, smirkovať, žirafovať, brousiť
+      prebrúsiť < prešmirgľovať, prešmirglovať, prežirafovať; obrúsiť < ošmirgľovať, ošmirglovať, ožirafovať
     `,
   },
 };

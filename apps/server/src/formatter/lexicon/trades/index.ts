@@ -1,3 +1,4 @@
+import type { Vocabulary } from '../vocabulary';
 import { CARPENTRY } from './carpentry';
 import { CONCRETE } from './concrete';
 import { DEMOLITION } from './demolition';
@@ -13,10 +14,9 @@ import { PLUMBING } from './plumbing';
 import { ROOFING } from './roofing';
 import { SCREED } from './screed';
 import { TILING } from './tiling';
-import type { Trade } from './trade';
 import { WINDOWS } from './windows';
 
-export const TRADES: Trade[] = [
+export const TRADES: Vocabulary[] = [
   EARTHWORKS,
   CONCRETE,
   MASONRY,

@@ -1,31 +1,48 @@
-import type { Trade } from './trade';
+import type { Vocabulary } from '../vocabulary';
 
-export const PAVING: Trade = {
+export const PAVING: Vocabulary = {
   nouns: {
     compound: `
-      asfaltová zmes(surface) = asfalt, asfaltobetón < obaľovačka, živičná zmes
-      asfaltová emulzia = emulzia, spojovací postrek; asfaltová zálievka; cementová stabilizácia = stabilizácia
-      posypová soľ(kosť); studená asfaltová zmes; liaty asfalt(surface); škárovací piesok; kamenný prach; cestný betón
-      infiltračný postrek; kamenivo [spevnené cementom] < kaesceéčko; cestná farba
+      asfaltová zmes(surface) = asfalt, asfaltobetón < obaľovačka, živičná zmes, asfaltík
+      asfaltová emulzia = emulzia, spojovací postrek < katebit, spojovák; asfaltová zálievka
+      cementová stabilizácia = stabilizácia < stabilizačka; posypová soľ(kosť)
+      studená asfaltová zmes < studený asfalt, studeňák; liaty asfalt(surface); škárovací piesok; kamenný prach
+      cestný betón; infiltračný postrek; kamenivo [spevnené cementom] < kaesceéčko; cestná farba; asfaltový koberec
+      obaľované kamenivo; polymérový piesok; posypový materiál; posypová drvina; drenážny betón; medzerovitý betón
+      cementobetón; reflexná farba; studený plast; balotina; mlat; gumový granulát; ukladacia drvina; lôžková malta
     `,
     product: `
-      zámková dlažba(mass size=cm) < zámkovka, zámka
-      zatrávňovacia tvárnica = zatrávňovacia dlažba < zatrávňovačka, zatrávňovák; dlažobná kocka = kocka
-      obrubník < obrubák, obruba; prídlažba; palisáda; betónová platňa(piece); platňa(piece)
-      odvodňovací žľab = líniový žľab; žľabovka = priekopová tvárnica; uličný vpust; mreža; dopravná značka; zvodidlo
-      cestný panel; dlažobná platňa; neviditeľný obrubník; retardér; lavička; stožiar(stroj)
-      vyrovnávací prstenec = prstenec; kónus; cestný obrubník < cesťák; parkový obrubník < parkáč; záhonový obrubník
-      nábehový obrubník; žulová kocka < mačacia hlava; dlažba(mass) [Premac] < premac
-      dlažba(mass) [Semmelrock] < semmelrock; nášľapný kameň < šlapák; vodiaca dlažba(mass); betónový žľab
-      liatinový poklop; kalový kôš(stem=koš); smerový stĺpik; spomaľovací prah; parkovací doraz; stojan [na bicykle]
-      odpadkový kôš(stem=koš); asfaltová páska; zatrávňovacia rohož; schodiskový blok; svahová tvárnica < svahovka
+      zámková dlažba(mass size=cm) < zámkovka, zámka, zámkovica, zámkovačka, zámkáč
+      zatrávňovacia tvárnica = zatrávňovacia dlažba < zatrávňovačka, zatrávňovák, zatrávňovka, vegetačka, zatrávňovač
+      dlažobná kocka = kocka < kostka, kocôčka, dlažobka
+      obrubník < obrubák, obruba, obrubníček(stem=obrubníčk), obrubniak, krajník, patník, obrubáč; prídlažba; palisáda
+      betónová platňa(piece); platňa(piece); odvodňovací žľab = líniový žľab < acodrain, acodren, líniák
+      žľabovka = priekopová tvárnica < melioračka; uličný vpust < uličná vpusť(dlaň); mreža; dopravná značka; zvodidlo
+      cestný panel < panelka; dlažobná platňa; neviditeľný obrubník; retardér; lavička; stožiar(stroj)
+      vyrovnávací prstenec = prstenec; kónus; cestný obrubník < cesťák; parkový obrubník < parkáč
+      záhonový obrubník < záhoňák; nábehový obrubník < nábehák, nájazďák; žulová kocka < mačacia hlava
+      dlažba(mass) [Premac] < premac; dlažba(mass) [Semmelrock] < semmelrock; nášľapný kameň < šlapák, nášľapák, šľapák
+      vodiaca dlažba(mass); betónový žľab; liatinový poklop; kalový kôš(stem=koš); smerový stĺpik
+      spomaľovací prah < ležiaci policajt; parkovací doraz; stojan [na bicykle]; odpadkový kôš(stem=koš)
+      asfaltová páska; zatrávňovacia rohož; schodiskový blok; svahová tvárnica < svahovka; betónová dlažba(mass size=cm)
+      terasová dlažba(mass); veľkoplošná dlažba(mass); drenážna dlažba(mass)
+      vymývaná dlažba(mass) < vymývačka, vymývanka; dlažba(mass) [pre nevidiacich] < slepecká dlažba; vegetačná tvárnica
+      čadičová kocka; chodníkový obrubník < chodníkáč; záhradný obrubník; žulový obrubník; oblúkový obrubník
+      prechodový obrubník; nájazdový obrubník; zastávkový obrubník; štrbinový žľab < štrbinovka, štrbinák; dvorný vpust
+      kanálová mreža; vtoková mreža; kanalizačný poklop; betónový panel; betónový schod; zahradzovací stĺpik
+      parkovací stĺpik; dopravné zrkadlo; cestné zvodidlo; kvetináč; stromová mreža; závora
+      cyklostojan(gen.sg=cyklostojana); trávnikový lem; plastový lem; oceľová pásovina
     `,
     machine: `
-      vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička
-      valec = vibračný valec, cestný valec < válec, ježko; finišer; cestná fréza = fréza
-      rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt]; zametacie vozidlo = zametacie auto < zametač, zametačka, zameták
-      kropiace vozidlo = kropiace auto < kropička; tandemový valec; pneumatikový valec < gumák; distribútor [emulzie]; ukladač [dlažby]
-      reverzná vibračná doska < reverzka; sypač; recyklér
+      vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička, vibroplatňa,
+        vibračná deska, vibrodeska, vibrodoštička, hutniačka, hutnenka, vibračná žehlička, zhutňovačka, zhutňovač
+      valec = vibračný valec, cestný valec < ježko, vibrovalec, bomag, hamm, valčisko; finišer < finisher, finišr
+      cestná fréza = fréza < frézovačka, wirtgen, asfaltová fréza, fréza [na asfalt]
+      rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt] < škárorez, spárořez, cestná píla, píla [na asfalt]
+      zametacie vozidlo = zametacie auto < zametač, zametačka, zameták, zametací stroj, zametacia kefa
+      kropiace vozidlo = kropiace auto < kropička, kropiak; tandemový valec < tandem, tandemák
+      pneumatikový valec < gumák; distribútor [emulzie]; ukladač [dlažby]; reverzná vibračná doska < reverzka; sypač
+      recyklér; ručný valec; varič [asfaltu]; zalievací stroj; vákuový ukladač; termokontajner; štiepačka
     `,
   },
   verbs: {
@@ -35,7 +52,9 @@ export const PAVING: Trade = {
     treat: `
       asfaltovať; zapieskovať; zaasfaltovať; vyasfaltovať; pieskovať; predláždiť; plátať
     `,
-    process: 'vydláždiť',
+    process: `
+      vydláždiť
+    `,
     handle: `
       valcovať; uvalcovať; rozostaviť; uzatvoriť; uzatvárať; sprejazdniť
     `,

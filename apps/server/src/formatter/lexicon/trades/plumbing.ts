@@ -1,49 +1,87 @@
-import type { Trade } from './trade';
+import type { Vocabulary } from '../vocabulary';
 
-export const PLUMBING: Trade = {
+export const PLUMBING: Vocabulary = {
   nouns: {
     compound: `
-      nemrznúca zmes; spájka = cín; mazivo; tesniaca pasta; tavidlo; chladivo; inhibítor; glykol; propán = propán-bután
+      nemrznúca zmes < fridex, nemrznúčka, nemrznúca kvapalina; spájka = cín; mazivo < mazadlo; tesniaca pasta; tavidlo
+      chladivo; inhibítor; glykol; propán = propán-bután; solárna kvapalina; montážny gél; lepidlo [na PVC] < tangit
+      tesniaci tmel; závitové tesnidlo < loctite(indeclinable); spájkovacia pasta; dezinfekčný roztok
+      regeneračná soľ(kosť); acetylén; kyslík; dusík; argón
     `,
     product: `
-      rúra = rúrka, potrubie(size=diameter) < trubka, trúbka, roura, trúbička, trubička
-      kanalizačná rúra [KG] < kágéčko, KG-čko, kgčko, KG rúra, rúra [KG], kanalizačka
-      odpadová rúra [HT] < hátéčko, htčko, HT-čko; rúrka [PPR] < pépéerka, PPR-ka, pprka
-      plastohliníková rúrka < plastohliník, pex, alpex, pexka; hadica(size=diameter); koleno < kolienko; odbočka < téčko
-      redukcia; tvarovka < fiting, fitinka; nátrubok < mufňa; objímka; tesnenie; ventil = kohút; guľový ventil < guľák
-      rohový ventil < roháčik; spätná klapka; sifón; filter(stem=filtr stroj); vodomer; radiátor = vykurovacie teleso
-      termostatická hlavica = hlavica; rozdeľovač; kotol < kotel(stem=kotl); ohrievač [vody] = zásobník, bojler; tepelné čerpadlo
-      obehové čerpadlo = čerpadlo; expanzná nádoba < expanzka; nádrž(dlaň); izolácia [potrubia] < tubolit, tubex
-      umývadlo; drez; vaňa; sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab
-      záchodová misa = WC misa, misa, závesné WC(indeclinable mesto); podomietkový modul
-      podomietkový modul [Geberit] < geberit; bidet
-      pisoár < mušľa; batéria; revízna šachta; poklop; ventilátor; rekuperačná jednotka; prechodka; záslepka
-      skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba; posúvač < šupátko, šúpatko; hydrant
+      rúra = rúrka, potrubie(size=diameter) < trubka, trúbka, roura, trúbička, trubička, rúrička, rúrisko, trubôčka
+      kanalizačná rúra [KG] < kágéčko, KG-čko, kgčko, KG rúra, rúra [KG], kanalizačka, kágéčka, kágé(indeclinable mesto)
+      odpadová rúra [HT] < hátéčko, htčko, HT-čko, hátéčka
+      rúrka [PPR] < pépéerka, PPR-ka, pprka, pépéerko, pprko, PPR-ko, ekoplastik, hostalen, pépéerová rúrka
+      plastohliníková rúrka < plastohliník, pex, alpex, pexka, pexalka, alpexka, plasthliník, pexko,
+        rehau(indeclinable žena), viacvrstvovka
+      hadica(size=diameter incidental) = hadička; koleno < kolienko, kolínko, kolínok(stem=kolínk)
+      odbočka < téčko, T-kus, tékus, té kus; redukcia; tvarovka < fiting, fitinka, fitink
+      nátrubok < mufňa, mufna, mufa, mufka; objímka < šelňa, objímôčka
+      tesnenie < tesnítko, těsnění(indeclinable mesto), ókrúžok(stem=ókrúžk); ventil = kohút < ventilček(stem=ventilčk)
+      guľový ventil < guľák, guľáčik, kulák, guľový kohút; rohový ventil < roháčik; spätná klapka; sifón
+      filter(stem=filtr stroj); vodomer; radiátor = vykurovacie teleso < radiátorik, radiak, raďák, korad
+      termostatická hlavica = hlavica < termohlavica, termohlavička; rozdeľovač < rozdeľovák; kotol < kotel(stem=kotl)
+      ohrievač [vody] = zásobník, bojler; tepelné čerpadlo < tepelák
+      obehové čerpadlo = čerpadlo < obehovka, obehovák, obehovko; expanzná nádoba < expanzka, expanzomat, expanzák
+      nádrž(dlaň); izolácia [potrubia] < tubolit, tubex, armaflex, tubolitka; umývadlo < umývadielko, umyvák; drez; vaňa
+      sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab < žľabík, sprchový žliabok
+      záchodová misa = WC misa, misa, závesné WC(indeclinable mesto) < kombík, kombi záchod, závesný záchod, závesák
+      podomietkový modul < podomietkovka, podomietková nádržka; podomietkový modul [Geberit] < geberit; bidet
+      pisoár < mušľa; batéria; revízna šachta < revízka; poklop < dekel(stem=dekl stroj), deklík; ventilátor
+      rekuperačná jednotka < rekuperačka, rekuperátor; prechodka; záslepka
+      skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba; posúvač < šupátko; hydrant
       manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust < guľa; lapač
-      klimatizačná jednotka < klíma; výustka; tlmič; meď(dlaň mass size=diameter)
-      polyetylénová rúra < péečko, hádépéčko; pripojovacia hadica = flexibilná hadica < flexihadica, pancierová hadica
-      vzduchotechnické potrubie(size=diameter) < spiro; čistiaci kus; presuvka; vsuvka; hrdlo; poistný ventil < poisťák
-      redukčný ventil < redukčák; odvzdušňovací ventil < odvzdušňovák; trojcestný ventil < trojcesťák
-      termostatický ventil; uzáver(gen.sg=uzáveru loc.sg=uzávere); plynomer(loc.sg=plynomere); regulátor; servopohon
-      zmäkčovač; akumulačná nádrž(dlaň) < akumulačka; rebríkový radiátor; skrinka [rozdeľovača]
-      teflónová páska < teflón; tesniaca niť(kosť); sprchová súprava; splachovač; záchodové sedadlo = sedadlo
-      domáca vodáreň(stem=vodárň) < darling; solárny kolektor = kolektor; anemostat; digestor; výmenník
-      izolačná trubica = trubica, návlek; nástenka; jednotka
+      klimatizačná jednotka < klíma, klimoška, klimatizačka; výustka; tlmič; meď(dlaň mass size=diameter)
+      polyetylénová rúra < péečko, hádépéčko, hádépéečko, hdpečko, pé-éčko
+      pripojovacia hadica = flexibilná hadica < flexihadica, pancierová hadica, flexi hadička, pancierka,
+        pancierová hadička, flexihadička
+      vzduchotechnické potrubie(size=diameter) < spiro, spirko, spirorúra; čistiaci kus; presuvka
+      vsuvka < nipel(stem=nipl stroj), niplík; hrdlo; poistný ventil < poisťák; redukčný ventil < redukčák
+      odvzdušňovací ventil < odvzdušňovák; trojcestný ventil < trojcesťák; termostatický ventil
+      uzáver(gen.sg=uzáveru loc.sg=uzávere); plynomer(loc.sg=plynomere); regulátor; servopohon; zmäkčovač
+      akumulačná nádrž(dlaň) < akumulačka; rebríkový radiátor < kúpeľňový rebrík, vykurovací rebrík
+      skrinka [rozdeľovača]; teflónová páska < teflón; tesniaca niť(kosť); sprchová súprava; splachovač
+      záchodové sedadlo = sedadlo; domáca vodáreň(stem=vodárň) < darling; solárny kolektor = kolektor; anemostat
+      digestor; výmenník; izolačná trubica = trubica, návlek; nástenka; jednotka
+      kanalizačná rúra < kanálovka, kanalizačná trubka; odpadová rúra < odpadovka, odpaďák, novodur, novodurka
+      odpadové potrubie(size=diameter); viacvrstvová rúrka; medená rúrka < medenka, meďák; oceľová rúrka
+      pozinkovaná rúra < pozinkovka; liatinová rúra < liatinka; kameninová rúra; vodovodná rúra
+      vodovodné potrubie(size=diameter); plynové potrubie(size=diameter); tlaková rúra
+      predizolované potrubie(size=diameter) < predizol; elektrotvarovka; elektrospojka; lisovacia tvarovka
+      zverná spojka; tesniaci krúžok; tesniace konope(indeclinable) = konope(indeclinable)
+      uzatvárací ventil < uzatvárák; vypúšťací ventil < vypúšťák; zmiešavací ventil < zmiešavák; spätný ventil < spätňák
+      regulačný ventil; vyvažovací ventil; záhradný ventil; práčkový ventil; plynový ventil; privzdušňovací ventil
+      navŕtavací pás < navrtávka; zemná súprava; doskový radiátor; zberač; kondenzačný kotol < kondenzák; plynový kotol
+      elektrokotol(stem=elektrokotl stroj); prietokový ohrievač < prietokáč, karma; cirkulačné čerpadlo < cirkulačka
+      tlaková nádoba; splachovacia nádržka = nádržka; ovládacie tlačidlo; odtokový žľab; sprchová hlavica
+      sprchová batéria; umývadlová batéria; drezová batéria; vaňová batéria; podomietková batéria; izolačné puzdro
+      merač [tepla] = merač; odkalovač; magnetický filter(stem=filtr stroj); úpravňa [vody]; prečerpávačka
+      vnútorná jednotka; vonkajšia jednotka; flexibilné potrubie(size=diameter) < flexo potrubie, sonoflex, aluflex
+      tanierový ventil; požiarna klapka; klapka; fancoil; silentblok; teplomer(loc.sg=teplomere)
+      tlakomer(loc.sg=tlakomere); hasiaci prístroj < hasičák; sprinkler; hydrantová skriňa
     `,
     machine: `
-      lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka; polyfúzna zváračka < polyfúzka; závitorez
-      tlaková pumpa; čistička [potrubia]; vákuové čerpadlo = výveva; zváračka [na tupo]; zmrazovačka
-      preplachovacie čerpadlo
+      lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, krimpovačka, lisovák, presovačka,
+        lisovačky(žena plural), lisovací stroj
+      polyfúzna zváračka < polyfúzka, polyfúzia, polyfúzna žehlička, zváračka [na plasty], polyfúzovačka
+      závitorez < závitovačka; tlaková pumpa < tlakovacia pumpa
+      čistička [potrubia] < elektrické pero, motorová špirála, krtkovačka; vákuové čerpadlo = výveva; zváračka [na tupo]
+      zmrazovačka; preplachovacie čerpadlo; elektrofúzna zváračka; inšpekčná kamera; plniace čerpadlo
     `,
   },
   verbs: {
     install: `
-      lisovať; spájkovať < letovať, pájkovať; zalisovať; nalisovať; pozvárať; naspájkovať
+      lisovať < krimpovať, presovať; spájkovať < letovať, pájkovať; zalisovať; nalisovať < nakrimpovať, zakrimpovať
+      pozvárať; naspájkovať
     `,
-    process: 'napustiť',
+    process: `
+      napustiť
+    `,
     handle: `
-      tlakovať; vypustiť; odvzdušniť; prepláchnuť; preplachovať; vypúšťať; odvzdušňovať; natlakovať
-      odtlakovať; prečistiť; dezinfikovať; zaregulovať; zakúriť; odstaviť
+      tlakovať; vypustiť; odvzdušniť; prepláchnuť; preplachovať; vypúšťať; odvzdušňovať; natlakovať; odtlakovať
+      prečistiť < prekrtkovať, vykrtkovať, prešťúrať, prešťuchať; dezinfikovať; zaregulovať; zakúriť; odstaviť
+      vyregulovať; odkaliť; vákuovať
     `,
   },
 };

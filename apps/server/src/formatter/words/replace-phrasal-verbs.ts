@@ -1,0 +1,114 @@
+import { isFiniteVerb, type VerbToken } from '../clauses/clause';
+import { listReadings } from '../dictionary/dictionary';
+import { normalizeWord } from '../dictionary/normalize-word';
+import { splitLines, splitWords } from '../dictionary/parse-entries';
+import { PHRASAL_VERBS } from '../lexicon/phrasal-verbs';
+import { getCase } from '../morphology/grammar';
+import { hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
+import { tagWords } from './tag-words';
+import { createToken, type Token } from './token';
+import { tokenize } from './tokenize';
+
+interface PhrasalVerb {
+  spokenInfinitives: string[];
+  /** The normalized "sa" or "si" that belongs to the verb. */
+  reflexiveKey?: string;
+  /** The accepted keys of the words that complete the verb, at each position. */
+  complementKeys: string[][];
+  standardInfinitive: string;
+  standardComplement: string;
+}
+
+/** How many words can separate a verb from its complement or its reflexive. */
+const MAX_DISTANCE = 5;
+
+function parsePhrasalVerb(line: string): PhrasalVerb {
+  const [[verbs = '', ...words] = [], [standardInfinitive = '', ...standardWords] = []] = line
+    .split(' > ')
+    .map(splitWords);
+  const reflexiveKey = words.find((word) => word === 'sa' || word === 'si');
+  return {
+    spokenInfinitives: verbs.split('|'),
+    reflexiveKey,
+    complementKeys: words.filter((word) => word !== reflexiveKey).map((word) => normalizeWord(word).split('|')),
+    standardInfinitive,
+    standardComplement: standardWords.join(' '),
+  };
+}
+
+const PHRASAL_VERB_ENTRIES = splitLines(PHRASAL_VERBS).map(parsePhrasalVerb);
+
+function endsClause(token: Token | undefined): boolean {
+  return !token || isFiniteVerb(token) || hasRole(token, 'comma', 'terminator', 'coordinator', 'adversative');
+}
+
+/** Returns the indexes around `verbIndex` that can belong to the same clause. */
+function listNearbyIndexes(tokens: Token[], verbIndex: number): number[] {
+  return [1, -1].flatMap((step) => {
+    const indexes = Array.from({ length: MAX_DISTANCE }, (_value, offset) => verbIndex + step * (offset + 1));
+    const end = indexes.findIndex((index) => endsClause(tokens[index]));
+    return end < 0 ? indexes : indexes.slice(0, end);
+  });
+}
+
+/** Returns whether the words from `start` to `end` have their literal sense beside the verb at `verbIndex`. */
+function isLiteral(tokens: Token[], verbIndex: number, start: number, end: number): boolean {
+  // An adverb opens a clause in "dole sme dali izoláciu".
+  const isAdverb = hasRole(tokens[start], 'adverb', 'subordinator');
+  if (isAdverb) return start < verbIndex || isClitic(tokens[end]);
+
+  // The verb has another complement in "zabalili to do fólie" and "prišiel sa pozrieť na strop".
+  const [next, afterNext] = tokens.slice(Math.max(end, verbIndex + 1));
+  const isDirection = hasKey(next, 'do', 'na') && afterNext?.noun?.category !== 'time' && !hasKey(afterNext, 'dnes');
+  return (
+    isDirection || next?.slots?.some((slot) => getCase(slot) === 'ins') === true || hasKey(next, 'ako', 'ci', 'co')
+  );
+}
+
+/** Returns the indexes of the words that form `entry` with the verb at `verbIndex`, the complement first. */
+function findWordIndexes(tokens: Token[], verbIndex: number, entry: PhrasalVerb): number[] | undefined {
+  const { complementKeys, reflexiveKey } = entry;
+  const nearbyIndexes = listNearbyIndexes(tokens, verbIndex);
+  const start = nearbyIndexes.find(
+    (index) =>
+      !hasRole(tokens[index - 1], 'preposition') &&
+      complementKeys.every((keys, offset) => hasKey(tokens[index + offset], ...keys)),
+  );
+  if (start === undefined || isLiteral(tokens, verbIndex, start, start + complementKeys.length)) return undefined;
+
+  const complementIndexes = complementKeys.map((_keys, offset) => start + offset);
+  if (!reflexiveKey) return complementIndexes;
+  const reflexiveIndex = nearbyIndexes.find((index) => hasKey(tokens[index], reflexiveKey));
+  return reflexiveIndex === undefined ? undefined : [...complementIndexes, reflexiveIndex];
+}
+
+function createStandardTokens({ verb }: VerbToken, { standardInfinitive, standardComplement }: PhrasalVerb): Token[] {
+  const standard = listReadings(normalizeWord(standardInfinitive)).find(
+    ({ text }) => text === standardInfinitive,
+  )?.verb;
+  if (!standard) throw new Error(`the lexicon lacks the standard verb "${standardInfinitive}"`);
+
+  const words = tokenize(standardComplement);
+  const token = createToken(standard.conjugation[verb.form], 'verb');
+  return [{ ...token, verb: { ...standard, form: verb.form, isNegated: verb.isNegated } }, ...tagWords(words, words)];
+}
+
+/** Replaces a colloquial verb and the words that complete it by a standard verb: "šalung dáme zajtra dole". */
+export function replacePhrasalVerbs(tokens: Token[]): Token[] {
+  const replacementsByIndex = new Map<number, Token[]>();
+  for (const [verbIndex, token] of tokens.entries()) {
+    const { verb } = token;
+    if (!verb) continue;
+
+    for (const entry of PHRASAL_VERB_ENTRIES) {
+      const isCandidate =
+        entry.spokenInfinitives.includes(verb.spokenInfinitive) && !replacementsByIndex.has(verbIndex);
+      const wordIndexes = isCandidate ? findWordIndexes(tokens, verbIndex, entry) : undefined;
+      if (!wordIndexes) continue;
+      for (const index of wordIndexes) replacementsByIndex.set(index, []);
+      replacementsByIndex.set(verbIndex, createStandardTokens({ ...token, verb }, entry));
+    }
+  }
+
+  return tokens.flatMap((token, index) => replacementsByIndex.get(index) ?? [token]);
+}
