@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 import { acknowledgeLocationNotice } from '../../src/features/attendance/shift-actions';
 import { buildAbsence, buildClosedShift, getInstant, YESTERDAY } from '../support/test-attendance';
-import { buildProject, buildShift, MEMBERSHIP, NOW, PROJECT_ID } from '../support/test-entities';
+import { buildProject, buildShift, MEMBERSHIP, NOW, PROJECT_ID, TODAY } from '../support/test-entities';
 import { openTab } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { pickTime } from './support/system-steps';
@@ -171,6 +171,14 @@ describe('open shift', () => {
     await pressButton('Check out');
 
     expect(screen.getByText('Left at 10:00 · worked 3 h')).toBeOnTheScreen();
+  });
+
+  test("shows the day's hours on Home although a duplicate started later", async () => {
+    const duplicate = buildClosedShift(TODAY, { inAt: getInstant('07:05'), flags: ['overlap'], workedMin: 0 });
+
+    await renderWorkerApp({ records: { shift: [buildClosedShift(TODAY), duplicate] } });
+
+    expect(screen.getByText('Left at 16:30 · worked 9 h')).toBeOnTheScreen();
   });
 
   test("does not show yesterday's hours on Home", async () => {

@@ -17,11 +17,12 @@ export function useFinishedDay(): FinishedDay | null {
     key: ['finishedDay'],
     topics: ['shift'],
     async read(database): Promise<FinishedDay | null> {
-      const shift = await findLatestShift(database, { companyId, uid });
-      if (!shift || !isShiftCounted(shift)) return null;
+      const latestShift = await findLatestShift(database, { companyId, uid });
+      if (!latestShift || latestShift.status === 'open') return null;
 
-      const dayShifts = await listShifts(database, companyId, { from: shift.day, to: shift.day }, uid);
-      return { outAt: shift.outAt, workedMin: calculateShiftTotals(dayShifts).workedMin };
+      const dayShifts = await listShifts(database, companyId, { from: latestShift.day, to: latestShift.day }, uid);
+      const outAt = dayShifts.findLast(isShiftCounted)?.outAt;
+      return outAt ? { outAt, workedMin: calculateShiftTotals(dayShifts).workedMin } : null;
     },
   });
   return finishedDay && getLocalDay(finishedDay.outAt) === today ? finishedDay : null;
