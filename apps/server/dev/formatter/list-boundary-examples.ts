@@ -1,8 +1,10 @@
-import { calculateOpeningCost } from '../../src/formatter/clauses/calculate-order-cost';
+import { isInseparable } from '../../src/formatter/clauses/calculate-boundary-cost';
+import { calculateHeadingCost, listHeadingFeatures } from '../../src/formatter/clauses/calculate-heading-cost';
+import { calculateOpeningCost, UNGRAMMATICAL_COST } from '../../src/formatter/clauses/calculate-order-cost';
 import { listFiniteVerbs } from '../../src/formatter/clauses/clause';
 import { listBoundaryFeatures } from '../../src/formatter/clauses/list-boundary-features';
 import { calculateClauseCost } from '../../src/formatter/clauses/list-clause-starts';
-import type { Constituent } from '../../src/formatter/phrases/noun-phrase';
+import type { Constituent } from '../../src/formatter/phrases/constituent';
 import type { MarkedDictation } from './read-marked-dictations';
 
 export interface Candidate {
@@ -22,6 +24,7 @@ function listCandidates(parts: Constituent[], markedIndex: number): Candidate[] 
   return Array.from({ length: right.index - left.index }, (_value, offset) => {
     const index = left.index + 1 + offset;
     const grammarCost =
+      (isInseparable(parts[index - 1], parts[index]) ? UNGRAMMATICAL_COST : 0) +
       calculateClauseCost(parts.slice(0, index), left.index, left.verb) +
       calculateClauseCost(parts.slice(index), right.index - index, right.verb) +
       calculateOpeningCost(parts.slice(index, right.index + 2));
@@ -29,13 +32,35 @@ function listCandidates(parts: Constituent[], markedIndex: number): Candidate[] 
   });
 }
 
-/** Returns an example for each pair of adjacent clauses that have one finite verb each. */
-export function listBoundaryExamples({ parts, starts }: MarkedDictation): BoundaryExample[] {
-  return starts
-    .map((start, position) => {
-      const [previousStart = -1, end = parts.length] = [starts[position - 1], starts[position + 1]];
-      if (Math.min(previousStart, start, end) < 0) return [];
-      return listCandidates(parts.slice(previousStart, end), start - previousStart);
-    })
-    .filter((candidates) => candidates.some(({ isMarked }) => isMarked));
+/** Lists the possible ends of a verbless heading before the first clause. A length of 0 is no heading. */
+function listHeadingCandidates({ parts, starts }: MarkedDictation): Candidate[] {
+  const [first] = listFiniteVerbs(parts);
+  if (!first || starts.includes(-1)) return [];
+
+  const markedLength = starts.findLast((start) => start <= first.index);
+  const end = starts.find((start) => start > first.index);
+  return Array.from({ length: first.index + 1 }, (_value, length) => {
+    const grammarCost =
+      calculateHeadingCost(parts, length, first.index) +
+      calculateClauseCost(parts.slice(length, end), first.index - length, first.verb) +
+      calculateOpeningCost(parts.slice(length, first.index + 2));
+    return {
+      features: listHeadingFeatures(parts, length, first.index),
+      grammarCost,
+      isMarked: length === markedLength,
+    };
+  }).filter(({ grammarCost }) => Number.isFinite(grammarCost));
+}
+
+/** Returns an example for the heading, and for each pair of adjacent clauses that have one finite verb each. */
+export function listBoundaryExamples(dictation: MarkedDictation): BoundaryExample[] {
+  const { parts, starts } = dictation;
+  const clauseExamples = starts.map((start, position) => {
+    const [previousStart = -1, end = parts.length] = [starts[position - 1], starts[position + 1]];
+    if (Math.min(previousStart, start, end) < 0) return [];
+    return listCandidates(parts.slice(previousStart, end), start - previousStart);
+  });
+  return [listHeadingCandidates(dictation), ...clauseExamples].filter((candidates) =>
+    candidates.some(({ isMarked }) => isMarked),
+  );
 }

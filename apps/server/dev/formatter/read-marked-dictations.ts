@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { groupPhrases, parseWords } from '../../src/formatter/parse-transcript';
-import { type Constituent, findFirstToken } from '../../src/formatter/phrases/noun-phrase';
+import { type Constituent, findFirstToken } from '../../src/formatter/phrases/constituent';
 
 export interface MarkedDictation {
   parts: Constituent[];

@@ -5,7 +5,7 @@ import { listMentions } from './items/list-mentions';
 import { parseTranscript } from './parse-transcript';
 import { formatText } from './rewriting/format-text';
 import { rewriteClauses } from './rewriting/rewrite-clauses';
-import { tokenize } from './words/tokenize';
+import { tokenizeTranscript } from './words/tokenize-transcript';
 
 function validateTranscript(transcript: string): void {
   if (transcript.trim() === '') throw new ApiError('invalid_input', 'transcript is empty');
@@ -26,6 +26,6 @@ export function formatTranscript(transcript: string): FormattedLog {
 
   // Fillers alone leave no text, and slang alone can outgrow the limit. The spoken words are then kept.
   const isUsable = rewrittenText !== '' && rewrittenText.length <= MAX_FORMAL_TEXT_LENGTH;
-  const formalText = isUsable ? rewrittenText : formatText([{ parts: tokenize(transcript) }], false);
+  const formalText = isUsable ? rewrittenText : formatText([{ parts: tokenizeTranscript(transcript) }], false);
   return { formalText, materials: extractMaterials(mentions), machines: extractMachines(clauses) };
 }

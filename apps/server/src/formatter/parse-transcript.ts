@@ -8,9 +8,10 @@ import { separateLeadingConditions } from './clauses/separate-leading-conditions
 import { splitSegments } from './clauses/split-segments';
 import { applyCorrections } from './phrases/apply-corrections';
 import { attachAttributes } from './phrases/attach-attributes';
-import type { Constituent } from './phrases/noun-phrase';
+import type { Constituent } from './phrases/constituent';
 import { parseNounPhrases } from './phrases/parse-noun-phrases';
 import { rebindQuantities } from './phrases/rebind-quantities';
+import { applyWordCorrections } from './words/apply-word-corrections';
 import { parseClockTimes } from './words/parse-clock-times';
 import { parseNumbers } from './words/parse-numbers';
 import { replaceIdioms } from './words/replace-idioms';
@@ -18,15 +19,23 @@ import { replacePhrasalVerbs } from './words/replace-phrasal-verbs';
 import { resolveCopulas } from './words/resolve-copulas';
 import { resolveFunctionWords } from './words/resolve-function-words';
 import { restoreOmittedNouns } from './words/restore-omitted-nouns';
+import { restoreOmittedVerbs } from './words/restore-omitted-verbs';
 import { tagWords } from './words/tag-words';
 import type { Token } from './words/token';
-import { tokenize } from './words/tokenize';
+import { tokenizeTranscript } from './words/tokenize-transcript';
 
 export function parseWords(transcript: string): Token[] {
-  const spokenTokens = tokenize(transcript);
+  const spokenTokens = tokenizeTranscript(transcript);
   const tokens = parseNumbers(replaceIdioms(spokenTokens));
-  const words = tagWords(parseClockTimes(tokens), spokenTokens);
-  return restoreOmittedNouns(resolveCopulas(resolveFunctionWords(replacePhrasalVerbs(words))));
+  const stages = [
+    applyWordCorrections,
+    replacePhrasalVerbs,
+    resolveFunctionWords,
+    resolveCopulas,
+    restoreOmittedNouns,
+    restoreOmittedVerbs,
+  ];
+  return stages.reduce((words, applyStage) => applyStage(words), tagWords(parseClockTimes(tokens), spokenTokens));
 }
 
 export function groupPhrases(words: Token[]): Constituent[] {

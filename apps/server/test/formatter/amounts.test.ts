@@ -44,3 +44,33 @@ test.each([
 ])('labels %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
+
+test.each([
+  [
+    'its product across an adverbial',
+    'kládli sme dlažbu do lepidla, 22 štvorcov',
+    'Kládlo sa 22 m² dlažby do lepidla.',
+  ],
+  ['its fronted object', 'okná sme osadili len dve', 'Osadili sa len 2 okná.'],
+  ['the content of its container', 'laku išli dve plechovky', 'Spotrebovali sa 2 plechovky laku.'],
+  [
+    'the next consumed amount',
+    'lepili sme obklad dali sme ho 12 štvorcov lepidla išli tri vrecia',
+    'Lepil sa obklad. Použilo sa 12 m² obkladu a 3 vrecia lepidla.',
+  ],
+])('joins an amount to %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test('ends the sentence between a consumed amount and the next action', () => {
+  expect(formatTranscript('minuli sme vrece malty a umyli sme náradie').formalText).toBe(
+    'Spotrebovalo sa 1 vrece malty. Umylo sa náradie.',
+  );
+});
+
+test.each([
+  ['a copula', 'peny je v aute päť kartuší', 'Peny je v aute 5 kartuší.'],
+  ['a quantifier', 'vápna máme dosť', 'Vápna je k dispozícii dosť.'],
+])('keeps the genitive of a material before %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});

@@ -20,6 +20,8 @@ test.each([
   ['a woman whose masculine noun is a person', 'matrikarka', { noun: { category: 'person' } }],
   ['the gender of a noun', 'podium', { noun: { spoken: { gender: 'neuter' } } }],
   ['a noun without a singular', 'leginami', { text: 'legínami', slots: ['ins.pl'] }],
+  ['a noun that drops a vowel', 'cukrarni', { text: 'cukrárni' }],
+  ['a verb whose stem changes', 'placeme', { text: 'plačeme', verb: { form: 'present.1pl' } }],
   ['a negated verb', 'neabdikoval', { verb: { isNegated: true, isUnlisted: true } }],
 ])('listGeneralReadings recognises %s', (_name, key, expected) => {
   expect(listGeneralReadings(key)[0]).toMatchObject(expected);
@@ -45,6 +47,11 @@ test.each([
 });
 
 test.each([
+  ['a Czech ending', 'nalepily tmelem', ['nalepili', 'tmelom']],
+  ['an unlisted diminutive', 'parapetíčkom', ['parapetom']],
+  ['a verb without diacritics by its noun', 'prejezkovali', ['preježkovali']],
+  ['a dimension with its unit', 'dva krát dva metre', ['2x2 m']],
+  ['an hour as a cardinal', 'od siedmej do dvoch', ['od', '7.00', 'do', '14.00 h']],
   ['an eastern verb', 'pridze', ['príde']],
   ['a dictionary word that resembles slang', 'látka', ['látka']],
   ['an acronym that resembles slang', 'nosníky IPE', ['nosníky', 'IPE']],

@@ -45,7 +45,7 @@ test('has an entry for every sense of a homonym', () => {
 });
 
 test('finds every inflected form of the lexicon by its key', () => {
-  const forms = listLexemes().flatMap((lexeme) => lexeme.listReadings().map(({ text }) => text));
+  const forms = listLexemes().flatMap((lexeme) => lexeme.createReadings().map(({ text }) => text));
 
   const missingForms = forms.filter((form) => !listReadings(normalizeWord(form)).some(({ text }) => text === form));
 

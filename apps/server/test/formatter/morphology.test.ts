@@ -14,6 +14,7 @@ describe('declineNoun', () => {
     ['kúpeľňa', 'loc.sg', 'kúpeľni'],
     ['fólia', 'gen.pl', 'fólií'],
     ['debnenie', 'loc.sg', 'debnení'],
+    ['schodisko', 'loc.sg', 'schodisku'],
     ['krídlo', 'nom.pl', 'krídla'],
   ])('infers the class of %s and forms its %s', (lemma, slot, expected) => {
     expect(declineNoun(lemma).forms[slot]).toBe(expected);

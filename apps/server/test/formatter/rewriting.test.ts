@@ -104,7 +104,7 @@ test.each([
   ['an early shift', 'robili sme od piatej do jednej', 'Pracovalo sa od 5.00 do 13.00 h.'],
   ['a slang participle', 'múr je odšalovaný', 'Múr je oddebnený.'],
   ['a compound word without diacritics', 'steny su tenkostenne', 'Steny sú tenkostenné.'],
-  ['a size without a noun', 'v dvojke zatieklo', 'V dvojke zatieklo.'],
+  ['a size without a noun', 'v dvojke zatieklo', 'V čísle 2 zatieklo.'],
 ])('gives a written form to %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });

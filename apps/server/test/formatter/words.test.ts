@@ -4,7 +4,7 @@ import { parseClockTimes } from '../../src/formatter/words/parse-clock-times';
 import { parseNumbers } from '../../src/formatter/words/parse-numbers';
 import { replaceIdioms } from '../../src/formatter/words/replace-idioms';
 import type { Token } from '../../src/formatter/words/token';
-import { tokenize } from '../../src/formatter/words/tokenize';
+import { tokenizeTranscript } from '../../src/formatter/words/tokenize-transcript';
 
 function joinTexts(tokens: Token[]): string {
   return tokens.map(({ text }) => text).join('|');
@@ -16,8 +16,8 @@ test.each([
   ['a unit attached to its number', '250kg', '250|kg'],
   ['a thousands separator', '1 250 kusov', '1 250|kusov'],
   ['an ordinal and an abbreviation', 'Ing. Novák 15. marca.', 'Ing.|Novák|15.|marca|.'],
-])('tokenize handles %s', (_name, transcript, expected) => {
-  expect(joinTexts(tokenize(transcript))).toBe(expected);
+])('tokenizeTranscript handles %s', (_name, transcript, expected) => {
+  expect(joinTexts(tokenizeTranscript(transcript))).toBe(expected);
 });
 
 test.each([
@@ -26,7 +26,7 @@ test.each([
   ['replaces dialect', 'neška zme lem', 'dnes|sme|len'],
   ['replaces spoken punctuation', 'vata čiarka tmel bodka', 'vata|,|tmel|.'],
 ])('replaceIdioms %s', (_name, transcript, expected) => {
-  expect(joinTexts(replaceIdioms(tokenize(transcript)))).toBe(expected);
+  expect(joinTexts(replaceIdioms(tokenizeTranscript(transcript)))).toBe(expected);
 });
 
 test.each([
@@ -42,7 +42,7 @@ test.each([
   ['cé dvadsaťpäť tridsať', 'C25/30'],
   ['dvadsať tridsať', '20|30'],
 ])('parseNumbers reads "%s" as %s', (transcript, expected) => {
-  expect(joinTexts(parseNumbers(tokenize(transcript)))).toBe(expected);
+  expect(joinTexts(parseNumbers(tokenizeTranscript(transcript)))).toBe(expected);
 });
 
 test.each([
@@ -53,7 +53,7 @@ test.each([
   ['o 14:15', 'o|14.15 h'],
   ['do druhej izby', 'do|druhej|izby'],
 ])('parseClockTimes reads "%s" as %s', (transcript, expected) => {
-  expect(joinTexts(parseClockTimes(parseNumbers(tokenize(transcript))))).toBe(expected);
+  expect(joinTexts(parseClockTimes(parseNumbers(tokenizeTranscript(transcript))))).toBe(expected);
 });
 
 describe('tagWords', () => {

@@ -1,5 +1,7 @@
 import { OBJECTLESS_VERBS } from '../lexicon/verb-valency';
-import { type Constituent, hasCategory, isAgent, isArgument, isNounPhrase, selectCase } from '../phrases/noun-phrase';
+import type { Constituent } from '../phrases/constituent';
+import { hasCategory, isAgent, isArgument, isNounPhrase } from '../phrases/noun-phrase';
+import { selectCase } from '../phrases/transform-noun-phrase';
 import { isFiniteVerb, isFirstPerson, type Segment } from './clause';
 
 /** Returns whether `part` can be either an argument or the genitive of `previous`: "na poschodí školy". */

@@ -1,4 +1,4 @@
-import boundaryCosts from './boundary-costs.json';
+import { splitWords } from '../dictionary/parse-entries';
 import {
   type Constituent,
   findFirstToken,
@@ -6,15 +6,17 @@ import {
   hasRole,
   isClitic,
   isDimensionAdjective,
-  isNounPhrase,
-  isTimeExpression,
   isWeakPronoun,
-} from '../phrases/noun-phrase';
+} from '../phrases/constituent';
+import { isAgent, isBareQuantity, isNounPhrase, isPerson, isTimeExpression, isTitle } from '../phrases/noun-phrase';
+import boundaryCosts from './boundary-costs.json';
 import { UNGRAMMATICAL_COST } from './calculate-order-cost';
 import { isConjunction, isRelativePronoun, type VerbPosition } from './clause';
 import { listBoundaryFeatures } from './list-boundary-features';
 
 const COST_BY_FEATURE = new Map<string, number>(Object.entries(boundaryCosts));
+/** Words that lean on the next one. */
+const PROCLITIC_KEYS = splitWords('ako nastastie zial udajne az aj ani len iba');
 const SPOKEN_COMMA_COST = -8;
 const RESUMED_CLAUSE_COST = -1;
 /** How many constituents can separate a conjunction from its verb. */
@@ -32,14 +34,22 @@ function isResumingClitic(parts: Constituent[], verbIndex: number, index: number
   return isNounPhrase(host) && (isRelativePronoun(opening[start]) || hasKey(host.details[0], 'to', 'tomu', 'tom'));
 }
 
-function isInseparable(last: Constituent | undefined, first: Constituent | undefined): boolean {
-  if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, 'ako', 'nastastie', 'zial', 'udajne'))
-    return true;
-  return (
-    hasRole(first, 'comma') ||
-    isWeakPronoun(first) ||
-    (isDimensionAdjective(last) && hasRole(findFirstToken(first), 'number'))
-  );
+/** Returns whether no clause can end between `last` and `first`. */
+export function isInseparable(last: Constituent | undefined, first: Constituent | undefined): boolean {
+  if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, ...PROCLITIC_KEYS)) return true;
+  if (hasRole(first, 'comma') || isWeakPronoun(first)) return true;
+
+  const isNegatedCopula = hasKey(last, 'nie') && first?.verb?.verbClass === 'be';
+  const isBareNumber = isNounPhrase(last) && isBareQuantity(last) && !last.unit && (last.count?.value ?? 0) <= 4;
+  const isModifiedPronoun =
+    (hasKey(last, 'nic', 'nieco') || isBareNumber) && first?.role === 'adjective' && first.key.endsWith('e');
+  const isTitleOfPerson = isTitle(first) && isNounPhrase(last) && isPerson(last) && isAgent(last) && !last.count;
+  const isDimension = isDimensionAdjective(last) && hasRole(findFirstToken(first), 'number');
+  return isNegatedCopula || isModifiedPronoun || isTitleOfPerson || isDimension;
+}
+
+export function sumFeatureCosts(features: string[]): number {
+  return features.reduce((sum, feature) => sum + (COST_BY_FEATURE.get(feature) ?? 0), 0);
 }
 
 /** Returns how unusual a clause boundary before `parts[index]` is, between the finite verbs `left` and `right`. */
@@ -53,8 +63,6 @@ export function calculateBoundaryCost(
   if (isClitic(first)) return isResumingClitic(parts, left.index, index) ? RESUMED_CLAUSE_COST : UNGRAMMATICAL_COST;
   if (isInseparable(parts[index - 1], first)) return UNGRAMMATICAL_COST;
 
-  return listBoundaryFeatures(parts, left, index, right).reduce(
-    (sum, feature) => sum + (COST_BY_FEATURE.get(feature) ?? 0),
-    hasRole(parts[index - 1], 'comma') ? SPOKEN_COMMA_COST : 0,
-  );
+  const commaCost = hasRole(parts[index - 1], 'comma') ? SPOKEN_COMMA_COST : 0;
+  return commaCost + sumFeatureCosts(listBoundaryFeatures(parts, left, index, right));
 }

@@ -1,39 +1,48 @@
-import {
-  type Constituent,
-  findFirstToken,
-  hasKey,
-  hasRole,
-  isAgent,
-  isArgument,
-  isClitic,
-  isPrepositional,
-  isTimeExpression,
-} from '../phrases/noun-phrase';
+import { type Constituent, findFirstToken, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { hasOption, isArgument, isNounPhrase } from '../phrases/noun-phrase';
+import { canBeAttribute } from './attach-surplus-genitives';
+import { UNGRAMMATICAL_COST } from './calculate-order-cost';
 import { isConjunction } from './clause';
+import { describeForm, describeFunction } from './describe-constituent';
 
-const HEADING_COST = 2.4;
-const FILLER_COST = -1;
-const LEADING_PLACE_COST = 0.4;
+const HEADING_COST = 1.5;
 
-function calculateStartCost(first: Constituent | undefined): number {
-  if (findFirstToken(first)?.followsPause) return FILLER_COST;
-  // A place after the heading's noun usually belongs to it: "násyp pod novú halu | od 6.30 h …".
-  return isPrepositional(first) && !isTimeExpression(first) ? LEADING_PLACE_COST : 0;
+function canEndHeading(parts: Constituent[], length: number, verbIndex: number): boolean {
+  const [last, first, second] = parts.slice(length - 1, length + 2);
+  if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return false;
+  // The seeming heading is an object with its genitive: "sklad obuvi sme vymaľovali".
+  if (isNounPhrase(first) && canBeAttribute(first, last) && (length === 1 || hasOption(first, 'building')))
+    return false;
+  // A verb can open the clause after a heading only as the host of an unstressed word.
+  if (first?.verb && !isClitic(second) && !hasKey(second, 'tu', 'tam', 'to')) return false;
+  return !parts.slice(0, length).some(isClitic) && !isConjunction(last) && !hasRole(last, 'particle', 'preposition');
 }
 
-/** Returns the cost of a verbless heading before the first clause: "fasáda východná strana | ráno sme …". */
+/** Returns the cost by grammar rules of a verbless heading of `length` constituents: "fasáda východ | ráno sme …". */
 export function calculateHeadingCost(parts: Constituent[], length: number, verbIndex: number): number {
   if (length === 0) return 0;
-  const [last, first, second] = parts.slice(length - 1, length + 2);
+
+  const [last, first] = parts.slice(length - 1, length + 1);
   if (hasRole(first, 'comma') || isClitic(first)) return Infinity;
   if (hasRole(last, 'comma')) return isArgument(first, 'nom', 'acc') ? HEADING_COST : 0;
-  if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return Infinity;
-  // A verb can open the clause after a heading only as the host of an unstressed word.
-  if (first?.verb && !isClitic(second) && !hasKey(second, 'tu', 'tam', 'to')) return Infinity;
-  const heading = parts.slice(0, length);
-  if (heading.some(isClitic) || isConjunction(last) || hasRole(last, 'particle', 'preposition')) return Infinity;
+  if (!canEndHeading(parts, length, verbIndex)) return Infinity;
+  return parts.slice(0, length).some((part) => isArgument(part, 'nom')) ? HEADING_COST : UNGRAMMATICAL_COST;
+}
 
-  const startCost = calculateStartCost(first);
-  if (hasKey(heading[0], 'dnes') && isArgument(heading[1], 'nom') && !isAgent(heading[1])) return startCost;
-  return startCost + (heading.some((part) => isArgument(part, 'nom')) ? HEADING_COST : 2 * HEADING_COST);
+/** Names the properties of a heading of `length` constituents, as `listBoundaryFeatures` does for other boundaries. */
+export function listHeadingFeatures(parts: Constituent[], length: number, verbIndex: number): string[] {
+  const opening = `[${parts.slice(length, verbIndex).map(describeFunction).join(', ')}]`;
+  if (parts.slice(0, verbIndex).some((part) => hasRole(part, 'comma'))) return [];
+  if (length === 0) return [`| ${opening} verb`];
+
+  const [last, first, second] = parts.slice(length - 1, length + 2);
+  return [
+    `| ${opening} verb`,
+    `heading ${describeForm(parts[0])}, ${describeFunction(parts[1])} …`,
+    `heading ${describeForm(last)} |`,
+    `heading | ${describeForm(first)}`,
+    `heading ${describeFunction(last)} | ${describeFunction(first)}`,
+    `heading | ${describeFunction(first)}, ${describeFunction(second)}`,
+    ...(findFirstToken(first)?.followsPause ? ['filler |'] : []),
+  ];
 }

@@ -2,10 +2,10 @@ import type { Verb, VerbClass } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
 import { INFINITIVE_GOVERNORS } from '../lexicon/verb-valency';
-import type { Constituent } from '../phrases/noun-phrase';
+import type { Constituent } from '../phrases/constituent';
 import { hasWord, isFirstPerson, isFutureTense, isInfinitive } from './clause';
 
-const STRAY_INFINITIVE_COST = 3;
+const UNGOVERNED_INFINITIVE_COST = 3;
 const MISSING_INFINITIVE_COST = 2.5;
 const GOVERNING_CLASSES: VerbClass[] = ['modal', 'phase', 'plan', 'go', 'arrive', 'have'];
 
@@ -23,6 +23,6 @@ function canGovernInfinitive(parts: Constituent[], verb: Verb): boolean {
 
 /** Returns the cost of an infinitive in `parts` that the finite `verb` cannot govern, or of one that it lacks. */
 export function calculateInfinitiveCost(parts: Constituent[], verb: Verb): number {
-  if (parts.some(isInfinitive)) return canGovernInfinitive(parts, verb) ? 0 : STRAY_INFINITIVE_COST;
+  if (parts.some(isInfinitive)) return canGovernInfinitive(parts, verb) ? 0 : UNGOVERNED_INFINITIVE_COST;
   return needsInfinitive(parts, verb) ? MISSING_INFINITIVE_COST : 0;
 }

@@ -1,14 +1,7 @@
 import type { Verb } from '../dictionary/reading';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
-import {
-  type Constituent,
-  hasKey,
-  hasRole,
-  isAgent,
-  isClitic,
-  isNounPhrase,
-  isPrepositional,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { isAgent, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
 import { hasWord, isConjunction, isInfinitive } from './clause';
 
 /** The cost of a word order that Slovak does not allow. The other costs are relative preferences. */

@@ -1,7 +1,8 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { VerbClass } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, isNounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey } from '../phrases/constituent';
+import { hasPreposition, isNounPhrase } from '../phrases/noun-phrase';
 import { type Clause, hasWord, isFiniteVerb } from './clause';
 import { findAction } from './find-action';
 
@@ -38,12 +39,22 @@ function isPastExpression(part: Constituent): boolean {
   );
 }
 
+/** Returns whether `part` names the day for which something is arranged: "na štvrtok". */
+function isAppointment(part: Constituent): boolean {
+  return (
+    isNounPhrase(part) &&
+    hasPreposition(part, 'na', 'v', 'vo') &&
+    /^(?:pondelok|utorok|stredu|stvrtok|piatok|sobotu)$/.test(part.head?.key ?? '')
+  );
+}
+
 function isPlanned(clause: Clause): boolean {
   const verb = clause.finiteVerb?.verb;
   const opening = { parts: clause.parts.slice(0, clause.parts.findIndex(isFiniteVerb)) };
   if (hasWord(clause, 'by', 'potrebne') || hasWord(opening, 'aby', 'keby', 'ak', 'nech')) return true;
   if (verb && isPastForm(verb.form)) return clause.infinitive !== undefined && verb.verbClass === 'have';
   if (clause.infinitive !== undefined || clause.parts.some(isFutureExpression)) return true;
+  if (verb && clause.parts.some(isAppointment)) return true;
   if (!verb || verb.verbClass === 'be') return clause.finiteVerb?.key.startsWith('bud') ?? false;
   return isPerfective(verb);
 }

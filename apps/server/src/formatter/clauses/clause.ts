@@ -2,8 +2,9 @@ import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/verb-valency';
-import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
-import type { Constituent, NounPhrase } from '../phrases/noun-phrase';
+import { isImpersonalForm, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
+import type { Constituent } from '../phrases/constituent';
+import type { NounPhrase } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 
 /** At most one finite verb with its dependents, and any verbless fragments after it. */
@@ -66,7 +67,7 @@ export function isFutureTense(verb: Verb): boolean {
 
 /** Returns whether `verb` describes the weather, as the impersonal "lialo" does. */
 export function isWeatherVerb({ verbClass, spokenInfinitive, form }: Verb): boolean {
-  return verbClass === 'weather' || (spokenInfinitive === 'liať' && (form === 'past.neuter' || form === 'present.3sg'));
+  return verbClass === 'weather' || (spokenInfinitive === 'liať' && isImpersonalForm(form));
 }
 
 export function isIntransitive({ verbClass, conjugation }: Verb): boolean {
@@ -90,4 +91,9 @@ export function isFirstPerson(parts: Constituent[], verb: Verb): boolean {
 export function needsObject({ verbClass, conjugation }: Verb): boolean {
   const isTransitive = ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verbClass);
   return isTransitive && !OBJECTLESS_VERBS.test(conjugation.infinitive);
+}
+
+/** Returns whether `verb` can continue `previous` without a second auxiliary: "položili sme dlažbu a minuli 9 vriec". */
+export function continuesFirstPerson(verb: Verb, previous: Clause | undefined): boolean {
+  return previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
 }

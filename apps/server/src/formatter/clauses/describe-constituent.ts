@@ -1,17 +1,13 @@
 import type { Role } from '../dictionary/reading';
+import { type Constituent, hasKey, hasRole, isClitic, isWeakPronoun } from '../phrases/constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
-  hasRole,
   isAgent,
   isArgument,
-  isClitic,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isTimeExpression,
-  isWeakPronoun,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isInfinitive } from './clause';
@@ -19,12 +15,14 @@ import { isInfinitive } from './clause';
 /** The roles whose words each have a position of their own in a clause. */
 const CLOSED_ROLES: Role[] = ['pronoun', 'particle', 'timeAdverb', 'coordinator'];
 
+const POSITIONAL_ADVERB_KEYS = ['tu', 'tam', 'nikde', 'dalej', 'navyse', 'rucne', 'vedla', 'stale'];
+
 function describeNoun(phrase: NounPhrase): string {
   if (isTimeExpression(phrase)) return hasRole(phrase.details[0], 'clockTime') ? 'clockTime' : 'time';
   if (isPerson(phrase)) return 'person';
   if (isMaterialPhrase(phrase)) return 'material';
   if (!phrase.head?.noun) return phrase.count ? 'quantity' : 'pronoun';
-  return hasCategory(phrase, 'machine', 'organization', 'parameter') ? phrase.head.noun.category : 'thing';
+  return hasCategory(phrase, 'machine', 'organization', 'parameter') ? phrase.head.noun.category : 'inanimate';
 }
 
 /** Names the syntactic function that `part` can have: "adverbial", "agent", "clitic". */
@@ -43,7 +41,9 @@ export function describeFunction(part: Constituent | undefined): string {
 /** Names `part` more exactly than `describeFunction`: "potom", "do+gen clockTime", "nom/acc counted material". */
 export function describeForm(part: Constituent | undefined): string {
   if (!isNounPhrase(part))
-    return part && (CLOSED_ROLES.includes(part.role) || hasKey(part, 'tu', 'tam')) ? part.key : describeFunction(part);
+    return part && (CLOSED_ROLES.includes(part.role) || hasKey(part, ...POSITIONAL_ADVERB_KEYS))
+      ? part.key
+      : describeFunction(part);
   const marker = part.preposition ? `${part.preposition.key}+${part.cases[0] ?? 'noun'}` : part.cases.join('/');
   return `${marker} ${part.count && part.head ? 'counted ' : ''}${describeNoun(part)}`;
 }

@@ -1,38 +1,12 @@
 import type { VerbClass } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
-import {
-  type Constituent,
-  hasCategory,
-  hasKey,
-  hasOption,
-  hasPreposition,
-  isAgent,
-  isArgument,
-  isMaterialPhrase,
-  isNounPhrase,
-  isPerson,
-} from '../phrases/noun-phrase';
+import { hasKey } from '../phrases/constituent';
+import { hasOption, isAgent, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 import { type Clause, hasWord } from './clause';
+import { isCovering, isDisposalSite, isFilling, isLifting, isStoring, isUnloading } from './transport-actions';
 
-const UNLOADING_VERBS = [
-  'vysypať',
-  'zhodiť',
-  'hodiť',
-  'nechať',
-  'dotiahnuť',
-  'skladať',
-  'voziť',
-  'vyvaliť',
-  'odovzdať',
-];
-const FILLING_VERBS = ['naviezť', 'navoziť', 'navážať', 'voziť', 'nanosiť'];
-const STORING_VERBS = ['dať', 'uložiť', 'poukladať', 'naukladať', 'umiestniť'];
-const LIFTING_VERBS = ['vyložiť', 'vykladať', 'doniesť', 'priniesť', 'dostať'];
-
-const UPPER_LEVEL = /^(?:strop|strechu|poschodie|lesenie|povalu)$/;
-const STORAGE_PLACE = /^(?:sklad|bunk|unimobunk|kontajner|palet|placht|koz[ay]|kopu)/;
-const STORAGE_ROOM = /^(?:pivnic|garaz|koln|hal[aeuy]$|sutere|pristres|stodol)/;
+const TAKING_VERBS = ['zobrať', 'vziať', 'vypýtať', 'vyžiadať'];
 
 /** Returns the class of the action that a participle, a verbal noun or a noun with the `action` option names. */
 function findNamedAction(word: Token | undefined): VerbClass | undefined {
@@ -49,33 +23,6 @@ function findNominalAction({ parts, finiteVerb }: Clause): VerbClass | undefined
   return words.map(findNamedAction).find(Boolean);
 }
 
-/** Returns whether someone other than the crew puts down a load: "vysypali nám štrk pred bránu". */
-function isUnloading(clause: Clause): boolean {
-  const { voice, subject, objects, finiteVerb } = clause;
-  const isCarrier = voice === 'indefinite' || hasOption(subject, 'load');
-  const isLoad = isCarrier && objects.some(({ count }) => count);
-  if (finiteVerb?.verb.isUnlisted) return isLoad && hasWord(clause, 'nam') && finiteVerb.verb.verbClass !== 'remove';
-
-  const isSupplyForCrew =
-    hasWord(clause, 'nam') &&
-    (!subject || isAgent(subject)) &&
-    !objects.some((object) => hasOption(object, 'unstocked'));
-  return (isLoad || isSupplyForCrew) && UNLOADING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '');
-}
-
-/** Returns whether a load is brought into the structure instead of into stock: "medzi pásy sme navozili štrk". */
-function isFilling({ finiteVerb, parts, voice, subject }: Clause): boolean {
-  if (!FILLING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '') || voice === 'indefinite') return false;
-  const hasTarget = parts.some(
-    (part) => isNounPhrase(part) && hasPreposition(part, 'medzi', 'pod', 'do') && !hasOption(part, 'action'),
-  );
-  const isOwnTransport = voice === 'firstPerson' || (hasCategory(subject, 'machine') && !hasOption(subject, 'load'));
-  return (
-    (hasTarget || (isOwnTransport && finiteVerb?.verb.verbClass === 'deliver')) &&
-    parts.some((part) => hasCategory(part, 'compound'))
-  );
-}
-
 /** Returns whether `clause` says how much the previous work contains: "roxoru tam je 320 kíl". */
 function isBuiltInAmount(clause: Clause, previousWork: VerbClass | undefined): boolean {
   if (clause.finiteVerb?.verb.verbClass !== 'be' || !clause.subject?.count || isPerson(clause.subject)) return false;
@@ -90,39 +37,17 @@ function isBuiltInAmount(clause: Clause, previousWork: VerbClass | undefined): b
   );
 }
 
-/** Returns whether the object is put into storage. A room is a store only for a pronoun: "uložili sme ich do garáže". */
-function isStoring({ finiteVerb, parts, objects }: Clause): boolean {
-  if (!STORING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '')) return false;
-  const places = parts.flatMap((part) =>
-    isNounPhrase(part) && hasPreposition(part, 'do', 'v', 'na', 'pod') ? (part.head?.key ?? []) : [],
-  );
-  return places.some((key) => STORAGE_PLACE.test(key) || (objects.length === 0 && STORAGE_ROOM.test(key)));
-}
+/** Returns whether a past verb of another class states a consumption: "stačilo vrece", "stĺp zobral kubík". */
+function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): boolean {
+  if (!finiteVerb || !isPastForm(finiteVerb.verb.form)) return false;
+  const { spokenInfinitive } = finiteVerb.verb;
+  if (spokenInfinitive === 'pribudnúť')
+    return isMaterialPhrase(subject) && !parts.some((part) => isNounPhrase(part) && hasOption(part, 'action'));
 
-function isDisposalSite(part: Constituent): boolean {
+  const isTakenByStructure = subject !== undefined && !isAgent(subject) && objects.some(({ unit }) => unit?.noun?.unit);
   return (
-    isNounPhrase(part) &&
-    hasPreposition(part, 'na', 'do') &&
-    hasKey(part.head, 'skladku', 'srotu', 'zberu', 'kontajnera')
-  );
-}
-
-/** Returns whether the crew moves a load up inside the site: "tehly sme vyložili na strop". */
-function isLifting({ finiteVerb, voice, parts }: Clause): boolean {
-  const isUpperLevel = (part: Constituent): boolean =>
-    isNounPhrase(part) ? hasPreposition(part, 'na') && UPPER_LEVEL.test(part.head?.key ?? '') : part.key === 'hore';
-  return (
-    voice === 'firstPerson' &&
-    parts.some(isUpperLevel) &&
-    LIFTING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '')
-  );
-}
-
-/** An instrumental material changes the sense of a verb: "stiahli svorníkmi", "vyložili tvárnicami". */
-function isCovering({ finiteVerb, parts }: Clause): boolean {
-  const isTransport = finiteVerb?.verb.verbClass === 'deliver' || finiteVerb?.verb.verbClass === 'remove';
-  return (
-    isTransport && parts.some((part) => isMaterialPhrase(part) && isArgument(part, 'ins') && !isArgument(part, 'acc'))
+    spokenInfinitive === 'stačiť' ||
+    (TAKING_VERBS.includes(spokenInfinitive) && isTakenByStructure && !hasOption(subject, 'event'))
   );
 }
 
@@ -131,7 +56,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   const verbClass = clause.finiteVerb?.verb.verbClass;
   if (verbClass === 'plan') return verbClass;
   if (verbClass === 'have' && clause.parts.some((part) => part.key?.startsWith('hotov'))) return 'be';
-  if (isBuiltInAmount(clause, previousWork) || /^stacil[aoi]?$/.test(clause.finiteVerb?.key ?? '')) return 'consume';
+  if (isBuiltInAmount(clause, previousWork) || isImpliedConsumption(clause)) return 'consume';
   if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
   if (isStoring(clause) || isLifting(clause)) return 'handle';
   if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';

@@ -1,23 +1,16 @@
 import type { Verb } from '../dictionary/reading';
 import { isPluralSlot } from '../morphology/grammar';
-import {
-  type Constituent,
-  hasKey,
-  hasRole,
-  isArgument,
-  isNounPhrase,
-  isPerson,
-  isTimeExpression,
-  type NounPhrase,
-  removeQuantity,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { isArgument, isNounPhrase, isPerson, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
+import { removeQuantity } from '../phrases/transform-noun-phrase';
 import { getAgreement } from './agreement';
 import { type Clause, isFiniteVerb, needsObject, type Segment } from './clause';
-import { isTrailingAmount } from './merge-quantities';
+import { isTrailingAmount } from './is-trailing-amount';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
 const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
 const PERSON_OBJECT_VERBS = [
+  'viezť',
   'odviezť',
   'zaviezť',
   'ošetriť',
@@ -41,7 +34,9 @@ function canBeAntecedent(phrase: NounPhrase, pronoun: Constituent): boolean {
   }
   const isSingular = slot === 'nom.sg' || !phrase.slots.every(isPluralSlot);
   const singularGenders = [isSingular && gender, phrase.count?.value === 1 && phrase.unit?.noun?.spoken.gender];
-  return singularGenders.some((name) => name && (name === 'feminine') === hasKey(pronoun, ...FEMININE_PRONOUNS));
+  return singularGenders.some(
+    (candidate) => candidate && (candidate === 'feminine') === hasKey(pronoun, ...FEMININE_PRONOUNS),
+  );
 }
 
 /** Returns the nearest phrase that agrees with `pronoun`, preferring an object to a subject and a subject to the rest. */

@@ -1,15 +1,6 @@
 import { splitWords } from '../dictionary/parse-entries';
-import {
-  type Constituent,
-  hasKey,
-  hasRole,
-  isAgent,
-  isArgument,
-  isBareQuantity,
-  isMaterialPhrase,
-  isNounPhrase,
-  isPerson,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { isAgent, isArgument, isBareQuantity, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 
 const DIRECT_PRONOUNS = new Set(
   splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tu tie ktory ktora ktoru ktore co'),

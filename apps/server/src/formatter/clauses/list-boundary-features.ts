@@ -1,6 +1,8 @@
 import type { Verb } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { type Constituent, findFirstToken, hasRole, isTimeExpression } from '../phrases/noun-phrase';
+import { type Constituent, findFirstToken, hasRole } from '../phrases/constituent';
+import { isArgument, isBareQuantity, isNounPhrase, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
+import { canBeSubject } from './agreement';
 import { isFutureTense, isWeatherVerb, needsObject, type VerbPosition } from './clause';
 import { describeForm, describeFunction } from './describe-constituent';
 
@@ -18,6 +20,48 @@ function removeCommas(parts: Constituent[]): Constituent[] {
   return parts.filter((part) => part.role !== 'comma');
 }
 
+/** Names how `part` can relate to `verb`, in whose clause it would stand. */
+function describeRelation(part: Constituent | undefined, verb: Verb): string {
+  return isNounPhrase(part) && canBeSubject(part, verb) ? `agreeing ${describeFunction(part)}` : describeFunction(part);
+}
+
+/** Returns the features of a clause that opens with its verb, at `right.index`. */
+function listVerbInitialFeatures(parts: Constituent[], left: VerbPosition, right: VerbPosition): string[] {
+  const [last, , postverbal] = parts.slice(right.index - 1, right.index + 2);
+  const verbKind = describeVerb(right.verb);
+  const series = left.verb.form === right.verb.form ? 'same' : 'other';
+  return [
+    `| ${verbKind} verb, ${describeFunction(postverbal)}`,
+    `| ${describeTense(right.verb)} ${verbKind} verb`,
+    `| verb, ${describeForm(postverbal)}`,
+    `| verb of ${series} form, ${describeRelation(postverbal, right.verb)}`,
+    `${describeForm(last)} | ${verbKind} verb`,
+  ];
+}
+
+/** Returns the features of a clause that opens with the coordinator at `index`, which could also continue a list. */
+function listCoordinationFeatures(parts: Constituent[], index: number, right: VerbPosition): string[] {
+  const [last, , second] = parts.slice(index - 1, index + 2);
+  const pairing = describeFunction(last) === describeFunction(second) ? 'like' : 'unlike';
+  return [
+    `${describeFunction(last)} | coordinator, ${describeFunction(second)}`,
+    `| coordinator of ${pairing} phrases, ${describeFunction(parts[index + 2])}`,
+    `| coordinator of ${pairing} phrases … ${describeTense(right.verb)} verb`,
+  ];
+}
+
+/** Returns the features of a clause whose first constituent is the noun phrase `first`. */
+function listPhraseInitialFeatures(parts: Constituent[], first: NounPhrase, right: VerbPosition): string[] {
+  const postverbal = parts[right.index + 1];
+  const verbKind = describeVerb(right.verb);
+  const hasQuantity = parts.slice(right.index + 1, right.index + 4).some(isBareQuantity);
+  return [
+    `| ${describeRelation(first, right.verb)} … ${verbKind} verb`,
+    `| ${describeRelation(first, right.verb)} … verb with ${describeRelation(postverbal, right.verb)}`,
+    ...(hasQuantity && isArgument(first, 'gen') ? ['| genitive … verb, quantity'] : []),
+  ];
+}
+
 /**
  * Names the properties of a boundary before `parts[index]`, between the finite verbs `left` and `right`. These are the
  * keys of `boundary-costs.json`, in which "|" stands for the boundary.
@@ -30,7 +74,7 @@ export function listBoundaryFeatures(
 ): string[] {
   const tail = removeCommas(parts.slice(left.index + 1, index));
   const opening = removeCommas(parts.slice(index, right.index));
-  const [last, first, second, follower] = [tail.at(-1), parts[index], parts[index + 1], parts[right.index + 1]];
+  const [last, first, second, postverbal] = [tail.at(-1), parts[index], parts[index + 1], parts[right.index + 1]];
   const [lastFunction, firstFunction] = [describeFunction(last), describeFunction(first)];
   const [verbKind, nextVerbKind] = [describeVerb(left.verb), describeVerb(right.verb)];
   const features = [
@@ -38,18 +82,16 @@ export function listBoundaryFeatures(
     `| ${describeForm(first)}`,
     `${lastFunction} | ${firstFunction}`,
     `| ${firstFunction}, ${describeFunction(second)}`,
-    `| ${firstFunction} … verb, ${describeFunction(follower)}`,
+    `| ${firstFunction} … verb, ${describeFunction(postverbal)}`,
     `| [${opening.map(describeFunction).join(', ')}] verb`,
     `${describeTense(left.verb)} verb … ${lastFunction} |`,
+    `${verbKind} verb … ${describeRelation(last, left.verb)} |`,
   ];
   for (const form of tail.map(describeForm)) features.push(`${form} after verb`, `${form} after ${verbKind} verb`);
   for (const form of opening.map(describeForm)) features.push(`${form} before ${nextVerbKind} verb`);
-  if (index === right.index)
-    features.push(
-      `| ${nextVerbKind} verb, ${describeFunction(follower)}`,
-      `${describeForm(last)} | ${nextVerbKind} verb`,
-    );
-  if (hasRole(first, 'coordinator')) features.push(`${lastFunction} | coordinator, ${describeFunction(second)}`);
+  if (index === right.index) features.push(...listVerbInitialFeatures(parts, left, right));
+  if (hasRole(first, 'coordinator')) features.push(...listCoordinationFeatures(parts, index, right));
+  if (isNounPhrase(first)) features.push(...listPhraseInitialFeatures(parts, first, right));
   if (isTimeExpression(last) && isTimeExpression(first))
     features.push(`${describeForm(last)} | then ${describeForm(first)}`);
   if (findFirstToken(first)?.followsPause) features.push('filler |');

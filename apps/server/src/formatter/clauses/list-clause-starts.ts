@@ -1,7 +1,7 @@
 import type { Verb } from '../dictionary/reading';
-import { type Constituent, hasRole } from '../phrases/noun-phrase';
-import { calculateBoundaryCost } from './calculate-boundary-cost';
-import { calculateHeadingCost } from './calculate-heading-cost';
+import { type Constituent, hasRole } from '../phrases/constituent';
+import { calculateBoundaryCost, sumFeatureCosts } from './calculate-boundary-cost';
+import { calculateHeadingCost, listHeadingFeatures } from './calculate-heading-cost';
 import { calculateInfinitiveCost } from './calculate-infinitive-cost';
 import { calculateOpeningCost, calculateOrderCost, calculateVerbFormCost } from './calculate-order-cost';
 import { calculateValencyCost } from './calculate-valency-cost';
@@ -26,7 +26,7 @@ function listIndexes(first: number, last: number): number[] {
   return Array.from({ length: last - start + 1 }, (_value, offset) => start + offset);
 }
 
-function keepCheapest(boundaries: Boundary[]): Boundary[] {
+function pruneBoundaries(boundaries: Boundary[]): Boundary[] {
   if (boundaries.length === 1) return boundaries;
   const sorted = boundaries.toSorted((left, right) => left.cost - right.cost);
   const maxCost = (sorted[0]?.cost ?? 0) + BEAM_COST;
@@ -74,7 +74,7 @@ function extendPaths(parts: Constituent[], finiteVerb: VerbPosition, starts: Bou
         : 0;
       return { index: end.index, cost: start.cost + clauseCost + end.cost, previous: start };
     });
-    return keepCheapest(paths).slice(0, 1);
+    return pruneBoundaries(paths).slice(0, 1);
   });
 }
 
@@ -85,14 +85,16 @@ export function listClauseStarts(parts: Constituent[]): number[] {
   let boundaries: Boundary[] = listIndexes(0, firstVerbIndex).map((index) => ({
     index,
     cost:
-      calculateHeadingCost(parts, index, firstVerbIndex) + calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
+      calculateHeadingCost(parts, index, firstVerbIndex) +
+      sumFeatureCosts(listHeadingFeatures(parts, index, firstVerbIndex)) +
+      calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
   for (const [position, verb] of verbs.entries()) {
     const nextVerb = verbs[position + 1];
-    const starts = keepCheapest(boundaries).slice(0, position === 0 ? MAX_SIDE_LENGTH : BEAM_WIDTH);
+    const starts = pruneBoundaries(boundaries).slice(0, position === 0 ? MAX_SIDE_LENGTH : BEAM_WIDTH);
     const ends = nextVerb ? listEnds(parts, verb, nextVerb) : [{ index: parts.length, cost: 0 }];
-    boundaries = extendPaths(parts, verb, starts, keepCheapest(ends));
+    boundaries = extendPaths(parts, verb, starts, pruneBoundaries(ends));
   }
 
   const indexes: number[] = [];

@@ -1,18 +1,16 @@
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
   hasOption,
-  hasRole,
   isArgument,
   isMaterialPhrase,
   isNounPhrase,
   type NounPhrase,
-  selectCase,
 } from '../phrases/noun-phrase';
+import { selectCase } from '../phrases/transform-noun-phrase';
 import { isFiniteVerb } from './clause';
 import { isObjectPronoun } from './find-antecedent';
-import { isTrailingAmount } from './merge-quantities';
+import { isTrailingAmount } from './is-trailing-amount';
 
 function isListSeparator(part: Constituent | undefined): boolean {
   return hasRole(part, 'coordinator', 'comma');

@@ -1,11 +1,10 @@
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
   hasOption,
-  hasRole,
   isAgent,
   isArgument,
+  isBarePieceCount,
   isBareQuantity,
   isCompatibleUnit,
   isMaterialPhrase,
@@ -13,10 +12,10 @@ import {
   isPrepositional,
   isTimeExpression,
   type NounPhrase,
-  selectCase,
 } from '../phrases/noun-phrase';
+import { mergeQuantity, selectCase } from '../phrases/transform-noun-phrase';
 import { isDigits } from '../words/token';
-import { isFiniteVerb, type Segment } from './clause';
+import { isFiniteVerb, isIntransitive, type Segment } from './clause';
 
 const MAX_MERGE_DISTANCE = 8;
 
@@ -27,21 +26,14 @@ function canTakeQuantity(phrase: Constituent | undefined, quantity: NounPhrase):
   return (hasCategory(phrase, 'unknown') || hasOption(phrase, 'unstocked')) && quantity.unit !== undefined;
 }
 
-export function mergeQuantity(material: NounPhrase, quantity: NounPhrase): NounPhrase {
-  const { qualifiers, count, unitModifiers, unit, cases } = quantity;
-  // "malty" is the genitive of a mass noun, and "laty" is the plural of a countable one.
-  const isMass = hasCategory(material, 'compound') || hasOption(material, 'mass') || unit?.noun?.unit === 'rolka';
-  const { slots } = isMass && material.cases.includes('gen') ? selectCase(material, 'gen') : material;
-  return {
-    ...material,
-    qualifiers,
-    count,
-    unitModifiers,
-    unit,
-    cases,
-    slots,
-    details: [...material.details, ...quantity.details],
-  };
+/** Returns the index of the last constituent that can own a later quantity or that separates it from its owner. */
+function findTopicIndex(parts: Constituent[]): number {
+  return parts.findLastIndex(
+    (part) =>
+      isArgument(part, 'nom', 'acc', 'gen') ||
+      (isArgument(part, 'ins') && isMaterialPhrase(part)) ||
+      hasRole(part, 'comma'),
+  );
 }
 
 /** Merges `quantity` with its material in `parts`, or returns `undefined` when it has none there. */
@@ -54,7 +46,7 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
   if (isTotal || hasKey(conjunction, 'aj')) return undefined;
   if (canTakeQuantity(adjacent, quantity)) return [...parts.slice(0, adjacentIndex), mergeQuantity(adjacent, quantity)];
 
-  const topicIndex = parts.findLastIndex((part) => isArgument(part, 'nom', 'acc', 'gen') || hasRole(part, 'comma'));
+  const topicIndex = findTopicIndex(parts);
   const topic = parts[topicIndex];
   // In a list, the verb stands before the first item: "minuli sme 4 palety tehál, malty z miešačky 11 vriec".
   const followsAmount = parts
@@ -69,28 +61,49 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
 
 /** Returns whether `part` can stand between a product and its `quantity` without being able to own that quantity. */
 function isUnrelatedAdverbial(part: Constituent, quantity: NounPhrase): boolean {
-  if (!isNounPhrase(part)) return hasRole(part, 'adverb', 'timeAdverb', 'comma', 'auxiliary') || isFiniteVerb(part);
+  if (!isNounPhrase(part))
+    return hasRole(part, 'adverb', 'timeAdverb', 'comma', 'auxiliary', 'particle') || isFiniteVerb(part);
   if (hasCategory(part, 'product', 'unknown') || hasCategory(part.attribute, 'product')) return false;
   const isProductUnit = ['ks', 'm', 'm²'].includes(quantity.unit?.noun?.unit ?? 'ks');
   if (hasCategory(part, 'compound')) return isPrepositional(part) && isProductUnit;
   return isPrepositional(part) || isTimeExpression(part) || (hasCategory(part, 'machine') && isArgument(part, 'ins'));
 }
 
+function isCountableObject(object: NounPhrase, quantity: NounPhrase): boolean {
+  if (hasCategory(object, 'product')) return canTakeQuantity(object, quantity);
+  const isPluralObject = isArgument(object, 'acc') && !object.count && object.slots.includes('acc.pl');
+  return hasCategory(object, 'general') && isPluralObject && !quantity.unit && isDigits(quantity.count);
+}
+
 /** Merges a final `quantity` with the product that the clause installs: "kládli sme dlažbu na terče, 22 m²". */
 function mergeIntoObject(parts: Constituent[], quantity: NounPhrase): Constituent[] | undefined {
   const verbIndex = parts.findIndex(isFiniteVerb);
   const verb = parts[verbIndex]?.verb;
-  if (verb?.verbClass !== 'install' || verb.isNegated || !quantity.unit) return undefined;
+  // A number without a unit counts the object only directly after the verb: "okná sme osadili dve".
+  const followsVerb = parts.slice(verbIndex + 1).every((part) => hasRole(part, 'particle'));
+  if (!verb || verb.isNegated || isIntransitive(verb)) return undefined;
+  if (!followsVerb && !(quantity.unit && verb.verbClass === 'install')) return undefined;
 
   const objectIndex = parts.findLastIndex((part) => !isUnrelatedAdverbial(part, quantity));
   const object = parts[objectIndex];
   const isOnlyObject = parts.every((part) => part === object || !isArgument(part, 'acc') || isAgent(part));
-  if (!isOnlyObject || !hasCategory(object, 'product') || !canTakeQuantity(object, quantity)) return undefined;
+  if (!isOnlyObject || !isNounPhrase(object) || !isCountableObject(object, quantity)) return undefined;
 
   const statement = hasRole(parts.at(-1), 'comma') ? parts.slice(0, -1) : parts;
   const amount = mergeQuantity(object, quantity);
   // A written sentence does not start with a digit, so a fronted object moves after the verb.
-  return statement.toSpliced(objectIndex, 1).toSpliced(Math.max(objectIndex, verbIndex), 0, amount);
+  const amountIndex = followsVerb ? statement.length : Math.max(objectIndex, verbIndex);
+  return statement.toSpliced(objectIndex, 1).toSpliced(amountIndex, 0, amount);
+}
+
+/** Makes a fronted material the genitive of its `container`: "laku išli dve plechovky". */
+function mergeIntoContainer(parts: Constituent[], container: NounPhrase): Constituent[] | undefined {
+  const index = findTopicIndex(parts);
+  const material = parts[index];
+  if (!isNounPhrase(material) || material.count || !isMaterialPhrase(material) || !isArgument(material, 'gen'))
+    return undefined;
+  if (!parts.slice(index).some(isFiniteVerb)) return undefined;
+  return [...parts.toSpliced(index, 1), { ...container, attribute: selectCase(material, 'gen') }];
 }
 
 function mergeIntoClause(
@@ -98,7 +111,9 @@ function mergeIntoClause(
   part: Constituent,
   next: Constituent | undefined,
 ): Constituent[] | undefined {
-  if (!isNounPhrase(part) || !isBareQuantity(part) || part.preposition) return undefined;
+  if (!isNounPhrase(part) || part.preposition) return undefined;
+  if (isBarePieceCount(part) && hasCategory(part, 'part')) return mergeIntoContainer(parts, part);
+  if (!isBareQuantity(part)) return undefined;
   const isFinal = !next || hasRole(next, 'comma', 'coordinator');
   return mergeIntoParts(parts, part) ?? (isFinal ? mergeIntoObject(parts, part) : undefined);
 }
@@ -112,12 +127,4 @@ export function mergeQuantities(segment: Segment): Segment {
   }
 
   return { ...segment, parts };
-}
-
-/** Returns whether `part` is an amount that completes no verb: "natreli lazúrou dve plechovky". */
-export function isTrailingAmount(part: Constituent, previous: Constituent | undefined): boolean {
-  if (!isNounPhrase(part) || !part.count || part.preposition) return false;
-  if (hasRole(previous, 'comma')) return true;
-  if (!hasCategory(previous, 'product', 'compound', 'unknown')) return false;
-  return part.head ? hasOption(part, 'piece') && !part.attribute : isBareQuantity(part) && part.unit !== undefined;
 }

@@ -1,7 +1,6 @@
-import { isPerfective } from '../dictionary/is-perfective';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
-import { isPluralForm } from '../morphology/conjugate-verb';
-import { hasKey, hasRole, isAgent, isArgument, isClitic, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { isAgent, isArgument, isNounPhrase } from '../phrases/noun-phrase';
 import {
   type Clause,
   hasWord,
@@ -11,54 +10,24 @@ import {
   isIntransitive,
   needsObject,
   type Segment,
-  type VerbToken,
-  type Voice,
 } from './clause';
 import { findAntecedent, isObjectPronoun, omitsObject } from './find-antecedent';
 import { findSubject } from './find-subject';
+import { getVoice } from './get-voice';
 import { markObjects } from './mark-objects';
 
 const MAX_ANTECEDENT_DISTANCE = 2;
-const PERSONAL_SUBJECT_KEYS = ['oni', 'ti', 'vsetci', 'ostatni', 'niektori', 'zvysni', 'ini', 'ktori'];
 
 /** Returns whether `clause` interrupts the crew's actions without a new agent: "išli dve rolky", "čo zostalo". */
-function isAside({ subject, voice, parts }: Clause): boolean {
+function isParenthetical({ subject, voice, parts }: Clause): boolean {
   return (
     voice === 'thirdPerson' && !isAgent(subject) && (subject?.count !== undefined || hasRole(parts[0], 'subordinator'))
   );
 }
 
-function getVoice(
-  segment: Segment,
-  { verb }: VerbToken,
-  subject: NounPhrase | undefined,
-  previous: Clause | undefined,
-): Voice {
-  const hasDemonstrativeSubject = !isPluralForm(verb.form) && hasWord(segment, 'ten', 'ta', 'on', 'ona');
-  if (subject || hasDemonstrativeSubject || hasWord(segment, ...PERSONAL_SUBJECT_KEYS)) return 'thirdPerson';
-  // "položili sme dlažbu a minuli 9 vriec" omits the second auxiliary.
-
-  const continuesFirstPerson = previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
-  const [first] = segment.parts;
-  const isWork = !isIntransitive(verb) && (!verb.isUnlisted || isPerfective(verb));
-  const hasOtherAgent =
-    hasWord(segment, 'nam') ||
-    hasRole(first, 'subordinator') ||
-    (verb.conjugation.infinitive === 'poslať' && !hasKey(first, 'a')) ||
-    (/viezť$|dodať$/.test(verb.conjugation.infinitive) && verb.verbClass === 'deliver');
-  if (continuesFirstPerson && !(hasOtherAgent && isPluralForm(verb.form)) && (isWork || hasKey(first, 'a', 'potom')))
-    return 'firstPerson';
-  // "vyzdvihli sa a osadili 2 okná" omits the second "sa".
-  const continuesReflexive =
-    previous?.voice === 'thirdPerson' && hasWord(previous, 'sa') && hasKey(first, 'a') && !hasOtherAgent;
-  return isPluralForm(verb.form) && !isIntransitive(verb) && !hasWord(segment, 'sa') && !continuesReflexive
-    ? 'indefinite'
-    : 'thirdPerson';
-}
-
 function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   const previous = previousClauses.at(-1);
-  const mainClause = previousClauses.findLast((clause) => !isAside(clause));
+  const mainClause = previousClauses.findLast((clause) => !isParenthetical(clause));
   const finiteVerb = segment.parts.find(isFiniteVerb);
   const infinitive = segment.parts.findLast(isInfinitive);
   if (!finiteVerb) return { ...segment, infinitive, voice: 'thirdPerson', objects: [] };
@@ -69,7 +38,7 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
     hasFirstPersonForm || isImpersonal
       ? undefined
       : findSubject(segment, finiteVerb, isAgent(mainClause?.subject) ? mainClause : previous);
-  const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb, subject, mainClause);
+  const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb.verb, subject, mainClause);
   const takesObject =
     !isIntransitive((infinitive ?? finiteVerb).verb) && (voice !== 'thirdPerson' || !hasWord(segment, 'sa'));
   const parts = takesObject ? markObjects(segment.parts, subject) : segment.parts;

@@ -1,18 +1,16 @@
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { createSlot, type GrammaticalCase } from '../morphology/grammar';
+import { hasKey, hasRole } from '../phrases/constituent';
 import {
-  convertToSubject,
-  hasKey,
   hasPreposition,
-  hasRole,
   isAgent,
   isArgument,
   isNounPhrase,
   isTimeExpression,
   type NounPhrase,
-  removeNoun,
 } from '../phrases/noun-phrase';
+import { convertToSubject, removeNoun } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { canBeSubject, getAgreement } from './agreement';
 import { hasWord, isFiniteVerb, isFirstPerson, isInfinitive, isIntransitive, type Segment } from './clause';
@@ -39,9 +37,10 @@ function findPronounCase({ parts }: Segment, referent: NounPhrase): GrammaticalC
   if (parts.some((part) => /stač(?:iť|ovať)$/.test(part.verb?.spokenInfinitive ?? ''))) return undefined;
   const hasOwnSubject = isFirstPerson(parts, verb) || parts.some(isAgent);
   const takesObject = !isIntransitive((parts.findLast(isInfinitive) ?? { verb }).verb) && !hasWord({ parts }, 'sa');
-  const hasThing = parts.some((part) => isArgument(part, 'nom', 'acc') && !isAgent(part));
-  if (takesObject && !hasThing && (hasOwnSubject || (isPluralForm(verb.form) && !isAgent(referent)))) return 'acc';
-  return !hasOwnSubject && canBeSubject(referent, verb) && (takesObject || !hasThing) ? 'nom' : undefined;
+  const hasInanimateArgument = parts.some((part) => isArgument(part, 'nom', 'acc') && !isAgent(part));
+  if (takesObject && !hasInanimateArgument && (hasOwnSubject || (isPluralForm(verb.form) && !isAgent(referent))))
+    return 'acc';
+  return !hasOwnSubject && canBeSubject(referent, verb) && (takesObject || !hasInanimateArgument) ? 'nom' : undefined;
 }
 
 /** Replaces the colloquial "čo" after a noun by the form of "ktorý" that its clause needs: "spoj, čo kvapkal". */

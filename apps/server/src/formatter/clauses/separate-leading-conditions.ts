@@ -1,5 +1,6 @@
 import { isPastForm } from '../morphology/conjugate-verb';
-import { hasKey, hasRole, isTimeExpression } from '../phrases/noun-phrase';
+import { hasKey, hasRole } from '../phrases/constituent';
+import { isPerson, isTimeExpression } from '../phrases/noun-phrase';
 import { FULL_STOP } from '../words/token';
 import { isConjunction, isFiniteVerb, type Segment } from './clause';
 
@@ -16,7 +17,14 @@ function isPastTense(segment: Segment): boolean {
 function isLeadingCondition(previous: Segment, condition: Segment | undefined, next: Segment | undefined): boolean {
   if (!condition || !next || !isCondition(condition) || !hasRole(condition.parts[0], 'subordinator')) return false;
   if (condition.punctuation?.role === 'terminator' || isConjunction(next.parts[0]) || next.isResumed) return false;
-  if (isPastTense(next) !== isPastTense(condition)) return false;
+  if (isPastTense(next) !== isPastTense(condition) || hasKey(condition.parts[0], 'hoci')) return false;
+  // A bare verb has the subject of the clause before: "porezal sa, keď brúsil".
+  if (
+    condition.parts.length === 2 &&
+    condition.parts[1]?.verb?.form === 'past.masculine' &&
+    previous.parts.some(isPerson)
+  )
+    return false;
   return isPastTense(previous) !== isPastTense(condition) || (isPastTense(next) && !isTimeExpression(next.parts[0]));
 }
 

@@ -1,4 +1,4 @@
-import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { isConjunction, isFiniteVerb, isRelativePronoun, type Segment } from './clause';
 import { listClauseStarts } from './list-clause-starts';
 

@@ -45,7 +45,8 @@ function getPrefixedInfinitive(prefix: string, root: Verb): string {
   const { infinitive } = root.conjugation;
   const hasOwnPrefix = /^(?:na|vy|od|u|om|ob|op|po|pr[ei]|roz|za|do|z[hnbr]|s[kp]o)/.test(infinitive);
   const isAttested = listSpellingEntries(normalizeWord(prefix + infinitive)).length > 0;
-  return isSlangVerb(root) && hasOwnPrefix && !isAttested ? infinitive : prefix + infinitive;
+  const isDistributive = prefix === 'po' && infinitive.startsWith('za');
+  return isSlangVerb(root) && hasOwnPrefix && !isAttested && !isDistributive ? infinitive : prefix + infinitive;
 }
 
 function listPrefixedVerbs(key: string): Reading[] {

@@ -19,8 +19,8 @@ const PREFIX_LENGTH = 3;
 /** Inflection can change the prefix of a shorter word: "deň" and "dni", "vedieť" and "vie". */
 const MIN_STABLE_PREFIX_WORD_LENGTH = 7;
 
-function listPrefixes({ lemma, listReadings }: Lexeme): Set<string> {
-  const forms = lemma.length >= MIN_STABLE_PREFIX_WORD_LENGTH ? [lemma] : listReadings().map(({ text }) => text);
+function listPrefixes({ lemma, createReadings }: Lexeme): Set<string> {
+  const forms = lemma.length >= MIN_STABLE_PREFIX_WORD_LENGTH ? [lemma] : createReadings().map(({ text }) => text);
   return new Set([...new Set(forms.map((form) => form.slice(0, PREFIX_LENGTH)))].map(normalizeWord));
 }
 
@@ -38,7 +38,7 @@ function createPages(): Map<string, Page> {
 }
 
 function createPageIndex(lexemes: Lexeme[]): PageIndex {
-  const readings = lexemes.flatMap((lexeme) => lexeme.listReadings());
+  const readings = lexemes.flatMap((lexeme) => lexeme.createReadings());
   // Normalizing all forms in one call is faster than a call for each.
   const keys = normalizeWord(readings.map(({ text }) => text).join('|')).split('|');
   const readingsByKey = new Map<string, Reading[]>();

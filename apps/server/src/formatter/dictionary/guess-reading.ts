@@ -23,7 +23,7 @@ const PAST_VERB_RULES: LemmaRule[] = [
   [/(?<=[^aeiouy])(?:ol|li)$/, 'núť'],
 ];
 
-const PERSON_SUFFIX = /..(?:technik|lóg|ista|ári|iari)$/;
+const PERSON_SUFFIX = /..(?:technik|lóg|ista|[áa]ri?)$/;
 
 const NOUN_RULES: LemmaRule[] = [
   [/(?<=ár|iar)i$|(?<=[ai]č)e$/, ''],

@@ -3,7 +3,6 @@ import { FUNCTION_WORDS, PREPOSITIONS } from '../lexicon/function-words';
 import { createAdjectiveForms, getAdjectiveStem } from '../morphology/decline-adjective';
 import type { GrammaticalCase } from '../morphology/grammar';
 import { listAdjectiveReadings } from './adjective-readings';
-import { listReadings } from './dictionary';
 import { NOUN_ENTRIES, VERB_ENTRIES } from './lexicon-entries';
 import { createNoun, isInflectedModifier, listNounReadings } from './noun-readings';
 import { listExpressions, parseEntries, splitRows, splitWords } from './parse-entries';
@@ -14,7 +13,7 @@ import { listVerbReadings, PRESENT_COPULA_READINGS } from './verb-readings';
 export interface Lexeme {
   /** The dictionary form of the first word. */
   lemma: string;
-  listReadings: () => Reading[];
+  createReadings: () => Reading[];
 }
 
 function listUninflectedLexemes(): Lexeme[] {
@@ -28,7 +27,7 @@ function listUninflectedLexemes(): Lexeme[] {
   );
   return [...prepositions, ...functionWords, ...PRESENT_COPULA_READINGS].map((reading) => ({
     lemma: reading.text,
-    listReadings: () => [reading],
+    createReadings: () => [reading],
   }));
 }
 
@@ -36,7 +35,7 @@ function listNounLexemes(): Lexeme[] {
   return NOUN_ENTRIES.flatMap((entry) =>
     listExpressions(entry).map((expression) => ({
       lemma: expression.modifiers[0] ?? expression.head,
-      listReadings: () => listNounReadings(createNoun(expression, entry, entry.section, entry.unit)),
+      createReadings: () => listNounReadings(createNoun(expression, entry, entry.section, entry.unit)),
     })),
   );
 }
@@ -45,7 +44,7 @@ function listVerbLexemes(): Lexeme[] {
   return VERB_ENTRIES.flatMap(({ standard, slang, section }) =>
     [standard, ...slang].map(({ head }) => ({
       lemma: head,
-      listReadings: () => listVerbReadings(head, standard.head, section),
+      createReadings: () => listVerbReadings(head, standard.head, section),
     })),
   );
 }
@@ -53,7 +52,7 @@ function listVerbLexemes(): Lexeme[] {
 function createAdjectiveLexeme(lemma: string, standard?: string): Lexeme {
   return {
     lemma,
-    listReadings: () =>
+    createReadings: () =>
       listAdjectiveReadings(createAdjectiveForms(lemma), standard ? createAdjectiveForms(standard) : undefined),
   };
 }
@@ -73,7 +72,7 @@ function listAdjectiveLexemes(): Lexeme[] {
     ),
     ...splitRows(DETERMINERS).map((forms) => ({
       lemma: forms[0] ?? '',
-      listReadings: () => listAdjectiveReadings(forms),
+      createReadings: () => listAdjectiveReadings(forms),
     })),
     ...listRegularAdjectives().map((word) => createAdjectiveLexeme(word)),
   ];

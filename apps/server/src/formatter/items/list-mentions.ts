@@ -1,6 +1,6 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
-import { hasKey } from '../phrases/noun-phrase';
+import { hasKey } from '../phrases/constituent';
 import { findImpliedMaterial } from './find-implied-material';
 import { findMention } from './find-mention';
 import { listAssertedPhrases } from './list-asserted-phrases';

@@ -2,20 +2,19 @@ import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
-import { isPluralSlot } from '../morphology/grammar';
+import { hasKey } from '../phrases/constituent';
 import {
   hasCategory,
-  hasKey,
   hasOption,
   hasPreposition,
   isArgument,
   isBarePieceCount,
   isBareQuantity,
-  isCompatibleUnit,
   isMaterialPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
+import { findQuantityOwner } from './find-quantity-owner';
 import { findQuantity, isExtentUnit, type Mention } from './mention';
 
 /** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
@@ -42,6 +41,7 @@ function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause
   const isMeans = mention.phrase.preposition !== undefined || mention.phrase.cases[0] === 'ins';
   const isMasonry = mention.phrase.preposition !== undefined && clause.action !== 'go' && unit === 'm²';
   const isCoating = isMasonry || hasCategory(mention.phrase, 'compound');
+  if (unit === 'ks' && isCoating && isMeans) return true;
   if (isExtentUnit(unit) && (isCoating || (clause.action === 'treat' && !isMeans))) return true;
   return hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase);
 }
@@ -60,55 +60,6 @@ function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDire
   return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
 }
 
-function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
-  const isUncertain = hasCategory(material, 'unknown') && !material.count;
-  return isUncertain
-    ? unit !== undefined && unit !== 'm²' && !(unit === 'm' && hasOption(material, 'attested'))
-    : isCompatibleUnit(material, unit);
-}
-
-/** Prefers the latest clause, and in it a material that was moved and has no quantity yet. */
-function findOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): Mention | undefined {
-  const owners = recentMentions.filter(({ phrase }) => canOwnUnit(phrase, unit));
-  // In "ťahali sme kábel, na svetlá išlo 200 m", the lights are only a location.
-  const hasOpenItem = owners.some(({ direction, quantity }) => direction && !quantity);
-  const candidates = owners.filter(
-    ({ phrase, direction }) => !hasOpenItem || direction !== undefined || !phrase.preposition,
-  );
-  const lastCandidates = candidates.filter(({ clauseIndex }) => clauseIndex === candidates.at(-1)?.clauseIndex);
-  return (
-    lastCandidates.findLast(({ direction, quantity }) => direction && !quantity) ??
-    lastCandidates.findLast(
-      ({ phrase, quantity }) => !phrase.preposition && (!unit || !quantity || quantity.unit === unit),
-    ) ??
-    candidates.findLast(({ quantity }) => unit && !quantity) ??
-    lastCandidates.at(-1)
-  );
-}
-
-/** Returns the material that a verb installs without naming it again: "soklíky sme narezali a nalepili, 22 m". */
-function findOmittedObject(
-  unit: MaterialUnit | undefined,
-  clause: ClassifiedClause,
-  recentMentions: Mention[],
-): Mention | undefined {
-  if (clause.action !== 'install' || recentMentions.some(({ phrase }) => clause.parts.includes(phrase)))
-    return undefined;
-  return recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head && canOwnUnit(phrase, unit));
-}
-
-/** Returns the last material when a plural pronoun counts it: "kotvili sme na tyče, tých išlo 18". */
-function findPronounOwner(
-  unit: MaterialUnit | undefined,
-  clause: ClassifiedClause,
-  recentMentions: Mention[],
-): Mention | undefined {
-  const mention = recentMentions.findLast(({ isImplied }) => !isImplied);
-  if (!mention || mention.quantity || !mention.phrase.slots.some(isPluralSlot) || !canOwnUnit(mention.phrase, unit))
-    return undefined;
-  return hasWord(clause, 'tych') || (hasWord(clause, 'ich') && mention.direction) ? mention : undefined;
-}
-
 /** Returns a mention that gives the bare quantity `phrase` to the recent material that it measures. */
 export function resolveQuantity(
   phrase: NounPhrase,
@@ -122,10 +73,7 @@ export function resolveQuantity(
   // The quantity is a property: "každé sklo má 200 kíl".
   if (clause.action === 'have' && clause.voice === 'thirdPerson') return undefined;
   const unit = phrase.unit?.noun?.unit;
-  const owner =
-    findPronounOwner(unit, clause, recentMentions) ??
-    findOmittedObject(unit, clause, recentMentions) ??
-    findOwner(unit, recentMentions);
+  const owner = findQuantityOwner(unit, clause, recentMentions);
   if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
   if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;
 

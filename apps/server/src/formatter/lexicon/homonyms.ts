@@ -90,6 +90,16 @@ export const HOMONYMS = new Map<string, Sense[]>([
     [['stavebný výťah', /@vytahom|@\w+ (?:\w+ ){0,2}(?:isiel|bezal|vozil|vyvaz|vyviez|dvihal|pokazil)/], ['výťah']],
   ],
   ['flexa', [['flexibilné lepidlo', /@\w+ (?:\S+ ){0,3}vri?ec|vri?ec\w* @/], ['uhlová brúska']]],
+  [
+    'elektrika',
+    [
+      [
+        'elektrina',
+        /(?:vypad|vypl|vypn|nesl|nebol|nemal|nemam|nejde|odstav|odpoj|pustil|bez)\w* (?:\w+ ){0,2}@|@\w+ (?:\w+ )?(?:vypad|nesla|nebola|nejde|isla)/,
+      ],
+      ['elektroinštalácia'],
+    ],
+  ],
   ['šalovačka', [['debniaca tvárnica', /@\w+(?:ky|iek|kami)\b/], ['debnenie']]],
   ['vložka', [['komínová vložka', /komin/], ['stropná vložka']]],
   ['pásovka', [['pásová brúska', /brus/], ['pásová píla']]],

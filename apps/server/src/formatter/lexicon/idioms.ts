@@ -52,10 +52,13 @@ const STATES = `
   je kosa > je zima; do vágy|vasra|vodováhy|vasrvágy > do roviny; do lajny > do línie; vo vinkli > v pravom uhle
   do vinkla|vinklu > do pravého uhla; mimo vinkla|vinkel > mimo pravého uhla; z vinkla > z pravého uhla
   je na péenke|maródke|marodke|pn|pnke > je práceneschopný; sú na péenke|maródke|marodke|pn|pnke > sú práceneschopní
-  ale nič vážne > ale nie je to nič vážne; na mraky|maděru|cimpr|kašu|sračky > úplne
+   na mraky|maděru|cimpr|kašu|sračky > úplne
 `;
 
 const PREDICATES = `
+  myslím|dúfam|dúfame|tipujem|rátam|odhadujem , že > predpokladá sa , že; neviem|nevieme , či > nie je isté , či
+  myslím|dúfam|dúfame|tipujem|rátam|odhadujem že > predpokladá sa že; neviem|nevieme či > nie je isté či
+  myslím si že > predpokladá sa že; , myslím|tuším , > asi; tuším > asi; presne neviem > presný údaj nie je známy
   trebalo > bolo potrebné; bolo treba > bolo potrebné; bude treba > bude potrebné; netreba > nie je potrebné
   treba > je potrebné; je treba > je potrebné; nebolo treba > nebolo potrebné; nebude treba > nebude potrebné
   dali sme dokopy > opravili sme; dal dokopy > opravil; dali sme si obed > obedovali sme

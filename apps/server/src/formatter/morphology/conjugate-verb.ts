@@ -64,6 +64,11 @@ export function isPluralForm(form: VerbForm): boolean {
   return form === 'past.plural' || form.endsWith('pl');
 }
 
+/** Returns whether `form` is that of a verb without a subject: "pršalo", "prší". */
+export function isImpersonalForm(form: VerbForm | undefined): boolean {
+  return form === 'past.neuter' || form === 'present.3sg';
+}
+
 /** Returns the third-person form for a subject. A genitive subject ("8 vriec") takes the neuter singular. */
 export function getAgreeingForm({ gender, slot }: Agreement, isPast: boolean): VerbForm {
   if (slot === 'nom.pl') return isPast ? 'past.plural' : 'present.3pl';

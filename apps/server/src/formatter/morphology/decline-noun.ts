@@ -69,6 +69,7 @@ function listVariants(gender: Gender, stem: string): [Slot, string][] {
       ['gen.sg', `${stem}a`],
       ['gen.sg', `${stem}u`],
       ['loc.sg', appendEnding(stem, 'e')],
+      ['ins.pl', `${stem}ami`],
     ];
   }
   if (gender === 'animate' || !/[^aeiouáíú]k$/.test(stem)) return [];

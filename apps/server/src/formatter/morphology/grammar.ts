@@ -29,7 +29,9 @@ export function createSlot(grammaticalCase: GrammaticalCase, isPlural: boolean):
   return SLOTS_BY_CASE[grammaticalCase][isPlural ? 1 : 0];
 }
 
-export const SLOTS = [false, true].flatMap((isPlural) => CASES.map((name) => createSlot(name, isPlural)));
+export const SLOTS = [false, true].flatMap((isPlural) =>
+  CASES.map((grammaticalCase) => createSlot(grammaticalCase, isPlural)),
+);
 
 /** Creates a declension table from the form of each slot. */
 export function createForms(createForm: (slot: Slot) => string): Record<Slot, string> {

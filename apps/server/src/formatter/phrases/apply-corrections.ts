@@ -1,18 +1,21 @@
+import { splitWords } from '../dictionary/parse-entries';
+import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
+import { isCorrectionMarker } from '../words/apply-word-corrections';
+import { type Constituent, hasKey } from './constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
-  hasRole,
+  isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
   isTimeExpression,
   type NounPhrase,
-  selectCase,
 } from './noun-phrase';
+import { selectCase } from './transform-noun-phrase';
 
 /** How many constituents can separate a quantity from its correction. */
 const MAX_CORRECTION_DISTANCE = 3;
 const MAX_MARKER_LENGTH = 8;
+const RESTATING_KEYS = [...splitWords('bolo boli islo isli to tam az len iba'), ...PARTITIVE_PRONOUN_KEYS];
 
 function correctQuantity(original: NounPhrase, correction: NounPhrase): NounPhrase | undefined {
   if (!original.count || !correction.count) return undefined;
@@ -45,18 +48,39 @@ function correctNoun(original: NounPhrase, correction: NounPhrase): NounPhrase |
   return correction.count ? correction : { ...original, modifiers, head, details, slots, attribute };
 }
 
-/** Returns the commas and correction words at the end of `parts`. */
-function listTrailingMarkers(parts: Constituent[]): Constituent[] {
+/** Returns the commas and correction words at the end of `parts`, and any of `restatingKeys` among them. */
+function listTrailingMarkers(parts: Constituent[], restatingKeys: string[]): Constituent[] {
   const lastParts = parts.slice(-MAX_MARKER_LENGTH);
-  return lastParts.slice(
-    lastParts.findLastIndex((part) => !hasRole(part, 'comma', 'correction') && part.key !== 'nie') + 1,
+  const words = lastParts.slice(
+    lastParts.findLastIndex((part) => !isCorrectionMarker(part) && !hasKey(part, ...restatingKeys)) + 1,
   );
+  const start = words.findIndex(isCorrectionMarker);
+  return start < 0 ? [] : words.slice(start);
+}
+
+/** Returns whether `correction` is a bare quantity in the unit of `original`. */
+function restatesQuantity(original: Constituent | undefined, correction: NounPhrase): boolean {
+  if (!isNounPhrase(original) || !original.count || !isBareQuantity(correction) || correction.preposition) return false;
+  return !correction.unit || correction.unit.noun?.unit === original.unit?.noun?.unit;
+}
+
+/** Returns the words between a retracted phrase and its `correction`, or `undefined` when they mark no correction. */
+function findMarkers(parts: Constituent[], correction: NounPhrase): Constituent[] | undefined {
+  const markers = listTrailingMarkers(parts, []);
+  if (markers.some(({ role }) => role !== 'comma')) return markers;
+
+  // A new value can have a verb of its own ("nie, bolo ich trinásť"), or follow a mere hesitation ("25, eee, 28 m²").
+  const words = listTrailingMarkers(parts, RESTATING_KEYS);
+  const isHesitation =
+    words.length === markers.length && correction.count?.followsPause === true && correction.unit !== undefined;
+  const isMarked = isHesitation || words.some((word) => word.role === 'correction' || word.key === 'nie');
+  return isMarked && restatesQuantity(parts.at(-1 - words.length), correction) ? words : undefined;
 }
 
 /** Replaces the phrase of `parts` that `correction` retracts, and returns whether there was one. */
 function applyCorrection(parts: Constituent[], correction: NounPhrase): boolean {
-  const markers = listTrailingMarkers(parts);
-  if (markers.every((marker) => marker.role === 'comma')) return false;
+  const markers = findMarkers(parts, correction);
+  if (!markers) return false;
 
   const end = parts.length - markers.length;
   // "vatu, nie polystyrén" is a contrast; "šesť, nie sedem" and "vatu, nie, polystyrén" are corrections.

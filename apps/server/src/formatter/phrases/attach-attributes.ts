@@ -1,21 +1,17 @@
+import { type Constituent, hasRole, isClitic, isCliticHost, opensPredicate } from './constituent';
 import {
-  type Constituent,
   hasCategory,
   hasOption,
-  hasRole,
   isArgument,
   isBarePieceCount,
   isBareQuantity,
-  isClitic,
-  isCliticHost,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isTimeExpression,
   type NounPhrase,
-  opensPredicate,
-  selectCase,
 } from './noun-phrase';
+import { selectCase } from './transform-noun-phrase';
 
 const LOOKAHEAD_COUNT = 5;
 const MAX_ATTRIBUTE_DEPTH = 4;
@@ -39,43 +35,51 @@ function isMostlySingular(phrase: NounPhrase): boolean {
   return hasOption(phrase, 'building') && !phrase.count;
 }
 
+/** Decides whether a form such as "steny", a genitive singular or a direct plural, is the genitive of `parent`. */
+function isAmbiguousGenitive(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
+  const [next] = followingParts;
+  if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && !isClitic(next)) return true;
+  if (phrase.head?.key.endsWith('osti') && (isPerson(parent) || !opensPredicate(next))) return true;
+  if (parent.preposition || hasCategory(parent, 'machine')) return false;
+  if ([parent, phrase].some((part) => isPerson(part) || isMaterialPhrase(part))) return false;
+  return !opensPredicate(followingParts.find((part) => !hasRole(part, 'particle')));
+}
+
 function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
-  if (phrase.preposition || !phrase.cases.includes('gen') || !phrase.head) return false;
+  if (!phrase.cases.includes('gen') || !phrase.head) return false;
   if (isActionNoun(parent)) return true;
+
   const [next] = followingParts;
   const expectsGenitive = hasCategory(parent, 'part') && !parent.preposition;
-  const opensClause = opensPredicate(next) && !hasOption(parent, 'piece');
   const isSubstance = isMaterialPhrase(phrase) || hasOption(phrase, 'unstocked');
-  if (isSubstance && isPartitive(followingParts)) return expectsGenitive && !opensClause;
+  if (isSubstance && isPartitive(followingParts)) {
+    return expectsGenitive && (!opensPredicate(next) || hasOption(parent, 'piece'));
+  }
   if (expectsGenitive) return true;
-  if (next?.verb?.verbClass === 'be' && phrase.slots.includes('gen.pl') && isPartitive(followingParts)) return false;
+
+  const isCountedByCopula =
+    next?.verb?.verbClass === 'be' && phrase.slots.includes('gen.pl') && isPartitive(followingParts);
+  if (isCountedByCopula) return false;
+
   const canBeObject = isMaterialPhrase(phrase) && isArgument(phrase, 'acc');
   if (hasCategory(parent, 'part', 'parameter') && !canBeObject) return true;
   if (isTimeExpression(parent) || isTimeExpression(phrase)) return false;
-  if (!isArgument(phrase, 'nom', 'acc')) return true;
+  return !isArgument(phrase, 'nom', 'acc') || isAmbiguousGenitive(parent, phrase, followingParts);
+}
 
-  // The form is ambiguous: "steny" is a genitive singular or a direct plural.
-  if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && !isClitic(next)) return true;
-  if (phrase.head.key.endsWith('osti') && (isPerson(parent) || !opensPredicate(next))) return true;
-  if (isPerson(phrase) || isMaterialPhrase(parent) || hasCategory(parent, 'machine')) return false;
-  return !parent.preposition && !isPerson(parent) && !isClitic(next) && !next?.verb && !isMaterialPhrase(phrase);
+/** Returns whether the quantity `value` specifies `parent`: "hrúbka 6 cm", "polystyrén 10 cm". */
+function isValueOf(value: NounPhrase, parent: NounPhrase): boolean {
+  if (hasCategory(parent, 'parameter')) return parent.details.length === 0;
+  return (isMaterialPhrase(parent) || hasOption(parent, 'portion')) && value.unit?.noun?.category === 'measure';
 }
 
 function findAttribute(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): NounPhrase | undefined {
-  const isValue = phrase.count !== undefined && !phrase.head && !phrase.preposition;
-  if (isValue)
-    return (hasCategory(parent, 'parameter') && parent.details.length === 0) ||
-      ((isMaterialPhrase(parent) || hasOption(parent, 'portion')) && phrase.unit?.noun?.category === 'measure')
-      ? phrase
-      : undefined;
-  if (phrase.head?.key === 'cislo' && !phrase.preposition) return phrase;
-  if (
-    isMaterialPhrase(parent) &&
-    hasCategory(phrase, 'parameter') &&
-    !phrase.preposition &&
-    (phrase.attribute ?? phrase.details[0])
-  )
-    return { ...phrase, cases: ['gen'], slots: ['gen.sg'] };
+  if (phrase.preposition) return undefined;
+  if (phrase.count && !phrase.head) return isValueOf(phrase, parent) ? phrase : undefined;
+  if (phrase.head?.key === 'cislo') return phrase;
+
+  const isSpecification = hasCategory(phrase, 'parameter') && (phrase.attribute ?? phrase.details[0]) !== undefined;
+  if (isSpecification && isMaterialPhrase(parent)) return { ...phrase, cases: ['gen'], slots: ['gen.sg'] };
   return isGenitiveAttribute(parent, phrase, followingParts) ? selectCase(phrase, 'gen') : undefined;
 }
 

@@ -1,9 +1,9 @@
 import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial } from '../dictionary/reading';
-import { NAMES_BY_KEY } from '../lexicon/names';
-import { isPluralSlot } from '../morphology/grammar';
+import { NAMES_BY_KEY, NUMBERED_NOUNS } from '../lexicon/names';
+import { getCountedSlot, isDirectCase, isPluralSlot } from '../morphology/grammar';
 import { isDigits, isPersonCount, type Token } from '../words/token';
-import { hasKey, hasRole, opensPredicate } from './noun-phrase';
+import { hasKey, hasRole, isClitic, opensPredicate } from './constituent';
 import { listCountedCases } from './resolve-cases';
 
 /** Returns whether the number at `index` counts a pronoun before it: "dali sme ich tam 45", "bolo nás 9". */
@@ -12,6 +12,12 @@ function isCountingPronoun(tokens: Token[], index: number): boolean {
     .slice(Math.max(index - 4, 0), index)
     .findLast((token) => !hasRole(token, 'adverb', 'particle', 'approximator'));
   return isDigits(tokens[index]) && hasKey(word, 'ich', 'nas');
+}
+
+/** A high number takes the genitive, so a nominative before a clitic opens a clause: "použili sme 64 | spoje sme …". */
+function opensClauseAfterNumber(count: Token, noun: Token, next: Token | undefined): boolean {
+  const takesGenitive = isDigits(count) && getCountedSlot(count.value ?? 0, 'nom') === 'gen.pl';
+  return takesGenitive && noun.slots?.includes('nom.pl') === true && isClitic(next);
 }
 
 /** Returns whether the number at `index` counts the noun after it. */
@@ -24,10 +30,13 @@ export function isCounting(tokens: Token[], index: number): boolean {
   // Eastern speech counts with the nominative: "20 tabule".
   if ('piece' in counted.noun.spoken.options && counted.noun.category === 'part') return true;
   if (isPersonCount(count) && !['person', 'unknown'].includes(counted.noun.category)) return false;
+  if (opensClauseAfterNumber(count, counted, tokens[index + 2])) return false;
+
   const restatesPronoun = counted.slots.every(isPluralSlot) && ['person', 'time'].includes(counted.noun.category);
   if (isCountingPronoun(tokens, index) && !restatesPronoun) return false;
   return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
-    (name) => name === 'nom' || name === 'acc' || !isDigits(count) || tokens[index - 1]?.cases?.includes(name),
+    (grammaticalCase) =>
+      isDirectCase(grammaticalCase) || !isDigits(count) || tokens[index - 1]?.cases?.includes(grammaticalCase),
   );
 }
 
@@ -54,29 +63,53 @@ function isRetractedCount(tokens: Token[], index: number): boolean {
   return countIndex > 0 && words[countIndex]?.role === 'number' && isCounting(words, countIndex);
 }
 
-function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCount: boolean): boolean {
+/** Returns whether the number at `index` is a quantity of its own or of a later noun. */
+function isQuantity(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (!token) return false;
-  if (token.role === 'name')
-    return !(hasCount && NAMES_BY_KEY.has(token.key)) && isNameOfHead(token, head, tokens[index + 1]);
-  if (token.role === 'clockTime') return !head;
-  if (token.role !== 'number') return token.role === 'code' || token.role === 'size' || isApposition(token, head);
-
-  const followsCode = tokens[index - 1]?.role === 'code' || / [A-Z]+$/.test(tokens[index - 1]?.text ?? '');
-  if (
-    isCounting(tokens, index) ||
+  return (
     !isDigits(token) ||
-    /^jed(?:n.|en)$/.test(token.key) ||
-    head?.noun?.category === 'time'
-  )
-    return false;
-  if (isRetractedCount(tokens, index)) return false;
-  // The number is the subject of the next clause: "vynášali sme dosky | dve sa zlomili".
-  if (!followsCode && (token.value ?? 0) < 10 && head?.slots?.some(isPluralSlot) && opensPredicate(tokens[index + 1]))
-    return false;
+    /^jed(?:n.|en)$/.test(token?.key ?? '') ||
+    isCounting(tokens, index) ||
+    isRetractedCount(tokens, index)
+  );
+}
+
+/** Returns whether the number at `index` is a grade or a label of `head`: "CW 75", "byt 7". */
+function isNumericDetail(tokens: Token[], index: number, head: Token | undefined, hasCount: boolean): boolean {
+  if (head?.noun?.category === 'time' || isQuantity(tokens, index)) return false;
+
+  const previous = tokens[index - 1];
+  const followsStreet = previous?.role === 'name' && hasKey(tokens[index - 2], 'na');
+  if (followsStreet || previous?.role === 'code' || / [A-Z]+$/.test(previous?.text ?? '')) return true;
+
+  // A low number is the subject of the next clause: "vynášali sme dosky | dve sa zlomili".
+  const isLow = (tokens[index]?.value ?? 0) < 10;
+  const isUnnumbered = head?.noun?.category === 'general' && !NUMBERED_NOUNS.test(head.key);
+  if (isLow && (isUnnumbered || (head?.slots?.some(isPluralSlot) && opensPredicate(tokens[index + 1])))) return false;
+
   // A number after a genitive plural is its count: "zásuviek 24".
-  const followsUnit = tokens[index - 1]?.noun?.category === 'unit';
-  return followsCode || followsUnit || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));
+  return previous?.noun?.category === 'unit' || (head !== undefined && (hasCount || !head.slots?.includes('gen.pl')));
+}
+
+function isDetail(tokens: Token[], index: number, head: Token | undefined, hasCount: boolean): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token) return false;
+
+  switch (token.role) {
+    case 'code':
+      return true;
+    case 'clockTime':
+      return !head;
+    case 'name':
+      return !(hasCount && NAMES_BY_KEY.has(token.key)) && isNameOfHead(token, head, next);
+    case 'size':
+      // The size can be the object of the next clause: "minuli sme 5 vriec | desiatku sme nestihli".
+      return !(hasCount && isClitic(next));
+    case 'number':
+      return isNumericDetail(tokens, index, head, hasCount);
+    default:
+      return isApposition(token, head);
+  }
 }
 
 /** Returns how many tokens from `start` are grades, sizes or names of `head`. */

@@ -1,17 +1,8 @@
 import { STATE_ADJECTIVES } from '../lexicon/adjectives';
 import { getCase, isDirectCase } from '../morphology/grammar';
 import { isLinkingVerb, isResultAdjective, type Token } from '../words/token';
-import {
-  type Constituent,
-  hasKey,
-  hasPreposition,
-  hasRole,
-  isAgent,
-  isArgument,
-  isClitic,
-  isNounPhrase,
-  isTimeExpression,
-} from './noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from './constituent';
+import { hasPreposition, isAgent, isArgument, isNounPhrase, isTimeExpression } from './noun-phrase';
 import { listAgreeingSlots } from './resolve-cases';
 
 const LOOKBEHIND_COUNT = 6;
@@ -30,6 +21,7 @@ export function isPredicateAdjective(token: Token | undefined, precedingParts: C
     .slice(-LOOKBEHIND_COUNT)
     .filter((part) => !hasRole(part, 'particle', 'adverb') && !isClitic(part));
   const [previous, secondLast, thirdLast] = recentParts.reverse();
+  if (hasKey(previous, 'nic', 'nieco') && token.key.endsWith('e')) return true;
   // A comparative follows its difference: "o 3 cm užší".
   if (/š[íi]$/.test(lemma) && isNounPhrase(previous))
     return hasPreposition(previous, 'o') && !isTimeExpression(previous);

@@ -1,7 +1,9 @@
 import type { MaterialUnit } from '@logbook/domain';
-import { isMaterial, type NounCategory, type Role } from '../dictionary/reading';
-import { createSlot, getCase, type GrammaticalCase, isPluralSlot, type Slot } from '../morphology/grammar';
+import { isMaterial, type NounCategory } from '../dictionary/reading';
+import { TITLES } from '../lexicon/names';
+import type { GrammaticalCase, Slot } from '../morphology/grammar';
 import { isPersonCount, type Token } from '../words/token';
+import { type Constituent, hasKey, hasRole } from './constituent';
 
 /** The fields are in spoken order: "na približne tri veľké vedrá bielej farby RAL 9010". */
 export interface NounPhrase {
@@ -25,18 +27,8 @@ export interface NounPhrase {
   verb?: undefined;
 }
 
-export type Constituent = Token | NounPhrase;
-
 export function isNounPhrase(part: Constituent | undefined): part is NounPhrase {
   return part?.role === 'nounPhrase';
-}
-
-export function hasRole(part: Constituent | undefined, ...roles: Role[]): boolean {
-  return part !== undefined && part.role !== 'nounPhrase' && roles.includes(part.role);
-}
-
-export function hasKey(part: Constituent | undefined, ...keys: string[]): boolean {
-  return part?.key !== undefined && keys.includes(part.key);
 }
 
 export function hasCategory(part: Constituent | undefined, ...categories: NounCategory[]): boolean {
@@ -98,57 +90,12 @@ export function isCompatibleUnit(material: NounPhrase, unit: MaterialUnit | unde
   return !hasCategory(material, 'product') || !['vrece', 'vedro', 'kartuša', 'l'].includes(unit ?? '');
 }
 
-/** Narrows `phrase` to `grammaticalCase`. */
-export function selectCase(phrase: NounPhrase, grammaticalCase: GrammaticalCase): NounPhrase {
-  const slots = phrase.count ? phrase.slots : phrase.slots.filter((slot) => getCase(slot) === grammaticalCase);
-  return { ...phrase, cases: [grammaticalCase], slots };
-}
-
-export function removeQuantity(phrase: NounPhrase): NounPhrase {
-  return { ...phrase, qualifiers: [], count: undefined, unitModifiers: [], unit: undefined };
-}
-
-export function removeNoun(phrase: NounPhrase): NounPhrase {
-  return { ...phrase, modifiers: [], head: undefined, details: [], attribute: undefined, slots: [] };
-}
-
-/** Returns the noun of `phrase` as a subject, without its preposition and its quantity. */
-export function convertToSubject(phrase: NounPhrase): NounPhrase {
-  const slot = createSlot('nom', phrase.slots.slice(0, 1).some(isPluralSlot));
-  return { ...removeQuantity(phrase), preposition: undefined, cases: ['nom'], slots: [slot] };
-}
-
-export function findFirstToken(part: Constituent | undefined): Token | undefined {
-  if (!isNounPhrase(part)) return part;
-  return part.preposition ?? part.qualifiers[0] ?? part.count ?? part.modifiers[0] ?? part.head ?? part.details[0];
-}
-
-export function isClitic(part: Constituent | undefined): boolean {
-  return hasRole(part, 'auxiliary', 'clitic');
-}
-
-/** Returns whether `part` is an unstressed pronoun, which cannot open a clause. */
-export function isWeakPronoun(part: Constituent | undefined): boolean {
-  return hasKey(part, 'ho', 'ju', 'ich', 'jej');
-}
-
-/** Returns whether `part` is a verb or a clitic, so that the word before it can be the first of a clause. */
-export function opensPredicate(part: Constituent | undefined): boolean {
-  return part?.verb !== undefined || isClitic(part);
-}
-
-/** Returns whether `part` is a verb before the unstressed word `next`, so that the verb opens its clause. */
-export function isCliticHost(part: Constituent | undefined, next: Constituent | undefined): boolean {
-  return part?.verb !== undefined && (isClitic(next) || isWeakPronoun(next));
+export function isTitle(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && TITLES.includes(part.head?.text ?? '');
 }
 
 export function isTemperature(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && hasKey(part.qualifiers.at(-1), 'minus', 'plus');
-}
-
-/** Returns whether `part` is an adjective that a quantity completes: "ryha dlhá 15 m". */
-export function isDimensionAdjective(part: Constituent | undefined): boolean {
-  return part?.role === 'adjective' && /^(?:dlh|vysok|hlbok|sirok|hrub)/.test(part.key);
 }
 
 export function isPrepositional(part: Constituent | undefined): boolean {

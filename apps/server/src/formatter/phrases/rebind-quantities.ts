@@ -1,35 +1,31 @@
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
+import { type Constituent, hasKey, hasRole, isCliticHost, opensPredicate } from './constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
   hasOption,
-  hasRole,
   isArgument,
-  isCliticHost,
+  isBareQuantity,
   isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
   type NounPhrase,
-  opensPredicate,
-  removeNoun,
-  removeQuantity,
 } from './noun-phrase';
 import { resolveCases } from './resolve-cases';
+import { removeNoun, removeQuantity } from './transform-noun-phrase';
 
 const MAX_DISTANCE = 4;
 
-function isSkipped(part: Constituent): boolean {
-  return hasRole(part, 'verb', 'auxiliary', 'clitic', 'particle', 'adverb');
+function isPredicateWord(part: Constituent): boolean {
+  return hasRole(part, 'verb', 'auxiliary', 'clitic', 'particle', 'adverb', 'timeAdverb');
 }
 
-/** Returns whether the last of `precedingParts` is a material or a pronoun that still awaits its quantity. */
-function awaitsQuantity(precedingParts: Constituent[]): boolean {
+/** Returns whether the last of `precedingParts` is a material or a pronoun that still expects its quantity. */
+function expectsQuantity(precedingParts: Constituent[]): boolean {
   const adjacent = precedingParts.findLast((part) => !isPrepositional(part) || isMaterialPhrase(part));
   if (isNounPhrase(adjacent) && isMaterialPhrase(adjacent)) return !adjacent.count;
 
-  const owner = precedingParts.findLast((part) => !isSkipped(part));
+  const owner = precedingParts.findLast((part) => !isPredicateWord(part));
   if (!isNounPhrase(owner)) return hasKey(owner, ...PARTITIVE_PRONOUN_KEYS);
   if (owner.count || !isMaterialPhrase(owner)) return false;
 
@@ -49,22 +45,35 @@ function isExtent(phrase: NounPhrase): boolean {
 function opensNextClause(phrase: NounPhrase, precedingParts: Constituent[], next: Constituent | undefined): boolean {
   if (!phrase.head?.slots?.includes('nom.pl')) return false;
   const isCountable = hasCategory(phrase, 'product') && !hasOption(phrase, 'mass');
-  if (!phrase.unit) return phrase.count?.role === 'quantifier' && isCountable && awaitsQuantity(precedingParts);
+  if (!phrase.unit) return phrase.count?.role === 'quantifier' && isCountable && expectsQuantity(precedingParts);
   if (isCountable && !isCompatibleUnit(phrase, phrase.unit.noun?.unit)) return true;
 
   const previous = precedingParts.at(-1);
   const followsOwner = isMaterialPhrase(previous) ? isArgument(previous, 'nom', 'acc', 'gen') : opensPredicate(next);
-  return followsOwner && awaitsQuantity(precedingParts);
+  return followsOwner && expectsQuantity(precedingParts);
+}
+
+/** Returns whether `followingParts` state a consumed quantity that lacks its material: "… klincov išlo 7 kg". */
+function startsBareConsumption(followingParts: Constituent[]): boolean {
+  const verbClass = followingParts.find((part) => part.verb)?.verb?.verbClass;
+  const quantity = followingParts.find((part) => !isPredicateWord(part));
+  const hasOwnOpening = hasRole(followingParts[0], 'verb') && hasKey(followingParts[1], 'tam');
+  return (
+    (verbClass === 'go' || verbClass === 'consume') &&
+    isBareQuantity(quantity) &&
+    !isPrepositional(quantity) &&
+    !hasOwnOpening
+  );
 }
 
 function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
-  const next = followingParts.find((word) => !isSkipped(word) && !isPrepositional(word));
+  const [first, second] = followingParts;
+  const next = followingParts.find((word) => !isPredicateWord(word) && !isPrepositional(word));
   const precedesQuantity = isMaterialPhrase(phrase) && isNounPhrase(next) && next.count && !next.preposition;
-  const precedesClause = isCliticHost(followingParts[0], followingParts[1]);
-  if (precedesQuantity && isExtent(phrase) && opensPredicate(followingParts[0]) && !precedesClause) return true;
+  const canOpenClause = opensPredicate(first) && !isCliticHost(first, second);
+  if (precedesQuantity && canOpenClause && (isExtent(phrase) || startsBareConsumption(followingParts))) return true;
   if (phrase.preposition) return false;
-
-  if (precedesQuantity) return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || awaitsQuantity(precedingParts);
+  if (precedesQuantity) return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || expectsQuantity(precedingParts);
   return opensNextClause(
     phrase,
     precedingParts,

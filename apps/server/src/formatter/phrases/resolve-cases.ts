@@ -34,9 +34,11 @@ export function listCountedCases(count: Token, slots: Slot[], cases = CASES_WITH
   // Speakers vary after a fraction or a compound numeral: "dva a pol kubíky", "dvadsaťdva vrecia".
   const isAnyDirectForm =
     value === undefined || !Number.isInteger(value) || (value > 20 && [1, 2, 3, 4].includes(value % 10));
-  return cases.filter((name) => {
-    if (slots.includes(getCountedSlot(value ?? 0, name))) return true;
-    return isAnyDirectForm && ['nom', 'acc'].includes(name) && slots.some((slot) => /^gen|^nom\.pl/.test(slot));
+  return cases.filter((grammaticalCase) => {
+    if (slots.includes(getCountedSlot(value ?? 0, grammaticalCase))) return true;
+    return (
+      isAnyDirectForm && ['nom', 'acc'].includes(grammaticalCase) && slots.some((slot) => /^gen|^nom\.pl/.test(slot))
+    );
   });
 }
 
@@ -52,7 +54,7 @@ export function resolveCases(phrase: NounPhrase): NounPhrase {
   if (count) {
     const countedCases = listCountedCases(count, unit?.slots ?? headSlots, allowedCases);
     const isDirect = isDigits(count) && countedCases.includes('acc');
-    const cases = isDirect ? countedCases.filter((name) => name !== 'gen') : countedCases;
+    const cases = isDirect ? countedCases.filter((grammaticalCase) => grammaticalCase !== 'gen') : countedCases;
     const genitiveSlots = headSlots.filter((slot) => getCase(slot) === 'gen');
     return {
       ...phrase,
@@ -63,7 +65,9 @@ export function resolveCases(phrase: NounPhrase): NounPhrase {
   const isDativeName = !preposition && phrase.details[0]?.role === 'name' && phrase.details[0].key.endsWith('ovi');
   if (!head) return { ...phrase, cases: isDativeName ? ['dat'] : allowedCases.slice(0, 1) };
 
-  const slots = allowedCases.flatMap((name) => headSlots.filter((slot) => getCase(slot) === name));
+  const slots = allowedCases.flatMap((grammaticalCase) =>
+    headSlots.filter((slot) => getCase(slot) === grammaticalCase),
+  );
   // A dialect ending fits no slot, and a preposition with one case then decides.
   if (slots.length === 0 && allowedCases.length === 1 && head.noun?.written !== head.noun?.spoken) {
     return { ...phrase, slots: headSlots, cases: allowedCases };

@@ -1,7 +1,8 @@
 import type { Clause, Segment } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isBareQuantity, isClitic, isNounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { isBareQuantity, isNounPhrase, isPrepositional, isTimeExpression } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
-import type { Predicate } from './predicate';
+import { isCopula, type Predicate } from './predicate';
 
 export const REFLEXIVE = createToken('sa', 'clitic');
 
@@ -19,6 +20,14 @@ function findSecondPosition(parts: Constituent[], verb: Constituent): number {
 function insertSubject(parts: Constituent[], verb: Constituent, subject: string): Constituent[] {
   const auxiliaryIndex = parts.findIndex((part) => part.role === 'auxiliary');
   const verbIndex = parts.indexOf(verb);
+  if (
+    isCopula(verb) &&
+    auxiliaryIndex < 0 &&
+    (isPrepositional(parts[verbIndex - 1]) || isTimeExpression(parts[verbIndex - 1]))
+  ) {
+    return parts.toSpliced(verbIndex + 1, 0, createToken(subject, 'noun'));
+  }
+
   const afterClitics = parts.findIndex((part, index) => index > auxiliaryIndex && !hasRole(part, 'clitic', 'pronoun'));
   const index = auxiliaryIndex >= 0 && auxiliaryIndex < verbIndex ? afterClitics : verbIndex;
   // An unstressed pronoun follows the new subject: "pracovník ho poslal".

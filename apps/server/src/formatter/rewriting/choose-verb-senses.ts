@@ -1,16 +1,11 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, type VerbToken } from '../clauses/clause';
 import type { Verb } from '../dictionary/reading';
-import { type SenseCue, VERB_SENSES } from '../lexicon/verb-senses';
-import { conjugateVerb } from '../morphology/conjugate-verb';
-import {
-  type Constituent,
-  hasOption,
-  hasRole,
-  isBareQuantity,
-  isNounPhrase,
-  type NounPhrase,
-} from '../phrases/noun-phrase';
+import { VERB_SENSES } from '../lexicon/verb-senses';
+import type { SenseCue } from '../lexicon/verb-senses/sense-cues';
+import { conjugateVerb, isImpersonalForm } from '../morphology/conjugate-verb';
+import { type Constituent, hasRole } from '../phrases/constituent';
+import { hasOption, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { findAdjectiveAgreement } from './get-object-agreement';
 
 type ArgumentDescription = Record<keyof SenseCue, string>;
@@ -24,7 +19,7 @@ function describePhrase(phrase: NounPhrase | undefined): string {
 
 function describeSubject(clause: ClassifiedClause): string {
   if (hasWord(clause, 'sa')) return 'reflexive:';
-  const isImpersonal = !clause.subject && ['past.neuter', 'present.3sg'].includes(clause.finiteVerb?.verb.form ?? '');
+  const isImpersonal = !clause.subject && isImpersonalForm(clause.finiteVerb?.verb.form);
   return isImpersonal ? 'impersonal:' : describePhrase(clause.subject);
 }
 
@@ -32,7 +27,7 @@ function describeObject(clause: ClassifiedClause): string {
   // The subject of a reflexive passive is the object of the action.
   const object = (hasWord(clause, 'sa') ? clause.subject : undefined) ?? clause.objects[0] ?? clause.antecedent;
   if (object) return describePhrase(object);
-  if (hasWord(clause, 'to', 'nic', 'vsetko', 'co')) return 'pronoun:';
+  if (hasWord(clause, 'to', 'nic', 'nieco', 'vsetko', 'co')) return 'pronoun:';
   return clause.voice === 'firstPerson' && findAdjectiveAgreement(clause) ? 'product:' : '';
 }
 

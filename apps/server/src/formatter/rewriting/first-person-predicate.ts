@@ -1,36 +1,17 @@
 import { type Clause, hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
-import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { LEXICAL_REFLEXIVE_VERBS, PARTICIPLE_PASSIVE_VERBS } from '../lexicon/verb-valency';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
-import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
-import {
-  type Constituent,
-  hasCategory,
-  hasOption,
-  hasPreposition,
-  hasRole,
-  isNounPhrase,
-  isPerson,
-  isPrepositional,
-  isTimeExpression,
-} from '../phrases/noun-phrase';
-import { isResultAdjective } from '../words/token';
+import type { Agreement } from '../morphology/grammar';
+import { type Constituent, hasRole } from '../phrases/constituent';
+import { hasCategory, hasPreposition, isNounPhrase, isPerson, isTimeExpression } from '../phrases/noun-phrase';
+import { createPossessionPredicate, findModalPredicate } from './copular-predicates';
 import { getObjectAgreement } from './get-object-agreement';
-import { COPULA, createPassive, formatComplement, formatVerb, type Predicate } from './predicate';
+import { COPULA, createPassive, formatVerb, type Predicate } from './predicate';
 
 const PLURAL: Agreement = { gender: 'animate', slot: 'nom.pl' };
 const MOVE = conjugateVerb('presunúť');
-const REMAIN = conjugateVerb('zostávať');
-
-const IMPERSONAL_MODALS: Partial<Record<string, string>> = {
-  musieť: 'potrebné',
-  potrebovať: 'potrebné',
-  môcť: 'možné',
-  vedieť: 'možné',
-  smieť: 'dovolené',
-};
 
 /** The fallback for a verb without an impersonal form: "zliezli sme" becomes "pracovníci zliezli". */
 function createWorkerPredicate(verb: Verb): Predicate {
@@ -40,54 +21,7 @@ function createWorkerPredicate(verb: Verb): Predicate {
   return { subject: isFeminine ? 'pracovníčka' : 'pracovník', text };
 }
 
-/** "musíme" becomes "je potrebné", "potrebujeme piesok" "je potrebný piesok", and "nemáme kam" "nie je kam". */
-function findModalPredicate({ infinitive, parts }: Clause, verb: Verb, agreement: Agreement): Predicate | undefined {
-  const isNeed = [verb, infinitive?.verb].findLast(Boolean)?.spokenInfinitive === 'potrebovať';
-  const copula = formatVerb(
-    verb,
-    isNeed ? agreement : IMPERSONAL_AGREEMENT,
-    verb.verbClass === 'be' ? COPULA : PRESENT_COPULA,
-  );
-  if (isNeed)
-    return {
-      text: `${copula} ${formatComplement('potrebný', agreement)}`,
-      includesInfinitive: true,
-      promotesObjects: true,
-    };
-  if (verb.verbClass === 'have' && infinitive && hasWord({ parts: parts.slice(1) }, 'co', 'kam', 'kde', 'kedy', 'cim'))
-    return { text: copula };
-  // The modal is itself an infinitive in the future tense: "budeme musieť".
-  const modal = parts.find((part) => part !== infinitive && (part.verb?.spokenInfinitive ?? '') in IMPERSONAL_MODALS);
-  if (!infinitive || !modal?.verb) return undefined;
-  return { text: `${copula} ${IMPERSONAL_MODALS[modal.verb.spokenInfinitive]}`, includedKeys: [modal.key] };
-}
-
-/** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */
-function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
-  const words = clause.parts.flatMap((part) => (isNounPhrase(part) ? [...part.qualifiers, ...part.modifiers] : [part]));
-  const isResult = words.some(isResultAdjective);
-  const isSupply =
-    hasWord(clause, 'co') ||
-    clause.objectPronoun !== undefined ||
-    clause.objects.some(
-      (object) =>
-        object.unit?.noun?.category !== 'measure' &&
-        (object.count !== undefined ||
-          !hasCategory(object, 'general', 'part', 'unknown') ||
-          hasOption(object, 'unstocked')),
-    );
-  if (!isResult && isSupply && !verb.isNegated && hasWord(clause, 'este', 'len', 'iba')) {
-    return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
-  }
-  const copula = formatVerb(verb, agreement, PRESENT_COPULA);
-  const lacksComplement = clause.parts.at(-1) === clause.finiteVerb && !clause.parts.some(isPrepositional);
-  return {
-    text: (isSupply || lacksComplement) && !isResult ? `${copula} k dispozícii` : copula,
-    promotesObjects: true,
-  };
-}
-
-function createObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
+function findObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
   const hasNextWorkplace = clause.parts.some(
     (part) => isNounPhrase(part) && hasPreposition(part, 'na') && !hasCategory(part, 'time', 'machine'),
   );
@@ -122,35 +56,21 @@ function hasReflexiveMeaning({ infinitive }: Clause, { spokenInfinitive, verbCla
   return LEXICAL_REFLEXIVE_VERBS.includes(spokenInfinitive);
 }
 
-/** Returns the impersonal predicate for a clause in the first person. */
-export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicate {
-  const agreement = getObjectAgreement(clause);
-  const reflexivePassive = { text: formatVerb(verb, agreement), isReflexive: true, promotesObjects: true };
-  const specialPredicate =
-    findModalPredicate(clause, verb, agreement) ??
-    (clause.infinitive ? undefined : createObjectlessPredicate(clause, verb));
-  if (specialPredicate) return specialPredicate;
-
-  if (
+/** Returns whether a passive of `verb` would be ungrammatical or mean something else. */
+function lacksPassive(clause: Clause, verb: Verb): boolean {
+  return (
     hasWord(clause, 'sa', 'sam', 'sami', 'sebe', 'sebou') ||
     hasReflexiveMeaning(clause, verb) ||
     hasUndeclinableObject(clause)
-  )
-    return createWorkerPredicate(verb);
+  );
+}
 
-  // A reflexive passive with a person reads as a true reflexive: "zavolal sa statik".
-  if (isPerson(clause.objects[0] ?? clause.antecedent) && verb.verbClass !== 'have') {
-    return clause.infinitive || !isPerfective(verb) || verb.conjugation.participle === ''
-      ? createWorkerPredicate(verb)
-      : createPassive(verb, agreement);
-  }
+function createReflexivePassive(text: string): Predicate {
+  return { text, isReflexive: true, promotesObjects: true };
+}
 
-  if (clause.infinitive && !isPastForm(verb.form) && (verb.verbClass === 'go' || verb.verbClass === 'be')) {
-    return { ...reflexivePassive, text: formatVerb(verb, agreement, COPULA) };
-  }
-  if (verb.verbClass === 'have' && !clause.infinitive) return createPossessionPredicate(clause, verb, agreement);
-  if (['arrive', 'go', 'remain', 'personal', 'be'].includes(verb.verbClass)) return createWorkerPredicate(verb);
-  if (clause.infinitive) return reflexivePassive;
+function createWorkPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
+  if (clause.infinitive) return createReflexivePassive(formatVerb(verb, agreement));
 
   const hasObject =
     clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'mu', 'jej', 'im');
@@ -158,12 +78,33 @@ export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicat
     return createPassive(verb, agreement);
 
   // Speech states a plan in the present tense: "zajtra lejeme".
-  const isPlan =
-    !isPastForm(verb.form) &&
-    !isPerfective(verb) &&
-    hasWord(clause, 'zajtra', 'pozajtra') &&
-    verb.verbClass !== 'phase';
-  return isPlan
-    ? { ...reflexivePassive, text: `${formatVerb(verb, agreement, COPULA)} ${verb.conjugation.infinitive}` }
-    : reflexivePassive;
+  const isPresent = !isPastForm(verb.form) && !isPerfective(verb) && verb.verbClass !== 'phase';
+  const future = `${formatVerb(verb, agreement, COPULA)} ${verb.conjugation.infinitive}`;
+  return createReflexivePassive(
+    isPresent && hasWord(clause, 'zajtra', 'pozajtra') ? future : formatVerb(verb, agreement),
+  );
+}
+
+/** Returns the impersonal predicate for a clause in the first person. */
+export function createFirstPersonPredicate(clause: Clause, verb: Verb): Predicate {
+  const { infinitive, objects, antecedent } = clause;
+  const { verbClass } = verb;
+  const agreement = getObjectAgreement(clause);
+  const idiomaticPredicate =
+    findModalPredicate(clause, verb, agreement) ?? (infinitive ? undefined : findObjectlessPredicate(clause, verb));
+  if (idiomaticPredicate) return idiomaticPredicate;
+  if (lacksPassive(clause, verb)) return createWorkerPredicate(verb);
+
+  // A reflexive passive with a person reads as a true reflexive: "zavolal sa statik".
+  if (isPerson(objects[0] ?? antecedent) && verbClass !== 'have') {
+    const hasParticiple = !infinitive && isPerfective(verb) && verb.conjugation.participle !== '';
+    return hasParticiple ? createPassive(verb, agreement) : createWorkerPredicate(verb);
+  }
+
+  const isFuture = infinitive && !isPastForm(verb.form) && (verbClass === 'go' || verbClass === 'be');
+  if (isFuture) return createReflexivePassive(formatVerb(verb, agreement, COPULA));
+  if (verbClass === 'have' && !infinitive) return createPossessionPredicate(clause, verb, agreement);
+
+  const needsSubject = ['arrive', 'go', 'remain', 'personal', 'be'].includes(verbClass);
+  return needsSubject ? createWorkerPredicate(verb) : createWorkPredicate(clause, verb, agreement);
 }

@@ -4,7 +4,7 @@ import type { Term } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { getInflectedSlot } from '../morphology/decline-noun';
 import type { Agreement, Slot } from '../morphology/grammar';
-import { hasRole } from '../phrases/noun-phrase';
+import { hasRole } from '../phrases/constituent';
 import type { Token } from '../words/token';
 
 const BRAND_SUFFIX = /...(?:[xbfdmp]|[aeioy]l|[aeiy]t|[aeio]n|[aeou]r|st|ss|blok)$/;

@@ -2,15 +2,8 @@ import { capitalizeText } from '@logbook/domain';
 import { isConjunction, type Segment } from '../clauses/clause';
 import { isCondition } from '../clauses/separate-leading-conditions';
 import { negateVerb } from '../morphology/conjugate-verb';
-import {
-  type Constituent,
-  findFirstToken,
-  hasKey,
-  hasRole,
-  isBareQuantity,
-  isNounPhrase,
-  isPerson,
-} from '../phrases/noun-phrase';
+import { type Constituent, findFirstToken, hasKey, hasRole } from '../phrases/constituent';
+import { isBareQuantity, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import { createToken, FULL_STOP } from '../words/token';
 import { formatNounPhrase } from './format-noun-phrase';
 
@@ -68,9 +61,9 @@ function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean
       : undefined;
   const last = sentence.at(-1);
   const isDependent = isCondition(last) || hasKey(last?.parts[0], 'co', 'kde', 'aby');
-  const awaitsMainClause = isDependent && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));
+  const expectsMainClause = isDependent && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));
   const continuesSentence = isConjunction(first) || hasRole(first, 'preposition') || isBareNumber(first);
-  return continuesSentence || awaitsMainClause || next.isResumed ? ', ' : undefined;
+  return continuesSentence || expectsMainClause || next.isResumed ? ', ' : undefined;
 }
 
 /**

@@ -1,9 +1,11 @@
 import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
-import { isTrailingAmount } from '../clauses/merge-quantities';
+import { isTrailingAmount } from '../clauses/is-trailing-amount';
 import { type Agreement, IMPERSONAL_AGREEMENT, type Slot } from '../morphology/grammar';
-import { hasKey, hasOption, hasRole, isPerson, removeQuantity } from '../phrases/noun-phrase';
+import { hasKey, hasRole } from '../phrases/constituent';
+import { hasOption, isPerson } from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
+import { removeQuantity } from '../phrases/transform-noun-phrase';
 import { isResultAdjective } from '../words/token';
 
 function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {

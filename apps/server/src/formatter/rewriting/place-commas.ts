@@ -1,48 +1,45 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import { isTrailingAmount } from '../clauses/merge-quantities';
-import { TITLES } from '../lexicon/names';
+import { isTrailingAmount } from '../clauses/is-trailing-amount';
+import { type Constituent, hasKey, hasRole, isDimensionAdjective } from '../phrases/constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
   hasOption,
   hasPreposition,
-  hasRole,
   isAgent,
   isArgument,
   isBareQuantity,
-  isDimensionAdjective,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
   isTemperature,
+  isTitle,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { AND, COMMA, isDigits } from '../words/token';
 import { isCopula } from './predicate';
 
-function isTitle(part: Constituent): boolean {
-  return isNounPhrase(part) && TITLES.includes(part.head?.text ?? '');
-}
-
-/** Returns whether `phrase` continues a list after `lastThing`, or restates it by a quantity or a parameter. */
-function isListItem(phrase: NounPhrase, previous: Constituent, lastThing: NounPhrase): boolean {
-  if (hasKey(previous, 'ako', 'az') || isDimensionAdjective(previous) || hasOption(lastThing, 'action')) return false;
-  if (isAgent(lastThing) && phrase.head && phrase.cases.join() === 'acc') return false;
+/** Returns whether `phrase` continues a list after `lastInanimate`, or restates it by a quantity or a parameter. */
+function isListItem(phrase: NounPhrase, previous: Constituent, lastInanimate: NounPhrase): boolean {
+  if (hasKey(previous, 'ako', 'az') || isDimensionAdjective(previous) || hasOption(lastInanimate, 'action'))
+    return false;
+  if (isAgent(lastInanimate) && phrase.head && phrase.cases.join() === 'acc') return false;
   if (hasCategory(phrase, 'parameter') || hasOption(phrase, 'action')) return true;
-  if (phrase.unit?.noun?.category === 'measure' && !phrase.head) return previous !== lastThing;
+  if (phrase.unit?.noun?.category === 'measure' && !phrase.head) return previous !== lastInanimate;
   if (isDigits(phrase.count)) return isBareQuantity(phrase) || isMaterialPhrase(phrase) || phrase.unit !== undefined;
-  if (previous !== lastThing || !phrase.head || hasCategory(phrase, 'unknown')) return false;
-  return isAgent(phrase) === isAgent(lastThing) && phrase.cases[0] === lastThing.cases[0];
+  if (previous !== lastInanimate || !phrase.head || hasCategory(phrase, 'unknown')) return false;
+  return isAgent(phrase) === isAgent(lastInanimate) && phrase.cases[0] === lastInanimate.cases[0];
 }
 
-function needsComma([previous, part, next]: (Constituent | undefined)[], lastThing: NounPhrase | undefined): boolean {
+function needsComma(
+  [previous, part, next]: (Constituent | undefined)[],
+  lastInanimate: NounPhrase | undefined,
+): boolean {
   if (!previous || hasRole(previous, 'comma', 'symbol', 'particle', 'preposition') || isConjunction(previous))
     return false;
-  if (part?.role === 'adjective') return part.key.startsWith('kazd') && previous === lastThing;
+  if (part?.role === 'adjective') return part.key.startsWith('kazd') && previous === lastInanimate;
   if (hasKey(part, 'nic') && hasRole(next, 'adjective')) return isNounPhrase(previous);
-  if (!isNounPhrase(part))
-    return hasRole(part, 'adversative') || (hasRole(part, 'subordinator') && !isInfinitive(next));
+  if (hasRole(part, 'subordinator')) return !isInfinitive(next) && previous.verb?.verbClass !== 'have';
+  if (!isNounPhrase(part)) return hasRole(part, 'adversative');
   if (isTrailingAmount(part, previous) || (isTemperature(previous) && isTemperature(next))) return true;
   if (isTemperature(part)) return false;
   if (isNounPhrase(previous) && hasRole(previous.details[0], 'pronoun')) return false;
@@ -53,25 +50,26 @@ function needsComma([previous, part, next]: (Constituent | undefined)[], lastThi
     return isNounPhrase(previous) && previous.count !== undefined;
   // A phrase with a pronoun opens a list item: "geotextília, na ňu štrk".
   if (!isArgument(part, 'nom', 'acc')) {
-    return previous === lastThing && hasRole(part.details[0], 'pronoun') && isArgument(next, 'nom', 'acc');
+    return previous === lastInanimate && hasRole(part.details[0], 'pronoun') && isArgument(next, 'nom', 'acc');
   }
   if (hasCategory(part, 'parameter') && isMaterialPhrase(previous)) return true;
-  return lastThing !== undefined && isListItem(part, previous, lastThing);
+  return lastInanimate !== undefined && isListItem(part, previous, lastInanimate);
 }
 
 function insertCommas(parts: Constituent[]): Constituent[] {
   const result: Constituent[] = [];
-  let lastThing: NounPhrase | undefined;
+  let lastInanimate: NounPhrase | undefined;
   for (const [index, part] of parts.entries()) {
     const next = parts[index + 1];
-    if (needsComma([parts[index - 1], part, next], lastThing)) result.push(COMMA);
+    const repeatsConjunction = hasKey(part, 'ani') && hasKey(parts[index - 2], 'ani');
+    if (repeatsConjunction || needsComma([parts[index - 1], part, next], lastInanimate)) result.push(COMMA);
     result.push(part);
 
     const hasComplement = isCopula(part) || part.verb?.verbClass === 'have';
-    const endsList = part.role === 'verb' && (hasComplement || isAgent(lastThing) || !isPrepositional(next));
-    if (endsList || hasRole(part, 'coordinator', 'comma')) lastThing = undefined;
+    const endsList = part.role === 'verb' && (hasComplement || isAgent(lastInanimate) || !isPrepositional(next));
+    if (endsList || hasRole(part, 'coordinator', 'comma')) lastInanimate = undefined;
     else if (isNounPhrase(part) && isArgument(part, 'nom', 'acc') && !hasCategory(part, 'person', 'organization'))
-      lastThing = part;
+      lastInanimate = part;
   }
   return result;
 }

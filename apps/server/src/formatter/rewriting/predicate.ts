@@ -4,7 +4,7 @@ import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { conjugateVerb, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
-import type { Constituent } from '../phrases/noun-phrase';
+import type { Constituent } from '../phrases/constituent';
 
 /** The replacement of a clause's finite verb. */
 export interface Predicate {
@@ -25,6 +25,7 @@ export interface Predicate {
 
 export const COPULA = conjugateVerb('byť');
 export const CONSUME = conjugateVerb('spotrebovať');
+export const DELIVER = conjugateVerb('dodať');
 export const USE = conjugateVerb('použiť');
 
 /** Conjugates `conjugation` for `agreement` in the tense and the polarity of `verb`. */

@@ -1,16 +1,8 @@
 import { hasWord, isConjunction, type Segment } from '../clauses/clause';
-import { mergeQuantity } from '../clauses/merge-quantities';
 import type { Mention } from '../items/mention';
-import {
-  type Constituent,
-  convertToSubject,
-  hasKey,
-  hasRole,
-  isBareQuantity,
-  isMaterialPhrase,
-  isNounPhrase,
-  isPrepositional,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { isBareQuantity, isMaterialPhrase, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
+import { convertToSubject, mergeQuantity } from '../phrases/transform-noun-phrase';
 import { AND, COMMA, FULL_STOP, isDigits } from '../words/token';
 import { isConsumptionVerb } from './predicate';
 

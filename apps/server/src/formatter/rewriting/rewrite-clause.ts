@@ -4,28 +4,22 @@ import { hasWord, isIntransitive } from '../clauses/clause';
 import { isSlangVerb, type Verb } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import type { Agreement } from '../morphology/grammar';
-import {
-  type Constituent,
-  hasKey,
-  hasRole,
-  isArgument,
-  isNounPhrase,
-  type NounPhrase,
-  removeQuantity,
-  selectCase,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { isArgument, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
+import { removeQuantity, selectCase } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { applyPredicate } from './apply-predicate';
 import { chooseVerbSenses } from './choose-verb-senses';
 import { createFirstPersonPredicate } from './first-person-predicate';
 import { findAdjectiveAgreement, getObjectAgreement } from './get-object-agreement';
+import { findIndefinitePredicate } from './indefinite-predicate';
+import { normalizeWordOrder } from './normalize-word-order';
 import { formatComplement, formatVerb, type Predicate } from './predicate';
-import { nameWorkers, rewriteHeadcount } from './rewrite-headcount';
+import { insertWorkerNouns, rewriteHeadcount } from './rewrite-headcount';
 import { rewriteHeading } from './rewrite-heading';
 import { separateEllipticalClauses } from './separate-elliptical-clauses';
-import { findIndefinitePredicate, findSubjectAgreement, findThirdPersonPredicate } from './third-person-predicate';
-import { tidyWordOrder } from './tidy-word-order';
+import { findSubjectAgreement, findThirdPersonPredicate } from './third-person-predicate';
 
 function findPredicate(clause: ClassifiedClause): Predicate | undefined {
   const verb = clause.finiteVerb?.verb;
@@ -105,8 +99,8 @@ export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
     (part) => !isOmittedWord(part, spokenClause.finiteVerb?.verb),
   );
   const clause = { ...standardClause, parts };
-  if (!clause.finiteVerb) return tidyWordOrder(rewriteHeading(parts));
-  return tidyWordOrder(
-    rewriteHeadcount(clause) ?? rewriteNeed(clause) ?? nameWorkers(clause, rewritePredicate(clause)),
+  if (!clause.finiteVerb) return normalizeWordOrder(rewriteHeading(parts));
+  return normalizeWordOrder(
+    rewriteHeadcount(clause) ?? rewriteNeed(clause) ?? insertWorkerNouns(clause, rewritePredicate(clause)),
   );
 }

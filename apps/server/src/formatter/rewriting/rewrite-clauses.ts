@@ -2,7 +2,7 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { type Clause, hasWord, type Segment } from '../clauses/clause';
 import { isObjectPronoun } from '../clauses/find-antecedent';
 import type { Mention } from '../items/mention';
-import { type Constituent, hasKey, hasRole } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import { COMMA, createToken, FULL_STOP, type Token } from '../words/token';
 import { completeAmounts } from './complete-amounts';
 import { declinePronouns } from './decline-pronouns';
@@ -55,8 +55,8 @@ export function rewriteClauses(clauses: ClassifiedClause[], mentions: Mention[])
     const punctuation = clause.punctuation ?? (isEmbedded(clause, next) ? COMMA : undefined);
     if (supplement) supplements.push(supplement);
     // A supplement waits until the last action on the same object.
-    const dueSupplements = continuesWithObject(next, clause) ? [] : supplements.splice(0);
-    const sentences = [ownParts, ...dueSupplements].filter((sentence) => sentence.length > 0);
+    const emittedSupplements = continuesWithObject(next, clause) ? [] : supplements.splice(0);
+    const sentences = [ownParts, ...emittedSupplements].filter((sentence) => sentence.length > 0);
     for (const sentence of sentences) {
       const isResumed = sentence === ownParts && (isInSeries || clause.isResumed);
       segments.push({

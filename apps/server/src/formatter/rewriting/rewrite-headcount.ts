@@ -1,17 +1,8 @@
 import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
 import { declineNoun } from '../morphology/decline-noun';
-import {
-  type Constituent,
-  hasCategory,
-  hasKey,
-  hasPreposition,
-  hasRole,
-  isClitic,
-  isNounPhrase,
-  isTimeExpression,
-  type NounPhrase,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { hasCategory, hasPreposition, isNounPhrase, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
 import { createToken, isPersonCount } from '../words/token';
 import { formatVerb } from './predicate';
 
@@ -26,8 +17,8 @@ function isHeadcount(part: Constituent): part is NounPhrase {
 export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
   const { finiteVerb, parts } = clause;
   const headcount = parts.find(isHeadcount);
-  const isAlone = hasWord(clause, 'sam') && finiteVerb?.verb.verbClass === 'be';
   const isPresence = !clause.infinitive && ['byť', 'pracovať'].includes(finiteVerb?.verb.conjugation.infinitive ?? '');
+  const isAlone = isPresence && hasWord(clause, 'sam');
   const isAboutSpeaker =
     (hasWord(clause, 'nas') && (isPresence || !headcount?.head)) ||
     (clause.voice === 'firstPerson' && (isPresence || isPersonCount(headcount?.count)));
@@ -50,7 +41,7 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
 }
 
 /** Adds the noun that speech omits for people: "prišli traja", "boli tu z elektrární", "upozornil nás". */
-export function nameWorkers({ subject, finiteVerb, voice }: Clause, parts: Constituent[]): Constituent[] {
+export function insertWorkerNouns({ subject, finiteVerb, voice }: Clause, parts: Constituent[]): Constituent[] {
   const isAnonymousVisit = !subject && voice === 'thirdPerson' && hasKey(finiteVerb, 'boli', 'prisli');
   const crewObject = parts.find((part) => part.key === 'nas' && isClitic(part));
   const lastWord = parts.findLast((part) => part.role === 'verb' || part.key === 'to');

@@ -1,19 +1,22 @@
 import { getAgreement } from '../clauses/agreement';
+import { isFutureExpression } from '../clauses/classify-clauses';
+import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { getAgreeingForm } from '../morphology/conjugate-verb';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import {
-  type Constituent,
   hasCategory,
-  hasKey,
   hasOption,
   hasPreposition,
-  hasRole,
   isArgument,
   isNounPhrase,
   isPerson,
+  isTimeExpression,
   type NounPhrase,
 } from '../phrases/noun-phrase';
-import { COMMA, createToken } from '../words/token';
-import { COPULA } from './predicate';
+import { COMMA, createToken, isResultAdjective } from '../words/token';
+import { COPULA, formatComplement } from './predicate';
+
+const WEATHER_ADVERB = /^(?:zima|teplo|chladno|slnecno|zamracene|jasno|oblacno|veterno|sucho|mokro|horuco|pekne)$/;
 
 /** Rewrites the verbless "dnes strecha" to "dnešné práce: strecha". */
 function labelTopic(parts: Constituent[]): Constituent[] {
@@ -61,11 +64,42 @@ function separateTopics(parts: Constituent[]): Constituent[] {
   return parts.flatMap((part, index) => {
     const isTopic = isArgument(part, 'nom') && hasCategory(part, 'general', 'part', 'product', 'compound', 'unknown');
     const followsTopic = index > firstIndex && (isNounPhrase(parts[index - 1]) || hasRole(parts[index - 1], 'adverb'));
-    return isTopic && followsTopic ? [COMMA, part] : [part];
+    const isStreet =
+      isNounPhrase(part) && hasKey(part.head, 'ulica', 'cesta', 'namestie') && isPerson(parts[index - 1]);
+    return isTopic && followsTopic && !isStreet ? [COMMA, part] : [part];
+  });
+}
+
+/** Returns the copula that speech omits between `previous` and `part`: "izolácia hotová", "ráno mokro". */
+function findOmittedCopula(previous: Constituent | undefined, part: Constituent): string | undefined {
+  if (isTimeExpression(previous) && !isFutureExpression(previous)) {
+    if (!isNounPhrase(part)) return WEATHER_ADVERB.test(part.key) ? COPULA['past.neuter'] : undefined;
+    const isEvent = isArgument(part, 'nom') && hasOption(part, 'event');
+    return isEvent ? COPULA[getAgreeingForm(getAgreement(part, 'written'), true)] : undefined;
+  }
+
+  const isState = isNounPhrase(part)
+    ? hasPreposition(part, 'v') && hasKey(part.head, 'poriadku')
+    : isResultAdjective(part);
+  if (isState && hasKey(previous, 'vsetko')) return PRESENT_COPULA['present.3sg'];
+  if (!isState || !isNounPhrase(previous) || !isArgument(previous, 'nom')) return undefined;
+  return PRESENT_COPULA[getAgreeingForm(getAgreement(previous, 'written'), false)];
+}
+
+/** Declines a predicate adjective for the standard term of its subject `previous`: "šalung hotový". */
+function declinePredicate(part: Constituent, previous: Constituent | undefined): Constituent {
+  if (isNounPhrase(part) || !part.adjective || !isNounPhrase(previous)) return part;
+  return createToken(formatComplement(part.adjective[0] ?? '', getAgreement(previous, 'written')), 'adjective');
+}
+
+function insertCopulas(parts: Constituent[]): Constituent[] {
+  return parts.flatMap((part, index) => {
+    const copula = findOmittedCopula(parts[index - 1], part);
+    return copula ? [createToken(copula, 'verb'), declinePredicate(part, parts[index - 1])] : [part];
   });
 }
 
 /** Returns the written form of a clause without a verb. */
 export function rewriteHeading(parts: Constituent[]): Constituent[] {
-  return completeHeadcount(separateTopics(labelTopic(parts)));
+  return insertCopulas(completeHeadcount(separateTopics(labelTopic(parts))));
 }

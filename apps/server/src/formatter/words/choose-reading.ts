@@ -4,7 +4,7 @@ import type { Reading, Verb } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
-import { hasRole } from '../phrases/noun-phrase';
+import { hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { joinKeys, type Token } from './token';
 
@@ -42,7 +42,7 @@ function calculateScore(reading: Reading, previous: Token | undefined, nextReadi
   if (reading.adjective) {
     const modifier = { ...reading, key: normalizeWord(reading.text) };
     const agreesWithNext = nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0);
-    return agreesWithNext ? 2.5 : Number(precedesNominal && isInsidePhrase);
+    return agreesWithNext ? 2.5 : Number((precedesNominal && isInsidePhrase) || previous?.verb?.verbClass === 'be');
   }
   // A correction follows a quantity or a pause, so "počkať" is the verb in "máme týždeň počkať".
   if (reading.role === 'correction' && !hasRole(previous, 'number', 'comma') && !previous?.noun?.unit) return -1;

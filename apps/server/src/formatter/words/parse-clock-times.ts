@@ -4,6 +4,7 @@ import { isUnitWord } from './match-number';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
+const CORRECTED_HOUR = /\b(o|od|do|okolo) (?:pol )?\w+ej (?:, )?(?:teda|vlastne|pardon|nie)(?: ,)?$/;
 const QUARTER_MINUTES = new Map(Object.entries({ 'stvrt na': 15, 'tristvrte na': 45 }));
 const FIRST_MORNING_HOUR = 4;
 const LAST_AFTERNOON_HOUR = 5;
@@ -18,6 +19,7 @@ function isAfternoon(hour: number, wordsBefore: string, wordsAfter: string): boo
   const isEndOfWork = /\bdo$|konc|odis/.test(wordsBefore);
   if (isEndOfWork) return hour <= LAST_AFTERNOON_HOUR + 2;
   const isEarlyStart = hour >= FIRST_MORNING_HOUR && (/^rano\b/.test(wordsAfter) || EARLY_SHIFT_END.test(wordsAfter));
+  if (hour === LAST_AFTERNOON_HOUR && /\bod$|(?:zaca|nastup)\w* (?:sme )?(?:uz )?o$/.test(wordsBefore)) return false;
   return hour <= LAST_AFTERNOON_HOUR && !isEarlyStart;
 }
 
@@ -28,7 +30,10 @@ function isModifiedNoun(preposition: string, token: Token | undefined): boolean 
     ({ noun, slots }) =>
       noun?.spoken.gender === 'feminine' &&
       ['general', 'part', 'parameter', 'unit'].includes(noun.category) &&
-      cases.some((name) => (name === 'acc') === (preposition === 'na') && slots?.includes(`${name}.sg`)),
+      cases.some(
+        (grammaticalCase) =>
+          (grammaticalCase === 'acc') === (preposition === 'na') && slots?.includes(`${grammaticalCase}.sg`),
+      ),
   );
 }
 
@@ -39,7 +44,9 @@ function findMinutes(tokens: Token[], index: number): number | undefined {
 }
 
 function matchClockTime(tokens: Token[], start: number): TokenMatch | undefined {
-  const preposition = tokens[start - 1]?.key ?? '';
+  if (!/(?:ej|u|^pol)$/.test(tokens[start]?.key ?? '')) return undefined;
+  // A corrected hour can omit its preposition: "o ôsmej, teda deviatej".
+  const preposition = CORRECTED_HOUR.exec(joinKeys(tokens, start - 6, start))?.[1] ?? tokens[start - 1]?.key ?? '';
   const isAppointment = preposition === 'na' && /(?:u|pol)$/.test(tokens[start]?.key ?? '');
   const endsRange = preposition === 'a' && tokens[start - 3]?.key === 'medzi';
   if (!TIME_PREPOSITION.test(preposition) && !isAppointment && !endsRange) return undefined;

@@ -1,8 +1,7 @@
 import { formatNumber, roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
-import { guessAdjective } from '../dictionary/guess-reading';
-import { normalizeWord } from '../dictionary/normalize-word';
-import { FRACTIONS, INFLECTED_NUMERALS, NUMERAL_MORPHEMES, SIZE_STEMS } from '../lexicon/numerals';
+import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
+import { INFLECTED_NUMERALS_BY_KEY, matchInflectedCompound, matchInflectedNumeral } from './match-inflected-numeral';
 import { isUnitWord, matchNumber, parseCardinal } from './match-number';
 import { matchProductCode } from './match-product-code';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
@@ -10,10 +9,6 @@ import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } fr
 const QUARTER_HOUR = /^(?:stvrt|tristvrte) na$/;
 const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
 const SUBUNIT_COUNTS = new Map(Object.entries({ meter: 100, metre: 100, tona: 1000, tonu: 1000, tony: 1000 }));
-const INFLECTED_NUMERALS_BY_KEY = new Map(
-  Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeWord(text), { text, value }]),
-);
-
 const NUMERAL_PREFIXES = new Set(
   [...Object.keys(NUMERAL_MORPHEMES), ...FRACTIONS.keys(), ...INFLECTED_NUMERALS_BY_KEY.keys(), 'metrovka'].map((key) =>
     key.slice(0, 3),
@@ -91,52 +86,15 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
     };
   }
 
-  if (!isWrittenInDigits && isRangeEnd(tokens, end, first.value))
-    return { tokens: [number, createToken('až')], length: first.length };
+  const commaCount = Number(
+    tokens[end]?.key === ',' && isUnitWord(tokens[end + 2]) && !listReadings(tokens[index - 1]?.key ?? '')[0]?.noun,
+  );
+  if (!isWrittenInDigits && isRangeEnd(tokens, end + commaCount, first.value)) {
+    return { tokens: [number, createToken('až')], length: first.length + commaCount };
+  }
 
   const unitMatch = matchLeadingUnit(tokens, end, first.value);
   return { tokens: unitMatch?.tokens ?? [number], length: first.length + (unitMatch?.length ?? 0) };
-}
-
-function parseSizeStem(stem: string): number | undefined {
-  return parseCardinal(SIZE_STEMS.reduce((text, rewrite) => text.replace(...rewrite), stem));
-}
-
-/** Matches tens and units that are inflected separately: "dvadsiatimi šiestimi". */
-function matchInflectedCompound(tokens: Token[], index: number): TokenMatch | undefined {
-  const [tens, units] = tokens.slice(index, index + 2).map(({ key }) => INFLECTED_NUMERALS_BY_KEY.get(key));
-  if (!tens || !units || tens.value < 20 || units.value > 9) return undefined;
-  return {
-    tokens: [{ ...createToken(`${tens.text} ${units.text}`, 'number'), value: tens.value + units.value }],
-    length: 2,
-  };
-}
-
-/** Matches a numeral that stays a word: "traja", "dvoch", "dvanástka". */
-function matchInflectedNumeral(token: Token | undefined, previous?: Token): TokenMatch | undefined {
-  if (!token) return undefined;
-  const count = INFLECTED_NUMERALS_BY_KEY.get(token.key);
-  if (count) return { tokens: [{ ...token, role: 'number', ...count }], length: 1 };
-
-  const [, numeral = '', unitAdjective = ''] = /^(.+?)((?:kilov|litrov).+)$/.exec(token.text) ?? [];
-  const packageSize = parseCardinal(normalizeWord(numeral));
-  if (packageSize) {
-    const text = `${packageSize}-${unitAdjective}`;
-    return { tokens: [{ ...createToken(text), ...guessAdjective(text) }], length: 1 };
-  }
-
-  const lengthNumeral = /^(.*)metrov(?:k(?:[auye]|ou|ami)|iek)$/.exec(token.key)?.[1];
-  const lengthM = lengthNumeral === '' ? 1 : lengthNumeral && parseSizeStem(lengthNumeral);
-  if (lengthM) return { tokens: [createToken(`(${lengthM} m)`, 'code')], length: 1 };
-
-  const stem = /^(?!stok|trik)(.+?)(?:k(?:[auye]|ou|ami|ach|ov(?:[yaeu]|eho|ej|ych))|ok|iek)$/.exec(token.key)?.[1];
-  if (!stem) return undefined;
-  // Without diacritics, "päťka" differs from the noun "pätka" only by the material before it.
-  const followsMaterial = listReadings(previous?.key ?? '').some(({ noun }) => noun?.category === 'product');
-  const isNumeral = token.text.includes('ť') || (token.text === token.key && followsMaterial);
-  const isLexiconWord = !isNumeral && listReadings(token.key).length > 0;
-  const size = !isLexiconWord && parseSizeStem(stem);
-  return size ? { tokens: [{ ...token, role: 'size', value: size }], length: 1 } : undefined;
 }
 
 /** Converts number words to `number`, `size` and dimension tokens. */

@@ -3,7 +3,7 @@ import { splitLines, splitWords } from '../dictionary/parse-entries';
 import { FILLERS } from '../lexicon/fillers';
 import { IDIOMS } from '../lexicon/idioms';
 import { replaceMatches, type Token } from './token';
-import { tokenize } from './tokenize';
+import { tokenizeTranscript } from './tokenize-transcript';
 
 interface Idiom {
   /** The accepted spellings at each position. */
@@ -14,7 +14,7 @@ interface Idiom {
 function parseIdiom(line: string): Idiom {
   const [source = '', replacement = ''] = line.split(' > ');
   const pattern = splitWords(source).map((words) => new Set([...words.split('|'), ...normalizeWord(words).split('|')]));
-  return { pattern, tokens: tokenize(replacement) };
+  return { pattern, tokens: tokenizeTranscript(replacement) };
 }
 
 function indexIdioms(): Map<string, Idiom[]> {

@@ -1,13 +1,13 @@
-import { isFiniteVerb, type VerbToken } from '../clauses/clause';
-import { listReadings } from '../dictionary/dictionary';
+import { isFiniteVerb } from '../clauses/clause';
 import { normalizeWord } from '../dictionary/normalize-word';
 import { splitLines, splitWords } from '../dictionary/parse-entries';
+import type { Verb } from '../dictionary/reading';
 import { PHRASAL_VERBS } from '../lexicon/phrasal-verbs';
 import { getCase } from '../morphology/grammar';
-import { hasKey, hasRole, isClitic } from '../phrases/noun-phrase';
+import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { tagWords } from './tag-words';
-import { createToken, type Token } from './token';
-import { tokenize } from './tokenize';
+import { createToken, createWordToken, type Token } from './token';
+import { tokenizeTranscript } from './tokenize-transcript';
 
 interface PhrasalVerb {
   spokenInfinitives: string[];
@@ -65,7 +65,7 @@ function isLiteral(tokens: Token[], verbIndex: number, start: number, end: numbe
   );
 }
 
-/** Returns the indexes of the words that form `entry` with the verb at `verbIndex`, the complement first. */
+/** Returns the indexes of the words that form `entry` with the verb at `verbIndex`. */
 function findWordIndexes(tokens: Token[], verbIndex: number, entry: PhrasalVerb): number[] | undefined {
   const { complementKeys, reflexiveKey } = entry;
   const nearbyIndexes = listNearbyIndexes(tokens, verbIndex);
@@ -82,13 +82,14 @@ function findWordIndexes(tokens: Token[], verbIndex: number, entry: PhrasalVerb)
   return reflexiveIndex === undefined ? undefined : [...complementIndexes, reflexiveIndex];
 }
 
-function createStandardTokens({ verb }: VerbToken, { standardInfinitive, standardComplement }: PhrasalVerb): Token[] {
-  const standard = listReadings(normalizeWord(standardInfinitive)).find(
-    ({ text }) => text === standardInfinitive,
-  )?.verb;
+function createStandardTokens(
+  verb: Verb,
+  { standardInfinitive, standardComplement }: PhrasalVerb,
+): [Token, ...Token[]] {
+  const standard = createWordToken(standardInfinitive).verb;
   if (!standard) throw new Error(`the lexicon lacks the standard verb "${standardInfinitive}"`);
 
-  const words = tokenize(standardComplement);
+  const words = tokenizeTranscript(standardComplement);
   const token = createToken(standard.conjugation[verb.form], 'verb');
   return [{ ...token, verb: { ...standard, form: verb.form, isNegated: verb.isNegated } }, ...tagWords(words, words)];
 }
@@ -105,8 +106,11 @@ export function replacePhrasalVerbs(tokens: Token[]): Token[] {
         entry.spokenInfinitives.includes(verb.spokenInfinitive) && !replacementsByIndex.has(verbIndex);
       const wordIndexes = isCandidate ? findWordIndexes(tokens, verbIndex, entry) : undefined;
       if (!wordIndexes) continue;
+      const [standardVerb, ...complement] = createStandardTokens(verb, entry);
       for (const index of wordIndexes) replacementsByIndex.set(index, []);
-      replacementsByIndex.set(verbIndex, createStandardTokens({ ...token, verb }, entry));
+      replacementsByIndex.set(verbIndex, [standardVerb]);
+      // The complement follows the verb and its clitics.
+      replacementsByIndex.get(Math.max(verbIndex, ...wordIndexes))?.push(...complement);
     }
   }
 

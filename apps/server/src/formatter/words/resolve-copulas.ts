@@ -1,7 +1,7 @@
 import { isFiniteVerb } from '../clauses/clause';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
-import { hasRole } from '../phrases/noun-phrase';
+import { hasRole } from '../phrases/constituent';
 import type { Token } from './token';
 
 /** How many words can separate an auxiliary from the verb after it. */

@@ -1,9 +1,10 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import { listReadings } from '../dictionary/dictionary';
 import { isMaterial, type Role } from '../dictionary/reading';
-import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/noun-phrase';
+import { createAdjectiveForms } from '../morphology/decline-adjective';
+import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { createToken, isDigits, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+import { matchInnerConsequence, matchLimitedCondition, matchResultAmount } from './match-function-phrases';
+import { createToken, createWordToken, isDigits, replaceMatches, type Token } from './token';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
 const ADVERBIAL_PREPOSITION = /^(?:vedla|okolo|blizko|mimo|oproti|uprostred)$/;
@@ -53,8 +54,11 @@ const resolveConsequence: WordRule = (token, previous, next) => {
   const isEstimate =
     (previous.key === 'ze' || previous.verb?.verbClass === 'remain') && hasKey(next, 'o', 'do', 'za', 'na');
   if (isEstimate) return [APPROXIMATELY];
+  const isDegree =
+    (isClitic(previous) || previous.key === 'to' || previous.verb?.verbClass === 'be') &&
+    /^(?:dlho|vela|rychlo|skoro|silno|zle|dobre)$/.test(next.key);
   const isManner =
-    next.role === 'comma' || hasKey(next, 'a', 'ako', 'aby', 'ze', 'isto') || previous.role === 'particle';
+    isDegree || next.role === 'comma' || hasKey(next, 'a', 'ako', 'aby', 'ze', 'isto') || previous.role === 'particle';
   return [isManner ? { ...token, role: 'adverb' } : createToken('preto', 'subordinator')];
 };
 
@@ -69,13 +73,21 @@ const resolveSign: WordRule = (token, previous, next) => {
 
 /** Eastern speech has no long vowels ("ma pršať"), and opens a sentence with the filler "ta". */
 const resolveEasternWord: WordRule = (token, previous, next) => {
-  if (token.key === 'ma' && isInfinitive(next)) return [{ ...token, ...listReadings('ma')[0] }];
+  if (token.key === 'ma' && isInfinitive(next)) return [createWordToken('má')];
   return token.key === 'ta' && (!previous || !token.adjective) ? [] : undefined;
 };
 
 /** In "strmene z osmičky", the size is that of the material. */
 const removeSizePreposition: WordRule = (token, previous, next) =>
   hasKey(token, 'z', 'zo') && next?.role === 'size' && isMaterial(previous?.noun) ? [] : undefined;
+
+/** Without a noun, the first-person "náš" and "môj" become "vlastný": "naša zhorela". */
+const resolvePossessive: WordRule = (token, _previous, next) => {
+  if (!['náš', 'môj'].includes(token.adjective?.[0] ?? '') || isDeterminer(token, next)) return undefined;
+  return [
+    token.key === 'nasi' ? createWordToken('pracovníci') : { ...token, adjective: createAdjectiveForms('vlastný') },
+  ];
+};
 
 function findContextualRole(token: Token, previous: Token | undefined, next: Token | undefined): Role | undefined {
   if (ADVERBIAL_PREPOSITION.test(token.key) && !canFollowPreposition(next)) return 'adverb';
@@ -85,7 +97,14 @@ function findContextualRole(token: Token, previous: Token | undefined, next: Tok
   return isConjunctionUse ? 'subordinator' : undefined;
 }
 
-const WORD_RULES = [resolveEstimate, resolveConsequence, resolveSign, resolveEasternWord, removeSizePreposition];
+const WORD_RULES = [
+  resolveEstimate,
+  resolveConsequence,
+  resolveSign,
+  resolveEasternWord,
+  removeSizePreposition,
+  resolvePossessive,
+];
 
 function resolveWord(token: Token, previous: Token | undefined, next: Token | undefined): Token[] {
   if (token.noun) return [token];
@@ -96,32 +115,6 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
 
   const role = findContextualRole(token, previous, next);
   return [role ? { ...token, role, cases: undefined } : token];
-}
-
-/** Reorders "vyšlo to na 9 balíkov" to "vyšlo na to 9 balíkov", whose quantity is the subject. */
-function matchResultAmount(tokens: Token[], index: number): TokenMatch | undefined {
-  if (tokens[index - 1]?.key !== 'vyslo' || joinKeys(tokens, index, index + 2) !== 'to na') return undefined;
-  const hasStockUnit = tokens.slice(index + 2, index + 9).some(({ noun }) => noun?.unit);
-  return hasStockUnit ? { tokens: tokens.slice(index, index + 2).reverse(), length: 2 } : undefined;
-}
-
-/** Joins a particle to its conjunction, so that the comma precedes both: "až keď". */
-function matchLimitedCondition(tokens: Token[], index: number): TokenMatch | undefined {
-  const [particle, conjunction] = [tokens[index], tokens[index + 1]];
-  if (!hasKey(particle, 'az', 'len', 'iba', 'ani') || !hasKey(conjunction, 'ked', 'ak', 'kym', 'aby')) return undefined;
-  return { tokens: [createToken(`${particle?.text} ${conjunction?.text}`, 'subordinator')], length: 2 };
-}
-
-/** Reads "preto" after the first phrase of a clause as an adverb, which takes no comma: "podlahu preto necháme". */
-function matchInnerConsequence(tokens: Token[], index: number): TokenMatch | undefined {
-  const token = tokens[index];
-  if (token?.key !== 'preto' || !hasRole(tokens[index - 1], 'noun', 'timeAdverb', 'pronoun')) return undefined;
-  const boundary = tokens
-    .slice(Math.max(index - 8, 0), index)
-    .findLast((word) => hasRole(word, 'verb', 'comma', 'terminator'));
-  return boundary?.role === 'verb' || isClitic(tokens[index + 1])
-    ? undefined
-    : { tokens: [{ ...token, role: 'adverb' }], length: 1 };
 }
 
 /** Resolves the function words whose role depends on their neighbours. */

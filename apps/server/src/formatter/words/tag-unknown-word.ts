@@ -7,7 +7,7 @@ import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { restoreDiacritics } from '../dictionary/restore-diacritics';
 import { ACRONYM_KEYS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
-import { hasRole } from '../phrases/noun-phrase';
+import { hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { chooseReading } from './choose-reading';
 import { isLinkingVerb, type Token } from './token';

@@ -4,7 +4,7 @@ import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { isMaterial, type Reading } from '../dictionary/reading';
 import { listSpellingEntries } from '../dictionary/spelling-dictionary';
 import { ACRONYM_KEYS } from '../lexicon/names';
-import { hasKey } from '../phrases/noun-phrase';
+import { hasKey } from '../phrases/constituent';
 import { chooseReading } from './choose-reading';
 import { tagUnknownWord } from './tag-unknown-word';
 import { joinKeys, replaceMatches, type Token, type TokenMatch } from './token';

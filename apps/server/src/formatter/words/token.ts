@@ -1,3 +1,4 @@
+import { listReadings } from '../dictionary/dictionary';
 import { normalizeWord } from '../dictionary/normalize-word';
 import type { Reading, Role, Verb } from '../dictionary/reading';
 import { PRODUCT_ADJECTIVES } from '../lexicon/adjectives';
@@ -37,6 +38,12 @@ export function createToken(text: string, role: Role = 'unknown'): Token {
     isAttached: undefined,
     followsPause: undefined,
   };
+}
+
+/** Returns a token with the first reading of the lexicon word `text`. */
+export function createWordToken(text: string): Token {
+  const token = createToken(text);
+  return { ...token, ...listReadings(token.key).find((reading) => reading.text === text) };
 }
 
 export const COMMA = createToken(',', 'comma');

@@ -4,8 +4,8 @@ import type { Vocabulary } from '../vocabulary';
 export const ADMINISTRATION: Vocabulary = {
   nouns: {
     general: `
-      práca < robota, fuška, makačka, robotička, drina, lopota, otročina, robotisko
-      búracie práce(ulica plural) < búračka; koniec [pracovného času] < fajront, padla, fajrunt, fajrond
+      práca < robota, robotička, robotisko; búracie práce(ulica plural) < búračka
+      koniec [pracovného času] < fajront, padla, fajrunt, fajrond
       prestávka < pauza, cigpauza, pauzička, fajčpauza, rauchpauza, prestávočka; prestoj(event)
       porada(event) < míting, poradička; kontrolný deň(event) < kontrolák, kádéčko; školenie(event)
       dovolenka(event) < dovča; voľno(event); projekt < projekťák; výkres < plánik, výkresík; dokumentácia; správa
@@ -21,15 +21,16 @@ export const ADMINISTRATION: Vocabulary = {
       práca [navyše] < viacpráca, navyšovka, vícepráce(ulica plural stem=víceprác), naviacpráca; revízna správa
       zákazka < kšeft, kšeftík, melouch
       nekvalitná práca < fušerina, odflák, prasačina, zlátanina, lajdáčina, sprasenina, paškvil
-      náročná práca < piplačka, babračka, babranica; hádka < cirkus, haravara; zápach < smrad; kolóna; havária; meškanie
-      projektová dokumentácia < projektovka; realizačný projekt < realizačka; stavebné povolenie < stavebko
-      výkaz [výmer] < výkazka; vážny lístok = lístok < vážňák; cenová ponuka < cenovka; rozpočet(stem=rozpočt)
-      harmonogram; doklad; certifikát; atest; záruka; norma; návrh; dodatok; výhrada; námietka; sťažnosť; vada; zákaz
-      súpis; preberací protokol < preberák; statický posudok; zaťažovacia skúška < zaťažkávačka, zaťažovačka
-      zátopová skúška < zátopovka; odtrhová skúška < odtrhovka, odtrhovačka; vykurovacia skúška; dychová skúška
+      náročná práca < piplačka, babračka, babranica, makačka, drina, lopota, otročina, fuška; hádka < cirkus, haravara
+      zápach < smrad; kolóna; havária; meškanie; projektová dokumentácia < projektovka; realizačný projekt < realizačka
+      stavebné povolenie < stavebko; výkaz [výmer] < výkazka; vážny lístok = lístok < vážňák; cenová ponuka < cenovka
+      rozpočet(stem=rozpočt); harmonogram; doklad; certifikát; atest; záruka; norma; návrh; dodatok; výhrada; námietka
+      sťažnosť; vada; zákaz; súpis; preberací protokol < preberák; statický posudok
+      zaťažovacia skúška < zaťažkávačka, zaťažovačka; zátopová skúška < zátopovka
+      odtrhová skúška < odtrhovka, odtrhovačka; vykurovacia skúška; dychová skúška
       skúška [tesnosti] < tesnostka, tesnosťovka; textová správa < esemeska, smska, SMS-ka
       drobnosť < prkotina, blbôstka, pierdola; zmätok < galimatiáš, mišmaš; časová tieseň(dlaň stem=tiesň) < zhon, fofr
-      detail; systém; spôsob; možnosť; príčina; následok; riziko; dohoda; premávka; výnimka
+      detail; systém; spôsob; možnosť; príčina; následok; riziko; dohoda; premávka; výnimka; dobetonávka
     `,
   },
 };

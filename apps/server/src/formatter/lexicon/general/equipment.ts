@@ -48,7 +48,7 @@ export const EQUIPMENT: Vocabulary = {
       veľkoobjemový kontajner(unstocked) < veľkoobjemák, véokáčko; príves < prívesák
       odrezok(unstocked) < odrezek(stem=odrezk), odkusok(stem=odkusk); piliny(žena plural unstocked); črep(unstocked)
       liatina(unstocked); rákos(unstocked); regál(stroj); posteľ(dlaň); sporák; práčka; umývačka; chladnička; lavica
-      pult; kôš(stem=koš); zábrana; kužeľ; semafor; alarm; visiaci zámok < visiak
+      pult; kôš(stem=koš); zábrana; kužeľ; semafor; alarm; visiaci zámok < visiak; prísavka; bádia
     `,
   },
 };

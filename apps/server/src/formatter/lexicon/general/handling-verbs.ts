@@ -81,7 +81,7 @@ export const HANDLING_VERBS: Vocabulary = {
       odtiahnuť; pritiahnuť; priťahovať; uťahovať; povoľovať; uvoľňovať; napínať; pritlačiť; stlačiť; potlačiť; odtlačiť
       pridržať; podržať; nadvihnúť; znížiť; znižovať; zvyšovať; zúžiť; zväčšiť; zmenšiť; zaobliť; zošikmiť; skosiť
       narovnať; nakloniť; prevrhnúť; preklopiť; sklopiť; obrátiť; otáčať; natočiť; nasmerovať; zablokovať; odblokovať
-      zatarasiť; zahradiť; uzamknúť; zapínať; vypínať; reštartovať; vybiť; dobiť; prehriať; prehrievať; zohriať; nahriať
+      zatarasiť; zahradiť; uzamknúť; zapínať; vypínať; reštartovať; vybiť; prehriať; prehrievať; zohriať; nahriať
       nahrievať; ohrievať; vykurovať; rozmraziť; roztopiť; topiť; spáliť; páliť; zapáliť; uhasiť; osvetliť; vyvetrať
       osušiť; presušiť; zvlhčiť; zavlažiť; zavlažovať; máčať; oplachovať; vypláchnuť; poumývať; pozametať; povysávať
       poutierať; zotrieť; vytrieť; vydrhnúť; okefovať; vykefovať; kefovať; odprášiť; ofúkať; ofúknuť; prefúknuť
@@ -94,7 +94,8 @@ export const HANDLING_VERBS: Vocabulary = {
       servisovať; udržiavať; ponechať; nechávať; rušiť; obmedziť; dodržať; porušiť; umožniť; dovoliť; znemožniť
       spôsobiť; vyhnať; zahnať; prekvapiť; zaskočiť; zastúpiť; vystriedať; prestriedať; najať; prepustiť; evakuovať
       vypožičať; zapožičať; požičiavať; preletieť; vykašľať; vypovedať; zalomiť; prehodiť; preparkovať; preskočiť
-      okartáčovať; odmaskovať
+      okartáčovať; odmaskovať; vyvrátiť; dopichovať; predpokladať; ustaviť; pridvihnúť; hlučiť; otryskať; tryskať
+      udeliť; kývať; počmárať; posprejovať; dobehnúť; priseknúť; prevariť
     `,
     remove: `
       odstrániť < oddělať, odšupnúť, odkydať; odstraňovať < sundávať

@@ -4,7 +4,7 @@ import type { Vocabulary } from '../vocabulary';
 export const INTRANSITIVE_VERBS: Vocabulary = {
   verbs: {
     go: `
-      ísť; pôjsť; padnúť; vyjsť; odísť < odfrčať, zdrhnúť, zdúchnuť, odpeľať, odfičať; vojsť
+      ísť; pôjsť; padnúť; vyjsť; odísť < odfrčať, zdrhnúť, zdúchnuť, odpeľať, odfičať; vojsť; ubudnúť
     `,
     arrive: `
       prísť < dofrčať, dotrepať, dovaliť, prifrčať, dokotúľať, dogúľať, dofičať, prifičať, privaliť, dohrmieť,
@@ -49,11 +49,11 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
       popadať; napadať; napadnúť; odtekať; odtiecť; vytekať; stekať; pritekať; vsiaknuť; presiaknuť; uniknúť; prenikať
       preniknúť; vyvierať; dymiť; iskriť; pískať; škrípať; klepotať; hrkotať; bzučať; blikať; zhasnúť; prečnievať
       presahovať; vyčnievať; doliehať; priliehať; dosadať; nadväzovať; odporovať; zodpovedať; závisieť; vychádzať
-      uplynúť; nasledovať; predchádzať; pribúdať; ubúdať; ubudnúť; narásť; vyrásť; zarásť; rásť; prechádzať; vchádzať
-      cestovať; odcestovať; vycúvať; zacúvať; odbočiť; zaspať; zostúpiť; vyliezať; zliezať; kľačať; krívať; kašľať
-      prechladnúť; namietať; pochybovať; veriť; dúfať; obávať; kričať < vrieskať, ziapať, hulákať, jačať; hádať; pohádať
-      vadiť; fajčiť; raňajkovať; desiatovať; naobedovať; postávať; zúčastniť; postarať; snažiť
-      trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať
+      uplynúť; nasledovať; predchádzať; pribúdať; ubúdať; narásť; vyrásť; zarásť; rásť; prechádzať; vchádzať; cestovať
+      odcestovať; vycúvať; zacúvať; odbočiť; zaspať; zostúpiť; vyliezať; zliezať; kľačať; krívať; kašľať; prechladnúť
+      namietať; pochybovať; veriť; dúfať; obávať; kričať < vrieskať, ziapať, hulákať, jačať; hádať; pohádať; vadiť
+      fajčiť; raňajkovať; desiatovať; naobedovať; postávať; zúčastniť; postarať; snažiť
+      trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať; kolidovať; svrbieť
     `,
   },
 };

@@ -50,6 +50,8 @@ export const PEOPLE: Vocabulary = {
       švagor(stem=švagr nom.pl=švagrovia); kamarát < kamoš; nováčik(nom.pl=nováčikovia) < zelenáč; Rumun; Srb; Maďar
       Poliak; Čech(nom.pl=Česi)
       vedúci(gen.sg=vedúceho acc.sg=vedúceho dat.sg=vedúcemu loc.sg=vedúcom ins.sg=vedúcim nom.pl=vedúci gen.pl=vedúcich acc.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich)
+      dieťa(mesto gen.sg=dieťaťa dat.sg=dieťaťu loc.sg=dieťati ins.sg=dieťaťom nom.pl=deti gen.pl=detí dat.pl=deťom loc.pl=deťoch ins.pl=deťmi) < decko(mesto), fagan, sopliak
+      bazenár
     `,
     organization: `
       firma < firmička; polícia; inšpekcia; úrad; obec(dlaň stem=obc)

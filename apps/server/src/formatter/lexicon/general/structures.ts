@@ -16,13 +16,13 @@ export const STRUCTURES: Vocabulary = {
       pláň(dlaň); lôžko; zásyp; násyp; podsyp; obsyp; šachta < šachtička, šachtica; prípojka; rozvod
       kanalizácia = kanál < kanálka; vodovod; odtok; stúpačka < stoupačka
       podlahové vykurovanie < podlahovka, podlahovica, podlaháč; kúrenie < topenie; vykurovanie
-      elektroinštalácia < elektro, elektroinštalačka; elektrina(unstocked) < elektrika, šťava; prúd(unstocked); plyn
-      voda(unstocked); osvetlenie; okruh; vývod; prívod; rám; krídlo; rošt < roštík; konštrukcia; záklop < záklopka
-      oplechovanie < oplecháč; drenáž; bleskozvod = hromozvod; maľba < maľovka; trhlina; prasklina; nerovnosť
-      pleseň(dlaň stem=plesň); škvrna < fľak, flek, fľačik; svetlík; nika; výklenok; ostrovček; kozub; pec(dlaň); lávka
-      priepust; jarok; rigol; krajnica; vozovka; podbitie < podbíjačka, podbitka, podbíjka; latovanie; obloženie
-      zateplenie; odvodnenie; vetranie; uzemnenie; vzduchotechnika < vézetéčko; rekuperácia; klimatizácia; slaboprúd
-      sanita; kuchynská linka = linka; dilatácia; výtlk; kaverna; hniezdo; hrdza; trasa; pole; os(kosť); bod
+      elektroinštalácia < elektrika, elektro, elektroinštalačka; elektrina(unstocked) < elektrika, šťava
+      prúd(unstocked); plyn; voda(unstocked); osvetlenie; okruh; vývod; prívod; rám; krídlo; rošt < roštík; konštrukcia
+      záklop < záklopka; oplechovanie < oplecháč; drenáž; bleskozvod = hromozvod; maľba < maľovka; trhlina; prasklina
+      nerovnosť; pleseň(dlaň stem=plesň); škvrna < fľak, flek, fľačik; svetlík; nika; výklenok; ostrovček; kozub
+      pec(dlaň); lávka; priepust; jarok; rigol; krajnica; vozovka; podbitie < podbíjačka, podbitka, podbíjka; latovanie
+      obloženie; zateplenie; odvodnenie; vetranie; uzemnenie; vzduchotechnika < vézetéčko; rekuperácia; klimatizácia
+      slaboprúd; sanita; kuchynská linka = linka; dilatácia; výtlk; kaverna; hniezdo; hrdza; trasa; pole; os(kosť); bod
       línia < lajna; vetva; záber; rozvod [vody] < voda; oporný múr(gen.sg=múru) < oporák, operák, oporka, opěrka
       obvodová stena < obvodovka; nosná stena < nosňák; šikmina; valba(gen.pl=válb); dorez
       výšková značka < vágris, váhorys; trativod; vráta(mesto plural nom.pl=vráta gen.pl=vrát); krb
@@ -38,6 +38,7 @@ export const STRUCTURES: Vocabulary = {
       pravý uhol(stem=uhl gen.sg=uhla); oblúk; klenba; ozub; zárez; výrez; odskok(stem=odskok); podstavec
       opláštenie < kapotáž; zasklenie; výplň(dlaň); raster(stem=rastr stroj); breh; hrádza(ulica gen.pl=hrádzí); koryto
       sonda(gen.pl=sond); vrt; vedenie; plynovod; teplovod; horúcovod; silnoprúd; závlaha; čiara; značka
+      odkvapový chodník < okapový chodník
     `,
   },
 };

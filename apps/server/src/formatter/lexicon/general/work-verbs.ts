@@ -4,11 +4,11 @@ import type { Vocabulary } from '../vocabulary';
 export const WORK_VERBS: Vocabulary = {
   verbs: {
     deliver: `
-      doviezť < dovláčiť, došikovať, dohodiť, doteperiť, dofurmaniť, dotransportovať, privláčiť, dovliecť, privliecť
-      priviezť; dodať; doniesť; priniesť; dovážať; privážať; dodávať; doručiť; naviezť; navoziť; kúpiť < kupiť, koupiť
-      dokúpiť; nakúpiť; prikúpiť; dostať < obdržať; prevziať < vyfasovať, nafasovať, fasovať; naskladniť; zložiť
-      vyložiť; vykladať; pristaviť; dopraviť; poslať; vyklopiť < vykiprovať, vykipovať, vykipnúť, skipovať, kipnúť
-      navážať; zakúpiť; doposlať; podovážať; zaslať; prijať; dovoziť; nakupovať; kupovať
+      doviezť < dovláčiť, došikovať, dohodiť, doteperiť, dofurmaniť, dotransportovať, privláčiť; priviezť; dodať
+      doniesť; priniesť; dovážať; privážať; dodávať; doručiť; naviezť; navoziť; kúpiť < kupiť, koupiť; dokúpiť; nakúpiť
+      prikúpiť; dostať < obdržať; prevziať < vyfasovať, nafasovať, fasovať; naskladniť; zložiť; vyložiť; vykladať
+      pristaviť; dopraviť; poslať; vyklopiť < vykiprovať, vykipovať, vykipnúť, skipovať, kipnúť; navážať; zakúpiť
+      doposlať; podovážať; zaslať; prijať; dovoziť; nakupovať; kupovať
     `,
     consume: `
       spotrebovať < minúť, zožrať, pomíňať, zhltnúť, zhltať, vypiť, spapať, vycucnúť, zbaštiť, zblajznúť, zlupnúť,
@@ -42,7 +42,7 @@ export const WORK_VERBS: Vocabulary = {
       vyskladať; zostaviť; primiešať; rozriediť; prikotviť < prihmoždinkovať, nahmoždinkovať; nakotviť; zakotviť; vlepiť
       predĺžiť; nadstaviť; vybudovať; budovať; zabudovávať; rozmiestniť; rozmiestňovať; umiestňovať; rozkladať
       naukladať; poukladať; priložiť; prikladať; nahradiť; povymieňať; nasunúť; zapustiť; rozvíjať; riediť; priliať
-      natankovať; dotankovať; odliať; odlievať; nastrieľať; pristreliť; zapichnúť; nastoknúť
+      natankovať; dotankovať; odliať; odlievať; nastrieľať; pristreliť; zapichnúť < napichať; nastoknúť
       zaklapnúť < zacvaknúť, zacvakať, scvaknúť; viesť; vtiahnuť; vťahovať; pripínať < cvakať, nacvakávať, zacvakávať
       zafixovať; fixovať; ukotvovať; prikotvovať; uchytávať; povešať; zavesovať; poosádzať; podsadiť; presadiť; dosadiť
       vystavať; dostavať; pristavať; nadstavať; zriadiť; zriaďovať; vztýčiť; vbiť; zabaraniť; baraniť; zarážať; zavŕtať
@@ -83,11 +83,11 @@ export const WORK_VERBS: Vocabulary = {
       dokončovať < dorábať, finišovať, finalizovať, dodělávať, doklepávať; zhotoviť < zmastiť, zbúchať, zmajstrovať
       zhotovovať; realizovať; zrealizovať; vykonať; vykonávať; vyrobiť; vytvoriť
       rezať < fikať, krájať, šmikať, flexovať, flexiť; narezať < nafikať, nakrájať, naporcovať, našmikať, nařezať
-      prerobiť < předělať, predelať; prerábať; dotiahnuť; rozviesť; kompletovať; zalepiť; zamurovať
+      prerobiť < předělať, predelať; prerábať; dotiahnuť < dovliecť; rozviesť; kompletovať; zalepiť; zamurovať
       ukotviť < zahmoždinkovať, ohmoždinkovať, zatanierovať; zasekať; pustiť; púšťať; spustiť; spúšťať; tlačiť; vytlačiť
       napumpovať; prečerpať; oddeliť; oddeľovať; zdvojiť; doplátať; vyhotoviť; vytvárať; vyrábať; tvarovať; vytvarovať
       formátovať; naformátovať; nastrihať; vystrihnúť; naohýbať; napíliť; nasekať; skompletizovať; skompletovať
-      dokompletovať; predpripraviť; zmestiť; zakopať
+      dokompletovať; predpripraviť; zmestiť; zakopať; dobiť; vyklepať
     `,
   },
 };

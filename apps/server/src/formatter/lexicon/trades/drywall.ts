@@ -49,7 +49,7 @@ export const DRYWALL: Vocabulary = {
     `,
     treat: `
       opláštiť < zaklopiť, okapotovať, zakapotovať, zadeklovať, zasadrošovať, zasadrokartónovať, osadrošovať,
-        zarigipsovať, zakufrovať, obkapotovať
+        zarigipsovať, zakufrovať, obkapotovať, obšróbovať, obšraubovať
       oplášťovať < opláštovať, záklopovať, zaklápať, kapotovať, doskovať, sadrošovať, sadrokartónovať
       tmeliť < kytovať, gitovať, špachtľovať, špachtlovať; vytmeliť < vykytovať, vygitovať, vyšpachtľovať; bandážovať
       páskovať; sadrovať < gypsovať, gipsovať, sádrovať; prebandážovať; podlepiť; prelepovať; akrylovať

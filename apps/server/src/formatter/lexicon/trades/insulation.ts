@@ -48,7 +48,7 @@ export const INSULATION: Vocabulary = {
       polystyrénová zátka; montážna doska; vetrová fólia; reflexná fólia; fasádna kazeta
       vláknocementová doska < cembrit; protiradónová fólia; ovčia vlna; konopná izolácia; dištančná skrutka
       soklový polystyrén(size=cm) < soklák; strešný polystyrén(size=cm); spádový polystyrén
-      kročajový polystyrén(size=cm); minerálna doska(size=cm); tepelná izolácia(size=cm) < tepelka
+      kročajový polystyrén(size=cm); minerálna doska(size=cm); tepelná izolácia(size=cm)
       drevovláknitá izolácia(size=cm); vákuová izolácia; izolačná rohož; izolačný panel; armovacia tkanina
       sklotextilná tkanina; výstužná mriežka; fasádna hmoždinka; fasádna kotva; tanierová kotva; okenný profil
       okenná lišta; ukončovací profil; prechodový profil; pripojovací profil; fasádna zátka; minerálna zátka

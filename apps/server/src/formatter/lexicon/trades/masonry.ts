@@ -26,7 +26,8 @@ export const MASONRY: Vocabulary = {
       lícová tehla < klinker, lícovka, klinkerka; murivová kotva; nárožná tehla; komínová hlavica
       komínové dvierka(mesto plural nom.pl=dvierka gen.pl=dvierok); roletový preklad
       tvárnica [Hebel] < hebel(collective); tehla [Britterm] < britterm(collective)
-      tvárnica [Durisol] < durisol(collective); komínový systém [Schiedel] < schiedel, šídel; šamotová tehla < šamotka
+      tvárnica [Durisol] < durisol(collective)
+      komínový systém [Schiedel] < schiedel, šídel, šídl(stroj), schiedl(stroj); šamotová tehla < šamotka
       škvarobetónová tvárnica < škvarovka, škvarobetónka; akustická tehla; stropný trámec = trámec; keramický preklad
       komínová tvarovka; dymovod; sopúch; krbová vložka; stenová spona; murivová výstuž; pieskovec; andezit; travertín
       plotová strieška; pilierová tvárnica; roletová schránka; schránka < kastlík, kaslík; plná tehla < plnka, plňačka

@@ -33,7 +33,7 @@ export const PAINTING: Vocabulary = {
         smirek(stem=smirk)
       rezný kotúč(incidental) = diamantový kotúč < diamanťák; vrták(incidental) < vrtáčik, vidiák; kartón
       zakrývacia plsť(kosť); brúsna mriežka; brúsny kotúč = lamelový kotúč < lamelák; sklovláknitá tapeta; fototapeta
-      zakrývací papier; vlnitá lepenka; lepiaca páska < izolepa; pílový list; vŕtacia korunka = korunka
+      zakrývací papier; vlnitá lepenka; lepiaca páska < izolepa; pílový list; vŕtacia korunka(incidental) = korunka
       obojstranná páska < obojstranka; textilná páska < kobercovka; maliarska fólia; brúsna hubka
       vliesová tapeta < vlieska; vinylová tapeta; maliarsky vlies = vlies; stropná lišta
     `,

@@ -11,8 +11,9 @@ export const PLUMBING: Vocabulary = {
     product: `
       rúra = rúrka, potrubie(size=diameter) < trubka, trúbka, roura, trúbička, trubička, rúrička, rúrisko, trubôčka
       kanalizačná rúra [KG] < kágéčko, KG-čko, kgčko, KG rúra, rúra [KG], kanalizačka, kágéčka, kágé(indeclinable mesto)
-      odpadová rúra [HT] < hátéčko, htčko, HT-čko, hátéčka
-      rúrka [PPR] < pépéerka, PPR-ka, pprka, pépéerko, pprko, PPR-ko, ekoplastik, hostalen, pépéerová rúrka
+      odpadová rúra [HT] < hátéčko, htčko, HT-čko, hátéčka, HT rúra, rúra [HT]
+      rúrka [PPR] < pépéerka, PPR-ka, pprka, pépéerko, pprko, PPR-ko, ekoplastik, hostalen, pépéerová rúrka,
+        PPR(indeclinable žena), PPR rúrka, PPR rúra, PPR trubka
       plastohliníková rúrka < plastohliník, pex, alpex, pexka, pexalka, alpexka, plasthliník, pexko,
         rehau(indeclinable žena), viacvrstvovka
       hadica(size=diameter incidental) = hadička; koleno < kolienko, kolínko, kolínok(stem=kolínk)
@@ -22,15 +23,14 @@ export const PLUMBING: Vocabulary = {
       guľový ventil < guľák, guľáčik, kulák, guľový kohút; rohový ventil < roháčik; spätná klapka; sifón
       filter(stem=filtr stroj); vodomer; radiátor = vykurovacie teleso < radiátorik, radiak, raďák, korad
       termostatická hlavica = hlavica < termohlavica, termohlavička; rozdeľovač < rozdeľovák; kotol < kotel(stem=kotl)
-      ohrievač [vody] = zásobník, bojler; tepelné čerpadlo < tepelák
+      ohrievač [vody] = zásobník, bojler; tepelné čerpadlo < tepelák, tepelko
       obehové čerpadlo = čerpadlo < obehovka, obehovák, obehovko; expanzná nádoba < expanzka, expanzomat, expanzák
       nádrž(dlaň); izolácia [potrubia] < tubolit, tubex, armaflex, tubolitka; umývadlo < umývadielko, umyvák; drez; vaňa
       sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab < žľabík, sprchový žliabok
-      záchodová misa = WC misa, misa, závesné WC(indeclinable mesto) < kombík, kombi záchod, závesný záchod, závesák
-      podomietkový modul < podomietkovka, podomietková nádržka; podomietkový modul [Geberit] < geberit; bidet
-      pisoár < mušľa; batéria; revízna šachta < revízka; poklop < dekel(stem=dekl stroj), deklík; ventilátor
-      rekuperačná jednotka < rekuperačka, rekuperátor; prechodka; záslepka
-      skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba; posúvač < šupátko; hydrant
+      záchodová misa = WC misa, misa < kombík, kombi záchod; podomietkový modul < podomietkovka, podomietková nádržka
+      podomietkový modul [Geberit] < geberit; bidet; pisoár < mušľa; batéria; revízna šachta < revízka
+      poklop < dekel(stem=dekl stroj), deklík; ventilátor; rekuperačná jednotka < rekuperačka, rekuperátor; prechodka
+      záslepka; skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba; posúvač < šupátko; hydrant
       manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust < guľa; lapač
       klimatizačná jednotka < klíma, klimoška, klimatizačka; výustka; tlmič; meď(dlaň mass size=diameter)
       polyetylénová rúra < péečko, hádépéčko, hádépéečko, hdpečko, pé-éčko
@@ -60,6 +60,7 @@ export const PLUMBING: Vocabulary = {
       vnútorná jednotka; vonkajšia jednotka; flexibilné potrubie(size=diameter) < flexo potrubie, sonoflex, aluflex
       tanierový ventil; požiarna klapka; klapka; fancoil; silentblok; teplomer(loc.sg=teplomere)
       tlakomer(loc.sg=tlakomere); hasiaci prístroj < hasičák; sprinkler; hydrantová skriňa
+      závesné WC(indeclinable mesto) < závesné vécko, závesný záchod, závesák; olovo(mass); dubový stupeň(stem=stupň)
     `,
     machine: `
       lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, krimpovačka, lisovák, presovačka,

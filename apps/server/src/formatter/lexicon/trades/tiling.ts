@@ -18,7 +18,7 @@ export const TILING: Vocabulary = {
       gresová dlažba(mass) < gres, greska, gresovka; obkladový pásik
       dištančný krížik = krížik < křížek(stem=křížk), krížiček(stem=krížičk)
       vyrovnávací klin = klin, klinok < klínek(stem=klínk); vyrovnávacia spona
-      ukončovacia lišta < ukončovačka, ukončovák, šlíter, schlüter; rektifikačný terč = terč < terčík
+      ukončovacia lišta < ukončovačka, ukončovák, šlíter, schlüter; rektifikačný terč = terč
       schodová dlaždica < schodovka; soklík; hydroizolačná páska
       veľkoformátová dlažba(mass) < veľkoformát, veľkoformátka, veľkoformátovka; obkladový kameň; nivelačná spona
       tesniaca manžeta; tesniaci roh; oddeľovacia rohož < ditra; balkónový profil; listela(gen.pl=listel)

@@ -31,7 +31,7 @@ function classifyText(text: string): Token {
 }
 
 /** Splits `transcript` into words, numbers, codes and punctuation. */
-export function tokenize(transcript: string): Token[] {
+export function tokenizeTranscript(transcript: string): Token[] {
   const printableText = transcript.normalize('NFC').replace(/(?!\n)[\p{Cc}\p{Cf}\p{Cs}\p{Z}]/gu, ' ');
   const isUpperCase = !/\p{Ll}/u.test(printableText) && /\p{Lu}{5}/u.test(printableText);
   const text = isUpperCase ? printableText.toLowerCase() : printableText;

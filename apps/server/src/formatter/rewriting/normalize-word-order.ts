@@ -1,16 +1,7 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import {
-  type Constituent,
-  hasKey,
-  hasRole,
-  isClitic,
-  isNounPhrase,
-  isPerson,
-  isPrepositional,
-  type NounPhrase,
-  removeNoun,
-  removeQuantity,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { isNounPhrase, isPerson, isPrepositional, type NounPhrase } from '../phrases/noun-phrase';
+import { removeNoun, removeQuantity } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { placeCommas } from './place-commas';
 import { isConsumptionVerb, isCopula } from './predicate';
@@ -74,6 +65,8 @@ function repairOpening(parts: Constituent[]): Constituent[] {
 
   if (hasKey(first, 'tam') && hasKey(second, 'sa') && third && isConsumptionVerb(third))
     return [third, second, first, ...rest];
+  if (hasKey(first, 'tam') && second.role === 'verb') return [second, first, ...parts.slice(2)];
+
   const isBareCopula =
     isCopula(first) && parts.slice(1, -1).every((part) => hasRole(part, 'adverb', 'particle') || isPrepositional(part));
   if (!isBareCopula || !amount.unit || amount.preposition) return parts;
@@ -82,7 +75,7 @@ function repairOpening(parts: Constituent[]): Constituent[] {
 }
 
 /** Adapts the word order and the inner commas of one rewritten clause to written Slovak. */
-export function tidyWordOrder(parts: Constituent[]): Constituent[] {
+export function normalizeWordOrder(parts: Constituent[]): Constituent[] {
   const steps = [
     rewriteSiteAdverb,
     repairOpening,

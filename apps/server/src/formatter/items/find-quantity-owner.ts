@@ -1,0 +1,68 @@
+import type { MaterialUnit } from '@logbook/domain';
+import type { ClassifiedClause } from '../clauses/classify-clauses';
+import { hasWord } from '../clauses/clause';
+import { isPluralSlot } from '../morphology/grammar';
+import { hasCategory, hasOption, isCompatibleUnit, type NounPhrase } from '../phrases/noun-phrase';
+import type { Mention } from './mention';
+
+function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
+  const isUncertain = hasCategory(material, 'unknown') && !material.count;
+  return isUncertain
+    ? unit !== undefined && unit !== 'm²' && !(unit === 'm' && hasOption(material, 'attested'))
+    : isCompatibleUnit(material, unit);
+}
+
+/** Prefers the latest clause, and in it a material that was moved and has no quantity yet. */
+function findLatestOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): Mention | undefined {
+  const owners = recentMentions.filter(({ phrase }) => canOwnUnit(phrase, unit));
+  // In "ťahali sme kábel, na svetlá išlo 200 m", the lights are only a location.
+  const hasOpenItem = owners.some(({ direction, quantity }) => direction && !quantity);
+  const candidates = owners.filter(
+    ({ phrase, direction }) => !hasOpenItem || direction !== undefined || !phrase.preposition,
+  );
+  const lastCandidates = candidates.filter(({ clauseIndex }) => clauseIndex === candidates.at(-1)?.clauseIndex);
+  return (
+    lastCandidates.findLast(({ direction, quantity }) => direction && !quantity) ??
+    lastCandidates.findLast(
+      ({ phrase, quantity }) => !phrase.preposition && (!unit || !quantity || quantity.unit === unit),
+    ) ??
+    candidates.findLast(({ quantity }) => unit && !quantity) ??
+    lastCandidates.at(-1)
+  );
+}
+
+/** Returns the material that a verb installs without naming it again: "soklíky sme narezali a nalepili, 22 m". */
+function findOmittedObject(
+  unit: MaterialUnit | undefined,
+  clause: ClassifiedClause,
+  recentMentions: Mention[],
+): Mention | undefined {
+  if (clause.action !== 'install' || recentMentions.some(({ phrase }) => clause.parts.includes(phrase)))
+    return undefined;
+  return recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head && canOwnUnit(phrase, unit));
+}
+
+/** Returns the last material when a plural pronoun counts it: "kotvili sme na tyče, tých išlo 18". */
+function findPronounOwner(
+  unit: MaterialUnit | undefined,
+  clause: ClassifiedClause,
+  recentMentions: Mention[],
+): Mention | undefined {
+  const mention = recentMentions.findLast(({ isImplied }) => !isImplied);
+  if (!mention || mention.quantity || !mention.phrase.slots.some(isPluralSlot) || !canOwnUnit(mention.phrase, unit))
+    return undefined;
+  return hasWord(clause, 'tych') || (hasWord(clause, 'ich') && mention.direction) ? mention : undefined;
+}
+
+/** Returns the one of `recentMentions` that a bare quantity in `unit` measures. */
+export function findQuantityOwner(
+  unit: MaterialUnit | undefined,
+  clause: ClassifiedClause,
+  recentMentions: Mention[],
+): Mention | undefined {
+  return (
+    findPronounOwner(unit, clause, recentMentions) ??
+    findOmittedObject(unit, clause, recentMentions) ??
+    findLatestOwner(unit, recentMentions)
+  );
+}

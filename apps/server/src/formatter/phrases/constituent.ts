@@ -1,0 +1,42 @@
+import type { Role } from '../dictionary/reading';
+import type { Token } from '../words/token';
+import { isNounPhrase, type NounPhrase } from './noun-phrase';
+
+export type Constituent = Token | NounPhrase;
+
+export function hasRole(part: Constituent | undefined, ...roles: Role[]): boolean {
+  return part !== undefined && part.role !== 'nounPhrase' && roles.includes(part.role);
+}
+
+export function hasKey(part: Constituent | undefined, ...keys: string[]): boolean {
+  return part?.key !== undefined && keys.includes(part.key);
+}
+
+export function findFirstToken(part: Constituent | undefined): Token | undefined {
+  if (!isNounPhrase(part)) return part;
+  return part.preposition ?? part.qualifiers[0] ?? part.count ?? part.modifiers[0] ?? part.head ?? part.details[0];
+}
+
+export function isClitic(part: Constituent | undefined): boolean {
+  return hasRole(part, 'auxiliary', 'clitic');
+}
+
+/** Returns whether `part` is an unstressed pronoun, which cannot open a clause. */
+export function isWeakPronoun(part: Constituent | undefined): boolean {
+  return hasKey(part, 'ho', 'ju', 'ich', 'jej');
+}
+
+/** Returns whether `part` is a verb or a clitic, so that the word before it can be the first of a clause. */
+export function opensPredicate(part: Constituent | undefined): boolean {
+  return part?.verb !== undefined || isClitic(part);
+}
+
+/** Returns whether `part` is a verb before the unstressed word `next`, so that the verb opens its clause. */
+export function isCliticHost(part: Constituent | undefined, next: Constituent | undefined): boolean {
+  return part?.verb !== undefined && (isClitic(next) || isWeakPronoun(next));
+}
+
+/** Returns whether `part` is an adjective that a quantity completes: "ryha dlhá 15 m". */
+export function isDimensionAdjective(part: Constituent | undefined): boolean {
+  return part?.role === 'adjective' && /^(?:dlh|vysok|hlbok|sirok|hrub)/.test(part.key);
+}

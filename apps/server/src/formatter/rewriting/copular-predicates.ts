@@ -1,0 +1,69 @@
+import { type Clause, hasWord } from '../clauses/clause';
+import type { Verb } from '../dictionary/reading';
+import { PRESENT_COPULA } from '../dictionary/verb-readings';
+import { conjugateVerb } from '../morphology/conjugate-verb';
+import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
+import { hasCategory, hasOption, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
+import { isResultAdjective } from '../words/token';
+import { COPULA, formatComplement, formatVerb, type Predicate } from './predicate';
+
+const REMAIN = conjugateVerb('zostávať');
+
+const IMPERSONAL_MODALS: Partial<Record<string, string>> = {
+  musieť: 'potrebné',
+  potrebovať: 'potrebné',
+  môcť: 'možné',
+  vedieť: 'možné',
+  smieť: 'dovolené',
+};
+
+/** "musíme" becomes "je potrebné", "potrebujeme piesok" "je potrebný piesok", and "nemáme kam" "nie je kam". */
+export function findModalPredicate(
+  { infinitive, parts }: Clause,
+  verb: Verb,
+  agreement: Agreement,
+): Predicate | undefined {
+  const isNeed = [verb, infinitive?.verb].findLast(Boolean)?.spokenInfinitive === 'potrebovať';
+  const copula = formatVerb(
+    verb,
+    isNeed ? agreement : IMPERSONAL_AGREEMENT,
+    verb.verbClass === 'be' ? COPULA : PRESENT_COPULA,
+  );
+  if (isNeed)
+    return {
+      text: `${copula} ${formatComplement('potrebný', agreement)}`,
+      includesInfinitive: true,
+      promotesObjects: true,
+    };
+  if (verb.verbClass === 'have' && infinitive && hasWord({ parts: parts.slice(1) }, 'co', 'kam', 'kde', 'kedy', 'cim'))
+    return { text: copula };
+  // The modal is itself an infinitive in the future tense: "budeme musieť".
+  const modal = parts.find((part) => part !== infinitive && (part.verb?.spokenInfinitive ?? '') in IMPERSONAL_MODALS);
+  if (!infinitive || !modal?.verb) return undefined;
+  return { text: `${copula} ${IMPERSONAL_MODALS[modal.verb.spokenInfinitive]}`, includedKeys: [modal.key] };
+}
+
+/** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */
+export function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
+  const words = clause.parts.flatMap((part) => (isNounPhrase(part) ? [...part.qualifiers, ...part.modifiers] : [part]));
+  const isResult = words.some(isResultAdjective);
+  const isSupply =
+    hasWord(clause, 'co') ||
+    clause.objectPronoun !== undefined ||
+    clause.objects.some(
+      (object) =>
+        object.unit?.noun?.category !== 'measure' &&
+        (object.count !== undefined ||
+          !hasCategory(object, 'general', 'part', 'unknown') ||
+          hasOption(object, 'unstocked')),
+    );
+  if (!isResult && isSupply && !verb.isNegated && hasWord(clause, 'este', 'len', 'iba')) {
+    return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
+  }
+  const copula = formatVerb(verb, agreement, PRESENT_COPULA);
+  const lacksComplement = clause.parts.at(-1) === clause.finiteVerb && !clause.parts.some(isPrepositional);
+  return {
+    text: (isSupply || lacksComplement) && !isResult ? `${copula} k dispozícii` : copula,
+    promotesObjects: true,
+  };
+}

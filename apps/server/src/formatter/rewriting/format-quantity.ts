@@ -1,0 +1,64 @@
+import { getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
+import type { NounPhrase } from '../phrases/noun-phrase';
+import { isDigits, type Token } from '../words/token';
+import { formatNominal } from './format-nominal';
+
+const FRACTION_WORDS = new Map(Object.entries({ pol: 'pol', stvrt: 'štvrť', tristvrte: 'trištvrte' }));
+const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna', neuter: 'jedno' };
+
+/** Returns whether `count` has the form that counts persons as objects: "dvoch chlapov". */
+function isAccusativeCount(count: Token | undefined): boolean {
+  return count?.role === 'number' && count.key.endsWith('ch');
+}
+
+/** Returns the slot of `counted`, the noun directly after the count of `phrase`. */
+export function getSlotAfterCount({ count, cases: [phraseCase = 'nom'] }: NounPhrase, counted: Token): Slot {
+  // "pol" does not inflect, and its noun can: "po pol hodine".
+  if (count?.key === 'pol' && counted.noun?.category === 'time') return counted.slots?.[0] ?? 'gen.sg';
+  const slot = getCountedSlot(count?.value ?? 0, phraseCase);
+  if (isDigits(count) || counted.slots?.includes(slot) || (phraseCase === 'nom' && isAccusativeCount(count)))
+    return slot;
+  return counted.slots?.find((spoken) => (count?.value ? isPluralSlot(spoken) : spoken.startsWith('gen'))) ?? slot;
+}
+
+/** Returns whether pieces of a mass noun are counted: "20 roxorov" becomes "20 ks betonárskej výstuže". */
+export function needsPieceUnit({ count, unit, head }: NounPhrase): boolean {
+  return count?.value !== undefined && !unit && 'mass' in (head?.noun?.written.options ?? {});
+}
+
+/** Returns whether a bare unit gets its "1": "1 paleta", unlike "celá paleta" and "s paletou". */
+function isImpliedCountWritten({ unit, unitModifiers, cases }: NounPhrase): boolean {
+  return unit?.noun?.written.options.symbol !== undefined || (unitModifiers.length === 0 && cases.some(isDirectCase));
+}
+
+/** "pol", "jeden" and "oba" stay words before a noun, and agree with its standard term. */
+function formatCountWithoutUnit({ key, text, value }: Token, { head, cases }: NounPhrase): string {
+  const gender = head?.noun?.written.gender;
+  if (gender && /^ob(?:idv)?[ae]$/.test(key)) return key.slice(0, -1) + (gender === 'masculine' ? 'a' : 'e');
+  if (!key.startsWith('jed') || value !== 1) return FRACTION_WORDS.get(key) ?? text;
+  if (!gender) return key;
+  return gender === 'feminine' && cases[0] === 'acc' ? 'jednu' : ONE_BY_GENDER[gender];
+}
+
+export function formatCount(phrase: NounPhrase): string {
+  const { count, unit, cases } = phrase;
+  if (!count) return '';
+  if (needsPieceUnit(phrase)) return `${count.text} ks`;
+  if (cases[0] === 'nom' && isAccusativeCount(count)) return String(count.value);
+  if (count.value && !isDigits(count) && unit?.noun?.written.options.symbol) return String(count.value);
+  if (count.key === '') return isImpliedCountWritten(phrase) ? count.text : '';
+  return unit ? count.text : formatCountWithoutUnit(count, phrase);
+}
+
+/** Returns the size of a package that `modifier` names: "25-kilové" gives "po 25 kg". */
+export function findPackageSize({ key }: Token): string | undefined {
+  const [, size, unit] = /^([\d,]+)-?(kilov|litrov)/.exec(key) ?? [];
+  return size && `po ${size} ${unit === 'kilov' ? 'kg' : 'l'}`;
+}
+
+export function formatUnitWords(phrase: NounPhrase, unit: Token): string {
+  const modifiers = phrase.unitModifiers.filter((modifier) => !findPackageSize(modifier));
+  const symbol = unit.noun?.written.options.symbol;
+  if (symbol) return [...modifiers.map(({ text }) => text), symbol].join(' ');
+  return formatNominal(modifiers, unit, unit.noun?.written, getSlotAfterCount(phrase, unit));
+}

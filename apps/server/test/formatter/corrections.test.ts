@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+import { formatTranscript } from '../../src/formatter/format-transcript';
+
+test.each([
+  ['a day', 'zajtra, vlastne pozajtra príde geodet', 'Pozajtra príde geodet.'],
+  ['an adjective', 'maľovali sme na južnej, pardon, na severnej strane', 'Maľovalo sa na severnej strane.'],
+  ['a verb', 'stenu sme omietli teda vystierkovali', 'Stena sa vystierkovala.'],
+  ['an hour without its preposition', 'geodet prišiel o ôsmej, teda deviatej', 'Geodet prišiel o 9.00 h.'],
+  ['a repeated noun', 'minuli sme dve vedrá farby, nie farby, laku', 'Spotrebovali sa 2 vedrá laku.'],
+  ['a repeated number', 'osadili sme šesť, nie šesť, ale sedem okien', 'Osadilo sa 7 okien.'],
+  ['a quantity by a clause', 'cementu išlo osem vriec, nie, bolo ich desať', 'Spotrebovalo sa 10 vriec cementu.'],
+  ['a quantity after a hesitation', 'položili sme 25 štvorcov dlažby eee 28 štvorcov', 'Položilo sa 28 m² dlažby.'],
+])('applies the self-correction of %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test('reads adjacent numbers around a comma as a range', () => {
+  expect(formatTranscript('minuli sme sedem, osem vriec malty').formalText).toBe('Spotrebovalo sa 7 až 8 vriec malty.');
+});
