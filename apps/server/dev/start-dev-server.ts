@@ -70,7 +70,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   });
   registerDevRoutes(app, mailbox, faults, pushSender);
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await app.close();
     await dependencies.alertDispatcher.close();
     await mailbox.close();
@@ -79,9 +79,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   try {
     const url = await listenOnPort(app, '127.0.0.1', port);
-    return { url, seedDemoCompany: () => seedDemoCompany(dependencies), close };
+    return { url, seedDemoCompany: () => seedDemoCompany(dependencies), close: closeServer };
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
 }

@@ -86,7 +86,7 @@ test.for([
   expect(addenda.entries.map((entry) => entry.revisionId)).toEqual(addendumIds);
 });
 
-test('the signature received first decides, whatever the clocks of the phones', () => {
+test('the signature received first decides, regardless of the clocks of the phones', () => {
   const lateSignature = createSignature(['edit'], { receiptIndex: 1, signedAt: '2027-01-08T14:00:00.000Z' });
 
   const { entries } = resolveEntries([EDITED_ENTRY], [lateSignature, createSignature(['original'])]);

@@ -13,7 +13,7 @@ export type ResponseFetcher = (url: string, request: RequestInit & { signal: Abo
 export interface NetworkEnvironment {
   /** When `false`, requests and sockets fail without opening a connection. */
   hasServer: boolean;
-  /** Replaces `fetch`, whatever `hasServer` is. */
+  /** Replaces `fetch`, regardless of `hasServer`. */
   fetchResponse?: ResponseFetcher;
   createWebSocket: (url: string) => WebSocketClient;
 }
@@ -79,7 +79,7 @@ export class FakeNetwork implements Network {
     const unsubscribe = subscribeToSetting(this.settings, 'isAirplaneMode', handleDisconnect);
     let isClosed = false;
 
-    function close(): void {
+    function closeSocket(): void {
       isClosed = true;
       unsubscribe();
       webSocket.close();
@@ -87,7 +87,7 @@ export class FakeNetwork implements Network {
 
     function handleDisconnect(): void {
       if (isClosed) return;
-      close();
+      closeSocket();
       listener.onClose();
     }
 
@@ -97,7 +97,7 @@ export class FakeNetwork implements Network {
     });
     webSocket.addEventListener('error', handleDisconnect);
     webSocket.addEventListener('close', handleDisconnect);
-    return { send: (text) => webSocket.send(text), close };
+    return { send: (text) => webSocket.send(text), close: closeSocket };
   }
 
   subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe {

@@ -11,7 +11,7 @@ export interface RecordKey {
 
 export interface Change extends RecordKey {
   scopeId: string;
-  /** A member who receives the record whatever their role, such as the worker of a shift. */
+  /** A member who receives the record regardless of their role, such as the worker of a shift. */
   subjectUid?: string;
 }
 

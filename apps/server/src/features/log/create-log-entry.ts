@@ -13,7 +13,7 @@ async function saveLogEntry(context: WriteContext, input: LogEntryInput, town: s
   const project = await getWritableProject(context, input.projectId);
   assertDayHasStarted(context, input.day);
 
-  // Confirming one draft again changes nothing, whatever its idempotency key.
+  // Confirming one draft again changes nothing, regardless of its idempotency key.
   const [storedEntry] = await listLogEntriesByIds(database, caller.companyId, [input.id]);
   if (storedEntry && hasRevision(storedEntry, input.revisionId)) return;
 
