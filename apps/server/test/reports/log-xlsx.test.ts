@@ -77,6 +77,14 @@ test('contains the logo', async ({ owner, projectId }) => {
   expect(Object.keys(parts)).toContainEqual(expect.stringMatching(/^xl\/media\/.*\.png$/));
 });
 
+test('sets every cell style in one named font', async ({ manager, projectId }) => {
+  await createTestLogEntry(manager, projectId);
+
+  const parts = readWorkbookParts(await downloadLogWorkbook(manager, projectId));
+
+  expect(new Set(parts['xl/styles.xml']?.match(/<font><[^>]+>/g))).toEqual(new Set(['<font><name val="Arial"/>']));
+});
+
 test('refuses a range over three years', async ({ manager, projectId }) => {
   const response = await manager.downloadLogReport({ projectId, from: '2024-01-01', to: TODAY, format: 'xlsx' });
 

@@ -10,6 +10,9 @@ const LOGO_BOX_PX = { width: 80, height: 64 };
 const LOGO_OFFSET_PX = 4;
 const SCREEN_DPI = 96;
 
+/** Without it the workbook names no font, and LibreOffice shows bold cells in a serif one. */
+const DEFAULT_FONT = { fontFamily: 'Arial', fontSize: 10 };
+
 async function createLogoImage(logo: Buffer): Promise<Image> {
   const { width, height } = await sharp(logo).metadata();
   const scale = Math.min(LOGO_BOX_PX.width / width, LOGO_BOX_PX.height / height);
@@ -43,5 +46,6 @@ export async function renderWorkbook(frame: PageFrame, sheets: ReportSheet[], ou
   const titleRows = createTitleRows(frame);
   await writeExcelFile(
     sheets.map(({ tableRows, ...options }) => ({ ...options, images, data: [...titleRows, ...tableRows] })),
+    DEFAULT_FONT,
   ).toFile(outputPath);
 }
