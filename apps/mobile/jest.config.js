@@ -30,4 +30,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), maxWorkers: '100%', testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+  // A worker that has loaded the app many times can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
+};
