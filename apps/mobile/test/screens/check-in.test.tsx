@@ -1,0 +1,186 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { acknowledgeLocationNotice } from '../../src/features/attendance/shift-actions';
+import { buildProject, buildShift, PROJECT_ID } from '../support/test-entities';
+import { renderApp } from './support/render-app';
+import { renderWorkerApp } from './support/render-worker-app';
+import { advanceTime, pressButton } from './support/user-steps';
+
+/** Sorts before the default project and lies far from the fake position. */
+const distantProject = buildProject({ id: randomUUID(), name: 'Apartmány Donovaly', lat: 48.88, lng: 19.22 });
+
+describe('location notice', () => {
+  test('precedes the permission prompt of the first check-in', async () => {
+    const { platform } = await renderApp({ role: 'worker' });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('Who sees it')).toBeOnTheScreen();
+    expect(platform.permissions.requestedNames).toEqual([]);
+  });
+
+  test('is shown only once', async () => {
+    await renderApp({ role: 'worker' });
+    await pressButton('Check in');
+    await pressButton('I acknowledge');
+    await pressButton('Check out');
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+});
+
+describe('check-in', () => {
+  test('starts the timer of an on-site shift with one tap from Home', async () => {
+    await renderWorkerApp();
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('On site')).toBeOnTheScreen();
+    expect(screen.getByRole('timer', { name: '0 min' })).toBeOnTheScreen();
+  });
+
+  test('explains an off-site check-in with its distance', async () => {
+    await renderWorkerApp({ settings: { position: 'far' } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('You are checked in, but off site')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance: 2 km')).toBeOnTheScreen();
+  });
+
+  test('marks an offline check-in as waiting', async () => {
+    await renderWorkerApp({ settings: { isAirplaneMode: true } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  });
+
+  test('rolls a rejected check-in back and says so', async () => {
+    await renderWorkerApp({ responses: { checkIn: new ApiError('project_closed', 'project is closed') } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('button', { name: '1 item was not sent' })).toBeOnTheScreen();
+    expect(screen.queryByRole('timer')).toBeNull();
+  });
+});
+
+describe('check-in without the location permission', () => {
+  test('creates no shift and opens the settings', async () => {
+    const { api, platform } = await renderWorkerApp({ settings: { locationPermission: 'denied' } });
+
+    await pressButton('Check in');
+    await pressButton('Open settings');
+
+    expect(api.listInputs('checkIn')).toEqual([]);
+    expect(platform.permissions.openSettingsCount).toBe(1);
+  });
+
+  test("lists the steps in this platform's settings", async () => {
+    await renderWorkerApp({ settings: { locationPermission: 'denied' } });
+
+    await pressButton('Check in');
+
+    const expectedStep = Platform.select({ android: 'Tap Permissions › Location', default: 'Tap Location' });
+    expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+  });
+
+  test('asks for precise location when only an approximate one is allowed', async () => {
+    await renderWorkerApp({ settings: { locationPermission: 'approximate' } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText(/^Turn on .*precise location$/i)).toBeOnTheScreen();
+  });
+});
+
+describe('check-in without a fix', () => {
+  test('shows a busy button while it waits', async () => {
+    await renderWorkerApp({ settings: { position: 'no_fix' } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByRole('button', { name: 'Finding location…' })).toBeBusy();
+  });
+
+  test('offers an unverified check-in after 20 s', async () => {
+    await renderWorkerApp({ settings: { position: 'no_fix' } });
+    await pressButton('Check in');
+    await advanceTime(20_000);
+
+    await pressButton('Check in without location');
+
+    expect(screen.getByText('Location unverified')).toBeOnTheScreen();
+  });
+
+  test('says at once that location is switched off', async () => {
+    await renderWorkerApp({ settings: { position: 'services_off' } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+  });
+
+  test('checks in on a retry that gets a fix', async () => {
+    const { updateSettings } = await renderWorkerApp({ settings: { position: 'services_off' } });
+    await pressButton('Check in');
+    await updateSettings({ position: 'on_site' });
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('On site')).toBeOnTheScreen();
+  });
+});
+
+describe('several sites', () => {
+  const project = [distantProject, buildProject()];
+  const distantShift = buildShift({ projectId: distantProject.id, projectName: distantProject.name });
+
+  test('offers the site that contains the fix', async () => {
+    const { api } = await renderWorkerApp({ records: { project } });
+    await pressButton('Check in');
+
+    await pressButton('Bytový dom Lipová');
+
+    expect(api.listInputs('checkIn')).toMatchObject([{ projectId: PROJECT_ID }]);
+  });
+
+  test("switches site in one step and keeps the day's overtime start", async () => {
+    await renderWorkerApp({ records: { project, shift: [distantShift] } });
+    await pressButton('Other site');
+
+    await pressButton('Check out and check in');
+
+    expect(screen.getByRole('button', { name: 'Bytový dom Lipová, On site' })).toBeOnTheScreen();
+    expect(screen.getByText('Overtime from 15:30')).toBeOnTheScreen();
+  });
+
+  test('lets a sole trader switch site from Home', async () => {
+    const records = {
+      project: [distantProject, buildProject()],
+      shift: [buildShift({ projectId: distantProject.id, projectName: distantProject.name })],
+    };
+    await renderApp({ role: 'owner', records, queueActions: acknowledgeLocationNotice });
+
+    await pressButton('Other site');
+    await pressButton('Check out and check in');
+
+    expect(screen.getByRole('button', { name: 'Bytový dom Lipová, On site' })).toBeOnTheScreen();
+  });
+
+  test('asks to check out first when a shift syncs during the check-in', async () => {
+    const { syncRecords } = await renderWorkerApp({ records: { project }, settings: { position: 'services_off' } });
+    await pressButton('Check in');
+    await syncRecords({ shift: [buildShift()] });
+
+    await pressButton('Check in without location');
+
+    expect(screen.getByRole('button', { name: 'Check out and check in' })).toBeOnTheScreen();
+  });
+});
