@@ -37,6 +37,12 @@ test('has one section for each person and month', async ({ manager, worker, proj
   ]);
 });
 
+test('lists a shift of 17 hours as awaiting confirmation', async ({ manager, worker, projectId }) => {
+  await createTestShift(worker, projectId, getInstant('5:00', '2027-01-07'), getInstant('22:00', '2027-01-07'));
+
+  expect(await downloadPages(manager)).toEqual([expect.stringMatching(/5:00 22:00 .*Na potvrdenie/)]);
+});
+
 test('lists a forgotten check-out as unresolved', async ({ manager, worker, projectId }) => {
   await createTestShift(worker, projectId, getInstant('7:00', '2027-01-07'));
 

@@ -26,10 +26,10 @@ export async function reopenProject(context: WriteContext, { id }: ProjectKey): 
 /** Holds every reason to refuse a deletion. The phone's `findDeletionError` states the same reasons. */
 async function getDeletableProject({ database, caller }: WriteContext, id: string): Promise<Project> {
   const project = await getProject(database, caller.companyId, id);
-  if (project.status !== 'closed') throw new ApiError('project_not_closed', `project ${id} is ${project.status}`);
   if (await hasSignedDays(database, project)) {
     throw new ApiError('project_has_signed_days', `project ${id} has a signed day`);
   }
+  if (project.status !== 'closed') throw new ApiError('project_not_closed', `project ${id} is ${project.status}`);
   return project;
 }
 
