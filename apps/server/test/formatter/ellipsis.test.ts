@@ -8,6 +8,8 @@ test.each([
     'položili sme rúry stovky osem metrov a päťdesiatky tri metre',
     'Položilo sa 8 m rúr s priemerom 100 mm a 3 m rúr s priemerom 50 mm.',
   ],
+  ['the room after its adjective', 'v detskej sme maľovali', 'V detskej izbe sa maľovalo.'],
+  ['the surface that „to“ stands for', 'prešli sme to valcom', 'Plocha sa zhutnila valcom.'],
   ['the copula of a result', 'šalung hotový', 'Debnenie je hotové.'],
   ['the copula of an event', 'o desiatej porada', 'O 10.00 h bola porada.'],
   [
@@ -15,6 +17,7 @@ test.each([
     'murovali sme počasie dobré zajtra príde geodet',
     'Murovalo sa. Počasie bolo dobré. Zajtra príde geodet.',
   ],
+  ['the verb of a final plan', 'stenu sme opravili zajtra podhľady', 'Stena sa opravila. Zajtra nasledujú podhľady.'],
   ['a possessive without its noun', 'miešačka zhorela, naša funguje', 'Miešačka zhorela. Vlastná funguje.'],
 ])('restores %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);

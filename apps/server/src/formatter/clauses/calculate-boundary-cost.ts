@@ -9,6 +9,7 @@ import {
   isWeakPronoun,
 } from '../phrases/constituent';
 import { isAgent, isBareQuantity, isNounPhrase, isPerson, isTimeExpression, isTitle } from '../phrases/noun-phrase';
+import { isResultAdjective, type Token } from '../words/token';
 import boundaryCosts from './boundary-costs.json';
 import { UNGRAMMATICAL_COST } from './calculate-order-cost';
 import { isConjunction, isRelativePronoun, type VerbPosition } from './clause';
@@ -34,18 +35,27 @@ function isResumingClitic(parts: Constituent[], verbIndex: number, index: number
   return isNounPhrase(host) && (isRelativePronoun(opening[start]) || hasKey(host.details[0], 'to', 'tomu', 'tom'));
 }
 
+/** Returns whether `adjective` completes `part`: "nič vážne", "máme hotové", "úplne mokrý", "dva nové". */
+function governsAdjective(part: Constituent | undefined, adjective: Token): boolean {
+  if (part?.verb) return part.verb.verbClass === 'have' && isResultAdjective(adjective);
+  if (hasKey(part, 'uplne', 'velmi', 'prilis')) return true;
+
+  const isLowCount = isNounPhrase(part) && isBareQuantity(part) && !part.unit && (part.count?.value ?? 0) <= 4;
+  const isOrdinal = /^(?:druhe|tretie|stvrte|piate|dalsie|zvysne|ostatne|posledne)$/.test(adjective.key);
+  return adjective.key.endsWith('e') && (hasKey(part, 'nic', 'nieco') || (isLowCount && !isOrdinal));
+}
+
 /** Returns whether no clause can end between `last` and `first`. */
 export function isInseparable(last: Constituent | undefined, first: Constituent | undefined): boolean {
   if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, ...PROCLITIC_KEYS)) return true;
   if (hasRole(first, 'comma') || isWeakPronoun(first)) return true;
 
   const isNegatedCopula = hasKey(last, 'nie') && first?.verb?.verbClass === 'be';
-  const isBareNumber = isNounPhrase(last) && isBareQuantity(last) && !last.unit && (last.count?.value ?? 0) <= 4;
-  const isModifiedPronoun =
-    (hasKey(last, 'nic', 'nieco') || isBareNumber) && first?.role === 'adjective' && first.key.endsWith('e');
   const isTitleOfPerson = isTitle(first) && isNounPhrase(last) && isPerson(last) && isAgent(last) && !last.count;
   const isDimension = isDimensionAdjective(last) && hasRole(findFirstToken(first), 'number');
-  return isNegatedCopula || isModifiedPronoun || isTitleOfPerson || isDimension;
+  return (
+    isNegatedCopula || (first?.role === 'adjective' && governsAdjective(last, first)) || isTitleOfPerson || isDimension
+  );
 }
 
 export function sumFeatureCosts(features: string[]): number {

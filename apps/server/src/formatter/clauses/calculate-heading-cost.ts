@@ -7,9 +7,20 @@ import { describeForm, describeFunction } from './describe-constituent';
 
 const HEADING_COST = 1.5;
 
+/** Returns whether `part` is a location that typically ends a heading: "druhé poschodie", "južná strana". */
+function isStoreyOrSide(part: Constituent | undefined): boolean {
+  return (
+    isNounPhrase(part) &&
+    !part.preposition &&
+    part.modifiers.length > 0 &&
+    hasKey(part.head, 'poschodie', 'podlazie', 'strana', 'vchod')
+  );
+}
+
 function canEndHeading(parts: Constituent[], length: number, verbIndex: number): boolean {
   const [last, first, second] = parts.slice(length - 1, length + 2);
   if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return false;
+  if (isStoreyOrSide(first) && !isClitic(second) && !second?.verb) return false;
   // The seeming heading is an object with its genitive: "sklad obuvi sme vymaľovali".
   if (isNounPhrase(first) && canBeAttribute(first, last) && (length === 1 || hasOption(first, 'building')))
     return false;

@@ -2,7 +2,7 @@ import { isPerfective } from '../dictionary/is-perfective';
 import type { VerbClass } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasKey } from '../phrases/constituent';
-import { hasPreposition, isNounPhrase } from '../phrases/noun-phrase';
+import { hasCategory, hasOption, hasPreposition, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import { type Clause, hasWord, isFiniteVerb } from './clause';
 import { findAction } from './find-action';
 
@@ -56,14 +56,14 @@ function isPlanned(clause: Clause): boolean {
   if (clause.infinitive !== undefined || clause.parts.some(isFutureExpression)) return true;
   if (verb && clause.parts.some(isAppointment)) return true;
   if (!verb || verb.verbClass === 'be') return clause.finiteVerb?.key.startsWith('bud') ?? false;
-  return isPerfective(verb);
+  return isPerfective(verb) || (verb.verbClass === 'deliver' && isPerson(clause.subject));
 }
 
 /** Returns whether the clause says that a material ran out: "došiel nám cement", "minulo sa lepidlo". */
 function isShortage(clause: Clause): boolean {
   const infinitive = clause.finiteVerb?.verb.spokenInfinitive;
   if (clause.parts.some((part) => isNounPhrase(part) && part.count)) return false;
-  const isSupply = ['product', 'compound', 'general'].includes(clause.subject?.head?.noun?.category ?? '');
+  const isSupply = hasCategory(clause.subject, 'product', 'compound', 'general') && !hasOption(clause.subject, 'event');
   return isSupply && (infinitive === 'dôjsť' || (infinitive === 'minúť' && hasWord(clause, 'sa')));
 }
 

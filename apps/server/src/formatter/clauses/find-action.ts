@@ -4,7 +4,15 @@ import { hasKey } from '../phrases/constituent';
 import { hasOption, isAgent, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 import { type Clause, hasWord } from './clause';
-import { isCovering, isDisposalSite, isFilling, isLifting, isStoring, isUnloading } from './transport-actions';
+import {
+  isAssembling,
+  isCovering,
+  isDisposalSite,
+  isFilling,
+  isLifting,
+  isStoring,
+  isUnloading,
+} from './transport-actions';
 
 const TAKING_VERBS = ['zobrať', 'vziať', 'vypýtať', 'vyžiadať'];
 
@@ -63,7 +71,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   if (isCovering(clause)) return 'treat';
   if (clause.parts.some(isDisposalSite)) return 'remove';
   if (isUnloading(clause)) return 'deliver';
-  if (isFilling(clause)) return 'install';
+  if (isFilling(clause) || isAssembling(clause)) return 'install';
   if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';
   if (clause.infinitive && verbClass !== 'install' && verbClass !== 'consume') return clause.infinitive.verb.verbClass;
   return !verbClass || verbClass === 'be' || verbClass === 'have'

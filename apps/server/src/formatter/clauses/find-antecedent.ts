@@ -1,4 +1,5 @@
 import type { Verb } from '../dictionary/reading';
+import { PERSON_OBJECT_VERBS } from '../lexicon/verb-valency';
 import { isPluralSlot } from '../morphology/grammar';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import { isArgument, isNounPhrase, isPerson, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
@@ -9,18 +10,7 @@ import { isTrailingAmount } from './is-trailing-amount';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
 const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
-const PERSON_OBJECT_VERBS = [
-  'viezť',
-  'odviezť',
-  'zaviezť',
-  'ošetriť',
-  'poslať',
-  'upozorniť',
-  'poučiť',
-  'pustiť',
-  'zavolať',
-  'pochváliť',
-];
+
 const FEMININE_PRONOUNS = ['ju', 'tu', 'ktoru'];
 
 export function isObjectPronoun(part: Constituent): boolean {
@@ -61,7 +51,8 @@ export function findAntecedent(pronoun: Constituent, verb: Verb, previousClauses
         !isTimeExpression(phrase) &&
         canBeAntecedent(phrase, pronoun),
     );
-  return (PERSON_OBJECT_VERBS.includes(verb.spokenInfinitive) ? candidates.find(isPerson) : undefined) ?? candidates[0];
+  const takesPerson = PERSON_OBJECT_VERBS.includes(verb.conjugation.infinitive);
+  return candidates.find((phrase) => isPerson(phrase) === takesPerson) ?? candidates[0];
 }
 
 /** Returns whether a coordinated verb shares the object of the one before: "nádrž sme osadili a obsypali". */

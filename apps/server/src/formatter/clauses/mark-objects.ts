@@ -1,3 +1,4 @@
+import type { Verb } from '../dictionary/reading';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import {
   hasCategory,
@@ -45,6 +46,12 @@ function isQuantified(phrase: NounPhrase, laterParts: Constituent[]): boolean {
   );
 }
 
+/** Returns whether the quantifier `phrase` grades `verb` instead of counting its object: "viac ich zošikmili". */
+function isDegreeAdverb({ count, head, unit }: NounPhrase, verb: Verb | undefined): boolean {
+  const takesAmount = ['have', 'consume', 'install', 'deliver', 'plan'].includes(verb?.verbClass ?? '');
+  return !head && !unit && hasKey(count, 'viac', 'menej', 'trochu', 'dost') && !takesAmount;
+}
+
 /** An indeclinable machine is the instrument ("skladali sme to manitou"), and an unknown word can be an adverb. */
 function markSurplusObject(phrase: NounPhrase): NounPhrase {
   if (hasCategory(phrase, 'machine') && isArgument(phrase, 'ins')) return selectCase(phrase, 'ins');
@@ -68,6 +75,8 @@ export function markObjects(parts: Constituent[], subject: NounPhrase | undefine
     if (sharesPreposition(part, parts.slice(0, index), candidates.slice(0, candidates.indexOf(part))))
       return { ...part, cases: [] };
     if (isQuantified(part, parts.slice(index + 1))) return selectCase(part, 'gen');
+
+    if (hasSeveralObjects && isDegreeAdverb(part, parts[verbIndex]?.verb)) return { ...part, cases: [] };
 
     const isListed = isListSeparator(parts[index - 1]) || isListSeparator(parts[index + 1]);
     return hasSeveralObjects && !part.count && !isListed ? markSurplusObject(part) : selectCase(part, 'acc');

@@ -7,6 +7,7 @@ import {
   isBarePieceCount,
   isBareQuantity,
   isCompatibleUnit,
+  isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
@@ -71,6 +72,10 @@ function isUnrelatedAdverbial(part: Constituent, quantity: NounPhrase): boolean 
 
 function isCountableObject(object: NounPhrase, quantity: NounPhrase): boolean {
   if (hasCategory(object, 'product')) return canTakeQuantity(object, quantity);
+  if (hasCategory(object, 'compound'))
+    return (
+      !isExtentUnit(quantity.unit?.noun?.unit) && !hasOption(object, 'surface') && canTakeQuantity(object, quantity)
+    );
   const isPluralObject = isArgument(object, 'acc') && !object.count && object.slots.includes('acc.pl');
   return hasCategory(object, 'general') && isPluralObject && !quantity.unit && isDigits(quantity.count);
 }
@@ -96,13 +101,21 @@ function mergeIntoObject(parts: Constituent[], quantity: NounPhrase): Constituen
   return statement.toSpliced(objectIndex, 1).toSpliced(amountIndex, 0, amount);
 }
 
+/** Returns whether `phrase` counts containers without naming their content: "dve plechovky", "tri kontajnery". */
+function isEmptyContainer(phrase: NounPhrase): boolean {
+  const isVessel = isBarePieceCount(phrase) && hasCategory(phrase, 'part');
+  const isWasteContainer = ['kontajner', 'fúrik'].includes(phrase.head?.noun?.standard.head ?? '');
+  return isVessel || (isWasteContainer && phrase.count !== undefined && !phrase.attribute);
+}
+
 /** Makes a fronted material the genitive of its `container`: "laku išli dve plechovky". */
 function mergeIntoContainer(parts: Constituent[], container: NounPhrase): Constituent[] | undefined {
   const index = findTopicIndex(parts);
   const material = parts[index];
-  if (!isNounPhrase(material) || material.count || !isMaterialPhrase(material) || !isArgument(material, 'gen'))
-    return undefined;
-  if (!parts.slice(index).some(isFiniteVerb)) return undefined;
+  if (!isNounPhrase(material) || material.count || !isArgument(material, 'gen')) return undefined;
+
+  const isSubstance = isMaterialPhrase(material) || hasOption(material, 'unstocked');
+  if (!isSubstance || !parts.slice(index).some(isFiniteVerb)) return undefined;
   return [...parts.toSpliced(index, 1), { ...container, attribute: selectCase(material, 'gen') }];
 }
 
@@ -112,7 +125,7 @@ function mergeIntoClause(
   next: Constituent | undefined,
 ): Constituent[] | undefined {
   if (!isNounPhrase(part) || part.preposition) return undefined;
-  if (isBarePieceCount(part) && hasCategory(part, 'part')) return mergeIntoContainer(parts, part);
+  if (isEmptyContainer(part)) return mergeIntoContainer(parts, part);
   if (!isBareQuantity(part)) return undefined;
   const isFinal = !next || hasRole(next, 'comma', 'coordinator');
   return mergeIntoParts(parts, part) ?? (isFinal ? mergeIntoObject(parts, part) : undefined);

@@ -25,9 +25,9 @@ export function findInheritedSubject(
 
 /** Returns the object of the clause before when it is the omitted subject: "naniesli sme penetráciu, kým schla". */
 export function findFormerObject(segment: Segment, verb: Verb, previous: Clause | undefined): NounPhrase | undefined {
-  const object = previous?.objects[0];
-  if (!object?.head || !isObjectless(segment, verb) || verb.form === 'past.neuter' || verb.verbClass === 'go')
-    return undefined;
+  const object = previous?.objects.length === 1 ? previous.objects[0] : undefined;
+  const needsSubject = isObjectless(segment, verb) && verb.form !== 'past.neuter' && verb.verbClass !== 'go';
+  if (!object?.head || !needsSubject) return undefined;
 
   const subject = convertToSubject(object);
   return canBeSubject(subject, verb) ? subject : undefined;

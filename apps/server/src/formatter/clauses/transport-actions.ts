@@ -21,10 +21,12 @@ const UNLOADING_VERBS = [
   'vyvaliť',
   'odovzdať',
 ];
-const FILLING_VERBS = ['naviezť', 'navoziť', 'navážať', 'voziť', 'nanosiť'];
+const FILLING_VERBS = ['naviezť', 'navoziť', 'navážať', 'voziť', 'nanosiť', 'zamiesť', 'zametať'];
 const STORING_VERBS = ['dať', 'uložiť', 'poukladať', 'naukladať', 'umiestniť'];
 const LIFTING_VERBS = ['vyložiť', 'vykladať', 'doniesť', 'priniesť', 'dostať'];
 
+const ROUTING_VERBS = ['potiahnuť', 'rozviesť', 'priviesť', 'vyviesť'];
+const ASSEMBLING_VERBS = ['poskladať', 'skladať', 'zložiť'];
 const UPPER_LEVEL = /^(?:strop|strechu|poschodie|lesenie|povalu)$/;
 const STORAGE_LOCATION = /^(?:sklad|bunk|unimobunk|kontajner|palet|placht|koz[ay]|kopu)/;
 const STORAGE_ROOM = /^(?:pivnic|garaz|koln|hal[aeuy]$|sutere|pristres|stodol)/;
@@ -84,10 +86,23 @@ export function isLifting({ finiteVerb, voice, parts }: Clause): boolean {
   );
 }
 
+function hasInstrumentalMaterial(parts: Constituent[]): boolean {
+  return parts.some((part) => isMaterialPhrase(part) && isArgument(part, 'ins') && !isArgument(part, 'acc'));
+}
+
 /** An instrumental material changes the sense of a verb: "stiahli svorníkmi", "vyložili tvárnicami". */
 export function isCovering({ finiteVerb, parts }: Clause): boolean {
   const isTransport = finiteVerb?.verb.verbClass === 'deliver' || finiteVerb?.verb.verbClass === 'remove';
+  return isTransport && hasInstrumentalMaterial(parts);
+}
+
+/** Returns whether a verb of moving has its sense of building: "poskladali z tvárnic", "potiahli kábel". */
+export function isAssembling({ finiteVerb, parts, objects, voice }: Clause): boolean {
+  const infinitive = finiteVerb?.verb.spokenInfinitive ?? '';
+  if (ROUTING_VERBS.includes(infinitive))
+    return voice === 'firstPerson' && hasCategory(objects[0], 'product') && !hasInstrumentalMaterial(parts);
   return (
-    isTransport && parts.some((part) => isMaterialPhrase(part) && isArgument(part, 'ins') && !isArgument(part, 'acc'))
+    ASSEMBLING_VERBS.includes(infinitive) &&
+    parts.some((part) => hasCategory(part, 'product') && hasPreposition(part, 'z', 'zo'))
   );
 }

@@ -43,6 +43,9 @@ function listRootReadings(prefix: string, root: string): readonly Reading[] {
 /** The standard verb for slang can have a prefix of its own: "do-štelovať" is "nastavovať". */
 function getPrefixedInfinitive(prefix: string, root: Verb): string {
   const { infinitive } = root.conjugation;
+  // A prefix would give "dať" an unrelated meaning: "vy-capiť" is not "vydať".
+  if (isSlangVerb(root) && ['dať', 'dávať'].includes(infinitive)) return prefix === 'od' ? 'odstrániť' : 'dať';
+
   const hasOwnPrefix = /^(?:na|vy|od|u|om|ob|op|po|pr[ei]|roz|za|do|z[hnbr]|s[kp]o)/.test(infinitive);
   const isAttested = listSpellingEntries(normalizeWord(prefix + infinitive)).length > 0;
   const isDistributive = prefix === 'po' && infinitive.startsWith('za');

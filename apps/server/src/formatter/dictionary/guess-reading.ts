@@ -1,5 +1,6 @@
-import { conjugateVerb } from '../morphology/conjugate-verb';
+import { conjugateVerb, type Conjugation, createConjugation } from '../morphology/conjugate-verb';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
+import { appendRhythmicEnding } from '../morphology/syllables';
 import { createUnlistedNoun, listNounReadings } from './noun-readings';
 import type { Reading } from './reading';
 import { listUnlistedVerbReadings } from './verb-readings';
@@ -57,12 +58,21 @@ function findLemma(word: string, rules: LemmaRule[]): string | undefined {
   return rule && word.replace(...rule);
 }
 
+/** Guesses the present tense from a first person in "-eme", whose infinitive its stem does not reveal. */
+function guessPresentConjugation(word: string): Conjugation | undefined {
+  const stem = /^(.{3,}?)i?eme$/.exec(word)?.[1];
+  return stem
+    ? createConjugation(`${stem}ať`, [`${stem}al`, word.slice(0, -2), appendRhythmicEnding(stem, 'ú')])
+    : undefined;
+}
+
 function guessVerb(word: string, rules: LemmaRule[]): Reading | undefined {
   const affirmative = word.replace(/^ne(?=.{5})/, '');
   const infinitive = findLemma(affirmative, rules);
-  if (!infinitive) return undefined;
+  const conjugation = infinitive ? conjugateVerb(infinitive) : guessPresentConjugation(affirmative);
+  if (!conjugation) return undefined;
 
-  const verb = listUnlistedVerbReadings(conjugateVerb(infinitive)).find(({ text }) => text === affirmative)?.verb;
+  const verb = listUnlistedVerbReadings(conjugation).find(({ text }) => text === affirmative)?.verb;
   return verb && { role: 'verb', text: word, verb: { ...verb, isNegated: affirmative !== word } };
 }
 

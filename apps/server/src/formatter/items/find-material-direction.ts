@@ -9,11 +9,12 @@ import {
   hasPreposition,
   isAgent,
   isArgument,
+  isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
-import { findQuantity, isExtentUnit } from './mention';
+import { findQuantity } from './mention';
 
 function isUsedObject(material: NounPhrase, action: VerbClass | undefined): boolean {
   const unit = findQuantity(material)?.unit;

@@ -1,9 +1,16 @@
 import type { MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { hasCategory, hasOption, isArgument, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  hasOption,
+  isArgument,
+  isExtentUnit,
+  isMaterialPhrase,
+  type NounPhrase,
+} from '../phrases/noun-phrase';
 import { isKindAdjective } from '../words/token';
 import { findMaterialDirection } from './find-material-direction';
-import { findQuantity, isExtentUnit, type Mention } from './mention';
+import { findQuantity, type Mention } from './mention';
 
 /** Verbs whose object is a finished product, unlike that of "vymurovať". */
 const MOUNTING_VERBS = /^(?:osadiť|osádzať|namontovať|dať|uložiť|položiť|zavesiť|pripevniť|priskrutkovať)$/;

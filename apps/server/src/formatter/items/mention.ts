@@ -24,8 +24,3 @@ export function findQuantity(phrase: NounPhrase, defaultUnit: MaterialUnit = 'ks
   const unit = phrase.unit ? phrase.unit.noun?.unit : defaultUnit;
   return unit && qty > 0 && qty <= MAX_QUANTITY ? { qty, unit } : undefined;
 }
-
-/** Returns whether `unit` can measure the extent of work instead of a material. */
-export function isExtentUnit(unit: MaterialUnit | undefined): boolean {
-  return unit === 'm' || unit === 'm²';
-}

@@ -10,12 +10,13 @@ import {
   isArgument,
   isBarePieceCount,
   isBareQuantity,
+  isExtentUnit,
   isMaterialPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { findQuantityOwner } from './find-quantity-owner';
-import { findQuantity, isExtentUnit, type Mention } from './mention';
+import { findQuantity, type Mention } from './mention';
 
 /** Returns the quantity without a material in `phrase`: "9 roliek", "na 22 štvorcov", "v množstve 3 m³". */
 export function findBareQuantity(phrase: NounPhrase, { action }: ClassifiedClause): NounPhrase | undefined {

@@ -4,7 +4,8 @@ export const VERB_PREFIXES = 'roz pod nad pre pri od ob do na vy za po zo u o z 
 
 /** Endings of the infinitive, masculine past, third person singular, third person plural and passive participle. */
 export const CONJUGATION_CLASSES = splitRows(`
-  ovať oval uje ujú ovaný; núť ol ne nú nutý; nuť ol ne nú nutý; ieť el í ia ený; iť il í ia ený; ať al á ajú aný
+  ovať oval uje ujú ovaný; núť ol ne nú nutý; nuť ol ne nú nutý; uť ul uje ujú utý
+  ieť el í ia ený; iť il í ia ený; ať al á ajú aný
 `);
 
 /** The same principal parts of irregular roots. A prefixed verb conjugates like its root. */
@@ -47,6 +48,7 @@ export const IRREGULAR_VERBS = splitRows(`
   plynúť plynul plynie plynú; slať slal šle šlú slaný; odoslať odoslal odošle odošlú odoslaný
   menúť menul menie menú menutý; šliapať šliapal šliape šliapu šliapaný; štípať štípal štípe štípu štípaný
   predpísať predpísal predpíše predpíšu predpísaný; pučať pučal pučí pučia; klepotať klepotal klepoce klepocú
+  triasť triasol trasie trasú trasený; piecť piekol pečie pečú pečený; kývať kýval kýve kývu kývaný
   hrkotať hrkotal hrkoce hrkocú; báť bál bojí boja; zvať zval zve zvú zvaný; dupať dupal dupe dupú dupaný
   merať meral meria merajú meraný; vešať vešal vešia vešajú vešaný; váľať váľal váľa váľajú váľaný
 `);

@@ -13,7 +13,7 @@ export const DIALECT_WORDS = `
   žebi|žeby|abi > aby; co > čo; proč > prečo; dze|gde|dzeže > kde; dagde|dakde|voľakde|dadze|někde > niekde
   dakam|voľakam > niekam; dakedy|voľakedy|někdy > niekedy; dajako|voľajako|dajak|nějak|nejak > nejako; jak > ako
   ta zme|sme > tak sme; ta som > tak som; ta dneska|neška|dnes > dnes; ta ráno > ráno; ta potom > potom
-  ta še|sa > tak sa; taky|tež|tiž|takisto|též|tyž > tiež; akorát > práve; spodem > zdola; vonka|vonká|venku > vonku
+  ta še|sa > tak sa; tež|tiž|takisto|též|tyž > tiež; akorát > práve; spodem > zdola; vonka|vonká|venku > vonku
   ven > von; nahoru|nahore|nahoře|horekom > hore; dolů|dolka > dole; zpátky|naspak|nazpät > naspäť; domof > domov
   zaś > opäť; hodně|hodne|veľo > veľa; dakus|kapánek|kapku|kušťik|kuščok > trochu; daskeľo|dakoľko|několik > niekoľko
   šicko|šitko|všecko|všechno|šecko|šycko > všetko; šicke|všecky|všechny|šitke > všetky
@@ -30,7 +30,8 @@ export const DIALECT_WORDS = `
   privezol|přivezl > priviezol; odvezli > odviezli; nedovezli > nedoviezli; zbyl|zůstal > zostal
   zbyla|zůstala > zostala; zbylo|zůstalo > zostalo; zbyli|zbyly|zůstaly > zostali; řekl|pedzel|povedzel > povedal
   cihel|cehli > tehál; dosák|dasiek|desek > dosiek; vrecov > vriec; kilov > kíl; oken|oknov > okien; dvě > dve
-  půl > pol; cma > tma; vodorovno > vodorovne; šrégom|šrégem|našreg|našrég > šikmo; v pátek > v piatok
+  půl > pol; pozdě|pozde|ňeskoro > neskoro; brzy|brzo > skoro; zatím > zatiaľ; ovšem > avšak; kolem > okolo
+  místo > namiesto; cma > tma; vodorovno > vodorovne; šrégom|šrégem|našreg|našrég > šikmo; v pátek > v piatok
   do pátku > do piatku
 `;
 

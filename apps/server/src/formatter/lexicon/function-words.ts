@@ -35,7 +35,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
     veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr
     načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno
     určite snáď hádam azda zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
-    celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky písomne denne jeho nahor nadol
+    celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky e-mailom písomne denne jeho nahor nadol
     vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz
     zvlášť husto jemne ťažko ľahko často takto sotva tentoraz doľava doprava naľavo napravo navrch navrchu naspodku
     zospodu odspodu odvrchu zboku nadoraz natvrdo najemno nahladko namokro nabielo nastojato naležato naplocho napevno

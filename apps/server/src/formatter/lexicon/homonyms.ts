@@ -30,7 +30,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
     [
       [
         'hruška',
-        /(?:\bstar\w+|\bpod|vyrub\w+|spilil\w*|vypilil\w*|orezal\w*|zrezal\w*|vytrh\w+|koren\w*|such\w+) (?:\w+ ){0,2}@|jablo|strom|konar/,
+        /(?:\bstar\w+|\bpod|vyrub\w+|spilil\w*|vypilil\w*|orezal\w*|zrezal\w*|vytrh\w+|koren\w*|such\w+) (?:\w+ ){0,2}@|@\w+ v zahrade|spil|vyrub|jablo|strom|konar/,
       ],
       ['autodomiešavač'],
     ],
@@ -84,7 +84,16 @@ export const HOMONYMS = new Map<string, Sense[]>([
       ['ruka'],
     ],
   ],
-  ['dodávka', [['dodávkové vozidlo', /@dodavkou|@dodavka (?:\w+ )?(?:dov|priv|odv)|\b(?:v|do) @/], ['dodávka']]],
+  [
+    'dodávka',
+    [
+      [
+        'dodávkové vozidlo',
+        /@dodavkou|(?:vie?zla|startovala|pokazila) (?:\w+ ){0,2}@dodavka|@dodavka (?:\w+ )?(?:dov|priv|odv)|\b(?:v|do) @/,
+      ],
+      ['dodávka'],
+    ],
+  ],
   [
     'výťah',
     [['stavebný výťah', /@vytahom|@\w+ (?:\w+ ){0,2}(?:isiel|bezal|vozil|vyvaz|vyviez|dvihal|pokazil)/], ['výťah']],
@@ -95,7 +104,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
     [
       [
         'elektrina',
-        /(?:vypad|vypl|vypn|nesl|nebol|nemal|nemam|nejde|odstav|odpoj|pustil|bez)\w* (?:\w+ ){0,2}@|@\w+ (?:\w+ )?(?:vypad|nesla|nebola|nejde|isla)/,
+        /(?:vypad|vypl|vypn|nesl|nebol|nemal|nemam|nejde|odstav|odpoj|pripoj|pustil|bez)\w* (?:\w+ ){0,2}@|@\w+ (?:\w+ )?(?:vypad|nesla|nebola|nejde|isla)/,
       ],
       ['elektroinštalácia'],
     ],
@@ -127,7 +136,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
   [
     'obaľovačka',
     [
-      ['obaľovňa', /\b(?:z|v|na|do) @|@obalovacka (?:\w+ )?(?:ne)?(?:stal|mal|isl|sl|fung|posl|dod|vyr)/],
+      ['obaľovňa', /\b(?:z|v|na|do) @|@obalovacka (?:\w+ )?(?:ne)?(?:stal|stoj|ma\b|mal|isl|sl|fung|posl|dod|vyr)/],
       ['asfaltová zmes'],
     ],
   ],

@@ -27,12 +27,13 @@ const CORRECTIONS = `
 
 const ADVERBS = `
   poobede|poobedu > popoludní; po obede > popoludní; doobeda|doobedu > dopoludnia; naobed > na obed
-  zrána|ráničko > ráno; furt|fúrt|furtom|ustavične > stále; furt dokola > opakovane; lebo > pretože; vraj > údajne
+  zrána|ráničko > ráno; furt|fúrt|furtom|ustavične > stále; furt dokola > opakovane
+  mailom|emailom|mejlom > e-mailom; lebo > pretože; vraj > údajne
   zas|zasa|zase|zaseže > opäť
   moc|strašne|hrozne|kurevsky|sakramentsky|pekelne|brutálne|šialene|príšerne|desne|svinsky|fest|mega > veľmi
   ako|jak z krhly|konvy|cievky|vedra > výdatne; len-len > s ťažkosťami; raz dva > rýchlo; šup šup > rýchlo
   fofrom|švihom|cvalom > rýchlo; komplet|nakomplet|kompletka > kompletne; totálne|totál > úplne; nonstop > nepretržite
-  v kuse > nepretržite; v jednom kuse > nepretržite; na jeden šup|záťah > naraz; jedným vrzom|šmahom > naraz
+  v kuse > nepretržite; na jeden šup|záťah > naraz; jedným vrzom|šmahom > naraz
   napokon > nakoniec; ihneď|hned|hneďka|zaraz > hneď; z fleku > hneď; jakživ > nikdy
   ledva|ledvaže|horko-ťažko|ledva-ledva|taktak > s ťažkosťami; horko ťažko > s ťažkosťami; len tak tak > s ťažkosťami
   ako-tak|jakž-takž > čiastočne; jakž takž > čiastočne; halabala|odfláknuto|ledabolo|lajdácky > nedbalo

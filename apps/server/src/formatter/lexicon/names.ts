@@ -9,7 +9,7 @@ const PROPER_NAMES = `
   Jano Jožo Fero Mišo Peťo Paľo Ďuro Maťo Laco Miro Rišo Robo Stano Tóno Vlado Števo Pišta Kubo Rasťo Braňo Dano Edo
   Igor Ivan Milan Marek Martin Peter Pavol Jozef Ján Juraj Michal Tomáš Lukáš Štefan Roman Dušan Marián Ondrej Andrej
   Patrik Jakub Matúš Tibor Karol Jana Joža Fera Miša Peťa Paľa Ďura Maťa Laca Mira Janovi Jožovi Ferovi Mišovi Peťovi
-  Paľovi Ďurovi Janom Jožom Ferom Mišom Peťom Ďuri Jojo Julo Feri Laci Lacko Janko Jožko Ferko Miško Peťko Palo Ondro
+  Paľovi Ďurovi Janom Jožom Ferom Mišom Peťom Ďuri Jojo Julo Feri Laci Lacko Janko Jožko Ferko Miško Peťko Ondro
   Ivo Ľubo Ľuboš Maroš Miloš Slavo Vilo Vinco Zdeno Gabo Imro Emil Erik Filip Adam Dávid Denis Daniel Kamil Marcel
   Matej Norbert Richard Róbert Rudo Stanislav Viktor Vladimír Vojto Zoli Anton František Ladislav Miroslav Jaro Tomi
   Vasiľ

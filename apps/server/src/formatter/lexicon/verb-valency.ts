@@ -22,3 +22,9 @@ export const LEXICAL_REFLEXIVE_VERBS = ['chcieť', 'stratiť', 'dostať'];
 export const PARTICIPLE_PASSIVE_VERBS = splitWords(`
   ukázať vrátiť oprieť prevziať oznámiť nahlásiť objednať doobjednať zavolať privolať poslať odovzdať upozorniť
 `);
+
+/** Verbs whose object pronoun more often refers to a person than to an inanimate noun. */
+export const PERSON_OBJECT_VERBS = splitWords(`
+  viezť odviezť zaviezť ošetriť poslať upozorniť poučiť pustiť zavolať pochváliť pokarhať napomenúť prepustiť preškoliť
+  zaškoliť informovať poprosiť požiadať vystriedať zastúpiť
+`);

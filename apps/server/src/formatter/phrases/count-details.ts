@@ -32,7 +32,12 @@ export function isCounting(tokens: Token[], index: number): boolean {
   if (isPersonCount(count) && !['person', 'unknown'].includes(counted.noun.category)) return false;
   if (opensClauseAfterNumber(count, counted, tokens[index + 2])) return false;
 
-  const restatesPronoun = counted.slots.every(isPluralSlot) && ['person', 'time'].includes(counted.noun.category);
+  const isContainer =
+    'portion' in counted.noun.standard.options ||
+    'load' in counted.noun.standard.options ||
+    counted.noun.standard.head === 'kontajner';
+  const restatesPronoun =
+    isContainer || (counted.slots.every(isPluralSlot) && ['person', 'time'].includes(counted.noun.category));
   if (isCountingPronoun(tokens, index) && !restatesPronoun) return false;
   return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
     (grammaticalCase) =>

@@ -105,3 +105,8 @@ export function isPrepositional(part: Constituent | undefined): boolean {
 export function hasPreposition(part: Constituent | undefined, ...keys: string[]): boolean {
   return isNounPhrase(part) && hasKey(part.preposition, ...keys);
 }
+
+/** Returns whether `unit` can measure the extent of work instead of a material. */
+export function isExtentUnit(unit: MaterialUnit | undefined): boolean {
+  return unit === 'm' || unit === 'm²';
+}

@@ -1,5 +1,6 @@
+import { isConjunction } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
-import { type Constituent, hasKey, hasRole, isCliticHost, opensPredicate } from './constituent';
+import { type Constituent, hasKey, hasRole, isClitic, isCliticHost, opensPredicate } from './constituent';
 import {
   hasCategory,
   hasOption,
@@ -48,22 +49,28 @@ function opensNextClause(phrase: NounPhrase, precedingParts: Constituent[], next
   if (!phrase.unit) return phrase.count?.role === 'quantifier' && isCountable && expectsQuantity(precedingParts);
   if (isCountable && !isCompatibleUnit(phrase, phrase.unit.noun?.unit)) return true;
 
+  // Speech seldom fronts a counted object, so the noun alone is that of the next verb: "44 m² | zárubne sme rezali".
   const previous = precedingParts.at(-1);
+  const precedesFirstPerson = next?.role === 'auxiliary' || next?.verb?.form === 'present.1pl';
+  if (
+    isCountable &&
+    precedesFirstPerson &&
+    previous &&
+    !isConjunction(previous) &&
+    !hasRole(previous, 'comma', 'terminator')
+  )
+    return true;
   const followsOwner = isMaterialPhrase(previous) ? isArgument(previous, 'nom', 'acc', 'gen') : opensPredicate(next);
   return followsOwner && expectsQuantity(precedingParts);
 }
 
-/** Returns whether `followingParts` state a consumed quantity that lacks its material: "… klincov išlo 7 kg". */
+/** Returns whether `followingParts` state a quantity that lacks its material: "išlo 7 kg", "sme natiahli 40 m". */
 function startsBareConsumption(followingParts: Constituent[]): boolean {
   const verbClass = followingParts.find((part) => part.verb)?.verb?.verbClass;
   const quantity = followingParts.find((part) => !isPredicateWord(part));
   const hasOwnOpening = hasRole(followingParts[0], 'verb') && hasKey(followingParts[1], 'tam');
-  return (
-    (verbClass === 'go' || verbClass === 'consume') &&
-    isBareQuantity(quantity) &&
-    !isPrepositional(quantity) &&
-    !hasOwnOpening
-  );
+  const isUse = verbClass === 'go' || verbClass === 'consume' || isClitic(followingParts[0]);
+  return isUse && isBareQuantity(quantity) && !isPrepositional(quantity) && !hasOwnOpening;
 }
 
 function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {

@@ -59,7 +59,9 @@ function placeClitics({ parts, isResumed }: Segment, verb: Constituent, isReflex
 function isRedundantPronoun(part: Constituent, { parts, subject }: Clause): boolean {
   if (hasKey(part, 'to', 'mu', 'im')) return subject?.count !== undefined;
   if (hasKey(part, 'jej', 'tej')) return parts.some(isBareQuantity);
-  const hasBareCount = parts.some((phrase) => isNounPhrase(phrase) && phrase.count && !phrase.unit && !phrase.head);
+  const hasBareCount = parts.some(
+    (phrase) => isNounPhrase(phrase) && phrase.count && !phrase.unit && !phrase.head && phrase.cases.length > 0,
+  );
   return hasKey(part, 'ho', 'ju') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount);
 }
 

@@ -1,9 +1,13 @@
+import { normalizeWord } from '../dictionary/normalize-word';
+import { splitWords } from '../dictionary/parse-entries';
 import { getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
+import { findFirstToken } from '../phrases/constituent';
 import type { NounPhrase } from '../phrases/noun-phrase';
 import { isDigits, type Token } from '../words/token';
 import { formatNominal } from './format-nominal';
 
 const FRACTION_WORDS = new Map(Object.entries({ pol: 'pol', stvrt: 'štvrť', tristvrte: 'trištvrte' }));
+const LOW_NUMERALS = splitWords('jeden jedna jedno dva dve tri štyri päť šesť sedem osem deväť desať');
 const ONE_BY_GENDER = { masculine: 'jeden', animate: 'jeden', feminine: 'jedna', neuter: 'jedno' };
 
 /** Returns whether `count` has the form that counts persons as objects: "dvoch chlapov". */
@@ -61,4 +65,17 @@ export function formatUnitWords(phrase: NounPhrase, unit: Token): string {
   const symbol = unit.noun?.written.options.symbol;
   if (symbol) return [...modifiers.map(({ text }) => text), symbol].join(' ');
   return formatNominal(modifiers, unit, unit.noun?.written, getSlotAfterCount(phrase, unit));
+}
+
+/** Writes a low count that was spoken as a word in letters, for the start of a sentence: "Tri krokvy boli zhnité". */
+export function spellCount(phrase: NounPhrase): NounPhrase {
+  const { count, unit, head } = phrase;
+  const noun = (unit ?? head)?.noun;
+  const isFirstWord = count !== undefined && findFirstToken(phrase) === count;
+  const numeral = LOW_NUMERALS.find((word) => normalizeWord(word) === count?.key);
+  if (!isFirstWord || !numeral || !noun || noun.written.options.symbol || needsPieceUnit(phrase)) return phrase;
+
+  // "jeden" and "dva" agree in gender, which the standard term can change.
+  const hasSameGender = (count.value ?? 0) > 2 || noun.written.gender === noun.spoken.gender;
+  return hasSameGender ? { ...phrase, count: { ...count, text: numeral } } : phrase;
 }

@@ -6,6 +6,7 @@ import { type Constituent, findFirstToken, hasKey, hasRole } from '../phrases/co
 import { isBareQuantity, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import { createToken, FULL_STOP } from '../words/token';
 import { formatNounPhrase } from './format-noun-phrase';
+import { spellCount } from './format-quantity';
 
 /** From this many clauses on, a spoken "a" starts a new sentence. */
 const MAX_CLAUSE_COUNT = 3;
@@ -26,6 +27,13 @@ function formatParts(parts: Constituent[]): string {
     .map((part) => (isAttached(part) ? '' : ' ') + formatConstituent(part))
     .join('')
     .trim();
+}
+
+/** A written sentence starts with neither "a" nor, where a word can replace it, a digit. */
+function adaptSentenceStart(parts: Constituent[]): Constituent[] {
+  return parts
+    .slice(hasKey(parts[0], 'a') ? 1 : 0)
+    .map((part, index) => (index === 0 && isNounPhrase(part) ? spellCount(part) : part));
 }
 
 /** In "keď to zavädlo, tak …", the condition opens a sentence, and "tak" does not mean "preto". */
@@ -76,8 +84,7 @@ export function formatText(spokenSegments: Segment[], isPunctuated: boolean): st
   let sentence: Segment[] = [];
   let text = '';
   for (const [index, segment] of segments.entries()) {
-    const dropsConjunction = sentence.length === 0 && hasKey(segment.parts[0], 'a');
-    text += formatParts(segment.parts.slice(dropsConjunction ? 1 : 0));
+    text += formatParts(sentence.length === 0 ? adaptSentenceStart(segment.parts) : segment.parts);
     sentence.push(segment);
 
     const next = segments[index + 1];

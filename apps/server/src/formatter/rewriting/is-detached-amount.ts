@@ -8,6 +8,7 @@ import {
   isArgument,
   isMaterialPhrase,
   isNounPhrase,
+  isPrepositional,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
@@ -36,7 +37,9 @@ export function isDetachedAmount(clause: ClassifiedClause, part: Constituent, in
   const earlierParts = parts.slice(0, index);
   const previous = earlierParts.at(-1);
   if (part.qualifiers.some(({ adjective }) => adjective)) return false;
-  if (isConjunction(previous) || hasKey(previous, ':', 'az', 'aj', 'ako')) return false;
+  const opener = earlierParts.findLast((word) => !isPrepositional(word) && !hasRole(word, 'adverb'));
+  const continuesObjects = hasKey(opener, 'a') && !hasCategory(part, 'compound');
+  if (continuesObjects || isConjunction(previous) || hasKey(previous, ':', 'az', 'aj', 'ako')) return false;
   if (isDimensionAdjective(previous)) return false;
   if (!finiteVerb) return action === undefined && !earlierParts.some((word) => hasKey(word, ':'));
   if (!earlierParts.includes(finiteVerb) || action === 'go') return false;

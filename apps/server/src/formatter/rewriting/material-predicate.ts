@@ -61,11 +61,11 @@ export function findMaterialPredicate(
   subject: NounPhrase,
   agreement: Agreement,
 ): Predicate | undefined {
-  if (!isSupply(subject)) return undefined;
-
   const { verbClass } = verb;
   const isExhausted = clause.status === 'remaining' && (verbClass === 'arrive' || verbClass === 'consume');
   if (isExhausted) return { text: formatVerb(verb, agreement, RUN_OUT), isReflexive: true };
+
+  if (!isSupply(subject)) return undefined;
 
   if (clause.infinitive) {
     const isExpectedDelivery = verbClass === 'have' && clause.infinitive.verb.verbClass === 'arrive';

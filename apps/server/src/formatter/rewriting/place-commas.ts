@@ -27,6 +27,7 @@ function isListItem(phrase: NounPhrase, previous: Constituent, lastInanimate: No
   if (phrase.unit?.noun?.category === 'measure' && !phrase.head) return previous !== lastInanimate;
   if (isDigits(phrase.count)) return isBareQuantity(phrase) || isMaterialPhrase(phrase) || phrase.unit !== undefined;
   if (previous !== lastInanimate || !phrase.head || hasCategory(phrase, 'unknown')) return false;
+  if (phrase.head.slots?.includes('gen.sg') && hasCategory(phrase, 'general')) return false;
   return isAgent(phrase) === isAgent(lastInanimate) && phrase.cases[0] === lastInanimate.cases[0];
 }
 

@@ -16,6 +16,7 @@ import { findAdjectiveAgreement, getObjectAgreement } from './get-object-agreeme
 import { findIndefinitePredicate } from './indefinite-predicate';
 import { normalizeWordOrder } from './normalize-word-order';
 import { formatComplement, formatVerb, type Predicate } from './predicate';
+import { replaceVagueObject } from './replace-vague-object';
 import { insertWorkerNouns, rewriteHeadcount } from './rewrite-headcount';
 import { rewriteHeading } from './rewrite-heading';
 import { separateEllipticalClauses } from './separate-elliptical-clauses';
@@ -94,7 +95,7 @@ function isOmittedWord(part: Constituent, verb: Verb | undefined): boolean {
 
 /** Returns the constituents of `spokenClause` in the impersonal voice, with standard verbs. */
 export function rewriteClause(spokenClause: ClassifiedClause): Constituent[] {
-  const standardClause = chooseVerbSenses(spokenClause);
+  const standardClause = replaceVagueObject(chooseVerbSenses(spokenClause));
   const parts = separateEllipticalClauses(standardClause).filter(
     (part) => !isOmittedWord(part, spokenClause.finiteVerb?.verb),
   );

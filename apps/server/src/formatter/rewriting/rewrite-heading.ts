@@ -36,9 +36,7 @@ function completeHeadcount(parts: Constituent[]): Constituent[] {
   const index = parts.findIndex((part) => isPerson(part) && isArgument(part, 'nom'));
   const start = index - Number(hasRole(parts[index - 1], 'particle'));
   const [previous, headcount] = [parts[start - 1], parts[index]];
-  const isAbsence = parts
-    .slice(index + 1)
-    .some((part) => hasRole(part, 'adjective', 'adverb') || hasPreposition(part, 'na'));
+  const isAbsence = hasRole(parts[index + 1], 'adjective', 'adverb') || hasPreposition(parts[index + 1], 'na');
   if (!isCrewSize(headcount) || isAbsence || hasRole(previous, 'adjective') || hasKey(previous, ':')) return parts;
 
   const copula = COPULA[getAgreeingForm(getAgreement(headcount, 'written'), true)];
@@ -62,7 +60,13 @@ function completeHeadcount(parts: Constituent[]): Constituent[] {
 function separateTopics(parts: Constituent[]): Constituent[] {
   const firstIndex = parts.findIndex((part) => isArgument(part, 'nom'));
   return parts.flatMap((part, index) => {
-    const isTopic = isArgument(part, 'nom') && hasCategory(part, 'general', 'part', 'product', 'compound', 'unknown');
+    const isDayNumber =
+      isNounPhrase(part) &&
+      hasKey(part.head, 'den') &&
+      /^(?:prvy|druhy|treti|stvrty|piaty|posledny)$/.test(part.modifiers[0]?.key ?? '');
+    const isTopic =
+      isDayNumber ||
+      (isArgument(part, 'nom') && hasCategory(part, 'general', 'part', 'product', 'compound', 'unknown'));
     const followsTopic = index > firstIndex && (isNounPhrase(parts[index - 1]) || hasRole(parts[index - 1], 'adverb'));
     const isStreet =
       isNounPhrase(part) && hasKey(part.head, 'ulica', 'cesta', 'namestie') && isPerson(parts[index - 1]);

@@ -1,14 +1,16 @@
 import { listReadings } from '../dictionary/dictionary';
+import { isPerfective } from '../dictionary/is-perfective';
 import { normalizeWord } from '../dictionary/normalize-word';
-import type { Reading, Verb } from '../dictionary/reading';
+import type { Reading, Role, Verb } from '../dictionary/reading';
 import { HOMONYMS } from '../lexicon/homonyms';
-import { isPluralForm } from '../morphology/conjugate-verb';
+import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
-import { hasRole } from '../phrases/constituent';
+import { hasKey, hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { joinKeys, type Token } from './token';
 
 const CONTEXT_WORD_COUNT = 12;
+const PRENOMINAL_ROLES: Role[] = ['preposition', 'adjective', 'number'];
 
 function findHomonymSense(candidates: readonly Reading[], tokens: Token[], index: number): Reading | undefined {
   const senses = candidates.map(({ noun }) => HOMONYMS.get(noun?.spoken.forms['nom.sg'] ?? '')).find(Boolean);
@@ -29,21 +31,35 @@ function calculateVerbScore(verb: Verb, previous: Token | undefined, next: Readi
   const neighbourRoles = [previous?.role, next?.role];
   if (form === 'past.plural' && (neighbourRoles.includes('auxiliary') || verbClass === 'have')) return 3;
   if (form === 'infinitive' && ['have', 'modal'].includes(previous?.verb?.verbClass ?? '')) return 1;
-  const isFrequent = verbClass === 'go' || (verbClass === 'have' && form !== 'past.feminine');
+  if (verb.spokenInfinitive === 'stať' && hasKey(previous, 'nic', 'sa', 'to')) return 1.5;
+
+  const isFrequent = verbClass === 'go' || (verbClass === 'have' && !isPastForm(form));
   return Number(isFrequent || (verbClass === 'remain' && neighbourRoles.includes('clitic')));
+}
+
+function calculateAdjectiveScore(
+  reading: Reading,
+  previous: Token | undefined,
+  nextReadings: readonly Reading[],
+): number {
+  const modifier = { ...reading, key: normalizeWord(reading.text) };
+  if (nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0)) return 2.5;
+
+  // Without diacritics, "tu" that opens a clause is the object "tú", because the adverb is mostly unstressed.
+  const [next] = nextReadings;
+  if (reading.text === 'tú')
+    return Number(next?.role === 'auxiliary' || (next?.verb?.form === 'present.1pl' && isPerfective(next.verb)));
+
+  const precedesNominal = nextReadings.some(({ role }) => role === 'noun' || role === 'adjective');
+  return Number((precedesNominal && hasRole(previous, ...PRENOMINAL_ROLES)) || previous?.verb?.verbClass === 'be');
 }
 
 /** Scores how well `reading` fits between the tagged `previous` token and the readings of the next word. */
 function calculateScore(reading: Reading, previous: Token | undefined, nextReadings: readonly Reading[]): number {
   if (reading.verb) return calculateVerbScore(reading.verb, previous, nextReadings[0]);
 
-  const precedesNominal = nextReadings.some(({ role }) => role === 'noun' || role === 'adjective');
-  const isInsidePhrase = hasRole(previous, 'preposition', 'adjective', 'number');
-  if (reading.adjective) {
-    const modifier = { ...reading, key: normalizeWord(reading.text) };
-    const agreesWithNext = nextReadings.some((next) => listAgreeingSlots([modifier], next).length > 0);
-    return agreesWithNext ? 2.5 : Number((precedesNominal && isInsidePhrase) || previous?.verb?.verbClass === 'be');
-  }
+  const isInsidePhrase = hasRole(previous, ...PRENOMINAL_ROLES);
+  if (reading.adjective) return calculateAdjectiveScore(reading, previous, nextReadings);
   // A correction follows a quantity or a pause, so "počkať" is the verb in "máme týždeň počkať".
   if (reading.role === 'correction' && !hasRole(previous, 'number', 'comma') && !previous?.noun?.unit) return -1;
   if (!reading.slots) return previous?.role === 'number' ? 2 : 0;

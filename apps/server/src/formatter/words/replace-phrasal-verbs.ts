@@ -46,7 +46,10 @@ function endsClause(token: Token | undefined): boolean {
 function listNearbyIndexes(tokens: Token[], verbIndex: number): number[] {
   return [1, -1].flatMap((step) => {
     const indexes = Array.from({ length: MAX_DISTANCE }, (_value, offset) => verbIndex + step * (offset + 1));
-    const end = indexes.findIndex((index) => endsClause(tokens[index]));
+    // An auxiliary belongs to the verb only directly after it.
+    const end = indexes.findIndex(
+      (index) => endsClause(tokens[index]) || (index > verbIndex + 1 && hasRole(tokens[index], 'auxiliary')),
+    );
     return end < 0 ? indexes : indexes.slice(0, end);
   });
 }

@@ -71,9 +71,11 @@ const resolveSign: WordRule = (token, previous, next) => {
   return continuesList ? undefined : [{ ...token, role: 'approximator' }];
 };
 
-/** Eastern speech has no long vowels ("ma pršať"), and opens a sentence with the filler "ta". */
-const resolveEasternWord: WordRule = (token, previous, next) => {
+/** Eastern speech has no long vowels ("ma pršať"), and opens a sentence with the filler "ta". Czech has "taky". */
+const resolveDialectWord: WordRule = (token, previous, next) => {
   if (token.key === 'ma' && isInfinitive(next)) return [createWordToken('má')];
+  if (token.key === 'taky' && !isDeterminer(token, next) && previous?.verb?.verbClass !== 'be')
+    return [createWordToken('tiež')];
   return token.key === 'ta' && (!previous || !token.adjective) ? [] : undefined;
 };
 
@@ -101,7 +103,7 @@ const WORD_RULES = [
   resolveEstimate,
   resolveConsequence,
   resolveSign,
-  resolveEasternWord,
+  resolveDialectWord,
   removeSizePreposition,
   resolvePossessive,
 ];

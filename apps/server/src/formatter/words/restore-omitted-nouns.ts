@@ -2,35 +2,45 @@ import { guessNoun } from '../dictionary/guess-reading';
 import { listNounReadings } from '../dictionary/noun-readings';
 import { isMaterial, type Noun } from '../dictionary/reading';
 import { COLOUR_ADJECTIVES } from '../lexicon/adjectives';
+import { OMITTED_NOUNS } from '../lexicon/omitted-nouns';
 import { hasKey, hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { createToken, createWordToken, type Token } from './token';
+import { createToken, createWordToken, joinKeys, type Token } from './token';
 
 /** How many words can separate an elliptical phrase from the word that explains it. */
 const MAX_DISTANCE = 6;
 /** A lower numeral noun more often names a flat, a house or a floor than a size. */
 const MIN_PRODUCT_SIZE = 8;
 
-/** Returns "farby" for a colour whose quantity is in buckets or litres: "dve vedrá bielej". */
-function findOmittedPaint(tokens: Token[], index: number): Token | undefined {
+/** Returns the noun that the adjective at `index` stands for: "dve vedrá bielej", "v detskej". */
+function findOmittedHead(tokens: Token[], index: number): Token | undefined {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  if (!token?.key.endsWith('ej') || !COLOUR_ADJECTIVES.includes(token.adjective?.[0] ?? '')) return undefined;
-  const hasNoun = listAgreeingSlots([token], next).length > 0 || hasRole(next, 'coordinator', 'size');
-  if (hasNoun || (next?.adjective && !COLOUR_ADJECTIVES.includes(next.adjective[0] ?? ''))) return undefined;
+  if (!token?.adjective || listAgreeingSlots([token], next).length > 0 || next?.role === 'size') return undefined;
 
-  const nearbyTokens = tokens.slice(Math.max(index - MAX_DISTANCE, 0), index + MAX_DISTANCE);
-  const hasPaintUnit = nearbyTokens.some(({ noun }) => noun?.unit === 'vedro' || noun?.unit === 'l');
-  return hasPaintUnit ? createWordToken('farby') : undefined;
+  // In "žltej | bielej nám zostalo", the second colour opens a clause.
+  const isColour = (word: Token | undefined): boolean => COLOUR_ADJECTIVES.includes(word?.adjective?.[0] ?? '');
+  const precedesModifier = hasKey(next, 'a')
+    ? hasRole(tokens[index + 2], 'adjective')
+    : hasRole(next, 'adjective') && !isColour(next);
+  if (precedesModifier) return undefined;
+
+  const word = isColour(token) ? `COLOUR-${token.key.slice(-2)}` : token.key;
+  const context = `${joinKeys(tokens, index - MAX_DISTANCE, index)} @${word} ${joinKeys(tokens, index + 1, index + MAX_DISTANCE)}`;
+  const [, noun] = OMITTED_NOUNS.find(([cue]) => cue.test(context)) ?? [];
+  return noun ? createWordToken(noun) : undefined;
 }
 
 /** Returns the noun of the previous item for a size that continues a list: "rúry stovky 8 m a päťdesiatky 3 m". */
 function findOmittedProduct(tokens: Token[], index: number): Token | undefined {
-  if (tokens[index]?.role !== 'size' || tokens[index + 1]?.noun) return undefined;
-  const previous = tokens[index - 1];
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const isSize = token?.role === 'size' || (token?.role === 'code' && /^\d+x/.test(token.key));
+  if (!isSize || (next?.noun && !next.noun.unit)) return undefined;
   if (!hasRole(previous, 'coordinator', 'comma') && !previous?.noun?.unit) return undefined;
 
   const earlierTokens = tokens.slice(Math.max(index - MAX_DISTANCE - 1, 0), index);
-  return earlierTokens.findLast(({ noun }, offset) => isMaterial(noun) && earlierTokens[offset + 1]?.role === 'size');
+  return earlierTokens.findLast(
+    ({ noun }, offset) => isMaterial(noun) && earlierTokens[offset + 1]?.role === token.role,
+  );
 }
 
 /** Rewrites a numeral noun that follows no noun to a number or a size: "v dvojke" is "v čísle 2". */
@@ -53,11 +63,11 @@ function findNumberedNoun(tokens: Token[], index: number): Token[] | undefined {
   return [{ ...token, role: 'noun', noun, slots, value: undefined }, createToken(String(token.value), 'code')];
 }
 
-/** Inserts the nouns that speech omits after a colour and before a size. */
+/** Inserts the nouns that speech omits after an adjective and before a size. */
 export function restoreOmittedNouns(tokens: Token[]): Token[] {
   return tokens.flatMap((token, index) => {
-    const [product, paint] = [findOmittedProduct(tokens, index), findOmittedPaint(tokens, index)];
+    const [product, head] = [findOmittedProduct(tokens, index), findOmittedHead(tokens, index)];
     if (product) return [product, token];
-    return paint ? [token, paint] : (findNumberedNoun(tokens, index) ?? [token]);
+    return head ? [token, head] : (findNumberedNoun(tokens, index) ?? [token]);
   });
 }

@@ -71,7 +71,7 @@ function findGeneralReading(token: Token, tokens: Token[], index: number, hasDia
 /** Returns the capitalised text of a first name, or of the word after a title. */
 function findName({ text, key }: Token, previous: Token | undefined, next: Token | undefined): string | undefined {
   const name = NAMES_BY_KEY.get(key);
-  if (name && text === key) return name;
+  if (name && text.toLowerCase() === key) return name;
   const followsTitle = TITLES.includes(previous?.noun?.spoken.head ?? '') && !/^\p{Lu}/u.test(next?.text ?? '');
   const isSurname = followsTitle && !listGeneralReadings(key).some(({ verb }) => verb);
   return name || isSurname ? capitalizeText(text) : undefined;

@@ -1,8 +1,7 @@
+import { listSpellings } from '../dictionary/affix-rules';
 import { deriveReadings } from '../dictionary/derive-readings';
 import { isTermStart, listReadings } from '../dictionary/dictionary';
-import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { isMaterial, type Reading } from '../dictionary/reading';
-import { listSpellingEntries } from '../dictionary/spelling-dictionary';
 import { ACRONYM_KEYS } from '../lexicon/names';
 import { hasKey } from '../phrases/constituent';
 import { chooseReading } from './choose-reading';
@@ -27,13 +26,6 @@ function matchTerm(tokens: Token[], index: number): TokenMatch | undefined {
   return undefined;
 }
 
-function isDictionaryWord(word: string, key: string): boolean {
-  return (
-    listSpellingEntries(key).some(({ lemma }) => lemma === word) ||
-    listGeneralReadings(key).some(({ text }) => text === word)
-  );
-}
-
 function isAccented({ text, key }: Token): boolean {
   return text.toLowerCase() !== key;
 }
@@ -55,7 +47,7 @@ function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly 
 
   const respellings = readings.filter(({ noun }) => key === word || noun !== undefined);
   // "látka" is a word of its own, not a misspelled "latka".
-  return respellings.length > 0 && isDictionaryWord(word, key) ? [] : respellings;
+  return respellings.length > 0 && listSpellings(key).includes(word) ? [] : respellings;
 }
 
 /** Returns whether a capitalised word names a material or a machine: "Ytong", "DT-čka". */

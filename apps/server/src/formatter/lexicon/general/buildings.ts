@@ -53,7 +53,7 @@ export const BUILDINGS: Vocabulary = {
       podzemná garáž < podzemka; transformačná stanica = trafostanica < trafačka; výmenníková stanica < výmenníčka
       jednoizbový byt < jednoizbák; dvojizbový byt < dvojizbák; trojizbový byt < trojizbák; štvorizbový byt < štvorizbák
       vzorový byt < vzorák; ganok; prejazd; výklad; priečelie < průčelí(indeclinable mesto); hranica; átrium; múzeum
-      pódium; tribúna; veža; silo; WC(indeclinable mesto) < vécko, vécečko, wécko, WC-ko, wcko, wc-čko
+      pódium; tribúna; veža; silo; WC(indeclinable mesto) < vécko, vécečko, wécko, WC-ko, wcko, wc-čko; ulička
     `,
   },
 };

@@ -69,8 +69,8 @@ export const HANDLING_VERBS: Vocabulary = {
       striedať; spôsobovať; obísť; zbaliť; baliť; drhnúť; zatelefonovať; zvolať; vyčítať; vytýkať; skritizovať
       napomenúť; prediskutovať; prekontrolovať; pretlačiť < prepchať, predžgať; pozastaviť
       zničiť < odrovnať, odpáliť, oddrbať, odjebať, odkrágľovať, odvariť; vykradnúť; kradnúť; vlámať; zašpiniť; zablatiť
-      zaprášiť; prášiť; zdržovať; nahnevať < nasrať, naštvať, vytočiť, nakrknúť, namrzieť; rozčúliť; uznať; zaškoliť
-      školiť; inštruovať; oboznámiť; kontaktovať; odpovedať; opýtať; spýtať; odkázať; uviesť; konštatovať; skonštatovať
+      zaprášiť; prášiť; zdržovať; nahnevať < nasrať, naštvať, nakrknúť, namrzieť; rozčúliť; uznať; zaškoliť; školiť
+      inštruovať; oboznámiť; kontaktovať; odpovedať; opýtať; spýtať; odkázať; uviesť; konštatovať; skonštatovať
       vyjadriť; pripomenúť; spomenúť; ohlásiť; odhlásiť; prihlásiť; avizovať; odovzdávať; podpisovať; zapisovať
       spisovať; napísať; vypísať; vystaviť; predložiť; posielať; odoslať; expedovať; fakturovať; účtovať; počítať
       zrátať; narátať; prerátať; napočítať; odhadnúť; vážiť; porovnať; porovnávať; namerať; domerať; preverovať
@@ -95,7 +95,8 @@ export const HANDLING_VERBS: Vocabulary = {
       spôsobiť; vyhnať; zahnať; prekvapiť; zaskočiť; zastúpiť; vystriedať; prestriedať; najať; prepustiť; evakuovať
       vypožičať; zapožičať; požičiavať; preletieť; vykašľať; vypovedať; zalomiť; prehodiť; preparkovať; preskočiť
       okartáčovať; odmaskovať; vyvrátiť; dopichovať; predpokladať; ustaviť; pridvihnúť; hlučiť; otryskať; tryskať
-      udeliť; kývať; počmárať; posprejovať; dobehnúť; priseknúť; prevariť
+      udeliť; kývať; počmárať; posprejovať; dobehnúť; priseknúť; prevariť; vytočiť; hriať; roztlačiť; zraziť; podrezať
+      podrezávať; viezť; triasť; utriasť; piecť; počuť; búchať; oplatiť; blížiť; uvidieť
     `,
     remove: `
       odstrániť < oddělať, odšupnúť, odkydať; odstraňovať < sundávať

@@ -53,7 +53,7 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
       odcestovať; vycúvať; zacúvať; odbočiť; zaspať; zostúpiť; vyliezať; zliezať; kľačať; krívať; kašľať; prechladnúť
       namietať; pochybovať; veriť; dúfať; obávať; kričať < vrieskať, ziapať, hulákať, jačať; hádať; pohádať; vadiť
       fajčiť; raňajkovať; desiatovať; naobedovať; postávať; zúčastniť; postarať; snažiť
-      trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať; kolidovať; svrbieť
+      trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať; kolidovať; svrbieť; báť
     `,
   },
 };

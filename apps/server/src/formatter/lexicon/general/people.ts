@@ -35,9 +35,8 @@ export const PEOPLE: Vocabulary = {
       kopáč; búrač; kamenár; záhradník; sklenár; vzduchotechnik < vzduchár; živnostník; zamestnanec; zástupca
       zhotoviteľ; rozpočtár; viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec; doktorka; laborant; prevádzkar
       pracovníčka; správkyňa(ulica gen.pl=správkýň); technológ; energetik; autožeriavnik; obchodný zástupca < obchoďák
-      dispečer; strojník [valca] < valciar; vodič [autodomiešavača] < mixár; obsluhovateľ [čerpadla] < pumpár
-      mestský policajt < mestapák; elektromontér; pomocný pracovník < nádenník; geotechnik; pyrotechnik; farár
-      predseda(nom.pl=predsedovia); primátor
+      dispečer; strojník [valca] < valciar; vodič [autodomiešavača] < mixár; mestský policajt < mestapák; elektromontér
+      pomocný pracovník < nádenník; geotechnik; pyrotechnik; farár; predseda(nom.pl=predsedovia); primátor
       deti(nom.pl=deti gen.pl=detí acc.pl=deti dat.pl=deťom loc.pl=deťoch ins.pl=deťmi plural)
       slaboprúdový technik < slaboprúdar; silnoprúdový technik < silnoprúdar; strojník [nakladača] < uencéčkar
       strojník [buldozéra] < buldozerista, dozerista; vodič [nákladného vozidla] < tatrovkár, nákladiakár
@@ -52,6 +51,8 @@ export const PEOPLE: Vocabulary = {
       vedúci(gen.sg=vedúceho acc.sg=vedúceho dat.sg=vedúcemu loc.sg=vedúcom ins.sg=vedúcim nom.pl=vedúci gen.pl=vedúcich acc.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich)
       dieťa(mesto gen.sg=dieťaťa dat.sg=dieťaťu loc.sg=dieťati ins.sg=dieťaťom nom.pl=deti gen.pl=detí dat.pl=deťom loc.pl=deťoch ins.pl=deťmi) < decko(mesto), fagan, sopliak
       bazenár
+      vedúca(žena gen.sg=vedúcej dat.sg=vedúcej loc.sg=vedúcej nom.pl=vedúce gen.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich ins.pl=vedúcimi)
+      strojník [čerpadla] < pumpár
     `,
     organization: `
       firma < firmička; polícia; inšpekcia; úrad; obec(dlaň stem=obc)

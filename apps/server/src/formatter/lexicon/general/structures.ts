@@ -38,7 +38,7 @@ export const STRUCTURES: Vocabulary = {
       pravý uhol(stem=uhl gen.sg=uhla); oblúk; klenba; ozub; zárez; výrez; odskok(stem=odskok); podstavec
       opláštenie < kapotáž; zasklenie; výplň(dlaň); raster(stem=rastr stroj); breh; hrádza(ulica gen.pl=hrádzí); koryto
       sonda(gen.pl=sond); vrt; vedenie; plynovod; teplovod; horúcovod; silnoprúd; závlaha; čiara; značka
-      odkvapový chodník < okapový chodník
+      odkvapový chodník < okapový chodník; prekopávka; upchávka; zdravotechnika
     `,
   },
 };

@@ -54,7 +54,8 @@ export const WORK_VERBS: Vocabulary = {
     `,
     treat: `
       utesniť; tesniť; vyplniť < zapatlať, zacapať, zaplácať, zamatlať, zapackať, zadžgať, zacpať, ucpať; vypĺňať
-      zakryť < zadekovať, zacapiť, zaceltovať; prikryť; prekryť; zakrývať; obaliť; ošetriť
+      zakryť < zadekovať, zacapiť, zaceltovať; prikryť; prekryť; zakrývať; obaliť
+      ošetriť < nasavovať, osavovať, vysavovať
       opraviť < zreparovať, poreparovať, vyflekovať, zaflikovať, zflikovať, sflikovať, poflikovať, pofixovať
       opravovať < reparovať, flikovať, flekovať; vyspraviť
       vyrovnať < vyštrekovať, vyvinklovať, vylajnovať, vyvágovať, vyšnúrovať, srovnať; zarovnať; dorovnať; rovnať

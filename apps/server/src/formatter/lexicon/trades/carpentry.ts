@@ -24,8 +24,7 @@ export const CARPENTRY: Vocabulary = {
         šraubík, šroubek(stem=šroubk), skrutôčka, šróbok(stem=šróbk), torx, torxka, spax, spaxka
       samorezná skrutka < samorez, texka, samorezka, samovrt, samovrtka, tex; svorník; matica < matka, matička
       podložka < šajba, šajbička; uholník < vinkel(stem=vinkl stroj), vinklík, úhelník, vingel(stem=vingl stroj)
-      tesárske kovanie = kovanie; kotevná pätka; spona; kramľa; schodnica; zábradlie; madlo
-      stĺpik < slupek(stem=slupk), slúpik, sloupek(stem=sloupk), stĺpček(stem=stĺpčk); pletivo
+      tesárske kovanie = kovanie; kotevná pätka; spona; kramľa; schodnica; zábradlie; madlo; pletivo
       plotový dielec = plotový panel; rozpera; vzpera; guľatina(mass) < kulatina, guľáč; latovka; CLT panel
       styčníková platňa; kolíček; schodiskový stupeň(stem=stupň) = nástupnica, stupnica; podhrabová doska; napínací drôt
       bránka; KVH hranol < kávéháčko, kávéháčka, kvhčko, KVH-čko; lepený nosník; stropnica; hambálok; pásik
@@ -41,7 +40,7 @@ export const CARPENTRY: Vocabulary = {
       zavetrovacia doska; drevený kolík; drevený klin; polguľatina(mass) < polguláč; žrď(dlaň); drevený obklad(mass)
       drevený stĺp; plotová doska; plotová výplň(dlaň); zvárané pletivo; štvorhranné pletivo; posuvná brána; námetok
       stropný trám; podlahový hranol; podlahový rošt; stenový panel; schodiskové madlo; nerezové zábradlie
-      pracovná doska
+      pracovná doska; stĺpik < slupek(stem=slupk), slúpik, sloupek(stem=sloupk), stĺpček(stem=stĺpčk)
     `,
     machine: `
       motorová píla = reťazová píla < motorovka, štilka, stihlka, husqvarna, reťazovka, benzínovka, štýlka, huskvarna,
@@ -62,9 +61,9 @@ export const CARPENTRY: Vocabulary = {
       sponkovačka < sponkovka, sponkovacia pištoľ(dlaň); horná fréza < horná frézka, vrchná fréza
       kompresor < kompresorík, kompresák, kompec; dlabačka; hrúbkovačka < preťahovačka, protahovačka
       oscilačné náradie < multitool, oscilačka, multifunkčka, multibrúska, multimaster, multikatr, oscilačná píla
-      nitovačka; magnetická vŕtačka; formátovacia píla < formátovka; ponorná píla; tesárska píla; reťazová dlabačka
-      zrovnávačka < srovnávačka; frézka; lamelovačka; stojanová vŕtačka; akumulátorová píla = aku píla
-      príklepová vŕtačka; akumulátorová vŕtačka
+      nitovačka; magnetická vŕtačka < magnetka; formátovacia píla < formátovka; ponorná píla; tesárska píla
+      reťazová dlabačka; zrovnávačka < srovnávačka; frézka; lamelovačka; stojanová vŕtačka
+      akumulátorová píla = aku píla; príklepová vŕtačka; akumulátorová vŕtačka
     `,
   },
   verbs: {

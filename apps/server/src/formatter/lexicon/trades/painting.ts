@@ -52,7 +52,9 @@ export const PAINTING: Vocabulary = {
         zaflákať, zacápať, ocápať, dofŕkať, osrať, zadrístať, pokydať, okydať
     `,
     treat: `
-      maľovať < malovať; vymaľovať < vylíčiť, vymalovať; natrieť < opatlať, omatlať, oštetkovať, naštetkovať, pošmudlať
+      maľovať < malovať; vymaľovať < vylíčiť, vymalovať
+      natrieť < opatlať, omatlať, oštetkovať, naštetkovať, pošmudlať, naluxolovať, oluxolovať, preluxolovať,
+        naprimalexovať
       natierať < natírať; pretrieť < prepatlať, prematlať, preštetkovať, prelíznuť; lakovať; valčekovať; tapetovať
       bieliť; olepiť; olepovať; premaľovať; namaľovať; pretierať; vystriekať; prestriekať; tónovať; lazúrovať
       zamaskovať; základovať; vybieliť; nalakovať < nalakýrovať; zafarbiť; nafarbiť; farbiť

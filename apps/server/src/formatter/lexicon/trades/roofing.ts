@@ -52,7 +52,7 @@ export const ROOFING: Vocabulary = {
       víchrová spona; prítlačná lišta; stenová lišta; odkvapová lišta; štítová lišta; drevený šindeľ(stem=šindľ)
       polykarbonátová doska; sklolaminát; trhací nit < trhačka, popnit; butylová páska < butylka; strešný svetlík
       hrot [proti vtákom] = hrot; vegetačná rohož; drenážna fólia; separačná textília; štruktúrovaná rohož; vazelína
-      videotelefón; doštička(piece)
+      videotelefón; doštička(piece); vlnitá doska < vlnovka
     `,
     machine: `
       plynový horák = horák < opaľovák, natavovací horák, propánový horák, pébéčko, letlampa

@@ -21,6 +21,7 @@ export const SHEET =
 export const EMBEDDED = /^product:.*(?:kábel|vodič|rúr|potrubie|chránička|hadica|výstuž|kari|vlna|izolácia|polystyrén)/;
 export const FASTENER = /^product:.*(?:skrutka|klinec|hmoždinka|páska|drôt|tehla|tvárnica|rezivo|krížik|spona|svorka)/;
 export const WALL = /^general:.*(?:múr|stena|štít|priečka|komín|atika|pilier)|^part:rad/;
+export const PLASTERED = /^general:(?:stena|strop|fasáda|sokel|ostenie)/;
 export const TEMPORARY_WORKS = /lešenie|debnenie|stojka|oplotenie/;
 export const PROCEDURE =
   /skúška|revízia|kontrola|oprava|obhliadka|meranie|montáž|betonáž|výmena|údržba|práce|inventúra|príprava|otočka/;

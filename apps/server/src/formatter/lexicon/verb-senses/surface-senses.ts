@@ -1,7 +1,10 @@
-import { ABSENT, type VerbSense, WALL } from './sense-cues';
+import { ABSENT, PLASTERED, type VerbSense, WALL } from './sense-cues';
 
 export const SURFACE_SENSES: VerbSense[] = [
   ['vytiahnuť vyhnať', { object: WALL }, 'vymurovať'],
+  ['dotiahnuť', { object: WALL, instrument: ABSENT }, 'domurovať'],
+  ['nahodiť natiahnuť', { object: PLASTERED, instrument: ABSENT }, 'omietnuť'],
+  ['nahadzovať naťahovať', { object: PLASTERED, instrument: ABSENT }, 'omietať'],
   ['ťahať', { object: WALL, instrument: ABSENT }, 'murovať'],
   ['natiahnuť zatiahnuť nahodiť ohádzať', { instrument: /omietka/ }, 'omietnuť'],
   ['natiahnuť zatiahnuť pretiahnuť', { instrument: /lepidlo|stierka/ }, 'prestierkovať'],
