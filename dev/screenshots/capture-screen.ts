@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { DEFAULT_VIEWPORT, type Phone } from '../browser/open-phone';
 import { auditControls } from './audit-controls';
+import { auditLineBreaks } from './audit-line-breaks';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 
@@ -38,17 +39,18 @@ async function saveSettledFrame(phone: Phone, name: string): Promise<void> {
   await writeFile(join(OUTPUT_DIRECTORY, `${name}.png`), frame);
 }
 
-function auditScreen(phone: Phone): Promise<string[]> {
-  return auditControls(phone);
+async function auditScreen(phone: Phone): Promise<string[]> {
+  return [...(await auditControls(phone)), ...(await auditLineBreaks(phone))];
 }
 
-/** Returns the audit's violations on the small display, where targets are smallest. */
+/** Returns the audit's violations. Controls are measured on the small display, where they are smallest. */
 export async function captureThemesAndSizes(phone: Phone, name: string): Promise<string[]> {
   await waitUntilIdle(phone, name);
   await saveSettledFrame(phone, `${name}--light`);
+  const violations = await auditLineBreaks(phone);
   await phone.setViewportSize(SMALL_VIEWPORT);
   await saveSettledFrame(phone, `${name}-small--light`);
-  const violations = await auditScreen(phone);
+  violations.push(...(await auditScreen(phone)));
   await phone.setViewportSize(DEFAULT_VIEWPORT);
   await phone.updateSettings({ colorScheme: 'dark' });
   await saveSettledFrame(phone, `${name}--dark`);

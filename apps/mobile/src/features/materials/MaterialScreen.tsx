@@ -20,6 +20,8 @@ import { useMaterialMoves, useStock } from './stock-queries';
 import { StockLevel } from './StockLevel';
 
 const PAGE_SIZE = 100;
+/** The number of characters that fit a third of the summary on a narrow phone. */
+const MAX_COLUMN_VALUE_LENGTH = 8;
 
 function StockSummary({ item }: { item: StockItem }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ function StockSummary({ item }: { item: StockItem }): ReactElement {
     <Column gap="sm" paddingX="gutter" paddingY="sm">
       <Column fill="surface" radius="button" gap="md" padding="gutter">
         <StatRow
+          hasLongValues={[item.inQty, item.usedQty].some((qty) => formatQty(qty).length > MAX_COLUMN_VALUE_LENGTH)}
           stats={[
             { label: t('materials.delivered'), value: formatQty(item.inQty) },
             { label: t('materials.used'), value: formatQty(item.usedQty) },

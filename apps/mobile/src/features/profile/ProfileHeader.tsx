@@ -5,6 +5,7 @@ import { Avatar } from '../../ui/feedback/Avatar';
 import { IconButton } from '../../ui/input/IconButton';
 import { Column } from '../../ui/layout/Box';
 import { DetailHeader } from '../../ui/layout/DetailHeader';
+import { Text } from '../../ui/Text';
 import { useSession } from '../auth/session-context';
 import { useCurrentMember } from '../members/current-member';
 import { NameSheet } from './NameSheet';
@@ -18,9 +19,8 @@ export function ProfileHeader(): ReactElement {
   return (
     <Column paddingY="xs">
       <DetailHeader
-        leading={<Avatar member={member} size={72} />}
+        leading={<Avatar member={member} size={64} />}
         title={member.displayName}
-        subtitle={session?.account.email}
         trailing={
           <IconButton
             icon={Pencil}
@@ -29,7 +29,11 @@ export function ProfileHeader(): ReactElement {
             onPress={() => setIsNameOpen(true)}
           />
         }
-      />
+      >
+        <Text variant="detail" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          {session?.account.email}
+        </Text>
+      </DetailHeader>
       {isNameOpen && <NameSheet onClose={() => setIsNameOpen(false)} />}
     </Column>
   );

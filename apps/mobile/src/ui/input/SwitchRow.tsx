@@ -16,7 +16,11 @@ export function SwitchRow({ title, leading, value, onChange }: SwitchRowProps): 
   const colors = useColors();
   const indicator = (
     <View aria-hidden style={{ pointerEvents: 'none' }}>
-      <Switch value={value} trackColor={{ true: colors.success, false: colors.border }} thumbColor={colors.onPanel} />
+      <Switch
+        value={value}
+        trackColor={{ true: colors.success, false: colors.border }}
+        thumbColor={value ? colors.surface : colors.onPanel}
+      />
     </View>
   );
 

@@ -7,8 +7,8 @@ interface DetailHeaderProps {
   /** An avatar or an icon, which gives its width to the text at a large font size. */
   leading: ReactNode;
   title: string;
-  subtitle: string | undefined;
-  /** A status under `subtitle`. */
+  subtitle?: string;
+  /** Further lines under `title`. */
   children?: ReactNode;
   trailing?: ReactNode;
 }
@@ -34,9 +34,11 @@ export function DetailHeader({ leading, title, subtitle, children, trailing }: D
         <Text variant={getTitleVariant(title)} role="heading">
           {title}
         </Text>
-        <Text variant="detail" color="textSecondary">
-          {subtitle}
-        </Text>
+        {subtitle !== undefined && (
+          <Text variant="detail" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
         {children}
       </Column>
       {trailing}

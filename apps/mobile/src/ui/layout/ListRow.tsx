@@ -31,8 +31,8 @@ interface ListRowProps {
 const MAIN_TEXT = { variant: 'label' } as const;
 const SECONDARY_TEXT = { variant: 'body', color: 'textSecondary' } as const;
 
-/** A long title wraps before it takes any width from the value beside it. */
-const TRAILING_VALUE_STYLE = { flexShrink: 0, maxWidth: '50%' } as const;
+/** A long title wraps before it takes any width from the value or status beside it. */
+const TRAILING_STYLE = { flexShrink: 0, maxWidth: '50%' } as const;
 
 export function ListRow(props: ListRowProps): ReactElement {
   const {
@@ -54,7 +54,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     <Text
       {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)}
       align={isLargeText ? undefined : 'right'}
-      style={!isValueEmphasized && !isLargeText && TRAILING_VALUE_STYLE}
+      style={!isValueEmphasized && !isLargeText && TRAILING_STYLE}
     >
       {value}
     </Text>
@@ -88,7 +88,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         {isLargeText && valueText}
       </Column>
       {!isLargeText && valueText}
-      {trailing}
+      {trailing && <Row style={TRAILING_STYLE}>{trailing}</Row>}
       {selection && <SelectionMark {...selection} />}
       {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
     </Row>

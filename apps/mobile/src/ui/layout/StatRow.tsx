@@ -20,6 +20,8 @@ interface StatRowProps {
   isInset?: boolean;
   /** The fill of an inset row. Pass `surface` on the screen's background. */
   fill?: 'surfaceInset' | 'surface';
+  /** Gives each stat a line of its own, as a large font size does. */
+  hasLongValues?: boolean;
 }
 
 export function StatRow({
@@ -27,19 +29,24 @@ export function StatRow({
   valueVariant = 'headline',
   isInset,
   fill = 'surfaceInset',
+  hasLongValues = false,
 }: StatRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
-  const Container = isLargeText ? Column : Row;
+  const isStacked = useIsLargeText() || hasLongValues;
+  const Container = isStacked ? Column : Row;
 
   return (
-    <Container gap="md" align="stretch" {...(isInset && { fill, radius: 'field', padding: 'md' })}>
+    <Container
+      gap={stats.length > 3 ? 'sm' : 'md'}
+      align="stretch"
+      {...(isInset && { fill, radius: 'field', padding: 'md' })}
+    >
       {stats.map((stat, index) => (
         <Fragment key={stat.label}>
-          {index > 0 && !isLargeText && <VerticalSeparator />}
+          {index > 0 && !isStacked && <VerticalSeparator />}
           <Column
             accessible
             aria-label={`${stat.label}: ${stat.value}`}
-            style={isLargeText ? styles.line : styles.cell}
+            style={isStacked ? styles.line : [styles.cell, index === stats.length - 1 && styles.lastCell]}
           >
             <Text variant="caption" color="textSecondary">
               {stat.label}
@@ -55,7 +62,9 @@ export function StatRow({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1 },
+  // Shrinking every cell would split the words and times of the narrow ones.
+  lastCell: { flexShrink: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
