@@ -1,4 +1,4 @@
-import { ERROR_STATUSES, type ErrorCode } from '@logbook/domain';
+import { ERROR_STATUSES, type ErrorCode, type Role } from '@logbook/domain';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../apps/server/dev/demo-accounts';
 import type { Phone } from '../browser/open-phone';
 import { fillField, pressButton } from '../browser/phone-steps';
@@ -16,11 +16,15 @@ export async function stallRequests(phone: Phone, urlPattern: string | RegExp): 
   await phone.route(urlPattern, () => undefined);
 }
 
-/** Signs in as the manager on a phone whose requests that match `urlPattern` never get a response. */
-export async function signInWithStalledRequests(demo: Demo, urlPattern: string): Promise<Phone> {
+/** Signs in as `role` on a phone whose requests that match `urlPattern` never get a response. */
+export async function signInWithStalledRequests(
+  demo: Demo,
+  urlPattern: string,
+  role: Role = 'manager',
+): Promise<Phone> {
   const phone = await demo.openPhone(null);
   await stallRequests(phone, urlPattern);
-  await fillField(phone, 'E-mail', DEMO_ACCOUNTS.manager);
+  await fillField(phone, 'E-mail', DEMO_ACCOUNTS[role]);
   await fillField(phone, 'Heslo', DEMO_PASSWORD);
   await pressButton(phone, 'Prihlásiť sa');
   return phone;

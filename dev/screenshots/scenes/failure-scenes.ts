@@ -19,8 +19,8 @@ export const failureScenes: Record<string, Scene> = {
   },
 
   async 'failure-storage-full'(demo, captureScreen) {
-    const phone = await demo.openPhone('worker');
     const managerPhone = await demo.openPhone('manager');
+    const phone = await demo.openPhone('worker', { settings: { notificationPermission: 'denied' } });
     await phone.updateSettings({ isStorageFull: true });
     await openChat(managerPhone);
     await sendChatMessage(managerPhone, 'Tehly sú zložené pri bráne.');

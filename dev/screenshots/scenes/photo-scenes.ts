@@ -31,8 +31,6 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Preklad nad oknom');
     await waitForText(phone, 'Fotka 4 z');
     await captureScreen(phone, 'photo-viewer--annotated');
-    await phone.mouse.dblclick(195, 300);
-    await captureScreen(phone, 'photo-viewer--zoomed');
     await pressButton(phone, 'Popis');
     await captureScreen(phone, 'photo-viewer--caption');
     await pressButton(phone, 'Hotovo');
@@ -45,6 +43,8 @@ export const photoScenes: Record<string, Scene> = {
     await swipeToNextPhoto(phone);
     await waitForText(phone, 'Fotka 5 z');
     await captureScreen(phone, 'photo-viewer--filled');
+    await phone.mouse.dblclick(195, 300);
+    await captureScreen(phone, 'photo-viewer--zoomed');
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Zdieľať');
     await waitForText(phone, 'Na toto treba pripojenie');

@@ -2,6 +2,7 @@ import { checkIn } from '../../browser/attendance-steps';
 import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import { rejectRequests, signInWithStalledRequests } from '../network-faults';
 import type { Scene } from '../scene';
+import { updateDemoDatabase } from '../update-demo-database';
 
 export const syncScenes: Record<string, Scene> = {
   async 'sync-outbox'(demo, captureScreen) {
@@ -47,14 +48,20 @@ export const syncScenes: Record<string, Scene> = {
     await openTab(phone, 'Dochádzka');
     await waitForText(phone, 'Všetky zákazky');
     await captureScreen(phone, 'attendance--loading');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await waitForText(phone, 'Nepodarilo sa načítať');
+    await captureScreen(phone, 'attendance--error');
+    await openTab(phone, 'Domov');
+    await captureScreen(phone, 'home--error');
+  },
+
+  async 'sync-no-project'(demo, captureScreen) {
+    await updateDemoDatabase(demo, (database) => [database.deleteFrom('projectMembers')]);
+    const phone = await signInWithStalledRequests(demo, '**/api/sync/attendance-*', 'worker');
     await openTab(phone, 'Zákazky');
     await captureScreen(phone, 'project-list--loading');
     await phone.updateSettings({ isAirplaneMode: true });
     await waitForText(phone, 'Nepodarilo sa načítať');
     await captureScreen(phone, 'project-list--error');
-    await openTab(phone, 'Dochádzka');
-    await captureScreen(phone, 'attendance--error');
-    await openTab(phone, 'Domov');
-    await captureScreen(phone, 'home--error');
   },
 };

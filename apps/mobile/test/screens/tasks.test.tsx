@@ -239,6 +239,15 @@ describe('tasks outside the project', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(7);
   });
 
+  test('the Sync screen names the task of an unsent status change', async () => {
+    await openTasks([buildTask({ title: 'Zamiesť dvor' })], { settings: { isAirplaneMode: true } });
+    await pressControl('checkbox', 'Zamiesť dvor');
+
+    await pressButton(/^No signal/);
+
+    expect(screen.getByText('Zamiesť dvor')).toBeOnTheScreen();
+  });
+
   test('the project list counts the unfinished tasks', async () => {
     const task = [buildTask(), buildTask({ status: 'in_progress' }), buildDoneTask('2027-01-07T06:40:00.000Z')];
     await renderApp({ records: { task } });

@@ -3,7 +3,7 @@ import type { SqliteDriver } from '../../../src/platform/storage';
 import type { FakeSettingsStore } from '../../fakes/fake-settings';
 import type { SqliteWorkerApi } from './sqlite-worker';
 
-const WRITE_STATEMENT_PATTERN = /^\s*(insert|update)\b/i;
+const WRITE_STATEMENT_PATTERN = /^\s*(insert|replace|update)\b/i;
 
 export async function createOpfsSqliteDriver(phoneName: string, settings: FakeSettingsStore): Promise<SqliteDriver> {
   const worker = wrap<SqliteWorkerApi>(new Worker(new URL('./sqlite-worker.ts', import.meta.url), { type: 'module' }));

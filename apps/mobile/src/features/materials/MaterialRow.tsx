@@ -5,11 +5,13 @@ import { useLanguage } from '../../i18n/use-language';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { StockLevel } from './StockLevel';
 
 export function MaterialRow({ item, onPress }: { item: StockItem; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const isNegative = item.remainingQty < 0;
   const label = `${item.name}, ${t('materials.remaining')} ${formatQuantity(item.remainingQty, item.unit, language)}`;
 
@@ -17,7 +19,7 @@ export function MaterialRow({ item, onPress }: { item: StockItem; onPress: () =>
     <Touchable label={label} fill="surface" onPress={onPress}>
       <Column gap="sm" padding="gutter">
         <Row gap="md" justify="space-between" isWrapping style={{ rowGap: 0 }}>
-          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: '55%' }}>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : '55%' }}>
             <Text variant="headline" weight="semiBold" numberOfLines={2}>
               {item.name}
             </Text>

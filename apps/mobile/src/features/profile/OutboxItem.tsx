@@ -10,6 +10,7 @@ import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Text } from '../../ui/Text';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 import { useProjects } from '../projects/project-queries';
+import { QueuedTaskTitle } from '../tasks/QueuedTaskTitle';
 import { QueuedToolMove } from '../tools/QueuedToolMove';
 import { formatCommandContent } from './format-command-content';
 import { UnsentItemCard } from './UnsentItemCard';
@@ -27,6 +28,7 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
   return (
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>
       {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} />}
+      {entry.name === 'changeTaskStatus' && <QueuedTaskTitle taskId={entry.input.id} />}
       {content !== '' && <Text selectable>{content}</Text>}
       {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} isRejected={entry.status === 'rejected'} />}
       {hasEntryFailed(entry) ? (

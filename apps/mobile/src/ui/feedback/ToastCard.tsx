@@ -33,7 +33,7 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
       radius="button"
       gap="md"
       paddingX="gutter"
-      paddingY="md"
+      paddingY={isLargeText ? 'lg' : 'md'}
       align={isLargeText ? 'flex-start' : 'center'}
       style={[styles.card, { bottom }, !toast.action && styles.passive]}
     >

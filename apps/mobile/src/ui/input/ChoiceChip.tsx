@@ -45,7 +45,13 @@ export function ChoiceChip({
         style={{ minHeight: MIN_TOUCH_SIZE - 2 * BORDER_WIDTH, minWidth: MIN_TOUCH_SIZE, gap: 6 }}
       >
         {icon && <Icon icon={icon} size={20} color={color} />}
-        <Text variant="control" color={color} weight={isSelected ? 'bold' : 'semiBold'} align="center">
+        <Text
+          variant="control"
+          color={color}
+          weight={isSelected ? 'bold' : 'semiBold'}
+          align="center"
+          numberOfLines={2}
+        >
           {label}
         </Text>
       </Row>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
+import { SelectionScrollView } from '../layout/SelectionScrollView';
 import { SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
 import { ChoiceChip } from './ChoiceChip';
@@ -36,15 +37,14 @@ export function SegmentedControl<Value extends string>({
 
   if (!isScrolling) return segments;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+    <SelectionScrollView
+      selectedIndex={options.findIndex((option) => option.value === value)}
+      itemCount={options.length}
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
       {segments}
-    </ScrollView>
+    </SelectionScrollView>
   );
 }
 

@@ -1,31 +1,22 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { Column, Row } from './Box';
+import { SelectionScrollView } from './SelectionScrollView';
 import { Separator } from './Separator';
 
 /** The tabs share the width, and scroll when a large font makes them wider than the screen. */
 export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const { width: windowWidth } = useWindowDimensions();
-  const [contentWidth, setContentWidth] = useState(0);
-  // The first tab is visible at offset 0 and the last at the maximum offset, so a proportional offset shows any tab.
-  const selectedTabOffset = (Math.max(0, contentWidth - windowWidth) * state.index) / (state.routes.length - 1);
-
-  useEffect(() => scrollViewRef.current?.scrollTo({ x: selectedTabOffset }), [selectedTabOffset]);
-
   return (
     <Column>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
+      <SelectionScrollView
         role="tablist"
-        showsHorizontalScrollIndicator={false}
+        selectedIndex={state.index}
+        itemCount={state.routes.length}
         contentContainerStyle={styles.tabs}
-        onContentSizeChange={(width) => setContentWidth(width)}
       >
         {state.routes.map((route, index) => {
           const { title = route.name, tabBarBadge } = descriptors[route.key]?.options ?? {};
@@ -44,6 +35,7 @@ export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarP
                   variant="label"
                   color={isSelected ? 'text' : 'textSecondary'}
                   weight={isSelected ? 'bold' : 'semiBold'}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 >
                   {title}
                 </Text>
@@ -53,7 +45,7 @@ export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarP
             </Touchable>
           );
         })}
-      </ScrollView>
+      </SelectionScrollView>
       <Separator />
     </Column>
   );

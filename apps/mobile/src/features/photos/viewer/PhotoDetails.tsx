@@ -67,7 +67,7 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
         </ScrollView>
       )}
       <Row gap="sm" justify="space-between" isWrapping>
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" numberOfLines={2}>
           {[authorName, timeText].filter(Boolean).join(' · ')}
         </Text>
         <PositionLabel photo={photo} />

@@ -1,0 +1,34 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps, useWindowDimensions } from 'react-native';
+
+interface SelectionScrollViewProps extends ScrollViewProps {
+  selectedIndex: number;
+  /** At least 2. */
+  itemCount: number;
+}
+
+/** A horizontal list as wide as the window, which scrolls its selected item into view. */
+export function SelectionScrollView({
+  selectedIndex,
+  itemCount,
+  ...scrollViewProps
+}: SelectionScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [contentWidth, setContentWidth] = useState(0);
+  // The first item is visible at offset 0 and the last at the maximum offset, so a proportional offset shows any item.
+  const offset = (Math.max(0, contentWidth - windowWidth) * selectedIndex) / (itemCount - 1);
+
+  useEffect(() => scrollViewRef.current?.scrollTo({ x: offset }), [offset]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={(width) => setContentWidth(width)}
+      {...scrollViewProps}
+    />
+  );
+}
