@@ -103,6 +103,8 @@ test.each([
   ['a spoken range', 'položili sme dvadsať dvadsaťpäť štvorcov dlažby', 'Položilo sa 20 až 25 m² dlažby.'],
   ['an early shift', 'robili sme od piatej do jednej', 'Pracovalo sa od 5.00 do 13.00 h.'],
   ['a count at the start of a sentence', 'tri krokvy boli krivé', 'Tri krokvy boli krivé.'],
+  ['the object of „nechať“', 'tri palety sme nechali schnúť', 'Tri palety sa nechali schnúť.'],
+  ['an object after an adverbial', 'v piatok stenu dokončíme', 'V piatok sa stena dokončí.'],
   ['a slang participle', 'múr je odšalovaný', 'Múr je oddebnený.'],
   ['a compound word without diacritics', 'steny su tenkostenne', 'Steny sú tenkostenné.'],
   ['a size without a noun', 'v dvojke zatieklo', 'V čísle 2 zatieklo.'],

@@ -51,3 +51,11 @@ test.each([
 ])('finds %s as the subject', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
+
+test.each([
+  ['a standard verb that ends like slang', 'meranie zopakujú', 'Meranie zopakujú.'],
+  ['slang for „dať“ without an object', 'auto vrazilo do plota', 'Auto vrazilo do plota.'],
+  ['a weather verb after a counted subject', 'zostalo 6 vriec a začalo pršať', 'Zostalo 6 vriec a začalo pršať.'],
+])('does not rewrite %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});

@@ -36,6 +36,7 @@ test.each([
   ['tri celé päť', '3,5'],
   ['dva a pol', '2,5'],
   ['kubík a pol', '1,5|kubík'],
+  ['kubík a štvrť', '1,25|kubík'],
   ['meter dvadsať', '1,2|meter'],
   ['tri krát dva a pol', '3x2,5'],
   ['dve tri', '2|až|3'],

@@ -1,6 +1,6 @@
 import { OBJECTLESS_VERBS } from '../lexicon/verb-valency';
 import type { Constituent } from '../phrases/constituent';
-import { hasCategory, isAgent, isArgument, isNounPhrase } from '../phrases/noun-phrase';
+import { hasCategory, isAgent, isArgument, isMaterialPhrase, isNounPhrase } from '../phrases/noun-phrase';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { isFiniteVerb, isFirstPerson, type Segment } from './clause';
 
@@ -9,6 +9,17 @@ export function canBeAttribute(part: Constituent | undefined, previous: Constitu
   if (!isNounPhrase(part) || !isNounPhrase(previous) || previous.attribute || part.count) return false;
   return (
     isArgument(part, 'gen') && hasCategory(previous, 'general', 'unknown') && hasCategory(part, 'general', 'unknown')
+  );
+}
+
+/** Returns whether `part` can be the genitive of the subject or object `previous`: "rúrka podlahovky". */
+function canSpecifyProduct(part: Constituent, previous: Constituent | undefined): boolean {
+  if (!isNounPhrase(part) || !isNounPhrase(previous) || previous.attribute || part.count) return false;
+  return (
+    isArgument(part, 'gen') &&
+    hasCategory(part, 'general') &&
+    isArgument(previous, 'nom', 'acc') &&
+    isMaterialPhrase(previous)
   );
 }
 
@@ -29,7 +40,8 @@ export function attachSurplusGenitives(segment: Segment): Segment {
   const parts: Constituent[] = [];
   for (const part of segment.parts) {
     const previous = parts.at(-1);
-    if (isNounPhrase(part) && isNounPhrase(previous) && canBeAttribute(part, previous)) {
+    const isAttribute = canBeAttribute(part, previous) || canSpecifyProduct(part, previous);
+    if (isAttribute && isNounPhrase(part) && isNounPhrase(previous)) {
       parts[parts.length - 1] = { ...previous, attribute: selectCase(part, 'gen') };
     } else {
       parts.push(part);

@@ -8,17 +8,28 @@ import {
   isDimensionAdjective,
   isWeakPronoun,
 } from '../phrases/constituent';
-import { isAgent, isBareQuantity, isNounPhrase, isPerson, isTimeExpression, isTitle } from '../phrases/noun-phrase';
+import {
+  isAgent,
+  isArgument,
+  isBareQuantity,
+  isCompatibleUnit,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPerson,
+  isTimeExpression,
+  isTitle,
+} from '../phrases/noun-phrase';
 import { isResultAdjective, type Token } from '../words/token';
 import boundaryCosts from './boundary-costs.json';
 import { UNGRAMMATICAL_COST } from './calculate-order-cost';
-import { isConjunction, isRelativePronoun, type VerbPosition } from './clause';
+import { isConjunction, isInfinitive, isRelativePronoun, type VerbPosition } from './clause';
 import { listBoundaryFeatures } from './list-boundary-features';
 
 const COST_BY_FEATURE = new Map<string, number>(Object.entries(boundaryCosts));
 /** Words that lean on the next one. */
 const PROCLITIC_KEYS = splitWords('ako nastastie zial udajne az aj ani len iba');
 const SPOKEN_COMMA_COST = -8;
+const SEPARATED_PARTITIVE_COST = 4;
 const RESUMED_CLAUSE_COST = -1;
 /** How many constituents can separate a conjunction from its verb. */
 const MAX_OPENING_LENGTH = 6;
@@ -50,6 +61,8 @@ export function isInseparable(last: Constituent | undefined, first: Constituent 
   if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, ...PROCLITIC_KEYS)) return true;
   if (hasRole(first, 'comma') || isWeakPronoun(first)) return true;
 
+  if (last?.verb?.verbClass === 'modal' && isInfinitive(first)) return true;
+
   const isNegatedCopula = hasKey(last, 'nie') && first?.verb?.verbClass === 'be';
   const isTitleOfPerson = isTitle(first) && isNounPhrase(last) && isPerson(last) && isAgent(last) && !last.count;
   const isDimension = isDimensionAdjective(last) && hasRole(findFirstToken(first), 'number');
@@ -60,6 +73,20 @@ export function isInseparable(last: Constituent | undefined, first: Constituent 
 
 export function sumFeatureCosts(features: string[]): number {
   return features.reduce((sum, feature) => sum + (COST_BY_FEATURE.get(feature) ?? 0), 0);
+}
+
+/** Returns whether a boundary at `index` takes its material from a quantity: "penetrovali penetrácie | išlo 15 l". */
+function separatesPartitive(parts: Constituent[], left: VerbPosition, index: number): boolean {
+  const [last, first, second] = parts.slice(index - 1, index + 2);
+  const isGenitive = isNounPhrase(last) && !last.count && isMaterialPhrase(last) && isArgument(last, 'gen');
+  return (
+    isGenitive &&
+    left.verb.verbClass !== 'install' &&
+    first?.verb?.verbClass === 'go' &&
+    isNounPhrase(second) &&
+    isBareQuantity(second) &&
+    isCompatibleUnit(last, second.unit?.noun?.unit)
+  );
 }
 
 /** Returns how unusual a clause boundary before `parts[index]` is, between the finite verbs `left` and `right`. */
@@ -74,5 +101,6 @@ export function calculateBoundaryCost(
   if (isInseparable(parts[index - 1], first)) return UNGRAMMATICAL_COST;
 
   const commaCost = hasRole(parts[index - 1], 'comma') ? SPOKEN_COMMA_COST : 0;
-  return commaCost + sumFeatureCosts(listBoundaryFeatures(parts, left, index, right));
+  const genitiveCost = separatesPartitive(parts, left, index) ? SEPARATED_PARTITIVE_COST : 0;
+  return commaCost + genitiveCost + sumFeatureCosts(listBoundaryFeatures(parts, left, index, right));
 }

@@ -1,7 +1,6 @@
 import { type Constituent, findFirstToken, hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { hasOption, isArgument, isNounPhrase } from '../phrases/noun-phrase';
 import { canBeAttribute } from './attach-surplus-genitives';
-import { UNGRAMMATICAL_COST } from './calculate-order-cost';
 import { isConjunction } from './clause';
 import { describeForm, describeFunction } from './describe-constituent';
 
@@ -37,7 +36,7 @@ export function calculateHeadingCost(parts: Constituent[], length: number, verbI
   if (hasRole(first, 'comma') || isClitic(first)) return Infinity;
   if (hasRole(last, 'comma')) return isArgument(first, 'nom', 'acc') ? HEADING_COST : 0;
   if (!canEndHeading(parts, length, verbIndex)) return Infinity;
-  return parts.slice(0, length).some((part) => isArgument(part, 'nom')) ? HEADING_COST : UNGRAMMATICAL_COST;
+  return parts.slice(0, length).some((part) => isArgument(part, 'nom')) ? HEADING_COST : 3 * HEADING_COST;
 }
 
 /** Names the properties of a heading of `length` constituents, as `listBoundaryFeatures` does for other boundaries. */

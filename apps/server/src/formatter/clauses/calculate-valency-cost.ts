@@ -14,7 +14,7 @@ import {
 import { isPersonCount } from '../words/token';
 import { canBeSubject } from './agreement';
 import { canBeAttribute } from './attach-surplus-genitives';
-import { hasWord, isFirstPerson, isInfinitive, isIntransitive, isWeatherVerb, needsObject } from './clause';
+import { getObjectGovernor, hasWord, isFirstPerson, isIntransitive, isWeatherVerb, needsObject } from './clause';
 import { groupArguments, isDirectArgument } from './group-arguments';
 import { getMissingObjectCost, getMissingSubjectCost } from './missing-argument-costs';
 
@@ -107,7 +107,7 @@ function canBeObject(part: Constituent | undefined): boolean {
 
 /** Returns how badly the subjects and objects in `parts` fit the finite `verb` at `verbIndex`. */
 export function calculateValencyCost(parts: Constituent[], verbIndex: number, verb: Verb): number {
-  const mainVerb = parts.findLast(isInfinitive)?.verb ?? verb;
+  const mainVerb = getObjectGovernor(parts, verb);
   const takesObject = canTakeObject(parts, mainVerb);
   const takesSubject = !isFirstPerson(parts, verb) && !hasWord({ parts }, 'potrebne');
   const sharesArguments = takesSubject && isInSeries(parts, verbIndex, verb);

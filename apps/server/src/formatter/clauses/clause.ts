@@ -97,3 +97,9 @@ export function needsObject({ verbClass, conjugation }: Verb): boolean {
 export function continuesFirstPerson(verb: Verb, previous: Clause | undefined): boolean {
   return previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
 }
+
+/** Returns the verb to which the object in `parts` belongs: their infinitive, except in "nechali to vyschnúť". */
+export function getObjectGovernor(parts: Constituent[], finiteVerb: Verb): Verb {
+  const infinitive = parts.findLast(isInfinitive)?.verb;
+  return infinitive && finiteVerb.spokenInfinitive !== 'nechať' ? infinitive : finiteVerb;
+}

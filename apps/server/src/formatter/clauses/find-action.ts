@@ -3,7 +3,7 @@ import { isPastForm } from '../morphology/conjugate-verb';
 import { hasKey } from '../phrases/constituent';
 import { hasOption, isAgent, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
-import { type Clause, hasWord } from './clause';
+import { type Clause, hasWord, isInfinitive } from './clause';
 import {
   isAssembling,
   isCovering,
@@ -47,7 +47,7 @@ function isBuiltInAmount(clause: Clause, previousWork: VerbClass | undefined): b
 
 /** Returns whether a past verb of another class states a consumption: "stačilo vrece", "stĺp zobral kubík". */
 function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): boolean {
-  if (!finiteVerb || !isPastForm(finiteVerb.verb.form)) return false;
+  if (!finiteVerb || !isPastForm(finiteVerb.verb.form) || parts.some(isInfinitive)) return false;
   const { spokenInfinitive } = finiteVerb.verb;
   if (spokenInfinitive === 'pribudnúť')
     return isMaterialPhrase(subject) && !parts.some((part) => isNounPhrase(part) && hasOption(part, 'action'));
@@ -63,7 +63,8 @@ function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): 
 export function findAction(clause: Clause, previousWork: VerbClass | undefined): VerbClass | undefined {
   const verbClass = clause.finiteVerb?.verb.verbClass;
   if (verbClass === 'plan') return verbClass;
-  if (verbClass === 'have' && clause.parts.some((part) => part.key?.startsWith('hotov'))) return 'be';
+  const isState = isPerson(clause.subject) || clause.parts.some((part) => part.key?.startsWith('hotov'));
+  if (verbClass === 'have' && isState && !clause.infinitive) return 'be';
   if (isBuiltInAmount(clause, previousWork) || isImpliedConsumption(clause)) return 'consume';
   if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
   if (isStoring(clause) || isLifting(clause)) return 'handle';

@@ -3,6 +3,7 @@ import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { isAgent, isArgument, isNounPhrase } from '../phrases/noun-phrase';
 import {
   type Clause,
+  getObjectGovernor,
   hasWord,
   isFiniteVerb,
   isFirstPerson,
@@ -33,14 +34,17 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   if (!finiteVerb) return { ...segment, infinitive, voice: 'thirdPerson', objects: [] };
 
   const hasFirstPersonForm = isFirstPerson(segment.parts, finiteVerb.verb);
-  const isImpersonal = infinitive !== undefined && hasWord(segment, ...MODAL_ADJECTIVE_KEYS, 'podarilo', 'nepodarilo');
+  const isImpersonal =
+    infinitive !== undefined &&
+    (infinitive.verb.verbClass === 'weather' || hasWord(segment, ...MODAL_ADJECTIVE_KEYS, 'podarilo', 'nepodarilo'));
   const subject =
     hasFirstPersonForm || isImpersonal
       ? undefined
       : findSubject(segment, finiteVerb, isAgent(mainClause?.subject) ? mainClause : previous);
   const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb.verb, subject, mainClause);
   const takesObject =
-    !isIntransitive((infinitive ?? finiteVerb).verb) && (voice !== 'thirdPerson' || !hasWord(segment, 'sa'));
+    !isIntransitive(getObjectGovernor(segment.parts, finiteVerb.verb)) &&
+    (voice !== 'thirdPerson' || !hasWord(segment, 'sa'));
   const parts = takesObject ? markObjects(segment.parts, subject) : segment.parts;
   const objects = parts
     .filter(isNounPhrase)

@@ -13,7 +13,7 @@ import {
 import { convertToSubject, removeNoun } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { canBeSubject, getAgreement } from './agreement';
-import { hasWord, isFiniteVerb, isFirstPerson, isInfinitive, isIntransitive, type Segment } from './clause';
+import { getObjectGovernor, hasWord, isFiniteVerb, isFirstPerson, isIntransitive, type Segment } from './clause';
 
 const RELATIVE_FORMS = createAdjectiveForms('ktorý');
 
@@ -36,7 +36,7 @@ function findPronounCase({ parts }: Segment, referent: NounPhrase): GrammaticalC
   // "čo" refers to the whole statement in "zostali 3 vrecia tmelu, čo stačí".
   if (parts.some((part) => /stač(?:iť|ovať)$/.test(part.verb?.spokenInfinitive ?? ''))) return undefined;
   const hasOwnSubject = isFirstPerson(parts, verb) || parts.some(isAgent);
-  const takesObject = !isIntransitive((parts.findLast(isInfinitive) ?? { verb }).verb) && !hasWord({ parts }, 'sa');
+  const takesObject = !isIntransitive(getObjectGovernor(parts, verb)) && !hasWord({ parts }, 'sa');
   const hasInanimateArgument = parts.some((part) => isArgument(part, 'nom', 'acc') && !isAgent(part));
   if (takesObject && !hasInanimateArgument && (hasOwnSubject || (isPluralForm(verb.form) && !isAgent(referent))))
     return 'acc';

@@ -99,8 +99,9 @@ export function isCovering({ finiteVerb, parts }: Clause): boolean {
 /** Returns whether a verb of moving has its sense of building: "poskladali z tvárnic", "potiahli kábel". */
 export function isAssembling({ finiteVerb, parts, objects, voice }: Clause): boolean {
   const infinitive = finiteVerb?.verb.spokenInfinitive ?? '';
-  if (ROUTING_VERBS.includes(infinitive))
-    return voice === 'firstPerson' && hasCategory(objects[0], 'product') && !hasInstrumentalMaterial(parts);
+  if (voice !== 'firstPerson') return false;
+  if (ROUTING_VERBS.includes(infinitive)) return hasCategory(objects[0], 'product') && !hasInstrumentalMaterial(parts);
+
   return (
     ASSEMBLING_VERBS.includes(infinitive) &&
     parts.some((part) => hasCategory(part, 'product') && hasPreposition(part, 'z', 'zo'))

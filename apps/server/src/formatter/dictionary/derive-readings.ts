@@ -1,72 +1,17 @@
-import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import { type AdjectiveForms, createAdjectiveForms } from '../morphology/decline-adjective';
 import { listAdjectiveReadings } from './adjective-readings';
 import { listReadings } from './dictionary';
+import { listPrefixedVerbs } from './list-prefixed-verbs';
 import { normalizeWord } from './normalize-word';
 import { createNoun, listNounReadings } from './noun-readings';
 import { listExpressions, parseEntries } from './parse-entries';
-import { isSlangVerb, type Reading, type Verb, type VerbClass } from './reading';
-import { listSpellingEntries } from './spelling-dictionary';
+import type { Reading, Verb } from './reading';
 import { listNegatedReadings, listVerbReadings } from './verb-readings';
 
-/** Shorter roots, such as those of "dať" and "liať", occur by chance at the end of other words. */
-const MIN_ROOT_INFINITIVE_LENGTH = 5;
-const PREFIXABLE_CLASSES: VerbClass[] = [
-  'install',
-  'consume',
-  'treat',
-  'process',
-  'handle',
-  'remove',
-  'weather',
-  'plan',
-  'personal',
-];
 const PARTICIPLE_PATTERN = /^(.{3,}?)(an|en|ut|it|yt|et|at)(?:[yaeui]|eho|emu|ej|o[mu]|ych|ymi?|i[aeum])$/;
 const INFINITIVE_SUFFIXES: Record<string, string> = { an: 'at', en: 'it', et: 'iet' };
-
-/** "odskrutkovať" removes its object and "obetónovať" covers it, although their roots install it. */
-function getPrefixedClass(prefix: string, rootClass: VerbClass): VerbClass {
-  if (prefix === 'od' && rootClass !== 'personal') return 'remove';
-  if (rootClass === 'handle' && ['za', 'pri', 'v'].includes(prefix)) return 'process';
-  return rootClass === 'install' && ['o', 'ob', 'pod'].includes(prefix) ? 'treat' : rootClass;
-}
-
-/** The distributive "po-" can precede another prefix: "po-za-šalovať". */
-function listRootReadings(prefix: string, root: string): readonly Reading[] {
-  const readings = listReadings(root);
-  return readings.length === 0 && prefix === 'po' && !root.startsWith('po') ? listPrefixedVerbs(root) : readings;
-}
-
-/** The standard verb for slang can have a prefix of its own: "do-štelovať" is "nastavovať". */
-function getPrefixedInfinitive(prefix: string, root: Verb): string {
-  const { infinitive } = root.conjugation;
-  // A prefix would give "dať" an unrelated meaning: "vy-capiť" is not "vydať".
-  if (isSlangVerb(root) && ['dať', 'dávať'].includes(infinitive)) return prefix === 'od' ? 'odstrániť' : 'dať';
-
-  const hasOwnPrefix = /^(?:na|vy|od|u|om|ob|op|po|pr[ei]|roz|za|do|z[hnbr]|s[kp]o)/.test(infinitive);
-  const isAttested = listSpellingEntries(normalizeWord(prefix + infinitive)).length > 0;
-  const isDistributive = prefix === 'po' && infinitive.startsWith('za');
-  return isSlangVerb(root) && hasOwnPrefix && !isAttested && !isDistributive ? infinitive : prefix + infinitive;
-}
-
-function listPrefixedVerbs(key: string): Reading[] {
-  const prefixes = VERB_PREFIXES.filter((prefix) => key.startsWith(prefix));
-  return prefixes.flatMap((prefix) =>
-    listRootReadings(prefix, key.slice(prefix.length)).flatMap(({ verb }) => {
-      if (!verb || verb.spokenInfinitive.length < MIN_ROOT_INFINITIVE_LENGTH) return [];
-      if (!PREFIXABLE_CLASSES.includes(verb.verbClass)) return [];
-      const readings = listVerbReadings(
-        prefix + verb.spokenInfinitive,
-        getPrefixedInfinitive(prefix, verb),
-        getPrefixedClass(prefix, verb.verbClass),
-      );
-      return readings.filter((reading) => reading.verb?.form === verb.form);
-    }),
-  );
-}
 
 /** Returns the readings of a verb in "-ovávať" by those of its base in "-ovať". */
 function listIterativeVerbs(key: string): Reading[] {

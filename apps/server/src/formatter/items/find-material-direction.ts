@@ -63,6 +63,9 @@ function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClau
       (material.count !== undefined || hasOption(material, 'bedding'));
     const isMeans =
       hasPreposition(phrase, 'z', 'zo', 's', 'so') && !phrase.qualifiers.some(({ adjective }) => adjective);
+    const isConnection = /pojiť$|pájať$/.test(clause.finiteVerb?.verb.conjugation.infinitive ?? '');
+    if (isConnection && !material.count) return false;
+
     const isUncertain =
       clause.finiteVerb?.verb.isUnlisted === true && !material.count && clause.voice === 'thirdPerson';
     return (isBedding && action === 'install') || (isMeans && isWork && !isUncertain);

@@ -51,6 +51,10 @@ export const SLANG_ADJECTIVES = `
   nekvalitný < odfláknutý, odflákaný, odfušovaný, lajdácky, šmejdový, šuntový, odrbaný; opitý < ožratý, nadrbaný
   unavený < uťahaný, zmordovaný, vyšťavený, zdrbaný; nefunkčný < zdochnutý, skapatý, kľaknutý
   znečistený < zasvinený, zaprasený, zababraný, zafúľaný; nový < novučičký, zbrusunový; riadny < poriadny
+  gumový < gumený; odkvapový < okapový; debniaci < šalovací, bedniaci; škárovací < špárovací, spárovací, fugovací
+  soklový < coklový; existujúci < stávajúci; vykurovací < topný; hrubý < tlustý; prasknutý < prasklý; spadnutý < spadlý
+  zamrznutý < zamrzlý; stuhnutý < ztuhlý; stvrdnutý < ztvrdlý, stvrdlý; hrdzavý < rezavý, zrezivený; zhnitý < shnilý
+  sadrokartónový < sadrošový, rigipsový; polyetylénový < igelitový; drôtený < drátený; murovací < zdiaci
 `;
 
 /** Irregular determiners, with their forms in the order of `HARD_ADJECTIVE_ENDINGS`. */

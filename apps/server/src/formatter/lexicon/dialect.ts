@@ -31,6 +31,7 @@ export const DIALECT_WORDS = `
   zbyla|zůstala > zostala; zbylo|zůstalo > zostalo; zbyli|zbyly|zůstaly > zostali; řekl|pedzel|povedzel > povedal
   cihel|cehli > tehál; dosák|dasiek|desek > dosiek; vrecov > vriec; kilov > kíl; oken|oknov > okien; dvě > dve
   půl > pol; pozdě|pozde|ňeskoro > neskoro; brzy|brzo > skoro; zatím > zatiaľ; ovšem > avšak; kolem > okolo
+  pošli domu|domov > odišli domov; išli|šli domu|domů > išli domov
   místo > namiesto; cma > tma; vodorovno > vodorovne; šrégom|šrégem|našreg|našrég > šikmo; v pátek > v piatok
   do pátku > do piatku
 `;

@@ -15,7 +15,8 @@ const QUANTITIES = `
   viac menej > približne; cirka|circa|bratu|bajočko|voko > približne; od oka > odhadom; tak akurát > presne
   akurát tak > presne; necelý|necelá|necelú|necelé|necelých > takmer; niečo cez|vyše > vyše; čosi cez|vyše > vyše
   na dvakrát|nadvakrát > dvakrát; na trikrát > trikrát; kopec|hafo|mrte|fúúra|habadej|kvantum > veľa
-  trocha|trošku|trošička|trošičku|trošíčku|máličko > trochu; zopár > niekoľko
+  trocha|trošku|trošička|trošičku|trošíčku|máličko > trochu; zopár|pár > niekoľko
+  tých pár > niekoľko
 `;
 
 const CORRECTIONS = `

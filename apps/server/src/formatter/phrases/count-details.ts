@@ -1,3 +1,4 @@
+import { isFiniteVerb, needsObject } from '../clauses/clause';
 import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial } from '../dictionary/reading';
 import { NAMES_BY_KEY, NUMBERED_NOUNS } from '../lexicon/names';
@@ -14,10 +15,16 @@ function isCountingPronoun(tokens: Token[], index: number): boolean {
   return isDigits(tokens[index]) && hasKey(word, 'ich', 'nas');
 }
 
-/** A high number takes the genitive, so a nominative before a clitic opens a clause: "použili sme 64 | spoje sme …". */
-function opensClauseAfterNumber(count: Token, noun: Token, next: Token | undefined): boolean {
-  const takesGenitive = isDigits(count) && getCountedSlot(count.value ?? 0, 'nom') === 'gen.pl';
-  return takesGenitive && noun.slots?.includes('nom.pl') === true && isClitic(next);
+/** Returns whether the nominative after the number at `index` opens a clause: "použili sme 64 | spoje sme zalepili". */
+function precedesClause(tokens: Token[], index: number): boolean {
+  const [previous, count, noun, next] = [tokens[index - 1], ...tokens.slice(index, index + 3)];
+  if (!isDigits(count) || !noun?.slots?.includes('nom.pl')) return false;
+
+  // A high number would take the genitive, and a verb needs the number as its object.
+  const takesGenitive = getCountedSlot(count?.value ?? 0, 'nom') === 'gen.pl';
+  return takesGenitive
+    ? isClitic(next)
+    : isFiniteVerb(previous) && needsObject(previous.verb) && next?.role === 'auxiliary';
 }
 
 /** Returns whether the number at `index` counts the noun after it. */
@@ -30,7 +37,7 @@ export function isCounting(tokens: Token[], index: number): boolean {
   // Eastern speech counts with the nominative: "20 tabule".
   if ('piece' in counted.noun.spoken.options && counted.noun.category === 'part') return true;
   if (isPersonCount(count) && !['person', 'unknown'].includes(counted.noun.category)) return false;
-  if (opensClauseAfterNumber(count, counted, tokens[index + 2])) return false;
+  if (precedesClause(tokens, index)) return false;
 
   const isContainer =
     'portion' in counted.noun.standard.options ||

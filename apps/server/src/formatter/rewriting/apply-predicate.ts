@@ -1,10 +1,14 @@
 import type { Clause, Segment } from '../clauses/clause';
 import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
-import { isBareQuantity, isNounPhrase, isPrepositional, isTimeExpression } from '../phrases/noun-phrase';
+import { isArgument, isBareQuantity, isNounPhrase, isPrepositional, isTimeExpression } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import { isCopula, type Predicate } from './predicate';
 
 export const REFLEXIVE = createToken('sa', 'clitic');
+
+function opensArgument(part: Constituent, previous: Constituent | undefined): boolean {
+  return isArgument(part, 'nom', 'acc') && !hasRole(previous, 'coordinator', 'comma', 'particle');
+}
 
 /** Returns the index after the first constituent of a clause, where Slovak puts its clitics. */
 function findSecondPosition(parts: Constituent[], verb: Constituent): number {
@@ -13,7 +17,11 @@ function findSecondPosition(parts: Constituent[], verb: Constituent): number {
   if (hasRole(parts[first], 'subordinator'))
     return parts.findIndex((part, index) => index > first && !hasRole(part, 'subordinator'));
   if (first === verbIndex || hasRole(parts[first], 'timeAdverb', 'pronoun', 'noun')) return first + 1;
-  return parts.slice(0, verbIndex).findLastIndex((part, index) => index === first || isNounPhrase(part)) + 1;
+  // The first constituent includes the prepositional phrases after it, but not a later subject or object.
+  const end = parts.findIndex(
+    (part, index) => index === verbIndex || (index > first && opensArgument(part, parts[index - 1])),
+  );
+  return parts.slice(0, end).findLastIndex((part, index) => index === first || isNounPhrase(part)) + 1;
 }
 
 /** Inserts `subject` before the verb, or first when the verb opens the clause. */

@@ -1,6 +1,6 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, type VerbToken } from '../clauses/clause';
-import type { Verb } from '../dictionary/reading';
+import { isSlangVerb, type Verb } from '../dictionary/reading';
 import { VERB_SENSES } from '../lexicon/verb-senses';
 import type { SenseCue } from '../lexicon/verb-senses/sense-cues';
 import { conjugateVerb, isImpersonalForm } from '../morphology/conjugate-verb';
@@ -55,7 +55,10 @@ function matchesCue(description: ArgumentDescription, cue: SenseCue): boolean {
   );
 }
 
-function findStandardVerb({ conjugation: { infinitive } }: Verb, clause: ClassifiedClause): string | undefined {
+function findStandardVerb(verb: Verb, clause: ClassifiedClause): string | undefined {
+  const { infinitive } = verb.conjugation;
+  // Slang for "dať" has its literal sense when it has no object: "auto vrazilo do plota".
+  if (infinitive === 'dať' && isSlangVerb(verb) && describeObject(clause) === '') return verb.spokenInfinitive;
   if (['hodiť', 'zhodiť'].includes(infinitive) && clause.action === 'deliver') return 'zložiť';
   if (infinitive === 'dať' && clause.action === 'handle' && !clause.infinitive) return 'uložiť';
 

@@ -69,7 +69,7 @@ function labelAmount(clause: ClassifiedClause): ClassifiedClause {
   if (!unit || !label || (parts[index + 1] && !hasRole(parts[index + 1], 'comma'))) return clause;
 
   const commaCount = Number(hasRole(parts[index - 1], 'comma'));
-  const labelledAmount: NounPhrase = { ...amount, preposition: createToken(label, 'preposition'), cases: ['nom'] };
+  const labelledAmount: NounPhrase = { ...amount, preposition: createToken(label, 'preposition'), cases: ['gen'] };
   return {
     ...clause,
     parts: parts.toSpliced(index - commaCount, 1 + commaCount, labelledAmount),

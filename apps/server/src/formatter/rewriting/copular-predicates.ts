@@ -39,8 +39,8 @@ export function findModalPredicate(
     return { text: copula };
   // The modal is itself an infinitive in the future tense: "budeme musieť".
   const modal = parts.find((part) => part !== infinitive && (part.verb?.spokenInfinitive ?? '') in IMPERSONAL_MODALS);
-  if (!infinitive || !modal?.verb) return undefined;
-  return { text: `${copula} ${IMPERSONAL_MODALS[modal.verb.spokenInfinitive]}`, includedKeys: [modal.key] };
+  if (!infinitive || !modal?.verb || hasWord({ parts }, 'sam', 'sami')) return undefined;
+  return { text: `${copula} ${IMPERSONAL_MODALS[modal.verb.spokenInfinitive]}`, includedKeys: [modal.key, 'si'] };
 }
 
 /** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */

@@ -27,9 +27,16 @@ function formatPreposition({ preposition, head }: NounPhrase, nextWords: string)
   return trigger.test(nextWords) ? vocalized : short;
 }
 
+/** Returns whether `phrase` counts several pieces of a product. Many masculine products are mass nouns: "sadrokartón". */
+function countsPieces(phrase: NounPhrase): boolean {
+  const isCountable =
+    hasCategory(phrase, 'product') && !hasOption(phrase, 'mass') && phrase.head?.noun?.written.gender === 'feminine';
+  return isCountable && phrase.unit?.noun?.unit === 'ks' && phrase.count?.value !== 1;
+}
+
 function getHeadSlot(phrase: NounPhrase, head: Token): Slot {
   const isPlural = head.noun !== undefined && isPluralTerm(phrase, head.noun.written);
-  if (phrase.unit || needsPieceUnit(phrase)) return createSlot('gen', isPlural);
+  if (phrase.unit || needsPieceUnit(phrase)) return createSlot('gen', isPlural || countsPieces(phrase));
   if (phrase.count) return getSlotAfterCount(phrase, head);
   // A machine is never a free genitive, so "bagru" is then the dative.
   const phraseCase = hasCategory(phrase, 'machine') && phrase.cases.join() === 'gen,dat' ? 'dat' : phrase.cases[0];

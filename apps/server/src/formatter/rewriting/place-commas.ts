@@ -12,6 +12,7 @@ import {
   isNounPhrase,
   isPrepositional,
   isTemperature,
+  isTimeExpression,
   isTitle,
   type NounPhrase,
 } from '../phrases/noun-phrase';
@@ -37,6 +38,8 @@ function needsComma(
 ): boolean {
   if (!previous || hasRole(previous, 'comma', 'symbol', 'particle', 'preposition') || isConjunction(previous))
     return false;
+  // An ordinal opens a clause that omits its verb: "prvú vrstvu sme dali ráno, druhú večer".
+  if (hasKey(part, 'druhy', 'druha', 'druhe', 'druhu')) return isTimeExpression(previous) && isTimeExpression(next);
   if (part?.role === 'adjective') return part.key.startsWith('kazd') && previous === lastInanimate;
   if (hasKey(part, 'nic') && hasRole(next, 'adjective')) return isNounPhrase(previous);
   if (hasRole(part, 'subordinator')) return !isInfinitive(next) && previous.verb?.verbClass !== 'have';

@@ -1,3 +1,4 @@
+import { isMaterial } from '../dictionary/reading';
 import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { createToken, joinKeys, type Token, type TokenMatch } from './token';
 
@@ -25,4 +26,12 @@ export function matchInnerConsequence(tokens: Token[], index: number): TokenMatc
   return boundary?.role === 'verb' || isClitic(tokens[index + 1])
     ? undefined
     : { tokens: [{ ...token, role: 'adverb' }], length: 1 };
+}
+
+/** Removes the preposition of "strmene z osmičky", in which the size is that of the material before it. */
+export function matchSizePreposition(tokens: Token[], index: number): TokenMatch | undefined {
+  if (!hasKey(tokens[index], 'z', 'zo') || tokens[index + 1]?.role !== 'size') return undefined;
+  return isMaterial(tokens[index - 1]?.noun) && !isMaterial(tokens[index + 2]?.noun)
+    ? { tokens: [], length: 1 }
+    : undefined;
 }

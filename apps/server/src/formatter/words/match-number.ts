@@ -42,6 +42,12 @@ function matchInteger(tokens: Token[], start: number): NumberMatch | undefined {
   return match;
 }
 
+/** Returns the value of "a pol" or "a štvrť" at `tokens[start]`. */
+export function findAddedFraction(tokens: Token[], start: number): number | undefined {
+  const fraction = tokens[start]?.key === 'a' ? FRACTIONS.get(tokens[start + 1]?.key ?? '') : undefined;
+  return fraction !== undefined && fraction < 1 ? fraction : undefined;
+}
+
 /** Matches the integer, fraction or decimal number that starts at `tokens[start]`. */
 export function matchNumber(tokens: Token[], start: number): NumberMatch | undefined {
   const fraction = FRACTIONS.get(tokens[start]?.key ?? '');
@@ -49,7 +55,8 @@ export function matchNumber(tokens: Token[], start: number): NumberMatch | undef
   if (!integer) return fraction ? { value: fraction, length: 1 } : undefined;
 
   const end = start + integer.length;
-  if (joinKeys(tokens, end, end + 2) === 'a pol') return { value: integer.value + 0.5, length: integer.length + 2 };
+  const addedFraction = findAddedFraction(tokens, end);
+  if (addedFraction) return { value: integer.value + addedFraction, length: integer.length + 2 };
 
   const decimals = /^cel(?:a|e|ych)$/.test(tokens[end]?.key ?? '') ? matchInteger(tokens, end + 1) : undefined;
   const value = Number(`${integer.value}.${decimals?.value}`);

@@ -2,7 +2,7 @@ import { formatNumber, roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
 import { INFLECTED_NUMERALS_BY_KEY, matchInflectedCompound, matchInflectedNumeral } from './match-inflected-numeral';
-import { isUnitWord, matchNumber, parseCardinal } from './match-number';
+import { findAddedFraction, isUnitWord, matchNumber, parseCardinal } from './match-number';
 import { matchProductCode } from './match-product-code';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
@@ -27,10 +27,10 @@ function createNumberToken(value: number, key = String(value)): Token {
 /** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať", "tona dvesto". */
 function matchLeadingUnit(tokens: Token[], index: number, count = 1): TokenMatch | undefined {
   const unit = tokens[index];
-  const precedesNumber = canStartNumber(tokens[index + 1]) || tokens[index + 2]?.key === 'pol';
-  if (!unit || !precedesNumber || !isUnitWord(unit)) return undefined;
-  if (joinKeys(tokens, index + 1, index + 3) === 'a pol' && !isUnitWord(tokens[index + 3])) {
-    return { tokens: [createNumberToken(count + 0.5), unit], length: 3 };
+  const addedFraction = findAddedFraction(tokens, index + 1);
+  if (!unit || !(canStartNumber(tokens[index + 1]) || addedFraction) || !isUnitWord(unit)) return undefined;
+  if (addedFraction && !isUnitWord(tokens[index + 3])) {
+    return { tokens: [createNumberToken(count + addedFraction), unit], length: 3 };
   }
 
   const fraction = (parseCardinal(tokens[index + 1]?.key ?? '') ?? 0) / (SUBUNIT_COUNTS.get(unit.key) ?? Infinity);

@@ -3,7 +3,12 @@ import { isMaterial, type Role } from '../dictionary/reading';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { matchInnerConsequence, matchLimitedCondition, matchResultAmount } from './match-function-phrases';
+import {
+  matchInnerConsequence,
+  matchLimitedCondition,
+  matchResultAmount,
+  matchSizePreposition,
+} from './match-function-phrases';
 import { createToken, createWordToken, isDigits, replaceMatches, type Token } from './token';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
@@ -79,10 +84,6 @@ const resolveDialectWord: WordRule = (token, previous, next) => {
   return token.key === 'ta' && (!previous || !token.adjective) ? [] : undefined;
 };
 
-/** In "strmene z osmičky", the size is that of the material. */
-const removeSizePreposition: WordRule = (token, previous, next) =>
-  hasKey(token, 'z', 'zo') && next?.role === 'size' && isMaterial(previous?.noun) ? [] : undefined;
-
 /** Without a noun, the first-person "náš" and "môj" become "vlastný": "naša zhorela". */
 const resolvePossessive: WordRule = (token, _previous, next) => {
   if (!['náš', 'môj'].includes(token.adjective?.[0] ?? '') || isDeterminer(token, next)) return undefined;
@@ -99,14 +100,7 @@ function findContextualRole(token: Token, previous: Token | undefined, next: Tok
   return isConjunctionUse ? 'subordinator' : undefined;
 }
 
-const WORD_RULES = [
-  resolveEstimate,
-  resolveConsequence,
-  resolveSign,
-  resolveDialectWord,
-  removeSizePreposition,
-  resolvePossessive,
-];
+const WORD_RULES = [resolveEstimate, resolveConsequence, resolveSign, resolveDialectWord, resolvePossessive];
 
 function resolveWord(token: Token, previous: Token | undefined, next: Token | undefined): Token[] {
   if (token.noun) return [token];
@@ -126,6 +120,7 @@ export function resolveFunctionWords(spokenTokens: Token[]): Token[] {
     (index) =>
       matchResultAmount(spokenTokens, index) ??
       matchLimitedCondition(spokenTokens, index) ??
+      matchSizePreposition(spokenTokens, index) ??
       matchInnerConsequence(spokenTokens, index),
   );
   return tokens.flatMap((token, index) => resolveWord(token, tokens[index - 1], tokens[index + 1]));

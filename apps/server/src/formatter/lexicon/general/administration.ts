@@ -13,7 +13,7 @@ export const ADMINISTRATION: Vocabulary = {
       problém < prúser, trabel, malér, šlamastika, prieser, galiba, patália, průšvih, problémik, zádrheľ, kiks,
         lapália, šlamastyka, trampota, oštara, mrzutosť
       chyba < kix, blbina, hovadina, somarina, kokotina, pičovina, sprostosť, chybička; závada; škoda; pripomienka
-      poriadok; výsledok; fotografia < fotka, fotečka; vec(kosť); vzor
+      poriadok; výsledok; fotografia < fotka, fotečka; vec(kosť); vzor < mustra
       hluk < rachot, randál, kravál, rámus, bengál, virvar; prevádzka; dispozícia; cena; záver; fáza; zápcha
       nehoda < havárka, ťukes; pokuta < flaster(stem=flastr stroj), pokutka; povolenie; zmluva; ponuka; požiadavka
       súhlas; postup; stav; kvalita; pevnosť; tesnosť; rovinnosť < rovinatosť; dôvod; tlaková skúška < tlakovka

@@ -28,15 +28,18 @@ export const EQUIPMENT: Vocabulary = {
       lekárnička; kľúč; laser < lejzer, lajzer; nôž(stem=nož); auto < autíčko, autiak, kraksňa
       stroj < mašina, mašinka, mašinéria, strojček(stem=strojčk), strojisko; technika; píla; nábytok; skriňa; skrinka
       stôl(stem=stol gen.sg=stola); polica; eternit(unstocked); azbest(unstocked); obal; smeti(kosť plural nom.pl=smeti)
-      paletový vozík < paleťák; vozík; hrable(ulica plural); kliešte(ulica plural gen.pl=klieští)
-      sekáč < majzlík, majzel(stem=majzl stroj); špachtľa < špachtlička; škrabka; kefa; špongia < špongička, houba
-      handra < handrička, hadra; pištoľ(dlaň); pásmo; nivelačný prístroj = prístroj < nivelačák
+      paletový vozík < paleťák; vozík; hrable(ulica plural)
+      kliešte(ulica plural gen.pl=klieští) < sikovky(žena plural), kombinačky(žena plural), štikačky(žena plural),
+        cvikačky(žena plural), armováky(plural stem=armovák dub)
+      sekáč < majzlík, majzel(stem=majzl stroj), špicák, oškrt; špachtľa < špachtlička; škrabka; kefa
+      špongia < špongička, houba; handra < handrička, hadra; pištoľ(dlaň) < pištolka; pásmo
+      nivelačný prístroj = prístroj < nivelačák
       predlžovací kábel < predlžovačka, predlžka, predlžovák, predlžovka, prodlužka, prodlužovačka; lano; reťaz(dlaň)
-      motor; koleso; pneumatika; ložisko; okuliare(stroj plural stem=okuliar); umakart(unstocked)
-      telefón = mobil < telefónik, mobilík; hadica [na vodu] < šlauch, šlauf, šlauška, šlaufka
+      motor; koleso; pneumatika; ložisko < lager(stem=lagr stroj); okuliare(stroj plural stem=okuliar)
+      umakart(unstocked); telefón = mobil < telefónik, mobilík; hadica [na vodu] < šlauch, šlauf, šlauška, šlaufka
       murárska šnúra < brnkačka; dvojitý rebrík < štafle(ulica plural stem=štafľ), štafličky(žena plural)
       maltovník < kalfas; zdvihák < hever; upínací popruh < gurtňa, kurtňa; palica < pucka; železo(unstocked)
-      sťahovacia lata = lata; ihla; krabica = krabička; systémové debnenie(unstocked)
+      sťahovacia lata = lata < latôčka; ihla; krabica = krabička; systémové debnenie(unstocked)
       pojazdné lešenie(unstocked) < pojazdka, pojazďák; lešeňová podlážka(unstocked) = podlážka(unstocked)
       bahno(unstocked); rýľ < štychar, štichovka; zubové hladidlo < zubák, zubatka, zubáč, zubovka
       ručný skrutkovač < šróbovák, šraubovák, šroubovák; hasák; zvierka < cvinga; ručná píla = pílka, ručná pílka
@@ -49,6 +52,11 @@ export const EQUIPMENT: Vocabulary = {
       odrezok(unstocked) < odrezek(stem=odrezk), odkusok(stem=odkusk); piliny(žena plural unstocked); črep(unstocked)
       liatina(unstocked); rákos(unstocked); regál(stroj); posteľ(dlaň); sporák; práčka; umývačka; chladnička; lavica
       pult; kôš(stem=koš); zábrana; kužeľ; semafor; alarm; visiaci zámok < visiak; prísavka; bádia
+      priečka [rebríka] < šprušľa, šprušeľ(stem=šprušľ); posuvné meradlo < šuplera, šublera
+      debna < kastľa, kisňa, bedňa, bedna; stolička < štokrlík, štokrľa
+      drôtená kefa < drôtenka, drôťák, drôtená kartáč, kartáč, drátenka; bočnica < sajtňa, sajtna; račňa
+      vidlicový kľúč < vidličák; nastaviteľný kľúč; gumové kladivo < gumová palica; plynová fľaša < plynová bomba
+      sito < prehadzovačka, riečica, katra; motyka; vidly(žena plural gen.pl=vidiel); ihlový valček < ježkový valček
     `,
   },
 };

@@ -9,18 +9,18 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
     arrive: `
       prísť < dofrčať, dotrepať, dovaliť, prifrčať, dokotúľať, dogúľať, dofičať, prifičať, privaliť, dohrmieť,
         dorachotiť, dotackať, došuchtať, dokvitnúť, prikvitnúť, pritrepať, dohrkotať, naklusať, doklusať, priklusať,
-        dohasiť, prihasiť, doplaziť, dorútiť, prirútiť, došmatlať
+        prihasiť, doplaziť, dorútiť, prirútiť, došmatlať
       doraziť; dôjsť; prichádzať; dostaviť; nastúpiť; nabehnúť; pricestovať
     `,
     remain: `
-      zostať < ostať, zbyť; zostávať < ostávať, zbývať; zvýšiť; chýbať < chybieť, chybovať, faliť; stačiť; vystačiť
-      stáť; ležať; dochádzať; vydržať; postačovať; prebývať; postačiť
+      zostať < ostať, zbyť; zostávať < ostávať, zbývať; zvýšiť; chýbať < chybieť, faliť; stačiť; vystačiť; stáť; ležať
+      dochádzať; vydržať; postačovať; prebývať; postačiť
     `,
     weather: `
-      pršať < cediť, chcať, lejať, chlistať, lievať; snežiť < chumeliť, sypkať; mrholiť < siapať, mžiť, mrholievať
-      mrznúť; fúkať < fučať, fujačiť; svietiť; spŕchnuť; padať; vyčasiť; ochladiť; popŕchať; poprchávať; hrmieť
-      primrznúť; rozpršať; zamračiť; vyjasniť; otepliť; zotmieť; stmievať; blýskať; prituhnúť; napršať; nasnežiť
-      zapršať; popršať; namrznúť; rozfúkať; rozvidnieť; pražiť; zmrákať
+      pršať < cediť, chcať, lejať, chlistať; snežiť < chumeliť, sypkať; mrholiť < siapať, mžiť, mrholievať; mrznúť
+      fúkať < fučať, fujačiť; svietiť; spŕchnuť; padať; vyčasiť; ochladiť; popŕchať; poprchávať; hrmieť; primrznúť
+      rozpršať; zamračiť; vyjasniť; otepliť; zotmieť; stmievať; blýskať; prituhnúť; napršať; nasnežiť; zapršať; popršať
+      namrznúť; rozfúkať; rozvidnieť; pražiť; zmrákať
     `,
     personal: `
       zísť; zliezť; vyliezť; liezť; bežať < fičať, rachotiť; jazdiť; chodiť
@@ -53,7 +53,7 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
       odcestovať; vycúvať; zacúvať; odbočiť; zaspať; zostúpiť; vyliezať; zliezať; kľačať; krívať; kašľať; prechladnúť
       namietať; pochybovať; veriť; dúfať; obávať; kričať < vrieskať, ziapať, hulákať, jačať; hádať; pohádať; vadiť
       fajčiť; raňajkovať; desiatovať; naobedovať; postávať; zúčastniť; postarať; snažiť
-      trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať; kolidovať; svrbieť; báť
+      trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať; kolidovať; svrbieť; báť; odletovať; poletovať
     `,
   },
 };

@@ -24,6 +24,7 @@ export const MEASURES: Vocabulary = {
       december(stem=decembr stroj); motohodina; štvrťhodina < štvrťhodinka; polhodina < polhodinka, polhoďka
       poldeň(stem=poldň nom.pl=poldni gen.pl=poldní ins.pl=poldňami); polnoc(kosť); predpoludnie
       podvečer(loc.sg=podvečere); svitanie; zotmenie; jar(kosť); jeseň(dlaň); leto; nadčas < přesčas
+      dnešok(gen.sg=dneška); zajtrajšok(gen.sg=zajtrajška); včerajšok(gen.sg=včerajška)
     `,
     parameter: `
       hĺbka; výška; šírka; dĺžka < délka; hrúbka < tloušťka; priemer(gen.sg=priemeru loc.sg=priemere)
@@ -35,29 +36,31 @@ export const MEASURES: Vocabulary = {
     `,
     part: `
       strana; časť(gen.sg=časti); roh < rožtek(stem=rožtk); kút(gen.sg=kúta)
-      okraj < rantel(stem=rantl stroj), rant, rantík; kraj; koniec(stem=konc); začiatok; stred; spodok; vrch; dno; hrana
-      povrch; obvod; úsek; etapa; zvyšok(portion) < zbytok, zbytek(stem=zbytk), ostatok(stem=ostatk), rešt
-      polovica(portion) < polka, polovička; vrstva(portion) < ruka, vrstvička; rad(portion) < šár, šor, šára
-      várka(portion); dávka(portion); kopa(portion); sada(portion); montáž(action=install)
-      pokládka(action=install) < pokladačka; inštalácia(action=install); aplikácia(action=install)
-      spotreba(action=consume); dodávka(action=deliver); dovoz(action=deliver); príjem(stem=príjm action=deliver)
-      objednávka(action=plan); zostatok(action=remain); zásoba(action=remain); demontáž; odvoz; vývoz; vykládka
-      nakládka; betonáž < betónovačka, betonáčka; oprava; výmena; kontrola; skúška; príprava; úprava; porucha < porúška
-      výpadok; vzorka; druh; typ; tabuľa(piece gen.pl=tabúľ); plát(piece); hárok(piece)
-      plechovka(piece) < piksľa, pikslička; fľaša(piece) < fľaška; kanister(stem=kanistr stroj piece) < bandaska
-      sud(piece); dóza(piece); kombinácia < mix; obhliadka; prehliadka; revízia; údržba; obsluha; nedostatok; príchod
-      presun; realizácia; únik; presah; bok; čelo; líce; špička; tretina(portion); štvrtina(portion); väčšina(portion)
+      okraj < rantel(stem=rantl stroj), rant, rantík, kant; kraj; koniec(stem=konc); začiatok; stred; spodok; vrch; dno
+      hrana; povrch; obvod; úsek < štreka; etapa
+      zvyšok(portion) < zbytok, zbytek(stem=zbytk), ostatok(stem=ostatk), rešt; polovica(portion) < polka, polovička
+      vrstva(portion) < ruka, vrstvička, šichtička; rad(portion) < šár, šor, šára; várka(portion); dávka(portion)
+      kopa(portion) < štós; sada(portion); montáž(action=install); pokládka(action=install) < pokladačka
+      inštalácia(action=install); aplikácia(action=install); spotreba(action=consume); dodávka(action=deliver)
+      dovoz(action=deliver); príjem(stem=príjm action=deliver); objednávka(action=plan); zostatok(action=remain)
+      zásoba(action=remain); demontáž; odvoz; vývoz; vykládka; nakládka; betonáž < betónovačka, betonáčka; oprava
+      výmena; kontrola; skúška; príprava; úprava; porucha < porúška; výpadok; vzorka; druh; typ
+      tabuľa(piece gen.pl=tabúľ); plát(piece); hárok(piece)
+      plechovka(piece) < piksľa, pikslička, plechovečka, pixľa, pixla; fľaša(piece) < fľaška
+      kanister(stem=kanistr stroj piece) < bandaska, kanistrík, bandasôčka; sud(piece) < bečka, súdok, barel
+      dóza(piece); kombinácia < mix; obhliadka; prehliadka; revízia; údržba; obsluha; nedostatok; príchod; presun
+      realizácia; únik; presah; bok; čelo; líce; špička; tretina(portion); štvrtina(portion); väčšina(portion)
       zväzok(piece); konzerva(piece gen.pl=konzerv); nádoba(piece); výroba; inventúra; prevzatie
       odber(gen.sg=odberu loc.sg=odbere); návoz(action=deliver); závoz(action=deliver)
-      kúsok(portion) < kúsoček(stem=kúsočk), kúštik, kúsek(stem=kúsk); lem; styk; súčasť; otočka(load); vlečka(load)
-      korba(load); cievka(piece); bubon(stem=bubn gen.sg=bubna piece); vak(piece) < bigbag, big bag, begeš
+      kúsok(portion) < kúsoček(stem=kúsočk), kúštik, kúsek(stem=kúsk), fliačik, kusisko; lem; styk; súčasť; otočka(load)
+      vlečka(load); korba(load); cievka(piece); bubon(stem=bubn gen.sg=bubna piece); vak(piece) < bigbag, big bag, begeš
       bomba(piece gen.pl=bômb); súprava(piece); zásielka(action=deliver); rezerva(action=remain gen.pl=rezerv)
       prebytok(action=remain); kompletáž(action=install); murovanie(action=install) < murovačka, murárčina
       upratovanie < úklid; sekanie < sekanica; skrývka; odkop; odkopávka; prekládka; preložka
       rekonštrukcia < prerábka, rekoška; demolácia; likvidácia; sanácia; injektáž; vysprávka; výstavba; odstávka
       uzávierka; výluka; preberanie < preberačka, přejímka; odovzdanie < odovzdávka, odovzdávačka, předávka; meranie
       návšteva; žiadosť; pokyn; nález; výber(gen.sg=výberu loc.sg=výbere); poloha; smer(gen.sg=smeru loc.sg=smere)
-      posudok; odchod; výjazd; koruna; úpätie
+      posudok; odchod; výjazd; koruna; úpätie; hrsť(portion); šarža
     `,
   },
 };

@@ -12,7 +12,7 @@ export const NATURE: Vocabulary = {
       slnko(event) < slniečko, slnisko, slunko; počasie(event); horúčava(event) < hic, pálava, hicisko, sparno
       konár(stroj); peň(stem=pň); krík; trávnik; záhon; kaluž(dlaň) < barina, kalužina; skala; balvan
       výkopok(unstocked); navážka(unstocked); nános(unstocked); kal(unstocked); krupobitie(event); poľadovica(event)
-      víchrica(event); prievan; tma; dažďová voda(unstocked) < dažďovka; víchor(stem=víchr gen.sg=víchra event)
+      víchrica(event); prievan < cúg; tma; dažďová voda(unstocked) < dažďovka; víchor(stem=víchr gen.sg=víchra event)
       nepriaznivé počasie(event) < psina, psota, nečas, slota, pľušť(dlaň); krúpa(event); mrholenie(event)
       sneženie(event); inovať(event); rosa; mrak; blesk; tieň; spodná voda(unstocked); prameň; rieka; rybník; jazierko
       les(gen.sg=lesa); lúka; kopec; burina; lístie(unstocked); orech(gen.sg=orecha); jabloň(dlaň); čerešňa; lipa; breza

@@ -13,17 +13,20 @@ export const PEOPLE: Vocabulary = {
         kretén, chuj, magor, somár, hajzel(stem=hajzl), kokot, kokotko(stem=kokotk), hlupák, sprosták, trkvas, dement,
         tupec, truľo(stem=truľ), ťulpas, chumaj, trotel(stem=trotl), grázel(stem=grázl), gauner, zmrd, sráč, čurák,
         mamľas, pablb, chmuľo(stem=chmuľ), ožran
-      murár < zedník, muráriček(stem=muráričk), muráriško(stem=murárišk); tesár; klampiar < klempíř, plechár
-      pokrývač < strechár; elektrikár < elektrikant, elektrikáriček(stem=elektrikáričk), elektrošok, drôtikár, iskrič
-      inštalatér = vodár, vodoinštalatér < inštalák, trubkár; kúrenár < topenár, kúrič; plynár; maliar < malíř; natierač
-      obkladač < kachličkár; dlaždič; omietkar; fasádnik < fasádár, fasádista, zatepľovač
+      murár < zedník, muráriček(stem=muráričk), muráriško(stem=murárišk), zedničok(stem=zedničk); tesár < cimerman
+      klampiar < klempíř, plechár; pokrývač < strechár
+      elektrikár < elektrikant, elektrikáriček(stem=elektrikáričk), elektrošok, drôtikár, iskrič, elektrikárik
+      inštalatér = vodár, vodoinštalatér < inštalák, trubkár; kúrenár < topenár, kúrič; plynár
+      maliar < malíř, štetkár, natěrač; natierač; obkladač < kachličkár; dlaždič; omietkar
+      fasádnik < fasádár, fasádista, zatepľovač
       sadrokartonista = sadrokartonár < sadrošák, sadrokartonárik, sadrošista, rigipsák, gipsár
-      železiar < armovač, železář, roxorista; betonár; izolatér; lešenár; zvárač < svářeč; zámočník; stolár < truhlář
-      oknár; podlahár; poterár; asfaltér; cestár; kominár; studniar; montážnik; montér; strojník
-      strojník [rýpadla] < bagrista, bagrár, bagerista; žeriavnik < jeřábník, žeriavista; vodič = šofér < řidič
-      geodet = zememerač < zememerák, geodeťák; statik; geológ; projektant; projektantka; architekt; architektka
-      investor; investorka; stavebník; majiteľ; majiteľka; zákazník; zákazníčka; klient; klientka; objednávateľ
-      dodávateľ; subdodávateľ < subka(žena), subkár; riaditeľ; riaditeľka; správca
+      železiar < armovač, železář, roxorista; betonár < betoňák; izolatér; lešenár; zvárač < svářeč
+      zámočník < šlosár, šlosiar; stolár < truhlář; oknár < okenár; podlahár; poterár; asfaltér; cestár; kominár
+      studniar; montážnik; montér; strojník; strojník [rýpadla] < bagrista, bagrár, bagerista
+      žeriavnik < jeřábník, žeriavista; vodič = šofér < řidič; geodet = zememerač < zememerák, geodeťák; statik; geológ
+      projektant; projektantka; architekt; architektka; investor; investorka; stavebník; majiteľ < domáci pán
+      majiteľka < domáca pani(žena indeclinable); zákazník; zákazníčka; klient; klientka; objednávateľ; dodávateľ
+      subdodávateľ < subka(žena), subkár; riaditeľ; riaditeľka; správca
       stavebný dozor = technický dozor, autorský dozor, dozor < dozorák, tédéíčko(stem=tédéíčk)
       bezpečnostný technik < bezpečák, bozpák, bozpéčkar, bezpečnosťák, bozépák; revízny technik < revizák; technik
       koordinátor; inšpektor; kontrolór; starosta; policajt < fízel(stem=fízl), poliš, policajtík, benga, žandár; hasič
@@ -31,7 +34,7 @@ export const PEOPLE: Vocabulary = {
       učeň(stem=učň) < učňák, učedník; majster(stem=majstr) < parťák, majstrík, polír, predák
       šéf(nom.pl=šéfovia) < šéfko(stem=šéfk), boss; kolega(nom.pl=kolegovia); sused(nom.pl=susedia); suseda(žena)
       zlodej; archeológ; pamiatkar; pani(žena indeclinable); pán; inžinier; inžinierka; nájomník; skladník; strážnik
-      stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom ins.sg=stavbyvedúcim nom.pl=stavbyvedúci) < stavbyvedko(stem=stavbyvedk)
+      stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom ins.sg=stavbyvedúcim nom.pl=stavbyvedúci) < stavbyvedko(stem=stavbyvedk), stavbyvedoucí(indeclinable)
       kopáč; búrač; kamenár; záhradník; sklenár; vzduchotechnik < vzduchár; živnostník; zamestnanec; zástupca
       zhotoviteľ; rozpočtár; viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec; doktorka; laborant; prevádzkar
       pracovníčka; správkyňa(ulica gen.pl=správkýň); technológ; energetik; autožeriavnik; obchodný zástupca < obchoďák
@@ -52,7 +55,8 @@ export const PEOPLE: Vocabulary = {
       dieťa(mesto gen.sg=dieťaťa dat.sg=dieťaťu loc.sg=dieťati ins.sg=dieťaťom nom.pl=deti gen.pl=detí dat.pl=deťom loc.pl=deťoch ins.pl=deťmi) < decko(mesto), fagan, sopliak
       bazenár
       vedúca(žena gen.sg=vedúcej dat.sg=vedúcej loc.sg=vedúcej nom.pl=vedúce gen.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich ins.pl=vedúcimi)
-      strojník [čerpadla] < pumpár
+      strojník [čerpadla] < pumpár; stará pani(žena indeclinable) < babka, babizňa
+      starý pán < dedo(stem=ded), dedko(stem=dedk); neodborník < fušer, babrák, packal, lajdák
     `,
     organization: `
       firma < firmička; polícia; inšpekcia; úrad; obec(dlaň stem=obc)

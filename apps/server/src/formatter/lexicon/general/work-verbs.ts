@@ -12,27 +12,25 @@ export const WORK_VERBS: Vocabulary = {
     `,
     consume: `
       spotrebovať < minúť, zožrať, pomíňať, zhltnúť, zhltať, vypiť, spapať, vycucnúť, zbaštiť, zblajznúť, zlupnúť,
-        sežrať, požrať, vyžrať, zjesť, pohltiť, spolknúť, zhlcnúť, vycucať, vychľastať, vyplácať, vypotrebovať,
-        upotrebiť, zminúť, pominúť, premrhať, vymíňať, utratiť, zúžitkovať, vypráskať, zmíňať, dominúť
-      zabrať; spotrebúvať < míňať, žrať, hltať, baštiť; použiť; používať; využiť; spracovať; zapracovať; zabudovať
-      spotrebovávať; spracovávať; spracúvať; využívať
+        sežrať, požrať, vyžrať, pohltiť, spolknúť, zhlcnúť, vycucať, vychľastať, vypotrebovať, upotrebiť, zminúť,
+        premrhať, vymíňať, utratiť, zúžitkovať, vypráskať, zmíňať, dominúť
+      zabrať; spotrebúvať < míňať, žrať, hltať, baštiť; použiť < odmotať; používať; využiť; spracovať; zapracovať
+      zabudovať; spotrebovávať; spracovávať; spracúvať; využívať
     `,
     install: `
       dať < šupnúť, capnúť, plesnúť, bachnúť, ťapnúť, strčiť, prdnúť, šľahnúť, fláknuť, vraziť, narvať, nadrbať,
         šmariť, švihnúť, mrsknúť, prásknuť, pleštiť, šustnúť, šibnúť, mrdnúť, plácnuť, nabuchnúť, nabúchať, nadrbnúť,
         najebať, najebnúť, nafláknuť, naflákať, nacapnúť, našupnúť, našupať, naplesnúť, naplieskať, napráskať,
-        našvihať, našľahať, naťapať, nahňahňať, natrieskať, namlátiť, napáliť, nasoliť, nacpať, napratať, naprať,
-        nahustiť, nadžgať, nastrkať, nastrčiť, vopchať, vdžgať, vrvať, vpáliť, zašupnúť, pricapiť, pricapnúť,
-        priplesnúť, priplácnuť, prifláknuť, pridrbať, pridrbnúť, prijebať, pribuchnúť, capiť, naládovať, nafrkať,
-        nafrcať, nakydať, nakydnúť, kydnúť, prihodiť, napchať
-      dávať < pchať, napchávať, strkať, rvať, džgať, cpať, capať, plácať, plieskať, ťapať, kydať, šupať, ládovať,
-        práskať
-      hodiť; položiť < naklikať, zaklikať, poklásť, doklikať, poklikať; klásť < klikať; pokladať; uložiť; ukladať
-      osadiť; osádzať; osadzovať; vsadiť; nasadiť; usadiť; montovať; namontovať < namontuvať, našróbiť; inštalovať
-      nainštalovať; pridať; pridávať; doplniť; dopĺňať; vložiť; vkladať; rozložiť; natiahnuť < natáhnuť, nacahnuť
-      naťahovať; ťahať < tahať, cahať; naťahať; zatiahnuť; pretiahnuť; roztiahnuť; lepiť
-      nalepiť < naglejiť, priglejiť, nalepkať; prilepiť; zavesiť; vešať; upevniť
-      pripevniť < prichytnúť, prifixovať, zafixnúť; prichytiť; uchytiť; aplikovať
+        našvihať, našľahať, naťapať, nahňahňať, natrieskať, namlátiť, nacpať, napratať, naprať, nadžgať, nastrkať,
+        nastrčiť, vopchať, vdžgať, vrvať, vpáliť, zašupnúť, pricapiť, pricapnúť, priplesnúť, priplácnuť, prifláknuť,
+        pridrbať, pridrbnúť, prijebať, pribuchnúť, capiť, naládovať, nafrkať, nafrcať, nakydať, nakydnúť, kydnúť,
+        napchať
+      dávať < pchať, napchávať, strkať, rvať, džgať, cpať, capať, plieskať, ťapať, kydať, šupať, ládovať, práskať; hodiť
+      položiť < naklikať, zaklikať, poklásť, doklikať, poklikať; klásť < klikať; pokladať; uložiť; ukladať; osadiť
+      osádzať; osadzovať; vsadiť; nasadiť; usadiť; montovať; namontovať < namontuvať, našróbiť; inštalovať; nainštalovať
+      pridať; pridávať; doplniť; dopĺňať; vložiť; vkladať; rozložiť; natiahnuť < natáhnuť, nacahnuť; naťahovať
+      ťahať < tahať, cahať; naťahať; zatiahnuť; pretiahnuť; roztiahnuť; lepiť; nalepiť < naglejiť, priglejiť, nalepkať
+      prilepiť; zavesiť; vešať; upevniť; pripevniť < prichytnúť, prifixovať, zafixnúť; prichytiť; uchytiť; aplikovať
       naniesť < nacapať, naplácať, napatlať, namatlať, napacať, napackať, našmýkať; nanášať < patlať, matlať
       vymeniť < vyčenčovať; vymieňať; meniť; umiestniť; postaviť; stavať; miešať < míchať, mišať, kvedlať, mixovať
       namiešať < namíchať, umiešať, nakvedlať, rozkvedlať, ukvedlať, zmíchať, umíchať, namišať; zamiešať; rozmiešať
@@ -53,26 +51,28 @@ export const WORK_VERBS: Vocabulary = {
       predlžovať; nadpojiť; zaústiť; zapúšťať; zaviazať; popripevňovať; poprichytávať; podopĺňať
     `,
     treat: `
-      utesniť; tesniť; vyplniť < zapatlať, zacapať, zaplácať, zamatlať, zapackať, zadžgať, zacpať, ucpať; vypĺňať
+      utesniť < zadichtovať; tesniť
+      vyplniť < zapatlať, zacapať, zaplácať, zamatlať, zapackať, zadžgať, zacpať, ucpať, vyfutrovať, zafutrovať; vypĺňať
       zakryť < zadekovať, zacapiť, zaceltovať; prikryť; prekryť; zakrývať; obaliť
       ošetriť < nasavovať, osavovať, vysavovať
       opraviť < zreparovať, poreparovať, vyflekovať, zaflikovať, zflikovať, sflikovať, poflikovať, pofixovať
       opravovať < reparovať, flikovať, flekovať; vyspraviť
       vyrovnať < vyštrekovať, vyvinklovať, vylajnovať, vyvágovať, vyšnúrovať, srovnať; zarovnať; dorovnať; rovnať
-      vyrovnávať; spevniť; podložiť
+      vyrovnávať; spevniť; podložiť < podfutrovať, podšajbovať, vypodkladať
       podoprieť < zašprajcovať, podštajfovať, podšprajcovať, vyšprajcovať, zaštajfovať, podštemplovať; zaistiť; spojiť
-      spájať; ochrániť; oblepiť; prelepiť; namazať; olištovať; lištovať; omotať; ovinúť; vystlať; vypchať; zaslepiť
-      zatesniť; potrieť; posypať; postriekať < zašpricovať, našpricovať, prešpricovať, pošpricovať, ošpricovať
-      odhlučniť; zaizolovať < zavatovať, vyvatovať; zosilniť; stužiť; zavetriť; sanovať; injektovať
-      zaplátať < zaflekovať, poflekovať; voskovať; olejovať; zafúkať; polepiť
+      spájať; ochrániť; oblepiť; prelepiť; namazať < našmírovať, premastiť, prešmírovať; olištovať; lištovať; omotať
+      ovinúť; vystlať; vypchať; zaslepiť; zatesniť; potrieť; posypať
+      postriekať < zašpricovať, našpricovať, prešpricovať, pošpricovať, ošpricovať; odhlučniť
+      zaizolovať < zavatovať, vyvatovať; zosilniť < ztupľovať, stupľovať, natupľovať; stužiť; zavetriť
+      sanovať < zasanovať; injektovať; zaplátať < zaflekovať, poflekovať; voskovať; olejovať; zafúkať; polepiť
       pretmeliť < prekytovať, pregitovať, prešpachtľovať; zatmeliť < zakytovať, zagitovať, zašpachtľovať; zamazať
       vymazať; premazať; obtiahnuť; potiahnuť; obšiť; zlícovať; podchytiť; priťažiť; obstavať; ohádzať; obhádzať
       obtočiť; ovíjať; omotávať; zatesňovať; dotesniť; pretesniť; vytesniť; spevňovať; zosilňovať; stužovať; zaisťovať
-      podkladať; vypodložiť; zarovnávať; dorovnávať; zaslepovať; zazátkovať; chrániť; konzervovať; nakonzervovať
-      hydrofobizovať; zinkovať; pozinkovať; naolejovať; potierať; mazať; poprášiť; postrekovať; ostriekať; vystielať
-      vypchávať; zlepiť; zošiť; zopnúť; zopínať; prepáskovať; spríložkovať; príložkovať; zaplentovať; plentovať
-      prekotviť; dokotviť; renovovať; zrenovovať; reštaurovať; repasovať; zrekonštruovať; zaceliť; zaretušovať
-      retušovať; zjednotiť
+      podkladať; vypodložiť; zarovnávať; dorovnávať; zaslepovať; zazátkovať < zašpuntovať, zaštupľovať, zaštopľovať
+      chrániť; konzervovať; nakonzervovať; hydrofobizovať; zinkovať; pozinkovať; naolejovať; potierať; mazať; poprášiť
+      postrekovať; ostriekať; vystielať; vypchávať; zlepiť; zošiť; zopnúť; zopínať; prepáskovať; spríložkovať
+      príložkovať; zaplentovať; plentovať; prekotviť; dokotviť; renovovať; zrenovovať; reštaurovať; repasovať
+      zrekonštruovať; zaceliť; zaretušovať; retušovať; zjednotiť
     `,
     process: `
       robiť < dělať, delať, porábať, kutiť, majstrovať, bastliť
@@ -86,9 +86,9 @@ export const WORK_VERBS: Vocabulary = {
       rezať < fikať, krájať, šmikať, flexovať, flexiť; narezať < nafikať, nakrájať, naporcovať, našmikať, nařezať
       prerobiť < předělať, predelať; prerábať; dotiahnuť < dovliecť; rozviesť; kompletovať; zalepiť; zamurovať
       ukotviť < zahmoždinkovať, ohmoždinkovať, zatanierovať; zasekať; pustiť; púšťať; spustiť; spúšťať; tlačiť; vytlačiť
-      napumpovať; prečerpať; oddeliť; oddeľovať; zdvojiť; doplátať; vyhotoviť; vytvárať; vyrábať; tvarovať; vytvarovať
-      formátovať; naformátovať; nastrihať; vystrihnúť; naohýbať; napíliť; nasekať; skompletizovať; skompletovať
-      dokompletovať; predpripraviť; zmestiť; zakopať; dobiť; vyklepať
+      napumpovať; prečerpať; oddeliť; oddeľovať; zdvojiť < zduplovať; doplátať; vyhotoviť; vytvárať; vyrábať; tvarovať
+      vytvarovať; formátovať; naformátovať; nastrihať; vystrihnúť; naohýbať; napíliť; nasekať; skompletizovať
+      skompletovať; dokompletovať; predpripraviť; zmestiť; zakopať; dobiť; vyklepať; spáliť
     `,
   },
 };

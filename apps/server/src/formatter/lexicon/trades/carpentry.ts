@@ -19,19 +19,21 @@ export const CARPENTRY: Vocabulary = {
       cementotriesková doska(size=mm) < cetris(collective), cetriska, cetris doska
       tatranský profil < tatranec, tatranák, taťák, tatranský obklad, perodrážka; palubovka < palubka
       terasová doska < terasovka; drevovláknitá doska < hobra, emdéefka, steico(indeclinable mesto)
-      klinec < hrebík, gvozd, klinček(stem=klinčk), klinčok(stem=klinčk), klinisko
+      klinec < hrebík, gvozd, klinček(stem=klinčk), klinčok(stem=klinčk), klinisko, cvok, cvek
       skrutka = vrut < šrób, šróba, šraub, šroub, šrauba, šrúb, šróbik, šraubka, šrúbka, vrutík, šróbka, šrúba,
         šraubík, šroubek(stem=šroubk), skrutôčka, šróbok(stem=šróbk), torx, torxka, spax, spaxka
-      samorezná skrutka < samorez, texka, samorezka, samovrt, samovrtka, tex; svorník; matica < matka, matička
-      podložka < šajba, šajbička; uholník < vinkel(stem=vinkl stroj), vinklík, úhelník, vingel(stem=vingl stroj)
-      tesárske kovanie = kovanie; kotevná pätka; spona; kramľa; schodnica; zábradlie; madlo; pletivo
-      plotový dielec = plotový panel; rozpera; vzpera; guľatina(mass) < kulatina, guľáč; latovka; CLT panel
+      samorezná skrutka < samorez, texka, samorezka, samovrt, samovrtka, tex; svorník < šponovák
+      matica < matka, matička; podložka < šajba, šajbička
+      uholník < vinkel(stem=vinkl stroj), vinklík, úhelník, vingel(stem=vingl stroj); tesárske kovanie = kovanie
+      kotevná pätka; spona; kramľa; schodnica; zábradlie < gelender, glender, zábradlí(indeclinable mesto); madlo
+      pletivo; plotový dielec = plotový panel; rozpera; vzpera; guľatina(mass) < kulatina, guľáč; latovka; CLT panel
       styčníková platňa; kolíček; schodiskový stupeň(stem=stupň) = nástupnica, stupnica; podhrabová doska; napínací drôt
       bránka; KVH hranol < kávéháčko, kávéháčka, kvhčko, KVH-čko; lepený nosník; stropnica; hambálok; pásik
       nárožná krokva; väzný trám; škárovka; biodoska; sololit; drevoplastová doska < drevoplast; obkladová doska
       podlahová doska < dlážkovica; čelná doska; podkladový hranol; trámová papuča = papuča < botka; dierovaná páska
-      konvexný klinec; tesárska skrutka; sponka; záves [brány]; petlica; plotová lata < plotovka; ostnatý drôt; napinák
-      tieniaca tkanina; podstupnica; sklápacie schody(plural stem=schod dub) = podkrovné schody(plural stem=schod dub)
+      konvexný klinec; tesárska skrutka; sponka < sponečka; záves [brány]; petlica; plotová lata < plotovka
+      ostnatý drôt; napinák < šponák; tieniaca tkanina; podstupnica
+      sklápacie schody(plural stem=schod dub) = podkrovné schody(plural stem=schod dub)
       červený smrek = smrekovec, sibírsky smrekovec; termodrevo; dielec(piece); vrcholová väznica; stredová väznica
       priehradový väzník < priehradovka; vodovzdorná preglejka; drevocementová doska < heraklit(collective), heraklitka
       obkladová palubovka; podlahová palubovka; doska [WPC] < vépécéčko; BSH hranol < béesháčko; lepený hranol
@@ -41,6 +43,7 @@ export const CARPENTRY: Vocabulary = {
       drevený stĺp; plotová doska; plotová výplň(dlaň); zvárané pletivo; štvorhranné pletivo; posuvná brána; námetok
       stropný trám; podlahový hranol; podlahový rošt; stenový panel; schodiskové madlo; nerezové zábradlie
       pracovná doska; stĺpik < slupek(stem=slupk), slúpik, sloupek(stem=sloupk), stĺpček(stem=stĺpčk)
+      podval < šveler(stem=švelr stroj), pražec; háčik < haklík; lanová svorka < blajchertka, blajcherka
     `,
     machine: `
       motorová píla = reťazová píla < motorovka, štilka, stihlka, husqvarna, reťazovka, benzínovka, štýlka, huskvarna,
@@ -78,7 +81,7 @@ export const CARPENTRY: Vocabulary = {
     `,
     treat: `
       impregnovať; moriť; obiť; podbiť; podbíjať; obíjať; zadoskovať; napúšťať
-      vystužiť < vyštajfovať, zaarmovať, vyarmovať, naarmovať, doarmovať; pobiť; pobíjať; vydoskovať
+      vystužiť < vyštajfovať, zaarmovať, vyarmovať, naarmovať, doarmovať, zaštajfnúť; pobiť; pobíjať; vydoskovať
       naimpregnovať < nabochemitovať, obochemitovať; zavetrovať
     `,
     process: `

@@ -32,7 +32,7 @@ export const CONCRETE: Vocabulary = {
         kari síť(dlaň)
       strmeň(size=diameter) < strmienok, třmínek(stem=třmínk), strmienka, strmenček(stem=strmenčk), třmen,
         bigeľ(stem=bigľ)
-      oceľový prút(size=diameter piece) = prút; tyč(piece) < štangľa
+      oceľový prút(size=diameter piece) = prút; tyč(piece) < štangľa, štanga, štangla
       viazací drôt < viazák, vázák, rádlovák, rádlovací drôt; drôt < drát, drôtik
       dištančná podložka = dištančná lišta, dištančník < dištančka, dištančiak, dištanček(stem=dištančk),
         distanc(stroj), dištančné teliesko, dištanc(stroj ins.pl=dištancami)
@@ -42,7 +42,7 @@ export const CONCRETE: Vocabulary = {
       tesniaci pás = bentonitový pás < waterstop; panel; stropný panel; stropný panel [Spiroll] < spiroll, spirol
       filigránová doska < filigrán; prefabrikát < prefák; kotevná platňa
       závitová tyč(size=diameter) < závitovka, šrobtyč(dlaň), závitovica, závitka
-      oceľový nosník < traverza, íčko, ípéčko, héčko, héebéčko, traverzna
+      oceľový nosník < traverza, íčko, ípéčko, héčko, héebéčko, traverzna, tregeľ(stem=tregľ), tréger(stem=trégr stroj)
       oceľový profil < jokel(stem=jokl stroj), jakel(stem=jakl stroj), jekel(stem=jekl stroj), jokl(stroj),
         jakl(stroj), jekl(stroj), joklík
       elektróda; kotevná skrutka; spínacia tyč < šuptyč(dlaň), šuptyčka, dywidag, šponovačka; tŕň
@@ -96,8 +96,8 @@ export const CONCRETE: Vocabulary = {
       oddebňovať < odšalovávať, odbedňovať; vibrovať; hladiť < rajbať; ošetrovať; ohnúť; strihať
       zhutniť < zvibrovať, užabkovať, zažabkovať, prežabkovať, zžabkovať, ožabkovať, upechovať, udusať, zdusať,
         ujazdiť, ubúchať, utĺcť, ušliapať, utemovať
-      stykovať; rozoprieť; podopierať; podstojkovať; zadebniť < zašalungovať, zabedniť, obšalovať, ošalovať
-      vydebniť < vyšalovať; previbrovať
+      stykovať; rozoprieť; podopierať; podstojkovať; zadebniť < zašalungovať, zabedniť, obšalovať, ošalovať, zašalovať
+      vydebniť < vyšalovať; previbrovať; dodebniť < došalovať
     `,
   },
 };

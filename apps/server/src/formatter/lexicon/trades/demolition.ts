@@ -21,7 +21,8 @@ export const DEMOLITION: Vocabulary = {
     remove: `
       búrať < bourať, rúcať, boriť; zbúrať < zbourať, zrúcať, zboriť
       vybúrať < vybourať, vymlátiť, vytrieskať, vybúchať, vyzbíjať, vypikovať; demontovať < sundať; demolovať
-      rozobrať < rozebrať, rozkuchať, rozpitvať; rozoberať; sekať; osekať; vysekať; otĺkať
+      rozobrať < rozebrať, rozkuchať, rozpitvať; rozoberať; sekať < majzľovať, majzlovať, pikovať, štemovať
+      osekať < omajzľovať, oštemovať; vysekať < vymajzľovať, vymajzlovať, vyštemovať; otĺkať
       strhnúť < zervať, servať, zdrapiť, zošklbať; strhávať; strhať; vytrhať; trhať; zhodiť; zhadzovať; zvaliť
       vyrezať < vyflexovať, vyfiknúť; odrezať < odfiknúť, odšmiknúť, ufiknúť, odflexovať, uflexovať, odflexiť; rozbíjať
       zbíjať; vylámať; zvesiť; vyfrézovať < vyšlicovať; drviť; odpojiť; vymontovať; odpíliť; odbúrať; odmontovať

@@ -55,8 +55,9 @@ export const DRYWALL: Vocabulary = {
       páskovať; sadrovať < gypsovať, gipsovať, sádrovať; prebandážovať; podlepiť; prelepovať; akrylovať
     `,
     handle: `
-      brúsiť < šmirgľovať, šmirglovať, smirkovať, žirafovať, brousiť
-      prebrúsiť < prešmirgľovať, prešmirglovať, prežirafovať; obrúsiť < ošmirgľovať, ošmirglovať, ožirafovať
+      brúsiť < šmirgľovať, šmirglovať, smirkovať, žirafovať, brousiť, šlajfovať
+      prebrúsiť < prešmirgľovať, prešmirglovať, prežirafovať, prešlajfovať, zošlajfovať
+      obrúsiť < ošmirgľovať, ošmirglovať, ožirafovať
     `,
   },
 };

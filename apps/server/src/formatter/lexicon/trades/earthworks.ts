@@ -22,9 +22,9 @@ export const EARTHWORKS: Vocabulary = {
     product: `
       geotextília(mass) = textília < geotextilka, geoška, geotex, geotextil, geotka, geotextýlia; geomreža
       drenážna rúra = drenážna hadica < drenážka, flexibilka; výstražná fólia = výstražná páska < výstražka
-      gabión = gabiónový kôš(stem=koš); vsakovací blok; betónová skruž(dlaň) = skruž(dlaň); vytyčovací kolík = kolík
-      štetovnica < larsenka, larzenka, larsena; trávny koberec; kokosová rohož; koreňová bariéra; sadenica
-      retenčná nádrž(dlaň) < retenčka; vodomerná šachta < vodomerka
+      gabión = gabiónový kôš(stem=koš); vsakovací blok; betónová skruž(dlaň) = skruž(dlaň)
+      vytyčovací kolík = kolík < štift, štiftík; štetovnica < larsenka, larzenka, larsena; trávny koberec
+      kokosová rohož; koreňová bariéra; sadenica; retenčná nádrž(dlaň) < retenčka; vodomerná šachta < vodomerka
       čistiareň(dlaň stem=čistiarň) [odpadových vôd] < čovka, čistička; geobunka; protierózna rohož = jutová rohož
       bentonitová rohož; jazierková fólia; drenážna šachta; vsakovací tunel; septik; okruhliak = valún; pažnica
       mikropilóta; zemná skrutka = zemný vrut; tuja; mulčovacia textília; vyhľadávací vodič = signalizačný vodič

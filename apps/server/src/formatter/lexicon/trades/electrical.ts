@@ -7,7 +7,7 @@ export const ELECTRICAL: Vocabulary = {
       kábel [CYKY] < CYKY(indeclinable), cykyna, cykáč, ciky(indeclinable), cykyčko, cykina, cykáčko, cékáčko
       kábel [AYKY] < AYKY(indeclinable), ajky(indeclinable), aykyna
       dátový kábel [UTP] < UTP(indeclinable), utépéčko, UTP kábel, utpčko, UTP-čko
-      koaxiálny kábel < koax, koaxiál, koaxák; optický kábel < optika; uzemňovací vodič < zelenožltý vodič, zemák
+      koaxiálny kábel < koax, koaxiál, koaxák; optický kábel < optika; uzemňovací vodič < zelenožltý vodič
       chránička(size=diameter) = ochranná rúrka < chráničôčka
       ohybná chránička(size=diameter) < husí krk, husák, kopoflex, husací krk, kopoflexka, koplex, monoflex, fxpéčko,
         kopos

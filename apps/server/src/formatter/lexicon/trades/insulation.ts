@@ -36,7 +36,7 @@ export const INSULATION: Vocabulary = {
       zakladacia lišta = zakladací profil < zakladačka, zakladák, štartovacia lišta, štartovačka, štartovka
       rohová lišta = rohový profil < rohovník, rožok, roháč, rohovka, rožník, kombiroh
       začisťovacia lišta = APU lišta < apučko, apučka, apuľa, apéúčko, apučková lišta, apulišta, začisťovačka
-      lišta < lajsňa, lištička, lištica, lajsna; zátka
+      lišta < lajsňa, lištička, lištica, lajsna; zátka < špunt, štupeľ(stem=štupľ)
       nopová fólia < nopovka, nopka, nopovačka, nopkovka, nopkovaná fólia, bublinkovka, nopovica
       vetracia mriežka = mriežka; konzola; kotviaci uholník; fasádna doska; fasádny obklad(mass)
       odkvapový profil < okapový profil, okapový nos, okapovka, odkvapnička; parapetný profil; izolačný pás
@@ -68,7 +68,7 @@ export const INSULATION: Vocabulary = {
     treat: `
       zatepliť < opolystyrénovať, zapolystyrénovať; zatepľovať; izolovať < vatovať; odizolovať
       sieťkovať < perlinkovať, síťkovať; presieťkovať < preperlinkovať, zaperlinkovať, operlinkovať, naperlinkovať
-      kotviť < hmoždinkovať, hmoždiť, tanierovať; zaizolovávať; obaľovať; zasieťkovať; zátkovať; oblepovať; utesňovať
+      kotviť < hmoždinkovať, tanierovať; zaizolovávať; obaľovať; zasieťkovať; zátkovať; oblepovať; utesňovať
       hydroizolovať
     `,
   },

@@ -16,23 +16,26 @@ export const PLUMBING: Vocabulary = {
         PPR(indeclinable žena), PPR rúrka, PPR rúra, PPR trubka
       plastohliníková rúrka < plastohliník, pex, alpex, pexka, pexalka, alpexka, plasthliník, pexko,
         rehau(indeclinable žena), viacvrstvovka
-      hadica(size=diameter incidental) = hadička; koleno < kolienko, kolínko, kolínok(stem=kolínk)
-      odbočka < téčko, T-kus, tékus, té kus; redukcia; tvarovka < fiting, fitinka, fitink
-      nátrubok < mufňa, mufna, mufa, mufka; objímka < šelňa, objímôčka
-      tesnenie < tesnítko, těsnění(indeclinable mesto), ókrúžok(stem=ókrúžk); ventil = kohút < ventilček(stem=ventilčk)
-      guľový ventil < guľák, guľáčik, kulák, guľový kohút; rohový ventil < roháčik; spätná klapka; sifón
-      filter(stem=filtr stroj); vodomer; radiátor = vykurovacie teleso < radiátorik, radiak, raďák, korad
+      hadica(size=diameter incidental) = hadička < šlaušek(stem=šlaušk)
+      koleno < kolienko, kolínko, kolínok(stem=kolínk); odbočka < téčko, T-kus, tékus, té kus; redukcia < redukčka
+      tvarovka < fiting, fitinka, fitink
+      nátrubok < mufňa, mufna, mufa, mufka, štucel(stem=štucl stroj), štuceľ(stem=štucľ); objímka < šelňa, objímôčka
+      tesnenie < tesnítko, těsnění(indeclinable mesto), ókrúžok(stem=ókrúžk), dichtung, dychtung
+      ventil = kohút < ventilček(stem=ventilčk); guľový ventil < guľák, guľáčik, kulák, guľový kohút
+      rohový ventil < roháčik; spätná klapka; sifón < sifónik; filter(stem=filtr stroj); vodomer
+      radiátor = vykurovacie teleso < radiátorik, radiak, raďák, korad
       termostatická hlavica = hlavica < termohlavica, termohlavička; rozdeľovač < rozdeľovák; kotol < kotel(stem=kotl)
       ohrievač [vody] = zásobník, bojler; tepelné čerpadlo < tepelák, tepelko
       obehové čerpadlo = čerpadlo < obehovka, obehovák, obehovko; expanzná nádoba < expanzka, expanzomat, expanzák
       nádrž(dlaň); izolácia [potrubia] < tubolit, tubex, armaflex, tubolitka; umývadlo < umývadielko, umyvák; drez; vaňa
       sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab < žľabík, sprchový žliabok
       záchodová misa = WC misa, misa < kombík, kombi záchod; podomietkový modul < podomietkovka, podomietková nádržka
-      podomietkový modul [Geberit] < geberit; bidet; pisoár < mušľa; batéria; revízna šachta < revízka
+      podomietkový modul [Geberit] < geberit; bidet; pisoár < mušľa, pisoárik; batéria; revízna šachta < revízka
       poklop < dekel(stem=dekl stroj), deklík; ventilátor; rekuperačná jednotka < rekuperačka, rekuperátor; prechodka
-      záslepka; skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba; posúvač < šupátko; hydrant
+      záslepka; skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba < flanša, flanča
+      posúvač < šupátko, šíber(stem=šíbr stroj), šuber(stem=šubr stroj), šupák, šoupě(indeclinable mesto); hydrant
       manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust < guľa; lapač
-      klimatizačná jednotka < klíma, klimoška, klimatizačka; výustka; tlmič; meď(dlaň mass size=diameter)
+      klimatizačná jednotka < klíma, klimoška, klimatizačka; výustka; tlmič; meď(kosť mass size=diameter)
       polyetylénová rúra < péečko, hádépéčko, hádépéečko, hdpečko, pé-éčko
       pripojovacia hadica = flexibilná hadica < flexihadica, pancierová hadica, flexi hadička, pancierka,
         pancierová hadička, flexihadička
@@ -61,6 +64,7 @@ export const PLUMBING: Vocabulary = {
       tanierový ventil; požiarna klapka; klapka; fancoil; silentblok; teplomer(loc.sg=teplomere)
       tlakomer(loc.sg=tlakomere); hasiaci prístroj < hasičák; sprinkler; hydrantová skriňa
       závesné WC(indeclinable mesto) < závesné vécko, závesný záchod, závesák; olovo(mass); dubový stupeň(stem=stupň)
+      ohrievacia špirála = špirála; výstuha
     `,
     machine: `
       lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, krimpovačka, lisovák, presovačka,

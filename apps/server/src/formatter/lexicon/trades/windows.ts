@@ -25,7 +25,7 @@ export const WINDOWS: Vocabulary = {
       balkónové dvere < balkónovky(žena plural); vchodové dvere < vchodovky(žena plural); francúzske okno < francúzak
       okenné krídlo; okenný rám; rozširovací profil < rozširovák; zasklievacia lišta < zasklievačka
       zasklievacia podložka; kotviaci plech; rámová hmoždinka; krytka; dverová zarážka = zarážka; priezor; pohon
-      vodiaca koľajnica = koľajnica; okenica; sekčná brána < sekčka, sekcionálna brána; okenná fólia; plexisklo
+      vodiaca koľajnica = koľajnica < šína; okenica; sekčná brána < sekčka, sekcionálna brána; okenná fólia; plexisklo
       plastové okno; drevené okno = eurookno(gen.pl=eurookien); hliníkové okno; pivničné okno
       pevné okno < fix, fixné okno; strešné okno [Fakro] < fakro
       posuvné dvere < posuvky(žena plural), šupačky(žena plural), posuvák; interiérové dvere < interiérky(žena plural)

@@ -39,6 +39,8 @@ export const GENERAL_SENSES: VerbSense[] = [
   ['zbaliť zabaliť', { object: ABSENT }, 'skončiť'],
   ['povedať', { subject: ABSENT, adverbials: /\b(?:mu|im|jej);/ }, 'oznámiť'],
   ['zvaliť', { subject: /^(?:machine|person|$)/, object: WALL }, 'zbúrať'],
+  ['sedieť', { subject: /^(?:general|part|product|parameter|impersonal)/, adverbials: /\bso?\+ins/ }, 'súhlasiť'],
+  ['sedieť', { subject: /^(?:general|part|product|parameter|impersonal)/, adverbials: /^(?!.*\+)/ }, 'vyhovovať'],
   ['točiť', { object: /^machine/ }, 'striedať'],
   [
     'odísť',

@@ -24,7 +24,7 @@ export const PLACING_SENSES: VerbSense[] = [
   ['dať hodiť', { object: FASTENER }, 'použiť'],
   ['dať hodiť nahodiť', { object: /^product/ }, 'osadiť'],
   ['dať hodiť', { object: /^(?:compound|quantity)/ }, 'použiť'],
-  ['dať', { object: /^(?:general|part|unknown)/, adverbials: DIRECTION }, 'umiestniť'],
+  ['dať hodiť', { object: /^(?:general|part|unknown|machine):(?!sutina|odpad)/, adverbials: DIRECTION }, 'umiestniť'],
   ['dávať', { object: /^(?:compound|quantity)/ }, 'používať'],
   ['dávať sadiť nahadzovať', { object: /^product:(?!tuja|sadenica|trvalka|drevina)/ }, 'osádzať'],
   ['ťahať naťahovať', { object: /^product:(?!.*(?:pletivo|lano|lanko))/, instrument: /^(?!machine)/ }, 'ukladať'],
