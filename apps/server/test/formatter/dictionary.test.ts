@@ -51,7 +51,7 @@ test.each([
   ['an unlisted diminutive', 'parapetíčkom', ['parapetom']],
   ['a verb without diacritics by its noun', 'prejezkovali', ['preježkovali']],
   ['a dimension with its unit', 'dva krát dva metre', ['2x2 m']],
-  ['an hour as a cardinal', 'od siedmej do dvoch', ['od', '7.00', 'do', '14.00 h']],
+  ['an hour as a cardinal', 'od siedmej do dvoch', ['od', '7.00 do 14.00 h']],
   ['an eastern verb', 'pridze', ['príde']],
   ['a dictionary word that resembles slang', 'látka', ['látka']],
   ['an acronym that resembles slang', 'nosníky IPE', ['nosníky', 'IPE']],

@@ -50,3 +50,7 @@ test.each([
 ])('formatNounPhrase %s', (_name, transcript, expected) => {
   expect(formatPhrases(transcript)).toEqual([expected]);
 });
+
+test('rebindQuantities keeps a material in its prepositional phrase', () => {
+  expect(formatPhrases('z desiatich vriec lepidla sme minuli dve')).toEqual(['z desiatich vriec lepidla', '2']);
+});

@@ -25,6 +25,8 @@ test.each([
   ['a fitting', 'dali sme dva ventily', 'Osadili sa 2 ventily.'],
   ['a wall', 'vytiahli sme štít', 'Vymuroval sa štít.'],
   ['an instrument', 'steny sme prebehli šmirgľom', 'Steny sa prebrúsili brúsnym papierom.'],
+  ['an absent person', 'klampiar sa neukázal', 'Klampiar sa nedostavil.'],
+  ['a supplier', 'z obchodu som dotiahol lepidlo', 'Z obchodu sa doviezlo lepidlo.'],
   ['a broken machine', 'centrála nám odišla', 'Elektrocentrála zlyhala.'],
 ])('chooses the standard verb for %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
@@ -33,6 +35,7 @@ test.each([
 test.each([
   ['slang with „sa“ for an intransitive verb', 'geodet sa dotrepal o desiatej', 'Geodet prišiel o 10.00 h.'],
   ['a structure that consumes', 'rampa zhltla päť kubíkov betónu', 'Na rampu sa spotrebovalo 5 m³ betónu.'],
+  ['a structure whose form can be an object', 'múr zožral štyri palety', 'Na múr sa spotrebovali 4 palety.'],
   ['a structure that goes down', 'stará omietka išla dole', 'Stará omietka sa odstránila.'],
   ['a future modal', 'budeme musieť prerobiť stenu', 'Bude potrebné prerobiť stenu.'],
   ['a plan in the present tense', 'zajtra betónujeme strop', 'Zajtra sa bude betónovať strop.'],

@@ -50,7 +50,7 @@ test.each([
   ['o pol deviatej', 'o|8.30 h'],
   ['o druhej', 'o|14.00 h'],
   ['o štvrť na osem', 'o|7.15 h'],
-  ['od šiestej do šiestej', 'od|6.00|do|18.00 h'],
+  ['od šiestej do šiestej', 'od|6.00 do 18.00 h'],
   ['o 14:15', 'o|14.15 h'],
   ['do druhej izby', 'do|druhej|izby'],
 ])('parseClockTimes reads "%s" as %s', (transcript, expected) => {

@@ -51,7 +51,10 @@ function governsAdjective(part: Constituent | undefined, adjective: Token): bool
   if (part?.verb) return part.verb.verbClass === 'have' && isResultAdjective(adjective);
   if (hasKey(part, 'uplne', 'velmi', 'prilis')) return true;
 
-  const isLowCount = isNounPhrase(part) && isBareQuantity(part) && !part.unit && (part.count?.value ?? 0) <= 4;
+  const isBareNumber = isNounPhrase(part) && isBareQuantity(part) && !part.unit;
+  if (isBareNumber && adjective.key.endsWith('ch')) return !/^(?:dalsich|zvysnych|hotovych)$/.test(adjective.key);
+
+  const isLowCount = isBareNumber && (part.count?.value ?? 0) <= 4;
   const isOrdinal = /^(?:druhe|tretie|stvrte|piate|dalsie|zvysne|ostatne|posledne)$/.test(adjective.key);
   return adjective.key.endsWith('e') && (hasKey(part, 'nic', 'nieco') || (isLowCount && !isOrdinal));
 }

@@ -8,6 +8,7 @@ import { hasWord, isConjunction, isInfinitive } from './clause';
 export const UNGRAMMATICAL_COST = 10;
 const INNER_CONJUNCTION_COST = 4;
 const INCOMPLETE_CLAUSE_COST = 1.5;
+const INFINITIVE_HOST_COST = 2;
 const EARLY_COMMA_COST = 1.5;
 const TENSE_CONFLICT_COST = 4;
 
@@ -37,6 +38,12 @@ function calculatePreverbalCost(part: Constituent, previous: Constituent | undef
   return 0;
 }
 
+/** Returns the cost of a `clitic` that stands after the verb and after `previous`. */
+function getLateCliticCost(clitic: Constituent, previous: Constituent | undefined): number {
+  if (isClitic(previous)) return 0;
+  return isInfinitive(previous) && clitic.role !== 'auxiliary' ? INFINITIVE_HOST_COST : UNGRAMMATICAL_COST;
+}
+
 function isIncomplete(parts: Constituent[], verb: Verb): boolean {
   const isEmpty = parts.every((part) => part.verb !== undefined || isClitic(part));
   if (verb.verbClass !== 'be') return isEmpty;
@@ -47,10 +54,7 @@ function isIncomplete(parts: Constituent[], verb: Verb): boolean {
 export function calculateOrderCost(parts: Constituent[], verbIndex: number, verb: Verb): number {
   const misplacedWordCosts = parts.slice(1).map((part, previousIndex): number => {
     const previous = parts[previousIndex];
-    if (isClitic(part)) {
-      const hasHost = isClitic(previous) || (isInfinitive(previous) && part.role !== 'auxiliary');
-      return previousIndex > verbIndex && !hasHost ? UNGRAMMATICAL_COST : 0;
-    }
+    if (isClitic(part)) return previousIndex > verbIndex ? getLateCliticCost(part, previous) : 0;
     if (hasRole(part, 'subordinator', 'adversative'))
       return isConjunction(previous) || hasRole(previous, 'preposition', 'particle') ? 0 : INNER_CONJUNCTION_COST;
     const followsOpeningConjunction = previousIndex === 0 && isConjunction(previous);

@@ -59,7 +59,8 @@ function calculateGenitiveCost(parts: Constituent[]): number {
 
 function canTakeObject(parts: Constituent[], verb: Verb): boolean {
   const hasPhaseComplement = verb.verbClass === 'phase' && parts.some((part) => hasPreposition(part, 's', 'so'));
-  return !isIntransitive(verb) && !hasPhaseComplement && !hasWord({ parts }, 'sa');
+  const hasAwaitedComplement = verb.spokenInfinitive === 'čakať' && parts.some((part) => hasPreposition(part, 'na'));
+  return !isIntransitive(verb) && !hasPhaseComplement && !hasAwaitedComplement && !hasWord({ parts }, 'sa');
 }
 
 /** Returns the cost of the argument `groups` that are neither the subject nor the object of `verb`. */

@@ -8,6 +8,7 @@ import {
   isAssembling,
   isCovering,
   isDisposalSite,
+  isFetching,
   isFilling,
   isLifting,
   isStoring,
@@ -71,7 +72,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';
   if (isCovering(clause)) return 'treat';
   if (clause.parts.some(isDisposalSite)) return 'remove';
-  if (isUnloading(clause)) return 'deliver';
+  if (isUnloading(clause) || isFetching(clause)) return 'deliver';
   if (isFilling(clause) || isAssembling(clause)) return 'install';
   if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';
   if (clause.infinitive && verbClass !== 'install' && verbClass !== 'consume') return clause.infinitive.verb.verbClass;

@@ -33,9 +33,11 @@ function listVerbInitialFeatures(parts: Constituent[], left: VerbPosition, right
   return [
     `| ${verbKind} verb, ${describeFunction(postverbal)}`,
     `| ${describeTense(right.verb)} ${verbKind} verb`,
+    `| ${right.verb.form} verb, ${describeFunction(postverbal)}`,
     `| verb, ${describeForm(postverbal)}`,
     `| verb of ${series} form, ${describeRelation(postverbal, right.verb)}`,
     `${describeForm(last)} | ${verbKind} verb`,
+    `${describeRelation(last, right.verb)} | verb`,
   ];
 }
 
@@ -86,11 +88,14 @@ export function listBoundaryFeatures(
     `| [${opening.map(describeFunction).join(', ')}] verb`,
     `${describeTense(left.verb)} verb … ${lastFunction} |`,
     `${verbKind} verb … ${describeRelation(last, left.verb)} |`,
+    `${describeFunction(parts[left.index - 1])}, ${verbKind} verb … ${lastFunction} |`,
+    `verb [${tail.map(describeFunction).join(', ')}] |`,
   ];
   for (const form of tail.map(describeForm)) features.push(`${form} after verb`, `${form} after ${verbKind} verb`);
   for (const form of opening.map(describeForm)) features.push(`${form} before ${nextVerbKind} verb`);
   if (index === right.index) features.push(...listVerbInitialFeatures(parts, left, right));
   if (hasRole(first, 'coordinator')) features.push(...listCoordinationFeatures(parts, index, right));
+
   if (isNounPhrase(first)) features.push(...listPhraseInitialFeatures(parts, first, right));
   if (isTimeExpression(last) && isTimeExpression(first))
     features.push(`${describeForm(last)} | then ${describeForm(first)}`);

@@ -9,6 +9,7 @@ const OMITTED_SUBJECT_COST = 0.5;
 const OMITTED_AGENT_COST = 1;
 const SHARED_OBJECT_COST = 0.8;
 const MISSING_PERFECTIVE_OBJECT_COST = 2.9;
+const MISSING_PLACED_OBJECT_COST = 5;
 
 const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
   consume: 3,
@@ -25,6 +26,8 @@ const MISSING_OBJECT_COSTS: Partial<Record<VerbClass, number>> = {
 export function getMissingObjectCost(verb: Verb, sharesArguments: boolean): number {
   // An unlisted verb can be intransitive.
   if (sharesArguments || verb.isUnlisted) return SHARED_OBJECT_COST;
+  if (verb.conjugation.infinitive === 'dať') return MISSING_PLACED_OBJECT_COST;
+
   const cost = MISSING_OBJECT_COSTS[verb.verbClass] ?? 0;
   return needsObject(verb) && isPerfective(verb) ? Math.max(cost, MISSING_PERFECTIVE_OBJECT_COST) : cost;
 }

@@ -1,3 +1,4 @@
+import type { Verb } from '../dictionary/reading';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
 import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { isAgent, isArgument, isNounPhrase } from '../phrases/noun-phrase';
@@ -26,6 +27,15 @@ function isParenthetical({ subject, voice, parts }: Clause): boolean {
   );
 }
 
+/** Returns the earlier clause whose agent `verb` can continue. A third-person singular can skip a clause of the crew. */
+function findAgentClause({ form }: Verb, previousClauses: Clause[]): Clause | undefined {
+  const isGendered = form === 'past.masculine' || form === 'past.feminine';
+  const isSkipped = (clause: Clause): boolean =>
+    isParenthetical(clause) || (isGendered && clause.voice === 'firstPerson' && clause.infinitive !== undefined);
+  const clause = previousClauses.findLast((candidate) => !isSkipped(candidate));
+  return isAgent(clause?.subject) ? clause : undefined;
+}
+
 function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   const previous = previousClauses.at(-1);
   const mainClause = previousClauses.findLast((clause) => !isParenthetical(clause));
@@ -40,7 +50,7 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   const subject =
     hasFirstPersonForm || isImpersonal
       ? undefined
-      : findSubject(segment, finiteVerb, isAgent(mainClause?.subject) ? mainClause : previous);
+      : findSubject(segment, finiteVerb, findAgentClause(finiteVerb.verb, previousClauses) ?? previous);
   const voice = hasFirstPersonForm ? 'firstPerson' : getVoice(segment, finiteVerb.verb, subject, mainClause);
   const takesObject =
     !isIntransitive(getObjectGovernor(segment.parts, finiteVerb.verb)) &&

@@ -45,6 +45,15 @@ export function isUnloading(clause: Clause): boolean {
   return (isLoad || isSupplyForCrew) && UNLOADING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '');
 }
 
+/** Returns whether "dotiahnuť" brings a load from a supplier: "z obchodu som dotiahol lepidlo". */
+export function isFetching({ finiteVerb, parts }: Clause): boolean {
+  const isSupplier = (part: Constituent): boolean =>
+    isNounPhrase(part) &&
+    hasPreposition(part, 'z', 'zo') &&
+    (hasCategory(part, 'organization') || hasKey(part.head, 'obchodu', 'skladu'));
+  return finiteVerb?.verb.conjugation.infinitive === 'dotiahnuť' && parts.some(isSupplier);
+}
+
 /** Returns whether a load is brought into the structure instead of into stock: "medzi pásy sme navozili štrk". */
 export function isFilling({ finiteVerb, parts, voice, subject }: Clause): boolean {
   if (!FILLING_VERBS.includes(finiteVerb?.verb.spokenInfinitive ?? '') || voice === 'indefinite') return false;

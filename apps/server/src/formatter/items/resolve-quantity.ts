@@ -78,6 +78,10 @@ export function resolveQuantity(
   if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
   if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;
 
+  // The quantity measures the clause's own object in "zasiali sme trávu, 3 kilá".
+  const followsObject = clause.objects.some((object) => object.head && !isMaterialPhrase(object) && object !== phrase);
+  if (followsObject && !owner.direction && !owner.isImplied && !clause.parts.includes(owner.source ?? owner.phrase))
+    return undefined;
   // A second number counts the same material only as the argument of its own verb, unlike in "byty 1 až 4".
   if (!phrase.unit && !phrase.head && owner.quantity && phrase !== (clause.objects[0] ?? clause.subject))
     return undefined;

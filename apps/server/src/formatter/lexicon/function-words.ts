@@ -35,7 +35,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
     veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr
     načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno
     určite snáď hádam azda zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
-    celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky e-mailom skúšobne dočasne obojsmerne písomne denne jeho nahor nadol
+    celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky e-mailom vidno skúšobne dočasne obojsmerne písomne denne jeho nahor nadol
     vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz
     zvlášť husto jemne ťažko ľahko často takto sotva tentoraz doľava doprava naľavo napravo navrch navrchu naspodku
     zospodu odspodu odvrchu zboku nadoraz natvrdo najemno nahladko namokro nabielo nastojato naležato naplocho napevno
@@ -49,7 +49,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   `,
   particle: 'aj ani ešte už len iba až tiež nie práve',
   approximator: 'približne asi cca zhruba takmer skoro spolu celkom presne aspoň vyše minimálne maximálne odhadom',
-  quantifier: 'veľa málo trochu niekoľko dosť viac menej mnoho toľko koľko',
+  quantifier: 'plno veľa málo trochu niekoľko dosť viac menej mnoho toľko koľko',
   correction: 'teda vlastne pardon počkaj počkať počkajte opravujem prepáč prepáčte sorry respektíve',
 };
 

@@ -50,7 +50,8 @@ const ADVERBS = `
 const STATES = `
   v pohode|poho|cajku|porádku|pořádku|pohodičke|richtiku|oukeji > v poriadku; ok|tiptop|tip-top > v poriadku
   tip top > v poriadku; na hovno|prd|figu|nič|houby|draka|kočku > nevyhovujúce; nanič|naprd|nahovno > nevyhovujúce
-  v keli|riti|prdeli|háji|čudu|ťahu|piči > mimo prevádzky; kaput > mimo prevádzky; bola kosa > bola zima
+  v keli|riti|prdeli|háji|čudu|ťahu|piči > mimo prevádzky; kaput > mimo prevádzky
+  mimo hry > mimo prevádzky; fuč > preč; ani ťuk > nefunguje; bola kosa > bola zima
   je kosa > je zima; do vágy|vasra|vodováhy|vasrvágy > do roviny; do lajny > do línie; vo vinkli > v pravom uhle
   do vinkla|vinklu > do pravého uhla; mimo vinkla|vinkel > mimo pravého uhla; z vinkla > z pravého uhla
   je na péenke|maródke|marodke|pn|pnke > je práceneschopný; sú na péenke|maródke|marodke|pn|pnke > sú práceneschopní

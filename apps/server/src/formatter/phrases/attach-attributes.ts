@@ -38,7 +38,7 @@ function isMostlySingular(phrase: NounPhrase): boolean {
 /** Decides whether a form such as "steny", a genitive singular or a direct plural, is the genitive of `parent`. */
 function isAmbiguousGenitive(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
   const [next] = followingParts;
-  if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && !isClitic(next)) return true;
+  if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && (isPerson(parent) || !isClitic(next))) return true;
   if (phrase.head?.key.endsWith('osti') && (isPerson(parent) || !opensPredicate(next))) return true;
   if (parent.preposition || hasCategory(parent, 'machine')) return false;
   if ([parent, phrase].some((part) => isPerson(part) || isMaterialPhrase(part))) return false;

@@ -31,7 +31,7 @@ function precedesClause(tokens: Token[], index: number): boolean {
 export function isCounting(tokens: Token[], index: number): boolean {
   const count = tokens[index];
   const counted = tokens.slice(index + 1, index + 5).find(({ role }) => role !== 'adjective' && role !== 'code');
-  if (!count || !counted?.noun || !counted.slots) return false;
+  if (!count || !counted?.noun || !counted.slots || (counted.key === 'pani' && count.value !== 1)) return false;
   if (['unit', 'measure'].includes(counted.noun.category)) return true;
   if (counted.noun.category === 'time' && !Number.isInteger(count.value)) return true;
   // Eastern speech counts with the nominative: "20 tabule".

@@ -40,7 +40,8 @@ function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
   if (!unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg')) return false;
 
   const next = tokens[unitIndex + 1 + takeModifiers(tokens, unitIndex + 1).length];
-  if (next?.slots?.some((slot) => slot.startsWith('gen'))) return unit.noun.unit !== 'ks' || isMaterial(next.noun);
+  if (next?.slots?.some((slot) => slot.startsWith('gen')))
+    return unit.noun.unit !== 'ks' || next.noun?.category === 'product';
   const precedingTokens = tokens.slice(Math.max(unitIndex - 4, 0), unitIndex);
   const followsMaterial = precedingTokens.some(
     ({ noun, verb }) => isMaterial(noun) || verb?.verbClass === 'consume' || verb?.verbClass === 'go',

@@ -1,6 +1,6 @@
 import { isConjunction } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
-import { type Constituent, hasKey, hasRole, isClitic, isCliticHost, opensPredicate } from './constituent';
+import { type Constituent, hasKey, hasRole, isCliticHost, opensPredicate } from './constituent';
 import {
   hasCategory,
   hasOption,
@@ -52,14 +52,9 @@ function opensNextClause(phrase: NounPhrase, precedingParts: Constituent[], next
   // Speech seldom fronts a counted object, so the noun alone is that of the next verb: "44 m² | zárubne sme rezali".
   const previous = precedingParts.at(-1);
   const precedesFirstPerson = next?.role === 'auxiliary' || next?.verb?.form === 'present.1pl';
-  if (
-    isCountable &&
-    precedesFirstPerson &&
-    previous &&
-    !isConjunction(previous) &&
-    !hasRole(previous, 'comma', 'terminator')
-  )
-    return true;
+  const isSubstance = hasCategory(phrase, 'compound') || hasOption(phrase, 'mass') || hasOption(phrase, 'unstocked');
+  const opensSentence = !previous || isConjunction(previous) || hasRole(previous, 'comma', 'terminator');
+  if (precedesFirstPerson && !isSubstance && !opensSentence) return true;
   const followsOwner = isMaterialPhrase(previous) ? isArgument(previous, 'nom', 'acc', 'gen') : opensPredicate(next);
   return followsOwner && expectsQuantity(precedingParts);
 }
@@ -69,27 +64,38 @@ function startsBareConsumption(followingParts: Constituent[]): boolean {
   const verbClass = followingParts.find((part) => part.verb)?.verb?.verbClass;
   const quantity = followingParts.find((part) => !isPredicateWord(part));
   const hasOwnOpening = hasRole(followingParts[0], 'verb') && hasKey(followingParts[1], 'tam');
-  const isUse = verbClass === 'go' || verbClass === 'consume' || isClitic(followingParts[0]);
+  const isUse = verbClass === 'go' || verbClass === 'consume' || hasRole(followingParts[0], 'auxiliary');
   return isUse && isBareQuantity(quantity) && !isPrepositional(quantity) && !hasOwnOpening;
 }
 
-function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
+/** Returns whether the material of `phrase` opens the next clause, whose own quantity is in `followingParts`. */
+function ownsLaterQuantity(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
   const [first, second] = followingParts;
-  const next = followingParts.find((word) => !isPredicateWord(word) && !isPrepositional(word));
-  const precedesQuantity = isMaterialPhrase(phrase) && isNounPhrase(next) && next.count && !next.preposition;
   const canOpenClause = opensPredicate(first) && !isCliticHost(first, second);
-  if (precedesQuantity && canOpenClause && (isExtent(phrase) || startsBareConsumption(followingParts))) return true;
+  if (canOpenClause && isExtent(phrase)) return true;
   if (phrase.preposition) return false;
-  if (precedesQuantity) return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || expectsQuantity(precedingParts);
-  return opensNextClause(
-    phrase,
-    precedingParts,
-    followingParts.find((part) => !hasRole(part, 'particle', 'adverb')),
-  );
+
+  if (canOpenClause && startsBareConsumption(followingParts)) return true;
+  if (isExtent(phrase) && isPrepositional(first) && startsBareConsumption(followingParts.slice(1))) return true;
+  return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || expectsQuantity(precedingParts);
+}
+
+function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
+  // The quantity already has its material in "išlo ho 40 metrov".
+  const [first, second] = followingParts;
+  const followsPartitive = hasKey(precedingParts.at(-1), 'ho', 'jej', 'toho') && hasRole(precedingParts.at(-2), 'verb');
+  if (followsPartitive && !phrase.preposition && opensPredicate(first) && !isCliticHost(first, second)) return true;
+
+  const next = followingParts.find((part) => !isPredicateWord(part) && !isPrepositional(part));
+  if (isMaterialPhrase(phrase) && isNounPhrase(next) && next.count)
+    return ownsLaterQuantity(phrase, precedingParts, followingParts);
+
+  const nextWord = followingParts.find((part) => !hasRole(part, 'particle', 'adverb'));
+  return !phrase.preposition && opensNextClause(phrase, precedingParts, nextWord);
 }
 
 function splitPhrase(phrase: NounPhrase): NounPhrase[] {
-  return [removeNoun(phrase), resolveCases(removeQuantity(phrase))];
+  return [removeNoun(phrase), resolveCases({ ...removeQuantity(phrase), preposition: undefined })];
 }
 
 /**

@@ -60,6 +60,7 @@ function findStandardVerb(verb: Verb, clause: ClassifiedClause): string | undefi
   // Slang for "dať" has its literal sense when it has no object: "auto vrazilo do plota".
   if (infinitive === 'dať' && isSlangVerb(verb) && describeObject(clause) === '') return verb.spokenInfinitive;
   if (['hodiť', 'zhodiť'].includes(infinitive) && clause.action === 'deliver') return 'zložiť';
+  if (infinitive === 'dotiahnuť' && clause.action === 'deliver') return 'doviezť';
   if (infinitive === 'dať' && clause.action === 'handle' && !clause.infinitive) return 'uložiť';
 
   const senses = VERB_SENSES.filter(({ spokenVerbs }) => spokenVerbs.includes(infinitive));

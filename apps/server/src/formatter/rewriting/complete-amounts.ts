@@ -10,6 +10,7 @@ import {
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
+  isTimeExpression,
   type NounPhrase,
 } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
@@ -27,7 +28,7 @@ function introducesAmount(part: Constituent): boolean {
 /** Returns the phrases between a comma and an amount that belong to the amount: ", na škáry 2 kartuše". */
 function listOpeningPhrases(earlierParts: Constituent[]): Constituent[] {
   const phrases = earlierParts.slice(earlierParts.findLastIndex((part) => part.role === 'comma') + 1);
-  return phrases.every(isPrepositional) ? phrases : [];
+  return phrases.every((part) => isPrepositional(part) || isTimeExpression(part)) ? phrases : [];
 }
 
 /** Separates the amounts from a machine after them, which belongs to the work: "14 roliek, horákom". */

@@ -20,7 +20,7 @@ function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
     };
   // "vody" can be a singular or a plural, and a singular pronoun decides.
   const isSingular =
-    hasKey(objectPronoun, 'ju', 'ho') && antecedent?.head?.noun?.written === antecedent?.head?.noun?.spoken;
+    hasKey(objectPronoun, 'ju', 'ho', 'tu') && antecedent?.head?.noun?.written === antecedent?.head?.noun?.spoken;
   if (agreement) return isSingular ? { ...agreement, slot: 'nom.sg' } : agreement;
   if (objectPronoun?.key?.endsWith('e')) return { gender: 'masculine', slot: 'nom.pl' };
   return { gender: objectPronoun?.key?.endsWith('u') ? 'feminine' : 'masculine', slot: 'nom.sg' };

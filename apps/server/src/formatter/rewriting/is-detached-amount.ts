@@ -45,6 +45,8 @@ export function isDetachedAmount(clause: ClassifiedClause, part: Constituent, in
   if (!earlierParts.includes(finiteVerb) || action === 'go') return false;
   if (previous === finiteVerb && clause.voice === 'thirdPerson' && hasWord(clause, 'sa')) return false;
 
+  if (action === 'consume' && clause.subject && clause.objects[0] === part) return false;
+
   const argument = earlierParts.findLast(isInanimateArgument);
   if (!argument)
     return isTrailingAmount(part, previous) || (clause.antecedent !== undefined && part.head !== undefined);

@@ -52,6 +52,9 @@ function needsComma(
   }
   if (hasPreposition(part, 'z') && hasKey(part.details[0], 'toho'))
     return isNounPhrase(previous) && previous.count !== undefined;
+  // A target opens a clause that omits its verb: "na zásuvky 120 m kábla, na svetlá 80".
+  if (isPrepositional(part) && isBareQuantity(next) && !isPrepositional(next))
+    return previous === lastInanimate && isDigits(lastInanimate.count);
   // A phrase with a pronoun opens a list item: "geotextília, na ňu štrk".
   if (!isArgument(part, 'nom', 'acc')) {
     return previous === lastInanimate && hasRole(part.details[0], 'pronoun') && isArgument(next, 'nom', 'acc');

@@ -4,11 +4,13 @@ import { hasWord } from '../clauses/clause';
 import { isSlangVerb, type Verb } from '../dictionary/reading';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
+import { isDimensionAdjective } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
   hasPreposition,
   isAgent,
+  isBareQuantity,
   isNounPhrase,
   isTimeExpression,
 } from '../phrases/noun-phrase';
@@ -69,6 +71,9 @@ export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): 
   if (hasCategory(clause.subject, 'machine') && isMachineRunning(clause, verb)) {
     return { text: `${formatVerb(verb, agreement, COPULA)} v prevádzke` };
   }
+  // The quantity in "dlhé sú 7 metrov" is a dimension, so the verb keeps the number of its omitted subject.
+  if (isBareQuantity(clause.subject) && clause.parts.some(isDimensionAdjective)) return undefined;
+
   const { head, count } = clause.subject;
   const isOwnSubject = clause.parts.includes(clause.subject);
   const materialPredicate = isOwnSubject ? findMaterialPredicate(clause, verb, clause.subject, agreement) : undefined;

@@ -1,5 +1,5 @@
 import { isMaterial } from '../dictionary/reading';
-import { hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
 import { createToken, joinKeys, type Token, type TokenMatch } from './token';
 
 /** Reorders "vyšlo to na 9 balíkov" to "vyšlo na to 9 balíkov", whose quantity is the subject. */
@@ -34,4 +34,15 @@ export function matchSizePreposition(tokens: Token[], index: number): TokenMatch
   return isMaterial(tokens[index - 1]?.noun) && !isMaterial(tokens[index + 2]?.noun)
     ? { tokens: [], length: 1 }
     : undefined;
+}
+
+/** Reads "tak" as an adverb when no clause follows it, or when it completes "chcieť": "chcel to tak investor". */
+export function matchMannerAdverb(tokens: Token[], index: number): TokenMatch | undefined {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (token?.key !== 'tak' || !hasRole(next, 'noun', 'name', 'particle') || next?.noun?.unit) return undefined;
+
+  const verb = (hasKey(previous, 'to') ? tokens[index - 2] : previous)?.verb;
+  const isManner = verb?.spokenInfinitive === 'chcieť' && !verb.isNegated;
+  const endsSentence = verb !== undefined && !tokens.slice(index + 1, index + 8).some(opensPredicate);
+  return isManner || endsSentence ? { tokens: [createToken('takto', 'adverb')], length: 1 } : undefined;
 }

@@ -1,7 +1,7 @@
 import { listReadings } from '../dictionary/dictionary';
 import { HOUR_ORDINALS } from '../lexicon/numerals';
 import { isUnitWord } from './match-number';
-import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+import { applyMatchers, createToken, joinKeys, type Token, type TokenMatch } from './token';
 
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
 const CORRECTED_HOUR = /\b(o|od|do|okolo) (?:pol )?\w+ej (?:, )?(?:teda|vlastne|pardon|nie)(?: ,)?$/;
@@ -105,20 +105,18 @@ function matchDigitalTime(tokens: Token[], index: number): TokenMatch | undefine
   return { tokens: [createToken(`${text.replace(':', '.')} h`, 'clockTime')], length: hasHourWord ? 2 : 1 };
 }
 
-/** Converts clock times to the form "8.30 h". A range has one symbol: "od 7.00 do 15.30 h". */
-export function parseClockTimes(tokens: Token[]): Token[] {
-  return replaceMatches(
-    tokens,
-    (index) =>
-      matchDigitalTime(tokens, index) ??
-      matchClockTime(tokens, index) ??
-      matchQuarterHour(tokens, index) ??
-      matchCardinalHour(tokens, index),
-  ).map((token, index, result) => {
-    const startsRange =
-      token.role === 'clockTime' &&
-      /^(?:do|az?|[-–])$/.test(result[index + 1]?.key ?? '') &&
-      result[index + 2]?.role === 'clockTime';
-    return startsRange ? { ...token, text: token.text.replace(' h', '') } : token;
-  });
+/** Joins two times into one range with one symbol: "7.00 do 15.30 h", "12.00 a 14.00 h". */
+function matchTimeRange(tokens: Token[], index: number): TokenMatch | undefined {
+  const [start, separator, end] = tokens.slice(index, index + 3);
+  if (start?.role !== 'clockTime' || end?.role !== 'clockTime' || !separator) return undefined;
+  if (!/^(?:do|az?|[-–])$/.test(separator.key)) return undefined;
+
+  const text = [start.text.replace(' h', ''), separator.text, end.text].join(separator.isAttached ? '' : ' ');
+  return { tokens: [createToken(text, 'clockTime')], length: 3 };
+}
+
+/** Converts clock times to the form "8.30 h". */
+export function parseClockTimes(spokenTokens: Token[]): Token[] {
+  const tokens = applyMatchers(spokenTokens, [matchDigitalTime, matchClockTime, matchQuarterHour, matchCardinalHour]);
+  return applyMatchers(tokens, [matchTimeRange]);
 }

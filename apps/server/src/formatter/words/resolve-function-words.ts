@@ -6,10 +6,11 @@ import { listAgreeingSlots } from '../phrases/resolve-cases';
 import {
   matchInnerConsequence,
   matchLimitedCondition,
+  matchMannerAdverb,
   matchResultAmount,
   matchSizePreposition,
 } from './match-function-phrases';
-import { createToken, createWordToken, isDigits, replaceMatches, type Token } from './token';
+import { applyMatchers, createToken, createWordToken, isDigits, type Token } from './token';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
 const ADVERBIAL_PREPOSITION = /^(?:vedla|okolo|blizko|mimo|oproti|uprostred)$/;
@@ -115,13 +116,12 @@ function resolveWord(token: Token, previous: Token | undefined, next: Token | un
 
 /** Resolves the function words whose role depends on their neighbours. */
 export function resolveFunctionWords(spokenTokens: Token[]): Token[] {
-  const tokens = replaceMatches(
-    spokenTokens,
-    (index) =>
-      matchResultAmount(spokenTokens, index) ??
-      matchLimitedCondition(spokenTokens, index) ??
-      matchSizePreposition(spokenTokens, index) ??
-      matchInnerConsequence(spokenTokens, index),
-  );
+  const tokens = applyMatchers(spokenTokens, [
+    matchResultAmount,
+    matchLimitedCondition,
+    matchSizePreposition,
+    matchMannerAdverb,
+    matchInnerConsequence,
+  ]);
   return tokens.flatMap((token, index) => resolveWord(token, tokens[index - 1], tokens[index + 1]));
 }

@@ -2,7 +2,7 @@ import { isConjunction, isFiniteVerb, isFutureTense } from '../clauses/clause';
 import { splitWords } from '../dictionary/parse-entries';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
-import { COMMA, createWordToken, isLinkingVerb, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+import { applyMatchers, COMMA, createWordToken, isLinkingVerb, joinKeys, type Token, type TokenMatch } from './token';
 
 /** Verbless remarks, as normalized words, with the words that make each a clause. `$&` stands for the first word. */
 const VERBLESS_REMARKS: [remark: RegExp, completion: string][] = [
@@ -63,5 +63,5 @@ function matchVerblessPlan(tokens: Token[], index: number): TokenMatch | undefin
 
 /** Gives a verb to the remarks that would otherwise join a neighbouring clause: "nič vážne", "zajtra priečky". */
 export function restoreOmittedVerbs(tokens: Token[]): Token[] {
-  return replaceMatches(tokens, (index) => matchRemark(tokens, index) ?? matchVerblessPlan(tokens, index));
+  return applyMatchers(tokens, [matchRemark, matchVerblessPlan]);
 }

@@ -52,16 +52,14 @@ function guessInContext(word: string, precedingTokens: Token[], followingTokens:
 }
 
 function findGeneralReading(token: Token, tokens: Token[], index: number, hasDiacritics: boolean): Reading | undefined {
-  const candidates = listGeneralReadings(token.key).filter((reading) => {
-    if (hasDiacritics) return reading.text === token.text.toLowerCase();
-    // Without diacritics, the adverb "dokladne" looks like the adjective "dôkladné".
-    return (
-      !reading.adjective ||
-      !token.key.endsWith('ne') ||
-      isLinkingVerb(tokens[index - 1]?.verb) ||
-      hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown')
-    );
-  });
+  // An adverb in "-ne" looks like an adjective: "intenzívne", and without diacritics "dokladne".
+  const isAdverb =
+    token.text.endsWith('ne') &&
+    !isLinkingVerb(tokens[index - 1]?.verb) &&
+    !hasRole(tokens[index + 1], 'noun', 'adjective', 'unknown');
+  const candidates = listGeneralReadings(token.key).filter(
+    ({ text, adjective }) => (!hasDiacritics || text === token.text.toLowerCase()) && !(adjective && isAdverb),
+  );
   const isStandardWord =
     candidates.length > 0 || token.key.length < MIN_DIALECT_LENGTH || listSpellings(token.key).length > 0;
   const reading = chooseReading(isStandardWord ? candidates : listColloquialReadings(token.key), tokens, index);

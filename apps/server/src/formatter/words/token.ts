@@ -64,6 +64,21 @@ export function replaceMatches(tokens: Token[], findMatch: (index: number) => To
   return result;
 }
 
+/** Replaces at each index of `tokens` the match of the first of `matchers` that has one. */
+export function applyMatchers(
+  tokens: Token[],
+  matchers: ((tokens: Token[], index: number) => TokenMatch | undefined)[],
+): Token[] {
+  return replaceMatches(tokens, (index) => {
+    for (const findMatch of matchers) {
+      const match = findMatch(tokens, index);
+      if (match) return match;
+    }
+
+    return undefined;
+  });
+}
+
 /** Joins the keys of the tokens from `start` up to, but not including, `end`. */
 export function joinKeys(tokens: readonly Token[], start: number, end: number): string {
   return tokens

@@ -13,8 +13,8 @@ export const EQUIPMENT: Vocabulary = {
       podpera(unstocked) < šprajc, šprajcna
       sutina(unstocked) < suť, sutiny(žena plural), rumovisko, sajrajt, sutinka, suťka
       odpad(unstocked) < bordel, haraburdie, harabura, haraburda, hnus, svinstvo
-      neporiadok < bordel, binec, svinčík, brajgel, bordelík, čurbes, bugeľ(stem=bugľ), bodrel; šrot(unstocked); prach
-      blato < marast, bačkanica, brečka, čľapkanica, bahnisko, blatisko, sračka, marazg, čvachtanica
+      neporiadok < bordel, binec, svinčík, brajgel, bordelík, čurbes, bugeľ(stem=bugľ), bodrel; šrot(unstocked)
+      prach(unstocked); blato < marast, bačkanica, brečka, čľapkanica, bahnisko, blatisko, sračka, marazg, čvachtanica
       materiál(unstocked) < matroš, matroško; tovar(unstocked)
       náradie(unstocked) < vercajg, vercajk, vercajch, nářadí(indeclinable mesto), cajk, verkcajg, vercajh,
         fidlátka(mesto plural nom.pl=fidlátka)
@@ -57,6 +57,7 @@ export const EQUIPMENT: Vocabulary = {
       drôtená kefa < drôtenka, drôťák, drôtená kartáč, kartáč, drátenka; bočnica < sajtňa, sajtna; račňa
       vidlicový kľúč < vidličák; nastaviteľný kľúč; gumové kladivo < gumová palica; plynová fľaša < plynová bomba
       sito < prehadzovačka, riečica, katra; motyka; vidly(žena plural gen.pl=vidiel); ihlový valček < ježkový valček
+      sadza(ulica unstocked gen.pl=sadzí)
     `,
   },
 };

@@ -32,8 +32,8 @@ export const HANDLING_VERBS: Vocabulary = {
       posunúť < cuknúť, šuchnúť, pošupnúť, šoupnúť, pošuchnúť, odcuknúť; premiestniť; preložiť; voziť
       rozviezť < rozvoziť; previezť; dvíhať; zdvihnúť; vytiahnuť; podávať; skladať
       uskladniť < zaštósovať, naštósovať, naštosovať, poštosovať; schovať; naložiť; nakladať; naplniť; otvoriť; zatvoriť
-      zavrieť; uzavrieť; zamknúť; zapnúť; vypnúť; naštartovať < nakopnúť; zastaviť < stopnúť, zastopovať
-      prerušiť < vysrať, vyprdnúť, vybodnúť, vykašlať; ukončiť
+      zavrieť; uzavrieť; zamknúť; zapnúť; vypnúť; naštartovať < nakopnúť; zastaviť < stopnúť, zastopovať; prerušiť
+      ukončiť
       pokaziť < posrať, dodrbať, dojebať, pokašľať, zbabrať, dosrať, odfláknuť, sfušovať, spackať, skurviť, zmrviť,
         zvorať, skaziť, zvrzať, zmršiť, pobabrať, dobabrať, dokašľať, pokakať, spartačiť, sprasiť, odflákať, odfušovať,
         zfušovať, domrviť, dokurviť, pokurviť, pogebriť, dogabať, zhovadiť
@@ -95,11 +95,12 @@ export const HANDLING_VERBS: Vocabulary = {
       rozpadať; drobiť; mrviť; odlupovať; lúpať; odlepovať; zanášať; zaniesť; upchávať; zasekávať; zadrieť; kaziť
       opotrebovať; zodrať; otupiť; nabrúsiť; naostriť; servisovať; udržiavať; ponechať; nechávať; rušiť; obmedziť
       dodržať; porušiť; umožniť; dovoliť; znemožniť; spôsobiť; vyhnať < vypakovať; zahnať; prekvapiť; zaskočiť; zastúpiť
-      vystriedať; prestriedať; najať; prepustiť; evakuovať; vypožičať; zapožičať; požičiavať; preletieť; vykašľať
-      vypovedať; zalomiť; prehodiť; preparkovať; preskočiť; okartáčovať; odmaskovať; vyvrátiť; dopichovať; predpokladať
-      ustaviť; pridvihnúť; hlučiť; otryskať; tryskať; udeliť; kývať; počmárať; posprejovať; dobehnúť; priseknúť
-      prevariť; vytočiť; hriať; roztlačiť; zraziť; podrezať; podrezávať; viezť; triasť; utriasť; piecť; počuť; búchať
-      oplatiť; blížiť; uvidieť; poskytovať; poskytnúť; odstrčiť; postrčiť; zmeškať < prešvihnúť; pohmoždiť
+      vystriedať; prestriedať; najať; prepustiť; evakuovať; vypožičať; zapožičať; požičiavať; preletieť
+      vykašľať < vykašlať, vysrať, vyprdnúť, vybodnúť; vypovedať; zalomiť; prehodiť; preparkovať; preskočiť; okartáčovať
+      odmaskovať; vyvrátiť; dopichovať; predpokladať; ustaviť; pridvihnúť; hlučiť; otryskať; tryskať; udeliť; kývať
+      počmárať; posprejovať; dobehnúť; priseknúť; prevariť; vytočiť; hriať; roztlačiť; zraziť; podrezať; podrezávať
+      viezť; triasť; utriasť; piecť; počuť; búchať; oplatiť; blížiť; uvidieť; poskytovať; poskytnúť; odstrčiť; postrčiť
+      zmeškať < prešvihnúť; pohmoždiť; sklamať < vypiecť, ojebať, oblafnúť, vybabrať; napáliť; zrúbať
     `,
     remove: `
       odstrániť < oddělať, odšupnúť, odkydať; odstraňovať < sundávať

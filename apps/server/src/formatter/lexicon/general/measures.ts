@@ -56,11 +56,11 @@ export const MEASURES: Vocabulary = {
       vlečka(load); korba(load); cievka(piece); bubon(stem=bubn gen.sg=bubna piece); vak(piece) < bigbag, big bag, begeš
       bomba(piece gen.pl=bômb); súprava(piece); zásielka(action=deliver); rezerva(action=remain gen.pl=rezerv)
       prebytok(action=remain); kompletáž(action=install); murovanie(action=install) < murovačka, murárčina
-      upratovanie < úklid; sekanie < sekanica; skrývka; odkop; odkopávka; prekládka; preložka
-      rekonštrukcia < prerábka, rekoška; demolácia; likvidácia; sanácia; injektáž; vysprávka; výstavba; odstávka
-      uzávierka; výluka; preberanie < preberačka, přejímka; odovzdanie < odovzdávka, odovzdávačka, předávka; meranie
-      návšteva; žiadosť; pokyn; nález; výber(gen.sg=výberu loc.sg=výbere); poloha; smer(gen.sg=smeru loc.sg=smere)
-      posudok; odchod; výjazd; koruna; úpätie; hrsť(portion); šarža
+      upratovanie < úklid; sekanie < sekanica; skrývka; odkop; odkopávka; prekládka; preložka; rekonštrukcia < rekoška
+      demolácia; likvidácia; sanácia; injektáž; vysprávka; výstavba; odstávka; uzávierka; výluka
+      preberanie < preberačka, přejímka; odovzdanie < odovzdávka, odovzdávačka, předávka; meranie; návšteva; žiadosť
+      pokyn; nález; výber(gen.sg=výberu loc.sg=výbere); poloha; smer(gen.sg=smeru loc.sg=smere); posudok; odchod; výjazd
+      koruna; úpätie; hrsť(portion); šarža; prerábka
     `,
   },
 };

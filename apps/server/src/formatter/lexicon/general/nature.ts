@@ -5,7 +5,7 @@ export const NATURE: Vocabulary = {
   nouns: {
     general: `
       žaba; hruška; strom; koreň; tráva; dážď(stroj stem=dažď event) < dáždik, dižď(stroj stem=dižď)
-      lejak(event) < slejvák, liják, lijavec(stem=lijavc), lejavec(stem=lejavc); prietrž(dlaň event)
+      lejak(event) < slejvák, liják, lijavec(stem=lijavc), lejavec(stem=lejavc), cedák; prietrž(dlaň event)
       búrka(event) < bouřka, búrisko; prehánka(event)
       vietor(stem=vetr gen.sg=vetra event) < vetrisko, vítr(stem=větr), vetrík, viter(stem=vitr), fučák, fujak
       mráz(stem=mraz event) < mrazík, mrazisko; námraza(event); sneh(event) < šnih, sniežik; ľad; hmla(event) < mlha

@@ -75,7 +75,7 @@ export const PEOPLE: Vocabulary = {
       dlaň(dlaň); rameno; päta; práceneschopnosť < péenka, maródka, péenko, PN-ka, pnka, neschopenka; káva; olovrant
       ošetrovanie [člena rodiny] < očéerka, OČR-ka; palec; lakeť(stroj stem=lakť); zápästie; rebro
       kríže(stroj plural stem=kríž); brucho; tvár(dlaň); necht(gen.sg=nechta); chodidlo; stehno; predlaktie; rana
-      odrenina; popálenina; modrina; zlomenina; steh; obväz; náplasť; röntgen; chirurgia; úpal; horúčka; chrípka
+      odrenina; popálenina; modrina; zlomenina; steh < štich; obväz; náplasť; röntgen; chirurgia; úpal; horúčka; chrípka
       trieska; úlomok; cigareta < cigoška, cigo
     `,
   },

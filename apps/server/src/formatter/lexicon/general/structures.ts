@@ -44,6 +44,7 @@ export const STRUCTURES: Vocabulary = {
       hrubá stavba; základová škára; výťahová šachta < výťahovka
       anglický dvorec < anglický dvorček(stem=dvorčk), angličák; obvodový múr(gen.sg=múru) < obvoďák
       nosný múr(gen.sg=múru); medzibytová stena < medzibytovka; deliaca stena < deliačka; pracovná škára < pracovka
+      kondenzát < kondenz
     `,
   },
 };

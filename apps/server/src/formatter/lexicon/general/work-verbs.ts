@@ -13,7 +13,7 @@ export const WORK_VERBS: Vocabulary = {
     consume: `
       spotrebovať < minúť, zožrať, pomíňať, zhltnúť, zhltať, vypiť, spapať, vycucnúť, zbaštiť, zblajznúť, zlupnúť,
         sežrať, požrať, vyžrať, pohltiť, spolknúť, zhlcnúť, vycucať, vychľastať, vypotrebovať, upotrebiť, zminúť,
-        premrhať, vymíňať, utratiť, zúžitkovať, vypráskať, zmíňať, dominúť
+        premrhať, vymíňať, utratiť, zúžitkovať, vypráskať, zmíňať, dominúť, vcucnúť, vcucať, zlízať, zliznúť
       zabrať; spotrebúvať < míňať, žrať, hltať, baštiť; použiť < odmotať; používať; využiť; spracovať; zapracovať
       zabudovať; spotrebovávať; spracovávať; spracúvať; využívať
     `,
@@ -88,7 +88,7 @@ export const WORK_VERBS: Vocabulary = {
       ukotviť < zahmoždinkovať, ohmoždinkovať, zatanierovať; zasekať; pustiť; púšťať; spustiť; spúšťať; tlačiť; vytlačiť
       napumpovať; prečerpať; oddeliť; oddeľovať; zdvojiť < zduplovať; doplátať; vyhotoviť; vytvárať; vyrábať; tvarovať
       vytvarovať; formátovať; naformátovať; nastrihať; vystrihnúť; naohýbať; napíliť; nasekať; skompletizovať
-      skompletovať; dokompletovať; predpripraviť; zmestiť; zakopať; dobiť; vyklepať; spáliť
+      skompletovať; dokompletovať; predpripraviť; zmestiť; zakopať; dobiť; vyklepať; spáliť; vyplácať
     `,
   },
 };

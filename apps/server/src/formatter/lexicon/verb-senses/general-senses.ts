@@ -41,6 +41,10 @@ export const GENERAL_SENSES: VerbSense[] = [
   ['zvaliť', { subject: /^(?:machine|person|$)/, object: WALL }, 'zbúrať'],
   ['sedieť', { subject: /^(?:general|part|product|parameter|impersonal)/, adverbials: /\bso?\+ins/ }, 'súhlasiť'],
   ['sedieť', { subject: /^(?:general|part|product|parameter|impersonal)/, adverbials: /^(?!.*\+)/ }, 'vyhovovať'],
+  ['ukázať objaviť', { subject: /^reflexive/, object: /^(?:person|organization)/ }, 'dostaviť'],
+  ['zrúbať', { subject: /^reflexive/ }, 'zrútiť'],
+  ['napáliť dať', { object: /pokuta/ }, 'udeliť'],
+  ['vyplácať', { object: /^(?:compound|product|quantity)/ }, 'spotrebovať'],
   ['točiť', { object: /^machine/ }, 'striedať'],
   [
     'odísť',

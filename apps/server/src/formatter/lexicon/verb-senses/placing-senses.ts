@@ -1,4 +1,15 @@
-import { COATING, DIRECTION, EMBEDDED, ENCLOSURE, FASTENER, LOOSE, POURED, SHEET, type VerbSense } from './sense-cues';
+import {
+  ABSENT,
+  COATING,
+  DIRECTION,
+  EMBEDDED,
+  ENCLOSURE,
+  FASTENER,
+  LOOSE,
+  POURED,
+  SHEET,
+  type VerbSense,
+} from './sense-cues';
 
 export const PLACING_SENSES: VerbSense[] = [
   [
@@ -25,6 +36,9 @@ export const PLACING_SENSES: VerbSense[] = [
   ['dať hodiť nahodiť', { object: /^product/ }, 'osadiť'],
   ['dať hodiť', { object: /^(?:compound|quantity)/ }, 'použiť'],
   ['dať hodiť', { object: /^(?:general|part|unknown|machine):(?!sutina|odpad)/, adverbials: DIRECTION }, 'umiestniť'],
+  ['dať', { object: /^part:rad/ }, 'uložiť'],
+  ['ťahať', { object: /^general:(?:rozvod|prívod|kanalizácia)/, instrument: ABSENT, subject: /^(?!machine)/ }, 'viesť'],
+  ['dať', { object: /^general/, adverbials: /spat;/ }, 'osadiť'],
   ['dávať', { object: /^(?:compound|quantity)/ }, 'používať'],
   ['dávať sadiť nahadzovať', { object: /^product:(?!tuja|sadenica|trvalka|drevina)/ }, 'osádzať'],
   ['ťahať naťahovať', { object: /^product:(?!.*(?:pletivo|lano|lanko))/, instrument: /^(?!machine)/ }, 'ukladať'],
