@@ -74,3 +74,17 @@ test.each([
 ])('keeps the genitive of a material before %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
+
+test('states an amount after the last action of a named subject', () => {
+  expect(formatTranscript('Tesári zadebnili veniec, 24 dosiek, a odišli.').formalText).toBe(
+    'Tesári zadebnili veniec a odišli. Použilo sa 24 dosiek.',
+  );
+});
+
+test.each([
+  ['a mixer truck', 'hruška doviezla sedem kubíkov', 'Betón'],
+  ['plastering', 'omietli sme stenu, minuli sme 12 vriec', 'Omietka'],
+  ['painting', 'vymaľovali sme dve izby, tri vedrá', 'Farba'],
+])('assigns a bare quantity to the material implied by %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).materials.map(({ name }) => name)).toEqual([expected]);
+});

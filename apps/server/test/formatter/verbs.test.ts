@@ -13,6 +13,7 @@ test.each([
 test.each([
   ['an adverb that opens the clause', 'dole sme dali fóliu', 'Dole sa položila fólia.'],
   ['a direction', 'zabalili sme to do fólie', 'Zabalilo sa to do fólie.'],
+  ['a complement before it', 'statik sa na to príde pozrieť', 'Statik sa na to príde pozrieť.'],
 ])('keeps the literal sense of a phrasal verb with %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
@@ -61,4 +62,20 @@ test.each([
   ['a weather verb after a counted subject', 'zostalo 6 vriec a začalo pršať', 'Zostalo 6 vriec a začalo pršať.'],
 ])('does not rewrite %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test('gives an impersonal modal no object from the previous clause', () => {
+  expect(formatTranscript('peny išlo päť kartuší v ambulancii sa nedalo robiť').formalText).toBe(
+    'Spotrebovalo sa 5 kartuší peny. V ambulancii sa nedalo pracovať.',
+  );
+});
+
+test('repeats „sa“ for coordinated verbs that differ in agreement', () => {
+  expect(formatTranscript('žeriav zdvihol väzníky, osadili sme ich štrnásť a zavetrovali latami').formalText).toContain(
+    'sa ich 14 a zavetrovali sa latami.',
+  );
+});
+
+test('reads an unlisted plural in „-áci“ as a personal subject', () => {
+  expect(formatTranscript('Anhydriťáci naliali poter.').formalText).toBe('Anhydriťáci naliali poter.');
 });

@@ -24,10 +24,11 @@ const PAST_VERB_RULES: LemmaRule[] = [
   [/(?<=[^aeiouy])(?:ol|li)$/, 'núť'],
 ];
 
-const PERSON_SUFFIX = /..(?:technik|lóg|ista|[áa]ri?)$/;
+const PERSON_SUFFIX = /..(?:technik|lóg|ista|[áa]ri?|[áí]ci|éri)$/;
 
 const NOUN_RULES: LemmaRule[] = [
-  [/(?<=ár|iar)i$|(?<=[ai]č)e$/, ''],
+  [/(?<=ár|iar|ér)i$|(?<=[ai]č)e$/, ''],
+  [/(?<=[áí])ci$/, 'k'],
   [/(?<=[nmplvdt])k(?:ov|om|och)$/, 'ok'],
   [/(?<=[ntvbčž])(?:ie|ia|iu|ím|í)$/, 'ie'],
   [/(?:ov|om|och)$|(?<=x|[ao]l|it|[ao]n|ur|op|nd)u$/, ''],

@@ -1,11 +1,16 @@
 import type { Clause } from '../clauses/clause';
 import { listReadings } from '../dictionary/dictionary';
+import { normalizeWord } from '../dictionary/normalize-word';
+import type { Constituent } from '../phrases/constituent';
 import { isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { parseNounPhrases } from '../phrases/parse-noun-phrases';
 
-/** The root of a verb or an action noun, and the compound that the action applies. */
+/** The root of a word that names an action, its trade or its machine, and the compound that the action applies. */
 const MATERIAL_BY_ROOT: [RegExp, string][] = [
-  [/beton(?:ova[lnt]|uj|az)|\bmix[uy]?\b/, 'beton'],
+  [/beton(?:ova[lnt]|uj|az)|\bautodomiesavac\b/, 'beton'],
+  [/omiet(?:l|ol|a[ln]|nu|kar)/, 'omietka'],
+  [/malova[lnt]/, 'farba'],
+  [/\b(?:na|pre|za)?lakova[lnt]/, 'lak'],
   [/asfalt(?:ova[lnt]|uj)/, 'asfalt'],
   [/penetr(?:ova[lnt]|uj)/, 'penetracia'],
   [/stuk(?:ova[lnt]|uj)/, 'stuk'],
@@ -16,9 +21,16 @@ const MATERIAL_BY_ROOT: [RegExp, string][] = [
   [/tmel(?:i[lmt]|en)/, 'tmel'],
 ];
 
+/** Returns the key of a word, or of the standard term of a machine, so that "mix" and "hruška" match alike. */
+function getCueKey(part: Constituent): string | undefined {
+  if (!isNounPhrase(part)) return part.key;
+  const noun = part.head?.noun;
+  return noun?.category === 'machine' ? normalizeWord(noun.standard.forms['nom.sg']) : part.head?.key;
+}
+
 /** Returns the material that only the verb names, which can own a quantity: "betónovali sme pätky, 6 kubíkov". */
 export function findImpliedMaterial({ parts }: Clause): NounPhrase | undefined {
-  const keys = parts.map((part) => (isNounPhrase(part) ? part.head?.key : part.key)).join(' ');
+  const keys = parts.map(getCueKey).join(' ');
   const key = MATERIAL_BY_ROOT.find(([root]) => root.test(keys))?.[1];
   if (!key) return undefined;
   return parseNounPhrases(listReadings(key).map((reading) => ({ ...reading, key }))).find(isNounPhrase);

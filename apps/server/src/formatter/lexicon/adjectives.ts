@@ -18,7 +18,7 @@ const PRODUCT_ADJECTIVE_LIST = `
   dvojitý dvojkrídlový syntetický latexový základný vrchný podkladový finálny tekutý suchý kročajový trapézový šamotový
   lícový tanierový chemický závitový doskový rebríkový nopový mosadzný titánzinkový poplastovaný smrekovcový borovicový
   bukový pórobetónový sadrokartónový lepený hobľovaný matný lesklý protišmykový samolepiaci modifikovaný armovací
-  ohybný polcolový trojštvrťový colový zámkový krajný
+  ohybný polcolový trojštvrťový colový coľový polcoľový zámkový krajný
 `;
 
 /** Adjectives that distinguish one product from another, and so stay in an item's name. */

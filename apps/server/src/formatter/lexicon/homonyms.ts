@@ -55,6 +55,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
       ['elektrická píla'],
     ],
   ],
+  ['blok', [['blok', /@bloku? [a-f]\d?\b(?! \w+li\b)|\b(?:v|na|pri|za|pred) (?:\w+ )?@blok(?:u|om)\b/], ['tvárnica']]],
   ['krabica', BOX_SENSES],
   ['krabička', BOX_SENSES],
   ['teleskop', [['teleskopická kotva', /kotv|foli|fatrafol/], ['teleskopický manipulátor']]],

@@ -5,10 +5,12 @@ import { VERB_SENSES } from '../lexicon/verb-senses';
 import type { SenseCue } from '../lexicon/verb-senses/sense-cues';
 import { conjugateVerb, isImpersonalForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasRole } from '../phrases/constituent';
-import { hasOption, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasOption, isArgument, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { findAdjectiveAgreement } from './get-object-agreement';
 
 type ArgumentDescription = Record<keyof SenseCue, string>;
+
+const VAGUE_PRONOUN_KEYS = ['to', 'nic', 'nieco', 'vsetko', 'co'];
 
 function describePhrase(phrase: NounPhrase | undefined): string {
   if (!phrase) return '';
@@ -23,11 +25,19 @@ function describeSubject(clause: ClassifiedClause): string {
   return isImpersonal ? 'impersonal:' : describePhrase(clause.subject);
 }
 
+/** Returns whether `clause` states a possibility without naming what it applies to: "nedalo sa robiť". */
+function isImpersonalModal(clause: ClassifiedClause): boolean {
+  const { parts, infinitive, finiteVerb } = clause;
+  if (!infinitive || finiteVerb?.verb.form !== 'past.neuter' || !hasWord(clause, 'sa')) return false;
+  return !parts.some((part) => isArgument(part, 'nom', 'acc')) && !hasWord(clause, ...VAGUE_PRONOUN_KEYS);
+}
+
 function describeObject(clause: ClassifiedClause): string {
+  if (isImpersonalModal(clause)) return '';
   // The subject of a reflexive passive is the object of the action.
   const object = (hasWord(clause, 'sa') ? clause.subject : undefined) ?? clause.objects[0] ?? clause.antecedent;
   if (object) return describePhrase(object);
-  if (hasWord(clause, 'to', 'nic', 'nieco', 'vsetko', 'co')) return 'pronoun:';
+  if (hasWord(clause, ...VAGUE_PRONOUN_KEYS)) return 'pronoun:';
   return clause.voice === 'firstPerson' && findAdjectiveAgreement(clause) ? 'product:' : '';
 }
 

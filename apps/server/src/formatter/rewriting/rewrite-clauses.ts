@@ -3,12 +3,14 @@ import { type Clause, hasWord, type Segment } from '../clauses/clause';
 import { isObjectPronoun } from '../clauses/find-antecedent';
 import type { Mention } from '../items/mention';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { isPerson } from '../phrases/noun-phrase';
 import { COMMA, createToken, FULL_STOP, type Token } from '../words/token';
 import { completeAmounts } from './complete-amounts';
 import { declinePronouns } from './decline-pronouns';
 import { regroupSentences } from './regroup-sentences';
 import { rewriteClause } from './rewrite-clause';
 
+const PAST_ENDING = /l[aoi]?$/;
 const PAST_COPULA = /^bol[aoi]? (?=\S+$)/;
 
 /** Returns whether `clause` adds a second verb to the object of `previous`: "obrúsili a natreli". */
@@ -23,9 +25,26 @@ function continuesWithObject(clause: Clause | undefined, previous: Clause): bool
   return clause?.antecedent !== undefined && (hasKey(clause.parts[0], 'a') || sharesObject(clause, previous));
 }
 
+/** Returns whether `clause` adds a second verb to the named subject of `previous`: "tesári osadili krokvy a odišli". */
+function continuesWithSubject(clause: Clause | undefined, previous: Clause): boolean {
+  if (clause?.voice !== 'thirdPerson' || !isPerson(previous.subject) || previous.punctuation?.role === 'terminator')
+    return false;
+  const [conjunction, verb] = clause.parts;
+  return hasKey(conjunction, 'a') && verb?.verb !== undefined && verb.verb.form === previous.finiteVerb?.verb.form;
+}
+
+function findPastEnding(parts: Constituent[]): string | undefined {
+  const verb = parts.find((part): part is Token => part.role === 'verb');
+  return PAST_ENDING.exec(verb?.text ?? '')?.[0];
+}
+
 /** Removes the "sa" or the copula that the first of two coordinated verbs already has. */
 function removeSharedWords(parts: Constituent[], previousParts: Constituent[]): Constituent[] {
-  if (hasWord({ parts: previousParts }, 'sa')) return parts.filter((part) => part.key !== 'sa');
+  if (hasWord({ parts: previousParts }, 'sa')) {
+    // Verbs that differ in agreement each need their own: "osadilo sa ich 14 a zavetrovali sa".
+    const hasSameAgreement = findPastEnding(parts) === findPastEnding(previousParts);
+    return hasSameAgreement ? parts.filter((part) => part.key !== 'sa') : parts;
+  }
   const isPassive = (part: Constituent): part is Token => part.role === 'verb' && PAST_COPULA.test(part.text);
   if (!previousParts.some(isPassive)) return parts;
   return parts.map((part) => (isPassive(part) ? createToken(part.text.replace(PAST_COPULA, ''), 'verb') : part));
@@ -54,8 +73,9 @@ export function rewriteClauses(clauses: ClassifiedClause[], mentions: Mention[])
     const ownParts = isInSeries ? removeSharedWords(parts, previousParts) : parts;
     const punctuation = clause.punctuation ?? (isEmbedded(clause, next) ? COMMA : undefined);
     if (supplement) supplements.push(supplement);
-    // A supplement waits until the last action on the same object.
-    const emittedSupplements = continuesWithObject(next, clause) ? [] : supplements.splice(0);
+    // A supplement waits until the last action on the same object or by the same subject.
+    const isContinued = continuesWithObject(next, clause) || continuesWithSubject(next, clause);
+    const emittedSupplements = isContinued ? [] : supplements.splice(0);
     const sentences = [ownParts, ...emittedSupplements].filter((sentence) => sentence.length > 0);
     for (const sentence of sentences) {
       const isResumed = sentence === ownParts && (isInSeries || clause.isResumed);

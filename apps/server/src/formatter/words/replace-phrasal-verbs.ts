@@ -6,7 +6,7 @@ import { PHRASAL_VERBS } from '../lexicon/phrasal-verbs';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { tagWords } from './tag-words';
-import { createToken, createWordToken, type Token } from './token';
+import { createToken, createWordToken, joinKeys, type Token } from './token';
 import { tokenizeTranscript } from './tokenize-transcript';
 
 interface PhrasalVerb {
@@ -60,12 +60,12 @@ function isLiteral(tokens: Token[], verbIndex: number, start: number, end: numbe
   const isAdverb = hasRole(tokens[start], 'adverb', 'subordinator');
   if (isAdverb) return start < verbIndex || isClitic(tokens[end]);
 
-  // The verb has another complement in "zabalili to do fólie" and "prišiel sa pozrieť na strop".
+  // The verb has another complement in "zabalili to do fólie", "prišiel sa pozrieť na strop" and "na to prídu pozrieť".
   const [next, afterNext] = tokens.slice(Math.max(end, verbIndex + 1));
   const isDirection = hasKey(next, 'do', 'na') && afterNext?.noun?.category !== 'time' && !hasKey(afterNext, 'dnes');
-  return (
-    isDirection || next?.slots?.some((slot) => getCase(slot) === 'ins') === true || hasKey(next, 'ako', 'ci', 'co')
-  );
+  const isInstrument = next?.slots?.some((slot) => getCase(slot) === 'ins') === true;
+  const followsComplement = /\bna to\b/.test(joinKeys(tokens, Math.min(verbIndex, start) - 2, start));
+  return isDirection || isInstrument || followsComplement || hasKey(next, 'ako', 'ci', 'co');
 }
 
 /** Returns the indexes of the words that form `entry` with the verb at `verbIndex`. */

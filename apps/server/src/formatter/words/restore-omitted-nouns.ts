@@ -50,7 +50,8 @@ function findNumberedNoun(tokens: Token[], index: number): Token[] | undefined {
   const reading = token?.role === 'size' && !isAttached ? guessNoun(token.text.replace(/ke$/, 'ka')) : undefined;
   if (!token || !reading?.noun || previous?.adjective) return undefined;
 
-  const isLocation = hasKey(previous, 'v', 'vo', 'do', 'pri', 'pred', 'za');
+  const isResidence = hasKey(previous, 'z', 'zo') && tokens[index - 2]?.noun?.category === 'person';
+  const isLocation = isResidence || hasKey(previous, 'v', 'vo', 'do', 'pri', 'pred', 'za');
   const followsMaterial = tokens
     .slice(Math.max(index - MAX_DISTANCE, 0), index)
     .some(({ noun }) => noun?.category === 'product');

@@ -59,7 +59,7 @@ export const HANDLING_VERBS: Vocabulary = {
       sprevádzkovať < rozchodiť, rozbehať, spojazdniť, rozhýbať; odhrnúť; hrabať; kosiť; orezať; prepichnúť; preraziť
       prerezať; testovať; overiť < zichrovať; navštíviť; obhliadnuť; zatvárať; otvárať; zamykať; odomknúť; potrhať
       polámať; pokriviť; prehnúť; preliačiť; odrieť; škrtnúť; zachytiť; zavadiť; prekopnúť; prepáliť; vyzdvihnúť
-      zdvíhať; vyťahovať; prevážať; prekladať; posúvať; odsunúť; nanosiť; roznosiť; roznášať; vytriediť; vyfúkať
+      zdvíhať; vyťahovať; prevážať; prekladať; posúvať; odsunúť; nanosiť; roznosiť; roznášať; vytriediť
       vyfúknuť; vysušiť; vysúšať; temperovať; schladiť; vyhovárať; ospravedlniť; ozvať; oznamovať; upozorňovať
       vysvetliť < polopatovať; vysvetľovať; spresniť; dohadovať; dohovoriť; rokovať; prezrieť; prehliadnuť; posúdiť
       zhodnotiť; zisťovať; premeriavať; zameriavať; vymeriavať; označovať; zaznamenať; zaevidovať
@@ -75,7 +75,7 @@ export const HANDLING_VERBS: Vocabulary = {
       inštruovať; oboznámiť; kontaktovať; odpovedať; opýtať; spýtať; odkázať; uviesť; konštatovať; skonštatovať
       vyjadriť; pripomenúť; spomenúť; ohlásiť; odhlásiť; prihlásiť; avizovať; odovzdávať; podpisovať; zapisovať
       spisovať; napísať; vypísať; vystaviť; predložiť; posielať; odoslať; expedovať; fakturovať; účtovať; počítať
-      zrátať; narátať; prerátať; napočítať; odhadnúť < tipnúť; vážiť; porovnať; porovnávať; namerať; domerať; preverovať
+      zrátať; narátať; prerátať; napočítať; odhadnúť < tipnúť; porovnať; porovnávať; namerať; domerať; preverovať
       overovať; sledovať; strážiť; dozorovať; riadiť; usmerňovať; navigovať; obsluhovať; koordinovať; organizovať
       rozdeliť; rozkresliť; kresliť; narysovať; rysovať; obkresliť; naznačiť; vyznačovať; očíslovať; vykolíkovať
       kolíkovať; lokalizovať; sondovať; odhaliť; odkryť; odkrývať; obnažiť; zaťažiť; oprieť; zaprieť; skladovať

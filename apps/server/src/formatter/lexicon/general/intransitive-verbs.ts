@@ -40,7 +40,7 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
       opuchnúť; zakopnúť; omdlieť; oddychovať < leňošiť, vylihovať; rátať; páčiť; protestovať; reagovať; dohliadať
       asistovať; zlyhávať < blbnúť, haprovať, štrajkovať, hapkať, zdochýnať, kapať, kiksovať, trucovať, zlobiť, kuckať
       horieť; puknúť; lietať; uletieť; zdať; hnevať; ponáhľať < fofrovať; vletieť; dopadnúť; poblúdiť; zablúdiť; ujsť
-      zájsť; zbehnúť; vybehnúť; zabehnúť; vysychať; spať; vystreknúť < frknúť, fŕknuť; hniezdiť; lícovať
+      zájsť; zbehnúť; vybehnúť; zabehnúť; vysychať; spať; vystreknúť < frknúť, fŕknuť; hniezdiť; vážiť
       zapáchať < smrdieť, páchnuť; zaháľať < flákať, ulievať, zevlovať, lelkovať, okúňať, flinkať
       chorľavieť < maródovať, marodiť; stvrdnúť; zmäknúť; mäknúť; obschnúť; doschnúť; oschnúť; presychať; zasychať
       vytvrdzovať; zavädať; dozrieť; vyzrievať; premŕzať; zamŕzať; odmrznúť; zmrznúť; namoknúť; nasiaknuť; napučať

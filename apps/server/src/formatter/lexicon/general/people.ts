@@ -21,7 +21,7 @@ export const PEOPLE: Vocabulary = {
       fasádnik < fasádár, fasádista, zatepľovač
       sadrokartonista = sadrokartonár < sadrošák, sadrokartonárik, sadrošista, rigipsák, gipsár
       železiar < armovač, železář, roxorista; betonár < betoňák; izolatér; lešenár; zvárač < svářeč
-      zámočník < šlosár, šlosiar; stolár < truhlář; oknár < okenár; podlahár; poterár; asfaltér; cestár; kominár
+      zámočník < šlosár, šlosiar; stolár < truhlář; oknár < okenár; podlahár; poterár < poterák; asfaltér; cestár; kominár
       studniar; montážnik; montér; strojník; strojník [rýpadla] < bagrista, bagrár, bagerista
       žeriavnik < jeřábník, žeriavista; vodič = šofér < řidič; geodet = zememerač < zememerák, geodeťák; statik; geológ
       projektant; projektantka; architekt; architektka; investor; investorka; stavebník; majiteľ < domáci pán

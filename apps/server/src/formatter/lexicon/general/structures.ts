@@ -14,7 +14,7 @@ export const STRUCTURES: Vocabulary = {
       otvor(gen.sg=otvoru); diera < dzira, díra, lochňa, lochna; drážka < šlic, šlicka, drážočka
       škára < špára, fuga, špárka; spoj; prestup; prieraz; výkop; ryha < rigolík; jama < jamisko
       priekopa < škarpa, garáda; svah; terén; podklad; podložie; pláň(dlaň); lôžko; zásyp; násyp; podsyp; obsyp
-      šachta < šachtička, šachtica; prípojka; rozvod; kanalizácia = kanál < kanálka; vodovod; odtok
+      blok; šachta < šachtička, šachtica; prípojka; rozvod; kanalizácia = kanál < kanálka; vodovod; odtok
       stúpačka < stoupačka, stúpačôčka; podlahové vykurovanie < podlahovka, podlahovica, podlaháč; kúrenie < topenie
       vykurovanie; elektroinštalácia < elektrika, elektro, elektroinštalačka; elektrina(unstocked) < elektrika, šťava
       prúd(unstocked); plyn; voda(unstocked); osvetlenie; okruh; vývod; prívod; rám; krídlo

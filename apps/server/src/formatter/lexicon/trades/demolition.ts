@@ -19,7 +19,7 @@ export const DEMOLITION: Vocabulary = {
   },
   verbs: {
     remove: `
-      búrať < bourať, rúcať, boriť; zbúrať < zbourať, zrúcať, zboriť
+      búrať < bourať, rúcať; zbúrať < zbourať, zrúcať, zboriť
       vybúrať < vybourať, vymlátiť, vytrieskať, vybúchať, vyzbíjať, vypikovať; demontovať < sundať; demolovať
       rozobrať < rozebrať, rozkuchať, rozpitvať; rozoberať; sekať < majzľovať, majzlovať, pikovať, štemovať
       osekať < omajzľovať, oštemovať; vysekať < vymajzľovať, vymajzlovať, vyštemovať; otĺkať

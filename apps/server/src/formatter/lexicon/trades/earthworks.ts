@@ -7,7 +7,7 @@ export const EARTHWORKS: Vocabulary = {
       piesok < písek(stem=písk), piesoček(stem=piesočk), pisok(stem=pisk), pjesok(stem=pjesk); makadam < makoš
       štrkodrvina = štrkodrva < štrkodrť(dlaň), štěrkodrť(dlaň), eššdéčko, ešdéčko, šdčko; štrkopiesok < štrkáč
       kamenná drvina = drvina < drť, drva, šotolina; kamenivo; lomový kameň = kameň < lomák, lomáč
-      recyklát < recykel(stem=recykl stroj), recyklák; zemina(surface incidental) = hlina; ornica(surface incidental)
+      recyklát < recykel(stem=recykl stroj), recyklák; zemina(surface incidental) = hlina; ornica(surface)
       íl(surface); substrát; riečny štrk < kačírek(stem=kačírk), kačírok, dunaják, kačák, kačírik
       kamenná múčka < prosievka; mulčovacia kôra = kôra; trávne osivo = osivo, semeno; nafta; benzín; bentonit
       drvené kamenivo < drvenka; lomový odpad = lomová výsievka, výsievka; troska = škvara; kompost; rašelina; hnojivo
@@ -96,7 +96,7 @@ export const EARTHWORKS: Vocabulary = {
       pretláčať; drenážovať
     `,
     remove: `
-      kopať < rýpať, štychať; vykopať < vybagrovať, vybágrovať, vyštychať, vyrýpať, vyďobať, vydlabnúť, vykutať
+      kopať < rýpať, štychať; vykopať < vybagrovať, vybágrovať, vyštychať, vyrýpať, vydlabnúť, vykutať
       hĺbiť < bagrovať, bágrovať; odkopať; stiahnuť; sťahovať; zhrnúť; ťažiť; vyrúbať; spíliť
       vytrhnúť < vyrvať, vyškubnúť, vyšklbnúť, vyšklbať; zhŕňať; odhŕňať; odkopávať; vykopávať; vyhĺbiť
       odťažiť < odbagrovať; klčovať; rúbať; odobrať; odoberať; dokopať

@@ -50,7 +50,7 @@ export const PLASTER: Vocabulary = {
       zrezať; zrezávať; zdrsňovať; vlhčiť; zahladzovať
     `,
     install: `
-      nahodiť; nahadzovať; nahádzať; hádzať; nastriekať
+      nahodiť; nahadzovať; nahádzať; hádzať; nastriekať; vyfúkať
     `,
     treat: `
       omietnuť < ovakovať, omítnuť, zavakovať, vyvakovať, zaomietať, zomietať; omietať < vakovať, omítať

@@ -38,7 +38,7 @@ export const PLACING_SENSES: VerbSense[] = [
   ['dať hodiť', { object: /^(?:general|part|unknown|machine):(?!sutina|odpad)/, adverbials: DIRECTION }, 'umiestniť'],
   ['dať', { object: /^part:rad/ }, 'uložiť'],
   ['ťahať', { object: /^general:(?:rozvod|prívod|kanalizácia)/, instrument: ABSENT, subject: /^(?!machine)/ }, 'viesť'],
-  ['dať', { object: /^general/, adverbials: /spat;/ }, 'osadiť'],
+  ['dať', { object: /^general/, adverbials: /spat;|\b(?:popri|okolo|pozdlz)\+\w+ (?!time)/ }, 'osadiť'],
   ['dávať', { object: /^(?:compound|quantity)/ }, 'používať'],
   ['dávať sadiť nahadzovať', { object: /^product:(?!tuja|sadenica|trvalka|drevina)/ }, 'osádzať'],
   ['ťahať naťahovať', { object: /^product:(?!.*(?:pletivo|lano|lanko))/, instrument: /^(?!machine)/ }, 'ukladať'],

@@ -18,13 +18,14 @@ export const LOOSE =
   /^compound:.*(?:piesok|štrk|zemina|ornica|kamenivo|drvina|makadam|recyklát|keramzit|kôra|substrát)/;
 export const SHEET =
   /^product:.*(?:fólia|textília|dlažba|rohož|asfaltový pás|krytina|škridla|podlaha|koberec|parketa|šindeľ)/;
-export const EMBEDDED = /^product:.*(?:kábel|vodič|rúr|potrubie|chránička|hadica|výstuž|kari|vlna|izolácia|polystyrén)/;
+export const EMBEDDED =
+  /^product:.*(?:kábel|vodič|uzemňovací pás|rúr|potrubie|chránička|hadica|výstuž|kari|vlna|izolácia|polystyrén)/;
 export const FASTENER = /^product:.*(?:skrutka|klinec|hmoždinka|páska|drôt|tehla|tvárnica|rezivo|krížik|spona|svorka)/;
 export const WALL = /^general:.*(?:múr|stena|štít|priečka|komín|atika|pilier)|^part:rad/;
 export const PLASTERED = /^general:(?:stena|strop|fasáda|sokel|ostenie)/;
 export const TEMPORARY_WORKS = /lešenie|debnenie|stojka|oplotenie/;
 export const PROCEDURE =
-  /skúška|revízia|kontrola|oprava|obhliadka|meranie|montáž|betonáž|výmena|údržba|práce|inventúra|príprava|otočka/;
+  /skúška|revízia|kontrola|oprava|obhliadka|meranie|montáž$|betonáž$|výmena|údržba|práce|inventúra|príprava|otočka/;
 export const STRUCTURE =
   /podhľad|priečka|debnenie|rošt|konštrukcia|poter|omietka|izolácia|oplechovanie|veniec|predstena|záklop|lôžko|krov/;
 export const OPENING = /^general:(?:diera|otvor|prestup|prieraz|drážka|výrez|sonda|kapsa|dilatácia)|^parameter:spád/;
