@@ -88,3 +88,10 @@ test.each([
 ])('assigns a bare quantity to the material implied by %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).materials.map(({ name }) => name)).toEqual([expected]);
 });
+
+test.each([
+  ['a past need', 'na pätky sme potrebovali šesť vriec cementu'],
+  ['the demand of a structure', 'strop si vypýtal desať kubíkov betónu'],
+])('reads %s as a consumption', (_name, transcript) => {
+  expect(formatTranscript(transcript).materials).toMatchObject([{ direction: 'used' }]);
+});

@@ -79,6 +79,8 @@ test.each([
   ['a hoist as the instrument', 'tehly sme vyvážali výťahom', ['Stavebný výťah']],
   ['a pump of no stated kind', 'pumpa sa pokazila', ['Čerpadlo']],
   ['a homonym by its verb', 'prestupy sme vŕtali jadrovkou', ['Jadrová vŕtačka']],
+  ['the agent of a verb that can also state a choice', 'minibager vybral starý podklad', ['Minirýpadlo']],
+  ['no machine that a person ordered', 'žeriav objednal šéf', []],
   ['no sawmill', 'volal som na pílu', []],
   ['no hand tool', 'kopali sme lopatou', []],
 ])('extractMachines lists %s', (_name, transcript, expected) => {

@@ -107,6 +107,7 @@ test.each([
   ['an object after an adverbial', 'v piatok stenu dokončíme', 'V piatok sa stena dokončí.'],
   ['a slang participle', 'múr je odšalovaný', 'Múr je oddebnený.'],
   ['a compound word without diacritics', 'steny su tenkostenne', 'Steny sú tenkostenné.'],
+  ['a brand that is also slang for its noun', 'Osadili sme vložky Miako.', 'Osadili sa vložky Miako.'],
   ['a size without a noun', 'v dvojke zatieklo', 'V čísle 2 zatieklo.'],
 ])('gives a written form to %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);

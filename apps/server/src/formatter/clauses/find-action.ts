@@ -1,7 +1,17 @@
 import type { VerbClass } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
 import { hasKey } from '../phrases/constituent';
-import { hasOption, isAgent, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  hasOption,
+  hasPreposition,
+  isAgent,
+  isArgument,
+  isMaterialPhrase,
+  isNounPhrase,
+  isPerson,
+  isTimeExpression,
+} from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 import { type Clause, hasWord, isInfinitive } from './clause';
 import {
@@ -53,6 +63,11 @@ function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): 
   if (spokenInfinitive === 'pribudnúť')
     return isMaterialPhrase(subject) && !parts.some((part) => isNounPhrase(part) && hasOption(part, 'action'));
 
+  if (spokenInfinitive === 'potrebovať') {
+    const hasPurpose = parts.some((part) => hasPreposition(part, 'na') && !isTimeExpression(part));
+    return hasPurpose && objects.some(({ count }) => count) && !hasWord({ parts }, 'este');
+  }
+
   const isTakenByStructure = subject !== undefined && !isAgent(subject) && objects.some(({ unit }) => unit?.noun?.unit);
   return (
     spokenInfinitive === 'stačiť' ||
@@ -60,13 +75,20 @@ function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): 
   );
 }
 
+/** Returns whether a machine does the work, which gives a verb its physical sense: "bager vybral podklad". */
+function isMachineWork({ subject, parts, voice }: Clause): boolean {
+  const hasOtherAgent = voice !== 'thirdPerson' || hasWord({ parts }, 'sa') || parts.some(isPerson);
+  const hasMachineAgent = hasCategory(subject, 'machine') && !hasOtherAgent;
+  return hasMachineAgent || parts.some((part) => hasCategory(part, 'machine') && isArgument(part, 'ins'));
+}
+
 /** Returns what `clause` does to its object. `previousWork` is the action of the clause before, if it was done. */
 export function findAction(clause: Clause, previousWork: VerbClass | undefined): VerbClass | undefined {
   const verbClass = clause.finiteVerb?.verb.verbClass;
-  if (verbClass === 'plan') return verbClass;
+  if (isBuiltInAmount(clause, previousWork) || isImpliedConsumption(clause)) return 'consume';
+  if (verbClass === 'plan') return isMachineWork(clause) ? 'handle' : verbClass;
   const isState = isPerson(clause.subject) || clause.parts.some((part) => part.key?.startsWith('hotov'));
   if (verbClass === 'have' && isState && !clause.infinitive) return 'be';
-  if (isBuiltInAmount(clause, previousWork) || isImpliedConsumption(clause)) return 'consume';
   if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
   if (isStoring(clause) || isLifting(clause)) return 'handle';
   if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';

@@ -11,7 +11,7 @@ const MATERIAL_BY_ROOT: [RegExp, string][] = [
   [/omiet(?:l|ol|a[ln]|nu|kar)/, 'omietka'],
   [/malova[lnt]/, 'farba'],
   [/\b(?:na|pre|za)?lakova[lnt]/, 'lak'],
-  [/asfalt(?:ova[lnt]|uj)/, 'asfalt'],
+  [/asfalt(?:ova[lnt]|uj|er)|\bfiniser\b/, 'asfalt'],
   [/penetr(?:ova[lnt]|uj)/, 'penetracia'],
   [/stuk(?:ova[lnt]|uj)/, 'stuk'],
   [/stierk(?:ova[lnt]|uj)/, 'stierka'],

@@ -38,7 +38,8 @@ function sharesObjectWithDelivery(
   previous: ClassifiedClause | undefined,
 ): boolean {
   if (previous?.status !== 'delivered' || previous.action !== 'deliver' || previous.objects.length > 0) return false;
-  return previous.parts.at(-1) === previous.finiteVerb && hasKey(parts[0], 'a') && parts[1] === finiteVerb;
+  const [conjunction, verb] = parts.filter((part) => !hasKey(part, 'hned', 'rovno', 'aj'));
+  return previous.parts.at(-1) === previous.finiteVerb && hasKey(conjunction, 'a') && verb === finiteVerb;
 }
 
 /** Returns every material that `clauses` name, in spoken order. */

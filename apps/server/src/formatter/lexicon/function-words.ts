@@ -31,7 +31,7 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   `,
   adverb: `
     tu tam sem hore dole dolu vonku von vnútri dnu dovnútra vpredu vzadu vľavo vpravo zvonku zvnútra zhora zdola naspäť
-    späť preč domov doma všade inde dookola ručne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno
+    späť preč domov doma všade inde dookola ručne strojne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno
     veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr
     načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno
     určite snáď hádam azda zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne

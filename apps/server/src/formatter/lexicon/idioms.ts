@@ -49,6 +49,9 @@ const ADVERBS = `
 
 const STATES = `
   v pohode|poho|cajku|porádku|pořádku|pohodičke|richtiku|oukeji > v poriadku; ok|tiptop|tip-top > v poriadku
+  všetko okej|oukej > všetko v poriadku; je okej|oukej > je v poriadku; sú okej|oukej > sú v poriadku
+  bolo okej|oukej > bolo v poriadku; bol okej|oukej > bol v poriadku; bola okej|oukej > bola v poriadku
+  je to okej|oukej > je to v poriadku; bolo to okej|oukej > bolo to v poriadku
   tip top > v poriadku; na hovno|prd|figu|nič|houby|draka|kočku > nevyhovujúce; nanič|naprd|nahovno > nevyhovujúce
   v keli|riti|prdeli|háji|čudu|ťahu|piči > mimo prevádzky; kaput > mimo prevádzky
   mimo hry > mimo prevádzky; fuč > preč; ani ťuk > nefunguje; bola kosa > bola zima

@@ -29,7 +29,8 @@ function findConsumptionPredicate(
 ): Predicate | undefined {
   const isRemoval = clause.action === 'remove' || hasOption(subject, 'unstocked');
   const isMeasurement = verb.spokenInfinitive === 'vyjsť' && hasWord(clause, 'mu', 'im');
-  if (verb.isNegated || isRemoval || isMeasurement) return undefined;
+  const isDeparture = verb.spokenInfinitive === 'odísť' && !subject.unit && !subject.head;
+  if (verb.isNegated || isRemoval || isMeasurement || isDeparture) return undefined;
 
   const isWholeProduct = hasCategory(subject, 'product') && !subject.unit;
   const isOngoing = !isPastForm(verb.form) && clause.status !== 'planned';

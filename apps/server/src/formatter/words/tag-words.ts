@@ -51,7 +51,9 @@ function listCandidates({ key, text }: Token, hasDiacritics: boolean): readonly 
 }
 
 /** Returns whether a capitalised word names a material or a machine: "Ytong", "DT-čka". */
-function isProductName({ noun }: Reading): boolean {
+function isProductName({ noun }: Reading, previous: Token | undefined): boolean {
+  // A standard term without the brand would drop it from "vložky Miako".
+  if (isMaterial(previous?.noun) && previous?.noun?.standard === noun?.standard) return false;
   return (isMaterial(noun) || noun?.category === 'machine') && noun?.spoken !== noun?.standard;
 }
 
@@ -72,7 +74,8 @@ function tagKnownWord(token: Token, tokens: Token[], index: number, hasDiacritic
   const isProperName = !startsSentence && /^\p{Lu}/u.test(token.text);
   const candidates = listCandidates(token, hasDiacritics).filter(
     (reading) =>
-      !isProperName || (isProductName(reading) && !isNameExpected(tokens, index) && !ACRONYM_KEYS.has(token.key)),
+      !isProperName ||
+      (isProductName(reading, previous) && !isNameExpected(tokens, index) && !ACRONYM_KEYS.has(token.key)),
   );
   return { ...token, ...chooseReading(candidates, tokens, index) };
 }

@@ -44,7 +44,7 @@ export const MEASURES: Vocabulary = {
       inštalácia(action=install); aplikácia(action=install); spotreba(action=consume); dodávka(action=deliver)
       dovoz(action=deliver); príjem(stem=príjm action=deliver); objednávka(action=plan); zostatok(action=remain)
       zásoba(action=remain); demontáž; odvoz; vývoz; vykládka; nakládka; betonáž < betónovačka, betonáčka; oprava
-      výmena; kontrola; skúška; príprava; úprava; porucha < porúška; výpadok; vzorka; druh; typ
+      výmena; kontrola; skúška; príprava; úprava; porucha < porúška; výpadok; vzorka; skúšobná kocka = kocka; druh; typ
       tabuľa(piece gen.pl=tabúľ); plát(piece); hárok(piece)
       plechovka(piece) < piksľa, pikslička, plechovečka, pixľa, pixla; fľaša(piece) < fľaška
       kanister(stem=kanistr stroj piece) < bandaska, kanistrík, bandasôčka; sud(piece) < bečka, súdok, barel

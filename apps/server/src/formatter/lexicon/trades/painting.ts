@@ -5,7 +5,7 @@ export const PAINTING: Vocabulary = {
     compound: `
       farba = maliarska farba < barva, farbička, farbisko, fajba; farba [Primalex] < primalex, primalexka
       farba [Jupol] < jupol; farba [Dulux] < dulux; fasádna farba < fasádka; latexová farba < latex
-      syntetická farba < syntetika, syntetka; náter
+      syntetická farba < syntetika, syntetka; náter(incidental)
       základný náter = základná farba < základovka, základovačka, základák, podkladovka, gruntovka, suřík, mínium
       antikorózny náter = antikorózny základ; abrazivo; protiplesňový prípravok = prípravok < savo; lak
       lazúra < lazúrka, lazurovací lak; lazúra [Luxol] < luxol; email < emailka, emajl; riedidlo < ředidlo

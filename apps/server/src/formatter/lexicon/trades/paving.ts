@@ -35,7 +35,7 @@ export const PAVING: Vocabulary = {
     `,
     machine: `
       vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička, vibroplatňa,
-        vibračná deska, vibrodeska, vibrodoštička, hutniačka, hutnenka, vibračná žehlička, zhutňovačka, zhutňovač
+        vibračná deska, vibrodeska, vibrodoštička, hutniačka, hutnenka, vibračná žehlička, žehlička, zhutňovačka, zhutňovač
       valec = vibračný valec, cestný valec < ježko, vibrovalec, bomag, hamm, valčisko; finišer < finisher, finišr
       cestná fréza = fréza < frézovačka, wirtgen, asfaltová fréza, fréza [na asfalt]
       rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt] < škárorez, spárořez, cestná píla, píla [na asfalt]

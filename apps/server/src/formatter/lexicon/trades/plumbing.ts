@@ -69,7 +69,7 @@ export const PLUMBING: Vocabulary = {
     machine: `
       lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, krimpovačka, lisovák, presovačka,
         lisovačky(žena plural), lisovací stroj
-      polyfúzna zváračka < polyfúzka, polyfúzia, polyfúzna žehlička, zváračka [na plasty], polyfúzovačka
+      polyfúzna zváračka < polyfúzka, polyfúzia, polyfúzna žehlička, žehlička, zváračka [na plasty], polyfúzovačka
       závitorez < závitovačka; tlaková pumpa < tlakovacia pumpa
       čistička [potrubia] < elektrické pero, motorová špirála, krtkovačka; vákuové čerpadlo = výveva; zváračka [na tupo]
       zmrazovačka; preplachovacie čerpadlo; elektrofúzna zváračka; inšpekčná kamera; plniace čerpadlo
