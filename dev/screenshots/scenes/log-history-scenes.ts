@@ -50,9 +50,9 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť zmeny');
     await waitUntilToastCloses(phone, 'Zmeny sú uložené');
     await captureScreen(phone, 'log-entry--edited');
-    await pressButton(phone, /^Zmazať$/);
+    await pressButton(phone, /^Vymazať$/);
     await captureScreen(phone, 'log-entry--delete');
-    await pressButton(phone, 'Zmazať záznam');
+    await pressButton(phone, 'Vymazať záznam');
     await waitForText(phone, 'Záznam je zmazaný');
     await pressButton(phone, 'Otvoriť celý deň');
     await getControl(phone, 'zmazaný záznam').waitFor();

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors';
-import { useColors } from './theme/theme-context';
+import { MaxFontScaleContext, useColors } from './theme/theme-context';
 import { FONT_FAMILIES, type FontWeight, type TextVariant, TYPOGRAPHY } from './theme/typography';
 
 interface TextProps extends NativeTextProps {
@@ -17,19 +17,20 @@ interface TextProps extends NativeTextProps {
 
 const MAX_SCALED_FONT_SIZE = 42;
 
-/** Small text may double. Larger text stops at 42 points, so that it never outgrows a title, but gains at least 30 %. */
+/** Text stops at 42 points, so that it never outgrows a title, but gains at least 30 %. */
 function getMaxFontScale(fontSize: number): number {
-  return Math.max(1.3, Math.min(2, MAX_SCALED_FONT_SIZE / fontSize));
+  return Math.max(1.3, MAX_SCALED_FONT_SIZE / fontSize);
 }
 
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'text', weight, align, isTabular, isFlexible, style, ...nativeProps } = props;
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   const typography = TYPOGRAPHY[variant];
 
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, getMaxFontScale(typography.fontSize))}
       style={[
         typography,
         { color: colors[color], textAlign: align, flexShrink: 1 },

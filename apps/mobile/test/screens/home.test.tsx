@@ -245,3 +245,9 @@ describe('a render error', () => {
     expect(screen.getByText('Welcome, Peter')).toBeOnTheScreen();
   });
 });
+
+test('the shift panel limits the font scale of its text', async () => {
+  await renderApp({ role: 'worker' });
+
+  expect(screen.getByText('Check in')).toHaveProp('maxFontSizeMultiplier', 1.4);
+});

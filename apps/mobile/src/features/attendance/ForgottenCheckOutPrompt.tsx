@@ -6,6 +6,8 @@ import { useRelativeDayFormat } from '../../data/use-relative-day-format';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout/Box';
 import { ListRow } from '../../ui/layout/ListRow';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../ui/theme/theme-context';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 /** A row that stays until the member states when they left. */
@@ -23,13 +25,15 @@ export function ForgottenCheckOutPrompt({
   return (
     <>
       <Column fill="dangerMuted" radius="button" style={{ overflow: 'hidden' }}>
-        <ListRow
-          title={t('attendance.forgotten.prompt')}
-          titleColor="danger"
-          subtitle={`${shift.projectName} · ${formatRelativeDay(shift.day)} ${formatTime(shift.inAt)}`}
-          leading={<Icon icon={ClockAlert} color="danger" />}
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <ListRow
+            title={t('attendance.forgotten.prompt')}
+            titleColor="danger"
+            subtitle={`${shift.projectName} · ${formatRelativeDay(shift.day)} ${formatTime(shift.inAt)}`}
+            leading={<Icon icon={ClockAlert} color="danger" />}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </MaxFontScaleContext>
       </Column>
       {isSheetOpen && <ForgottenCheckOutSheet shift={shift} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { getFirstName } from '../members/first-name';
 import { useIsSoleTrader, useMembers } from '../members/member-queries';
 import { useProjects } from '../projects/project-queries';
@@ -39,6 +40,7 @@ function AvatarGrid({ crew }: { crew: Member[] }): ReactElement {
 export function OnSiteSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const shifts = useRunningShifts();
   const { data: members = [] } = useMembers();
   const { data: projects = [] } = useProjects();
@@ -49,6 +51,7 @@ export function OnSiteSection(): ReactElement | null {
     .map((project) => ({ project, crew: members.filter((member) => projectIdByUid.get(member.uid) === project.id) }))
     .filter(({ crew }) => crew.length > 0)
     .sort((left, right) => right.crew.length - left.crew.length);
+  const avatarSiteIndex = isLargeText ? undefined : 0;
 
   return (
     <>
@@ -64,14 +67,17 @@ export function OnSiteSection(): ReactElement | null {
           <Column key={project.id}>
             <ListRow
               title={project.name}
-              subtitle={index === 0 ? undefined : crew.map(getFirstName).join(', ')}
+              subtitle={index === avatarSiteIndex ? undefined : crew.map(getFirstName).join(', ')}
               trailing={
-                <StatusLabel color="success" icon={MapPinCheck} text={t('members.count', { count: crew.length })} />
+                !isLargeText && (
+                  <StatusLabel color="success" icon={MapPinCheck} text={t('members.count', { count: crew.length })} />
+                )
               }
+              value={isLargeText ? t('members.count', { count: crew.length }) : undefined}
               hasChevron={false}
               onPress={() => navigation.navigate('Project', { projectId: project.id })}
             />
-            {index === 0 && <AvatarGrid crew={crew} />}
+            {index === avatarSiteIndex && <AvatarGrid crew={crew} />}
           </Column>
         ))}
       </ListGroup>

@@ -11,11 +11,10 @@ import { Avatar } from '../../ui/feedback/Avatar';
 import { StateView } from '../../ui/feedback/StateView';
 import { IconButton } from '../../ui/input/IconButton';
 import { BottomInset } from '../../ui/layout/BottomInset';
-import { Column, Row } from '../../ui/layout/Box';
+import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
-import { Text } from '../../ui/Text';
 import { DeactivationRow } from './detail/DeactivationRow';
 import { MemberDetailRows } from './detail/MemberDetailRows';
 import { PersonalInviteCard } from './detail/PersonalInviteCard';
@@ -26,18 +25,13 @@ function MemberHeader({ member }: { member: Local<Member> }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Row gap="gutter" paddingY="sm">
-      <Avatar member={member} size={64} />
-      <Column isFlexible>
-        <Text variant="largeTitle" role="heading">
-          {member.displayName}
-        </Text>
-        <Text variant="detail" color="textSecondary">
-          {t(member.hasAccount ? 'members.accountAttached' : 'members.accountMissing')}
-        </Text>
-        {member.isPending && <PendingLabel />}
-      </Column>
-    </Row>
+    <DetailHeader
+      leading={<Avatar member={member} size={64} />}
+      title={member.displayName}
+      subtitle={t(member.hasAccount ? 'members.accountAttached' : 'members.accountMissing')}
+    >
+      {member.isPending && <PendingLabel />}
+    </DetailHeader>
   );
 }
 

@@ -24,7 +24,7 @@ export const members = {
   all: 'Všetci členovia',
   active: 'Vo firme',
   inactive: 'Bývalí členovia',
-  noAccount: 'bez účtu',
+  noAccount: 'bez\u00a0účtu',
   accountAttached: 'Má účet v aplikácii',
   accountMissing: 'Nemá účet v aplikácii',
   edit: 'Upraviť člena',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ToastAnchor } from '../feedback/ToastAnchor';
-import { SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext } from '../theme/theme-context';
 import { Column } from './Box';
 
 /** The dark card docked above the tab bar. */
@@ -14,7 +15,7 @@ export function Panel({ children }: { children: ReactNode }): ReactElement {
       style={{ marginHorizontal: SPACING.sm, marginBottom: SPACING.sm }}
     >
       <ToastAnchor />
-      {children}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
     </Column>
   );
 }

@@ -8,8 +8,8 @@ import { ToastAnchor } from '../feedback/ToastAnchor';
 import { WindowFocusContext } from '../input/window-focus-context';
 import { useBottomPadding } from '../layout/ActionBar';
 import { Column } from '../layout/Box';
-import { RADIUS, SPACING } from '../theme/metrics';
-import { useColors } from '../theme/theme-context';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { DiscardPrompt } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
@@ -51,36 +51,38 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
       onShow={() => setIsShown(true)}
       onRequestClose={dismissSheet}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}>
-          <Pressable accessible={false} tabIndex={-1} style={styles.root} onPress={dismissSheet} />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={SPACING.md - paddingBottom}
-          style={[styles.frame, { marginTop }]}
-        >
-          <Animated.View
-            style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }, sheetStyle]}
-            onAccessibilityEscape={dismissSheet}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <Column gap="md" paddingX="gutter" paddingY="sm">
-                <Column fill="separator" radius="round" style={styles.grabber} />
-                {title !== undefined && <SheetHeader title={title} subtitle={subtitle} onClose={dismissSheet} />}
-              </Column>
-            </GestureDetector>
-            {/* Another title is another page of the sheet, which starts at its top. */}
-            <SheetBody key={title} style={!isList && styles.content}>
-              <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
-            </SheetBody>
-            <Column style={actions !== undefined && styles.content}>
-              <ToastAnchor />
-              {isPromptShown ? <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} /> : actions}
-            </Column>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <GestureHandlerRootView style={styles.root}>
+          <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}>
+            <Pressable accessible={false} tabIndex={-1} style={styles.root} onPress={dismissSheet} />
           </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={SPACING.md - paddingBottom}
+            style={[styles.frame, { marginTop }]}
+          >
+            <Animated.View
+              style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }, sheetStyle]}
+              onAccessibilityEscape={dismissSheet}
+            >
+              <GestureDetector gesture={dragGesture}>
+                <Column gap="md" paddingX="gutter" paddingY="sm">
+                  <Column fill="separator" radius="round" style={styles.grabber} />
+                  {title !== undefined && <SheetHeader title={title} subtitle={subtitle} onClose={dismissSheet} />}
+                </Column>
+              </GestureDetector>
+              {/* Another title is another page of the sheet, which starts at its top. */}
+              <SheetBody key={title} style={!isList && styles.content}>
+                <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
+              </SheetBody>
+              <Column style={actions !== undefined && styles.content}>
+                <ToastAnchor />
+                {isPromptShown ? <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} /> : actions}
+              </Column>
+            </Animated.View>
+          </KeyboardAvoidingView>
+        </GestureHandlerRootView>
+      </MaxFontScaleContext>
     </Modal>
   );
 }

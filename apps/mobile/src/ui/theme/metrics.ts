@@ -6,7 +6,9 @@ export const RADIUS = { badge: 8, field: 12, button: 16, panel: 24, round: 999 }
 
 export const MIN_TOUCH_SIZE = 48;
 
-/** Limits the text of bars that do not scroll, so that a large font leaves room for the content. */
+export const MAX_FONT_SCALE = 2;
+
+/** Limits the text of bars and panels that do not scroll, so that a large font leaves room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
 /** Only floating elements have a shadow. */

@@ -2,12 +2,16 @@ import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { ColorScheme } from '../../platform/system-services';
 import { type Colors, COLORS_BY_SCHEME } from './colors';
+import { MAX_FONT_SCALE } from './metrics';
 
 const LARGE_FONT_SCALE = 1.4;
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
 
 /** Provide `dark` around content that is dark in both themes. */
 export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+/** Limits the font scale of every `Text` below it. A sheet restores the default. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export function useColors(): Colors {
   return COLORS_BY_SCHEME[use(ColorSchemeContext)];

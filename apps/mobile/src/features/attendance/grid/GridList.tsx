@@ -58,7 +58,7 @@ export function GridList({ grid, now, pager, footer, onShiftPress, onAbsencePres
         </>
       }
       ListEmptyComponent={
-        <InitialSyncGate>
+        <InitialSyncGate isErrorCompact>
           <StateMessage
             illustration="empty"
             isCompact

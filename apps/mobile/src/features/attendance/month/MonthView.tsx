@@ -61,7 +61,7 @@ function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNod
     return daysWithEntries.map((calendarDay) => <DayCard key={calendarDay.day} calendarDay={calendarDay} now={now} />);
   }
   return (
-    <InitialSyncGate>
+    <InitialSyncGate isErrorCompact>
       <StateMessage
         illustration="empty"
         isCompact

@@ -93,11 +93,13 @@ export function DaySummary({ content: { summary, entries, addenda } }: { content
       <Container gap="md" align="stretch">
         <WeatherCell readings={weatherReadings} hasEntries={entries.length > 0} />
         {!isLargeText && <VerticalSeparator />}
-        <SummaryCell
-          icon={HardHat}
-          value={crew.length > 0 ? t('members.count', { count: crew.length }) : t('members.nobody')}
-          detail={formatWorkingHours(summary, language) ?? t('log.fromAttendance')}
-        />
+        <Row style={{ flexGrow: 1 }}>
+          <SummaryCell
+            icon={HardHat}
+            value={crew.length > 0 ? t('members.count', { count: crew.length }) : t('members.nobody')}
+            detail={formatWorkingHours(summary, language) ?? t('log.fromAttendance')}
+          />
+        </Row>
       </Container>
       {crewDetail !== '' && (
         <Text variant="detail" color="textSecondary">

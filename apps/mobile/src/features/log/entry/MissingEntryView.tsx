@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StateView } from '../../../ui/feedback/StateView';
+import { MissingItemView } from '../../../ui/feedback/MissingItemView';
 
 /** Shown when the entry's command was rejected, or its project has left the phone. */
 export function MissingEntryView(): ReactElement {
   const { t } = useTranslation();
-  return <StateView illustration="empty" title={t('entry.missingTitle')} hint={t('entry.missingHint')} />;
+  return <MissingItemView title={t('entry.missingTitle')} hint={t('entry.missingHint')} />;
 }

@@ -10,8 +10,8 @@ import { useBottomPadding } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Screen } from '../../../ui/layout/Screen';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
-import { ColorSchemeContext, useIsCompactHeight } from '../../../ui/theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
+import { ColorSchemeContext, MaxFontScaleContext, useIsCompactHeight } from '../../../ui/theme/theme-context';
 import { useProject } from '../../projects/project-queries';
 import { useDictationService } from '../dictation/dictation-context';
 import type { Recording } from '../dictation/recording-state';
@@ -37,17 +37,19 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
         paddingX="gutter"
         style={{ paddingTop: SPACING.md, paddingBottom }}
       >
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="headline" role="heading">
-              {t('log.newEntry')}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {[projectName, dayText].filter(Boolean).join(' · ')}
-            </Text>
-          </Column>
-          <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
-        </Row>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <Row gap="sm">
+            <Column isFlexible>
+              <Text variant="headline" role="heading">
+                {t('log.newEntry')}
+              </Text>
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {[projectName, dayText].filter(Boolean).join(' · ')}
+              </Text>
+            </Column>
+            <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
+          </Row>
+        </MaxFontScaleContext>
         <LiveTranscript
           finalText={recording.finalText}
           partialText={recording.partialText}
