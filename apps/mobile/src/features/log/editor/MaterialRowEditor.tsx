@@ -107,5 +107,6 @@ export function MaterialRowEditor({
 const styles = StyleSheet.create({
   header: { columnGap: SPACING.gutter },
   candidates: { paddingBottom: SPACING.sm },
-  quantity: { minWidth: 130, marginRight: -SPACING.gutter },
+  // With less width than its three touch targets need, the quantity moves under the direction.
+  quantity: { minWidth: 160, marginRight: -SPACING.gutter },
 });
