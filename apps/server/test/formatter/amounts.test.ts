@@ -95,3 +95,16 @@ test.each([
 ])('reads %s as a consumption', (_name, transcript) => {
   expect(formatTranscript(transcript).materials).toMatchObject([{ direction: 'used' }]);
 });
+
+test('lists the total of a material instead of its rate', () => {
+  expect(formatTranscript('dali sme šesť hmoždiniek na meter, spolu päťsto kusov').materials).toMatchObject([
+    { qty: 500 },
+  ]);
+});
+
+test.each([
+  ['a size after a comma', 'Dali sme polystyrén, desiatku, 64 štvorcov.', 'Polystyrén 10 cm'],
+  ['a grade with a spoken slash', 'vyliali sme kubík betónu cé dvadsať lomeno dvadsaťpäť', 'Betón C20/25'],
+])('adds %s to the name of a material', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).materials).toMatchObject([{ name: expected }]);
+});

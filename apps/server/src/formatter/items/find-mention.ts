@@ -3,17 +3,21 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import {
   hasCategory,
   hasOption,
+  hasPreposition,
   isArgument,
   isExtentUnit,
   isMaterialPhrase,
+  isNounPhrase,
   type NounPhrase,
 } from '../phrases/noun-phrase';
-import { isKindAdjective } from '../words/token';
+import { isDigits, isKindAdjective } from '../words/token';
 import { findMaterialDirection } from './find-material-direction';
 import { findQuantity, type Mention } from './mention';
 
 /** Verbs whose object is a finished product, unlike that of "vymurovať". */
 const MOUNTING_VERBS = /^(?:osadiť|osádzať|namontovať|dať|uložiť|položiť|zavesiť|pripevniť|priskrutkovať)$/;
+
+const RATE_UNIT = /^(?:meter|stvorec|stvorak|kubik|m[23²³]?)$/;
 
 /** Returns whether a noun that the lexicon does not list as a material is one here, because of its quantity. */
 function isMeasuredMaterial(phrase: NounPhrase, { action, status, finiteVerb }: ClassifiedClause): boolean {
@@ -56,11 +60,19 @@ function findMaterialPhrase(phrase: NounPhrase, clause: ClassifiedClause): NounP
   return isTransparent && phrase.attribute ? findMaterialPhrase(phrase.attribute, clause) : undefined;
 }
 
+/** Returns whether the quantity of `phrase` is a rate instead of a total: "6 hmoždiniek na meter". */
+function isRate(phrase: NounPhrase, { parts }: ClassifiedClause): boolean {
+  const next = parts[parts.indexOf(phrase) + 1];
+  if (!isNounPhrase(next) || !hasPreposition(next, 'na') || isDigits(next.count) || next.attribute) return false;
+  return RATE_UNIT.test((next.head ?? next.unit)?.key ?? '');
+}
+
 /** Returns the material that `phrase` names, with the direction in which `clause` moves it. */
 export function findMention(phrase: NounPhrase, clause: ClassifiedClause, clauseIndex: number): Mention | undefined {
   const material = findMaterialPhrase(phrase, clause);
   if (!material) return isPossibleBrand(phrase, clause) ? { phrase, clauseIndex } : undefined;
   const containerUnit = findContainerUnit(phrase);
-  const quantity = findQuantity(material) ?? (containerUnit && findQuantity(phrase, containerUnit));
+  const spokenQuantity = findQuantity(material) ?? (containerUnit && findQuantity(phrase, containerUnit));
+  const quantity = isRate(phrase, clause) ? undefined : spokenQuantity;
   return { phrase: material, clauseIndex, quantity, direction: findMaterialDirection(phrase, material, clause) };
 }

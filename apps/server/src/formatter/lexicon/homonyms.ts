@@ -58,6 +58,7 @@ export const HOMONYMS = new Map<string, Sense[]>([
   ['blok', [['blok', /@bloku? [a-f]\d?\b(?! \w+li\b)|\b(?:v|na|pri|za|pred) (?:\w+ )?@blok(?:u|om)\b/], ['tvárnica']]],
   ['žehlička', [['polyfúzna zváračka', /zvar|rur|trubk|ppr|potrub|rozvod/], ['vibračná doska']]],
   ['kocka', [['skúšobná kocka', /labor|labak|vzork|skus(?:k|ob)|odobr\w+ (?:\w+ )?@/], ['dlažobná kocka']]],
+  ['zakladačka', [['zakladacia malta', /\brad|tehl|tvarnic|murov|vrec|vriec/], ['zakladacia lišta']]],
   ['krabica', BOX_SENSES],
   ['krabička', BOX_SENSES],
   ['teleskop', [['teleskopická kotva', /kotv|foli|fatrafol/], ['teleskopický manipulátor']]],

@@ -8,23 +8,27 @@ const AGGREGATE_FRACTIONS = new Set(splitWords('0/2 0/4 0/8 0/16 0/22 0/32 0/63 
 /** The cross-sections of a cable's cores, in square millimetres. */
 const CABLE_CROSS_SECTIONS = [0.75, 1.5, 2.5, 4, 6, 10, 16, 25];
 
-/** Matches a concrete grade that was spoken in parts: "cé dvadsaťpäť tridsať", "c 25/30", "bé dvadsať". */
-function matchGrade(tokens: Token[], index: number): TokenMatch | undefined {
-  const key = tokens[index]?.key ?? '';
-  if (/^[bc]\d\d?(?:\/\d\d)?$/.test(key)) return { tokens: [createToken(key.toUpperCase(), 'code')], length: 1 };
-  if (!/^[bc]e?$/.test(key)) return undefined;
+function formatNumeral(token: Token | undefined): string {
+  return token ? String(parseCardinal(token.key) ?? token.text) : '';
+}
 
-  const [strength, cubeStrength] = tokens
-    .slice(index + 1, index + 3)
-    .map((token) => String(parseCardinal(token.key) ?? token.text));
-  if (!/^\d/.test(strength ?? '')) return undefined;
+/** Matches a concrete grade that was spoken in parts: "cé dvadsaťpäť tridsať", "c20 lomeno 25", "bé dvadsať". */
+function matchGrade(tokens: Token[], index: number): TokenMatch | undefined {
+  const [, letter, attachedStrength] = /^([bc])(?:e|(\d\d?(?:\/\d\d)?))?$/.exec(tokens[index]?.key ?? '') ?? [];
+  if (!letter) return undefined;
+  const strength = attachedStrength ?? formatNumeral(tokens[index + 1]);
+  if (!/^\d/.test(strength)) return undefined;
+
+  const grade = letter.toUpperCase() + strength;
+  const length = attachedStrength ? 1 : 2;
+  const cubeOffset = tokens[index + length]?.key === 'lomeno' ? length + 1 : length;
+  const cubeStrength = formatNumeral(tokens[index + cubeOffset]);
   const strengthGap = Number(cubeStrength) - Number(strength);
-  const strengths =
-    key.startsWith('c') && strengthGap >= 2 && strengthGap <= 10 ? [strength, cubeStrength] : [strength];
-  return {
-    tokens: [createToken(key.charAt(0).toUpperCase() + strengths.join('/'), 'code')],
-    length: 1 + strengths.length,
-  };
+  const hasCubeStrength =
+    letter === 'c' && strengthGap >= 2 && strengthGap <= 10 && !isUnitWord(tokens[index + cubeOffset + 1]);
+  return hasCubeStrength
+    ? { tokens: [createToken(`${grade}/${cubeStrength}`, 'code')], length: cubeOffset + 1 }
+    : { tokens: [createToken(grade, 'code')], length };
 }
 
 /** Matches a fraction of aggregate: "štyri osem". */

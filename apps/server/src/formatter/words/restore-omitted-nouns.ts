@@ -64,8 +64,16 @@ function findNumberedNoun(tokens: Token[], index: number): Token[] | undefined {
   return [{ ...token, role: 'noun', noun, slots, value: undefined }, createToken(String(token.value), 'code')];
 }
 
+/** Returns whether the comma at `index` separates a material from its own size: "polystyrén, desiatku". */
+function isCommaBeforeSize(tokens: Token[], index: number): boolean {
+  const [previous, comma, size, next] = [tokens[index - 1], tokens[index], tokens[index + 1], tokens[index + 2]];
+  const isSize = hasRole(size, 'size') || (size?.role === 'code' && /\d/.test(size.key));
+  return hasRole(comma, 'comma') && isSize && isMaterial(previous?.noun) && !isMaterial(next?.noun);
+}
+
 /** Inserts the nouns that speech omits after an adjective and before a size. */
-export function restoreOmittedNouns(tokens: Token[]): Token[] {
+export function restoreOmittedNouns(spokenTokens: Token[]): Token[] {
+  const tokens = spokenTokens.filter((_token, index) => !isCommaBeforeSize(spokenTokens, index));
   return tokens.flatMap((token, index) => {
     const [product, head] = [findOmittedProduct(tokens, index), findOmittedHead(tokens, index)];
     if (product) return [product, token];

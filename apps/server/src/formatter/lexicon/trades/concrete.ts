@@ -30,7 +30,7 @@ export const CONCRETE: Vocabulary = {
       kari sieť(size=diameter) = sieť, kari rohož, zváraná sieť < karina, karisieť, karička, kari sieťka,
         kari(indeclinable žena), kariska, karisíť(dlaň), karirohož(dlaň), karinka, karisieťka, kárička, kary sieť,
         kari síť(dlaň)
-      strmeň(size=diameter) < strmienok, třmínek(stem=třmínk), strmienka, strmenček(stem=strmenčk), třmen,
+      strmeň(size=diameter) < strmienok, třmínek(stem=třmínk), strmienko, strmenček(stem=strmenčk), třmen,
         bigeľ(stem=bigľ)
       oceľový prút(size=diameter piece) = prút; tyč(piece) < štangľa, štanga, štangla
       viazací drôt < viazák, vázák, rádlovák, rádlovací drôt; drôt < drát, drôtik

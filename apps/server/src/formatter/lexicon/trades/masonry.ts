@@ -3,7 +3,8 @@ import type { Vocabulary } from '../vocabulary';
 export const MASONRY: Vocabulary = {
   nouns: {
     compound: `
-      malta(bedding) = murovacia zmes < mišung, malter(stem=maltr), maltička, maltisko, zdiaca malta; zakladacia malta
+      malta(bedding) = murovacia zmes < mišung, malter(stem=maltr), maltička, maltisko, zdiaca malta
+      zakladacia malta(bedding) < zakladačka
       tenkovrstvová malta < tenkovrstvovka, tenkovrstvá malta; vápno = vápenný hydrát; murovacia pena
       murovacia pena [Dryfix] < dryfix; šamot; tepelnoizolačná malta; šamotová malta; cementová malta < cementovka
       vápenná kaša; murovacie lepidlo; spojivo [Multibat] < multibat; hlinená malta; kachliarsky tmel; murovacia malta

@@ -17,7 +17,7 @@ export const PAVING: Vocabulary = {
       dlažobná kocka = kocka < kostka, kocôčka, dlažobka
       obrubník < obrubák, obruba, obrubníček(stem=obrubníčk), obrubniak, krajník, patník, obrubáč; prídlažba; palisáda
       betónová platňa(piece); platňa(piece); odvodňovací žľab = líniový žľab < acodrain, acodren, líniák
-      žľabovka = priekopová tvárnica < melioračka; uličný vpust < uličná vpusť(dlaň); mreža; dopravná značka; zvodidlo
+      žľabovka = priekopová tvárnica < melioračka, rigolák, rigolovka; uličný vpust < uličná vpusť(dlaň); mreža; dopravná značka; zvodidlo
       cestný panel < panelka; dlažobná platňa; neviditeľný obrubník; retardér; lavička; stožiar(stroj)
       vyrovnávací prstenec = prstenec; kónus; cestný obrubník < cesťák; parkový obrubník < parkáč
       záhonový obrubník < záhoňák; nábehový obrubník < nábehák, nájazďák; žulová kocka < mačacia hlava
