@@ -108,3 +108,16 @@ test.each([
 ])('adds %s to the name of a material', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).materials).toMatchObject([{ name: expected }]);
 });
+
+test.each([
+  ['a range in digits', 'nalepili sme 35-40 m2 obkladu', 40],
+  ['a fraction of thousands', 'doviezli tri a pol tisíc kusov škridly', 3500],
+  ['containers whose content is counted', 'doviezli dve palety po 48 vriec cementu', 2],
+  ['the noun „spotreba“', 'spotreba bola dva kubíky betónu', 2],
+])('finds the quantity in %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).materials).toMatchObject([{ qty: expected }]);
+});
+
+test('writes a decimal comma for a decimal point', () => {
+  expect(formatTranscript('minuli sme 1.5 t cementu').formalText).toContain('1,5 t');
+});

@@ -63,6 +63,7 @@ function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): 
   if (spokenInfinitive === 'pribudnúť')
     return isMaterialPhrase(subject) && !parts.some((part) => isNounPhrase(part) && hasOption(part, 'action'));
 
+  if (spokenInfinitive === 'byť') return parts.some((part) => isNounPhrase(part) && hasKey(part.head, 'spotreba'));
   if (spokenInfinitive === 'potrebovať') {
     const hasPurpose = parts.some((part) => hasPreposition(part, 'na') && !isTimeExpression(part));
     return hasPurpose && objects.some(({ count }) => count) && !hasWord({ parts }, 'este');

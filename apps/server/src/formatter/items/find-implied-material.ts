@@ -2,8 +2,9 @@ import type { Clause } from '../clauses/clause';
 import { listReadings } from '../dictionary/dictionary';
 import { normalizeWord } from '../dictionary/normalize-word';
 import type { Constituent } from '../phrases/constituent';
-import { isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasPreposition, isMaterialPhrase, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
 import { parseNounPhrases } from '../phrases/parse-noun-phrases';
+import { removeQuantity } from '../phrases/transform-noun-phrase';
 
 /** The root of a word that names an action, its trade or its machine, and the compound that the action applies. */
 const MATERIAL_BY_ROOT: [RegExp, string][] = [
@@ -28,8 +29,15 @@ function getCueKey(part: Constituent): string | undefined {
   return noun?.category === 'machine' ? normalizeWord(noun.standard.forms['nom.sg']) : part.head?.key;
 }
 
-/** Returns the material that only the verb names, which can own a quantity: "betónovali sme pätky, 6 kubíkov". */
+/** Returns whether `part` states what each container holds: "2 palety po 48 vriec cementu". */
+function isContainerContent(part: Constituent): part is NounPhrase {
+  return isNounPhrase(part) && isMaterialPhrase(part) && hasPreposition(part, 'po') && part.unit !== undefined;
+}
+
+/** Returns the material that no argument names, which can own a quantity: "betónovali sme pätky, 6 kubíkov". */
 export function findImpliedMaterial({ parts }: Clause): NounPhrase | undefined {
+  const content = parts.find(isContainerContent);
+  if (content) return { ...removeQuantity(content), preposition: undefined };
   const keys = parts.map(getCueKey).join(' ');
   const key = MATERIAL_BY_ROOT.find(([root]) => root.test(keys))?.[1];
   if (!key) return undefined;

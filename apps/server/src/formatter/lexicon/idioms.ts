@@ -16,7 +16,7 @@ const QUANTITIES = `
   akurát tak > presne; necelý|necelá|necelú|necelé|necelých > takmer; niečo cez|vyše > vyše; čosi cez|vyše > vyše
   na dvakrát|nadvakrát > dvakrát; na trikrát > trikrát; kopec|hafo|mrte|fúúra|habadej|kvantum > veľa
   trocha|trošku|trošička|trošičku|trošíčku|máličko > trochu; zopár|pár > niekoľko
-  tých pár > niekoľko
+  tých pár > niekoľko; tucet > 12; pol tucta > 6; dva tucty > 24; fí > priemer
 `;
 
 const CORRECTIONS = `

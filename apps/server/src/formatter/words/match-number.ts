@@ -48,8 +48,7 @@ export function findAddedFraction(tokens: Token[], start: number): number | unde
   return fraction !== undefined && fraction < 1 ? fraction : undefined;
 }
 
-/** Matches the integer, fraction or decimal number that starts at `tokens[start]`. */
-export function matchNumber(tokens: Token[], start: number): NumberMatch | undefined {
+function matchRationalNumber(tokens: Token[], start: number): NumberMatch | undefined {
   const fraction = FRACTIONS.get(tokens[start]?.key ?? '');
   const integer = matchInteger(tokens, start);
   if (!integer) return fraction ? { value: fraction, length: 1 } : undefined;
@@ -61,6 +60,13 @@ export function matchNumber(tokens: Token[], start: number): NumberMatch | undef
   const decimals = /^cel(?:a|e|ych)$/.test(tokens[end]?.key ?? '') ? matchInteger(tokens, end + 1) : undefined;
   const value = Number(`${integer.value}.${decimals?.value}`);
   return decimals && value > 0 ? { value, length: integer.length + 1 + decimals.length } : integer;
+}
+
+/** Matches the integer, fraction or decimal number that starts at `tokens[start]`, or its multiple: "tri a pol tisíc". */
+export function matchNumber(tokens: Token[], start: number): NumberMatch | undefined {
+  const match = matchRationalNumber(tokens, start);
+  const isThousands = match && match.value < 1000 && /^tisic[ae]?$/.test(tokens[start + match.length]?.key ?? '');
+  return isThousands ? { value: Math.round(match.value * 1000), length: match.length + 1 } : match;
 }
 
 export function isUnitWord(token: Token | undefined): boolean {

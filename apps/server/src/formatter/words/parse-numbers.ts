@@ -60,6 +60,21 @@ function matchHalfUnit(tokens: Token[], index: number): TokenMatch | undefined {
   return precedesUnit ? { tokens: [createNumberToken(0.5, 'pol')], length: 1 } : undefined;
 }
 
+function isStockUnitWord(token: Token | undefined): boolean {
+  return listReadings(token?.key ?? '').some(({ noun }) => noun?.unit);
+}
+
+/** Matches the digits of a range or of a number with a decimal point before a stock unit: "35-40 m²", "1.5 t". */
+function matchWrittenQuantity(tokens: Token[], index: number): TokenMatch | undefined {
+  const { text = '', value } = tokens[index] ?? {};
+  if (!/[-.]/.test(text) || !isStockUnitWord(tokens[index + 1])) return undefined;
+  if (value !== undefined) return { tokens: [createNumberToken(value)], length: 1 };
+
+  const [lowerBound = 0, upperBound = 0] = /^\d+-\d+$/.test(text) ? text.split('-').map(Number) : [];
+  if (lowerBound >= upperBound) return undefined;
+  return { tokens: [createNumberToken(lowerBound), createToken('až'), createNumberToken(upperBound)], length: 1 };
+}
+
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
 function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
   const first = matchNumber(tokens, index);
@@ -103,6 +118,7 @@ export function parseNumbers(tokens: Token[]): Token[] {
     if (!canStartNumber(tokens[index])) return matchLeadingUnit(tokens, index);
     return (
       matchProductCode(tokens, index) ??
+      matchWrittenQuantity(tokens, index) ??
       matchHalfUnit(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
