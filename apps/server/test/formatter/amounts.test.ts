@@ -104,6 +104,7 @@ test('lists the total of a material instead of its rate', () => {
 
 test.each([
   ['a size after a comma', 'Dali sme polystyrén, desiatku, 64 štvorcov.', 'Polystyrén 10 cm'],
+  ['a numeral noun in digits', 'Dali sme 10-ku polystyrén, 30 m2.', 'Polystyrén 10 cm'],
   ['a grade with a spoken slash', 'vyliali sme kubík betónu cé dvadsať lomeno dvadsaťpäť', 'Betón C20/25'],
 ])('adds %s to the name of a material', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).materials).toMatchObject([{ name: expected }]);
@@ -111,6 +112,7 @@ test.each([
 
 test.each([
   ['a range in digits', 'nalepili sme 35-40 m2 obkladu', 40],
+  ['a fraction in digits', 'minuli sme 1/2 palety tehál', 0.5],
   ['a fraction of thousands', 'doviezli tri a pol tisíc kusov škridly', 3500],
   ['containers whose content is counted', 'doviezli dve palety po 48 vriec cementu', 2],
   ['the noun „spotreba“', 'spotreba bola dva kubíky betónu', 2],
@@ -120,4 +122,8 @@ test.each([
 
 test('writes a decimal comma for a decimal point', () => {
   expect(formatTranscript('minuli sme 1.5 t cementu').formalText).toContain('1,5 t');
+});
+
+test('adds no count of one to a unit after digits that form no number', () => {
+  expect(formatTranscript('minuli sme 2 x 25 kg lepidla').materials).toMatchObject([{ qty: null }]);
 });

@@ -1,6 +1,6 @@
 import type { Role } from '../dictionary/reading';
 import type { Token } from '../words/token';
-import { isNounPhrase, type NounPhrase } from './noun-phrase';
+import type { NounPhrase } from './noun-phrase';
 
 export type Constituent = Token | NounPhrase;
 
@@ -13,7 +13,7 @@ export function hasKey(part: Constituent | undefined, ...keys: string[]): boolea
 }
 
 export function findFirstToken(part: Constituent | undefined): Token | undefined {
-  if (!isNounPhrase(part)) return part;
+  if (part?.role !== 'nounPhrase') return part;
   return part.preposition ?? part.qualifiers[0] ?? part.count ?? part.modifiers[0] ?? part.head ?? part.details[0];
 }
 

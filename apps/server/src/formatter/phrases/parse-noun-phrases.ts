@@ -32,10 +32,15 @@ function takeModifiers(tokens: Token[], start: number): Token[] {
   });
 }
 
+function isUnitSymbol({ noun }: Token): boolean {
+  return noun !== undefined && 'indeclinable' in noun.spoken.options;
+}
+
 /** Returns whether a unit without a number means one: "paletu tehál", "lepidla išlo vrece". */
 function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
   const unit = tokens[unitIndex];
-  if (!unit?.noun?.unit) return false;
+  // Digits that form no number still state the count: "2x25 kg".
+  if (!unit?.noun?.unit || (isUnitSymbol(unit) && /^\d/.test(tokens[unitIndex - 1]?.key ?? ''))) return false;
   if (tokens[unitIndex - 1]?.adjective?.[0] === 'jeden' || /^(?:kubik|kilo|tonu|liter)$/.test(unit.key)) return true;
   if (!unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg')) return false;
 

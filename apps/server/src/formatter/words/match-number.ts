@@ -1,6 +1,7 @@
+import { formatNumber } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
-import { joinKeys, type Token } from './token';
+import { createToken, joinKeys, type Token } from './token';
 
 interface NumberMatch {
   value: number;
@@ -10,6 +11,10 @@ interface NumberMatch {
 const MORPHEMES = Object.keys(NUMERAL_MORPHEMES).sort((left, right) => right.length - left.length);
 const MORPHEME_PATTERN = new RegExp(MORPHEMES.join('|'), 'gy');
 const MAX_NUMERAL_LENGTH = 50;
+
+export function createNumberToken(value: number, key = String(value)): Token {
+  return { ...createToken(formatNumber(value, 'sk').replace(/\s/g, ''), 'number'), key, value };
+}
 
 /** Returns the value of the normalized one-word numeral `key`: "dvestostyridsat". */
 export function parseCardinal(key: string): number | undefined {

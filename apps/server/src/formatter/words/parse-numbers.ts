@@ -1,9 +1,10 @@
-import { formatNumber, roundQuantity } from '@logbook/domain';
+import { roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
 import { INFLECTED_NUMERALS_BY_KEY, matchInflectedCompound, matchInflectedNumeral } from './match-inflected-numeral';
-import { findAddedFraction, isUnitWord, matchNumber, parseCardinal } from './match-number';
+import { createNumberToken, findAddedFraction, isUnitWord, matchNumber, parseCardinal } from './match-number';
 import { matchProductCode } from './match-product-code';
+import { matchWrittenNumber } from './match-written-number';
 import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
 
 const QUARTER_HOUR = /^(?:stvrt|tristvrte) na$/;
@@ -18,10 +19,6 @@ const NUMERAL_PREFIXES = new Set(
 /** A quick test that spares most words the matchers. A concrete grade starts with "b" or "c". */
 function canStartNumber(token: Token | undefined): boolean {
   return token !== undefined && (NUMERAL_PREFIXES.has(token.key.slice(0, 3)) || /\d|^[bc]e?$/.test(token.key));
-}
-
-function createNumberToken(value: number, key = String(value)): Token {
-  return { ...createToken(formatNumber(value, 'sk').replace(/\s/g, ''), 'number'), key, value };
 }
 
 /** Matches a unit that precedes its number: "kubík a pol", "meter dvadsať", "tona dvesto". */
@@ -58,21 +55,6 @@ function matchHalfUnit(tokens: Token[], index: number): TokenMatch | undefined {
     ({ noun, slots }) => noun?.unit && slots?.includes('gen.sg'),
   );
   return precedesUnit ? { tokens: [createNumberToken(0.5, 'pol')], length: 1 } : undefined;
-}
-
-function isStockUnitWord(token: Token | undefined): boolean {
-  return listReadings(token?.key ?? '').some(({ noun }) => noun?.unit);
-}
-
-/** Matches the digits of a range or of a number with a decimal point before a stock unit: "35-40 m²", "1.5 t". */
-function matchWrittenQuantity(tokens: Token[], index: number): TokenMatch | undefined {
-  const { text = '', value } = tokens[index] ?? {};
-  if (!/[-.]/.test(text) || !isStockUnitWord(tokens[index + 1])) return undefined;
-  if (value !== undefined) return { tokens: [createNumberToken(value)], length: 1 };
-
-  const [lowerBound = 0, upperBound = 0] = /^\d+-\d+$/.test(text) ? text.split('-').map(Number) : [];
-  if (lowerBound >= upperBound) return undefined;
-  return { tokens: [createNumberToken(lowerBound), createToken('až'), createNumberToken(upperBound)], length: 1 };
 }
 
 /** Matches a number, or a dimension made of two: "tri krát dva a pol", "šesťdesiat na šesťdesiat". */
@@ -118,7 +100,7 @@ export function parseNumbers(tokens: Token[]): Token[] {
     if (!canStartNumber(tokens[index])) return matchLeadingUnit(tokens, index);
     return (
       matchProductCode(tokens, index) ??
-      matchWrittenQuantity(tokens, index) ??
+      matchWrittenNumber(tokens, index) ??
       matchHalfUnit(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
