@@ -1,7 +1,8 @@
 import type { Term, Verb } from '../dictionary/reading';
 import { getAgreeingForm, isPastForm, isPluralForm, type VerbForm } from '../morphology/conjugate-verb';
 import { type Agreement, createSlot, getCountedSlot, IMPERSONAL_AGREEMENT, isPluralSlot } from '../morphology/grammar';
-import { hasCategory, isArgument, isTemperature, type NounPhrase } from '../phrases/noun-phrase';
+import type { NounPhrase } from '../phrases/constituent';
+import { hasCategory, isArgument, isTemperature } from '../phrases/noun-phrase';
 import { removeQuantity, selectCase } from '../phrases/transform-noun-phrase';
 import { isDigits, isPersonCount } from '../words/token';
 import { isIntransitive } from './clause';

@@ -1,6 +1,6 @@
 import { getCase } from '../morphology/grammar';
-import type { Constituent } from '../phrases/constituent';
-import { isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import type { Constituent, NounPhrase } from '../phrases/constituent';
+import { isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { isKindAdjective, isLinkingVerb } from '../words/token';
 import type { Segment } from './clause';

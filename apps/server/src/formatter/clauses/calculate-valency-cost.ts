@@ -1,6 +1,6 @@
 import type { Verb, VerbClass } from '../dictionary/reading';
 import { isImpersonalForm, isPluralForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasPreposition,
@@ -9,7 +9,6 @@ import {
   isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isPersonCount } from '../words/token';
 import { canBeSubject } from './agreement';

@@ -3,8 +3,7 @@ import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/verb-valency';
 import { isImpersonalForm, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
-import type { Constituent } from '../phrases/constituent';
-import type { NounPhrase } from '../phrases/noun-phrase';
+import type { Constituent, NounPhrase } from '../phrases/constituent';
 import type { Token } from '../words/token';
 
 /** At most one finite verb with its dependents, and any verbless fragments after it. */

@@ -1,5 +1,5 @@
 import type { Role } from '../dictionary/reading';
-import { type Constituent, hasKey, hasRole, isClitic, isWeakPronoun } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isClitic, isWeakPronoun, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   isAgent,
@@ -8,7 +8,6 @@ import {
   isNounPhrase,
   isPerson,
   isTimeExpression,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isInfinitive } from './clause';
 

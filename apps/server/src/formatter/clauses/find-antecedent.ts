@@ -1,8 +1,8 @@
 import type { Verb } from '../dictionary/reading';
 import { PERSON_OBJECT_VERBS } from '../lexicon/verb-valency';
 import { isPluralSlot } from '../morphology/grammar';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
-import { isArgument, isNounPhrase, isPerson, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { isArgument, isNounPhrase, isPerson, isTimeExpression } from '../phrases/noun-phrase';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
 import { getAgreement } from './agreement';
 import { type Clause, isFiniteVerb, needsObject, type Segment } from './clause';

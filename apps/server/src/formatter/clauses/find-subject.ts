@@ -1,7 +1,7 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import { isImpersonalForm, isPluralForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey } from '../phrases/constituent';
-import { hasCategory, isAgent, isArgument, isNounPhrase, isPerson, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, type NounPhrase } from '../phrases/constituent';
+import { hasCategory, isAgent, isArgument, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
 import { type Clause, continuesFirstPerson, hasWord, needsObject, type Segment, type VerbToken } from './clause';
 import { isObjectPronoun } from './find-antecedent';

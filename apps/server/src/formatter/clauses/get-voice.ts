@@ -1,8 +1,8 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { isPluralForm } from '../morphology/conjugate-verb';
-import { hasKey, hasRole } from '../phrases/constituent';
-import { isPerson, type NounPhrase } from '../phrases/noun-phrase';
+import { hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { isPerson } from '../phrases/noun-phrase';
 import { type Clause, continuesFirstPerson, hasWord, isIntransitive, type Segment, type Voice } from './clause';
 
 const SINGULAR_SUBJECT_KEYS = ['ten', 'ta', 'on', 'ona'];

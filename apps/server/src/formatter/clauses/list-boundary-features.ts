@@ -1,7 +1,7 @@
 import type { Verb } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { type Constituent, findFirstToken, hasRole } from '../phrases/constituent';
-import { isArgument, isBareQuantity, isNounPhrase, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, findFirstToken, hasRole, type NounPhrase } from '../phrases/constituent';
+import { isArgument, isBareQuantity, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
 import { isFutureTense, isWeatherVerb, needsObject, type VerbPosition } from './clause';
 import { describeForm, describeFunction } from './describe-constituent';

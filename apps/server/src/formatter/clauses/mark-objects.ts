@@ -1,13 +1,6 @@
 import type { Verb } from '../dictionary/reading';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
-import {
-  hasCategory,
-  hasOption,
-  isArgument,
-  isMaterialPhrase,
-  isNounPhrase,
-  type NounPhrase,
-} from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { hasCategory, hasOption, isArgument, isMaterialPhrase, isNounPhrase } from '../phrases/noun-phrase';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { isFiniteVerb } from './clause';
 import { isObjectPronoun } from './find-antecedent';

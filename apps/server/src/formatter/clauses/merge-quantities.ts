@@ -1,4 +1,4 @@
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -12,7 +12,6 @@ import {
   isNounPhrase,
   isPrepositional,
   isTimeExpression,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { mergeQuantity, selectCase } from '../phrases/transform-noun-phrase';
 import { isDigits } from '../words/token';

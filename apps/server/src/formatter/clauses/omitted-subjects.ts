@@ -1,7 +1,7 @@
 import type { Verb } from '../dictionary/reading';
 import { isPluralForm } from '../morphology/conjugate-verb';
-import { hasKey } from '../phrases/constituent';
-import { isAgent, type NounPhrase } from '../phrases/noun-phrase';
+import { hasKey, type NounPhrase } from '../phrases/constituent';
+import { isAgent } from '../phrases/noun-phrase';
 import { convertToSubject } from '../phrases/transform-noun-phrase';
 import { canBeSubject } from './agreement';
 import { type Clause, hasWord, isIntransitive, type Segment } from './clause';

@@ -1,15 +1,8 @@
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { createSlot, type GrammaticalCase } from '../morphology/grammar';
-import { hasKey, hasRole } from '../phrases/constituent';
-import {
-  hasPreposition,
-  isAgent,
-  isArgument,
-  isNounPhrase,
-  isTimeExpression,
-  type NounPhrase,
-} from '../phrases/noun-phrase';
+import { hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { hasPreposition, isAgent, isArgument, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
 import { convertToSubject, removeNoun } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { canBeSubject, getAgreement } from './agreement';

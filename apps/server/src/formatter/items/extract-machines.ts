@@ -3,8 +3,8 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { hasKey } from '../phrases/constituent';
-import { hasCategory, type NounPhrase } from '../phrases/noun-phrase';
+import { hasKey, type NounPhrase } from '../phrases/constituent';
+import { hasCategory } from '../phrases/noun-phrase';
 import { formatNominal } from '../rewriting/format-nominal';
 import { listAssertedPhrases } from './list-asserted-phrases';
 

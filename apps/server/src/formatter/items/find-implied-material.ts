@@ -1,8 +1,8 @@
 import type { Clause } from '../clauses/clause';
 import { listReadings } from '../dictionary/dictionary';
 import { normalizeWord } from '../dictionary/normalize-word';
-import type { Constituent } from '../phrases/constituent';
-import { hasPreposition, isMaterialPhrase, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import type { Constituent, NounPhrase } from '../phrases/constituent';
+import { hasPreposition, isMaterialPhrase, isNounPhrase } from '../phrases/noun-phrase';
 import { parseNounPhrases } from '../phrases/parse-noun-phrases';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
 

@@ -2,7 +2,7 @@ import type { MaterialDirection } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, isFiniteVerb } from '../clauses/clause';
 import type { VerbClass } from '../dictionary/reading';
-import { hasRole } from '../phrases/constituent';
+import { hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -12,7 +12,6 @@ import {
   isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { findQuantity } from './mention';
 

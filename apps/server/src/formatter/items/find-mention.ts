@@ -1,5 +1,6 @@
 import type { MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
+import type { NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -8,7 +9,6 @@ import {
   isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits, isKindAdjective } from '../words/token';
 import { findMaterialDirection } from './find-material-direction';

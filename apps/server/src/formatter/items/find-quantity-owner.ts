@@ -2,7 +2,8 @@ import type { MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isPluralSlot } from '../morphology/grammar';
-import { hasCategory, hasOption, isCompatibleUnit, type NounPhrase } from '../phrases/noun-phrase';
+import type { NounPhrase } from '../phrases/constituent';
+import { hasCategory, hasOption, isCompatibleUnit } from '../phrases/noun-phrase';
 import type { Mention } from './mention';
 
 function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {

@@ -1,5 +1,6 @@
 import { capitalizeText, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
-import { hasCategory, type NounPhrase } from '../phrases/noun-phrase';
+import type { NounPhrase } from '../phrases/constituent';
+import { hasCategory } from '../phrases/noun-phrase';
 import { formatApposition, formatNominal } from '../rewriting/format-nominal';
 import { findSize } from '../rewriting/format-size';
 import { isKindAdjective } from '../words/token';

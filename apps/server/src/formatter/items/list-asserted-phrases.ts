@@ -1,7 +1,7 @@
 import { isFutureExpression } from '../clauses/classify-clauses';
 import type { Clause } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
-import { isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { isNounPhrase } from '../phrases/noun-phrase';
 
 /** Returns whether a verbless fragment denies or postpones what it names: "ale vápno nie", "štuk až zajtra". */
 function isDenied(fragment: Constituent[]): boolean {

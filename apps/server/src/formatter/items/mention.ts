@@ -1,5 +1,5 @@
 import { type MaterialDirection, type MaterialUnit, MAX_QUANTITY, roundQuantity } from '@logbook/domain';
-import type { NounPhrase } from '../phrases/noun-phrase';
+import type { NounPhrase } from '../phrases/constituent';
 
 export interface Quantity {
   qty: number;

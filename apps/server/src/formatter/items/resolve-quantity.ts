@@ -2,7 +2,7 @@ import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
-import { hasKey } from '../phrases/constituent';
+import { hasKey, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -12,7 +12,6 @@ import {
   isBareQuantity,
   isExtentUnit,
   isMaterialPhrase,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { findQuantityOwner } from './find-quantity-owner';

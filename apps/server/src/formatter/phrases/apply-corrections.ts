@@ -1,15 +1,8 @@
 import { splitWords } from '../dictionary/parse-entries';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import { isCorrectionMarker } from '../words/apply-word-corrections';
-import { type Constituent, hasKey } from './constituent';
-import {
-  hasCategory,
-  isBareQuantity,
-  isMaterialPhrase,
-  isNounPhrase,
-  isTimeExpression,
-  type NounPhrase,
-} from './noun-phrase';
+import { type Constituent, hasKey, type NounPhrase } from './constituent';
+import { hasCategory, isBareQuantity, isMaterialPhrase, isNounPhrase, isTimeExpression } from './noun-phrase';
 import { selectCase } from './transform-noun-phrase';
 
 /** How many constituents can separate a quantity from its correction. */

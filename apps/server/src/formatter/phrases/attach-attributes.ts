@@ -1,4 +1,4 @@
-import { type Constituent, hasRole, isClitic, isCliticHost, opensPredicate } from './constituent';
+import { type Constituent, hasRole, isClitic, isCliticHost, type NounPhrase, opensPredicate } from './constituent';
 import {
   hasCategory,
   hasOption,
@@ -9,7 +9,6 @@ import {
   isNounPhrase,
   isPerson,
   isTimeExpression,
-  type NounPhrase,
 } from './noun-phrase';
 import { selectCase } from './transform-noun-phrase';
 

@@ -1,6 +1,28 @@
 import type { Role } from '../dictionary/reading';
+import type { GrammaticalCase, Slot } from '../morphology/grammar';
 import type { Token } from '../words/token';
-import type { NounPhrase } from './noun-phrase';
+
+/** The fields are in spoken order: "na približne tri veľké vedrá bielej farby RAL 9010". */
+export interface NounPhrase {
+  role: 'nounPhrase';
+  preposition?: Token;
+  qualifiers: Token[];
+  count?: Token;
+  unitModifiers: Token[];
+  unit?: Token;
+  modifiers: Token[];
+  head?: Token;
+  /** Grades, sizes and names after the head. */
+  details: Token[];
+  /** A genitive or a value that belongs to the head: "strana strechy", "hrúbka 6 cm". */
+  attribute?: NounPhrase;
+  /** The slots that the spoken head can have. */
+  slots: Slot[];
+  /** The cases that the whole phrase can have, most probable first. */
+  cases: GrammaticalCase[];
+  key?: undefined;
+  verb?: undefined;
+}
 
 export type Constituent = Token | NounPhrase;
 

@@ -1,31 +1,9 @@
 import type { MaterialUnit } from '@logbook/domain';
 import { isMaterial, type NounCategory } from '../dictionary/reading';
 import { TITLES } from '../lexicon/names';
-import type { GrammaticalCase, Slot } from '../morphology/grammar';
-import { isPersonCount, type Token } from '../words/token';
-import { type Constituent, hasKey, hasRole } from './constituent';
-
-/** The fields are in spoken order: "na približne tri veľké vedrá bielej farby RAL 9010". */
-export interface NounPhrase {
-  role: 'nounPhrase';
-  preposition?: Token;
-  qualifiers: Token[];
-  count?: Token;
-  unitModifiers: Token[];
-  unit?: Token;
-  modifiers: Token[];
-  head?: Token;
-  /** Grades, sizes and names after the head. */
-  details: Token[];
-  /** A genitive or a value that belongs to the head: "strana strechy", "hrúbka 6 cm". */
-  attribute?: NounPhrase;
-  /** The slots that the spoken head can have. */
-  slots: Slot[];
-  /** The cases that the whole phrase can have, most probable first. */
-  cases: GrammaticalCase[];
-  key?: undefined;
-  verb?: undefined;
-}
+import type { GrammaticalCase } from '../morphology/grammar';
+import { isPersonCount } from '../words/token';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from './constituent';
 
 export function isNounPhrase(part: Constituent | undefined): part is NounPhrase {
   return part?.role === 'nounPhrase';

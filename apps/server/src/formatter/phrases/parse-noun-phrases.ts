@@ -1,10 +1,10 @@
 import { isMaterial } from '../dictionary/reading';
 import { getCase, isPluralSlot } from '../morphology/grammar';
 import { createToken, isResultAdjective, type Token } from '../words/token';
-import { type Constituent, hasRole, opensPredicate } from './constituent';
+import { type Constituent, hasRole, type NounPhrase, opensPredicate } from './constituent';
 import { countDetails, isCounting } from './count-details';
 import { isPredicateAdjective } from './is-predicate-adjective';
-import { isNounPhrase, type NounPhrase } from './noun-phrase';
+import { isNounPhrase } from './noun-phrase';
 import { listAgreeingSlots, resolveCases } from './resolve-cases';
 
 interface Parsed<Result> {

@@ -1,6 +1,6 @@
 import { isConjunction } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
-import { type Constituent, hasKey, hasRole, isCliticHost, opensPredicate } from './constituent';
+import { type Constituent, hasKey, hasRole, isCliticHost, type NounPhrase, opensPredicate } from './constituent';
 import {
   hasCategory,
   hasOption,
@@ -10,7 +10,6 @@ import {
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
-  type NounPhrase,
 } from './noun-phrase';
 import { resolveCases } from './resolve-cases';
 import { removeNoun, removeQuantity } from './transform-noun-phrase';

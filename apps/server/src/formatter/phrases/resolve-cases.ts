@@ -10,7 +10,7 @@ import {
   type Slot,
 } from '../morphology/grammar';
 import { isDigits, isPersonCount, type Token } from '../words/token';
-import type { NounPhrase } from './noun-phrase';
+import type { NounPhrase } from './constituent';
 
 const CASES_WITHOUT_PREPOSITION: GrammaticalCase[] = ['nom', 'acc', 'ins', 'gen', 'dat'];
 

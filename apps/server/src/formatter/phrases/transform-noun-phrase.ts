@@ -1,5 +1,6 @@
 import { createSlot, getCase, type GrammaticalCase, isPluralSlot } from '../morphology/grammar';
-import { hasCategory, hasOption, type NounPhrase } from './noun-phrase';
+import type { NounPhrase } from './constituent';
+import { hasCategory, hasOption } from './noun-phrase';
 
 /** Narrows `phrase` to `grammaticalCase`. */
 export function selectCase(phrase: NounPhrase, grammaticalCase: GrammaticalCase): NounPhrase {

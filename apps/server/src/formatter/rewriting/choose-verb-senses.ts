@@ -4,8 +4,8 @@ import { isSlangVerb, type Verb } from '../dictionary/reading';
 import { VERB_SENSES } from '../lexicon/verb-senses';
 import type { SenseCue } from '../lexicon/verb-senses/sense-cues';
 import { conjugateVerb, isImpersonalForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasRole } from '../phrases/constituent';
-import { hasOption, isArgument, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasRole, type NounPhrase } from '../phrases/constituent';
+import { hasOption, isArgument, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
 import { findAdjectiveAgreement } from './get-object-agreement';
 
 type ArgumentDescription = Record<keyof SenseCue, string>;

@@ -1,7 +1,7 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { getAgreeingForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   isArgument,
@@ -11,7 +11,6 @@ import {
   isNounPhrase,
   isPrepositional,
   isTimeExpression,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import { REFLEXIVE } from './apply-predicate';

@@ -1,8 +1,8 @@
 import { getAgreement } from '../clauses/agreement';
 import type { Clause } from '../clauses/clause';
 import type { GrammaticalCase } from '../morphology/grammar';
-import { type Constituent, hasRole, isWeakPronoun } from '../phrases/constituent';
-import { isArgument, isBareQuantity, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasRole, isWeakPronoun, type NounPhrase } from '../phrases/constituent';
+import { isArgument, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
 import type { Token } from '../words/token';
 

@@ -1,7 +1,8 @@
 import { isPluralTerm } from '../clauses/agreement';
 import { NUMBERED_NOUNS } from '../lexicon/names';
 import { createSlot, type Slot } from '../morphology/grammar';
-import { hasCategory, hasOption, isMaterialPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import type { NounPhrase } from '../phrases/constituent';
+import { hasCategory, hasOption, isMaterialPhrase } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import type { Token } from '../words/token';
 import { formatApposition, formatNominal } from './format-nominal';

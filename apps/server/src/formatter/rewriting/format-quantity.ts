@@ -1,8 +1,7 @@
 import { normalizeWord } from '../dictionary/normalize-word';
 import { splitWords } from '../dictionary/parse-entries';
 import { getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
-import { findFirstToken } from '../phrases/constituent';
-import type { NounPhrase } from '../phrases/noun-phrase';
+import { findFirstToken, type NounPhrase } from '../phrases/constituent';
 import { isDigits, type Token } from '../words/token';
 import { formatNominal } from './format-nominal';
 

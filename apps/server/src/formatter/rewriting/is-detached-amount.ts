@@ -1,7 +1,7 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, isConjunction } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/is-trailing-amount';
-import { type Constituent, hasKey, hasRole, isDimensionAdjective } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isDimensionAdjective, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   isAgent,
@@ -9,7 +9,6 @@ import {
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 

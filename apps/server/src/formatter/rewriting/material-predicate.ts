@@ -3,7 +3,7 @@ import { type Clause, hasWord } from '../clauses/clause';
 import type { Verb } from '../dictionary/reading';
 import { conjugateVerb, isPastForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
-import { hasKey } from '../phrases/constituent';
+import { hasKey, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -12,7 +12,6 @@ import {
   isMaterialPhrase,
   isNounPhrase,
   isTimeExpression,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { isDigits } from '../words/token';
 import { CONSUME, createPassive, DELIVER, formatComplement, formatVerb, type Predicate, USE } from './predicate';

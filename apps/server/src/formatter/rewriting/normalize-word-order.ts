@@ -1,6 +1,6 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
-import { isNounPhrase, isPerson, isPrepositional, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
+import { isNounPhrase, isPerson, isPrepositional } from '../phrases/noun-phrase';
 import { removeNoun, removeQuantity } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { placeCommas } from './place-commas';

@@ -1,6 +1,6 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/is-trailing-amount';
-import { type Constituent, hasKey, hasRole, isDimensionAdjective } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isDimensionAdjective, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -14,7 +14,6 @@ import {
   isTemperature,
   isTimeExpression,
   isTitle,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { AND, COMMA, isDigits } from '../words/token';
 import { isCopula } from './predicate';

@@ -1,7 +1,7 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { type Clause, hasWord } from '../clauses/clause';
-import { hasRole } from '../phrases/constituent';
-import { isAgent, isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { hasRole, type NounPhrase } from '../phrases/constituent';
+import { isAgent, isNounPhrase } from '../phrases/noun-phrase';
 import { parseNounPhrases } from '../phrases/parse-noun-phrases';
 import { createWordToken } from '../words/token';
 

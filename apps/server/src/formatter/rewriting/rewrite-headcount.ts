@@ -1,8 +1,8 @@
 import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
 import { declineNoun } from '../morphology/decline-noun';
-import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
-import { hasCategory, hasPreposition, isNounPhrase, isTimeExpression, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
+import { hasCategory, hasPreposition, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
 import { createToken, isPersonCount } from '../words/token';
 import { formatVerb } from './predicate';
 

@@ -2,7 +2,7 @@ import { getAgreement } from '../clauses/agreement';
 import { isFutureExpression } from '../clauses/classify-clauses';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { getAgreeingForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -11,7 +11,6 @@ import {
   isNounPhrase,
   isPerson,
   isTimeExpression,
-  type NounPhrase,
 } from '../phrases/noun-phrase';
 import { COMMA, createToken, isResultAdjective } from '../words/token';
 import { COPULA, formatComplement } from './predicate';

@@ -1,6 +1,6 @@
 import { type Clause, isConjunction } from '../clauses/clause';
-import { type Constituent, hasRole } from '../phrases/constituent';
-import { isNounPhrase, type NounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, hasRole, type NounPhrase } from '../phrases/constituent';
+import { isNounPhrase } from '../phrases/noun-phrase';
 import { COMMA } from '../words/token';
 
 /** Returns whether `object` repeats the role of `previousObject` without a conjunction, a comma or a verb of its own. */
