@@ -11,6 +11,14 @@ const UNCOMPILED_PACKAGES = [
   'react-native',
 ];
 
+/** Passing the configuration directly saves a search for it per module. */
+const BABEL_OPTIONS = {
+  ...require('./babel.config'),
+  babelrc: false,
+  configFile: false,
+  browserslistConfigFile: false,
+};
+
 /** @returns {import('jest').Config} */
 function createProject(platform) {
   return {
@@ -19,11 +27,13 @@ function createProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver.js',
+    // Metro resolves the package to this directory too. Gesture Handler imports from it, which would load a second copy.
+    moduleNameMapper: { '^react-native-reanimated$': 'react-native-reanimated/src' },
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     // Vitest runs the tests that need no renderer.
     testPathIgnorePatterns: ['<rootDir>/test/logic/'],
-    transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { caller: { platform } }] },
+    transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { ...BABEL_OPTIONS, caller: { platform } }] },
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/set-up-libraries.ts'],
