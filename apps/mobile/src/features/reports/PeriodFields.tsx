@@ -31,6 +31,8 @@ export function PeriodFields({
     { label: t('reports.thisWeek'), ...getWeekToDate(today) },
     ...months.map((month) => ({ label: capitalizeText(formatDay(month.from, 'month', language)), ...month })),
   ];
+  // In a month that starts on Monday, the first week and the month are the same range.
+  const selectedLabel = presets.find(({ from, to }) => from === range.from && to === range.to)?.label;
 
   return (
     <>
@@ -40,7 +42,7 @@ export function PeriodFields({
           <ChoiceChip
             key={label}
             label={label}
-            isSelected={from === range.from && to === range.to}
+            isSelected={label === selectedLabel}
             onPress={() => onChange({ from, to })}
           />
         ))}
