@@ -1,4 +1,4 @@
-import { addDays, type Day, formatDay } from '@logbook/domain';
+import { addDays, type Day, formatDay, isSameYear } from '@logbook/domain';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../i18n/use-language';
 import { useToday } from './use-now';
@@ -13,6 +13,6 @@ export function useRelativeDayFormat(): (day: Day) => string {
     if (day === today) return t('common.relativeDays.today');
     if (day === addDays(today, -1)) return t('common.relativeDays.yesterday');
     if (day === addDays(today, 1)) return t('common.relativeDays.tomorrow');
-    return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear', language);
+    return formatDay(day, isSameYear(day, today) ? 'dayMonth' : 'dayMonthYear', language);
   };
 }

@@ -62,3 +62,7 @@ export function getMonthRange(day: Day, monthOffset = 0): DayRange {
   const monthIndex = date.getUTCMonth() + monthOffset;
   return { from: getUtcDay(Date.UTC(year, monthIndex, 1)), to: getUtcDay(Date.UTC(year, monthIndex + 1, 0)) };
 }
+
+export function isSameYear(day: Day, otherDay: Day): boolean {
+  return day.slice(0, 4) === otherDay.slice(0, 4);
+}

@@ -2,7 +2,6 @@ import { formatDay, formatShortSiteAddress, type Project } from '@logbook/domain
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
@@ -16,6 +15,7 @@ import { useUnfinishedTaskCount } from '../../features/tasks/task-queries';
 import { useLanguage } from '../../i18n/use-language';
 import { CountBadge } from '../../ui/feedback/CountBadge';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { UnsentLabel } from '../../ui/feedback/UnsentLabel';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
@@ -37,7 +37,7 @@ function ProjectActivity({ project, onSiteCount }: ProjectRowProps): ReactElemen
   const today = useToday();
   const isManager = useHasRole('manager');
 
-  if (project.isPending) return <StatusLabel color="info" icon={Clock} text={t('sync.pending')} />;
+  if (project.isPending) return <UnsentLabel />;
   if (project.status === 'closed') return null;
   if (project.startDate > today)
     return (

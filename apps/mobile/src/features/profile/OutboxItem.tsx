@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureDetails } from '../../data/FailureDetails';
@@ -6,7 +5,7 @@ import { useRuntime } from '../../data/runtime-context';
 import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
 import { discardOutboxEntry, retryOutboxEntry } from '../../sync/outbox-actions';
-import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { UnsentLabel } from '../../ui/feedback/UnsentLabel';
 import { Text } from '../../ui/Text';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 import { useProjects } from '../projects/project-queries';
@@ -39,7 +38,7 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
           onDiscard={() => discardOutboxEntry(runtime, entry)}
         />
       ) : (
-        <StatusLabel color="info" icon={Clock} text={t('sync.pending')} />
+        <UnsentLabel />
       )}
     </UnsentItemCard>
   );

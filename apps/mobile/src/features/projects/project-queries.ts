@@ -1,6 +1,7 @@
 import { ApiError, compareText, type Project } from '@logbook/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalQuery } from '../../data/use-local-query';
+import { useRecord } from '../../data/use-record';
 import { findRecord, listRecords, type Local } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
 
@@ -21,9 +22,5 @@ export function useProjects(): UseQueryResult<Local<Project>[]> {
 
 /** The data is `null` when the member has no access to the project. */
 export function useProject(projectId: string): UseQueryResult<Local<Project> | null> {
-  return useLocalQuery({
-    key: ['project', projectId],
-    topics: ['project'],
-    read: async (database) => (await findRecord(database, 'project', projectId)) ?? null,
-  });
+  return useRecord('project', projectId);
 }

@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../../data/runtime-context';
 import { useLocalQuery } from '../../data/use-local-query';
 import { useToday } from '../../data/use-now';
-import { findRecord, type Local } from '../../database/record-queries';
+import { useRecord } from '../../data/use-record';
+import type { Local } from '../../database/record-queries';
 import { getTaskListing, listTodayTasks, listUnfinishedTaskCounts, type TaskListing } from './task-lists';
 
 export function useTaskListing(projectId: string, status: TaskStatus, limit: number): UseQueryResult<TaskListing> {
@@ -17,11 +18,7 @@ export function useTaskListing(projectId: string, status: TaskStatus, limit: num
 
 /** The data is `null` for a deleted task. */
 export function useTask(taskId: string): UseQueryResult<Local<Task> | null> {
-  return useLocalQuery({
-    key: ['task', taskId],
-    topics: ['task'],
-    read: async (database) => (await findRecord(database, 'task', taskId)) ?? null,
-  });
+  return useRecord('task', taskId);
 }
 
 export function useTodayTasks(): UseQueryResult<Local<Task>[]> {

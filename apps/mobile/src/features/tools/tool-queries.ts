@@ -2,14 +2,8 @@ import { addDays, type Day, getCompanyScopeId, type Tool, type ToolMove } from '
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../../data/runtime-context';
 import { useLocalQuery } from '../../data/use-local-query';
-import {
-  findRecord,
-  listRecords,
-  type Local,
-  readEntities,
-  selectField,
-  selectRecords,
-} from '../../database/record-queries';
+import { useRecord } from '../../data/use-record';
+import { listRecords, type Local, readEntities, selectField, selectRecords } from '../../database/record-queries';
 import type { Database } from '../../database/tables';
 import { listOutboxEntries, type OutboxEntry } from '../../sync/outbox';
 
@@ -34,11 +28,7 @@ export function useMemberTools(uid: string): UseQueryResult<Local<Tool>[]> {
 
 /** The data is `null` when the phone has no such tool. */
 export function useTool(toolId: string): UseQueryResult<Local<Tool> | null> {
-  return useLocalQuery({
-    key: ['tool', toolId],
-    topics: ['tool'],
-    read: async (database) => (await findRecord(database, 'tool', toolId)) ?? null,
-  });
+  return useRecord('tool', toolId);
 }
 
 /** Returns the newest `limit` moves of a tool, newest first. */

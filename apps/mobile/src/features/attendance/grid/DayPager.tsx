@@ -1,4 +1,4 @@
-import { addDays, type Day, formatDay, type Project } from '@logbook/domain';
+import { addDays, type Day, formatDay, isSameYear, type Project } from '@logbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ interface DayPagerProps {
 
 export function DayPager({ day, projects, project, onDayChange, onProjectChange }: DayPagerProps): ReactElement {
   const { t } = useTranslation();
-  const isThisYear = day.slice(0, 4) === useToday().slice(0, 4);
+  const isThisYear = isSameYear(day, useToday());
   const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'full', useLanguage());
   const projectText = project?.name ?? t('attendance.allProjects');
   const [openPicker, setOpenPicker] = useState<'day' | 'project'>();

@@ -1,13 +1,11 @@
 import { capitalizeText, type Day, getLocalDay } from '@logbook/domain';
-import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FailureDetails } from '../../../data/FailureDetails';
 import { useRuntime } from '../../../data/runtime-context';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { Avatar } from '../../../ui/feedback/Avatar';
-import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
@@ -32,7 +30,6 @@ function DayDivider({ day }: { day: Day }): ReactElement {
 }
 
 export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
-  const { t } = useTranslation();
   const runtime = useRuntime();
   const sender = useMember(row.uid);
 
@@ -49,7 +46,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
       </Row>
       {row.delivery === 'pending' && (
         <Row justify="flex-end">
-          <StatusLabel color="info" icon={Clock} text={t('sync.pending')} />
+          <UnsentLabel />
         </Row>
       )}
       {row.delivery === 'failed' && (

@@ -1,4 +1,4 @@
-import { type Day, formatDay, omitDeletedEntries, type Project } from '@logbook/domain';
+import { type Day, formatDay, isSameYear, omitDeletedEntries, type Project } from '@logbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import Signature from 'lucide-react-native/icons/signature';
@@ -35,7 +35,7 @@ const CONTROLS_WIDTH = 190;
 export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): ReactElement {
   const { t } = useTranslation();
   const { day, entries, signatures } = dayLog;
-  const isThisYear = day.slice(0, 4) === useToday().slice(0, 4);
+  const isThisYear = isSameYear(day, useToday());
   const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', useLanguage());
   const fitsAsTitle = dayText.length * TITLE_CHARACTER_WIDTH <= useWindowDimensions().width - CONTROLS_WIDTH;
   const isLargeText = useIsLargeText();

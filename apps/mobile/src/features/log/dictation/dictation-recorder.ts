@@ -3,7 +3,8 @@ import type { MemberRuntime } from '../../../sync/member-runtime';
 import { discardDraft } from '../drafts/draft-actions';
 import { attachLocation } from '../drafts/draft-location';
 import { updateDraft, upsertDraft } from '../drafts/draft-table';
-import { createDraft, type DraftTarget, type LogDraft } from '../drafts/log-draft';
+import { createDraft, type LogDraft } from '../drafts/log-draft';
+import type { DayKey } from '../log-queries';
 import { recordDictation } from './record-dictation';
 import { createRecording, type Recording } from './recording-state';
 import { superviseRecording } from './supervise-recording';
@@ -11,7 +12,7 @@ import { superviseRecording } from './supervise-recording';
 export interface DictationRecorder {
   state: StoreApi<{ recording: Recording | null }>;
   /** Resolves when the recording ends: with the id of the queued draft, or with `null` when it was cancelled. */
-  startRecording: (target: DraftTarget, options: { isLocked: boolean }) => Promise<string | null>;
+  startRecording: (target: DayKey, options: { isLocked: boolean }) => Promise<string | null>;
   lockRecording: () => void;
   finishRecording: () => void;
   cancelRecording: () => void;
@@ -72,7 +73,7 @@ export function createDictationRecorder(
     }
   }
 
-  async function startRecording(target: DraftTarget, { isLocked }: { isLocked: boolean }): Promise<string | null> {
+  async function startRecording(target: DayKey, { isLocked }: { isLocked: boolean }): Promise<string | null> {
     if (state.getState().recording) return null;
     state.setState({ recording: createRecording(target, isLocked) });
     stopController = new AbortController();

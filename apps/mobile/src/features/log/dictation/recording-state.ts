@@ -1,10 +1,10 @@
-import type { DraftTarget } from '../drafts/log-draft';
+import type { DayKey } from '../log-queries';
 import type { RecognizedText } from './recognize-speech';
 
 const LEVEL_COUNT = 40;
 
 /** What the recording overlay shows. */
-export interface Recording extends DraftTarget, RecognizedText {
+export interface Recording extends DayKey, RecognizedText {
   /** A locked recording continues after the finger lifts. */
   isLocked: boolean;
   isAudioOnly: boolean;
@@ -15,7 +15,7 @@ export interface Recording extends DraftTarget, RecognizedText {
   levels: number[];
 }
 
-export function createRecording(target: DraftTarget, isLocked: boolean): Recording {
+export function createRecording(target: DayKey, isLocked: boolean): Recording {
   const levels = Array.from({ length: LEVEL_COUNT }, () => 0);
   return {
     ...target,

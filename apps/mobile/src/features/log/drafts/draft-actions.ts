@@ -1,3 +1,4 @@
+import type { DayKey } from '../log-queries';
 import { fetchDraftWeather } from './draft-requests';
 import { createLogEntry, type LogEntryInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
@@ -7,12 +8,12 @@ import { type EntryForm, parseEntryForm } from '../editor/entry-form';
 import { listNewEntryPatches } from '../entry/entry-patches';
 import { attachLocation, requestFirstLocation } from './draft-location';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
-import { createDraft, type DraftTarget, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
+import { createDraft, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
 
 /** Stores a typed entry, to be formatted or else edited as it is. Returns the id of the draft. */
 export async function createTypedDraft(
   runtime: MemberRuntime,
-  { typedText, shouldFormat, ...target }: DraftTarget & { typedText: string; shouldFormat: boolean },
+  { typedText, shouldFormat, ...target }: DayKey & { typedText: string; shouldFormat: boolean },
 ): Promise<string> {
   const { createId, clock } = runtime.services;
   const draft = createDraft({

@@ -1,5 +1,6 @@
-import type { Day, Instant, LocationFix } from '@logbook/domain';
+import type { Instant, LocationFix } from '@logbook/domain';
 import type { EntryForm } from '../editor/entry-form';
+import type { DayKey } from '../log-queries';
 
 /** One run of the recogniser, or one file of the audio recorder. */
 export interface DictationSegment {
@@ -12,13 +13,8 @@ export interface DictationSegment {
 
 export type DraftFailure = 'transcription' | 'noSpeech' | 'formatter';
 
-export interface DraftTarget {
-  projectId: string;
-  day: Day;
-}
-
 /** An entry before its author confirms it. It exists only on the author's phone, and its id becomes the entry's. */
-export interface LogDraft extends DraftTarget {
+export interface LogDraft extends DayKey {
   id: string;
   createdAt: Instant;
   status: 'recording' | 'processing' | 'failed' | 'draft';

@@ -13,11 +13,11 @@ import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
-import type { DraftTarget } from '../drafts/log-draft';
+import type { DayKey } from '../log-queries';
 import { useRecordGesture } from './use-record-gesture';
 
 interface RecordButtonProps {
-  target: DraftTarget;
+  target: DayKey;
   label: string;
   minHeight: number;
 }

@@ -1,12 +1,11 @@
 import { type DaySignature, formatDay, formatTime, getLocalDay } from '@logbook/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Local } from '../../../database/record-queries';
 import { useLanguage } from '../../../i18n/use-language';
 import { SignatureView } from '../../../ui/feedback/SignatureView';
-import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
@@ -27,7 +26,7 @@ function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactE
         <Text variant="detail" color="textSecondary">
           {signerName} · {t(`signing.signerRoles.${signerRole}`)}
         </Text>
-        {isPending && <StatusLabel color="info" icon={Clock} text={t('sync.pending')} />}
+        {isPending && <UnsentLabel />}
       </Column>
       <SignatureView strokes={strokes} fill="successMuted" />
     </Row>

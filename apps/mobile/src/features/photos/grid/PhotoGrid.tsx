@@ -1,4 +1,4 @@
-import { addDays, capitalizeText, type Day, formatDay } from '@logbook/domain';
+import { addDays, capitalizeText, type Day, formatDay, isSameYear } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
@@ -26,7 +26,7 @@ function GridDayHeader({ day, photoCount }: { day: Day; photoCount: number }): R
   const { t } = useTranslation();
   const today = useToday();
   const formatRelativeDay = useRelativeDayFormat();
-  const dayText = formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'full', useLanguage());
+  const dayText = formatDay(day, isSameYear(day, today) ? 'weekdayDayMonth' : 'full', useLanguage());
   const isRecent = day === today || day === addDays(today, -1);
 
   return (

@@ -1,11 +1,10 @@
 import { formatTime, getLocalDay, type ToolMove } from '@logbook/domain';
-import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import type { Local } from '../../../database/record-queries';
 import { QueryView } from '../../../ui/feedback/QueryView';
-import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -41,7 +40,7 @@ function MoveRow({ move }: { move: Local<ToolMove> }): ReactElement {
             {t('tools.recordedBy', { name: author.displayName })}
           </Text>
         )}
-        {move.isPending && <StatusLabel icon={Clock} color="info" text={t('sync.pending')} />}
+        {move.isPending && <UnsentLabel />}
       </Column>
     </Row>
   );

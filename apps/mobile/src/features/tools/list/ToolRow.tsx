@@ -1,7 +1,6 @@
 import type { Member, Tool } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import type { Local } from '../../../database/record-queries';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -62,7 +62,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
             <StatusLabel icon={STATUS_STYLES[status].icon} color={STATUS_STYLES[status].tone} text={statusText} />
           )}
           {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
-          {tool.isPending && <StatusLabel icon={Clock} color="info" text={t('sync.pending')} />}
+          {tool.isPending && <UnsentLabel />}
         </Column>
         {holder && !hasButton && <Avatar member={holder} size={36} />}
         {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
