@@ -1,14 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { extractMachines } from '../../src/formatter/items/extract-machines';
-import { extractMaterials } from '../../src/formatter/items/extract-materials';
-import { listMentions } from '../../src/formatter/items/list-mentions';
 import { parseTranscript } from '../../src/formatter/parse-transcript';
-
-function listMaterials(transcript: string): string[] {
-  return extractMaterials(listMentions(parseTranscript(transcript))).map(
-    ({ name, qty, unit, direction }) => `${name}|${qty}|${unit}|${direction}`,
-  );
-}
+import { listMaterials } from './list-materials';
 
 describe('extractMaterials', () => {
   test.each([

@@ -14,6 +14,7 @@ import {
 } from '../phrases/noun-phrase';
 import type { Token } from '../words/token';
 import { type Clause, hasWord, isInfinitive } from './clause';
+import { isSendingBack } from './rejection-actions';
 import {
   isAssembling,
   isCovering,
@@ -94,7 +95,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   if (isStoring(clause) || isLifting(clause)) return 'handle';
   if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';
   if (isCovering(clause)) return 'treat';
-  if (clause.parts.some(isDisposalSite)) return 'remove';
+  if (clause.parts.some(isDisposalSite) || isSendingBack(clause)) return 'remove';
   if (isUnloading(clause) || isFetching(clause)) return 'deliver';
   if (isFilling(clause) || isAssembling(clause)) return 'install';
   if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';

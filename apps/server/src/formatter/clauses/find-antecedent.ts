@@ -9,7 +9,7 @@ import { type Clause, isFiniteVerb, needsObject, type Segment } from './clause';
 import { isTrailingAmount } from './is-trailing-amount';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
-const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
+export const PLURAL_PRONOUNS = ['ich', 'tie', 'ktore'];
 
 const FEMININE_PRONOUNS = ['ju', 'tu', 'ktoru'];
 
@@ -17,7 +17,7 @@ export function isObjectPronoun(part: Constituent): boolean {
   return part.role !== 'adverb' && hasKey(part, 'ho', 'ten', 'ktory', ...FEMININE_PRONOUNS, ...PLURAL_PRONOUNS);
 }
 
-function canBeAntecedent(phrase: NounPhrase, pronoun: Constituent): boolean {
+export function canBeAntecedent(phrase: NounPhrase, pronoun: Constituent): boolean {
   const { gender, slot } = getAgreement(removeQuantity(phrase), 'spoken');
   if (hasKey(pronoun, ...PLURAL_PRONOUNS)) {
     return slot === 'nom.pl' || phrase.count !== undefined || (gender === 'neuter' && pronoun.key === 'ktore');

@@ -1,4 +1,4 @@
-import type { Clause } from '../clauses/clause';
+import type { Segment } from '../clauses/clause';
 import { listReadings } from '../dictionary/dictionary';
 import { normalizeWord } from '../dictionary/normalize-word';
 import type { Constituent, NounPhrase } from '../phrases/constituent';
@@ -35,7 +35,7 @@ function isContainerContent(part: Constituent): part is NounPhrase {
 }
 
 /** Returns the material that no argument names, which can own a quantity: "betónovali sme pätky, 6 kubíkov". */
-export function findImpliedMaterial({ parts }: Clause): NounPhrase | undefined {
+export function findImpliedMaterial({ parts }: Segment): NounPhrase | undefined {
   const content = parts.find(isContainerContent);
   if (content) return { ...removeQuantity(content), preposition: undefined };
   const keys = parts.map(getCueKey).join(' ');

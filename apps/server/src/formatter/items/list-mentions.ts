@@ -5,6 +5,7 @@ import { findImpliedMaterial } from './find-implied-material';
 import { findMention } from './find-mention';
 import { listAssertedPhrases } from './list-asserted-phrases';
 import type { Mention } from './mention';
+import { removeRejectedDeliveries } from './remove-rejected-deliveries';
 import { findBareQuantity, isPieceCount, resolveQuantity } from './resolve-quantity';
 
 /** How many clauses can separate a material from its quantity. */
@@ -42,7 +43,7 @@ function sharesObjectWithDelivery(
   return previous.parts.at(-1) === previous.finiteVerb && hasKey(conjunction, 'a') && verb === finiteVerb;
 }
 
-/** Returns every material that `clauses` name, in spoken order. */
+/** Returns every material that `clauses` name, in spoken order, except a delivery that was rejected. */
 export function listMentions(clauses: ClassifiedClause[]): Mention[] {
   const mentions: Mention[] = [];
   for (const [clauseIndex, clause] of clauses.entries()) {
@@ -65,5 +66,5 @@ export function listMentions(clauses: ClassifiedClause[]): Mention[] {
       if (mention) mentions.push({ ...mention, clauseIndex, source: phrase });
     }
   }
-  return mentions;
+  return removeRejectedDeliveries(mentions, clauses);
 }

@@ -24,3 +24,12 @@ export function findQuantity(phrase: NounPhrase, defaultUnit: MaterialUnit = 'ks
   const unit = phrase.unit ? phrase.unit.noun?.unit : defaultUnit;
   return unit && qty > 0 && qty <= MAX_QUANTITY ? { qty, unit } : undefined;
 }
+
+/** Returns whether two phrases can name one material: "betón" and "podkladový betón", unlike two kinds of "fólia". */
+export function isSameMaterial(left: NounPhrase, right: NounPhrase): boolean {
+  const leftTerm = left.head?.noun?.standard;
+  const rightTerm = right.head?.noun?.standard;
+  if (!leftTerm || leftTerm.head !== rightTerm?.head) return false;
+  const names = [leftTerm.forms['nom.sg'], rightTerm.forms['nom.sg']];
+  return names[0] === names[1] || names.includes(leftTerm.head);
+}

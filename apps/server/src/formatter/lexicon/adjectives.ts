@@ -70,4 +70,4 @@ export const DETERMINERS = `
 `;
 
 /** Adjectives that are the predicate when they follow a copula. */
-export const STATE_ADJECTIVES = splitWords('spokojný nespokojný chorý mokrý vlhký krivý prázdny prítomný');
+export const STATE_ADJECTIVES = splitWords('spokojný nespokojný chorý mokrý vlhký krivý prázdny prítomný riedky');
