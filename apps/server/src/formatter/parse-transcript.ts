@@ -12,12 +12,14 @@ import type { Constituent } from './phrases/constituent';
 import { parseNounPhrases } from './phrases/parse-noun-phrases';
 import { rebindQuantities } from './phrases/rebind-quantities';
 import { applyWordCorrections } from './words/apply-word-corrections';
+import { joinQuantityWords } from './words/join-quantity-words';
 import { parseClockTimes } from './words/parse-clock-times';
 import { parseNumbers } from './words/parse-numbers';
 import { replaceIdioms } from './words/replace-idioms';
 import { replacePhrasalVerbs } from './words/replace-phrasal-verbs';
 import { resolveCopulas } from './words/resolve-copulas';
 import { resolveFunctionWords } from './words/resolve-function-words';
+import { resolveMultipliers } from './words/resolve-multipliers';
 import { restoreOmittedNouns } from './words/restore-omitted-nouns';
 import { restoreOmittedVerbs } from './words/restore-omitted-verbs';
 import { tagWords } from './words/tag-words';
@@ -26,8 +28,9 @@ import { tokenizeTranscript } from './words/tokenize-transcript';
 
 export function parseWords(transcript: string): Token[] {
   const spokenTokens = tokenizeTranscript(transcript);
-  const tokens = parseNumbers(replaceIdioms(spokenTokens));
+  const tokens = parseNumbers(replaceIdioms(joinQuantityWords(spokenTokens)));
   const stages = [
+    resolveMultipliers,
     applyWordCorrections,
     replacePhrasalVerbs,
     resolveFunctionWords,

@@ -17,3 +17,16 @@ export const UNITS: Record<MaterialUnit, string> = {
   kartuša: 'kartuša = tuba < kartuš(dlaň), saláma, salám, patróna',
   fúra: 'fúra < fóra, fúrka',
 };
+
+/** The unit that a multiplier counts, by the unit of the size after it: "2 x 25 kg" is 2 pieces. */
+export const PACKAGE_UNITS: Partial<Record<MaterialUnit, MaterialUnit>> = {
+  kg: 'ks',
+  l: 'ks',
+  t: 'fúra',
+  'm³': 'fúra',
+};
+
+/** The standard nouns of products for which "2x" counts layers or deliveries instead of pieces. */
+export const UNCOUNTABLE_PRODUCTS = `fólia pás lepenka mriežka sieťka tkanina textília geotextília parozábrana izolácia
+  hydroizolácia vlna vata polystyrén sadrokartón dlažba obklad krytina škridla šindeľ tehla tvárnica rezivo drevo
+  pletivo podlaha`.split(/\s+/);

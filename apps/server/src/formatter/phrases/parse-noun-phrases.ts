@@ -39,7 +39,7 @@ function isUnitSymbol({ noun }: Token): boolean {
 /** Returns whether a unit without a number means one: "paletu tehál", "lepidla išlo vrece". */
 function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
   const unit = tokens[unitIndex];
-  // Digits that form no number still state the count: "2x25 kg".
+  // Digits that form no number still state the count: "3x50 m".
   if (!unit?.noun?.unit || (isUnitSymbol(unit) && /^\d/.test(tokens[unitIndex - 1]?.key ?? ''))) return false;
   if (tokens[unitIndex - 1]?.adjective?.[0] === 'jeden' || /^(?:kubik|kilo|tonu|liter)$/.test(unit.key)) return true;
   if (!unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg')) return false;

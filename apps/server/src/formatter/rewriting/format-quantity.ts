@@ -54,7 +54,8 @@ export function formatCount(phrase: NounPhrase): string {
 }
 
 /** Returns the size of a package that `modifier` names: "25-kilové" gives "po 25 kg". */
-export function findPackageSize({ key }: Token): string | undefined {
+export function findPackageSize({ role, key, text }: Token): string | undefined {
+  if (role === 'code' && key.startsWith('po ')) return text;
   const [, size, unit] = /^([\d,]+)-?(kilov|litrov)/.exec(key) ?? [];
   return size && `po ${size} ${unit === 'kilov' ? 'kg' : 'l'}`;
 }

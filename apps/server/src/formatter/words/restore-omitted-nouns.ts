@@ -33,7 +33,7 @@ function findOmittedHead(tokens: Token[], index: number): Token | undefined {
 /** Returns the noun of the previous item for a size that continues a list: "rúry stovky 8 m a päťdesiatky 3 m". */
 function findOmittedProduct(tokens: Token[], index: number): Token | undefined {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
-  const isSize = token?.role === 'size' || (token?.role === 'code' && /^\d+x/.test(token.key));
+  const isSize = token?.role === 'size' || (token?.role === 'code' && /^\d+x\d/.test(token.key));
   if (!isSize || (next?.noun && !next.noun.unit)) return undefined;
   if (!hasRole(previous, 'coordinator', 'comma') && !previous?.noun?.unit) return undefined;
 

@@ -1,0 +1,41 @@
+import { expect, test } from 'vitest';
+import { formatTranscript } from '../../src/formatter/format-transcript';
+import { listMaterials } from './list-materials';
+
+test.each([
+  ['a multiplier before a product', 'osadili sme 4x okno', ['Okno|4|ks|used']],
+  ['a multiplier with a space', 'doviezli 4 x okno', ['Okno|4|ks|in']],
+  ['a multiplier after a product', 'doviezli okno 4x, parapet 2x', ['Okno|4|ks|in', 'Parapet|2|ks|in']],
+  ['a multiplier before a unit', 'doviezli 3x paletu tehál', ['Tehla|3|paleta|in']],
+  ['packages of a weight as pieces', 'minuli sme 2 x 25 kg cementu', ['Cement|2|ks|used']],
+  ['packages without spaces', 'minuli sme 2x25kg cementu', ['Cement|2|ks|used']],
+  ['loads of a volume', 'doviezli 2 x 7 m3 betónu', ['Betón|2|fúra|in']],
+  ['a split cubic metre', 'naliali sme 3 m 3 betónu', ['Betón|3|m³|used']],
+  ['a split square metre', 'položili sme 20 m 2 dlažby', ['Dlažba|20|m²|used']],
+  ['a count after metres', 'doviezli kábel 20 m 3 zásuvky', ['Kábel|20|m|in', 'Zásuvka|3|ks|in']],
+  ['a cable size as no quantity', 'ťahali sme kábel CYKY 3 x 2,5', ['Kábel CYKY 3x2,5|null|null|used']],
+  ['a tile size as no quantity', 'kládli sme dlažbu 60x60', ['Dlažba 60x60|null|null|used']],
+  ['repeated deliveries as no quantity', 'doviezli 2-krát okná', ['Okno|null|null|in']],
+  ['coats as no packages', 'natreli sme to dva krát 10 litrov farby', ['Farba|10|l|used']],
+])('reads %s', (_name, transcript, expected) => {
+  expect(listMaterials(transcript)).toEqual(expected);
+});
+
+test('reads layers as no quantity', () => {
+  expect(formatTranscript('položili sme 2x fóliu').materials).toMatchObject([{ name: 'Fólia', qty: null }]);
+});
+
+test.each([
+  ['a counted noun in its case', 'osadili sme 5x plastové okno', 'Osadilo sa 5 plastových okien.'],
+  ['both numbers of packages', 'minuli sme 2 x 25 kg cementu', 'Spotrebovali sa 2 ks cementu po 25 kg.'],
+  ['a digit with „krát“', 'chodbu sme maľovali 2 krát', 'Chodba sa maľovala 2-krát.'],
+])('writes %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test.each(['maľovali sme chodbu dva krát', 'malovali sme chodbu dva krat'])(
+  'joins the numeral of "%s"',
+  (transcript) => {
+    expect(formatTranscript(transcript)).toEqual(formatTranscript('maľovali sme chodbu dvakrát'));
+  },
+);
