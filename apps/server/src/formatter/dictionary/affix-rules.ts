@@ -27,9 +27,10 @@ function parseSuffixRules(): SuffixRule[] {
 function groupRules(rules: SuffixRule[], getKey: (rule: SuffixRule) => string): Map<string, SuffixRule[]> {
   const rulesByKey = new Map<string, SuffixRule[]>();
   for (const rule of rules) {
-    const group = rulesByKey.get(getKey(rule));
+    const key = getKey(rule);
+    const group = rulesByKey.get(key);
     if (group) group.push(rule);
-    else rulesByKey.set(getKey(rule), [rule]);
+    else rulesByKey.set(key, [rule]);
   }
 
   return rulesByKey;
@@ -38,6 +39,14 @@ function groupRules(rules: SuffixRule[], getKey: (rule: SuffixRule) => string): 
 const SUFFIX_RULES = parseSuffixRules();
 const RULES_BY_FLAG = groupRules(SUFFIX_RULES, ({ flag }) => flag);
 const RULES_BY_ENDING = groupRules(SUFFIX_RULES, ({ ending }) => normalizeWord(ending));
+
+function listLemmaEndings(rules: SuffixRule[]): string[] {
+  return [...new Set(rules.map(({ lemmaEnding }) => normalizeWord(lemmaEnding)))];
+}
+
+const LEMMA_ENDINGS_BY_ENDING = new Map(
+  [...RULES_BY_ENDING].map(([ending, rules]) => [ending, listLemmaEndings(rules)]),
+);
 
 function canApplyRule({ flag, lemmaEnding, condition }: SuffixRule, { lemma, flags }: SpellingEntry): boolean {
   return flags.includes(flag) && lemma.endsWith(lemmaEnding) && condition.test(lemma);
@@ -59,9 +68,10 @@ export function listAffixedWords(key: string): { text: string; entry: SpellingEn
   const endingCount = Math.min(MAX_ENDING_LENGTH, key.length - MIN_STEM_LENGTH) + 1;
   const stems = Array.from({ length: endingCount }, (_value, length) => key.slice(0, key.length - length));
   return stems.flatMap((stem) => {
-    const rules = RULES_BY_ENDING.get(key.slice(stem.length)) ?? [];
-    return [...new Set(rules.map(({ lemmaEnding }) => lemmaEnding))]
-      .flatMap((lemmaEnding) => listSpellingEntries(stem + normalizeWord(lemmaEnding)))
+    const ending = key.slice(stem.length);
+    const rules = RULES_BY_ENDING.get(ending) ?? [];
+    return (LEMMA_ENDINGS_BY_ENDING.get(ending) ?? [])
+      .flatMap((lemmaEnding) => listSpellingEntries(stem + lemmaEnding))
       .flatMap((entry) =>
         rules.filter((rule) => canApplyRule(rule, entry)).map((rule) => ({ text: applyRule(rule, entry), entry })),
       )

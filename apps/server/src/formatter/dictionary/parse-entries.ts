@@ -28,7 +28,7 @@ function splitList(text: string, separator: RegExp): string[] {
 }
 
 export function splitWords(text: string): string[] {
-  return splitList(text, /\s/);
+  return text.match(/\S+/g) ?? [];
 }
 
 /** Splits lexicon text at semicolons and line breaks. A line that ends with a comma continues on the next one. */

@@ -2,9 +2,15 @@ import { conjugateVerb, type Conjugation, negateVerb, type VerbForm } from '../m
 import type { Reading, Verb, VerbClass } from './reading';
 
 function listFormReadings(spokenConjugation: Conjugation, verb: Omit<Verb, 'form'>): Reading[] {
-  return (Object.entries(spokenConjugation) as [VerbForm, string][])
-    .filter(([form]) => form !== 'participle')
-    .map(([form, text]) => ({ role: 'verb', text, verb: { ...verb, form } }));
+  const { verbClass, conjugation, spokenInfinitive, isNegated, isUnlisted } = verb;
+  return (Object.keys(spokenConjugation) as VerbForm[])
+    .filter((form) => form !== 'participle')
+    .map((form) => ({
+      role: 'verb',
+      text: spokenConjugation[form],
+      // A spread with an added field would be slower, for the reason given at `createToken`.
+      verb: { verbClass, conjugation, spokenInfinitive, form, isNegated, isUnlisted },
+    }));
 }
 
 /** Returns a reading for each finite form and the infinitive of a verb that is written as `standardInfinitive`. */
