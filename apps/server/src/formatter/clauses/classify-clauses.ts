@@ -92,7 +92,7 @@ export function classifyClauses(clauses: Clause[]): ClassifiedClause[] {
   for (const clause of clauses) {
     const previous = classifiedClauses.at(-1);
     const action = findAction(clause, previous?.status === 'done' ? previous.action : undefined);
-    classifiedClauses.push({ ...clause, action, status: getStatus(clause, action, previous) });
+    classifiedClauses.push({ action, status: getStatus(clause, action, previous), ...clause });
   }
   return classifiedClauses;
 }

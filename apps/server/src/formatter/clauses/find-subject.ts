@@ -26,7 +26,8 @@ function isFronted({ parts }: Segment, phrase: NounPhrase, finiteVerb: VerbToken
 
 /** Returns the agent among `candidates`. Machines after a transitive plural are its object: "doviezli dva bagre". */
 function findAgent(candidates: NounPhrase[], segment: Segment, finiteVerb: VerbToken): NounPhrase | undefined {
-  const [{ parts }, { verb }] = [segment, finiteVerb];
+  const { parts } = segment;
+  const { verb } = finiteVerb;
   const hasOtherObject = parts.some(
     (part) => isObjectPronoun(part) || part.key === 'to' || (isArgument(part, 'acc') && !hasCategory(part, 'machine')),
   );

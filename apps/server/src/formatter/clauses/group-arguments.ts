@@ -14,12 +14,9 @@ export function isDirectArgument(part: Constituent): boolean {
 /** Returns whether `part` continues a list that has no conjunction: "dozor pán Kováč", "cement 2 tony piesku". */
 function isParallel(part: Constituent, previous: Constituent): boolean {
   if (isPerson(part)) return isPerson(previous);
-  return (
-    isNounPhrase(part) &&
-    part.count !== undefined &&
-    (isMaterialPhrase(previous) ||
-      (isNounPhrase(previous) && previous.count !== undefined && (previous.unit ?? previous.head) !== undefined))
-  );
+  if (!isNounPhrase(part) || !part.count || !isNounPhrase(previous)) return false;
+  const followsAmount = previous.count !== undefined && (previous.unit ?? previous.head) !== undefined;
+  return followsAmount || isMaterialPhrase(previous);
 }
 
 /** Lists the subjects and objects of `parts`. A list, an apposition or a material with its quantity is one group. */
@@ -35,8 +32,8 @@ export function groupArguments(parts: Constituent[], verbIndex: number): Constit
     const isQuantity =
       isBareQuantity(part) && !isPerson(part) && !isAgent(previous) && !(isNounPhrase(previous) && previous.count);
     const isOnSameSide = previousIndex > verbIndex || index < verbIndex;
-    if (previous && (isQuantity || (isOnSameSide && (isListed || isParallel(part, previous)))))
-      groups.at(-1)?.push(part);
+    const continuesList = previous !== undefined && isOnSameSide && (isListed || isParallel(part, previous));
+    if (previous && (isQuantity || continuesList)) groups.at(-1)?.push(part);
     else groups.push([part]);
     previousIndex = index;
   }

@@ -66,7 +66,8 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
     : (source?.objects[0] ?? source?.antecedent);
   const sharedAdjective = antecedent ? undefined : source?.parts.slice(0, 1).find((part) => part.role === 'adjective');
   const objectPronoun = ownPronoun ?? source?.objectPronoun ?? sharedAdjective;
-  return { ...segment, parts, finiteVerb, infinitive, voice, subject, objects, objectPronoun, antecedent };
+  const { punctuation, isResumed } = segment;
+  return { parts, punctuation, isResumed, finiteVerb, infinitive, voice, subject, objects, objectPronoun, antecedent };
 }
 
 /** Gives the first of two coordinated verbs the voice and the object of the second: "narezali a osadili sme hranoly". */

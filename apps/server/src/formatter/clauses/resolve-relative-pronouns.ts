@@ -31,8 +31,8 @@ function findPronounCase({ parts }: Segment, referent: NounPhrase): GrammaticalC
   const hasOwnSubject = isFirstPerson(parts, verb) || parts.some(isAgent);
   const takesObject = !isIntransitive(getObjectGovernor(parts, verb)) && !hasWord({ parts }, 'sa');
   const hasInanimateArgument = parts.some((part) => isArgument(part, 'nom', 'acc') && !isAgent(part));
-  if (takesObject && !hasInanimateArgument && (hasOwnSubject || (isPluralForm(verb.form) && !isAgent(referent))))
-    return 'acc';
+  const hasIndefiniteAgent = isPluralForm(verb.form) && !isAgent(referent);
+  if (takesObject && !hasInanimateArgument && (hasOwnSubject || hasIndefiniteAgent)) return 'acc';
   return !hasOwnSubject && canBeSubject(referent, verb) && (takesObject || !hasInanimateArgument) ? 'nom' : undefined;
 }
 

@@ -47,8 +47,8 @@ function isAppendedAmount(phrase: NounPhrase, { parts, objects, subject }: Class
 
 function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClause): boolean {
   const { action } = clause;
-  if (action === 'remove' || (action === 'go' && (clause.voice !== 'thirdPerson' || isAgent(clause.subject))))
-    return false;
+  const isTravel = action === 'go' && (clause.voice !== 'thirdPerson' || isAgent(clause.subject));
+  if (action === 'remove' || isTravel) return false;
   const isWork = action === 'install' || action === 'treat' || action === 'process';
 
   // "v lepení polystyrénu" is work in progress, and "na lepenie polystyrénu" is its purpose.

@@ -28,11 +28,8 @@ function findSecondPosition(parts: Constituent[], verb: Constituent): number {
 function insertSubject(parts: Constituent[], verb: Constituent, subject: string): Constituent[] {
   const auxiliaryIndex = parts.findIndex((part) => part.role === 'auxiliary');
   const verbIndex = parts.indexOf(verb);
-  if (
-    isCopula(verb) &&
-    auxiliaryIndex < 0 &&
-    (isPrepositional(parts[verbIndex - 1]) || isTimeExpression(parts[verbIndex - 1]))
-  ) {
+  const followsAdverbial = isPrepositional(parts[verbIndex - 1]) || isTimeExpression(parts[verbIndex - 1]);
+  if (isCopula(verb) && auxiliaryIndex < 0 && followsAdverbial) {
     return parts.toSpliced(verbIndex + 1, 0, createToken(subject, 'noun'));
   }
 

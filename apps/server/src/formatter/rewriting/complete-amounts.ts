@@ -65,8 +65,10 @@ function labelAmount(clause: ClassifiedClause): ClassifiedClause {
     status === 'delivered' ||
     clause.action === 'consume' ||
     (isMaterialPhrase(clause.objects[0] ?? clause.subject) && status !== 'done');
-  const label = isSupply ? 'v množstve' : status === 'done' && EXTENT_LABELS[unit ?? ''];
-  if (!unit || !label || (parts[index + 1] && !hasRole(parts[index + 1], 'comma'))) return clause;
+  const extentLabel = status === 'done' ? EXTENT_LABELS[unit ?? ''] : undefined;
+  const label = isSupply ? 'v množstve' : extentLabel;
+  const endsStatement = !parts[index + 1] || hasRole(parts[index + 1], 'comma');
+  if (!unit || !label || !endsStatement) return clause;
 
   const commaCount = Number(hasRole(parts[index - 1], 'comma'));
   const labelledAmount: NounPhrase = { ...amount, preposition: createToken(label, 'preposition'), cases: ['gen'] };

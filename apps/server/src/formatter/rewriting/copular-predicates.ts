@@ -3,6 +3,7 @@ import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
+import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasOption, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
 import { isResultAdjective } from '../words/token';
 import { COPULA, formatComplement, formatVerb, type Predicate } from './predicate';
@@ -43,20 +44,17 @@ export function findModalPredicate(
   return { text: `${copula} ${IMPERSONAL_MODALS[modal.verb.spokenInfinitive]}`, includedKeys: [modal.key, 'si'] };
 }
 
+function canBeSupply(object: NounPhrase): boolean {
+  if (object.unit?.noun?.category === 'measure') return false;
+  const isAbstract = hasCategory(object, 'general', 'part', 'unknown') && !hasOption(object, 'unstocked');
+  return object.count !== undefined || !isAbstract;
+}
+
 /** "máme ešte 3 vrecia" becomes "zostávajú ešte 3 vrecia", and "máme hotový strop" becomes "je hotový strop". */
 export function createPossessionPredicate(clause: Clause, verb: Verb, agreement: Agreement): Predicate {
   const words = clause.parts.flatMap((part) => (isNounPhrase(part) ? [...part.qualifiers, ...part.modifiers] : [part]));
   const isResult = words.some(isResultAdjective);
-  const isSupply =
-    hasWord(clause, 'co') ||
-    clause.objectPronoun !== undefined ||
-    clause.objects.some(
-      (object) =>
-        object.unit?.noun?.category !== 'measure' &&
-        (object.count !== undefined ||
-          !hasCategory(object, 'general', 'part', 'unknown') ||
-          hasOption(object, 'unstocked')),
-    );
+  const isSupply = hasWord(clause, 'co') || clause.objectPronoun !== undefined || clause.objects.some(canBeSupply);
   if (!isResult && isSupply && !verb.isNegated && hasWord(clause, 'este', 'len', 'iba')) {
     return { text: formatVerb(verb, agreement, REMAIN), promotesObjects: true };
   }

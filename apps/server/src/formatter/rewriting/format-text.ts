@@ -63,10 +63,10 @@ function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean
 
   const [first] = next.parts;
   if (hasRole(sentence.at(-1)?.parts.at(-1), 'symbol')) return first && isAttached(first) ? '' : ' ';
-  if (hasRole(first, 'coordinator'))
-    return isPunctuated || sentence.length < MAX_CLAUSE_COUNT || !hasRole(next.parts[1], 'timeAdverb')
-      ? ' '
-      : undefined;
+  if (hasRole(first, 'coordinator')) {
+    const isRunOn = !isPunctuated && sentence.length >= MAX_CLAUSE_COUNT && hasRole(next.parts[1], 'timeAdverb');
+    return isRunOn ? undefined : ' ';
+  }
   const last = sentence.at(-1);
   const isDependent = isCondition(last) || hasKey(last?.parts[0], 'co', 'kde', 'aby');
   const expectsMainClause = isDependent && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));

@@ -17,10 +17,9 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
   if (!hasObject || isUncertain || OBJECTLESS_VERBS.test(verb.conjugation.infinitive)) return undefined;
 
   const mainVerb = clause.infinitive?.verb ?? verb;
-  const conjugation =
-    /(?:viezť|niesť|dodať|poslať)$/.test(mainVerb.conjugation.infinitive) && mainVerb.verbClass === 'deliver'
-      ? DELIVER
-      : mainVerb.conjugation;
+  const isDelivery =
+    mainVerb.verbClass === 'deliver' && /(?:viezť|niesť|dodať|poslať)$/.test(mainVerb.conjugation.infinitive);
+  const conjugation = isDelivery ? DELIVER : mainVerb.conjugation;
   if (verb.verbClass === 'have') {
     if (!clause.infinitive)
       return isPastForm(verb.form)

@@ -18,11 +18,9 @@ function isInanimateArgument(part: Constituent): boolean {
 
 /** Returns whether `amount` is another item of the list whose last item is `previous`. */
 function continuesList({ parts, action }: ClassifiedClause, previous: NounPhrase, amount: NounPhrase): boolean {
-  if (
-    !isMaterialPhrase(previous) &&
-    (!previous.unit || hasCategory(previous, 'general') || previous !== parts.find(isInanimateArgument))
-  )
-    return false;
+  const isFirstAmount =
+    previous.unit !== undefined && !hasCategory(previous, 'general') && previous === parts.find(isInanimateArgument);
+  if (!isMaterialPhrase(previous) && !isFirstAmount) return false;
   const separators = parts.slice(parts.indexOf(previous), parts.indexOf(amount));
   if (separators.findLast((part) => hasRole(part, 'coordinator', 'comma'))?.role === 'coordinator') return true;
   const needsOtherVerb = action === 'install' && hasCategory(previous, 'product') && hasCategory(amount, 'compound');

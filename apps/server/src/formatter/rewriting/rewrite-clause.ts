@@ -31,15 +31,14 @@ function findPredicate(clause: ClassifiedClause): Predicate | undefined {
 
 /** Declines the adjectives outside noun phrases that agreed with `spoken`: "žaba je pokazená", "ktorú sme". */
 function declineFreeAdjectives(parts: Constituent[], spoken: Agreement, written: Agreement): Constituent[] {
-  return parts.map((part, index) =>
-    !isNounPhrase(part) &&
-    part.adjective &&
-    isAgreeing(part, spoken) &&
-    !hasKey(parts[index - 1], 'vsetko', 'nic') &&
-    (written.slot.startsWith('nom') || !parts.slice(1, index).some((word) => hasRole(word, 'comma', 'coordinator')))
-      ? { ...part, text: declineAdjective(part.adjective, written) }
-      : part,
-  );
+  return parts.map((part, index) => {
+    if (isNounPhrase(part) || !part.adjective || !isAgreeing(part, spoken)) return part;
+    if (hasKey(parts[index - 1], 'vsetko', 'nic')) return part;
+
+    const followsSeparator = parts.slice(1, index).some((word) => hasRole(word, 'comma', 'coordinator'));
+    if (followsSeparator && !written.slot.startsWith('nom')) return part;
+    return { ...part, text: declineAdjective(part.adjective, written) };
+  });
 }
 
 /** A predicate agrees with a material whose quantity was spoken after it: "dovezený bol štrk, 12 ton". */
@@ -63,13 +62,9 @@ function rewritePredicate(clause: ClassifiedClause): Constituent[] {
     );
   }
   const agreement = findSubjectAgreement(clause);
-  return clause.subject && agreement
-    ? declineFreeAdjectives(
-        parts,
-        getAgreement(selectCase(getSpokenSubject(clause.subject), 'nom'), 'spoken'),
-        agreement,
-      )
-    : parts;
+  if (!clause.subject || !agreement) return parts;
+  const spokenSubject = selectCase(getSpokenSubject(clause.subject), 'nom');
+  return declineFreeAdjectives(parts, getAgreement(spokenSubject, 'spoken'), agreement);
 }
 
 /** Makes the object of "treba" the subject of its replacement: "treba novú flexu" is "je potrebná nová brúska". */

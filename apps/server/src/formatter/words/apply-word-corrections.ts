@@ -13,13 +13,8 @@ export function isCorrectionMarker(part: Constituent | undefined): boolean {
 /** Returns the commas and correction words from `tokens[start]` on. */
 function listMarkers(tokens: Token[], start: number): Token[] {
   const followingTokens = tokens.slice(start, start + MAX_MARKER_LENGTH);
-  return followingTokens.slice(
-    0,
-    Math.max(
-      followingTokens.findIndex((token) => !isCorrectionMarker(token)),
-      0,
-    ),
-  );
+  const endIndex = followingTokens.findIndex((token) => !isCorrectionMarker(token));
+  return endIndex < 0 ? [] : followingTokens.slice(0, endIndex);
 }
 
 /** Reduces a correction that repeats the retracted word to a plain one: "šesť, nie šesť, ale sedem". */

@@ -85,12 +85,12 @@ function matchCardinalHour(tokens: Token[], index: number): TokenMatch | undefin
 
 /** Matches "štvrť na osem" and "trištvrte na osem". */
 function matchQuarterHour(tokens: Token[], index: number): TokenMatch | undefined {
-  const minutes = QUARTER_MINUTES.get(joinKeys(tokens, index, index + 2));
   const nextHour = tokens[index + 2]?.value;
-  if (!minutes || !nextHour) return undefined;
-  const offset = isAfternoon(nextHour, joinKeys(tokens, index - 4, index), joinKeys(tokens, index + 3, index + 6))
-    ? 12
-    : 0;
+  const minutes = nextHour && QUARTER_MINUTES.get(joinKeys(tokens, index, index + 2));
+  if (!nextHour || !minutes) return undefined;
+  const wordsBefore = joinKeys(tokens, index - 4, index);
+  const wordsAfter = joinKeys(tokens, index + 3, index + 6);
+  const offset = isAfternoon(nextHour, wordsBefore, wordsAfter) ? 12 : 0;
   return { tokens: [createToken(`${nextHour - 1 + offset}.${minutes} h`, 'clockTime')], length: 3 };
 }
 

@@ -83,9 +83,8 @@ function matchNumeral(tokens: Token[], index: number): TokenMatch | undefined {
     };
   }
 
-  const commaCount = Number(
-    tokens[end]?.key === ',' && isUnitWord(tokens[end + 2]) && !listReadings(tokens[index - 1]?.key ?? '')[0]?.noun,
-  );
+  const followsNoun = listReadings(tokens[index - 1]?.key ?? '')[0]?.noun !== undefined;
+  const commaCount = tokens[end]?.key === ',' && isUnitWord(tokens[end + 2]) && !followsNoun ? 1 : 0;
   if (!isWrittenInDigits && isRangeEnd(tokens, end + commaCount, first.value)) {
     return { tokens: [number, createToken('až')], length: first.length + commaCount };
   }
