@@ -40,8 +40,6 @@ export async function openLocalStore(sqlite: SqliteDriver, uid: string): Promise
   await sql`PRAGMA page_size = 16384`.execute(database);
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   await sql`PRAGMA synchronous = FULL`.execute(database);
-  // Storing a page uses a temporary table, which would otherwise be written to a file.
-  await sql`PRAGMA temp_store = MEMORY`.execute(database);
   await sql`PRAGMA foreign_keys = ON`.execute(database);
   // Records that a role change or a purge removes must not stay readable in free pages.
   await sql`PRAGMA secure_delete = ON`.execute(database);
