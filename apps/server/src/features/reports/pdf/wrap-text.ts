@@ -10,6 +10,8 @@ function splitIntoPieces(paragraph: string, maxWidth: number, measureWidth: Meas
 }
 
 function wrapParagraph(paragraph: string, maxWidth: number, measureWidth: MeasureWidth): string[] {
+  if (measureWidth(paragraph) <= maxWidth) return [paragraph];
+
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
@@ -32,5 +34,5 @@ function wrapParagraph(paragraph: string, maxWidth: number, measureWidth: Measur
 export function wrapText(text: string, maxWidth: number, measureWidth: MeasureWidth): string[] {
   return text
     .split(LINE_BREAK_PATTERN)
-    .flatMap((paragraph) => wrapParagraph(paragraph.replace(/\p{Control}/gu, ' '), maxWidth, measureWidth));
+    .flatMap((paragraph) => wrapParagraph(paragraph.replace(/[\p{Control} ]+/gu, ' ').trim(), maxWidth, measureWidth));
 }
