@@ -1,5 +1,5 @@
-import { afterEach, describe, expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { buildClosedShift, YESTERDAY } from '../support/test-attendance';
 import { buildMember, TODAY } from '../support/test-entities';
@@ -10,9 +10,6 @@ import { goBack } from './support/system-steps';
 import { fillField, pressButton, pressControl } from './support/user-steps';
 
 describe('the calendar', () => {
-  const defaultWindow = Dimensions.get('window');
-  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
-
   test.each([
     { records: SIGNED_DAY, expected: /8 January, 1 entry, signed$/ },
     { records: UNSIGNED_DAY, expected: /8 January, 1 entry, unsigned$/ },
@@ -27,7 +24,7 @@ describe('the calendar', () => {
     { layout: 'grid with a legend', fontScale: 1, expected: 'entry missing' },
     { layout: 'list', fontScale: 2, expected: '1 entry, signed' },
   ])('is a $layout at font scale $fontScale', async ({ fontScale, expected }) => {
-    Dimensions.set({ window: { ...defaultWindow, fontScale } });
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
     await openLog(SIGNED_DAY);
 
     await pressButton(/^Choose a day/);

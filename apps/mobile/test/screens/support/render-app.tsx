@@ -1,6 +1,7 @@
 import { afterEach, jest } from '@jest/globals';
 import type { Role, Session } from '@logbook/domain';
 import { cleanup, render } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import type { FakeSettings } from '../../../dev/fakes/fake-settings';
 import { App } from '../../../src/app/App';
 import { SESSION_KEY } from '../../../src/features/auth/session-manager';
@@ -34,12 +35,14 @@ interface RenderedApp {
   syncRecords: (records: TestRecords) => Promise<void>;
 }
 
+const DEFAULT_WINDOW = Dimensions.get('window');
 const openPlatforms: TestPlatform[] = [];
 
 afterEach(async () => {
   await cleanup();
   await jest.advanceTimersByTimeAsync(1000);
   jest.clearAllTimers();
+  Dimensions.set({ window: DEFAULT_WINDOW });
   for (const platform of openPlatforms.splice(0)) platform.dispose();
 });
 
