@@ -236,4 +236,20 @@ describe('a draft that is moved to another project', () => {
       ]);
     },
   );
+
+  test("names an edited material after that project's stock", async () => {
+    const materialMove = [
+      buildMaterialMove({ name: 'Betón C16/20' }),
+      buildMaterialMove({ name: 'Betón C25/30', projectId: otherProject.id }),
+    ];
+    const records = { project: [buildProject(), otherProject], materialMove };
+    const responses = { formatTranscript: FORMATTED_LOG, getWeather: WEATHER };
+    await openDraft({ status: 'processing' }, { records, responses });
+    await fillField('Quantity of Betón C16/20', '2,5');
+
+    await pressButton('Project, Bytový dom Lipová');
+    await pressControl('radio', /^Hala Senec/);
+
+    expect(screen.getByLabelText('Quantity of Betón C25/30')).toHaveDisplayValue('2,5');
+  });
 });

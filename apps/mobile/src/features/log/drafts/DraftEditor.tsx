@@ -1,4 +1,3 @@
-import { DraftProjectRow } from './DraftProjectRow';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
@@ -16,6 +15,7 @@ import { useEntrySubmit } from '../editor/use-entry-submit';
 import { useIsDaySigned } from '../log-queries';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import { confirmDraft, updateDraftForm } from './draft-actions';
+import { DraftProjectRow } from './DraftProjectRow';
 import { getRawTranscript, isFullyTranscribed, type LogDraft } from './log-draft';
 import { PlaybackButton } from './PlaybackButton';
 import { useDraftAddress } from './use-draft-address';
@@ -29,8 +29,15 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
   const showErrorToast = useErrorToast();
   const addressText = useDraftAddress(draft);
   const [editedFields, setEditedFields] = useState<Partial<EntryForm>>({});
+  const [editedProjectId, setEditedProjectId] = useState(draft.projectId);
   const form = { ...draft.form, ...editedFields };
   const rawTranscript = getRawTranscript(draft);
+
+  // `moveDraft` stored the edited materials under the new project's names, so the edited copy is outdated.
+  if (editedProjectId !== draft.projectId) {
+    setEditedProjectId(draft.projectId);
+    setEditedFields(({ materials, ...fields }) => fields);
+  }
 
   /** Must not read `form`: the photo picker calls the instance from the render in which it was opened. */
   function changeForm(changes: Partial<EntryForm>): void {
@@ -58,7 +65,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
         entry={draft}
         form={form}
         rawTranscript={rawTranscript}
-        projectRow={<DraftProjectRow draft={draft} />}
+        projectRow={<DraftProjectRow draft={{ ...draft, form }} />}
         addressText={addressText}
         showsErrors={showsErrors}
         onChange={changeForm}

@@ -1,12 +1,13 @@
-import type { DayKey } from '../log-queries';
-import { fetchDraftWeather } from './draft-requests';
 import { createLogEntry, type LogEntryInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
+import { listStockItems } from '../../materials/stock-queries';
 import { linkEntryPhotos } from '../../photos/photo-actions';
 import { getProject } from '../../projects/project-queries';
-import { type EntryForm, parseEntryForm } from '../editor/entry-form';
+import { type EntryForm, matchMaterialRow, parseEntryForm } from '../editor/entry-form';
 import { listNewEntryPatches } from '../entry/entry-patches';
+import type { DayKey } from '../log-queries';
 import { attachLocation, requestFirstLocation } from './draft-location';
+import { fetchDraftWeather } from './draft-requests';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
 import { createDraft, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
 
@@ -54,13 +55,18 @@ export function updateDraftForm({ store }: MemberRuntime, draftId: string, chang
   return updateDraft(store, draftId, ({ form }) => ({ form: { ...form, ...changes } }));
 }
 
-/** Assigns `draft` to `projectId`. Unless its author observed the weather, it gets that of the new site. */
+/**
+ * Assigns `draft` to `projectId` and matches its materials with that project's stock. Unless its author observed the
+ * weather, it gets that of the new site.
+ */
 export async function moveDraft(runtime: MemberRuntime, draft: LogDraft, projectId: string): Promise<void> {
   if (projectId === draft.projectId) return;
 
+  const stock = await listStockItems(runtime.store.database, projectId);
+  const materials = draft.form.materials.map((row) => matchMaterialRow(row, stock));
   await updateDraft(runtime.store, draft.id, ({ form }) => ({
     projectId,
-    form: { ...form, weather: form.weather?.source === 'observed' ? form.weather : null },
+    form: { ...form, materials, weather: form.weather?.source === 'observed' ? form.weather : null },
   }));
   const siteWeather = await fetchDraftWeather(runtime, { ...draft, projectId });
   await updateDraft(runtime.store, draft.id, (storedDraft) =>

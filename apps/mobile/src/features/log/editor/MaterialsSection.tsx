@@ -41,7 +41,7 @@ export function MaterialsSection({
 
   function applyName(row: MaterialRow, { name, unit }: MaterialChoice): void {
     // A spoken unit is a fact of the entry, so a suggestion fills only a missing one.
-    const changes = { name, unit: row.unit ?? unit ?? null, candidateNames: [] };
+    const changes = { name, originalName: name, unit: row.unit ?? unit ?? null, candidateNames: [] };
     if (row.name === '') onChange([...rows, { ...row, ...changes }]);
     else updateRow(row.id, changes);
   }

@@ -19,6 +19,8 @@ import { listMatchingStockNames } from '../../materials/stock-matching';
 export interface MaterialRow extends QuantityValue {
   id: string;
   name: string;
+  /** The name that the author gave, which `name` replaces with that of a stock row. */
+  originalName?: string;
   direction: MaterialDirection;
   /** The stock rows that `name` can mean. The author must choose while there are any. */
   candidateNames: string[];
@@ -34,16 +36,16 @@ export interface EntryForm {
   photoIds: string[];
 }
 
-/** Creates the row for `material`, under the name of the stock row that it means when exactly one fits. */
+/** Names `row` after the item of `stock` that it means when exactly one fits, and lists the candidates when more do. */
+export function matchMaterialRow({ originalName, ...row }: MaterialRow, stock: StockItem[]): MaterialRow {
+  const name = originalName ?? row.name;
+  const matchingNames = listMatchingStockNames({ name, unit: row.unit }, stock);
+  if (matchingNames.length > 1) return { ...row, name, candidateNames: matchingNames };
+  return { ...row, name: matchingNames[0] ?? name, originalName: name, candidateNames: [] };
+}
+
 export function createMaterialRow({ qty, ...material }: LogMaterial, stock: StockItem[]): MaterialRow {
-  const matchingNames = listMatchingStockNames(material, stock);
-  const isAmbiguous = matchingNames.length > 1;
-  return {
-    ...material,
-    name: isAmbiguous ? material.name : (matchingNames[0] ?? material.name),
-    qtyText: formatQuantityInput(qty),
-    candidateNames: isAmbiguous ? matchingNames : [],
-  };
+  return matchMaterialRow({ ...material, qtyText: formatQuantityInput(qty), candidateNames: [] }, stock);
 }
 
 export function createEntryForm(
