@@ -15,7 +15,7 @@ export const companyScenes: Record<string, Scene> = {
     await pressButton(phone, 'Predĺžiť');
     await pressButton(phone, /^Zavrieť$/);
     await captureScreen(phone, 'company-settings--discard');
-    await pressButton(phone, 'Zahodiť zmeny');
+    await pressButton(phone, 'Zahodiť úpravy');
     await pressButton(phone, 'IČO');
     await fillField(phone, 'IČO', '12 345');
     await pressButton(phone, 'Uložiť zmeny');

@@ -28,6 +28,10 @@ export const homeScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--during-shift');
     await pressButton(phone, 'Iná stavba');
     await captureScreen(phone, 'home--switch-site');
+    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Zapísať odchod');
+    await waitForText(phone, '· odpracované');
+    await captureScreen(phone, 'home--finished-day');
   },
 
   async 'home-forgotten-check-out'(demo, captureScreen) {
@@ -65,6 +69,33 @@ export const homeScenes: Record<string, Scene> = {
     await openTab(phone, 'Dochádzka');
     await waitForText(phone, 'Z toho nadčas');
     await captureScreen(phone, 'attendance--no-project');
+  },
+
+  async 'home-no-active-project'(demo, captureScreen) {
+    await updateDemoDatabase(demo, (database) => [
+      database.updateTable('projects').set({ status: 'closed', closedAt: '2027-01-08T11:00:00.000Z' }),
+      database.deleteFrom('shifts').where('outAt', 'is', null),
+    ]);
+    const phone = await demo.openPhone('manager');
+    await waitForText(phone, 'Žiadna aktívna zákazka');
+    await captureScreen(phone, 'home--no-active-project');
+  },
+
+  async 'home-crew-not-checked-out'(demo, captureScreen) {
+    await updateDemoDatabase(demo, (database) => {
+      const managerUid = database.selectFrom('members').select('uid').where('displayName', '=', 'Peter Hudák');
+      return [
+        database.updateTable('shifts').set({ inEnteredBy: managerUid, inOnSite: false }).where('outAt', 'is', null),
+      ];
+    });
+    const phone = await demo.openPhone('manager');
+    await checkIn(phone);
+    await waitForText(phone, 'Moja zmena');
+    await demo.setTime('2027-01-08T15:25:00Z');
+    await getControl(phone, /Moja zmena, 3/).waitFor();
+    await pressButton(phone, /^Odchod$/);
+    await waitForText(phone, 'Partia nemá zapísaný odchod');
+    await captureScreen(phone, 'home--crew-not-checked-out');
   },
 
   async 'home-manager'(demo, captureScreen) {

@@ -53,9 +53,9 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, /^Vymazať$/);
     await captureScreen(phone, 'log-entry--delete');
     await pressButton(phone, 'Vymazať záznam');
-    await waitForText(phone, 'Záznam je zmazaný');
+    await waitForText(phone, 'Záznam je vymazaný');
     await pressButton(phone, 'Otvoriť celý deň');
-    await getControl(phone, 'zmazaný záznam').waitFor();
+    await getControl(phone, 'vymazaný záznam').waitFor();
     await getControl(phone, 'Hľadať v denníku').hover();
     await captureScreen(phone, 'log-day--deleted-entry');
     await pressButton(phone, 'Hľadať v denníku');

@@ -68,7 +68,7 @@ export const logScenes: Record<string, Scene> = {
     await pressButton(phone, /^Písať$/);
     await fillField(phone, 'Čo sa na stavbe dialo', 'chalani domurovali priečky v byte štyri, minuli dve palety tehál');
     await captureScreen(phone, 'typed-entry--filled');
-    await pressButton(phone, 'Upraviť text');
+    await pressButton(phone, 'Upraviť spisovne');
     await waitForText(phone, 'Záznam čaká na signál');
     await captureScreen(phone, 'log-draft--offline');
     await pressButton(phone, 'Späť do denníka');

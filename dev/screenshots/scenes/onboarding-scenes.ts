@@ -42,10 +42,12 @@ export const onboardingScenes: Record<string, Scene> = {
     await fillField(phone, 'Overovací kód', '4827');
     await captureScreen(phone, 'verification-code--filled');
     await fillField(phone, 'Overovací kód', await demo.fetchLatestCode());
+    await getControl(phone, 'Pridať sa k firme', 'radio').click();
     await fillField(phone, 'Pozývací kód', 'K7MP4XR2');
     await pressButton(phone, 'Pridať sa k firme');
     await phone.getByRole('alert').waitFor();
     await captureScreen(phone, 'company-setup--error');
+    await getControl(phone, 'Založiť firmu', 'radio').click();
     await fillField(phone, 'Názov firmy', 'Stavby Kováč s.r.o.');
     await pressButton(phone, 'Vybrať');
     await getControl(phone, 'Zmeniť').waitFor();

@@ -48,7 +48,7 @@ export const projectScenes: Record<string, Scene> = {
     await openTab(phone, 'Úlohy');
     await captureScreen(phone, 'tasks--closed');
     await openTab(phone, 'Chat');
-    await waitForText(phone, 'Zatiaľ žiadne správy');
+    await waitForText(phone, 'Žiadne správy');
     await captureScreen(phone, 'chat--closed');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Vymazať zákazku');

@@ -12,6 +12,7 @@ export const projectTabScenes: Record<string, Scene> = {
     await updateDemoDatabase(demo, (database) => [database.deleteFrom('toolMoves'), database.deleteFrom('tools')]);
     const phone = await signInWithStalledRequests(demo, ATTENDANCE_SYNC_PATTERN);
     await openTab(phone, 'Náradie');
+    await phone.getByRole('heading', { name: 'Náradie' }).waitFor();
     await captureScreen(phone, 'tool-list--loading');
     await openTab(phone, 'Zákazky');
     await pressButton(phone, 'Nová zákazka');

@@ -61,7 +61,7 @@ export const taskScenes: Record<string, Scene> = {
   async 'tasks-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await pressButton(phone, 'Skontrolovať debnenie venca');
-    await waitForText(phone, 'Kto to urobí');
+    await waitForText(phone, 'Pridelené');
     await captureScreen(phone, 'task--done');
     await pressButton(phone, 'Späť');
     await openProject(phone);

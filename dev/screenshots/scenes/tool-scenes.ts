@@ -64,6 +64,22 @@ export const toolScenes: Record<string, Scene> = {
     await captureScreen(phone, 'sync--tool-conflict');
   },
 
+  async 'tools-archive'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Náradie');
+    await pressButton(phone, /^Rotačný laser, /);
+    await pressButton(phone, 'Ďalšie možnosti');
+    await pressButton(phone, 'Vyradiť do archívu');
+    await waitForText(phone, 'Vyradiť náradie?');
+    await pressButton(phone, 'Vyradiť do archívu');
+    await getControl(phone, 'Obnoviť z archívu').waitFor();
+    await captureScreen(phone, 'tool--archived');
+    await pressButton(phone, 'Späť');
+    await pressButton(phone, 'Zobraziť archív');
+    await getControl(phone, 'Skryť archív').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'tool-list--archive');
+  },
+
   async 'tools-empty'(demo, captureScreen) {
     const phone = await demo.openPhone(null);
     await registerOwner(demo, phone);

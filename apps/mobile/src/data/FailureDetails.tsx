@@ -20,13 +20,22 @@ export function FailureDetails({ errorCode, onRetry, onDiscard }: FailureDetails
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
+  const canRetry = errorCode !== 'invalid_image';
 
   return (
     <>
       <Notice tone="danger" icon={CircleAlert} text={t(`errors.${errorCode ?? 'unexpected'}`)} />
-      <ControlRow>
+      <ControlRow weights={[2, 3]}>
         <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
-        <Button label={t('common.retry')} icon={RefreshCw} variant="neutral" size="small" onPress={retryItem.mutate} />
+        {canRetry && (
+          <Button
+            label={t('common.retry')}
+            icon={RefreshCw}
+            variant="neutral"
+            size="small"
+            onPress={retryItem.mutate}
+          />
+        )}
       </ControlRow>
       {isConfirmOpen && (
         <ConfirmSheet

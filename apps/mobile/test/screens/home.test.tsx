@@ -1,9 +1,9 @@
-import { buildClosedShift, YESTERDAY } from '../support/test-attendance';
-import { buildDraft } from '../support/test-drafts';
-import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { queueCheckIn } from '../support/queue-check-in';
+import { buildClosedShift, YESTERDAY } from '../support/test-attendance';
+import { buildDraft } from '../support/test-drafts';
 import {
   buildCompany,
   buildLogEntry,
@@ -57,6 +57,19 @@ describe('Home', () => {
     await renderApp({ records: { member: [colleague], shift: [shift] } });
 
     expect(screen.getByText('Nobody right now')).toBeOnTheScreen();
+  });
+
+  test('offers a retry instead of an empty site after an interrupted first sync', async () => {
+    await renderApp({
+      settings: { isAirplaneMode: true },
+      queueActions: ({ store }) =>
+        store.runWrite(({ transaction }) =>
+          transaction.deleteFrom('localValues').where('key', '=', 'initialSyncCompletedAt').execute(),
+        ),
+    });
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByText('Nobody right now')).toBeNull();
   });
 });
 

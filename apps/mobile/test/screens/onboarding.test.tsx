@@ -179,6 +179,15 @@ describe('company setup', () => {
     expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
   });
 
+  test('clears the error of an unknown invite code when the code is changed', async () => {
+    await renderApp({ session, responses: { joinCompany: new ApiError('invalid_invite_code', 'no match') } });
+    await submitInviteCode('K7MP4XR9');
+
+    await fillField('Invite code', 'K7MP4XR2');
+
+    expect(screen.queryByText(/^We don't know that invite code/)).toBeNull();
+  });
+
   test.each([
     { inviteCode: 'K7MP', expected: /^Enter exactly 8 characters/ },
     { inviteCode: 'K7MP4XR9', expected: /^We don't know that invite code/ },

@@ -1,9 +1,9 @@
-import { buildSignature } from '../support/test-signatures';
-import { openProjectMenuItem } from './support/navigation-steps';
 import { expect, test } from '@jest/globals';
 import type { Project } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { buildLogEntry, buildProject, NOW } from '../support/test-entities';
+import { buildSignature } from '../support/test-signatures';
+import { openProjectMenuItem } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { pressButton, pressControl } from './support/user-steps';
 

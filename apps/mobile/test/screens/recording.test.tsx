@@ -1,10 +1,10 @@
-import { goBack } from './support/system-steps';
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { FORMATTED_LOG } from '../support/test-drafts';
 import { WEATHER } from '../support/test-entities';
 import { renderApp, type RenderOptions } from './support/render-app';
+import { goBack } from './support/system-steps';
 import { advanceTime, pressButton, runStep, sendEvent } from './support/user-steps';
 
 function renderHome(settings?: RenderOptions['settings']) {

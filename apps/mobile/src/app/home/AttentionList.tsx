@@ -1,4 +1,3 @@
-import { useCrewAttention } from './attention/use-crew-attention';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +8,7 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { selectPreviewItems } from './attention/select-preview-items';
+import { useCrewAttention } from './attention/use-crew-attention';
 import { useDraftAttention } from './attention/use-draft-attention';
 import { useMemberAttention } from './attention/use-member-attention';
 import { useMissingLogAttention } from './attention/use-missing-log-attention';

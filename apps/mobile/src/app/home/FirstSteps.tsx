@@ -1,4 +1,3 @@
-import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { formatInviteCode } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -10,6 +9,7 @@ import { DoneMark, STEP_MARKER_SIZE, StepNumber } from '../../ui/feedback/StepMa
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { STEP_NAMES, type StepName, useStepCompletion } from './first-step-queries';
 
 /** The owner's checklist, shown until all four steps are complete. A short display omits the completed ones. */

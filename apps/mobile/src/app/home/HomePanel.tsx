@@ -1,4 +1,3 @@
-import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
 import type { Shift } from '@logbook/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import type { Local } from '../../database/record-queries';
 import { CheckInButton } from '../../features/attendance/CheckInButton';
 import { CheckOutActions } from '../../features/attendance/CheckOutActions';
 import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
+import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
 import { ForgottenCheckOutPrompt } from '../../features/attendance/ForgottenCheckOutPrompt';
 import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
 import { type CheckInFlow, useCheckIn } from '../../features/attendance/use-check-in';

@@ -31,13 +31,14 @@ export function HomeScreen(): ReactElement {
             <SyncBanner />
             <PhotoDraftBanner />
             <ScrollContent refresh={refresh}>
-              {isManager && <AttentionList />}
-              <FirstSteps currentProjectId={workStatus.currentProject?.id} />
-              {isManager && <OnSiteSection />}
-              <TodayTasksSection />
-              <NewMessagesSection />
-              {!isManager && workStatus.currentProject && <WorkerEmptyState />}
-              <FirstDownloadState />
+              <FirstDownloadState>
+                {isManager && <AttentionList />}
+                <FirstSteps currentProjectId={workStatus.currentProject?.id} />
+                {isManager && <OnSiteSection />}
+                <TodayTasksSection />
+                <NewMessagesSection />
+                {!isManager && workStatus.currentProject && <WorkerEmptyState />}
+              </FirstDownloadState>
             </ScrollContent>
             <HomePanel workStatus={workStatus} />
           </>

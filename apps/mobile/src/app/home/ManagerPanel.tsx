@@ -1,17 +1,15 @@
-import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { ShiftProjectRow } from '../../features/attendance/ShiftProjectRow';
-import { IconButton } from '../../ui/input/IconButton';
-import { useIsLargeText } from '../../ui/theme/theme-context';
 import { formatDuration, type Project, type Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
 import type { Local } from '../../database/record-queries';
 import { CheckInButton } from '../../features/attendance/CheckInButton';
 import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
+import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
 import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
+import { ShiftProjectRow } from '../../features/attendance/ShiftProjectRow';
 import type { CheckInFlow } from '../../features/attendance/use-check-in';
 import { useCheckOut } from '../../features/attendance/use-check-out';
 import { useElapsedMin } from '../../features/attendance/use-elapsed-min';
@@ -19,11 +17,13 @@ import type { WorkStatus } from '../../features/attendance/work-status';
 import { RecordButton } from '../../features/log/recording/RecordButton';
 import { useIsSoleTrader } from '../../features/members/member-queries';
 import { Button } from '../../ui/input/Button';
+import { IconButton } from '../../ui/input/IconButton';
 import { Touchable } from '../../ui/input/Touchable';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { Panel } from '../../ui/layout/Panel';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
   openShift: Local<Shift> | undefined;

@@ -1,4 +1,3 @@
-import { useProjects } from '../../features/projects/project-queries';
 import { hasRole } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../data/runtime-context';
 import { useHasRole } from '../../features/members/current-member';
 import { useMembers } from '../../features/members/member-queries';
+import { useProjects } from '../../features/projects/project-queries';
 import { StateIllustration } from '../../ui/illustrations/StateIllustration';
 import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
@@ -23,10 +23,10 @@ export function NoProjectPanel(): ReactElement | null {
   const isManager = useHasRole('manager');
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const managers = useMembers().data?.filter((member) => member.active && hasRole(member, 'manager')) ?? [];
-  const { data: closedProjects } = useProjects();
-  if (!hasSynced || !closedProjects) return null;
+  const { data: projects } = useProjects();
+  if (!hasSynced || !projects) return null;
 
-  const isFirstProject = closedProjects.length === 0;
+  const isFirstProject = projects.length === 0;
   return (
     <Panel>
       <Column align="center" gap="xs" paddingX="md" paddingY="sm">

@@ -1,5 +1,3 @@
-import { useHasRole } from '../members/current-member';
-import { correctShift } from './editor/correction-actions';
 import {
   findTimesError,
   formatDay,
@@ -20,6 +18,8 @@ import { useLanguage } from '../../i18n/use-language';
 import { useSuccessFeedback } from '../../ui/feedback/use-feedback';
 import { TimeField } from '../../ui/input/TimeField';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { useHasRole } from '../members/current-member';
+import { correctShift } from './editor/correction-actions';
 import { closeForgottenShift } from './shift-actions';
 import { useOvertimeStart } from './use-overtime-start';
 

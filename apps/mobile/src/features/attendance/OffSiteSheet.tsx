@@ -1,4 +1,3 @@
-import { useHasRole } from '../members/current-member';
 import { formatDistance, formatTime, type Shift } from '@logbook/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { StatRow } from '../../ui/layout/StatRow';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { useHasRole } from '../members/current-member';
 
 export function OffSiteSheet({
   shift,

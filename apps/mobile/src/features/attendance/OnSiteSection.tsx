@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../data/runtime-context';
+import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { Avatar } from '../../ui/feedback/Avatar';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../ui/layout/Box';
@@ -41,10 +41,11 @@ export function OnSiteSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const shifts = useRunningShifts();
   const { data: members = [] } = useMembers();
   const { data: projects = [] } = useProjects();
-  if (useIsSoleTrader() || projects.length === 0) return null;
+  if (useIsSoleTrader() || !hasSynced || projects.length === 0) return null;
 
   const projectIdByUid = new Map(shifts.map((shift) => [shift.uid, shift.projectId]));
   const sites = projects

@@ -1,9 +1,9 @@
-import type { ScreenProps } from '../../navigation/routes';
 import { type Credentials, displayNameSchema, emailSchema, ENDPOINTS, newPasswordSchema } from '@logbook/domain';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
+import type { ScreenProps } from '../../navigation/routes';
 import { FormTextField } from '../../ui/input/FormTextField';
 import { useSchemaForm } from '../../ui/input/use-schema-form';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';

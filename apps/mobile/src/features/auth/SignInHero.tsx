@@ -9,13 +9,13 @@ import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 
-/** The brand panel of the sign-in screen. It collapses when the keyboard or a small display needs the space. */
-export function SignInHero(): ReactElement {
+/** The brand panel of the sign-in screen. It collapses when the keyboard, large text or a message needs the space. */
+export function SignInHero({ hasFormMessage }: { hasFormMessage: boolean }): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isCollapsed = useIsLargeText() || isKeyboardVisible;
+  const isCollapsed = useIsLargeText() || isKeyboardVisible || (isCompactHeight && hasFormMessage);
 
   return (
     <Column fill="panel" style={{ paddingTop: insets.top, flexGrow: isCollapsed ? 0 : 1 }}>

@@ -31,6 +31,7 @@ export function SignInScreen(): ReactElement {
       storeSession(await createClient().fetchEndpoint(ENDPOINTS.createSession, credentials)),
   });
   const submitForm = (): void => void form.handleSubmit((credentials) => signIn.mutate(credentials))();
+  const hasFormMessage = expiredEmail !== null || signIn.isError || Object.keys(form.formState.errors).length > 0;
 
   const actions = (
     <>
@@ -51,7 +52,7 @@ export function SignInScreen(): ReactElement {
     <Column isFlexible fill="background">
       {isFocused && <StatusBar barStyle="light-content" />}
       <FormBody actions={actions} contentStyle={{ flexGrow: 1 }}>
-        <SignInHero />
+        <SignInHero hasFormMessage={hasFormMessage} />
         <Column gap="sm" paddingX="gutter" style={{ paddingTop: SPACING.lg }}>
           {expiredEmail !== null && !signIn.error && <Notice tone="info" icon={Info} text={t('auth.sessionExpired')} />}
           <ErrorNotice error={signIn.error} />

@@ -42,7 +42,7 @@ export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
       <StateView
         illustration="empty"
         isCompact
-        title={t('chat.emptyTitle')}
+        title={t(isActive ? 'chat.emptyTitle' : 'chat.emptyClosedTitle')}
         hint={t(isActive ? 'chat.emptyHint' : 'errors.project_closed')}
       />
     </InitialSyncGate>

@@ -1,4 +1,4 @@
-import { companyNameSchema, INVITE_CODE_LENGTH, inviteCodeSchema } from '@logbook/domain';
+import { companyNameSchema, hasErrorCode, INVITE_CODE_LENGTH, inviteCodeSchema } from '@logbook/domain';
 import { useMutation } from '@tanstack/react-query';
 import Joi from 'joi';
 import Building2 from 'lucide-react-native/icons/building-2';
@@ -19,6 +19,7 @@ import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { useSessionManager } from '../auth/session-context';
 import { SignOutSheet } from '../auth/SignOutSheet';
 import { createCompany, joinCompany, type SetupIds } from './company-setup-actions';
@@ -32,6 +33,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const { t } = useTranslation();
   const platform = usePlatform();
   const sessionManager = useSessionManager();
+  const isCompactHeight = useIsCompactHeight();
   const [ids] = useState<SetupIds>(() => ({ companyId: platform.createId(), uid: platform.createId() }));
   const [option, setOption] = useState<'create' | 'join'>('create');
   const [logo, setLogo] = useState<PickedImage | null>(null);
@@ -39,9 +41,18 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const companyForm = useSchemaForm(companyFormSchema, { name: '' });
   const inviteForm = useSchemaForm(inviteFormSchema, { inviteCode: '' });
 
+  async function submitInviteCode({ inviteCode }: { inviteCode: string }): Promise<void> {
+    try {
+      await joinCompany(sessionManager, { uid: ids.uid, inviteCode });
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_invite_code')) throw error;
+      inviteForm.setError('inviteCode', { message: t('errors.invalid_invite_code') }, { shouldFocus: true });
+    }
+  }
+
   const submitHandlers = {
     create: companyForm.handleSubmit(({ name }) => createCompany(platform, sessionManager, { ...ids, name, logo })),
-    join: inviteForm.handleSubmit(({ inviteCode }) => joinCompany(sessionManager, { uid: ids.uid, inviteCode })),
+    join: inviteForm.handleSubmit(submitInviteCode),
   };
   const setup = useMutation({ mutationFn: (submittedOption: typeof option) => submitHandlers[submittedOption]() });
   const submitForm = (): void => setup.mutate(option);
@@ -65,7 +76,9 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
         <NavigationBar subtitle={t('auth.step', { step: 3, stepCount: 3 })} onLeave={() => setIsSignOutOpen(true)} />
       )}
       <FormBody actions={actions}>
-        <ScreenIntro title={t('company.setupTitle')}>{t('company.setupIntro')}</ScreenIntro>
+        <ScreenIntro title={t('company.setupTitle')}>
+          {isCompactHeight ? undefined : t('company.setupIntro')}
+        </ScreenIntro>
         <OptionCard
           icon={Building2}
           title={t('company.create.title')}

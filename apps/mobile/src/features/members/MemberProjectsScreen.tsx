@@ -1,6 +1,3 @@
-import { useHasRole } from './current-member';
-import { RoleRow } from './detail/RoleRow';
-import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { formatShortSiteAddress, type Project } from '@logbook/domain';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
@@ -22,6 +19,8 @@ import { Text } from '../../ui/Text';
 import { toggleProjectMember } from '../projects/project-actions';
 import { useProjects } from '../projects/project-queries';
 import { ProjectThumbnail } from '../projects/ProjectThumbnail';
+import { useHasRole } from './current-member';
+import { RoleRow } from './detail/RoleRow';
 import { useMember } from './member-queries';
 
 function ProjectChecklist({ uid, projects }: { uid: string; projects: Project[] }): ReactElement {
@@ -50,10 +49,12 @@ function ProjectChecklist({ uid, projects }: { uid: string; projects: Project[] 
       </ListGroup>
       {isOwner && member && (
         <>
-          <SectionHeader title={t('members.projects.roleHint')} />
           <ListGroup>
             <RoleRow member={member} />
           </ListGroup>
+          <Text variant="detail" color="textSecondary">
+            {t('members.projects.roleHint')}
+          </Text>
         </>
       )}
     </ScrollContent>

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { InitialSyncGate } from '../../data/InitialSyncGate';
+import { useSyncState } from '../../data/runtime-context';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { ListSkeleton } from '../../ui/feedback/Skeleton';
@@ -37,13 +38,14 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
   const canCreate = useHasRole('manager') && isProjectActive;
   const [filter, setFilter] = useState<{ status: TaskStatus; limit: number }>({ status: 'open', limit: PAGE_SIZE });
   const listingQuery = useTaskListing(project.id, filter.status, filter.limit);
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const counts = listingQuery.data?.counts;
   useFirstPermissionRequest();
 
   function formatFilterLabel(status: TaskStatus): string {
     const name = t(`tasks.filters.${status}`);
     const hasRoomForCount = status !== 'done' || width >= MIN_WINDOW_WIDTH_FOR_DONE_COUNT;
-    return counts && hasRoomForCount ? `${name} · ${counts[status]}` : name;
+    return hasSynced && counts && hasRoomForCount ? `${name} · ${counts[status]}` : name;
   }
 
   function loadNextPage(): void {

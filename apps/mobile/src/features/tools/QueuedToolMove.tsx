@@ -15,11 +15,7 @@ export function QueuedToolMove({ input, isRejected }: { input: ToolMoveInput; is
     <Column gap="xs">
       {tool && <Text>{tool.name}</Text>}
       <MoveParties move={input} />
-      {isRejected && (
-        <Text color="danger" weight="semiBold">
-          {statusText}
-        </Text>
-      )}
+      {isRejected && <Text weight="semiBold">{statusText}</Text>}
     </Column>
   );
 }

@@ -113,7 +113,7 @@ export const attendance = {
   },
   notice: {
     title: 'Location in attendance',
-    text: 'We read it only at check-in and check-out. We do not track you during or after the shift.',
+    text: 'We read it only at check-in, at check-out and for a photo or an entry. We do not track you.',
     acknowledge: 'I acknowledge',
     content: {
       title: 'What is recorded',

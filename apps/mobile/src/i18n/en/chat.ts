@@ -6,6 +6,7 @@ export const chat = {
   newest: 'Latest',
   emptyTitle: 'No messages yet',
   emptyHint: 'Write to the crew or send a photo. Everyone in this project sees it.',
+  emptyClosedTitle: 'No messages',
   placeholder: 'Write a message',
   send: 'Send',
   tooLong: 'The message is too long ({{length}}/{{limit}}). Shorten it.',

@@ -3,7 +3,7 @@ export const log = {
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',
   chooseDay: 'Choose a day',
-  fromAttendance: 'from attendance',
+  inAttendance: 'in attendance',
   dayStatuses: {
     signed: 'signed',
     unsigned: 'unsigned',
@@ -27,6 +27,7 @@ export const log = {
   previousEntry: 'Previous entry',
   emptyTitle: 'No entries yet',
   emptyHint: 'Say what happened on site, in Slovak. We write the formal text for you.',
+  emptyClosedTitle: 'No entries',
   emptyClosedHint: 'The project is closed. Find its earlier entries in the calendar or by searching.',
   type: 'Type',
   newEntry: 'New entry',

@@ -10,6 +10,7 @@ export const sync = {
   failedCount_one: '{{count}} item was not sent',
   failedCount_other: '{{count}} items were not sent',
   allSent: 'Everything is sent',
+  blocked: 'Cannot sync',
   lastSyncedAt: 'Last synced at {{time}}',
   automaticHint: 'Data is sent by itself whenever you have a signal.',
   syncNow: 'Sync now',

@@ -41,6 +41,7 @@ export const tasks = {
   titleLabel: 'What needs doing',
   descriptionLabel: 'Description (optional)',
   assignee: 'Who does it',
+  doneAssignee: 'Assigned',
   otherMembers: 'Others',
   leaveUnassigned: 'Leave unassigned',
   dueDate: 'Due date',

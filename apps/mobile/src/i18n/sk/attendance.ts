@@ -117,7 +117,7 @@ export const attendance = {
   },
   notice: {
     title: 'Poloha v dochádzke',
-    text: 'Zistíme ju len pri príchode a odchode. Počas zmeny ani po nej vás nesledujeme.',
+    text: 'Zistíme ju len pri príchode, odchode a pri fotke či zázname. Váš pohyb nesledujeme.',
     acknowledge: 'Beriem na vedomie',
     content: {
       title: 'Čo sa zapíše',

@@ -8,6 +8,7 @@ export const chat = {
   newest: 'Najnovšie',
   emptyTitle: 'Zatiaľ žiadne správy',
   emptyHint: 'Napíšte partii alebo pošlite fotku. Uvidí to každý v tejto zákazke.',
+  emptyClosedTitle: 'Žiadne správy',
   placeholder: 'Napíšte správu',
   send: 'Odoslať',
   tooLong: 'Správa je pridlhá ({{length}}/{{limit}}). Skráťte ju.',

@@ -45,7 +45,7 @@ export const members = {
     title: 'Zákazky',
     none: 'Zatiaľ žiadna',
     hint: 'Pracovník vidí iba označené zákazky a iba na nich si zapíše príchod.',
-    roleHint: 'Vedúci vidí všetky zákazky',
+    roleHint: 'Vedúci vidí všetky zákazky.',
     emptyHint: 'Ľudí môžete pridať iba k aktívnej zákazke.',
   },
   personalCode: {

@@ -14,6 +14,7 @@ export const sync = {
   failedCount_many: '{{count}} položky sa neodoslalo',
   failedCount_other: '{{count}} položiek sa neodoslalo',
   allSent: 'Všetko je odoslané',
+  blocked: 'Nedá sa synchronizovať',
   lastSyncedAt: 'Naposledy synchronizované o {{time}}',
   automaticHint: 'Údaje sa odosielajú samy, keď máte signál.',
   syncNow: 'Synchronizovať teraz',

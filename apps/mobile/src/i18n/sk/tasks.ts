@@ -45,6 +45,7 @@ export const tasks = {
   titleLabel: 'Čo treba urobiť',
   descriptionLabel: 'Popis (nepovinný)',
   assignee: 'Kto to urobí',
+  doneAssignee: 'Pridelené',
   otherMembers: 'Ďalší',
   leaveUnassigned: 'Nechať nepridelenú',
   dueDate: 'Termín',

@@ -7,8 +7,14 @@ import { Text } from '../Text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE } from '../theme/metrics';
 import type { Status } from './StatusBadge';
 
+interface BannerProps extends Status {
+  /** Marks a banner that asks for a tap. The default is `true` for the `danger` tone. */
+  hasChevron?: boolean;
+  onPress: () => void;
+}
+
 /** A full-width status line under a screen's header. */
-export function Banner({ tone, icon, text, onPress }: Status & { onPress: () => void }): ReactElement {
+export function Banner({ tone, icon, text, hasChevron = tone === 'danger', onPress }: BannerProps): ReactElement {
   return (
     <Touchable label={text} aria-live="polite" fill={`${tone}Muted`} onPress={onPress}>
       <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
@@ -16,7 +22,7 @@ export function Banner({ tone, icon, text, onPress }: Status & { onPress: () => 
         <Text variant="detail" weight="semiBold" color={tone} isFlexible maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {text}
         </Text>
-        {tone === 'danger' && <Icon icon={ChevronRight} size={20} color={tone} />}
+        {hasChevron && <Icon icon={ChevronRight} size={20} color={tone} />}
       </Row>
     </Touchable>
   );

@@ -16,12 +16,13 @@ interface StateMessageProps {
   isCompact?: boolean;
 }
 
-export function StateMessage({ illustration, title, hint, isCompact }: StateMessageProps): ReactElement {
-  const isIllustrationHidden = useIsCompactHeight() && isCompact;
+export function StateMessage({ illustration, title, hint, isCompact = false }: StateMessageProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
+  const hasIllustration = !(isCompact && isCompactHeight);
   return (
     <Column align="center" gap="sm" padding="lg">
-      {!isIllustrationHidden && <StateIllustration name={illustration} width={isCompact ? 180 : 260} />}
-      <Text variant="title" role="heading" align="center" style={styles.title}>
+      {hasIllustration && <StateIllustration name={illustration} width={isCompact || isCompactHeight ? 180 : 260} />}
+      <Text variant="title" role="heading" align="center" style={hasIllustration && styles.title}>
         {title}
       </Text>
       <Text color="textSecondary" align="center">

@@ -3,7 +3,7 @@ import { IconTile } from '../feedback/IconTile';
 import type { IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
-import { useColors, useIsLargeText } from '../theme/theme-context';
+import { useColors, useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
 
@@ -13,7 +13,7 @@ interface OptionCardProps {
   description: string;
   isSelected: boolean;
   onSelect: () => void;
-  /** The fields that belong to this option. */
+  /** The fields that belong to this option. A short window shows them only while it is selected. */
   children?: ReactNode;
 }
 
@@ -27,6 +27,7 @@ export function OptionCard({
 }: OptionCardProps): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
   const borderWidth = isSelected ? 2 : 1;
   const borderColor = isSelected ? colors.selected : colors.separator;
 
@@ -44,7 +45,7 @@ export function OptionCard({
           <SelectionMark role="radio" isSelected={isSelected} />
         </Row>
       </Touchable>
-      {children}
+      {(isSelected || !isCompactHeight) && children}
     </Column>
   );
 }

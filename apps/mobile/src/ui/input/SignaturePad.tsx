@@ -5,7 +5,6 @@ import {
   SIGNATURE_PAD_SIZE,
   type SignatureStrokes,
 } from '@logbook/domain';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createAnimatedComponent, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
-import { StatusLabel } from '../feedback/StatusLabel';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import { COLORS_BY_SCHEME } from '../theme/colors';
@@ -26,6 +24,7 @@ export interface SignaturePadProps {
   /** Names the signer. */
   label: string;
   strokes: SignatureStrokes;
+  /** Replaces the hint inside the pad, so that the pad stays in position when a stroke clears it. */
   error?: string;
   onChange: Dispatch<SetStateAction<SignatureStrokes>>;
 }
@@ -50,12 +49,16 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
     width / widthPx,
   );
   const activeStrokeProps = useAnimatedProps(() => ({ d: pathData.get() }));
+  const isEmpty = strokes.length === 0;
 
   return (
     <Column gap="xs">
       <Row gap="sm" justify="space-between" style={styles.header}>
         <Text variant="label">{label}</Text>
-        {strokes.length > 0 && <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />}
+        {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
+        <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
+          <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />
+        </Row>
       </Row>
       <ColorSchemeContext value="light">
         <GestureDetector gesture={gesture}>
@@ -69,8 +72,13 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
             style={[styles.pad, { borderColor: error ? colors.danger : colors.border }]}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
-            <Text variant="detail" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
-              {t('signing.padHint')}
+            <Text
+              variant="detail"
+              color={error ? 'danger' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
+              {error ?? t('signing.padHint')}
             </Text>
             <View style={[StyleSheet.absoluteFill, styles.ink]}>
               <Svg width="100%" height="100%" viewBox={`0 0 ${widthPx} ${heightPx}`}>
@@ -84,13 +92,14 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
           </Column>
         </GestureDetector>
       </ColorSchemeContext>
-      {error !== undefined && <StatusLabel color="danger" icon={CircleAlert} text={error} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: 44 },
+  clearButton: { alignSelf: 'stretch' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   pad: { width: '100%', aspectRatio: widthPx / heightPx, borderWidth: 1, paddingBottom: SPACING.md },
   ink: { pointerEvents: 'none' },
 });

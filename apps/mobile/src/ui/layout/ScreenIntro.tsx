@@ -10,7 +10,7 @@ export function ScreenIntro({ title, children }: { title: string; children: Reac
       <Text variant="largeTitle" role="heading">
         {title}
       </Text>
-      <Text color="textSecondary">{children}</Text>
+      {children !== undefined && <Text color="textSecondary">{children}</Text>}
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useSyncState } from '../../../data/runtime-context';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { useRecentMissingDays } from '../../../features/log/calendar/day-activity-queries';
+import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useProjects } from '../../../features/projects/project-queries';
 import type { AttentionItem } from './attention-item';
 

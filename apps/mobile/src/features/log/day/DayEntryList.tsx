@@ -21,12 +21,13 @@ export function DayEntryList(props: DayViewProps): ReactElement {
   const { project, dayLog } = props;
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
+  const isProjectClosed = project.status === 'closed';
 
   const header = (
     <>
       <Column gap="sm" paddingX="gutter" paddingY="md">
         <DayHeader {...props} />
-        <DaySummary content={dayLog} />
+        <DaySummary content={dayLog} isProjectClosed={isProjectClosed} />
       </Column>
       {dayLog.signatures.length > 0 ? <SignatureBand signatures={dayLog.signatures} /> : <Separator />}
     </>
@@ -48,8 +49,8 @@ export function DayEntryList(props: DayViewProps): ReactElement {
         <StateMessage
           illustration="empty"
           isCompact
-          title={t('log.emptyTitle')}
-          hint={t(project.status === 'active' ? 'log.emptyHint' : 'log.emptyClosedHint')}
+          title={t(isProjectClosed ? 'log.emptyClosedTitle' : 'log.emptyTitle')}
+          hint={t(isProjectClosed ? 'log.emptyClosedHint' : 'log.emptyHint')}
         />
       }
       ListFooterComponent={<DayFooter {...props} />}

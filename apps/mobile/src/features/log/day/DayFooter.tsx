@@ -1,18 +1,18 @@
 import { capitalizeText, formatDay } from '@logbook/domain';
-import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
-import { useLanguage } from '../../../i18n/use-language';
-import { usePreviousEntryDay } from './use-previous-entry-day';
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import Search from 'lucide-react-native/icons/search';
 import Signature from 'lucide-react-native/icons/signature';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/use-language';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { Separator } from '../../../ui/layout/Separator';
 import type { DayViewProps } from './DayHeader';
+import { usePreviousEntryDay } from './use-previous-entry-day';
 
 /** The less frequent actions of the log, under the day's entries. */
 export function DayFooter({ project, dayLog, onSelectDay }: DayViewProps): ReactElement {

@@ -25,6 +25,12 @@ import { getWeatherIcon } from '../weather/weather-icons';
 import { formatWeather, formatWeatherDetail } from '../weather/weather-text';
 import { WeatherAttribution } from '../weather/WeatherAttribution';
 
+interface DaySummaryProps {
+  content: DayContent;
+  /** A closed project gets no more entries, so its missing weather is final. */
+  isProjectClosed?: boolean;
+}
+
 /** Returns the day's latest real weather, and a long-term average only when there is none. */
 function findDayWeather(readings: Weather[]): Weather | null {
   return listActualReadings(readings).at(-1) ?? readings.at(-1) ?? null;
@@ -44,13 +50,15 @@ function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: stri
   );
 }
 
-function WeatherCell({ readings, hasEntries }: { readings: Weather[]; hasEntries: boolean }): ReactElement {
+function WeatherCell({ content, isProjectClosed }: DaySummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useSyncState((state) => state.status === 'offline');
-  const weather = findDayWeather(readings);
+  const weather = findDayWeather(content.summary.weatherReadings);
   const icon = getWeatherIcon(weather);
 
+  if (!weather && isProjectClosed)
+    return <SummaryCell icon={icon} value={t('weather.title')} detail={t('weather.unavailable')} />;
   if (!weather && isOffline)
     return <SummaryCell icon={icon} value={t('weather.dayUnavailable')} detail={t('weather.addedWhenOnline')} />;
   if (!weather)
@@ -58,7 +66,7 @@ function WeatherCell({ readings, hasEntries }: { readings: Weather[]; hasEntries
       <SummaryCell
         icon={icon}
         value={t('weather.title')}
-        detail={t(hasEntries ? 'weather.unavailable' : 'weather.addedWithEntry')}
+        detail={t(content.entries.length > 0 ? 'weather.unavailable' : 'weather.addedWithEntry')}
       />
     );
 
@@ -79,7 +87,8 @@ function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
 }
 
 /** The weather, working hours and headcount. On a signed day they are those that the signer saw. */
-export function DaySummary({ content: { summary, entries, addenda } }: { content: DayContent }): ReactElement {
+export function DaySummary({ content, isProjectClosed }: DaySummaryProps): ReactElement {
+  const { summary, entries, addenda } = content;
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
@@ -91,13 +100,13 @@ export function DaySummary({ content: { summary, entries, addenda } }: { content
   return (
     <Column gap="sm">
       <Container gap="md" align="stretch">
-        <WeatherCell readings={weatherReadings} hasEntries={entries.length > 0} />
+        <WeatherCell content={content} isProjectClosed={isProjectClosed} />
         {!isLargeText && <VerticalSeparator />}
         <Row style={{ flexGrow: 1 }}>
           <SummaryCell
             icon={HardHat}
             value={crew.length > 0 ? t('members.count', { count: crew.length }) : t('members.nobody')}
-            detail={formatWorkingHours(summary, language) ?? t('log.fromAttendance')}
+            detail={formatWorkingHours(summary, language) ?? t('log.inAttendance')}
           />
         </Row>
       </Container>

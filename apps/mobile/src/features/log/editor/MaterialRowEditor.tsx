@@ -74,15 +74,17 @@ export function MaterialRowEditor({
         </Column>
       )}
       <Row gap="sm" isWrapping>
-        <SegmentedControl
-          options={[
-            { value: 'used', label: t('materials.directions.used') },
-            { value: 'in', label: t('materials.directions.in') },
-          ]}
-          value={row.direction}
-          onChange={(direction) => onChange({ direction })}
-        />
-        <Row isFlexible style={styles.quantity}>
+        <Column style={styles.direction}>
+          <SegmentedControl
+            options={[
+              { value: 'used', label: t('materials.directions.used') },
+              { value: 'in', label: t('materials.directions.in') },
+            ]}
+            value={row.direction}
+            onChange={(direction) => onChange({ direction })}
+          />
+        </Column>
+        <Row style={styles.quantity}>
           <Column isFlexible>
             <QuantityField
               label={t('materials.quantityOf', { name: row.name })}
@@ -107,6 +109,7 @@ export function MaterialRowEditor({
 const styles = StyleSheet.create({
   header: { columnGap: SPACING.gutter },
   candidates: { paddingBottom: SPACING.sm },
-  // With less width than its three touch targets need, the quantity moves under the direction.
-  quantity: { minWidth: 160, marginRight: -SPACING.gutter },
+  direction: { flexGrow: 1, flexShrink: 1 },
+  // The quantity takes nearly all spare width. With less than its three touch targets need, it moves to its own line.
+  quantity: { flex: 100, minWidth: 160, marginRight: -SPACING.gutter },
 });

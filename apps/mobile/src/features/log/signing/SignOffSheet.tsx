@@ -1,6 +1,6 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { formatDay, formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
@@ -16,6 +17,7 @@ import { Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
+import { useIsCompactHeight } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import type { DayLog } from '../log-queries';
 import { signDay } from './sign-day';
@@ -47,6 +49,7 @@ export function SignOffSheet({
   const runtime = useRuntime();
   const { member } = useCurrentMember();
   const showSuccess = useSuccessFeedback();
+  const isCompactHeight = useIsCompactHeight();
   const { strokes, padProps, validateSignature } = useSignatureField();
   const hasOpenShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'open');
   const hasUnresolvedShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'unresolved');
@@ -64,7 +67,14 @@ export function SignOffSheet({
       subtitle={project.name}
       hasUnsavedInput={strokes.length > 0}
       actions={
-        <Button label={t('signing.signAndLock')} isBusy={submitSignature.isPending} onPress={submitSignature.mutate} />
+        <>
+          {isCompactHeight && <StatusLabel icon={Lock} text={t('signing.shortLockHint')} />}
+          <Button
+            label={t('signing.signAndLock')}
+            isBusy={submitSignature.isPending}
+            onPress={submitSignature.mutate}
+          />
+        </>
       }
       onClose={onClose}
     >
@@ -86,7 +96,7 @@ export function SignOffSheet({
         label={`${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`}
         {...padProps}
       />
-      <SignOffNote icon={Lock} text={t('signing.lockHint')} />
+      {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}
     </BottomSheet>
   );
 }

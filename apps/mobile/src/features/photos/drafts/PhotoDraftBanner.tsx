@@ -20,6 +20,7 @@ export function PhotoDraftBanner(): ReactElement | null {
       tone="info"
       icon={Camera}
       text={t('photos.unsaved', { count: draftIds.length })}
+      hasChevron
       onPress={() => navigation.navigate('PhotoDrafts', { draftIds })}
     />
   );

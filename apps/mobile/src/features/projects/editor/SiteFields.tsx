@@ -1,10 +1,10 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { Notice } from '../../../ui/feedback/Notice';
 import { formatSiteAddress } from '@logbook/domain';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../ui/feedback/Notice';
 import { FieldError } from '../../../ui/input/FieldFrame';
 import { FormTextField } from '../../../ui/input/FormTextField';
 import { IconButton } from '../../../ui/input/IconButton';

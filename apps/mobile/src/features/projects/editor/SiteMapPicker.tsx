@@ -10,6 +10,7 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { FLOATING_SHADOW, SPACING } from '../../../ui/theme/metrics';
+import { useIsCompactHeight } from '../../../ui/theme/theme-context';
 import { MyLocationButton } from './MyLocationButton';
 import { RadiusSlider } from './RadiusSlider';
 import { SitePin } from './SitePin';
@@ -28,12 +29,13 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
   const { t } = useTranslation();
   const language = useLanguage();
   const { SiteMap } = usePlatform().views;
+  const mapHeight = useIsCompactHeight() ? 168 : 256;
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const unavailableText = pin ? formatSiteAddress({ ...pin, address: '' }) : t('projects.mapUnavailable');
 
   return (
     <Column fill="surface" radius="button" style={styles.card}>
-      <Column fill="surfaceMuted" style={styles.map}>
+      <Column fill="surfaceMuted" style={{ height: mapHeight }}>
         <SiteMap
           center={pin ?? SLOVAKIA_CENTER}
           radiusM={pin && radiusM}
@@ -72,7 +74,6 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', marginTop: SPACING.xs },
-  map: { height: 256 },
   hint: {
     position: 'absolute',
     left: 10,

@@ -45,7 +45,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
       )}
       <ListRow
         title={assignee?.displayName ?? t('tasks.unassigned')}
-        subtitle={t('tasks.assignee')}
+        subtitle={t(task.status === 'done' ? 'tasks.doneAssignee' : 'tasks.assignee')}
         leading={<AssigneeAvatar assignee={assignee} size={ICON_TILE_SIZE} />}
       />
       <ListRow
