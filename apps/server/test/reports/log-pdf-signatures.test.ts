@@ -47,7 +47,9 @@ test('prints a deleted entry as deleted, with its text', async ({ manager, proje
     createRevisionKey(await createTestLogEntry(manager, projectId, { formalText: 'Omyl.' })),
   );
 
-  expect(await downloadLogPages(manager, projectId)).toEqual([expect.stringMatching(/Záznam bol zmazaný\..*„Omyl\.“/)]);
+  expect(await downloadLogPages(manager, projectId)).toEqual([
+    expect.stringMatching(/Záznam bol vymazaný\..*„Omyl\.“/),
+  ]);
 });
 
 test("prints a visitor's name and role", async ({ manager, projectId }) => {
@@ -86,7 +88,7 @@ test('prints an overtaking deletion as an addendum', async ({ manager, owner, pr
 
   const [page] = await downloadLogPages(manager, projectId);
 
-  expect(page).toMatch(/12:42 Prvý text\..*Za zhotoviteľa.*Zmazanie podpísaného záznamu z 12:42/);
+  expect(page).toMatch(/12:42 Prvý text\..*Za zhotoviteľa.*Vymazanie podpísaného záznamu z 12:42/);
 });
 
 test('prints the signed crew, and a later check-out below the signature', async ({ manager, worker, projectId }) => {

@@ -16,7 +16,7 @@ import type { LogReportDay, MemberNameLookup } from './load-log-report';
 const TIME_WIDTH = 42;
 const DATE_TIME_WIDTH = 98;
 const AUTHOR_WIDTH = 88;
-const DELETED_TEXT = 'Záznam bol zmazaný.';
+const DELETED_TEXT = 'Záznam bol vymazaný.';
 
 function createColumns(timeWidth: number): Table['columns'] {
   return [
@@ -32,7 +32,7 @@ function listHistoryLines(entry: LogEntry, getMemberName: MemberNameLookup): str
     const replacedRevision = version.earlierRevisions.at(-1);
     if (!replacedRevision) return [];
 
-    const action = version.isDeleted ? 'Zmazané' : 'Upravené';
+    const action = version.isDeleted ? 'Vymazané' : 'Upravené';
     const change = `${action} ${formatDateTime(getRevisionTime(version))} (${formatRevisionAuthor(version, getMemberName)})`;
     if (replacedRevision.isDeleted) return change;
     const content = [`„${replacedRevision.formalText}“`, ...listRevisionFacts(replacedRevision)].join(' · ');
@@ -66,7 +66,7 @@ export function createAddendumTable({ entries, addenda }: LogReportDay, getMembe
     const isOfSignedEntry = entries.some((entry) => entry.id === version.id);
     if (!isOfSignedEntry) return [facts, ...listHistoryLines(version, getMemberName)];
 
-    const action = version.isDeleted ? 'Zmazanie' : 'Úprava';
+    const action = version.isDeleted ? 'Vymazanie' : 'Úprava';
     return [`${action} podpísaného záznamu ${formatEntryReference(version)}`, facts];
   }
 

@@ -31,7 +31,7 @@ import type { LogReport, LogReportDay } from './load-log-report';
 
 type EntryRow = LogEntry & { state: string; signerNames: string };
 
-const REVISION_NOTES = { created: [], edited: ['upravené'], deleted: ['zmazané'] };
+const REVISION_NOTES = { created: [], edited: ['upravené'], deleted: ['vymazané'] };
 
 function createEntryRow(version: LogEntry, state: string, { signatures }: LogReportDay): EntryRow {
   const signers = signatures.filter((signature) => isRevisionSigned(version, signature));
