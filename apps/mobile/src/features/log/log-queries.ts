@@ -1,5 +1,4 @@
 import {
-  type Day,
   type DayContent,
   type DaySignature,
   getProjectScopeId,
@@ -15,13 +14,9 @@ import type { Database } from '../../database/tables';
 import { listShifts } from '../attendance/shift-queries';
 import { listMembers } from '../members/member-queries';
 import { listDayPhotos } from '../photos/photo-lists';
+import type { DayKey } from './day-key';
 import { listDrafts } from './drafts/draft-table';
 import type { LogDraft } from './drafts/log-draft';
-
-export interface DayKey {
-  projectId: string;
-  day: Day;
-}
 
 export interface DayLog extends DayKey, DayContent<Local<LogEntry>, Local<Photo>, Local<DaySignature>> {
   drafts: LogDraft[];

@@ -16,7 +16,7 @@ import { useRuntime } from '../../../data/runtime-context';
 import { useLocalQuery } from '../../../data/use-local-query';
 import { selectField, selectRecords } from '../../../database/record-queries';
 import type { Database } from '../../../database/tables';
-import type { DayKey } from '../log-queries';
+import type { DayKey } from '../day-key';
 
 const RECENT_DAY_COUNT = 7;
 const WORKED_SHIFT_STATUSES: Shift['status'][] = ['open', 'closed', 'corrected'];

@@ -13,7 +13,7 @@ import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
 import { useSitePhotoCapture } from '../../photos/drafts/use-photo-capture';
 import { ExportActions } from '../../reports/ExportActions';
-import type { DayKey } from '../log-queries';
+import type { DayKey } from '../day-key';
 import { RecordButton } from '../recording/RecordButton';
 
 function EntryButtons({ target }: { target: DayKey }): ReactElement {

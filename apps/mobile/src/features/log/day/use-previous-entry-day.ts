@@ -1,7 +1,7 @@
 import { addDays, type Day, getProjectScopeId } from '@logbook/domain';
 import { useLocalQuery } from '../../../data/use-local-query';
 import { listRecords } from '../../../database/record-queries';
-import type { DayKey } from '../log-queries';
+import type { DayKey } from '../day-key';
 
 const MIN_DAY = '0000-01-01';
 

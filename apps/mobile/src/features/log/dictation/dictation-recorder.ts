@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MemberRuntime } from '../../../sync/member-runtime';
+import type { DayKey } from '../day-key';
 import { discardDraft } from '../drafts/draft-actions';
 import { attachLocation } from '../drafts/draft-location';
 import { updateDraft, upsertDraft } from '../drafts/draft-table';
 import { createDraft, type LogDraft } from '../drafts/log-draft';
-import type { DayKey } from '../log-queries';
 import { recordDictation } from './record-dictation';
 import { createRecording, type Recording } from './recording-state';
 import { superviseRecording } from './supervise-recording';

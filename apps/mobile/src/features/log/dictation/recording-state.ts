@@ -1,4 +1,4 @@
-import type { DayKey } from '../log-queries';
+import type { DayKey } from '../day-key';
 import type { RecognizedText } from './recognize-speech';
 
 const LEVEL_COUNT = 40;

@@ -1,6 +1,6 @@
 import type { Instant, LocationFix } from '@logbook/domain';
+import type { DayKey } from '../day-key';
 import type { EntryForm } from '../editor/entry-form';
-import type { DayKey } from '../log-queries';
 
 /** One run of the recogniser, or one file of the audio recorder. */
 export interface DictationSegment {

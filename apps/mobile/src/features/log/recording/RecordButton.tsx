@@ -11,9 +11,9 @@ import { Row } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import type { DayKey } from '../day-key';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
-import type { DayKey } from '../log-queries';
 import { useRecordGesture } from './use-record-gesture';
 
 interface RecordButtonProps {

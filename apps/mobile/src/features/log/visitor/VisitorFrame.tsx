@@ -14,7 +14,7 @@ import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Text } from '../../../ui/Text';
 import { useProject } from '../../projects/project-queries';
-import type { DayKey } from '../log-queries';
+import type { DayKey } from '../day-key';
 
 interface VisitorFrameProps {
   title: string;

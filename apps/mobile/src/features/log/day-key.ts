@@ -1,0 +1,6 @@
+import type { Day } from '@logbook/domain';
+
+export interface DayKey {
+  projectId: string;
+  day: Day;
+}
