@@ -54,6 +54,7 @@ describe('extractMaterials', () => {
     ['waste', 'tehly sme hádzali do kontajnera'],
     ['a theft', 'niekto potiahol paletu tehál'],
     ['an order', 'objednal som 60 vriec cementu'],
+    ['forbidden work', 'dozor nám zakázal klásť parkety'],
     ['an inspection', 'dozor prevzal výstuž'],
   ])('does not list %s', (_name, transcript) => {
     expect(listMaterials(transcript)).toEqual([]);

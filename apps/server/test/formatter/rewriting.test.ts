@@ -13,6 +13,13 @@ test.each([
 });
 
 test.each([
+  ['a subject that is only a numeral', 'jedna bola rozbitá', 'Jedna bola rozbitá.'],
+  ['a past form that resembles a Czech adjective', 'v pivnici praskla hadica', 'V pivnici praskla hadica.'],
+])('keeps the spoken verb for %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test.each([
   ['dokončili sme starý šalung', 'Dokončilo sa staré debnenie.'],
   ['bager prišiel a začal kopať', 'Rýpadlo prišlo a začalo kopať.'],
   ['žaba je pokazená', 'Vibračné ubíjadlo je pokazené.'],

@@ -52,7 +52,7 @@ export const SLANG_ADJECTIVES = `
   unavený < uťahaný, zmordovaný, vyšťavený, zdrbaný; nefunkčný < zdochnutý, skapatý, kľaknutý
   znečistený < zasvinený, zaprasený, zababraný, zafúľaný; nový < novučičký, zbrusunový; riadny < poriadny
   gumový < gumený; odkvapový < okapový; debniaci < šalovací, bedniaci; škárovací < špárovací, spárovací, fugovací
-  soklový < coklový; existujúci < stávajúci; vykurovací < topný; hrubý < tlustý; prasknutý < prasklý; spadnutý < spadlý
+  soklový < coklový; existujúci < stávajúci; vykurovací < topný; hrubý < tlustý
   zamrznutý < zamrzlý; stuhnutý < ztuhlý; stvrdnutý < ztvrdlý, stvrdlý; hrdzavý < rezavý, zrezivený; zhnitý < shnilý
   sadrokartónový < sadrošový, rigipsový; polyetylénový < igelitový; drôtený < drátený; murovací < zdiaci
 `;

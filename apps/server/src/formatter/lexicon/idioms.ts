@@ -12,7 +12,7 @@ const QUANTITIES = `
   polmetra > pol metra; poltony > pol tony; pollitra > pol litra; polkila > pol kila; polvedra > pol vedra
   dvaapolka|dvaapolku|dvaapolky|dvaapol|dveapol > 2,5; jedenapolka|jedenapolku|jedenapolky|jedenapol > 1,5
   meter na meter > 1x1 m; dokopy|dohromady > spolu; suma sumárum > spolu; všehovšudy > spolu; plus mínus > približne
-  viac menej > približne; cirka|circa|bratu|bajočko|voko > približne; od oka > odhadom; tak akurát > presne
+  vecej > viac; viac menej > približne; cirka|circa|bratu|bajočko|voko > približne; od oka > odhadom; tak akurát > presne
   akurát tak > presne; necelý|necelá|necelú|necelé|necelých > takmer; niečo cez|vyše > vyše; čosi cez|vyše > vyše
   na dvakrát|nadvakrát > dvakrát; na trikrát > trikrát; kopec|hafo|mrte|fúúra|habadej|kvantum > veľa
   trocha|trošku|trošička|trošičku|trošíčku|máličko > trochu; zopár|pár > niekoľko

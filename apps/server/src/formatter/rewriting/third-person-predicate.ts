@@ -74,9 +74,12 @@ export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): 
   // The quantity in "dlhé sú 7 metrov" is a dimension, so the verb keeps the number of its omitted subject.
   if (isBareQuantity(clause.subject) && clause.parts.some(isDimensionAdjective)) return undefined;
 
-  const { head, count } = clause.subject;
+  const { head, count, unit } = clause.subject;
   const isOwnSubject = clause.parts.includes(clause.subject);
   const materialPredicate = isOwnSubject ? findMaterialPredicate(clause, verb, clause.subject, agreement) : undefined;
-  const canChangeAgreement = head?.noun?.written !== head?.noun?.spoken || (isOwnSubject && count !== undefined);
+  // Only the spoken verb shows the gender of the omitted noun in "jedna bola rozbitá".
+  const isBareOne = count?.value === 1 && !head && !unit;
+  const isCounted = isOwnSubject && count !== undefined && !isBareOne;
+  const canChangeAgreement = head?.noun?.written !== head?.noun?.spoken || isCounted;
   return materialPredicate ?? (canChangeAgreement ? { text: formatVerb(verb, agreement) } : undefined);
 }

@@ -11,7 +11,7 @@ export const HANDLING_VERBS: Vocabulary = {
       oznámiť; nahlásiť; hlásiť; upozorniť; vytknúť < vynadať, vyhubovať; písať; zapísať; podpísať
       dohodnúť < domluviť, dohutoriť, dokecať; riešiť; vyriešiť < poriešiť; rozhodnúť; povoliť
       schváliť < odklepnúť, odkývať, odfajknúť, odklepať, požehnať, posvätiť, odkývnuť, oukejnúť, odobriť; odsúhlasiť
-      zakázať < zatrhnúť; sťažovať < skuhrať, fňukať, lamentovať; pýtať; ukázať; vidieť
+      sťažovať < skuhrať, fňukať, lamentovať; pýtať; ukázať; vidieť
       pozrieť < kuknúť, mrknúť, okuknúť, obkuknúť, popatriť, kouknúť, juknúť, nakuknúť, pokukať, poobzerať, očumieť,
         očumovať, obzrieť, očíhnuť, podívať, popozerať, okukať
       pozerať < kukať, čumieť, koukať, zízať, okukávať, obzerať, dívať; zistiť < zjistiť, vyňuchať, vypátrať

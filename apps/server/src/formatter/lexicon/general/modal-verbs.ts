@@ -27,7 +27,7 @@ export const MODAL_VERBS: Vocabulary = {
       urgovať < naháňať, uháňať; zvažovať; hodlať; odkladať; vynechať; želať; naplánovať; požiadať; poprosiť; zjednať
       zajednať; dojednať; zvoliť; prosiť; sľubovať; odporúčať < doporučovať; vyradiť; vyžadovať; navrhovať; odrieknuť
       predpísať; dopytovať; naceniť; mieniť; zamýšľať; vymyslieť < vyšpekulovať, vykoumať, vyhútať; vymýšľať
-      uvažovať < dumať, hútať, koumať
+      uvažovať < dumať, hútať, koumať; zakázať < zatrhnúť; zakazovať
     `,
   },
 };

@@ -28,6 +28,7 @@ export const PEOPLE: Vocabulary = {
       majiteľka < domáca pani(žena indeclinable); zákazník; zákazníčka; klient; klientka; objednávateľ; dodávateľ
       subdodávateľ < subka(žena), subkár; riaditeľ; riaditeľka; správca
       stavebný dozor = technický dozor, autorský dozor, dozor < dozorák, tédéíčko(stem=tédéíčk)
+      dozorkyňa(ulica gen.pl=dozorkýň) < dozorka
       bezpečnostný technik < bezpečák, bozpák, bozpéčkar, bezpečnosťák, bozépák; revízny technik < revizák; technik
       koordinátor; inšpektor; kontrolór; starosta; policajt < fízel(stem=fízl), poliš, policajtík, benga, žandár; hasič
       lekár < felčiar; doktor; záchranár; mechanik; servisný technik < servisák; brigádnik < brigoš
