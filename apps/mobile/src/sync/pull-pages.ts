@@ -14,8 +14,8 @@ export interface ScopeBacklog extends Required<SyncPageQuery> {
 /** Android's HTTP client runs at most five requests per host. */
 const CONCURRENT_PAGE_COUNT = 5;
 
-/** Lets pages download while another is stored. More would raise the peak memory, because these pages are full. */
-const CONCURRENT_HISTORY_PAGE_COUNT = 3;
+/** Lets a page download while another is stored. More would raise the peak memory, because these pages are full. */
+const CONCURRENT_HISTORY_PAGE_COUNT = 2;
 
 /** A full page can take minutes on a weak signal, and a shorter timeout would restart it forever. */
 const PAGE_TIMEOUT_MS = 180_000;
