@@ -38,11 +38,15 @@ export interface DevServer {
 
 const POOL_SIZE = 4;
 
-const consoleErrorReporter: ErrorReporter = {
-  reportError(error, { operation }) {
-    if (!(error instanceof InjectedFaultError)) console.error(`${operation} failed:`, error);
-  },
-};
+/** Prints nothing after `closeSignal`, because closing interrupts the requests in progress. */
+function createConsoleErrorReporter(closeSignal: AbortSignal): ErrorReporter {
+  return {
+    reportError(error, { operation }) {
+      if (closeSignal.aborted || error instanceof InjectedFaultError) return;
+      console.error(`${operation} failed:`, error);
+    },
+  };
+}
 
 /** Starts the API on loopback with the production adapters, a local mailbox and the `/dev` routes. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
@@ -50,13 +54,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const database = await prepareDatabase(databaseUrl, POOL_SIZE);
   const mailbox = await startMailbox(clock);
   const faults: Faults = { isFormatterFailing: false, isWeatherFailing: false };
+  const closeController = new AbortController();
   const pushSender = new FakePushSender();
   const dependencies: ServerDependencies = {
     database,
     databaseUrl,
     alertDispatcher: new AlertDispatcher({ fcm: pushSender }),
     clock,
-    errorReporter: consoleErrorReporter,
+    errorReporter: createConsoleErrorReporter(closeController.signal),
     fileStorage: createDiskFileStorage(mediaDirectory),
     geocoder: createRegisterGeocoder(database, createTownGeocoder(await extractSlovakTowns())),
     logFormatter: injectFormatterFault(createRuleBasedFormatter(), faults),
@@ -71,6 +76,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   registerDevRoutes(app, mailbox, faults, pushSender);
 
   async function closeServer(): Promise<void> {
+    closeController.abort();
     await app.close();
     await dependencies.alertDispatcher.close();
     await mailbox.close();
