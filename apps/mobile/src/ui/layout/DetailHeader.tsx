@@ -23,7 +23,7 @@ function getTitleVariant(title: string): 'largeTitle' | 'title' | 'headline' {
   return title.length <= MAX_TITLE_LENGTH ? 'title' : 'headline';
 }
 
-/** Names the person or thing that a screen is about. A long name gets smaller type and is never truncated. */
+/** Names the entity that a screen shows. A long name gets smaller type and is never truncated. */
 export function DetailHeader({ leading, title, subtitle, children, trailing }: DetailHeaderProps): ReactElement {
   const isLargeText = useIsLargeText();
 
