@@ -6,7 +6,9 @@ import { isCheckOutForgotten } from './shift-flags';
 const LABEL_PREDICATES = {
   discarded: (shift) => shift.status === 'discarded',
   overlap: (shift) => shift.flags.includes('overlap'),
-  too_long: (shift, now) => shift.flags.includes('too_long') || isCheckOutForgotten(shift, now),
+  too_long: (shift, now) =>
+    shift.outAt === null && (shift.flags.includes('too_long') || isCheckOutForgotten(shift, now)),
+  unconfirmed: (shift) => shift.outAt !== null && shift.flags.includes('too_long'),
   out_before_in: (shift) => shift.flags.includes('out_before_in'),
   mocked_location: (shift) => shift.flags.includes('mocked_location'),
   in_off_site: (shift) => !shift.inOnSite && shift.inDistanceM !== null,
@@ -25,6 +27,7 @@ export const SEVERITY_BY_SHIFT_LABEL: Record<ShiftLabel, 'danger' | 'warning' | 
   discarded: 'info',
   overlap: 'danger',
   too_long: 'danger',
+  unconfirmed: 'danger',
   out_before_in: 'danger',
   mocked_location: 'warning',
   in_off_site: 'warning',

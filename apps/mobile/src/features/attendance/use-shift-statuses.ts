@@ -26,6 +26,7 @@ export const ICON_BY_SHIFT_LABEL: Record<ShiftLabel, IconComponent> = {
   discarded: Ban,
   overlap: Copy,
   too_long: ClockAlert,
+  unconfirmed: ClockAlert,
   out_before_in: ClockAlert,
   mocked_location: LocateOff,
   in_off_site: MapPinOff,
@@ -53,8 +54,7 @@ export function useShiftStatuses(): ShiftStatuses {
     const isCheckOutLabel = label === 'out_off_site' || label === 'out_entered';
     const distanceM = isCheckOutLabel ? shift.outDistanceM : shift.inDistanceM;
     const enteredBy = isCheckOutLabel ? shift.outEnteredBy : shift.inEnteredBy;
-    const textName = label === 'too_long' && shift.outAt !== null ? 'unconfirmed' : label;
-    const text = t(`attendance.labels.${textName}`, {
+    const text = t(`attendance.labels.${label}`, {
       distance: formatDistance(distanceM ?? 0, language),
       name: enteredBy === null ? '' : getFirstName({ displayName: getMemberName(enteredBy) }),
     });

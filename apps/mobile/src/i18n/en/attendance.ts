@@ -103,7 +103,7 @@ export const attendance = {
   },
   attention: {
     offSite: 'Off-site check-in',
-    forgotten: 'Shift open for over 16\u00a0h',
+    too_long: 'Shift open for over 16\u00a0h',
     out_off_site: 'Off-site check-out with overtime',
     unconfirmed: 'Check-out to confirm',
     overlap: 'Shift recorded twice',

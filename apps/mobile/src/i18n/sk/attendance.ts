@@ -107,7 +107,7 @@ export const attendance = {
   },
   attention: {
     offSite: 'Príchod mimo stavby',
-    forgotten: 'Zmena otvorená vyše 16\u00a0h',
+    too_long: 'Zmena otvorená vyše 16\u00a0h',
     out_off_site: 'Odchod mimo stavby s nadčasom',
     unconfirmed: 'Odchod čaká na potvrdenie',
     overlap: 'Zmena zapísaná dvakrát',

@@ -33,7 +33,7 @@ export function useShiftAttention(): AttentionItem[] {
   function formatTitle(shift: Shift, label: ShiftLabel): string {
     switch (label) {
       case 'too_long':
-        return t(shift.outAt === null ? 'attendance.attention.forgotten' : 'attendance.attention.unconfirmed');
+      case 'unconfirmed':
       case 'overlap':
       case 'out_before_in':
       case 'mocked_location':

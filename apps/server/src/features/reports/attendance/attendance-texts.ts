@@ -27,7 +27,8 @@ export const ABSENCE_NAMES: Record<AbsenceKind, string> = {
 const LABEL_FORMATTERS: Record<ShiftLabel, (shift: Shift, context: TextContext) => string> = {
   discarded: () => 'Vyradená',
   overlap: () => 'Duplicita',
-  too_long: (shift) => (shift.outAt === null ? 'Vyše 16\u00a0h' : 'Na potvrdenie'),
+  too_long: () => 'Vyše 16\u00a0h',
+  unconfirmed: () => 'Na potvrdenie',
   out_before_in: () => 'Odchod pred príchodom',
   mocked_location: () => 'Falošná poloha',
   in_off_site: (shift) => `Mimo stavby (${formatDistance(shift.inDistanceM ?? 0, 'sk')})`,
