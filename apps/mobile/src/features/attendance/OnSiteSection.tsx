@@ -45,7 +45,8 @@ export function OnSiteSection(): ReactElement | null {
   const shifts = useRunningShifts();
   const { data: members = [] } = useMembers();
   const { data: projects = [] } = useProjects();
-  if (useIsSoleTrader() || !hasSynced || projects.length === 0) return null;
+  const hasWork = shifts.length > 0 || projects.some((project) => project.status === 'active');
+  if (useIsSoleTrader() || !hasSynced || !hasWork) return null;
 
   const projectIdByUid = new Map(shifts.map((shift) => [shift.uid, shift.projectId]));
   const sites = projects
