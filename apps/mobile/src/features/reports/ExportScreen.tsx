@@ -27,7 +27,7 @@ import { AttendanceReportPreview } from './AttendanceReportPreview';
 import { ExportActions } from './ExportActions';
 import { FormatField } from './FormatField';
 import { LogReportPreview } from './LogReportPreview';
-import { getWeekToDate, PeriodFields } from './PeriodFields';
+import { getReportWeek, PeriodFields } from './PeriodFields';
 import { ReportProjectRow } from './ReportProjectRow';
 import { UnsentLogNotice } from './UnsentLogNotice';
 
@@ -42,7 +42,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
   const { t } = useTranslation();
   const today = useToday();
   const [type, setType] = useState(initialType);
-  const [range, setRange] = useState(initialRange ?? getWeekToDate(today));
+  const [range, setRange] = useState(initialRange ?? getReportWeek(today));
   const [projectId, setProjectId] = useState(initialProjectId);
   const [chosenFormat, setChosenFormat] = useState<ReportFormat>();
 

@@ -1,4 +1,12 @@
-import { capitalizeText, type Day, type DayRange, formatDay, getMonthRange, getWeekRange } from '@logbook/domain';
+import {
+  addDays,
+  capitalizeText,
+  type Day,
+  type DayRange,
+  formatDay,
+  getMonthRange,
+  getWeekRange,
+} from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
@@ -10,8 +18,10 @@ import { Row } from '../../ui/layout/Box';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 
-export function getWeekToDate(today: Day): DayRange {
-  return { from: getWeekRange(today).from, to: today };
+/** Returns this week up to `today`, or the previous week on a Monday, when the new one has nothing to report yet. */
+export function getReportWeek(today: Day): DayRange {
+  const monday = getWeekRange(today).from;
+  return today === monday ? getWeekRange(addDays(today, -1)) : { from: monday, to: today };
 }
 
 export function PeriodFields({
@@ -26,9 +36,10 @@ export function PeriodFields({
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
+  const week = getReportWeek(today);
   const months = [{ from: getMonthRange(today).from, to: today }, getMonthRange(today, -1)];
   const presets = [
-    { label: t('reports.thisWeek'), ...getWeekToDate(today) },
+    { label: t(week.to === today ? 'reports.thisWeek' : 'reports.previousWeek'), ...week },
     ...months.map((month) => ({ label: capitalizeText(formatDay(month.from, 'month', language)), ...month })),
   ];
   // In a month that starts on Monday, the first week and the month are the same range.

@@ -3,6 +3,7 @@ export const reports = {
   description: 'The log and attendance',
   period: 'Period',
   thisWeek: 'This week',
+  previousWeek: 'Last week',
   from: 'From',
   to: 'To',
   reversedRange: 'The period ends before it starts.',

@@ -3,6 +3,7 @@ export const reports = {
   description: 'Denník a dochádzka',
   period: 'Obdobie',
   thisWeek: 'Tento týždeň',
+  previousWeek: 'Minulý týždeň',
   from: 'Od',
   to: 'Do',
   reversedRange: 'Koniec obdobia je pred jeho začiatkom.',
