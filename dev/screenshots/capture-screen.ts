@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { DEFAULT_VIEWPORT, type Phone } from '../browser/open-phone';
+import { auditContrast } from './audit-contrast';
 import { auditControls } from './audit-controls';
 import { auditLineBreaks } from './audit-line-breaks';
 
@@ -15,8 +16,8 @@ const BUSY_STATE_PATTERN = /--.*(loading|processing|busy)/;
 /** A skeleton is transparent for its first 200 ms, and then pulses between the opacities 0.5 and 1. */
 async function waitForSkeleton(phone: Phone): Promise<void> {
   await phone.waitForFunction((selector) => {
-    const skeleton = Array.from(document.querySelectorAll(selector)).at(-1);
-    return skeleton && Number(getComputedStyle(skeleton).opacity) >= 0.5;
+    const skeletons = Array.from(document.querySelectorAll(selector));
+    return skeletons.length > 0 && skeletons.every((skeleton) => Number(getComputedStyle(skeleton).opacity) >= 0.5);
   }, SKELETON_SELECTOR);
 }
 
@@ -39,7 +40,7 @@ async function saveSettledFrame(phone: Phone, name: string): Promise<void> {
   await writeFile(join(OUTPUT_DIRECTORY, `${name}.png`), frame);
 }
 
-async function auditScreen(phone: Phone): Promise<string[]> {
+async function auditLayout(phone: Phone): Promise<string[]> {
   return [...(await auditControls(phone)), ...(await auditLineBreaks(phone))];
 }
 
@@ -47,13 +48,21 @@ async function auditScreen(phone: Phone): Promise<string[]> {
 export async function captureThemesAndSizes(phone: Phone, name: string): Promise<string[]> {
   await waitUntilIdle(phone, name);
   await saveSettledFrame(phone, `${name}--light`);
-  const violations = await auditLineBreaks(phone);
+  const violations = [...(await auditLineBreaks(phone)), ...(await auditContrast(phone))];
+
   await phone.setViewportSize(SMALL_VIEWPORT);
   await saveSettledFrame(phone, `${name}-small--light`);
-  violations.push(...(await auditScreen(phone)));
+  violations.push(...(await auditLayout(phone)));
+
+  await phone.updateSettings({ language: 'en' });
+  await saveSettledFrame(phone, `${name}-english-small--light`);
+  violations.push(...(await auditLayout(phone)));
+
   await phone.setViewportSize(DEFAULT_VIEWPORT);
-  await phone.updateSettings({ colorScheme: 'dark' });
+  await phone.updateSettings({ language: 'sk', colorScheme: 'dark' });
   await saveSettledFrame(phone, `${name}--dark`);
+  violations.push(...(await auditContrast(phone)));
+
   await phone.updateSettings({ colorScheme: 'light' });
   return violations;
 }
@@ -62,5 +71,11 @@ export async function captureThemesAndSizes(phone: Phone, name: string): Promise
 export async function captureLargeText(phone: Phone, name: string): Promise<string[]> {
   await waitUntilIdle(phone, name);
   await saveSettledFrame(phone, `${name}-large-text--light`);
-  return auditScreen(phone);
+
+  await phone.setViewportSize(SMALL_VIEWPORT);
+  await saveSettledFrame(phone, `${name}-large-text-small--light`);
+  const violations = await auditLayout(phone);
+
+  await phone.setViewportSize(DEFAULT_VIEWPORT);
+  return violations;
 }

@@ -1,5 +1,13 @@
 import { openChat, sendChatMessage } from '../../browser/chat-steps';
-import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
+import {
+  fillField,
+  getControl,
+  openProject,
+  openTab,
+  pressButton,
+  submitProjectForm,
+  waitForText,
+} from '../../browser/phone-steps';
 import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
@@ -50,5 +58,35 @@ export const failureScenes: Record<string, Scene> = {
     await waitForText(phone, 'Záznam sa nenašiel');
     await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'log-entry--missing');
+  },
+
+  async 'failure-missing-tool'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await openTab(phone, 'Náradie');
+    await pressButton(phone, 'Pridať');
+    await fillField(phone, 'Názov náradia', 'Elektrocentrála');
+    await pressButton(phone, 'Uložiť náradie');
+    await waitForText(phone, 'zatiaľ nikto neprevzal');
+    await rejectRequests(phone, '**/api/tools/**', 'forbidden');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Náradie sa nenašlo');
+    await captureScreen(phone, 'tool--missing');
+  },
+
+  async 'failure-missing-photo'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Zákazky');
+    await pressButton(phone, 'Nová zákazka');
+    await submitProjectForm(phone, 'Prístavba škôlky');
+    await openTab(phone, 'Fotky');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Odfotiť');
+    await pressButton(phone, 'Uložiť do denníka');
+    await pressButton(phone, 'Čaká na odoslanie');
+    await rejectRequests(phone, '**/api/photos/**', 'project_closed');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Fotka nie je dostupná');
+    await captureScreen(phone, 'photo-viewer--missing');
   },
 };

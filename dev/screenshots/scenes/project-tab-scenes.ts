@@ -19,6 +19,7 @@ export const projectTabScenes: Record<string, Scene> = {
     await submitProjectForm(phone, 'Prístavba škôlky');
     for (const [screenName, label] of Object.entries(TAB_LABEL_BY_SCREEN)) {
       await openTab(phone, label);
+      await phone.getByRole('tab', { name: label, selected: true }).waitFor();
       await captureScreen(phone, `${screenName}--loading`);
     }
 

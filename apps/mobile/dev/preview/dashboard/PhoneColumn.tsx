@@ -1,8 +1,7 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
-import { subscribeToSetting } from '../../fakes/fake-settings';
 import { createPersistentSettings } from '../create-persistent-settings';
 import { formatPhonePath } from '../phone-protocol';
 import { PhoneSettingsForm } from './PhoneSettingsForm';
@@ -34,9 +33,6 @@ export function PhoneColumn({
   const { account, installCount } = useStore(installation);
   const phone = `${side}-${account.split('@')[0]}-${installCount}`;
   const settings = useMemo(() => createPersistentSettings(phone), [phone]);
-
-  // A phone restarts its apps when the system language changes.
-  useEffect(() => subscribeToSetting(settings, 'language', () => restartApp(frameRef.current)), [settings]);
 
   return (
     <section className={`phone-column ${side}`} aria-label={`${side} phone`}>

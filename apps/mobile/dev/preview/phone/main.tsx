@@ -26,13 +26,19 @@ async function startPhone(): Promise<void> {
   subscribeToSetting(settings, 'fontScale', () => window.location.reload());
 
   window.fakeServices = platform;
-  root.render(
-    <>
-      <App platform={platform} />
-      <AlertBanners settings={settings} notifications={platform.notifications} />
-      <SystemBars settings={settings} clock={platform.clock} />
-    </>,
-  );
+
+  function renderPhone(): void {
+    root.render(
+      <>
+        <App platform={platform} />
+        <AlertBanners settings={settings} notifications={platform.notifications} />
+        <SystemBars settings={settings} clock={platform.clock} />
+      </>,
+    );
+  }
+  renderPhone();
+  // The app reads the system language only when it renders, because a phone restarts it after a change.
+  subscribeToSetting(settings, 'language', renderPhone);
 }
 
 startPhone().catch((error: unknown) => {
