@@ -1,8 +1,9 @@
 import { NOUN_ENTRIES, VERB_ENTRIES } from '../../src/formatter/dictionary/lexicon-entries';
 import { createNoun } from '../../src/formatter/dictionary/noun-readings';
-import { listExpressions, splitWords } from '../../src/formatter/dictionary/parse-entries';
+import { listExpressions } from '../../src/formatter/dictionary/parse-entries';
 import type { Noun, Term } from '../../src/formatter/dictionary/reading';
 import { ADJECTIVES } from '../../src/formatter/lexicon/adjectives';
+import { splitWords } from '../../src/formatter/lexicon/split-text';
 import { conjugateVerb } from '../../src/formatter/morphology/conjugate-verb';
 import { createAdjectiveForms } from '../../src/formatter/morphology/decline-adjective';
 

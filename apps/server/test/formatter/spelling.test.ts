@@ -3,8 +3,8 @@ import { createRequire } from 'node:module';
 import dictionary from 'dictionary-sk';
 import type * as Hunspell from 'hunspell-asm';
 import { expect, test } from 'vitest';
+import { splitWords } from '../../src/formatter/lexicon/split-text';
 import { listParadigms } from './list-paradigms';
-import { splitWords } from '../../src/formatter/dictionary/parse-entries';
 
 // The package's ES module build needs a bundler, so its CommonJS build is loaded.
 const { loadModule } = createRequire(import.meta.url)('hunspell-asm') as typeof Hunspell;

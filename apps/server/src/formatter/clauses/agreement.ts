@@ -1,11 +1,11 @@
 import type { Term, Verb } from '../dictionary/reading';
+import { isIntransitive } from '../dictionary/verb-predicates';
 import { getAgreeingForm, isPastForm, isPluralForm, type VerbForm } from '../morphology/conjugate-verb';
 import { type Agreement, createSlot, getCountedSlot, IMPERSONAL_AGREEMENT, isPluralSlot } from '../morphology/grammar';
 import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory, isArgument, isTemperature } from '../phrases/noun-phrase';
 import { removeQuantity, selectCase } from '../phrases/transform-noun-phrase';
-import { isDigits, isPersonCount } from '../words/token';
-import { isIntransitive } from './clause';
+import { isDigits, isPersonCount } from '../words/token-predicates';
 
 const QUANTITY_VERB_FORMS: VerbForm[] = ['past.neuter', 'past.plural', 'present.3sg', 'present.3pl'];
 

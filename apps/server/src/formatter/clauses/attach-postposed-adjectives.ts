@@ -1,8 +1,9 @@
+import { isLinkingVerb } from '../dictionary/verb-predicates';
 import { getCase } from '../morphology/grammar';
 import type { Constituent, NounPhrase } from '../phrases/constituent';
 import { isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { isKindAdjective, isLinkingVerb } from '../words/token';
+import { isKindAdjective } from '../words/token-predicates';
 import type { Segment } from './clause';
 
 function findModifiedPhrase(phrase: Constituent | undefined, adjective: Constituent): NounPhrase | undefined {

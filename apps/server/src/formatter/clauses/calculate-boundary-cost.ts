@@ -1,4 +1,4 @@
-import { splitWords } from '../dictionary/parse-entries';
+import { splitWords } from '../lexicon/split-text';
 import {
   type Constituent,
   findFirstToken,
@@ -19,7 +19,8 @@ import {
   isTimeExpression,
   isTitle,
 } from '../phrases/noun-phrase';
-import { isResultAdjective, type Token } from '../words/token';
+import type { Token } from '../words/token';
+import { isResultAdjective } from '../words/token-predicates';
 import boundaryCosts from './boundary-costs.json';
 import { UNGRAMMATICAL_COST } from './calculate-order-cost';
 import { isConjunction, isInfinitive, isRelativePronoun, type VerbPosition } from './clause';

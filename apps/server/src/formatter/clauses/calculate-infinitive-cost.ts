@@ -1,9 +1,10 @@
 import type { Verb, VerbClass } from '../dictionary/reading';
+import { isFutureTense } from '../dictionary/verb-predicates';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
 import { INFINITIVE_GOVERNORS } from '../lexicon/verb-valency';
 import type { Constituent } from '../phrases/constituent';
-import { hasWord, isFirstPerson, isFutureTense, isInfinitive } from './clause';
+import { hasWord, isFirstPerson, isInfinitive } from './clause';
 
 const UNGOVERNED_INFINITIVE_COST = 3;
 const MISSING_INFINITIVE_COST = 2.5;

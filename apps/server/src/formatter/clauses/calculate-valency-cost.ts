@@ -1,4 +1,5 @@
 import type { Verb, VerbClass } from '../dictionary/reading';
+import { isIntransitive, isWeatherVerb, needsObject } from '../dictionary/verb-predicates';
 import { isImpersonalForm, isPluralForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
@@ -10,10 +11,10 @@ import {
   isMaterialPhrase,
   isNounPhrase,
 } from '../phrases/noun-phrase';
-import { isPersonCount } from '../words/token';
+import { isPersonCount } from '../words/token-predicates';
 import { canBeSubject } from './agreement';
 import { canBeAttribute } from './attach-surplus-genitives';
-import { getObjectGovernor, hasWord, isFirstPerson, isIntransitive, isWeatherVerb, needsObject } from './clause';
+import { getObjectGovernor, hasWord, isFirstPerson } from './clause';
 import { groupArguments, isDirectArgument } from './group-arguments';
 import { getMissingObjectCost, getMissingSubjectCost } from './missing-argument-costs';
 

@@ -1,8 +1,5 @@
-import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
-import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { INTRANSITIVE_WORK_VERBS, OBJECTLESS_VERBS } from '../lexicon/verb-valency';
-import { isImpersonalForm, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
+import { isPluralForm } from '../morphology/conjugate-verb';
 import type { Constituent, NounPhrase } from '../phrases/constituent';
 import type { Token } from '../words/token';
 
@@ -59,23 +56,6 @@ export function isRelativePronoun(part: Constituent | undefined): boolean {
   return /^(?:co$|ktor)/.test(part?.key ?? '');
 }
 
-export function isFutureTense(verb: Verb): boolean {
-  if (isPastForm(verb.form)) return false;
-  return verb.verbClass === 'be' ? verb.conjugation !== PRESENT_COPULA : isPerfective(verb);
-}
-
-/** Returns whether `verb` describes the weather, as the impersonal "lialo" does. */
-export function isWeatherVerb({ verbClass, spokenInfinitive, form }: Verb): boolean {
-  return verbClass === 'weather' || (spokenInfinitive === 'liať' && isImpersonalForm(form));
-}
-
-export function isIntransitive({ verbClass, conjugation }: Verb): boolean {
-  return (
-    INTRANSITIVE_WORK_VERBS.includes(conjugation.infinitive) ||
-    ['arrive', 'go', 'remain', 'personal', 'weather', 'be'].includes(verbClass)
-  );
-}
-
 export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
   return parts.some(({ key }) => key !== undefined && keys.includes(key));
 }
@@ -85,11 +65,6 @@ export function isFirstPerson(parts: Constituent[], verb: Verb): boolean {
     verb.form.startsWith('present.1') ||
     parts.some((part) => part.role === 'auxiliary' || (part.key === 'ja' && !isPluralForm(verb.form)))
   );
-}
-
-export function needsObject({ verbClass, conjugation }: Verb): boolean {
-  const isTransitive = ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verbClass);
-  return isTransitive && !OBJECTLESS_VERBS.test(conjugation.infinitive);
 }
 
 /** Returns whether `verb` can continue `previous` without a second auxiliary: "položili sme dlažbu a minuli 9 vriec". */

@@ -1,11 +1,12 @@
 import type { Verb } from '../dictionary/reading';
+import { needsObject } from '../dictionary/verb-predicates';
 import { PERSON_OBJECT_VERBS } from '../lexicon/verb-valency';
 import { isPluralSlot } from '../morphology/grammar';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import { isArgument, isNounPhrase, isPerson, isTimeExpression } from '../phrases/noun-phrase';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
 import { getAgreement } from './agreement';
-import { type Clause, isFiniteVerb, needsObject, type Segment } from './clause';
+import { type Clause, isFiniteVerb, type Segment } from './clause';
 import { isTrailingAmount } from './is-trailing-amount';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 

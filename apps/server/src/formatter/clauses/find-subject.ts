@@ -1,9 +1,10 @@
 import { isPerfective } from '../dictionary/is-perfective';
+import { needsObject } from '../dictionary/verb-predicates';
 import { isImpersonalForm, isPluralForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasKey, type NounPhrase } from '../phrases/constituent';
 import { hasCategory, isAgent, isArgument, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
-import { type Clause, continuesFirstPerson, hasWord, needsObject, type Segment, type VerbToken } from './clause';
+import { type Clause, continuesFirstPerson, hasWord, type Segment, type VerbToken } from './clause';
 import { isObjectPronoun } from './find-antecedent';
 import { findFormerObject, findInheritedSubject, findRelativeSubject, isObjectless } from './omitted-subjects';
 

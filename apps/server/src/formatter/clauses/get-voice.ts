@@ -1,9 +1,10 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
+import { isIntransitive } from '../dictionary/verb-predicates';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import { isPerson } from '../phrases/noun-phrase';
-import { type Clause, continuesFirstPerson, hasWord, isIntransitive, type Segment, type Voice } from './clause';
+import { type Clause, continuesFirstPerson, hasWord, type Segment, type Voice } from './clause';
 
 const SINGULAR_SUBJECT_KEYS = ['ten', 'ta', 'on', 'ona'];
 const PLURAL_SUBJECT_KEYS = ['oni', 'ti', 'vsetci', 'ostatni', 'niektori', 'zvysni', 'ini', 'ktori'];

@@ -1,4 +1,4 @@
-import { splitWords } from '../dictionary/parse-entries';
+import { splitWords } from '../lexicon/split-text';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import { isAgent, isArgument, isBareQuantity, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
 

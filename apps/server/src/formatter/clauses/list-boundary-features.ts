@@ -1,9 +1,10 @@
 import type { Verb } from '../dictionary/reading';
+import { isFutureTense, isWeatherVerb, needsObject } from '../dictionary/verb-predicates';
 import { isPastForm } from '../morphology/conjugate-verb';
 import { type Constituent, findFirstToken, hasRole, type NounPhrase } from '../phrases/constituent';
 import { isArgument, isBareQuantity, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
 import { canBeSubject } from './agreement';
-import { isFutureTense, isWeatherVerb, needsObject, type VerbPosition } from './clause';
+import type { VerbPosition } from './clause';
 import { describeForm, describeFunction } from './describe-constituent';
 
 function describeVerb(verb: Verb): string {

@@ -1,3 +1,4 @@
+import { isIntransitive } from '../dictionary/verb-predicates';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
@@ -14,8 +15,8 @@ import {
   isTimeExpression,
 } from '../phrases/noun-phrase';
 import { mergeQuantity, selectCase } from '../phrases/transform-noun-phrase';
-import { isDigits } from '../words/token';
-import { isFiniteVerb, isIntransitive, type Segment } from './clause';
+import { isDigits } from '../words/token-predicates';
+import { isFiniteVerb, type Segment } from './clause';
 
 const MAX_MERGE_DISTANCE = 8;
 

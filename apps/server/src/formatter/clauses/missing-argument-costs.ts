@@ -1,8 +1,9 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb, VerbClass } from '../dictionary/reading';
+import { needsObject } from '../dictionary/verb-predicates';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import type { Constituent } from '../phrases/constituent';
-import { hasWord, needsObject } from './clause';
+import { hasWord } from './clause';
 
 const MISSING_SUBJECT_COST = 2;
 const OMITTED_SUBJECT_COST = 0.5;

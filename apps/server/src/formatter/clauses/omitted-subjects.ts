@@ -1,10 +1,11 @@
 import type { Verb } from '../dictionary/reading';
+import { isIntransitive } from '../dictionary/verb-predicates';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { hasKey, type NounPhrase } from '../phrases/constituent';
 import { isAgent } from '../phrases/noun-phrase';
 import { convertToSubject } from '../phrases/transform-noun-phrase';
 import { canBeSubject } from './agreement';
-import { type Clause, hasWord, isIntransitive, type Segment } from './clause';
+import { type Clause, hasWord, type Segment } from './clause';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
 /** Returns the subject of the clause before when `verb` continues it: "bager prišiel a začal kopať". */

@@ -1,4 +1,5 @@
 import type { Verb } from '../dictionary/reading';
+import { isIntransitive, needsObject } from '../dictionary/verb-predicates';
 import { MODAL_ADJECTIVE_KEYS } from '../lexicon/function-words';
 import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { isAgent, isArgument, isNounPhrase } from '../phrases/noun-phrase';
@@ -9,8 +10,6 @@ import {
   isFiniteVerb,
   isFirstPerson,
   isInfinitive,
-  isIntransitive,
-  needsObject,
   type Segment,
 } from './clause';
 import { findAntecedent, isObjectPronoun, omitsObject } from './find-antecedent';

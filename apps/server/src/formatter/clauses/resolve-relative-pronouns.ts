@@ -1,3 +1,4 @@
+import { isIntransitive } from '../dictionary/verb-predicates';
 import { isPluralForm } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { createSlot, type GrammaticalCase } from '../morphology/grammar';
@@ -6,7 +7,7 @@ import { hasPreposition, isAgent, isArgument, isNounPhrase, isTimeExpression } f
 import { convertToSubject, removeNoun } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { canBeSubject, getAgreement } from './agreement';
-import { getObjectGovernor, hasWord, isFiniteVerb, isFirstPerson, isIntransitive, type Segment } from './clause';
+import { getObjectGovernor, hasWord, isFiniteVerb, isFirstPerson, type Segment } from './clause';
 
 const RELATIVE_FORMS = createAdjectiveForms('ktorý');
 

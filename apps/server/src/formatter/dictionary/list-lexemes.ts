@@ -1,11 +1,12 @@
 import { ADJECTIVES, DETERMINERS, SLANG_ADJECTIVES } from '../lexicon/adjectives';
 import { FUNCTION_WORDS, PREPOSITIONS } from '../lexicon/function-words';
+import { splitRows, splitWords } from '../lexicon/split-text';
 import { createAdjectiveForms, getAdjectiveStem } from '../morphology/decline-adjective';
 import type { GrammaticalCase } from '../morphology/grammar';
 import { listAdjectiveReadings } from './adjective-readings';
 import { NOUN_ENTRIES, VERB_ENTRIES } from './lexicon-entries';
 import { createNoun, isInflectedModifier, listNounReadings } from './noun-readings';
-import { listExpressions, parseEntries, splitRows, splitWords } from './parse-entries';
+import { listExpressions, parseEntries } from './parse-entries';
 import type { FunctionRole, Reading } from './reading';
 import { listVerbReadings, PRESENT_COPULA_READINGS } from './verb-readings';
 

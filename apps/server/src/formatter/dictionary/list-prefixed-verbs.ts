@@ -1,8 +1,9 @@
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { listReadings } from './dictionary';
 import { normalizeWord } from './normalize-word';
-import { isSlangVerb, type Reading, type Verb, type VerbClass } from './reading';
+import type { Reading, Verb, VerbClass } from './reading';
 import { listSpellingEntries } from './spelling-dictionary';
+import { isSlangVerb } from './verb-predicates';
 import { listVerbReadings } from './verb-readings';
 
 /** Shorter roots, such as those of "dať" and "liať", occur by chance at the end of other words. */

@@ -1,3 +1,4 @@
+import { splitLines, splitList, splitWords } from '../lexicon/split-text';
 import type { WordOptions } from '../morphology/decline-noun';
 
 /** One lexicon word with its context, written as `modifiers head(options) [tail]`. */
@@ -19,26 +20,6 @@ export interface Entry {
 }
 
 const EXPRESSION_PATTERN = /^([^([]+)(?:\((.*)\))?\s*(?:\[(.*)\])?$/;
-
-function splitList(text: string, separator: RegExp): string[] {
-  return text
-    .split(separator)
-    .map((item) => item.trim())
-    .filter((item) => item !== '');
-}
-
-export function splitWords(text: string): string[] {
-  return text.match(/\S+/g) ?? [];
-}
-
-/** Splits lexicon text at semicolons and line breaks. A line that ends with a comma continues on the next one. */
-export function splitLines(text: string): string[] {
-  return splitList(text, /;|(?<!,)\n/);
-}
-
-export function splitRows(text: string): string[][] {
-  return splitLines(text).map(splitWords);
-}
 
 function parseExpression(text: string): Expression {
   const [, words = '', optionList = '', tail = ''] = EXPRESSION_PATTERN.exec(text) ?? [];

@@ -109,11 +109,3 @@ export interface Reading {
   /** The cases that a preposition governs. */
   cases?: GrammaticalCase[];
 }
-
-export function isMaterial(noun: Noun | undefined): boolean {
-  return noun?.category === 'product' || noun?.category === 'compound';
-}
-
-export function isSlangVerb({ conjugation, spokenInfinitive }: Verb): boolean {
-  return conjugation.infinitive !== spokenInfinitive;
-}

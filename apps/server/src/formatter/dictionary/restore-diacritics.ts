@@ -1,9 +1,9 @@
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
+import { splitWords } from '../lexicon/split-text';
 import { listSpellings } from './affix-rules';
 import { listReadings } from './dictionary';
 import { listGeneralReadings } from './general-vocabulary';
 import { normalizeWord } from './normalize-word';
-import { splitWords } from './parse-entries';
 
 /** The first parts of compound words: "rýchlo-tvrdnúci". */
 const COMPOUND_STARTS = splitWords(`

@@ -10,7 +10,7 @@ import {
   isMaterialPhrase,
   isNounPhrase,
 } from '../phrases/noun-phrase';
-import { isDigits, isKindAdjective } from '../words/token';
+import { isDigits, isKindAdjective } from '../words/token-predicates';
 import { findMaterialDirection } from './find-material-direction';
 import { findQuantity, type Mention } from './mention';
 

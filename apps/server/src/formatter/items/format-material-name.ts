@@ -3,7 +3,7 @@ import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory } from '../phrases/noun-phrase';
 import { formatApposition, formatNominal } from '../rewriting/format-nominal';
 import { findSize } from '../rewriting/format-size';
-import { isKindAdjective } from '../words/token';
+import { isKindAdjective } from '../words/token-predicates';
 
 /** Formats the stock name of a material: its standard term with the spoken kind, grade and size. */
 export function formatMaterialName(phrase: NounPhrase): string {

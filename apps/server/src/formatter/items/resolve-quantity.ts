@@ -13,7 +13,7 @@ import {
   isExtentUnit,
   isMaterialPhrase,
 } from '../phrases/noun-phrase';
-import { isDigits } from '../words/token';
+import { isDigits } from '../words/token-predicates';
 import { findQuantityOwner } from './find-quantity-owner';
 import { findQuantity, type Mention } from './mention';
 

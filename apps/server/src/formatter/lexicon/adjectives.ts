@@ -1,4 +1,4 @@
-import { splitWords } from '../dictionary/parse-entries';
+import { splitWords } from './split-text';
 
 export const COLOUR_ADJECTIVES = splitWords(`
   biely čierny sivý šedý červený modrý zelený žltý hnedý béžový oranžový antracitový krémový ružový fialový olivový

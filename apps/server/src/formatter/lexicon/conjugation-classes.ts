@@ -1,4 +1,4 @@
-import { splitRows } from '../dictionary/parse-entries';
+import { splitRows } from './split-text';
 
 export const VERB_PREFIXES = 'roz pod nad pre pri od ob do na vy za po zo u o z s v'.split(' ');
 

@@ -1,5 +1,5 @@
-import { splitWords } from '../dictionary/parse-entries';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
+import { splitWords } from './split-text';
 
 const SWEARING_ADJECTIVES = splitWords(`
   zasraný zasratý posraný posratý skurvený jebnutý pojebaný vyjebaný drbnutý prekliaty sprostý blbý debilný poondiaty

@@ -1,5 +1,5 @@
 import { normalizeWord } from '../dictionary/normalize-word';
-import { splitWords } from '../dictionary/parse-entries';
+import { splitWords } from './split-text';
 
 /** Nouns that a surname follows. */
 export const TITLES = ['pán', 'pani', 'inžinier', 'inžinierka', 'doktor', 'doktorka', 'firma'];

@@ -1,4 +1,4 @@
-import { splitWords } from '../dictionary/parse-entries';
+import { splitWords } from './split-text';
 
 /** Transitive verbs that are complete without an object, and so never share that of the clause before. */
 export const OBJECTLESS_VERBS =

@@ -1,5 +1,5 @@
-import { splitWords } from '../dictionary/parse-entries';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
+import { splitWords } from '../lexicon/split-text';
 import { isCorrectionMarker } from '../words/apply-word-corrections';
 import { type Constituent, hasKey, type NounPhrase } from './constituent';
 import { hasCategory, isBareQuantity, isMaterialPhrase, isNounPhrase, isTimeExpression } from './noun-phrase';

@@ -1,6 +1,8 @@
+import { isLinkingVerb } from '../dictionary/verb-predicates';
 import { STATE_ADJECTIVES } from '../lexicon/adjectives';
 import { getCase, isDirectCase } from '../morphology/grammar';
-import { isLinkingVerb, isResultAdjective, type Token } from '../words/token';
+import type { Token } from '../words/token';
+import { isResultAdjective } from '../words/token-predicates';
 import { type Constituent, hasKey, hasRole, isClitic } from './constituent';
 import { hasPreposition, isAgent, isArgument, isNounPhrase, isTimeExpression } from './noun-phrase';
 import { listAgreeingSlots } from './resolve-cases';

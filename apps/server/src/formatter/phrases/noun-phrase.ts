@@ -1,8 +1,9 @@
 import type { MaterialUnit } from '@logbook/domain';
-import { isMaterial, type NounCategory } from '../dictionary/reading';
+import { isMaterial } from '../dictionary/noun-predicates';
+import type { NounCategory } from '../dictionary/reading';
 import { TITLES } from '../lexicon/names';
 import type { GrammaticalCase } from '../morphology/grammar';
-import { isPersonCount } from '../words/token';
+import { isPersonCount } from '../words/token-predicates';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from './constituent';
 
 export function isNounPhrase(part: Constituent | undefined): part is NounPhrase {

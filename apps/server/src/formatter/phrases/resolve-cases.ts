@@ -9,7 +9,8 @@ import {
   isDirectCase,
   type Slot,
 } from '../morphology/grammar';
-import { isDigits, isPersonCount, type Token } from '../words/token';
+import type { Token } from '../words/token';
+import { isDigits, isPersonCount } from '../words/token-predicates';
 import type { NounPhrase } from './constituent';
 
 const CASES_WITHOUT_PREPOSITION: GrammaticalCase[] = ['nom', 'acc', 'ins', 'gen', 'dat'];

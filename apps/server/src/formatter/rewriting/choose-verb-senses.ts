@@ -1,6 +1,7 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, type VerbToken } from '../clauses/clause';
-import { isSlangVerb, type Verb } from '../dictionary/reading';
+import type { Verb } from '../dictionary/reading';
+import { isSlangVerb } from '../dictionary/verb-predicates';
 import { VERB_SENSES } from '../lexicon/verb-senses';
 import type { SenseCue } from '../lexicon/verb-senses/sense-cues';
 import { conjugateVerb, isImpersonalForm } from '../morphology/conjugate-verb';

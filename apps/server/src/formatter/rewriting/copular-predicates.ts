@@ -5,7 +5,7 @@ import { conjugateVerb } from '../morphology/conjugate-verb';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
 import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasOption, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
-import { isResultAdjective } from '../words/token';
+import { isResultAdjective } from '../words/token-predicates';
 import { COPULA, formatComplement, formatVerb, type Predicate } from './predicate';
 
 const REMAIN = conjugateVerb('zostávať');

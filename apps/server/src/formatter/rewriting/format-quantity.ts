@@ -1,8 +1,9 @@
 import { normalizeWord } from '../dictionary/normalize-word';
-import { splitWords } from '../dictionary/parse-entries';
+import { splitWords } from '../lexicon/split-text';
 import { getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
 import { findFirstToken, type NounPhrase } from '../phrases/constituent';
-import { isDigits, type Token } from '../words/token';
+import type { Token } from '../words/token';
+import { isDigits } from '../words/token-predicates';
 import { formatNominal } from './format-nominal';
 
 const FRACTION_WORDS = new Map(Object.entries({ pol: 'pol', stvrt: 'štvrť', tristvrte: 'trištvrte' }));

@@ -6,7 +6,7 @@ import { hasKey, hasRole } from '../phrases/constituent';
 import { hasOption, isPerson } from '../phrases/noun-phrase';
 import { isAgreeing } from '../phrases/resolve-cases';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
-import { isResultAdjective } from '../words/token';
+import { isResultAdjective } from '../words/token-predicates';
 
 function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
   const includesQuantity = !objectPronoun || (antecedent?.count?.value === 1 && !hasKey(objectPronoun, 'ich'));

@@ -10,7 +10,7 @@ import {
   isNounPhrase,
   isPrepositional,
 } from '../phrases/noun-phrase';
-import { isDigits } from '../words/token';
+import { isDigits } from '../words/token-predicates';
 
 function isInanimateArgument(part: Constituent): boolean {
   return isNounPhrase(part) ? isArgument(part, 'nom', 'acc') && !isAgent(part) : hasKey(part, 'to', 'vsetko');

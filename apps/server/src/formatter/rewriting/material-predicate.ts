@@ -13,7 +13,7 @@ import {
   isNounPhrase,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { isDigits } from '../words/token';
+import { isDigits } from '../words/token-predicates';
 import { CONSUME, createPassive, DELIVER, formatComplement, formatVerb, type Predicate, USE } from './predicate';
 
 const KEEP_USING = conjugateVerb('používať');

@@ -15,7 +15,8 @@ import {
   isTimeExpression,
   isTitle,
 } from '../phrases/noun-phrase';
-import { AND, COMMA, isDigits } from '../words/token';
+import { AND, COMMA } from '../words/token';
+import { isDigits } from '../words/token-predicates';
 import { isCopula } from './predicate';
 
 /** Returns whether `phrase` continues a list after `lastInanimate`, or restates it by a quantity or a parameter. */

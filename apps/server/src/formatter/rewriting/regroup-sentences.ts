@@ -3,7 +3,8 @@ import type { Mention } from '../items/mention';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
 import { isBareQuantity, isMaterialPhrase, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
 import { convertToSubject, mergeQuantity } from '../phrases/transform-noun-phrase';
-import { AND, COMMA, FULL_STOP, isDigits } from '../words/token';
+import { AND, COMMA, FULL_STOP } from '../words/token';
+import { isDigits } from '../words/token-predicates';
 import { isConsumptionVerb } from './predicate';
 
 /** Returns whether `parts` only state a consumed quantity: "spotrebovali sa 3 vrecia". */

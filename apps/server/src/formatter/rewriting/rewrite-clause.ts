@@ -1,7 +1,8 @@
 import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { hasWord, isIntransitive } from '../clauses/clause';
-import { isSlangVerb, type Verb } from '../dictionary/reading';
+import { hasWord } from '../clauses/clause';
+import type { Verb } from '../dictionary/reading';
+import { isIntransitive, isSlangVerb } from '../dictionary/verb-predicates';
 import { declineAdjective } from '../morphology/decline-adjective';
 import type { Agreement } from '../morphology/grammar';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';

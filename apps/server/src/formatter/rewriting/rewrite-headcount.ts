@@ -3,7 +3,8 @@ import { type Clause, hasWord } from '../clauses/clause';
 import { declineNoun } from '../morphology/decline-noun';
 import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasPreposition, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
-import { createToken, isPersonCount } from '../words/token';
+import { createToken } from '../words/token';
+import { isPersonCount } from '../words/token-predicates';
 import { formatVerb } from './predicate';
 
 const WORKER = declineNoun('pracovník', { person: '' });

@@ -12,7 +12,8 @@ import {
   isPerson,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { COMMA, createToken, isResultAdjective } from '../words/token';
+import { COMMA, createToken } from '../words/token';
+import { isResultAdjective } from '../words/token-predicates';
 import { COPULA, formatComplement } from './predicate';
 
 const WEATHER_ADVERB = /^(?:zima|teplo|chladno|slnecno|zamracene|jasno|oblacno|veterno|sucho|mokro|horuco|pekne)$/;

@@ -1,7 +1,8 @@
 import { canBeSubject, getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
-import { isSlangVerb, type Verb } from '../dictionary/reading';
+import type { Verb } from '../dictionary/reading';
+import { isSlangVerb } from '../dictionary/verb-predicates';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
 import { isDimensionAdjective } from '../phrases/constituent';

@@ -1,7 +1,9 @@
-import { splitWords } from '../dictionary/parse-entries';
 import type { Role } from '../dictionary/reading';
+import { splitWords } from '../lexicon/split-text';
 import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
-import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+import { joinKeys } from './nearby-words';
+import { replaceMatches, type TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 const MAX_MARKER_LENGTH = 6;
 const REPLACEABLE_ROLES: Role[] = ['timeAdverb', 'adjective', 'verb', 'name'];

@@ -7,7 +7,8 @@ import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { joinKeys, type Token } from './token';
+import { joinKeys } from './nearby-words';
+import type { Token } from './token';
 
 const CONTEXT_WORD_COUNT = 12;
 const PRENOMINAL_ROLES: Role[] = ['preposition', 'adjective', 'number'];

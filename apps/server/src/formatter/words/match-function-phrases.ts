@@ -1,6 +1,8 @@
-import { isMaterial } from '../dictionary/reading';
+import { isMaterial } from '../dictionary/noun-predicates';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
-import { createToken, joinKeys, type Token, type TokenMatch } from './token';
+import { joinKeys } from './nearby-words';
+import type { TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 /** Reorders "vyšlo to na 9 balíkov" to "vyšlo na to 9 balíkov", whose quantity is the subject. */
 export function matchResultAmount(tokens: Token[], index: number): TokenMatch | undefined {

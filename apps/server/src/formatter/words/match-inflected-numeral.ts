@@ -3,7 +3,8 @@ import { guessAdjective } from '../dictionary/guess-reading';
 import { normalizeWord } from '../dictionary/normalize-word';
 import { INFLECTED_NUMERALS, SIZE_STEMS } from '../lexicon/numerals';
 import { parseCardinal } from './match-number';
-import { createToken, type Token, type TokenMatch } from './token';
+import type { TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 export const INFLECTED_NUMERALS_BY_KEY = new Map(
   Object.entries(INFLECTED_NUMERALS).map(([text, value]) => [normalizeWord(text), { text, value }]),

@@ -1,7 +1,7 @@
 import { formatNumber } from '@logbook/domain';
-import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
-import { createToken, joinKeys, type Token } from './token';
+import { joinKeys } from './nearby-words';
+import { createToken, type Token } from './token';
 
 interface NumberMatch {
   value: number;
@@ -72,8 +72,4 @@ export function matchNumber(tokens: Token[], start: number): NumberMatch | undef
   const match = matchRationalNumber(tokens, start);
   const isThousands = match && match.value < 1000 && /^tisic[ae]?$/.test(tokens[start + match.length]?.key ?? '');
   return isThousands ? { value: Math.round(match.value * 1000), length: match.length + 1 } : match;
-}
-
-export function isUnitWord(token: Token | undefined): boolean {
-  return listReadings(token?.key ?? '').some(({ noun }) => noun && ['unit', 'measure', 'time'].includes(noun.category));
 }

@@ -1,6 +1,8 @@
-import { splitWords } from '../dictionary/parse-entries';
-import { isUnitWord, matchNumber, parseCardinal } from './match-number';
-import { createToken, type Token, type TokenMatch } from './token';
+import { splitWords } from '../lexicon/split-text';
+import { matchNumber, parseCardinal } from './match-number';
+import { isUnitWord } from './possible-readings';
+import type { TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 /** The sieve sizes, in millimetres, that bound the standard fractions of aggregate. */
 const AGGREGATE_FRACTIONS = new Set(splitWords('0/2 0/4 0/8 0/16 0/22 0/32 0/63 4/8 8/16 11/22 16/22 16/32 32/63'));

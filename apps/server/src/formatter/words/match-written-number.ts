@@ -1,7 +1,8 @@
 import { listReadings } from '../dictionary/dictionary';
-import { isMaterial } from '../dictionary/reading';
+import { isMaterial } from '../dictionary/noun-predicates';
 import { createNumberToken } from './match-number';
-import { createToken, type Token, type TokenMatch } from './token';
+import type { TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 function isStockUnitWord(token: Token | undefined): boolean {
   return listReadings(token?.key ?? '').some(({ noun }) => noun?.unit);

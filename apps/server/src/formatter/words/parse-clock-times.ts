@@ -1,7 +1,9 @@
 import { listReadings } from '../dictionary/dictionary';
 import { HOUR_ORDINALS } from '../lexicon/numerals';
-import { isUnitWord } from './match-number';
-import { applyMatchers, createToken, joinKeys, type Token, type TokenMatch } from './token';
+import { joinKeys } from './nearby-words';
+import { isUnitWord } from './possible-readings';
+import { applyMatchers, type TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 const TIME_PREPOSITION = /^(?:o|od|do|okolo|po|pred|k|ku|medzi)$/;
 const CORRECTED_HOUR = /\b(o|od|do|okolo) (?:pol )?\w+ej (?:, )?(?:teda|vlastne|pardon|nie)(?: ,)?$/;

@@ -2,10 +2,13 @@ import { roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
 import { INFLECTED_NUMERALS_BY_KEY, matchInflectedCompound, matchInflectedNumeral } from './match-inflected-numeral';
-import { createNumberToken, findAddedFraction, isUnitWord, matchNumber, parseCardinal } from './match-number';
+import { createNumberToken, findAddedFraction, matchNumber, parseCardinal } from './match-number';
 import { matchProductCode } from './match-product-code';
 import { matchWrittenNumber } from './match-written-number';
-import { createToken, joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+import { joinKeys } from './nearby-words';
+import { isUnitWord } from './possible-readings';
+import { replaceMatches, type TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
 
 const QUARTER_HOUR = /^(?:stvrt|tristvrte) na$/;
 const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));

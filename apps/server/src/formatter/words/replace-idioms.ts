@@ -1,8 +1,9 @@
 import { normalizeWord } from '../dictionary/normalize-word';
-import { splitLines, splitWords } from '../dictionary/parse-entries';
 import { FILLERS } from '../lexicon/fillers';
 import { IDIOMS } from '../lexicon/idioms';
-import { replaceMatches, type Token } from './token';
+import { splitLines, splitWords } from '../lexicon/split-text';
+import { replaceMatches } from './replace-matches';
+import type { Token } from './token';
 import { tokenizeTranscript } from './tokenize-transcript';
 
 interface Idiom {

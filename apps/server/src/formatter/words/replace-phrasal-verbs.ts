@@ -1,12 +1,13 @@
 import { isFiniteVerb } from '../clauses/clause';
 import { normalizeWord } from '../dictionary/normalize-word';
-import { splitLines, splitWords } from '../dictionary/parse-entries';
 import type { Verb } from '../dictionary/reading';
 import { PHRASAL_VERBS } from '../lexicon/phrasal-verbs';
+import { splitLines, splitWords } from '../lexicon/split-text';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { joinKeys } from './nearby-words';
 import { tagWords } from './tag-words';
-import { createToken, createWordToken, joinKeys, type Token } from './token';
+import { createToken, createWordToken, type Token } from './token';
 import { tokenizeTranscript } from './tokenize-transcript';
 
 interface PhrasalVerb {

@@ -1,5 +1,6 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import { isMaterial, type Role } from '../dictionary/reading';
+import { isMaterial } from '../dictionary/noun-predicates';
+import type { Role } from '../dictionary/reading';
 import { createAdjectiveForms } from '../morphology/decline-adjective';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
@@ -10,7 +11,9 @@ import {
   matchResultAmount,
   matchSizePreposition,
 } from './match-function-phrases';
-import { applyMatchers, createToken, createWordToken, isDigits, type Token } from './token';
+import { applyMatchers } from './replace-matches';
+import { createToken, createWordToken, type Token } from './token';
+import { isDigits } from './token-predicates';
 
 const COLLOQUIAL_APPROXIMATOR = /^(?:tak|takych|take|nejakych|nejake|dajakych|dakych|okolo|asi|cca|zhruba)$/;
 const ADVERBIAL_PREPOSITION = /^(?:vedla|okolo|blizko|mimo|oproti|uprostred)$/;

@@ -1,20 +1,17 @@
 import { normalizeWord } from '../dictionary/normalize-word';
-import type { Noun, VerbClass } from '../dictionary/reading';
-import { UNCOUNTABLE_PRODUCTS } from '../lexicon/units';
+import { isCountableProduct } from '../dictionary/noun-predicates';
+import type { VerbClass } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { getCountedSlot } from '../morphology/grammar';
 import { hasRole } from '../phrases/constituent';
 import { createNumberToken } from './match-number';
-import { createToken, createWordToken, replaceMatches, type Token, type TokenMatch } from './token';
+import { replaceMatches, type TokenMatch } from './replace-matches';
+import { createToken, createWordToken, type Token } from './token';
 
 const MULTIPLIER = /^(\d+)(?:x|-?krat)$/;
 const CONTEXT_WORD_COUNT = 8;
 /** After a verb of these classes, a multiplier counts repetitions: "natreli sme 2x okno". */
 const REPEATABLE_CLASSES: VerbClass[] = ['treat', 'process', 'handle', 'personal'];
-
-export function isCountableProduct({ category, standard }: Noun): boolean {
-  return category === 'product' && !UNCOUNTABLE_PRODUCTS.includes(standard.head);
-}
 
 /** Returns whether `token` names one piece or one package: "okno", "dvere", "paletu". */
 function isSingleItem({ noun, slots = [] }: Token): boolean {

@@ -1,11 +1,13 @@
 import { guessNoun } from '../dictionary/guess-reading';
+import { isMaterial } from '../dictionary/noun-predicates';
 import { listNounReadings } from '../dictionary/noun-readings';
-import { isMaterial, type Noun } from '../dictionary/reading';
+import type { Noun } from '../dictionary/reading';
 import { COLOUR_ADJECTIVES } from '../lexicon/adjectives';
 import { OMITTED_NOUNS } from '../lexicon/omitted-nouns';
 import { hasKey, hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { createToken, createWordToken, joinKeys, type Token } from './token';
+import { joinKeys } from './nearby-words';
+import { createToken, createWordToken, type Token } from './token';
 
 /** How many words can separate an elliptical phrase from the word that explains it. */
 const MAX_DISTANCE = 6;

@@ -1,8 +1,11 @@
-import { isConjunction, isFiniteVerb, isFutureTense } from '../clauses/clause';
-import { splitWords } from '../dictionary/parse-entries';
+import { isConjunction, isFiniteVerb } from '../clauses/clause';
+import { isFutureTense, isLinkingVerb } from '../dictionary/verb-predicates';
+import { splitWords } from '../lexicon/split-text';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
-import { applyMatchers, COMMA, createWordToken, isLinkingVerb, joinKeys, type Token, type TokenMatch } from './token';
+import { joinKeys } from './nearby-words';
+import { applyMatchers, type TokenMatch } from './replace-matches';
+import { COMMA, createWordToken, type Token } from './token';
 
 /** Verbless remarks, as normalized words, with the words that make each a clause. `$&` stands for the first word. */
 const VERBLESS_REMARKS: [remark: RegExp, completion: string][] = [

@@ -4,13 +4,15 @@ import { listGeneralReadings } from '../dictionary/general-vocabulary';
 import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
 import { listColloquialReadings } from '../dictionary/list-colloquial-readings';
 import { normalizeWord } from '../dictionary/normalize-word';
-import { isMaterial, type Reading } from '../dictionary/reading';
+import { isMaterial } from '../dictionary/noun-predicates';
+import type { Reading } from '../dictionary/reading';
 import { restoreDiacritics } from '../dictionary/restore-diacritics';
+import { isLinkingVerb } from '../dictionary/verb-predicates';
 import { ACRONYM_KEYS, NAMES_BY_KEY, TITLES } from '../lexicon/names';
 import { hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { chooseReading } from './choose-reading';
-import { isLinkingVerb, type Token } from './token';
+import type { Token } from './token';
 
 const MAX_LOOKBEHIND_COUNT = 5;
 const MIN_DIALECT_LENGTH = 4;

@@ -1,12 +1,15 @@
 import { listSpellings } from '../dictionary/affix-rules';
 import { deriveReadings } from '../dictionary/derive-readings';
 import { isTermStart, listReadings } from '../dictionary/dictionary';
-import { isMaterial, type Reading } from '../dictionary/reading';
+import { isMaterial } from '../dictionary/noun-predicates';
+import type { Reading } from '../dictionary/reading';
 import { ACRONYM_KEYS } from '../lexicon/names';
 import { hasKey } from '../phrases/constituent';
 import { chooseReading } from './choose-reading';
+import { joinKeys } from './nearby-words';
+import { replaceMatches, type TokenMatch } from './replace-matches';
 import { tagUnknownWord } from './tag-unknown-word';
-import { joinKeys, replaceMatches, type Token, type TokenMatch } from './token';
+import type { Token } from './token';
 
 const MAX_TERM_LENGTH = 4;
 

@@ -1,4 +1,4 @@
-import { splitWords } from '../../dictionary/parse-entries';
+import { splitWords } from '../split-text';
 import { GENERAL_SENSES } from './general-senses';
 import { PLACING_SENSES } from './placing-senses';
 import { SURFACE_SENSES } from './surface-senses';

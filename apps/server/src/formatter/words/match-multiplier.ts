@@ -1,0 +1,84 @@
+import { listReadings } from '../dictionary/dictionary';
+import { MULTIPLICATIVE_NUMERALS } from '../lexicon/numerals';
+import { PACKAGE_UNITS } from '../lexicon/units';
+import { isPluralSlot } from '../morphology/grammar';
+import { hasKey } from '../phrases/constituent';
+import { createNumberToken, matchNumber, parseCardinal } from './match-number';
+import { hasReading } from './possible-readings';
+import type { TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
+import { tokenizeTranscript } from './tokenize-transcript';
+
+interface Multiplier {
+  value: number;
+  length: number;
+  /** What is written without a space after the sign: the "25" and "kg" of "2x25kg". */
+  attachedTokens: Token[];
+}
+
+export const MULTIPLICATION_KEYS = ['x', '×', 'krat'];
+
+const CONTEXT_WORD_COUNT = 5;
+
+/** Parses "2 x", "dva krát", "2x" or "dvakrát" at `index`. */
+function parseMultiplier(tokens: Token[], index: number): Multiplier | undefined {
+  const number = matchNumber(tokens, index);
+  if (number && Number.isInteger(number.value) && hasKey(tokens[index + number.length], ...MULTIPLICATION_KEYS)) {
+    return { value: number.value, length: number.length + 1, attachedTokens: [] };
+  }
+
+  const key = tokens[index]?.key ?? '';
+  const [, digits, attachedText = ''] = /^(\d+)(?:[x×]|-?krat)(\d.*)?$/.exec(key) ?? [];
+  if (digits) return { value: Number(digits), length: 1, attachedTokens: tokenizeTranscript(attachedText) };
+  const value = key.endsWith('krat') ? parseCardinal(key.replace(/krat$/, '')) : undefined;
+  return value ? { value, length: 1, attachedTokens: [] } : undefined;
+}
+
+/** Reads "2 x 25 kg" as 2 pieces of 25 kg each, because their product was not spoken. */
+function matchPackages({ value, length, attachedTokens }: Multiplier, nextTokens: Token[]): TokenMatch | undefined {
+  const words = [...attachedTokens, ...nextTokens];
+  const size = matchNumber(words, 0);
+  if (!size || attachedTokens.length > size.length + 1) return undefined;
+
+  // A unit in the nominative singular starts a quantity of its own: "hranoly 10x10, kubík a pol".
+  const sizeUnit = listReadings(words[size.length]?.key ?? '').find(
+    ({ noun, slots }) => noun?.unit && slots?.some((slot) => slot === 'gen.sg' || isPluralSlot(slot)),
+  )?.noun?.unit;
+  const packageUnit = sizeUnit && PACKAGE_UNITS[sizeUnit];
+  if (!packageUnit) return undefined;
+
+  const sizeToken = createToken(`po ${createNumberToken(size.value).text} ${sizeUnit}`, 'code');
+  const isPackageNamed = hasReading(words[size.length + 1], ({ noun }) => noun?.category === 'unit');
+  return {
+    tokens: [createNumberToken(value), sizeToken, ...(isPackageNamed ? [] : [createToken(packageUnit)])],
+    length: length + size.length + 1 - attachedTokens.length,
+  };
+}
+
+/** Writes a multiplier of several `words` as one: "4x", "4-krát" or "dvakrát". */
+function joinMultiplier(value: number, words: Token[]): Token {
+  if (!hasKey(words.at(-1), 'krat')) return createToken(`${value}x`, 'code');
+  const numeral = words[0]?.role === 'number' ? undefined : MULTIPLICATIVE_NUMERALS[value - 1];
+  return createToken(numeral ?? `${value}-krát`, 'adverb');
+}
+
+/** Matches a multiplier that is not the first number of a size such as "3 x 2,5". */
+export function matchMultiplier(tokens: Token[], index: number): TokenMatch | undefined {
+  const multiplier = parseMultiplier(tokens, index);
+  if (!multiplier) return undefined;
+  const { value, length } = multiplier;
+  const nextTokens = tokens.slice(index + length, index + length + CONTEXT_WORD_COUNT);
+
+  // In "natreli sme to dva krát, 10 litrov", the multiplier counts the coats.
+  const countsCoats = tokens
+    .slice(Math.max(index - CONTEXT_WORD_COUNT, 0), index)
+    .some((token) => hasReading(token, ({ verb }) => verb?.verbClass === 'treat'));
+  const packages = countsCoats ? undefined : matchPackages(multiplier, nextTokens);
+  if (packages || length === 1) return packages;
+
+  const factor = matchNumber(nextTokens, 0);
+  const precedesAmount =
+    factor && hasReading(nextTokens[factor.length], ({ noun }) => noun?.unit !== undefined && noun.unit !== 'm');
+  const isSize = factor !== undefined && !(countsCoats && precedesAmount);
+  return isSize ? undefined : { tokens: [joinMultiplier(value, tokens.slice(index, index + length))], length };
+}
