@@ -1,18 +1,11 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import type { LogEntry } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
-import { buildDraft, FORMATTED_LOG } from '../support/test-drafts';
-import { buildLogEntry, buildProject, buildShift, WEATHER } from '../support/test-entities';
-import { openProject } from './support/navigation-steps';
-import { renderApp, type RenderOptions } from './support/render-app';
-import { goBack } from './support/system-steps';
-import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
-
-async function openLog(options?: RenderOptions) {
-  const app = await renderApp(options);
-  await openProject();
-  return app;
-}
+import { buildClosedShift } from '../support/test-attendance';
+import { buildDraft } from '../support/test-drafts';
+import { buildLogEntry, buildMember, buildProject, buildShift, TODAY, WEATHER } from '../support/test-entities';
+import { openLog, UNSIGNED_DAY } from './support/log-steps';
+import { advanceTime, pressButton, pressControl } from './support/user-steps';
 
 describe('the log day', () => {
   test('says when it has no entries', async () => {
@@ -22,7 +15,7 @@ describe('the log day', () => {
   });
 
   test("follows the date past midnight after it was opened from today's entry", async () => {
-    await openLog({ records: { logEntry: [buildLogEntry()] } });
+    await openLog({ logEntry: [buildLogEntry()] });
     await pressButton(/Prebehla betonáž/);
     await pressButton(/Open the whole day$/);
 
@@ -37,7 +30,7 @@ describe('the log day', () => {
       buildLogEntry({ day: '2026-10-09' }),
       buildLogEntry({ day: '2026-11-20', formalText: 'Stavba bola zazimovaná.' }),
     ];
-    await openLog({ records: { logEntry } });
+    await openLog({ logEntry });
 
     await pressButton(/^Previous entry/);
 
@@ -45,7 +38,7 @@ describe('the log day', () => {
   });
 
   test("offers last Friday in Monday's week strip", async () => {
-    await openLog({ records: { logEntry: [buildLogEntry()] } });
+    await openLog({ logEntry: [buildLogEntry()] });
 
     jest.setSystemTime(Date.parse('2027-01-11T06:00:00.000Z'));
     await advanceTime(1000);
@@ -56,7 +49,7 @@ describe('the log day', () => {
   test('shows an entry with its materials and machines', async () => {
     const materials = [{ id: '1', name: 'Betón', qty: 3, unit: 'm³', direction: 'used' } as const];
 
-    await openLog({ records: { logEntry: [buildLogEntry({ materials, machines: ['Rýpadlo'] })] } });
+    await openLog({ logEntry: [buildLogEntry({ materials, machines: ['Rýpadlo'] })] });
 
     expect(screen.getByText('Prebehla betonáž.')).toBeOnTheScreen();
     expect(screen.getByText('Betón −3 m³')).toBeOnTheScreen();
@@ -70,19 +63,19 @@ describe('the log day', () => {
     { entry: { isOffSite: true, address: 'Senec' }, expected: '4 °C · Senec, recorded off site' },
     { entry: { address: null }, expected: '4 °C · 48.37740, 17.58720' },
   ])('shows the context "$expected"', async ({ entry, expected }) => {
-    await openLog({ records: { logEntry: [buildLogEntry(entry)] } });
+    await openLog({ logEntry: [buildLogEntry(entry)] });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('counts a member with two shifts once', async () => {
-    await openLog({ records: { shift: [buildShift({ status: 'closed' }), buildShift()] } });
+    await openLog({ shift: [buildShift({ status: 'closed' }), buildShift()] });
 
     expect(screen.getByText('1 person')).toBeOnTheScreen();
   });
 
   test('shows when a backdated entry was written', async () => {
-    await openLog({ records: { logEntry: [buildLogEntry({ day: '2027-01-05' })] } });
+    await openLog({ logEntry: [buildLogEntry({ day: '2027-01-05' })] });
 
     await pressControl('radio', /5 January, 1 entry, unsigned$/);
 
@@ -90,7 +83,7 @@ describe('the log day', () => {
   });
 
   test('opens the day from the calendar', async () => {
-    await openLog({ records: { logEntry: [buildLogEntry({ day: '2026-12-01' })] } });
+    await openLog({ logEntry: [buildLogEntry({ day: '2026-12-01' })] });
 
     await pressButton(/^Choose a day/);
     await pressButton('Previous month');
@@ -104,7 +97,7 @@ describe('the log day', () => {
     { draft: buildDraft({ status: 'processing' }), expected: 'Waiting for signal' },
     { draft: buildDraft({ status: 'failed', failure: 'formatter' }), expected: 'Processing failed' },
   ])('lists a draft offline as "$expected"', async ({ draft, expected }) => {
-    await openLog({ drafts: [draft], settings: { isAirplaneMode: true } });
+    await openLog({}, { drafts: [draft], settings: { isAirplaneMode: true } });
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -118,47 +111,20 @@ describe('the log day', () => {
   });
 });
 
-describe('a typed entry', () => {
-  async function typeEntry(text: string): Promise<void> {
-    await pressButton('Type');
-    await fillField('What happened on site', text);
-  }
+describe('the day summary', () => {
+  test('shows the working hours and the headcount by trade', async () => {
+    const mason = buildMember({ trade: 'Murár' });
+    await openLog({ member: [mason], shift: [buildClosedShift(TODAY, { uid: mason.uid })] });
 
-  test('needs a text', async () => {
-    await openLog();
-    await typeEntry('  ');
-
-    await pressButton('Format text');
-
-    expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
+    expect(screen.getByText('7:00 – 16:30')).toBeOnTheScreen();
+    expect(screen.getByText('Murár 1 · total 9 h')).toBeOnTheScreen();
   });
 
-  test('is formatted into a draft', async () => {
-    await openLog({ responses: { getWeather: WEATHER, formatTranscript: FORMATTED_LOG } });
-    await typeEntry('liali sme betón');
+  test('links the weather provider', async () => {
+    const { platform } = await openLog(UNSIGNED_DAY);
 
-    await pressButton('Format text');
+    await pressControl('link', 'Weather data by Open-Meteo.com');
 
-    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
-  });
-
-  test('waits in the log after it is confirmed offline as typed', async () => {
-    await openLog({ settings: { isAirplaneMode: true } });
-    await typeEntry('liali sme betón');
-
-    await pressButton('As typed');
-    await pressButton('Confirm entry');
-
-    expect(screen.getByText('liali sme betón')).toBeOnTheScreen();
-    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
-  });
-
-  test('asks before its text is discarded', async () => {
-    await openLog();
-    await typeEntry('liali sme betón');
-
-    await goBack();
-
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+    expect(platform.webBrowser.openedUrls).toEqual(['https://open-meteo.com/']);
   });
 });

@@ -1,25 +1,13 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { buildClosedShift } from '../support/test-attendance';
-import { buildDraft } from '../support/test-drafts';
 import { buildLogEntry, buildProject, TODAY } from '../support/test-entities';
 import { buildPhoto } from '../support/test-photos';
+import { drawSignature } from './support/gesture-steps';
 import { ENTRY, openLog, SIGNED_DAY, UNSIGNED_DAY } from './support/log-steps';
 import { openProjectMenuItem, openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
-import { goBack } from './support/system-steps';
-import { fillField, pressButton, pressControl, runStep } from './support/user-steps';
-
-function drawSignature(): Promise<void> {
-  const gesture = createGestureController('drawing');
-  return runStep(() => {
-    gesture.begin({ x: 100, y: 300 });
-    gesture.activate({ x: 100, y: 300 });
-    gesture.update({ x: 700, y: 100 });
-    gesture.end({ x: 700, y: 100 });
-  });
-}
+import { fillField, pressButton, pressControl } from './support/user-steps';
 
 describe('signing', () => {
   test('needs a signature', async () => {
@@ -91,53 +79,5 @@ describe('signing', () => {
     await pressButton('Sign');
 
     expect(screen.getByText(/^The hours omit an unresolved shift/)).toBeOnTheScreen();
-  });
-});
-
-describe('a visitor', () => {
-  test('writes a signed entry and is asked to return the phone', async () => {
-    const { api } = await openLog({});
-    await pressButton(/^Visitor's entry/);
-    await pressControl('radio', 'Surveyor');
-    await fillField('Full name', 'Pavol Malý');
-    await fillField('Entry text', 'Osi sú vytýčené.');
-    await drawSignature();
-
-    await pressButton('Sign and save');
-
-    expect(api.listInputs('createVisitorEntry')).toMatchObject([
-      { visitor: { name: 'Pavol Malý', role: 'surveyor', organization: null } },
-    ]);
-    expect(screen.getByText('Return the phone to the site manager')).toBeOnTheScreen();
-  });
-
-  test('who goes back keeps their text and does not reach the log', async () => {
-    await openLog(UNSIGNED_DAY);
-    await pressButton(/^Visitor's entry/);
-    await fillField('Entry text', 'Osi sú vytýčené.');
-
-    await goBack();
-    await pressButton('Keep writing');
-
-    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Osi sú vytýčené.');
-  });
-
-  test('countersigns the entries that they read', async () => {
-    const { api } = await openLog(SIGNED_DAY);
-    await pressButton(/^Supervisor's signature/);
-    await fillField('Full name', 'Jana Malá');
-    await drawSignature();
-
-    await pressButton('Countersign');
-
-    expect(api.listInputs('signDay')).toMatchObject([{ supervisorName: 'Jana Malá', revisionIds: [ENTRY.revisionId] }]);
-  });
-
-  test("does not see the manager's drafts when countersigning", async () => {
-    await openLog(SIGNED_DAY, { drafts: [buildDraft()] });
-
-    await pressButton(/^Supervisor's signature/);
-
-    expect(screen.queryByText('Needs confirming')).toBeNull();
   });
 });

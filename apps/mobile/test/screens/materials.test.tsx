@@ -3,14 +3,14 @@ import type { MaterialMove } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { buildLogEntry, buildMaterialMove } from '../support/test-entities';
 import type { TestRecords } from '../support/test-records';
+import { openProject, openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { fillField, pressButton, pressControl } from './support/user-steps';
 
 async function openMaterials(moves: MaterialMove[], records: TestRecords = {}) {
   await renderApp({ records: { ...records, materialMove: moves } });
-  await pressControl('tab', 'Projects');
-  await pressButton(/^Bytový dom Lipová, /);
-  await pressControl('tab', 'Materials');
+  await openProject();
+  await openTab('Materials');
 }
 
 async function recordConcreteUsage(qtyText: string) {
@@ -110,13 +110,4 @@ test('a move from the log opens its entry', async () => {
   await pressButton(/From the log/);
 
   expect(screen.getByText('Prebehla betonáž.')).toBeOnTheScreen();
-});
-
-test('a worker has no Materials tab', async () => {
-  await renderApp({ role: 'worker' });
-
-  await pressControl('tab', 'Projects');
-  await pressButton(/^Bytový dom Lipová, /);
-
-  expect(screen.queryByRole('tab', { name: 'Materials' })).toBeNull();
 });

@@ -28,7 +28,7 @@ import {
   NOW,
   PROJECT_ID,
 } from '../support/test-entities';
-import { drawStroke } from './support/photo-steps';
+import { drawStroke } from './support/gesture-steps';
 import { pressButton, settleApp } from './support/user-steps';
 
 let disposePlatform: () => void;

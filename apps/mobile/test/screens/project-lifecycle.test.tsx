@@ -3,29 +3,24 @@ import type { Project } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { buildLogEntry, buildProject, NOW } from '../support/test-entities';
 import { buildSignature } from '../support/test-signatures';
-import { openProjectMenuItem } from './support/navigation-steps';
+import { openProjectMenuItem, openTab, selectMenuItem } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { pressButton, pressControl } from './support/user-steps';
 
 const CLOSED_PROJECT = buildProject({ status: 'closed', closedAt: NOW });
 
-async function openProject(project: Project) {
+async function openProjectWithLog(project: Project) {
   const app = await renderApp({
     records: { project: [project], logEntry: [buildLogEntry({ day: '2026-10-10' }), buildLogEntry()] },
   });
-  await pressControl('tab', 'Projects');
+  await openTab('Projects');
   await pressControl('radio', /· 1$/);
   await pressButton(/^Bytový dom Lipová, /);
   return app;
 }
 
-async function selectMenuItem(label: string) {
-  await pressButton('More options');
-  await pressButton(label);
-}
-
 test('closing marks the project as read-only', async () => {
-  await openProject(buildProject());
+  await openProjectWithLog(buildProject());
 
   await selectMenuItem('Close project');
   await pressButton('Close project');
@@ -34,7 +29,7 @@ test('closing marks the project as read-only', async () => {
 });
 
 test('a closed project has no editor', async () => {
-  await openProject(CLOSED_PROJECT);
+  await openProjectWithLog(CLOSED_PROJECT);
 
   await pressButton('More options');
 
@@ -42,16 +37,16 @@ test('a closed project has no editor', async () => {
 });
 
 test('a closed project takes no material move', async () => {
-  await openProject(CLOSED_PROJECT);
+  await openProjectWithLog(CLOSED_PROJECT);
 
-  await pressControl('tab', 'Materials');
+  await openTab('Materials');
 
   expect(screen.getByText(/No delivery or usage was recorded/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delivery' })).toBeNull();
 });
 
 test('reopening removes the read-only mark', async () => {
-  await openProject(CLOSED_PROJECT);
+  await openProjectWithLog(CLOSED_PROJECT);
 
   await selectMenuItem('Reopen project');
 
@@ -59,7 +54,7 @@ test('reopening removes the read-only mark', async () => {
 });
 
 test('deleting an active project says to close it first', async () => {
-  await openProject(buildProject());
+  await openProjectWithLog(buildProject());
 
   await selectMenuItem('Delete project');
 
@@ -67,7 +62,7 @@ test('deleting an active project says to close it first', async () => {
 });
 
 test('deleting an active project continues after closing it in the same sheet', async () => {
-  await openProject(buildProject());
+  await openProjectWithLog(buildProject());
   await selectMenuItem('Delete project');
 
   await pressButton('Close project');
@@ -92,7 +87,7 @@ test('Home does not call the next project the first after all were closed', asyn
 });
 
 test('deleting offers the export from the first log entry', async () => {
-  await openProject(CLOSED_PROJECT);
+  await openProjectWithLog(CLOSED_PROJECT);
 
   await selectMenuItem('Delete project');
   await pressButton('Export the log');
@@ -101,7 +96,7 @@ test('deleting offers the export from the first log entry', async () => {
 });
 
 test('a confirmed deletion returns to the list without the project', async () => {
-  await openProject(CLOSED_PROJECT);
+  await openProjectWithLog(CLOSED_PROJECT);
 
   await selectMenuItem('Delete project');
   await pressButton('Continue deleting');
@@ -111,7 +106,7 @@ test('a confirmed deletion returns to the list without the project', async () =>
 });
 
 test('an empty day of a closed project does not invite dictation', async () => {
-  await openProject(CLOSED_PROJECT);
+  await openProjectWithLog(CLOSED_PROJECT);
 
   await pressControl('radio', /^Thursday/);
 

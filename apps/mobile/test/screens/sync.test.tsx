@@ -2,8 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { queueCheckIn } from '../support/queue-check-in';
-import { buildCurrentMember } from '../support/test-entities';
-import { openProject, openProjectMenuItem, openTab } from './support/navigation-steps';
+import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { pressButton } from './support/user-steps';
 
@@ -87,58 +86,5 @@ describe('a rejected item', () => {
     await pressButton(choice);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
-  });
-});
-
-describe('the first sync', () => {
-  test('needs a signal', async () => {
-    await renderApp({ hasSynced: false, settings: { isAirplaneMode: true } });
-
-    expect(screen.getByText(/^The first sign-in needs a signal/)).toBeOnTheScreen();
-  });
-
-  test('opens Home automatically on reconnection', async () => {
-    const { updateSettings } = await renderApp({ hasSynced: false, settings: { isAirplaneMode: true } });
-
-    await updateSettings({ isAirplaneMode: false });
-
-    expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
-  });
-});
-
-describe('losing access', () => {
-  const noMembership = new ApiError('no_membership', 'member is deactivated');
-
-  test('replaces an open project', async () => {
-    const { syncRecords } = await renderApp({ role: 'worker' });
-    await openProject();
-
-    await syncRecords({ project: [] });
-
-    expect(screen.getByText("You don't have access")).toBeOnTheScreen();
-  });
-
-  test("closes a manager's screen after a demotion", async () => {
-    const { syncRecords } = await renderApp();
-    await openProjectMenuItem('Export report');
-
-    await syncRecords({ member: [buildCurrentMember('worker')] });
-
-    expect(screen.getByRole('heading', { name: 'Bytový dom Lipová' })).toBeOnTheScreen();
-    expect(screen.queryByText('Export report')).toBeNull();
-  });
-
-  test('tells a deactivated member why', async () => {
-    await renderApp({ responses: { listScopes: noMembership } });
-
-    expect(screen.getByText(/^You are no longer a member of this company/)).toBeOnTheScreen();
-  });
-
-  test('lets a deactivated member read their unsent items', async () => {
-    await renderApp({ queueActions: queueCheckIn, responses: { checkIn: noMembership, listScopes: noMembership } });
-
-    await pressButton('Show unsent items');
-
-    expect(screen.getByText(/without location$/)).toBeOnTheScreen();
   });
 });

@@ -10,8 +10,12 @@ export async function openProject(): Promise<void> {
   await pressButton(/^Bytový dom Lipová/);
 }
 
-export async function openProjectMenuItem(name: string): Promise<void> {
-  await openProject();
+export async function selectMenuItem(name: string): Promise<void> {
   await pressButton('More options');
   await pressButton(name);
+}
+
+export async function openProjectMenuItem(name: string): Promise<void> {
+  await openProject();
+  await selectMenuItem(name);
 }

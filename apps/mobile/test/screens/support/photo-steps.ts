@@ -1,49 +1,20 @@
-import { screen } from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { runStep, sendEvent } from './user-steps';
+import type { Photo, Shape } from '@logbook/domain';
+import { openProject, openTab } from './navigation-steps';
+import { renderApp, type RenderOptions } from './render-app';
+import { pressButton } from './user-steps';
 
-interface Touch {
-  x: number;
-  y: number;
+export const TEXT_SHAPE: Shape = { type: 'text', color: 'red', center: [400, 400], text: 'Trhlina' };
+
+/** Opens the project's Photos tab, by default as a worker. */
+export async function openPhotoGrid(photos: Photo[] = [], options: RenderOptions = {}) {
+  const app = await renderApp({ role: 'worker', ...options, records: { photo: photos, ...options.records } });
+  await openProject();
+  await openTab('Photos');
+  return app;
 }
 
-/** Lays the annotator's canvas out at 400 × 400 and touches it. The result continues or ends the stroke. */
-export async function beginStroke({ x, y }: Touch) {
-  await sendEvent(screen.getByTestId('annotation-frame'), 'layout', {
-    nativeEvent: { layout: { width: 400, height: 400 } },
-  });
-  const gesture = createGestureController('drawing');
-  await runStep(() => {
-    gesture.begin({ x, y });
-    gesture.activate({ x, y });
-  });
-  return gesture;
-}
-
-export async function drawStroke(start: Touch, { x, y } = start): Promise<void> {
-  const gesture = await beginStroke(start);
-  await runStep(() => {
-    gesture.update({ x, y });
-    gesture.end({ x, y });
-  });
-}
-
-/** Flings the viewer to the left. */
-export function swipeToNextPhoto(): Promise<void> {
-  const gesture = createGestureController('photo-drag');
-  return runStep(() => {
-    gesture.begin();
-    gesture.activate();
-    gesture.end({ velocityX: -3000 });
-  });
-}
-
-export function pinchToZoom(): Promise<void> {
-  const gesture = createGestureController('photo-pinch');
-  return runStep(() => {
-    gesture.begin();
-    gesture.activate();
-    gesture.update({ scale: 2 });
-    gesture.end();
-  });
+export async function openAnnotator(options?: RenderOptions) {
+  const app = await openPhotoGrid([], options);
+  await pressButton('Take photo');
+  return app;
 }

@@ -1,64 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
-import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
-import type { LogDraft } from '../../src/features/log/drafts/log-draft';
-import { buildDraft, buildEntryForm, buildMaterialRow, FORMATTED_LOG } from '../support/test-drafts';
+import { buildEntryForm, FORMATTED_LOG } from '../support/test-drafts';
 import { buildMaterialMove, buildProject, WEATHER } from '../support/test-entities';
-import { renderApp, type RenderOptions } from './support/render-app';
+import { openDraft } from './support/log-steps';
 import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
-
-/** Opens the draft from its row under "Needs attention" on Home. */
-async function openDraft(draft: Partial<LogDraft> = {}, options?: RenderOptions) {
-  const app = await renderApp({ drafts: [buildDraft(draft)], ...options });
-  await pressButton(/today 10:00$/);
-  return app;
-}
-
-describe('processing', () => {
-  test('shows "Processing" with the transcript', async () => {
-    await openDraft({ status: 'processing' });
-
-    expect(screen.getByRole('heading', { name: 'Processing' })).toBeOnTheScreen();
-    expect(screen.getByText('“Liali sme betón”')).toBeOnTheScreen();
-  });
-
-  test('fails after 30 s and keeps the transcript', async () => {
-    await openDraft({ status: 'processing' });
-
-    await advanceTime(30_000);
-
-    expect(screen.getByRole('heading', { name: 'Processing failed' })).toBeOnTheScreen();
-    expect(screen.getByText('“Liali sme betón”')).toBeOnTheScreen();
-  });
-
-  test('can be retried after a failure', async () => {
-    await openDraft({ status: 'failed', failure: 'formatter' }, { responses: { formatTranscript: FORMATTED_LOG } });
-
-    await pressButton('Try again');
-
-    expect(screen.getByLabelText('Quantity of Betón')).toHaveDisplayValue('3');
-  });
-
-  test.each<Partial<LogDraft>>([{ status: 'processing' }, { status: 'failed', failure: 'formatter' }])(
-    'lets the author edit the transcript of a $status draft offline',
-    async (draft) => {
-      await openDraft(draft, { settings: { isAirplaneMode: true } });
-
-      await pressButton('Type it');
-
-      expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('liali sme betón');
-    },
-  );
-
-  test('shows "unavailable" after a weather failure', async () => {
-    const responses = { getWeather: new ApiError('weather_unavailable', 'no data'), formatTranscript: FORMATTED_LOG };
-
-    await openDraft({ status: 'processing', form: buildEntryForm({ weather: null }) }, { responses });
-
-    expect(screen.getByRole('button', { name: 'Weather, unavailable' })).toBeOnTheScreen();
-  });
-});
 
 describe('the editor', () => {
   test('sends the edited text with the original transcript', async () => {
@@ -151,65 +97,6 @@ describe('the editor', () => {
     await openDraft({ fix: { lat: 48.2, lng: 17.4, accuracyM: 8 } }, { responses });
 
     expect(screen.getByText('Senec, recorded off site')).toBeOnTheScreen();
-  });
-});
-
-describe('a material row', () => {
-  const form = buildEntryForm({ materials: [buildMaterialRow()] });
-  const records = { materialMove: [buildMaterialMove()] };
-
-  test('shows what will remain', async () => {
-    await openDraft({ form }, { records });
-
-    await fillField('Quantity of Betón', '2,5');
-
-    expect(screen.getByText('7.5 m³')).toBeOnTheScreen();
-  });
-
-  test('blocks the confirmation with an ambiguous quantity', async () => {
-    const { api } = await openDraft({ form });
-    await fillField('Quantity of Betón', '1.250');
-
-    await pressButton('Confirm entry');
-
-    expect(screen.getByText(/^The dot could separate thousands or decimals/)).toBeOnTheScreen();
-    expect(api.listInputs('createLogEntry')).toEqual([]);
-  });
-
-  test('takes the stock row that the author chooses', async () => {
-    const materials = [buildMaterialRow({ candidateNames: ['Betón C16/20', 'Betón C25/30'] })];
-    await openDraft({ form: buildEntryForm({ materials }) });
-
-    await pressControl('radio', 'Betón C25/30');
-
-    expect(screen.getByLabelText('Quantity of Betón C25/30')).toHaveDisplayValue('3');
-  });
-
-  test('is added with the unit of its stock row', async () => {
-    await openDraft({}, { records });
-    await pressButton('Add');
-
-    await pressButton(/^Betón/);
-
-    expect(screen.getByRole('button', { name: 'Unit, m³' })).toBeOnTheScreen();
-  });
-
-  test('ask before a closing sheet discards a typed name', async () => {
-    await openDraft({ form });
-    await pressButton('Add');
-    await fillField('Material name', 'Cement');
-
-    await pressButton('Close');
-
-    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
-  });
-
-  test('can be removed', async () => {
-    await openDraft({ form });
-
-    await pressButton('Remove Betón');
-
-    expect(screen.getByText('No materials')).toBeOnTheScreen();
   });
 });
 

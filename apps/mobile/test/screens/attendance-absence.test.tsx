@@ -1,0 +1,47 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { buildAbsence } from '../support/test-attendance';
+import type { TestRecords } from '../support/test-records';
+import { JOZEF, openDayGrid } from './support/attendance-steps';
+import { pickDay } from './support/system-steps';
+import { pressButton, pressControl } from './support/user-steps';
+
+async function openAbsenceForm(records?: TestRecords) {
+  const app = await openDayGrid(records);
+  await pressButton('Absence');
+  await pressButton(/^Who is absent/);
+  await pressControl('checkbox', /^Jozef/);
+  await pressButton('Done');
+  return app;
+}
+
+describe('absence', () => {
+  test('marks a range of days', async () => {
+    await openAbsenceForm();
+    await pressControl('radio', 'Sickness');
+    await pressButton(/^To,/);
+    await pickDay('2027-01-12');
+
+    await pressButton('Save absence');
+    await pressButton('Next day');
+
+    expect(screen.getByRole('button', { name: 'Jozef Baláž, Sickness' })).toBeOnTheScreen();
+  });
+
+  test('names a member who is already absent', async () => {
+    await openAbsenceForm({ absence: [buildAbsence({ uid: JOZEF.uid })] });
+
+    await pressButton('Save absence');
+
+    expect(screen.getByText('Already absent in this period: Jozef Baláž.')).toBeOnTheScreen();
+  });
+
+  test('deletes an absence', async () => {
+    await openDayGrid({ absence: [buildAbsence({ uid: JOZEF.uid })] });
+    await pressButton('Jozef Baláž, Leave');
+
+    await pressButton('Delete absence');
+
+    expect(screen.getByText('No attendance yet')).toBeOnTheScreen();
+  });
+});

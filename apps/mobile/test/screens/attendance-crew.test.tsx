@@ -1,0 +1,56 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { buildAbsence } from '../support/test-attendance';
+import { buildShift } from '../support/test-entities';
+import { ONDREJ, openDayGrid, openYesterdayGrid } from './support/attendance-steps';
+import { fillField, pressButton, pressControl } from './support/user-steps';
+
+describe('crew', () => {
+  test('checks the members without an account in with three taps', async () => {
+    await openDayGrid();
+    await pressButton('Crew in');
+    await pressButton('Check in (1)');
+
+    expect(screen.getByRole('button', { name: /^Ondrej Žiak, Entered by Peter, 10:00/ })).toBeOnTheScreen();
+  });
+
+  test('does not preselect an absent member', async () => {
+    await openDayGrid({ absence: [buildAbsence({ uid: ONDREJ.uid })] });
+
+    await pressButton('Crew in');
+
+    expect(screen.getByRole('checkbox', { name: 'Ondrej Žiak, Leave' })).not.toBeChecked();
+  });
+
+  test('checks the crew out with three taps', async () => {
+    await openDayGrid({ shift: [buildShift({ uid: ONDREJ.uid })] });
+    await pressButton('Crew out');
+    await pressButton('Check out (1)');
+
+    expect(screen.getByRole('button', { name: /^Ondrej Žiak, .*Worked 3\sh/ })).toBeOnTheScreen();
+  });
+
+  test('selects a newly added worker', async () => {
+    await openDayGrid();
+    await pressButton('Crew in');
+    await pressButton('Add a worker');
+    await fillField('Full name', 'Štefan Lakatoš');
+    await fillField('Trade (optional)', 'Murár');
+
+    await pressButton('Add a worker');
+
+    expect(screen.getByRole('checkbox', { name: 'Štefan Lakatoš, Murár' })).toBeChecked();
+  });
+
+  test('adds a missing shift', async () => {
+    await openYesterdayGrid([]);
+    await pressButton('Add a shift');
+    await pressButton(/^Worker,/);
+    await pressControl('radio', /^Ondrej/);
+    await pressControl('radio', 'No phone');
+
+    await pressButton('Save shift');
+
+    expect(screen.getByRole('button', { name: /^Ondrej Žiak, Entered by Peter, .*Worked 8\sh/ })).toBeOnTheScreen();
+  });
+});

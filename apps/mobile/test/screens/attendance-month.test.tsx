@@ -1,0 +1,50 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { buildAbsence, buildClosedShift, YESTERDAY } from '../support/test-attendance';
+import { MEMBERSHIP, NOW } from '../support/test-entities';
+import { openTab } from './support/navigation-steps';
+import { renderWorkerApp } from './support/render-worker-app';
+import { pressButton, pressControl } from './support/user-steps';
+
+describe('month', () => {
+  const correction = { kind: 'added', byUid: MEMBERSHIP.uid, at: NOW, reason: 'No phone' } as const;
+  const records = {
+    shift: [buildClosedShift('2027-01-05'), buildClosedShift(YESTERDAY, { corrections: [correction] })],
+    absence: [buildAbsence({ from: '2026-12-31', to: '2027-01-04' })],
+  };
+
+  async function openMonth(width = 390): Promise<void> {
+    Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
+    await renderWorkerApp({ records });
+    await openTab('Attendance');
+  }
+
+  test('totals the shifts', async () => {
+    await openMonth();
+
+    expect(screen.getByLabelText('Worked: 18 h')).toBeOnTheScreen();
+  });
+
+  test('shows the corrections of the selected day', async () => {
+    await openMonth();
+
+    await pressControl('radio', /\b7 January, 9\sh/);
+
+    expect(screen.getByText('Added: No phone')).toBeOnTheScreen();
+  });
+
+  test('marks an absence in the previous month', async () => {
+    await openMonth();
+
+    await pressButton('Previous month');
+
+    expect(screen.getByRole('radio', { name: /31 December, Leave/ })).toBeOnTheScreen();
+  });
+
+  test('lists the days with entries on a narrow phone', async () => {
+    await openMonth(360);
+
+    expect(screen.getAllByRole('heading', { name: /\d January/ })).toHaveLength(3);
+  });
+});

@@ -1,0 +1,54 @@
+import { describe, expect, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { MEMBERSHIP, SESSION } from '../support/test-entities';
+import { renderApp } from './support/render-app';
+import { fillField, pressButton, pressControl } from './support/user-steps';
+
+async function submitInviteCode(inviteCode: string): Promise<void> {
+  await pressControl('radio', /^Join a company/);
+  await fillField('Invite code', inviteCode);
+  await pressButton('Join a company');
+}
+
+describe('company setup', () => {
+  const session = { ...SESSION, membership: null };
+
+  test('creates a company and opens Home', async () => {
+    await renderApp({ session, responses: { createCompany: MEMBERSHIP, getIdentity: SESSION } });
+    await fillField('Company name', 'Stavby Kováč');
+
+    await pressButton('Create a company');
+
+    expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
+  });
+
+  test('opens Home when the account already joined on another phone', async () => {
+    const responses = { joinCompany: new ApiError('already_member', 'has a membership'), getIdentity: SESSION };
+    await renderApp({ session, responses });
+
+    await submitInviteCode('k7mp-4xr9');
+
+    expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
+  });
+
+  test('clears the error of an unknown invite code when the code is changed', async () => {
+    await renderApp({ session, responses: { joinCompany: new ApiError('invalid_invite_code', 'no match') } });
+    await submitInviteCode('K7MP4XR9');
+
+    await fillField('Invite code', 'K7MP4XR2');
+
+    expect(screen.queryByText(/^We don't know that invite code/)).toBeNull();
+  });
+
+  test.each([
+    { inviteCode: 'K7MP', expected: /^Enter exactly 8 characters/ },
+    { inviteCode: 'K7MP4XR9', expected: /^We don't know that invite code/ },
+  ])('explains why the invite code $inviteCode is refused', async ({ inviteCode, expected }) => {
+    await renderApp({ session, responses: { joinCompany: new ApiError('invalid_invite_code', 'no match') } });
+
+    await submitInviteCode(inviteCode);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});

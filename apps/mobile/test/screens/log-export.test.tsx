@@ -1,0 +1,130 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { rejectOnAbort } from '../support/reject-on-abort';
+import { buildLogEntry } from '../support/test-entities';
+import { editEntry, openLog, SIGNED_DAY, UNSIGNED_DAY } from './support/log-steps';
+import { openProjectMenuItem } from './support/navigation-steps';
+import { renderApp, type RenderOptions } from './support/render-app';
+import { goBack, pickDay } from './support/system-steps';
+import { fillField, pressButton, pressControl } from './support/user-steps';
+
+describe('the log export', () => {
+  const logEntry = [buildLogEntry(), buildLogEntry(), buildLogEntry({ day: '2027-01-04' })];
+
+  async function openExport(options: RenderOptions = {}) {
+    const app = await renderApp({ records: { logEntry }, ...options });
+    await openProjectMenuItem('Export report');
+    return app;
+  }
+
+  test("previews this week's days and entries", async () => {
+    await openExport();
+
+    expect(screen.getByText('2 days · 3 entries')).toBeOnTheScreen();
+  });
+
+  test('says "Nothing to export" for an empty range', async () => {
+    await openExport();
+
+    await pressControl('radio', 'December');
+
+    expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+  });
+
+  test('refuses a reversed range', async () => {
+    await openExport();
+
+    await pressButton(/^To,/);
+    await pickDay('2027-01-01');
+
+    expect(screen.getByText('The period ends before it starts.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Create and share' })).toBeDisabled();
+  });
+
+  test('opens the share sheet with the PDF of the range', async () => {
+    const downloadLogReport = new Response('%PDF-', { headers: { 'content-type': 'application/pdf' } });
+    const { platform } = await openExport({ responses: { downloadLogReport } });
+
+    await pressButton('Create and share');
+
+    expect(platform.shareSheet.sharedFiles).toMatchObject([
+      { filePath: 'reports/Stavebny-dennik_bytovy-dom-lipova_2027-01-04_2027-01-08.pdf' },
+    ]);
+  });
+
+  test('shows the downloaded percentage', async () => {
+    const { platform } = await openExport();
+    jest.spyOn(platform.files, 'downloadFile').mockImplementation(({ signal, onProgress }) => {
+      onProgress?.(0.425);
+      return rejectOnAbort(signal);
+    });
+
+    await pressButton('Create and share');
+
+    expect(screen.getByRole('button', { name: 'Downloading 42%' })).toBeBusy();
+  });
+
+  test('says offline that it needs a connection', async () => {
+    await openExport({ settings: { isAirplaneMode: true } });
+
+    await pressButton('Create and share');
+
+    expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('can be cancelled without an error', async () => {
+    await openExport();
+    await pressButton('Create and share');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Create and share' })).toBeEnabled();
+    expect(screen.queryByText(/^This needs a connection/)).toBeNull();
+  });
+
+  test('requests the XLSX format', async () => {
+    const { api } = await renderApp({ records: SIGNED_DAY });
+    await openProjectMenuItem('Export report');
+    await pressControl('radio', /^Excel/);
+
+    await pressButton('Create and share');
+
+    expect(api.listInputs('downloadLogReport')).toMatchObject([{ format: 'xlsx' }]);
+  });
+
+  test('gets a title page from the project details', async () => {
+    await renderApp({ records: SIGNED_DAY });
+    await openProjectMenuItem('Export report');
+    await pressButton(/^Title page/);
+    await fillField('Parcels', '5671/12');
+
+    await pressButton('Save details');
+
+    expect(screen.getByText('Printed from the project details')).toBeOnTheScreen();
+  });
+});
+
+describe('the export of a log with an unsent edit', () => {
+  async function openExportAfterEdit(options: RenderOptions): Promise<void> {
+    await openLog(UNSIGNED_DAY, options);
+    await editEntry('Opravený text.');
+    await goBack();
+    await pressButton('More options');
+    await pressButton('Export report');
+  }
+
+  test('warns about an unsent edit', async () => {
+    await openExportAfterEdit({ settings: { isAirplaneMode: true } });
+
+    expect(screen.getByText(/^A part of the log is still waiting/)).toBeOnTheScreen();
+  });
+
+  test('leads to the text of an edit that was refused because the day got signed', async () => {
+    await openExportAfterEdit({ responses: { updateLogEntry: new ApiError('day_signed', 'the entry is locked') } });
+
+    await pressButton(/^A part of the log could not be sent/);
+
+    expect(screen.getByText('Opravený text. Betón −3 m³')).toBeOnTheScreen();
+  });
+});

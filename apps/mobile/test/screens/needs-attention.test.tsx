@@ -1,0 +1,128 @@
+import { describe, expect, test } from '@jest/globals';
+import { ZERO_HOURS } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { buildClosedShift, YESTERDAY } from '../support/test-attendance';
+import { buildDraft } from '../support/test-drafts';
+import { buildMaterialMove, buildMember, buildShift, MEMBERSHIP } from '../support/test-entities';
+import { CLOSED_SHIFT, JOZEF, renderAppWithCrew } from './support/attendance-steps';
+import { openTab } from './support/navigation-steps';
+import { renderApp } from './support/render-app';
+import { pressButton, pressControl } from './support/user-steps';
+
+const NEW_MEMBER_TITLE = 'A new member has no project';
+
+describe('attendance', () => {
+  const worker = buildMember();
+  const crewShift = buildShift({ uid: worker.uid, inEnteredBy: MEMBERSHIP.uid });
+
+  test("opens the crew's check-out after the manager's own", async () => {
+    await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
+    await pressButton('Check-out');
+
+    await pressButton(/^Your crew is not checked out/);
+
+    expect(screen.getByRole('checkbox', { name: /^Jozef Baláž/ })).toBeChecked();
+  });
+
+  test("omits the crew's check-out while the manager is at work", async () => {
+    await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
+
+    expect(screen.queryByText('Your crew is not checked out')).toBeNull();
+  });
+
+  test.each([
+    { overtimeMin: 60, expectedCount: 1 },
+    { overtimeMin: 0, expectedCount: 0 },
+  ])(
+    'has $expectedCount item for an off-site check-out with $overtimeMin min of overtime',
+    async ({ overtimeMin, expectedCount }) => {
+      const shift = buildClosedShift(YESTERDAY, { uid: worker.uid, outOnSite: false, outDistanceM: 9000, overtimeMin });
+
+      await renderApp({ records: { member: [worker], shift: [shift] } });
+
+      expect(screen.queryAllByText('Off-site check-out with overtime')).toHaveLength(expectedCount);
+    },
+  );
+
+  test.each([
+    {
+      name: 'an off-site check-in',
+      title: /^Off-site check-in/,
+      shifts: [{ ...CLOSED_SHIFT, inOnSite: false, inDistanceM: 2000 }],
+      action: 'Confirm as recorded',
+    },
+    {
+      name: 'a shift that is too long',
+      title: /^Check-out to confirm/,
+      shifts: [buildClosedShift('2026-11-02', { ...ZERO_HOURS, flags: ['too_long'] })],
+      action: 'Confirm as recorded',
+    },
+    {
+      name: 'a duplicate shift',
+      title: /^Shift recorded twice/,
+      shifts: [CLOSED_SHIFT, buildClosedShift(YESTERDAY, { ...ZERO_HOURS, uid: JOZEF.uid, flags: ['overlap'] })],
+      action: 'Keep the chosen one',
+    },
+  ])('removes the item of $name once it is resolved', async ({ title, shifts, action }) => {
+    await renderAppWithCrew({ shift: shifts });
+    await pressButton(title);
+
+    await pressButton(action);
+    await openTab('Home');
+
+    expect(screen.queryByRole('button', { name: title })).toBeNull();
+  });
+});
+
+test('a day with an unconfirmed draft is not reported as missing', async () => {
+  await renderApp({ records: { shift: [buildClosedShift(YESTERDAY)] }, drafts: [buildDraft({ day: YESTERDAY })] });
+
+  expect(screen.getByText('A draft needs confirming')).toBeOnTheScreen();
+  expect(screen.queryByText('A log entry is missing')).toBeNull();
+});
+
+describe('the item of a new member', () => {
+  const worker = buildMember();
+
+  test('lets a manager add a new member to a project', async () => {
+    await renderApp({ records: { member: [worker] } });
+    await pressButton(`${NEW_MEMBER_TITLE}, Jozef Baláž`);
+
+    await pressControl('checkbox', /^Bytový dom Lipová/);
+    await pressButton('Done');
+
+    expect(screen.queryByText(NEW_MEMBER_TITLE)).toBeNull();
+  });
+
+  test('lets an owner make a new member a manager', async () => {
+    const { api } = await renderApp({ role: 'owner', records: { member: [worker] } });
+    await pressButton(/^A new member has no project/);
+
+    await pressButton(/^Role/);
+    await pressControl('radio', /^Manager/);
+    await pressButton('Change role');
+
+    expect(api.listInputs('changeMemberRole')).toMatchObject([{ uid: worker.uid, role: 'manager' }]);
+  });
+});
+
+describe('a long list', () => {
+  const newMembers = ['Adam', 'Boris', 'Cyril', 'Dušan', 'Emil', 'Fero'].map((displayName) =>
+    buildMember({ displayName }),
+  );
+
+  test('does not let many items of one kind hide another kind', async () => {
+    await renderApp({ records: { member: newMembers, materialMove: [buildMaterialMove({ direction: 'used' })] } });
+
+    expect(screen.getAllByText(NEW_MEMBER_TITLE)).toHaveLength(3);
+    expect(screen.getByRole('button', { name: /Betón/ })).toBeOnTheScreen();
+  });
+
+  test('expands to all items', async () => {
+    await renderApp({ records: { member: newMembers } });
+
+    await pressButton('Show 2 more');
+
+    expect(screen.getAllByText(NEW_MEMBER_TITLE)).toHaveLength(6);
+  });
+});

@@ -1,0 +1,30 @@
+import { describe, expect, test } from '@jest/globals';
+import { COMPANY_ID } from '../support/test-entities';
+import { buildTool } from '../support/test-tools';
+import { selectMenuItem } from './support/navigation-steps';
+import { openTool, openToolList } from './support/tool-steps';
+import { fillField, pressButton, pressControl } from './support/user-steps';
+
+describe('the tool editor', () => {
+  test('adds a rented tool', async () => {
+    const { api } = await openToolList([]);
+    await pressButton('Add the first tool');
+
+    await fillField('Tool name', ' Píla ');
+    await pressControl('radio', 'Rented');
+    await pressButton('Save tool');
+
+    expect(api.listInputs('createTool')).toMatchObject([{ name: 'Píla', serial: null, rentalEnd: '2027-01-15' }]);
+  });
+
+  test('sends only the changed field', async () => {
+    const tool = buildTool();
+    const { api } = await openTool(tool);
+    await selectMenuItem('Edit tool');
+
+    await fillField('Serial number', 'A-1');
+    await pressButton('Save tool');
+
+    expect(api.listInputs('updateTool')).toEqual([{ companyId: COMPANY_ID, id: tool.id, serial: 'A-1' }]);
+  });
+});

@@ -1,0 +1,76 @@
+import { describe, expect, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
+import { screen } from '@testing-library/react-native';
+import { COLORS_BY_SCHEME } from '../../src/ui/theme/colors';
+import { MEMBERSHIP } from '../support/test-entities';
+import { buildTool } from '../support/test-tools';
+import { CREW_MEMBER, openToolList } from './support/tool-steps';
+import { fillField, pressButton, pressControl } from './support/user-steps';
+
+describe('the tool list', () => {
+  test.each([
+    { role: 'manager', text: 'Add the first tool' },
+    { role: 'worker', text: /Once a manager adds tools/ },
+  ] as const)('tells a $role what to do when it is empty', async ({ role, text }) => {
+    await openToolList([], { role });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test.each([
+    { rentalEnd: '2027-01-09', text: 'Rental ends tomorrow', tone: 'warning' },
+    { rentalEnd: '2027-01-08', text: 'Rental ends today', tone: 'danger' },
+    { rentalEnd: '2027-01-07', text: 'Rental ended yesterday', tone: 'danger' },
+  ] as const)('shows "$text" as $tone', async ({ rentalEnd, text, tone }) => {
+    await openToolList([buildTool({ rented: true, rentalEnd })], { role: 'worker' });
+
+    expect(screen.getByText(text)).toHaveStyle({ color: COLORS_BY_SCHEME.light[tone] });
+  });
+
+  test("finds a tool by its holder's name without diacritics", async () => {
+    await openToolList([buildTool({ holderUid: CREW_MEMBER.uid }), buildTool({ name: 'Píla' })]);
+
+    await pressButton('Search');
+    await fillField('Name, serial, holder or project', 'balaz');
+
+    expect(screen.getByText('Vŕtačka')).toBeOnTheScreen();
+    expect(screen.queryByText('Píla')).toBeNull();
+  });
+
+  test("filters the member's own tools", async () => {
+    await openToolList([buildTool({ holderUid: MEMBERSHIP.uid }), buildTool({ name: 'Píla' })]);
+
+    await pressControl('radio', 'Mine · 1');
+
+    expect(screen.getByText('Vŕtačka')).toBeOnTheScreen();
+    expect(screen.queryByText('Píla')).toBeNull();
+  });
+
+  test('shows archived tools on request', async () => {
+    await openToolList([buildTool({ archived: true })]);
+
+    await pressButton('Show archive');
+
+    expect(screen.getByRole('button', { name: 'Vŕtačka, Archived' })).toBeOnTheScreen();
+  });
+
+  test('takes a tool offline in one tap', async () => {
+    await openToolList([buildTool()], { role: 'worker', settings: { isAirplaneMode: true } });
+
+    await pressButton('Take Vŕtačka');
+
+    expect(screen.getByLabelText('Vŕtačka, Peter Hudák · Bytový dom Lipová, Waiting to send')).toBeOnTheScreen();
+  });
+
+  test('says who has a tool that another phone took first', async () => {
+    const tool = buildTool();
+    const { syncRecords } = await openToolList([tool], {
+      responses: { moveTool: new ApiError('tool_holder_changed', 'holder differs') },
+    });
+
+    await pressButton('Take Vŕtačka');
+    await syncRecords({ tool: [buildTool({ id: tool.id, holderUid: CREW_MEMBER.uid })] });
+
+    expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
+  });
+});
