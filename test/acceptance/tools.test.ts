@@ -16,7 +16,5 @@ test("check 8: a manager's handover in four taps changes the holder and adds a h
 
   await expect
     .poll(() => getScreenText(workerPhone))
-    .toMatch(
-      /Má pri sebe Ľuboš Kráľ.*História.*Jozef Baláž Ľuboš Kráľ Odovzdané dnes o 12:5\d Zapísal\(a\) Peter Hudák/,
-    );
+    .toMatch(/Má pri sebe Ľuboš Kráľ.*História.*Jozef Baláž Ľuboš Kráľ Odovzdané dnes o 12:5\d Zápis: Peter Hudák/);
 });

@@ -18,11 +18,11 @@ export const companyScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zahodiť úpravy');
     await pressButton(phone, 'IČO');
     await fillField(phone, 'IČO', '12 345');
-    await pressButton(phone, 'Uložiť zmeny');
+    await pressButton(phone, 'Uložiť úpravy');
     await captureScreen(phone, 'company-editor--error');
     await phone.updateSettings({ isAirplaneMode: true });
     await fillField(phone, 'IČO', '87 654 321');
-    await pressButton(phone, 'Uložiť zmeny');
+    await pressButton(phone, 'Uložiť úpravy');
     await waitForText(phone, 'Čaká na odoslanie');
     await pressButton(phone, /^Zmeniť$/);
     await captureScreen(phone, 'company-settings--offline-renewal');

@@ -29,7 +29,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podpísať za dozor');
     await waitForText(phone, 'Vráťte telefón');
     await captureScreen(phone, 'log-countersign--saved');
-    await pressButton(phone, 'Som stavbyvedúci');
+    await pressButton(phone, 'Som vedúci');
     await getControl(phone, 'utorok 5.', 'radio').click();
     await pressButton(phone, /^Dodatok$/);
     await waitForText(phone, 'Dodatky po podpise');
@@ -47,8 +47,8 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Upraviť záznam');
     await fillField(phone, 'Text záznamu', 'Vykonala sa kontrola debnenia venca na 2. NP. Dve podpery boli doplnené.');
     await captureScreen(phone, 'log-entry--editor');
-    await pressButton(phone, 'Uložiť zmeny');
-    await waitUntilToastCloses(phone, 'Zmeny sú uložené');
+    await pressButton(phone, 'Uložiť úpravy');
+    await waitUntilToastCloses(phone, 'Úpravy sú uložené');
     await captureScreen(phone, 'log-entry--edited');
     await pressButton(phone, /^Vymazať$/);
     await captureScreen(phone, 'log-entry--delete');

@@ -65,7 +65,7 @@ describe('a member', () => {
 
     await pressButton('End access');
 
-    expect(screen.getByText('Phone last synced yesterday 16:05')).toBeOnTheScreen();
+    expect(screen.getByText('Phone last synced yesterday at 16:05')).toBeOnTheScreen();
     expect(screen.getByText('Has not checked out')).toBeOnTheScreen();
     expect(screen.getByText('Aku vŕtačka')).toBeOnTheScreen();
   });

@@ -19,7 +19,7 @@ describe('Home', () => {
   test('tells a worker without projects whom to ask', async () => {
     await renderApp({ role: 'worker', records: { project: [], member: [buildMember({ role: 'owner' })] } });
 
-    expect(screen.getByText(/^A manager \(Jozef Baláž\) adds you/)).toBeOnTheScreen();
+    expect(screen.getByText(/^A manager \(Jozef Baláž\) will add you/)).toBeOnTheScreen();
   });
 
   test('checks in to the project that the worker chose', async () => {

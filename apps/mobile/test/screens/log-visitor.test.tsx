@@ -32,7 +32,7 @@ describe('a visitor', () => {
 
     await pressButton('Sign and save');
 
-    expect(screen.getByText('Return the phone to the site manager')).toBeOnTheScreen();
+    expect(screen.getByText('Return the phone to the manager')).toBeOnTheScreen();
   });
 
   test('who goes back keeps their text and does not reach the log', async () => {

@@ -93,10 +93,10 @@ describe('a manual move', () => {
     await pressButton(/^Betón, /);
     await pressButton(/\+10/);
 
-    await pressButton('Delete move');
-    await pressButton('Delete move');
+    await pressButton('Delete movement');
+    await pressButton('Delete movement');
 
-    expect(screen.getByText('No moves')).toBeOnTheScreen();
+    expect(screen.getByText('No movements')).toBeOnTheScreen();
   });
 });
 

@@ -74,7 +74,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
       onClose={onClose}
     >
       <TimeField
-        label={`${t('attendance.departure')} · ${outDayText}`}
+        label={`${t('attendance.checkOutLabel')} · ${outDayText}`}
         value={outAt ?? standardEnd}
         isEmpty={outAt === null}
         error={timesError && t(`errors.${timesError}`)}

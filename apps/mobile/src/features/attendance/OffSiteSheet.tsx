@@ -33,7 +33,7 @@ export function OffSiteSheet({
         isInset
         valueVariant="title"
         stats={[
-          { label: t('attendance.arrival'), value: formatTime(shift.inAt) },
+          { label: t('attendance.checkInLabel'), value: formatTime(shift.inAt) },
           {
             label: t('attendance.distance'),
             value: formatDistance(shift.inDistanceM ?? 0, language),

@@ -41,7 +41,7 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
         </Row>
         <Column align="flex-end" paddingY="xs">
           <Text variant="caption" color="onPanelSecondary">
-            {t('attendance.arrival')}
+            {t('attendance.checkInLabel')}
           </Text>
           <Text variant="headline" color="onPanel">
             {formatTime(shift.inAt)}

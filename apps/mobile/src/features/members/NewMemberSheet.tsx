@@ -59,7 +59,7 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
         onSubmitEditing={() => setFocus('trade')}
       />
       {hasDuplicateName && !saveMember.isPending && (
-        <Notice tone="warning" icon={UsersRound} text={t('members.namesake')} />
+        <Notice tone="warning" icon={UsersRound} text={t('members.duplicateName')} />
       )}
       <FormTextField
         control={control}

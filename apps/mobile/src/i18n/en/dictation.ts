@@ -46,7 +46,7 @@ export const processing = {
   queuedHint: 'It is processed automatically once you are online.',
   failed: 'Processing failed',
   failures: {
-    formatter: 'The transcript is still saved.',
+    formatter: 'The server could not format the text. The original is still saved.',
     transcription: 'This phone could not transcribe the recording. Play it and type the text.',
     noSpeech: 'We recognised no speech in the recording.',
   },

@@ -32,7 +32,7 @@ export const home = {
   noProjectHint: 'Create your first, and start recording.',
   noActiveProject: 'No active project',
   noActiveProjectHint: 'Closed projects are on the Projects tab.',
-  askForProject: 'A manager ({{names}}) adds you to a project. Then you check in here.',
+  askForProject: 'A manager ({{names}}) will add you to a project. Then you check in here.',
   needsAttention: 'Needs attention',
   showMore_one: 'Show {{count}} more',
   showMore_other: 'Show {{count}} more',

@@ -42,7 +42,7 @@ export const visitor = {
   yourSignature: 'Your signature',
   lockHint: 'Once you sign, nobody can change or delete the entry.',
   signAndSave: 'Sign and save',
-  returnPhone: 'Return the phone to the site manager',
+  returnPhone: 'Return the phone to the manager',
   savedHint: 'Thank you. Everything is saved in the log with your signature.',
   unsavedHint: 'Nothing is signed. Going back to the log discards what you filled in.',
   continue: 'Keep writing',

@@ -41,7 +41,7 @@ export const log = {
   rawTranscript: 'Original transcript',
   entryText: 'Entry text',
   textRequired: 'Write the text of the entry.',
-  willRemain: 'Remaining',
+  willRemain: 'Will remain',
   whichStockRow: "Which of the site's materials is it?",
   newStockRow: 'New material',
   noMaterials: 'No materials',

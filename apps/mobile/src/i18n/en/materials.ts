@@ -9,7 +9,7 @@ export const materials = {
     in: 'Delivery',
   },
   errors: {
-    ambiguous: 'The dot could separate thousands or decimals. Write 1250 or 1,25.',
+    ambiguous: 'The dot could separate thousands or decimals. Write 1250 or 1.25.',
     invalid: 'Enter a number above zero, such as 2.5.',
     unitMissing: 'Choose a unit.',
     nameAmbiguous: 'Choose which material you mean.',
@@ -28,7 +28,7 @@ export const materials = {
     closed: 'No delivery or usage was recorded on this project.',
   },
   history: 'History',
-  noMovesTitle: 'No moves',
+  noMovesTitle: 'No movements',
   noMovesHint: 'This material has no delivery or usage any more.',
   sources: {
     log: 'From the log',
@@ -45,9 +45,9 @@ export const materials = {
   quantity: 'Quantity',
   day: 'Day',
   willRemain: '{{quantity}} will remain',
-  correctMove: 'Correct move',
+  correctMove: 'Correct movement',
   saveCorrection: 'Save correction',
-  deleteMove: 'Delete move',
-  deleteMoveTitle: 'Delete this move?',
+  deleteMove: 'Delete movement',
+  deleteMoveTitle: 'Delete this movement?',
   deleteMoveText: '{{name}} {{quantity}} leaves the history, and the remainder is recalculated.',
 };

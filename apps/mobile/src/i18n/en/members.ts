@@ -17,7 +17,7 @@ export const members = {
   fullName: 'Full name',
   trade: 'Trade',
   tradePlaceholder: 'For example, mason',
-  namesake: 'Someone with this name is already in the company.',
+  duplicateName: 'Someone with this name is already in the company.',
   title: 'Members',
   all: 'All members',
   active: 'In the company',
@@ -64,7 +64,7 @@ export const members = {
     undo: 'Restore access',
   },
   lastSync: {
-    at: 'Phone last synced {{time}}',
+    at: 'Phone last synced {{day}} at {{time}}',
     never: 'Their phone has never synced',
     loading: 'Checking their phone…',
     unknown: 'Could not check their phone',

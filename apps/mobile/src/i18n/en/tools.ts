@@ -7,7 +7,7 @@ export const tools = {
   serial: 'Serial number',
   serialValue: 'serial no. {{serial}}',
   noProject: 'No project',
-  ownership: 'Whose tool it is',
+  ownership: 'Ownership',
   hasRentalEnd: 'A return date is agreed',
   rentalEnd: 'Rental end',
   closeSearch: 'Close search',

@@ -8,7 +8,7 @@ export const absences = {
   saved: 'Neprítomnosť je zapísaná',
   delete: 'Vymazať neprítomnosť',
   deleted: 'Neprítomnosť je vymazaná',
-  conflict: 'V tomto období už má neprítomnosť: {{names}}.',
+  conflict: 'V tomto období už je zapísaná neprítomnosť: {{names}}.',
   kinds: {
     leave: 'Dovolenka',
     sickness: 'PN',

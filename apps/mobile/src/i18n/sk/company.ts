@@ -27,7 +27,7 @@ export const company = {
   ico: 'IČO',
   invalidIco: 'IČO má 8 číslic, napríklad 12 345 678.',
   address: 'Sídlo',
-  save: 'Uložiť zmeny',
+  save: 'Uložiť úpravy',
   invite: 'Pozvať',
   renewal: {
     title: 'Zmeniť pozývací kód?',

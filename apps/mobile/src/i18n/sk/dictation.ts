@@ -45,7 +45,7 @@ export const processing = {
   queuedHint: 'Po pripojení sa spracuje automaticky.',
   failed: 'Spracovanie zlyhalo',
   failures: {
-    formatter: 'Prepis zostal uložený.',
+    formatter: 'Server text neupravil. Pôvodné znenie zostalo uložené.',
     transcription: 'Telefón nahrávku neprepísal. Vypočujte si ju a text napíšte.',
     noSpeech: 'V nahrávke sme nerozpoznali žiadnu reč.',
   },

@@ -19,7 +19,7 @@ export const members = {
   fullName: 'Meno a priezvisko',
   trade: 'Profesia',
   tradePlaceholder: 'Napríklad murár',
-  namesake: 'Niekto s týmto menom už vo firme je.',
+  duplicateName: 'Niekto s týmto menom už vo firme je.',
   title: 'Členovia',
   all: 'Všetci členovia',
   active: 'Vo firme',
@@ -50,7 +50,7 @@ export const members = {
   },
   personalCode: {
     title: 'Osobný pozývací kód',
-    hint: 'Kto ho zadá, prevezme tohto člena s rolou aj celou históriou. Platí iba raz.',
+    hint: 'Kto ho zadá, získa rolu aj históriu tohto člena. Platí iba raz.',
     create: 'Pozvať do aplikácie',
   },
   deactivation: {
@@ -66,7 +66,7 @@ export const members = {
     undo: 'Obnoviť prístup',
   },
   lastSync: {
-    at: 'Telefón sa synchronizoval {{time}}',
+    at: 'Telefón sa synchronizoval {{day}} o {{time}}',
     never: 'Telefón sa ešte nesynchronizoval',
     loading: 'Zisťujeme stav telefónu…',
     unknown: 'Stav telefónu sa nepodarilo zistiť',

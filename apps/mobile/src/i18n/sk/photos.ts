@@ -55,7 +55,7 @@ export const photos = {
   unavailableHint: 'Niekto ju vymazal alebo k nej už nemáte prístup.',
   upload: {
     queuedShort: 'Čaká',
-    progress: 'Odosiela sa, {{percentage}} %',
+    progress: 'Odosiela sa, {{percentage}}\u00a0%',
     progressShort: 'Odosiela sa',
     failed: 'Zlyhalo – ťuknite a skúste znova',
     failedShort: 'Zlyhalo\nSkúsiť znova',
@@ -70,7 +70,7 @@ export const annotator = {
   undo: 'Krok späť',
   textHint: 'Ťuknite tam, kam patrí text',
   textTitle: 'Text na fotke',
-  textPlaceholder: 'napríklad Vľavo o 2 cm nižšie',
+  textPlaceholder: 'napríklad Vľavo o 2\u00a0cm nižšie',
   tooManyShapes: 'Viac značiek sa na jednu fotku nezmestí.',
   save: 'Uložiť označenie',
 };

@@ -69,7 +69,7 @@ export const projects = {
   exportFirstTitle: 'Najprv si uložte denník',
   exportFirstText: 'Po vymazaní zákazky sa jej denník už nebude dať otvoriť ani exportovať.',
   exportLog: 'Exportovať denník',
-  continueDeleting: 'Pokračovať vo vymazaní',
+  continueDeleting: 'Pokračovať vo vymazávaní',
   deleteTitle: 'Vymazať zákazku {{name}}?',
   deleteText:
     'Denník, fotky, úlohy, materiál a chat zmiznú všetkým a nedá sa to vrátiť. Odpracované hodiny zostanú v dochádzke.',

@@ -49,7 +49,7 @@ export const tasks = {
   otherMembers: 'Ďalší',
   leaveUnassigned: 'Nechať nepridelenú',
   dueDate: 'Termín',
-  noDueDate: 'nepovinný',
+  dueDateOptional: 'nepovinný',
   otherDay: 'Iný',
   photoOptional: 'nepovinná',
   retakePhoto: 'Odfotiť znova',

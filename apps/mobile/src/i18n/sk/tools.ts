@@ -64,7 +64,7 @@ export const tools = {
     lost: 'Toto náradie je nahlásené ako stratené.',
     archived: 'Toto náradie je už v archíve.',
   },
-  conflictTitle: '{{name}}: zmena sa nezapísala',
+  conflictTitle: '{{name}}: pohyb sa nezapísal',
   askHolder: 'Ak ho potrebujete, odovzdá vám ho ten, kto ho má, alebo vedúci.',
   askManager: 'Do skladu ho môže vrátiť iba vedúci.',
   rentalEnds: 'Prenájom sa končí {{day}}',
@@ -130,5 +130,5 @@ export const tools = {
     restore: 'Obnovené',
   },
   moveTime: '{{day}} o {{time}}',
-  recordedBy: 'Zapísal(a) {{name}}',
+  recordedBy: 'Zápis: {{name}}',
 };

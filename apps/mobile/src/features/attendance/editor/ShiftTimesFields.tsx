@@ -59,7 +59,7 @@ export function ShiftTimesFields({
       <ControlRow>
         <Column gap="xs">
           <TimeField
-            label={t('attendance.arrival')}
+            label={t('attendance.checkInLabel')}
             value={inAt}
             onChange={(minuteOfDay) => onChange({ inAt: getInstantAtLocalTime(day, minuteOfDay) })}
           />
@@ -67,7 +67,7 @@ export function ShiftTimesFields({
         </Column>
         <Column gap="xs">
           <TimeField
-            label={t('attendance.departure')}
+            label={t('attendance.checkOutLabel')}
             value={outAt ?? suggestedOutAt}
             isEmpty={outAt === null}
             onChange={(minuteOfDay) =>

@@ -36,8 +36,8 @@ export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant 
       </Row>
       <StatRow
         stats={[
-          { label: t('attendance.arrival'), value: formatTime(shift.inAt) },
-          { label: t('attendance.departure'), value: formatCheckOutTime(shift) ?? '–' },
+          { label: t('attendance.checkInLabel'), value: formatTime(shift.inAt) },
+          { label: t('attendance.checkOutLabel'), value: formatCheckOutTime(shift) ?? '–' },
           { label: t('attendance.break'), value: formatOptionalDuration(shift.breakMin) },
           { label: t('attendance.overtime'), value: formatOptionalDuration(shift.overtimeMin), color: 'info' },
         ]}

@@ -1,4 +1,4 @@
-import type { Member, Shift } from '@logbook/domain';
+import { formatTime, getLocalDay, type Member, type Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstantFormat } from '../../../data/use-instant-format';
+import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
@@ -15,13 +16,14 @@ import { useLastSync, useMemberOpenShifts } from './deactivation-queries';
 
 function LastSyncRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
-  const formatInstant = useInstantFormat();
+  const formatRelativeDay = useRelativeDayFormat();
   const { data, isError } = useLastSync(member);
 
   function formatTitle(): string {
     if (!data) return t(isError ? 'members.lastSync.unknown' : 'members.lastSync.loading');
     if (data.lastSyncedAt === null) return t('members.lastSync.never');
-    return t('members.lastSync.at', { time: formatInstant(data.lastSyncedAt) });
+    const day = formatRelativeDay(getLocalDay(data.lastSyncedAt));
+    return t('members.lastSync.at', { day, time: formatTime(data.lastSyncedAt) });
   }
 
   return (

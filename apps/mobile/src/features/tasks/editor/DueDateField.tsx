@@ -40,7 +40,7 @@ export function DueDateField({
     <>
       <SectionHeader
         title={t('tasks.dueDate')}
-        detail={value === null ? t('tasks.noDueDate') : formatDay(value, 'weekdayDayMonth', language)}
+        detail={value === null ? t('tasks.dueDateOptional') : formatDay(value, 'weekdayDayMonth', language)}
       />
       <Row role="radiogroup" gap="sm" isWrapping>
         {shortcuts.map(({ day, name }) => (
