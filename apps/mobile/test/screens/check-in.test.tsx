@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -14,6 +14,16 @@ describe('location notice', () => {
 
     expect(screen.getByText('Who sees it')).toBeOnTheScreen();
     expect(platform.permissions.requestedNames).toEqual([]);
+  });
+
+  test('does not backdate a check-in when it is acknowledged an hour later', async () => {
+    const { api } = await renderApp({ role: 'worker' });
+    await pressButton('Check in');
+    jest.setSystemTime(Date.parse('2027-01-08T10:00:00.000Z'));
+
+    await pressButton('I acknowledge');
+
+    expect(api.listInputs('checkIn')).toMatchObject([{ inAt: expect.stringContaining('T10:00:') }]);
   });
 
   test('is shown only once', async () => {
@@ -129,6 +139,15 @@ describe('check-in without a fix', () => {
     expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
   });
 
+  test('saves nothing while the worker switches location on in the system settings', async () => {
+    const { updateSettings } = await renderWorkerApp({ settings: { position: 'services_off' } });
+    await pressButton('Check in');
+
+    await updateSettings({ isInForeground: false });
+
+    expect(screen.queryByRole('timer')).toBeNull();
+  });
+
   test('checks in on a retry that gets a fix', async () => {
     const { updateSettings } = await renderWorkerApp({ settings: { position: 'services_off' } });
     await pressButton('Check in');
@@ -137,5 +156,20 @@ describe('check-in without a fix', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('On site')).toBeOnTheScreen();
+  });
+});
+
+describe('locking the phone during a check-in', () => {
+  test.each([
+    { name: 'before the first fix', elapsedMs: 1000 },
+    { name: 'while the no-fix sheet is open', elapsedMs: 20_000 },
+  ])('saves it unverified $name', async ({ elapsedMs }) => {
+    const { updateSettings } = await renderWorkerApp({ settings: { position: 'no_fix' } });
+    await pressButton('Check in');
+    await advanceTime(elapsedMs);
+
+    await updateSettings({ isInForeground: false });
+
+    expect(screen.getByText('Location unverified')).toBeOnTheScreen();
   });
 });

@@ -23,6 +23,26 @@ describe('several sites', () => {
     expect(api.listInputs('checkIn')).toMatchObject([{ projectId: PROJECT_ID }]);
   });
 
+  test('checks in on the chosen site when the phone is locked before the offer is answered', async () => {
+    const { updateSettings } = await renderWorkerApp({ records: { project } });
+    await pressButton('Check in');
+
+    await updateSettings({ isInForeground: false });
+
+    expect(screen.getByText('You are checked in, but off site')).toBeOnTheScreen();
+  });
+
+  test('switches site when the phone is locked before the first fix', async () => {
+    const records = { project, shift: [distantShift] };
+    const { updateSettings } = await renderWorkerApp({ records, settings: { position: 'no_fix' } });
+    await pressButton('Other site');
+    await pressButton('Check out and check in');
+
+    await updateSettings({ isInForeground: false });
+
+    expect(screen.getByRole('button', { name: 'Bytový dom Lipová, Location unverified' })).toBeOnTheScreen();
+  });
+
   test('switches site in one step', async () => {
     await renderWorkerApp({ records: { project, shift: [distantShift] } });
     await pressButton('Other site');

@@ -1,5 +1,5 @@
-import { findOtherSite, type Instant, type LocationFix, type Project, type Shift } from '@logbook/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { findOtherSite, type Project, type Shift } from '@logbook/domain';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
@@ -7,6 +7,13 @@ import { findLocalValue } from '../../database/local-values';
 import { findLocationFix } from '../../platform/find-location-fix';
 import { usePermissionRequest } from '../../ui/sheets/use-permission-request';
 import { useCurrentMember } from '../members/current-member';
+import {
+  type Attempt,
+  type CheckInStep,
+  findUnansweredAttempt,
+  type LocatedAttempt,
+  renewExpiredAttempt,
+} from './check-in-step';
 import { LocationNoticeSheet } from './LocationNoticeSheet';
 import { NoFixSheet } from './NoFixSheet';
 import { OffSiteSheet } from './OffSiteSheet';
@@ -22,39 +29,20 @@ export interface CheckInFlow {
   checkInSheets: ReactNode;
 }
 
-/** `inAt` is the time of the tap, so that waiting for GPS costs the worker nothing. */
-interface Attempt {
-  project: Project;
-  inAt: Instant;
-  /** The project of the running shift that this check-in ends. */
-  previousProjectId?: string;
-}
-
-type Step =
-  | { kind: 'notice'; attempt: Attempt }
-  | { kind: 'noFix'; attempt: Attempt; isServiceEnabled: boolean }
-  | { kind: 'otherSite'; attempt: Attempt; fix: LocationFix; otherProject: Project }
-  | { kind: 'switchSite'; runningShift: Shift; project?: Project }
-  | { kind: 'offSite'; shift: Shift; project: Project };
-
 export function useCheckIn(activeProjects: Project[]): CheckInFlow {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { services, store } = runtime;
   const { company } = useCurrentMember();
-  const [currentStep, setCurrentStep] = useState<Step | null>(null);
+  const [currentStep, setCurrentStep] = useState<CheckInStep | null>(null);
+  const isInForegroundRef = useRef(true);
   const closeSheet = (): void => setCurrentStep(null);
   const { requestPermission, permissionSheet } = usePermissionRequest('location', {
     title: t('attendance.permissionTitle'),
     reason: t('attendance.permissionReason'),
   });
 
-  async function saveCheckIn({
-    project,
-    inAt,
-    fix,
-    previousProjectId,
-  }: Attempt & { fix: LocationFix | null }): Promise<void> {
+  async function saveCheckIn({ project, inAt, fix, previousProjectId }: LocatedAttempt): Promise<void> {
     closeSheet();
     const values = { project, inAt, fix, rules: company };
     const shift = await (previousProjectId ? switchSite(runtime, values) : checkIn(runtime, values));
@@ -69,15 +57,21 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
     if (isOffSite) setCurrentStep({ kind: 'offSite', shift, project });
   }
 
-  const locateAndSave = useAction(async (attempt: Attempt) => {
+  const locateAndSave = useAction(async (requestedAttempt: Attempt) => {
     closeSheet();
     if (!(await findLocalValue(store.database, 'isLocationNoticeAcknowledged'))) {
-      setCurrentStep({ kind: 'notice', attempt });
+      setCurrentStep({ kind: 'notice', attempt: requestedAttempt });
       return;
     }
     if (!(await requestPermission())) return;
 
-    const fix = await findLocationFix(services);
+    const attempt = renewExpiredAttempt(requestedAttempt, services.clock.getNow());
+    const fix = isInForegroundRef.current ? await findLocationFix(services) : null;
+    // Nobody answers a sheet in the background, and the system can kill the app before the worker returns.
+    if (!isInForegroundRef.current) {
+      await saveCheckIn({ ...attempt, fix });
+      return;
+    }
     if (!fix) {
       setCurrentStep({ kind: 'noFix', attempt, isServiceEnabled: await services.location.isServiceEnabled() });
       return;
@@ -96,7 +90,17 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
   const startAttempt = (target: Omit<Attempt, 'inAt'>): void =>
     locateAndSave.mutate({ ...target, inAt: services.clock.getNow() });
 
-  function renderSheet(step: Step): ReactElement {
+  const handleForegroundChange = useEffectEvent((isInForeground: boolean) => {
+    isInForegroundRef.current = isInForeground;
+    const unansweredAttempt = currentStep && findUnansweredAttempt(currentStep);
+    if (!isInForeground && unansweredAttempt) saveLocatedAttempt.mutate(unansweredAttempt);
+  });
+  useEffect(
+    () => services.lifecycle.subscribeToForeground((isInForeground) => handleForegroundChange(isInForeground)),
+    [services],
+  );
+
+  function renderSheet(step: CheckInStep): ReactElement {
     switch (step.kind) {
       case 'notice':
         return (
