@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
-import { confirmDraft } from '../../apps/mobile/src/features/log/drafts/draft-actions';
+import { confirmDraft, createTypedDraft } from '../../apps/mobile/src/features/log/drafts/draft-actions';
+import { updateLogEntry } from '../../apps/mobile/src/features/log/entry/entry-actions';
 import { listStockItems } from '../../apps/mobile/src/features/materials/stock-queries';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
-import { createLogMaterial, getInstant } from '../../apps/server/test/support/test-inputs';
+import { createLogMaterial, getInstant, TODAY } from '../../apps/server/test/support/test-inputs';
 import { closeProjectRow, createTestLogEntry } from '../../apps/server/test/support/test-records';
 import { dropResponse } from './support/interceptors';
 import {
@@ -59,6 +60,30 @@ test('adds the weather and address to an entry confirmed offline without formatt
 
   expect(await phone.listRecords('logEntry')).toMatchObject([
     { formalText: 'liali sme betón', weather: { tempC: 4 }, address: 'Lipová 14, 917 01 Trnava', isPending: false },
+  ]);
+});
+
+test('keeps the looked-up weather of an entry that was confirmed and edited offline', async ({
+  openPhone,
+  manager,
+  projectId,
+}) => {
+  const phone = await openPhone(manager);
+  phone.setAirplaneMode(true);
+  const entryId = await createTypedDraft(phone.runtime, {
+    projectId,
+    day: TODAY,
+    typedText: 'betón',
+    shouldFormat: false,
+  });
+  await confirmUnchangedDraft(phone, entryId);
+  const edit = { formalText: 'Prebehla betonáž.', materials: [], machines: [], weather: null };
+  await updateLogEntry(phone.runtime, entryId, { edit });
+
+  await phone.reconnectAndSync();
+
+  expect(await pullEntities(manager, 'logEntry')).toMatchObject([
+    { formalText: 'Prebehla betonáž.', weather: { tempC: 4 }, address: 'Lipová 14, 917 01 Trnava' },
   ]);
 });
 

@@ -21,7 +21,9 @@ export function getCurrentRevision(entry: LogEntry): LogRevision {
 /** Appends a revision. A deletion keeps the content, and an edit that arrives after a deletion restores the entry. */
 export function reviseLogEntry(entry: LogEntry, { edit, ...revisionFields }: RevisionOptions): LogEntry {
   const earlierRevisions = [...entry.earlierRevisions, getCurrentRevision(entry)];
-  return { ...entry, ...edit, ...revisionFields, isDeleted: edit === null, earlierRevisions };
+  // An offline edit has no weather when the phone has not yet received what the server looked up.
+  const weather = edit?.weather ?? entry.weather;
+  return { ...entry, ...edit, ...revisionFields, weather, isDeleted: edit === null, earlierRevisions };
 }
 
 /** Returns `entry` as it was at each of its revisions, oldest first. */
