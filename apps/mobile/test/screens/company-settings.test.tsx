@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { COMPANY_ID } from '../support/test-entities';
+import { buildClosedShift } from '../support/test-attendance';
+import { buildLogEntry, COMPANY_ID } from '../support/test-entities';
 import { openCompanySettings, WORKER_KEY } from './support/company-steps';
 import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
@@ -91,5 +92,21 @@ describe('company settings', () => {
     await pressButton('Hand over the company');
 
     expect(api.listInputs('transferOwnership')).toEqual([WORKER_KEY]);
+  });
+});
+
+describe('closing the company', () => {
+  test.each([
+    { row: 'Export the log', extent: 'the first entry', expectedName: 'From, 10/10/2025' },
+    { row: 'Export attendance', extent: 'at most a year ago', expectedName: 'From, 08/01/2026' },
+  ])('offers "$row" from $extent', async ({ row, expectedName }) => {
+    const day = '2025-10-10';
+    await openCompanySettings({ records: { logEntry: [buildLogEntry({ day })], shift: [buildClosedShift(day)] } });
+    await pressButton(/^Hand over or close/);
+    await pressButton(/^Close the company/);
+
+    await pressButton(new RegExp(`^${row}`));
+
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { useToday } from '../../data/use-now';
 import type { ScreenProps } from '../../navigation/routes';
 import { Notice } from '../../ui/feedback/Notice';
 import { useToast } from '../../ui/feedback/toast-store';
@@ -14,6 +16,7 @@ import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { ShareIcon } from '../../ui/platform-icons';
 import { PasswordConfirmationForm } from '../auth/PasswordConfirmationForm';
 import { useCurrentMember } from '../members/current-member';
+import { getCompanyRange } from '../reports/full-ranges';
 import { closeCompany } from './company-actions';
 
 const EXPORT_TYPES: ReportType[] = ['log', 'attendance'];
@@ -23,6 +26,10 @@ export function CloseCompanyScreen({ navigation }: ScreenProps<'CloseCompany'>):
   const runtime = useRuntime();
   const { name } = useCurrentMember().company;
   const showToast = useToast();
+  const today = useToday();
+  const openExport = useAction(async (type: ReportType) => {
+    navigation.navigate('Export', { type, range: await getCompanyRange(runtime.store.database, type, today) });
+  });
 
   async function sendPassword(password: string): Promise<void> {
     await closeCompany(runtime, password);
@@ -50,7 +57,8 @@ export function CloseCompanyScreen({ navigation }: ScreenProps<'CloseCompany'>):
               key={type}
               icon={ShareIcon}
               title={t(`company.closing.exports.${type}`)}
-              onPress={() => navigation.navigate('Export', { type })}
+              subtitle={t(`company.closing.exportHints.${type}`)}
+              onPress={() => openExport.mutate(type)}
             />
           ))}
         </ListGroup>

@@ -68,6 +68,7 @@ export const company = {
     exportTitle: 'Download your reports first',
     exportText: 'The records are retained on the server, but you can no longer open them in the app.',
     exports: { log: 'Export the log', attendance: 'Export attendance' },
+    exportHints: { log: 'Each project separately, up to 3\u00a0years at a time', attendance: 'Up to a year at a time' },
     submit: 'Close permanently',
     busy: 'Closing the company…',
     done: 'The company is closed',
