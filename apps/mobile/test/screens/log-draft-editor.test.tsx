@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildEntryForm, FORMATTED_LOG } from '../support/test-drafts';
-import { buildMaterialMove, buildProject, WEATHER } from '../support/test-entities';
+import { buildMaterialMove, buildProject, NOW, WEATHER } from '../support/test-entities';
 import { openDraft } from './support/log-steps';
+import { goBack } from './support/system-steps';
 import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
+
+const CLOSED_PROJECT = buildProject({ status: 'closed', closedAt: NOW });
 
 describe('the editor', () => {
   test('sends the edited text with the original transcript', async () => {
@@ -56,6 +59,20 @@ describe('the editor', () => {
     await pressButton('Confirm entry');
 
     expect(screen.getByText("You don't have access")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
+  });
+
+  test('says that its project is closed', async () => {
+    await openDraft({}, { records: { project: [CLOSED_PROJECT] } });
+
+    expect(screen.getByText(/^The project is closed\. Reopen it/)).toBeOnTheScreen();
+  });
+
+  test('keeps the draft when its project is closed', async () => {
+    await openDraft({}, { records: { project: [CLOSED_PROJECT] } });
+
+    await pressButton('Confirm entry');
+
     expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
   });
 
@@ -123,6 +140,17 @@ describe('a draft that is moved to another project', () => {
       ]);
     },
   );
+
+  test('can still be moved after a photo was taken and discarded', async () => {
+    await openDraft({}, { records: { project: [buildProject(), otherProject] } });
+    await pressButton('Take photo');
+    await goBack();
+    await pressButton(/^Discard/);
+
+    await pressButton('Project, Bytový dom Lipová');
+
+    expect(screen.getByRole('radio', { name: /^Hala Senec/ })).toBeOnTheScreen();
+  });
 
   test("names an edited material after that project's stock", async () => {
     const materialMove = [

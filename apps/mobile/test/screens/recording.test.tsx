@@ -5,7 +5,7 @@ import { FORMATTED_LOG } from '../support/test-drafts';
 import { WEATHER } from '../support/test-entities';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { goBack } from './support/system-steps';
-import { advanceTime, pressButton, runStep, sendEvent } from './support/user-steps';
+import { advanceTime, fillField, pressButton, runStep, sendEvent } from './support/user-steps';
 
 function renderHome(settings?: RenderOptions['settings']) {
   return renderApp({
@@ -171,6 +171,41 @@ describe('an offline recording', () => {
     await updateSettings({ isAirplaneMode: false });
 
     expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
+  });
+
+  async function typeAndRequestTranscription(text: string) {
+    const app = await renderHome({ isAirplaneMode: true });
+    await activateRecordButton();
+    await pressButton('Finish and process');
+    await pressButton('Type it');
+    await fillField('Entry text', text);
+    await pressButton('Transcribe the recording');
+    return app;
+  }
+
+  test('adds a later transcript to the typed text', async () => {
+    const { updateSettings } = await typeAndRequestTranscription('Prišiel statik.');
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž. Prišiel statik.');
+  });
+
+  test('restores the typed text when its author stops waiting for a later transcript', async () => {
+    await typeAndRequestTranscription('Prišiel statik.');
+
+    await pressButton('Type it');
+
+    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prišiel statik.');
+  });
+
+  test('promises no later transcript where the phone cannot make one', async () => {
+    const { platform } = await renderHome({ isAirplaneMode: true });
+    platform.speechRecognizer.supportsAudioFiles = false;
+
+    await activateRecordButton();
+
+    expect(screen.getByText(/then play the recording and type the text/)).toBeOnTheScreen();
   });
 
   test('can be played where the phone cannot transcribe it', async () => {

@@ -17,6 +17,8 @@ export const dictation = {
   keepRecording: 'Keep recording',
   audioOnlyTitle: 'Recording audio',
   audioOnlyText: 'The live transcript is unavailable. Keep talking, and the text will follow once you are online.',
+  playbackOnlyText: 'The live transcript is unavailable. Keep talking, then play the recording and type the text.',
+  transcribe: 'Transcribe the recording',
   play: 'Play recording',
   stopPlayback: 'Stop playback',
   permissionTitle: 'Allow the microphone to dictate',

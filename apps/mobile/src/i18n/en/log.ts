@@ -27,6 +27,7 @@ export const log = {
   previousEntry: 'Previous entry',
   emptyTitle: 'No entries yet',
   emptyHint: 'Say what happened on site, in Slovak. We write the formal text for you.',
+  closedProjectHint: 'The project is closed. Reopen it, or move the draft to another project.',
   emptyClosedTitle: 'No entries',
   emptyClosedHint: 'The project is closed. Find its earlier entries in the calendar or by searching.',
   type: 'Type',

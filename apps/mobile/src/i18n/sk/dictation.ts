@@ -17,6 +17,8 @@ export const dictation = {
   keepRecording: 'Nahrávať ďalej',
   audioOnlyTitle: 'Nahrávame zvuk',
   audioOnlyText: 'Živý prepis teraz nejde. Hovorte ďalej, text doplníme po pripojení.',
+  playbackOnlyText: 'Živý prepis teraz nejde. Hovorte ďalej, nahrávku si potom vypočujete a text napíšete.',
+  transcribe: 'Prepísať nahrávku na text',
   play: 'Prehrať nahrávku',
   stopPlayback: 'Zastaviť prehrávanie',
   permissionTitle: 'Na diktovanie treba povoliť mikrofón',

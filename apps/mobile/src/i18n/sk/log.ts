@@ -31,6 +31,7 @@ export const log = {
   previousEntry: 'Predošlý záznam',
   emptyTitle: 'Zatiaľ žiadny záznam',
   emptyHint: 'Povedzte, čo sa na stavbe dialo. Spisovný text napíšeme za vás.',
+  closedProjectHint: 'Zákazka je uzavretá. Znova ju otvorte alebo návrh presuňte na inú zákazku.',
   emptyClosedTitle: 'Žiadny záznam',
   emptyClosedHint: 'Zákazka je uzavretá. Staršie záznamy nájdete v kalendári alebo hľadaním.',
   type: 'Písať',

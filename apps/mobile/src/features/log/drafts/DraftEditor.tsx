@@ -9,6 +9,7 @@ import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { FormBody } from '../../../ui/layout/FormBody';
+import { useProject } from '../../projects/project-queries';
 import type { EntryForm } from '../editor/entry-form';
 import { EntryFields } from '../editor/EntryFields';
 import { useEntrySubmit } from '../editor/use-entry-submit';
@@ -18,6 +19,7 @@ import { confirmDraft, updateDraftForm } from './draft-actions';
 import { DraftProjectRow } from './DraftProjectRow';
 import { getRawTranscript, isFullyTranscribed, type LogDraft } from './log-draft';
 import { PlaybackButton } from './PlaybackButton';
+import { TranscribeButton } from './TranscribeButton';
 import { useDraftAddress } from './use-draft-address';
 
 /** Every change is stored at once, so leaving the screen or losing the app keeps the edits. */
@@ -26,6 +28,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
   const navigation = useNavigation();
   const runtime = useRuntime();
   const isDaySigned = useIsDaySigned(draft);
+  const isProjectClosed = useProject(draft.projectId).data?.status === 'closed';
   const showErrorToast = useErrorToast();
   const addressText = useDraftAddress(draft);
   const [editedFields, setEditedFields] = useState<Partial<EntryForm>>({});
@@ -59,8 +62,10 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
 
   return (
     <FormBody actions={actions}>
+      {isProjectClosed && <Notice tone="warning" icon={Lock} text={t('log.closedProjectHint')} />}
       {isDaySigned && <Notice tone="info" icon={Lock} text={t('signing.addendumHint')} />}
       {(rawTranscript === '' || !isFullyTranscribed(draft)) && <PlaybackButton draft={draft} />}
+      <TranscribeButton draft={draft} />
       <EntryFields
         entry={draft}
         form={form}

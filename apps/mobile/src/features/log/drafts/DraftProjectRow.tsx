@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { IconRow } from '../../../ui/layout/IconRow';
+import { usePhotosByIds } from '../../photos/photo-queries';
 import { useProjects } from '../../projects/project-queries';
 import { ProjectPickerSheet } from '../../projects/ProjectPickerSheet';
 import { moveDraft } from './draft-actions';
@@ -14,10 +15,12 @@ export function DraftProjectRow({ draft }: { draft: LogDraft }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { data: projects = [] } = useProjects();
+  // `photoIds` keeps the id of a photo that was discarded in the annotator or deleted.
+  const { data: linkedPhotos } = usePhotosByIds(draft.form.photoIds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectProject = useAction((projectId: string) => moveDraft(runtime, draft, projectId));
   const options = projects.filter(({ id, status }) => status === 'active' || id === draft.projectId);
-  const canMove = options.some(({ id }) => id !== draft.projectId) && draft.form.photoIds.length === 0;
+  const canMove = options.some(({ id }) => id !== draft.projectId) && linkedPhotos?.length === 0;
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { createLogEntry, type LogEntryInput } from '@logbook/domain';
+import { ApiError, createLogEntry, type LogEntryInput } from '@logbook/domain';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import { listStockItems } from '../../materials/stock-queries';
 import { linkEntryPhotos } from '../../photos/photo-actions';
@@ -9,7 +9,7 @@ import { listNewEntryPatches } from '../entry/entry-patches';
 import { attachLocation, requestFirstLocation } from './draft-location';
 import { fetchDraftWeather } from './draft-requests';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
-import { createDraft, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
+import { appendManualText, createDraft, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
 
 /** Stores a typed entry, to be formatted or else edited as it is. Returns the id of the draft. */
 export async function createTypedDraft(
@@ -47,8 +47,22 @@ export function editDraftManually({ store }: MemberRuntime, draftId: string): Pr
   return updateDraft(store, draftId, (draft) =>
     draft.status === 'draft'
       ? {}
-      : { status: 'draft', failure: null, form: { ...draft.form, formalText: getRawTranscript(draft) } },
+      : {
+          status: 'draft',
+          failure: null,
+          form: { ...draft.form, formalText: appendManualText(getRawTranscript(draft), draft) },
+        },
   );
+}
+
+/** Undoes `editDraftManually`. What the author added to the partial transcript becomes `manualText`. */
+export function requeueDraft({ store }: MemberRuntime, draftId: string): Promise<void> {
+  return updateDraft(store, draftId, (draft) => {
+    const { formalText } = draft.form;
+    const transcript = getRawTranscript(draft);
+    const manualText = formalText.startsWith(transcript) ? formalText.slice(transcript.length) : formalText;
+    return { status: 'processing', manualText };
+  });
 }
 
 export function updateDraftForm({ store }: MemberRuntime, draftId: string, changes: Partial<EntryForm>): Promise<void> {
@@ -83,6 +97,7 @@ export async function confirmDraft(runtime: MemberRuntime, draftId: string, form
     if (!draft) return;
     const { id, projectId, day, createdAt, fix } = draft;
     const project = await getProject(write.transaction, projectId);
+    if (project.status === 'closed') throw new ApiError('project_closed', `project ${projectId} is closed`);
 
     const revisionId = runtime.services.createId();
     const input: LogEntryInput = {

@@ -13,6 +13,8 @@ import { listStockItems } from '../../materials/stock-queries';
 import { createMaterialRow, type EntryForm } from '../editor/entry-form';
 import { getRawTranscript, type LogDraft } from './log-draft';
 
+export type FormattedFields = Omit<EntryForm, 'weather' | 'photoIds'>;
+
 const WEATHER_TIMEOUT_MS = 8000;
 
 /** Returns the weather at the site, or `null` after any failure: an entry never depends on its weather. */
@@ -38,7 +40,7 @@ export async function fetchFormattedFields(
   { api, store, services }: MemberRuntime,
   draft: LogDraft,
   signal: AbortSignal,
-): Promise<Omit<EntryForm, 'weather' | 'photoIds'>> {
+): Promise<FormattedFields> {
   const transcript = getRawTranscript(draft);
   const response = await api.fetchEndpoint(
     ENDPOINTS.formatTranscript,

@@ -22,6 +22,8 @@ export interface LogDraft extends DayKey {
   /** The text of a typed entry; a dictation has `segments` instead. */
   typedText: string;
   segments: DictationSegment[];
+  /** What the author typed in the editor before they queued the audio again. */
+  manualText?: string;
   durationSeconds: number;
   fix: LocationFix | null;
   form: EntryForm;
@@ -41,6 +43,10 @@ export function joinTranscripts(transcripts: string[]): string {
 
 export function getRawTranscript(draft: LogDraft): string {
   return joinTranscripts([draft.typedText, ...draft.segments.map((segment) => segment.transcript)]);
+}
+
+export function appendManualText(text: string, { manualText = '' }: LogDraft): string {
+  return joinTranscripts([text, manualText]);
 }
 
 export function isFullyTranscribed(draft: LogDraft): boolean {

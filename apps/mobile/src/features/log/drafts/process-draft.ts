@@ -3,9 +3,10 @@ import { MalformedJsonError, NetworkError, TimeoutError } from '../../../api/net
 import { isStorageFullError } from '../../../platform/is-storage-full-error';
 import type { MemberRuntime } from '../../../sync/member-runtime';
 import type { Transcriber } from '../dictation/transcriber';
-import { fetchDraftWeather, fetchFormattedFields } from './draft-requests';
+import type { EntryForm } from '../editor/entry-form';
+import { fetchDraftWeather, fetchFormattedFields, type FormattedFields } from './draft-requests';
 import { findDraft, updateDraft } from './draft-table';
-import { type DraftFailure, getRawTranscript, type LogDraft } from './log-draft';
+import { appendManualText, type DraftFailure, getRawTranscript, type LogDraft } from './log-draft';
 
 /** Changes nothing once the author has taken the draft over to type it themselves. */
 function updateWhileProcessing(
@@ -46,6 +47,20 @@ async function transcribeSegments(runtime: MemberRuntime, transcriber: Transcrib
   }
 }
 
+/** Keeps what the author entered before `requeueDraft`. Their row replaces a detected one, so stock moves once. */
+function mergeFormattedFields(draft: LogDraft, { formalText, materials, machines }: FormattedFields): EntryForm {
+  const { form } = draft;
+  const newMaterials = materials.filter(
+    ({ name, direction }) => !form.materials.some((row) => row.name === name && row.direction === direction),
+  );
+  return {
+    ...form,
+    formalText: appendManualText(formalText, draft),
+    materials: [...form.materials, ...newMaterials],
+    machines: [...new Set([...form.machines, ...machines])],
+  };
+}
+
 async function formatDraft(runtime: MemberRuntime, draftId: string, signal: AbortSignal): Promise<void> {
   const draft = await findDraft(runtime.store.database, draftId);
   if (draft?.status !== 'processing') return;
@@ -55,9 +70,9 @@ async function formatDraft(runtime: MemberRuntime, draftId: string, signal: Abor
   await updateWhileProcessing(runtime, draftId, ({ form }) => ({ form: { ...form, weather } }));
 
   const formattedFields = await fetchFormattedFields(runtime, draft, signal);
-  await updateWhileProcessing(runtime, draftId, ({ form }) => ({
+  await updateWhileProcessing(runtime, draftId, (storedDraft) => ({
     status: 'draft',
-    form: { ...form, ...formattedFields },
+    form: mergeFormattedFields(storedDraft, formattedFields),
   }));
 }
 

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance } from 'react-native';
+import { usePlatform } from '../../../platform/platform-context';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
@@ -21,6 +22,7 @@ export const LiveTranscript = memo(function LiveTranscript({
   isAudioOnly,
 }: LiveTranscriptProps): ReactElement {
   const { t } = useTranslation();
+  const { supportsAudioFiles } = usePlatform().speechRecognizer;
   const isCompactHeight = useIsCompactHeight();
   const variant = isCompactHeight ? 'title' : 'transcript';
   const scrollRef = useRef<ScrollViewInstance>(null);
@@ -36,7 +38,7 @@ export const LiveTranscript = memo(function LiveTranscript({
           tone="warning"
           icon={CloudOff}
           title={t('dictation.audioOnlyTitle')}
-          text={t('dictation.audioOnlyText')}
+          text={t(supportsAudioFiles ? 'dictation.audioOnlyText' : 'dictation.playbackOnlyText')}
         />
       )}
       {!isAudioOnly && !isCompactHeight && (
