@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
-import { ZERO_HOURS } from '@logbook/domain';
+import { type Shift, ZERO_HOURS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
-import { buildClosedShift, YESTERDAY } from '../support/test-attendance';
+import { buildClosedShift, getInstant, YESTERDAY } from '../support/test-attendance';
 import { buildDraft } from '../support/test-drafts';
-import { buildMaterialMove, buildMember, buildShift, MEMBERSHIP } from '../support/test-entities';
+import { buildMaterialMove, buildMember, buildProject, buildShift, MEMBERSHIP, NOW } from '../support/test-entities';
 import { CLOSED_SHIFT, JOZEF, renderAppWithCrew } from './support/attendance-steps';
 import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
@@ -23,6 +24,27 @@ describe('attendance', () => {
 
     expect(screen.getByRole('checkbox', { name: /^Jozef Baláž/ })).toBeChecked();
   });
+
+  test.each([
+    { confirmationTime: '08:00', expectedCount: 1 },
+    { confirmationTime: '16:30', expectedCount: 0 },
+  ])(
+    'has $expectedCount item for off-site overtime until 16:30 that was confirmed at $confirmationTime',
+    async ({ confirmationTime, expectedCount }) => {
+      const shift = buildClosedShift(YESTERDAY, {
+        uid: worker.uid,
+        inOnSite: false,
+        outOnSite: false,
+        corrections: [
+          { kind: 'confirmed', byUid: MEMBERSHIP.uid, at: getInstant(confirmationTime, YESTERDAY), reason: null },
+        ],
+      });
+
+      await renderApp({ records: { member: [worker], shift: [shift] } });
+
+      expect(screen.queryAllByText('Off-site check-out with overtime')).toHaveLength(expectedCount);
+    },
+  );
 
   test("omits the crew's check-out while the manager is at work", async () => {
     await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
@@ -106,6 +128,14 @@ describe('the item of a new member', () => {
   });
 });
 
+test('a worker whose only project is closed is listed', async () => {
+  const closedProject = buildProject({ id: randomUUID(), status: 'closed', closedAt: NOW, memberUids: [JOZEF.uid] });
+
+  await renderApp({ records: { member: [JOZEF], project: [buildProject(), closedProject] } });
+
+  expect(screen.getByRole('button', { name: 'A member has no active project, Jozef Baláž' })).toBeOnTheScreen();
+});
+
 describe('a long list', () => {
   const newMembers = ['Adam', 'Boris', 'Cyril', 'Dušan', 'Emil', 'Fero'].map((displayName) =>
     buildMember({ displayName }),
@@ -116,6 +146,21 @@ describe('a long list', () => {
 
     expect(screen.getAllByText(NEW_MEMBER_TITLE)).toHaveLength(3);
     expect(screen.getByRole('button', { name: /Betón/ })).toBeOnTheScreen();
+  });
+
+  test('counts shifts with different faults as one kind', async () => {
+    const faults: Partial<Shift>[] = [
+      { flags: ['overlap'] },
+      { flags: ['too_long'] },
+      { flags: ['mocked_location'] },
+      { flags: ['clock_skew'] },
+      { inOnSite: false },
+    ];
+    const shift = faults.map((fault) => buildClosedShift(YESTERDAY, { uid: JOZEF.uid, ...fault }));
+
+    await renderAppWithCrew({ shift });
+
+    expect(screen.getByText('A log entry is missing')).toBeOnTheScreen();
   });
 
   test('expands to all items', async () => {

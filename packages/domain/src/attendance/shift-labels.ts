@@ -53,11 +53,18 @@ export function getPrimaryShiftLabel(shift: Shift, now: Instant): ShiftLabel {
   return listShiftLabels(shift, now)[0] ?? 'unverified';
 }
 
-/** Returns whether `shift` has a suspicious position or clock, and no manager has acted on it. Its hours still count. */
-export function isReviewNeeded(shift: Shift): boolean {
-  if (shift.corrections.length > 0) return false;
+/** Returns the suspicious position or clock of `shift` on which no manager has acted. Its hours still count. */
+export function findReviewLabel(shift: Shift): ShiftLabel | undefined {
+  const { corrections, outAt } = shift;
+  const suspiciousLabel = SUSPICIOUS_LABELS.find((label) => LABEL_PREDICATES[label](shift));
+  if (suspiciousLabel && corrections.length === 0) return suspiciousLabel;
 
   // A worker who remembers the check-out at home in the evening records overtime that they did not work.
   const hasOffSiteOvertime = LABEL_PREDICATES.out_off_site(shift) && shift.overtimeMin > 0;
-  return hasOffSiteOvertime || SUSPICIOUS_LABELS.some((label) => LABEL_PREDICATES[label](shift));
+  const isCheckOutReviewed = outAt !== null && corrections.some(({ at }) => at >= outAt);
+  return hasOffSiteOvertime && !isCheckOutReviewed ? 'out_off_site' : undefined;
+}
+
+export function isReviewNeeded(shift: Shift): boolean {
+  return findReviewLabel(shift) !== undefined;
 }

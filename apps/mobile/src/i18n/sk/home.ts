@@ -43,6 +43,7 @@ export const home = {
   showFewer: 'Zobraziť menej',
   attention: {
     memberWithoutProject: 'Nový člen nemá zákazku',
+    memberWithoutActiveProject: 'Člen nemá aktívnu zákazku',
     crewNotCheckedOut: 'Partia nemá zapísaný odchod',
     draftReady: 'Návrh čaká na potvrdenie',
     draftQueued: 'Záznam čaká na spracovanie',

@@ -10,7 +10,7 @@ const PREVIEW_ITEM_COUNT = 4;
 export function selectPreviewItems(items: AttentionItem[]): AttentionItem[] {
   if (items.length <= PREVIEW_ITEM_COUNT + 1) return items;
 
-  const selectedItems = [...groupBy(items, (item) => item.icon).values()]
+  const selectedItems = [...groupBy(items, (item) => item.kind).values()]
     .flatMap((itemsOfKind) => itemsOfKind.map((item, indexInKind) => ({ item, indexInKind })))
     .sort((left, right) => left.indexInKind - right.indexInKind)
     .slice(0, PREVIEW_ITEM_COUNT)

@@ -22,6 +22,7 @@ export function useCrewAttention(): AttentionItem[] {
     return [
       {
         key: `crew ${projectId}`,
+        kind: 'crew',
         icon: LogOut,
         tone: 'warning',
         title: t('home.attention.crewNotCheckedOut'),

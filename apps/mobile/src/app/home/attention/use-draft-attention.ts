@@ -29,6 +29,7 @@ export function useDraftAttention(): AttentionItem[] {
     return {
       ...style,
       key: draft.id,
+      kind: 'draft',
       title: t(titleKey),
       subtitle: [projectName, formatInstant(draft.createdAt)].filter(Boolean).join(' · '),
       onPress: () => navigation.navigate('LogDraft', { draftId: draft.id }),

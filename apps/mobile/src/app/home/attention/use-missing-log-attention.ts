@@ -31,6 +31,7 @@ export function useMissingLogAttention(): AttentionItem[] {
     return [
       {
         key: `missingLog ${projectId}`,
+        kind: 'missingLog',
         icon: CalendarX,
         tone: 'warning',
         title: t('log.missingDays', { count: days.length }),

@@ -21,6 +21,7 @@ export function useRentalAttention(): AttentionItem[] {
     const holder = members.find(({ uid }) => uid === tool.holderUid);
     return {
       key: `rental-${tool.id}`,
+      kind: 'rental',
       icon: CalendarClock,
       tone: label.tone,
       title: label.text,

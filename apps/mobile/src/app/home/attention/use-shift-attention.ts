@@ -1,4 +1,5 @@
 import {
+  findReviewLabel,
   formatDistance,
   formatShiftTimes,
   formatTime,
@@ -51,9 +52,11 @@ export function useShiftAttention(): AttentionItem[] {
   }
 
   function createItem(shift: Shift): AttentionItem {
-    const label = getPrimaryShiftLabel(shift, now);
+    const reviewLabel = isResolutionNeeded(shift, now) ? undefined : findReviewLabel(shift);
+    const label = reviewLabel ?? getPrimaryShiftLabel(shift, now);
     return {
       key: shift.id,
+      kind: 'shift',
       icon: ICON_BY_SHIFT_LABEL[label],
       tone: SEVERITY_BY_SHIFT_LABEL[label],
       title: formatTitle(shift, label),

@@ -11,6 +11,7 @@ export function useStockAttention(): AttentionItem[] {
 
   return negativeStock.map(({ project, name, materialCount }) => ({
     key: `stock-${project.id}`,
+    kind: 'stock',
     icon: PackageMinus,
     tone: 'warning',
     title: t('materials.negativeStock'),
