@@ -34,6 +34,12 @@ describe('the tool detail', () => {
     expect(screen.getAllByLabelText(/→/)[0]).toHaveAccessibleName('Peter Hudák → Jozef Baláž');
   });
 
+  test('offers a sole trader no handover', async () => {
+    await openTool(buildTool({ holderUid: MEMBERSHIP.uid }), { records: { member: [] } });
+
+    expect(screen.queryByRole('button', { name: 'Hand to…' })).toBeNull();
+  });
+
   test('offers neither the holder nor a deactivated member as recipient', async () => {
     await openTool(buildTool({ holderUid: MEMBERSHIP.uid }));
 

@@ -74,3 +74,11 @@ describe('the tool list', () => {
     expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
   });
 });
+
+test('a sole trader returns a tool from its row', async () => {
+  const { api } = await openToolList([buildTool({ holderUid: MEMBERSHIP.uid })], { records: { member: [] } });
+
+  await pressButton('Return Vŕtačka');
+
+  expect(api.listInputs('moveTool')).toMatchObject([{ kind: 'return' }]);
+});

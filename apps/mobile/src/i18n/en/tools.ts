@@ -88,6 +88,8 @@ export const tools = {
     returnToLessor: 'Returned to lessor',
     restore: 'Restore from archive',
   },
+  rowActions: { take: 'Take', return: 'Return' },
+  returnNamed: 'Return {{name}}',
   takeNamed: 'Take {{name}}',
   handOverNamed: 'Hand over {{name}}',
   chooseRecipient: 'Hand to whom?',

@@ -94,6 +94,8 @@ export const tools = {
     returnToLessor: 'Vrátené do požičovne',
     restore: 'Obnoviť z archívu',
   },
+  rowActions: { take: 'Prevziať', return: 'Vrátiť' },
+  returnNamed: 'Vrátiť: {{name}}',
   takeNamed: 'Prevziať: {{name}}',
   handOverNamed: 'Odovzdať: {{name}}',
   chooseRecipient: 'Komu odovzdať?',

@@ -38,9 +38,10 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const status = getDisplayStatus(tool);
   const statusText = [holder?.displayName ?? t(`tools.statuses.${status}`), projectName].filter(Boolean).join(' · ');
   const tone = rental?.tone === 'danger' ? 'danger' : undefined;
-  const hasTakeButton = !holder && canMove('take');
   const hasHandoverButton = holder !== undefined && canMove('handover');
-  const hasButton = hasTakeButton || hasHandoverButton;
+  const directKind = holder ? 'return' : 'take';
+  const hasDirectButton = !hasHandoverButton && canMove(directKind);
+  const hasButton = hasDirectButton || hasHandoverButton;
 
   return (
     <Row fill="surface">
@@ -67,14 +68,18 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
         {holder && !hasButton && <Avatar member={holder} size={36} />}
         {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
       </Touchable>
-      {hasTakeButton && (
+      {hasDirectButton && (
         <Touchable
-          label={t('tools.takeNamed', { name: tool.name })}
+          label={t(`tools.${directKind}Named`, { name: tool.name })}
           fill="surfaceMuted"
-          style={[styles.button, styles.takeButton]}
-          onPress={() => submitMove({ kind: 'take' })}
+          style={[styles.button, styles.directButton]}
+          onPress={() => submitMove({ kind: directKind })}
         >
-          {isLargeText ? <Icon icon={MOVE_ICONS.take} /> : <Text variant="label">{t('tools.actions.take')}</Text>}
+          {isLargeText ? (
+            <Icon icon={MOVE_ICONS[directKind]} />
+          ) : (
+            <Text variant="label">{t(`tools.rowActions.${directKind}`)}</Text>
+          )}
         </Touchable>
       )}
       {hasHandoverButton && (
@@ -104,6 +109,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   button: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, marginRight: SPACING.md },
-  takeButton: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
+  directButton: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
   handoverButton: { borderRadius: RADIUS.round, gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
 });
