@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getInstant } from '../support/test-attendance';
 import { buildShift } from '../support/test-entities';
 import { CLOSED_SHIFT, FORGOTTEN_SHIFT, JOZEF, openDayGrid, openYesterdayGrid } from './support/attendance-steps';
-import { pickTime } from './support/system-steps';
+import { goBack, pickTime } from './support/system-steps';
 import { fillField, pressButton, pressControl } from './support/user-steps';
 
 async function setCheckOut(time: string): Promise<void> {
@@ -12,6 +12,14 @@ async function setCheckOut(time: string): Promise<void> {
 }
 
 describe('correction', () => {
+  test("names the shift's project", async () => {
+    await openYesterdayGrid([FORGOTTEN_SHIFT]);
+
+    await pressButton(/^Ondrej/);
+
+    expect(screen.getByText(/^Ondrej Žiak · .* · Bytový dom Lipová$/)).toBeOnTheScreen();
+  });
+
   test('needs a reason', async () => {
     const { api } = await openYesterdayGrid([FORGOTTEN_SHIFT]);
     await pressButton(/^Ondrej/);
@@ -68,5 +76,30 @@ describe('correction', () => {
     await pressButton(/^Jozef Baláž, Discarded/);
 
     expect(screen.getByText('Discarded: Wrong person')).toBeOnTheScreen();
+  });
+});
+
+describe('an unsaved correction', () => {
+  async function changeCheckOut(): Promise<void> {
+    await openYesterdayGrid([FORGOTTEN_SHIFT]);
+    await pressButton(/^Ondrej/);
+    await setCheckOut('16:30');
+  }
+
+  test('is not dropped for the month without a question', async () => {
+    await changeCheckOut();
+
+    await pressButton('Whole month');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('is not dropped from the discard page without a question', async () => {
+    await changeCheckOut();
+    await pressButton(/^Discard/);
+
+    await goBack();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 });

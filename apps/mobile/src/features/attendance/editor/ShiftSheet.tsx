@@ -8,6 +8,7 @@ import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { TextButton } from '../../../ui/input/TextButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
+import { DiscardPrompt } from '../../../ui/sheets/DiscardPrompt';
 import { Text } from '../../../ui/Text';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { CorrectionHistory } from '../CorrectionHistory';
@@ -30,6 +31,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
   const getMemberName = useMemberNameLookup();
   const showSuccess = useSuccessFeedback();
   const [chosenPageName, setChosenPageName] = useState<'correction' | 'discard'>();
+  const [isMonthPromptShown, setIsMonthPromptShown] = useState(false);
 
   function handleSaved(successText: string): void {
     showSuccess(successText);
@@ -43,7 +45,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     title: t('corrections.discardedTitle'),
     content: (
       <>
-        <Text>{`${formatShiftTimes(shift)} · ${shift.projectName}`}</Text>
+        <Text>{formatShiftTimes(shift)}</Text>
         <CorrectionHistory corrections={shift.corrections} />
       </>
     ),
@@ -56,18 +58,32 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
   }
 
   const page = selectPage();
+  const hasUnsavedInput = [page, correctionPage].some((candidate) => candidate.hasUnsavedInput);
+  const actions =
+    isMonthPromptShown && onOpenMonth ? (
+      <DiscardPrompt onDiscard={onOpenMonth} onKeep={() => setIsMonthPromptShown(false)} />
+    ) : (
+      page.actions
+    );
+
   return (
     <BottomSheet
       title={page.title}
-      subtitle={`${getMemberName(shift.uid)} · ${formatDay(shift.day, 'weekdayDayMonth', language)}`}
-      actions={page.actions}
-      hasUnsavedInput={page.hasUnsavedInput}
+      subtitle={`${getMemberName(shift.uid)} · ${formatDay(shift.day, 'weekdayDayMonth', language)} · ${shift.projectName}`}
+      actions={actions}
+      hasUnsavedInput={hasUnsavedInput}
       onClose={onClose}
     >
       {page.content}
       {page === correctionPage && (
         <Row gap="lg" justify="space-between" paddingY="md" isWrapping>
-          {onOpenMonth && <TextButton label={t('attendance.wholeMonth')} icon={CalendarDays} onPress={onOpenMonth} />}
+          {onOpenMonth && (
+            <TextButton
+              label={t('attendance.wholeMonth')}
+              icon={CalendarDays}
+              onPress={hasUnsavedInput ? () => setIsMonthPromptShown(true) : onOpenMonth}
+            />
+          )}
           <TextButton
             label={t('corrections.discard.save')}
             icon={Ban}
