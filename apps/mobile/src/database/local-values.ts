@@ -11,6 +11,9 @@ export interface PhotoTarget {
   parentId?: string;
 }
 
+/** `day` defaults to the day on which the camera or the gallery returns the photo. */
+export type CaptureTarget = Omit<PhotoTarget, 'day'> & { day?: Day };
+
 /** Small per-member values that stay on the phone. */
 export interface LocalValues {
   /** When the history first finished downloading. */
@@ -24,7 +27,7 @@ export interface LocalValues {
   /** Absent until the notification permission is first requested for alerts. */
   alertPreference: 'on' | 'off';
   /** Set while the camera or the gallery is open. */
-  pendingPhotoCapture: { target: PhotoTarget; source: 'camera' | 'gallery' } | null;
+  pendingPhotoCapture: { target: CaptureTarget; source: 'camera' | 'gallery' } | null;
   /** The shapes in the annotator of a saved photo. */
   unsavedAnnotation: Pick<Photo, 'id' | 'shapes'> | null;
 }

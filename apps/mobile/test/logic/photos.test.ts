@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { capturePhotos } from '../../src/features/photos/drafts/capture-photos';
 import { savePhotoDrafts } from '../../src/features/photos/drafts/photo-draft-actions';
+import { listPhotoDrafts } from '../../src/features/photos/drafts/photo-draft-table';
 import { listGridRows } from '../../src/features/photos/grid/grid-rows';
 import { FIRST_PAGE_CURSOR, getPhotoPage } from '../../src/features/photos/photo-lists';
 import { listUploads } from '../../src/sync/uploads';
@@ -42,4 +43,18 @@ test('keeps an upload queued after five timeouts', async () => {
 
   expect(api.listInputs('uploadPhoto')).toHaveLength(6);
   expect(await listUploads(runtime.store.database)).toMatchObject([{ status: 'queued', failureCount: 0 }]);
+});
+
+test('dates a photo to the new day when the camera was opened before midnight', async () => {
+  const { runtime, services } = await startTestApp();
+  const image = await services.imagePicker.takePhoto();
+  vi.setSystemTime('2027-01-08T22:59:00.000Z');
+  services.imagePicker.takePhoto = () => {
+    vi.setSystemTime('2027-01-08T23:00:00.000Z');
+    return Promise.resolve(image);
+  };
+
+  await capturePhotos(runtime, { projectId: PROJECT_ID, kind: 'site' }, 'camera');
+
+  expect(await listPhotoDrafts(runtime.store.database)).toMatchObject([{ day: '2027-01-09' }]);
 });

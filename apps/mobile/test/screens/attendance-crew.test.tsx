@@ -1,9 +1,10 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildAbsence } from '../support/test-attendance';
+import { buildAbsence, getInstant } from '../support/test-attendance';
 import { buildShift } from '../support/test-entities';
 import { ONDREJ, openDayGrid, openYesterdayGrid } from './support/attendance-steps';
-import { fillField, pressButton, pressControl } from './support/user-steps';
+import { pickTime } from './support/system-steps';
+import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
 
 describe('crew', () => {
   test('checks the members without an account in with three taps', async () => {
@@ -28,6 +29,19 @@ describe('crew', () => {
     await pressButton('Check out (1)');
 
     expect(screen.getByRole('button', { name: /^Ondrej Žiak, .*Worked 3\sh/ })).toBeOnTheScreen();
+  });
+
+  test('dates a check-out for 23:30 that is entered after midnight to the day before', async () => {
+    const { api } = await openDayGrid({ shift: [buildShift({ uid: ONDREJ.uid, inAt: getInstant('10:00') })] });
+    await pressButton('Crew out');
+    jest.setSystemTime(Date.parse(getInstant('00:15', '2027-01-09')));
+    await advanceTime(1000);
+    await pressButton(/, 0:15$/);
+    await pickTime(getInstant('23:30', '2027-01-09'));
+
+    await pressButton('Check out (1)');
+
+    expect(api.listInputs('checkOutMember')).toMatchObject([{ outAt: '2027-01-08T22:30:00.000Z' }]);
   });
 
   test('selects a newly added worker', async () => {

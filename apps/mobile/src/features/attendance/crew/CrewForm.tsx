@@ -1,4 +1,4 @@
-import { findTimesError, getInstantAtLocalTime, type Instant, type Project } from '@logbook/domain';
+import { findTimesError, type Instant, type Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -20,7 +20,7 @@ import { useDayAbsences } from '../absences/absence-queries';
 import { useRunningShifts } from '../shift-queries';
 import { AddCrewMemberButton } from './AddCrewMemberButton';
 import { checkInCrew, checkOutCrew } from './crew-actions';
-import { type CrewDirection, listCrewCandidates } from './crew-candidates';
+import { type CrewDirection, getCrewInstant, listCrewCandidates } from './crew-candidates';
 import { CrewList } from './CrewList';
 
 interface CrewFormProps {
@@ -70,7 +70,7 @@ export function CrewForm({ direction, project, projectField }: CrewFormProps): R
           label={t(`attendance.crew.${direction}.time`)}
           value={time}
           error={timeError && t(`errors.${timeError}`)}
-          onChange={(minuteOfDay) => setChosenTime(getInstantAtLocalTime(today, minuteOfDay))}
+          onChange={(minuteOfDay) => setChosenTime(getCrewInstant(candidates, today, minuteOfDay))}
         />
         {candidates.length > 0 ? (
           <CrewList candidates={candidates} selectedUids={selectedUids} onChange={setChosenUids} />

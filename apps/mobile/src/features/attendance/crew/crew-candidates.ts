@@ -1,4 +1,13 @@
-import type { Absence, Member, Project, Shift } from '@logbook/domain';
+import {
+  type Absence,
+  addDays,
+  type Day,
+  getInstantAtLocalTime,
+  type Instant,
+  type Member,
+  type Project,
+  type Shift,
+} from '@logbook/domain';
 
 export type CrewDirection = 'in' | 'out';
 
@@ -40,4 +49,11 @@ function listCheckOutCandidates({ project, members, runningShifts }: CrewState):
 
 export function listCrewCandidates(direction: CrewDirection, state: CrewState): CrewCandidate[] {
   return direction === 'in' ? listCheckInCandidates(state) : listCheckOutCandidates(state);
+}
+
+/** Returns `minuteOfDay` of yesterday when a shift of `candidates` was already running then, and otherwise of `today`. */
+export function getCrewInstant(candidates: CrewCandidate[], today: Day, minuteOfDay: number): Instant {
+  const yesterdayInstant = getInstantAtLocalTime(addDays(today, -1), minuteOfDay);
+  const wasShiftRunning = candidates.some(({ shift }) => shift !== undefined && shift.inAt <= yesterdayInstant);
+  return wasShiftRunning ? yesterdayInstant : getInstantAtLocalTime(today, minuteOfDay);
 }

@@ -1,5 +1,5 @@
-import { type Day, getLocalDay, type Instant } from '@logbook/domain';
-import { findLocalValue, type LocalValues, type PhotoTarget, upsertLocalValue } from '../../../database/local-values';
+import { getLocalDay, type Instant } from '@logbook/domain';
+import { type CaptureTarget, findLocalValue, type LocalValues, upsertLocalValue } from '../../../database/local-values';
 import { findLocationFix } from '../../../platform/find-location-fix';
 import type { PickedImage } from '../../../platform/image-picker';
 import { requestLocationOnce } from '../../../platform/request-location-once';
@@ -10,17 +10,15 @@ type PhotoCapture = NonNullable<LocalValues['pendingPhotoCapture']>;
 
 export type PhotoSource = PhotoCapture['source'];
 
-/** `day` defaults to the day on which the camera or the gallery opens. */
-export type CaptureTarget = Omit<PhotoTarget, 'day'> & { day?: Day };
-
 const MAX_SITE_SELECTION_COUNT = 20;
 
-function createPhotoDraft(id: string, target: PhotoTarget, image: PickedImage, now: Instant): PhotoDraft {
+function createPhotoDraft(id: string, target: CaptureTarget, image: PickedImage, now: Instant): PhotoDraft {
   const { takenAt = now, position, ...file } = image;
   return {
     ...target,
     ...file,
     id,
+    day: target.day ?? getLocalDay(now),
     takenAt: takenAt < now ? takenAt : now,
     fix: position ? { ...position, accuracyM: 0 } : null,
     caption: null,
@@ -66,8 +64,7 @@ export async function capturePhotos(
   target: CaptureTarget,
   source: PhotoSource,
 ): Promise<string[]> {
-  const day = target.day ?? getLocalDay(runtime.services.clock.getNow());
-  const capture = { target: { ...target, day }, source };
+  const capture = { target, source };
   // Android can kill the app behind the camera, so `recoverCapturedPhotos` must know where the result belongs.
   await runtime.store.runWrite((write) => upsertLocalValue(write, 'pendingPhotoCapture', capture));
   return storeDrafts(runtime, capture, await pickImages(runtime, capture));

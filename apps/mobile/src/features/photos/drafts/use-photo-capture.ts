@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
+import type { CaptureTarget } from '../../../database/local-values';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
-import { capturePhotos, type CaptureTarget, type PhotoSource } from './capture-photos';
+import { capturePhotos, type PhotoSource } from './capture-photos';
 
 export interface PhotoCaptureControls {
   takePhoto: () => void;
