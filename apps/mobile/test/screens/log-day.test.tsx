@@ -14,6 +14,21 @@ describe('the log day', () => {
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });
 
+  test('is not called empty before the first download completes', async () => {
+    await openLog(
+      {},
+      {
+        queueActions: ({ store }) =>
+          store.runWrite(({ transaction }) =>
+            transaction.deleteFrom('localValues').where('key', '=', 'initialSyncCompletedAt').execute(),
+          ),
+        settings: { isAirplaneMode: true },
+      },
+    );
+
+    expect(screen.queryByText('No entries yet')).toBeNull();
+  });
+
   test("follows the date past midnight after it was opened from today's entry", async () => {
     await openLog({ logEntry: [buildLogEntry()] });
     await pressButton(/Prebehla betonáž/);

@@ -1,8 +1,10 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
+import { capturePhotos } from '../../src/features/photos/drafts/capture-photos';
+import { savePhotoDrafts } from '../../src/features/photos/drafts/photo-draft-actions';
 import { rejectOnAbort } from '../support/reject-on-abort';
-import { buildLogEntry } from '../support/test-entities';
+import { buildLogEntry, PROJECT_ID } from '../support/test-entities';
 import { editEntry, openLog, SIGNED_DAY, UNSIGNED_DAY } from './support/log-steps';
 import { openProjectMenuItem } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
@@ -127,4 +129,19 @@ describe('the export of a log with an unsent edit', () => {
 
     expect(screen.getByText('Opravený text. Betón −3 m³')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  { kind: 'site', expectedCount: 1 },
+  { kind: 'message', expectedCount: 0 },
+] as const)('the log export has $expectedCount warning for an unsent $kind photo', async ({ kind, expectedCount }) => {
+  await renderApp({
+    async queueActions(runtime) {
+      await savePhotoDrafts(runtime, await capturePhotos(runtime, { projectId: PROJECT_ID, kind }, 'gallery'));
+    },
+  });
+
+  await openProjectMenuItem('Export report');
+
+  expect(screen.queryAllByText(/^A part of the log is still waiting/)).toHaveLength(expectedCount);
 });

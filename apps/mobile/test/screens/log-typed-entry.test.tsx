@@ -41,6 +41,16 @@ describe('a typed entry', () => {
     expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
   });
 
+  test('can be left after its project is gone', async () => {
+    const { syncRecords } = await openLog();
+    await typeEntry('liali sme betón');
+    await syncRecords({ project: [] });
+
+    await goBack();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   test('asks before its text is discarded', async () => {
     await openLog();
     await typeEntry('liali sme betón');

@@ -1,7 +1,9 @@
 import { expect, test } from '@jest/globals';
 import type { Project } from '@logbook/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { SPACING } from '../../src/ui/theme/metrics';
 import { buildLogEntry, buildProject, NOW } from '../support/test-entities';
+import { buildPhoto } from '../support/test-photos';
 import { buildSignature } from '../support/test-signatures';
 import { openProjectMenuItem, openTab, selectMenuItem } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
@@ -93,6 +95,38 @@ test('deleting offers the export from the first log entry', async () => {
   await pressButton('Export the log');
 
   expect(screen.getByRole('button', { name: 'From, 10/10/2026' })).toBeOnTheScreen();
+});
+
+test('deleting offers the export from a day that has only a photo', async () => {
+  const { syncRecords } = await openProjectWithLog(CLOSED_PROJECT);
+  await syncRecords({ photo: [buildPhoto({ day: '2026-09-09' })] });
+
+  await selectMenuItem('Delete project');
+  await pressButton('Export the log');
+
+  expect(screen.getByRole('button', { name: 'From, 09/09/2026' })).toBeOnTheScreen();
+});
+
+test('a manager is told that the open project was deleted', async () => {
+  const { syncRecords } = await openProjectWithLog(CLOSED_PROJECT);
+
+  await syncRecords({ project: [], logEntry: [] });
+
+  expect(screen.getByText(/^The project was deleted/)).toBeOnTheScreen();
+});
+
+test.each([
+  { tabName: 'Log', rowText: 'Photos of the day' },
+  { tabName: 'Photos', rowText: /^Today, Friday/ },
+])('the $tabName tab of a closed project pads its last row', async ({ tabName, rowText }) => {
+  const { syncRecords } = await openProjectWithLog(CLOSED_PROJECT);
+  await syncRecords({ photo: [buildPhoto()] });
+
+  await openTab(tabName);
+
+  const lists = screen.container.queryAll((element) => element.type === 'RCTScrollView');
+  const list = lists.find((element) => within(element).queryByText(rowText));
+  expect(list?.props.contentContainerStyle).toEqual({ paddingBottom: SPACING.md });
 });
 
 test('a confirmed deletion returns to the list without the project', async () => {

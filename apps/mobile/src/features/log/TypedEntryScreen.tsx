@@ -56,28 +56,30 @@ export function TypedEntryScreen({ route, navigation }: ScreenProps<'TypedEntry'
   );
 
   return (
-    <ProjectGate projectId={projectId}>
-      {(project) => (
-        <>
-          <NavigationBar title={t('log.newEntry')} subtitle={`${project.name} · ${dayText}`} leaveAction="close" />
-          <FormBody actions={actions}>
-            <FormTextField
-              control={form.control}
-              name="transcript"
-              label={t('log.typedLabel')}
-              placeholder={t('log.typedPlaceholder')}
-              autoFocus
-              multiline
-              scrollEnabled={false}
-              style={{ minHeight: 168 }}
-            />
-            <Text variant="detail" color="textSecondary">
-              {t('log.typedHint')}
-            </Text>
-          </FormBody>
-          {leaveSheet}
-        </>
-      )}
-    </ProjectGate>
+    <>
+      <ProjectGate projectId={projectId}>
+        {(project) => (
+          <>
+            <NavigationBar title={t('log.newEntry')} subtitle={`${project.name} · ${dayText}`} leaveAction="close" />
+            <FormBody actions={actions}>
+              <FormTextField
+                control={form.control}
+                name="transcript"
+                label={t('log.typedLabel')}
+                placeholder={t('log.typedPlaceholder')}
+                autoFocus
+                multiline
+                scrollEnabled={false}
+                style={{ minHeight: 168 }}
+              />
+              <Text variant="detail" color="textSecondary">
+                {t('log.typedHint')}
+              </Text>
+            </FormBody>
+          </>
+        )}
+      </ProjectGate>
+      {leaveSheet}
+    </>
   );
 }

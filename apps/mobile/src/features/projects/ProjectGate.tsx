@@ -7,6 +7,7 @@ import { ListSkeleton } from '../../ui/feedback/Skeleton';
 import { StateView } from '../../ui/feedback/StateView';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
+import { useHasRole } from '../members/current-member';
 import { useProject } from './project-queries';
 
 const SKELETON = (
@@ -19,6 +20,7 @@ const SKELETON = (
 function NoAccessView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isManager = useHasRole('manager');
   const openProjects = (): void => navigation.navigate('Tabs', { screen: 'Projects' }, { pop: true });
 
   return (
@@ -27,7 +29,7 @@ function NoAccessView(): ReactElement {
       <StateView
         illustration="noAccess"
         title={t('common.noAccess')}
-        hint={t('projects.noAccessHint')}
+        hint={t(isManager ? 'projects.missingHint' : 'projects.noAccessHint')}
         action={{ label: t('projects.backToList'), onPress: openProjects }}
       />
     </>

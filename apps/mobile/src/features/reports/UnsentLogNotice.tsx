@@ -1,4 +1,4 @@
-import { logCommands, photoCommands } from '@logbook/domain';
+import { logCommands, type Photo, photoCommands } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,12 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { type UnsentItem, useUnsentItems } from '../../data/use-unsent-items';
 import { Notice } from '../../ui/feedback/Notice';
 import { Touchable } from '../../ui/input/Touchable';
+import { usePhotosByIds } from '../photos/photo-queries';
 
 const LOG_CONTENT_COMMANDS = { ...logCommands, ...photoCommands };
 
-function isLogContent(item: UnsentItem, projectId: string): boolean {
-  if (item.type === 'upload') return item.upload.url.includes(projectId);
+function isLogContent(item: UnsentItem, projectId: string, uploadPhotos: Photo[]): boolean {
+  if (item.type === 'upload') {
+    const photo = uploadPhotos.find(({ id }) => id === item.upload.id);
+    return photo?.kind === 'site' && photo.projectId === projectId;
+  }
   const { name, input } = item.entry;
+  if (name === 'createPhoto' && input.kind !== 'site') return false;
   return name in LOG_CONTENT_COMMANDS && 'projectId' in input && input.projectId === projectId;
 }
 
@@ -20,7 +25,10 @@ function isLogContent(item: UnsentItem, projectId: string): boolean {
 export function UnsentLogNotice({ projectId }: { projectId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = useUnsentItems().data?.filter((item) => isLogContent(item, projectId)) ?? [];
+  const { data: unsentItems = [] } = useUnsentItems();
+  const uploadIds = unsentItems.filter((item) => item.type === 'upload').map(({ upload }) => upload.id);
+  const { data: uploadPhotos = [] } = usePhotosByIds(uploadIds);
+  const items = unsentItems.filter((item) => isLogContent(item, projectId, uploadPhotos));
   if (items.length === 0) return null;
 
   const hasFailed = items.some((item) => item.hasFailed);

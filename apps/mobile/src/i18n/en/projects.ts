@@ -31,6 +31,7 @@ export const projects = {
       hint: 'Finished projects appear here.',
     },
   },
+  missingHint: 'The project was deleted, or has not reached this phone yet.',
   noAccessHint: 'Only its members see this project. Ask your manager to add you.',
   backToList: 'Back to projects',
   name: 'Project name',

@@ -31,6 +31,7 @@ export const projects = {
       hint: 'Tu nájdete zákazky, ktoré sa už skončili.',
     },
   },
+  missingHint: 'Zákazka bola vymazaná alebo sa ešte nestiahla do telefónu.',
   noAccessHint: 'Túto zákazku vidia iba jej členovia. Požiadajte vedúceho, aby vás pridal.',
   backToList: 'Späť na zákazky',
   name: 'Názov zákazky',

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InitialSyncGate } from '../../../data/InitialSyncGate';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
 import { StateMessage } from '../../../ui/feedback/StateView';
+import { useBottomPadding } from '../../../ui/layout/ActionBar';
 import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { SignatureBand } from '../signing/SignatureBand';
@@ -21,6 +23,7 @@ export function DayEntryList(props: DayViewProps): ReactElement {
   const { project, dayLog } = props;
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
+  const paddingBottom = useBottomPadding();
   const isProjectClosed = project.status === 'closed';
 
   const header = (
@@ -41,17 +44,20 @@ export function DayEntryList(props: DayViewProps): ReactElement {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      contentContainerStyle={{ paddingBottom }}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <StateMessage
-          illustration="empty"
-          isCompact
-          title={t(isProjectClosed ? 'log.emptyClosedTitle' : 'log.emptyTitle')}
-          hint={t(isProjectClosed ? 'log.emptyClosedHint' : 'log.emptyHint')}
-        />
+        <InitialSyncGate isErrorCompact>
+          <StateMessage
+            illustration="empty"
+            isCompact
+            title={t(isProjectClosed ? 'log.emptyClosedTitle' : 'log.emptyTitle')}
+            hint={t(isProjectClosed ? 'log.emptyClosedHint' : 'log.emptyHint')}
+          />
+        </InitialSyncGate>
       }
       ListFooterComponent={<DayFooter {...props} />}
     />

@@ -9,6 +9,7 @@ import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { useLanguage } from '../../../i18n/use-language';
 import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
+import { useBottomPadding } from '../../../ui/layout/ActionBar';
 import { Column, Row, Square } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import type { PhotoPage } from '../photo-lists';
@@ -58,6 +59,7 @@ export function PhotoGridSkeleton(): ReactElement {
 export function PhotoGrid({ pages, onEndReached }: { pages: PhotoPage[]; onEndReached: () => void }): ReactElement {
   const navigation = useNavigation();
   const refresh = usePullToRefresh();
+  const paddingBottom = useBottomPadding();
   const size = useTileSize();
   const rows = useMemo(() => listGridRows(pages), [pages]);
 
@@ -85,6 +87,7 @@ export function PhotoGrid({ pages, onEndReached }: { pages: PhotoPage[]; onEndRe
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      contentContainerStyle={{ paddingBottom }}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
