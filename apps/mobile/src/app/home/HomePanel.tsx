@@ -13,6 +13,8 @@ import { useCurrentShifts, type WorkStatus } from '../../features/attendance/wor
 import { useHasRole } from '../../features/members/current-member';
 import { Column } from '../../ui/layout/Box';
 import { Panel } from '../../ui/layout/Panel';
+import { EnterTransition } from '../../ui/motion/EnterTransition';
+import { SPACING } from '../../ui/theme/metrics';
 import { ManagerPanel } from './ManagerPanel';
 import { NoProjectPanel } from './NoProjectPanel';
 
@@ -21,6 +23,8 @@ interface ShiftPanelProps {
   runningShift: Local<Shift> | undefined;
   checkInFlow: CheckInFlow;
 }
+
+const PANEL_CONTENT_STYLE = { gap: SPACING.sm };
 
 function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps): ReactElement {
   const isManager = useHasRole('manager');
@@ -40,13 +44,15 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
   if (runningShift) {
     return (
       <Panel>
-        <OpenShiftSummary shift={runningShift} />
-        <CheckOutActions
-          shift={runningShift}
-          activeProjects={activeProjects}
-          checkInFlow={checkInFlow}
-          placement="panel"
-        />
+        <EnterTransition key="running" kind="fade" style={PANEL_CONTENT_STYLE}>
+          <OpenShiftSummary shift={runningShift} />
+          <CheckOutActions
+            shift={runningShift}
+            activeProjects={activeProjects}
+            checkInFlow={checkInFlow}
+            placement="panel"
+          />
+        </EnterTransition>
       </Panel>
     );
   }
@@ -54,9 +60,11 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
 
   return (
     <Panel>
-      <CurrentProjectRow project={project} activeProjects={activeProjects} />
-      <FinishedDayLabel />
-      <CheckInButton project={project} checkInFlow={checkInFlow} size="huge" />
+      <EnterTransition key="idle" kind="fade" style={PANEL_CONTENT_STYLE}>
+        <CurrentProjectRow project={project} activeProjects={activeProjects} />
+        <FinishedDayLabel />
+        <CheckInButton project={project} checkInFlow={checkInFlow} size="huge" />
+      </EnterTransition>
     </Panel>
   );
 }

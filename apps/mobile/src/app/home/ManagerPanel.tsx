@@ -21,6 +21,7 @@ import { IconButton } from '../../ui/input/IconButton';
 import { Touchable } from '../../ui/input/Touchable';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { Panel } from '../../ui/layout/Panel';
+import { EnterTransition } from '../../ui/motion/EnterTransition';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
@@ -62,6 +63,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
   const isSoleTrader = useIsSoleTrader();
   const isLargeText = useIsLargeText();
   const isCompact = openShift !== undefined && !isSoleTrader;
+  const hasHeader = !isCompact || !isLargeText;
   const isBusy = checkOut.isPending || checkInFlow.isLocating;
   const switchButton = openShift && activeProjects.some(({ id }) => id !== openShift.projectId) && (
     <IconButton
@@ -75,10 +77,14 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
 
   return (
     <Panel>
-      {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
-      {!openShift && <FinishedDayLabel />}
-      {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
-      {isCompact && !isLargeText && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
+      {hasHeader && (
+        <EnterTransition key={openShift?.id} kind="fade" style={{ gap: SPACING.sm }}>
+          {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
+          {!openShift && <FinishedDayLabel />}
+          {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
+          {isCompact && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
+        </EnterTransition>
+      )}
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
         {isCompact && <CompactTimer shift={openShift} />}
         {openShift ? (

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorTextKey } from '../../data/error-text';
+import { useErrorHaptic } from '../../ui/feedback/use-error-haptic';
 import { Button } from '../../ui/input/Button';
 import { CodeInput } from '../../ui/input/CodeInput';
 import { TextButton } from '../../ui/input/TextButton';
@@ -23,6 +24,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const verification = useMutation({ mutationFn: verifyCode });
+  useErrorHaptic(verification.error);
 
   function handleCodeChange(digits: string): void {
     if (verification.isPending || digits === code) return;

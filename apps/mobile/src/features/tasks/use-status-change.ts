@@ -17,7 +17,7 @@ export function useStatusChange(task: Task): (status: TaskStatus) => void {
   // The task is an input, because a recycled row shows another task by the time of the undo.
   const applyChange = useAction(async ({ previousTask, status }: { previousTask: Task; status: TaskStatus }) => {
     await changeTaskStatus(runtime, previousTask, status);
-    haptics.playFeedback(status === 'done' ? 'success' : 'selection');
+    if (status === 'done') haptics.playFeedback('success');
     showToast({
       tone: 'success',
       text: t(`tasks.statusChanged.${status}`),

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DimensionValue } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
@@ -30,7 +31,9 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     const pulse = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
-    opacity.set(isMotionReduced ? 1 : withDelay(APPEARANCE_DELAY_MS, withSequence(withTiming(1), pulse)));
+    const animation = isMotionReduced ? withTiming(1) : withSequence(withTiming(1), pulse);
+    // By default, Reanimated skips a delay when motion is reduced.
+    opacity.set(withDelay(APPEARANCE_DELAY_MS, animation, ReduceMotion.Never));
   }, [isMotionReduced, opacity]);
 
   return (

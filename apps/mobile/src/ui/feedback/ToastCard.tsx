@@ -5,6 +5,7 @@ import { type DimensionValue, StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
 import { TextButton } from '../input/TextButton';
 import { Column, Row } from '../layout/Box';
+import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
 import { FLOATING_SHADOW, SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
@@ -27,33 +28,37 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
   }
 
   return (
-    <Container
-      role="status"
-      fill="panelMuted"
-      radius="button"
-      gap="md"
-      paddingX="gutter"
-      paddingY={isLargeText ? 'lg' : 'md'}
-      align={isLargeText ? 'flex-start' : 'center'}
-      style={[styles.card, { bottom }, !toast.action && styles.passive]}
+    <EnterTransition
+      kind={toast.tone === 'success' ? 'fade' : 'quickFade'}
+      style={[styles.frame, { bottom }, !toast.action && styles.passive]}
     >
-      {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
-      <Text variant="label" weight="medium" color="onPanel" isFlexible={!isLargeText}>
-        {toast.text}
-      </Text>
-      {toast.action && <TextButton label={toast.action.label} color="accent" onPress={handleActionPress} />}
-    </Container>
+      <Container
+        role="status"
+        fill="panelMuted"
+        radius="button"
+        gap="md"
+        paddingX="gutter"
+        paddingY={isLargeText ? 'lg' : 'md'}
+        align={isLargeText ? 'flex-start' : 'center'}
+        style={styles.card}
+      >
+        {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
+        <Text variant="label" weight="medium" color="onPanel" isFlexible={!isLargeText}>
+          {toast.text}
+        </Text>
+        {toast.action && <TextButton label={toast.action.label} color="accent" onPress={handleActionPress} />}
+      </Container>
+    </EnterTransition>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  frame: {
     position: 'absolute',
     left: SPACING.gutter,
     right: SPACING.gutter,
     marginBottom: SPACING.xs,
-    minHeight: 52,
-    boxShadow: FLOATING_SHADOW,
   },
+  card: { minHeight: 52, boxShadow: FLOATING_SHADOW },
   passive: { pointerEvents: 'none' },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
+import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
@@ -15,8 +17,6 @@ interface ChoiceChipProps {
   onPress: () => void;
 }
 
-const BORDER_WIDTH = 2;
-
 /** One of a row of choices. The chips grow to fill their row. */
 export function ChoiceChip({
   label,
@@ -27,23 +27,27 @@ export function ChoiceChip({
 }: ChoiceChipProps): ReactElement {
   const colors = useColors();
   const color = isSelected ? 'text' : unselectedColor;
-  const borderColor = isSelected ? colors.selected : colors.surfaceMuted;
 
   return (
     <Touchable
       role="radio"
       label={label}
       aria-checked={isSelected}
-      fill={isSelected ? 'surface' : 'surfaceMuted'}
-      style={{ flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.field, borderWidth: BORDER_WIDTH, borderColor }}
+      fill="surfaceMuted"
+      style={styles.chip}
       onPress={() => onPress()}
     >
-      <Row
-        justify="center"
-        paddingX="sm"
-        paddingY="xs"
-        style={{ minHeight: MIN_TOUCH_SIZE - 2 * BORDER_WIDTH, minWidth: MIN_TOUCH_SIZE, gap: 6 }}
-      >
+      {isSelected && (
+        <EnterTransition
+          kind="quickFade"
+          style={[
+            StyleSheet.absoluteFill,
+            styles.outline,
+            { backgroundColor: colors.surface, borderColor: colors.selected },
+          ]}
+        />
+      )}
+      <Row justify="center" style={styles.content}>
         {icon && <Icon icon={icon} size={20} color={color} />}
         <Text
           variant="control"
@@ -58,3 +62,9 @@ export function ChoiceChip({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.field },
+  outline: { borderRadius: RADIUS.field, borderWidth: 2 },
+  content: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 10, paddingVertical: 6 },
+});

@@ -4,6 +4,7 @@ import { View, type ViewInstance } from 'react-native';
 import { StatusLabel } from '../feedback/StatusLabel';
 import { useAnnouncement } from '../feedback/use-announcement';
 import { Row } from '../layout/Box';
+import { EnterTransition } from '../motion/EnterTransition';
 import { SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
 import { ScrollIntoViewContext } from './scroll-into-view-context';
@@ -44,7 +45,9 @@ export function FieldError({ text }: { text: string | undefined }): ReactElement
   if (text === undefined) return null;
   return (
     <View ref={viewRef} role="alert" style={{ paddingVertical: SPACING.xs }} onLayout={() => scrollIntoView?.(viewRef)}>
-      <StatusLabel color="danger" icon={CircleAlert} text={text} />
+      <EnterTransition kind="quickFade">
+        <StatusLabel color="danger" icon={CircleAlert} text={text} />
+      </EnterTransition>
     </View>
   );
 }

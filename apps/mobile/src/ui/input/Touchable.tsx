@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
-import {
-  type GestureResponderEvent,
-  Platform,
-  Pressable,
-  type PressableProps,
-  StyleSheet,
-  type ViewProps,
-} from 'react-native';
+import { Animated, type GestureResponderEvent, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { usePlatform } from '../../platform/platform-context';
+import { usePressMotion } from '../motion/use-press-motion';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme-context';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   /** What a screen reader announces. */
   label: string;
   fill?: ColorName;
   style?: ViewProps['style'];
 }
+
+const SELECTION_ROLES = ['radio', 'checkbox', 'switch'];
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The base of every control: a role, a label and the platform's press feedback, with a haptic for a selection. */
 export function Touchable({
@@ -29,27 +27,23 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const colors = useColors();
   const { haptics } = usePlatform();
+  const { pressStyle, handlePressIn, handlePressOut } = usePressMotion();
 
   function handlePress(event: GestureResponderEvent): void {
-    if (role === 'radio' || role === 'switch') haptics.playFeedback('selection');
+    if (SELECTION_ROLES.includes(role)) haptics.playFeedback('selection');
     onPress?.(event);
   }
+
   return (
-    <Pressable
+    <AnimatedPressable
       role={role}
       aria-label={label}
       android_ripple={{ color: colors.ripple, foreground: true }}
-      style={({ pressed }) => [
-        fill && { backgroundColor: colors[fill], overflow: 'hidden' },
-        style,
-        pressed && styles.pressed,
-      ]}
+      style={[pressStyle, fill && { backgroundColor: colors[fill], overflow: 'hidden' }, style]}
+      onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
       onPress={handlePress}
       {...pressableProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: { transform: [{ scale: 0.98 }], opacity: Platform.OS === 'android' ? 1 : 0.8 },
-});

@@ -8,12 +8,12 @@ import { ToastAnchor } from '../feedback/ToastAnchor';
 import { WindowFocusContext } from '../input/window-focus-context';
 import { useBottomPadding } from '../layout/ActionBar';
 import { Column } from '../layout/Box';
+import { useSheetMotion } from '../motion/use-sheet-motion';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
 import { MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { DiscardPrompt } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
-import { useSheetMotion } from './use-sheet-motion';
 
 interface BottomSheetProps {
   /** With a title, the sheet has a header and a close button. */

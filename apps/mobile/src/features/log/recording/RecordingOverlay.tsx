@@ -9,6 +9,7 @@ import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { useBottomPadding } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Screen } from '../../../ui/layout/Screen';
+import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { ColorSchemeContext, MaxFontScaleContext, useIsCompactHeight } from '../../../ui/theme/theme-context';
@@ -57,11 +58,13 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
         />
         <LevelMeter levels={recording.levels} height={isCompact ? 40 : 76} />
         <RecordingTimer elapsedSeconds={recording.elapsedSeconds} />
-        {recording.isLocked ? (
-          <LockedControls isStopping={recording.stopReason !== null} isCompact={isCompact} />
-        ) : (
-          <HoldHints level={recording.levels.at(-1) ?? 0} />
-        )}
+        <EnterTransition key={recording.isLocked ? 'locked' : 'held'} kind="spring">
+          {recording.isLocked ? (
+            <LockedControls isStopping={recording.stopReason !== null} isCompact={isCompact} />
+          ) : (
+            <HoldHints level={recording.levels.at(-1) ?? 0} />
+          )}
+        </EnterTransition>
       </Column>
     </Screen>
   );

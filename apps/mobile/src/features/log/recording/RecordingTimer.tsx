@@ -6,6 +6,7 @@ import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { TickProgressBar } from '../../../ui/feedback/TickProgressBar';
 import { useAnnouncement } from '../../../ui/feedback/use-announcement';
 import { Column, Row } from '../../../ui/layout/Box';
+import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
 import { MAX_DICTATION_SECONDS, WARNING_SECONDS } from '../dictation/supervise-recording';
 
@@ -33,7 +34,13 @@ export const RecordingTimer = memo(function RecordingTimer({
           </Text>
         </Row>
         {isNearLimit && (
-          <StatusBadge tone="warning" icon={TimerIcon} text={t('dictation.remaining', { seconds: remainingSeconds })} />
+          <EnterTransition kind="quickFade">
+            <StatusBadge
+              tone="warning"
+              icon={TimerIcon}
+              text={t('dictation.remaining', { seconds: remainingSeconds })}
+            />
+          </EnterTransition>
         )}
       </Row>
       <TickProgressBar

@@ -8,6 +8,7 @@ import { SignatureView } from '../../../ui/feedback/SignatureView';
 import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout/Box';
+import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
 
 function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactElement {
@@ -35,10 +36,12 @@ function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactE
 
 export function SignatureBand({ signatures }: { signatures: Local<DaySignature>[] }): ReactElement {
   return (
-    <Column fill="successMuted" gap="sm" paddingX="gutter" paddingY="sm">
-      {signatures.map((signature) => (
-        <SignatureRow key={signature.id} signature={signature} />
-      ))}
-    </Column>
+    <EnterTransition kind="fade">
+      <Column fill="successMuted" gap="sm" paddingX="gutter" paddingY="sm">
+        {signatures.map((signature) => (
+          <SignatureRow key={signature.id} signature={signature} />
+        ))}
+      </Column>
+    </EnterTransition>
   );
 }

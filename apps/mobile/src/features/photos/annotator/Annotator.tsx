@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column } from '../../../ui/layout/Box';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
@@ -30,7 +30,7 @@ interface AnnotatorProps {
 export function Annotator({ photo, image, onChange, trailing, header, children }: AnnotatorProps): ReactElement {
   const { shapes } = photo;
   const { t } = useTranslation();
-  const showToast = useToast();
+  const showFailure = useFailureFeedback();
   const subtitleParts = [
     useProject(photo.projectId).data?.name,
     formatDay(photo.day, 'weekdayDayMonth', useLanguage()),
@@ -41,7 +41,7 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
 
   function addShape(shape: Shape): void {
     if (shapes.length < MAX_SHAPE_COUNT) onChange([...shapes, shape]);
-    else showToast({ tone: 'danger', text: t('annotator.tooManyShapes') });
+    else showFailure(t('annotator.tooManyShapes'));
   }
 
   function handleTextClose(text: string | null): void {

@@ -9,7 +9,7 @@ import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useUpload } from '../../../data/use-uploads';
 import type { Local } from '../../../database/record-queries';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import { Button } from '../../../ui/input/Button';
 import { TileButton } from '../../../ui/input/TileButton';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -30,11 +30,11 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
-  const showToast = useToast();
+  const showFailure = useFailureFeedback();
   const upload = useUpload(photo.id);
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const share = useAction(async () => {
-    if (!(await sharePhoto(runtime, photo, upload))) showToast({ tone: 'danger', text: t('photos.shareAfterUpload') });
+    if (!(await sharePhoto(runtime, photo, upload))) showFailure(t('photos.shareAfterUpload'));
   });
 
   return (

@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../../data/use-action';
 import { findLocationFix } from '../../../platform/find-location-fix';
 import { usePlatform } from '../../../platform/platform-context';
-import { useToast } from '../../../ui/feedback/toast-store';
+import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import { IconButton } from '../../../ui/input/IconButton';
 import { Square } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
@@ -17,7 +17,7 @@ export function MyLocationButton({ onLocate }: { onLocate: (position: Coordinate
   const { t } = useTranslation();
   const colors = useColors();
   const platform = usePlatform();
-  const showToast = useToast();
+  const showFailure = useFailureFeedback();
   const { requestPermission, permissionSheet } = usePermissionRequest('location', {
     title: t('projects.locationPermissionTitle'),
     reason: t('projects.locationPermissionReason'),
@@ -26,7 +26,7 @@ export function MyLocationButton({ onLocate }: { onLocate: (position: Coordinate
     if (!(await requestPermission())) return;
     const fix = await findLocationFix(platform);
     if (fix) onLocate(fix);
-    else showToast({ tone: 'danger', text: t('projects.noFix') });
+    else showFailure(t('projects.noFix'));
   });
 
   return (

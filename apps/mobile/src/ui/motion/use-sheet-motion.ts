@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, useWindowDimensions } from 'react-native';
+import { Animated, useWindowDimensions } from 'react-native';
 import { type PanGesture, usePanGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { animateProgress } from './animate-progress';
 
 interface SheetMotion {
   scrimStyle: { opacity: Animated.Value };
@@ -15,11 +16,8 @@ const OPEN_DURATION_MS = 280;
 const CLOSE_DURATION_MS = 180;
 const DISMISS_DISTANCE = 80;
 
-function animateProgress(progress: Animated.Value, toValue: 0 | 1, onEnd?: () => void): void {
-  const duration = toValue === 1 ? OPEN_DURATION_MS : CLOSE_DURATION_MS;
-  Animated.timing(progress, { toValue, duration, easing: Easing.out(Easing.poly(3)), useNativeDriver: true }).start(
-    onEnd,
-  );
+function openSheet(progress: Animated.Value): void {
+  animateProgress(progress, { toValue: 1, durationMs: OPEN_DURATION_MS });
 }
 
 /**
@@ -33,21 +31,20 @@ export function useSheetMotion(onClose: () => void, onBlockedDismiss?: () => voi
 
   function dismissSheet(): void {
     if (onBlockedDismiss) {
-      animateProgress(progress, 1);
+      openSheet(progress);
       onBlockedDismiss();
     } else {
-      animateProgress(progress, 0, () => onClose());
+      animateProgress(progress, { toValue: 0, durationMs: CLOSE_DURATION_MS, onEnd: onClose });
     }
   }
 
-  useEffect(() => animateProgress(progress, 1), [progress]);
+  useEffect(() => openSheet(progress), [progress]);
 
   const dragGesture = usePanGesture({
     runOnJS: true,
     activeOffsetY: 8,
     onUpdate: ({ translationY }) => progress.setValue(1 - Math.max(0, translationY) / height),
-    onDeactivate: ({ translationY }) =>
-      translationY > DISMISS_DISTANCE ? dismissSheet() : animateProgress(progress, 1),
+    onDeactivate: ({ translationY }) => (translationY > DISMISS_DISTANCE ? dismissSheet() : openSheet(progress)),
   });
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
