@@ -1,4 +1,4 @@
-import { OBJECTLESS_VERBS } from '../lexicon/verb-valency';
+import { hasOptionalObject } from '../dictionary/verb-predicates';
 import type { Constituent } from '../phrases/constituent';
 import { hasCategory, isAgent, isArgument, isMaterialPhrase, isNounPhrase } from '../phrases/noun-phrase';
 import { selectCase } from '../phrases/transform-noun-phrase';
@@ -31,10 +31,7 @@ export function attachSurplusGenitives(segment: Segment): Segment {
   );
   const verb = segment.parts.find(isFiniteVerb)?.verb;
   const isComplete =
-    verb &&
-    isFirstPerson(segment.parts, verb) &&
-    OBJECTLESS_VERBS.test(verb.spokenInfinitive) &&
-    verb.verbClass === 'handle';
+    verb?.verbClass === 'handle' && hasOptionalObject(verb.spokenInfinitive) && isFirstPerson(segment.parts, verb);
   if (!hasOtherArgument && !isComplete) return segment;
 
   const parts: Constituent[] = [];

@@ -1,4 +1,4 @@
-import type { VerbClass } from '../dictionary/reading';
+import { VERB_CLASSES, type VerbClass } from '../dictionary/reading';
 import { isPastForm } from '../morphology/conjugate-verb';
 import { hasKey } from '../phrases/constituent';
 import {
@@ -30,7 +30,8 @@ const TAKING_VERBS = ['zobrať', 'vziať', 'vypýtať', 'vyžiadať'];
 
 /** Returns the class of the action that a participle, a verbal noun or a noun with the `action` option names. */
 function findNamedAction(word: Token | undefined): VerbClass | undefined {
-  return word?.sourceVerbClass ?? (word?.noun?.standard.options.action as VerbClass | undefined);
+  const option = word?.noun?.standard.options.action;
+  return word?.sourceVerbClass ?? VERB_CLASSES.find((verbClass) => verbClass === option);
 }
 
 /** Returns the action of a clause without a full verb: "bolo dodaných", "dovoz tehál", "na sklade". */

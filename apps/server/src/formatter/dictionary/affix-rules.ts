@@ -12,9 +12,11 @@ interface SuffixRule {
 
 const MAX_ENDING_LENGTH = 7;
 const MIN_STEM_LENGTH = 2;
+/** "SFX flag lemmaEnding ending condition". A line with "Y" in place of `lemmaEnding` is the flag's header. */
+const SUFFIX_RULE_LINE = /^SFX (\S) +(?!Y )(\S+) +(\S+) +(\S+)/gm;
 
 function parseSuffixRules(): SuffixRule[] {
-  const lines = new TextDecoder().decode(dictionary.aff).matchAll(/^SFX (\S) +(?!Y )(\S+) +(\S+) +(\S+)/gm);
+  const lines = new TextDecoder().decode(dictionary.aff).matchAll(SUFFIX_RULE_LINE);
   // Hunspell writes an empty ending as "0".
   return [...lines].map(([, flag = '', lemmaEnding = '', ending = '', condition = '']) => ({
     flag,

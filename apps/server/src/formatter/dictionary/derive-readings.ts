@@ -1,8 +1,11 @@
 import { POSSESSIVE_ENDINGS } from '../lexicon/declension-classes';
+import { splitWords } from '../lexicon/split-text';
+import { findStem } from '../morphology/affixes';
 import { conjugateVerb } from '../morphology/conjugate-verb';
 import { type AdjectiveForms, createAdjectiveForms } from '../morphology/decline-adjective';
 import { listAdjectiveReadings } from './adjective-readings';
 import { listReadings } from './dictionary';
+import { findLemma, type LemmaRule } from './find-lemma';
 import { listPrefixedVerbs } from './list-prefixed-verbs';
 import { normalizeWord } from './normalize-word';
 import { createNoun, listNounReadings } from './noun-readings';
@@ -10,12 +13,25 @@ import { listExpressions, parseEntries } from './parse-entries';
 import type { Reading, Verb } from './reading';
 import { listNegatedReadings, listVerbReadings } from './verb-readings';
 
-const PARTICIPLE_PATTERN = /^(.{3,}?)(an|en|ut|it|yt|et|at)(?:[yaeui]|eho|emu|ej|o[mu]|ych|ymi?|i[aeum])$/;
-const INFINITIVE_SUFFIXES: Record<string, string> = { an: 'at', en: 'it', et: 'iet' };
+const NEGATION = 'ne';
+const ITERATIVE_SUFFIXES = splitWords('ovavat ovaval ovavala ovavalo ovavali ovavam ovavame ovava ovavaju');
+/** The normalized endings of a passive participle ("osaden-ý") and of a verbal noun ("osaden-ie"). */
+const DEVERBAL_ENDINGS = splitWords('y a e u i eho emu ej om ou ych ym ymi ie ia iu im');
+const MIN_PARTICIPLE_STEM_LENGTH = 5;
+/** The normalized infinitive for the stem of a participle. */
+const INFINITIVE_RULES: LemmaRule[] = [
+  [/vez(?:en|it)$/, 'viezt'], // dovezený
+  [/nes(?:en|it)$/, 'niest'], // nanesený
+  [/an$/, 'at'], // murovaný
+  [/en$/, 'it'], // osadený
+  [/et$/, 'iet'], // natretý
+  [/([uiya])t$/, '$1t'], // minutý, pribitý, zakrytý, zaliaty
+];
+const POSSESSIVE_ENDING_KEYS = POSSESSIVE_ENDINGS.filter((ending) => ending !== '').map(normalizeWord);
 
 /** Returns the readings of a verb in "-ovávať" by those of its base in "-ovať". */
 function listIterativeVerbs(key: string): Reading[] {
-  const stem = /^(.+)ovava(?:t|l[aoi]?|me?|ju)?$/.exec(key)?.[1];
+  const stem = findStem(key, ITERATIVE_SUFFIXES);
   const verb = stem && listAffirmativeVerbs(`${stem}ovat`)[0]?.verb;
   if (!verb) return [];
   const spoken = verb.spokenInfinitive.replace(/ovať$/, 'ovávať');
@@ -28,9 +44,14 @@ function listAffirmativeVerbs(key: string): Reading[] {
   return listedVerbs.length > 0 ? listedVerbs : [...listPrefixedVerbs(key), ...listIterativeVerbs(key)];
 }
 
+/** Removes "ne" from `key`, and restores the "i" that a form of "ísť" loses after it: "nešiel", "nejde". */
+function getAffirmativeKey(key: string): string {
+  const remainder = key.slice(NEGATION.length);
+  return ['siel', 'sla', 'slo', 'sli'].includes(remainder) ? `i${remainder}` : remainder.replace(/^jd/, 'id');
+}
+
 function listNegatedVerbs(key: string): Reading[] {
-  if (!key.startsWith('ne')) return [];
-  return listAffirmativeVerbs(key.slice(2).replace(/^(?=s(?:iel|l[aoi])$)|^j(?=d)/, 'i')).flatMap(listNegatedReadings);
+  return key.startsWith(NEGATION) ? listAffirmativeVerbs(getAffirmativeKey(key)).flatMap(listNegatedReadings) : [];
 }
 
 /** Returns the forms of the passive participle and the verbal noun of `verb`: "zašalovaný", "zašalovanie". */
@@ -49,18 +70,19 @@ function listNominalForms({ spokenInfinitive, conjugation, verbClass }: Verb): R
 }
 
 function listDeverbalWords(key: string): Reading[] {
-  const [, stem, suffix = ''] = PARTICIPLE_PATTERN.exec(key) ?? [];
-  if (!stem) return [];
-  const infinitive = stem + (INFINITIVE_SUFFIXES[suffix] ?? suffix);
-  return listAffirmativeVerbs(infinitive.replace(/vezit$/, 'viezt').replace(/nesit$/, 'niest'))
+  const stem = findStem(key, DEVERBAL_ENDINGS, MIN_PARTICIPLE_STEM_LENGTH);
+  const infinitive = stem && findLemma(stem, INFINITIVE_RULES);
+  if (!infinitive) return [];
+
+  return listAffirmativeVerbs(infinitive)
     .flatMap(({ verb }) => (verb ? listNominalForms(verb) : []))
     .filter((reading) => normalizeWord(reading.text) === key);
 }
 
 function listNegatedParticiples(key: string): Reading[] {
-  if (!key.startsWith('ne')) return [];
-  const negateForms = (forms: AdjectiveForms): string[] => forms.map((form) => `ne${form}`);
-  return listDeverbalWords(key.slice(2))
+  if (!key.startsWith(NEGATION)) return [];
+  const negateForms = (forms: AdjectiveForms): string[] => forms.map((form) => NEGATION + form);
+  return listDeverbalWords(key.slice(NEGATION.length))
     .flatMap(({ adjective, spokenAdjective }) =>
       adjective && spokenAdjective ? listAdjectiveReadings(negateForms(spokenAdjective), negateForms(adjective)) : [],
     )
@@ -69,7 +91,10 @@ function listNegatedParticiples(key: string): Reading[] {
 
 /** Returns the readings of the possessive adjective of a person: "susedova", "investorovho". */
 function listPossessives(key: string): Reading[] {
-  const ownerKey = /^(.+ov)(?:[aeiou]|ho|mu|ej|o[mu]|ych|ymi?)$/.exec(key)?.[1] ?? '';
+  const ownerKey = findStem(key, POSSESSIVE_ENDING_KEYS);
+  if (!ownerKey?.endsWith('ov')) return [];
+
+  // The stem is spelled like the owner's genitive plural: "susedov".
   const owner = listReadings(ownerKey).find(({ noun }) => noun?.category === 'person');
   if (!owner) return [];
   const forms = POSSESSIVE_ENDINGS.map((ending) => owner.text + ending);

@@ -1,18 +1,26 @@
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
+import { splitWords } from '../lexicon/split-text';
+import { hasPrefix, hasSuffix } from '../morphology/affixes';
 import { listReadings } from './dictionary';
 import { normalizeWord } from './normalize-word';
 import type { Verb } from './reading';
 import { listSpellingEntries } from './spelling-dictionary';
 
-const IMPERFECTIVE_SUFFIX =
-  /(?:[áa]va|ádza|áša|áža|ieva|iera|klada|ája|íja|[íý]va|úšťa|ína|ieta|meta|ieňa|ŕňa|ĺňa|ára|ába|úva|áha|áňa|ýpa|teka|[bz]era|áča)ť$/;
-const PERFECTIVE_START =
-  /^(?:roz|pre|pr[ií]|od|ob|d[oô]|na|vy|za|p[oô]|[uoz]|s[pk]|sti|vlož|vrát|dať|kúpiť|minúť|hodiť|pustiť)/;
+/** Suffixes that make a prefixed verb imperfective again: "dod-ávať", "nan-ášať". */
+const IMPERFECTIVE_SUFFIXES = splitWords(`
+  ávať avať ievať ívať ývať úvať ádzať ášať ážať ierať kladať ájať íjať úšťať ínať ietať metať ieňať ŕňať ĺňať árať
+  ábať áhať áňať ýpať tekať berať zerať áčať
+`);
+const PERFECTIVE_PREFIXES = splitWords('roz pre pri prí do dô na vy po pô u o z sp sk sti');
+/** The starts of verbs that are perfective without one of those prefixes. */
+const PERFECTIVE_STEMS = splitWords('vlož vrát dať kúpiť minúť hodiť pustiť');
 
 /** Returns whether a present form of `verb` has a future meaning. */
 export function isPerfective({ spokenInfinitive }: Verb): boolean {
   if (!spokenInfinitive.endsWith('ovať')) {
-    return PERFECTIVE_START.test(spokenInfinitive) && !IMPERFECTIVE_SUFFIX.test(spokenInfinitive);
+    const hasPerfectiveStart =
+      hasPrefix(spokenInfinitive, PERFECTIVE_PREFIXES) || hasPrefix(spokenInfinitive, PERFECTIVE_STEMS);
+    return hasPerfectiveStart && !hasSuffix(spokenInfinitive, IMPERFECTIVE_SUFFIXES);
   }
   // A prefix makes "montovať" perfective, whereas "opravovať" has no unprefixed root.
   const key = normalizeWord(spokenInfinitive);

@@ -2,6 +2,7 @@ import { MATERIAL_UNITS, type MaterialUnit } from '@logbook/domain';
 import { GENERAL_VOCABULARIES } from '../lexicon/general';
 import { TRADES } from '../lexicon/trades';
 import { UNITS } from '../lexicon/units';
+import { listSections } from '../lexicon/vocabulary';
 import { type Entry, parseEntries } from './parse-entries';
 import type { NounCategory, VerbClass } from './reading';
 
@@ -11,7 +12,7 @@ interface NounEntry extends Entry {
 }
 
 function parseSections<Name extends string>(sections: Partial<Record<Name, string>>): (Entry & { section: Name })[] {
-  return (Object.entries(sections) as [Name, string][]).flatMap(([section, text]) =>
+  return listSections(sections).flatMap(([section, text]) =>
     parseEntries(text).map((entry) => ({ ...entry, section })),
   );
 }

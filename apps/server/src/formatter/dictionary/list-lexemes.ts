@@ -1,13 +1,14 @@
 import { ADJECTIVES, DETERMINERS, SLANG_ADJECTIVES } from '../lexicon/adjectives';
 import { FUNCTION_WORDS, PREPOSITIONS } from '../lexicon/function-words';
 import { splitRows, splitWords } from '../lexicon/split-text';
+import { listSections } from '../lexicon/vocabulary';
 import { createAdjectiveForms, getAdjectiveStem } from '../morphology/decline-adjective';
-import type { GrammaticalCase } from '../morphology/grammar';
+import { isGrammaticalCase } from '../morphology/grammar';
 import { listAdjectiveReadings } from './adjective-readings';
 import { NOUN_ENTRIES, VERB_ENTRIES } from './lexicon-entries';
 import { createNoun, isInflectedModifier, listNounReadings } from './noun-readings';
 import { listExpressions, parseEntries } from './parse-entries';
-import type { FunctionRole, Reading } from './reading';
+import type { Reading } from './reading';
 import { listVerbReadings, PRESENT_COPULA_READINGS } from './verb-readings';
 
 /** A word or a term of the lexicon, which is inflected on demand. */
@@ -21,9 +22,9 @@ function listUninflectedLexemes(): Lexeme[] {
   const prepositions = splitRows(PREPOSITIONS).map(([text = '', ...cases]): Reading => ({
     role: 'preposition',
     text,
-    cases: cases as GrammaticalCase[],
+    cases: cases.filter(isGrammaticalCase),
   }));
-  const functionWords = (Object.entries(FUNCTION_WORDS) as [FunctionRole, string][]).flatMap(([role, words]) =>
+  const functionWords = listSections(FUNCTION_WORDS).flatMap(([role, words]) =>
     splitWords(words).map((text): Reading => ({ role, text })),
   );
   return [...prepositions, ...functionWords, ...PRESENT_COPULA_READINGS].map((reading) => ({

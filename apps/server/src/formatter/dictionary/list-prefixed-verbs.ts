@@ -1,14 +1,17 @@
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
+import { splitWords } from '../lexicon/split-text';
+import { hasPrefix } from '../morphology/affixes';
 import { listReadings } from './dictionary';
 import { normalizeWord } from './normalize-word';
 import type { Reading, Verb, VerbClass } from './reading';
 import { listSpellingEntries } from './spelling-dictionary';
-import { isSlangVerb } from './verb-predicates';
+import { isSlangVerb, isWorkClass } from './verb-predicates';
 import { listVerbReadings } from './verb-readings';
 
 /** Shorter roots, such as those of "dať" and "liať", occur by chance at the end of other words. */
 const MIN_ROOT_INFINITIVE_LENGTH = 5;
-const WORK_CLASSES: VerbClass[] = ['install', 'treat', 'process'];
+/** The starts of standard verbs that already have a prefix: "na-niesť", "o-mietnuť", "z-hutniť". */
+const PREFIXED_VERB_STARTS = splitWords('na vy od u po pre pri roz za do om ob op zh zn zb zr sko ská spo spá');
 const OTHER_PREFIXABLE_CLASSES: VerbClass[] = ['consume', 'handle', 'remove', 'weather', 'plan', 'personal'];
 
 /** "odskrutkovať" removes its object and "obetónovať" covers it, although their roots install it. */
@@ -32,7 +35,7 @@ function getPrefixedInfinitive(prefix: string, root: Verb): string {
   if (['dať', 'dávať'].includes(infinitive)) return prefix === 'od' ? 'odstrániť' : 'dať';
 
   // The standard verb can have a prefix of its own, which only the distributive "po-" precedes.
-  const hasOwnPrefix = /^(?:na|vy|od|u|om|ob|op|po|pr[ei]|roz|za|do|z[hnbr]|s[kp][oá])/.test(infinitive);
+  const hasOwnPrefix = hasPrefix(infinitive, PREFIXED_VERB_STARTS);
   const isDistributive = prefix === 'po' && infinitive.startsWith('za');
   return hasOwnPrefix && !isDistributive ? infinitive : prefix + infinitive;
 }
@@ -41,7 +44,7 @@ function getPrefixedInfinitive(prefix: string, root: Verb): string {
 function canTakePrefix(prefix: string, root: Verb): boolean {
   const { spokenInfinitive, verbClass } = root;
   if (spokenInfinitive.length < MIN_ROOT_INFINITIVE_LENGTH) return false;
-  if (WORK_CLASSES.includes(verbClass)) return true;
+  if (isWorkClass(verbClass)) return true;
 
   const isCoincidence = isSlangVerb(root) && listSpellingEntries(normalizeWord(prefix + spokenInfinitive)).length > 0;
   return OTHER_PREFIXABLE_CLASSES.includes(verbClass) && !isCoincidence;

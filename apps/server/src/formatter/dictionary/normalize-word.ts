@@ -1,4 +1,4 @@
-/** Returns `text` in lower case without diacritics. Unlike `normalizeText`, it keeps white space and is fast for ASCII. */
+/** Returns `text` in lower case without diacritics. Unlike `normalizeText`, it keeps spaces and is fast for ASCII. */
 export function normalizeWord(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (!/[^ -~]/.test(lowerCaseText)) return lowerCaseText;

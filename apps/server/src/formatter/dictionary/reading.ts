@@ -19,24 +19,27 @@ export type NounCategory =
   | 'general'
   | 'unknown'; // Not in the lexicon. It has the option `attested` when the spelling dictionary lists it.
 
-export type VerbClass =
-  | 'install' // Uses up its object.
-  | 'consume' // Uses up its object, which is always a material.
-  | 'treat' // Applies a compound to its object.
-  | 'process' // Uses up a compound, and any other object only when a quantity is spoken.
-  | 'handle' // Never uses up its object.
-  | 'remove'
-  | 'deliver'
-  | 'arrive'
-  | 'go'
-  | 'remain'
-  | 'plan'
-  | 'modal'
-  | 'phase'
-  | 'personal' // Has no impersonal form.
-  | 'weather'
-  | 'be'
-  | 'have';
+export const VERB_CLASSES = [
+  'install', // Uses up its object.
+  'consume', // Uses up its object, which is always a material.
+  'treat', // Applies a compound to its object.
+  'process', // Uses up a compound, and any other object only when a quantity is spoken.
+  'handle', // Never uses up its object.
+  'remove',
+  'deliver',
+  'arrive',
+  'go',
+  'remain',
+  'plan',
+  'modal',
+  'phase',
+  'personal', // Has no impersonal form.
+  'weather',
+  'be',
+  'have',
+] as const;
+
+export type VerbClass = (typeof VERB_CLASSES)[number];
 
 export type FunctionRole =
   | 'coordinator'

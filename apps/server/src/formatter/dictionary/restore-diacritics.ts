@@ -1,5 +1,6 @@
 import { VERB_PREFIXES } from '../lexicon/conjugation-classes';
 import { splitWords } from '../lexicon/split-text';
+import { findStem } from '../morphology/affixes';
 import { listSpellings } from './affix-rules';
 import { listReadings } from './dictionary';
 import { listGeneralReadings } from './general-vocabulary';
@@ -11,23 +12,35 @@ const COMPOUND_STARTS = splitWords(`
   vápenno tepelno zvukovo celo polo
 `);
 
+/** The suffixes of a verb in "-ovať", by their normalized spelling. */
+const DENOMINAL_SUFFIXES = new Map(
+  splitWords('ovať oval ovala ovalo ovali uje ujú ujem ujeme').map((suffix) => [normalizeWord(suffix), suffix]),
+);
+const MIN_DENOMINAL_STEM_LENGTH = 4;
+
+/** Returns the spellings of the normalized noun stem `key`. The instrumental shows the stem: "dávk-ou". */
+function listStemSpellings(key: string): string[] {
+  return ['om', 'ou'].flatMap((ending) => {
+    const [reading] = listReadings(key + ending);
+    const forms = reading ? [reading.text] : listSpellings(key + ending);
+    return forms.map((form) => form.slice(0, -ending.length));
+  });
+}
+
 function findSpelling(key: string): string | undefined {
   return listGeneralReadings(key)[0]?.text ?? listSpellings(key)[0];
 }
 
 /** Returns the spelling of a verb in "-ovať" by the noun that it derives from: "na-dávk-ovali". */
 function findDenominalSpelling(key: string): string | undefined {
-  const [, stem, ending = ''] = /^(.{4,})(ova(?:t|l[aoi]?)|uj(?:[eu]|eme?))$/.exec(key) ?? [];
+  const stem = findStem(key, [...DENOMINAL_SUFFIXES.keys()], MIN_DENOMINAL_STEM_LENGTH);
   if (!stem) return undefined;
 
-  const spellings = ['', ...VERB_PREFIXES]
+  const suffix = DENOMINAL_SUFFIXES.get(key.slice(stem.length)) ?? '';
+  const [spelling] = ['', ...VERB_PREFIXES]
     .filter((prefix) => stem.startsWith(prefix))
-    .flatMap((prefix) => {
-      const nounKeys = ['om', 'ou'].map((instrumental) => stem.slice(prefix.length) + instrumental);
-      const nouns = nounKeys.flatMap((nounKey) => listReadings(nounKey)[0]?.text ?? listSpellings(nounKey));
-      return nouns.map((noun) => prefix + noun.slice(0, -2) + ending.replace(/t$/, 'ť').replace(/u$/, 'ú'));
-    });
-  return spellings[0];
+    .flatMap((prefix) => listStemSpellings(stem.slice(prefix.length)).map((nounStem) => prefix + nounStem + suffix));
+  return spelling;
 }
 
 /** Returns the normalized word `key` with the diacritics that the spelling dictionary gives it or its parts. */

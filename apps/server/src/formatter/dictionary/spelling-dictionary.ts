@@ -15,6 +15,9 @@ interface Bucket {
 }
 
 const PREFIX_LENGTH = 3;
+/** What follows a whole word: a slash and its flags, or the end of the line. */
+const WORD_END = /^(?:\/(\S+)|\n|$)/;
+/** A line that starts in lower case, with all the next lines that repeat its captured prefix. */
 const LINES_WITH_SAME_PREFIX = new RegExp(String.raw`\n([a-záčďéíľňóôšťúž].{${PREFIX_LENGTH - 1}}).*(?:\n\1.*)*`, 'g');
 
 function indexBuckets(): Map<string, Bucket> {
@@ -40,7 +43,7 @@ export function listSpellingEntries(key: string): SpellingEntry[] {
   let offset = bucket.normalizedText.indexOf(lineStart);
   while (offset >= 0) {
     const wordEnd = offset + lineStart.length;
-    const match = /^(?:\/(\S+)|\n|$)/.exec(bucket.text.slice(wordEnd));
+    const match = WORD_END.exec(bucket.text.slice(wordEnd));
     if (match) entries.push({ lemma: bucket.text.slice(offset + 1, wordEnd), flags: match[1] ?? '' });
     offset = bucket.normalizedText.indexOf(lineStart, wordEnd);
   }

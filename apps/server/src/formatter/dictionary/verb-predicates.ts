@@ -1,12 +1,30 @@
-import { INTRANSITIVE_WORK_VERBS, LINKING_VERBS, OBJECTLESS_VERBS } from '../lexicon/verb-valency';
+import { INTRANSITIVE_WORK_VERBS, LINKING_VERBS, OPTIONAL_OBJECT_VERB_STARTS } from '../lexicon/verb-valency';
+import { hasPrefix } from '../morphology/affixes';
 import { isImpersonalForm, isPastForm } from '../morphology/conjugate-verb';
 import { isPerfective } from './is-perfective';
-import type { Verb } from './reading';
+import type { Verb, VerbClass } from './reading';
 import { PRESENT_COPULA } from './verb-readings';
+
+const INTRANSITIVE_CLASSES: VerbClass[] = ['arrive', 'go', 'remain', 'personal', 'weather', 'be'];
+const TRANSITIVE_CLASSES: VerbClass[] = ['install', 'treat', 'process', 'handle', 'remove', 'deliver'];
+
+export function hasClass(verb: Verb | undefined, ...classes: VerbClass[]): boolean {
+  return verb !== undefined && classes.includes(verb.verbClass);
+}
+
+/** Returns whether `verb` was spoken as one of `infinitives`, whichever standard verb replaces it. */
+export function isSpokenAs(verb: Verb | undefined, infinitives: string[]): boolean {
+  return verb !== undefined && infinitives.includes(verb.spokenInfinitive);
+}
+
+/** Returns whether `verbClass` names building work, which can use up a material. */
+export function isWorkClass(verbClass: VerbClass | undefined): boolean {
+  return verbClass === 'install' || verbClass === 'treat' || verbClass === 'process';
+}
 
 /** Returns whether an adjective can be the predicate after `verb`: "máme strop hotový". */
 export function isLinkingVerb(verb: Verb | undefined): boolean {
-  return verb !== undefined && LINKING_VERBS.test(verb.spokenInfinitive);
+  return isSpokenAs(verb, LINKING_VERBS);
 }
 
 export function isSlangVerb({ conjugation, spokenInfinitive }: Verb): boolean {
@@ -24,13 +42,14 @@ export function isWeatherVerb({ verbClass, spokenInfinitive, form }: Verb): bool
 }
 
 export function isIntransitive({ verbClass, conjugation }: Verb): boolean {
-  return (
-    INTRANSITIVE_WORK_VERBS.includes(conjugation.infinitive) ||
-    ['arrive', 'go', 'remain', 'personal', 'weather', 'be'].includes(verbClass)
-  );
+  return INTRANSITIVE_CLASSES.includes(verbClass) || INTRANSITIVE_WORK_VERBS.includes(conjugation.infinitive);
+}
+
+/** Returns whether the transitive verb `infinitive` is complete without an object: "upratali sme". */
+export function hasOptionalObject(infinitive: string): boolean {
+  return hasPrefix(infinitive, OPTIONAL_OBJECT_VERB_STARTS);
 }
 
 export function needsObject({ verbClass, conjugation }: Verb): boolean {
-  const isTransitive = ['install', 'treat', 'process', 'handle', 'remove', 'deliver'].includes(verbClass);
-  return isTransitive && !OBJECTLESS_VERBS.test(conjugation.infinitive);
+  return TRANSITIVE_CLASSES.includes(verbClass) && !hasOptionalObject(conjugation.infinitive);
 }

@@ -1,16 +1,14 @@
-import { conjugateVerb, type Conjugation, negateVerb, type VerbForm } from '../morphology/conjugate-verb';
+import { ACTIVE_FORMS, conjugateVerb, type Conjugation, negateVerb } from '../morphology/conjugate-verb';
 import type { Reading, Verb, VerbClass } from './reading';
 
 function listFormReadings(spokenConjugation: Conjugation, verb: Omit<Verb, 'form'>): Reading[] {
   const { verbClass, conjugation, spokenInfinitive, isNegated, isUnlisted } = verb;
-  return (Object.keys(spokenConjugation) as VerbForm[])
-    .filter((form) => form !== 'participle')
-    .map((form) => ({
-      role: 'verb',
-      text: spokenConjugation[form],
-      // A spread with an added field would be slower, for the reason given at `createToken`.
-      verb: { verbClass, conjugation, spokenInfinitive, form, isNegated, isUnlisted },
-    }));
+  return ACTIVE_FORMS.map((form) => ({
+    role: 'verb',
+    text: spokenConjugation[form],
+    // A spread with an added field would be slower, for the reason given at `createToken`.
+    verb: { verbClass, conjugation, spokenInfinitive, form, isNegated, isUnlisted },
+  }));
 }
 
 /** Returns a reading for each finite form and the infinitive of a verb that is written as `standardInfinitive`. */
@@ -35,6 +33,7 @@ export function listNegatedReadings({ text, verb }: Reading): Reading[] {
   return verb ? [{ role: 'verb', text: negateVerb(text), verb: { ...verb, isNegated: true } }] : [];
 }
 
+/** A verb in "-ieť" is mostly intransitive ("hrdzavieť"), and one with "od-" or "de-" removes ("demontovať"). */
 function guessVerbClass(infinitive: string): VerbClass {
   if (/[^r]ieť$/.test(infinitive)) return 'personal';
   return /^(?:od|de)/.test(infinitive) ? 'remove' : 'process';

@@ -36,20 +36,21 @@ export const DIALECT_WORDS = `
   do pátku > do piatku
 `;
 
-/** Eastern and Czech sounds in a normalized word, with their standard equivalents: "pridze", "robeli", "murovac". */
+/** Eastern and Czech sounds in a normalized word, with their standard equivalents. */
 export const DIALECT_SOUNDS: [dialect: RegExp, standard: string][] = [
-  [/dz/, 'd'],
-  [/(?<=[aei])c$|(?<=s)c(?=[ei])/, 't'],
-  [/el(?=[aoi]?$)/, 'il'],
-  [/(?<=[vn])e(?=[zs]o?l[aoi]?$)|(?<=^(?:na|za|vy)?(?:m|pr|p|sn))i(?=[sch])/, 'ie'],
-  [/(?<=..)c(?=[ei])/, 't'],
-  [/(?<=^[^aeiouy]+)e/, 'ie'],
-  [/ou(?=.)/, 'u'],
-  [/la(?=l[aoi]?$)/, 'lia'],
-  [/(?<=...)ly$/, 'li'],
-  [/(?<=..)uva(?=l[aoi]?$|t$)/, 'ova'],
-  [/(?<=[aeiouy].*[bdhkpstz])l$/, 'ol'],
-  [/(?<=...)ama$/, 'ami'],
-  [/(?<=...)em$/, 'om'],
-  [/(?<=...)aji$/, 'aju'],
+  [/dz/, 'd'], // pridze
+  [/(?<=[aei])c$|(?<=s)c(?=[ei])/, 't'], // murovac, scena
+  [/el(?=[aoi]?$)/, 'il'], // robeli
+  [/(?<=[vn])e(?=[zs]o?l[aoi]?$)/, 'ie'], // dovezli
+  [/(?<=^(?:na|za|vy)?(?:m|pr|p|sn))i(?=[sch])/, 'ie'], // pisok
+  [/(?<=..)c(?=[ei])/, 't'], // v roboce
+  [/(?<=^[^aeiouy]+)e/, 'ie'], // mešačka
+  [/ou(?=.)/, 'u'], // brousili
+  [/la(?=l[aoi]?$)/, 'lia'], // zalali
+  [/(?<=...)ly$/, 'li'], // nalepily
+  [/(?<=..)uva(?=l[aoi]?$|t$)/, 'ova'], // muruvali
+  [/(?<=[aeiouy].*[bdhkpstz])l$/, 'ol'], // spadl
+  [/(?<=...)ama$/, 'ami'], // doskama
+  [/(?<=...)em$/, 'om'], // tmelem
+  [/(?<=...)aji$/, 'aju'], // sekají
 ];

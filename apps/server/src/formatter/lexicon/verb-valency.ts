@@ -1,8 +1,10 @@
 import { splitWords } from './split-text';
 
-/** Transitive verbs that are complete without an object, and so never share that of the clause before. */
-export const OBJECTLESS_VERBS =
-  /^(?:pracovať|robiť|(?:po)?(?:uprat|zamiesť|zametať|vysávať)|čakať|počkať|volať|zavolať|zamknúť|vetrať|vyvetrať|kúriť|pomáhať|povedať|zistiť)/;
+/** Transitive verbs that are complete without an object. "uprat" starts both "upratať" and "upratovať". */
+export const OPTIONAL_OBJECT_VERB_STARTS = splitWords(`
+  pracovať robiť uprat pouprat zamiesť pozamiesť zametať pozametať vysávať povysávať čakať počkať volať zavolať zamknúť
+  vetrať vyvetrať kúriť pomáhať povedať zistiť
+`);
 
 /** Verbs that have an impersonal form but never an object. */
 export const INTRANSITIVE_WORK_VERBS = ['pokračovať', 'pracovať', 'pomáhať', 'telefonovať', 'rokovať'];
@@ -13,7 +15,8 @@ export const INFINITIVE_GOVERNORS = splitWords(`
   zostávať stačiť poslať
 `);
 
-export const LINKING_VERBS = /^(?:byť|mať|z?ostať|z?ostávať|stáť|ležať|nechať|nájsť|vyzerať|chcieť)$/;
+/** Verbs after which an adjective can be the predicate. */
+export const LINKING_VERBS = splitWords('byť mať ostať zostať ostávať zostávať stáť ležať nechať nájsť vyzerať chcieť');
 
 /** Verbs whose form with "sa" would not be a passive: "stratil sa", "dostal sa". */
 export const LEXICAL_REFLEXIVE_VERBS = ['chcieť', 'stratiť', 'dostať'];

@@ -2,15 +2,25 @@ import { CONJUGATION_CLASSES, IRREGULAR_VERBS, VERB_PREFIXES } from '../lexicon/
 import type { Agreement } from './grammar';
 import { appendRhythmicEnding } from './syllables';
 
-export type VerbForm =
-  | 'infinitive'
-  | 'participle'
-  | `past.${'masculine' | 'feminine' | 'neuter' | 'plural'}`
-  | `present.${'1sg' | '1pl' | '3sg' | '3pl'}`;
+/** The forms that are read as a verb. The passive participle is read as an adjective. */
+export const ACTIVE_FORMS = [
+  'infinitive',
+  'past.masculine',
+  'past.feminine',
+  'past.neuter',
+  'past.plural',
+  'present.1sg',
+  'present.1pl',
+  'present.3sg',
+  'present.3pl',
+] as const;
+
+export type VerbForm = (typeof ACTIVE_FORMS)[number] | 'participle';
 
 export type Conjugation = Record<VerbForm, string>;
 
 const PARTS_BY_ROOT = new Map(IRREGULAR_VERBS.map(([root, ...parts]) => [root, parts]));
+/** Up to two prefixes: "po-za". */
 const PREFIX_SEQUENCE = new RegExp(`^(?:${VERB_PREFIXES.join('|')}){0,2}$`);
 
 /** Returns the masculine past, the third persons of the present and the passive participle. */

@@ -1,5 +1,6 @@
 import { DECLENSION_CLASSES, type DeclensionClass } from '../lexicon/declension-classes';
 import { createGenitivePlural } from './genitive-plural';
+import { getSuffixForms } from './get-suffix-forms';
 import { createForms, createSlot, type Gender, getCase, type Slot, SLOTS } from './grammar';
 import { appendEnding, appendRhythmicEnding } from './syllables';
 
@@ -31,31 +32,15 @@ function getDeclensionClass(lemma: string, options: WordOptions): DeclensionClas
   return CLASS_BY_ENDING.find(([ending]) => ending.test(lemma))?.[1] ?? 'dub';
 }
 
-function getStem(lemma: string): string {
-  const hasMobileVowel = /[aäeiouyáéíóúýôrĺŕ].*[^aeiou](?:ok|ec)$/.test(lemma) && !/(?:blok|[dzoýv]tok)$/.test(lemma);
-  if (!hasMobileVowel) return lemma.replace(/(?:ie|[aeoyá]|(?<=[ie])um)$/, '');
-  return lemma.slice(0, -2) + lemma.slice(-1);
-}
+/** The suffix "-ok" or "-ec" after another syllable: "pies-ok", "val-ec". */
+const MOBILE_VOWEL_SUFFIX = /[aäeiouyáéíóúýôrĺŕ].*[^aeiou](?:ok|ec)$/;
+/** Roots that only look like that suffix: "odtok", "odtoku". */
+const STABLE_VOWEL_ROOT = /(?:blok|[dzoýv]tok)$/;
+const NOMINATIVE_ENDING = /(?:ie|[aeoyá]|(?<=[ie])um)$/;
 
-/** Returns the forms in which a suffix departs from its declension class. */
-function getSuffixForms(declensionClass: DeclensionClass, stem: string): Partial<Record<Slot, string>> {
-  if (declensionClass === 'chlap') {
-    const plural = stem.endsWith('teľ') ? appendEnding(stem, 'ia') : appendEnding(stem.replace(/k$/, 'c'), 'i');
-    return { 'nom.pl': stem.endsWith('g') ? `${stem}ovia` : plural };
-  }
-  if (declensionClass === 'hrdina' && stem.endsWith('c')) return { 'nom.pl': `${stem}ovia` };
-  if (declensionClass === 'dub') {
-    return {
-      ...(/(?:[íáč]k|ček|[nľ]ik|iak|or|er)$/.test(stem) && { 'gen.sg': `${stem}a` }),
-      ...(/[kgh]$/.test(stem) && { 'loc.sg': `${stem}u` }),
-      ...(/(?:el|[eé]r)$/.test(stem) && { 'loc.sg': `${stem}i` }),
-    };
-  }
-  if (declensionClass === 'mesto' && /[ie]$/.test(stem)) return { 'loc.sg': `${stem}u`, 'gen.pl': `${stem}í` };
-  if (declensionClass === 'mesto' && /[kgh]$/.test(stem)) return { 'loc.sg': `${stem}u` };
-  if (declensionClass !== 'ulica') return {};
-  if (stem.endsWith('i')) return { 'gen.pl': `${stem}í`, 'dat.pl': `${stem}ám`, 'loc.pl': `${stem}ách` };
-  return /[ňšžľj]$/.test(stem) ? { 'gen.pl': appendEnding(stem, 'í') } : {};
+function getStem(lemma: string): string {
+  const hasMobileVowel = MOBILE_VOWEL_SUFFIX.test(lemma) && !STABLE_VOWEL_ROOT.test(lemma);
+  return hasMobileVowel ? lemma.replace(/[oe]([kc])$/, '$1') : lemma.replace(NOMINATIVE_ENDING, '');
 }
 
 /** Returns whether the instrumental plural ends in -ami instead of -mi: "zvyškami", "trámami". */
@@ -91,7 +76,8 @@ export function declineNoun(lemma: string, options: WordOptions = {}): Declensio
   function createForm(slot: Slot): string {
     const explicitForm = explicitForms[slot === 'acc.pl' && gender !== 'animate' ? 'nom.pl' : slot];
     if (explicitForm) return explicitForm;
-    if (slot === 'nom.sg' || (slot === 'acc.sg' && gender === 'neuter') || 'indeclinable' in options) return lemma;
+    const isLemmaSlot = slot === 'nom.sg' || (slot === 'acc.sg' && gender === 'neuter');
+    if (isLemmaSlot || 'indeclinable' in options) return lemma;
     const ending = endings[SLOTS.indexOf(slot)] ?? '';
     if (ending === 'mi' && needsLinkingVowel(lemma, stem)) return `${stem}ami`;
     if (slot === 'gen.pl') return ending === '' ? createGenitivePlural(stem) : appendEnding(stem, ending);

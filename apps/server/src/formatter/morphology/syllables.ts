@@ -1,5 +1,8 @@
+/** A long vowel or a diphthong with only consonants after it: "trám", "biel". */
 const LONG_LAST_SYLLABLE = /(?:[áéíóúýôĺŕ]|i[aeu])[^aäeiouyáéíóúýô]*$/;
+/** An "r" or "l" between consonants is a short syllable of its own: "ná-vrh". */
 const SYLLABIC_CONSONANT_AT_END = /[^aäeiouyáéíóúýô][rl][^aäeiouyáéíóúýô]+$/;
+/** The long vowel that opens an ending or follows its "n": "-ých", "-núť". */
 const LONG_ENDING_VOWEL = /(?<=^n?)(?:i[aeu]|[áéíúý])/;
 const SHORT_VOWELS: Record<string, string> = { á: 'a', é: 'e', í: 'i', ú: 'u', ý: 'y', ia: 'a', ie: 'e', iu: 'u' };
 

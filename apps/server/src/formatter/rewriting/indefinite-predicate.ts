@@ -2,7 +2,7 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
-import { OBJECTLESS_VERBS } from '../lexicon/verb-valency';
+import { hasOptionalObject } from '../dictionary/verb-predicates';
 import { isPastForm } from '../morphology/conjugate-verb';
 import { getObjectAgreement } from './get-object-agreement';
 import { COPULA, createPassive, DELIVER, formatComplement, formatVerb, type Predicate } from './predicate';
@@ -14,7 +14,7 @@ export function findIndefinitePredicate(clause: ClassifiedClause, verb: Verb): P
     clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'nic', 'vsetko');
   // An unlisted verb can be intransitive, and its seeming object the subject: "zahniezdili dážďovníky".
   const isUncertain = verb.isUnlisted === true && !hasWord(clause, 'ho', 'ju', 'ich') && clause.action !== 'deliver';
-  if (!hasObject || isUncertain || OBJECTLESS_VERBS.test(verb.conjugation.infinitive)) return undefined;
+  if (!hasObject || isUncertain || hasOptionalObject(verb.conjugation.infinitive)) return undefined;
 
   const mainVerb = clause.infinitive?.verb ?? verb;
   const isDelivery =

@@ -1,4 +1,4 @@
-import { guessNoun } from '../dictionary/guess-reading';
+import { guessNoun } from '../dictionary/guess-noun';
 import { isMaterial } from '../dictionary/noun-predicates';
 import { listNounReadings } from '../dictionary/noun-readings';
 import type { Noun } from '../dictionary/reading';

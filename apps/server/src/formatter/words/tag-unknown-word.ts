@@ -1,7 +1,8 @@
 import { capitalizeText } from '@logbook/domain';
 import { listSpellings } from '../dictionary/affix-rules';
 import { listGeneralReadings } from '../dictionary/general-vocabulary';
-import { guessAdjective, guessNoun, guessReading } from '../dictionary/guess-reading';
+import { guessNoun } from '../dictionary/guess-noun';
+import { guessAdjective, guessReading } from '../dictionary/guess-reading';
 import { listColloquialReadings } from '../dictionary/list-colloquial-readings';
 import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial } from '../dictionary/noun-predicates';
