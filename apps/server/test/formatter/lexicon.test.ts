@@ -39,7 +39,7 @@ test('has an entry for every sense of a homonym', () => {
     listLexiconNouns().map(({ spoken, standard }) => `${spoken.forms['nom.sg']}: ${standard.forms['nom.sg']}`),
   );
 
-  const senses = [...HOMONYMS].flatMap(([word, wordSenses]) => wordSenses.map(([term]) => `${word}: ${term}`));
+  const senses = [...HOMONYMS].flatMap(([word, wordSenses]) => wordSenses.map(({ term }) => `${word}: ${term}`));
 
   expect(senses.filter((sense) => !listedSenses.has(sense))).toEqual([]);
 });
@@ -67,6 +67,12 @@ describe('parseEntries', () => {
   test('separates synonyms from slang', () => {
     expect(parseEntries('skrutka = vrut < šrób, šrauba')).toMatchObject([
       { synonyms: [{ head: 'vrut' }], slang: [{ head: 'šrób' }, { head: 'šrauba' }] },
+    ]);
+  });
+
+  test('continues the options on the next line', () => {
+    expect(parseEntries('kábel(stem=kábl\n  stroj)')).toMatchObject([
+      { standard: { options: { stem: 'kábl', stroj: '' } } },
     ]);
   });
 

@@ -19,7 +19,9 @@ export interface Entry {
   slang: Expression[];
 }
 
+/** Captures the words, the options in parentheses and the tail in brackets. */
 const EXPRESSION_PATTERN = /^([^([]+)(?:\((.*)\))?\s*(?:\[(.*)\])?$/;
+const MULTILINE_OPTIONS = /\([^)\n]*\n[^)]*\)/g;
 
 function parseExpression(text: string): Expression {
   const [, words = '', optionList = '', tail = ''] = EXPRESSION_PATTERN.exec(text) ?? [];
@@ -36,7 +38,8 @@ function parseExpression(text: string): Expression {
 }
 
 export function parseEntries(text: string): Entry[] {
-  return splitLines(text).map((line) => {
+  const lines = splitLines(text.replace(MULTILINE_OPTIONS, (options) => options.replaceAll('\n', ' ')));
+  return lines.map((line) => {
     const [formalPart = '', slangList = ''] = line.split(' < ');
     const [standard = '', synonymList = ''] = formalPart.split(' = ');
     return {

@@ -26,7 +26,8 @@ export const FILLERS = `
   kurde balans; ja sa poseriem; ty brďo; čo už; čo narobíš; no nazdar; nazdar; čože; tentok; tento no; takpovediac
   ako sa to volá; jak sa to volá; ako vravím; ako hovorím; pravdupovediac; počúvaj; počuj; hele; vole; mhm; ehmm; eh
   hmmm; prosím ťa; to je tak všetko; to je celé; to by bolo všetko; no a to je tak všetko; na dnes všetko
-  hotovo dvadsať; ta dobre; no dobre; dobre teda; ta ňe; šak hej; chvála bohu; no jo; nojo; nič moc; no čo ti|vám poviem; celé zle
+  hotovo dvadsať; ta dobre; no dobre; dobre teda; ta ňe; šak hej; chvála bohu; no jo; nojo; nič moc
+  no čo ti|vám poviem; celé zle
   tak jo; jojo no; hejže
   hej no; že áno; všakže; že hej; no jasné; jasnačka; no hej; no áno; nuž čo; akožeže; jakože; jako; jakoby
   prostě; normálka; fakticky; viete čo; viete ako; vieš jak; vieš ako to je; veď vieš

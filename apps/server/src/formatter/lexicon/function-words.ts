@@ -31,21 +31,22 @@ export const FUNCTION_WORDS: Record<FunctionRole, string> = {
   `,
   adverb: `
     tu tam sem hore dole dolu vonku von vnútri dnu dovnútra vpredu vzadu vľavo vpravo zvonku zvnútra zhora zdola naspäť
-    späť preč domov doma všade inde dookola ručne strojne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly silno
-    veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro skôr
-    načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ možno
-    určite snáď hádam azda zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno sucho mokro horúco pekne
-    celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky e-mailom vidno skúšobne dočasne obojsmerne písomne denne jeho nahor nadol
-    vyššie nižšie hlbšie hlboko vysoko nízko tesne pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz
-    zvlášť husto jemne ťažko ľahko často takto sotva tentoraz doľava doprava naľavo napravo navrch navrchu naspodku
-    zospodu odspodu odvrchu zboku nadoraz natvrdo najemno nahladko namokro nabielo nastojato naležato naplocho napevno
-    nadobro  narýchlo akosi nejako nijako niekde nikam inam kompletne dodatočne predbežne postupne okamžite
-    dôkladne opatrne zbytočne náhodou omylom zadarmo lepšie horšie dlhšie rýchlejšie naplno nepretržite päťkrát prvýkrát
-    druhýkrát tretíkrát odtiaľ odtiaľto tade doteraz odteraz dávno vždy občas miestami opačne naopak nakrivo zvisle zvislo kolmo vodorovne
-    šikmo obojstranne zvonka zdnu zvrchu zospodku sprava zľava naprieč nakoso natesno navoľno nadvakrát natrikrát
-    nakrátko nadlho naslepo naostro načierno nažlto nasivo nahnedo nazeleno dohladka dočista dosucha doplna dvojmo
-    trojmo dvojnásobne doň naň zaň preň podeň cezeň nazad nazvyš navrchol naokolo pritom popritom predsa vcelku sčasti
-    spolovice dopoly hotovo voľne najmä napríklad prípadne pravidelne znútra vedno osve kdesi hocikde odvšadiaľ pešo
+    späť preč domov doma všade inde dookola ručne strojne strojovo stále opäť znova znovu ďalej dobre zle rýchlo pomaly
+    silno veľmi úplne poriadne nahrubo načisto nasucho nanovo navyše naviac raz dvakrát trikrát štyrikrát dlho neskoro
+    skôr načas včas údajne sám sami ako inak však radšej riadne čiastočne provizórne priebežne konečne našťastie žiaľ
+    možno určite snáď hádam azda zase výdatne príliš mínus zima teplo chladno slnečno zamračené jasno oblačno veterno
+    sucho mokro horúco pekne celkovo hlavne väčšinou nikde nikdy vôbec akurát zrejme rovno osobne telefonicky e-mailom
+    vidno skúšobne dočasne obojsmerne písomne denne jeho nahor nadol vyššie nižšie hlbšie hlboko vysoko nízko tesne
+    pravdepodobne dozadu dopredu nabok bokom odzadu zozadu spredu naraz zvlášť husto jemne ťažko ľahko často takto sotva
+    tentoraz doľava doprava naľavo napravo navrch navrchu naspodku zospodu odspodu odvrchu zboku nadoraz natvrdo najemno
+    nahladko namokro nabielo nastojato naležato naplocho napevno nadobro narýchlo akosi nejako nijako niekde nikam inam
+    kompletne dodatočne predbežne postupne okamžite dôkladne opatrne zbytočne náhodou omylom zadarmo lepšie horšie
+    dlhšie rýchlejšie naplno nepretržite päťkrát prvýkrát druhýkrát tretíkrát odtiaľ odtiaľto tade doteraz odteraz dávno
+    vždy občas miestami opačne naopak nakrivo zvisle zvislo kolmo vodorovne šikmo obojstranne zvonka zdnu zvrchu
+    zospodku sprava zľava naprieč nakoso natesno navoľno nadvakrát natrikrát nakrátko nadlho naslepo naostro načierno
+    nažlto nasivo nahnedo nazeleno dohladka dočista dosucha doplna dvojmo trojmo dvojnásobne doň naň zaň preň podeň
+    cezeň nazad nazvyš navrchol naokolo pritom popritom predsa vcelku sčasti spolovice dopoly hotovo voľne najmä
+    napríklad prípadne pravidelne znútra vedno osve kdesi hocikde odvšadiaľ pešo
   `,
   particle: 'aj ani ešte už len iba až tiež nie práve',
   approximator: 'približne asi cca zhruba takmer skoro spolu celkom presne aspoň vyše minimálne maximálne odhadom',

@@ -12,7 +12,8 @@ const QUANTITIES = `
   polmetra > pol metra; poltony > pol tony; pollitra > pol litra; polkila > pol kila; polvedra > pol vedra
   dvaapolka|dvaapolku|dvaapolky|dvaapol|dveapol > 2,5; jedenapolka|jedenapolku|jedenapolky|jedenapol > 1,5
   meter na meter > 1x1 m; dokopy|dohromady > spolu; suma sumárum > spolu; všehovšudy > spolu; plus mínus > približne
-  vecej > viac; viac menej > približne; cirka|circa|bratu|bajočko|voko > približne; od oka > odhadom; tak akurát > presne
+  vecej > viac; viac menej > približne; cirka|circa|bratu|bajočko|voko > približne; od oka > odhadom
+  tak akurát > presne
   akurát tak > presne; necelý|necelá|necelú|necelé|necelých > takmer; niečo cez|vyše > vyše; čosi cez|vyše > vyše
   na dvakrát|nadvakrát > dvakrát; na trikrát > trikrát; kopec|hafo|mrte|fúúra|habadej|kvantum > veľa
   trocha|trošku|trošička|trošičku|trošíčku|máličko > trochu; zopár|pár > niekoľko
@@ -23,7 +24,8 @@ const CORRECTIONS = `
   čo to hovorím|trepem|kecám|táram|vravím|melem|splietam > pardon; čo hovorím|trepem|kecám|táram > pardon
   chcel|chcela som povedať > pardon; lepšie|presnejšie povedané > pardon; alebo nie > pardon; či vlastne > pardon
   alebo vlastne > pardon; nie nie > pardon; zle hovorím|vravím > pardon; pomýlil som sa > pardon; beriem späť > pardon
-  moment|momentík|blbosť|omyl|kecám|klamem|táram|trepem|čakaj|počkej|hopla|sorráč|resp > pardon; , oprava , > , pardon ,;
+  moment|momentík|blbosť|omyl|kecám|klamem|táram|trepem|čakaj|počkej|hopla|sorráč|resp > pardon
+  , oprava , > , pardon ,;
 `;
 
 const ADVERBS = `
@@ -42,7 +44,8 @@ const ADVERBS = `
   fajn|parádne|fešne|bezva|príma|špica > dobre; blbo > zle; pomaličky|pomalinky > pomaly; pekne krásne > postupne
   na chlp|fous > presne; na knap > tesne; naknap > tesne; do foroty > do zásoby; vo forote > v zásobe
   za pochodu > priebežne; na poslednú chvíľu > tesne pred termínom
-  ako|jak kone|kôň|mulice|somári|somár|blázni|blbci|debili|otroci|diví|šialení|hovädá|draci|mravce|včeličky|fretky > intenzívne
+  ako|jak kone|kôň|mulice|somári|somár|blázni|blbci|debili|otroci > intenzívne
+  ako|jak diví|šialení|hovädá|draci|mravce|včeličky|fretky > intenzívne
   ako|jak sviňa|hovado|prasa|blázon|šľak|hrom|divé|fras|hovno|čert|kráva|krava|bič|kokot|piča > veľmi
   jeden|jedna|jedno za druhým|druhou > postupne; ručne stručne > ručne; pre sichr|istotku > pre istotu
 `;

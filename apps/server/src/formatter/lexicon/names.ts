@@ -25,5 +25,7 @@ const ACRONYMS = `
 
 export const ACRONYM_KEYS = new Set(splitWords(normalizeWord(ACRONYMS)));
 
-/** The normalized nouns that a number can label: "byt 7", "os 3". */
-export const NUMBERED_NOUNS = /^(?:byt|dom|barak|vchod|objekt|hal|izb|apartman|sekci|os|pol[ei]|radov|sacht|stlp|patk)/;
+/** The starts of the normalized nouns that a number can label: "byt 7", "os 3". */
+export const NUMBERED_NOUN_STARTS = splitWords(`
+  byt dom barak vchod objekt hal izb apartman sekci os pole poli radov sacht stlp patk
+`);

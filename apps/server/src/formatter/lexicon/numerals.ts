@@ -1,3 +1,5 @@
+import { splitWords } from './split-text';
+
 /** The parts of cardinal numerals, without diacritics. */
 // prettier-ignore
 export const NUMERAL_MORPHEMES: Record<string, number> = {
@@ -30,12 +32,15 @@ export const INFLECTED_NUMERALS = {
 export const FRACTIONS = new Map(Object.entries({ pol: 0.5, stvrt: 0.25, tristvrte: 0.75, poldruha: 1.5 }));
 
 /** The numerals that count repetitions, from 1 to 10. */
-export const MULTIPLICATIVE_NUMERALS = `jedenkrát dvakrát trikrát štyrikrát päťkrát šesťkrát sedemkrát osemkrát
-  deväťkrát desaťkrát`.split(/\s+/);
+export const MULTIPLICATIVE_NUMERALS = splitWords(`
+  jedenkrát dvakrát trikrát štyrikrát päťkrát šesťkrát sedemkrát osemkrát deväťkrát desaťkrát
+`);
 
 /** The ordinals of clock hours, from 1 to 20. */
-export const HOUR_ORDINALS = `jednej druhej tretej stvrtej piatej siestej siedmej osmej deviatej desiatej jedenastej
-  dvanastej trinastej strnastej patnastej sestnastej sedemnastej osemnastej devatnastej dvadsiatej`.split(/\s+/);
+export const HOUR_ORDINALS = splitWords(`
+  jednej druhej tretej stvrtej piatej siestej siedmej osmej deviatej desiatej jedenastej dvanastej trinastej strnastej
+  patnastej sestnastej sedemnastej osemnastej devatnastej dvadsiatej
+`);
 
 /** Rewrites of the stem of a numeral noun ("osmič-ka") to its cardinal ("osem"). */
 export const SIZE_STEMS: [RegExp, string][] = [

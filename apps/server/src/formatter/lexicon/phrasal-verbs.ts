@@ -10,6 +10,7 @@ export const PHRASAL_VERBS = `
   vykašľať|vysrať|vyprdnúť|vybodnúť|vykašlať sa na to > prerušiť práce; seknúť s tým > prerušiť práce
   dať|spraviť|urobiť si pauzu|prestávku|pauzičku|oddych > prerušiť práce; vypovedať službu|poslušnosť > zlyhať
   vykašľať|vykašlať|vysrať|vyprdnúť|vybodnúť sa na pracovníkov > porušiť dohodu; hodiť na hlavu > odmietnuť
-  dať zelenú > udeliť súhlas; vypustiť dušu > zlyhať; otrčiť kopytá > zlyhať; hodiť okom|očkom > pozrieť; zrovnať so zemou > zbúrať
+  dať zelenú > udeliť súhlas; vypustiť dušu > zlyhať; otrčiť kopytá > zlyhať; hodiť okom|očkom > pozrieť
+  zrovnať so zemou > zbúrať
   byť sa pozrieť|kuknúť|mrknúť > byť na obhliadke; prísť|dôjsť sa pozrieť|kuknúť|mrknúť > prísť na obhliadku
 `;

@@ -1,4 +1,5 @@
 import type { MaterialUnit } from '@logbook/domain';
+import { splitWords } from './split-text';
 
 /** The words for each stock unit. A unit with a `symbol` is written as that symbol. */
 export const UNITS: Record<MaterialUnit, string> = {
@@ -27,6 +28,7 @@ export const PACKAGE_UNITS: Partial<Record<MaterialUnit, MaterialUnit>> = {
 };
 
 /** The standard nouns of products for which "2x" counts layers or deliveries instead of pieces. */
-export const UNCOUNTABLE_PRODUCTS = `fólia pás lepenka mriežka sieťka tkanina textília geotextília parozábrana izolácia
-  hydroizolácia vlna vata polystyrén sadrokartón dlažba obklad krytina škridla šindeľ tehla tvárnica rezivo drevo
-  pletivo podlaha`.split(/\s+/);
+export const UNCOUNTABLE_PRODUCTS = splitWords(`
+  fólia pás lepenka mriežka sieťka tkanina textília geotextília parozábrana izolácia hydroizolácia vlna vata polystyrén
+  sadrokartón dlažba obklad krytina škridla šindeľ tehla tvárnica rezivo drevo pletivo podlaha
+`);

@@ -1,6 +1,7 @@
 import { normalizeWord } from '../dictionary/normalize-word';
 import { isMaterial } from '../dictionary/noun-predicates';
-import { NAMES_BY_KEY, NUMBERED_NOUNS } from '../lexicon/names';
+import { NAMES_BY_KEY, NUMBERED_NOUN_STARTS } from '../lexicon/names';
+import { hasPrefix } from '../morphology/affixes';
 import { isPluralSlot } from '../morphology/grammar';
 import type { Token } from '../words/token';
 import { isDigits } from '../words/token-predicates';
@@ -51,7 +52,7 @@ function isNumericDetail(tokens: Token[], index: number, head: Token | undefined
 
   // A low number is the subject of the next clause: "vynášali sme dosky | dve sa zlomili".
   const isLow = (tokens[index]?.value ?? 0) < 10;
-  const isUnnumbered = head?.noun?.category === 'general' && !NUMBERED_NOUNS.test(head.key);
+  const isUnnumbered = head?.noun?.category === 'general' && !hasPrefix(head.key, NUMBERED_NOUN_STARTS);
   if (isLow && (isUnnumbered || (head?.slots?.some(isPluralSlot) && opensPredicate(tokens[index + 1])))) return false;
 
   // A number after a genitive plural is its count: "zásuviek 24".

@@ -1,5 +1,6 @@
 import { isPluralTerm } from '../clauses/agreement';
-import { NUMBERED_NOUNS } from '../lexicon/names';
+import { NUMBERED_NOUN_STARTS } from '../lexicon/names';
+import { hasPrefix } from '../morphology/affixes';
 import { createSlot, type Slot } from '../morphology/grammar';
 import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasOption, isMaterialPhrase } from '../phrases/noun-phrase';
@@ -47,7 +48,7 @@ function getHeadSlot(phrase: NounPhrase, head: Token): Slot {
 function formatDetail(token: Token, phrase: NounPhrase): string {
   if (token.role === 'size' && !phrase.head)
     return phrase.preposition && !phrase.count ? token.text : `s rozmerom ${token.value}`;
-  if (token.role === 'size' && hasCategory(phrase, 'general') && NUMBERED_NOUNS.test(phrase.head?.key ?? ''))
+  if (token.role === 'size' && hasCategory(phrase, 'general') && hasPrefix(phrase.head?.key, NUMBERED_NOUN_STARTS))
     return `č. ${token.value}`;
   const size = hasCategory(phrase, 'time', 'person') ? undefined : findSize(token, phrase.head?.noun?.standard);
   return size ? size.label + size.value : formatApposition(token);

@@ -2,24 +2,29 @@ import { listReadings } from '../dictionary/dictionary';
 import { isPerfective } from '../dictionary/is-perfective';
 import { normalizeWord } from '../dictionary/normalize-word';
 import type { Reading, Role, Verb } from '../dictionary/reading';
-import { HOMONYMS } from '../lexicon/homonyms';
+import { HOMONYMS, type HomonymSense } from '../lexicon/homonyms';
+import { hasNearbyRoot, type WordContext } from '../lexicon/word-context';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { joinKeys } from './nearby-words';
+import { createWordContext } from './nearby-words';
 import type { Token } from './token';
 
 const CONTEXT_WORD_COUNT = 12;
 const PRENOMINAL_ROLES: Role[] = ['preposition', 'adjective', 'number'];
 
+function matchesSense({ nearbyRoots, hasCue }: HomonymSense, context: WordContext): boolean {
+  if (nearbyRoots) return hasNearbyRoot(context, nearbyRoots);
+  return hasCue?.(context) ?? true;
+}
+
 function findHomonymSense(candidates: readonly Reading[], tokens: Token[], index: number): Reading | undefined {
   const senses = candidates.map(({ noun }) => HOMONYMS.get(noun?.spoken.forms['nom.sg'] ?? '')).find(Boolean);
   if (!senses) return undefined;
 
-  const wordsBefore = joinKeys(tokens, index - CONTEXT_WORD_COUNT, index);
-  const context = `${wordsBefore} @${joinKeys(tokens, index, index + CONTEXT_WORD_COUNT)}`;
-  const [term] = senses.find(([, cue]) => cue?.test(context) ?? true) ?? [];
+  const context = createWordContext(tokens, index, CONTEXT_WORD_COUNT);
+  const term = senses.find((sense) => matchesSense(sense, context))?.term;
   return candidates.find(({ noun }) => noun?.standard.forms['nom.sg'] === term);
 }
 

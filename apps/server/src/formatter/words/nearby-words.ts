@@ -1,3 +1,4 @@
+import type { WordContext } from '../lexicon/word-context';
 import type { Token } from './token';
 
 /** Joins the keys of the tokens from `start` up to, but not including, `end`. */
@@ -6,4 +7,13 @@ export function joinKeys(tokens: readonly Token[], start: number, end: number): 
     .slice(Math.max(start, 0), Math.max(end, 0))
     .map((token) => token.key)
     .join(' ');
+}
+
+/** Returns the word at `index` with `radius` tokens before it, and those less than `radius` after it. */
+export function createWordContext(tokens: readonly Token[], index: number, radius: number): WordContext {
+  return {
+    textBefore: joinKeys(tokens, index - radius, index),
+    key: tokens[index]?.key ?? '',
+    textAfter: joinKeys(tokens, index + 1, index + radius),
+  };
 }

@@ -3,10 +3,10 @@ import { isMaterial } from '../dictionary/noun-predicates';
 import { listNounReadings } from '../dictionary/noun-readings';
 import type { Noun } from '../dictionary/reading';
 import { COLOUR_ADJECTIVES } from '../lexicon/adjectives';
-import { OMITTED_NOUNS } from '../lexicon/omitted-nouns';
+import { findOmittedCoating, findOmittedRoom } from '../lexicon/omitted-nouns';
 import { hasKey, hasRole } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { joinKeys } from './nearby-words';
+import { createWordContext } from './nearby-words';
 import { createToken, createWordToken, type Token } from './token';
 
 /** How many words can separate an elliptical phrase from the word that explains it. */
@@ -14,21 +14,23 @@ const MAX_DISTANCE = 6;
 /** A lower numeral noun more often names a flat, a house or a floor than a size. */
 const MIN_PRODUCT_SIZE = 8;
 
+function isColour(token: Token | undefined): boolean {
+  return COLOUR_ADJECTIVES.includes(token?.adjective?.[0] ?? '');
+}
+
 /** Returns the noun that the adjective at `index` stands for: "dve vedrá bielej", "v detskej". */
 function findOmittedHead(tokens: Token[], index: number): Token | undefined {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token?.adjective || listAgreeingSlots([token], next).length > 0 || next?.role === 'size') return undefined;
 
   // In "žltej | bielej nám zostalo", the second colour opens a clause.
-  const isColour = (word: Token | undefined): boolean => COLOUR_ADJECTIVES.includes(word?.adjective?.[0] ?? '');
   const precedesModifier = hasKey(next, 'a')
     ? hasRole(tokens[index + 2], 'adjective')
     : hasRole(next, 'adjective') && !isColour(next);
   if (precedesModifier) return undefined;
 
-  const word = isColour(token) ? `COLOUR-${token.key.slice(-2)}` : token.key;
-  const context = `${joinKeys(tokens, index - MAX_DISTANCE, index)} @${word} ${joinKeys(tokens, index + 1, index + MAX_DISTANCE)}`;
-  const [, noun] = OMITTED_NOUNS.find(([cue]) => cue.test(context)) ?? [];
+  const context = createWordContext(tokens, index, MAX_DISTANCE);
+  const noun = isColour(token) ? findOmittedCoating(context) : findOmittedRoom(context);
   return noun ? createWordToken(noun) : undefined;
 }
 

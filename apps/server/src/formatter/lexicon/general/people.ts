@@ -21,7 +21,8 @@ export const PEOPLE: Vocabulary = {
       fasádnik < fasádár, fasádista, zatepľovač
       sadrokartonista = sadrokartonár < sadrošák, sadrokartonárik, sadrošista, rigipsák, gipsár
       železiar < armovač, železář, roxorista; betonár < betoňák; izolatér; lešenár; zvárač < svářeč
-      zámočník < šlosár, šlosiar; stolár < truhlář; oknár < okenár; podlahár; poterár < poterák; asfaltér; cestár; kominár
+      zámočník < šlosár, šlosiar; stolár < truhlář; oknár < okenár; podlahár; poterár < poterák; asfaltér; cestár
+      kominár
       studniar; montážnik; montér; strojník; strojník [rýpadla] < bagrista, bagrár, bagerista
       žeriavnik < jeřábník, žeriavista; vodič = šofér < řidič; geodet = zememerač < zememerák, geodeťák; statik; geológ
       projektant; projektantka; architekt; architektka; investor; investorka; stavebník; majiteľ < domáci pán
@@ -35,7 +36,8 @@ export const PEOPLE: Vocabulary = {
       učeň(stem=učň) < učňák, učedník; majster(stem=majstr) < parťák, majstrík, polír, predák
       šéf(nom.pl=šéfovia) < šéfko(stem=šéfk), boss; kolega(nom.pl=kolegovia); sused(nom.pl=susedia); suseda(žena)
       zlodej; archeológ; pamiatkar; pani(žena indeclinable); pán; inžinier; inžinierka; nájomník; skladník; strážnik
-      stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom ins.sg=stavbyvedúcim nom.pl=stavbyvedúci) < stavbyvedko(stem=stavbyvedk), stavbyvedoucí(indeclinable)
+      stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom
+        ins.sg=stavbyvedúcim nom.pl=stavbyvedúci) < stavbyvedko(stem=stavbyvedk), stavbyvedoucí(indeclinable)
       kopáč; búrač; kamenár; záhradník; sklenár; vzduchotechnik < vzduchár; živnostník; zamestnanec; zástupca
       zhotoviteľ; rozpočtár; viazač; kuriér; hygienik; obyvateľ; domovník; Ukrajinec; doktorka; laborant; prevádzkar
       pracovníčka; správkyňa(ulica gen.pl=správkýň); technológ; energetik; autožeriavnik; obchodný zástupca < obchoďák
@@ -52,10 +54,13 @@ export const PEOPLE: Vocabulary = {
       manžel(nom.pl=manželia); syn(nom.pl=synovia); dcéra(žena); sestra(žena); žena(žena); muž
       švagor(stem=švagr nom.pl=švagrovia); kamarát < kamoš; nováčik(nom.pl=nováčikovia) < zelenáč; Rumun; Srb; Maďar
       Poliak; Čech(nom.pl=Česi)
-      vedúci(gen.sg=vedúceho acc.sg=vedúceho dat.sg=vedúcemu loc.sg=vedúcom ins.sg=vedúcim nom.pl=vedúci gen.pl=vedúcich acc.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich)
-      dieťa(mesto gen.sg=dieťaťa dat.sg=dieťaťu loc.sg=dieťati ins.sg=dieťaťom nom.pl=deti gen.pl=detí dat.pl=deťom loc.pl=deťoch ins.pl=deťmi) < decko(mesto), fagan, sopliak
+      vedúci(gen.sg=vedúceho acc.sg=vedúceho dat.sg=vedúcemu loc.sg=vedúcom ins.sg=vedúcim nom.pl=vedúci gen.pl=vedúcich
+        acc.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich)
+      dieťa(mesto gen.sg=dieťaťa dat.sg=dieťaťu loc.sg=dieťati ins.sg=dieťaťom nom.pl=deti gen.pl=detí dat.pl=deťom
+        loc.pl=deťoch ins.pl=deťmi) < decko(mesto), fagan, sopliak
       bazenár
-      vedúca(žena gen.sg=vedúcej dat.sg=vedúcej loc.sg=vedúcej nom.pl=vedúce gen.pl=vedúcich dat.pl=vedúcim loc.pl=vedúcich ins.pl=vedúcimi)
+      vedúca(žena gen.sg=vedúcej dat.sg=vedúcej loc.sg=vedúcej nom.pl=vedúce gen.pl=vedúcich dat.pl=vedúcim
+        loc.pl=vedúcich ins.pl=vedúcimi)
       strojník [čerpadla] < pumpár; stará pani(žena indeclinable) < babka, babizňa
       starý pán < dedo(stem=ded), dedko(stem=dedk); neodborník < fušer, babrák, packal, lajdák
     `,

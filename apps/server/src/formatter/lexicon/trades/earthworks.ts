@@ -43,7 +43,10 @@ export const EARTHWORKS: Vocabulary = {
         udéeska
       minirýpadlo < minibager(stem=minibagr stroj), minibagr(stroj), bagrík, mini bager(stem=bagr stroj), minibagrík,
         bagríček(stem=bagríčk), kubota, takeuchi(indeclinable), miniak, minibagríček(stem=minibagríčk), yanmar
-      rýpadlo-nakladač(stroj gen.sg=rýpadla-nakladača dat.sg=rýpadlu-nakladaču loc.sg=rýpadle-nakladači ins.sg=rýpadlom-nakladačom) < jécébéčko, JCB(indeclinable mesto), JCB-čko, jcbčko, džejsíbí(indeclinable mesto), traktorbager(stem=traktorbagr stroj), džejsíbíčko, jcbéčko, jcéčko, traktobager(stem=traktobagr stroj), rýpadlonakladač, traktor bager(stem=bagr stroj)
+      rýpadlo-nakladač(stroj gen.sg=rýpadla-nakladača dat.sg=rýpadlu-nakladaču loc.sg=rýpadle-nakladači
+        ins.sg=rýpadlom-nakladačom) < jécébéčko, JCB(indeclinable mesto), JCB-čko, jcbčko, džejsíbí(indeclinable mesto),
+        traktorbager(stem=traktorbagr stroj), džejsíbíčko, jcbéčko, jcéčko, traktobager(stem=traktobagr stroj),
+        rýpadlonakladač, traktor bager(stem=bagr stroj)
       šmykom riadený nakladač < uencéčko, UNC-čko, UNC(indeclinable mesto), uncčko, bobcat, bobkat, bobek(stem=bobk),
         bobík, lokust, únécéčko, uncéčko, unko, šmykáč, šmykák, šmykový nakladač, locust, bobket, bobcatík
       nakladač = kolesový nakladač, čelný nakladač < čelňák, kolesáč, kramer

@@ -17,7 +17,8 @@ export const PAVING: Vocabulary = {
       dlažobná kocka = kocka < kostka, kocôčka, dlažobka
       obrubník < obrubák, obruba, obrubníček(stem=obrubníčk), obrubniak, krajník, patník, obrubáč; prídlažba; palisáda
       betónová platňa(piece); platňa(piece); odvodňovací žľab = líniový žľab < acodrain, acodren, líniák
-      žľabovka = priekopová tvárnica < melioračka, rigolák, rigolovka; uličný vpust < uličná vpusť(dlaň); mreža; dopravná značka; zvodidlo
+      žľabovka = priekopová tvárnica < melioračka, rigolák, rigolovka; uličný vpust < uličná vpusť(dlaň); mreža
+      dopravná značka; zvodidlo
       cestný panel < panelka; dlažobná platňa; neviditeľný obrubník; retardér; lavička; stožiar(stroj)
       vyrovnávací prstenec = prstenec; kónus; cestný obrubník < cesťák; parkový obrubník < parkáč
       záhonový obrubník < záhoňák; nábehový obrubník < nábehák, nájazďák; žulová kocka < mačacia hlava
@@ -35,7 +36,8 @@ export const PAVING: Vocabulary = {
     `,
     machine: `
       vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička, vibroplatňa,
-        vibračná deska, vibrodeska, vibrodoštička, hutniačka, hutnenka, vibračná žehlička, žehlička, zhutňovačka, zhutňovač
+        vibračná deska, vibrodeska, vibrodoštička, hutniačka, hutnenka, vibračná žehlička, žehlička, zhutňovačka,
+        zhutňovač
       valec = vibračný valec, cestný valec < ježko, vibrovalec, bomag, hamm, valčisko; finišer < finisher, finišr
       cestná fréza = fréza < frézovačka, wirtgen, asfaltová fréza, fréza [na asfalt]
       rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt] < škárorez, spárořez, cestná píla, píla [na asfalt]

@@ -1,59 +1,117 @@
-import { ABSENT, OPENING, PRESENT, PROCEDURE, STRUCTURE, TEMPORARY_WORKS, type VerbSense, WALL } from './sense-cues';
+import { hasRoot, hasSuffix } from '../../morphology/affixes';
+import { splitWords } from '../split-text';
+import {
+  hasAddressee,
+  hasAffectedSpeaker,
+  hasCounterpart,
+  hasErrand,
+  hasRoute,
+  hasUpwardDirection,
+  lacksCounterpart,
+  lacksPreposition,
+} from './adverbial-cues';
+import { ABSENT, COMPOUND, GENERAL_NOUN, WALL } from './argument-cues';
+import type { ArgumentCue, VerbSense } from './verb-sense';
+
+const PRESENT: ArgumentCue = { excludedCategories: ['absent'] };
+const IMPERSONAL: ArgumentCue = { categories: ['impersonal'] };
+const REFLEXIVE_SUBJECT: ArgumentCue = { categories: ['reflexive'] };
+const MACHINE: ArgumentCue = { categories: ['machine'] };
+const PERSON: ArgumentCue = { categories: ['person'] };
+const VISITOR: ArgumentCue = { categories: ['person', 'organization'] };
+const AGENT: ArgumentCue = { categories: ['person', 'machine', 'organization'] };
+const CREW_OR_MACHINE: ArgumentCue = { categories: ['absent', 'person', 'machine'] };
+const MATERIAL: ArgumentCue = { categories: ['compound', 'product', 'quantity'] };
+const INANIMATE: ArgumentCue = { categories: ['general', 'part', 'product', 'parameter', 'impersonal'] };
+/** Excludes a force of nature: "vietor zhodil lešenie". */
+const NON_GENERAL: ArgumentCue = { excludedCategories: ['general'] };
+
+const PUMP: ArgumentCue = { roots: ['čerpadlo'] };
+const LIFTING_GEAR: ArgumentCue = { roots: ['žeriav', 'vrátok', 'výťah', 'kladka'] };
+const MACHINE_EXCEPT_VEHICLE: ArgumentCue = {
+  categories: ['machine'],
+  isMatch: ({ term }) => !term.includes('vozidlo'),
+};
+const POWER_TOOL: ArgumentCue = { roots: ['píla', 'brúska', 'vŕtačka', 'miešačka', 'kladivo', 'miešadlo'] };
+const MACHINE_PART: ArgumentCue = {
+  categories: ['general'],
+  prefixes: splitWords('motor ložisko hydraulika prevodovka'),
+};
+const TEMPORARY_WORKS: ArgumentCue = { roots: ['lešenie', 'debnenie', 'stojka', 'oplotenie'] };
+const UTILITY: ArgumentCue = { roots: ['plyn', 'kábel', 'potrubie', 'vodovod', 'kanalizácia', 'vedenie'] };
+const NUISANCE: ArgumentCue = { categories: ['general'], prefixes: ['hluk', 'prach', 'neporiadok', 'problém'] };
+const DAMAGE: ArgumentCue = { categories: ['general'], prefixes: ['škoda'] };
+const WORK_AREA: ArgumentCue = {
+  roots: splitWords('izba kuchyňa kúpeľňa chodba spálňa miestnosť byt poschodie strana polovica'),
+};
+const STRUCTURE: ArgumentCue = {
+  roots: splitWords(`
+    podhľad priečka debnenie rošt konštrukcia poter omietka izolácia oplechovanie veniec predstena záklop lôžko krov
+  `),
+};
+const OPENING: ArgumentCue = {
+  categories: ['general'],
+  prefixes: splitWords('diera otvor prestup prieraz drážka výrez sonda kapsa dilatácia'),
+};
+const SLOPE: ArgumentCue = { categories: ['parameter'], prefixes: ['spád'] };
+
+const PROCEDURE_ROOTS = splitWords(`
+  skúška revízia kontrola oprava obhliadka meranie výmena údržba práce inventúra príprava otočka
+`);
+const PROCEDURE: ArgumentCue = {
+  isMatch: ({ term }) => hasRoot(term, PROCEDURE_ROOTS) || hasSuffix(term, ['montáž', 'betonáž']),
+};
 
 export const GENERAL_SENSES: VerbSense[] = [
-  ['liať', { subject: /^impersonal/, object: ABSENT }, 'pršať'],
-  ['ťahať', { instrument: /čerpadlo/ }, 'odčerpávať'],
-  ['ťahať', { subject: /čerpadlo/ }, 'odčerpávať'],
-  ['ťahať', { instrument: /žeriav|vrátok|výťah|kladka/ }, 'dvíhať'],
-  ['vyhodiť hodiť', { subject: /^machine/, adverbials: /hore;|na\+acc/ }, 'vyzdvihnúť'],
-  ['zvýšiť', { subject: /^(?:compound|product|quantity)/ }, 'zostať'],
-  ['pustiť', { object: /^machine/ }, 'spustiť'],
-  ['púšťať', { object: /^machine/ }, 'spúšťať'],
-  ['zhodiť odstrániť', { subject: /^(?!general)/, object: TEMPORARY_WORKS }, 'demontovať'],
-  ['zhodiť', { subject: /^(?!general)/, object: /^general/ }, 'odstrániť'],
-  ['robiť', { object: /^general:(?:hluk|prach|neporiadok|problém)/ }, 'spôsobovať'],
-  ['spraviť urobiť', { object: /^general:(?:hluk|prach|neporiadok|problém|škoda)/ }, 'spôsobiť'],
-  ['robiť', { object: /^pronoun|poriadok|chyba/ }, 'robiť'],
-  ['spraviť urobiť', { object: /poriadok|chyba|zápis|fotografia/ }, 'urobiť'],
+  ['liať', { subject: IMPERSONAL, object: ABSENT }, 'pršať'],
+  ['ťahať', { instrument: PUMP }, 'odčerpávať'],
+  ['ťahať', { subject: PUMP }, 'odčerpávať'],
+  ['ťahať', { instrument: LIFTING_GEAR }, 'dvíhať'],
+  ['vyhodiť hodiť', { subject: MACHINE, adverbials: hasUpwardDirection }, 'vyzdvihnúť'],
+  ['zvýšiť', { subject: MATERIAL }, 'zostať'],
+  ['pustiť', { object: MACHINE }, 'spustiť'],
+  ['púšťať', { object: MACHINE }, 'spúšťať'],
+  ['zhodiť odstrániť', { subject: NON_GENERAL, object: TEMPORARY_WORKS }, 'demontovať'],
+  ['zhodiť', { subject: NON_GENERAL, object: GENERAL_NOUN }, 'odstrániť'],
+
+  ['robiť', { object: NUISANCE }, 'spôsobovať'],
+  ['robiť', { object: { categories: ['pronoun'] } }, 'robiť'],
+  ['robiť', { object: { roots: ['poriadok', 'chyba'] } }, 'robiť'],
   ['robiť', { object: PROCEDURE }, 'vykonávať'],
-  ['spraviť urobiť', { object: PROCEDURE }, 'vykonať'],
   ['robiť', { object: STRUCTURE }, 'zhotovovať'],
-  ['spraviť urobiť', { object: STRUCTURE }, 'zhotoviť'],
   ['robiť', { object: OPENING }, 'vytvárať'],
-  ['spraviť urobiť', { object: OPENING }, 'vytvoriť'],
+  ['robiť', { object: SLOPE }, 'vytvárať'],
   ['robiť', { object: PRESENT }, 'realizovať'],
-  [
-    'spraviť urobiť',
-    { object: /izba|kuchyňa|kúpeľňa|chodba|spálňa|miestnosť|byt|poschodie|strana|polovica/ },
-    'dokončiť',
-  ],
-  ['spraviť urobiť', { object: PRESENT }, 'zrealizovať'],
   ['robiť', {}, 'pracovať'],
-  ['dôjsť nabehnúť', { subject: /^(?:person|machine|organization)/ }, 'prísť'],
-  ['ísť', { subject: ABSENT, object: ABSENT, instrument: /^machine:(?!.*vozidlo)/ }, 'pokračovať'],
-  [
-    'ísť',
-    { subject: /plyn|kábel|potrubie|vodovod|kanalizácia|vedenie/, adverbials: /\+(?:loc|ins)|cez|popod|tade|tam;/ },
-    'viesť',
-  ],
+
+  ['spraviť urobiť', { object: NUISANCE }, 'spôsobiť'],
+  ['spraviť urobiť', { object: DAMAGE }, 'spôsobiť'],
+  ['spraviť urobiť', { object: { roots: ['poriadok', 'chyba', 'zápis', 'fotografia'] } }, 'urobiť'],
+  ['spraviť urobiť', { object: PROCEDURE }, 'vykonať'],
+  ['spraviť urobiť', { object: STRUCTURE }, 'zhotoviť'],
+  ['spraviť urobiť', { object: OPENING }, 'vytvoriť'],
+  ['spraviť urobiť', { object: SLOPE }, 'vytvoriť'],
+  ['spraviť urobiť', { object: WORK_AREA }, 'dokončiť'],
+  ['spraviť urobiť', { object: PRESENT }, 'zrealizovať'],
+
+  ['dôjsť nabehnúť', { subject: AGENT }, 'prísť'],
+  ['ísť', { subject: ABSENT, object: ABSENT, instrument: MACHINE_EXCEPT_VEHICLE }, 'pokračovať'],
+  ['ísť', { subject: UTILITY, adverbials: hasRoute }, 'viesť'],
   ['zbaliť zabaliť', { object: ABSENT }, 'skončiť'],
-  ['povedať', { subject: ABSENT, adverbials: /\b(?:mu|im|jej);/ }, 'oznámiť'],
-  ['zvaliť', { subject: /^(?:machine|person|$)/, object: WALL }, 'zbúrať'],
-  ['sedieť', { subject: /^(?:general|part|product|parameter|impersonal)/, adverbials: /\bso?\+ins/ }, 'súhlasiť'],
-  ['sedieť', { subject: /^(?:general|part|product|parameter|impersonal)/, adverbials: /^(?!.*\+)/ }, 'vyhovovať'],
-  ['ukázať objaviť', { subject: /^reflexive/, object: /^(?:person|organization)/ }, 'dostaviť'],
-  ['zrúbať', { subject: /^reflexive/ }, 'zrútiť'],
-  ['napáliť dať', { object: /pokuta/ }, 'udeliť'],
-  ['vyplácať', { object: /^(?:compound|product|quantity)/ }, 'spotrebovať'],
-  ['točiť', { object: /^machine/ }, 'striedať'],
-  [
-    'odísť',
-    { subject: /^general:(?:motor|ložisko|hydraulika|prevodovka)|píla|brúska|vŕtačka|miešačka|kladivo|miešadlo/ },
-    'zlyhať',
-  ],
-  ['odísť', { subject: /^machine/, adverbials: /\b(?:nam|mi);/ }, 'zlyhať'],
-  ['ujsť utiecť', { subject: /^compound/ }, 'vytiecť'],
-  ['chytiť', { subject: /^compound/, object: ABSENT }, 'zatuhnúť'],
-  ['prebrať', { subject: /^person/, object: PRESENT, adverbials: /^(?!.*\bso?\+)/ }, 'prevziať'],
-  ['skočiť zbehnúť odbehnúť zabehnúť', { adverbials: /\bpo\+acc|organization|obchod/ }, 'ísť'],
+  ['povedať', { subject: ABSENT, adverbials: hasAddressee }, 'oznámiť'],
+  ['zvaliť', { subject: CREW_OR_MACHINE, object: WALL }, 'zbúrať'],
+  ['sedieť', { subject: INANIMATE, adverbials: hasCounterpart }, 'súhlasiť'],
+  ['sedieť', { subject: INANIMATE, adverbials: lacksPreposition }, 'vyhovovať'],
+  ['ukázať objaviť', { subject: REFLEXIVE_SUBJECT, object: VISITOR }, 'dostaviť'],
+  ['zrúbať', { subject: REFLEXIVE_SUBJECT }, 'zrútiť'],
+  ['napáliť dať', { object: { roots: ['pokuta'] } }, 'udeliť'],
+  ['vyplácať', { object: MATERIAL }, 'spotrebovať'],
+  ['točiť', { object: MACHINE }, 'striedať'],
+  ['odísť', { subject: MACHINE_PART }, 'zlyhať'],
+  ['odísť', { subject: POWER_TOOL }, 'zlyhať'],
+  ['odísť', { subject: MACHINE, adverbials: hasAffectedSpeaker }, 'zlyhať'],
+  ['ujsť utiecť', { subject: COMPOUND }, 'vytiecť'],
+  ['chytiť', { subject: COMPOUND, object: ABSENT }, 'zatuhnúť'],
+  ['prebrať', { subject: PERSON, object: PRESENT, adverbials: lacksCounterpart }, 'prevziať'],
+  ['skočiť zbehnúť odbehnúť zabehnúť', { adverbials: hasErrand }, 'ísť'],
 ];
