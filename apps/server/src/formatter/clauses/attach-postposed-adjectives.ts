@@ -1,7 +1,8 @@
 import { isLinkingVerb } from '../dictionary/verb-predicates';
 import { getCase } from '../morphology/grammar';
 import type { Constituent, NounPhrase } from '../phrases/constituent';
-import { isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
+import { isNounPhrase } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import { isKindAdjective } from '../words/token-predicates';
 import type { Segment } from './clause';

@@ -11,14 +11,14 @@ import {
 import {
   isAgent,
   isArgument,
-  isBareQuantity,
-  isCompatibleUnit,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isTimeExpression,
   isTitle,
 } from '../phrases/noun-phrase';
+import { findStockUnit, isBareQuantity, isCompatibleUnit } from '../phrases/quantity-predicates';
+import { sliceBefore } from '../words/nearby-words';
 import type { Token } from '../words/token';
 import { isResultAdjective } from '../words/token-predicates';
 import boundaryCosts from './boundary-costs.json';
@@ -40,7 +40,7 @@ function isResumingClitic(parts: Constituent[], verbIndex: number, index: number
   if (hasRole(parts[index - 1], 'comma')) return true;
   if (index > verbIndex + 1) return false;
 
-  const opening = parts.slice(Math.max(verbIndex - MAX_OPENING_LENGTH, 0), verbIndex);
+  const opening = sliceBefore(parts, verbIndex, MAX_OPENING_LENGTH);
   const start = opening.findLastIndex((part) => hasRole(part, 'subordinator', 'verb'));
   const host = opening.slice(0, start).findLast((part) => part.role !== 'comma');
   if (hasKey(opening[start], 'ked')) return isTimeExpression(host);
@@ -89,7 +89,7 @@ function separatesPartitive(parts: Constituent[], left: VerbPosition, index: num
     first?.verb?.verbClass === 'go' &&
     isNounPhrase(second) &&
     isBareQuantity(second) &&
-    isCompatibleUnit(last, second.unit?.noun?.unit)
+    isCompatibleUnit(last, findStockUnit(second))
   );
 }
 

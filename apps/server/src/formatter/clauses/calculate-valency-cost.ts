@@ -7,10 +7,10 @@ import {
   hasPreposition,
   isAgent,
   isArgument,
-  isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
 } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { isPersonCount } from '../words/token-predicates';
 import { canBeSubject } from './agreement';
 import { canBeAttribute } from './attach-surplus-genitives';

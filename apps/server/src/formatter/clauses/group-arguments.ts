@@ -1,6 +1,7 @@
 import { splitWords } from '../lexicon/split-text';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
-import { isAgent, isArgument, isBareQuantity, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, isListSeparator } from '../phrases/constituent';
+import { isAgent, isArgument, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 
 const DIRECT_PRONOUNS = new Set(
   splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tu tie ktory ktora ktoru ktore co'),
@@ -28,7 +29,7 @@ export function groupArguments(parts: Constituent[], verbIndex: number): Constit
     const previous = parts[previousIndex];
     const isListed = parts
       .slice(previousIndex + 1, index)
-      .some((word) => hasRole(word, 'coordinator', 'comma') || hasKey(word, 'aj', 'ani'));
+      .some((word) => isListSeparator(word) || hasKey(word, 'aj', 'ani'));
     const isQuantity =
       isBareQuantity(part) && !isPerson(part) && !isAgent(previous) && !(isNounPhrase(previous) && previous.count);
     const isOnSameSide = previousIndex > verbIndex || index < verbIndex;

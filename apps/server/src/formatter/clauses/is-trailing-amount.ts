@@ -1,5 +1,6 @@
 import { type Constituent, hasRole } from '../phrases/constituent';
-import { hasCategory, hasOption, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
+import { hasCategory, hasOption, isNounPhrase } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 
 /** Returns whether `part` is an amount that completes no verb: "natreli lazúrou dve plechovky". */
 export function isTrailingAmount(part: Constituent, previous: Constituent | undefined): boolean {

@@ -1,14 +1,10 @@
 import type { Verb } from '../dictionary/reading';
-import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isListSeparator, type NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasOption, isArgument, isMaterialPhrase, isNounPhrase } from '../phrases/noun-phrase';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { isFiniteVerb } from './clause';
 import { isObjectPronoun } from './find-antecedent';
 import { isTrailingAmount } from './is-trailing-amount';
-
-function isListSeparator(part: Constituent | undefined): boolean {
-  return hasRole(part, 'coordinator', 'comma');
-}
 
 function governsAccusative(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && part.preposition !== undefined && part.cases.includes('acc');

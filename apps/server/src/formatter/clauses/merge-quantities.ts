@@ -5,16 +5,20 @@ import {
   hasOption,
   isAgent,
   isArgument,
-  isBarePieceCount,
-  isBareQuantity,
-  isCompatibleUnit,
-  isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
+import {
+  findStockUnit,
+  isBarePieceCount,
+  isBareQuantity,
+  isCompatibleUnit,
+  isExtentUnit,
+} from '../phrases/quantity-predicates';
 import { mergeQuantity, selectCase } from '../phrases/transform-noun-phrase';
+import { sliceBefore } from '../words/nearby-words';
 import { isDigits } from '../words/token-predicates';
 import { isFiniteVerb, type Segment } from './clause';
 
@@ -23,7 +27,7 @@ const MAX_MERGE_DISTANCE = 8;
 function canTakeQuantity(phrase: Constituent | undefined, quantity: NounPhrase): phrase is NounPhrase {
   if (!isNounPhrase(phrase) || phrase.count || !isArgument(phrase, 'nom', 'acc', 'gen')) return false;
   if (hasCategory(phrase, 'compound') && !quantity.unit) return false;
-  if (isMaterialPhrase(phrase)) return isDigits(quantity.count) && isCompatibleUnit(phrase, quantity.unit?.noun?.unit);
+  if (isMaterialPhrase(phrase)) return isDigits(quantity.count) && isCompatibleUnit(phrase, findStockUnit(quantity));
   return (hasCategory(phrase, 'unknown') || hasOption(phrase, 'unstocked')) && quantity.unit !== undefined;
 }
 
@@ -50,9 +54,7 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
   const topicIndex = findTopicIndex(parts);
   const topic = parts[topicIndex];
   // In a list, the verb stands before the first item: "minuli sme 4 palety tehál, malty z miešačky 11 vriec".
-  const followsAmount = parts
-    .slice(Math.max(topicIndex - 2, 0), topicIndex)
-    .some((part) => isNounPhrase(part) && part.unit);
+  const followsAmount = sliceBefore(parts, topicIndex, 2).some((part) => isNounPhrase(part) && part.unit);
   const precedesVerb = parts.slice(topicIndex).some(isFiniteVerb);
   const isPartitive = isArgument(topic, 'gen') && (followsAmount || precedesVerb);
   if (!isPartitive || !canTakeQuantity(topic, quantity)) return undefined;
@@ -65,7 +67,7 @@ function isUnrelatedAdverbial(part: Constituent, quantity: NounPhrase): boolean 
   if (!isNounPhrase(part))
     return hasRole(part, 'adverb', 'timeAdverb', 'comma', 'auxiliary', 'particle') || isFiniteVerb(part);
   if (hasCategory(part, 'product', 'unknown') || hasCategory(part.attribute, 'product')) return false;
-  const isProductUnit = ['ks', 'm', 'm²'].includes(quantity.unit?.noun?.unit ?? 'ks');
+  const isProductUnit = ['ks', 'm', 'm²'].includes(findStockUnit(quantity) ?? 'ks');
   if (hasCategory(part, 'compound')) return isPrepositional(part) && isProductUnit;
   return isPrepositional(part) || isTimeExpression(part) || (hasCategory(part, 'machine') && isArgument(part, 'ins'));
 }
@@ -73,9 +75,7 @@ function isUnrelatedAdverbial(part: Constituent, quantity: NounPhrase): boolean 
 function isCountableObject(object: NounPhrase, quantity: NounPhrase): boolean {
   if (hasCategory(object, 'product')) return canTakeQuantity(object, quantity);
   if (hasCategory(object, 'compound'))
-    return (
-      !isExtentUnit(quantity.unit?.noun?.unit) && !hasOption(object, 'surface') && canTakeQuantity(object, quantity)
-    );
+    return !isExtentUnit(findStockUnit(quantity)) && !hasOption(object, 'surface') && canTakeQuantity(object, quantity);
   const isPluralObject = isArgument(object, 'acc') && !object.count && object.slots.includes('acc.pl');
   return hasCategory(object, 'general') && isPluralObject && !quantity.unit && isDigits(quantity.count);
 }

@@ -1,6 +1,6 @@
 import { INTRANSITIVE_WORK_VERBS, LINKING_VERBS, OPTIONAL_OBJECT_VERB_STARTS } from '../lexicon/verb-valency';
 import { hasPrefix } from '../morphology/affixes';
-import { isImpersonalForm, isPastForm } from '../morphology/conjugate-verb';
+import { isImpersonalForm, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { isPerfective } from './is-perfective';
 import type { Verb, VerbClass } from './reading';
 import { PRESENT_COPULA } from './verb-readings';
@@ -52,4 +52,9 @@ export function hasOptionalObject(infinitive: string): boolean {
 
 export function needsObject({ verbClass, conjugation }: Verb): boolean {
   return TRANSITIVE_CLASSES.includes(verbClass) && !hasOptionalObject(conjugation.infinitive);
+}
+
+/** Returns whether `verb` forms the past tense with the normalized auxiliary "sme" or "som". */
+export function agreesWithAuxiliary(verb: Verb | undefined, auxiliaryKey: string | undefined): boolean {
+  return verb !== undefined && isPastForm(verb.form) && isPluralForm(verb.form) === (auxiliaryKey === 'sme');
 }

@@ -1,4 +1,4 @@
-import { ACTIVE_FORMS, conjugateVerb, type Conjugation, negateVerb } from '../morphology/conjugate-verb';
+import { ACTIVE_FORMS, conjugateVerb, type Conjugation, negateVerb, type VerbForm } from '../morphology/conjugate-verb';
 import type { Reading, Verb, VerbClass } from './reading';
 
 function listFormReadings(spokenConjugation: Conjugation, verb: Omit<Verb, 'form'>): Reading[] {
@@ -59,8 +59,12 @@ export const PRESENT_COPULA = {
   'present.3pl': 'sú',
 };
 
+export function createPresentCopula(form: VerbForm): Verb {
+  return { verbClass: 'be', conjugation: PRESENT_COPULA, spokenInfinitive: 'byť', form, isNegated: false };
+}
+
 export const PRESENT_COPULA_READINGS = (['present.3sg', 'present.3pl'] as const).map((form): Reading => ({
   role: 'verb',
   text: PRESENT_COPULA[form],
-  verb: { verbClass: 'be', conjugation: PRESENT_COPULA, spokenInfinitive: 'byť', form, isNegated: false },
+  verb: createPresentCopula(form),
 }));

@@ -9,10 +9,10 @@ import {
   hasPreposition,
   isAgent,
   isArgument,
-  isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
 } from '../phrases/noun-phrase';
+import { isExtentUnit } from '../phrases/quantity-predicates';
 import { findQuantity } from './mention';
 
 function isUsedObject(material: NounPhrase, action: VerbClass | undefined): boolean {

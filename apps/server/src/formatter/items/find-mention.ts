@@ -6,10 +6,10 @@ import {
   hasOption,
   hasPreposition,
   isArgument,
-  isExtentUnit,
   isMaterialPhrase,
   isNounPhrase,
 } from '../phrases/noun-phrase';
+import { isExtentUnit } from '../phrases/quantity-predicates';
 import { isDigits, isKindAdjective } from '../words/token-predicates';
 import { findMaterialDirection } from './find-material-direction';
 import { findQuantity, type Mention } from './mention';

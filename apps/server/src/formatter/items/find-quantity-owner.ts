@@ -3,7 +3,8 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isPluralSlot } from '../morphology/grammar';
 import type { NounPhrase } from '../phrases/constituent';
-import { hasCategory, hasOption, isCompatibleUnit } from '../phrases/noun-phrase';
+import { hasCategory, hasOption } from '../phrases/noun-phrase';
+import { isCompatibleUnit } from '../phrases/quantity-predicates';
 import type { Mention } from './mention';
 
 function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {

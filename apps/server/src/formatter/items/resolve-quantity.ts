@@ -3,16 +3,8 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import { hasKey, type NounPhrase } from '../phrases/constituent';
-import {
-  hasCategory,
-  hasOption,
-  hasPreposition,
-  isArgument,
-  isBarePieceCount,
-  isBareQuantity,
-  isExtentUnit,
-  isMaterialPhrase,
-} from '../phrases/noun-phrase';
+import { hasCategory, hasOption, hasPreposition, isArgument, isMaterialPhrase } from '../phrases/noun-phrase';
+import { findStockUnit, isBarePieceCount, isBareQuantity, isExtentUnit } from '../phrases/quantity-predicates';
 import { isDigits } from '../words/token-predicates';
 import { findQuantityOwner } from './find-quantity-owner';
 import { findQuantity, type Mention } from './mention';
@@ -72,7 +64,7 @@ export function resolveQuantity(
 
   // The quantity is a property: "každé sklo má 200 kíl".
   if (clause.action === 'have' && clause.voice === 'thirdPerson') return undefined;
-  const unit = phrase.unit?.noun?.unit;
+  const unit = findStockUnit(phrase);
   const owner = findQuantityOwner(unit, clause, recentMentions);
   if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
   if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;

@@ -2,7 +2,8 @@ import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import { splitWords } from '../lexicon/split-text';
 import { isCorrectionMarker } from '../words/apply-word-corrections';
 import { type Constituent, hasKey, type NounPhrase } from './constituent';
-import { hasCategory, isBareQuantity, isMaterialPhrase, isNounPhrase, isTimeExpression } from './noun-phrase';
+import { hasCategory, isMaterialPhrase, isNounPhrase, isTimeExpression } from './noun-phrase';
+import { findStockUnit, isBareQuantity } from './quantity-predicates';
 import { selectCase } from './transform-noun-phrase';
 
 /** How many constituents can separate a quantity from its correction. */
@@ -54,7 +55,7 @@ function listTrailingMarkers(parts: Constituent[], restatingKeys: string[]): Con
 /** Returns whether `correction` is a bare quantity in the unit of `original`. */
 function restatesQuantity(original: Constituent | undefined, correction: NounPhrase): boolean {
   if (!isNounPhrase(original) || !original.count || !isBareQuantity(correction) || correction.preposition) return false;
-  return !correction.unit || correction.unit.noun?.unit === original.unit?.noun?.unit;
+  return !correction.unit || correction.unit.noun?.unit === findStockUnit(original);
 }
 
 /** Returns the words between a retracted phrase and its `correction`, or `undefined` when they mark no correction. */

@@ -1,15 +1,16 @@
+import { hasSuffix } from '../morphology/affixes';
 import { type Constituent, hasRole, isClitic, isCliticHost, type NounPhrase, opensPredicate } from './constituent';
 import {
   hasCategory,
   hasOption,
   isArgument,
-  isBarePieceCount,
-  isBareQuantity,
   isMaterialPhrase,
+  isMeasurable,
   isNounPhrase,
   isPerson,
   isTimeExpression,
 } from './noun-phrase';
+import { isBarePieceCount, isBareQuantifier, isBareQuantity } from './quantity-predicates';
 import { selectCase } from './transform-noun-phrase';
 
 const LOOKAHEAD_COUNT = 5;
@@ -22,7 +23,7 @@ function isPartitive(followingParts: Constituent[]): boolean {
     (part) => hasRole(part, 'comma', 'terminator', 'coordinator') || isArgument(part, 'nom', 'acc'),
   );
   if (!isNounPhrase(next)) return false;
-  return isBareQuantity(next) || isBarePieceCount(next) || (next.count?.role === 'quantifier' && !next.head);
+  return isBareQuantity(next) || isBarePieceCount(next) || isBareQuantifier(next);
 }
 
 function isActionNoun(phrase: NounPhrase): boolean {
@@ -37,8 +38,12 @@ function isMostlySingular(phrase: NounPhrase): boolean {
 /** Decides whether a form such as "steny", a genitive singular or a direct plural, is the genitive of `parent`. */
 function isAmbiguousGenitive(parent: NounPhrase, phrase: NounPhrase, followingParts: Constituent[]): boolean {
   const [next] = followingParts;
-  if (isMostlySingular(phrase) && !isMaterialPhrase(parent) && (isPerson(parent) || !isClitic(next))) return true;
-  if (phrase.head?.key.endsWith('osti') && (isPerson(parent) || !opensPredicate(next))) return true;
+  // The noun can instead open the next clause, unless it completes a person: "majiteľ haly".
+  const isBuilding = isMostlySingular(phrase) && !isMaterialPhrase(parent);
+  if (isBuilding && (isPerson(parent) || !isClitic(next))) return true;
+  const isAbstractNoun = hasSuffix(phrase.head?.key, ['osti']);
+  if (isAbstractNoun && (isPerson(parent) || !opensPredicate(next))) return true;
+
   if (parent.preposition || hasCategory(parent, 'machine')) return false;
   if ([parent, phrase].some((part) => isPerson(part) || isMaterialPhrase(part))) return false;
   return !opensPredicate(followingParts.find((part) => !hasRole(part, 'particle')));
@@ -50,8 +55,7 @@ function isGenitiveAttribute(parent: NounPhrase, phrase: NounPhrase, followingPa
 
   const [next] = followingParts;
   const expectsGenitive = hasCategory(parent, 'part') && !parent.preposition;
-  const isSubstance = isMaterialPhrase(phrase) || hasOption(phrase, 'unstocked');
-  if (isSubstance && isPartitive(followingParts)) {
+  if (isMeasurable(phrase) && isPartitive(followingParts)) {
     return expectsGenitive && (!opensPredicate(next) || hasOption(parent, 'piece'));
   }
   if (expectsGenitive) return true;

@@ -1,4 +1,5 @@
 import type { Role } from '../dictionary/reading';
+import { hasPrefix } from '../morphology/affixes';
 import type { GrammaticalCase, Slot } from '../morphology/grammar';
 import type { Token } from '../words/token';
 
@@ -39,6 +40,10 @@ export function findFirstToken(part: Constituent | undefined): Token | undefined
   return part.preposition ?? part.qualifiers[0] ?? part.count ?? part.modifiers[0] ?? part.head ?? part.details[0];
 }
 
+export function isListSeparator(part: Constituent | undefined): boolean {
+  return hasRole(part, 'coordinator', 'comma');
+}
+
 export function isClitic(part: Constituent | undefined): boolean {
   return hasRole(part, 'auxiliary', 'clitic');
 }
@@ -60,5 +65,5 @@ export function isCliticHost(part: Constituent | undefined, next: Constituent | 
 
 /** Returns whether `part` is an adjective that a quantity completes: "ryha dlhá 15 m". */
 export function isDimensionAdjective(part: Constituent | undefined): boolean {
-  return part?.role === 'adjective' && /^(?:dlh|vysok|hlbok|sirok|hrub)/.test(part.key);
+  return part?.role === 'adjective' && hasPrefix(part.key, ['dlh', 'vysok', 'hlbok', 'sirok', 'hrub']);
 }

@@ -1,16 +1,22 @@
 import { isFiniteVerb } from '../clauses/clause';
+import { hasNounCategory, isPieceNoun } from '../dictionary/noun-predicates';
+import type { Noun } from '../dictionary/reading';
 import { needsObject } from '../dictionary/verb-predicates';
-import { getCountedSlot, isDirectCase, isPluralSlot } from '../morphology/grammar';
+import { CASES, getCountedSlot, type GrammaticalCase, isPluralSlot, type Slot } from '../morphology/grammar';
+import { sliceAfter, sliceBefore } from '../words/nearby-words';
 import type { Token } from '../words/token';
 import { isDigits, isPersonCount } from '../words/token-predicates';
 import { hasKey, hasRole, isClitic } from './constituent';
 import { listCountedCases } from './resolve-cases';
 
+/** How many words on each side of a number are searched for what it counts. */
+const MAX_DISTANCE = 4;
+
 /** Returns whether the number at `index` counts a pronoun before it: "dali sme ich tam 45", "bolo nás 9". */
 function isCountingPronoun(tokens: Token[], index: number): boolean {
-  const word = tokens
-    .slice(Math.max(index - 4, 0), index)
-    .findLast((token) => !hasRole(token, 'adverb', 'particle', 'approximator'));
+  const word = sliceBefore(tokens, index, MAX_DISTANCE).findLast(
+    (token) => !hasRole(token, 'adverb', 'particle', 'approximator'),
+  );
   return isDigits(tokens[index]) && hasKey(word, 'ich', 'nas');
 }
 
@@ -20,33 +26,37 @@ function precedesClause(tokens: Token[], index: number): boolean {
   if (!isDigits(count) || !noun?.slots?.includes('nom.pl')) return false;
 
   // A high number would take the genitive, and a verb needs the number as its object.
-  const takesGenitive = getCountedSlot(count?.value ?? 0, 'nom') === 'gen.pl';
-  return takesGenitive
-    ? isClitic(next)
-    : isFiniteVerb(previous) && needsObject(previous.verb) && next?.role === 'auxiliary';
+  if (getCountedSlot(count?.value ?? 0, 'nom') === 'gen.pl') return isClitic(next);
+  return isFiniteVerb(previous) && needsObject(previous.verb) && next?.role === 'auxiliary';
+}
+
+/** Returns whether a number counts `noun` although a pronoun precedes it: "odviezli sme ich 3 kontajnery". */
+function canFollowCountedPronoun(noun: Noun, slots: Slot[]): boolean {
+  const { options, head } = noun.standard;
+  const isContainer = 'portion' in options || 'load' in options || head === 'kontajner';
+  return isContainer || (hasNounCategory(noun, 'person', 'time') && slots.every(isPluralSlot));
 }
 
 /** Returns whether the number at `index` counts the noun after it. */
 export function isCounting(tokens: Token[], index: number): boolean {
   const count = tokens[index];
-  const counted = tokens.slice(index + 1, index + 5).find(({ role }) => role !== 'adjective' && role !== 'code');
-  if (!count || !counted?.noun || !counted.slots || (counted.key === 'pani' && count.value !== 1)) return false;
-  if (['unit', 'measure'].includes(counted.noun.category)) return true;
-  if (counted.noun.category === 'time' && !Number.isInteger(count.value)) return true;
-  // Eastern speech counts with the nominative: "20 tabule".
-  if ('piece' in counted.noun.spoken.options && counted.noun.category === 'part') return true;
-  if (isPersonCount(count) && !['person', 'unknown'].includes(counted.noun.category)) return false;
-  if (precedesClause(tokens, index)) return false;
+  const { key, noun, slots } =
+    sliceAfter(tokens, index, MAX_DISTANCE).find((token) => !hasRole(token, 'adjective', 'code')) ?? {};
+  if (!count || !noun || !slots) return false;
+  // Without diacritics, the title "pani" is spelled like the plural "páni".
+  if (key === 'pani' && count.value !== 1) return false;
 
-  const isContainer =
-    'portion' in counted.noun.standard.options ||
-    'load' in counted.noun.standard.options ||
-    counted.noun.standard.head === 'kontajner';
-  const restatesPronoun =
-    isContainer || (counted.slots.every(isPluralSlot) && ['person', 'time'].includes(counted.noun.category));
-  if (isCountingPronoun(tokens, index) && !restatesPronoun) return false;
-  return listCountedCases(count, counted.slots, ['nom', 'acc', 'gen', 'dat', 'loc', 'ins']).some(
-    (grammaticalCase) =>
-      isDirectCase(grammaticalCase) || !isDigits(count) || tokens[index - 1]?.cases?.includes(grammaticalCase),
-  );
+  if (hasNounCategory(noun, 'unit', 'measure')) return true;
+  if (noun.category === 'time' && !Number.isInteger(count.value)) return true;
+  // Eastern speech counts with the nominative: "20 tabule".
+  if (isPieceNoun(noun)) return true;
+
+  if (isPersonCount(count) && !hasNounCategory(noun, 'person', 'unknown')) return false;
+  if (precedesClause(tokens, index)) return false;
+  if (isCountingPronoun(tokens, index) && !canFollowCountedPronoun(noun, slots)) return false;
+
+  // Digits do not show their case, so only a preposition can make it oblique.
+  const governedCases = tokens[index - 1]?.cases ?? [];
+  const cases: GrammaticalCase[] = isDigits(count) ? ['nom', 'acc', ...governedCases] : [...CASES];
+  return listCountedCases(count, slots, cases).length > 0;
 }

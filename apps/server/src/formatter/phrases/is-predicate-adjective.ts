@@ -1,8 +1,8 @@
 import { isLinkingVerb } from '../dictionary/verb-predicates';
 import { STATE_ADJECTIVES } from '../lexicon/adjectives';
-import { getCase, isDirectCase } from '../morphology/grammar';
+import { hasCase } from '../morphology/grammar';
 import type { Token } from '../words/token';
-import { isResultAdjective } from '../words/token-predicates';
+import { getAdjectiveLemma, isResultAdjective } from '../words/token-predicates';
 import { type Constituent, hasKey, hasRole, isClitic } from './constituent';
 import { hasPreposition, isAgent, isArgument, isNounPhrase, isTimeExpression } from './noun-phrase';
 import { listAgreeingSlots } from './resolve-cases';
@@ -11,13 +11,13 @@ const LOOKBEHIND_COUNT = 6;
 
 function describesPhrase(adjective: Token, part: Constituent | undefined): boolean {
   if (!isNounPhrase(part) || !isArgument(part, 'nom', 'acc') || isAgent(part)) return false;
-  return listAgreeingSlots([adjective], part.head).some((slot) => isDirectCase(getCase(slot)));
+  return hasCase(listAgreeingSlots([adjective], part.head), 'nom', 'acc');
 }
 
 /** Returns whether `token` completes a verb instead of modifying the next noun: "žľaby sú hotové | zvody chýbajú". */
 export function isPredicateAdjective(token: Token | undefined, precedingParts: Constituent[]): boolean {
-  const lemma = token?.adjective?.[0];
-  if (!token || !lemma) return false;
+  const lemma = getAdjectiveLemma(token);
+  if (!token || lemma === '') return false;
 
   const recentParts = precedingParts
     .slice(-LOOKBEHIND_COUNT)

@@ -1,4 +1,3 @@
-import type { MaterialUnit } from '@logbook/domain';
 import { isMaterial } from '../dictionary/noun-predicates';
 import type { NounCategory } from '../dictionary/reading';
 import { TITLES } from '../lexicon/names';
@@ -20,8 +19,18 @@ export function hasOption(phrase: NounPhrase | undefined, option: string): boole
   return option in (phrase?.head?.noun?.standard.options ?? {});
 }
 
+/** Returns whether `part` is a noun phrase whose normalized head is one of `keys`. */
+export function hasHead(part: Constituent | undefined, ...keys: string[]): boolean {
+  return isNounPhrase(part) && hasKey(part.head, ...keys);
+}
+
 export function isMaterialPhrase(part: Constituent | undefined): boolean {
   return isNounPhrase(part) && isMaterial(part.head?.noun);
+}
+
+/** Returns whether `phrase` names a material, or something that is measured like one: "sutina". */
+export function isMeasurable(phrase: NounPhrase): boolean {
+  return isMaterialPhrase(phrase) || hasOption(phrase, 'unstocked');
 }
 
 export function isTimeExpression(part: Constituent | undefined): boolean {
@@ -46,27 +55,14 @@ export function isAgent(part: Constituent | undefined): boolean {
   return isPerson(part) || hasCategory(part, 'machine', 'organization') || hasOption(part, 'animal');
 }
 
-/** Returns whether `part` is a quantity that names no material: "3 kubíky", "osem". */
-export function isBareQuantity(part: Constituent | undefined): boolean {
-  return isNounPhrase(part) && part.count?.value !== undefined && !part.head && part.unit?.noun?.category !== 'measure';
+/** Returns whether `part` is a machine in the instrumental: "bagrom". */
+export function isMachineInstrument(part: Constituent | undefined): boolean {
+  return hasCategory(part, 'machine') && isArgument(part, 'ins');
 }
 
-/** Returns whether `part` counts pieces without naming their material: "22 dosiek". */
-export function isBarePieceCount(part: Constituent): boolean {
-  return (
-    isNounPhrase(part) &&
-    hasOption(part, 'piece') &&
-    part.count !== undefined &&
-    !part.unit &&
-    !part.attribute &&
-    part.modifiers.length === 0
-  );
-}
-
-/** Returns whether `unit` can measure `material`. A product does not come in bags, buckets, cartridges or litres. */
-export function isCompatibleUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
-  if (hasCategory(material, 'compound')) return unit !== 'm';
-  return !hasCategory(material, 'product') || !['vrece', 'vedro', 'kartuša', 'l'].includes(unit ?? '');
+/** Returns whether `part` is a preposition with a pronoun: "na ňu". */
+export function hasPronounComplement(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && hasRole(part.details[0], 'pronoun');
 }
 
 export function isTitle(part: Constituent | undefined): boolean {
@@ -83,9 +79,4 @@ export function isPrepositional(part: Constituent | undefined): boolean {
 
 export function hasPreposition(part: Constituent | undefined, ...keys: string[]): boolean {
   return isNounPhrase(part) && hasKey(part.preposition, ...keys);
-}
-
-/** Returns whether `unit` can measure the extent of work instead of a material. */
-export function isExtentUnit(unit: MaterialUnit | undefined): boolean {
-  return unit === 'm' || unit === 'm²';
 }

@@ -1,4 +1,5 @@
-import { getCase, isPluralSlot } from '../morphology/grammar';
+import { hasNounCategory } from '../dictionary/noun-predicates';
+import { hasCase, isPluralSlot } from '../morphology/grammar';
 import type { Token } from '../words/token';
 import { type Constituent, hasRole, type NounPhrase } from './constituent';
 import { countDetails } from './count-details';
@@ -18,11 +19,11 @@ function parseHead(
   const head = tokens[start + modifiers.length];
   const slots = listAgreeingSlots(modifiers, head);
   const fitsQuantity = quantity.unit
-    ? slots.some((slot) => slot.startsWith('gen')) && !['time', 'person'].includes(head?.noun?.category ?? '')
+    ? hasCase(slots, 'gen') && !hasNounCategory(head?.noun, 'time', 'person')
     : !quantity.count || isCounting(tokens, start - 1);
   // In "na dvadsiateho | drôtu zostalo", the noun agrees with the adjective in a case that the preposition excludes.
   const governedCases = modifiers.length > 0 ? tokens[start - 1]?.cases : undefined;
-  const fitsPreposition = !governedCases || slots.some((slot) => governedCases.includes(getCase(slot)));
+  const fitsPreposition = !governedCases || hasCase(slots, ...governedCases);
   if (slots.length === 0 || !fitsQuantity || !fitsPreposition) return { result: { modifiers: [] }, end: start };
   return { result: { modifiers, head }, end: start + modifiers.length + 1 };
 }
@@ -36,8 +37,8 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
   const preposition = tokens[start]?.role === 'preposition' ? tokens[start] : undefined;
   const quantity = parseQuantityWords(tokens, start + (preposition ? 1 : 0));
   const { result: nominal, end: headEnd } = parseHead(tokens, quantity.end, quantity.result);
-  const hasCount = quantity.result.count !== undefined;
-  let end = headEnd + countDetails(tokens, headEnd, nominal.head, hasCount);
+  const isCounted = quantity.result.count !== undefined;
+  let end = headEnd + countDetails(tokens, headEnd, nominal.head, isCounted);
 
   if (preposition && end === start + 1) {
     // The complement is a pronoun or a word without a noun reading: "na to", "na zajtra".
@@ -70,8 +71,8 @@ function parseNounPhrase(tokens: Token[], start: number): Parsed<NounPhrase> | u
 function sharePreposition(phrase: NounPhrase, precedingParts: Constituent[]): NounPhrase {
   const [first, conjunction] = precedingParts.slice(-2);
   const preposition = isNounPhrase(first) && !first.slots.some(isPluralSlot) ? first.preposition : undefined;
-  if (preposition?.key !== 'medzi' || preposition.text === '' || conjunction?.key !== 'a' || phrase.preposition)
-    return phrase;
+  const isSpokenBetween = preposition?.key === 'medzi' && preposition.text !== '';
+  if (!isSpokenBetween || conjunction?.key !== 'a' || phrase.preposition) return phrase;
   return resolveCases({ ...phrase, preposition: { ...preposition, text: '' } });
 }
 

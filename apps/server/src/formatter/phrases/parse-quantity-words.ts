@@ -1,6 +1,10 @@
-import { isMaterial } from '../dictionary/noun-predicates';
+import { hasNounCategory, isIndeclinable, isMaterial } from '../dictionary/noun-predicates';
+import { hasClass } from '../dictionary/verb-predicates';
+import { hasSuffix } from '../morphology/affixes';
+import { hasCase } from '../morphology/grammar';
+import { sliceBefore } from '../words/nearby-words';
 import { createToken, type Token } from '../words/token';
-import { isResultAdjective } from '../words/token-predicates';
+import { isFormOf, isResultAdjective } from '../words/token-predicates';
 import { hasRole, type NounPhrase, opensPredicate } from './constituent';
 import { takeModifiers, takeWhile } from './take-modifiers';
 
@@ -14,37 +18,41 @@ export type QuantityWords = Pick<NounPhrase, 'qualifiers' | 'count' | 'unitModif
 
 const IMPLICIT_COUNT: Token = { ...createToken('1', 'number'), key: '', value: 1 };
 
-function isUnitSymbol({ noun }: Token): boolean {
-  return noun !== undefined && 'indeclinable' in noun.spoken.options;
-}
+/** How many words can separate a unit from its material or from the verb that uses it up. */
+const MAX_MATERIAL_DISTANCE = 4;
+/** Units that are never the name of an object, unlike "meter" or "paleta". */
+const UNAMBIGUOUS_UNIT_KEYS = ['kubik', 'kilo', 'tonu', 'liter'];
 
 /** Returns whether a unit without a number means one: "paletu tehál", "lepidla išlo vrece". */
 function isImplicitQuantity(tokens: Token[], unitIndex: number): boolean {
-  const unit = tokens[unitIndex];
+  const [previous, unit] = [tokens[unitIndex - 1], tokens[unitIndex]];
+  if (!unit?.noun?.unit) return false;
   // Digits that form no number still state the count: "3x50 m".
-  if (!unit?.noun?.unit || (isUnitSymbol(unit) && /^\d/.test(tokens[unitIndex - 1]?.key ?? ''))) return false;
-  if (tokens[unitIndex - 1]?.adjective?.[0] === 'jeden' || /^(?:kubik|kilo|tonu|liter)$/.test(unit.key)) return true;
+  if (isIndeclinable(unit.noun) && /^\d/.test(previous?.key ?? '')) return false;
+  if (isFormOf(previous, 'jeden') || UNAMBIGUOUS_UNIT_KEYS.includes(unit.key)) return true;
   if (!unit.slots?.some((slot) => slot === 'nom.sg' || slot === 'acc.sg' || slot === 'ins.sg')) return false;
 
   const next = tokens[unitIndex + 1 + takeModifiers(tokens, unitIndex + 1).length];
-  if (next?.slots?.some((slot) => slot.startsWith('gen')))
-    return unit.noun.unit !== 'ks' || next.noun?.category === 'product';
-  const precedingTokens = tokens.slice(Math.max(unitIndex - 4, 0), unitIndex);
-  const followsMaterial = precedingTokens.some(
-    ({ noun, verb }) => isMaterial(noun) || verb?.verbClass === 'consume' || verb?.verbClass === 'go',
-  );
+  if (hasCase(next?.slots, 'gen')) return unit.noun.unit !== 'ks' || next?.noun?.category === 'product';
 
-  return followsMaterial && !hasRole(tokens[unitIndex - 1], 'preposition', 'clockTime');
+  const followsMaterial = sliceBefore(tokens, unitIndex, MAX_MATERIAL_DISTANCE).some(
+    ({ noun, verb }) => isMaterial(noun) || hasClass(verb, 'consume', 'go'),
+  );
+  return followsMaterial && !hasRole(previous, 'preposition', 'clockTime');
+}
+
+/** Returns whether `token`, at `index`, qualifies a number after it: "približne 5", "ďalších 5". */
+function isQualifier(token: Token, tokens: Token[], index: number): boolean {
+  if (token.role !== 'adjective') return token.role === 'approximator';
+  if (tokens[index + 1]?.role !== 'number' || !hasSuffix(token.key, ['e', 'ch'])) return false;
+
+  // The number opens a clause in "okná sú osadené | dve chýbajú".
+  const endsClause = isResultAdjective(token) && opensPredicate(tokens[index + 2]);
+  return !endsClause;
 }
 
 export function parseQuantityWords(tokens: Token[], start: number): Parsed<QuantityWords> {
-  const qualifiers = takeWhile(tokens, start, (token, index) => {
-    const precedesNumber =
-      tokens[index + 1]?.role === 'number' && !(isResultAdjective(token) && opensPredicate(tokens[index + 2]));
-    return (
-      token.role === 'approximator' || (token.role === 'adjective' && precedesNumber && /(?:e|ch)$/.test(token.key))
-    );
-  });
+  const qualifiers = takeWhile(tokens, start, (token, index) => isQualifier(token, tokens, index));
   const countIndex = start + qualifiers.length;
   const spokenCount = hasRole(tokens[countIndex], 'number', 'quantifier') ? tokens[countIndex] : undefined;
   const countEnd = countIndex + (spokenCount ? 1 : 0);
@@ -54,7 +62,7 @@ export function parseQuantityWords(tokens: Token[], start: number): Parsed<Quant
   const count = spokenCount ?? (isImplicitQuantity(tokens, unitIndex) ? IMPLICIT_COUNT : undefined);
 
   if (!count) return { result: { qualifiers: [], unitModifiers: [] }, end: start };
-  if (unit?.noun?.category === 'unit' || unit?.noun?.category === 'measure') {
+  if (hasNounCategory(unit?.noun, 'unit', 'measure')) {
     return { result: { qualifiers, count, unitModifiers, unit }, end: unitIndex + 1 };
   }
   return { result: { qualifiers, count, unitModifiers: [] }, end: countEnd };

@@ -1,16 +1,9 @@
 import { isConjunction } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
+import { sliceAfter } from '../words/nearby-words';
 import { type Constituent, hasKey, hasRole, isCliticHost, type NounPhrase, opensPredicate } from './constituent';
-import {
-  hasCategory,
-  hasOption,
-  isArgument,
-  isBareQuantity,
-  isCompatibleUnit,
-  isMaterialPhrase,
-  isNounPhrase,
-  isPrepositional,
-} from './noun-phrase';
+import { hasCategory, hasOption, isArgument, isMaterialPhrase, isNounPhrase, isPrepositional } from './noun-phrase';
+import { findStockUnit, hasCount, isBareQuantity, isCompatibleUnit } from './quantity-predicates';
 import { resolveCases } from './resolve-cases';
 import { removeNoun, removeQuantity } from './transform-noun-phrase';
 
@@ -37,7 +30,7 @@ function expectsQuantity(precedingParts: Constituent[]): boolean {
 /** Returns whether the unit of `phrase` measures the work instead of its material: "210 m² | omietky išlo 80 vriec". */
 function isExtent(phrase: NounPhrase): boolean {
   return (
-    phrase.unit?.noun?.category === 'measure' || (phrase.unit?.noun?.unit === 'm²' && hasCategory(phrase, 'compound'))
+    phrase.unit?.noun?.category === 'measure' || (findStockUnit(phrase) === 'm²' && hasCategory(phrase, 'compound'))
   );
 }
 
@@ -76,7 +69,7 @@ function ownsLaterQuantity(phrase: NounPhrase, precedingParts: Constituent[], fo
 
   if (canOpenClause && startsBareConsumption(followingParts)) return true;
   if (isExtent(phrase) && isPrepositional(first) && startsBareConsumption(followingParts.slice(1))) return true;
-  return !isCompatibleUnit(phrase, phrase.unit?.noun?.unit) || expectsQuantity(precedingParts);
+  return !isCompatibleUnit(phrase, findStockUnit(phrase)) || expectsQuantity(precedingParts);
 }
 
 function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], followingParts: Constituent[]): boolean {
@@ -86,8 +79,7 @@ function isMisbound(phrase: NounPhrase, precedingParts: Constituent[], following
   if (followsPartitive && !phrase.preposition && opensPredicate(first) && !isCliticHost(first, second)) return true;
 
   const next = followingParts.find((part) => !isPredicateWord(part) && !isPrepositional(part));
-  if (isMaterialPhrase(phrase) && isNounPhrase(next) && next.count)
-    return ownsLaterQuantity(phrase, precedingParts, followingParts);
+  if (isMaterialPhrase(phrase) && hasCount(next)) return ownsLaterQuantity(phrase, precedingParts, followingParts);
 
   const nextWord = followingParts.find((part) => !hasRole(part, 'particle', 'adverb'));
   return !phrase.preposition && opensNextClause(phrase, precedingParts, nextWord);
@@ -108,7 +100,7 @@ export function rebindQuantities(parts: Constituent[]): Constituent[] {
       isNounPhrase(part) &&
       part.count &&
       part.head &&
-      isMisbound(part, result.slice(-1 - MAX_DISTANCE), parts.slice(index + 1, index + 1 + MAX_DISTANCE));
+      isMisbound(part, result.slice(-1 - MAX_DISTANCE), sliceAfter(parts, index, MAX_DISTANCE));
     result.push(...(isSplit ? splitPhrase(part) : [part]));
   }
   return result;

@@ -1,4 +1,5 @@
 import { normalizeWord } from '../dictionary/normalize-word';
+import { isSlangNoun } from '../dictionary/noun-predicates';
 import type { Reading } from '../dictionary/reading';
 import { declineAdjective } from '../morphology/decline-adjective';
 import {
@@ -6,6 +7,7 @@ import {
   getCase,
   getCountedSlot,
   type GrammaticalCase,
+  hasCase,
   isDirectCase,
   type Slot,
 } from '../morphology/grammar';
@@ -35,12 +37,11 @@ export function listCountedCases(count: Token, slots: Slot[], cases = CASES_WITH
   // Speakers vary after a fraction or a compound numeral: "dva a pol kubíky", "dvadsaťdva vrecia".
   const isAnyDirectForm =
     value === undefined || !Number.isInteger(value) || (value > 20 && [1, 2, 3, 4].includes(value % 10));
-  return cases.filter((grammaticalCase) => {
-    if (slots.includes(getCountedSlot(value ?? 0, grammaticalCase))) return true;
-    return (
-      isAnyDirectForm && ['nom', 'acc'].includes(grammaticalCase) && slots.some((slot) => /^gen|^nom\.pl/.test(slot))
-    );
-  });
+  const hasVariantForm = isAnyDirectForm && (hasCase(slots, 'gen') || slots.includes('nom.pl'));
+  return cases.filter(
+    (grammaticalCase) =>
+      slots.includes(getCountedSlot(value ?? 0, grammaticalCase)) || (hasVariantForm && isDirectCase(grammaticalCase)),
+  );
 }
 
 function listDefaultCases(allowedCases: GrammaticalCase[]): GrammaticalCase[] {
@@ -70,7 +71,7 @@ export function resolveCases(phrase: NounPhrase): NounPhrase {
     headSlots.filter((slot) => getCase(slot) === grammaticalCase),
   );
   // A dialect ending fits no slot, and a preposition with one case then decides.
-  if (slots.length === 0 && allowedCases.length === 1 && head.noun?.written !== head.noun?.spoken) {
+  if (slots.length === 0 && allowedCases.length === 1 && isSlangNoun(head.noun)) {
     return { ...phrase, slots: headSlots, cases: allowedCases };
   }
   return { ...phrase, slots, cases: [...new Set(slots.map(getCase))] };

@@ -1,6 +1,7 @@
 import type { Clause, Segment } from '../clauses/clause';
 import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
-import { isArgument, isBareQuantity, isNounPhrase, isPrepositional, isTimeExpression } from '../phrases/noun-phrase';
+import { isArgument, isNounPhrase, isPrepositional, isTimeExpression } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { createToken } from '../words/token';
 import { isCopula, type Predicate } from './predicate';
 

@@ -5,13 +5,12 @@ import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/c
 import {
   hasCategory,
   isArgument,
-  isBarePieceCount,
-  isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
+import { findStockUnit, isBarePieceCount, isBareQuantity } from '../phrases/quantity-predicates';
 import { createToken } from '../words/token';
 import { REFLEXIVE } from './apply-predicate';
 import { isDetachedAmount } from './is-detached-amount';
@@ -39,7 +38,7 @@ function separateInstrument(tail: Constituent[]): [amounts: Constituent[], instr
 }
 
 function createConsumptionParts(opening: Constituent[], amount: NounPhrase, tail: Constituent[]): Constituent[] {
-  const isCountable = ['ks', 'm', 'm²'].includes(amount.unit?.noun?.unit ?? 'ks');
+  const isCountable = ['ks', 'm', 'm²'].includes(findStockUnit(amount) ?? 'ks');
   const verb = createToken(
     (isCountable ? USE : CONSUME)[getAgreeingForm(getAgreement(amount, 'written'), true)],
     'verb',
@@ -60,7 +59,7 @@ function labelAmount(clause: ClassifiedClause): ClassifiedClause {
     return clause;
 
   const index = parts.indexOf(amount);
-  const unit = amount.head ? 'ks' : amount.unit?.noun?.unit;
+  const unit = amount.head ? 'ks' : findStockUnit(amount);
   const isSupply =
     status === 'delivered' ||
     clause.action === 'consume' ||

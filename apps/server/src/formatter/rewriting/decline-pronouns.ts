@@ -1,8 +1,9 @@
 import { getAgreement } from '../clauses/agreement';
 import type { Clause } from '../clauses/clause';
 import type { GrammaticalCase } from '../morphology/grammar';
-import { type Constituent, hasRole, isWeakPronoun, type NounPhrase } from '../phrases/constituent';
-import { isArgument, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
+import { type Constituent, isListSeparator, isWeakPronoun, type NounPhrase } from '../phrases/constituent';
+import { isArgument, isNounPhrase } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
 import type { Token } from '../words/token';
 
@@ -37,7 +38,7 @@ function declinePronoun(pronoun: Token, referents: NounPhrase[], forms: PronounF
 /** Returns the phrases to which the pronoun at `index` of `clause` can refer, in spoken order. */
 function listReferents({ parts, subject }: Clause, index: number, previous: Clause | undefined): NounPhrase[] {
   // A pronoun refers to the subject of its own clause only after a conjunction: "prišla žaba a za ňou valec".
-  const conjunctionIndex = parts.slice(0, index).findLastIndex((part) => hasRole(part, 'coordinator', 'comma'));
+  const conjunctionIndex = parts.slice(0, index).findLastIndex(isListSeparator);
   const ownParts = parts.slice(0, index).filter((part, partIndex) => part !== subject || partIndex < conjunctionIndex);
   return [...(previous?.parts ?? []), ...ownParts]
     .filter(isNounPhrase)

@@ -3,7 +3,8 @@ import { hasWord } from '../clauses/clause';
 import type { Argument, ArgumentCategory } from '../lexicon/verb-senses/verb-sense';
 import { isImpersonalForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasRole, type NounPhrase } from '../phrases/constituent';
-import { hasOption, isArgument, isBareQuantity, isNounPhrase } from '../phrases/noun-phrase';
+import { hasOption, isArgument, isNounPhrase } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { findAdjectiveAgreement } from './get-object-agreement';
 
 export interface ClauseArguments {

@@ -1,9 +1,11 @@
 import { isPluralTerm } from '../clauses/agreement';
+import { isSlangNoun } from '../dictionary/noun-predicates';
 import { NUMBERED_NOUN_STARTS } from '../lexicon/names';
 import { hasPrefix } from '../morphology/affixes';
 import { createSlot, type Slot } from '../morphology/grammar';
 import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasOption, isMaterialPhrase } from '../phrases/noun-phrase';
+import { findStockUnit } from '../phrases/quantity-predicates';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import type { Token } from '../words/token';
 import { formatApposition, formatNominal } from './format-nominal';
@@ -22,7 +24,7 @@ function formatPreposition({ preposition, head }: NounPhrase, nextWords: string)
   const forms = VOCALIZED_PREPOSITIONS.find(([short, vocalized]) =>
     [short, vocalized].includes(preposition?.key ?? ''),
   );
-  const isReworded = head?.noun?.written !== head?.noun?.spoken;
+  const isReworded = isSlangNoun(head?.noun);
   if (!forms || !isReworded || /^\d/.test(nextWords)) return preposition?.text ?? '';
 
   const [short, vocalized, trigger] = forms;
@@ -33,7 +35,7 @@ function formatPreposition({ preposition, head }: NounPhrase, nextWords: string)
 function countsPieces(phrase: NounPhrase): boolean {
   const isCountable =
     hasCategory(phrase, 'product') && !hasOption(phrase, 'mass') && phrase.head?.noun?.written.gender === 'feminine';
-  return isCountable && phrase.unit?.noun?.unit === 'ks' && phrase.count?.value !== 1;
+  return isCountable && findStockUnit(phrase) === 'ks' && phrase.count?.value !== 1;
 }
 
 function getHeadSlot(phrase: NounPhrase, head: Token): Slot {

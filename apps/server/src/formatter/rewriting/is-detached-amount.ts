@@ -1,7 +1,14 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, isConjunction } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/is-trailing-amount';
-import { type Constituent, hasKey, hasRole, isDimensionAdjective, type NounPhrase } from '../phrases/constituent';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isDimensionAdjective,
+  isListSeparator,
+  type NounPhrase,
+} from '../phrases/constituent';
 import {
   hasCategory,
   isAgent,
@@ -22,7 +29,7 @@ function continuesList({ parts, action }: ClassifiedClause, previous: NounPhrase
     previous.unit !== undefined && !hasCategory(previous, 'general') && previous === parts.find(isInanimateArgument);
   if (!isMaterialPhrase(previous) && !isFirstAmount) return false;
   const separators = parts.slice(parts.indexOf(previous), parts.indexOf(amount));
-  if (separators.findLast((part) => hasRole(part, 'coordinator', 'comma'))?.role === 'coordinator') return true;
+  if (separators.findLast(isListSeparator)?.role === 'coordinator') return true;
   const needsOtherVerb = action === 'install' && hasCategory(previous, 'product') && hasCategory(amount, 'compound');
   return previous.count !== undefined && !needsOtherVerb;
 }

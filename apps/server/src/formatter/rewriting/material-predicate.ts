@@ -8,11 +8,11 @@ import {
   hasCategory,
   hasOption,
   hasPreposition,
-  isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
   isTimeExpression,
 } from '../phrases/noun-phrase';
+import { findStockUnit, isBareQuantity } from '../phrases/quantity-predicates';
 import { isDigits } from '../words/token-predicates';
 import { CONSUME, createPassive, DELIVER, formatComplement, formatVerb, type Predicate, USE } from './predicate';
 
@@ -48,7 +48,7 @@ function isNextLayer({ parts: [first] }: Clause, verb: Verb): boolean {
 }
 
 function isSupply(phrase: NounPhrase): boolean {
-  const isQuantity = phrase.unit?.noun?.unit !== undefined || (isBareQuantity(phrase) && isDigits(phrase.count));
+  const isQuantity = findStockUnit(phrase) !== undefined || (isBareQuantity(phrase) && isDigits(phrase.count));
   const isContainer =
     hasOption(phrase, 'piece') || (hasOption(phrase, 'portion') && isMaterialPhrase(phrase.attribute));
   return isMaterialPhrase(phrase) || isQuantity || isContainer;

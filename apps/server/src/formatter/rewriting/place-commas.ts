@@ -1,13 +1,19 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
 import { isTrailingAmount } from '../clauses/is-trailing-amount';
-import { type Constituent, hasKey, hasRole, isDimensionAdjective, type NounPhrase } from '../phrases/constituent';
+import {
+  type Constituent,
+  hasKey,
+  hasRole,
+  isDimensionAdjective,
+  isListSeparator,
+  type NounPhrase,
+} from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
   hasPreposition,
   isAgent,
   isArgument,
-  isBareQuantity,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
@@ -15,6 +21,7 @@ import {
   isTimeExpression,
   isTitle,
 } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { AND, COMMA } from '../words/token';
 import { isDigits } from '../words/token-predicates';
 import { isCopula } from './predicate';
@@ -74,7 +81,7 @@ function insertCommas(parts: Constituent[]): Constituent[] {
 
     const hasComplement = isCopula(part) || part.verb?.verbClass === 'have';
     const endsList = part.role === 'verb' && (hasComplement || isAgent(lastInanimate) || !isPrepositional(next));
-    if (endsList || hasRole(part, 'coordinator', 'comma')) lastInanimate = undefined;
+    if (endsList || isListSeparator(part)) lastInanimate = undefined;
     else if (isNounPhrase(part) && isArgument(part, 'nom', 'acc') && !hasCategory(part, 'person', 'organization'))
       lastInanimate = part;
   }

@@ -1,7 +1,8 @@
 import { hasWord, isConjunction, type Segment } from '../clauses/clause';
 import type { Mention } from '../items/mention';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
-import { isBareQuantity, isMaterialPhrase, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
+import { isMaterialPhrase, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { convertToSubject, mergeQuantity } from '../phrases/transform-noun-phrase';
 import { AND, COMMA, FULL_STOP } from '../words/token';
 import { isDigits } from '../words/token-predicates';

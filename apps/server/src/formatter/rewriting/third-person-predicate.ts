@@ -1,6 +1,7 @@
 import { canBeSubject, getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { isSlangNoun } from '../dictionary/noun-predicates';
 import type { Verb } from '../dictionary/reading';
 import { isSlangVerb } from '../dictionary/verb-predicates';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
@@ -11,10 +12,10 @@ import {
   hasOption,
   hasPreposition,
   isAgent,
-  isBareQuantity,
   isNounPhrase,
   isTimeExpression,
 } from '../phrases/noun-phrase';
+import { isBareQuantity } from '../phrases/quantity-predicates';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { getObjectAgreement } from './get-object-agreement';
 import { findMaterialPredicate } from './material-predicate';
@@ -81,6 +82,6 @@ export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): 
   // Only the spoken verb shows the gender of the omitted noun in "jedna bola rozbitá".
   const isBareOne = count?.value === 1 && !head && !unit;
   const isCounted = isOwnSubject && count !== undefined && !isBareOne;
-  const canChangeAgreement = head?.noun?.written !== head?.noun?.spoken || isCounted;
+  const canChangeAgreement = isSlangNoun(head?.noun) || isCounted;
   return materialPredicate ?? (canChangeAgreement ? { text: formatVerb(verb, agreement) } : undefined);
 }

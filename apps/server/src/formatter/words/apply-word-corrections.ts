@@ -1,7 +1,5 @@
 import type { Role } from '../dictionary/reading';
-import { splitWords } from '../lexicon/split-text';
 import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
-import { joinKeys } from './nearby-words';
 import { replaceMatches, type TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
 
@@ -26,9 +24,10 @@ function matchRepeatedWord(tokens: Token[], index: number): TokenMatch | undefin
   const repeatedIndex = index + 1 + markers.length;
   if (!token || !hasKey(markers.at(-1), 'nie') || tokens[repeatedIndex]?.key !== token.key) return undefined;
 
-  const separators = /^(?:, ale|,|ale)(?= |$)/.exec(joinKeys(tokens, repeatedIndex + 1, repeatedIndex + 3))?.[0] ?? '';
-  const length = markers.length + 2 + splitWords(separators).length;
-  return { tokens: [token, createToken('pardon', 'correction')], length };
+  let end = repeatedIndex + 1;
+  if (hasKey(tokens[end], ',')) end++;
+  if (hasKey(tokens[end], 'ale')) end++;
+  return { tokens: [token, createToken('pardon', 'correction')], length: end - index };
 }
 
 /** Returns whether `replacement` is the same part of speech as `retracted`, in the same form. */
@@ -45,10 +44,10 @@ function matchRetractedWord(tokens: Token[], index: number): TokenMatch | undefi
   if (!markers.some(({ role }) => role === 'correction')) return undefined;
 
   const [previous, next] = [tokens[index - 1], tokens[index + 1 + markers.length]];
-  const length = 1 + markers.length + Number(previous?.role === 'preposition' && previous.key === next?.key);
+  const repeatsPreposition = previous?.role === 'preposition' && previous.key === next?.key;
+  const length = 1 + markers.length + (repeatsPreposition ? 1 : 0);
   // Between two verbs, "teda" more often means "therefore".
-  const isConsequence =
-    token.verb !== undefined && markers.some(({ key }) => key === 'teda') && !isClitic(tokens[index - 1]);
+  const isConsequence = token.verb !== undefined && markers.some(({ key }) => key === 'teda') && !isClitic(previous);
   return isParallelWord(token, tokens[index + length]) && !isConsequence ? { tokens: [], length } : undefined;
 }
 

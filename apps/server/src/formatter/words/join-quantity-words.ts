@@ -1,5 +1,5 @@
 import { listReadings } from '../dictionary/dictionary';
-import { isCountableProduct, isMaterial } from '../dictionary/noun-predicates';
+import { hasNounCategory, isCountableProduct, isMaterial } from '../dictionary/noun-predicates';
 import { hasKey } from '../phrases/constituent';
 import { matchMultiplier, MULTIPLICATION_KEYS } from './match-multiplier';
 import { matchNumber } from './match-number';
@@ -15,10 +15,11 @@ function countsNextWord(tokens: Token[], index: number): boolean {
   const next = tokens[index + 1];
   const plural = listReadings(next?.key ?? '').find(({ slots }) => slots?.includes('nom.pl'));
   if (!plural?.noun) return hasKey(next, ...MULTIPLICATION_KEYS);
-  if (['unit', 'measure', 'time', 'person', 'machine'].includes(plural.noun.category)) return true;
+  if (hasNounCategory(plural.noun, 'unit', 'measure', 'time', 'person', 'machine')) return true;
 
   // A feminine plural is also the genitive that an area takes: "20 m 2 dlažby".
-  const followsMaterial = hasReading(tokens[index - 3], ({ noun }) => isMaterial(noun));
+  const wordBeforeLength = tokens[index - 3];
+  const followsMaterial = hasReading(wordBeforeLength, ({ noun }) => isMaterial(noun));
   return !plural.slots?.includes('gen.sg') || (followsMaterial && isCountableProduct(plural.noun));
 }
 

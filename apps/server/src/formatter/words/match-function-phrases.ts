@@ -1,13 +1,17 @@
 import { isMaterial } from '../dictionary/noun-predicates';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
-import { joinKeys } from './nearby-words';
+import { joinKeys, sliceAfter, sliceBefore } from './nearby-words';
 import type { TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
+
+/** How many words on each side of a function word are searched for the rest of its clause. */
+const LOOKBEHIND_COUNT = 8;
+const LOOKAHEAD_COUNT = 7;
 
 /** Reorders "vyšlo to na 9 balíkov" to "vyšlo na to 9 balíkov", whose quantity is the subject. */
 export function matchResultAmount(tokens: Token[], index: number): TokenMatch | undefined {
   if (tokens[index - 1]?.key !== 'vyslo' || joinKeys(tokens, index, index + 2) !== 'to na') return undefined;
-  const hasStockUnit = tokens.slice(index + 2, index + 9).some(({ noun }) => noun?.unit);
+  const hasStockUnit = sliceAfter(tokens, index + 1, LOOKAHEAD_COUNT).some(({ noun }) => noun?.unit);
   return hasStockUnit ? { tokens: tokens.slice(index, index + 2).reverse(), length: 2 } : undefined;
 }
 
@@ -22,9 +26,9 @@ export function matchLimitedCondition(tokens: Token[], index: number): TokenMatc
 export function matchInnerConsequence(tokens: Token[], index: number): TokenMatch | undefined {
   const token = tokens[index];
   if (token?.key !== 'preto' || !hasRole(tokens[index - 1], 'noun', 'timeAdverb', 'pronoun')) return undefined;
-  const boundary = tokens
-    .slice(Math.max(index - 8, 0), index)
-    .findLast((word) => hasRole(word, 'verb', 'comma', 'terminator'));
+  const boundary = sliceBefore(tokens, index, LOOKBEHIND_COUNT).findLast((word) =>
+    hasRole(word, 'verb', 'comma', 'terminator'),
+  );
   return boundary?.role === 'verb' || isClitic(tokens[index + 1])
     ? undefined
     : { tokens: [{ ...token, role: 'adverb' }], length: 1 };
@@ -45,6 +49,6 @@ export function matchMannerAdverb(tokens: Token[], index: number): TokenMatch | 
 
   const verb = (hasKey(previous, 'to') ? tokens[index - 2] : previous)?.verb;
   const isManner = verb?.spokenInfinitive === 'chcieť' && !verb.isNegated;
-  const endsSentence = verb !== undefined && !tokens.slice(index + 1, index + 8).some(opensPredicate);
+  const endsSentence = verb !== undefined && !sliceAfter(tokens, index, LOOKAHEAD_COUNT).some(opensPredicate);
   return isManner || endsSentence ? { tokens: [createToken('takto', 'adverb')], length: 1 } : undefined;
 }

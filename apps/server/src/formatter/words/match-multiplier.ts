@@ -4,6 +4,7 @@ import { PACKAGE_UNITS } from '../lexicon/units';
 import { isPluralSlot } from '../morphology/grammar';
 import { hasKey } from '../phrases/constituent';
 import { createNumberToken, matchNumber, parseCardinal } from './match-number';
+import { sliceBefore } from './nearby-words';
 import { hasReading } from './possible-readings';
 import type { TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
@@ -70,9 +71,9 @@ export function matchMultiplier(tokens: Token[], index: number): TokenMatch | un
   const nextTokens = tokens.slice(index + length, index + length + CONTEXT_WORD_COUNT);
 
   // In "natreli sme to dva krát, 10 litrov", the multiplier counts the coats.
-  const countsCoats = tokens
-    .slice(Math.max(index - CONTEXT_WORD_COUNT, 0), index)
-    .some((token) => hasReading(token, ({ verb }) => verb?.verbClass === 'treat'));
+  const countsCoats = sliceBefore(tokens, index, CONTEXT_WORD_COUNT).some((token) =>
+    hasReading(token, ({ verb }) => verb?.verbClass === 'treat'),
+  );
   const packages = countsCoats ? undefined : matchPackages(multiplier, nextTokens);
   if (packages || length === 1) return packages;
 

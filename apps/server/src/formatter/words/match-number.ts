@@ -1,5 +1,6 @@
 import { formatNumber } from '@logbook/domain';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
+import { hasKey } from '../phrases/constituent';
 import { joinKeys } from './nearby-words';
 import { createToken, type Token } from './token';
 
@@ -62,14 +63,14 @@ function matchRationalNumber(tokens: Token[], start: number): NumberMatch | unde
   const addedFraction = findAddedFraction(tokens, end);
   if (addedFraction) return { value: integer.value + addedFraction, length: integer.length + 2 };
 
-  const decimals = /^cel(?:a|e|ych)$/.test(tokens[end]?.key ?? '') ? matchInteger(tokens, end + 1) : undefined;
+  const decimals = hasKey(tokens[end], 'cela', 'cele', 'celych') ? matchInteger(tokens, end + 1) : undefined;
   const value = Number(`${integer.value}.${decimals?.value}`);
   return decimals && value > 0 ? { value, length: integer.length + 1 + decimals.length } : integer;
 }
 
-/** Matches the integer, fraction or decimal number that starts at `tokens[start]`, or its multiple: "tri a pol tisíc". */
+/** Matches the integer, fraction or decimal number at `tokens[start]`, or its multiple: "tri a pol tisíc". */
 export function matchNumber(tokens: Token[], start: number): NumberMatch | undefined {
   const match = matchRationalNumber(tokens, start);
-  const isThousands = match && match.value < 1000 && /^tisic[ae]?$/.test(tokens[start + match.length]?.key ?? '');
+  const isThousands = match && match.value < 1000 && hasKey(tokens[start + match.length], 'tisic', 'tisica', 'tisice');
   return isThousands ? { value: Math.round(match.value * 1000), length: match.length + 1 } : match;
 }

@@ -10,13 +10,16 @@ const AGGREGATE_FRACTIONS = new Set(splitWords('0/2 0/4 0/8 0/16 0/22 0/32 0/63 
 /** The cross-sections of a cable's cores, in square millimetres. */
 const CABLE_CROSS_SECTIONS = [0.75, 1.5, 2.5, 4, 6, 10, 16, 25];
 
+/** Captures the letter of a grade and any strength that is written with it: "cé", "b20", "c20/25". */
+const GRADE_START = /^([bc])(?:e|(\d\d?(?:\/\d\d)?))?$/;
+
 function formatNumeral(token: Token | undefined): string {
   return token ? String(parseCardinal(token.key) ?? token.text) : '';
 }
 
 /** Matches a concrete grade that was spoken in parts: "cé dvadsaťpäť tridsať", "c20 lomeno 25", "bé dvadsať". */
 function matchGrade(tokens: Token[], index: number): TokenMatch | undefined {
-  const [, letter, attachedStrength] = /^([bc])(?:e|(\d\d?(?:\/\d\d)?))?$/.exec(tokens[index]?.key ?? '') ?? [];
+  const [, letter, attachedStrength] = GRADE_START.exec(tokens[index]?.key ?? '') ?? [];
   if (!letter) return undefined;
   const strength = attachedStrength ?? formatNumeral(tokens[index + 1]);
   if (!/^\d/.test(strength)) return undefined;

@@ -1,15 +1,15 @@
-import { listReadings } from '../dictionary/dictionary';
 import { isMaterial } from '../dictionary/noun-predicates';
 import { createNumberToken } from './match-number';
+import { hasReading } from './possible-readings';
 import type { TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
 
 function isStockUnitWord(token: Token | undefined): boolean {
-  return listReadings(token?.key ?? '').some(({ noun }) => noun?.unit);
+  return hasReading(token, ({ noun }) => noun?.unit !== undefined);
 }
 
 function isCountedMaterialWord(token: Token | undefined): boolean {
-  return listReadings(token?.key ?? '').some(({ noun, slots }) => isMaterial(noun) && slots?.includes('gen.pl'));
+  return hasReading(token, ({ noun, slots = [] }) => isMaterial(noun) && slots.includes('gen.pl'));
 }
 
 /** Parses a numeral noun that is written with digits: "80-tky". */

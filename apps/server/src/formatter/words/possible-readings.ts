@@ -1,4 +1,5 @@
 import { listReadings } from '../dictionary/dictionary';
+import { hasNounCategory } from '../dictionary/noun-predicates';
 import type { Reading } from '../dictionary/reading';
 import type { Token } from './token';
 
@@ -7,6 +8,12 @@ export function hasReading(token: Token | undefined, isMatch: (reading: Reading)
   return listReadings(token?.key ?? '').some(isMatch);
 }
 
+/** Returns whether `token` can be a stock unit, another measure or a unit of time. */
 export function isUnitWord(token: Token | undefined): boolean {
-  return listReadings(token?.key ?? '').some(({ noun }) => noun && ['unit', 'measure', 'time'].includes(noun.category));
+  return hasReading(token, ({ noun }) => hasNounCategory(noun, 'unit', 'measure', 'time'));
+}
+
+/** Returns whether `token` can be the noun that a number from 5 up counts: "desať vriec". */
+export function canBeGenitivePlural(token: Token | undefined): boolean {
+  return hasReading(token, ({ slots = [] }) => slots.includes('gen.pl'));
 }

@@ -3,7 +3,7 @@ import { normalizeWord } from '../dictionary/normalize-word';
 import type { Verb } from '../dictionary/reading';
 import { PHRASAL_VERBS } from '../lexicon/phrasal-verbs';
 import { splitLines, splitWords } from '../lexicon/split-text';
-import { getCase } from '../morphology/grammar';
+import { hasCase } from '../morphology/grammar';
 import { hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { joinKeys } from './nearby-words';
 import { tagWords } from './tag-words';
@@ -24,9 +24,9 @@ interface PhrasalVerb {
 const MAX_DISTANCE = 5;
 
 function parsePhrasalVerb(line: string): PhrasalVerb {
-  const [[verbs = '', ...words] = [], [standardInfinitive = '', ...standardWords] = []] = line
-    .split(' > ')
-    .map(splitWords);
+  const [spokenPart = '', standardPart = ''] = line.split(' > ');
+  const [verbs = '', ...words] = splitWords(spokenPart);
+  const [standardInfinitive = '', ...standardWords] = splitWords(standardPart);
   const reflexiveKey = words.find((word) => word === 'sa' || word === 'si');
   return {
     spokenInfinitives: verbs.split('|'),
@@ -64,7 +64,7 @@ function isLiteral(tokens: Token[], verbIndex: number, start: number, end: numbe
   // The verb has another complement in "zabalili to do fólie", "prišiel sa pozrieť na strop" and "na to prídu pozrieť".
   const [next, afterNext] = tokens.slice(Math.max(end, verbIndex + 1));
   const isDirection = hasKey(next, 'do', 'na') && afterNext?.noun?.category !== 'time' && !hasKey(afterNext, 'dnes');
-  const isInstrument = next?.slots?.some((slot) => getCase(slot) === 'ins') === true;
+  const isInstrument = hasCase(next?.slots, 'ins');
   const followsComplement = /\bna to\b/.test(joinKeys(tokens, Math.min(verbIndex, start) - 2, start));
   return isDirection || isInstrument || followsComplement || hasKey(next, 'ako', 'ci', 'co');
 }

@@ -5,6 +5,7 @@ import { declineAdjective } from '../morphology/decline-adjective';
 import { getCountedSlot } from '../morphology/grammar';
 import { hasRole } from '../phrases/constituent';
 import { createNumberToken } from './match-number';
+import { sliceAfter, sliceBefore } from './nearby-words';
 import { replaceMatches, type TokenMatch } from './replace-matches';
 import { createToken, createWordToken, type Token } from './token';
 
@@ -67,8 +68,8 @@ function findVerbClass(precedingTokens: Token[], nextTokens: Token[]): VerbClass
 }
 
 function matchPieceCount(tokens: Token[], index: number, count: number): TokenMatch | undefined {
-  const precedingTokens = tokens.slice(Math.max(index - CONTEXT_WORD_COUNT, 0), index);
-  const nextTokens = tokens.slice(index + 1, index + 1 + CONTEXT_WORD_COUNT);
+  const precedingTokens = sliceBefore(tokens, index, CONTEXT_WORD_COUNT);
+  const nextTokens = sliceAfter(tokens, index, CONTEXT_WORD_COUNT);
   const verbClass = findVerbClass(precedingTokens, nextTokens);
   if (verbClass && REPEATABLE_CLASSES.includes(verbClass)) return undefined;
 

@@ -4,10 +4,11 @@ import { listNounReadings } from '../dictionary/noun-readings';
 import type { Noun } from '../dictionary/reading';
 import { COLOUR_ADJECTIVES } from '../lexicon/adjectives';
 import { findOmittedCoating, findOmittedRoom } from '../lexicon/omitted-nouns';
-import { hasKey, hasRole } from '../phrases/constituent';
+import { hasKey, hasRole, isListSeparator } from '../phrases/constituent';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
-import { createWordContext } from './nearby-words';
+import { createWordContext, sliceBefore } from './nearby-words';
 import { createToken, createWordToken, type Token } from './token';
+import { getAdjectiveLemma } from './token-predicates';
 
 /** How many words can separate an elliptical phrase from the word that explains it. */
 const MAX_DISTANCE = 6;
@@ -15,7 +16,7 @@ const MAX_DISTANCE = 6;
 const MIN_PRODUCT_SIZE = 8;
 
 function isColour(token: Token | undefined): boolean {
-  return COLOUR_ADJECTIVES.includes(token?.adjective?.[0] ?? '');
+  return COLOUR_ADJECTIVES.includes(getAdjectiveLemma(token));
 }
 
 /** Returns the noun that the adjective at `index` stands for: "dve vedrá bielej", "v detskej". */
@@ -39,7 +40,7 @@ function findOmittedProduct(tokens: Token[], index: number): Token | undefined {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const isSize = token?.role === 'size' || (token?.role === 'code' && /^\d+x\d/.test(token.key));
   if (!isSize || (next?.noun && !next.noun.unit)) return undefined;
-  if (!hasRole(previous, 'coordinator', 'comma') && !previous?.noun?.unit) return undefined;
+  if (!isListSeparator(previous) && !previous?.noun?.unit) return undefined;
 
   const earlierTokens = tokens.slice(Math.max(index - MAX_DISTANCE - 1, 0), index);
   return earlierTokens.findLast(
@@ -56,9 +57,7 @@ function findNumberedNoun(tokens: Token[], index: number): Token[] | undefined {
 
   const isResidence = hasKey(previous, 'z', 'zo') && tokens[index - 2]?.noun?.category === 'person';
   const isLocation = isResidence || hasKey(previous, 'v', 'vo', 'do', 'pri', 'pred', 'za');
-  const followsMaterial = tokens
-    .slice(Math.max(index - MAX_DISTANCE, 0), index)
-    .some(({ noun }) => noun?.category === 'product');
+  const followsMaterial = sliceBefore(tokens, index, MAX_DISTANCE).some(({ noun }) => noun?.category === 'product');
   const isSize = !isLocation && (followsMaterial || (token.value ?? 0) >= MIN_PRODUCT_SIZE);
   const standard = createWordToken(isSize ? 'rozmer' : 'číslo').noun;
   if (!standard) return undefined;

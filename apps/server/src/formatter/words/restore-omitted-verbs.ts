@@ -1,18 +1,27 @@
 import { isConjunction, isFiniteVerb } from '../clauses/clause';
+import { hasNounCategory } from '../dictionary/noun-predicates';
 import { isFutureTense, isLinkingVerb } from '../dictionary/verb-predicates';
 import { splitWords } from '../lexicon/split-text';
 import { getCase } from '../morphology/grammar';
 import { hasKey, hasRole, isClitic, opensPredicate } from '../phrases/constituent';
-import { joinKeys } from './nearby-words';
+import { sliceAfter, sliceBefore } from './nearby-words';
 import { applyMatchers, type TokenMatch } from './replace-matches';
 import { COMMA, createWordToken, type Token } from './token';
 
-/** Verbless remarks, as normalized words, with the words that make each a clause. `$&` stands for the first word. */
-const VERBLESS_REMARKS: [remark: RegExp, completion: string][] = [
-  [/^nic vazne\b/, 'nie je to $&'],
-  [/^vsetko (?:v poriadku|hotove)\b/, '$& je'],
-  [/^pocasie (?:dobre|pekne|zle|slnecn[eo]|zamracene|veterne|priaznive|nepriaznive|v poriadku)\b/, '$& bolo'],
-];
+interface Remark {
+  /** The normalized words that can follow the remark's first word. */
+  complements: string[];
+  /** The words that make the remark a clause, before and after its first word. */
+  wordsBefore: string[];
+  wordsAfter: string[];
+}
+
+const WEATHER_KEYS = splitWords('dobre pekne zle slnecne slnecno zamracene veterne priaznive nepriaznive');
+const REMARKS_BY_FIRST_KEY = new Map<string, Remark>([
+  ['nic', { complements: ['vazne'], wordsBefore: ['nie', 'je', 'to'], wordsAfter: [] }],
+  ['vsetko', { complements: ['v poriadku', 'hotove'], wordsBefore: [], wordsAfter: ['je'] }],
+  ['pocasie', { complements: ['v poriadku', ...WEATHER_KEYS], wordsBefore: [], wordsAfter: ['bolo'] }],
+]);
 
 /** How many words before a remark can be its verb: "nebolo to nič vážne". */
 const MAX_VERB_DISTANCE = 3;
@@ -29,16 +38,18 @@ function separateClause(clauseStart: Token[], previous: Token | undefined): Toke
 
 function matchRemark(tokens: Token[], index: number): TokenMatch | undefined {
   const token = tokens[index];
-  if (!token || !hasKey(token, 'nic', 'vsetko', 'pocasie')) return undefined;
-  if (tokens.slice(Math.max(index - MAX_VERB_DISTANCE, 0), index).some(canGovernRemark)) return undefined;
+  const remark = token && REMARKS_BY_FIRST_KEY.get(token.key);
+  if (!remark || sliceBefore(tokens, index, MAX_VERB_DISTANCE).some(canGovernRemark)) return undefined;
 
-  const words = joinKeys(tokens, index, index + 3);
-  const [remark, completion] = VERBLESS_REMARKS.find(([pattern]) => pattern.test(words)) ?? [];
-  if (!remark || !completion) return undefined;
+  const complementKeys = remark.complements
+    .map(splitWords)
+    .find((keys) => keys.every((key, offset) => hasKey(tokens[index + 1 + offset], key)));
+  if (!complementKeys) return undefined;
 
-  const next = tokens[index + splitWords(remark.exec(words)?.[0] ?? '').length];
+  const next = tokens[index + 1 + complementKeys.length];
   if (isClitic(next) || hasKey(next, 'to', 'nie') || next?.verb?.isNegated) return undefined;
-  const clauseStart = splitWords(completion).map((word) => (word === '$&' ? token : createWordToken(word)));
+
+  const clauseStart = [...remark.wordsBefore.map(createWordToken), token, ...remark.wordsAfter.map(createWordToken)];
   return { tokens: separateClause(clauseStart, tokens[index - 1]), length: 1 };
 }
 
@@ -48,17 +59,17 @@ function matchVerblessPlan(tokens: Token[], index: number): TokenMatch | undefin
   if (token?.key !== 'zajtra' || hasRole(tokens[index - 1], 'preposition', 'particle')) return undefined;
 
   // After a verb in the future tense, "zajtra" belongs to that verb: "dokončíme zajtra priečky".
-  const boundary = tokens
-    .slice(Math.max(index - MAX_PLAN_LENGTH, 0), index)
-    .findLast((word) => isFiniteVerb(word) || word.role === 'terminator');
+  const boundary = sliceBefore(tokens, index, MAX_PLAN_LENGTH).findLast(
+    (word) => isFiniteVerb(word) || word.role === 'terminator',
+  );
   if (boundary?.verb && isFutureTense(boundary.verb)) return undefined;
 
-  const words = tokens.slice(index + 1, index + 1 + MAX_PLAN_LENGTH);
+  const words = sliceAfter(tokens, index, MAX_PLAN_LENGTH);
   const end = words.find((word) => opensPredicate(word) || word.role === 'terminator');
   const isFinal = end ? end.role === 'terminator' : words.length < MAX_PLAN_LENGTH;
   const { noun, slots = [] } = words.find((word) => !hasRole(word, 'adjective', 'particle')) ?? {};
   const slot = slots.find((candidate) => getCase(candidate) === 'nom');
-  if (!isFinal || !slot || !['general', 'part', 'product', 'compound'].includes(noun?.category ?? '')) return undefined;
+  if (!isFinal || !slot || !hasNounCategory(noun, 'general', 'part', 'product', 'compound')) return undefined;
 
   const verb = createWordToken(slot === 'nom.pl' ? 'nasledujú' : 'nasleduje');
   return { tokens: separateClause([token, verb], tokens[index - 1]), length: 1 };

@@ -75,10 +75,10 @@ function tagKnownWord(token: Token, tokens: Token[], index: number, hasDiacritic
   const previous = tokens[index - 1];
   const startsSentence = !previous || ['terminator', 'symbol'].includes(previous.role) || previous.text === ':';
   const isProperName = !startsSentence && /^\p{Lu}/u.test(token.text);
+  if (isProperName && (isNameExpected(tokens, index) || ACRONYM_KEYS.has(token.key))) return token;
+
   const candidates = listCandidates(token, hasDiacritics).filter(
-    (reading) =>
-      !isProperName ||
-      (isProductName(reading, previous) && !isNameExpected(tokens, index) && !ACRONYM_KEYS.has(token.key)),
+    (reading) => !isProperName || isProductName(reading, previous),
   );
   return { ...token, ...chooseReading(candidates, tokens, index) };
 }

@@ -3,17 +3,25 @@ import type { Role } from '../dictionary/reading';
 import { ABBREVIATIONS } from '../lexicon/function-words';
 import { createToken, type Token } from './token';
 
+/** A symbol that continues a token: "DT-čka", "C25/30", "3x2,5", "firma.sk". */
+const INNER_SYMBOL = String.raw`[-/+@_]|(?<=\d)[.,:×](?=\d)|\.(?=(?:sk|cz|com|eu)\b)`;
+
+/** The first alternative that matches gives the token. */
 const TOKEN_PATTERN = new RegExp(
   [
-    String.raw`(?:${ABBREVIATIONS.join('|')})\.`,
-    String.raw`\d{1,2}\.(?: ?\d{1,2}\.(?!\d\d?\b)(?: ?\d{4})?|(?= ?(?:\p{Ll}|[NP]P)))`, // 15. 3. 2027 and 2. NP
+    String.raw`(?:${ABBREVIATIONS.join('|')})\.`, // Ing.
+    String.raw`\d{1,2}\. ?\d{1,2}\.(?!\d\d?\b)(?: ?\d{4})?`, // 15. 3. 2027
+    String.raw`\d{1,2}\.(?= ?(?:\p{Ll}|[NP]P))`, // The ordinal of "15. marca" and "2. NP"
     String.raw`(?:1 \d{3}|\d{1,2} 000|[2-4] \d00)(?![\d\p{L}])`, // 1 200
-    String.raw`\d+(?:[.,]\d+)?(?=(?:m[23²³]?|bm|cm|mm|kg|ks|t|l)(?![\p{L}\p{N}]))`, // The number of 25kg
-    String.raw`[\p{L}\p{N}]+(?:(?:[-/+@_]|(?<=\d)[.,:×](?=\d)|\.(?=(?:sk|cz|com|eu)\b))[\p{L}\p{N}]+)*`,
-    String.raw`°C|[.!?]+|\S|\n`,
+    String.raw`\d+(?:[.,]\d+)?(?=(?:m[23²³]?|bm|cm|mm|kg|ks|t|l)(?![\p{L}\p{N}]))`, // The number of "25kg"
+    String.raw`[\p{L}\p{N}]+(?:(?:${INNER_SYMBOL})[\p{L}\p{N}]+)*`, // A word, a number or a code
+    String.raw`°C|[.!?]+|\S|\n`, // Punctuation and other symbols
   ].join('|'),
   'gu',
 );
+
+/** Control characters, unpaired surrogates and all spaces, except the line break. */
+const UNPRINTABLE_CHARACTER = /(?!\n)[\p{Cc}\p{Cf}\p{Cs}\p{Z}]/gu;
 
 const ROLE_PATTERNS: [RegExp, Role][] = [
   [/^(?:[.!?]+|\n)$/, 'terminator'],
@@ -32,7 +40,7 @@ function classifyText(text: string): Token {
 
 /** Splits `transcript` into words, numbers, codes and punctuation. */
 export function tokenizeTranscript(transcript: string): Token[] {
-  const printableText = transcript.normalize('NFC').replace(/(?!\n)[\p{Cc}\p{Cf}\p{Cs}\p{Z}]/gu, ' ');
+  const printableText = transcript.normalize('NFC').replace(UNPRINTABLE_CHARACTER, ' ');
   const isUpperCase = !/\p{Ll}/u.test(printableText) && /\p{Lu}{5}/u.test(printableText);
   const text = isUpperCase ? printableText.toLowerCase() : printableText;
 

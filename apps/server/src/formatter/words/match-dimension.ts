@@ -1,0 +1,29 @@
+import { listReadings } from '../dictionary/dictionary';
+import { createNumberToken, matchNumber } from './match-number';
+import type { TokenMatch } from './replace-matches';
+import { createToken, type Token } from './token';
+
+const DIMENSION_SEPARATORS = new Map(Object.entries({ krat: 'x', x: 'x', na: 'x', '×': ' × ', lomeno: '/' }));
+
+/** A lower number after "na" is a rate instead of a dimension: "tri na jeden". */
+const MIN_SPOKEN_DIMENSION = 5;
+
+function findLengthSymbol(token: Token | undefined): string | undefined {
+  const symbols = listReadings(token?.key ?? '').map(({ noun }) => noun?.standard.options.symbol);
+  return symbols.find((symbol) => symbol === 'm' || symbol === 'cm' || symbol === 'mm');
+}
+
+/** Matches the rest of a dimension whose `first` number precedes `index`: "krát dva a pol", "na šesťdesiat cm". */
+export function matchDimension(tokens: Token[], index: number, first: Token): TokenMatch | undefined {
+  const operator = tokens[index]?.key ?? '';
+  const separator = DIMENSION_SEPARATORS.get(operator);
+  const second = separator ? matchNumber(tokens, index + 1) : undefined;
+  if (!second || (operator === 'na' && second.value < MIN_SPOKEN_DIMENSION)) return undefined;
+
+  const text = `${first.text}${separator}${createNumberToken(second.value).text}`;
+  const length = 1 + second.length;
+  const symbol = findLengthSymbol(tokens[index + length]);
+  return symbol
+    ? { tokens: [createToken(`${text} ${symbol}`, 'code')], length: length + 1 }
+    : { tokens: [createToken(text, 'code')], length };
+}
