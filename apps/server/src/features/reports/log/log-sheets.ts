@@ -61,7 +61,7 @@ function createEntrySheet(name: string, rows: EntryRow[], { getMemberName }: Log
     createDateTimeColumn('Zmenené', (row) => row.editedAt),
     createTextColumn('Autor znenia', 22, (row) => formatRevisionAuthor(row, getMemberName)),
     createTextColumn('Stav', 13, (row) => row.state),
-    createTextColumn('Poznámka', 24, (row) =>
+    createWrappedTextColumn('Poznámka', 24, (row) =>
       capitalizeText([...REVISION_NOTES[getRevisionKind(row)], ...listOriginNotes(row)].join(' · ')),
     ),
     createWrappedTextColumn('Text', 80, (row) => row.formalText),

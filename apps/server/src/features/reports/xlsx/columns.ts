@@ -18,6 +18,9 @@ type ValueGetter<Row, Value> = (row: Row) => Value | null;
 /** A spreadsheet stores a duration as a fraction of a day. The brackets let the hours exceed 24. */
 const DURATION_FORMAT = '[h]:mm';
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
+const LINE_HEIGHT_PT = 14;
+/** Excel's limit. */
+const MAX_ROW_HEIGHT_PT = 409;
 
 function createNumericColumn<Row, Value>(
   layout: { header: string; width: number },
@@ -47,13 +50,27 @@ export function createTextColumn<Row>(
   return { header, width, align: 'left', createCell: getText };
 }
 
+/** LibreOffice leaves these rows one line high unless the file states their height. */
+function calculateRowHeightPt(text: string, columnWidth: number): number {
+  const lineCount = sumBy(text.split('\n'), (line) => Math.max(1, Math.ceil(line.length / columnWidth)));
+  return Math.min(lineCount * LINE_HEIGHT_PT, MAX_ROW_HEIGHT_PT);
+}
+
 /** Like `createTextColumn`, for text that needs several lines. */
 export function createWrappedTextColumn<Row>(
   header: string,
   width: number,
   getText: (row: Row) => string,
 ): SheetColumn<Row> {
-  return { header, width, align: 'left', createCell: (row) => ({ value: getText(row), type: String, wrap: true }) };
+  return {
+    header,
+    width,
+    align: 'left',
+    createCell(row) {
+      const text = getText(row);
+      return { value: text, type: String, wrap: true, height: calculateRowHeightPt(text, width) };
+    },
+  };
 }
 
 /** The link becomes part of a formula, so it must be a constant and never a user's text. */
