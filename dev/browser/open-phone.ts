@@ -9,8 +9,6 @@ export interface PhoneOptions {
   /** The e-mail address of an account with the demo password. Without it, the app starts signed out. */
   account?: string;
   settings?: Partial<FakeSettings>;
-  viewport?: ViewportSize;
-  deviceScaleFactor?: number;
 }
 
 export interface Phone extends Page {
@@ -29,8 +27,8 @@ async function waitUntilStarted(page: Page): Promise<void> {
 
 /** Opens one phone with empty storage in its own browser context, which `close` disposes. */
 export async function openPhone(browser: Browser, options: PhoneOptions): Promise<Phone> {
-  const { previewUrl, account, settings, viewport = DEFAULT_VIEWPORT, deviceScaleFactor } = options;
-  const page = await browser.newPage({ viewport, deviceScaleFactor });
+  const { previewUrl, account, settings } = options;
+  const page = await browser.newPage({ viewport: DEFAULT_VIEWPORT });
   page.on('pageerror', (error) => console.error('uncaught error in phone.html:', error));
   await page.goto(previewUrl + formatPhonePath({ phone: 'automated', account, settings }));
   await waitUntilStarted(page);

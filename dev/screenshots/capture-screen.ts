@@ -21,12 +21,13 @@ async function waitForSkeleton(phone: Phone): Promise<void> {
   }, SKELETON_SELECTOR);
 }
 
-/** Waits for skeletons and busy buttons to disappear, unless `name` is itself a busy state. */
+/** Waits for skeletons and busy buttons to disappear and for images to load, unless `name` is itself a busy state. */
 async function waitUntilIdle(phone: Phone, name: string): Promise<void> {
   if (name.endsWith('--loading')) await waitForSkeleton(phone);
   if (BUSY_STATE_PATTERN.test(name)) return;
   const busyIndicators = phone.locator(`${SKELETON_SELECTOR}, [aria-busy="true"]`);
   await busyIndicators.filter({ visible: true }).first().waitFor({ state: 'hidden' });
+  await phone.locator('img[data-loading="true"]').first().waitFor({ state: 'detached' });
 }
 
 /** Saves the first frame that equals its predecessor, or the last frame of a screen that keeps animating. */
@@ -50,6 +51,11 @@ export async function captureThemesAndSizes(phone: Phone, name: string): Promise
   await saveSettledFrame(phone, `${name}--light`);
   const violations = [...(await auditLineBreaks(phone)), ...(await auditContrast(phone))];
 
+  await phone.updateSettings({ colorScheme: 'dark' });
+  await saveSettledFrame(phone, `${name}--dark`);
+  violations.push(...(await auditContrast(phone)));
+  await phone.updateSettings({ colorScheme: 'light' });
+
   await phone.setViewportSize(SMALL_VIEWPORT);
   await saveSettledFrame(phone, `${name}-small--light`);
   violations.push(...(await auditLayout(phone)));
@@ -57,13 +63,9 @@ export async function captureThemesAndSizes(phone: Phone, name: string): Promise
   await phone.updateSettings({ language: 'en' });
   await saveSettledFrame(phone, `${name}-english-small--light`);
   violations.push(...(await auditLayout(phone)));
+  await phone.updateSettings({ language: 'sk' });
 
   await phone.setViewportSize(DEFAULT_VIEWPORT);
-  await phone.updateSettings({ language: 'sk', colorScheme: 'dark' });
-  await saveSettledFrame(phone, `${name}--dark`);
-  violations.push(...(await auditContrast(phone)));
-
-  await phone.updateSettings({ colorScheme: 'light' });
   return violations;
 }
 

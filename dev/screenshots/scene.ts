@@ -2,7 +2,7 @@ import type { Phone } from '../browser/open-phone';
 import type { Demo } from '../browser/start-demo';
 
 /**
- * Saves `<screen>--<state>--<theme>.png` for both themes and for a 360 × 640 display, and audits the screen.
+ * Saves `<screen>--<state>--<theme>.png` in each theme, display size and language, and audits the screen.
  * It first waits for skeletons and busy buttons, unless the state's name contains `loading`, `processing` or `busy`.
  */
 export type CaptureScreen = (phone: Phone, name: `${string}--${string}`) => Promise<void>;

@@ -14,10 +14,6 @@ export const alertScenes: Record<string, Scene> = {
     await pressButton(phone, 'Peter Hudák: Tehly');
     await getControl(phone, /^Peter Hudák, 12:5\d: Tehly/).waitFor();
     await getControl(phone, 'Chat', 'tab').filter({ hasNotText: /\d/ }).waitFor();
-    await getControl(phone, /Mixér je už pri bráne/)
-      .locator('..')
-      .locator('img')
-      .waitFor();
     await captureScreen(phone, 'chat--from-alert');
 
     await pressButton(managerPhone, 'Späť');

@@ -87,6 +87,7 @@ export const failureScenes: Record<string, Scene> = {
     await rejectRequests(phone, '**/api/photos/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Fotka nie je dostupná');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'photo-viewer--missing');
   },
 };

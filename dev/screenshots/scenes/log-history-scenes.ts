@@ -13,8 +13,8 @@ export const logHistoryScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
     await waitForText(phone, 'Fotky dňa');
-    await captureScreen(phone, 'log-day--unsigned');
     await pressButton(phone, /^Podpísať$/);
+    await captureScreen(phone, 'log-sign-off--empty');
     await drawSignature(phone, 'Peter Hudák');
     await captureScreen(phone, 'log-sign-off--drawn');
     await pressButton(phone, 'Podpísať a uzamknúť');
@@ -99,18 +99,11 @@ export const logHistoryScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project-details--filled');
   },
 
-  async 'log-narrow'(demo, captureScreen) {
-    const phone = await demo.openPhone('manager', { viewport: { width: 360, height: 640 } });
+  async 'log-countersigned'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
     await openProject(phone);
-    await waitForText(phone, 'Fotky dňa');
-    await captureScreen(phone, 'log-day--narrow');
     await getControl(phone, 'štvrtok 7.', 'radio').click();
     await waitForText(phone, 'Horváthová · dozor');
-    await captureScreen(phone, 'log-day--narrow-countersigned');
-    await pressButton(phone, 'Vyberte deň');
-    await captureScreen(phone, 'log-calendar--narrow');
-    await pressButton(phone, /^Dnes$/);
-    await pressButton(phone, /^Podpísať$/);
-    await captureScreen(phone, 'log-sign-off--narrow');
+    await captureScreen(phone, 'log-day--countersigned');
   },
 };

@@ -3,7 +3,13 @@ import { signInWithStalledRequests } from '../network-faults';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
 
-const TAB_LABEL_BY_SCREEN = { tasks: 'Úlohy', photos: 'Fotky', materials: 'Materiál', chat: 'Chat' };
+const TAB_LABEL_BY_SCREEN = {
+  'log-day': 'Denník',
+  tasks: 'Úlohy',
+  photos: 'Fotky',
+  materials: 'Materiál',
+  chat: 'Chat',
+};
 /** Stalling one kind of scope keeps the first sync incomplete, so that an empty list is still loading. */
 const ATTENDANCE_SYNC_PATTERN = '**/api/sync/attendance-*';
 

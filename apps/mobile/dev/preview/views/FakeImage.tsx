@@ -30,13 +30,16 @@ export function FakeImage({
 }: ImageProps & { files: FakeFileStore }): ReactElement {
   const filePath = getFilePath(source);
   const [objectUrl, setObjectUrl] = useState(objectUrlsByFilePath.get(filePath));
+  const [isLoading, setIsLoading] = useState(true);
   // An image that cannot be loaded stays blank, as the native view does.
   const loadSource = useEffectEvent(() => loadObjectUrl(source, files).catch(() => undefined));
 
   useEffect(() => {
     let isCurrent = true;
     void loadSource().then((loadedUrl) => {
-      if (isCurrent) setObjectUrl(loadedUrl);
+      if (!isCurrent) return;
+      setObjectUrl(loadedUrl);
+      setIsLoading(false);
     });
     return () => {
       isCurrent = false;
@@ -49,6 +52,7 @@ export function FakeImage({
       src={objectUrl}
       alt={accessibilityLabel ?? ''}
       hidden={!objectUrl}
+      data-loading={isLoading}
       draggable={false}
       style={{ objectFit: contentFit }}
     />
