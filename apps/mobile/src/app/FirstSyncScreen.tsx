@@ -5,13 +5,14 @@ import { useRuntime, useSyncState } from '../data/runtime-context';
 import { useAction } from '../data/use-action';
 import { useUnsentItems } from '../data/use-unsent-items';
 import { SignOutSheet } from '../features/auth/SignOutSheet';
-import { ListSkeleton } from '../ui/feedback/Skeleton';
 import { StateView } from '../ui/feedback/StateView';
 import { Button } from '../ui/input/Button';
 import { ActionBar } from '../ui/layout/ActionBar';
+import { Column } from '../ui/layout/Box';
 import { Screen } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { AccessEndedView } from './AccessEndedView';
+import { HomeSkeleton } from './home/HomeSkeleton';
 
 /** Shown while the phone has no company data: before the first sync, or after the member was deactivated. */
 export function FirstSyncScreen(): ReactElement {
@@ -29,7 +30,9 @@ export function FirstSyncScreen(): ReactElement {
     return (
       <Screen>
         <ScreenHeader overline={t('common.appName')} title={t('sync.loadingCompany')} />
-        <ListSkeleton />
+        <Column paddingX="gutter" paddingY="sm">
+          <HomeSkeleton />
+        </Column>
       </Screen>
     );
   }

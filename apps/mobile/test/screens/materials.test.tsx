@@ -107,7 +107,7 @@ test('a move from the log opens its entry', async () => {
   });
   await pressButton(/^Betón, /);
 
-  await pressButton(/From the log/);
+  await pressButton(/Log · /);
 
   expect(screen.getByText('Prebehla betonáž.')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ async function seedProjectDetails(seed: SeedContext): Promise<void> {
     input: {
       ...LIPOVA_KEY,
       client: 'Rezidencia Lipová s.r.o., Hlavná 21, Trnava',
-      contractor: 'Stavby Kováč s.r.o., Nitrianska 5, Trnava',
+      contractor: 'Stavby Kováč s.r.o., Priemyselná 5, Trnava',
       siteManager: peter.displayName,
       supervisor: `${SUPERVISOR_NAME}, Dozor Trnava s.r.o.`,
       designer: 'Ing. arch. Marek Sokol, Ateliér Sokol',

@@ -21,7 +21,7 @@ const UNIT_FORMS: Partial<Record<MaterialUnit, UnitForms>> = {
   balík: { sk: ['balík', 'balíky', 'balíkov', 'balíka'], en: ['pack', 'packs'] },
   rolka: { sk: ['rolka', 'rolky', 'roliek', 'rolky'], en: ['roll', 'rolls'] },
   vedro: { sk: ['vedro', 'vedrá', 'vedier', 'vedra'], en: ['bucket', 'buckets'] },
-  kartuša: { sk: ['kartuša', 'kartuše', 'kartuší', 'kartuše'], en: ['cartridge', 'cartridges'] },
+  kartuša: { sk: ['kartuša', 'kartuše', 'kartuší', 'kartuše'], en: ['tube', 'tubes'] },
   fúra: { sk: ['fúra', 'fúry', 'fúr', 'fúry'], en: ['load', 'loads'] },
 };
 

@@ -1,13 +1,12 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { ListSkeleton } from '../../ui/feedback/Skeleton';
-import { StateMessage } from '../../ui/feedback/StateView';
+import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
-import { Column } from '../../ui/layout/Box';
-import { SPACING } from '../../ui/theme/metrics';
+import { HomeSkeleton } from './HomeSkeleton';
 
 /** Adds a skeleton below `children` while the first sync runs, and an error above them after it was interrupted. */
 export function FirstDownloadState({ children }: { children: ReactNode }): ReactElement {
@@ -19,28 +18,19 @@ export function FirstDownloadState({ children }: { children: ReactNode }): React
   return (
     <>
       {!hasSynced && !isDownloading && (
-        <Column justify="center" style={styles.error}>
-          <StateMessage illustration="error" isCompact title={t('common.loadFailed')} hint={t('sync.firstSyncHint')} />
+        <Notice tone="danger" icon={CloudAlert} title={t('common.loadFailed')} text={t('sync.firstSyncHint')}>
           <Button
             label={t('common.retry')}
-            variant="neutral"
+            icon={RefreshCw}
+            variant="onNotice"
             size="small"
             isBusy={retrySync.isPending}
             onPress={retrySync.mutate}
           />
-        </Column>
+        </Notice>
       )}
       {children}
-      {!hasSynced && isDownloading && (
-        <Column radius="button" style={styles.skeleton}>
-          <ListSkeleton />
-        </Column>
-      )}
+      {!hasSynced && isDownloading && <HomeSkeleton />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { overflow: 'hidden', marginTop: SPACING.sm },
-  error: { flexGrow: 1 },
-});

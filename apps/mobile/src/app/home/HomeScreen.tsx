@@ -37,7 +37,7 @@ export function HomeScreen(): ReactElement {
                 {isManager && <OnSiteSection />}
                 <TodayTasksSection />
                 <NewMessagesSection />
-                {!isManager && workStatus.currentProject && <WorkerEmptyState />}
+                {!isManager && <WorkerEmptyState />}
               </FirstDownloadState>
             </ScrollContent>
             <HomePanel workStatus={workStatus} />

@@ -1,4 +1,4 @@
-import { formatDuration, type Project, type Shift } from '@logbook/domain';
+import { formatDuration, formatSexagesimal, type Project, type Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
@@ -24,7 +24,7 @@ import { Panel } from '../../ui/layout/Panel';
 import { EnterTransition } from '../../ui/motion/EnterTransition';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
 
 interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
   openShift: Local<Shift> | undefined;
@@ -33,15 +33,17 @@ interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
 }
 
 const CONTROL_HEIGHT = 60;
+const TWO_DIGIT_HOURS_MIN = 600;
 
 function CompactTimer({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const durationText = formatDuration(useElapsedMin(shift));
+  const elapsedMin = useElapsedMin(shift);
+  const hasRoomForUnits = !useIsNarrow() && elapsedMin < TWO_DIGIT_HOURS_MIN;
 
   return (
     <Touchable
-      label={`${t('attendance.myShift')}, ${durationText}`}
+      label={`${t('attendance.myShift')}, ${formatDuration(elapsedMin)}`}
       style={{ minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.md }}
       onPress={() => navigation.navigate('MemberMonth', { uid: shift.uid })}
     >
@@ -49,7 +51,7 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
         {t('attendance.myShift')}
       </Text>
       <Text variant="title" color="onPanel" style={{ fontSize: 21 }}>
-        {durationText}
+        {hasRoomForUnits ? formatDuration(elapsedMin) : `${formatSexagesimal(elapsedMin)}\u00a0h`}
       </Text>
     </Touchable>
   );

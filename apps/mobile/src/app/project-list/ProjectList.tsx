@@ -1,8 +1,8 @@
-import { matchesQuery, type Project } from '@logbook/domain';
+import { type Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
@@ -12,15 +12,12 @@ import { useHasRole } from '../../features/members/current-member';
 import { StateMessage } from '../../ui/feedback/StateView';
 import { ToastAnchor } from '../../ui/feedback/ToastAnchor';
 import { Button } from '../../ui/input/Button';
-import { SearchField } from '../../ui/input/SearchField';
-import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
 import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
+import { listMatchingProjects, type ProjectFilter } from './project-filter';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
-
-const STATUSES = ['active', 'closed'] as const;
 
 function RowSeparator(): ReactElement {
   const thumbnailWidth = useIsLargeText() ? 0 : PROJECT_THUMBNAIL_SIZE + SPACING.md;
@@ -31,37 +28,19 @@ function RowSeparator(): ReactElement {
   );
 }
 
-export function ProjectList({ projects }: { projects: Local<Project>[] }): ReactElement {
+export function ProjectList({ projects, filter }: { projects: Local<Project>[]; filter: ProjectFilter }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
-  const [query, setQuery] = useState('');
-  const [selectedStatus, setSelectedStatus] = useState<Project['status']>('active');
-
-  function listMatches(status: Project['status']): Local<Project>[] {
-    return projects.filter(
-      (project) => project.status === status && matchesQuery(query, [project.name, project.client, project.address]),
-    );
-  }
-
-  const emptyCause = query.trim() === '' ? selectedStatus : 'search';
-  const statusOptions = STATUSES.map((status) => ({
-    value: status,
-    label: `${t(`projects.statuses.${status}`)} · ${listMatches(status).length}`,
-  }));
+  const emptyCause = filter.query.trim() === '' ? filter.status : 'search';
 
   return (
     <>
-      <Column gap="sm" paddingX="gutter" style={styles.controls}>
-        <SearchField label={t('projects.search')} value={query} onChangeText={setQuery} />
-        <SegmentedControl options={statusOptions} value={selectedStatus} onChange={setSelectedStatus} />
-      </Column>
-      <Separator />
       <FlashList
         {...refresh}
-        data={listMatches(selectedStatus)}
+        data={listMatchingProjects(projects, filter)}
         renderItem={({ item }) => (
           <ProjectRow
             project={item}
@@ -96,7 +75,6 @@ export function ProjectList({ projects }: { projects: Local<Project>[] }): React
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: SPACING.xs, paddingBottom: SPACING.gutter },
   list: { paddingBottom: 92 },
   floatingBar: {
     position: 'absolute',

@@ -1,9 +1,11 @@
+import type { Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../data/InitialSyncGate';
 import { SyncBanner } from '../../data/SyncBanner';
+import type { Local } from '../../database/record-queries';
 import { useHasRole } from '../../features/members/current-member';
 import { useProjects } from '../../features/projects/project-queries';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -11,19 +13,19 @@ import { ListSkeleton } from '../../ui/feedback/Skeleton';
 import { StateView } from '../../ui/feedback/StateView';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import type { ProjectFilter } from './project-filter';
+import { ProjectFilters } from './ProjectFilters';
 import { ProjectList } from './ProjectList';
 import { PROJECT_THUMBNAIL_SIZE } from './ProjectRow';
 
-const SKELETON = <ListSkeleton leadingSize={PROJECT_THUMBNAIL_SIZE} />;
-
-function NoProjectsState(): ReactElement {
+function NoProjectsState({ skeleton }: { skeleton: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = useHasRole('manager');
   const action = { label: t('projects.createFirst'), icon: Plus, onPress: () => navigation.navigate('NewProject') };
 
   return (
-    <InitialSyncGate skeleton={SKELETON}>
+    <InitialSyncGate skeleton={skeleton}>
       {isManager ? (
         <StateView
           illustration="empty"
@@ -41,13 +43,30 @@ function NoProjectsState(): ReactElement {
 export function ProjectListScreen(): ReactElement {
   const { t } = useTranslation();
   const projectsQuery = useProjects();
+  const [filter, setFilter] = useState<ProjectFilter>({ query: '', status: 'active' });
+  const skeleton = (
+    <>
+      <ProjectFilters filter={filter} onChange={setFilter} />
+      <ListSkeleton leadingSize={PROJECT_THUMBNAIL_SIZE} />
+    </>
+  );
+
+  function renderProjects(projects: Local<Project>[]): ReactElement {
+    if (projects.length === 0) return <NoProjectsState skeleton={skeleton} />;
+    return (
+      <>
+        <ProjectFilters projects={projects} filter={filter} onChange={setFilter} />
+        <ProjectList projects={projects} filter={filter} />
+      </>
+    );
+  }
 
   return (
     <Screen>
       <ScreenHeader title={t('projects.title')} />
       <SyncBanner />
-      <QueryView query={projectsQuery} skeleton={SKELETON}>
-        {(projects) => (projects.length > 0 ? <ProjectList projects={projects} /> : <NoProjectsState />)}
+      <QueryView query={projectsQuery} skeleton={skeleton}>
+        {renderProjects}
       </QueryView>
     </Screen>
   );

@@ -21,7 +21,7 @@ import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
 
 interface ProjectRowProps {
   project: Local<Project>;
@@ -58,6 +58,8 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
   const isLargeText = useIsLargeText();
   const taskCount = useUnfinishedTaskCount(project.id);
   const unreadCount = useUnreadCount(project.id);
+  const isNarrow = useIsNarrow();
+  const hasChevron = unreadCount === 0 || !isNarrow;
   const address = formatShortSiteAddress(project);
   const labelParts = [project.name, address, unreadCount > 0 && t('chat.unreadCount', { count: unreadCount })];
 
@@ -82,7 +84,7 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
           </Row>
         </Column>
         <CountBadge count={unreadCount} />
-        <Icon icon={ChevronRight} size={20} color="textSecondary" />
+        {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
       </Row>
     </Touchable>
   );

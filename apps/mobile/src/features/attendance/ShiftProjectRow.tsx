@@ -34,7 +34,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
         onPress={() => navigation.navigate('Project', { projectId: shift.projectId })}
       >
         <ColorSchemeContext value="dark">
-          <Row gap="sm" isWrapping={isLargeText} style={{ minHeight: MIN_TOUCH_SIZE }}>
+          <Row gap="sm" paddingY="sm" isWrapping={isLargeText} style={{ minHeight: MIN_TOUCH_SIZE }}>
             <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
               <Row>
                 <Text

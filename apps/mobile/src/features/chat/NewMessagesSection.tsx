@@ -24,6 +24,7 @@ function UnreadChatRow({ unreadCount, newestMessage: { projectId, uid, text } }:
     <ListRow
       title={project?.name ?? ''}
       subtitle={sender ? `${getFirstName(sender)}: ${preview}` : preview}
+      isSubtitlePreview
       leading={<ProjectThumbnail projectId={projectId} size={ICON_TILE_SIZE} />}
       trailing={<CountBadge count={unreadCount} />}
       hasChevron={false}

@@ -41,6 +41,12 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const companyForm = useSchemaForm(companyFormSchema, { name: '' });
   const inviteForm = useSchemaForm(inviteFormSchema, { inviteCode: '' });
 
+  function selectOption(selectedOption: typeof option): void {
+    const otherForm = selectedOption === 'create' ? inviteForm : companyForm;
+    otherForm.clearErrors();
+    setOption(selectedOption);
+  }
+
   async function submitInviteCode({ inviteCode }: { inviteCode: string }): Promise<void> {
     try {
       await joinCompany(sessionManager, { uid: ids.uid, inviteCode });
@@ -84,7 +90,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
           title={t('company.create.title')}
           description={t('company.create.description')}
           isSelected={option === 'create'}
-          onSelect={() => setOption('create')}
+          onSelect={() => selectOption('create')}
         >
           <FormTextField
             control={companyForm.control}
@@ -92,7 +98,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
             label={t('company.name')}
             autoComplete="organization"
             autoCapitalize="words"
-            onFocus={() => setOption('create')}
+            onFocus={() => selectOption('create')}
           />
           <LogoField source={logo} onPick={setLogo} />
         </OptionCard>
@@ -101,7 +107,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
           title={t('company.join.title')}
           description={t('company.join.description')}
           isSelected={option === 'join'}
-          onSelect={() => setOption('join')}
+          onSelect={() => selectOption('join')}
         >
           <FormTextField
             control={inviteForm.control}
@@ -111,7 +117,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
             autoCapitalize="characters"
             autoCorrect={false}
             enterKeyHint="go"
-            onFocus={() => setOption('join')}
+            onFocus={() => selectOption('join')}
             onSubmitEditing={submitForm}
           />
         </OptionCard>

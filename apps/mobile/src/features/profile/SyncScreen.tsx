@@ -16,6 +16,7 @@ import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
+import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsCompactHeight } from '../../ui/theme/theme-context';
@@ -23,17 +24,16 @@ import { OutboxItem } from './OutboxItem';
 import { UploadItem } from './UploadItem';
 import { useSyncSummary } from './use-sync-summary';
 
-function SyncOverview(): ReactElement {
+function SyncOverview({ hasIcon }: { hasIcon: boolean }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone, text } = useSyncSummary();
-  const isCompactHeight = useIsCompactHeight();
   const status = useSyncState((state) => state.status);
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
 
   return (
     <>
       <Column align="center" gap="sm" paddingY="gutter">
-        {!isCompactHeight && <IconTile icon={icon} tone={tone} size={72} />}
+        {hasIcon && <IconTile icon={icon} tone={tone} size={72} />}
         <Text variant="title" role="heading" align="center">
           {text}
         </Text>
@@ -51,6 +51,7 @@ function SyncOverview(): ReactElement {
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
   const itemsQuery = useUnsentItems();
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
@@ -62,18 +63,26 @@ export function SyncScreen(): ReactElement {
     <Screen>
       <NavigationBar title={t('sync.title')} />
       <QueryView query={itemsQuery}>
-        {(items) => (
-          <FlashList
-            data={items}
-            renderItem={({ item }) =>
-              item.type === 'command' ? <OutboxItem entry={item.entry} /> : <UploadItem upload={item.upload} />
-            }
-            keyExtractor={(item) => item.key}
-            getItemType={(item) => item.type}
-            contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
-            ListHeaderComponent={SyncOverview}
-          />
-        )}
+        {(items) =>
+          items.length === 0 ? (
+            <ScrollContent>
+              <Column gap="sm" justify="center" style={{ flexGrow: 1 }}>
+                <SyncOverview hasIcon />
+              </Column>
+            </ScrollContent>
+          ) : (
+            <FlashList
+              data={items}
+              renderItem={({ item }) =>
+                item.type === 'command' ? <OutboxItem entry={item.entry} /> : <UploadItem upload={item.upload} />
+              }
+              keyExtractor={(item) => item.key}
+              getItemType={(item) => item.type}
+              contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
+              ListHeaderComponent={<SyncOverview hasIcon={!isCompactHeight} />}
+            />
+          )
+        }
       </QueryView>
       <ActionBar>
         <Button

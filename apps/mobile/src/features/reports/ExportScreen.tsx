@@ -6,8 +6,10 @@ import {
   type ReportFormat,
   type ReportType,
 } from '@logbook/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../../data/SyncBanner';
@@ -40,6 +42,7 @@ interface ExportFormProps {
 
 function ExportForm({ projects, initialType, initialProjectId, initialRange }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const [type, setType] = useState(initialType);
   const [range, setRange] = useState(initialRange ?? getReportWeek(today));
@@ -68,7 +71,16 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
         <Column paddingX="gutter" paddingY="sm">
           {typeControl}
         </Column>
-        <StateView illustration="empty" title={t('errors.nothing_to_export')} hint={t('reports.noProjectHint')} />
+        <StateView
+          illustration="empty"
+          title={t('errors.nothing_to_export')}
+          hint={t('reports.noProjectHint')}
+          action={{
+            label: t('projects.createFirst'),
+            icon: Plus,
+            onPress: () => navigation.dispatch(StackActions.replace('NewProject')),
+          }}
+        />
       </>
     );
   }

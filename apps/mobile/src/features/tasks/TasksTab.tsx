@@ -2,7 +2,6 @@ import { TASK_STATUSES, type TaskStatus } from '@logbook/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { InitialSyncGate } from '../../data/InitialSyncGate';
 import { useSyncState } from '../../data/runtime-context';
 import type { ProjectTabProps } from '../../navigation/routes';
@@ -14,6 +13,7 @@ import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsNarrow } from '../../ui/theme/theme-context';
 import { useFirstPermissionRequest } from '../alerts/use-first-permission-request';
 import { useHasRole } from '../members/current-member';
 import { TaskList } from './list/TaskList';
@@ -21,9 +21,6 @@ import { useTaskListing } from './task-queries';
 import { TASK_MARK_SIZE } from './TaskCheckbox';
 
 const PAGE_SIZE = 100;
-
-/** In a narrower window, a third count would wrap the filters onto two lines. */
-const MIN_WINDOW_WIDTH_FOR_DONE_COUNT = 390;
 
 const SKELETON = (
   <Column paddingY="sm">
@@ -33,7 +30,7 @@ const SKELETON = (
 
 export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isProjectActive = project.status === 'active';
   const canCreate = useHasRole('manager') && isProjectActive;
   const [filter, setFilter] = useState<{ status: TaskStatus; limit: number }>({ status: 'open', limit: PAGE_SIZE });
@@ -44,7 +41,8 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
 
   function formatFilterLabel(status: TaskStatus): string {
     const name = t(`tasks.filters.${status}`);
-    const hasRoomForCount = status !== 'done' || width >= MIN_WINDOW_WIDTH_FOR_DONE_COUNT;
+    // In a narrow window, a third count would wrap the filters onto two lines.
+    const hasRoomForCount = status !== 'done' || !isNarrow;
     return hasSynced && counts && hasRoomForCount ? `${name} · ${counts[status]}` : name;
   }
 

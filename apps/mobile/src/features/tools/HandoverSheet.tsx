@@ -8,12 +8,14 @@ import { useRecipientProjects } from './recipient-projects';
 import { MOVE_ICONS } from './tool-icons';
 import { useToolMover } from './use-tool-mover';
 
-export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => void }): ReactElement {
+export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const { submitMove } = useToolMover(tool);
   const { data: members = [] } = useMembers();
   const { data: projectByUid } = useRecipientProjects(tool);
   const [selectedUids, setSelectedUids] = useState<string[]>([]);
+  // The order depends on `projectByUid`, and rows must not move under a finger.
+  if (!projectByUid) return null;
   const holder = members.find(({ uid }) => uid === tool.holderUid);
   const isOnToolProject = ({ uid }: Member): boolean => projectByUid?.get(uid)?.id === tool.projectId;
   const recipients = members

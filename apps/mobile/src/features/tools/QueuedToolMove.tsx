@@ -13,9 +13,9 @@ export function QueuedToolMove({ input, isRejected }: { input: ToolMoveInput; is
 
   return (
     <Column gap="xs">
-      {tool && <Text>{tool.name}</Text>}
+      {tool && <Text weight="semiBold">{tool.name}</Text>}
       <MoveParties move={input} />
-      {isRejected && <Text weight="semiBold">{statusText}</Text>}
+      {isRejected && <Text>{statusText}</Text>}
     </Column>
   );
 }

@@ -14,7 +14,7 @@ export const attendance = {
   distance: 'Distance',
   breakRule: '{{duration}} break after {{after}}',
   overtimeFrom: 'Overtime from {{time}}',
-  permissionTitle: 'Allow location to check in',
+  permissionTitle: 'Allow location to check\u00a0in',
   permissionReason: 'It confirms that you are on site. We do not track you during the shift.',
   offSiteTitle: 'You are checked in, but off site',
   offSiteText: 'Your time is running. Your manager will see this check-in marked “Off site”.',

@@ -9,7 +9,7 @@ export const chat = {
   emptyClosedTitle: 'No messages',
   placeholder: 'Write a message',
   send: 'Send',
-  tooLong: 'The message is too long ({{length}}/{{limit}}). Shorten it.',
+  tooLong: 'Too long ({{length}}/{{limit}}). Shorten it.',
   copy: 'Copy',
   copied: 'Message copied',
   closed: 'A closed project takes no new messages.',

@@ -3,7 +3,7 @@ export const company = {
   setupIntro: 'Projects, attendance and tools belong to a company. Create your own or join a crew.',
   create: {
     title: 'Create a company',
-    description: 'I am an owner or a sole trader',
+    description: 'Owner or sole trader',
     busy: 'Creating company…',
   },
   join: {
@@ -13,10 +13,10 @@ export const company = {
   },
   name: 'Company name',
   logo: 'Company logo',
-  logoHint: 'Shown in report headers',
+  logoHint: 'Shown in reports',
   inviteCode: 'Invite code',
   inviteCodeHint: '{{length}} characters',
-  inviteHint: 'Colleagues enter it when they create an account.',
+  inviteHint: 'Colleagues enter it when they register.',
   sendInvitation: 'Send invitation',
   workingAlone: 'I work without a crew',
   invitation: 'Join {{company}} in the Stavebný denník app. Create an account and enter the invite code {{code}}.',

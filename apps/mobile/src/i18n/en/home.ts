@@ -18,7 +18,7 @@ export const home = {
     },
     project: {
       title: 'Create a project',
-      hint: 'Just a name and a spot on the map',
+      hint: 'Just a name and a map pin',
     },
     invite: {
       title: 'Invite your crew',

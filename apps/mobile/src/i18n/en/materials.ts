@@ -31,7 +31,7 @@ export const materials = {
   noMovesTitle: 'No movements',
   noMovesHint: 'This material has no delivery or usage any more.',
   sources: {
-    log: 'From the log',
+    log: 'Log',
     manual: 'Manual',
   },
   newMove: {

@@ -63,9 +63,9 @@ export const profile = {
   licences: {
     title: 'Data sources and licences',
     map: { title: 'Map', credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, data ©\u00a0OpenStreetMap contributors · ODbL' },
-    towns: { title: 'Towns', credit: 'GeoNames (geonames.org) · CC BY 4.0' },
+    towns: { title: 'Towns', credit: 'GeoNames (geonames.org) · CC\u00a0BY\u00a04.0' },
     addresses: { title: 'Address register', credit: 'Ministerstvo vnútra SR · CC0' },
-    weather: { title: 'Weather', credit: 'Open-Meteo.com · CC BY 4.0' },
+    weather: { title: 'Weather', credit: 'Open-Meteo.com · CC\u00a0BY\u00a04.0' },
     climate: {
       title: 'Long-term weather averages',
       credit: 'Climate normals 1991–2020. Measured by SHMÚ, published by the WMO (NOAA NCEI 0253808).',

@@ -57,7 +57,7 @@ export const projects = {
   increaseRadius: 'Increase radius',
   crew: 'Crew',
   crewEmpty: 'Choose who works here',
-  crewHint: 'Workers see only the projects they belong to.',
+  crewHint: 'Workers see only their projects.',
   save: 'Save project',
   close: 'Close project',
   closeTitle: 'Close this project?',

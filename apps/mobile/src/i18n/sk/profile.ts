@@ -67,9 +67,9 @@ export const profile = {
       title: 'Mapa',
       credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, údaje ©\u00a0prispievatelia OpenStreetMap · ODbL',
     },
-    towns: { title: 'Obce', credit: 'GeoNames (geonames.org) · CC BY 4.0' },
+    towns: { title: 'Obce', credit: 'GeoNames (geonames.org) · CC\u00a0BY\u00a04.0' },
     addresses: { title: 'Register adries', credit: 'Ministerstvo vnútra SR · CC0' },
-    weather: { title: 'Počasie', credit: 'Open-Meteo.com · CC BY 4.0' },
+    weather: { title: 'Počasie', credit: 'Open-Meteo.com · CC\u00a0BY\u00a04.0' },
     climate: {
       title: 'Dlhodobé priemery počasia',
       credit: 'Klimatické normály 1991–2020. Nameral SHMÚ, zverejnila WMO (NOAA NCEI 0253808).',

@@ -57,7 +57,7 @@ export const projects = {
   increaseRadius: 'Zväčšiť okruh',
   crew: 'Partia',
   crewEmpty: 'Vyberte, kto tu pracuje',
-  crewHint: 'Pracovníci vidia iba zákazky, ku ktorým patria.',
+  crewHint: 'Pracovníci vidia iba svoje zákazky.',
   save: 'Uložiť zákazku',
   close: 'Uzavrieť zákazku',
   closeTitle: 'Uzavrieť zákazku?',

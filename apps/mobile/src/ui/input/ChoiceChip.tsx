@@ -5,7 +5,7 @@ import { Row } from '../layout/Box';
 import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
 import { Touchable } from './Touchable';
 
@@ -55,6 +55,7 @@ export function ChoiceChip({
           weight={isSelected ? 'bold' : 'semiBold'}
           align="center"
           numberOfLines={2}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -66,5 +67,7 @@ export function ChoiceChip({
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, flexShrink: 1, borderRadius: RADIUS.field },
   outline: { borderRadius: RADIUS.field, borderWidth: 2 },
-  content: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: 10, paddingVertical: 6 },
+  content: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, gap: 2, padding: 6 },
+  // The caron of a final ď or ľ overhangs the text, and only padding keeps it from being clipped.
+  label: { paddingHorizontal: SPACING.xs },
 });

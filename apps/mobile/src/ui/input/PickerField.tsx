@@ -16,6 +16,9 @@ interface PickerFieldProps {
   onPress: () => void;
 }
 
+/** Unlike `flex: 1`, it lets a field that has no width of its own take the width of its value. */
+const CONTENT_WIDTH_STYLE = { flexGrow: 1, flexShrink: 1 };
+
 /** A field whose value is chosen in a picker or a sheet. */
 export function PickerField({
   label,
@@ -30,8 +33,8 @@ export function PickerField({
     <Column gap="xs">
       <Touchable label={`${label}, ${valueText}`} onPress={onPress}>
         <FieldFrame isFocused={isOpen} hasError={error !== undefined}>
-          <Row isFlexible gap="xs" paddingX="md" paddingY="sm">
-            <Column isFlexible>
+          <Row gap="xs" paddingX="md" paddingY="sm" style={CONTENT_WIDTH_STYLE}>
+            <Column style={CONTENT_WIDTH_STYLE}>
               <Text variant="caption" color="textSecondary">
                 {label}
               </Text>

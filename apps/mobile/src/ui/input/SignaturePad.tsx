@@ -54,7 +54,9 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
   return (
     <Column gap="xs">
       <Row gap="sm" justify="space-between" style={styles.header}>
-        <Text variant="label">{label}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {label}
+        </Text>
         {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
         <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
           <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />

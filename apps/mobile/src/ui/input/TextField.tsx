@@ -8,12 +8,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Pressable, StyleSheet, type TextInputInstance } from 'react-native';
-import { Column } from '../layout/Box';
+import { Pressable, StyleSheet, type TextInputInstance, View, type ViewInstance } from 'react-native';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldError, FieldFrame } from './FieldFrame';
+import { ScrollIntoViewContext } from './scroll-into-view-context';
 import { WindowFocusContext } from './window-focus-context';
 
 export interface TextFieldProps extends Omit<BareInputProps, 'ref' | 'onFocus' | 'onBlur'> {
@@ -43,6 +43,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const inputRef = useRef<TextInputInstance>(null);
+  const fieldRef = useRef<ViewInstance>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
@@ -54,6 +56,7 @@ export function TextField({
 
   function handleFocus(): void {
     setIsFocused(true);
+    scrollIntoView?.(fieldRef);
     onFocus?.();
   }
 
@@ -63,7 +66,7 @@ export function TextField({
   }
 
   return (
-    <Column gap="xs">
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <FieldFrame isFocused={isFocused} hasError={error !== undefined} minHeight={minHeight}>
         {leading}
         <Pressable accessible={false} tabIndex={-1} style={styles.content} onPress={focusInput}>
@@ -77,11 +80,12 @@ export function TextField({
         {trailing}
       </FieldFrame>
       <FieldError text={error} />
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
   content: {
     flex: 1,
     alignSelf: 'stretch',

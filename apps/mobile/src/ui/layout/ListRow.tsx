@@ -13,6 +13,8 @@ interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Limits `subtitle` to one line. */
+  isSubtitlePreview?: boolean;
   /** Secondary text at the trailing edge, or under the title at a large font size. */
   value?: string;
   /** Makes `value` the row's main content and `title` its label. */
@@ -61,12 +63,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 
   const content = (
-    <Row
-      gap="md"
-      paddingX="gutter"
-      paddingY={isLargeText ? 'md' : 'sm'}
-      style={{ minHeight: subtitle === undefined ? 56 : 64 }}
-    >
+    <Row gap="md" paddingX="gutter" style={{ minHeight: subtitle === undefined ? 56 : 64, paddingVertical: 10 }}>
       {leading}
       <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized && !isLargeText ? 0 : 1 }}>
         <Text
@@ -80,7 +77,7 @@ export function ListRow(props: ListRowProps): ReactElement {
             variant="detail"
             color={subtitleColor ?? 'textSecondary'}
             weight={subtitleColor && 'semiBold'}
-            numberOfLines={maxLineCount}
+            numberOfLines={props.isSubtitlePreview ? 1 : maxLineCount}
           >
             {subtitle}
           </Text>

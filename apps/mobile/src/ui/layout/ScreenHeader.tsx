@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from '../Text';
-import { SPACING } from '../theme/metrics';
 import { Column, Row } from './Box';
 
 interface ScreenHeaderProps {
@@ -13,7 +12,7 @@ interface ScreenHeaderProps {
 /** The large title of a bottom tab. */
 export function ScreenHeader({ title, overline, children }: ScreenHeaderProps): ReactElement {
   return (
-    <Row gap="sm" paddingX="gutter" style={{ minHeight: 70, paddingTop: SPACING.md, paddingBottom: SPACING.xs }}>
+    <Row gap="sm" paddingX="gutter" paddingY="sm" style={{ minHeight: 70 }}>
       <Column isFlexible>
         {overline !== undefined && (
           <Text variant="detail" weight="semiBold" color="textSecondary" numberOfLines={1}>

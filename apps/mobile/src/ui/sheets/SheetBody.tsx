@@ -10,7 +10,7 @@ import {
 import { ScrollIntoViewContext, type ViewRef } from '../input/scroll-into-view-context';
 import { SPACING } from '../theme/metrics';
 
-/** The scrolling part of a sheet. It keeps the latest field error visible, also when the keyboard shrinks it. */
+/** The scrolling part of a sheet. It keeps the focused field or a new error visible when the keyboard shrinks it. */
 export function SheetBody({ children, style }: { children: ReactNode; style: ViewProps['style'] }): ReactElement {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);

@@ -6,6 +6,7 @@ import { MAX_FONT_SCALE } from './metrics';
 
 const LARGE_FONT_SCALE = 1.4;
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
+const MIN_REGULAR_WINDOW_WIDTH = 390;
 
 /** Provide `dark` around content that is dark in both themes. */
 export const ColorSchemeContext = createContext<ColorScheme>('light');
@@ -20,6 +21,11 @@ export function useColors(): Colors {
 /** Returns whether the system font is so large that paired controls must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
+/** Returns whether the window is narrower than the regular layout needs. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
 }
 
 /** Returns whether the window is so short, or the font so large, that decoration must yield its height to content. */

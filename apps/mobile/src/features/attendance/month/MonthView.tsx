@@ -9,7 +9,6 @@ import {
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
 import { useCurrentMinute, useToday } from '../../../data/use-now';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
@@ -22,13 +21,11 @@ import { PeriodPager } from '../../../ui/layout/PeriodPager';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { Text } from '../../../ui/Text';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
+import { getOvertimeColor } from '../overtime-color';
 import { DayCard } from './DayCard';
 import { type CalendarDay, type MemberMonth, useMemberMonth } from './member-month';
 import { MonthCalendar } from './MonthCalendar';
-
-/** On a narrower display the calendar's cells are too small for a gloved finger. */
-const MIN_CALENDAR_WIDTH = 390;
 
 function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +36,11 @@ function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): Reac
       <StatRow
         stats={[
           { label: t('attendance.worked'), value: formatOptionalDuration(month.workedMin) },
-          { label: t('attendance.ofWhichOvertime'), value: formatOptionalDuration(month.overtimeMin), color: 'info' },
+          {
+            label: t('attendance.ofWhichOvertime'),
+            value: formatOptionalDuration(month.overtimeMin),
+            color: getOvertimeColor(month.overtimeMin),
+          },
           { label: t('attendance.breaks'), value: formatOptionalDuration(month.breakMin) },
         ]}
       />
@@ -80,7 +81,8 @@ export function MonthView({ uid, initialDay }: { uid: string; initialDay?: Day }
   const today = useToday();
   const refresh = usePullToRefresh();
   const isLargeText = useIsLargeText();
-  const hasCalendar = useWindowDimensions().width >= MIN_CALENDAR_WIDTH && !isLargeText;
+  // On a narrow display the calendar's cells are too small for a gloved finger.
+  const hasCalendar = !useIsNarrow() && !isLargeText;
   const [selectedDay = today, setSelectedDay] = useState(initialDay);
   const monthQuery = useMemberMonth(uid, selectedDay);
 

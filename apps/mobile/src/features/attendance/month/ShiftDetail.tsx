@@ -19,6 +19,7 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { useHasRole } from '../../members/current-member';
 import { CorrectionHistory } from '../CorrectionHistory';
 import { ShiftSheet } from '../editor/ShiftSheet';
+import { getOvertimeColor } from '../overtime-color';
 import { ShiftStatusList } from '../ShiftStatusList';
 
 export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant }): ReactElement {
@@ -39,7 +40,11 @@ export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant 
           { label: t('attendance.checkInLabel'), value: formatTime(shift.inAt) },
           { label: t('attendance.checkOutLabel'), value: formatCheckOutTime(shift) ?? '–' },
           { label: t('attendance.break'), value: formatOptionalDuration(shift.breakMin) },
-          { label: t('attendance.overtime'), value: formatOptionalDuration(shift.overtimeMin), color: 'info' },
+          {
+            label: t('attendance.overtime'),
+            value: formatOptionalDuration(shift.overtimeMin),
+            color: getOvertimeColor(shift.overtimeMin),
+          },
         ]}
       />
       {isResolutionNeeded(shift, now) && (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
@@ -10,7 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { Text } from '../../../ui/Text';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import type { DayKey } from '../day-key';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
@@ -22,8 +21,6 @@ interface RecordButtonProps {
   minHeight: number;
 }
 
-/** In a narrower window, a label in the headline size would wrap between the two tile buttons. */
-const MIN_HEADLINE_WINDOW_WIDTH = 375;
 const MIN_REGULAR_WIDTH = 120;
 
 /** Starts a dictation, which `RecordingOverlay` shows, and opens its draft afterwards. */
@@ -32,7 +29,8 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
   const navigation = useNavigation();
   const runtime = useRuntime();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_HEADLINE_WINDOW_WIDTH;
+  // In a narrow window, a label in the headline size would wrap between the two tile buttons.
+  const isNarrow = useIsNarrow();
   const { recorder } = useDictationService();
   const { requestPermission, permissionSheet } = usePermissionRequest('microphone', {
     title: t('dictation.permissionTitle'),

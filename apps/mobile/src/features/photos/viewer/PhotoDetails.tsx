@@ -55,7 +55,7 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   const timeText = formatInstant(photo.takenAt);
 
   return (
-    <Column gap="xs" justify="flex-end" style={styles.content}>
+    <Column gap="sm" justify="flex-end" style={styles.content}>
       {photo.caption !== null && (
         <ScrollView
           alwaysBounceVertical={false}
@@ -80,5 +80,5 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
 
 const styles = StyleSheet.create({
   // The minimum height fits a caption, so that the photo does not move between pages with and without one.
-  content: { minHeight: 52, paddingBottom: SPACING.xs },
+  content: { minHeight: 56, paddingBottom: SPACING.xs },
 });

@@ -71,7 +71,7 @@ export function ProjectForm<Result>({
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('client')}
         />
-        <ControlRow weights={[7, 5]}>
+        <ControlRow weights={[1, 0]}>
           <FormTextField
             control={form.control}
             name="client"

@@ -29,7 +29,7 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
   const { t } = useTranslation();
   const language = useLanguage();
   const { SiteMap } = usePlatform().views;
-  const mapHeight = useIsCompactHeight() ? 168 : 256;
+  const mapHeight = useIsCompactHeight() ? 200 : 256;
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const unavailableText = pin ? formatSiteAddress({ ...pin, address: '' }) : t('projects.mapUnavailable');
 

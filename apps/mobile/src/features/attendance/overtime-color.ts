@@ -1,0 +1,5 @@
+import type { ColorName } from '../../ui/theme/colors';
+
+export function getOvertimeColor(overtimeMin: number): ColorName {
+  return overtimeMin > 0 ? 'info' : 'text';
+}
