@@ -61,6 +61,13 @@ test.for([
   expect(listShiftLabels(shift, getInstant('23:00'))).toEqual(expected);
 });
 
+test('labels a check-out after more than 16 h as unconfirmed', () => {
+  const outAt = getInstant('23:30');
+  const shift = createClosedShift(createShift('07:00'), { outAt, fix: null }, { recordedAt: outAt });
+
+  expect(listShiftLabels(shift, outAt)).toEqual(['unconfirmed', 'on_site']);
+});
+
 const NEIGHBOUR_SITE = { ...createFix(300), radiusM: 200 };
 
 test.for([

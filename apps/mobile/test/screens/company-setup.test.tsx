@@ -41,6 +41,17 @@ describe('company setup', () => {
     expect(screen.queryByText(/^We don't know that invite code/)).toBeNull();
   });
 
+  test("clears the invite code's error when the other option is selected", async () => {
+    await renderApp({ session });
+    await submitInviteCode('K7MP');
+
+    await pressControl('radio', /^Create a company/);
+    await pressControl('radio', /^Join a company/);
+
+    expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7MP');
+    expect(screen.queryByText(/^Enter exactly 8 characters/)).toBeNull();
+  });
+
   test.each([
     { inviteCode: 'K7MP', expected: /^Enter exactly 8 characters/ },
     { inviteCode: 'K7MP4XR9', expected: /^We don't know that invite code/ },

@@ -8,6 +8,13 @@ import { pressButton, pressControl } from './support/user-steps';
 describe('Home', () => {
   const colleague = buildMember();
 
+  test('omits who is on site when every project is closed', async () => {
+    await renderApp({ records: { member: [colleague], project: [buildProject({ status: 'closed' })] } });
+
+    expect(screen.getByText('No active project')).toBeOnTheScreen();
+    expect(screen.queryByText('Who is on site')).toBeNull();
+  });
+
   test('invites a manager without projects to create one', async () => {
     await renderApp({ records: { project: [] } });
 

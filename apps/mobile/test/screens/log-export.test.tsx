@@ -1,12 +1,12 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { ApiError } from '@logbook/domain';
+import { ApiError, DAY_MS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { capturePhotos } from '../../src/features/photos/drafts/capture-photos';
 import { savePhotoDrafts } from '../../src/features/photos/drafts/photo-draft-actions';
 import { rejectOnAbort } from '../support/reject-on-abort';
 import { buildLogEntry, PROJECT_ID } from '../support/test-entities';
 import { editEntry, openLog, SIGNED_DAY, UNSIGNED_DAY } from './support/log-steps';
-import { openProjectMenuItem } from './support/navigation-steps';
+import { openProjectMenuItem, openTab } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { goBack, pickDay } from './support/system-steps';
 import { fillField, pressButton, pressControl } from './support/user-steps';
@@ -24,6 +24,23 @@ describe('the log export', () => {
     await openExport();
 
     expect(screen.getByText('2 days · 3 entries')).toBeOnTheScreen();
+  });
+
+  test('previews the previous week on a Monday', async () => {
+    await openExport({ settings: { clockOffsetMs: 3 * DAY_MS } });
+
+    expect(screen.getByRole('radio', { name: 'Last week' })).toBeChecked();
+    expect(screen.getByText('2 days · 3 entries')).toBeOnTheScreen();
+  });
+
+  test('leads a company without projects to the project editor', async () => {
+    await renderApp({ records: { project: [] } });
+    await openTab('Profile');
+    await pressButton(/^Export report/);
+
+    await pressButton('Create your first project');
+
+    expect(screen.getByLabelText('Project name')).toBeOnTheScreen();
   });
 
   test('says "Nothing to export" for an empty range', async () => {

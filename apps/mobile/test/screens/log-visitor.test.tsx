@@ -27,6 +27,14 @@ describe('a visitor', () => {
     ]);
   });
 
+  test('gets the success haptic after signing', async () => {
+    const { platform } = await fillVisitorEntry();
+
+    await pressButton('Sign and save');
+
+    expect(platform.haptics.playedKinds.at(-1)).toBe('success');
+  });
+
   test('is asked to return the phone after signing', async () => {
     await fillVisitorEntry();
 

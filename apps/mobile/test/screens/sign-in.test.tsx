@@ -39,6 +39,15 @@ describe('sign-in', () => {
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
   });
 
+  test('plays the error haptic when it is refused', async () => {
+    const responses = { createSession: new ApiError('invalid_credentials', 'no match') };
+    const { platform } = await renderApp({ session: null, responses });
+
+    await submitCredentials();
+
+    expect(platform.haptics.playedKinds).toEqual(['error']);
+  });
+
   test('is busy while the request is in flight', async () => {
     await renderApp({ session: null });
 

@@ -10,6 +10,7 @@ import {
   createDurationColumn,
   createNumberColumn,
   createTextColumn,
+  createWrappedTextColumn,
   type SheetColumn,
 } from '../../src/features/reports/xlsx/columns';
 import { createSheet, type ReportSheet } from '../../src/features/reports/xlsx/create-sheet';
@@ -81,6 +82,18 @@ test('freezes the rows down to the header', async () => {
   const parts = readWorkbookParts(await renderToBuffer(FRAME, [DURATION_SHEET]));
 
   expect(parts[SHEET_PATH]).toMatch(/<pane ySplit="4"[^>]* state="frozen"/);
+});
+
+test.for([
+  { name: 'text that wraps twice', text: 'x'.repeat(25), heightPt: 42 },
+  { name: 'two paragraphs', text: 'a\nb', heightPt: 28 },
+  { name: "text over Excel's limit", text: 'x'.repeat(1000), heightPt: 409 },
+])('makes a row with $name $heightPt points high', async ({ text, heightPt }) => {
+  const sheet = createSheet('List', [text], [createWrappedTextColumn<string>('Value', 10, String)]);
+
+  const parts = readWorkbookParts(await renderToBuffer(FRAME, [sheet]));
+
+  expect(parts[SHEET_PATH]).toContain(`<row r="5" ht="${heightPt}"`);
 });
 
 test('embeds the logo', async () => {
