@@ -1,7 +1,7 @@
-import { isInseparable } from '../../src/formatter/clauses/calculate-boundary-cost';
 import { calculateHeadingCost, listHeadingFeatures } from '../../src/formatter/clauses/calculate-heading-cost';
 import { calculateOpeningCost, UNGRAMMATICAL_COST } from '../../src/formatter/clauses/calculate-order-cost';
 import { listFiniteVerbs } from '../../src/formatter/clauses/clause';
+import { isInseparable } from '../../src/formatter/clauses/is-inseparable';
 import { listBoundaryFeatures } from '../../src/formatter/clauses/list-boundary-features';
 import { calculateClauseCost } from '../../src/formatter/clauses/list-clause-starts';
 import type { Constituent } from '../../src/formatter/phrases/constituent';
@@ -55,8 +55,9 @@ function listHeadingCandidates({ parts, starts }: MarkedDictation): Candidate[] 
 /** Returns an example for the heading, and for each pair of adjacent clauses that have one finite verb each. */
 export function listBoundaryExamples(dictation: MarkedDictation): BoundaryExample[] {
   const { parts, starts } = dictation;
-  const clauseExamples = starts.map((start, position) => {
-    const [previousStart = -1, end = parts.length] = [starts[position - 1], starts[position + 1]];
+  const clauseExamples = starts.map((start, clauseIndex) => {
+    const previousStart = starts[clauseIndex - 1] ?? -1;
+    const end = starts[clauseIndex + 1] ?? parts.length;
     if (Math.min(previousStart, start, end) < 0) return [];
     return listCandidates(parts.slice(previousStart, end), start - previousStart);
   });

@@ -1,3 +1,4 @@
+import { isIndeclinable } from '../dictionary/noun-predicates';
 import type { Term, Verb } from '../dictionary/reading';
 import { isIntransitive } from '../dictionary/verb-predicates';
 import { getAgreeingForm, isPastForm, isPluralForm, type VerbForm } from '../morphology/conjugate-verb';
@@ -21,7 +22,8 @@ export function isPluralTerm(phrase: NounPhrase, term: Term): boolean {
 /** Returns the gender and number with which a predicate agrees when `phrase` is its subject. */
 export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'): Agreement {
   const term = (phrase.unit ?? phrase.head)?.noun?.[variant];
-  const gender = term?.gender ?? (phrase.details[0]?.key.endsWith('a') ? 'feminine' : 'masculine');
+  const [name] = phrase.details;
+  const gender = term?.gender ?? (name?.key.endsWith('a') ? 'feminine' : 'masculine');
   if (!phrase.count) return { gender, slot: createSlot('nom', term !== undefined && isPluralTerm(phrase, term)) };
 
   if (!term && (phrase.count.value === undefined || isTemperature(phrase))) return IMPERSONAL_AGREEMENT;
@@ -32,8 +34,9 @@ export function canBeSubject(phrase: NounPhrase, verb: Verb): boolean {
   if (!isArgument(phrase, 'nom')) return false;
   if (!phrase.head && !phrase.count) return phrase.details[0]?.role === 'name' && verb.form !== 'past.neuter';
   // Speakers give an indeclinable brand any gender.
-  if ('indeclinable' in (phrase.head?.noun?.spoken.options ?? {}) && hasCategory(phrase, 'machine') && !phrase.count)
+  if (isIndeclinable(phrase.head?.noun) && hasCategory(phrase, 'machine') && !phrase.count) {
     return !isPluralForm(verb.form);
+  }
   // Speakers use either number with a quantity, or agree with its material: "prišiel betón, 7 kubíkov".
   if (!Number.isInteger(phrase.count?.value ?? 1) && isIntransitive(verb)) return true;
   if (isDigits(phrase.count) && phrase.count?.value !== 1 && QUANTITY_VERB_FORMS.includes(verb.form)) return true;

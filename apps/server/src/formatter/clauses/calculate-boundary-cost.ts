@@ -1,34 +1,15 @@
-import { splitWords } from '../lexicon/split-text';
-import {
-  type Constituent,
-  findFirstToken,
-  hasKey,
-  hasRole,
-  isClitic,
-  isDimensionAdjective,
-  isWeakPronoun,
-} from '../phrases/constituent';
-import {
-  isAgent,
-  isArgument,
-  isMaterialPhrase,
-  isNounPhrase,
-  isPerson,
-  isTimeExpression,
-  isTitle,
-} from '../phrases/noun-phrase';
+import { hasClass } from '../dictionary/verb-predicates';
+import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { isArgument, isMaterialPhrase, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
 import { findStockUnit, isBareQuantity, isCompatibleUnit } from '../phrases/quantity-predicates';
 import { sliceBefore } from '../words/nearby-words';
-import type { Token } from '../words/token';
-import { isResultAdjective } from '../words/token-predicates';
 import boundaryCosts from './boundary-costs.json';
 import { UNGRAMMATICAL_COST } from './calculate-order-cost';
-import { isConjunction, isInfinitive, isRelativePronoun, type VerbPosition } from './clause';
+import { isRelativePronoun, type VerbPosition } from './clause';
+import { isInseparable } from './is-inseparable';
 import { listBoundaryFeatures } from './list-boundary-features';
 
 const COST_BY_FEATURE = new Map<string, number>(Object.entries(boundaryCosts));
-/** Words that lean on the next one. */
-const PROCLITIC_KEYS = splitWords('ako nastastie zial udajne az aj ani len iba');
 const SPOKEN_COMMA_COST = -8;
 const SEPARATED_PARTITIVE_COST = 4;
 const RESUMED_CLAUSE_COST = -1;
@@ -47,34 +28,6 @@ function isResumingClitic(parts: Constituent[], verbIndex: number, index: number
   return isNounPhrase(host) && (isRelativePronoun(opening[start]) || hasKey(host.details[0], 'to', 'tomu', 'tom'));
 }
 
-/** Returns whether `adjective` completes `part`: "nič vážne", "máme hotové", "úplne mokrý", "dva nové". */
-function governsAdjective(part: Constituent | undefined, adjective: Token): boolean {
-  if (part?.verb) return part.verb.verbClass === 'have' && isResultAdjective(adjective);
-  if (hasKey(part, 'uplne', 'velmi', 'prilis')) return true;
-
-  const isBareNumber = isNounPhrase(part) && isBareQuantity(part) && !part.unit;
-  if (isBareNumber && adjective.key.endsWith('ch')) return !/^(?:dalsich|zvysnych|hotovych)$/.test(adjective.key);
-
-  const isLowCount = isBareNumber && (part.count?.value ?? 0) <= 4;
-  const isOrdinal = /^(?:druhe|tretie|stvrte|piate|dalsie|zvysne|ostatne|posledne)$/.test(adjective.key);
-  return adjective.key.endsWith('e') && (hasKey(part, 'nic', 'nieco') || (isLowCount && !isOrdinal));
-}
-
-/** Returns whether no clause can end between `last` and `first`. */
-export function isInseparable(last: Constituent | undefined, first: Constituent | undefined): boolean {
-  if (isConjunction(last) || hasRole(last, 'preposition') || hasKey(last, ...PROCLITIC_KEYS)) return true;
-  if (hasRole(first, 'comma') || isWeakPronoun(first)) return true;
-
-  if (last?.verb?.verbClass === 'modal' && isInfinitive(first)) return true;
-
-  const isNegatedCopula = hasKey(last, 'nie') && first?.verb?.verbClass === 'be';
-  const isTitleOfPerson = isTitle(first) && isNounPhrase(last) && isPerson(last) && isAgent(last) && !last.count;
-  const isDimension = isDimensionAdjective(last) && hasRole(findFirstToken(first), 'number');
-  return (
-    isNegatedCopula || (first?.role === 'adjective' && governsAdjective(last, first)) || isTitleOfPerson || isDimension
-  );
-}
-
 export function sumFeatureCosts(features: string[]): number {
   return features.reduce((sum, feature) => sum + (COST_BY_FEATURE.get(feature) ?? 0), 0);
 }
@@ -83,14 +36,8 @@ export function sumFeatureCosts(features: string[]): number {
 function separatesPartitive(parts: Constituent[], left: VerbPosition, index: number): boolean {
   const [last, first, second] = parts.slice(index - 1, index + 2);
   const isGenitive = isNounPhrase(last) && !last.count && isMaterialPhrase(last) && isArgument(last, 'gen');
-  return (
-    isGenitive &&
-    left.verb.verbClass !== 'install' &&
-    first?.verb?.verbClass === 'go' &&
-    isNounPhrase(second) &&
-    isBareQuantity(second) &&
-    isCompatibleUnit(last, findStockUnit(second))
-  );
+  if (!isGenitive || left.verb.verbClass === 'install' || !hasClass(first?.verb, 'go')) return false;
+  return isNounPhrase(second) && isBareQuantity(second) && isCompatibleUnit(last, findStockUnit(second));
 }
 
 /** Returns how unusual a clause boundary before `parts[index]` is, between the finite verbs `left` and `right`. */

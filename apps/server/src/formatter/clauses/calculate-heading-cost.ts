@@ -21,8 +21,9 @@ function canEndHeading(parts: Constituent[], length: number, verbIndex: number):
   if (parts.slice(length, verbIndex).some((part) => hasRole(part, 'comma'))) return false;
   if (isStoreyOrSide(first) && !isClitic(second) && !second?.verb) return false;
   // The seeming heading is an object with its genitive: "sklad obuvi sme vymaľovali".
-  if (isNounPhrase(first) && canBeAttribute(first, last) && (length === 1 || hasOption(first, 'building')))
+  if (isNounPhrase(first) && canBeAttribute(first, last) && (length === 1 || hasOption(first, 'building'))) {
     return false;
+  }
   // A verb can open the clause after a heading only as the host of an unstressed word.
   if (first?.verb && !isClitic(second) && !hasKey(second, 'tu', 'tam', 'to')) return false;
   return !parts.slice(0, length).some(isClitic) && !isConjunction(last) && !hasRole(last, 'particle', 'preposition');

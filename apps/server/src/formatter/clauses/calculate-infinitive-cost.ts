@@ -17,8 +17,9 @@ function needsInfinitive(parts: Constituent[], verb: Verb): boolean {
 }
 
 function canGovernInfinitive(parts: Constituent[], verb: Verb): boolean {
-  if (verb.verbClass === 'be')
+  if (verb.verbClass === 'be') {
     return verb.conjugation !== PRESENT_COPULA || hasWord({ parts }, ...MODAL_ADJECTIVE_KEYS);
+  }
   return GOVERNING_CLASSES.includes(verb.verbClass) || INFINITIVE_GOVERNORS.includes(verb.conjugation.infinitive);
 }
 

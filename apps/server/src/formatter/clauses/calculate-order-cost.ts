@@ -1,4 +1,5 @@
 import type { Verb } from '../dictionary/reading';
+import { agreesWithAuxiliary } from '../dictionary/verb-predicates';
 import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
 import { isAgent, isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
@@ -11,6 +12,8 @@ const INCOMPLETE_CLAUSE_COST = 1.5;
 const INFINITIVE_HOST_COST = 2;
 const EARLY_COMMA_COST = 1.5;
 const TENSE_CONFLICT_COST = 4;
+/** The costs of a second constituent before a clitic. */
+const EXTRA_HOST_COSTS = { verb: 4, toleratedVerb: 0.5, adverbial: 0.8, other: 1.5 };
 
 /** Returns the cost of the constituents before a clause's first clitic, which Slovak puts in second position. */
 export function calculateOpeningCost(opening: Constituent[]): number {
@@ -21,8 +24,14 @@ export function calculateOpeningCost(opening: Constituent[]): number {
     .slice(0, cliticIndex)
     .filter((part) => !hasRole(part, 'coordinator', 'adversative', 'particle', 'preposition'));
   const extraHostCosts = hosts.slice(1).map((host, index): number => {
-    if (host.verb) return hasRole(hosts[index], 'subordinator', 'comma') || !isClitic(opening[cliticIndex]) ? 0.5 : 4;
-    return isPrepositional(host) || hasRole(hosts[index], 'timeAdverb') ? 0.8 : 1.5;
+    const previous = hosts[index];
+    if (host.verb) {
+      const isTolerated = hasRole(previous, 'subordinator', 'comma') || !isClitic(opening[cliticIndex]);
+      return isTolerated ? EXTRA_HOST_COSTS.toleratedVerb : EXTRA_HOST_COSTS.verb;
+    }
+    return isPrepositional(host) || hasRole(previous, 'timeAdverb')
+      ? EXTRA_HOST_COSTS.adverbial
+      : EXTRA_HOST_COSTS.other;
   });
   return extraHostCosts.reduce((sum, cost) => sum + cost, 0);
 }
@@ -55,8 +64,9 @@ export function calculateOrderCost(parts: Constituent[], verbIndex: number, verb
   const misplacedWordCosts = parts.slice(1).map((part, previousIndex): number => {
     const previous = parts[previousIndex];
     if (isClitic(part)) return previousIndex > verbIndex ? getLateCliticCost(part, previous) : 0;
-    if (hasRole(part, 'subordinator', 'adversative'))
+    if (hasRole(part, 'subordinator', 'adversative')) {
       return isConjunction(previous) || hasRole(previous, 'preposition', 'particle') ? 0 : INNER_CONJUNCTION_COST;
+    }
     const followsOpeningConjunction = previousIndex === 0 && isConjunction(previous);
     return previousIndex < verbIndex && !followsOpeningConjunction ? calculatePreverbalCost(part, previous, verb) : 0;
   });
@@ -66,8 +76,7 @@ export function calculateOrderCost(parts: Constituent[], verbIndex: number, verb
 /** Returns the cost of an auxiliary or a day that contradicts the form of `verb`: "vyhovela sme", "zajtra zostalo". */
 export function calculateVerbFormCost(parts: Constituent[], verb: Verb): number {
   const auxiliary = parts.find((part) => part.role === 'auxiliary');
-  if (auxiliary && (!isPastForm(verb.form) || isPluralForm(verb.form) !== (auxiliary.key === 'sme')))
-    return UNGRAMMATICAL_COST;
+  if (auxiliary && !agreesWithAuxiliary(verb, auxiliary.key)) return UNGRAMMATICAL_COST;
 
   const conflictingDays = isPastForm(verb.form) ? ['zajtra', 'pozajtra'] : ['vcera', 'predvcerom'];
   return hasWord({ parts }, ...conflictingDays) && !hasWord({ parts }, 'by', 'aby') ? TENSE_CONFLICT_COST : 0;

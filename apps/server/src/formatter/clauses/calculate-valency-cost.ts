@@ -36,8 +36,9 @@ function isInanimate(part: Constituent): boolean {
 
 function isPossibleSubject(group: Constituent[], verb: Verb): boolean {
   return group.some((part) => {
-    if (isNounPhrase(part))
+    if (isNounPhrase(part)) {
       return canBeSubject(part, verb) || (group.length > 1 && isPluralForm(verb.form) && isArgument(part, 'nom'));
+    }
     if (hasKey(part, 'to', 'vsetko', 'nic', 'ich')) return isImpersonalForm(verb.form);
     return !hasKey(part, 'ho', 'ju', 'tu', 'ktoru');
   });

@@ -1,8 +1,11 @@
 import { isPerfective } from '../dictionary/is-perfective';
 import type { VerbClass } from '../dictionary/reading';
+import { splitWords } from '../lexicon/split-text';
+import { hasPrefix } from '../morphology/affixes';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey } from '../phrases/constituent';
-import { hasCategory, hasOption, hasPreposition, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
+import { hasCategory, hasHead, hasOption, hasPreposition, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { hasCount } from '../phrases/quantity-predicates';
 import { type Clause, hasWord, isFiniteVerb } from './clause';
 import { findAction } from './find-action';
 
@@ -25,9 +28,11 @@ const STATUS_BY_ACTION: Partial<Record<VerbClass, ClauseStatus>> = {
   be: 'state',
 };
 
+const ACCUSATIVE_WEEKDAY_KEYS = splitWords('pondelok utorok stredu stvrtok piatok sobotu');
+
 export function isFutureExpression(part: Constituent | undefined): boolean {
   const words = isNounPhrase(part) ? [...part.modifiers, ...part.details] : [part];
-  return words.some((word) => /^(?:(?:po)?zajtra|buduc)/.test(word?.key ?? ''));
+  return words.some((word) => hasPrefix(word?.key, ['zajtra', 'pozajtra', 'buduc']));
 }
 
 function isPastExpression(part: Constituent): boolean {
@@ -41,11 +46,7 @@ function isPastExpression(part: Constituent): boolean {
 
 /** Returns whether `part` names the day for which something is arranged: "na štvrtok". */
 function isAppointment(part: Constituent): boolean {
-  return (
-    isNounPhrase(part) &&
-    hasPreposition(part, 'na', 'v', 'vo') &&
-    /^(?:pondelok|utorok|stredu|stvrtok|piatok|sobotu)$/.test(part.head?.key ?? '')
-  );
+  return hasPreposition(part, 'na', 'v', 'vo') && hasHead(part, ...ACCUSATIVE_WEEKDAY_KEYS);
 }
 
 function isPlanned(clause: Clause): boolean {
@@ -62,9 +63,19 @@ function isPlanned(clause: Clause): boolean {
 /** Returns whether the clause says that a material ran out: "došiel nám cement", "minulo sa lepidlo". */
 function isShortage(clause: Clause): boolean {
   const infinitive = clause.finiteVerb?.verb.spokenInfinitive;
-  if (clause.parts.some((part) => isNounPhrase(part) && part.count)) return false;
+  if (clause.parts.some(hasCount)) return false;
   const isSupply = hasCategory(clause.subject, 'product', 'compound', 'general') && !hasOption(clause.subject, 'event');
   return isSupply && (infinitive === 'dôjsť' || (infinitive === 'minúť' && hasWord(clause, 'sa')));
+}
+
+/** Returns whether `clause` names a previous day, or adds a verb to one that does: "včera doviezli a zložili". */
+function isEarlierEvent(clause: Clause, previous: ClassifiedClause | undefined): boolean {
+  if (hasWord(clause, 'dnes', 'ako')) return false;
+  if (clause.parts.some(isPastExpression)) return true;
+
+  const [conjunction, verb] = clause.parts;
+  const followsEarlierEvent = previous?.status === 'earlier' && !hasRole(previous.parts[0], 'subordinator');
+  return followsEarlierEvent && hasKey(conjunction, 'a') && verb === clause.finiteVerb;
 }
 
 function getStatus(
@@ -77,12 +88,7 @@ function getStatus(
   if (isPlanned(clause)) return 'planned';
   if (isShortage(clause)) return 'remaining';
 
-  const continuesEarlierDay =
-    previous?.status === 'earlier' &&
-    hasKey(clause.parts[0], 'a') &&
-    clause.parts[1] === clause.finiteVerb &&
-    previous.parts[0]?.role !== 'subordinator';
-  if (!hasWord(clause, 'dnes', 'ako') && (continuesEarlierDay || clause.parts.some(isPastExpression))) return 'earlier';
+  if (isEarlierEvent(clause, previous)) return 'earlier';
   return (action && STATUS_BY_ACTION[action]) ?? 'done';
 }
 

@@ -1,6 +1,7 @@
 import type { Verb } from '../dictionary/reading';
-import { isPluralForm } from '../morphology/conjugate-verb';
-import type { Constituent, NounPhrase } from '../phrases/constituent';
+import { hasPrefix } from '../morphology/affixes';
+import { isPastForm, isPluralForm } from '../morphology/conjugate-verb';
+import { type Constituent, hasKey, type NounPhrase } from '../phrases/constituent';
 import type { Token } from '../words/token';
 
 /** At most one finite verb with its dependents, and any verbless fragments after it. */
@@ -53,7 +54,15 @@ export function isConjunction(part: Constituent | undefined): boolean {
 }
 
 export function isRelativePronoun(part: Constituent | undefined): boolean {
-  return /^(?:co$|ktor)/.test(part?.key ?? '');
+  return hasKey(part, 'co') || hasPrefix(part?.key, ['ktor']);
+}
+
+export function endsSentence(segment: Segment | undefined): boolean {
+  return segment?.punctuation?.role === 'terminator';
+}
+
+export function hasPastVerb({ parts }: Segment): boolean {
+  return parts.some((part) => isFiniteVerb(part) && isPastForm(part.verb.form));
 }
 
 export function hasWord({ parts }: Segment, ...keys: string[]): boolean {
@@ -67,7 +76,7 @@ export function isFirstPerson(parts: Constituent[], verb: Verb): boolean {
   );
 }
 
-/** Returns whether `verb` can continue `previous` without a second auxiliary: "položili sme dlažbu a minuli 9 vriec". */
+/** Returns whether `verb` continues `previous` without a second auxiliary: "položili sme dlažbu a minuli 9 vriec". */
 export function continuesFirstPerson(verb: Verb, previous: Clause | undefined): boolean {
   return previous?.voice === 'firstPerson' && previous.finiteVerb?.verb.form === verb.form;
 }

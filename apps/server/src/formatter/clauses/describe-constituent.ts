@@ -39,10 +39,10 @@ export function describeFunction(part: Constituent | undefined): string {
 
 /** Names `part` more exactly than `describeFunction`: "potom", "do+gen clockTime", "nom/acc counted material". */
 export function describeForm(part: Constituent | undefined): string {
-  if (!isNounPhrase(part))
-    return part && (CLOSED_ROLES.includes(part.role) || hasKey(part, ...POSITIONAL_ADVERB_KEYS))
-      ? part.key
-      : describeFunction(part);
+  if (!isNounPhrase(part)) {
+    const hasOwnPosition = hasRole(part, ...CLOSED_ROLES) || hasKey(part, ...POSITIONAL_ADVERB_KEYS);
+    return part && hasOwnPosition ? part.key : describeFunction(part);
+  }
   const marker = part.preposition ? `${part.preposition.key}+${part.cases[0] ?? 'noun'}` : part.cases.join('/');
   return `${marker} ${part.count && part.head ? 'counted ' : ''}${describeNoun(part)}`;
 }

@@ -1,19 +1,23 @@
 import { VERB_CLASSES, type VerbClass } from '../dictionary/reading';
+import { hasClass, isSpokenAs, isWorkClass } from '../dictionary/verb-predicates';
+import { hasPrefix } from '../morphology/affixes';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { hasKey } from '../phrases/constituent';
+import { type Constituent, hasKey } from '../phrases/constituent';
 import {
   hasCategory,
+  hasHead,
   hasOption,
   hasPreposition,
   isAgent,
-  isArgument,
+  isMachineInstrument,
   isMaterialPhrase,
   isNounPhrase,
   isPerson,
   isTimeExpression,
 } from '../phrases/noun-phrase';
+import { findStockUnit, hasCount } from '../phrases/quantity-predicates';
 import type { Token } from '../words/token';
-import { type Clause, hasWord, isInfinitive } from './clause';
+import { type Clause, hasPastVerb, hasWord, isInfinitive } from './clause';
 import { isSendingBack } from './rejection-actions';
 import {
   isAssembling,
@@ -44,45 +48,49 @@ function findNominalAction({ parts, finiteVerb }: Clause): VerbClass | undefined
   return words.map(findNamedAction).find(Boolean);
 }
 
+/** Returns whether `part` points to the structure of the clause before: "tam", "v ňom". */
+function refersToWork(part: Constituent): boolean {
+  return isNounPhrase(part) ? hasKey(part.details[0], 'nom', 'nej', 'nich', 'tom') : part.key === 'tam';
+}
+
 /** Returns whether `clause` says how much the previous work contains: "roxoru tam je 320 kíl". */
 function isBuiltInAmount(clause: Clause, previousWork: VerbClass | undefined): boolean {
-  if (clause.finiteVerb?.verb.verbClass !== 'be' || !clause.subject?.count || isPerson(clause.subject)) return false;
-  const followsWork = ['install', 'treat', 'process'].includes(previousWork ?? '');
-  const refersToWork = clause.parts.some((part) =>
-    isNounPhrase(part) ? hasKey(part.details[0], 'nom', 'nej', 'nich', 'tom') : part.key === 'tam',
-  );
-  const isPastTotal =
-    isPastForm(clause.finiteVerb.verb.form) && isMaterialPhrase(clause.subject) && clause.parts.length === 2;
-  return (
-    followsWork && (refersToWork || isPastTotal) && !hasWord(clause, 'este') && findNominalAction(clause) === undefined
-  );
+  const { finiteVerb, subject, parts } = clause;
+  const statesAmount = hasClass(finiteVerb?.verb, 'be') && hasCount(subject) && !isPerson(subject);
+  if (!statesAmount || !isWorkClass(previousWork)) return false;
+  if (hasWord(clause, 'este') || findNominalAction(clause)) return false;
+
+  const isPastTotal = hasPastVerb(clause) && isMaterialPhrase(subject) && parts.length === 2;
+  return isPastTotal || parts.some(refersToWork);
 }
 
 /** Returns whether a past verb of another class states a consumption: "stačilo vrece", "stĺp zobral kubík". */
 function isImpliedConsumption({ finiteVerb, subject, objects, parts }: Clause): boolean {
   if (!finiteVerb || !isPastForm(finiteVerb.verb.form) || parts.some(isInfinitive)) return false;
-  const { spokenInfinitive } = finiteVerb.verb;
-  if (spokenInfinitive === 'pribudnúť')
-    return isMaterialPhrase(subject) && !parts.some((part) => isNounPhrase(part) && hasOption(part, 'action'));
 
-  if (spokenInfinitive === 'byť') return parts.some((part) => isNounPhrase(part) && hasKey(part.head, 'spotreba'));
-  if (spokenInfinitive === 'potrebovať') {
-    const hasPurpose = parts.some((part) => hasPreposition(part, 'na') && !isTimeExpression(part));
-    return hasPurpose && objects.some(({ count }) => count) && !hasWord({ parts }, 'este');
+  switch (finiteVerb.verb.spokenInfinitive) {
+    case 'stačiť':
+      return true;
+    case 'pribudnúť':
+      return isMaterialPhrase(subject) && !parts.some((part) => isNounPhrase(part) && hasOption(part, 'action'));
+    case 'byť':
+      return parts.some((part) => hasHead(part, 'spotreba'));
+    case 'potrebovať': {
+      const hasPurpose = parts.some((part) => hasPreposition(part, 'na') && !isTimeExpression(part));
+      return hasPurpose && objects.some(hasCount) && !hasWord({ parts }, 'este');
+    }
+    default: {
+      const isStructure = subject !== undefined && !isAgent(subject) && !hasOption(subject, 'event');
+      return isSpokenAs(finiteVerb.verb, TAKING_VERBS) && isStructure && objects.some(findStockUnit);
+    }
   }
-
-  const isTakenByStructure = subject !== undefined && !isAgent(subject) && objects.some(({ unit }) => unit?.noun?.unit);
-  return (
-    spokenInfinitive === 'stačiť' ||
-    (TAKING_VERBS.includes(spokenInfinitive) && isTakenByStructure && !hasOption(subject, 'event'))
-  );
 }
 
 /** Returns whether a machine does the work, which gives a verb its physical sense: "bager vybral podklad". */
 function isMachineWork({ subject, parts, voice }: Clause): boolean {
   const hasOtherAgent = voice !== 'thirdPerson' || hasWord({ parts }, 'sa') || parts.some(isPerson);
   const hasMachineAgent = hasCategory(subject, 'machine') && !hasOtherAgent;
-  return hasMachineAgent || parts.some((part) => hasCategory(part, 'machine') && isArgument(part, 'ins'));
+  return hasMachineAgent || parts.some(isMachineInstrument);
 }
 
 /** Returns what `clause` does to its object. `previousWork` is the action of the clause before, if it was done. */
@@ -94,14 +102,14 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   if (verbClass === 'have' && isState && !clause.infinitive) return 'be';
   if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
   if (isStoring(clause) || isLifting(clause)) return 'handle';
-  if (hasWord(clause, 'niekto') || clause.subject?.head?.key.startsWith('zlodej')) return 'handle';
+  const isTheft = hasWord(clause, 'niekto') || hasPrefix(clause.subject?.head?.key, ['zlodej']);
+  if (isTheft) return 'handle';
   if (isCovering(clause)) return 'treat';
   if (clause.parts.some(isDisposalSite) || isSendingBack(clause)) return 'remove';
   if (isUnloading(clause) || isFetching(clause)) return 'deliver';
   if (isFilling(clause) || isAssembling(clause)) return 'install';
   if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';
   if (clause.infinitive && verbClass !== 'install' && verbClass !== 'consume') return clause.infinitive.verb.verbClass;
-  return !verbClass || verbClass === 'be' || verbClass === 'have'
-    ? (findNominalAction(clause) ?? verbClass)
-    : verbClass;
+  const hasFullVerb = verbClass !== undefined && verbClass !== 'be' && verbClass !== 'have';
+  return hasFullVerb ? verbClass : (findNominalAction(clause) ?? verbClass);
 }

@@ -1,7 +1,7 @@
 import { splitWords } from '../lexicon/split-text';
 import { type Constituent, hasKey, isListSeparator } from '../phrases/constituent';
 import { isAgent, isArgument, isMaterialPhrase, isNounPhrase, isPerson } from '../phrases/noun-phrase';
-import { isBareQuantity } from '../phrases/quantity-predicates';
+import { hasCount, isBareQuantity } from '../phrases/quantity-predicates';
 
 const DIRECT_PRONOUNS = new Set(
   splitWords('to ho ju ich vsetko nic nieco nikto niekto ten ta tu tie ktory ktora ktoru ktore co'),
@@ -30,8 +30,7 @@ export function groupArguments(parts: Constituent[], verbIndex: number): Constit
     const isListed = parts
       .slice(previousIndex + 1, index)
       .some((word) => isListSeparator(word) || hasKey(word, 'aj', 'ani'));
-    const isQuantity =
-      isBareQuantity(part) && !isPerson(part) && !isAgent(previous) && !(isNounPhrase(previous) && previous.count);
+    const isQuantity = isBareQuantity(part) && !isPerson(part) && !isAgent(previous) && !hasCount(previous);
     const isOnSameSide = previousIndex > verbIndex || index < verbIndex;
     const continuesList = previous !== undefined && isOnSameSide && (isListed || isParallel(part, previous));
     if (previous && (isQuantity || continuesList)) groups.at(-1)?.push(part);

@@ -99,8 +99,9 @@ export function listBoundaryFeatures(
   if (hasRole(first, 'coordinator')) features.push(...listCoordinationFeatures(parts, index, right));
 
   if (isNounPhrase(first)) features.push(...listPhraseInitialFeatures(parts, first, right));
-  if (isTimeExpression(last) && isTimeExpression(first))
+  if (isTimeExpression(last) && isTimeExpression(first)) {
     features.push(`${describeForm(last)} | then ${describeForm(first)}`);
+  }
   if (findFirstToken(first)?.followsPause) features.push('filler |');
   return features;
 }

@@ -90,9 +90,9 @@ export function listClauseStarts(parts: Constituent[]): number[] {
       calculateOpeningCost(parts.slice(index, firstVerbIndex + 2)),
   }));
 
-  for (const [position, verb] of verbs.entries()) {
-    const nextVerb = verbs[position + 1];
-    const starts = pruneBoundaries(boundaries).slice(0, position === 0 ? MAX_SIDE_LENGTH : BEAM_WIDTH);
+  for (const [clauseIndex, verb] of verbs.entries()) {
+    const nextVerb = verbs[clauseIndex + 1];
+    const starts = pruneBoundaries(boundaries).slice(0, clauseIndex === 0 ? MAX_SIDE_LENGTH : BEAM_WIDTH);
     const ends = nextVerb ? listEnds(parts, verb, nextVerb) : [{ index: parts.length, cost: 0 }];
     boundaries = extendPaths(parts, verb, starts, pruneBoundaries(ends));
   }

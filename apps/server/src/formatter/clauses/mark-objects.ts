@@ -1,6 +1,15 @@
 import type { Verb } from '../dictionary/reading';
+import { hasClass } from '../dictionary/verb-predicates';
 import { type Constituent, hasKey, hasRole, isListSeparator, type NounPhrase } from '../phrases/constituent';
-import { hasCategory, hasOption, isArgument, isMaterialPhrase, isNounPhrase } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  hasOption,
+  isArgument,
+  isMachineInstrument,
+  isMaterialPhrase,
+  isNounPhrase,
+} from '../phrases/noun-phrase';
+import { isBareQuantifier } from '../phrases/quantity-predicates';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { isFiniteVerb } from './clause';
 import { isObjectPronoun } from './find-antecedent';
@@ -26,24 +35,18 @@ function sharesPreposition(phrase: NounPhrase, earlierParts: Constituent[], earl
 /** Returns whether `phrase` is the genitive of a later quantifier: "vápna máme dosť". */
 function isQuantified(phrase: NounPhrase, laterParts: Constituent[]): boolean {
   const quantity = laterParts.find((part) => isArgument(part, 'nom', 'acc'));
-  return (
-    !phrase.count &&
-    isArgument(phrase, 'gen') &&
-    isNounPhrase(quantity) &&
-    quantity.count?.role === 'quantifier' &&
-    !quantity.head
-  );
+  return !phrase.count && isArgument(phrase, 'gen') && isBareQuantifier(quantity);
 }
 
 /** Returns whether the quantifier `phrase` grades `verb` instead of counting its object: "viac ich zošikmili". */
 function isDegreeAdverb({ count, head, unit }: NounPhrase, verb: Verb | undefined): boolean {
-  const takesAmount = ['have', 'consume', 'install', 'deliver', 'plan'].includes(verb?.verbClass ?? '');
+  const takesAmount = hasClass(verb, 'have', 'consume', 'install', 'deliver', 'plan');
   return !head && !unit && hasKey(count, 'viac', 'menej', 'trochu', 'dost') && !takesAmount;
 }
 
 /** An indeclinable machine is the instrument ("skladali sme to manitou"), and an unknown word can be an adverb. */
 function markSurplusObject(phrase: NounPhrase): NounPhrase {
-  if (hasCategory(phrase, 'machine') && isArgument(phrase, 'ins')) return selectCase(phrase, 'ins');
+  if (isMachineInstrument(phrase)) return selectCase(phrase, 'ins');
   const isUnknownWord =
     hasCategory(phrase, 'unknown') && !hasOption(phrase, 'attested') && phrase.modifiers.length === 0;
   return isUnknownWord ? { ...phrase, cases: [] } : selectCase(phrase, 'acc');
@@ -61,8 +64,9 @@ export function markObjects(parts: Constituent[], subject: NounPhrase | undefine
     if (!isNounPhrase(part) || !candidates.includes(part)) return part;
     // The verb of a later subordinate clause was not recognised, and the phrase is its argument.
     if (subordinatorIndex >= 0 && index > subordinatorIndex) return { ...part, cases: [] };
-    if (sharesPreposition(part, parts.slice(0, index), candidates.slice(0, candidates.indexOf(part))))
+    if (sharesPreposition(part, parts.slice(0, index), candidates.slice(0, candidates.indexOf(part)))) {
       return { ...part, cases: [] };
+    }
     if (isQuantified(part, parts.slice(index + 1))) return selectCase(part, 'gen');
 
     if (hasSeveralObjects && isDegreeAdverb(part, parts[verbIndex]?.verb)) return { ...part, cases: [] };

@@ -5,13 +5,16 @@ import {
   hasOption,
   isAgent,
   isArgument,
+  isMachineInstrument,
   isMaterialPhrase,
+  isMeasurable,
   isNounPhrase,
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
 import {
   findStockUnit,
+  hasProductUnit,
   isBarePieceCount,
   isBareQuantity,
   isCompatibleUnit,
@@ -47,8 +50,8 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
   const adjacent = parts[adjacentIndex];
   // "zásuvky a vypínače, spolu 40 kusov" counts both materials.
   const conjunction = isNounPhrase(parts[adjacentIndex - 2]) ? parts[adjacentIndex - 1] : undefined;
-  const isTotal = quantity.qualifiers.some(({ key }) => key === 'spolu') && hasRole(conjunction, 'coordinator');
-  if (isTotal || hasKey(conjunction, 'aj')) return undefined;
+  const isSharedTotal = quantity.qualifiers.some(({ key }) => key === 'spolu') && hasRole(conjunction, 'coordinator');
+  if (isSharedTotal || hasKey(conjunction, 'aj')) return undefined;
   if (canTakeQuantity(adjacent, quantity)) return [...parts.slice(0, adjacentIndex), mergeQuantity(adjacent, quantity)];
 
   const topicIndex = findTopicIndex(parts);
@@ -64,18 +67,19 @@ function mergeIntoParts(parts: Constituent[], quantity: NounPhrase): Constituent
 
 /** Returns whether `part` can stand between a product and its `quantity` without being able to own that quantity. */
 function isUnrelatedAdverbial(part: Constituent, quantity: NounPhrase): boolean {
-  if (!isNounPhrase(part))
+  if (!isNounPhrase(part)) {
     return hasRole(part, 'adverb', 'timeAdverb', 'comma', 'auxiliary', 'particle') || isFiniteVerb(part);
+  }
   if (hasCategory(part, 'product', 'unknown') || hasCategory(part.attribute, 'product')) return false;
-  const isProductUnit = ['ks', 'm', 'm²'].includes(findStockUnit(quantity) ?? 'ks');
-  if (hasCategory(part, 'compound')) return isPrepositional(part) && isProductUnit;
-  return isPrepositional(part) || isTimeExpression(part) || (hasCategory(part, 'machine') && isArgument(part, 'ins'));
+  if (hasCategory(part, 'compound')) return isPrepositional(part) && hasProductUnit(quantity);
+  return isPrepositional(part) || isTimeExpression(part) || isMachineInstrument(part);
 }
 
 function isCountableObject(object: NounPhrase, quantity: NounPhrase): boolean {
   if (hasCategory(object, 'product')) return canTakeQuantity(object, quantity);
-  if (hasCategory(object, 'compound'))
+  if (hasCategory(object, 'compound')) {
     return !isExtentUnit(findStockUnit(quantity)) && !hasOption(object, 'surface') && canTakeQuantity(object, quantity);
+  }
   const isPluralObject = isArgument(object, 'acc') && !object.count && object.slots.includes('acc.pl');
   return hasCategory(object, 'general') && isPluralObject && !quantity.unit && isDigits(quantity.count);
 }
@@ -114,8 +118,7 @@ function mergeIntoContainer(parts: Constituent[], container: NounPhrase): Consti
   const material = parts[index];
   if (!isNounPhrase(material) || material.count || !isArgument(material, 'gen')) return undefined;
 
-  const isSubstance = isMaterialPhrase(material) || hasOption(material, 'unstocked');
-  if (!isSubstance || !parts.slice(index).some(isFiniteVerb)) return undefined;
+  if (!isMeasurable(material) || !parts.slice(index).some(isFiniteVerb)) return undefined;
   return [...parts.toSpliced(index, 1), { ...container, attribute: selectCase(material, 'gen') }];
 }
 

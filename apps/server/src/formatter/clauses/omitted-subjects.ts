@@ -5,7 +5,7 @@ import { hasKey, type NounPhrase } from '../phrases/constituent';
 import { isAgent } from '../phrases/noun-phrase';
 import { convertToSubject } from '../phrases/transform-noun-phrase';
 import { canBeSubject } from './agreement';
-import { type Clause, hasWord, type Segment } from './clause';
+import { type Clause, endsSentence, hasWord, type Segment } from './clause';
 import { findRelativeReferent } from './resolve-relative-pronouns';
 
 /** Returns the subject of the clause before when `verb` continues it: "bager prišiel a začal kopať". */
@@ -20,8 +20,7 @@ export function findInheritedSubject(
   if (!subject || !canBeSubject(subject, verb) || isNewDelivery) return undefined;
   if (isAgent(subject)) return subject;
 
-  const isSameSentence = previous?.punctuation?.role !== 'terminator';
-  return isSameSentence && (!isPlural || isObjectless(segment, verb)) ? subject : undefined;
+  return !endsSentence(previous) && (!isPlural || isObjectless(segment, verb)) ? subject : undefined;
 }
 
 /** Returns the object of the clause before when it is the omitted subject: "naniesli sme penetráciu, kým schla". */

@@ -26,7 +26,7 @@ function isParenthetical({ subject, voice, parts }: Clause): boolean {
   );
 }
 
-/** Returns the earlier clause whose agent `verb` can continue. A third-person singular can skip a clause of the crew. */
+/** Returns the earlier clause whose agent `verb` can continue. A third-person singular can skip the crew's clause. */
 function findAgentClause({ form }: Verb, previousClauses: Clause[]): Clause | undefined {
   const isGendered = form === 'past.masculine' || form === 'past.feminine';
   const isSkipped = (clause: Clause): boolean =>
@@ -69,7 +69,7 @@ function parseClause(segment: Segment, previousClauses: Clause[]): Clause {
   return { parts, punctuation, isResumed, finiteVerb, infinitive, voice, subject, objects, objectPronoun, antecedent };
 }
 
-/** Gives the first of two coordinated verbs the voice and the object of the second: "narezali a osadili sme hranoly". */
+/** Gives a verb the voice and the object of the coordinated verb after it: "narezali a osadili sme hranoly". */
 function shareFollowingObject(clause: Clause, next: Clause | undefined): Clause {
   const { finiteVerb, parts } = clause;
   if (!finiteVerb || parts.findLast((part) => !isClitic(part)) !== finiteVerb || !next) return clause;

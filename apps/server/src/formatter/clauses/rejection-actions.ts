@@ -1,21 +1,22 @@
-import { isPastForm } from '../morphology/conjugate-verb';
+import { hasRoot } from '../morphology/affixes';
 import { type Constituent, hasKey } from '../phrases/constituent';
 import { hasCategory, hasPreposition, isAgent, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
-import { type Clause, hasWord } from './clause';
+import { isFormOf } from '../words/token-predicates';
+import { type Clause, hasPastVerb, hasWord } from './clause';
 
 const ACCEPTING_VERBS = ['prevziať', 'prebrať', 'preberať', 'prijať', 'vziať', 'zobrať'];
 const RETURNING_VERBS = ['vrátiť', 'vracať'];
 const SENDING_VERBS = ['poslať', 'posielať', 'odoslať', 'zaslať'];
 const CARRYING_VERBS = ['odviezť', 'odvážať', 'viezť', 'zaviezť', 'odniesť', 'vziať', 'zobrať', 'brať', 'ísť'];
 const RETURN_ADVERB_KEYS = ['spat', 'naspat', 'nazad'];
-const INSPECTOR = /dozor|statik|investor|projektant|architekt|technik|inspektor/;
+const INSPECTOR_ROOTS = ['dozor', 'statik', 'investor', 'projektant', 'architekt', 'technik', 'inspektor'];
 
 function getMainInfinitive({ infinitive, finiteVerb }: Clause): string {
   return (infinitive ?? finiteVerb)?.verb.conjugation.infinitive ?? '';
 }
 
 function hasParticiple({ parts }: Clause, ...lemmas: string[]): boolean {
-  return parts.some((part) => part.role === 'adjective' && lemmas.includes(part.adjective?.[0] ?? ''));
+  return parts.some((part) => part.role === 'adjective' && isFormOf(part, ...lemmas));
 }
 
 /** Returns whether `part` is a destination other than the supplier, or an errand: "do skladu", "hore", "po štrk". */
@@ -59,7 +60,7 @@ function isReturn(clause: Clause): boolean {
 
 /** Matches "neprevzali sme ich" and "odmietli sme ich prevziať". An inspector refuses work instead of a delivery. */
 function isRefusal(clause: Clause): boolean {
-  if (INSPECTOR.test(clause.subject?.head?.key ?? '') || hasWord(clause, ...RETURN_ADVERB_KEYS)) return false;
+  if (hasRoot(clause.subject?.head?.key, INSPECTOR_ROOTS) || hasWord(clause, ...RETURN_ADVERB_KEYS)) return false;
   const verb = clause.finiteVerb?.verb;
   const namesAcceptance = ACCEPTING_VERBS.includes(getMainInfinitive(clause)) || hasParticiple(clause, 'prevzatý');
   if (verb?.isNegated) return namesAcceptance;
@@ -68,7 +69,6 @@ function isRefusal(clause: Clause): boolean {
 
 /** Returns whether `clause` reports that something was refused or went back to its supplier. */
 export function isRejection(clause: Clause): boolean {
-  const isPast = clause.finiteVerb !== undefined && isPastForm(clause.finiteVerb.verb.form);
-  if (!isPast || hasWord(clause, 'by', 'aby', 'keby')) return false;
+  if (!hasPastVerb(clause) || hasWord(clause, 'by', 'aby', 'keby')) return false;
   return (isRefusal(clause) || isReturn(clause)) && !clause.parts.some(isOtherDestination);
 }

@@ -14,13 +14,15 @@ const RELATIVE_FORMS = createAdjectiveForms('ktorý');
 /** Returns the last noun of `segment` as a nominative, which a relative clause after it can describe. */
 export function findRelativeReferent(segment: Segment | undefined): NounPhrase | undefined {
   const phrase = segment?.parts.at(-1);
-  if (!isNounPhrase(phrase) || isTimeExpression(phrase) || segment?.punctuation?.role === 'terminator')
+  if (!isNounPhrase(phrase) || isTimeExpression(phrase) || segment?.punctuation?.role === 'terminator') {
     return undefined;
+  }
 
   // The clause describes the unit in "z dvadsiatich vriec cementu, ktoré zostali".
   const isUnitReferent = phrase.unit !== undefined && (!phrase.head || hasPreposition(phrase, 'z', 'zo'));
-  if (isUnitReferent)
+  if (isUnitReferent) {
     return convertToSubject({ ...removeNoun(phrase), head: phrase.unit, slots: phrase.unit?.slots ?? [] });
+  }
   return phrase.head && convertToSubject(phrase);
 }
 

@@ -1,4 +1,4 @@
-import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isClitic, isListSeparator } from '../phrases/constituent';
 import { isConjunction, isFiniteVerb, isRelativePronoun, type Segment } from './clause';
 import { listClauseStarts } from './list-clause-starts';
 
@@ -7,8 +7,7 @@ function splitSentences(parts: Constituent[]): Segment[] {
   let sentenceParts: Constituent[] = [];
   for (const part of parts) {
     const previous = sentenceParts.at(-1);
-    const isLeftByFiller =
-      part.role === 'comma' && (!previous || previous.role === 'comma' || hasRole(previous, 'coordinator'));
+    const isLeftByFiller = part.role === 'comma' && (!previous || isListSeparator(previous));
     if (part.role === 'terminator') {
       sentences.push({ parts: sentenceParts, punctuation: part });
       sentenceParts = [];
@@ -31,27 +30,33 @@ function resumeInterruptedClause(parts: Constituent[], starts: number[]): number
 
 /** Separates the opening phrase of each resumed clause from the clause before: "… | na obed, keď to zavädlo, sme …". */
 function separateHosts(parts: Constituent[], starts: number[]): number[] {
-  return starts.flatMap((start, position) => {
-    const isEmbedded = hasRole(parts[start], 'subordinator') && isClitic(parts[starts[position + 1] ?? start]);
+  return starts.flatMap((start, clauseIndex) => {
+    const isEmbedded = hasRole(parts[start], 'subordinator') && isClitic(parts[starts[clauseIndex + 1] ?? start]);
     const hostIndex = start - 1;
     if (!isEmbedded || hostIndex < 0 || hasRole(parts[hostIndex], 'comma')) return [start];
-    return parts.slice(starts[position - 1], hostIndex).some(isFiniteVerb) ? [hostIndex, start] : [start];
+    return parts.slice(starts[clauseIndex - 1], hostIndex).some(isFiniteVerb) ? [hostIndex, start] : [start];
   });
 }
 
-/** Returns whether the clause at `position` has its subject before a relative clause: "bager, čo tu stojí, | tečie". */
-function isDelayedPredicate(parts: Constituent[], starts: number[], position: number): boolean {
-  const [subjectStart = 0, relativeStart = 0, start = 0] = position < 2 ? [] : starts.slice(position - 2, position + 1);
-  if (!isRelativePronoun(parts[relativeStart]) || !isFiniteVerb(parts[start]) || hasRole(parts[start + 1], 'auxiliary'))
+/** Returns whether clause `clauseIndex` has its subject before a relative clause: "bager, čo tu stojí, | tečie". */
+function isDelayedPredicate(parts: Constituent[], starts: number[], clauseIndex: number): boolean {
+  const [subjectStart = 0, relativeStart = 0, start = 0] =
+    clauseIndex < 2 ? [] : starts.slice(clauseIndex - 2, clauseIndex + 1);
+  if (
+    !isRelativePronoun(parts[relativeStart]) ||
+    !isFiniteVerb(parts[start]) ||
+    hasRole(parts[start + 1], 'auxiliary')
+  ) {
     return false;
+  }
   const earlierParts = parts.slice(subjectStart, relativeStart - 1);
   return !earlierParts.slice(earlierParts.findLastIndex((part) => part.role === 'comma') + 1).some(isFiniteVerb);
 }
 
 function splitSentence({ parts, punctuation }: Segment): Segment[] {
   const starts = separateHosts(parts, resumeInterruptedClause(parts, listClauseStarts(parts)));
-  return starts.map((start, position) => {
-    const end = starts[position + 1] ?? parts.length;
+  return starts.map((start, clauseIndex) => {
+    const end = starts[clauseIndex + 1] ?? parts.length;
     const last = end > start ? parts[end - 1] : undefined;
     const comma = last?.role === 'comma' ? last : undefined;
     const precedesPlainAnd =
@@ -59,8 +64,8 @@ function splitSentence({ parts, punctuation }: Segment): Segment[] {
     const innerPunctuation = precedesPlainAnd ? undefined : comma;
     return {
       parts: parts.slice(start, comma ? end - 1 : end),
-      punctuation: position === starts.length - 1 ? punctuation : innerPunctuation,
-      isResumed: start > 0 && (isClitic(parts[start]) || isDelayedPredicate(parts, starts, position)),
+      punctuation: clauseIndex === starts.length - 1 ? punctuation : innerPunctuation,
+      isResumed: start > 0 && (isClitic(parts[start]) || isDelayedPredicate(parts, starts, clauseIndex)),
     };
   });
 }

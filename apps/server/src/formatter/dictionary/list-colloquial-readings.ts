@@ -1,13 +1,14 @@
 import { DIALECT_SOUNDS } from '../lexicon/dialect';
 import { deriveReadings } from './derive-readings';
 import { listReadings } from './dictionary';
+import type { LemmaRule } from './find-lemma';
 import type { Reading } from './reading';
 
-/** A diminutive or augmentative suffix with an ending, and the ending of the plain noun: "malt-ičku", "betón-iku". */
-const EXPRESSIVE_SUFFIXES: [suffix: RegExp, replacement: string][] = [
-  [/(?:[ieo]ck|k)(a|y|e|u|ou|ami|ach)$/, '$1'],
-  [/(?:ik|[ieo]?cek|isko)$/, ''],
-  [/(?:ik|[ieo]?ck|isk)(a|u|om|y|ov|mi|och)$/, '$1'],
+/** A diminutive or augmentative suffix with its ending, and the ending of the plain noun. */
+const EXPRESSIVE_SUFFIXES: LemmaRule[] = [
+  [/(?:[ieo]ck|k)(a|y|e|u|ou|ami|ach)$/, '$1'], // maltičku
+  [/(?:ik|[ieo]?cek|isko)$/, ''], // betónik
+  [/(?:ik|[ieo]?ck|isk)(a|u|om|y|ov|mi|och)$/, '$1'], // parapetíčkom
 ];
 
 const MIN_PLAIN_NOUN_LENGTH = 5;

@@ -73,8 +73,9 @@ export function listNounReadings(noun: Noun): Reading[] {
   const { forms, variants, options } = noun.spoken;
   const readings: Reading[] = [];
 
-  for (const slot of 'plural' in options ? SLOTS.filter(isPluralSlot) : SLOTS)
+  for (const slot of 'plural' in options ? SLOTS.filter(isPluralSlot) : SLOTS) {
     addForm(readings, noun, slot, forms[slot]);
+  }
   for (const [slot, text] of variants) addForm(readings, noun, slot, text);
   return readings;
 }

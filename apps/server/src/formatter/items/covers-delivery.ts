@@ -1,5 +1,8 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { canBeAntecedent, PLURAL_PRONOUNS } from '../clauses/find-antecedent';
+import { isWorkClass } from '../dictionary/verb-predicates';
+import { splitWords } from '../lexicon/split-text';
+import { hasPrefix } from '../morphology/affixes';
 import { type Constituent, hasKey, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
@@ -10,13 +13,25 @@ import {
   isNounPhrase,
   isPerson,
 } from '../phrases/noun-phrase';
+import type { Token } from '../words/token';
 import { findImpliedMaterial } from './find-implied-material';
 import { findQuantity, isSameMaterial, type Mention } from './mention';
 
 const SHIPMENT_NOUNS = ['dodávka', 'zásielka', 'tovar', 'materiál', 'náklad', 'fúra', 'objednávka', 'autodomiešavač'];
-/** Adjectives that select no part of a delivery, unlike "rozbité" or "druhý". */
-const NON_RESTRICTIVE_ADJECTIVE = /^(?:cel[yaeu]$|vset|(?:ten|ta|tu|to|tie|tych)(?:to)?$|dovezen|dodan|vraten|prevzat)/;
-const PARTITIVE_WORD = /^(?:niektor|nieco$|ostatn|zvys|cast$|polovic|polk[au]$|vacsin|jed(?:en|n[aou])$)/;
+const NON_RESTRICTIVE_KEYS = splitWords('cely cela cele celu ten ta tu to tie tych tento tato tuto toto tieto tychto');
+const NON_RESTRICTIVE_STEMS = splitWords('vset dovezen dodan vraten prevzat');
+const PARTITIVE_KEYS = splitWords('nieco cast polka polku jeden jedna jedno jednu');
+const PARTITIVE_STEMS = splitWords('niektor ostatn zvys polovic vacsin');
+
+/** Returns whether an adjective selects a part of a delivery: "rozbité" or "druhý", unlike "celý" or "dovezený". */
+function isRestrictive({ key }: Token): boolean {
+  return !NON_RESTRICTIVE_KEYS.includes(key) && !hasPrefix(key, NON_RESTRICTIVE_STEMS);
+}
+
+/** Returns whether `word` names a part: "polovica", "niektoré". */
+function isPartitiveWord(word: Token | undefined): boolean {
+  return hasKey(word, ...PARTITIVE_KEYS) || hasPrefix(word?.key, PARTITIVE_STEMS);
+}
 
 /** Returns whether the count of `phrase` is the whole quantity of `delivery`: "všetkých 5 paliet". */
 function hasWholeQuantity(phrase: NounPhrase, { quantity }: Mention): boolean {
@@ -29,13 +44,13 @@ function selectsPart({ parts, subject, action }: ClassifiedClause, delivery: Men
   if (action === 'remain' && isMaterialPhrase(subject)) return true;
   if (subject?.count && !isPerson(subject) && parts.includes(subject)) return !hasWholeQuantity(subject, delivery);
   const words = parts.map((part) => (isNounPhrase(part) ? part.head : part));
-  return hasKey(parts[0], 'co') || words.some((word) => PARTITIVE_WORD.test(word?.key ?? ''));
+  return hasKey(parts[0], 'co') || words.some(isPartitiveWord);
 }
 
 /** Returns whether the crew fetched or unloaded something, or worked, so that a vehicle then leaves empty. */
 function impliesUnloading({ voice, status, action }: ClassifiedClause): boolean {
   if (status === 'delivered') return voice === 'firstPerson';
-  return status === 'done' && ['install', 'consume', 'treat', 'process'].includes(action ?? '');
+  return status === 'done' && (action === 'consume' || isWorkClass(action));
 }
 
 /** Returns whether `vehicle` still holds `delivery`. A mixer holds only concrete, unless it brought the delivery. */
@@ -51,7 +66,7 @@ function namesDelivery(phrase: NounPhrase, delivery: Mention, precedingClauses: 
   if (phrase === delivery.source || phrase.head === delivery.phrase.head) return true;
   const deliveredKeys = delivery.phrase.modifiers.map(({ key }) => key);
   const isRestricted = [...phrase.unitModifiers, ...phrase.modifiers].some(
-    ({ key }) => !NON_RESTRICTIVE_ADJECTIVE.test(key) && !deliveredKeys.includes(key),
+    (modifier) => isRestrictive(modifier) && !deliveredKeys.includes(modifier.key),
   );
   if (isRestricted || (phrase.count && !hasWholeQuantity(phrase, delivery))) return false;
   if (!phrase.head) return phrase.count !== undefined;
@@ -102,9 +117,7 @@ export function coversDelivery(
   if (goods.length > 0) return goods.some((phrase) => namesDelivery(phrase, delivery, precedingClauses));
 
   const [deliveryClause, ...remarks] = precedingClauses;
-  const isRestricted = rejection.parts.some(
-    (part) => part.role === 'adjective' && !NON_RESTRICTIVE_ADJECTIVE.test(part.key),
-  );
+  const isRestricted = rejection.parts.some((part) => part.role === 'adjective' && isRestrictive(part));
   if (isRestricted || [...remarks, rejection].some((clause) => selectsPart(clause, delivery))) return false;
 
   const pronoun = rejection.objectPronoun;

@@ -1,16 +1,19 @@
 import { capitalizeText, MAX_ITEM_COUNT, MAX_ITEM_NAME_LENGTH } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { hasWord } from '../clauses/clause';
+import { hasPastVerb, hasWord } from '../clauses/clause';
 import { isPerfective } from '../dictionary/is-perfective';
-import { isPastForm } from '../morphology/conjugate-verb';
+import { hasClass } from '../dictionary/verb-predicates';
+import { splitWords } from '../lexicon/split-text';
+import { hasPrefix, hasSuffix } from '../morphology/affixes';
 import { hasKey, type NounPhrase } from '../phrases/constituent';
 import { hasCategory } from '../phrases/noun-phrase';
 import { formatNominal } from '../rewriting/format-nominal';
 import { listAssertedPhrases } from './list-asserted-phrases';
 
 const ABSENCE_VERBS = ['chýbať', 'zmiznúť', 'ukradnúť', 'hľadať', 'volať', 'zavolať'];
-const POWER_MODIFIER = /^(?:elektrick|motorov|akumulatorov|vibracn|pneumatick|hydraulick|benzinov|naftov)/;
-const MACHINE_SUFFIX = /(?:[ai][cč]ka|ova[cč]|[aá]tor)$/;
+const POWER_MODIFIER_STEMS = splitWords('elektrick motorov akumulatorov vibracn pneumatick hydraulick benzinov naftov');
+/** "zakružov-ačka", "zhutň-ovač", "gener-átor", each also without diacritics. */
+const MACHINE_SUFFIXES = splitWords('ačka acka ička icka ovač ovac átor ator');
 
 /** Returns whether the machine is expected or missing: "plocha pre žeriav", "čakali sme na pumpu", "chýba flexa". */
 function isAbsent({ preposition }: NounPhrase, clause: ClassifiedClause): boolean {
@@ -27,10 +30,11 @@ function findMachineName(phrase: NounPhrase): string | undefined {
   const term = head?.noun?.standard;
   if (!term || hasCategory(phrase, 'machine')) return term?.forms['nom.sg'];
 
-  const kindModifiers = modifiers.filter(({ key }) => POWER_MODIFIER.test(key) || key.includes('ac'));
+  // "ac" marks an adjective of purpose: "omietací stroj".
+  const kindModifiers = modifiers.filter(({ key }) => hasPrefix(key, POWER_MODIFIER_STEMS) || key.includes('ac'));
   const isPowered =
-    modifiers.some(({ key }) => POWER_MODIFIER.test(key)) ||
-    (hasCategory(phrase, 'unknown') && MACHINE_SUFFIX.test(term.head));
+    modifiers.some(({ key }) => hasPrefix(key, POWER_MODIFIER_STEMS)) ||
+    (hasCategory(phrase, 'unknown') && hasSuffix(term.head, MACHINE_SUFFIXES));
   const isInstrument = cases[0] === 'ins' && !phrase.preposition && hasCategory(phrase, 'unknown', 'general');
   const isMachine = (isInstrument && isPowered) || (term.head === 'stroj' && kindModifiers.length > 0);
   return isMachine ? formatNominal(kindModifiers, head, term, 'nom.sg') : undefined;
@@ -52,9 +56,8 @@ function listPresentPhrases(clause: ClassifiedClause): NounPhrase[] {
 
   // A machine that failed at a task was there: "pumpa nedočiahla", "žaba nechcela naštartovať".
   const verb = (clause.infinitive ?? finiteVerb)?.verb;
-  const isTask = verb && isPerfective(verb) && ['handle', 'process', 'personal'].includes(verb.verbClass);
-  const isPast = finiteVerb !== undefined && isPastForm(finiteVerb.verb.form);
-  return isTask && isPast && subject && !hasWord(clause, 'sa') ? [subject] : [];
+  const isTask = verb && isPerfective(verb) && hasClass(verb, 'handle', 'process', 'personal');
+  return isTask && hasPastVerb(clause) && subject && !hasWord(clause, 'sa') ? [subject] : [];
 }
 
 /** Returns the standard name of each kind of machine that was present or used. */

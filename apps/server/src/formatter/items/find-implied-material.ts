@@ -7,19 +7,21 @@ import { parseNounPhrases } from '../phrases/parse-noun-phrases';
 import { removeQuantity } from '../phrases/transform-noun-phrase';
 
 /** The root of a word that names an action, its trade or its machine, and the compound that the action applies. */
-const MATERIAL_BY_ROOT: [RegExp, string][] = [
-  [/beton(?:ova[lnt]|uj|az)|\bautodomiesavac\b/, 'beton'],
-  [/omiet(?:l|ol|a[ln]|nu|kar)/, 'omietka'],
-  [/malova[lnt]/, 'farba'],
-  [/\b(?:na|pre|za)?lakova[lnt]/, 'lak'],
-  [/asfalt(?:ova[lnt]|uj|er)|\bfiniser\b/, 'asfalt'],
-  [/penetr(?:ova[lnt]|uj)/, 'penetracia'],
-  [/stuk(?:ova[lnt]|uj)/, 'stuk'],
-  [/stierk(?:ova[lnt]|uj)/, 'stierka'],
-  [/silikon(?:ova[lnt]|uj)/, 'silikon'],
-  [/peni[lmt]|penova[lt]/, 'pena'],
-  [/s[kp]arova[lnt]/, 'skarovacia hmota'],
-  [/tmel(?:i[lmt]|en)/, 'tmel'],
+const MATERIAL_BY_ROOT: [root: RegExp, materialKey: string][] = [
+  [/beton(?:ova[lnt]|uj|az)/, 'beton'], // betónovali, betonáž
+  [/\bautodomiesavac\b/, 'beton'],
+  [/omiet(?:l|ol|a[ln]|nu|kar)/, 'omietka'], // omietli, omietkar
+  [/malova[lnt]/, 'farba'], // vymaľovali
+  [/\b(?:na|pre|za)?lakova[lnt]/, 'lak'], // nalakovali, but not natlakovali
+  [/asfalt(?:ova[lnt]|uj|er)/, 'asfalt'], // asfaltovali, asfaltér
+  [/\bfiniser\b/, 'asfalt'],
+  [/penetr(?:ova[lnt]|uj)/, 'penetracia'], // penetrujeme
+  [/stuk(?:ova[lnt]|uj)/, 'stuk'], // štukovali
+  [/stierk(?:ova[lnt]|uj)/, 'stierka'], // stierkovanie
+  [/silikon(?:ova[lnt]|uj)/, 'silikon'], // zasilikónovali
+  [/peni[lmt]|penova[lt]/, 'pena'], // zapenili
+  [/s[kp]arova[lnt]/, 'skarovacia hmota'], // škárovali
+  [/tmel(?:i[lmt]|en)/, 'tmel'], // pretmelili
 ];
 
 /** Returns the key of a word, or of the standard term of a machine, so that "mix" and "hruška" match alike. */

@@ -2,18 +2,15 @@ import type { MaterialDirection } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord, isFiniteVerb } from '../clauses/clause';
 import type { VerbClass } from '../dictionary/reading';
+import { isWorkClass } from '../dictionary/verb-predicates';
+import { hasSuffix } from '../morphology/affixes';
 import { hasRole, type NounPhrase } from '../phrases/constituent';
-import {
-  hasCategory,
-  hasOption,
-  hasPreposition,
-  isAgent,
-  isArgument,
-  isMaterialPhrase,
-  isNounPhrase,
-} from '../phrases/noun-phrase';
-import { isExtentUnit } from '../phrases/quantity-predicates';
+import { hasCategory, hasOption, hasPreposition, isAgent, isArgument, isMaterialPhrase } from '../phrases/noun-phrase';
+import { hasCount, isExtentUnit } from '../phrases/quantity-predicates';
+import { isFormOf } from '../words/token-predicates';
 import { findQuantity } from './mention';
+
+const PACKAGING_UNITS = ['vrece', 'vedro', 'kartuša', 'rolka', 'balík'];
 
 function isUsedObject(material: NounPhrase, action: VerbClass | undefined): boolean {
   const unit = findQuantity(material)?.unit;
@@ -45,49 +42,50 @@ function isAppendedAmount(phrase: NounPhrase, { parts, objects, subject }: Class
     .some((part) => hasRole(part, 'comma', 'adjective'));
 }
 
+/** Returns whether the work uses up the `material` of the prepositional `phrase`: "do lepidla", "z tvárnic". */
+function isUsedInAdverbial(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClause): boolean {
+  const verb = clause.finiteVerb?.verb;
+  const isConnection = hasSuffix(verb?.conjugation.infinitive, ['pojiť', 'pájať']);
+  if (isConnection && !material.count) return false;
+
+  if (hasPreposition(phrase, 'do')) {
+    const isBedding = hasCategory(material, 'compound') && (hasCount(material) || hasOption(material, 'bedding'));
+    return isBedding && clause.action === 'install';
+  }
+
+  const isMeans = hasPreposition(phrase, 'z', 'zo', 's', 'so') && !phrase.qualifiers.some(({ adjective }) => adjective);
+  const isUncertain = verb?.isUnlisted === true && !material.count && clause.voice === 'thirdPerson';
+  return isMeans && isWorkClass(clause.action) && !isUncertain;
+}
+
+/** Returns whether `phrase` follows the object without being a second one: "sieťkovali sme štít, 2 rolky perlinky". */
+function isListedAfterObject(phrase: NounPhrase, { parts, objects: [firstObject] }: ClassifiedClause): boolean {
+  if (!firstObject || firstObject === phrase) return false;
+  if (!isMaterialPhrase(firstObject)) return true;
+  if (firstObject.count) return false;
+
+  const earlierParts = parts.slice(1, parts.indexOf(phrase));
+  const followsAmount = earlierParts.some((part) => hasCount(part) && isMaterialPhrase(part));
+  return followsAmount || !hasWord({ parts: earlierParts }, 'a');
+}
+
 function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClause): boolean {
   const { action } = clause;
   const isTravel = action === 'go' && (clause.voice !== 'thirdPerson' || isAgent(clause.subject));
   if (action === 'remove' || isTravel) return false;
-  const isWork = action === 'install' || action === 'treat' || action === 'process';
 
   // "v lepení polystyrénu" is work in progress, and "na lepenie polystyrénu" is its purpose.
   const isObjectOfActionNoun = phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part');
   if (isObjectOfActionNoun) return !hasPreposition(phrase, 'na', 'pred', 'pre');
-
-  if (phrase.preposition) {
-    const isBedding =
-      hasPreposition(phrase, 'do') &&
-      hasCategory(material, 'compound') &&
-      (material.count !== undefined || hasOption(material, 'bedding'));
-    const isMeans =
-      hasPreposition(phrase, 'z', 'zo', 's', 'so') && !phrase.qualifiers.some(({ adjective }) => adjective);
-    const isConnection = /pojiť$|pájať$/.test(clause.finiteVerb?.verb.conjugation.infinitive ?? '');
-    if (isConnection && !material.count) return false;
-
-    const isUncertain =
-      clause.finiteVerb?.verb.isUnlisted === true && !material.count && clause.voice === 'thirdPerson';
-    return (isBedding && action === 'install') || (isMeans && isWork && !isUncertain);
+  if (phrase.preposition) return isUsedInAdverbial(phrase, material, clause);
+  if (!isArgument(phrase, 'nom', 'acc', 'gen')) {
+    return phrase.cases.includes('ins') && (isWorkClass(action) || action === 'handle');
   }
-  if (!isArgument(phrase, 'nom', 'acc', 'gen')) return phrase.cases.includes('ins') && (isWork || action === 'handle');
+  if (isUsedObject(material, action) || isAppendedAmount(phrase, clause)) return true;
 
-  // A quantity after the object lists what the work used: "sieťkovali sme štít, dve rolky perlinky".
-  const [firstObject] = clause.objects;
-  const earlierParts = clause.parts.slice(1, clause.parts.indexOf(phrase));
-  const followsAmount = earlierParts.some(
-    (part) => isNounPhrase(part) && part !== firstObject && part.count && isMaterialPhrase(part),
-  );
-  const isCoordinated =
-    isMaterialPhrase(firstObject) &&
-    (firstObject?.count !== undefined || (hasWord({ parts: earlierParts }, 'a') && !followsAmount));
-  const isListed = firstObject !== undefined && firstObject !== phrase && !isCoordinated && isWork;
-  const isPackaged = ['vrece', 'vedro', 'kartuša', 'rolka', 'balík'].includes(findQuantity(material)?.unit ?? '');
-  return (
-    isUsedObject(material, action) ||
-    isAppendedAmount(phrase, clause) ||
-    (isListed && material.count !== undefined) ||
-    (isWork && isPackaged)
-  );
+  const isPackaged = PACKAGING_UNITS.includes(findQuantity(material)?.unit ?? '');
+  const isListedAmount = hasCount(material) && isListedAfterObject(phrase, clause);
+  return isWorkClass(action) && (isPackaged || isListedAmount);
 }
 
 export function findMaterialDirection(
@@ -95,8 +93,7 @@ export function findMaterialDirection(
   material: NounPhrase,
   clause: ClassifiedClause,
 ): MaterialDirection | undefined {
-  if (material.modifiers.some(({ adjective }) => adjective?.[0] === 'starý' || adjective?.[0] === 'pôvodný'))
-    return undefined;
+  if (material.modifiers.some((modifier) => isFormOf(modifier, 'starý', 'pôvodný'))) return undefined;
   // "Dozor prevzal výstuž" is an inspection.
   if (clause.finiteVerb?.verb.spokenInfinitive === 'prevziať' && !material.count) return undefined;
   if (clause.status === 'delivered') return !phrase.preposition || hasPreposition(phrase, 's', 'so') ? 'in' : undefined;

@@ -1,6 +1,8 @@
 import type { MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import type { NounPhrase } from '../phrases/constituent';
+import { isSpokenAs } from '../dictionary/verb-predicates';
+import { splitWords } from '../lexicon/split-text';
+import { hasKey, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -15,9 +17,8 @@ import { findMaterialDirection } from './find-material-direction';
 import { findQuantity, type Mention } from './mention';
 
 /** Verbs whose object is a finished product, unlike that of "vymurovať". */
-const MOUNTING_VERBS = /^(?:osadiť|osádzať|namontovať|dať|uložiť|položiť|zavesiť|pripevniť|priskrutkovať)$/;
-
-const RATE_UNIT = /^(?:meter|stvorec|stvorak|kubik|m[23²³]?)$/;
+const MOUNTING_VERBS = splitWords('osadiť osádzať namontovať dať uložiť položiť zavesiť pripevniť priskrutkovať');
+const RATE_UNIT_KEYS = splitWords('meter stvorec stvorak kubik m m2 m3 m² m³');
 
 /** Returns whether a noun that the lexicon does not list as a material is one here, because of its quantity. */
 function isMeasuredMaterial(phrase: NounPhrase, { action, status, finiteVerb }: ClassifiedClause): boolean {
@@ -26,13 +27,12 @@ function isMeasuredMaterial(phrase: NounPhrase, { action, status, finiteVerb }: 
   const isStockMove = status === 'delivered' || action === 'consume' || action === 'go';
   if (hasCategory(phrase, 'general', 'part')) {
     const isProduct = phrase.modifiers.some(isKindAdjective);
-    return isStockMove
-      ? phrase.unit !== undefined || isProduct
-      : isProduct && MOUNTING_VERBS.test(finiteVerb?.verb.spokenInfinitive ?? '');
+    if (isStockMove) return isProduct || phrase.unit !== undefined;
+    return isProduct && isSpokenAs(finiteVerb?.verb, MOUNTING_VERBS);
   }
-  return (
-    hasCategory(phrase, 'unknown') && (isStockMove || action === 'install' || (unit !== 'ks' && !isExtentUnit(unit)))
-  );
+
+  const isMaterialUnit = unit !== 'ks' && !isExtentUnit(unit);
+  return hasCategory(phrase, 'unknown') && (isStockMove || action === 'install' || isMaterialUnit);
 }
 
 /** Returns whether a later quantity can make an unknown noun a material: "natreli sme to akvaizolom, dve vedrá". */
@@ -49,8 +49,9 @@ function findContainerUnit(phrase: NounPhrase): MaterialUnit | undefined {
 
 /** Returns the material in `phrase`, which can be its genitive: "zvyšok tehál", "v lepení polystyrénu". */
 function findMaterialPhrase(phrase: NounPhrase, clause: ClassifiedClause): NounPhrase | undefined {
-  if (findContainerUnit(phrase) && hasCategory(phrase.attribute, 'product', 'compound', 'unknown'))
+  if (findContainerUnit(phrase) && hasCategory(phrase.attribute, 'product', 'compound', 'unknown')) {
     return phrase.attribute;
+  }
   if (isMaterialPhrase(phrase) || isMeasuredMaterial(phrase, clause)) return phrase;
   const isTransparent =
     hasOption(phrase, 'portion') ||
@@ -64,7 +65,7 @@ function findMaterialPhrase(phrase: NounPhrase, clause: ClassifiedClause): NounP
 function isRate(phrase: NounPhrase, { parts }: ClassifiedClause): boolean {
   const next = parts[parts.indexOf(phrase) + 1];
   if (!isNounPhrase(next) || !hasPreposition(next, 'na') || isDigits(next.count) || next.attribute) return false;
-  return RATE_UNIT.test((next.head ?? next.unit)?.key ?? '');
+  return hasKey(next.head ?? next.unit, ...RATE_UNIT_KEYS);
 }
 
 /** Returns the material that `phrase` names, with the direction in which `clause` moves it. */

@@ -9,22 +9,29 @@ import type { Mention } from './mention';
 
 function canOwnUnit(material: NounPhrase, unit: MaterialUnit | undefined): boolean {
   const isUncertain = hasCategory(material, 'unknown') && !material.count;
-  return isUncertain
-    ? unit !== undefined && unit !== 'm²' && !(unit === 'm' && hasOption(material, 'attested'))
-    : isCompatibleUnit(material, unit);
+  if (!isUncertain) return isCompatibleUnit(material, unit);
+
+  // An area, or the length of a common noun, is the extent of work.
+  const isExtent = unit === 'm²' || (unit === 'm' && hasOption(material, 'attested'));
+  return unit !== undefined && !isExtent;
+}
+
+/** Returns whether a mention is an item whose quantity is still unknown. */
+function lacksQuantity({ direction, quantity }: Mention): boolean {
+  return direction !== undefined && !quantity;
 }
 
 /** Prefers the latest clause, and in it a material that was moved and has no quantity yet. */
 function findLatestOwner(unit: MaterialUnit | undefined, recentMentions: Mention[]): Mention | undefined {
   const owners = recentMentions.filter(({ phrase }) => canOwnUnit(phrase, unit));
   // In "ťahali sme kábel, na svetlá išlo 200 m", the lights are only a location.
-  const hasOpenItem = owners.some(({ direction, quantity }) => direction && !quantity);
+  const hasOpenItem = owners.some(lacksQuantity);
   const candidates = owners.filter(
     ({ phrase, direction }) => !hasOpenItem || direction !== undefined || !phrase.preposition,
   );
   const lastCandidates = candidates.filter(({ clauseIndex }) => clauseIndex === candidates.at(-1)?.clauseIndex);
   return (
-    lastCandidates.findLast(({ direction, quantity }) => direction && !quantity) ??
+    lastCandidates.findLast(lacksQuantity) ??
     lastCandidates.findLast(
       ({ phrase, quantity }) => !phrase.preposition && (!unit || !quantity || quantity.unit === unit),
     ) ??
@@ -39,8 +46,9 @@ function findOmittedObject(
   clause: ClassifiedClause,
   recentMentions: Mention[],
 ): Mention | undefined {
-  if (clause.action !== 'install' || recentMentions.some(({ phrase }) => clause.parts.includes(phrase)))
+  if (clause.action !== 'install' || recentMentions.some(({ phrase }) => clause.parts.includes(phrase))) {
     return undefined;
+  }
   return recentMentions.findLast(({ phrase }) => phrase.head === clause.antecedent?.head && canOwnUnit(phrase, unit));
 }
 
@@ -51,8 +59,9 @@ function findPronounOwner(
   recentMentions: Mention[],
 ): Mention | undefined {
   const mention = recentMentions.findLast(({ isImplied }) => !isImplied);
-  if (!mention || mention.quantity || !mention.phrase.slots.some(isPluralSlot) || !canOwnUnit(mention.phrase, unit))
+  if (!mention || mention.quantity || !mention.phrase.slots.some(isPluralSlot) || !canOwnUnit(mention.phrase, unit)) {
     return undefined;
+  }
   return hasWord(clause, 'tych') || (hasWord(clause, 'ich') && mention.direction) ? mention : undefined;
 }
 

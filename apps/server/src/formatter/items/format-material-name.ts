@@ -21,5 +21,6 @@ export function formatMaterialName(phrase: NounPhrase): string {
     (token) => findSize(token, term)?.value ?? formatApposition(token),
   );
   const name = capitalizeText([nominal, ...details].filter(Boolean).join(' '));
+  // The cut can leave a space or half of a surrogate pair.
   return name.slice(0, MAX_ITEM_NAME_LENGTH).replace(/[\p{Cs}\s]$/u, '');
 }

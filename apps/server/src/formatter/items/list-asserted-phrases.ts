@@ -1,14 +1,12 @@
 import { isFutureExpression } from '../clauses/classify-clauses';
 import type { Clause } from '../clauses/clause';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
-import { isNounPhrase } from '../phrases/noun-phrase';
+import { isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
 
 /** Returns whether a verbless fragment denies or postpones what it names: "ale vápno nie", "štuk až zajtra". */
 function isDenied(fragment: Constituent[]): boolean {
   if (fragment.some((part) => part.verb)) return false;
-  return fragment.some(
-    (part) => hasKey(part, 'nie') || (isFutureExpression(part) && !(isNounPhrase(part) && part.preposition)),
-  );
+  return fragment.some((part) => hasKey(part, 'nie') || (isFutureExpression(part) && !isPrepositional(part)));
 }
 
 /** Returns the noun phrases of `clause` to which its status applies. */

@@ -30,6 +30,7 @@ export function isSameMaterial(left: NounPhrase, right: NounPhrase): boolean {
   const leftTerm = left.head?.noun?.standard;
   const rightTerm = right.head?.noun?.standard;
   if (!leftTerm || leftTerm.head !== rightTerm?.head) return false;
-  const names = [leftTerm.forms['nom.sg'], rightTerm.forms['nom.sg']];
-  return names[0] === names[1] || names.includes(leftTerm.head);
+  const [leftName, rightName] = [leftTerm.forms['nom.sg'], rightTerm.forms['nom.sg']];
+  const hasGeneralTerm = leftName === leftTerm.head || rightName === rightTerm.head;
+  return leftName === rightName || hasGeneralTerm;
 }

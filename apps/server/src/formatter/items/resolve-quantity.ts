@@ -2,9 +2,16 @@ import type { MaterialDirection, MaterialUnit } from '@logbook/domain';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
-import { hasKey, type NounPhrase } from '../phrases/constituent';
+import type { NounPhrase } from '../phrases/constituent';
 import { hasCategory, hasOption, hasPreposition, isArgument, isMaterialPhrase } from '../phrases/noun-phrase';
-import { findStockUnit, isBarePieceCount, isBareQuantity, isExtentUnit } from '../phrases/quantity-predicates';
+import {
+  findStockUnit,
+  isBareNumber,
+  isBarePieceCount,
+  isBareQuantity,
+  isExtentUnit,
+  isTotal,
+} from '../phrases/quantity-predicates';
 import { isDigits } from '../words/token-predicates';
 import { findQuantityOwner } from './find-quantity-owner';
 import { findQuantity, type Mention } from './mention';
@@ -47,8 +54,9 @@ function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDire
   const isApplied = hasCategory(mention.phrase, 'unknown') && isArgument(mention.phrase, 'ins');
   const isBuiltFrom = hasPreposition(mention.phrase, 'z', 'zo') && clause.parts.includes(mention.phrase);
   if (isApplied || isBuiltFrom || (action === 'treat' && hasCategory(mention.phrase, 'compound'))) return 'used';
-  if (action === 'process' || action === 'phase')
+  if (action === 'process' || action === 'phase') {
     return clause.objects.includes(mention.phrase) ? 'used' : mention.direction;
+  }
   return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
 }
 
@@ -71,19 +79,15 @@ export function resolveQuantity(
 
   // The quantity measures the clause's own object in "zasiali sme trávu, 3 kilá".
   const followsObject = clause.objects.some((object) => object.head && !isMaterialPhrase(object) && object !== phrase);
-  if (followsObject && !owner.direction && !owner.isImplied && !clause.parts.includes(owner.source ?? owner.phrase))
-    return undefined;
+  const isUnrelatedOwner = !owner.direction && !owner.isImplied && !clause.parts.includes(owner.source ?? owner.phrase);
+  if (followsObject && isUnrelatedOwner) return undefined;
   // A second number counts the same material only as the argument of its own verb, unlike in "byty 1 až 4".
-  if (!phrase.unit && !phrase.head && owner.quantity && phrase !== (clause.objects[0] ?? clause.subject))
-    return undefined;
+  if (isBareNumber(phrase) && owner.quantity && phrase !== topic) return undefined;
 
   const direction = findDirection(owner, clause);
   const quantity = findQuantity(phrase, owner.quantity?.unit);
   // "10 paliet, to je 600 kusov" and a total repeat a quantity that is already listed.
-  const isTotal = clause.status === 'state' || phrase.qualifiers.some((word) => hasKey(word, 'spolu', 'celkom'));
-  const isRepeated =
-    owner.quantity !== undefined &&
-    owner.direction === direction &&
-    (isTotal || owner.quantity.unit !== quantity?.unit);
-  return isRepeated ? undefined : { ...owner, quantity, direction };
+  const isListed = owner.quantity !== undefined && owner.direction === direction;
+  const isRestatement = clause.status === 'state' || isTotal(phrase) || owner.quantity?.unit !== quantity?.unit;
+  return isListed && isRestatement ? undefined : { ...owner, quantity, direction };
 }

@@ -25,8 +25,9 @@ export function isPredicateAdjective(token: Token | undefined, precedingParts: C
   const [previous, secondLast, thirdLast] = recentParts.reverse();
   if (hasKey(previous, 'nic', 'nieco') && token.key.endsWith('e')) return true;
   // A comparative follows its difference: "o 3 cm užší".
-  if (/š[íi]$/.test(lemma) && isNounPhrase(previous))
+  if (/š[íi]$/.test(lemma) && isNounPhrase(previous)) {
     return hasPreposition(previous, 'o') && !isTimeExpression(previous);
+  }
   if (isLinkingVerb(previous?.verb) && describesPhrase(token, secondLast) && !thirdLast?.verb) return true;
 
   const governor = hasKey(previous, 'a') && hasRole(secondLast, 'adjective') ? thirdLast : previous;

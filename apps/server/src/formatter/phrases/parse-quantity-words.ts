@@ -16,7 +16,8 @@ export interface Parsed<Result> {
 
 export type QuantityWords = Pick<NounPhrase, 'qualifiers' | 'count' | 'unitModifiers' | 'unit'>;
 
-const IMPLICIT_COUNT: Token = { ...createToken('1', 'number'), key: '', value: 1 };
+/** The count of a unit without a number. It was not spoken, so its key is empty. */
+export const IMPLICIT_COUNT: Token = { ...createToken('1', 'number'), key: '', value: 1 };
 
 /** How many words can separate a unit from its material or from the verb that uses it up. */
 const MAX_MATERIAL_DISTANCE = 4;

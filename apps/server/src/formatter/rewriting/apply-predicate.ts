@@ -1,5 +1,5 @@
 import type { Clause, Segment } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isClitic } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
 import { isArgument, isNounPhrase, isPrepositional, isTimeExpression } from '../phrases/noun-phrase';
 import { isBareQuantity } from '../phrases/quantity-predicates';
 import { createToken } from '../words/token';
@@ -15,8 +15,9 @@ function opensArgument(part: Constituent, previous: Constituent | undefined): bo
 function findSecondPosition(parts: Constituent[], verb: Constituent): number {
   const first = parts.findIndex((part) => !hasRole(part, 'coordinator', 'adversative', 'preposition'));
   const verbIndex = parts.indexOf(verb);
-  if (hasRole(parts[first], 'subordinator'))
+  if (hasRole(parts[first], 'subordinator')) {
     return parts.findIndex((part, index) => index > first && !hasRole(part, 'subordinator'));
+  }
   if (first === verbIndex || hasRole(parts[first], 'timeAdverb', 'pronoun', 'noun')) return first + 1;
   // The first constituent includes the prepositional phrases after it, but not a later subject or object.
   const end = parts.findIndex(
@@ -61,21 +62,25 @@ function placeClitics({ parts, isResumed }: Segment, verb: Constituent, isReflex
   return otherParts.toSpliced(keepsPosition ? spokenIndex : findSecondPosition(otherParts, verb), 0, ...clitics);
 }
 
+/** Returns whether a subject or an object is only a number or a quantifier: "štrnásť", "dosť". */
+function isBareCount({ count, unit, head, cases }: NounPhrase): boolean {
+  return count !== undefined && !unit && !head && cases.length > 0;
+}
+
 /** Returns whether `part` is a pronoun that the passive makes redundant: "minuli sme ho 5 kg". */
 function isRedundantPronoun(part: Constituent, { parts, subject }: Clause): boolean {
   if (hasKey(part, 'to', 'mu', 'im')) return subject?.count !== undefined;
   if (hasKey(part, 'jej', 'tej')) return parts.some(isBareQuantity);
-  const hasBareCount = parts.some(
-    (phrase) => isNounPhrase(phrase) && phrase.count && !phrase.unit && !phrase.head && phrase.cases.length > 0,
-  );
+  const hasBareCount = parts.some((phrase) => isNounPhrase(phrase) && isBareCount(phrase));
   return hasKey(part, 'ho', 'ju') || (hasKey(part, 'ich', 'tych', 'toho') && !hasBareCount);
 }
 
 function replaceConstituent(part: Constituent, clause: Clause, predicate: Predicate): Constituent[] {
   const { promotesObjects, demotesSubject, isReflexive, includesInfinitive, includedKeys = [] } = predicate;
   if (isNounPhrase(part)) {
-    if (demotesSubject && part === clause.subject)
+    if (demotesSubject && part === clause.subject) {
       return [{ ...part, preposition: createToken('na', 'preposition'), cases: ['acc'] }];
+    }
     return [promotesObjects && clause.objects.includes(part) ? { ...part, cases: ['nom'] } : part];
   }
 

@@ -1,21 +1,25 @@
-import { getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { getAgreeingForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
+import { type Constituent, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
-  hasCategory,
   isArgument,
+  isMachineInstrument,
   isMaterialPhrase,
   isNounPhrase,
   isPrepositional,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { findStockUnit, isBarePieceCount, isBareQuantity } from '../phrases/quantity-predicates';
+import {
+  findStockUnit,
+  hasProductUnit,
+  isBarePieceCount,
+  isBareQuantity,
+  isTotal,
+} from '../phrases/quantity-predicates';
 import { createToken } from '../words/token';
 import { REFLEXIVE } from './apply-predicate';
 import { isDetachedAmount } from './is-detached-amount';
 import { normalizeWordOrder } from './normalize-word-order';
-import { CONSUME, USE } from './predicate';
+import { CONSUME, formatPastVerb, USE } from './predicate';
 
 const EXTENT_LABELS: Partial<Record<string, string>> = { m: 'v dĺžke', 'm²': 'v rozsahu', 'm³': 'v objeme' };
 
@@ -32,17 +36,13 @@ function listOpeningPhrases(earlierParts: Constituent[]): Constituent[] {
 /** Separates the amounts from a machine after them, which belongs to the work: "14 roliek, horákom". */
 function separateInstrument(tail: Constituent[]): [amounts: Constituent[], instruments: Constituent[]] {
   const amounts = tail.slice(0, hasRole(tail.at(-2), 'comma') ? -2 : -1);
-  const isInstrument =
-    hasCategory(tail.at(-1), 'machine') && isArgument(tail.at(-1), 'ins') && isNounPhrase(amounts.at(-1));
+  const isInstrument = isMachineInstrument(tail.at(-1)) && isNounPhrase(amounts.at(-1));
   return isInstrument ? [amounts, tail.slice(-1)] : [tail, []];
 }
 
 function createConsumptionParts(opening: Constituent[], amount: NounPhrase, tail: Constituent[]): Constituent[] {
-  const isCountable = ['ks', 'm', 'm²'].includes(findStockUnit(amount) ?? 'ks');
-  const verb = createToken(
-    (isCountable ? USE : CONSUME)[getAgreeingForm(getAgreement(amount, 'written'), true)],
-    'verb',
-  );
+  const conjugation = hasProductUnit(amount) ? USE : CONSUME;
+  const verb = createToken(formatPastVerb(conjugation, amount), 'verb');
   const subjects = tail.map((part): Constituent =>
     isNounPhrase(part) && isArgument(part, 'acc') ? { ...part, cases: ['nom'] } : part,
   );
@@ -55,8 +55,7 @@ function labelAmount(clause: ClassifiedClause): ClassifiedClause {
   const amount = parts.find(
     (part, index) => (isBareQuantity(part) || isBarePieceCount(part)) && isDetachedAmount(clause, part, index),
   );
-  if (!isNounPhrase(amount) || !clause.finiteVerb || amount.qualifiers.some((word) => hasKey(word, 'spolu', 'celkom')))
-    return clause;
+  if (!isNounPhrase(amount) || !clause.finiteVerb || isTotal(amount)) return clause;
 
   const index = parts.indexOf(amount);
   const unit = amount.head ? 'ks' : findStockUnit(amount);
@@ -69,7 +68,7 @@ function labelAmount(clause: ClassifiedClause): ClassifiedClause {
   const endsStatement = !parts[index + 1] || hasRole(parts[index + 1], 'comma');
   if (!unit || !label || !endsStatement) return clause;
 
-  const commaCount = Number(hasRole(parts[index - 1], 'comma'));
+  const commaCount = hasRole(parts[index - 1], 'comma') ? 1 : 0;
   const labelledAmount: NounPhrase = { ...amount, preposition: createToken(label, 'preposition'), cases: ['gen'] };
   return {
     ...clause,
@@ -90,8 +89,9 @@ export function completeAmounts(
     (part, partIndex) => usedAmounts.has(part) && isDetachedAmount(clause, part, partIndex),
   );
   const amount = clause.parts[index];
-  if (!isNounPhrase(amount) || (clause.action === 'consume' && clause.finiteVerb))
+  if (!isNounPhrase(amount) || (clause.action === 'consume' && clause.finiteVerb)) {
     return { statement: labelAmount(clause) };
+  }
 
   const opening = listOpeningPhrases(clause.parts.slice(0, index));
   const lastIndex = clause.parts.slice(0, index - opening.length).findLastIndex((part) => !introducesAmount(part));

@@ -24,20 +24,21 @@ export function findModalPredicate(
   verb: Verb,
   agreement: Agreement,
 ): Predicate | undefined {
-  const isNeed = [verb, infinitive?.verb].findLast(Boolean)?.spokenInfinitive === 'potrebovať';
+  const isNeed = (infinitive?.verb ?? verb).spokenInfinitive === 'potrebovať';
   const copula = formatVerb(
     verb,
     isNeed ? agreement : IMPERSONAL_AGREEMENT,
     verb.verbClass === 'be' ? COPULA : PRESENT_COPULA,
   );
-  if (isNeed)
+  if (isNeed) {
     return {
       text: `${copula} ${formatComplement('potrebný', agreement)}`,
       includesInfinitive: true,
       promotesObjects: true,
     };
-  if (verb.verbClass === 'have' && infinitive && hasWord({ parts: parts.slice(1) }, 'co', 'kam', 'kde', 'kedy', 'cim'))
-    return { text: copula };
+  }
+  const hasInnerQuestionWord = hasWord({ parts: parts.slice(1) }, 'co', 'kam', 'kde', 'kedy', 'cim');
+  if (verb.verbClass === 'have' && infinitive && hasInnerQuestionWord) return { text: copula };
   // The modal is itself an infinitive in the future tense: "budeme musieť".
   const modal = parts.find((part) => part !== infinitive && (part.verb?.spokenInfinitive ?? '') in IMPERSONAL_MODALS);
   if (!infinitive || !modal?.verb || hasWord({ parts }, 'sam', 'sami')) return undefined;

@@ -21,9 +21,10 @@ function createWorkerPredicate(verb: Verb): Predicate {
   return { subject: isFeminine ? 'pracovníčka' : 'pracovník', text };
 }
 
+/** Makes the works the subject: "stáli sme" becomes "práce stáli", and "začali sme" becomes "práce sa začali". */
 function findObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefined {
   const hasNextWorkplace = clause.parts.some(
-    (part) => isNounPhrase(part) && hasPreposition(part, 'na') && !hasCategory(part, 'time', 'machine'),
+    (part) => hasPreposition(part, 'na') && !hasCategory(part, 'time', 'machine'),
   );
   if (verb.spokenInfinitive === 'ísť' && !isPastForm(verb.form) && hasNextWorkplace) {
     return { subject: 'práce', text: formatVerb(verb, PLURAL, MOVE), isReflexive: true };
@@ -34,11 +35,10 @@ function findObjectlessPredicate(clause: Clause, verb: Verb): Predicate | undefi
   if (verb.spokenInfinitive === 'stáť' && !hasLocation) return { subject: 'práce', text: formatVerb(verb, PLURAL) };
   const hasComplement =
     clause.objects.length > 0 ||
-    clause.parts.some(
-      (part) =>
-        hasRole(part, 'pronoun', 'adjective') || (isNounPhrase(part) && /^so?$/.test(part.preposition?.key ?? '')),
-    );
-  if (hasComplement || !/^(?:začať|začínať|s?končiť)$/.test(verb.conjugation.infinitive)) return undefined;
+    clause.parts.some((part) => hasRole(part, 'pronoun', 'adjective') || hasPreposition(part, 's', 'so'));
+  if (hasComplement || !['začať', 'začínať', 'končiť', 'skončiť'].includes(verb.conjugation.infinitive)) {
+    return undefined;
+  }
   return { subject: 'práce', text: formatVerb(verb, PLURAL), isReflexive: true };
 }
 
@@ -74,8 +74,9 @@ function createWorkPredicate(clause: Clause, verb: Verb, agreement: Agreement): 
 
   const hasObject =
     clause.objects.length > 0 || clause.antecedent !== undefined || hasWord(clause, 'to', 'mu', 'jej', 'im');
-  if (hasObject && PARTICIPLE_PASSIVE_VERBS.includes(verb.conjugation.infinitive))
+  if (hasObject && PARTICIPLE_PASSIVE_VERBS.includes(verb.conjugation.infinitive)) {
     return createPassive(verb, agreement);
+  }
 
   // Speech states a plan in the present tense: "zajtra lejeme".
   const isPresent = !isPastForm(verb.form) && !isPerfective(verb) && verb.verbClass !== 'phase';

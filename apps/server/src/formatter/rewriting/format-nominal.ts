@@ -1,22 +1,22 @@
 import { capitalizeText } from '@logbook/domain';
 import { normalizeWord } from '../dictionary/normalize-word';
+import { isIndeclinable } from '../dictionary/noun-predicates';
 import type { Term } from '../dictionary/reading';
+import { splitWords } from '../lexicon/split-text';
+import { hasSuffix } from '../morphology/affixes';
 import { declineAdjective } from '../morphology/decline-adjective';
 import { getInflectedSlot } from '../morphology/decline-noun';
 import type { Agreement, Slot } from '../morphology/grammar';
 import { hasRole } from '../phrases/constituent';
 import type { Token } from '../words/token';
 
-const BRAND_SUFFIX = /...(?:[xbfdmp]|[aeioy]l|[aeiy]t|[aeio]n|[aeou]r|st|ss|blok)$/;
+const BRAND_SUFFIXES = splitWords('x b f d m p al el il ol yl at et it yt an en in on ar er or ur st ss blok');
+const MIN_BRAND_STEM_LENGTH = 3;
 
 /** Returns whether `head` is in no dictionary and ends like a product name: "Hydrobarex", "Tesnolit". */
 function isBrand(head: Token, term: Term, text: string): boolean {
-  return (
-    head.noun?.category === 'unknown' &&
-    !('attested' in term.options) &&
-    BRAND_SUFFIX.test(term.head) &&
-    /(?:u|om)$/.test(text)
-  );
+  if (head.noun?.category !== 'unknown' || 'attested' in term.options) return false;
+  return hasSuffix(term.head.slice(MIN_BRAND_STEM_LENGTH), BRAND_SUFFIXES) && hasSuffix(text, ['u', 'om']);
 }
 
 function formatHead(head: Token, term: Term, slot: Slot): string {
@@ -36,7 +36,7 @@ function formatModifier({ adjective, text, key }: Token, agreement: Agreement): 
 
 /** Formats a word after a head. A brand or an abbreviation stays, and slang for the head itself is left out. */
 export function formatApposition({ noun, text }: Token): string {
-  return !noun || 'indeclinable' in noun.spoken.options ? text : noun.standard.tail;
+  return !noun || isIndeclinable(noun) ? text : noun.standard.tail;
 }
 
 /** Formats `modifiers` and the noun `head`, written as `term`, in `slot`. */

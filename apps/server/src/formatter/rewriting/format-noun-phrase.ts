@@ -8,15 +8,18 @@ import { hasCategory, hasOption, isMaterialPhrase } from '../phrases/noun-phrase
 import { findStockUnit } from '../phrases/quantity-predicates';
 import { listAgreeingSlots } from '../phrases/resolve-cases';
 import type { Token } from '../words/token';
+import { isFormOf } from '../words/token-predicates';
 import { formatApposition, formatNominal } from './format-nominal';
 import { findPackageSize, formatCount, formatUnitWords, getSlotAfterCount, needsPieceUnit } from './format-quantity';
 import { findSize } from './format-size';
 
+const INITIAL_SIBILANT = /^[szšž]/;
+
 /** The short form of a preposition, its vocalised form, and the start of a word that needs the latter. */
 const VOCALIZED_PREPOSITIONS: [string, string, RegExp][] = [
   ['v', 'vo', /^[vfW]/],
-  ['z', 'zo', /^[szšž]/],
-  ['s', 'so', /^[szšž]/],
+  ['z', 'zo', INITIAL_SIBILANT],
+  ['s', 'so', INITIAL_SIBILANT],
   ['k', 'ku', /^[kg]/],
 ];
 
@@ -31,7 +34,7 @@ function formatPreposition({ preposition, head }: NounPhrase, nextWords: string)
   return trigger.test(nextWords) ? vocalized : short;
 }
 
-/** Returns whether `phrase` counts several pieces of a product. Many masculine products are mass nouns: "sadrokartón". */
+/** Returns whether `phrase` counts several pieces of a product. A masculine one is often a mass noun: "sadrokartón". */
 function countsPieces(phrase: NounPhrase): boolean {
   const isCountable =
     hasCategory(phrase, 'product') && !hasOption(phrase, 'mass') && phrase.head?.noun?.written.gender === 'feminine';
@@ -48,27 +51,26 @@ function getHeadSlot(phrase: NounPhrase, head: Token): Slot {
 }
 
 function formatDetail(token: Token, phrase: NounPhrase): string {
-  if (token.role === 'size' && !phrase.head)
+  if (token.role === 'size' && !phrase.head) {
     return phrase.preposition && !phrase.count ? token.text : `s rozmerom ${token.value}`;
-  if (token.role === 'size' && hasCategory(phrase, 'general') && hasPrefix(phrase.head?.key, NUMBERED_NOUN_STARTS))
+  }
+  if (token.role === 'size' && hasCategory(phrase, 'general') && hasPrefix(phrase.head?.key, NUMBERED_NOUN_STARTS)) {
     return `č. ${token.value}`;
+  }
   const size = hasCategory(phrase, 'time', 'person') ? undefined : findSize(token, phrase.head?.noun?.standard);
   return size ? size.label + size.value : formatApposition(token);
 }
 
 /** Speech uses "ten" as an article, and "náš" and "môj" are the first person. */
-function isFormalModifier({ adjective }: Token): boolean {
-  return !['ten', 'náš', 'môj'].includes(adjective?.[0] ?? '');
+function isFormalModifier(modifier: Token): boolean {
+  return !isFormOf(modifier, 'ten', 'náš', 'môj');
 }
 
 /** Returns whether "ten" points to something in `phrase`: "v ten deň", "na tom mieste", "ten istý okruh". */
 function needsDemonstrative(phrase: NounPhrase): boolean {
-  const isIdentity = phrase.modifiers.some(({ adjective }) => adjective?.[0] === 'istý');
-  return (
-    isIdentity ||
-    hasCategory(phrase, 'time', 'unit') ||
-    /^(?:miesto|časť|úsek|strana)$/.test(phrase.head?.noun?.standard.head ?? '')
-  );
+  const isIdentity = phrase.modifiers.some((modifier) => isFormOf(modifier, 'istý'));
+  const isLocation = ['miesto', 'časť', 'úsek', 'strana'].includes(phrase.head?.noun?.standard.head ?? '');
+  return isIdentity || isLocation || hasCategory(phrase, 'time', 'unit');
 }
 
 /** A vehicle is no unit in writing, so "dve tatry štrku" are vehicles "so štrkom". */
@@ -78,7 +80,7 @@ function formatAttribute(attribute: NounPhrase, parent: NounPhrase): string {
   }
 
   const load = formatNounPhrase({ ...attribute, cases: ['ins'] });
-  return `${/^[szšž]/.test(load) ? 'so' : 's'} ${load}`;
+  return `${INITIAL_SIBILANT.test(load) ? 'so' : 's'} ${load}`;
 }
 
 /** Formats `phrase` in its first case, with standard terms, digits and unit symbols. */
@@ -88,7 +90,7 @@ export function formatNounPhrase(phrase: NounPhrase): string {
   const modifiers = phrase.modifiers.filter(
     (modifier) =>
       !sizes.includes(modifier) &&
-      (isFormalModifier(modifier) || (modifier.adjective?.[0] === 'ten' && needsDemonstrative(phrase))),
+      (isFormalModifier(modifier) || (isFormOf(modifier, 'ten') && needsDemonstrative(phrase))),
   );
   const words = [
     ...phrase.qualifiers.filter(isFormalModifier).map(({ text }) => text),

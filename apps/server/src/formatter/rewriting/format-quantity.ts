@@ -2,6 +2,7 @@ import { normalizeWord } from '../dictionary/normalize-word';
 import { splitWords } from '../lexicon/split-text';
 import { getCountedSlot, isDirectCase, isPluralSlot, type Slot } from '../morphology/grammar';
 import { findFirstToken, type NounPhrase } from '../phrases/constituent';
+import { IMPLICIT_COUNT } from '../phrases/parse-quantity-words';
 import type { Token } from '../words/token';
 import { isDigits } from '../words/token-predicates';
 import { formatNominal } from './format-nominal';
@@ -20,8 +21,9 @@ export function getSlotAfterCount({ count, cases: [phraseCase = 'nom'] }: NounPh
   // "pol" does not inflect, and its noun can: "po pol hodine".
   if (count?.key === 'pol' && counted.noun?.category === 'time') return counted.slots?.[0] ?? 'gen.sg';
   const slot = getCountedSlot(count?.value ?? 0, phraseCase);
-  if (isDigits(count) || counted.slots?.includes(slot) || (phraseCase === 'nom' && isAccusativeCount(count)))
+  if (isDigits(count) || counted.slots?.includes(slot) || (phraseCase === 'nom' && isAccusativeCount(count))) {
     return slot;
+  }
   return counted.slots?.find((spoken) => (count?.value ? isPluralSlot(spoken) : spoken.startsWith('gen'))) ?? slot;
 }
 
@@ -38,7 +40,9 @@ function isImpliedCountWritten({ unit, unitModifiers, cases }: NounPhrase): bool
 /** "pol", "jeden" and "oba" stay words before a noun, and agree with its standard term. */
 function formatCountWithoutUnit({ key, text, value }: Token, { head, cases }: NounPhrase): string {
   const gender = head?.noun?.written.gender;
-  if (gender && /^ob(?:idv)?[ae]$/.test(key)) return key.slice(0, -1) + (gender === 'masculine' ? 'a' : 'e');
+  if (gender && ['oba', 'obe', 'obidva', 'obidve'].includes(key)) {
+    return key.slice(0, -1) + (gender === 'masculine' ? 'a' : 'e');
+  }
   if (!key.startsWith('jed') || value !== 1) return FRACTION_WORDS.get(key) ?? text;
   if (!gender) return key;
   return gender === 'feminine' && cases[0] === 'acc' ? 'jednu' : ONE_BY_GENDER[gender];
@@ -50,7 +54,7 @@ export function formatCount(phrase: NounPhrase): string {
   if (needsPieceUnit(phrase)) return `${count.text} ks`;
   if (cases[0] === 'nom' && isAccusativeCount(count)) return String(count.value);
   if (count.value && !isDigits(count) && unit?.noun?.written.options.symbol) return String(count.value);
-  if (count.key === '') return isImpliedCountWritten(phrase) ? count.text : '';
+  if (count.key === IMPLICIT_COUNT.key) return isImpliedCountWritten(phrase) ? count.text : '';
   return unit ? count.text : formatCountWithoutUnit(count, phrase);
 }
 
@@ -74,7 +78,9 @@ export function spellCount(phrase: NounPhrase): NounPhrase {
   const noun = (unit ?? head)?.noun;
   const isFirstWord = count !== undefined && findFirstToken(phrase) === count;
   const numeral = LOW_NUMERALS.find((word) => normalizeWord(word) === count?.key);
-  if (!isFirstWord || !numeral || !noun || noun.written.options.symbol || needsPieceUnit(phrase)) return phrase;
+  if (!isFirstWord || !numeral || !noun) return phrase;
+  const precedesSymbol = noun.written.options.symbol !== undefined || needsPieceUnit(phrase);
+  if (precedesSymbol) return phrase;
 
   // "jeden" and "dva" agree in gender, which the standard term can change.
   const hasSameGender = (count.value ?? 0) > 2 || noun.written.gender === noun.spoken.gender;

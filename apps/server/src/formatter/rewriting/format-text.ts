@@ -1,20 +1,25 @@
 import { capitalizeText } from '@logbook/domain';
-import { isConjunction, type Segment } from '../clauses/clause';
+import { endsSentence, isConjunction, type Segment } from '../clauses/clause';
 import { isCondition } from '../clauses/separate-leading-conditions';
 import { negateVerb } from '../morphology/conjugate-verb';
 import { type Constituent, findFirstToken, hasKey, hasRole } from '../phrases/constituent';
 import { isNounPhrase, isPerson } from '../phrases/noun-phrase';
-import { isBareQuantity } from '../phrases/quantity-predicates';
-import { createToken, FULL_STOP } from '../words/token';
+import { isBareNumber } from '../phrases/quantity-predicates';
+import { createToken, FULL_STOP, type Token } from '../words/token';
 import { formatNounPhrase } from './format-noun-phrase';
 import { spellCount } from './format-quantity';
 
 /** From this many clauses on, a spoken "a" starts a new sentence. */
 const MAX_CLAUSE_COUNT = 3;
 
+/** Returns the form of the standard adjective that corresponds to the spoken one: "odšalované" gives "oddebnené". */
+function findStandardAdjective({ adjective = [], spokenAdjective = [], text }: Token): string | undefined {
+  return adjective[spokenAdjective.indexOf(text)];
+}
+
 function formatConstituent(part: Constituent): string {
   if (isNounPhrase(part)) return formatNounPhrase(part);
-  if (!part.verb) return part.adjective?.[part.spokenAdjective?.indexOf(part.text) ?? -1] ?? part.text;
+  if (!part.verb) return findStandardAdjective(part) ?? part.text;
   const text = part.verb.conjugation[part.verb.form];
   return part.verb.isNegated ? negateVerb(text) : text;
 }
@@ -40,27 +45,26 @@ function adaptSentenceStart(parts: Constituent[]): Constituent[] {
 /** In "keď to zavädlo, tak …", the condition opens a sentence, and "tak" does not mean "preto". */
 function markLeadingConditions(segments: Segment[]): Segment[] {
   const isLeading = (index: number): boolean =>
-    isCondition(segments[index]) &&
-    segments[index]?.punctuation?.role !== 'terminator' &&
-    hasKey(segments[index + 1]?.parts[0], 'preto');
+    isCondition(segments[index]) && !endsSentence(segments[index]) && hasKey(segments[index + 1]?.parts[0], 'preto');
   return segments.map((segment, index) => {
     const parts = isLeading(index - 1) ? segment.parts.with(0, createToken('tak', 'subordinator')) : segment.parts;
-    const endsSentence = isLeading(index + 1) && hasRole(segments[index + 1]?.parts[0], 'subordinator');
-    return { ...segment, parts, punctuation: endsSentence ? FULL_STOP : segment.punctuation };
+    const precedesCondition = isLeading(index + 1) && hasRole(segments[index + 1]?.parts[0], 'subordinator');
+    return { ...segment, parts, punctuation: precedesCondition ? FULL_STOP : segment.punctuation };
   });
 }
 
 /** Returns whether `part` counts something of the clause before: "doviezli 17 krokiev, 2 sú krivé". */
-function isBareNumber(part: Constituent | undefined): boolean {
-  return isNounPhrase(part) && isBareQuantity(part) && !part.unit && !isPerson(part) && part.count?.value !== 1;
+function isPartialCount(part: Constituent | undefined): boolean {
+  return isNounPhrase(part) && isBareNumber(part) && !isPerson(part) && part.count?.value !== 1;
 }
 
 /** Returns the text that joins `next` to `sentence`, or `undefined` when `next` starts a sentence. */
 function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean): string | undefined {
   const punctuation = sentence.at(-1)?.punctuation;
   if (punctuation?.role === 'terminator') return undefined;
-  if (punctuation && (isPunctuated || punctuation.text !== ',' || hasKey(next.parts[0], 'a')))
+  if (punctuation && (isPunctuated || punctuation.text !== ',' || hasKey(next.parts[0], 'a'))) {
     return `${punctuation.text} `;
+  }
 
   const [first] = next.parts;
   if (hasRole(sentence.at(-1)?.parts.at(-1), 'symbol')) return first && isAttached(first) ? '' : ' ';
@@ -71,7 +75,7 @@ function findSeparator(sentence: Segment[], next: Segment, isPunctuated: boolean
   const last = sentence.at(-1);
   const isDependent = isCondition(last) || hasKey(last?.parts[0], 'co', 'kde', 'aby');
   const expectsMainClause = isDependent && (sentence.length === 1 || hasKey(last?.parts[0], 'a', 'ale'));
-  const continuesSentence = isConjunction(first) || hasRole(first, 'preposition') || isBareNumber(first);
+  const continuesSentence = isConjunction(first) || hasRole(first, 'preposition') || isPartialCount(first);
   return continuesSentence || expectsMainClause || next.isResumed ? ', ' : undefined;
 }
 

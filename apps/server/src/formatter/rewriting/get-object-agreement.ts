@@ -13,15 +13,15 @@ function getPronounAgreement({ objectPronoun, antecedent }: Clause): Agreement {
   const referent = includesQuantity ? antecedent : antecedent && removeQuantity(antecedent);
   const agreement = referent && getAgreement(referent, 'written');
   const becomesMassNoun = hasOption(antecedent, 'mass') && !antecedent?.unit;
-  if (hasKey(objectPronoun, 'ich', 'tie') && !becomesMassNoun)
-    return {
-      gender: isPerson(antecedent) && !antecedent?.head ? 'animate' : (agreement?.gender ?? 'masculine'),
-      slot: 'nom.pl',
-    };
+  if (hasKey(objectPronoun, 'ich', 'tie') && !becomesMassNoun) {
+    const isNameOrHeadcount = isPerson(antecedent) && !antecedent?.head;
+    return { gender: isNameOrHeadcount ? 'animate' : (agreement?.gender ?? 'masculine'), slot: 'nom.pl' };
+  }
   // "vody" can be a singular or a plural, and a singular pronoun decides.
   const isSingular =
     hasKey(objectPronoun, 'ju', 'ho', 'tu') && antecedent?.head?.noun?.written === antecedent?.head?.noun?.spoken;
   if (agreement) return isSingular ? { ...agreement, slot: 'nom.sg' } : agreement;
+  // Without an antecedent, the ending decides: "ktor-é", "ktor-ú", "ktor-ý".
   if (objectPronoun?.key?.endsWith('e')) return { gender: 'masculine', slot: 'nom.pl' };
   return { gender: objectPronoun?.key?.endsWith('u') ? 'feminine' : 'masculine', slot: 'nom.sg' };
 }

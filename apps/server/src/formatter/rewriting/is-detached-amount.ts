@@ -52,7 +52,8 @@ export function isDetachedAmount(clause: ClassifiedClause, part: Constituent, in
   if (action === 'consume' && clause.subject && clause.objects[0] === part) return false;
 
   const argument = earlierParts.findLast(isInanimateArgument);
-  if (!argument)
+  if (!argument) {
     return isTrailingAmount(part, previous) || (clause.antecedent !== undefined && part.head !== undefined);
+  }
   return isNounPhrase(argument) ? !continuesList(clause, argument, part) : finiteVerb.verb.verbClass !== 'be';
 }

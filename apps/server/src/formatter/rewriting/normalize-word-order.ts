@@ -1,10 +1,15 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
 import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
-import { isNounPhrase, isPerson, isPrepositional } from '../phrases/noun-phrase';
+import { hasPronounComplement, isNounPhrase, isPerson, isPrepositional } from '../phrases/noun-phrase';
+import { hasCount } from '../phrases/quantity-predicates';
 import { removeNoun, removeQuantity } from '../phrases/transform-noun-phrase';
 import { createToken } from '../words/token';
 import { placeCommas } from './place-commas';
 import { isConsumptionVerb, isCopula } from './predicate';
+
+function swapWithNext(parts: Constituent[], index: number): Constituent[] {
+  return parts.toSpliced(index, 2, ...parts.slice(index, index + 2).reverse());
+}
 
 /** Replaces "tu" by "na stavbe": "bol tu dozor" becomes "na stavbe bol dozor", and "tu bol" becomes "bol na stavbe". */
 function rewriteSiteAdverb(parts: Constituent[]): Constituent[] {
@@ -22,21 +27,18 @@ function movePronoun(parts: Constituent[]): Constituent[] {
     (part, partIndex) => partIndex > 0 && hasKey(part, 'to') && hasKey(parts[partIndex + 1], 'je', 'nie je'),
   );
   if (index < 0 || hasRole(parts[index - 1], 'coordinator', 'adversative')) return parts;
-  return parts.toSpliced(index, 2, ...parts.slice(index, index + 2).reverse());
+  return swapWithNext(parts, index);
 }
 
 /** Keeps an unstressed "to" next to "sa": "preto sa snáď to stihne" becomes "preto sa to snáď stihne". */
 function joinPronounToClitic(parts: Constituent[]): Constituent[] {
   const index = parts.findIndex((part) => part.key === 'sa') + 1;
   const isSeparated = index > 0 && hasRole(parts[index], 'adverb', 'timeAdverb') && hasKey(parts[index + 1], 'to');
-  return isSeparated ? parts.toSpliced(index, 2, ...parts.slice(index, index + 2).reverse()) : parts;
+  return isSeparated ? swapWithNext(parts, index) : parts;
 }
 
 function isUnstressed(part: Constituent | undefined): part is Constituent {
-  return (
-    hasKey(part, 'by', 'to', 'tam', 'don', 'nan', 'mu', 'im') ||
-    (isNounPhrase(part) && hasRole(part.details[0], 'pronoun'))
-  );
+  return hasKey(part, 'by', 'to', 'tam', 'don', 'nan', 'mu', 'im') || hasPronounComplement(part);
 }
 
 /** Moves an unstressed word between a copula and its complement: "bolo dodané to" becomes "bolo to dodané". */
@@ -61,10 +63,12 @@ function moveIntensifier(parts: Constituent[]): Constituent[] {
 function repairOpening(parts: Constituent[]): Constituent[] {
   const [first, second, third, ...rest] = parts;
   const amount = parts.at(-1);
-  if (!first || !second || !isNounPhrase(amount) || !amount.count || !amount.head || isPerson(amount)) return parts;
+  const endsWithAmount = isNounPhrase(amount) && hasCount(amount) && amount.head !== undefined && !isPerson(amount);
+  if (!first || !second || !endsWithAmount) return parts;
 
-  if (hasKey(first, 'tam') && hasKey(second, 'sa') && third && isConsumptionVerb(third))
+  if (hasKey(first, 'tam') && hasKey(second, 'sa') && third && isConsumptionVerb(third)) {
     return [third, second, first, ...rest];
+  }
   if (hasKey(first, 'tam') && second.role === 'verb') return [second, first, ...parts.slice(2)];
 
   const isBareCopula =

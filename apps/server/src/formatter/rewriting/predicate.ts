@@ -1,10 +1,12 @@
+import { getAgreement } from '../clauses/agreement';
 import { isPerfective } from '../dictionary/is-perfective';
 import type { Verb } from '../dictionary/reading';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
-import { conjugateVerb, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
+import { splitWords } from '../lexicon/split-text';
+import { conjugateVerb, type Conjugation, getAgreeingForm, isPastForm, negateVerb } from '../morphology/conjugate-verb';
 import { createAdjectiveForms, declineAdjective } from '../morphology/decline-adjective';
 import { type Agreement, IMPERSONAL_AGREEMENT } from '../morphology/grammar';
-import type { Constituent } from '../phrases/constituent';
+import { type Constituent, hasKey, type NounPhrase } from '../phrases/constituent';
 
 /** The replacement of a clause's finite verb. */
 export interface Predicate {
@@ -28,11 +30,23 @@ export const CONSUME = conjugateVerb('spotrebovať');
 export const DELIVER = conjugateVerb('dodať');
 export const USE = conjugateVerb('použiť');
 
+const COPULA_KEYS = new Set(
+  splitWords('bol bola bolo boli je su bude budu').flatMap((key) => [key, `ne${key}`, `nie ${key}`]),
+);
+const CONSUMPTION_VERB_KEYS = splitWords(`
+  spotreboval spotrebovala spotrebovalo spotrebovali pouzil pouzila pouzilo pouzili
+`);
+
 /** Conjugates `conjugation` for `agreement` in the tense and the polarity of `verb`. */
 export function formatVerb(verb: Verb, agreement: Agreement, conjugation = verb.conjugation): string {
   const text = conjugation[getAgreeingForm(agreement, isPastForm(verb.form))];
   if (!verb.isNegated) return text;
   return conjugation === PRESENT_COPULA && !isPastForm(verb.form) ? `nie ${text}` : negateVerb(text);
+}
+
+/** Returns the past form of `conjugation` that agrees with the standard term of `subject`. */
+export function formatPastVerb(conjugation: Conjugation, subject: NounPhrase): string {
+  return conjugation[getAgreeingForm(getAgreement(subject, 'written'), true)];
 }
 
 /** Declines the adjective or participle after a copula: "bolo dodaných 8 vriec", "bolo dodané 1,5 vreca". */
@@ -53,9 +67,9 @@ export function createPassive(verb: Verb, agreement: Agreement, conjugation = ve
 }
 
 export function isCopula(part: Constituent | undefined): boolean {
-  return /^(?:ne|nie )?(?:bol[aoi]?|je|su|bud[eu])$/.test(part?.key ?? '');
+  return COPULA_KEYS.has(part?.key ?? '');
 }
 
 export function isConsumptionVerb(part: Constituent | undefined): boolean {
-  return /^(?:spotreboval|pouzil)[aoi]?$/.test(part?.key ?? '');
+  return hasKey(part, ...CONSUMPTION_VERB_KEYS);
 }

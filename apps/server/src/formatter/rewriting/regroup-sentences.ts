@@ -11,7 +11,8 @@ import { isConsumptionVerb } from './predicate';
 /** Returns whether `parts` only state a consumed quantity: "spotrebovali sa 3 vrecia". */
 function isConsumption(parts: Constituent[]): boolean {
   const last = parts.at(-1);
-  return isConsumptionVerb(parts[0]) && hasKey(parts[1], 'sa') && isNounPhrase(last) && isDigits(last.count);
+  const [verb, reflexive] = parts;
+  return isConsumptionVerb(verb) && hasKey(reflexive, 'sa') && isNounPhrase(last) && isDigits(last.count);
 }
 
 function removeOpeningAnd({ parts }: Segment): Constituent[] {
@@ -30,7 +31,7 @@ function findMergedConsumption(first: Segment | undefined, second: Segment, ment
   const secondParts = removeOpeningAnd(second);
   if (!first || !isConsumption(first.parts) || !isConsumption(secondParts) || hasWord(first, 'ich')) return undefined;
 
-  const amounts = secondParts.slice(2);
+  const amounts = secondParts.slice(secondParts.findIndex((part) => hasKey(part, 'sa')) + 1);
   if (!isMaterialPhrase(amounts[0]) || isPrepositional(amounts[0])) return undefined;
   const parts = [...first.parts, COMMA, ...amounts].map((part) =>
     hasKey(part, 'a') ? COMMA : addMaterial(part, mentions),
@@ -51,8 +52,11 @@ function mergeConsumptions(segments: Segment[], mentions: Mention[]): Segment[] 
 
 /** Returns whether the "a" that opens `next` joins unrelated statements, or is one of several in a row. */
 function isLooseCoordination(segment: Segment, next: Segment | undefined, afterNext: Segment | undefined): boolean {
-  if (!next || next.isResumed || !hasKey(next.parts[0], 'a') || isConjunction(next.parts[1])) return false;
-  const hasOwnOpening = !hasRole(next.parts[1], 'verb') || hasKey(next.parts[2], 'sa');
+  if (!next || next.isResumed) return false;
+  const [conjunction, first, second] = next.parts;
+  if (!hasKey(conjunction, 'a') || isConjunction(first)) return false;
+
+  const hasOwnOpening = !hasRole(first, 'verb') || hasKey(second, 'sa');
   const isChained = hasKey(afterNext?.parts[0], 'a') && !next.punctuation && !hasRole(segment.parts[0], 'subordinator');
   return hasOwnOpening && (isChained || isConsumption(segment.parts));
 }

@@ -1,5 +1,5 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
-import { type Clause, hasWord, type Segment } from '../clauses/clause';
+import { type Clause, endsSentence, hasWord, type Segment } from '../clauses/clause';
 import { isObjectPronoun } from '../clauses/find-antecedent';
 import type { Mention } from '../items/mention';
 import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
@@ -15,7 +15,7 @@ const PAST_COPULA = /^bol[aoi]? (?=\S+$)/;
 
 /** Returns whether `clause` adds a second verb to the object of `previous`: "obrúsili a natreli". */
 function sharesObject(clause: Clause, previous: Clause | undefined): boolean {
-  if (!previous || previous.punctuation?.role === 'terminator') return false;
+  if (!previous || endsSentence(previous)) return false;
   if (clause.parts.some(isObjectPronoun) || !(hasKey(clause.parts[0], 'a') || clause.parts[0]?.verb)) return false;
   const object = clause.antecedent ?? clause.objects[0];
   return object !== undefined && object === (previous.objects[0] ?? previous.antecedent);
@@ -27,8 +27,7 @@ function continuesWithObject(clause: Clause | undefined, previous: Clause): bool
 
 /** Returns whether `clause` adds a second verb to the named subject of `previous`: "tesári osadili krokvy a odišli". */
 function continuesWithSubject(clause: Clause | undefined, previous: Clause): boolean {
-  if (clause?.voice !== 'thirdPerson' || !isPerson(previous.subject) || previous.punctuation?.role === 'terminator')
-    return false;
+  if (clause?.voice !== 'thirdPerson' || !isPerson(previous.subject) || endsSentence(previous)) return false;
   const [conjunction, verb] = clause.parts;
   return hasKey(conjunction, 'a') && verb?.verb !== undefined && verb.verb.form === previous.finiteVerb?.verb.form;
 }

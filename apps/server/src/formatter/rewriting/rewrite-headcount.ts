@@ -20,10 +20,11 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
   const headcount = parts.find(isHeadcount);
   const isPresence = !clause.infinitive && ['byť', 'pracovať'].includes(finiteVerb?.verb.conjugation.infinitive ?? '');
   const isAlone = isPresence && hasWord(clause, 'sam');
-  const isAboutSpeaker =
-    (hasWord(clause, 'nas') && (isPresence || !headcount?.head)) ||
-    (clause.voice === 'firstPerson' && (isPresence || isPersonCount(headcount?.count)));
-  if (!finiteVerb || !isAboutSpeaker || (!headcount && !isAlone)) return undefined;
+  if (!finiteVerb || (!headcount && !isAlone)) return undefined;
+
+  const countsPronoun = hasWord(clause, 'nas') && (isPresence || !headcount?.head);
+  const countsSubject = clause.voice === 'firstPerson' && (isPresence || isPersonCount(headcount?.count));
+  if (!countsPronoun && !countsSubject) return undefined;
 
   // A headcount after a comma is an afterthought, not the subject: "štukovali sme klenbu, traja ľudia".
   if (!isPresence && headcount && hasRole(parts[parts.indexOf(headcount) - 1], 'comma')) return undefined;

@@ -1,10 +1,13 @@
 import { getAgreement } from '../clauses/agreement';
 import { isFutureExpression } from '../clauses/classify-clauses';
 import { PRESENT_COPULA } from '../dictionary/verb-readings';
+import { splitWords } from '../lexicon/split-text';
+import { hasPrefix } from '../morphology/affixes';
 import { getAgreeingForm } from '../morphology/conjugate-verb';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
+  hasHead,
   hasOption,
   hasPreposition,
   isArgument,
@@ -14,9 +17,12 @@ import {
 } from '../phrases/noun-phrase';
 import { COMMA, createToken } from '../words/token';
 import { isResultAdjective } from '../words/token-predicates';
-import { COPULA, formatComplement } from './predicate';
+import { COPULA, formatComplement, formatPastVerb } from './predicate';
 
-const WEATHER_ADVERB = /^(?:zima|teplo|chladno|slnecno|zamracene|jasno|oblacno|veterno|sucho|mokro|horuco|pekne)$/;
+const WEATHER_ADVERB_KEYS = splitWords(`
+  zima teplo chladno slnecno zamracene jasno oblacno veterno sucho mokro horuco pekne
+`);
+const DAY_ORDINAL_KEYS = splitWords('prvy druhy treti stvrty piaty posledny');
 
 /** Rewrites the verbless "dnes strecha" to "dnešné práce: strecha". */
 function labelTopic(parts: Constituent[]): Constituent[] {
@@ -34,15 +40,15 @@ function isCrewSize(part: Constituent | undefined): part is NounPhrase {
 /** Gives the first headcount a verb: "partia päť ľudí" becomes "na stavbe bolo 5 ľudí". */
 function completeHeadcount(parts: Constituent[]): Constituent[] {
   const index = parts.findIndex((part) => isPerson(part) && isArgument(part, 'nom'));
-  const start = index - Number(hasRole(parts[index - 1], 'particle'));
+  const start = hasRole(parts[index - 1], 'particle') ? index - 1 : index;
   const [previous, headcount] = [parts[start - 1], parts[index]];
   const isAbsence = hasRole(parts[index + 1], 'adjective', 'adverb') || hasPreposition(parts[index + 1], 'na');
   if (!isCrewSize(headcount) || isAbsence || hasRole(previous, 'adjective') || hasKey(previous, ':')) return parts;
 
-  const copula = COPULA[getAgreeingForm(getAgreement(headcount, 'written'), true)];
-  const isIntroduced =
-    hasKey(previous, 'dnes') || (isNounPhrase(previous) && /^(?:part|stavb)/.test(previous.head?.key ?? ''));
-  const heading = parts.slice(0, start - Number(isIntroduced));
+  const copula = formatPastVerb(COPULA, headcount);
+  const followsCrewOrSite = isNounPhrase(previous) && hasPrefix(previous.head?.key, ['part', 'stavb']);
+  const replacesPrevious = followsCrewOrSite || hasKey(previous, 'dnes');
+  const heading = parts.slice(0, replacesPrevious ? start - 1 : start);
   const needsComma = heading.length > 0 && !hasRole(heading.at(-1), 'comma');
   const opening = createToken(`${hasKey(previous, 'dnes') ? 'dnes ' : ''}na stavbe ${copula}`, 'verb');
   const noun = headcount.head ? [] : [createToken('pracovníci')];
@@ -61,15 +67,12 @@ function separateTopics(parts: Constituent[]): Constituent[] {
   const firstIndex = parts.findIndex((part) => isArgument(part, 'nom'));
   return parts.flatMap((part, index) => {
     const isDayNumber =
-      isNounPhrase(part) &&
-      hasKey(part.head, 'den') &&
-      /^(?:prvy|druhy|treti|stvrty|piaty|posledny)$/.test(part.modifiers[0]?.key ?? '');
+      isNounPhrase(part) && hasKey(part.head, 'den') && hasKey(part.modifiers[0], ...DAY_ORDINAL_KEYS);
     const isTopic =
       isDayNumber ||
       (isArgument(part, 'nom') && hasCategory(part, 'general', 'part', 'product', 'compound', 'unknown'));
     const followsTopic = index > firstIndex && (isNounPhrase(parts[index - 1]) || hasRole(parts[index - 1], 'adverb'));
-    const isStreet =
-      isNounPhrase(part) && hasKey(part.head, 'ulica', 'cesta', 'namestie') && isPerson(parts[index - 1]);
+    const isStreet = hasHead(part, 'ulica', 'cesta', 'namestie') && isPerson(parts[index - 1]);
     return isTopic && followsTopic && !isStreet ? [COMMA, part] : [part];
   });
 }
@@ -77,9 +80,9 @@ function separateTopics(parts: Constituent[]): Constituent[] {
 /** Returns the copula that speech omits between `previous` and `part`: "izolácia hotová", "ráno mokro". */
 function findOmittedCopula(previous: Constituent | undefined, part: Constituent): string | undefined {
   if (isTimeExpression(previous) && !isFutureExpression(previous)) {
-    if (!isNounPhrase(part)) return WEATHER_ADVERB.test(part.key) ? COPULA['past.neuter'] : undefined;
+    if (!isNounPhrase(part)) return WEATHER_ADVERB_KEYS.includes(part.key) ? COPULA['past.neuter'] : undefined;
     const isEvent = isArgument(part, 'nom') && hasOption(part, 'event');
-    return isEvent ? COPULA[getAgreeingForm(getAgreement(part, 'written'), true)] : undefined;
+    return isEvent ? formatPastVerb(COPULA, part) : undefined;
   }
 
   const isState = isNounPhrase(part)

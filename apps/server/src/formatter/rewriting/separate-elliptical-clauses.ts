@@ -3,7 +3,7 @@ import { type Constituent, hasRole, type NounPhrase } from '../phrases/constitue
 import { isNounPhrase } from '../phrases/noun-phrase';
 import { COMMA } from '../words/token';
 
-/** Returns whether `object` repeats the role of `previousObject` without a conjunction, a comma or a verb of its own. */
+/** Returns whether `object` repeats the role of `previousObject` without a conjunction, a comma or its own verb. */
 function opensEllipticalClause({ parts }: Clause, object: NounPhrase, previousObject: NounPhrase): boolean {
   const index = parts.indexOf(object);
   const between = parts.slice(parts.indexOf(previousObject) + 1, index);

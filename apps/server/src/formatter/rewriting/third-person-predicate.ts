@@ -3,10 +3,10 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { isSlangNoun } from '../dictionary/noun-predicates';
 import type { Verb } from '../dictionary/reading';
-import { isSlangVerb } from '../dictionary/verb-predicates';
+import { isSlangVerb, isSpokenAs } from '../dictionary/verb-predicates';
 import { conjugateVerb, isPastForm, isPluralForm } from '../morphology/conjugate-verb';
 import type { Agreement } from '../morphology/grammar';
-import { isDimensionAdjective } from '../phrases/constituent';
+import { type Constituent, isDimensionAdjective } from '../phrases/constituent';
 import {
   hasCategory,
   hasOption,
@@ -24,23 +24,16 @@ import { CONSUME, COPULA, formatVerb, type Predicate } from './predicate';
 const REMOVE = conjugateVerb('odstrániť');
 const REMOVAL_ADVERB_KEYS = ['dole', 'dolu', 'von', 'prec'];
 
+/** Returns whether `part` says where a machine travelled: "do servisu", unlike "do obeda" or "na stavbe". */
+function isDestination(part: Constituent): boolean {
+  if (!isNounPhrase(part) || !hasPreposition(part, 'do', 'na', 'po', 'k')) return false;
+  return !isTimeExpression(part) && !hasCategory(part, 'machine') && !part.cases.includes('loc');
+}
+
 /** Returns whether "ísť" or "bežať" says that a machine was running, not that it travelled. */
 function isMachineRunning(clause: ClassifiedClause, verb: Verb): boolean {
-  const hasDestination = clause.parts.some(
-    (part) =>
-      isNounPhrase(part) &&
-      hasPreposition(part, 'do', 'na', 'po', 'k') &&
-      !isTimeExpression(part) &&
-      !hasCategory(part, 'machine') &&
-      !part.cases.includes('loc'),
-  );
-  return (
-    ['ísť', 'bežať'].includes(verb.spokenInfinitive) &&
-    isPastForm(verb.form) &&
-    !hasDestination &&
-    !clause.infinitive &&
-    !hasWord(clause, 'prec')
-  );
+  const isTravel = clause.parts.some(isDestination) || clause.infinitive !== undefined || hasWord(clause, 'prec');
+  return isSpokenAs(verb, ['ísť', 'bežať']) && isPastForm(verb.form) && !isTravel;
 }
 
 /** Returns whether speech makes the structure consume its material: "rampa zhltla 9 kubíkov". */

@@ -87,7 +87,8 @@ export function calculateReadingScore(
   if (reading.slots) return calculateNounScore(reading, previous);
 
   // A correction follows a quantity or a pause, so "počkať" is the verb in "máme týždeň počkať".
-  if (reading.role === 'correction' && !hasRole(previous, 'number', 'comma') && !previous?.noun?.unit)
+  if (reading.role === 'correction' && !hasRole(previous, 'number', 'comma') && !previous?.noun?.unit) {
     return SCORE.unlikely;
+  }
   return previous?.role === 'number' ? SCORE.insidePhrase : SCORE.neutral;
 }

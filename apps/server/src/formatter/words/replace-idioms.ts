@@ -47,8 +47,9 @@ export function replaceIdioms(tokens: Token[]): Token[] {
     }
     const idiom = findIdiom(words, index);
     const token = tokens[index];
-    if (!idiom)
+    if (!idiom) {
       return token && index === pauseIndex ? { tokens: [{ ...token, followsPause: true }], length: 1 } : undefined;
+    }
     if (idiom.tokens.length === 0) pauseIndex = index + idiom.pattern.length;
     return { tokens: idiom.tokens, length: idiom.pattern.length };
   });

@@ -35,8 +35,9 @@ type WordRule = (token: Token, previous: Token | undefined, next: Token | undefi
 /** Eastern speech has no long vowels ("ma pršať"), and opens a sentence with the filler "ta". Czech has "taky". */
 function resolveDialectWord(token: Token, previous: Token | undefined, next: Token | undefined): Token[] | undefined {
   if (token.key === 'ma' && isInfinitive(next)) return [createWordToken('má')];
-  if (token.key === 'taky' && !isDeterminer(token, next) && previous?.verb?.verbClass !== 'be')
+  if (token.key === 'taky' && !isDeterminer(token, next) && previous?.verb?.verbClass !== 'be') {
     return [createWordToken('tiež')];
+  }
   return token.key === 'ta' && (!previous || !token.adjective) ? [] : undefined;
 }
 

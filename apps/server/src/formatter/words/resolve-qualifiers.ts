@@ -26,8 +26,9 @@ export function resolveEstimate(
   next: Token | undefined,
 ): Token[] | undefined {
   if (token.key === 'zo') return isSpokenCardinal(next) ? [APPROXIMATELY] : undefined;
-  if (token.key === 'skoro')
+  if (token.key === 'skoro') {
     return [startsQuantity(next) ? createToken('takmer', 'approximator') : { ...token, role: 'adverb' }];
+  }
   if (!COLLOQUIAL_APPROXIMATOR_KEYS.includes(token.key)) return undefined;
 
   const isRepeated = hasKey(next, APPROXIMATELY.key, ...COLLOQUIAL_APPROXIMATOR_KEYS) && !hasKey(next, 'okolo');

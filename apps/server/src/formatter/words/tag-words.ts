@@ -92,8 +92,9 @@ export function tagWords(tokens: Token[], spokenTokens: Token[]): Token[] {
   // Each word is chosen with the readings of the words before it, and an unlisted word with those around it.
   for (const tagWord of [tagKnownWord, tagUnknownWord]) {
     taggedTokens.forEach((token, index) => {
-      if (token.role === 'unknown')
+      if (token.role === 'unknown') {
         taggedTokens[index] = tagWord(token, taggedTokens, index, isAccentedText || isAccented(token));
+      }
     });
   }
   return taggedTokens;
