@@ -4,6 +4,7 @@ import { getBody } from '../support/api-client';
 import { getInstant } from '../support/test-inputs';
 import { getMemberKey } from '../support/test-members';
 import { createMessageInput } from '../support/test-messages';
+import { removeProjectMember } from '../support/test-records';
 import { createTestTask } from '../support/test-tasks';
 import { test, type TestSite } from './support/access-test';
 import { createValidInput } from './support/create-valid-input';
@@ -11,8 +12,8 @@ import { sendOperation } from './support/send-operation';
 
 const headers = { [RECORDED_AT_HEADER]: getInstant('9:30') };
 
-async function removeWorkerFromProject({ owner, worker, companyId, projectId }: TestSite): Promise<void> {
-  await getBody(owner.updateProject({ companyId, id: projectId, removedMemberUids: [worker.uid] }));
+function removeWorkerFromProject({ owner, worker, projectId }: TestSite): Promise<void> {
+  return removeProjectMember(owner, projectId, worker.uid);
 }
 
 test.for(['getSyncPage', 'downloadPhoto', 'downloadPhotoRendition'] as const)(

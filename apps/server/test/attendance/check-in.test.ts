@@ -5,7 +5,12 @@ import { pullEntities } from '../support/pull-records';
 import { runConcurrently } from '../support/run-concurrently';
 import { test } from '../support/server-test';
 import { createCheckInInput, getInstant, OFF_SITE_FIX, ON_SITE_FIX } from '../support/test-inputs';
-import { closeProjectRow, createRecordedAtOptions, createTestShift } from '../support/test-records';
+import {
+  closeProjectRow,
+  createRecordedAtOptions,
+  createTestShift,
+  removeProjectMember,
+} from '../support/test-records';
 
 test('round-trips an open shift 50 m from the pin', async ({ worker, projectId }) => {
   const input = createCheckInInput(projectId);
@@ -93,9 +98,7 @@ test.for([
   'answers $status to a check-in recorded at $time by a worker removed at 12:00',
   async ({ time, status }, { server, manager, worker, projectId }) => {
     server.clock.setNow(getInstant('12:00'));
-    await getBody(
-      manager.updateProject({ companyId: manager.companyId, id: projectId, removedMemberUids: [worker.uid] }),
-    );
+    await removeProjectMember(manager, projectId, worker.uid);
     server.clock.setNow(getInstant('20:00'));
     const inAt = getInstant(time);
 

@@ -1,17 +1,15 @@
 import { expect } from 'vitest';
-import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
-import { getInstant, OFF_SITE_FIX, ON_SITE_FIX } from '../support/test-inputs';
+import { getInstant, OFF_SITE_FIX, ON_SITE_FIX, YESTERDAY } from '../support/test-inputs';
 import {
   closeProjectRow,
   closeTestShift,
   createRecordedAtOptions,
   createTestProject,
   createTestShift,
+  removeProjectMember,
 } from '../support/test-records';
-
-const YESTERDAY = '2027-01-07';
 
 test('calculates break 30, worked 540 and overtime 60 for 7:00 to 16:30 synced at 20:00', async ({
   worker,
@@ -116,9 +114,7 @@ test('accepts a check-out after the worker was removed and the project closed', 
   projectId,
 }) => {
   const key = await createTestShift(worker, projectId, getInstant('7:00'));
-  await getBody(
-    manager.updateProject({ companyId: manager.companyId, id: projectId, removedMemberUids: [worker.uid] }),
-  );
+  await removeProjectMember(manager, projectId, worker.uid);
   await closeProjectRow(server, projectId, server.clock.getNow());
   server.clock.advanceMinutes(10);
 

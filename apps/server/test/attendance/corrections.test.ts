@@ -2,10 +2,9 @@ import { expect } from 'vitest';
 import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
-import { getInstant } from '../support/test-inputs';
+import { getInstant, YESTERDAY } from '../support/test-inputs';
 import { createTestShift } from '../support/test-records';
 
-const YESTERDAY = '2027-01-07';
 const CORRECTION = { inAt: getInstant('7:00'), outAt: getInstant('16:30'), reason: 'Vybitý telefón' };
 
 test('keeps the old and new times, the author, the time and the reason', async ({ manager, worker, projectId }) => {

@@ -5,10 +5,9 @@ import { createTestCompany } from '../support/create-test-company';
 import { pullEntities } from '../support/pull-records';
 import { runConcurrently } from '../support/run-concurrently';
 import { test } from '../support/server-test';
-import { getInstant } from '../support/test-inputs';
+import { getInstant, YESTERDAY } from '../support/test-inputs';
 import { closeTestShift, createTestProject, createTestShift } from '../support/test-records';
 
-const YESTERDAY = '2027-01-07';
 const LAST_MONTH = '2026-12-08';
 
 test('flags the overlapping shift that is received later, and counts the other', async ({ worker, projectId }) => {

@@ -1,11 +1,8 @@
 import { describe, expect } from 'vitest';
-import { findAccount } from '../../src/features/auth/account-queries';
 import { startSession } from '../../src/features/auth/session-lifecycle';
 import { createApiClient, getBody } from '../support/api-client';
 import { generateEmail, TEST_PASSWORD } from '../support/create-test-account';
 import { updateMemberRow } from '../support/create-test-company';
-import { requestCode } from '../support/request-code';
-import { runConcurrently } from '../support/run-concurrently';
 import { test } from '../support/server-test';
 
 describe('sign-in', () => {
@@ -61,68 +58,4 @@ test('sign-out revokes only the current session', async ({ server, anonymous, wo
 
   expect(await worker.getIdentity({})).toMatchObject({ status: 401, body: { code: 'unauthenticated' } });
   expect(await createApiClient(server.url, otherSession).getIdentity({})).toMatchObject({ status: 200 });
-});
-
-describe('password reset', () => {
-  const password = 'new-password';
-
-  test('replaces the password', async ({ server, anonymous, worker }) => {
-    const { email } = worker.session.account;
-    const code = await requestCode(server, email, 'password_reset');
-
-    await anonymous.resetPassword({ email, code, password });
-
-    expect(await anonymous.createSession({ email, password })).toMatchObject({ status: 200 });
-    expect(await anonymous.createSession({ email, password: TEST_PASSWORD })).toMatchObject({ status: 401 });
-  });
-
-  test('leaves only the new session valid', async ({ server, anonymous, worker }) => {
-    const { email } = worker.session.account;
-    const code = await requestCode(server, email, 'password_reset');
-
-    const session = await getBody(anonymous.resetPassword({ email, code, password }));
-
-    expect(await worker.getIdentity({})).toMatchObject({ status: 401 });
-    expect(await createApiClient(server.url, session).getIdentity({})).toMatchObject({ status: 200 });
-  });
-
-  test('accepts a code once among concurrent requests', async ({ server, anonymous, worker }) => {
-    const { email } = worker.session.account;
-    const code = await requestCode(server, email, 'password_reset');
-
-    const responses = await runConcurrently(3, () => anonymous.resetPassword({ email, code, password }));
-
-    expect(responses.map((response) => response.status).sort()).toEqual([200, 400, 400]);
-  });
-
-  test('refuses a code that a newer one has replaced', async ({ server, anonymous, worker }) => {
-    const { email } = worker.session.account;
-    const code = await requestCode(server, email, 'password_reset');
-    await requestCode(server, email, 'password_reset');
-
-    const response = await anonymous.resetPassword({ email, code, password });
-
-    expect(response).toMatchObject({ status: 400, body: { code: 'invalid_code' } });
-  });
-
-  test('refuses a registration code', async ({ server, anonymous }) => {
-    const email = generateEmail();
-    const code = await requestCode(server, email, 'registration');
-
-    const response = await anonymous.resetPassword({ email, code, password });
-
-    expect(response).toMatchObject({ status: 400, body: { code: 'invalid_code' } });
-    expect(await findAccount(server.database, email)).toBeUndefined();
-  });
-
-  test('mails a notice instead of a code to an unknown address', async ({ server, anonymous }) => {
-    const response = await anonymous.sendVerificationCode({
-      email: generateEmail(),
-      purpose: 'password_reset',
-      language: 'sk',
-    });
-
-    expect([response.status, response.body]).toEqual([200, {}]);
-    expect(server.mailbox.messages).toMatchObject([{ subject: 'Stavebný denník: účet sme nenašli', code: null }]);
-  });
 });

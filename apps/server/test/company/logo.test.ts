@@ -8,6 +8,7 @@ import type { TestMember } from '../support/create-test-company';
 import { createTestImage } from '../support/create-test-image';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
+import { HEIC_BYTES } from '../support/test-photos';
 
 const png = await createTestImage(600, 600).png().toBuffer();
 const jpeg = await createTestImage(2000, 1000).jpeg().toBuffer();
@@ -46,7 +47,7 @@ test('lets the phone cache a logo', async ({ owner }) => {
 
 test.for([
   { name: 'an empty body', file: Buffer.alloc(0), status: 415 },
-  { name: 'HEIC bytes', file: Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), status: 415 },
+  { name: 'HEIC bytes', file: HEIC_BYTES, status: 415 },
   {
     name: 'an SVG image',
     file: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),

@@ -1,7 +1,7 @@
 import Ajv2020 from 'ajv/dist/2020';
 import { expect } from 'vitest';
 import { generateResponseSchemas } from '../../dev/generate-response-schemas';
-import { test } from '../access/support/access-test';
+import { test, type TestSite } from '../access/support/access-test';
 import { createValidRequest } from '../access/support/create-valid-input';
 import { COMMAND_NAMES, sendOperation } from '../access/support/send-operation';
 import { getBody } from '../support/api-client';
@@ -15,6 +15,13 @@ interface OpenApiDocument {
 async function fetchDocument(serverUrl: string): Promise<OpenApiDocument> {
   const response = await fetch(`${serverUrl}/openapi.json`);
   return (await response.json()) as OpenApiDocument;
+}
+
+/** Leaves records of every type. `closeProject` is omitted, because later commands need an active project. */
+async function runEveryCommand(site: TestSite): Promise<void> {
+  for (const name of COMMAND_NAMES.filter((commandName) => commandName !== 'closeProject')) {
+    await getBody(sendOperation(site.server, await createValidRequest(site, name)));
+  }
 }
 
 test('describes every route that Fastify registers', async ({ server }) => {
@@ -52,13 +59,8 @@ test('separates the path parameters, headers and body of a command', async ({ se
   expect(document).toMatchObject({ paths: { '/shifts/{projectId}/{id}': { put: operation } } });
 });
 
-test('the generated schema of a sync page admits exactly the fields that the server sends', async ({
-  server,
-  site,
-}) => {
-  for (const name of COMMAND_NAMES.filter((commandName) => commandName !== 'closeProject')) {
-    await getBody(sendOperation(server, await createValidRequest(site, name)));
-  }
+test('the generated schema of a sync page admits exactly the fields that the server sends', async ({ site }) => {
+  await runEveryCommand(site);
   const { scopes } = await getBody(site.owner.listScopes({}));
   const pulls = await Promise.all(scopes.map((scope) => pullScope(site.owner, scope.id)));
   const { schemaByOperationName, schemaByTypeName } = await generateResponseSchemas();

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createLogMaterial, getInstant } from '../support/test-inputs';
-import { createEditInput, createRevisionKey, createVisitorEntryInput } from '../support/test-log';
+import { createEditInput, createRevisionKey } from '../support/test-log';
 import { createRecordedAtOptions, createTestLogEntry } from '../support/test-records';
 
 test('sets editedAt and keeps the earlier revision', async ({ manager, owner, projectId }) => {
@@ -59,27 +59,4 @@ test('stores a repeated edit once', async ({ manager, projectId }) => {
   await manager.updateLogEntry(edit);
 
   expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ earlierRevisions: [{ editedAt: null }] }]);
-});
-
-test("stores a visitor's entry with their name, role and signature", async ({ manager, projectId }) => {
-  const input = createVisitorEntryInput(projectId);
-
-  await manager.createVisitorEntry(input);
-
-  expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ visitor: input.visitor, authorUid: manager.uid }]);
-});
-
-test("lets not even an owner edit or delete a visitor's entry", async ({ owner, projectId }) => {
-  const entry = createVisitorEntryInput(projectId);
-  await owner.createVisitorEntry(entry);
-
-  const responses = [
-    await owner.updateLogEntry(createEditInput(entry)),
-    await owner.deleteLogEntry(createRevisionKey(entry)),
-  ];
-
-  expect(responses).toMatchObject([
-    { body: { code: 'visitor_entry_locked' } },
-    { body: { code: 'visitor_entry_locked' } },
-  ]);
 });

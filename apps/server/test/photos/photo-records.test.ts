@@ -2,11 +2,9 @@ import { expect } from 'vitest';
 import { listSitePhotos } from '../../src/features/photos/photo-queries';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
-import { getInstant, OFF_SITE_FIX, TODAY } from '../support/test-inputs';
+import { getInstant, OFF_SITE_FIX, TODAY, YESTERDAY } from '../support/test-inputs';
 import { createPhotoInput, createTestPhoto, pullPhoto } from '../support/test-photos';
 import { createTestLogEntry } from '../support/test-records';
-
-const YESTERDAY = '2027-01-07';
 
 test('stores a record once when it is sent twice', async ({ worker, projectId }) => {
   const input = createPhotoInput(projectId, { caption: ' Výstuž ' });

@@ -1,11 +1,15 @@
 import { getProjectScopeId, type ProjectKey } from '@logbook/domain';
 import { describe, expect } from 'vitest';
-import { getBody } from '../support/api-client';
-import type { TestMember } from '../support/create-test-company';
 import { pullEntities } from '../support/pull-records';
 import { test as serverTest } from '../support/server-test';
 import { createCheckInInput, createLogEntryInput, getInstant, TODAY } from '../support/test-inputs';
-import { closeTestShift, createRecordedAtOptions, createTestLogEntry, createTestShift } from '../support/test-records';
+import {
+  closeAndDeleteProject,
+  closeTestShift,
+  createRecordedAtOptions,
+  createTestLogEntry,
+  createTestShift,
+} from '../support/test-records';
 import { createTestTool } from '../support/test-tools';
 
 const test = serverTest.extend<{ key: ProjectKey }>({
@@ -13,11 +17,6 @@ const test = serverTest.extend<{ key: ProjectKey }>({
 });
 
 const BEFORE_CLOSING = createRecordedAtOptions(getInstant('13:00'));
-
-async function closeAndDeleteProject(manager: TestMember, key: ProjectKey) {
-  await getBody(manager.closeProject(key));
-  await getBody(manager.deleteProject(key));
-}
 
 describe('a closed project', () => {
   test('keeps its first closing time', async ({ server, manager, worker, key }) => {
@@ -57,14 +56,14 @@ test('refuses to delete an active project', async ({ manager, key }) => {
 
 describe('a deleted project', () => {
   test('has no readable scope', async ({ manager, key }) => {
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     expect(await manager.getSyncPage({ scopeId: getProjectScopeId(key.id) })).toMatchObject({ status: 403 });
   });
 
   test('has no log report', async ({ manager, key }) => {
     await createTestLogEntry(manager, key.id);
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     const response = await manager.downloadLogReport({ projectId: key.id, from: TODAY, to: TODAY });
 
@@ -72,13 +71,13 @@ describe('a deleted project', () => {
   });
 
   test('rejects an entry recorded before it closed', async ({ manager, key }) => {
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     expect(await manager.createLogEntry(createLogEntryInput(key.id), BEFORE_CLOSING)).toMatchObject({ status: 404 });
   });
 
   test('cannot be reopened', async ({ manager, key }) => {
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     expect(await manager.reopenProject(key)).toMatchObject({ status: 404 });
   });
@@ -86,14 +85,14 @@ describe('a deleted project', () => {
   test('is removed from its tools', async ({ manager, key }) => {
     await createTestTool(manager, { projectId: key.id });
 
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     expect(await pullEntities(manager, 'tool')).toMatchObject([{ projectId: null }]);
   });
 
   test('accepts the check-out of an open shift', async ({ manager, worker, key }) => {
     const shiftKey = await createTestShift(worker, key.id, getInstant('7:00'));
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     await closeTestShift(worker, shiftKey, getInstant('16:30'));
 
@@ -101,7 +100,7 @@ describe('a deleted project', () => {
   });
 
   test('accepts a shift recorded before it closed', async ({ manager, worker, key }) => {
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
 
     await createTestShift(worker, key.id, getInstant('7:00'), getInstant('16:30'));
 
@@ -109,7 +108,7 @@ describe('a deleted project', () => {
   });
 
   test('rejects a check-in recorded after it closed', async ({ server, manager, worker, key }) => {
-    await closeAndDeleteProject(manager, key);
+    await closeAndDeleteProject(manager, key.id);
     server.clock.advanceMinutes(1);
 
     expect(await worker.checkIn(createCheckInInput(key.id))).toMatchObject({ body: { code: 'project_closed' } });

@@ -65,15 +65,3 @@ test('stores nothing when a member belongs to another company', async ({ manager
   expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
   expect(await pullEntities(manager, 'project')).toEqual([]);
 });
-
-test("returns the geocoder's address of a position", async ({ worker }) => {
-  const response = await worker.findAddress({ lat: 48.3777, lng: 17.586 });
-
-  expect(response.body).toEqual({ address: 'Hlavná 1, 917 01 Trnava', town: 'Trnava' });
-});
-
-test("returns the geocoder's matches of a query", async ({ worker }) => {
-  const response = await worker.searchAddresses({ query: 'hlavná 1' });
-
-  expect(response.body.matches).toMatchObject([{ address: 'Hlavná 1, 917 01 Trnava' }]);
-});

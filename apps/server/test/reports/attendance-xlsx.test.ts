@@ -7,7 +7,7 @@ import { readSheetRows, readWorkbookParts } from '../support/read-workbook';
 import { test } from '../support/server-test';
 import { createAbsenceInput } from '../support/test-absences';
 import { createCheckInInput, getInstant, OFF_SITE_FIX } from '../support/test-inputs';
-import { createTestProject, createTestShift } from '../support/test-records';
+import { closeAndDeleteProject, createTestProject, createTestShift } from '../support/test-records';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
@@ -110,10 +110,8 @@ test("leaves other projects out of a project's report", async ({ manager, worker
 });
 
 test("keeps the shifts of a deleted project in the company's report", async ({ manager, worker, projectId }) => {
-  const projectKey = { companyId: manager.companyId, id: projectId };
   await createDayShift(worker, projectId);
-  await getBody(manager.closeProject(projectKey));
-  await getBody(manager.deleteProject(projectKey));
+  await closeAndDeleteProject(manager, projectId);
 
   expect((await downloadRows(manager, 'Zmeny'))[0]).toMatchObject({ Zákazka: 'Bytový dom Lipová' });
 });

@@ -1,9 +1,10 @@
 import type { Weather } from '@logbook/domain';
+import { extractLinks } from 'unpdf';
 import { expect } from 'vitest';
-import { formatPageNumber } from '../../src/features/reports/report-texts';
-import { downloadLogPages } from '../support/download-report';
+import { downloadLogPages, downloadLogPdf } from '../support/download-report';
 import { test } from '../support/server-test';
 import { createLogMaterial, getInstant, OFF_SITE_FIX } from '../support/test-inputs';
+import { createEditInput, createRevisionKey, createVisitorEntryInput } from '../support/test-log';
 import { createTestLogEntry, createTestShift } from '../support/test-records';
 
 const CLIMATE: Weather = { tempC: 1.4, precipMm: 0.05, windKmh: 13.7, code: null, source: 'climate' };
@@ -99,12 +100,43 @@ test('notes when and where a backdated off-site entry was written', async ({ man
   expect(page).toContain('Zapísané dodatočne 8. 1. 2027 o 18:10 · zapísané mimo stavby (Trnava)');
 });
 
+test('prints an edited entry with its earlier text', async ({ manager, projectId }) => {
+  await manager.updateLogEntry(
+    createEditInput(await createTestLogEntry(manager, projectId, { formalText: 'Prvý text.' })),
+  );
+
+  const [page] = await downloadLogPages(manager, projectId);
+
+  expect(page).toContain(
+    'Opravený text. Upravené 8. 1. 2027 o 20:00 (Peter Hudák). Predchádzajúce znenie: „Prvý text.“',
+  );
+});
+
+test('prints a deleted entry as deleted, with its text', async ({ manager, projectId }) => {
+  await manager.deleteLogEntry(
+    createRevisionKey(await createTestLogEntry(manager, projectId, { formalText: 'Omyl.' })),
+  );
+
+  expect(await downloadLogPages(manager, projectId)).toEqual([
+    expect.stringMatching(/Záznam bol vymazaný\..*„Omyl\.“/),
+  ]);
+});
+
+test("prints a visitor's name and role", async ({ manager, projectId }) => {
+  await manager.createVisitorEntry(createVisitorEntryInput(projectId));
+
+  const [page] = await downloadLogPages(manager, projectId);
+
+  expect(page).toContain('Betonáž povoľujem. Zápis návštevy: stavebný dozor, Dozor s.r.o. Jana Malá');
+});
+
 test.for([
-  { pageCount: 7, expected: 'Strana 1 zo 7' },
-  { pageCount: 12, expected: 'Strana 1 z 12' },
-  { pageCount: 16, expected: 'Strana 1 zo 16' },
-  { pageCount: 120, expected: 'Strana 1 zo 120' },
-  { pageCount: 250, expected: 'Strana 1 z 250' },
-])('formats the page number $expected', ({ pageCount, expected }) => {
-  expect(formatPageNumber(1, pageCount)).toBe(expected);
+  { source: 'provider', expected: ['https://open-meteo.com/'] },
+  { source: 'observed', expected: [] },
+] as const)('links $expected for $source weather', async ({ source, expected }, { manager, projectId }) => {
+  await createTestLogEntry(manager, projectId, { weather: { tempC: 6, precipMm: 0, windKmh: 12, code: 2, source } });
+
+  const { links } = await extractLinks(await downloadLogPdf(manager, projectId));
+
+  expect(links).toEqual(expected);
 });

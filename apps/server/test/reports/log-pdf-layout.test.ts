@@ -1,21 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { rm, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { listDays } from '@logbook/domain';
 import { extractImages } from 'unpdf';
 import { expect } from 'vitest';
-import { getBody } from '../support/api-client';
-import { createTestCompany, type TestMember } from '../support/create-test-company';
-import { createTestImage } from '../support/create-test-image';
-import { downloadLogPages, downloadLogPdf, THIS_WEEK } from '../support/download-report';
+import { formatPageNumber } from '../../src/features/reports/report-texts';
+import { createTestCompany } from '../support/create-test-company';
+import { downloadLogPages, downloadLogPdf } from '../support/download-report';
 import { test } from '../support/server-test';
 import { createLogMaterial } from '../support/test-inputs';
 import { createTestLogEntry, createTestProject } from '../support/test-records';
-
-async function uploadLogo(owner: TestMember) {
-  const file = await createTestImage(300, 100).png().toBuffer();
-  return getBody(owner.uploadLogo({ companyId: owner.companyId, logoId: randomUUID() }, { file }));
-}
+import { uploadTestLogo } from '../support/upload-test-logo';
 
 test('has one numbered section for each day of the range', async ({ manager, projectId }) => {
   const days = listDays({ from: '2027-01-03', to: '2027-01-08' });
@@ -31,7 +25,7 @@ test('has one numbered section for each day of the range', async ({ manager, pro
 });
 
 test.for([1, 2])('draws the logo on page %i', async (pageNumber, { owner, projectId }) => {
-  await uploadLogo(owner);
+  await uploadTestLogo(owner);
   await createTestLogEntry(owner, projectId, { formalText: 'Betonáž.\n'.repeat(50) });
 
   const images = await extractImages(await downloadLogPdf(owner, projectId), pageNumber);
@@ -43,7 +37,7 @@ test.for([
   { name: 'missing', damageFile: (filePath: string) => rm(filePath) },
   { name: 'corrupt', damageFile: (filePath: string) => truncate(filePath, 120) },
 ])('omits a logo whose file is $name', async ({ damageFile }, { server, owner, projectId }) => {
-  const { url } = await uploadLogo(owner);
+  const { url } = await uploadTestLogo(owner);
   await damageFile(path.join(server.mediaDirectory, url));
   await createTestLogEntry(owner, projectId);
 
@@ -81,24 +75,13 @@ test('splits an entry that has no spaces', async ({ manager, projectId }) => {
   expect(pages.join('').match(/Q/g)).toHaveLength(30_000);
 });
 
-test('repeats the head of a table on the next page', async ({ manager, projectId }) => {
+test('repeats the header of a table on the next page', async ({ manager, projectId }) => {
   const materials = Array.from({ length: 25 }, (_, index) => createLogMaterial({ name: `Položka ${index}` }));
   await createTestLogEntry(manager, projectId, { materials });
 
   const pages = await downloadLogPages(manager, projectId);
 
   expect(pages[1]).toContain('Materiál Názov Dodané Spotrebované Zostatok Položka');
-});
-
-test('names the file in ASCII', async ({ manager }) => {
-  const projectId = await createTestProject(manager, { name: 'Dom "Ľubica"\r\n/č. 2' });
-  await createTestLogEntry(manager, projectId);
-
-  const response = await manager.downloadLogReport({ projectId, ...THIS_WEEK });
-
-  expect(response.headers.get('content-disposition')).toBe(
-    'attachment; filename="stavebny-dennik-dom-lubica-c.-2-2027-01-04-2027-01-08.pdf"',
-  );
 });
 
 test("prints the company's IČO and address in the header", async ({ owner, projectId }) => {
@@ -110,16 +93,21 @@ test("prints the company's IČO and address in the header", async ({ owner, proj
   ]);
 });
 
-test('answers nothing_to_export for a range without entries', async ({ manager, projectId }) => {
-  const response = await manager.downloadLogReport({ projectId, ...THIS_WEEK });
+test('starts with a title page when the project has details', async ({ manager, projectId }) => {
+  await createTestLogEntry(manager, projectId);
+  await manager.updateProjectDetails({ companyId: manager.companyId, id: projectId, parcels: '5671/12' });
 
-  expect(response).toMatchObject({ status: 404, body: { code: 'nothing_to_export' } });
+  const [page] = await downloadLogPages(manager, projectId);
+
+  expect(page).toMatch(/Titulný list.*Stavebník Rezidencia Lipová.*Parcely 5671\/12.*Strana 1 z 2/);
 });
 
-test("refuses another company's project", async ({ manager, projectId, otherCompany }) => {
-  await createTestLogEntry(manager, projectId);
-
-  const response = await otherCompany.owner.downloadLogReport({ projectId, ...THIS_WEEK });
-
-  expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
+test.for([
+  { pageCount: 7, expected: 'Strana 1 zo 7' },
+  { pageCount: 12, expected: 'Strana 1 z 12' },
+  { pageCount: 16, expected: 'Strana 1 zo 16' },
+  { pageCount: 120, expected: 'Strana 1 zo 120' },
+  { pageCount: 250, expected: 'Strana 1 z 250' },
+])('formats the page number $expected', ({ pageCount, expected }) => {
+  expect(formatPageNumber(1, pageCount)).toBe(expected);
 });

@@ -4,14 +4,20 @@ import sharp from 'sharp';
 import { extractImages } from 'unpdf';
 import { expect } from 'vitest';
 import { getOriginalStorageKey } from '../../src/features/photos/photo-paths';
+import { createTestImage } from '../support/create-test-image';
 import { downloadLogPages, downloadLogPdf } from '../support/download-report';
 import { test } from '../support/server-test';
 import { prepareSignature, signToday } from '../support/test-log';
-import { createArrow, createPhotoInput, createTestPhoto, getFileKey, isPixelRed } from '../support/test-photos';
+import {
+  createArrow,
+  createPhotoInput,
+  createTestPhoto,
+  getFileKey,
+  HEIC_BYTES,
+  isPixelRed,
+} from '../support/test-photos';
 import { createTestLogEntry } from '../support/test-records';
-import { createTestImage } from '../support/create-test-image';
 
-const HEIC_BYTES = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 const PLACEHOLDER_PAGES = [expect.stringContaining('Súbor fotky nie je dostupný')];
 
 async function extractFirstImage(pdf: Uint8Array): Promise<Buffer> {

@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { Weather } from '@logbook/domain';
 import { expect } from 'vitest';
-import { createTestImage } from '../support/create-test-image';
 import { downloadLogWorkbook } from '../support/download-report';
 import { readSheetRows, readWorkbookParts } from '../support/read-workbook';
 import { test } from '../support/server-test';
 import { createLogMaterial, getInstant, TODAY } from '../support/test-inputs';
 import { createEditInput, signToday } from '../support/test-log';
 import { createTestLogEntry } from '../support/test-records';
+import { uploadTestLogo } from '../support/upload-test-logo';
 
 const FROST: Weather = { tempC: -2, precipMm: 0, windKmh: 12, code: 2, source: 'provider' };
 
@@ -31,7 +30,7 @@ test('links the weather provider', async ({ manager, projectId }) => {
   expect(readWorkbookParts(workbook)['xl/worksheets/sheet1.xml']).toMatch(/HYPERLINK\(.{1,6}https:\/\/open-meteo\.com/);
 });
 
-test('tells a signed entry from an addendum', async ({ manager, projectId }) => {
+test('distinguishes a signed entry from an addendum', async ({ manager, projectId }) => {
   await createTestLogEntry(manager, projectId);
   await signToday(manager, projectId);
   await createTestLogEntry(manager, projectId, { createdAt: getInstant('7:00') });
@@ -68,8 +67,7 @@ test("lists the range's moves, and the stock from the start of the project", asy
 });
 
 test('contains the logo', async ({ owner, projectId }) => {
-  const file = await createTestImage(300, 100).png().toBuffer();
-  await owner.uploadLogo({ companyId: owner.companyId, logoId: randomUUID() }, { file });
+  await uploadTestLogo(owner);
   await createTestLogEntry(owner, projectId);
 
   const parts = readWorkbookParts(await downloadLogWorkbook(owner, projectId));

@@ -1,199 +1,174 @@
-import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
-import path from 'node:path';
-import { createInterface } from 'node:readline';
-import { promisify } from 'node:util';
-import { beforeAll, expect, inject, onTestFinished, vi } from 'vitest';
+import { beforeAll, describe, expect, vi } from 'vitest';
 import { createDatabase } from '../../dev/database-administration';
 import { createApiClient } from '../support/api-client';
 import { downloadLogPages, THIS_WEEK } from '../support/download-report';
 import { test } from '../support/server-test';
 import { TEST_JPEG } from '../support/test-photos';
 import { createTestLogEntry } from '../support/test-records';
+import { buildBundle, createEnvironment, runBundle, startBundle } from './support/production-bundle';
 
-const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
-const BUNDLE_PATH = path.join(SERVER_DIRECTORY, 'dist/main.js');
 const WAIT_OPTIONS = { timeout: 10_000 };
-const runProcess = promisify(execFile);
 
-function createEnvironment(mediaDirectory: string) {
-  return {
-    DATABASE_URL: inject('databaseUrl'),
-    SMTP_URL: 'smtp://mail.invalid',
-    MAIL_FROM: 'dennik@example.com',
-    MEDIA_DIRECTORY: mediaDirectory,
-    HOST: '127.0.0.1',
-    PORT: '0',
-  };
-}
+// Every test of the bundle is in this file, because test files run in parallel and each build rewrites `dist`.
+beforeAll(buildBundle);
 
-function runBundle(environment: NodeJS.ProcessEnv) {
-  return runProcess(process.execPath, [BUNDLE_PATH], { env: environment });
-}
+describe('the running bundle', () => {
+  test('serves addresses from the bundled towns', async ({ temporaryDirectory, worker }) => {
+    const { url } = await startBundle(createEnvironment(temporaryDirectory));
 
-async function startBundle(environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, [BUNDLE_PATH], { env: environment, stdio: ['ignore', 'pipe', 'inherit'] });
-  onTestFinished(() => void child.kill());
-  const logLines: string[] = [];
-  const logReader = createInterface(child.stdout).on('line', (line) => logLines.push(line));
-  const [firstLogLine] = (await once(logReader, 'line')) as [string];
-  return { child, logLines, url: /http:[^"]+/.exec(firstLogLine)?.[0] ?? '' };
-}
+    const response = await createApiClient(url, worker.session).findAddress({ lat: 48.7144, lng: 21.258 });
 
-beforeAll(async () => {
-  await runProcess(process.execPath, ['--import', 'tsx', 'build.ts'], { cwd: SERVER_DIRECTORY });
-});
-
-test('serves addresses from the bundled towns', async ({ temporaryDirectory, worker }) => {
-  const { url } = await startBundle(createEnvironment(temporaryDirectory));
-
-  const response = await createApiClient(url, worker.session).findAddress({ lat: 48.7144, lng: 21.258 });
-
-  expect(response.body.address).toBe('Košice');
-});
-
-test('formats a transcript with the production formatter', async ({ temporaryDirectory, manager }) => {
-  const { url } = await startBundle(createEnvironment(temporaryDirectory));
-
-  const response = await createApiClient(url, manager.session).formatTranscript({
-    transcript: 'ráno sme liali betón, 3 kubíky',
+    expect(response.body.address).toBe('Košice');
   });
 
-  expect(response.body.materials).toMatchObject([{ qty: 3, unit: 'm³', direction: 'used' }]);
-});
+  test('formats a transcript with the production formatter', async ({ temporaryDirectory, manager }) => {
+    const { url } = await startBundle(createEnvironment(temporaryDirectory));
 
-test('writes a report on a worker thread', async ({ temporaryDirectory, manager, projectId }) => {
-  await createTestLogEntry(manager, projectId, { formalText: 'Betonáž základov.' });
-  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+    const response = await createApiClient(url, manager.session).formatTranscript({
+      transcript: 'ráno sme liali betón, 3 kubíky',
+    });
 
-  const pages = await downloadLogPages(createApiClient(url, manager.session), projectId);
-
-  expect(pages).toEqual([expect.stringContaining('Betonáž základov.')]);
-});
-
-test('returns the error code of a report that a worker thread refuses', async ({
-  temporaryDirectory,
-  manager,
-  projectId,
-}) => {
-  const { url } = await startBundle(createEnvironment(temporaryDirectory));
-
-  const response = await createApiClient(url, manager.session).downloadLogReport({ projectId, ...THIS_WEEK });
-
-  expect(response).toMatchObject({ status: 404, body: { code: 'nothing_to_export' } });
-});
-
-test('says once that push is off without credentials', async ({ temporaryDirectory }) => {
-  const { logLines } = await startBundle(createEnvironment(temporaryDirectory));
-
-  await expect.poll(() => logLines.filter((line) => line.includes('Push is off'))).toHaveLength(1);
-});
-
-test('exits with code 0 on SIGTERM', async ({ temporaryDirectory }) => {
-  const { child } = await startBundle(createEnvironment(temporaryDirectory));
-
-  child.kill('SIGTERM');
-
-  expect(await once(child, 'exit')).toEqual([0, null]);
-});
-
-test('finishes an upload in progress before it exits on SIGTERM', async ({ temporaryDirectory, owner }) => {
-  const { child, url, logLines } = await startBundle(createEnvironment(temporaryDirectory));
-  const upload = request(`${url}/logos/${owner.companyId}/${randomUUID()}.png`, {
-    method: 'PUT',
-    headers: { authorization: `Bearer ${owner.session.token}` },
-    // Like a proxy, this agent keeps an idle connection open.
-    agent: new Agent({ keepAlive: true }),
+    expect(response.body.materials).toMatchObject([{ qty: 3, unit: 'm³', direction: 'used' }]);
   });
-  upload.write(TEST_JPEG.subarray(0, 100));
-  await vi.waitUntil(() => logLines.some((line) => line.includes('/logos/')), WAIT_OPTIONS);
 
-  child.kill('SIGTERM');
-  await vi.waitUntil(() => logLines.some((line) => line.includes('shutting down')), WAIT_OPTIONS);
-  upload.end(TEST_JPEG.subarray(100));
+  test('writes a report on a worker thread', async ({ temporaryDirectory, manager, projectId }) => {
+    await createTestLogEntry(manager, projectId, { formalText: 'Betonáž základov.' });
+    const { url } = await startBundle(createEnvironment(temporaryDirectory));
 
-  expect(await once(upload, 'response')).toMatchObject([{ statusCode: 200 }]);
-  expect(await once(child, 'exit')).toEqual([0, null]);
-});
+    const pages = await downloadLogPages(createApiClient(url, manager.session), projectId);
 
-test('starts two processes together on an empty database, without a demo account', async ({
-  temporaryDirectory,
-  unusedDatabaseUrl,
-}) => {
-  await createDatabase(unusedDatabaseUrl);
-  const environment = { ...createEnvironment(temporaryDirectory), DATABASE_URL: unusedDatabaseUrl };
+    expect(pages).toEqual([expect.stringContaining('Betonáž základov.')]);
+  });
 
-  const processes = await Promise.all([startBundle(environment), startBundle(environment)]);
+  test('returns the error code of a report that a worker thread refuses', async ({
+    temporaryDirectory,
+    manager,
+    projectId,
+  }) => {
+    const { url } = await startBundle(createEnvironment(temporaryDirectory));
 
-  const credentials = { email: 'owner@example.com', password: 'logbook-demo' };
-  const responses = await Promise.all(processes.map(({ url }) => createApiClient(url).createSession(credentials)));
-  expect(responses).toMatchObject([{ status: 401 }, { status: 401 }]);
-});
+    const response = await createApiClient(url, manager.session).downloadLogReport({ projectId, ...THIS_WEEK });
 
-test('describes success bodies in /openapi.json', async ({ temporaryDirectory }) => {
-  const { url } = await startBundle(createEnvironment(temporaryDirectory));
+    expect(response).toMatchObject({ status: 404, body: { code: 'nothing_to_export' } });
+  });
 
-  const response = await fetch(`${url}/openapi.json`);
+  test('describes success bodies in /openapi.json', async ({ temporaryDirectory }) => {
+    const { url } = await startBundle(createEnvironment(temporaryDirectory));
 
-  const content = { 'application/json': { schema: { $ref: '#/components/schemas/Session' } } };
-  expect(await response.json()).toMatchObject({
-    paths: { '/sessions': { post: { responses: { 200: { content } } } } },
-    components: { schemas: { Session: { properties: { token: { type: 'string' } } } } },
+    const response = await fetch(`${url}/openapi.json`);
+
+    const content = { 'application/json': { schema: { $ref: '#/components/schemas/Session' } } };
+    expect(await response.json()).toMatchObject({
+      paths: { '/sessions': { post: { responses: { 200: { content } } } } },
+      components: { schemas: { Session: { properties: { token: { type: 'string' } } } } },
+    });
   });
 });
 
-test('names every required variable that is not set', async () => {
-  await expect(runBundle({})).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringMatching(/^DATABASE_URL .+\nSMTP_URL .+\nMAIL_FROM .+\nMEDIA_DIRECTORY .+\n$/),
+describe('the start', () => {
+  test('logs once that push is off without credentials', async ({ temporaryDirectory }) => {
+    const { logLines } = await startBundle(createEnvironment(temporaryDirectory));
+
+    await expect.poll(() => logLines.filter((line) => line.includes('Push is off'))).toHaveLength(1);
+  });
+
+  test('of two concurrent processes on an empty database creates no demo account', async ({
+    temporaryDirectory,
+    unusedDatabaseUrl,
+  }) => {
+    await createDatabase(unusedDatabaseUrl);
+    const environment = { ...createEnvironment(temporaryDirectory), DATABASE_URL: unusedDatabaseUrl };
+
+    const processes = await Promise.all([startBundle(environment), startBundle(environment)]);
+
+    const credentials = { email: 'owner@example.com', password: 'logbook-demo' };
+    const responses = await Promise.all(processes.map(({ url }) => createApiClient(url).createSession(credentials)));
+    expect(responses).toMatchObject([{ status: 401 }, { status: 401 }]);
+  });
+
+  test('names every required variable that is not set', async () => {
+    await expect(runBundle({})).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^DATABASE_URL .+\nSMTP_URL .+\nMAIL_FROM .+\nMEDIA_DIRECTORY .+\n$/),
+    });
+  });
+
+  test('stops with one message when DATABASE_URL is not set', async ({ temporaryDirectory }) => {
+    const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: undefined });
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr:
+        'DATABASE_URL is not set. Set it to the address of PostgreSQL: postgres://USER:PASSWORD@HOST:5432/DATABASE.\n',
+    });
+  });
+
+  test('stops with one message, without the password, when the database is unreachable', async ({
+    temporaryDirectory,
+  }) => {
+    const databaseUrl = `postgres://user:${randomUUID()}@localhost/logbook?host=${temporaryDirectory}`;
+
+    const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: databaseUrl });
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr:
+        `Cannot connect to PostgreSQL (connect ENOENT ${temporaryDirectory}/.s.PGSQL.5432). ` +
+        'Start PostgreSQL, or set DATABASE_URL to its address: postgres://USER:PASSWORD@HOST:5432/DATABASE.\n',
+    });
+  });
+
+  test('stops with one message when the database does not exist', async ({ temporaryDirectory, unusedDatabaseUrl }) => {
+    const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: unusedDatabaseUrl });
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(
+        /^Cannot connect to PostgreSQL \(.+\)\. Create the database, or set DATABASE_URL .+\n$/,
+      ),
+    });
+  });
+
+  test('stops with one message when the port is in use', async ({ temporaryDirectory, server }) => {
+    const { port } = new URL(server.url);
+
+    const result = runBundle({ ...createEnvironment(temporaryDirectory), PORT: port });
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: `Cannot listen on 127.0.0.1:${port} (EADDRINUSE). Set PORT to a free port.\n`,
+    });
   });
 });
 
-test('stops with one message when DATABASE_URL is not set', async ({ temporaryDirectory }) => {
-  const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: undefined });
+describe('the shutdown', () => {
+  test('exits with code 0 on SIGTERM', async ({ temporaryDirectory }) => {
+    const { child } = await startBundle(createEnvironment(temporaryDirectory));
 
-  await expect(result).rejects.toMatchObject({
-    code: 1,
-    stderr:
-      'DATABASE_URL is not set. Set it to the address of PostgreSQL: postgres://USER:PASSWORD@HOST:5432/DATABASE.\n',
+    child.kill('SIGTERM');
+
+    expect(await once(child, 'exit')).toEqual([0, null]);
   });
-});
 
-test('stops with one message, without the password, when the database is unreachable', async ({
-  temporaryDirectory,
-}) => {
-  const databaseUrl = `postgres://user:${randomUUID()}@localhost/logbook?host=${temporaryDirectory}`;
+  test('finishes an upload in progress before it exits on SIGTERM', async ({ temporaryDirectory, owner }) => {
+    const { child, url, logLines } = await startBundle(createEnvironment(temporaryDirectory));
+    const upload = request(`${url}/logos/${owner.companyId}/${randomUUID()}.png`, {
+      method: 'PUT',
+      headers: { authorization: `Bearer ${owner.session.token}` },
+      // Like a proxy, this agent keeps an idle connection open.
+      agent: new Agent({ keepAlive: true }),
+    });
+    upload.write(TEST_JPEG.subarray(0, 100));
+    await vi.waitUntil(() => logLines.some((line) => line.includes('/logos/')), WAIT_OPTIONS);
 
-  const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: databaseUrl });
+    child.kill('SIGTERM');
+    await vi.waitUntil(() => logLines.some((line) => line.includes('shutting down')), WAIT_OPTIONS);
+    upload.end(TEST_JPEG.subarray(100));
 
-  await expect(result).rejects.toMatchObject({
-    code: 1,
-    stderr:
-      `Cannot connect to PostgreSQL (connect ENOENT ${temporaryDirectory}/.s.PGSQL.5432). ` +
-      'Start PostgreSQL, or set DATABASE_URL to its address: postgres://USER:PASSWORD@HOST:5432/DATABASE.\n',
-  });
-});
-
-test('stops with one message when the database does not exist', async ({ temporaryDirectory, unusedDatabaseUrl }) => {
-  const result = runBundle({ ...createEnvironment(temporaryDirectory), DATABASE_URL: unusedDatabaseUrl });
-
-  await expect(result).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringMatching(
-      /^Cannot connect to PostgreSQL \(.+\)\. Create the database, or set DATABASE_URL .+\n$/,
-    ),
-  });
-});
-
-test('stops with one message when the port is in use', async ({ temporaryDirectory, server }) => {
-  const { port } = new URL(server.url);
-
-  const result = runBundle({ ...createEnvironment(temporaryDirectory), PORT: port });
-
-  await expect(result).rejects.toMatchObject({
-    code: 1,
-    stderr: `Cannot listen on 127.0.0.1:${port} (EADDRINUSE). Set PORT to a free port.\n`,
+    expect(await once(upload, 'response')).toMatchObject([{ statusCode: 200 }]);
+    expect(await once(child, 'exit')).toEqual([0, null]);
   });
 });

@@ -12,6 +12,7 @@ import {
 
 /** The day of a new `FakeClock`. */
 export const TODAY: Day = '2027-01-08';
+export const YESTERDAY: Day = '2027-01-07';
 
 /** 50 m north of the pin of `createProjectInput`. */
 export const ON_SITE_FIX: LocationFix = { lat: 48.37785, lng: 17.5872, accuracyM: 10 };

@@ -9,6 +9,13 @@ import { getInstant, ON_SITE_FIX, TODAY } from './test-inputs';
 
 export const TEST_JPEG = await createTestImage(900, 1200).jpeg().toBuffer();
 
+export const GEOTAGGED_JPEG = await sharp(TEST_JPEG)
+  .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 23/1 43/1' } })
+  .toBuffer();
+
+/** The header of a HEIC file, a format that the server refuses. */
+export const HEIC_BYTES = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+
 export function createArrow(tip: Point): Shape {
   return { type: 'arrow', color: 'red', points: [[800, 100], tip] };
 }

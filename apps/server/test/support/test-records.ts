@@ -22,7 +22,17 @@ export async function createTestProject(manager: TestMember, overrides?: Partial
   return input.id;
 }
 
-/** Closes the project directly in the database, because the API has no command for it. */
+export async function removeProjectMember(manager: TestMember, projectId: string, uid: string): Promise<void> {
+  await getBody(manager.updateProject({ companyId: manager.companyId, id: projectId, removedMemberUids: [uid] }));
+}
+
+export async function closeAndDeleteProject(manager: TestMember, projectId: string): Promise<void> {
+  const key = { companyId: manager.companyId, id: projectId };
+  await getBody(manager.closeProject(key));
+  await getBody(manager.deleteProject(key));
+}
+
+/** Closes the project at any `closedAt`. It writes no change, so phones are not notified. */
 export async function closeProjectRow(server: TestServer, projectId: string, closedAt: Instant): Promise<void> {
   await server.database
     .updateTable('projects')

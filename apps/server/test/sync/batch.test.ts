@@ -43,7 +43,7 @@ test('looks up the weather of a site that the same batch creates and moves', asy
   expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ weather: { tempC: 4 }, address: 'Trnava' }]);
 });
 
-test('rolls back a refused entry alone', async ({ manager }) => {
+test('rolls back only the refused entry', async ({ manager }) => {
   const refusedProject = createProjectInput(manager.companyId, { memberUids: [randomUUID()] });
   const validProject = createProjectInput(manager.companyId);
   const entries = [refusedProject, validProject].map((input) => createEntry({ name: 'createProject', input }));
@@ -88,7 +88,7 @@ test('accepts a batch that races with its own retry in another process', async (
   expect(responses).toMatchObject([{ body: { results: [{ error: null }] } }, { status: 200 }]);
 });
 
-test('judges an entry by its own recordedAt', async ({ server, worker, projectId }) => {
+test('accepts an entry whose recordedAt precedes the closing of its project', async ({ server, worker, projectId }) => {
   await closeProjectRow(server, projectId, getInstant('17:00'));
   const entries = [createEntry({ name: 'checkIn', input: createCheckInInput(projectId) })];
 

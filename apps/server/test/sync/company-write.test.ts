@@ -66,7 +66,7 @@ test('runs a refused command when it is retried with the same key', async ({ ser
   expect(await pullEntities(worker, 'project')).toMatchObject([{ id: input.id }]);
 });
 
-test('keeps the idempotency keys of companies apart', async ({ manager, otherCompany }) => {
+test('scopes idempotency keys by company', async ({ manager, otherCompany }) => {
   const options = createKeyOptions();
   await getBody(otherCompany.owner.createProject(createProjectInput(otherCompany.companyId), options));
 

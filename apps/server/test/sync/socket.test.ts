@@ -9,7 +9,7 @@ import { requestCode } from '../support/request-code';
 import { test } from '../support/server-test';
 import { startTestServer } from '../support/start-test-server';
 import { getInstant } from '../support/test-inputs';
-import { createTestLogEntry, createTestProject, createTestShift } from '../support/test-records';
+import { createTestLogEntry, createTestProject, createTestShift, removeProjectMember } from '../support/test-records';
 
 const POLL_OPTIONS = { timeout: 10_000 };
 
@@ -50,7 +50,7 @@ test('sends a worker no event for what they may not see', async ({ manager, work
 test('makes a worker sync when they are removed from a project', async ({ server, manager, worker, projectId }) => {
   const { events } = await connectSocket(server.url, worker.session);
 
-  await manager.updateProject({ companyId: manager.companyId, id: projectId, removedMemberUids: [worker.uid] });
+  await removeProjectMember(manager, projectId, worker.uid);
 
   await expect.poll(() => events, POLL_OPTIONS).toContainEqual(createChangeEvent(getCompanyScopeId(worker.companyId)));
 });

@@ -5,7 +5,7 @@ import { updateMemberRow } from '../support/create-test-company';
 import { pullEntities, pullScope } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createCheckInInput, createLogMaterial, getInstant, OFF_SITE_FIX } from '../support/test-inputs';
-import { createTestLogEntry, createTestShift } from '../support/test-records';
+import { createTestLogEntry, createTestShift, removeProjectMember } from '../support/test-records';
 
 test('sends an owner the hourly rates', async ({ server, owner, worker }) => {
   await updateMemberRow(server, worker.uid, { hourlyRate: 12.5 });
@@ -64,7 +64,7 @@ test("leaves a worker's cursors unchanged by hidden changes", async ({ manager, 
 test("keeps a worker's shifts after their removal from the project", async ({ manager, worker, projectId }) => {
   await createTestShift(worker, projectId, getInstant('7:00'), getInstant('15:30'));
 
-  await manager.updateProject({ companyId: manager.companyId, id: projectId, removedMemberUids: [worker.uid] });
+  await removeProjectMember(manager, projectId, worker.uid);
 
   expect(await pullEntities(worker, 'project')).toEqual([]);
   expect(await pullEntities(worker, 'shift')).toMatchObject([{ projectName: 'Bytový dom Lipová' }]);

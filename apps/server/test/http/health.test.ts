@@ -1,0 +1,14 @@
+import { describe, expect } from 'vitest';
+import { test } from '../support/server-test';
+
+describe('/health', () => {
+  test.for(['GET', 'HEAD'])('answers 200 to %s', async (method, { server }) => {
+    expect(await fetch(`${server.url}/health`, { method })).toMatchObject({ status: 200 });
+  });
+
+  test('answers 500 without a database', async ({ server }) => {
+    await server.database.destroy();
+
+    expect(await fetch(`${server.url}/health`)).toMatchObject({ status: 500 });
+  });
+});
