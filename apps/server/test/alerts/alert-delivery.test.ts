@@ -23,8 +23,8 @@ test('sends the pushes of a retried batch once, in order', async ({ server, mana
     input: createMessageInput(projectId, { text }),
   }));
 
-  await manager.runBatch({ entries });
-  await manager.runBatch({ entries });
+  await getBody(manager.runBatch({ entries }));
+  await getBody(manager.runBatch({ entries }));
 
   expect(await listPushes(server)).toMatchObject([{ body: 'Peter Hudák: 1' }, { body: 'Peter Hudák: 2' }]);
 });

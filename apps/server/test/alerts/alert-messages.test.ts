@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { getBody } from '../support/api-client';
 import { updateMemberRow } from '../support/create-test-company';
 import { createMessageInput } from '../support/test-messages';
 import { createTestPhoto } from '../support/test-photos';
@@ -38,7 +39,7 @@ describe('chat alerts', () => {
   });
 
   test('skip a worker outside the project', async ({ server, manager }) => {
-    await manager.sendMessage(createMessageInput(await createTestProject(manager)));
+    await getBody(manager.sendMessage(createMessageInput(await createTestProject(manager))));
 
     expect(await listPushes(server)).toEqual([]);
   });
@@ -46,7 +47,7 @@ describe('chat alerts', () => {
   test('skip a deactivated member', async ({ server, manager, worker, projectId }) => {
     await updateMemberRow(server, worker.uid, { active: false });
 
-    await manager.sendMessage(createMessageInput(projectId));
+    await getBody(manager.sendMessage(createMessageInput(projectId)));
 
     expect(await listPushes(server)).toEqual([]);
   });
@@ -54,7 +55,7 @@ describe('chat alerts', () => {
   test('skip another company', async ({ server, worker, otherCompany, projectId }) => {
     await registerToken(otherCompany.owner);
 
-    await worker.sendMessage(createMessageInput(projectId));
+    await getBody(worker.sendMessage(createMessageInput(projectId)));
 
     expect(await listPushes(server)).toEqual([]);
   });
@@ -87,7 +88,7 @@ describe('task alerts', () => {
   test('are not repeated for an edit that keeps the assignee', async ({ server, manager, worker, projectId }) => {
     const task = await createTestTask(manager, projectId, { assigneeUid: worker.uid });
 
-    await manager.updateTask({ ...task, title: 'Zakryť veniec' });
+    await getBody(manager.updateTask({ ...task, title: 'Zakryť veniec' }));
 
     expect(await listPushes(server)).toHaveLength(1);
   });

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { getBody } from '../support/api-client';
 import { createMessageInput } from '../support/test-messages';
 import { listPushes, registerToken, test } from './support/alert-test';
 
@@ -6,9 +7,9 @@ describe('a push token', () => {
   test.for(['deleteSession', 'deletePushToken'] as const)(
     'is removed by %s',
     async (operationName, { server, manager, worker, projectId }) => {
-      await worker[operationName]({});
+      await getBody(worker[operationName]({}));
 
-      await manager.sendMessage(createMessageInput(projectId));
+      await getBody(manager.sendMessage(createMessageInput(projectId)));
 
       expect(await listPushes(server)).toEqual([]);
     },
@@ -23,17 +24,17 @@ describe('a push token', () => {
   }) => {
     await registerToken(otherCompany.worker, { token: workerToken });
 
-    await manager.sendMessage(createMessageInput(projectId));
+    await getBody(manager.sendMessage(createMessageInput(projectId)));
 
     expect(await listPushes(server)).toEqual([]);
   });
 
   test('is removed when the service reports it invalid', async ({ server, manager, projectId }) => {
     server.pushSender.respond = () => Promise.resolve('invalid_token');
-    await manager.sendMessage(createMessageInput(projectId));
+    await getBody(manager.sendMessage(createMessageInput(projectId)));
     await server.alertDispatcher.waitUntilIdle();
 
-    await manager.sendMessage(createMessageInput(projectId));
+    await getBody(manager.sendMessage(createMessageInput(projectId)));
 
     expect(await listPushes(server)).toHaveLength(1);
   });

@@ -53,7 +53,7 @@ test('is allowed to the last owner of a closed company', async ({ owner }) => {
 });
 
 test('is allowed to only one of two concurrent owners', async ({ owner, manager }) => {
-  await owner.changeMemberRole({ ...getMemberKey(manager), role: 'owner' });
+  await getBody(owner.changeMemberRole({ ...getMemberKey(manager), role: 'owner' }));
 
   const responses = await Promise.all([owner.deleteAccount(CONFIRMATION), manager.deleteAccount(CONFIRMATION)]);
 

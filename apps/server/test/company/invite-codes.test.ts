@@ -85,8 +85,8 @@ describe('a personal invite code', () => {
 
   test('stays invalid after deactivation and reactivation', async ({ server, company, owner, worker }) => {
     const inviteCode = await inviteWorker(server, company);
-    await owner.deactivateMember(getMemberKey(worker));
-    await owner.reactivateMember(getMemberKey(worker));
+    await getBody(owner.deactivateMember(getMemberKey(worker)));
+    await getBody(owner.reactivateMember(getMemberKey(worker)));
 
     const { response } = await joinWithNewAccount(server, inviteCode);
 

@@ -11,7 +11,7 @@ describe('updateMember', () => {
   });
 
   test.for(['manager', 'worker'] as const)('hides the rate from the %s', async (role, { company, owner, worker }) => {
-    await owner.updateMember({ ...getMemberKey(worker), hourlyRate: 12.55 });
+    await getBody(owner.updateMember({ ...getMemberKey(worker), hourlyRate: 12.55 }));
 
     expect(await pullMember(company[role], worker.uid)).not.toHaveProperty('hourlyRate');
   });
@@ -36,7 +36,7 @@ describe('the last sync', () => {
   test("changes no colleague's cursor", async ({ owner, worker }) => {
     const scopesBefore = await getBody(owner.listScopes({}));
 
-    await worker.listScopes({});
+    await getBody(worker.listScopes({}));
 
     expect(await getBody(owner.listScopes({}))).toEqual(scopesBefore);
   });

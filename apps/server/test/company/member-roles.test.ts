@@ -28,7 +28,7 @@ test('an owner without an account cannot be the only one', async ({ server, owne
 });
 
 test('one of two owners who resign concurrently stays', async ({ secondServer, owner, manager }) => {
-  await owner.changeMemberRole({ ...getMemberKey(manager), role: 'owner' });
+  await getBody(owner.changeMemberRole({ ...getMemberKey(manager), role: 'owner' }));
   const secondOwner = createApiClient(secondServer.url, manager.session);
 
   const responses = await Promise.all([

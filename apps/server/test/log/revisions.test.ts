@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createLogMaterial, getInstant } from '../support/test-inputs';
@@ -54,9 +55,9 @@ test('restores a deleted entry when an edit arrives later', async ({ manager, ow
 
 test('stores a repeated edit once', async ({ manager, projectId }) => {
   const edit = createEditInput(await createTestLogEntry(manager, projectId));
-  await manager.updateLogEntry(edit);
+  await getBody(manager.updateLogEntry(edit));
 
-  await manager.updateLogEntry(edit);
+  await getBody(manager.updateLogEntry(edit));
 
   expect(await pullEntities(manager, 'logEntry')).toMatchObject([{ earlierRevisions: [{ editedAt: null }] }]);
 });

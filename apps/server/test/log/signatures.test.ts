@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { purgeDeletedPhotoFiles } from '../../src/features/photos/purge-deleted-photo-files';
+import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { createEditInput, createRevisionKey, prepareSignature, signToday } from '../support/test-log';
@@ -60,10 +61,10 @@ test('restores a photo that was deleted before the signature arrived', async ({
   const signature = await prepareSignature(manager, projectId);
   // A later deletion time keeps the photo out of the purge that other test files run on the same database.
   server.clock.advanceMinutes(1);
-  await worker.deletePhoto({ projectId, id });
+  await getBody(worker.deletePhoto({ projectId, id }));
   await purgeDeletedPhotoFiles(server);
 
-  await manager.signDay(signature);
+  await getBody(manager.signDay(signature));
 
   expect(await pullEntities(worker, 'photo')).toMatchObject([{ id, isSigned: true, uploadState: 'done' }]);
 });

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { listSitePhotos } from '../../src/features/photos/photo-queries';
+import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 import { getInstant, OFF_SITE_FIX, TODAY, YESTERDAY } from '../support/test-inputs';
@@ -8,7 +9,7 @@ import { createTestLogEntry } from '../support/test-records';
 
 test('stores a record once when it is sent twice', async ({ worker, projectId }) => {
   const input = createPhotoInput(projectId, { caption: ' Výstuž ' });
-  await worker.createPhoto(input);
+  await getBody(worker.createPhoto(input));
 
   const response = await worker.createPhoto(input);
 
@@ -68,10 +69,10 @@ test.for([
 
 test('does not restore a deleted photo when its record arrives again', async ({ worker, projectId }) => {
   const input = createPhotoInput(projectId);
-  await worker.createPhoto(input);
-  await worker.deletePhoto({ projectId, id: input.id });
+  await getBody(worker.createPhoto(input));
+  await getBody(worker.deletePhoto({ projectId, id: input.id }));
 
-  await worker.createPhoto(input);
+  await getBody(worker.createPhoto(input));
 
   expect(await pullEntities(worker, 'photo')).toEqual([]);
 });
@@ -93,9 +94,9 @@ test("links only the site photos of the entry's day", async ({ manager, projectI
 test('unlinks a photo from its entry', async ({ manager, projectId }) => {
   const { id: logEntryId } = await createTestLogEntry(manager, projectId);
   const { id } = await createTestPhoto(manager, projectId);
-  await manager.linkPhotos({ projectId, logEntryId, linkedIds: [id], unlinkedIds: [] });
+  await getBody(manager.linkPhotos({ projectId, logEntryId, linkedIds: [id], unlinkedIds: [] }));
 
-  await manager.linkPhotos({ projectId, logEntryId, linkedIds: [], unlinkedIds: [id] });
+  await getBody(manager.linkPhotos({ projectId, logEntryId, linkedIds: [], unlinkedIds: [id] }));
 
   expect(await pullPhoto(manager, id)).toMatchObject({ logEntryId: null });
 });
@@ -103,9 +104,9 @@ test('unlinks a photo from its entry', async ({ manager, projectId }) => {
 test('unlinks a photo that moves to another day', async ({ manager, projectId }) => {
   const { id: logEntryId } = await createTestLogEntry(manager, projectId);
   const { id } = await createTestPhoto(manager, projectId);
-  await manager.linkPhotos({ projectId, logEntryId, linkedIds: [id], unlinkedIds: [] });
+  await getBody(manager.linkPhotos({ projectId, logEntryId, linkedIds: [id], unlinkedIds: [] }));
 
-  await manager.updatePhoto({ projectId, id, day: YESTERDAY });
+  await getBody(manager.updatePhoto({ projectId, id, day: YESTERDAY }));
 
   expect(await pullPhoto(manager, id)).toMatchObject({ day: YESTERDAY, logEntryId: null });
 });

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test } from '../support/server-test';
 
@@ -14,7 +15,7 @@ test('keeps concurrent edits of different details', async ({ owner, manager, pro
 });
 
 test('sends a worker the project without its details', async ({ manager, worker, projectId }) => {
-  await manager.updateProjectDetails({ companyId: manager.companyId, id: projectId, permit: '4127/2026' });
+  await getBody(manager.updateProjectDetails({ companyId: manager.companyId, id: projectId, permit: '4127/2026' }));
 
   expect(await pullEntities(worker, 'projectDetails')).toEqual([]);
   expect(await pullEntities(worker, 'project')).toMatchObject([{ id: projectId }]);

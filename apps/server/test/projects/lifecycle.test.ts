@@ -1,5 +1,6 @@
 import { getProjectScopeId, type ProjectKey } from '@logbook/domain';
 import { describe, expect } from 'vitest';
+import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test as serverTest } from '../support/server-test';
 import { createCheckInInput, createLogEntryInput, getInstant, TODAY } from '../support/test-inputs';
@@ -20,10 +21,10 @@ const BEFORE_CLOSING = createRecordedAtOptions(getInstant('13:00'));
 
 describe('a closed project', () => {
   test('keeps its first closing time', async ({ server, manager, worker, key }) => {
-    await manager.closeProject(key);
+    await getBody(manager.closeProject(key));
     server.clock.advanceMinutes(5);
 
-    await manager.closeProject(key);
+    await getBody(manager.closeProject(key));
 
     expect(await pullEntities(worker, 'project')).toMatchObject([{ status: 'closed', closedAt: getInstant('20:00') }]);
   });
@@ -36,15 +37,15 @@ describe('a closed project', () => {
   });
 
   test('accepts an entry recorded before it closed', async ({ manager, key }) => {
-    await manager.closeProject(key);
+    await getBody(manager.closeProject(key));
 
     expect(await manager.createLogEntry(createLogEntryInput(key.id), BEFORE_CLOSING)).toMatchObject({ status: 200 });
   });
 
   test('is active again after reopening', async ({ manager, key }) => {
-    await manager.closeProject(key);
+    await getBody(manager.closeProject(key));
 
-    await manager.reopenProject(key);
+    await getBody(manager.reopenProject(key));
 
     expect(await pullEntities(manager, 'project')).toMatchObject([{ status: 'active', closedAt: null }]);
   });

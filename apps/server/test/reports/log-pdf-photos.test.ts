@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { extractImages } from 'unpdf';
 import { expect } from 'vitest';
 import { getOriginalStorageKey } from '../../src/features/photos/photo-paths';
+import { getBody } from '../support/api-client';
 import { createTestImage } from '../support/create-test-image';
 import { downloadLogPages, downloadLogPdf } from '../support/download-report';
 import { test } from '../support/server-test';
@@ -89,8 +90,8 @@ test('keeps a photo on its signed day when it was moved before the signature arr
   await createTestLogEntry(manager, projectId);
   const { id } = await createTestPhoto(manager, projectId, { caption: 'Výstuž' });
   const signature = await prepareSignature(manager, projectId);
-  await owner.updatePhoto({ projectId, id, day: '2026-12-01' });
-  await manager.signDay(signature);
+  await getBody(owner.updatePhoto({ projectId, id, day: '2026-12-01' }));
+  await getBody(manager.signDay(signature));
 
   expect(await downloadLogPages(manager, projectId)).toEqual([expect.stringContaining('Fotodokumentácia 1. Výstuž')]);
 });

@@ -1,5 +1,6 @@
 import type { TaskKey } from '@logbook/domain';
 import { describe, expect } from 'vitest';
+import { getBody } from '../support/api-client';
 import { pullEntities } from '../support/pull-records';
 import { test as serverTest } from '../support/server-test';
 import { getInstant } from '../support/test-inputs';
@@ -79,7 +80,7 @@ describe('editing', () => {
   });
 
   test('accepts a second deletion', async ({ owner, manager, task }) => {
-    await manager.deleteTask(task);
+    await getBody(manager.deleteTask(task));
 
     expect(await owner.deleteTask(task)).toMatchObject({ status: 200 });
   });
@@ -96,17 +97,17 @@ describe('the status', () => {
   });
 
   test('keeps the first of two completions', async ({ manager, worker, task }) => {
-    await worker.changeTaskStatus({ ...task, status: 'done' });
+    await getBody(worker.changeTaskStatus({ ...task, status: 'done' }));
 
-    await manager.changeTaskStatus({ ...task, status: 'done' });
+    await getBody(manager.changeTaskStatus({ ...task, status: 'done' }));
 
     expect(await pullEntities(manager, 'task')).toMatchObject([{ doneBy: worker.uid }]);
   });
 
   test('clears the completion of a reopened task', async ({ worker, task }) => {
-    await worker.changeTaskStatus({ ...task, status: 'done' });
+    await getBody(worker.changeTaskStatus({ ...task, status: 'done' }));
 
-    await worker.changeTaskStatus({ ...task, status: 'open' });
+    await getBody(worker.changeTaskStatus({ ...task, status: 'open' }));
 
     expect(await pullEntities(worker, 'task')).toMatchObject([{ status: 'open', doneAt: null, doneBy: null }]);
   });
@@ -117,10 +118,10 @@ describe('the status', () => {
   ] as const)(
     'credits a reopened task to the $expectedRole when isUndo is $isUndo',
     async ({ isUndo, expectedRole }, { company, manager, worker, task }) => {
-      await worker.changeTaskStatus({ ...task, status: 'done' });
-      await manager.changeTaskStatus({ ...task, status: 'open' });
+      await getBody(worker.changeTaskStatus({ ...task, status: 'done' }));
+      await getBody(manager.changeTaskStatus({ ...task, status: 'open' }));
 
-      await manager.changeTaskStatus({ ...task, status: 'done', isUndo });
+      await getBody(manager.changeTaskStatus({ ...task, status: 'done', isUndo }));
 
       expect(await pullEntities(manager, 'task')).toMatchObject([{ doneBy: company[expectedRole].uid }]);
     },
