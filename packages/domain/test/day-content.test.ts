@@ -16,7 +16,7 @@ import {
   type SignatureStrokes,
   type Weather,
 } from '../src';
-import { PROJECT } from './site';
+import { PROJECT } from './test-project';
 
 const DAY_KEY = { projectId: PROJECT.id, day: '2027-01-08' };
 const CONTENT = { formalText: 'Prvý text.', materials: [], machines: [], weather: null };
@@ -86,7 +86,7 @@ test.for([
   expect(addenda.entries.map((entry) => entry.revisionId)).toEqual(addendumIds);
 });
 
-test('the signature received first decides, regardless of the clocks of the phones', () => {
+test('the signature received first determines the content, regardless of the clocks of the phones', () => {
   const lateSignature = createSignature(['edit'], { receiptIndex: 1, signedAt: '2027-01-08T14:00:00.000Z' });
 
   const { entries } = resolveEntries([EDITED_ENTRY], [lateSignature, createSignature(['original'])]);
@@ -113,13 +113,13 @@ test('an entry is locked when an earlier revision is signed', () => {
 });
 
 test.for([
-  { day: '2027-01-07', entryCount: 1, isSigned: true, hasShifts: true, expected: 'signed' },
-  { day: '2027-01-07', entryCount: 1, isSigned: false, hasShifts: false, expected: 'unsigned' },
-  { day: '2027-01-07', entryCount: 0, isSigned: false, hasShifts: true, expected: 'missing' },
-  { day: '2027-01-07', entryCount: 0, isSigned: false, hasShifts: false, expected: 'empty' },
-  { day: '2027-01-08', entryCount: 0, isSigned: false, hasShifts: true, expected: 'empty' },
-])('on 8 January, $day with $entryCount entries and hasShifts $hasShifts is $expected', ({ expected, ...activity }) => {
-  expect(getDayStatus(activity, '2027-01-08')).toBe(expected);
+  { name: 'a signed day', day: '2027-01-07', entryCount: 1, isSigned: true, hasShifts: true, expected: 'signed' },
+  { name: 'a day with an entry', day: '2027-01-07', entryCount: 1, hasShifts: false, expected: 'unsigned' },
+  { name: 'a past day with only shifts', day: '2027-01-07', entryCount: 0, hasShifts: true, expected: 'missing' },
+  { name: 'a day without activity', day: '2027-01-07', entryCount: 0, hasShifts: false, expected: 'empty' },
+  { name: 'today with only shifts', day: '2027-01-08', entryCount: 0, hasShifts: true, expected: 'empty' },
+])('the status of $name is $expected', ({ day, entryCount, isSigned = false, hasShifts, expected }) => {
+  expect(getDayStatus({ day, entryCount, isSigned, hasShifts }, '2027-01-08')).toBe(expected);
 });
 
 test('the headcount groups trades regardless of case and diacritics', () => {

@@ -90,7 +90,7 @@ describe('calculateDayHours', () => {
     ]);
   });
 
-  test('pays the same wherever a change of site splits the day', () => {
+  test('returns the same totals wherever a change of site splits the day', () => {
     fc.assert(
       fc.property(fc.nat(480), fc.nat(480), (firstMin, secondMin) => {
         const splitDay = createConsecutiveIntervals([firstMin, secondMin].map((grossMin) => ({ gapMin: 0, grossMin })));

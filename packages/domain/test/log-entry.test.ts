@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createLogEntry, getSkyCondition, getWeatherInstant, listMaterialMoves, type LogEntryInput } from '../src';
-import { createFix, PROJECT } from './site';
+import { createFix, PROJECT } from './test-project';
 
 const INPUT: LogEntryInput = {
   id: 'entry-1',

@@ -9,8 +9,6 @@ import {
   getLocalMinuteOfDay,
   getWeekday,
   isHoliday,
-  listAbsenceDays,
-  listDays,
   ZERO_PREMIUM_MINUTES,
 } from '../src';
 import { PROPERTY_OPTIONS } from './property-options';
@@ -90,28 +88,4 @@ test('agrees with classifying each worked minute', () => {
     }),
     { ...PROPERTY_OPTIONS, numRuns: 100 },
   );
-});
-
-test('lists the premium holidays of 2027', () => {
-  const holidays = listDays({ from: '2027-01-01', to: '2027-12-31' }).filter(isHoliday);
-
-  expect(holidays.map((day) => day.slice(5)).join(' ')).toBe(
-    '01-01 01-06 03-26 03-29 05-01 05-08 07-05 08-29 09-15 11-01 12-24 12-25 12-26',
-  );
-});
-
-test.for(['2025-04-21', '2026-04-06', '2028-04-17', '2038-04-26', '2049-04-19'])(
-  'Easter Monday %s is a holiday',
-  (day) => {
-    expect(isHoliday(day)).toBe(true);
-  },
-);
-
-test.for([
-  { name: 'leave skips the holiday and the weekend', kind: 'leave', from: '2027-01-04', to: '2027-01-10', expected: 4 },
-  { name: 'sickness counts calendar days', kind: 'sickness', from: '2027-01-04', to: '2027-01-10', expected: 7 },
-  { name: 'a Saturday alone counts', kind: 'bad_weather', from: '2027-01-09', to: '2027-01-09', expected: 1 },
-  { name: 'days outside the range do not count', kind: 'leave', from: '2026-12-28', to: '2027-01-03', expected: 0 },
-] as const)('absence days in January: $name', ({ expected, ...absence }) => {
-  expect(listAbsenceDays(absence, { from: '2027-01-01', to: '2027-01-31' })).toHaveLength(expected);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createClosedShift, createOpenShift, DEFAULT_WORK_RULES, isShiftUnresolved } from '../src';
-import { createFix, PROJECT } from './site';
+import { createFix, PROJECT } from './test-project';
 
 const CHECK_IN = { projectId: PROJECT.id, id: 'shift-1', inAt: '2027-01-31T21:00:00.000Z', fix: null };
 const CONTEXT = { uid: 'member-1', project: PROJECT, rules: DEFAULT_WORK_RULES };

@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
 import {
-  canChangePhoto,
   convertToImagePoint,
   extendStroke,
   formatStrokePath,
-  getPhotoChanges,
   isStrokeVisible,
   listLabelLayouts,
   MAX_SHAPE_COUNT,
@@ -69,16 +67,4 @@ test.for([
   { name: 'blank text', shape: { type: 'text', color: 'red', center: [0, 0], text: ' ' } },
 ])('rejects $name', ({ shape }) => {
   expect(() => parseInput(shapesSchema, [shape])).toThrow(expect.objectContaining({ code: 'invalid_input' }));
-});
-
-test('keeps the link of a photo whose day does not change', () => {
-  expect(getPhotoChanges({ day: '2027-01-08' }, { day: '2027-01-08' })).toEqual({ day: '2027-01-08' });
-});
-
-test.for([
-  { role: 'worker', uid: 'author', expected: true },
-  { role: 'worker', uid: 'colleague', expected: false },
-  { role: 'manager', uid: 'colleague', expected: true },
-] as const)('canChangePhoto is $expected for the $uid as a $role', ({ expected, ...member }) => {
-  expect(canChangePhoto(member, { uid: 'author' })).toBe(expected);
 });

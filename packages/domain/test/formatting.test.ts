@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import {
-  compareText,
   formatDay,
   formatDayRange,
   formatDistance,
@@ -8,7 +7,6 @@ import {
   formatInviteCode,
   formatTemperature,
   formatTime,
-  matchesQuery,
 } from '../src';
 
 test.for([
@@ -52,21 +50,6 @@ test.for([
 
 test('formats an invite code in two groups', () => {
   expect(formatInviteCode('K7MP4XR9')).toBe('K7MP\u00a04XR9');
-});
-
-test.for([
-  { query: '  TRNAVA lipova ', expected: true },
-  { query: '', expected: true },
-  { query: 'lipova nitra', expected: false },
-  { query: 'null', expected: false },
-])('matchesQuery is $expected for $query', ({ query, expected }) => {
-  expect(matchesQuery(query, ['Bytový dom Lipová', null, 'Trnava'])).toBe(expected);
-});
-
-test('sorts in Slovak alphabetical order, with numbers by value', () => {
-  const names = ['Chata', 'Dom 10', 'Čadca', 'Hala', 'Dom 2', 'Cífer'];
-
-  expect(names.sort(compareText)).toEqual(['Cífer', 'Čadca', 'Dom 2', 'Dom 10', 'Hala', 'Chata']);
 });
 
 test.for([

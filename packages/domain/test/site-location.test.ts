@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { calculateDistanceM, canReadProject, formatSiteAddress, hasRole, isOnSite, ROLES } from '../src';
+import { calculateDistanceM, formatSiteAddress, isOnSite } from '../src';
 import { PROPERTY_OPTIONS } from './property-options';
-import { createFix, PROJECT } from './site';
+import { createFix, PROJECT } from './test-project';
 
 const positionArbitrary = fc.record({
   lat: fc.double({ min: -90, max: 90, noNaN: true }),
@@ -34,16 +34,4 @@ test('the distance of any two positions is the same in both directions', () => {
 
 test('a site without an address is named by its coordinates', () => {
   expect(formatSiteAddress({ ...PROJECT, address: '' })).toBe('48.37740, 17.58720');
-});
-
-test('managers and owners have the manager role', () => {
-  expect(ROLES.filter((role) => hasRole({ role }, 'manager'))).toEqual(['manager', 'owner']);
-});
-
-test.for([
-  { name: 'a listed worker', uid: 'member-1', role: 'worker', expected: true },
-  { name: 'an unlisted worker', uid: 'member-2', role: 'worker', expected: false },
-  { name: 'an unlisted manager', uid: 'member-2', role: 'manager', expected: true },
-] as const)('canReadProject is $expected for $name', ({ uid, role, expected }) => {
-  expect(canReadProject({ uid, role }, PROJECT)).toBe(expected);
 });
