@@ -62,13 +62,13 @@ describe('createMaterialRow', () => {
 });
 
 test.for([
-  { row: { qtyText: '2,5' }, expected: undefined },
-  { row: { qtyText: ' ', unit: null }, expected: undefined },
-  { row: { qtyText: '0' }, expected: 'invalid' },
-  { row: { qtyText: '1.250' }, expected: 'ambiguous' },
-  { row: { unit: null }, expected: 'unitMissing' },
-  { row: { candidateNames: ['Betón C25/30', 'Betón C16/20'] }, expected: 'nameAmbiguous' },
-])('findMaterialRowError returns $expected for $row', ({ row, expected }) => {
+  { name: 'a decimal comma', row: { qtyText: '2,5' }, expected: undefined },
+  { name: 'no quantity and no unit', row: { qtyText: ' ', unit: null }, expected: undefined },
+  { name: 'a quantity of zero', row: { qtyText: '0' }, expected: 'invalid' },
+  { name: 'a dot before three digits', row: { qtyText: '1.250' }, expected: 'ambiguous' },
+  { name: 'a quantity without a unit', row: { unit: null }, expected: 'unitMissing' },
+  { name: 'two candidate names', row: { candidateNames: ['Betón C25/30', 'Betón C16/20'] }, expected: 'nameAmbiguous' },
+])('findMaterialRowError returns $expected for $name', ({ row, expected }) => {
   expect(findMaterialRowError(buildMaterialRow(row))).toBe(expected);
 });
 
@@ -83,11 +83,11 @@ test('parseEntryForm drops the unit of a row without a quantity', () => {
 });
 
 test.for([
-  { row: { qtyText: '2,5' }, remainingQty: 7.5 },
-  { row: { qtyText: '12' }, remainingQty: -2 },
-  { row: { qtyText: '3', direction: 'in' }, remainingQty: 13 },
-  { row: { qtyText: '' }, remainingQty: 10 },
-] as const)('calculateStockAfter leaves $remainingQty of 10 m³ after $row', ({ row, remainingQty }) => {
+  { name: 'a usage of 2.5 m³', row: { qtyText: '2,5' }, remainingQty: 7.5 },
+  { name: 'a usage of 12 m³', row: { qtyText: '12' }, remainingQty: -2 },
+  { name: 'a delivery of 3 m³', row: { qtyText: '3', direction: 'in' }, remainingQty: 13 },
+  { name: 'a row without a quantity', row: { qtyText: '' }, remainingQty: 10 },
+] as const)('calculateStockAfter leaves $remainingQty of 10 m³ after $name', ({ row, remainingQty }) => {
   const moves = listStockMoves([buildMaterialRow(row)]);
 
   expect(calculateStockAfter(buildStock(['Betón']), moves)).toMatchObject([{ remainingQty }]);

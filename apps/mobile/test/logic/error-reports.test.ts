@@ -2,7 +2,7 @@ import { ApiError } from '@logbook/domain';
 import { expect, test, vi } from 'vitest';
 import { queueCheckIn } from '../support/queue-check-in';
 import { MEMBERSHIP } from '../support/test-entities';
-import { finishRecording, recordFor } from './support/dictation-steps';
+import { dictateSentence } from './support/dictation-steps';
 import { startTestApp } from './support/start-test-app';
 
 const SERVER_ERROR = new ApiError('internal_error', 'injected error');
@@ -48,8 +48,7 @@ test('reports a formatter failure', async () => {
   const app = await startTestApp();
   app.api.responses.formatTranscript = new ApiError('formatter_failed', 'injected error');
 
-  await recordFor(app, 1000);
-  await finishRecording(app);
+  await dictateSentence(app);
 
   expect(app.services.errorReporter.reports).toMatchObject([{ operation: 'formatter', uid: MEMBERSHIP.uid }]);
 });
@@ -58,8 +57,7 @@ test('reports nothing while the phone is offline', async () => {
   const app = await startTestApp({ settings: { isAirplaneMode: true } });
 
   await queueCheckIn(app.runtime);
-  await recordFor(app, 1000);
-  await finishRecording(app);
+  await dictateSentence(app);
 
   expect(app.services.errorReporter.reports).toEqual([]);
 });
@@ -77,8 +75,7 @@ test('reports nothing for a draft that waits for a rate limit', async () => {
   const app = await startTestApp();
   app.api.responses.formatTranscript = new ApiError('rate_limited', 'injected error');
 
-  await recordFor(app, 1000);
-  await finishRecording(app);
+  await dictateSentence(app);
 
   expect(app.services.errorReporter.reports).toEqual([]);
 });

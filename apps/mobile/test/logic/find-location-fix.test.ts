@@ -75,12 +75,12 @@ test('returns the best fix so far when the app moves to the background', async (
   expect(await search).toMatchObject({ accuracyM: 80 });
 });
 
-test.for<Partial<FakeSettings>>([
-  { locationPermission: 'undetermined' },
-  { locationPermission: 'approximate' },
-  { locationPermission: 'denied' },
-  { position: 'services_off' },
-])('returns null at once and without a prompt for %j', async (settings) => {
+test.for<{ name: string; settings: Partial<FakeSettings> }>([
+  { name: 'an undetermined permission', settings: { locationPermission: 'undetermined' } },
+  { name: 'an approximate location', settings: { locationPermission: 'approximate' } },
+  { name: 'a denied permission', settings: { locationPermission: 'denied' } },
+  { name: 'disabled location services', settings: { position: 'services_off' } },
+])('returns null immediately and without a prompt for $name', async ({ settings }) => {
   const { services, search } = await startSearch(settings);
 
   expect(await search).toBeNull();

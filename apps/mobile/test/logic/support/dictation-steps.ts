@@ -2,10 +2,14 @@ import { vi } from 'vitest';
 import { listDrafts } from '../../../src/features/log/drafts/draft-table';
 import { getRawTranscript } from '../../../src/features/log/drafts/log-draft';
 import { PROJECT_ID, TODAY } from '../../support/test-entities';
-import type { TestApp } from './start-test-app';
+import { FakeScriptedRecognizer } from './fake-scripted-recognizer';
+import { startTestApp, type TestApp } from './start-test-app';
 
-/** Starts a recording and lets it run. The fake microphone speaks eight words a second. */
-export async function recordFor({ dictation }: TestApp, durationMs: number): Promise<void> {
+export const ONLINE_SETTINGS = { sentence: 'liali sme betón' };
+export const OFFLINE_SETTINGS = { ...ONLINE_SETTINGS, isAirplaneMode: true };
+
+/** Starts a recording and advances the timers by `durationMs`. The fake microphone speaks eight words a second. */
+export async function recordSpeech({ dictation }: TestApp, durationMs: number): Promise<void> {
   void dictation.recorder.startRecording({ projectId: PROJECT_ID, day: TODAY }, { isLocked: false });
   await vi.advanceTimersByTimeAsync(durationMs);
 }
@@ -28,4 +32,21 @@ export function findRecording({ dictation }: TestApp) {
 export async function listStoredDrafts({ runtime }: TestApp) {
   const drafts = await listDrafts(runtime.store.database);
   return drafts.map((draft) => ({ ...draft, transcript: getRawTranscript(draft) }));
+}
+
+export async function startScriptedRecording() {
+  const recognizer = new FakeScriptedRecognizer();
+  const app = await startTestApp({ serviceOverrides: { speechRecognizer: recognizer } });
+  await recordSpeech(app, 0);
+  return { app, recognizer };
+}
+
+export async function dictateSentence(app: TestApp): Promise<void> {
+  await recordSpeech(app, 1000);
+  await finishRecording(app);
+}
+
+export async function reconnectAndProcess(app: TestApp): Promise<void> {
+  app.services.updateSettings({ isAirplaneMode: false });
+  await runProcessing();
 }
