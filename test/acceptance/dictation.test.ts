@@ -34,11 +34,13 @@ test('check 5: a dictation becomes a formal draft, and confirming it lowers the 
   await expect
     .poll(() => getScreenText(phone))
     .toMatch(/Jednotka, m³.*Stroje, Rýpadlo.*Počasie, 3 °C, dlhodobý priemer.*Lipová 14, Trnava/);
+
   await pressButton(phone, 'Potvrdiť záznam');
+
   await expect.poll(async () => initialQty - (await readRemainingConcrete(phone))).toBe(3);
 });
 
-test('check 6: a dictation in airplane mode is queued, and processed by itself after reconnecting', async ({
+test('check 6: a dictation in airplane mode is queued, and processed automatically after reconnecting', async ({
   demo,
 }) => {
   const phone = await demo.openPhone('manager');

@@ -4,11 +4,10 @@ import { changeTaskStatus } from '../../apps/mobile/src/features/tasks/task-acti
 import { hasEntryFailed } from '../../apps/mobile/src/sync/outbox';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { respondWithBody, respondWithError } from '../sync/support/interceptors';
-import { checkInAt, editProject } from '../sync/support/phone-actions';
+import { addTask, checkInAt, editProject, sendMessages } from '../sync/support/phone-actions';
 import { test } from '../sync/support/sync-test';
 import type { TestPhone } from '../sync/support/test-phone';
 import { test as faultTest } from './support/fault-test';
-import { addTask, sendMessages } from './support/site-actions';
 
 async function runThreeSyncs(phone: TestPhone): Promise<void> {
   await phone.reconnectAndSync();
@@ -40,7 +39,7 @@ describe('a task that always gets 500', () => {
     expect(await phone.listRecords('shift')).toMatchObject([{ status: 'open', isPending: false }]);
   });
 
-  test('is committed with its dependent command once the server is repaired', async ({ server, phone, manager }) => {
+  test('is committed with its dependent command once the fault is removed', async ({ server, phone, manager }) => {
     await sql`alter table tasks drop constraint injected_fault`.execute(server.database);
 
     await phone.runSync();

@@ -8,9 +8,9 @@ import { getBody } from '../../apps/server/test/support/api-client';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { createLogEntryInput, TODAY } from '../../apps/server/test/support/test-inputs';
 import { checkInAt, checkOutAt, confirmUnchangedDraft } from '../sync/support/phone-actions';
+import { savePhoto } from '../sync/support/photo-actions';
 import { test as syncTest } from '../sync/support/sync-test';
 import type { TestPhone } from '../sync/support/test-phone';
-import { saveSitePhoto } from './support/site-actions';
 
 interface Fixtures {
   /** While `isFull` is set, every commit of `phone` fails with SQLite's error for a full disk. */
@@ -47,7 +47,7 @@ function typeDraft({ runtime }: TestPhone, projectId: string): Promise<string> {
 test.for([
   { name: 'a check-in', runAction: (phone: TestPhone, projectId: string) => checkInAt(phone, projectId, '7:00') },
   { name: 'a draft', runAction: typeDraft },
-  { name: 'a photo', runAction: saveSitePhoto },
+  { name: 'a photo', runAction: savePhoto },
 ])('explains that the storage is too full for $name', async ({ runAction }, { phone, storage, projectId }) => {
   storage.isFull = true;
 
@@ -56,7 +56,7 @@ test.for([
   expect(textKey).toBe('errors.storageFull');
 });
 
-test('does not blame the signal for a download that finds no space', async ({ phone }) => {
+test('reports a download that fails with ENOSPC as a full storage', async ({ phone }) => {
   phone.services.files.downloadFile = () => Promise.reject(new Error('write failed: ENOSPC (No space left on device)'));
 
   const download = phone.runtime.api.downloadFile({
@@ -77,7 +77,7 @@ test("reports a pull that exceeds SQLite's size limit as a full storage", async 
   expect(phone.syncStatus).toBe('storageFull');
 });
 
-test('keeps a draft whose confirmation finds no space', async ({ phone, storage, projectId }) => {
+test('keeps a draft whose confirmation fails on a full storage', async ({ phone, storage, projectId }) => {
   const draftId = await typeDraft(phone, projectId);
   storage.isFull = true;
 

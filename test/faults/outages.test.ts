@@ -7,18 +7,18 @@ import { generateEmail } from '../../apps/server/test/support/create-test-accoun
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { createMessageInput } from '../../apps/server/test/support/test-messages';
 import { checkInAt } from '../sync/support/phone-actions';
+import { savePhoto } from '../sync/support/photo-actions';
 import { test as sharedDatabaseTest } from '../sync/support/sync-test';
 import type { TestPhone } from '../sync/support/test-phone';
 import { runDuringOutage, terminateConnections } from './support/database-faults';
 import { test } from './support/fault-test';
-import { saveSitePhoto } from './support/site-actions';
 
 async function attemptUploads({ runtime }: TestPhone) {
   await runtime.uploads.requestUploads();
   return listUploads(runtime.store.database);
 }
 
-test('delivers a check-in by itself after a database outage', async ({ server, openPhone, worker, projectId }) => {
+test('delivers a check-in automatically after a database outage', async ({ server, openPhone, worker, projectId }) => {
   const phone = await openPhone(worker);
 
   await runDuringOutage(server.databaseUrl, async () => {
@@ -46,13 +46,13 @@ test('announces a change after the LISTEN connection was cut', async ({
 });
 
 sharedDatabaseTest(
-  'uploads a failed photo by itself once the media directory works',
+  'uploads a failed photo automatically once the media directory works',
   async ({ server, openPhone, worker, projectId }) => {
     // A file in place of the directory refuses writes for every user, root included.
     await rm(server.mediaDirectory, { recursive: true });
     await writeFile(server.mediaDirectory, '');
     const phone = await openPhone(worker);
-    await saveSitePhoto(phone, projectId);
+    await savePhoto(phone, projectId);
     await expect.poll(() => attemptUploads(phone)).toMatchObject([{ status: 'failed', creationStatus: null }]);
 
     await rm(server.mediaDirectory);

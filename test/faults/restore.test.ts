@@ -4,17 +4,11 @@ import { listUploads } from '../../apps/mobile/src/sync/uploads';
 import { getBody } from '../../apps/server/test/support/api-client';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
 import { createMessageInput } from '../../apps/server/test/support/test-messages';
-import { checkInAt, checkOutAt, writeLogEntries } from '../sync/support/phone-actions';
-import { test as sharedDatabaseTest } from '../sync/support/sync-test';
-import type { TestPhone } from '../sync/support/test-phone';
+import { addTask, checkInAt, checkOutAt, sendMessages } from '../sync/support/phone-actions';
+import { savePhoto } from '../sync/support/photo-actions';
 import { assertPhoneConverged } from './support/assert-phone-converged';
 import { createBackup } from './support/database-faults';
 import { test } from './support/fault-test';
-import { addTask, saveSitePhoto, sendMessages } from './support/site-actions';
-
-function listSentCommands(phone: TestPhone) {
-  return phone.runtime.store.database.selectFrom('sentCommands').select('name').execute();
-}
 
 test('sends the lost commands again, and repeats none that the backup has', async ({
   server,
@@ -74,7 +68,7 @@ test("converges after new writes have passed the phone's cursor", async ({
 test('recovers a lost photo whose only file is on the server', async ({ server, openPhone, worker, projectId }) => {
   const restoreBackup = await createBackup(server.databaseUrl);
   const phone = await openPhone(worker);
-  await saveSitePhoto(phone, projectId);
+  await savePhoto(phone, projectId);
   await expect.poll(() => listUploads(phone.runtime.store.database)).toEqual([]);
   await restoreBackup();
 
@@ -106,31 +100,3 @@ test('retries a command once another phone has restored its record', async ({
 
   expect(await pullEntities(manager, 'task')).toMatchObject([{ status: 'done', doneBy: worker.uid }]);
 });
-
-sharedDatabaseTest('forgets a sent command after 14 days', async ({ openPhone, worker, projectId }) => {
-  const phone = await openPhone(worker);
-  await checkInAt(phone, projectId, '7:00');
-  await phone.runSync();
-
-  phone.clock.advanceMinutes(14 * 24 * 60 + 1);
-  await sendMessages(phone, projectId, ['nová']);
-  await phone.runSync();
-
-  expect(await listSentCommands(phone)).toEqual([{ name: 'sendMessage' }]);
-});
-
-sharedDatabaseTest(
-  'forgets the sent commands that a demoted member may not read',
-  async ({ openPhone, owner, manager, projectId }) => {
-    const phone = await openPhone(manager);
-    await checkInAt(phone, projectId, '7:00');
-    await writeLogEntries(phone, projectId, ['Betonáž stropu.']);
-    await sendMessages(phone, projectId, ['správa']);
-    await phone.runSync();
-
-    await getBody(owner.changeMemberRole({ companyId: owner.companyId, uid: manager.uid, role: 'worker' }));
-    await phone.runSync();
-
-    expect(await listSentCommands(phone)).toEqual([{ name: 'checkIn' }]);
-  },
-);

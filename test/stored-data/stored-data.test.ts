@@ -1,7 +1,7 @@
 import { cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { assert, expect } from 'vitest';
 import { savePhotoDrafts } from '../../apps/mobile/src/features/photos/drafts/photo-draft-actions';
 import { listPhotoDrafts } from '../../apps/mobile/src/features/photos/drafts/photo-draft-table';
 import { FakeSqliteDriver } from '../../apps/mobile/test/setup/fake-sqlite-driver';
@@ -94,16 +94,17 @@ test('the phone delivers its stored outbox and uploads', async ({ server, stored
 });
 
 test('the phone saves its stored drafts', async ({ server, storedPhone }) => {
-  const [{ id: entryId } = expect.unreachable('the fixture has no log draft')] = await storedPhone.listDrafts();
+  const [draft] = await storedPhone.listDrafts();
+  assert(draft, 'the fixture has no log draft');
   const photoIds = (await listPhotoDrafts(storedPhone.runtime.store.database)).map(({ id }) => id);
 
-  await confirmUnchangedDraft(storedPhone, entryId);
+  await confirmUnchangedDraft(storedPhone, draft.id);
   await savePhotoDrafts(storedPhone.runtime, photoIds);
   await sendQueuedWork(storedPhone);
 
   const owner = createApiClient(server.url, session);
   expect(await pullEntities(owner, 'logEntry')).toContainEqual(
-    expect.objectContaining({ id: entryId, formalText: 'Betonáž základov.' }),
+    expect.objectContaining({ id: draft.id, formalText: 'Betonáž základov.' }),
   );
   expect(await pullEntities(owner, 'photo')).toContainEqual(
     expect.objectContaining({ id: photoIds[0], uploadState: 'done' }),

@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import {
   discardMessage,
   markChatRead,
@@ -16,8 +16,6 @@ import { dropResponse } from './support/interceptors';
 import { syncUntilOutboxIsEmpty } from './support/phone-actions';
 import { test } from './support/sync-test';
 import type { TestPhone } from './support/test-phone';
-
-const POLL_OPTIONS = { timeout: 15_000 };
 
 async function sendText(phone: TestPhone, projectId: string, text: string): Promise<void> {
   await sendMessage(phone.runtime, { projectId, text, photoId: null });
@@ -45,23 +43,31 @@ async function sendRejectedPhoto(phone: TestPhone, manager: TestMember, projectI
   return row;
 }
 
-test('orders an answer from a phone whose clock is 3 minutes slow after its question', async ({
-  openPhone,
-  manager,
-  worker,
-  projectId,
-}) => {
-  const [managerPhone, workerPhone] = [await openPhone(manager), await openPhone(worker)];
-  workerPhone.clock.advanceMinutes(-3);
-  await sendText(managerPhone, projectId, 'Otázka');
-  await markChatRead(managerPhone.runtime, projectId, 1);
+describe('an answer from a phone whose clock is 3 minutes slow', () => {
+  async function exchangeMessages(questionPhone: TestPhone, answerPhone: TestPhone, projectId: string): Promise<void> {
+    answerPhone.clock.advanceMinutes(-3);
+    await sendText(questionPhone, projectId, 'Otázka');
+    await markChatRead(questionPhone.runtime, projectId, 1);
+    await sendText(answerPhone, projectId, 'Odpoveď');
+    await questionPhone.runSync();
+  }
 
-  await sendText(workerPhone, projectId, 'Odpoveď');
-  await managerPhone.runSync();
+  test('is ordered after its question on both phones', async ({ openPhone, manager, worker, projectId }) => {
+    const [managerPhone, workerPhone] = [await openPhone(manager), await openPhone(worker)];
 
-  expect(await listTexts(managerPhone, projectId)).toEqual(['Otázka', 'Odpoveď']);
-  expect(await listTexts(workerPhone, projectId)).toEqual(['Otázka', 'Odpoveď']);
-  expect(await listUnreadChats(managerPhone.runtime.store.database, manager.uid)).toMatchObject([{ unreadCount: 1 }]);
+    await exchangeMessages(managerPhone, workerPhone, projectId);
+
+    expect(await listTexts(managerPhone, projectId)).toEqual(['Otázka', 'Odpoveď']);
+    expect(await listTexts(workerPhone, projectId)).toEqual(['Otázka', 'Odpoveď']);
+  });
+
+  test('counts as unread', async ({ openPhone, manager, worker, projectId }) => {
+    const [managerPhone, workerPhone] = [await openPhone(manager), await openPhone(worker)];
+
+    await exchangeMessages(managerPhone, workerPhone, projectId);
+
+    expect(await listUnreadChats(managerPhone.runtime.store.database, manager.uid)).toMatchObject([{ unreadCount: 1 }]);
+  });
 });
 
 test('shows the messages sent while the socket was down and a live one, once each', async ({
@@ -71,16 +77,16 @@ test('shows the messages sent while the socket was down and a live one, once eac
   projectId,
 }) => {
   const phone = await openPhone(worker, { hasSocket: true });
-  await expect.poll(() => phone.sockets.isConnected, POLL_OPTIONS).toBe(true);
+  await expect.poll(() => phone.sockets.isConnected).toBe(true);
 
   phone.sockets.blockSockets();
   await manager.sendMessage(createMessageInput(projectId, { text: '11' }));
   await manager.sendMessage(createMessageInput(projectId, { text: '12' }));
   phone.sockets.allowSockets();
-  await expect.poll(() => phone.sockets.isConnected, POLL_OPTIONS).toBe(true);
+  await expect.poll(() => phone.sockets.isConnected).toBe(true);
   await manager.sendMessage(createMessageInput(projectId, { text: '13' }));
 
-  await expect.poll(() => listTexts(phone, projectId), POLL_OPTIONS).toEqual(['11', '12', '13']);
+  await expect.poll(() => listTexts(phone, projectId)).toEqual(['11', '12', '13']);
 });
 
 test('lists pending messages last, in sending order, after a restart', async ({
@@ -118,8 +124,8 @@ test('retries a rejected message together with its photo', async ({ openPhone, m
 
   await retryMessage(phone.runtime, row);
 
-  await expect.poll(() => pullEntities(manager, 'message'), POLL_OPTIONS).toMatchObject([{ photoId: row.photoId }]);
-  await expect.poll(() => pullEntities(manager, 'photo'), POLL_OPTIONS).toMatchObject([{ uploadState: 'done' }]);
+  await expect.poll(() => pullEntities(manager, 'message')).toMatchObject([{ photoId: row.photoId }]);
+  await expect.poll(() => pullEntities(manager, 'photo')).toMatchObject([{ uploadState: 'done' }]);
 });
 
 test('discards a rejected message together with its photo', async ({ openPhone, manager, worker, projectId }) => {

@@ -23,7 +23,7 @@ const test = syncTest.extend<{ listConfidentialKinds: (text: string) => string[]
   listConfidentialKinds: async ({ company, projectId }, use) => use(await storeConfidentialData(company, projectId)),
 });
 
-async function pullEverything(client: ApiClient): Promise<string> {
+async function pullAllScopes(client: ApiClient): Promise<string> {
   const { scopes } = await getBody(client.listScopes({}));
   return JSON.stringify([scopes, await Promise.all(scopes.map((scope) => pullScope(client, scope.id)))]);
 }
@@ -40,7 +40,7 @@ test.for([
 ] as const)(
   'the change feed sends a $role only what the role may see',
   async ({ role, expected }, { company, listConfidentialKinds }) => {
-    expect(listConfidentialKinds(await pullEverything(company[role]))).toEqual(expected);
+    expect(listConfidentialKinds(await pullAllScopes(company[role]))).toEqual(expected);
   },
 );
 
@@ -71,7 +71,7 @@ describe("the bytes of a phone's database files", () => {
     { role: 'manager', expected: ["owner's off-site position", ...MANAGER_KINDS] },
     { role: 'worker', expected: ["owner's off-site position", "owner's shift"] },
   ] as const)(
-    'lose the rest when the owner becomes a $role',
+    'keep only what a $role may see after the owner is demoted',
     async ({ role, expected }, { owner, manager, openPhone, listConfidentialKinds }) => {
       const phone = await openPhone(owner);
       await getBody(owner.transferOwnership(getMemberKey(manager)));

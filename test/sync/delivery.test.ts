@@ -100,7 +100,7 @@ describe.for([
   });
 });
 
-test('retries by itself after a failed attempt', async ({ openPhone, worker, projectId }) => {
+test('retries automatically after a failed attempt', async ({ openPhone, worker, projectId }) => {
   const phone = await openPhone(worker);
   phone.proxy.interceptRequests('checkIn', respondAsCaptivePortal, { count: 1 });
 
@@ -119,7 +119,7 @@ test('shows a pending write after an offline restart', async ({ openPhone, worke
   expect(await phone.listRecords('shift')).toMatchObject([{ status: 'open', isPending: true }]);
 });
 
-test('sends the outbox by itself after a restart', async ({ openPhone, worker, projectId }) => {
+test('sends the outbox automatically after a restart', async ({ openPhone, worker, projectId }) => {
   const phone = await openPhone(worker);
   phone.setAirplaneMode(true);
   await checkInAt(phone, projectId, '7:00');

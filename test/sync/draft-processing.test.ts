@@ -27,7 +27,7 @@ describe('a draft made offline', () => {
     expect(await phone.listDrafts()).toMatchObject([{ status: 'processing' }]);
   });
 
-  test('is processed by itself after a restart and a reconnection', async ({ openPhone, manager, projectId }) => {
+  test('is processed automatically after a restart and a reconnection', async ({ openPhone, manager, projectId }) => {
     const phone = await openPhone(manager);
     phone.setAirplaneMode(true);
     await processTypedDraft(phone, projectId);
@@ -107,7 +107,11 @@ describe('the formatter', () => {
     expect(await getDraft(phone, draftId)).toMatchObject({ failure: null, form: { formalText: FORMAL_TEXT } });
   });
 
-  test('does not overwrite a draft that its author took over meanwhile', async ({ openPhone, manager, projectId }) => {
+  test('does not overwrite a draft that its author began to edit manually', async ({
+    openPhone,
+    manager,
+    projectId,
+  }) => {
     const phone = await openPhone(manager);
     phone.setAirplaneMode(true);
     const draftId = await processTypedDraft(phone, projectId);

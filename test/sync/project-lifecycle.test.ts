@@ -4,7 +4,7 @@ import { getBody } from '../../apps/server/test/support/api-client';
 import { checkInAt, checkOutAt } from './support/phone-actions';
 import { test } from './support/sync-test';
 
-test('removes a deleted project from a connected phone by itself', async ({
+test('removes a deleted project from a connected phone automatically', async ({
   openPhone,
   manager,
   worker,

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { pullEntities } from '../../apps/server/test/support/pull-records';
+import { removeProjectMember } from '../../apps/server/test/support/test-records';
 import { respondWithError } from './support/interceptors';
 import { addProject, editProject, syncUntilOutboxIsEmpty } from './support/phone-actions';
 import { test } from './support/sync-test';
@@ -62,7 +63,7 @@ test("shows a colleague's crew change under a pending rename", async ({
   const phone = await openPhone(manager);
   phone.proxy.interceptRequests('updateProject', respondWithError('internal_error'));
   await editProject(phone, projectId, { name: 'Hala Senec' });
-  await owner.updateProject({ companyId: owner.companyId, id: projectId, removedMemberUids: [worker.uid] });
+  await removeProjectMember(owner, projectId, worker.uid);
 
   await phone.runSync();
 

@@ -55,7 +55,7 @@ describe('the socket', () => {
     await expect.poll(() => listEntryTexts(phone)).toEqual(['11']);
   });
 
-  test('brings the changes made while it was down, then a live one, once each', async ({
+  test('pulls the changes made while it was down, then a live one, once each', async ({
     connectedPhone: phone,
     manager,
     projectId,

@@ -1,7 +1,8 @@
-import { DEFAULT_WORK_RULES, type Project } from '@logbook/domain';
+import { DEFAULT_WORK_RULES, type Project, type Task } from '@logbook/domain';
 import { vi } from 'vitest';
 import { findRecord } from '../../../apps/mobile/src/database/record-queries';
 import { checkIn, checkOut } from '../../../apps/mobile/src/features/attendance/shift-actions';
+import { sendMessage } from '../../../apps/mobile/src/features/chat/chat-actions';
 import { confirmDraft, createTypedDraft } from '../../../apps/mobile/src/features/log/drafts/draft-actions';
 import { findDraft } from '../../../apps/mobile/src/features/log/drafts/draft-table';
 import type { LogDraft } from '../../../apps/mobile/src/features/log/drafts/log-draft';
@@ -10,6 +11,7 @@ import {
   type ProjectValues,
   updateProject,
 } from '../../../apps/mobile/src/features/projects/project-actions';
+import { createTask } from '../../../apps/mobile/src/features/tasks/task-actions';
 import type { OutboxEntry } from '../../../apps/mobile/src/sync/outbox';
 import { createProjectInput, getInstant, ON_SITE_FIX, TODAY } from '../../../apps/server/test/support/test-inputs';
 import type { TestPhone } from './test-phone';
@@ -81,4 +83,18 @@ export async function syncUntilOutboxIsEmpty(phone: TestPhone): Promise<void> {
     return (await phone.listOutbox()).length === 0;
   }
   await vi.waitUntil(isEmptyAfterSync, { timeout: 20_000 });
+}
+
+export function addTask({ runtime }: TestPhone, projectId: string, assigneeUid: string | null = null): Promise<Task> {
+  return createTask(runtime, projectId, {
+    title: 'Debnenie',
+    description: null,
+    assigneeUid,
+    dueDate: null,
+    photoId: null,
+  });
+}
+
+export async function sendMessages({ runtime }: TestPhone, projectId: string, texts: string[]): Promise<void> {
+  for (const text of texts) await sendMessage(runtime, { projectId, text, photoId: null });
 }
