@@ -58,8 +58,11 @@ test('check 12: a check-in with location denied creates no shift and offers the 
   await checkIn(phone);
 
   await expect.poll(() => getScreenText(phone)).toMatch(/treba povoliť polohu.*Otvoriť nastavenia/);
+
+  // An empty outbox shows that no check-in is still pending.
   await pressButton(phone, 'Teraz nie');
   await openTab(phone, 'Profil');
+
   await expect.poll(() => getScreenText(phone)).toContain('Všetko je odoslané');
   expect(await listWorkerShiftsOfToday(ownerApi)).toEqual([]);
 });

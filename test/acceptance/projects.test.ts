@@ -10,9 +10,11 @@ test('check 1: the first project of an empty company appears in the list and on 
   await expect.poll(() => getScreenText(phone)).toContain('200 m');
 
   await submitProjectForm(phone, 'Rodinný dom Cífer');
-
   await pressButton(phone, 'Späť');
+
   await expect.poll(() => getScreenText(phone)).toMatch(/Dobrý deň, Martin.*Rodinný dom Cífer.*Zapísať príchod/);
+
   await openTab(phone, 'Zákazky');
+
   await expect.poll(() => getScreenText(phone)).toMatch(/Aktívne · 1.*Rodinný dom Cífer, Trnava/);
 });

@@ -16,7 +16,7 @@ test("check 9: a task that its worker marks done appears in the manager's Done f
   await pressButton(managerPhone, 'Prideliť úlohu');
 
   await getControl(workerPhone, 'Umyť miešačku', 'checkbox').click();
-
   await getControl(managerPhone, 'Hotové', 'radio').click();
+
   await expect.poll(() => getScreenText(managerPhone)).toMatch(/Umyť miešačku, Jozef Baláž · hotová o\s12:5\d/);
 });

@@ -38,13 +38,19 @@ test('resolves a request with an error status', async () => {
   expect(response).toEqual({ status: 409, body: 'conflict' });
 });
 
-test('forwards a message and a close by the server', () => {
+test('forwards a message', () => {
   const { webSocket, listener } = openSocket(READY_STATES.OPEN);
 
   webSocket.onmessage?.({ data: 'ready' });
-  webSocket.onclose?.();
 
   expect(listener.onMessage).toHaveBeenCalledWith('ready');
+});
+
+test('calls onClose when the server closes the socket', () => {
+  const { webSocket, listener } = openSocket(READY_STATES.OPEN);
+
+  webSocket.onclose?.();
+
   expect(listener.onClose).toHaveBeenCalledTimes(1);
 });
 

@@ -86,7 +86,7 @@ describe('an unsaved correction', () => {
     await setCheckOut('16:30');
   }
 
-  test('is not dropped for the month without a question', async () => {
+  test('needs a confirmation before the month opens', async () => {
     await changeCheckOut();
 
     await pressButton('Whole month');
@@ -94,7 +94,7 @@ describe('an unsaved correction', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  test('is not dropped from the discard page without a question', async () => {
+  test('needs a confirmation before the discard page closes', async () => {
     await changeCheckOut();
     await pressButton(/^Discard/);
 

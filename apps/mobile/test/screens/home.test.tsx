@@ -3,6 +3,7 @@ import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildMember, buildProject, buildShift } from '../support/test-entities';
 import { renderApp } from './support/render-app';
+import { markInitialSyncIncomplete } from './support/seed-database';
 import { pressButton, pressControl } from './support/user-steps';
 
 describe('Home', () => {
@@ -58,10 +59,7 @@ describe('Home', () => {
   test('offers a retry instead of an empty site after an interrupted first sync', async () => {
     await renderApp({
       settings: { isAirplaneMode: true },
-      queueActions: ({ store }) =>
-        store.runWrite(({ transaction }) =>
-          transaction.deleteFrom('localValues').where('key', '=', 'initialSyncCompletedAt').execute(),
-        ),
+      queueActions: markInitialSyncIncomplete,
     });
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();

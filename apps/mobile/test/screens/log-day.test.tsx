@@ -5,6 +5,7 @@ import { buildClosedShift } from '../support/test-attendance';
 import { buildDraft } from '../support/test-drafts';
 import { buildLogEntry, buildMember, buildProject, buildShift, TODAY, WEATHER } from '../support/test-entities';
 import { openLog, UNSIGNED_DAY } from './support/log-steps';
+import { markInitialSyncIncomplete } from './support/seed-database';
 import { advanceTime, pressButton, pressControl } from './support/user-steps';
 
 describe('the log day', () => {
@@ -14,17 +15,8 @@ describe('the log day', () => {
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });
 
-  test('is not called empty before the first download completes', async () => {
-    await openLog(
-      {},
-      {
-        queueActions: ({ store }) =>
-          store.runWrite(({ transaction }) =>
-            transaction.deleteFrom('localValues').where('key', '=', 'initialSyncCompletedAt').execute(),
-          ),
-        settings: { isAirplaneMode: true },
-      },
-    );
+  test('shows no empty state before the first download completes', async () => {
+    await openLog({}, { queueActions: markInitialSyncIncomplete, settings: { isAirplaneMode: true } });
 
     expect(screen.queryByText('No entries yet')).toBeNull();
   });

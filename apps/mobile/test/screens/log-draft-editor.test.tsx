@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildEntryForm, FORMATTED_LOG } from '../support/test-drafts';
-import { buildMaterialMove, buildProject, NOW, WEATHER } from '../support/test-entities';
+import { buildMaterialMove, buildProject, WEATHER } from '../support/test-entities';
 import { openDraft } from './support/log-steps';
+import { CLOSED_PROJECT } from './support/project-steps';
 import { goBack } from './support/system-steps';
 import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
-
-const CLOSED_PROJECT = buildProject({ status: 'closed', closedAt: NOW });
 
 describe('the editor', () => {
   test('sends the edited text with the original transcript', async () => {

@@ -1,28 +1,12 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
-import { FORMATTED_LOG } from '../support/test-drafts';
-import { WEATHER } from '../support/test-entities';
-import { renderApp, type RenderOptions } from './support/render-app';
-import { goBack } from './support/system-steps';
-import { advanceTime, fillField, pressButton, runStep, sendEvent } from './support/user-steps';
-
-function renderHome(settings?: RenderOptions['settings']) {
-  return renderApp({
-    settings: { sentence: 'liali sme betón', ...settings },
-    responses: { getWeather: WEATHER, formatTranscript: FORMATTED_LOG },
-  });
-}
-
-/** Starts a locked recording as a screen reader does, and speaks the sentence. */
-async function activateRecordButton(): Promise<void> {
-  await sendEvent(screen.getByRole('button', { name: 'Dictate' }), 'accessibilityAction');
-  await advanceTime(1000);
-}
+import { activateRecordButton, renderAppWithDictation } from './support/recording-steps';
+import { advanceTime, pressButton, runStep } from './support/user-steps';
 
 describe('the record gesture', () => {
   async function holdRecordButton() {
-    await renderHome();
+    await renderAppWithDictation();
     const gesture = createGestureController('record-gesture');
     await runStep(() => {
       gesture.begin();
@@ -45,7 +29,7 @@ describe('the record gesture', () => {
     expect(screen.getByText('Release to finish')).toBeOnTheScreen();
   });
 
-  test('opens the draft on release, although the finger drifted', async () => {
+  test('opens the draft on release, after a drag of 40 points', async () => {
     const gesture = await holdRecordButton();
 
     await runStep(() => gesture.update({ translationX: -40, translationY: -40 }));
@@ -73,7 +57,7 @@ describe('the record gesture', () => {
   });
 
   test('starts a locked recording on a short tap', async () => {
-    await renderHome();
+    await renderAppWithDictation();
 
     await tapRecordButton();
 
@@ -81,7 +65,7 @@ describe('the record gesture', () => {
   });
 
   test('saves a dictated entry with three touches from Home', async () => {
-    const { api } = await renderHome();
+    const { api } = await renderAppWithDictation();
 
     await tapRecordButton();
     await advanceTime(1000);
@@ -94,7 +78,7 @@ describe('the record gesture', () => {
 
 describe('a recording that a screen reader starts', () => {
   test('is locked, and opens the draft when it is finished', async () => {
-    await renderHome();
+    await renderAppWithDictation();
     await activateRecordButton();
 
     await pressButton('Finish and process');
@@ -103,7 +87,7 @@ describe('a recording that a screen reader starts', () => {
   });
 
   test('is discarded after a confirmation', async () => {
-    await renderHome();
+    await renderAppWithDictation();
     await activateRecordButton();
 
     await pressButton('Cancel recording');
@@ -114,7 +98,7 @@ describe('a recording that a screen reader starts', () => {
   });
 
   test('counts down after 4:30', async () => {
-    await renderHome();
+    await renderAppWithDictation();
     await activateRecordButton();
     // Moving the clock without its timers skips the renders of 2000 microphone levels.
     jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 269_000);
@@ -126,97 +110,10 @@ describe('a recording that a screen reader starts', () => {
 });
 
 test('explains a denied microphone and records nothing', async () => {
-  await renderHome({ microphonePermission: 'denied' });
+  await renderAppWithDictation({ microphonePermission: 'denied' });
 
   await activateRecordButton();
 
   expect(screen.getByText('Allow the microphone to dictate')).toBeOnTheScreen();
   expect(screen.queryByText('Recording')).toBeNull();
-});
-
-describe('an offline recording', () => {
-  test('says that the text will follow', async () => {
-    await renderHome({ isAirplaneMode: true });
-
-    await activateRecordButton();
-
-    expect(screen.getByText(/the text will follow once you are online/)).toBeOnTheScreen();
-  });
-
-  test('waits for a signal', async () => {
-    await renderHome({ isAirplaneMode: true });
-    await activateRecordButton();
-
-    await pressButton('Finish and process');
-
-    expect(screen.getByRole('heading', { name: 'Waiting for a signal' })).toBeOnTheScreen();
-  });
-
-  test('is not shown again on the way from the log back to Home', async () => {
-    await renderHome({ isAirplaneMode: true });
-    await activateRecordButton();
-    await pressButton('Finish and process');
-    await pressButton(/^Back to/);
-
-    await goBack();
-
-    expect(screen.getByRole('heading', { name: 'Hello, Peter' })).toBeOnTheScreen();
-  });
-
-  test('is processed automatically on reconnection', async () => {
-    const { updateSettings } = await renderHome({ isAirplaneMode: true });
-    await activateRecordButton();
-    await pressButton('Finish and process');
-
-    await updateSettings({ isAirplaneMode: false });
-
-    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
-  });
-
-  async function typeAndRequestTranscription(text: string) {
-    const app = await renderHome({ isAirplaneMode: true });
-    await activateRecordButton();
-    await pressButton('Finish and process');
-    await pressButton('Type it');
-    await fillField('Entry text', text);
-    await pressButton('Transcribe the recording');
-    return app;
-  }
-
-  test('adds a later transcript to the typed text', async () => {
-    const { updateSettings } = await typeAndRequestTranscription('Prišiel statik.');
-
-    await updateSettings({ isAirplaneMode: false });
-
-    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž. Prišiel statik.');
-  });
-
-  test('restores the typed text when its author stops waiting for a later transcript', async () => {
-    await typeAndRequestTranscription('Prišiel statik.');
-
-    await pressButton('Type it');
-
-    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prišiel statik.');
-  });
-
-  test('promises no later transcript where the phone cannot make one', async () => {
-    const { platform } = await renderHome({ isAirplaneMode: true });
-    platform.speechRecognizer.supportsAudioFiles = false;
-
-    await activateRecordButton();
-
-    expect(screen.getByText(/then play the recording and type the text/)).toBeOnTheScreen();
-  });
-
-  test('can be played where the phone cannot transcribe it', async () => {
-    const { platform } = await renderHome({ isAirplaneMode: true });
-    platform.speechRecognizer.supportsAudioFiles = false;
-    await activateRecordButton();
-    await pressButton('Finish and process');
-
-    await pressButton('Play recording');
-
-    expect(screen.getByText(/^This phone could not transcribe the recording/)).toBeOnTheScreen();
-    expect(platform.audioPlayer.playedPaths).toHaveLength(1);
-  });
 });

@@ -21,3 +21,10 @@ export async function seedDatabase(services: DeviceServices, { drafts = [], queu
   await queueActions?.(runtime);
   await runtime.close();
 }
+
+/** Leaves the database as a first sync that was interrupted would. Pass it as `queueActions`. */
+export async function markInitialSyncIncomplete({ store }: MemberRuntime): Promise<void> {
+  await store.runWrite(({ transaction }) =>
+    transaction.deleteFrom('localValues').where('key', '=', 'initialSyncCompletedAt').execute(),
+  );
+}
