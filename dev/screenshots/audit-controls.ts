@@ -15,6 +15,7 @@ interface Control {
   name: string;
   width: number;
   height: number;
+  isCutOff: boolean;
   html: string;
 }
 
@@ -29,7 +30,16 @@ function measureControls(elements: HTMLElement[]): Control[] {
       // A `TextField` focuses its input from a pressable parent, and an HTML form from a label.
       const target =
         isTextInput && element.parentElement?.matches('[tabindex], label') ? element.parentElement : element;
+      const { bottom } = element.getBoundingClientRect();
+      let isCutOff = false;
+      for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+        const { overflowY, position } = getComputedStyle(ancestor);
+        if (overflowY === 'auto' || overflowY === 'scroll') break;
+        const isClipping = overflowY === 'hidden' || position === 'fixed';
+        if (isClipping && bottom > ancestor.getBoundingClientRect().bottom + 1) isCutOff = true;
+      }
       return {
+        isCutOff,
         role: isTextInput ? 'textbox' : element.getAttribute('role'),
         name: (element.getAttribute('aria-label') ?? (element.closest('label') ?? element).innerText).trim(),
         width: target.offsetWidth,
@@ -39,11 +49,12 @@ function measureControls(elements: HTMLElement[]): Control[] {
     });
 }
 
-function listViolations({ role, name, width, height, html }: Control): string[] {
+function listViolations({ role, name, width, height, isCutOff, html }: Control): string[] {
   const violations: string[] = [];
   const subject = name === '' ? html : `"${name}"`;
   if (role === null) violations.push(`${subject} has no role`);
   if (name === '') violations.push(`${subject} has no accessible name`);
+  if (isCutOff) violations.push(`${subject} is cut off and cannot be scrolled into view`);
   if (Math.min(width, height) < MIN_TARGET_SIZE) {
     violations.push(`${subject} is ${width} × ${height}, under ${MIN_TARGET_SIZE} points`);
   }
@@ -51,7 +62,7 @@ function listViolations({ role, name, width, height, html }: Control): string[] 
 }
 
 /**
- * Returns a message for each visible control that lacks a role, an accessible name or a 48-point target.
+ * Returns a message for each visible control that is cut off, or lacks a role, a name or a 48-point target.
  * The target is the layout box: `hitSlop` does not count, because a phone clips it to the parent's bounds.
  */
 export async function auditControls(page: Page): Promise<string[]> {

@@ -25,6 +25,10 @@ function scaleTextElements(fontScale: number): void {
 export function simulateFontScale(fontScale: number): void {
   if (fontScale === 1) return;
   Object.assign(Dimensions.get('window'), { fontScale });
-  Dimensions.addEventListener('change', () => Object.assign(Dimensions.get('window'), { fontScale }));
+  Dimensions.addEventListener('change', () => {
+    Object.assign(Dimensions.get('window'), { fontScale });
+    // Another window size changes the font size and the limit of existing elements, in React's next render.
+    requestAnimationFrame(() => setTimeout(() => scaleTextElements(fontScale)));
+  });
   new MutationObserver(() => scaleTextElements(fontScale)).observe(document.body, { childList: true, subtree: true });
 }

@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import { OnSiteSection } from '../../features/attendance/OnSiteSection';
-import { useWorkStatus } from '../../features/attendance/work-status';
+import { useWorkStatus, type WorkStatus } from '../../features/attendance/work-status';
 import { NewMessagesSection } from '../../features/chat/NewMessagesSection';
 import { useHasRole } from '../../features/members/current-member';
 import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
 import { TodayTasksSection } from '../../features/tasks/TodayTasksSection';
 import { QueryView } from '../../ui/feedback/QueryView';
+import { Column } from '../../ui/layout/Box';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { AttentionList } from './AttentionList';
 import { FirstDownloadState } from './FirstDownloadState';
 import { FirstSteps } from './FirstSteps';
@@ -17,33 +20,45 @@ import { HomeHeader } from './HomeHeader';
 import { HomePanel } from './HomePanel';
 import { WorkerEmptyState } from './WorkerEmptyState';
 
-export function HomeScreen(): ReactElement {
+function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
-  const workStatusQuery = useWorkStatus();
+  // At a large font size, a fixed header and the panel would leave no room for the lists.
+  const isHeaderScrolling = useIsLargeText();
+  const header = (
+    <>
+      <HomeHeader hasProject={workStatus.currentProject !== undefined} />
+      <SyncBanner />
+      <PhotoDraftBanner />
+    </>
+  );
 
   return (
-    <Screen>
-      <QueryView query={workStatusQuery}>
-        {(workStatus) => (
-          <>
-            <HomeHeader hasProject={workStatus.currentProject !== undefined} />
-            <SyncBanner />
-            <PhotoDraftBanner />
-            <ScrollContent refresh={refresh}>
-              <FirstDownloadState>
-                {isManager && <AttentionList />}
-                <FirstSteps currentProjectId={workStatus.currentProject?.id} />
-                {isManager && <OnSiteSection />}
-                <TodayTasksSection />
-                <NewMessagesSection />
-                {!isManager && <WorkerEmptyState />}
-              </FirstDownloadState>
-            </ScrollContent>
-            <HomePanel workStatus={workStatus} />
-          </>
+    <>
+      {!isHeaderScrolling && header}
+      <ScrollContent refresh={refresh}>
+        {isHeaderScrolling && (
+          <Column style={{ marginHorizontal: -SPACING.gutter, marginVertical: -SPACING.sm }}>{header}</Column>
         )}
-      </QueryView>
+        <FirstDownloadState>
+          {isManager && <AttentionList />}
+          <FirstSteps currentProjectId={workStatus.currentProject?.id} />
+          {isManager && <OnSiteSection />}
+          <TodayTasksSection />
+          <NewMessagesSection />
+          {!isManager && <WorkerEmptyState />}
+        </FirstDownloadState>
+      </ScrollContent>
+      <HomePanel workStatus={workStatus} />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const workStatusQuery = useWorkStatus();
+  return (
+    <Screen>
+      <QueryView query={workStatusQuery}>{(workStatus) => <HomeContent workStatus={workStatus} />}</QueryView>
     </Screen>
   );
 }

@@ -44,7 +44,12 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
   return (
     <Touchable
       label={`${t('attendance.myShift')}, ${formatDuration(elapsedMin)}`}
-      style={{ minHeight: CONTROL_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.md }}
+      style={{
+        minHeight: CONTROL_HEIGHT,
+        justifyContent: 'center',
+        paddingLeft: SPACING.md,
+        paddingVertical: SPACING.xs,
+      }}
       onPress={() => navigation.navigate('MemberMonth', { uid: shift.uid })}
     >
       <Text variant="caption" color="onPanelSecondary">

@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
 import { SPACING } from '../../ui/theme/metrics';
+import { MaxFontScaleContext, useMaxDockedFontScale } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 
 interface ProjectFiltersProps {
@@ -19,6 +20,7 @@ const STATUSES = ['active', 'closed'] as const;
 
 export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const maxDockedFontScale = useMaxDockedFontScale();
   const statusOptions = STATUSES.map((status) => {
     const name = t(`projects.statuses.${status}`);
     const label = projects ? `${name} · ${listMatchingProjects(projects, { ...filter, status }).length}` : name;
@@ -33,11 +35,13 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
           value={filter.query}
           onChangeText={(query) => onChange({ ...filter, query })}
         />
-        <SegmentedControl
-          options={statusOptions}
-          value={filter.status}
-          onChange={(status) => onChange({ ...filter, status })}
-        />
+        <MaxFontScaleContext value={maxDockedFontScale}>
+          <SegmentedControl
+            options={statusOptions}
+            value={filter.status}
+            onChange={(status) => onChange({ ...filter, status })}
+          />
+        </MaxFontScaleContext>
       </Column>
       <Separator />
     </>

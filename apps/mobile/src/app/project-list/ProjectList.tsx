@@ -15,7 +15,7 @@ import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
 import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { MaxFontScaleContext, useIsLargeText, useMaxDockedFontScale } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
 
@@ -34,6 +34,7 @@ export function ProjectList({ projects, filter }: { projects: Local<Project>[]; 
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
+  const maxDockedFontScale = useMaxDockedFontScale();
   const emptyCause = filter.query.trim() === '' ? filter.status : 'search';
 
   return (
@@ -66,7 +67,9 @@ export function ProjectList({ projects, filter }: { projects: Local<Project>[]; 
         <Column align="flex-end" paddingX="gutter" style={styles.floatingBar}>
           <ToastAnchor />
           <Column radius="button" style={styles.floatingButton}>
-            <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+            <MaxFontScaleContext value={maxDockedFontScale}>
+              <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
+            </MaxFontScaleContext>
           </Column>
         </Column>
       )}

@@ -11,6 +11,7 @@ import { Row } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { Text } from '../../ui/Text';
+import { allowEmailWrapping } from './allow-email-wrapping';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface CodeStepProps {
@@ -50,7 +51,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
   return (
     <FormBody actions={actions}>
       <ScreenIntro title={t('auth.codeTitle')}>
-        {t('auth.codeSentTo')} <Text weight="semiBold">{email}</Text>.{' '}
+        {t('auth.codeSentTo')} <Text weight="semiBold">{allowEmailWrapping(email)}</Text>.{' '}
         {t('auth.codeLifetime', { minutes: VERIFICATION_CODE_LIFETIME_MIN })}
       </ScreenIntro>
       <CodeInput

@@ -7,6 +7,7 @@ import { SvgXml } from 'react-native-svg';
 import { APP_ICON_SVG, SIGN_IN_SVG } from '../../ui/illustrations/brand-illustrations';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 
 /** The brand panel of the sign-in screen. It collapses when the keyboard, large text or a message needs the space. */
@@ -22,7 +23,7 @@ export function SignInHero({ hasFormMessage }: { hasFormMessage: boolean }): Rea
       <Column gap="lg" padding="gutter">
         <Row gap="md">
           <SvgXml xml={APP_ICON_SVG} width={44} height={44} />
-          <Text variant="headline" color="onPanel">
+          <Text variant="headline" color="onPanel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {t('common.appName')}
           </Text>
         </Row>

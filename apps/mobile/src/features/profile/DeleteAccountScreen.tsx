@@ -10,6 +10,7 @@ import { useToast } from '../../ui/feedback/toast-store';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
+import { allowEmailWrapping } from '../auth/allow-email-wrapping';
 import { PasswordConfirmationForm } from '../auth/PasswordConfirmationForm';
 import { useSession, useSessionManager } from '../auth/session-context';
 import { useDrafts } from '../log/drafts/draft-queries';
@@ -43,7 +44,9 @@ export function DeleteAccountScreen(): ReactElement {
         busyLabel={t('profile.deletion.busy')}
         sendPassword={sendPassword}
       >
-        <ScreenIntro title={t('profile.deletion.title')}>{t('profile.deletion.intro', { email })}</ScreenIntro>
+        <ScreenIntro title={t('profile.deletion.title')}>
+          {t('profile.deletion.intro', { email: allowEmailWrapping(email) })}
+        </ScreenIntro>
         <Notice
           tone="info"
           icon={Archive}

@@ -6,6 +6,7 @@ import { IconButton } from '../../ui/input/IconButton';
 import { Column } from '../../ui/layout/Box';
 import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
 import { useSession } from '../auth/session-context';
 import { useCurrentMember } from '../members/current-member';
 import { NameSheet } from './NameSheet';
@@ -30,7 +31,13 @@ export function ProfileHeader(): ReactElement {
           />
         }
       >
-        <Text variant="detail" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="detail"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {session?.account.email}
         </Text>
       </DetailHeader>

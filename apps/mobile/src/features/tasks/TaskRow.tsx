@@ -14,6 +14,7 @@ import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { TaskCheckbox } from './TaskCheckbox';
 
 interface TaskRowProps {
@@ -40,6 +41,7 @@ function useUrgentStatus(task: Local<Task>): Status | undefined {
 }
 
 export function TaskRow(props: TaskRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { task, subtitle, subtitleColor, isReadOnly = false, isStruckThrough = false, trailing, action } = props;
   const navigation = useNavigation();
   const urgentStatus = useUrgentStatus(task);
@@ -57,7 +59,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
             <Text
               variant="label"
               color={isStruckThrough ? 'textSecondary' : 'text'}
-              numberOfLines={2}
+              numberOfLines={isLargeText ? 4 : 2}
               style={isStruckThrough && styles.struckTitle}
             >
               {task.title}
@@ -70,7 +72,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
                 variant="detail"
                 color={subtitleColor ?? 'textSecondary'}
                 weight={subtitleColor && 'semiBold'}
-                numberOfLines={task.status === 'done' ? 2 : 1}
+                numberOfLines={task.status === 'done' || isLargeText ? 2 : 1}
               >
                 {subtitle}
               </Text>

@@ -49,7 +49,7 @@ export const log = {
   machines: 'Machines',
   noMachines: 'none',
   addMachine: 'Another machine',
-  machinePlaceholder: 'for example Autožeriav',
+  machinePlaceholder: 'e.g. žeriav',
   recordedOffSite: 'recorded off site',
   writtenLater: 'Written on {{day}} at {{time}}',
   confirm: 'Confirm entry',

@@ -53,7 +53,7 @@ export const log = {
   machines: 'Stroje',
   noMachines: 'žiadne',
   addMachine: 'Ďalší stroj',
-  machinePlaceholder: 'napríklad Autožeriav',
+  machinePlaceholder: 'napr. žeriav',
   recordedOffSite: 'zapísané mimo stavby',
   writtenLater: 'Dopísané {{day}} o {{time}}',
   confirm: 'Potvrdiť záznam',

@@ -4,6 +4,7 @@ import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
@@ -17,11 +18,12 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, icon, title, text, children }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Column fill={tone ? `${tone}Muted` : 'surface'} radius={children ? 'button' : 'field'}>
       <Row role={tone === 'danger' ? 'alert' : undefined} gap="md" paddingX="gutter" paddingY="md">
-        <Icon icon={icon} size={22} color={tone} />
+        {!isLargeText && <Icon icon={icon} size={22} color={tone} />}
         <Column isFlexible>
           {title !== undefined && (
             <Text variant="label" color={tone}>

@@ -4,11 +4,11 @@ import { type ReactElement, use } from 'react';
 import { type DimensionValue, StyleSheet } from 'react-native';
 import { Icon } from '../Icon';
 import { TextButton } from '../input/TextButton';
-import { Column, Row } from '../layout/Box';
+import { Row } from '../layout/Box';
 import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
-import { FLOATING_SHADOW, SPACING } from '../theme/metrics';
-import { useIsLargeText } from '../theme/theme-context';
+import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
 import { type Toast, ToastContext } from './toast-store';
 
 const ICONS_BY_TONE = {
@@ -20,7 +20,6 @@ const ICONS_BY_TONE = {
 export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionValue }): ReactElement {
   const store = use(ToastContext);
   const isLargeText = useIsLargeText();
-  const Container = isLargeText ? Column : Row;
 
   function handleActionPress(): void {
     store.setState({ toast: null });
@@ -32,22 +31,24 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
       kind={toast.tone === 'success' ? 'fade' : 'quickFade'}
       style={[styles.frame, { bottom }, !toast.action && styles.passive]}
     >
-      <Container
-        role="status"
-        fill="panelMuted"
-        radius="button"
-        gap="md"
-        paddingX="gutter"
-        paddingY={isLargeText ? 'lg' : 'md'}
-        align={isLargeText ? 'flex-start' : 'center'}
-        style={styles.card}
-      >
-        {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
-        <Text variant="label" weight="medium" color="onPanel" isFlexible={!isLargeText}>
-          {toast.text}
-        </Text>
-        {toast.action && <TextButton label={toast.action.label} color="accent" onPress={handleActionPress} />}
-      </Container>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Row
+          role="status"
+          fill="panelMuted"
+          radius="button"
+          gap="md"
+          paddingX="gutter"
+          paddingY="md"
+
+          style={styles.card}
+        >
+          {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
+          <Text variant="label" weight="medium" color="onPanel" isFlexible>
+            {toast.text}
+          </Text>
+          {toast.action && <TextButton label={toast.action.label} color="accent" onPress={handleActionPress} />}
+        </Row>
+      </MaxFontScaleContext>
     </EnterTransition>
   );
 }

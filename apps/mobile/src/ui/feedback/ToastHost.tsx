@@ -1,6 +1,6 @@
 import { type ReactElement, use, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useBottomPadding } from '../layout/ActionBar';
+import { useBottomPadding } from '../layout/use-bottom-padding';
 import { ToastContext } from './toast-store';
 import { ToastCard } from './ToastCard';
 import { useAnnouncement } from './use-announcement';

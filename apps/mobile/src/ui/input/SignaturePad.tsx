@@ -15,8 +15,8 @@ import Svg, { G, Path } from 'react-native-svg';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import { COLORS_BY_SCHEME } from '../theme/colors';
-import { SPACING } from '../theme/metrics';
-import { ColorSchemeContext, useColors } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
+import { ColorSchemeContext, MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { TextButton } from './TextButton';
 import { useDrawingGesture } from './use-drawing-gesture';
 
@@ -53,15 +53,17 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
 
   return (
     <Column gap="xs">
-      <Row gap="sm" justify="space-between" style={styles.header}>
-        <Text variant="label" numberOfLines={2}>
-          {label}
-        </Text>
-        {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
-        <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
-          <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Row gap="sm" justify="space-between" style={styles.header}>
+          <Text variant="label" numberOfLines={2}>
+            {label}
+          </Text>
+          {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
+          <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
+            <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />
+          </Row>
         </Row>
-      </Row>
+      </MaxFontScaleContext>
       <ColorSchemeContext value="light">
         <GestureDetector gesture={gesture}>
           <Column

@@ -1,15 +1,11 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastAnchor } from '../feedback/ToastAnchor';
 import { SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useMaxDockedFontScale } from '../theme/theme-context';
 import { Column } from './Box';
 import { Separator } from './Separator';
-
-/** Returns the padding that keeps controls at the bottom of the display clear of the home indicator. */
-export function useBottomPadding(): number {
-  return Math.max(useSafeAreaInsets().bottom, SPACING.md);
-}
+import { useBottomPadding } from './use-bottom-padding';
 
 interface ActionBarProps {
   children: ReactNode;
@@ -20,6 +16,7 @@ interface ActionBarProps {
 /** The screen's main actions, docked in the thumb zone. */
 export function ActionBar({ children, fill = 'background' }: ActionBarProps): ReactElement {
   const bottomPadding = useBottomPadding();
+  const maxDockedFontScale = useMaxDockedFontScale();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (
@@ -31,7 +28,7 @@ export function ActionBar({ children, fill = 'background' }: ActionBarProps): Re
         paddingX="gutter"
         style={{ paddingTop: SPACING.md, paddingBottom: isAboveTabBar ? SPACING.md : bottomPadding }}
       >
-        {children}
+        <MaxFontScaleContext value={maxDockedFontScale}>{children}</MaxFontScaleContext>{' '}
       </Column>
     </Column>
   );

@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '../theme/metrics';
-import { ActionBar, useBottomPadding } from './ActionBar';
+import { ActionBar } from './ActionBar';
 import { SCROLL_CONTENT_STYLE } from './ScrollContent';
+import { useBottomPadding } from './use-bottom-padding';
 
 interface FormBodyProps {
   children: ReactNode;

@@ -26,7 +26,7 @@ interface ListRowProps {
   onPress?: () => void;
   /** Makes the row a radio button or a checkbox, with its mark in place of the chevron. */
   selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
-  /** Defaults to `true` for a row that opens another screen. */
+  /** Defaults to `true` for a row that opens another screen. A large font size leaves it out. */
   hasChevron?: boolean;
 }
 
@@ -51,7 +51,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const { hasChevron = onPress !== undefined && !selection } = props;
   const isLargeText = useIsLargeText();
-  const maxLineCount = isLargeText ? 3 : 2;
+  const maxLineCount = isLargeText ? 4 : 2;
   const valueText = value !== undefined && (
     <Text
       {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)}
@@ -87,7 +87,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {!isLargeText && valueText}
       {trailing && <Row style={TRAILING_STYLE}>{trailing}</Row>}
       {selection && <SelectionMark {...selection} />}
-      {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+      {hasChevron && !isLargeText && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
     </Row>
   );
   if (!onPress) return content;

@@ -3,6 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../input/IconButton';
+import { MAX_BAR_FONT_SCALE } from '../theme/metrics';
+import { MaxFontScaleContext } from '../theme/theme-context';
 import { Column, Row } from './Box';
 
 interface PeriodPagerProps {
@@ -23,7 +25,7 @@ export function PeriodPager({ unit, onStep, children }: PeriodPagerProps): React
         onPress={() => onStep(-1)}
       />
       <Column isFlexible align="center" aria-live="polite">
-        {children}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>{' '}
       </Column>
       <IconButton
         icon={ChevronRight}

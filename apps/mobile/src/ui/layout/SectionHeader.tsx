@@ -12,12 +12,16 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, children }: SectionHeaderProps): ReactElement {
   return (
-    <Row justify="space-between" isWrapping style={{ columnGap: SPACING.sm, paddingTop: SPACING.sm }}>
+    <Row
+      justify="space-between"
+      isWrapping={detail !== undefined}
+      style={{ columnGap: SPACING.sm, paddingTop: SPACING.sm }}
+    >
       <Text variant="headline" role="heading">
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="detail" weight="semiBold" color="textSecondary">
+        <Text variant="detail" weight="semiBold" color="textSecondary" style={{ marginLeft: 'auto' }}>
           {detail}
         </Text>
       )}

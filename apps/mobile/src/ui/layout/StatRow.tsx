@@ -51,7 +51,11 @@ export function StatRow({
             <Text variant="caption" color="textSecondary">
               {stat.label}
             </Text>
-            <Text variant={valueVariant} color={stat.color}>
+            <Text
+              variant={isStacked ? 'headline' : valueVariant}
+              color={stat.color}
+              style={isStacked && styles.lineValue}
+            >
               {stat.value}
             </Text>
           </Column>
@@ -69,7 +73,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  lineValue: { marginLeft: 'auto' },
 });

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissSuccessToastOnMount } from '../feedback/toast-store';
 import { ToastAnchor } from '../feedback/ToastAnchor';
 import { WindowFocusContext } from '../input/window-focus-context';
-import { useBottomPadding } from '../layout/ActionBar';
 import { Column } from '../layout/Box';
+import { useBottomPadding } from '../layout/use-bottom-padding';
 import { useSheetMotion } from '../motion/use-sheet-motion';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useColors } from '../theme/theme-context';
+import { MaxFontScaleContext, useColors, useMaxDockedFontScale } from '../theme/theme-context';
 import { DiscardPrompt } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
@@ -35,6 +35,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
   const colors = useColors();
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
+  const maxDockedFontScale = useMaxDockedFontScale();
   const [isPromptShown, setIsPromptShown] = useState(false);
   const { scrimStyle, sheetStyle, dragGesture, dismissSheet } = useSheetMotion(
     onClose,
@@ -77,7 +78,13 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               </SheetBody>
               <Column style={actions !== undefined && styles.content}>
                 <ToastAnchor />
-                {isPromptShown ? <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} /> : actions}
+                <MaxFontScaleContext value={maxDockedFontScale}>
+                  {isPromptShown ? (
+                    <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} />
+                  ) : (
+                    actions
+                  )}
+                </MaxFontScaleContext>
               </Column>
             </Animated.View>
           </KeyboardAvoidingView>

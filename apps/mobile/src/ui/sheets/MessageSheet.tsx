@@ -4,7 +4,7 @@ import type { IconComponent } from '../Icon';
 import { Button, type ButtonProps } from '../input/Button';
 import { ScreenIntro } from '../layout/ScreenIntro';
 import type { Tone } from '../theme/colors';
-import { useIsCompactHeight } from '../theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 import { BottomSheet } from './BottomSheet';
 
 interface MessageSheetProps {
@@ -19,6 +19,7 @@ interface MessageSheetProps {
 
 /** Explains one event, and offers what to do about it. */
 export function MessageSheet({ icon, tone, title, text, buttons, onClose, children }: MessageSheetProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const iconSize = useIsCompactHeight() ? 48 : 72;
   return (
     <BottomSheet
@@ -27,7 +28,7 @@ export function MessageSheet({ icon, tone, title, text, buttons, onClose, childr
         <Button key={button.label} {...button} />
       ))}
     >
-      <IconTile icon={icon} tone={tone} size={iconSize} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <ScreenIntro title={title}>{text}</ScreenIntro>
       {children}
     </BottomSheet>

@@ -12,13 +12,23 @@ import { Tag } from '../../../ui/feedback/Tag';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { formatMaterialQuantity } from './format-material-quantity';
 
 function VisitorSignature({ visitor }: { visitor: Visitor }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
-    <Row fill="surfaceInset" radius="field" gap="sm" paddingX="md" paddingY="sm" style={{ marginTop: SPACING.xs }}>
-      <Column isFlexible>
+    <Row
+      fill="surfaceInset"
+      radius="field"
+      gap="sm"
+      paddingX="md"
+      paddingY="sm"
+      isWrapping={isLargeText}
+      style={{ marginTop: SPACING.xs }}
+    >
+      <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
         <StatusLabel color="text" icon={UserPen} text={t(`visitor.roles.${visitor.role}`)} />
         <Text variant="detail" color="textSecondary">
           {visitor.organization ?? t('visitor.title')}

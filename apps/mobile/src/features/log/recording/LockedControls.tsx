@@ -12,6 +12,7 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
   const { t } = useTranslation();
   const { recorder } = useDictationService();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const mainButtonSize = isCompact ? 'large' : 'huge';
 
   // This is not a sheet: iOS freezes when the recording ends by itself and two nested modals unmount together.
   if (isConfirmOpen) {
@@ -21,7 +22,7 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
         <Button
           label={t('dictation.keepRecording')}
           variant="solid"
-          size="huge"
+          size={mainButtonSize}
           onPress={() => setIsConfirmOpen(false)}
         />
         <Button label={t('dictation.cancelConfirm')} variant="danger" onPress={recorder.cancelRecording} />
@@ -37,7 +38,7 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
         <Button
           label={t('dictation.finish')}
           icon={CircleStop}
-          size={isCompact ? 'large' : 'huge'}
+          size={mainButtonSize}
           isBusy={isStopping}
           onPress={recorder.finishRecording}
         />

@@ -6,9 +6,9 @@ import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusBadge } from '../../../ui/feedback/StatusBadge';
-import { useBottomPadding } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Screen } from '../../../ui/layout/Screen';
+import { useBottomPadding } from '../../../ui/layout/use-bottom-padding';
 import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
@@ -38,19 +38,18 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
         paddingX="gutter"
         style={{ paddingTop: SPACING.md, paddingBottom }}
       >
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-          <Row gap="sm">
-            <Column isFlexible>
-              <Text variant="headline" role="heading">
-                {t('log.newEntry')}
-              </Text>
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
-                {[projectName, dayText].filter(Boolean).join(' · ')}
-              </Text>
-            </Column>
-            <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
-          </Row>
-        </MaxFontScaleContext>
+        <Row gap="sm">
+          <Column isFlexible>
+            <Text variant="headline" role="heading">
+              {t('log.newEntry')}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {[projectName, dayText].filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
+        </Row>
+
         <LiveTranscript
           finalText={recording.finalText}
           partialText={recording.partialText}
@@ -79,7 +78,12 @@ export function RecordingOverlay(): ReactElement | null {
   const recording = useStore(recorder.state, (state) => state.recording);
   if (!recording) return null;
 
-  const view = <RecordingView recording={recording} />;
+  // The view does not scroll.
+  const view = (
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <RecordingView recording={recording} />
+    </MaxFontScaleContext>
+  );
   return (
     <ColorSchemeContext value="dark">
       <Column fill="background" style={StyleSheet.absoluteFill}>

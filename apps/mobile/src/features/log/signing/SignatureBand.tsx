@@ -10,16 +10,18 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout/Box';
 import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 
 function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { day, signedAt, signerName, signerRole, strokes, isPending } = signature;
   const signingDay = getLocalDay(signedAt);
   const values = { day: formatDay(signingDay, 'numericDayMonth', useLanguage()), time: formatTime(signedAt) };
 
   return (
     <Row accessible gap="sm">
-      <Icon icon={BadgeCheck} size={28} color="success" />
+      {!isLargeText && <Icon icon={BadgeCheck} size={28} color="success" />}
       <Column isFlexible>
         <Text variant="label" color="success">
           {t(signingDay === day ? 'signing.signedAt' : 'signing.signedOn', values)}

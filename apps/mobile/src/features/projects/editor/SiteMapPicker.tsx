@@ -9,8 +9,8 @@ import { usePlatform } from '../../../platform/platform-context';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { FLOATING_SHADOW, SPACING } from '../../../ui/theme/metrics';
-import { useIsCompactHeight } from '../../../ui/theme/theme-context';
+import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
+import { MaxFontScaleContext, useIsCompactHeight } from '../../../ui/theme/theme-context';
 import { MyLocationButton } from './MyLocationButton';
 import { RadiusSlider } from './RadiusSlider';
 import { SitePin } from './SitePin';
@@ -44,11 +44,13 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
         />
         <SitePin />
         <Row fill="surface" radius="badge" paddingX="sm" paddingY="xs" style={styles.hint}>
-          <StatusLabel
-            color="text"
-            icon={hasLoadFailed ? MapPinOff : Move}
-            text={hasLoadFailed ? unavailableText : t('projects.moveMap')}
-          />
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <StatusLabel
+              color="text"
+              icon={hasLoadFailed ? MapPinOff : Move}
+              text={hasLoadFailed ? unavailableText : t('projects.moveMap')}
+            />
+          </MaxFontScaleContext>
         </Row>
         <Column style={styles.locationButton}>
           <MyLocationButton onLocate={onPinChange} />

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Row } from '../../../ui/layout/Box';
+import { MAX_BAR_FONT_SCALE } from '../../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
 
 export function ClosedProjectBanner({ project }: { project: Project }): ReactElement | null {
   const { t } = useTranslation();
@@ -14,7 +16,9 @@ export function ClosedProjectBanner({ project }: { project: Project }): ReactEle
   const day = formatRelativeDay(getLocalDay(project.closedAt));
   return (
     <Row aria-live="polite" fill="surfaceMuted" justify="center" paddingX="gutter" paddingY="sm">
-      <StatusLabel icon={Lock} color="text" text={t('projects.closedBanner', { day })} />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <StatusLabel icon={Lock} color="text" text={t('projects.closedBanner', { day })} />
+      </MaxFontScaleContext>
     </Row>
   );
 }
