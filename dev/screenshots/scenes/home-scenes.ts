@@ -59,6 +59,14 @@ export const homeScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--off-site');
   },
 
+  async 'home-locating'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker', { settings: { position: 'no_fix' } });
+    await pressButton(phone, 'Zapísať príchod');
+    await pressButton(phone, 'Beriem na vedomie');
+    await waitForText(phone, 'Zisťujeme polohu');
+    await captureScreen(phone, 'home--busy');
+  },
+
   async 'home-no-project'(demo, captureScreen) {
     await updateDemoDatabase(demo, (database) => [database.deleteFrom('projectMembers')]);
     const phone = await demo.openPhone('worker');

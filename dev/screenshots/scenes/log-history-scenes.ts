@@ -60,6 +60,9 @@ export const logHistoryScenes: Record<string, Scene> = {
     await captureScreen(phone, 'log-day--deleted-entry');
     await pressButton(phone, 'Hľadať v denníku');
     await captureScreen(phone, 'log-search--empty');
+    await fillField(phone, 'Text, materiál alebo stroj', 'azbest');
+    await waitForText(phone, 'Nič sme nenašli');
+    await captureScreen(phone, 'log-search--no-match');
     await fillField(phone, 'Text, materiál alebo stroj', 'vystuz');
     await waitForText(phone, 'Horváthová');
     await captureScreen(phone, 'log-search--results');

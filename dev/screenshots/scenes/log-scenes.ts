@@ -11,6 +11,7 @@ import type { Scene } from '../scene';
 
 const SENTENCE =
   'ráno sme liali betón do venca, tri a pol kubíka, bager tu bol do obeda a doviezli nám osem paliet tehál';
+const LIMIT_WARNING_MS = 270_000;
 
 export const logScenes: Record<string, Scene> = {
   async 'log-dictation'(demo, captureScreen) {
@@ -76,5 +77,33 @@ export const logScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podržte a diktujte');
     await waitForText(phone, 'Nahrávame zvuk');
     await captureScreen(phone, 'recording--offline');
+  },
+
+  async 'log-time-limit'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager', { settings: { sentence: SENTENCE } });
+    await openProject(phone);
+    await pressButton(phone, 'Podržte a diktujte');
+    await waitForText(phone, 'paliet tehál |');
+    await phone.evaluate((offsetMs) => {
+      const getRealNow = performance.now.bind(performance);
+      performance.now = () => getRealNow() + offsetMs;
+    }, LIMIT_WARNING_MS);
+    await waitForText(phone, /^4:3\d$/);
+    await captureScreen(phone, 'recording--near-limit');
+  },
+
+  async 'log-closed-project'(demo, captureScreen) {
+    const ownerPhone = await demo.openPhone('owner');
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await dictateSentence(phone);
+    await waitForText(phone, 'Zostane');
+    await openProject(ownerPhone);
+    await pressButton(ownerPhone, 'Ďalšie možnosti');
+    await pressButton(ownerPhone, 'Uzavrieť zákazku');
+    await waitForText(ownerPhone, 'Uzavrieť zákazku?');
+    await pressButton(ownerPhone, 'Uzavrieť zákazku');
+    await waitForText(phone, 'Zákazka je uzavretá. Znova');
+    await captureScreen(phone, 'log-draft--closed-project');
   },
 };

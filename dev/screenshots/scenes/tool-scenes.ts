@@ -85,5 +85,13 @@ export const toolScenes: Record<string, Scene> = {
     await registerOwner(demo, phone);
     await openTab(phone, 'Náradie');
     await captureScreen(phone, 'tool-list--empty');
+    await pressButton(phone, 'Pridať prvé náradie');
+    await fillField(phone, 'Názov náradia', 'Aku vŕtačka');
+    await pressButton(phone, 'Uložiť náradie');
+    await pressButton(phone, /^Prevziať$/);
+    await getControl(phone, 'Vrátiť do skladu').waitFor();
+    await captureScreen(phone, 'tool--sole-trader');
+    await pressButton(phone, 'Späť');
+    await captureScreen(phone, 'tool-list--sole-trader');
   },
 };
