@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
-import { usePreferences } from '../features/profile/preferences';
+import { usePreferences } from '../features/profile/use-preferences';
 import { createI18n } from '../i18n/create-i18n';
 import { usePlatform } from '../platform/platform-context';
 import { Column } from '../ui/layout/Box';

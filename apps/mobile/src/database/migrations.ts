@@ -62,6 +62,7 @@ const MIGRATIONS: string[][] = [
     `CREATE TABLE last_receipt (id INTEGER PRIMARY KEY CHECK (id = 1), idempotency_key TEXT NOT NULL)`,
     `CREATE TABLE uploads (
       id TEXT PRIMARY KEY,
+      kind TEXT NOT NULL,
       url TEXT NOT NULL,
       file_path TEXT NOT NULL,
       mime_type TEXT NOT NULL,

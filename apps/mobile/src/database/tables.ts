@@ -67,6 +67,7 @@ interface SentCommandsTable extends Pick<OutboxTable, 'idempotencyKey' | 'name' 
 export interface UploadsTable {
   /** The id of the record that the file belongs to. */
   id: string;
+  kind: 'photo' | 'logo';
   url: string;
   filePath: string;
   mimeType: string;

@@ -38,7 +38,7 @@ export async function hasOutboxPatches(database: Database, type: RecordType, id:
 
 export async function insertUpload(
   { transaction, changedTopics }: LocalWrite,
-  upload: Pick<Upload, 'id' | 'url' | 'filePath' | 'mimeType' | 'queuedAt'>,
+  upload: Pick<Upload, 'id' | 'kind' | 'url' | 'filePath' | 'mimeType' | 'queuedAt'>,
 ): Promise<void> {
   await transaction
     .insertInto('uploads')

@@ -4,7 +4,7 @@ import {
   createMaterialRow,
   findMaterialRowError,
   isEntryFormValid,
-  listStockMoves,
+  convertToStockMoves,
   parseEntryForm,
 } from '../../src/features/log/editor/entry-form';
 import { calculateStockAfter, listMatchingStockNames } from '../../src/features/materials/stock-matching';
@@ -88,7 +88,7 @@ test.for([
   { name: 'a delivery of 3 m³', row: { qtyText: '3', direction: 'in' }, remainingQty: 13 },
   { name: 'a row without a quantity', row: { qtyText: '' }, remainingQty: 10 },
 ] as const)('calculateStockAfter leaves $remainingQty of 10 m³ after $name', ({ row, remainingQty }) => {
-  const moves = listStockMoves([buildMaterialRow(row)]);
+  const moves = convertToStockMoves([buildMaterialRow(row)]);
 
   expect(calculateStockAfter(buildStock(['Betón']), moves)).toMatchObject([{ remainingQty }]);
 });

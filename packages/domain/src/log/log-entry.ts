@@ -3,7 +3,7 @@ import { type Geofence, isOnSite, type LocationFix } from '../projects/geofence'
 import type { Project } from '../projects/project';
 import { normalizeText } from '../text/search';
 import type { Day } from '../time/day';
-import { getInstantAtLocalTime, getLocalDay, type Instant } from '../time/local-time';
+import { getInstantAtLocalTime, getLocalDay, type Instant, NOON_MINUTE_OF_DAY } from '../time/local-time';
 import type { DetectedMaterial } from './formatted-log';
 import type { Visitor } from './visitor';
 import type { Weather } from './weather';
@@ -42,6 +42,11 @@ export interface VisitorEntryInput extends Pick<
   visitor: Visitor;
 }
 
+/** The input of an entry by a member or by a visitor. */
+export interface NewLogEntry extends LogEntryInput {
+  visitor?: Visitor;
+}
+
 /** The fields that an edit or a deletion replaces. `editedAt` and `editedBy` are `null` in the first revision. */
 export interface LogRevision extends Pick<
   LogEntryContent,
@@ -68,8 +73,6 @@ export interface LogEntry extends LogEntryContent, LogRevision {
   earlierRevisions: LogRevision[];
 }
 
-const NOON_MINUTE_OF_DAY = 12 * 60;
-
 export function isBackdated(entry: Pick<LogEntry, 'day' | 'createdAt'>): boolean {
   return entry.day < getLocalDay(entry.createdAt);
 }
@@ -86,7 +89,7 @@ export function isRecordedOffSite(site: Geofence, fix: LocationFix | null): fix 
 
 /** Creates the saved entry. `town` is the town of `input.fix`, or `null` when it is unknown. */
 export function createLogEntry(
-  { fix, visitor, ...content }: LogEntryInput & { visitor?: Visitor },
+  { fix, visitor, ...content }: NewLogEntry,
   { authorUid, project, town }: { authorUid: string; project: Project; town: string | null },
 ): LogEntry {
   const coordinates = { lat: fix?.lat ?? null, lng: fix?.lng ?? null };
@@ -108,7 +111,7 @@ export function createLogEntry(
 }
 
 /** A visitor writes only text. */
-export function convertToEntryInput(input: VisitorEntryInput): LogEntryInput & VisitorEntryInput {
+export function convertToEntryInput(input: VisitorEntryInput): NewLogEntry {
   return { ...input, rawTranscript: '', materials: [], machines: [], weather: null, fix: null };
 }
 

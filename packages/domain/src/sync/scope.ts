@@ -1,4 +1,4 @@
-/** Returns the id of the scope that holds the company and its members. */
+/** Returns the id of the scope that holds the company and its members, tools and tool moves. */
 export function getCompanyScopeId(companyId: string): string {
   return `company-${companyId}`;
 }

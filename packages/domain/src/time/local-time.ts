@@ -9,6 +9,8 @@ export interface Clock {
 
 export const TIME_ZONE = 'Europe/Bratislava';
 
+export const NOON_MINUTE_OF_DAY = 12 * 60;
+
 export const systemClock: Clock = { getNow: () => new Date().toISOString() };
 
 const localHourFormat = new Intl.DateTimeFormat('en-GB', { timeZone: TIME_ZONE, hour: 'numeric', hour12: false });

@@ -5,7 +5,7 @@ import { useAction } from '../../data/use-action';
 import { Icon } from '../../ui/Icon';
 import { SwitchRow } from '../../ui/input/SwitchRow';
 import { PermissionSheet } from '../../ui/sheets/PermissionSheet';
-import { useAlertSetting } from './alert-setting';
+import { useAlertSetting } from './use-alert-setting';
 
 /** Turns the task and chat alerts of this phone on or off. */
 export function AlertsRow(): ReactElement {

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useLanguage } from '../../i18n/use-language';
 import { isServerReachable } from '../../sync/sync-engine';
-import { useAlertSetting } from './alert-setting';
 import { startPushRegistration, startPushUnregistration } from './push-registration';
+import { useAlertSetting } from './use-alert-setting';
 
 /**
  * Keeps the server's push registration current, and opens tapped alerts. The token is also registered without the

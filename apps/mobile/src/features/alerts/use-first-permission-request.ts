@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useAction } from '../../data/use-action';
 import { useMembers } from '../members/member-queries';
-import { useAlertSetting } from './alert-setting';
+import { useAlertSetting } from './use-alert-setting';
 
 /** Requests the notification permission once, on the first screen with tasks or chat that has someone to alert. */
 export function useFirstPermissionRequest(): void {

@@ -30,20 +30,20 @@ export function ResendCodeButton({
   const { clock } = usePlatform();
   const [sentAt, setSentAt] = useState(() => clock.getNow());
   const remainingSeconds = useClock((now) => calculateRemainingSeconds(sentAt, now));
-  const codeRequest = useAction(async () => {
+  const requestNewCode = useAction(async () => {
     await resendCode();
     setSentAt(clock.getNow());
     onSent();
   });
 
-  if (remainingSeconds === 0 && !codeRequest.isPending)
-    return <TextButton icon={RefreshCw} label={t('auth.resendCode')} onPress={codeRequest.mutate} />;
+  if (remainingSeconds === 0 && !requestNewCode.isPending)
+    return <TextButton icon={RefreshCw} label={t('auth.resendCode')} onPress={requestNewCode.mutate} />;
 
   return (
     <Row gap="xs">
       <Icon icon={Timer} size={20} color="textSecondary" />
       <Text color="textSecondary" isTabular>
-        {codeRequest.isPending
+        {requestNewCode.isPending
           ? t('auth.sendingCode')
           : t('auth.resendCodeIn', { time: formatSexagesimal(remainingSeconds) })}
       </Text>

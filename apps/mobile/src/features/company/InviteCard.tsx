@@ -19,13 +19,13 @@ interface InviteCardProps {
   renewCode: () => Promise<void>;
 }
 
-/** The invite code of the company or of one member, with sharing and renewal. */
+/** The invite code of the company or of one member, with sharing and confirmRenewal. */
 export function InviteCard({ label, hint, inviteCode, renewCode }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
   const [isRenewalOpen, setIsRenewalOpen] = useState(false);
   const shareInvite = useAction(useShareInvite());
   const closeRenewal = (): void => setIsRenewalOpen(false);
-  const renewal = useAction(() => renewCode().then(closeRenewal));
+  const confirmRenewal = useAction(() => renewCode().then(closeRenewal));
 
   return (
     <Column fill="surface" radius="button" gap="md" padding="gutter">
@@ -51,7 +51,7 @@ export function InviteCard({ label, hint, inviteCode, renewCode }: InviteCardPro
           title={t('company.renewal.title')}
           text={t('company.renewal.text')}
           buttons={[
-            { label: t('company.renewal.submit'), isBusy: renewal.isPending, onPress: renewal.mutate },
+            { label: t('company.renewal.submit'), isBusy: confirmRenewal.isPending, onPress: confirmRenewal.mutate },
             { label: t('common.keep'), variant: 'neutral', onPress: closeRenewal },
           ]}
           onClose={closeRenewal}

@@ -15,7 +15,7 @@ export function TransferSheet({ successors, onClose }: { successors: Member[]; o
   const showToast = useToast();
   const [selectedUids, setSelectedUids] = useState<string[]>([]);
   const [uid = ''] = selectedUids;
-  const transfer = useAction(async () => {
+  const confirmTransfer = useAction(async () => {
     await transferOwnership(runtime, uid);
     showToast({ tone: 'success', text: t('company.transfer.done') });
   });
@@ -26,8 +26,8 @@ export function TransferSheet({ successors, onClose }: { successors: Member[]; o
       <Button
         label={t('company.transfer.title')}
         isDisabled={uid === ''}
-        isBusy={transfer.isPending}
-        onPress={transfer.mutate}
+        isBusy={confirmTransfer.isPending}
+        onPress={confirmTransfer.mutate}
       />
     </>
   );

@@ -4,7 +4,7 @@ import type { PickedImage } from '../../platform/image-picker';
 import type { MemberRuntime } from '../../sync/member-runtime';
 import { pickChangedFields } from '../../sync/pick-changed-fields';
 import { sendOnlineRequest } from '../../sync/send-online-request';
-import { insertUpload, listUploads, updateUpload, type Upload } from '../../sync/uploads';
+import { insertUpload, listUploads, updateUpload } from '../../sync/uploads';
 
 /** Sends only the differences from `original`, the version that the editor opened with. */
 export async function updateCompany(runtime: MemberRuntime, original: Company, fields: CompanyChanges): Promise<void> {
@@ -21,10 +21,6 @@ export async function updateCompany(runtime: MemberRuntime, original: Company, f
   );
 }
 
-export function isLogoUpload({ url }: Upload): boolean {
-  return url.startsWith('/logos/');
-}
-
 /** Queues the upload of a logo. It cancels the earlier ones, because a retry of one could overwrite this logo. */
 export function replaceLogo(runtime: MemberRuntime, { filePath }: PickedImage): Promise<void> {
   const { services, companyId } = runtime;
@@ -32,10 +28,21 @@ export function replaceLogo(runtime: MemberRuntime, { filePath }: PickedImage): 
   const { url } = buildRequest(ENDPOINTS.uploadLogo, { companyId, logoId });
 
   return runtime.runAction(async (write) => {
-    const earlierUploads = (await listUploads(write.transaction)).filter(isLogoUpload);
+    const earlierUploads = (await listUploads(write.transaction)).filter(({ kind }) => kind === 'logo');
     for (const { id } of earlierUploads) await updateUpload(write, id, { status: 'cancelled' });
-    await insertUpload(write, { id: logoId, url, filePath, mimeType: 'image/png', queuedAt: services.clock.getNow() });
+    await insertUpload(write, {
+      id: logoId,
+      kind: 'logo',
+      url,
+      filePath,
+      mimeType: 'image/png',
+      queuedAt: services.clock.getNow(),
+    });
   });
+}
+
+export function cancelLogoUpload(runtime: MemberRuntime, logoId: string): Promise<void> {
+  return runtime.runAction((write) => updateUpload(write, logoId, { status: 'cancelled' }));
 }
 
 export function completeInviteStep({ store }: MemberRuntime): Promise<void> {

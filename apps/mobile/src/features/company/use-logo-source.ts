@@ -5,14 +5,13 @@ import type { ImageSource } from '../../platform/native-views';
 import { isServerReachable } from '../../sync/sync-engine';
 import { isUploadUnsent } from '../../sync/uploads';
 import { useCurrentMember } from '../members/current-member';
-import { isLogoUpload } from './company-actions';
 
 /** Returns the queued logo, or else the server's once it is cached; `null` while there is no image to show. */
 export function useLogoSource(): ImageSource | null {
   const { api, services, uid } = useRuntime();
   const { logoUrl } = useCurrentMember().company;
   const isReachable = useSyncState(isServerReachable);
-  const queuedLogo = useUploads().data?.find((upload) => isLogoUpload(upload) && isUploadUnsent(upload));
+  const queuedLogo = useUploads().data?.find((upload) => upload.kind === 'logo' && isUploadUnsent(upload));
   const remoteSource = logoUrl === null ? null : api.getImageSource(logoUrl);
   const { data: isCached } = useQuery({
     // `isReachable` repeats a failed download after reconnection.

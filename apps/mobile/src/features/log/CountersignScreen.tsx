@@ -18,7 +18,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { listDayItems } from './day/day-items';
 import { DayItemView } from './day/DayItemView';
-import { DaySummary } from './day/DaySummary';
+import { DaySummaryView } from './day/DaySummaryView';
 import { type DayLog, getDayLog } from './log-queries';
 import { signDay } from './signing/sign-day';
 import { SignatureBand } from './signing/SignatureBand';
@@ -32,7 +32,7 @@ function ReadOnlyDay({ dayLog }: { dayLog: DayLog }): ReactElement {
   return (
     <Column fill="surface" style={{ marginHorizontal: -SPACING.gutter }}>
       <Column paddingX="gutter" paddingY="md">
-        <DaySummary content={dayLog} />
+        <DaySummaryView content={dayLog} />
       </Column>
       <SignatureBand signatures={dayLog.signatures} />
       {listDayItems({ ...dayLog, drafts: [] }).map((item) => (

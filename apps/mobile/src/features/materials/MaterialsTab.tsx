@@ -14,8 +14,8 @@ import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Separator } from '../../ui/layout/Separator';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
 import { MaterialActionBar } from './MaterialActionBar';
-import { MaterialRow } from './MaterialRow';
 import { useStock } from './stock-queries';
+import { StockItemRow } from './StockItemRow';
 
 const SKELETON = <ListSkeleton leadingSize={0} />;
 
@@ -33,7 +33,10 @@ function StockList({ projectId, stock }: { projectId: string; stock: StockItem[]
       data={[...negativeItems, ...otherItems]}
       renderItem={({ item }) => (
         <>
-          <MaterialRow item={item} onPress={() => navigation.navigate('Material', { projectId, stockKey: item.key })} />
+          <StockItemRow
+            item={item}
+            onPress={() => navigation.navigate('Material', { projectId, stockKey: item.key })}
+          />
           <Separator />
         </>
       )}

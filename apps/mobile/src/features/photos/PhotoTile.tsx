@@ -39,7 +39,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
   const runtime = useRuntime();
   const upload = useUpload(photo.id);
   const status = useUploadStatus(photo.id);
-  const retry = useAction(() => retryUpload(runtime, photo.id));
+  const submitRetry = useAction(() => retryUpload(runtime, photo.id));
   const isCheckbox = isSelected !== undefined;
   const isAnnotated = photo.shapes.length > 0;
   const source = useThumbnailSource(photo.id, photo.thumbnailUrl);
@@ -58,7 +58,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
       disabled={!onPress}
       fill="surfaceMuted"
       style={{ borderRadius: radius && RADIUS[radius] }}
-      onPress={() => (upload?.status === 'failed' && !isCheckbox ? retry.mutate() : onPress?.())}
+      onPress={() => (upload?.status === 'failed' && !isCheckbox ? submitRetry.mutate() : onPress?.())}
     >
       <Square size={size} gap="xs">
         <Square size={size} style={StyleSheet.absoluteFill}>

@@ -1,13 +1,13 @@
 import { type Day, getProjectScopeId, type Photo } from '@logbook/domain';
-import { sql } from 'kysely';
 import { listRecords, type Local, readEntities, selectRecords } from '../../database/record-queries';
 import { ATTACHMENT_KEY_PREFIX, getSortKey } from '../../database/sort-keys';
 import type { Database } from '../../database/tables';
+import { countRecordsByDay } from '../log/calendar/day-activity-queries';
 
 export interface PhotoPage {
   photos: Local<Photo>[];
   /** The total of each day of `photos`, including the photos on other pages. */
-  dayCounts: { day: Day; photoCount: number }[];
+  dayCounts: [Day, number][];
   nextCursor: string | null;
 }
 
@@ -44,9 +44,10 @@ export async function getPhotoPage(database: Database, projectId: string, cursor
   if (!newestPhoto || !oldestPhoto) return { photos, dayCounts: [], nextCursor: null };
 
   const days = { from: oldestPhoto.day, to: newestPhoto.day };
-  const dayCounts = await selectRecords(database, 'photo', { scopeId: getProjectScopeId(projectId), days })
-    .select([sql<Day>`substr(sort_key, 1, 10)`.as('day'), sql<number>`count(*)`.as('photoCount')])
-    .groupBy('day')
-    .execute();
-  return { photos, dayCounts, nextCursor: photos.length === PAGE_SIZE ? getSortKey('photo', oldestPhoto) : null };
+  const countByDay = await countRecordsByDay(database, 'photo', { projectId, days });
+  return {
+    photos,
+    dayCounts: [...countByDay],
+    nextCursor: photos.length === PAGE_SIZE ? getSortKey('photo', oldestPhoto) : null,
+  };
 }

@@ -37,7 +37,7 @@ function PermissionCard({ name, status, onRequested }: PermissionState & { onReq
   const reason = t(`profile.permissions.${name}.reason`);
   const allowLabel = t(`profile.permissions.${name}.allow`);
   const { requestPermission, permissionSheet } = usePermissionRequest(name, { title: allowLabel, reason });
-  const request = useAction(() => requestPermission().then(onRequested));
+  const requestAccess = useAction(() => requestPermission().then(onRequested));
 
   return (
     <Column fill="surface" radius="button" gap="md" padding="gutter">
@@ -51,7 +51,9 @@ function PermissionCard({ name, status, onRequested }: PermissionState & { onReq
       <Text variant="detail" color="textSecondary">
         {reason}
       </Text>
-      {status !== 'granted' && <Button label={allowLabel} variant="neutral" size="small" onPress={request.mutate} />}
+      {status !== 'granted' && (
+        <Button label={allowLabel} variant="neutral" size="small" onPress={requestAccess.mutate} />
+      )}
       {status !== 'granted' && permissionSheet}
     </Column>
   );

@@ -18,9 +18,9 @@ import { useCurrentMember, useHasRole } from '../members/current-member';
 import { AccountSection } from './AccountSection';
 import { PermissionsRow } from './PermissionsRow';
 import { PreferenceRow } from './PreferenceRow';
-import { usePreferences } from './preferences';
 import { updateProfile } from './profile-actions';
 import { ProfileHeader } from './ProfileHeader';
+import { usePreferences } from './use-preferences';
 import { useSyncSummary } from './use-sync-summary';
 
 export function ProfileScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { FailureDetails } from '../../data/FailureDetails';
 import { useRuntime } from '../../data/runtime-context';
 import type { Upload } from '../../sync/uploads';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
-import { isLogoUpload } from '../company/company-actions';
+import { cancelLogoUpload } from '../company/company-actions';
 import { deletePhoto, retryUpload } from '../photos/photo-actions';
 import { useUploadStatus } from '../photos/use-upload-status';
 import { UnsentItemCard } from './UnsentItemCard';
@@ -15,16 +15,17 @@ export function UploadItem({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const status = useUploadStatus(upload.id);
+  const isLogo = upload.kind === 'logo';
 
   return (
-    <UnsentItemCard title={t(isLogoUpload(upload) ? 'company.logo' : 'photos.photo')} recordedAt={upload.queuedAt}>
+    <UnsentItemCard title={t(isLogo ? 'company.logo' : 'photos.photo')} recordedAt={upload.queuedAt}>
       <UnsentPhoto photoId={upload.id} />
       {upload.status === 'failed' ? (
         <FailureDetails
           key={upload.id}
           errorCode={upload.errorCode}
           onRetry={() => retryUpload(runtime, upload.id)}
-          onDiscard={() => deletePhoto(runtime, upload.id)}
+          onDiscard={() => (isLogo ? cancelLogoUpload(runtime, upload.id) : deletePhoto(runtime, upload.id))}
         />
       ) : (
         status && <StatusLabel color={status.tone} icon={status.icon} text={status.text} />

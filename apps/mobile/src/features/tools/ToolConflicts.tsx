@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { deleteOutboxEntry } from '../../sync/outbox';
+import { discardOutboxEntry } from '../../sync/outbox-actions';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
 import { type ToolMoveEntry, useTool, useToolConflicts } from './tool-queries';
@@ -14,7 +14,7 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
   const runtime = useRuntime();
   const { data: tool } = useTool(entry.input.toolId);
   const statusText = useStatusText(tool);
-  const discardEntry = useAction(() => runtime.runAction((write) => deleteOutboxEntry(write, entry.idempotencyKey)));
+  const discardEntry = useAction(() => discardOutboxEntry(runtime, entry));
   if (!tool) return null;
 
   return (

@@ -67,7 +67,10 @@ export function useEndingRentals(today: Day): UseQueryResult<Tool[]> {
 export type ToolMoveEntry = Extract<OutboxEntry, { name: 'moveTool' }>;
 
 function isToolConflict(entry: OutboxEntry): entry is ToolMoveEntry {
-  return entry.errorCode === 'tool_holder_changed' || entry.errorCode === 'tool_status_changed';
+  return (
+    entry.name === 'moveTool' &&
+    (entry.errorCode === 'tool_holder_changed' || entry.errorCode === 'tool_status_changed')
+  );
 }
 
 /** Returns the moves that the server rejected because another phone had moved the tool first. */

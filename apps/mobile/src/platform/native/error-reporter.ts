@@ -10,9 +10,18 @@ function redactException({ type, mechanism, stacktrace }: Exception): Exception 
 
 /** Copies an allowlist of fields, because messages, extra data and request details can quote user content. */
 function redactEvent(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta, tags } = event;
   return {
-    ...{ type, event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta, tags },
+    type: event.type,
+    event_id: event.event_id,
+    timestamp: event.timestamp,
+    level: event.level,
+    platform: event.platform,
+    release: event.release,
+    dist: event.dist,
+    environment: event.environment,
+    sdk: event.sdk,
+    debug_meta: event.debug_meta,
+    tags: event.tags,
     user: { id: event.user?.id },
     contexts: { os: event.contexts?.os, device: { model: event.contexts?.device?.model } },
     exception: { values: event.exception?.values?.map(redactException) },

@@ -72,6 +72,7 @@ async function downloadFile(transfer: FileTransfer): Promise<HttpResponse & { co
 }
 
 export const fileStore: FileStore = {
+  // Both functions are synchronous; `then` turns their exceptions into rejections.
   hasFile: (filePath) => Promise.resolve(filePath).then(hasContent),
   deletePath: (path) => Promise.resolve(path).then(deleteEntry),
   uploadFile,

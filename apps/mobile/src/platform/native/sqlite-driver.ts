@@ -12,5 +12,6 @@ function openConnection(fileName: string): SqliteConnection {
 }
 
 export const sqliteDriver: SqliteDriver = {
+  // `openConnection` is synchronous; `then` turns its exception into a rejection.
   openDatabase: (fileName) => Promise.resolve(fileName).then(openConnection),
 };

@@ -1,4 +1,11 @@
-import { type Day, getInstantAtLocalTime, getLocalDay, getLocalMinuteOfDay, type Instant } from '@logbook/domain';
+import {
+  type Day,
+  getInstantAtLocalTime,
+  getLocalDay,
+  getLocalMinuteOfDay,
+  type Instant,
+  NOON_MINUTE_OF_DAY,
+} from '@logbook/domain';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
@@ -14,8 +21,6 @@ interface PickerProps<Value> {
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
-
-const NOON_MINUTE_OF_DAY = 12 * 60;
 
 /** Android's dialog, or the iOS wheels in a sheet. It is open for as long as it is mounted. */
 function SystemPicker({

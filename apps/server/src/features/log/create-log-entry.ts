@@ -1,4 +1,4 @@
-import { createLogEntry, getWeatherInstant, hasRevision, isRecordedOffSite, type LogEntryInput } from '@logbook/domain';
+import { createLogEntry, getWeatherInstant, hasRevision, isRecordedOffSite, type NewLogEntry } from '@logbook/domain';
 import type { PreparationContext } from '../../database/command-handler';
 import type { WriteContext, WriteStep } from '../../database/write-context';
 import { assertDayHasStarted } from '../../errors/assert-day-has-started';
@@ -8,7 +8,7 @@ import { lookUpTown, lookUpWeather } from './location-lookups';
 import { insertLogEntry, listLogEntriesByIds } from './log-entry-queries';
 import { recordRevision } from './record-revision';
 
-async function saveLogEntry(context: WriteContext, input: LogEntryInput, town: string | null): Promise<void> {
+async function saveLogEntry(context: WriteContext, input: NewLogEntry, town: string | null): Promise<void> {
   const { database, caller } = context;
   const project = await getWritableProject(context, input.projectId);
   assertDayHasStarted(context, input.day);
@@ -23,7 +23,7 @@ async function saveLogEntry(context: WriteContext, input: LogEntryInput, town: s
 }
 
 /** Looks up missing weather for the site, and the town of an off-site position. */
-export async function prepareLogEntry(preparation: PreparationContext, input: LogEntryInput): Promise<WriteStep> {
+export async function prepareLogEntry(preparation: PreparationContext, input: NewLogEntry): Promise<WriteStep> {
   const { services } = preparation;
   const site = await findExpectedSite(preparation, input.projectId);
   if (!site) return (context) => saveLogEntry(context, input, null);

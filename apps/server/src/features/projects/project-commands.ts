@@ -3,12 +3,12 @@ import type { CommandHandlers } from '../../database/command-handler';
 import type { WriteContext } from '../../database/write-context';
 import { updateShiftProjectName } from '../attendance/shift-queries';
 import { createShiftChange } from '../attendance/shift-records';
-import { updateProjectDetails } from './project-details';
 import { closeProject, deleteProject, reopenProject } from './project-lifecycle';
 import { addProjectMembers, removeProjectMembers } from './project-members';
 import { getWritableProject } from './get-writable-project';
 import { insertProject, updateProjectFields } from './project-queries';
 import { createProjectChange } from './project-records';
+import { updateProjectDetails } from './update-project-details';
 
 async function createProject(context: WriteContext, { memberUids, ...project }: ProjectInput): Promise<void> {
   await insertProject(context.database, { ...project, companyId: context.caller.companyId });

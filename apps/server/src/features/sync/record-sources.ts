@@ -10,7 +10,7 @@ import { logEntryRecordSource } from '../log/log-entry-records';
 import { materialMoveRecordSource } from '../materials/material-move-records';
 import { memberRecordSource } from '../members/member-records';
 import { photoRecordSource } from '../photos/photo-records';
-import { projectDetailsRecordSource } from '../projects/project-details';
+import { projectDetailsRecordSource } from '../projects/project-details-records';
 import { projectRecordSource } from '../projects/project-records';
 import { taskRecordSource } from '../tasks/task-records';
 import { toolMoveRecordSource, toolRecordSource } from '../tools/tool-records';

@@ -30,10 +30,10 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
   const attachment = usePhotoAttachment({ projectId, kind: 'message' });
   const [text, setText] = useState(initialText);
   const storeDraft = useAction((draftText: string) => storeDraftText(runtime, projectId, draftText));
-  const submission = useAction((content: Omit<MessageInput, 'id'>) => sendMessage(runtime, content));
+  const submitMessage = useAction((content: Omit<MessageInput, 'id'>) => sendMessage(runtime, content));
 
   // The draft query lags behind the submission, and a second press must not send the photo again.
-  const isPhotoSubmitted = !submission.isError && submission.variables?.photoId === attachment.draft?.id;
+  const isPhotoSubmitted = !submitMessage.isError && submitMessage.variables?.photoId === attachment.draft?.id;
   const photoDraft = isPhotoSubmitted ? undefined : attachment.draft;
   const isPhotoBusy = attachment.busySource !== undefined;
   const { length } = text.trim();
@@ -50,7 +50,7 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
   /** Empties the field at once, so that the user can type on, and restores the text if storing fails. */
   function handleSend(): void {
     setText('');
-    submission.mutate(
+    submitMessage.mutate(
       { projectId, text, photoId: photoDraft?.id ?? null },
       { onError: () => setText((laterText) => text + laterText) },
     );

@@ -38,8 +38,12 @@ export async function countRecordsByDay(
   return new Map(rows.map(({ day, recordCount }) => [day, recordCount]));
 }
 
-/** Returns the days on which somebody worked, by project id. */
-async function listWorkedDays(database: Database, companyId: string, days: DayRange): Promise<Map<string, DayKey[]>> {
+/** A worked day has a shift that is not discarded. */
+async function getWorkedDaysByProjectId(
+  database: Database,
+  companyId: string,
+  days: DayRange,
+): Promise<Map<string, DayKey[]>> {
   // With one status per query, SQLite reads only the index `shifts_by_status` and parses no record.
   const queries = WORKED_SHIFT_STATUSES.map((status) =>
     selectRecords(database, 'shift', { scopeId: getAttendanceScopeId(companyId), days, fields: { status } })
@@ -70,7 +74,7 @@ export async function listProjectActivities(
   companyId: string,
   filter: { projectId: string; days: DayRange },
 ): Promise<DayActivity[]> {
-  const workedDays = await listWorkedDays(database, companyId, filter.days);
+  const workedDays = await getWorkedDaysByProjectId(database, companyId, filter.days);
   return listDayActivities(database, filter, workedDays.get(filter.projectId));
 }
 
@@ -88,7 +92,7 @@ export function useDayActivities(projectId: string, days: DayRange): DayActivity
 export async function listRecentMissingDays(database: Database, companyId: string, today: Day): Promise<DayKey[]> {
   const days = { from: addDays(today, -RECENT_DAY_COUNT), to: today };
   const missingDays: DayKey[] = [];
-  for (const [projectId, workedDays] of await listWorkedDays(database, companyId, days)) {
+  for (const [projectId, workedDays] of await getWorkedDaysByProjectId(database, companyId, days)) {
     for (const activity of await listDayActivities(database, { projectId, days }, workedDays)) {
       if (getDayStatus(activity, today) === 'missing') missingDays.push({ projectId, day: activity.day });
     }

@@ -12,7 +12,7 @@ import { type DayItem, listDayItems } from './day-items';
 import { DayFooter } from './DayFooter';
 import { DayHeader, type DayViewProps } from './DayHeader';
 import { DayItemView } from './DayItemView';
-import { DaySummary } from './DaySummary';
+import { DaySummaryView } from './DaySummaryView';
 
 function renderItem({ item }: { item: DayItem }): ReactElement {
   return <DayItemView item={item} />;
@@ -30,7 +30,7 @@ export function DayEntryList(props: DayViewProps): ReactElement {
     <>
       <Column gap="sm" paddingX="gutter" paddingY="md">
         <DayHeader {...props} />
-        <DaySummary content={dayLog} isProjectClosed={isProjectClosed} />
+        <DaySummaryView content={dayLog} isProjectClosed={isProjectClosed} />
       </Column>
       {dayLog.signatures.length > 0 ? <SignatureBand signatures={dayLog.signatures} /> : <Separator />}
     </>

@@ -12,6 +12,7 @@ async function captureSegment(capture: Capture, onText: (text: RecognizedText) =
     isTranscribed: false,
   };
   const startedAtMs = performance.now();
+  // An object, because TypeScript narrows a `let` that only a callback assigns to its initial value.
   const runState = { isStopping: false };
 
   function savePartialSegment(transcript: string): void {

@@ -35,6 +35,7 @@ export function createDeviceTranscriber(
 
     const recognition = recognizeSpeech(speechRecognizer, { kind: 'file', audioPath, sampleRateHz });
     currentRecognition = recognition;
+    // An object, because TypeScript narrows a `let` that only a callback assigns to its initial value.
     const timeout = { hasExpired: false };
     const timer = setTimeout(() => {
       timeout.hasExpired = true;

@@ -10,7 +10,7 @@ import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { type MaterialChoice, MaterialNameSheet } from '../../materials/MaterialNameSheet';
 import { calculateStockAfter } from '../../materials/stock-matching';
 import { useStock } from '../../materials/stock-queries';
-import { listStockMoves, type MaterialRow } from './entry-form';
+import { convertToStockMoves, type MaterialRow } from './entry-form';
 import { MaterialRowEditor } from './MaterialRowEditor';
 
 interface MaterialsSectionProps {
@@ -33,7 +33,7 @@ export function MaterialsSection({
   const { data: stock } = useStock(projectId);
   const [namedRow, setNamedRow] = useState<MaterialRow | null>(null);
   const reversedMoves = savedMoves.map((move) => ({ ...move, qty: -move.qty }));
-  const resultingStock = stock && calculateStockAfter(stock, [...reversedMoves, ...listStockMoves(rows)]);
+  const resultingStock = stock && calculateStockAfter(stock, [...reversedMoves, ...convertToStockMoves(rows)]);
 
   function updateRow(rowId: string, changes: Partial<MaterialRow>): void {
     onChange(rows.map((row) => (row.id === rowId ? { ...row, ...changes } : row)));

@@ -91,7 +91,7 @@ export function getEntryChanges(initialForm: EntryForm, form: EntryForm): EntryC
 }
 
 /** Returns the stock moves that confirming `rows` would create. */
-export function listStockMoves(rows: MaterialRow[]): StockMove[] {
+export function convertToStockMoves(rows: MaterialRow[]): StockMove[] {
   return rows.flatMap(({ name, unit, direction, qtyText }) => {
     const qty = parseQuantity(qtyText);
     return qty === null || unit === null ? [] : [{ name, unit, direction, qty }];

@@ -1,37 +1,32 @@
-import { getCurrentRevision, getProjectScopeId, listMaterialMoves, type LogEntry } from '@logbook/domain';
-import type { RecordPatch } from '../../../sync/rebuild-record';
+import { getCurrentRevision, listMaterialMoves, type LogEntry } from '@logbook/domain';
+import { getProjectRecordKey, type RecordPatch } from '../../../sync/rebuild-record';
 
-function listMoveCreations(entry: LogEntry, scopeId: string): RecordPatch[] {
+function listMoveCreations(entry: LogEntry): RecordPatch[] {
   return listMaterialMoves(entry).map((move) => ({
-    type: 'materialMove',
-    id: move.id,
-    scopeId,
+    ...getProjectRecordKey('materialMove', move),
     operation: 'create',
     data: move,
   }));
 }
 
+function listMoveDeletions(entry: LogEntry): RecordPatch[] {
+  return listMaterialMoves(entry).map((move) => ({
+    ...getProjectRecordKey('materialMove', move),
+    operation: 'delete',
+    data: null,
+  }));
+}
+
 export function listNewEntryPatches(entry: LogEntry): RecordPatch[] {
-  const scopeId = getProjectScopeId(entry.projectId);
-  return [
-    { type: 'logEntry', id: entry.id, scopeId, operation: 'create', data: entry },
-    ...listMoveCreations(entry, scopeId),
-  ];
+  return [{ ...getProjectRecordKey('logEntry', entry), operation: 'create', data: entry }, ...listMoveCreations(entry)];
 }
 
 /** Replaces the revision and the material moves of `entry` with those of `revisedEntry`. */
 export function listRevisionPatches(entry: LogEntry, revisedEntry: LogEntry): RecordPatch[] {
-  const scopeId = getProjectScopeId(entry.projectId);
   const data = { ...getCurrentRevision(revisedEntry), earlierRevisions: revisedEntry.earlierRevisions };
   return [
-    { type: 'logEntry', id: entry.id, scopeId, operation: 'update', data },
-    ...listMaterialMoves(entry).map(({ id }): RecordPatch => ({
-      type: 'materialMove',
-      id,
-      scopeId,
-      operation: 'delete',
-      data: null,
-    })),
-    ...listMoveCreations(revisedEntry, scopeId),
+    { ...getProjectRecordKey('logEntry', entry), operation: 'update', data },
+    ...listMoveDeletions(entry),
+    ...listMoveCreations(revisedEntry),
   ];
 }

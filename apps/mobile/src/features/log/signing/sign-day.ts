@@ -1,13 +1,7 @@
-import {
-  ApiError,
-  createDaySignature,
-  type DaySignatureInput,
-  getContentToSign,
-  getProjectScopeId,
-} from '@logbook/domain';
+import { ApiError, createDaySignature, type DaySignatureInput, getContentToSign } from '@logbook/domain';
 import { findRecord } from '../../../database/record-queries';
 import type { MemberRuntime } from '../../../sync/member-runtime';
-import type { RecordPatch } from '../../../sync/rebuild-record';
+import { getProjectRecordKey, type RecordPatch } from '../../../sync/rebuild-record';
 import { type DayLog, listDaySignatures } from '../log-queries';
 
 /** Signs exactly `dayLog`, which must be what the signer had on the screen. */
@@ -18,7 +12,6 @@ export function signDay(
 ): Promise<void> {
   const { createId, clock } = runtime.services;
   const { projectId, day } = dayLog;
-  const scopeId = getProjectScopeId(projectId);
   const input: DaySignatureInput = { id: createId(), projectId, day, ...signer, ...getContentToSign(dayLog) };
 
   return runtime.runAction(async ({ transaction, enqueueCommand }) => {
@@ -33,16 +26,17 @@ export function signDay(
       refusedItemCount: 0,
     });
     const photoPatches = input.photoIds.map((id): RecordPatch => ({
-      type: 'photo',
-      id,
-      scopeId,
+      ...getProjectRecordKey('photo', { id, projectId }),
       operation: 'update',
       data: { isSigned: true },
     }));
     await enqueueCommand({
       name: 'signDay',
       input,
-      patches: [{ type: 'daySignature', id: input.id, scopeId, operation: 'create', data: signature }, ...photoPatches],
+      patches: [
+        { ...getProjectRecordKey('daySignature', input), operation: 'create', data: signature },
+        ...photoPatches,
+      ],
     });
   });
 }

@@ -19,13 +19,18 @@ export function DeactivationRow({ member }: { member: Member }): ReactElement {
   const runtime = useRuntime();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
-  const deactivation = useAction(() => deactivateMember(runtime, member.uid).then(closeSheet));
+  const confirmDeactivation = useAction(() => deactivateMember(runtime, member.uid).then(closeSheet));
   const label = t('members.deactivation.submit');
 
   const actions = (
     <>
       <ConnectionNotice />
-      <Button label={label} variant="danger" isBusy={deactivation.isPending} onPress={deactivation.mutate} />
+      <Button
+        label={label}
+        variant="danger"
+        isBusy={confirmDeactivation.isPending}
+        onPress={confirmDeactivation.mutate}
+      />
     </>
   );
 

@@ -14,7 +14,7 @@ export function PersonalInviteCard({ member: { uid, inviteCode } }: { member: Me
   const { t } = useTranslation();
   const runtime = useRuntime();
   const renewCode = (): Promise<void> => renewPersonalInviteCode(runtime, uid);
-  const creation = useAction(renewCode);
+  const createCode = useAction(renewCode);
   const label = t('members.personalCode.title');
   const hint = t('members.personalCode.hint');
   if (inviteCode) return <InviteCard label={label} hint={hint} inviteCode={inviteCode} renewCode={renewCode} />;
@@ -30,8 +30,8 @@ export function PersonalInviteCard({ member: { uid, inviteCode } }: { member: Me
       <Button
         label={t('members.personalCode.create')}
         icon={UserPlus}
-        isBusy={creation.isPending}
-        onPress={creation.mutate}
+        isBusy={createCode.isPending}
+        onPress={createCode.mutate}
       />
     </Column>
   );

@@ -12,7 +12,7 @@ import { reactivateMember } from '../membership-actions';
 export function ReactivationCard({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const reactivation = useAction(() => reactivateMember(runtime, member.uid));
+  const submitReactivation = useAction(() => reactivateMember(runtime, member.uid));
 
   return (
     <>
@@ -25,8 +25,8 @@ export function ReactivationCard({ member }: { member: Member }): ReactElement {
       <Button
         label={t('members.deactivation.undo')}
         icon={UserCheck}
-        isBusy={reactivation.isPending}
-        onPress={reactivation.mutate}
+        isBusy={submitReactivation.isPending}
+        onPress={submitReactivation.mutate}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose: () => 
   const runtime = useRuntime();
   const { data: members = [] } = useMembers();
   const [role, setRole] = useState(member.role);
-  const roleChange = useAction(() => changeMemberRole(runtime, member.uid, role).then(onClose));
+  const saveRole = useAction(() => changeMemberRole(runtime, member.uid, role).then(onClose));
   const isLocked = isLastOwner(members, member.uid);
 
   const actions = (
@@ -27,8 +27,8 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose: () => 
       <Button
         label={t('members.changeRole')}
         isDisabled={isLocked || role === member.role}
-        isBusy={roleChange.isPending}
-        onPress={roleChange.mutate}
+        isBusy={saveRole.isPending}
+        onPress={saveRole.mutate}
       />
     </>
   );

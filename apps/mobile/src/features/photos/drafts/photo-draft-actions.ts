@@ -1,5 +1,6 @@
-import { createPhotoFields, createQueuedPhoto, getOriginalUrl, getProjectScopeId } from '@logbook/domain';
+import { createPhotoFields, createQueuedPhoto, getOriginalUrl } from '@logbook/domain';
 import type { ActionWrite, MemberRuntime } from '../../../sync/member-runtime';
+import { getProjectRecordKey } from '../../../sync/rebuild-record';
 import { insertUpload } from '../../../sync/uploads';
 import { getProject } from '../../projects/project-queries';
 import { deletePhotoDraft } from './photo-draft-table';
@@ -20,9 +21,16 @@ export async function savePhotoDraft(runtime: MemberRuntime, write: ActionWrite,
   await write.enqueueCommand({
     name: 'createPhoto',
     input,
-    patches: [{ type: 'photo', id, scopeId: getProjectScopeId(projectId), operation: 'create', data: photo }],
+    patches: [{ ...getProjectRecordKey('photo', photo), operation: 'create', data: photo }],
   });
-  await insertUpload(write, { id, url, filePath, mimeType: 'image/jpeg', queuedAt: runtime.services.clock.getNow() });
+  await insertUpload(write, {
+    id,
+    kind: 'photo',
+    url,
+    filePath,
+    mimeType: 'image/jpeg',
+    queuedAt: runtime.services.clock.getNow(),
+  });
 }
 
 export function savePhotoDrafts(runtime: MemberRuntime, draftIds: string[]): Promise<void> {

@@ -28,20 +28,20 @@ export function usePhotoCapture(
     reason: t('photos.permissionReason'),
   });
 
-  const capture = useAction(async (source: PhotoSource) => {
+  const startCapture = useAction(async (source: PhotoSource) => {
     if (source === 'camera' && !(await requestPermission())) return;
     const draftIds = await capturePhotos(runtime, target, source);
     if (draftIds.length > 0) await onCapture(draftIds);
   });
 
   function openSource(source: PhotoSource): void {
-    if (!capture.isPending) capture.mutate(source);
+    if (!startCapture.isPending) startCapture.mutate(source);
   }
 
   return {
     takePhoto: () => openSource('camera'),
     pickPhotos: () => openSource('gallery'),
-    busySource: capture.isPending ? capture.variables : undefined,
+    busySource: startCapture.isPending ? startCapture.variables : undefined,
     permissionSheet,
   };
 }

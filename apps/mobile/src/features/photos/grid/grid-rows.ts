@@ -11,7 +11,7 @@ export type GridRow =
 /** Returns a header for each day of `pages`, followed by that day's photos in rows of `COLUMN_COUNT`. */
 export function listGridRows(pages: PhotoPage[]): GridRow[] {
   const photos = pages.flatMap((page) => page.photos);
-  const countByDay = new Map(pages.flatMap((page) => page.dayCounts).map(({ day, photoCount }) => [day, photoCount]));
+  const countByDay = new Map(pages.flatMap((page) => page.dayCounts));
   const rows: GridRow[] = [];
   for (const [day, dayPhotos] of groupBy(photos, (photo) => photo.day)) {
     rows.push({ type: 'header', key: day, day, photoCount: countByDay.get(day) ?? dayPhotos.length });

@@ -33,7 +33,7 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
   const showFailure = useFailureFeedback();
   const upload = useUpload(photo.id);
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
-  const share = useAction(async () => {
+  const shareCurrentPhoto = useAction(async () => {
     if (!(await sharePhoto(runtime, photo, upload))) showFailure(t('photos.shareAfterUpload'));
   });
 
@@ -58,7 +58,12 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
           </Row>
         )}
 
-        <Button label={t('photos.share')} icon={ShareIcon} isBusy={share.isPending} onPress={share.mutate} />
+        <Button
+          label={t('photos.share')}
+          icon={ShareIcon}
+          isBusy={shareCurrentPhoto.isPending}
+          onPress={shareCurrentPhoto.mutate}
+        />
       </ControlRow>
       {isConfirmOpen && (
         <ConfirmSheet

@@ -37,13 +37,13 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
   const runtime = useRuntime();
   const upload = useUpload(photo.id);
   const status = useUploadStatus(photo.id);
-  const retry = useAction(() => retryUpload(runtime, photo.id));
+  const submitRetry = useAction(() => retryUpload(runtime, photo.id));
 
   if (!upload && photo.uploadState === 'queued')
     return <StatusLabel color="info" icon={Clock} text={t('photos.notUploaded')} />;
   if (!status) return null;
   if (upload?.status !== 'failed') return <StatusLabel color={status.tone} icon={status.icon} text={status.text} />;
-  return <Button label={status.text} icon={status.icon} variant="danger" size="small" onPress={retry.mutate} />;
+  return <Button label={status.text} icon={status.icon} variant="danger" size="small" onPress={submitRetry.mutate} />;
 }
 
 /** The caption, author, capture time, position and upload state. A long caption scrolls. */

@@ -16,7 +16,7 @@ export function TaskMenu({ task }: { task: Task }): ReactElement {
   const runtime = useRuntime();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const openEditor = (): void => navigation.navigate('EditTask', { projectId: task.projectId, taskId: task.id });
-  const deletion = useAction(async () => {
+  const confirmDeletion = useAction(async () => {
     await deleteTask(runtime, task);
     navigation.goBack();
   });
@@ -35,7 +35,7 @@ export function TaskMenu({ task }: { task: Task }): ReactElement {
           title={t('tasks.deleteTitle')}
           text={t('tasks.deleteText', { title: task.title })}
           confirmLabel={t('tasks.delete')}
-          onConfirm={deletion.mutate}
+          onConfirm={confirmDeletion.mutate}
           onClose={() => setIsConfirmOpen(false)}
         />
       )}

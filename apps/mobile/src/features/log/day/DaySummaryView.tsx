@@ -25,7 +25,7 @@ import { getWeatherIcon } from '../weather/weather-icons';
 import { formatWeather, formatWeatherDetail } from '../weather/weather-text';
 import { WeatherAttribution } from '../weather/WeatherAttribution';
 
-interface DaySummaryProps {
+interface DaySummaryViewProps {
   content: DayContent;
   /** A closed project gets no more entries, so its missing weather is final. */
   isProjectClosed?: boolean;
@@ -50,7 +50,7 @@ function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: stri
   );
 }
 
-function WeatherCell({ content, isProjectClosed }: DaySummaryProps): ReactElement {
+function WeatherCell({ content, isProjectClosed }: DaySummaryViewProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useSyncState((state) => state.status === 'offline');
@@ -87,7 +87,7 @@ function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
 }
 
 /** The weather, working hours and headcount. On a signed day they are those that the signer saw. */
-export function DaySummary({ content, isProjectClosed }: DaySummaryProps): ReactElement {
+export function DaySummaryView({ content, isProjectClosed }: DaySummaryViewProps): ReactElement {
   const { summary, entries, addenda } = content;
   const { t } = useTranslation();
   const language = useLanguage();

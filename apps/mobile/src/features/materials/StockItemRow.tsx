@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { StockLevel } from './StockLevel';
 
-export function MaterialRow({ item, onPress }: { item: StockItem; onPress: () => void }): ReactElement {
+export function StockItemRow({ item, onPress }: { item: StockItem; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();

@@ -1,0 +1,8 @@
+import type { RecordSource } from '../../database/record-source';
+import { listProjectDetails } from './project-details';
+
+export const projectDetailsRecordSource: RecordSource<'projectDetails'> = {
+  minimumRole: 'manager',
+  listByIds: listProjectDetails,
+  getId: (details) => details.id,
+};
