@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import type { LogDraft } from '../../src/features/log/drafts/log-draft';
-import { buildEntryForm, FORMATTED_LOG } from '../support/test-drafts';
+import { buildEntryForm, buildMaterialRow, FORMATTED_LOG } from '../support/test-drafts';
 import { openDraft } from './support/log-steps';
 import { advanceTime, pressButton } from './support/user-steps';
 
@@ -41,6 +41,14 @@ describe('processing', () => {
       expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('liali sme betón');
     },
   );
+
+  test("keeps the author's row of a material that is also detected", async () => {
+    const form = buildEntryForm({ materials: [buildMaterialRow({ qtyText: '2,5' })] });
+
+    await openDraft({ status: 'processing', form }, { responses: { formatTranscript: FORMATTED_LOG } });
+
+    expect(screen.getByLabelText('Quantity of Betón')).toHaveDisplayValue('2,5');
+  });
 
   test('shows "unavailable" after a weather failure', async () => {
     const responses = { getWeather: new ApiError('weather_unavailable', 'no data'), formatTranscript: FORMATTED_LOG };
