@@ -10,6 +10,12 @@ test.each([
   ['packages of a weight as pieces', 'minuli sme 2 x 25 kg cementu', ['Cement|2|ks|used']],
   ['packages without spaces', 'minuli sme 2x25kg cementu', ['Cement|2|ks|used']],
   ['loads of a volume', 'doviezli 2 x 7 m3 betónu', ['Betón|2|fúra|in']],
+  ['a multiplied length as its total', 'minuli sme 3 x 50 m kábla', ['Kábel|150|m|used']],
+  ['a multiplied length without spaces', 'minuli sme 3x50m kábla', ['Kábel|150|m|used']],
+  ['multiplied pallets as their total', 'doviezli 2 x 5 paliet tehál', ['Tehla|10|paleta|in']],
+  ['a multiplied quantity after its material', 'doviezli tehly, 2 x 5 paliet', ['Tehla|10|paleta|in']],
+  ['a board size in metres as no quantity', 'doviezli dosky 2 x 4 m', ['Doska 2x4 m|null|null|in']],
+  ['a pipe diameter and length as no quantity', 'doviezli rúry, 110 x 2 m', ['Rúra 110x2 m|null|null|in']],
   ['a split cubic metre', 'naliali sme 3 m 3 betónu', ['Betón|3|m³|used']],
   ['a split square metre', 'položili sme 20 m 2 dlažby', ['Dlažba|20|m²|used']],
   ['a count after metres', 'doviezli kábel 20 m 3 zásuvky', ['Kábel|20|m|in', 'Zásuvka|3|ks|in']],
@@ -28,6 +34,7 @@ test('reads layers as no quantity', () => {
 test.each([
   ['a counted noun in its case', 'osadili sme 5x plastové okno', 'Osadilo sa 5 plastových okien.'],
   ['both numbers of packages', 'minuli sme 2 x 25 kg cementu', 'Spotrebovali sa 2 ks cementu po 25 kg.'],
+  ['both factors of a multiplied quantity', 'doviezli 3 x 2 palety tehál', 'Boli dodané 3 x 2 palety tehál.'],
   ['a digit with „krát“', 'chodbu sme maľovali 2 krát', 'Chodba sa maľovala 2-krát.'],
 ])('writes %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);

@@ -20,7 +20,8 @@ export interface Mention {
 
 /** Returns the quantity of `phrase` when it is in a stock unit and in range. A bare number has `defaultUnit`. */
 export function findQuantity(phrase: NounPhrase, defaultUnit: MaterialUnit = 'ks'): Quantity | undefined {
-  const qty = roundQuantity(phrase.count?.value ?? 0);
+  const { value = 0, multiplier = 1 } = phrase.count ?? {};
+  const qty = roundQuantity(multiplier * value);
   const unit = phrase.unit ? phrase.unit.noun?.unit : defaultUnit;
   return unit && qty > 0 && qty <= MAX_QUANTITY ? { qty, unit } : undefined;
 }

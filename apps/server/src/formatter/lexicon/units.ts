@@ -32,3 +32,8 @@ export const UNCOUNTABLE_PRODUCTS = splitWords(`
   fólia pás lepenka mriežka sieťka tkanina textília geotextília parozábrana izolácia hydroizolácia vlna vata polystyrén
   sadrokartón dlažba obklad krytina škridla šindeľ tehla tvárnica rezivo drevo pletivo podlaha
 `);
+
+/** The standard nouns of products that have no width in metres, so that "3 x 50 m" is a length instead of a size. */
+export const LINEAR_PRODUCTS = splitWords(`
+  kábel vodič drôt lano lanko šnúra rúra rúrka potrubie hadica chránička páska lišta profil žľab zvod
+`);

@@ -1,8 +1,9 @@
 import { listReadings } from '../dictionary/dictionary';
 import { hasNounCategory, isCountableProduct, isMaterial } from '../dictionary/noun-predicates';
 import { hasKey } from '../phrases/constituent';
-import { matchMultiplier, MULTIPLICATION_KEYS } from './match-multiplier';
+import { matchMultiplier } from './match-multiplier';
 import { matchNumber } from './match-number';
+import { MULTIPLICATION_KEYS } from './parse-multiplier';
 import { hasReading } from './possible-readings';
 import { replaceMatches, type TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';

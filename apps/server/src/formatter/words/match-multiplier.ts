@@ -3,37 +3,15 @@ import { MULTIPLICATIVE_NUMERALS } from '../lexicon/numerals';
 import { PACKAGE_UNITS } from '../lexicon/units';
 import { isPluralSlot } from '../morphology/grammar';
 import { hasKey } from '../phrases/constituent';
-import { createNumberToken, matchNumber, parseCardinal } from './match-number';
+import { matchMultipliedQuantity } from './match-multiplied-quantity';
+import { createNumberToken, matchNumber } from './match-number';
 import { sliceBefore } from './nearby-words';
+import { type Multiplier, parseMultiplier } from './parse-multiplier';
 import { hasReading } from './possible-readings';
 import type { TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
-import { tokenizeTranscript } from './tokenize-transcript';
-
-interface Multiplier {
-  value: number;
-  length: number;
-  /** What is written without a space after the sign: the "25" and "kg" of "2x25kg". */
-  attachedTokens: Token[];
-}
-
-export const MULTIPLICATION_KEYS = ['x', '×', 'krat'];
 
 const CONTEXT_WORD_COUNT = 5;
-
-/** Parses "2 x", "dva krát", "2x" or "dvakrát" at `index`. */
-function parseMultiplier(tokens: Token[], index: number): Multiplier | undefined {
-  const number = matchNumber(tokens, index);
-  if (number && Number.isInteger(number.value) && hasKey(tokens[index + number.length], ...MULTIPLICATION_KEYS)) {
-    return { value: number.value, length: number.length + 1, attachedTokens: [] };
-  }
-
-  const key = tokens[index]?.key ?? '';
-  const [, digits, attachedText = ''] = /^(\d+)(?:[x×]|-?krat)(\d.*)?$/.exec(key) ?? [];
-  if (digits) return { value: Number(digits), length: 1, attachedTokens: tokenizeTranscript(attachedText) };
-  const value = key.endsWith('krat') ? parseCardinal(key.replace(/krat$/, '')) : undefined;
-  return value ? { value, length: 1, attachedTokens: [] } : undefined;
-}
 
 /** Reads "2 x 25 kg" as 2 pieces of 25 kg each, because their product was not spoken. */
 function matchPackages({ value, length, attachedTokens }: Multiplier, nextTokens: Token[]): TokenMatch | undefined {
@@ -74,8 +52,10 @@ export function matchMultiplier(tokens: Token[], index: number): TokenMatch | un
   const countsCoats = sliceBefore(tokens, index, CONTEXT_WORD_COUNT).some((token) =>
     hasReading(token, ({ verb }) => verb?.verbClass === 'treat'),
   );
-  const packages = countsCoats ? undefined : matchPackages(multiplier, nextTokens);
-  if (packages || length === 1) return packages;
+  const quantity = countsCoats
+    ? undefined
+    : (matchPackages(multiplier, nextTokens) ?? matchMultipliedQuantity(tokens, index, multiplier));
+  if (quantity || length === 1) return quantity;
 
   const factor = matchNumber(nextTokens, 0);
   const precedesAmount =

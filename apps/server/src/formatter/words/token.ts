@@ -7,6 +7,8 @@ export interface Token extends Reading {
   key: string;
   /** The value of a `number` or a `size`. */
   value?: number;
+  /** How many times a `number` is taken: the 3 of "3 x 50 m". The words after it agree with `value` alone. */
+  multiplier?: number;
   /** Whether no space precedes the token. */
   isAttached?: boolean;
   /** Whether an interjection was removed before the token, which suggests a pause in speech. */
@@ -27,6 +29,7 @@ export function createToken(text: string, role: Role = 'unknown'): Token {
     sourceVerbClass: undefined,
     cases: undefined,
     value: undefined,
+    multiplier: undefined,
     isAttached: undefined,
     followsPause: undefined,
   };
