@@ -119,3 +119,7 @@ test.each([
 ])('gives a written form to %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
+
+test('makes the bare object „jednu“ a feminine subject', () => {
+  expect(formatTranscript('jednu sme vrátili').formalText).toBe('Jedna bola vrátená.');
+});

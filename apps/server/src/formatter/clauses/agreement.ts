@@ -1,9 +1,17 @@
 import { isIndeclinable } from '../dictionary/noun-predicates';
 import type { Term, Verb } from '../dictionary/reading';
 import { isIntransitive } from '../dictionary/verb-predicates';
+import { hasSuffix } from '../morphology/affixes';
 import { getAgreeingForm, isPastForm, isPluralForm, type VerbForm } from '../morphology/conjugate-verb';
-import { type Agreement, createSlot, getCountedSlot, IMPERSONAL_AGREEMENT, isPluralSlot } from '../morphology/grammar';
-import type { NounPhrase } from '../phrases/constituent';
+import {
+  type Agreement,
+  createSlot,
+  type Gender,
+  getCountedSlot,
+  IMPERSONAL_AGREEMENT,
+  isPluralSlot,
+} from '../morphology/grammar';
+import { hasKey, type NounPhrase } from '../phrases/constituent';
 import { hasCategory, isArgument, isTemperature } from '../phrases/noun-phrase';
 import { removeQuantity, selectCase } from '../phrases/transform-noun-phrase';
 import { isDigits, isPersonCount } from '../words/token-predicates';
@@ -19,11 +27,16 @@ export function isPluralTerm(phrase: NounPhrase, term: Term): boolean {
   return isSpokenPlural && !('mass' in term.options);
 }
 
+/** Returns the gender that the name or the numeral "one" of a phrase without a noun shows: "Jana", "jednu". */
+function getHeadlessGender({ count, details: [name] }: NounPhrase): Gender {
+  if (hasKey(count, 'jedno')) return 'neuter';
+  return hasKey(count, 'jedna', 'jednu') || hasSuffix(name?.key, ['a']) ? 'feminine' : 'masculine';
+}
+
 /** Returns the gender and number with which a predicate agrees when `phrase` is its subject. */
 export function getAgreement(phrase: NounPhrase, variant: 'spoken' | 'written'): Agreement {
   const term = (phrase.unit ?? phrase.head)?.noun?.[variant];
-  const [name] = phrase.details;
-  const gender = term?.gender ?? (name?.key.endsWith('a') ? 'feminine' : 'masculine');
+  const gender = term?.gender ?? getHeadlessGender(phrase);
   if (!phrase.count) return { gender, slot: createSlot('nom', term !== undefined && isPluralTerm(phrase, term)) };
 
   if (!term && (phrase.count.value === undefined || isTemperature(phrase))) return IMPERSONAL_AGREEMENT;

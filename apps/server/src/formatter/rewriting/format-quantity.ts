@@ -44,7 +44,8 @@ function formatCountWithoutUnit({ key, text, value }: Token, { head, cases }: No
     return key.slice(0, -1) + (gender === 'masculine' ? 'a' : 'e');
   }
   if (!key.startsWith('jed') || value !== 1) return FRACTION_WORDS.get(key) ?? text;
-  if (!gender) return key;
+  const isSubject = cases.includes('nom') && !cases.includes('acc');
+  if (!gender) return key === 'jednu' && isSubject ? 'jedna' : key;
   return gender === 'feminine' && cases[0] === 'acc' ? 'jednu' : ONE_BY_GENDER[gender];
 }
 

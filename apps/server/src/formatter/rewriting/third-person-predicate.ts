@@ -15,7 +15,7 @@ import {
   isNounPhrase,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { isBareQuantity } from '../phrases/quantity-predicates';
+import { isBareNumber, isBareQuantity } from '../phrases/quantity-predicates';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { getObjectAgreement } from './get-object-agreement';
 import { findMaterialPredicate } from './material-predicate';
@@ -69,12 +69,13 @@ export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): 
   // The quantity in "dlhé sú 7 metrov" is a dimension, so the verb keeps the number of its omitted subject.
   if (isBareQuantity(clause.subject) && clause.parts.some(isDimensionAdjective)) return undefined;
 
-  const { head, count, unit } = clause.subject;
+  const { head, count } = clause.subject;
+  // A bare "one" need not count a material, so its verb stays: "jedna vyšla nad kábel".
+  if (count?.value === 1 && isBareNumber(clause.subject)) return undefined;
+
   const isOwnSubject = clause.parts.includes(clause.subject);
   const materialPredicate = isOwnSubject ? findMaterialPredicate(clause, verb, clause.subject, agreement) : undefined;
-  // Only the spoken verb shows the gender of the omitted noun in "jedna bola rozbitá".
-  const isBareOne = count?.value === 1 && !head && !unit;
-  const isCounted = isOwnSubject && count !== undefined && !isBareOne;
+  const isCounted = isOwnSubject && count !== undefined;
   const canChangeAgreement = isSlangNoun(head?.noun) || isCounted;
   return materialPredicate ?? (canChangeAgreement ? { text: formatVerb(verb, agreement) } : undefined);
 }
