@@ -123,3 +123,7 @@ test.each([
 test('makes the bare object „jednu“ a feminine subject', () => {
   expect(formatTranscript('jednu sme vrátili').formalText).toBe('Jedna bola vrátená.');
 });
+
+test('puts the clitic „jej“ between the copula and the participle', () => {
+  expect(formatTranscript('povedali sme jej').formalText).toBe('Bolo jej oznámené.');
+});

@@ -1,5 +1,5 @@
 import { isConjunction, isInfinitive } from '../clauses/clause';
-import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
+import { type Constituent, hasKey, hasRole, isClitic, isWeakPronoun, type NounPhrase } from '../phrases/constituent';
 import { hasPronounComplement, isNounPhrase, isPerson, isPrepositional } from '../phrases/noun-phrase';
 import { hasCount } from '../phrases/quantity-predicates';
 import { removeNoun, removeQuantity } from '../phrases/transform-noun-phrase';
@@ -37,17 +37,34 @@ function joinPronounToClitic(parts: Constituent[]): Constituent[] {
   return isSeparated ? swapWithNext(parts, index) : parts;
 }
 
-function isUnstressed(part: Constituent | undefined): part is Constituent {
+function isUnstressed(part: Constituent | undefined): boolean {
   return hasKey(part, 'by', 'to', 'tam', 'don', 'nan', 'mu', 'im') || hasPronounComplement(part);
 }
 
-/** Moves an unstressed word between a copula and its complement: "bolo dodané to" becomes "bolo to dodané". */
+/** Returns whether `parts[index]` is a clitic pronoun, unlike that of "jej strecha" or the stressed one of "to jej". */
+function isCliticPronoun(parts: Constituent[], index: number): boolean {
+  const next = parts[index + 1];
+  const isPossessive = isNounPhrase(next) && next.head !== undefined && !next.preposition;
+  return isWeakPronoun(parts[index]) && !isPossessive && !hasKey(parts[index - 1], 'to');
+}
+
+/** Returns the consecutive unstressed words from `parts[start]` on. */
+function listUnstressedWords(parts: Constituent[], start: number): Constituent[] {
+  let end = start;
+  while (isUnstressed(parts[end]) || isCliticPronoun(parts, end)) end++;
+  return parts.slice(start, end);
+}
+
+/** Moves unstressed words between a copula and its complement: "bolo dodané to" becomes "bolo to dodané". */
 function splitPredicate(parts: Constituent[]): Constituent[] {
   const index = parts.findIndex((part) => part.role === 'verb');
-  const [verb, next] = [parts[index], parts[index + 1]];
-  if (verb?.role !== 'verb' || !isUnstressed(next) || (parts.some(isInfinitive) && next.key !== 'by')) return parts;
+  const verb = parts[index];
+  const words = listUnstressedWords(parts, index + 1);
+  if (verb?.role !== 'verb' || words.length === 0) return parts;
+  if (parts.some(isInfinitive) && !hasKey(words[0], 'by')) return parts;
+
   const [copula, ...complement] = verb.text.split(' ').map((word) => createToken(word, 'verb'));
-  return copula && isCopula(copula) ? parts.toSpliced(index, 2, copula, next, ...complement) : parts;
+  return copula && isCopula(copula) ? parts.toSpliced(index, 1 + words.length, copula, ...words, ...complement) : parts;
 }
 
 /** Moves a final "veľmi", which replaces a spoken comparison, before its word: "krivá ako hovado". */
