@@ -19,7 +19,7 @@ test.each([
     'Lepil sa polystyrén. Spotrebovalo sa 17 balíkov.',
   ],
   [
-    'an amount with its own place',
+    'an amount with its own adverbial',
     'omietli sme štít, na sokel dve vrecia malty',
     'Omietol sa štít. Na sokel sa spotrebovali 2 vrecia malty.',
   ],
@@ -29,11 +29,11 @@ test.each([
     'Doska sa odliala z betónu a zahladila. Spotrebovalo sa 6 m³.',
   ],
   [
-    'an amount before the tool',
+    'an amount before an instrument',
     'natreli sme strop, dve vedrá farby, airlessom',
     'Natrel sa strop striekacím zariadením. Spotrebovali sa 2 vedrá farby.',
   ],
-])('makes a sentence of %s', (_name, transcript, expected) => {
+])('writes a separate sentence for %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
 
@@ -90,8 +90,8 @@ test.each([
 });
 
 test.each([
-  ['a past need', 'na pätky sme potrebovali šesť vriec cementu'],
-  ['the demand of a structure', 'strop si vypýtal desať kubíkov betónu'],
+  ['the past tense of „potrebovať“', 'na pätky sme potrebovali šesť vriec cementu'],
+  ['a verb of taking with a structure as its subject', 'strop si vypýtal desať kubíkov betónu'],
 ])('reads %s as a consumption', (_name, transcript) => {
   expect(formatTranscript(transcript).materials).toMatchObject([{ direction: 'used' }]);
 });

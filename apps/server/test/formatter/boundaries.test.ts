@@ -1,23 +1,33 @@
 import { expect, test } from 'vitest';
 import { fitBoundaryCosts } from '../../dev/formatter/fit-boundary-costs';
-import { parseMarkedDictation, readMarkedDictations } from '../../dev/formatter/read-marked-dictations';
+import {
+  type MarkedDictation,
+  parseMarkedDictation,
+  readMarkedDictations,
+} from '../../dev/formatter/read-marked-dictations';
 import { listClauseStarts } from '../../src/formatter/clauses/list-clause-starts';
 import { formatTranscript } from '../../src/formatter/format-transcript';
 
-test('finds at least 96 % of the marked clause boundaries', () => {
-  const results = readMarkedDictations().flatMap(({ parts, starts }) => {
+/** Returns the share of the marked boundaries that `listClauseStarts` finds. */
+function calculateBoundaryRecall(dictations: MarkedDictation[]): number {
+  const results = dictations.flatMap(({ parts, starts }) => {
     const foundStarts = listClauseStarts(parts);
     return starts.slice(1).map((start) => foundStarts.includes(start));
   });
+  return results.filter(Boolean).length / results.length;
+}
 
-  expect(results.filter(Boolean).length / results.length).toBeGreaterThanOrEqual(0.96);
+test('finds at least 96 % of the marked clause boundaries', () => {
+  const dictations = readMarkedDictations();
+
+  expect(calculateBoundaryRecall(dictations)).toBeGreaterThanOrEqual(0.96);
 }, 30_000);
 
 test('parseMarkedDictation gives the index of the first constituent of each clause', () => {
   expect(parseMarkedDictation('dosku sme zakryli | v noci mrzlo').starts).toEqual([0, 3]);
 });
 
-test('fitBoundaryCosts makes the features of a marked boundary cheap', () => {
+test('fitBoundaryCosts lowers the cost of the features of a marked boundary', () => {
   const example = [
     { features: ['| time'], grammarCost: 0, isMarked: true },
     { features: ['time |'], grammarCost: 0, isMarked: false },
@@ -57,6 +67,6 @@ test.each([
     'natrieme to keď to vyschne farbu kúpi šéf',
     'Natrie sa to, keď to vyschne. Farbu kúpi šéf.',
   ],
-])('gives %s', (_name, transcript, expected) => {
+])('attaches %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });

@@ -22,7 +22,7 @@ describe('extractMaterials', () => {
     ],
     ['an amount that the work contains', 'vystužili sme veniec roxoru tam je 90 kíl', ['Betonárska výstuž|90|kg|used']],
     ['a load that fills the structure', 'medzi pásy sme navozili 30 ton štrku', ['Štrk|30|t|used']],
-    ['a load that others put down', 'zhodili nám paletu tehál', ['Tehla|1|paleta|in']],
+    ['a load that a supplier unloads', 'zhodili nám paletu tehál', ['Tehla|1|paleta|in']],
     ['a delivery named by a pronoun', 'roxory sú tu, 2 tony, doviezli ich ráno', ['Betonárska výstuž|2|t|in']],
     ['no use for a stored delivery', 'prišlo 8 okien uložili sme ich do garáže', ['Okno|8|ks|in']],
     ['the instrumental of a transport verb', 'priekopu sme vyložili žľabovkami, 80 kusov', ['Žľabovka|80|ks|used']],
@@ -31,7 +31,7 @@ describe('extractMaterials', () => {
     ['a kind and its general term once', 'liali sme podkladový betón išli 3 kubíky betónu', ['Betón|3|m³|used']],
     ['the material and not its location', 'ťahali sme kábel, na svetlá išlo 200 metrov', ['Kábel|200|m|used']],
     ['the bedding of a product', 'obklad sme kládli do lepidla', ['Obklad|null|null|used', 'Lepidlo|null|null|used']],
-    ['a material that the structure takes', 'stĺp zobral kubík betónu', ['Betón|1|m³|used']],
+    ['the object of a verb of taking whose subject is a structure', 'stĺp zobral kubík betónu', ['Betón|1|m³|used']],
     [
       'a quantity before the genitive of the next clause',
       'šindeľ sme pribili celý dali sme 18 štvorcov klincov išlo 7 kíl',

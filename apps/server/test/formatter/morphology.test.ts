@@ -24,7 +24,7 @@ describe('declineNoun', () => {
     expect(declineNoun('kábel', { stroj: '', stem: 'kábl' }).forms['nom.pl']).toBe('káble');
   });
 
-  test('softens the plural of a person', () => {
+  test('palatalises the final k in the plural of a person', () => {
     expect(declineNoun('pracovník', { person: '' }).forms['nom.pl']).toBe('pracovníci');
   });
 });
@@ -60,6 +60,10 @@ test.each<[string, VerbForm, string]>([
   expect(conjugateVerb(infinitive)[form]).toBe(expected);
 });
 
-test('negateVerb contracts the forms of ísť', () => {
-  expect(['išiel', 'ide', 'izoloval'].map(negateVerb)).toEqual(['nešiel', 'nejde', 'neizoloval']);
+test.each([
+  ['contracts the past tense of ísť', 'išiel', 'nešiel'],
+  ['contracts the present tense of ísť', 'ide', 'nejde'],
+  ['keeps the initial vowel of another verb', 'izoloval', 'neizoloval'],
+])('negateVerb %s', (_name, verb, expected) => {
+  expect(negateVerb(verb)).toBe(expected);
 });

@@ -43,16 +43,12 @@ const transcriptsWithDigits = createTranscripts(
 );
 
 test('returns a valid result for any transcript', () => {
+  const unicodeTexts = fc.string({ unit: 'binary' }).filter((text) => text.trim() !== '');
+
   fc.assert(
-    fc.property(
-      fc.oneof(
-        anyTranscripts,
-        fc.string({ unit: 'binary' }).filter((text) => text.trim() !== ''),
-      ),
-      (transcript) => {
-        expect(formattedLogSchema.validate(formatTranscript(transcript)).error).toBeUndefined();
-      },
-    ),
+    fc.property(fc.oneof(anyTranscripts, unicodeTexts), (transcript) => {
+      expect(formattedLogSchema.validate(formatTranscript(transcript)).error).toBeUndefined();
+    }),
     PARAMETERS,
   );
 });

@@ -62,7 +62,7 @@ test.each([
   ['a standard word that has a synonym', 'šofér zložil bojler', 'Šofér zložil bojler.'],
   ['a brand', 'nasypali sme liapor', 'Nasypal sa keramzit Liapor.'],
   ['the meaning of a verb that „sa“ would change', 'dostali sme pokutu', 'Pracovníci dostali pokutu.'],
-  ['the sense of running out', 'lepidlo sa nám minulo', 'Lepidlo sa minulo.'],
+  ['the verb of a shortage', 'lepidlo sa nám minulo', 'Lepidlo sa minulo.'],
   ['a „sa“ that two verbs share', 'Vyzdvihli sa a osadili 2 okná.', 'Vyzdvihli sa a osadili 2 okná.'],
   ['the subject of an unlisted verb', 'dvere škrípali', 'Dvere škrípali.'],
   [
@@ -116,7 +116,7 @@ test.each([
   ['a compound word without diacritics', 'steny su tenkostenne', 'Steny sú tenkostenné.'],
   ['a brand that is also slang for its noun', 'Osadili sme vložky Miako.', 'Osadili sa vložky Miako.'],
   ['a size without a noun', 'v dvojke zatieklo', 'V čísle 2 zatieklo.'],
-])('gives a written form to %s', (_name, transcript, expected) => {
+])('formalises %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
 

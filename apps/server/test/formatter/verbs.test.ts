@@ -35,14 +35,18 @@ test.each([
 
 test.each([
   ['slang with „sa“ for an intransitive verb', 'geodet sa dotrepal o desiatej', 'Geodet prišiel o 10.00 h.'],
-  ['a structure that consumes', 'rampa zhltla päť kubíkov betónu', 'Na rampu sa spotrebovalo 5 m³ betónu.'],
+  [
+    'a structure as the subject of a consumption',
+    'rampa zhltla päť kubíkov betónu',
+    'Na rampu sa spotrebovalo 5 m³ betónu.',
+  ],
   ['a structure whose form can be an object', 'múr zožral štyri palety', 'Na múr sa spotrebovali 4 palety.'],
-  ['a structure that goes down', 'stará omietka išla dole', 'Stará omietka sa odstránila.'],
+  ['„ísť dole“ as a removal', 'stará omietka išla dole', 'Stará omietka sa odstránila.'],
   ['a future modal', 'budeme musieť prerobiť stenu', 'Bude potrebné prerobiť stenu.'],
   ['a plan in the present tense', 'zajtra betónujeme strop', 'Zajtra sa bude betónovať strop.'],
   ['a verb with an ambiguous reflexive', 'vrátili sme dve palety tehál', 'Boli vrátené 2 palety tehál.'],
   ['an opinion', 'myslím, že malta vystačí', 'Predpokladá sa, že malta vystačí.'],
-  ['work alone', 'robil som sám', 'Na stavbe pracoval jeden pracovník.'],
+  ['„sám“ as a headcount of one', 'robil som sám', 'Na stavbe pracoval jeden pracovník.'],
 ])('rewrites %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });

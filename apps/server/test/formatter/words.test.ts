@@ -16,7 +16,7 @@ test.each([
   ['a unit attached to its number', '250kg', '250|kg'],
   ['a thousands separator', '1 250 kusov', '1 250|kusov'],
   ['an ordinal and an abbreviation', 'Ing. Novák 15. marca.', 'Ing.|Novák|15.|marca|.'],
-])('tokenizeTranscript handles %s', (_name, transcript, expected) => {
+])('tokenizeTranscript tokenizes %s', (_name, transcript, expected) => {
   expect(joinTexts(tokenizeTranscript(transcript))).toBe(expected);
 });
 
