@@ -3,7 +3,14 @@ import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import type { NounPhrase } from '../phrases/constituent';
-import { hasCategory, hasOption, hasPreposition, isArgument, isMaterialPhrase } from '../phrases/noun-phrase';
+import {
+  hasCategory,
+  hasOption,
+  hasPreposition,
+  isArgument,
+  isMaterialPhrase,
+  isPrepositional,
+} from '../phrases/noun-phrase';
 import {
   findStockUnit,
   isBareNumber,
@@ -29,20 +36,30 @@ export function isPieceCount(phrase: NounPhrase, mention: Mention | undefined): 
   return hasCategory(mention.phrase, 'product') || !isMaterialPhrase(phrase);
 }
 
-/** Returns whether the quantity measures the work, as in "natreli sme steny penetráciou, 40 štvorcov". */
-function isExtentOfWork(unit: MaterialUnit | undefined, mention: Mention, clause: ClassifiedClause): boolean {
-  if (unit !== undefined && unit !== 'ks' && !isExtentUnit(unit)) return false;
-  if (clause.status === 'delivered' || clause.action === 'consume') return false;
-  const hasOtherObject = clause.objects.some(
-    (object) =>
-      object.head && !isMaterialPhrase(object) && !hasOption(object, 'piece') && !hasOption(object, 'portion'),
+/** Returns whether `object` is a structure that is worked on, unlike a material, its pieces or its portions. */
+function isStructure(object: NounPhrase): boolean {
+  return (
+    object.head !== undefined &&
+    !isMaterialPhrase(object) &&
+    !hasOption(object, 'piece') &&
+    !hasOption(object, 'portion')
   );
-  const isMeans = mention.phrase.preposition !== undefined || mention.phrase.cases[0] === 'ins';
-  const isMasonry = mention.phrase.preposition !== undefined && clause.action !== 'go' && unit === 'm²';
-  const isCoating = isMasonry || hasCategory(mention.phrase, 'compound');
-  if (unit === 'ks' && isCoating && isMeans) return true;
-  if (isExtentUnit(unit) && (isCoating || (clause.action === 'treat' && !isMeans))) return true;
-  return hasOtherObject && !isMeans && !clause.objects.includes(mention.phrase);
+}
+
+/** Returns whether the quantity measures the work, as in "natreli sme steny penetráciou, 40 štvorcov". */
+function isExtentOfWork(unit: MaterialUnit | undefined, material: NounPhrase, clause: ClassifiedClause): boolean {
+  const { status, action, objects } = clause;
+  const canMeasureWork = unit === undefined || unit === 'ks' || isExtentUnit(unit);
+  if (!canMeasureWork || status === 'delivered' || action === 'consume') return false;
+
+  const isMeans = isPrepositional(material) || material.cases[0] === 'ins';
+  // "murovali sme z tvárnic, 20 štvorcov"
+  const isMasonry = isPrepositional(material) && action !== 'go' && unit === 'm²';
+  const isCoating = hasCategory(material, 'compound');
+  const isTreatedSurface = action === 'treat' && !isMeans;
+  if (isExtentUnit(unit) && (isMasonry || isCoating || isTreatedSurface)) return true;
+  if (isMeans) return unit === 'ks' && isCoating;
+  return objects.some(isStructure) && !objects.includes(material);
 }
 
 function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDirection | undefined {
@@ -74,7 +91,7 @@ export function resolveQuantity(
   if (clause.action === 'have' && clause.voice === 'thirdPerson') return undefined;
   const unit = findStockUnit(phrase);
   const owner = findQuantityOwner(unit, clause, recentMentions);
-  if (!owner || isExtentOfWork(unit, owner, clause)) return undefined;
+  if (!owner || isExtentOfWork(unit, owner.phrase, clause)) return undefined;
   if (!unit && !owner.quantity && hasCategory(owner.phrase, 'compound')) return undefined;
 
   // The quantity measures the clause's own object in "zasiali sme trávu, 3 kilá".

@@ -15,7 +15,7 @@ import {
   isNounPhrase,
   isTimeExpression,
 } from '../phrases/noun-phrase';
-import { isBareNumber, isBareQuantity } from '../phrases/quantity-predicates';
+import { hasCount, isBareNumber, isBareQuantity } from '../phrases/quantity-predicates';
 import { selectCase } from '../phrases/transform-noun-phrase';
 import { getObjectAgreement } from './get-object-agreement';
 import { findMaterialPredicate } from './material-predicate';
@@ -39,7 +39,14 @@ function isMachineRunning(clause: ClassifiedClause, verb: Verb): boolean {
 /** Returns whether speech makes the structure consume its material: "rampa zhltla 9 kubíkov". */
 function isConsumedByStructure({ subject, objects, action }: ClassifiedClause, verb: Verb): boolean {
   const isStructure = subject ? !isAgent(subject) : isSlangVerb(verb) && verb.spokenInfinitive !== 'minúť';
-  return action === 'consume' && isStructure && objects.some(({ count }) => count);
+  return action === 'consume' && isStructure && objects.some(hasCount);
+}
+
+/** Returns whether a structure "goes" down or out: "stará omietka išla dole", unlike "teplota išla dole". */
+function isDemolition(clause: ClassifiedClause, verb: Verb): boolean {
+  const { subject } = clause;
+  const isStructure = !isAgent(subject) && !hasCategory(subject, 'parameter') && !hasOption(subject, 'event');
+  return verb.verbClass === 'go' && isStructure && hasWord(clause, ...REMOVAL_ADVERB_KEYS);
 }
 
 /** Returns the agreement of the subject of `clause` as it is written, which can differ in gender from the slang. */
@@ -58,8 +65,7 @@ export function findThirdPersonPredicate(clause: ClassifiedClause, verb: Verb): 
   }
   const agreement = findSubjectAgreement(clause);
   if (!clause.subject || !agreement) return undefined;
-  const isDemolished = verb.verbClass === 'go' && !isAgent(clause.subject) && hasWord(clause, ...REMOVAL_ADVERB_KEYS);
-  if (isDemolished && !hasCategory(clause.subject, 'parameter') && !hasOption(clause.subject, 'event')) {
+  if (isDemolition(clause, verb)) {
     return { text: formatVerb(verb, agreement, REMOVE), isReflexive: true, includedKeys: REMOVAL_ADVERB_KEYS };
   }
 

@@ -29,9 +29,6 @@ function isDeterminer(token: Token, next: Token | undefined): boolean {
   return next?.role === 'adjective' || (next?.role === 'number' && token.key !== 'to');
 }
 
-/** Returns the replacement of `token`, or `undefined` when the rule does not apply to it. */
-type WordRule = (token: Token, previous: Token | undefined, next: Token | undefined) => Token[] | undefined;
-
 /** Eastern speech has no long vowels ("ma pršať"), and opens a sentence with the filler "ta". Czech has "taky". */
 function resolveDialectWord(token: Token, previous: Token | undefined, next: Token | undefined): Token[] | undefined {
   if (token.key === 'ma' && isInfinitive(next)) return [createWordToken('má')];
@@ -56,6 +53,9 @@ function findContextualRole(token: Token, previous: Token | undefined, next: Tok
   const isConjunctionUse = isFormOf(token, 'ktorý') || (token.key === 'ako' && opensPredicate(next));
   return isConjunctionUse ? 'subordinator' : undefined;
 }
+
+/** Returns the replacement of `token`, or `undefined` when the rule does not apply to it. */
+type WordRule = (token: Token, previous: Token | undefined, next: Token | undefined) => Token[] | undefined;
 
 const WORD_RULES: WordRule[] = [
   resolveEstimate,
