@@ -66,6 +66,10 @@ describe('tagWords', () => {
     expect(joinTexts(parseWords('hutnili vibračnou doskou'))).toBe('hutnili|vibračnou doskou');
   });
 
+  test('does not read an unlisted instrumental after a material as its brand', () => {
+    expect(parseWords('omietka podhodnotením').at(-1)?.role).toBe('noun');
+  });
+
   test('reads a capitalised lexicon word inside a sentence as a name', () => {
     expect(parseWords('prišiel Murár').at(-1)?.role).toBe('name');
   });

@@ -12,7 +12,7 @@ import type { Token } from './token';
 /** "nos-ne", "čadičo-vom", "búr-aci" */
 const SHORT_ADJECTIVE_SUFFIX = /(?:[nv]|[sc]k|ac|aci)(?:[aeiuy]|om|ou)$/;
 
-const INFLECTIONAL_ENDINGS = splitWords('a e i o u y om ym ov ch ej al il el at iek');
+const INFLECTIONAL_ENDINGS = splitWords('a e i o u y om ym im ov ch ej al il el at iek');
 
 /** The end of "spir-o" or "flex-i", but not of "schl-o" or "murár-i". */
 const COMBINING_VOWEL = /(?<!l|ar)[io]$/;
