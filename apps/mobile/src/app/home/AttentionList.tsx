@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CountBadge } from '../../ui/feedback/CountBadge';
 import { ICON_TILE_SIZE, IconTile } from '../../ui/feedback/IconTile';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
@@ -34,9 +33,7 @@ export function AttentionList(): ReactElement | null {
 
   return (
     <>
-      <SectionHeader title={t('home.needsAttention')}>
-        <CountBadge count={items.length} />
-      </SectionHeader>
+      <SectionHeader title={t('home.needsAttention')} count={items.length} />
       <ListGroup leadingWidth={ICON_TILE_SIZE}>
         {(isExpanded ? items : previewItems).map(({ key, icon, tone, ...rowProps }) => (
           <ListRow key={key} {...rowProps} leading={<IconTile icon={icon} tone={tone} />} />

@@ -38,7 +38,7 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
       {!isHeaderScrolling && header}
       <ScrollContent refresh={refresh}>
         {isHeaderScrolling && (
-          <Column style={{ marginHorizontal: -SPACING.gutter, marginVertical: -SPACING.sm }}>{header}</Column>
+          <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>
         )}
         <FirstDownloadState>
           {isManager && <AttentionList />}

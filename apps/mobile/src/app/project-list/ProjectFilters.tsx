@@ -5,8 +5,8 @@ import { SearchField } from '../../ui/input/SearchField';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
-import { SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useMaxDockedFontScale } from '../../ui/theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 
 interface ProjectFiltersProps {
@@ -20,7 +20,6 @@ const STATUSES = ['active', 'closed'] as const;
 
 export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const maxDockedFontScale = useMaxDockedFontScale();
   const statusOptions = STATUSES.map((status) => {
     const name = t(`projects.statuses.${status}`);
     const label = projects ? `${name} · ${listMatchingProjects(projects, { ...filter, status }).length}` : name;
@@ -35,7 +34,7 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
           value={filter.query}
           onChangeText={(query) => onChange({ ...filter, query })}
         />
-        <MaxFontScaleContext value={maxDockedFontScale}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
           <SegmentedControl
             options={statusOptions}
             value={filter.status}

@@ -14,8 +14,8 @@ import { ToastAnchor } from '../../ui/feedback/ToastAnchor';
 import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
-import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsLargeText, useMaxDockedFontScale } from '../../ui/theme/theme-context';
+import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
+import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
 
@@ -34,7 +34,6 @@ export function ProjectList({ projects, filter }: { projects: Local<Project>[]; 
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
-  const maxDockedFontScale = useMaxDockedFontScale();
   const emptyCause = filter.query.trim() === '' ? filter.status : 'search';
 
   return (
@@ -67,7 +66,7 @@ export function ProjectList({ projects, filter }: { projects: Local<Project>[]; 
         <Column align="flex-end" paddingX="gutter" style={styles.floatingBar}>
           <ToastAnchor />
           <Column radius="button" style={styles.floatingButton}>
-            <MaxFontScaleContext value={maxDockedFontScale}>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
               <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
             </MaxFontScaleContext>
           </Column>

@@ -6,7 +6,6 @@ import { ICON_TILE_SIZE } from '../../ui/feedback/IconTile';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
-import { useIsLargeText } from '../../ui/theme/theme-context';
 import { getFirstName } from '../members/first-name';
 import { useMember } from '../members/member-queries';
 import { useProject } from '../projects/project-queries';
@@ -18,7 +17,6 @@ function UnreadChatRow({ unreadCount, newestMessage: { projectId, uid, text } }:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: project } = useProject(projectId);
-  const isLargeText = useIsLargeText();
   const sender = useMember(uid);
   const preview = text.replace(/\s+/g, ' ') || t('photos.photo');
 
@@ -27,7 +25,7 @@ function UnreadChatRow({ unreadCount, newestMessage: { projectId, uid, text } }:
       title={project?.name ?? ''}
       subtitle={sender ? `${getFirstName(sender)}: ${preview}` : preview}
       isSubtitlePreview
-      leading={!isLargeText && <ProjectThumbnail projectId={projectId} size={ICON_TILE_SIZE} />}
+      leading={<ProjectThumbnail projectId={projectId} size={ICON_TILE_SIZE} />}
       trailing={<CountBadge count={unreadCount} />}
       hasChevron={false}
       onPress={() => navigation.navigate('Project', { projectId, screen: 'Chat' })}
@@ -39,13 +37,12 @@ function UnreadChatRow({ unreadCount, newestMessage: { projectId, uid, text } }:
 export function NewMessagesSection(): ReactElement | null {
   const { t } = useTranslation();
   const { data: chats = [] } = useUnreadChats();
-  const isLargeText = useIsLargeText();
   if (chats.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={t('chat.newMessages')} />
-      <ListGroup leadingWidth={isLargeText ? undefined : ICON_TILE_SIZE}>
+      <ListGroup leadingWidth={ICON_TILE_SIZE}>
         {chats.map((chat) => (
           <UnreadChatRow key={chat.newestMessage.projectId} {...chat} />
         ))}

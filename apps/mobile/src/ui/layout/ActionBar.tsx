@@ -1,8 +1,8 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { ToastAnchor } from '../feedback/ToastAnchor';
-import { SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useMaxDockedFontScale } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext } from '../theme/theme-context';
 import { Column } from './Box';
 import { Separator } from './Separator';
 import { useBottomPadding } from './use-bottom-padding';
@@ -16,7 +16,6 @@ interface ActionBarProps {
 /** The screen's main actions, docked in the thumb zone. */
 export function ActionBar({ children, fill = 'background' }: ActionBarProps): ReactElement {
   const bottomPadding = useBottomPadding();
-  const maxDockedFontScale = useMaxDockedFontScale();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (
@@ -28,7 +27,7 @@ export function ActionBar({ children, fill = 'background' }: ActionBarProps): Re
         paddingX="gutter"
         style={{ paddingTop: SPACING.md, paddingBottom: isAboveTabBar ? SPACING.md : bottomPadding }}
       >
-        <MaxFontScaleContext value={maxDockedFontScale}>{children}</MaxFontScaleContext>{' '}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
       </Column>
     </Column>
   );

@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { Column } from './Box';
 import { Separator } from './Separator';
 
@@ -11,7 +12,8 @@ interface ListGroupProps {
 
 /** A rounded surface with a separator between its children. */
 export function ListGroup({ children, leadingWidth }: ListGroupProps): ReactElement {
-  const separatorInset = SPACING.gutter + (leadingWidth === undefined ? 0 : leadingWidth + SPACING.md);
+  const isLargeText = useIsLargeText();
+  const separatorInset = SPACING.gutter + (leadingWidth === undefined || isLargeText ? 0 : leadingWidth + SPACING.md);
 
   return (
     <Column fill="surface" radius="button" style={{ overflow: 'hidden' }}>

@@ -19,6 +19,7 @@ interface ListRowProps {
   value?: string;
   /** Makes `value` the row's main content and `title` its label. */
   isValueEmphasized?: boolean;
+  /** A large font size leaves it out. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** What a screen reader announces for `trailing`. */
@@ -26,7 +27,7 @@ interface ListRowProps {
   onPress?: () => void;
   /** Makes the row a radio button or a checkbox, with its mark in place of the chevron. */
   selection?: { role: 'radio' | 'checkbox'; isSelected: boolean };
-  /** Defaults to `true` for a row that opens another screen. A large font size leaves it out. */
+  /** Defaults to `true` for a row that opens another screen. */
   hasChevron?: boolean;
 }
 
@@ -64,7 +65,7 @@ export function ListRow(props: ListRowProps): ReactElement {
 
   const content = (
     <Row gap="md" paddingX="gutter" style={{ minHeight: subtitle === undefined ? 56 : 64, paddingVertical: 10 }}>
-      {leading}
+      {!isLargeText && leading}
       <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized && !isLargeText ? 0 : 1 }}>
         <Text
           {...(isValueEmphasized ? SECONDARY_TEXT : { ...MAIN_TEXT, color: titleColor })}
@@ -87,7 +88,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {!isLargeText && valueText}
       {trailing && <Row style={TRAILING_STYLE}>{trailing}</Row>}
       {selection && <SelectionMark {...selection} />}
-      {hasChevron && !isLargeText && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+      {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
     </Row>
   );
   if (!onPress) return content;

@@ -25,7 +25,7 @@ export function PeriodPager({ unit, onStep, children }: PeriodPagerProps): React
         onPress={() => onStep(-1)}
       />
       <Column isFlexible align="center" aria-live="polite">
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>{' '}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
       </Column>
       <IconButton
         icon={ChevronRight}

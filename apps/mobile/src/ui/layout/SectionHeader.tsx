@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { CountBadge } from '../feedback/CountBadge';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { Row } from './Box';
@@ -6,15 +7,16 @@ import { Row } from './Box';
 interface SectionHeaderProps {
   title: string;
   detail?: string;
-  /** A badge or a button at the trailing edge. */
+  count?: number;
+  /** A button at the trailing edge. */
   children?: ReactNode;
 }
 
-export function SectionHeader({ title, detail, children }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, detail, count, children }: SectionHeaderProps): ReactElement {
   return (
     <Row
       justify="space-between"
-      isWrapping={detail !== undefined}
+      isWrapping={count === undefined}
       style={{ columnGap: SPACING.sm, paddingTop: SPACING.sm }}
     >
       <Text variant="headline" role="heading">
@@ -25,6 +27,7 @@ export function SectionHeader({ title, detail, children }: SectionHeaderProps): 
           {detail}
         </Text>
       )}
+      {count !== undefined && <CountBadge count={count} />}
       {children}
     </Row>
   );

@@ -19,7 +19,7 @@ export function SelectionScrollView({
   // The first item is visible at offset 0 and the last at the maximum offset, so a proportional offset shows any item.
   const offset = (Math.max(0, contentWidth - windowWidth) * selectedIndex) / (itemCount - 1);
 
-  useEffect(() => scrollViewRef.current?.scrollTo({ x: offset }), [offset]);
+  useEffect(() => scrollViewRef.current?.scrollTo({ x: offset }), [offset, contentWidth]);
 
   return (
     <ScrollView

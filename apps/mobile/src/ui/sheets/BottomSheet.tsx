@@ -9,8 +9,8 @@ import { WindowFocusContext } from '../input/window-focus-context';
 import { Column } from '../layout/Box';
 import { useBottomPadding } from '../layout/use-bottom-padding';
 import { useSheetMotion } from '../motion/use-sheet-motion';
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useColors, useMaxDockedFontScale } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { DiscardPrompt } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
@@ -35,7 +35,6 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
   const colors = useColors();
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
-  const maxDockedFontScale = useMaxDockedFontScale();
   const [isPromptShown, setIsPromptShown] = useState(false);
   const { scrimStyle, sheetStyle, dragGesture, dismissSheet } = useSheetMotion(
     onClose,
@@ -78,7 +77,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               </SheetBody>
               <Column style={actions !== undefined && styles.content}>
                 <ToastAnchor />
-                <MaxFontScaleContext value={maxDockedFontScale}>
+                <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
                   {isPromptShown ? (
                     <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} />
                   ) : (

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { ColorScheme } from '../../platform/system-services';
 import { type Colors, COLORS_BY_SCHEME } from './colors';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from './metrics';
+import { MAX_FONT_SCALE } from './metrics';
 
 const LARGE_FONT_SCALE = 1.4;
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
@@ -32,9 +32,4 @@ export function useIsNarrow(): boolean {
 export function useIsCompactHeight(): boolean {
   const { height } = useWindowDimensions();
   return useIsLargeText() || height < MIN_REGULAR_WINDOW_HEIGHT;
-}
-
-/** Returns the font scale limit of buttons and filters that do not scroll: in a short window they would fill it. */
-export function useMaxDockedFontScale(): number {
-  return useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE;
 }

@@ -1,5 +1,5 @@
 import type { RecordSource } from '../../database/record-source';
-import { listProjectDetails } from './project-details';
+import { listProjectDetails } from './project-details-queries';
 
 export const projectDetailsRecordSource: RecordSource<'projectDetails'> = {
   minimumRole: 'manager',

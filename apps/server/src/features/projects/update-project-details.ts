@@ -1,6 +1,6 @@
 import type { ProjectDetailsInput } from '@logbook/domain';
 import type { WriteContext } from '../../database/write-context';
-import { upsertProjectDetails } from './project-details';
+import { upsertProjectDetails } from './project-details-queries';
 import { getProject } from './project-queries';
 import { createProjectContentChange } from './project-records';
 

@@ -55,7 +55,7 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
           partialText={recording.partialText}
           isAudioOnly={recording.isAudioOnly}
         />
-        <LevelMeter levels={recording.levels} height={isCompact ? 40 : 76} />
+        <LevelMeter levels={recording.levels} height={isCompact ? 28 : 76} />
         <RecordingTimer elapsedSeconds={recording.elapsedSeconds} />
         <EnterTransition key={recording.isLocked ? 'locked' : 'held'} kind="spring">
           {recording.isLocked ? (

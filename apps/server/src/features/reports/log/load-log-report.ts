@@ -24,7 +24,7 @@ import { listProjectLogEntries } from '../../log/log-entry-queries';
 import { listProjectMaterialMoves } from '../../materials/material-move-queries';
 import { listMembers } from '../../members/member-queries';
 import { listPhotosByIds, listSitePhotos } from '../../photos/photo-queries';
-import { listProjectDetails } from '../../projects/project-details';
+import { listProjectDetails } from '../../projects/project-details-queries';
 import { getProject } from '../../projects/project-queries';
 import { formatSingleLine, NO_VALUE } from '../report-texts';
 
