@@ -54,3 +54,10 @@ export const SIZE_STEMS: [RegExp, string][] = [
   [/dsiat$/, 'dsat'],
   [/stov$/, 'sto'],
 ];
+
+// prettier-ignore
+export const DIGIT_COUNT_BY_DENOMINATOR = new Map([
+  ['desatina', 1], ['desatiny', 1], ['desatin', 1],
+  ['stotina', 2], ['stotiny', 2], ['stotin', 2],
+  ['tisicina', 3], ['tisiciny', 3], ['tisicin', 3],
+]);

@@ -1,5 +1,5 @@
 import { formatNumber } from '@logbook/domain';
-import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
+import { DIGIT_COUNT_BY_DENOMINATOR, FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
 import { hasKey } from '../phrases/constituent';
 import { joinKeys } from './nearby-words';
 import { createToken, type Token } from './token';
@@ -54,6 +54,21 @@ export function findAddedFraction(tokens: Token[], start: number): number | unde
   return fraction !== undefined && fraction < 1 ? fraction : undefined;
 }
 
+/** Matches the digits after "celé" with their leading zeros: "05", "nula päť" and "päť stotín" are all `05`. */
+function matchDecimals(tokens: Token[], start: number): { digits: string; length: number } | undefined {
+  const digitsAfterZero = hasKey(tokens[start], 'nula') ? matchDecimals(tokens, start + 1) : undefined;
+  if (digitsAfterZero) return { digits: `0${digitsAfterZero.digits}`, length: digitsAfterZero.length + 1 };
+
+  const integer = matchInteger(tokens, start);
+  if (!integer) return undefined;
+
+  const writtenText = tokens[start]?.text ?? '';
+  const digits = /^\d+$/.test(writtenText) ? writtenText : String(integer.value);
+  const digitCount = DIGIT_COUNT_BY_DENOMINATOR.get(tokens[start + integer.length]?.key ?? '');
+  if (digitCount === undefined) return { digits, length: integer.length };
+  return { digits: digits.padStart(digitCount, '0'), length: integer.length + 1 };
+}
+
 function matchRationalNumber(tokens: Token[], start: number): NumberMatch | undefined {
   const fraction = FRACTIONS.get(tokens[start]?.key ?? '');
   const integer = matchInteger(tokens, start);
@@ -63,8 +78,8 @@ function matchRationalNumber(tokens: Token[], start: number): NumberMatch | unde
   const addedFraction = findAddedFraction(tokens, end);
   if (addedFraction) return { value: integer.value + addedFraction, length: integer.length + 2 };
 
-  const decimals = hasKey(tokens[end], 'cela', 'cele', 'celych') ? matchInteger(tokens, end + 1) : undefined;
-  const value = Number(`${integer.value}.${decimals?.value}`);
+  const decimals = hasKey(tokens[end], 'cela', 'cele', 'celych') ? matchDecimals(tokens, end + 1) : undefined;
+  const value = Number(`${integer.value}.${decimals?.digits}`);
   return decimals && value > 0 ? { value, length: integer.length + 1 + decimals.length } : integer;
 }
 
