@@ -35,14 +35,14 @@ const environmentSchema = Joi.object<Environment, true>({
   DATABASE_URL: Joi.string()
     .pattern(/^postgres(ql)?:\/\//)
     .required(),
-  DATABASE_POOL_SIZE: Joi.number().integer().min(1).default(10),
+  DATABASE_POOL_SIZE: Joi.number().empty('').integer().min(1).default(10),
   SMTP_URL: Joi.string()
     .uri({ scheme: ['smtp', 'smtps'] })
     .required(),
   MAIL_FROM: Joi.string().pattern(/\S@\S/).required(),
   MEDIA_DIRECTORY: Joi.string().required(),
-  HOST: Joi.string().hostname().default('0.0.0.0'),
-  PORT: Joi.number().port().default(3000),
+  HOST: Joi.string().empty('').hostname().default('0.0.0.0'),
+  PORT: Joi.number().empty('').port().default(3000),
   TRUSTED_PROXIES: Joi.string().empty('').custom(validateIpRanges),
   SENTRY_DSN: Joi.string().empty('').uri(),
   OPEN_METEO_URL: optionalHttpUrlSchema,

@@ -2,7 +2,8 @@ import { type Clock, getAlertThreadId } from '@logbook/domain';
 import apn, { type ProviderOptions } from '@parse/node-apn';
 import { PUSH_TIME_TO_LIVE_S, PushError, type PushSender } from './push-sender';
 
-const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
+/** `BadDeviceToken` is an error instead, because a wrong `APNS_ENVIRONMENT` causes it for every valid token. */
+const INVALID_TOKEN_REASONS = ['ExpiredToken', 'Unregistered'];
 
 interface ApnsOptions extends ProviderOptions {
   /** The app's bundle identifier. */
@@ -27,6 +28,8 @@ export function createApnsPushSender({ topic, clock, ...providerOptions }: ApnsO
       });
       const [failure] = (await provider.send(notification, token)).failed;
       if (!failure) return 'sent';
+
+      if (failure.error) throw failure.error;
 
       const reason = failure.response?.reason ?? `status ${failure.status ?? 'unknown'}`;
       if (INVALID_TOKEN_REASONS.includes(reason)) return 'invalid_token';

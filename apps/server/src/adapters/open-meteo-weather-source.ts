@@ -43,9 +43,13 @@ export function createOpenMeteoWeatherSource(options: OpenMeteoOptions): Weather
         headers: apiKey ? { 'x-api-key': apiKey } : {},
         signal: AbortSignal.timeout(timeoutMs),
       });
-      const { hourly } = (await response.json()) as { hourly: HourlyValues };
-      if (!response.ok) throw new Error(`Open-Meteo responded with status ${response.status}`);
+      if (!response.ok) {
+        // Error reports keep only the code.
+        const code = `status ${response.status}`;
+        throw Object.assign(new Error(`Open-Meteo responded with ${code}`), { code });
+      }
 
+      const { hourly } = (await response.json()) as { hourly: HourlyValues };
       const index = hourly.time.indexOf(hourMs / 1000);
       const [tempC, precipMm, windKmh, code] = HOURLY_VARIABLES.map((variable) => hourly[variable][index] ?? null);
       return tempC === null ? null : parseInput(weatherSchema, { tempC, precipMm, windKmh, code, source: 'provider' });

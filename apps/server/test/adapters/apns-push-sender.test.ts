@@ -58,15 +58,18 @@ test("signs the provider token with the team's key", async () => {
 
 test.for([
   { status: 410, reason: 'Unregistered' },
-  { status: 400, reason: 'BadDeviceToken' },
+  { status: 410, reason: 'ExpiredToken' },
 ])('reports the token as invalid for $reason', async ({ status, reason }) => {
   const { sender } = await startApns(status, reason);
 
   expect(await sender.sendPush(PUSH_MESSAGE)).toBe('invalid_token');
 });
 
-test('throws for a refused provider token', async () => {
-  const { sender } = await startApns(403, 'InvalidProviderToken');
+test.for([
+  { status: 403, reason: 'InvalidProviderToken' },
+  { status: 400, reason: 'BadDeviceToken' },
+])('throws for $reason', async ({ status, reason }) => {
+  const { sender } = await startApns(status, reason);
 
-  await expect(sender.sendPush(PUSH_MESSAGE)).rejects.toMatchObject({ code: 'InvalidProviderToken' });
+  await expect(sender.sendPush(PUSH_MESSAGE)).rejects.toMatchObject({ code: reason });
 });

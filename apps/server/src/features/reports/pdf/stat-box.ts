@@ -1,3 +1,4 @@
+import { sumBy } from '@logbook/domain';
 import type { PdfDocument } from './create-document';
 import { drawVerticalRule } from './rule';
 import { drawText, measureTextHeight, measureTextWidth } from './text';
@@ -24,7 +25,7 @@ function layOutStats(document: PdfDocument, stats: LabelledValue[]): (LabelledVa
     const valueWidth = measureTextWidth(document, stat.value, TEXT_STYLES.figure);
     return { ...stat, width: Math.min(MAX_TEXT_WIDTH, Math.max(labelWidth, valueWidth)) };
   });
-  const usedWidth = measuredStats.reduce((sum, stat) => sum + stat.width + 2 * PADDING, 0);
+  const usedWidth = sumBy(measuredStats, (stat) => stat.width + 2 * PADDING);
   return measuredStats.map((stat) => ({ ...stat, width: stat.width + (PAGE.width - usedWidth) / stats.length }));
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from '@logbook/domain';
 import type { PdfDocument } from './create-document';
 import { reserveHeight } from './reserve-height';
 import { drawHorizontalRule } from './rule';
@@ -36,7 +37,7 @@ function positionTables(tables: Table[]): PositionedTable[] {
   const positionedTables: PositionedTable[] = [];
   let x = PAGE.left;
   for (const table of tables) {
-    const width = table.columns.reduce((sum, column) => sum + column.width, 0);
+    const width = sumBy(table.columns, (column) => column.width);
     positionedTables.push({ ...table, x, width });
     x += width + TABLE_GAP;
   }
