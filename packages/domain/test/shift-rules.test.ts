@@ -5,6 +5,7 @@ import {
   createOpenShift,
   DEFAULT_WORK_RULES,
   findOtherSite,
+  findReviewLabel,
   formatShiftTimes,
   formatTime,
   getNextInstantAtLocalTime,
@@ -60,6 +61,27 @@ test.for([
 ])('labels a check-in $name', ({ shift, expected }) => {
   expect(listShiftLabels(shift, getInstant('23:00'))).toEqual(expected);
 });
+
+test.for([
+  { name: 'before the check-out', confirmationTime: '08:00', expected: 'mocked_location' },
+  { name: 'after the check-out', confirmationTime: '16:00', expected: undefined },
+])(
+  'the review label of a mocked check-out is $expected after a confirmation $name',
+  ({ confirmationTime, expected }) => {
+    const outAt = getInstant('15:00');
+    const fix = { ...createFix(0), isMocked: true };
+    const shift = createClosedShift(createShift('07:00'), { outAt, fix }, { recordedAt: outAt });
+    const confirmation = {
+      kind: 'confirmed',
+      byUid: 'manager-1',
+      at: getInstant(confirmationTime),
+      reason: null,
+      times: null,
+    } as const;
+
+    expect(findReviewLabel({ ...shift, corrections: [confirmation] })).toBe(expected);
+  },
+);
 
 test('labels a check-out after more than 16 h as unconfirmed', () => {
   const outAt = getInstant('23:30');

@@ -41,7 +41,6 @@ export const SEVERITY_BY_SHIFT_LABEL: Record<ShiftLabel, 'danger' | 'warning' | 
 };
 
 const SHIFT_LABELS = Object.keys(LABEL_PREDICATES) as ShiftLabel[];
-const SUSPICIOUS_LABELS = ['mocked_location', 'in_off_site', 'clock_skew'] as const;
 
 /** Returns what screens and reports state about `shift`, most important first. */
 export function listShiftLabels(shift: Shift, now: Instant): ShiftLabel[] {
@@ -56,13 +55,14 @@ export function getPrimaryShiftLabel(shift: Shift, now: Instant): ShiftLabel {
 /** Returns the suspicious position or clock of `shift` on which no manager has acted. Its hours still count. */
 export function findReviewLabel(shift: Shift): ShiftLabel | undefined {
   const { corrections, outAt } = shift;
-  const suspiciousLabel = SUSPICIOUS_LABELS.find((label) => LABEL_PREDICATES[label](shift));
-  if (suspiciousLabel && corrections.length === 0) return suspiciousLabel;
+  // Either end of a shift can have a mocked location or a wrong clock, so a review must follow the latest end.
+  if (corrections.some(({ at }) => outAt === null || at >= outAt)) return undefined;
+  if (LABEL_PREDICATES.mocked_location(shift)) return 'mocked_location';
+  if (LABEL_PREDICATES.in_off_site(shift) && corrections.length === 0) return 'in_off_site';
+  if (LABEL_PREDICATES.clock_skew(shift)) return 'clock_skew';
 
   // A worker who remembers the check-out at home in the evening records overtime that they did not work.
-  const hasOffSiteOvertime = LABEL_PREDICATES.out_off_site(shift) && shift.overtimeMin > 0;
-  const isCheckOutReviewed = outAt !== null && corrections.some(({ at }) => at >= outAt);
-  return hasOffSiteOvertime && !isCheckOutReviewed ? 'out_off_site' : undefined;
+  return LABEL_PREDICATES.out_off_site(shift) && shift.overtimeMin > 0 ? 'out_off_site' : undefined;
 }
 
 export function isReviewNeeded(shift: Shift): boolean {
