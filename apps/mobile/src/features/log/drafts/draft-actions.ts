@@ -10,6 +10,7 @@ import { attachLocation, requestFirstLocation } from './draft-location';
 import { fetchDraftWeather } from './draft-requests';
 import { deleteDraft, findDraft, updateDraft, upsertDraft } from './draft-table';
 import { appendManualText, createDraft, getAudioDirectory, getRawTranscript, type LogDraft } from './log-draft';
+import { getTextAfterTranscript } from './manual-input';
 
 /** Stores a typed entry, to be formatted or else edited as it is. Returns the id of the draft. */
 export async function createTypedDraft(
@@ -57,12 +58,10 @@ export function editDraftManually({ store }: MemberRuntime, draftId: string): Pr
 
 /** Undoes `editDraftManually`. What the author added to the partial transcript becomes `manualText`. */
 export function requeueDraft({ store }: MemberRuntime, draftId: string): Promise<void> {
-  return updateDraft(store, draftId, (draft) => {
-    const { formalText } = draft.form;
-    const transcript = getRawTranscript(draft);
-    const manualText = formalText.startsWith(transcript) ? formalText.slice(transcript.length) : formalText;
-    return { status: 'processing', manualText };
-  });
+  return updateDraft(store, draftId, (draft) => ({
+    status: 'processing',
+    manualText: getTextAfterTranscript(draft.form.formalText, getRawTranscript(draft)),
+  }));
 }
 
 export function updateDraftForm({ store }: MemberRuntime, draftId: string, changes: Partial<EntryForm>): Promise<void> {

@@ -7,6 +7,7 @@ import type { EntryForm } from '../editor/entry-form';
 import { fetchDraftWeather, fetchFormattedFields, type FormattedFields } from './draft-requests';
 import { findDraft, updateDraft } from './draft-table';
 import { appendManualText, type DraftFailure, getRawTranscript, type LogDraft } from './log-draft';
+import { mergeMaterialRows } from './manual-input';
 
 /** Changes nothing once the author has taken the draft over to type it themselves. */
 function updateWhileProcessing(
@@ -47,16 +48,13 @@ async function transcribeSegments(runtime: MemberRuntime, transcriber: Transcrib
   }
 }
 
-/** Keeps what the author entered before `requeueDraft`. Their row replaces a detected one, so stock moves once. */
+/** Keeps what the author entered before `requeueDraft`. */
 function mergeFormattedFields(draft: LogDraft, { formalText, materials, machines }: FormattedFields): EntryForm {
   const { form } = draft;
-  const newMaterials = materials.filter(
-    ({ name, direction }) => !form.materials.some((row) => row.name === name && row.direction === direction),
-  );
   return {
     ...form,
     formalText: appendManualText(formalText, draft),
-    materials: [...form.materials, ...newMaterials],
+    materials: mergeMaterialRows(form.materials, materials),
     machines: [...new Set([...form.machines, ...machines])],
   };
 }
