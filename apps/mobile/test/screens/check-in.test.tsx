@@ -1,5 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { ApiError } from '@logbook/domain';
+import { ApiError, HOUR_MS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from './support/render-app';
@@ -146,6 +146,16 @@ describe('check-in without a fix', () => {
     await updateSettings({ isInForeground: false });
 
     expect(screen.queryByRole('timer')).toBeNull();
+  });
+
+  test('does not backdate an unverified check-in after a long prompt', async () => {
+    const { api, updateSettings } = await renderWorkerApp({ settings: { position: 'services_off' } });
+    await pressButton('Check in');
+    await updateSettings({ clockOffsetMs: HOUR_MS });
+
+    await pressButton('Check in without location');
+
+    expect(api.listInputs('checkIn')).toMatchObject([{ inAt: expect.stringMatching(/^2027-01-08T10:00/) }]);
   });
 
   test('checks in on a retry that gets a fix', async () => {

@@ -21,7 +21,7 @@ export type CheckInStep =
 
 const MAX_PROMPT_DELAY_MIN = 5;
 
-/** Moves `inAt` to `now` after a long prompt, because a fix from `now` does not verify an earlier position. */
+/** Moves `inAt` to `now` after a long prompt, because the worker can have been elsewhere at the tap. */
 export function renewExpiredAttempt(attempt: Attempt, now: Instant): Attempt {
   return calculateMinutesBetween(attempt.inAt, now) > MAX_PROMPT_DELAY_MIN ? { ...attempt, inAt: now } : attempt;
 }

@@ -111,7 +111,9 @@ export function useCheckIn(activeProjects: Project[]): CheckInFlow {
           <NoFixSheet
             isServiceEnabled={step.isServiceEnabled}
             onRetry={() => startAttempt(step.attempt)}
-            onCheckInUnverified={() => saveLocatedAttempt.mutate({ ...step.attempt, fix: null })}
+            onCheckInUnverified={() =>
+              saveLocatedAttempt.mutate({ ...renewExpiredAttempt(step.attempt, services.clock.getNow()), fix: null })
+            }
             onClose={closeSheet}
           />
         );
