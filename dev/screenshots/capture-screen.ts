@@ -9,7 +9,7 @@ import { auditLineBreaks } from './audit-line-breaks';
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
-const MAX_FRAME_COUNT = 6;
+const MAX_FRAME_COUNT = 12;
 const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Načítava sa"]:not([aria-hidden="true"] *)';
 const BUSY_STATE_PATTERN = /--.*(loading|processing|busy)/;
 

@@ -19,7 +19,7 @@ interface InviteCardProps {
   renewCode: () => Promise<void>;
 }
 
-/** The invite code of the company or of one member, with sharing and confirmRenewal. */
+/** The invite code of the company or of one member, with sharing and renewal. */
 export function InviteCard({ label, hint, inviteCode, renewCode }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
   const [isRenewalOpen, setIsRenewalOpen] = useState(false);

@@ -17,7 +17,7 @@ export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => vo
   // The order depends on `projectByUid`, and rows must not move under a finger.
   if (!projectByUid) return null;
   const holder = members.find(({ uid }) => uid === tool.holderUid);
-  const isOnToolProject = ({ uid }: Member): boolean => projectByUid?.get(uid)?.id === tool.projectId;
+  const isOnToolProject = ({ uid }: Member): boolean => projectByUid.get(uid)?.id === tool.projectId;
   const recipients = members
     .filter((member) => member.active && member !== holder)
     .sort((left, right) => Number(isOnToolProject(right)) - Number(isOnToolProject(left)));
@@ -33,7 +33,7 @@ export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => vo
       title={t('tools.chooseRecipient')}
       subtitle={`${tool.name} · ${holder ? t('tools.heldBy', { name: holder.displayName }) : t('tools.statuses.in_store')}`}
       members={recipients}
-      findSubtitle={({ uid }) => projectByUid?.get(uid)?.name}
+      findSubtitle={({ uid }) => projectByUid.get(uid)?.name}
       selectionRole="radio"
       selectedUids={selectedUids}
       onChange={setSelectedUids}

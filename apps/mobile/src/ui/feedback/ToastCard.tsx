@@ -39,7 +39,6 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
           gap="md"
           paddingX="gutter"
           paddingY="md"
-
           style={styles.card}
         >
           {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}

@@ -33,7 +33,7 @@ export function PickerField({
     <Column gap="xs">
       <Touchable label={`${label}, ${valueText}`} onPress={onPress}>
         <FieldFrame isFocused={isOpen} hasError={error !== undefined}>
-          <Row gap="xs" paddingX="md" paddingY="sm" style={CONTENT_WIDTH_STYLE}>
+          <Row gap="sm" paddingX="md" paddingY="sm" style={CONTENT_WIDTH_STYLE}>
             <Column style={CONTENT_WIDTH_STYLE}>
               <Text variant="caption" color="textSecondary">
                 {label}

@@ -18,26 +18,20 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
   const scrollOffsetRef = useRef(0);
   const latestTargetRef = useRef<ViewRef>(null);
 
-  /** Calls `onMeasure` with the scroll offset at which the view of `viewRef` ends at the bottom of the viewport. */
-  function measureTargetOffset(viewRef: ViewRef, onMeasure: (targetOffset: number) => void): void {
-    if (!contentRef.current) return;
-    viewRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      onMeasure(Math.max(0, top + height + SPACING.xs - viewportHeightRef.current));
-    });
-  }
-
+  /** Scrolls no further than needed, so that a visible field does not move under the finger. */
   function scrollIntoView(viewRef: ViewRef): void {
     latestTargetRef.current = viewRef;
-    measureTargetOffset(viewRef, (targetOffset) => scrollViewRef.current?.scrollTo({ y: targetOffset }));
+    if (!contentRef.current) return;
+    viewRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const minOffset = top + height + SPACING.xs - viewportHeightRef.current;
+      const offset = Math.max(minOffset, Math.min(scrollOffsetRef.current, top));
+      if (offset !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: offset });
+    });
   }
 
   function handleLayout(event: LayoutChangeEvent): void {
     viewportHeightRef.current = event.nativeEvent.layout.height;
-    if (!latestTargetRef.current) return;
-    measureTargetOffset(latestTargetRef.current, (targetOffset) => {
-      // Scrolling up could hide a focused field below the error.
-      if (targetOffset > scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: targetOffset });
-    });
+    if (latestTargetRef.current) scrollIntoView(latestTargetRef.current);
   }
 
   return (

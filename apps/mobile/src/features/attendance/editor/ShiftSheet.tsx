@@ -57,6 +57,11 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     return chosenPageName === 'discard' ? discardPage : correctionPage;
   }
 
+  function openDiscardPage(): void {
+    setIsMonthPromptShown(false);
+    setChosenPageName('discard');
+  }
+
   const page = selectPage();
   const hasUnsavedInput = [page, correctionPage].some((candidate) => candidate.hasUnsavedInput);
   const actions =
@@ -84,12 +89,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
               onPress={hasUnsavedInput ? () => setIsMonthPromptShown(true) : onOpenMonth}
             />
           )}
-          <TextButton
-            label={t('corrections.discard.save')}
-            icon={Ban}
-            color="danger"
-            onPress={() => setChosenPageName('discard')}
-          />
+          <TextButton label={t('corrections.discard.save')} icon={Ban} color="danger" onPress={openDiscardPage} />
         </Row>
       )}
     </BottomSheet>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../../ui/Icon';
 import { Square } from '../../../ui/layout/Box';
 
-export const DAY_MARK_SIZE = 14;
+const DAY_MARK_SIZE = 14;
 
 /** A lock for a signed day, a dot for an unsigned one, and a warning sign for a missing one. */
 export function DayMark({ status, isSelected }: { status: DayStatus; isSelected?: boolean }): ReactElement {

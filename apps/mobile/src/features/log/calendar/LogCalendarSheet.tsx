@@ -1,4 +1,4 @@
-import { capitalizeText, type Day, formatDay, getDayStatus, getMonthRange } from '@logbook/domain';
+import { capitalizeText, type Day, formatDay, getMonthRange } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
@@ -15,7 +15,7 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDayActivities } from './day-activity-queries';
 import { DayCell, formatDayActivity } from './DayCell';
-import { DAY_MARK_SIZE, DayMark } from './DayMark';
+import { DayMark } from './DayMark';
 import type { DaySelectorProps } from './WeekStrip';
 
 const MARKED_STATUSES = ['signed', 'unsigned', 'missing'] as const;
@@ -68,13 +68,12 @@ export function LogCalendarSheet({
         </Text>
       </PeriodPager>
       {isLargeText ? (
-        <ListGroup leadingWidth={DAY_MARK_SIZE}>
+        <ListGroup>
           {startedDays.map((activity) => (
             <ListRow
               key={activity.day}
               title={capitalizeText(formatDay(activity.day, 'weekdayDayMonth', language))}
               subtitle={formatDayActivity(activity, today, t)}
-              leading={<DayMark status={getDayStatus(activity, today)} />}
               selection={{ role: 'radio', isSelected: activity.day === selectedDay }}
               onPress={() => selectDay(activity.day)}
             />

@@ -2,7 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
+import { useSyncState } from '../../../data/runtime-context';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
+import { ListSkeleton } from '../../../ui/feedback/Skeleton';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
@@ -24,13 +26,15 @@ export function DayEntryList(props: DayViewProps): ReactElement {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const paddingBottom = useBottomPadding();
+  // Before the first sync completes, the summary would state that nobody worked.
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const isProjectClosed = project.status === 'closed';
 
   const header = (
     <>
       <Column gap="sm" paddingX="gutter" paddingY="md">
         <DayHeader {...props} />
-        <DaySummaryView content={dayLog} isProjectClosed={isProjectClosed} />
+        {hasSynced && <DaySummaryView content={dayLog} isProjectClosed={isProjectClosed} />}
       </Column>
       {dayLog.signatures.length > 0 ? <SignatureBand signatures={dayLog.signatures} /> : <Separator />}
     </>
@@ -50,7 +54,7 @@ export function DayEntryList(props: DayViewProps): ReactElement {
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <InitialSyncGate isErrorCompact>
+        <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
           <StateMessage
             illustration="empty"
             isCompact

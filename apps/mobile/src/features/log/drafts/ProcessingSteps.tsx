@@ -11,11 +11,16 @@ import { Column, Row, Square } from '../../../ui/layout/Box';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { SPACING } from '../../../ui/theme/metrics';
-import { useColors } from '../../../ui/theme/theme-context';
+import { useColors, useIsLargeText } from '../../../ui/theme/theme-context';
 import { formatWeather } from '../weather/weather-text';
 import { WeatherAttribution } from '../weather/WeatherAttribution';
 import { isFullyTranscribed, type LogDraft } from './log-draft';
 import { useDraftAddress } from './use-draft-address';
+
+/** A large font size hides a row's leading element, and `mark` is the step's only status. */
+function StepRow({ mark, ...texts }: { title: string; subtitle?: string; mark: ReactElement }): ReactElement {
+  return <ListRow {...texts} leading={mark} trailing={useIsLargeText() && mark} />;
+}
 
 function PendingMark({ isOffline }: { isOffline: boolean }): ReactElement {
   const colors = useColors();
@@ -62,31 +67,31 @@ export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffli
     <>
       <ListGroup leadingWidth={STEP_MARKER_SIZE}>
         {draft.typedText === '' ? (
-          <ListRow
+          <StepRow
             title={t(isTranscribed ? 'processing.transcriptSaved' : 'processing.audioSaved')}
             subtitle={durationText}
-            leading={<DoneMark />}
+            mark={<DoneMark />}
           />
         ) : (
-          <ListRow title={t('processing.textSaved')} leading={<DoneMark />} />
+          <StepRow title={t('processing.textSaved')} mark={<DoneMark />} />
         )}
         {!isTranscribed && (
-          <ListRow
+          <StepRow
             title={t('processing.transcription')}
             subtitle={t('processing.transcriptionHint')}
-            leading={pendingMark}
+            mark={pendingMark}
           />
         )}
-        <ListRow
+        <StepRow
           title={t('processing.weatherAndAddress')}
           subtitle={weather ? `${formatWeather(weather, t, language)} · ${addressText}` : addressText}
-          leading={weather ? <DoneMark /> : pendingMark}
+          mark={weather ? <DoneMark /> : pendingMark}
         />
         <Column>
-          <ListRow
+          <StepRow
             title={t(isOffline ? 'processing.formattingQueued' : 'processing.formatting')}
             subtitle={t('processing.formattingHint')}
-            leading={pendingMark}
+            mark={pendingMark}
           />
           {!isOffline && <TextSkeleton />}
         </Column>
