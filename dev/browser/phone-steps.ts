@@ -64,7 +64,7 @@ export async function submitRegistrationForm(phone: Phone): Promise<void> {
   await fillField(phone, 'E-mail', 'martin.kovac@example.com');
   await fillField(phone, 'Heslo', 'tajne-heslo-123');
   await pressButton(phone, 'Poslať kód');
-  await waitForText(phone, 'Zadajte kód z e-mailu');
+  await waitForText(phone, 'Zadajte kód');
 }
 
 /** Registers a new owner on a signed-out phone, and creates their company with a logo. */

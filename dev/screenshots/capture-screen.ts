@@ -22,7 +22,7 @@ async function waitForSkeleton(phone: Phone): Promise<void> {
 }
 
 /** Waits for skeletons and busy buttons to disappear and for images to load, unless `name` is itself a busy state. */
-async function waitUntilIdle(phone: Phone, name: string): Promise<void> {
+async function waitUntilLoaded(phone: Phone, name: string): Promise<void> {
   if (name.endsWith('--loading')) await waitForSkeleton(phone);
   if (BUSY_STATE_PATTERN.test(name)) return;
   const busyIndicators = phone.locator(`${SKELETON_SELECTOR}, [aria-busy="true"]`);
@@ -30,11 +30,19 @@ async function waitUntilIdle(phone: Phone, name: string): Promise<void> {
   await phone.locator('img[data-loading="true"]').first().waitFor({ state: 'detached' });
 }
 
+/** Two frames can be equal only because the page is busy rendering the next one. */
+async function waitForIdleThread(phone: Phone): Promise<void> {
+  await phone.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(() => requestAnimationFrame(resolve), { timeout: 1000 })),
+  );
+}
+
 /** Saves the first frame that equals its predecessor, or the last frame of a screen that keeps animating. */
 async function saveSettledFrame(phone: Phone, name: string): Promise<void> {
   let frame = await phone.screenshot();
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     const previousFrame = frame;
+    await waitForIdleThread(phone);
     frame = await phone.screenshot();
     if (frame.equals(previousFrame)) break;
   }
@@ -47,7 +55,7 @@ async function auditLayout(phone: Phone): Promise<string[]> {
 
 /** Returns the audit's violations. Controls are measured on the small display, where they are smallest. */
 export async function captureThemesAndSizes(phone: Phone, name: string): Promise<string[]> {
-  await waitUntilIdle(phone, name);
+  await waitUntilLoaded(phone, name);
   await saveSettledFrame(phone, `${name}--light`);
   const violations = [...(await auditLineBreaks(phone)), ...(await auditContrast(phone))];
 
@@ -66,12 +74,13 @@ export async function captureThemesAndSizes(phone: Phone, name: string): Promise
   await phone.updateSettings({ language: 'sk' });
 
   await phone.setViewportSize(DEFAULT_VIEWPORT);
+  await waitForIdleThread(phone);
   return violations;
 }
 
 /** Returns the audit's violations. */
 export async function captureLargeText(phone: Phone, name: string): Promise<string[]> {
-  await waitUntilIdle(phone, name);
+  await waitUntilLoaded(phone, name);
   await saveSettledFrame(phone, `${name}-large-text--light`);
 
   await phone.setViewportSize(SMALL_VIEWPORT);
@@ -79,5 +88,6 @@ export async function captureLargeText(phone: Phone, name: string): Promise<stri
   const violations = await auditLayout(phone);
 
   await phone.setViewportSize(DEFAULT_VIEWPORT);
+  await waitForIdleThread(phone);
   return violations;
 }

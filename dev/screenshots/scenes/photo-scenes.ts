@@ -95,7 +95,7 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť do denníka');
     await pressButton(phone, 'Čaká na odoslanie');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Zlyhalo –');
+    await waitForText(phone, 'Nedá sa odoslať');
     await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'photo-viewer--rejected');
     await pressButton(phone, 'Zavrieť');
@@ -110,6 +110,17 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, '1 položka sa neodoslala');
     await captureScreen(phone, 'sync--uploads');
+  },
+
+  async 'photos-failed-upload'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
+    await openProject(phone);
+    await openTab(phone, 'Fotky');
+    await rejectRequests(phone, UPLOAD_URL_PATTERN, 'project_closed');
+    await pressButton(phone, 'Odfotiť');
+    await pressButton(phone, 'Uložiť do denníka');
+    await waitForText(phone, 'Zlyhalo');
+    await captureScreen(phone, 'photos--failed');
   },
 
   async 'photos-empty'(demo, captureScreen) {

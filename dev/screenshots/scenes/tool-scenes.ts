@@ -13,6 +13,7 @@ export const toolScenes: Record<string, Scene> = {
     await getControl(phone, 'Ľuboš Kráľ', 'radio').click();
     await captureScreen(phone, 'tool--handover');
     await pressButton(phone, 'Odovzdať náradie');
+    await waitForText(phone, 'od dneška');
     await pressButton(phone, 'Ďalšie možnosti');
     await captureScreen(phone, 'tool--menu');
     await pressButton(phone, 'Predĺžiť prenájom');

@@ -77,6 +77,7 @@ export * from './text/format-date';
 export * from './text/format-number';
 export * from './text/language';
 export * from './text/search';
+export * from './text/truncate-text';
 export * from './time/day';
 export * from './time/local-time';
 export * from './tools/tool-api';

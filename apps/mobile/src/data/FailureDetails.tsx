@@ -7,6 +7,7 @@ import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/input/Button';
 import { ControlRow } from '../ui/layout/ControlRow';
 import { ConfirmSheet } from '../ui/sheets/ConfirmSheet';
+import { isRetryable } from './is-retryable';
 import { useAction } from './use-action';
 
 interface FailureDetailsProps {
@@ -20,14 +21,13 @@ export function FailureDetails({ errorCode, onRetry, onDiscard }: FailureDetails
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
-  const canRetry = errorCode !== 'invalid_image';
 
   return (
     <>
       <Notice tone="danger" icon={CircleAlert} text={t(`errors.${errorCode ?? 'unexpected'}`)} />
       <ControlRow weights={[2, 3]}>
         <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
-        {canRetry && (
+        {isRetryable(errorCode) && (
           <Button
             label={t('common.retry')}
             icon={RefreshCw}

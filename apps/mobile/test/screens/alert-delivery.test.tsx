@@ -76,7 +76,7 @@ describe('the permission', () => {
 
     await pressControl('switch', 'Alerts');
 
-    expect(screen.getByText('Notifications are off on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('Alerts are off on this phone')).toBeOnTheScreen();
   });
 });
 

@@ -18,7 +18,7 @@ describe('attendance', () => {
 
   test("opens the crew's check-out after the manager's own", async () => {
     await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
-    await pressButton('Check-out');
+    await pressButton('Check out');
 
     await pressButton(/^Your crew is not checked out/);
 

@@ -95,7 +95,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
         {isCompact && <CompactTimer shift={openShift} />}
         {openShift ? (
-          <Button label={t('attendance.checkOutLabel')} variant="panel" isBusy={isBusy} onPress={checkOut.mutate} />
+          <Button label={t('attendance.checkOutShort')} variant="panel" isBusy={isBusy} onPress={checkOut.mutate} />
         ) : (
           <CheckInButton project={project} checkInFlow={checkInFlow} variant="panel" />
         )}

@@ -28,7 +28,7 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
 
   return (
     <>
-      <Column gap="sm" paddingX="gutter" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.gutter }}>
+      <Column gap="sm" paddingX="gutter" style={{ paddingTop: SPACING.sm, paddingBottom: SPACING.md }}>
         <SearchField
           label={t('projects.search')}
           value={filter.query}

@@ -11,7 +11,7 @@ import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
-import { ColorSchemeContext, useIsLargeText } from '../../ui/theme/theme-context';
+import { ColorSchemeContext, useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
 import { getPositionStatus } from './position-status';
 
 export interface ShiftProjectRowProps {
@@ -24,6 +24,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const positionStatus = getPositionStatus(shift, t);
 
   return (
@@ -38,7 +39,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
             <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
               <Row>
                 <Text
-                  variant={isLargeText ? 'label' : 'headline'}
+                  variant={isLargeText || isNarrow ? 'label' : 'headline'}
                   color="onPanel"
                   numberOfLines={1}
                   style={{ flexShrink: 1 }}

@@ -11,6 +11,7 @@ import { Row } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { Text } from '../../ui/Text';
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { allowEmailWrapping } from './allow-email-wrapping';
 import { ResendCodeButton } from './ResendCodeButton';
 
@@ -23,6 +24,7 @@ interface CodeStepProps {
 
 export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
   const [code, setCode] = useState('');
   const verification = useMutation({ mutationFn: verifyCode });
   useErrorHaptic(verification.error);
@@ -34,11 +36,14 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
     else verification.reset();
   }
 
+  const spamHint = (
+    <Text variant="detail" color="textSecondary" align="center">
+      {t('auth.checkSpam')}
+    </Text>
+  );
   const actions = (
     <>
-      <Text variant="detail" color="textSecondary" align="center">
-        {t('auth.checkSpam')}
-      </Text>
+      {!isCompactHeight && spamHint}
       <Button
         label={t(verification.isPending ? 'auth.verifyingCode' : 'auth.verifyCode')}
         isBusy={verification.isPending}
@@ -65,6 +70,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
         <ResendCodeButton resendCode={resendCode} onSent={() => handleCodeChange('')} />
         <TextButton label={t('auth.changeEmail')} onPress={onChangeEmail} />
       </Row>
+      {isCompactHeight && spamHint}
     </FormBody>
   );
 }

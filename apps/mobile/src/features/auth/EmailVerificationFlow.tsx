@@ -55,15 +55,17 @@ export function EmailVerificationFlow<Values extends Credentials>(
       ) : (
         <FormBody
           actions={
-            <Button
-              label={t(codeRequest.isPending ? 'auth.sendingCode' : 'auth.sendCode')}
-              isBusy={codeRequest.isPending}
-              onPress={submitForm}
-            />
+            <>
+              <ErrorNotice error={codeRequest.error} />
+              <Button
+                label={t(codeRequest.isPending ? 'auth.sendingCode' : 'auth.sendCode')}
+                isBusy={codeRequest.isPending}
+                onPress={submitForm}
+              />
+            </>
           }
         >
           {renderFields(submitForm)}
-          <ErrorNotice error={codeRequest.error} />
         </FormBody>
       )}
     </Screen>

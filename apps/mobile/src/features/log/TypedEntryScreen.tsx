@@ -60,7 +60,12 @@ export function TypedEntryScreen({ route, navigation }: ScreenProps<'TypedEntry'
       <ProjectGate projectId={projectId}>
         {(project) => (
           <>
-            <NavigationBar title={t('log.newEntry')} subtitle={`${project.name} · ${dayText}`} leaveAction="close" />
+            <NavigationBar
+              title={t('log.newEntry')}
+              subtitle={project.name}
+              subtitleDetail={dayText}
+              leaveAction="close"
+            />
             <FormBody actions={actions}>
               <FormTextField
                 control={form.control}

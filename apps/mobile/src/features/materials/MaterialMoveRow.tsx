@@ -37,14 +37,8 @@ export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; 
   const canOpen = move.source === 'log' || project.status === 'active';
 
   const quantityText = formatMoveQuantity(move, language);
-  const trailingQuantity = {
-    trailing: (
-      <Text variant="headline" color={move.direction === 'in' ? 'success' : 'text'} style={{ flexShrink: 0 }}>
-        {quantityText}
-      </Text>
-    ),
-    trailingLabel: quantityText,
-  };
+  const quantityColor = move.direction === 'in' ? 'success' : 'text';
+  const statusText = move.isPending ? t('sync.pending') : sourceText;
   const dayText = capitalizeText(formatRelativeDay(move.day));
   const isQuantityTrailing = !isLargeText && quantityText.length <= MAX_TRAILING_QUANTITY_LENGTH;
 
@@ -55,11 +49,19 @@ export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; 
 
   return (
     <ListRow
-      title={isQuantityTrailing ? dayText : `${quantityText}\n${dayText}`}
-      subtitle={move.isPending ? t('sync.pending') : sourceText}
+      title={isQuantityTrailing ? dayText : quantityText}
+      titleColor={isQuantityTrailing ? undefined : quantityColor}
+      subtitle={isQuantityTrailing ? statusText : `${dayText}\n${statusText}`}
       subtitleColor={move.isPending ? 'info' : undefined}
       leading={<MoveIcon move={move} />}
-      {...(isQuantityTrailing && trailingQuantity)}
+      trailing={
+        isQuantityTrailing && (
+          <Text variant="headline" color={quantityColor} style={{ flexShrink: 0 }}>
+            {quantityText}
+          </Text>
+        )
+      }
+      trailingLabel={isQuantityTrailing ? quantityText : undefined}
       onPress={canOpen ? openMove : undefined}
     />
   );

@@ -58,7 +58,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
       disabled={!onPress}
       fill="surfaceMuted"
       style={{ borderRadius: radius && RADIUS[radius] }}
-      onPress={() => (upload?.status === 'failed' && !isCheckbox ? submitRetry.mutate() : onPress?.())}
+      onPress={() => (status?.canRetry && !isCheckbox ? submitRetry.mutate() : onPress?.())}
     >
       <Square size={size} gap="xs">
         <Square size={size} style={StyleSheet.absoluteFill}>

@@ -15,6 +15,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 const DATA_SOURCES = [
   { name: 'map', icon: MapPinned },
@@ -28,6 +29,7 @@ const DATA_SOURCES = [
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen>
@@ -36,7 +38,7 @@ export function LicencesScreen(): ReactElement {
         <ListGroup leadingWidth={ICON_TILE_SIZE}>
           {DATA_SOURCES.map(({ name, icon }) => (
             <Row key={name} align="flex-start" gap="md" paddingX="gutter" paddingY="md">
-              <IconTile icon={icon} />
+              {!isLargeText && <IconTile icon={icon} />}
               <Column isFlexible>
                 <Text variant="label">{t(`profile.licences.${name}.title`)}</Text>
                 <Text variant="detail" color="textSecondary" selectable>

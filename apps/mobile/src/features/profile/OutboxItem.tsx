@@ -23,6 +23,8 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
   const { data: projects } = useProjects();
   const findProjectName = (projectId: string): string | undefined => projects?.find(({ id }) => id === projectId)?.name;
   const content = formatCommandContent(entry, useLanguage(), { t, getMemberName, findProjectName });
+  const projectName =
+    'projectId' in entry.input && entry.input.projectId ? findProjectName(entry.input.projectId) : undefined;
 
   return (
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>
@@ -30,6 +32,11 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
       {entry.name === 'changeTaskStatus' && <QueuedTaskTitle taskId={entry.input.id} />}
       {content !== '' && <Text selectable>{content}</Text>}
       {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} isRejected={entry.status === 'rejected'} />}
+      {projectName !== undefined && !content.includes(projectName) && (
+        <Text variant="detail" color="textSecondary">
+          {projectName}
+        </Text>
+      )}
       {hasEntryFailed(entry) ? (
         <FailureDetails
           key={entry.idempotencyKey}

@@ -72,7 +72,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
                 variant="detail"
                 color={subtitleColor ?? 'textSecondary'}
                 weight={subtitleColor && 'semiBold'}
-                numberOfLines={task.status === 'done' || isLargeText ? 2 : 1}
+                numberOfLines={2}
               >
                 {subtitle}
               </Text>

@@ -1,5 +1,5 @@
 export const alerts = {
   title: 'Alerts',
-  permissionTitle: 'Notifications are off on this phone',
+  permissionTitle: 'Alerts are off on this phone',
   permissionReason: 'Allow them, and we will tell you about new tasks and messages from the crew.',
 };

@@ -5,6 +5,7 @@ export const attendance = {
   checkedOut: 'Checked out at {{time}}',
   finishedDay: 'Left at {{time}} · worked {{duration}}',
   checkInLabel: 'Check-in',
+  checkOutShort: 'Check out',
   checkOutLabel: 'Check-out',
   myShift: 'My shift',
   todaysProject: "Today's project",

@@ -36,7 +36,7 @@ export const errors = {
   absence_overlap: 'The worker has another absence in that period.',
   shift_already_closed: 'This shift already has a check-out.',
   payload_too_large: 'The file is too large. The limit is 10\u00a0MB and 50 megapixels.',
-  invalid_image: 'This image cannot be used. Choose another one.',
+  invalid_image: 'This image cannot be used. Add another one.',
   rate_limited: 'Too many attempts. Try again in a while.',
   internal_error: 'The server has a problem. Try again in a while.',
   formatter_failed: 'The text could not be formatted.',

@@ -48,6 +48,7 @@ export const photos = {
     progress: 'Sending, {{percentage}}%',
     progressShort: 'Sending',
     failed: 'Failed – tap to retry',
+    refused: 'Cannot be sent',
     failedShort: 'Failed\nTap to retry',
   },
 };

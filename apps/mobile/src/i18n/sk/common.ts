@@ -43,7 +43,7 @@ export const common = {
 
 export const validation = {
   required: 'Toto pole treba vyplniť.',
-  email: 'Zadajte e-mail v tvare meno@firma.sk.',
+  email: 'Zadajte e-\u2060mail v tvare meno@firma.sk.',
   minLength: 'Zadajte aspoň {#limit} znakov.',
   maxLength: 'Zadajte najviac {#limit} znakov.',
   exactLength: 'Zadajte presne {#limit} znakov.',

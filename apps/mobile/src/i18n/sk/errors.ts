@@ -36,7 +36,7 @@ export const errors = {
   absence_overlap: 'V tomto období už má pracovník inú neprítomnosť.',
   shift_already_closed: 'Odchod z tejto zmeny je už zapísaný.',
   payload_too_large: 'Súbor je príliš veľký. Môže mať najviac 10\u00a0MB a 50 megapixelov.',
-  invalid_image: 'Tento obrázok sa nedá použiť. Vyberte iný.',
+  invalid_image: 'Tento obrázok sa nedá použiť. Pridajte iný.',
   rate_limited: 'Priveľa pokusov. Skúste to o chvíľu.',
   internal_error: 'Server má poruchu. Skúste to o chvíľu.',
   formatter_failed: 'Text sa nepodarilo upraviť.',

@@ -9,10 +9,10 @@ export const home = {
   emptyTitle: 'Na dnes nemáte žiadne úlohy',
   emptyHint: 'Nové úlohy a správy sa ukážu tu.',
   firstSteps: 'Prvé kroky',
-  stepsDone_one: 'Hotový {{count}} zo 4',
-  stepsDone_few: 'Hotové {{count}} zo 4',
-  stepsDone_many: 'Hotové {{count}} zo 4',
-  stepsDone_other: 'Hotových {{count}} zo 4',
+  stepsDone_one: 'Hotový {{count}}\u00a0zo 4',
+  stepsDone_few: 'Hotové {{count}}\u00a0zo 4',
+  stepsDone_many: 'Hotové {{count}}\u00a0zo 4',
+  stepsDone_other: 'Hotových {{count}}\u00a0zo 4',
   steps: {
     company: {
       title: 'Firma je založená',

@@ -7,11 +7,15 @@ import { IconButton } from '../input/IconButton';
 import { BackIcon } from '../platform-icons';
 import { Text } from '../Text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext } from '../theme/theme-context';
 import { Column, Row } from './Box';
+import { NameWithDetail } from './NameWithDetail';
 
 interface NavigationBarProps {
   title?: string;
   subtitle?: string;
+  /** Follows `subtitle`, and is never truncated. */
+  subtitleDetail?: string;
   /** `close` is for editors that slide up. */
   leaveAction?: 'back' | 'close';
   /** Replaces going back in the stack. */
@@ -22,6 +26,7 @@ interface NavigationBarProps {
 export function NavigationBar({
   title,
   subtitle,
+  subtitleDetail,
   leaveAction = 'back',
   onLeave,
   trailing,
@@ -41,16 +46,14 @@ export function NavigationBar({
         onPress={onLeave ?? (() => navigation.goBack())}
       />
       <Column isFlexible align={Platform.OS === 'android' ? 'flex-start' : 'center'}>
-        {title !== undefined && (
-          <Text variant="headline" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {title}
-          </Text>
-        )}
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {subtitle}
-          </Text>
-        )}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {title !== undefined && (
+            <Text variant="headline" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+          <NameWithDetail variant="caption" name={subtitle} detail={subtitleDetail} />
+        </MaxFontScaleContext>
       </Column>
       <Row justify="flex-end" style={{ minWidth: MIN_TOUCH_SIZE }}>
         {trailing}

@@ -1,4 +1,4 @@
-import type { Language } from '@logbook/domain';
+import { type Language, truncateText } from '@logbook/domain';
 import type { Alert } from '../../database/write-context';
 
 const TEXTS: Record<Language, { newTask: string; photo: string }> = {
@@ -9,12 +9,6 @@ const TEXTS: Record<Language, { newTask: string; photo: string }> = {
 /** Keeps a message below the 4 KB that both push services accept. */
 const MAX_PREVIEW_CODE_POINT_COUNT = 240;
 
-function truncateText(text: string): string {
-  const codePoints = Array.from(text);
-  if (codePoints.length <= MAX_PREVIEW_CODE_POINT_COUNT) return text;
-  return `${codePoints.slice(0, MAX_PREVIEW_CODE_POINT_COUNT).join('')}…`;
-}
-
 export function formatAlert(
   { target, text }: Alert,
   { projectName, senderName }: { projectName: string; senderName: string },
@@ -23,6 +17,6 @@ export function formatAlert(
   const texts = TEXTS[language];
   return {
     title: target.kind === 'task' ? `${texts.newTask} · ${projectName}` : projectName,
-    body: `${senderName}: ${truncateText(text) || texts.photo}`,
+    body: `${senderName}: ${truncateText(text, MAX_PREVIEW_CODE_POINT_COUNT) || texts.photo}`,
   };
 }

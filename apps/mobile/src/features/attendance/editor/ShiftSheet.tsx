@@ -9,6 +9,7 @@ import { TextButton } from '../../../ui/input/TextButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { DiscardPrompt } from '../../../ui/sheets/DiscardPrompt';
+import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { CorrectionHistory } from '../CorrectionHistory';
@@ -74,7 +75,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
   return (
     <BottomSheet
       title={page.title}
-      subtitle={`${getMemberName(shift.uid)} · ${formatDay(shift.day, 'weekdayDayMonth', language)} · ${shift.projectName}`}
+      subtitle={`${shortenName(getMemberName(shift.uid))} · ${formatDay(shift.day, 'weekdayDayMonth', language)} · ${shift.projectName}`}
       actions={actions}
       hasUnsavedInput={hasUnsavedInput}
       onClose={onClose}

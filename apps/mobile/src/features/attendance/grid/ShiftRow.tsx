@@ -6,6 +6,7 @@ import {
   formatTime,
   type Instant,
   isResolutionNeeded,
+  isShiftCounted,
   type Shift,
 } from '@logbook/domain';
 import type { ReactElement } from 'react';
@@ -68,6 +69,9 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
   const formatLabelledDuration = (label: string, durationMin: number): string | false =>
     durationMin > 0 && `${label} ${formatDuration(durationMin)}`;
   const labelledBreak = formatLabelledDuration(t('attendance.break'), shift.breakMin);
+  const columnBreak = isShiftCounted(shift) && formatOptionalDuration(shift.breakMin);
+  const breakText = isStacked ? labelledBreak : columnBreak;
+  const hasRangeDash = isStacked && (shift.outAt !== null || isCheckOutMissing);
   const labelParts = [
     shift.memberName,
     status.text,
@@ -96,7 +100,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
         times={
           <>
             <Text variant="label" isTabular>
-              {formatTime(shift.inAt)}
+              {hasRangeDash ? `${formatTime(shift.inAt)} –` : formatTime(shift.inAt)}
             </Text>
             {isCheckOutMissing ? (
               <Text variant="control" color="danger">
@@ -110,9 +114,9 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
           </>
         }
         breakTime={
-          labelledBreak && (
+          breakText && (
             <Text variant="detail" color="textSecondary">
-              {isStacked ? labelledBreak : formatDuration(shift.breakMin)}
+              {breakText}
             </Text>
           )
         }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/input/Button';
-import { Row } from '../../../ui/layout/Box';
+import { Column, Row } from '../../../ui/layout/Box';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { MonthGrid } from '../../../ui/layout/MonthGrid';
@@ -68,17 +68,19 @@ export function LogCalendarSheet({
         </Text>
       </PeriodPager>
       {isLargeText ? (
-        <ListGroup>
-          {startedDays.map((activity) => (
-            <ListRow
-              key={activity.day}
-              title={capitalizeText(formatDay(activity.day, 'weekdayDayMonth', language))}
-              subtitle={formatDayActivity(activity, today, t)}
-              selection={{ role: 'radio', isSelected: activity.day === selectedDay }}
-              onPress={() => selectDay(activity.day)}
-            />
-          ))}
-        </ListGroup>
+        <Column style={{ marginHorizontal: -SPACING.gutter }}>
+          <ListGroup>
+            {startedDays.map((activity) => (
+              <ListRow
+                key={activity.day}
+                title={capitalizeText(formatDay(activity.day, 'weekdayDayMonth', language))}
+                subtitle={formatDayActivity(activity, today, t)}
+                selection={{ role: 'radio', isSelected: activity.day === selectedDay }}
+                onPress={() => selectDay(activity.day)}
+              />
+            ))}
+          </ListGroup>
+        </Column>
       ) : (
         <>
           <MonthGrid

@@ -50,7 +50,7 @@ export const LiveTranscript = memo(function LiveTranscript({
         <Text variant={variant} weight="semiBold">
           {stableText}
           <Text variant={variant} weight="medium" color="textSecondary">
-            {text === '' ? t('dictation.prompt') : text.slice(stableText.length)}
+            {text === '' && !isAudioOnly ? t('dictation.prompt') : text.slice(stableText.length)}
           </Text>
           {!isAudioOnly && (
             <Text variant={variant} weight="bold" color="accent">

@@ -58,6 +58,7 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
           fill="accent"
           radius="button"
           gap="xs"
+          paddingY="xs"
           justify="center"
           paddingX="sm"
           style={{ minHeight, minWidth: isNarrow ? undefined : MIN_REGULAR_WIDTH }}

@@ -31,10 +31,8 @@ interface VisitorFrameProps {
 export function VisitorFrame({ title, target, isSaved, children }: VisitorFrameProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const subtitleParts = [
-    useProject(target.projectId).data?.name,
-    formatDay(target.day, 'weekdayDayMonth', useLanguage()),
-  ];
+  const projectName = useProject(target.projectId).data?.name;
+  const dayText = formatDay(target.day, 'weekdayDayMonth', useLanguage());
   const [isClosing, setIsClosing] = useState(false);
   const isReturnedRef = useRef(false);
 
@@ -51,7 +49,7 @@ export function VisitorFrame({ title, target, isSaved, children }: VisitorFrameP
   if (!isSaved && !isClosing) {
     return (
       <Screen>
-        <NavigationBar title={title} subtitle={subtitleParts.filter(Boolean).join(' · ')} leaveAction="close" />
+        <NavigationBar title={title} subtitle={projectName} subtitleDetail={dayText} leaveAction="close" />
         {children}
       </Screen>
     );

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
 import { Column, Row } from '../../../ui/layout/Box';
+import { shortenName } from '../../../ui/shorten-name';
 import { SPACING } from '../../../ui/theme/metrics';
 import { type KnownMaterial, useKnownMaterials } from '../stock-queries';
 
@@ -43,7 +44,7 @@ export function MaterialSuggestions({
         {suggestions.map((material) => (
           <Column key={getStockKey(material)} style={{ maxWidth: windowWidth - 2 * SPACING.gutter }}>
             <ChoiceChip
-              label={`${material.name} · ${formatUnit(material.unit, 1, language)}`}
+              label={`${shortenName(material.name)} · ${formatUnit(material.unit, 1, language)}`}
               isSelected={getStockKey(material) === selectedKey}
               onPress={() => onSelect(material)}
             />

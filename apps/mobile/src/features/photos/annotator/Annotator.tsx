@@ -31,10 +31,8 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
   const { shapes } = photo;
   const { t } = useTranslation();
   const showFailure = useFailureFeedback();
-  const subtitleParts = [
-    useProject(photo.projectId).data?.name,
-    formatDay(photo.day, 'weekdayDayMonth', useLanguage()),
-  ];
+  const projectName = useProject(photo.projectId).data?.name;
+  const dayText = formatDay(photo.day, 'weekdayDayMonth', useLanguage());
   const [brush, setBrush] = useState<Brush>({ tool: 'arrow', color: 'red' });
   const [textCenter, setTextCenter] = useState<Point | null>(null);
   const showsTextHint = brush.tool === 'text' && !shapes.some((shape) => shape.type === 'text');
@@ -53,7 +51,8 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
     <>
       <NavigationBar
         title={t('annotator.title')}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={projectName}
+        subtitleDetail={dayText}
         leaveAction="close"
         trailing={trailing}
       />

@@ -14,6 +14,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
+import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useMember } from '../../members/member-queries';
@@ -42,7 +43,7 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
   if (!upload && photo.uploadState === 'queued')
     return <StatusLabel color="info" icon={Clock} text={t('photos.notUploaded')} />;
   if (!status) return null;
-  if (upload?.status !== 'failed') return <StatusLabel color={status.tone} icon={status.icon} text={status.text} />;
+  if (!status.canRetry) return <StatusLabel color={status.tone} icon={status.icon} text={status.text} />;
   return <Button label={status.text} icon={status.icon} variant="danger" size="small" onPress={submitRetry.mutate} />;
 }
 
@@ -67,8 +68,8 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
         </ScrollView>
       )}
       <Row gap="sm" justify="space-between" isWrapping>
-        <Text variant="detail" color="textSecondary" numberOfLines={2}>
-          {[authorName, timeText].filter(Boolean).join(' · ')}
+        <Text variant="detail" color="textSecondary">
+          {[authorName && shortenName(authorName), timeText].filter(Boolean).join(' · ')}
         </Text>
         <PositionLabel photo={photo} />
       </Row>

@@ -8,6 +8,7 @@ import { ChoiceChip } from '../../../ui/input/ChoiceChip';
 import { DayPicker } from '../../../ui/input/SystemPicker';
 import { Row } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
+import { useIsNarrow } from '../../../ui/theme/theme-context';
 
 /** Returns the first Friday or Monday after tomorrow. */
 function getSuggestedDay(today: Day): Day {
@@ -27,6 +28,7 @@ export function DueDateField({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const suggestedDay = getSuggestedDay(today);
@@ -53,7 +55,7 @@ export function DueDateField({
         ))}
         <ChoiceChip
           label={t('tasks.otherDay')}
-          icon={Calendar}
+          icon={isNarrow ? undefined : Calendar}
           isSelected={value !== null && !shortcuts.some(({ day }) => day === value)}
           onPress={() => setIsPickerOpen(true)}
         />

@@ -11,6 +11,7 @@ import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
 import { IconButton } from '../../../ui/input/IconButton';
 import { Column, Square } from '../../../ui/layout/Box';
+import { shortenName } from '../../../ui/shorten-name';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
@@ -70,7 +71,7 @@ export function ProjectTaskRow({
   const hasStartButton = isProjectActive && task.status === 'open' && task.assigneeUid === member.uid;
 
   function formatSubtitle(): string {
-    const name = shownMember?.displayName ?? t('tasks.unassigned');
+    const name = shownMember ? shortenName(shownMember.displayName) : t('tasks.unassigned');
     if (task.doneAt !== null) return t('tasks.doneByAt', { name, time: formatTime(task.doneAt) });
     // The section header names the earlier days.
     if (task.dueDate === null || task.dueDate <= addDays(today, 1)) return name;

@@ -7,6 +7,7 @@ import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useMember } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
@@ -16,6 +17,7 @@ const LEADING_SIZE = 48;
 export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolMove | undefined }): ReactElement {
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const holder = useMember(tool.holderUid);
   const project = useProjects().data?.find(({ id }) => id === tool.projectId);
@@ -26,14 +28,15 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const sinceText =
     moveDay === today ? t('tools.sinceToday') : moveDay && t('tools.since', { day: formatRelativeDay(moveDay) });
   const detail = [project?.name, sinceText].filter(Boolean).join(' · ');
+  const picture = holder ? (
+    <Avatar member={holder} size={LEADING_SIZE} />
+  ) : (
+    <IconTile {...STATUS_STYLES[status]} size={LEADING_SIZE} />
+  );
 
   return (
     <Row fill="surface" radius="button" gap="md" paddingX="gutter" paddingY="md">
-      {holder ? (
-        <Avatar member={holder} size={LEADING_SIZE} />
-      ) : (
-        <IconTile {...STATUS_STYLES[status]} size={LEADING_SIZE} />
-      )}
+      {!isLargeText && picture}
       <Column isFlexible>
         <Column accessible aria-label={`${caption}: ${title}`}>
           <Text variant="caption" color="textSecondary">

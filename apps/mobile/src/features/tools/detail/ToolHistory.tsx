@@ -10,6 +10,7 @@ import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useMember } from '../../members/member-queries';
 import { MoveParties } from '../MoveParties';
 import { MOVE_ICONS } from '../tool-icons';
@@ -26,12 +27,13 @@ function isAuthorImplied({ kind, byUid, fromUid }: ToolMove): boolean {
 function MoveRow({ move }: { move: Local<ToolMove> }): ReactElement {
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
+  const isLargeText = useIsLargeText();
   const author = useMember(move.byUid);
   const timeText = t('tools.moveTime', { day: formatRelativeDay(getLocalDay(move.at)), time: formatTime(move.at) });
 
   return (
     <Row gap="md" paddingX="gutter" paddingY="md">
-      <Icon icon={MOVE_ICONS[move.kind]} size={ICON_SIZE} color="textSecondary" />
+      {!isLargeText && <Icon icon={MOVE_ICONS[move.kind]} size={ICON_SIZE} color="textSecondary" />}
       <Column isFlexible>
         <MoveParties move={move} />
         <Text variant="detail" color="textSecondary">{`${t(`tools.moveKinds.${move.kind}`)} ${timeText}`}</Text>

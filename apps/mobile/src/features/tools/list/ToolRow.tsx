@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },
-  button: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, marginRight: SPACING.md },
+  button: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, marginRight: SPACING.gutter },
   directButton: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
   handoverButton: { borderRadius: RADIUS.round, gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
 });
