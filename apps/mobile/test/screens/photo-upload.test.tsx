@@ -25,6 +25,24 @@ describe('an upload', () => {
     expect(api.listInputs('uploadPhoto')).toHaveLength(5);
   });
 
+  test('opens the viewer instead of a retry when the image is unreadable', async () => {
+    await openAnnotator({ responses: { uploadPhoto: new ApiError('invalid_image', 'injected') } });
+    await pressButton('Save to log');
+
+    await pressButton('Photo 10:00, Cannot be sent');
+
+    expect(screen.getByText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('names its project on the Sync screen', async () => {
+    await openAnnotator({ responses: { createPhoto: new ApiError('project_closed', 'closed') } });
+    await pressButton('Save to log');
+
+    await pressButton('1 item was not sent');
+
+    expect(screen.getByText('Bytový dom Lipová')).toBeOnTheScreen();
+  });
+
   test('counts as one item in the sign-out warning', async () => {
     await openAnnotator({ settings: { isAirplaneMode: true } });
     await pressButton('Save to log');
