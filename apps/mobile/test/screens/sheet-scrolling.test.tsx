@@ -5,9 +5,8 @@ import { openTab, selectMenuItem } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { sendEvent } from './support/user-steps';
 
-// React Native's Jest preset replaces these native methods with mocks.
-const measureLayout = jest.mocked((View.prototype as ViewInstance).measureLayout);
-const scrollTo = jest.mocked((ScrollView.prototype as ScrollViewInstance).scrollTo);
+const measureLayout = jest.spyOn(View.prototype as ViewInstance, 'measureLayout');
+const scrollTo = jest.spyOn(ScrollView.prototype as ScrollViewInstance, 'scrollTo');
 
 describe('a sheet', () => {
   afterEach(() => {

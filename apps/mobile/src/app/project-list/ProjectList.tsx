@@ -1,8 +1,8 @@
-import { type Project } from '@logbook/domain';
+import type { Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';

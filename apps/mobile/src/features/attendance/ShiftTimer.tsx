@@ -57,10 +57,9 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
           formatLabel={(minutes) => String(minutes / 60)}
         />
       )}
-      <Row justify={isLargeText ? 'flex-start' : 'space-between'} isWrapping>
+      <Row justify="space-between" isWrapping>
         <Text variant="detail" color="onPanelSecondary">
           {breakMinutes > 0 &&
-            !isLargeText &&
             t('attendance.breakRule', {
               duration: formatDuration(breakMinutes),
               after: formatDuration(breakAfterMinutes),
