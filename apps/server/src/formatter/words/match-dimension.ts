@@ -13,7 +13,7 @@ function findLengthSymbol(token: Token | undefined): string | undefined {
   return symbols.find((symbol) => symbol === 'm' || symbol === 'cm' || symbol === 'mm');
 }
 
-/** Matches the rest of a dimension whose `first` number precedes `index`: "krát dva a pol", "na šesťdesiat cm". */
+/** Matches the rest of a dimension whose `first` number precedes `index`: "krát dva a pol", "x 25 x 15 cm". */
 export function matchDimension(tokens: Token[], index: number, first: Token): TokenMatch | undefined {
   const operator = tokens[index]?.key ?? '';
   const separator = DIMENSION_SEPARATORS.get(operator);
@@ -22,6 +22,10 @@ export function matchDimension(tokens: Token[], index: number, first: Token): To
 
   const text = `${first.text}${separator}${createNumberToken(second.value).text}`;
   const length = 1 + second.length;
+  const repeatsOperator = tokens[index + length]?.key === operator;
+  const rest = repeatsOperator ? matchDimension(tokens, index + length, createToken(text, 'code')) : undefined;
+  if (rest) return { tokens: rest.tokens, length: length + rest.length };
+
   const symbol = findLengthSymbol(tokens[index + length]);
   return symbol
     ? { tokens: [createToken(`${text} ${symbol}`, 'code')], length: length + 1 }
