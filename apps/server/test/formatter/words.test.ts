@@ -44,6 +44,7 @@ test.each([
   ['meter dvadsať', '1,2|meter'],
   ['tri krát dva a pol', '3x2,5'],
   ['100 x 25 x 15 cm', '100x25x15 cm'],
+  ['60x60 cm', '60x60 cm'],
   ['dve tri', '2|až|3'],
   ['cé dvadsaťpäť tridsať', 'C25/30'],
   ['dvadsať tridsať', '20|30'],

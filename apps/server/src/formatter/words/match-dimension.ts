@@ -31,3 +31,10 @@ export function matchDimension(tokens: Token[], index: number, first: Token): To
     ? { tokens: [createToken(`${text} ${symbol}`, 'code')], length: length + 1 }
     : { tokens: [createToken(text, 'code')], length };
 }
+
+/** Joins a dimension that a speech recogniser writes as one word with its unit: "60x60 cm". */
+export function matchWrittenDimension(tokens: Token[], index: number): TokenMatch | undefined {
+  const text = tokens[index]?.text ?? '';
+  const symbol = /^[\d,]+(x[\d,]+)+$/.test(text) ? findLengthSymbol(tokens[index + 1]) : undefined;
+  return symbol ? { tokens: [createToken(`${text} ${symbol}`, 'code')], length: 2 } : undefined;
+}

@@ -2,7 +2,7 @@ import { roundQuantity } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { FRACTIONS, NUMERAL_MORPHEMES } from '../lexicon/numerals';
 import { hasKey } from '../phrases/constituent';
-import { matchDimension } from './match-dimension';
+import { matchDimension, matchWrittenDimension } from './match-dimension';
 import { INFLECTED_NUMERALS_BY_KEY, matchInflectedCompound, matchInflectedNumeral } from './match-inflected-numeral';
 import { createNumberToken, findAddedFraction, matchNumber, parseCardinal } from './match-number';
 import { matchProductCode } from './match-product-code';
@@ -105,6 +105,7 @@ export function parseNumbers(tokens: Token[]): Token[] {
     return (
       matchProductCode(tokens, index) ??
       matchWrittenNumber(tokens, index) ??
+      matchWrittenDimension(tokens, index) ??
       matchHalfUnit(tokens, index) ??
       matchNumeral(tokens, index) ??
       matchLeadingUnit(tokens, index) ??
