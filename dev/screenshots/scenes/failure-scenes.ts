@@ -78,7 +78,8 @@ export const failureScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await openTab(phone, 'Zákazky');
     await pressButton(phone, 'Nová zákazka');
-    await submitProjectForm(phone, 'Prístavba škôlky');
+    // An unsent project would leave in one batch with the photo, which the injected rejection does not match.
+    await Promise.all([phone.waitForResponse('**/api/projects/**'), submitProjectForm(phone, 'Prístavba škôlky')]);
     await openTab(phone, 'Fotky');
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Odfotiť');

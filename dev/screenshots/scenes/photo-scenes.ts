@@ -95,7 +95,7 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť do denníka');
     await pressButton(phone, 'Čaká na odoslanie');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Nedá sa odoslať');
+    await waitForText(phone, 'sa nedá použiť');
     await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'photo-viewer--rejected');
     await pressButton(phone, 'Zavrieť');

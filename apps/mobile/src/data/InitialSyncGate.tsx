@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { QueryView } from '../ui/feedback/QueryView';
+import { SlowLoadContext } from '../ui/feedback/Skeleton';
 import { useRuntime, useSyncState } from './runtime-context';
 
 /** Wraps an empty state: until the first sync completes, an empty list means "loading" or "failed", not "empty". */
@@ -17,12 +18,14 @@ export function InitialSyncGate({
   const isError = useSyncState((state) => ['offline', 'error', 'storageFull'].includes(state.status));
 
   return (
-    <QueryView
-      query={{ data: hasSynced || undefined, isError, refetch: sync.requestSync }}
-      skeleton={skeleton}
-      isErrorCompact={isErrorCompact}
-    >
-      {() => children}
-    </QueryView>
+    <SlowLoadContext value>
+      <QueryView
+        query={{ data: hasSynced || undefined, isError, refetch: sync.requestSync }}
+        skeleton={skeleton}
+        isErrorCompact={isErrorCompact}
+      >
+        {() => children}
+      </QueryView>
+    </SlowLoadContext>
   );
 }

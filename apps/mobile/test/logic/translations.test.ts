@@ -59,10 +59,10 @@ describe.for(LANGUAGES)('%s', (language) => {
 });
 
 test.for([
-  { count: 0, expected: '0 záznamov' },
-  { count: 1, expected: '1 záznam' },
-  { count: 3, expected: '3 záznamy' },
-  { count: 5, expected: '5 záznamov' },
+  { count: 0, expected: '0\u00a0záznamov' },
+  { count: 1, expected: '1\u00a0záznam' },
+  { count: 3, expected: '3\u00a0záznamy' },
+  { count: 5, expected: '5\u00a0záznamov' },
 ])('inflects $expected', ({ count, expected }) => {
   expect(createI18n('sk').t('log.entryCount', { count })).toBe(expected);
 });

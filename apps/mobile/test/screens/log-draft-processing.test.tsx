@@ -31,16 +31,16 @@ describe('processing', () => {
     expect(screen.getByLabelText('Quantity of Betón')).toHaveDisplayValue('3');
   });
 
-  test.each<Partial<LogDraft>>([{ status: 'processing' }, { status: 'failed', failure: 'formatter' }])(
-    'lets the author edit the transcript of a draft with status $status offline',
-    async (draft) => {
-      await openDraft(draft, { settings: { isAirplaneMode: true } });
+  test.each<{ draft: Partial<LogDraft>; label: string }>([
+    { draft: { status: 'processing' }, label: 'Edit manually' },
+    { draft: { status: 'failed', failure: 'formatter' }, label: 'Type it' },
+  ])('lets the author edit the transcript of a draft with status $draft.status offline', async ({ draft, label }) => {
+    await openDraft(draft, { settings: { isAirplaneMode: true } });
 
-      await pressButton('Type it');
+    await pressButton(label);
 
-      expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('liali sme betón');
-    },
-  );
+    expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('liali sme betón');
+  });
 
   test("keeps the author's row of a material that is also detected", async () => {
     const form = buildEntryForm({ materials: [buildMaterialRow({ qtyText: '2,5' })] });

@@ -85,7 +85,7 @@ describe('a manual move', () => {
 
     await fillField('Quantity', '8');
 
-    expect(screen.getByText('8 m³ will remain')).toBeOnTheScreen();
+    expect(screen.getByText('Stock will be 8 m³')).toBeOnTheScreen();
   });
 
   test('is deleted after a confirmation', async () => {

@@ -24,7 +24,7 @@ import { Panel } from '../../ui/layout/Panel';
 import { EnterTransition } from '../../ui/motion/EnterTransition';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
+import { useIsNarrow } from '../../ui/theme/theme-context';
 
 interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
   openShift: Local<Shift> | undefined;
@@ -68,9 +68,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
   const today = useToday();
   const checkOut = useCheckOut();
   const isSoleTrader = useIsSoleTrader();
-  const isLargeText = useIsLargeText();
   const isCompact = openShift !== undefined && !isSoleTrader;
-  const hasHeader = !isCompact || !isLargeText;
   const isBusy = checkOut.isPending || checkInFlow.isLocating;
   const switchButton = openShift && activeProjects.some(({ id }) => id !== openShift.projectId) && (
     <IconButton
@@ -84,14 +82,12 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
 
   return (
     <Panel>
-      {hasHeader && (
-        <EnterTransition key={openShift?.id} kind="fade" style={{ gap: SPACING.sm }}>
-          {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
-          {!openShift && <FinishedDayLabel />}
-          {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
-          {isCompact && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
-        </EnterTransition>
-      )}
+      <EnterTransition key={openShift?.id} kind="fade" style={{ gap: SPACING.sm }}>
+        {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
+        {!openShift && <FinishedDayLabel />}
+        {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
+        {isCompact && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
+      </EnterTransition>
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
         {isCompact && <CompactTimer shift={openShift} />}
         {openShift ? (

@@ -1,5 +1,6 @@
 import type { Member } from '@logbook/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../data/PendingLabel';
@@ -8,6 +9,7 @@ import { SyncBanner } from '../../data/SyncBanner';
 import type { Local } from '../../database/record-queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { Avatar } from '../../ui/feedback/Avatar';
+import { Notice } from '../../ui/feedback/Notice';
 import { StateView } from '../../ui/feedback/StateView';
 import { IconButton } from '../../ui/input/IconButton';
 import { BottomInset } from '../../ui/layout/BottomInset';
@@ -18,7 +20,7 @@ import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { DeactivationRow } from './detail/DeactivationRow';
 import { MemberDetailRows } from './detail/MemberDetailRows';
 import { PersonalInviteCard } from './detail/PersonalInviteCard';
-import { ReactivationCard } from './detail/ReactivationCard';
+import { ReactivationBar } from './detail/ReactivationBar';
 import { useMember } from './member-queries';
 
 function MemberHeader({ member }: { member: Local<Member> }): ReactElement {
@@ -57,7 +59,14 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
       {member ? (
         <ScrollContent>
           <MemberHeader member={member} />
-          {!member.active && <ReactivationCard member={member} />}
+          {!member.active && (
+            <Notice
+              tone="warning"
+              icon={UserX}
+              title={t('members.deactivation.doneTitle')}
+              text={t('members.deactivation.doneText')}
+            />
+          )}
           <MemberDetailRows member={member} />
           {member.active && !member.hasAccount && <PersonalInviteCard member={member} />}
           {member.active && member.uid !== uid && <DeactivationRow member={member} />}
@@ -66,6 +75,7 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
       ) : (
         <StateView illustration="empty" title={t('members.noMatch')} hint={t('errors.not_found')} />
       )}
+      {member && !member.active && <ReactivationBar member={member} />}
     </Screen>
   );
 }

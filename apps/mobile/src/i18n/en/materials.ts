@@ -44,10 +44,10 @@ export const materials = {
   },
   quantity: 'Quantity',
   day: 'Day',
-  willRemain: '{{quantity}} will remain',
-  correctMove: 'Correct movement',
+  willRemain: 'Stock will be {{quantity}}',
+  correctMove: 'Edit movement',
   saveCorrection: 'Save correction',
   deleteMove: 'Delete movement',
   deleteMoveTitle: 'Delete this movement?',
-  deleteMoveText: '{{name}} {{quantity}} leaves the history, and the remainder is recalculated.',
+  deleteMoveText: '{{name}} ({{quantity}}) will be removed from the history, and the stock recalculated.',
 };

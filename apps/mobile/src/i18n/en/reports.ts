@@ -17,7 +17,7 @@ export const reports = {
   creating: 'Creating report…',
   downloading: 'Downloading {{percent}}%',
   unsignedDays: 'Unsigned days: {{dayCount}}',
-  unsentWarning: 'A part of the log is still waiting to be sent. The report lacks it until then.',
+  unsentWarning: 'A part of the log is still waiting to be sent, and will be missing from the report.',
   rejectedWarning: 'A part of the log could not be sent and will be missing from the report. Tap to see it.',
   type: 'Report type',
   format: 'Format',

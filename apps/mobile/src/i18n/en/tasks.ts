@@ -1,7 +1,7 @@
 export const tasks = {
   title: 'Tasks',
   task: 'Task',
-  today: 'Today’s tasks',
+  today: "Today's tasks",
   count_one: '{{count}} task',
   count_other: '{{count}} tasks',
   doneCount_one: '{{count}} of {{total}} done',

@@ -5,6 +5,7 @@ export const attendance = {
   checkedOut: 'Odchod je zapísaný o {{time}}',
   finishedDay: 'Odchod o {{time}} · odpracované {{duration}}',
   checkInLabel: 'Príchod',
+  noActiveProject: 'Príchod si zapíšete, keď budete mať aktívnu zákazku.',
   checkOutShort: 'Odchod',
   checkOutLabel: 'Odchod',
   myShift: 'Moja zmena',

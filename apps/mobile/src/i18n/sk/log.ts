@@ -58,6 +58,7 @@ export const log = {
   writtenLater: 'Dopísané {{day}} o {{time}}',
   confirm: 'Potvrdiť záznam',
   saved: 'Záznam je v denníku',
+  editManually: 'Upraviť ručne',
   typeManually: 'Napísať ručne',
   awaitingConfirmation: 'Čaká na potvrdenie',
   awaitingConfirmationHint: 'Ťuknutím návrh otvoríte a potvrdíte.',

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DimensionValue } from 'react-native';
 import Animated, {
@@ -18,6 +18,9 @@ const APPEARANCE_DELAY_MS = 200;
 const PULSE_DURATION_MS = 800;
 const TITLE_WIDTHS = ['70%', '82%', '60%', '74%'] as const;
 
+/** Provide `true` around a load that is known to be slow, so that its skeleton appears at once. */
+export const SlowLoadContext = createContext(false);
+
 export function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactElement {
   return <Column fill="surfaceMuted" radius="badge" style={{ width, height }} />;
 }
@@ -26,7 +29,7 @@ export function SkeletonBlock({ width, height }: { width: DimensionValue; height
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  const opacity = useSharedValue(0);
+  const opacity = useSharedValue(use(SlowLoadContext) ? 1 : 0);
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {

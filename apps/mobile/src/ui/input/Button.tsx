@@ -51,7 +51,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const { minHeight, iconSize, textVariant } = SIZES[size];
+  const { minHeight, iconSize } = SIZES[size];
+  // Beside the spinner, a larger label would wrap.
+  const { textVariant } = SIZES[isBusy && isLargeText ? 'small' : size];
   const fill = isDisabled ? 'surfaceMuted' : VARIANTS[variant].fill;
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
   const isEmphasized = variant === 'primary' || variant === 'panelInverse';

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
@@ -8,6 +8,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { ScrollIntoViewContext, type ViewRef } from '../input/scroll-into-view-context';
+import { Separator } from '../layout/Separator';
 import { SPACING } from '../theme/metrics';
 
 /** The scrolling part of a sheet. It keeps the focused field or a new error visible when the keyboard shrinks it. */
@@ -17,6 +18,9 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
   const viewportHeightRef = useRef(0);
   const scrollOffsetRef = useRef(0);
   const latestTargetRef = useRef<ViewRef>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isOverflowing = contentHeight > viewportHeight + SPACING.sm;
 
   /** Scrolls no further than needed, so that a visible field does not move under the finger. */
   function scrollIntoView(viewRef: ViewRef): void {
@@ -31,23 +35,33 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
 
   function handleLayout(event: LayoutChangeEvent): void {
     viewportHeightRef.current = event.nativeEvent.layout.height;
+    setViewportHeight(viewportHeightRef.current);
     if (latestTargetRef.current) scrollIntoView(latestTargetRef.current);
   }
 
+  useEffect(() => {
+    if (isOverflowing) scrollViewRef.current?.flashScrollIndicators();
+  }, [isOverflowing]);
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onLayout={handleLayout}
-      onScroll={({ nativeEvent }) => {
-        scrollOffsetRef.current = nativeEvent.contentOffset.y;
-      }}
-    >
-      <View ref={contentRef} collapsable={false} style={style}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
-      </View>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        persistentScrollbar
+        onLayout={handleLayout}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+        }}
+      >
+        <View ref={contentRef} collapsable={false} style={style}>
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+        </View>
+      </ScrollView>
+      {isOverflowing && <Separator />}
+    </>
   );
 }

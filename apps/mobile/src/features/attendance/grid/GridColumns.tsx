@@ -38,7 +38,7 @@ export function GridColumns({ member, times, breakTime, worked, isHeader }: Grid
     return (
       <Column paddingX="gutter" paddingY="md" gap="xs">
         {member}
-        <Row gap="md" isWrapping>
+        <Row gap="sm" isWrapping>
           {times}
         </Row>
         {breakTime}

@@ -30,7 +30,7 @@ interface ShiftRowProps {
 function ResolveMark(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column fill="selected" radius="field" paddingX="md" justify="center" style={{ minHeight: 44 }}>
+    <Column fill="selected" radius="field" paddingX="md" paddingY="xs" justify="center" style={{ minHeight: 44 }}>
       <Text variant="label" color="onSelected">
         {t('attendance.resolve')}
       </Text>

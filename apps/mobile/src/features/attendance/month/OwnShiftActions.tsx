@@ -1,4 +1,8 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSyncState } from '../../../data/runtime-context';
+import { Notice } from '../../../ui/feedback/Notice';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { CheckInButton } from '../CheckInButton';
 import { CheckOutActions } from '../CheckOutActions';
@@ -8,10 +12,20 @@ import { useCurrentShifts, useWorkStatus } from '../work-status';
 
 /** The signed-in member's check-in or check-out, below their month. */
 export function OwnShiftActions(): ReactElement | null {
-  const { openShifts = [], activeProjects = [], currentProject } = useWorkStatus().data ?? {};
+  const { t } = useTranslation();
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
+  const { data: workStatus } = useWorkStatus();
+  const { openShifts = [], activeProjects = [], currentProject } = workStatus ?? {};
   const checkInFlow = useCheckIn(activeProjects);
   const { runningShift, forgottenShift } = useCurrentShifts(openShifts);
-  if (!currentProject && openShifts.length === 0) return null;
+  if (!currentProject && openShifts.length === 0) {
+    if (!workStatus || !hasSynced) return null;
+    return (
+      <ActionBar>
+        <Notice icon={Lock} text={t('attendance.noActiveProject')} />
+      </ActionBar>
+    );
+  }
 
   return (
     <>

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
-import { FieldError } from '../../../ui/input/FieldFrame';
 import { IconButton } from '../../../ui/input/IconButton';
 import { TextField } from '../../../ui/input/TextField';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -77,7 +76,6 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
 
   return (
     <>
-      <FieldError text={isTooLong ? t('chat.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined} />
       <Row gap="sm" align="flex-end">
         {!isExpanded && cameraButton}
         <Column isFlexible>
@@ -89,6 +87,7 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             minHeight={COMPOSER_CONTROL_SIZE}
             style={{ maxHeight: windowHeight * MAX_INPUT_HEIGHT_FRACTION }}
             value={text}
+            error={isTooLong ? t('chat.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined}
             onChangeText={handleTextChange}
             trailing={!isExpanded && <IconButton {...galleryProps} color="textSecondary" />}
           />

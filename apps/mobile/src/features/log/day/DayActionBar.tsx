@@ -2,6 +2,7 @@ import type { Day, Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Pencil from 'lucide-react-native/icons/pencil';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +54,7 @@ export function DayActionBar({
       <ActionBar fill="surface">
         {isSigned && (
           <Row gap="sm" justify="space-between" paddingY="xs">
-            <StatusLabel color="info" icon={Plus} text={t('signing.addendumMode')} />
+            <StatusLabel color="info" icon={NotebookPen} text={t('signing.addendumMode')} />
             <TextButton label={t('common.done')} onPress={() => setAddendumDay(null)} />
           </Row>
         )}

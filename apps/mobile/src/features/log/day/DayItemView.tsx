@@ -1,6 +1,6 @@
 import { type DayAttendance, formatDuration, formatWorkingHours, sumCrewMinutes, type Weather } from '@logbook/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
@@ -17,7 +17,7 @@ function SectionHeading({ section }: { section: 'addenda' | 'signed' }): ReactEl
   const { t } = useTranslation();
   return (
     <Row accessible role="heading" fill="surfaceInset" paddingX="gutter" paddingY="sm">
-      <StatusLabel icon={section === 'signed' ? Lock : Plus} text={t(`signing.sections.${section}`)} />
+      <StatusLabel icon={section === 'signed' ? Lock : NotebookPen} text={t(`signing.sections.${section}`)} />
     </Row>
   );
 }
@@ -38,7 +38,7 @@ function LaterSummary({
   ];
   return (
     <Column accessible gap="xs" paddingX="gutter" paddingY="md">
-      <StatusLabel color="info" icon={Plus} text={t('signing.laterSummary')} />
+      <StatusLabel color="info" icon={NotebookPen} text={t('signing.laterSummary')} />
       {attendanceParts && <Text>{attendanceParts.filter(Boolean).join(' · ')}</Text>}
       {weather && <Text>{formatWeather(weather, t, language)}</Text>}
     </Column>

@@ -31,7 +31,8 @@ export function ProcessingView({ draft }: { draft: LogDraft }): ReactElement {
         <TranscriptSection draft={draft} />
       </ScrollContent>
       <ActionBar>
-        {(isOffline || !isFullyTranscribed(draft)) && <Button {...typeButton} />}
+        {!isFullyTranscribed(draft) && <Button {...typeButton} />}
+        {isFullyTranscribed(draft) && isOffline && <Button {...typeButton} label={t('log.editManually')} />}
         <Button label={t('processing.backToLog')} variant={isOffline ? 'primary' : 'neutral'} onPress={openLog} />
       </ActionBar>
     </>

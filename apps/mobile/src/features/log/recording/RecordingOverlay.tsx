@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { Column, Row } from '../../../ui/layout/Box';
+import { NameWithDetail } from '../../../ui/layout/NameWithDetail';
 import { Screen } from '../../../ui/layout/Screen';
 import { useBottomPadding } from '../../../ui/layout/use-bottom-padding';
 import { EnterTransition } from '../../../ui/motion/EnterTransition';
@@ -38,17 +39,15 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
         paddingX="gutter"
         style={{ paddingTop: SPACING.md, paddingBottom }}
       >
-        <Row gap="sm">
-          <Column isFlexible>
-            <Text variant="headline" role="heading">
+        <Column>
+          <Row gap="sm">
+            <Text variant="headline" isFlexible role="heading">
               {t('log.newEntry')}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {[projectName, dayText].filter(Boolean).join(' · ')}
-            </Text>
-          </Column>
-          <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
-        </Row>
+            <StatusBadge tone="danger" icon={CircleDot} text={t('dictation.recording')} />
+          </Row>
+          <NameWithDetail variant="caption" name={projectName} detail={dayText} />
+        </Column>
 
         <LiveTranscript
           finalText={recording.finalText}

@@ -39,7 +39,7 @@ export function MoveQuantityFields({ control }: { control: Control<MoveFormValue
           valueText={value.unit ? formatUnit(value.unit, qty ?? 1, language) : t('common.choose')}
           icon={ChevronDown}
           isOpen={isUnitSheetOpen}
-          error={qty === null ? undefined : error}
+          error={fieldState.invalid && value.unit === null ? t('materials.errors.unitMissing') : undefined}
           onPress={() => setIsUnitSheetOpen(true)}
         />
       </ControlRow>

@@ -6,6 +6,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { isRetryable } from '../../../data/is-retryable';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useInstantFormat } from '../../../data/use-instant-format';
@@ -43,6 +44,9 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
   if (!upload && photo.uploadState === 'queued')
     return <StatusLabel color="info" icon={Clock} text={t('photos.notUploaded')} />;
   if (!status) return null;
+  if (upload?.errorCode && !isRetryable(upload.errorCode)) {
+    return <StatusLabel color={status.tone} icon={status.icon} text={t(`errors.${upload.errorCode}`)} />;
+  }
   if (!status.canRetry) return <StatusLabel color={status.tone} icon={status.icon} text={status.text} />;
   return <Button label={status.text} icon={status.icon} variant="danger" size="small" onPress={submitRetry.mutate} />;
 }

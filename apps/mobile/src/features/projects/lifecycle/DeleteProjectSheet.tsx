@@ -64,6 +64,7 @@ export function DeleteProjectSheet({
         buttons={[
           { label: t('projects.exportLog'), icon: ShareIcon, onPress: openExport },
           { label: t('projects.continueDeleting'), variant: 'danger', onPress: () => setIsConfirming(true) },
+          { label: t('common.keep'), variant: 'neutral', onPress: onClose },
         ]}
         onClose={onClose}
       />
