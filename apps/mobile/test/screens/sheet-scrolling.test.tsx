@@ -17,11 +17,10 @@ describe('a sheet', () => {
     await renderApp();
     await openTab('Attendance');
     await selectMenuItem('Add a worker');
-    const field = screen.getByLabelText('Trade (optional)');
-    await sendEvent(field, 'focus');
+    await sendEvent(screen.getByLabelText('Trade (optional)'), 'focus');
     measureLayout.mockImplementation((_container, onMeasure) => onMeasure(0, 300, 328, 60));
 
-    await sendEvent(field, 'layout', { nativeEvent: { layout: { height: 100 } } });
+    await sendEvent(screen.getByTestId('sheet-body'), 'layout', { nativeEvent: { layout: { height: 100 } } });
 
     expect(scrollTo).toHaveBeenLastCalledWith({ y: 264 });
   });

@@ -12,3 +12,7 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual<object>('@react-native/jest-preset/jest/mocks/RendererProxy'),
   dispatchCommand: () => undefined,
 }));
+
+// React captures a debug stack for the first 10,000 elements of each second on this clock, which slows every
+// screen test. The app reads the fake timers' clock instead.
+performance.now = () => 0;

@@ -47,6 +47,7 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
     <>
       <ScrollView
         ref={scrollViewRef}
+        testID="sheet-body"
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
