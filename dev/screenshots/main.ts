@@ -5,6 +5,7 @@ import { launchChromium } from '../browser/launch-chromium';
 import { startDemo } from '../browser/start-demo';
 import { buildPreviewBundle } from '../start-preview';
 import { captureLargeText, captureThemesAndSizes, OUTPUT_DIRECTORY } from './capture-screen';
+import { addTimerControl, runWithLongTimersPaused } from './long-timers';
 import type { Scene } from './scene';
 import { SCENES } from './scenes';
 import { writeContactSheet } from './write-contact-sheet';
@@ -32,8 +33,9 @@ async function captureScene(name: string, runScene: Scene): Promise<void> {
   const demo = await startDemo(browser, bundleDirectory, { fontScale: options['large-text'] ? 2 : 1 });
   try {
     const violations: string[] = [];
-    await runScene(demo, async (phone, screenName) => {
-      for (const violation of await captureScreen(phone, screenName)) violations.push(`${screenName}: ${violation}`);
+    await runScene(addTimerControl(demo), async (phone, screenName) => {
+      const screenViolations = await runWithLongTimersPaused(phone, () => captureScreen(phone, screenName));
+      violations.push(...screenViolations.map((violation) => `${screenName}: ${violation}`));
     });
     if (violations.length > 0) throw new Error(`the audit failed:\n${violations.join('\n')}`);
     console.log(`captured ${name}`);
