@@ -100,7 +100,7 @@ export const attendance = {
     mocked_location: 'Falošná poloha',
     in_off_site: 'Mimo · {{distance}}',
     clock_skew: 'Zlý čas telefónu',
-    out_off_site: 'Odchod mimo · {{distance}}',
+    out_off_site: 'Odchod mimo\u00a0·\u00a0{{distance}}',
     unverified: 'Poloha neoverená',
     corrected: 'Opravené',
     in_entered: 'Zápis: {{name}}',
