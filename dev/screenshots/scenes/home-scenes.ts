@@ -1,7 +1,17 @@
+import type { Phone } from '../../browser/open-phone';
+import type { Demo } from '../../browser/start-demo';
 import { checkIn, pickCurrentProject, pickTime } from '../../browser/attendance-steps';
 import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
+
+/** Checks the manager in, and advances the time by more than three hours. */
+async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
+  await checkIn(phone);
+  await getControl(phone, /^Odchod$/).waitFor();
+  await demo.setTime('2027-01-08T15:25:00Z');
+  await phone.getByLabel(/^(Moja zmena, )?3\sh/).waitFor();
+}
 
 export const homeScenes: Record<string, Scene> = {
   async 'home-worker'(demo, captureScreen) {
@@ -97,10 +107,7 @@ export const homeScenes: Record<string, Scene> = {
       ];
     });
     const phone = await demo.openPhone('manager');
-    await checkIn(phone);
-    await waitForText(phone, 'Moja zmena');
-    await demo.setTime('2027-01-08T15:25:00Z');
-    await getControl(phone, /Moja zmena, 3/).waitFor();
+    await runManagerShift(demo, phone);
     await pressButton(phone, /^Odchod$/);
     await waitForText(phone, 'Partia nemá zapísaný odchod');
     await captureScreen(phone, 'home--crew-not-checked-out');
@@ -110,10 +117,7 @@ export const homeScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await waitForText(phone, 'Milan');
     await captureScreen(phone, 'home--manager');
-    await checkIn(phone);
-    await waitForText(phone, 'Moja zmena');
-    await demo.setTime('2027-01-08T15:25:00Z');
-    await getControl(phone, /Moja zmena, 3/).waitFor();
+    await runManagerShift(demo, phone);
     await captureScreen(phone, 'home--manager-during-shift');
   },
 };

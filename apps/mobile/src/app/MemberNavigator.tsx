@@ -46,6 +46,7 @@ import { EditToolScreen } from '../features/tools/EditToolScreen';
 import { NewToolScreen } from '../features/tools/NewToolScreen';
 import { ToolScreen } from '../features/tools/ToolScreen';
 import { RootStack } from '../navigation/routes';
+import { COMPLETION_DURATION_MS } from '../ui/motion/durations';
 import { BottomTabs } from './BottomTabs';
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { ProjectScreen } from './project/ProjectScreen';
@@ -53,6 +54,9 @@ import { RootNavigator } from './RootNavigator';
 
 /** The back swipe starts only at the edge, so that it does not compete with a map, a slider or a drawing. */
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom', fullScreenGestureEnabled: false } as const;
+
+/** A confirmed draft cross-fades into the screen below it. */
+const DRAFT_OPTIONS = { animation: 'fade', animationDuration: COMPLETION_DURATION_MS } as const;
 
 /** The back swipe of iOS would take over a stroke, or a swipe to the previous photo. */
 const PHOTO_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
@@ -111,7 +115,7 @@ export function MemberNavigator(): ReactElement | null {
             <RootStack.Screen name="NewTool" component={NewToolScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="EditTool" component={EditToolScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="TypedEntry" component={TypedEntryScreen} options={EDITOR_OPTIONS} />
-            <RootStack.Screen name="LogDraft" component={LogDraftScreen} />
+            <RootStack.Screen name="LogDraft" component={LogDraftScreen} options={DRAFT_OPTIONS} />
             <RootStack.Screen name="LogEntry" component={LogEntryScreen} />
             <RootStack.Screen name="EditLogEntry" component={EditLogEntryScreen} options={EDITOR_OPTIONS} />
             <RootStack.Screen name="LogSearch" component={LogSearchScreen} />

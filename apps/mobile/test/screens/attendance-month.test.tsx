@@ -1,6 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { buildAbsence, buildClosedShift, YESTERDAY } from '../support/test-attendance';
 import { MEMBERSHIP, NOW } from '../support/test-entities';
 import { openTab } from './support/navigation-steps';
@@ -15,8 +14,7 @@ describe('month', () => {
   };
 
   async function openMonth(width = 390): Promise<void> {
-    Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
-    await renderWorkerApp({ records });
+    await renderWorkerApp({ records, window: { width } });
     await openTab('Attendance');
   }
 

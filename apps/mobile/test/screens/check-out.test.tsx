@@ -16,6 +16,20 @@ describe('open shift', () => {
     expect(screen.getByRole('timer', { name: '3 h 1 min' })).toBeOnTheScreen();
   });
 
+  test.each(['worker', 'manager'] as const)('shows a %s one timer at font scale 2', async (role) => {
+    await renderWorkerApp({ role, records, window: { fontScale: 2 } });
+
+    expect(screen.getByRole('timer', { name: '3 h' })).toBeOnTheScreen();
+  });
+
+  test('unmounts the timer once it has faded out', async () => {
+    await renderWorkerApp({ records });
+
+    await pressButton('Check out');
+
+    expect(screen.queryByRole('timer', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('confirms a check-out with its time', async () => {
     await renderWorkerApp({ records });
 

@@ -1,6 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { buildClosedShift, YESTERDAY } from '../support/test-attendance';
 import { openLog, SIGNED_DAY, UNSIGNED_DAY } from './support/log-steps';
 import { renderApp } from './support/render-app';
@@ -25,8 +24,7 @@ describe('the calendar', () => {
     { layout: 'grid with a legend', fontScale: 1, expected: 'entry missing' },
     { layout: 'list', fontScale: 2, expected: '1 entry, signed' },
   ])('is a $layout at font scale $fontScale', async ({ fontScale, expected }) => {
-    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
-    await openLog(SIGNED_DAY);
+    await openLog(SIGNED_DAY, { window: { fontScale } });
 
     await pressButton(/^Choose a day/);
 

@@ -6,7 +6,6 @@ import { advanceTime, pressButton, runStep } from './support/user-steps';
 
 describe('the record gesture', () => {
   async function holdRecordButton() {
-    await renderAppWithDictation();
     const gesture = createGestureController('record-gesture');
     await runStep(() => {
       gesture.begin();
@@ -23,6 +22,7 @@ describe('the record gesture', () => {
   }
 
   test('shows the live transcript during a hold', async () => {
+    await renderAppWithDictation();
     await holdRecordButton();
 
     expect(screen.getByText('Liali sme betón')).toBeOnTheScreen();
@@ -30,6 +30,7 @@ describe('the record gesture', () => {
   });
 
   test('opens the draft on release, after a drag of 40 points', async () => {
+    await renderAppWithDictation();
     const gesture = await holdRecordButton();
 
     await runStep(() => gesture.update({ translationX: -40, translationY: -40 }));
@@ -38,7 +39,18 @@ describe('the record gesture', () => {
     expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
   });
 
+  test('says that it is finishing while the recogniser has not answered the release', async () => {
+    const { platform } = await renderAppWithDictation();
+    jest.spyOn(platform.speechRecognizer, 'startRecognition').mockReturnValue({ stop: jest.fn(), abort: jest.fn() });
+    const gesture = await holdRecordButton();
+
+    await runStep(() => gesture.end());
+
+    expect(screen.getByText('Finishing…')).toBeOnTheScreen();
+  });
+
   test('locks the recording on a slide up', async () => {
+    await renderAppWithDictation();
     const gesture = await holdRecordButton();
 
     await runStep(() => gesture.update({ translationX: 0, translationY: -80 }));
@@ -48,6 +60,7 @@ describe('the record gesture', () => {
   });
 
   test('cancels the recording on a slide left', async () => {
+    await renderAppWithDictation();
     const gesture = await holdRecordButton();
 
     await runStep(() => gesture.update({ translationX: -120, translationY: 0 }));

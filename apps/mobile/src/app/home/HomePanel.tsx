@@ -13,8 +13,8 @@ import { useCurrentShifts, type WorkStatus } from '../../features/attendance/wor
 import { useHasRole } from '../../features/members/current-member';
 import { Column } from '../../ui/layout/Box';
 import { Panel } from '../../ui/layout/Panel';
-import { EnterTransition } from '../../ui/motion/EnterTransition';
-import { SPACING } from '../../ui/theme/metrics';
+import { CrossFade } from '../../ui/motion/CrossFade';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ManagerPanel } from './ManagerPanel';
 import { NoProjectPanel } from './NoProjectPanel';
 
@@ -24,10 +24,9 @@ interface ShiftPanelProps {
   checkInFlow: CheckInFlow;
 }
 
-const PANEL_CONTENT_STYLE = { gap: SPACING.sm };
-
 function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps): ReactElement {
   const isManager = useHasRole('manager');
+  const isLargeText = useIsLargeText();
   const { currentProject, activeProjects } = workStatus;
   const project = activeProjects.find(({ id }) => id === runningShift?.projectId) ?? currentProject;
 
@@ -44,15 +43,15 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
   if (runningShift) {
     return (
       <Panel>
-        <EnterTransition key="running" kind="fade" style={PANEL_CONTENT_STYLE}>
-          <OpenShiftSummary shift={runningShift} />
+        <CrossFade contentKey="running">
+          {!isLargeText && <OpenShiftSummary shift={runningShift} />}
           <CheckOutActions
             shift={runningShift}
             activeProjects={activeProjects}
             checkInFlow={checkInFlow}
             placement="panel"
           />
-        </EnterTransition>
+        </CrossFade>
       </Panel>
     );
   }
@@ -60,11 +59,11 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
 
   return (
     <Panel>
-      <EnterTransition key="idle" kind="fade" style={PANEL_CONTENT_STYLE}>
+      <CrossFade contentKey="idle">
         <CurrentProjectRow project={project} activeProjects={activeProjects} />
         <FinishedDayLabel />
         <CheckInButton project={project} checkInFlow={checkInFlow} size="huge" />
-      </EnterTransition>
+      </CrossFade>
     </Panel>
   );
 }

@@ -18,13 +18,14 @@ import { FirstDownloadState } from './FirstDownloadState';
 import { FirstSteps } from './FirstSteps';
 import { HomeHeader } from './HomeHeader';
 import { HomePanel } from './HomePanel';
+import { RunningShiftCard } from './RunningShiftCard';
 import { WorkerEmptyState } from './WorkerEmptyState';
 
 function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
-  // At a large font size, a fixed header and the panel would leave no room for the lists.
-  const isHeaderScrolling = useIsLargeText();
+  // At a large font size, a fixed header and a docked timer would leave no room for the lists.
+  const isLargeText = useIsLargeText();
   const header = (
     <>
       <HomeHeader hasProject={workStatus.currentProject !== undefined} />
@@ -35,11 +36,10 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
 
   return (
     <>
-      {!isHeaderScrolling && header}
+      {!isLargeText && header}
       <ScrollContent refresh={refresh}>
-        {isHeaderScrolling && (
-          <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>
-        )}
+        {isLargeText && <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>}
+        {isLargeText && <RunningShiftCard workStatus={workStatus} />}
         <FirstDownloadState>
           {isManager && <AttentionList />}
           <FirstSteps currentProjectId={workStatus.currentProject?.id} />
@@ -49,7 +49,9 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
           {!isManager && <WorkerEmptyState />}
         </FirstDownloadState>
       </ScrollContent>
-      <HomePanel workStatus={workStatus} />
+      <Column style={isLargeText && { paddingTop: SPACING.sm }}>
+        <HomePanel workStatus={workStatus} />
+      </Column>
     </>
   );
 }

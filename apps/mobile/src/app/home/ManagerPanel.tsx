@@ -21,10 +21,11 @@ import { IconButton } from '../../ui/input/IconButton';
 import { Touchable } from '../../ui/input/Touchable';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { Panel } from '../../ui/layout/Panel';
-import { EnterTransition } from '../../ui/motion/EnterTransition';
+import { CrossFade } from '../../ui/motion/CrossFade';
+import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsNarrow } from '../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
 
 interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
   openShift: Local<Shift> | undefined;
@@ -62,13 +63,18 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
   );
 }
 
-/** Dictation beside the manager's own shift. A sole trader's Home has no team sections, and room for the full timer. */
+/**
+ * Dictation beside the manager's own shift. A sole trader's Home has no team sections, and room for the full timer.
+ * At a large font size, `RunningShiftCard` shows the running shift instead.
+ */
 export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }: ManagerPanelProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const checkOut = useCheckOut();
   const isSoleTrader = useIsSoleTrader();
-  const isCompact = openShift !== undefined && !isSoleTrader;
+  const isLargeText = useIsLargeText();
+  const isCompact = openShift !== undefined && !isSoleTrader && !isLargeText;
+  const shiftKey = openShift?.id ?? 'idle';
   const isBusy = checkOut.isPending || checkInFlow.isLocating;
   const switchButton = openShift && activeProjects.some(({ id }) => id !== openShift.projectId) && (
     <IconButton
@@ -82,19 +88,33 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
 
   return (
     <Panel>
-      <EnterTransition key={openShift?.id} kind="fade" style={{ gap: SPACING.sm }}>
-        {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
-        {!openShift && <FinishedDayLabel />}
-        {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
-        {isCompact && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
-      </EnterTransition>
+      {(!openShift || !isLargeText) && (
+        <CrossFade contentKey={shiftKey}>
+          {!openShift && <CurrentProjectRow project={project} activeProjects={activeProjects} />}
+          {!openShift && <FinishedDayLabel />}
+          {openShift && isSoleTrader && <OpenShiftSummary shift={openShift} trailing={switchButton} />}
+          {isCompact && <ShiftProjectRow shift={openShift} trailing={switchButton} />}
+        </CrossFade>
+      )}
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
         {isCompact && <CompactTimer shift={openShift} />}
-        {openShift ? (
-          <Button label={t('attendance.checkOutShort')} variant="panel" isBusy={isBusy} onPress={checkOut.mutate} />
-        ) : (
-          <CheckInButton project={project} checkInFlow={checkInFlow} variant="panel" />
-        )}
+        <CrossFade contentKey={shiftKey}>
+          {openShift ? (
+            <Row gap="sm">
+              <Column style={{ flexGrow: 1 }}>
+                <Button
+                  label={t('attendance.checkOutShort')}
+                  variant="panel"
+                  isBusy={isBusy}
+                  onPress={checkOut.mutate}
+                />
+              </Column>
+              {isLargeText && switchButton}
+            </Row>
+          ) : (
+            <CheckInButton project={project} checkInFlow={checkInFlow} variant="panel" />
+          )}
+        </CrossFade>
         <RecordButton
           target={{ projectId: project.id, day: today }}
           label={t('dictation.dictate')}

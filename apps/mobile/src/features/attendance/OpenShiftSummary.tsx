@@ -4,7 +4,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import { ShiftProjectRow, type ShiftProjectRowProps } from './ShiftProjectRow';
 import { ShiftTimer } from './ShiftTimer';
 
-/** The project, position and timer of a running shift, at the top of a `Panel`. */
+/** The project, position and timer of a running shift, on the `panel` fill. */
 export function OpenShiftSummary({ shift, trailing }: ShiftProjectRowProps): ReactElement {
   return (
     <Column style={{ paddingBottom: SPACING.sm }}>

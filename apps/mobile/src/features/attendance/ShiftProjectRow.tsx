@@ -19,7 +19,7 @@ export interface ShiftProjectRowProps {
   trailing?: ReactNode;
 }
 
-/** The project and position of a running shift, at the top of a `Panel`. It opens the project. */
+/** The project and position of a running shift, on the `panel` fill. It opens the project. */
 export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
                 <Text
                   variant={isLargeText || isNarrow ? 'label' : 'headline'}
                   color="onPanel"
-                  numberOfLines={1}
+                  numberOfLines={isLargeText ? 2 : 1}
                   style={{ flexShrink: 1 }}
                 >
                   {shift.projectName}

@@ -12,6 +12,10 @@ import { useOvertimeStart } from './use-overtime-start';
 /** Keeps the scale readable in a shift that starts when the standard day is almost over. */
 const MIN_SCALE_MIN = 60;
 
+function formatTickLabel(minutes: number): string {
+  return String(minutes / 60);
+}
+
 function TimerPart({ value, unit }: { value: number; unit: string }): ReactElement {
   return (
     <>
@@ -25,9 +29,34 @@ function TimerPart({ value, unit }: { value: number; unit: string }): ReactEleme
   );
 }
 
+function CheckInTime({ shift }: { shift: Shift }): ReactElement {
+  const { t } = useTranslation();
+  const texts = (
+    <>
+      <Text variant="caption" color="onPanelSecondary">
+        {t('attendance.checkInLabel')}
+      </Text>
+      <Text variant="headline" color="onPanel">
+        {formatTime(shift.inAt)}
+      </Text>
+    </>
+  );
+
+  if (useIsLargeText())
+    return (
+      <Row gap="sm" align="baseline">
+        {texts}
+      </Row>
+    );
+  return (
+    <Column align="flex-end" paddingY="xs">
+      {texts}
+    </Column>
+  );
+}
+
 export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const elapsedMin = useElapsedMin(shift);
   const { breakMinutes, breakAfterMinutes } = shift.rules;
   const overtimeStart = useOvertimeStart(shift);
@@ -39,24 +68,15 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
           <TimerPart value={Math.floor(elapsedMin / 60)} unit="h" />
           <TimerPart value={elapsedMin % 60} unit="min" />
         </Row>
-        <Column align="flex-end" paddingY="xs">
-          <Text variant="caption" color="onPanelSecondary">
-            {t('attendance.checkInLabel')}
-          </Text>
-          <Text variant="headline" color="onPanel">
-            {formatTime(shift.inAt)}
-          </Text>
-        </Column>
+        <CheckInTime shift={shift} />
       </Row>
-      {!isLargeText && (
-        <TickProgressBar
-          value={elapsedMin}
-          maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
-          minorStep={15}
-          majorStep={60}
-          formatLabel={(minutes) => String(minutes / 60)}
-        />
-      )}
+      <TickProgressBar
+        value={elapsedMin}
+        maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
+        minorStep={15}
+        majorStep={60}
+        formatLabel={formatTickLabel}
+      />
       <Row justify="space-between" isWrapping>
         <Text variant="detail" color="onPanelSecondary">
           {breakMinutes > 0 &&

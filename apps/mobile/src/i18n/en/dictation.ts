@@ -10,6 +10,7 @@ export const dictation = {
   releaseToFinish: 'Release to finish',
   lockedHint: 'Recording is locked, so you need not hold the button. It stops by itself after 5 minutes.',
   finish: 'Finish and process',
+  stopping: 'Finishing…',
   cancel: 'Cancel recording',
   cancelTitle: 'Discard the recording?',
   cancelText: 'What you dictated will not be saved.',

@@ -10,6 +10,7 @@ export const dictation = {
   releaseToFinish: 'Pustením nahrávanie ukončíte',
   lockedHint: 'Nahrávanie je zamknuté, tlačidlo nemusíte držať. Po 5 minútach sa ukončí samo.',
   finish: 'Ukončiť a spracovať',
+  stopping: 'Ukončujeme…',
   cancel: 'Zrušiť nahrávanie',
   cancelTitle: 'Zahodiť nahrávku?',
   cancelText: 'To, čo ste nadiktovali, sa neuloží.',

@@ -2,8 +2,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { animateProgress } from './animate-progress';
+import { COMPLETION_DURATION_MS, QUICK_DURATION_MS } from './durations';
 
-const FADE_DURATION_MS_BY_KIND = { quickFade: 150, fade: 240, spring: 150 };
+const FADE_DURATION_MS_BY_KIND = {
+  quickFade: QUICK_DURATION_MS,
+  fade: COMPLETION_DURATION_MS,
+  spring: QUICK_DURATION_MS,
+};
 const SPRING_START_SCALE = 0.85;
 
 interface EnterTransitionProps extends ViewProps {

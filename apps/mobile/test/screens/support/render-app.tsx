@@ -1,7 +1,7 @@
 import { afterEach, jest } from '@jest/globals';
 import type { Role, Session } from '@logbook/domain';
 import { cleanup, render } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, type DisplayMetrics } from 'react-native';
 import type { FakeSettings } from '../../../dev/fakes/fake-settings';
 import { App } from '../../../src/app/App';
 import { SESSION_KEY } from '../../../src/features/auth/session-manager';
@@ -23,6 +23,7 @@ export interface RenderOptions extends LocalSeed {
   session?: Session | null;
   /** `false` starts with an empty database, so that the records must come from the first sync. */
   hasSynced?: boolean;
+  window?: Partial<DisplayMetrics>;
 }
 
 type TestPlatform = ReturnType<typeof createTestPlatform>;
@@ -35,14 +36,13 @@ interface RenderedApp {
   syncRecords: (records: TestRecords) => Promise<void>;
 }
 
-const DEFAULT_WINDOW = Dimensions.get('window');
+const DEFAULT_WINDOW: DisplayMetrics = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const openPlatforms: TestPlatform[] = [];
 
 afterEach(async () => {
   await cleanup();
   await jest.advanceTimersByTimeAsync(1000);
   jest.clearAllTimers();
-  Dimensions.set({ window: DEFAULT_WINDOW });
   for (const platform of openPlatforms.splice(0)) platform.dispose();
 });
 
@@ -50,6 +50,7 @@ afterEach(async () => {
 export async function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
   const { role = 'manager', records = {}, settings = {}, responses, session = SESSION, hasSynced = true } = options;
   jest.useFakeTimers({ now: Date.parse(NOW) });
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, ...options.window } });
 
   const member = [buildCurrentMember(role), ...(records.member ?? [])];
   const api = new FakeApi({ company: [buildCompany()], project: [buildProject()], ...records, member });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../../data/runtime-context';
 import { Notice } from '../../../ui/feedback/Notice';
 import { ActionBar } from '../../../ui/layout/ActionBar';
+import { CrossFade } from '../../../ui/motion/CrossFade';
 import { CheckInButton } from '../CheckInButton';
 import { CheckOutActions } from '../CheckOutActions';
 import { ForgottenCheckOutPrompt } from '../ForgottenCheckOutPrompt';
@@ -31,16 +32,18 @@ export function OwnShiftActions(): ReactElement | null {
     <>
       <ActionBar>
         {forgottenShift && <ForgottenCheckOutPrompt shift={forgottenShift} />}
-        {runningShift ? (
-          <CheckOutActions
-            shift={runningShift}
-            activeProjects={activeProjects}
-            checkInFlow={checkInFlow}
-            placement="actionBar"
-          />
-        ) : (
-          currentProject && <CheckInButton project={currentProject} checkInFlow={checkInFlow} />
-        )}
+        <CrossFade contentKey={runningShift ? 'running' : 'idle'}>
+          {runningShift ? (
+            <CheckOutActions
+              shift={runningShift}
+              activeProjects={activeProjects}
+              checkInFlow={checkInFlow}
+              placement="actionBar"
+            />
+          ) : (
+            currentProject && <CheckInButton project={currentProject} checkInFlow={checkInFlow} />
+          )}
+        </CrossFade>
       </ActionBar>
       {checkInFlow.checkInSheets}
     </>

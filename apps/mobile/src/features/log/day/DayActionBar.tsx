@@ -13,6 +13,7 @@ import { TileButton } from '../../../ui/input/TileButton';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
 import { useSitePhotoCapture } from '../../photos/drafts/use-photo-capture';
+import { CrossFade } from '../../../ui/motion/CrossFade';
 import { ExportActions } from '../../reports/ExportActions';
 import type { DayKey } from '../day-key';
 import { RecordButton } from '../recording/RecordButton';
@@ -52,13 +53,15 @@ export function DayActionBar({
   if (isActive && (!isSigned || addendumDay === day)) {
     return (
       <ActionBar fill="surface">
-        {isSigned && (
-          <Row gap="sm" justify="space-between" paddingY="xs">
-            <StatusLabel color="info" icon={NotebookPen} text={t('signing.addendumMode')} />
-            <TextButton label={t('common.done')} onPress={() => setAddendumDay(null)} />
-          </Row>
-        )}
-        <EntryButtons target={{ projectId: project.id, day }} />
+        <CrossFade contentKey="entry">
+          {isSigned && (
+            <Row gap="sm" justify="space-between" paddingY="xs">
+              <StatusLabel color="info" icon={NotebookPen} text={t('signing.addendumMode')} />
+              <TextButton label={t('common.done')} onPress={() => setAddendumDay(null)} />
+            </Row>
+          )}
+          <EntryButtons target={{ projectId: project.id, day }} />
+        </CrossFade>
       </ActionBar>
     );
   }
@@ -66,15 +69,17 @@ export function DayActionBar({
 
   return (
     <ActionBar fill="surface">
-      <ExportActions
-        key={day}
-        label={t('signing.sharePdf')}
-        request={{ type: 'log', format: 'pdf', project, range: { from: day, to: day } }}
-      >
-        {isActive && (
-          <Button label={t('signing.addendum')} icon={Plus} variant="neutral" onPress={() => setAddendumDay(day)} />
-        )}
-      </ExportActions>
+      <CrossFade contentKey="export">
+        <ExportActions
+          key={day}
+          label={t('signing.sharePdf')}
+          request={{ type: 'log', format: 'pdf', project, range: { from: day, to: day } }}
+        >
+          {isActive && (
+            <Button label={t('signing.addendum')} icon={Plus} variant="neutral" onPress={() => setAddendumDay(day)} />
+          )}
+        </ExportActions>
+      </CrossFade>
     </ActionBar>
   );
 }

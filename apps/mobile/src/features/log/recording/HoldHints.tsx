@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row, Square } from '../../../ui/layout/Box';
@@ -15,7 +15,7 @@ import { useColors } from '../../../ui/theme/theme-context';
 const BUTTON_SIZE = 108;
 
 /** The microphone under the user's finger, with the directions that lock and cancel. Its ring follows `level`. */
-export function HoldHints({ level }: { level: number }): ReactElement {
+export function HoldHints({ level, isStopping }: { level: number; isStopping: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const ringStyle = useAnimatedStyle(() => ({ transform: [{ scale: withSpring(1.14 + level * 0.2) }] }));
@@ -46,13 +46,17 @@ export function HoldHints({ level }: { level: number }): ReactElement {
             style={[StyleSheet.absoluteFill, styles.ring, { backgroundColor: colors.accent }, ringStyle]}
           />
           <Square size={BUTTON_SIZE} fill="accent" radius="round">
-            <Icon icon={Mic} size={46} color="onAccent" />
+            {isStopping ? (
+              <ActivityIndicator size="large" color={colors.onAccent} />
+            ) : (
+              <Icon icon={Mic} size={46} color="onAccent" />
+            )}
           </Square>
         </Square>
         <Column isFlexible />
       </Row>
       <Text variant="label" align="center" style={styles.releaseHint}>
-        {t('dictation.releaseToFinish')}
+        {t(isStopping ? 'dictation.stopping' : 'dictation.releaseToFinish')}
       </Text>
     </Column>
   );

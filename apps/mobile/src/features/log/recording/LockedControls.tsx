@@ -34,9 +34,14 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
     <Column gap="gutter">
       {!isCompact && <Notice icon={Lock} text={t('dictation.lockedHint')} />}
       <Column gap="sm">
-        <Button label={t('dictation.cancel')} variant="neutral" onPress={() => setIsConfirmOpen(true)} />
         <Button
-          label={t('dictation.finish')}
+          label={t('dictation.cancel')}
+          variant="neutral"
+          isDisabled={isStopping}
+          onPress={() => setIsConfirmOpen(true)}
+        />
+        <Button
+          label={t(isStopping ? 'dictation.stopping' : 'dictation.finish')}
           icon={CircleStop}
           size={mainButtonSize}
           isBusy={isStopping}

@@ -29,6 +29,8 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
   const projectName = useProject(recording.projectId).data?.name;
   const paddingBottom = useBottomPadding();
   const isCompact = useIsCompactHeight();
+  const isStopping = recording.stopReason !== null;
+  const mode = recording.isLocked ? 'locked' : 'held';
 
   return (
     <Screen>
@@ -56,11 +58,11 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
         />
         <LevelMeter levels={recording.levels} height={isCompact ? 28 : 76} />
         <RecordingTimer elapsedSeconds={recording.elapsedSeconds} />
-        <EnterTransition key={recording.isLocked ? 'locked' : 'held'} kind="spring">
+        <EnterTransition key={isStopping ? 'stopping' : mode} kind="spring">
           {recording.isLocked ? (
-            <LockedControls isStopping={recording.stopReason !== null} isCompact={isCompact} />
+            <LockedControls isStopping={isStopping} isCompact={isCompact} />
           ) : (
-            <HoldHints level={recording.levels.at(-1) ?? 0} />
+            <HoldHints level={recording.levels.at(-1) ?? 0} isStopping={isStopping} />
           )}
         </EnterTransition>
       </Column>

@@ -10,6 +10,10 @@ import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
 import { MAX_DICTATION_SECONDS, WARNING_SECONDS } from '../dictation/supervise-recording';
 
+function formatTickLabel(seconds: number): string {
+  return `${seconds / 60} min`;
+}
+
 export const RecordingTimer = memo(function RecordingTimer({
   elapsedSeconds,
 }: {
@@ -49,7 +53,7 @@ export const RecordingTimer = memo(function RecordingTimer({
         minorStep={10}
         majorStep={60}
         trackFill="surfaceMuted"
-        formatLabel={(seconds) => `${seconds / 60} min`}
+        formatLabel={formatTickLabel}
       />
     </Column>
   );

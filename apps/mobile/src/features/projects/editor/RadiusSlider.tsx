@@ -12,6 +12,7 @@ import { TickProgressBar } from '../../../ui/feedback/TickProgressBar';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/input/IconButton';
 import { Column, Row } from '../../../ui/layout/Box';
+import { SlidingView } from '../../../ui/motion/SlidingView';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 import { getLargerRadiusM, getNearestRadiusM, getRadiusFraction, getSmallerRadiusM } from './radius-scale';
@@ -69,15 +70,11 @@ export function RadiusSlider({
               trackFill="surfaceMuted"
               tickColor="textSecondary"
             />
-            <Column
-              fill="selected"
-              radius="badge"
-              align="center"
-              justify="center"
-              style={[styles.thumb, { left: `${fraction * 100}%` }]}
-            >
-              <Icon icon={GripVertical} size={16} color="onSelected" />
-            </Column>
+            <SlidingView offsetFraction={fraction} style={styles.thumb}>
+              <Column isFlexible fill="selected" radius="badge" align="center" justify="center">
+                <Icon icon={GripVertical} size={16} color="onSelected" />
+              </Column>
+            </SlidingView>
           </Column>
         </GestureDetector>
         <Row justify="space-between">
@@ -100,5 +97,5 @@ export function RadiusSlider({
 
 const styles = StyleSheet.create({
   track: { height: MIN_TOUCH_SIZE },
-  thumb: { position: 'absolute', width: THUMB_WIDTH, height: 44, marginLeft: -THUMB_WIDTH / 2 },
+  thumb: { width: THUMB_WIDTH, height: 44, marginLeft: -THUMB_WIDTH / 2 },
 });

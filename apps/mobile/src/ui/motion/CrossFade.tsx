@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme/metrics';
+import { animateProgress } from './animate-progress';
+import { COMPLETION_DURATION_MS } from './durations';
+
+interface CrossFadeProps {
+  /** A change replaces the content. */
+  contentKey: string;
+  children: ReactNode;
+}
+
+interface LayerProps {
+  isExiting: boolean;
+  onExitEnd: () => void;
+  children: ReactNode;
+}
+
+function Layer({ isExiting, onExitEnd, children }: LayerProps): ReactElement {
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (isExiting) animateProgress(opacity, { toValue: 0, durationMs: COMPLETION_DURATION_MS, onEnd: onExitEnd });
+    else animateProgress(opacity, { toValue: 1, durationMs: COMPLETION_DURATION_MS });
+  }, [isExiting, onExitEnd, opacity]);
+
+  return (
+    <Animated.View aria-hidden={isExiting} style={[styles.layer, isExiting && styles.exitingLayer, { opacity }]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Fades the previous content out while the new content fades in. Only the new content takes space and touches. */
+export function CrossFade(props: CrossFadeProps): ReactElement {
+  const [latestProps, setLatestProps] = useState(props);
+  const [exitingProps, setExitingProps] = useState<CrossFadeProps | null>(null);
+  const removeExitingLayer = useCallback(() => setExitingProps(null), []);
+
+  if (props !== latestProps) {
+    if (props.contentKey !== latestProps.contentKey) setExitingProps(latestProps);
+    setLatestProps(props);
+  }
+
+  const layers = exitingProps ? [exitingProps, props] : [props];
+  return (
+    <View style={styles.frame}>
+      {layers.map(({ contentKey, children }) => (
+        <Layer key={contentKey} isExiting={contentKey !== props.contentKey} onExitEnd={removeExitingLayer}>
+          {children}
+        </Layer>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  layer: { gap: SPACING.sm },
+  exitingLayer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});
