@@ -89,6 +89,15 @@ describe('tagWords', () => {
   ])('resolves the homonym in "%s" to %s', (transcript, expected) => {
     expect(parseWords(transcript).at(-1)?.noun?.standard.forms['nom.sg']).toBe(expected);
   });
+
+  test.each([
+    ['pokazená pumpa na benzín', 'čerpadlo'],
+    ['požičaná pumpa žerie naftu', 'čerpadlo'],
+    ['z pumpy na naftu tečie olej', 'čerpadlo'],
+    ['z pumpy doniesol naftu', 'čerpacia stanica'],
+  ])('resolves the pump near a fuel in "%s" to %s', (transcript, expected) => {
+    expect(parseWords(transcript)[1]?.noun?.standard.forms['nom.sg']).toBe(expected);
+  });
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { hasPrefix, hasSuffix } from '../../morphology/affixes';
+import { hasPrefix } from '../../morphology/affixes';
 import { splitWords } from '../split-text';
 import {
   followsWord,
@@ -49,9 +49,12 @@ export function isPetrolStation(context: WordContext): boolean {
   const isOnRoute = followsWord(context, ['z', 'na']) && hasRootBefore(context, ['jazd'], 2);
   if (previousWord === 'po' || isDestination || isOnRoute) return true;
 
-  const followsFuel = followsWord(context, ['z', 'na']) && hasRootBefore(context, ['tank', 'naft', 'benzin'], 5);
-  const precedesFuel = hasSuffix(previousWord, ['z', 'na']) && hasPrefixAfter(context, ['natank', 'naft', 'benzin'], 4);
-  return followsFuel || precedesFuel;
+  // In "pumpa na benzín", the fuel drives the pump.
+  const namesOwnFuel = ['na benzin', 'na naftu'].includes(listWordsAfter(context, 2).join(' '));
+  if (namesOwnFuel || !followsWord(context, ['z', 'na'])) return false;
+  return (
+    hasRootBefore(context, ['tank', 'naft', 'benzin'], 5) || hasPrefixAfter(context, ['natank', 'naft', 'benzin'], 4)
+  );
 }
 
 /** "rezivo z píly", unlike "rezali sme na píle" */
