@@ -9,7 +9,13 @@ test.each([
   ['a multiplier before a unit', 'doviezli 3x paletu tehál', ['Tehla|3|paleta|in']],
   ['packages of a weight as pieces', 'minuli sme 2 x 25 kg cementu', ['Cement|2|ks|used']],
   ['packages without spaces', 'minuli sme 2x25kg cementu', ['Cement|2|ks|used']],
-  ['loads of a volume', 'doviezli 2 x 7 m3 betónu', ['Betón|2|fúra|in']],
+  ['named loads of a weight', 'doviezli 2 x 12 t fúry štrku', ['Štrk|2|fúra|in']],
+  ['a multiplied volume as its total', 'doviezli 2 x 7 m3 betónu', ['Betón|14|m³|in']],
+  ['multiplied tonnes as their total', 'doviezli 2x12 ton štrku', ['Štrk|24|t|in']],
+  ['a multiplied volume without its material', 'betónovali sme strop, 3x8 kubíkov', ['Betón|24|m³|used']],
+  ['a multiplied unit with its adjective last', 'doviezli 3x8 metrov kubických betónu', ['Betón|24|m³|in']],
+  ['a multiplied unit with its adjective first', 'doviezli 3x50 štvorcových metrov fólie', ['Fólia|150|m²|in']],
+  ['metres of a square product as a length', 'doviezli 10 metrov štvorcového profilu', ['Štvorcový profil|10|m|in']],
   ['a multiplied length as its total', 'minuli sme 3 x 50 m kábla', ['Kábel|150|m|used']],
   ['a multiplied length without spaces', 'minuli sme 3x50m kábla', ['Kábel|150|m|used']],
   ['multiplied pallets as their total', 'doviezli 2 x 5 paliet tehál', ['Tehla|10|paleta|in']],
@@ -35,6 +41,7 @@ test.each([
   ['a counted noun in its case', 'osadili sme 5x plastové okno', 'Osadilo sa 5 plastových okien.'],
   ['both numbers of packages', 'minuli sme 2 x 25 kg cementu', 'Spotrebovali sa 2 ks cementu po 25 kg.'],
   ['both factors of a multiplied quantity', 'doviezli 3 x 2 palety tehál', 'Boli dodané 3 x 2 palety tehál.'],
+  ['both factors of a volume', 'doviezli 3x8 metrov kubických betónu', 'Bolo dodaných 3 x 8 m³ betónu.'],
   ['a digit with „krát“', 'chodbu sme maľovali 2 krát', 'Chodba sa maľovala 2-krát.'],
 ])('writes %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);

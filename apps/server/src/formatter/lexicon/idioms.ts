@@ -2,9 +2,7 @@ import { DIALECT_WORDS } from './dialect';
 
 const SPOKEN_SYMBOLS = `
   čiarka > ,; bodka > .; dvojbodka > :; otáznik > ?; výkričník > .; nový riadok|odsek > .; nová veta > .
-  meter|metra|metre|metrov|metroch štvorcový|štvorcového|štvorcové|štvorcových|štvorečných|štvorečné > m²
-  meter|metra|metre|metrov|metroch kubický|kubického|kubické|kubických > m³; stupeň|stupne|stupňov celzia > °C
-  meter|metra|metre|metrov|metroch bežný|bežného|bežné|bežných > bm
+  stupeň|stupne|stupňov celzia > °C
 `;
 
 const QUANTITIES = `

@@ -19,13 +19,14 @@ export const UNITS: Record<MaterialUnit, string> = {
   fúra: 'fúra < fóra, fúrka',
 };
 
-/** The unit that a multiplier counts, by the unit of the size after it: "2 x 25 kg" is 2 pieces. */
-export const PACKAGE_UNITS: Partial<Record<MaterialUnit, MaterialUnit>> = {
-  kg: 'ks',
-  l: 'ks',
-  t: 'fúra',
-  'm³': 'fúra',
-};
+/** The symbol of a metre, by the stem of its adjective: "metrov kubických". */
+export const METRE_SYMBOLS = new Map(Object.entries({ stvorcov: 'm²', stvorecn: 'm²', kubick: 'm³', bezn: 'bm' }));
+
+/** After a multiplier, these units give the size of a package: "2 x 25 kg" is 2 pieces. */
+export const PACKAGE_SIZE_UNITS: MaterialUnit[] = ['kg', 'l'];
+
+/** These units give neither a package nor a product its size, so "3 x 8 m³" is always 24 m³. */
+export const BULK_UNITS: MaterialUnit[] = ['m³', 't'];
 
 /** The standard nouns of products for which "2x" counts layers or deliveries instead of pieces. */
 export const UNCOUNTABLE_PRODUCTS = splitWords(`

@@ -1,11 +1,13 @@
 import { listReadings } from '../dictionary/dictionary';
 import { hasNounCategory, isCountableProduct, isMaterial } from '../dictionary/noun-predicates';
+import { METRE_SYMBOLS } from '../lexicon/units';
+import { findStem } from '../morphology/affixes';
 import { hasKey } from '../phrases/constituent';
 import { matchMultiplier } from './match-multiplier';
 import { matchNumber } from './match-number';
 import { MULTIPLICATION_KEYS } from './parse-multiplier';
 import { hasReading } from './possible-readings';
-import { replaceMatches, type TokenMatch } from './replace-matches';
+import { applyMatchers, replaceMatches, type TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
 
 /** A quick test that spares most transcripts `matchMultiplier`. */
@@ -32,9 +34,23 @@ function matchSplitExponent(tokens: Token[], index: number): TokenMatch | undefi
   return { tokens: [createToken(`m${exponent.key}`)], length: 2 };
 }
 
+/** Returns `undefined` also when `adjective` agrees with a later noun: "metrov štvorcového profilu". */
+function findMetreSymbol(noun: Token | undefined, adjective: Token | undefined): string | undefined {
+  if (!adjective || !hasKey(noun, 'meter', 'metra', 'metre', 'metrov', 'metroch')) return undefined;
+  const endings = hasKey(noun, 'metra') ? ['eho', 'e', 'ych'] : ['y', 'e', 'ych'];
+  return METRE_SYMBOLS.get(findStem(adjective.key, endings) ?? '');
+}
+
+/** Matches a unit of two words in either order: "metrov kubických", "kubických metrov". */
+function matchTwoWordUnit(tokens: Token[], index: number): TokenMatch | undefined {
+  const [first, second] = [tokens[index], tokens[index + 1]];
+  const symbol = findMetreSymbol(first, second) ?? findMetreSymbol(second, first);
+  return symbol ? { tokens: [createToken(symbol)], length: 2 } : undefined;
+}
+
 /** Joins the units and the multipliers that typists and speech recognisers split: "m 3", "dva krát", "2 x 25 kg". */
 export function joinQuantityWords(tokens: Token[]): Token[] {
-  const words = replaceMatches(tokens, (index) => matchSplitExponent(tokens, index));
+  const words = applyMatchers(tokens, [matchSplitExponent, matchTwoWordUnit]);
   if (!words.some(({ key }) => MULTIPLICATION_SIGN.test(key))) return words;
   return replaceMatches(words, (index) => matchMultiplier(words, index));
 }

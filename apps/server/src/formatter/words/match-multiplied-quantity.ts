@@ -1,7 +1,7 @@
 import type { MaterialUnit } from '@logbook/domain';
 import { listReadings } from '../dictionary/dictionary';
 import { isMaterial } from '../dictionary/noun-predicates';
-import { LINEAR_PRODUCTS } from '../lexicon/units';
+import { BULK_UNITS, LINEAR_PRODUCTS } from '../lexicon/units';
 import { hasRoot } from '../morphology/affixes';
 import { getCountedSlot, hasCase } from '../morphology/grammar';
 import { hasKey, hasRole } from '../phrases/constituent';
@@ -87,7 +87,8 @@ export function matchMultipliedQuantity(
   if (!unit || findAddedFraction(wordsAfter, 0)) return undefined;
 
   const noun = findMeasuredNoun(tokens, index, multiplier, unit, wordsAfter);
-  if (!noun || (unit === 'm' && !isLinearProduct(noun))) return undefined;
+  const measuresNoun = unit === 'm' ? isLinearProduct(noun) : noun !== undefined;
+  if (!measuresNoun && !BULK_UNITS.includes(unit)) return undefined;
 
   const number = createNumberToken(count.value);
   return {

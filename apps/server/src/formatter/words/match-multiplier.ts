@@ -1,6 +1,6 @@
 import { listReadings } from '../dictionary/dictionary';
 import { MULTIPLICATIVE_NUMERALS } from '../lexicon/numerals';
-import { PACKAGE_UNITS } from '../lexicon/units';
+import { BULK_UNITS, PACKAGE_SIZE_UNITS } from '../lexicon/units';
 import { isPluralSlot } from '../morphology/grammar';
 import { hasKey } from '../phrases/constituent';
 import { matchMultipliedQuantity } from './match-multiplied-quantity';
@@ -23,13 +23,14 @@ function matchPackages({ value, length, attachedTokens }: Multiplier, nextTokens
   const sizeUnit = listReadings(words[size.length]?.key ?? '').find(
     ({ noun, slots }) => noun?.unit && slots?.some((slot) => slot === 'gen.sg' || isPluralSlot(slot)),
   )?.noun?.unit;
-  const packageUnit = sizeUnit && PACKAGE_UNITS[sizeUnit];
-  if (!packageUnit) return undefined;
+  // A bulk unit is a size only before the word for its package: "2 x 12 t fúry".
+  const isPackageNamed = hasReading(words[size.length + 1], ({ noun }) => noun?.category === 'unit');
+  const sizeUnits = isPackageNamed ? [...PACKAGE_SIZE_UNITS, ...BULK_UNITS] : PACKAGE_SIZE_UNITS;
+  if (!sizeUnit || !sizeUnits.includes(sizeUnit)) return undefined;
 
   const sizeToken = createToken(`po ${createNumberToken(size.value).text} ${sizeUnit}`, 'code');
-  const isPackageNamed = hasReading(words[size.length + 1], ({ noun }) => noun?.category === 'unit');
   return {
-    tokens: [createNumberToken(value), sizeToken, ...(isPackageNamed ? [] : [createToken(packageUnit)])],
+    tokens: [createNumberToken(value), sizeToken, ...(isPackageNamed ? [] : [createToken('ks')])],
     length: length + size.length + 1 - attachedTokens.length,
   };
 }
