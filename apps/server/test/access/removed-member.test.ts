@@ -4,6 +4,7 @@ import { getBody } from '../support/api-client';
 import { getInstant } from '../support/test-inputs';
 import { getMemberKey } from '../support/test-members';
 import { createMessageInput } from '../support/test-messages';
+import { createPhotoInput } from '../support/test-photos';
 import { removeProjectMember } from '../support/test-records';
 import { createTestTask } from '../support/test-tasks';
 import { test, type TestSite } from './support/access-test';
@@ -49,6 +50,14 @@ test("a backdated write does not give a removed worker the project's scope", asy
   const { scopes } = await getBody(site.worker.listScopes({}, { headers }));
 
   expect(scopes.map((scope) => scope.id)).not.toContain(getProjectScopeId(site.projectId));
+});
+
+test('a removed worker cannot add a photo to a day after the removal', async ({ site }) => {
+  await removeWorkerFromProject(site);
+
+  const response = await site.worker.createPhoto(createPhotoInput(site.projectId, { day: '2027-01-09' }), { headers });
+
+  expect(response).toMatchObject({ status: 400, body: { message: '"day" must not be after 2027-01-08' } });
 });
 
 test('a removed worker gets no push for a task that is assigned to them', async ({ server, site }) => {

@@ -122,3 +122,32 @@ test.for([
     expect(response.status).toBe(status);
   },
 );
+
+test('refuses a backdated check-in whose shift starts after the worker was removed', async ({
+  server,
+  manager,
+  worker,
+  projectId,
+}) => {
+  server.clock.setNow(getInstant('12:00'));
+  await removeProjectMember(manager, projectId, worker.uid);
+  server.clock.setNow(getInstant('20:00'));
+  const input = createCheckInInput(projectId, { inAt: getInstant('12:01') });
+
+  const response = await worker.checkIn(input, createRecordedAtOptions(getInstant('11:59')));
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+});
+
+test('refuses a backdated check-in whose shift starts after the project closed', async ({
+  server,
+  worker,
+  projectId,
+}) => {
+  await closeProjectRow(server, projectId, getInstant('12:00'));
+  const input = createCheckInInput(projectId, { inAt: getInstant('12:01') });
+
+  const response = await worker.checkIn(input, createRecordedAtOptions(getInstant('11:59')));
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'project_closed' } });
+});

@@ -7,7 +7,7 @@ import { readSheetRows, readWorkbookParts } from '../support/read-workbook';
 import { test } from '../support/server-test';
 import { createAbsenceInput } from '../support/test-absences';
 import { createCheckInInput, getInstant, OFF_SITE_FIX } from '../support/test-inputs';
-import { closeAndDeleteProject, createTestProject, createTestShift } from '../support/test-records';
+import { closeAndDeleteProject, closeTestShift, createTestProject, createTestShift } from '../support/test-records';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
@@ -43,6 +43,19 @@ test('reports a night shift of 31 January wholly in January', async ({ server, m
     Odpracované: { durationMin: 480 },
     Noc: { durationMin: 450 },
     Nedeľa: { durationMin: 120 },
+  });
+});
+
+test('states when the server received each end of a shift', async ({ server, manager, worker, projectId }) => {
+  const key = await createTestShift(worker, projectId, getInstant('7:00', '2027-01-04'));
+  server.clock.advanceMinutes(5);
+  await closeTestShift(worker, key, getInstant('16:30', '2027-01-04'));
+
+  const [row] = await downloadRows(manager, 'Zmeny');
+
+  expect(row).toMatchObject({
+    'Príchod prijatý': new Date('2027-01-08T20:00Z'),
+    'Odchod prijatý': new Date('2027-01-08T20:05Z'),
   });
 });
 

@@ -35,7 +35,9 @@ async function openShift(
   input: CheckInInput & MemberShiftKey,
   enteredBy?: string,
 ): Promise<void> {
-  const origin = await getShiftOrigin(context, input);
+  // The client states `recordedAt`, so an earlier value must not admit a shift that starts after a removal or closure.
+  const recordedAt = input.inAt > context.recordedAt ? input.inAt : context.recordedAt;
+  const origin = await getShiftOrigin({ ...context, recordedAt }, input);
   if (await isRepeated(context, input)) return;
   await saveShift(context, flagClockSkew(createOpenShift(input, { ...origin, enteredBy }), context, input.inAt));
 }

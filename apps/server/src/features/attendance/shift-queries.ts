@@ -12,6 +12,8 @@ import type { SelectQueryBuilder } from 'kysely';
 import { matchAny } from '../../database/match-any';
 import type { Database, Tables } from '../../database/tables';
 
+export type ReceivedShift = Shift & Pick<Tables['shifts'], 'inReceivedAt' | 'outReceivedAt'>;
+
 /** Selects the shifts of `companyId` in the order in which the server received them. */
 function selectShifts(database: Database, companyId: string): SelectQueryBuilder<Tables, 'shifts', Shift> {
   return database
@@ -61,8 +63,9 @@ export function listProjectShifts(database: Database, project: ProjectKey, range
 }
 
 /** Returns every shift that `query` covers, ordered by `inAt`. */
-export function listReportShifts(database: Database, companyId: string, query: ReportQuery): Promise<Shift[]> {
+export function listReportShifts(database: Database, companyId: string, query: ReportQuery): Promise<ReceivedShift[]> {
   const companyShifts = selectShifts(database, companyId)
+    .select(['inReceivedAt', 'outReceivedAt'])
     .where((builder) => builder.between('day', query.from, query.to))
     .clearOrderBy()
     .orderBy('inAt')

@@ -73,6 +73,8 @@ function createShiftSheet(timesheets: Timesheet[], context: TextContext): Report
     ...HOURS_COLUMNS,
     createTextColumn('Stav', 13, (shift) => formatShiftState(shift, context.now)),
     createTextColumn('Poloha a poznámka', 34, (shift) => formatShiftLabels(shift, context)),
+    createDateTimeColumn('Príchod prijatý', (shift) => shift.inReceivedAt),
+    createDateTimeColumn('Odchod prijatý', (shift) => shift.outReceivedAt),
     createTextColumn('Dôvod opravy', 30, (shift) => shift.corrections.flatMap(({ reason }) => reason ?? []).join('; ')),
     createTextColumn('História opráv', 80, (shift) =>
       shift.corrections.map((correction) => formatCorrection(correction, context)).join(' '),

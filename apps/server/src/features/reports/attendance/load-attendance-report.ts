@@ -13,17 +13,16 @@ import {
   type PremiumMinutes,
   type Project,
   type ReportQuery,
-  type Shift,
   ZERO_PREMIUM_MINUTES,
 } from '@logbook/domain';
 import type { Database } from '../../../database/tables';
 import { listAbsences } from '../../attendance/absence-queries';
-import { listReportShifts } from '../../attendance/shift-queries';
+import { listReportShifts, type ReceivedShift } from '../../attendance/shift-queries';
 import { getCompany } from '../../company/company-queries';
 import { listMembers } from '../../members/member-queries';
 import { getProject } from '../../projects/project-queries';
 
-export interface ReportShift extends Shift {
+export interface ReportShift extends ReceivedShift {
   premiums: PremiumMinutes;
 }
 
@@ -49,7 +48,7 @@ export function hasEntries({ shifts, absences, range }: Timesheet): boolean {
   return shifts.length > 0 || absences.some((absence) => listAbsenceDays(absence, range).length > 0);
 }
 
-function createReportShift(shift: Shift): ReportShift {
+function createReportShift(shift: ReceivedShift): ReportShift {
   return { ...shift, premiums: isShiftCounted(shift) ? calculatePremiumMinutes(shift) : ZERO_PREMIUM_MINUTES };
 }
 
