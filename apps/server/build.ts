@@ -14,7 +14,7 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  target: 'node20',
+  target: 'node22',
   sourcemap: true,
   // The domain package is TypeScript source, so it is bundled. Node loads the other packages from node_modules.
   external: Object.keys(packageJson.dependencies).filter((name) => name !== '@logbook/domain'),
