@@ -1,5 +1,5 @@
 import { ApiError, type Endpoint, parseInput } from '@logbook/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import { assertOwnCompany } from '../errors/access-assertions';
 import type { Services } from '../services';
 import { authorizeRequest } from './authentication';
@@ -30,34 +30,38 @@ function collectInput(request: FastifyRequest, endpoint: Endpoint): object {
   return { ...values, ...(request.params as object) };
 }
 
+/** Leaves the body unread. The plugin scope keeps that parser away from every other route. */
+function registerUploadRoute(app: FastifyInstance, route: RouteOptions): void {
+  app.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', () => Promise.resolve());
+    scope.route(route);
+    done();
+  });
+}
+
 /** Serves `endpoint`: checks its access level, validates its input and sends the result of `handler`. */
 export function registerRoute(
   app: FastifyInstance,
   services: Services,
   { endpoint, handler, maxBodyBytes }: Route,
 ): void {
-  // Each route has its own plugin scope, so that the body parser of an upload applies to no other route.
-  app.register((scope, _options, done) => {
-    if (endpoint.fileTransfer === 'upload') {
-      scope.removeAllContentTypeParsers();
-      scope.addContentTypeParser('*', () => Promise.resolve());
-    }
+  const route: RouteOptions = {
+    method: endpoint.method,
+    url: endpoint.path,
+    bodyLimit: maxBodyBytes,
+    // `onRequest` precedes body parsing, so the body of an unauthorised request is never buffered.
+    onRequest: (request) => authorizeRequest(services.database, request, endpoint.access),
+    async handler(request, reply) {
+      const input = parseInput(endpoint.inputSchema, collectInput(request, endpoint));
+      assertOwnCompany(input, request.session?.caller);
+      const output = await handler(services, input, request);
+      return endpoint.fileTransfer === 'download' ? sendDownload(reply, output as FileDownload) : output;
+    },
+  };
 
-    scope.route({
-      method: endpoint.method,
-      url: endpoint.path,
-      bodyLimit: maxBodyBytes,
-      // `onRequest` precedes body parsing, so the body of an unauthorised request is never buffered.
-      onRequest: (request) => authorizeRequest(services.database, request, endpoint.access),
-      async handler(request, reply) {
-        const input = parseInput(endpoint.inputSchema, collectInput(request, endpoint));
-        assertOwnCompany(input, request.session?.caller);
-        const output = await handler(services, input, request);
-        return endpoint.fileTransfer === 'download' ? sendDownload(reply, output as FileDownload) : output;
-      },
-    });
-    done();
-  });
+  if (endpoint.fileTransfer === 'upload') registerUploadRoute(app, route);
+  else app.route(route);
 }
 
 export function registerRoutes<Endpoints extends Record<string, Endpoint>>(
