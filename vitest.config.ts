@@ -9,6 +9,8 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 6),
     // No test mocks a module, so a worker loads the server once for all its files.
     isolate: false,
+    // No test crashes PostgreSQL, so a commit need not wait for the disk.
+    env: { PGOPTIONS: '-c synchronous_commit=off' },
     testTimeout: 30_000,
     hookTimeout: 120_000,
     projects: [

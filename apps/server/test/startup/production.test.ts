@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
+import { tmpdir } from 'node:os';
 import { beforeAll, describe, expect, vi } from 'vitest';
 import { createDatabase } from '../../dev/database-administration';
 import { createApiClient } from '../support/api-client';
 import { downloadLogPages, THIS_WEEK } from '../support/download-report';
-import { test } from '../support/server-test';
+import { test as serverTest } from '../support/server-test';
 import { TEST_JPEG } from '../support/test-photos';
 import { createTestLogEntry } from '../support/test-records';
 import { buildBundle, createEnvironment, runBundle, startBundle } from './support/production-bundle';
@@ -15,50 +16,42 @@ const WAIT_OPTIONS = { timeout: 10_000 };
 // Every test of the bundle is in this file, because test files run in parallel and each build rewrites `dist`.
 beforeAll(buildBundle);
 
-describe('the running bundle', () => {
-  test('serves addresses from the bundled towns', async ({ temporaryDirectory, worker }) => {
-    const { url } = await startBundle(createEnvironment(temporaryDirectory));
+/** `bundle` is one process for all tests that neither stop it nor store a file. */
+const test = serverTest
+  .extend('environment', { scope: 'file' }, () => createEnvironment(tmpdir()))
+  .extend('bundle', { scope: 'file' }, ({ environment }, { onCleanup }) => startBundle(environment, onCleanup));
 
-    const response = await createApiClient(url, worker.session).findAddress({ lat: 48.7144, lng: 21.258 });
+describe('the running bundle', () => {
+  test('serves addresses from the bundled towns', async ({ bundle, worker }) => {
+    const response = await createApiClient(bundle.url, worker.session).findAddress({ lat: 48.7144, lng: 21.258 });
 
     expect(response.body.address).toBe('Košice');
   });
 
-  test('formats a transcript with the production formatter', async ({ temporaryDirectory, manager }) => {
-    const { url } = await startBundle(createEnvironment(temporaryDirectory));
-
-    const response = await createApiClient(url, manager.session).formatTranscript({
+  test('formats a transcript with the production formatter', async ({ bundle, manager }) => {
+    const response = await createApiClient(bundle.url, manager.session).formatTranscript({
       transcript: 'ráno sme liali betón, 3 kubíky',
     });
 
     expect(response.body.materials).toMatchObject([{ qty: 3, unit: 'm³', direction: 'used' }]);
   });
 
-  test('writes a report on a worker thread', async ({ temporaryDirectory, manager, projectId }) => {
+  test('writes a report on a worker thread', async ({ bundle, manager, projectId }) => {
     await createTestLogEntry(manager, projectId, { formalText: 'Betonáž základov.' });
-    const { url } = await startBundle(createEnvironment(temporaryDirectory));
 
-    const pages = await downloadLogPages(createApiClient(url, manager.session), projectId);
+    const pages = await downloadLogPages(createApiClient(bundle.url, manager.session), projectId);
 
     expect(pages).toEqual([expect.stringContaining('Betonáž základov.')]);
   });
 
-  test('returns the error code of a report that a worker thread refuses', async ({
-    temporaryDirectory,
-    manager,
-    projectId,
-  }) => {
-    const { url } = await startBundle(createEnvironment(temporaryDirectory));
-
-    const response = await createApiClient(url, manager.session).downloadLogReport({ projectId, ...THIS_WEEK });
+  test('returns the error code of a report that a worker thread refuses', async ({ bundle, manager, projectId }) => {
+    const response = await createApiClient(bundle.url, manager.session).downloadLogReport({ projectId, ...THIS_WEEK });
 
     expect(response).toMatchObject({ status: 404, body: { code: 'nothing_to_export' } });
   });
 
-  test('describes success bodies in /openapi.json', async ({ temporaryDirectory }) => {
-    const { url } = await startBundle(createEnvironment(temporaryDirectory));
-
-    const response = await fetch(`${url}/openapi.json`);
+  test('describes success bodies in /openapi.json', async ({ bundle }) => {
+    const response = await fetch(`${bundle.url}/openapi.json`);
 
     const content = { 'application/json': { schema: { $ref: '#/components/schemas/Session' } } };
     expect(await response.json()).toMatchObject({
@@ -69,10 +62,8 @@ describe('the running bundle', () => {
 });
 
 describe('the start', () => {
-  test('logs once that push is off without credentials', async ({ temporaryDirectory }) => {
-    const { logLines } = await startBundle(createEnvironment(temporaryDirectory));
-
-    await expect.poll(() => logLines.filter((line) => line.includes('Push is off'))).toHaveLength(1);
+  test('logs once that push is off without credentials', async ({ bundle }) => {
+    await expect.poll(() => bundle.logLines.filter((line) => line.includes('Push is off'))).toHaveLength(1);
   });
 
   test('of two concurrent processes on an empty database creates no demo account', async ({

@@ -3,12 +3,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as baseTest } from 'vitest';
 import { createTemporaryDatabaseUrl, dropDatabase } from '../../dev/database-administration';
+import type { Database } from '../../src/database/tables';
 import { type ApiClient, createApiClient } from './api-client';
 import { createTestCompany, type TestCompany, type TestMember } from './create-test-company';
-import { startTestServer, type TestServer } from './start-test-server';
+import { connectTestDatabase, startTestServer, type TestServer } from './start-test-server';
 import { createTestProject } from './test-records';
 
 interface Fixtures {
+  /** Shared by the tests of a file, because a new connection costs more than most tests do. */
+  connectionPool: Database;
   server: TestServer;
   /** A client of `server` without a token. */
   anonymous: ApiClient;
@@ -26,17 +29,25 @@ interface Fixtures {
   temporaryDirectory: string;
 }
 
-async function provideServer(use: (server: TestServer) => Promise<void>): Promise<void> {
-  const server = await startTestServer();
+async function provideServer(use: (server: TestServer) => Promise<void>, database?: Database): Promise<void> {
+  const server = await startTestServer({ database });
   await use(server);
   await server.close();
 }
 
 /* eslint-disable no-empty-pattern -- Vitest reads the dependencies of a fixture from its destructuring pattern. */
 
-/** A `test` whose fixtures are created anew for each test that names them. */
+/** A `test` whose fixtures, except `connectionPool`, are created anew for each test that names them. */
 export const test = baseTest.extend<Fixtures>({
-  server: ({}, use) => provideServer(use),
+  connectionPool: [
+    async ({}, use) => {
+      const database = await connectTestDatabase();
+      await use(database);
+      await database.destroy();
+    },
+    { scope: 'file' },
+  ],
+  server: ({ connectionPool }, use) => provideServer(use, connectionPool),
   secondServer: ({}, use) => provideServer(use),
   anonymous: ({ server }, use) => use(createApiClient(server.url)),
   company: async ({ server }, use) => use(await createTestCompany(server)),

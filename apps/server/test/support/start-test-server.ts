@@ -7,6 +7,7 @@ import { type Mailbox, startMailbox } from '../../dev/start-mailbox';
 import { createDiskFileStorage } from '../../src/adapters/disk-file-storage';
 import { createServer } from '../../src/create-server';
 import { connectDatabase } from '../../src/database/connection';
+import type { Database } from '../../src/database/tables';
 import { AlertDispatcher } from '../../src/features/alerts/alert-dispatcher';
 import { writeReport } from '../../src/features/reports/write-report';
 import { listenOnPort } from '../../src/http/listen-on-port';
@@ -32,11 +33,22 @@ export interface TestServer extends ServerDependencies {
   close(): Promise<void>;
 }
 
+interface TestServerOptions {
+  databaseUrl?: string;
+  /** A pool for `databaseUrl` that the caller closes. Without it, the server has its own. */
+  database?: Database;
+  clock?: FakeClock;
+}
+
 /** Small, because test files run in parallel and PostgreSQL allows 100 connections by default. */
 const POOL_SIZE = 2;
 
+export function connectTestDatabase(databaseUrl = inject('databaseUrl')): Promise<Database> {
+  return connectDatabase(databaseUrl, POOL_SIZE);
+}
+
 /** Starts the API on a free loopback port, with real PostgreSQL, SMTP and disk storage, and fakes for the rest. */
-export async function startTestServer(options: { databaseUrl?: string; clock?: FakeClock } = {}): Promise<TestServer> {
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { databaseUrl = inject('databaseUrl'), clock = new FakeClock() } = options;
   const fakes = {
     clock,
@@ -46,7 +58,7 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
     pushSender: new FakePushSender(),
     weatherSource: new FakeWeatherSource(),
   };
-  const database = await connectDatabase(databaseUrl, POOL_SIZE);
+  const database = options.database ?? (await connectTestDatabase(databaseUrl));
   const mailbox = await startMailbox(clock);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'logbook-media-'));
   const logLines: string[] = [];
@@ -68,7 +80,6 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
   return {
     ...dependencies,
     url: await listenOnPort(app, '127.0.0.1', 0),
-    database,
     mediaDirectory,
     mailbox,
     logLines,
@@ -76,7 +87,7 @@ export async function startTestServer(options: { databaseUrl?: string; clock?: F
       await app.close();
       await dependencies.alertDispatcher.close();
       await mailbox.close();
-      await database.destroy();
+      if (!options.database) await database.destroy();
       // The handler of an aborted upload can still be writing.
       await rm(mediaDirectory, { recursive: true, force: true, maxRetries: 5 });
     },

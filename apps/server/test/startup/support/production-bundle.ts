@@ -28,9 +28,13 @@ export function runBundle(environment: NodeJS.ProcessEnv) {
   return runProcess(process.execPath, [BUNDLE_PATH], { env: environment });
 }
 
-export async function startBundle(environment: NodeJS.ProcessEnv) {
+/** `onCleanup` registers the end of the process, by default for the end of the test. */
+export async function startBundle(
+  environment: NodeJS.ProcessEnv,
+  onCleanup: (cleanup: () => void) => void = onTestFinished,
+) {
   const child = spawn(process.execPath, [BUNDLE_PATH], { env: environment, stdio: ['ignore', 'pipe', 'inherit'] });
-  onTestFinished(() => void child.kill());
+  onCleanup(() => void child.kill());
   const logLines: string[] = [];
   const logReader = createInterface(child.stdout).on('line', (line) => logLines.push(line));
   const [firstLogLine] = (await once(logReader, 'line')) as [string];
