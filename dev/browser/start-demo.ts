@@ -1,13 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Clock, Instant, Role } from '@logbook/domain';
 import type { Browser } from 'playwright-core';
-import { createTemporaryDatabaseUrl, dropDatabase } from '../../apps/server/dev/database-administration';
 import { DEMO_ACCOUNTS } from '../../apps/server/dev/demo-accounts';
 import type { Faults } from '../../apps/server/dev/faults';
 import { startDevServer } from '../../apps/server/dev/start-dev-server';
 import { servePreviewBundle } from '../start-preview';
+import { copyDemoData, deleteDemoData, DEMO_START_TIME, type DemoData, seedDemoData } from './demo-data';
 import { openPhone, type Phone, type PhoneOptions } from './open-phone';
 
 /** A server with its own freshly seeded database, and the phones connected to it. */
@@ -24,9 +21,6 @@ export interface Demo {
   close: () => Promise<void>;
 }
 
-/** Friday 8 January 2027, 12:50 in Bratislava. */
-const START_TIME = '2027-01-08T11:50:00.000Z';
-
 async function waitUntilSynced(phone: Phone): Promise<void> {
   await phone.getByRole('tablist').waitFor();
   // The tab bar precedes the content of Home, whose heading appears together with the download banner.
@@ -34,23 +28,23 @@ async function waitUntilSynced(phone: Phone): Promise<void> {
   await phone.getByText(/Sťahujeme staršie záznamy|Downloading earlier records/).waitFor({ state: 'hidden' });
 }
 
+/** Runs on a copy of `template`. Without one, it seeds its own data, which takes seconds. */
 export async function startDemo(
   browser: Browser,
   bundleDirectory: string,
   defaultSettings?: PhoneOptions['settings'],
+  template?: DemoData,
 ): Promise<Demo> {
-  let clockOffsetMs = Date.parse(START_TIME) - Date.now();
+  const data = template ? await copyDemoData(template) : await seedDemoData();
+  let clockOffsetMs = Date.parse(DEMO_START_TIME) - Date.now();
   const clock: Clock = { getNow: () => new Date(Date.now() + clockOffsetMs).toISOString() };
-  const databaseUrl = createTemporaryDatabaseUrl();
-  const mediaDirectory = await mkdtemp(join(tmpdir(), 'logbook-media-'));
-  const server = await startDevServer({ databaseUrl, port: 0, mediaDirectory, clock });
-  await server.seedDemoCompany();
+  const server = await startDevServer({ ...data, port: 0, clock });
   const preview = await servePreviewBundle(bundleDirectory, { apiUrl: server.url, port: 0 });
   const phones: Phone[] = [];
 
   return {
     apiUrl: server.url,
-    databaseUrl,
+    databaseUrl: data.databaseUrl,
     async openPhone(role, options) {
       const account = role ? DEMO_ACCOUNTS[role] : undefined;
       const phone = await openPhone(browser, {
@@ -85,8 +79,7 @@ export async function startDemo(
       for (const phone of phones) await phone.close();
       await preview.close();
       await server.close();
-      await dropDatabase(databaseUrl);
-      await rm(mediaDirectory, { recursive: true });
+      await deleteDemoData(data);
     },
   };
 }

@@ -8,17 +8,20 @@ import { StartupError } from '../src/errors/startup-error';
 
 export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/logbook';
 
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 /** Runs a statement about the database of `databaseUrl` from the `postgres` database of the same server. */
 export async function administerDatabase(
   databaseUrl: string,
   buildStatement: (databaseName: RawBuilder<unknown>) => RawBuilder<unknown>,
 ): Promise<void> {
   const url = new URL(databaseUrl);
-  const databaseName = decodeURIComponent(url.pathname.slice(1));
   url.pathname = '/postgres';
   const maintenanceDatabase = await connectDatabase(url.href, 1);
   try {
-    await buildStatement(sql.raw(pg.escapeIdentifier(databaseName))).execute(maintenanceDatabase);
+    await buildStatement(sql.raw(pg.escapeIdentifier(getDatabaseName(databaseUrl)))).execute(maintenanceDatabase);
   } finally {
     await maintenanceDatabase.destroy();
   }
@@ -44,6 +47,14 @@ export async function prepareDatabase(databaseUrl: string, poolSize: number): Pr
   });
   await migrateDatabase(database);
   return database;
+}
+
+/** PostgreSQL refuses the copy while the database of `sourceUrl` has a connection. */
+export function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  return administerDatabase(
+    targetUrl,
+    (name) => sql`create database ${name} template ${sql.id(getDatabaseName(sourceUrl))}`,
+  );
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {

@@ -38,6 +38,8 @@ export interface DevServer {
 
 const POOL_SIZE = 4;
 
+const townGeocoder = createTownGeocoder(await extractSlovakTowns());
+
 /** Prints nothing after `closeSignal`, because closing interrupts the requests in progress. */
 function createConsoleErrorReporter(closeSignal: AbortSignal): ErrorReporter {
   return {
@@ -63,7 +65,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     errorReporter: createConsoleErrorReporter(closeController.signal),
     fileStorage: createDiskFileStorage(mediaDirectory),
-    geocoder: createRegisterGeocoder(database, createTownGeocoder(await extractSlovakTowns())),
+    geocoder: createRegisterGeocoder(database, townGeocoder),
     logFormatter: injectFormatterFault(createRuleBasedFormatter(), faults),
     mailer: mailbox.mailer,
     reportWriter: { writeReport: (job) => writeReport(dependencies, job) },

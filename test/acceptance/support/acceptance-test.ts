@@ -9,7 +9,7 @@ export const test = baseTest.extend<{ demo: Demo; ownerApi: ApiClient }>({
   async demo({ onTestFinished }, use) {
     const browser = await launchChromium();
     onTestFinished(() => browser.close());
-    const demo = await startDemo(browser, inject('previewBundleDirectory'));
+    const demo = await startDemo(browser, inject('previewBundleDirectory'), {}, inject('demoTemplate'));
     onTestFinished(() => demo.close());
     await use(demo);
   },

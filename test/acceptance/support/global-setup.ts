@@ -1,15 +1,22 @@
 import { rm } from 'node:fs/promises';
 import type { TestProject } from 'vitest/node';
+import { deleteDemoData, type DemoData, seedDemoData } from '../../../dev/browser/demo-data';
 import { buildPreviewBundle } from '../../../dev/start-preview';
 
 declare module 'vitest' {
   export interface ProvidedContext {
     previewBundleDirectory: string;
+    /** Seeded once. Each test runs on its own copy. */
+    demoTemplate: DemoData;
   }
 }
 
-export default async function setUpPreviewBundle(project: TestProject): Promise<() => Promise<void>> {
-  const bundleDirectory = await buildPreviewBundle();
+export default async function setUpDemo(project: TestProject): Promise<() => Promise<void>> {
+  const [bundleDirectory, template] = await Promise.all([buildPreviewBundle(), seedDemoData()]);
   project.provide('previewBundleDirectory', bundleDirectory);
-  return () => rm(bundleDirectory, { recursive: true });
+  project.provide('demoTemplate', template);
+  return async () => {
+    await deleteDemoData(template);
+    await rm(bundleDirectory, { recursive: true });
+  };
 }

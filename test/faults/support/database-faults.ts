@@ -2,13 +2,11 @@ import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
 import {
   administerDatabase,
+  copyDatabase,
   createTemporaryDatabaseUrl,
   dropDatabase,
+  getDatabaseName,
 } from '../../../apps/server/dev/database-administration';
-
-function getDatabaseName(databaseUrl: string): string {
-  return new URL(databaseUrl).pathname.slice(1);
-}
 
 /** Ends every connection to the temporary database of `databaseUrl`, the LISTEN connection included. */
 export function terminateConnections(databaseUrl: string): Promise<void> {
@@ -28,13 +26,6 @@ export async function runDuringOutage<Result>(databaseUrl: string, action: () =>
   } finally {
     await administerDatabase(databaseUrl, (name) => sql`alter database ${name} allow_connections true`);
   }
-}
-
-function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
-  return administerDatabase(
-    targetUrl,
-    (name) => sql`create database ${name} template ${sql.id(getDatabaseName(sourceUrl))}`,
-  );
 }
 
 /** Copies the database of `databaseUrl`, and returns a function that replaces the database with that copy. */
