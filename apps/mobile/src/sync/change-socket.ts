@@ -6,6 +6,7 @@ import { calculateBackoffMs } from './backoff';
 interface ChangeSocket {
   /** Connects now unless already connected, and reconnects with backoff until `close`. */
   open(): void;
+  /** Also resets the backoff, because the first attempt after the signal returns can still fail. */
   close(): void;
 }
 
@@ -47,6 +48,7 @@ export function createChangeSocket(
     clearTimeout(reconnectTimer);
     socket?.close();
     isAuthenticated = false;
+    failureCount = 0;
     socket = undefined;
   }
 
