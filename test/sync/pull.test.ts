@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createTestLogEntry } from '../../apps/server/test/support/test-records';
 import { dropResponse } from './support/interceptors';
 import { checkInAt } from './support/phone-actions';
@@ -75,6 +75,16 @@ describe('the socket', () => {
     phone.services.updateSettings({ isInForeground: false });
 
     expect(phone.sockets.isConnected).toBe(false);
+  });
+
+  test('reopens at the first attempt when the signal returns', async ({ connectedPhone: phone }) => {
+    phone.setAirplaneMode(true);
+    const openSocket = vi.spyOn(phone.sockets, 'openSocket');
+
+    phone.setAirplaneMode(false);
+
+    await expect.poll(() => phone.sockets.isConnected).toBe(true);
+    expect(openSocket).toHaveBeenCalledTimes(1);
   });
 
   test('reopens in the foreground', async ({ connectedPhone: phone }) => {

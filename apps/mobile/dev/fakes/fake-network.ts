@@ -76,7 +76,9 @@ export class FakeNetwork implements Network {
     }
 
     const webSocket = this.environment.createWebSocket(url);
-    const unsubscribe = subscribeToSetting(this.settings, 'isAirplaneMode', handleDisconnect);
+    const unsubscribe = subscribeToSetting(this.settings, 'isAirplaneMode', (isAirplaneMode) => {
+      if (isAirplaneMode) handleDisconnect();
+    });
     let isClosed = false;
 
     function closeSocket(): void {
