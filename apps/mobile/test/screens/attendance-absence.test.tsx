@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAbsence } from '../support/test-attendance';
 import type { TestRecords } from '../support/test-records';
 import { JOZEF, openDayGrid } from './support/attendance-steps';
-import { pickDay } from './support/system-steps';
+import { goBack, pickDay } from './support/system-steps';
 import { pressButton, pressControl } from './support/user-steps';
 
 async function openAbsenceForm(records?: TestRecords) {
@@ -26,6 +26,25 @@ describe('absence', () => {
     await pressButton('Next day');
 
     expect(screen.getByRole('button', { name: 'Jozef Baláž, Sickness' })).toBeOnTheScreen();
+  });
+
+  test("saves a sole trader's absence without a member selection", async () => {
+    await openDayGrid({ member: [] });
+    await pressButton('Absence');
+
+    await pressButton('Save absence');
+
+    expect(screen.getByRole('button', { name: 'Peter Hudák, Leave' })).toBeOnTheScreen();
+  });
+
+  test("closes a sole trader's untouched form without a confirmation", async () => {
+    await openDayGrid({ member: [] });
+    await pressButton('Absence');
+
+    await goBack();
+
+    expect(screen.queryByRole('button', { name: 'Save absence' })).toBeNull();
+    expect(screen.getByText('No attendance yet')).toBeOnTheScreen();
   });
 
   test('names a member who is already absent', async () => {

@@ -56,6 +56,14 @@ describe('crew', () => {
     expect(screen.getByRole('checkbox', { name: 'Štefan Lakatoš, Murár' })).toBeChecked();
   });
 
+  test('preselects a sole trader for a missing shift', async () => {
+    await openDayGrid({ member: [] });
+
+    await pressButton('Add a shift');
+
+    expect(screen.getByRole('button', { name: 'Worker, Peter Hudák' })).toBeOnTheScreen();
+  });
+
   test('adds a missing shift', async () => {
     await openYesterdayGrid([]);
     await pressButton('Add a shift');

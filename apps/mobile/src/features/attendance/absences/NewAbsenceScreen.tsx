@@ -26,6 +26,7 @@ import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { useLeaveGuard } from '../../../ui/sheets/use-leave-guard';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { MembersField } from '../MembersField';
+import { useMemberSelection } from '../use-member-selection';
 import { createAbsences } from './absence-actions';
 import { ICON_BY_ABSENCE_KIND } from './absence-icons';
 
@@ -51,12 +52,12 @@ export function NewAbsenceScreen({ route, navigation }: ScreenProps<'NewAbsence'
   const runtime = useRuntime();
   const getMemberName = useMemberNameLookup();
   const showSuccess = useSuccessFeedback();
-  const [selectedUids, setSelectedUids] = useState<string[]>([]);
+  const { selectedUids, hasUserSelection, setSelectedUids } = useMemberSelection();
   const [kind, setKind] = useState<AbsenceKind>('leave');
   const [range, setRange] = useState({ from: route.params.day, to: route.params.day });
   const [note, setNote] = useState('');
   const [membersError, setMembersError] = useState<string>();
-  const { allowLeaving, leaveSheet } = useLeaveGuard(selectedUids.length > 0 || note !== '');
+  const { allowLeaving, leaveSheet } = useLeaveGuard(hasUserSelection || note !== '');
   const rangeError = findDayRangeError(range, MAX_ABSENCE_DAY_COUNT);
 
   const saveAbsences = useAction(async () => {

@@ -25,6 +25,7 @@ import { useCurrentMember } from '../../members/current-member';
 import { useProjects } from '../../projects/project-queries';
 import { MembersField } from '../MembersField';
 import { ProjectField } from '../ProjectField';
+import { useMemberSelection } from '../use-member-selection';
 import { addShift, getCorrectionAuthor } from './correction-actions';
 import { HoursPreview } from './HoursPreview';
 import { ReasonField } from './ReasonField';
@@ -57,7 +58,7 @@ export function NewShiftForm({
   const today = useToday();
   const showSuccess = useSuccessFeedback();
   const { data: projects = [] } = useProjects();
-  const [selectedUids, setSelectedUids] = useState<string[]>([]);
+  const { selectedUids, hasUserSelection, setSelectedUids } = useMemberSelection();
   const [projectId, setProjectId] = useState(initialProject.id);
   const [times, setTimes] = useState(createStandardTimes(initialDay, company));
   const [reason, setReason] = useState('');
@@ -70,7 +71,7 @@ export function NewShiftForm({
   const draft = createAddedShift({ ...values, id: 'draft', projectId, uid }, origin, getCorrectionAuthor(runtime));
   const { hours, errorText } = useShiftPreview(draft);
   const isProjectClosed = project.closedAt !== null && project.closedAt < times.inAt;
-  const { allowLeaving, leaveSheet } = useLeaveGuard(uid !== '' || reason !== '');
+  const { allowLeaving, leaveSheet } = useLeaveGuard(hasUserSelection || reason !== '');
 
   const saveShift = useAction(async () => {
     setIsSubmitted(true);
