@@ -42,6 +42,15 @@ describe('Home', () => {
     expect(api.listInputs('checkIn')).toMatchObject([{ projectId: otherProject.id }]);
   });
 
+  test('keeps the current project of a manager without shifts when a colleague creates another', async () => {
+    const { syncRecords } = await renderApp();
+    const newProject = buildProject({ id: randomUUID(), name: 'Altánok', startDate: '2027-01-08' });
+
+    await syncRecords({ project: [buildProject(), newProject] });
+
+    expect(screen.getByRole('button', { name: 'Bytový dom Lipová' })).toBeOnTheScreen();
+  });
+
   test('shows a manager who is on site', async () => {
     await renderApp({ records: { member: [colleague], shift: [buildShift({ uid: colleague.uid })] } });
 

@@ -13,13 +13,18 @@ export interface WorkStatus {
   /** Oldest first. */
   openShifts: Local<Shift>[];
   activeProjects: Project[];
-  /** The project that the member last chose or worked on, or else their first active one. */
+  /** The project that the member last chose or worked on, or else the active one that started first. */
   currentProject: Project | undefined;
 }
 
 interface CurrentShifts {
   runningShift: Local<Shift> | undefined;
   forgottenShift: Shift | undefined;
+}
+
+/** Unlike the first project by name, the result does not change when a project with a later start is created. */
+function findOldestProject(projects: Project[]): Project | undefined {
+  return [...projects].sort((left, right) => left.startDate.localeCompare(right.startDate))[0];
 }
 
 export async function getWorkStatus(database: Database, membership: Membership): Promise<WorkStatus> {
@@ -30,7 +35,8 @@ export async function getWorkStatus(database: Database, membership: Membership):
 
   const isSelectionNewer = selection !== undefined && (!latestShift || selection.selectedAt > latestShift.inAt);
   const projectId = (isSelectionNewer ? selection : latestShift)?.projectId;
-  const currentProject = activeProjects.find((project) => project.id === projectId) ?? activeProjects[0];
+  const currentProject =
+    activeProjects.find((project) => project.id === projectId) ?? findOldestProject(activeProjects);
   return { openShifts, activeProjects, currentProject };
 }
 
