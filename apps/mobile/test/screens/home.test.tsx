@@ -65,6 +65,15 @@ describe('Home', () => {
     expect(screen.getByText('Nobody right now')).toBeOnTheScreen();
   });
 
+  test('does not count a running shift of a deleted project', async () => {
+    const shift = buildShift({ uid: colleague.uid, projectId: randomUUID() });
+
+    await renderApp({ records: { member: [colleague], shift: [shift] } });
+
+    expect(screen.getByText('Nobody right now')).toBeOnTheScreen();
+    expect(screen.queryByText('1 person')).toBeNull();
+  });
+
   test('offers a retry instead of an empty site after an interrupted first sync', async () => {
     await renderApp({
       settings: { isAirplaneMode: true },

@@ -53,13 +53,14 @@ export function OnSiteSection(): ReactElement | null {
     .map((project) => ({ project, crew: members.filter((member) => projectIdByUid.get(member.uid) === project.id) }))
     .filter(({ crew }) => crew.length > 0)
     .sort((left, right) => right.crew.length - left.crew.length);
+  const headcount = sites.reduce((sum, { crew }) => sum + crew.length, 0);
   const avatarSiteIndex = isLargeText ? undefined : 0;
 
   return (
     <>
       <SectionHeader
         title={t('attendance.whoIsOnSite')}
-        detail={shifts.length > 0 ? t('members.count', { count: shifts.length }) : undefined}
+        detail={headcount > 0 ? t('members.count', { count: headcount }) : undefined}
       />
       <ListGroup>
         {sites.length === 0 && (
