@@ -30,6 +30,15 @@ describe('Home', () => {
     expect(screen.getByText(/^A manager \(Jozef Baláž\) will add you/)).toBeOnTheScreen();
   });
 
+  test.each([
+    { height: 844, iconCount: 1 },
+    { height: 640, iconCount: 0 },
+  ])('shows $iconCount icon(s) above "No tasks" in a window of height $height', async ({ height, iconCount }) => {
+    await renderApp({ role: 'worker', window: { height } });
+
+    expect(screen.queryAllByTestId('no-tasks-icon')).toHaveLength(iconCount);
+  });
+
   test('checks in to the project that the worker chose', async () => {
     const otherProject = buildProject({ id: randomUUID(), name: 'Hala Senec' });
     const { api } = await renderApp({ role: 'worker', records: { project: [buildProject(), otherProject] } });

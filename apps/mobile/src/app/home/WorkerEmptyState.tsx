@@ -7,12 +7,12 @@ import { useTodayTasks } from '../../features/tasks/task-queries';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { Column } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsCompactHeight } from '../../ui/theme/theme-context';
 
 /** Fills a worker's Home while they have neither a task for today nor an unread message. */
 export function WorkerEmptyState(): ReactElement | null {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const { data: tasks } = useTodayTasks();
   const { data: chats } = useUnreadChats();
@@ -20,7 +20,11 @@ export function WorkerEmptyState(): ReactElement | null {
 
   return (
     <Column align="center" justify="center" gap="md" paddingX="lg" style={{ flexGrow: 1 }}>
-      {!isLargeText && <IconTile icon={Check} tone="success" size={64} />}
+      {!isCompactHeight && (
+        <Column testID="no-tasks-icon">
+          <IconTile icon={Check} tone="success" size={64} />
+        </Column>
+      )}
       <Column gap="xs">
         <Text variant="headline" role="heading" align="center">
           {t('home.emptyTitle')}
