@@ -34,6 +34,15 @@ describe("the owner's first steps", () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test('tell a sole trader where to invite people later', async () => {
+    await renderApp({ role: 'owner', records: { company } });
+    await pressButton(/^Invite your crew/);
+
+    await pressButton('I work without a crew');
+
+    expect(screen.getByText('Invite people in company settings')).toBeOnTheScreen();
+  });
+
   test('disappear when all are done', async () => {
     await renderApp({ role: 'owner', records: { company, member: [buildMember()], logEntry: [buildLogEntry()] } });
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../data/runtime-context';
 import { InviteSheet } from '../../features/company/InviteSheet';
 import { useCurrentMember } from '../../features/members/current-member';
+import { useIsSoleTrader } from '../../features/members/member-queries';
 import { DoneMark, STEP_MARKER_SIZE, StepNumber } from '../../ui/feedback/StepMarker';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
@@ -22,6 +23,7 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const { data: isDone } = useStepCompletion();
   const remainingSteps = STEP_NAMES.filter((step) => isDone?.[step] === false);
+  const isInviteSkipped = useIsSoleTrader() && isDone?.invite === true;
   if (inviteCode === undefined || !hasSynced || remainingSteps.length === 0) return null;
 
   function startStep(step: StepName): void {
@@ -38,9 +40,10 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
       />
       <ListGroup leadingWidth={STEP_MARKER_SIZE}>
         {STEP_NAMES.map((step, index) => {
+          const textKey = step === 'invite' && isInviteSkipped ? 'inviteSkipped' : step;
           const texts = {
-            title: t(`home.steps.${step}.title`),
-            subtitle: t(`home.steps.${step}.hint`, { code: formatInviteCode(inviteCode), companyName }),
+            title: t(`home.steps.${textKey}.title`),
+            subtitle: t(`home.steps.${textKey}.hint`, { code: formatInviteCode(inviteCode), companyName }),
           };
           return remainingSteps.includes(step) ? (
             <ListRow

@@ -24,6 +24,10 @@ export const home = {
       title: 'Invite your crew',
       hint: 'Send them the code {{code}}',
     },
+    inviteSkipped: {
+      title: 'You work without a crew',
+      hint: 'Invite people in company settings',
+    },
     entry: {
       title: 'Dictate your first entry',
       hint: 'Speak as you do on site',

@@ -26,6 +26,10 @@ export const home = {
       title: 'Pozvite partiu',
       hint: 'Pošlite im kód {{code}}',
     },
+    inviteSkipped: {
+      title: 'Pracujete bez partie',
+      hint: 'Ľudí pozvete v nastaveniach firmy',
+    },
     entry: {
       title: 'Nadiktujte prvý záznam',
       hint: 'Hovorte tak, ako na stavbe',
