@@ -77,6 +77,13 @@ function findDirection(mention: Mention, clause: ClassifiedClause): MaterialDire
   return !action || clause.parts.includes(mention.phrase) ? mention.direction : undefined;
 }
 
+/** Returns whether `phrase` and `owner` state one quantity as a product and as its factors: "3 x 8 m³, čiže 24 m³". */
+function restatesProduct(phrase: NounPhrase, owner: Mention, { parts }: ClassifiedClause): boolean {
+  const multipliedPhrases = [phrase, owner.source].filter((candidate) => candidate?.count?.multiplier);
+  const isInSameClause = owner.source !== undefined && parts.includes(owner.source);
+  return isInSameClause && multipliedPhrases.length === 1 && findQuantity(phrase)?.qty === owner.quantity?.qty;
+}
+
 /** Returns a mention that gives the bare quantity `phrase` to the recent material that it measures. */
 export function resolveQuantity(
   phrase: NounPhrase,
@@ -105,6 +112,10 @@ export function resolveQuantity(
   const quantity = findQuantity(phrase, owner.quantity?.unit);
   // "10 paliet, to je 600 kusov" and a total repeat a quantity that is already listed.
   const isListed = owner.quantity !== undefined && owner.direction === direction;
-  const isRestatement = clause.status === 'state' || isTotal(phrase) || owner.quantity?.unit !== quantity?.unit;
+  const isRestatement =
+    clause.status === 'state' ||
+    isTotal(phrase) ||
+    owner.quantity?.unit !== quantity?.unit ||
+    restatesProduct(phrase, owner, clause);
   return isListed && isRestatement ? undefined : { ...owner, quantity, direction };
 }
