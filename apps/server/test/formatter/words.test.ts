@@ -57,6 +57,11 @@ test.each([
   ['o druhej', 'o|14.00 h'],
   ['o štvrť na osem', 'o|7.15 h'],
   ['od šiestej do šiestej', 'od|6.00 do 18.00 h'],
+  ['robili do šiestej ráno', 'robili|do|6.00 h|ráno'],
+  ['o druhej v noci pršalo', 'o|2.00 h|v|noci|pršalo'],
+  ['v noci o pol dvanástej', 'v|noci|o|23.30 h'],
+  ['prišiel o šiestej popoludní', 'prišiel|o|18.00 h|popoludní'],
+  ['robili do šiestej ráno pršalo', 'robili|do|18.00 h|ráno|pršalo'],
   ['o 14:15', 'o|14.15 h'],
   ['do druhej izby', 'do|druhej|izby'],
 ])('parseClockTimes reads "%s" as %s', (transcript, expected) => {

@@ -1,5 +1,6 @@
 import { splitWords } from '../lexicon/split-text';
 import { hasPrefix } from '../morphology/affixes';
+import { hasKey, hasRole } from '../phrases/constituent';
 import { joinKeys } from './nearby-words';
 import type { Token } from './token';
 
@@ -15,10 +16,23 @@ const EARLY_SHIFT_ENDS = splitWords('obeda deviatej desiatej jedenastej dvanaste
 const START_OF_WORK = /\bod$|(?:zaca|nastup)\w* (?:sme )?(?:uz )?o$/;
 /** "do šiestej", "skončili sme o šiestej" */
 const END_OF_WORK = /\bdo$|konc|odis/;
+const PART_OF_DAY = /^(?:v noci|nadranom|rano|popoludni)\b/;
 
 function isEarlyStart(wordsAfter: string): boolean {
   const rangeEnd = /^do (?:pol )?(\w+)/.exec(wordsAfter)?.[1];
   return /^rano\b/.test(wordsAfter) || hasPrefix(rangeEnd, EARLY_SHIFT_ENDS);
+}
+
+function isPhraseBoundary(token: Token | undefined): boolean {
+  return !token || hasRole(token, 'comma', 'terminator') || hasKey(token, 'a', 'ale', 'lebo', 'pretoze');
+}
+
+/** Returns the part of the day after the hour, unless it can open the next clause: "do šiestej | ráno príde betón". */
+function findOwnPartOfDay(tokens: Token[], start: number, end: number): string | undefined {
+  const partOfDay = PART_OF_DAY.exec(joinKeys(tokens, end, end + LOOKAHEAD_COUNT))?.[0];
+  if (!partOfDay) return undefined;
+  const [wordBeforePreposition, wordAfter] = [tokens[start - 2], tokens[end + splitWords(partOfDay).length]];
+  return isPhraseBoundary(wordBeforePreposition) || isPhraseBoundary(wordAfter) ? partOfDay : undefined;
 }
 
 /**
@@ -30,8 +44,11 @@ export function isAfternoon(hour: number, tokens: Token[], start: number, end: n
   const wordsAfter = joinKeys(tokens, end, end + LOOKAHEAD_COUNT);
   const wordBeforePreposition = /\b(\w+) \w+$/.exec(wordsBefore)?.[1] ?? '';
   const canBeMorning = hour >= FIRST_MORNING_HOUR;
+  const partOfDay = findOwnPartOfDay(tokens, start, end);
 
-  if (hour >= 12 || wordBeforePreposition === 'noci') return false;
+  if (partOfDay === 'v noci' || wordBeforePreposition === 'noci') return hour > LAST_WORKING_HOUR && hour <= 12;
+  if (hour >= 12) return false;
+  if (partOfDay) return partOfDay === 'popoludni';
   if (canBeMorning && wordBeforePreposition === 'rano') return false;
   if (['vecer', 'popoludni'].includes(wordBeforePreposition) || /^vecer\b/.test(wordsAfter)) return true;
 
