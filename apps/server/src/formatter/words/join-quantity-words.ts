@@ -3,6 +3,7 @@ import { hasNounCategory, isCountableProduct, isMaterial } from '../dictionary/n
 import { METRE_SYMBOLS } from '../lexicon/units';
 import { findStem } from '../morphology/affixes';
 import { hasKey } from '../phrases/constituent';
+import { matchGroupedNumber } from './match-grouped-number';
 import { matchMultiplier } from './match-multiplier';
 import { matchNumber } from './match-number';
 import { MULTIPLICATION_KEYS } from './parse-multiplier';
@@ -48,9 +49,10 @@ function matchTwoWordUnit(tokens: Token[], index: number): TokenMatch | undefine
   return symbol ? { tokens: [createToken(symbol)], length: 2 } : undefined;
 }
 
-/** Joins the units and the multipliers that typists and speech recognisers split: "m 3", "dva krát", "2 x 25 kg". */
+/** Joins the parts of a quantity that typists and speech recognisers split: "2 450", "m 3", "dva krát", "2 x 25 kg". */
 export function joinQuantityWords(tokens: Token[]): Token[] {
-  const words = applyMatchers(tokens, [matchSplitExponent, matchTwoWordUnit]);
+  const tokensWithUnits = applyMatchers(tokens, [matchSplitExponent, matchTwoWordUnit]);
+  const words = applyMatchers(tokensWithUnits, [matchGroupedNumber]);
   if (!words.some(({ key }) => MULTIPLICATION_SIGN.test(key))) return words;
   return replaceMatches(words, (index) => matchMultiplier(words, index));
 }
