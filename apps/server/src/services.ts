@@ -26,6 +26,9 @@ export interface ServerDependencies {
   weatherSource: WeatherSource;
 }
 
+/** What a report needs, which its worker thread creates for itself. */
+export type ReportServices = Pick<ServerDependencies, 'database' | 'fileStorage' | 'errorReporter'>;
+
 export interface Services extends ServerDependencies {
   /** Keyed by company id. */
   writeQueue: KeyedQueue;

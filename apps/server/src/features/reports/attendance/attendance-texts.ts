@@ -9,12 +9,13 @@ import {
   type ShiftCorrection,
   type ShiftLabel,
 } from '@logbook/domain';
+import type { MemberNameLookup } from '../member-name-lookup';
 import { formatDateTime } from '../report-texts';
 
 export interface TextContext {
   /** The time at which the report is created. */
   now: Instant;
-  getMemberName: (uid: string | null) => string;
+  getMemberName: MemberNameLookup;
 }
 
 export const ABSENCE_NAMES: Record<AbsenceKind, string> = {

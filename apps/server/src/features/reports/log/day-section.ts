@@ -1,4 +1,5 @@
 import { capitalizeText, formatDay, formatWorkingHours, omitDeletedEntries } from '@logbook/domain';
+import type { MemberNameLookup } from '../member-name-lookup';
 import type { PdfDocument } from '../pdf/create-document';
 import type { ReportSection } from '../pdf/render-report';
 import type { SectionStatus } from '../pdf/section-status';
@@ -10,7 +11,7 @@ import { createSignatureScopeTable, drawDaySignatures } from './day-signatures';
 import { listDayStats } from './day-stats';
 import { createAddendumTable, createEntryTable } from './entry-table';
 import { formatWeatherReading } from './entry-texts';
-import type { LogReportDay, MemberNameLookup } from './load-log-report';
+import type { LogReportDay } from './load-log-report';
 import { createMachineTable } from './machine-table';
 import { createManualMoveTable, createMaterialTable } from './material-table';
 import { drawPhotoGrid, type PhotoReader } from './photo-grid';

@@ -1,4 +1,5 @@
 import { capitalizeText, getRevisionTime, listEntryVersions, type LogEntry } from '@logbook/domain';
+import type { MemberNameLookup } from '../member-name-lookup';
 import type { Table } from '../pdf/table';
 import type { CellContent } from '../pdf/table-row';
 import { PAGE, TEXT_STYLES } from '../pdf/theme';
@@ -11,7 +12,7 @@ import {
   listOriginNotes,
   listRevisionFacts,
 } from './entry-texts';
-import type { LogReportDay, MemberNameLookup } from './load-log-report';
+import type { LogReportDay } from './load-log-report';
 
 const TIME_WIDTH = 42;
 const DATE_TIME_WIDTH = 98;

@@ -13,8 +13,8 @@ import {
   type VisitorRole,
   type Weather,
 } from '@logbook/domain';
+import type { MemberNameLookup } from '../member-name-lookup';
 import { formatDateTime, formatItemName, formatSingleLine, NO_VALUE } from '../report-texts';
-import type { MemberNameLookup } from './load-log-report';
 
 const VISITOR_ROLE_NAMES: Record<VisitorRole, string> = {
   supervisor: 'stavebný dozor',

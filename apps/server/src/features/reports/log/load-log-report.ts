@@ -26,7 +26,7 @@ import { listMembers } from '../../members/member-queries';
 import { listPhotosByIds, listSitePhotos } from '../../photos/photo-queries';
 import { listProjectDetails } from '../../projects/project-details-queries';
 import { getProject } from '../../projects/project-queries';
-import { formatSingleLine, NO_VALUE } from '../report-texts';
+import { createMemberNameLookup, type MemberNameLookup } from '../member-name-lookup';
 
 export interface LogReportDay extends DayContent {
   day: Day;
@@ -35,8 +35,6 @@ export interface LogReportDay extends DayContent {
   /** The stock at the end of the day, counted from the start of the project. Empty on a day without moves. */
   closingStock: StockItem[];
 }
-
-export type MemberNameLookup = (uid: string) => string;
 
 export interface LogReport {
   company: Company;
@@ -104,12 +102,11 @@ export async function loadLogReport(snapshot: Database, companyId: string, query
   }
 
   const [details] = await listProjectDetails(snapshot, companyId, [project.id]);
-  const nameByUid = new Map(members.map((member) => [member.uid, formatSingleLine(member.displayName)]));
   return {
     company: await getCompany(snapshot, companyId),
     project,
     details: getProjectDetailFields(details),
-    getMemberName: (uid) => nameByUid.get(uid) ?? NO_VALUE,
+    getMemberName: createMemberNameLookup(members),
     days,
     moves,
   };

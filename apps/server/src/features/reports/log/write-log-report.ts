@@ -1,7 +1,7 @@
 import { hasProjectDetails, type LogReportQuery, type Photo } from '@logbook/domain';
 import sharp from 'sharp';
 import { readSnapshot } from '../../../database/connection';
-import type { Services } from '../../../services';
+import type { ReportServices } from '../../../services';
 import { readPhotoRendition } from '../../photos/photo-renditions';
 import { createPageFrame } from '../create-page-frame';
 import { renderReport, type ReportSection } from '../pdf/render-report';
@@ -11,8 +11,6 @@ import { createDaySection } from './day-section';
 import { loadLogReport, type LogReport } from './load-log-report';
 import { createLogSheets } from './log-sheets';
 import { createTitleSection } from './title-section';
-
-type ReportServices = Pick<Services, 'database' | 'fileStorage' | 'errorReporter'>;
 
 /** Returns `undefined` when the file is absent, unreadable or corrupt, so that it never fails a report. */
 async function readReportPhoto(services: ReportServices, companyId: string, photo: Photo): Promise<Buffer | undefined> {
