@@ -62,6 +62,19 @@ describe('the tool list', () => {
     expect(screen.getByLabelText('Vŕtačka, Peter Hudák · Bytový dom Lipová, Waiting to send')).toBeOnTheScreen();
   });
 
+  test.each([
+    { name: 'a tool in the store', holderUid: null },
+    { name: 'an issued tool', holderUid: MEMBERSHIP.uid },
+  ])('hands over $name with four taps from Home', async ({ holderUid }) => {
+    const { api } = await openToolList([buildTool({ holderUid })]);
+
+    await pressButton('Hand over Vŕtačka');
+    await pressControl('radio', /^Jozef Baláž/);
+    await pressButton('Hand over the tool');
+
+    expect(api.listInputs('moveTool')).toMatchObject([{ kind: 'handover', fromUid: holderUid }]);
+  });
+
   test('says who has a tool that another phone took first', async () => {
     const tool = buildTool();
     const { syncRecords } = await openToolList([tool], {

@@ -14,7 +14,7 @@ import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { getToolIcon, MOVE_ICONS } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 import type { RentalLabel } from '../use-rental-label';
@@ -34,17 +34,19 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { canMove, submitMove } = useToolMover(tool);
   const status = getDisplayStatus(tool);
   const statusText = [holder?.displayName ?? t(`tools.statuses.${status}`), projectName].filter(Boolean).join(' · ');
   const tone = rental?.tone === 'danger' ? 'danger' : undefined;
-  const hasHandoverButton = holder !== undefined && canMove('handover');
+  const hasHandoverButton = canMove('handover');
+  const hasRoomForTwoButtons = !holder && !isLargeText && !isNarrow;
   const directKind = holder ? 'return' : 'take';
-  const hasDirectButton = !hasHandoverButton && canMove(directKind);
+  const hasDirectButton = canMove(directKind) && (!hasHandoverButton || hasRoomForTwoButtons);
   const hasButton = hasDirectButton || hasHandoverButton;
 
   return (
-    <Row fill="surface">
+    <Row fill="surface" style={hasButton && styles.rowWithButton}>
       <Touchable
         label={[tool.name, statusText, rental?.text, tool.isPending && t('sync.pending')].filter(Boolean).join(', ')}
         style={styles.content}
@@ -89,7 +91,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
           style={[styles.button, styles.handoverButton]}
           onPress={onHandover}
         >
-          <Avatar member={holder} size={36} />
+          {holder && <Avatar member={holder} size={36} />}
           <Icon icon={MOVE_ICONS.handover} size={18} />
         </Touchable>
       )}
@@ -108,7 +110,15 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },
-  button: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, marginRight: SPACING.gutter },
+  rowWithButton: { paddingRight: SPACING.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginRight: SPACING.sm,
+  },
   directButton: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
   handoverButton: { borderRadius: RADIUS.round, gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
 });
