@@ -59,7 +59,8 @@ export const logScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podržte a diktujte');
     await waitForText(phone, 'povoliť mikrofón');
     await captureScreen(phone, 'recording--permission-denied');
-    await pressButton(phone, 'Teraz nie');
+    await phone.keyboard.press('Escape');
+    await phone.getByRole('dialog').waitFor({ state: 'detached' });
     await phone.updateSettings({ microphonePermission: 'granted' });
     await dictateSentence(phone);
     await getControl(phone, 'Prehrať nahrávku').waitFor();

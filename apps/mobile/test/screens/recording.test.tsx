@@ -130,3 +130,12 @@ test('explains a denied microphone and records nothing', async () => {
   expect(screen.getByText('Allow the microphone to dictate')).toBeOnTheScreen();
   expect(screen.queryByText('Recording')).toBeNull();
 });
+
+test('offers typing when the microphone is denied', async () => {
+  await renderAppWithDictation({ microphonePermission: 'denied' });
+  await activateRecordButton();
+
+  await pressButton('Type the entry');
+
+  expect(screen.getByRole('heading', { name: 'New entry' })).toBeOnTheScreen();
+});

@@ -24,6 +24,7 @@ export const dictation = {
   stopPlayback: 'Stop playback',
   permissionTitle: 'Allow the microphone to dictate',
   permissionReason: 'We listen only while you record. You can also type the entry.',
+  typeInstead: 'Type the entry',
 };
 
 export const processing = {

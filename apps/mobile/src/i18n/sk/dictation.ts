@@ -24,6 +24,7 @@ export const dictation = {
   stopPlayback: 'Zastaviť prehrávanie',
   permissionTitle: 'Na diktovanie treba povoliť mikrofón',
   permissionReason: 'Počúvame iba počas nahrávania. Záznam môžete aj napísať.',
+  typeInstead: 'Napísať záznam',
 };
 
 export const processing = {

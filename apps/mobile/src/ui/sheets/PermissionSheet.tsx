@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import type { PermissionName } from '../../platform/permissions';
 import { usePlatform } from '../../platform/platform-context';
 import { STEP_MARKER_SIZE, StepNumber } from '../feedback/StepMarker';
+import type { ButtonProps } from '../input/Button';
 import { Column, Row } from '../layout/Box';
 import { Separator } from '../layout/Separator';
 import { Text } from '../Text';
@@ -18,11 +19,16 @@ import { MessageSheet } from './MessageSheet';
 /** `preciseLocation` is for a user who allowed only an approximate position. */
 export type MissingPermission = PermissionName | 'preciseLocation' | 'notifications';
 
-interface PermissionSheetProps {
-  permission: MissingPermission;
+export interface PermissionExplanation {
   /** What the user cannot do without the permission. */
   title: string;
   reason: string;
+  /** Replaces the "Not now" button with an action that needs no permission. */
+  alternative?: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
+interface PermissionSheetProps extends PermissionExplanation {
+  permission: MissingPermission;
   onClose: () => void;
 }
 
@@ -35,7 +41,13 @@ const ICONS = {
 };
 
 /** Shown after a denial: the reason, the steps in this platform's settings, and a link to them. */
-export function PermissionSheet({ permission, title, reason, onClose }: PermissionSheetProps): ReactElement {
+export function PermissionSheet({
+  permission,
+  title,
+  reason,
+  alternative,
+  onClose,
+}: PermissionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { permissions } = usePlatform();
   const system = Platform.OS === 'android' ? 'android' : 'ios';
@@ -50,6 +62,11 @@ export function PermissionSheet({ permission, title, reason, onClose }: Permissi
     void permissions.openSettings();
   }
 
+  function declinePermission(): void {
+    onClose();
+    alternative?.onPress();
+  }
+
   return (
     <MessageSheet
       icon={ICONS[permission]}
@@ -58,7 +75,7 @@ export function PermissionSheet({ permission, title, reason, onClose }: Permissi
       text={reason}
       buttons={[
         { label: t('permissions.openSettings'), icon: Settings, onPress: openSettings },
-        { label: t('common.notNow'), variant: 'neutral', onPress: onClose },
+        { label: alternative?.label ?? t('common.notNow'), variant: 'neutral', onPress: declinePermission },
       ]}
       onClose={onClose}
     >

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { PermissionName } from '../../platform/permissions';
 import { usePlatform } from '../../platform/platform-context';
-import { type MissingPermission, PermissionSheet } from './PermissionSheet';
+import { type MissingPermission, type PermissionExplanation, PermissionSheet } from './PermissionSheet';
 
 interface PermissionRequest {
   /** Returns whether the permission is granted. A denial opens `permissionSheet`. */
@@ -9,10 +9,7 @@ interface PermissionRequest {
   permissionSheet: ReactNode;
 }
 
-export function usePermissionRequest(
-  name: PermissionName,
-  texts: { title: string; reason: string },
-): PermissionRequest {
+export function usePermissionRequest(name: PermissionName, explanation: PermissionExplanation): PermissionRequest {
   const { permissions } = usePlatform();
   const [missingPermission, setMissingPermission] = useState<MissingPermission | null>(null);
 
@@ -25,7 +22,7 @@ export function usePermissionRequest(
   return {
     requestPermission,
     permissionSheet: missingPermission && (
-      <PermissionSheet {...texts} permission={missingPermission} onClose={() => setMissingPermission(null)} />
+      <PermissionSheet {...explanation} permission={missingPermission} onClose={() => setMissingPermission(null)} />
     ),
   };
 }

@@ -35,6 +35,7 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
   const { requestPermission, permissionSheet } = usePermissionRequest('microphone', {
     title: t('dictation.permissionTitle'),
     reason: t('dictation.permissionReason'),
+    alternative: { label: t('dictation.typeInstead'), onPress: () => navigation.navigate('TypedEntry', target) },
   });
 
   const dictateEntry = useAction(async (isButtonHeld: () => boolean) => {
