@@ -76,6 +76,15 @@ test('summarises hours, premiums and absences per person', async ({ manager, wor
   ]);
 });
 
+test('totals the decimal hours', async ({ manager, worker, projectId }) => {
+  await createDayShift(worker, projectId);
+  await createDayShift(manager, projectId);
+
+  const rows = await downloadRows(manager, 'Súhrn');
+
+  expect(rows.map((row) => row['Odpracované v hodinách'])).toEqual([9, 9, 18]);
+});
+
 test('totals each week within the range', async ({ manager, worker, projectId }) => {
   await Promise.all(['2027-01-02', '2027-01-04', '2027-01-05'].map((day) => createDayShift(worker, projectId, day)));
 

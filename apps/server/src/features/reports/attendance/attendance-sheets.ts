@@ -6,11 +6,10 @@ import {
   type ShiftHours,
 } from '@logbook/domain';
 import {
-  createCountColumn,
+  createSummedColumn,
   createDateTimeColumn,
   createDayColumn,
   createDurationColumn,
-  createNumberColumn,
   createTextColumn,
   type SheetColumn,
 } from '../xlsx/columns';
@@ -49,13 +48,13 @@ function createSummarySheet(timesheets: Timesheet[], { now }: TextContext): Repo
   return createSheet('Súhrn', rows, [
     createTextColumn('Pracovník', NAME_WIDTH, (row) => row.member.displayName),
     createTextColumn('Profesia', 18, (row) => row.member.trade),
-    createCountColumn('Odpracované dni', (row) => row.workedDayCount),
+    createSummedColumn('Odpracované dni', (row) => row.workedDayCount),
     ...HOURS_COLUMNS,
-    createNumberColumn('Odpracované v hodinách', (row) => Math.round((row.workedMin * 100) / 60) / 100),
+    createSummedColumn('Odpracované v hodinách', (row) => Math.round((row.workedMin * 100) / 60) / 100),
     ...ABSENCE_KINDS.map((kind) =>
-      createCountColumn<Timesheet>(`${ABSENCE_NAMES[kind]} (dni)`, (row) => countAbsenceDays(row, kind)),
+      createSummedColumn<Timesheet>(`${ABSENCE_NAMES[kind]} (dni)`, (row) => countAbsenceDays(row, kind)),
     ),
-    createCountColumn(
+    createSummedColumn(
       'Nevyriešené zmeny',
       (row) => row.shifts.filter((shift) => isResolutionNeeded(shift, now)).length,
     ),
@@ -90,7 +89,7 @@ function createWeekSheet(timesheets: Timesheet[]): ReportSheet {
     createTextColumn('Pracovník', NAME_WIDTH, (row) => row.member.displayName),
     createDayColumn('Od', (row) => row.from),
     createDayColumn('Do', (row) => row.to),
-    createCountColumn('Odpracované dni', (row) => row.workedDayCount),
+    createSummedColumn('Odpracované dni', (row) => row.workedDayCount),
     ...HOURS_COLUMNS,
   ]);
 }
@@ -108,7 +107,7 @@ function createAbsenceSheet(timesheets: Timesheet[], { getMemberName }: TextCont
     createTextColumn('Druh', 14, (row) => ABSENCE_NAMES[row.kind]),
     createDayColumn('Od', (row) => row.from),
     createDayColumn('Do', (row) => row.to),
-    createCountColumn('Dni', (row) => row.dayCount),
+    createSummedColumn('Dni', (row) => row.dayCount),
     createTextColumn('Zápis', NAME_WIDTH, (row) => getMemberName(row.createdBy)),
     createTextColumn('Poznámka', 50, (row) => row.note),
   ]);

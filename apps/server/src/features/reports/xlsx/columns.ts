@@ -95,8 +95,11 @@ export function createNumberColumn<Row>(header: string, getNumber: ValueGetter<R
 }
 
 /** A number column with a total. */
-export function createCountColumn<Row>(header: string, getCount: ValueGetter<Row, number>): SheetColumn<Row> {
-  return { ...createNumberColumn(header, getCount), calculateTotal: (rows) => ({ value: sumValues(rows, getCount) }) };
+export function createSummedColumn<Row>(header: string, getNumber: ValueGetter<Row, number>): SheetColumn<Row> {
+  return {
+    ...createNumberColumn(header, getNumber),
+    calculateTotal: (rows) => ({ value: sumValues(rows, getNumber) }),
+  };
 }
 
 export function createDayColumn<Row>(header: string, getDay: ValueGetter<Row, Day>): SheetColumn<Row> {
