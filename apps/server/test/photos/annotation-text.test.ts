@@ -22,3 +22,7 @@ test('draws markup characters as glyphs', async () => {
   expect(countDistinctOutlines(svg)).toBe(5);
   expect(await sharp(Buffer.from(svg)).metadata()).toMatchObject({ format: 'svg' });
 });
+
+test('draws a distinct outline for each emoji', () => {
+  expect(countDistinctOutlines(createLabelSvg('🚧✅⚠️'))).toBe(3);
+});

@@ -44,6 +44,14 @@ test.for([
   expect(await extractImages(await downloadLogPdf(owner, projectId), 1)).toEqual([]);
 });
 
+test('prints the emoji of an entry', async ({ manager, projectId }) => {
+  await createTestLogEntry(manager, projectId, { formalText: 'Debnenie 🚧 je hotové ✅' });
+
+  const [page] = await downloadLogPages(manager, projectId);
+
+  expect(page).toContain('Debnenie 🚧 je hotové ✅');
+});
+
 test('keeps Slovak and Cyrillic text in the bold header, the facts and the body', async ({ server }) => {
   const text = 'ľščťžýáíéúäôňďĺŕ ĽŠČŤŽ 3 m³ Олексій (a) \\ =1+1';
   const { manager } = await createTestCompany(server, text);

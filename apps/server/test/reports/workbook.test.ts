@@ -4,7 +4,7 @@ import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import type { PageFrame } from '../../src/features/reports/pdf/page-frame';
 import {
-  createCountColumn,
+  createSummedColumn,
   createDateTimeColumn,
   createDayColumn,
   createDurationColumn,
@@ -51,7 +51,7 @@ test('stores a negative number as a number', async () => {
 });
 
 test('sums a count column', async () => {
-  expect(await roundTripColumn([2, 3], createCountColumn<number>('Value', Number))).toEqual([2, 3, 5]);
+  expect(await roundTripColumn([2, 3], createSummedColumn<number>('Value', Number))).toEqual([2, 3, 5]);
 });
 
 test('stores a day as a date', async () => {

@@ -71,8 +71,8 @@ export const profile = {
       credit: 'Climate normals 1991–2020. Measured by SHMÚ, published by the WMO (NOAA NCEI 0253808).',
     },
     fonts: {
-      title: 'Barlow and Roboto fonts',
-      credit: 'The Barlow and Roboto project authors · SIL Open Font License',
+      title: 'Barlow, Roboto and Noto Emoji fonts',
+      credit: 'Their project authors · SIL Open Font License',
     },
     icons: { title: 'Icons', credit: 'Lucide · ISC' },
   },

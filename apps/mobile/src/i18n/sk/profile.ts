@@ -74,7 +74,7 @@ export const profile = {
       title: 'Dlhodobé priemery počasia',
       credit: 'Klimatické normály 1991–2020. Nameral SHMÚ, zverejnila WMO (NOAA NCEI 0253808).',
     },
-    fonts: { title: 'Písma Barlow a Roboto', credit: 'Autori projektov Barlow a Roboto · SIL Open Font License' },
+    fonts: { title: 'Písma Barlow, Roboto a Noto Emoji', credit: 'Autori jednotlivých písem · SIL Open Font License' },
     icons: { title: 'Ikony', credit: 'Lucide · ISC' },
   },
 };

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import {
   type ImageSize,
   type LabelLayout,
@@ -9,10 +8,13 @@ import {
   type StrokePath,
 } from '@logbook/domain';
 import { create as createFont, type Font } from 'fontkit';
+import { FONT_PATHS, splitIntoFontRuns } from '../../fonts';
 
-const require = createRequire(import.meta.url);
-const FONT_PATH = require.resolve('@expo-google-fonts/roboto/500Medium/Roboto_500Medium.ttf');
-const font = createFont(readFileSync(FONT_PATH)) as Font;
+/** Both fonts have the same `unitsPerEm`. */
+const FONTS = {
+  medium: createFont(readFileSync(FONT_PATHS.medium)) as Font,
+  emoji: createFont(readFileSync(FONT_PATHS.emoji)) as Font,
+};
 
 const MAX_TEXT_WIDTH_RATIO = 0.96;
 
@@ -22,13 +24,14 @@ function formatStroke({ d, stroke, strokeWidth }: StrokePath): string {
 
 /** Draws the text as glyph outlines, so that it needs no system font and none of its characters enters the markup. */
 function formatLabel({ box, text, textColor, fontSizePx, centerX, baselineY }: LabelLayout): string {
+  const glyphs = splitIntoFontRuns(text, 'medium').flatMap((run) => FONTS[run.font].glyphsForString(run.text));
   let textWidth = 0;
   let glyphPaths = '';
-  for (const glyph of font.glyphsForString(text)) {
+  for (const glyph of glyphs) {
     glyphPaths += `<path transform="translate(${textWidth})" d="${glyph.path.toSVG()}"/>`;
     textWidth += glyph.advanceWidth;
   }
-  const scale = Math.min(fontSizePx / font.unitsPerEm, (box.width * MAX_TEXT_WIDTH_RATIO) / textWidth);
+  const scale = Math.min(fontSizePx / FONTS.medium.unitsPerEm, (box.width * MAX_TEXT_WIDTH_RATIO) / textWidth);
   const transform = `translate(${centerX - (textWidth * scale) / 2} ${baselineY}) scale(${scale} ${-scale})`;
   return `
     <rect x="${box.x}" y="${box.y}" width="${box.width}" height="${box.height}" rx="${box.rx}" fill="${box.fill}"/>

@@ -1,3 +1,5 @@
+import { sumBy } from '@logbook/domain';
+import { splitIntoFontRuns } from '../../../fonts';
 import type { PdfDocument } from './create-document';
 import { reserveHeight } from './reserve-height';
 import type { TextStyle } from './theme';
@@ -17,7 +19,9 @@ function getLineHeight(style: TextStyle): number {
 }
 
 export function measureTextWidth(document: PdfDocument, text: string, style: TextStyle): number {
-  return document.font(style.font, style.size).widthOfString(text);
+  return sumBy(splitIntoFontRuns(text, style.font), (run) =>
+    document.font(run.font, style.size).widthOfString(run.text),
+  );
 }
 
 function listLines(document: PdfDocument, text: string, style: TextStyle, width: number): string[] {
@@ -30,9 +34,12 @@ export function measureTextHeight(document: PdfDocument, text: string, style: Te
 
 function drawLine(document: PdfDocument, line: string, style: TextStyle, { x, width, align }: TextBox): void {
   const { y } = document;
-  const indent = align === 'right' ? width - measureTextWidth(document, line, style) : 0;
-  document.font(style.font, style.size).fillColor(style.color);
-  document.text(line, x + indent, y, { lineBreak: false });
+  document.x = align === 'right' ? x + width - measureTextWidth(document, line, style) : x;
+  document.fillColor(style.color);
+  for (const run of splitIntoFontRuns(line, style.font)) {
+    // Each call advances `document.x` by the width of its text.
+    document.font(run.font, style.size).text(run.text, document.x, y, { lineBreak: false });
+  }
   document.y = y + getLineHeight(style);
 }
 

@@ -1,3 +1,5 @@
+import type { FontName } from '../../../fonts';
+
 /** All lengths in the PDF parts are points. The page is A4; signatures and the footer lie below `contentBottom`. */
 export const PAGE = { left: 40, width: 515, right: 555, contentBottom: 720 };
 
@@ -14,7 +16,7 @@ export const COLORS = {
 };
 
 export interface TextStyle {
-  font: 'regular' | 'medium' | 'bold';
+  font: FontName;
   size: number;
   color: string;
 }
