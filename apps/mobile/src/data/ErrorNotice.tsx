@@ -1,4 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { NetworkError } from '../api/network-error';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../ui/feedback/Notice';
@@ -12,9 +14,14 @@ export function ErrorNotice({ error }: { error: Error | null }): ReactElement | 
   useErrorHaptic(error);
   if (!error) return null;
 
+  const isNetworkError = error instanceof NetworkError;
   return (
     <EnterTransition kind="quickFade">
-      <Notice tone="danger" icon={CircleAlert} text={t(getErrorTextKey(error))} />
+      <Notice
+        tone={isNetworkError ? 'warning' : 'danger'}
+        icon={isNetworkError ? CloudOff : CircleAlert}
+        text={t(getErrorTextKey(error))}
+      />
     </EnterTransition>
   );
 }

@@ -10,11 +10,14 @@ import { Text } from '../../../ui/Text';
 import { useIsCompactHeight } from '../../../ui/theme/theme-context';
 import type { Recording } from '../dictation/recording-state';
 import { joinTranscripts } from '../drafts/log-draft';
+import { TopFade } from './TopFade';
+import { SPACING } from '../../../ui/theme/metrics';
 
 type LiveTranscriptProps = Pick<Recording, 'finalText' | 'partialText' | 'isAudioOnly'>;
 
 /** The recogniser revises mostly its last words, so only those are dimmed. */
 const UNSTABLE_WORD_COUNT = 3;
+const FADE_HEIGHT = 16;
 
 export const LiveTranscript = memo(function LiveTranscript({
   finalText,
@@ -46,19 +49,27 @@ export const LiveTranscript = memo(function LiveTranscript({
           {t('dictation.liveTranscript')}
         </Text>
       )}
-      <ScrollView ref={scrollRef} onLayout={scrollToEnd} onContentSizeChange={scrollToEnd}>
-        <Text variant={variant} weight="semiBold">
-          {stableText}
-          <Text variant={variant} weight="medium" color="textSecondary">
-            {text === '' && !isAudioOnly ? t('dictation.prompt') : text.slice(stableText.length)}
-          </Text>
-          {!isAudioOnly && (
-            <Text variant={variant} weight="bold" color="accent">
-              {'\u00a0|'}
+      <Column isFlexible style={{ marginTop: -SPACING.md }}>
+        <ScrollView
+          ref={scrollRef}
+          contentContainerStyle={{ paddingTop: FADE_HEIGHT }}
+          onLayout={scrollToEnd}
+          onContentSizeChange={scrollToEnd}
+        >
+          <Text variant={variant} weight="semiBold">
+            {stableText}
+            <Text variant={variant} weight="medium" color="textSecondary">
+              {text === '' && !isAudioOnly ? t('dictation.prompt') : text.slice(stableText.length)}
             </Text>
-          )}
-        </Text>
-      </ScrollView>
+            {!isAudioOnly && (
+              <Text variant={variant} weight="bold" color="accent">
+                {'\u00a0|'}
+              </Text>
+            )}
+          </Text>
+        </ScrollView>
+        <TopFade height={FADE_HEIGHT} />
+      </Column>
     </Column>
   );
 });

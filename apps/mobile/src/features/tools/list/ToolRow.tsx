@@ -46,7 +46,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const hasButton = hasDirectButton || hasHandoverButton;
 
   return (
-    <Row fill="surface" style={hasButton && styles.rowWithButton}>
+    <Row fill="surface" style={styles.row}>
       <Touchable
         label={[tool.name, statusText, rental?.text, tool.isPending && t('sync.pending')].filter(Boolean).join(', ')}
         style={styles.content}
@@ -100,6 +100,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
 }
 
 const styles = StyleSheet.create({
+  row: { paddingRight: SPACING.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -110,7 +111,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },
-  rowWithButton: { paddingRight: SPACING.sm },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
