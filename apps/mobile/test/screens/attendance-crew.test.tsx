@@ -12,7 +12,7 @@ describe('crew', () => {
     await pressButton('Crew in');
     await pressButton('Check in (1)');
 
-    expect(screen.getByRole('button', { name: /^Ondrej Žiak, Entry: Peter, 10:00/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Ondrej Žiak, By Peter, 10:00/ })).toBeOnTheScreen();
   });
 
   test('does not preselect an absent member', async () => {
@@ -73,6 +73,6 @@ describe('crew', () => {
 
     await pressButton('Save shift');
 
-    expect(screen.getByRole('button', { name: /^Ondrej Žiak, Entry: Peter, .*Worked 8\sh/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Ondrej Žiak, By Peter, .*Worked 8\sh/ })).toBeOnTheScreen();
   });
 });

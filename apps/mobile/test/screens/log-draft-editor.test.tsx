@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildPhoto } from '../support/test-photos';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildEntryForm, FORMATTED_LOG } from '../support/test-drafts';
@@ -139,6 +140,16 @@ describe('a draft that is moved to another project', () => {
       ]);
     },
   );
+
+  test('asks to deselect its photos first', async () => {
+    const photo = buildPhoto();
+    const records = { project: [buildProject(), otherProject], photo: [photo] };
+    await openDraft({ form: buildEntryForm({ photoIds: [photo.id] }) }, { records });
+
+    await pressButton('Project, Bytový dom Lipová');
+
+    expect(screen.getByText(/Deselect them to move the draft/)).toBeOnTheScreen();
+  });
 
   test('can still be moved after a photo was taken and discarded', async () => {
     await openDraft({}, { records: { project: [buildProject(), otherProject] } });

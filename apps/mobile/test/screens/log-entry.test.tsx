@@ -20,7 +20,7 @@ describe('an entry', () => {
 
     await openEntryEditor();
 
-    expect(screen.getByText('Will remain 7 m³')).toBeOnTheScreen();
+    expect(screen.getByText('Stock after: 7 m³')).toBeOnTheScreen();
   });
 
   test('gets no revision when it is saved unchanged', async () => {

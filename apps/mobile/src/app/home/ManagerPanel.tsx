@@ -1,4 +1,4 @@
-import { formatDuration, formatSexagesimal, type Project, type Shift } from '@logbook/domain';
+import { formatDuration, type Project, type Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
@@ -40,7 +40,7 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const elapsedMin = useElapsedMin(shift);
-  const hasRoomForUnits = !useIsNarrow() && elapsedMin < TWO_DIGIT_HOURS_MIN;
+  const fontSize = useIsNarrow() || elapsedMin >= TWO_DIGIT_HOURS_MIN ? 17 : 21;
 
   return (
     <Touchable
@@ -56,8 +56,8 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
       <Text variant="caption" color="onPanelSecondary">
         {t('attendance.myShift')}
       </Text>
-      <Text variant="title" color="onPanel" style={{ fontSize: 21 }}>
-        {hasRoomForUnits ? formatDuration(elapsedMin) : `${formatSexagesimal(elapsedMin)}\u00a0h`}
+      <Text variant="title" color="onPanel" style={{ fontSize }} numberOfLines={1} adjustsFontSizeToFit>
+        {formatDuration(elapsedMin)}
       </Text>
     </Touchable>
   );
@@ -119,6 +119,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
           target={{ projectId: project.id, day: today }}
           label={t('dictation.dictate')}
           minHeight={CONTROL_HEIGHT}
+          textVariant="headline"
         />
       </ControlRow>
     </Panel>

@@ -26,6 +26,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const positionStatus = getPositionStatus(shift, t);
+  const isStatusIconOnly = isNarrow && Boolean(trailing) && positionStatus.tone === 'success';
 
   return (
     <Row gap="xs" style={{ paddingLeft: SPACING.md, paddingRight: trailing ? 0 : SPACING.md }}>
@@ -50,7 +51,11 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
               </Row>
               {shift.isPending && <PendingLabel />}
             </Column>
-            <StatusBadge {...positionStatus} />
+            {isStatusIconOnly ? (
+              <Icon icon={positionStatus.icon} color="success" />
+            ) : (
+              <StatusBadge {...positionStatus} />
+            )}
           </Row>
         </ColorSchemeContext>
       </Touchable>

@@ -56,7 +56,9 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
   return (
     <FormBody actions={actions}>
       <ScreenIntro title={t('auth.codeTitle')}>
-        {t('auth.codeSentTo')} <Text weight="semiBold">{allowEmailWrapping(email)}</Text>.{' '}
+        {t('auth.codeSentTo')}
+        {'\n'}
+        <Text weight="semiBold">{allowEmailWrapping(email)}</Text>.{' '}
         {t('auth.codeLifetime', { minutes: VERIFICATION_CODE_LIFETIME_MIN })}
       </ScreenIntro>
       <CodeInput

@@ -15,6 +15,7 @@ import { SelectionMark } from '../../ui/input/SelectionMark';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Square } from '../../ui/layout/Box';
 import { RADIUS } from '../../ui/theme/metrics';
+import { ColorSchemeContext } from '../../ui/theme/theme-context';
 import { retryUpload } from './photo-actions';
 import { ShapeLayer } from './ShapeLayer';
 import { TileBadge, UploadOverlay } from './TileOverlays';
@@ -71,9 +72,11 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
         {status && <UploadOverlay status={status} tileSize={size} />}
         {!status && isAnnotated && size >= MIN_BADGED_TILE_SIZE && <TileBadge icon={PenLine} />}
         {isCheckbox && (
-          <Column fill="surface" radius="badge" style={styles.selectionMark}>
-            <SelectionMark role="checkbox" isSelected={isSelected} />
-          </Column>
+          <ColorSchemeContext value="light">
+            <Column fill="surface" radius="badge" style={styles.selectionMark}>
+              <SelectionMark role="checkbox" isSelected={isSelected} />
+            </Column>
+          </ColorSchemeContext>
         )}
       </Square>
     </Touchable>

@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
 import { discardOutboxEntry, retryOutboxEntry } from '../../sync/outbox-actions';
 import { UnsentLabel } from '../../ui/feedback/UnsentLabel';
+import { Column } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 import { useProjects } from '../projects/project-queries';
@@ -28,15 +29,17 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
 
   return (
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>
-      {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} />}
-      {entry.name === 'changeTaskStatus' && <QueuedTaskTitle taskId={entry.input.id} />}
-      {content !== '' && <Text selectable>{content}</Text>}
-      {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} isRejected={entry.status === 'rejected'} />}
-      {projectName !== undefined && !content.includes(projectName) && (
-        <Text variant="detail" color="textSecondary">
-          {projectName}
-        </Text>
-      )}
+      <Column gap="xs">
+        {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} />}
+        {entry.name === 'changeTaskStatus' && <QueuedTaskTitle taskId={entry.input.id} />}
+        {content !== '' && <Text selectable>{content}</Text>}
+        {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} isRejected={entry.status === 'rejected'} />}
+        {projectName !== undefined && !content.includes(projectName) && (
+          <Text variant="detail" color="textSecondary">
+            {projectName}
+          </Text>
+        )}
+      </Column>
       {hasEntryFailed(entry) ? (
         <FailureDetails
           key={entry.idempotencyKey}

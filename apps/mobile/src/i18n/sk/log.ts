@@ -32,6 +32,7 @@ export const log = {
   emptyTitle: 'Zatiaľ žiadny záznam',
   emptyHint: 'Povedzte, čo sa na stavbe dialo. Spisovný text napíšeme za vás.',
   closedProjectHint: 'Zákazka je uzavretá. Znova ju otvorte alebo návrh presuňte na inú zákazku.',
+  unlinkPhotosFirst: 'Fotky patria k\u00a0tejto zákazke. Pred presunom návrhu zrušte ich výber.',
   emptyClosedTitle: 'Žiadny záznam',
   emptyClosedHint: 'Zákazka je uzavretá. Staršie záznamy nájdete v kalendári alebo hľadaním.',
   type: 'Písať',

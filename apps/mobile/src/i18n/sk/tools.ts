@@ -48,7 +48,7 @@ export const tools = {
   },
   missingTitle: 'Náradie sa nenašlo',
   holder: 'Má pri sebe',
-  heldBy: 'má {{name}}',
+  heldBy: 'má pri sebe {{name}}',
   since: 'od {{day}}',
   sinceToday: 'od dneška',
   status: 'Stav',

@@ -6,11 +6,12 @@ interface ControlRowProps {
   children: ReactNode;
   /** The relative width of each child; 1 by default. A child with 0 keeps its own width. */
   weights?: number[];
+  isStacked?: boolean;
 }
 
-/** Places controls side by side, and stacks them at a large font size. */
-export function ControlRow({ children, weights = [] }: ControlRowProps): ReactElement {
-  if (useIsLargeText()) return <Column gap="sm">{children}</Column>;
+/** Places controls side by side, and stacks them at a large font size or with `isStacked`. */
+export function ControlRow({ children, weights = [], isStacked = false }: ControlRowProps): ReactElement {
+  if (useIsLargeText() || isStacked) return <Column gap="sm">{children}</Column>;
 
   return (
     <Row gap="sm" align="flex-start">

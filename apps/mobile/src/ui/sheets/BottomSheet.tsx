@@ -33,6 +33,8 @@ interface BottomSheetProps {
 export function BottomSheet(props: BottomSheetProps): ReactElement {
   const { title, subtitle, onClose, children, actions, isList, hasUnsavedInput } = props;
   const colors = useColors();
+  // In the dark theme, the scrim alone does not separate the sheet from a panel behind it.
+  const topEdgeShadow = `0 -1px 0 ${colors.separator}`;
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
   const [isPromptShown, setIsPromptShown] = useState(false);
@@ -62,7 +64,11 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
             style={[styles.frame, { marginTop }]}
           >
             <Animated.View
-              style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom }, sheetStyle]}
+              style={[
+                styles.sheet,
+                { backgroundColor: colors.surface, boxShadow: topEdgeShadow, paddingBottom },
+                sheetStyle,
+              ]}
               onAccessibilityEscape={dismissSheet}
             >
               <GestureDetector gesture={dragGesture}>

@@ -30,7 +30,15 @@ interface ShiftRowProps {
 function ResolveMark(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column fill="selected" radius="field" paddingX="md" paddingY="xs" justify="center" style={{ minHeight: 44 }}>
+    <Column
+      fill="selected"
+      radius="field"
+      paddingX="md"
+      paddingY="xs"
+      align="center"
+      justify="center"
+      style={{ minWidth: 72, minHeight: 44 }}
+    >
       <Text variant="label" color="onSelected">
         {t('attendance.resolve')}
       </Text>

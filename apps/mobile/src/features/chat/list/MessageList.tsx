@@ -45,12 +45,13 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
   const newestSequence = pages[0]?.messages[0]?.sequence;
   const { mutate: markRead } = useAction((sequence: number) => markChatRead(runtime, projectId, sequence));
 
-  function scrollToNewest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+  function scrollToNewest({ animated }: { animated: boolean }): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated });
   }
 
   const followNewestRow = useEffectEvent(() => {
-    if (isAtNewest || rows[0]?.isOwn) scrollToNewest();
+    // FlashList corrects the offset once it has measured a new row, which would interrupt an animation.
+    if (isAtNewest || rows[0]?.isOwn) scrollToNewest({ animated: false });
   });
   useEffect(() => followNewestRow(), [newestRowId]);
 
@@ -84,7 +85,7 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
               icon={ArrowDown}
               variant="solid"
               size="small"
-              onPress={scrollToNewest}
+              onPress={() => scrollToNewest({ animated: true })}
             />
           </Column>
         </Animated.View>

@@ -14,6 +14,7 @@ import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
 import { useSitePhotoCapture } from '../../photos/drafts/use-photo-capture';
 import { CrossFade } from '../../../ui/motion/CrossFade';
+import { useIsNarrow } from '../../../ui/theme/theme-context';
 import { ExportActions } from '../../reports/ExportActions';
 import type { DayKey } from '../day-key';
 import { RecordButton } from '../recording/RecordButton';
@@ -22,12 +23,14 @@ function EntryButtons({ target }: { target: DayKey }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { takePhoto, permissionSheet } = useSitePhotoCapture(target);
+  // In a narrow window, the headline size would wrap between the two tile buttons.
+  const textVariant = useIsNarrow() ? 'label' : 'headline';
   return (
     <>
       <Row gap="sm">
         <TileButton icon={Pencil} label={t('log.type')} onPress={() => navigation.navigate('TypedEntry', target)} />
         <Column isFlexible>
-          <RecordButton target={target} label={t('dictation.holdToDictate')} minHeight={64} />
+          <RecordButton target={target} label={t('dictation.holdToDictate')} minHeight={64} textVariant={textVariant} />
         </Column>
         <TileButton icon={Camera} label={t('photos.takeShort')} onPress={takePhoto} />
       </Row>

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
+import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import { IconRow } from '../../../ui/layout/IconRow';
 import { usePhotosByIds } from '../../photos/photo-queries';
 import { useProjects } from '../../projects/project-queries';
@@ -14,13 +15,19 @@ import type { LogDraft } from './log-draft';
 export function DraftProjectRow({ draft }: { draft: LogDraft }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const showFailure = useFailureFeedback();
   const { data: projects = [] } = useProjects();
   // `photoIds` keeps the id of a photo that was discarded in the annotator or deleted.
   const { data: linkedPhotos } = usePhotosByIds(draft.form.photoIds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectProject = useAction((projectId: string) => moveDraft(runtime, draft, projectId));
   const options = projects.filter(({ id, status }) => status === 'active' || id === draft.projectId);
-  const canMove = options.some(({ id }) => id !== draft.projectId) && linkedPhotos?.length === 0;
+  const hasOtherProject = options.some(({ id }) => id !== draft.projectId);
+
+  function openPicker(): void {
+    if (linkedPhotos?.length === 0) setIsPickerOpen(true);
+    else showFailure(t('log.unlinkPhotosFirst'));
+  }
 
   return (
     <>
@@ -29,7 +36,7 @@ export function DraftProjectRow({ draft }: { draft: LogDraft }): ReactElement {
         title={t('projects.project')}
         value={projects.find(({ id }) => id === draft.projectId)?.name}
         isValueEmphasized
-        onPress={canMove ? () => setIsPickerOpen(true) : undefined}
+        onPress={hasOtherProject ? openPicker : undefined}
       />
       {isPickerOpen && (
         <ProjectPickerSheet

@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout/Box';
 import { usePermissionRequest } from '../../../ui/sheets/use-permission-request';
 import { Text } from '../../../ui/Text';
-import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import type { DayKey } from '../day-key';
 import { useDictationService } from '../dictation/dictation-context';
 import { requestFirstLocation } from '../drafts/draft-location';
@@ -19,18 +19,17 @@ interface RecordButtonProps {
   target: DayKey;
   label: string;
   minHeight: number;
+  textVariant: 'label' | 'headline';
 }
 
-const MIN_REGULAR_WIDTH = 120;
+const MIN_WIDTH = 120;
 
 /** Starts a dictation, which `RecordingOverlay` shows, and opens its draft afterwards. */
-export function RecordButton({ target, label, minHeight }: RecordButtonProps): ReactElement {
+export function RecordButton({ target, label, minHeight, textVariant }: RecordButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
   const isLargeText = useIsLargeText();
-  // In a narrow window, a label in the headline size would wrap between the two tile buttons.
-  const isNarrow = useIsNarrow();
   const { recorder } = useDictationService();
   const { requestPermission, permissionSheet } = usePermissionRequest('microphone', {
     title: t('dictation.permissionTitle'),
@@ -62,12 +61,12 @@ export function RecordButton({ target, label, minHeight }: RecordButtonProps): R
           paddingY="xs"
           justify="center"
           paddingX="sm"
-          style={{ minHeight, minWidth: isNarrow ? undefined : MIN_REGULAR_WIDTH }}
+          style={{ minHeight, minWidth: MIN_WIDTH }}
           onAccessibilityAction={dictateLocked}
           onAccessibilityTap={dictateLocked}
         >
           {!isLargeText && <Icon icon={Mic} color="onAccent" />}
-          <Text variant={isNarrow ? 'label' : 'headline'} weight="bold" color="onAccent" align="center">
+          <Text variant={textVariant} weight="bold" color="onAccent" align="center">
             {label}
           </Text>
         </Row>

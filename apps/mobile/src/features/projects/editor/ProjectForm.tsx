@@ -12,6 +12,7 @@ import { FormBody } from '../../../ui/layout/FormBody';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
 import { useLeaveGuard } from '../../../ui/sheets/use-leave-guard';
 import type { ProjectValues } from '../project-actions';
+import { useIsNarrow } from '../../../ui/theme/theme-context';
 import { CrewField } from './CrewField';
 import { projectFormSchema, type ProjectFormValues } from './project-form';
 import { SiteFields } from './SiteFields';
@@ -31,6 +32,7 @@ export function ProjectForm<Result>({
   onSaved,
 }: ProjectFormProps<Result>): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const form = useSchemaForm(projectFormSchema, initialValues);
   const pinActions = usePinActions(form);
@@ -71,7 +73,7 @@ export function ProjectForm<Result>({
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('client')}
         />
-        <ControlRow weights={[1, 0]}>
+        <ControlRow weights={[1, 0]} isStacked={isNarrow}>
           <FormTextField
             control={form.control}
             name="client"
