@@ -56,7 +56,7 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
       <Text variant="caption" color="onPanelSecondary">
         {t('attendance.myShift')}
       </Text>
-      <Text variant="title" color="onPanel" style={{ fontSize }} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" color="onPanel" style={{ fontSize }}>
         {formatDuration(elapsedMin)}
       </Text>
     </Touchable>
@@ -73,6 +73,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
   const checkOut = useCheckOut();
   const isSoleTrader = useIsSoleTrader();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const isCompact = openShift !== undefined && !isSoleTrader && !isLargeText;
   const shiftKey = openShift?.id ?? 'idle';
   const isBusy = checkOut.isPending || checkInFlow.isLocating;
@@ -119,7 +120,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
           target={{ projectId: project.id, day: today }}
           label={t('dictation.dictate')}
           minHeight={CONTROL_HEIGHT}
-          textVariant="headline"
+          hasIcon={!(isCompact && isNarrow)}
         />
       </ControlRow>
     </Panel>

@@ -45,13 +45,13 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
   const newestSequence = pages[0]?.messages[0]?.sequence;
   const { mutate: markRead } = useAction((sequence: number) => markChatRead(runtime, projectId, sequence));
 
-  function scrollToNewest({ animated }: { animated: boolean }): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated });
+  function scrollToNewest(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
 
   const followNewestRow = useEffectEvent(() => {
-    // FlashList corrects the offset once it has measured a new row, which would interrupt an animation.
-    if (isAtNewest || rows[0]?.isOwn) scrollToNewest({ animated: false });
+    // In this frame FlashList still measures the new row and corrects the offset, which would interrupt the scroll.
+    if (isAtNewest || rows[0]?.isOwn) requestAnimationFrame(scrollToNewest);
   });
   useEffect(() => followNewestRow(), [newestRowId]);
 
@@ -85,7 +85,7 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
               icon={ArrowDown}
               variant="solid"
               size="small"
-              onPress={() => scrollToNewest({ animated: true })}
+              onPress={scrollToNewest}
             />
           </Column>
         </Animated.View>

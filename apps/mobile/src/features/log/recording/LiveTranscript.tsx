@@ -49,7 +49,7 @@ export const LiveTranscript = memo(function LiveTranscript({
           {t('dictation.liveTranscript')}
         </Text>
       )}
-      <Column isFlexible style={{ marginTop: -SPACING.md }}>
+      <Column isFlexible style={{ marginTop: -SPACING.sm }}>
         <ScrollView
           ref={scrollRef}
           contentContainerStyle={{ paddingTop: FADE_HEIGHT }}

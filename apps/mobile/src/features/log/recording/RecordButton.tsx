@@ -19,13 +19,15 @@ interface RecordButtonProps {
   target: DayKey;
   label: string;
   minHeight: number;
-  textVariant: 'label' | 'headline';
+  textVariant?: 'label' | 'headline';
+  hasIcon?: boolean;
 }
 
-const MIN_WIDTH = 120;
+const MIN_WIDTH_WITH_ICON = 120;
 
 /** Starts a dictation, which `RecordingOverlay` shows, and opens its draft afterwards. */
-export function RecordButton({ target, label, minHeight, textVariant }: RecordButtonProps): ReactElement {
+export function RecordButton(props: RecordButtonProps): ReactElement {
+  const { target, label, minHeight, textVariant = 'headline', hasIcon = true } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
@@ -60,12 +62,12 @@ export function RecordButton({ target, label, minHeight, textVariant }: RecordBu
           gap="xs"
           paddingY="xs"
           justify="center"
-          paddingX="sm"
-          style={{ minHeight, minWidth: MIN_WIDTH }}
+          paddingX={hasIcon ? 'sm' : 'md'}
+          style={{ minHeight, minWidth: hasIcon ? MIN_WIDTH_WITH_ICON : undefined }}
           onAccessibilityAction={dictateLocked}
           onAccessibilityTap={dictateLocked}
         >
-          {!isLargeText && <Icon icon={Mic} color="onAccent" />}
+          {hasIcon && !isLargeText && <Icon icon={Mic} color="onAccent" />}
           <Text variant={textVariant} weight="bold" color="onAccent" align="center">
             {label}
           </Text>
