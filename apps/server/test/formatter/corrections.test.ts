@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { formatTranscript } from '../../src/formatter/format-transcript';
+import { listMaterials } from './list-materials';
 
 test.each([
   ['a day', 'zajtra, vlastne pozajtra príde geodet', 'Pozajtra príde geodet.'],
@@ -8,10 +9,25 @@ test.each([
   ['an hour without its preposition', 'geodet prišiel o ôsmej, teda deviatej', 'Geodet prišiel o 9.00 h.'],
   ['a repeated noun', 'minuli sme dve vedrá farby, nie farby, laku', 'Spotrebovali sa 2 vedrá laku.'],
   ['a repeated number', 'osadili sme šesť, nie šesť, ale sedem okien', 'Osadilo sa 7 okien.'],
+  ['a unit', 'minuli sme 5 vriec, teda 5 vedier lepidla', 'Spotrebovalo sa 5 vedier lepidla.'],
   ['a quantity by a clause', 'cementu išlo osem vriec, nie, bolo ich desať', 'Spotrebovalo sa 10 vriec cementu.'],
   ['a quantity after a hesitation', 'položili sme 25 štvorcov dlažby eee 28 štvorcov', 'Položilo sa 28 m² dlažby.'],
 ])('applies the self-correction of %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test.each([
+  ['„a nie“', 'doviezli 5 paliet tehál a nie 6'],
+  ['„len“ and „nie“', 'doviezli len 5 paliet tehál, nie 6'],
+  ['„nie“ and a comparison', 'doviezli 5 paliet tehál, nie 6 ako sme objednali'],
+  ['„nie“ and another material', 'doviezli 5 paliet tehál, nie 5 paliet tvárnic'],
+  ['„teda“ and another unit', 'doviezli 5 paliet tehál, teda 300 kusov'],
+])('reads %s as no self-correction', (_name, transcript) => {
+  expect(listMaterials(transcript)).toEqual(['Tehla|5|paleta|in']);
+});
+
+test('keeps the hours before „teda“ and a headcount', () => {
+  expect(formatTranscript('robili sme 8 hodín, teda 3 chlapi').formalText).toContain('8 hodín');
 });
 
 test('reads adjacent numbers around a comma as a range', () => {

@@ -80,3 +80,14 @@ test.each([
 ])('extractMachines lists %s', (_name, transcript, expected) => {
   expect(extractMachines(parseTranscript(transcript))).toEqual(expected);
 });
+
+test.each([
+  ['a delivery by an unnamed person', 'niekto zo stavebnín doviezol 10 vriec cementu', ['Cement|10|vrece|in']],
+  ['a delivery into a container', 'doviezli 10 vriec cementu do kontajnera', ['Cement|10|vrece|in']],
+  ['a use that is compared with yesterday', 'minuli sme 5 vriec cementu, včera 8', ['Cement|5|vrece|used']],
+  ["only today's use", 'dnes sme minuli 5 vriec cementu a včera 8 vriec vápna', ['Cement|5|vrece|used']],
+  ['no unused material', '3 vrecia lepidla nepoužité', []],
+  ['no undelivered material', 'doviezli 4 palety tehál, 10 vriec cementu nedodaných', ['Tehla|4|paleta|in']],
+])('lists %s', (_name, transcript, expected) => {
+  expect(listMaterials(transcript)).toEqual(expected);
+});

@@ -127,3 +127,25 @@ test('makes the bare object „jednu“ a feminine subject', () => {
 test('puts the clitic „jej“ between the copula and the participle', () => {
   expect(formatTranscript('povedali sme jej').formalText).toBe('Bolo jej oznámené.');
 });
+
+test.each(['boli sme dvaja u lekára', 'boli sme traja doma', 'boli sme dvaja po materiál'])(
+  'does not place the workers of "%s" on the site',
+  (transcript) => {
+    expect(formatTranscript(transcript).formalText).not.toMatch(/na stavbe/i);
+  },
+);
+
+test.each([
+  ['a route', 'kábel išiel von cez stenu', 'Kábel viedol von cez stenu.'],
+  ['a falling level', 'voda išla dole', 'Voda išla dole.'],
+])('reads %s as no demolition', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});
+
+test.each([
+  ['ambiguous insulation without a unit', 'dali sme xps tridsiatku', 'Uložil sa XPS s rozmerom 30.'],
+  ['ambiguous masonry without a unit', 'murovali sme z tehly päťdesiatky', 'Murovalo sa z tehly s rozmerom 50.'],
+  ['impact insulation in millimetres', 'dali sme kročajovku dvadsiatku', 'Uložila sa kročajová izolácia hrúbky 20 mm.'],
+])('writes the thickness of %s', (_name, transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});

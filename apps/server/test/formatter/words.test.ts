@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { parseWords } from '../../src/formatter/parse-transcript';
+import { joinQuantityWords } from '../../src/formatter/words/join-quantity-words';
 import { parseClockTimes } from '../../src/formatter/words/parse-clock-times';
 import { parseNumbers } from '../../src/formatter/words/parse-numbers';
 import { replaceIdioms } from '../../src/formatter/words/replace-idioms';
@@ -14,10 +15,13 @@ test.each([
   ['a decimal comma', '12,5 kubíka, hej', '12,5|kubíka|,|hej'],
   ['grades and dimensions', 'C25/30 3x2,5', 'C25/30|3x2,5'],
   ['a unit attached to its number', '250kg', '250|kg'],
-  ['a thousands separator', '1 250 kusov', '1 250|kusov'],
   ['an ordinal and an abbreviation', 'Ing. Novák 15. marca.', 'Ing.|Novák|15.|marca|.'],
 ])('tokenizeTranscript tokenizes %s', (_name, transcript, expected) => {
   expect(joinTexts(tokenizeTranscript(transcript))).toBe(expected);
+});
+
+test('joinQuantityWords joins the digit groups around a thousands separator', () => {
+  expect(joinTexts(joinQuantityWords(tokenizeTranscript('1 250 kusov')))).toBe('1 250|kusov');
 });
 
 test.each([
@@ -25,6 +29,10 @@ test.each([
   ['removes swearing with both of its commas', 'bagrista, do frasa, meškal', 'bagrista|meškal'],
   ['replaces dialect', 'neška zme lem', 'dnes|sme|len'],
   ['replaces spoken punctuation', 'vata čiarka tmel bodka', 'vata|,|tmel|.'],
+  ['replaces a correction word', '5 moment 6', '5|pardon|6'],
+  ['keeps a torque before its unit', '24 skrutiek, moment 120 Nm', '24|skrutiek|,|moment|120|Nm'],
+  ['keeps a torque after an adjective', 'uťahovací moment', 'uťahovací|moment'],
+  ['keeps a reported mistake', 'bol to omyl', 'bol|to|omyl'],
 ])('replaceIdioms %s', (_name, transcript, expected) => {
   expect(joinTexts(replaceIdioms(tokenizeTranscript(transcript)))).toBe(expected);
 });
@@ -90,6 +98,7 @@ describe('tagWords', () => {
     ['v šachte sme našli žabu', 'žaba'],
     ['vodu ťahala pumpa', 'kalové čerpadlo'],
     ['bol tu mix aj pumpa', 'čerpadlo na betón'],
+    ['vymenili sme hadicu na pumpe', 'čerpadlo'],
     ['zabudol to na pumpe', 'čerpacia stanica'],
   ])('resolves the homonym in "%s" to %s', (transcript, expected) => {
     expect(parseWords(transcript).at(-1)?.noun?.standard.forms['nom.sg']).toBe(expected);
@@ -99,6 +108,7 @@ describe('tagWords', () => {
     ['pokazená pumpa na benzín', 'čerpadlo'],
     ['požičaná pumpa žerie naftu', 'čerpadlo'],
     ['z pumpy na naftu tečie olej', 'čerpadlo'],
+    ['na pumpe na benzín praskla hadica', 'čerpadlo'],
     ['z pumpy doniesol naftu', 'čerpacia stanica'],
   ])('resolves the pump near a fuel in "%s" to %s', (transcript, expected) => {
     expect(parseWords(transcript)[1]?.noun?.standard.forms['nom.sg']).toBe(expected);

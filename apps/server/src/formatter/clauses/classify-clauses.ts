@@ -3,8 +3,16 @@ import type { VerbClass } from '../dictionary/reading';
 import { splitWords } from '../lexicon/split-text';
 import { hasPrefix } from '../morphology/affixes';
 import { isPastForm } from '../morphology/conjugate-verb';
-import { type Constituent, hasKey, hasRole } from '../phrases/constituent';
-import { hasCategory, hasHead, hasOption, hasPreposition, isNounPhrase, isPerson } from '../phrases/noun-phrase';
+import { type Constituent, hasKey, hasRole, isListSeparator } from '../phrases/constituent';
+import {
+  hasCategory,
+  hasHead,
+  hasOption,
+  hasPreposition,
+  isNounPhrase,
+  isPerson,
+  isPrepositional,
+} from '../phrases/noun-phrase';
 import { hasCount } from '../phrases/quantity-predicates';
 import { type Clause, hasWord, isFiniteVerb } from './clause';
 import { findAction } from './find-action';
@@ -35,7 +43,7 @@ export function isFutureExpression(part: Constituent | undefined): boolean {
   return words.some((word) => hasPrefix(word?.key, ['zajtra', 'pozajtra', 'buduc']));
 }
 
-function isPastExpression(part: Constituent): boolean {
+export function isPastExpression(part: Constituent): boolean {
   if (!isNounPhrase(part)) return hasKey(part, 'vcera', 'predvcerom', 'minule');
   return (
     !part.preposition &&
@@ -68,10 +76,17 @@ function isShortage(clause: Clause): boolean {
   return isSupply && (infinitive === 'dôjsť' || (infinitive === 'minúť' && hasWord(clause, 'sa')));
 }
 
+/** Returns whether `parts[index]` stands between two quantities, and so dates only the second: "5 vriec, včera 8". */
+function separatesQuantities(parts: Constituent[], index: number): boolean {
+  const previous = parts[index - (isListSeparator(parts[index - 1]) ? 2 : 1)];
+  return hasCount(previous) && hasCount(parts[index + 1]) && !isPrepositional(parts[index + 1]);
+}
+
 /** Returns whether `clause` names a previous day, or adds a verb to one that does: "včera doviezli a zložili". */
 function isEarlierEvent(clause: Clause, previous: ClassifiedClause | undefined): boolean {
   if (hasWord(clause, 'dnes', 'ako')) return false;
-  if (clause.parts.some(isPastExpression)) return true;
+  if (clause.parts.some((part, index, parts) => isPastExpression(part) && !separatesQuantities(parts, index)))
+    return true;
 
   const [conjunction, verb] = clause.parts;
   const followsEarlierEvent = previous?.status === 'earlier' && !hasRole(previous.parts[0], 'subordinator');

@@ -27,6 +27,7 @@ import {
   isFilling,
   isLifting,
   isStoring,
+  isSupplying,
   isUnloading,
 } from './transport-actions';
 
@@ -101,6 +102,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   const isState = isPerson(clause.subject) || clause.parts.some((part) => part.key?.startsWith('hotov'));
   if (verbClass === 'have' && isState && !clause.infinitive) return 'be';
   if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
+  if (isSupplying(clause)) return 'deliver';
   if (isStoring(clause) || isLifting(clause)) return 'handle';
   const isTheft = hasWord(clause, 'niekto') || hasPrefix(clause.subject?.head?.key, ['zlodej']);
   if (isTheft) return 'handle';

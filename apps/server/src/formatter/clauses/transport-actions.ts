@@ -15,6 +15,7 @@ import {
 import { hasCount } from '../phrases/quantity-predicates';
 import { type Clause, hasWord } from './clause';
 
+const SUPPLYING_VERBS = splitWords('doviezť priviezť dodať');
 const UNLOADING_VERBS = splitWords('vysypať zhodiť hodiť nechať dotiahnuť skladať voziť vyvaliť odovzdať');
 const FILLING_VERBS = splitWords('naviezť navoziť navážať voziť nanosiť zamiesť zametať');
 const STORING_VERBS = splitWords('dať uložiť poukladať naukladať umiestniť');
@@ -25,6 +26,11 @@ const UPPER_LEVEL_KEYS = splitWords('strop strechu poschodie lesenie povalu');
 const STORAGE_LOCATION_STARTS = splitWords('sklad bunk unimobunk kontajner palet placht koza kozy kopu');
 const STORAGE_ROOM_STARTS = splitWords('pivnic garaz koln sutere pristres stodol');
 const HALL_KEYS = splitWords('hala hale halu haly');
+
+/** Returns whether someone other than the crew delivers, whoever and wherever to: "niekto doviezol cement". */
+export function isSupplying({ finiteVerb, infinitive, voice }: Clause): boolean {
+  return voice !== 'firstPerson' && !infinitive && isSpokenAs(finiteVerb?.verb, SUPPLYING_VERBS);
+}
 
 /** Returns whether someone other than the crew puts down a load: "vysypali nám štrk pred bránu". */
 export function isUnloading(clause: Clause): boolean {

@@ -1,12 +1,26 @@
-import { isFutureExpression } from '../clauses/classify-clauses';
+import { isFutureExpression, isPastExpression } from '../clauses/classify-clauses';
 import type { Clause } from '../clauses/clause';
+import { splitWords } from '../lexicon/split-text';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
 import { isNounPhrase, isPrepositional } from '../phrases/noun-phrase';
+import { isFormOf } from '../words/token-predicates';
 
-/** Returns whether a verbless fragment denies or postpones what it names: "ale vápno nie", "štuk až zajtra". */
+const DENYING_PARTICIPLES = splitWords('nedodaný nedovezený neprivezený nepoužitý nespotrebovaný neminutý');
+
+/** Returns whether `part` denies a delivery or a use: "10 vriec nedodaných", "nepoužité 3 vrecia". */
+function hasDenyingParticiple(part: Constituent): boolean {
+  const words = isNounPhrase(part) ? part.qualifiers : [part];
+  return words.some((word) => isFormOf(word, ...DENYING_PARTICIPLES));
+}
+
+function isOtherDay(part: Constituent): boolean {
+  return isPastExpression(part) || (isFutureExpression(part) && !isPrepositional(part));
+}
+
+/** Returns whether a verbless fragment denies what it names, or dates it to another day: "vápno nie", "štuk zajtra". */
 function isDenied(fragment: Constituent[]): boolean {
   if (fragment.some((part) => part.verb)) return false;
-  return fragment.some((part) => hasKey(part, 'nie') || (isFutureExpression(part) && !isPrepositional(part)));
+  return fragment.some((part) => hasKey(part, 'nie') || hasDenyingParticiple(part) || isOtherDay(part));
 }
 
 /** Returns the noun phrases of `clause` to which its status applies. */

@@ -33,6 +33,7 @@ export const ADJECTIVES = `
   chorý studený teplý horný dolný spodný predný zadný bočný stredný ľavý pravý severný južný východný západný hlavný
   vedľajší susedný spoločný stavebný základový oporný príjazdový prístupový vodomerný revízny kontrolný tlakový
   technický mestský obecný detský obývací bytový rodinný pracovný dočasný potrebný možný nutný plesnivý hnilý chybný
+  uťahovací
   vadný nesprávny správny nedotknutý prítomný funkčný nefunkčný nevyhovujúci zvislý vodorovný priečny pozdĺžny komínový
   schodiskový výťahový garážový kuchynský kúpeľňový pivničný verejný podzemný nadzemný požiarny bezpečnostný ochranný
   pomocný náhradný drobný riedky hustý prudký mierny úplný jednotlivý samostatný

@@ -39,7 +39,7 @@ const ADVERBS = `
   ledva|ledvaže|horko-ťažko|ledva-ledva|taktak > s ťažkosťami; horko ťažko > s ťažkosťami; len tak tak > s ťažkosťami
   ako-tak|jakž-takž > čiastočne; jakž takž > čiastočne; halabala|odfláknuto|ledabolo|lajdácky > nedbalo
   hala bala > nedbalo; na fest > napevno; nafest > napevno; na blint > naslepo
-  fajn|parádne|fešne|bezva|príma|špica > dobre; blbo > zle; pomaličky|pomalinky > pomaly; pekne krásne > postupne
+  fajn|parádne|fešne|bezva|príma > dobre; blbo > zle; pomaličky|pomalinky > pomaly; pekne krásne > postupne
   na chlp|fous > presne; na knap > tesne; naknap > tesne; do foroty > do zásoby; vo forote > v zásobe
   za pochodu > priebežne; na poslednú chvíľu > tesne pred termínom
   ako|jak kone|kôň|mulice|somári|somár|blázni|blbci|debili|otroci > intenzívne

@@ -29,3 +29,6 @@ export const ACRONYM_KEYS = new Set(splitWords(normalizeWord(ACRONYMS)));
 export const NUMBERED_NOUN_STARTS = splitWords(`
   byt dom barak vchod objekt hal izb apartman sekci os pole poli radov sacht stlp patk
 `);
+
+/** The normalized words after which the first of two numbers is a label: "byt 4 200 m", unlike "hala 1 200 m²". */
+export const LABELLED_WORD_KEYS = splitWords('byt bytu byte izba izby izbe izbu vchod vchodu vchode cislo c.');

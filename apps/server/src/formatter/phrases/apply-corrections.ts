@@ -1,7 +1,7 @@
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import { splitWords } from '../lexicon/split-text';
 import { isCorrectionMarker } from '../words/apply-word-corrections';
-import { type Constituent, hasKey, type NounPhrase } from './constituent';
+import { type Constituent, hasKey, hasRole, type NounPhrase } from './constituent';
 import { hasCategory, isMaterialPhrase, isNounPhrase, isTimeExpression } from './noun-phrase';
 import { findStockUnit, isBareQuantity } from './quantity-predicates';
 import { selectCase } from './transform-noun-phrase';
@@ -10,6 +10,13 @@ import { selectCase } from './transform-noun-phrase';
 const MAX_CORRECTION_DISTANCE = 3;
 const MAX_MARKER_LENGTH = 8;
 const RESTATING_KEYS = [...splitWords('bolo boli islo isli to tam az len iba'), ...PARTITIVE_PRONOUN_KEYS];
+
+/** Returns whether both phrases name materials, or nouns of one category. */
+function isSameKind(original: NounPhrase, correction: NounPhrase): boolean {
+  if (isMaterialPhrase(original) && isMaterialPhrase(correction)) return true;
+  const category = original.head?.noun?.category;
+  return category !== undefined && hasCategory(correction, category);
+}
 
 function correctQuantity(original: NounPhrase, correction: NounPhrase): NounPhrase | undefined {
   if (!original.count || !correction.count) return undefined;
@@ -34,9 +41,7 @@ function correctNoun(original: NounPhrase, correction: NounPhrase): NounPhrase |
     return isTimeExpression(original) === isTimeExpression(correction) ? correction : undefined;
   }
 
-  const areMaterials = isMaterialPhrase(original) && isMaterialPhrase(correction);
-  const category = original.head?.noun?.category;
-  if (correction.preposition || !(areMaterials || (category && hasCategory(correction, category)))) return undefined;
+  if (correction.preposition || !isSameKind(original, correction)) return undefined;
   const isGenitive = original.unit !== undefined && correction.cases.includes('gen');
   const { modifiers, head, details, slots, attribute } = isGenitive ? selectCase(correction, 'gen') : correction;
   return correction.count ? correction : { ...original, modifiers, head, details, slots, attribute };
@@ -71,20 +76,43 @@ function findMarkers(parts: Constituent[], correction: NounPhrase): Constituent[
   return isMarked && restatesQuantity(parts.at(-1 - words.length), correction) ? words : undefined;
 }
 
+/** Returns whether "teda" before `phrase` means "that is": "4 palety, teda 240 kusov", "8 hodín, teda 3 chlapi". */
+function isExplanation(original: NounPhrase, phrase: NounPhrase, markers: Constituent[]): boolean {
+  if (!original.count || !phrase.count || !markers.every((marker) => hasKey(marker, ',', 'teda'))) return false;
+  if (original.count.value === phrase.count.value) return false;
+  if (original.unit && phrase.unit) return findStockUnit(original) !== findStockUnit(phrase);
+  return original.head !== undefined && phrase.head !== undefined && !isSameKind(original, phrase);
+}
+
+/**
+ * Returns whether "nie" denies the quantity `phrase` instead of retracting the last of `statement`: "5 paliet a nie 6",
+ * "len 5 paliet, nie 6", "5 paliet, nie 6 ako minule", "5 vriec cementu, nie 5 vriec vápna".
+ */
+function isDeniedQuantity(statement: Constituent[], phrase: NounPhrase, nextWord: Constituent | undefined): boolean {
+  const last = statement.at(-1);
+  if (!isNounPhrase(last)) return hasRole(last, 'coordinator', 'adversative');
+
+  const isRestricted = hasKey(statement.at(-2), 'len', 'iba') && (last.unit ?? last.head) !== undefined;
+  const [noun, deniedNoun] = [last.head?.noun?.standard, phrase.head?.noun?.standard];
+  const namesOtherNoun = noun !== undefined && deniedNoun !== undefined && noun !== deniedNoun;
+  return isRestricted || namesOtherNoun || hasKey(nextWord, 'ako');
+}
+
 /** Replaces the phrase of `parts` that `correction` retracts, and returns whether there was one. */
-function applyCorrection(parts: Constituent[], correction: NounPhrase): boolean {
+function applyCorrection(parts: Constituent[], correction: NounPhrase, nextWord: Constituent | undefined): boolean {
   const markers = findMarkers(parts, correction);
   if (!markers) return false;
 
   const end = parts.length - markers.length;
+  const isNegated = hasKey(markers.at(-1), 'nie') && !markers.some(({ role }) => role === 'correction');
+  if (isNegated && isDeniedQuantity(parts.slice(Math.max(0, end - 2), end), correction, nextWord)) return false;
+
   // "vatu, nie polystyrén" is a contrast; "šesť, nie sedem" and "vatu, nie, polystyrén" are corrections.
-  const isContrast =
-    hasKey(markers.at(-1), 'nie') &&
-    !markers.some(({ role }) => role === 'correction') &&
-    correction.head !== undefined;
+  const isContrast = isNegated && correction.head !== undefined;
   for (let index = end - 1; index >= end - MAX_CORRECTION_DISTANCE; index--) {
     const original = parts[index];
     if (!isNounPhrase(original)) continue;
+    if (isExplanation(original, correction, markers)) return false;
     const correctedNoun = index === end - 1 && !isContrast ? correctNoun(original, correction) : undefined;
     const corrected = correctQuantity(original, correction) ?? correctedNoun;
     if (!corrected) continue;
@@ -98,8 +126,9 @@ function applyCorrection(parts: Constituent[], correction: NounPhrase): boolean 
 /** Keeps the last value of a self-correction ("tri, teda štyri kubíky") and removes the correction words. */
 export function applyCorrections(parts: Constituent[]): Constituent[] {
   const result: Constituent[] = [];
-  for (const part of parts) {
-    if (!isNounPhrase(part) || !applyCorrection(result, part)) result.push(part);
+  for (const [index, part] of parts.entries()) {
+    const nextWord = parts[index + (hasRole(parts[index + 1], 'comma') ? 2 : 1)];
+    if (!isNounPhrase(part) || !applyCorrection(result, part, nextWord)) result.push(part);
   }
   return result.filter((part) => part.role !== 'correction');
 }

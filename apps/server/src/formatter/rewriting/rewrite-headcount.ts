@@ -2,16 +2,24 @@ import { getAgreement } from '../clauses/agreement';
 import { type Clause, hasWord } from '../clauses/clause';
 import { declineNoun } from '../morphology/decline-noun';
 import { type Constituent, hasKey, hasRole, isClitic, type NounPhrase } from '../phrases/constituent';
-import { hasCategory, hasPreposition, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
+import { hasCategory, hasOption, hasPreposition, isNounPhrase, isTimeExpression } from '../phrases/noun-phrase';
 import { createToken } from '../words/token';
 import { isPersonCount } from '../words/token-predicates';
 import { formatVerb } from './predicate';
 
+const ABSENCE_KEYS = ['doma', 'prec', 'inde', 'chori', 'chorych'];
 const WORKER = declineNoun('pracovník', { person: '' });
 
 function isHeadcount(part: Constituent): part is NounPhrase {
   if (!isNounPhrase(part) || part.count?.value === undefined || part.unit || part.preposition) return false;
   return !part.head || hasCategory(part, 'person');
+}
+
+/** Returns whether `part` says where the workers were, which need not be the site: "v pivnici", "u lekára", "doma". */
+function isLocation(part: Constituent): boolean {
+  if (!isNounPhrase(part)) return hasKey(part, ...ABSENCE_KEYS);
+  const isErrand = hasPreposition(part, 'po') || (hasPreposition(part, 'pre') && !hasOption(part, 'event'));
+  return !isTimeExpression(part) && (part.cases.includes('loc') || hasPreposition(part, 'u') || isErrand);
 }
 
 /** Rewrites "bolo nás šesť" and "boli sme traja" to "na stavbe bolo 6 pracovníkov". */
@@ -30,7 +38,7 @@ export function rewriteHeadcount(clause: Clause): Constituent[] | undefined {
   if (!isPresence && headcount && hasRole(parts[parts.indexOf(headcount) - 1], 'comma')) return undefined;
 
   const slot = headcount ? getAgreement(headcount, 'written').slot : 'nom.sg';
-  const hasLocation = parts.some((part) => isNounPhrase(part) && part.cases.includes('loc') && !isTimeExpression(part));
+  const hasLocation = parts.some(isLocation);
   const verbText = formatVerb(finiteVerb.verb, { gender: 'animate', slot });
   const followsTime = parts.slice(0, parts.indexOf(finiteVerb)).some(isTimeExpression);
   const presence = followsTime ? `${verbText} na stavbe` : `na stavbe ${verbText}`;

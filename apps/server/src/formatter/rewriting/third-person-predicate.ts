@@ -1,6 +1,7 @@
 import { canBeSubject, getAgreement } from '../clauses/agreement';
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import { hasWord } from '../clauses/clause';
+import { isDisposalSite } from '../clauses/transport-actions';
 import { isSlangNoun } from '../dictionary/noun-predicates';
 import type { Verb } from '../dictionary/reading';
 import { isSlangVerb, isSpokenAs } from '../dictionary/verb-predicates';
@@ -9,6 +10,7 @@ import type { Agreement } from '../morphology/grammar';
 import { type Constituent, isDimensionAdjective } from '../phrases/constituent';
 import {
   hasCategory,
+  hasHead,
   hasOption,
   hasPreposition,
   isAgent,
@@ -23,6 +25,9 @@ import { CONSUME, COPULA, formatVerb, type Predicate } from './predicate';
 
 const REMOVE = conjugateVerb('odstrániť');
 const REMOVAL_ADVERB_KEYS = ['dole', 'dolu', 'von', 'prec'];
+/** The subjects that fall or escape when they "go" down or out. */
+const FLOWING_NOUN_KEYS = ['voda', 'hladina', 'dym', 'para', 'cena'];
+const ROUTE_PREPOSITION_KEYS = ['cez', 'do', 'k', 'ku', 'popri', 'pozdlz'];
 
 /** Returns whether `part` says where a machine travelled: "do servisu", unlike "do obeda" or "na stavbe". */
 function isDestination(part: Constituent): boolean {
@@ -42,9 +47,17 @@ function isConsumedByStructure({ subject, objects, action }: ClassifiedClause, v
   return action === 'consume' && isStructure && objects.some(hasCount);
 }
 
+/** Returns whether `part` says where a pipe or a cable leads: "cez stenu", "do pivnice". */
+function isRoute(part: Constituent): boolean {
+  const isExtent = isTimeExpression(part) || hasCategory(part, 'parameter') || hasCount(part);
+  return hasPreposition(part, ...ROUTE_PREPOSITION_KEYS) && !isExtent && !isDisposalSite(part);
+}
+
 /** Returns whether a structure "goes" down or out: "stará omietka išla dole", unlike "teplota išla dole". */
 function isDemolition(clause: ClassifiedClause, verb: Verb): boolean {
-  const { subject } = clause;
+  const { subject, parts } = clause;
+  if (hasHead(subject, ...FLOWING_NOUN_KEYS) || parts.some(isRoute)) return false;
+
   const isStructure = !isAgent(subject) && !hasCategory(subject, 'parameter') && !hasOption(subject, 'event');
   return verb.verbClass === 'go' && isStructure && hasWord(clause, ...REMOVAL_ADVERB_KEYS);
 }

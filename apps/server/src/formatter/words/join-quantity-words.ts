@@ -3,6 +3,7 @@ import { hasNounCategory, isCountableProduct, isMaterial } from '../dictionary/n
 import { METRE_SYMBOLS } from '../lexicon/units';
 import { findStem } from '../morphology/affixes';
 import { hasKey } from '../phrases/constituent';
+import { matchPackageSize, matchSizeAdjective } from './counted-sizes';
 import { matchGroupedNumber } from './match-grouped-number';
 import { matchMultiplier } from './match-multiplier';
 import { matchNumber } from './match-number';
@@ -52,7 +53,8 @@ function matchTwoWordUnit(tokens: Token[], index: number): TokenMatch | undefine
 /** Joins the parts of a quantity that typists and speech recognisers split: "2 450", "m 3", "dva krát", "2 x 25 kg". */
 export function joinQuantityWords(tokens: Token[]): Token[] {
   const tokensWithUnits = applyMatchers(tokens, [matchSplitExponent, matchTwoWordUnit]);
-  const words = applyMatchers(tokensWithUnits, [matchGroupedNumber]);
+  const tokensWithSizes = applyMatchers(tokensWithUnits, [matchPackageSize, matchSizeAdjective]);
+  const words = applyMatchers(tokensWithSizes, [matchGroupedNumber]);
   if (!words.some(({ key }) => MULTIPLICATION_SIGN.test(key))) return words;
   return replaceMatches(words, (index) => matchMultiplier(words, index));
 }

@@ -2,6 +2,7 @@ import { normalizeWord } from '../dictionary/normalize-word';
 import { FILLERS } from '../lexicon/fillers';
 import { IDIOMS } from '../lexicon/idioms';
 import { splitLines, splitWords } from '../lexicon/split-text';
+import { isLiteralNoun } from './is-literal-noun';
 import { replaceMatches } from './replace-matches';
 import type { Token } from './token';
 import { tokenizeTranscript } from './tokenize-transcript';
@@ -45,7 +46,7 @@ export function replaceIdioms(tokens: Token[]): Token[] {
       pauseIndex = index + interjection.pattern.length + 2;
       return { tokens: [], length: pauseIndex - index };
     }
-    const idiom = findIdiom(words, index);
+    const idiom = isLiteralNoun(tokens, index) ? undefined : findIdiom(words, index);
     const token = tokens[index];
     if (!idiom) {
       return token && index === pauseIndex ? { tokens: [{ ...token, followsPause: true }], length: 1 } : undefined;

@@ -12,8 +12,7 @@ const TOKEN_PATTERN = new RegExp(
     String.raw`(?:${ABBREVIATIONS.join('|')})\.`, // Ing.
     String.raw`\d{1,2}\. ?\d{1,2}\.(?!\d\d?\b)(?: ?\d{4})?`, // 15. 3. 2027
     String.raw`\d{1,2}\.(?= ?(?:\p{Ll}|[NP]P))`, // The ordinal of "15. marca" and "2. NP"
-    String.raw`(?:1 \d{3}|\d{1,2} 000|[2-4] \d00)(?![\d\p{L}]|,\d)`, // 1 200
-    String.raw`\d+(?:[.,]\d+)?(?=(?:m[23²³]?|bm|cm|mm|kg|ks|t|l)(?![\p{L}\p{N}]))`, // The number of "25kg"
+    String.raw`\d+(?:[.,]\d+)?(?=(?:m[23²³]?|bm|cm|mm|ml|kg|ks|t|l)(?![\p{L}\p{N}]))`, // The number of "25kg"
     String.raw`[\p{L}\p{N}]+(?:(?:${INNER_SYMBOL})[\p{L}\p{N}]+)*`, // A word, a number or a code
     String.raw`°C|[.!?]+|\S|\n`, // Punctuation and other symbols
   ].join('|'),

@@ -30,7 +30,7 @@ export const ADMINISTRATION: Vocabulary = {
       odtrhová skúška < odtrhovka, odtrhovačka; vykurovacia skúška; dychová skúška
       skúška [tesnosti] < tesnostka, tesnosťovka; textová správa < esemeska, smska, SMS-ka
       drobnosť < prkotina, blbôstka, pierdola; zmätok < galimatiáš, mišmaš; časová tieseň(dlaň stem=tiesň) < zhon, fofr
-      detail; systém; spôsob; možnosť; príčina; následok; riziko; dohoda; premávka; výnimka; dobetonávka
+      detail; systém; spôsob; možnosť; príčina; následok; riziko; dohoda; premávka; výnimka; dobetonávka; omyl
     `,
   },
 };

@@ -10,6 +10,7 @@ export const MEASURES: Vocabulary = {
       kilometer(symbol=km stem=kilometr stroj) < km(indeclinable); stupeň(stem=stupň); °C(indeclinable); bar; percento
       euro(gen.pl=eur) < euráč; ampér; volt; kilowatt; col; megapascal(gen.sg=megapascala loc.sg=megapascali); ohm; watt
       gram; atmosféra; hektár(stroj); kilovolt; decibel; kilonewton
+      mililiter(symbol=ml stem=mililitr stroj) < ml(indeclinable)
     `,
     time: `
       hodina < hodinka, hodička, hoďka; minúta < minútka; deň

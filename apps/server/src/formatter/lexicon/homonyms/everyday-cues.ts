@@ -15,6 +15,7 @@ import {
 
 const FORM_OF_OLD = /^star\w/;
 const FROG_ROOTS = splitWords('nasl nasiel chyti vylovi skak skoci kvak sedel ziva zive zivu zachran');
+const REPAIR_ROOTS = splitWords('prask upcha zasek zadrel poruch oprav vymen');
 const MOTION_ROOTS = splitWords('skocil siel sli behol');
 const OUTAGE_ROOTS = splitWords('vypad vypl vypn nesl nebol nemal nemam nejde odstav odpoj pripoj pustil bez');
 const MIXED_NOUN_STARTS = splitWords('farieb odtien dvoch piesku cementu strku');
@@ -42,10 +43,16 @@ export function isPearTree(context: WordContext): boolean {
   );
 }
 
+/** "na pumpe praskla hadica", "vymenili sme tesnenie na pumpe" */
+function isPumpRepair(context: WordContext): boolean {
+  return hasRootBefore(context, REPAIR_ROOTS, 4) || hasRootAfter(context, REPAIR_ROOTS, 4);
+}
+
 /** "skočil na pumpu", "naftu máme z pumpy" */
 export function isPetrolStation(context: WordContext): boolean {
   const previousWord = getPreviousWord(context);
-  const isDestination = previousWord === 'na' && (context.key === 'pumpe' || hasRootBefore(context, MOTION_ROOTS, 5));
+  const isLocation = context.key === 'pumpe' && !isPumpRepair(context);
+  const isDestination = previousWord === 'na' && (isLocation || hasRootBefore(context, MOTION_ROOTS, 5));
   const isOnRoute = followsWord(context, ['z', 'na']) && hasRootBefore(context, ['jazd'], 2);
   if (previousWord === 'po' || isDestination || isOnRoute) return true;
 
