@@ -17,11 +17,12 @@ function wrapTimerFunctions(minLongDelayMs: number): void {
   const clearNativeTimeout = window.clearTimeout.bind(window);
 
   Object.assign(window, {
-    setTimeout(callback: () => void, delayMs = 0, ...parameters: unknown[]): number {
+    setTimeout(callback: (...parameters: unknown[]) => void, delayMs = 0, ...parameters: unknown[]): number {
       if (delayMs < minLongDelayMs) return setNativeTimeout(callback, delayMs, ...parameters);
+      const boundCallback = callback.bind(undefined, ...parameters);
       const timerId: number = setNativeTimeout(() => {
-        if (window.pausedTimers) window.pausedTimers.set(timerId, callback);
-        else callback();
+        if (window.pausedTimers) window.pausedTimers.set(timerId, boundCallback);
+        else boundCallback();
       }, delayMs);
       return timerId;
     },

@@ -17,8 +17,12 @@ interface FontRun<TextFont> {
   font: TextFont | 'emoji';
 }
 
-/** U+FE0F makes the symbol before it an emoji, U+20E3 draws a key around it, and U+200D joins two emoji into one. */
-const EMOJI_RUN_PATTERN = /((?:\p{Emoji}\uFE0F\u20E3?|\p{Emoji_Presentation}|\u200D)+)/u;
+/**
+ * U+FE0F makes the symbol before it an emoji, U+20E3 draws a key around it, and U+200D joins two emoji into one.
+ * Without U+FE0F, ©, ® and ™ are text.
+ */
+const EMOJI_RUN_PATTERN =
+  /((?:\p{Emoji}\uFE0F\u20E3?|(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D)+)/u;
 
 /** Splits `text` into runs of `textFont` and of the emoji font, because neither pdfkit nor fontkit has a fallback. */
 export function splitIntoFontRuns<TextFont extends FontName>(text: string, textFont: TextFont): FontRun<TextFont>[] {

@@ -44,7 +44,7 @@ export function CrossFade(props: CrossFadeProps): ReactElement {
 
   const layers = exitingProps ? [exitingProps, props] : [props];
   return (
-    <View style={styles.frame}>
+    <View style={exitingProps && styles.clippingFrame}>
       {layers.map(({ contentKey, children }) => (
         <Layer key={contentKey} isExiting={contentKey !== props.contentKey} onExitEnd={removeExitingLayer}>
           {children}
@@ -55,7 +55,8 @@ export function CrossFade(props: CrossFadeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  // It also clips touches, so it applies only while a taller layer may be exiting.
+  clippingFrame: { overflow: 'hidden' },
   layer: { gap: SPACING.sm },
   exitingLayer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

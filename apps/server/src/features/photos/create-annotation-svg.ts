@@ -24,7 +24,7 @@ function formatStroke({ d, stroke, strokeWidth }: StrokePath): string {
 
 /** Draws the text as glyph outlines, so that it needs no system font and none of its characters enters the markup. */
 function formatLabel({ box, text, textColor, fontSizePx, centerX, baselineY }: LabelLayout): string {
-  const glyphs = splitIntoFontRuns(text, 'medium').flatMap((run) => FONTS[run.font].glyphsForString(run.text));
+  const glyphs = splitIntoFontRuns(text, 'medium').flatMap((run) => FONTS[run.font].layout(run.text).glyphs);
   let textWidth = 0;
   let glyphPaths = '';
   for (const glyph of glyphs) {

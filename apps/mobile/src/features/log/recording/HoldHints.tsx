@@ -22,7 +22,7 @@ export function HoldHints({ level, isStopping }: { level: number; isStopping: bo
 
   return (
     <Column>
-      <Row align="flex-start">
+      <Row align="flex-start" style={isStopping && styles.hidden}>
         <Column isFlexible />
         <Column fill="surfaceMuted" radius="round" align="center" gap="xs" paddingY="gutter" style={styles.lockTrack}>
           <Icon icon={Lock} />
@@ -35,7 +35,7 @@ export function HoldHints({ level, isStopping }: { level: number; isStopping: bo
         </Column>
       </Row>
       <Row>
-        <Row isFlexible gap="xs">
+        <Row isFlexible gap="xs" style={isStopping && styles.hidden}>
           <Icon icon={ChevronsLeft} color="textSecondary" />
           <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
             {t('common.cancel')}
@@ -63,6 +63,7 @@ export function HoldHints({ level, isStopping }: { level: number; isStopping: bo
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   lockTrack: { width: 64, height: 140, marginBottom: -44 },
   lockHint: { margin: SPACING.md, marginRight: 0 },
   ring: { borderRadius: RADIUS.round, opacity: 0.25 },

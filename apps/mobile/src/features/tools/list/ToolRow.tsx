@@ -40,9 +40,9 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const statusText = [holder?.displayName ?? t(`tools.statuses.${status}`), projectName].filter(Boolean).join(' · ');
   const tone = rental?.tone === 'danger' ? 'danger' : undefined;
   const hasHandoverButton = canMove('handover');
-  const hasRoomForTwoButtons = !holder && !isLargeText && !isNarrow;
+  const canFitTwoButtons = !holder && !isLargeText && !isNarrow;
   const directKind = holder ? 'return' : 'take';
-  const hasDirectButton = canMove(directKind) && (!hasHandoverButton || hasRoomForTwoButtons);
+  const hasDirectButton = canMove(directKind) && (!hasHandoverButton || canFitTwoButtons);
   const hasButton = hasDirectButton || hasHandoverButton;
 
   return (
