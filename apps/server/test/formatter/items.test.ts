@@ -86,6 +86,17 @@ test.each([
   ['a delivery into a container', 'doviezli 10 vriec cementu do kontajnera', ['Cement|10|vrece|in']],
   ['a use that is compared with yesterday', 'minuli sme 5 vriec cementu, včera 8', ['Cement|5|vrece|used']],
   ["only today's use", 'dnes sme minuli 5 vriec cementu a včera 8 vriec vápna', ['Cement|5|vrece|used']],
+  ['no delivery of another weekday', 'dnes doviezli tehly, 10 vriec cementu v pondelok', ['Tehla|null|null|in']],
+  ['a delivery for another weekday', 'doviezli cement, 10 vriec na pondelok', ['Cement|10|vrece|in']],
+  ['no load that the crew sent away', 'poslali sme 5 paliet tehál na druhú stavbu', []],
+  ['no material that was put aside', 'dali sme okná nabok', []],
+  ['no late delivery', 'meškajú s dodávkou okien', []],
+  ['no pair as a material', 'kúpili sme 5 párov rukavíc', []],
+  [
+    'a genitive after its synonym with its own quantity',
+    'natiahli sme vrstvu so sieťkou perlinky išlo 110 štvorcov stierky 20 vriec',
+    ['Sklotextilná mriežka|110|m²|used', 'Stierka|20|vrece|used'],
+  ],
   ['no unused material', '3 vrecia lepidla nepoužité', []],
   ['no undelivered material', 'doviezli 4 palety tehál, 10 vriec cementu nedodaných', ['Tehla|4|paleta|in']],
 ])('lists %s', (_name, transcript, expected) => {

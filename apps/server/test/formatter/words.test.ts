@@ -33,6 +33,12 @@ test.each([
   ['keeps a torque before its unit', '24 skrutiek, moment 120 Nm', '24|skrutiek|,|moment|120|Nm'],
   ['keeps a torque after an adjective', 'uťahovací moment', 'uťahovací|moment'],
   ['keeps a reported mistake', 'bol to omyl', 'bol|to|omyl'],
+  ['replaces „OK“ as a predicate', 'výstuž je OK', 'výstuž|je|v|poriadku'],
+  ['keeps „OK“ as an object', 'montovali sme OK haly', 'montovali|sme|OK|haly'],
+  ['keeps „OK“ before a genitive', 'hotová je OK haly', 'hotová|je|OK|haly'],
+  ['replaces „pár“ as a quantifier', 'pár vriec', 'niekoľko|vriec'],
+  ['keeps „pár“ after a numeral', 'jeden pár rukavíc', 'jeden|pár|rukavíc'],
+  ['keeps „pár“ after an adjective', 'posledný pár krokiev', 'posledný|pár|krokiev'],
 ])('replaceIdioms %s', (_name, transcript, expected) => {
   expect(joinTexts(replaceIdioms(tokenizeTranscript(transcript)))).toBe(expected);
 });

@@ -31,6 +31,7 @@ test.each([
   ['a size and a quantity as no digit groups', 'doviezli roxor 12 500 kg', ['Betonárska výstuž 12|500|kg|in']],
   ['a cross-section and a length as no digit groups', 'doviezli kábel 3 x 4 200 metrov', ['Kábel 3x4|200|m|in']],
   ['a label and a quantity as no digit groups', 'v byte 4 200 metrov kábla', ['Kábel|200|m|used']],
+  ['an hour and a quantity as no digit groups', 'doviezli o 7 200 tehál', ['Tehla|200|ks|in']],
   ['low thousands after a noun', 'položili sme v hale 1 200 m2 dlažby', ['Dlažba|1200|m²|used']],
   ['multiplied round thousands', 'doviezli 2 x 1 000 m kábla', ['Kábel|2000|m|in']],
   [
@@ -63,6 +64,7 @@ test.each([
   ['both factors of a multiplied quantity', 'doviezli 3 x 2 palety tehál', 'Boli dodané 3 x 2 palety tehál.'],
   ['both factors of a volume', 'doviezli 3x8 metrov kubických betónu', 'Bolo dodaných 3 x 8 m³ betónu.'],
   ['a digit with „krát“', 'chodbu sme maľovali 2 krát', 'Chodba sa maľovala 2-krát.'],
+  ['an hour before a quantity', 'doviezli o 7 200 tehál', 'Bolo dodaných o 7.00 h 200 tehál.'],
 ])('writes %s', (_name, transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toBe(expected);
 });
@@ -73,3 +75,11 @@ test.each(['maľovali sme chodbu dva krát', 'malovali sme chodbu dva krat'])(
     expect(formatTranscript(transcript)).toEqual(formatTranscript('maľovali sme chodbu dvakrát'));
   },
 );
+
+test.each([
+  ['a difference', 'doviezli o 7 200 tehál viac'],
+  ['a request', 'požiadali sme o 7 200 tehál'],
+  ['a loss', 'prišli sme o 7 200 tehál'],
+])('keeps the digit groups of %s after „o“', (_name, transcript) => {
+  expect(formatTranscript(transcript).formalText).toContain('o 7 200 tehál');
+});

@@ -36,7 +36,7 @@ const STATUS_BY_ACTION: Partial<Record<VerbClass, ClauseStatus>> = {
   be: 'state',
 };
 
-const ACCUSATIVE_WEEKDAY_KEYS = splitWords('pondelok utorok stredu stvrtok piatok sobotu');
+const ACCUSATIVE_WEEKDAY_KEYS = splitWords('pondelok utorok stredu stvrtok piatok sobotu nedelu');
 
 export function isFutureExpression(part: Constituent | undefined): boolean {
   const words = isNounPhrase(part) ? [...part.modifiers, ...part.details] : [part];
@@ -50,6 +50,11 @@ export function isPastExpression(part: Constituent): boolean {
     part.head?.noun?.category === 'time' &&
     part.modifiers.some(({ key }) => key.startsWith('minul'))
   );
+}
+
+/** Returns whether `part` names the weekday of an event: "v pondelok". */
+export function isWeekdayExpression(part: Constituent): boolean {
+  return hasPreposition(part, 'v', 'vo') && hasHead(part, ...ACCUSATIVE_WEEKDAY_KEYS);
 }
 
 /** Returns whether `part` names the day for which something is arranged: "na štvrtok". */

@@ -22,6 +22,7 @@ import { isSendingBack } from './rejection-actions';
 import {
   isAssembling,
   isCovering,
+  isDispatching,
   isDisposalSite,
   isFetching,
   isFilling,
@@ -107,7 +108,7 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   const isTheft = hasWord(clause, 'niekto') || hasPrefix(clause.subject?.head?.key, ['zlodej']);
   if (isTheft) return 'handle';
   if (isCovering(clause)) return 'treat';
-  if (clause.parts.some(isDisposalSite) || isSendingBack(clause)) return 'remove';
+  if (clause.parts.some(isDisposalSite) || isSendingBack(clause) || isDispatching(clause)) return 'remove';
   if (isUnloading(clause) || isFetching(clause)) return 'deliver';
   if (isFilling(clause) || isAssembling(clause)) return 'install';
   if (verbClass === 'go' && hasWord(clause, 'von', 'prec', 'spat', 'naspat', 'dole', 'dolu')) return 'remove';

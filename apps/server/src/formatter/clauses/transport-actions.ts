@@ -16,6 +16,7 @@ import { hasCount } from '../phrases/quantity-predicates';
 import { type Clause, hasWord } from './clause';
 
 const SUPPLYING_VERBS = splitWords('doviezť priviezť dodať');
+const DISPATCHING_VERBS = splitWords('poslať zaslať doposlať');
 const UNLOADING_VERBS = splitWords('vysypať zhodiť hodiť nechať dotiahnuť skladať voziť vyvaliť odovzdať');
 const FILLING_VERBS = splitWords('naviezť navoziť navážať voziť nanosiť zamiesť zametať');
 const STORING_VERBS = splitWords('dať uložiť poukladať naukladať umiestniť');
@@ -30,6 +31,11 @@ const HALL_KEYS = splitWords('hala hale halu haly');
 /** Returns whether someone other than the crew delivers, whoever and wherever to: "niekto doviezol cement". */
 export function isSupplying({ finiteVerb, infinitive, voice }: Clause): boolean {
   return voice !== 'firstPerson' && !infinitive && isSpokenAs(finiteVerb?.verb, SUPPLYING_VERBS);
+}
+
+/** Returns whether the crew sends a load away: "poslali sme 5 paliet tehál na druhú stavbu". */
+export function isDispatching({ finiteVerb, voice }: Clause): boolean {
+  return voice === 'firstPerson' && isSpokenAs(finiteVerb?.verb, DISPATCHING_VERBS);
 }
 
 /** Returns whether someone other than the crew puts down a load: "vysypali nám štrk pred bránu". */
@@ -73,6 +79,8 @@ function isStorageRoom(key: string): boolean {
 /** Returns whether the object is stored. A room is a store only for a pronoun: "uložili sme ich do garáže". */
 export function isStoring({ finiteVerb, parts, objects }: Clause): boolean {
   if (!isSpokenAs(finiteVerb?.verb, STORING_VERBS)) return false;
+  if (hasWord({ parts }, 'nabok', 'bokom')) return true;
+
   const locationKeys = parts
     .filter(isNounPhrase)
     .filter((phrase) => hasPreposition(phrase, 'do', 'v', 'na', 'pod'))

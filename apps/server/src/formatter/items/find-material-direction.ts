@@ -76,7 +76,8 @@ function isUsed(phrase: NounPhrase, material: NounPhrase, clause: ClassifiedClau
 
   // "v lepení polystyrénu" is work in progress, and "na lepenie polystyrénu" is its purpose.
   const isObjectOfActionNoun = phrase !== material && !hasOption(phrase, 'portion') && hasCategory(phrase, 'part');
-  if (isObjectOfActionNoun) return !hasPreposition(phrase, 'na', 'pred', 'pre');
+  const namesDelivery = phrase.head?.noun?.standard.options.action === 'deliver';
+  if (isObjectOfActionNoun) return !namesDelivery && !hasPreposition(phrase, 'na', 'pred', 'pre');
   if (phrase.preposition) return isUsedInAdverbial(phrase, material, clause);
   if (!isArgument(phrase, 'nom', 'acc', 'gen')) {
     return phrase.cases.includes('ins') && (isWorkClass(action) || action === 'handle');

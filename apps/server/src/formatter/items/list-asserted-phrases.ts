@@ -1,4 +1,4 @@
-import { isFutureExpression, isPastExpression } from '../clauses/classify-clauses';
+import { isFutureExpression, isPastExpression, isWeekdayExpression } from '../clauses/classify-clauses';
 import type { Clause } from '../clauses/clause';
 import { splitWords } from '../lexicon/split-text';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from '../phrases/constituent';
@@ -14,7 +14,7 @@ function hasDenyingParticiple(part: Constituent): boolean {
 }
 
 function isOtherDay(part: Constituent): boolean {
-  return isPastExpression(part) || (isFutureExpression(part) && !isPrepositional(part));
+  return isPastExpression(part) || isWeekdayExpression(part) || (isFutureExpression(part) && !isPrepositional(part));
 }
 
 /** Returns whether a verbless fragment denies what it names, or dates it to another day: "vápno nie", "štuk zajtra". */

@@ -1,6 +1,7 @@
 import { PARTITIVE_PRONOUN_KEYS } from '../lexicon/function-words';
 import { splitWords } from '../lexicon/split-text';
 import { isCorrectionMarker } from '../words/apply-word-corrections';
+import { sliceBefore } from '../words/nearby-words';
 import { type Constituent, hasKey, hasRole, type NounPhrase } from './constituent';
 import { hasCategory, isMaterialPhrase, isNounPhrase, isTimeExpression } from './noun-phrase';
 import { findStockUnit, isBareQuantity } from './quantity-predicates';
@@ -84,18 +85,19 @@ function isExplanation(original: NounPhrase, phrase: NounPhrase, markers: Consti
   return original.head !== undefined && phrase.head !== undefined && !isSameKind(original, phrase);
 }
 
-/**
- * Returns whether "nie" denies the quantity `phrase` instead of retracting the last of `statement`: "5 paliet a nie 6",
- * "len 5 paliet, nie 6", "5 paliet, nie 6 ako minule", "5 vriec cementu, nie 5 vriec vápna".
- */
-function isDeniedQuantity(statement: Constituent[], phrase: NounPhrase, nextWord: Constituent | undefined): boolean {
-  const last = statement.at(-1);
-  if (!isNounPhrase(last)) return hasRole(last, 'coordinator', 'adversative');
+/** Returns whether `original` breaks off before the noun or the unit that `correction` has. */
+function isUnfinishedQuantity(original: Constituent | undefined, correction: NounPhrase): boolean {
+  if (!isNounPhrase(original) || !original.count || original.head || !correction.count) return false;
+  return correction.head !== undefined || (correction.unit !== undefined && !original.unit);
+}
 
-  const isRestricted = hasKey(statement.at(-2), 'len', 'iba') && (last.unit ?? last.head) !== undefined;
-  const [noun, deniedNoun] = [last.head?.noun?.standard, phrase.head?.noun?.standard];
-  const namesOtherNoun = noun !== undefined && deniedNoun !== undefined && noun !== deniedNoun;
-  return isRestricted || namesOtherNoun || hasKey(nextWord, 'ako');
+/**
+ * Returns whether "nie" can deny `phrase`: "5 paliet tehál, nie 6", "vatu, nie polystyrén". It retracts the end of
+ * `statement` only in an unfinished quantity with no "len" before it and no "ako" after it: "šesť nie sedem prekladov".
+ */
+function canBeContrast(statement: Constituent[], phrase: NounPhrase, nextWord: Constituent | undefined): boolean {
+  if (hasKey(statement.at(-2), 'len', 'iba') || hasKey(nextWord, 'ako')) return true;
+  return !isUnfinishedQuantity(statement.at(-1), phrase);
 }
 
 /** Replaces the phrase of `parts` that `correction` retracts, and returns whether there was one. */
@@ -105,15 +107,13 @@ function applyCorrection(parts: Constituent[], correction: NounPhrase, nextWord:
 
   const end = parts.length - markers.length;
   const isNegated = hasKey(markers.at(-1), 'nie') && !markers.some(({ role }) => role === 'correction');
-  if (isNegated && isDeniedQuantity(parts.slice(Math.max(0, end - 2), end), correction, nextWord)) return false;
+  if (isNegated && canBeContrast(sliceBefore(parts, end, 2), correction, nextWord)) return false;
 
-  // "vatu, nie polystyrén" is a contrast; "šesť, nie sedem" and "vatu, nie, polystyrén" are corrections.
-  const isContrast = isNegated && correction.head !== undefined;
   for (let index = end - 1; index >= end - MAX_CORRECTION_DISTANCE; index--) {
     const original = parts[index];
     if (!isNounPhrase(original)) continue;
     if (isExplanation(original, correction, markers)) return false;
-    const correctedNoun = index === end - 1 && !isContrast ? correctNoun(original, correction) : undefined;
+    const correctedNoun = index === end - 1 ? correctNoun(original, correction) : undefined;
     const corrected = correctQuantity(original, correction) ?? correctedNoun;
     if (!corrected) continue;
     parts[index] = corrected;

@@ -17,7 +17,9 @@ function isApposition(token: Token, head: Token | undefined): boolean {
   if (!head?.noun || token.noun?.category !== head.noun.category) return false;
   if (!isMaterial(token.noun) && token.noun.category !== 'machine') return false;
   if (token.key === normalizeWord(token.noun.standard.tail) || /^[A-Z]+$/.test(token.text)) return true;
-  return token.noun.standard === head.noun.standard && token.noun !== head.noun;
+
+  const agreesWithHead = token.slots?.some((slot) => head.slots?.includes(slot)) ?? false;
+  return agreesWithHead && token.noun.standard === head.noun.standard && token.noun !== head.noun;
 }
 
 /** A first name, or a name before a verb or a clitic, is the subject of its own clause unless `head` is a person. */

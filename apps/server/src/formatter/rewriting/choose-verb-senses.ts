@@ -33,6 +33,7 @@ function findStandardVerb(verb: Verb, clause: ClassifiedClause): string | undefi
   if (['hodiť', 'zhodiť'].includes(infinitive) && clause.action === 'deliver') return 'zložiť';
   if (infinitive === 'dotiahnuť' && clause.action === 'deliver') return 'doviezť';
   if (infinitive === 'dať' && clause.action === 'handle' && !clause.infinitive) return 'uložiť';
+  if (['dať', 'hodiť'].includes(infinitive) && clause.action === 'remove' && !clause.infinitive) return 'uložiť';
 
   const senses = VERB_SENSES.filter(({ spokenVerbs }) => spokenVerbs.includes(infinitive));
   if (senses.length === 0) return undefined;

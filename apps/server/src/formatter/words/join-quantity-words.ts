@@ -4,6 +4,7 @@ import { METRE_SYMBOLS } from '../lexicon/units';
 import { findStem } from '../morphology/affixes';
 import { hasKey } from '../phrases/constituent';
 import { matchPackageSize, matchSizeAdjective } from './counted-sizes';
+import { matchDeliveryHour } from './match-delivery-hour';
 import { matchGroupedNumber } from './match-grouped-number';
 import { matchMultiplier } from './match-multiplier';
 import { matchNumber } from './match-number';
@@ -54,7 +55,7 @@ function matchTwoWordUnit(tokens: Token[], index: number): TokenMatch | undefine
 export function joinQuantityWords(tokens: Token[]): Token[] {
   const tokensWithUnits = applyMatchers(tokens, [matchSplitExponent, matchTwoWordUnit]);
   const tokensWithSizes = applyMatchers(tokensWithUnits, [matchPackageSize, matchSizeAdjective]);
-  const words = applyMatchers(tokensWithSizes, [matchGroupedNumber]);
+  const words = applyMatchers(tokensWithSizes, [matchDeliveryHour, matchGroupedNumber]);
   if (!words.some(({ key }) => MULTIPLICATION_SIGN.test(key))) return words;
   return replaceMatches(words, (index) => matchMultiplier(words, index));
 }

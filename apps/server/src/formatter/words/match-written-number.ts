@@ -1,16 +1,7 @@
-import { isMaterial } from '../dictionary/noun-predicates';
 import { createNumberToken } from './match-number';
-import { hasReading } from './possible-readings';
+import { isCountedMaterialWord, isStockUnitWord } from './possible-readings';
 import type { TokenMatch } from './replace-matches';
 import { createToken, type Token } from './token';
-
-function isStockUnitWord(token: Token | undefined): boolean {
-  return hasReading(token, ({ noun }) => noun?.unit !== undefined);
-}
-
-function isCountedMaterialWord(token: Token | undefined): boolean {
-  return hasReading(token, ({ noun, slots = [] }) => isMaterial(noun) && slots.includes('gen.pl'));
-}
 
 /** Parses a numeral noun that is written with digits: "80-tky". */
 function parseSize({ text }: Token): Token[] | undefined {

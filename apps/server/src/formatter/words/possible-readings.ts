@@ -1,5 +1,5 @@
 import { listReadings } from '../dictionary/dictionary';
-import { hasNounCategory } from '../dictionary/noun-predicates';
+import { hasNounCategory, isMaterial } from '../dictionary/noun-predicates';
 import type { Reading } from '../dictionary/reading';
 import type { Token } from './token';
 
@@ -16,4 +16,12 @@ export function isUnitWord(token: Token | undefined): boolean {
 /** Returns whether `token` can be the noun that a number from 5 up counts: "desať vriec". */
 export function canBeGenitivePlural(token: Token | undefined): boolean {
   return hasReading(token, ({ slots = [] }) => slots.includes('gen.pl'));
+}
+
+export function isStockUnitWord(token: Token | undefined): boolean {
+  return hasReading(token, ({ noun }) => noun?.unit !== undefined);
+}
+
+export function isCountedMaterialWord(token: Token | undefined): boolean {
+  return hasReading(token, ({ noun, slots = [] }) => isMaterial(noun) && slots.includes('gen.pl'));
 }

@@ -15,13 +15,13 @@ export const ADMINISTRATION: Vocabulary = {
       chyba < kix, blbina, hovadina, somarina, kokotina, pičovina, sprostosť, chybička; závada; škoda; pripomienka
       poriadok; výsledok; fotografia < fotka, fotečka; vec(kosť); vzor < mustra
       hluk < rachot, randál, kravál, rámus, bengál, virvar; prevádzka; dispozícia; cena; záver; fáza; zápcha
-      nehoda < havárka, ťukes; pokuta < flaster(stem=flastr stroj), pokutka; povolenie; zmluva; ponuka; požiadavka
+      nehoda < havárka, ťukes; pokuta < pokutka; povolenie; zmluva; ponuka; požiadavka
       súhlas; postup; stav; kvalita; pevnosť; tesnosť; rovinnosť < rovinatosť; dôvod; tlaková skúška < tlakovka
       elektrická energia; kolaudácia < kolaudačka
       práca [navyše] < viacpráca, navyšovka, vícepráce(ulica plural stem=víceprác), naviacpráca; revízna správa
       zákazka < kšeft, kšeftík, melouch
       nekvalitná práca < fušerina, odflák, prasačina, zlátanina, lajdáčina, sprasenina, paškvil
-      náročná práca < piplačka, babračka, babranica, makačka, drina, lopota, otročina, fuška; hádka < cirkus, haravara
+      náročná práca < piplačka, babračka, babranica, makačka, drina, lopota, otročina; hádka < haravara
       zápach < smrad; kolóna; havária; meškanie; projektová dokumentácia < projektovka; realizačný projekt < realizačka
       stavebné povolenie < stavebko; výkaz [výmer] < výkazka; vážny lístok = lístok < vážňák; cenová ponuka < cenovka
       rozpočet(stem=rozpočt); harmonogram; doklad; certifikát; atest; záruka; norma; návrh; dodatok; výhrada; námietka

@@ -9,7 +9,7 @@ export const EQUIPMENT: Vocabulary = {
       debniaca doska(unstocked) = debniaci dielec(unstocked) < šalovacia doska, doka, šaltabuľa, šalovacia tabuľa,
         šalovací dielec, dokadoska, dokaplatňa, dokovka, trojvrstvovka
       lešenie(unstocked) < lešeňo, haki(indeclinable mesto), lešení(indeclinable mesto), lešeníčko, rúštovanie, hakina
-      stojka(unstocked) < štajfa, štica, stojina, štempel(stem=štempl stroj), štender(stem=štendr stroj)
+      stojka(unstocked) < štajfa, štica, štempel(stem=štempl stroj), štender(stem=štendr stroj)
       podpera(unstocked) < šprajc, šprajcna
       sutina(unstocked) < suť, sutiny(žena plural), rumovisko, sajrajt, sutinka, suťka
       odpad(unstocked) < bordel, haraburdie, harabura, haraburda, hnus, svinstvo
@@ -18,7 +18,7 @@ export const EQUIPMENT: Vocabulary = {
       materiál(unstocked) < matroš, matroško; tovar(unstocked)
       náradie(unstocked) < vercajg, vercajk, vercajch, nářadí(indeclinable mesto), cajk, verkcajg, vercajh,
         fidlátka(mesto plural nom.pl=fidlátka)
-      fúrik(portion) < táčky(žena plural), kolečko, tragač, japonka, fúrek(stem=fúrk), kotúčka, táčka
+      fúrik(portion) < táčky(žena plural), kolečko, tragač, japonka, fúrek(stem=fúrk), táčka
       lopata(portion) < šaufľa, šufľa; naberačka; krompáč < krampáč, kramp; kladivo < kladivko, hamer
       rebrík < žebřík, drabina, lojtra, rebríček(stem=rebríčk); koza
       vodováha < vaserváha, vasrváha, vasrvága, vaservága, vodovážka; hladidlo < rajbák, hladítko, hladidielko; valček
@@ -32,7 +32,7 @@ export const EQUIPMENT: Vocabulary = {
       kliešte(ulica plural gen.pl=klieští) < sikovky(žena plural), kombinačky(žena plural), štikačky(žena plural),
         cvikačky(žena plural), armováky(plural stem=armovák dub)
       sekáč < majzlík, majzel(stem=majzl stroj), špicák, oškrt; špachtľa < špachtlička; škrabka; kefa
-      špongia < špongička, houba; handra < handrička, hadra; pištoľ(dlaň) < pištolka; pásmo
+      špongia < špongička; handra < handrička, hadra; pištoľ(dlaň) < pištolka; pásmo
       nivelačný prístroj = prístroj < nivelačák
       predlžovací kábel < predlžovačka, predlžka, predlžovák, predlžovka, prodlužka, prodlužovačka; lano; reťaz(dlaň)
       motor; koleso; pneumatika; ložisko < lager(stem=lagr stroj); okuliare(stroj plural stem=okuliar)
@@ -57,7 +57,7 @@ export const EQUIPMENT: Vocabulary = {
       drôtená kefa < drôtenka, drôťák, drôtená kartáč, kartáč, drátenka; bočnica < sajtňa, sajtna; račňa
       vidlicový kľúč < vidličák; nastaviteľný kľúč; gumové kladivo < gumová palica; plynová fľaša < plynová bomba
       sito < prehadzovačka, riečica, katra; motyka; vidly(žena plural gen.pl=vidiel); ihlový valček < ježkový valček
-      sadza(ulica unstocked gen.pl=sadzí)
+      sadza(ulica unstocked gen.pl=sadzí); deka; taška; vrtuľník
     `,
   },
 };

@@ -6,7 +6,7 @@ export const HANDLING_VERBS: Vocabulary = {
     handle: `
       pracovať < makať, fachčiť, hákovať, hrdlačiť, robkať, otročiť, lopotiť, drhať, hrdlovať, pracuvať, rachať, fakčiť
       čakať < čekať, vyčkávať, kvasiť, dřepieť, čučať; počkať < počekať; pomáhať; volať
-      zavolať < brnknúť, cinknúť, zabrnkať, drnknúť; privolať; telefonovať
+      zavolať < brnknúť, zabrnkať, drnknúť; privolať; telefonovať
       povedať < zahlásiť, povedzieť, povraviť, pohutoriť; hovoriť < hutoriť, hvarieť, vravieť, říkať, kecať, rečniť
       oznámiť; nahlásiť; hlásiť; upozorniť; vytknúť < vynadať, vyhubovať; písať; zapísať; podpísať
       dohodnúť < domluviť, dohutoriť, dokecať; riešiť; vyriešiť < poriešiť; rozhodnúť; povoliť
@@ -20,7 +20,7 @@ export const HANDLING_VERBS: Vocabulary = {
         prelustrovať, očeknúť, okontrolovať
       skúšať; vyskúšať; odskúšať; otestovať; preveriť; merať; zmerať; zamerať; vymerať; odmerať; označiť; vyznačiť
       odfotografovať < nafotiť, odfotiť, pofotiť, vyfotiť, sfotiť; fotografovať < fotiť; odovzdať; prebrať; preberať
-      upratať < spratať, uklidiť, poriadiť, popratať, pokliziť, poodpratať; upratovať < uklízať
+      upratať < spratať, uklidiť, popratať, pokliziť, poodpratať; upratovať < uklízať
       čistiť < pucovať, krtkovať
       vyčistiť < vypucovať, opucovať, vyšúrovať, vyglancovať, vyriadiť, prepucovať, popucovať, dopucovať; očistiť
       umyť < ovapkovať, vyvapkovať, owapkovať, vywapkovať, opláknuť; umývať < vapkovať, wapkovať; zamiesť; zametať
@@ -29,10 +29,10 @@ export const HANDLING_VERBS: Vocabulary = {
       vyniesť < vyteperiť, vytrepať, vyvláčiť, vyterigať, vyvliecť, vyredikať; vynášať
       preniesť < preteperiť, prevláčiť, pretrepať, preterigať, prenosiť; prenášať
       presunúť < prešupnúť, prešuchnúť, šiftnúť; presúvať
-      posunúť < cuknúť, šuchnúť, pošupnúť, šoupnúť, pošuchnúť, odcuknúť; premiestniť; preložiť; voziť
+      posunúť < cuknúť, šuchnúť, pošupnúť, šoupnúť, pošuchnúť, odcuknúť; premiestniť; preložiť; voziť < fúrikovať
       rozviezť < rozvoziť; previezť; dvíhať; zdvihnúť; vytiahnuť; podávať; skladať
       uskladniť < zaštósovať, naštósovať, naštosovať, poštosovať; schovať; naložiť; nakladať; naplniť; otvoriť; zatvoriť
-      zavrieť; uzavrieť; zamknúť; zapnúť; vypnúť; naštartovať < nakopnúť; zastaviť < stopnúť, zastopovať; prerušiť
+      zavrieť; uzavrieť; zamknúť; zapnúť; vypnúť; naštartovať; zastaviť < stopnúť, zastopovať; prerušiť
       ukončiť
       pokaziť < posrať, dodrbať, dojebať, pokašľať, zbabrať, dosrať, odfláknuť, sfušovať, spackať, skurviť, zmrviť,
         zvorať, skaziť, zvrzať, zmršiť, pobabrať, dobabrať, dokašľať, pokakať, spartačiť, sprasiť, odflákať, odfušovať,
@@ -42,7 +42,7 @@ export const HANDLING_VERBS: Vocabulary = {
       rozbiť < roztrieskať, rozfláknuť, rozšľahať, rozdrbnúť, rozjebnúť, rozšvacnúť, rozmašírovať; zlomiť; pretrhnúť
       preseknúť < prefiknúť, prešmiknúť, precviknúť; prevŕtať; porezať; poraniť; zraniť
       udrieť < buchnúť, tresnúť, drbnúť, jebnúť, majznúť, ovaliť, švacnúť, praštiť, ťafnúť, ťuknúť, drcnúť
-      ukradnúť < šlohnúť, čmajznúť, ukoristiť, čórnuť, čorknúť, uchmatnúť, zlohnúť, ufúknuť, štípnuť, fajznúť,
+      ukradnúť < šlohnúť, čmajznúť, ukoristiť, čórnuť, čorknúť, uchmatnúť, zlohnúť, fajznúť,
         pokradnúť, ukrasť
       stratiť; nechať; vziať; zobrať; brať; požičať; prenajať; prejsť; prebehnúť; sušiť; vetrať; kúriť; polievať; kropiť
       navlhčiť; triediť
@@ -57,20 +57,20 @@ export const HANDLING_VERBS: Vocabulary = {
       vyhladiť < vyhelikoptérovať, vyrajbať, zarajbať, prerajbať; zahladiť; utiahnuť < zašponovať, došponovať; doťahovať
       napnúť < našponovať, vyšponovať; vycentrovať; vyvážiť; regulovať
       sprevádzkovať < rozchodiť, rozbehať, spojazdniť, rozhýbať; odhrnúť; hrabať; kosiť; orezať; prepichnúť; preraziť
-      prerezať; testovať; overiť < zichrovať; navštíviť; obhliadnuť; zatvárať; otvárať; zamykať; odomknúť; potrhať
+      prerezať; testovať; overiť; navštíviť; obhliadnuť; zatvárať; otvárať; zamykať; odomknúť; potrhať
       polámať; pokriviť; prehnúť; preliačiť; odrieť; škrtnúť; zachytiť; zavadiť; prekopnúť; prepáliť; vyzdvihnúť
       zdvíhať; vyťahovať; prevážať; prekladať; posúvať; odsunúť; nanosiť; roznosiť; roznášať; vytriediť
       vyfúknuť; vysušiť; vysúšať; temperovať; schladiť; vyhovárať; ospravedlniť; ozvať; oznamovať; upozorňovať
       vysvetliť < polopatovať; vysvetľovať; spresniť; dohadovať; dohovoriť; rokovať; prezrieť; prehliadnuť; posúdiť
       zhodnotiť; zisťovať; premeriavať; zameriavať; vymeriavať; označovať; zaznamenať; zaevidovať
       zaplatiť < zacálovať, vycálovať; vyfakturovať; zdržať < zbrzdiť, pribrzdiť; zdržiavať < brzdiť; blokovať; uvoľniť
-      sprístupniť; vyslobodiť; pomýliť < popliesť, dopliesť, zblbnúť; zameniť
+      sprístupniť; vyslobodiť; pomýliť < popliesť, dopliesť; zameniť
       kritizovať < frflať, pindať, hundrať, šomrať, remcať, nadávať, brblať, pičovať, mrmlať, reptať, buzerovať,
         papuľovať, ondiť, hromžiť, držkovať, sekírovať, hrešiť
       pokarhať < zjebať, zdrbať, sprdnúť, zprdnúť, zdupať, spucovať, zjazdiť, vyhrešiť, zhrešiť, zdrbnúť, pojebať; točiť
       striedať; spôsobovať; obísť; zbaliť < spakovať, zapakovať; baliť < pakovať; drhnúť; zatelefonovať; zvolať; vyčítať
       vytýkať; skritizovať; napomenúť; prediskutovať; prekontrolovať; pretlačiť < prepchať, predžgať; pozastaviť
-      zničiť < odrovnať, oddrbať, odjebať, odkrágľovať, odvariť; vykradnúť; kradnúť; vlámať; zašpiniť; zablatiť
+      zničiť < oddrbať, odjebať, odkrágľovať; vykradnúť; kradnúť; vlámať; zašpiniť; zablatiť
       zaprášiť; prášiť; zdržovať; nahnevať < nasrať, naštvať, nakrknúť, namrzieť; rozčúliť; uznať; zaškoliť; školiť
       inštruovať; oboznámiť; kontaktovať; odpovedať; opýtať; spýtať; odkázať; uviesť; konštatovať; skonštatovať
       vyjadriť; pripomenúť; spomenúť; ohlásiť; odhlásiť; prihlásiť; avizovať; odovzdávať; podpisovať; zapisovať
@@ -100,20 +100,22 @@ export const HANDLING_VERBS: Vocabulary = {
       odmaskovať; vyvrátiť; dopichovať; predpokladať; ustaviť; pridvihnúť; hlučiť; otryskať; tryskať; udeliť; kývať
       počmárať; posprejovať; dobehnúť; priseknúť; prevariť; vytočiť; hriať; roztlačiť; zraziť; podrezať; podrezávať
       viezť; triasť; utriasť; piecť; počuť; búchať; oplatiť; blížiť; uvidieť; poskytovať; poskytnúť; odstrčiť; postrčiť
-      zmeškať < prešvihnúť; pohmoždiť; sklamať < vypiecť, ojebať, oblafnúť, vybabrať; napáliť; zrúbať
+      zmeškať < prešvihnúť; pohmoždiť; sklamať < vypiecť, ojebať, oblafnúť, vybabrať; napáliť; zrúbať; nakopnúť
+      sfúknuť < ufúknuť; štipnúť < štípnuť; zarúbať
     `,
     remove: `
       odstrániť < oddělať, odšupnúť, odkydať; odstraňovať < sundávať
       odviezť < odšikovať, odteperiť, odvláčiť, odfurmaniť, odvoziť, poodvážať, odtransportovať; odvážať
-      vyviezť < vyvoziť, povyvážať, vyfúrikovať, odfúrikovať; vyvážať < fúrikovať; odniesť
-      vyhodiť < vyšmariť, vyfláknuť, vydrbať, vyjebať, vyšupnúť, vykopnúť, vyšľahnúť, vymrsknúť; vyhadzovať; vyhádzať
+      vyviezť < vyvoziť, povyvážať, vyfúrikovať, odfúrikovať; vyvážať; odniesť
+      vyhodiť < vyšmariť, vyfláknuť, vydrbať, vyjebať, vyšupnúť, vyšľahnúť, vymrsknúť; vyhadzovať; vyhádzať
       vrátiť; zlikvidovať; vypratať < vykuchať, vyklidiť, vykliziť; vynosiť; odlepiť; zoťať
-      otĺcť < omlátiť, oklepať, opikovať; zosekať; odsekať < odmajzľovať, odštemovať, odpikovať, odzbíjať; vyvaliť
+      otĺcť < omlátiť, opikovať; zosekať; odsekať < odmajzľovať, odštemovať, odpikovať, odzbíjať; vyvaliť
       vypáčiť < vypajsrovať, vypajcrovať, odpajsrovať; rozbúrať; prebúrať; vyškrabať; vyťažiť; odpratať; vracať; zvliecť
       zhádzať; pozhadzovať; postŕhať; postrhávať; povytrhávať; povyhadzovať; odtŕhať; odlamovať; vylamovať; vylomiť
       vytĺcť; rozdrviť; podrviť; pomlieť; rozsekať; rozpáliť; zoškriabať; oškriabať; odškrabať; vyškrabnúť; vyškriabať
       odfrézovať; sfrézovať; zfrézovať; odbrúsiť; odsať; odsávať; zmiesť; zmetať; odhádzať; vyklčovať; vypíliť; orezávať
       vyhrabnúť; vyhrabávať; vyprázdniť; likvidovať; recyklovať; zošrotovať; odinštalovať; odpájať; odnášať
+      vykopnúť; oklepať
     `,
   },
 };

@@ -23,22 +23,22 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
       namrznúť; rozfúkať; rozvidnieť; pražiť; zmrákať
     `,
     personal: `
-      zísť; zliezť; vyliezť; liezť; bežať < fičať, rachotiť; jazdiť; chodiť
+      zísť; zliezť; vyliezť; liezť; bežať < rachotiť; jazdiť; chodiť
       spadnúť < zletieť, žuchnúť, zhučať, zgúľať, zrachotiť, čľupnúť, zahučať, sletieť, zjebnúť; stúpiť; sedieť
       meškať < meškávať; trvať; tiecť < cícerkovať, crčať, čurať, cvrkať, cícerať; zatiecť; zatekať; vytiecť
       kvapkať < kapkať; prasknúť < rupnúť, rachnúť, lupnúť; vypadnúť; schnúť; vyschnúť; zaschnúť; uschnúť; tvrdnúť
       zatvrdnúť; vytvrdnúť; tuhnúť; zamrznúť; zmoknúť; fungovať < fachať, fungľovať, frčať
       vyhovovať < pasovať, štimovať, štymovať; vyhovieť; súhlasiť; stať; prebiehať; presvitať
-      zlyhať < zdochnúť, skapať, kľaknúť, kiksnúť, zgegnúť, odkväcnúť, zhebnúť, dodýchať, zakapať, zdychnúť, zdechnúť,
-        chcípnuť, zgebnúť, odpochodovať, vykapať, kikznúť, skolabovať, zaštrajkovať, dobrnkať, skapnúť, pokapať
+      zlyhať < zdochnúť, skapať, kiksnúť, zgegnúť, odkväcnúť, zhebnúť, dodýchať, zakapať, zdychnúť, zdechnúť,
+        chcípnuť, zgebnúť, odpochodovať, vykapať, kikznúť, dobrnkať, skapnúť, pokapať
       zhorieť; zapadnúť; ochorieť < zamarodiť, zmarodieť; odpadnúť; vzniknúť; nastať; zmiznúť; obedovať; utiecť; hroziť
-      pomôcť; odchádzať; pribudnúť; pretekať; presakovať < slziť; sadnúť; praskať; popraskať; opadať; stuhnúť; zatuhnúť
+      pomôcť; odchádzať; pribudnúť; pretekať; presakovať; sadnúť; praskať; popraskať; opadať; stuhnúť; zatuhnúť
       vyzerať; odbehnúť; skočiť; šliapnuť; hučať; vrčať; držať; zavadzať; prekážať; drieť; dunieť; vŕzgať; podtiecť
       pretiecť; natiecť; stiecť; unikať; vlhnúť; navlhnúť; premoknúť; premrznúť; rozmrznúť; preschnúť; zavädnúť; zrieť
       vyzrieť; hrdzavieť; plesnivieť; klesnúť; klesať; stúpať; trčať; visieť; odstávať; opadávať; odpadávať; parkovať
       zaparkovať; uviaznuť; cúvať; nacúvať; vbehnúť; vliezť; preliezť; štartovať; vyhorieť; skratovať; krvácať; bolieť
       opuchnúť; zakopnúť; omdlieť; oddychovať < leňošiť, vylihovať; rátať; páčiť; protestovať; reagovať; dohliadať
-      asistovať; zlyhávať < blbnúť, haprovať, štrajkovať, hapkať, zdochýnať, kapať, kiksovať, trucovať, zlobiť, kuckať
+      asistovať; zlyhávať < haprovať, hapkať, zdochýnať, kiksovať, trucovať, zlobiť, kuckať
       horieť; puknúť; lietať; uletieť; zdať; hnevať; ponáhľať < fofrovať; vletieť; dopadnúť; poblúdiť; zablúdiť; ujsť
       zájsť; zbehnúť; vybehnúť; zabehnúť; vysychať; spať; vystreknúť < frknúť, fŕknuť; hniezdiť; vážiť
       zapáchať < smrdieť, páchnuť; zaháľať < flákať, ulievať, zevlovať, lelkovať, okúňať, flinkať
@@ -54,6 +54,7 @@ export const INTRANSITIVE_VERBS: Vocabulary = {
       namietať; pochybovať; veriť; dúfať; obávať; kričať < vrieskať, ziapať, hulákať, jačať; hádať; pohádať; vadiť
       fajčiť; raňajkovať; desiatovať; naobedovať; postávať; zúčastniť; postarať; snažiť
       trápiť < morduvať, mordovať, babrať, piplať, srať, pachtiť, šuľať; kolidovať; svrbieť; báť; odletovať; poletovať
+      kľaknúť; skolabovať; štrajkovať; blbnúť; slziť
     `,
   },
 };

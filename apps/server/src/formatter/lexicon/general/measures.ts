@@ -9,7 +9,7 @@ export const MEASURES: Vocabulary = {
       milimeter(symbol=mm stem=milimetr stroj) < mm(indeclinable), milák, milimetrík
       kilometer(symbol=km stem=kilometr stroj) < km(indeclinable); stupeň(stem=stupň); °C(indeclinable); bar; percento
       euro(gen.pl=eur) < euráč; ampér; volt; kilowatt; col; megapascal(gen.sg=megapascala loc.sg=megapascali); ohm; watt
-      gram; atmosféra; hektár(stroj); kilovolt; decibel; kilonewton
+      gram; atmosféra; hektár(stroj); kilovolt; decibel; kilonewton; cent
       mililiter(symbol=ml stem=mililitr stroj) < ml(indeclinable)
     `,
     time: `
@@ -61,7 +61,7 @@ export const MEASURES: Vocabulary = {
       demolácia; likvidácia; sanácia; injektáž; vysprávka; výstavba; odstávka; uzávierka; výluka
       preberanie < preberačka, přejímka; odovzdanie < odovzdávka, odovzdávačka, předávka; meranie; návšteva; žiadosť
       pokyn; nález; výber(gen.sg=výberu loc.sg=výbere); poloha; smer(gen.sg=smeru loc.sg=smere); posudok; odchod; výjazd
-      koruna; úpätie; hrsť(portion); šarža; prerábka
+      koruna; úpätie; hrsť(portion); šarža; prerábka; pár(dub portion gen.sg=páru loc.sg=páre)
     `,
   },
 };

@@ -13,7 +13,7 @@ export const MODAL_VERBS: Vocabulary = {
       musieť; môcť; smieť; vedieť
     `,
     phase: `
-      začať < započať, odštartovať; začínať; skončiť < dofajrontovať, zafajrontovať; končiť < fajrontovať; prestať
+      začať < započať; začínať; skončiť < dofajrontovať, zafajrontovať; končiť < fajrontovať; prestať
       stihnúť; stíhať; podariť; pokračovať < pokračuvať; skúsiť < zkusiť, sprobovať, oprobovať; zvládnuť; zvládať
       prestávať
     `,
@@ -22,7 +22,7 @@ export const MODAL_VERBS: Vocabulary = {
       žiadať; nariadiť < kázať; prikázať; sľúbiť; navrhnúť; odporučiť < doporučiť; vybrať; vyberať
       zabezpečiť < zohnať, splašiť, zmanažovať, zaobstarať, obstarať, vybrnkať, vybehať, ošéfovať, zošéfovať, sehnať,
         poshánieť
-      vybaviť; zháňať; očakávať; rezervovať < buknúť, zabukovať, bukovať; zrušiť < odpískať, zarúbať; odložiť
+      vybaviť; zháňať; očakávať; rezervovať < buknúť, zabukovať, bukovať; zrušiť < odpískať; odložiť
       zabudnúť < zapomenúť, pozabudnúť; reklamovať; odmietnuť; preobjednať; odvolať; stornovať; vypýtať; prisľúbiť
       urgovať < naháňať, uháňať; zvažovať; hodlať; odkladať; vynechať; želať; naplánovať; požiadať; poprosiť; zjednať
       zajednať; dojednať; zvoliť; prosiť; sľubovať; odporúčať < doporučovať; vyradiť; vyžadovať; navrhovať; odrieknuť

@@ -33,7 +33,7 @@ export const PEOPLE: Vocabulary = {
       bezpečnostný technik < bezpečák, bozpák, bozpéčkar, bezpečnosťák, bozépák; revízny technik < revizák; technik
       koordinátor; inšpektor; kontrolór; starosta; policajt < fízel(stem=fízl), poliš, policajtík, benga, žandár; hasič
       lekár < felčiar; doktor; záchranár; mechanik; servisný technik < servisák; brigádnik < brigoš
-      učeň(stem=učň) < učňák, učedník; majster(stem=majstr) < parťák, majstrík, polír, predák
+      učeň(stem=učň) < učňák, učedník; majster(stem=majstr) < majstrík, polír, predák
       šéf(nom.pl=šéfovia) < šéfko(stem=šéfk), boss; kolega(nom.pl=kolegovia); sused(nom.pl=susedia); suseda(žena)
       zlodej; archeológ; pamiatkar; pani(žena indeclinable); pán; inžinier; inžinierka; nájomník; skladník; strážnik
       stavbyvedúci(gen.sg=stavbyvedúceho acc.sg=stavbyvedúceho dat.sg=stavbyvedúcemu loc.sg=stavbyvedúcom
@@ -67,7 +67,7 @@ export const PEOPLE: Vocabulary = {
     organization: `
       firma < firmička; polícia; inšpekcia; úrad; obec(dlaň stem=obc)
       čata < partia, parta, partička, banda, grupa, mančaft; záchranná služba = sanitka < záchranka
-      betonáreň(stem=betonárň) < betonárka, betonárna, betónka; vodáreň(stem=vodárň); elektráreň(stem=elektrárň)
+      betonáreň(stem=betonárň) < betonárka, betonárna; vodáreň(stem=vodárň); elektráreň(stem=elektrárň)
       plynáreň(stem=plynárň); stavebniny(žena plural); veľkoobchod < veľkáč; servis; požičovňa < půjčovna; lom
       štrkovňa < štrkáreň(stem=štrkárň), štrkovka; veľkosklad; obaľovňa < obaľovačka; tehelňa
       pieskovňa < pieskáreň(stem=pieskárň); kameňolom; výrobca(hrdina); družstvo; železiarstvo(gen.pl=železiarstiev)

@@ -7,7 +7,8 @@ export const STRUCTURES: Vocabulary = {
       stena < zeď(kosť stem=zď), stenka, stienka, sciana; múr(gen.sg=múru); múrik < zídka, múrček(stem=múrčk)
       murivo < zdivo; priečka < příčka, priečočka; strop < plafón; podlaha; strecha(building) < dach, striecha; fasáda
       štít; atika; komín(gen.sg=komína); krov < krovík; vikier < vikýř; hrebeň
-      úžľabie < úžlabina, úžlabí(indeclinable mesto); nárožie; rímsa; základ < fundament, základík; pás; základový pás
+      úžľabie < úžlabina, úžlabí(indeclinable mesto); nárožie; rímsa; základ < fundament, základík, základovka
+      pás; základový pás
       pätka; pilóta; pilier; stĺp < slup, sloup; veniec(stem=venc) < věnec(stem=věnc), venček(stem=venčk)
       prievlak < průvlak; podmurovka; sokel < cokel(stem=cokl stroj), coklík, cokl(stroj), sokl(stroj); podhľad
       predstena; betónová doska = doska, základová doska, stropná doska < deka; ostenie < špaleta, špaletka; nadpražie
@@ -44,7 +45,7 @@ export const STRUCTURES: Vocabulary = {
       hrubá stavba; základová škára; výťahová šachta < výťahovka
       anglický dvorec < anglický dvorček(stem=dvorčk), angličák; obvodový múr(gen.sg=múru) < obvoďák
       nosný múr(gen.sg=múru); medzibytová stena < medzibytovka; deliaca stena < deliačka; pracovná škára < pracovka
-      kondenzát < kondenz
+      kondenzát < kondenz; jadro
     `,
   },
 };

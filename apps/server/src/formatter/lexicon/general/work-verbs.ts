@@ -4,11 +4,11 @@ import type { Vocabulary } from '../vocabulary';
 export const WORK_VERBS: Vocabulary = {
   verbs: {
     deliver: `
-      doviezť < dovláčiť, došikovať, dohodiť, doteperiť, dofurmaniť, dotransportovať, privláčiť; priviezť; dodať
+      doviezť < dovláčiť, došikovať, doteperiť, dofurmaniť, dotransportovať, privláčiť; priviezť; dodať
       doniesť; priniesť; dovážať; privážať; dodávať; doručiť; naviezť; navoziť; kúpiť < kupiť, koupiť; dokúpiť; nakúpiť
       prikúpiť; dostať < obdržať; prevziať < vyfasovať, nafasovať, fasovať; naskladniť; zložiť; vyložiť; vykladať
       pristaviť; dopraviť; poslať; vyklopiť < vykiprovať, vykipovať, vykipnúť, skipovať, kipnúť; navážať; zakúpiť
-      doposlať; podovážať; zaslať; prijať; dovoziť; nakupovať; kupovať
+      doposlať; podovážať; zaslať; prijať; dovoziť; nakupovať; kupovať; dohodiť
     `,
     consume: `
       spotrebovať < minúť, zožrať, pomíňať, zhltnúť, zhltať, vypiť, spapať, vycucnúť, zbaštiť, zblajznúť, zlupnúť,
@@ -21,7 +21,7 @@ export const WORK_VERBS: Vocabulary = {
       dať < šupnúť, capnúť, plesnúť, bachnúť, ťapnúť, strčiť, prdnúť, šľahnúť, fláknuť, vraziť, narvať, nadrbať,
         šmariť, švihnúť, mrsknúť, prásknuť, pleštiť, šustnúť, šibnúť, mrdnúť, plácnuť, nabuchnúť, nabúchať, nadrbnúť,
         najebať, najebnúť, nafláknuť, naflákať, nacapnúť, našupnúť, našupať, naplesnúť, naplieskať, napráskať,
-        našvihať, našľahať, naťapať, nahňahňať, natrieskať, namlátiť, nacpať, napratať, naprať, nadžgať, nastrkať,
+        našvihať, našľahať, naťapať, nahňahňať, natrieskať, namlátiť, nacpať, napratať, nadžgať, nastrkať,
         nastrčiť, vopchať, vdžgať, vrvať, vpáliť, zašupnúť, pricapiť, pricapnúť, priplesnúť, priplácnuť, prifláknuť,
         pridrbať, pridrbnúť, prijebať, pribuchnúť, capiť, naládovať, nafrkať, nafrcať, nakydať, nakydnúť, kydnúť,
         napchať
@@ -76,7 +76,7 @@ export const WORK_VERBS: Vocabulary = {
     `,
     process: `
       robiť < dělať, delať, porábať, kutiť, majstrovať, bastliť
-      spraviť < zrobiť, udělať, udelať, sfúknuť, zmáknuť, spáchať, spichnúť, zosmoliť, zbastliť, odmakať, vystrúhať,
+      spraviť < zrobiť, udělať, udelať, zmáknuť, spáchať, spichnúť, zosmoliť, zbastliť, odmakať, vystrúhať,
         zrichtovať
       urobiť; porobiť
       dokončiť < dorobiť, doklepnúť, dodělať, dodelať, dobúchať, domastiť, doťuknúť, doklepať, dofinišovať,

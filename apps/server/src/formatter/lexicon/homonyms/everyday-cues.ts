@@ -18,6 +18,7 @@ const FROG_ROOTS = splitWords('nasl nasiel chyti vylovi skak skoci kvak sedel zi
 const REPAIR_ROOTS = splitWords('prask upcha zasek zadrel poruch oprav vymen');
 const MOTION_ROOTS = splitWords('skocil siel sli behol');
 const OUTAGE_ROOTS = splitWords('vypad vypl vypn nesl nebol nemal nemam nejde odstav odpoj pripoj pustil bez');
+const STRUCTURAL_CORE_ROOTS = splitWords('betonov murov vrtal debn salov armov vytahov schodiskov');
 const MIXED_NOUN_STARTS = splitWords('farieb odtien dvoch piesku cementu strku');
 const LEADING_GENITIVE_ADJECTIVE = /^\w+(?:ej|ych|eho) /;
 
@@ -96,8 +97,10 @@ export function isElectricity(context: WordContext): boolean {
   );
 }
 
-/** "staré železo sme odviezli do zberu" */
+/** "staré železo sme odviezli do zberu", unlike "doviezli 2 tony železa a odviezli suť" */
 export function isScrapIron(context: WordContext): boolean {
+  if (hasRootBefore(context, ['doviez', 'priviez', 'dodal'], 4)) return false;
+
   const isDiscarded = hasNearbyRoot(context, ['zber', 'srot', 'tried', 'odviez', 'odvez', 'odviz', 'odvz', 'hrdz']);
   return isDiscarded || FORM_OF_OLD.test(getPreviousWord(context));
 }
@@ -113,6 +116,16 @@ export function isWaste(context: WordContext): boolean {
 /** "vybúrali sme umakartové jadro" */
 export function isBathroomUnit(context: WordContext): boolean {
   return hasNearbyRoot(context, ['umakart', 'panelak', 'bura', 'rozobr']) || listWordsAfter(context, 2).includes('von');
+}
+
+/** "betónovali sme jadro", "výťahové jadro" */
+export function isStructuralCore(context: WordContext): boolean {
+  return hasRootBefore(context, STRUCTURAL_CORE_ROOTS, 2);
+}
+
+/** "betón sme prikryli dekou" */
+export function isBlanket(context: WordContext): boolean {
+  return ['dekou', 'dekami'].includes(context.key) && hasRootBefore(context, ['kry'], 4);
 }
 
 /** "zmes z obaľovačky", "obaľovačka nefunguje" */

@@ -3,6 +3,7 @@ import type { WordContext } from '../word-context';
 import {
   isAsphaltPlant,
   isBathroomUnit,
+  isBlanket,
   isBuildingBlock,
   isElectricity,
   isFrog,
@@ -12,6 +13,7 @@ import {
   isSawmill,
   isScrapIron,
   isStorageBox,
+  isStructuralCore,
   isWaste,
 } from './everyday-cues';
 import { isDemolitionHammer, isHoist, isLoaderCrane, isPlateCompactor, isSludgePump, isVan } from './machine-cues';
@@ -21,8 +23,8 @@ import {
   isBoard,
   isCirculationPump,
   isCoat,
-  isFlexibleAdhesive,
   isGrout,
+  isMeasuredInBags,
   isMountedBox,
   isPackage,
   isTestCube,
@@ -39,6 +41,14 @@ export interface HomonymSense {
   hasCue?: (context: WordContext) => boolean;
 }
 
+const DEWATERING_ROOTS = ['cerpal', 'cerpat', 'studn', 'zatop'];
+const INJURY_ROOTS = ['ranil', 'zranen', 'uraz', 'zlomil', 'porezal', 'popalil', 'pricvik', 'obviaz', 'v sadre'];
+
+const SUBMERSIBLE_SENSES: HomonymSense[] = [
+  { term: 'čerpadlo', nearbyRoots: DEWATERING_ROOTS },
+  { term: 'ponorný vibrátor' },
+];
+
 const BOX_SENSES: HomonymSense[] = [
   { term: 'elektroinštalačná krabica', hasCue: isMountedBox },
   { term: 'balenie', hasCue: isPackage },
@@ -48,10 +58,20 @@ const BOX_SENSES: HomonymSense[] = [
 ];
 
 const SENSES_BY_WORD: Record<string, HomonymSense[]> = {
+  armatúra: [
+    { term: 'armatúra', nearbyRoots: ['vodovod', 'vodomer', 'kotol', 'kotl', 'potrub', 'ventil', 'kuren'] },
+    { term: 'betonárska výstuž' },
+  ],
   blok: [{ term: 'blok', hasCue: isBuildingBlock }, { term: 'tvárnica' }],
   bordel: [{ term: 'odpad', hasCue: isWaste }, { term: 'neporiadok' }],
   búračka: [{ term: 'búracie kladivo', hasCue: ({ key }) => key.endsWith('ou') }, { term: 'búracie práce' }],
-  čerpadlo: [{ term: 'obehové čerpadlo', hasCue: isCirculationPump }, { term: 'čerpadlo' }],
+  cent: [{ term: 'cent', nearbyRoots: ['eur', 'platil', 'drah', 'lacn'] }, { term: 'centimeter' }],
+  čerpadlo: [
+    { term: 'čerpadlo', nearbyRoots: DEWATERING_ROOTS },
+    { term: 'obehové čerpadlo', hasCue: isCirculationPump },
+    { term: 'čerpadlo' },
+  ],
+  deka: [{ term: 'deka', hasCue: isBlanket }, { term: 'betónová doska' }],
   dodávka: [{ term: 'dodávkové vozidlo', hasCue: isVan }, { term: 'dodávka' }],
   doska: [
     { term: 'vibračná doska', hasCue: isPlateCompactor },
@@ -59,12 +79,17 @@ const SENSES_BY_WORD: Record<string, HomonymSense[]> = {
     { term: 'betónová doska' },
   ],
   elektrika: [{ term: 'elektrina', hasCue: isElectricity }, { term: 'elektroinštalácia' }],
-  flexa: [{ term: 'flexibilné lepidlo', hasCue: isFlexibleAdhesive }, { term: 'uhlová brúska' }],
+  flexa: [{ term: 'flexibilné lepidlo', hasCue: isMeasuredInBags }, { term: 'uhlová brúska' }],
   fuga: [{ term: 'škárovacia hmota', hasCue: isGrout }, { term: 'škára' }],
   hruška: [{ term: 'hruška', hasCue: isPearTree }, { term: 'autodomiešavač' }],
   ihla: [{ term: 'ponorný vibrátor', nearbyRoots: ['beton', 'hutn', 'vibr', 'mix', 'lial'] }, { term: 'ihla' }],
-  jadro: [{ term: 'bytové jadro', hasCue: isBathroomUnit }, { term: 'jadrová omietka' }],
+  jadro: [
+    { term: 'bytové jadro', hasCue: isBathroomUnit },
+    { term: 'jadro', hasCue: isStructuralCore },
+    { term: 'jadrová omietka' },
+  ],
   jadrovka: [
+    { term: 'jadrová omietka', hasCue: isMeasuredInBags },
     { term: 'jadrová vŕtačka', nearbyRoots: ['vrt', 'prestup', 'otvor', 'dier'] },
     { term: 'jadrová omietka' },
   ],
@@ -76,31 +101,58 @@ const SENSES_BY_WORD: Record<string, HomonymSense[]> = {
   mix: [{ term: 'kombinácia', hasCue: isMixture }, { term: 'autodomiešavač' }],
   obaľovačka: [{ term: 'obaľovňa', hasCue: isAsphaltPlant }, { term: 'asfaltová zmes' }],
   pás: [{ term: 'asfaltový pás', hasCue: isAsphaltSheet }, { term: 'pás' }],
+  pásovina: [
+    { term: 'uzemňovací pás', nearbyRoots: ['zemn', 'zvod', 'zaklad', 'vykop', 'fezn'] },
+    { term: 'oceľová pásovina' },
+  ],
   pásovka: [{ term: 'pásová brúska', nearbyRoots: ['brus'] }, { term: 'pásová píla' }],
   píla: [{ term: 'píla', hasCue: isSawmill }, { term: 'elektrická píla' }],
+  ponorák: SUBMERSIBLE_SENSES,
+  ponorka: SUBMERSIBLE_SENSES,
   pumpa: [
     { term: 'čerpacia stanica', hasCue: isPetrolStation },
     { term: 'kalové čerpadlo', hasCue: isSludgePump },
     { term: 'čerpadlo na betón', nearbyRoots: ['beton', 'mix', 'hrusk', 'domiesav', 'kubik', 'liali'] },
     { term: 'čerpadlo' },
   ],
-  ruka: [{ term: 'hydraulická ruka', hasCue: isLoaderCrane }, { term: 'vrstva', hasCue: isCoat }, { term: 'ruka' }],
+  ruka: [
+    { term: 'ruka', nearbyRoots: INJURY_ROOTS },
+    { term: 'hydraulická ruka', hasCue: isLoaderCrane },
+    { term: 'vrstva', hasCue: isCoat },
+    { term: 'ruka' },
+  ],
+  sekačka: [{ term: 'kosačka', nearbyRoots: ['trav', 'kosil'] }, { term: 'búracie kladivo' }],
   sieťka: [
-    { term: 'sieť proti hmyzu', nearbyRoots: ['hmyz', 'okn', 'okien', 'komar'] },
+    { term: 'sieť proti hmyzu', nearbyRoots: ['hmyz', 'komar'] },
+    { term: 'sklotextilná mriežka', nearbyRoots: ['lepi', 'stierk', 'fasad', 'polystyr', 'spalet'] },
+    { term: 'sieť proti hmyzu', nearbyRoots: ['okn', 'okien'] },
     { term: 'sklotextilná mriežka' },
   ],
   šalovačka: [
     { term: 'debniaca tvárnica', hasCue: ({ key }) => hasSuffix(key, ['ky', 'iek', 'kami']) },
     { term: 'debnenie' },
   ],
+  taška: [{ term: 'taška', nearbyRoots: ['narad', 'vercaj', 'dokladm'] }, { term: 'škridla' }],
   teleskop: [
     { term: 'teleskopická kotva', nearbyRoots: ['kotv', 'foli', 'fatrafol'] },
     { term: 'teleskopický manipulátor' },
   ],
-  vložka: [{ term: 'komínová vložka', nearbyRoots: ['komin'] }, { term: 'stropná vložka' }],
+  vložka: [
+    { term: 'komínová vložka', nearbyRoots: ['komin'] },
+    { term: 'vložka zámku', nearbyRoots: ['dver', 'zamk', 'zamok', 'kluc'] },
+    { term: 'stropná vložka' },
+  ],
   voda: [{ term: 'rozvod vody', hasCue: isWaterPiping }, { term: 'voda' }],
+  vrtuľník: [
+    { term: 'hladička betónu', nearbyRoots: ['hlad', 'lest', 'beton', 'poter', 'podlah', 'vsyp'] },
+    { term: 'vrtuľník' },
+  ],
   výťah: [{ term: 'stavebný výťah', hasCue: isHoist }, { term: 'výťah' }],
   zakladačka: [{ term: 'zakladacia malta', hasCue: isBeddingMortar }, { term: 'zakladacia lišta' }],
+  základovka: [
+    { term: 'základ', nearbyRoots: ['betonov', 'lial', 'liat', 'debn', 'salov'] },
+    { term: 'základný náter' },
+  ],
   žaba: [{ term: 'žaba', hasCue: isFrog }, { term: 'vibračné ubíjadlo' }],
   žehlička: [
     { term: 'polyfúzna zváračka', nearbyRoots: ['zvar', 'rur', 'trubk', 'ppr', 'potrub', 'rozvod'] },

@@ -13,6 +13,7 @@ import {
 
 const COMPACTING_ROOTS = splitWords('hutn ubij ubil vibrov presl prebehl');
 const HOISTING_VERB_STARTS = splitWords('isiel bezal vozil vyvaz vyviez dvihal pokazil');
+const FAULTY_DELIVERY_ROOTS = splitWords('mesk chyba reklam');
 const FORM_OF_WATER = /\bvod[auy]\b/;
 
 /** "vodu ťahala pumpa" */
@@ -42,8 +43,9 @@ export function isLoaderCrane(context: WordContext): boolean {
   return (isVehicle && preposition === 's') || hasRootBefore(context, ['zloz', 'sklad', 'vyloz', 'vyklad'], 4);
 }
 
-/** "išli sme dodávkou", "dodávka doviezla lepidlo" */
+/** "išli sme dodávkou", "dodávka doviezla lepidlo", unlike "meškajú s dodávkou" and "v dodávke chýbali tehly" */
 export function isVan(context: WordContext): boolean {
+  if (hasRootBefore(context, FAULTY_DELIVERY_ROOTS, 3) || hasRootAfter(context, FAULTY_DELIVERY_ROOTS, 3)) return false;
   if (context.key === 'dodavkou' || followsWord(context, ['v', 'do'])) return true;
 
   const followsVerb = listWordsBefore(context, 3).some((word) =>

@@ -65,7 +65,7 @@ export function isCoat(context: WordContext): boolean {
 }
 
 /** "tri vrecia flexy" */
-export function isFlexibleAdhesive(context: WordContext): boolean {
+export function isMeasuredInBags(context: WordContext): boolean {
   return isMeasuredIn(context, BAG_ROOTS, 4);
 }
 
@@ -87,8 +87,9 @@ export function isBeddingMortar(context: WordContext): boolean {
   return /\brad/.test(getNearbyText(context)) || hasNearbyRoot(context, ['tehl', 'tvarnic', 'murov', ...BAG_ROOTS]);
 }
 
-/** "natavili sme pásy" */
+/** "natavili sme pásy", unlike "vyliali sme pásy a dali izoláciu" */
 export function isAsphaltSheet(context: WordContext): boolean {
+  if (hasRootBefore(context, ['lial', 'betonoval', 'kopal'], 2)) return false;
   return /ipa\b/.test(getNearbyText(context)) || hasNearbyRoot(context, ['natav', 'izol', 'horak', 'roliek', 'rolk']);
 }
 

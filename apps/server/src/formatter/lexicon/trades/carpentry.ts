@@ -31,7 +31,7 @@ export const CARPENTRY: Vocabulary = {
       bránka; KVH hranol < kávéháčko, kávéháčka, kvhčko, KVH-čko; lepený nosník; stropnica; hambálok; pásik
       nárožná krokva; väzný trám; škárovka; biodoska; sololit; drevoplastová doska < drevoplast; obkladová doska
       podlahová doska < dlážkovica; čelná doska; podkladový hranol; trámová papuča = papuča < botka; dierovaná páska
-      konvexný klinec; tesárska skrutka; sponka < sponečka; záves [brány]; petlica; plotová lata < plotovka
+      konvexný klinec; tesárska skrutka; sponka < sponečka; záves [brány]; petlica; plotová lata
       ostnatý drôt; napinák < šponák; tieniaca tkanina; podstupnica
       sklápacie schody(plural stem=schod dub) = podkrovné schody(plural stem=schod dub)
       červený smrek = smrekovec, sibírsky smrekovec; termodrevo; dielec(piece); vrcholová väznica; stredová väznica
@@ -71,10 +71,9 @@ export const CARPENTRY: Vocabulary = {
   },
   verbs: {
     install: `
-      pribiť < priklincovať, priťuknúť, priklepnúť; pribíjať < klincovať; nabiť; zatĺkať
+      pribiť < priklincovať, priťuknúť; pribíjať < klincovať; nabiť; zatĺkať
       skrutkovať < šróbovať, šraubovať, šroubovať, šrúbovať, šrobovať, vrutovať
-      priskrutkovať < prišróbovať, prišraubovať, prišroubovať, prišrúbovať, prišrobovať, privrutovať, prikrútiť,
-        pritočiť
+      priskrutkovať < prišróbovať, prišraubovať, prišroubovať, prišrúbovať, prišrobovať, privrutovať
       zmontovať; stĺkať; naskrutkovať < našróbovať, našraubovať, našroubovať
       zoskrutkovať < zošróbovať, zošraubovať, sešroubovať; sponkovať; nastreľovať; tĺcť; pritĺcť; natĺcť; stĺcť
       pozbíjať; osedlať

@@ -51,7 +51,7 @@ export const CONCRETE: Vocabulary = {
       vylamovacia výstuž < vylamovák; šmyková lišta; oceľové vlákno; príložka; kompozitná výstuž; oceľový stĺp
       oceľová platňa; pororošt; ťahokov; plochá oceľ < plocháč; stratené debnenie; prestupová pažnica; pivničný svetlík
       kotevný svorník; dištančný had; dištančná rúrka; zalievacia tvárnica; betónová tvárnica; výstužný kôš(stem=koš)
-      oceľový profil [U] < účko, účečko; tesniaci profil; bentonitový pásik; napučiavací pásik; napučiavacia páska
+      oceľový profil [U]; tesniaci profil; bentonitový pásik; napučiavací pásik; napučiavacia páska
       kotevný plech; kotevný kôš(stem=koš); spriahovací tŕň; šmykový tŕň; dilatačný tŕň; čakacia výstuž < čakačka
       prerušovač [tepelného mosta]; prefabrikované schodisko; betónový stĺpik; základová pätka; elastomérové ložisko
       papierové debnenie; zváracia elektróda; zvárací drôt; oceľová rúra; oceľový plech; oceľový uholník; oceľové lano
@@ -66,9 +66,9 @@ export const CONCRETE: Vocabulary = {
         vibroihla, vibrovačka
       vibračná lata = vibračná lišta < vibrolata, vibrolišta
       miešačka < miešačička, míchačka, mišačka, miešačisko, mieška, miešalka, mešačka, mišalka
-      hladička [betónu] = hladička, rotačná hladička < helikoptéra, vrtuľník, vrtuľa, hlaďák, lopatková hladička
+      hladička [betónu] = hladička, rotačná hladička < helikoptéra, vrtuľník, hlaďák, lopatková hladička
       ohýbačka [výstuže] = ohýbačka < ohýbák; strihačka
-      zváračka = zvárací agregát < zvárečka, svářečka, céóčko, invertor, zváračička, zvarka, šveiska, švajsovačka,
+      zváračka = zvárací agregát < zvárečka, svářečka, céóčko, zváračička, zvarka, šveiska, švajsovačka,
         trafozváračka, tigovka, migovka, elektrozváračka, invertorka
       viazačka [výstuže] = viazačka; torkrétovací stroj < torkrétovačka; injektážne čerpadlo
       stacionárne čerpadlo < stabilka; tryskací stroj < brokovačka; pieskovačka; plazmová rezačka < plazma
@@ -95,7 +95,7 @@ export const CONCRETE: Vocabulary = {
       debniť < šalovať, bedniť, šalúvať, šalungovať; oddebniť < odšalovať, odbedniť, odšalungovať, rozšalovať
       oddebňovať < odšalovávať, odbedňovať; vibrovať; hladiť < rajbať; ošetrovať; ohnúť; strihať
       zhutniť < zvibrovať, užabkovať, zažabkovať, prežabkovať, zžabkovať, ožabkovať, upechovať, udusať, zdusať,
-        ujazdiť, ubúchať, utĺcť, ušliapať, utemovať
+        ubúchať, utĺcť, ušliapať, utemovať
       stykovať; rozoprieť; podopierať; podstojkovať; zadebniť < zašalungovať, zabedniť, obšalovať, ošalovať, zašalovať
       vydebniť < vyšalovať; previbrovať; dodebniť < došalovať
     `,

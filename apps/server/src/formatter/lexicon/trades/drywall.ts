@@ -5,7 +5,7 @@ export const DRYWALL: Vocabulary = {
     compound: `
       tmel < kyt, tmelík, kit; tmel [Uniflott] < uniflott, uniflot; sadra < gyps, gips, sádrička
       finálna stierka < finiš, finish, finálka, finišovka, superfinish
-      akrylový tmel < akryl, akrylát, akrylák, akrylko, akril; škárovací tmel; sadrové lepidlo < rifix, perlfix
+      akrylový tmel < akryl, akrylák, akrylko, akril; škárovací tmel; sadrové lepidlo < rifix, perlfix
       finálny tmel = finálna pasta; akustický tmel; protipožiarny tmel; protipožiarna pena; sadrový tmel
       tmel [Rifino] < rifino; tmel [Fugenfüller] < fugenfüller, fugenfiler; tmel [Vario] < vario
       finálny tmel [Promix] < promix; brúsny tmel; pastový tmel; výplňový tmel; opravný tmel
@@ -48,7 +48,7 @@ export const DRYWALL: Vocabulary = {
       roštovať
     `,
     treat: `
-      opláštiť < zaklopiť, okapotovať, zakapotovať, zadeklovať, zasadrošovať, zasadrokartónovať, osadrošovať,
+      opláštiť < zaklopiť, okapotovať, zakapotovať, zasadrošovať, zasadrokartónovať, osadrošovať,
         zarigipsovať, zakufrovať, obkapotovať, obšróbovať, obšraubovať
       oplášťovať < opláštovať, záklopovať, zaklápať, kapotovať, doskovať, sadrošovať, sadrokartónovať
       tmeliť < kytovať, gitovať, špachtľovať, špachtlovať; vytmeliť < vykytovať, vygitovať, vyšpachtľovať; bandážovať

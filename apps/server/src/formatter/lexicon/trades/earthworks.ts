@@ -23,7 +23,7 @@ export const EARTHWORKS: Vocabulary = {
       geotextília(mass) = textília < geotextilka, geoška, geotex, geotextil, geotka, geotextýlia; geomreža
       drenážna rúra = drenážna hadica < drenážka, flexibilka; výstražná fólia = výstražná páska < výstražka
       gabión = gabiónový kôš(stem=koš); vsakovací blok; betónová skruž(dlaň) = skruž(dlaň)
-      vytyčovací kolík = kolík < štift, štiftík; štetovnica < larsenka, larzenka, larsena; trávny koberec
+      vytyčovací kolík = kolík < štiftík; štetovnica < larsenka, larzenka, larsena; trávny koberec
       kokosová rohož; koreňová bariéra; sadenica; retenčná nádrž(dlaň) < retenčka; vodomerná šachta < vodomerka
       čistiareň(dlaň stem=čistiarň) [odpadových vôd] < čovka, čistička; geobunka; protierózna rohož = jutová rohož
       bentonitová rohož; jazierková fólia; drenážna šachta; vsakovací tunel; septik; okruhliak = valún; pažnica
@@ -65,7 +65,8 @@ export const EARTHWORKS: Vocabulary = {
         skákačka, vibropech, wacker, vacker, vakerka, dupačka, ubíjačka, pechovačka, hutniaca noha, vibračná žaba,
         skákajúca žaba
       kalové čerpadlo = ponorné čerpadlo < kalovka, pumpa, kalová pumpa, kalák, kaláč, kalovák, kalovačka
-      čerpadlo < pumpa; pásový nakladač; skrejper(stem=skrejpr stroj); triedička; krovinorez < krovinák; kosačka
+      čerpadlo < pumpa, ponorka, ponorák
+      pásový nakladač; skrejper(stem=skrejpr stroj); triedička; krovinorez < krovinák; kosačka < sekačka
       štiepkovač < štiepkovačka, štepkovač; motorový fúrik; sacie rýpadlo < sací bager(stem=bagr stroj)
       fekálne vozidlo < fekál, fekálka, hovnocuc, cucák
       pretláčacie zariadenie < krtko(dub stem=krtk acc.sg=krtka), pretláčačka, zemná raketa
@@ -91,9 +92,9 @@ export const EARTHWORKS: Vocabulary = {
       vysypať < vykydnúť, vykydať
     `,
     handle: `
-      hutniť < žabkovať, pechovať, dusať, žabovať, dupať; zhutňovať; ubiť; ubíjať; vytýčiť; vytyčovať; svahovať
+      hutniť < žabkovať, pechovať, dusať, žabovať; zhutňovať; ubiť; ubíjať; vytýčiť; vytyčovať; svahovať
       zrovnať < splanírovať, zplanírovať, vyplanírovať, rozplanírovať, doplanírovať, uplanírovať; urovnávať < planírovať
-      čerpať < pumpovať; odčerpať < vypumpovať, odpumpovať; odčerpávať; pažiť; preosiať; osievať; prehĺbiť; prehlbovať
+      čerpať; odčerpať < odpumpovať; odčerpávať; pažiť; preosiať; osievať; prehĺbiť; prehlbovať
       rozšíriť; rozširovať; urovnať; uhrabať; udupať; odvodniť; obkopať; prehádzať; prehutniť; dohutniť; zapažiť
       vysvahovať; vyprofilovať; profilovať; skypriť; nakypriť; rýľovať; zrotavátorovať; prekopať; podkopať; rozkopať
       pretláčať; drenážovať

@@ -70,9 +70,9 @@ export const ELECTRICAL: Vocabulary = {
       vystrojiť; vyzbrojiť; vystrojovať
     `,
     install: `
-      zapojiť < zadrôtovať, nadrôtovať, vydrôtovať, zadrátovať, podrôtovať, zakáblovať, nakáblovať
-      zapájať < drôtovať, drátovať, káblovať; zasadrovať < zagypsovať, zagipsovať; zaťahovať; preťahovať; navliekať
-      zafúknuť; nasvorkovať
+      zapojiť < nadrôtovať, vydrôtovať, zadrátovať, podrôtovať, zakáblovať, nakáblovať
+      zapájať < drátovať, káblovať; zasadrovať < zagypsovať, zagipsovať; zaťahovať; preťahovať; navliekať
+      zafúknuť; nasvorkovať; zadrôtovať; drôtovať
     `,
     process: `
       pripojiť; napojiť; napájať; prepojiť; uzemniť; pripájať; prepájať; svorkovať; ukončovať; priviesť; vyviesť

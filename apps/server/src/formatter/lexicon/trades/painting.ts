@@ -41,18 +41,18 @@ export const PAINTING: Vocabulary = {
       striekacie zariadenie = striekacia pištoľ(dlaň) < airless, erles, striekačka, airlesska, erleska, airleska,
         stříkačka, wagner, graco, striekačka [na farbu], striekacia mašina, striekací stroj, bezvzduchovka
       vysokotlakový čistič = tlakový čistič < vapka, wapka, karcher, vapko, wap, vap, kercher, kärcherka,
-        tlaková umývačka, vysokotlak, vysokotlakovka, tlakovačka, vapkovačka
+        tlaková umývačka, vysokotlak, vysokotlakovka, vapkovačka
       parný odstraňovač [tapiet]; značkovací stroj < značkovačka, lajnovačka; parný čistič < parák, naparovač
     `,
   },
   verbs: {
     handle: `
       odhrdzaviť; odmasťovať; oprašovať
-      znečistiť < zafŕkať, zasviniť, zababrať, zaprasiť, zasrať, ofŕkať, pofŕkať, zadrbať, zahnojiť, zafúľať, zagebriť,
+      znečistiť < zafŕkať, zasviniť, zababrať, zaprasiť, zasrať, ofŕkať, pofŕkať, zadrbať, zafúľať, zagebriť,
         zaflákať, zacápať, ocápať, dofŕkať, osrať, zadrístať, pokydať, okydať
     `,
     treat: `
-      maľovať < malovať; vymaľovať < vylíčiť, vymalovať
+      maľovať < malovať; vymaľovať < vymalovať
       natrieť < opatlať, omatlať, oštetkovať, naštetkovať, pošmudlať, naluxolovať, oluxolovať, preluxolovať,
         naprimalexovať
       natierať < natírať; pretrieť < prepatlať, prematlať, preštetkovať, prelíznuť; lakovať; valčekovať; tapetovať

@@ -12,7 +12,7 @@ export const PAVING: Vocabulary = {
       cementobetón; reflexná farba; studený plast; balotina; mlat; gumový granulát; ukladacia drvina; lôžková malta
     `,
     product: `
-      zámková dlažba(mass size=cm) < zámkovka, zámka, zámkovica, zámkovačka, zámkáč
+      zámková dlažba(mass size=cm) < zámkovka, zámkovica, zámkovačka, zámkáč
       zatrávňovacia tvárnica = zatrávňovacia dlažba < zatrávňovačka, zatrávňovák, zatrávňovka, vegetačka, zatrávňovač
       dlažobná kocka = kocka < kostka, kocôčka, dlažobka
       obrubník < obrubák, obruba, obrubníček(stem=obrubníčk), obrubniak, krajník, patník, obrubáč; prídlažba; palisáda
@@ -32,7 +32,7 @@ export const PAVING: Vocabulary = {
       prechodový obrubník; nájazdový obrubník; zastávkový obrubník; štrbinový žľab < štrbinovka, štrbinák; dvorný vpust
       kanálová mreža; vtoková mreža; kanalizačný poklop; betónový panel; betónový schod; zahradzovací stĺpik
       parkovací stĺpik; dopravné zrkadlo; cestné zvodidlo; kvetináč; stromová mreža; závora
-      cyklostojan(gen.sg=cyklostojana); trávnikový lem; plastový lem; oceľová pásovina
+      cyklostojan(gen.sg=cyklostojana); trávnikový lem; plastový lem; oceľová pásovina = pásovina
     `,
     machine: `
       vibračná doska = vibračná platňa, hutniaca doska < vibrodoska, vibračka, doska, hutnička, vibroplatňa,
@@ -42,8 +42,8 @@ export const PAVING: Vocabulary = {
       cestná fréza = fréza < frézovačka, wirtgen, asfaltová fréza, fréza [na asfalt]
       rezačka [škár] = rezačka [asfaltu], rezačka [na asfalt] < škárorez, spárořez, cestná píla, píla [na asfalt]
       zametacie vozidlo = zametacie auto < zametač, zametačka, zameták, zametací stroj, zametacia kefa
-      kropiace vozidlo = kropiace auto < kropička, kropiak; tandemový valec < tandem, tandemák
-      pneumatikový valec < gumák; distribútor [emulzie]; ukladač [dlažby]; reverzná vibračná doska < reverzka; sypač
+      kropiace vozidlo = kropiace auto < kropička, kropiak; tandemový valec < tandemák
+      pneumatikový valec; distribútor [emulzie]; ukladač [dlažby]; reverzná vibračná doska < reverzka; sypač
       recyklér; ručný valec; varič [asfaltu]; zalievací stroj; vákuový ukladač; termokontajner; štiepačka
     `,
   },

@@ -30,11 +30,11 @@ export const PLUMBING: Vocabulary = {
       nádrž(dlaň); izolácia [potrubia] < tubolit, tubex, armaflex, tubolitka; umývadlo < umývadielko, umyvák; drez; vaňa
       sprchová vanička = vanička; sprchový kút < sprcháč; sprchový žľab < žľabík, sprchový žliabok
       záchodová misa = WC misa, misa < kombík, kombi záchod; podomietkový modul < podomietkovka, podomietková nádržka
-      podomietkový modul [Geberit] < geberit; bidet; pisoár < mušľa, pisoárik; batéria; revízna šachta < revízka
+      podomietkový modul [Geberit] < geberit; bidet; pisoár < mušľa, pisoárik; batéria; revízna šachta
       poklop < dekel(stem=dekl stroj), deklík; ventilátor; rekuperačná jednotka < rekuperačka, rekuperátor; prechodka
       záslepka; skrutkový spoj < šróbenie, holender(stem=holendr stroj); príruba < flanša, flanča
       posúvač < šupátko, šíber(stem=šíbr stroj), šuber(stem=šubr stroj), šupák, šoupě(indeclinable mesto); hydrant
-      manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust < guľa; lapač
+      manometer(stem=manometr stroj); konvektor; sprchová zástena = zástena; výlevka; podlahový vpust; lapač
       klimatizačná jednotka < klíma, klimoška, klimatizačka; výustka; tlmič; meď(kosť mass size=diameter)
       polyetylénová rúra < péečko, hádépéčko, hádépéečko, hdpečko, pé-éčko
       pripojovacia hadica = flexibilná hadica < flexihadica, pancierová hadica, flexi hadička, pancierka,
@@ -64,7 +64,7 @@ export const PLUMBING: Vocabulary = {
       tanierový ventil; požiarna klapka; klapka; fancoil; silentblok; teplomer(loc.sg=teplomere)
       tlakomer(loc.sg=tlakomere); hasiaci prístroj < hasičák; sprinkler; hydrantová skriňa
       závesné WC(indeclinable mesto) < závesné vécko, závesný záchod, závesák; olovo(mass); dubový stupeň(stem=stupň)
-      ohrievacia špirála = špirála; výstuha
+      ohrievacia špirála = špirála; výstuha; armatúra
     `,
     machine: `
       lisovacie kliešte(ulica plural gen.pl=klieští) < lisovačka, krimpovačka, lisovák, presovačka,

@@ -38,7 +38,7 @@ export const ROOFING: Vocabulary = {
       poplastovaný plech < viplanyl; atikový plech; krycí plech; lemovací plech; PVC fólia < pévécéčko, mäkčenka; chrlič
       atikový klin = nábehový klin; spádový klin = spádová doska; teleskopická kotva < teleskop; svetlovod
       stúpacia plošina; klampiarska skrutka < farmárka; lepenkový klinec < papiak, lepenkáč; podkladový pás
-      samolepiaci pás < samolepka; medený plech; strešná fólia; anténny prestup; záveterný plech < záveterka
+      samolepiaci pás; medený plech; strešná fólia; anténny prestup; záveterný plech < záveterka
       rozchodníkový koberec; pálená škridla; betónová škridla < betónovka; škridla [Terran] < terran
       škridla [Creaton] < creaton; protisnehová škridla; prestupová škridla; polovičná škridla
       okrajová škridla < okrajovka; odvetrávacia škridla < odvetrávačka; nárožný hrebenáč

@@ -22,7 +22,7 @@ export const SCREED: Vocabulary = {
     product: `
       dilatačná páska = dilatačný pás, dilatačný pásik, okrajová páska < dilatačka, dilatačný mirelon, dilatka
       dilatačný profil; penová izolácia [Mirelon] < mirelon, miralon, mirelonka; separačná fólia < separačka
-      polyetylénová fólia < igelit, igelitka, igeliťák, igelitová fólia
+      polyetylénová fólia < igelit, igeliťák, igelitová fólia
       kročajová izolácia(size=cm) < kročajovka, kročajka, kročejovka, kročajáč
       systémová doska < systémovka, nopová doska, systemka
       laminátová podlaha = plávajúca podlaha < plávačka, laminát, laminátka, plávajúčka, plovoučka, plávajka,

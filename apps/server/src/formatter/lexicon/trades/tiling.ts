@@ -44,7 +44,7 @@ export const TILING: Vocabulary = {
       preklepať; poklepať; rozmerať; rozmeriavať; zmývať
     `,
     treat: `
-      obložiť < okachličkovať, vykachličkovať; obkladať < kachličkovať; škárovať < špárovať, fugovať, spárovať
+      obložiť < okachličkovať, vykachličkovať; obkladať < kachličkovať; škárovať < špárovať, fugovať
       silikónovať; dláždiť; zaškárovať < zašpárovať, zafugovať
     `,
   },

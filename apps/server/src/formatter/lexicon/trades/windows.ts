@@ -20,14 +20,14 @@ export const WINDOWS: Vocabulary = {
       okenná páska = parotesná páska, paropriepustná páska
       kompresná páska < komprimačka, komprimačná páska, kompripáska, illmod, expanzná páska
       okenná skrutka < turbošrób, turboskrutka, turbošraub, turbáč, turbovrut, turbo skrutka, turbošroub; krycia lišta
-      presklená stena; posuvný portál = portál < háesko, HS portál; vložka [zámku] < fabka
+      presklená stena; posuvný portál = portál < háesko, HS portál; vložka [zámku] = vložka < fabka
       samozatvárač < brano, samozavierač; okenná kotva < pásová kotva; podkladový profil; markíza
       balkónové dvere < balkónovky(žena plural); vchodové dvere < vchodovky(žena plural); francúzske okno < francúzak
       okenné krídlo; okenný rám; rozširovací profil < rozširovák; zasklievacia lišta < zasklievačka
       zasklievacia podložka; kotviaci plech; rámová hmoždinka; krytka; dverová zarážka = zarážka; priezor; pohon
       vodiaca koľajnica = koľajnica < šína; okenica; sekčná brána < sekčka, sekcionálna brána; okenná fólia; plexisklo
       plastové okno; drevené okno = eurookno(gen.pl=eurookien); hliníkové okno; pivničné okno
-      pevné okno < fix, fixné okno; strešné okno [Fakro] < fakro
+      pevné okno < fixné okno; strešné okno [Fakro] < fakro
       posuvné dvere < posuvky(žena plural), šupačky(žena plural), posuvák; interiérové dvere < interiérky(žena plural)
       protipožiarne dvere < požiarky(žena plural), protipožiarky(žena plural)
       bezpečnostné dvere < bezpečnostky(žena plural); terasové dvere; oceľová zárubňa < oceľovka; vonkajší parapet

@@ -26,8 +26,10 @@ export const hasRoute: AdverbialCue = (text) => hasRoot(text, ['+loc', '+ins', '
 export const hasErrand: AdverbialCue = (text) => hasRoot(text, ['po+acc', 'organization', 'obchod']);
 /** "povedali sme mu" */
 export const hasAddressee: AdverbialCue = (text) => /\b(?:mu|im|jej);/.test(text);
-/** "odišla nám centrála" */
-export const hasAffectedSpeaker: AdverbialCue = (text) => /\b(?:nam|mi);/.test(text);
+/** "odišla nám miešačka", unlike "miešačka odišla na druhú stavbu" */
+export const lacksDirection: AdverbialCue = (text) => !hasDirection(text);
+/** "do lepidla" */
+export const hasTargetAdhesive: AdverbialCue = (text) => text.includes('do+gen compound:lepidlo');
 /** "s projektom" */
 export const hasCounterpart: AdverbialCue = (text) => /\bso?\+ins/.test(text);
 /** "prebral výstuž", unlike "prebral to s dozorom" */

@@ -2,12 +2,12 @@ import { hasRoot, hasSuffix } from '../../morphology/affixes';
 import { splitWords } from '../split-text';
 import {
   hasAddressee,
-  hasAffectedSpeaker,
   hasCounterpart,
   hasErrand,
   hasRoute,
   hasUpwardDirection,
   lacksCounterpart,
+  lacksDirection,
   lacksPreposition,
 } from './adverbial-cues';
 import { ABSENT, COMPOUND, GENERAL_NOUN, WALL } from './argument-cues';
@@ -23,8 +23,9 @@ const AGENT: ArgumentCue = { categories: ['person', 'machine', 'organization'] }
 const CREW_OR_MACHINE: ArgumentCue = { categories: ['absent', 'person', 'machine'] };
 const MATERIAL: ArgumentCue = { categories: ['compound', 'product', 'quantity'] };
 const INANIMATE: ArgumentCue = { categories: ['general', 'part', 'product', 'parameter', 'impersonal'] };
-/** Excludes a force of nature: "vietor zhodil lešenie". */
-const NON_GENERAL: ArgumentCue = { excludedCategories: ['general'] };
+const DEVICE: ArgumentCue = { categories: ['machine', 'product', 'general'] };
+/** Excludes a named subject, which can cause an accident: "bager zhodil plot". */
+const CREW: ArgumentCue = { categories: ['absent', 'reflexive'] };
 
 const PUMP: ArgumentCue = { roots: ['čerpadlo'] };
 const LIFTING_GEAR: ArgumentCue = { roots: ['žeriav', 'vrátok', 'výťah', 'kladka'] };
@@ -32,11 +33,15 @@ const MACHINE_EXCEPT_VEHICLE: ArgumentCue = {
   categories: ['machine'],
   isMatch: ({ term }) => !term.includes('vozidlo'),
 };
-const POWER_TOOL: ArgumentCue = { roots: ['píla', 'brúska', 'vŕtačka', 'miešačka', 'kladivo', 'miešadlo'] };
+/** A machine that cannot leave by itself. */
+const STATIONARY_MACHINE: ArgumentCue = {
+  roots: splitWords('píla brúska vŕtačka miešačka kladivo miešadlo centrála kompresor zváračka vibr kalové'),
+};
 const MACHINE_PART: ArgumentCue = {
   categories: ['general'],
   prefixes: splitWords('motor ložisko hydraulika prevodovka'),
 };
+const INANIMATE_EXCEPT_EYE: ArgumentCue = { categories: ['product', 'general'], isMatch: ({ term }) => term !== 'oko' };
 const TEMPORARY_WORKS: ArgumentCue = { roots: ['lešenie', 'debnenie', 'stojka', 'oplotenie'] };
 const UTILITY: ArgumentCue = { roots: ['plyn', 'kábel', 'potrubie', 'vodovod', 'kanalizácia', 'vedenie'] };
 const NUISANCE: ArgumentCue = { categories: ['general'], prefixes: ['hluk', 'prach', 'neporiadok', 'problém'] };
@@ -71,8 +76,8 @@ export const GENERAL_SENSES: VerbSense[] = [
   ['zvýšiť', { subject: MATERIAL }, 'zostať'],
   ['pustiť', { object: MACHINE }, 'spustiť'],
   ['púšťať', { object: MACHINE }, 'spúšťať'],
-  ['zhodiť odstrániť', { subject: NON_GENERAL, object: TEMPORARY_WORKS }, 'demontovať'],
-  ['zhodiť', { subject: NON_GENERAL, object: GENERAL_NOUN }, 'odstrániť'],
+  ['zhodiť odstrániť', { subject: CREW, object: TEMPORARY_WORKS }, 'demontovať'],
+  ['zhodiť', { subject: CREW, object: GENERAL_NOUN }, 'odstrániť'],
 
   ['robiť', { object: NUISANCE }, 'spôsobovať'],
   ['robiť', { object: { categories: ['pronoun'] } }, 'robiť'],
@@ -108,8 +113,11 @@ export const GENERAL_SENSES: VerbSense[] = [
   ['vyplácať', { object: MATERIAL }, 'spotrebovať'],
   ['točiť', { object: MACHINE }, 'striedať'],
   ['odísť', { subject: MACHINE_PART }, 'zlyhať'],
-  ['odísť', { subject: POWER_TOOL }, 'zlyhať'],
-  ['odísť', { subject: MACHINE, adverbials: hasAffectedSpeaker }, 'zlyhať'],
+  ['odísť', { subject: STATIONARY_MACHINE, adverbials: lacksDirection }, 'zlyhať'],
+  ['kľaknúť skolabovať', { subject: DEVICE }, 'zlyhať'],
+  ['štrajkovať blbnúť', { subject: DEVICE }, 'zlyhávať'],
+  ['slziť', { subject: INANIMATE_EXCEPT_EYE }, 'presakovať'],
+  ['nakopnúť', { object: MACHINE }, 'naštartovať'],
   ['ujsť utiecť', { subject: COMPOUND }, 'vytiecť'],
   ['chytiť', { subject: COMPOUND, object: ABSENT }, 'zatuhnúť'],
   ['prebrať', { subject: PERSON, object: PRESENT, adverbials: lacksCounterpart }, 'prevziať'],

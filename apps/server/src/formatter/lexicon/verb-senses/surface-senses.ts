@@ -1,3 +1,4 @@
+import { hasTargetAdhesive } from './adverbial-cues';
 import { ABSENT, WALL } from './argument-cues';
 import type { ArgumentCue, VerbSense } from './verb-sense';
 
@@ -13,8 +14,9 @@ const PAINT: ArgumentCue = { roots: ['náter', 'farba', 'lak', 'lazúra', 'valč
 const CLEANING_TOOL: ArgumentCue = { roots: ['vysávač', 'čistič', 'metla', 'špongia'] };
 
 export const SURFACE_SENSES: VerbSense[] = [
-  ['vytiahnuť vyhnať', { object: WALL }, 'vymurovať'],
+  ['vytiahnuť vyhnať', { object: WALL, instrument: ABSENT }, 'vymurovať'],
   ['dotiahnuť', { object: WALL, instrument: ABSENT }, 'domurovať'],
+  ['natiahnuť', { object: PLASTERED, adverbials: hasTargetAdhesive }, 'prestierkovať'],
   ['nahodiť natiahnuť', { object: PLASTERED, instrument: ABSENT }, 'omietnuť'],
   ['nahadzovať naťahovať', { object: PLASTERED, instrument: ABSENT }, 'omietať'],
   ['ťahať', { object: WALL, instrument: ABSENT }, 'murovať'],
