@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useIsLargeText } from '../theme/theme-context';
-import { Column, Row } from './Box';
+import { Column } from './Box';
 
 interface ControlRowProps {
   children: ReactNode;
@@ -11,14 +11,15 @@ interface ControlRowProps {
 
 /** Places controls side by side, and stacks them at a large font size or with `isStacked`. */
 export function ControlRow({ children, weights = [], isStacked = false }: ControlRowProps): ReactElement {
-  if (useIsLargeText() || isStacked) return <Column gap="sm">{children}</Column>;
+  const isRow = !useIsLargeText() && !isStacked;
 
+  // Both layouts have the same tree, so that a resized window keeps the controls' state.
   return (
-    <Row gap="sm" align="flex-start">
+    <Column gap="sm" style={isRow && { flexDirection: 'row', alignItems: 'flex-start' }}>
       {Children.map(children, (child, index) => {
         const weight = weights[index] ?? 1;
-        return child && <Column style={weight > 0 && { flex: weight }}>{child}</Column>;
+        return child && <Column style={isRow && weight > 0 && { flex: weight }}>{child}</Column>;
       })}
-    </Row>
+    </Column>
   );
 }

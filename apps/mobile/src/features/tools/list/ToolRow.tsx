@@ -40,9 +40,9 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const statusText = [holder?.displayName ?? t(`tools.statuses.${status}`), projectName].filter(Boolean).join(' · ');
   const tone = rental?.tone === 'danger' ? 'danger' : undefined;
   const hasHandoverButton = canMove('handover');
-  const canFitTwoButtons = !holder && !isLargeText && !isNarrow;
   const directKind = holder ? 'return' : 'take';
-  const hasDirectButton = canMove(directKind) && (!hasHandoverButton || canFitTwoButtons);
+  const hasDirectButton = canMove(directKind) && (!holder || !hasHandoverButton);
+  const isDirectButtonIconOnly = isLargeText || (isNarrow && hasHandoverButton);
   const hasButton = hasDirectButton || hasHandoverButton;
 
   return (
@@ -70,31 +70,33 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
         {holder && !hasButton && <Avatar member={holder} size={36} />}
         {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
       </Touchable>
-      {hasDirectButton && (
-        <Touchable
-          label={t(`tools.${directKind}Named`, { name: tool.name })}
-          fill="surfaceMuted"
-          style={[styles.button, styles.directButton]}
-          onPress={() => submitMove({ kind: directKind })}
-        >
-          {isLargeText ? (
-            <Icon icon={MOVE_ICONS[directKind]} />
-          ) : (
-            <Text variant="label">{t(`tools.rowActions.${directKind}`)}</Text>
-          )}
-        </Touchable>
-      )}
-      {hasHandoverButton && (
-        <Touchable
-          label={t('tools.handOverNamed', { name: tool.name })}
-          fill="surfaceInset"
-          style={[styles.button, styles.handoverButton]}
-          onPress={onHandover}
-        >
-          {holder && <Avatar member={holder} size={36} />}
-          <Icon icon={MOVE_ICONS.handover} size={18} />
-        </Touchable>
-      )}
+      <Row gap="sm" paddingY="sm" style={[hasButton && styles.buttons, isLargeText && styles.stackedButtons]}>
+        {hasDirectButton && (
+          <Touchable
+            label={t(`tools.${directKind}Named`, { name: tool.name })}
+            fill="surfaceMuted"
+            style={[styles.button, styles.directButton]}
+            onPress={() => submitMove({ kind: directKind })}
+          >
+            {isDirectButtonIconOnly ? (
+              <Icon icon={MOVE_ICONS[directKind]} />
+            ) : (
+              <Text variant="label">{t(`tools.rowActions.${directKind}`)}</Text>
+            )}
+          </Touchable>
+        )}
+        {hasHandoverButton && (
+          <Touchable
+            label={t('tools.handOverNamed', { name: tool.name })}
+            fill="surfaceInset"
+            style={[styles.button, styles.handoverButton]}
+            onPress={onHandover}
+          >
+            {holder && <Avatar member={holder} size={36} />}
+            <Icon icon={MOVE_ICONS.handover} size={18} />
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
@@ -111,13 +113,14 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
   },
+  buttons: { marginRight: SPACING.sm },
+  stackedButtons: { flexDirection: 'column' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    marginRight: SPACING.sm,
   },
   directButton: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
   handoverButton: { borderRadius: RADIUS.round, gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
