@@ -1,6 +1,6 @@
+import { build } from 'esbuild';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build } from 'esbuild';
 import { generateResponseSchemas } from './dev/generate-response-schemas';
 import packageJson from './package.json';
 import { extractSlovakTowns } from './src/adapters/extract-slovak-towns';

@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import { type RawBuilder, sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { connectDatabase, isUnknownDatabaseError } from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrate-database';

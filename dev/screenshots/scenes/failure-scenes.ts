@@ -49,7 +49,7 @@ export const failureScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, /^Písať$/);
     await fillField(phone, 'Čo sa na stavbe dialo', 'Geodet vytýčil prípojky.');
-    await pressButton(phone, 'Bez úpravy');
+    await pressButton(phone, 'Použiť takto');
     await pressButton(phone, 'Potvrdiť záznam');
     await pressButton(phone, /^12:5\d, /);
     await getControl(phone, /^Upraviť/).waitFor();

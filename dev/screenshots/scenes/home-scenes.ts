@@ -1,7 +1,7 @@
-import type { Phone } from '../../browser/open-phone';
-import type { Demo } from '../../browser/start-demo';
 import { checkIn, pickCurrentProject, pickTime } from '../../browser/attendance-steps';
+import type { Phone } from '../../browser/open-phone';
 import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import type { Demo } from '../../browser/start-demo';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
 

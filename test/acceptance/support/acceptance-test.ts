@@ -1,4 +1,4 @@
-import { inject, test as baseTest } from 'vitest';
+import { test as baseTest, inject } from 'vitest';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../../apps/server/dev/demo-accounts';
 import { type ApiClient, createApiClient, getBody } from '../../../apps/server/test/support/api-client';
 import { launchChromium } from '../../../dev/browser/launch-chromium';

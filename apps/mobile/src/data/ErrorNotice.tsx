@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { NetworkError } from '../api/network-error';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NetworkError } from '../api/network-error';
 import { Notice } from '../ui/feedback/Notice';
 import { useErrorHaptic } from '../ui/feedback/use-error-haptic';
 import { EnterTransition } from '../ui/motion/EnterTransition';

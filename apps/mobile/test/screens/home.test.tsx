@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { buildMember, buildProject, buildShift } from '../support/test-entities';
 import { renderApp } from './support/render-app';
 import { markInitialSyncIncomplete } from './support/seed-database';

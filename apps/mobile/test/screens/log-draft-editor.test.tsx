@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { buildPhoto } from '../support/test-photos';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { buildEntryForm, FORMATTED_LOG } from '../support/test-drafts';
 import { buildMaterialMove, buildProject, WEATHER } from '../support/test-entities';
+import { buildPhoto } from '../support/test-photos';
 import { openDraft } from './support/log-steps';
 import { CLOSED_PROJECT } from './support/project-steps';
 import { goBack } from './support/system-steps';

@@ -46,7 +46,7 @@ describe('signing', () => {
     await pressButton('Addendum');
     await pressButton('Type');
     await fillField('What happened on site', 'Vietor strhol plachtu.');
-    await pressButton('As typed');
+    await pressButton('Use as is');
 
     await pressButton('Confirm entry');
 

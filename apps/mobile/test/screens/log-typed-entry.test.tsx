@@ -16,7 +16,7 @@ describe('a typed entry', () => {
     await openLog();
     await typeEntry('  ');
 
-    await pressButton('Format text');
+    await pressButton('Make it formal');
 
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
   });
@@ -25,7 +25,7 @@ describe('a typed entry', () => {
     await openLog({}, { responses: { getWeather: WEATHER, formatTranscript: FORMATTED_LOG } });
     await typeEntry('liali sme betón');
 
-    await pressButton('Format text');
+    await pressButton('Make it formal');
 
     expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
   });
@@ -34,7 +34,7 @@ describe('a typed entry', () => {
     await openLog({}, { settings: { isAirplaneMode: true } });
     await typeEntry('liali sme betón');
 
-    await pressButton('As typed');
+    await pressButton('Use as is');
     await pressButton('Confirm entry');
 
     expect(screen.getByText('liali sme betón')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { listDays, type ReportQuery } from '@logbook/domain';
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { getBody } from '../support/api-client';
 import type { TestMember } from '../support/create-test-company';

@@ -1,6 +1,6 @@
+import { listDays } from '@logbook/domain';
 import { rm, truncate } from 'node:fs/promises';
 import path from 'node:path';
-import { listDays } from '@logbook/domain';
 import { extractImages } from 'unpdf';
 import { expect } from 'vitest';
 import { formatPageNumber } from '../../src/features/reports/report-texts';

@@ -4,11 +4,11 @@ import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import type { PageFrame } from '../../src/features/reports/pdf/page-frame';
 import {
-  createSummedColumn,
   createDateTimeColumn,
   createDayColumn,
   createDurationColumn,
   createNumberColumn,
+  createSummedColumn,
   createTextColumn,
   createWrappedTextColumn,
   type SheetColumn,

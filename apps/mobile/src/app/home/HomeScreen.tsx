@@ -12,7 +12,7 @@ import { Column } from '../../ui/layout/Box';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { AttentionList } from './AttentionList';
 import { FirstDownloadState } from './FirstDownloadState';
 import { FirstSteps } from './FirstSteps';
@@ -24,8 +24,9 @@ import { WorkerEmptyState } from './WorkerEmptyState';
 function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
-  // At a large font size, a fixed header and a docked timer would leave no room for the lists.
   const isLargeText = useIsLargeText();
+  // A fixed header and the panel would leave no room for the lists.
+  const isHeaderScrolling = useIsCompactHeight();
   const header = (
     <>
       <HomeHeader hasProject={workStatus.currentProject !== undefined} />
@@ -36,9 +37,11 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
 
   return (
     <>
-      {!isLargeText && header}
+      {!isHeaderScrolling && header}
       <ScrollContent refresh={refresh}>
-        {isLargeText && <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>}
+        {isHeaderScrolling && (
+          <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>
+        )}
         {isLargeText && <RunningShiftCard workStatus={workStatus} />}
         <FirstDownloadState>
           {isManager && <AttentionList />}

@@ -71,6 +71,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
         },
         { label: t('common.notNow'), variant: 'neutral', onPress: onClose },
       ]}
+      hasInput
       onClose={onClose}
     >
       <TimeField

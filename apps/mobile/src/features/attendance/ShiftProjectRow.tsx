@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../data/PendingLabel';
 import type { Local } from '../../database/record-queries';
+import { IconTile } from '../../ui/feedback/IconTile';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
@@ -52,7 +53,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
               {shift.isPending && <PendingLabel />}
             </Column>
             {isStatusIconOnly ? (
-              <Icon icon={positionStatus.icon} color="success" />
+              <IconTile icon={positionStatus.icon} tone="success" size={32} />
             ) : (
               <StatusBadge {...positionStatus} />
             )}

@@ -1,6 +1,7 @@
 import { calculateMinutesBetween, formatDuration, formatTime, type Shift } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
@@ -11,6 +12,7 @@ import { useOvertimeStart } from './use-overtime-start';
 
 /** Keeps the scale readable in a shift that starts when the standard day is almost over. */
 const MIN_SCALE_MIN = 60;
+const MIN_WINDOW_HEIGHT_FOR_TAPE = 700;
 
 function formatTickLabel(minutes: number): string {
   return String(minutes / 60);
@@ -60,6 +62,9 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
   const elapsedMin = useElapsedMin(shift);
   const { breakMinutes, breakAfterMinutes } = shift.rules;
   const overtimeStart = useOvertimeStart(shift);
+  const { height } = useWindowDimensions();
+  // At a large font size the timer scrolls, so it takes no room from Home's lists.
+  const hasTape = useIsLargeText() || height >= MIN_WINDOW_HEIGHT_FOR_TAPE;
 
   return (
     <Column gap="sm">
@@ -70,13 +75,15 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
         </Row>
         <CheckInTime shift={shift} />
       </Row>
-      <TickProgressBar
-        value={elapsedMin}
-        maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
-        minorStep={15}
-        majorStep={60}
-        formatLabel={formatTickLabel}
-      />
+      {hasTape && (
+        <TickProgressBar
+          value={elapsedMin}
+          maximum={Math.max(MIN_SCALE_MIN, calculateMinutesBetween(shift.inAt, overtimeStart))}
+          minorStep={15}
+          majorStep={60}
+          formatLabel={formatTickLabel}
+        />
+      )}
       <Row justify="space-between" isWrapping>
         <Text variant="detail" color="onPanelSecondary">
           {breakMinutes > 0 &&

@@ -8,6 +8,7 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ProjectThumbnail } from '../projects/ProjectThumbnail';
 
 interface SwitchSiteSheetProps {
@@ -22,6 +23,14 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
   const { t } = useTranslation();
   const otherProjects = projects.filter((project) => project.id !== runningShift.projectId);
   const [target, setTarget] = useState(otherProjects[0]);
+  const isLargeText = useIsLargeText();
+  const explanation = (
+    <Column paddingX="gutter" paddingY="xs">
+      <Text color="textSecondary">
+        {t('attendance.switchSiteText', { project: runningShift.projectName, time: formatTime(runningShift.inAt) })}
+      </Text>
+    </Column>
+  );
 
   return (
     <BottomSheet
@@ -34,11 +43,7 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
       }
       onClose={onClose}
     >
-      <Column paddingX="gutter" paddingY="xs">
-        <Text color="textSecondary">
-          {t('attendance.switchSiteText', { project: runningShift.projectName, time: formatTime(runningShift.inAt) })}
-        </Text>
-      </Column>
+      {!isLargeText && explanation}
       <ListGroup leadingWidth={44}>
         {otherProjects.map((project) => (
           <ListRow
@@ -51,6 +56,7 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
           />
         ))}
       </ListGroup>
+      {isLargeText && explanation}
     </BottomSheet>
   );
 }

@@ -1,10 +1,10 @@
-import { ENDPOINTS, formatDay } from '@logbook/domain';
+import { ENDPOINTS } from '@logbook/domain';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { useLanguage } from '../../i18n/use-language';
+import { useHeaderDayText } from '../../data/use-header-day-text';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/input/Button';
 import { FormTextField } from '../../ui/input/FormTextField';
@@ -14,6 +14,7 @@ import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { useLeaveGuard } from '../../ui/sheets/use-leave-guard';
 import { Text } from '../../ui/Text';
+import { useIsNarrow } from '../../ui/theme/theme-context';
 import { ProjectGate } from '../projects/ProjectGate';
 import { useDictationService } from './dictation/dictation-context';
 import { createTypedDraft } from './drafts/draft-actions';
@@ -21,7 +22,8 @@ import { createTypedDraft } from './drafts/draft-actions';
 export function TypedEntryScreen({ route, navigation }: ScreenProps<'TypedEntry'>): ReactElement {
   const { projectId, day } = route.params;
   const { t } = useTranslation();
-  const dayText = formatDay(day, 'weekdayDayMonth', useLanguage());
+  const isNarrow = useIsNarrow();
+  const dayText = useHeaderDayText(day);
   const runtime = useRuntime();
   const { requestProcessing } = useDictationService();
   const form = useSchemaForm(ENDPOINTS.formatTranscript.inputSchema, { transcript: '' });
@@ -48,7 +50,7 @@ export function TypedEntryScreen({ route, navigation }: ScreenProps<'TypedEntry'
       />
       <Button
         label={t('log.formatText')}
-        icon={WandSparkles}
+        icon={isNarrow ? undefined : WandSparkles}
         isBusy={submitForm.isPending}
         onPress={() => submitForm.mutate(true)}
       />

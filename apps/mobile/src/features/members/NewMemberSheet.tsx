@@ -64,7 +64,7 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
       <FormTextField
         control={control}
         name="trade"
-        label={`${t('members.trade')} (${t('common.optional')})`}
+        label={t('members.optionalTrade')}
         placeholder={t('members.tradePlaceholder')}
         returnKeyType="done"
         onSubmitEditing={submitForm}

@@ -72,9 +72,9 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
         {status && <UploadOverlay status={status} tileSize={size} />}
         {!status && isAnnotated && size >= MIN_BADGED_TILE_SIZE && <TileBadge icon={PenLine} />}
         {isCheckbox && (
-          <ColorSchemeContext value="light">
-            <Column fill="surface" radius="badge" style={styles.selectionMark}>
-              <SelectionMark role="checkbox" isSelected={isSelected} />
+          <ColorSchemeContext value="dark">
+            <Column fill="scrim" radius="badge" style={styles.selectionMark}>
+              <SelectionMark role="checkbox" isSelected={isSelected} outlineColor="text" />
             </Column>
           </ColorSchemeContext>
         )}

@@ -15,7 +15,7 @@ import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
-import { TaskCheckbox } from './TaskCheckbox';
+import { TASK_MARK_SIZE, TaskCheckbox } from './TaskCheckbox';
 
 interface TaskRowProps {
   task: Local<Task>;
@@ -26,7 +26,7 @@ interface TaskRowProps {
   isStruckThrough?: boolean;
   /** Decoration inside the row's touch target. */
   trailing: ReactNode;
-  /** A control beside the row's touch target. */
+  /** A control beside the row's touch target, or below it at a large font size. */
   action?: ReactNode;
 }
 
@@ -47,47 +47,52 @@ export function TaskRow(props: TaskRowProps): ReactElement {
   const urgentStatus = useUrgentStatus(task);
 
   return (
-    <Row fill="surface">
-      <TaskCheckbox task={task} isDisabled={isReadOnly} />
-      <Touchable
-        label={[task.title, urgentStatus?.text, subtitle].filter(Boolean).join(', ')}
-        style={styles.touchTarget}
-        onPress={() => navigation.navigate('Task', { projectId: task.projectId, taskId: task.id })}
-      >
-        <Row gap="sm" paddingY="sm" style={styles.content}>
-          <Column isFlexible>
-            <Text
-              variant="label"
-              color={isStruckThrough ? 'textSecondary' : 'text'}
-              numberOfLines={isLargeText ? 4 : 2}
-              style={isStruckThrough && styles.struckTitle}
-            >
-              {task.title}
-            </Text>
-            {urgentStatus && (
-              <StatusLabel color={urgentStatus.tone} icon={urgentStatus.icon} text={urgentStatus.text} />
-            )}
-            {!urgentStatus && subtitle !== null && (
+    <Column fill="surface">
+      <Row>
+        <TaskCheckbox task={task} isDisabled={isReadOnly} />
+        <Touchable
+          label={[task.title, urgentStatus?.text, subtitle].filter(Boolean).join(', ')}
+          style={styles.touchTarget}
+          onPress={() => navigation.navigate('Task', { projectId: task.projectId, taskId: task.id })}
+        >
+          <Row gap="sm" paddingY="sm" style={styles.content}>
+            <Column isFlexible>
               <Text
-                variant="detail"
-                color={subtitleColor ?? 'textSecondary'}
-                weight={subtitleColor && 'semiBold'}
-                numberOfLines={2}
+                variant="label"
+                color={isStruckThrough ? 'textSecondary' : 'text'}
+                numberOfLines={isLargeText ? 4 : 2}
+                style={isStruckThrough && styles.struckTitle}
               >
-                {subtitle}
+                {task.title}
               </Text>
-            )}
-          </Column>
-          {trailing}
-        </Row>
-      </Touchable>
-      {action}
-    </Row>
+              {urgentStatus && (
+                <StatusLabel color={urgentStatus.tone} icon={urgentStatus.icon} text={urgentStatus.text} />
+              )}
+              {!urgentStatus && subtitle !== null && (
+                <Text
+                  variant="detail"
+                  color={subtitleColor ?? 'textSecondary'}
+                  weight={subtitleColor && 'semiBold'}
+                  numberOfLines={2}
+                >
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            {trailing}
+          </Row>
+        </Touchable>
+        {action && !isLargeText && <Column style={styles.actionBeside}>{action}</Column>}
+      </Row>
+      {action && isLargeText && <Row style={styles.actionBelow}>{action}</Row>}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   touchTarget: { flex: 1 },
   content: { minHeight: 64, paddingRight: SPACING.gutter },
+  actionBeside: { paddingRight: SPACING.gutter },
+  actionBelow: { paddingLeft: SPACING.gutter + TASK_MARK_SIZE + SPACING.md, paddingBottom: SPACING.md },
   struckTitle: { textDecorationLine: 'line-through' },
 });

@@ -79,7 +79,7 @@ export const attendance = {
   shiftUntil: 'shift until {{time}}',
   otherSite: 'Other site',
   otherSiteTitle: 'You are on another site',
-  otherSiteText: 'Your location is at {{other}}, not {{chosen}}. Where should we check you in?',
+  otherSiteText: 'You seem to be at {{other}}, not {{chosen}}. Where should we check you in?',
   keepChosenSite: 'Keep {{name}}',
   switchSite: 'Switch site',
   switchSiteText:

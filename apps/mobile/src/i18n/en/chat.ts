@@ -12,5 +12,5 @@ export const chat = {
   tooLong: 'Too long ({{length}}/{{limit}}). Shorten it.',
   copy: 'Copy',
   copied: 'Message copied',
-  closed: 'A closed project takes no new messages.',
+  closed: "You can't send messages in a closed project.",
 };

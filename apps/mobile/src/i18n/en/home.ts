@@ -33,7 +33,7 @@ export const home = {
       hint: 'Speak as you do on site',
     },
   },
-  noProjectHint: 'Create your first, and start recording.',
+  noProjectHint: 'Create your first to start the log.',
   noActiveProject: 'No active project',
   noActiveProjectHint: 'Closed projects are on the Projects tab.',
   askForProject: 'A manager ({{names}}) will add you to a project. Then you check in here.',

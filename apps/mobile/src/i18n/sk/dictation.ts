@@ -49,7 +49,7 @@ export const processing = {
   queuedHint: 'Po pripojení sa spracuje automaticky.',
   failed: 'Spracovanie zlyhalo',
   failures: {
-    formatter: 'Server text neupravil. Pôvodné znenie zostalo uložené.',
+    formatter: 'Text sa nepodarilo upraviť. Pôvodné znenie zostalo uložené.',
     transcription: 'Telefón nahrávku neprepísal. Vypočujte si ju a text napíšte.',
     noSpeech: 'V nahrávke sme nerozpoznali žiadnu reč.',
   },

@@ -2,7 +2,7 @@ import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { ToastAnchor } from '../feedback/ToastAnchor';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext } from '../theme/theme-context';
+import { MaxFontScaleContext, useIsCompactHeight } from '../theme/theme-context';
 import { Column } from './Box';
 import { Separator } from './Separator';
 import { useBottomPadding } from './use-bottom-padding';
@@ -16,12 +16,14 @@ interface ActionBarProps {
 /** The screen's main actions, docked in the thumb zone. */
 export function ActionBar({ children, fill = 'background' }: ActionBarProps): ReactElement {
   const bottomPadding = useBottomPadding();
+  // In a compact window most content overflows, and the buttons would read as a part of it.
+  const hasSeparator = useIsCompactHeight() || fill === 'surface';
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (
     <Column fill={fill}>
       <ToastAnchor />
-      {fill === 'surface' && <Separator />}
+      {hasSeparator && <Separator />}
       <Column
         gap="sm"
         paddingX="gutter"

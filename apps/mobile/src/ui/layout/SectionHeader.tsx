@@ -23,7 +23,7 @@ export function SectionHeader({ title, detail, count, children }: SectionHeaderP
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="detail" weight="semiBold" color="textSecondary" style={{ marginLeft: 'auto' }}>
+        <Text variant="detail" weight="semiBold" color="textSecondary">
           {detail}
         </Text>
       )}

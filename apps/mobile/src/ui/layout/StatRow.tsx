@@ -24,6 +24,9 @@ interface StatRowProps {
   hasLongValues?: boolean;
 }
 
+/** The number of characters of a label and its value that fit on one line at a large font size. */
+const MAX_LINE_LENGTH = 17;
+
 export function StatRow({
   stats,
   valueVariant = 'headline',
@@ -31,7 +34,10 @@ export function StatRow({
   fill = 'surfaceInset',
   hasLongValues = false,
 }: StatRowProps): ReactElement {
-  const isStacked = useIsLargeText() || hasLongValues;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || hasLongValues;
+  const areValuesBelow = isLargeText && stats.some(({ label, value }) => label.length + value.length > MAX_LINE_LENGTH);
+  const isOneLineEach = isStacked && !areValuesBelow;
   const Container = isStacked ? Column : Row;
 
   return (
@@ -46,7 +52,7 @@ export function StatRow({
           <Column
             accessible
             aria-label={`${stat.label}: ${stat.value}`}
-            style={isStacked ? styles.line : [styles.cell, index === stats.length - 1 && styles.lastCell]}
+            style={isOneLineEach ? styles.line : [styles.cell, index === stats.length - 1 && styles.lastCell]}
           >
             <Text variant="caption" color="textSecondary">
               {stat.label}
@@ -54,7 +60,7 @@ export function StatRow({
             <Text
               variant={isStacked ? 'headline' : valueVariant}
               color={stat.color}
-              style={isStacked && styles.lineValue}
+              style={isOneLineEach && styles.lineValue}
             >
               {stat.value}
             </Text>

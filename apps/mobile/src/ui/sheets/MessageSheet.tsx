@@ -3,6 +3,7 @@ import { IconTile } from '../feedback/IconTile';
 import type { IconComponent } from '../Icon';
 import { Button, type ButtonProps } from '../input/Button';
 import { ScreenIntro } from '../layout/ScreenIntro';
+import { Text } from '../Text';
 import type { Tone } from '../theme/colors';
 import { useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 import { BottomSheet } from './BottomSheet';
@@ -15,11 +16,15 @@ interface MessageSheetProps {
   buttons: ButtonProps[];
   onClose: () => void;
   children?: ReactNode;
+  /** At a large font size, puts `children` above `text`, which would push them out of view. */
+  hasInput?: boolean;
 }
 
 /** Explains one event, and offers what to do about it. */
-export function MessageSheet({ icon, tone, title, text, buttons, onClose, children }: MessageSheetProps): ReactElement {
+export function MessageSheet(props: MessageSheetProps): ReactElement {
+  const { icon, tone, title, text, buttons, onClose, children, hasInput = false } = props;
   const isLargeText = useIsLargeText();
+  const isTextLast = hasInput && isLargeText;
   const iconSize = useIsCompactHeight() ? 48 : 72;
   return (
     <BottomSheet
@@ -29,8 +34,9 @@ export function MessageSheet({ icon, tone, title, text, buttons, onClose, childr
       ))}
     >
       {!isLargeText && <IconTile icon={icon} tone={tone} size={iconSize} />}
-      <ScreenIntro title={title}>{text}</ScreenIntro>
+      <ScreenIntro title={title}>{isTextLast ? undefined : text}</ScreenIntro>
       {children}
+      {isTextLast && <Text color="textSecondary">{text}</Text>}
     </BottomSheet>
   );
 }

@@ -5,7 +5,11 @@ export const FONT_FAMILIES = { medium: 'Barlow-Medium', semiBold: 'Barlow-SemiBo
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-function createTextStyle(fontSize: number, lineHeight: number, weight: FontWeight): TextStyle & { fontSize: number } {
+function createTextStyle(
+  fontSize: number,
+  lineHeight: number,
+  weight: FontWeight,
+): TextStyle & { fontSize: number; lineHeight: number } {
   return { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight], includeFontPadding: false };
 }
 

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import {
   type ImageSize,
   type LabelLayout,
@@ -8,6 +7,7 @@ import {
   type StrokePath,
 } from '@logbook/domain';
 import { create as createFont, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import { FONT_PATHS, splitIntoFontRuns } from '../../fonts';
 
 /** Both fonts have the same `unitsPerEm`. */

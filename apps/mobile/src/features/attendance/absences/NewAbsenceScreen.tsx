@@ -122,7 +122,8 @@ export function NewAbsenceScreen({ route, navigation }: ScreenProps<'NewAbsence'
         </ControlRow>
         <FieldError text={rangeError && t(`absences.rangeErrors.${rangeError}`)} />
         <TextField
-          label={`${t('absences.note')} (${t('common.optional')})`}
+          label={t('absences.note')}
+          placeholder={t('common.optional')}
           value={note}
           maxLength={MAX_ABSENCE_NOTE_LENGTH}
           onChangeText={setNote}

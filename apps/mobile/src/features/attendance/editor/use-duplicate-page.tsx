@@ -5,7 +5,9 @@ import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
 import { OptionCard } from '../../../ui/input/OptionCard';
+import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useRelatedShifts } from '../shift-queries';
 import { useShiftStatuses } from '../use-shift-statuses';
 import { keepShift } from './correction-actions';
@@ -18,6 +20,7 @@ export function useDuplicatePage(
   onEditTimes: () => void,
 ): SheetPage | undefined {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const runtime = useRuntime();
   const { getPrimaryStatus } = useShiftStatuses();
   const [otherShift] = listOverlappingShifts(shift, useRelatedShifts(shift).data ?? []);
@@ -30,11 +33,16 @@ export function useDuplicatePage(
   if (!otherShift) return undefined;
 
   const choice = isOtherKept ? { kept: otherShift, duplicate: shift } : { kept: shift, duplicate: otherShift };
+  const explanation = (
+    <Column paddingY="xs">
+      <Text color="textSecondary">{t('corrections.duplicate.text')}</Text>
+    </Column>
+  );
   return {
     title: t('corrections.duplicate.title'),
     content: (
       <>
-        <Text color="textSecondary">{t('corrections.duplicate.text')}</Text>
+        {!isLargeText && explanation}
         {[otherShift, shift].map((option) => {
           const status = getPrimaryStatus(setShiftFlags(option, { overlap: false }));
           return (
@@ -48,6 +56,7 @@ export function useDuplicatePage(
             />
           );
         })}
+        {isLargeText && explanation}
       </>
     ),
     actions: (

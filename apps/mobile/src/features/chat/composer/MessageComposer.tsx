@@ -10,7 +10,9 @@ import { useAction } from '../../../data/use-action';
 import { IconButton } from '../../../ui/input/IconButton';
 import { TextField } from '../../../ui/input/TextField';
 import { Column, Row } from '../../../ui/layout/Box';
+import { MAX_FONT_SCALE } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { TYPOGRAPHY } from '../../../ui/theme/typography';
 import { usePhotoAttachment } from '../../photos/attachments/use-photo-attachment';
 import { sendMessage, storeDraftText } from '../chat-actions';
 import { COMPOSER_CONTROL_SIZE, ComposerButton } from './ComposerButton';
@@ -20,12 +22,21 @@ import { ComposerPhoto } from './ComposerPhoto';
 const MAX_INLINE_TEXT_LENGTH = 36;
 /** The fraction of the window's height beyond which the text scrolls, so that the composer fits above the keyboard. */
 const MAX_INPUT_HEIGHT_FRACTION = 0.115;
+const MIN_VISIBLE_LINE_COUNT = 2;
+
+/** Returns a height of whole lines. */
+function useMaxInputHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  const lineHeight = TYPOGRAPHY.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineCount = Math.floor((height * MAX_INPUT_HEIGHT_FRACTION) / lineHeight);
+  return Math.max(lineCount, MIN_VISIBLE_LINE_COUNT) * lineHeight;
+}
 
 export function MessageComposer({ projectId, initialText }: { projectId: string; initialText: string }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const isLargeText = useIsLargeText();
-  const { height: windowHeight } = useWindowDimensions();
+  const maxInputHeight = useMaxInputHeight();
   const attachment = usePhotoAttachment({ projectId, kind: 'message' });
   const [text, setText] = useState(initialText);
   const storeDraft = useAction((draftText: string) => storeDraftText(runtime, projectId, draftText));
@@ -85,7 +96,7 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             placeholder={t('chat.placeholder')}
             multiline
             minHeight={COMPOSER_CONTROL_SIZE}
-            style={{ maxHeight: windowHeight * MAX_INPUT_HEIGHT_FRACTION }}
+            style={{ maxHeight: maxInputHeight }}
             value={text}
             error={isTooLong ? t('chat.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined}
             onChangeText={handleTextChange}

@@ -7,11 +7,11 @@ import { usePlatform } from '../../../platform/platform-context';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useIsCompactHeight } from '../../../ui/theme/theme-context';
 import type { Recording } from '../dictation/recording-state';
 import { joinTranscripts } from '../drafts/log-draft';
 import { TopFade } from './TopFade';
-import { SPACING } from '../../../ui/theme/metrics';
 
 type LiveTranscriptProps = Pick<Recording, 'finalText' | 'partialText' | 'isAudioOnly'>;
 

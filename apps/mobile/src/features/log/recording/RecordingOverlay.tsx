@@ -1,10 +1,9 @@
-import { formatDay } from '@logbook/domain';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useLanguage } from '../../../i18n/use-language';
+import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { Column, Row } from '../../../ui/layout/Box';
 import { NameWithDetail } from '../../../ui/layout/NameWithDetail';
@@ -25,7 +24,7 @@ import { RecordingTimer } from './RecordingTimer';
 
 function RecordingView({ recording }: { recording: Recording }): ReactElement {
   const { t } = useTranslation();
-  const dayText = formatDay(recording.day, 'weekdayDayMonth', useLanguage());
+  const dayText = useHeaderDayText(recording.day);
   const projectName = useProject(recording.projectId).data?.name;
   const paddingBottom = useBottomPadding();
   const isCompact = useIsCompactHeight();

@@ -1,10 +1,9 @@
-import { formatDay } from '@logbook/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/use-language';
+import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
 import { ActionBar } from '../../../ui/layout/ActionBar';
@@ -32,7 +31,7 @@ export function VisitorFrame({ title, target, isSaved, children }: VisitorFrameP
   const { t } = useTranslation();
   const navigation = useNavigation();
   const projectName = useProject(target.projectId).data?.name;
-  const dayText = formatDay(target.day, 'weekdayDayMonth', useLanguage());
+  const dayText = useHeaderDayText(target.day);
   const [isClosing, setIsClosing] = useState(false);
   const isReturnedRef = useRef(false);
 

@@ -1,8 +1,8 @@
-import { formatDay, MAX_SHAPE_COUNT, MAX_SHAPE_TEXT_LENGTH, type Photo, type Point, type Shape } from '@logbook/domain';
+import { MAX_SHAPE_COUNT, MAX_SHAPE_TEXT_LENGTH, type Photo, type Point, type Shape } from '@logbook/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLanguage } from '../../../i18n/use-language';
+import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column } from '../../../ui/layout/Box';
@@ -32,7 +32,7 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
   const { t } = useTranslation();
   const showFailure = useFailureFeedback();
   const projectName = useProject(photo.projectId).data?.name;
-  const dayText = formatDay(photo.day, 'weekdayDayMonth', useLanguage());
+  const dayText = useHeaderDayText(photo.day);
   const [brush, setBrush] = useState<Brush>({ tool: 'arrow', color: 'red' });
   const [textCenter, setTextCenter] = useState<Point | null>(null);
   const showsTextHint = brush.tool === 'text' && !shapes.some((shape) => shape.type === 'text');

@@ -1,6 +1,5 @@
 import { addDays, canChangeTaskStatus, formatTime, type Task } from '@logbook/domain';
 import ImageIcon from 'lucide-react-native/icons/image';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
@@ -9,10 +8,8 @@ import type { Local } from '../../../database/record-queries';
 import { usePlatform } from '../../../platform/platform-context';
 import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
-import { IconButton } from '../../../ui/input/IconButton';
-import { Column, Square } from '../../../ui/layout/Box';
+import { Square } from '../../../ui/layout/Box';
 import { shortenName } from '../../../ui/shorten-name';
-import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import { useMember } from '../../members/member-queries';
@@ -41,18 +38,8 @@ function TaskThumbnail({ photoId }: { photoId: string }): ReactElement | undefin
 
 function StartButton({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const changeStatus = useStatusChange(task);
-  const buttonProps = { label: t('tasks.start'), onPress: () => changeStatus('in_progress') };
-  return (
-    <Column style={{ paddingRight: SPACING.gutter }}>
-      {isLargeText ? (
-        <IconButton {...buttonProps} icon={Play} fill="surfaceMuted" />
-      ) : (
-        <Button {...buttonProps} variant="neutral" size="small" />
-      )}
-    </Column>
-  );
+  return <Button label={t('tasks.start')} variant="neutral" size="small" onPress={() => changeStatus('in_progress')} />;
 }
 
 export function ProjectTaskRow({

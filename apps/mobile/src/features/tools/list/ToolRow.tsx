@@ -13,12 +13,13 @@ import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
-import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
-import { getToolIcon, MOVE_ICONS } from '../tool-icons';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { getToolIcon } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 import type { RentalLabel } from '../use-rental-label';
 import { useToolMover } from '../use-tool-mover';
+import { DirectMoveButton, HandoverButton } from './ToolRowButtons';
 
 interface ToolRowProps {
   tool: Local<Tool>;
@@ -34,7 +35,6 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrow();
   const { canMove, submitMove } = useToolMover(tool);
   const status = getDisplayStatus(tool);
   const statusText = [holder?.displayName ?? t(`tools.statuses.${status}`), projectName].filter(Boolean).join(' · ');
@@ -42,67 +42,52 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const hasHandoverButton = canMove('handover');
   const directKind = holder ? 'return' : 'take';
   const hasDirectButton = canMove(directKind) && (!holder || !hasHandoverButton);
-  const isDirectButtonIconOnly = isLargeText || (isNarrow && hasHandoverButton);
   const hasButton = hasDirectButton || hasHandoverButton;
+  const areButtonsBelow = isLargeText && hasDirectButton;
+  const buttons = hasButton && (
+    <Row gap="sm">
+      {hasDirectButton && (
+        <DirectMoveButton tool={tool} kind={directKind} onPress={() => submitMove({ kind: directKind })} />
+      )}
+      {hasHandoverButton && <HandoverButton tool={tool} holder={holder} onPress={onHandover} />}
+    </Row>
+  );
 
   return (
-    <Row fill="surface" style={styles.row}>
-      <Touchable
-        label={[tool.name, statusText, rental?.text, tool.isPending && t('sync.pending')].filter(Boolean).join(', ')}
-        style={styles.content}
-        onPress={() => navigation.navigate('Tool', { toolId: tool.id })}
-      >
-        {!isLargeText && <IconTile icon={getToolIcon(tool.name)} tone={tone} size={TOOL_TILE_SIZE} />}
-        <Column isFlexible>
-          <Text variant="label" color={tone} numberOfLines={2}>
-            {tool.name}
-          </Text>
-          {holder ? (
-            <Text variant="detail" color="textSecondary" numberOfLines={2}>
-              {statusText}
+    <Column fill="surface">
+      <Row gap="sm" style={styles.row}>
+        <Touchable
+          label={[tool.name, statusText, rental?.text, tool.isPending && t('sync.pending')].filter(Boolean).join(', ')}
+          style={styles.content}
+          onPress={() => navigation.navigate('Tool', { toolId: tool.id })}
+        >
+          {!isLargeText && <IconTile icon={getToolIcon(tool.name)} tone={tone} size={TOOL_TILE_SIZE} />}
+          <Column isFlexible>
+            <Text variant="label" color={tone} numberOfLines={2}>
+              {tool.name}
             </Text>
-          ) : (
-            <StatusLabel icon={STATUS_STYLES[status].icon} color={STATUS_STYLES[status].tone} text={statusText} />
-          )}
-          {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
-          {tool.isPending && <UnsentLabel />}
-        </Column>
-        {holder && !hasButton && <Avatar member={holder} size={36} />}
-        {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
-      </Touchable>
-      <Row gap="sm" paddingY="sm" style={[hasButton && styles.buttons, isLargeText && styles.stackedButtons]}>
-        {hasDirectButton && (
-          <Touchable
-            label={t(`tools.${directKind}Named`, { name: tool.name })}
-            fill="surfaceMuted"
-            style={[styles.button, styles.directButton]}
-            onPress={() => submitMove({ kind: directKind })}
-          >
-            {isDirectButtonIconOnly ? (
-              <Icon icon={MOVE_ICONS[directKind]} />
+            {holder ? (
+              <Text variant="detail" color="textSecondary" numberOfLines={2}>
+                {statusText}
+              </Text>
             ) : (
-              <Text variant="label">{t(`tools.rowActions.${directKind}`)}</Text>
+              <StatusLabel icon={STATUS_STYLES[status].icon} color={STATUS_STYLES[status].tone} text={statusText} />
             )}
-          </Touchable>
-        )}
-        {hasHandoverButton && (
-          <Touchable
-            label={t('tools.handOverNamed', { name: tool.name })}
-            fill="surfaceInset"
-            style={[styles.button, styles.handoverButton]}
-            onPress={onHandover}
-          >
-            {holder && <Avatar member={holder} size={36} />}
-            <Icon icon={MOVE_ICONS.handover} size={18} />
-          </Touchable>
-        )}
+            {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
+            {tool.isPending && <UnsentLabel />}
+          </Column>
+          {holder && !hasButton && <Avatar member={holder} size={36} />}
+          {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+        </Touchable>
+        {!areButtonsBelow && buttons}
       </Row>
-    </Row>
+      {areButtonsBelow && <Column style={styles.buttonsBelow}>{buttons}</Column>}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: SPACING.sm },
+  row: { paddingRight: SPACING.gutter },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -111,17 +96,6 @@ const styles = StyleSheet.create({
     minHeight: 74,
     paddingVertical: 14,
     paddingLeft: SPACING.gutter,
-    paddingRight: SPACING.sm,
   },
-  buttons: { marginRight: SPACING.sm },
-  stackedButtons: { flexDirection: 'column' },
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-  },
-  directButton: { borderRadius: RADIUS.field, paddingHorizontal: 14 },
-  handoverButton: { borderRadius: RADIUS.round, gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
+  buttonsBelow: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

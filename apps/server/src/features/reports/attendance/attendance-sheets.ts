@@ -6,10 +6,10 @@ import {
   type ShiftHours,
 } from '@logbook/domain';
 import {
-  createSummedColumn,
   createDateTimeColumn,
   createDayColumn,
   createDurationColumn,
+  createSummedColumn,
   createTextColumn,
   type SheetColumn,
 } from '../xlsx/columns';

@@ -1,0 +1,64 @@
+import type { Member, Tool } from '@logbook/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../../ui/feedback/Avatar';
+import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/input/Touchable';
+import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { MOVE_ICONS } from '../tool-icons';
+
+interface RowButtonProps {
+  tool: Tool;
+  onPress: () => void;
+}
+
+export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kind: 'take' | 'return' }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Touchable
+      label={t(`tools.${kind}Named`, { name: tool.name })}
+      fill="surfaceMuted"
+      style={styles.button}
+      onPress={onPress}
+    >
+      <Text variant="label">{t(`tools.rowActions.${kind}`)}</Text>
+    </Touchable>
+  );
+}
+
+export function HandoverButton({
+  tool,
+  holder,
+  onPress,
+}: RowButtonProps & { holder: Member | undefined }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Touchable
+      label={t('tools.handOverNamed', { name: tool.name })}
+      fill={holder ? 'surfaceInset' : 'surfaceMuted'}
+      style={[styles.button, holder && styles.avatarButton]}
+      onPress={onPress}
+    >
+      {holder && <Avatar member={holder} size={36} />}
+      <Icon icon={MOVE_ICONS.handover} size={holder ? 18 : 22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.md,
+    borderRadius: RADIUS.field,
+  },
+  avatarButton: { gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm, borderRadius: RADIUS.round },
+});
