@@ -33,7 +33,8 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     // Vitest runs the tests that need no renderer.
     testPathIgnorePatterns: ['<rootDir>/test/logic/'],
-    transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { ...BABEL_OPTIONS, caller: { platform } }] },
+    // Metro passes the same `engine`. Without it, Babel also rewrites classes and async functions.
+    transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { ...BABEL_OPTIONS, caller: { platform, engine: 'hermes' } }] },
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/set-up-libraries.ts'],

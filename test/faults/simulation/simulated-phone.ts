@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { CommandName } from '@logbook/domain';
-import { sql } from 'kysely';
 import { findRecord } from '../../../apps/mobile/src/database/record-queries';
 import { listOutboxEntries, type OutboxEntry } from '../../../apps/mobile/src/sync/outbox';
 import { listUploads } from '../../../apps/mobile/src/sync/uploads';
@@ -71,12 +70,6 @@ export class SimulatedPhone extends TestPhone {
     this.proxy.interceptRequests('uploadPhoto', (...request) => this.connection.upload(...request));
     this.proxy.interceptRequests('getSyncPage', (...request) => this.connection.pull(...request));
     this.proxy.interceptRequests('*', (...request) => this.connection.push(...request));
-  }
-
-  override async restartApp(): Promise<void> {
-    await super.restartApp();
-    // The simulation cuts no power, and flushing each commit would dominate its duration.
-    await sql`PRAGMA synchronous = OFF`.execute(this.runtime.store.database);
   }
 
   /** Returns `undefined` once the phone knows that its member is deactivated. */

@@ -18,7 +18,8 @@ export class FakeSqliteDriver implements SqliteDriver {
     this.openDatabases.set(fileName, database);
 
     return Promise.resolve({
-      executeSql: (sql, parameters) => Promise.resolve().then(() => database.all(sql, [...parameters])),
+      executeSql: (sql, parameters) =>
+        Promise.resolve().then(() => database.all(disableDiskSync(sql), [...parameters])),
       close: () => Promise.resolve(database).then(closeDatabase),
     });
   }
@@ -41,6 +42,11 @@ export class FakeSqliteDriver implements SqliteDriver {
     if (this.directory) rmSync(this.directory, { recursive: true });
     this.directory = undefined;
   }
+}
+
+/** No test simulates a power loss, so a commit need not wait for the disk. */
+function disableDiskSync(sql: string): string {
+  return sql.startsWith('PRAGMA synchronous') ? 'PRAGMA synchronous = OFF' : sql;
 }
 
 function closeDatabase(database: Database | undefined): void {
