@@ -43,7 +43,9 @@ export const logHistoryScenes: Record<string, Scene> = {
   async 'log-entry'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
-    await pressButton(phone, /^\d+:\d\d, /);
+    // At a large font size, the oldest entry is rendered only once the list has scrolled.
+    await getControl(phone, 'Hľadať v denníku').hover();
+    await pressButton(phone, /^7:20, /);
     await pressButton(phone, 'Upraviť záznam');
     await fillField(phone, 'Text záznamu', 'Vykonala sa kontrola debnenia venca na 2. NP. Dve podpery boli doplnené.');
     await captureScreen(phone, 'log-entry--editor');

@@ -83,7 +83,7 @@ export const attendance = {
   keepChosenSite: 'Keep {{name}}',
   switchSite: 'Switch site',
   switchSiteText:
-    'Your shift at {{project}} has been running since {{time}}. We will check you out of it first, and check you in here:',
+    'Your shift at {{project}} has been running since {{time}}. We will check you out of it first, and check you in at the selected site.',
   switchSiteConfirm: 'Check out and check in',
   reminderTitle: 'Still at work?',
   reminderText: 'Your shift at {{project}} has been running since {{time}}. Remember to check out.',

@@ -87,7 +87,7 @@ export const attendance = {
   keepChosenSite: 'Ponechať {{name}}',
   switchSite: 'Prejsť na inú stavbu',
   switchSiteText:
-    'Na stavbe {{project}} vám od {{time}} beží zmena. Najprv z nej zapíšeme odchod a hneď aj príchod sem:',
+    'Na stavbe {{project}} vám od {{time}} beží zmena. Najprv z nej zapíšeme odchod a hneď aj príchod na vybranú stavbu.',
   switchSiteConfirm: 'Zapísať odchod aj príchod',
   reminderTitle: 'Ste ešte v práci?',
   reminderText: 'Zmena na stavbe {{project}} vám beží od {{time}}. Nezabudnite zapísať odchod.',
