@@ -7,6 +7,7 @@ import { Notice } from '../ui/feedback/Notice';
 import { Button } from '../ui/input/Button';
 import { ControlRow } from '../ui/layout/ControlRow';
 import { ConfirmSheet } from '../ui/sheets/ConfirmSheet';
+import { Text } from '../ui/Text';
 import { isRetryable } from './is-retryable';
 import { useAction } from './use-action';
 
@@ -25,6 +26,11 @@ export function FailureDetails({ errorCode, onRetry, onDiscard }: FailureDetails
   return (
     <>
       <Notice tone="danger" icon={CircleAlert} text={t(`errors.${errorCode ?? 'unexpected'}`)} />
+      {errorCode === 'project_closed' && (
+        <Text variant="detail" color="textSecondary">
+          {t('sync.reopenHint')}
+        </Text>
+      )}
       <ControlRow weights={[2, 3]}>
         <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
         {isRetryable(errorCode) && (

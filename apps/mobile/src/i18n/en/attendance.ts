@@ -64,7 +64,7 @@ export const attendance = {
   emptyDay: 'No attendance yet',
   emptyDayHint: 'Nobody has checked in on this day.',
   emptyMonth: 'No shifts',
-  emptyMonthHint: 'There is no check-in in this month.',
+  emptyMonthHint: 'No check-ins this month.',
   noEntry: 'Nothing is recorded on this day.',
   hoursWithoutBreaks: 'Hours without breaks',
   overtimeDay: 'Day with overtime',

@@ -1,6 +1,6 @@
 export const projectDetails = {
   title: 'Project details',
-  hint: "They are printed on the log's title page. All are optional.",
+  hint: "These details appear on the log's title page. All are optional.",
   save: 'Save details',
   saved: 'The details are saved',
   titlePage: 'Title page',

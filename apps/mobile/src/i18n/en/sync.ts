@@ -15,6 +15,7 @@ export const sync = {
   automaticHint: 'Data is sent by itself whenever you have a signal.',
   syncNow: 'Sync now',
   syncing: 'Syncing…',
+  reopenHint: 'Ask a manager to reopen it, then try again.',
   discardTitle: 'Discard the item?',
   discardText: 'It will not be sent, and is deleted from this phone for good.',
   discardConfirm: 'Discard item',

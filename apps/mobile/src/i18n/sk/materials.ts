@@ -51,5 +51,5 @@ export const materials = {
   saveCorrection: 'Uložiť opravu',
   deleteMove: 'Vymazať pohyb',
   deleteMoveTitle: 'Vymazať pohyb?',
-  deleteMoveText: '{{name}} {{quantity}} zmizne z histórie a zostatok sa prepočíta.',
+  deleteMoveText: 'Pohyb ({{name}}, {{quantity}}) zmizne z histórie a zostatok sa prepočíta.',
 };

@@ -19,6 +19,7 @@ export const sync = {
   automaticHint: 'Údaje sa odosielajú samy, keď máte signál.',
   syncNow: 'Synchronizovať teraz',
   syncing: 'Synchronizujeme…',
+  reopenHint: 'Keď ju vedúci otvorí, skúste to znova.',
   discardTitle: 'Zahodiť položku?',
   discardText: 'Neodošle sa a z telefónu sa natrvalo vymaže.',
   discardConfirm: 'Zahodiť položku',

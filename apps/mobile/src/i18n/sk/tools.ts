@@ -48,7 +48,7 @@ export const tools = {
   },
   missingTitle: 'Náradie sa nenašlo',
   holder: 'Má pri sebe',
-  heldBy: 'má pri sebe {{name}}',
+  heldBy: 'teraz má {{name}}',
   since: 'od {{day}}',
   sinceToday: 'od dneška',
   status: 'Stav',

@@ -8,7 +8,7 @@ import { Row } from '../layout/Box';
 import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
+import { MaxFontScaleContext, useColors, useIsLargeText } from '../theme/theme-context';
 import { type Toast, ToastContext } from './toast-store';
 
 const ICONS_BY_TONE = {
@@ -19,6 +19,7 @@ const ICONS_BY_TONE = {
 /** Floats `bottom` above the lower edge of its parent. Without an action it lets touches through. */
 export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionValue }): ReactElement {
   const store = use(ToastContext);
+  const colors = useColors();
   const isLargeText = useIsLargeText();
 
   function handleActionPress(): void {
@@ -39,7 +40,7 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
           gap="md"
           paddingX="gutter"
           paddingY="md"
-          style={styles.card}
+          style={[styles.card, { borderColor: colors.border }]}
         >
           {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
           <Text variant="label" weight="medium" color="onPanel" isFlexible>
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     right: SPACING.gutter,
     marginBottom: SPACING.xs,
   },
-  card: { minHeight: 52, boxShadow: FLOATING_SHADOW },
+  card: { minHeight: 52, borderWidth: 1, boxShadow: FLOATING_SHADOW },
   passive: { pointerEvents: 'none' },
 });

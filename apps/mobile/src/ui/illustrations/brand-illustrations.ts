@@ -11,7 +11,7 @@ export const APP_ICON_SVG = `<svg viewBox="0 0 1024 1024">
 
 /** 390 × 220, drawn for the `panel` fill. */
 export const SIGN_IN_SVG = `<svg viewBox="0 0 390 220">
-  <path d="M0 220V150h26v-22h34v92zM250 220V128h44v30h52v-44h44V220z" fill="#1E242B" />
+  <path d="M-240 220V140h44v26h40v-38h36v44h48v-34h38v12h60v-22h34v92zM250 220V128h44v30h52v-44h44V220z" fill="#1E242B" />
   <path d="M306 220V36l7 -30l7 30V220M110 46H378V36H120zM313 6L160 36M313 6L372 36" fill="none" stroke="#FFD21E" stroke-width="2" stroke-linecap="round" stroke-linejoin="round" />
   <path d="M306 46l14 14l-14 14l14 14l-14 14l14 14l-14 14l14 14l-14 14l14 14l-14 14l14 14l-14 14M120 36l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10l10 -10l10 10" fill="none" stroke="#FFD21E" stroke-width="1.2" stroke-linecap="round" stroke-linejoin="round" />
   <rect x="354" y="46" width="22" height="15" fill="#FFD21E" rx="2"/>
