@@ -62,6 +62,9 @@ export default defineConfig({
           name: 'acceptance',
           include: ['test/acceptance/**/*.test.ts'],
           globalSetup: 'test/acceptance/support/global-setup.ts',
+          // One Chromium occupies two cores. Beside another test, a chat message can miss its 3 s limit.
+          fileParallelism: false,
+          sequence: { groupOrder: 1 },
           testTimeout: 120_000,
           expect: { poll: { timeout: 20_000 } },
         },
