@@ -24,6 +24,7 @@ import { registerRoutes } from './http/register-route';
 import { registerResponseHeaders, setResponseHeaders } from './http/response-headers';
 import { reportServerError, sendError } from './http/send-error';
 import { registerReceiptTime } from './http/write-headers';
+import { registerWebFonts } from './http/web-fonts';
 import { scheduleCleanup } from './schedule-cleanup';
 import type { ServerDependencies, Services } from './services';
 
@@ -110,6 +111,7 @@ export async function createServer(
   });
   registerCommandRoutes(app, services);
   registerDeletionPage(app, services);
+  registerWebFonts(app);
   scheduleCleanup(app, services);
   return app;
 }

@@ -27,6 +27,8 @@ export const profileScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť nové heslo');
     await waitForText(phone, 'Heslo nesedí');
     await captureScreen(phone, 'profile-password--error');
+    await fillField(phone, 'Súčasné heslo', 'stare-heslo-123');
+    await phone.getByText('Heslo nesedí').waitFor({ state: 'detached' });
     await phone.updateSettings({ isAirplaneMode: true });
     await waitForText(phone, 'Na toto treba pripojenie');
     await captureScreen(phone, 'profile-password--offline');
@@ -35,8 +37,20 @@ export const profileScenes: Record<string, Scene> = {
     await captureScreen(phone, 'profile-licences--filled');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Vymazať účet');
+    await captureScreen(phone, 'profile-deletion--offline');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await phone.getByText('Na toto treba pripojenie').waitFor({ state: 'detached' });
     await captureScreen(phone, 'profile-deletion--empty');
-    await phone.goto(`${demo.apiUrl}/account-deletion`);
+  },
+
+  async 'profile-deletion-page'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    // The page takes its theme from the browser and its language from the URL.
+    phone.updateSettings = async ({ colorScheme, language }) => {
+      await phone.emulateMedia({ colorScheme });
+      if (language) await phone.goto(`${demo.apiUrl}/account-deletion?language=${language}`);
+    };
+    await phone.updateSettings({ language: 'sk' });
     await captureScreen(phone, 'profile-deletion--web');
   },
 };

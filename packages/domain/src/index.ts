@@ -25,6 +25,7 @@ export * from './attendance/shift';
 export * from './auth/account-api';
 export * from './auth/auth-api';
 export * from './auth/session';
+export * from './brand/app-icon';
 export * from './chat/chat-api';
 export * from './chat/message';
 export * from './collections/group-by';

@@ -20,6 +20,12 @@ describe('account deletion', () => {
     expect(screen.getByText('You will lose 2 unsent items.')).toBeOnTheScreen();
   });
 
+  test('says offline that it needs a connection', async () => {
+    await openProfileItem('Delete account', { settings: { isAirplaneMode: true } });
+
+    expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
+  });
+
   test('sends the last owner to hand over or close the company', async () => {
     await openProfileItem('Delete account', { role: 'owner' });
 

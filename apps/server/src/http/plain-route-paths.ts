@@ -1,6 +1,7 @@
 import { SOCKET_PATH } from '@logbook/domain';
 
 const HTML_RESPONSES = { default: { description: 'The page', content: { 'text/html': {} } } };
+const FONT_RESPONSES = { 200: { description: 'The font', content: { 'font/ttf': {} } } };
 const HEALTH_SCHEMA = { type: 'object', required: ['status'], properties: { status: { const: 'ok' } } };
 const DELETION_FORM_SCHEMA = {
   type: 'object',
@@ -43,6 +44,12 @@ export const PLAIN_ROUTE_PATHS: Record<string, object> = {
       },
       responses: HTML_RESPONSES,
     },
+  },
+  '/fonts/barlow-medium.ttf': {
+    get: { operationId: 'getMediumFont', summary: "Get the web form's medium font.", responses: FONT_RESPONSES },
+  },
+  '/fonts/barlow-bold.ttf': {
+    get: { operationId: 'getBoldFont', summary: "Get the web form's bold font.", responses: FONT_RESPONSES },
   },
   [SOCKET_PATH]: {
     get: {

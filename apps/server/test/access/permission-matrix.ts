@@ -8,6 +8,8 @@ export const PLAIN_ROUTES = [
   'GET /openapi.json',
   'GET /account-deletion',
   'POST /account-deletion',
+  'GET /fonts/barlow-medium.ttf',
+  'GET /fonts/barlow-bold.ttf',
   'GET /socket',
 ] as const;
 
@@ -25,6 +27,8 @@ export const PERMISSION_MATRIX: Record<OperationName | (typeof PLAIN_ROUTES)[num
   'GET /health':            [200,       200,   200,         200,     200,    200,     200],
   'GET /openapi.json':      [200,       200,   200,         200,     200,    200,     200],
   'GET /account-deletion':  [200,       200,   200,         200,     200,    200,     200],
+  'GET /fonts/barlow-medium.ttf': [200,  200,   200,         200,     200,    200,     200],
+  'GET /fonts/barlow-bold.ttf':   [200,  200,   200,         200,     200,    200,     200],
   // A token replaces neither the form's password nor the socket's first message.
   'POST /account-deletion': [400,       400,   400,         400,     400,    400,     400],
   'GET /socket':            [404,       404,   404,         404,     404,    404,     404],

@@ -36,3 +36,16 @@ test.for<{ name: string; fields: Record<string, string>; expected: string }>([
 test('escapes the typed address', async ({ server }) => {
   expect(await submitForm(server, { email: '"><b>' })).toContain('value="&quot;&gt;&lt;b&gt;"');
 });
+
+test('serves each font that its stylesheet names', async ({ server }) => {
+  const page = await fetch(`${server.url}/account-deletion`);
+  const fontUrls = Array.from(
+    (await page.text()).matchAll(/url\((.+?)\)/g),
+    ([, path = '']) => new URL(path, page.url),
+  );
+
+  const responses = await Promise.all(fontUrls.map((url) => fetch(url, { method: 'HEAD' })));
+
+  expect(page.headers.get('content-security-policy')).toContain("font-src 'self'");
+  expect(responses.map(({ headers }) => headers.get('content-type'))).toEqual(['font/ttf', 'font/ttf']);
+});

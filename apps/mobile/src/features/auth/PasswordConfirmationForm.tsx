@@ -1,7 +1,9 @@
 import { passwordConfirmationSchema } from '@logbook/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConnectionNotice } from '../../data/ConnectionNotice';
 import { ErrorNotice } from '../../data/ErrorNotice';
+import { RuntimeContext } from '../../data/runtime-context';
 import { Button } from '../../ui/input/Button';
 import { PasswordField } from '../../ui/input/PasswordField';
 import { useSchemaForm } from '../../ui/input/use-schema-form';
@@ -26,10 +28,12 @@ export function PasswordConfirmationForm({
   const { t } = useTranslation();
   const form = useSchemaForm(passwordConfirmationSchema, { password: '' });
   const submission = usePasswordSubmission(form, ({ password }) => sendPassword(password));
+  // An account without a membership has no runtime, and so no sync status.
+  const hasRuntime = use(RuntimeContext) !== null;
 
   const actions = (
     <>
-      <ErrorNotice error={submission.error} />
+      {submission.error ? <ErrorNotice error={submission.error} /> : hasRuntime && <ConnectionNotice />}
       <Button
         label={submission.isPending ? busyLabel : submitLabel}
         variant="danger"

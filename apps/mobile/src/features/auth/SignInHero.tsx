@@ -1,10 +1,11 @@
+import { APP_ICON_SVG } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SvgXml } from 'react-native-svg';
-import { APP_ICON_SVG, SIGN_IN_SVG } from '../../ui/illustrations/brand-illustrations';
+import { SIGN_IN_SVG } from '../../ui/illustrations/brand-illustrations';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';

@@ -2,8 +2,11 @@ import type { ErrorCode, Language } from '@logbook/domain';
 
 const SLOVAK_TEXTS = {
   title: 'Vymazať účet',
-  retained: 'Vaše meno zostane v záznamoch zamestnávateľa: v dochádzke, denníku, úlohách, správach a pri fotkách.',
-  erased: 'Natrvalo vymažeme váš e-mail, heslo, všetky prihlásenia a súradnice, ktoré zaznamenal váš telefón.',
+  retainedTitle: 'Čo zostane',
+  retained:
+    'Vaše meno zostane v záznamoch zamestnávateľa: v\u00a0dochádzke, denníku, úlohách, správach a\u00a0pri fotkách.',
+  erasedTitle: 'Čo natrvalo vymažeme',
+  erased: 'Váš e-mail, heslo, všetky prihlásenia a\u00a0súradnice, ktoré zaznamenal váš telefón.',
   email: 'E-mail',
   password: 'Heslo',
   confirmation: 'Rozumiem, že sa to nedá vrátiť.',
@@ -26,8 +29,10 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
   sk: SLOVAK_TEXTS,
   en: {
     title: 'Delete account',
+    retainedTitle: 'What stays',
     retained: "Your name stays on your employer's records: attendance, the log, tasks, messages and photos.",
-    erased: 'We permanently delete your e-mail, password, all sign-ins and the coordinates that your phone recorded.',
+    erasedTitle: 'What we delete permanently',
+    erased: 'Your e-mail, password, all sign-ins and the coordinates that your phone recorded.',
     email: 'E-mail',
     password: 'Password',
     confirmation: 'I understand that this cannot be undone.',

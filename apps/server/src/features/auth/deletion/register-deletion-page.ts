@@ -14,7 +14,7 @@ interface DeletionForm extends Credentials {
 
 const PAGE_PATH = '/account-deletion';
 const CONTENT_SECURITY_POLICY =
-  "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'";
+  "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; form-action 'self'; frame-ancestors 'none'";
 
 const fieldSchema = Joi.string().failover('');
 const formSchema = Joi.object<DeletionForm, true>({

@@ -1,5 +1,6 @@
-import type { ErrorCode, Language } from '@logbook/domain';
+import { APP_ICON_SVG, type ErrorCode, type Language } from '@logbook/domain';
 import escapeHtml from 'escape-html';
+import { DELETION_PAGE_STYLESHEET } from './deletion-page-stylesheet';
 import { DELETION_PAGE_TEXTS, type DeletionPageTexts } from './deletion-page-texts';
 
 export interface DeletionPageState {
@@ -10,53 +11,51 @@ export interface DeletionPageState {
   errorCode?: ErrorCode;
 }
 
-const STYLESHEET = `
-  :root { color-scheme: light dark; --background: #f2f0ea; --surface: #fff; --text: #14181d; --secondary: #55554f;
-    --border: #878275; --danger: #b01e17; --danger-muted: #fde5e1; }
-  @media (prefers-color-scheme: dark) {
-    :root { --background: #0e1114; --surface: #1a1e23; --text: #f6f4ee; --secondary: #b4b6b5;
-      --border: #7b818a; --danger: #ff988e; --danger-muted: #451d1a; }
-  }
-  * { box-sizing: border-box; }
-  body { max-width: 30rem; margin: auto; padding: 16px; background: var(--background); color: var(--text);
-    font: 1.0625rem/1.4 system-ui, sans-serif; }
-  header { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; }
-  header strong { padding: 8px 12px; border-radius: 8px; background: #ffd21e; color: #14181d; }
-  a { padding: 12px 0; color: inherit; }
-  h1 { margin: 24px 0 8px; font-size: 2rem; line-height: 1.15; }
-  p { color: var(--secondary); }
-  p strong { color: var(--text); }
-  label { display: block; margin: 12px 0; font-weight: 600; }
-  input, button { width: 100%; min-height: 60px; padding: 0 16px; font: inherit; }
-  input { margin-top: 4px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); }
-  button { border: 0; border-radius: 16px; background: var(--danger); color: var(--surface); font-weight: 700; }
-  .confirmation { display: flex; align-items: center; gap: 12px; }
-  .confirmation input { flex: none; width: 28px; min-height: 48px; margin: 0; accent-color: var(--danger); }
-  [role=alert] { padding: 12px 16px; border-radius: 12px; background: var(--danger-muted); color: var(--danger); }
-`;
+/** The shapes of the Lucide icons that the app's notices use. */
+const ICON_SHAPES = {
+  archive:
+    '<rect x="2" y="3" width="20" height="5" rx="1"/><path d="M4 8v11a2 2 0 0 0 2 2h12a2 2 0 0 0 2-2V8M10 12h4"/>',
+  trash:
+    '<path d="M10 11v6M14 11v6M19 6v14a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2V6M3 6h18M8 6V4a2 2 0 0 1 2-2h4a2 2 0 0 1 2 2v2"/>',
+  alert: '<circle cx="12" cy="12" r="10"/><path d="M12 8v4M12 16h.01"/>',
+  check: '<path d="M20 6 9 17l-5-5"/>',
+};
 
 const OTHER_LANGUAGE_LINKS: Record<Language, string> = {
   sk: '<a href="?language=en" lang="en">English</a>',
   en: '<a href="?language=sk" lang="sk">Slovenčina</a>',
 };
 
+function renderIcon(name: keyof typeof ICON_SHAPES): string {
+  return `<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">${ICON_SHAPES[name]}</svg>`;
+}
+
 function renderError({ errors }: DeletionPageTexts, errorCode: ErrorCode): string {
-  return `<p role="alert">${escapeHtml(errors[errorCode] ?? errors.internal_error)}</p>`;
+  const text = errors[errorCode] ?? errors.internal_error;
+  return `<div class="notice danger" role="alert">${renderIcon('alert')}${escapeHtml(text)}</div>`;
+}
+
+function renderSuccess({ deletedText }: DeletionPageTexts): string {
+  return `<div class="notice success">${renderIcon('check')}${escapeHtml(deletedText)}</div>`;
 }
 
 function renderForm(texts: DeletionPageTexts, { email = '', errorCode }: DeletionPageState): string {
   return `
-    <p><strong>${escapeHtml(texts.retained)}</strong></p>
-    <p>${escapeHtml(texts.erased)}</p>
     ${errorCode ? renderError(texts, errorCode) : ''}
+    <div class="notice info">${renderIcon('archive')}
+      <p><strong>${escapeHtml(texts.retainedTitle)}</strong>${escapeHtml(texts.retained)}</p>
+    </div>
+    <div class="notice">${renderIcon('trash')}
+      <p><strong>${escapeHtml(texts.erasedTitle)}</strong>${escapeHtml(texts.erased)}</p>
+    </div>
     <form method="post">
-      <label>${escapeHtml(texts.email)}
+      <label class="field">${escapeHtml(texts.email)}
         <input name="email" type="email" autocomplete="username" value="${escapeHtml(email)}" required>
       </label>
-      <label>${escapeHtml(texts.password)}
+      <label class="field">${escapeHtml(texts.password)}
         <input name="password" type="password" autocomplete="current-password" required>
       </label>
-      <label class="confirmation">
+      <label class="checkbox">
         <input name="confirmation" type="checkbox" required>${escapeHtml(texts.confirmation)}
       </label>
       <button>${escapeHtml(texts.submit)}</button>
@@ -67,7 +66,7 @@ function renderForm(texts: DeletionPageTexts, { email = '', errorCode }: Deletio
 export function renderDeletionPage(state: DeletionPageState): string {
   const texts = DELETION_PAGE_TEXTS[state.language];
   const title = escapeHtml(state.isDeleted ? texts.deletedTitle : texts.title);
-  const content = state.isDeleted ? `<p>${escapeHtml(texts.deletedText)}</p>` : renderForm(texts, state);
+  const content = state.isDeleted ? renderSuccess(texts) : renderForm(texts, state);
 
   return `<!doctype html>
 <html lang="${state.language}">
@@ -75,10 +74,10 @@ export function renderDeletionPage(state: DeletionPageState): string {
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${title} · Stavebný denník</title>
-    <style>${STYLESHEET}</style>
+    <style>${DELETION_PAGE_STYLESHEET}</style>
   </head>
   <body>
-    <header><strong>Stavebný denník</strong>${OTHER_LANGUAGE_LINKS[state.language]}</header>
+    <header>${APP_ICON_SVG}<strong>Stavebný denník</strong>${OTHER_LANGUAGE_LINKS[state.language]}</header>
     <main><h1>${title}</h1>${content}</main>
   </body>
 </html>`;
