@@ -1,5 +1,6 @@
-import { describe, expect, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import * as shiftQueries from '../../src/features/attendance/shift-queries';
 import { buildClosedShift, getInstant, YESTERDAY } from '../support/test-attendance';
 import { buildShift, TODAY } from '../support/test-entities';
 import { renderWorkerApp } from './support/render-worker-app';
@@ -84,5 +85,19 @@ describe('open shift', () => {
     await pressButton('Check out');
 
     expect(screen.getByText('Checked out at 10:00')).toBeOnTheScreen();
+  });
+});
+
+describe('a pending read of the work status', () => {
+  afterEach(() => jest.mocked(shiftQueries.findLatestShift).mockRestore());
+
+  test('keeps the button busy after the check-out is saved', async () => {
+    const { api } = await renderWorkerApp({ records: { shift: [buildShift()] } });
+    jest.spyOn(shiftQueries, 'findLatestShift').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Check out');
+
+    expect(api.listInputs('checkOut')).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Checking out…' })).toBeBusy();
   });
 });

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { type Shift, ZERO_HOURS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
+import * as shiftQueries from '../../src/features/attendance/shift-queries';
 import { buildClosedShift, getInstant, YESTERDAY } from '../support/test-attendance';
 import { buildDraft } from '../support/test-drafts';
 import { buildMaterialMove, buildMember, buildProject, buildShift, MEMBERSHIP, NOW } from '../support/test-entities';
 import { CLOSED_SHIFT, JOZEF, renderAppWithCrew } from './support/attendance-steps';
 import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
-import { pressButton, pressControl } from './support/user-steps';
+import { advanceTime, pressButton, pressControl } from './support/user-steps';
 
 const NEW_MEMBER_TITLE = 'A new member has no project';
 
@@ -169,5 +170,24 @@ describe('a long list', () => {
     await pressButton('Show 2 more');
 
     expect(screen.getAllByText(NEW_MEMBER_TITLE)).toHaveLength(6);
+  });
+});
+
+describe('one slow query', () => {
+  const QUERY_DURATION_MS = 5000;
+
+  afterEach(() => jest.mocked(shiftQueries.listShifts).mockRestore());
+
+  test("delays the other queries' items until it has a result", async () => {
+    jest
+      .spyOn(shiftQueries, 'listShifts')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve([]), QUERY_DURATION_MS)));
+    await renderApp({ records: { shift: [buildClosedShift(YESTERDAY)] }, drafts: [buildDraft()] });
+    const itemBeforeResult = screen.queryByText('A draft needs confirming');
+
+    await advanceTime(QUERY_DURATION_MS);
+
+    expect(itemBeforeResult).toBeNull();
+    expect(screen.getByText('A draft needs confirming')).toBeOnTheScreen();
   });
 });
