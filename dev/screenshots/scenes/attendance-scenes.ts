@@ -22,6 +22,10 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť opravu');
     await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await captureScreen(phone, 'attendance--corrected');
+    await pressButton(phone, 'Ondrej Žiak, Opravené');
+    await phone.getByText('po oprave').scrollIntoViewIfNeeded();
+    await captureScreen(phone, 'attendance--correction-history');
+    await pressButton(phone, 'Zavrieť');
     await openTab(phone, 'Domov');
     await pressButton(phone, 'Zmena zapísaná dvakrát');
     await waitForText(phone, 'Ktorá zmena platí?');

@@ -59,7 +59,7 @@ export const logScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podržte a diktujte');
     await waitForText(phone, 'povoliť mikrofón');
     await captureScreen(phone, 'recording--permission-denied');
-    await phone.keyboard.press('Escape');
+    await pressButton(phone, 'Teraz nie');
     await phone.getByRole('dialog').waitFor({ state: 'detached' });
     await phone.updateSettings({ microphonePermission: 'granted' });
     await dictateSentence(phone);

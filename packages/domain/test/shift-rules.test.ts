@@ -103,5 +103,14 @@ test.for([
 test('a stated time before the check-in lies on the next day', () => {
   const inAt = getInstant('22:00');
 
-  expect(formatShiftTimes({ inAt, outAt: getNextInstantAtLocalTime(inAt, 6 * 60) })).toMatch(/^22:00\s–\s6:00\s\+1$/);
+  expect(formatShiftTimes({ inAt, outAt: getNextInstantAtLocalTime(inAt, 6 * 60) }, 'sk')).toMatch(
+    /^22:00\s–\s6:00\s\+1$/,
+  );
+});
+
+test.for([
+  { language: 'sk', expected: '6:54\u00a0–\u00a0bez odchodu' },
+  { language: 'en', expected: '6:54\u00a0–\u00a0no check-out' },
+] as const)('words a missing check-out in $language', ({ language, expected }) => {
+  expect(formatShiftTimes({ inAt: '2027-01-08T05:54:00.000Z', outAt: null }, language)).toBe(expected);
 });

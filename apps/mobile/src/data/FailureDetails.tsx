@@ -11,13 +11,15 @@ import { Text } from '../ui/Text';
 import { isRetryable } from './is-retryable';
 import { useAction } from './use-action';
 
-interface FailureDetailsProps {
+export interface FailureDetailsProps {
   errorCode: ErrorCode | null;
+  /** Replaces the general text of `errorCode`. */
+  errorText?: string;
   onRetry: () => Promise<void>;
   onDiscard: () => Promise<void>;
 }
 
-export function FailureDetails({ errorCode, onRetry, onDiscard }: FailureDetailsProps): ReactElement {
+export function FailureDetails({ errorCode, errorText, onRetry, onDiscard }: FailureDetailsProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
@@ -25,7 +27,7 @@ export function FailureDetails({ errorCode, onRetry, onDiscard }: FailureDetails
 
   return (
     <>
-      <Notice tone="danger" icon={CircleAlert} text={t(`errors.${errorCode ?? 'unexpected'}`)} />
+      <Notice tone="danger" icon={CircleAlert} text={errorText ?? t(`errors.${errorCode ?? 'unexpected'}`)} />
       {errorCode === 'project_closed' && (
         <Text variant="detail" color="textSecondary">
           {t('sync.reopenHint')}

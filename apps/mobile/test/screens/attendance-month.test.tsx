@@ -46,3 +46,33 @@ describe('month', () => {
     expect(screen.getAllByRole('heading', { name: /\d January/ })).toHaveLength(3);
   });
 });
+
+describe('the month list', () => {
+  const leave = buildAbsence({ from: '2027-01-07', to: '2027-01-12' });
+
+  test.each([
+    {
+      name: 'a leave over a weekend as one card',
+      records: { absence: [leave] },
+      expected: ['7 – 12\u00a0January 2027'],
+    },
+    {
+      name: 'a worked day of a leave as its own card',
+      records: { absence: [leave], shift: [buildClosedShift('2027-01-07')] },
+      expected: ['8 – 12\u00a0January 2027', 'Thursday 7\u00a0January'],
+    },
+    {
+      name: 'two adjacent absences as two cards',
+      records: { absence: [leave, buildAbsence({ kind: 'sickness', from: '2027-01-13', to: '2027-01-14' })] },
+      expected: ['13 – 14\u00a0January 2027', '7 – 12\u00a0January 2027'],
+    },
+  ])('shows $name', async ({ records, expected }) => {
+    await renderWorkerApp({ records, window: { width: 360 } });
+
+    await openTab('Attendance');
+
+    expect(screen.getAllByRole('heading', { name: /\d January/ }).flatMap(({ children }) => children)).toEqual(
+      expected,
+    );
+  });
+});

@@ -13,6 +13,13 @@ describe("the owner's first steps", () => {
     expect(screen.getByText('1 of 4 done')).toBeOnTheScreen();
   });
 
+  test('number the remaining ones from 1 in a short window', async () => {
+    await renderApp({ role: 'owner', records: { company, project: [] }, window: { height: 640 } });
+
+    expect(screen.getByRole('button', { name: /^Create a project/ })).toHaveTextContent(/^1/);
+    expect(screen.getByText('3 left')).toBeOnTheScreen();
+  });
+
   test('share the invite code', async () => {
     const { platform } = await renderApp({ role: 'owner', records: { company } });
 

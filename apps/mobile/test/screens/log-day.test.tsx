@@ -124,7 +124,7 @@ describe('the day summary', () => {
     await openLog({ member: [mason], shift: [buildClosedShift(TODAY, { uid: mason.uid })] });
 
     expect(screen.getByText('7:00 – 16:30')).toBeOnTheScreen();
-    expect(screen.getByText('Murár 1 · total 9 h')).toBeOnTheScreen();
+    expect(screen.getByText('Murár 1, total 9 h')).toBeOnTheScreen();
   });
 
   test('links the weather provider', async () => {

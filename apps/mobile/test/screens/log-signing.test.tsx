@@ -10,6 +10,14 @@ import { renderApp } from './support/render-app';
 import { fillField, pressButton, pressControl } from './support/user-steps';
 
 describe('signing', () => {
+  test('names the weekday, the date and the project', async () => {
+    await openLog(UNSIGNED_DAY);
+
+    await pressButton('Sign');
+
+    expect(screen.getByText(/^Friday,? 8 January · Bytový dom Lipová$/)).toBeOnTheScreen();
+  });
+
   test('needs a signature', async () => {
     await openLog(UNSIGNED_DAY);
     await pressButton('Sign');

@@ -25,15 +25,6 @@ describe('an upload', () => {
     expect(api.listInputs('uploadPhoto')).toHaveLength(5);
   });
 
-  test('opens the viewer instead of a retry when the image is unreadable', async () => {
-    await openAnnotator({ responses: { uploadPhoto: new ApiError('invalid_image', 'injected') } });
-    await pressButton('Save to log');
-
-    await pressButton('Photo 10:00, Cannot be sent');
-
-    expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
-  });
-
   test('names its project on the Sync screen', async () => {
     await openAnnotator({ responses: { createPhoto: new ApiError('project_closed', 'closed') } });
     await pressButton('Save to log');
@@ -61,6 +52,30 @@ describe('an upload', () => {
     await pressButton('Save to log');
 
     await pressButton('1 item was not sent');
+    await pressButton('Share');
+
+    expect(platform.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]);
+  });
+});
+
+describe('the viewer of an image that the server cannot read', () => {
+  async function openRejectedPhoto() {
+    const app = await openAnnotator({ responses: { uploadPhoto: new ApiError('invalid_image', 'injected') } });
+    await pressButton('Save to log');
+    await pressButton('Photo 10:00, Cannot be sent');
+    return app;
+  }
+
+  test('offers deletion but no annotation', async () => {
+    await openRejectedPhoto();
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Mark up' })).toBeNull();
+  });
+
+  test('shares the local file', async () => {
+    const { platform } = await openRejectedPhoto();
+
     await pressButton('Share');
 
     expect(platform.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'image/jpeg' }]);

@@ -1,5 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { activateRecordButton, renderAppWithDictation } from './support/recording-steps';
 import { advanceTime, pressButton, runStep } from './support/user-steps';
@@ -138,4 +138,24 @@ test('offers typing when the microphone is denied', async () => {
   await pressButton('Type the entry');
 
   expect(screen.getByRole('heading', { name: 'New entry' })).toBeOnTheScreen();
+});
+
+test('closes the explanation of a denied microphone with "Not now"', async () => {
+  await renderAppWithDictation({ microphonePermission: 'denied' });
+  await activateRecordButton();
+
+  await pressButton('Not now');
+
+  expect(screen.queryByText('Allow the microphone to dictate')).toBeNull();
+  expect(screen.queryByRole('heading', { name: 'New entry' })).toBeNull();
+});
+
+test('closes the explanation of a denied microphone before it opens the typed entry', async () => {
+  await renderAppWithDictation({ microphonePermission: 'denied' });
+  await activateRecordButton();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Type the entry' }));
+
+  expect(screen.queryByText('Allow the microphone to dictate')).toBeNull();
+  expect(screen.getByRole('tab', { name: /^Home/ })).toBeOnTheScreen();
 });

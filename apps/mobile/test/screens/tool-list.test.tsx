@@ -37,6 +37,17 @@ describe('the tool list', () => {
     expect(screen.queryByText('Píla')).toBeNull();
   });
 
+  test('closes the search and drops its query with one button', async () => {
+    await openToolList([buildTool()]);
+    await pressButton('Search');
+    await fillField('Name, serial, holder or project', 'pila');
+
+    await pressButton('Close search');
+
+    expect(screen.queryByLabelText('Name, serial, holder or project')).toBeNull();
+    expect(screen.getByText('Vŕtačka')).toBeOnTheScreen();
+  });
+
   test("filters the member's own tools", async () => {
     await openToolList([buildTool({ holderUid: MEMBERSHIP.uid }), buildTool({ name: 'Píla' })]);
 
@@ -74,17 +85,31 @@ describe('the tool list', () => {
 
     expect(api.listInputs('moveTool')).toMatchObject([{ kind: 'handover', fromUid: holderUid }]);
   });
+});
 
-  test('says who has a tool that another phone took first', async () => {
+describe('a tool that another phone took first', () => {
+  async function takeConflictingTool(): Promise<void> {
     const tool = buildTool();
     const { syncRecords } = await openToolList([tool], {
       responses: { moveTool: new ApiError('tool_holder_changed', 'holder differs') },
     });
-
     await pressButton('Take Vŕtačka');
     await syncRecords({ tool: [buildTool({ id: tool.id, holderUid: CREW_MEMBER.uid })] });
+  }
+
+  test('has its holder named in the tool list', async () => {
+    await takeConflictingTool();
 
     expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
+  });
+
+  test('has its holder named on the Sync screen instead of the general error', async () => {
+    await takeConflictingTool();
+
+    await pressButton('1 item was not sent');
+
+    expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Someone else has taken/)).toBeNull();
   });
 });
 

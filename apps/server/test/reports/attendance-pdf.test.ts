@@ -68,6 +68,6 @@ test('prints Slovak and Cyrillic text in the title and in the footnote of a corr
 
   expect(page).toContain('Олексій');
   expect(page).toContain(
-    `¹ Oprava: Peter Hudák, 8. 1. 2027 o 20:00. Pôvodne 7:00 – ?, po oprave 7:00 – 16:30. Dôvod: ${reason}`,
+    `¹ Oprava: Peter Hudák, 8. 1. 2027 o 20:00. Pôvodne 7:00 – bez odchodu, po oprave 7:00 – 16:30. Dôvod: ${reason}`,
   );
 });

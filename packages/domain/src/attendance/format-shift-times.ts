@@ -1,7 +1,10 @@
 import { formatTime } from '../text/format-date';
+import type { Language } from '../text/language';
 import { countDays } from '../time/day';
 import { getLocalDay } from '../time/local-time';
 import type { ShiftTimes } from './shift';
+
+const NO_CHECK_OUT_BY_LANGUAGE: Record<Language, string> = { sk: 'bez odchodu', en: 'no check-out' };
 
 /** Formats the check-out as `15:30`, or as `6:00 +1` on the day after the check-in. Returns `undefined` without one. */
 export function formatCheckOutTime({ inAt, outAt }: ShiftTimes): string | undefined {
@@ -10,7 +13,7 @@ export function formatCheckOutTime({ inAt, outAt }: ShiftTimes): string | undefi
   return dayOffset > 0 ? `${formatTime(outAt)}\u00a0+${dayOffset}` : formatTime(outAt);
 }
 
-/** Formats `times` as `7:00 – 15:30`, or as `7:00 – ?` without a check-out. */
-export function formatShiftTimes(times: ShiftTimes): string {
-  return `${formatTime(times.inAt)}\u00a0–\u00a0${formatCheckOutTime(times) ?? '?'}`;
+/** Formats `times` as `7:00 – 15:30`, or as `7:00 – bez odchodu` without a check-out. */
+export function formatShiftTimes(times: ShiftTimes, language: Language): string {
+  return `${formatTime(times.inAt)}\u00a0–\u00a0${formatCheckOutTime(times) ?? NO_CHECK_OUT_BY_LANGUAGE[language]}`;
 }

@@ -13,7 +13,7 @@ import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { useIsCompactHeight } from '../../ui/theme/theme-context';
 import { STEP_NAMES, type StepName, useStepCompletion } from './first-step-queries';
 
-/** The owner's checklist, shown until all four steps are complete. A short display omits the completed ones. */
+/** The owner's checklist, shown until all four steps are complete. A short display lists only the remaining ones. */
 export function FirstSteps({ currentProjectId }: { currentProjectId: string | undefined }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,6 +26,11 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
   const isInviteSkipped = useIsSoleTrader() && isDone?.invite === true;
   if (inviteCode === undefined || !hasSynced || remainingSteps.length === 0) return null;
 
+  const listedSteps = isCompactHeight ? remainingSteps : STEP_NAMES;
+  const progressText = isCompactHeight
+    ? t('home.stepsLeft', { count: remainingSteps.length })
+    : t('home.stepsDone', { count: STEP_NAMES.length - remainingSteps.length });
+
   function startStep(step: StepName): void {
     if (step === 'invite') setIsInviteOpen(true);
     else if (currentProjectId === undefined) navigation.navigate('NewProject');
@@ -34,12 +39,9 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
 
   return (
     <>
-      <SectionHeader
-        title={t('home.firstSteps')}
-        detail={t('home.stepsDone', { count: STEP_NAMES.length - remainingSteps.length })}
-      />
+      <SectionHeader title={t('home.firstSteps')} detail={progressText} />
       <ListGroup leadingWidth={STEP_MARKER_SIZE}>
-        {STEP_NAMES.map((step, index) => {
+        {listedSteps.map((step, index) => {
           const textKey = step === 'invite' && isInviteSkipped ? 'inviteSkipped' : step;
           const texts = {
             title: t(`home.steps.${textKey}.title`),
@@ -53,7 +55,7 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
               onPress={() => startStep(step)}
             />
           ) : (
-            !isCompactHeight && <ListRow key={step} {...texts} titleColor="textSecondary" leading={<DoneMark />} />
+            <ListRow key={step} {...texts} titleColor="textSecondary" leading={<DoneMark />} />
           );
         })}
       </ListGroup>

@@ -2,12 +2,14 @@ import { formatShiftTimes, type ShiftCorrection } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstantFormat } from '../../data/use-instant-format';
+import { useLanguage } from '../../i18n/use-language';
 import { Column } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
 export function CorrectionHistory({ corrections }: { corrections: ShiftCorrection[] }): ReactElement[] {
   const { t } = useTranslation();
+  const language = useLanguage();
   const formatInstant = useInstantFormat();
   const getMemberName = useMemberNameLookup();
 
@@ -19,7 +21,10 @@ export function CorrectionHistory({ corrections }: { corrections: ShiftCorrectio
       </Text>
       {times && (
         <Text variant="detail">
-          {t('corrections.times', { before: formatShiftTimes(times.before), after: formatShiftTimes(times.after) })}
+          {t('corrections.times', {
+            before: formatShiftTimes(times.before, language),
+            after: formatShiftTimes(times.after, language),
+          })}
         </Text>
       )}
       <Text variant="detail" color="textSecondary">

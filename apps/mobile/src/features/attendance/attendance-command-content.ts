@@ -22,7 +22,7 @@ function formatMemberShift(
 
 function formatCorrection(input: ShiftCorrectionInput, language: Language, context: ContentContext): string {
   const dayText = formatDay(getLocalDay(input.inAt), 'numeric', language);
-  return formatMemberShift(input, context, [`${dayText}, ${formatShiftTimes(input)}`, input.reason]);
+  return formatMemberShift(input, context, [`${dayText}, ${formatShiftTimes(input, language)}`, input.reason]);
 }
 
 export const attendanceContentFormatters: ContentFormatters<typeof attendanceCommands & typeof absenceCommands> = {

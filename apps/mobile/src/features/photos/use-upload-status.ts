@@ -3,9 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { isRetryable } from '../../data/is-retryable';
 import { useUpload, useUploadPercentage } from '../../data/use-uploads';
 import type { Status } from '../../ui/feedback/StatusBadge';
+import { isUploadRejected } from './is-upload-rejected';
 
 export interface UploadStatus extends Status {
   /** Fits on a tile. */
@@ -21,7 +21,7 @@ export function useUploadStatus(photoId: string): UploadStatus | undefined {
   const upload = useUpload(photoId);
   const percentage = useUploadPercentage(photoId);
 
-  if (upload?.status === 'failed' && !isRetryable(upload.errorCode)) {
+  if (isUploadRejected(upload)) {
     const text = t('photos.upload.refused');
     return { tone: 'danger', icon: CircleAlert, text, shortText: text };
   }

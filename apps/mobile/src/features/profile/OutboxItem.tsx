@@ -12,14 +12,27 @@ import { useMemberNameLookup } from '../members/use-member-name-lookup';
 import { useProjects } from '../projects/project-queries';
 import { QueuedTaskTitle } from '../tasks/QueuedTaskTitle';
 import { QueuedToolMove } from '../tools/QueuedToolMove';
+import { isToolConflict } from '../tools/tool-queries';
+import { ToolConflictDetails } from '../tools/ToolConflictDetails';
 import { formatCommandContent } from './format-command-content';
 import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 
+function OutboxFailure({ entry }: { entry: OutboxEntry }): ReactElement {
+  const runtime = useRuntime();
+  const failureProps = {
+    errorCode: entry.errorCode,
+    onRetry: () => retryOutboxEntry(runtime, entry),
+    onDiscard: () => discardOutboxEntry(runtime, entry),
+  };
+
+  if (isToolConflict(entry)) return <ToolConflictDetails {...failureProps} toolId={entry.input.toolId} />;
+  return <FailureDetails {...failureProps} />;
+}
+
 /** An unsent write with its content, which stays readable and copyable after a rejection. */
 export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
-  const runtime = useRuntime();
   const getMemberName = useMemberNameLookup();
   const { data: projects } = useProjects();
   const findProjectName = (projectId: string): string | undefined => projects?.find(({ id }) => id === projectId)?.name;
@@ -33,23 +46,14 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
         {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} />}
         {entry.name === 'changeTaskStatus' && <QueuedTaskTitle taskId={entry.input.id} />}
         {content !== '' && <Text selectable>{content}</Text>}
-        {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} isRejected={entry.status === 'rejected'} />}
+        {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} />}
         {projectName !== undefined && !content.includes(projectName) && (
           <Text variant="detail" color="textSecondary">
             {projectName}
           </Text>
         )}
       </Column>
-      {hasEntryFailed(entry) ? (
-        <FailureDetails
-          key={entry.idempotencyKey}
-          errorCode={entry.errorCode}
-          onRetry={() => retryOutboxEntry(runtime, entry)}
-          onDiscard={() => discardOutboxEntry(runtime, entry)}
-        />
-      ) : (
-        <UnsentLabel />
-      )}
+      {hasEntryFailed(entry) ? <OutboxFailure key={entry.idempotencyKey} entry={entry} /> : <UnsentLabel />}
     </UnsentItemCard>
   );
 }

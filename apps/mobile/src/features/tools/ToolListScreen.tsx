@@ -60,20 +60,20 @@ export function ToolListScreen(): ReactElement {
   const deferredQuery = useDeferredValue(query);
   const hasTools = Boolean(toolsQuery.data?.length);
 
-  function toggleSearch(): void {
-    setIsSearchOpen(!isSearchOpen);
+  function closeSearch(): void {
+    setIsSearchOpen(false);
     setQuery('');
   }
 
   return (
     <Screen>
       <ScreenHeader title={t('tools.title')}>
-        {hasTools && (
+        {hasTools && !isSearchOpen && (
           <IconButton
-            icon={isSearchOpen ? X : Search}
-            label={t(isSearchOpen ? 'tools.closeSearch' : 'common.search')}
+            icon={Search}
+            label={t('common.search')}
             fill="surfaceMuted"
-            onPress={toggleSearch}
+            onPress={() => setIsSearchOpen(true)}
           />
         )}
         {hasTools && isManager && <AddToolButton />}
@@ -82,7 +82,15 @@ export function ToolListScreen(): ReactElement {
         <SyncBanner />
         {isSearchOpen && (
           <Column paddingX="gutter">
-            <SearchField label={t('tools.search')} value={query} onChangeText={setQuery} autoFocus />
+            <SearchField
+              label={t('tools.search')}
+              value={query}
+              autoFocus
+              trailing={
+                <IconButton icon={X} color="textSecondary" label={t('tools.closeSearch')} onPress={closeSearch} />
+              }
+              onChangeText={setQuery}
+            />
           </Column>
         )}
         <Column isFlexible>

@@ -66,7 +66,7 @@ export function useEndingRentals(today: Day): UseQueryResult<Tool[]> {
 
 export type ToolMoveEntry = Extract<OutboxEntry, { name: 'moveTool' }>;
 
-function isToolConflict(entry: OutboxEntry): entry is ToolMoveEntry {
+export function isToolConflict(entry: OutboxEntry): entry is ToolMoveEntry {
   return (
     entry.name === 'moveTool' &&
     (entry.errorCode === 'tool_holder_changed' || entry.errorCode === 'tool_status_changed')

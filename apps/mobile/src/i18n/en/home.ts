@@ -11,6 +11,8 @@ export const home = {
   firstSteps: 'First steps',
   stepsDone_one: '{{count}} of 4 done',
   stepsDone_other: '{{count}} of 4 done',
+  stepsLeft_one: '{{count}} left',
+  stepsLeft_other: '{{count}} left',
   steps: {
     company: {
       title: 'Company created',

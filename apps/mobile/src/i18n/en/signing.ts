@@ -1,6 +1,6 @@
 export const signing = {
   sign: 'Sign',
-  title: 'Sign {{day}}',
+  title: 'Sign the day',
   entries: 'Entries',
   people: 'People',
   hours: 'Hours',

@@ -13,6 +13,10 @@ export const home = {
   stepsDone_few: 'Hotové {{count}}\u00a0zo 4',
   stepsDone_many: 'Hotové {{count}}\u00a0zo 4',
   stepsDone_other: 'Hotových {{count}}\u00a0zo 4',
+  stepsLeft_one: 'Zostáva\u00a0{{count}}',
+  stepsLeft_few: 'Zostávajú\u00a0{{count}}',
+  stepsLeft_many: 'Zostáva\u00a0{{count}}',
+  stepsLeft_other: 'Zostáva\u00a0{{count}}',
   steps: {
     company: {
       title: 'Firma je založená',

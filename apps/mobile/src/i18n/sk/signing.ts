@@ -1,6 +1,6 @@
 export const signing = {
   sign: 'Podpísať',
-  title: 'Podpísať deň {{day}}',
+  title: 'Podpísať deň',
   entries: 'Záznamy',
   people: 'Ľudia',
   hours: 'Hodiny',

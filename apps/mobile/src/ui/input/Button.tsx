@@ -53,7 +53,7 @@ export function Button({
   const isLargeText = useIsLargeText();
   const { minHeight, iconSize } = SIZES[size];
   // Beside the spinner, a larger label would wrap.
-  const busySize = size === 'huge' ? 'large' : 'small';
+  const busySize = size === 'huge' ? 'regular' : 'small';
   const { textVariant } = SIZES[isBusy && isLargeText ? busySize : size];
   const fill = isDisabled ? 'surfaceMuted' : VARIANTS[variant].fill;
   const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;

@@ -14,11 +14,17 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  /** Replaces the button that clears the field. */
+  trailing?: ReactElement;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export function SearchField({ trailing, ...props }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const clearButton = props.value !== '' && (
+    <IconButton icon={X} color="textSecondary" label={t('common.clear')} onPress={() => props.onChangeText('')} />
+  );
+
   return (
     <TextField
       {...props}
@@ -32,11 +38,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
           <Icon icon={Search} color="textSecondary" />
         </Column>
       }
-      trailing={
-        props.value !== '' && (
-          <IconButton icon={X} color="textSecondary" label={t('common.clear')} onPress={() => props.onChangeText('')} />
-        )
-      }
+      trailing={trailing ?? clearButton}
     />
   );
 }

@@ -14,6 +14,8 @@ interface MessageSheetProps {
   title: string;
   text: string;
   buttons: ButtonProps[];
+  /** Controls below `buttons`. */
+  footer?: ReactNode;
   onClose: () => void;
   children?: ReactNode;
   /** At a large font size, puts `children` above `text`, which would push them out of view. */
@@ -22,16 +24,21 @@ interface MessageSheetProps {
 
 /** Explains one event, and offers what to do about it. */
 export function MessageSheet(props: MessageSheetProps): ReactElement {
-  const { icon, tone, title, text, buttons, onClose, children, hasInput = false } = props;
+  const { icon, tone, title, text, buttons, footer, onClose, children, hasInput = false } = props;
   const isLargeText = useIsLargeText();
   const isTextLast = hasInput && isLargeText;
   const iconSize = useIsCompactHeight() ? 48 : 72;
   return (
     <BottomSheet
       onClose={onClose}
-      actions={buttons.map((button) => (
-        <Button key={button.label} {...button} />
-      ))}
+      actions={
+        <>
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} />
+          ))}
+          {footer}
+        </>
+      }
     >
       {!isLargeText && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <ScreenIntro title={title}>{isTextLast ? undefined : text}</ScreenIntro>

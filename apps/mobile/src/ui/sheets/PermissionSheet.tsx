@@ -9,8 +9,9 @@ import { Platform } from 'react-native';
 import type { PermissionName } from '../../platform/permissions';
 import { usePlatform } from '../../platform/platform-context';
 import { STEP_MARKER_SIZE, StepNumber } from '../feedback/StepMarker';
-import type { ButtonProps } from '../input/Button';
+import { Button, type ButtonProps } from '../input/Button';
 import { Column, Row } from '../layout/Box';
+import { ControlRow } from '../layout/ControlRow';
 import { Separator } from '../layout/Separator';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
@@ -23,7 +24,7 @@ export interface PermissionExplanation {
   /** What the user cannot do without the permission. */
   title: string;
   reason: string;
-  /** Replaces the "Not now" button with an action that needs no permission. */
+  /** An action that needs no permission, beside the "Not now" button. */
   alternative?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
@@ -62,10 +63,18 @@ export function PermissionSheet({
     void permissions.openSettings();
   }
 
-  function declinePermission(): void {
+  function startAlternative(): void {
     onClose();
-    alternative?.onPress();
+    // The action can focus a field, and Android opens no keyboard while this sheet's window has the focus.
+    requestAnimationFrame(() => alternative?.onPress());
   }
+
+  const footer = (
+    <ControlRow weights={[2, 3]}>
+      <Button label={t('common.notNow')} variant="neutral" onPress={onClose} />
+      {alternative && <Button label={alternative.label} variant="neutral" onPress={startAlternative} />}
+    </ControlRow>
+  );
 
   return (
     <MessageSheet
@@ -73,10 +82,8 @@ export function PermissionSheet({
       tone="warning"
       title={title}
       text={reason}
-      buttons={[
-        { label: t('permissions.openSettings'), icon: Settings, onPress: openSettings },
-        { label: alternative?.label ?? t('common.notNow'), variant: 'neutral', onPress: declinePermission },
-      ]}
+      buttons={[{ label: t('permissions.openSettings'), icon: Settings, onPress: openSettings }]}
+      footer={footer}
       onClose={onClose}
     >
       <Column style={{ marginTop: -SPACING.md }}>

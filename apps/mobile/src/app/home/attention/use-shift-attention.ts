@@ -48,7 +48,7 @@ export function useShiftAttention(): AttentionItem[] {
 
   function formatDetail(shift: Shift, label: ShiftLabel): string {
     if (label === 'in_off_site') return formatDistance(shift.inDistanceM ?? 0, language);
-    return shift.outAt === null || label === 'overlap' ? formatTime(shift.inAt) : formatShiftTimes(shift);
+    return shift.outAt === null || label === 'overlap' ? formatTime(shift.inAt) : formatShiftTimes(shift, language);
   }
 
   function createItem(shift: Shift): AttentionItem {

@@ -46,7 +46,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     title: t('corrections.discardedTitle'),
     content: (
       <>
-        <Text>{formatShiftTimes(shift)}</Text>
+        <Text>{formatShiftTimes(shift, language)}</Text>
         <CorrectionHistory corrections={shift.corrections} />
       </>
     ),

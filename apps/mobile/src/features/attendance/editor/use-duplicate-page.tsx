@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
+import { useLanguage } from '../../../i18n/use-language';
 import { Button } from '../../../ui/input/Button';
 import { OptionCard } from '../../../ui/input/OptionCard';
 import { Column } from '../../../ui/layout/Box';
@@ -20,6 +21,7 @@ export function useDuplicatePage(
   onEditTimes: () => void,
 ): SheetPage | undefined {
   const { t } = useTranslation();
+  const language = useLanguage();
   const isLargeText = useIsLargeText();
   const runtime = useRuntime();
   const { getPrimaryStatus } = useShiftStatuses();
@@ -49,7 +51,7 @@ export function useDuplicatePage(
             <OptionCard
               key={option.id}
               icon={status.icon}
-              title={formatShiftTimes(option)}
+              title={formatShiftTimes(option, language)}
               description={`${status.text}\n${option.projectName}`}
               isSelected={option === choice.kept}
               onSelect={() => setIsOtherKept(option === otherShift)}

@@ -12,6 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../../data/PendingLabel';
+import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column } from '../../../ui/layout/Box';
@@ -69,6 +70,7 @@ function WorkedCell({ shift }: { shift: Shift }): ReactElement {
 
 export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const isStacked = useIsStacked();
   const status = useShiftStatuses().getPrimaryStatus(shift);
   const isUnresolved = isResolutionNeeded(shift, now);
@@ -83,7 +85,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
   const labelParts = [
     shift.memberName,
     status.text,
-    formatShiftTimes(shift),
+    formatShiftTimes(shift, language),
     labelledBreak,
     formatLabelledDuration(t('attendance.worked'), shift.workedMin),
     formatLabelledDuration(t('attendance.overtime'), shift.overtimeMin),

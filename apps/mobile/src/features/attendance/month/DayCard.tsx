@@ -1,4 +1,12 @@
-import { type Absence, formatDay, formatDayRange, formatDuration, type Instant } from '@logbook/domain';
+import {
+  type Absence,
+  type Day,
+  type DayRange,
+  formatDay,
+  formatDayRange,
+  formatDuration,
+  type Instant,
+} from '@logbook/domain';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
@@ -10,32 +18,46 @@ import { ICON_BY_ABSENCE_KIND } from '../absences/absence-icons';
 import type { CalendarDay } from './member-month';
 import { ShiftDetail } from './ShiftDetail';
 
-function AbsenceDetail({ absence }: { absence: Absence }): ReactElement {
+interface DayCardProps {
+  calendarDay: CalendarDay;
+  /** Extends the card over the following days of the same absence. */
+  lastDay?: Day;
+  now: Instant;
+}
+
+/** States the absence's own range only where it differs from `cardRange`, which the heading shows. */
+function AbsenceDetail({ absence, cardRange }: { absence: Absence; cardRange: DayRange }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const hasOtherRange = absence.from !== cardRange.from || absence.to !== cardRange.to;
+  const detail = [hasOtherRange && formatDayRange(absence, language), absence.note].filter(Boolean).join(' · ');
+
   return (
     <Row gap="md">
       <IconTile icon={ICON_BY_ABSENCE_KIND[absence.kind]} />
       <Column isFlexible>
         <Text variant="label">{t(`absences.kinds.${absence.kind}`)}</Text>
-        <Text variant="detail" color="textSecondary">
-          {[formatDayRange(absence, language), absence.note].filter(Boolean).join(' · ')}
-        </Text>
+        {detail !== '' && (
+          <Text variant="detail" color="textSecondary">
+            {detail}
+          </Text>
+        )}
       </Column>
     </Row>
   );
 }
 
-export function DayCard({ calendarDay, now }: { calendarDay: CalendarDay; now: Instant }): ReactElement {
+export function DayCard({ calendarDay, lastDay = calendarDay.day, now }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { day, shifts, absence, workedMin } = calendarDay;
+  const range = { from: day, to: lastDay };
 
   return (
     <Column fill="surface" radius="button" paddingX="gutter" paddingY="md" gap="xs">
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="headline" role="heading">
-          {formatDay(day, 'weekdayDayMonth', language)}
+          {day === lastDay ? formatDay(day, 'weekdayDayMonth', language) : formatDayRange(range, language)}
         </Text>
         {workedMin > 0 && <Text variant="headline">{formatDuration(workedMin)}</Text>}
       </Row>
@@ -46,7 +68,7 @@ export function DayCard({ calendarDay, now }: { calendarDay: CalendarDay; now: I
             <ShiftDetail shift={shift} now={now} />
           </Fragment>
         ))}
-        {absence && <AbsenceDetail absence={absence} />}
+        {absence && <AbsenceDetail absence={absence} cardRange={range} />}
         {shifts.length === 0 && !absence && <Text color="textSecondary">{t('attendance.noEntry')}</Text>}
       </Column>
     </Column>

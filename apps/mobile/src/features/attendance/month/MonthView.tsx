@@ -23,6 +23,7 @@ import { StatRow } from '../../../ui/layout/StatRow';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { getOvertimeColor } from '../overtime-color';
+import { createDayListItems } from './day-list-items';
 import { DayCard } from './DayCard';
 import { type CalendarDay, type MemberMonth, useMemberMonth } from './member-month';
 import { MonthCalendar } from './MonthCalendar';
@@ -57,10 +58,8 @@ function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): Reac
 
 function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNode {
   const { t } = useTranslation();
-  const daysWithEntries = days.filter(({ shifts, absence }) => shifts.length > 0 || absence !== undefined).reverse();
-  if (daysWithEntries.length > 0) {
-    return daysWithEntries.map((calendarDay) => <DayCard key={calendarDay.day} calendarDay={calendarDay} now={now} />);
-  }
+  const items = createDayListItems(days);
+  if (items.length > 0) return items.map((item) => <DayCard key={item.lastDay} {...item} now={now} />);
   return (
     <InitialSyncGate isErrorCompact>
       <StateMessage

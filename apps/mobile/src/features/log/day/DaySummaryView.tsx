@@ -75,7 +75,7 @@ function WeatherCell({ content, isProjectClosed }: DaySummaryViewProps): ReactEl
   return <SummaryCell icon={icon} value={value} detail={formatWeatherDetail(weather, t, language)} />;
 }
 
-/** Formats the headcount by trade and the total hours, such as `Murár 3 · tesár 2 · spolu 40 h`. */
+/** Formats the headcount by trade and the total hours, such as `Murár 3, tesár 2, spolu 40 h`. */
 function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
   const tradeCounts = crew.some(({ trade }) => trade !== null) ? countCrewByTrade(crew) : [];
   const parts = tradeCounts.map(
@@ -83,7 +83,7 @@ function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
   );
   const workedMin = sumCrewMinutes(crew);
   if (workedMin > 0) parts.push(t('log.totalHours', { duration: formatDuration(workedMin).replace(' ', '\u00a0') }));
-  return capitalizeText(parts.join(' · '));
+  return capitalizeText(parts.join(', '));
 }
 
 /** The weather, working hours and headcount. On a signed day they are those that the signer saw. */

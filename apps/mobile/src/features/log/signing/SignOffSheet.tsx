@@ -45,7 +45,7 @@ export function SignOffSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { day, entries, photos, summary, drafts } = dayLog;
-  const dayText = formatDay(day, 'dayMonth', useLanguage());
+  const dayText = formatDay(day, 'weekdayDayMonth', useLanguage());
   const runtime = useRuntime();
   const { member } = useCurrentMember();
   const showSuccess = useSuccessFeedback();
@@ -63,8 +63,8 @@ export function SignOffSheet({
 
   return (
     <BottomSheet
-      title={t('signing.title', { day: dayText })}
-      subtitle={project.name}
+      title={t('signing.title')}
+      subtitle={`${dayText} · ${project.name}`}
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>

@@ -15,8 +15,8 @@ import { TileButton } from '../../../ui/input/TileButton';
 import { Column, Row } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { ShareIcon } from '../../../ui/platform-icons';
-import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { CaptionButton } from '../CaptionButton';
+import { DeletePhotoSheet } from './DeletePhotoSheet';
 import { sharePhoto } from './share-photo';
 
 interface PhotoActionsProps {
@@ -65,15 +65,7 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
           onPress={shareCurrentPhoto.mutate}
         />
       </ControlRow>
-      {isConfirmOpen && (
-        <ConfirmSheet
-          title={t('photos.deleteTitle')}
-          text={t('photos.deleteText')}
-          confirmLabel={t('photos.deleteConfirm')}
-          onConfirm={onDelete}
-          onClose={() => setIsConfirmOpen(false)}
-        />
-      )}
+      {isConfirmOpen && <DeletePhotoSheet onConfirm={onDelete} onClose={() => setIsConfirmOpen(false)} />}
     </>
   );
 }

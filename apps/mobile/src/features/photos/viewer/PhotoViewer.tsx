@@ -4,18 +4,21 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
+import { useUpload } from '../../../data/use-uploads';
 import type { Local } from '../../../database/record-queries';
 import { useLanguage } from '../../../i18n/use-language';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
 import { useCurrentMember } from '../../members/current-member';
 import { useProject } from '../../projects/project-queries';
+import { isUploadRejected } from '../is-upload-rejected';
 import { MissingPhotoView } from '../MissingPhotoView';
 import { deletePhoto, updatePhoto } from '../photo-actions';
 import { PhotoDayButton } from '../PhotoDayButton';
 import { PhotoActions } from './PhotoActions';
 import { PhotoDetails } from './PhotoDetails';
 import { PhotoPager, type PhotoPagerProps } from './PhotoPager';
+import { RejectedPhotoActions } from './RejectedPhotoActions';
 
 interface PhotoViewerProps {
   photos: Local<Photo>[];
@@ -38,6 +41,9 @@ function CurrentPhotoView({ hasMore, ...pagerProps }: PhotoPagerProps & { hasMor
   const navigation = useNavigation();
   const runtime = useRuntime();
   const canChange = useCanChangePhoto(photo);
+  const upload = useUpload(photo.id);
+  const isRejected = upload !== undefined && isUploadRejected(upload);
+  const canChangeDay = canChange && !isRejected && photo.kind === 'site';
   const saveEdit = useAction((edit: PhotoEdit) => updatePhoto(runtime, photo, edit));
   const deleteCurrentPhoto = useAction(async () => {
     await deletePhoto(runtime, photo.id);
@@ -51,20 +57,21 @@ function CurrentPhotoView({ hasMore, ...pagerProps }: PhotoPagerProps & { hasMor
         title={photos.length > 1 ? t('photos.position', { number: index + 1, total }) : t('photos.photo')}
         subtitle={formatDay(photo.day, 'full', useLanguage())}
         leaveAction="close"
-        trailing={
-          canChange &&
-          photo.kind === 'site' && <PhotoDayButton day={photo.day} onChange={(day) => saveEdit.mutate({ day })} />
-        }
+        trailing={canChangeDay && <PhotoDayButton day={photo.day} onChange={(day) => saveEdit.mutate({ day })} />}
       />
       <PhotoPager {...pagerProps} />
       <ActionBar>
         <PhotoDetails photo={photo} />
-        <PhotoActions
-          photo={photo}
-          canChange={canChange}
-          onEdit={saveEdit.mutate}
-          onDelete={deleteCurrentPhoto.mutate}
-        />
+        {isRejected ? (
+          <RejectedPhotoActions upload={upload} canDelete={canChange} onDelete={deleteCurrentPhoto.mutate} />
+        ) : (
+          <PhotoActions
+            photo={photo}
+            canChange={canChange}
+            onEdit={saveEdit.mutate}
+            onDelete={deleteCurrentPhoto.mutate}
+          />
+        )}
       </ActionBar>
     </>
   );

@@ -90,12 +90,12 @@ export function ProjectForm<Result>({
             )}
           />
         </ControlRow>
-        <SiteFields form={form} pinActions={pinActions} />
         <Controller
           control={form.control}
           name="memberUids"
           render={({ field }) => <CrewField memberUids={field.value} onChange={field.onChange} />}
         />
+        <SiteFields form={form} pinActions={pinActions} />
       </FormBody>
       {leaveSheet}
     </>

@@ -67,5 +67,5 @@ export function formatShiftState(shift: Shift, now: Instant): string {
 export function formatCorrection({ kind, byUid, at, times }: ShiftCorrection, { getMemberName }: TextContext): string {
   const summary = `${CORRECTION_NAMES[kind]}: ${getMemberName(byUid)}, ${formatDateTime(at)}.`;
   if (!times) return summary;
-  return `${summary} Pôvodne ${formatShiftTimes(times.before)}, po oprave ${formatShiftTimes(times.after)}.`;
+  return `${summary} Pôvodne ${formatShiftTimes(times.before, 'sk')}, po oprave ${formatShiftTimes(times.after, 'sk')}.`;
 }
