@@ -93,7 +93,7 @@ describe('a pending read of the work status', () => {
 
   test('keeps the button busy after the check-out is saved', async () => {
     const { api } = await renderWorkerApp({ records: { shift: [buildShift()] } });
-    jest.spyOn(shiftQueries, 'findLatestShift').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(shiftQueries, 'findLatestShift').mockReturnValue(new Promise(() => undefined));
 
     await pressButton('Check out');
 
