@@ -6,7 +6,7 @@ export const corrections = {
   nextDay: 'Check-out on the next day',
   checkOutMissing: 'Enter the check-out time.',
   nothingChanged: 'Change the check-in or check-out time.',
-  times: 'Was {{before}}, corrected to {{after}}',
+  times: 'Was {{before}},\ncorrected to {{after}}',
   discardedTitle: 'Discarded shift',
   kinds: {
     added: 'Added',

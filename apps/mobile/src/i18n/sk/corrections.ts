@@ -6,7 +6,7 @@ export const corrections = {
   nextDay: 'Odchod až na druhý deň',
   checkOutMissing: 'Zadajte čas odchodu.',
   nothingChanged: 'Zmeňte čas príchodu alebo odchodu.',
-  times: 'Pôvodne {{before}}, po oprave {{after}}',
+  times: 'Pôvodne {{before}},\npo oprave {{after}}',
   discardedTitle: 'Vyradená zmena',
   kinds: {
     added: 'Doplnené',
