@@ -24,6 +24,8 @@ function createProject(platform) {
   return {
     displayName: platform,
     clearMocks: true,
+    // Reading a global of Jest's sandbox is slow, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Map', 'Math', 'Object', 'Promise', 'Set', 'String', 'globalThis'],
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver.js',

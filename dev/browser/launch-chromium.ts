@@ -4,6 +4,18 @@ import { type Browser, chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** This list replaces Playwright's, so it repeats the features that open connections of their own. */
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These two render the address bar's popup in an extra process for every browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromiumOnPath(): string | undefined {
   const directories = process.env.PATH?.split(delimiter) ?? [];
   return EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name))).find(existsSync);
@@ -14,5 +26,6 @@ export async function launchChromium(): Promise<Browser> {
   if (!executablePath) {
     throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`);
   }
-  return chromium.launch({ executablePath, args: ['--font-render-hinting=none'] });
+  const args = ['--font-render-hinting=none', `--disable-features=${DISABLED_FEATURES.join()}`];
+  return chromium.launch({ executablePath, args });
 }

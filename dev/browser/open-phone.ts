@@ -28,7 +28,9 @@ async function waitUntilStarted(page: Page): Promise<void> {
 /** Opens one phone with empty storage in its own browser context, which `close` disposes. */
 export async function openPhone(browser: Browser, options: PhoneOptions): Promise<Phone> {
   const { previewUrl, account, settings } = options;
-  const page = await browser.newPage({ viewport: DEFAULT_VIEWPORT });
+  // Compressing the preview's bundle takes longer than sending it over loopback.
+  const extraHTTPHeaders = { 'accept-encoding': 'identity' };
+  const page = await browser.newPage({ viewport: DEFAULT_VIEWPORT, extraHTTPHeaders });
   page.on('pageerror', (error) => console.error('uncaught error in phone.html:', error));
   await page.goto(previewUrl + formatPhonePath({ phone: 'automated', account, settings }));
   await waitUntilStarted(page);

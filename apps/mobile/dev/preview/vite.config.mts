@@ -54,6 +54,6 @@ export default defineConfig(({ command }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: ['index.html', 'phone.html'] },
+    rolldownOptions: { input: ['index.html', 'phone.html'], checks: { bundlerTimings: false } },
   },
 }));

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from './theme/colors';
 import { useColors } from './theme/theme-context';
@@ -14,11 +14,12 @@ interface IconProps {
 }
 
 /** A decorative icon; the control or text beside it carries the accessibility label. */
-export function Icon({ icon: Glyph, color = 'text', size = 24, strokeWidth = 2 }: IconProps): ReactElement {
+export const Icon = memo(function Icon(props: IconProps): ReactElement {
+  const { icon: Glyph, color = 'text', size = 24, strokeWidth = 2 } = props;
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
