@@ -16,31 +16,14 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'domain', include: ['packages/domain/test/**/*.test.ts'] } },
       { extends: true, test: { name: 'formatter', include: ['apps/server/test/formatter/**/*.test.ts'] } },
-      {
-        extends: true,
-        test: {
-          name: 'server',
-          include: ['apps/server/test/**/*.test.ts'],
-          exclude: ['apps/server/test/formatter/**'],
-          globalSetup: DATABASE_SETUP,
-        },
-      },
       { extends: true, test: { name: 'mobile', include: ['apps/mobile/test/logic/**/*.test.ts'] } },
       {
         extends: true,
         test: {
-          name: 'sync',
-          include: ['test/sync/**/*.test.ts'],
-          globalSetup: DATABASE_SETUP,
-          expect: { poll: { timeout: 15_000, interval: 20 } },
-        },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'faults',
-          include: ['test/faults/**/*.test.ts', 'test/stored-data/**/*.test.ts'],
-          exclude: ['**/*.long.test.ts'],
+          // The API, sync and fault tests are one project, because each project loads the server anew.
+          name: 'server',
+          include: ['apps/server/test/**/*.test.ts', 'test/{sync,faults,stored-data}/**/*.test.ts'],
+          exclude: ['apps/server/test/formatter/**', '**/*.long.test.ts'],
           globalSetup: DATABASE_SETUP,
           testTimeout: 180_000,
           expect: { poll: { timeout: 15_000, interval: 20 } },

@@ -35,8 +35,12 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     // Vitest runs the tests that need no renderer.
     testPathIgnorePatterns: ['<rootDir>/test/logic/'],
-    // Metro passes the same `engine`. Without it, Babel also rewrites classes and async functions.
-    transform: { '\\.(js|mjs|ts|tsx)$': ['babel-jest', { ...BABEL_OPTIONS, caller: { platform, engine: 'hermes' } }] },
+    transform: {
+      // esbuild is several times faster than Babel, but cannot parse the Flow source of React Native.
+      'node_modules/(?!@?react-native/).+\\.(js|tsx?)$': '<rootDir>/test/setup/esbuild-transformer.js',
+      // Metro passes the same `engine`. Without it, Babel also rewrites classes and async functions.
+      '\\.(m?js|tsx?)$': ['babel-jest', { ...BABEL_OPTIONS, caller: { platform, engine: 'hermes' } }],
+    },
     transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/set-up-libraries.ts'],

@@ -16,6 +16,13 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
+const LAUNCH_ARGUMENTS = [
+  '--font-render-hinting=none',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
+  // Optimising SQLite's WebAssembly takes more CPU time than it saves in a page that closes within a minute.
+  '--js-flags=--liftoff-only',
+];
+
 function findChromiumOnPath(): string | undefined {
   const directories = process.env.PATH?.split(delimiter) ?? [];
   return EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name))).find(existsSync);
@@ -26,6 +33,5 @@ export async function launchChromium(): Promise<Browser> {
   if (!executablePath) {
     throw new Error(`PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium or set CHROMIUM_PATH.`);
   }
-  const args = ['--font-render-hinting=none', `--disable-features=${DISABLED_FEATURES.join()}`];
-  return chromium.launch({ executablePath, args });
+  return chromium.launch({ executablePath, args: LAUNCH_ARGUMENTS });
 }

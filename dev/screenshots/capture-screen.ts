@@ -13,11 +13,13 @@ const MAX_FRAME_COUNT = 12;
 const SKELETON_SELECTOR = '[role="progressbar"][aria-label="Načítava sa"]:not([aria-hidden="true"] *)';
 const BUSY_STATE_PATTERN = /--.*(loading|processing|busy)/;
 
-/** A skeleton is transparent for its first 200 ms, and then pulses between the opacities 0.5 and 1. */
+/** A skeleton is empty for its first 200 ms. Then its content pulses between the opacities 0.5 and 1. */
 async function waitForSkeleton(phone: Phone): Promise<void> {
   await phone.waitForFunction((selector) => {
-    const skeletons = Array.from(document.querySelectorAll(selector));
-    return skeletons.length > 0 && skeletons.every((skeleton) => Number(getComputedStyle(skeleton).opacity) >= 0.5);
+    const contents = Array.from(document.querySelectorAll(selector), (skeleton) => skeleton.firstElementChild);
+    return (
+      contents.length > 0 && contents.every((content) => content && Number(getComputedStyle(content).opacity) >= 0.5)
+    );
   }, SKELETON_SELECTOR);
 }
 
@@ -25,6 +27,7 @@ async function waitForSkeleton(phone: Phone): Promise<void> {
 async function waitUntilLoaded(phone: Phone, name: string): Promise<void> {
   if (name.endsWith('--loading')) await waitForSkeleton(phone);
   if (BUSY_STATE_PATTERN.test(name)) return;
+  await phone.locator(`${SKELETON_SELECTOR}:empty`).first().waitFor({ state: 'detached' });
   const busyIndicators = phone.locator(`${SKELETON_SELECTOR}, [aria-busy="true"]`);
   await busyIndicators.filter({ visible: true }).first().waitFor({ state: 'hidden' });
   await phone.locator('img[data-loading="true"]').first().waitFor({ state: 'detached' });

@@ -1,6 +1,8 @@
 import { mkdir, rm } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { deleteDemoData, seedDemoData } from '../browser/demo-data';
 import { launchChromium } from '../browser/launch-chromium';
 import { startDemo } from '../browser/start-demo';
 import { buildPreviewBundle } from '../start-preview';
@@ -10,7 +12,8 @@ import type { Scene } from './scene';
 import { SCENES } from './scenes';
 import { writeContactSheet } from './write-contact-sheet';
 
-const CONCURRENT_SCENE_COUNT = 2;
+/** Each scene has a browser, and a server with its own PostgreSQL connections. */
+const CONCURRENT_SCENE_COUNT = Math.min(availableParallelism(), 4);
 
 const { values: options, positionals: namePrefixes } = parseArgs({
   options: { 'large-text': { type: 'boolean' } },
@@ -24,13 +27,13 @@ if (queuedScenes.length === 0) {
 }
 
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-const bundleDirectory = await buildPreviewBundle();
+const [bundleDirectory, demoTemplate] = await Promise.all([buildPreviewBundle(), seedDemoData()]);
 
 const captureScreen = options['large-text'] ? captureLargeText : captureThemesAndSizes;
 
 async function captureScene(name: string, runScene: Scene): Promise<void> {
   const browser = await launchChromium();
-  const demo = await startDemo(browser, bundleDirectory, { fontScale: options['large-text'] ? 2 : 1 });
+  const demo = await startDemo(browser, bundleDirectory, { fontScale: options['large-text'] ? 2 : 1 }, demoTemplate);
   try {
     const violations: string[] = [];
     await runScene(addTimerControl(demo), async (phone, screenName) => {
@@ -54,6 +57,7 @@ async function captureQueuedScenes(): Promise<void> {
 }
 
 await Promise.all(Array.from({ length: CONCURRENT_SCENE_COUNT }, captureQueuedScenes));
+await deleteDemoData(demoTemplate);
 await rm(bundleDirectory, { recursive: true });
 await writeContactSheet();
 console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);

@@ -4,8 +4,7 @@ import { getControl } from '../../dev/browser/phone-steps';
 import { test } from './support/acceptance-test';
 
 test('check 10: a second member sees a message within 3 s', async ({ demo }) => {
-  const managerPhone = await demo.openPhone('manager');
-  const workerPhone = await demo.openPhone('worker');
+  const [managerPhone, workerPhone] = await Promise.all([demo.openPhone('manager'), demo.openPhone('worker')]);
   await openChat(managerPhone);
   await openChat(workerPhone);
 

@@ -6,8 +6,7 @@ import { test } from './support/acceptance-test';
 import { getScreenText } from './support/get-screen-text';
 
 test("a deactivated worker's open app loses the company at once", async ({ demo }) => {
-  const workerPhone = await demo.openPhone('worker');
-  const ownerPhone = await demo.openPhone('owner');
+  const [workerPhone, ownerPhone] = await Promise.all([demo.openPhone('worker'), demo.openPhone('owner')]);
   await openMember(ownerPhone, 'Jozef Baláž');
   await pressButton(ownerPhone, 'Ukončiť prístup');
   await waitForText(ownerPhone, 'Telefón sa synchronizoval');

@@ -6,8 +6,7 @@ import { getScreenText } from './support/get-screen-text';
 test("check 9: a task that its worker marks done appears in the manager's Done filter with its time", async ({
   demo,
 }) => {
-  const managerPhone = await demo.openPhone('manager');
-  const workerPhone = await demo.openPhone('worker');
+  const [managerPhone, workerPhone] = await Promise.all([demo.openPhone('manager'), demo.openPhone('worker')]);
   await openProject(managerPhone);
   await openTab(managerPhone, 'Úlohy');
   await pressButton(managerPhone, 'Nová úloha');

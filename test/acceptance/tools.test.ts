@@ -4,8 +4,7 @@ import { test } from './support/acceptance-test';
 import { getScreenText } from './support/get-screen-text';
 
 test("check 8: a manager's handover in four taps changes the holder and adds a history row", async ({ demo }) => {
-  const managerPhone = await demo.openPhone('manager');
-  const workerPhone = await demo.openPhone('worker');
+  const [managerPhone, workerPhone] = await Promise.all([demo.openPhone('manager'), demo.openPhone('worker')]);
   await openTab(workerPhone, 'Náradie');
   await pressButton(workerPhone, /^Búracie kladivo, Jozef Baláž/);
 

@@ -10,7 +10,7 @@ import { connectTestDatabase, startTestServer, type TestServer } from './start-t
 import { createTestProject } from './test-records';
 
 interface Fixtures {
-  /** Shared by the tests of a file, because a new connection costs more than most tests do. */
+  /** Shared by the tests of a worker, because a new connection costs more than most tests do. */
   connectionPool: Database;
   server: TestServer;
   /** A client of `server` without a token. */
@@ -45,7 +45,7 @@ export const test = baseTest.extend<Fixtures>({
       await use(database);
       await database.destroy();
     },
-    { scope: 'file' },
+    { scope: 'worker' },
   ],
   server: ({ connectionPool }, use) => provideServer(use, connectionPool),
   secondServer: ({}, use) => provideServer(use),

@@ -1,12 +1,10 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import Animated, {
-  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
-  withDelay,
   withRepeat,
   withSequence,
   withTiming,
@@ -25,24 +23,34 @@ export function SkeletonBlock({ width, height }: { width: DimensionValue; height
   return <Column fill="surfaceMuted" radius="badge" style={{ width, height }} />;
 }
 
-/** Shows its pulsing blocks only after 200 ms, so that a fast load does not flash. */
-export function Skeleton({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+function PulsingView({ initialOpacity, children }: { initialOpacity: number; children: ReactNode }): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const opacity = useSharedValue(use(SlowLoadContext) ? 1 : 0);
+  const opacity = useSharedValue(initialOpacity);
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     const pulse = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
-    const animation = isMotionReduced ? withTiming(1) : withSequence(withTiming(1), pulse);
-    // By default, Reanimated skips a delay when motion is reduced.
-    opacity.set(withDelay(APPEARANCE_DELAY_MS, animation, ReduceMotion.Never));
+    opacity.set(isMotionReduced ? 1 : withSequence(withTiming(1), pulse));
   }, [isMotionReduced, opacity]);
 
+  return <Animated.View style={style}>{children}</Animated.View>;
+}
+
+/** Mounts its pulsing blocks only after 200 ms, so that a fast load neither flashes nor pays for them. */
+export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const isSlowLoad = use(SlowLoadContext);
+  const [isVisible, setIsVisible] = useState(isSlowLoad);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={style}>
-      {children}
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      {isVisible && <PulsingView initialOpacity={isSlowLoad ? 1 : 0}>{children}</PulsingView>}
+    </View>
   );
 }
 

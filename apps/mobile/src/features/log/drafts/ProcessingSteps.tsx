@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
-import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
+import { Skeleton, SkeletonBlock, SlowLoadContext } from '../../../ui/feedback/Skeleton';
 import { DoneMark, STEP_MARKER_SIZE } from '../../../ui/feedback/StepMarker';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row, Square } from '../../../ui/layout/Box';
@@ -93,7 +93,7 @@ export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffli
             subtitle={t('processing.formattingHint')}
             mark={pendingMark}
           />
-          {!isOffline && <TextSkeleton />}
+          <SlowLoadContext value>{!isOffline && <TextSkeleton />}</SlowLoadContext>
         </Column>
       </ListGroup>
       <WeatherAttribution readings={[weather]} />
