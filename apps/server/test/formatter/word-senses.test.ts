@@ -76,3 +76,12 @@ test.each([
 ])('keeps the ambiguous word of „%s“ as spoken', (transcript, expected) => {
   expect(formatTranscript(transcript).formalText).toContain(expected);
 });
+
+test.each([
+  ['prišla matka investora', 'Prišla matka investora.'],
+  ['prišla matka M12', 'Bola dodaná matica M12.'],
+  ['volali z centrály', 'Volali z centrály.'],
+  ['prúd sme brali z centrály', 'Prúd sa bral z elektrocentrály.'],
+])('tells the everyday sense from the trade term in „%s“', (transcript, expected) => {
+  expect(formatTranscript(transcript).formalText).toBe(expected);
+});

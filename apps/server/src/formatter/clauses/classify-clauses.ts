@@ -87,11 +87,19 @@ function separatesQuantities(parts: Constituent[], index: number): boolean {
   return hasCount(previous) && hasCount(parts[index + 1]) && !isPrepositional(parts[index + 1]);
 }
 
+/** Returns whether a weekday dates the verb: "v pondelok doviezli", unlike "doviezli časť, zvyšok v pondelok". */
+function hasLeadingWeekday({ parts }: Clause): boolean {
+  const weekdayIndex = parts.findIndex(isWeekdayExpression);
+  return weekdayIndex >= 0 && weekdayIndex < parts.findIndex(isFiniteVerb);
+}
+
 /** Returns whether `clause` names a previous day, or adds a verb to one that does: "včera doviezli a zložili". */
 function isEarlierEvent(clause: Clause, previous: ClassifiedClause | undefined): boolean {
   if (hasWord(clause, 'dnes', 'ako')) return false;
-  if (clause.parts.some((part, index, parts) => isPastExpression(part) && !separatesQuantities(parts, index)))
-    return true;
+  const namesEarlierDay = clause.parts.some(
+    (part, index, parts) => isPastExpression(part) && !separatesQuantities(parts, index),
+  );
+  if (namesEarlierDay || hasLeadingWeekday(clause)) return true;
 
   const [conjunction, verb] = clause.parts;
   const followsEarlierEvent = previous?.status === 'earlier' && !hasRole(previous.parts[0], 'subordinator');

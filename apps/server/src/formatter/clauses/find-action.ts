@@ -26,6 +26,8 @@ import {
   isDisposalSite,
   isFetching,
   isFilling,
+  isHandingOver,
+  isHoisting,
   isLifting,
   isStoring,
   isSupplying,
@@ -104,7 +106,8 @@ export function findAction(clause: Clause, previousWork: VerbClass | undefined):
   if (verbClass === 'have' && isState && !clause.infinitive) return 'be';
   if (verbClass === 'deliver' && clause.voice === 'firstPerson' && hasWord(clause, 'sa')) return 'personal';
   if (isSupplying(clause)) return 'deliver';
-  if (isStoring(clause) || isLifting(clause)) return 'handle';
+  if (isStoring(clause) || isLifting(clause) || isHoisting(clause)) return 'handle';
+  if (isHandingOver(clause)) return hasWord(clause, 'nam') ? 'deliver' : 'handle';
   const isTheft = hasWord(clause, 'niekto') || hasPrefix(clause.subject?.head?.key, ['zlodej']);
   if (isTheft) return 'handle';
   if (isCovering(clause)) return 'treat';

@@ -1,7 +1,7 @@
 import { hasClass, isSpokenAs } from '../dictionary/verb-predicates';
 import { splitWords } from '../lexicon/split-text';
 import { hasPrefix } from '../morphology/affixes';
-import { type Constituent, hasKey } from '../phrases/constituent';
+import { type Constituent, hasKey, type NounPhrase } from '../phrases/constituent';
 import {
   hasCategory,
   hasHead,
@@ -11,7 +11,11 @@ import {
   isArgument,
   isMaterialPhrase,
   isNounPhrase,
+  isPerson,
+  isPrepositional,
+  isTimeExpression,
 } from '../phrases/noun-phrase';
+import { findStockUnit } from '../phrases/quantity-predicates';
 import { hasCount } from '../phrases/quantity-predicates';
 import { type Clause, hasWord } from './clause';
 
@@ -23,6 +27,10 @@ const STORING_VERBS = splitWords('dať uložiť poukladať naukladať umiestniť
 const LIFTING_VERBS = splitWords('vyložiť vykladať doniesť priniesť dostať');
 const ROUTING_VERBS = splitWords('potiahnuť rozviesť priviesť vyviesť');
 const ASSEMBLING_VERBS = splitWords('poskladať skladať zložiť');
+/** The products that "ťahať" hoists, unlike the cables and sheets that it lays. */
+const RIGID_PRODUCT_STARTS = splitWords('teh tvarnic skridl sadrokarton dos preklad okn okien hranol krokv ytong');
+const CARRIED_UNITS = splitWords('paleta vrece vedro balík');
+
 const UPPER_LEVEL_KEYS = splitWords('strop strechu poschodie lesenie povalu');
 const STORAGE_LOCATION_STARTS = splitWords('sklad bunk unimobunk kontajner palet placht koza kozy kopu');
 const STORAGE_ROOM_STARTS = splitWords('pivnic garaz koln sutere pristres stodol');
@@ -101,6 +109,31 @@ function isUpperLevel(part: Constituent): boolean {
 /** Returns whether the crew moves a load up inside the site: "tehly sme vyložili na strop". */
 export function isLifting({ finiteVerb, voice, parts }: Clause): boolean {
   return voice === 'firstPerson' && isSpokenAs(finiteVerb?.verb, LIFTING_VERBS) && parts.some(isUpperLevel);
+}
+
+function isPackedLoad(phrase: NounPhrase): boolean {
+  return CARRIED_UNITS.includes(findStockUnit(phrase) ?? '');
+}
+
+/** Returns whether "ťahať" hoists a load: "ťahali sme tehly na strechu", unlike "20 vriec omietky na strop". */
+export function isHoisting({ finiteVerb, parts, objects }: Clause): boolean {
+  if (finiteVerb?.verb.conjugation.infinitive !== 'ťahať') return false;
+  const destination = parts.find(isUpperLevel);
+  if (!destination) return false;
+  const isRigid = objects.some(
+    (object) => hasCategory(object, 'product') && hasPrefix(object.head?.key, RIGID_PRODUCT_STARTS),
+  );
+  const canBeWorkArea = hasKey(destination, 'hore') || hasHead(destination, 'strop', 'strechu');
+  return isRigid || (objects.some(isPackedLoad) && !canBeWorkArea);
+}
+
+/** Returns whether a packed load goes to a person and not into the work: "dali sme 5 vriec cementu susedovi". */
+export function isHandingOver({ finiteVerb, parts, objects, subject }: Clause): boolean {
+  if (!isSpokenAs(finiteVerb?.verb, ['dať']) || !objects.some(isPackedLoad)) return false;
+  if (parts.some((part) => isPrepositional(part) && !isTimeExpression(part))) return false;
+  return (
+    hasWord({ parts }, 'nam') || parts.some((part) => part !== subject && isPerson(part) && isArgument(part, 'dat'))
+  );
 }
 
 function hasInstrumentalMaterial(parts: Constituent[]): boolean {

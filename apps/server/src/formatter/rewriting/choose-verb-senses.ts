@@ -1,5 +1,6 @@
 import type { ClassifiedClause } from '../clauses/classify-clauses';
 import type { VerbToken } from '../clauses/clause';
+import { isHandingOver, isHoisting } from '../clauses/transport-actions';
 import type { Verb } from '../dictionary/reading';
 import { isSlangVerb } from '../dictionary/verb-predicates';
 import { VERB_SENSES } from '../lexicon/verb-senses';
@@ -30,6 +31,8 @@ function findStandardVerb(verb: Verb, clause: ClassifiedClause): string | undefi
   // Slang for "dať" has its literal sense when it has no object: "auto vrazilo do plota".
   const isSlangForPutting = infinitive === 'dať' && isSlangVerb(verb);
   if (isSlangForPutting && describeObject(clause).category === 'absent') return verb.spokenInfinitive;
+  if (isHoisting(clause)) return 'dvíhať';
+  if (isHandingOver(clause)) return 'odovzdať';
   if (['hodiť', 'zhodiť'].includes(infinitive) && clause.action === 'deliver') return 'zložiť';
   if (infinitive === 'dotiahnuť' && clause.action === 'deliver') return 'doviezť';
   if (infinitive === 'dať' && clause.action === 'handle' && !clause.infinitive) return 'uložiť';

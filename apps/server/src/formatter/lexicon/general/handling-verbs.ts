@@ -96,6 +96,7 @@ export const HANDLING_VERBS: Vocabulary = {
       opotrebovať; zodrať; otupiť; nabrúsiť; naostriť; servisovať; udržiavať; ponechať; nechávať; rušiť; obmedziť
       dodržať; porušiť; umožniť; dovoliť; znemožniť; spôsobiť; vyhnať < vypakovať; zahnať; prekvapiť; zaskočiť; zastúpiť
       vystriedať; prestriedať; najať; prepustiť; evakuovať; vypožičať; zapožičať; požičiavať; preletieť
+      predať; predávať; darovať
       vykašľať < vykašlať, vysrať, vyprdnúť, vybodnúť; vypovedať; zalomiť; prehodiť; preparkovať; preskočiť; okartáčovať
       odmaskovať; vyvrátiť; dopichovať; predpokladať; ustaviť; pridvihnúť; hlučiť; otryskať; tryskať; udeliť; kývať
       počmárať; posprejovať; dobehnúť; priseknúť; prevariť; vytočiť; hriať; roztlačiť; zraziť; podrezať; podrezávať

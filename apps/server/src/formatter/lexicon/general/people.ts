@@ -50,7 +50,7 @@ export const PEOPLE: Vocabulary = {
       výťahár; záhradníčka; statička; geodetka; dizajnér; dizajnérka; inšpektorka; starostka; úradník; úradníčka
       vrátnik; školník; upratovačka; učiteľka; nájomníčka; susedka; gazda(nom.pl=gazdovia); horár; lesník; ochranár
       vandal; sprejer; bezdomovec < bezďák; cyklista; chodec; dopravca; predajca; obchodník; remeselník; prípravár
-      manažér; konateľ; developer; vlastník; poslanec; likvidátor; znalec; žiak; pacient; dôchodca; manželka
+      manažér; konateľ; developer; vlastník; poslanec; likvidátor; znalec; žiak; pacient; dôchodca; manželka; matka
       manžel(nom.pl=manželia); syn(nom.pl=synovia); dcéra(žena); sestra(žena); žena(žena); muž
       švagor(stem=švagr nom.pl=švagrovia); kamarát < kamoš; nováčik(nom.pl=nováčikovia) < zelenáč; Rumun; Srb; Maďar
       Poliak; Čech(nom.pl=Česi)
@@ -69,7 +69,7 @@ export const PEOPLE: Vocabulary = {
       čata < partia, parta, partička, banda, grupa, mančaft; záchranná služba = sanitka < záchranka
       betonáreň(stem=betonárň) < betonárka, betonárna; vodáreň(stem=vodárň); elektráreň(stem=elektrárň)
       plynáreň(stem=plynárň); stavebniny(žena plural); veľkoobchod < veľkáč; servis; požičovňa < půjčovna; lom
-      štrkovňa < štrkáreň(stem=štrkárň), štrkovka; veľkosklad; obaľovňa < obaľovačka; tehelňa
+      štrkovňa < štrkáreň(stem=štrkárň), štrkovka; veľkosklad; obaľovňa < obaľovačka; tehelňa; centrála
       pieskovňa < pieskáreň(stem=pieskárň); kameňolom; výrobca(hrdina); družstvo; železiarstvo(gen.pl=železiarstiev)
       stavebný úrad < stavebák; inšpektorát; distribučná spoločnosť < distribučka; spoločnosť; doprava
       gáter(stem=gátr stroj); posádka; mestská polícia < mestapo; bezpečnostná služba < esbéeska, SBS-ka, sbska

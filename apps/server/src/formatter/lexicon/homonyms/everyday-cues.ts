@@ -20,6 +20,10 @@ const MOTION_ROOTS = splitWords('skocil siel sli behol');
 const OUTAGE_ROOTS = splitWords('vypad vypl vypn nesl nebol nemal nemam nejde odstav odpoj pripoj pustil bez');
 const STRUCTURAL_CORE_ROOTS = splitWords('betonov murov vrtal debn salov armov vytahov schodiskov');
 const MIXED_NOUN_STARTS = splitWords('farieb odtien dvoch piesku cementu strku');
+const OFFICE_ROOTS = splitWords('volal telefon mail poslal kontrola riadit porad vykres faktur schval pris skolen');
+const POWER_ROOTS = splitWords('prud elektr benzin naft kabe kabl napaj olej svietil');
+const RELATIVE_STARTS = splitWords('investor majitel stavebnik sused klient zakaznik najomnik jeho jej');
+const LEADING_THREAD_SIZE = /^m ?\d/;
 const LEADING_GENITIVE_ADJECTIVE = /^\w+(?:ej|ych|eho) /;
 
 /** "v šachte sme našli žabu" */
@@ -136,4 +140,21 @@ export function isAsphaltPlant(context: WordContext): boolean {
       (word) => word === 'ma' || hasPrefix(word, ['stal', 'stoj', 'mal', 'isl', 'sl', 'fung', 'posl', 'dod', 'vyr']),
     );
   return followsWord(context, ['z', 'v', 'na', 'do']) || (context.key === 'obalovacka' && precedesVerb);
+}
+
+/** "volali z centrály", "bol som na centrále", unlike "prúd sme brali z centrály" */
+export function isHeadOffice(context: WordContext): boolean {
+  if (!followsWord(context, ['z', 'na', 'do', 'v']) || hasNearbyRoot(context, POWER_ROOTS)) return false;
+  const isVisit =
+    context.key === 'centrale' && hasRootBefore(context, ['som', 'sme'], 2) && hasRootBefore(context, ['bol'], 3);
+  return isVisit || hasRootBefore(context, OFFICE_ROOTS, 4) || hasRootAfter(context, OFFICE_ROOTS, 3);
+}
+
+/** "matka investora", "investor prišiel s matkou", unlike "prišla matka M12" */
+export function isMother(context: WordContext): boolean {
+  const isSingular = ['matka', 'matke', 'matkou'].includes(context.key);
+  if (!isSingular || LEADING_THREAD_SIZE.test(context.textAfter)) return false;
+  const hasRelative =
+    hasPrefix(getPreviousWord(context), RELATIVE_STARTS) || hasPrefixAfter(context, RELATIVE_STARTS, 1);
+  return hasRelative || hasRootBefore(context, ['prisla', 'prisiel', 'volala'], 2);
 }
