@@ -71,3 +71,17 @@ test('prints Slovak and Cyrillic text in the title and in the footnote of a corr
     `¹ Oprava: Peter Hudák, 8. 1. 2027 o 20:00. Pôvodne 7:00 – bez odchodu, po oprave 7:00 – 16:30. Dôvod: ${reason}`,
   );
 });
+
+test('keeps the total on the signed page when the footnotes overflow', async ({ manager, worker, projectId }) => {
+  const reason = 'Pracovník zabudol zapísať odchod, čas potvrdil majster. '.repeat(5);
+  for (const day of listDays({ from: '2026-12-07', to: '2026-12-10' })) {
+    const inAt = getInstant('7:00', day);
+    const key = await createTestShift(worker, projectId, inAt, getInstant('8:00', day));
+    await getBody(manager.correctShift({ ...key, uid: worker.uid, inAt, outAt: getInstant('9:00', day), reason }));
+  }
+
+  expect(await downloadPages(manager)).toEqual([
+    expect.not.stringContaining('Spolu'),
+    expect.stringMatching(/31\. 12\..*Spolu.*¹ Oprava.*Pracovník: Jozef Baláž/),
+  ]);
+});

@@ -14,7 +14,7 @@ import {
 import type { ReportSection } from '../pdf/render-report';
 import { drawSignatureLines } from '../pdf/signature-lines';
 import { drawStatBox, type LabelledValue } from '../pdf/stat-box';
-import { drawMultiPageText } from '../pdf/text';
+import { drawMultiPageText, measureTextHeight } from '../pdf/text';
 import { BLOCK_GAP, PAGE, TEXT_STYLES } from '../pdf/theme';
 import { formatSingleLine, NO_VALUE } from '../report-texts';
 import { ABSENCE_NAMES, formatCorrection, type TextContext } from './attendance-texts';
@@ -22,6 +22,9 @@ import { type AttendanceReport, hasEntries, type Timesheet } from './load-attend
 import { formatFootnoteMarker, listTimesheetRows, type RowContext } from './timesheet-rows';
 import { drawTimesheetTable } from './timesheet-table';
 import { calculateReportTotals, countAbsenceDays, listWeekTotals, type ReportTotals } from './timesheet-totals';
+
+/** Notes up to this height share a page with the total, so that the signatures below them do too. */
+const MAX_KEPT_NOTES_HEIGHT = 400;
 
 function formatBreakRule({ breakMinutes, breakAfterMinutes }: WorkRules): string {
   return breakMinutes > 0 ? `${formatDuration(breakMinutes)} po ${formatDuration(breakAfterMinutes)}` : NO_VALUE;
@@ -78,13 +81,16 @@ function createMonthSection(timesheet: Timesheet, context: RowContext): ReportSe
       const totals = calculateReportTotals(timesheet.shifts);
       drawStatBox(document, listStats(timesheet, totals));
       document.y -= BLOCK_GAP / 2;
-      drawTimesheetTable(document, listTimesheetRows(timesheet, context), {
+      const totalRow = {
         weekday: 'Spolu',
         break: formatOptionalDuration(totals.breakMin),
         worked: formatOptionalDuration(totals.workedMin),
         overtime: formatOptionalDuration(totals.overtimeMin),
-      });
+      };
       const notes = [...listSummaryLines(timesheet, totals, context), ...listFootnotes(context)].join('\n');
+      const notesHeight = measureTextHeight(document, notes, TEXT_STYLES.note, PAGE.width);
+      const rows = listTimesheetRows(timesheet, context);
+      drawTimesheetTable(document, rows, totalRow, notesHeight <= MAX_KEPT_NOTES_HEIGHT ? notesHeight : 0);
       drawMultiPageText(document, notes, TEXT_STYLES.note, { x: PAGE.left, y: document.y, width: PAGE.width });
       drawSignatureLines(document, [{ label: `Pracovník: ${name}` }, { label: 'Za zhotoviteľa' }]);
     },

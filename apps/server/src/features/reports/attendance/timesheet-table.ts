@@ -79,12 +79,20 @@ function drawHeader(document: PdfDocument): void {
   drawRule(document, COLORS.text);
 }
 
-/** Draws `rows` and `totalRow`, repeating the header on each page, and moves `document.y` below them. */
-export function drawTimesheetTable(document: PdfDocument, rows: TimesheetRow[], totalRow: TimesheetRow): void {
+/**
+ * Draws `rows` and `totalRow`, repeating the header on each page, and moves `document.y` below them. The total goes on a
+ * page that also has room for `trailingHeight`.
+ */
+export function drawTimesheetTable(
+  document: PdfDocument,
+  rows: TimesheetRow[],
+  totalRow: TimesheetRow,
+  trailingHeight: number,
+): void {
   drawHeader(document);
   for (const row of rows) {
     // The last row moves to a new page together with the total.
-    const followingHeight = row === rows.at(-1) ? TOTAL_ROW_HEIGHT : 0;
+    const followingHeight = row === rows.at(-1) ? TOTAL_ROW_HEIGHT + trailingHeight : 0;
     if (reserveHeight(document, measureRowHeight(document, row) + followingHeight)) drawHeader(document);
     drawRow(document, row);
     drawRule(document, COLORS.separator);
