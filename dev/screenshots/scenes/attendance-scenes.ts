@@ -6,7 +6,7 @@ export const attendanceScenes: Record<string, Scene> = {
   async 'attendance-grid'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openTab(phone, 'Dochádzka');
-    await waitForText(phone, 'Príchod partie');
+    await getControl(phone, 'Príchod partie').waitFor();
     await captureScreen(phone, 'attendance--today');
     await pressButton(phone, 'Predchádzajúci deň');
     await waitForText(phone, 'chýba');
@@ -59,7 +59,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await openTab(phone, 'Dochádzka');
     await pressButton(phone, 'Predchádzajúci deň');
     await pressButton(phone, 'Predchádzajúci deň');
-    await waitForText(phone, 'Zatiaľ žiadna dochádzka');
+    await waitForText(phone, 'Žiadna dochádzka');
     await captureScreen(phone, 'attendance--empty');
     await pressButton(phone, 'Neprítomnosť');
     await pressButton(phone, 'Kto chýba');

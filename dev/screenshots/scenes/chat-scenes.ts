@@ -1,6 +1,5 @@
 import { openChat, sendChatMessage } from '../../browser/chat-steps';
-import { fillField, getControl, pressButton, waitForText } from '../../browser/phone-steps';
-import { rejectRequests } from '../network-faults';
+import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
 const LONG_PRESS_DURATION_MS = 1000;
@@ -23,12 +22,7 @@ export const chatScenes: Record<string, Scene> = {
     await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'chat--too-long');
 
-    await rejectRequests(phone, '**/messages/**', 'project_closed');
     await sendChatMessage(phone, 'Malta je objednaná.');
-    await waitForText(phone, 'Skúsiť znova');
-    await captureScreen(phone, 'chat--rejected');
-    await phone.unrouteAll();
-    await pressButton(phone, 'Skúsiť znova');
     await getControl(phone, 'Malta je objednaná.')
       .getByText(/^12:5\d$/)
       .waitFor();
@@ -48,6 +42,25 @@ export const chatScenes: Record<string, Scene> = {
     await phone.mouse.wheel(0, -2000);
     await waitForText(phone, 'Najnovšie');
     await captureScreen(phone, 'chat--scrolled');
+  },
+
+  async 'chat-rejected'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openChat(phone);
+    await phone.updateSettings({ isAirplaneMode: true });
+    await sendChatMessage(phone, 'Malta je objednaná.');
+
+    const ownerPhone = await demo.openPhone('owner');
+    await openProject(ownerPhone);
+    await pressButton(ownerPhone, 'Ďalšie možnosti');
+    await pressButton(ownerPhone, 'Uzavrieť zákazku');
+    await waitForText(ownerPhone, 'Uzavrieť zákazku?');
+    await Promise.all([ownerPhone.waitForResponse('**/close'), pressButton(ownerPhone, 'Uzavrieť zákazku')]);
+
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Skúsiť znova');
+    await waitForText(phone, 'Do uzavretej zákazky sa už nedá písať.');
+    await captureScreen(phone, 'chat--rejected');
   },
 
   async 'chat-worker'(demo, captureScreen) {

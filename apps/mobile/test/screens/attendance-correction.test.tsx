@@ -17,7 +17,16 @@ describe('correction', () => {
 
     await pressButton(/^Ondrej/);
 
-    expect(screen.getByText(/^Ondrej Žiak · .* · Bytový dom Lipová$/)).toBeOnTheScreen();
+    expect(screen.getByText('Bytový dom Lipová')).toBeOnTheScreen();
+  });
+
+  test('shows the saved time only under the changed field', async () => {
+    await openYesterdayGrid([CLOSED_SHIFT]);
+    await pressButton(/^Jozef/);
+
+    await setCheckOut('15:00');
+
+    expect(screen.getByText(/^Previously/)).toHaveTextContent('Previously 16:30');
   });
 
   test('needs a reason', async () => {
@@ -92,6 +101,23 @@ describe('an unsaved correction', () => {
     await pressButton('Whole month');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('is hidden during the confirmation', async () => {
+    await changeCheckOut();
+
+    await pressButton('Close');
+
+    expect(screen.queryByRole('button', { name: /^Check-out,/ })).toBeNull();
+  });
+
+  test('returns with its input after "Keep editing"', async () => {
+    await changeCheckOut();
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByRole('button', { name: 'Check-out, 16:30' })).toBeOnTheScreen();
   });
 
   test('needs a confirmation before the discard page closes', async () => {

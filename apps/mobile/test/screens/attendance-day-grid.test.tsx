@@ -1,6 +1,10 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { buildShift } from '../support/test-entities';
 import { CLOSED_SHIFT, FORGOTTEN_SHIFT, openYesterdayGrid } from './support/attendance-steps';
+import { openTab } from './support/navigation-steps';
+import { renderApp } from './support/render-app';
+import { markInitialSyncIncomplete } from './support/seed-database';
 import { pressButton, pressControl } from './support/user-steps';
 
 describe('day grid', () => {
@@ -18,7 +22,27 @@ describe('day grid', () => {
     await pressButton('Project, All projects');
     await pressControl('radio', 'Hala');
 
-    expect(screen.getByText('No attendance yet')).toBeOnTheScreen();
+    expect(screen.getByText('No attendance')).toBeOnTheScreen();
+  });
+
+  test('hides the buttons below the list until the first sync completes', async () => {
+    await renderApp({ settings: { isAirplaneMode: true }, queueActions: markInitialSyncIncomplete });
+
+    await openTab('Attendance');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Absence' })).toBeNull();
+  });
+
+  test.each([
+    { fontScale: 1, expectedCount: 1 },
+    { fontScale: 2, expectedCount: 0 },
+  ])('shows $expectedCount empty overtime total at font scale $fontScale', async ({ fontScale, expectedCount }) => {
+    await renderApp({ records: { shift: [buildShift()] }, window: { fontScale } });
+
+    await openTab('Attendance');
+
+    expect(screen.queryAllByLabelText('Overtime: –')).toHaveLength(expectedCount);
   });
 
   test("opens a worker's month from their shift", async () => {

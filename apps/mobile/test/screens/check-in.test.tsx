@@ -21,7 +21,7 @@ describe('location notice', () => {
     await pressButton('Check in');
     jest.setSystemTime(Date.parse('2027-01-08T10:00:00.000Z'));
 
-    await pressButton('I acknowledge');
+    await pressButton('I understand');
 
     expect(api.listInputs('checkIn')).toMatchObject([{ inAt: expect.stringContaining('T10:00:') }]);
   });
@@ -29,7 +29,7 @@ describe('location notice', () => {
   test('is shown only once', async () => {
     await renderApp({ role: 'worker' });
     await pressButton('Check in');
-    await pressButton('I acknowledge');
+    await pressButton('I understand');
     await pressButton('Check out');
 
     await pressButton('Check in');

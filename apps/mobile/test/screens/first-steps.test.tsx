@@ -20,6 +20,12 @@ describe("the owner's first steps", () => {
     expect(screen.getByText('3 left')).toBeOnTheScreen();
   });
 
+  test('word a completed step as done', async () => {
+    await renderApp({ role: 'owner', records: { company } });
+
+    expect(screen.getByText('Project created')).toBeOnTheScreen();
+  });
+
   test('share the invite code', async () => {
     const { platform } = await renderApp({ role: 'owner', records: { company } });
 

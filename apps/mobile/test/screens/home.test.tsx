@@ -30,6 +30,12 @@ describe('Home', () => {
     expect(screen.getByText(/^A manager \(Jozef Baláž\) will add you/)).toBeOnTheScreen();
   });
 
+  test('omits "No tasks" for a worker without projects', async () => {
+    await renderApp({ role: 'worker', records: { project: [] } });
+
+    expect(screen.queryByText('No tasks for today')).toBeNull();
+  });
+
   test.each([
     { height: 844, iconCount: 1 },
     { height: 640, iconCount: 0 },
@@ -46,7 +52,7 @@ describe('Home', () => {
     await pressButton('Change');
     await pressControl('radio', /^Hala Senec/);
     await pressButton('Check in');
-    await pressButton('I acknowledge');
+    await pressButton('I understand');
 
     expect(api.listInputs('checkIn')).toMatchObject([{ projectId: otherProject.id }]);
   });

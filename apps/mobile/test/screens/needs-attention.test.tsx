@@ -178,16 +178,16 @@ describe('one slow query', () => {
 
   afterEach(() => jest.mocked(shiftQueries.listShifts).mockRestore());
 
-  test("delays the other queries' items until it has a result", async () => {
+  test.each(['A draft needs confirming', 'Who is on site'])('delays "%s" until it has a result', async (text) => {
     jest
       .spyOn(shiftQueries, 'listShifts')
       .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve([]), QUERY_DURATION_MS)));
-    await renderApp({ records: { shift: [buildClosedShift(YESTERDAY)] }, drafts: [buildDraft()] });
-    const itemBeforeResult = screen.queryByText('A draft needs confirming');
+    await renderApp({ records: { member: [JOZEF], shift: [buildClosedShift(YESTERDAY)] }, drafts: [buildDraft()] });
+    const itemBeforeResult = screen.queryByText(text);
 
     await advanceTime(QUERY_DURATION_MS);
 
     expect(itemBeforeResult).toBeNull();
-    expect(screen.getByText('A draft needs confirming')).toBeOnTheScreen();
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { ApiError, type ErrorCode } from '@logbook/domain';
+import { ApiError, type ErrorCode, type Role } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { queueCheckIn } from '../support/queue-check-in';
 import { openTab } from './support/navigation-steps';
@@ -54,9 +54,9 @@ describe('the Sync screen', () => {
 });
 
 describe('a rejected item', () => {
-  async function openRejectedItem(errorCode: ErrorCode = 'forbidden') {
+  async function openRejectedItem(errorCode: ErrorCode = 'forbidden', role: Role = 'manager') {
     const responses = { checkIn: new ApiError(errorCode, 'injected') };
-    const app = await renderApp({ queueActions: queueCheckIn, responses });
+    const app = await renderApp({ role, queueActions: queueCheckIn, responses });
     await pressButton('1 item was not sent');
     return app;
   }
@@ -74,7 +74,13 @@ describe('a rejected item', () => {
   ] as const)('has $expectedCount hint to reopen the project for $errorCode', async ({ errorCode, expectedCount }) => {
     await openRejectedItem(errorCode);
 
-    expect(screen.queryAllByText('Ask a manager to reopen it, then try again.')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('Reopen it, then try again.')).toHaveLength(expectedCount);
+  });
+
+  test('tells a worker to ask a manager to reopen the project', async () => {
+    await openRejectedItem('project_closed', 'worker');
+
+    expect(screen.getByText('Ask a manager to reopen it, then try again.')).toBeOnTheScreen();
   });
 
   test('is sent again on a retry', async () => {

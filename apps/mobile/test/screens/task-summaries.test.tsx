@@ -54,3 +54,26 @@ describe('tasks outside the project', () => {
     expect(screen.getByText('2 tasks')).toBeOnTheScreen();
   });
 });
+
+describe('a task ticked on Home', () => {
+  async function finishFirstTask(): Promise<void> {
+    const task = [buildTask({ title: 'Zamiesť dvor', dueDate: '2027-01-07' }), buildTask({ dueDate: TODAY })];
+    await renderApp({ role: 'worker', records: { task } });
+    await pressControl('checkbox', 'Zamiesť dvor');
+  }
+
+  test('keeps its position while Home is open', async () => {
+    await finishFirstTask();
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Zamiesť dvor');
+  });
+
+  test('is last after a return to Home', async () => {
+    await finishFirstTask();
+    await openTab('Projects');
+
+    await openTab('Home');
+
+    expect(screen.getAllByRole('checkbox').at(-1)).toHaveAccessibleName('Zamiesť dvor');
+  });
+});

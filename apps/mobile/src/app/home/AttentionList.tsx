@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHaveQueriesLoaded } from '../../data/use-have-queries-loaded';
 import { ICON_TILE_SIZE, IconTile } from '../../ui/feedback/IconTile';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
@@ -28,8 +27,7 @@ export function AttentionList(): ReactElement | null {
     ...useRentalAttention(),
     ...useStockAttention(),
   ];
-  // Items that load later are inserted above others, and rows must not move under a finger.
-  if (!useHaveQueriesLoaded() || items.length === 0) return null;
+  if (items.length === 0) return null;
 
   const previewItems = selectPreviewItems(items);
 

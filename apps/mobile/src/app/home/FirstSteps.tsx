@@ -23,13 +23,19 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   const { data: isDone } = useStepCompletion();
   const remainingSteps = STEP_NAMES.filter((step) => isDone?.[step] === false);
-  const isInviteSkipped = useIsSoleTrader() && isDone?.invite === true;
+  const isSoleTrader = useIsSoleTrader();
   if (inviteCode === undefined || !hasSynced || remainingSteps.length === 0) return null;
 
   const listedSteps = isCompactHeight ? remainingSteps : STEP_NAMES;
   const progressText = isCompactHeight
     ? t('home.stepsLeft', { count: remainingSteps.length })
     : t('home.stepsDone', { count: STEP_NAMES.length - remainingSteps.length });
+  const doneTextKeys = {
+    company: 'company',
+    project: 'projectDone',
+    invite: isSoleTrader ? 'inviteSkipped' : 'inviteDone',
+    entry: 'entryDone',
+  } as const;
 
   function startStep(step: StepName): void {
     if (step === 'invite') setIsInviteOpen(true);
@@ -42,7 +48,7 @@ export function FirstSteps({ currentProjectId }: { currentProjectId: string | un
       <SectionHeader title={t('home.firstSteps')} detail={progressText} />
       <ListGroup leadingWidth={STEP_MARKER_SIZE}>
         {listedSteps.map((step, index) => {
-          const textKey = step === 'invite' && isInviteSkipped ? 'inviteSkipped' : step;
+          const textKey = remainingSteps.includes(step) ? step : doneTextKeys[step];
           const texts = {
             title: t(`home.steps.${textKey}.title`),
             subtitle: t(`home.steps.${textKey}.hint`, { code: formatInviteCode(inviteCode), companyName }),

@@ -1,17 +1,14 @@
 import type { Shift } from '@logbook/domain';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Local } from '../../database/record-queries';
 import { CheckInButton } from '../../features/attendance/CheckInButton';
 import { CheckOutActions } from '../../features/attendance/CheckOutActions';
 import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
 import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
-import { ForgottenCheckOutPrompt } from '../../features/attendance/ForgottenCheckOutPrompt';
 import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
 import { type CheckInFlow, useCheckIn } from '../../features/attendance/use-check-in';
 import { useCurrentShifts, type WorkStatus } from '../../features/attendance/work-status';
 import { useHasRole } from '../../features/members/current-member';
-import { Column } from '../../ui/layout/Box';
 import { Panel } from '../../ui/layout/Panel';
 import { CrossFade } from '../../ui/motion/CrossFade';
 import { useIsLargeText } from '../../ui/theme/theme-context';
@@ -70,17 +67,11 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
 
 /** The main action of Home, docked in the thumb zone. */
 export function HomePanel({ workStatus }: { workStatus: WorkStatus }): ReactElement {
-  const isFocused = useIsFocused();
   const checkInFlow = useCheckIn(workStatus.activeProjects);
-  const { runningShift, forgottenShift } = useCurrentShifts(workStatus.openShifts);
+  const { runningShift } = useCurrentShifts(workStatus.openShifts);
 
   return (
     <>
-      {forgottenShift && (
-        <Column padding="sm">
-          <ForgottenCheckOutPrompt shift={forgottenShift} isInitiallyOpen={isFocused} />
-        </Column>
-      )}
       <ShiftPanel workStatus={workStatus} runningShift={runningShift} checkInFlow={checkInFlow} />
       {checkInFlow.checkInSheets}
     </>

@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
 import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
-import { OnSiteSection } from '../../features/attendance/OnSiteSection';
 import { useWorkStatus, type WorkStatus } from '../../features/attendance/work-status';
-import { NewMessagesSection } from '../../features/chat/NewMessagesSection';
-import { useHasRole } from '../../features/members/current-member';
 import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
-import { TodayTasksSection } from '../../features/tasks/TodayTasksSection';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Column } from '../../ui/layout/Box';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
-import { AttentionList } from './AttentionList';
-import { FirstDownloadState } from './FirstDownloadState';
-import { FirstSteps } from './FirstSteps';
+import { ForgottenShiftRow } from './ForgottenShiftRow';
 import { HomeHeader } from './HomeHeader';
 import { HomePanel } from './HomePanel';
+import { HomeSections } from './HomeSections';
 import { RunningShiftCard } from './RunningShiftCard';
-import { WorkerEmptyState } from './WorkerEmptyState';
 
 function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
-  const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const isLargeText = useIsLargeText();
   // A fixed header and the panel would leave no room for the lists.
@@ -42,16 +35,11 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
         {isHeaderScrolling && (
           <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>
         )}
+        {isLargeText && <ForgottenShiftRow workStatus={workStatus} />}
         {isLargeText && <RunningShiftCard workStatus={workStatus} />}
-        <FirstDownloadState>
-          {isManager && <AttentionList />}
-          <FirstSteps currentProjectId={workStatus.currentProject?.id} />
-          {isManager && <OnSiteSection />}
-          <TodayTasksSection />
-          <NewMessagesSection />
-          {!isManager && <WorkerEmptyState />}
-        </FirstDownloadState>
+        <HomeSections currentProjectId={workStatus.currentProject?.id} />
       </ScrollContent>
+      {!isLargeText && <ForgottenShiftRow workStatus={workStatus} isDocked />}
       <Column style={isLargeText && { paddingTop: SPACING.sm }}>
         <HomePanel workStatus={workStatus} />
       </Column>

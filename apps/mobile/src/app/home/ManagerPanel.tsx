@@ -63,6 +63,15 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
   );
 }
 
+function SwitchSiteButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const buttonProps = { icon: ArrowLeftRight, label: t('attendance.otherSite'), isDisabled, onPress };
+
+  if (isLargeText) return <IconButton {...buttonProps} fill="panelMuted" color="onPanel" />;
+  return <Button {...buttonProps} variant="panel" size="small" />;
+}
+
 /**
  * Dictation beside the manager's own shift. A sole trader's Home has no team sections, and room for the full timer.
  * At a large font size, `RunningShiftCard` shows the running shift instead.
@@ -78,13 +87,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
   const shiftKey = openShift?.id ?? 'idle';
   const isBusy = checkOut.isPending || checkInFlow.isLocating;
   const switchButton = openShift && activeProjects.some(({ id }) => id !== openShift.projectId) && (
-    <IconButton
-      icon={ArrowLeftRight}
-      label={t('attendance.otherSite')}
-      color="onPanel"
-      isDisabled={isBusy}
-      onPress={() => checkInFlow.startSiteSwitch(openShift)}
-    />
+    <SwitchSiteButton isDisabled={isBusy} onPress={() => checkInFlow.startSiteSwitch(openShift)} />
   );
 
   return (

@@ -6,8 +6,9 @@ import { useRelativeDayFormat } from '../../data/use-relative-day-format';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout/Box';
 import { ListRow } from '../../ui/layout/ListRow';
+import { shortenName } from '../../ui/shorten-name';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../ui/theme/theme-context';
+import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 /** A row that stays until the member states when they left. */
@@ -21,6 +22,11 @@ export function ForgottenCheckOutPrompt({
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
+  const isLargeText = useIsLargeText();
+  const startText = t('attendance.forgotten.since', {
+    day: formatRelativeDay(shift.day),
+    time: formatTime(shift.inAt),
+  });
 
   return (
     <>
@@ -29,7 +35,7 @@ export function ForgottenCheckOutPrompt({
           <ListRow
             title={t('attendance.forgotten.prompt')}
             titleColor="danger"
-            subtitle={`${shift.projectName} · ${formatRelativeDay(shift.day)} ${formatTime(shift.inAt)}`}
+            subtitle={[shortenName(shift.projectName), startText].join(isLargeText ? '\n' : ' · ')}
             leading={<Icon icon={ClockAlert} color="danger" />}
             onPress={() => setIsSheetOpen(true)}
           />

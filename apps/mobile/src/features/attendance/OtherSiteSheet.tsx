@@ -3,6 +3,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { shortenName } from '../../ui/shorten-name';
 
 interface OtherSiteSheetProps {
   chosenProject: Project;
@@ -14,17 +15,19 @@ interface OtherSiteSheetProps {
 
 export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose }: OtherSiteSheetProps): ReactElement {
   const { t } = useTranslation();
+  const otherName = shortenName(otherProject.name);
+  const chosenName = shortenName(chosenProject.name);
 
   return (
     <MessageSheet
       icon={MapPinned}
       tone="info"
       title={t('attendance.otherSiteTitle')}
-      text={t('attendance.otherSiteText', { other: otherProject.name, chosen: chosenProject.name })}
+      text={t('attendance.otherSiteText', { other: otherName, chosen: chosenName })}
       buttons={[
-        { label: otherProject.name, onPress: () => onSelect(otherProject) },
+        { label: otherName, onPress: () => onSelect(otherProject) },
         {
-          label: t('attendance.keepChosenSite', { name: chosenProject.name }),
+          label: t('attendance.keepChosenSite', { name: chosenName }),
           variant: 'neutral',
           onPress: () => onSelect(chosenProject),
         },

@@ -5,8 +5,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../data/PendingLabel';
 import type { Local } from '../../database/record-queries';
-import { IconTile } from '../../ui/feedback/IconTile';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
@@ -17,6 +17,7 @@ import { getPositionStatus } from './position-status';
 
 export interface ShiftProjectRowProps {
   shift: Local<Shift>;
+  /** Replaces the position's badge; the position then moves below the name. */
   trailing?: ReactNode;
 }
 
@@ -27,7 +28,6 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const positionStatus = getPositionStatus(shift, t);
-  const isStatusIconOnly = isNarrow && Boolean(trailing) && positionStatus.tone === 'success';
 
   return (
     <Row gap="xs" style={{ paddingLeft: SPACING.md, paddingRight: trailing ? 0 : SPACING.md }}>
@@ -37,7 +37,12 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
         onPress={() => navigation.navigate('Project', { projectId: shift.projectId })}
       >
         <ColorSchemeContext value="dark">
-          <Row gap="sm" paddingY="sm" isWrapping={isLargeText} style={{ minHeight: MIN_TOUCH_SIZE }}>
+          <Row
+            gap="sm"
+            paddingY={trailing ? 'xs' : 'sm'}
+            isWrapping={isLargeText}
+            style={{ minHeight: MIN_TOUCH_SIZE }}
+          >
             <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
               <Row>
                 <Text
@@ -50,13 +55,12 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
                 </Text>
                 <Icon icon={ChevronRight} size={20} color="onPanelSecondary" />
               </Row>
+              {trailing && (
+                <StatusLabel icon={positionStatus.icon} text={positionStatus.text} color={positionStatus.tone} />
+              )}
               {shift.isPending && <PendingLabel />}
             </Column>
-            {isStatusIconOnly ? (
-              <IconTile icon={positionStatus.icon} tone="success" size={32} />
-            ) : (
-              <StatusBadge {...positionStatus} />
-            )}
+            {!trailing && <StatusBadge {...positionStatus} />}
           </Row>
         </ColorSchemeContext>
       </Touchable>

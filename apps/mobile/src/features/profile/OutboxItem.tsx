@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureDetails } from '../../data/FailureDetails';
 import { useRuntime } from '../../data/runtime-context';
 import { useLanguage } from '../../i18n/use-language';
 import { hasEntryFailed, type OutboxEntry } from '../../sync/outbox';
@@ -14,6 +13,7 @@ import { QueuedTaskTitle } from '../tasks/QueuedTaskTitle';
 import { QueuedToolMove } from '../tools/QueuedToolMove';
 import { isToolConflict } from '../tools/tool-queries';
 import { ToolConflictDetails } from '../tools/ToolConflictDetails';
+import { FailureDetails } from './FailureDetails';
 import { formatCommandContent } from './format-command-content';
 import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';

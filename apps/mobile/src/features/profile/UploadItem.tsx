@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureDetails } from '../../data/FailureDetails';
 import { useRuntime } from '../../data/runtime-context';
 import type { Upload } from '../../sync/uploads';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { cancelLogoUpload } from '../company/company-actions';
 import { deletePhoto, retryUpload } from '../photos/photo-actions';
 import { useUploadStatus } from '../photos/use-upload-status';
+import { FailureDetails } from './FailureDetails';
 import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 

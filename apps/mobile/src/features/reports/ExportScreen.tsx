@@ -31,6 +31,7 @@ import { FormatField } from './FormatField';
 import { LogReportPreview } from './LogReportPreview';
 import { getReportWeek, PeriodFields } from './PeriodFields';
 import { ReportProjectRow } from './ReportProjectRow';
+import { UnresolvedShiftsNotice } from './UnresolvedShiftsNotice';
 import { UnsentLogNotice } from './UnsentLogNotice';
 
 interface ExportFormProps {
@@ -102,6 +103,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       </ScrollContent>
       <ActionBar>
         {isLog && project && <UnsentLogNotice projectId={project.id} />}
+        {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
         <ExportActions
           label={t('reports.createAndShare')}
           request={{ type, format, project, range }}

@@ -12,6 +12,7 @@ import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useTodayTasks } from './task-queries';
 import { TASK_MARK_SIZE } from './TaskCheckbox';
 import { TaskRow } from './TaskRow';
+import { useDoneLastOrder } from './use-done-last-order';
 
 const COLLAPSED_TASK_COUNT = 5;
 
@@ -40,7 +41,7 @@ function TodayTaskRow({ task }: { task: Local<Task> }): ReactElement {
 /** The member's own tasks for today, from all their projects. */
 export function TodayTasksSection(): ReactElement | null {
   const { t } = useTranslation();
-  const { data: tasks = [] } = useTodayTasks();
+  const tasks = useDoneLastOrder(useTodayTasks().data ?? []);
   const [isExpanded, setIsExpanded] = useState(false);
   if (tasks.length === 0) return null;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FailureDetails, type FailureDetailsProps } from '../../data/FailureDetails';
+import { FailureDetails, type FailureDetailsProps } from '../profile/FailureDetails';
 import { useTool } from './tool-queries';
 import { useStatusText } from './use-status-text';
 

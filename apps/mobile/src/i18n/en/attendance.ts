@@ -16,16 +16,18 @@ export const attendance = {
   distance: 'Distance',
   breakRule: '{{duration}} break after {{after}}',
   overtimeFrom: 'Overtime from {{time}}',
-  permissionTitle: 'Allow location to check\u00a0in',
+  permissionTitle: 'Check-in needs location access',
   permissionReason: 'It confirms that you are on site. We do not track you during the shift.',
   offSiteTitle: 'You are checked in, but off site',
-  offSiteText: 'Your time is running. Your manager will see this check-in marked “Off site”.',
+  offSiteText: 'You are on the clock. Your manager will see this check-in marked “Off site”.',
   offSiteManagerText:
-    'Your time is running. If you are standing on the site, its pin is misplaced. Move it under “Edit project”.',
+    'You are on the clock. If you are standing on the site, its pin is misplaced. Move it under “Edit project”.',
   noFixTitle: 'Could not find your location',
-  noFixText: 'Step into the open and try again, or check in marked “location unverified”.',
+  noFixText:
+    'Step into the open and try again, or check in without it. The shift is then marked “location unverified”.',
   locationOffTitle: 'Location is switched off',
-  locationOffText: 'Switch it on and try again, or check in marked “location unverified”.',
+  locationOffText:
+    'Switch it on and try again, or check in without it. The shift is then marked “location unverified”.',
   checkInUnverified: 'Check in without location',
   whoIsOnSite: 'Who is on site',
   nobodyOnSite: 'Nobody right now',
@@ -62,6 +64,7 @@ export const attendance = {
     month: 'Next month',
   },
   emptyDay: 'No attendance yet',
+  emptyPastDay: 'No attendance',
   emptyDayHint: 'Nobody has checked in on this day.',
   emptyMonth: 'No shifts',
   emptyMonthHint: 'No check-ins this month.',
@@ -114,9 +117,9 @@ export const attendance = {
     clock_skew: 'Wrong time on a phone',
   },
   notice: {
-    title: 'Location in attendance',
+    title: 'How we use your location',
     text: 'We read it only at check-in, at check-out and for a photo or an entry. We do not track you.',
-    acknowledge: 'I acknowledge',
+    acknowledge: 'I understand',
     content: {
       title: 'What is recorded',
       text: 'The time and the GPS distance from the site. At check-in, also the coordinates.',
@@ -132,6 +135,7 @@ export const attendance = {
   },
   forgotten: {
     prompt: 'Add your missing check-out',
+    since: 'since\u00a0{{day}}\u00a0{{time}}',
     title: 'When did you leave?',
     worker: {
       text: 'You checked in at {{project}} ({{day}}, {{time}}) but did not check out. The hours count once a manager confirms them.',
@@ -150,6 +154,7 @@ export const attendance = {
     selectNone: 'Select none',
     in: {
       title: 'Crew in',
+      shortTitle: 'Crew in',
       time: 'Check-in time',
       save: 'Check in ({{memberCount}})',
       saved: 'Checked in: {{people}}',
@@ -157,6 +162,7 @@ export const attendance = {
     },
     out: {
       title: 'Crew out',
+      shortTitle: 'Crew out',
       time: 'Check-out time',
       save: 'Check out ({{memberCount}})',
       saved: 'Checked out: {{people}}',

@@ -1,8 +1,8 @@
 export const corrections = {
   required: 'required',
   reasonPlaceholder: 'Choose a reason or type your own',
-  originally: 'Originally {{time}}',
-  originallyMissing: 'Originally missing',
+  savedTime: 'Previously {{time}}',
+  savedTimeMissing: 'Previously missing',
   nextDay: 'Check-out on the next day',
   checkOutMissing: 'Enter the check-out time.',
   nothingChanged: 'Change the check-in or check-out time.',

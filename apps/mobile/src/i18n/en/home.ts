@@ -22,9 +22,17 @@ export const home = {
       title: 'Create a project',
       hint: 'Just a name and a map pin',
     },
+    projectDone: {
+      title: 'Project created',
+      hint: 'Add more on the Projects tab',
+    },
     invite: {
       title: 'Invite your crew',
       hint: 'Send them the code {{code}}',
+    },
+    inviteDone: {
+      title: 'Crew added',
+      hint: 'Send others the code {{code}}',
     },
     inviteSkipped: {
       title: 'You work without a crew',
@@ -33,6 +41,10 @@ export const home = {
     entry: {
       title: 'Dictate your first entry',
       hint: 'Speak as you do on site',
+    },
+    entryDone: {
+      title: 'First entry saved',
+      hint: 'Find it in the project log',
     },
   },
   noProjectHint: 'Create your first to start the log.',

@@ -62,8 +62,9 @@ export const attendance = {
     month: 'Nasledujúci mesiac',
   },
   emptyDay: 'Zatiaľ žiadna dochádzka',
+  emptyPastDay: 'Žiadna dochádzka',
   emptyDayHint: 'V tento deň nemá nikto zapísaný príchod.',
-  emptyMonth: 'Žiadne zmeny',
+  emptyMonth: 'Žiadna dochádzka',
   emptyMonthHint: 'V tomto mesiaci nie je zapísaný žiadny príchod.',
   noEntry: 'V tento deň nie je nič zapísané.',
   hoursWithoutBreaks: 'Hodiny bez prestávok',
@@ -83,7 +84,7 @@ export const attendance = {
   shiftUntil: 'zmena do {{time}}',
   otherSite: 'Iná stavba',
   otherSiteTitle: 'Ste na inej stavbe',
-  otherSiteText: 'Podľa polohy ste na stavbe {{other}}, nie {{chosen}}. Kam máme zapísať príchod?',
+  otherSiteText: 'Podľa polohy ste na stavbe {{other}}, nie na stavbe {{chosen}}. Kam máme zapísať príchod?',
   keepChosenSite: 'Ponechať {{name}}',
   switchSite: 'Prejsť na inú stavbu',
   switchSiteText:
@@ -136,6 +137,7 @@ export const attendance = {
   },
   forgotten: {
     prompt: 'Doplňte zabudnutý odchod',
+    since: 'od\u00a0{{day}}\u00a0{{time}}',
     title: 'Kedy ste odišli?',
     worker: {
       text: 'Na stavbe {{project}} máte príchod {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
@@ -154,6 +156,7 @@ export const attendance = {
     selectNone: 'Zrušiť výber',
     in: {
       title: 'Príchod partie',
+      shortTitle: 'Príchod',
       time: 'Čas príchodu',
       save: 'Zapísať príchod ({{memberCount}})',
       saved: 'Príchod je zapísaný: {{people}}',
@@ -161,6 +164,7 @@ export const attendance = {
     },
     out: {
       title: 'Odchod partie',
+      shortTitle: 'Odchod',
       time: 'Čas odchodu',
       save: 'Zapísať odchod ({{memberCount}})',
       saved: 'Odchod je zapísaný: {{people}}',

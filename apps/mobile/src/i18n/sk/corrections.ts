@@ -1,8 +1,8 @@
 export const corrections = {
   required: 'povinný',
   reasonPlaceholder: 'Vyberte dôvod alebo napíšte vlastný',
-  originally: 'Pôvodne {{time}}',
-  originallyMissing: 'Pôvodne nezapísaný',
+  savedTime: 'Doteraz {{time}}',
+  savedTimeMissing: 'Doteraz nezapísaný',
   nextDay: 'Odchod až na druhý deň',
   checkOutMissing: 'Zadajte čas odchodu.',
   nothingChanged: 'Zmeňte čas príchodu alebo odchodu.',

@@ -26,9 +26,17 @@ export const home = {
       title: 'Vytvorte zákazku',
       hint: 'Stačí názov a miesto na mape',
     },
+    projectDone: {
+      title: 'Zákazka je vytvorená',
+      hint: 'Ďalšie pridáte na karte Zákazky',
+    },
     invite: {
       title: 'Pozvite partiu',
       hint: 'Pošlite im kód {{code}}',
+    },
+    inviteDone: {
+      title: 'Partia je vo firme',
+      hint: 'Ďalším pošlite kód {{code}}',
     },
     inviteSkipped: {
       title: 'Pracujete bez partie',
@@ -36,7 +44,11 @@ export const home = {
     },
     entry: {
       title: 'Nadiktujte prvý záznam',
-      hint: 'Hovorte tak, ako na stavbe',
+      hint: 'Hovorte tak ako na stavbe',
+    },
+    entryDone: {
+      title: 'Prvý záznam je zapísaný',
+      hint: 'Nájdete ho v denníku zákazky',
     },
   },
   noProjectHint: 'Vytvorte prvú a môžete začať zapisovať.',

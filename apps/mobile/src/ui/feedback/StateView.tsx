@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { StateIllustration, type StateIllustrationName } from '../illustrations/StateIllustration';
 import { Button, type ButtonProps } from '../input/Button';
@@ -6,7 +6,7 @@ import { ActionBar } from '../layout/ActionBar';
 import { Column } from '../layout/Box';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
-import { useIsCompactHeight } from '../theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 
 interface StateMessageProps {
   illustration: StateIllustrationName;
@@ -16,7 +16,9 @@ interface StateMessageProps {
   isCompact?: boolean;
 }
 
-export function StateMessage({ illustration, title, hint, isCompact = false }: StateMessageProps): ReactElement {
+/** Renders `children` between the title and the hint. */
+export function StateMessage(props: StateMessageProps & { children?: ReactNode }): ReactElement {
+  const { illustration, title, hint, isCompact = false, children } = props;
   const isCompactHeight = useIsCompactHeight();
   const hasIllustration = !(isCompact && isCompactHeight);
   return (
@@ -25,6 +27,7 @@ export function StateMessage({ illustration, title, hint, isCompact = false }: S
       <Text variant="title" role="heading" align="center" style={hasIllustration && styles.title}>
         {title}
       </Text>
+      {children}
       <Text color="textSecondary" align="center">
         {hint}
       </Text>
@@ -34,16 +37,18 @@ export function StateMessage({ illustration, title, hint, isCompact = false }: S
 
 /**
  * An empty, error or no-access state that fills the rest of the screen. A compact state has its `action` under the
- * hint, because the screen docks a main action of its own.
+ * hint, because the screen docks a main action of its own. At a large font size it precedes the hint, to stay in view.
  */
 export function StateView({ action, ...message }: StateMessageProps & { action?: ButtonProps }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const inlineButton = action && message.isCompact && <Button {...action} variant="neutral" size="small" />;
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <StateMessage {...message} />
-        {action && message.isCompact && (
+        <StateMessage {...message}>{isLargeText && inlineButton}</StateMessage>
+        {!isLargeText && inlineButton && (
           <Column align="center" paddingX="lg" style={styles.inlineAction}>
-            <Button {...action} variant="neutral" size="small" />
+            {inlineButton}
           </Column>
         )}
       </ScrollView>

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { RADIUS } from '../theme/metrics';
-import { useColors, useIsLargeText } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '../theme/metrics';
+import { MaxFontScaleContext, useColors, useIsLargeText } from '../theme/theme-context';
 import type { TextVariant } from '../theme/typography';
 import { Touchable } from './Touchable';
 
@@ -19,6 +19,9 @@ const VARIANTS = {
   panelInverse: { fill: 'onPanel', color: 'onAccent' },
 } satisfies Record<string, { fill: ColorName; color: ColorName }>;
 
+const DISABLED_COLORS = { fill: 'surfaceMuted', color: 'textSecondary' } as const;
+const DISABLED_PANEL_COLORS = { fill: 'panelMuted', color: 'onPanelSecondary' } as const;
+
 const SIZES = {
   small: { minHeight: 48, iconSize: 20, textVariant: 'label' },
   regular: { minHeight: 60, iconSize: 24, textVariant: 'headline' },
@@ -31,10 +34,14 @@ const MAX_LINE_COUNT = 3;
 
 export interface ButtonProps {
   label: string;
+  /** A shorter text to show at a large font size. A screen reader still announces `label`. */
+  largeTextLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: IconComponent;
+  /** Keeps `icon` at a large font size, which otherwise omits it. */
+  isIconRequired?: boolean;
   /** Shows a spinner and ignores presses. Pass a verb as `label` meanwhile. */
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -42,21 +49,26 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  largeTextLabel = label,
   onPress,
   variant = 'primary',
   size = 'regular',
   icon,
+  isIconRequired = false,
   isBusy = false,
   isDisabled = false,
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const maxFontScale = use(MaxFontScaleContext);
+  // Above `MAX_BAR_FONT_SCALE`, one line with the larger padding would exceed `minHeight`.
+  const paddingY = isLargeText && maxFontScale > MAX_BAR_FONT_SCALE ? 'xs' : 'sm';
   const { minHeight, iconSize } = SIZES[size];
   // Beside the spinner, a larger label would wrap.
   const busySize = size === 'huge' ? 'regular' : 'small';
   const { textVariant } = SIZES[isBusy && isLargeText ? busySize : size];
-  const fill = isDisabled ? 'surfaceMuted' : VARIANTS[variant].fill;
-  const color = isDisabled ? 'textSecondary' : VARIANTS[variant].color;
+  const disabledColors = variant === 'panel' ? DISABLED_PANEL_COLORS : DISABLED_COLORS;
+  const { fill, color } = isDisabled ? disabledColors : VARIANTS[variant];
   const isEmphasized = variant === 'primary' || variant === 'panelInverse';
 
   return (
@@ -68,11 +80,11 @@ export function Button({
       style={{ borderRadius: size === 'small' ? RADIUS.field : RADIUS.button }}
       onPress={() => onPress()}
     >
-      <Row gap="sm" justify="center" paddingY="xs" style={{ minHeight, paddingHorizontal: 14 }}>
+      <Row gap="sm" justify="center" paddingY={paddingY} style={{ minHeight, paddingHorizontal: 14 }}>
         {isBusy ? (
           <ActivityIndicator color={colors[color]} />
         ) : (
-          icon && !isLargeText && <Icon icon={icon} size={iconSize} color={color} />
+          icon && (isIconRequired || !isLargeText) && <Icon icon={icon} size={iconSize} color={color} />
         )}
         <Text
           variant={textVariant}
@@ -81,7 +93,7 @@ export function Button({
           align="center"
           numberOfLines={MAX_LINE_COUNT}
         >
-          {label}
+          {isLargeText ? largeTextLabel : label}
         </Text>
       </Row>
     </Touchable>

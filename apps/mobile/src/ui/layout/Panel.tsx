@@ -7,15 +7,17 @@ import { Column } from './Box';
 /** The dark card docked above the tab bar. */
 export function Panel({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Column
-      fill="panel"
-      radius="panel"
-      padding="sm"
-      gap="sm"
-      style={{ marginHorizontal: SPACING.sm, marginBottom: SPACING.sm }}
-    >
+    <Column>
       <ToastAnchor />
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
+      <Column
+        fill="panel"
+        radius="panel"
+        padding="sm"
+        gap="sm"
+        style={{ marginHorizontal: SPACING.sm, marginBottom: SPACING.sm }}
+      >
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
+      </Column>
     </Column>
   );
 }

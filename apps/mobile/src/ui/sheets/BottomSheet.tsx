@@ -11,7 +11,7 @@ import { useBottomPadding } from '../layout/use-bottom-padding';
 import { useSheetMotion } from '../motion/use-sheet-motion';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
 import { MaxFontScaleContext, useColors } from '../theme/theme-context';
-import { DiscardPrompt } from './DiscardPrompt';
+import { DiscardButtons, type DiscardHandlers, DiscardQuestion } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
 
@@ -19,6 +19,8 @@ interface BottomSheetProps {
   /** With a title, the sheet has a header and a close button. */
   title?: string;
   subtitle?: string;
+  /** A single line below `subtitle`. */
+  caption?: string;
   onClose: () => void;
   children: ReactNode;
   /** Buttons that stay visible below the scrolling `children`. */
@@ -27,21 +29,27 @@ interface BottomSheetProps {
   isList?: boolean;
   /** Makes the sheet ask before a swipe, the scrim or a back action closes it. */
   hasUnsavedInput?: boolean;
+  /** Shows the discard question while it is set, for a control in `children` that leaves the sheet. */
+  discardPrompt?: DiscardHandlers;
 }
 
 /** A modal sheet that is open for as long as it is mounted. Android's back button closes it. */
 export function BottomSheet(props: BottomSheetProps): ReactElement {
-  const { title, subtitle, onClose, children, actions, isList, hasUnsavedInput } = props;
+  const { title, subtitle, caption, onClose, children, actions, isList, hasUnsavedInput } = props;
   const colors = useColors();
   // In the dark theme, the scrim alone does not separate the sheet from a panel behind it.
   const topEdgeShadow = `0 -1px 0 ${colors.separator}`;
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
-  const [isPromptShown, setIsPromptShown] = useState(false);
+  const [isClosePromptShown, setIsClosePromptShown] = useState(false);
+  const closePrompt = { onDiscard: onClose, onKeep: () => setIsClosePromptShown(false) };
+  const prompt = isClosePromptShown ? closePrompt : props.discardPrompt;
+  const togglePrompt = prompt ? prompt.onKeep : () => setIsClosePromptShown(true);
   const { scrimStyle, sheetStyle, dragGesture, dismissSheet } = useSheetMotion(
     onClose,
-    hasUnsavedInput ? () => setIsPromptShown(true) : undefined,
+    hasUnsavedInput ? togglePrompt : undefined,
   );
+  const visibleActions = prompt ? <DiscardButtons {...prompt} /> : actions;
   const [isShown, setIsShown] = useState(false);
   useDismissSuccessToastOnMount();
 
@@ -74,22 +82,26 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               <GestureDetector gesture={dragGesture}>
                 <Column gap="md" paddingX="gutter" paddingY="sm">
                   <Column fill="separator" radius="round" style={styles.grabber} />
-                  {title !== undefined && <SheetHeader title={title} subtitle={subtitle} onClose={dismissSheet} />}
+                  {title !== undefined && !prompt && (
+                    <SheetHeader title={title} subtitle={subtitle} caption={caption} onClose={dismissSheet} />
+                  )}
                 </Column>
               </GestureDetector>
-              {/* Another title is another page of the sheet, which starts at its top. */}
-              <SheetBody key={title} style={!isList && styles.content}>
-                <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
-              </SheetBody>
-              <Column style={actions !== undefined && styles.content}>
+              {/* The hidden body stays mounted, so that it keeps its input. */}
+              <Column style={prompt ? styles.hidden : styles.frame}>
+                {/* Another title is another page of the sheet, which starts at its top. */}
+                <SheetBody key={title} style={!isList && styles.content}>
+                  <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
+                </SheetBody>
+              </Column>
+              {prompt && (
+                <SheetBody style={styles.content}>
+                  <DiscardQuestion />
+                </SheetBody>
+              )}
+              <Column style={visibleActions !== undefined && styles.content}>
                 <ToastAnchor />
-                <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-                  {isPromptShown ? (
-                    <DiscardPrompt onDiscard={onClose} onKeep={() => setIsPromptShown(false)} />
-                  ) : (
-                    actions
-                  )}
-                </MaxFontScaleContext>
+                <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{visibleActions}</MaxFontScaleContext>
               </Column>
             </Animated.View>
           </KeyboardAvoidingView>
@@ -102,6 +114,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
 const styles = StyleSheet.create({
   root: { flex: 1, justifyContent: 'flex-end' },
   frame: { flexShrink: 1 },
+  hidden: { display: 'none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
   grabber: { alignSelf: 'center', width: 40, height: 5 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },

@@ -1,20 +1,39 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../feedback/Notice';
+import { Keyboard } from 'react-native';
+import { IconTile } from '../feedback/IconTile';
+import { useAnnouncement } from '../feedback/use-announcement';
 import { Button } from '../input/Button';
+import { ScreenIntro } from '../layout/ScreenIntro';
+import { useIsLargeText } from '../theme/theme-context';
 
-/** Takes the place of a sheet's actions, because iOS cannot close two nested modals together. */
-export function DiscardPrompt({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactElement {
+export interface DiscardHandlers {
+  onDiscard: () => void;
+  onKeep: () => void;
+}
+
+/** Replaces a sheet's body, because iOS cannot close two nested modals together. */
+export function DiscardQuestion(): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  useAnnouncement(t('common.discardChangesTitle'));
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <>
+      {!isLargeText && <IconTile icon={Trash} tone="danger" size={48} />}
+      <ScreenIntro title={t('common.discardChangesTitle')}>{t('common.discardChangesText')}</ScreenIntro>
+    </>
+  );
+}
+
+export function DiscardButtons({ onDiscard, onKeep }: DiscardHandlers): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Notice
-        tone="danger"
-        icon={Trash}
-        title={t('common.discardChangesTitle')}
-        text={t('common.discardChangesText')}
-      />
       <Button label={t('common.discardChanges')} variant="danger" onPress={onDiscard} />
       <Button label={t('common.keepEditing')} variant="solid" onPress={onKeep} />
     </>

@@ -7,15 +7,16 @@ import { Text } from '../Text';
 import { MAX_BAR_FONT_SCALE } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
 
-export function SheetHeader({
-  title,
-  subtitle,
-  onClose,
-}: {
+interface SheetHeaderProps {
   title: string;
   subtitle?: string;
+  caption?: string;
   onClose: () => void;
-}): ReactElement {
+}
+
+const DETAIL_TEXT = { variant: 'detail', color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
+
+export function SheetHeader({ title, subtitle, caption, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
@@ -25,13 +26,13 @@ export function SheetHeader({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text
-            variant="detail"
-            color="textSecondary"
-            numberOfLines={isLargeText ? 3 : 2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <Text {...DETAIL_TEXT} numberOfLines={isLargeText ? 3 : 2}>
             {subtitle}
+          </Text>
+        )}
+        {caption !== undefined && (
+          <Text {...DETAIL_TEXT} numberOfLines={1}>
+            {caption}
           </Text>
         )}
       </Column>

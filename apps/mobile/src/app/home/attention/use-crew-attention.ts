@@ -5,6 +5,7 @@ import { useRuntime } from '../../../data/runtime-context';
 import { useRunningShifts } from '../../../features/attendance/shift-queries';
 import { useFinishedDay } from '../../../features/attendance/use-finished-day';
 import { useProjects } from '../../../features/projects/project-queries';
+import { shortenName } from '../../../ui/shorten-name';
 import type { AttentionItem } from './attention-item';
 
 /** After the manager's own check-out, lists each project where members whom they checked in are still at work. */
@@ -26,7 +27,7 @@ export function useCrewAttention(): AttentionItem[] {
         icon: LogOut,
         tone: 'warning',
         title: t('home.attention.crewNotCheckedOut'),
-        subtitle: `${name} · ${t('members.count', { count: memberCount })}`,
+        subtitle: `${shortenName(name)} · ${t('members.count', { count: memberCount })}`,
         onPress: () => navigation.navigate('Crew', { direction: 'out', projectId }),
       },
     ];

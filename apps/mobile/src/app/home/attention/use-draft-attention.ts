@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useInstantFormat } from '../../../data/use-instant-format';
 import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useProjects } from '../../../features/projects/project-queries';
+import { shortenName } from '../../../ui/shorten-name';
 import type { AttentionItem } from './attention-item';
 
 const QUEUED_STYLE = { icon: Clock, tone: 'info', titleKey: 'home.attention.draftQueued' } as const;
@@ -31,7 +32,7 @@ export function useDraftAttention(): AttentionItem[] {
       key: draft.id,
       kind: 'draft',
       title: t(titleKey),
-      subtitle: [projectName, formatInstant(draft.createdAt)].filter(Boolean).join(' · '),
+      subtitle: [projectName && shortenName(projectName), formatInstant(draft.createdAt)].filter(Boolean).join(' · '),
       onPress: () => navigation.navigate('LogDraft', { draftId: draft.id }),
     };
   });

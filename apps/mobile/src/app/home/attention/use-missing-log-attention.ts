@@ -7,6 +7,7 @@ import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { useRecentMissingDays } from '../../../features/log/calendar/day-activity-queries';
 import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useProjects } from '../../../features/projects/project-queries';
+import { shortenName } from '../../../ui/shorten-name';
 import type { AttentionItem } from './attention-item';
 
 /** One item for each active project with a recent worked day without an entry or a draft. It opens the latest one. */
@@ -35,7 +36,7 @@ export function useMissingLogAttention(): AttentionItem[] {
         icon: CalendarX,
         tone: 'warning',
         title: t('log.missingDays', { count: days.length }),
-        subtitle: `${name} · ${formatRelativeDay(day)}`,
+        subtitle: `${shortenName(name)} · ${formatRelativeDay(day)}`,
         onPress: () => navigation.navigate('Project', { projectId, screen: 'Log', params: { day } }),
       },
     ];

@@ -5,6 +5,7 @@ import { useToday } from '../../../data/use-now';
 import { useMembers } from '../../../features/members/member-queries';
 import { useEndingRentals } from '../../../features/tools/tool-queries';
 import { useRentalLabel } from '../../../features/tools/use-rental-label';
+import { shortenName } from '../../../ui/shorten-name';
 import type { AttentionItem } from './attention-item';
 
 export function useRentalAttention(): AttentionItem[] {
@@ -25,7 +26,7 @@ export function useRentalAttention(): AttentionItem[] {
       icon: CalendarClock,
       tone: label.tone,
       title: label.text,
-      subtitle: `${tool.name} · ${holder?.displayName ?? t(`tools.statuses.${tool.status}`)}`,
+      subtitle: `${shortenName(tool.name)} · ${holder?.displayName ?? t(`tools.statuses.${tool.status}`)}`,
       onPress: () => navigation.navigate('Tool', { toolId: tool.id }),
     };
   });

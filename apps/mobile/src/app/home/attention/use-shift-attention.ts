@@ -19,6 +19,7 @@ import { useAttentionCandidates } from '../../../features/attendance/shift-queri
 import { ICON_BY_SHIFT_LABEL } from '../../../features/attendance/use-shift-statuses';
 import { useMemberNameLookup } from '../../../features/members/use-member-name-lookup';
 import { useLanguage } from '../../../i18n/use-language';
+import { shortenName } from '../../../ui/shorten-name';
 import type { AttentionItem } from './attention-item';
 
 export function useShiftAttention(): AttentionItem[] {
@@ -54,13 +55,14 @@ export function useShiftAttention(): AttentionItem[] {
   function createItem(shift: Shift): AttentionItem {
     const reviewLabel = isResolutionNeeded(shift, now) ? undefined : findReviewLabel(shift);
     const label = reviewLabel ?? getPrimaryShiftLabel(shift, now);
+    const memberName = shortenName(getMemberName(shift.uid));
     return {
       key: shift.id,
       kind: 'shift',
       icon: ICON_BY_SHIFT_LABEL[label],
       tone: SEVERITY_BY_SHIFT_LABEL[label],
       title: formatTitle(shift, label),
-      subtitle: [getMemberName(shift.uid), formatRelativeDay(shift.day), formatDetail(shift, label)].join(' · '),
+      subtitle: [memberName, formatRelativeDay(shift.day), formatDetail(shift, label)].join(' · '),
       onPress: () =>
         navigation.navigate('Tabs', { screen: 'Attendance', params: { day: shift.day, shiftId: shift.id } }),
     };

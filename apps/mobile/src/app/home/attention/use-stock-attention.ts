@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import { useTranslation } from 'react-i18next';
 import { useNegativeStock } from '../../../features/materials/stock-queries';
+import { shortenName } from '../../../ui/shorten-name';
 import type { AttentionItem } from './attention-item';
 
 export function useStockAttention(): AttentionItem[] {
@@ -15,7 +16,7 @@ export function useStockAttention(): AttentionItem[] {
     icon: PackageMinus,
     tone: 'warning',
     title: t('materials.negativeStock'),
-    subtitle: `${materialCount === 1 ? name : t('materials.count', { count: materialCount })} · ${project.name}`,
+    subtitle: `${materialCount === 1 ? shortenName(name) : t('materials.count', { count: materialCount })} · ${project.name}`,
     onPress: () => navigation.navigate('Project', { projectId: project.id, screen: 'Materials' }),
   }));
 }

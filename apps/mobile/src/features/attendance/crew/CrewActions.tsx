@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { Button } from '../../../ui/input/Button';
 import { ActionBar } from '../../../ui/layout/ActionBar';
-import { ControlRow } from '../../../ui/layout/ControlRow';
+import { Column, Row } from '../../../ui/layout/Box';
 import { useRunningShifts } from '../shift-queries';
 
 /** The check-out starts at the project where the manager checked a crew in, unless `isProjectFixed`. */
@@ -23,17 +23,23 @@ export function CrewActions({
 
   return (
     <ActionBar fill="surface">
-      <ControlRow>
-        <Button
-          label={t('attendance.crew.in.title')}
-          onPress={() => navigation.navigate('Crew', { direction: 'in', projectId })}
-        />
-        <Button
-          label={t('attendance.crew.out.title')}
-          variant="neutral"
-          onPress={() => navigation.navigate('Crew', { direction: 'out', projectId: checkOutProjectId })}
-        />
-      </ControlRow>
+      <Row gap="sm" align="flex-start">
+        <Column isFlexible>
+          <Button
+            label={t('attendance.crew.in.title')}
+            largeTextLabel={t('attendance.crew.in.shortTitle')}
+            onPress={() => navigation.navigate('Crew', { direction: 'in', projectId })}
+          />
+        </Column>
+        <Column isFlexible>
+          <Button
+            label={t('attendance.crew.out.title')}
+            largeTextLabel={t('attendance.crew.out.shortTitle')}
+            variant="neutral"
+            onPress={() => navigation.navigate('Crew', { direction: 'out', projectId: checkOutProjectId })}
+          />
+        </Column>
+      </Row>
     </ActionBar>
   );
 }

@@ -8,9 +8,9 @@ import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { TextButton } from '../../../ui/input/TextButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
-import { DiscardPrompt } from '../../../ui/sheets/DiscardPrompt';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { CorrectionHistory } from '../CorrectionHistory';
 import type { SheetPage } from './sheet-page';
@@ -29,6 +29,7 @@ interface ShiftSheetProps {
 export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const dayText = formatDay(shift.day, useIsLargeText() ? 'dayMonth' : 'weekdayDayMonth', language);
   const getMemberName = useMemberNameLookup();
   const showSuccess = useSuccessFeedback();
   const [chosenPageName, setChosenPageName] = useState<'correction' | 'discard'>();
@@ -58,26 +59,18 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     return chosenPageName === 'discard' ? discardPage : correctionPage;
   }
 
-  function openDiscardPage(): void {
-    setIsMonthPromptShown(false);
-    setChosenPageName('discard');
-  }
-
   const page = selectPage();
   const hasUnsavedInput = [page, correctionPage].some((candidate) => candidate.hasUnsavedInput);
-  const actions =
-    isMonthPromptShown && onOpenMonth ? (
-      <DiscardPrompt onDiscard={onOpenMonth} onKeep={() => setIsMonthPromptShown(false)} />
-    ) : (
-      page.actions
-    );
+  const monthPrompt = onOpenMonth && { onDiscard: onOpenMonth, onKeep: () => setIsMonthPromptShown(false) };
 
   return (
     <BottomSheet
       title={page.title}
-      subtitle={`${shortenName(getMemberName(shift.uid))} · ${formatDay(shift.day, 'weekdayDayMonth', language)} · ${shift.projectName}`}
-      actions={actions}
+      subtitle={`${shortenName(getMemberName(shift.uid))} · ${dayText}`}
+      caption={shift.projectName}
+      actions={page.actions}
       hasUnsavedInput={hasUnsavedInput}
+      discardPrompt={isMonthPromptShown ? monthPrompt : undefined}
       onClose={onClose}
     >
       {page.content}
@@ -90,7 +83,12 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
               onPress={hasUnsavedInput ? () => setIsMonthPromptShown(true) : onOpenMonth}
             />
           )}
-          <TextButton label={t('corrections.discard.save')} icon={Ban} color="danger" onPress={openDiscardPage} />
+          <TextButton
+            label={t('corrections.discard.save')}
+            icon={Ban}
+            color="danger"
+            onPress={() => setChosenPageName('discard')}
+          />
         </Row>
       )}
     </BottomSheet>

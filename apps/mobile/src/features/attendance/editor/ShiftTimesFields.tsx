@@ -20,20 +20,19 @@ import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 
 interface ShiftTimesFieldsProps {
   times: ShiftTimes;
-  originalTimes?: ShiftTimes;
+  /** Each is shown under its field while the field differs from it. */
+  savedTimes?: ShiftTimes;
   /** Where the picker of a missing check-out starts. */
   suggestedOutAt: Instant;
   error: string | undefined;
   onChange: (changes: { inAt?: Instant; outAt?: Instant }) => void;
 }
 
-function OriginalTime({ instant }: { instant: Instant | null }): ReactElement {
+function SavedTime({ instant }: { instant: Instant | null }): ReactElement {
   const { t } = useTranslation();
   return (
     <Text variant="detail" color="textSecondary">
-      {instant === null
-        ? t('corrections.originallyMissing')
-        : t('corrections.originally', { time: formatTime(instant) })}
+      {instant === null ? t('corrections.savedTimeMissing') : t('corrections.savedTime', { time: formatTime(instant) })}
     </Text>
   );
 }
@@ -41,7 +40,7 @@ function OriginalTime({ instant }: { instant: Instant | null }): ReactElement {
 /** A check-out moves to the next day only through the checkbox, so that a mistyped time never becomes a 23 h shift. */
 export function ShiftTimesFields({
   times: { inAt, outAt },
-  originalTimes,
+  savedTimes,
   suggestedOutAt,
   error,
   onChange,
@@ -63,7 +62,7 @@ export function ShiftTimesFields({
             value={inAt}
             onChange={(minuteOfDay) => onChange({ inAt: getInstantAtLocalTime(day, minuteOfDay) })}
           />
-          {originalTimes && <OriginalTime instant={originalTimes.inAt} />}
+          {savedTimes && savedTimes.inAt !== inAt && <SavedTime instant={savedTimes.inAt} />}
         </Column>
         <Column gap="xs">
           <TimeField
@@ -74,7 +73,7 @@ export function ShiftTimesFields({
               changeCheckOut(minuteOfDay, isNextDay && minuteOfDay <= getLocalMinuteOfDay(inAt))
             }
           />
-          {originalTimes && <OriginalTime instant={originalTimes.outAt} />}
+          {savedTimes && savedTimes.outAt !== outAt && <SavedTime instant={savedTimes.outAt} />}
         </Column>
       </ControlRow>
       <FieldError text={error} />

@@ -66,7 +66,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
         <ShiftStatusList shift={shift} />
         <ShiftTimesFields
           times={values}
-          originalTimes={shift}
+          savedTimes={shift}
           suggestedOutAt={suggestedOutAt}
           error={errorText ?? (isSubmitted ? findMissingInputText() : undefined)}
           onChange={(changes) => setChangedTimes({ ...changedTimes, ...changes })}

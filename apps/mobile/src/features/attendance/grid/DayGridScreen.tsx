@@ -53,6 +53,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
           <GridList
             grid={createDayGrid(entries, project, now)}
             now={now}
+            isPastDay={day < today}
             pager={
               <DayPager
                 day={day}

@@ -3,12 +3,15 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
+import { useSyncState } from '../../../data/runtime-context';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
+import { ListSkeleton } from '../../../ui/feedback/Skeleton';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { AbsenceRow } from './AbsenceRow';
 import type { DayGrid, GridEntry } from './day-grid';
 import { GridHeader } from './GridColumns';
@@ -17,57 +20,74 @@ import { ShiftRow } from './ShiftRow';
 interface GridListProps {
   grid: DayGrid;
   now: Instant;
+  isPastDay: boolean;
   pager: ReactElement;
+  /** Hidden until the first sync completes. */
   footer: ReactElement;
   onShiftPress: (shiftId: string) => void;
   onAbsencePress: (absence: Absence) => void;
 }
 
-export function GridList({ grid, now, pager, footer, onShiftPress, onAbsencePress }: GridListProps): ReactElement {
+/** At a large font size each total takes a line, so it omits the durations that are zero. */
+function GridTotals({ grid }: { grid: DayGrid }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const durationStats = [
+    { label: t('attendance.worked'), durationMin: grid.workedMin },
+    { label: t('attendance.ofWhichOvertime'), durationMin: grid.overtimeMin },
+  ]
+    .filter(({ durationMin }) => durationMin > 0 || !isLargeText)
+    .map(({ label, durationMin }) => ({ label, value: formatOptionalDuration(durationMin) }));
+  const stats = [{ label: t('attendance.people'), value: String(grid.memberCount) }, ...durationStats];
+
+  return <StatRow valueVariant="title" stats={stats} />;
+}
+
+export function GridList(props: GridListProps): ReactElement {
+  const { grid, now, isPastDay, pager, footer, onShiftPress, onAbsencePress } = props;
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
+  const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const entries: GridEntry<Shift | Absence>[] = [...grid.shifts, ...grid.absences];
-  const stats = [
-    { label: t('attendance.people'), value: String(grid.memberCount) },
-    { label: t('attendance.worked'), value: formatOptionalDuration(grid.workedMin) },
-    { label: t('attendance.ofWhichOvertime'), value: formatOptionalDuration(grid.overtimeMin) },
-  ];
 
   return (
     <FlashList
       {...refresh}
       data={entries}
-      renderItem={({ item }) =>
-        'kind' in item ? (
-          <AbsenceRow absence={item} onPress={() => onAbsencePress(item)} />
-        ) : (
-          <ShiftRow shift={item} now={now} onPress={() => onShiftPress(item.id)} />
-        )
-      }
+      renderItem={({ item }) => (
+        <>
+          {'kind' in item ? (
+            <AbsenceRow absence={item} onPress={() => onAbsencePress(item)} />
+          ) : (
+            <ShiftRow shift={item} now={now} onPress={() => onShiftPress(item.id)} />
+          )}
+          {/* `ItemSeparatorComponent` loses a separator when the rows are re-sorted. */}
+          <Separator />
+        </>
+      )}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => ('kind' in entry ? 'absence' : 'shift')}
       maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Separator}
       ListHeaderComponent={
         <>
           <Column paddingX="gutter" style={{ paddingBottom: SPACING.md }}>
             {pager}
-            {entries.length > 0 && <StatRow valueVariant="title" stats={stats} />}
+            {entries.length > 0 && <GridTotals grid={grid} />}
           </Column>
           {entries.length > 0 && <GridHeader />}
         </>
       }
       ListEmptyComponent={
-        <InitialSyncGate isErrorCompact>
+        <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
           <StateMessage
             illustration="empty"
             isCompact
-            title={t('attendance.emptyDay')}
+            title={t(isPastDay ? 'attendance.emptyPastDay' : 'attendance.emptyDay')}
             hint={t('attendance.emptyDayHint')}
           />
         </InitialSyncGate>
       }
-      ListFooterComponent={footer}
+      ListFooterComponent={hasSynced ? footer : null}
     />
   );
 }

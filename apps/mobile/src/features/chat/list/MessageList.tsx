@@ -8,7 +8,8 @@ import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
 import { Column } from '../../../ui/layout/Box';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
 import { markChatRead } from '../chat-actions';
 import { useUnreadCount } from '../chat-queries';
 import type { MessagePage } from '../message-pages';
@@ -80,13 +81,16 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
       {!isAtNewest && (
         <Animated.View entering={FadeIn.delay(BUTTON_DELAY_MS)} style={styles.floatingButton}>
           <Column fill="background" style={styles.outline}>
-            <Button
-              label={t(unreadCount > 0 ? 'chat.newMessages' : 'chat.newest')}
-              icon={ArrowDown}
-              variant="solid"
-              size="small"
-              onPress={scrollToNewest}
-            />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <Button
+                label={t(unreadCount > 0 ? 'chat.newMessages' : 'chat.newest')}
+                icon={ArrowDown}
+                isIconRequired
+                variant="solid"
+                size="small"
+                onPress={scrollToNewest}
+              />
+            </MaxFontScaleContext>
           </Column>
         </Animated.View>
       )}

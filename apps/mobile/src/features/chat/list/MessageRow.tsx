@@ -1,7 +1,6 @@
 import { capitalizeText, type Day, getLocalDay } from '@logbook/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FailureDetails } from '../../../data/FailureDetails';
 import { useRuntime } from '../../../data/runtime-context';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { Avatar } from '../../../ui/feedback/Avatar';
@@ -10,6 +9,7 @@ import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useMember } from '../../members/member-queries';
+import { FailureDetails } from '../../profile/FailureDetails';
 import { discardMessage, retryMessage } from '../chat-actions';
 import type { ChatRow } from './chat-rows';
 import { MessageBubble } from './MessageBubble';
@@ -45,7 +45,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
         <MessageBubble row={row} senderName={sender?.displayName ?? ''} />
       </Row>
       {row.delivery === 'pending' && (
-        <Row justify="flex-end">
+        <Row justify="flex-end" style={styles.status}>
           <UnsentLabel />
         </Row>
       )}
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   dividerLine: { height: 1 },
   ownMessage: { justifyContent: 'flex-end', paddingLeft: 56 },
   receivedMessage: { paddingRight: SPACING.xl },
+  status: { paddingBottom: SPACING.sm },
   avatar: { width: AVATAR_SIZE },
 });

@@ -1,15 +1,16 @@
-import type { ErrorCode } from '@logbook/domain';
+import { type ErrorCode, hasRole } from '@logbook/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../ui/feedback/Notice';
-import { Button } from '../ui/input/Button';
-import { ControlRow } from '../ui/layout/ControlRow';
-import { ConfirmSheet } from '../ui/sheets/ConfirmSheet';
-import { Text } from '../ui/Text';
-import { isRetryable } from './is-retryable';
-import { useAction } from './use-action';
+import { isRetryable } from '../../data/is-retryable';
+import { useAction } from '../../data/use-action';
+import { Notice } from '../../ui/feedback/Notice';
+import { Button } from '../../ui/input/Button';
+import { ControlRow } from '../../ui/layout/ControlRow';
+import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
+import { Text } from '../../ui/Text';
+import { CurrentMemberContext } from '../members/current-member';
 
 export interface FailureDetailsProps {
   errorCode: ErrorCode | null;
@@ -21,6 +22,9 @@ export interface FailureDetailsProps {
 
 export function FailureDetails({ errorCode, errorText, onRetry, onDiscard }: FailureDetailsProps): ReactElement {
   const { t } = useTranslation();
+  // The Sync screen also opens after access has ended, without a current member.
+  const currentMember = use(CurrentMemberContext);
+  const canReopenProject = currentMember !== null && hasRole(currentMember.member, 'manager');
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
@@ -30,7 +34,7 @@ export function FailureDetails({ errorCode, errorText, onRetry, onDiscard }: Fai
       <Notice tone="danger" icon={CircleAlert} text={errorText ?? t(`errors.${errorCode ?? 'unexpected'}`)} />
       {errorCode === 'project_closed' && (
         <Text variant="detail" color="textSecondary">
-          {t('sync.reopenHint')}
+          {t(canReopenProject ? 'sync.reopenHint' : 'sync.askToReopenHint')}
         </Text>
       )}
       <ControlRow weights={[2, 3]}>
