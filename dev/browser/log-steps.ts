@@ -1,9 +1,14 @@
+import type { Locator } from 'playwright-core';
 import { SIGNATURE_PAD_SIZE } from '@logbook/domain';
 import { createDemoSignature } from '../../apps/server/dev/seed/create-demo-signature';
 import type { Phone } from './open-phone';
 
+export function getSignaturePad(phone: Phone): Locator {
+  return phone.getByRole('img', { name: 'Pole na podpis' });
+}
+
 export async function drawSignature(phone: Phone, signerName: string): Promise<void> {
-  const pad = phone.getByRole('img', { name: 'Pole na podpis' });
+  const pad = getSignaturePad(phone);
   await pad.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await pad.hover();
   const box = await pad.boundingBox();

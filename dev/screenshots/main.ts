@@ -36,8 +36,8 @@ async function captureScene(name: string, runScene: Scene): Promise<void> {
   const demo = await startDemo(browser, bundleDirectory, { fontScale: options['large-text'] ? 2 : 1 }, demoTemplate);
   try {
     const violations: string[] = [];
-    await runScene(addTimerControl(demo), async (phone, screenName) => {
-      const screenViolations = await runWithLongTimersPaused(phone, () => captureScreen(phone, screenName));
+    await runScene(addTimerControl(demo), async (phone, screenName, subject) => {
+      const screenViolations = await runWithLongTimersPaused(phone, () => captureScreen(phone, screenName, subject));
       violations.push(...screenViolations.map((violation) => `${screenName}: ${violation}`));
     });
     if (violations.length > 0) throw new Error(`the audit failed:\n${violations.join('\n')}`);

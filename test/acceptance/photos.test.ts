@@ -18,7 +18,7 @@ test("check 7: a photo with an arrow appears on today's log day of the project",
 
   await expect
     .poll(() => getScreenText(phone))
-    .toMatch(/Bytový dom Lipová.*piatok 8\. januára.*Fotky dňa.*Fotka 12:5\d, s označením/);
+    .toMatch(/Bytový dom Lipová.*piatok 8\. januára.*Samostatné fotky.*Fotka 12:5\d, s označením/);
   const expectedTip = [expect.closeTo(400, -1), expect.closeTo(1200, -1)];
   await expect.poll(fetchNewPhotos).toMatchObject([
     {

@@ -70,7 +70,7 @@ export const failureScenes: Record<string, Scene> = {
     await waitForText(phone, 'zatiaľ nikto neprevzal');
     await rejectRequests(phone, '**/api/tools/**', 'forbidden');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Náradie sa nenašlo');
+    await waitForText(phone, 'Toto náradie už nie je');
     await captureScreen(phone, 'tool--missing');
   },
 

@@ -1,4 +1,4 @@
-import { drawSignature } from '../../browser/log-steps';
+import { drawSignature, getSignaturePad } from '../../browser/log-steps';
 import type { Phone } from '../../browser/open-phone';
 import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
@@ -12,11 +12,11 @@ export const logHistoryScenes: Record<string, Scene> = {
   async 'log-signing'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
-    await waitForText(phone, 'Fotky dňa');
+    await waitForText(phone, 'Samostatné fotky');
     await pressButton(phone, /^Podpísať$/);
     await captureScreen(phone, 'log-sign-off--empty');
     await drawSignature(phone, 'Peter Hudák');
-    await captureScreen(phone, 'log-sign-off--drawn');
+    await captureScreen(phone, 'log-sign-off--drawn', getSignaturePad(phone));
     await pressButton(phone, 'Podpísať a uzamknúť');
     await waitUntilToastCloses(phone, 'Deň je podpísaný');
     await captureScreen(phone, 'log-day--signed');
@@ -25,7 +25,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await captureScreen(phone, 'log-countersign--day');
     await fillField(phone, 'Meno a priezvisko', 'Ing. Jana Horváthová');
     await drawSignature(phone, 'Ing. Jana Horváthová');
-    await captureScreen(phone, 'log-countersign--drawn');
+    await captureScreen(phone, 'log-countersign--drawn', getSignaturePad(phone));
     await pressButton(phone, 'Podpísať za dozor');
     await waitForText(phone, 'Vráťte telefón');
     await captureScreen(phone, 'log-countersign--saved');
@@ -82,7 +82,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await fillField(phone, 'Meno a priezvisko', 'Ing. Pavol Malý');
     await fillField(phone, 'Text záznamu', 'Vytýčil som osi stien na 3. NP.');
     await drawSignature(phone, 'Ing. Pavol Malý');
-    await captureScreen(phone, 'log-visitor--drawn');
+    await captureScreen(phone, 'log-visitor--drawn', getSignaturePad(phone));
     await pressButton(phone, 'Zavrieť');
     await captureScreen(phone, 'log-visitor--leaving');
   },

@@ -45,7 +45,7 @@ export const longTextScenes: Record<string, Scene> = {
     await waitForText(phone, /\d na stavbe/);
     await captureScreen(phone, 'project-list--long-texts');
     await openProject(phone);
-    await waitForText(phone, 'Fotky dňa');
+    await waitForText(phone, 'Samostatné fotky');
     await captureScreen(phone, 'log-day--long-texts');
     await pressButton(phone, /^Podpísať$/);
     await captureScreen(phone, 'log-sign-off--long-texts');

@@ -19,11 +19,10 @@ export const photoScenes: Record<string, Scene> = {
   async 'photos-browsing'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
-    await waitForText(phone, 'Fotky dňa');
+    await waitForText(phone, 'Samostatné fotky');
     await dictateSentence(phone);
     await getControl(phone, 'Výstuž pred betonážou', 'checkbox').click();
-    await getControl(phone, 'Odfotiť').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'log-draft--photos');
+    await captureScreen(phone, 'log-draft--photos', getControl(phone, 'Odfotiť'));
     await pressButton(phone, 'Späť');
     await openTab(phone, 'Fotky');
     await waitForText(phone, '6 fotiek');
@@ -132,7 +131,7 @@ export const photoScenes: Record<string, Scene> = {
     await waitForText(phone, 'Zatiaľ žiadne fotky');
     await captureScreen(phone, 'photos--empty');
     await pressButton(phone, 'Odfotiť');
-    await waitForText(phone, 'Bez fotoaparátu');
+    await waitForText(phone, 'Na fotenie treba');
     await captureScreen(phone, 'photos--camera-denied');
   },
 };

@@ -66,6 +66,7 @@ export const projectScenes: Record<string, Scene> = {
     await openProject(workerPhone);
     const managerPhone = await demo.openPhone('manager', { settings: { locationPermission: 'denied' } });
     await openProject(managerPhone);
+    await managerPhone.updateSettings({ isAirplaneMode: true });
     await pressButton(managerPhone, 'Ďalšie možnosti');
     await pressButton(managerPhone, 'Upraviť zákazku');
     await pressButton(managerPhone, 'Použiť moju polohu');
@@ -74,8 +75,7 @@ export const projectScenes: Record<string, Scene> = {
     await pressButton(managerPhone, 'Partia');
     await getControl(managerPhone, 'Jozef Baláž', 'checkbox').click();
     await pressButton(managerPhone, 'Hotovo');
-    await managerPhone.updateSettings({ isAirplaneMode: true });
-    await captureScreen(managerPhone, 'project-editor--offline');
+    await captureScreen(managerPhone, 'project-editor--offline', getControl(managerPhone, 'Použiť moju polohu'));
     await pressButton(managerPhone, 'Uložiť zákazku');
     await pressButton(managerPhone, 'Späť');
     await captureScreen(managerPhone, 'project-list--pending');

@@ -33,8 +33,7 @@ export const taskScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: true });
     await getControl(phone, 'Dnes', 'radio').click();
     await pressButton(phone, 'Prideliť úlohu');
-    await getControl(phone, 'Podložiť preklad').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'tasks--pending');
+    await captureScreen(phone, 'tasks--pending', getControl(phone, 'Podložiť preklad'));
     await pressButton(phone, 'Podložiť preklad');
     await waitForText(phone, 'Zadané dnes');
     await captureScreen(phone, 'task--pending');
@@ -76,8 +75,10 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, '1 položka sa neodoslala');
     await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'sync--rejected-task');
-    await pressButton(phone, 'Späť');
-    await pressButton(phone, 'Späť');
+  },
+
+  async 'tasks-empty'(demo, captureScreen) {
+    const phone = await demo.openPhone('worker');
     await openProject(phone, 'Rodinný dom Modranka');
     await getControl(phone, 'Hotové', 'radio').click();
     await waitForText(phone, 'Zatiaľ nič hotové');

@@ -52,7 +52,7 @@ export const toolScenes: Record<string, Scene> = {
     }
     await getControl(managerPhone, /^Rotačný laser, Peter Hudák[^,]*$/).waitFor();
     await waitForText(phone, 'Čaká na odoslanie');
-    await captureScreen(phone, 'tool-list--pending');
+    await captureScreen(phone, 'tool-list--pending', getControl(phone, /^Rotačný laser, /));
     await pressButton(phone, /^Aku vŕtačka, /);
     await waitForText(phone, 'Ak ho potrebujete');
     await captureScreen(phone, 'tool--read-only');
@@ -74,11 +74,11 @@ export const toolScenes: Record<string, Scene> = {
     await waitForText(phone, 'Vyradiť náradie?');
     await pressButton(phone, 'Vyradiť do archívu');
     await getControl(phone, 'Obnoviť z archívu').waitFor();
+    await phone.getByText('Čaká na odoslanie').first().waitFor({ state: 'detached' });
     await captureScreen(phone, 'tool--archived');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Zobraziť archív');
-    await getControl(phone, 'Skryť archív').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'tool-list--archive');
+    await captureScreen(phone, 'tool-list--archive', getControl(phone, 'Skryť archív'));
   },
 
   async 'tools-empty'(demo, captureScreen) {
@@ -91,6 +91,7 @@ export const toolScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť náradie');
     await pressButton(phone, /^Prevziať$/);
     await getControl(phone, 'Vrátiť do skladu').waitFor();
+    await phone.getByText('Čaká na odoslanie').first().waitFor({ state: 'detached' });
     await captureScreen(phone, 'tool--sole-trader');
     await pressButton(phone, 'Späť');
     await captureScreen(phone, 'tool-list--sole-trader');

@@ -15,6 +15,7 @@ import { getRawTranscript } from '../features/log/drafts/log-draft';
 import { UnsentItemCard } from '../features/profile/UnsentItemCard';
 import { Notice } from '../ui/feedback/Notice';
 import { StateMessage } from '../ui/feedback/StateView';
+import { useDismissSuccessToastOnMount } from '../ui/feedback/toast-store';
 import { Button } from '../ui/input/Button';
 import { ActionBar } from '../ui/layout/ActionBar';
 import { IconRow } from '../ui/layout/IconRow';
@@ -33,6 +34,7 @@ export function AccessEndedView(): ReactElement {
   const retrySync = useAction(useRuntime().sync.requestSync);
   const { mutate: refreshIdentity, isPending: isRefreshing } = useAction(useSessionManager().refreshIdentity);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  useDismissSuccessToastOnMount();
 
   // The new membership has its own database, so switching to it hides the work that is left in this one.
   const hasNoLocalWork = unsentItems?.length === 0 && drafts?.length === 0;

@@ -33,7 +33,7 @@ describe('processing', () => {
 
   test.each<{ draft: Partial<LogDraft>; label: string }>([
     { draft: { status: 'processing' }, label: 'Edit manually' },
-    { draft: { status: 'failed', failure: 'formatter' }, label: 'Type it' },
+    { draft: { status: 'failed', failure: 'formatter' }, label: 'Edit manually' },
   ])('lets the author edit the transcript of a draft with status $draft.status offline', async ({ draft, label }) => {
     await openDraft(draft, { settings: { isAirplaneMode: true } });
 

@@ -136,13 +136,13 @@ describe('the export of a log with an unsent edit', () => {
   test('warns about an unsent edit', async () => {
     await openExportAfterEdit({ settings: { isAirplaneMode: true } });
 
-    expect(screen.getByText(/^A part of the log is still waiting/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Part of the log is still waiting/)).toBeOnTheScreen();
   });
 
   test('leads to the text of an edit that was refused because the day got signed', async () => {
     await openExportAfterEdit({ responses: { updateLogEntry: new ApiError('day_signed', 'the entry is locked') } });
 
-    await pressButton(/^A part of the log could not be sent/);
+    await pressButton(/^Part of the log could not be sent/);
 
     expect(screen.getByText('Opravený text. Betón −3 m³')).toBeOnTheScreen();
   });
@@ -160,5 +160,5 @@ test.each([
 
   await openProjectMenuItem('Export report');
 
-  expect(screen.queryAllByText(/^A part of the log is still waiting/)).toHaveLength(expectedCount);
+  expect(screen.queryAllByText(/^Part of the log is still waiting/)).toHaveLength(expectedCount);
 });

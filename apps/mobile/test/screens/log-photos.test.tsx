@@ -15,7 +15,7 @@ describe('the log', () => {
     await openProject();
 
     expect(screen.getAllByRole('button', { name: 'Photo 10:00' })).toHaveLength(2);
-    expect(screen.getByText('Photos of the day').parent).toHaveTextContent(/1 photo$/);
+    expect(screen.getByText('Standalone photos').parent).toHaveTextContent(/1 photo$/);
   });
 
   test('links the photos selected in a draft', async () => {
@@ -27,6 +27,6 @@ describe('the log', () => {
     await openProject();
 
     expect(screen.getByRole('button', { name: 'Photo 10:00' })).toBeOnTheScreen();
-    expect(screen.queryByText('Photos of the day')).toBeNull();
+    expect(screen.queryByText('Standalone photos')).toBeNull();
   });
 });

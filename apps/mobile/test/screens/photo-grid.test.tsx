@@ -30,7 +30,7 @@ describe('the grid', () => {
   test('explains a denied camera permission', async () => {
     await openAnnotator({ settings: { cameraPermission: 'denied' } });
 
-    expect(screen.getByText('Photos need the camera')).toBeOnTheScreen();
+    expect(screen.getByText('Photos need camera access')).toBeOnTheScreen();
   });
 
   test('saves several gallery photos together', async () => {

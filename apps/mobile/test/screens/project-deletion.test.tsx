@@ -53,6 +53,16 @@ test('deleting offers the export from a day that has only a photo', async () => 
   expect(screen.getByRole('button', { name: 'From, 09/09/2026' })).toBeOnTheScreen();
 });
 
+test('a double tap on the lowest button keeps the project', async () => {
+  await openProjectWithLog(CLOSED_PROJECT);
+  await selectMenuItem('Delete project');
+
+  await pressButton(/^(Keep|Continue deleting)$/);
+  await pressButton(/^(Keep|Delete project)$/);
+
+  expect(screen.getByRole('heading', { name: CLOSED_PROJECT.name })).toBeOnTheScreen();
+});
+
 test('a confirmed deletion returns to the list without the project', async () => {
   await openProjectWithLog(CLOSED_PROJECT);
 

@@ -50,7 +50,7 @@ test('Home offers "New project" when every project is closed', async () => {
 });
 
 test.each([
-  { tabName: 'Log', rowText: 'Photos of the day' },
+  { tabName: 'Log', rowText: 'Standalone photos' },
   { tabName: 'Photos', rowText: /^Today, Friday/ },
 ])('the $tabName tab of a closed project pads its last row', async ({ tabName, rowText }) => {
   const { syncRecords } = await openProjectWithLog(CLOSED_PROJECT);

@@ -56,7 +56,7 @@ describe('the map', () => {
   });
 
   test.each([
-    { settings: { locationPermission: 'denied' }, expected: 'Allow location to mark the site' },
+    { settings: { locationPermission: 'denied' }, expected: 'Finding you needs location access' },
     { settings: { position: 'services_off' }, expected: 'Could not find your location. Move the map instead.' },
   ] as const)('answers "Use my location" with "$expected"', async ({ settings, expected }) => {
     await openNewProject({ settings });

@@ -29,7 +29,7 @@ describe('an offline recording', () => {
 
     await pressButton('Finish and process');
 
-    expect(screen.getByRole('heading', { name: 'Waiting for a signal' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Waiting for signal' })).toBeOnTheScreen();
   });
 
   test('is not shown again on the way from the log back to Home', async () => {

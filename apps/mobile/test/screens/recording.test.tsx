@@ -127,7 +127,7 @@ test('explains a denied microphone and records nothing', async () => {
 
   await activateRecordButton();
 
-  expect(screen.getByText('Allow the microphone to dictate')).toBeOnTheScreen();
+  expect(screen.getByText('Dictation needs microphone access')).toBeOnTheScreen();
   expect(screen.queryByText('Recording')).toBeNull();
 });
 
@@ -146,7 +146,7 @@ test('closes the explanation of a denied microphone with "Not now"', async () =>
 
   await pressButton('Not now');
 
-  expect(screen.queryByText('Allow the microphone to dictate')).toBeNull();
+  expect(screen.queryByText('Dictation needs microphone access')).toBeNull();
   expect(screen.queryByRole('heading', { name: 'New entry' })).toBeNull();
 });
 
@@ -156,6 +156,6 @@ test('closes the explanation of a denied microphone before it opens the typed en
 
   await fireEvent.press(screen.getByRole('button', { name: 'Type the entry' }));
 
-  expect(screen.queryByText('Allow the microphone to dictate')).toBeNull();
+  expect(screen.queryByText('Dictation needs microphone access')).toBeNull();
   expect(screen.getByRole('tab', { name: /^Home/ })).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import { Row } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { Text } from '../../ui/Text';
-import { useIsCompactHeight } from '../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { allowEmailWrapping } from './allow-email-wrapping';
 import { ResendCodeButton } from './ResendCodeButton';
 
@@ -25,6 +25,7 @@ interface CodeStepProps {
 export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const [code, setCode] = useState('');
   const verification = useMutation({ mutationFn: verifyCode });
   useErrorHaptic(verification.error);
@@ -36,6 +37,14 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
     else verification.reset();
   }
 
+  const explanation = (
+    <>
+      {t('auth.codeSentTo')}
+      {'\n'}
+      <Text weight="semiBold">{allowEmailWrapping(email)}</Text>.{' '}
+      {t('auth.codeLifetime', { minutes: VERIFICATION_CODE_LIFETIME_MIN })}
+    </>
+  );
   const spamHint = (
     <Text variant="detail" color="textSecondary" align="center">
       {t('auth.checkSpam')}
@@ -55,12 +64,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
 
   return (
     <FormBody actions={actions}>
-      <ScreenIntro title={t('auth.codeTitle')}>
-        {t('auth.codeSentTo')}
-        {'\n'}
-        <Text weight="semiBold">{allowEmailWrapping(email)}</Text>.{' '}
-        {t('auth.codeLifetime', { minutes: VERIFICATION_CODE_LIFETIME_MIN })}
-      </ScreenIntro>
+      <ScreenIntro title={t('auth.codeTitle')}>{isLargeText ? undefined : explanation} </ScreenIntro>
       <CodeInput
         label={t('auth.code')}
         length={VERIFICATION_CODE_LENGTH}
@@ -68,6 +72,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
         error={verification.error ? t(getErrorTextKey(verification.error)) : undefined}
         onChange={handleCodeChange}
       />
+      {isLargeText && <Text color="textSecondary">{explanation}</Text>}
       <Row gap="lg" paddingY="gutter" justify="space-between" isWrapping>
         <ResendCodeButton resendCode={resendCode} onSent={() => handleCodeChange('')} />
         <TextButton label={t('auth.changeEmail')} onPress={onChangeEmail} />

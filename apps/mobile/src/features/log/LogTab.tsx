@@ -5,6 +5,7 @@ import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { WeekStrip } from './calendar/WeekStrip';
 import { DayActionBar } from './day/DayActionBar';
 import { DayEntryList } from './day/DayEntryList';
@@ -13,16 +14,29 @@ import { useDayLog } from './log-queries';
 export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): ReactElement {
   const day = useDayParameter({ route, navigation });
   const dayLogQuery = useDayLog({ projectId: project.id, day });
+  const isLargeText = useIsLargeText();
   const isSigned = (dayLogQuery.data?.signatures.length ?? 0) > 0;
   const selectDay = (selectedDay: Day): void => navigation.setParams({ day: selectedDay });
+  const weekStrip = (
+    <Column fill="background">
+      <WeekStrip projectId={project.id} selectedDay={day} onSelect={selectDay} />
+      <Separator />
+    </Column>
+  );
 
   return (
     <>
-      <WeekStrip projectId={project.id} selectedDay={day} onSelect={selectDay} />
-      <Separator />
+      {!isLargeText && weekStrip}
       <Column isFlexible fill="surface">
         <QueryView query={dayLogQuery}>
-          {(dayLog) => <DayEntryList project={project} dayLog={dayLog} onSelectDay={selectDay} />}
+          {(dayLog) => (
+            <DayEntryList
+              project={project}
+              dayLog={dayLog}
+              leading={isLargeText && weekStrip}
+              onSelectDay={selectDay}
+            />
+          )}
         </QueryView>
       </Column>
       <DayActionBar project={project} day={day} isSigned={isSigned} />

@@ -10,6 +10,7 @@ import { useSchemaForm } from '../../ui/input/use-schema-form';
 import { Column } from '../../ui/layout/Box';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
 
 /** A suggestion from the stock also brings its unit. */
@@ -62,6 +63,11 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
           onSubmitEditing={submitForm}
         />
       </Column>
+      {suggestions.length > 0 && (
+        <Column paddingX="gutter">
+          <SectionHeader title={t('materials.onSite')} detail={t('materials.remaining')} />
+        </Column>
+      )}
       <ListGroup>
         {suggestions.map(({ key, name, unit, remainingQty }) => (
           <ListRow

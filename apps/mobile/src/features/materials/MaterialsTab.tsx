@@ -13,6 +13,7 @@ import { Column } from '../../ui/layout/Box';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Separator } from '../../ui/layout/Separator';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { MaterialActionBar } from './MaterialActionBar';
 import { useStock } from './stock-queries';
 import { StockItemRow } from './StockItemRow';
@@ -24,6 +25,7 @@ function StockList({ projectId, stock }: { projectId: string; stock: StockItem[]
   const navigation = useNavigation();
   const refresh = usePullToRefresh();
   const paddingBottom = useBottomPadding();
+  const isLargeText = useIsLargeText();
   const negativeItems = stock.filter((item) => item.remainingQty < 0);
   const otherItems = stock.filter((item) => item.remainingQty >= 0);
 
@@ -46,7 +48,7 @@ function StockList({ projectId, stock }: { projectId: string; stock: StockItem[]
       ListHeaderComponent={
         <>
           <Column paddingX="gutter" paddingY="sm">
-            <SectionHeader title={t('materials.onSite')} detail={t('materials.remaining')} />
+            <SectionHeader title={t('materials.onSite')} detail={isLargeText ? undefined : t('materials.remaining')} />
           </Column>
           <Separator />
         </>

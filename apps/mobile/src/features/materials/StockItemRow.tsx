@@ -28,13 +28,14 @@ export function StockItemRow({ item, onPress }: { item: StockItem; onPress: () =
               <Text variant="detail" weight="semiBold">
                 {formatNumber(item.inQty, language)}
               </Text>
-              {` · ${t('materials.used').toLowerCase()}\u00a0`}
+              {`${isLargeText ? ',' : ' ·'} ${t('materials.used').toLowerCase()}\u00a0`}
               <Text variant="detail" weight="semiBold">
                 {formatNumber(item.usedQty, language)}
               </Text>
             </Text>
           </Column>
-          <Text variant="title" color={isNegative ? 'danger' : 'text'} style={{ marginLeft: 'auto' }}>
+          <Text variant="title" color={isNegative ? 'danger' : 'text'} style={!isLargeText && { marginLeft: 'auto' }}>
+            {isLargeText && <Text variant="detail" color="textSecondary">{`${t('materials.remaining')} `}</Text>}
             {formatNumber(item.remainingQty, language)}
             <Text variant="detail" weight="semiBold" color={isNegative ? 'danger' : 'textSecondary'}>
               {`\u00a0${formatUnit(item.unit, item.remainingQty, language)}`}

@@ -30,7 +30,7 @@ export function UnitSheet({ value, onSelect, onClose }: UnitSheetProps): ReactEl
         {MATERIAL_UNITS.map((unit) => (
           <Row key={unit} padding="xs" style={{ width: cellWidth }}>
             <ChoiceChip
-              label={formatUnit(unit, 1, language)}
+              label={unit === 'l' ? t('materials.litre') : formatUnit(unit, 1, language)}
               isSelected={unit === value}
               onPress={() => selectUnit(unit)}
             />

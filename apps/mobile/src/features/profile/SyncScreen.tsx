@@ -19,39 +19,48 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsCompactHeight } from '../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { OutboxItem } from './OutboxItem';
 import { UploadItem } from './UploadItem';
 import { useSyncSummary } from './use-sync-summary';
 
-function SyncOverview({ hasIcon }: { hasIcon: boolean }): ReactElement {
+function SyncOverview(): ReactElement {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const { icon, tone, text } = useSyncSummary();
   const status = useSyncState((state) => state.status);
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
+  const lastSyncText = (
+    <Text color="textSecondary" align="center">
+      {lastSyncedAt === null ? t('sync.automaticHint') : t('sync.lastSyncedAt', { time: formatTime(lastSyncedAt) })}
+    </Text>
+  );
 
   return (
     <>
       <Column align="center" gap="sm" paddingY="gutter">
-        {hasIcon && <IconTile icon={icon} tone={tone} size={72} />}
+        {!isCompactHeight && (
+          <Column paddingY="sm">
+            <IconTile icon={icon} tone={tone} size={72} />
+          </Column>
+        )}
         <Text variant="title" role="heading" align="center">
           {text}
         </Text>
-        <Text color="textSecondary" align="center">
-          {lastSyncedAt === null ? t('sync.automaticHint') : t('sync.lastSyncedAt', { time: formatTime(lastSyncedAt) })}
-        </Text>
+        {!isLargeText && lastSyncText}
       </Column>
       {status === 'storageFull' && <Notice tone="danger" icon={CircleAlert} text={t('sync.storageFullBanner')} />}
       {(status === 'offline' || status === 'error') && (
         <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
       )}
+      {isLargeText && <Column paddingY="sm">{lastSyncText}</Column>}
     </>
   );
 }
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const isCompactHeight = useIsCompactHeight();
   const itemsQuery = useUnsentItems();
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
@@ -67,7 +76,7 @@ export function SyncScreen(): ReactElement {
           items.length === 0 ? (
             <ScrollContent>
               <Column gap="sm" justify="center" style={{ flexGrow: 1 }}>
-                <SyncOverview hasIcon />
+                <SyncOverview />
               </Column>
             </ScrollContent>
           ) : (
@@ -79,7 +88,7 @@ export function SyncScreen(): ReactElement {
               keyExtractor={(item) => item.key}
               getItemType={(item) => item.type}
               contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
-              ListHeaderComponent={<SyncOverview hasIcon={!isCompactHeight} />}
+              ListHeaderComponent={<SyncOverview />}
             />
           )
         }

@@ -36,7 +36,7 @@ export function LogReportPreview({ projectId, range, format }: LogReportPreviewP
           <StatusLabel
             color="warning"
             icon={LockOpen}
-            text={t('reports.unsignedDays', { dayCount: summary.unsignedDayCount })}
+            text={t('reports.unsignedDays', { count: summary.unsignedDayCount })}
           />
         )}
       </ReportPreview>

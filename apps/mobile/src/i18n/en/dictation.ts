@@ -22,7 +22,7 @@ export const dictation = {
   transcribe: 'Transcribe the recording',
   play: 'Play recording',
   stopPlayback: 'Stop playback',
-  permissionTitle: 'Allow the microphone to dictate',
+  permissionTitle: 'Dictation needs microphone access',
   permissionReason: 'We listen only while you record. You can also type the entry.',
   typeInstead: 'Type the entry',
 };
@@ -30,7 +30,7 @@ export const dictation = {
 export const processing = {
   title: 'Processing',
   intro: 'This usually takes a few seconds. No need to wait: the draft will be in the log.',
-  queuedTitle: 'Waiting for a signal',
+  queuedTitle: 'Waiting for signal',
   queuedIntro:
     'The entry is saved on this phone. It is processed once you are online, and the draft will be in the log.',
   transcriptSaved: 'Transcript saved',
@@ -50,7 +50,7 @@ export const processing = {
   queuedHint: 'It is processed automatically once you are online.',
   failed: 'Processing failed',
   failures: {
-    formatter: 'The server could not format the text. The original is still saved.',
+    formatter: 'We could not format the text. The original is still saved.',
     transcription: 'This phone could not transcribe the recording. Play it and type the text.',
     noSpeech: 'We recognised no speech in the recording.',
   },

@@ -24,7 +24,7 @@ export const errors = {
   project_has_signed_days: 'The project has signed days in its log, so it cannot be deleted, only closed.',
   day_signed: 'The day is signed, so this cannot be changed. Write the correction as an addendum.',
   day_not_signed: 'A manager must sign the day first.',
-  visitor_entry_locked: "A visitor's entry is signed and cannot be changed.",
+  visitor_entry_locked: "This visitor's entry is signed and cannot be changed.",
   tool_holder_changed: 'Someone else has taken or moved this tool in the meantime.',
   tool_status_changed: 'The status of this tool has changed in the meantime.',
   tool_recipient_inactive: 'That person has left the company. Hand the tool to someone else.',

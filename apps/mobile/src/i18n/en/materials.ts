@@ -1,6 +1,7 @@
 export const materials = {
   title: 'Materials',
   name: 'Material name',
+  litre: 'litre',
   unit: 'Unit',
   unitPlaceholder: 'unit',
   quantityOf: 'Quantity of {{name}}',
@@ -24,7 +25,7 @@ export const materials = {
   count_other: '{{count}} materials',
   emptyTitle: 'No materials yet',
   emptyHints: {
-    active: 'Record the first delivery. Materials from log entries appear here by themselves.',
+    active: 'Record the first delivery. Materials from log entries appear here automatically.',
     closed: 'No delivery or usage was recorded on this project.',
   },
   history: 'History',

@@ -46,7 +46,7 @@ export const projects = {
   moveMap: 'Move the map',
   mapUnavailable: 'The map did not load. Use your location.',
   useMyLocation: 'Use my location',
-  locationPermissionTitle: 'Allow location to mark the site',
+  locationPermissionTitle: 'Finding you needs location access',
   locationPermissionReason: 'You can also set the site by moving the map.',
   noFix: 'Could not find your location. Move the map instead.',
   pinNotMoved: 'The pin is where you are now. If the site is elsewhere, search for the address or move the map.',
@@ -61,7 +61,8 @@ export const projects = {
   save: 'Save project',
   close: 'Close project',
   closeTitle: 'Close this project?',
-  closeText: 'It stays for reading and export only. Anyone still on site can check out. You can reopen it at any time.',
+  closeText:
+    'It becomes read-only, and you can still export it. Anyone still on site can check out. You can reopen it at any time.',
   closedBanner: 'Closed {{day}} · read-only',
   reopen: 'Reopen project',
   delete: 'Delete project',

@@ -40,7 +40,7 @@ export const tasks = {
   edit: 'Edit task',
   titleLabel: 'What needs doing',
   descriptionLabel: 'Description (optional)',
-  assignee: 'Assigned to',
+  assignee: 'Assignee',
   doneAssignee: 'Assigned',
   otherMembers: 'Others',
   leaveUnassigned: 'Leave unassigned',

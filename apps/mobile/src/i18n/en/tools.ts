@@ -46,7 +46,7 @@ export const tools = {
       hint: 'The All list shows who has what.',
     },
   },
-  missingTitle: 'Tool not found',
+  missingTitle: 'This tool is no longer listed',
   holder: 'Held by',
   heldBy: 'held by {{name}}',
   since: 'since {{day}}',
@@ -85,7 +85,7 @@ export const tools = {
     lost: 'Report lost',
     found: 'Mark as found',
     archive: 'Move to archive',
-    returnToLessor: 'Returned to lessor',
+    returnToLessor: 'Returned to hire shop',
     restore: 'Restore from archive',
   },
   rowActions: { take: 'Take', return: 'Return' },
@@ -97,14 +97,14 @@ export const tools = {
   confirmations: {
     lost: {
       title: 'Report it lost?',
-      text: 'The history keeps who had the tool last. If it turns up, you can put it back in the store.',
+      text: 'The history will show who had it last. If it turns up, you can put it back in the store.',
     },
     archive: {
       title: 'Archive this tool?',
       text: 'Nobody can take it any more. It stays in the archive with its history, and can be restored.',
     },
     returnToLessor: {
-      title: 'Is it back with the lessor?',
+      title: 'Is it back at the hire shop?',
       text: 'The tool moves to the archive with its history, and its reminders stop.',
     },
   },

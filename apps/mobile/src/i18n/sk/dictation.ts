@@ -3,7 +3,7 @@ export const dictation = {
   holdToDictate: 'Podržte a diktujte',
   recording: 'Nahráva sa',
   liveTranscript: 'Živý prepis',
-  prompt: 'Hovorte tak, ako na stavbe',
+  prompt: 'Hovorte tak ako na stavbe',
   ofLimit: 'z {{limit}}',
   remaining: 'Ešte {{seconds}}\u00a0s',
   slideToLock: 'Potiahnutím nahor zamknete',

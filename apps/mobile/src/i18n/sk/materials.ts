@@ -1,6 +1,7 @@
 export const materials = {
   title: 'Materiál',
   name: 'Názov materiálu',
+  litre: 'liter',
   unit: 'Jednotka',
   unitPlaceholder: 'jedn.',
   quantityOf: 'Množstvo: {{name}}',

@@ -33,7 +33,7 @@ export const members = {
   role: 'Rola',
   changeRole: 'Zmeniť rolu',
   roleHints: {
-    worker: 'Svoja dochádzka a náradie; úlohy, fotky a chat svojich zákaziek',
+    worker: 'Vlastná dochádzka a náradie; úlohy, fotky a chat svojich zákaziek',
     manager: 'Všetky zákazky, denník, materiál, dochádzka a výkazy',
     owner: 'Všetko vrátane členov, sadzieb a nastavení firmy',
   },

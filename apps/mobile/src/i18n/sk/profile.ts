@@ -50,7 +50,7 @@ export const profile = {
     title: 'Vymazať účet',
     intro: 'Účet {{email}} sa už nebude dať obnoviť.',
     retainedTitle: 'Vaše meno zostane',
-    retained: 'Zamestnávateľ ho má ďalej v dochádzke, denníku, úlohách, správach a pri fotkách.',
+    retained: 'Zamestnávateľovi zostane v dochádzke, denníku, úlohách, správach a pri fotkách.',
     erasedTitle: 'Natrvalo vymažeme',
     erased: 'E-mail, heslo, všetky prihlásenia a súradnice, ktoré zaznamenal váš telefón.',
     unsent_one: 'Prídete o {{count}}\u00a0neodoslanú položku.',

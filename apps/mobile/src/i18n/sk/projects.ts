@@ -46,7 +46,7 @@ export const projects = {
   moveMap: 'Posuňte mapu',
   mapUnavailable: 'Mapa sa nenačítala. Použite svoju polohu.',
   useMyLocation: 'Použiť moju polohu',
-  locationPermissionTitle: 'Na označenie stavby treba povoliť polohu',
+  locationPermissionTitle: 'Povoľte polohu a nájdeme vás na mape',
   locationPermissionReason: 'Miesto stavby môžete nastaviť aj posunutím mapy.',
   noFix: 'Polohu sa nepodarilo zistiť. Posuňte mapu ručne.',
   pinNotMoved: 'Značka na mape je tam, kde práve ste. Ak je stavba inde, ťuknite na lupu alebo posuňte mapu.',

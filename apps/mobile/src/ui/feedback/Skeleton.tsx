@@ -29,7 +29,7 @@ function PulsingView({ initialOpacity, children }: { initialOpacity: number; chi
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    const pulse = withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true);
+    const pulse = withRepeat(withTiming(0.7, { duration: PULSE_DURATION_MS }), -1, true);
     opacity.set(isMotionReduced ? 1 : withSequence(withTiming(1), pulse));
   }, [isMotionReduced, opacity]);
 

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
-import { Row } from '../layout/Box';
+import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { useIsLargeText } from '../theme/theme-context';
+import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
+import { TYPOGRAPHY } from '../theme/typography';
 
 interface StatusLabelProps {
   icon: IconComponent;
@@ -11,13 +13,16 @@ interface StatusLabelProps {
   color?: ColorName;
 }
 
-/** A status as an icon and words, so that it never depends on colour alone. */
+/** A status as an icon and words, so that it never depends on colour alone. The icon is beside the first line. */
 export function StatusLabel({ icon, text, color = 'textSecondary' }: StatusLabelProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const fontScale = Math.min(useWindowDimensions().fontScale, use(MaxFontScaleContext));
 
   return (
-    <Row gap={isLargeText ? 'sm' : 'xs'} style={{ flexShrink: 1 }}>
-      <Icon icon={icon} size={isLargeText ? 24 : 16} color={color} />
+    <Row align="flex-start" gap={isLargeText ? 'sm' : 'xs'} style={{ flexShrink: 1 }}>
+      <Column justify="center" style={{ height: TYPOGRAPHY.detail.lineHeight * fontScale }}>
+        <Icon icon={icon} size={isLargeText ? 24 : 16} color={color} />
+      </Column>
       <Text variant="detail" weight="semiBold" color={color}>
         {text}
       </Text>

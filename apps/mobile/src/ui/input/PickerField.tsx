@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon, type IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
@@ -8,7 +9,8 @@ import { Touchable } from './Touchable';
 
 interface PickerFieldProps {
   label: string;
-  valueText: string;
+  /** Without it, the field shows a prompt to choose. */
+  valueText: string | undefined;
   valueVariant?: TextVariant;
   icon: IconComponent;
   isOpen: boolean;
@@ -29,17 +31,20 @@ export function PickerField({
   error,
   onPress,
 }: PickerFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const text = valueText ?? t('common.choose');
+
   return (
     <Column gap="xs">
-      <Touchable label={`${label}, ${valueText}`} onPress={onPress}>
+      <Touchable label={`${label}, ${text}`} onPress={onPress}>
         <FieldFrame isFocused={isOpen} hasError={error !== undefined}>
           <Row gap="sm" paddingX="md" paddingY="sm" style={CONTENT_WIDTH_STYLE}>
             <Column style={CONTENT_WIDTH_STYLE}>
               <Text variant="caption" color="textSecondary">
                 {label}
               </Text>
-              <Text variant={valueVariant} numberOfLines={3}>
-                {valueText}
+              <Text variant={valueVariant} color={valueText === undefined ? 'textSecondary' : 'text'} numberOfLines={3}>
+                {text}
               </Text>
             </Column>
             <Icon icon={icon} size={22} color="textSecondary" />

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SPACING } from '../theme/metrics';
 import { ActionBar } from './ActionBar';
@@ -19,12 +19,13 @@ const CARET_CLEARANCE = 56;
 /** The body of a screen with text fields. It keeps `actions` above the keyboard, and the focused field above both. */
 export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYLE }: FormBodyProps): ReactElement {
   const bottomPadding = useBottomPadding();
+  const { fontScale } = useWindowDimensions();
   const [actionBarHeight, setActionBarHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={actionBarHeight + CARET_CLEARANCE}
+        bottomOffset={actionBarHeight + CARET_CLEARANCE * fontScale}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
       >

@@ -70,9 +70,9 @@ export function PermissionSheet({
   }
 
   const footer = (
-    <ControlRow weights={[2, 3]}>
-      <Button label={t('common.notNow')} variant="neutral" onPress={onClose} />
+    <ControlRow weights={[3, 2]}>
       {alternative && <Button label={alternative.label} variant="neutral" onPress={startAlternative} />}
+      <Button label={t('common.notNow')} variant="neutral" onPress={onClose} />
     </ControlRow>
   );
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
 import { useSyncState } from '../../../data/runtime-context';
@@ -20,8 +20,8 @@ function renderItem({ item }: { item: DayItem }): ReactElement {
   return <DayItemView item={item} />;
 }
 
-/** The day's summary and signatures, then its entries, its photos and the member's drafts, newest first. */
-export function DayEntryList(props: DayViewProps): ReactElement {
+/** `leading`, the day's summary and signatures, then its entries, its photos and the member's drafts, newest first. */
+export function DayEntryList({ leading, ...props }: DayViewProps & { leading: ReactNode }): ReactElement {
   const { project, dayLog } = props;
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
@@ -32,6 +32,7 @@ export function DayEntryList(props: DayViewProps): ReactElement {
 
   const header = (
     <>
+      {leading}
       <Column gap="sm" paddingX="gutter" paddingY="md">
         <DayHeader {...props} />
         {hasSynced && <DaySummaryView content={dayLog} isProjectClosed={isProjectClosed} />}

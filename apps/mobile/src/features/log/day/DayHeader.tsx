@@ -28,8 +28,8 @@ export interface DayViewProps {
 /** The average for a date in the title size. */
 const TITLE_CHARACTER_WIDTH = 10.5;
 
-/** The gutters, the chevron and the sign button. */
-const CONTROLS_WIDTH = 190;
+const GUTTERS_AND_CHEVRON_WIDTH = 58;
+const SIGNING_CONTROL_WIDTH = 132;
 
 /** The day's name, which opens the calendar, and its lock or the button that signs it. */
 export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): ReactElement {
@@ -37,13 +37,15 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const { day, entries, signatures } = dayLog;
   const isThisYear = isSameYear(day, useToday());
   const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', useLanguage());
-  const fitsAsTitle = dayText.length * TITLE_CHARACTER_WIDTH <= useWindowDimensions().width - CONTROLS_WIDTH;
+  const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   // A snapshot, so that an entry which syncs while the sheet covers the list is not signed unseen.
   const [dayLogToSign, setDayLogToSign] = useState<DayLog | null>(null);
   const isSigned = signatures.length > 0;
   const canSign = !isSigned && project.status === 'active' && omitDeletedEntries(entries).length > 0;
+  const availableWidth = width - GUTTERS_AND_CHEVRON_WIDTH - (isSigned || canSign ? SIGNING_CONTROL_WIDTH : 0);
+  const fitsAsTitle = dayText.length * TITLE_CHARACTER_WIDTH <= availableWidth;
 
   return (
     <>

@@ -53,7 +53,7 @@ function DraftSummary({ draft, status, hint, children }: DraftSummaryProps): Rea
 export function DraftItem({ draft }: { draft: LogDraft }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useSyncState((state) => state.status === 'offline');
-  const { retryButton, typeButton } = useDraftRecovery(draft.id);
+  const { retryButton, typeButton } = useDraftRecovery(draft);
 
   if (draft.failure) {
     return (

@@ -13,7 +13,7 @@ import { useDraftRecovery } from './use-draft-recovery';
 
 export function FailedDraftView({ draft, failure }: { draft: LogDraft; failure: DraftFailure }): ReactElement {
   const { t } = useTranslation();
-  const { retryButton, typeButton } = useDraftRecovery(draft.id);
+  const { retryButton, typeButton } = useDraftRecovery(draft);
 
   return (
     <>

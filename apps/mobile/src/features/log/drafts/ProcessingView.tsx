@@ -14,7 +14,7 @@ import { useDraftRecovery } from './use-draft-recovery';
 export function ProcessingView({ draft }: { draft: LogDraft }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { typeButton } = useDraftRecovery(draft.id);
+  const { typeButton } = useDraftRecovery(draft);
   const isOffline = useSyncState((state) => state.status === 'offline');
   const openLog = (): void =>
     navigation.dispatch(
@@ -31,8 +31,7 @@ export function ProcessingView({ draft }: { draft: LogDraft }): ReactElement {
         <TranscriptSection draft={draft} />
       </ScrollContent>
       <ActionBar>
-        {!isFullyTranscribed(draft) && <Button {...typeButton} />}
-        {isFullyTranscribed(draft) && isOffline && <Button {...typeButton} label={t('log.editManually')} />}
+        {(isOffline || !isFullyTranscribed(draft)) && <Button {...typeButton} />}
         <Button label={t('processing.backToLog')} variant={isOffline ? 'primary' : 'neutral'} onPress={openLog} />
       </ActionBar>
     </>

@@ -7,25 +7,31 @@ import { useAction } from '../../../data/use-action';
 import type { ButtonProps } from '../../../ui/input/Button';
 import { useDictationService } from '../dictation/dictation-context';
 import { editDraftManually, retryDraft } from './draft-actions';
+import { isFullyTranscribed, type LogDraft } from './log-draft';
 
 /** Returns the retry and the manual-edit button of a draft that has failed or is queued offline. */
-export function useDraftRecovery(draftId: string): { retryButton: ButtonProps; typeButton: ButtonProps } {
+export function useDraftRecovery(draft: LogDraft): { retryButton: ButtonProps; typeButton: ButtonProps } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runtime = useRuntime();
   const { requestProcessing } = useDictationService();
 
   const retryProcessing = useAction(async () => {
-    await retryDraft(runtime, draftId);
+    await retryDraft(runtime, draft.id);
     void requestProcessing();
   });
   const editManually = useAction(async () => {
-    await editDraftManually(runtime, draftId);
-    navigation.navigate('LogDraft', { draftId });
+    await editDraftManually(runtime, draft.id);
+    navigation.navigate('LogDraft', { draftId: draft.id });
   });
 
   return {
     retryButton: { label: t('common.retry'), icon: RefreshCw, onPress: retryProcessing.mutate },
-    typeButton: { label: t('log.typeManually'), icon: Pencil, variant: 'neutral', onPress: editManually.mutate },
+    typeButton: {
+      label: t(isFullyTranscribed(draft) ? 'log.editManually' : 'log.typeManually'),
+      icon: Pencil,
+      variant: 'neutral',
+      onPress: editManually.mutate,
+    },
   };
 }

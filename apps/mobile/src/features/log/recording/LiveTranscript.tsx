@@ -7,7 +7,6 @@ import { usePlatform } from '../../../platform/platform-context';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
 import { useIsCompactHeight } from '../../../ui/theme/theme-context';
 import type { Recording } from '../dictation/recording-state';
 import { joinTranscripts } from '../drafts/log-draft';
@@ -49,7 +48,7 @@ export const LiveTranscript = memo(function LiveTranscript({
           {t('dictation.liveTranscript')}
         </Text>
       )}
-      <Column isFlexible style={{ marginTop: -SPACING.sm }}>
+      <Column isFlexible>
         <ScrollView
           ref={scrollRef}
           contentContainerStyle={{ paddingTop: FADE_HEIGHT }}

@@ -16,8 +16,10 @@ function formatTickLabel(seconds: number): string {
 
 export const RecordingTimer = memo(function RecordingTimer({
   elapsedSeconds,
+  hasProgressBar,
 }: {
   elapsedSeconds: number;
+  hasProgressBar: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const remainingSeconds = Math.max(0, MAX_DICTATION_SECONDS - elapsedSeconds);
@@ -47,14 +49,16 @@ export const RecordingTimer = memo(function RecordingTimer({
           </EnterTransition>
         )}
       </Row>
-      <TickProgressBar
-        value={elapsedSeconds}
-        maximum={MAX_DICTATION_SECONDS}
-        minorStep={10}
-        majorStep={60}
-        trackFill="surfaceMuted"
-        formatLabel={formatTickLabel}
-      />
+      {hasProgressBar && (
+        <TickProgressBar
+          value={elapsedSeconds}
+          maximum={MAX_DICTATION_SECONDS}
+          minorStep={10}
+          majorStep={60}
+          trackFill="surfaceMuted"
+          formatLabel={formatTickLabel}
+        />
+      )}
     </Column>
   );
 });

@@ -17,7 +17,7 @@ function HighlightedText({ text, query }: { text: string; query: string }): Reac
   const queryWords = normalizeText(query).split(' ').filter(Boolean);
   return (
     <Text>
-      {text.split(/(\s+)/).map((word, index) =>
+      {text.split(/([.,;:!?]*(?:\s+|$))/).map((word, index) =>
         queryWords.some((queryWord) => normalizeText(word).includes(queryWord)) ? (
           <Text key={index} weight="semiBold" color="onAccent" style={{ backgroundColor: accent }}>
             {word}

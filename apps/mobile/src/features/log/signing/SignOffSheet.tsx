@@ -17,16 +17,17 @@ import { Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
-import { useIsCompactHeight } from '../../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import type { DayLog } from '../log-queries';
 import { signDay } from './sign-day';
 import { useSignatureField } from './use-signature-field';
 
 function SignOffNote({ icon, text, color }: { icon: IconComponent; text: string; color?: 'warning' }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" paddingY="xs">
-      <Icon icon={icon} size={22} color={color} />
+      {!isLargeText && <Icon icon={icon} size={22} color={color} />}
       <Text variant="detail" color={color ?? 'textSecondary'} isFlexible>
         {text}
       </Text>
@@ -50,6 +51,7 @@ export function SignOffSheet({
   const { member } = useCurrentMember();
   const showSuccess = useSuccessFeedback();
   const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const { strokes, padProps, validateSignature } = useSignatureField();
   const hasOpenShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'open');
   const hasUnresolvedShifts = summary.crew.some(({ exclusionReason }) => exclusionReason === 'unresolved');
@@ -60,6 +62,18 @@ export function SignOffSheet({
     onClose();
     showSuccess(t('signing.signed'));
   });
+
+  const statRow = (
+    <StatRow
+      isInset
+      stats={[
+        { label: t('signing.entries'), value: String(omitDeletedEntries(entries).length) },
+        { label: t('signing.people'), value: String(summary.crew.length) },
+        { label: t('signing.hours'), value: formatOptionalDuration(sumCrewMinutes(summary.crew)) },
+        { label: t('photos.title'), value: String(photos.length) },
+      ]}
+    />
+  );
 
   return (
     <BottomSheet
@@ -78,15 +92,7 @@ export function SignOffSheet({
       }
       onClose={onClose}
     >
-      <StatRow
-        isInset
-        stats={[
-          { label: t('signing.entries'), value: String(omitDeletedEntries(entries).length) },
-          { label: t('signing.people'), value: String(summary.crew.length) },
-          { label: t('signing.hours'), value: formatOptionalDuration(sumCrewMinutes(summary.crew)) },
-          { label: t('photos.title'), value: String(photos.length) },
-        ]}
-      />
+      {!isLargeText && statRow}
       {drafts.length > 0 && <SignOffNote icon={NotebookPen} color="warning" text={t('signing.draftWarning')} />}
       {hasOpenShifts && <SignOffNote icon={Clock} color="warning" text={t('signing.openShiftWarning')} />}
       {hasUnresolvedShifts && (
@@ -96,6 +102,7 @@ export function SignOffSheet({
         label={`${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`}
         {...padProps}
       />
+      {isLargeText && statRow}
       {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}
     </BottomSheet>
   );

@@ -12,6 +12,7 @@ import { NavigationBar } from '../../../ui/layout/NavigationBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useProject } from '../../projects/project-queries';
 import type { DayKey } from '../day-key';
 
@@ -32,6 +33,7 @@ export function VisitorFrame({ title, target, isSaved, children }: VisitorFrameP
   const navigation = useNavigation();
   const projectName = useProject(target.projectId).data?.name;
   const dayText = useHeaderDayText(target.day);
+  const isLargeText = useIsLargeText();
   const [isClosing, setIsClosing] = useState(false);
   const isReturnedRef = useRef(false);
 
@@ -57,10 +59,18 @@ export function VisitorFrame({ title, target, isSaved, children }: VisitorFrameP
   return (
     <Screen>
       <ScrollContent>
-        <Column align="center" justify="center" gap="md" padding="lg" style={{ flexGrow: 1 }}>
-          <Square size={96} radius="round" fill={isSaved ? 'successMuted' : 'surfaceMuted'}>
-            <Icon icon={isSaved ? BadgeCheck : Smartphone} size={48} color={isSaved ? 'success' : 'text'} />
-          </Square>
+        <Column
+          align="center"
+          justify="center"
+          gap="md"
+          padding={isLargeText ? undefined : 'lg'}
+          style={{ flexGrow: 1 }}
+        >
+          {!isLargeText && (
+            <Square size={96} radius="round" fill={isSaved ? 'successMuted' : 'surfaceMuted'}>
+              <Icon icon={isSaved ? BadgeCheck : Smartphone} size={48} color={isSaved ? 'success' : 'text'} />
+            </Square>
+          )}
           <Text variant="title" role="heading" align="center">
             {t('visitor.returnPhone')}
           </Text>

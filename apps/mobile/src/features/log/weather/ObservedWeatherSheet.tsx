@@ -43,22 +43,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
       actions={<Button label={t('weather.save')} isDisabled={code === null} onPress={saveWeather} />}
       onClose={onClose}
     >
-      <ChoiceGrid>
-        {SKY_CODES.map((skyCode) => {
-          const sky = getSkyCondition(skyCode);
-          const isSelected = code !== null && getSkyCondition(code) === sky;
-          return (
-            <ChoiceChip
-              key={sky}
-              label={capitalizeText(t(`weather.sky.${sky}`))}
-              icon={SKY_ICONS[sky]}
-              isSelected={isSelected}
-              onPress={() => setCode(skyCode)}
-            />
-          );
-        })}
-      </ChoiceGrid>
-      <Row justify="space-between" paddingX="lg" paddingY="gutter">
+      <Row justify="space-between" paddingX="lg" paddingY="sm">
         <IconButton
           icon={Minus}
           fill="surfaceMuted"
@@ -77,6 +62,21 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
           onPress={() => setTempC(tempC + 1)}
         />
       </Row>
+      <ChoiceGrid>
+        {SKY_CODES.map((skyCode) => {
+          const sky = getSkyCondition(skyCode);
+          const isSelected = code !== null && getSkyCondition(code) === sky;
+          return (
+            <ChoiceChip
+              key={sky}
+              label={capitalizeText(t(`weather.sky.${sky}`))}
+              icon={SKY_ICONS[sky]}
+              isSelected={isSelected}
+              onPress={() => setCode(skyCode)}
+            />
+          );
+        })}
+      </ChoiceGrid>
     </BottomSheet>
   );
 }

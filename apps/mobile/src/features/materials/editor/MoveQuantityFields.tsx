@@ -36,7 +36,7 @@ export function MoveQuantityFields({ control }: { control: Control<MoveFormValue
         />
         <PickerField
           label={t('materials.unit')}
-          valueText={value.unit ? formatUnit(value.unit, qty ?? 1, language) : t('common.choose')}
+          valueText={value.unit ? formatUnit(value.unit, qty ?? 1, language) : undefined}
           icon={ChevronDown}
           isOpen={isUnitSheetOpen}
           error={fieldState.invalid && value.unit === null ? t('materials.errors.unitMissing') : undefined}

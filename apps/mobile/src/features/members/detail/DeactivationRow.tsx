@@ -31,6 +31,7 @@ export function DeactivationRow({ member }: { member: Member }): ReactElement {
         isBusy={confirmDeactivation.isPending}
         onPress={confirmDeactivation.mutate}
       />
+      <Button label={t('common.keep')} variant="solid" onPress={closeSheet} />
     </>
   );
 

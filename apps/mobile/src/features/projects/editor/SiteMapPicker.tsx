@@ -10,7 +10,7 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsCompactHeight } from '../../../ui/theme/theme-context';
+import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
 import { MyLocationButton } from './MyLocationButton';
 import { RadiusSlider } from './RadiusSlider';
 import { SitePin } from './SitePin';
@@ -24,18 +24,18 @@ interface SiteMapPickerProps {
 }
 
 const SLOVAKIA_CENTER: Coordinates = { lat: 48.7, lng: 19.7 };
+const MAP_HEIGHT = 208;
 
 export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: SiteMapPickerProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { SiteMap } = usePlatform().views;
-  const mapHeight = useIsCompactHeight() ? 200 : 256;
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const unavailableText = pin ? formatSiteAddress({ ...pin, address: '' }) : t('projects.mapUnavailable');
 
   return (
     <Column fill="surface" radius="button" style={styles.card}>
-      <Column fill="surfaceMuted" style={{ height: mapHeight }}>
+      <Column fill="surfaceMuted" style={{ height: MAP_HEIGHT }}>
         <SiteMap
           center={pin ?? SLOVAKIA_CENTER}
           radiusM={pin && radiusM}

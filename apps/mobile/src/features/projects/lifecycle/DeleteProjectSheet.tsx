@@ -63,8 +63,9 @@ export function DeleteProjectSheet({
         text={t('projects.exportFirstText')}
         buttons={[
           { label: t('projects.exportLog'), icon: ShareIcon, onPress: openExport },
-          { label: t('projects.continueDeleting'), variant: 'danger', onPress: () => setIsConfirming(true) },
           { label: t('common.keep'), variant: 'neutral', onPress: onClose },
+          // Last, where the confirmation has "Keep", so that a double tap deletes nothing.
+          { label: t('projects.continueDeleting'), variant: 'danger', onPress: () => setIsConfirming(true) },
         ]}
         onClose={onClose}
       />

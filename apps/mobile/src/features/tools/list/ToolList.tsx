@@ -7,7 +7,6 @@ import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
 import type { Local } from '../../../database/record-queries';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Button } from '../../../ui/input/Button';
-import { SegmentedControl } from '../../../ui/input/SegmentedControl';
 import { Column } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { Separator } from '../../../ui/layout/Separator';
@@ -22,9 +21,15 @@ import { getDisplayStatus } from '../tool-status';
 import { ToolConflicts } from '../ToolConflicts';
 import { useRentalLabel } from '../use-rental-label';
 import { listSectionItems, type ToolListItem } from './tool-sections';
+import { type ToolFilter, ToolFilters } from './ToolFilters';
 import { TOOL_TILE_SIZE, ToolRow } from './ToolRow';
 
-const FILTERS = ['all', 'mine', 'inStore'] as const;
+interface ToolListProps {
+  tools: Local<Tool>[];
+  query: string;
+  filter: ToolFilter;
+  onFilterChange: (filter: ToolFilter) => void;
+}
 
 function ItemSeparator({
   leadingItem,
@@ -39,14 +44,13 @@ function ItemSeparator({
   );
 }
 
-export function ToolList({ tools, query }: { tools: Local<Tool>[]; query: string }): ReactElement {
+export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps): ReactElement {
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const findRentalLabel = useRentalLabel();
   const { data: ownTools = [] } = useMemberTools(useRuntime().uid);
   const memberByUid = new Map<string | null, Member>(useMembers().data?.map((member) => [member.uid, member]));
   const projectNameById = new Map<string | null, string>(useProjects().data?.map(({ id, name }) => [id, name]));
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
   const [handoverTool, setHandoverTool] = useState<Tool | null>(null);
   const hasQuery = query.trim() !== '';
@@ -82,18 +86,12 @@ export function ToolList({ tools, query }: { tools: Local<Tool>[]; query: string
     mine: ownTools.filter(isMatch),
     inStore: matches.filter((tool) => getDisplayStatus(tool) === 'in_store'),
   };
-  const filterOptions = FILTERS.map((value) => ({
-    value,
-    label: `${t(`tools.filters.${value}`)} · ${toolsByFilter[value].length}`,
-  }));
   const emptyCause = hasQuery ? 'search' : filter;
   const hasArchiveButton = filter === 'all' && !hasQuery && tools.some((tool) => tool.archived);
 
   return (
     <>
-      <Column paddingX="gutter" style={{ paddingBottom: SPACING.sm }}>
-        <SegmentedControl options={filterOptions} value={filter} onChange={setFilter} />
-      </Column>
+      <ToolFilters filter={filter} toolsByFilter={toolsByFilter} onChange={onFilterChange} />
       <FlashList
         {...refresh}
         key={filter}
