@@ -49,7 +49,8 @@ afterEach(async () => {
 /** Renders the whole app in English, under fake timers that start at `NOW`. */
 export async function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
   const { role = 'manager', records = {}, settings = {}, responses, session = SESSION, hasSynced = true } = options;
-  jest.useFakeTimers({ now: Date.parse(NOW) });
+  // A fake microtask can run between choosing an interval and calling it, which throws if React clears it there.
+  jest.useFakeTimers({ now: Date.parse(NOW), doNotFake: ['queueMicrotask'] });
   Dimensions.set({ window: { ...DEFAULT_WINDOW, ...options.window } });
 
   const member = [buildCurrentMember(role), ...(records.member ?? [])];
