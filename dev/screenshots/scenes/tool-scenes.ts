@@ -54,7 +54,7 @@ export const toolScenes: Record<string, Scene> = {
     await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'tool-list--pending', getControl(phone, /^Rotačný laser, /));
     await pressButton(phone, /^Aku vŕtačka, /);
-    await waitForText(phone, 'Ak ho potrebujete');
+    await waitForText(phone, 'Toto náradie vám odovzdá');
     await captureScreen(phone, 'tool--read-only');
     await pressButton(phone, 'Späť');
     await getControl(phone, 'Moje', 'radio').click();

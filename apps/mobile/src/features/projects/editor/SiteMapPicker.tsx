@@ -24,7 +24,7 @@ interface SiteMapPickerProps {
 }
 
 const SLOVAKIA_CENTER: Coordinates = { lat: 48.7, lng: 19.7 };
-const MAP_HEIGHT = 208;
+const MAP_HEIGHT = 200;
 
 export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: SiteMapPickerProps): ReactElement {
   const { t } = useTranslation();
