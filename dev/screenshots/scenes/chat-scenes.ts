@@ -48,7 +48,6 @@ export const chatScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await openChat(phone);
     await phone.updateSettings({ isAirplaneMode: true });
-    await sendChatMessage(phone, 'Malta je objednaná.');
 
     const ownerPhone = await demo.openPhone('owner');
     await openProject(ownerPhone);
@@ -57,6 +56,8 @@ export const chatScenes: Record<string, Scene> = {
     await waitForText(ownerPhone, 'Uzavrieť zákazku?');
     await Promise.all([ownerPhone.waitForResponse('**/close'), pressButton(ownerPhone, 'Uzavrieť zákazku')]);
 
+    // The server accepts a message that was recorded before the project closed.
+    await sendChatMessage(phone, 'Malta je objednaná.');
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Skúsiť znova');
     await waitForText(phone, 'Do uzavretej zákazky sa už nedá písať.');

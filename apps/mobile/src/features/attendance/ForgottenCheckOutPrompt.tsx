@@ -8,7 +8,7 @@ import { Column } from '../../ui/layout/Box';
 import { ListRow } from '../../ui/layout/ListRow';
 import { shortenName } from '../../ui/shorten-name';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
+import { MaxFontScaleContext } from '../../ui/theme/theme-context';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 /** A row that stays until the member states when they left. */
@@ -22,7 +22,6 @@ export function ForgottenCheckOutPrompt({
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
-  const isLargeText = useIsLargeText();
   const startText = t('attendance.forgotten.since', {
     day: formatRelativeDay(shift.day),
     time: formatTime(shift.inAt),
@@ -35,7 +34,7 @@ export function ForgottenCheckOutPrompt({
           <ListRow
             title={t('attendance.forgotten.prompt')}
             titleColor="danger"
-            subtitle={[shortenName(shift.projectName), startText].join(isLargeText ? '\n' : ' · ')}
+            subtitle={`${shortenName(shift.projectName)}, ${startText}`}
             leading={<Icon icon={ClockAlert} color="danger" />}
             onPress={() => setIsSheetOpen(true)}
           />

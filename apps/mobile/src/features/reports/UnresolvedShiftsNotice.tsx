@@ -3,7 +3,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentMinute } from '../../data/use-now';
-import { Notice } from '../../ui/feedback/Notice';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { useAttentionCandidates } from '../attendance/shift-queries';
 import type { ReportRequest } from './share-report';
 
@@ -19,5 +19,7 @@ export function UnresolvedShiftsNotice({
     .filter((shift) => isResolutionNeeded(shift, now)).length;
   if (unresolvedCount === 0) return null;
 
-  return <Notice tone="danger" icon={ClockAlert} text={t('attendance.unresolvedCount', { count: unresolvedCount })} />;
+  return (
+    <StatusLabel color="danger" icon={ClockAlert} text={t('attendance.unresolvedCount', { count: unresolvedCount })} />
+  );
 }
