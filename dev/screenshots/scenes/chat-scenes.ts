@@ -47,9 +47,9 @@ export const chatScenes: Record<string, Scene> = {
   async 'chat-rejected'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openChat(phone);
+    const ownerPhone = await demo.openPhone('owner');
     await phone.updateSettings({ isAirplaneMode: true });
 
-    const ownerPhone = await demo.openPhone('owner');
     await openProject(ownerPhone);
     await pressButton(ownerPhone, 'Ďalšie možnosti');
     await pressButton(ownerPhone, 'Uzavrieť zákazku');

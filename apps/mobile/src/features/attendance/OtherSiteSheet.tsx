@@ -15,19 +15,17 @@ interface OtherSiteSheetProps {
 
 export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose }: OtherSiteSheetProps): ReactElement {
   const { t } = useTranslation();
-  const otherName = shortenName(otherProject.name);
-  const chosenName = shortenName(chosenProject.name);
 
   return (
     <MessageSheet
       icon={MapPinned}
       tone="info"
       title={t('attendance.otherSiteTitle')}
-      text={t('attendance.otherSiteText', { other: otherName, chosen: chosenName })}
+      text={t('attendance.otherSiteText', { other: otherProject.name, chosen: chosenProject.name })}
       buttons={[
-        { label: otherName, onPress: () => onSelect(otherProject) },
+        { label: shortenName(otherProject.name), onPress: () => onSelect(otherProject) },
         {
-          label: t('attendance.keepChosenSite', { name: chosenName }),
+          label: t('attendance.keepChosenSite', { name: shortenName(chosenProject.name) }),
           variant: 'neutral',
           onPress: () => onSelect(chosenProject),
         },
