@@ -35,6 +35,8 @@ export interface ImageProps {
   source: ImageSource;
   contentFit: 'cover' | 'contain';
   accessibilityLabel?: string;
+  /** Called when `source` cannot be loaded. The image then stays blank. */
+  onError?: () => void;
 }
 
 export interface NativeViews {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProject, NOW } from '../support/test-entities';
 import { buildPhoto } from '../support/test-photos';
 import { openAnnotator, openPhotoGrid } from './support/photo-steps';
-import { pressButton } from './support/user-steps';
+import { pressButton, sendEvent } from './support/user-steps';
 
 describe('the grid', () => {
   test('is empty for a project that has only attachments', async () => {
@@ -17,6 +17,17 @@ describe('the grid', () => {
 
     expect(screen.getByText(/^Today, Friday/).parent).toHaveTextContent(/2 photos/);
     expect(screen.getByText(/^Yesterday, Thursday/).parent).toHaveTextContent(/1 photo/);
+  });
+
+  test('mounts a thumbnail that failed offline anew after reconnecting', async () => {
+    const { updateSettings } = await openPhotoGrid([buildPhoto()], { settings: { isAirplaneMode: true } });
+    const failedImage = screen.getByTestId('image');
+    await sendEvent(failedImage, 'error');
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(failedImage).not.toBeOnTheScreen();
+    expect(screen.getByTestId('image')).toBeOnTheScreen();
   });
 
   test('offers no camera in a closed project', async () => {

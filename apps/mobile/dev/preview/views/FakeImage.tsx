@@ -26,13 +26,18 @@ export function FakeImage({
   source,
   contentFit,
   accessibilityLabel,
+  onError,
   files,
 }: ImageProps & { files: FakeFileStore }): ReactElement {
   const filePath = getFilePath(source);
   const [objectUrl, setObjectUrl] = useState(objectUrlsByFilePath.get(filePath));
   const [isLoading, setIsLoading] = useState(true);
-  // An image that cannot be loaded stays blank, as the native view does.
-  const loadSource = useEffectEvent(() => loadObjectUrl(source, files).catch(() => undefined));
+  const loadSource = useEffectEvent(() =>
+    loadObjectUrl(source, files).catch(() => {
+      onError?.();
+      return undefined;
+    }),
+  );
 
   useEffect(() => {
     let isCurrent = true;

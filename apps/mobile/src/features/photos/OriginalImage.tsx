@@ -1,19 +1,18 @@
 import type { Photo } from '@logbook/domain';
 import type { ReactElement } from 'react';
+import { RetryingImage } from '../../data/RetryingImage';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useUpload } from '../../data/use-uploads';
-import { usePlatform } from '../../platform/platform-context';
 
 /**
  * Fits a saved photo into its parent. The thumbnail lies under the original until that has loaded. Offline, the
  * 800 px rendition lies between them, because the phone caches it for the photos that it has uploaded.
  */
 export function OriginalImage({ photo }: { photo: Photo }): ReactElement {
-  const { Image } = usePlatform().views;
   const { api } = useRuntime();
   const upload = useUpload(photo.id);
   const isOffline = useSyncState((state) => state.status === 'offline');
-  if (upload) return <Image source={{ filePath: upload.filePath }} contentFit="contain" />;
+  if (upload) return <RetryingImage source={{ filePath: upload.filePath }} contentFit="contain" />;
 
   const urls = [
     photo.thumbnailUrl,
@@ -21,6 +20,10 @@ export function OriginalImage({ photo }: { photo: Photo }): ReactElement {
     photo.uploadState === 'done' ? photo.originalUrl : null,
   ];
   return (
-    <>{urls.map((url) => url !== null && <Image key={url} source={api.getImageSource(url)} contentFit="contain" />)}</>
+    <>
+      {urls.map(
+        (url) => url !== null && <RetryingImage key={url} source={api.getImageSource(url)} contentFit="contain" />,
+      )}
+    </>
   );
 }

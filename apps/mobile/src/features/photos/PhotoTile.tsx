@@ -5,11 +5,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { RetryingImage } from '../../data/RetryingImage';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { useUpload } from '../../data/use-uploads';
 import type { Local } from '../../database/record-queries';
-import { usePlatform } from '../../platform/platform-context';
 import { Icon } from '../../ui/Icon';
 import { SelectionMark } from '../../ui/input/SelectionMark';
 import { Touchable } from '../../ui/input/Touchable';
@@ -36,7 +36,6 @@ const MIN_BADGED_TILE_SIZE = 100;
 /** A square thumbnail with its upload state. Unless the tile is a checkbox, pressing a failed upload retries it. */
 export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
-  const { Image } = usePlatform().views;
   const runtime = useRuntime();
   const upload = useUpload(photo.id);
   const status = useUploadStatus(photo.id);
@@ -65,7 +64,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
         <Square size={size} style={StyleSheet.absoluteFill}>
           <Icon icon={source ? ImageIcon : Clock} color="border" />
         </Square>
-        {source && <Image source={source} contentFit="cover" />}
+        {source && <RetryingImage source={source} contentFit="cover" />}
         {(upload !== undefined || photo.isPending) && (
           <ShapeLayer shapes={photo.shapes} size={photo} contentFit="cover" />
         )}

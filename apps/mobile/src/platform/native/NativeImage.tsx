@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ImageProps } from '../native-views';
 import { getDocumentFile } from './document-files';
 
-export function NativeImage({ source, contentFit, accessibilityLabel }: ImageProps): ReactElement {
+export function NativeImage({ source, contentFit, accessibilityLabel, onError }: ImageProps): ReactElement {
   const imageSource =
     'url' in source ? { uri: source.url, headers: source.headers } : { uri: getDocumentFile(source.filePath).uri };
 
@@ -17,6 +17,7 @@ export function NativeImage({ source, contentFit, accessibilityLabel }: ImagePro
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel}
       style={StyleSheet.absoluteFill}
+      onError={onError}
     />
   );
 }

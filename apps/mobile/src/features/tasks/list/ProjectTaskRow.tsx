@@ -2,10 +2,10 @@ import { addDays, canChangeTaskStatus, formatTime, type Task } from '@logbook/do
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RetryingImage } from '../../../data/RetryingImage';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import type { Local } from '../../../database/record-queries';
-import { usePlatform } from '../../../platform/platform-context';
 import { Icon } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
 import { Square } from '../../../ui/layout/Box';
@@ -22,7 +22,6 @@ import { useStatusChange } from '../use-status-change';
 const DECORATION_SIZE = 36;
 
 function TaskThumbnail({ photoId }: { photoId: string }): ReactElement | undefined {
-  const { Image } = usePlatform().views;
   const photo = usePhotosByIds([photoId]).data?.[0];
   const source = useThumbnailSource(photoId, photo?.thumbnailUrl ?? null);
 
@@ -30,7 +29,7 @@ function TaskThumbnail({ photoId }: { photoId: string }): ReactElement | undefin
     photo && (
       <Square size={DECORATION_SIZE} fill="surfaceMuted" radius="badge" style={{ overflow: 'hidden' }}>
         <Icon icon={ImageIcon} size={20} color="textSecondary" />
-        {source && <Image source={source} contentFit="cover" />}
+        {source && <RetryingImage source={source} contentFit="cover" />}
       </Square>
     )
   );
