@@ -22,7 +22,7 @@ export const exportScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await openTab(phone, 'Profil');
     await pressButton(phone, 'Export výkazu');
-    await waitForText(phone, 'Stavebný denník,');
+    await waitForText(phone, /^Stavebný denník,?\s\d/);
     await captureScreen(phone, 'export--filled');
     await pressButton(phone, 'Bytový dom Lipová, Zákazka');
     await captureScreen(phone, 'export--project-picker');

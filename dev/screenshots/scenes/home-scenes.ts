@@ -15,7 +15,11 @@ async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
 
 export const homeScenes: Record<string, Scene> = {
   async 'home-worker'(demo, captureScreen) {
-    await demo.setTime('2027-01-08T05:58:00Z');
+    const now = '2027-01-08T05:58:00Z';
+    await demo.setTime(now);
+    await updateDemoDatabase(demo, (database) => [
+      database.updateTable('tasks').set({ status: 'open', doneAt: null, doneBy: null }).where('doneAt', '>', now),
+    ]);
     const phone = await demo.openPhone('worker', { settings: { locationPermission: 'denied' } });
     await getControl(phone, 'Zapísať príchod').waitFor();
     await captureScreen(phone, 'home--worker');

@@ -45,10 +45,12 @@ export const profileScenes: Record<string, Scene> = {
 
   async 'profile-deletion-page'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
-    // The page takes its theme from the browser and its language from the URL.
+    const fontScale = await phone.evaluate(() => window.fakeServices?.getSettings().fontScale ?? 1);
+    // The page takes its theme and font size from the browser and its language from the URL.
     phone.updateSettings = async ({ colorScheme, language }) => {
       await phone.emulateMedia({ colorScheme });
       if (language) await phone.goto(`${demo.apiUrl}/account-deletion?language=${language}`);
+      await phone.addStyleTag({ content: `html { font-size: ${fontScale * 100}% }` });
     };
     await phone.updateSettings({ language: 'sk' });
     await captureScreen(phone, 'profile-deletion--web');

@@ -45,6 +45,7 @@ export interface FakeServices extends DeviceServices {
   lifecycle: FakeAppLifecycle;
   errorReporter: FakeErrorReporter;
   updateSettings: (changes: Partial<FakeSettings>) => void;
+  getSettings: () => FakeSettings;
 }
 
 export function createFakeServices(environment: FakeEnvironment): FakeServices {
@@ -76,6 +77,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     lifecycle: new FakeAppLifecycle(settings),
     appearance: new FakeAppearance(settings),
     errorReporter: new FakeErrorReporter(),
+    getSettings: () => settings.getState(),
     updateSettings: (changes) => settings.setState(changes),
   };
 }

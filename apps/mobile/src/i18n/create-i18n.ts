@@ -14,11 +14,11 @@ declare module 'i18next' {
   }
 }
 
-/** Slovak typography does not end a line with a one-letter word. */
+/** Slovak typography does not end a line with a one-letter word. In Barlow, the caron of ď fills one space. */
 const slovakSpacing: PostProcessorModule = {
   type: 'postProcessor',
   name: 'slovakSpacing',
-  process: (text) => text.replace(/(?<=(?:^|\s)[aikosuvz]) /gi, '\u00a0'),
+  process: (text) => text.replace(/(?<=(?:^|\s)[aikosuvz]) /gi, '\u00a0').replaceAll('ď ', 'ď\u00a0 '),
 };
 
 export function createI18n(language: Language): i18n {

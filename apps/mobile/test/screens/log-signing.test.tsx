@@ -15,7 +15,9 @@ describe('signing', () => {
 
     await pressButton('Sign');
 
-    expect(screen.getByText(/^Friday,? 8 January · Bytový dom Lipová$/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Sign the day' }).parent).toHaveTextContent(
+      /Friday,? 8 JanuaryBytový dom Lipová$/,
+    );
   });
 
   test('needs a signature', async () => {

@@ -56,7 +56,7 @@ describe('the map', () => {
   });
 
   test.each([
-    { settings: { locationPermission: 'denied' }, expected: 'Finding you needs location access' },
+    { settings: { locationPermission: 'denied' }, expected: 'Allow location to find yourself on the map' },
     { settings: { position: 'services_off' }, expected: 'Could not find your location. Move the map instead.' },
   ] as const)('answers "Use my location" with "$expected"', async ({ settings, expected }) => {
     await openNewProject({ settings });

@@ -21,7 +21,7 @@ interface ShiftPanelProps {
   checkInFlow: CheckInFlow;
 }
 
-function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps): ReactElement {
+function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps): ReactElement | null {
   const isManager = useHasRole('manager');
   const isLargeText = useIsLargeText();
   const { currentProject, activeProjects } = workStatus;
@@ -52,7 +52,7 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
       </Panel>
     );
   }
-  if (!project) return <NoProjectPanel />;
+  if (!project) return isManager ? <NoProjectPanel /> : null;
 
   return (
     <Panel>

@@ -10,6 +10,7 @@ import { FirstDownloadState } from './FirstDownloadState';
 import { FirstSteps } from './FirstSteps';
 import { HomeSkeleton } from './HomeSkeleton';
 import { WorkerEmptyState } from './WorkerEmptyState';
+import { WorkerNoProjectState } from './WorkerNoProjectState';
 
 /** The sections load while hidden and appear together, so that a late one moves no row under a finger. */
 export function HomeSections({ currentProjectId }: { currentProjectId: string | undefined }): ReactElement {
@@ -26,7 +27,7 @@ export function HomeSections({ currentProjectId }: { currentProjectId: string | 
           {isManager && <OnSiteSection />}
           <TodayTasksSection />
           <NewMessagesSection />
-          {!isManager && currentProjectId !== undefined && <WorkerEmptyState />}
+          {!isManager && (currentProjectId === undefined ? <WorkerNoProjectState /> : <WorkerEmptyState />)}
         </FirstDownloadState>
       </Column>
     </>

@@ -1,11 +1,8 @@
-import { hasRole } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../data/runtime-context';
-import { useHasRole } from '../../features/members/current-member';
-import { useMembers } from '../../features/members/member-queries';
 import { useProjects } from '../../features/projects/project-queries';
 import { StateIllustration } from '../../ui/illustrations/StateIllustration';
 import { Button } from '../../ui/input/Button';
@@ -15,14 +12,12 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsCompactHeight } from '../../ui/theme/theme-context';
 
-/** Invites a manager to create a project, and tells a worker whom to ask. */
+/** Invites a manager to create a project. */
 export function NoProjectPanel(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompactHeight = useIsCompactHeight();
-  const isManager = useHasRole('manager');
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
-  const managers = useMembers().data?.filter((member) => member.active && hasRole(member, 'manager')) ?? [];
   const { data: projects } = useProjects();
   if (!hasSynced || !projects) return null;
 
@@ -35,18 +30,14 @@ export function NoProjectPanel(): ReactElement | null {
           {t(isFirstProject ? 'projects.emptyTitle' : 'home.noActiveProject')}
         </Text>
         <Text variant="detail" color="onPanelSecondary" align="center">
-          {isManager
-            ? t(isFirstProject ? 'home.noProjectHint' : 'home.noActiveProjectHint')
-            : t('home.askForProject', { names: managers.map((member) => member.displayName).join(', ') })}
+          {t(isFirstProject ? 'home.noProjectHint' : 'home.noActiveProjectHint')}
         </Text>
       </Column>
-      {isManager && (
-        <Button
-          label={t(isFirstProject ? 'projects.createFirst' : 'projects.new')}
-          icon={Plus}
-          onPress={() => navigation.navigate('NewProject')}
-        />
-      )}
+      <Button
+        label={t(isFirstProject ? 'projects.createFirst' : 'projects.new')}
+        icon={Plus}
+        onPress={() => navigation.navigate('NewProject')}
+      />
     </Panel>
   );
 }

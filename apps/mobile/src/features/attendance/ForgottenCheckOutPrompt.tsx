@@ -7,8 +7,6 @@ import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout/Box';
 import { ListRow } from '../../ui/layout/ListRow';
 import { shortenName } from '../../ui/shorten-name';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../ui/theme/theme-context';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 /** A row that stays until the member states when they left. */
@@ -30,15 +28,13 @@ export function ForgottenCheckOutPrompt({
   return (
     <>
       <Column fill="dangerMuted" radius="button" style={{ overflow: 'hidden' }}>
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-          <ListRow
-            title={t('attendance.forgotten.prompt')}
-            titleColor="danger"
-            subtitle={`${shortenName(shift.projectName)}, ${startText}`}
-            leading={<Icon icon={ClockAlert} color="danger" />}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </MaxFontScaleContext>
+        <ListRow
+          title={t('attendance.forgotten.prompt')}
+          titleColor="danger"
+          subtitle={`${shortenName(shift.projectName)}, ${startText}`}
+          leading={<Icon icon={ClockAlert} color="danger" />}
+          onPress={() => setIsSheetOpen(true)}
+        />
       </Column>
       {isSheetOpen && <ForgottenCheckOutSheet shift={shift} onClose={() => setIsSheetOpen(false)} />}
     </>

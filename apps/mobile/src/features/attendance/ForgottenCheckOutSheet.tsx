@@ -71,7 +71,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
         },
         { label: t('common.notNow'), variant: 'neutral', onPress: onClose },
       ]}
-      hasInput
+      hasUrgentContent
       onClose={onClose}
     >
       <TimeField

@@ -21,7 +21,7 @@ export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose 
       icon={MapPinned}
       tone="info"
       title={t('attendance.otherSiteTitle')}
-      text={t('attendance.otherSiteText', { other: otherProject.name, chosen: chosenProject.name })}
+      text={t('attendance.otherSiteText', { other: otherProject.name })}
       buttons={[
         { label: shortenName(otherProject.name), onPress: () => onSelect(otherProject) },
         {

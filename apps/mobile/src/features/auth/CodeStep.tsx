@@ -64,7 +64,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
 
   return (
     <FormBody actions={actions}>
-      <ScreenIntro title={t('auth.codeTitle')}>{isLargeText ? undefined : explanation} </ScreenIntro>
+      <ScreenIntro title={t('auth.codeTitle')}>{isLargeText ? undefined : explanation}</ScreenIntro>
       <CodeInput
         label={t('auth.code')}
         length={VERIFICATION_CODE_LENGTH}

@@ -8,6 +8,7 @@ import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import type { ScreenProps } from '../../navigation/routes';
 import { BottomInset } from '../../ui/layout/BottomInset';
+import { Row } from '../../ui/layout/Box';
 import { IconRow } from '../../ui/layout/IconRow';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
@@ -39,8 +40,12 @@ export function CompanySettingsScreen({ navigation }: ScreenProps<'CompanySettin
             leading={<CompanyLogo size={48} />}
             onPress={() => navigation.navigate('EditCompany')}
           />
+          {company.isPending && (
+            <Row paddingX="gutter" paddingY="sm">
+              <PendingLabel />
+            </Row>
+          )}
         </ListGroup>
-        {company.isPending && <PendingLabel />}
         {company.inviteCode !== undefined && (
           <InviteCard
             label={t('company.inviteCode')}

@@ -54,6 +54,7 @@ export function InviteCard({ label, hint, inviteCode, renewCode }: InviteCardPro
             { label: t('company.renewal.submit'), isBusy: confirmRenewal.isPending, onPress: confirmRenewal.mutate },
             { label: t('common.keep'), variant: 'neutral', onPress: closeRenewal },
           ]}
+          hasUrgentContent
           onClose={closeRenewal}
         >
           <ConnectionNotice />

@@ -12,6 +12,7 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 /** A suggestion from the stock also brings its unit. */
 export interface MaterialChoice {
@@ -33,6 +34,7 @@ const formSchema = Joi.object<{ name: string }, true>({ name: materialFieldSchem
 export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: MaterialNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const form = useSchemaForm(formSchema, { name: initialName });
   const typedName = useWatch({ control: form.control, name: 'name' });
   const query = typedName === initialName ? '' : typedName;
@@ -65,7 +67,7 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
       </Column>
       {suggestions.length > 0 && (
         <Column paddingX="gutter">
-          <SectionHeader title={t('materials.onSite')} detail={t('materials.remaining')} />
+          <SectionHeader title={t('materials.onSite')} detail={isLargeText ? undefined : t('materials.remaining')} />
         </Column>
       )}
       <ListGroup>
@@ -74,6 +76,7 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
             key={key}
             title={name}
             value={formatQuantity(remainingQty, unit, language)}
+            valueColor={remainingQty < 0 ? 'danger' : undefined}
             onPress={() => selectChoice({ name, unit })}
           />
         ))}

@@ -16,15 +16,19 @@ export interface FailureDetailsProps {
   errorCode: ErrorCode | null;
   /** Replaces the general text of `errorCode`. */
   errorText?: string;
+  /** The next step, shown under the error. */
+  hint?: string;
   onRetry: () => Promise<void>;
   onDiscard: () => Promise<void>;
 }
 
-export function FailureDetails({ errorCode, errorText, onRetry, onDiscard }: FailureDetailsProps): ReactElement {
+export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard }: FailureDetailsProps): ReactElement {
   const { t } = useTranslation();
   // The Sync screen also opens after access has ended, without a current member.
   const currentMember = use(CurrentMemberContext);
   const canReopenProject = currentMember !== null && hasRole(currentMember.member, 'manager');
+  const reopenHint = t(canReopenProject ? 'sync.reopenHint' : 'sync.askToReopenHint');
+  const hintText = errorCode === 'project_closed' ? reopenHint : hint;
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
@@ -32,9 +36,9 @@ export function FailureDetails({ errorCode, errorText, onRetry, onDiscard }: Fai
   return (
     <>
       <Notice tone="danger" icon={CircleAlert} text={errorText ?? t(`errors.${errorCode ?? 'unexpected'}`)} />
-      {errorCode === 'project_closed' && (
+      {hintText !== undefined && (
         <Text variant="detail" color="textSecondary">
-          {t(canReopenProject ? 'sync.reopenHint' : 'sync.askToReopenHint')}
+          {hintText}
         </Text>
       )}
       <ControlRow weights={[2, 3]}>

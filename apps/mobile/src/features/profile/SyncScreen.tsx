@@ -24,23 +24,27 @@ import { OutboxItem } from './OutboxItem';
 import { UploadItem } from './UploadItem';
 import { useSyncSummary } from './use-sync-summary';
 
-function SyncOverview(): ReactElement {
+function LastSyncText(): ReactElement {
   const { t } = useTranslation();
-  const isCompactHeight = useIsCompactHeight();
-  const isLargeText = useIsLargeText();
-  const { icon, tone, text } = useSyncSummary();
-  const status = useSyncState((state) => state.status);
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
-  const lastSyncText = (
+  return (
     <Text color="textSecondary" align="center">
       {lastSyncedAt === null ? t('sync.automaticHint') : t('sync.lastSyncedAt', { time: formatTime(lastSyncedAt) })}
     </Text>
   );
+}
+
+/** At a large font size it omits `LastSyncText`, which would push the items out of view. */
+function SyncOverview({ hasIcon }: { hasIcon: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const { icon, tone, text } = useSyncSummary();
+  const status = useSyncState((state) => state.status);
 
   return (
     <>
       <Column align="center" gap="sm" paddingY="gutter">
-        {!isCompactHeight && (
+        {hasIcon && (
           <Column paddingY="sm">
             <IconTile icon={icon} tone={tone} size={72} />
           </Column>
@@ -48,19 +52,20 @@ function SyncOverview(): ReactElement {
         <Text variant="title" role="heading" align="center">
           {text}
         </Text>
-        {!isLargeText && lastSyncText}
+        {!isLargeText && <LastSyncText />}
       </Column>
       {status === 'storageFull' && <Notice tone="danger" icon={CircleAlert} text={t('sync.storageFullBanner')} />}
       {(status === 'offline' || status === 'error') && (
         <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
       )}
-      {isLargeText && <Column paddingY="sm">{lastSyncText}</Column>}
     </>
   );
 }
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
+  const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const itemsQuery = useUnsentItems();
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
@@ -76,7 +81,8 @@ export function SyncScreen(): ReactElement {
           items.length === 0 ? (
             <ScrollContent>
               <Column gap="sm" justify="center" style={{ flexGrow: 1 }}>
-                <SyncOverview />
+                <SyncOverview hasIcon={!isLargeText} />
+                {isLargeText && <LastSyncText />}
               </Column>
             </ScrollContent>
           ) : (
@@ -88,7 +94,9 @@ export function SyncScreen(): ReactElement {
               keyExtractor={(item) => item.key}
               getItemType={(item) => item.type}
               contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
-              ListHeaderComponent={<SyncOverview />}
+              ListHeaderComponent={<SyncOverview hasIcon={!isCompactHeight} />}
+              ListFooterComponent={isLargeText ? LastSyncText : null}
+              ListFooterComponentStyle={{ paddingVertical: SPACING.gutter }}
             />
           )
         }

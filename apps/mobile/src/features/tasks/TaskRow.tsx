@@ -19,8 +19,9 @@ import { TASK_MARK_SIZE, TaskCheckbox } from './TaskCheckbox';
 
 interface TaskRowProps {
   task: Local<Task>;
-  /** The pending or the overdue label replaces it. */
+  /** The pending or the overdue label replaces it, except with `isSubtitleKept`. */
   subtitle: string | null;
+  isSubtitleKept?: boolean;
   subtitleColor?: 'info';
   isReadOnly?: boolean;
   isStruckThrough?: boolean;
@@ -42,7 +43,16 @@ function useUrgentStatus(task: Local<Task>): Status | undefined {
 
 export function TaskRow(props: TaskRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const { task, subtitle, subtitleColor, isReadOnly = false, isStruckThrough = false, trailing, action } = props;
+  const {
+    task,
+    subtitle,
+    subtitleColor,
+    isSubtitleKept = false,
+    isReadOnly = false,
+    isStruckThrough = false,
+    trailing,
+    action,
+  } = props;
   const navigation = useNavigation();
   const urgentStatus = useUrgentStatus(task);
 
@@ -68,7 +78,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
               {urgentStatus && (
                 <StatusLabel color={urgentStatus.tone} icon={urgentStatus.icon} text={urgentStatus.text} />
               )}
-              {!urgentStatus && subtitle !== null && (
+              {(!urgentStatus || isSubtitleKept) && subtitle !== null && (
                 <Text
                   variant="detail"
                   color={subtitleColor ?? 'textSecondary'}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FailureDetails, type FailureDetailsProps } from '../profile/FailureDetails';
 import { useTool } from './tool-queries';
 import { useStatusText } from './use-status-text';
@@ -8,7 +9,8 @@ export function ToolConflictDetails({
   toolId,
   ...failureProps
 }: FailureDetailsProps & { toolId: string }): ReactElement {
+  const { t } = useTranslation();
   const { data: tool } = useTool(toolId);
   const statusText = useStatusText(tool);
-  return <FailureDetails {...failureProps} errorText={tool ? statusText : undefined} />;
+  return <FailureDetails {...failureProps} errorText={tool ? statusText : undefined} hint={t('tools.conflictHint')} />;
 }

@@ -54,7 +54,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   const [sheetName, setSheetName] = useState<ToolSheetName | null>(null);
 
   function renderTool(tool: Local<Tool> | null): ReactElement {
-    if (!tool) return <MissingItemView title={t('tools.missingTitle')} hint={t('errors.not_found')} />;
+    if (!tool) return <MissingItemView title={t('tools.missingTitle')} hint={t('tools.missingHint')} />;
 
     return (
       <>

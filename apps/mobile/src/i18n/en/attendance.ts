@@ -65,7 +65,7 @@ export const attendance = {
   },
   emptyDay: 'No attendance yet',
   emptyPastDay: 'No attendance',
-  emptyDayHint: 'Nobody has checked in on this day.',
+  emptyDayHint: 'There is no check-in on this day.',
   emptyMonth: 'No shifts',
   emptyMonthHint: 'No check-ins this month.',
   noEntry: 'Nothing is recorded on this day.',
@@ -82,7 +82,7 @@ export const attendance = {
   shiftUntil: 'shift until {{time}}',
   otherSite: 'Other site',
   otherSiteTitle: 'You are on another site',
-  otherSiteText: 'You seem to be at {{other}}, not {{chosen}}. Where should we check you in?',
+  otherSiteText: 'You seem to be at {{other}}. Where should we check you in?',
   keepChosenSite: 'Keep {{name}}',
   switchSite: 'Switch site',
   switchSiteText:

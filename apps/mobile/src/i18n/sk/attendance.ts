@@ -84,7 +84,7 @@ export const attendance = {
   shiftUntil: 'zmena do {{time}}',
   otherSite: 'Iná stavba',
   otherSiteTitle: 'Ste na inej stavbe',
-  otherSiteText: 'Podľa polohy ste na stavbe {{other}}, nie na stavbe {{chosen}}. Kam máme zapísať príchod?',
+  otherSiteText: 'Podľa polohy ste na stavbe {{other}}. Kam máme zapísať príchod?',
   keepChosenSite: 'Ponechať {{name}}',
   switchSite: 'Prejsť na inú stavbu',
   switchSiteText:

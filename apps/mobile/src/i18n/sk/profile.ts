@@ -49,8 +49,8 @@ export const profile = {
   deletion: {
     title: 'Vymazať účet',
     intro: 'Účet {{email}} sa už nebude dať obnoviť.',
-    retainedTitle: 'Vaše meno zostane',
-    retained: 'Zamestnávateľovi zostane v dochádzke, denníku, úlohách, správach a pri fotkách.',
+    retainedTitle: 'Čo zostane',
+    retained: 'Vaše meno v záznamoch zamestnávateľa: v dochádzke, denníku, úlohách, správach a pri fotkách.',
     erasedTitle: 'Natrvalo vymažeme',
     erased: 'E-mail, heslo, všetky prihlásenia a súradnice, ktoré zaznamenal váš telefón.',
     unsent_one: 'Prídete o {{count}}\u00a0neodoslanú položku.',

@@ -44,6 +44,7 @@ export const projects = {
   noAddressMatch: 'Takú adresu sme nenašli. Skúste najbližšiu obec a posuňte mapu.',
   district: 'okres {{district}}',
   moveMap: 'Posuňte mapu',
+  mapUnavailableWithPin: 'Mapa sa nenačítala, značka platí',
   mapUnavailable: 'Mapa sa nenačítala. Použite svoju polohu.',
   useMyLocation: 'Použiť moju polohu',
   locationPermissionTitle: 'Povoľte polohu a nájdeme vás na mape',
@@ -62,7 +63,7 @@ export const projects = {
   close: 'Uzavrieť zákazku',
   closeTitle: 'Uzavrieť zákazku?',
   closeText:
-    'Zostane iba na čítanie a export. Kto je ešte na stavbe, odchod si zapíše. Kedykoľvek ju môžete znova otvoriť.',
+    'Zostane iba na čítanie a export. Kto je ešte na stavbe, môže si zapísať odchod. Kedykoľvek ju môžete znova otvoriť.',
   closedBanner: 'Uzavretá {{day}} · iba na čítanie',
   reopen: 'Znova otvoriť zákazku',
   delete: 'Vymazať zákazku',

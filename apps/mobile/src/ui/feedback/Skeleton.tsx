@@ -57,8 +57,9 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
 export function ListSkeleton({ leadingSize = 44 }: { leadingSize?: number }): ReactElement {
   return (
     <Skeleton>
-      {TITLE_WIDTHS.map((titleWidth) => (
+      {TITLE_WIDTHS.map((titleWidth, index) => (
         <Column key={titleWidth} fill="surface">
+          {index > 0 && <Separator />}
           <Row gap="md" padding="gutter">
             {leadingSize > 0 && <SkeletonBlock width={leadingSize} height={leadingSize} />}
             <Column isFlexible gap="sm">
@@ -66,7 +67,6 @@ export function ListSkeleton({ leadingSize = 44 }: { leadingSize?: number }): Re
               <SkeletonBlock width="45%" height={12} />
             </Column>
           </Row>
-          <Separator />
         </Column>
       ))}
     </Skeleton>

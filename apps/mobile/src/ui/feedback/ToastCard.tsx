@@ -42,7 +42,7 @@ export function ToastCard({ toast, bottom }: { toast: Toast; bottom: DimensionVa
           paddingY="md"
           style={[styles.card, { borderColor: colors.border }]}
         >
-          {!isLargeText && <Icon {...ICONS_BY_TONE[toast.tone]} />}
+          {(!isLargeText || toast.tone === 'danger') && <Icon {...ICONS_BY_TONE[toast.tone]} />}
           <Text variant="label" weight="medium" color="onPanel" isFlexible>
             {toast.text}
           </Text>

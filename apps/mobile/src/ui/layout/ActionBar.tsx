@@ -11,13 +11,19 @@ interface ActionBarProps {
   children: ReactNode;
   /** `surface` adds a separator, for screens whose list runs under the bar. */
   fill?: 'background' | 'surface';
+  /** Adds a separator too. */
+  isContentOverflowing?: boolean;
 }
 
 /** The screen's main actions, docked in the thumb zone. */
-export function ActionBar({ children, fill = 'background' }: ActionBarProps): ReactElement {
+export function ActionBar({
+  children,
+  fill = 'background',
+  isContentOverflowing = false,
+}: ActionBarProps): ReactElement {
   const bottomPadding = useBottomPadding();
   // In a compact window most content overflows, and the buttons would read as a part of it.
-  const hasSeparator = useIsCompactHeight() || fill === 'surface';
+  const hasSeparator = useIsCompactHeight() || fill === 'surface' || isContentOverflowing;
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (

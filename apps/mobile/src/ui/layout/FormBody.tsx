@@ -21,6 +21,8 @@ export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYL
   const bottomPadding = useBottomPadding();
   const { fontScale } = useWindowDimensions();
   const [actionBarHeight, setActionBarHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
 
   return (
     <>
@@ -28,6 +30,8 @@ export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYL
         bottomOffset={actionBarHeight + CARET_CLEARANCE * fontScale}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -35,7 +39,7 @@ export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYL
         offset={{ opened: bottomPadding - SPACING.md }}
         onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
       >
-        <ActionBar>{actions}</ActionBar>
+        <ActionBar isContentOverflowing={contentHeight > viewportHeight + SPACING.lg}>{actions}</ActionBar>
       </KeyboardStickyView>
     </>
   );

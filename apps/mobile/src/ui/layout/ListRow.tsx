@@ -17,6 +17,7 @@ interface ListRowProps {
   isSubtitlePreview?: boolean;
   /** Secondary text at the trailing edge, or under the title at a large font size. */
   value?: string;
+  valueColor?: ColorName;
   /** Makes `value` the row's main content and `title` its label. */
   isValueEmphasized?: boolean;
   /** A large font size leaves it out. */
@@ -44,6 +45,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     subtitle,
     subtitleColor,
     value,
+    valueColor,
     isValueEmphasized,
     leading,
     trailing,
@@ -56,6 +58,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const valueText = value !== undefined && (
     <Text
       {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)}
+      {...(valueColor && { color: valueColor })}
       align={isLargeText ? undefined : 'right'}
       style={!isValueEmphasized && !isLargeText && TRAILING_STYLE}
     >

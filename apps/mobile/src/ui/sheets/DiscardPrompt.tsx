@@ -6,7 +6,7 @@ import { IconTile } from '../feedback/IconTile';
 import { useAnnouncement } from '../feedback/use-announcement';
 import { Button } from '../input/Button';
 import { ScreenIntro } from '../layout/ScreenIntro';
-import { useIsLargeText } from '../theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 
 export interface DiscardHandlers {
   onDiscard: () => void;
@@ -17,6 +17,7 @@ export interface DiscardHandlers {
 export function DiscardQuestion(): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const iconSize = useIsCompactHeight() ? 48 : 72;
   useAnnouncement(t('common.discardChangesTitle'));
   useEffect(() => {
     Keyboard.dismiss();
@@ -24,7 +25,7 @@ export function DiscardQuestion(): ReactElement {
 
   return (
     <>
-      {!isLargeText && <IconTile icon={Trash} tone="danger" size={48} />}
+      {!isLargeText && <IconTile icon={Trash} tone="danger" size={iconSize} />}
       <ScreenIntro title={t('common.discardChangesTitle')}>{t('common.discardChangesText')}</ScreenIntro>
     </>
   );

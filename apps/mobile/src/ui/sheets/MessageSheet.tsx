@@ -19,14 +19,14 @@ interface MessageSheetProps {
   onClose: () => void;
   children?: ReactNode;
   /** At a large font size, puts `children` above `text`, which would push them out of view. */
-  hasInput?: boolean;
+  hasUrgentContent?: boolean;
 }
 
 /** Explains one event, and offers what to do about it. */
 export function MessageSheet(props: MessageSheetProps): ReactElement {
-  const { icon, tone, title, text, buttons, footer, onClose, children, hasInput = false } = props;
+  const { icon, tone, title, text, buttons, footer, onClose, children, hasUrgentContent = false } = props;
   const isLargeText = useIsLargeText();
-  const isTextLast = hasInput && isLargeText;
+  const isTextLast = hasUrgentContent && isLargeText;
   const iconSize = useIsCompactHeight() ? 48 : 72;
   return (
     <BottomSheet

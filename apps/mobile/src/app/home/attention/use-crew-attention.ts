@@ -27,7 +27,7 @@ export function useCrewAttention(): AttentionItem[] {
         icon: LogOut,
         tone: 'warning',
         title: t('home.attention.crewNotCheckedOut'),
-        subtitle: `${shortenName(name)} · ${t('members.count', { count: memberCount })}`,
+        subtitle: `${shortenName(name)}\u00a0· ${t('members.count', { count: memberCount })}`,
         onPress: () => navigation.navigate('Crew', { direction: 'out', projectId }),
       },
     ];

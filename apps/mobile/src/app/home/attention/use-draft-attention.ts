@@ -32,7 +32,9 @@ export function useDraftAttention(): AttentionItem[] {
       key: draft.id,
       kind: 'draft',
       title: t(titleKey),
-      subtitle: [projectName && shortenName(projectName), formatInstant(draft.createdAt)].filter(Boolean).join(' · '),
+      subtitle: [projectName && shortenName(projectName), formatInstant(draft.createdAt)]
+        .filter(Boolean)
+        .join('\u00a0· '),
       onPress: () => navigation.navigate('LogDraft', { draftId: draft.id }),
     };
   });

@@ -36,7 +36,7 @@ export function useMissingLogAttention(): AttentionItem[] {
         icon: CalendarX,
         tone: 'warning',
         title: t('log.missingDays', { count: days.length }),
-        subtitle: `${shortenName(name)} · ${formatRelativeDay(day)}`,
+        subtitle: `${shortenName(name)}\u00a0· ${formatRelativeDay(day)}`,
         onPress: () => navigation.navigate('Project', { projectId, screen: 'Log', params: { day } }),
       },
     ];

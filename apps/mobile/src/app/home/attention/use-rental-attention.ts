@@ -26,7 +26,7 @@ export function useRentalAttention(): AttentionItem[] {
       icon: CalendarClock,
       tone: label.tone,
       title: label.text,
-      subtitle: `${shortenName(tool.name)} · ${holder?.displayName ?? t(`tools.statuses.${tool.status}`)}`,
+      subtitle: `${shortenName(tool.name)}\u00a0· ${holder?.displayName ?? t(`tools.statuses.${tool.status}`)}`,
       onPress: () => navigation.navigate('Tool', { toolId: tool.id }),
     };
   });

@@ -62,7 +62,7 @@ export function useShiftAttention(): AttentionItem[] {
       icon: ICON_BY_SHIFT_LABEL[label],
       tone: SEVERITY_BY_SHIFT_LABEL[label],
       title: formatTitle(shift, label),
-      subtitle: [memberName, formatRelativeDay(shift.day), formatDetail(shift, label)].join(' · '),
+      subtitle: [memberName, formatRelativeDay(shift.day), formatDetail(shift, label)].join('\u00a0· '),
       onPress: () =>
         navigation.navigate('Tabs', { screen: 'Attendance', params: { day: shift.day, shiftId: shift.id } }),
     };

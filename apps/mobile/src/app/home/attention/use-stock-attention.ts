@@ -16,7 +16,7 @@ export function useStockAttention(): AttentionItem[] {
     icon: PackageMinus,
     tone: 'warning',
     title: t('materials.negativeStock'),
-    subtitle: `${materialCount === 1 ? shortenName(name) : t('materials.count', { count: materialCount })} · ${project.name}`,
+    subtitle: `${materialCount === 1 ? shortenName(name) : t('materials.count', { count: materialCount })}\u00a0· ${project.name}`,
     onPress: () => navigation.navigate('Project', { projectId: project.id, screen: 'Materials' }),
   }));
 }

@@ -42,7 +42,7 @@ export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: 
           isBusy: saveDeletion.isPending,
           onPress: saveDeletion.mutate,
         },
-        { label: t('common.keep'), variant: 'solid', onPress: onClose },
+        { label: t('common.close'), variant: 'solid', onPress: onClose },
       ]}
       onClose={onClose}
     />

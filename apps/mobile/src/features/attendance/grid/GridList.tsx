@@ -11,7 +11,7 @@ import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { SPACING } from '../../../ui/theme/metrics';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
 import { AbsenceRow } from './AbsenceRow';
 import type { DayGrid, GridEntry } from './day-grid';
 import { GridHeader } from './GridColumns';
@@ -47,47 +47,52 @@ export function GridList(props: GridListProps): ReactElement {
   const { grid, now, isPastDay, pager, footer, onShiftPress, onAbsencePress } = props;
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
+  const isHeaderScrolling = useIsCompactHeight();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const entries: GridEntry<Shift | Absence>[] = [...grid.shifts, ...grid.absences];
+  const header = (
+    <>
+      <Column paddingX="gutter" style={{ paddingBottom: SPACING.md }}>
+        {pager}
+        {entries.length > 0 && <GridTotals grid={grid} />}
+      </Column>
+      {entries.length > 0 && <GridHeader />}
+    </>
+  );
 
   return (
-    <FlashList
-      {...refresh}
-      data={entries}
-      renderItem={({ item }) => (
-        <>
-          {'kind' in item ? (
-            <AbsenceRow absence={item} onPress={() => onAbsencePress(item)} />
-          ) : (
-            <ShiftRow shift={item} now={now} onPress={() => onShiftPress(item.id)} />
-          )}
-          {/* `ItemSeparatorComponent` loses a separator when the rows are re-sorted. */}
-          <Separator />
-        </>
-      )}
-      keyExtractor={(entry) => entry.id}
-      getItemType={(entry) => ('kind' in entry ? 'absence' : 'shift')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <>
-          <Column paddingX="gutter" style={{ paddingBottom: SPACING.md }}>
-            {pager}
-            {entries.length > 0 && <GridTotals grid={grid} />}
-          </Column>
-          {entries.length > 0 && <GridHeader />}
-        </>
-      }
-      ListEmptyComponent={
-        <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
-          <StateMessage
-            illustration="empty"
-            isCompact
-            title={t(isPastDay ? 'attendance.emptyPastDay' : 'attendance.emptyDay')}
-            hint={t('attendance.emptyDayHint')}
-          />
-        </InitialSyncGate>
-      }
-      ListFooterComponent={hasSynced ? footer : null}
-    />
+    <>
+      {!isHeaderScrolling && header}
+      <FlashList
+        {...refresh}
+        data={entries}
+        renderItem={({ item }) => (
+          <>
+            {'kind' in item ? (
+              <AbsenceRow absence={item} onPress={() => onAbsencePress(item)} />
+            ) : (
+              <ShiftRow shift={item} now={now} onPress={() => onShiftPress(item.id)} />
+            )}
+            {/* `ItemSeparatorComponent` loses a separator when the rows are re-sorted. */}
+            <Separator />
+          </>
+        )}
+        keyExtractor={(entry) => entry.id}
+        getItemType={(entry) => ('kind' in entry ? 'absence' : 'shift')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={isHeaderScrolling ? header : null}
+        ListEmptyComponent={
+          <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
+            <StateMessage
+              illustration="empty"
+              isCompact
+              title={t(isPastDay ? 'attendance.emptyPastDay' : 'attendance.emptyDay')}
+              hint={t('attendance.emptyDayHint')}
+            />
+          </InitialSyncGate>
+        }
+        ListFooterComponent={hasSynced ? footer : null}
+      />
+    </>
   );
 }

@@ -28,9 +28,11 @@ import { DayCard } from './DayCard';
 import { type CalendarDay, type MemberMonth, useMemberMonth } from './member-month';
 import { MonthCalendar } from './MonthCalendar';
 
-function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): ReactElement {
+function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const unresolvedCount = month.shifts.filter((shift) => isResolutionNeeded(shift, now)).length;
+  if (isLargeText && month.shifts.length === 0) return null;
 
   return (
     <Column gap="sm" paddingY="xs">

@@ -45,7 +45,7 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const isSigned = signatures.length > 0;
   const canSign = !isSigned && project.status === 'active' && omitDeletedEntries(entries).length > 0;
   const availableWidth = width - GUTTERS_AND_CHEVRON_WIDTH - (isSigned || canSign ? SIGNING_CONTROL_WIDTH : 0);
-  const fitsAsTitle = dayText.length * TITLE_CHARACTER_WIDTH <= availableWidth;
+  const fitsAsTitle = !isLargeText && dayText.length * TITLE_CHARACTER_WIDTH <= availableWidth;
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { capitalizeText, MAX_ITEM_NAME_LENGTH, normalizeText } from '@logbook/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Tractor from 'lucide-react-native/icons/tractor';
-import X from 'lucide-react-native/icons/x';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../ui/Icon';
@@ -50,7 +50,7 @@ export function MachinesSheet({ machines, onChange, onClose }: MachinesSheetProp
             leading={<Icon icon={Tractor} color="textSecondary" />}
             trailing={
               <IconButton
-                icon={X}
+                icon={Trash}
                 color="textSecondary"
                 label={t('common.removeItem', { name })}
                 onPress={() => onChange(machines.filter((machine) => machine !== name))}

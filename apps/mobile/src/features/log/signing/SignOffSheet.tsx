@@ -17,6 +17,7 @@ import { Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../../ui/theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import type { DayLog } from '../log-queries';
@@ -28,7 +29,7 @@ function SignOffNote({ icon, text, color }: { icon: IconComponent; text: string;
   return (
     <Row gap="md" paddingY="xs">
       {!isLargeText && <Icon icon={icon} size={22} color={color} />}
-      <Text variant="detail" color={color ?? 'textSecondary'} isFlexible>
+      <Text variant="detail" color={color ?? 'textSecondary'} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isFlexible>
         {text}
       </Text>
     </Row>
@@ -78,7 +79,8 @@ export function SignOffSheet({
   return (
     <BottomSheet
       title={t('signing.title')}
-      subtitle={`${dayText} · ${project.name}`}
+      subtitle={dayText}
+      caption={project.name}
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>

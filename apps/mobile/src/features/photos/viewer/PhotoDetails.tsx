@@ -22,7 +22,7 @@ import { useMember } from '../../members/member-queries';
 import { retryUpload } from '../photo-actions';
 import { useUploadStatus } from '../use-upload-status';
 
-const MAX_CAPTION_HEIGHT_FRACTION = 0.125;
+const MAX_CAPTION_HEIGHT_FRACTION = 0.117;
 
 function PositionLabel({ photo }: { photo: Photo }): ReactElement | null {
   const { t } = useTranslation();

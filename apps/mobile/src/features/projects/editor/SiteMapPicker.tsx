@@ -1,5 +1,5 @@
 import { type Coordinates, formatDistance, formatSiteAddress } from '@logbook/domain';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Move from 'lucide-react-native/icons/move';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,9 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
   const language = useLanguage();
   const { SiteMap } = usePlatform().views;
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const unavailableText = pin ? formatSiteAddress({ ...pin, address: '' }) : t('projects.mapUnavailable');
+  const unavailableText = pin
+    ? `${t('projects.mapUnavailableWithPin')}\n${formatSiteAddress({ ...pin, address: '' })}`
+    : t('projects.mapUnavailable');
 
   return (
     <Column fill="surface" radius="button" style={styles.card}>
@@ -47,7 +49,7 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
           <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
             <StatusLabel
               color="text"
-              icon={hasLoadFailed ? MapPinOff : Move}
+              icon={hasLoadFailed ? CloudOff : Move}
               text={hasLoadFailed ? unavailableText : t('projects.moveMap')}
             />
           </MaxFontScaleContext>

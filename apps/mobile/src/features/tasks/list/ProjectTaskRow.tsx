@@ -75,6 +75,7 @@ export function ProjectTaskRow({
     <TaskRow
       task={task}
       subtitle={formatSubtitle()}
+      isSubtitleKept={isLargeText}
       isReadOnly={!isProjectActive || !canChangeTaskStatus(member, task)}
       trailing={!isLargeText && decoration}
       action={hasStartButton && <StartButton task={task} />}

@@ -63,7 +63,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
         >
           {!isLargeText && <IconTile icon={getToolIcon(tool.name)} tone={tone} size={TOOL_TILE_SIZE} />}
           <Column isFlexible>
-            <Text variant="label" color={tone} numberOfLines={2}>
+            <Text variant="label" color={tone} numberOfLines={isLargeText ? 4 : 2}>
               {tool.name}
             </Text>
             {holder ? (
