@@ -71,7 +71,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zapísať neprítomnosť');
     await pressButton(phone, 'Milan Šimko, Zlé počasie');
     await captureScreen(phone, 'attendance--absence');
-    await pressButton(phone, 'Ponechať');
+    await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Doplniť zmenu');
     await pressButton(phone, 'Pracovník, ');
     await getControl(phone, 'Tomáš Ďurica', 'radio').click();

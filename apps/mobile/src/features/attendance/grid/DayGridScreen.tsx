@@ -1,16 +1,19 @@
-import type { Absence } from '@logbook/domain';
+import type { Absence, Day } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../../../data/SyncBanner';
 import { useDayParameter } from '../../../data/use-day-parameter';
 import { useCurrentMinute, useToday } from '../../../data/use-now';
 import type { BottomTabProps } from '../../../navigation/routes';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { Button } from '../../../ui/input/Button';
+import { DayPicker } from '../../../ui/input/SystemPicker';
 import { Column } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { Screen } from '../../../ui/layout/Screen';
 import { useIsSoleTrader } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
+import { ProjectFilterSheet } from '../../projects/ProjectFilterSheet';
 import { AbsenceSheet } from '../absences/AbsenceSheet';
 import { CrewActions } from '../crew/CrewActions';
 import { ShiftSheet } from '../editor/ShiftSheet';
@@ -23,6 +26,7 @@ import { useEntryActions } from './use-entry-actions';
 
 /** The day and the open shift are route parameters, so that Home can link to a shift. */
 export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'>): ReactElement {
+  const { t } = useTranslation();
   const now = useCurrentMinute();
   const today = useToday();
   const isSoleTrader = useIsSoleTrader();
@@ -30,6 +34,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const currentProject = useWorkStatus().data?.currentProject;
   const [projectId, setProjectId] = useState<string>();
   const [selectedAbsence, setSelectedAbsence] = useState<Absence>();
+  const [openPicker, setOpenPicker] = useState<'day' | 'project'>();
 
   const day = useDayParameter({ route, navigation });
   const entriesQuery = useDayEntries(day);
@@ -38,6 +43,8 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const targetProject = project ?? currentProject ?? projects[0];
   const entryActions = useEntryActions(day, targetProject?.id);
   const selectShift = (id?: string): void => navigation.setParams({ shiftId: id });
+  const selectDay = (newDay: Day): void => navigation.setParams({ day: newDay });
+  const closePicker = (): void => setOpenPicker(undefined);
 
   function openMemberMonth(uid: string): void {
     selectShift();
@@ -57,10 +64,10 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
             pager={
               <DayPager
                 day={day}
-                projects={projects}
                 project={project}
-                onDayChange={(newDay) => navigation.setParams({ day: newDay })}
-                onProjectChange={setProjectId}
+                onDayChange={selectDay}
+                onDayPress={() => setOpenPicker('day')}
+                onProjectPress={() => setOpenPicker('project')}
               />
             }
             footer={
@@ -79,6 +86,12 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
       </QueryView>
       {day === today && !isSoleTrader && targetProject?.status === 'active' && (
         <CrewActions projectId={targetProject.id} isProjectFixed={project !== undefined} />
+      )}
+      {openPicker === 'day' && (
+        <DayPicker title={t('attendance.day')} value={day} onSelect={selectDay} onClose={closePicker} />
+      )}
+      {openPicker === 'project' && (
+        <ProjectFilterSheet projects={projects} value={project?.id} onSelect={setProjectId} onClose={closePicker} />
       )}
       {selectedShift && (
         <ShiftSheet
