@@ -7,8 +7,8 @@ const LONG_PRESS_DURATION_MS = 1000;
 export const chatScenes: Record<string, Scene> = {
   async 'chat-manager'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
-    await phone.getByText('Nové správy').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'home--new-messages');
+    const firstChatRow = phone.getByText('Nové správy').locator('xpath=following::*[@role="button"][1]');
+    await captureScreen(phone, 'home--new-messages', firstChatRow);
     await openChat(phone, 'Skladová hala Zavar');
     await captureScreen(phone, 'chat--empty');
     await pressButton(phone, 'Späť');

@@ -33,6 +33,10 @@ export const homeScenes: Record<string, Scene> = {
     await phone.updateSettings({ locationPermission: 'granted', position: 'services_off' });
     await pressButton(phone, 'Zapísať príchod');
     await getControl(phone, 'Zapísať bez polohy').waitFor();
+    await captureScreen(phone, 'home--location-off');
+    await phone.updateSettings({ position: 'no_fix' });
+    await pressButton(phone, 'Skúsiť znova');
+    await waitForText(phone, 'Polohu sa nepodarilo zistiť');
     await captureScreen(phone, 'home--no-fix');
     await phone.updateSettings({ position: 'on_site' });
     await pressButton(phone, 'Skúsiť znova');

@@ -80,7 +80,8 @@ export const taskScenes: Record<string, Scene> = {
   async 'tasks-empty'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await openProject(phone, 'Rodinný dom Modranka');
-    await getControl(phone, 'Hotové', 'radio').click();
+    // `click` would first scroll the tab pager to reveal a segment that is off screen at a large font size.
+    await getControl(phone, 'Hotové', 'radio').dispatchEvent('click');
     await waitForText(phone, 'Zatiaľ nič hotové');
     await captureScreen(phone, 'tasks--empty');
   },

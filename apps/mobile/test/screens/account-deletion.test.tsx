@@ -11,7 +11,7 @@ describe('account deletion', () => {
   test('says first that the name stays', async () => {
     await openProfileItem('Delete account');
 
-    expect(screen.getByText('Your name stays')).toBeOnTheScreen();
+    expect(screen.getByText('What stays')).toBeOnTheScreen();
   });
 
   test('warns about unsent work', async () => {

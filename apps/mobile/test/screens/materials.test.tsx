@@ -27,6 +27,18 @@ describe('the stock', () => {
     expect(screen.getByText('No materials yet')).toBeOnTheScreen();
   });
 
+  test('marks only the item that has an unsent move', async () => {
+    const materialMove = [buildMaterialMove(), buildMaterialMove({ name: 'Poter' })];
+    await renderApp({ records: { materialMove }, settings: { isAirplaneMode: true } });
+    await openProject();
+    await openTab('Materials');
+
+    await recordConcreteUsage('3');
+
+    expect(screen.getByLabelText(/^Betón, Remaining/)).toHaveTextContent(/Waiting to send/);
+    expect(screen.getByLabelText(/^Poter, Remaining/)).not.toHaveTextContent(/Waiting to send/);
+  });
+
   test('lists a negative remainder first', async () => {
     await openMaterials([buildMaterialMove(), buildMaterialMove({ name: 'Poter', direction: 'used' })]);
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
 import { COMPANY_ID } from '../support/test-entities';
 import { buildTool } from '../support/test-tools';
 import { selectMenuItem } from './support/navigation-steps';
@@ -15,6 +16,15 @@ describe('the tool editor', () => {
     await pressButton('Save tool');
 
     expect(api.listInputs('createTool')).toMatchObject([{ name: 'Píla', serial: null, rentalEnd: '2027-01-15' }]);
+  });
+
+  test('replaces a pasted line break in the name with a space', async () => {
+    await openTool(buildTool());
+    await selectMenuItem('Edit tool');
+
+    await fillField('Tool name', 'Aku\r\nvŕtačka');
+
+    expect(screen.getByLabelText('Tool name').props.value).toBe('Aku vŕtačka');
   });
 
   test('sends only the changed field', async () => {

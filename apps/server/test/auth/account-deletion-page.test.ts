@@ -9,8 +9,8 @@ async function submitForm(server: TestServer, fields: Record<string, string>): P
 }
 
 test.for([
-  { query: '', expected: 'Vaše meno zostane v záznamoch zamestnávateľa' },
-  { query: '?language=de', expected: 'Vaše meno zostane v záznamoch zamestnávateľa' },
+  { query: '', expected: 'Vaše meno zostane v\u00a0záznamoch zamestnávateľa' },
+  { query: '?language=de', expected: 'Vaše meno zostane v\u00a0záznamoch zamestnávateľa' },
   { query: '?language=en', expected: 'Your name stays on your employer&#39;s records' },
 ])('says for "$query" that the name stays', async ({ query, expected }, { server }) => {
   const response = await fetch(`${server.url}/account-deletion${query}`);

@@ -6,6 +6,7 @@ import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { HomeSkeleton } from './HomeSkeleton';
 
 /** Adds a skeleton below `children` while the first sync runs, and an error above them after it was interrupted. */
@@ -14,11 +15,14 @@ export function FirstDownloadState({ children }: { children: ReactNode }): React
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const isDownloading = useSyncState((state) => state.status === 'connecting' || state.status === 'online');
   const retrySync = useAction(useRuntime().sync.requestSync);
+  const title = t('common.loadFailed');
+  // At a large font size, the hint would push the button out of view.
+  const texts = useIsLargeText() ? { text: title } : { title, text: t('sync.firstSyncHint') };
 
   return (
     <>
       {!hasSynced && !isDownloading && (
-        <Notice tone="danger" icon={CloudAlert} title={t('common.loadFailed')} text={t('sync.firstSyncHint')}>
+        <Notice tone="danger" icon={CloudAlert} {...texts}>
           <Button
             label={t('common.retry')}
             icon={RefreshCw}

@@ -10,6 +10,7 @@ import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
 import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
 import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
 import { ShiftProjectRow } from '../../features/attendance/ShiftProjectRow';
+import { SwitchSiteTile } from '../../features/attendance/SwitchSiteTile';
 import type { CheckInFlow } from '../../features/attendance/use-check-in';
 import { useCheckOut } from '../../features/attendance/use-check-out';
 import { useElapsedMin } from '../../features/attendance/use-elapsed-min';
@@ -17,7 +18,6 @@ import type { WorkStatus } from '../../features/attendance/work-status';
 import { RecordButton } from '../../features/log/recording/RecordButton';
 import { useIsSoleTrader } from '../../features/members/member-queries';
 import { Button } from '../../ui/input/Button';
-import { IconButton } from '../../ui/input/IconButton';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { ControlRow } from '../../ui/layout/ControlRow';
@@ -63,13 +63,21 @@ function CompactTimer({ shift }: { shift: Shift }): ReactElement {
   );
 }
 
-function SwitchSiteButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactElement {
+function SwitchSiteButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const buttonProps = { icon: ArrowLeftRight, label: t('attendance.otherSite'), isDisabled, onPress };
 
-  if (isLargeText) return <IconButton {...buttonProps} fill="panelMuted" color="onPanel" />;
-  return <Button {...buttonProps} variant="panel" size="small" />;
+  if (isLargeText) return isDisabled ? null : <SwitchSiteTile fill="panelMuted" color="onPanel" onPress={onPress} />;
+  return (
+    <Button
+      label={t('attendance.otherSite')}
+      icon={ArrowLeftRight}
+      variant="panel"
+      size="small"
+      isDisabled={isDisabled}
+      onPress={onPress}
+    />
+  );
 }
 
 /**
@@ -104,7 +112,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
         {isCompact && <CompactTimer shift={openShift} />}
         <CrossFade contentKey={shiftKey}>
           {openShift ? (
-            <Row gap="sm">
+            <Row gap="sm" align="stretch">
               <Column style={{ flexGrow: 1 }}>
                 <Button
                   label={t('attendance.checkOutShort')}

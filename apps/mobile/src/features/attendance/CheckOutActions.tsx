@@ -1,14 +1,10 @@
 import type { Project, Shift } from '@logbook/domain';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../ui/Icon';
 import { Button } from '../../ui/input/Button';
-import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
-import { Text } from '../../ui/Text';
-import { RADIUS } from '../../ui/theme/metrics';
+import { SwitchSiteTile } from './SwitchSiteTile';
 import type { CheckInFlow } from './use-check-in';
 import { useCheckOut } from './use-check-out';
 
@@ -48,21 +44,7 @@ export function CheckOutActions({
           onPress={checkOut.mutate}
         />
       </Column>
-      {canSwitchSite && (
-        <Touchable
-          label={t('attendance.otherSite')}
-          fill={switchFill}
-          style={{ borderRadius: RADIUS.button, justifyContent: 'center' }}
-          onPress={() => startSiteSwitch(shift)}
-        >
-          <Column align="center" paddingX="md">
-            <Icon icon={ArrowLeftRight} color={switchColor} />
-            <Text variant="caption" color={switchColor} maxFontSizeMultiplier={1.3}>
-              {t('attendance.otherSite')}
-            </Text>
-          </Column>
-        </Touchable>
-      )}
+      {canSwitchSite && <SwitchSiteTile fill={switchFill} color={switchColor} onPress={() => startSiteSwitch(shift)} />}
     </Row>
   );
 }

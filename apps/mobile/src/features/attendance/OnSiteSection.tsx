@@ -1,6 +1,6 @@
 import type { Member } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
@@ -72,9 +72,7 @@ export function OnSiteSection(): ReactElement | null {
               title={project.name}
               subtitle={index === avatarSiteIndex ? undefined : crew.map(getFirstName).join(', ')}
               trailing={
-                !isLargeText && (
-                  <StatusLabel color="success" icon={MapPinCheck} text={t('members.count', { count: crew.length })} />
-                )
+                !isLargeText && <StatusLabel icon={UsersRound} text={t('members.count', { count: crew.length })} />
               }
               value={isLargeText ? t('members.count', { count: crew.length }) : undefined}
               hasChevron={false}

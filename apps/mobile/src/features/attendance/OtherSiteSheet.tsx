@@ -3,7 +3,6 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
-import { shortenName } from '../../ui/shorten-name';
 
 interface OtherSiteSheetProps {
   chosenProject: Project;
@@ -23,9 +22,9 @@ export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose 
       title={t('attendance.otherSiteTitle')}
       text={t('attendance.otherSiteText', { other: otherProject.name })}
       buttons={[
-        { label: shortenName(otherProject.name), onPress: () => onSelect(otherProject) },
+        { label: otherProject.name, onPress: () => onSelect(otherProject) },
         {
-          label: t('attendance.keepChosenSite', { name: shortenName(chosenProject.name) }),
+          label: t('attendance.keepChosenSite', { name: chosenProject.name }),
           variant: 'neutral',
           onPress: () => onSelect(chosenProject),
         },

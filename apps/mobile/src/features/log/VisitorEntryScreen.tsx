@@ -73,10 +73,10 @@ export function VisitorEntryScreen({ route: { params: target } }: ScreenProps<'V
           scrollEnabled={false}
           style={{ minHeight: 96 }}
         />
-        <SignaturePad label={t('visitor.yourSignature')} {...padProps} />
         <Text variant="detail" color="textSecondary">
           {t('visitor.lockHint')}
         </Text>
+        <SignaturePad label={t('visitor.yourSignature')} {...padProps} />
       </FormBody>
     </VisitorFrame>
   );

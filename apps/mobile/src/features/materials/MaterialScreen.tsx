@@ -13,6 +13,7 @@ import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Separator } from '../../ui/layout/Separator';
 import { StatRow } from '../../ui/layout/StatRow';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
+import { Text } from '../../ui/Text';
 import { ProjectGate } from '../projects/ProjectGate';
 import { MaterialActionBar } from './MaterialActionBar';
 import { MaterialMoveRow } from './MaterialMoveRow';
@@ -22,6 +23,8 @@ import { StockLevel } from './StockLevel';
 const PAGE_SIZE = 100;
 /** The number of characters that fit a third of the summary on a narrow phone. */
 const MAX_COLUMN_VALUE_LENGTH = 8;
+/** The number of characters that the navigation bar shows on a narrow phone at a large font size. */
+const MAX_TITLE_LENGTH = 17;
 
 function StockSummary({ item }: { item: StockItem }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +34,7 @@ function StockSummary({ item }: { item: StockItem }): ReactElement {
   return (
     <Column gap="sm" paddingX="gutter" paddingY="sm">
       <Column fill="surface" radius="button" gap="md" padding="gutter">
+        {item.name.length > MAX_TITLE_LENGTH && <Text variant="label">{item.name}</Text>}
         <StatRow
           hasLongValues={[item.inQty, item.usedQty].some((qty) => formatQty(qty).length > MAX_COLUMN_VALUE_LENGTH)}
           stats={[

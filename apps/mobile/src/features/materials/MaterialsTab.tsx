@@ -15,7 +15,7 @@ import { Separator } from '../../ui/layout/Separator';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { MaterialActionBar } from './MaterialActionBar';
-import { useStock } from './stock-queries';
+import { usePendingStockKeys, useStock } from './stock-queries';
 import { StockItemRow } from './StockItemRow';
 
 const SKELETON = <ListSkeleton leadingSize={0} />;
@@ -26,6 +26,7 @@ function StockList({ projectId, stock }: { projectId: string; stock: StockItem[]
   const refresh = usePullToRefresh();
   const paddingBottom = useBottomPadding();
   const isLargeText = useIsLargeText();
+  const { data: pendingKeys = [] } = usePendingStockKeys(projectId);
   const negativeItems = stock.filter((item) => item.remainingQty < 0);
   const otherItems = stock.filter((item) => item.remainingQty >= 0);
 
@@ -37,6 +38,7 @@ function StockList({ projectId, stock }: { projectId: string; stock: StockItem[]
         <>
           <StockItemRow
             item={item}
+            isPending={pendingKeys.includes(item.key)}
             onPress={() => navigation.navigate('Material', { projectId, stockKey: item.key })}
           />
           <Separator />

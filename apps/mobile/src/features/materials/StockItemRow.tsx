@@ -1,6 +1,7 @@
 import { formatNumber, formatQuantity, formatUnit, type StockItem } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PendingLabel } from '../../data/PendingLabel';
 import { useLanguage } from '../../i18n/use-language';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
@@ -8,7 +9,14 @@ import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { StockLevel } from './StockLevel';
 
-export function StockItemRow({ item, onPress }: { item: StockItem; onPress: () => void }): ReactElement {
+interface StockItemRowProps {
+  item: StockItem;
+  /** Whether the totals include an unsent move. */
+  isPending: boolean;
+  onPress: () => void;
+}
+
+export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
@@ -43,6 +51,7 @@ export function StockItemRow({ item, onPress }: { item: StockItem; onPress: () =
           </Text>
         </Row>
         <StockLevel item={item} />
+        {isPending && <PendingLabel />}
       </Column>
     </Touchable>
   );

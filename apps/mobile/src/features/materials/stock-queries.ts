@@ -53,6 +53,26 @@ export function useStock(projectId: string): UseQueryResult<StockItem[]> {
   });
 }
 
+/** Returns the keys of the stock items that include an unsent move. */
+async function listPendingStockKeys(database: Database, projectId: string): Promise<(string | null)[]> {
+  const queuedMoveIds = database.selectFrom('outboxPatches').select('id').where('type', '=', 'materialMove');
+  const rows = await database
+    .selectFrom('records')
+    .select(['scopeId', 'stockKey'])
+    .where('id', 'in', queuedMoveIds)
+    .where('patchState', '=', 'pending')
+    .execute();
+  return rows.filter(({ scopeId }) => scopeId === getProjectScopeId(projectId)).map(({ stockKey }) => stockKey);
+}
+
+export function usePendingStockKeys(projectId: string): UseQueryResult<(string | null)[]> {
+  return useLocalQuery({
+    key: ['pendingStockKeys', projectId],
+    topics: ['materialMove'],
+    read: (database) => listPendingStockKeys(database, projectId),
+  });
+}
+
 /** Returns one element per active project that has used more of a material than was delivered. */
 export async function listNegativeStock(database: Database): Promise<NegativeStock[]> {
   const { rows } = await sql<{ scopeId: string; materialCount: number; name: string }>`

@@ -10,6 +10,7 @@ import { Button } from '../../ui/input/Button';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { CurrentMemberContext } from '../members/current-member';
 
 export interface FailureDetailsProps {
@@ -29,9 +30,13 @@ export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard 
   const canReopenProject = currentMember !== null && hasRole(currentMember.member, 'manager');
   const reopenHint = t(canReopenProject ? 'sync.reopenHint' : 'sync.askToReopenHint');
   const hintText = errorCode === 'project_closed' ? reopenHint : hint;
+  const isLargeText = useIsLargeText();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
+  const discardButton = (
+    <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
+  );
 
   return (
     <>
@@ -42,7 +47,7 @@ export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard 
         </Text>
       )}
       <ControlRow weights={[2, 3]}>
-        <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
+        {!isLargeText && discardButton}
         {isRetryable(errorCode) && (
           <Button
             label={t('common.retry')}
@@ -52,6 +57,7 @@ export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard 
             onPress={retryItem.mutate}
           />
         )}
+        {isLargeText && discardButton}
       </ControlRow>
       {isConfirmOpen && (
         <ConfirmSheet

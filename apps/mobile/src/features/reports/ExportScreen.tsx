@@ -18,11 +18,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
-import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
+import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
-import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { useProjects } from '../projects/project-queries';
 import { AttendanceReportPreview } from './AttendanceReportPreview';
@@ -33,6 +32,7 @@ import { getReportWeek, PeriodFields } from './PeriodFields';
 import { ReportProjectRow } from './ReportProjectRow';
 import { UnresolvedShiftsNotice } from './UnresolvedShiftsNotice';
 import { UnsentLogNotice } from './UnsentLogNotice';
+import { UnsignedDaysNotice } from './UnsignedDaysNotice';
 
 interface ExportFormProps {
   projects: Project[];
@@ -86,31 +86,33 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
     );
   }
 
-  return (
+  const actions = (
     <>
-      <ScrollContent>
-        <ReportProjectRow projects={projects} value={project} isProjectRequired={isLog} onChange={setProjectId} />
-        <SectionHeader title={t('reports.type')} />
-        {typeControl}
-        <PeriodFields
-          range={range}
-          error={rangeError && t(rangeError === 'reversed' ? 'reports.reversedRange' : `reports.types.${type}.tooLong`)}
-          onChange={setRange}
-        />
-        <FormatField type={type} value={format} onChange={setChosenFormat} />
-        {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
-        {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
-      </ScrollContent>
-      <ActionBar>
-        {isLog && project && <UnsentLogNotice projectId={project.id} />}
-        {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
-        <ExportActions
-          label={t('reports.createAndShare')}
-          request={{ type, format, project, range }}
-          isDisabled={rangeError !== undefined}
-        />
-      </ActionBar>
+      {!rangeError && isLog && project && <UnsignedDaysNotice projectId={project.id} range={range} />}
+      {isLog && project && <UnsentLogNotice projectId={project.id} />}
+      {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
+      <ExportActions
+        label={t('reports.createAndShare')}
+        request={{ type, format, project, range }}
+        isDisabled={rangeError !== undefined}
+      />
     </>
+  );
+
+  return (
+    <FormBody actions={actions}>
+      <ReportProjectRow projects={projects} value={project} isProjectRequired={isLog} onChange={setProjectId} />
+      <SectionHeader title={t('reports.type')} />
+      {typeControl}
+      <PeriodFields
+        range={range}
+        error={rangeError && t(rangeError === 'reversed' ? 'reports.reversedRange' : `reports.types.${type}.tooLong`)}
+        onChange={setRange}
+      />
+      <FormatField type={type} value={format} onChange={setChosenFormat} />
+      {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
+      {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
+    </FormBody>
   );
 }
 

@@ -1,11 +1,9 @@
 import type { DayRange, ReportFormat } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/feedback/IconTile';
-import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { useLogSummary } from './log-summary';
@@ -31,15 +29,7 @@ export function LogReportPreview({ projectId, range, format }: LogReportPreviewP
   ];
   return (
     <>
-      <ReportPreview type="log" range={range} summary={counts.filter(Boolean).join(' · ')}>
-        {summary.unsignedDayCount > 0 && (
-          <StatusLabel
-            color="warning"
-            icon={LockOpen}
-            text={t('reports.unsignedDays', { count: summary.unsignedDayCount })}
-          />
-        )}
-      </ReportPreview>
+      <ReportPreview type="log" range={range} summary={counts.filter(Boolean).join(' · ')} />
       {format === 'pdf' && (
         <ListGroup>
           <ListRow

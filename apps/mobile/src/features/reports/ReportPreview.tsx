@@ -1,6 +1,6 @@
 import { type DayRange, formatDayRange, type ReportType } from '@logbook/domain';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useLanguage } from '../../i18n/use-language';
@@ -15,7 +15,6 @@ interface ReportPreviewProps {
   type: ReportType;
   range: DayRange;
   summary: string;
-  children?: ReactNode;
 }
 
 /** Paper is white in both themes. */
@@ -45,7 +44,7 @@ function PageDrawing(): ReactElement {
 }
 
 /** A drawing of a page beside what the report will hold. */
-export function ReportPreview({ type, range, summary, children }: ReportPreviewProps): ReactElement {
+export function ReportPreview({ type, range, summary }: ReportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { company } = useCurrentMember();
@@ -62,7 +61,6 @@ export function ReportPreview({ type, range, summary, children }: ReportPreviewP
             {line}
           </Text>
         ))}
-        {children}
       </Column>
     </Row>
   );

@@ -39,5 +39,5 @@ export const commands = {
   deleteLogEntry: 'Entry deletion',
   createVisitorEntry: "Visitor's entry",
   signDay: 'Day signature',
-  updateProjectDetails: 'Project details',
+  updateProjectDetails: 'Building details',
 };

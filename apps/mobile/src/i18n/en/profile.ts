@@ -50,9 +50,9 @@ export const profile = {
   deletion: {
     title: 'Delete account',
     intro: 'The account {{email}} cannot be restored afterwards.',
-    retainedTitle: 'Your name stays',
-    retained: 'Your employer keeps it in attendance, the log, tasks, messages and photos.',
-    erasedTitle: 'We permanently delete',
+    retainedTitle: 'What stays',
+    retained: 'Your name in your employer’s records: attendance, the log, tasks, messages and photos.',
+    erasedTitle: 'What we delete permanently',
     erased: 'Your e-mail, password, all sign-ins and the coordinates that your phone recorded.',
     unsent_one: 'You will lose {{count}} unsent item.',
     unsent_other: 'You will lose {{count}} unsent items.',

@@ -1,5 +1,5 @@
 export const projectDetails = {
-  title: 'Project details',
+  title: 'Building details',
   hint: "These details appear on the log's title page. All are optional.",
   save: 'Save details',
   saved: 'The details are saved',

@@ -18,7 +18,7 @@ export const sync = {
   reopenHint: 'Reopen it, then try again.',
   askToReopenHint: 'Ask a manager to reopen it, then try again.',
   discardTitle: 'Discard the item?',
-  discardText: 'It will not be sent, and is deleted from this phone for good.',
+  discardText: 'It will not be sent, and will be deleted from this phone for good.',
   discardConfirm: 'Discard item',
   loadingCompany: 'Loading company…',
   firstSyncHint: "The first sign-in needs a signal to download the company's data.",

@@ -46,7 +46,7 @@ export const tools = {
       hint: 'The All list shows who has what.',
     },
   },
-  conflictHint: 'Discard this item. If you need the tool, ask for a handover.',
+  conflictHint: 'Try again when the tool is back, or discard this item.',
   missingTitle: 'This tool is no longer listed',
   missingHint: 'If you need it, it has to be added again.',
   holder: 'Held by',

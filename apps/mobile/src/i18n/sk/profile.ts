@@ -51,7 +51,7 @@ export const profile = {
     intro: 'Účet {{email}} sa už nebude dať obnoviť.',
     retainedTitle: 'Čo zostane',
     retained: 'Vaše meno v záznamoch zamestnávateľa: v dochádzke, denníku, úlohách, správach a pri fotkách.',
-    erasedTitle: 'Natrvalo vymažeme',
+    erasedTitle: 'Čo natrvalo vymažeme',
     erased: 'E-mail, heslo, všetky prihlásenia a súradnice, ktoré zaznamenal váš telefón.',
     unsent_one: 'Prídete o {{count}}\u00a0neodoslanú položku.',
     unsent_few: 'Prídete o {{count}}\u00a0neodoslané položky.',

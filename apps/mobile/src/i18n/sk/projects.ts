@@ -53,7 +53,7 @@ export const projects = {
   pinNotMoved: 'Značka na mape je tam, kde práve ste. Ak je stavba inde, ťuknite na lupu alebo posuňte mapu.',
   pinRequired: 'Označte miesto stavby na mape.',
   radius: 'Okruh stavby',
-  radiusHint: 'V ňom platí príchod „Na stavbe“',
+  radiusHint: 'V ňom platí príchod „Na\u00a0stavbe“',
   decreaseRadius: 'Zmenšiť okruh',
   increaseRadius: 'Zväčšiť okruh',
   crew: 'Partia',

@@ -46,7 +46,7 @@ export const tools = {
       hint: 'V zozname Všetko vidíte, kto čo má.',
     },
   },
-  conflictHint: 'Túto položku zahoďte. Ak náradie potrebujete, požiadajte o odovzdanie.',
+  conflictHint: 'Skúste to znova, keď bude náradie späť, alebo položku zahoďte.',
   missingTitle: 'Toto náradie už nie je v zozname',
   missingHint: 'Ak ho potrebujete, treba ho pridať znova.',
   holder: 'Má pri sebe',

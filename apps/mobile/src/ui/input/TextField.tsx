@@ -21,6 +21,8 @@ export interface TextFieldProps extends Omit<BareInputProps, 'ref' | 'onFocus' |
   label: string;
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
+  /** Wraps a long value of one line. The return key still submits, and a pasted line break becomes a space. */
+  isWrapping?: boolean;
   error?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -29,10 +31,20 @@ export interface TextFieldProps extends Omit<BareInputProps, 'ref' | 'onFocus' |
   onBlur?: () => void;
 }
 
+function getWrappingProps({ submitBehavior = 'blurAndSubmit', onChangeText }: BareInputProps): BareInputProps {
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior,
+    onChangeText: (text) => onChangeText?.(text.replace(/[\r\n]+/g, ' ')),
+  };
+}
+
 export function TextField({
   ref,
   label,
   isLabelHidden,
+  isWrapping = false,
   error,
   leading,
   trailing,
@@ -75,7 +87,14 @@ export function TextField({
               {label}
             </Text>
           )}
-          <BareInput ref={inputRef} aria-label={label} onFocus={handleFocus} onBlur={handleBlur} {...inputProps} />
+          <BareInput
+            ref={inputRef}
+            aria-label={label}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
+            {...inputProps}
+            {...(isWrapping && getWrappingProps(inputProps))}
+          />
         </Pressable>
         {trailing}
       </FieldFrame>

@@ -12,8 +12,7 @@ import { Notice } from '../../../ui/feedback/Notice';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Button } from '../../../ui/input/Button';
 import { TimeField } from '../../../ui/input/TimeField';
-import { ActionBar } from '../../../ui/layout/ActionBar';
-import { ScrollContent } from '../../../ui/layout/ScrollContent';
+import { FormBody } from '../../../ui/layout/FormBody';
 import { useCurrentMember } from '../../members/current-member';
 import { useMembers } from '../../members/member-queries';
 import { useDayAbsences } from '../absences/absence-queries';
@@ -62,34 +61,33 @@ export function CrewForm({ direction, project, projectField }: CrewFormProps): R
     navigation.goBack();
   });
 
+  const actions = (
+    <Button
+      label={t(`attendance.crew.${direction}.save`, { memberCount: selectedUids.length })}
+      icon={direction === 'in' ? LogIn : LogOut}
+      isBusy={saveCrew.isPending}
+      isDisabled={selectedUids.length === 0 || timeError !== undefined}
+      onPress={saveCrew.mutate}
+    />
+  );
+
   return (
-    <>
-      <ScrollContent>
-        {projectField}
-        <TimeField
-          label={t(`attendance.crew.${direction}.time`)}
-          value={time}
-          error={timeError && t(`errors.${timeError}`)}
-          onChange={(minuteOfDay) => setChosenTime(getCrewInstant(candidates, today, minuteOfDay))}
-        />
-        {candidates.length > 0 ? (
-          <CrewList candidates={candidates} selectedUids={selectedUids} onChange={setChosenUids} />
-        ) : (
-          <Notice icon={UsersRound} text={t(`attendance.crew.${direction}.empty`)} />
-        )}
-        {direction === 'in' && (
-          <AddCrewMemberButton project={project} onAdded={(uid) => setChosenUids([...selectedUids, uid])} />
-        )}
-      </ScrollContent>
-      <ActionBar>
-        <Button
-          label={t(`attendance.crew.${direction}.save`, { memberCount: selectedUids.length })}
-          icon={direction === 'in' ? LogIn : LogOut}
-          isBusy={saveCrew.isPending}
-          isDisabled={selectedUids.length === 0 || timeError !== undefined}
-          onPress={saveCrew.mutate}
-        />
-      </ActionBar>
-    </>
+    <FormBody actions={actions}>
+      {projectField}
+      <TimeField
+        label={t(`attendance.crew.${direction}.time`)}
+        value={time}
+        error={timeError && t(`errors.${timeError}`)}
+        onChange={(minuteOfDay) => setChosenTime(getCrewInstant(candidates, today, minuteOfDay))}
+      />
+      {candidates.length > 0 ? (
+        <CrewList candidates={candidates} selectedUids={selectedUids} onChange={setChosenUids} />
+      ) : (
+        <Notice icon={UsersRound} text={t(`attendance.crew.${direction}.empty`)} />
+      )}
+      {direction === 'in' && (
+        <AddCrewMemberButton project={project} onAdded={(uid) => setChosenUids([...selectedUids, uid])} />
+      )}
+    </FormBody>
   );
 }

@@ -101,7 +101,11 @@ export function SignOffSheet({
         <SignOffNote icon={ClockAlert} color="warning" text={t('signing.unresolvedShiftWarning')} />
       )}
       <SignaturePad
-        label={`${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`}
+        label={
+          isLargeText
+            ? member.displayName
+            : `${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`
+        }
         {...padProps}
       />
       {isLargeText && statRow}

@@ -80,8 +80,8 @@ export function VisitorFrame({ title, target, isSaved, children }: VisitorFrameP
         </Column>
       </ScrollContent>
       <ActionBar>
+        <Button label={t('visitor.backToLog')} variant={isSaved ? 'neutral' : 'danger'} onPress={returnToLog} />
         {!isSaved && <Button label={t('visitor.continue')} onPress={() => setIsClosing(false)} />}
-        <Button label={t('visitor.backToLog')} variant="neutral" onPress={returnToLog} />
       </ActionBar>
     </Screen>
   );

@@ -68,6 +68,7 @@ export function ProjectForm<Result>({
           control={form.control}
           name="name"
           label={t('projects.name')}
+          isWrapping
           autoFocus={initialValues.name === ''}
           enterKeyHint="next"
           submitBehavior="submit"
@@ -78,6 +79,7 @@ export function ProjectForm<Result>({
             control={form.control}
             name="client"
             label={t('projects.client')}
+            isWrapping
             placeholder={t('common.optional')}
             autoCapitalize="words"
             enterKeyHint="done"

@@ -35,6 +35,7 @@ export function SiteFields({
         control={form.control}
         name="address"
         label={t('projects.address')}
+        isWrapping
         placeholder={pinField.value ? formatSiteAddress({ ...pinField.value, address: '' }) : undefined}
         enterKeyHint="search"
         trailing={

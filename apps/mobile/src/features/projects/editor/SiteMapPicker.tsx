@@ -45,20 +45,19 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
           onLoadError={() => setHasLoadFailed(true)}
         />
         <SitePin />
-        <Row fill="surface" radius="badge" paddingX="sm" paddingY="xs" style={styles.hint}>
-          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-            <StatusLabel
-              color="text"
-              icon={hasLoadFailed ? CloudOff : Move}
-              text={hasLoadFailed ? unavailableText : t('projects.moveMap')}
-            />
-          </MaxFontScaleContext>
-        </Row>
+        {!hasLoadFailed && (
+          <Row fill="surface" radius="badge" paddingX="sm" paddingY="xs" style={styles.hint}>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <StatusLabel color="text" icon={Move} text={t('projects.moveMap')} />
+            </MaxFontScaleContext>
+          </Row>
+        )}
         <Column style={styles.locationButton}>
           <MyLocationButton onLocate={onPinChange} />
         </Column>
       </Column>
       <Column gap="md" paddingX="gutter" paddingY="md">
+        {hasLoadFailed && <StatusLabel icon={CloudOff} text={unavailableText} />}
         <Row gap="sm">
           <Column isFlexible>
             <Text variant="label">{t('projects.radius')}</Text>

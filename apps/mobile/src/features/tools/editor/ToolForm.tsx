@@ -44,6 +44,7 @@ export function ToolForm<Result>({ title, initialValues, saveTool, onSaved }: To
           control={control}
           name="name"
           label={t('tools.name')}
+          isWrapping
           autoFocus={initialValues.name === ''}
           enterKeyHint="next"
           submitBehavior="submit"

@@ -4,7 +4,7 @@ const SLOVAK_TEXTS = {
   title: 'Vymazať účet',
   retainedTitle: 'Čo zostane',
   retained:
-    'Vaše meno zostane v záznamoch zamestnávateľa: v\u00a0dochádzke, denníku, úlohách, správach a\u00a0pri fotkách.',
+    'Vaše meno zostane v\u00a0záznamoch zamestnávateľa: v\u00a0dochádzke, denníku, úlohách, správach a\u00a0pri fotkách.',
   erasedTitle: 'Čo natrvalo vymažeme',
   erased: 'Váš e-mail, heslo, všetky prihlásenia a\u00a0súradnice, ktoré zaznamenal váš telefón.',
   email: 'E-mail',
