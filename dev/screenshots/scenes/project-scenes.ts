@@ -75,7 +75,7 @@ export const projectScenes: Record<string, Scene> = {
     await pressButton(managerPhone, 'Partia');
     await getControl(managerPhone, 'Jozef Baláž', 'checkbox').click();
     await pressButton(managerPhone, 'Hotovo');
-    await captureScreen(managerPhone, 'project-editor--offline', getControl(managerPhone, 'Použiť moju polohu'));
+    await captureScreen(managerPhone, 'project-editor--offline', managerPhone.getByText('Mapa sa nenačítala'));
     await pressButton(managerPhone, 'Uložiť zákazku');
     await pressButton(managerPhone, 'Späť');
     await captureScreen(managerPhone, 'project-list--pending');
