@@ -23,8 +23,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await captureScreen(phone, 'attendance--corrected');
     await pressButton(phone, 'Ondrej Žiak, Opravené');
-    await phone.getByText('po oprave').scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'attendance--correction-history');
+    await captureScreen(phone, 'attendance--correction-history', phone.getByText('po oprave'));
     await pressButton(phone, 'Zavrieť');
     await openTab(phone, 'Domov');
     await pressButton(phone, 'Zmena zapísaná dvakrát');

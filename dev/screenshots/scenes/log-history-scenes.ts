@@ -109,6 +109,6 @@ export const logHistoryScenes: Record<string, Scene> = {
     await openProject(phone);
     await getControl(phone, 'štvrtok 7.', 'radio').click();
     await waitForText(phone, 'Horváthová · dozor');
-    await captureScreen(phone, 'log-day--countersigned');
+    await captureScreen(phone, 'log-day--countersigned', phone.getByText('Horváthová · dozor').last());
   },
 };

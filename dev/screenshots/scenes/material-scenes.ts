@@ -34,7 +34,7 @@ export const materialScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zapísať spotrebu');
     await pressButton(phone, /^Cement, /);
     await waitForText(phone, 'Čaká na odoslanie');
-    await captureScreen(phone, 'material--pending');
+    await captureScreen(phone, 'material--pending', phone.getByText('Čaká na odoslanie').last());
     await pressButton(phone, 'Čaká na odoslanie');
     await pressButton(phone, 'Vymazať pohyb');
     await captureScreen(phone, 'material-editor--delete');

@@ -148,6 +148,14 @@ describe('the export of a log with an unsent edit', () => {
   });
 });
 
+test('the export says offline that a report needs a connection', async () => {
+  await renderApp({ settings: { isAirplaneMode: true } });
+
+  await openProjectMenuItem('Export report');
+
+  expect(screen.getByText('A report can be created only online')).toBeOnTheScreen();
+});
+
 test.each([
   { kind: 'site', expectedCount: 1 },
   { kind: 'message', expectedCount: 0 },

@@ -3,6 +3,7 @@ import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import { useWorkStatus, type WorkStatus } from '../../features/attendance/work-status';
 import { PhotoDraftBanner } from '../../features/photos/drafts/PhotoDraftBanner';
+import { useProjects } from '../../features/projects/project-queries';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { Column } from '../../ui/layout/Box';
 import { Screen } from '../../ui/layout/Screen';
@@ -16,13 +17,14 @@ import { HomeSections } from './HomeSections';
 import { RunningShiftCard } from './RunningShiftCard';
 
 function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
+  const { data: projects = [] } = useProjects();
   const refresh = usePullToRefresh();
   const isLargeText = useIsLargeText();
   // A fixed header and the panel would leave no room for the lists.
   const isHeaderScrolling = useIsCompactHeight();
   const header = (
     <>
-      <HomeHeader hasProject={workStatus.currentProject !== undefined} />
+      <HomeHeader hasProject={workStatus.currentProject !== undefined || projects.length > 0} />
       <SyncBanner />
       <PhotoDraftBanner />
     </>

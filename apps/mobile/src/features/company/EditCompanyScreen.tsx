@@ -73,6 +73,7 @@ export function EditCompanyScreen({ navigation }: ScreenProps<'EditCompany'>): R
           control={form.control}
           name="address"
           label={t('company.address')}
+          isWrapping
           placeholder={t('common.optional')}
           autoComplete="street-address"
         />

@@ -33,18 +33,12 @@ export function AccountSection({ unsentCount }: { unsentCount: number }): ReactE
           title={t('profile.password.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <IconRow
-          icon={Power}
-          title={t('auth.signOut')}
-          titleColor="danger"
-          hasChevron={false}
-          onPress={() => setIsSignOutOpen(true)}
-        />
+        <IconRow icon={Power} title={t('auth.signOut')} hasChevron={false} onPress={() => setIsSignOutOpen(true)} />
       </ListGroup>
       <SectionHeader title={t('profile.data')} />
       <ListGroup leadingWidth={24}>
         <IconRow icon={BookOpen} title={t('profile.licences.title')} onPress={() => navigation.navigate('Licences')} />
-        <IconRow icon={Trash} title={t('profile.deletion.title')} onPress={startDeletion} />
+        <IconRow icon={Trash} title={t('profile.deletion.title')} titleColor="danger" onPress={startDeletion} />
       </ListGroup>
       {isSignOutOpen && <SignOutSheet unsentCount={unsentCount} onClose={() => setIsSignOutOpen(false)} />}
     </>

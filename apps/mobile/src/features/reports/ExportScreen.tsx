@@ -7,16 +7,19 @@ import {
   type ReportType,
 } from '@logbook/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSyncState } from '../../data/runtime-context';
 import { SyncBanner } from '../../data/SyncBanner';
 import { useToday } from '../../data/use-now';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
+import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
@@ -44,6 +47,7 @@ interface ExportFormProps {
 function ExportForm({ projects, initialType, initialProjectId, initialRange }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useSyncState((state) => state.status === 'offline');
   const today = useToday();
   const [type, setType] = useState(initialType);
   const [range, setRange] = useState(initialRange ?? getReportWeek(today));
@@ -91,6 +95,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       {!rangeError && isLog && project && <UnsignedDaysNotice projectId={project.id} range={range} />}
       {isLog && project && <UnsentLogNotice projectId={project.id} />}
       {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
+      {isOffline && <StatusLabel color="warning" icon={CloudOff} text={t('reports.needsConnection')} />}
       <ExportActions
         label={t('reports.createAndShare')}
         request={{ type, format, project, range }}

@@ -42,7 +42,7 @@ export const processing = {
   weatherAndAddress: 'Weather and address',
   formatting: 'Formatting the text',
   formattingQueued: 'Formatting',
-  formattingHint: 'Finding materials and machines',
+  formattingHint: 'Looking for materials and machines',
   backToLog: 'Back to the log',
   runningBadge: 'Processing',
   runningHint: 'The draft will be ready shortly.',

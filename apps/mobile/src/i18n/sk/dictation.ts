@@ -41,7 +41,7 @@ export const processing = {
   weatherAndAddress: 'Počasie a adresa',
   formatting: 'Upravujeme text',
   formattingQueued: 'Úprava textu',
-  formattingHint: 'Nájdeme v ňom materiál a stroje',
+  formattingHint: 'Hľadáme v ňom materiál a stroje',
   backToLog: 'Späť do denníka',
   runningBadge: 'Spracúva sa',
   runningHint: 'Návrh bude hotový o chvíľu.',

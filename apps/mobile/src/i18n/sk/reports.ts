@@ -22,6 +22,7 @@ export const reports = {
   unsignedDays_few: '{{count}}\u00a0nepodpísané dni',
   unsignedDays_many: '{{count}}\u00a0nepodpísaného dňa',
   unsignedDays_other: '{{count}}\u00a0nepodpísaných dní',
+  needsConnection: 'Výkaz sa dá vytvoriť až po pripojení',
   unsentWarning: 'Časť denníka ešte čaká na odoslanie. Kým sa neodošle, vo výkaze nebude.',
   rejectedWarning: 'Časť denníka sa nepodarilo odoslať a vo výkaze bude chýbať. Ťuknutím ju zobrazíte.',
   type: 'Typ výkazu',

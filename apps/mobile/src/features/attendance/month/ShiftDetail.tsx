@@ -30,7 +30,7 @@ export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant 
   return (
     <Column gap="sm">
       <Row justify="space-between" isWrapping style={{ columnGap: SPACING.md }}>
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" numberOfLines={2}>
           {shift.projectName}
         </Text>
         <ShiftStatusList shift={shift} />

@@ -1,4 +1,4 @@
-import { capitalizeText, type Day, formatDay, getMonthRange } from '@logbook/domain';
+import { capitalizeText, type Day, formatDay, getDayStatus, getMonthRange } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
@@ -17,6 +17,8 @@ import { useDayActivities } from './day-activity-queries';
 import { DayCell, formatDayActivity } from './DayCell';
 import { DayMark } from './DayMark';
 import type { DaySelectorProps } from './WeekStrip';
+
+const COLOR_BY_STATUS = { signed: 'success', unsigned: 'text', missing: 'warning', empty: 'textSecondary' } as const;
 
 const MARKED_STATUSES = ['signed', 'unsigned', 'missing'] as const;
 
@@ -75,6 +77,7 @@ export function LogCalendarSheet({
                 key={activity.day}
                 title={capitalizeText(formatDay(activity.day, 'weekdayDayMonth', language))}
                 subtitle={formatDayActivity(activity, today, t)}
+                subtitleColor={COLOR_BY_STATUS[getDayStatus(activity, today)]}
                 selection={{ role: 'radio', isSelected: activity.day === selectedDay }}
                 onPress={() => selectDay(activity.day)}
               />

@@ -9,6 +9,7 @@ import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { FormBody } from '../../../ui/layout/FormBody';
+import { ListGroup } from '../../../ui/layout/ListGroup';
 import { useProject } from '../../projects/project-queries';
 import type { EntryForm } from '../editor/entry-form';
 import { EntryFields } from '../editor/EntryFields';
@@ -53,16 +54,24 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     if (navigation.isFocused()) navigation.goBack();
   });
 
+  const projectRow = <DraftProjectRow draft={{ ...draft, form }} />;
   const actions = (
     <ControlRow weights={[0, 1]}>
       <DiscardDraftButton draftId={draft.id} />
-      <Button label={t('log.confirm')} icon={Check} isBusy={submitForm.isPending} onPress={submitForm.mutate} />
+      <Button
+        label={t('log.confirm')}
+        icon={Check}
+        isDisabled={isProjectClosed}
+        isBusy={submitForm.isPending}
+        onPress={submitForm.mutate}
+      />
     </ControlRow>
   );
 
   return (
     <FormBody actions={actions}>
       {isProjectClosed && <Notice tone="warning" icon={Lock} text={t('log.closedProjectHint')} />}
+      {isProjectClosed && <ListGroup>{projectRow}</ListGroup>}
       {isDaySigned && <Notice tone="info" icon={Lock} text={t('signing.addendumHint')} />}
       {(rawTranscript === '' || !isFullyTranscribed(draft)) && <PlaybackButton draft={draft} />}
       <TranscribeButton draft={draft} />
@@ -70,7 +79,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
         entry={draft}
         form={form}
         rawTranscript={rawTranscript}
-        projectRow={<DraftProjectRow draft={{ ...draft, form }} />}
+        projectRow={isProjectClosed ? undefined : projectRow}
         addressText={addressText}
         showsErrors={showsErrors}
         onChange={changeForm}

@@ -37,6 +37,11 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
 
   return (
     <Column fill="surface" radius="button" style={styles.card}>
+      {hasLoadFailed && (
+        <Row paddingX="gutter" paddingY="sm">
+          <StatusLabel icon={CloudOff} text={unavailableText} />
+        </Row>
+      )}
       <Column fill="surfaceMuted" style={{ height: MAP_HEIGHT }}>
         <SiteMap
           center={pin ?? SLOVAKIA_CENTER}
@@ -57,7 +62,6 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
         </Column>
       </Column>
       <Column gap="md" paddingX="gutter" paddingY="md">
-        {hasLoadFailed && <StatusLabel icon={CloudOff} text={unavailableText} />}
         <Row gap="sm">
           <Column isFlexible>
             <Text variant="label">{t('projects.radius')}</Text>

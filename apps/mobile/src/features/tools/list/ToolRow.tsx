@@ -67,7 +67,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
               {tool.name}
             </Text>
             {holder ? (
-              <Text variant="detail" color="textSecondary" numberOfLines={2}>
+              <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
                 {statusText}
               </Text>
             ) : (
