@@ -4,7 +4,7 @@ import { DEMO_ACCOUNTS } from '../../apps/server/dev/demo-accounts';
 import type { Faults } from '../../apps/server/dev/faults';
 import { startDevServer } from '../../apps/server/dev/start-dev-server';
 import { servePreviewBundle } from '../start-preview';
-import { copyDemoData, deleteDemoData, DEMO_START_TIME, type DemoData, seedDemoData } from './demo-data';
+import { copyDemoData, deleteDemoData, DEMO_START_TIME, type DemoData } from './demo-data';
 import { openPhone, type Phone, type PhoneOptions } from './open-phone';
 
 /** A server with its own freshly seeded database, and the phones connected to it. */
@@ -28,14 +28,14 @@ async function waitUntilSynced(phone: Phone): Promise<void> {
   await phone.getByText(/Sťahujeme staršie záznamy|Downloading earlier records/).waitFor({ state: 'hidden' });
 }
 
-/** Runs on a copy of `template`. Without one, it seeds its own data, which takes seconds. */
+/** Runs on a copy of `template`. */
 export async function startDemo(
   browser: Browser,
   bundleDirectory: string,
-  defaultSettings?: PhoneOptions['settings'],
-  template?: DemoData,
+  defaultSettings: PhoneOptions['settings'],
+  template: DemoData,
 ): Promise<Demo> {
-  const data = template ? await copyDemoData(template) : await seedDemoData();
+  const data = await copyDemoData(template);
   let clockOffsetMs = Date.parse(DEMO_START_TIME) - Date.now();
   const clock: Clock = { getNow: () => new Date(Date.now() + clockOffsetMs).toISOString() };
   const server = await startDevServer({ ...data, port: 0, clock });
