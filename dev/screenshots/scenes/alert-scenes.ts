@@ -18,7 +18,7 @@ export const alertScenes: Record<string, Scene> = {
 
     await pressButton(managerPhone, 'Späť');
     await openTab(managerPhone, 'Profil');
-    await captureScreen(managerPhone, 'alerts--off');
+    await captureScreen(managerPhone, 'alerts--off', managerPhone.getByRole('switch', { name: 'Upozornenia' }));
     await managerPhone.getByRole('switch', { name: 'Upozornenia' }).click();
     await waitForText(managerPhone, 'Otvoriť nastavenia');
     await captureScreen(managerPhone, 'alerts--denied');

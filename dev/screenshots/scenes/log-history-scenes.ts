@@ -95,7 +95,11 @@ export const logHistoryScenes: Record<string, Scene> = {
     await drawSignature(phone, 'Peter Hudák');
     await pressButton(phone, 'Podpísať a uzamknúť');
     await waitUntilToastCloses(phone, 'Deň je podpísaný');
-    await captureScreen(phone, 'log-day--signed-offline');
+    await captureScreen(
+      phone,
+      'log-day--signed-offline',
+      phone.getByText('Čaká na odoslanie', { exact: true }).first(),
+    );
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Export výkazu');
     await getControl(phone, 'Titulný list').hover();

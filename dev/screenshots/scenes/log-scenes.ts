@@ -74,7 +74,7 @@ export const logScenes: Record<string, Scene> = {
     await waitForText(phone, 'Záznam čaká na signál');
     await captureScreen(phone, 'log-draft--offline');
     await pressButton(phone, 'Späť do denníka');
-    await captureScreen(phone, 'log-day--offline');
+    await captureScreen(phone, 'log-day--offline', phone.getByText('Čaká na signál', { exact: true }));
     await pressButton(phone, 'Podržte a diktujte');
     await waitForText(phone, 'Nahrávame zvuk');
     await captureScreen(phone, 'recording--offline');

@@ -29,7 +29,7 @@ describe('account deletion', () => {
   test('sends the last owner to hand over or close the company', async () => {
     await openProfileItem('Delete account', { role: 'owner' });
 
-    expect(screen.getByText(/^You are its only owner/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You are the company's only owner/)).toBeOnTheScreen();
   });
 
   test('signs out an account without a company', async () => {

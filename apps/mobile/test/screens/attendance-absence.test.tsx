@@ -18,14 +18,14 @@ async function openAbsenceForm(records?: TestRecords) {
 describe('absence', () => {
   test('marks a range of days', async () => {
     await openAbsenceForm();
-    await pressControl('radio', 'Sickness');
+    await pressControl('radio', 'Sick leave');
     await pressButton(/^To,/);
     await pickDay('2027-01-12');
 
     await pressButton('Save absence');
     await pressButton('Next day');
 
-    expect(screen.getByRole('button', { name: 'Jozef Baláž, Sickness' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Jozef Baláž, Sick leave' })).toBeOnTheScreen();
   });
 
   test("saves a sole trader's absence without a member selection", async () => {
@@ -34,7 +34,7 @@ describe('absence', () => {
 
     await pressButton('Save absence');
 
-    expect(screen.getByRole('button', { name: 'Peter Hudák, Leave' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Peter Hudák, Annual leave' })).toBeOnTheScreen();
   });
 
   test("closes a sole trader's untouched form without a confirmation", async () => {
@@ -57,7 +57,7 @@ describe('absence', () => {
 
   test('deletes an absence', async () => {
     await openDayGrid({ absence: [buildAbsence({ uid: JOZEF.uid })] });
-    await pressButton('Jozef Baláž, Leave');
+    await pressButton('Jozef Baláž, Annual leave');
 
     await pressButton('Delete absence');
 

@@ -20,7 +20,7 @@ describe('crew', () => {
 
     await pressButton('Crew in');
 
-    expect(screen.getByRole('checkbox', { name: 'Ondrej Žiak, Leave' })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Ondrej Žiak, Annual leave' })).not.toBeChecked();
   });
 
   test('checks the crew out with three taps', async () => {
@@ -47,11 +47,11 @@ describe('crew', () => {
   test('selects a newly added worker', async () => {
     await openDayGrid();
     await pressButton('Crew in');
-    await pressButton('Add a worker');
+    await pressButton('Add worker');
     await fillField('Full name', 'Štefan Lakatoš');
     await fillField('Trade (optional)', 'Murár');
 
-    await pressButton('Add a worker');
+    await pressButton('Add worker');
 
     expect(screen.getByRole('checkbox', { name: 'Štefan Lakatoš, Murár' })).toBeChecked();
   });

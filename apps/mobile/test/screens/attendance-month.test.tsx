@@ -37,7 +37,7 @@ describe('month', () => {
 
     await pressButton('Previous month');
 
-    expect(screen.getByRole('radio', { name: /31 December, Leave/ })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /31 December, Annual leave/ })).toBeOnTheScreen();
   });
 
   test('lists the days with entries on a narrow phone', async () => {

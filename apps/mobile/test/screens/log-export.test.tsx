@@ -120,7 +120,7 @@ describe('the log export', () => {
 
     await pressButton('Save details');
 
-    expect(screen.getByText('Printed from the project details')).toBeOnTheScreen();
+    expect(screen.getByText('Printed from the building details')).toBeOnTheScreen();
   });
 });
 

@@ -13,7 +13,7 @@ describe('permissions', () => {
   });
 
   test('are checked again on return from the system settings', async () => {
-    const { updateSettings } = await openProfileItem('Permissions, No microphone', {
+    const { updateSettings } = await openProfileItem('Permissions, Microphone off', {
       settings: { microphonePermission: 'denied' },
     });
 

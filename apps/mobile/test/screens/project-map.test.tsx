@@ -86,7 +86,7 @@ describe('the address search', () => {
   test('says when nothing matches', async () => {
     await searchAddress({ responses: { searchAddresses: { matches: [] } } });
 
-    expect(screen.getByText(/^We found no such address/)).toBeOnTheScreen();
+    expect(screen.getByText(/^We could not find that address/)).toBeOnTheScreen();
   });
 
   test('says offline that it needs a connection', async () => {

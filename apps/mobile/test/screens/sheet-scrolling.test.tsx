@@ -16,7 +16,7 @@ describe('a sheet', () => {
   test('scrolls to its focused field when the keyboard shrinks it', async () => {
     await renderApp();
     await openTab('Attendance');
-    await selectMenuItem('Add a worker');
+    await selectMenuItem('Add worker');
     await sendEvent(screen.getByLabelText('Trade (optional)'), 'focus');
     measureLayout.mockImplementation((_container, onMeasure) => onMeasure(0, 300, 328, 60));
 

@@ -25,7 +25,7 @@ export function NoProjectPanel(): ReactElement | null {
   return (
     <Panel>
       <Column align="center" gap="xs" paddingX="md" paddingY="sm">
-        {!isCompactHeight && <StateIllustration name="empty" width={196} outlineColor="onPanel" />}
+        {isFirstProject && !isCompactHeight && <StateIllustration name="empty" width={196} outlineColor="onPanel" />}
         <Text variant="title" role="heading" color="onPanel" align="center" style={{ marginTop: SPACING.sm }}>
           {t(isFirstProject ? 'projects.emptyTitle' : 'home.noActiveProject')}
         </Text>

@@ -17,6 +17,7 @@ import { Separator } from '../../ui/layout/Separator';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
 import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
+import { ProjectFilters } from './ProjectFilters';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
 
 function RowSeparator(): ReactElement {
@@ -28,16 +29,26 @@ function RowSeparator(): ReactElement {
   );
 }
 
-export function ProjectList({ projects, filter }: { projects: Local<Project>[]; filter: ProjectFilter }): ReactElement {
+interface ProjectListProps {
+  projects: Local<Project>[];
+  filter: ProjectFilter;
+  onFilterChange: (filter: ProjectFilter) => void;
+}
+
+/** The filters and the matching projects. At a large font size the filters scroll with the list. */
+export function ProjectList({ projects, filter, onFilterChange }: ProjectListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
+  const isLargeText = useIsLargeText();
+  const filters = <ProjectFilters projects={projects} filter={filter} onChange={onFilterChange} />;
   const emptyCause = filter.query.trim() === '' ? filter.status : 'search';
 
   return (
     <>
+      {!isLargeText && filters}
       <FlashList
         {...refresh}
         data={listMatchingProjects(projects, filter)}
@@ -53,6 +64,7 @@ export function ProjectList({ projects, filter }: { projects: Local<Project>[]; 
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={isLargeText ? filters : null}
         ListEmptyComponent={
           <StateMessage
             illustration="empty"

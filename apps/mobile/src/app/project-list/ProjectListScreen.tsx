@@ -47,18 +47,13 @@ export function ProjectListScreen(): ReactElement {
   const skeleton = (
     <>
       <ProjectFilters filter={filter} onChange={setFilter} />
-      <ListSkeleton leadingSize={PROJECT_THUMBNAIL_SIZE} />
+      <ListSkeleton leadingSize={PROJECT_THUMBNAIL_SIZE} hasStatusLine />
     </>
   );
 
   function renderProjects(projects: Local<Project>[]): ReactElement {
     if (projects.length === 0) return <NoProjectsState skeleton={skeleton} />;
-    return (
-      <>
-        <ProjectFilters projects={projects} filter={filter} onChange={setFilter} />
-        <ProjectList projects={projects} filter={filter} />
-      </>
-    );
+    return <ProjectList projects={projects} filter={filter} onFilterChange={setFilter} />;
   }
 
   return (

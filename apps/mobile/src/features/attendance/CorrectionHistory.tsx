@@ -5,10 +5,12 @@ import { useInstantFormat } from '../../data/use-instant-format';
 import { useLanguage } from '../../i18n/use-language';
 import { Column } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
 export function CorrectionHistory({ corrections }: { corrections: ShiftCorrection[] }): ReactElement[] {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const formatInstant = useInstantFormat();
   const getMemberName = useMemberNameLookup();
@@ -28,7 +30,7 @@ export function CorrectionHistory({ corrections }: { corrections: ShiftCorrectio
         </Text>
       )}
       <Text variant="detail" color="textSecondary">
-        {getMemberName(byUid)} · {formatInstant(at)}
+        {joinDetails([getMemberName(byUid), formatInstant(at)])}
       </Text>
     </Column>
   ));

@@ -1,4 +1,4 @@
-import { formatSexagesimal, type Instant } from '@logbook/domain';
+import type { Instant } from '@logbook/domain';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
@@ -43,9 +43,7 @@ export function ResendCodeButton({
     <Row gap="xs">
       <Icon icon={Timer} size={20} color="textSecondary" />
       <Text color="textSecondary" isTabular>
-        {requestNewCode.isPending
-          ? t('auth.sendingCode')
-          : t('auth.resendCodeIn', { time: formatSexagesimal(remainingSeconds) })}
+        {requestNewCode.isPending ? t('auth.sendingCode') : t('auth.resendCodeIn', { seconds: remainingSeconds })}
       </Text>
     </Row>
   );

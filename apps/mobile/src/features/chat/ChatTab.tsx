@@ -44,7 +44,7 @@ export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
         illustration="empty"
         isCompact
         title={t(isActive ? 'chat.emptyTitle' : 'chat.emptyClosedTitle')}
-        hint={t(isActive ? 'chat.emptyHint' : 'errors.project_closed')}
+        hint={t(isActive ? 'chat.emptyHint' : 'chat.emptyClosedHint')}
       />
     </InitialSyncGate>
   );

@@ -121,7 +121,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
             onSubmitEditing={submitForm}
           />
         </OptionCard>
-        <Column align="center">
+        <Column align="center" paddingY="md">
           <TextButton
             label={t('profile.deletion.title')}
             color="textSecondary"

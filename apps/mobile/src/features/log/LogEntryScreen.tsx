@@ -19,7 +19,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { useProject } from '../projects/project-queries';
+import { useProject, useProjects } from '../projects/project-queries';
 import { LogEntryItem } from './day/LogEntryItem';
 import { EntryActions } from './entry/EntryActions';
 import { EntryHistory } from './entry/EntryHistory';
@@ -87,7 +87,7 @@ function EntryView({ entry, photos, signatures }: EntryDetail): ReactElement {
       {readOnlyReason === undefined ? (
         <EntryActions entry={entry} />
       ) : (
-        <ActionBar>
+        <ActionBar isUnderLongContent>
           <Notice icon={Lock} text={readOnlyReason} />
         </ActionBar>
       )}
@@ -98,9 +98,10 @@ function EntryView({ entry, photos, signatures }: EntryDetail): ReactElement {
 export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
   const { t } = useTranslation();
   const detailQuery = useEntryDetail(route.params.entryId);
+  const project = useProjects().data?.find(({ id }) => id === detailQuery.data?.entry.projectId);
   return (
     <Screen>
-      <NavigationBar title={t('entry.title')} />
+      <NavigationBar title={t('entry.title')} subtitle={project?.name} />
       <SyncBanner />
       <QueryView query={detailQuery}>
         {(detail) => (detail ? <EntryView {...detail} /> : <MissingEntryView />)}

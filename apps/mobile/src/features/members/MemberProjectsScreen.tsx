@@ -73,7 +73,7 @@ export function MemberProjectsScreen({ navigation, route }: ScreenProps<'MemberP
       <QueryView query={useProjects()}>
         {(projects) => <ProjectChecklist uid={uid} projects={projects.filter(({ status }) => status === 'active')} />}
       </QueryView>
-      <ActionBar>
+      <ActionBar isUnderLongContent>
         <Button label={t('common.done')} icon={Check} onPress={() => navigation.goBack()} />
       </ActionBar>
     </Screen>

@@ -4,17 +4,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../ui/feedback/Avatar';
 import { ListRow } from '../../ui/layout/ListRow';
+import { useDetailJoin } from '../../ui/use-detail-join';
 
 export const MEMBER_AVATAR_SIZE = 36;
 
 /** A member in the company settings. `isDetailed` adds the trade and a missing account to the role. */
 export function MemberRow({ member, isDetailed }: { member: Member; isDetailed?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const roleText = t(`members.roles.${member.role}`);
-  const detailsText = [roleText, member.trade, !member.hasAccount && t('members.noAccount')]
-    .filter(Boolean)
-    .join(' · ');
+  const detailsText = joinDetails([roleText, member.trade, !member.hasAccount && t('members.noAccount')]);
 
   return (
     <ListRow

@@ -60,7 +60,7 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
       <NavigationBar title={t('members.title')} />
       <SyncBanner />
       <QueryView query={useMembers()}>{(members) => <MemberList members={members} />}</QueryView>
-      <ActionBar>
+      <ActionBar isUnderLongContent>
         <Button label={t('members.add')} icon={Plus} onPress={() => setIsNewMemberOpen(true)} />
       </ActionBar>
       {isNewMemberOpen && (

@@ -16,7 +16,8 @@ import { createMember } from './member-actions';
 import { useMembers } from './member-queries';
 
 interface NewMemberSheetProps {
-  onCreated?: (uid: string) => void;
+  /** The sheet stays open until it settles, so that the list behind the sheet is final when it can be pressed. */
+  onCreated?: (uid: string) => void | Promise<void>;
   /** Also called after the member is created. */
   onClose: () => void;
 }
@@ -35,9 +36,13 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
 
   const saveMember = useAction(async (fields: MemberFields) => {
     const uid = await createMember(runtime, fields);
-    showToast({ tone: 'success', text: t('members.added', { name: fields.displayName }) });
-    onClose();
-    onCreated?.(uid);
+    try {
+      await onCreated?.(uid);
+      showToast({ tone: 'success', text: t('members.added', { name: fields.displayName }) });
+    } finally {
+      // A second submit would create the member again.
+      onClose();
+    }
   });
   const submitForm = (): void => void handleSubmit((fields) => saveMember.mutate(fields))();
 

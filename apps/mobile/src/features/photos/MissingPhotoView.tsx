@@ -8,7 +8,7 @@ export function MissingPhotoView(): ReactElement {
   return (
     <>
       <NavigationBar leaveAction="close" />
-      <MissingItemView title={t('photos.unavailable')} hint={t('photos.unavailableHint')} />
+      <MissingItemView title={t('photos.unavailable')} hint={t('photos.unavailableHint')} mayBeUnsent />
     </>
   );
 }

@@ -9,7 +9,6 @@ import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
-import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { CurrentMemberContext } from '../members/current-member';
 
@@ -29,6 +28,7 @@ export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard 
   const currentMember = use(CurrentMemberContext);
   const canReopenProject = currentMember !== null && hasRole(currentMember.member, 'manager');
   const reopenHint = t(canReopenProject ? 'sync.reopenHint' : 'sync.askToReopenHint');
+  const causeText = errorText ?? t(`errors.${errorCode ?? 'unexpected'}`);
   const hintText = errorCode === 'project_closed' ? reopenHint : hint;
   const isLargeText = useIsLargeText();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
@@ -40,12 +40,11 @@ export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard 
 
   return (
     <>
-      <Notice tone="danger" icon={CircleAlert} text={errorText ?? t(`errors.${errorCode ?? 'unexpected'}`)} />
-      {hintText !== undefined && (
-        <Text variant="detail" color="textSecondary">
-          {hintText}
-        </Text>
-      )}
+      <Notice
+        tone="danger"
+        icon={CircleAlert}
+        {...(hintText === undefined ? { text: causeText } : { title: causeText, text: hintText })}
+      />
       <ControlRow weights={[2, 3]}>
         {!isLargeText && discardButton}
         {isRetryable(errorCode) && (

@@ -101,7 +101,7 @@ export function SyncScreen(): ReactElement {
           )
         }
       </QueryView>
-      <ActionBar>
+      <ActionBar isUnderLongContent={Boolean(itemsQuery.data?.length)}>
         <Button
           label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
           icon={RefreshCw}

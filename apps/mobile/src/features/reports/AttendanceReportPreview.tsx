@@ -1,6 +1,7 @@
 import { formatDuration } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useAttendanceSummary } from './attendance-summary';
 import { EmptyReportNotice, ReportPreview } from './ReportPreview';
 import type { ReportRequest } from './share-report';
@@ -10,6 +11,7 @@ export function AttendanceReportPreview({
   range,
 }: Pick<ReportRequest, 'project' | 'range'>): ReactElement | null {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const { data: summary } = useAttendanceSummary({ project, range });
   if (!summary) return null;
   if (summary.memberCount === 0) return <EmptyReportNotice />;
@@ -18,7 +20,7 @@ export function AttendanceReportPreview({
     <ReportPreview
       type="attendance"
       range={range}
-      summary={`${t('members.count', { count: summary.memberCount })} · ${formatDuration(summary.workedMin)}`}
+      summary={joinDetails([t('members.count', { count: summary.memberCount }), formatDuration(summary.workedMin)])}
     />
   );
 }

@@ -90,12 +90,17 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
     );
   }
 
-  const actions = (
+  const warnings = (
     <>
       {!rangeError && isLog && project && <UnsignedDaysNotice projectId={project.id} range={range} />}
       {isLog && project && <UnsentLogNotice projectId={project.id} />}
       {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
-      {isOffline && <StatusLabel color="warning" icon={CloudOff} text={t('reports.needsConnection')} />}
+    </>
+  );
+  // No report can be created offline, so the warnings then scroll with the form and leave it more height.
+  const actions = (
+    <>
+      {isOffline ? <StatusLabel color="warning" icon={CloudOff} text={t('reports.needsConnection')} /> : warnings}
       <ExportActions
         label={t('reports.createAndShare')}
         request={{ type, format, project, range }}
@@ -117,6 +122,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       <FormatField type={type} value={format} onChange={setChosenFormat} />
       {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
       {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
+      {isOffline && warnings}
     </FormBody>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useLogSummary } from './log-summary';
 import { EmptyReportNotice, ReportPreview } from './ReportPreview';
 
@@ -17,6 +18,7 @@ interface LogReportPreviewProps {
 
 export function LogReportPreview({ projectId, range, format }: LogReportPreviewProps): ReactElement | null {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const { data: summary } = useLogSummary(projectId, range);
   if (!summary) return null;
@@ -29,7 +31,7 @@ export function LogReportPreview({ projectId, range, format }: LogReportPreviewP
   ];
   return (
     <>
-      <ReportPreview type="log" range={range} summary={counts.filter(Boolean).join(' · ')} />
+      <ReportPreview type="log" range={range} summary={joinDetails(counts)} />
       {format === 'pdf' && (
         <ListGroup>
           <ListRow

@@ -65,10 +65,10 @@ function TaskDetail({ task, project }: { task: Local<Task>; project: Project }):
           </Text>
           {task.description !== null && <Text selectable>{task.description}</Text>}
         </Column>
-        {task.photoId !== null && <AttachedPhoto photoId={task.photoId} size={width - 2 * SPACING.gutter} />}
         <TaskFacts task={task} />
+        {task.photoId !== null && <AttachedPhoto photoId={task.photoId} size={width - 2 * SPACING.gutter} />}
       </ScrollContent>
-      <ActionBar>
+      <ActionBar isUnderLongContent>
         {isProjectActive && canChangeTaskStatus(member, task) ? (
           <TaskStatusActions task={task} />
         ) : (

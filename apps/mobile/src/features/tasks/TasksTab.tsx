@@ -97,7 +97,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
         </QueryView>
       </Column>
       {canCreate && (
-        <ActionBar>
+        <ActionBar isUnderLongContent>
           <Button label={t('tasks.new')} icon={Plus} onPress={openEditor} />
         </ActionBar>
       )}

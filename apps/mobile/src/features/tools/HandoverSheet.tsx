@@ -2,6 +2,8 @@ import type { Member, Tool } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/input/Button';
+import { shortenName } from '../../ui/shorten-name';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useMembers } from '../members/member-queries';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { useRecipientProjects } from './recipient-projects';
@@ -10,6 +12,7 @@ import { useToolMover } from './use-tool-mover';
 
 export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const { submitMove } = useToolMover(tool);
   const { data: members = [] } = useMembers();
   const { data: projectByUid } = useRecipientProjects(tool);
@@ -31,7 +34,10 @@ export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => vo
   return (
     <MemberPickerSheet
       title={t('tools.chooseRecipient')}
-      subtitle={`${tool.name} · ${holder ? t('tools.heldBy', { name: holder.displayName }) : t('tools.statuses.in_store')}`}
+      subtitle={joinDetails([
+        shortenName(tool.name),
+        holder ? t('tools.heldBy', { name: holder.displayName }) : t('tools.statuses.in_store').toLowerCase(),
+      ])}
       members={recipients}
       findSubtitle={({ uid }) => projectByUid.get(uid)?.name}
       selectionRole="radio"

@@ -14,7 +14,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useHasRole } from '../members/current-member';
 import { HolderCard } from './detail/HolderCard';
 import { RentalNotice } from './detail/RentalNotice';
@@ -28,16 +28,14 @@ import { ToolConflicts } from './ToolConflicts';
 
 function ToolHeader({ tool }: { tool: Local<Tool> }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const ownership = t(tool.rented ? 'tools.sections.rented' : 'tools.sections.owned');
-  const separator = useIsLargeText() ? '\n' : ' · ';
 
   return (
     <DetailHeader
       leading={<IconTile icon={getToolIcon(tool.name)} size={64} />}
       title={tool.name}
-      subtitle={
-        tool.serial === null ? ownership : ownership + separator + t('tools.serialValue', { serial: tool.serial })
-      }
+      subtitle={joinDetails([ownership, tool.serial !== null && t('tools.serialValue', { serial: tool.serial })])}
     >
       {tool.isPending && <PendingLabel />}
     </DetailHeader>
@@ -75,6 +73,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   return (
     <Screen>
       <NavigationBar
+        title={t('tools.tool')}
         trailing={isManager && toolQuery.data && <ToolMenu tool={toolQuery.data} onOpenSheet={setSheetName} />}
       />
       <SyncBanner />

@@ -10,8 +10,8 @@ export const absences = {
   deleted: 'Absence deleted',
   conflict: 'Already absent in this period: {{names}}.',
   kinds: {
-    leave: 'Leave',
-    sickness: 'Sickness',
+    leave: 'Annual leave',
+    sickness: 'Sick leave',
     doctor: 'Doctor',
     bad_weather: 'Bad weather',
   },

@@ -65,11 +65,11 @@ export const attendance = {
   },
   emptyDay: 'No attendance yet',
   emptyPastDay: 'No attendance',
-  emptyDayHint: 'There is no check-in on this day.',
+  emptyDayHint: 'Nobody has a check-in for this day.',
   emptyMonth: 'No shifts',
   emptyMonthHint: 'No check-ins this month.',
   noEntry: 'Nothing is recorded on this day.',
-  hoursWithoutBreaks: 'Hours without breaks',
+  hoursWithoutBreaks: 'Hours excluding breaks',
   overtimeDay: 'Day with overtime',
   workedDayCount_one: '{{count}} day worked',
   workedDayCount_other: '{{count}} days worked',
@@ -151,7 +151,7 @@ export const attendance = {
   crew: {
     since: 'At work since {{time}}',
     selectAll: 'Select all',
-    selectNone: 'Select none',
+    selectNone: 'Deselect all',
     in: {
       title: 'Crew in',
       shortTitle: 'Crew in',

@@ -7,6 +7,7 @@ export const chat = {
   emptyTitle: 'No messages yet',
   emptyHint: 'Write to the crew or send a photo. Everyone in this project sees it.',
   emptyClosedTitle: 'No messages',
+  emptyClosedHint: 'Nobody wrote anything in this project.',
   placeholder: 'Write a message',
   send: 'Send',
   tooLong: 'Too long ({{length}}/{{limit}}). Shorten it.',

@@ -35,7 +35,7 @@ export const company = {
   },
   rules: {
     title: 'Working time',
-    shift: { title: 'Shift length', hint: 'Time beyond it is overtime.' },
+    shift: { title: 'Shift length', hint: 'Anything longer is overtime.' },
     break: { title: 'Break', hint: 'It is deducted from longer shifts.' },
     breakValue: '{{duration}} after {{threshold}}',
     noBreak: 'Not deducted',
@@ -51,7 +51,8 @@ export const company = {
   ownership: {
     title: 'Hand over or close the company',
     intro: 'The company can continue with another owner, or you can close it permanently.',
-    deletionIntro: 'You are its only owner. You can delete your account after you hand the company over or close it.',
+    deletionIntro:
+      "You are the company's only owner. You can delete your account after you hand the company over or close it.",
   },
   transfer: {
     title: 'Hand over the company',

@@ -1,6 +1,6 @@
 export const dictation = {
   dictate: 'Dictate',
-  holdToDictate: 'Hold and dictate',
+  holdToDictate: 'Hold to dictate',
   recording: 'Recording',
   liveTranscript: 'Live transcript',
   prompt: 'Speak Slovak as you do on site',
@@ -8,7 +8,8 @@ export const dictation = {
   remaining: '{{seconds}}\u00a0s left',
   slideToLock: 'Slide up to lock',
   releaseToFinish: 'Release to finish',
-  lockedHint: 'Recording is locked, so you need not hold the button. It stops by itself after 5 minutes.',
+  lockedHint: 'Recording is locked, so you can let go. It stops automatically after 5 minutes.',
+  shortLockedHint: 'No need to hold the button',
   finish: 'Finish and process',
   stopping: 'Finishing…',
   cancel: 'Cancel recording',
@@ -52,6 +53,6 @@ export const processing = {
   failures: {
     formatter: 'We could not format the text. The original is still saved.',
     transcription: 'This phone could not transcribe the recording. Play it and type the text.',
-    noSpeech: 'We recognised no speech in the recording.',
+    noSpeech: 'We could not hear any speech in the recording.',
   },
 };

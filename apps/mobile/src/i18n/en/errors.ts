@@ -37,9 +37,9 @@ export const errors = {
   shift_already_closed: 'This shift already has a check-out.',
   payload_too_large: 'The file is too large. The limit is 10\u00a0MB and 50 megapixels.',
   invalid_image: 'This image cannot be used. Add another one.',
-  rate_limited: 'Too many attempts. Try again in a while.',
-  internal_error: 'The server has a problem. Try again in a while.',
+  rate_limited: 'Too many attempts. Try again shortly.',
+  internal_error: 'The server has a problem. Try again shortly.',
   formatter_failed: 'The text could not be formatted.',
-  mail_unavailable: 'The e-mail could not be sent. Try again in a while.',
+  mail_unavailable: 'The e-mail could not be sent. Try again shortly.',
   weather_unavailable: 'The weather is unavailable.',
 };

@@ -20,7 +20,7 @@ export const entry = {
     deleted: 'Deleted {{day}} at {{time}} · {{name}}',
   },
   missingTitle: 'Entry not found',
-  missingHint: 'If it could not be sent, its text is under Sync in your Profile.',
+  missingHint: 'If it could not be sent, its text is among your unsent items.',
 };
 
 export const visitor = {

@@ -42,7 +42,7 @@ export const photos = {
   deleteConfirm: 'Delete photo',
   notUploaded: "Waiting to be sent from its author's phone",
   unavailable: 'The photo is unavailable',
-  unavailableHint: 'Someone deleted it, or it was not sent. Unsent photos are under Sync in your Profile.',
+  unavailableHint: 'Someone deleted it, or it could not be sent.',
   upload: {
     queuedShort: 'Waiting',
     progress: 'Sending, {{percentage}}%',

@@ -20,20 +20,20 @@ export const profile = {
     statuses: { granted: 'Allowed', undetermined: 'Not set', approximate: 'Approximate', denied: 'Denied' },
     location: {
       title: 'Location',
-      missing: 'No location',
+      missing: 'Location off',
       allow: 'Allow location',
       reason:
         'It is read only at check-in and check-out, and for an entry, a photo or a site pin. We do not track you.',
     },
     microphone: {
       title: 'Microphone',
-      missing: 'No microphone',
+      missing: 'Microphone off',
       allow: 'Allow the microphone',
       reason: 'It listens only while you dictate a log entry.',
     },
     camera: {
       title: 'Camera',
-      missing: 'No camera',
+      missing: 'Camera off',
       allow: 'Allow the camera',
       reason: 'It takes photos of the site, for tasks and for messages.',
     },
@@ -51,7 +51,7 @@ export const profile = {
     title: 'Delete account',
     intro: 'The account {{email}} cannot be restored afterwards.',
     retainedTitle: 'What stays',
-    retained: 'Your name in your employer’s records: attendance, the log, tasks, messages and photos.',
+    retained: "Your name in your employer's records: attendance, the log, tasks, messages and photos.",
     erasedTitle: 'What we delete permanently',
     erased: 'Your e-mail, password, all sign-ins and the coordinates that your phone recorded.',
     unsent_one: 'You will lose {{count}} unsent item.',
@@ -72,7 +72,7 @@ export const profile = {
     },
     fonts: {
       title: 'Barlow, Roboto and Noto Emoji fonts',
-      credit: 'Their project authors · SIL Open Font License',
+      credit: 'The authors of each font · SIL Open Font License',
     },
     icons: { title: 'Icons', credit: 'Lucide · ISC' },
   },

@@ -4,8 +4,8 @@ export const projectDetails = {
   save: 'Save details',
   saved: 'The details are saved',
   titlePage: 'Title page',
-  titlePageIncluded: 'Printed from the project details',
-  titlePageMissing: 'Fill in the project details to add it',
+  titlePageIncluded: 'Printed from the building details',
+  titlePageMissing: 'Fill in the building details to add it',
   sections: {
     parties: 'Parties',
     building: 'Building',

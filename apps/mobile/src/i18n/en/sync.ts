@@ -12,7 +12,7 @@ export const sync = {
   allSent: 'Everything is sent',
   blocked: 'Cannot sync',
   lastSyncedAt: 'Last synced at {{time}}',
-  automaticHint: 'Data is sent by itself whenever you have a signal.',
+  automaticHint: 'Data is sent automatically whenever you have a signal.',
   syncNow: 'Sync now',
   syncing: 'Syncing…',
   reopenHint: 'Reopen it, then try again.',

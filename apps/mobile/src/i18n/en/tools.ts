@@ -1,5 +1,6 @@
 export const tools = {
   title: 'Tools',
+  tool: 'Tool',
   new: 'New tool',
   edit: 'Edit tool',
   save: 'Save tool',
@@ -94,7 +95,7 @@ export const tools = {
   returnNamed: 'Return {{name}}',
   takeNamed: 'Take {{name}}',
   handOverNamed: 'Hand over {{name}}',
-  chooseRecipient: 'Hand to whom?',
+  chooseRecipient: 'Who gets it?',
   confirmHandover: 'Hand over the tool',
   confirmations: {
     lost: {

@@ -20,7 +20,7 @@ export const weather = {
     snow: 'snow',
     thunderstorm: 'thunderstorm',
   },
-  observedTitle: 'What is the weather?',
+  observedTitle: 'How is the weather?',
   observedHint: 'It is recorded as observed on site.',
   colder: 'Lower the temperature',
   warmer: 'Raise the temperature',

@@ -23,7 +23,7 @@ export const auth = {
   codeLifetime: 'Platí {{minutes}}\u00a0minút.',
   code: 'Overovací kód',
   resendCode: 'Poslať znova',
-  resendCodeIn: 'Poslať znova o {{time}}',
+  resendCodeIn: 'Poslať znova o {{seconds}}\u00a0s',
   changeEmail: 'Zmeniť e-\u2060mail',
   checkSpam: 'Kód neprišiel? Pozrite sa aj do spamu.',
   verifyCode: 'Overiť kód',

@@ -9,6 +9,7 @@ export const chat = {
   emptyTitle: 'Zatiaľ žiadne správy',
   emptyHint: 'Napíšte partii alebo pošlite fotku. Uvidí to každý v tejto zákazke.',
   emptyClosedTitle: 'Žiadne správy',
+  emptyClosedHint: 'V tejto zákazke nikto nič nenapísal.',
   placeholder: 'Napíšte správu',
   send: 'Odoslať',
   tooLong: 'Správa je pridlhá ({{length}}/{{limit}}). Skráťte ju.',

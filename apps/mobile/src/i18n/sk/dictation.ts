@@ -9,6 +9,7 @@ export const dictation = {
   slideToLock: 'Potiahnutím nahor zamknete',
   releaseToFinish: 'Pustením nahrávanie ukončíte',
   lockedHint: 'Nahrávanie je zamknuté, tlačidlo nemusíte držať. Po 5 minútach sa ukončí samo.',
+  shortLockedHint: 'Tlačidlo nemusíte držať',
   finish: 'Ukončiť a spracovať',
   stopping: 'Ukončujeme…',
   cancel: 'Zrušiť nahrávanie',

@@ -20,7 +20,7 @@ export const entry = {
     deleted: 'Vymazané {{day}} o {{time}} · {{name}}',
   },
   missingTitle: 'Záznam sa nenašiel',
-  missingHint: 'Ak sa ho nepodarilo odoslať, jeho text nájdete v Profile v časti Synchronizácia.',
+  missingHint: 'Ak sa ho nepodarilo odoslať, jeho text nájdete medzi neodoslanými.',
 };
 
 export const visitor = {

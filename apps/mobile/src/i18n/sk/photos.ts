@@ -52,7 +52,7 @@ export const photos = {
   deleteConfirm: 'Vymazať fotku',
   notUploaded: 'Čaká na odoslanie z telefónu autora',
   unavailable: 'Fotka nie je dostupná',
-  unavailableHint: 'Niekto ju vymazal, alebo sa neodoslala. Neodoslané nájdete v Profile v časti Synchronizácia.',
+  unavailableHint: 'Niekto ju vymazal alebo sa ju nepodarilo odoslať.',
   upload: {
     queuedShort: 'Čaká',
     progress: 'Odosiela sa, {{percentage}}\u00a0%',

@@ -20,19 +20,19 @@ export const profile = {
     statuses: { granted: 'Povolené', undetermined: 'Nenastavené', approximate: 'Iba približná', denied: 'Zakázané' },
     location: {
       title: 'Poloha',
-      missing: 'Chýba poloha',
+      missing: 'Povoľte polohu',
       allow: 'Povoliť polohu',
       reason: 'Zisťujeme ju iba pri príchode, odchode, zázname, fotke a označení stavby. Váš pohyb nesledujeme.',
     },
     microphone: {
       title: 'Mikrofón',
-      missing: 'Chýba mikrofón',
+      missing: 'Povoľte mikrofón',
       allow: 'Povoliť mikrofón',
       reason: 'Počúva iba vtedy, keď diktujete záznam do denníka.',
     },
     camera: {
       title: 'Fotoaparát',
-      missing: 'Chýba fotoaparát',
+      missing: 'Povoľte fotoaparát',
       allow: 'Povoliť fotoaparát',
       reason: 'Slúži na fotky zo stavby, k úlohám a do správ.',
     },

@@ -1,5 +1,6 @@
 export const tools = {
   title: 'Náradie',
+  tool: 'Náradie',
   new: 'Nové náradie',
   edit: 'Upraviť náradie',
   save: 'Uložiť náradie',
@@ -50,7 +51,7 @@ export const tools = {
   missingTitle: 'Toto náradie už nie je v zozname',
   missingHint: 'Ak ho potrebujete, treba ho pridať znova.',
   holder: 'Má pri sebe',
-  heldBy: 'teraz má {{name}}',
+  heldBy: 'má pri sebe {{name}}',
   since: 'od {{day}}',
   sinceToday: 'od dneška',
   status: 'Stav',

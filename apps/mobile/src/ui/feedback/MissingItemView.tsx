@@ -1,19 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../input/Button';
+import { ActionBar } from '../layout/ActionBar';
 import { StateView } from './StateView';
 
+interface MissingItemViewProps {
+  title: string;
+  hint: string;
+  /** Adds a button that opens the Sync screen, which keeps an item that was not sent. */
+  mayBeUnsent?: boolean;
+}
+
 /** The body of a screen whose item no longer exists, with a button that leaves the screen. */
-export function MissingItemView({ title, hint }: { title: string; hint: string }): ReactElement {
+export function MissingItemView({ title, hint, mayBeUnsent = false }: MissingItemViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
-    <StateView
-      illustration="empty"
-      title={title}
-      hint={hint}
-      action={{ label: t('common.understood'), onPress: () => navigation.goBack() }}
-    />
+    <>
+      <StateView illustration="empty" title={title} hint={hint} />
+      <ActionBar>
+        {mayBeUnsent && (
+          <Button
+            label={t('sync.showUnsent')}
+            variant="neutral"
+            onPress={() => navigation.dispatch(StackActions.replace('Sync'))}
+          />
+        )}
+        <Button label={t('common.understood')} onPress={() => navigation.goBack()} />
+      </ActionBar>
+    </>
   );
 }

@@ -21,7 +21,7 @@ export function Notice({ tone, icon, title, text, children }: NoticeProps): Reac
   const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'danger' ? text : undefined);
   return (
-    <Column fill={tone ? `${tone}Muted` : 'surface'} radius={children ? 'button' : 'field'}>
+    <Column fill={tone ? `${tone}Muted` : 'surface'} radius={children || title !== undefined ? 'button' : 'field'}>
       <Row role={tone === 'danger' ? 'alert' : undefined} gap="md" paddingX="gutter" paddingY="md">
         {!isLargeText && <Icon icon={icon} size={22} color={tone} />}
         <Column isFlexible>

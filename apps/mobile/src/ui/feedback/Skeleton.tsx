@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -11,6 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Column, Row } from '../layout/Box';
 import { Separator } from '../layout/Separator';
+import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 
 const APPEARANCE_DELAY_MS = 200;
 const PULSE_DURATION_MS = 800;
@@ -54,17 +56,26 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function ListSkeleton({ leadingSize = 44 }: { leadingSize?: number }): ReactElement {
+interface ListSkeletonProps {
+  /** The size of a row's picture, which a large font size leaves out. */
+  leadingSize?: number;
+  hasStatusLine?: boolean;
+}
+
+export function ListSkeleton({ leadingSize = 44, hasStatusLine = false }: ListSkeletonProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const hasLeading = !useIsLargeText() && leadingSize > 0;
   return (
     <Skeleton>
       {TITLE_WIDTHS.map((titleWidth, index) => (
         <Column key={titleWidth} fill="surface">
-          {index > 0 && <Separator />}
+          {index > 0 && <Separator inset={SPACING.gutter + (hasLeading ? leadingSize + SPACING.md : 0)} />}
           <Row gap="md" padding="gutter">
-            {leadingSize > 0 && <SkeletonBlock width={leadingSize} height={leadingSize} />}
+            {hasLeading && <SkeletonBlock width={leadingSize} height={leadingSize} />}
             <Column isFlexible gap="sm">
-              <SkeletonBlock width={titleWidth} height={16} />
-              <SkeletonBlock width="45%" height={12} />
+              <SkeletonBlock width={titleWidth} height={16 * fontScale} />
+              <SkeletonBlock width="45%" height={12 * fontScale} />
+              {hasStatusLine && <SkeletonBlock width="58%" height={12 * fontScale} />}
             </Column>
           </Row>
         </Column>

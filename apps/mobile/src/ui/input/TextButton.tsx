@@ -4,6 +4,7 @@ import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import type { ButtonProps } from './Button';
 import { Touchable } from './Touchable';
 
@@ -13,14 +14,15 @@ interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'icon'
 
 /** A button without a fill. Its touch target extends beyond the line of text that it occupies. */
 export function TextButton({ label, onPress, icon, color }: TextButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={label}
       style={{ marginVertical: -SPACING.md, marginHorizontal: -SPACING.sm }}
       onPress={() => onPress()}
     >
-      <Row gap="xs" paddingX="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
-        {icon && <Icon icon={icon} size={20} color={color} />}
+      <Row gap={isLargeText ? 'sm' : 'xs'} paddingX="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
+        {icon && <Icon icon={icon} size={isLargeText ? 26 : 20} color={color} />}
         <Text variant="label" color={color}>
           {label}
         </Text>

@@ -11,19 +11,15 @@ interface ActionBarProps {
   children: ReactNode;
   /** `surface` adds a separator, for screens whose list runs under the bar. */
   fill?: 'background' | 'surface';
-  /** Adds a separator too. */
-  isContentOverflowing?: boolean;
+  /** Adds a separator too. Set it where the content can run under the bar. */
+  isUnderLongContent?: boolean;
 }
 
 /** The screen's main actions, docked in the thumb zone. */
-export function ActionBar({
-  children,
-  fill = 'background',
-  isContentOverflowing = false,
-}: ActionBarProps): ReactElement {
+export function ActionBar({ children, fill = 'background', isUnderLongContent = false }: ActionBarProps): ReactElement {
   const bottomPadding = useBottomPadding();
   // In a compact window most content overflows, and the buttons would read as a part of it.
-  const hasSeparator = useIsCompactHeight() || fill === 'surface' || isContentOverflowing;
+  const hasSeparator = useIsCompactHeight() || fill === 'surface' || isUnderLongContent;
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (

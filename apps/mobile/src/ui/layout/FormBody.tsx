@@ -39,7 +39,7 @@ export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYL
         offset={{ opened: bottomPadding - SPACING.md }}
         onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
       >
-        <ActionBar isContentOverflowing={contentHeight > viewportHeight + SPACING.lg}>{actions}</ActionBar>
+        <ActionBar isUnderLongContent={contentHeight > viewportHeight + SPACING.lg}>{actions}</ActionBar>
       </KeyboardStickyView>
     </>
   );

@@ -6,11 +6,13 @@ import { useRunningShifts } from '../../../features/attendance/shift-queries';
 import { useFinishedDay } from '../../../features/attendance/use-finished-day';
 import { useProjects } from '../../../features/projects/project-queries';
 import { shortenName } from '../../../ui/shorten-name';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import type { AttentionItem } from './attention-item';
 
 /** After the manager's own check-out, lists each project where members whom they checked in are still at work. */
 export function useCrewAttention(): AttentionItem[] {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const { uid } = useRuntime();
   const { data: projects = [] } = useProjects();
@@ -27,7 +29,7 @@ export function useCrewAttention(): AttentionItem[] {
         icon: LogOut,
         tone: 'warning',
         title: t('home.attention.crewNotCheckedOut'),
-        subtitle: `${shortenName(name)}\u00a0· ${t('members.count', { count: memberCount })}`,
+        subtitle: joinDetails([shortenName(name), t('members.count', { count: memberCount })]),
         onPress: () => navigation.navigate('Crew', { direction: 'out', projectId }),
       },
     ];

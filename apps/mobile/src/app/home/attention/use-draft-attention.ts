@@ -7,6 +7,7 @@ import { useInstantFormat } from '../../../data/use-instant-format';
 import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useProjects } from '../../../features/projects/project-queries';
 import { shortenName } from '../../../ui/shorten-name';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import type { AttentionItem } from './attention-item';
 
 const QUEUED_STYLE = { icon: Clock, tone: 'info', titleKey: 'home.attention.draftQueued' } as const;
@@ -19,6 +20,7 @@ const STYLE_BY_STATUS = {
 
 export function useDraftAttention(): AttentionItem[] {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const formatInstant = useInstantFormat();
   const { data: drafts = [] } = useDrafts();
@@ -32,9 +34,7 @@ export function useDraftAttention(): AttentionItem[] {
       key: draft.id,
       kind: 'draft',
       title: t(titleKey),
-      subtitle: [projectName && shortenName(projectName), formatInstant(draft.createdAt)]
-        .filter(Boolean)
-        .join('\u00a0· '),
+      subtitle: joinDetails([projectName && shortenName(projectName), formatInstant(draft.createdAt)]),
       onPress: () => navigation.navigate('LogDraft', { draftId: draft.id }),
     };
   });

@@ -8,11 +8,13 @@ import { useRecentMissingDays } from '../../../features/log/calendar/day-activit
 import { useDrafts } from '../../../features/log/drafts/draft-queries';
 import { useProjects } from '../../../features/projects/project-queries';
 import { shortenName } from '../../../ui/shorten-name';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import type { AttentionItem } from './attention-item';
 
 /** One item for each active project with a recent worked day without an entry or a draft. It opens the latest one. */
 export function useMissingLogAttention(): AttentionItem[] {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const formatRelativeDay = useRelativeDayFormat();
   const { data: missingDays = [] } = useRecentMissingDays(useToday());
@@ -36,7 +38,7 @@ export function useMissingLogAttention(): AttentionItem[] {
         icon: CalendarX,
         tone: 'warning',
         title: t('log.missingDays', { count: days.length }),
-        subtitle: `${shortenName(name)}\u00a0· ${formatRelativeDay(day)}`,
+        subtitle: joinDetails([shortenName(name), formatRelativeDay(day)]),
         onPress: () => navigation.navigate('Project', { projectId, screen: 'Log', params: { day } }),
       },
     ];

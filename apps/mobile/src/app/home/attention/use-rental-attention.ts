@@ -6,10 +6,12 @@ import { useMembers } from '../../../features/members/member-queries';
 import { useEndingRentals } from '../../../features/tools/tool-queries';
 import { useRentalLabel } from '../../../features/tools/use-rental-label';
 import { shortenName } from '../../../ui/shorten-name';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import type { AttentionItem } from './attention-item';
 
 export function useRentalAttention(): AttentionItem[] {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const findRentalLabel = useRentalLabel();
   const { data: tools = [] } = useEndingRentals(useToday());
@@ -26,7 +28,7 @@ export function useRentalAttention(): AttentionItem[] {
       icon: CalendarClock,
       tone: label.tone,
       title: label.text,
-      subtitle: `${shortenName(tool.name)}\u00a0· ${holder?.displayName ?? t(`tools.statuses.${tool.status}`)}`,
+      subtitle: joinDetails([shortenName(tool.name), holder?.displayName ?? t(`tools.statuses.${tool.status}`)]),
       onPress: () => navigation.navigate('Tool', { toolId: tool.id }),
     };
   });

@@ -20,10 +20,12 @@ import { ICON_BY_SHIFT_LABEL } from '../../../features/attendance/use-shift-stat
 import { useMemberNameLookup } from '../../../features/members/use-member-name-lookup';
 import { useLanguage } from '../../../i18n/use-language';
 import { shortenName } from '../../../ui/shorten-name';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import type { AttentionItem } from './attention-item';
 
 export function useShiftAttention(): AttentionItem[] {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const navigation = useNavigation();
   const { uid } = useRuntime();
@@ -62,7 +64,7 @@ export function useShiftAttention(): AttentionItem[] {
       icon: ICON_BY_SHIFT_LABEL[label],
       tone: SEVERITY_BY_SHIFT_LABEL[label],
       title: formatTitle(shift, label),
-      subtitle: [memberName, formatRelativeDay(shift.day), formatDetail(shift, label)].join('\u00a0· '),
+      subtitle: joinDetails([memberName, formatRelativeDay(shift.day), formatDetail(shift, label)]),
       onPress: () =>
         navigation.navigate('Tabs', { screen: 'Attendance', params: { day: shift.day, shiftId: shift.id } }),
     };

@@ -6,6 +6,7 @@ import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { MessageSheet } from '../../../ui/sheets/MessageSheet';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { deleteAbsence } from './absence-actions';
 import { ICON_BY_ABSENCE_KIND } from './absence-icons';
@@ -13,12 +14,13 @@ import { ICON_BY_ABSENCE_KIND } from './absence-icons';
 /** Shows `absence` to a manager, who can delete it. */
 export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const runtime = useRuntime();
   const getMemberName = useMemberNameLookup();
   const showSuccess = useSuccessFeedback();
   const lines = [
-    `${getMemberName(absence.uid)} · ${formatDayRange(absence, language)}`,
+    joinDetails([getMemberName(absence.uid), formatDayRange(absence, language)]),
     absence.note,
     t('attendance.labels.in_entered', { name: getMemberName(absence.createdBy) }),
   ];

@@ -10,7 +10,9 @@ import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { CorrectionHistory } from '../CorrectionHistory';
 import type { SheetPage } from './sheet-page';
@@ -28,6 +30,7 @@ interface ShiftSheetProps {
 /** Where a manager corrects, confirms or discards `shift`, or chooses between it and its duplicate. */
 export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const dayText = formatDay(shift.day, useIsLargeText() ? 'dayMonth' : 'weekdayDayMonth', language);
   const getMemberName = useMemberNameLookup();
@@ -66,7 +69,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
   return (
     <BottomSheet
       title={page.title}
-      subtitle={`${shortenName(getMemberName(shift.uid))} · ${dayText}`}
+      subtitle={joinDetails([shortenName(getMemberName(shift.uid)), dayText])}
       caption={shift.projectName}
       actions={page.actions}
       hasUnsavedInput={hasUnsavedInput}
@@ -75,7 +78,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     >
       {page.content}
       {page === correctionPage && (
-        <Row gap="lg" justify="space-between" paddingY="md" isWrapping>
+        <Row gap="lg" justify="space-between" paddingY="md" isWrapping style={{ rowGap: SPACING.xl }}>
           {onOpenMonth && (
             <TextButton
               label={t('attendance.wholeMonth')}

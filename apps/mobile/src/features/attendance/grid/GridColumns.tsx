@@ -42,9 +42,11 @@ export function GridColumns({ member, times, breakTime, worked, isHeader }: Grid
           {times}
         </Row>
         {breakTime}
-        <Row gap="md" isWrapping>
-          {worked}
-        </Row>
+        {worked && (
+          <Row gap="md" isWrapping>
+            {worked}
+          </Row>
+        )}
       </Column>
     );
   }

@@ -81,7 +81,9 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
   const labelledBreak = formatLabelledDuration(t('attendance.break'), shift.breakMin);
   const columnBreak = isShiftCounted(shift) && formatOptionalDuration(shift.breakMin);
   const breakText = isStacked ? labelledBreak : columnBreak;
-  const hasRangeDash = isStacked && (shift.outAt !== null || isCheckOutMissing);
+  // A stacked row reads `7:12 – at work` on one line.
+  const isRunningInRange = isStacked && shift.status === 'open';
+  const hasRangeDash = isRunningInRange || (isStacked && shift.outAt !== null);
   const labelParts = [
     shift.memberName,
     status.text,
@@ -118,7 +120,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
               </Text>
             ) : (
               <Text variant="label" weight="medium" color="textSecondary" isTabular>
-                {formatCheckOutTime(shift) ?? '–'}
+                {formatCheckOutTime(shift) ?? (isRunningInRange ? t('attendance.running') : '–')}
               </Text>
             )}
           </>
@@ -130,7 +132,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
             </Text>
           )
         }
-        worked={isUnresolved ? <ResolveMark /> : <WorkedCell shift={shift} />}
+        worked={isUnresolved ? <ResolveMark /> : !isRunningInRange && <WorkedCell shift={shift} />}
       />
     </Touchable>
   );

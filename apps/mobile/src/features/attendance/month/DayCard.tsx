@@ -14,6 +14,7 @@ import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { Text } from '../../../ui/Text';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { ICON_BY_ABSENCE_KIND } from '../absences/absence-icons';
 import type { CalendarDay } from './member-month';
 import { ShiftDetail } from './ShiftDetail';
@@ -28,9 +29,10 @@ interface DayCardProps {
 /** States the absence's own range only where it differs from `cardRange`, which the heading shows. */
 function AbsenceDetail({ absence, cardRange }: { absence: Absence; cardRange: DayRange }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const hasOtherRange = absence.from !== cardRange.from || absence.to !== cardRange.to;
-  const detail = [hasOtherRange && formatDayRange(absence, language), absence.note].filter(Boolean).join(' · ');
+  const detail = joinDetails([hasOtherRange && formatDayRange(absence, language), absence.note]);
 
   return (
     <Row gap="md">

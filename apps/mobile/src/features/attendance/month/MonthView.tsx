@@ -28,25 +28,30 @@ import { DayCard } from './DayCard';
 import { type CalendarDay, type MemberMonth, useMemberMonth } from './member-month';
 import { MonthCalendar } from './MonthCalendar';
 
+/** The number of characters of three totals that fit side by side on a narrow display. */
+const MAX_TOTALS_LENGTH = 32;
+
 function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): ReactElement | null {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const unresolvedCount = month.shifts.filter((shift) => isResolutionNeeded(shift, now)).length;
   if (isLargeText && month.shifts.length === 0) return null;
 
+  const stats = [
+    { label: t('attendance.worked'), value: formatOptionalDuration(month.workedMin) },
+    {
+      label: t('attendance.ofWhichOvertime'),
+      value: formatOptionalDuration(month.overtimeMin),
+      color: getOvertimeColor(month.overtimeMin),
+    },
+    { label: t('attendance.breaks'), value: formatOptionalDuration(month.breakMin) },
+  ];
+  const totalsLength = stats.map(({ value }) => value).join('').length;
+
   return (
     <Column gap="sm" paddingY="xs">
-      <StatRow
-        stats={[
-          { label: t('attendance.worked'), value: formatOptionalDuration(month.workedMin) },
-          {
-            label: t('attendance.ofWhichOvertime'),
-            value: formatOptionalDuration(month.overtimeMin),
-            color: getOvertimeColor(month.overtimeMin),
-          },
-          { label: t('attendance.breaks'), value: formatOptionalDuration(month.breakMin) },
-        ]}
-      />
+      <StatRow stats={stats} hasLongValues={isNarrow && totalsLength > MAX_TOTALS_LENGTH} />
       {unresolvedCount > 0 && (
         <StatusLabel
           color="danger"

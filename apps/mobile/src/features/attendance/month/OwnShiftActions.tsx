@@ -22,7 +22,7 @@ export function OwnShiftActions(): ReactElement | null {
   if (!currentProject && openShifts.length === 0) {
     if (!workStatus || !hasSynced) return null;
     return (
-      <ActionBar>
+      <ActionBar isUnderLongContent>
         <Notice icon={Lock} text={t('attendance.noActiveProject')} />
       </ActionBar>
     );
@@ -30,7 +30,7 @@ export function OwnShiftActions(): ReactElement | null {
 
   return (
     <>
-      <ActionBar>
+      <ActionBar isUnderLongContent>
         {forgottenShift && <ForgottenCheckOutPrompt shift={forgottenShift} />}
         <CrossFade contentKey={runningShift ? 'running' : 'idle'}>
           {runningShift ? (

@@ -9,6 +9,7 @@ import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { useBottomPadding } from '../../../ui/layout/use-bottom-padding';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { SignatureBand } from '../signing/SignatureBand';
 import { type DayItem, listDayItems } from './day-items';
 import { DayFooter } from './DayFooter';
@@ -28,7 +29,11 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
   const paddingBottom = useBottomPadding();
   // Before the first sync completes, the summary would state that nobody worked.
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
+  const isLargeText = useIsLargeText();
   const isProjectClosed = project.status === 'closed';
+  const items = listDayItems(dayLog);
+  // The day's name would push the retry button of a failed first sync out of view.
+  const isDayHeaderHidden = isLargeText && !hasSynced && items.length === 0;
 
   const header = (
     <>
@@ -45,7 +50,7 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
     <FlashList
       key={dayLog.day}
       {...refresh}
-      data={listDayItems(dayLog)}
+      data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -53,7 +58,7 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header}
+      ListHeaderComponent={isDayHeaderHidden ? <>{leading}</> : header}
       ListEmptyComponent={
         <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
           <StateMessage

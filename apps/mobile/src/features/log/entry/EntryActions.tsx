@@ -19,7 +19,7 @@ export function EntryActions({ entry }: { entry: LogEntry }): ReactElement {
   const deleteEntry = useAction(() => deleteLogEntry(runtime, entry.id));
 
   return (
-    <ActionBar>
+    <ActionBar isUnderLongContent>
       <ControlRow weights={[0, 1]}>
         <Button label={t('entry.delete')} variant="danger" onPress={() => setIsConfirmOpen(true)} />
         <Button

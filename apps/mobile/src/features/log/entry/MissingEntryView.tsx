@@ -5,5 +5,5 @@ import { MissingItemView } from '../../../ui/feedback/MissingItemView';
 /** Shown when the entry's command was rejected, or its project has left the phone. */
 export function MissingEntryView(): ReactElement {
   const { t } = useTranslation();
-  return <MissingItemView title={t('entry.missingTitle')} hint={t('entry.missingHint')} />;
+  return <MissingItemView title={t('entry.missingTitle')} hint={t('entry.missingHint')} mayBeUnsent />;
 }

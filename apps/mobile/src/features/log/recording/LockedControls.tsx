@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/feedback/Notice';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Button } from '../../../ui/input/Button';
 import { Column } from '../../../ui/layout/Box';
 import { useDictationService } from '../dictation/dictation-context';
@@ -31,8 +32,14 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
   }
 
   return (
-    <Column gap="gutter">
-      {!isCompact && <Notice icon={Lock} text={t('dictation.lockedHint')} />}
+    <Column gap={isCompact ? 'sm' : 'gutter'}>
+      {isCompact ? (
+        <Column align="center">
+          <StatusLabel icon={Lock} text={t('dictation.shortLockedHint')} />
+        </Column>
+      ) : (
+        <Notice icon={Lock} text={t('dictation.lockedHint')} />
+      )}
       <Column gap="sm">
         <Button
           label={t('dictation.cancel')}

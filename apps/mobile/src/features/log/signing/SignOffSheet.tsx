@@ -80,7 +80,7 @@ export function SignOffSheet({
     <BottomSheet
       title={t('signing.title')}
       subtitle={dayText}
-      caption={project.name}
+      caption={isLargeText ? undefined : project.name}
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>

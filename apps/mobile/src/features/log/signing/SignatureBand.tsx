@@ -11,9 +11,11 @@ import { Column, Row } from '../../../ui/layout/Box';
 import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 
 function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const isLargeText = useIsLargeText();
   const { day, signedAt, signerName, signerRole, strokes, isPending } = signature;
   const signingDay = getLocalDay(signedAt);
@@ -27,7 +29,7 @@ function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactE
           {t(signingDay === day ? 'signing.signedAt' : 'signing.signedOn', values)}
         </Text>
         <Text variant="detail" color="textSecondary">
-          {signerName} · {t(`signing.signerRoles.${signerRole}`)}
+          {joinDetails([signerName, t(`signing.signerRoles.${signerRole}`)])}
         </Text>
         {isPending && <UnsentLabel />}
       </Column>

@@ -17,12 +17,20 @@ import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
+import { TYPOGRAPHY } from '../../../ui/theme/typography';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMember } from '../../members/member-queries';
 import { retryUpload } from '../photo-actions';
 import { useUploadStatus } from '../use-upload-status';
 
 const MAX_CAPTION_HEIGHT_FRACTION = 0.117;
+
+/** Ends in the middle of a line, which shows that the caption continues. */
+function calculateMaxCaptionHeight(windowHeight: number, fontScale: number): number {
+  const lineHeight = TYPOGRAPHY.label.lineHeight * Math.min(fontScale, MAX_BAR_FONT_SCALE);
+  return (Math.floor((windowHeight * MAX_CAPTION_HEIGHT_FRACTION) / lineHeight) + 0.6) * lineHeight;
+}
 
 function PositionLabel({ photo }: { photo: Photo }): ReactElement | null {
   const { t } = useTranslation();
@@ -54,8 +62,9 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
 /** The caption, author, capture time, position and upload state. A long caption scrolls. */
 export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const formatInstant = useInstantFormat();
+  const joinDetails = useDetailJoin();
   const authorName = useMember(photo.uid)?.displayName;
   const timeText = formatInstant(photo.takenAt);
 
@@ -64,7 +73,8 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
       {photo.caption !== null && (
         <ScrollView
           alwaysBounceVertical={false}
-          style={{ flexGrow: 0, maxHeight: windowHeight * MAX_CAPTION_HEIGHT_FRACTION }}
+          persistentScrollbar
+          style={{ flexGrow: 0, maxHeight: calculateMaxCaptionHeight(windowHeight, fontScale) }}
         >
           <Text variant="label" selectable>
             {photo.caption}
@@ -73,7 +83,7 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
       )}
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="detail" color="textSecondary">
-          {[authorName && shortenName(authorName), timeText].filter(Boolean).join(' · ')}
+          {joinDetails([authorName && shortenName(authorName), timeText])}
         </Text>
         <PositionLabel photo={photo} />
       </Row>

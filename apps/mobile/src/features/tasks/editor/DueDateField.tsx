@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useLanguage } from '../../../i18n/use-language';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
+import { ChoiceGrid } from '../../../ui/input/ChoiceGrid';
 import { DayPicker } from '../../../ui/input/SystemPicker';
-import { Row } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { useIsNarrow } from '../../../ui/theme/theme-context';
 
@@ -44,7 +44,7 @@ export function DueDateField({
         title={t('tasks.dueDate')}
         detail={value === null ? t('tasks.dueDateOptional') : formatDay(value, 'weekdayDayMonth', language)}
       />
-      <Row role="radiogroup" gap="sm" isWrapping>
+      <ChoiceGrid hasShortLabels>
         {shortcuts.map(({ day, name }) => (
           <ChoiceChip
             key={day}
@@ -59,7 +59,7 @@ export function DueDateField({
           isSelected={value !== null && !shortcuts.some(({ day }) => day === value)}
           onPress={() => setIsPickerOpen(true)}
         />
-      </Row>
+      </ChoiceGrid>
       {isPickerOpen && (
         <DayPicker
           title={t('tasks.dueDate')}

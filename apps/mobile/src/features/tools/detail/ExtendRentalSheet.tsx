@@ -6,10 +6,9 @@ import { useAction } from '../../../data/use-action';
 import { useToday } from '../../../data/use-now';
 import { Button } from '../../../ui/input/Button';
 import { ChoiceChip } from '../../../ui/input/ChoiceChip';
+import { ChoiceGrid } from '../../../ui/input/ChoiceGrid';
 import { DayField } from '../../../ui/input/DayField';
-import { Column, Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { updateTool } from '../tool-actions';
 
 const PRESET_DAY_COUNTS = [1, 3, 7, 30];
@@ -18,7 +17,6 @@ const DEFAULT_DAY_COUNT = 7;
 export function ExtendRentalSheet({ tool, onClose }: { tool: Tool; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const isLargeText = useIsLargeText();
   const today = useToday();
   const baseDay = tool.rentalEnd !== null && tool.rentalEnd > today ? tool.rentalEnd : today;
   const [rentalEnd, setRentalEnd] = useState(addDays(baseDay, DEFAULT_DAY_COUNT));
@@ -39,17 +37,16 @@ export function ExtendRentalSheet({ tool, onClose }: { tool: Tool; onClose: () =
       }
       onClose={onClose}
     >
-      <Row role="radiogroup" gap="sm" isWrapping>
+      <ChoiceGrid hasShortLabels>
         {PRESET_DAY_COUNTS.map((count) => (
-          <Column key={count} style={{ flexGrow: 1, flexBasis: isLargeText ? '40%' : 'auto' }}>
-            <ChoiceChip
-              label={t('tools.addedDays', { count })}
-              isSelected={rentalEnd === addDays(baseDay, count)}
-              onPress={() => setRentalEnd(addDays(baseDay, count))}
-            />
-          </Column>
+          <ChoiceChip
+            key={count}
+            label={t('tools.addedDays', { count })}
+            isSelected={rentalEnd === addDays(baseDay, count)}
+            onPress={() => setRentalEnd(addDays(baseDay, count))}
+          />
         ))}
-      </Row>
+      </ChoiceGrid>
       <DayField
         label={t('tools.rentalEnd')}
         value={rentalEnd}

@@ -8,6 +8,7 @@ import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMember } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
@@ -16,6 +17,7 @@ const LEADING_SIZE = 48;
 
 export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolMove | undefined }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const formatRelativeDay = useRelativeDayFormat();
   const isLargeText = useIsLargeText();
   const today = useToday();
@@ -27,7 +29,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const moveDay = latestMove && getLocalDay(latestMove.at);
   const sinceText =
     moveDay === today ? t('tools.sinceToday') : moveDay && t('tools.since', { day: formatRelativeDay(moveDay) });
-  const detail = [project?.name, sinceText].filter(Boolean).join(' · ');
+  const detail = joinDetails([project?.name, sinceText]);
   const picture = holder ? (
     <Avatar member={holder} size={LEADING_SIZE} />
   ) : (

@@ -33,7 +33,7 @@ export function ToolActionBar({ tool }: { tool: Tool }): ReactElement {
 
   return (
     <>
-      <ActionBar>
+      <ActionBar isUnderLongContent>
         {secondaryKinds.length > 0 && <ControlRow>{secondaryKinds.map(renderButton)}</ControlRow>}
         {primaryKind ? (
           renderButton(primaryKind)

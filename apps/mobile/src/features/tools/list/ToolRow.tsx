@@ -15,6 +15,7 @@ import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { getToolIcon } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 import type { RentalLabel } from '../use-rental-label';
@@ -33,11 +34,12 @@ export const TOOL_TILE_SIZE = 44;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { canMove, submitMove } = useToolMover(tool);
   const status = getDisplayStatus(tool);
-  const statusText = [holder?.displayName ?? t(`tools.statuses.${status}`), projectName].filter(Boolean).join(' · ');
+  const statusText = joinDetails([holder?.displayName ?? t(`tools.statuses.${status}`), projectName]);
   const tone = rental?.tone === 'danger' ? 'danger' : undefined;
   const hasHandoverButton = canMove('handover');
   const directKind = holder ? 'return' : 'take';
