@@ -63,7 +63,10 @@ async function saveSettledFrame(
   for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
     const previousFrame = frame;
     await waitForIdleThread(phone);
-    await subjectElement?.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+    await subjectElement?.evaluate((element) => {
+      if (element instanceof HTMLElement) element.style.scrollMarginBlock = '20px';
+      element.scrollIntoView({ block: 'nearest' });
+    });
     frame = await phone.screenshot();
     if (frame.equals(previousFrame)) break;
   }

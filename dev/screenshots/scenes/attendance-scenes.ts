@@ -23,8 +23,11 @@ export const attendanceScenes: Record<string, Scene> = {
     await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await captureScreen(phone, 'attendance--corrected');
     await pressButton(phone, 'Ondrej Žiak, Opravené');
-    await captureScreen(phone, 'attendance--correction-history', phone.getByText('po oprave'));
-    await pressButton(phone, 'Zavrieť');
+    await captureScreen(phone, 'attendance--correction-history', phone.getByText(/^Peter Hudák\W+dnes/));
+    await pressButton(phone, 'Celý mesiac');
+    await waitForText(phone, 'január 2027');
+    await captureScreen(phone, 'attendance--member-month');
+    await pressButton(phone, 'Späť');
     await openTab(phone, 'Domov');
     await pressButton(phone, 'Zmena zapísaná dvakrát');
     await waitForText(phone, 'Ktorá zmena platí?');
@@ -106,6 +109,6 @@ export const attendanceScenes: Record<string, Scene> = {
     await captureScreen(phone, 'attendance--menu');
     await pressButton(phone, 'Moja dochádzka');
     await waitForText(phone, 'január 2027');
-    await captureScreen(phone, 'attendance--member-month');
+    await captureScreen(phone, 'attendance--own-month');
   },
 };

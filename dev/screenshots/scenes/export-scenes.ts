@@ -1,4 +1,4 @@
-import type { Phone } from '../../browser/open-phone';
+import type { CDPSession } from 'playwright-core';
 import { getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import { rejectRequests, stallRequests } from '../network-faults';
 import type { Scene } from '../scene';
@@ -6,13 +6,12 @@ import type { Scene } from '../scene';
 const THROTTLED_BYTES_PER_SECOND = 30_000;
 const REPORT_URL_PATTERN = /\/reports\//;
 
-async function throttleDownloads(phone: Phone): Promise<void> {
-  const session = await phone.context().newCDPSession(phone);
+async function throttleDownloads(session: CDPSession, bytesPerSecond: number): Promise<void> {
   await session.send('Network.enable');
   await session.send('Network.emulateNetworkConditions', {
     offline: false,
     latency: 0,
-    downloadThroughput: THROTTLED_BYTES_PER_SECOND,
+    downloadThroughput: bytesPerSecond,
     uploadThroughput: -1,
   });
 }
@@ -34,9 +33,11 @@ export const exportScenes: Record<string, Scene> = {
     await captureScreen(phone, 'export--busy');
     await pressButton(phone, 'Zrušiť');
     await phone.unrouteAll();
-    await throttleDownloads(phone);
+    const session = await phone.context().newCDPSession(phone);
+    await throttleDownloads(session, THROTTLED_BYTES_PER_SECOND);
     await pressButton(phone, 'Vytvoriť a zdieľať');
     await getControl(phone, /Sťahujeme [2-9]\d/).waitFor();
+    await throttleDownloads(session, THROTTLED_BYTES_PER_SECOND / 20);
     await captureScreen(phone, 'export--downloading');
   },
 

@@ -102,8 +102,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     );
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Export výkazu');
-    await getControl(phone, 'Titulný list').hover();
-    await captureScreen(phone, 'log-export--unsent');
+    await captureScreen(phone, 'log-export--unsent', getControl(phone, 'Časť denníka ešte čaká'));
     await pressButton(phone, 'Titulný list');
     await captureScreen(phone, 'project-details--filled');
   },
@@ -112,7 +111,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
     await getControl(phone, 'štvrtok 7.', 'radio').click();
-    await waitForText(phone, 'Horváthová · dozor');
-    await captureScreen(phone, 'log-day--countersigned', phone.getByText('Horváthová · dozor').last());
+    await waitForText(phone, /Horváthová\W+dozor/);
+    await captureScreen(phone, 'log-day--countersigned', phone.getByText(/Horváthová\W+dozor/).last());
   },
 };

@@ -20,6 +20,7 @@ export const projectScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project-editor--address-search');
     await pressButton(phone, 'okres Trnava');
     await captureScreen(phone, 'project-editor--filled');
+    await captureScreen(phone, 'project-editor--radius', getControl(phone, 'Zväčšiť okruh'));
     await pressButton(phone, 'Partia');
     await captureScreen(phone, 'project-editor--crew');
     await pressButton(phone, 'Hotovo');

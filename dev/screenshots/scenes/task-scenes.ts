@@ -11,7 +11,7 @@ export const taskScenes: Record<string, Scene> = {
     await captureScreen(phone, 'tasks--open');
     await pressButton(phone, 'Opraviť uloženie prekladu');
     await waitForText(phone, 'Kto to urobí');
-    await captureScreen(phone, 'task--photo');
+    await captureScreen(phone, 'task--photo', getControl(phone, /^Fotka \d/));
     await pressButton(phone, 'Dokončiť');
     await pressButton(phone, /^Späť$/);
     await getControl(phone, 'Hotové', 'radio').click();
@@ -35,7 +35,7 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, 'Prideliť úlohu');
     await captureScreen(phone, 'tasks--pending', getControl(phone, 'Podložiť preklad'));
     await pressButton(phone, 'Podložiť preklad');
-    await waitForText(phone, 'Zadané dnes');
+    await waitForText(phone, 'Zadaná dnes');
     await captureScreen(phone, 'task--pending');
   },
 
@@ -60,7 +60,7 @@ export const taskScenes: Record<string, Scene> = {
   async 'tasks-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await pressButton(phone, 'Skontrolovať debnenie venca');
-    await waitForText(phone, 'Pridelené');
+    await waitForText(phone, 'Komu bola pridelená');
     await captureScreen(phone, 'task--done');
     await pressButton(phone, 'Späť');
     await openProject(phone);

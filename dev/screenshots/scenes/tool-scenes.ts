@@ -50,7 +50,7 @@ export const toolScenes: Record<string, Scene> = {
       await openTab(takingPhone, 'Náradie');
       await pressButton(takingPhone, 'Prevziať: Rotačný laser');
     }
-    await getControl(managerPhone, /^Rotačný laser, Peter Hudák[^,]*$/).waitFor();
+    await getControl(managerPhone, /^Rotačný laser, Peter Hudák(?!.*Čaká)/).waitFor();
     await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'tool-list--pending', getControl(phone, /^Rotačný laser, /));
     await pressButton(phone, /^Aku vŕtačka, /);

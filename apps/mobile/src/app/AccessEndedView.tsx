@@ -47,6 +47,7 @@ export function AccessEndedView(): ReactElement {
     <Screen>
       <ScrollContent>
         <StateMessage
+          isInsideGutters
           illustration="noAccess"
           title={t('common.noAccess')}
           hint={t(isMembershipStale ? 'errors.stale_membership' : 'sync.revokedHint')}

@@ -7,6 +7,7 @@ import { createInstance, type i18n, type PostProcessorModule } from 'i18next';
 import * as en from './en';
 import { formatSlovakTotal } from './format-slovak-total';
 import * as sk from './sk';
+import { applySlovakSpacing } from './slovak-spacing';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,11 +15,10 @@ declare module 'i18next' {
   }
 }
 
-/** Slovak typography does not end a line with a one-letter word. In Barlow, the caron of ď fills one space. */
 const slovakSpacing: PostProcessorModule = {
   type: 'postProcessor',
   name: 'slovakSpacing',
-  process: (text) => text.replace(/(?<=(?:^|\s)[aikosuvz]) /gi, '\u00a0').replaceAll('ď ', 'ď\u00a0 '),
+  process: applySlovakSpacing,
 };
 
 export function createI18n(language: Language): i18n {

@@ -19,5 +19,5 @@ export type ContentFormatters<Commands> = {
 
 /** Joins the non-empty `parts` of a command's content. */
 export function joinContentParts(parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(', ');
 }

@@ -8,7 +8,7 @@ import { pressButton, pressControl } from './support/user-steps';
 
 async function openAbsenceForm(records?: TestRecords) {
   const app = await openDayGrid(records);
-  await pressButton('Absence');
+  await pressButton('Add absence');
   await pressButton(/^Who is absent/);
   await pressControl('checkbox', /^Jozef/);
   await pressButton('Done');
@@ -30,7 +30,7 @@ describe('absence', () => {
 
   test("saves a sole trader's absence without a member selection", async () => {
     await openDayGrid({ member: [] });
-    await pressButton('Absence');
+    await pressButton('Add absence');
 
     await pressButton('Save absence');
 
@@ -39,7 +39,7 @@ describe('absence', () => {
 
   test("closes a sole trader's untouched form without a confirmation", async () => {
     await openDayGrid({ member: [] });
-    await pressButton('Absence');
+    await pressButton('Add absence');
 
     await goBack();
 

@@ -59,14 +59,14 @@ describe('crew', () => {
   test('preselects a sole trader for a missing shift', async () => {
     await openDayGrid({ member: [] });
 
-    await pressButton('Add a shift');
+    await pressButton('Add shift');
 
     expect(screen.getByRole('button', { name: 'Worker, Peter Hudák' })).toBeOnTheScreen();
   });
 
   test('adds a missing shift', async () => {
     await openYesterdayGrid([]);
-    await pressButton('Add a shift');
+    await pressButton('Add shift');
     await pressButton(/^Worker,/);
     await pressControl('radio', /^Ondrej/);
     await pressControl('radio', 'No phone');

@@ -20,7 +20,7 @@ describe('day grid', () => {
     await openYesterdayGrid([CLOSED_SHIFT]);
 
     await pressButton('Project, All projects');
-    await pressControl('radio', 'Hala');
+    await pressControl('radio', /^Hala/);
 
     expect(screen.getByText('No attendance')).toBeOnTheScreen();
   });

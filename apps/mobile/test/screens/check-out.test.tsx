@@ -45,7 +45,7 @@ describe('open shift', () => {
 
     await pressButton('Check out');
 
-    expect(screen.getByText('Left at 10:00 · worked 3 h')).toBeOnTheScreen();
+    expect(screen.getByText('Left at 10:00, worked 3 h')).toBeOnTheScreen();
   });
 
   test("shows the day's hours on Home although a duplicate started later", async () => {
@@ -53,7 +53,7 @@ describe('open shift', () => {
 
     await renderWorkerApp({ records: { shift: [buildClosedShift(TODAY), duplicate] } });
 
-    expect(screen.getByText('Left at 16:30 · worked 9 h')).toBeOnTheScreen();
+    expect(screen.getByText('Left at 16:30, worked 9 h')).toBeOnTheScreen();
   });
 
   test("does not show yesterday's hours on Home", async () => {

@@ -153,7 +153,7 @@ test('the export says offline that a report needs a connection', async () => {
 
   await openProjectMenuItem('Export report');
 
-  expect(screen.getByText('A report can be created only online')).toBeOnTheScreen();
+  expect(screen.getByText('You need a signal to create a report')).toBeOnTheScreen();
 });
 
 test.each([

@@ -47,6 +47,16 @@ describe('attendance', () => {
     },
   );
 
+  test('lists an unresolved shift before a later one that only needs a review', async () => {
+    const unresolvedShift = buildClosedShift('2026-11-02', { ...ZERO_HOURS, uid: worker.uid, flags: ['too_long'] });
+    const offSiteShift = buildClosedShift(YESTERDAY, { uid: worker.uid, inOnSite: false, inDistanceM: 2000 });
+
+    await renderApp({ records: { member: [worker], shift: [offSiteShift, unresolvedShift] } });
+
+    const [firstTitle] = screen.getAllByText(/^(Check-out to confirm|Off-site check-in)$/);
+    expect(firstTitle).toHaveTextContent('Check-out to confirm');
+  });
+
   test("omits the crew's check-out while the manager is at work", async () => {
     await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
 

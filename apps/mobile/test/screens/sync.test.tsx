@@ -64,7 +64,7 @@ describe('a rejected item', () => {
   test('shows its content, and a 403 as "You don\'t have access"', async () => {
     await openRejectedItem();
 
-    expect(screen.getByText('Bytový dom Lipová · without location')).toBeOnTheScreen();
+    expect(screen.getByText('Bytový dom Lipová, without location')).toBeOnTheScreen();
     expect(screen.getByText("You don't have access")).toBeOnTheScreen();
   });
 

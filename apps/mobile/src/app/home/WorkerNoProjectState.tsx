@@ -20,6 +20,7 @@ export function WorkerNoProjectState(): ReactElement | null {
   return (
     <Column justify="center" style={{ flexGrow: 1 }}>
       <StateMessage
+        isInsideGutters
         illustration="empty"
         isCompact={isLargeText}
         title={t(projects.length === 0 ? 'projects.emptyTitle' : 'home.noActiveProject')}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/input/Button';
 import { Column, Row } from '../../ui/layout/Box';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { SwitchSiteTile } from './SwitchSiteTile';
 import type { CheckInFlow } from './use-check-in';
 import { useCheckOut } from './use-check-out';
@@ -27,8 +28,9 @@ export function CheckOutActions({
   placement,
 }: CheckOutActionsProps & { placement: keyof typeof STYLE_BY_PLACEMENT }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const checkOut = useCheckOut();
-  const { switchFill, switchColor, ...buttonStyle } = STYLE_BY_PLACEMENT[placement];
+  const { switchFill, switchColor, variant, size } = STYLE_BY_PLACEMENT[placement];
   const isBusy = checkOut.isPending || isLocating;
   const busyLabel = t(isLocating ? 'common.locating' : 'attendance.checkingOut');
   const canSwitchSite = !isBusy && activeProjects.some((project) => project.id !== shift.projectId);
@@ -37,7 +39,8 @@ export function CheckOutActions({
     <Row gap="sm" align="stretch">
       <Column isFlexible>
         <Button
-          {...buttonStyle}
+          variant={variant}
+          size={isLargeText ? 'regular' : size}
           label={isBusy ? busyLabel : t('attendance.checkOut')}
           icon={LogOut}
           isBusy={isBusy}

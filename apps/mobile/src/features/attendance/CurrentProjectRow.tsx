@@ -48,7 +48,7 @@ export function CurrentProjectRow({
             {t('attendance.todaysProject')}
           </Text>
         )}
-        <Text variant={isLargeText ? 'label' : 'title'} color="onPanel" numberOfLines={1}>
+        <Text variant={isLargeText ? 'headline' : 'title'} color="onPanel" numberOfLines={1}>
           {project.name}
         </Text>
         {!isLargeText && (

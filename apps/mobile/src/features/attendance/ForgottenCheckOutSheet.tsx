@@ -18,6 +18,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { useSuccessFeedback } from '../../ui/feedback/use-feedback';
 import { TimeField } from '../../ui/input/TimeField';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useHasRole } from '../members/current-member';
 import { correctShift } from './editor/correction-actions';
 import { closeForgottenShift } from './shift-actions';
@@ -29,6 +30,7 @@ import { useOvertimeStart } from './use-overtime-start';
  */
 export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const runtime = useRuntime();
   const role = useHasRole('manager') ? 'manager' : 'worker';
@@ -75,7 +77,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
       onClose={onClose}
     >
       <TimeField
-        label={`${t('attendance.checkOutLabel')} · ${outDayText}`}
+        label={joinDetails([t('attendance.checkOutLabel'), outDayText])}
         value={outAt ?? standardEnd}
         isEmpty={outAt === null}
         error={timesError && t(`errors.${timesError}`)}

@@ -8,6 +8,7 @@ import { IconTile } from '../../ui/feedback/IconTile';
 import { Column, Row } from '../../ui/layout/Box';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 const TOPICS = [
   { key: 'content', icon: MapPin },
@@ -24,6 +25,7 @@ export function LocationNoticeSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <MessageSheet
@@ -36,7 +38,7 @@ export function LocationNoticeSheet({
     >
       {TOPICS.map(({ key, icon }) => (
         <Row key={key} gap="md" align="flex-start" paddingY="xs">
-          <IconTile icon={icon} />
+          {!isLargeText && <IconTile icon={icon} />}
           <Column isFlexible>
             <Text variant="label">{t(`attendance.notice.${key}.title`)}</Text>
             <Text variant="detail" color="textSecondary">

@@ -3,6 +3,7 @@ import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { shortenName } from '../../ui/shorten-name';
 
 interface OtherSiteSheetProps {
   chosenProject: Project;
@@ -11,6 +12,9 @@ interface OtherSiteSheetProps {
   onSelect: (project: Project) => void;
   onClose: () => void;
 }
+
+/** The number of characters that fit the three lines of a button at a large font size. */
+const MAX_BUTTON_NAME_LENGTH = 50;
 
 export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose }: OtherSiteSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -22,9 +26,9 @@ export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose 
       title={t('attendance.otherSiteTitle')}
       text={t('attendance.otherSiteText', { other: otherProject.name })}
       buttons={[
-        { label: otherProject.name, onPress: () => onSelect(otherProject) },
+        { label: shortenName(otherProject.name, MAX_BUTTON_NAME_LENGTH), onPress: () => onSelect(otherProject) },
         {
-          label: t('attendance.keepChosenSite', { name: chosenProject.name }),
+          label: t('attendance.keepChosenSite', { name: shortenName(chosenProject.name, MAX_BUTTON_NAME_LENGTH) }),
           variant: 'neutral',
           onPress: () => onSelect(chosenProject),
         },

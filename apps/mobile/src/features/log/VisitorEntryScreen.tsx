@@ -67,7 +67,7 @@ export function VisitorEntryScreen({ route: { params: target } }: ScreenProps<'V
         <FormTextField
           control={control}
           name="formalText"
-          label={t('log.entryText')}
+          label={t('visitor.text')}
           placeholder={t('visitor.textPlaceholder')}
           multiline
           scrollEnabled={false}

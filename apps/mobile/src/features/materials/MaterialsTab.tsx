@@ -7,7 +7,6 @@ import { InitialSyncGate } from '../../data/InitialSyncGate';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
-import { ListSkeleton } from '../../ui/feedback/Skeleton';
 import { StateView } from '../../ui/feedback/StateView';
 import { Column } from '../../ui/layout/Box';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
@@ -17,15 +16,32 @@ import { useIsLargeText } from '../../ui/theme/theme-context';
 import { MaterialActionBar } from './MaterialActionBar';
 import { usePendingStockKeys, useStock } from './stock-queries';
 import { StockItemRow } from './StockItemRow';
+import { StockSkeleton } from './StockSkeleton';
 
-const SKELETON = <ListSkeleton leadingSize={0} />;
+function StockHeader(): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  return (
+    <>
+      <Column paddingX="gutter" paddingY="sm">
+        <SectionHeader title={t('materials.onSite')} detail={isLargeText ? undefined : t('materials.remaining')} />
+      </Column>
+      <Separator />
+    </>
+  );
+}
+
+const SKELETON = (
+  <>
+    <StockHeader />
+    <StockSkeleton />
+  </>
+);
 
 function StockList({ projectId, stock }: { projectId: string; stock: StockItem[] }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const refresh = usePullToRefresh();
   const paddingBottom = useBottomPadding();
-  const isLargeText = useIsLargeText();
   const { data: pendingKeys = [] } = usePendingStockKeys(projectId);
   const negativeItems = stock.filter((item) => item.remainingQty < 0);
   const otherItems = stock.filter((item) => item.remainingQty >= 0);
@@ -47,14 +63,7 @@ function StockList({ projectId, stock }: { projectId: string; stock: StockItem[]
       keyExtractor={(item) => item.key}
       contentContainerStyle={{ paddingBottom }}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
-        <>
-          <Column paddingX="gutter" paddingY="sm">
-            <SectionHeader title={t('materials.onSite')} detail={isLargeText ? undefined : t('materials.remaining')} />
-          </Column>
-          <Separator />
-        </>
-      }
+      ListHeaderComponent={StockHeader}
     />
   );
 }

@@ -17,6 +17,7 @@ import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { DeactivationRow } from './detail/DeactivationRow';
 import { MemberDetailRows } from './detail/MemberDetailRows';
 import { PersonalInviteCard } from './detail/PersonalInviteCard';
@@ -40,11 +41,14 @@ function MemberHeader({ member }: { member: Local<Member> }): ReactElement {
 export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): ReactElement {
   const { t } = useTranslation();
   const { uid } = useRuntime();
+  // At a large font size the name in `MemberHeader` scrolls out of view.
+  const isLargeText = useIsLargeText();
   const member = useMember(route.params.uid);
 
   return (
     <Screen>
       <NavigationBar
+        title={isLargeText ? member?.displayName : t('members.member')}
         trailing={
           member && (
             <IconButton

@@ -48,13 +48,7 @@ export function FailureDetails({ errorCode, errorText, hint, onRetry, onDiscard 
       <ControlRow weights={[2, 3]}>
         {!isLargeText && discardButton}
         {isRetryable(errorCode) && (
-          <Button
-            label={t('common.retry')}
-            icon={RefreshCw}
-            variant="neutral"
-            size="small"
-            onPress={retryItem.mutate}
-          />
+          <Button label={t('common.retry')} icon={RefreshCw} variant="solid" size="small" onPress={retryItem.mutate} />
         )}
         {isLargeText && discardButton}
       </ControlRow>

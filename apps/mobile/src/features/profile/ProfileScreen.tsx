@@ -12,6 +12,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { ShareIcon } from '../../ui/platform-icons';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { AlertsRow } from '../alerts/AlertsRow';
 import { CompanyLogo } from '../company/CompanyLogo';
 import { useCurrentMember, useHasRole } from '../members/current-member';
@@ -25,6 +26,7 @@ import { useSyncSummary } from './use-sync-summary';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const { member, company } = useCurrentMember();
   const isManager = useHasRole('manager');
@@ -47,7 +49,7 @@ export function ProfileScreen(): ReactElement {
         <ListGroup leadingWidth={ICON_TILE_SIZE}>
           <ListRow
             title={company.name}
-            subtitle={isOwner ? t('profile.ownerSubtitle') : t(`members.roles.${member.role}`)}
+            subtitle={joinDetails([t(`members.roles.${member.role}`), isOwner && t('profile.ownerHint')])}
             leading={<CompanyLogo size={ICON_TILE_SIZE} />}
             onPress={isOwner ? () => navigation.navigate('CompanySettings') : undefined}
           />

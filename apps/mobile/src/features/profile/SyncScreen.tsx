@@ -67,6 +67,8 @@ export function SyncScreen(): ReactElement {
   const isCompactHeight = useIsCompactHeight();
   const isLargeText = useIsLargeText();
   const itemsQuery = useUnsentItems();
+  // Only its own button sends a failed item again.
+  const hasFailedItem = itemsQuery.data?.some((item) => item.hasFailed);
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
     await sync.requestSync();
@@ -105,6 +107,7 @@ export function SyncScreen(): ReactElement {
         <Button
           label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
           icon={RefreshCw}
+          variant={hasFailedItem ? 'neutral' : 'primary'}
           isBusy={syncNow.isPending}
           onPress={syncNow.mutate}
         />

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import type { Upload } from '../../sync/uploads';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
+import { Column } from '../../ui/layout/Box';
+import { Text } from '../../ui/Text';
 import { cancelLogoUpload } from '../company/company-actions';
 import { deletePhoto, retryUpload } from '../photos/photo-actions';
+import { usePhotosByIds } from '../photos/photo-queries';
 import { useUploadStatus } from '../photos/use-upload-status';
+import { useProjects } from '../projects/project-queries';
 import { FailureDetails } from './FailureDetails';
 import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
@@ -15,11 +19,20 @@ export function UploadItem({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const status = useUploadStatus(upload.id);
+  const photo = usePhotosByIds([upload.id]).data?.[0];
+  const project = useProjects().data?.find(({ id }) => id === photo?.projectId);
   const isLogo = upload.kind === 'logo';
 
   return (
     <UnsentItemCard title={t(isLogo ? 'company.logo' : 'photos.photo')} recordedAt={upload.queuedAt}>
-      <UnsentPhoto photoId={upload.id} />
+      <Column gap="xs">
+        <UnsentPhoto photoId={upload.id} />
+        {project && (
+          <Text variant="detail" color="textSecondary">
+            {project.name}
+          </Text>
+        )}
+      </Column>
       {upload.status === 'failed' ? (
         <FailureDetails
           key={upload.id}

@@ -3,8 +3,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/feedback/IconTile';
-import { OptionSheet } from '../../ui/sheets/OptionSheet';
-import { ProjectThumbnail } from './ProjectThumbnail';
+import { OPTION_LEADING_SIZE, OptionSheet } from '../../ui/sheets/OptionSheet';
+import { createProjectOption } from './project-option';
 
 interface ProjectFilterSheetProps {
   projects: Project[];
@@ -20,12 +20,12 @@ const ALL_PROJECTS_VALUE = 'all';
 export function ProjectFilterSheet({ projects, value, onSelect, onClose }: ProjectFilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const options = [
-    { value: ALL_PROJECTS_VALUE, title: t('attendance.allProjects'), leading: <IconTile icon={Layers} size={44} /> },
-    ...projects.map(({ id, name }) => ({
-      value: id,
-      title: name,
-      leading: <ProjectThumbnail projectId={id} size={44} />,
-    })),
+    {
+      value: ALL_PROJECTS_VALUE,
+      title: t('attendance.allProjects'),
+      leading: <IconTile icon={Layers} size={OPTION_LEADING_SIZE} />,
+    },
+    ...projects.map(createProjectOption),
   ];
 
   return (

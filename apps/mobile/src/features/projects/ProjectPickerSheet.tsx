@@ -1,8 +1,8 @@
-import { formatShortSiteAddress, type Project } from '@logbook/domain';
+import type { Project } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../ui/sheets/OptionSheet';
-import { ProjectThumbnail } from './ProjectThumbnail';
+import { createProjectOption } from './project-option';
 
 interface ProjectPickerSheetProps {
   projects: Project[];
@@ -13,11 +13,6 @@ interface ProjectPickerSheetProps {
 
 export function ProjectPickerSheet({ projects, ...sheetProps }: ProjectPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const options = projects.map((project) => ({
-    value: project.id,
-    title: project.name,
-    subtitle: formatShortSiteAddress(project),
-    leading: <ProjectThumbnail projectId={project.id} size={44} />,
-  }));
+  const options = projects.map(createProjectOption);
   return <OptionSheet title={t('projects.choose')} options={options} {...sheetProps} />;
 }

@@ -73,7 +73,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
 
   return (
     <>
-      <Column paddingX="gutter" style={{ paddingTop: SPACING.md, paddingBottom: SPACING.xs }}>
+      <Column paddingX="gutter" style={{ paddingTop: SPACING.md, paddingBottom: SPACING.sm }}>
         <SegmentedControl
           options={TASK_STATUSES.map((status) => ({ value: status, label: formatFilterLabel(status) }))}
           value={filter.status}

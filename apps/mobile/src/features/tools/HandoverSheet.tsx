@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/input/Button';
 import { shortenName } from '../../ui/shorten-name';
-import { useDetailJoin } from '../../ui/use-detail-join';
 import { useMembers } from '../members/member-queries';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { useRecipientProjects } from './recipient-projects';
@@ -12,7 +11,6 @@ import { useToolMover } from './use-tool-mover';
 
 export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
   const { submitMove } = useToolMover(tool);
   const { data: members = [] } = useMembers();
   const { data: projectByUid } = useRecipientProjects(tool);
@@ -20,6 +18,7 @@ export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => vo
   // The order depends on `projectByUid`, and rows must not move under a finger.
   if (!projectByUid) return null;
   const holder = members.find(({ uid }) => uid === tool.holderUid);
+  const holderText = holder ? t('tools.heldBy', { name: holder.displayName }) : t('tools.statuses.in_store');
   const isOnToolProject = ({ uid }: Member): boolean => projectByUid.get(uid)?.id === tool.projectId;
   const recipients = members
     .filter((member) => member.active && member !== holder)
@@ -34,10 +33,7 @@ export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => vo
   return (
     <MemberPickerSheet
       title={t('tools.chooseRecipient')}
-      subtitle={joinDetails([
-        shortenName(tool.name),
-        holder ? t('tools.heldBy', { name: holder.displayName }) : t('tools.statuses.in_store').toLowerCase(),
-      ])}
+      subtitle={`${shortenName(tool.name)}\n${holderText}`}
       members={recipients}
       findSubtitle={({ uid }) => projectByUid.get(uid)?.name}
       selectionRole="radio"

@@ -14,7 +14,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
-import { useDetailJoin } from '../../ui/use-detail-join';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useHasRole } from '../members/current-member';
 import { HolderCard } from './detail/HolderCard';
 import { RentalNotice } from './detail/RentalNotice';
@@ -25,17 +25,21 @@ import { ToolSheet, type ToolSheetName } from './detail/ToolSheet';
 import { getToolIcon } from './tool-icons';
 import { useTool, useToolMoves } from './tool-queries';
 import { ToolConflicts } from './ToolConflicts';
+import { useRentalLabel } from './use-rental-label';
 
 function ToolHeader({ tool }: { tool: Local<Tool> }): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
+  // A wrapping line would split the serial number at a hyphen.
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const ownership = t(tool.rented ? 'tools.sections.rented' : 'tools.sections.owned');
 
   return (
     <DetailHeader
       leading={<IconTile icon={getToolIcon(tool.name)} size={64} />}
       title={tool.name}
-      subtitle={joinDetails([ownership, tool.serial !== null && t('tools.serialValue', { serial: tool.serial })])}
+      subtitle={
+        tool.serial === null ? ownership : ownership + separator + t('tools.serialValue', { serial: tool.serial })
+      }
     >
       {tool.isPending && <PendingLabel />}
     </DetailHeader>
@@ -47,6 +51,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   const { toolId } = route.params;
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
+  const findRentalLabel = useRentalLabel();
   const toolQuery = useTool(toolId);
   const latestMove = useToolMoves(toolId, 1).data?.[0];
   const [sheetName, setSheetName] = useState<ToolSheetName | null>(null);
@@ -54,13 +59,17 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   function renderTool(tool: Local<Tool> | null): ReactElement {
     if (!tool) return <MissingItemView title={t('tools.missingTitle')} hint={t('tools.missingHint')} />;
 
+    const rentalNotice = <RentalNotice tool={tool} onOpenSheet={setSheetName} />;
+    const isRentalUrgent = findRentalLabel(tool)?.tone !== undefined;
+
     return (
       <>
         <ScrollContent refresh={refresh}>
           <ToolHeader tool={tool} />
           <ToolConflicts toolId={toolId} />
-          <RentalNotice tool={tool} onOpenSheet={setSheetName} />
+          {isRentalUrgent && rentalNotice}
           <HolderCard tool={tool} latestMove={latestMove} />
+          {!isRentalUrgent && rentalNotice}
           <SectionHeader title={t('tools.history')} />
           <ToolHistory toolId={toolId} />
         </ScrollContent>

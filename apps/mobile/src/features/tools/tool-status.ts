@@ -8,7 +8,7 @@ type DisplayStatus = Tool['status'] | 'archived';
 export const STATUS_STYLES: Record<DisplayStatus, { icon: IconComponent; tone?: Tone }> = {
   in_store: { icon: MOVE_ICONS.return, tone: 'success' },
   issued: { icon: MOVE_ICONS.take },
-  lost: { icon: MOVE_ICONS.lost },
+  lost: { icon: MOVE_ICONS.lost, tone: 'warning' },
   archived: { icon: MOVE_ICONS.archive },
 };
 

@@ -4,6 +4,7 @@ export const absences = {
   kind: 'Reason',
   note: 'Note',
   until: 'until {{day}}',
+  add: 'Add absence',
   save: 'Save absence',
   saved: 'Absence saved',
   delete: 'Delete absence',

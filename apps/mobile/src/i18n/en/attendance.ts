@@ -3,7 +3,7 @@ export const attendance = {
   checkOut: 'Check out',
   checkingOut: 'Checking out…',
   checkedOut: 'Checked out at {{time}}',
-  finishedDay: 'Left at {{time}} · worked {{duration}}',
+  finishedDay: 'Left at {{time}}, worked {{duration}}',
   checkInLabel: 'Check-in',
   noActiveProject: 'You can check in once you have an active project.',
   checkOutShort: 'Check out',

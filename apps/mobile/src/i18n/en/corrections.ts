@@ -35,7 +35,7 @@ export const corrections = {
     saved: 'Shift confirmed',
   },
   add: {
-    title: 'Add a shift',
+    title: 'Add shift',
     reason: 'Reason',
     reasonMissing: 'A shift cannot be added without a reason.',
     save: 'Save shift',

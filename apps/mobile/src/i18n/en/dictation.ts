@@ -43,6 +43,7 @@ export const processing = {
   weatherAndAddress: 'Weather and address',
   formatting: 'Formatting the text',
   formattingQueued: 'Formatting',
+  formattingQueuedHint: 'We will find materials and machines once you are online',
   formattingHint: 'Looking for materials and machines',
   backToLog: 'Back to the log',
   runningBadge: 'Processing',

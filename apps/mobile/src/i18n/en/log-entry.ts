@@ -16,8 +16,8 @@ export const entry = {
   signedVersion: 'Signed version',
   revisions: {
     created: 'Written {{day}} at {{time}}',
-    edited: 'Edited {{day}} at {{time}} · {{name}}',
-    deleted: 'Deleted {{day}} at {{time}} · {{name}}',
+    edited: 'Edited {{day}} at {{time}}',
+    deleted: 'Deleted {{day}} at {{time}}',
   },
   missingTitle: 'Entry not found',
   missingHint: 'If it could not be sent, its text is among your unsent items.',
@@ -37,6 +37,7 @@ export const visitor = {
   },
   name: 'Full name',
   organization: 'Company, authority or licence number',
+  text: 'Entry text',
   yourEntry: 'Your entry',
   textPlaceholder: 'What you checked, found or ordered',
   yourSignature: 'Your signature',

@@ -40,7 +40,7 @@ export const log = {
   formatText: 'Make it formal',
   draftTitle: 'Draft entry',
   formalText: 'Formal text',
-  rawTranscript: 'Original transcript',
+  rawTranscript: 'Original text',
   entryText: 'Entry text',
   textRequired: 'Write the text of the entry.',
   willRemain: 'Stock after:',

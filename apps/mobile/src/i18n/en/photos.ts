@@ -21,6 +21,7 @@ export const photos = {
   captionTitle: 'Photo caption',
   captionPlaceholder: 'for example Rebar before the pour',
   changeDay: 'Change day',
+  selected: '{{selectedCount}} selected',
   linkHint: "Select this day's photos that belong to the entry.",
   save_one: 'Save to log',
   save_other: 'Save {{count}} photos',

@@ -10,7 +10,7 @@ export const profile = {
     sk: 'Slovenčina',
     en: 'English',
   },
-  ownerSubtitle: 'Owner · company settings',
+  ownerHint: 'company settings',
   editName: 'Edit name',
   nameHint: 'It appears on entries and in attendance.',
   saveName: 'Save name',
@@ -22,8 +22,7 @@ export const profile = {
       title: 'Location',
       missing: 'Location off',
       allow: 'Allow location',
-      reason:
-        'It is read only at check-in and check-out, and for an entry, a photo or a site pin. We do not track you.',
+      reason: 'We check it only when you check in or out, add an entry or a photo, or pin a site. We do not track you.',
     },
     microphone: {
       title: 'Microphone',
@@ -62,18 +61,18 @@ export const profile = {
   },
   licences: {
     title: 'Data sources and licences',
-    map: { title: 'Map', credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, data ©\u00a0OpenStreetMap contributors · ODbL' },
-    towns: { title: 'Towns', credit: 'GeoNames (geonames.org) · CC\u00a0BY\u00a04.0' },
-    addresses: { title: 'Address register', credit: 'Ministerstvo vnútra SR · CC0' },
-    weather: { title: 'Weather', credit: 'Open-Meteo.com · CC\u00a0BY\u00a04.0' },
+    map: { title: 'Map', credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, data ©\u00a0OpenStreetMap contributors, ODbL' },
+    towns: { title: 'Towns', credit: 'GeoNames (geonames.org), CC\u00a0BY\u00a04.0' },
+    addresses: { title: 'Address register', credit: 'Ministerstvo vnútra SR, CC0' },
+    weather: { title: 'Weather', credit: 'Open-Meteo.com, CC\u00a0BY\u00a04.0' },
     climate: {
       title: 'Long-term weather averages',
       credit: 'Climate normals 1991–2020. Measured by SHMÚ, published by the WMO (NOAA NCEI 0253808).',
     },
     fonts: {
       title: 'Barlow, Roboto and Noto Emoji fonts',
-      credit: 'The authors of each font · SIL Open Font License',
+      credit: 'The authors of each font, SIL Open Font License',
     },
-    icons: { title: 'Icons', credit: 'Lucide · ISC' },
+    icons: { title: 'Icons', credit: 'Lucide, ISC' },
   },
 };

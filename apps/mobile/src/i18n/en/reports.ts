@@ -18,7 +18,7 @@ export const reports = {
   downloading: 'Downloading {{percent}}%',
   unsignedDays_one: '{{count}} unsigned day',
   unsignedDays_other: '{{count}} unsigned days',
-  needsConnection: 'A report can be created only online',
+  needsConnection: 'You need a signal to create a report',
   unsentWarning: 'Part of the log is still waiting to be sent, and will be missing from the report.',
   rejectedWarning: 'Part of the log could not be sent and will be missing from the report. Tap to see it.',
   type: 'Report type',

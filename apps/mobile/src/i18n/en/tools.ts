@@ -51,7 +51,7 @@ export const tools = {
   missingTitle: 'This tool is no longer listed',
   missingHint: 'If you need it, it has to be added again.',
   holder: 'Held by',
-  heldBy: 'held by {{name}}',
+  heldBy: 'Held by {{name}}',
   since: 'since {{day}}',
   sinceToday: 'since today',
   status: 'Status',

@@ -5,7 +5,7 @@ export const weather = {
   dayUnavailable: 'Weather unavailable',
   addedWhenOnline: 'added once online',
   addedWithEntry: 'added with an entry',
-  windAndPrecipitation: 'wind {{wind}}\u00a0km/h · {{precipitation}}\u00a0mm',
+  windAndPrecipitation: 'wind {{wind}}\u00a0km/h, {{precipitation}}\u00a0mm',
   sources: {
     climate: 'long-term average',
     provider: 'from a weather service',

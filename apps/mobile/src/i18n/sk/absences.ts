@@ -4,6 +4,7 @@ export const absences = {
   kind: 'Dôvod',
   note: 'Poznámka',
   until: 'do {{day}}',
+  add: 'Neprítomnosť',
   save: 'Zapísať neprítomnosť',
   saved: 'Neprítomnosť je zapísaná',
   delete: 'Vymazať neprítomnosť',

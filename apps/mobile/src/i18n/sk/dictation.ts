@@ -42,6 +42,7 @@ export const processing = {
   weatherAndAddress: 'Počasie a adresa',
   formatting: 'Upravujeme text',
   formattingQueued: 'Úprava textu',
+  formattingQueuedHint: 'Materiál a stroje nájdeme po pripojení',
   formattingHint: 'Hľadáme v ňom materiál a stroje',
   backToLog: 'Späť do denníka',
   runningBadge: 'Spracúva sa',

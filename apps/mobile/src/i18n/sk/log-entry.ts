@@ -16,8 +16,8 @@ export const entry = {
   signedVersion: 'Podpísané znenie',
   revisions: {
     created: 'Zapísané {{day}} o {{time}}',
-    edited: 'Upravené {{day}} o {{time}} · {{name}}',
-    deleted: 'Vymazané {{day}} o {{time}} · {{name}}',
+    edited: 'Upravené {{day}} o {{time}}',
+    deleted: 'Vymazané {{day}} o {{time}}',
   },
   missingTitle: 'Záznam sa nenašiel',
   missingHint: 'Ak sa ho nepodarilo odoslať, jeho text nájdete medzi neodoslanými.',
@@ -37,6 +37,7 @@ export const visitor = {
   },
   name: 'Meno a priezvisko',
   organization: 'Firma, úrad alebo číslo oprávnenia',
+  text: 'Text zápisu',
   yourEntry: 'Váš zápis',
   textPlaceholder: 'Čo ste skontrolovali, zistili alebo nariadili',
   yourSignature: 'Váš podpis',

@@ -44,7 +44,7 @@ export const log = {
   formatText: 'Upraviť spisovne',
   draftTitle: 'Návrh záznamu',
   formalText: 'Spisovný text',
-  rawTranscript: 'Pôvodný prepis',
+  rawTranscript: 'Pôvodný text',
   entryText: 'Text záznamu',
   textRequired: 'Napíšte text záznamu.',
   willRemain: 'Zostane',

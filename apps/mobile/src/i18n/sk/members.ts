@@ -22,6 +22,7 @@ export const members = {
   tradePlaceholder: 'napríklad murár',
   duplicateName: 'Niekto s týmto menom už vo firme je.',
   title: 'Členovia',
+  member: 'Člen firmy',
   all: 'Všetci členovia',
   active: 'Vo firme',
   inactive: 'Bývalí členovia',

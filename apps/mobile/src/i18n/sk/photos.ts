@@ -23,6 +23,7 @@ export const photos = {
   captionTitle: 'Popis fotky',
   captionPlaceholder: 'napríklad Výstuž venca pred betonážou',
   changeDay: 'Zmeniť deň',
+  selected: 'vybrané: {{selectedCount}}',
   linkHint: 'Označte fotky z tohto dňa, ktoré patria k záznamu.',
   save_one: 'Uložiť do denníka',
   save_few: 'Uložiť {{count}}\u00a0fotky',

@@ -51,7 +51,7 @@ export const tools = {
   missingTitle: 'Toto náradie už nie je v zozname',
   missingHint: 'Ak ho potrebujete, treba ho pridať znova.',
   holder: 'Má pri sebe',
-  heldBy: 'má pri sebe {{name}}',
+  heldBy: 'Má pri sebe: {{name}}',
   since: 'od {{day}}',
   sinceToday: 'od dneška',
   status: 'Stav',

@@ -5,7 +5,7 @@ export const weather = {
   dayUnavailable: 'Počasie nedostupné',
   addedWhenOnline: 'doplní sa po pripojení',
   addedWithEntry: 'doplní sa so záznamom',
-  windAndPrecipitation: 'vietor {{wind}}\u00a0km/h · {{precipitation}}\u00a0mm',
+  windAndPrecipitation: 'vietor {{wind}}\u00a0km/h, {{precipitation}}\u00a0mm',
   sources: {
     climate: 'dlhodobý priemer',
     provider: 'z meteorologickej služby',

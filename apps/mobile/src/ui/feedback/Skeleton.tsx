@@ -16,7 +16,7 @@ import { useIsLargeText } from '../theme/theme-context';
 
 const APPEARANCE_DELAY_MS = 200;
 const PULSE_DURATION_MS = 800;
-const TITLE_WIDTHS = ['70%', '82%', '60%', '74%'] as const;
+const TITLE_WIDTHS = ['70%', '82%', '60%', '74%', '66%', '78%', '56%', '72%', '64%', '80%'] as const;
 
 /** Provide `true` around a load that is known to be slow, so that its skeleton appears at once. */
 export const SlowLoadContext = createContext(false);
@@ -80,6 +80,7 @@ export function ListSkeleton({ leadingSize = 44, hasStatusLine = false }: ListSk
           </Row>
         </Column>
       ))}
+      <Separator />
     </Skeleton>
   );
 }

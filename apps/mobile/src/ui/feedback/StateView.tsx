@@ -14,15 +14,17 @@ interface StateMessageProps {
   hint: string;
   /** For a state that shares the screen with other content: a smaller illustration, and none in a short window. */
   isCompact?: boolean;
+  /** Set it inside `ScrollContent`, whose gutters count towards the side margins. */
+  isInsideGutters?: boolean;
 }
 
 /** Renders `children` between the title and the hint. */
 export function StateMessage(props: StateMessageProps & { children?: ReactNode }): ReactElement {
-  const { illustration, title, hint, isCompact = false, children } = props;
+  const { illustration, title, hint, isCompact = false, isInsideGutters = false, children } = props;
   const isCompactHeight = useIsCompactHeight();
   const hasIllustration = !(isCompact && isCompactHeight);
   return (
-    <Column align="center" gap="sm" padding="lg">
+    <Column align="center" gap="sm" paddingX={isInsideGutters ? 'sm' : 'lg'} paddingY="lg">
       {hasIllustration && <StateIllustration name={illustration} width={isCompact || isCompactHeight ? 180 : 260} />}
       <Text variant="title" role="heading" align="center" style={hasIllustration && styles.title}>
         {title}

@@ -16,8 +16,9 @@ export function SelectionScrollView({
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const { width: windowWidth } = useWindowDimensions();
   const [contentWidth, setContentWidth] = useState(0);
-  // The first item is visible at offset 0 and the last at the maximum offset, so a proportional offset shows any item.
-  const offset = (Math.max(0, contentWidth - windowWidth) * selectedIndex) / (itemCount - 1);
+  // The list is less than two windows wide, so its start, middle or end shows any item whole.
+  const side = Math.sign(selectedIndex - (itemCount - 1) / 2);
+  const offset = (Math.max(0, contentWidth - windowWidth) * (side + 1)) / 2;
 
   useEffect(() => scrollViewRef.current?.scrollTo({ x: offset }), [offset, contentWidth]);
 

@@ -39,7 +39,7 @@ export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarP
                 >
                   {title}
                 </Text>
-                {tabBarBadge?.()}
+                {!isSelected && tabBarBadge?.()}
                 {isSelected && <Column fill="selected" style={styles.indicator} />}
               </Row>
             </Touchable>

@@ -3,9 +3,19 @@ import { ListGroup } from '../layout/ListGroup';
 import { ListRow } from '../layout/ListRow';
 import { BottomSheet } from './BottomSheet';
 
+export const OPTION_LEADING_SIZE = 44;
+
+export interface SheetOption<Value extends string> {
+  value: Value;
+  title: string;
+  subtitle?: string;
+  /** A square of `OPTION_LEADING_SIZE`. */
+  leading?: ReactNode;
+}
+
 interface OptionSheetProps<Value extends string> {
   title: string;
-  options: { value: Value; title: string; subtitle?: string; leading?: ReactNode }[];
+  options: SheetOption<Value>[];
   value: Value | undefined;
   onSelect: (value: Value) => void;
   onClose: () => void;
@@ -26,7 +36,7 @@ export function OptionSheet<Value extends string>({
 
   return (
     <BottomSheet title={title} isList onClose={onClose}>
-      <ListGroup>
+      <ListGroup leadingWidth={options[0]?.leading ? OPTION_LEADING_SIZE : undefined}>
         {options.map(({ value: optionValue, ...row }) => (
           <ListRow
             key={optionValue}

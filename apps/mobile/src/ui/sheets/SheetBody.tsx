@@ -45,6 +45,7 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
 
   return (
     <>
+      {isOverflowing && <Separator />}
       <ScrollView
         ref={scrollViewRef}
         testID="sheet-body"

@@ -70,9 +70,15 @@ export function useShiftAttention(): AttentionItem[] {
     };
   }
 
+  /** Puts the shifts that the totals omit first, because the collapsed list shows only the first few. */
+  function compareShifts(left: Shift, right: Shift): number {
+    const urgencyOrder = Number(isResolutionNeeded(right, now)) - Number(isResolutionNeeded(left, now));
+    return urgencyOrder || right.inAt.localeCompare(left.inAt);
+  }
+
   // A manager has already seen the explanation of their own off-site check-in.
   return candidates
     .filter((shift) => isResolutionNeeded(shift, now) || (isReviewNeeded(shift) && shift.uid !== uid))
-    .sort((left, right) => right.inAt.localeCompare(left.inAt))
+    .sort(compareShifts)
     .map(createItem);
 }

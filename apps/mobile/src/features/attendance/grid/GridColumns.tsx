@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 
 interface GridColumnsProps extends Record<'member' | 'times' | 'breakTime' | 'worked', ReactNode> {
@@ -43,7 +44,7 @@ export function GridColumns({ member, times, breakTime, worked, isHeader }: Grid
         </Row>
         {breakTime}
         {worked && (
-          <Row gap="md" isWrapping>
+          <Row align="baseline" isWrapping style={{ columnGap: SPACING.sm, rowGap: SPACING.xs }}>
             {worked}
           </Row>
         )}

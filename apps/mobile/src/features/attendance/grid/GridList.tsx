@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
 import { useSyncState } from '../../../data/runtime-context';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
-import { ListSkeleton } from '../../../ui/feedback/Skeleton';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
@@ -15,6 +14,7 @@ import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-cont
 import { AbsenceRow } from './AbsenceRow';
 import type { DayGrid, GridEntry } from './day-grid';
 import { GridHeader } from './GridColumns';
+import { GridSkeleton } from './GridSkeleton';
 import { ShiftRow } from './ShiftRow';
 
 interface GridListProps {
@@ -82,7 +82,7 @@ export function GridList(props: GridListProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={isHeaderScrolling ? header : null}
         ListEmptyComponent={
-          <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
+          <InitialSyncGate skeleton={<GridSkeleton />} isErrorCompact>
             <StateMessage
               illustration="empty"
               isCompact

@@ -11,11 +11,12 @@ import {
 } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PendingLabel } from '../../../data/PendingLabel';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Touchable } from '../../../ui/input/Touchable';
-import { Column } from '../../../ui/layout/Box';
+import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { useShiftStatuses } from '../use-shift-statuses';
 import type { GridEntry } from './day-grid';
@@ -49,15 +50,21 @@ function ResolveMark(): ReactElement {
 
 function WorkedCell({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
   if (shift.status === 'open')
     return (
-      <Text variant="detail" color="textSecondary">
+      <Text variant="detail" color="textSecondary" style={styles.onLabelBaseline}>
         {t('attendance.running')}
       </Text>
     );
 
   return (
     <>
+      {isStacked && (
+        <Text variant="detail" color="textSecondary">
+          {t('attendance.worked')}
+        </Text>
+      )}
       <Text variant="label" weight="bold">
         {formatOptionalDuration(shift.workedMin)}
       </Text>
@@ -105,7 +112,9 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
             <Text variant="label" color={shift.status === 'discarded' ? 'textSecondary' : 'text'} numberOfLines={2}>
               {shift.memberName}
             </Text>
-            <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
+            <Row style={styles.onLabelBaseline}>
+              <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
+            </Row>
             {shift.isPending && <PendingLabel />}
           </>
         }
@@ -127,7 +136,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
         }
         breakTime={
           breakText && (
-            <Text variant="detail" color="textSecondary">
+            <Text variant="detail" color="textSecondary" style={styles.onLabelBaseline}>
               {breakText}
             </Text>
           )
@@ -137,3 +146,8 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lowers `detail` text to the baseline of the `label` text in the next column.
+  onLabelBaseline: { marginTop: 2 },
+});

@@ -13,7 +13,7 @@ export function useEntryActions(day: Day, projectId: string | undefined): MenuIt
   const today = useToday();
   const absenceAction = {
     icon: CalendarOff,
-    label: t('absences.title'),
+    label: t('absences.add'),
     onPress: () => navigation.navigate('NewAbsence', { day }),
   };
   if (projectId === undefined || day > today) return [absenceAction];

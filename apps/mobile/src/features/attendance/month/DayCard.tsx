@@ -14,6 +14,7 @@ import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { ICON_BY_ABSENCE_KIND } from '../absences/absence-icons';
 import type { CalendarDay } from './member-month';
@@ -29,6 +30,7 @@ interface DayCardProps {
 /** States the absence's own range only where it differs from `cardRange`, which the heading shows. */
 function AbsenceDetail({ absence, cardRange }: { absence: Absence; cardRange: DayRange }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const joinDetails = useDetailJoin();
   const language = useLanguage();
   const hasOtherRange = absence.from !== cardRange.from || absence.to !== cardRange.to;
@@ -36,7 +38,7 @@ function AbsenceDetail({ absence, cardRange }: { absence: Absence; cardRange: Da
 
   return (
     <Row gap="md">
-      <IconTile icon={ICON_BY_ABSENCE_KIND[absence.kind]} />
+      {!isLargeText && <IconTile icon={ICON_BY_ABSENCE_KIND[absence.kind]} />}
       <Column isFlexible>
         <Text variant="label">{t(`absences.kinds.${absence.kind}`)}</Text>
         {detail !== '' && (

@@ -70,6 +70,7 @@ function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNod
   return (
     <InitialSyncGate isErrorCompact>
       <StateMessage
+        isInsideGutters
         illustration="empty"
         isCompact
         title={t('attendance.emptyMonth')}

@@ -8,7 +8,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Button } from '../../../ui/input/Button';
-import { TextButton } from '../../../ui/input/TextButton';
 import { TileButton } from '../../../ui/input/TileButton';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -58,9 +57,9 @@ export function DayActionBar({
       <ActionBar fill="surface">
         <CrossFade contentKey="entry">
           {isSigned && (
-            <Row gap="sm" justify="space-between" paddingY="xs">
+            <Row gap="sm" justify="space-between">
               <StatusLabel color="info" icon={NotebookPen} text={t('signing.addendumMode')} />
-              <TextButton label={t('common.done')} onPress={() => setAddendumDay(null)} />
+              <Button label={t('common.done')} variant="neutral" size="small" onPress={() => setAddendumDay(null)} />
             </Row>
           )}
           <EntryButtons target={{ projectId: project.id, day }} />

@@ -7,6 +7,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { formatWeather } from '../weather/weather-text';
 import type { DayItem } from './day-items';
 import { DayPhotosItem } from './DayPhotosItem';
@@ -31,6 +32,7 @@ function LaterSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const joinDetails = useDetailJoin();
   const attendanceParts = attendance && [
     t('members.count', { count: attendance.crew.length }),
     formatWorkingHours(attendance, language),
@@ -39,7 +41,7 @@ function LaterSummary({
   return (
     <Column accessible gap="xs" paddingX="gutter" paddingY="md">
       <StatusLabel color="info" icon={NotebookPen} text={t('signing.laterSummary')} />
-      {attendanceParts && <Text>{attendanceParts.filter(Boolean).join(' · ')}</Text>}
+      {attendanceParts && <Text>{joinDetails(attendanceParts)}</Text>}
       {weather && <Text>{formatWeather(weather, t, language)}</Text>}
     </Column>
   );

@@ -9,10 +9,11 @@ import { StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { PhotoStrip } from '../../photos/PhotoStrip';
 import { EntryContent } from '../entry/EntryContent';
 import { RevisionLabel } from '../entry/RevisionLabel';
-import { formatEntryContext } from './entry-context';
+import { formatShortAddress, formatShortWeather } from './entry-context';
 import { EntryHeader } from './EntryHeader';
 
 interface LogEntryItemProps {
@@ -24,6 +25,7 @@ interface LogEntryItemProps {
 
 export function LogEntryItem({ entry, photos, isAddendum, isReadOnly }: LogEntryItemProps): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const navigation = useNavigation();
   const labelParts = [
@@ -40,7 +42,7 @@ export function LogEntryItem({ entry, photos, isAddendum, isReadOnly }: LogEntry
           <StatusBadge tone="info" icon={Clock} text={t('sync.pending')} />
         ) : (
           <Text variant="detail" color="textSecondary">
-            {formatEntryContext(entry, t, language)}
+            {joinDetails([formatShortWeather(entry.weather, t, language), formatShortAddress(entry, t)])}
           </Text>
         )}
       </EntryHeader>

@@ -19,6 +19,7 @@ export function FailedDraftView({ draft, failure }: { draft: LogDraft; failure: 
     <>
       <ScrollContent>
         <StateMessage
+          isInsideGutters
           illustration="error"
           isCompact
           title={t('processing.failed')}

@@ -12,6 +12,7 @@ import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useColors, useIsLargeText } from '../../../ui/theme/theme-context';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { formatWeather } from '../weather/weather-text';
 import { WeatherAttribution } from '../weather/WeatherAttribution';
 import { isFullyTranscribed, type LogDraft } from './log-draft';
@@ -53,6 +54,7 @@ function TextSkeleton(): ReactElement {
 
 export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffline: boolean }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const language = useLanguage();
   const addressText = useDraftAddress(draft);
   const { weather } = draft.form;
@@ -84,13 +86,13 @@ export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffli
         )}
         <StepRow
           title={t('processing.weatherAndAddress')}
-          subtitle={weather ? `${formatWeather(weather, t, language)} · ${addressText}` : addressText}
+          subtitle={joinDetails([weather && formatWeather(weather, t, language), addressText])}
           mark={weather ? <DoneMark /> : pendingMark}
         />
         <Column>
           <StepRow
             title={t(isOffline ? 'processing.formattingQueued' : 'processing.formatting')}
-            subtitle={t('processing.formattingHint')}
+            subtitle={t(isOffline ? 'processing.formattingQueuedHint' : 'processing.formattingHint')}
             mark={pendingMark}
           />
           <SlowLoadContext value>{!isOffline && <TextSkeleton />}</SlowLoadContext>

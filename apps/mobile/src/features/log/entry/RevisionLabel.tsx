@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 
 const ICON_BY_KIND = { created: NotebookPen, edited: Pencil, deleted: Trash };
@@ -13,14 +14,15 @@ const ICON_BY_KIND = { created: NotebookPen, edited: Pencil, deleted: Trash };
 /** When a version of an entry was written, and who edited or deleted it. */
 export function RevisionLabel({ version, isAddendum }: { version: LogEntry; isAddendum?: boolean }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin();
   const getMemberName = useMemberNameLookup();
   const kind = getRevisionKind(version);
   const revisedAt = getRevisionTime(version);
-  const text = t(`entry.revisions.${kind}`, {
+  const timeText = t(`entry.revisions.${kind}`, {
     day: formatDay(getLocalDay(revisedAt), 'numeric', useLanguage()),
     time: formatTime(revisedAt),
-    name: getMemberName(version.editedBy ?? version.authorUid),
   });
+  const text = joinDetails([timeText, kind !== 'created' && getMemberName(version.editedBy ?? version.authorUid)]);
   const color = isAddendum ? 'info' : 'textSecondary';
   return <StatusLabel color={kind === 'deleted' ? 'danger' : color} icon={ICON_BY_KIND[kind]} text={text} />;
 }

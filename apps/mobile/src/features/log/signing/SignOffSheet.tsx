@@ -108,6 +108,11 @@ export function SignOffSheet({
         }
         {...padProps}
       />
+      {isLargeText && (
+        <Text color="textSecondary" variant="detail">
+          {project.name}
+        </Text>
+      )}
       {isLargeText && statRow}
       {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}
     </BottomSheet>

@@ -22,9 +22,9 @@ function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactE
   const values = { day: formatDay(signingDay, 'numericDayMonth', useLanguage()), time: formatTime(signedAt) };
 
   return (
-    <Row accessible gap="sm">
+    <Row accessible gap="sm" isWrapping={isLargeText}>
       {!isLargeText && <Icon icon={BadgeCheck} size={28} color="success" />}
-      <Column isFlexible>
+      <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
         <Text variant="label" color="success">
           {t(signingDay === day ? 'signing.signedAt' : 'signing.signedOn', values)}
         </Text>

@@ -6,6 +6,7 @@ import { ChoiceChip } from '../../../ui/input/ChoiceChip';
 import { Column, Row } from '../../../ui/layout/Box';
 import { shortenName } from '../../../ui/shorten-name';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { type KnownMaterial, useKnownMaterials } from '../stock-queries';
 
 interface MaterialSuggestionsProps {
@@ -25,6 +26,7 @@ export function MaterialSuggestions({
   onSelect,
 }: MaterialSuggestionsProps): ReactElement | null {
   const language = useLanguage();
+  const joinDetails = useDetailJoin();
   const { width: windowWidth } = useWindowDimensions();
   const { data: materials = [] } = useKnownMaterials(projectId);
   const selectedKey = unit && getStockKey({ name, unit });
@@ -44,7 +46,7 @@ export function MaterialSuggestions({
         {suggestions.map((material) => (
           <Column key={getStockKey(material)} style={{ maxWidth: windowWidth - 2 * SPACING.gutter }}>
             <ChoiceChip
-              label={`${shortenName(material.name)} · ${formatUnit(material.unit, 1, language)}`}
+              label={joinDetails([shortenName(material.name), formatUnit(material.unit, 1, language)])}
               isSelected={getStockKey(material) === selectedKey}
               onPress={() => onSelect(material)}
             />

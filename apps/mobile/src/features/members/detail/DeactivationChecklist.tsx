@@ -10,6 +10,7 @@ import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { getToolIcon } from '../../tools/tool-icons';
 import { useMemberTools } from '../../tools/tool-queries';
 import { useLastSync, useMemberOpenShifts } from './deactivation-queries';
@@ -46,6 +47,7 @@ export function DeactivationChecklist({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatInstant = useInstantFormat();
+  const joinDetails = useDetailJoin();
   const { data: openShifts } = useMemberOpenShifts(member);
   const { data: tools } = useMemberTools(member.uid);
   const doneTile = <IconTile icon={Check} tone="success" />;
@@ -68,7 +70,7 @@ export function DeactivationChecklist({
         <ListRow
           key={shift.id}
           title={t('members.deactivation.openShift')}
-          subtitle={`${shift.projectName} · ${formatInstant(shift.inAt)}`}
+          subtitle={joinDetails([shift.projectName, formatInstant(shift.inAt)])}
           leading={<IconTile icon={ClockAlert} tone="warning" />}
           onPress={() => openShift(shift)}
         />

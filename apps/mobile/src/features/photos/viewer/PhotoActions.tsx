@@ -4,7 +4,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useUpload } from '../../../data/use-uploads';
@@ -15,6 +14,7 @@ import { TileButton } from '../../../ui/input/TileButton';
 import { Column, Row } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { ShareIcon } from '../../../ui/platform-icons';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { CaptionButton } from '../CaptionButton';
 import { DeletePhotoSheet } from './DeletePhotoSheet';
 import { sharePhoto } from './share-photo';
@@ -28,6 +28,7 @@ interface PhotoActionsProps {
 
 export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoActionsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const runtime = useRuntime();
   const showFailure = useFailureFeedback();
@@ -37,18 +38,20 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
     if (!(await sharePhoto(runtime, photo, upload))) showFailure(t('photos.shareAfterUpload'));
   });
 
+  const tileStyle = isLargeText && { flex: 1 };
+
   return (
     <>
       <ControlRow weights={[0, 1]}>
         {canChange && (
           <Row gap="sm">
-            <Column style={styles.tile}>
+            <Column style={tileStyle}>
               <TileButton icon={Trash} label={t('photos.delete')} onPress={() => setIsConfirmOpen(true)} />
             </Column>
-            <Column style={styles.tile}>
+            <Column style={tileStyle}>
               <CaptionButton caption={photo.caption} onChange={(caption) => onEdit({ caption })} />
             </Column>
-            <Column style={styles.tile}>
+            <Column style={tileStyle}>
               <TileButton
                 icon={PenLine}
                 label={t('photos.annotate')}
@@ -69,5 +72,3 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
     </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

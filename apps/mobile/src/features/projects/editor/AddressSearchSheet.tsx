@@ -60,6 +60,13 @@ export function AddressSearchSheet({ initialQuery, onSelect, onClose }: AddressS
             />
           ))}
         </ListGroup>
+        {Boolean(matches?.length) && (
+          <Column paddingX="gutter" paddingY="sm">
+            <Text variant="detail" color="textSecondary">
+              {t('projects.addressMatchHint')}
+            </Text>
+          </Column>
+        )}
       </Column>
     </BottomSheet>
   );

@@ -25,6 +25,9 @@ interface ProjectFormProps<Result> {
   onSaved: (result: Result) => void;
 }
 
+/** The number of characters of a client's name that fit on one line beside the start date. */
+const MAX_PAIRED_CLIENT_LENGTH = 24;
+
 export function ProjectForm<Result>({
   title,
   initialValues,
@@ -33,6 +36,7 @@ export function ProjectForm<Result>({
 }: ProjectFormProps<Result>): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const hasLongClient = (initialValues.client ?? '').length > MAX_PAIRED_CLIENT_LENGTH;
   const navigation = useNavigation();
   const form = useSchemaForm(projectFormSchema, initialValues);
   const pinActions = usePinActions(form);
@@ -74,7 +78,7 @@ export function ProjectForm<Result>({
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('client')}
         />
-        <ControlRow weights={[1, 0]} isStacked={isNarrow}>
+        <ControlRow weights={[1, 0]} isStacked={isNarrow || hasLongClient}>
           <FormTextField
             control={form.control}
             name="client"

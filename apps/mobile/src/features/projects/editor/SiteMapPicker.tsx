@@ -1,5 +1,6 @@
 import { type Coordinates, formatDistance, formatSiteAddress } from '@logbook/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Move from 'lucide-react-native/icons/move';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
+import { MaxFontScaleContext, useIsLargeText } from '../../../ui/theme/theme-context';
 import { MyLocationButton } from './MyLocationButton';
 import { RadiusSlider } from './RadiusSlider';
 import { SitePin } from './SitePin';
@@ -28,19 +29,22 @@ const MAP_HEIGHT = 200;
 
 export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: SiteMapPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const { SiteMap } = usePlatform().views;
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
-  const unavailableText = pin
-    ? `${t('projects.mapUnavailableWithPin')}\n${formatSiteAddress({ ...pin, address: '' })}`
-    : t('projects.mapUnavailable');
 
   return (
     <Column fill="surface" radius="button" style={styles.card}>
       {hasLoadFailed && (
-        <Row paddingX="gutter" paddingY="sm">
-          <StatusLabel icon={CloudOff} text={unavailableText} />
-        </Row>
+        <Column gap="xs" paddingX="gutter" paddingY="md">
+          <StatusLabel
+            color="text"
+            icon={CloudOff}
+            text={t(pin ? 'projects.mapUnavailableWithPin' : 'projects.mapUnavailable')}
+          />
+          {pin && <StatusLabel icon={MapPin} text={`GPS: ${formatSiteAddress({ ...pin, address: '' })}`} />}
+        </Column>
       )}
       <Column fill="surfaceMuted" style={{ height: MAP_HEIGHT }}>
         <SiteMap
@@ -62,8 +66,8 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
         </Column>
       </Column>
       <Column gap="md" paddingX="gutter" paddingY="md">
-        <Row gap="sm">
-          <Column isFlexible>
+        <Row gap="sm" isWrapping={isLargeText}>
+          <Column style={isLargeText ? { width: '100%' } : { flex: 1 }}>
             <Text variant="label">{t('projects.radius')}</Text>
             <Text variant="detail" color="textSecondary">
               {t('projects.radiusHint')}

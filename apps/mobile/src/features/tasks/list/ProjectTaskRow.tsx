@@ -11,6 +11,7 @@ import { Button } from '../../../ui/input/Button';
 import { Square } from '../../../ui/layout/Box';
 import { shortenName } from '../../../ui/shorten-name';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useCurrentMember } from '../../members/current-member';
 import { useMember } from '../../members/member-queries';
 import { usePhotosByIds } from '../../photos/photo-queries';
@@ -51,6 +52,7 @@ export function ProjectTaskRow({
   const { t } = useTranslation();
   const { member } = useCurrentMember();
   const today = useToday();
+  const joinDetails = useDetailJoin();
   const formatRelativeDay = useRelativeDayFormat();
   const isLargeText = useIsLargeText();
   const shownMember = useMember(task.doneBy ?? task.assigneeUid);
@@ -58,10 +60,11 @@ export function ProjectTaskRow({
 
   function formatSubtitle(): string {
     const name = shownMember ? shortenName(shownMember.displayName) : t('tasks.unassigned');
-    if (task.doneAt !== null) return t('tasks.doneByAt', { name, time: formatTime(task.doneAt) });
+    if (task.doneAt !== null)
+      return joinDetails([name, t('tasks.doneAt', { time: formatTime(task.doneAt) }).toLowerCase()]);
     // The section header names the earlier days.
     if (task.dueDate === null || task.dueDate <= addDays(today, 1)) return name;
-    return t('tasks.assigneeAndDueDate', { name, day: formatRelativeDay(task.dueDate) });
+    return joinDetails([name, t('tasks.dueBy', { day: formatRelativeDay(task.dueDate) })]);
   }
 
   const decoration = (

@@ -13,7 +13,7 @@ import { useMember } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 
-const LEADING_SIZE = 48;
+export const CARD_LEADING_SIZE = 48;
 
 export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolMove | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -31,9 +31,9 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
     moveDay === today ? t('tools.sinceToday') : moveDay && t('tools.since', { day: formatRelativeDay(moveDay) });
   const detail = joinDetails([project?.name, sinceText]);
   const picture = holder ? (
-    <Avatar member={holder} size={LEADING_SIZE} />
+    <Avatar member={holder} size={CARD_LEADING_SIZE} />
   ) : (
-    <IconTile {...STATUS_STYLES[status]} size={LEADING_SIZE} />
+    <IconTile {...STATUS_STYLES[status]} size={CARD_LEADING_SIZE} />
   );
 
   return (

@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useLanguage } from '../../../i18n/use-language';
+import { IconTile } from '../../../ui/feedback/IconTile';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ControlRow } from '../../../ui/layout/ControlRow';
+import { ListGroup } from '../../../ui/layout/ListGroup';
+import { ListRow } from '../../../ui/layout/ListRow';
 import { useHasRole } from '../../members/current-member';
 import { useRentalLabel } from '../use-rental-label';
+import { CARD_LEADING_SIZE } from './HolderCard';
 import type { ToolSheetName } from './ToolSheet';
 
 interface RentalNoticeProps {
@@ -28,9 +32,20 @@ export function RentalNotice({ tool, onOpenSheet }: RentalNoticeProps): ReactEle
   if (!label || !tool.rentalEnd) return null;
 
   const overdueDayCount = countDays({ from: tool.rentalEnd, to: today }) - 1;
-  const detailText = label.tone
-    ? capitalizeText(formatDay(tool.rentalEnd, 'full', language))
-    : t('tools.remainingDays', { count: -overdueDayCount });
+  if (!label.tone) {
+    const subtitle = t('tools.remainingDays', { count: -overdueDayCount });
+    return (
+      <ListGroup>
+        <ListRow
+          title={label.text}
+          subtitle={subtitle}
+          leading={<IconTile icon={label.icon} size={CARD_LEADING_SIZE} />}
+        />
+      </ListGroup>
+    );
+  }
+
+  const detailText = capitalizeText(formatDay(tool.rentalEnd, 'full', language));
   const texts =
     overdueDayCount > 0
       ? { title: t('tools.overdue', { count: overdueDayCount }) }
@@ -38,7 +53,7 @@ export function RentalNotice({ tool, onOpenSheet }: RentalNoticeProps): ReactEle
 
   return (
     <Notice {...label} {...texts}>
-      {isManager && label.tone && (
+      {isManager && (
         <ControlRow weights={[1, 2]}>
           <Button {...BUTTON_STYLE} label={t('tools.extend')} onPress={() => onOpenSheet('extendRental')} />
           <Button {...BUTTON_STYLE} label={t('tools.actions.returnToLessor')} onPress={() => onOpenSheet('archive')} />

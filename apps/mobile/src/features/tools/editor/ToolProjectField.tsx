@@ -1,8 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleOff from 'lucide-react-native/icons/circle-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../ui/feedback/IconTile';
 import { PickerField } from '../../../ui/input/PickerField';
-import { OptionSheet } from '../../../ui/sheets/OptionSheet';
+import { OPTION_LEADING_SIZE, OptionSheet } from '../../../ui/sheets/OptionSheet';
+import { createProjectOption } from '../../projects/project-option';
 import { useProjects } from '../../projects/project-queries';
 
 interface ToolProjectFieldProps {
@@ -16,9 +19,12 @@ export function ToolProjectField({ projectId, onChange }: ToolProjectFieldProps)
   const { t } = useTranslation();
   const { data: projects = [] } = useProjects();
   const [isOpen, setIsOpen] = useState(false);
-  const projectOptions = projects
-    .filter(({ status }) => status === 'active')
-    .map(({ id, name }) => ({ value: id, title: name }));
+  const projectOptions = projects.filter(({ status }) => status === 'active').map(createProjectOption);
+  const noProjectOption = {
+    value: NO_PROJECT,
+    title: t('tools.noProject'),
+    leading: <IconTile icon={CircleOff} size={OPTION_LEADING_SIZE} />,
+  };
 
   return (
     <>
@@ -32,7 +38,7 @@ export function ToolProjectField({ projectId, onChange }: ToolProjectFieldProps)
       {isOpen && (
         <OptionSheet
           title={t('projects.choose')}
-          options={[{ value: NO_PROJECT, title: t('tools.noProject') }, ...projectOptions]}
+          options={[noProjectOption, ...projectOptions]}
           value={projectId ?? NO_PROJECT}
           onSelect={(value) => onChange(value === NO_PROJECT ? null : value)}
           onClose={() => setIsOpen(false)}

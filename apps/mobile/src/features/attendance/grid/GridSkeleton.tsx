@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
+import { Column, Row } from '../../../ui/layout/Box';
+import { Separator } from '../../../ui/layout/Separator';
+import { SPACING } from '../../../ui/theme/metrics';
+import { GridColumns, GridHeader } from './GridColumns';
+
+const TOTAL_WIDTHS = [48, 120, 88];
+const NAME_WIDTHS = [104, 88, 108, 96, 80, 100, 92];
+
+function CellSkeleton({ widths }: { widths: number[] }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column gap="sm" paddingY="xs">
+      {widths.map((width, index) => (
+        <SkeletonBlock key={index} width={width * fontScale} height={14 * fontScale} />
+      ))}
+    </Column>
+  );
+}
+
+/** Has the shape of the day's totals and of its `ShiftRow` rows. */
+export function GridSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Row gap="lg" paddingX="gutter" style={{ paddingBottom: SPACING.md }}>
+        {TOTAL_WIDTHS.map((width) => (
+          <SkeletonBlock key={width} width={width} height={44} />
+        ))}
+      </Row>
+      <GridHeader />
+      {NAME_WIDTHS.map((nameWidth) => (
+        <Column key={nameWidth} fill="surface">
+          <GridColumns
+            member={<CellSkeleton widths={[nameWidth, 72]} />}
+            times={<CellSkeleton widths={[40]} />}
+            breakTime={<CellSkeleton widths={[44]} />}
+            worked={<CellSkeleton widths={[68]} />}
+          />
+          <Separator />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}

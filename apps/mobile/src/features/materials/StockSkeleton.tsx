@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Skeleton, SkeletonBlock } from '../../ui/feedback/Skeleton';
+import { Column, Row } from '../../ui/layout/Box';
+import { Separator } from '../../ui/layout/Separator';
+
+const NAME_WIDTHS = ['62%', '78%', '50%', '70%', '56%', '74%'] as const;
+
+/** Has the shape of `StockItemRow` rows. */
+export function StockSkeleton(): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Skeleton>
+      {NAME_WIDTHS.map((nameWidth) => (
+        <Column key={nameWidth} fill="surface">
+          <Column gap="md" padding="gutter">
+            <Row gap="md">
+              <Column isFlexible gap="sm">
+                <SkeletonBlock width={nameWidth} height={18 * fontScale} />
+                <SkeletonBlock width="66%" height={12 * fontScale} />
+              </Column>
+              <SkeletonBlock width={64} height={24} />
+            </Row>
+            <SkeletonBlock width="100%" height={10} />
+          </Column>
+          <Separator />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
