@@ -48,7 +48,7 @@ export const homeScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--switch-site');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Zapísať odchod');
-    await waitForText(phone, '· odpracované');
+    await waitForText(phone, ', odpracované');
     await captureScreen(phone, 'home--finished-day');
   },
 

@@ -80,7 +80,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await captureScreen(phone, 'log-visitor--errors');
     await getControl(phone, 'Geodet', 'radio').click();
     await fillField(phone, 'Meno a priezvisko', 'Ing. Pavol Malý');
-    await fillField(phone, 'Text záznamu', 'Vytýčil som osi stien na 3. NP.');
+    await fillField(phone, 'Text zápisu', 'Vytýčil som osi stien na 3. NP.');
     await drawSignature(phone, 'Ing. Pavol Malý');
     await captureScreen(phone, 'log-visitor--drawn', getSignaturePad(phone));
     await pressButton(phone, 'Zavrieť');
