@@ -16,6 +16,22 @@ export async function stallRequests(phone: Phone, urlPattern: string | RegExp): 
   await phone.route(urlPattern, () => undefined);
 }
 
+/** Delivers the first half of each response whose URL matches `urlPattern`, and never the rest. */
+export async function stallDownloads(phone: Phone, urlPattern: RegExp): Promise<void> {
+  await phone.evaluate((pattern) => {
+    const fetchResponse = window.fetch.bind(window);
+    window.fetch = async (...request) => {
+      const response = await fetchResponse(...request);
+      if (!pattern.test(response.url)) return response;
+
+      const bytes = new Uint8Array(await response.arrayBuffer());
+      const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>();
+      void writable.getWriter().write(bytes.slice(0, bytes.length / 2));
+      return new Response(readable, response);
+    };
+  }, urlPattern);
+}
+
 /** Signs in as `role` on a phone whose requests that match `urlPattern` never get a response. */
 export async function signInWithStalledRequests(
   demo: Demo,

@@ -1,20 +1,8 @@
-import type { CDPSession } from 'playwright-core';
 import { getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
-import { rejectRequests, stallRequests } from '../network-faults';
+import { rejectRequests, stallDownloads, stallRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
-const THROTTLED_BYTES_PER_SECOND = 30_000;
 const REPORT_URL_PATTERN = /\/reports\//;
-
-async function throttleDownloads(session: CDPSession, bytesPerSecond: number): Promise<void> {
-  await session.send('Network.enable');
-  await session.send('Network.emulateNetworkConditions', {
-    offline: false,
-    latency: 0,
-    downloadThroughput: bytesPerSecond,
-    uploadThroughput: -1,
-  });
-}
 
 export const exportScenes: Record<string, Scene> = {
   async 'export-log'(demo, captureScreen) {
@@ -33,11 +21,9 @@ export const exportScenes: Record<string, Scene> = {
     await captureScreen(phone, 'export--busy');
     await pressButton(phone, 'Zrušiť');
     await phone.unrouteAll();
-    const session = await phone.context().newCDPSession(phone);
-    await throttleDownloads(session, THROTTLED_BYTES_PER_SECOND);
+    await stallDownloads(phone, REPORT_URL_PATTERN);
     await pressButton(phone, 'Vytvoriť a zdieľať');
     await getControl(phone, /Sťahujeme [2-9]\d/).waitFor();
-    await throttleDownloads(session, THROTTLED_BYTES_PER_SECOND / 20);
     await captureScreen(phone, 'export--downloading');
   },
 

@@ -13,13 +13,18 @@ async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
   await phone.getByLabel(/^(Moja zmena, )?3\sh/).waitFor();
 }
 
+/** Sets the time to 6:58, and reopens the tasks that the demo data finishes later. */
+async function rewindToMorning(demo: Demo): Promise<void> {
+  const now = '2027-01-08T05:58:00Z';
+  await demo.setTime(now);
+  await updateDemoDatabase(demo, (database) => [
+    database.updateTable('tasks').set({ status: 'open', doneAt: null, doneBy: null }).where('doneAt', '>', now),
+  ]);
+}
+
 export const homeScenes: Record<string, Scene> = {
   async 'home-worker'(demo, captureScreen) {
-    const now = '2027-01-08T05:58:00Z';
-    await demo.setTime(now);
-    await updateDemoDatabase(demo, (database) => [
-      database.updateTable('tasks').set({ status: 'open', doneAt: null, doneBy: null }).where('doneAt', '>', now),
-    ]);
+    await rewindToMorning(demo);
     const phone = await demo.openPhone('worker', { settings: { locationPermission: 'denied' } });
     await getControl(phone, 'Zapísať príchod').waitFor();
     await captureScreen(phone, 'home--worker');
@@ -53,7 +58,7 @@ export const homeScenes: Record<string, Scene> = {
   },
 
   async 'home-forgotten-check-out'(demo, captureScreen) {
-    await demo.setTime('2027-01-08T05:58:00Z');
+    await rewindToMorning(demo);
     const phone = await demo.openPhone('worker');
     await pressButton(phone, 'Zmeniť');
     await pickCurrentProject(phone, 'Rodinný dom Modranka');

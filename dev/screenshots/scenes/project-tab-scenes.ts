@@ -30,7 +30,7 @@ export const projectTabScenes: Record<string, Scene> = {
     }
 
     await phone.updateSettings({ isAirplaneMode: true });
-    await waitForText(phone, 'Nepodarilo sa načítať');
+    await waitForText(phone, /sa (ne)?načíta/);
     for (const [screenName, label] of Object.entries(TAB_LABEL_BY_SCREEN)) {
       await openTab(phone, label);
       await captureScreen(phone, `${screenName}--error`);

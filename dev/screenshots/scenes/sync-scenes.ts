@@ -35,7 +35,7 @@ export const syncScenes: Record<string, Scene> = {
     await waitForText(phone, 'Načítavame firmu');
     await captureScreen(phone, 'first-sync--loading');
     await phone.updateSettings({ isAirplaneMode: true });
-    await waitForText(phone, 'Nepodarilo sa načítať');
+    await waitForText(phone, /sa (ne)?načíta/);
     await captureScreen(phone, 'first-sync--error');
     await pressButton(phone, 'Odhlásiť sa');
     await captureScreen(phone, 'first-sync--sign-out');
@@ -49,7 +49,7 @@ export const syncScenes: Record<string, Scene> = {
     await waitForText(phone, 'Všetky zákazky');
     await captureScreen(phone, 'attendance--loading');
     await phone.updateSettings({ isAirplaneMode: true });
-    await waitForText(phone, 'Nepodarilo sa načítať');
+    await waitForText(phone, /sa (ne)?načíta/);
     await captureScreen(phone, 'attendance--error');
     await openTab(phone, 'Domov');
     await captureScreen(phone, 'home--error');
@@ -61,7 +61,7 @@ export const syncScenes: Record<string, Scene> = {
     await openTab(phone, 'Zákazky');
     await captureScreen(phone, 'project-list--loading');
     await phone.updateSettings({ isAirplaneMode: true });
-    await waitForText(phone, 'Nepodarilo sa načítať');
+    await waitForText(phone, /sa (ne)?načíta/);
     await captureScreen(phone, 'project-list--error');
   },
 };

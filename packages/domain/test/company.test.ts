@@ -48,7 +48,7 @@ describe('an hourly rate', () => {
 
   test.for([
     { language: 'sk', expected: '12,50\u00a0€/h' },
-    { language: 'en', expected: '12.50\u00a0€/h' },
+    { language: 'en', expected: '€12.50/h' },
   ] as const)('is formatted as $expected', ({ language, expected }) => {
     expect(formatHourlyRate(12.5, language)).toBe(expected);
   });

@@ -76,6 +76,14 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Entry text')).toHaveDisplayValue('Prebehla betonáž.');
   });
 
+  test('reopens its closed project', async () => {
+    const { api } = await openDraft({}, { records: { project: [CLOSED_PROJECT] } });
+
+    await pressButton('Reopen project');
+
+    expect(api.listInputs('reopenProject')).toMatchObject([{ id: CLOSED_PROJECT.id }]);
+  });
+
   test('discards the draft after a confirmation', async () => {
     await openDraft();
 

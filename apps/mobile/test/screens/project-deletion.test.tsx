@@ -57,8 +57,8 @@ test('a double tap on the lowest button keeps the project', async () => {
   await openProjectWithLog(CLOSED_PROJECT);
   await selectMenuItem('Delete project');
 
-  await pressButton(/^(Keep|Continue deleting)$/);
-  await pressButton(/^(Keep|Delete project)$/);
+  await pressButton(/^(Keep project|Continue deleting)$/);
+  await pressButton(/^(Keep project|Delete project)$/);
 
   expect(screen.getByRole('heading', { name: CLOSED_PROJECT.name })).toBeOnTheScreen();
 });

@@ -1,5 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { SPACING } from '../../src/ui/theme/metrics';
+import { buildPhoto } from '../support/test-photos';
 import { buildTask } from '../support/test-tasks';
 import { COLLEAGUE, openTasks } from './support/task-steps';
 import { pressButton } from './support/user-steps';
@@ -12,6 +15,16 @@ describe('the task detail', () => {
     await pressButton('Finish');
 
     expect(screen.getByText('Finished today at 10:00')).toBeOnTheScreen();
+  });
+
+  test('shows a portrait photo uncropped', async () => {
+    const photo = buildPhoto({ kind: 'task', widthPx: 1000, heightPx: 2000 });
+    await openTasks([buildTask({ photoId: photo.id })], { records: { photo: [photo] } });
+
+    await pressButton(/^Zakryť betón/);
+
+    const width = Dimensions.get('window').width - 2 * SPACING.gutter;
+    expect(screen.getByRole('button', { name: /^Photo 10:00/ })).toHaveStyle({ width, height: 2 * width });
   });
 
   test("tells a worker who can change a colleague's task", async () => {

@@ -16,5 +16,6 @@ export function formatRateAmount(hourlyRate: number, language: Language): string
 }
 
 export function formatHourlyRate(hourlyRate: number, language: Language): string {
-  return `${formatRateAmount(hourlyRate, language)}\u00a0€/h`;
+  const amount = formatRateAmount(hourlyRate, language);
+  return language === 'en' ? `€${amount}/h` : `${amount}\u00a0€/h`;
 }

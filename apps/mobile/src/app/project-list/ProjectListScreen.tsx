@@ -25,7 +25,7 @@ function NoProjectsState({ skeleton }: { skeleton: ReactElement }): ReactElement
   const action = { label: t('projects.createFirst'), icon: Plus, onPress: () => navigation.navigate('NewProject') };
 
   return (
-    <InitialSyncGate skeleton={skeleton}>
+    <InitialSyncGate subject="projects" skeleton={skeleton}>
       {isManager ? (
         <StateView
           illustration="empty"

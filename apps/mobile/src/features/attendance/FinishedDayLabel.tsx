@@ -16,7 +16,7 @@ export function FinishedDayLabel(): ReactElement | null {
 
   const text = t('attendance.finishedDay', {
     time: formatTime(finishedDay.outAt),
-    duration: formatDuration(finishedDay.workedMin),
+    duration: formatDuration(finishedDay.workedMin).replace(' ', '\u00a0'),
   });
   return (
     <ColorSchemeContext value="dark">

@@ -39,7 +39,7 @@ export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
   );
 
   const emptyState = (
-    <InitialSyncGate skeleton={<MessageListSkeleton />} isErrorCompact>
+    <InitialSyncGate subject="chat" skeleton={<MessageListSkeleton />} isErrorCompact>
       <StateView
         illustration="empty"
         isCompact

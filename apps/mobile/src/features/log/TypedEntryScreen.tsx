@@ -3,6 +3,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
+import { SyncBanner } from '../../data/SyncBanner';
 import { useAction } from '../../data/use-action';
 import { useHeaderDayText } from '../../data/use-header-day-text';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,6 +69,7 @@ export function TypedEntryScreen({ route, navigation }: ScreenProps<'TypedEntry'
               subtitleDetail={dayText}
               leaveAction="close"
             />
+            <SyncBanner />
             <FormBody actions={actions}>
               <FormTextField
                 control={form.control}

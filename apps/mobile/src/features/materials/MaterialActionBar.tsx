@@ -34,10 +34,11 @@ export function MaterialActionBar({ project, material }: MaterialActionBarProps)
         <Button
           label={t('materials.directions.used')}
           icon={Minus}
+          isIconRequired
           variant="neutral"
           onPress={() => openForm('used')}
         />
-        <Button label={t('materials.directions.in')} icon={Plus} onPress={() => openForm('in')} />
+        <Button label={t('materials.directions.in')} icon={Plus} isIconRequired onPress={() => openForm('in')} />
       </ControlRow>
     </ActionBar>
   );

@@ -53,7 +53,8 @@ export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; 
     <ListRow
       title={isQuantityTrailing ? dayText : quantityText}
       titleColor={isQuantityTrailing ? undefined : quantityColor}
-      subtitle={isQuantityTrailing ? statusText : `${dayText}\n${statusText}`}
+      detail={isQuantityTrailing ? undefined : dayText}
+      subtitle={statusText}
       subtitleColor={move.isPending ? 'info' : undefined}
       leading={<MoveIcon move={move} />}
       trailing={

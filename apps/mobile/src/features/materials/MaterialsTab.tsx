@@ -72,7 +72,7 @@ export function MaterialsTab({ project }: ProjectTabProps<'Materials'>): ReactEl
   const { t } = useTranslation();
   const stockQuery = useStock(project.id);
   const emptyState = (
-    <InitialSyncGate skeleton={SKELETON} isErrorCompact>
+    <InitialSyncGate subject="materials" skeleton={SKELETON} isErrorCompact>
       <StateView
         illustration="empty"
         isCompact

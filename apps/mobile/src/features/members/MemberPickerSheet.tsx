@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 interface MemberPickerSheetProps {
   title: string;
   subtitle?: string;
+  caption?: string;
   members: Member[];
   /** The text under a member's name. The default is their trade or role. */
   findSubtitle?: (member: Member) => string | undefined;

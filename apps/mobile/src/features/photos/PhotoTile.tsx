@@ -13,7 +13,7 @@ import type { Local } from '../../database/record-queries';
 import { Icon } from '../../ui/Icon';
 import { SelectionMark } from '../../ui/input/SelectionMark';
 import { Touchable } from '../../ui/input/Touchable';
-import { Column, Square } from '../../ui/layout/Box';
+import { Column } from '../../ui/layout/Box';
 import { RADIUS } from '../../ui/theme/metrics';
 import { ColorSchemeContext } from '../../ui/theme/theme-context';
 import { retryUpload } from './photo-actions';
@@ -25,6 +25,8 @@ import { useUploadStatus } from './use-upload-status';
 interface PhotoTileProps {
   photo: Local<Photo>;
   size: number;
+  /** Makes `size` the width, and takes the height from the photo's aspect ratio. */
+  isUncropped?: boolean;
   radius?: keyof typeof RADIUS;
   /** Makes the tile a checkbox. */
   isSelected?: boolean;
@@ -33,8 +35,8 @@ interface PhotoTileProps {
 
 const MIN_BADGED_TILE_SIZE = 100;
 
-/** A square thumbnail with its upload state. Unless the tile is a checkbox, pressing a failed upload retries it. */
-export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTileProps): ReactElement {
+/** A thumbnail with its upload state. Unless the tile is a checkbox, pressing a failed upload retries it. */
+export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPress }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const upload = useUpload(photo.id);
@@ -43,6 +45,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
   const isCheckbox = isSelected !== undefined;
   const isAnnotated = photo.shapes.length > 0;
   const source = useThumbnailSource(photo.id, photo.thumbnailUrl);
+  const height = isUncropped ? (size * photo.heightPx) / photo.widthPx : size;
   const labelParts = [
     t('photos.photoAt', { time: formatTime(photo.takenAt) }),
     photo.caption,
@@ -57,13 +60,13 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
       aria-checked={isSelected}
       disabled={!onPress}
       fill="surfaceMuted"
-      style={{ borderRadius: radius && RADIUS[radius] }}
+      style={{ width: size, height, borderRadius: radius && RADIUS[radius] }}
       onPress={() => (status?.canRetry && !isCheckbox ? submitRetry.mutate() : onPress?.())}
     >
-      <Square size={size} gap="xs">
-        <Square size={size} style={StyleSheet.absoluteFill}>
+      <Column align="center" justify="center" gap="xs" style={{ height }}>
+        <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
           <Icon icon={source ? ImageIcon : Clock} color="border" />
-        </Square>
+        </Column>
         {source && <RetryingImage source={source} contentFit="cover" />}
         {(upload !== undefined || photo.isPending) && (
           <ShapeLayer shapes={photo.shapes} size={photo} contentFit="cover" />
@@ -77,7 +80,7 @@ export function PhotoTile({ photo, size, radius, isSelected, onPress }: PhotoTil
             </Column>
           </ColorSchemeContext>
         )}
-      </Square>
+      </Column>
     </Touchable>
   );
 }

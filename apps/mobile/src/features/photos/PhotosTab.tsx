@@ -21,7 +21,7 @@ export function PhotosTab({ project }: ProjectTabProps<'Photos'>): ReactElement 
   const isActive = project.status === 'active';
 
   const emptyState = (
-    <InitialSyncGate skeleton={<PhotoGridSkeleton />} isErrorCompact>
+    <InitialSyncGate subject="photos" skeleton={<PhotoGridSkeleton />} isErrorCompact>
       <StateView
         illustration="empty"
         isCompact

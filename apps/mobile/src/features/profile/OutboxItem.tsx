@@ -43,11 +43,11 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
   return (
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>
       <Column gap="xs">
-        {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} />}
+        {entry.name === 'createPhoto' && <UnsentPhoto photoId={entry.input.id} projectName={projectName} />}
         {entry.name === 'changeTaskStatus' && <QueuedTaskTitle taskId={entry.input.id} />}
         {content !== '' && <Text selectable>{content}</Text>}
         {entry.name === 'moveTool' && <QueuedToolMove input={entry.input} />}
-        {projectName !== undefined && !content.includes(projectName) && (
+        {entry.name !== 'createPhoto' && projectName !== undefined && !content.includes(projectName) && (
           <Text variant="detail" color="textSecondary">
             {projectName}
           </Text>

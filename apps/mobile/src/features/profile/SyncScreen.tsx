@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
-import { useUnsentItems } from '../../data/use-unsent-items';
+import { type UnsentItem, useUnsentItems } from '../../data/use-unsent-items';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -17,6 +17,7 @@ import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
@@ -67,13 +68,27 @@ export function SyncScreen(): ReactElement {
   const isCompactHeight = useIsCompactHeight();
   const isLargeText = useIsLargeText();
   const itemsQuery = useUnsentItems();
-  // Only its own button sends a failed item again.
-  const hasFailedItem = itemsQuery.data?.some((item) => item.hasFailed);
+  const failedItems = itemsQuery.data?.filter((item) => item.hasFailed) ?? [];
+  const waitingItems = itemsQuery.data?.filter((item) => !item.hasFailed) ?? [];
+  const hasFailedItem = failedItems.length > 0;
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
     await sync.requestSync();
     void uploads.requestUploads();
   });
+
+  function renderItem({ item }: { item: UnsentItem }): ReactElement {
+    return (
+      <>
+        {hasFailedItem && item === waitingItems[0] && (
+          <Column style={{ marginTop: SPACING.sm }}>
+            <SectionHeader title={t('sync.pending')} count={waitingItems.length} />
+          </Column>
+        )}
+        {item.type === 'command' ? <OutboxItem entry={item.entry} /> : <UploadItem upload={item.upload} />}
+      </>
+    );
+  }
 
   return (
     <Screen>
@@ -89,10 +104,8 @@ export function SyncScreen(): ReactElement {
             </ScrollContent>
           ) : (
             <FlashList
-              data={items}
-              renderItem={({ item }) =>
-                item.type === 'command' ? <OutboxItem entry={item.entry} /> : <UploadItem upload={item.upload} />
-              }
+              data={[...failedItems, ...waitingItems]}
+              renderItem={renderItem}
               keyExtractor={(item) => item.key}
               getItemType={(item) => item.type}
               contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
@@ -104,6 +117,7 @@ export function SyncScreen(): ReactElement {
         }
       </QueryView>
       <ActionBar isUnderLongContent={Boolean(itemsQuery.data?.length)}>
+        {/* A failed item is sent again only by its own button, which is then the main action. */}
         <Button
           label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
           icon={RefreshCw}

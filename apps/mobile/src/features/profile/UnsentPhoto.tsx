@@ -5,12 +5,20 @@ import { useUpload } from '../../data/use-uploads';
 import { usePlatform } from '../../platform/platform-context';
 import type { Upload } from '../../sync/uploads';
 import { ImageTile } from '../../ui/feedback/ImageTile';
-import { Button } from '../../ui/input/Button';
+import { TileButton } from '../../ui/input/TileButton';
 import { Row } from '../../ui/layout/Box';
 import { ShareIcon } from '../../ui/platform-icons';
+import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
 
 /** The local file of an unsent photo. Sharing it is a way to keep a photo that the server refuses. */
-export function UnsentPhoto({ photoId }: { photoId: string }): ReactElement | null {
+export function UnsentPhoto({
+  photoId,
+  projectName,
+}: {
+  photoId: string;
+  projectName: string | undefined;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { shareSheet } = usePlatform();
   const upload = useUpload(photoId);
@@ -18,16 +26,18 @@ export function UnsentPhoto({ photoId }: { photoId: string }): ReactElement | nu
   if (!upload) return null;
 
   return (
-    <Row gap="md" justify="space-between" isWrapping>
+    <Row gap="md">
       <ImageTile size={72} source={{ filePath: upload.filePath }} contentFit="cover" />
-      <Button
-        label={t('photos.share')}
-        icon={ShareIcon}
-        variant="neutral"
-        size="small"
-        isBusy={shareFile.isPending}
-        onPress={() => shareFile.mutate(upload)}
-      />
+      <Text
+        variant="detail"
+        color="textSecondary"
+        isFlexible
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {projectName}
+      </Text>
+      <TileButton icon={ShareIcon} label={t('photos.share')} onPress={() => shareFile.mutate(upload)} />
     </Row>
   );
 }

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import type { Upload } from '../../sync/uploads';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
-import { Column } from '../../ui/layout/Box';
-import { Text } from '../../ui/Text';
 import { cancelLogoUpload } from '../company/company-actions';
 import { deletePhoto, retryUpload } from '../photos/photo-actions';
 import { usePhotosByIds } from '../photos/photo-queries';
@@ -25,14 +23,7 @@ export function UploadItem({ upload }: { upload: Upload }): ReactElement {
 
   return (
     <UnsentItemCard title={t(isLogo ? 'company.logo' : 'photos.photo')} recordedAt={upload.queuedAt}>
-      <Column gap="xs">
-        <UnsentPhoto photoId={upload.id} />
-        {project && (
-          <Text variant="detail" color="textSecondary">
-            {project.name}
-          </Text>
-        )}
-      </Column>
+      <UnsentPhoto photoId={upload.id} projectName={project?.name} />
       {upload.status === 'failed' ? (
         <FailureDetails
           key={upload.id}

@@ -6,5 +6,5 @@ import { useTask } from './task-queries';
 export function QueuedTaskTitle({ taskId }: { taskId: string }): ReactElement | null {
   const { data: task } = useTask(taskId);
 
-  return task ? <Text weight="semiBold">{task.title}</Text> : null;
+  return task ? <Text>{task.title}</Text> : null;
 }

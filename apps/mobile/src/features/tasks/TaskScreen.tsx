@@ -66,7 +66,9 @@ function TaskDetail({ task, project }: { task: Local<Task>; project: Project }):
           {task.description !== null && <Text selectable>{task.description}</Text>}
         </Column>
         <TaskFacts task={task} />
-        {task.photoId !== null && <AttachedPhoto photoId={task.photoId} size={width - 2 * SPACING.gutter} />}
+        {task.photoId !== null && (
+          <AttachedPhoto photoId={task.photoId} size={width - 2 * SPACING.gutter} isUncropped />
+        )}
       </ScrollContent>
       <ActionBar isUnderLongContent>
         {isProjectActive && canChangeTaskStatus(member, task) ? (

@@ -61,7 +61,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
   }
 
   const emptyState = (
-    <InitialSyncGate skeleton={SKELETON} isErrorCompact>
+    <InitialSyncGate subject="tasks" skeleton={SKELETON} isErrorCompact>
       <StateView
         illustration="empty"
         isCompact

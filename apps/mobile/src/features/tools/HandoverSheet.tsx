@@ -2,7 +2,6 @@ import type { Member, Tool } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/input/Button';
-import { shortenName } from '../../ui/shorten-name';
 import { useMembers } from '../members/member-queries';
 import { MemberPickerSheet } from '../members/MemberPickerSheet';
 import { useRecipientProjects } from './recipient-projects';
@@ -33,7 +32,8 @@ export function HandoverSheet({ tool, onClose }: { tool: Tool; onClose: () => vo
   return (
     <MemberPickerSheet
       title={t('tools.chooseRecipient')}
-      subtitle={`${shortenName(tool.name)}\n${holderText}`}
+      subtitle={tool.name}
+      caption={holderText}
       members={recipients}
       findSubtitle={({ uid }) => projectByUid.get(uid)?.name}
       selectionRole="radio"

@@ -8,8 +8,13 @@ import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
+interface MovePartiesProps {
+  move: Pick<ToolMove, 'kind' | 'fromUid' | 'toUid'>;
+  variant?: 'label' | 'detail';
+}
+
 /** Shows from where and to where a move took the tool: a member, the store, the archive or a loss. */
-export function MoveParties({ move }: { move: Pick<ToolMove, 'kind' | 'fromUid' | 'toUid'> }): ReactElement {
+export function MoveParties({ move, variant = 'label' }: MovePartiesProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const getMemberName = useMemberNameLookup();
@@ -29,12 +34,12 @@ export function MoveParties({ move }: { move: Pick<ToolMove, 'kind' | 'fromUid' 
 
   return (
     <Row accessible aria-label={`${source} → ${target}`} isWrapping style={{ columnGap: 6 }}>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant={variant} numberOfLines={1}>
         {source}
       </Text>
       <Row style={{ flexShrink: 1, columnGap: 6 }}>
         <Icon icon={ArrowRight} size={isLargeText ? 28 : 18} color="textSecondary" />
-        <Text variant="label" numberOfLines={1}>
+        <Text variant={variant} numberOfLines={1}>
           {target}
         </Text>
       </Row>

@@ -11,8 +11,8 @@ export function QueuedToolMove({ input }: { input: ToolMoveInput }): ReactElemen
 
   return (
     <Column gap="xs">
-      {tool && <Text weight="semiBold">{tool.name}</Text>}
-      <MoveParties move={input} />
+      {tool && <Text>{tool.name}</Text>}
+      <MoveParties move={input} variant="detail" />
     </Column>
   );
 }

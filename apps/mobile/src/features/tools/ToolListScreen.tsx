@@ -38,7 +38,7 @@ function NoToolsState({ skeleton }: { skeleton: ReactElement }): ReactElement {
   const isManager = useHasRole('manager');
 
   return (
-    <InitialSyncGate skeleton={skeleton}>
+    <InitialSyncGate subject="tools" skeleton={skeleton}>
       <StateView
         illustration="empty"
         title={t('tools.emptyTitle')}

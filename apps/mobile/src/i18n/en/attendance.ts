@@ -24,7 +24,7 @@ export const attendance = {
     'You are on the clock. If you are standing on the site, its pin is misplaced. Move it under “Edit project”.',
   noFixTitle: 'Could not find your location',
   noFixText:
-    'Step into the open and try again, or check in without it. The shift is then marked “location unverified”.',
+    'Step outside and try again, or check in without a location. The shift is then marked “location unverified”.',
   locationOffTitle: 'Location is switched off',
   locationOffText:
     'Switch it on and try again, or check in without it. The shift is then marked “location unverified”.',
@@ -66,7 +66,7 @@ export const attendance = {
   emptyDay: 'No attendance yet',
   emptyPastDay: 'No attendance',
   emptyDayHint: 'Nobody has a check-in for this day.',
-  emptyMonth: 'No shifts',
+  emptyMonth: 'No attendance',
   emptyMonthHint: 'No check-ins this month.',
   noEntry: 'Nothing is recorded on this day.',
   hoursWithoutBreaks: 'Hours excluding breaks',

@@ -3,7 +3,7 @@ export const log = {
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',
   chooseDay: 'Choose a day',
-  inAttendance: 'in attendance',
+  inAttendance: 'checked in',
   dayStatuses: {
     signed: 'signed',
     unsigned: 'unsigned',

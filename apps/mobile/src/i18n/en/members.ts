@@ -58,6 +58,7 @@ export const members = {
     text: 'Their access ends at once. Their hours and records stay, and you can restore access later.',
     submit: 'End access',
     openShift: 'Has not checked out',
+    checkedIn: 'checked in {{time}}',
     noShift: 'Has no open shift',
     heldTool: 'Tool not returned',
     noTools: 'Holds no tools',
@@ -73,7 +74,7 @@ export const members = {
     hint: 'Anything unsent on it will not reach the company.',
   },
   ended: {
-    localWork: 'Your unsent work is still on this phone. Read it before you sign out or change company.',
+    localWork: 'Your unsent work is still on this phone. Review it before you sign out or change company.',
     draft: 'Draft entry',
     noTranscript: 'The recording has no transcript yet.',
     chooseCompany: 'Start in another company',

@@ -32,7 +32,7 @@ export const projects = {
     },
   },
   missingHint: 'The project was deleted, or has not reached this phone yet.',
-  noAccessHint: 'Only its members see this project. Ask your manager to add you.',
+  noAccessHint: 'Only members can see this project. Ask your manager to add you.',
   backToList: 'Back to projects',
   name: 'Project name',
   client: 'Client',
@@ -72,6 +72,7 @@ export const projects = {
   exportFirstTitle: 'Save the log first',
   exportFirstText: 'Once the project is deleted, its log can no longer be opened or exported.',
   exportLog: 'Export the log',
+  keep: 'Keep project',
   continueDeleting: 'Continue deleting',
   deleteTitle: 'Delete {{name}}?',
   deleteText:

@@ -40,7 +40,7 @@ export const tasks = {
   titleLabel: 'What needs doing',
   descriptionLabel: 'Description (optional)',
   assignee: 'Assignee',
-  doneAssignee: 'Assigned',
+  doneAssignee: 'Assignee',
   otherMembers: 'Others',
   leaveUnassigned: 'Leave unassigned',
   dueDate: 'Due date',

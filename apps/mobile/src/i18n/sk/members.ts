@@ -60,6 +60,7 @@ export const members = {
     text: 'Prístup sa skončí okamžite. Hodiny a záznamy zostanú a prístup môžete neskôr obnoviť.',
     submit: 'Ukončiť prístup',
     openShift: 'Nemá zapísaný odchod',
+    checkedIn: 'príchod {{time}}',
     noShift: 'Nemá otvorenú zmenu',
     heldTool: 'Nevrátené náradie',
     noTools: 'Nemá pri sebe náradie',
@@ -75,8 +76,7 @@ export const members = {
     hint: 'Čo v ňom čaká na odoslanie, už do firmy nepríde.',
   },
   ended: {
-    localWork:
-      'Neodoslaná práca zostala v tomto telefóne. Prečítajte si ju skôr, ako sa odhlásite alebo zmeníte firmu.',
+    localWork: 'Neodoslaná práca zostala v tomto telefóne. Pozrite si ju skôr, ako sa odhlásite alebo zmeníte firmu.',
     draft: 'Návrh záznamu',
     noTranscript: 'Nahrávka zatiaľ nemá prepis.',
     chooseCompany: 'Začať v inej firme',

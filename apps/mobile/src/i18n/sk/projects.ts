@@ -72,6 +72,7 @@ export const projects = {
   exportFirstTitle: 'Najprv si uložte denník',
   exportFirstText: 'Po vymazaní zákazky sa jej denník už nebude dať otvoriť ani exportovať.',
   exportLog: 'Exportovať denník',
+  keep: 'Ponechať zákazku',
   continueDeleting: 'Pokračovať vo vymazávaní',
   deleteTitle: 'Vymazať zákazku {{name}}?',
   deleteText:

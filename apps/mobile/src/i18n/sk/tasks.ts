@@ -29,7 +29,7 @@ export const tasks = {
   createHint: 'Napíšte, čo treba urobiť, a vyberte, kto to urobí.',
   unassigned: 'Nepridelená',
   wasDue: 'Termín bol {{day}}',
-  dueBy: 'do {{day}}',
+  dueBy: 'do\u00a0{{day}}',
   doneAt: 'Hotová o {{time}}',
   createdOn: 'Zadaná {{day}} o {{time}}',
   finishedOn: 'Dokončená {{day}} o {{time}}',

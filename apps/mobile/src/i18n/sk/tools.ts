@@ -52,7 +52,7 @@ export const tools = {
   missingHint: 'Ak ho potrebujete, treba ho pridať znova.',
   holder: 'Má pri sebe',
   heldBy: 'Má pri sebe: {{name}}',
-  since: 'od {{day}}',
+  since: 'od\u00a0{{day}}',
   sinceToday: 'od dneška',
   status: 'Stav',
   statuses: {

@@ -14,18 +14,25 @@ export interface QueryState<Data> {
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
   skeleton?: ReactElement;
+  errorTitle?: string;
   /** Set it on a screen that docks its own main action below the error state. */
   isErrorCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-function LoadErrorView({ isCompact, onRetry }: { isCompact: boolean; onRetry: () => void }): ReactElement {
+interface LoadErrorViewProps {
+  title?: string;
+  isCompact: boolean;
+  onRetry: () => void;
+}
+
+function LoadErrorView({ title, isCompact, onRetry }: LoadErrorViewProps): ReactElement {
   const { t } = useTranslation();
   return (
     <StateView
       illustration="error"
       isCompact={isCompact}
-      title={t('common.loadFailed')}
+      title={title ?? t('common.loadFailed')}
       hint={t('common.loadFailedHint')}
       action={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
     />
@@ -36,11 +43,13 @@ function LoadErrorView({ isCompact, onRetry }: { isCompact: boolean; onRetry: ()
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
+  errorTitle,
   isErrorCompact = false,
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (query.isError) return <LoadErrorView isCompact={isErrorCompact} onRetry={() => void query.refetch()} />;
+  if (query.isError)
+    return <LoadErrorView title={errorTitle} isCompact={isErrorCompact} onRetry={() => void query.refetch()} />;
   return (
     <Column isFlexible style={{ overflow: 'hidden' }}>
       {skeleton}

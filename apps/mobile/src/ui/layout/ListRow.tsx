@@ -11,6 +11,8 @@ import { Column, Row } from './Box';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** A secondary line between `title` and `subtitle`. */
+  detail?: string;
   subtitle?: string;
   subtitleColor?: ColorName;
   /** Limits `subtitle` to one line. */
@@ -76,6 +78,11 @@ export function ListRow(props: ListRowProps): ReactElement {
         >
           {title}
         </Text>
+        {props.detail !== undefined && (
+          <Text variant="detail" color="textSecondary">
+            {props.detail}
+          </Text>
+        )}
         {subtitle !== undefined && (
           <Text
             variant="detail"
@@ -96,7 +103,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
   if (!onPress) return content;
 
-  const label = [title, subtitle, value, props.trailingLabel].filter(Boolean).join(', ');
+  const label = [title, props.detail, subtitle, value, props.trailingLabel].filter(Boolean).join(', ');
   return (
     <Touchable label={label} role={selection?.role} aria-checked={selection?.isSelected} onPress={onPress}>
       {content}

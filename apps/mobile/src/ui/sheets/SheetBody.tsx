@@ -20,6 +20,7 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
   const latestTargetRef = useRef<ViewRef>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isOverflowing = contentHeight > viewportHeight + SPACING.sm;
 
   /** Scrolls no further than needed, so that a visible field does not move under the finger. */
@@ -45,7 +46,7 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
 
   return (
     <>
-      {isOverflowing && <Separator />}
+      {isOverflowing && isScrolled && <Separator />}
       <ScrollView
         ref={scrollViewRef}
         testID="sheet-body"
@@ -57,6 +58,7 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          setIsScrolled(scrollOffsetRef.current > 0);
         }}
       >
         <View ref={contentRef} collapsable={false} style={style}>

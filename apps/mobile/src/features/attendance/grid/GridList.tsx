@@ -52,7 +52,7 @@ export function GridList(props: GridListProps): ReactElement {
   const entries: GridEntry<Shift | Absence>[] = [...grid.shifts, ...grid.absences];
   const header = (
     <>
-      <Column paddingX="gutter" style={{ paddingBottom: SPACING.md }}>
+      <Column paddingX="gutter" style={entries.length > 0 && { paddingBottom: SPACING.md }}>
         {pager}
         {entries.length > 0 && <GridTotals grid={grid} />}
       </Column>
@@ -82,7 +82,7 @@ export function GridList(props: GridListProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={isHeaderScrolling ? header : null}
         ListEmptyComponent={
-          <InitialSyncGate skeleton={<GridSkeleton />} isErrorCompact>
+          <InitialSyncGate subject="attendance" skeleton={<GridSkeleton />} isErrorCompact>
             <StateMessage
               illustration="empty"
               isCompact

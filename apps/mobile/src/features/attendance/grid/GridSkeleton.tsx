@@ -4,6 +4,7 @@ import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { GridColumns, GridHeader } from './GridColumns';
 
 const TOTAL_WIDTHS = [48, 120, 88];
@@ -22,11 +23,12 @@ function CellSkeleton({ widths }: { widths: number[] }): ReactElement {
 
 /** Has the shape of the day's totals and of its `ShiftRow` rows. */
 export function GridSkeleton(): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Skeleton>
-      <Row gap="lg" paddingX="gutter" style={{ paddingBottom: SPACING.md }}>
+      <Row gap="md" paddingX="gutter" isWrapping style={{ paddingBottom: SPACING.md }}>
         {TOTAL_WIDTHS.map((width) => (
-          <SkeletonBlock key={width} width={width} height={44} />
+          <SkeletonBlock key={width} width={isLargeText ? '100%' : width} height={44} />
         ))}
       </Row>
       <GridHeader />

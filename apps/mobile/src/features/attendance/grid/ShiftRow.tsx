@@ -124,7 +124,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
               {hasRangeDash ? `${formatTime(shift.inAt)} –` : formatTime(shift.inAt)}
             </Text>
             {isCheckOutMissing ? (
-              <Text variant="control" color="danger">
+              <Text variant="control" color="danger" style={styles.onLabelBaseline}>
                 {t('attendance.missing')}
               </Text>
             ) : (
@@ -148,6 +148,6 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Lowers `detail` text to the baseline of the `label` text in the next column.
+  // Lowers smaller text to the baseline of the `label` text in the next column.
   onLabelBaseline: { marginTop: 2 },
 });

@@ -68,7 +68,7 @@ function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNod
   const items = createDayListItems(days);
   if (items.length > 0) return items.map((item) => <DayCard key={item.lastDay} {...item} now={now} />);
   return (
-    <InitialSyncGate isErrorCompact>
+    <InitialSyncGate subject="attendance" isErrorCompact>
       <StateMessage
         isInsideGutters
         illustration="empty"
@@ -81,7 +81,15 @@ function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNod
 }
 
 /** The month of the member `uid`, as a calendar with one selected day, or as a list where a calendar does not fit. */
-export function MonthView({ uid, initialDay }: { uid: string; initialDay?: Day }): ReactElement {
+export function MonthView({
+  uid,
+  initialDay,
+  footer,
+}: {
+  uid: string;
+  initialDay?: Day;
+  footer?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useCurrentMinute();
@@ -122,6 +130,7 @@ export function MonthView({ uid, initialDay }: { uid: string; initialDay?: Day }
           </PeriodPager>
           <MonthTotals month={month} now={now} />
           {hasCalendar ? renderCalendar(month.days) : <DayList days={month.days} now={now} />}
+          {footer}
         </ScrollContent>
       )}
     </QueryView>

@@ -100,7 +100,13 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             value={text}
             error={isTooLong ? t('chat.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined}
             onChangeText={handleTextChange}
-            trailing={!isExpanded && <IconButton {...galleryProps} color="textSecondary" />}
+            trailing={
+              !isExpanded && (
+                <Column style={{ alignSelf: 'flex-end' }}>
+                  <IconButton {...galleryProps} color="textSecondary" />
+                </Column>
+              )
+            }
           />
         </Column>
         {!isExpanded && sendButton}

@@ -78,7 +78,13 @@ export function DayActionBar({
           request={{ type: 'log', format: 'pdf', project, range: { from: day, to: day } }}
         >
           {isActive && (
-            <Button label={t('signing.addendum')} icon={Plus} variant="neutral" onPress={() => setAddendumDay(day)} />
+            <Button
+              label={t('signing.addendum')}
+              icon={Plus}
+              isIconRequired
+              variant="neutral"
+              onPress={() => setAddendumDay(day)}
+            />
           )}
         </ExportActions>
       </CrossFade>

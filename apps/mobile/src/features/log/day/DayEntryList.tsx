@@ -60,7 +60,7 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={isDayHeaderHidden ? <>{leading}</> : header}
       ListEmptyComponent={
-        <InitialSyncGate skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
+        <InitialSyncGate subject="log" skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
           <StateMessage
             illustration="empty"
             isCompact

@@ -4,12 +4,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
-import { useErrorToast } from '../../../data/use-action';
+import { useAction, useErrorToast } from '../../../data/use-action';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { FormBody } from '../../../ui/layout/FormBody';
 import { ListGroup } from '../../../ui/layout/ListGroup';
+import { reopenProject } from '../../projects/lifecycle/lifecycle-actions';
 import { useProject } from '../../projects/project-queries';
 import type { EntryForm } from '../editor/entry-form';
 import { EntryFields } from '../editor/EntryFields';
@@ -54,6 +55,8 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     if (navigation.isFocused()) navigation.goBack();
   });
 
+  const submitReopening = useAction(() => reopenProject(runtime, draft.projectId));
+
   const projectRow = <DraftProjectRow draft={{ ...draft, form }} />;
   const actions = (
     <ControlRow weights={[0, 1]}>
@@ -70,7 +73,11 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
 
   return (
     <FormBody actions={actions}>
-      {isProjectClosed && <Notice tone="warning" icon={Lock} text={t('log.closedProjectHint')} />}
+      {isProjectClosed && (
+        <Notice tone="warning" icon={Lock} text={t('log.closedProjectHint')}>
+          <Button label={t('projects.reopen')} variant="onNotice" size="small" onPress={submitReopening.mutate} />
+        </Notice>
+      )}
       {isProjectClosed && <ListGroup>{projectRow}</ListGroup>}
       {isDaySigned && <Notice tone="info" icon={Lock} text={t('signing.addendumHint')} />}
       {(rawTranscript === '' || !isFullyTranscribed(draft)) && <PlaybackButton draft={draft} />}

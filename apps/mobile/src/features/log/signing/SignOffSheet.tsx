@@ -80,7 +80,7 @@ export function SignOffSheet({
     <BottomSheet
       title={t('signing.title')}
       subtitle={dayText}
-      caption={isLargeText ? undefined : project.name}
+      caption={project.name}
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>
@@ -108,11 +108,6 @@ export function SignOffSheet({
         }
         {...padProps}
       />
-      {isLargeText && (
-        <Text color="textSecondary" variant="detail">
-          {project.name}
-        </Text>
-      )}
       {isLargeText && statRow}
       {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}
     </BottomSheet>

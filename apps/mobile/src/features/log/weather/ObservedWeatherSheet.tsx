@@ -43,7 +43,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
       actions={<Button label={t('weather.save')} isDisabled={code === null} onPress={saveWeather} />}
       onClose={onClose}
     >
-      <Row justify="space-between" paddingX="lg" paddingY="sm">
+      <Row justify="space-between" paddingX="md" paddingY="sm">
         <IconButton
           icon={Minus}
           fill="surfaceMuted"
@@ -51,7 +51,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
           isDisabled={tempC <= -MAX_ABSOLUTE_TEMP_C}
           onPress={() => setTempC(tempC - 1)}
         />
-        <Text variant="timer" aria-live="polite" isTabular>
+        <Text variant="timer" aria-live="polite" isTabular maxFontSizeMultiplier={1.1}>
           {formatTemperature(tempC, language)}
         </Text>
         <IconButton

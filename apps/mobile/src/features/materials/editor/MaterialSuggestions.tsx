@@ -33,7 +33,7 @@ export function MaterialSuggestions({
   const suggestions = materials
     .filter((material) => matchesQuery(name, [material.name]))
     .slice(0, MAX_SUGGESTION_COUNT);
-  if (suggestions.length === 0) return null;
+  if (suggestions.every((material) => getStockKey(material) === selectedKey)) return null;
 
   return (
     <ScrollView

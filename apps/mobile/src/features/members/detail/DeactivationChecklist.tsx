@@ -70,7 +70,10 @@ export function DeactivationChecklist({
         <ListRow
           key={shift.id}
           title={t('members.deactivation.openShift')}
-          subtitle={joinDetails([shift.projectName, formatInstant(shift.inAt)])}
+          subtitle={joinDetails([
+            shift.projectName,
+            t('members.deactivation.checkedIn', { time: formatInstant(shift.inAt) }),
+          ])}
           leading={<IconTile icon={ClockAlert} tone="warning" />}
           onPress={() => openShift(shift)}
         />

@@ -12,8 +12,13 @@ export type PhotoSource = PhotoCapture['source'];
 
 const MAX_SITE_SELECTION_COUNT = 20;
 
-function createPhotoDraft(id: string, target: CaptureTarget, image: PickedImage, now: Instant): PhotoDraft {
-  const { takenAt = now, position, ...file } = image;
+function createPhotoDraft(
+  id: string,
+  target: CaptureTarget,
+  image: PickedImage & { takenAt: Instant },
+  now: Instant,
+): PhotoDraft {
+  const { takenAt, position, ...file } = image;
   return {
     ...target,
     ...file,
@@ -35,7 +40,12 @@ async function attachLocation({ services, store }: MemberRuntime, draftId: strin
 
 async function storeDrafts(runtime: MemberRuntime, capture: PhotoCapture, images: PickedImage[]): Promise<string[]> {
   const { createId, clock, errorReporter } = runtime.services;
-  const drafts = images.map((image) => createPhotoDraft(createId(), capture.target, image, clock.getNow()));
+  const now = clock.getNow();
+  const drafts = images.map((image, index) => {
+    // Images without a capture time get times 1 ms apart, which keeps their selection order.
+    const takenAt = image.takenAt ?? new Date(Date.parse(now) - (images.length - 1 - index)).toISOString();
+    return createPhotoDraft(createId(), capture.target, { ...image, takenAt }, now);
+  });
   await runtime.store.runWrite(async (write) => {
     for (const draft of drafts) await insertPhotoDraft(write, draft);
     await upsertLocalValue(write, 'pendingPhotoCapture', null);

@@ -63,8 +63,8 @@ export function DeleteProjectSheet({
         text={t('projects.exportFirstText')}
         buttons={[
           { label: t('projects.exportLog'), icon: ShareIcon, onPress: openExport },
-          { label: t('common.keep'), variant: 'neutral', onPress: onClose },
-          // Last, where the confirmation has "Keep", so that a double tap deletes nothing.
+          { label: t('projects.keep'), variant: 'neutral', onPress: onClose },
+          // Last, where the confirmation has "Keep project", so that a double tap deletes nothing.
           { label: t('projects.continueDeleting'), variant: 'danger', onPress: () => setIsConfirming(true) },
         ]}
         onClose={onClose}
@@ -79,7 +79,7 @@ export function DeleteProjectSheet({
       text={t('projects.deleteText')}
       buttons={[
         { label: t('projects.delete'), variant: 'danger', onPress: confirmDeletion.mutate },
-        { label: t('common.keep'), variant: 'solid', onPress: onClose },
+        { label: t('projects.keep'), variant: 'solid', onPress: onClose },
       ]}
       onClose={onClose}
     />

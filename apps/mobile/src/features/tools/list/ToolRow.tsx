@@ -51,7 +51,9 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
       {hasDirectButton && (
         <DirectMoveButton tool={tool} kind={directKind} onPress={() => submitMove({ kind: directKind })} />
       )}
-      {hasHandoverButton && <HandoverButton tool={tool} holder={holder} onPress={onHandover} />}
+      {hasHandoverButton && (
+        <HandoverButton tool={tool} holder={isLargeText ? undefined : holder} onPress={onHandover} />
+      )}
     </Row>
   );
 
