@@ -37,7 +37,7 @@ export const chatScenes: Record<string, Scene> = {
     await captureScreen(phone, 'chat--composing');
     await pressButton(phone, /^Odoslať$/);
     await getControl(phone, 'Takto to vyzerá').waitFor();
-    await captureScreen(phone, 'chat--photo-pending');
+    await captureScreen(phone, 'chat--photo-pending', phone.getByText('Čaká', { exact: true }));
     await phone.mouse.move(100, 300);
     await phone.mouse.wheel(0, -2000);
     await waitForText(phone, 'Najnovšie');
@@ -67,7 +67,7 @@ export const chatScenes: Record<string, Scene> = {
   async 'chat-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await waitForText(phone, 'Nové správy');
-    for (const preview of ['Milan: ', 'Zuzana: ']) {
+    for (const preview of ['Martin: ', 'Peter: ']) {
       await pressButton(phone, preview);
       await phone.getByRole('heading', { name: 'Dnes', exact: true }).waitFor();
       await pressButton(phone, 'Späť');

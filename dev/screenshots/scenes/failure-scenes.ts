@@ -37,7 +37,7 @@ export const failureScenes: Record<string, Scene> = {
     await pressButton(phone, 'Úložisko telefónu je plné');
     await captureScreen(phone, 'sync--storage-full');
     await pressButton(phone, 'Späť');
-    await pressButton(phone, 'Milan: ');
+    await pressButton(phone, 'Martin: ');
     await sendChatMessage(phone, 'Malta je objednaná.');
     await phone.getByRole('status').waitFor();
     await captureScreen(phone, 'chat--storage-full');

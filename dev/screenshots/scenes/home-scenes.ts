@@ -13,12 +13,13 @@ async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
   await phone.getByLabel(/^(Moja zmena, )?3\sh/).waitFor();
 }
 
-/** Sets the time to 6:58, and reopens the tasks that the demo data finishes later. */
+/** Sets the time to 6:58, and resets the demo's later task completions and message times. */
 async function rewindToMorning(demo: Demo): Promise<void> {
   const now = '2027-01-08T05:58:00Z';
   await demo.setTime(now);
   await updateDemoDatabase(demo, (database) => [
     database.updateTable('tasks').set({ status: 'open', doneAt: null, doneBy: null }).where('doneAt', '>', now),
+    database.updateTable('messages').set({ sentAt: now }).where('sentAt', '>', now),
   ]);
 }
 
@@ -48,6 +49,7 @@ export const homeScenes: Record<string, Scene> = {
     await getControl(phone, 'Zapísať odchod').waitFor();
     await demo.setTime('2027-01-08T11:24:00Z');
     await phone.getByRole('timer', { name: /^5/ }).waitFor();
+    await waitForText(phone, 'Dobrý deň');
     await captureScreen(phone, 'home--during-shift');
     await pressButton(phone, 'Iná stavba');
     await captureScreen(phone, 'home--switch-site');
@@ -123,7 +125,7 @@ export const homeScenes: Record<string, Scene> = {
     await runManagerShift(demo, phone);
     await pressButton(phone, /^Odchod$/);
     await waitForText(phone, 'Partia nemá zapísaný odchod');
-    await captureScreen(phone, 'home--crew-not-checked-out');
+    await captureScreen(phone, 'home--crew-not-checked-out', phone.getByText('Partia nemá zapísaný odchod'));
   },
 
   async 'home-manager'(demo, captureScreen) {

@@ -33,7 +33,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await getControl(phone, 'utorok 5.', 'radio').click();
     await pressButton(phone, /^Dodatok$/);
     await waitForText(phone, 'Dodatky po podpise');
-    await captureScreen(phone, 'log-day--addendum');
+    await captureScreen(phone, 'log-day--addendum', phone.getByText('Po skončení prác'));
     await pressButton(phone, 'Vyberte deň');
     await pressButton(phone, 'Predchádzajúci mesiac');
     await getControl(phone, /1\. decembra, .*podpísaný/, 'radio').waitFor();

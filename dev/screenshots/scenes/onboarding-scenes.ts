@@ -51,7 +51,7 @@ export const onboardingScenes: Record<string, Scene> = {
     await fillField(phone, 'Názov firmy', 'Stavby Kováč s.r.o.');
     await pressButton(phone, 'Vybrať');
     await getControl(phone, 'Zmeniť').waitFor();
-    await captureScreen(phone, 'company-setup--filled');
+    await captureScreen(phone, 'company-setup--filled', phone.getByText('Ako chcete začať?'));
     await pressButton(phone, 'Založiť firmu');
     await waitForText(phone, 'Prvé kroky');
     await captureScreen(phone, 'home--empty');

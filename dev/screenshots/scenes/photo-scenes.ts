@@ -102,7 +102,8 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Z galérie');
     await pressButton(phone, 'Uložiť 3 fotky');
     await waitForText(phone, 'Odosiela sa');
-    await captureScreen(phone, 'photos--uploading');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'photos--uploading', phone.getByText('Odosiela sa').first());
     await pressButton(phone, 'Odosiela sa');
     await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'photo-viewer--pending');
@@ -119,7 +120,8 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Odfotiť');
     await pressButton(phone, 'Uložiť do denníka');
     await waitForText(phone, 'Zlyhalo');
-    await captureScreen(phone, 'photos--failed');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'photos--failed', phone.getByText('Zlyhalo').first());
   },
 
   async 'photos-empty'(demo, captureScreen) {

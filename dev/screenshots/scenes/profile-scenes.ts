@@ -18,7 +18,7 @@ export const profileScenes: Record<string, Scene> = {
     await captureScreen(phone, 'profile--sign-out');
     await phone.keyboard.press('Escape');
     await pressButton(phone, 'Povolenia');
-    await captureScreen(phone, 'profile-permissions--missing');
+    await captureScreen(phone, 'profile-permissions--missing', phone.getByText(/^(Zakázané|Nenastavené)$/).first());
     await pressButton(phone, 'Späť');
     await captureScreen(phone, 'profile--scrolled');
     await pressButton(phone, 'Zmeniť heslo');

@@ -74,7 +74,7 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, /^Začať$/);
     await pressButton(phone, '1 položka sa neodoslala');
     await phone.getByRole('status').waitFor({ state: 'hidden' });
-    await captureScreen(phone, 'sync--rejected-task');
+    await captureScreen(phone, 'sync--rejected-task', phone.getByRole('alert').last());
   },
 
   async 'tasks-empty'(demo, captureScreen) {

@@ -62,7 +62,7 @@ export const toolScenes: Record<string, Scene> = {
     await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');
     await captureScreen(phone, 'tool-list--conflict');
     await pressButton(phone, '1 položka sa neodoslala');
-    await captureScreen(phone, 'sync--tool-conflict');
+    await captureScreen(phone, 'sync--tool-conflict', phone.getByRole('alert').last());
   },
 
   async 'tools-archive'(demo, captureScreen) {

@@ -94,7 +94,7 @@ describe('attendance', () => {
       name: 'a duplicate shift',
       title: /^Shift recorded twice/,
       shifts: [CLOSED_SHIFT, buildClosedShift(YESTERDAY, { ...ZERO_HOURS, uid: JOZEF.uid, flags: ['overlap'] })],
-      action: 'Keep the chosen one',
+      action: 'Keep selected shift',
     },
   ])('removes the item of $name once it is resolved', async ({ title, shifts, action }) => {
     await renderAppWithCrew({ shift: shifts });

@@ -74,7 +74,7 @@ describe('a rejected item', () => {
   ] as const)('has $expectedCount hint to reopen the project for $errorCode', async ({ errorCode, expectedCount }) => {
     await openRejectedItem(errorCode);
 
-    expect(screen.queryAllByText('Reopen it, then try again.')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('Choose “Reopen project” in its menu, then try again.')).toHaveLength(expectedCount);
   });
 
   test('tells a worker to ask a manager to reopen the project', async () => {

@@ -16,19 +16,19 @@ interface DemoMessage {
 }
 
 const { lipova, modranka } = DEMO_PROJECTS;
-const { peter, jozef, zuzana, milan, tomas } = DEMO_MEMBERS;
+const { martin, peter, jozef } = DEMO_MEMBERS;
 
 const LAST_WORKDAY_MESSAGES: DemoMessage[] = [
   { author: peter, minuteOfDay: 7 * 60 + 5, text: 'Dnes dokončíme debnenie a výstuž venca.' },
-  { author: tomas, minuteOfDay: 12 * 60 + 20, text: 'Debnenie je hotové.' },
+  { author: jozef, minuteOfDay: 12 * 60 + 20, text: 'Debnenie je hotové.' },
 ];
 
 const MORNING_MESSAGES: DemoMessage[] = [
   { author: peter, minuteOfDay: 6 * 60 + 48, text: 'Betón príde o ôsmej.' },
   { author: jozef, minuteOfDay: 7 * 60 + 52, text: 'Mixér je už pri bráne.', imageName: 'mixer' },
-  { author: milan, minuteOfDay: 7 * 60 + 55, text: 'Došla malta, treba objednať.' },
-  { author: milan, minuteOfDay: 7 * 60 + 56, text: 'Stačí 40 vriec.' },
-  { project: modranka, author: zuzana, minuteOfDay: 7 * 60 + 10, text: 'Kto má kľúč od skladu?' },
+  { author: martin, minuteOfDay: 7 * 60 + 55, text: 'Došla malta, treba objednať.' },
+  { author: martin, minuteOfDay: 7 * 60 + 56, text: 'Stačí 40 vriec.' },
+  { project: modranka, author: peter, minuteOfDay: 7 * 60 + 10, text: 'Kto má kľúč od skladu?' },
 ];
 
 async function seedMessage(seed: SeedContext, message: DemoMessage, sentAt: Instant): Promise<void> {

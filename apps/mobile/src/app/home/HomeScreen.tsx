@@ -33,10 +33,8 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
   return (
     <>
       {!isHeaderScrolling && header}
-      <ScrollContent refresh={refresh}>
-        {isHeaderScrolling && (
-          <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>
-        )}
+      <ScrollContent refresh={refresh} contentStyle={{ paddingTop: 0 }}>
+        {isHeaderScrolling && <Column style={{ marginHorizontal: -SPACING.gutter }}>{header}</Column>}
         {isLargeText && <ForgottenShiftRow workStatus={workStatus} />}
         {isLargeText && <RunningShiftCard workStatus={workStatus} />}
         <HomeSections currentProjectId={workStatus.currentProject?.id} />

@@ -46,7 +46,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
     </>
   );
   const spamHint = (
-    <Text variant="detail" color="textSecondary" align="center">
+    <Text variant="detail" color="textSecondary" align={isCompactHeight ? undefined : 'center'}>
       {t('auth.checkSpam')}
     </Text>
   );

@@ -10,6 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { TextButton } from '../../ui/input/TextButton';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -27,6 +28,7 @@ export function ResendCodeButton({
   onSent: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { clock } = usePlatform();
   const [sentAt, setSentAt] = useState(() => clock.getNow());
   const remainingSeconds = useClock((now) => calculateRemainingSeconds(sentAt, now));
@@ -41,7 +43,7 @@ export function ResendCodeButton({
 
   return (
     <Row gap="xs">
-      <Icon icon={Timer} size={20} color="textSecondary" />
+      {!isLargeText && <Icon icon={Timer} size={20} color="textSecondary" />}
       <Text color="textSecondary" isTabular>
         {requestNewCode.isPending ? t('auth.sendingCode') : t('auth.resendCodeIn', { seconds: remainingSeconds })}
       </Text>

@@ -16,10 +16,16 @@ interface StockItemRowProps {
   onPress: () => void;
 }
 
+/** The number of characters of both totals that fit on one line with their labels. */
+const MAX_TOTALS_LENGTH = 10;
+
 export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
+  const inText = formatNumber(item.inQty, language);
+  const usedText = formatNumber(item.usedQty, language);
+  const isOneLine = !isLargeText && inText.length + usedText.length <= MAX_TOTALS_LENGTH;
   const isNegative = item.remainingQty < 0;
   const label = `${item.name}, ${t('materials.remaining')} ${formatQuantity(item.remainingQty, item.unit, language)}`;
 
@@ -34,11 +40,11 @@ export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): R
             <Text variant="detail" color="textSecondary">
               {`${t('materials.delivered')}\u00a0`}
               <Text variant="detail" weight="semiBold">
-                {formatNumber(item.inQty, language)}
+                {inText}
               </Text>
-              {`${isLargeText ? ',' : ' ·'} ${t('materials.used').toLowerCase()}\u00a0`}
+              {`${isOneLine ? ' ·' : ','} ${t('materials.used').toLowerCase()}\u00a0`}
               <Text variant="detail" weight="semiBold">
-                {formatNumber(item.usedQty, language)}
+                {usedText}
               </Text>
             </Text>
           </Column>

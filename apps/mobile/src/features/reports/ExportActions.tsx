@@ -12,12 +12,14 @@ interface ExportActionsProps {
   label: string;
   request: ReportRequest;
   isDisabled?: boolean;
+  /** Shown above the buttons until the progress bar replaces it. */
+  notices?: ReactNode;
   /** A second button, which the cancel button replaces during an export. */
   children?: ReactNode;
 }
 
 /** Exports and shares `request` with progress. The cancel button or leaving the screen aborts it. */
-export function ExportActions({ label, request, isDisabled, children }: ExportActionsProps): ReactElement {
+export function ExportActions({ label, request, isDisabled, notices, children }: ExportActionsProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [downloadedPercent, setDownloadedPercent] = useState(0);
@@ -42,6 +44,7 @@ export function ExportActions({ label, request, isDisabled, children }: ExportAc
 
   return (
     <>
+      {!isDownloading && notices}
       {isDownloading && (
         <TickProgressBar
           value={downloadedPercent}

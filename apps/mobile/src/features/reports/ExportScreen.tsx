@@ -99,14 +99,14 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
   );
   // No report can be created offline, so the warnings then scroll with the form and leave it more height.
   const actions = (
-    <>
-      {isOffline ? <StatusLabel color="warning" icon={CloudOff} text={t('reports.needsConnection')} /> : warnings}
-      <ExportActions
-        label={t('reports.createAndShare')}
-        request={{ type, format, project, range }}
-        isDisabled={rangeError !== undefined}
-      />
-    </>
+    <ExportActions
+      notices={
+        isOffline ? <StatusLabel color="warning" icon={CloudOff} text={t('reports.needsConnection')} /> : warnings
+      }
+      label={t('reports.createAndShare')}
+      request={{ type, format, project, range }}
+      isDisabled={rangeError !== undefined}
+    />
   );
 
   return (

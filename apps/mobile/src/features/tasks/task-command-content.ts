@@ -8,6 +8,7 @@ function formatTaskContent({ title, description, dueDate }: Partial<TaskFields>,
 export const taskContentFormatters: ContentFormatters<typeof taskCommands> = {
   createTask: formatTaskContent,
   updateTask: formatTaskContent,
-  changeTaskStatus: ({ status }, _language, { t }) => t(`tasks.statuses.${status}`),
+  changeTaskStatus: ({ status }, _language, { t }) =>
+    t('tasks.newStatus', { status: t(`tasks.statuses.${status}`).toLowerCase() }),
   deleteTask: () => '',
 };

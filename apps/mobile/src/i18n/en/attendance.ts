@@ -48,7 +48,7 @@ export const attendance = {
   breaks: 'Breaks',
   running: 'at work',
   missing: 'missing',
-  resolve: 'Fix',
+  resolve: 'Correct',
   wholeMonth: 'Whole month',
   enteredByManager: 'Entered by manager',
   columns: {

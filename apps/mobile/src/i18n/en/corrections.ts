@@ -7,6 +7,7 @@ export const corrections = {
   checkOutMissing: 'Enter the check-out time.',
   nothingChanged: 'Change the check-in or check-out time.',
   times: 'Was {{before}},\ncorrected to {{after}}',
+  history: 'Correction history',
   discardedTitle: 'Discarded shift',
   kinds: {
     added: 'Added',
@@ -52,7 +53,7 @@ export const corrections = {
   duplicate: {
     title: 'Which shift counts?',
     text: 'These shifts overlap. Only the chosen one counts; the other stays on record as discarded.',
-    save: 'Keep the chosen one',
+    save: 'Keep selected shift',
     saved: 'Duplicate resolved',
     editTimes: 'Both count, correct the times',
   },

@@ -58,7 +58,7 @@ export const members = {
     text: 'Their access ends at once. Their hours and records stay, and you can restore access later.',
     submit: 'End access',
     openShift: 'Has not checked out',
-    checkedIn: 'checked in {{time}}',
+    checkedIn: 'Checked in {{day}} at {{time}}',
     noShift: 'Has no open shift',
     heldTool: 'Tool not returned',
     noTools: 'Holds no tools',

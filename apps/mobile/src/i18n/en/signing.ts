@@ -13,7 +13,7 @@ export const signing = {
   draftWarning: 'You have an unconfirmed draft. After signing it is saved as an addendum.',
   unresolvedShiftWarning:
     'The hours omit an unresolved shift. Resolve it in Attendance, or it will follow as an addendum.',
-  openShiftWarning: 'Some people have not checked out. Their hours will follow as an addendum.',
+  openShiftWarning: 'Some people are still at work. Their hours will follow as an addendum.',
   signAndLock: 'Sign and lock',
   signed: 'The day is signed',
   locked: 'Locked',

@@ -15,7 +15,7 @@ export const sync = {
   automaticHint: 'Data is sent automatically whenever you have a signal.',
   syncNow: 'Sync now',
   syncing: 'Syncing…',
-  reopenHint: 'Reopen it, then try again.',
+  reopenHint: 'Choose “Reopen project” in its menu, then try again.',
   askToReopenHint: 'Ask a manager to reopen it, then try again.',
   discardTitle: 'Discard the item?',
   discardText: 'It will not be sent, and will be deleted from this phone for good.',

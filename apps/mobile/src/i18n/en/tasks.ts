@@ -22,6 +22,7 @@ export const tasks = {
     in_progress: { title: 'Nothing in progress', hint: 'A task moves here when someone starts it.' },
     done: { title: 'Nothing done yet', hint: 'You will see here who finished each task, and when.' },
   },
+  newStatus: 'New status: {{status}}',
   createHint: 'Write what needs doing, and choose who does it.',
   unassigned: 'Unassigned',
   wasDue: 'Was due {{day}}',

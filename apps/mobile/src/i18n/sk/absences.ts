@@ -4,7 +4,7 @@ export const absences = {
   kind: 'Dôvod',
   note: 'Poznámka',
   until: 'do {{day}}',
-  add: 'Neprítomnosť',
+  add: 'Zapísať neprítomnosť',
   save: 'Zapísať neprítomnosť',
   saved: 'Neprítomnosť je zapísaná',
   delete: 'Vymazať neprítomnosť',

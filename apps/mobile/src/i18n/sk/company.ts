@@ -52,7 +52,7 @@ export const company = {
   ownership: {
     title: 'Odovzdať alebo uzavrieť firmu',
     intro: 'Firma môže pokračovať s iným majiteľom, alebo ju môžete natrvalo uzavrieť.',
-    deletionIntro: 'Ste jediný majiteľ firmy. Účet si budete môcť vymazať, keď ju odovzdáte alebo uzavriete.',
+    deletionIntro: 'Ste jediný majiteľ firmy. Účet si budete môcť vymazať, keď firmu odovzdáte alebo uzavriete.',
   },
   transfer: {
     title: 'Odovzdať firmu',

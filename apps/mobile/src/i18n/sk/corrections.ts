@@ -7,6 +7,7 @@ export const corrections = {
   checkOutMissing: 'Zadajte čas odchodu.',
   nothingChanged: 'Zmeňte čas príchodu alebo odchodu.',
   times: 'Pôvodne {{before}},\npo oprave {{after}}',
+  history: 'História opráv',
   discardedTitle: 'Vyradená zmena',
   kinds: {
     added: 'Doplnené',

@@ -60,7 +60,7 @@ export const members = {
     text: 'Prístup sa skončí okamžite. Hodiny a záznamy zostanú a prístup môžete neskôr obnoviť.',
     submit: 'Ukončiť prístup',
     openShift: 'Nemá zapísaný odchod',
-    checkedIn: 'príchod {{time}}',
+    checkedIn: 'Príchod {{day}} o {{time}}',
     noShift: 'Nemá otvorenú zmenu',
     heldTool: 'Nevrátené náradie',
     noTools: 'Nemá pri sebe náradie',

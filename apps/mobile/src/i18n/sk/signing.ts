@@ -12,7 +12,7 @@ export const signing = {
   shortLockHint: 'Podpisom sa deň uzamkne.',
   draftWarning: 'Máte nepotvrdený návrh. Po podpise sa uloží ako dodatok.',
   unresolvedShiftWarning: 'V hodinách chýba nevyriešená zmena. Vyriešte ju v Dochádzke, inak pribudne až ako dodatok.',
-  openShiftWarning: 'Niektorí ešte nemajú zapísaný odchod. Ich hodiny pribudnú ako dodatok.',
+  openShiftWarning: 'Niektorí sú ešte v práci. Ich hodiny pribudnú ako dodatok.',
   signAndLock: 'Podpísať a uzamknúť',
   signed: 'Deň je podpísaný',
   locked: 'Uzamknutý',

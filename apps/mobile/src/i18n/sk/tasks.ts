@@ -26,6 +26,7 @@ export const tasks = {
     in_progress: { title: 'Nič nie je rozpracované', hint: 'Úloha sa sem presunie, keď na nej niekto začne robiť.' },
     done: { title: 'Zatiaľ nič hotové', hint: 'Tu uvidíte, kto a kedy úlohu dokončil.' },
   },
+  newStatus: 'Nový stav: {{status}}',
   createHint: 'Napíšte, čo treba urobiť, a vyberte, kto to urobí.',
   unassigned: 'Nepridelená',
   wasDue: 'Termín bol {{day}}',

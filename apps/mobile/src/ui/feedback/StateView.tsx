@@ -24,7 +24,12 @@ export function StateMessage(props: StateMessageProps & { children?: ReactNode }
   const isCompactHeight = useIsCompactHeight();
   const hasIllustration = !(isCompact && isCompactHeight);
   return (
-    <Column align="center" gap="sm" paddingX={isInsideGutters ? 'sm' : 'lg'} paddingY="lg">
+    <Column
+      align="center"
+      gap="sm"
+      paddingX={isInsideGutters ? 'sm' : 'lg'}
+      paddingY={hasIllustration ? 'lg' : 'gutter'}
+    >
       {hasIllustration && <StateIllustration name={illustration} width={isCompact || isCompactHeight ? 180 : 260} />}
       <Text variant="title" role="heading" align="center" style={hasIllustration && styles.title}>
         {title}
@@ -66,5 +71,5 @@ export function StateView({ action, ...message }: StateMessageProps & { action?:
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   title: { marginTop: SPACING.gutter },
-  inlineAction: { paddingBottom: SPACING.gutter },
+  inlineAction: { marginTop: -SPACING.xs, paddingBottom: SPACING.gutter },
 });

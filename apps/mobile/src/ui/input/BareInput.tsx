@@ -1,5 +1,6 @@
 import { type ReactElement, type Ref, use } from 'react';
-import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps, useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from '../theme/metrics';
 import { ColorSchemeContext, useColors } from '../theme/theme-context';
 import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
 
@@ -10,6 +11,7 @@ export interface BareInputProps extends TextInputProps {
 
 /** A `TextInput` in the app's type and colours, without an outline. */
 export function BareInput({ variant = 'body', style, ...inputProps }: BareInputProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const colors = useColors();
   // A line height misplaces the text of a single-line input on iOS.
   const { lineHeight, ...font } = TYPOGRAPHY[variant];
@@ -17,13 +19,13 @@ export function BareInput({ variant = 'body', style, ...inputProps }: BareInputP
   return (
     <TextInput
       keyboardAppearance={use(ColorSchemeContext)}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       style={[
         styles.reset,
         font,
-        { color: colors.text, minHeight: lineHeight },
+        { color: colors.text, minHeight: lineHeight * Math.min(fontScale, MAX_FONT_SCALE) },
         inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { EnterTransition } from '../motion/EnterTransition';
@@ -14,6 +14,7 @@ interface ChoiceChipProps {
   icon?: IconComponent;
   isSelected: boolean;
   unselectedColor?: ColorName;
+  style?: ViewProps['style'];
   onPress: () => void;
 }
 
@@ -23,6 +24,7 @@ export function ChoiceChip({
   icon,
   isSelected,
   unselectedColor = 'text',
+  style,
   onPress,
 }: ChoiceChipProps): ReactElement {
   const colors = useColors();
@@ -34,7 +36,7 @@ export function ChoiceChip({
       label={label}
       aria-checked={isSelected}
       fill="surfaceMuted"
-      style={styles.chip}
+      style={[styles.chip, style]}
       onPress={() => onPress()}
     >
       {isSelected && (

@@ -19,7 +19,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const isScrolling = useIsLargeText() && options.length > 2;
+  const isLargeText = useIsLargeText();
+  const isScrolling = isLargeText && options.length > 2;
   const segments = (
     <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping={!isScrolling}>
       {options.map((option) => (
@@ -28,6 +29,7 @@ export function SegmentedControl<Value extends string>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
+          style={[isScrolling && styles.paddedSegment, !isLargeText && options.length === 2 && styles.equalSegment]}
           unselectedColor="textSecondary"
           onPress={() => onChange(option.value)}
         />
@@ -49,6 +51,8 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  equalSegment: { flexBasis: '50%' },
+  paddedSegment: { paddingHorizontal: SPACING.xs },
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
   scrollContent: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACING.gutter },
 });

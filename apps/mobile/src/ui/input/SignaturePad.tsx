@@ -53,17 +53,17 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
 
   return (
     <Column gap="xs">
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        <Row gap="sm" justify="space-between" style={styles.header}>
-          <Text variant="label" numberOfLines={2}>
-            {label}
-          </Text>
-          {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
-          <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
+      <Row gap="sm" justify="space-between" style={styles.header}>
+        <Text variant="label" numberOfLines={1}>
+          {label}
+        </Text>
+        {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
+        <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
             <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />
-          </Row>
+          </MaxFontScaleContext>
         </Row>
-      </MaxFontScaleContext>
+      </Row>
       <ColorSchemeContext value="light">
         <GestureDetector gesture={gesture}>
           <Column

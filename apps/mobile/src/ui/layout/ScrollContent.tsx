@@ -15,11 +15,17 @@ export const SCROLL_CONTENT_STYLE: ViewStyle = {
   paddingBottom: SPACING.gutter,
 };
 
+interface ScrollContentProps {
+  children: ReactNode;
+  refresh?: RefreshProps;
+  contentStyle?: ViewStyle;
+}
+
 /** The scrolling body of a screen, inside the gutters. */
-export function ScrollContent({ children, refresh }: { children: ReactNode; refresh?: RefreshProps }): ReactElement {
+export function ScrollContent({ children, refresh, contentStyle }: ScrollContentProps): ReactElement {
   return (
     <ScrollView
-      contentContainerStyle={SCROLL_CONTENT_STYLE}
+      contentContainerStyle={[SCROLL_CONTENT_STYLE, contentStyle]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <RefreshControl {...refresh} />}
     >

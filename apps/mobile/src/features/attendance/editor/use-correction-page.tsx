@@ -14,6 +14,7 @@ import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useCurrentMinute } from '../../../data/use-now';
 import { Button } from '../../../ui/input/Button';
+import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { CorrectionHistory } from '../CorrectionHistory';
 import { ShiftStatusList } from '../ShiftStatusList';
 import { useOvertimeStart } from '../use-overtime-start';
@@ -75,6 +76,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
         {!isConfirmation && (
           <ReasonField purpose="correct" value={reason} isSubmitted={isSubmitted} onChange={setReason} />
         )}
+        {shift.corrections.length > 0 && <SectionHeader title={t('corrections.history')} />}
         <CorrectionHistory corrections={shift.corrections} />
       </>
     ),

@@ -72,7 +72,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
             }
             footer={
               <Column padding="gutter">
-                <ControlRow>
+                <ControlRow weights={[2, 3]}>
                   {entryActions.map(({ label, onPress }) => (
                     <Button key={label} label={label} variant="neutral" size="small" onPress={onPress} />
                   ))}

@@ -1,10 +1,9 @@
-import { addDays, type Day, formatDay, isSameYear, type Project } from '@logbook/domain';
+import { addDays, type Day, type Project } from '@logbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../../data/use-now';
-import { useLanguage } from '../../../i18n/use-language';
+import { useWeekdayFormat } from '../../../data/use-weekday-format';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Row } from '../../../ui/layout/Box';
@@ -23,8 +22,8 @@ interface DayPagerProps {
 
 export function DayPager({ day, project, onDayChange, onDayPress, onProjectPress }: DayPagerProps): ReactElement {
   const { t } = useTranslation();
-  const isThisYear = isSameYear(day, useToday());
-  const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'full', useLanguage());
+  const formatWithWeekday = useWeekdayFormat();
+  const dayText = formatWithWeekday(day);
   const projectText = project?.name ?? t('attendance.allProjects');
 
   return (

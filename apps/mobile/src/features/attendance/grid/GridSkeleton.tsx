@@ -25,24 +25,28 @@ function CellSkeleton({ widths }: { widths: number[] }): ReactElement {
 export function GridSkeleton(): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <Skeleton>
-      <Row gap="md" paddingX="gutter" isWrapping style={{ paddingBottom: SPACING.md }}>
-        {TOTAL_WIDTHS.map((width) => (
-          <SkeletonBlock key={width} width={isLargeText ? '100%' : width} height={44} />
-        ))}
-      </Row>
+    <>
+      <Skeleton>
+        <Row gap="md" paddingX="gutter" isWrapping style={{ paddingBottom: SPACING.md }}>
+          {TOTAL_WIDTHS.map((width) => (
+            <SkeletonBlock key={width} width={isLargeText ? '100%' : width} height={44} />
+          ))}
+        </Row>
+      </Skeleton>
       <GridHeader />
-      {NAME_WIDTHS.map((nameWidth) => (
-        <Column key={nameWidth} fill="surface">
-          <GridColumns
-            member={<CellSkeleton widths={[nameWidth, 72]} />}
-            times={<CellSkeleton widths={[40]} />}
-            breakTime={<CellSkeleton widths={[44]} />}
-            worked={<CellSkeleton widths={[68]} />}
-          />
-          <Separator />
-        </Column>
-      ))}
-    </Skeleton>
+      <Skeleton>
+        {NAME_WIDTHS.map((nameWidth) => (
+          <Column key={nameWidth} fill="surface">
+            <GridColumns
+              member={<CellSkeleton widths={[nameWidth, 72]} />}
+              times={<CellSkeleton widths={[40]} />}
+              breakTime={<CellSkeleton widths={[44]} />}
+              worked={<CellSkeleton widths={[68]} />}
+            />
+            <Separator />
+          </Column>
+        ))}
+      </Skeleton>
+    </>
   );
 }

@@ -11,6 +11,7 @@ import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import type { ChatRow } from './chat-rows';
 import { MESSAGE_PHOTO_SIZE, MessagePhoto } from './MessagePhoto';
 
@@ -26,11 +27,13 @@ const PHOTO_MARGIN = 6;
 /** A long press on the text copies it. */
 export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: string }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { clipboard, haptics } = usePlatform();
   const showToast = useToast();
   const { text, photoId, isOwn, delivery } = row;
   const colors = BUBBLE_COLORS[isOwn ? delivery : 'received'];
   const hasHeader = !isOwn && row.isFirstOfGroup;
+  const isTimeInHeader = hasHeader && !isLargeText;
   const time = formatTime(row.sentAt);
 
   const copyText = useAction(async () => {
@@ -53,7 +56,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
       <Text variant="caption" weight="bold" numberOfLines={1}>
         {senderName}
       </Text>
-      {timeLabel}
+      {isTimeInHeader && timeLabel}
     </Row>
   );
 
@@ -85,7 +88,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
           style={[styles.content, hasHeader && (photoId === null || text === '') && styles.contentBelowHeader]}
         >
           {text !== '' && <Text color={colors.text}>{text}</Text>}
-          {!hasHeader && delivery === 'sent' && timeLabel}
+          {!isTimeInHeader && delivery === 'sent' && timeLabel}
         </Row>
       </Touchable>
     </Column>

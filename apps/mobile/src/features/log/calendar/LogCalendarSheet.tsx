@@ -18,7 +18,12 @@ import { DayCell, formatDayActivity } from './DayCell';
 import { DayMark } from './DayMark';
 import type { DaySelectorProps } from './WeekStrip';
 
-const COLOR_BY_STATUS = { signed: 'success', unsigned: 'text', missing: 'warning', empty: 'textSecondary' } as const;
+const COLOR_BY_STATUS = {
+  signed: 'success',
+  unsigned: 'textSecondary',
+  missing: 'warning',
+  empty: 'textSecondary',
+} as const;
 
 const MARKED_STATUSES = ['signed', 'unsigned', 'missing'] as const;
 

@@ -32,6 +32,8 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
   const isLargeText = useIsLargeText();
   const isProjectClosed = project.status === 'closed';
   const items = listDayItems(dayLog);
+  // An empty summary would push the empty state out of view.
+  const isSummaryHidden = isLargeText && items.length === 0 && dayLog.summary.crew.length === 0;
   // The day's name would push the retry button of a failed first sync out of view.
   const isDayHeaderHidden = isLargeText && !hasSynced && items.length === 0;
 
@@ -40,7 +42,7 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
       {leading}
       <Column gap="sm" paddingX="gutter" paddingY="md">
         <DayHeader {...props} />
-        {hasSynced && <DaySummaryView content={dayLog} isProjectClosed={isProjectClosed} />}
+        {hasSynced && !isSummaryHidden && <DaySummaryView content={dayLog} isProjectClosed={isProjectClosed} />}
       </Column>
       {dayLog.signatures.length > 0 ? <SignatureBand signatures={dayLog.signatures} /> : <Separator />}
     </>

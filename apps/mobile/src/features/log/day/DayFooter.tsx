@@ -1,4 +1,4 @@
-import { capitalizeText, formatDay } from '@logbook/domain';
+import { capitalizeText } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import Search from 'lucide-react-native/icons/search';
@@ -6,7 +6,7 @@ import Signature from 'lucide-react-native/icons/signature';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../i18n/use-language';
+import { useWeekdayFormat } from '../../../data/use-weekday-format';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
@@ -19,7 +19,7 @@ export function DayFooter({ project, dayLog, onSelectDay }: DayViewProps): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { projectId, day, signatures } = dayLog;
-  const language = useLanguage();
+  const formatWithWeekday = useWeekdayFormat();
   const previousDay = usePreviousEntryDay(dayLog);
   const isActive = project.status === 'active';
 
@@ -38,7 +38,7 @@ export function DayFooter({ project, dayLog, onSelectDay }: DayViewProps): React
         {previousDay !== undefined && dayLog.entries.length === 0 && (
           <ListRow
             title={t('log.previousEntry')}
-            subtitle={capitalizeText(formatDay(previousDay, 'full', language))}
+            subtitle={capitalizeText(formatWithWeekday(previousDay))}
             leading={<IconTile icon={ArrowLeftToLine} />}
             onPress={() => onSelectDay(previousDay)}
           />

@@ -16,13 +16,17 @@ import { SignaturePad } from '../../../ui/input/SignaturePad';
 import { Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
+import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../../ui/theme/metrics';
-import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
+import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import type { DayLog } from '../log-queries';
 import { signDay } from './sign-day';
 import { useSignatureField } from './use-signature-field';
+
+/** The number of characters that fit on one line with the role and the clear button. */
+const MAX_SIGNER_NAME_LENGTH = 18;
 
 function SignOffNote({ icon, text, color }: { icon: IconComponent; text: string; color?: 'warning' }): ReactElement {
   const isLargeText = useIsLargeText();
@@ -64,6 +68,7 @@ export function SignOffSheet({
     showSuccess(t('signing.signed'));
   });
 
+  const roleText = t(`members.roles.${member.role}`).toLowerCase();
   const statRow = (
     <StatRow
       isInset
@@ -100,14 +105,16 @@ export function SignOffSheet({
       {hasUnresolvedShifts && (
         <SignOffNote icon={ClockAlert} color="warning" text={t('signing.unresolvedShiftWarning')} />
       )}
-      <SignaturePad
-        label={
-          isLargeText
-            ? member.displayName
-            : `${member.displayName} · ${t(`members.roles.${member.role}`).toLowerCase()}`
-        }
-        {...padProps}
-      />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <SignaturePad
+          label={
+            isLargeText
+              ? member.displayName
+              : `${shortenName(member.displayName, MAX_SIGNER_NAME_LENGTH)} · ${roleText}`
+          }
+          {...padProps}
+        />
+      </MaxFontScaleContext>
       {isLargeText && statRow}
       {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}
     </BottomSheet>

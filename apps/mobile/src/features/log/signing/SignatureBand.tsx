@@ -13,9 +13,12 @@ import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 
+/** The number of characters that fit on one line beside the signature. */
+const SIGNER_LINE_LENGTH = 24;
+
 function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
+  const joinDetails = useDetailJoin(SIGNER_LINE_LENGTH);
   const isLargeText = useIsLargeText();
   const { day, signedAt, signerName, signerRole, strokes, isPending } = signature;
   const signingDay = getLocalDay(signedAt);

@@ -5,7 +5,6 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInstantFormat } from '../../../data/use-instant-format';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
@@ -46,7 +45,7 @@ export function DeactivationChecklist({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatInstant = useInstantFormat();
+  const formatRelativeDay = useRelativeDayFormat();
   const joinDetails = useDetailJoin();
   const { data: openShifts } = useMemberOpenShifts(member);
   const { data: tools } = useMemberTools(member.uid);
@@ -72,7 +71,7 @@ export function DeactivationChecklist({
           title={t('members.deactivation.openShift')}
           subtitle={joinDetails([
             shift.projectName,
-            t('members.deactivation.checkedIn', { time: formatInstant(shift.inAt) }),
+            t('members.deactivation.checkedIn', { day: formatRelativeDay(shift.day), time: formatTime(shift.inAt) }),
           ])}
           leading={<IconTile icon={ClockAlert} tone="warning" />}
           onPress={() => openShift(shift)}

@@ -1,4 +1,4 @@
-import { addDays, capitalizeText, type Day, formatDay, isSameYear } from '@logbook/domain';
+import { addDays, capitalizeText, type Day } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useToday } from '../../../data/use-now';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
-import { useLanguage } from '../../../i18n/use-language';
+import { useWeekdayFormat } from '../../../data/use-weekday-format';
 import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
 import { Column, Row, Square } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
@@ -27,7 +27,8 @@ function GridDayHeader({ day, photoCount }: { day: Day; photoCount: number }): R
   const { t } = useTranslation();
   const today = useToday();
   const formatRelativeDay = useRelativeDayFormat();
-  const dayText = formatDay(day, isSameYear(day, today) ? 'weekdayDayMonth' : 'full', useLanguage());
+  const formatWithWeekday = useWeekdayFormat();
+  const dayText = formatWithWeekday(day);
   const isRecent = day === today || day === addDays(today, -1);
 
   return (

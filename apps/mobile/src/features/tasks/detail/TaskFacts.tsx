@@ -1,12 +1,4 @@
-import {
-  capitalizeText,
-  formatDay,
-  formatTime,
-  getLocalDay,
-  type Instant,
-  isTaskOverdue,
-  type Task,
-} from '@logbook/domain';
+import { capitalizeText, formatTime, getLocalDay, type Instant, isTaskOverdue, type Task } from '@logbook/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -14,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
-import { useLanguage } from '../../../i18n/use-language';
+import { useWeekdayFormat } from '../../../data/use-weekday-format';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
@@ -23,7 +15,7 @@ import { AssigneeAvatar } from '../AssigneeAvatar';
 
 export function TaskFacts({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatWithWeekday = useWeekdayFormat();
   const today = useToday();
   const formatRelativeDay = useRelativeDayFormat();
   const assignee = useMember(task.assigneeUid);
@@ -49,9 +41,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
         leading={<AssigneeAvatar assignee={assignee} size={ICON_TILE_SIZE} />}
       />
       <ListRow
-        title={
-          task.dueDate === null ? t('tasks.ranges.undated') : capitalizeText(formatDay(task.dueDate, 'full', language))
-        }
+        title={task.dueDate === null ? t('tasks.ranges.undated') : capitalizeText(formatWithWeekday(task.dueDate))}
         subtitle={t('tasks.dueDate')}
         leading={<IconTile icon={Calendar} tone={isTaskOverdue(task, today) ? 'danger' : undefined} />}
       />

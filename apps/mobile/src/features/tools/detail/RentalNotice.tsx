@@ -1,8 +1,8 @@
-import { capitalizeText, countDays, formatDay, type Tool } from '@logbook/domain';
+import { capitalizeText, countDays, type Tool } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
-import { useLanguage } from '../../../i18n/use-language';
+import { useWeekdayFormat } from '../../../data/use-weekday-format';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
@@ -24,7 +24,7 @@ const BUTTON_STYLE = { variant: 'onNotice', size: 'small' } as const;
 /** Shows the end of a rental. When it is near or past, a manager can extend the rental or close it. */
 export function RentalNotice({ tool, onOpenSheet }: RentalNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatWithWeekday = useWeekdayFormat();
   const today = useToday();
   const isManager = useHasRole('manager');
   const findRentalLabel = useRentalLabel();
@@ -45,7 +45,7 @@ export function RentalNotice({ tool, onOpenSheet }: RentalNoticeProps): ReactEle
     );
   }
 
-  const detailText = capitalizeText(formatDay(tool.rentalEnd, 'full', language));
+  const detailText = capitalizeText(formatWithWeekday(tool.rentalEnd));
   const texts =
     overdueDayCount > 0
       ? { title: t('tools.overdue', { count: overdueDayCount }) }

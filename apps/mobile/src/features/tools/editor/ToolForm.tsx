@@ -54,6 +54,7 @@ export function ToolForm<Result>({ title, initialValues, saveTool, onSaved }: To
           control={control}
           name="serial"
           label={t('tools.serial')}
+          isWrapping
           placeholder={t('common.optional')}
           autoCapitalize="characters"
           autoCorrect={false}

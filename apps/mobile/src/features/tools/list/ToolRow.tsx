@@ -34,7 +34,8 @@ export const TOOL_TILE_SIZE = 44;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
+  // The holder's line is truncated and never wraps.
+  const joinDetails = useDetailJoin(Infinity);
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { canMove, submitMove } = useToolMover(tool);
@@ -80,7 +81,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
             {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
             {tool.isPending && <UnsentLabel />}
           </Column>
-          {holder && !hasButton && <Avatar member={holder} size={36} />}
+          {holder && !hasButton && !isLargeText && <Avatar member={holder} size={36} />}
           {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
         </Touchable>
         {!areButtonsBelow && buttons}

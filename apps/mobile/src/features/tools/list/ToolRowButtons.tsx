@@ -39,7 +39,7 @@ export function HandoverButton({
   return (
     <Touchable
       label={t('tools.handOverNamed', { name: tool.name })}
-      fill={holder ? 'surfaceInset' : 'surfaceMuted'}
+      fill="surfaceMuted"
       style={[styles.button, holder && styles.avatarButton]}
       onPress={onPress}
     >
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     borderRadius: RADIUS.field,
   },
-  avatarButton: { gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm, borderRadius: RADIUS.round },
+  avatarButton: { gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
 });
