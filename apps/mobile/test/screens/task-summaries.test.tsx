@@ -42,7 +42,7 @@ describe('tasks outside the project', () => {
 
     await pressButton(/^No signal/);
 
-    expect(screen.getByText('Zamiesť dvor')).toBeOnTheScreen();
+    expect(screen.getByText('“Zamiesť dvor”')).toBeOnTheScreen();
   });
 
   test('the project list counts the unfinished tasks', async () => {

@@ -64,7 +64,7 @@ export function Button({
   // Above `MAX_BAR_FONT_SCALE`, one line with the larger padding would exceed `minHeight`.
   const paddingY = isLargeText && maxFontScale > MAX_BAR_FONT_SCALE ? 'xs' : 'sm';
   const { minHeight, iconSize } = SIZES[size];
-  // Beside the spinner, a larger label would wrap. Only a huge button has the height for two lines.
+  // Beside the spinner, a larger label would wrap. A huge button passes a short `largeTextLabel` instead.
   const { textVariant } = SIZES[isBusy && isLargeText && size !== 'huge' ? 'small' : size];
   const disabledColors = variant === 'panel' ? DISABLED_PANEL_COLORS : DISABLED_COLORS;
   const { fill, color } = isDisabled ? disabledColors : VARIANTS[variant];

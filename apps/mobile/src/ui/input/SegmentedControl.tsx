@@ -10,6 +10,8 @@ import { ChoiceChip } from './ChoiceChip';
 interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string; icon?: IconComponent }[];
   value: Value;
+  /** Sizes two segments by their labels instead of equally, for a control that shares its row. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -17,10 +19,12 @@ interface SegmentedControlProps<Value extends string> {
 export function SegmentedControl<Value extends string>({
   options,
   value,
+  isCompact = false,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
   const isScrolling = isLargeText && options.length > 2;
+  const hasEqualSegments = options.length === 2 && !isLargeText && !isCompact;
   const segments = (
     <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping={!isScrolling}>
       {options.map((option) => (
@@ -29,7 +33,7 @@ export function SegmentedControl<Value extends string>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          style={[isScrolling && styles.paddedSegment, !isLargeText && options.length === 2 && styles.equalSegment]}
+          style={[isScrolling && styles.paddedSegment, hasEqualSegments && styles.equalSegment]}
           unselectedColor="textSecondary"
           onPress={() => onChange(option.value)}
         />

@@ -52,7 +52,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
   const isEmpty = strokes.length === 0;
 
   return (
-    <Column gap="xs">
+    <Column>
       <Row gap="sm" justify="space-between" style={styles.header}>
         <Text variant="label" numberOfLines={1}>
           {label}

@@ -9,7 +9,6 @@ import { QueryView } from '../../../ui/feedback/QueryView';
 import { Button } from '../../../ui/input/Button';
 import { DayPicker } from '../../../ui/input/SystemPicker';
 import { Column } from '../../../ui/layout/Box';
-import { ControlRow } from '../../../ui/layout/ControlRow';
 import { Screen } from '../../../ui/layout/Screen';
 import { useIsSoleTrader } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
@@ -71,12 +70,10 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
               />
             }
             footer={
-              <Column padding="gutter">
-                <ControlRow weights={[2, 3]}>
-                  {entryActions.map(({ label, onPress }) => (
-                    <Button key={label} label={label} variant="neutral" size="small" onPress={onPress} />
-                  ))}
-                </ControlRow>
+              <Column gap="sm" padding="gutter">
+                {entryActions.map(({ label, onPress }) => (
+                  <Button key={label} label={label} variant="neutral" size="small" onPress={onPress} />
+                ))}
               </Column>
             }
             onShiftPress={selectShift}

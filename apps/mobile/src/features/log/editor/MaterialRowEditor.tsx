@@ -81,6 +81,7 @@ export function MaterialRowEditor({
               { value: 'in', label: t('materials.directions.in') },
             ]}
             value={row.direction}
+            isCompact
             onChange={(direction) => onChange({ direction })}
           />
         </Column>

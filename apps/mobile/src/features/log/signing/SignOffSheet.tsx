@@ -30,8 +30,9 @@ const MAX_SIGNER_NAME_LENGTH = 18;
 
 function SignOffNote({ icon, text, color }: { icon: IconComponent; text: string; color?: 'warning' }): ReactElement {
   const isLargeText = useIsLargeText();
+  const isCompactHeight = useIsCompactHeight();
   return (
-    <Row gap="md" paddingY="xs">
+    <Row gap="md" paddingY={isCompactHeight ? undefined : 'xs'}>
       {!isLargeText && <Icon icon={icon} size={22} color={color} />}
       <Text variant="detail" color={color ?? 'textSecondary'} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isFlexible>
         {text}
