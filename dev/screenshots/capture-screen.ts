@@ -64,7 +64,7 @@ async function saveSettledFrame(
     const previousFrame = frame;
     await waitForIdleThread(phone);
     await subjectElement?.evaluate((element) => {
-      if (element instanceof HTMLElement) element.style.scrollMarginBlock = '20px';
+      if (element instanceof HTMLElement) element.style.scrollMarginBlock = '32px 20px';
       element.scrollIntoView({ block: 'nearest' });
     });
     frame = await phone.screenshot();
@@ -94,7 +94,11 @@ export async function captureThemesAndSizes(phone: Phone, name: string, subject?
   violations.push(...(await auditLayout(phone)));
 
   await phone.updateSettings({ language: 'en' });
-  await saveSettledFrame(phone, `${name}-english-small--light`, subjectElement);
+  await waitForIdleThread(phone);
+  // A sheet remounts its body when its title changes.
+  const isSubjectMounted = await subjectElement?.evaluate((element) => element.isConnected);
+  const englishElement = isSubjectMounted ? subjectElement : await findSubjectElement(phone, name, subject);
+  await saveSettledFrame(phone, `${name}-english-small--light`, englishElement);
   violations.push(...(await auditLayout(phone)));
   await phone.updateSettings({ language: 'sk' });
 

@@ -4,6 +4,8 @@ import type { Phone } from '../browser/open-phone';
 import { fillField, pressButton } from '../browser/phone-steps';
 import type { Demo } from '../browser/start-demo';
 
+const PREFETCH_IDLE_MS = 1500;
+
 /** Answers the requests that match `urlPattern` with the error `code`, until `phone.unrouteAll()`. */
 export async function rejectRequests(phone: Phone, urlPattern: string | RegExp, code: ErrorCode): Promise<void> {
   await phone.route(urlPattern, (route) =>
@@ -30,6 +32,18 @@ export async function stallDownloads(phone: Phone, urlPattern: RegExp): Promise<
       return new Response(readable, response);
     };
   }, urlPattern);
+}
+
+/** Turns on airplane mode once the phone has stopped prefetching images. */
+export async function disconnectAfterPrefetch(phone: Phone): Promise<void> {
+  let isPrefetching = true;
+  while (isPrefetching) {
+    isPrefetching = await phone.waitForResponse(/\.(jpg|png)/, { timeout: PREFETCH_IDLE_MS }).then(
+      () => true,
+      () => false,
+    );
+  }
+  await phone.updateSettings({ isAirplaneMode: true });
 }
 
 /** Signs in as `role` on a phone whose requests that match `urlPattern` never get a response. */

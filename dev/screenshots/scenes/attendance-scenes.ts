@@ -23,7 +23,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await captureScreen(phone, 'attendance--corrected');
     await pressButton(phone, 'Ondrej Žiak, Opravené');
-    await captureScreen(phone, 'attendance--correction-history', getControl(phone, 'Celý mesiac'));
+    await captureScreen(phone, 'attendance--correction-history', getControl(phone, /Celý mesiac|Whole month/));
     await pressButton(phone, 'Celý mesiac');
     await waitForText(phone, 'január 2027');
     await captureScreen(phone, 'attendance--member-month');
@@ -48,12 +48,15 @@ export const attendanceScenes: Record<string, Scene> = {
     await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'attendance--offline');
     await pressButton(phone, 'Príchod partie');
+    await getControl(phone, 'Zapísať príchod (3)').waitFor();
+    await captureScreen(phone, 'attendance--crew-in');
     await pressButton(phone, 'Pridať pracovníka');
     await fillField(phone, 'Meno a priezvisko', 'Štefan Lakatoš');
     await captureScreen(phone, 'attendance--new-member');
     await pressButton(phone, 'Pridať pracovníka');
     await getControl(phone, 'Zapísať príchod (4)').waitFor();
-    await captureScreen(phone, 'attendance--crew-in');
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await captureScreen(phone, 'attendance--member-added', getControl(phone, 'Štefan Lakatoš', 'checkbox'));
   },
 
   async 'attendance-entries'(demo, captureScreen) {

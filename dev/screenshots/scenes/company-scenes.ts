@@ -42,7 +42,7 @@ export const companyScenes: Record<string, Scene> = {
     await captureScreen(phone, 'member-editor--filled');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Späť');
-    await captureScreen(phone, 'member-list--filled');
+    await captureScreen(phone, 'member-list--filled', phone.getByRole('textbox', { name: 'Hľadať meno' }));
 
     await pressButton(phone, 'Pridať pracovníka');
     await fillField(phone, 'Meno a priezvisko', 'Štefan Novák');
@@ -70,7 +70,11 @@ export const companyScenes: Record<string, Scene> = {
     await captureScreen(ownerPhone, 'member--deactivation');
     await pressButton(ownerPhone, 'Ukončiť prístup');
     await waitForText(ownerPhone, 'Prístup je ukončený');
-    await captureScreen(ownerPhone, 'member--deactivated');
+    await captureScreen(
+      ownerPhone,
+      'member--deactivated',
+      ownerPhone.getByRole('heading', { name: 'Jozef Baláž' }).last(),
+    );
     await workerPhone.updateSettings({ isAirplaneMode: false });
     await waitForText(workerPhone, 'Nemáte prístup');
     await captureScreen(workerPhone, 'member-access--ended');

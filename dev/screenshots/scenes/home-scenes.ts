@@ -88,7 +88,7 @@ export const homeScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('worker', { settings: { position: 'no_fix' } });
     await pressButton(phone, 'Zapísať príchod');
     await pressButton(phone, 'Beriem na vedomie');
-    await waitForText(phone, 'Zisťujeme polohu');
+    await waitForText(phone, 'Zisťujeme');
     await captureScreen(phone, 'home--busy');
   },
 

@@ -1,6 +1,7 @@
 import { drawSignature, getSignaturePad } from '../../browser/log-steps';
 import type { Phone } from '../../browser/open-phone';
 import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
+import { disconnectAfterPrefetch } from '../network-faults';
 import type { Scene } from '../scene';
 
 async function waitUntilToastCloses(phone: Phone, text: string): Promise<void> {
@@ -51,7 +52,14 @@ export const logHistoryScenes: Record<string, Scene> = {
     await captureScreen(phone, 'log-entry--editor');
     await pressButton(phone, 'Uložiť úpravy');
     await waitUntilToastCloses(phone, 'Úpravy sú uložené');
-    await captureScreen(phone, 'log-entry--edited');
+    await captureScreen(
+      phone,
+      'log-entry--edited',
+      phone
+        .getByText(/^Upravené/)
+        .visible()
+        .last(),
+    );
     await pressButton(phone, /^Vymazať$/);
     await captureScreen(phone, 'log-entry--delete');
     await pressButton(phone, 'Vymazať záznam');
@@ -90,7 +98,7 @@ export const logHistoryScenes: Record<string, Scene> = {
   async 'log-export'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
-    await phone.updateSettings({ isAirplaneMode: true });
+    await disconnectAfterPrefetch(phone);
     await pressButton(phone, /^Podpísať$/);
     await drawSignature(phone, 'Peter Hudák');
     await pressButton(phone, 'Podpísať a uzamknúť');

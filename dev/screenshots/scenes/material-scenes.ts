@@ -41,11 +41,11 @@ export const materialScenes: Record<string, Scene> = {
     await pressButton(phone, 'Ponechať');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Späť');
-    await captureScreen(phone, 'materials--offline');
+    await captureScreen(phone, 'materials--offline', phone.getByText('Čaká na odoslanie').visible().last());
     await rejectRequests(phone, '**/materials/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await pressButton(phone, '1 položka sa neodoslala');
-    await captureScreen(phone, 'sync--rejected-material');
+    await captureScreen(phone, 'sync--rejected-material', phone.getByRole('alert').last());
   },
 
   async 'materials-empty'(demo, captureScreen) {

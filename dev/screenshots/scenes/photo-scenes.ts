@@ -109,7 +109,7 @@ export const photoScenes: Record<string, Scene> = {
     await captureScreen(phone, 'photo-viewer--pending');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, '1 položka sa neodoslala');
-    await captureScreen(phone, 'sync--uploads');
+    await captureScreen(phone, 'sync--uploads', phone.getByRole('alert').last());
   },
 
   async 'photos-failed-upload'(demo, captureScreen) {

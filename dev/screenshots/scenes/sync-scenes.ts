@@ -1,6 +1,6 @@
 import { checkIn } from '../../browser/attendance-steps';
 import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
-import { rejectRequests, signInWithStalledRequests } from '../network-faults';
+import { disconnectAfterPrefetch, rejectRequests, signInWithStalledRequests } from '../network-faults';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
 
@@ -8,7 +8,9 @@ export const syncScenes: Record<string, Scene> = {
   async 'sync-outbox'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await getControl(phone, 'Zapísať príchod').waitFor();
-    await phone.updateSettings({ isAirplaneMode: true });
+    await openTab(phone, 'Profil');
+    await disconnectAfterPrefetch(phone);
+    await openTab(phone, 'Domov');
     await checkIn(phone);
     await getControl(phone, 'Zapísať odchod').waitFor();
     await captureScreen(phone, 'home--offline');
@@ -20,7 +22,7 @@ export const syncScenes: Record<string, Scene> = {
     await rejectRequests(phone, '**/shifts/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Zákazka je už uzavretá');
-    await captureScreen(phone, 'sync--rejected');
+    await captureScreen(phone, 'sync--rejected', phone.getByRole('alert').last());
     await pressButton(phone, 'Zahodiť');
     await captureScreen(phone, 'sync--discard');
     await pressButton(phone, 'Ponechať');

@@ -11,7 +11,7 @@ export const toolScenes: Record<string, Scene> = {
     await captureScreen(phone, 'tool--overdue');
     await pressButton(phone, 'Odovzdať…');
     await getControl(phone, 'Ľuboš Kráľ', 'radio').click();
-    await captureScreen(phone, 'tool--handover');
+    await captureScreen(phone, 'tool--handover', phone.getByRole('textbox', { name: 'Hľadať meno' }));
     await pressButton(phone, 'Odovzdať náradie');
     await waitForText(phone, 'od dneška');
     await pressButton(phone, 'Ďalšie možnosti');

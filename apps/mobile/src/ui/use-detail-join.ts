@@ -11,6 +11,8 @@ export function useDetailJoin(maxLineLength = SUBTITLE_LINE_LENGTH): (details: D
   const isLargeText = useIsLargeText();
   return (details) => {
     const presentDetails = details.filter((detail): detail is string => Boolean(detail));
-    return isLargeText ? presentDetails.join(', ') : joinWithDots(presentDetails, maxLineLength);
+    if (!isLargeText) return joinWithDots(presentDetails, maxLineLength);
+    // A shortened name ends its line instead of taking a comma.
+    return presentDetails.join(', ').replace('…, ', '…\n');
   };
 }

@@ -56,6 +56,17 @@ describe('crew', () => {
     expect(screen.getByRole('checkbox', { name: 'Štefan Lakatoš, Murár' })).toBeChecked();
   });
 
+  test('lists a newly added worker last', async () => {
+    await openDayGrid();
+    await pressButton('Crew in');
+    await pressButton('Add worker');
+    await fillField('Full name', 'Adam Adamec');
+
+    await pressButton('Add worker');
+
+    expect(screen.getAllByRole('checkbox').at(-1)).toHaveAccessibleName('Adam Adamec, Worker');
+  });
+
   test('preselects a sole trader for a missing shift', async () => {
     await openDayGrid({ member: [] });
 

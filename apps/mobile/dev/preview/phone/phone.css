@@ -12,13 +12,13 @@ body,
   flex-direction: column;
   font-family: Barlow-Medium, sans-serif;
   -webkit-font-smoothing: antialiased;
-  text-rendering: geometricPrecision;
   user-select: none;
 }
 
 * {
   outline: none;
   scrollbar-width: none;
+  text-rendering: geometricPrecision;
   -webkit-tap-highlight-color: transparent;
 }
 

@@ -6,6 +6,8 @@ import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
+import { Column } from '../../ui/layout/Box';
+import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { HomeSkeleton } from './HomeSkeleton';
 
@@ -22,16 +24,18 @@ export function FirstDownloadState({ children }: { children: ReactNode }): React
   return (
     <>
       {!hasSynced && !isDownloading && (
-        <Notice tone="danger" icon={CloudAlert} {...texts}>
-          <Button
-            label={t('common.retry')}
-            icon={RefreshCw}
-            variant="onNotice"
-            size="small"
-            isBusy={retrySync.isPending}
-            onPress={retrySync.mutate}
-          />
-        </Notice>
+        <Column style={{ marginTop: SPACING.sm }}>
+          <Notice tone="danger" icon={CloudAlert} {...texts}>
+            <Button
+              label={t('common.retry')}
+              icon={RefreshCw}
+              variant="onNotice"
+              size="small"
+              isBusy={retrySync.isPending}
+              onPress={retrySync.mutate}
+            />
+          </Notice>
+        </Column>
       )}
       {children}
       {!hasSynced && isDownloading && <HomeSkeleton />}

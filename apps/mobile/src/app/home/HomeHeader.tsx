@@ -9,8 +9,8 @@ import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 
 function getDayPart(now: Instant): 'morning' | 'day' | 'evening' {
   const hour = getLocalMinuteOfDay(now) / 60;
-  if (hour < 9) return 'morning';
-  return hour < 18 ? 'day' : 'evening';
+  if (hour < 4 || hour >= 18) return 'evening';
+  return hour < 9 ? 'morning' : 'day';
 }
 
 export function HomeHeader({ hasProject }: { hasProject: boolean }): ReactElement {

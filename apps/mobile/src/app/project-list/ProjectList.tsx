@@ -12,10 +12,11 @@ import { useHasRole } from '../../features/members/current-member';
 import { StateMessage } from '../../ui/feedback/StateView';
 import { ToastAnchor } from '../../ui/feedback/ToastAnchor';
 import { Button } from '../../ui/input/Button';
+import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
+import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 import { ProjectFilters } from './ProjectFilters';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
@@ -29,6 +30,23 @@ function RowSeparator(): ReactElement {
   );
 }
 
+/** Floats over the list, or is docked where it would cover much of it. */
+function NewProjectButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const button = <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />;
+  if (useIsCompactHeight()) return <ActionBar>{button}</ActionBar>;
+
+  return (
+    <Column align="flex-end" paddingX="gutter" style={styles.floatingBar}>
+      <ToastAnchor />
+      <Column radius="button" style={styles.floatingButton}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{button}</MaxFontScaleContext>
+      </Column>
+    </Column>
+  );
+}
+
 interface ProjectListProps {
   projects: Local<Project>[];
   filter: ProjectFilter;
@@ -38,7 +56,7 @@ interface ProjectListProps {
 /** The filters and the matching projects. At a large font size the filters scroll with the list. */
 export function ProjectList({ projects, filter, onFilterChange }: ProjectListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const isCompactHeight = useIsCompactHeight();
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
@@ -59,7 +77,7 @@ export function ProjectList({ projects, filter, onFilterChange }: ProjectListPro
           />
         )}
         keyExtractor={(project) => project.id}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={!isCompactHeight && styles.list}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -74,16 +92,7 @@ export function ProjectList({ projects, filter, onFilterChange }: ProjectListPro
           />
         }
       />
-      {isManager && (
-        <Column align="flex-end" paddingX="gutter" style={styles.floatingBar}>
-          <ToastAnchor />
-          <Column radius="button" style={styles.floatingButton}>
-            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-              <Button label={t('projects.new')} icon={Plus} onPress={() => navigation.navigate('NewProject')} />
-            </MaxFontScaleContext>
-          </Column>
-        </Column>
-      )}
+      {isManager && <NewProjectButton />}
     </>
   );
 }

@@ -96,6 +96,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
             control={companyForm.control}
             name="name"
             label={t('company.name')}
+            isWrapping
             autoComplete="organization"
             autoCapitalize="words"
             onFocus={() => selectOption('create')}

@@ -58,6 +58,7 @@ export function EditCompanyScreen({ navigation }: ScreenProps<'EditCompany'>): R
           control={form.control}
           name="name"
           label={t('company.name')}
+          isWrapping
           autoComplete="organization"
           autoCapitalize="words"
         />

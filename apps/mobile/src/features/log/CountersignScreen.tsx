@@ -69,6 +69,7 @@ function CountersignForm({ dayLog }: { dayLog: DayLog }): ReactElement {
           control={form.control}
           name="supervisorName"
           label={t('visitor.name')}
+          isWrapping
           autoCapitalize="words"
           autoComplete="off"
         />

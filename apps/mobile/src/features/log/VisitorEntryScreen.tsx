@@ -53,6 +53,7 @@ export function VisitorEntryScreen({ route: { params: target } }: ScreenProps<'V
           control={control}
           name="name"
           label={t('visitor.name')}
+          isWrapping
           autoCapitalize="words"
           autoComplete="off"
         />
@@ -60,6 +61,7 @@ export function VisitorEntryScreen({ route: { params: target } }: ScreenProps<'V
           control={control}
           name="organization"
           label={t('visitor.organization')}
+          isWrapping
           placeholder={t('common.optional')}
           autoComplete="off"
         />

@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { StockLevel } from './StockLevel';
 
@@ -32,7 +33,7 @@ export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): R
   return (
     <Touchable label={label} fill="surface" onPress={onPress}>
       <Column gap="sm" padding="gutter">
-        <Row gap="md" justify="space-between" isWrapping style={{ rowGap: 0 }}>
+        <Row gap="md" justify="space-between" isWrapping style={{ rowGap: SPACING.xs }}>
           <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : '55%' }}>
             <Text variant="headline" weight="semiBold" numberOfLines={2}>
               {item.name}

@@ -39,7 +39,13 @@ export function EditMemberScreen({ navigation, route }: ScreenProps<'EditMember'
       <FormBody
         actions={<Button label={t('company.save')} isBusy={submitForm.isPending} onPress={submitForm.mutate} />}
       >
-        <FormTextField control={control} name="displayName" label={t('members.fullName')} autoCapitalize="words" />
+        <FormTextField
+          control={control}
+          name="displayName"
+          label={t('members.fullName')}
+          isWrapping
+          autoCapitalize="words"
+        />
         <FormTextField
           control={control}
           name="trade"

@@ -45,12 +45,16 @@ export function MemberPickerSheet({
 
   return (
     <BottomSheet {...sheetProps} isList>
-      <Column gap="gutter" paddingX="gutter" paddingY="xs">
-        {members.length >= MIN_MEMBER_COUNT_FOR_SEARCH && (
+      {members.length >= MIN_MEMBER_COUNT_FOR_SEARCH && (
+        <Column paddingX="gutter" paddingY="sm">
           <SearchField label={t('members.search')} value={query} onChangeText={setQuery} />
-        )}
-        {matchingMembers.length === 0 && <Text color="textSecondary">{t('members.noMatch')}</Text>}
-      </Column>
+        </Column>
+      )}
+      {matchingMembers.length === 0 && (
+        <Column paddingX="gutter" paddingY="sm">
+          <Text color="textSecondary">{t('members.noMatch')}</Text>
+        </Column>
+      )}
       <ListGroup leadingWidth={40}>
         {matchingMembers.map((member) => (
           <ListRow

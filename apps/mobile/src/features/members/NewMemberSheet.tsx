@@ -16,8 +16,7 @@ import { createMember } from './member-actions';
 import { useMembers } from './member-queries';
 
 interface NewMemberSheetProps {
-  /** The sheet stays open until it settles, so that the list behind the sheet is final when it can be pressed. */
-  onCreated?: (uid: string) => void | Promise<void>;
+  onCreated?: (uid: string) => void;
   /** Also called after the member is created. */
   onClose: () => void;
 }
@@ -36,13 +35,9 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
 
   const saveMember = useAction(async (fields: MemberFields) => {
     const uid = await createMember(runtime, fields);
-    try {
-      await onCreated?.(uid);
-      showToast({ tone: 'success', text: t('members.added', { name: fields.displayName }) });
-    } finally {
-      // A second submit would create the member again.
-      onClose();
-    }
+    showToast({ tone: 'success', text: t('members.added', { name: fields.displayName }) });
+    onClose();
+    onCreated?.(uid);
   });
   const submitForm = (): void => void handleSubmit((fields) => saveMember.mutate(fields))();
 
@@ -58,6 +53,7 @@ export function NewMemberSheet({ onCreated, onClose }: NewMemberSheetProps): Rea
         control={control}
         name="displayName"
         label={t('members.fullName')}
+        isWrapping
         autoCapitalize="words"
         autoFocus
         returnKeyType="next"

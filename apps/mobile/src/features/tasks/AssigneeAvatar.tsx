@@ -1,5 +1,5 @@
 import type { Member } from '@logbook/domain';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { Avatar } from '../../ui/feedback/Avatar';
 import { Icon } from '../../ui/Icon';
@@ -13,7 +13,7 @@ export function AssigneeAvatar({ assignee, size }: { assignee: Member | undefine
 
   return (
     <Square size={size} radius="round" style={{ borderWidth: 1, borderStyle: 'dashed', borderColor: colors.border }}>
-      <Icon icon={UserPlus} size={size / 2} color="textSecondary" />
+      <Icon icon={User} size={size / 2} color="textSecondary" />
     </Square>
   );
 }

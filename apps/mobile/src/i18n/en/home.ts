@@ -47,7 +47,7 @@ export const home = {
       hint: 'Find it in the project log',
     },
   },
-  noProjectHint: 'Create your first to start the log.',
+  noProjectHint: 'Create one to start the log.',
   noActiveProject: 'No active project',
   noActiveProjectHint: 'Closed projects are on the Projects tab.',
   askForProject: 'A manager ({{names}}) will add you to a project. Then you check in here.',

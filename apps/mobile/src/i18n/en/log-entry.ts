@@ -25,11 +25,11 @@ export const entry = {
 
 export const visitor = {
   title: "Visitor's entry",
-  menuHint: 'Supervisor, client, designer, inspector',
+  menuHint: 'Supervisor, owner, designer, inspector',
   whoAreYou: 'Who is writing',
   roles: {
     supervisor: 'Supervisor',
-    client: 'Client',
+    client: 'Building owner',
     designer: 'Designer',
     surveyor: 'Surveyor',
     safetyCoordinator: 'Safety coordinator',

@@ -11,7 +11,7 @@ export const projectDetails = {
     building: 'Building',
   },
   labels: {
-    client: 'Client',
+    client: 'Building owner',
     contractor: 'Contractor',
     siteManager: 'Site manager',
     supervisor: 'Supervisor',

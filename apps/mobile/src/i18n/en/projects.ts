@@ -49,7 +49,7 @@ export const projects = {
   mapUnavailable: 'The map did not load. Use your location.',
   useMyLocation: 'Use my location',
   locationPermissionTitle: 'Allow location to find yourself on the map',
-  locationPermissionReason: 'You can also set the site by moving the map.',
+  locationPermissionReason: 'With a signal, you can also set the site by moving the map.',
   noFix: 'Could not find your location. Move the map instead.',
   pinNotMoved: 'The pin is where you are now. If the site is elsewhere, search for the address or move the map.',
   pinRequired: 'Mark the site on the map.',

@@ -88,7 +88,7 @@ export const tools = {
     lost: 'Report lost',
     found: 'Mark as found',
     archive: 'Move to archive',
-    returnToLessor: 'Returned to hire shop',
+    returnToLessor: 'Return to hire shop',
     restore: 'Restore from archive',
   },
   rowActions: { take: 'Take', return: 'Return' },

@@ -87,8 +87,7 @@ export const attendance = {
   otherSiteText: 'Podľa polohy ste na stavbe {{other}}. Kam máme zapísať príchod?',
   keepChosenSite: 'Ponechať {{name}}',
   switchSite: 'Prejsť na inú stavbu',
-  switchSiteText:
-    'Na stavbe {{project}} vám od {{time}} beží zmena. Najprv z nej zapíšeme odchod a hneď aj príchod na vybranú stavbu.',
+  switchSiteText: 'Na stavbe {{project}} vám od {{time}} beží zmena. Ukončíme ju a zapíšeme príchod na vybranú stavbu.',
   switchSiteConfirm: 'Zapísať odchod aj príchod',
   reminderTitle: 'Ste ešte v práci?',
   reminderText: 'Zmena na stavbe {{project}} vám beží od {{time}}. Nezabudnite zapísať odchod.',

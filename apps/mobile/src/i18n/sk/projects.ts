@@ -49,7 +49,7 @@ export const projects = {
   mapUnavailable: 'Mapa sa nenačítala. Použite svoju polohu.',
   useMyLocation: 'Použiť moju polohu',
   locationPermissionTitle: 'Povoľte polohu a nájdeme vás na mape',
-  locationPermissionReason: 'Miesto stavby môžete nastaviť aj posunutím mapy.',
+  locationPermissionReason: 'Keď máte signál, miesto stavby nastavíte aj posunutím mapy.',
   noFix: 'Polohu sa nepodarilo zistiť. Posuňte mapu ručne.',
   pinNotMoved: 'Značka na mape je tam, kde práve ste. Ak je stavba inde, ťuknite na lupu alebo posuňte mapu.',
   pinRequired: 'Označte miesto stavby na mape.',

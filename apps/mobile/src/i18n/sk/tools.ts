@@ -94,7 +94,7 @@ export const tools = {
     lost: 'Nahlásiť stratu',
     found: 'Našlo sa',
     archive: 'Vyradiť do archívu',
-    returnToLessor: 'Vrátené do požičovne',
+    returnToLessor: 'Vrátiť do požičovne',
     restore: 'Obnoviť z archívu',
   },
   rowActions: { take: 'Prevziať', return: 'Vrátiť' },

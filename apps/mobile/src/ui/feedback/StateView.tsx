@@ -22,7 +22,7 @@ interface StateMessageProps {
 export function StateMessage(props: StateMessageProps & { children?: ReactNode }): ReactElement {
   const { illustration, title, hint, isCompact = false, isInsideGutters = false, children } = props;
   const isCompactHeight = useIsCompactHeight();
-  const hasIllustration = !(isCompact && isCompactHeight);
+  const hasIllustration = !useIsLargeText() && !(isCompact && isCompactHeight);
   return (
     <Column
       align="center"

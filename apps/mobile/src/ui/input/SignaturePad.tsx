@@ -53,7 +53,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
 
   return (
     <Column>
-      <Row gap="sm" justify="space-between" style={styles.header}>
+      <Row gap="sm" justify="space-between" paddingY="sm" style={styles.header}>
         <Text variant="label" numberOfLines={1}>
           {label}
         </Text>

@@ -16,7 +16,7 @@ interface DetailHeaderProps {
 /** The number of characters that fill two lines of `largeTitle` beside `leading`. */
 const MAX_LARGE_TITLE_LENGTH = 28;
 /** The number of characters that fill three lines of `title` beside `leading`. */
-const MAX_TITLE_LENGTH = 54;
+export const MAX_TITLE_LENGTH = 54;
 
 function getTitleVariant(title: string): 'largeTitle' | 'title' | 'headline' {
   if (title.length <= MAX_LARGE_TITLE_LENGTH) return 'largeTitle';

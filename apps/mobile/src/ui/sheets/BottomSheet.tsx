@@ -10,7 +10,7 @@ import { Column } from '../layout/Box';
 import { useBottomPadding } from '../layout/use-bottom-padding';
 import { useSheetMotion } from '../motion/use-sheet-motion';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useColors } from '../theme/theme-context';
+import { MaxFontScaleContext, useColors, useIsLargeText } from '../theme/theme-context';
 import { DiscardButtons, type DiscardHandlers, DiscardQuestion } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
@@ -39,6 +39,8 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
   const colors = useColors();
   // In the dark theme, the scrim alone does not separate the sheet from a panel behind it.
   const topEdgeShadow = `0 -1px 0 ${colors.separator}`;
+  // At a large font size, the title is no larger than the rows of a list.
+  const hasLineUnderTitle = useIsLargeText() && isList;
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
   const [isClosePromptShown, setIsClosePromptShown] = useState(false);
@@ -90,7 +92,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               {/* The hidden body stays mounted, so that it keeps its input. */}
               <Column style={prompt ? styles.hidden : styles.frame}>
                 {/* Another title is another page of the sheet, which starts at its top. */}
-                <SheetBody key={title} style={!isList && styles.content}>
+                <SheetBody key={title} style={!isList && styles.content} hasTopLine={hasLineUnderTitle}>
                   <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
                 </SheetBody>
               </Column>

@@ -11,8 +11,15 @@ import { ScrollIntoViewContext, type ViewRef } from '../input/scroll-into-view-c
 import { Separator } from '../layout/Separator';
 import { SPACING } from '../theme/metrics';
 
+interface SheetBodyProps {
+  children: ReactNode;
+  style: ViewProps['style'];
+  /** Draws the line above the content even before it scrolls. */
+  hasTopLine?: boolean;
+}
+
 /** The scrolling part of a sheet. It keeps the focused field or a new error visible when the keyboard shrinks it. */
-export function SheetBody({ children, style }: { children: ReactNode; style: ViewProps['style'] }): ReactElement {
+export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProps): ReactElement {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const viewportHeightRef = useRef(0);
@@ -46,7 +53,7 @@ export function SheetBody({ children, style }: { children: ReactNode; style: Vie
 
   return (
     <>
-      {isOverflowing && isScrolled && <Separator />}
+      {(hasTopLine || isScrolled) && <Separator />}
       <ScrollView
         ref={scrollViewRef}
         testID="sheet-body"

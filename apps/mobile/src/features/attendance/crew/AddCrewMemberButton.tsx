@@ -3,6 +3,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
+import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
 import { NewMemberSheet } from '../../members/NewMemberSheet';
 import { updateProject } from '../../projects/project-actions';
@@ -18,11 +19,10 @@ export function AddCrewMemberButton({
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  async function addToProject(uid: string): Promise<void> {
-    await updateProject(runtime, project, { ...project, memberUids: [...project.memberUids, uid] });
+  const addToProject = useAction(async (uid: string) => {
     onAdded(uid);
-  }
+    await updateProject(runtime, project, { ...project, memberUids: [...project.memberUids, uid] });
+  });
 
   return (
     <>
@@ -33,7 +33,7 @@ export function AddCrewMemberButton({
         size="small"
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <NewMemberSheet onCreated={addToProject} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <NewMemberSheet onCreated={addToProject.mutate} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

@@ -39,18 +39,24 @@ export function CrewForm({ direction, project, projectField }: CrewFormProps): R
   const runningShifts = useRunningShifts();
   const { data: absences = [] } = useDayAbsences(today);
   const members = useMembers().data?.filter(({ uid }) => uid !== runtime.uid) ?? [];
+  const [addedUids, setAddedUids] = useState<string[]>([]);
   const [chosenTime, setChosenTime] = useState<Instant>();
   const [chosenUidsByProjectId, setChosenUidsByProjectId] = useState<Record<string, string[]>>({});
 
   const time = chosenTime ?? now;
   const chosenUids = chosenUidsByProjectId[project.id];
   const setChosenUids = (uids: string[]): void => setChosenUidsByProjectId({ [project.id]: uids });
-  const candidates = listCrewCandidates(direction, { project, members, runningShifts, absences });
+  const candidates = listCrewCandidates(direction, { project, members, runningShifts, absences, addedUids });
   const selection = candidates.filter(({ member, isPreselected }) => chosenUids?.includes(member.uid) ?? isPreselected);
   const selectedUids = selection.map(({ member }) => member.uid);
   const timeError = selection
     .map(({ shift }) => findTimesError({ inAt: shift?.inAt ?? time, outAt: time }, now))
     .find(Boolean);
+
+  function handleMemberAdded(uid: string): void {
+    setAddedUids([...addedUids, uid]);
+    setChosenUids([...selectedUids, uid]);
+  }
 
   const saveCrew = useAction(async () => {
     if (direction === 'in') await checkInCrew(runtime, selectedUids, { project, rules: company, inAt: time });
@@ -85,9 +91,7 @@ export function CrewForm({ direction, project, projectField }: CrewFormProps): R
       ) : (
         <Notice icon={UsersRound} text={t(`attendance.crew.${direction}.empty`)} />
       )}
-      {direction === 'in' && (
-        <AddCrewMemberButton project={project} onAdded={(uid) => setChosenUids([...selectedUids, uid])} />
-      )}
+      {direction === 'in' && <AddCrewMemberButton project={project} onAdded={handleMemberAdded} />}
     </FormBody>
   );
 }

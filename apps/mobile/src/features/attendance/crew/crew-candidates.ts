@@ -25,14 +25,20 @@ interface CrewState {
   members: Member[];
   runningShifts: Shift[];
   absences: Absence[];
+  /** The members created in this form. */
+  addedUids: string[];
 }
 
-/** Lists the project's members first, and preselects those of them who have no account and are not absent. */
-function listCheckInCandidates({ project, members, runningShifts, absences }: CrewState): CrewCandidate[] {
+/**
+ * Lists the project's members first, and preselects those of them who have no account and are not absent.
+ * `addedUids` stay last, so that no row moves under a finger when they join the project.
+ */
+function listCheckInCandidates({ project, members, runningShifts, absences, addedUids }: CrewState): CrewCandidate[] {
   const isListed = (member: Member): boolean => project.memberUids.includes(member.uid);
   return members
     .filter((member) => member.active && !runningShifts.some((shift) => shift.uid === member.uid))
     .sort((left, right) => Number(isListed(right)) - Number(isListed(left)))
+    .sort((left, right) => addedUids.indexOf(left.uid) - addedUids.indexOf(right.uid))
     .map((member) => {
       const absence = absences.find(({ uid }) => uid === member.uid);
       return { member, absence, isPreselected: isListed(member) && !member.hasAccount && !absence };

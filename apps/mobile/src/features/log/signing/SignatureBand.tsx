@@ -44,7 +44,7 @@ function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactE
 export function SignatureBand({ signatures }: { signatures: Local<DaySignature>[] }): ReactElement {
   return (
     <EnterTransition kind="fade">
-      <Column fill="successMuted" gap="sm" paddingX="gutter" paddingY="sm">
+      <Column fill="successMuted" gap="gutter" paddingX="gutter" paddingY="sm">
         {signatures.map((signature) => (
           <SignatureRow key={signature.id} signature={signature} />
         ))}

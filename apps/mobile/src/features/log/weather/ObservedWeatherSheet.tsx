@@ -43,7 +43,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
       actions={<Button label={t('weather.save')} isDisabled={code === null} onPress={saveWeather} />}
       onClose={onClose}
     >
-      <Row justify="space-between" paddingX="md" paddingY="sm">
+      <Row justify="space-between" paddingY="sm">
         <IconButton
           icon={Minus}
           fill="surfaceMuted"

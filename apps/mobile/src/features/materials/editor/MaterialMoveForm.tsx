@@ -88,6 +88,7 @@ export function MaterialMoveForm({ project, initialValues, storedMove }: Materia
           control={control}
           name="name"
           label={t('materials.name')}
+          isWrapping
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('quantity')}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SyncBanner } from '../../../data/SyncBanner';
 import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
 import { DayField } from '../../../ui/input/DayField';
@@ -59,6 +60,7 @@ export function ProjectForm<Result>({
   return (
     <>
       <NavigationBar title={title} leaveAction="close" />
+      <SyncBanner />
       <FormBody
         actions={
           <Button

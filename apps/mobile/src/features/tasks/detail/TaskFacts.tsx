@@ -21,6 +21,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
   const assignee = useMember(task.assigneeUid);
   const creator = useMember(task.createdBy);
   const completingMember = useMember(task.doneBy);
+  const isDoneByAssignee = completingMember !== undefined && task.doneBy === task.assigneeUid;
 
   function formatInstantParts(instant: Instant): { day: string; time: string } {
     return { day: formatRelativeDay(getLocalDay(instant)), time: formatTime(instant) };
@@ -35,11 +36,13 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
           leading={<IconTile icon={Check} tone="success" />}
         />
       )}
-      <ListRow
-        title={assignee?.displayName ?? t('tasks.unassigned')}
-        subtitle={t(task.status === 'done' ? 'tasks.doneAssignee' : 'tasks.assignee')}
-        leading={<AssigneeAvatar assignee={assignee} size={ICON_TILE_SIZE} />}
-      />
+      {!isDoneByAssignee && (
+        <ListRow
+          title={assignee?.displayName ?? t('tasks.unassigned')}
+          subtitle={t(task.status === 'done' ? 'tasks.doneAssignee' : 'tasks.assignee')}
+          leading={<AssigneeAvatar assignee={assignee} size={ICON_TILE_SIZE} />}
+        />
+      )}
       <ListRow
         title={task.dueDate === null ? t('tasks.ranges.undated') : capitalizeText(formatWithWeekday(task.dueDate))}
         subtitle={t('tasks.dueDate')}

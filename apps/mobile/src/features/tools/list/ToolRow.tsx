@@ -12,9 +12,10 @@ import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
+import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { getToolIcon } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
@@ -31,16 +32,21 @@ interface ToolRowProps {
 }
 
 export const TOOL_TILE_SIZE = 44;
+/** The number of characters that fit on one line between the tile and the handover button. */
+const STATUS_LINE_LENGTHS = { regular: 32, narrow: 27 };
+const MAX_HOLDER_NAME_LENGTH = 24;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
   const { t } = useTranslation();
-  // The holder's line is truncated and never wraps.
-  const joinDetails = useDetailJoin(Infinity);
+  const joinDetails = useDetailJoin(useIsNarrow() ? STATUS_LINE_LENGTHS.narrow : STATUS_LINE_LENGTHS.regular);
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { canMove, submitMove } = useToolMover(tool);
   const status = getDisplayStatus(tool);
-  const statusText = joinDetails([holder?.displayName ?? t(`tools.statuses.${status}`), projectName]);
+  const statusText = joinDetails([
+    holder ? shortenName(holder.displayName, MAX_HOLDER_NAME_LENGTH) : t(`tools.statuses.${status}`),
+    projectName,
+  ]);
   const tone = rental?.tone === 'danger' ? 'danger' : undefined;
   const hasHandoverButton = canMove('handover');
   const directKind = holder ? 'return' : 'take';
@@ -72,7 +78,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
               {tool.name}
             </Text>
             {holder ? (
-              <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
+              <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
                 {statusText}
               </Text>
             ) : (

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
+import { Square } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { MOVE_ICONS } from '../tool-icons';
@@ -43,7 +44,11 @@ export function HandoverButton({
       style={[styles.button, holder && styles.avatarButton]}
       onPress={onPress}
     >
-      {holder && <Avatar member={holder} size={36} />}
+      {holder && (
+        <Square size={38} fill="surface" radius="round">
+          <Avatar member={holder} size={34} />
+        </Square>
+      )}
       <Icon icon={MOVE_ICONS.handover} size={holder ? 18 : 22} />
     </Touchable>
   );
@@ -60,5 +65,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     borderRadius: RADIUS.field,
   },
-  avatarButton: { gap: SPACING.xs, paddingLeft: 6, paddingRight: SPACING.sm },
+  avatarButton: { gap: SPACING.xs, paddingLeft: 5, paddingRight: 7 },
 });
