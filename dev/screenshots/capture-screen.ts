@@ -94,11 +94,7 @@ export async function captureThemesAndSizes(phone: Phone, name: string, subject?
   violations.push(...(await auditLayout(phone)));
 
   await phone.updateSettings({ language: 'en' });
-  await waitForIdleThread(phone);
-  // A sheet remounts its body when its title changes.
-  const isSubjectMounted = await subjectElement?.evaluate((element) => element.isConnected);
-  const englishElement = isSubjectMounted ? subjectElement : await findSubjectElement(phone, name, subject);
-  await saveSettledFrame(phone, `${name}-english-small--light`, englishElement);
+  await saveSettledFrame(phone, `${name}-english-small--light`, subjectElement);
   violations.push(...(await auditLayout(phone)));
   await phone.updateSettings({ language: 'sk' });
 

@@ -23,7 +23,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
     await captureScreen(phone, 'attendance--corrected');
     await pressButton(phone, 'Ondrej Žiak, Opravené');
-    await captureScreen(phone, 'attendance--correction-history', getControl(phone, /Celý mesiac|Whole month/));
+    await captureScreen(phone, 'attendance--correction-history', getControl(phone, 'Celý mesiac'));
     await pressButton(phone, 'Celý mesiac');
     await waitForText(phone, 'január 2027');
     await captureScreen(phone, 'attendance--member-month');

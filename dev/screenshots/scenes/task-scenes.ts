@@ -60,7 +60,7 @@ export const taskScenes: Record<string, Scene> = {
   async 'tasks-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await pressButton(phone, 'Skontrolovať debnenie venca');
-    await waitForText(phone, 'Komu bola pridelená');
+    await waitForText(phone, 'Dokončená dnes');
     await captureScreen(phone, 'task--done');
     await pressButton(phone, 'Späť');
     await openProject(phone);

@@ -21,6 +21,8 @@ interface BottomSheetProps {
   subtitle?: string;
   /** A single line below `subtitle`. */
   caption?: string;
+  /** For a sheet with several pages. Another page starts at its top. */
+  pageName?: string;
   onClose: () => void;
   children: ReactNode;
   /** Buttons that stay visible below the scrolling `children`. */
@@ -91,8 +93,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               </GestureDetector>
               {/* The hidden body stays mounted, so that it keeps its input. */}
               <Column style={prompt ? styles.hidden : styles.frame}>
-                {/* Another title is another page of the sheet, which starts at its top. */}
-                <SheetBody key={title} style={!isList && styles.content} hasTopLine={hasLineUnderTitle}>
+                <SheetBody key={props.pageName} style={!isList && styles.content} hasTopLine={hasLineUnderTitle}>
                   <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
                 </SheetBody>
               </Column>

@@ -69,6 +69,7 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
   return (
     <BottomSheet
       title={page.title}
+      pageName={chosenPageName}
       subtitle={joinDetails([shortenName(getMemberName(shift.uid)), dayText])}
       caption={shift.projectName}
       actions={page.actions}
