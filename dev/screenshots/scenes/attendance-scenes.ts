@@ -49,6 +49,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await captureScreen(phone, 'attendance--offline');
     await pressButton(phone, 'Príchod partie');
     await getControl(phone, 'Zapísať príchod (3)').waitFor();
+    await phone.getByRole('status').waitFor({ state: 'hidden' });
     await captureScreen(phone, 'attendance--crew-in');
     await pressButton(phone, 'Pridať pracovníka');
     await fillField(phone, 'Meno a priezvisko', 'Štefan Lakatoš');

@@ -67,7 +67,14 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Otvoriť celý deň');
     await getControl(phone, 'vymazaný záznam').waitFor();
     await getControl(phone, 'Hľadať v denníku').hover();
-    await captureScreen(phone, 'log-day--deleted-entry');
+    await captureScreen(
+      phone,
+      'log-day--deleted-entry',
+      phone
+        .getByText(/^Vymazané/)
+        .visible()
+        .last(),
+    );
     await pressButton(phone, 'Hľadať v denníku');
     await captureScreen(phone, 'log-search--empty');
     await fillField(phone, 'Text, materiál alebo stroj', 'azbest');

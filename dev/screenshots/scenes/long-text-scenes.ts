@@ -46,7 +46,14 @@ export const longTextScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project-list--long-texts');
     await openProject(phone);
     await waitForText(phone, 'Samostatné fotky');
-    await captureScreen(phone, 'log-day--long-texts');
+    await captureScreen(
+      phone,
+      'log-day--long-texts',
+      phone
+        .getByText(/^Peter Hudák/)
+        .visible()
+        .first(),
+    );
     await pressButton(phone, /^Podpísať$/);
     await captureScreen(phone, 'log-sign-off--long-texts');
     await pressButton(phone, 'Zavrieť');

@@ -21,8 +21,8 @@ export const onboardingScenes: Record<string, Scene> = {
     await waitForText(phone, 'E-mail alebo heslo nesedí');
     await captureScreen(phone, 'sign-in--error');
     await pressButton(phone, 'Zabudli ste heslo?');
-    await captureScreen(phone, 'password-reset--filled');
     await fillField(phone, 'Nové heslo', 'tajne-heslo-123');
+    await captureScreen(phone, 'password-reset--filled');
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Poslať kód');
     await captureScreen(phone, 'password-reset--offline');

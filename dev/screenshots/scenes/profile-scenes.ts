@@ -1,4 +1,4 @@
-import { fillField, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
 export const profileScenes: Record<string, Scene> = {
@@ -20,7 +20,7 @@ export const profileScenes: Record<string, Scene> = {
     await pressButton(phone, 'Povolenia');
     await captureScreen(phone, 'profile-permissions--missing', phone.getByText(/^(Zakázané|Nenastavené)$/).first());
     await pressButton(phone, 'Späť');
-    await captureScreen(phone, 'profile--scrolled');
+    await captureScreen(phone, 'profile--scrolled', getControl(phone, 'Odhlásiť sa'));
     await pressButton(phone, 'Zmeniť heslo');
     await fillField(phone, 'Súčasné heslo', 'nespravne-heslo');
     await fillField(phone, 'Nové heslo', 'tajne-heslo-123');
@@ -33,7 +33,7 @@ export const profileScenes: Record<string, Scene> = {
     await waitForText(phone, 'Na toto treba pripojenie');
     await captureScreen(phone, 'profile-password--offline');
     await pressButton(phone, 'Zavrieť');
-    await pressButton(phone, 'Zdroje údajov');
+    await pressButton(phone, 'Zdroje');
     await captureScreen(phone, 'profile-licences--filled');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Vymazať účet');

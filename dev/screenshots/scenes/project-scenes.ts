@@ -79,7 +79,11 @@ export const projectScenes: Record<string, Scene> = {
     await captureScreen(managerPhone, 'project-editor--offline', managerPhone.getByText('Mapa sa nenačítala'));
     await pressButton(managerPhone, 'Uložiť zákazku');
     await pressButton(managerPhone, 'Späť');
-    await captureScreen(managerPhone, 'project-list--pending');
+    await captureScreen(
+      managerPhone,
+      'project-list--pending',
+      managerPhone.getByText('Čaká na odoslanie').visible().last(),
+    );
     await managerPhone.updateSettings({ isAirplaneMode: false });
     await waitForText(workerPhone, 'Nemáte prístup');
     await captureScreen(workerPhone, 'project--no-access');

@@ -25,6 +25,7 @@ export const toolScenes: Record<string, Scene> = {
     await captureScreen(phone, 'tool--report-loss');
     await pressButton(phone, 'Nahlásiť stratu');
     await waitForText(phone, 'Našlo sa');
+    await phone.getByText('Čaká na odoslanie').visible().first().waitFor({ state: 'hidden' });
     await captureScreen(phone, 'tool--lost');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Hľadať');

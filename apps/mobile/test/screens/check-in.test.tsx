@@ -136,7 +136,7 @@ describe('check-in without a fix', () => {
 
     await pressButton('Check in');
 
-    expect(screen.getByText('Location is switched off')).toBeOnTheScreen();
+    expect(screen.getByText('Location is off')).toBeOnTheScreen();
   });
 
   test('saves nothing while the worker switches location on in the system settings', async () => {

@@ -25,7 +25,7 @@ describe('the profile', () => {
   });
 
   test('credits the map data', async () => {
-    await openProfileItem('Data sources and licences');
+    await openProfileItem('Credits and licences');
 
     expect(screen.getByText(/OpenStreetMap contributors/)).toBeOnTheScreen();
   });

@@ -6,8 +6,6 @@ import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
-import { Column } from '../../ui/layout/Box';
-import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { HomeSkeleton } from './HomeSkeleton';
 
@@ -24,18 +22,16 @@ export function FirstDownloadState({ children }: { children: ReactNode }): React
   return (
     <>
       {!hasSynced && !isDownloading && (
-        <Column style={{ marginTop: SPACING.sm }}>
-          <Notice tone="danger" icon={CloudAlert} {...texts}>
-            <Button
-              label={t('common.retry')}
-              icon={RefreshCw}
-              variant="onNotice"
-              size="small"
-              isBusy={retrySync.isPending}
-              onPress={retrySync.mutate}
-            />
-          </Notice>
-        </Column>
+        <Notice tone="danger" icon={CloudAlert} {...texts}>
+          <Button
+            label={t('common.retry')}
+            icon={RefreshCw}
+            variant="onNotice"
+            size="small"
+            isBusy={retrySync.isPending}
+            onPress={retrySync.mutate}
+          />
+        </Notice>
       )}
       {children}
       {!hasSynced && isDownloading && <HomeSkeleton />}

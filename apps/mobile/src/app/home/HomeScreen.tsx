@@ -33,14 +33,16 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
   return (
     <>
       {!isHeaderScrolling && header}
-      <ScrollContent refresh={refresh} contentStyle={{ paddingTop: 0 }}>
-        {isHeaderScrolling && <Column style={{ marginHorizontal: -SPACING.gutter }}>{header}</Column>}
+      <ScrollContent refresh={refresh}>
+        {isHeaderScrolling && (
+          <Column style={{ marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm }}>{header}</Column>
+        )}
         {isLargeText && <ForgottenShiftRow workStatus={workStatus} />}
         {isLargeText && <RunningShiftCard workStatus={workStatus} />}
         <HomeSections currentProjectId={workStatus.currentProject?.id} />
       </ScrollContent>
       {!isLargeText && <ForgottenShiftRow workStatus={workStatus} isDocked />}
-      <Column style={isLargeText && { paddingTop: SPACING.sm }}>
+      <Column style={isLargeText && workStatus.currentProject && { paddingTop: SPACING.sm }}>
         <HomePanel workStatus={workStatus} />
       </Column>
     </>

@@ -7,11 +7,12 @@ import { useTodayTasks } from '../../features/tasks/task-queries';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { Column } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { useIsCompactHeight } from '../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 
 /** Fills a worker's Home while they have neither a task for today nor an unread message. */
 export function WorkerEmptyState(): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isCompactHeight = useIsCompactHeight();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const { data: tasks } = useTodayTasks();
@@ -19,19 +20,21 @@ export function WorkerEmptyState(): ReactElement | null {
   if (!hasSynced || tasks?.length !== 0 || chats?.length !== 0) return null;
 
   return (
-    <Column align="center" justify="center" gap="md" paddingX="lg" style={{ flexGrow: 1 }}>
+    <Column align="center" justify="center" gap="md" paddingX="lg" paddingY="sm" style={{ flexGrow: 1 }}>
       {!isCompactHeight && (
         <Column testID="no-tasks-icon">
           <IconTile icon={Check} tone="success" size={64} />
         </Column>
       )}
       <Column gap="xs">
-        <Text variant="headline" role="heading" align="center">
+        <Text {...(isLargeText ? { color: 'textSecondary' } : { variant: 'headline' })} role="heading" align="center">
           {t('home.emptyTitle')}
         </Text>
-        <Text variant="detail" color="textSecondary" align="center">
-          {t('home.emptyHint')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="detail" color="textSecondary" align="center">
+            {t('home.emptyHint')}
+          </Text>
+        )}
       </Column>
     </Column>
   );

@@ -59,7 +59,6 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
   const taskCount = useUnfinishedTaskCount(project.id);
   const unreadCount = useUnreadCount(project.id);
   const isNarrow = useIsNarrow();
-  const hasChevron = unreadCount === 0 || !isNarrow;
   const address = formatShortSiteAddress(project);
   const labelParts = [project.name, address, unreadCount > 0 && t('chat.unreadCount', { count: unreadCount })];
 
@@ -84,7 +83,7 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
           </Row>
         </Column>
         <CountBadge count={unreadCount} />
-        {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+        {!isNarrow && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
       </Row>
     </Touchable>
   );

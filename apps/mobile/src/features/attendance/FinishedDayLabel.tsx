@@ -20,7 +20,7 @@ export function FinishedDayLabel(): ReactElement | null {
   });
   return (
     <ColorSchemeContext value="dark">
-      <Row paddingX="md" style={{ marginTop: -SPACING.sm, paddingBottom: SPACING.xs }}>
+      <Row paddingX="md" style={{ marginTop: -SPACING.xs, paddingBottom: SPACING.xs }}>
         <StatusLabel icon={CircleCheck} color="success" text={text} />
       </Row>
     </ColorSchemeContext>

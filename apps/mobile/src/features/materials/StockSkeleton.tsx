@@ -10,9 +10,9 @@ const NAME_WIDTHS = ['62%', '78%', '50%', '70%', '56%', '74%'] as const;
 export function StockSkeleton(): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Skeleton>
+    <Skeleton fill="surface">
       {NAME_WIDTHS.map((nameWidth) => (
-        <Column key={nameWidth} fill="surface">
+        <Column key={nameWidth}>
           <Column gap="md" padding="gutter">
             <Row gap="md">
               <Column isFlexible gap="sm">

@@ -1,7 +1,7 @@
 import type { Member } from '@logbook/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../data/PendingLabel';
 import { useRuntime } from '../../data/runtime-context';
@@ -17,12 +17,14 @@ import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
-import { useIsLargeText } from '../../ui/theme/theme-context';
 import { DeactivationRow } from './detail/DeactivationRow';
 import { MemberDetailRows } from './detail/MemberDetailRows';
 import { PersonalInviteCard } from './detail/PersonalInviteCard';
 import { ReactivationBar } from './detail/ReactivationBar';
 import { useMember } from './member-queries';
+
+/** The scroll offset beyond which the name's first line is out of view. */
+const NAME_BOTTOM_OFFSET = 56;
 
 function MemberHeader({ member }: { member: Local<Member> }): ReactElement {
   const { t } = useTranslation();
@@ -41,14 +43,13 @@ function MemberHeader({ member }: { member: Local<Member> }): ReactElement {
 export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): ReactElement {
   const { t } = useTranslation();
   const { uid } = useRuntime();
-  // At a large font size the name in `MemberHeader` scrolls out of view.
-  const isLargeText = useIsLargeText();
+  const [isHeaderHidden, setIsHeaderHidden] = useState(false);
   const member = useMember(route.params.uid);
 
   return (
     <Screen>
       <NavigationBar
-        title={isLargeText ? member?.displayName : t('members.member')}
+        title={isHeaderHidden ? member?.displayName : t('members.member')}
         trailing={
           member && (
             <IconButton
@@ -61,7 +62,9 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
       />
       <SyncBanner />
       {member ? (
-        <ScrollContent>
+        <ScrollContent
+          onScroll={({ nativeEvent }) => setIsHeaderHidden(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)}
+        >
           <MemberHeader member={member} />
           {!member.active && (
             <Notice

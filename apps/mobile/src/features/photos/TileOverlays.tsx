@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Column, Row, Square } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 import { ColorSchemeContext } from '../../ui/theme/theme-context';
 import type { UploadStatus } from './use-upload-status';
 
@@ -46,7 +47,14 @@ export function UploadOverlay({ status, tileSize }: { status: UploadStatus; tile
         <Icon icon={status.icon} color="onPanel" />
       </Square>
       {text !== undefined && (
-        <Text variant="detail" weight="semiBold" color="onPanel" align="center" maxFontSizeMultiplier={1.15}>
+        <Text
+          variant="detail"
+          weight="semiBold"
+          color="onPanel"
+          align="center"
+          maxFontSizeMultiplier={1.15}
+          style={styles.failureText}
+        >
           {text}
         </Text>
       )}
@@ -56,5 +64,6 @@ export function UploadOverlay({ status, tileSize }: { status: UploadStatus; tile
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', left: 6, bottom: 8, minHeight: 26, paddingHorizontal: 6 },
+  failureText: { paddingHorizontal: SPACING.sm },
   progressTrack: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 4 },
 });

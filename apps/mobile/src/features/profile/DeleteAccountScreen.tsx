@@ -10,6 +10,7 @@ import { useToast } from '../../ui/feedback/toast-store';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
+import { Text } from '../../ui/Text';
 import { allowEmailWrapping } from '../auth/allow-email-wrapping';
 import { PasswordConfirmationForm } from '../auth/PasswordConfirmationForm';
 import { useSession, useSessionManager } from '../auth/session-context';
@@ -45,7 +46,9 @@ export function DeleteAccountScreen(): ReactElement {
         sendPassword={sendPassword}
       >
         <ScreenIntro title={t('profile.deletion.title')}>
-          {t('profile.deletion.intro', { email: allowEmailWrapping(email) })}
+          <Text weight="semiBold">{allowEmailWrapping(email)}</Text>
+          {'\n'}
+          {t('profile.deletion.intro')}
         </ScreenIntro>
         <Notice
           tone="info"

@@ -48,7 +48,7 @@ export function ReportPreview({ type, range, summary }: ReportPreviewProps): Rea
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { company } = useCurrentMember();
-  const title = `${t(`reports.types.${type}.title`)}${isLargeText ? '\n' : ', '}${formatDayRange(range, useLanguage())}`;
+  const title = `${t(`reports.types.${type}.title`)}\n${formatDayRange(range, useLanguage())}`;
   const lines = [summary, t(company.logoUrl === null ? 'reports.withoutLogo' : 'reports.withLogo')];
 
   return (

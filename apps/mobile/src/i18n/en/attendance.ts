@@ -25,7 +25,7 @@ export const attendance = {
   noFixTitle: 'Could not find your location',
   noFixText:
     'Step outside and try again, or check in without a location. The shift is then marked “location unverified”.',
-  locationOffTitle: 'Location is switched off',
+  locationOffTitle: 'Location is off',
   locationOffText:
     'Switch it on and try again, or check in without it. The shift is then marked “location unverified”.',
   checkInUnverified: 'Check in without location',
@@ -48,7 +48,7 @@ export const attendance = {
   breaks: 'Breaks',
   running: 'at work',
   missing: 'missing',
-  resolve: 'Correct',
+  resolve: 'Fix',
   wholeMonth: 'Whole month',
   enteredByManager: 'Entered by manager',
   columns: {

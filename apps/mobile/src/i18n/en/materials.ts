@@ -46,7 +46,7 @@ export const materials = {
   quantity: 'Quantity',
   day: 'Day',
   willRemain: 'Stock will be {{quantity}}',
-  correctMove: 'Correct movement',
+  correctMove: 'Correct this movement',
   saveCorrection: 'Save correction',
   deleteMove: 'Delete movement',
   deleteMoveTitle: 'Delete this movement?',

@@ -48,7 +48,7 @@ export const profile = {
   },
   deletion: {
     title: 'Delete account',
-    intro: 'The account {{email}} cannot be restored afterwards.',
+    intro: 'This account cannot be restored afterwards.',
     retainedTitle: 'What stays',
     retained: "Your name in your employer's records: attendance, the log, tasks, messages and photos.",
     erasedTitle: 'What we delete permanently',
@@ -60,7 +60,7 @@ export const profile = {
     done: 'Your account is deleted',
   },
   licences: {
-    title: 'Data sources and licences',
+    title: 'Credits and licences',
     map: { title: 'Map', credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, data ©\u00a0OpenStreetMap contributors, ODbL' },
     towns: { title: 'Towns', credit: 'GeoNames (geonames.org), CC\u00a0BY\u00a04.0' },
     addresses: { title: 'Address register', credit: 'Ministerstvo vnútra SR, CC0' },

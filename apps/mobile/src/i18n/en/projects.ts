@@ -13,7 +13,7 @@ export const projects = {
   nobodyOnSite: 'Nobody on site',
   startsOn: 'Starts on {{day}}',
   emptyTitle: 'No projects yet',
-  emptyManagerTitle: 'No projects yet – create your first',
+  emptyManagerTitle: 'No projects yet – create\u00a0your\u00a0first',
   emptyManagerHint: 'Just enter a name and mark the site on the map.',
   emptyWorkerHint: 'Ask your manager to add you to a project.',
   createFirst: 'Create your first project',

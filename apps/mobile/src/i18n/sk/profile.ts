@@ -48,7 +48,7 @@ export const profile = {
   },
   deletion: {
     title: 'Vymazať účet',
-    intro: 'Účet {{email}} sa už nebude dať obnoviť.',
+    intro: 'Tento účet sa už nebude dať obnoviť.',
     retainedTitle: 'Čo zostane',
     retained: 'Vaše meno v záznamoch zamestnávateľa: v dochádzke, denníku, úlohách, správach a pri fotkách.',
     erasedTitle: 'Čo natrvalo vymažeme',
@@ -62,7 +62,7 @@ export const profile = {
     done: 'Účet je vymazaný',
   },
   licences: {
-    title: 'Zdroje údajov a licencie',
+    title: 'Zdroje a licencie',
     map: {
       title: 'Mapa',
       credit: 'OpenFreeMap, ©\u00a0OpenMapTiles, údaje ©\u00a0prispievatelia OpenStreetMap, ODbL',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../Icon';
 import { Touchable } from '../input/Touchable';
 import { Row } from '../layout/Box';
+import { Separator } from '../layout/Separator';
 import { Text } from '../Text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE } from '../theme/metrics';
 import type { Status } from './StatusBadge';
@@ -24,6 +25,7 @@ export function Banner({ tone, icon, text, hasChevron = tone === 'danger', onPre
         </Text>
         {hasChevron && <Icon icon={ChevronRight} size={20} color={tone} />}
       </Row>
+      <Separator />
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, useWindowDimensions, View } from 'react-native';
+import { type DimensionValue, useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Column, Row } from '../layout/Box';
 import { Separator } from '../layout/Separator';
+import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
 
@@ -39,7 +40,7 @@ function PulsingView({ initialOpacity, children }: { initialOpacity: number; chi
 }
 
 /** Mounts its pulsing blocks only after 200 ms, so that a fast load neither flashes nor pays for them. */
-export function Skeleton({ children }: { children: ReactNode }): ReactElement {
+export function Skeleton({ fill, children }: { fill?: ColorName; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const isSlowLoad = use(SlowLoadContext);
   const [isVisible, setIsVisible] = useState(isSlowLoad);
@@ -50,9 +51,9 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   }, []);
 
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <Column fill={fill} accessible role="progressbar" aria-label={t('common.loading')}>
       {isVisible && <PulsingView initialOpacity={isSlowLoad ? 1 : 0}>{children}</PulsingView>}
-    </View>
+    </Column>
   );
 }
 
@@ -66,9 +67,9 @@ export function ListSkeleton({ leadingSize = 44, hasStatusLine = false }: ListSk
   const { fontScale } = useWindowDimensions();
   const hasLeading = !useIsLargeText() && leadingSize > 0;
   return (
-    <Skeleton>
+    <Skeleton fill="surface">
       {TITLE_WIDTHS.map((titleWidth, index) => (
-        <Column key={titleWidth} fill="surface">
+        <Column key={titleWidth}>
           {index > 0 && <Separator inset={SPACING.gutter + (hasLeading ? leadingSize + SPACING.md : 0)} />}
           <Row gap="md" padding="gutter">
             {hasLeading && <SkeletonBlock width={leadingSize} height={leadingSize} />}

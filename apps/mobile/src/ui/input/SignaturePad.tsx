@@ -53,7 +53,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
 
   return (
     <Column>
-      <Row gap="sm" justify="space-between" paddingY="sm" style={styles.header}>
+      <Row gap="sm" justify="space-between" style={styles.header}>
         <Text variant="label" numberOfLines={1}>
           {label}
         </Text>
@@ -101,7 +101,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 44 },
+  header: { minHeight: 40, paddingVertical: SPACING.sm },
   clearButton: { alignSelf: 'stretch' },
   hidden: { opacity: 0, pointerEvents: 'none' },
   pad: { width: '100%', aspectRatio: widthPx / heightPx, borderWidth: 1, paddingBottom: SPACING.md },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, type ViewStyle } from 'react-native';
+import { RefreshControl, ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/metrics';
 
 export interface RefreshProps {
@@ -15,19 +15,20 @@ export const SCROLL_CONTENT_STYLE: ViewStyle = {
   paddingBottom: SPACING.gutter,
 };
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   children: ReactNode;
   refresh?: RefreshProps;
-  contentStyle?: ViewStyle;
 }
 
 /** The scrolling body of a screen, inside the gutters. */
-export function ScrollContent({ children, refresh, contentStyle }: ScrollContentProps): ReactElement {
+export function ScrollContent({ children, refresh, onScroll }: ScrollContentProps): ReactElement {
   return (
     <ScrollView
-      contentContainerStyle={[SCROLL_CONTENT_STYLE, contentStyle]}
+      contentContainerStyle={SCROLL_CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refresh && <RefreshControl {...refresh} />}
+      scrollEventThrottle={16}
+      onScroll={onScroll}
     >
       {children}
     </ScrollView>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { CountBadge } from '../feedback/CountBadge';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { Row } from './Box';
 
 interface SectionHeaderProps {
@@ -13,6 +14,7 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, count, children }: SectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row
       justify="space-between"
@@ -28,7 +30,7 @@ export function SectionHeader({ title, detail, count, children }: SectionHeaderP
         </Text>
       )}
       {count !== undefined && <CountBadge count={count} />}
-      {children}
+      {children && <Row paddingY={isLargeText ? 'sm' : undefined}>{children}</Row>}
     </Row>
   );
 }

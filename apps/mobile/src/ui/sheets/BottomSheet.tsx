@@ -19,6 +19,8 @@ interface BottomSheetProps {
   /** With a title, the sheet has a header and a close button. */
   title?: string;
   subtitle?: string;
+  /** Follows `subtitle` on one line, and is never truncated. */
+  subtitleDetail?: string;
   /** A single line below `subtitle`. */
   caption?: string;
   /** For a sheet with several pages. Another page starts at its top. */
@@ -87,7 +89,13 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
                 <Column gap="md" paddingX="gutter" paddingY="sm">
                   <Column fill="separator" radius="round" style={styles.grabber} />
                   {title !== undefined && !prompt && (
-                    <SheetHeader title={title} subtitle={subtitle} caption={caption} onClose={dismissSheet} />
+                    <SheetHeader
+                      title={title}
+                      subtitle={subtitle}
+                      subtitleDetail={props.subtitleDetail}
+                      caption={caption}
+                      onClose={dismissSheet}
+                    />
                   )}
                 </Column>
               </GestureDetector>

@@ -3,20 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../input/IconButton';
 import { Column, Row } from '../layout/Box';
+import { NameWithDetail } from '../layout/NameWithDetail';
 import { Text } from '../Text';
 import { MAX_BAR_FONT_SCALE } from '../theme/metrics';
-import { useIsLargeText } from '../theme/theme-context';
+import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
 
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
+  subtitleDetail?: string;
   caption?: string;
   onClose: () => void;
 }
 
 const DETAIL_TEXT = { variant: 'detail', color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
-export function SheetHeader({ title, subtitle, caption, onClose }: SheetHeaderProps): ReactElement {
+export function SheetHeader({ title, subtitle, subtitleDetail, caption, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
@@ -25,7 +27,12 @@ export function SheetHeader({ title, subtitle, caption, onClose }: SheetHeaderPr
         <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {title}
         </Text>
-        {subtitle !== undefined && (
+        {subtitleDetail !== undefined && (
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <NameWithDetail variant="detail" name={subtitle} detail={subtitleDetail} />
+          </MaxFontScaleContext>
+        )}
+        {subtitle !== undefined && subtitleDetail === undefined && (
           <Text {...DETAIL_TEXT} numberOfLines={isLargeText ? 3 : 2}>
             {subtitle}
           </Text>

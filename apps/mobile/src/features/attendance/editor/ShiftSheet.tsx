@@ -1,18 +1,16 @@
-import { formatDay, formatShiftTimes, type Shift } from '@logbook/domain';
+import { formatShiftTimes, type Shift } from '@logbook/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { useLanguage } from '../../../i18n/use-language';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { TextButton } from '../../../ui/input/TextButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
-import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
-import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { CorrectionHistory } from '../CorrectionHistory';
 import type { SheetPage } from './sheet-page';
@@ -30,9 +28,8 @@ interface ShiftSheetProps {
 /** Where a manager corrects, confirms or discards `shift`, or chooses between it and its duplicate. */
 export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
   const language = useLanguage();
-  const dayText = formatDay(shift.day, useIsLargeText() ? 'dayMonth' : 'weekdayDayMonth', language);
+  const dayText = useHeaderDayText(shift.day);
   const getMemberName = useMemberNameLookup();
   const showSuccess = useSuccessFeedback();
   const [chosenPageName, setChosenPageName] = useState<'correction' | 'discard'>();
@@ -70,7 +67,8 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     <BottomSheet
       title={page.title}
       pageName={chosenPageName}
-      subtitle={joinDetails([shortenName(getMemberName(shift.uid)), dayText])}
+      subtitle={getMemberName(shift.uid)}
+      subtitleDetail={dayText}
       caption={shift.projectName}
       actions={page.actions}
       hasUnsavedInput={hasUnsavedInput}

@@ -34,9 +34,9 @@ export function GridSkeleton(): ReactElement {
         </Row>
       </Skeleton>
       <GridHeader />
-      <Skeleton>
+      <Skeleton fill="surface">
         {NAME_WIDTHS.map((nameWidth) => (
-          <Column key={nameWidth} fill="surface">
+          <Column key={nameWidth}>
             <GridColumns
               member={<CellSkeleton widths={[nameWidth, 72]} />}
               times={<CellSkeleton widths={[40]} />}

@@ -53,7 +53,7 @@ function WorkedCell({ shift }: { shift: Shift }): ReactElement {
   const isStacked = useIsStacked();
   if (shift.status === 'open')
     return (
-      <Text variant="detail" color="textSecondary" style={styles.onLabelBaseline}>
+      <Text variant="detail" color="textSecondary" style={styles.onFirstBaseline}>
         {t('attendance.running')}
       </Text>
     );
@@ -112,7 +112,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
             <Text variant="label" color={shift.status === 'discarded' ? 'textSecondary' : 'text'} numberOfLines={2}>
               {shift.memberName}
             </Text>
-            <Row style={styles.onLabelBaseline}>
+            <Row style={styles.onSecondBaseline}>
               <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
             </Row>
             {shift.isPending && <PendingLabel />}
@@ -124,7 +124,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
               {hasRangeDash ? `${formatTime(shift.inAt)} –` : formatTime(shift.inAt)}
             </Text>
             {isCheckOutMissing ? (
-              <Text variant="control" color="danger" style={styles.onLabelBaseline}>
+              <Text variant="control" color="danger" style={styles.onSecondBaseline}>
                 {t('attendance.missing')}
               </Text>
             ) : (
@@ -136,7 +136,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
         }
         breakTime={
           breakText && (
-            <Text variant="detail" color="textSecondary" style={styles.onLabelBaseline}>
+            <Text variant="detail" color="textSecondary" style={styles.onFirstBaseline}>
               {breakText}
             </Text>
           )
@@ -148,6 +148,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Lowers smaller text to the baseline of the `label` text in the next column.
-  onLabelBaseline: { marginTop: 2 },
+  // These lower smaller text to the baseline of the `label` text in the next column.
+  onFirstBaseline: { marginTop: 1 },
+  onSecondBaseline: { marginTop: 2 },
 });

@@ -102,7 +102,7 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             onChangeText={handleTextChange}
             trailing={
               !isExpanded && (
-                <Column style={{ alignSelf: 'flex-end' }}>
+                <Column style={{ alignSelf: 'flex-end', marginBottom: 2 }}>
                   <IconButton {...galleryProps} color="textSecondary" />
                 </Column>
               )

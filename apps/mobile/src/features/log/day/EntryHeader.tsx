@@ -21,7 +21,7 @@ export function EntryHeader({ entry, children }: EntryHeaderProps): ReactElement
   const day = formatDay(getLocalDay(entry.createdAt), 'numeric', useLanguage());
 
   return (
-    <Row justify="space-between" isWrapping style={{ minHeight: 28, columnGap: SPACING.sm }}>
+    <Row justify="space-between" isWrapping style={{ minHeight: 28, columnGap: SPACING.sm, rowGap: SPACING.xs }}>
       <Row align="baseline" isWrapping style={{ flexShrink: 1, columnGap: SPACING.sm }}>
         {isBackdated(entry) ? (
           <Text variant="control" weight="bold">
@@ -30,7 +30,7 @@ export function EntryHeader({ entry, children }: EntryHeaderProps): ReactElement
         ) : (
           <Text variant="headline">{time}</Text>
         )}
-        <Text variant="detail" color="textSecondary">
+        <Text variant="detail" color="textSecondary" numberOfLines={2}>
           {entry.visitor?.name ?? author?.displayName}
         </Text>
       </Row>
