@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { joinWithDots } from './join-with-dots';
 import { useIsLargeText } from './theme/theme-context';
 
@@ -9,10 +10,9 @@ const SUBTITLE_LINE_LENGTH = 35;
 /** Returns a function that joins the present details with dots, or with commas at a large font size. */
 export function useDetailJoin(maxLineLength = SUBTITLE_LINE_LENGTH): (details: Detail[]) => string {
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   return (details) => {
     const presentDetails = details.filter((detail): detail is string => Boolean(detail));
-    if (!isLargeText) return joinWithDots(presentDetails, maxLineLength);
-    // A shortened name ends its line instead of taking a comma.
-    return presentDetails.join(', ').replace('…, ', '…\n');
+    return isLargeText ? presentDetails.join(', ') : joinWithDots(presentDetails, maxLineLength / fontScale);
   };
 }

@@ -14,3 +14,7 @@ test('breaks a long text after its longest leading detail', () => {
 test('adds no line break to a single long detail', () => {
   expect(joinWithDots(['Pomocný robotník'], 10)).toBe('Pomocný robotník');
 });
+
+test('joins with commas when the first line would wrap', () => {
+  expect(joinWithDots(['Pomocný robotník', 'bez účtu'], 10)).toBe('Pomocný robotník, bez účtu');
+});

@@ -31,7 +31,7 @@ describe('day grid', () => {
     await openTab('Attendance');
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Absence' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add absence' })).toBeNull();
   });
 
   test.each([

@@ -74,6 +74,11 @@ export function formatDuration(durationMin: number): string {
   return durationMin % 60 === 0 ? hours : `${hours} ${minutes}`;
 }
 
+/** Like `formatDuration`, for running text, in which the hours alone at a line's end would read as the total. */
+export function formatUnbrokenDuration(durationMin: number): string {
+  return formatDuration(durationMin).replace(' ', '\u00a0');
+}
+
 /** Like `formatDuration`, with a dash for zero. */
 export function formatOptionalDuration(durationMin: number): string {
   return durationMin > 0 ? formatDuration(durationMin) : '–';

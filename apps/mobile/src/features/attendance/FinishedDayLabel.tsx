@@ -1,4 +1,4 @@
-import { formatDuration, formatTime } from '@logbook/domain';
+import { formatTime, formatUnbrokenDuration } from '@logbook/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ export function FinishedDayLabel(): ReactElement | null {
 
   const text = t('attendance.finishedDay', {
     time: formatTime(finishedDay.outAt),
-    duration: formatDuration(finishedDay.workedMin).replace(' ', '\u00a0'),
+    duration: formatUnbrokenDuration(finishedDay.workedMin),
   });
   return (
     <ColorSchemeContext value="dark">

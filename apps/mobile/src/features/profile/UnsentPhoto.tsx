@@ -19,22 +19,30 @@ export function UnsentPhoto({
 }: {
   photoId: string;
   projectName: string | undefined;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { shareSheet } = usePlatform();
   const upload = useUpload(photoId);
   const shareFile = useAction((file: Upload) => shareSheet.shareFile(file));
-  if (!upload) return null;
+  const projectText = (
+    <Text variant="detail" color="textSecondary" isFlexible numberOfLines={3}>
+      {projectName}
+    </Text>
+  );
+  if (!upload) return <Row>{projectText}</Row>;
 
-  const shareProps = { icon: ShareIcon, label: t('photos.share'), onPress: () => shareFile.mutate(upload) };
+  const shareProps = {
+    icon: ShareIcon,
+    label: t('photos.share'),
+    isBusy: shareFile.isPending,
+    onPress: () => shareFile.mutate(upload),
+  };
   return (
     <Column gap="sm">
       <Row gap="md">
         <ImageTile size={72} source={{ filePath: upload.filePath }} contentFit="cover" />
-        <Text variant="detail" color="textSecondary" isFlexible numberOfLines={3}>
-          {projectName}
-        </Text>
+        {projectText}
         {!isLargeText && <TileButton {...shareProps} />}
       </Row>
       {isLargeText && <Button {...shareProps} variant="neutral" size="small" />}

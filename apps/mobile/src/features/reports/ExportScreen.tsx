@@ -97,7 +97,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
     </>
   );
-  // No report can be created offline, so the warnings then scroll with the form and leave it more height.
+  // Offline, the banner takes height too, so the warnings head the form and scroll with it.
   const actions = (
     <ExportActions
       notices={
@@ -111,6 +111,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
 
   return (
     <FormBody actions={actions}>
+      {isOffline && warnings}
       <ReportProjectRow projects={projects} value={project} isProjectRequired={isLog} onChange={setProjectId} />
       <SectionHeader title={t('reports.type')} />
       {typeControl}
@@ -122,7 +123,6 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       <FormatField type={type} value={format} onChange={setChosenFormat} />
       {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
       {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
-      {isOffline && warnings}
     </FormBody>
   );
 }

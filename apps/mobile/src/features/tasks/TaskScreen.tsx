@@ -17,7 +17,7 @@ import { Notice } from '../../ui/feedback/Notice';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column, Row } from '../../ui/layout/Box';
-import { MAX_TITLE_LENGTH } from '../../ui/layout/DetailHeader';
+import { MAX_TITLE_VARIANT_LENGTH } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { Text } from '../../ui/Text';
@@ -61,7 +61,7 @@ function TaskDetail({ task, project }: { task: Local<Task>; project: Project }):
             )}
             {task.isPending && <StatusBadge tone="info" icon={Clock} text={t('sync.pending')} />}
           </Row>
-          <Text variant={task.title.length > MAX_TITLE_LENGTH ? 'headline' : 'title'} role="heading" selectable>
+          <Text variant={task.title.length > MAX_TITLE_VARIANT_LENGTH ? 'headline' : 'title'} role="heading" selectable>
             {task.title}
           </Text>
           {task.description !== null && <Text selectable>{task.description}</Text>}

@@ -44,6 +44,7 @@ export const projects = {
   addressMatchHint: 'If the street is not listed, choose the town and move the map.',
   noAddressMatch: 'We could not find that address. Try the nearest town and move the map.',
   district: '{{district}} district',
+  coordinates: 'GPS: {{coordinates}}',
   moveMap: 'Move the map',
   mapUnavailableWithPin: 'The map did not load. The site location is still set.',
   mapUnavailable: 'The map did not load. Use your location.',

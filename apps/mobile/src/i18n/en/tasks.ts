@@ -26,6 +26,7 @@ export const tasks = {
   createHint: 'Write what needs doing, and choose who does it.',
   unassigned: 'Unassigned',
   wasDue: 'Was due {{day}}',
+  doneAtDetail: 'done at {{time}}',
   dueBy: 'by {{day}}',
   doneAt: 'Done at {{time}}',
   createdOn: 'Created {{day}} at {{time}}',

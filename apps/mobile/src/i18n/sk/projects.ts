@@ -44,6 +44,7 @@ export const projects = {
   addressMatchHint: 'Ak tu ulica nie je, vyberte obec a posuňte mapu.',
   noAddressMatch: 'Takú adresu sme nenašli. Skúste najbližšiu obec a posuňte mapu.',
   district: 'okres {{district}}',
+  coordinates: 'GPS: {{coordinates}}',
   moveMap: 'Posuňte mapu',
   mapUnavailableWithPin: 'Mapa sa nenačítala. Miesto stavby zostáva nastavené.',
   mapUnavailable: 'Mapa sa nenačítala. Použite svoju polohu.',

@@ -30,6 +30,7 @@ export const tasks = {
   createHint: 'Napíšte, čo treba urobiť, a vyberte, kto to urobí.',
   unassigned: 'Nepridelená',
   wasDue: 'Termín bol {{day}}',
+  doneAtDetail: 'hotová o {{time}}',
   dueBy: 'do\u00a0{{day}}',
   doneAt: 'Hotová o {{time}}',
   createdOn: 'Zadaná {{day}} o {{time}}',

@@ -19,7 +19,7 @@ const VARIANTS = {
   panelInverse: { fill: 'onPanel', color: 'onAccent' },
 } satisfies Record<string, { fill: ColorName; color: ColorName }>;
 
-const DISABLED_COLORS = { fill: 'surfaceMuted', color: 'border' } as const;
+const DISABLED_COLORS = { fill: 'surfaceMuted', color: 'textSecondary' } as const;
 const DISABLED_PANEL_COLORS = { fill: 'panelMuted', color: 'onPanelSecondary' } as const;
 
 const SIZES = {

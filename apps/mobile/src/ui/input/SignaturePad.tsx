@@ -57,7 +57,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
         <Text variant="label" numberOfLines={1}>
           {label}
         </Text>
-        {/* The hidden button keeps its width, so that the first stroke does not wrap `label` and move the pad. */}
+        {/* The hidden button keeps its width, so that the first stroke does not truncate `label`. */}
         <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
           <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
             <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />

@@ -5,19 +5,20 @@ import { Text } from '../Text';
 import { RADIUS } from '../theme/metrics';
 import { Touchable } from './Touchable';
 
-/** A compact button with its label under the icon, beside a screen's main action. */
-export function TileButton({
-  icon,
-  label,
-  onPress,
-}: {
+interface TileButtonProps {
   icon: IconComponent;
   label: string;
+  /** Ignores presses. */
+  isBusy?: boolean;
   onPress: () => void;
-}): ReactElement {
+}
+
+/** A compact button with its label under the icon, beside a screen's main action. */
+export function TileButton({ icon, label, isBusy = false, onPress }: TileButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
+      disabled={isBusy}
       fill="surfaceMuted"
       style={{ alignSelf: 'stretch', justifyContent: 'center', borderRadius: RADIUS.button }}
       onPress={() => onPress()}

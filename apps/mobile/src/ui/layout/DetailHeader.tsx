@@ -16,11 +16,11 @@ interface DetailHeaderProps {
 /** The number of characters that fill two lines of `largeTitle` beside `leading`. */
 const MAX_LARGE_TITLE_LENGTH = 28;
 /** The number of characters that fill three lines of `title` beside `leading`. */
-export const MAX_TITLE_LENGTH = 54;
+export const MAX_TITLE_VARIANT_LENGTH = 54;
 
 function getTitleVariant(title: string): 'largeTitle' | 'title' | 'headline' {
   if (title.length <= MAX_LARGE_TITLE_LENGTH) return 'largeTitle';
-  return title.length <= MAX_TITLE_LENGTH ? 'title' : 'headline';
+  return title.length <= MAX_TITLE_VARIANT_LENGTH ? 'title' : 'headline';
 }
 
 /** Names the entity that a screen shows. A long name gets smaller type and is never truncated. */

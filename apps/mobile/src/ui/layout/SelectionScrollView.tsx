@@ -7,6 +7,13 @@ interface SelectionScrollViewProps extends ScrollViewProps {
   itemCount: number;
 }
 
+/** Assumes that the items on each side of the middle one fit in one window. */
+function getScrollFraction(selectedIndex: number, itemCount: number): number {
+  const middleIndex = (itemCount - 1) / 2;
+  if (selectedIndex === middleIndex) return 0.5;
+  return selectedIndex < middleIndex ? 0 : 1;
+}
+
 /** A horizontal list as wide as the window, which scrolls its selected item into view. */
 export function SelectionScrollView({
   selectedIndex,
@@ -16,9 +23,7 @@ export function SelectionScrollView({
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const { width: windowWidth } = useWindowDimensions();
   const [contentWidth, setContentWidth] = useState(0);
-  // The list is less than two windows wide, so its start, middle or end shows any item whole.
-  const side = Math.sign(selectedIndex - (itemCount - 1) / 2);
-  const offset = (Math.max(0, contentWidth - windowWidth) * (side + 1)) / 2;
+  const offset = Math.max(0, contentWidth - windowWidth) * getScrollFraction(selectedIndex, itemCount);
 
   useEffect(() => scrollViewRef.current?.scrollTo({ x: offset }), [offset, contentWidth]);
 

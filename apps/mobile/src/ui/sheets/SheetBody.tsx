@@ -53,7 +53,10 @@ export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProp
 
   return (
     <>
-      {(hasTopLine || isScrolled) && <Separator />}
+      {/* The line keeps its height while hidden, because a layout change scrolls back to the focused field. */}
+      <View style={{ opacity: hasTopLine || isScrolled ? 1 : 0 }}>
+        <Separator />
+      </View>
       <ScrollView
         ref={scrollViewRef}
         testID="sheet-body"

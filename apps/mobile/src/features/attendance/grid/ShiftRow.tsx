@@ -53,7 +53,7 @@ function WorkedCell({ shift }: { shift: Shift }): ReactElement {
   const isStacked = useIsStacked();
   if (shift.status === 'open')
     return (
-      <Text variant="detail" color="textSecondary" style={styles.onFirstBaseline}>
+      <Text variant="detail" color="textSecondary" style={styles.firstLineOffset}>
         {t('attendance.running')}
       </Text>
     );
@@ -89,8 +89,8 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
   const columnBreak = isShiftCounted(shift) && formatOptionalDuration(shift.breakMin);
   const breakText = isStacked ? labelledBreak : columnBreak;
   // A stacked row reads `7:12 – at work` on one line.
-  const isRunningInRange = isStacked && shift.status === 'open';
-  const hasRangeDash = isRunningInRange || (isStacked && shift.outAt !== null);
+  const isRunningLabelInline = isStacked && shift.status === 'open';
+  const hasRangeDash = isRunningLabelInline || (isStacked && shift.outAt !== null);
   const labelParts = [
     shift.memberName,
     status.text,
@@ -112,7 +112,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
             <Text variant="label" color={shift.status === 'discarded' ? 'textSecondary' : 'text'} numberOfLines={2}>
               {shift.memberName}
             </Text>
-            <Row style={styles.onSecondBaseline}>
+            <Row style={styles.secondLineOffset}>
               <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
             </Row>
             {shift.isPending && <PendingLabel />}
@@ -124,24 +124,24 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
               {hasRangeDash ? `${formatTime(shift.inAt)} –` : formatTime(shift.inAt)}
             </Text>
             {isCheckOutMissing ? (
-              <Text variant="control" color="danger" style={styles.onSecondBaseline}>
+              <Text variant="control" color="danger" style={styles.secondLineOffset}>
                 {t('attendance.missing')}
               </Text>
             ) : (
               <Text variant="label" weight="medium" color="textSecondary" isTabular>
-                {formatCheckOutTime(shift) ?? (isRunningInRange ? t('attendance.running') : '–')}
+                {formatCheckOutTime(shift) ?? (isRunningLabelInline ? t('attendance.running') : '–')}
               </Text>
             )}
           </>
         }
         breakTime={
           breakText && (
-            <Text variant="detail" color="textSecondary" style={styles.onFirstBaseline}>
+            <Text variant="detail" color="textSecondary" style={styles.firstLineOffset}>
               {breakText}
             </Text>
           )
         }
-        worked={isUnresolved ? <ResolveMark /> : !isRunningInRange && <WorkedCell shift={shift} />}
+        worked={isUnresolved ? <ResolveMark /> : !isRunningLabelInline && <WorkedCell shift={shift} />}
       />
     </Touchable>
   );
@@ -149,6 +149,6 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   // These lower smaller text to the baseline of the `label` text in the next column.
-  onFirstBaseline: { marginTop: 1 },
-  onSecondBaseline: { marginTop: 2 },
+  firstLineOffset: { marginTop: 1 },
+  secondLineOffset: { marginTop: 2 },
 });

@@ -3,8 +3,8 @@ import {
   countCrewByTrade,
   type CrewMember,
   type DayContent,
-  formatDuration,
   formatTemperature,
+  formatUnbrokenDuration,
   formatWorkingHours,
   listActualReadings,
   sumCrewMinutes,
@@ -82,7 +82,7 @@ function formatCrewDetail(crew: CrewMember[], t: TFunction): string {
     ({ trade, memberCount }) => `${trade?.toLowerCase() ?? t('log.otherTrades')}\u00a0${memberCount}`,
   );
   const workedMin = sumCrewMinutes(crew);
-  if (workedMin > 0) parts.push(t('log.totalHours', { duration: formatDuration(workedMin).replace(' ', '\u00a0') }));
+  if (workedMin > 0) parts.push(t('log.totalHours', { duration: formatUnbrokenDuration(workedMin) }));
   return capitalizeText(parts.join(', '));
 }
 

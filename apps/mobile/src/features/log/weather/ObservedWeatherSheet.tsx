@@ -23,6 +23,8 @@ interface ObservedWeatherSheetProps {
 const SKY_CODES = [0, 2, 3, 45, 63, 73, 95];
 const DEFAULT_TEMP_C = 10;
 const MAX_ABSOLUTE_TEMP_C = 45;
+/** Keeps `−45 °C` on one line between the two buttons. */
+const MAX_TEMPERATURE_FONT_SCALE = 1.1;
 
 /** Records what the author sees. Only saving makes the weather `observed`; closing the sheet changes nothing. */
 export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeatherSheetProps): ReactElement {
@@ -51,7 +53,7 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
           isDisabled={tempC <= -MAX_ABSOLUTE_TEMP_C}
           onPress={() => setTempC(tempC - 1)}
         />
-        <Text variant="timer" aria-live="polite" isTabular maxFontSizeMultiplier={1.1}>
+        <Text variant="timer" aria-live="polite" isTabular maxFontSizeMultiplier={MAX_TEMPERATURE_FONT_SCALE}>
           {formatTemperature(tempC, language)}
         </Text>
         <IconButton

@@ -43,7 +43,12 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
             icon={CloudOff}
             text={t(pin ? 'projects.mapUnavailableWithPin' : 'projects.mapUnavailable')}
           />
-          {pin && <StatusLabel icon={MapPin} text={`GPS: ${formatSiteAddress({ ...pin, address: '' })}`} />}
+          {pin && (
+            <StatusLabel
+              icon={MapPin}
+              text={t('projects.coordinates', { coordinates: formatSiteAddress({ ...pin, address: '' }) })}
+            />
+          )}
         </Column>
       )}
       <Column fill="surfaceMuted" style={{ height: MAP_HEIGHT }}>

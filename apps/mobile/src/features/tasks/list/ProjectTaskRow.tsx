@@ -60,8 +60,7 @@ export function ProjectTaskRow({
 
   function formatSubtitle(): string {
     const name = shownMember ? shortenName(shownMember.displayName) : t('tasks.unassigned');
-    if (task.doneAt !== null)
-      return joinDetails([name, t('tasks.doneAt', { time: formatTime(task.doneAt) }).toLowerCase()]);
+    if (task.doneAt !== null) return joinDetails([name, t('tasks.doneAtDetail', { time: formatTime(task.doneAt) })]);
     // The section header names the earlier days.
     if (task.dueDate === null || task.dueDate <= addDays(today, 1)) return name;
     return joinDetails([name, t('tasks.dueBy', { day: formatRelativeDay(task.dueDate) })]);
