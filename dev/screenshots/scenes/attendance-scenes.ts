@@ -46,7 +46,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await captureScreen(phone, 'attendance--crew-out');
     await pressButton(phone, 'Zapísať odchod');
     await waitForText(phone, 'Čaká na odoslanie');
-    await captureScreen(phone, 'attendance--offline');
+    await captureScreen(phone, 'attendance--offline', phone.getByText('Čaká na odoslanie').visible().first());
     await pressButton(phone, 'Príchod partie');
     await getControl(phone, 'Zapísať príchod (3)').waitFor();
     await phone.getByRole('status').waitFor({ state: 'hidden' });

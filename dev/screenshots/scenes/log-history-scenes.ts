@@ -38,7 +38,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Vyberte deň');
     await pressButton(phone, 'Predchádzajúci mesiac');
     await getControl(phone, /1\. decembra, .*podpísaný/, 'radio').waitFor();
-    await captureScreen(phone, 'log-calendar--month');
+    await captureScreen(phone, 'log-calendar--month', getControl(phone, 'Predchádzajúci mesiac'));
   },
 
   async 'log-entry'(demo, captureScreen) {

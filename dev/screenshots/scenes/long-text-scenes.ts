@@ -23,14 +23,14 @@ export const longTextScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zavrieť');
     await openTab(phone, 'Dochádzka');
     await waitForText(phone, 'Z toho nadčas');
-    await captureScreen(phone, 'attendance--month-long-texts');
+    await captureScreen(phone, 'attendance--month-long-texts', phone.getByText('druhá etapa').visible().first());
   },
 
   async 'long-texts-manager'(demo, captureScreen) {
     await lengthenDemoTexts(demo);
     const phone = await demo.openPhone('manager');
     await waitForText(phone, 'Milan');
-    await captureScreen(phone, 'home--manager-long-texts');
+    await captureScreen(phone, 'home--manager-long-texts', phone.getByText(/^Ondrej Žiak/).first());
     await openTab(phone, 'Dochádzka');
     await pressButton(phone, 'Odchod partie');
     await captureScreen(phone, 'attendance--crew-long-texts');

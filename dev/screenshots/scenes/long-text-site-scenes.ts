@@ -61,6 +61,7 @@ export const longTextSiteScenes: Record<string, Scene> = {
     await phone.getByText('Odovzdané').first().scrollIntoViewIfNeeded();
     await captureScreen(phone, 'tool--history-long-texts');
     await pressButton(phone, 'Odovzdať…');
+    await waitForText(phone, 'Komu odovzdať?');
     await captureScreen(phone, 'tool--handover-long-texts');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Ďalšie možnosti');

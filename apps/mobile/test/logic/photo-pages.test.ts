@@ -25,7 +25,7 @@ test('pages through photos of the same instant without a gap or a repeat', async
 test('counts a whole day in its header when only its first page is loaded', async () => {
   const database = await createDatabaseWithPhotos(100);
 
-  const [header] = listGridRows([await getPhotoPage(database, PROJECT_ID, FIRST_PAGE_CURSOR)]);
+  const [header] = listGridRows([await getPhotoPage(database, PROJECT_ID, FIRST_PAGE_CURSOR)], 3);
 
   expect(header).toMatchObject({ type: 'header', photoCount: 100 });
 });

@@ -59,7 +59,7 @@ describe("the owner's first steps", () => {
   test('disappear when all are done', async () => {
     await renderApp({ role: 'owner', records: { company, member: [buildMember()], logEntry: [buildLogEntry()] } });
 
-    expect(screen.getByText('Who is on site')).toBeOnTheScreen();
+    expect(screen.getByText('Who is at work')).toBeOnTheScreen();
     expect(screen.queryByText('First steps')).toBeNull();
   });
 });

@@ -13,7 +13,7 @@ describe('Home', () => {
     await renderApp({ records: { member: [colleague], project: [buildProject({ status: 'closed' })] } });
 
     expect(screen.getByText('No active project')).toBeOnTheScreen();
-    expect(screen.queryByText('Who is on site')).toBeNull();
+    expect(screen.queryByText('Who is at work')).toBeNull();
   });
 
   test('invites a manager without projects to create one', async () => {

@@ -188,7 +188,7 @@ describe('one slow query', () => {
 
   afterEach(() => jest.mocked(shiftQueries.listShifts).mockRestore());
 
-  test.each(['A draft needs confirming', 'Who is on site'])('delays "%s" until it has a result', async (text) => {
+  test.each(['A draft needs confirming', 'Who is at work'])('delays "%s" until it has a result', async (text) => {
     jest
       .spyOn(shiftQueries, 'listShifts')
       .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve([]), QUERY_DURATION_MS)));

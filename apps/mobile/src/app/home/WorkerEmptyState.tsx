@@ -27,14 +27,12 @@ export function WorkerEmptyState(): ReactElement | null {
         </Column>
       )}
       <Column gap="xs">
-        <Text {...(isLargeText ? { color: 'textSecondary' } : { variant: 'headline' })} role="heading" align="center">
+        <Text variant={isLargeText ? 'detail' : 'headline'} weight="bold" role="heading" align="center">
           {t('home.emptyTitle')}
         </Text>
-        {!isLargeText && (
-          <Text variant="detail" color="textSecondary" align="center">
-            {t('home.emptyHint')}
-          </Text>
-        )}
+        <Text variant="detail" color="textSecondary" align="center">
+          {t('home.emptyHint')}
+        </Text>
       </Column>
     </Column>
   );

@@ -59,7 +59,7 @@ export function OnSiteSection(): ReactElement | null {
   return (
     <>
       <SectionHeader
-        title={t('attendance.whoIsOnSite')}
+        title={t('attendance.whoIsAtWork')}
         detail={headcount > 0 ? t('members.count', { count: headcount }) : undefined}
       />
       <ListGroup>

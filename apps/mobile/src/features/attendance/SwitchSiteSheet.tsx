@@ -6,6 +6,7 @@ import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
+import { Separator } from '../../ui/layout/Separator';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
@@ -25,7 +26,7 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
   const [target, setTarget] = useState(otherProjects[0]);
   const isLargeText = useIsLargeText();
   const explanation = (
-    <Column paddingX="gutter" paddingY="xs">
+    <Column paddingX="gutter" paddingY={isLargeText ? 'md' : 'xs'}>
       <Text color="textSecondary">
         {t('attendance.switchSiteText', { project: runningShift.projectName, time: formatTime(runningShift.inAt) })}
       </Text>
@@ -56,6 +57,7 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
           />
         ))}
       </ListGroup>
+      {isLargeText && <Separator />}
       {isLargeText && explanation}
     </BottomSheet>
   );

@@ -13,6 +13,7 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
+import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { ShareIcon } from '../../ui/platform-icons';
 import { PasswordConfirmationForm } from '../auth/PasswordConfirmationForm';
 import { useCurrentMember } from '../members/current-member';
@@ -62,6 +63,7 @@ export function CloseCompanyScreen({ navigation }: ScreenProps<'CloseCompany'>):
             />
           ))}
         </ListGroup>
+        <SectionHeader title={t('company.closing.confirmation')} />
       </PasswordConfirmationForm>
     </Screen>
   );

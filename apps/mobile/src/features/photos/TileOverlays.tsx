@@ -3,18 +3,24 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Column, Row, Square } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
-import { ColorSchemeContext } from '../../ui/theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
+import { ColorSchemeContext, useIsLargeText } from '../../ui/theme/theme-context';
 import type { UploadStatus } from './use-upload-status';
 
 const MIN_LABELLED_TILE_SIZE = 100;
 
+/** The photo grid has wider tiles at a large font size. */
+function useMaxFontScale(): number {
+  return useIsLargeText() ? MAX_BAR_FONT_SCALE : 1.15;
+}
+
 export function TileBadge({ icon, text }: { icon: IconComponent; text?: string }): ReactElement {
+  const maxFontScale = useMaxFontScale();
   return (
     <Row fill="panel" radius="badge" gap="xs" style={styles.badge}>
       <Icon icon={icon} size={15} color="onPanel" />
       {text !== undefined && (
-        <Text variant="caption" color="onPanel" maxFontSizeMultiplier={1.15}>
+        <Text variant="caption" color="onPanel" maxFontSizeMultiplier={maxFontScale}>
           {text}
         </Text>
       )}
@@ -24,6 +30,7 @@ export function TileBadge({ icon, text }: { icon: IconComponent; text?: string }
 
 /** Shows `status` over a tile of `tileSize`. A small tile gets only the icon. */
 export function UploadOverlay({ status, tileSize }: { status: UploadStatus; tileSize: number }): ReactElement {
+  const maxFontScale = useMaxFontScale();
   const text = tileSize >= MIN_LABELLED_TILE_SIZE ? status.shortText : undefined;
 
   if (status.tone !== 'danger') {
@@ -52,7 +59,7 @@ export function UploadOverlay({ status, tileSize }: { status: UploadStatus; tile
           weight="semiBold"
           color="onPanel"
           align="center"
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.failureText}
         >
           {text}

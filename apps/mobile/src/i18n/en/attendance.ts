@@ -5,7 +5,7 @@ export const attendance = {
   checkedOut: 'Checked out at {{time}}',
   finishedDay: 'Left at {{time}}, worked {{duration}}',
   checkInLabel: 'Check-in',
-  noActiveProject: 'You can check in once you have an active project.',
+  noActiveProject: 'You need an active project to check in. A manager assigns it.',
   checkOutShort: 'Check out',
   checkOutLabel: 'Check-out',
   myShift: 'My shift',
@@ -29,7 +29,7 @@ export const attendance = {
   locationOffText:
     'Switch it on and try again, or check in without it. The shift is then marked “location unverified”.',
   checkInUnverified: 'Check in without location',
-  whoIsOnSite: 'Who is on site',
+  whoIsAtWork: 'Who is at work',
   nobodyOnSite: 'Nobody right now',
   nobodyOnSiteHint: 'People appear here after they check in.',
   title: 'Attendance',

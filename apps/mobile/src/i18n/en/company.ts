@@ -70,6 +70,7 @@ export const company = {
     exportText: 'The records are retained on the server, but you can no longer open them in the app.',
     exports: { log: 'Export the log', attendance: 'Export attendance' },
     exportHints: { log: 'Each project separately, up to 3\u00a0years at a time', attendance: 'Up to a year at a time' },
+    confirmation: 'Confirm the closure',
     submit: 'Close permanently',
     busy: 'Closing the company…',
     done: 'The company is closed',

@@ -70,6 +70,7 @@ export const company = {
     exportText: 'Záznamy zostanú uchované na serveri, ale v aplikácii ich už neotvoríte.',
     exports: { log: 'Exportovať denník', attendance: 'Exportovať dochádzku' },
     exportHints: { log: 'Každú zákazku zvlášť, najviac 3\u00a0roky naraz', attendance: 'Najviac rok naraz' },
+    confirmation: 'Potvrdenie uzavretia',
     submit: 'Natrvalo uzavrieť firmu',
     busy: 'Uzatvárame firmu…',
     done: 'Firma je uzavretá',

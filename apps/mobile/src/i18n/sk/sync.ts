@@ -19,7 +19,7 @@ export const sync = {
   automaticHint: 'Údaje sa odosielajú samy, keď máte signál.',
   syncNow: 'Synchronizovať teraz',
   syncing: 'Synchronizujeme…',
-  reopenHint: 'V jej ponuke zvoľte „Znova otvoriť zákazku“ a skúste to ešte raz.',
+  reopenHint: 'V jej menu zvoľte „Znova otvoriť zákazku“ a skúste to ešte raz.',
   askToReopenHint: 'Keď ju vedúci otvorí, skúste to znova.',
   discardTitle: 'Zahodiť položku?',
   discardText: 'Neodošle sa a z telefónu sa natrvalo vymaže.',

@@ -1,4 +1,5 @@
 import { formatTime } from '@logbook/domain';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toggleId } from '../../../data/toggle-id';
@@ -29,6 +30,7 @@ export function CrewList({ candidates, selectedUids, onChange }: CrewListProps):
     <>
       <SectionHeader title={t('attendance.people')}>
         <TextButton
+          icon={ListChecks}
           label={t(isEveryoneSelected ? 'attendance.crew.selectNone' : 'attendance.crew.selectAll')}
           onPress={() => onChange(isEveryoneSelected ? [] : candidates.map(({ member }) => member.uid))}
         />

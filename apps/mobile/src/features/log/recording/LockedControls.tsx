@@ -34,9 +34,7 @@ export function LockedControls({ isStopping, isCompact }: { isStopping: boolean;
   return (
     <Column gap={isCompact ? 'sm' : 'gutter'}>
       {isCompact ? (
-        <Column align="center">
-          <StatusLabel icon={Lock} text={t('dictation.shortLockedHint')} />
-        </Column>
+        <StatusLabel icon={Lock} text={t('dictation.shortLockedHint')} />
       ) : (
         <Notice icon={Lock} text={t('dictation.lockedHint')} />
       )}

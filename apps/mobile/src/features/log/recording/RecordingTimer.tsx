@@ -30,7 +30,7 @@ export const RecordingTimer = memo(function RecordingTimer({
 
   return (
     <Column gap="xs">
-      <Row justify="space-between" isWrapping>
+      <Row gap="xs" justify="space-between" isWrapping>
         <Row accessible role="timer" align="baseline" gap="sm">
           <Text variant="timer" color={isNearLimit ? 'warning' : 'text'} isTabular>
             {formatSexagesimal(MAX_DICTATION_SECONDS - remainingSeconds)}

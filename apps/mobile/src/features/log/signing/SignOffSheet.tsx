@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
-import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
@@ -90,7 +89,7 @@ export function SignOffSheet({
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>
-          {isCompactHeight && <StatusLabel icon={Lock} text={t('signing.shortLockHint')} />}
+          {isCompactHeight && <SignOffNote icon={Lock} text={t('signing.shortLockHint')} />}
           <Button
             label={t('signing.signAndLock')}
             isBusy={submitSignature.isPending}

@@ -12,15 +12,22 @@ import { Skeleton, SkeletonBlock } from '../../../ui/feedback/Skeleton';
 import { Column, Row, Square } from '../../../ui/layout/Box';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { useBottomPadding } from '../../../ui/layout/use-bottom-padding';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import type { PhotoPage } from '../photo-lists';
 import { PhotoTile } from '../PhotoTile';
-import { COLUMN_COUNT, type GridRow, listGridRows } from './grid-rows';
+import { type GridRow, listGridRows } from './grid-rows';
 
 const TILE_GAP = 3;
 const SKELETON_TILE_COUNT = 9;
 
+/** A large font size needs wider tiles for their upload status. */
+function useColumnCount(): number {
+  return useIsLargeText() ? 2 : 3;
+}
+
 function useTileSize(): number {
-  return (useWindowDimensions().width - (COLUMN_COUNT - 1) * TILE_GAP) / COLUMN_COUNT;
+  const columnCount = useColumnCount();
+  return (useWindowDimensions().width - (columnCount - 1) * TILE_GAP) / columnCount;
 }
 
 function GridDayHeader({ day, photoCount }: { day: Day; photoCount: number }): ReactElement {
@@ -58,11 +65,12 @@ export function PhotoGridSkeleton(): ReactElement {
 }
 
 export function PhotoGrid({ pages, onEndReached }: { pages: PhotoPage[]; onEndReached: () => void }): ReactElement {
+  const columnCount = useColumnCount();
   const navigation = useNavigation();
   const refresh = usePullToRefresh();
   const paddingBottom = useBottomPadding();
   const size = useTileSize();
-  const rows = useMemo(() => listGridRows(pages), [pages]);
+  const rows = useMemo(() => listGridRows(pages, columnCount), [pages, columnCount]);
 
   function renderRow({ item: row }: { item: GridRow }): ReactElement {
     if (row.type === 'header') return <GridDayHeader day={row.day} photoCount={row.photoCount} />;

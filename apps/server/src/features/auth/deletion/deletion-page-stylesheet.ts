@@ -24,7 +24,7 @@ export const DELETION_PAGE_STYLESHEET = `
   header strong { flex: auto; font-size: min(1.1875rem, 22px); }
   header a { padding: 12px 0; font-size: min(1.0625rem, 22px); color: inherit; text-underline-offset: 4px; }
   main, form { display: flex; flex-direction: column; gap: 8px; }
-  main { padding-block: 24px; }
+  main { padding-block: 24px; container-type: inline-size; }
   main > p { color: var(--text-secondary); }
   h1 { margin-bottom: 8px; font-size: min(2rem, 42px); line-height: 1.125; }
   form { margin-block: 8px; }
@@ -34,7 +34,7 @@ export const DELETION_PAGE_STYLESHEET = `
   .notice { display: flex; align-items: center; gap: 12px; padding: 12px 16px; border-radius: 12px;
     background: var(--surface); font-size: 0.9375rem; line-height: 1.33; }
   .notice strong { display: block; font-size: 1.0625rem; }
-  @media (max-width: 18em) { .notice .icon { display: none; } }
+  @container (max-width: 16rem) { .notice .icon { display: none; } }
   .info { background: var(--info-muted); color: var(--info); }
   .danger { background: var(--danger-muted); color: var(--danger); }
   .success { background: var(--success-muted); color: var(--success); }
