@@ -27,7 +27,7 @@ export function WorkerEmptyState(): ReactElement | null {
         </Column>
       )}
       <Column gap="xs">
-        <Text variant={isLargeText ? 'detail' : 'headline'} weight="bold" role="heading" align="center">
+        <Text variant={isLargeText ? 'label' : 'headline'} weight="bold" role="heading" align="center">
           {t('home.emptyTitle')}
         </Text>
         <Text variant="detail" color="textSecondary" align="center">

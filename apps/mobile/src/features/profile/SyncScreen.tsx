@@ -97,7 +97,7 @@ export function SyncScreen(): ReactElement {
         {(items) =>
           items.length === 0 ? (
             <ScrollContent>
-              <Column gap="sm" justify="center" style={{ flexGrow: 1 }}>
+              <Column justify="center" style={{ flexGrow: 1 }}>
                 <SyncOverview hasIcon={!isLargeText} />
                 {isLargeText && <LastSyncText />}
               </Column>

@@ -57,7 +57,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   const [sheetName, setSheetName] = useState<ToolSheetName | null>(null);
 
   function renderTool(tool: Local<Tool> | null): ReactElement {
-    if (!tool) return <MissingItemView title={t('tools.missingTitle')} hint={t('tools.missingHint')} />;
+    if (!tool) return <MissingItemView title={t('tools.missingTitle')} hint={t('tools.missingHint')} mayBeUnsent />;
 
     const rentalNotice = <RentalNotice tool={tool} onOpenSheet={setSheetName} />;
     const isRentalUrgent = findRentalLabel(tool)?.tone !== undefined;

@@ -19,7 +19,7 @@ export const reports = {
   unsignedDays_one: '{{count}} unsigned day',
   unsignedDays_other: '{{count}} unsigned days',
   needsConnection: 'You need a signal to create a report',
-  unsentWarning: 'Part of the log is still waiting to be sent, and will be missing from the report.',
+  unsentWarning: 'Part of the log is still waiting to be sent. The report leaves it out until then.',
   rejectedWarning: 'Part of the log could not be sent and will be missing from the report. Tap to see it.',
   type: 'Report type',
   format: 'Format',

@@ -49,7 +49,7 @@ export const tools = {
   },
   conflictHint: 'Try again when the tool is back, or discard this item.',
   missingTitle: 'This tool is no longer listed',
-  missingHint: 'If you need it, it has to be added again.',
+  missingHint: 'If it could not be saved, your unsent items show the reason.',
   holder: 'Held by',
   heldBy: 'Held by {{name}}',
   since: 'since {{day}}',

@@ -114,8 +114,8 @@ export function SignOffSheet({
           }
           {...padProps}
         />
+        {isLargeText && statRow}
       </MaxFontScaleContext>
-      {isLargeText && statRow}
       {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}
     </BottomSheet>
   );
