@@ -5,7 +5,7 @@ export async function openCompanySettings(phone: Phone): Promise<void> {
   await openTab(phone, 'Profil');
   await pressButton(phone, 'nastavenia firmy');
   await waitForText(phone, 'Pozývací kód');
-  await phone.getByText('Sťahujeme staršie záznamy').last().waitFor({ state: 'hidden' });
+  await phone.getByText('Sťahujeme údaje').last().waitFor({ state: 'hidden' });
 }
 
 export async function openMember(phone: Phone, name: string): Promise<void> {

@@ -87,3 +87,7 @@ export async function submitProjectForm(phone: Phone, name: string): Promise<voi
   await pressButton(phone, 'Uložiť zákazku');
   await phone.getByRole('heading', { name }).waitFor();
 }
+
+export async function waitUntilToastCloses(phone: Phone): Promise<void> {
+  await phone.getByRole('status').waitFor({ state: 'hidden' });
+}

@@ -25,7 +25,7 @@ async function waitUntilSynced(phone: Phone): Promise<void> {
   await phone.getByRole('tablist').waitFor();
   // The tab bar precedes the content of Home, whose heading appears together with the download banner.
   await phone.getByRole('heading').first().waitFor();
-  await phone.getByText(/Sťahujeme staršie záznamy|Downloading earlier records/).waitFor({ state: 'hidden' });
+  await phone.getByText(/Sťahujeme údaje|Downloading data/).waitFor({ state: 'hidden' });
 }
 
 /** Runs on a copy of `template`. */

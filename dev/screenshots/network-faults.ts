@@ -6,6 +6,8 @@ import type { Demo } from '../browser/start-demo';
 
 const PREFETCH_IDLE_MS = 1500;
 
+export const UPLOAD_URL_PATTERN = /\/photos\/[^/]+\/[^/]+\/[^/]+\.jpg$/;
+
 /** Answers the requests that match `urlPattern` with the error `code`, until `phone.unrouteAll()`. */
 export async function rejectRequests(phone: Phone, urlPattern: string | RegExp, code: ErrorCode): Promise<void> {
   await phone.route(urlPattern, (route) =>

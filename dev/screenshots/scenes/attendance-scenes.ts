@@ -1,5 +1,12 @@
 import { pickTime } from '../../browser/attendance-steps';
-import { fillField, getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import {
+  fillField,
+  getControl,
+  openTab,
+  pressButton,
+  waitForText,
+  waitUntilToastCloses,
+} from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
 export const attendanceScenes: Record<string, Scene> = {
@@ -21,6 +28,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await getControl(phone, 'Zabudnutý odchod', 'radio').click();
     await pressButton(phone, 'Uložiť opravu');
     await getControl(phone, 'Ondrej Žiak, Opravené').evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'attendance--corrected');
     await pressButton(phone, 'Ondrej Žiak, Opravené');
     await captureScreen(phone, 'attendance--correction-history', getControl(phone, 'Celý mesiac'));
@@ -46,17 +54,18 @@ export const attendanceScenes: Record<string, Scene> = {
     await captureScreen(phone, 'attendance--crew-out');
     await pressButton(phone, 'Zapísať odchod');
     await waitForText(phone, 'Čaká na odoslanie');
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'attendance--offline', phone.getByText('Čaká na odoslanie').visible().first());
     await pressButton(phone, 'Príchod partie');
     await getControl(phone, 'Zapísať príchod (3)').waitFor();
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'attendance--crew-in');
     await pressButton(phone, 'Pridať pracovníka');
     await fillField(phone, 'Meno a priezvisko', 'Štefan Lakatoš');
     await captureScreen(phone, 'attendance--new-member');
     await pressButton(phone, 'Pridať pracovníka');
     await getControl(phone, 'Zapísať príchod (4)').waitFor();
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'attendance--member-added', getControl(phone, 'Štefan Lakatoš', 'checkbox'));
   },
 

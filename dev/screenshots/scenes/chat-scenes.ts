@@ -1,5 +1,12 @@
 import { openChat, sendChatMessage } from '../../browser/chat-steps';
-import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
+import {
+  fillField,
+  getControl,
+  openProject,
+  pressButton,
+  waitForText,
+  waitUntilToastCloses,
+} from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
 const LONG_PRESS_DURATION_MS = 1000;
@@ -19,7 +26,7 @@ export const chatScenes: Record<string, Scene> = {
     await waitForText(phone, 'Správa je skopírovaná');
     await captureScreen(phone, 'chat--copied');
     await fillField(phone, 'Napíšte správu', 'Treba objednať maltu. '.repeat(100));
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'chat--too-long');
 
     await sendChatMessage(phone, 'Malta je objednaná.');
@@ -37,10 +44,10 @@ export const chatScenes: Record<string, Scene> = {
     await captureScreen(phone, 'chat--composing');
     await pressButton(phone, /^Odoslať$/);
     await getControl(phone, 'Takto to vyzerá').waitFor();
-    await captureScreen(phone, 'chat--photo-pending', phone.getByText('Čaká', { exact: true }));
+    await captureScreen(phone, 'chat--photo-pending');
     await phone.mouse.move(100, 300);
     await phone.mouse.wheel(0, -2000);
-    await waitForText(phone, 'Najnovšie');
+    await getControl(phone, 'Najnovšie').waitFor();
     await captureScreen(phone, 'chat--scrolled');
   },
 
@@ -59,8 +66,8 @@ export const chatScenes: Record<string, Scene> = {
     // The server accepts a message that was recorded before the project closed.
     await sendChatMessage(phone, 'Malta je objednaná.');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Skúsiť znova');
-    await waitForText(phone, 'Do uzavretej zákazky sa už nedá písať.');
+    await waitForText(phone, 'Znova otvoriť zákazku');
+    await waitForText(phone, 'iba na čítanie');
     await captureScreen(phone, 'chat--rejected');
   },
 

@@ -1,5 +1,11 @@
 import { getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
-import { rejectRequests, stallDownloads, stallRequests } from '../network-faults';
+import {
+  disconnectAfterPrefetch,
+  rejectRequests,
+  stallDownloads,
+  stallRequests,
+  UPLOAD_URL_PATTERN,
+} from '../network-faults';
 import type { Scene } from '../scene';
 
 const REPORT_URL_PATTERN = /\/reports\//;
@@ -27,20 +33,28 @@ export const exportScenes: Record<string, Scene> = {
     await captureScreen(phone, 'export--downloading');
   },
 
-  async 'export-failures'(demo, captureScreen) {
+  async 'export-unsent'(demo, captureScreen) {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
-    await phone.updateSettings({ isAirplaneMode: true });
+    await stallRequests(phone, UPLOAD_URL_PATTERN);
     await pressButton(phone, 'Fotiť');
     await pressButton(phone, 'Uložiť do denníka');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Export výkazu');
     await waitForText(phone, 'Časť denníka ešte čaká');
-    await pressButton(phone, 'Vytvoriť a zdieľať');
-    await waitForText(phone, 'Na toto treba pripojenie');
+    await waitForText(phone, 'nepodpísaný deň');
+    await captureScreen(phone, 'export--unsent');
+  },
+
+  async 'export-failures'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Profil');
+    await pressButton(phone, 'Export výkazu');
+    await disconnectAfterPrefetch(phone);
+    await waitForText(phone, 'až po pripojení');
     await captureScreen(phone, 'export--offline');
     await phone.updateSettings({ isAirplaneMode: false });
-    await phone.getByText('Časť denníka ešte čaká').waitFor({ state: 'hidden' });
+    await phone.getByText('až po pripojení').waitFor({ state: 'hidden' });
     await rejectRequests(phone, REPORT_URL_PATTERN, 'internal_error');
     await pressButton(phone, 'Vytvoriť a zdieľať');
     await waitForText(phone, 'Server má poruchu');

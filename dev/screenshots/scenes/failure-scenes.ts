@@ -7,6 +7,7 @@ import {
   pressButton,
   submitProjectForm,
   waitForText,
+  waitUntilToastCloses,
 } from '../../browser/phone-steps';
 import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
@@ -32,9 +33,9 @@ export const failureScenes: Record<string, Scene> = {
     await phone.updateSettings({ isStorageFull: true });
     await openChat(managerPhone);
     await sendChatMessage(managerPhone, 'Tehly sú zložené pri bráne.');
-    await waitForText(phone, 'Úložisko telefónu je plné');
+    await waitForText(phone, 'Úložisko je plné');
     await captureScreen(phone, 'home--storage-full');
-    await pressButton(phone, 'Úložisko telefónu je plné');
+    await pressButton(phone, 'Úložisko je plné');
     await captureScreen(phone, 'sync--storage-full');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Martin: ');
@@ -56,7 +57,7 @@ export const failureScenes: Record<string, Scene> = {
     await rejectRequests(phone, '**/logs/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Záznam sa nenašiel');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'log-entry--missing');
   },
 
@@ -88,7 +89,7 @@ export const failureScenes: Record<string, Scene> = {
     await rejectRequests(phone, '**/api/photos/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Fotka nie je dostupná');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'photo-viewer--missing');
   },
 };

@@ -1,6 +1,6 @@
 import { checkIn, pickCurrentProject, pickTime } from '../../browser/attendance-steps';
 import type { Phone } from '../../browser/open-phone';
-import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import { getControl, openTab, pressButton, waitForText, waitUntilToastCloses } from '../../browser/phone-steps';
 import type { Demo } from '../../browser/start-demo';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
@@ -125,6 +125,7 @@ export const homeScenes: Record<string, Scene> = {
     await runManagerShift(demo, phone);
     await pressButton(phone, /^Odchod$/);
     await waitForText(phone, 'Partia nemá zapísaný odchod');
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'home--crew-not-checked-out', phone.getByText('Partia nemá zapísaný odchod'));
   },
 

@@ -1,13 +1,14 @@
 import { drawSignature, getSignaturePad } from '../../browser/log-steps';
-import type { Phone } from '../../browser/open-phone';
-import { fillField, getControl, openProject, pressButton, waitForText } from '../../browser/phone-steps';
+import {
+  fillField,
+  getControl,
+  openProject,
+  pressButton,
+  waitForText,
+  waitUntilToastCloses,
+} from '../../browser/phone-steps';
 import { disconnectAfterPrefetch } from '../network-faults';
 import type { Scene } from '../scene';
-
-async function waitUntilToastCloses(phone: Phone, text: string): Promise<void> {
-  await waitForText(phone, text);
-  await phone.getByText(text).waitFor({ state: 'hidden' });
-}
 
 export const logHistoryScenes: Record<string, Scene> = {
   async 'log-signing'(demo, captureScreen) {
@@ -19,7 +20,8 @@ export const logHistoryScenes: Record<string, Scene> = {
     await drawSignature(phone, 'Peter Hudák');
     await captureScreen(phone, 'log-sign-off--drawn', getSignaturePad(phone));
     await pressButton(phone, 'Podpísať a uzamknúť');
-    await waitUntilToastCloses(phone, 'Deň je podpísaný');
+    await waitForText(phone, 'Deň je podpísaný');
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'log-day--signed');
     await pressButton(phone, 'Podpis dozoru');
     await waitForText(phone, 'Prečítajte si');
@@ -51,7 +53,8 @@ export const logHistoryScenes: Record<string, Scene> = {
     await fillField(phone, 'Text záznamu', 'Vykonala sa kontrola debnenia venca na 2. NP. Dve podpery boli doplnené.');
     await captureScreen(phone, 'log-entry--editor');
     await pressButton(phone, 'Uložiť úpravy');
-    await waitUntilToastCloses(phone, 'Úpravy sú uložené');
+    await waitForText(phone, 'Úpravy sú uložené');
+    await waitUntilToastCloses(phone);
     await captureScreen(
       phone,
       'log-entry--edited',
@@ -109,7 +112,8 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, /^Podpísať$/);
     await drawSignature(phone, 'Peter Hudák');
     await pressButton(phone, 'Podpísať a uzamknúť');
-    await waitUntilToastCloses(phone, 'Deň je podpísaný');
+    await waitForText(phone, 'Deň je podpísaný');
+    await waitUntilToastCloses(phone);
     await captureScreen(
       phone,
       'log-day--signed-offline',
@@ -117,7 +121,6 @@ export const logHistoryScenes: Record<string, Scene> = {
     );
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Export výkazu');
-    await captureScreen(phone, 'log-export--unsent', getControl(phone, 'Časť denníka ešte čaká'));
     await pressButton(phone, 'Titulný list');
     await captureScreen(phone, 'project-details--filled');
   },

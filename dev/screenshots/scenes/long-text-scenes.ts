@@ -23,7 +23,7 @@ export const longTextScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zavrieť');
     await openTab(phone, 'Dochádzka');
     await waitForText(phone, 'Z toho nadčas');
-    await captureScreen(phone, 'attendance--month-long-texts', phone.getByText('druhá etapa').visible().first());
+    await captureScreen(phone, 'attendance--month-long-texts', phone.getByText('druhá etapa').visible().last());
   },
 
   async 'long-texts-manager'(demo, captureScreen) {
@@ -33,7 +33,11 @@ export const longTextScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--manager-long-texts', phone.getByText(/^Ondrej Žiak/).first());
     await openTab(phone, 'Dochádzka');
     await pressButton(phone, 'Odchod partie');
-    await captureScreen(phone, 'attendance--crew-long-texts');
+    await captureScreen(
+      phone,
+      'attendance--crew-long-texts',
+      phone.getByRole('checkbox', { name: 'Hviezdoslav' }).first(),
+    );
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Predchádzajúci deň');
     await waitForText(phone, 'chýba');

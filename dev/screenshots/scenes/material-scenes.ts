@@ -36,7 +36,7 @@ export const materialScenes: Record<string, Scene> = {
     await waitForText(phone, 'Čaká na odoslanie');
     await captureScreen(phone, 'material--pending', phone.getByText('Čaká na odoslanie').last());
     await pressButton(phone, 'Čaká na odoslanie');
-    await pressButton(phone, 'Vymazať pohyb');
+    await pressButton(phone, /^Vymazať /);
     await captureScreen(phone, 'material-editor--delete');
     await pressButton(phone, 'Ponechať');
     await pressButton(phone, 'Zavrieť');
@@ -55,5 +55,7 @@ export const materialScenes: Record<string, Scene> = {
     await submitProjectForm(phone, 'Prístavba škôlky');
     await openTab(phone, 'Materiál');
     await captureScreen(phone, 'materials--empty');
+    await openTab(phone, 'Úlohy');
+    await captureScreen(phone, 'tasks--empty');
   },
 };

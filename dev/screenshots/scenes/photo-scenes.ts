@@ -8,12 +8,11 @@ import {
   registerOwner,
   submitProjectForm,
   waitForText,
+  waitUntilToastCloses,
 } from '../../browser/phone-steps';
 import { beginStroke, drawStroke, swipeToNextPhoto } from '../../browser/photo-steps';
-import { rejectRequests, stallRequests } from '../network-faults';
+import { rejectRequests, stallRequests, UPLOAD_URL_PATTERN } from '../network-faults';
 import type { Scene } from '../scene';
-
-const UPLOAD_URL_PATTERN = /\/photos\/[^/]+\/[^/]+\/[^/]+\.jpg$/;
 
 export const photoScenes: Record<string, Scene> = {
   async 'photos-browsing'(demo, captureScreen) {
@@ -94,18 +93,18 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť do denníka');
     await pressButton(phone, 'Čaká na odoslanie');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'sa nedá použiť');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitForText(phone, 'sa nedá odoslať');
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'photo-viewer--rejected');
     await pressButton(phone, 'Zavrieť');
     await stallRequests(phone, UPLOAD_URL_PATTERN);
     await pressButton(phone, 'Z galérie');
     await pressButton(phone, 'Uložiť 3 fotky');
     await waitForText(phone, 'Odosiela sa');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'photos--uploading', phone.getByText('Odosiela sa').first());
     await pressButton(phone, 'Odosiela sa');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'photo-viewer--pending');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, '1 položka sa neodoslala');
@@ -120,7 +119,7 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Odfotiť');
     await pressButton(phone, 'Uložiť do denníka');
     await waitForText(phone, 'Zlyhalo');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'photos--failed', phone.getByText('Zlyhalo').first());
   },
 

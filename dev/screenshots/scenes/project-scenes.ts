@@ -20,8 +20,10 @@ export const projectScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project-editor--address-search');
     await pressButton(phone, 'okres Trnava');
     await captureScreen(phone, 'project-editor--filled');
+    await pressButton(phone, 'Zväčšiť okruh');
     await captureScreen(phone, 'project-editor--radius', getControl(phone, 'Zväčšiť okruh'));
     await pressButton(phone, 'Partia');
+    await getControl(phone, 'Andrej Vlček', 'checkbox').click();
     await captureScreen(phone, 'project-editor--crew');
     await pressButton(phone, 'Hotovo');
     await pressButton(phone, 'Začiatok');
@@ -76,7 +78,7 @@ export const projectScenes: Record<string, Scene> = {
     await pressButton(managerPhone, 'Partia');
     await getControl(managerPhone, 'Jozef Baláž', 'checkbox').click();
     await pressButton(managerPhone, 'Hotovo');
-    await captureScreen(managerPhone, 'project-editor--offline', managerPhone.getByText('Mapa sa nenačítala'));
+    await captureScreen(managerPhone, 'project-editor--offline', managerPhone.getByText('GPS:'));
     await pressButton(managerPhone, 'Uložiť zákazku');
     await pressButton(managerPhone, 'Späť');
     await captureScreen(

@@ -1,4 +1,12 @@
-import { fillField, getControl, openProject, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import {
+  fillField,
+  getControl,
+  openProject,
+  openTab,
+  pressButton,
+  waitForText,
+  waitUntilToastCloses,
+} from '../../browser/phone-steps';
 import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
@@ -73,7 +81,7 @@ export const taskScenes: Record<string, Scene> = {
     await rejectRequests(phone, '**/tasks/**', 'project_closed');
     await pressButton(phone, /^Začať$/);
     await pressButton(phone, '1 položka sa neodoslala');
-    await phone.getByRole('status').waitFor({ state: 'hidden' });
+    await waitUntilToastCloses(phone);
     await captureScreen(phone, 'sync--rejected-task', phone.getByRole('alert').last());
   },
 
@@ -83,6 +91,6 @@ export const taskScenes: Record<string, Scene> = {
     // `click` would first scroll the tab pager to reveal a segment that is off screen at a large font size.
     await getControl(phone, 'Hotové', 'radio').dispatchEvent('click');
     await waitForText(phone, 'Zatiaľ nič hotové');
-    await captureScreen(phone, 'tasks--empty');
+    await captureScreen(phone, 'tasks--empty-filter');
   },
 };

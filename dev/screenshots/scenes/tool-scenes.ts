@@ -62,6 +62,7 @@ export const toolScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');
     await captureScreen(phone, 'tool-list--conflict');
+    await openTab(phone, 'Domov');
     await pressButton(phone, '1 položka sa neodoslala');
     await captureScreen(phone, 'sync--tool-conflict', phone.getByRole('alert').last());
   },

@@ -54,15 +54,16 @@ export function AccessEndedView(): ReactElement {
           isCompact={!hasNoLocalWork}
         />
         {unsentCount + (drafts?.length ?? 0) > 0 && (
-          <Notice tone="info" icon={Info} text={t('members.ended.localWork')} />
-        )}
-        {unsentCount > 0 && (
-          <Button
-            label={t('sync.showUnsent')}
-            variant="neutral"
-            size="small"
-            onPress={() => navigation.navigate('Sync')}
-          />
+          <Notice tone="info" icon={Info} text={t('members.ended.localWork')}>
+            {unsentCount > 0 && (
+              <Button
+                label={t('sync.showUnsent')}
+                variant="onNotice"
+                size="small"
+                onPress={() => navigation.navigate('Sync')}
+              />
+            )}
+          </Notice>
         )}
         {drafts?.map((draft) => (
           <UnsentItemCard key={draft.id} title={t('members.ended.draft')} recordedAt={draft.createdAt}>

@@ -4,18 +4,27 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { OutboxEntry } from '../sync/outbox';
 import { Banner } from '../ui/feedback/Banner';
+import { useIsLargeText } from '../ui/theme/theme-context';
 import { useSyncState } from './runtime-context';
 import { useUnsentItems } from './use-unsent-items';
 
+interface SyncBannerProps {
+  /** Excludes a failed `entry` that the screen explains itself. */
+  isExplained?: (entry: OutboxEntry) => boolean;
+}
+
 /** Sits under a screen's header while the phone is offline or a write has failed, and opens the Sync screen. */
-export function SyncBanner(): ReactElement | null {
+export function SyncBanner({ isExplained }: SyncBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
   const isInitialDownload = useSyncState((state) => !state.hasCompletedInitialSync);
   const percent = useSyncState((state) => state.downloadPercent);
-  const failedCount = useUnsentItems().data?.filter((item) => item.hasFailed).length ?? 0;
+  const failedItems = useUnsentItems().data?.filter((item) => item.hasFailed) ?? [];
+  const failedCount = failedItems.filter((item) => item.type === 'upload' || !isExplained?.(item.entry)).length;
+  const offlineText = t(useIsLargeText() ? 'sync.shortOfflineBanner' : 'sync.offlineBanner');
   const openSync = (): void => navigation.navigate('Sync');
 
   if (status === 'storageFull')
@@ -30,8 +39,7 @@ export function SyncBanner(): ReactElement | null {
       />
     );
   }
-  if (status === 'offline')
-    return <Banner tone="warning" icon={CloudOff} text={t('sync.offlineBanner')} onPress={openSync} />;
+  if (status === 'offline') return <Banner tone="warning" icon={CloudOff} text={offlineText} onPress={openSync} />;
   if (status === 'error')
     return <Banner tone="warning" icon={CloudOff} text={t('sync.errorBanner')} onPress={openSync} />;
   if (isInitialDownload)

@@ -3,7 +3,9 @@ export function applySlovakSpacing(text: string): string {
   return text.replace(/(?<=(?:^|\s)[aikosuvz]) /gi, '\u00a0').replaceAll('ď ', 'ď\u00a0 ');
 }
 
-/** Prepares a log text for display. It also keeps a number with a short unit, as in `820 kg` and `2. NP`. */
-export function applyLogTextSpacing(text: string): string {
-  return applySlovakSpacing(text).replace(/(?<=\d\.?) (?=[^\s.,]{1,2}(?:[\s.,]|$))/g, '\u00a0');
+/** Prepares a user's text for display. It also keeps `820 kg`, `2. NP` and `č. 4` on one line. */
+export function applyDisplaySpacing(text: string): string {
+  return applySlovakSpacing(text)
+    .replace(/(?<=\d\.?) (?![aikosuvz]\s)(?=[^\s.,]{1,2}(?:[\s.,]|$))/g, '\u00a0')
+    .replace(/(?<=č\.) (?=\d)/g, '\u00a0');
 }

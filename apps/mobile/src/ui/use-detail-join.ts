@@ -13,6 +13,9 @@ export function useDetailJoin(maxLineLength = SUBTITLE_LINE_LENGTH): (details: D
   const { fontScale } = useWindowDimensions();
   return (details) => {
     const presentDetails = details.filter((detail): detail is string => Boolean(detail));
-    return isLargeText ? presentDetails.join(', ') : joinWithDots(presentDetails, maxLineLength / fontScale);
+    if (!isLargeText) return joinWithDots(presentDetails, maxLineLength / fontScale);
+
+    // A line break replaces the comma after a truncated detail.
+    return presentDetails.join(', ').replaceAll('…, ', '…\n');
   };
 }

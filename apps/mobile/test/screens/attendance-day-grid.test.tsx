@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildShift } from '../support/test-entities';
-import { CLOSED_SHIFT, FORGOTTEN_SHIFT, openYesterdayGrid } from './support/attendance-steps';
+import { buildProject, buildShift } from '../support/test-entities';
+import { CLOSED_SHIFT, FORGOTTEN_SHIFT, openDayGrid, openYesterdayGrid } from './support/attendance-steps';
 import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { markInitialSyncIncomplete } from './support/seed-database';
@@ -24,6 +24,20 @@ describe('day grid', () => {
 
     expect(screen.getByText('No attendance')).toBeOnTheScreen();
   });
+
+  test.each([
+    { status: 'active', expectedCount: 1 },
+    { status: 'closed', expectedCount: 0 },
+  ] as const)(
+    'has $expectedCount button to add a shift on an empty day when the only project is $status',
+    async ({ status, expectedCount }) => {
+      await openDayGrid({ project: [buildProject({ status })] });
+
+      await pressButton('Previous day');
+
+      expect(screen.queryAllByRole('button', { name: 'Add shift' })).toHaveLength(expectedCount);
+    },
+  );
 
   test('hides the buttons below the list until the first sync completes', async () => {
     await renderApp({ settings: { isAirplaneMode: true }, queueActions: markInitialSyncIncomplete });

@@ -43,6 +43,15 @@ describe('the attendance export', () => {
     expect(screen.getByText('1 unresolved shift is not in the total')).toBeOnTheScreen();
   });
 
+  test('opens an unresolved shift from its warning', async () => {
+    await openAttendance({ shift: [buildShift({ inAt: getInstant('07:00', YESTERDAY) })] });
+    await pressButton('Export');
+
+    await pressButton('1 unresolved shift is not in the total');
+
+    expect(screen.getByRole('button', { name: 'Save correction' })).toBeOnTheScreen();
+  });
+
   test('says when the period has nothing to export', async () => {
     await openAttendance();
 

@@ -9,7 +9,7 @@ import { pressButton, pressControl } from './support/user-steps';
 describe('Home', () => {
   const colleague = buildMember();
 
-  test('omits who is on site when every project is closed', async () => {
+  test('omits who is at work when every project is closed', async () => {
     await renderApp({ records: { member: [colleague], project: [buildProject({ status: 'closed' })] } });
 
     expect(screen.getByText('No active project')).toBeOnTheScreen();

@@ -19,11 +19,11 @@ describe('a material row', () => {
 
   test('blocks the confirmation with an ambiguous quantity', async () => {
     const { api } = await openDraft({ form });
-    await fillField('Quantity of Betón', '1.250');
+    await fillField('Quantity of Betón', '1,250');
 
     await pressButton('Confirm entry');
 
-    expect(screen.getByText(/^The dot could separate thousands or decimals/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The comma could separate thousands or decimals/)).toBeOnTheScreen();
     expect(api.listInputs('createLogEntry')).toEqual([]);
   });
 

@@ -47,7 +47,7 @@ describe('processing', () => {
 
     await openDraft({ status: 'processing', form }, { responses: { formatTranscript: FORMATTED_LOG } });
 
-    expect(screen.getByLabelText('Quantity of Betón')).toHaveDisplayValue('2,5');
+    expect(screen.getByLabelText('Quantity of Betón')).toHaveDisplayValue('2.5');
   });
 
   test('shows "unavailable" after a weather failure', async () => {

@@ -84,12 +84,18 @@ describe('the log export', () => {
     expect(screen.getByRole('button', { name: 'Downloading 42%' })).toBeBusy();
   });
 
-  test('says offline that it needs a connection', async () => {
+  test('cannot be created offline', async () => {
     await openExport({ settings: { isAirplaneMode: true } });
 
-    await pressButton('Create and share');
+    expect(screen.getByRole('button', { name: 'Create and share' })).toBeDisabled();
+  });
 
-    expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
+  test('can be created after reconnection', async () => {
+    const { updateSettings } = await openExport({ settings: { isAirplaneMode: true } });
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.getByRole('button', { name: 'Create and share' })).toBeEnabled();
   });
 
   test('can be cancelled without an error', async () => {
@@ -134,7 +140,7 @@ describe('the export of a log with an unsent edit', () => {
   }
 
   test('warns about an unsent edit', async () => {
-    await openExportAfterEdit({ settings: { isAirplaneMode: true } });
+    await openExportAfterEdit({ responses: { updateLogEntry: new ApiError('internal_error', 'query failed') } });
 
     expect(screen.getByText(/^Part of the log is still waiting/)).toBeOnTheScreen();
   });
@@ -146,6 +152,14 @@ describe('the export of a log with an unsent edit', () => {
 
     expect(screen.getByText('Opravený text. Betón −3 m³')).toBeOnTheScreen();
   });
+});
+
+test("sharing a signed day's PDF offline says that it needs a connection", async () => {
+  await openLog(SIGNED_DAY, { settings: { isAirplaneMode: true } });
+
+  await pressButton('Share PDF');
+
+  expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
 });
 
 test('the export says offline that a report needs a connection', async () => {

@@ -16,7 +16,7 @@ describe('signing', () => {
     await pressButton('Sign');
 
     expect(screen.getByRole('heading', { name: 'Sign the day' }).parent).toHaveTextContent(
-      /Friday,? 8 JanuaryBytový dom Lipová$/,
+      /Bytový dom Lipová · Friday,? 8 January$/,
     );
   });
 

@@ -81,7 +81,7 @@ describe('a manual move', () => {
 
   test.each([
     { qtyText: '0', error: /Enter a number above zero/ },
-    { qtyText: '1.250', error: /The dot could separate/ },
+    { qtyText: '1,250', error: /The comma could separate/ },
   ])('explains why "$qtyText" is refused', async ({ qtyText, error }) => {
     await openMaterials([buildMaterialMove()]);
 
@@ -105,10 +105,10 @@ describe('a manual move', () => {
     await pressButton(/^Betón, /);
     await pressButton(/\+10/);
 
-    await pressButton('Delete movement');
-    await pressButton('Delete movement');
+    await pressButton('Delete delivery');
+    await pressButton('Delete delivery');
 
-    expect(screen.getByText('No movements')).toBeOnTheScreen();
+    expect(screen.getByText('No deliveries or usage')).toBeOnTheScreen();
   });
 });
 

@@ -66,6 +66,12 @@ describe('the viewer of an image that the server cannot read', () => {
     return app;
   }
 
+  test('says to delete it and take it again', async () => {
+    await openRejectedPhoto();
+
+    expect(screen.getByText('This photo cannot be sent. Delete it and take it again.')).toBeOnTheScreen();
+  });
+
   test('offers deletion but no annotation', async () => {
     await openRejectedPhoto();
 

@@ -52,7 +52,8 @@ describe('the map', () => {
 
     await sendEvent(screen.getByTestId('site-map'), 'loadError');
 
-    expect(screen.getByText('The map did not load. Use your location.')).toBeOnTheScreen();
+    expect(screen.getByText('The map did not load')).toBeOnTheScreen();
+    expect(screen.getByText('Use your location.')).toBeOnTheScreen();
   });
 
   test.each([

@@ -67,7 +67,7 @@ describe('the tool detail', () => {
 
   test.each([
     { action: 'Report lost', status: 'Reported lost' },
-    { action: 'Return to hire shop', status: 'Archived' },
+    { action: 'Return to rental shop', status: 'Archived' },
   ])('"$action" changes the status after a confirmation', async ({ action, status }) => {
     await openTool(buildTool({ holderUid: CREW_MEMBER.uid, rented: true }));
 

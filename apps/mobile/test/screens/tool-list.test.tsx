@@ -2,8 +2,9 @@ import { describe, expect, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { COLORS_BY_SCHEME } from '../../src/ui/theme/colors';
-import { MEMBERSHIP } from '../support/test-entities';
+import { MEMBERSHIP, PROJECT_ID } from '../support/test-entities';
 import { buildTool } from '../support/test-tools';
+import { openTab } from './support/navigation-steps';
 import { CREW_MEMBER, openToolList } from './support/tool-steps';
 import { fillField, pressButton, pressControl } from './support/user-steps';
 
@@ -103,8 +104,15 @@ describe('a tool that another phone took first', () => {
     expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
   });
 
+  test('is not counted again by the banner above the tool list', async () => {
+    await takeConflictingTool();
+
+    expect(screen.queryByRole('button', { name: '1 item was not sent' })).toBeNull();
+  });
+
   test('has its holder named on the Sync screen instead of the general error', async () => {
     await takeConflictingTool();
+    await openTab('Home');
 
     await pressButton('1 item was not sent');
 
@@ -120,3 +128,18 @@ test('a sole trader returns a tool from its row', async () => {
 
   expect(api.listInputs('moveTool')).toMatchObject([{ kind: 'return' }]);
 });
+
+test.each([
+  { displayName: 'Jozef Baláž', expected: 'Jozef Baláž, Bytový dom Lipová' },
+  { displayName: 'Hviezdoslav Podhradský-Belohorský', expected: 'Hviezdoslav Podhradský-B…\nBytový dom Lipová' },
+])(
+  'at a large font size, a row separates the holder $displayName from the project',
+  async ({ displayName, expected }) => {
+    await openToolList([buildTool({ holderUid: CREW_MEMBER.uid, projectId: PROJECT_ID })], {
+      records: { member: [{ ...CREW_MEMBER, displayName }] },
+      window: { fontScale: 2 },
+    });
+
+    expect(screen.getByText(expected, { normalizer: (text) => text })).toBeOnTheScreen();
+  },
+);

@@ -74,7 +74,7 @@ export function formatDuration(durationMin: number): string {
   return durationMin % 60 === 0 ? hours : `${hours} ${minutes}`;
 }
 
-/** Like `formatDuration`, for running text, in which the hours alone at a line's end would read as the total. */
+/** Like `formatDuration`, with a no-break space after the hours, which at a line's end would read as the total. */
 export function formatUnbrokenDuration(durationMin: number): string {
   return formatDuration(durationMin).replace(' ', '\u00a0');
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { Notice } from '../../ui/feedback/Notice';
+import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { Button } from '../../ui/input/Button';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { HomeSkeleton } from './HomeSkeleton';
@@ -15,14 +16,16 @@ export function FirstDownloadState({ children }: { children: ReactNode }): React
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const isDownloading = useSyncState((state) => state.status === 'connecting' || state.status === 'online');
   const retrySync = useAction(useRuntime().sync.requestSync);
-  const title = t('common.loadFailed');
+  const title = t('sync.incompleteTitle');
+  const isInterrupted = !hasSynced && !isDownloading;
+  useAnnouncement(isInterrupted ? title : undefined);
   // At a large font size, the hint would push the button out of view.
-  const texts = useIsLargeText() ? { text: title } : { title, text: t('sync.firstSyncHint') };
+  const texts = useIsLargeText() ? { text: title } : { title, text: t('sync.incompleteHint') };
 
   return (
     <>
-      {!hasSynced && !isDownloading && (
-        <Notice tone="danger" icon={CloudAlert} {...texts}>
+      {isInterrupted && (
+        <Notice tone="info" icon={CloudAlert} {...texts}>
           <Button
             label={t('common.retry')}
             icon={RefreshCw}

@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { ForgottenCheckOutPrompt } from '../../features/attendance/ForgottenCheckOutPrompt';
 import { useCurrentShifts, type WorkStatus } from '../../features/attendance/work-status';
 import { Column } from '../../ui/layout/Box';
+import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
 
 interface ForgottenShiftRowProps {
   workStatus: WorkStatus;
-  /** Adds the margin of the panel below it. */
+  /** Adds a shadow, and the margin of the panel below it. */
   isDocked?: boolean;
 }
+
+const DOCKED_STYLE = { marginHorizontal: SPACING.sm, marginBottom: SPACING.sm, boxShadow: FLOATING_SHADOW };
 
 export function ForgottenShiftRow({ workStatus, isDocked = false }: ForgottenShiftRowProps): ReactElement | null {
   const isFocused = useIsFocused();
@@ -16,7 +19,7 @@ export function ForgottenShiftRow({ workStatus, isDocked = false }: ForgottenShi
   if (!forgottenShift) return null;
 
   return (
-    <Column padding={isDocked ? 'sm' : undefined}>
+    <Column radius="button" style={isDocked && DOCKED_STYLE}>
       <ForgottenCheckOutPrompt shift={forgottenShift} isInitiallyOpen={isFocused} />
     </Column>
   );

@@ -7,6 +7,7 @@ import { CurrentProjectRow } from '../../features/attendance/CurrentProjectRow';
 import { FinishedDayLabel } from '../../features/attendance/FinishedDayLabel';
 import { OpenShiftSummary } from '../../features/attendance/OpenShiftSummary';
 import { type CheckInFlow, useCheckIn } from '../../features/attendance/use-check-in';
+import { useFinishedDay } from '../../features/attendance/use-finished-day';
 import { useCurrentShifts, type WorkStatus } from '../../features/attendance/work-status';
 import { useHasRole } from '../../features/members/current-member';
 import { Panel } from '../../ui/layout/Panel';
@@ -24,6 +25,7 @@ interface ShiftPanelProps {
 function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps): ReactElement | null {
   const isManager = useHasRole('manager');
   const isLargeText = useIsLargeText();
+  const finishedDay = useFinishedDay();
   const { currentProject, activeProjects } = workStatus;
   const project = activeProjects.find(({ id }) => id === runningShift?.projectId) ?? currentProject;
 
@@ -59,7 +61,7 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
       <CrossFade contentKey="idle">
         <CurrentProjectRow project={project} activeProjects={activeProjects} />
         <FinishedDayLabel />
-        <CheckInButton project={project} checkInFlow={checkInFlow} size="huge" />
+        <CheckInButton project={project} checkInFlow={checkInFlow} size={finishedDay ? 'regular' : 'huge'} />
       </CrossFade>
     </Panel>
   );

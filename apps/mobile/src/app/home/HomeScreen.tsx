@@ -41,8 +41,9 @@ function HomeContent({ workStatus }: { workStatus: WorkStatus }): ReactElement {
         {isLargeText && <RunningShiftCard workStatus={workStatus} />}
         <HomeSections currentProjectId={workStatus.currentProject?.id} />
       </ScrollContent>
-      {!isLargeText && <ForgottenShiftRow workStatus={workStatus} isDocked />}
-      <Column style={isLargeText && workStatus.currentProject && { paddingTop: SPACING.sm }}>
+      {/* The negative margin overlaps the scroll view with the panel's rounded corners. */}
+      <Column style={{ marginTop: -SPACING.sm }}>
+        {!isLargeText && <ForgottenShiftRow workStatus={workStatus} isDocked />}
         <HomePanel workStatus={workStatus} />
       </Column>
     </>

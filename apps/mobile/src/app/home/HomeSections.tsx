@@ -5,6 +5,7 @@ import { NewMessagesSection } from '../../features/chat/NewMessagesSection';
 import { useHasRole } from '../../features/members/current-member';
 import { TodayTasksSection } from '../../features/tasks/TodayTasksSection';
 import { Column } from '../../ui/layout/Box';
+import { SPACING } from '../../ui/theme/metrics';
 import { AttentionList } from './AttentionList';
 import { FirstDownloadState } from './FirstDownloadState';
 import { FirstSteps } from './FirstSteps';
@@ -20,7 +21,7 @@ export function HomeSections({ currentProjectId }: { currentProjectId: string | 
   return (
     <>
       {isLoading && <HomeSkeleton />}
-      <Column gap="sm" style={{ flexGrow: 1, display: isLoading ? 'none' : 'flex' }}>
+      <Column gap="sm" style={{ flexGrow: 1, paddingBottom: SPACING.sm, display: isLoading ? 'none' : 'flex' }}>
         <FirstDownloadState>
           {isManager && <AttentionList />}
           <FirstSteps currentProjectId={currentProjectId} />

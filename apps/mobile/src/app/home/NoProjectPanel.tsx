@@ -10,11 +10,12 @@ import { Column } from '../../ui/layout/Box';
 import { Panel } from '../../ui/layout/Panel';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsCompactHeight } from '../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 
 /** Invites a manager to create a project. */
 export function NoProjectPanel(): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const isCompactHeight = useIsCompactHeight();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
@@ -26,12 +27,20 @@ export function NoProjectPanel(): ReactElement | null {
     <Panel>
       <Column align="center" gap="xs" paddingX="md" paddingY="sm">
         {isFirstProject && !isCompactHeight && <StateIllustration name="empty" width={196} outlineColor="onPanel" />}
-        <Text variant="title" role="heading" color="onPanel" align="center" style={{ marginTop: SPACING.sm }}>
+        <Text
+          variant={isLargeText ? 'headline' : 'title'}
+          role="heading"
+          color="onPanel"
+          align="center"
+          style={!isLargeText && { marginTop: SPACING.sm }}
+        >
           {t(isFirstProject ? 'projects.emptyTitle' : 'home.noActiveProject')}
         </Text>
-        <Text variant="detail" color="onPanelSecondary" align="center">
-          {t(isFirstProject ? 'home.noProjectHint' : 'home.noActiveProjectHint')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="detail" color="onPanelSecondary" align="center">
+            {t(isFirstProject ? 'home.noProjectHint' : 'home.noActiveProjectHint')}
+          </Text>
+        )}
       </Column>
       <Button
         label={t(isFirstProject ? 'projects.createFirst' : 'projects.new')}

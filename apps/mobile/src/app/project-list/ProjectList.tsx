@@ -1,6 +1,5 @@
 import type { Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { ToastAnchor } from '../../ui/feedback/ToastAnchor';
 import { Button } from '../../ui/input/Button';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
+import { ScrollList } from '../../ui/layout/ScrollList';
 import { Separator } from '../../ui/layout/Separator';
 import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
 import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
@@ -53,21 +53,20 @@ interface ProjectListProps {
   onFilterChange: (filter: ProjectFilter) => void;
 }
 
-/** The filters and the matching projects. At a large font size the filters scroll with the list. */
+/** The filters and the matching projects. In a compact window the filters scroll with the list. */
 export function ProjectList({ projects, filter, onFilterChange }: ProjectListProps): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const isManager = useHasRole('manager');
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
-  const isLargeText = useIsLargeText();
   const filters = <ProjectFilters projects={projects} filter={filter} onChange={onFilterChange} />;
   const emptyCause = filter.query.trim() === '' ? filter.status : 'search';
 
   return (
     <>
-      {!isLargeText && filters}
-      <FlashList
+      {!isCompactHeight && filters}
+      <ScrollList
         {...refresh}
         data={listMatchingProjects(projects, filter)}
         renderItem={({ item }) => (
@@ -82,7 +81,7 @@ export function ProjectList({ projects, filter, onFilterChange }: ProjectListPro
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={RowSeparator}
-        ListHeaderComponent={isLargeText ? filters : null}
+        ListHeaderComponent={isCompactHeight ? filters : null}
         ListEmptyComponent={
           <StateMessage
             illustration="empty"

@@ -1,7 +1,6 @@
 import { formatDay, formatShortSiteAddress, type Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
@@ -16,9 +15,9 @@ import { useLanguage } from '../../i18n/use-language';
 import { CountBadge } from '../../ui/feedback/CountBadge';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { UnsentLabel } from '../../ui/feedback/UnsentLabel';
-import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
+import { Chevron } from '../../ui/layout/Chevron';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
@@ -83,7 +82,7 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
           </Row>
         </Column>
         <CountBadge count={unreadCount} />
-        {!isNarrow && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+        {!isNarrow && <Chevron />}
       </Row>
     </Touchable>
   );

@@ -16,7 +16,7 @@ export function CorrectionHistory({ corrections }: { corrections: ShiftCorrectio
   const getMemberName = useMemberNameLookup();
 
   return corrections.map(({ kind, byUid, at, reason, times }, index) => (
-    <Column key={index} accessible fill="surfaceInset" radius="field" paddingX="md" paddingY="sm">
+    <Column key={index} accessible fill="surfaceInset" radius="field" padding="md">
       <Text variant="control">
         {t(`corrections.kinds.${kind}`)}
         {reason !== null && `: ${reason}`}

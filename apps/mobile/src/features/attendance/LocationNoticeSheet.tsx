@@ -32,7 +32,7 @@ export function LocationNoticeSheet({
       icon={ShieldCheck}
       tone="info"
       title={t('attendance.notice.title')}
-      text={t('attendance.notice.text')}
+      text={t('profile.permissions.location.reason')}
       buttons={[{ label: t('attendance.notice.acknowledge'), onPress: onAcknowledge }]}
       onClose={onClose}
     >

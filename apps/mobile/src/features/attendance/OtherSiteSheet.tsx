@@ -24,7 +24,7 @@ export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose 
       icon={MapPinned}
       tone="info"
       title={t('attendance.otherSiteTitle')}
-      text={t('attendance.otherSiteText', { other: otherProject.name })}
+      text={t('attendance.otherSiteText', { other: shortenName(otherProject.name, MAX_BUTTON_NAME_LENGTH) })}
       buttons={[
         { label: shortenName(otherProject.name, MAX_BUTTON_NAME_LENGTH), onPress: () => onSelect(otherProject) },
         {

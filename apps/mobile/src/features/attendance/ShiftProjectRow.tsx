@@ -1,15 +1,14 @@
 import type { Shift } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../data/PendingLabel';
 import type { Local } from '../../database/record-queries';
 import { StatusBadge } from '../../ui/feedback/StatusBadge';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
-import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
+import { Chevron } from '../../ui/layout/Chevron';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
 import { ColorSchemeContext, useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
@@ -53,7 +52,7 @@ export function ShiftProjectRow({ shift, trailing }: ShiftProjectRowProps): Reac
                 >
                   {shift.projectName}
                 </Text>
-                <Icon icon={ChevronRight} size={20} color="onPanelSecondary" />
+                <Chevron color="onPanelSecondary" />
               </Row>
               {trailing && (
                 <StatusLabel icon={positionStatus.icon} text={positionStatus.text} color={positionStatus.tone} />

@@ -12,7 +12,7 @@ import { FormBody } from '../../ui/layout/FormBody';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { Text } from '../../ui/Text';
 import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
-import { allowEmailWrapping } from './allow-email-wrapping';
+import { EmailText } from './EmailText';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface CodeStepProps {
@@ -41,7 +41,8 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
     <>
       {t('auth.codeSentTo')}
       {'\n'}
-      <Text weight="semiBold">{allowEmailWrapping(email)}</Text>.{' '}
+      <EmailText email={email} />
+      {'\n'}
       {t('auth.codeLifetime', { minutes: VERIFICATION_CODE_LIFETIME_MIN })}
     </>
   );

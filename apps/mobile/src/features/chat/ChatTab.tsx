@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,8 +9,8 @@ import type { ProjectTabProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/platform-context';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
-import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { ActionBar } from '../../ui/layout/ActionBar';
+import { BottomInset } from '../../ui/layout/BottomInset';
 import { Column } from '../../ui/layout/Box';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
 import { SPACING } from '../../ui/theme/metrics';
@@ -72,12 +71,13 @@ export function ChatTab({ project }: ProjectTabProps<'Chat'>): ReactElement {
           }
         </QueryView>
       </Column>
-      <ActionBar fill="surface">
-        {!isActive && <StatusLabel icon={Lock} text={t('chat.closed')} />}
-        {isActive && !draftQuery.isPending && (
-          <MessageComposer projectId={project.id} initialText={draftQuery.data ?? ''} />
-        )}
-      </ActionBar>
+      {isActive ? (
+        <ActionBar fill="surface">
+          {!draftQuery.isPending && <MessageComposer projectId={project.id} initialText={draftQuery.data ?? ''} />}
+        </ActionBar>
+      ) : (
+        <BottomInset />
+      )}
     </KeyboardAvoidingView>
   );
 }

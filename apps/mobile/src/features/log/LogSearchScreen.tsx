@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { StateMessage } from '../../ui/feedback/StateView';
 import { SearchField } from '../../ui/input/SearchField';
 import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
+import { ScrollList } from '../../ui/layout/ScrollList';
 import { Separator } from '../../ui/layout/Separator';
 import { ProjectGate } from '../projects/ProjectGate';
 import { useEntrySearch } from './search/search-queries';
@@ -26,7 +26,7 @@ function SearchResults({ projectId, query }: { projectId: string; query: string 
   return (
     <QueryView query={entriesQuery}>
       {(entries) => (
-        <FlashList
+        <ScrollList
           data={entries}
           renderItem={({ item }) => <SearchResult entry={item} query={query} />}
           keyExtractor={(entry) => entry.id}

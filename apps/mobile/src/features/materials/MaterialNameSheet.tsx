@@ -1,18 +1,19 @@
 import { formatQuantity, matchesQuery, materialFieldSchemas, type MaterialUnit, type StockItem } from '@logbook/domain';
 import Joi from 'joi';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
+import { Icon } from '../../ui/Icon';
 import { Button } from '../../ui/input/Button';
 import { FormTextField } from '../../ui/input/FormTextField';
 import { useSchemaForm } from '../../ui/input/use-schema-form';
 import { Column } from '../../ui/layout/Box';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
-import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { StockHeader } from './StockHeader';
 
 /** A suggestion from the stock also brings its unit. */
 export interface MaterialChoice {
@@ -28,13 +29,13 @@ interface MaterialNameSheetProps {
 }
 
 const MAX_SUGGESTION_COUNT = 20;
+const ROW_ICON_SIZE = 24;
 const formSchema = Joi.object<{ name: string }, true>({ name: materialFieldSchemas.name });
 
 /** Takes a material's name, and suggests the names that the project's stock already has. */
 export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: MaterialNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isLargeText = useIsLargeText();
   const form = useSchemaForm(formSchema, { name: initialName });
   const typedName = useWatch({ control: form.control, name: 'name' });
   const query = typedName === initialName ? '' : typedName;
@@ -49,7 +50,7 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
 
   return (
     <BottomSheet
-      title={t('materials.title')}
+      title={t('materials.choose')}
       isList
       actions={<Button label={t('common.done')} onPress={submitForm} />}
       hasUnsavedInput={typedName !== initialName}
@@ -65,18 +66,16 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
           onSubmitEditing={submitForm}
         />
       </Column>
-      {suggestions.length > 0 && (
-        <Column paddingX="gutter">
-          <SectionHeader title={t('materials.onSite')} detail={isLargeText ? undefined : t('materials.remaining')} />
-        </Column>
-      )}
-      <ListGroup>
+      {suggestions.length > 0 && <StockHeader />}
+      <ListGroup leadingWidth={ROW_ICON_SIZE}>
         {suggestions.map(({ key, name, unit, remainingQty }) => (
           <ListRow
             key={key}
             title={name}
             value={formatQuantity(remainingQty, unit, language)}
             valueColor={remainingQty < 0 ? 'danger' : undefined}
+            leading={<Icon icon={Plus} size={ROW_ICON_SIZE} />}
+            hasChevron={false}
             onPress={() => selectChoice({ name, unit })}
           />
         ))}

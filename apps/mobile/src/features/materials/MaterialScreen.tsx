@@ -1,5 +1,4 @@
 import { formatQuantity, type Project, type StockItem } from '@logbook/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../../data/SyncBanner';
@@ -9,6 +8,7 @@ import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
 import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
+import { ScrollList } from '../../ui/layout/ScrollList';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Separator } from '../../ui/layout/Separator';
 import { StatRow } from '../../ui/layout/StatRow';
@@ -21,8 +21,8 @@ import { useMaterialMoves, useStock } from './stock-queries';
 import { StockLevel } from './StockLevel';
 
 const PAGE_SIZE = 100;
-/** The number of characters that fit a third of the summary on a narrow phone. */
-const MAX_COLUMN_VALUE_LENGTH = 8;
+/** The number of characters that fit half of the summary on a narrow phone. */
+const MAX_COLUMN_VALUE_LENGTH = 13;
 /** The number of characters that the navigation bar shows on a narrow phone at a large font size. */
 const MAX_TITLE_LENGTH = 17;
 
@@ -34,20 +34,23 @@ function StockSummary({ item }: { item: StockItem }): ReactElement {
   return (
     <Column gap="sm" paddingX="gutter" paddingY="sm">
       <Column fill="surface" radius="button" gap="md" padding="gutter">
-        {item.name.length > MAX_TITLE_LENGTH && <Text variant="label">{item.name}</Text>}
+        <Column accessible aria-label={`${t('materials.remaining')}: ${formatQty(item.remainingQty)}`}>
+          <Text variant="caption" color="textSecondary">
+            {t('materials.remaining')}
+          </Text>
+          <Text variant="largeTitle" color={item.remainingQty < 0 ? 'danger' : 'text'}>
+            {formatQty(item.remainingQty)}
+          </Text>
+        </Column>
+        <StockLevel item={item} />
         <StatRow
           hasLongValues={[item.inQty, item.usedQty].some((qty) => formatQty(qty).length > MAX_COLUMN_VALUE_LENGTH)}
           stats={[
             { label: t('materials.delivered'), value: formatQty(item.inQty) },
             { label: t('materials.used'), value: formatQty(item.usedQty) },
-            {
-              label: t('materials.remaining'),
-              value: formatQty(item.remainingQty),
-              color: item.remainingQty < 0 ? 'danger' : 'text',
-            },
           ]}
         />
-        <StockLevel item={item} />
+        {item.name.length > MAX_TITLE_LENGTH && <Text variant="label">{item.name}</Text>}
       </Column>
       <SectionHeader title={t('materials.history')} />
     </Column>
@@ -62,7 +65,7 @@ function MoveList({ project, item }: { project: Project; item: StockItem }): Rea
   return (
     <QueryView query={movesQuery}>
       {(moves) => (
-        <FlashList
+        <ScrollList
           data={moves}
           renderItem={({ item: move }) => (
             <Column fill="surface">

@@ -8,28 +8,13 @@ import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
-import { Column } from '../../ui/layout/Box';
-import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Separator } from '../../ui/layout/Separator';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
-import { useIsLargeText } from '../../ui/theme/theme-context';
 import { MaterialActionBar } from './MaterialActionBar';
 import { usePendingStockKeys, useStock } from './stock-queries';
+import { StockHeader } from './StockHeader';
 import { StockItemRow } from './StockItemRow';
 import { StockSkeleton } from './StockSkeleton';
-
-function StockHeader(): ReactElement {
-  const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  return (
-    <>
-      <Column paddingX="gutter" paddingY="sm">
-        <SectionHeader title={t('materials.onSite')} detail={isLargeText ? undefined : t('materials.remaining')} />
-      </Column>
-      <Separator />
-    </>
-  );
-}
 
 const SKELETON = (
   <>

@@ -8,7 +8,7 @@ import { FieldFrame } from '../../ui/input/FieldFrame';
 import { Touchable } from '../../ui/input/Touchable';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
-import type { QuantityValue } from './quantity-value';
+import { convertSeparators, type QuantityValue } from './quantity-value';
 import { UnitSheet } from './UnitSheet';
 
 interface QuantityFieldProps {
@@ -39,9 +39,9 @@ export function QuantityField({
         inputMode="decimal"
         placeholder="–"
         selectTextOnFocus
-        value={qtyText}
+        value={convertSeparators(qtyText, language)}
         style={styles.input}
-        onChangeText={(text) => onChange({ qtyText: text, unit })}
+        onChangeText={(text) => onChange({ qtyText: convertSeparators(text, language), unit })}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />

@@ -34,7 +34,7 @@ export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): R
     <Touchable label={label} fill="surface" onPress={onPress}>
       <Column gap="sm" padding="gutter">
         <Row gap="md" justify="space-between" isWrapping style={{ rowGap: SPACING.xs }}>
-          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : '55%' }}>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : '45%' }}>
             <Text variant="headline" weight="semiBold" numberOfLines={2}>
               {item.name}
             </Text>

@@ -1,6 +1,6 @@
-import { isAmbiguousQuantity, type MaterialUnit, parseQuantity } from '@logbook/domain';
+import { isAmbiguousQuantity, type Language, type MaterialUnit, parseQuantity } from '@logbook/domain';
 
-/** A quantity as typed; `parseQuantity` reads `qtyText`. */
+/** A quantity as typed. `qtyText` uses Slovak separators in every language; `parseQuantity` reads it. */
 export interface QuantityValue {
   qtyText: string;
   unit: MaterialUnit | null;
@@ -8,9 +8,14 @@ export interface QuantityValue {
 
 export type QuantityError = 'ambiguous' | 'invalid' | 'unitMissing';
 
-/** Formats `qty` for an input. A decimal comma is unambiguous to `parseQuantity` in every language. */
+/** Formats `qty` as a `qtyText`. */
 export function formatQuantityInput(qty: number | null): string {
   return qty === null ? '' : String(qty).replace('.', ',');
+}
+
+/** Converts between `qtyText` and an input's text, in either direction. English swaps the comma and the dot. */
+export function convertSeparators(text: string, language: Language): string {
+  return language === 'en' ? text.replace(/[.,]/g, (separator) => (separator === '.' ? ',' : '.')) : text;
 }
 
 export function findQuantityError({ qtyText, unit }: QuantityValue): QuantityError | undefined {

@@ -61,6 +61,7 @@ export function MemberPickerSheet({
             key={member.uid}
             title={member.displayName}
             subtitle={findSubtitle?.(member) ?? member.trade ?? t(`members.roles.${member.role}`)}
+            isSubtitlePreview
             leading={<Avatar member={member} />}
             selection={{ role: selectionRole, isSelected: selectedUids.includes(member.uid) }}
             onPress={() => toggleMember(member.uid)}

@@ -74,8 +74,8 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
               text={t('members.deactivation.doneText')}
             />
           )}
-          <MemberDetailRows member={member} />
           {member.active && !member.hasAccount && <PersonalInviteCard member={member} />}
+          <MemberDetailRows member={member} />
           {member.active && member.uid !== uid && <DeactivationRow member={member} />}
           <BottomInset />
         </ScrollContent>

@@ -15,7 +15,6 @@ import { SelectionMark } from '../../ui/input/SelectionMark';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column } from '../../ui/layout/Box';
 import { RADIUS } from '../../ui/theme/metrics';
-import { ColorSchemeContext } from '../../ui/theme/theme-context';
 import { retryUpload } from './photo-actions';
 import { ShapeLayer } from './ShapeLayer';
 import { TileBadge, UploadOverlay } from './TileOverlays';
@@ -74,11 +73,9 @@ export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPres
         {status && <UploadOverlay status={status} tileSize={size} />}
         {!status && isAnnotated && size >= MIN_BADGED_TILE_SIZE && <TileBadge icon={PenLine} />}
         {isCheckbox && (
-          <ColorSchemeContext value="dark">
-            <Column fill="scrim" radius="badge" style={styles.selectionMark}>
-              <SelectionMark role="checkbox" isSelected={isSelected} outlineColor="text" />
-            </Column>
-          </ColorSchemeContext>
+          <Column fill="surface" style={styles.selectionMark}>
+            <SelectionMark role="checkbox" isSelected={isSelected} />
+          </Column>
         )}
       </Column>
     </Touchable>
@@ -86,5 +83,5 @@ export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPres
 }
 
 const styles = StyleSheet.create({
-  selectionMark: { position: 'absolute', top: 6, right: 6 },
+  selectionMark: { position: 'absolute', top: 4, right: 4, padding: 2, borderRadius: RADIUS.badge + 2 },
 });

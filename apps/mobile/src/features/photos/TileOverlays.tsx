@@ -8,10 +8,11 @@ import { ColorSchemeContext, useIsLargeText } from '../../ui/theme/theme-context
 import type { UploadStatus } from './use-upload-status';
 
 const MIN_LABELLED_TILE_SIZE = 100;
+const MAX_NARROW_TILE_FONT_SCALE = 1.15;
 
 /** The photo grid has wider tiles at a large font size. */
 function useMaxFontScale(): number {
-  return useIsLargeText() ? MAX_BAR_FONT_SCALE : 1.15;
+  return useIsLargeText() ? MAX_BAR_FONT_SCALE : MAX_NARROW_TILE_FONT_SCALE;
 }
 
 export function TileBadge({ icon, text }: { icon: IconComponent; text?: string }): ReactElement {

@@ -10,8 +10,7 @@ import { useToast } from '../../ui/feedback/toast-store';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
-import { Text } from '../../ui/Text';
-import { allowEmailWrapping } from '../auth/allow-email-wrapping';
+import { EmailText } from '../auth/EmailText';
 import { PasswordConfirmationForm } from '../auth/PasswordConfirmationForm';
 import { useSession, useSessionManager } from '../auth/session-context';
 import { useDrafts } from '../log/drafts/draft-queries';
@@ -46,17 +45,17 @@ export function DeleteAccountScreen(): ReactElement {
         sendPassword={sendPassword}
       >
         <ScreenIntro title={t('profile.deletion.title')}>
-          <Text weight="semiBold">{allowEmailWrapping(email)}</Text>
+          <EmailText email={email} />
           {'\n'}
           {t('profile.deletion.intro')}
         </ScreenIntro>
         <Notice
-          tone="info"
-          icon={Archive}
-          title={t('profile.deletion.retainedTitle')}
-          text={t('profile.deletion.retained')}
+          tone="warning"
+          icon={Trash}
+          title={t('profile.deletion.erasedTitle')}
+          text={t('profile.deletion.erased')}
         />
-        <Notice icon={Trash} title={t('profile.deletion.erasedTitle')} text={t('profile.deletion.erased')} />
+        <Notice icon={Archive} title={t('profile.deletion.retainedTitle')} text={t('profile.deletion.retained')} />
         {runtime && <UnsentWorkNotice />}
       </PasswordConfirmationForm>
     </Screen>

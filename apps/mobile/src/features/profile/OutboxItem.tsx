@@ -18,9 +18,18 @@ import { formatCommandContent } from './format-command-content';
 import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 
+function findProjectId({ name, input }: OutboxEntry): string | undefined {
+  if (name === 'updateProject') return input.id;
+  return 'projectId' in input && input.projectId ? input.projectId : undefined;
+}
+
 function OutboxFailure({ entry }: { entry: OutboxEntry }): ReactElement {
+  const { t } = useTranslation();
   const runtime = useRuntime();
   const failureProps = {
+    title: t(`commands.${entry.name}`),
+    recordedAt: entry.recordedAt,
+    projectId: findProjectId(entry),
     errorCode: entry.errorCode,
     onRetry: () => retryOutboxEntry(runtime, entry),
     onDiscard: () => discardOutboxEntry(runtime, entry),
@@ -37,8 +46,8 @@ export function OutboxItem({ entry }: { entry: OutboxEntry }): ReactElement {
   const { data: projects } = useProjects();
   const findProjectName = (projectId: string): string | undefined => projects?.find(({ id }) => id === projectId)?.name;
   const content = formatCommandContent(entry, useLanguage(), { t, getMemberName, findProjectName });
-  const projectName =
-    'projectId' in entry.input && entry.input.projectId ? findProjectName(entry.input.projectId) : undefined;
+  const projectId = findProjectId(entry);
+  const projectName = projectId === undefined ? undefined : findProjectName(projectId);
 
   return (
     <UnsentItemCard title={t(`commands.${entry.name}`)} recordedAt={entry.recordedAt}>

@@ -1,6 +1,4 @@
 import { formatTime } from '@logbook/domain';
-import { FlashList } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -17,6 +15,7 @@ import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { ScrollList } from '../../ui/layout/ScrollList';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
@@ -53,9 +52,9 @@ function SyncOverview({ hasIcon }: { hasIcon: boolean }): ReactElement {
         <Text variant="title" role="heading" align="center">
           {text}
         </Text>
+        {status === 'storageFull' && <Text align="center">{t('sync.storageFullHint')}</Text>}
         {!isLargeText && <LastSyncText />}
       </Column>
-      {status === 'storageFull' && <Notice tone="danger" icon={CircleAlert} text={t('sync.storageFullBanner')} />}
       {(status === 'offline' || status === 'error') && (
         <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
       )}
@@ -103,7 +102,7 @@ export function SyncScreen(): ReactElement {
               </Column>
             </ScrollContent>
           ) : (
-            <FlashList
+            <ScrollList
               data={[...failedItems, ...waitingItems]}
               renderItem={renderItem}
               keyExtractor={(item) => item.key}
@@ -117,11 +116,11 @@ export function SyncScreen(): ReactElement {
         }
       </QueryView>
       <ActionBar isUnderLongContent={Boolean(itemsQuery.data?.length)}>
-        {/* A failed item is sent again only by its own button, which is then the main action. */}
+        {/* It is the main action only for `waitingItems`. A failed item is resent by its own button. */}
         <Button
           label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
           icon={RefreshCw}
-          variant={hasFailedItem ? 'neutral' : 'primary'}
+          variant={waitingItems.length > 0 && !hasFailedItem ? 'primary' : 'neutral'}
           isBusy={syncNow.isPending}
           onPress={syncNow.mutate}
         />

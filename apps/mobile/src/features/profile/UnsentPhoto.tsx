@@ -38,14 +38,21 @@ export function UnsentPhoto({
     isBusy: shareFile.isPending,
     onPress: () => shareFile.mutate(upload),
   };
+
   return (
     <Column gap="sm">
+      {isLargeText && <Row>{projectText}</Row>}
       <Row gap="md">
         <ImageTile size={72} source={{ filePath: upload.filePath }} contentFit="cover" />
-        {projectText}
-        {!isLargeText && <TileButton {...shareProps} />}
+        {!isLargeText && projectText}
+        {isLargeText ? (
+          <Column isFlexible>
+            <Button {...shareProps} variant="neutral" size="small" />
+          </Column>
+        ) : (
+          <TileButton {...shareProps} />
+        )}
       </Row>
-      {isLargeText && <Button {...shareProps} variant="neutral" size="small" />}
     </Column>
   );
 }

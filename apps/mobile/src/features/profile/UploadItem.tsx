@@ -20,13 +20,17 @@ export function UploadItem({ upload }: { upload: Upload }): ReactElement {
   const photo = usePhotosByIds([upload.id]).data?.[0];
   const project = useProjects().data?.find(({ id }) => id === photo?.projectId);
   const isLogo = upload.kind === 'logo';
+  const title = t(isLogo ? 'company.logo' : 'photos.photo');
 
   return (
-    <UnsentItemCard title={t(isLogo ? 'company.logo' : 'photos.photo')} recordedAt={upload.queuedAt}>
+    <UnsentItemCard title={title} recordedAt={upload.queuedAt}>
       <UnsentPhoto photoId={upload.id} projectName={project?.name} />
       {upload.status === 'failed' ? (
         <FailureDetails
           key={upload.id}
+          title={title}
+          recordedAt={upload.queuedAt}
+          projectId={project?.id}
           errorCode={upload.errorCode}
           onRetry={() => retryUpload(runtime, upload.id)}
           onDiscard={() => (isLogo ? cancelLogoUpload(runtime, upload.id) : deletePhoto(runtime, upload.id))}

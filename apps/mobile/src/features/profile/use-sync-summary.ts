@@ -13,7 +13,7 @@ export function useSyncSummary(): Status & { unsentCount: number } {
   const unsentCount = items.length;
   const failedCount = items.filter((item) => item.hasFailed).length;
 
-  if (isStorageFull) return { unsentCount, tone: 'danger', icon: CircleAlert, text: t('sync.blocked') };
+  if (isStorageFull) return { unsentCount, tone: 'danger', icon: CircleAlert, text: t('sync.storageFull') };
   if (failedCount > 0)
     return { unsentCount, tone: 'danger', icon: CircleAlert, text: t('sync.failedCount', { count: failedCount }) };
   if (unsentCount > 0)

@@ -4,7 +4,6 @@ import Joi from 'joi';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
-import { SyncBanner } from '../../data/SyncBanner';
 import { useAction } from '../../data/use-action';
 import { useLocalSnapshot } from '../../data/use-local-snapshot';
 import type { ScreenProps } from '../../navigation/routes';
@@ -84,7 +83,6 @@ export function ProjectDetailsScreen({ route }: ScreenProps<'ProjectDetails'>): 
       {(project) => (
         <>
           <NavigationBar title={t('projectDetails.title')} subtitle={project.name} leaveAction="close" />
-          <SyncBanner />
           <QueryView query={detailsQuery}>
             {(details) => <DetailsForm projectId={projectId} original={details} />}
           </QueryView>

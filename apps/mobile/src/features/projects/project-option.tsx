@@ -7,6 +7,7 @@ export function createProjectOption(project: Project): SheetOption<string> {
     value: project.id,
     title: project.name,
     subtitle: formatShortSiteAddress(project),
+    isSubtitlePreview: true,
     leading: <ProjectThumbnail projectId={project.id} size={OPTION_LEADING_SIZE} />,
   };
 }

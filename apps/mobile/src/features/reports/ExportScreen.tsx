@@ -7,7 +7,6 @@ import {
   type ReportType,
 } from '@logbook/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
@@ -19,7 +18,6 @@ import { useToday } from '../../data/use-now';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { StateView } from '../../ui/feedback/StateView';
-import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
@@ -31,6 +29,7 @@ import { AttendanceReportPreview } from './AttendanceReportPreview';
 import { ExportActions } from './ExportActions';
 import { FormatField } from './FormatField';
 import { LogReportPreview } from './LogReportPreview';
+import { OfflineNotice } from './OfflineNotice';
 import { getReportWeek, PeriodFields } from './PeriodFields';
 import { ReportProjectRow } from './ReportProjectRow';
 import { UnresolvedShiftsNotice } from './UnresolvedShiftsNotice';
@@ -97,21 +96,17 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
     </>
   );
-  // Offline, the banner takes height too, so the warnings head the form and scroll with it.
   const actions = (
     <ExportActions
-      notices={
-        isOffline ? <StatusLabel color="warning" icon={CloudOff} text={t('reports.needsConnection')} /> : warnings
-      }
+      notices={isOffline ? <OfflineNotice /> : warnings}
       label={t('reports.createAndShare')}
       request={{ type, format, project, range }}
-      isDisabled={rangeError !== undefined}
+      isDisabled={isOffline || rangeError !== undefined}
     />
   );
 
   return (
     <FormBody actions={actions}>
-      {isOffline && warnings}
       <ReportProjectRow projects={projects} value={project} isProjectRequired={isLog} onChange={setProjectId} />
       <SectionHeader title={t('reports.type')} />
       {typeControl}

@@ -5,8 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type UnsentItem, useUnsentItems } from '../../data/use-unsent-items';
-import { Notice } from '../../ui/feedback/Notice';
-import { Touchable } from '../../ui/input/Touchable';
+import { Banner } from '../../ui/feedback/Banner';
 import { usePhotosByIds } from '../photos/photo-queries';
 
 const LOG_CONTENT_COMMANDS = { ...logCommands, ...photoCommands };
@@ -32,10 +31,15 @@ export function UnsentLogNotice({ projectId }: { projectId: string }): ReactElem
   if (items.length === 0) return null;
 
   const hasFailed = items.some((item) => item.hasFailed);
-  const text = t(hasFailed ? 'reports.rejectedWarning' : 'reports.unsentWarning');
+
   return (
-    <Touchable label={text} onPress={() => navigation.navigate('Sync')}>
-      <Notice tone={hasFailed ? 'danger' : 'warning'} icon={hasFailed ? CircleAlert : Clock} text={text} />
-    </Touchable>
+    <Banner
+      isInset
+      hasChevron
+      tone={hasFailed ? 'danger' : 'warning'}
+      icon={hasFailed ? CircleAlert : Clock}
+      text={t(hasFailed ? 'reports.rejectedWarning' : 'reports.unsentWarning')}
+      onPress={() => navigation.navigate('Sync')}
+    />
   );
 }

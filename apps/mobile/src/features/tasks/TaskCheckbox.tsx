@@ -19,7 +19,7 @@ export function TaskCheckbox({ task, isDisabled }: { task: Task; isDisabled: boo
   const colors = useColors();
   const changeStatus = useStatusChange(task);
   const { status } = task;
-  const borderColor = isDisabled && status === 'open' ? colors.separator : colors[BORDER_COLORS[status]];
+  const borderColor = isDisabled && status === 'open' ? colors.strongSeparator : colors[BORDER_COLORS[status]];
 
   return (
     <Touchable

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../data/use-now';
 import { useRelativeDayFormat } from '../../data/use-relative-day-format';
 import type { Local } from '../../database/record-queries';
+import { applyDisplaySpacing } from '../../i18n/slovak-spacing';
 import type { Status } from '../../ui/feedback/StatusBadge';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Touchable } from '../../ui/input/Touchable';
@@ -73,7 +74,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
                 numberOfLines={isLargeText ? 4 : 2}
                 style={isStruckThrough && styles.struckTitle}
               >
-                {task.title}
+                {applyDisplaySpacing(task.title)}
               </Text>
               {urgentStatus && (
                 <StatusLabel color={urgentStatus.tone} icon={urgentStatus.icon} text={urgentStatus.text} />

@@ -1,10 +1,10 @@
 import { formatTime, type Task } from '@logbook/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Local } from '../../database/record-queries';
 import { Icon } from '../../ui/Icon';
+import { Chevron } from '../../ui/layout/Chevron';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
@@ -33,7 +33,7 @@ function TodayTaskRow({ task }: { task: Local<Task> }): ReactElement {
       subtitle={formatSubtitle()}
       subtitleColor={isStarted ? 'info' : undefined}
       isStruckThrough={task.status === 'done'}
-      trailing={!isLargeText && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+      trailing={!isLargeText && <Chevron />}
     />
   );
 }

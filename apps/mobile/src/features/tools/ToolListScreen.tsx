@@ -19,7 +19,7 @@ import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useHasRole } from '../members/current-member';
 import { type ToolFilter, ToolFilters } from './list/ToolFilters';
 import { ToolList } from './list/ToolList';
-import { useTools } from './tool-queries';
+import { isToolConflict, useTools } from './tool-queries';
 
 function AddToolButton(): ReactElement {
   const { t } = useTranslation();
@@ -88,7 +88,7 @@ export function ToolListScreen(): ReactElement {
         {hasTools && isManager && <AddToolButton />}
       </ScreenHeader>
       <Column isFlexible gap="sm">
-        <SyncBanner />
+        <SyncBanner isExplained={isToolConflict} />
         {isSearchOpen && (
           <Column paddingX="gutter">
             <SearchField

@@ -23,8 +23,8 @@ import { ToolHistory } from './detail/ToolHistory';
 import { ToolMenu } from './detail/ToolMenu';
 import { ToolSheet, type ToolSheetName } from './detail/ToolSheet';
 import { getToolIcon } from './tool-icons';
-import { useTool, useToolMoves } from './tool-queries';
-import { ToolConflicts } from './ToolConflicts';
+import { isToolConflict, useTool, useToolMoves } from './tool-queries';
+import { ToolConflictNotice } from './ToolConflictNotice';
 import { useRentalLabel } from './use-rental-label';
 
 function ToolHeader({ tool }: { tool: Local<Tool> }): ReactElement {
@@ -66,7 +66,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
       <>
         <ScrollContent refresh={refresh}>
           <ToolHeader tool={tool} />
-          <ToolConflicts toolId={toolId} />
+          <ToolConflictNotice toolId={toolId} />
           {isRentalUrgent && rentalNotice}
           <HolderCard tool={tool} latestMove={latestMove} />
           {!isRentalUrgent && rentalNotice}
@@ -85,7 +85,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
         title={t('tools.tool')}
         trailing={isManager && toolQuery.data && <ToolMenu tool={toolQuery.data} onOpenSheet={setSheetName} />}
       />
-      <SyncBanner />
+      <SyncBanner isExplained={(entry) => isToolConflict(entry) && entry.input.toolId === toolQuery.data?.id} />
       <QueryView query={toolQuery}>{renderTool}</QueryView>
     </Screen>
   );

@@ -82,7 +82,7 @@ export const attendance = {
   shiftUntil: 'shift until {{time}}',
   otherSite: 'Other site',
   otherSiteTitle: 'You are on another site',
-  otherSiteText: 'You seem to be at {{other}}. Where should we check you in?',
+  otherSiteText: 'Where should we check you in? You seem to be at “{{other}}”.',
   keepChosenSite: 'Keep {{name}}',
   switchSite: 'Switch site',
   switchSiteText:
@@ -118,7 +118,6 @@ export const attendance = {
   },
   notice: {
     title: 'How we use your location',
-    text: 'We read it only at check-in, at check-out and for a photo or an entry. We do not track you.',
     acknowledge: 'I understand',
     content: {
       title: 'What is recorded',

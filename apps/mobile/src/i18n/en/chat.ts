@@ -13,5 +13,4 @@ export const chat = {
   tooLong: 'Too long ({{length}}/{{limit}}). Shorten it.',
   copy: 'Copy',
   copied: 'Message copied',
-  closed: "You can't send messages in a closed project.",
 };

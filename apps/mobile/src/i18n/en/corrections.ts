@@ -44,7 +44,8 @@ export const corrections = {
   },
   discard: {
     title: 'Discard this shift?',
-    text: 'The shift stays on record, but its hours are not counted. This cannot be undone.',
+    text: 'The shift stays on record, but its hours are not counted.',
+    warning: 'This cannot be undone.',
     reason: 'Reason',
     reasonMissing: 'A shift cannot be discarded without a reason.',
     save: 'Discard shift',

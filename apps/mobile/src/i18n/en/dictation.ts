@@ -33,7 +33,7 @@ export const processing = {
   intro: 'This usually takes a few seconds. No need to wait: the draft will be in the log.',
   queuedTitle: 'Waiting for signal',
   queuedIntro:
-    'The entry is saved on this phone. It is processed once you are online, and the draft will be in the log.',
+    'The entry is saved on this phone. It will be processed once you are online, and the draft will be in the log.',
   transcriptSaved: 'Transcript saved',
   audioSaved: 'Recording saved',
   textSaved: 'Text saved',
@@ -49,7 +49,7 @@ export const processing = {
   runningBadge: 'Processing',
   runningHint: 'The draft will be ready shortly.',
   queuedBadge: 'Waiting for signal',
-  queuedHint: 'It is processed automatically once you are online.',
+  queuedHint: 'It will be processed automatically once you are online.',
   failed: 'Processing failed',
   failures: {
     formatter: 'We could not format the text. The original is still saved.',

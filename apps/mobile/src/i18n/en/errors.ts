@@ -1,7 +1,7 @@
 export const errors = {
   network: 'This needs a connection. Try again when you have a signal.',
   unexpected: 'That did not work. Try again.',
-  storageFull: "This phone's storage is full. Free up some space and try again.",
+  storageFull: 'Not saved. Free up some space on this phone.',
   receipt_unknown: 'The server was restored from a backup. Your records are being sent again.',
   invalid_input: 'Some of the details are not valid.',
   invalid_code: 'The code is wrong or has expired.',

@@ -25,7 +25,7 @@ export const entry = {
 
 export const visitor = {
   title: "Visitor's entry",
-  menuHint: 'Supervisor, owner, designer, inspector',
+  menuHint: 'Supervisor, designer or inspector',
   whoAreYou: 'Who is writing',
   roles: {
     supervisor: 'Supervisor',

@@ -10,7 +10,7 @@ export const materials = {
     in: 'Delivery',
   },
   errors: {
-    ambiguous: 'The dot could separate thousands or decimals. Write 1250 or 1.25.',
+    ambiguous: 'The comma could separate thousands or decimals. Write 1250, or add a zero to decimals: 1,2500.',
     invalid: 'Enter a number above zero, such as 2.5.',
     unitMissing: 'Choose a unit.',
     nameAmbiguous: 'Choose which material you mean.',
@@ -29,7 +29,8 @@ export const materials = {
     closed: 'No delivery or usage was recorded on this project.',
   },
   history: 'History',
-  noMovesTitle: 'No movements',
+  choose: 'Choose a material',
+  noMovesTitle: 'No deliveries or usage',
   noMovesHint: 'This material has no delivery or usage any more.',
   sources: {
     log: 'Log',
@@ -46,9 +47,9 @@ export const materials = {
   quantity: 'Quantity',
   day: 'Day',
   willRemain: 'Stock will be {{quantity}}',
-  correctMove: 'Correct this movement',
+  correctMove: { in: 'Edit delivery', used: 'Edit usage' },
   saveCorrection: 'Save correction',
-  deleteMove: 'Delete movement',
-  deleteMoveTitle: 'Delete this movement?',
+  deleteMove: { in: 'Delete delivery', used: 'Delete usage' },
+  deleteMoveTitle: { in: 'Delete this delivery?', used: 'Delete this usage?' },
   deleteMoveText: '{{name}} ({{quantity}}) will be removed from the history, and the stock recalculated.',
 };

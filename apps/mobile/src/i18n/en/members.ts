@@ -45,7 +45,7 @@ export const members = {
     title: 'Projects',
     none: 'None yet',
     hint: 'A worker sees only the selected projects, and can check in only there.',
-    roleHint: 'A manager sees every project.',
+    roleHint: 'To show them every project, make them a manager.',
     emptyHint: 'You can add people only to an active project.',
   },
   personalCode: {

@@ -41,6 +41,7 @@ export const photos = {
   deleteTitle: 'Delete the photo?',
   deleteText: 'It disappears for everyone on the project and cannot be restored.',
   deleteConfirm: 'Delete photo',
+  invalid: 'This photo cannot be sent. Delete it and take it again.',
   notUploaded: "Waiting to be sent from its author's phone",
   unavailable: 'The photo is unavailable',
   unavailableHint: 'Someone deleted it, or it could not be sent.',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Export report',
-  description: 'The log and attendance',
+  description: 'Log or attendance',
   period: 'Period',
   thisWeek: 'This week',
   previousWeek: 'Last week',
@@ -19,8 +19,8 @@ export const reports = {
   unsignedDays_one: '{{count}} unsigned day',
   unsignedDays_other: '{{count}} unsigned days',
   needsConnection: 'You need a signal to create a report',
-  unsentWarning: 'Part of the log is still waiting to be sent. The report leaves it out until then.',
-  rejectedWarning: 'Part of the log could not be sent and will be missing from the report. Tap to see it.',
+  unsentWarning: 'Part of the log is still waiting to be sent and will be left out',
+  rejectedWarning: 'Part of the log could not be sent and will be left out',
   type: 'Report type',
   format: 'Format',
   wholeCompany: 'Whole company',

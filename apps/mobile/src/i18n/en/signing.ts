@@ -25,6 +25,7 @@ export const signing = {
   },
   sharePdf: 'Share PDF',
   addendum: 'Addendum',
+  addAddendum: 'Add an addendum',
   addendumMode: 'Addendum to a signed day',
   addendumHint: 'The day is signed, so the entry is saved as an addendum.',
   sections: {

@@ -80,6 +80,7 @@ export const tools = {
   extendRental: 'Extend rental',
   addedDays_one: '+{{count}} day',
   addedDays_other: '+{{count}} days',
+  countedFromToday: 'The days count from today.',
   notAnExtension: 'Choose a day after the current rental end.',
   actions: {
     take: 'Take',
@@ -88,7 +89,7 @@ export const tools = {
     lost: 'Report lost',
     found: 'Mark as found',
     archive: 'Move to archive',
-    returnToLessor: 'Return to hire shop',
+    returnToLessor: 'Return to rental shop',
     restore: 'Restore from archive',
   },
   rowActions: { take: 'Take', return: 'Return' },
@@ -107,7 +108,7 @@ export const tools = {
       text: 'Nobody can take it any more. It stays in the archive with its history, and can be restored.',
     },
     returnToLessor: {
-      title: 'Is it back at the hire shop?',
+      title: 'Is it back at the rental shop?',
       text: 'The tool moves to the archive with its history, and its reminders stop.',
     },
   },

@@ -84,7 +84,7 @@ export const attendance = {
   shiftUntil: 'zmena do {{time}}',
   otherSite: 'Iná stavba',
   otherSiteTitle: 'Ste na inej stavbe',
-  otherSiteText: 'Podľa polohy ste na stavbe {{other}}. Kam máme zapísať príchod?',
+  otherSiteText: 'Kam máme zapísať príchod? Podľa polohy ste na stavbe „{{other}}“.',
   keepChosenSite: 'Ponechať {{name}}',
   switchSite: 'Prejsť na inú stavbu',
   switchSiteText: 'Na stavbe {{project}} vám od {{time}} beží zmena. Ukončíme ju a zapíšeme príchod na vybranú stavbu.',
@@ -118,8 +118,7 @@ export const attendance = {
     clock_skew: 'Nesprávny čas v telefóne',
   },
   notice: {
-    title: 'Poloha v dochádzke',
-    text: 'Zistíme ju len pri príchode, odchode a pri fotke či zázname. Váš pohyb nesledujeme.',
+    title: 'Ako používame polohu',
     acknowledge: 'Beriem na vedomie',
     content: {
       title: 'Čo sa zapíše',

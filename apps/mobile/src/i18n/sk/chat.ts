@@ -15,5 +15,4 @@ export const chat = {
   tooLong: 'Správa je pridlhá ({{length}}/{{limit}}). Skráťte ju.',
   copy: 'Kopírovať',
   copied: 'Správa je skopírovaná',
-  closed: 'Do uzavretej zákazky sa už nedá písať.',
 };

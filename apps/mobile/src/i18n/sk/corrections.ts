@@ -44,7 +44,8 @@ export const corrections = {
   },
   discard: {
     title: 'Vyradiť zmenu?',
-    text: 'Zmena zostane v evidencii, ale jej hodiny sa nikde nezapočítajú. Vyradenie sa nedá vrátiť.',
+    text: 'Zmena zostane v evidencii, ale jej hodiny sa nikde nezapočítajú.',
+    warning: 'Nedá sa to vrátiť.',
     reason: 'Dôvod vyradenia',
     reasonMissing: 'Bez dôvodu sa zmena nedá vyradiť.',
     save: 'Vyradiť zmenu',

@@ -1,7 +1,7 @@
 export const errors = {
   network: 'Na toto treba pripojenie. Skúste to, keď budete mať signál.',
   unexpected: 'Nepodarilo sa to. Skúste to znova.',
-  storageFull: 'Úložisko telefónu je plné. Uvoľnite miesto a skúste to znova.',
+  storageFull: 'Neuložilo sa. Uvoľnite miesto v telefóne.',
   receipt_unknown: 'Server bol obnovený zo zálohy. Vaše záznamy odosielame znova.',
   invalid_input: 'Niektorý údaj nie je správny.',
   invalid_code: 'Kód nesedí alebo už neplatí.',

@@ -31,7 +31,8 @@ export const materials = {
     closed: 'Na tejto zákazke sa nezapísala žiadna dodávka ani spotreba.',
   },
   history: 'História',
-  noMovesTitle: 'Žiadne pohyby',
+  choose: 'Vyberte materiál',
+  noMovesTitle: 'Žiadne dodávky ani spotreba',
   noMovesHint: 'Tento materiál už nemá žiadnu dodávku ani spotrebu.',
   sources: {
     log: 'Z denníka',
@@ -48,9 +49,9 @@ export const materials = {
   quantity: 'Množstvo',
   day: 'Deň',
   willRemain: 'Zostatok bude {{quantity}}',
-  correctMove: 'Opraviť pohyb',
+  correctMove: { in: 'Opraviť dodávku', used: 'Opraviť spotrebu' },
   saveCorrection: 'Uložiť opravu',
-  deleteMove: 'Vymazať pohyb',
-  deleteMoveTitle: 'Vymazať pohyb?',
-  deleteMoveText: 'Pohyb ({{name}}, {{quantity}}) zmizne z histórie a zostatok sa prepočíta.',
+  deleteMove: { in: 'Vymazať dodávku', used: 'Vymazať spotrebu' },
+  deleteMoveTitle: { in: 'Vymazať dodávku?', used: 'Vymazať spotrebu?' },
+  deleteMoveText: 'Zápis ({{name}}, {{quantity}}) zmizne z histórie a zostatok sa prepočíta.',
 };

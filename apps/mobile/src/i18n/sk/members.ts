@@ -47,7 +47,7 @@ export const members = {
     title: 'Zákazky',
     none: 'Zatiaľ žiadna',
     hint: 'Pracovník vidí iba označené zákazky a iba na nich si zapíše príchod.',
-    roleHint: 'Vedúci vidí všetky zákazky.',
+    roleHint: 'Ak má vidieť všetky zákazky, zmeňte rolu na vedúceho.',
     emptyHint: 'Ľudí môžete pridať iba k aktívnej zákazke.',
   },
   personalCode: {

@@ -51,6 +51,7 @@ export const photos = {
   deleteTitle: 'Vymazať fotku?',
   deleteText: 'Zmizne všetkým na zákazke a nebude sa dať obnoviť.',
   deleteConfirm: 'Vymazať fotku',
+  invalid: 'Túto fotku sa nedá odoslať. Vymažte ju a odfoťte znova.',
   notUploaded: 'Čaká na odoslanie z telefónu autora',
   unavailable: 'Fotka nie je dostupná',
   unavailableHint: 'Niekto ju vymazal alebo sa ju nepodarilo odoslať.',

@@ -24,6 +24,7 @@ export const signing = {
   },
   sharePdf: 'Zdieľať PDF',
   addendum: 'Dodatok',
+  addAddendum: 'Pridať dodatok',
   addendumMode: 'Dodatok k podpísanému dňu',
   addendumHint: 'Deň je podpísaný, záznam sa uloží ako dodatok.',
   sections: {

@@ -67,7 +67,7 @@ export const tools = {
     lost: 'Toto náradie je nahlásené ako stratené.',
     archived: 'Toto náradie je už v archíve.',
   },
-  conflictTitle: '{{name}}: pohyb sa nezapísal',
+  conflictTitle: '{{name}}: váš zápis sa neuložil',
   askHolder: 'Toto náradie vám odovzdá ten, kto ho má, alebo vedúci.',
   askManager: 'Do skladu ho môže vrátiť iba vedúci.',
   rentalEnds: 'Prenájom sa končí {{day}}',
@@ -86,6 +86,7 @@ export const tools = {
   addedDays_few: '+{{count}}\u00a0dni',
   addedDays_many: '+{{count}}\u00a0dňa',
   addedDays_other: '+{{count}}\u00a0dní',
+  countedFromToday: 'Dni sa počítajú od dneška.',
   notAnExtension: 'Vyberte deň po doterajšom konci prenájmu.',
   actions: {
     take: 'Prevziať',

@@ -1,31 +1,46 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Icon } from '../Icon';
 import { Touchable } from '../input/Touchable';
 import { Row } from '../layout/Box';
+import { Chevron } from '../layout/Chevron';
 import { Separator } from '../layout/Separator';
 import { Text } from '../Text';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import type { Status } from './StatusBadge';
 
 interface BannerProps extends Status {
   /** Marks a banner that asks for a tap. The default is `true` for the `danger` tone. */
   hasChevron?: boolean;
+  /** Rounds a banner that is inside the gutters. */
+  isInset?: boolean;
   onPress: () => void;
 }
 
-/** A full-width status line under a screen's header. */
-export function Banner({ tone, icon, text, hasChevron = tone === 'danger', onPress }: BannerProps): ReactElement {
+/** A status line that opens its details. By default it spans the screen, under the header. */
+export function Banner({
+  tone,
+  icon,
+  text,
+  hasChevron = tone === 'danger',
+  isInset = false,
+  onPress,
+}: BannerProps): ReactElement {
   return (
-    <Touchable label={text} aria-live="polite" fill={`${tone}Muted`} onPress={onPress}>
+    <Touchable
+      label={text}
+      aria-live="polite"
+      fill={`${tone}Muted`}
+      style={isInset && { borderRadius: RADIUS.field }}
+      onPress={onPress}
+    >
       <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
         <Icon icon={icon} size={20} color={tone} />
         <Text variant="detail" weight="semiBold" color={tone} isFlexible maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {text}
         </Text>
-        {hasChevron && <Icon icon={ChevronRight} size={20} color={tone} />}
+        {hasChevron && <Chevron color={tone} />}
       </Row>
-      <Separator />
+      {!isInset && <Separator />}
     </Touchable>
   );
 }

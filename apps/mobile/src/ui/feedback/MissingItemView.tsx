@@ -22,13 +22,13 @@ export function MissingItemView({ title, hint, mayBeUnsent = false }: MissingIte
       <StateView illustration="empty" title={title} hint={hint} />
       <ActionBar>
         {mayBeUnsent && (
-          <Button
-            label={t('sync.showUnsent')}
-            variant="neutral"
-            onPress={() => navigation.dispatch(StackActions.replace('Sync'))}
-          />
+          <Button label={t('sync.showUnsent')} onPress={() => navigation.dispatch(StackActions.replace('Sync'))} />
         )}
-        <Button label={t('common.understood')} onPress={() => navigation.goBack()} />
+        <Button
+          label={t('common.understood')}
+          variant={mayBeUnsent ? 'neutral' : 'primary'}
+          onPress={() => navigation.goBack()}
+        />
       </ActionBar>
     </>
   );

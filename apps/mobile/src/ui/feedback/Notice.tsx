@@ -19,7 +19,7 @@ interface NoticeProps {
 
 export function Notice({ tone, icon, title, text, children }: NoticeProps): ReactElement {
   const isLargeText = useIsLargeText();
-  useAnnouncement(tone === 'danger' ? [title, text].filter(Boolean).join(' ') : undefined);
+  useAnnouncement(tone === 'danger' ? [title, text].filter(Boolean).join('\n') : undefined);
   return (
     <Column fill={tone ? `${tone}Muted` : 'surface'} radius={children || title !== undefined ? 'button' : 'field'}>
       <Row role={tone === 'danger' ? 'alert' : undefined} gap="md" paddingX="gutter" paddingY="md">

@@ -52,7 +52,13 @@ export function StateView({ action, ...message }: StateMessageProps & { action?:
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <StateMessage {...message}>{isLargeText && inlineButton}</StateMessage>
+        <StateMessage {...message}>
+          {isLargeText && inlineButton && (
+            <Column paddingY="xs" style={styles.fullWidth}>
+              {inlineButton}
+            </Column>
+          )}
+        </StateMessage>
         {!isLargeText && inlineButton && (
           <Column align="center" paddingX="lg" style={styles.inlineAction}>
             {inlineButton}
@@ -71,5 +77,6 @@ export function StateView({ action, ...message }: StateMessageProps & { action?:
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
   title: { marginTop: SPACING.gutter },
+  fullWidth: { alignSelf: 'stretch', marginHorizontal: SPACING.gutter - SPACING.lg },
   inlineAction: { marginTop: -SPACING.xs, paddingBottom: SPACING.gutter },
 });

@@ -1,13 +1,18 @@
-import { type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { MAX_BAR_FONT_SCALE, RADIUS } from '../theme/metrics';
-import { MaxFontScaleContext, useColors, useIsLargeText } from '../theme/theme-context';
+import { RADIUS } from '../theme/metrics';
+import { useColors, useIsLargeText } from '../theme/theme-context';
 import type { TextVariant } from '../theme/typography';
 import { Touchable } from './Touchable';
+
+interface ButtonColors {
+  fill: ColorName;
+  color: ColorName;
+}
 
 const VARIANTS = {
   primary: { fill: 'accent', color: 'onAccent' },
@@ -17,10 +22,10 @@ const VARIANTS = {
   danger: { fill: 'surfaceMuted', color: 'danger' },
   panel: { fill: 'panelMuted', color: 'onPanel' },
   panelInverse: { fill: 'onPanel', color: 'onAccent' },
-} satisfies Record<string, { fill: ColorName; color: ColorName }>;
+} satisfies Record<string, ButtonColors>;
 
-const DISABLED_COLORS = { fill: 'surfaceMuted', color: 'textSecondary' } as const;
-const DISABLED_PANEL_COLORS = { fill: 'panelMuted', color: 'onPanelSecondary' } as const;
+const DISABLED_COLORS: ButtonColors = { fill: 'surfaceMuted', color: 'textSecondary' };
+const DISABLED_PANEL_COLORS: ButtonColors = { fill: 'panelMuted', color: 'onPanelSecondary' };
 
 const SIZES = {
   small: { minHeight: 48, iconSize: 20, textVariant: 'label' },
@@ -60,15 +65,12 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const maxFontScale = use(MaxFontScaleContext);
-  // Above `MAX_BAR_FONT_SCALE`, one line with the larger padding would exceed `minHeight`.
-  const paddingY = isLargeText && maxFontScale > MAX_BAR_FONT_SCALE ? 'xs' : 'sm';
   const { minHeight, iconSize } = SIZES[size];
   // Beside the spinner, a larger label would wrap. A huge button passes a short `largeTextLabel` instead.
   const { textVariant } = SIZES[isBusy && isLargeText && size !== 'huge' ? 'small' : size];
   const disabledColors = variant === 'panel' ? DISABLED_PANEL_COLORS : DISABLED_COLORS;
   const { fill, color } = isDisabled ? disabledColors : VARIANTS[variant];
-  const isEmphasized = variant === 'primary' || variant === 'panelInverse';
+  const enabledWeight = variant === 'primary' || variant === 'panelInverse' ? 'bold' : 'semiBold';
 
   return (
     <Touchable
@@ -79,7 +81,7 @@ export function Button({
       style={{ borderRadius: size === 'small' ? RADIUS.field : RADIUS.button }}
       onPress={() => onPress()}
     >
-      <Row gap="sm" justify="center" paddingY={paddingY} style={{ minHeight, paddingHorizontal: 14 }}>
+      <Row gap="sm" justify="center" paddingY="sm" style={{ minHeight, paddingHorizontal: 14 }}>
         {isBusy ? (
           <ActivityIndicator color={colors[color]} />
         ) : (
@@ -87,7 +89,7 @@ export function Button({
         )}
         <Text
           variant={textVariant}
-          weight={isEmphasized ? 'bold' : 'semiBold'}
+          weight={isDisabled ? 'medium' : enabledWeight}
           color={color}
           align="center"
           numberOfLines={MAX_LINE_COUNT}

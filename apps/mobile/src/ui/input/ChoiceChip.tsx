@@ -6,7 +6,7 @@ import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
-import { useColors } from '../theme/theme-context';
+import { useColors, useIsLargeText } from '../theme/theme-context';
 import { Touchable } from './Touchable';
 
 interface ChoiceChipProps {
@@ -28,6 +28,7 @@ export function ChoiceChip({
   onPress,
 }: ChoiceChipProps): ReactElement {
   const colors = useColors();
+  const iconSize = useIsLargeText() ? 28 : 20;
   const color = isSelected ? 'text' : unselectedColor;
 
   return (
@@ -50,7 +51,7 @@ export function ChoiceChip({
         />
       )}
       <Row justify="center" style={styles.content}>
-        {icon && <Icon icon={icon} size={20} color={color} />}
+        {icon && <Icon icon={icon} size={iconSize} color={color} />}
         <Text
           variant="control"
           color={color}

@@ -44,7 +44,7 @@ export function FieldError({ text }: { text: string | undefined }): ReactElement
   useAnnouncement(text);
   if (text === undefined) return null;
   return (
-    <View ref={viewRef} role="alert" style={{ paddingVertical: SPACING.xs }} onLayout={() => scrollIntoView?.(viewRef)}>
+    <View ref={viewRef} role="alert" style={{ paddingBottom: SPACING.sm }} onLayout={() => scrollIntoView?.(viewRef)}>
       <EnterTransition kind="quickFade">
         <StatusLabel color="danger" icon={CircleAlert} text={text} />
       </EnterTransition>

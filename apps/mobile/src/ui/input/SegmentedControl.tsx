@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { SelectionScrollView } from '../layout/SelectionScrollView';
-import { SPACING } from '../theme/metrics';
-import { useIsLargeText } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
 import { ChoiceChip } from './ChoiceChip';
 
 interface SegmentedControlProps<Value extends string> {
@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** At a large font size two segments stack, and more of them scroll sideways, into the gutters. */
+/** At a large font size two segments stack unless their font is limited, and more scroll into the gutters. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -24,7 +24,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
   const isScrolling = isLargeText && options.length > 2;
-  const hasEqualSegments = options.length === 2 && !isLargeText && !isCompact;
+  const isFontLimited = use(MaxFontScaleContext) <= MAX_BAR_FONT_SCALE;
+  const pairBasis = isLargeText && !isFontLimited ? '100%' : '50%';
+  const hasEqualSegments = options.length === 2 && (isLargeText || !isCompact);
   const segments = (
     <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping={!isScrolling}>
       {options.map((option) => (
@@ -33,7 +35,7 @@ export function SegmentedControl<Value extends string>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          style={[isScrolling && styles.paddedSegment, hasEqualSegments && styles.equalSegment]}
+          style={hasEqualSegments && { flexBasis: pairBasis }}
           unselectedColor="textSecondary"
           onPress={() => onChange(option.value)}
         />
@@ -55,8 +57,6 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  equalSegment: { flexBasis: '50%' },
-  paddedSegment: { paddingHorizontal: SPACING.xs },
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
   scrollContent: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACING.gutter },
 });

@@ -3,23 +3,21 @@ import type { ReactElement } from 'react';
 import { Icon } from '../Icon';
 import { Square } from '../layout/Box';
 import { EnterTransition } from '../motion/EnterTransition';
-import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme-context';
 
 interface SelectionMarkProps {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
-  outlineColor?: ColorName;
 }
 
 const MARK_SIZE = 28;
 
 /** The mark of a radio button or a checkbox; its row or card is the control. */
-export function SelectionMark({ role, isSelected, outlineColor = 'border' }: SelectionMarkProps): ReactElement {
+export function SelectionMark({ role, isSelected }: SelectionMarkProps): ReactElement {
   const colors = useColors();
   const radius = role === 'radio' ? 'round' : 'badge';
   if (!isSelected)
-    return <Square size={MARK_SIZE} radius={radius} style={{ borderWidth: 2, borderColor: colors[outlineColor] }} />;
+    return <Square size={MARK_SIZE} radius={radius} style={{ borderWidth: 2, borderColor: colors.border }} />;
 
   return (
     <EnterTransition kind="quickFade">

@@ -82,7 +82,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
               align="center"
               maxFontSizeMultiplier={1.3}
             >
-              {error ?? t('signing.padHint')}
+              {error ?? (isEmpty && t('signing.padHint'))}
             </Text>
             <View style={[StyleSheet.absoluteFill, styles.ink]}>
               <Svg width="100%" height="100%" viewBox={`0 0 ${widthPx} ${heightPx}`}>

@@ -18,6 +18,7 @@ export function TileButton({ icon, label, isBusy = false, onPress }: TileButtonP
   return (
     <Touchable
       label={label}
+      aria-busy={isBusy}
       disabled={isBusy}
       fill="surfaceMuted"
       style={{ alignSelf: 'stretch', justifyContent: 'center', borderRadius: RADIUS.button }}

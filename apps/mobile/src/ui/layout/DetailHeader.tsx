@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from '../Text';
+import { SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
 import { Column, Row } from './Box';
 
@@ -26,12 +27,13 @@ function getTitleVariant(title: string): 'largeTitle' | 'title' | 'headline' {
 /** Names the entity that a screen shows. A long name gets smaller type and is never truncated. */
 export function DetailHeader({ leading, title, subtitle, children, trailing }: DetailHeaderProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const titleVariant = getTitleVariant(title);
 
   return (
-    <Row gap="gutter" paddingY="sm">
+    <Row gap="gutter" paddingY="sm" align={titleVariant === 'largeTitle' ? 'center' : 'flex-start'}>
       {!isLargeText && leading}
       <Column isFlexible>
-        <Text variant={getTitleVariant(title)} role="heading">
+        <Text variant={titleVariant} role="heading">
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -41,7 +43,7 @@ export function DetailHeader({ leading, title, subtitle, children, trailing }: D
         )}
         {children}
       </Column>
-      {trailing}
+      {trailing && <Column style={{ marginHorizontal: -SPACING.md }}>{trailing}</Column>}
     </Row>
   );
 }

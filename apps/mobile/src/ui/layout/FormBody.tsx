@@ -5,6 +5,7 @@ import { SPACING } from '../theme/metrics';
 import { ActionBar } from './ActionBar';
 import { SCROLL_CONTENT_STYLE } from './ScrollContent';
 import { useBottomPadding } from './use-bottom-padding';
+import { useScrollEdge } from './use-scroll-edge';
 
 interface FormBodyProps {
   children: ReactNode;
@@ -20,18 +21,21 @@ const CARET_CLEARANCE = 56;
 export function FormBody({ children, actions, contentStyle = SCROLL_CONTENT_STYLE }: FormBodyProps): ReactElement {
   const bottomPadding = useBottomPadding();
   const { fontScale } = useWindowDimensions();
+  const { edgeLine, handleScroll } = useScrollEdge();
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
 
   return (
     <>
+      {edgeLine}
       <KeyboardAwareScrollView
         bottomOffset={actionBarHeight + CARET_CLEARANCE * fontScale}
         contentContainerStyle={contentStyle}
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onScroll={handleScroll}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -1,12 +1,11 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Icon } from '../Icon';
 import { SelectionMark } from '../input/SelectionMark';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { useIsLargeText } from '../theme/theme-context';
 import { Column, Row } from './Box';
+import { Chevron } from './Chevron';
 
 interface ListRowProps {
   title: string;
@@ -60,6 +59,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const valueText = value !== undefined && (
     <Text
       {...(isValueEmphasized ? MAIN_TEXT : SECONDARY_TEXT)}
+      {...(isLargeText && !isValueEmphasized && { variant: 'detail' })}
       {...(valueColor && { color: valueColor })}
       align={isLargeText ? undefined : 'right'}
       style={!isValueEmphasized && !isLargeText && TRAILING_STYLE}
@@ -98,7 +98,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {!isLargeText && valueText}
       {trailing && <Row style={TRAILING_STYLE}>{trailing}</Row>}
       {selection && <SelectionMark {...selection} />}
-      {hasChevron && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+      {hasChevron && <Chevron />}
     </Row>
   );
   if (!onPress) return content;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../theme/metrics';
+import { useScrollEdge } from './use-scroll-edge';
 
 export interface RefreshProps {
   refreshing: boolean;
@@ -22,15 +23,23 @@ interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
 
 /** The scrolling body of a screen, inside the gutters. */
 export function ScrollContent({ children, refresh, onScroll }: ScrollContentProps): ReactElement {
+  const { edgeLine, handleScroll } = useScrollEdge();
+
   return (
-    <ScrollView
-      contentContainerStyle={SCROLL_CONTENT_STYLE}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refresh && <RefreshControl {...refresh} />}
-      scrollEventThrottle={16}
-      onScroll={onScroll}
-    >
-      {children}
-    </ScrollView>
+    <>
+      {edgeLine}
+      <ScrollView
+        contentContainerStyle={SCROLL_CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refresh && <RefreshControl {...refresh} />}
+        scrollEventThrottle={16}
+        onScroll={(event) => {
+          handleScroll(event);
+          onScroll?.(event);
+        }}
+      >
+        {children}
+      </ScrollView>
+    </>
   );
 }

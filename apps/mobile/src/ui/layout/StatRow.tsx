@@ -38,6 +38,7 @@ export function StatRow({
   const isStacked = isLargeText || hasLongValues;
   const areValuesBelow = isLargeText && stats.some(({ label, value }) => label.length + value.length > MAX_LINE_LENGTH);
   const isOneLineEach = isStacked && !areValuesBelow;
+  const stackedVariant = isLargeText ? 'label' : 'headline';
   const Container = isStacked ? Column : Row;
 
   return (
@@ -48,7 +49,7 @@ export function StatRow({
     >
       {stats.map((stat, index) => (
         <Fragment key={stat.label}>
-          {index > 0 && !isStacked && <VerticalSeparator />}
+          {index > 0 && !isStacked && <VerticalSeparator color={isInset ? 'strongSeparator' : 'separator'} />}
           <Column
             accessible
             aria-label={`${stat.label}: ${stat.value}`}
@@ -58,7 +59,7 @@ export function StatRow({
               {stat.label}
             </Text>
             <Text
-              variant={isStacked ? 'headline' : valueVariant}
+              variant={isStacked ? stackedVariant : valueVariant}
               color={stat.color}
               style={isOneLineEach && styles.lineValue}
             >

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '../input/Button';
 import { ScreenIntro } from '../layout/ScreenIntro';
 import { Text } from '../Text';
 import type { Tone } from '../theme/colors';
+import { SPACING } from '../theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 import { BottomSheet } from './BottomSheet';
 
@@ -43,7 +44,11 @@ export function MessageSheet(props: MessageSheetProps): ReactElement {
       {!isLargeText && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <ScreenIntro title={title}>{isTextLast ? undefined : text}</ScreenIntro>
       {children}
-      {isTextLast && <Text color="textSecondary">{text}</Text>}
+      {isTextLast && (
+        <Text color="textSecondary" style={{ paddingBottom: SPACING.gutter }}>
+          {text}
+        </Text>
+      )}
     </BottomSheet>
   );
 }

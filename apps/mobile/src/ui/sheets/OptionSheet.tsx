@@ -9,6 +9,8 @@ export interface SheetOption<Value extends string> {
   value: Value;
   title: string;
   subtitle?: string;
+  /** Limits `subtitle` to one line. */
+  isSubtitlePreview?: boolean;
   /** A square of `OPTION_LEADING_SIZE`. */
   leading?: ReactNode;
 }

@@ -84,6 +84,7 @@ export function PermissionSheet({
       text={reason}
       buttons={[{ label: t('permissions.openSettings'), icon: Settings, onPress: openSettings }]}
       footer={footer}
+      hasUrgentContent
       onClose={onClose}
     >
       <Column style={{ marginTop: -SPACING.md }}>

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { ScrollIntoViewContext, type ViewRef } from '../input/scroll-into-view-context';
 import { Separator } from '../layout/Separator';
+import { useScrollEdge } from '../layout/use-scroll-edge';
 import { SPACING } from '../theme/metrics';
 
 interface SheetBodyProps {
@@ -27,7 +28,7 @@ export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProp
   const latestTargetRef = useRef<ViewRef>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { edgeLine, handleScroll } = useScrollEdge({ isAlwaysVisible: hasTopLine });
   const isOverflowing = contentHeight > viewportHeight + SPACING.sm;
 
   /** Scrolls no further than needed, so that a visible field does not move under the finger. */
@@ -53,10 +54,7 @@ export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProp
 
   return (
     <>
-      {/* The line keeps its height while hidden, because a layout change scrolls back to the focused field. */}
-      <View style={{ opacity: hasTopLine || isScrolled ? 1 : 0 }}>
-        <Separator />
-      </View>
+      {edgeLine}
       <ScrollView
         ref={scrollViewRef}
         testID="sheet-body"
@@ -66,9 +64,9 @@ export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProp
         persistentScrollbar
         onLayout={handleLayout}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
-        onScroll={({ nativeEvent }) => {
-          scrollOffsetRef.current = nativeEvent.contentOffset.y;
-          setIsScrolled(scrollOffsetRef.current > 0);
+        onScroll={(event) => {
+          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+          handleScroll(event);
         }}
       >
         <View ref={contentRef} collapsable={false} style={style}>

@@ -16,15 +16,23 @@ interface SheetHeaderProps {
   onClose: () => void;
 }
 
+/** The padding keeps descenders from being clipped, and the margin cancels its height. */
+const TITLE_STYLE = { paddingBottom: 2, marginBottom: -2 };
 const DETAIL_TEXT = { variant: 'detail', color: 'textSecondary', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 export function SheetHeader({ title, subtitle, subtitleDetail, caption, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const maxLineCount = useIsLargeText() ? 3 : 2;
   return (
     <Row gap="sm">
       <Column isFlexible>
-        <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          style={TITLE_STYLE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitleDetail !== undefined && (
@@ -33,7 +41,7 @@ export function SheetHeader({ title, subtitle, subtitleDetail, caption, onClose 
           </MaxFontScaleContext>
         )}
         {subtitle !== undefined && subtitleDetail === undefined && (
-          <Text {...DETAIL_TEXT} numberOfLines={isLargeText ? 3 : 2}>
+          <Text {...DETAIL_TEXT} numberOfLines={caption === undefined ? maxLineCount : 1}>
             {subtitle}
           </Text>
         )}
@@ -43,7 +51,9 @@ export function SheetHeader({ title, subtitle, subtitleDetail, caption, onClose 
           </Text>
         )}
       </Column>
-      <IconButton icon={X} fill="surfaceMuted" label={t('common.close')} onPress={onClose} />
+      <Column style={{ alignSelf: 'flex-start' }}>
+        <IconButton icon={X} fill="surfaceMuted" label={t('common.close')} onPress={onClose} />
+      </Column>
     </Row>
   );
 }

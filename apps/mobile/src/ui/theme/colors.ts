@@ -7,6 +7,8 @@ const LIGHT_COLORS = {
   /** A quiet fill on top of `surface`. */
   surfaceInset: '#F2F0EA',
   separator: '#DFDBD1',
+  /** Stays visible on `surfaceInset` in the dark theme. */
+  strongSeparator: '#DFDBD1',
   border: '#878275',
   text: '#14181D',
   textSecondary: '#55554F',
@@ -46,6 +48,7 @@ const DARK_COLORS: Colors = {
   surfaceMuted: '#2A2F36',
   surfaceInset: '#2A2F36',
   separator: '#30353C',
+  strongSeparator: '#454C55',
   border: '#7B818A',
   text: '#F6F4EE',
   textSecondary: '#B4B6B5',

@@ -12,6 +12,9 @@ const PRESET_KEYS_BY_PURPOSE = {
   discard: ['mistake', 'notAtWork'],
 } as const;
 
+/** Makes two chips equally wide where their labels fit. */
+const CHIP_STYLE = { minWidth: '48.5%' } as const;
+
 interface ReasonFieldProps {
   purpose: keyof typeof PRESET_KEYS_BY_PURPOSE;
   value: string;
@@ -31,7 +34,13 @@ export function ReasonField({ purpose, value, isSubmitted, onChange }: ReasonFie
       <SectionHeader title={label} detail={t('corrections.required')} />
       <Row role="radiogroup" gap="sm" isWrapping>
         {presets.map((preset) => (
-          <ChoiceChip key={preset} label={preset} isSelected={preset === value} onPress={() => onChange(preset)} />
+          <ChoiceChip
+            key={preset}
+            label={preset}
+            isSelected={preset === value}
+            style={CHIP_STYLE}
+            onPress={() => onChange(preset)}
+          />
         ))}
       </Row>
       <TextField

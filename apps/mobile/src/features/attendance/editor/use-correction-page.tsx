@@ -72,7 +72,7 @@ export function useCorrectionPage(shift: Shift, onSaved: (successText: string) =
           error={errorText ?? (isSubmitted ? findMissingInputText() : undefined)}
           onChange={(changes) => setChangedTimes({ ...changedTimes, ...changes })}
         />
-        <HoursPreview hours={hours} />
+        {(values.outAt !== null || !isConfirmation) && <HoursPreview hours={hours} />}
         {!isConfirmation && (
           <ReasonField purpose="correct" value={reason} isSubmitted={isSubmitted} onChange={setReason} />
         )}

@@ -6,9 +6,7 @@ import { useDayParameter } from '../../../data/use-day-parameter';
 import { useCurrentMinute, useToday } from '../../../data/use-now';
 import type { BottomTabProps } from '../../../navigation/routes';
 import { QueryView } from '../../../ui/feedback/QueryView';
-import { Button } from '../../../ui/input/Button';
 import { DayPicker } from '../../../ui/input/SystemPicker';
-import { Column } from '../../../ui/layout/Box';
 import { Screen } from '../../../ui/layout/Screen';
 import { useIsSoleTrader } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
@@ -40,7 +38,8 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const selectedShift = entriesQuery.data?.shifts.find(({ id }) => id === route.params?.shiftId);
   const project = projects.find(({ id }) => id === projectId);
   const targetProject = project ?? currentProject ?? projects[0];
-  const entryActions = useEntryActions(day, targetProject?.id);
+  const activeProjectId = targetProject?.status === 'active' ? targetProject.id : undefined;
+  const entryActions = useEntryActions(day, activeProjectId);
   const selectShift = (id?: string): void => navigation.setParams({ shiftId: id });
   const selectDay = (newDay: Day): void => navigation.setParams({ day: newDay });
   const closePicker = (): void => setOpenPicker(undefined);
@@ -69,21 +68,17 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
                 onProjectPress={() => setOpenPicker('project')}
               />
             }
-            footer={
-              <Column gap="sm" padding="gutter">
-                {entryActions.map(({ label, onPress }) => (
-                  <Button key={label} label={label} variant="neutral" size="small" onPress={onPress} />
-                ))}
-              </Column>
+            entryActions={entryActions}
+            crewActions={
+              day === today && !isSoleTrader && activeProjectId !== undefined ? (
+                <CrewActions projectId={activeProjectId} isProjectFixed={project !== undefined} />
+              ) : null
             }
             onShiftPress={selectShift}
             onAbsencePress={setSelectedAbsence}
           />
         )}
       </QueryView>
-      {day === today && !isSoleTrader && targetProject?.status === 'active' && (
-        <CrewActions projectId={targetProject.id} isProjectFixed={project !== undefined} />
-      )}
       {openPicker === 'day' && (
         <DayPicker title={t('attendance.day')} value={day} onSelect={selectDay} onClose={closePicker} />
       )}

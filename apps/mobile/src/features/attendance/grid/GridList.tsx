@@ -1,5 +1,4 @@
 import { type Absence, formatOptionalDuration, type Instant, type Shift } from '@logbook/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
@@ -7,12 +6,15 @@ import { useSyncState } from '../../../data/runtime-context';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
+import { ScrollList } from '../../../ui/layout/ScrollList';
 import { Separator } from '../../../ui/layout/Separator';
 import { StatRow } from '../../../ui/layout/StatRow';
+import type { MenuItem } from '../../../ui/sheets/MenuButton';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
 import { AbsenceRow } from './AbsenceRow';
 import type { DayGrid, GridEntry } from './day-grid';
+import { DockedEntryButtons, InlineEntryButtons } from './EntryButtons';
 import { GridHeader } from './GridColumns';
 import { GridSkeleton } from './GridSkeleton';
 import { ShiftRow } from './ShiftRow';
@@ -23,7 +25,9 @@ interface GridListProps {
   isPastDay: boolean;
   pager: ReactElement;
   /** Hidden until the first sync completes. */
-  footer: ReactElement;
+  entryActions: MenuItem[];
+  /** The docked buttons. Without them, an empty day docks `entryActions`. */
+  crewActions: ReactElement | null;
   onShiftPress: (shiftId: string) => void;
   onAbsencePress: (absence: Absence) => void;
 }
@@ -44,12 +48,13 @@ function GridTotals({ grid }: { grid: DayGrid }): ReactElement {
 }
 
 export function GridList(props: GridListProps): ReactElement {
-  const { grid, now, isPastDay, pager, footer, onShiftPress, onAbsencePress } = props;
+  const { grid, now, isPastDay, pager, entryActions, crewActions, onShiftPress, onAbsencePress } = props;
   const { t } = useTranslation();
   const refresh = usePullToRefresh();
   const isHeaderScrolling = useIsCompactHeight();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
   const entries: GridEntry<Shift | Absence>[] = [...grid.shifts, ...grid.absences];
+  const areActionsDocked = entries.length === 0 && crewActions === null;
   const header = (
     <>
       <Column paddingX="gutter" style={entries.length > 0 && { paddingBottom: SPACING.md }}>
@@ -63,7 +68,7 @@ export function GridList(props: GridListProps): ReactElement {
   return (
     <>
       {!isHeaderScrolling && header}
-      <FlashList
+      <ScrollList
         {...refresh}
         data={entries}
         renderItem={({ item }) => (
@@ -80,19 +85,24 @@ export function GridList(props: GridListProps): ReactElement {
         keyExtractor={(entry) => entry.id}
         getItemType={(entry) => ('kind' in entry ? 'absence' : 'shift')}
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ flexGrow: 1 }}
         ListHeaderComponent={isHeaderScrolling ? header : null}
         ListEmptyComponent={
           <InitialSyncGate subject="attendance" skeleton={<GridSkeleton />} isErrorCompact>
-            <StateMessage
-              illustration="empty"
-              isCompact
-              title={t(isPastDay ? 'attendance.emptyPastDay' : 'attendance.emptyDay')}
-              hint={t('attendance.emptyDayHint')}
-            />
+            <Column justify="center" style={{ flexGrow: 1 }}>
+              <StateMessage
+                illustration="empty"
+                isCompact
+                title={t(isPastDay ? 'attendance.emptyPastDay' : 'attendance.emptyDay')}
+                hint={t('attendance.emptyDayHint')}
+              />
+            </Column>
           </InitialSyncGate>
         }
-        ListFooterComponent={hasSynced ? footer : null}
+        ListFooterComponent={hasSynced && !areActionsDocked ? <InlineEntryButtons actions={entryActions} /> : null}
       />
+      {hasSynced && areActionsDocked && <DockedEntryButtons actions={entryActions} />}
+      {crewActions}
     </>
   );
 }

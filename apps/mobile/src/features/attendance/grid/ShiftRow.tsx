@@ -18,6 +18,7 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useShiftStatuses } from '../use-shift-statuses';
 import type { GridEntry } from './day-grid';
 import { GridColumns, OvertimeLine, useIsStacked } from './GridColumns';
@@ -31,15 +32,17 @@ interface ShiftRowProps {
 /** Looks like a button, but the whole row is the control. */
 function ResolveMark(): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStacked();
+
   return (
     <Column
       fill="selected"
       radius="field"
       paddingX="md"
-      paddingY="xs"
+      paddingY="sm"
       align="center"
       justify="center"
-      style={{ minWidth: 72, minHeight: 44 }}
+      style={[styles.resolveMark, isStacked && styles.stackedResolveMark]}
     >
       <Text variant="label" color="onSelected">
         {t('attendance.resolve')}
@@ -148,6 +151,8 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  resolveMark: { minWidth: 72, minHeight: 44 },
+  stackedResolveMark: { flexGrow: 1, marginVertical: SPACING.xs },
   // These lower smaller text to the baseline of the `label` text in the next column.
   firstLineOffset: { marginTop: 1 },
   secondLineOffset: { marginTop: 2 },

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import type { MenuItem } from '../../../ui/sheets/MenuButton';
 
-/** Returns the actions that add an entry to `day`. A shift needs a project and cannot lie in the future. */
+/** Returns the actions that add an entry to `day`. A shift needs an active project and cannot lie in the future. */
 export function useEntryActions(day: Day, projectId: string | undefined): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import { Touchable } from '../../../ui/input/Touchable';
 import { Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
-import { RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { ICON_BY_ABSENCE_KIND } from '../absences/absence-icons';
 import type { CalendarDay } from './member-month';
 
@@ -56,7 +56,7 @@ export function CalendarCell({ calendarDay, now, isSelected, onPress }: Calendar
       label={[dayText, workedMin > 0 && formatDuration(workedMin), state.description].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       fill={isSelected ? 'selected' : state.fill}
-      style={{ minHeight: 50, paddingTop: SPACING.xs, alignItems: 'center', borderRadius: RADIUS.field }}
+      style={{ minHeight: MIN_TOUCH_SIZE, paddingTop: SPACING.xs, alignItems: 'center', borderRadius: RADIUS.field }}
       onPress={onPress}
     >
       <Row style={{ gap: 2, minHeight: 20 }}>
@@ -66,9 +66,9 @@ export function CalendarCell({ calendarDay, now, isSelected, onPress }: Calendar
         {overtimeMin > 0 && <Icon icon={CirclePlus} size={14} color={color} />}
       </Row>
       {state.icon && <Icon icon={state.icon} size={18} color={color} />}
-      {!state.icon && workedMin > 0 && (
+      {!state.icon && (workedMin > 0 || isSelected) && (
         <Text variant="control" weight="bold" color={color} maxFontSizeMultiplier={1.15}>
-          {formatSexagesimal(workedMin)}
+          {workedMin > 0 ? formatSexagesimal(workedMin) : '–'}
         </Text>
       )}
     </Touchable>

@@ -20,7 +20,7 @@ export function MonthCalendar({ days, now, selectedDay, onSelect }: MonthCalenda
   const { t } = useTranslation();
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <MonthGrid
         items={days}
         renderCell={(calendarDay) => (
@@ -32,12 +32,14 @@ export function MonthCalendar({ days, now, selectedDay, onSelect }: MonthCalenda
           />
         )}
       />
-      <Row justify="space-between" isWrapping>
-        <Text variant="detail" color="textSecondary">
-          {t('attendance.hoursWithoutBreaks')}
-        </Text>
-        <StatusLabel color="info" icon={CirclePlus} text={t('attendance.overtimeDay')} />
-      </Row>
+      {days.some(({ workedMin }) => workedMin > 0) && (
+        <Row justify="space-between" isWrapping>
+          <Text variant="detail" color="textSecondary">
+            {t('attendance.hoursWithoutBreaks')}
+          </Text>
+          <StatusLabel color="info" icon={CirclePlus} text={t('attendance.overtimeDay')} />
+        </Row>
+      )}
     </Column>
   );
 }

@@ -21,6 +21,7 @@ import { PeriodPager } from '../../../ui/layout/PeriodPager';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { getOvertimeColor } from '../overtime-color';
 import { createDayListItems } from './day-list-items';
@@ -36,7 +37,7 @@ function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): Reac
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const unresolvedCount = month.shifts.filter((shift) => isResolutionNeeded(shift, now)).length;
-  if (isLargeText && month.shifts.length === 0) return null;
+  if ((isLargeText || isNarrow) && month.shifts.length === 0) return null;
 
   const stats = [
     { label: t('attendance.worked'), value: formatOptionalDuration(month.workedMin) },
@@ -69,13 +70,15 @@ function DayList({ days, now }: { days: CalendarDay[]; now: Instant }): ReactNod
   if (items.length > 0) return items.map((item) => <DayCard key={item.lastDay} {...item} now={now} />);
   return (
     <InitialSyncGate subject="attendance" isErrorCompact>
-      <StateMessage
-        isInsideGutters
-        illustration="empty"
-        isCompact
-        title={t('attendance.emptyMonth')}
-        hint={t('attendance.emptyMonthHint')}
-      />
+      <Column justify="center" style={{ flexGrow: 1 }}>
+        <StateMessage
+          isInsideGutters
+          illustration="empty"
+          isCompact
+          title={t('attendance.emptyMonth')}
+          hint={t('attendance.emptyMonthHint')}
+        />
+      </Column>
     </InitialSyncGate>
   );
 }
@@ -120,14 +123,16 @@ export function MonthView({
     <QueryView query={monthQuery}>
       {(month) => (
         <ScrollContent refresh={refresh}>
-          <PeriodPager unit="month" onStep={stepMonth}>
-            <Text variant="headline" align="center">
-              {formatDay(selectedDay, 'monthYear', language)}
-            </Text>
-            <Text variant="detail" color="textSecondary" align="center">
-              {t('attendance.workedDayCount', { count: month.workedDayCount })}
-            </Text>
-          </PeriodPager>
+          <Column style={{ marginTop: -SPACING.xs }}>
+            <PeriodPager unit="month" onStep={stepMonth}>
+              <Text variant="headline" align="center">
+                {formatDay(selectedDay, 'monthYear', language)}
+              </Text>
+              <Text variant="detail" color="textSecondary" align="center">
+                {t('attendance.workedDayCount', { count: month.workedDayCount })}
+              </Text>
+            </PeriodPager>
+          </Column>
           <MonthTotals month={month} now={now} />
           {hasCalendar ? renderCalendar(month.days) : <DayList days={month.days} now={now} />}
           {footer}

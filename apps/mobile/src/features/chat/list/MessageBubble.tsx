@@ -47,7 +47,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
       <Text variant="caption" color={colors.time}>
         {time}
       </Text>
-      {isOwn && <Icon icon={Check} size={14} color={colors.time} />}
+      {isOwn && <Icon icon={Check} size={isLargeText ? 22 : 14} color={colors.time} />}
     </Row>
   );
 
@@ -97,7 +97,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
 
 const styles = StyleSheet.create({
   ownBubble: { flexShrink: 1, borderBottomRightRadius: 4 },
-  receivedBubble: { flexShrink: 1, borderBottomLeftRadius: 4 },
+  receivedBubble: { flexShrink: 1, borderTopLeftRadius: 4 },
   photoBubble: { width: MESSAGE_PHOTO_SIZE + 2 * PHOTO_MARGIN, flexShrink: 0 },
   header: { paddingTop: SPACING.sm },
   photo: { paddingTop: PHOTO_MARGIN, paddingHorizontal: PHOTO_MARGIN },

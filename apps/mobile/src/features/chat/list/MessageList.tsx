@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
-import { Button } from '../../../ui/input/Button';
+import { CountBadge } from '../../../ui/feedback/CountBadge';
+import { IconButton } from '../../../ui/input/IconButton';
 import { Column } from '../../../ui/layout/Box';
-import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '../../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
+import { FLOATING_SHADOW, SPACING } from '../../../ui/theme/metrics';
 import { markChatRead } from '../chat-actions';
 import { useUnreadCount } from '../chat-queries';
 import type { MessagePage } from '../message-pages';
@@ -80,17 +80,16 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
       />
       {!isAtNewest && (
         <Animated.View entering={FadeIn.delay(BUTTON_DELAY_MS)} style={styles.floatingButton}>
-          <Column fill="background" style={styles.outline}>
-            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-              <Button
-                label={t(unreadCount > 0 ? 'chat.newMessages' : 'chat.newest')}
-                icon={ArrowDown}
-                isIconRequired
-                variant="solid"
-                size="small"
-                onPress={scrollToNewest}
-              />
-            </MaxFontScaleContext>
+          <Column fill="border" radius="round" style={styles.outline}>
+            <IconButton
+              icon={ArrowDown}
+              fill="surface"
+              label={t(unreadCount > 0 ? 'chat.newMessages' : 'chat.newest')}
+              onPress={scrollToNewest}
+            />
+          </Column>
+          <Column aria-hidden style={styles.unreadBadge}>
+            <CountBadge count={unreadCount} />
           </Column>
         </Animated.View>
       )}
@@ -100,11 +99,7 @@ export function MessageList({ projectId, pages, isVisible, onOldestReached }: Me
 
 const styles = StyleSheet.create({
   list: { paddingVertical: SPACING.md },
-  floatingButton: {
-    position: 'absolute',
-    alignSelf: 'center',
-    bottom: SPACING.md,
-  },
-  // The outline separates the button from a bubble of the same colour.
-  outline: { padding: 2, borderRadius: RADIUS.field + 2, boxShadow: FLOATING_SHADOW },
+  floatingButton: { position: 'absolute', right: SPACING.gutter, bottom: SPACING.md },
+  outline: { padding: 1, boxShadow: FLOATING_SHADOW },
+  unreadBadge: { position: 'absolute', top: -SPACING.sm, right: -SPACING.xs, pointerEvents: 'none' },
 });

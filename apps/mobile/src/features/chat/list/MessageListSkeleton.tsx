@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { Skeleton } from '../../../ui/feedback/Skeleton';
 import { Column } from '../../../ui/layout/Box';
+import { SPACING } from '../../../ui/theme/metrics';
+import { AVATAR_SIZE } from './MessageRow';
 
+const AVATAR_INSET = AVATAR_SIZE + SPACING.sm;
 const BUBBLE_STYLES = [
-  { width: '58%', height: 56, alignSelf: 'flex-start' },
+  { width: '58%', height: 56, marginLeft: AVATAR_INSET, alignSelf: 'flex-start' },
   { width: '64%', height: 48, alignSelf: 'flex-end' },
-  { width: '72%', height: 80, alignSelf: 'flex-start' },
+  { width: '72%', height: 80, marginLeft: AVATAR_INSET, alignSelf: 'flex-start' },
   { width: '46%', height: 48, alignSelf: 'flex-end' },
 ] as const;
 

@@ -1,5 +1,6 @@
 import { capitalizeText, type Day, getLocalDay } from '@logbook/domain';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
@@ -14,7 +15,7 @@ import { discardMessage, retryMessage } from '../chat-actions';
 import type { ChatRow } from './chat-rows';
 import { MessageBubble } from './MessageBubble';
 
-const AVATAR_SIZE = 32;
+export const AVATAR_SIZE = 32;
 
 function DayDivider({ day }: { day: Day }): ReactElement {
   const formatRelativeDay = useRelativeDayFormat();
@@ -30,13 +31,14 @@ function DayDivider({ day }: { day: Day }): ReactElement {
 }
 
 export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
+  const { t } = useTranslation();
   const runtime = useRuntime();
   const sender = useMember(row.uid);
 
   return (
     <Column gap="xs" paddingX="gutter" style={{ paddingTop: row.isFirstOfGroup ? SPACING.sm : 3 }}>
       {row.isFirstOfDay && <DayDivider day={getLocalDay(row.sentAt)} />}
-      <Row gap="sm" align="flex-end" style={row.isOwn ? styles.ownMessage : styles.receivedMessage}>
+      <Row gap="sm" align="flex-start" style={row.isOwn ? styles.ownMessage : styles.receivedMessage}>
         {!row.isOwn && (
           <Column style={styles.avatar}>
             {row.isFirstOfGroup && sender && <Avatar member={sender} size={AVATAR_SIZE} />}
@@ -53,6 +55,9 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
         <Column gap="sm" paddingY="xs">
           <FailureDetails
             key={row.id}
+            title={t('commands.sendMessage')}
+            recordedAt={row.sentAt}
+            projectId={row.projectId}
             errorCode={row.errorCode}
             onRetry={() => retryMessage(runtime, row)}
             onDiscard={() => discardMessage(runtime, row)}

@@ -2,7 +2,7 @@ import { calculateMinutesBetween, type ErrorCode, getLocalDay, type Message } fr
 import { hasEntryFailed } from '../../../sync/outbox';
 import type { MessageEntry, MessagePage } from '../message-pages';
 
-interface ChatMessage extends Pick<Message, 'id' | 'uid' | 'text' | 'photoId' | 'sentAt'> {
+interface ChatMessage extends Pick<Message, 'id' | 'projectId' | 'uid' | 'text' | 'photoId' | 'sentAt'> {
   delivery: 'sent' | 'pending' | 'failed';
   errorCode: ErrorCode | null;
 }
@@ -17,8 +17,8 @@ export interface ChatRow extends ChatMessage {
 
 const MAX_GROUP_PAUSE_MIN = 10;
 
-function convertStoredMessage({ id, uid, text, photoId, sentAt }: Message): ChatMessage {
-  return { id, uid, text, photoId, sentAt, delivery: 'sent', errorCode: null };
+function convertStoredMessage({ id, projectId, uid, text, photoId, sentAt }: Message): ChatMessage {
+  return { id, projectId, uid, text, photoId, sentAt, delivery: 'sent', errorCode: null };
 }
 
 function getDelivery(entry: MessageEntry): ChatMessage['delivery'] {
@@ -27,8 +27,17 @@ function getDelivery(entry: MessageEntry): ChatMessage['delivery'] {
 }
 
 function convertOutboxEntry(entry: MessageEntry, uid: string): ChatMessage {
-  const { id, text, photoId } = entry.input;
-  return { id, uid, text, photoId, sentAt: entry.recordedAt, delivery: getDelivery(entry), errorCode: entry.errorCode };
+  const { id, projectId, text, photoId } = entry.input;
+  return {
+    id,
+    projectId,
+    uid,
+    text,
+    photoId,
+    sentAt: entry.recordedAt,
+    delivery: getDelivery(entry),
+    errorCode: entry.errorCode,
+  };
 }
 
 function createRow(message: ChatMessage, olderMessage: ChatMessage | undefined, ownUid: string): ChatRow {

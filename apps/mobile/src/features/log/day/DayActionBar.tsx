@@ -81,7 +81,7 @@ export function DayActionBar({
             <Button
               label={t('signing.addendum')}
               icon={Plus}
-              isIconRequired
+              largeTextLabel={t('signing.addAddendum')}
               variant="neutral"
               onPress={() => setAddendumDay(day)}
             />

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InitialSyncGate } from '../../../data/InitialSyncGate';
 import { useSyncState } from '../../../data/runtime-context';
 import { usePullToRefresh } from '../../../data/use-pull-to-refresh';
-import { ListSkeleton } from '../../../ui/feedback/Skeleton';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
+import { ScrollList } from '../../../ui/layout/ScrollList';
 import { Separator } from '../../../ui/layout/Separator';
 import { useBottomPadding } from '../../../ui/layout/use-bottom-padding';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
@@ -16,6 +15,7 @@ import { DayFooter } from './DayFooter';
 import { DayHeader, type DayViewProps } from './DayHeader';
 import { DayItemView } from './DayItemView';
 import { DaySummaryView } from './DaySummaryView';
+import { EntryListSkeleton } from './EntryListSkeleton';
 
 function renderItem({ item }: { item: DayItem }): ReactElement {
   return <DayItemView item={item} />;
@@ -49,7 +49,7 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
   );
 
   return (
-    <FlashList
+    <ScrollList
       key={dayLog.day}
       {...refresh}
       data={items}
@@ -62,7 +62,7 @@ export function DayEntryList({ leading, ...props }: DayViewProps & { leading: Re
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={isDayHeaderHidden ? <>{leading}</> : header}
       ListEmptyComponent={
-        <InitialSyncGate subject="log" skeleton={<ListSkeleton leadingSize={0} />} isErrorCompact>
+        <InitialSyncGate subject="log" skeleton={<EntryListSkeleton />} isErrorCompact>
           <StateMessage
             illustration="empty"
             isCompact

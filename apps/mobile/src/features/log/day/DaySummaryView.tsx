@@ -12,6 +12,7 @@ import {
 } from '@logbook/domain';
 import type { TFunction } from 'i18next';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../../data/runtime-context';
@@ -31,6 +32,8 @@ interface DaySummaryViewProps {
   isProjectClosed?: boolean;
 }
 
+const CELL_ICON_SIZE = 28;
+
 /** Returns the day's latest real weather, and a long-term average only when there is none. */
 function findDayWeather(readings: Weather[]): Weather | null {
   return listActualReadings(readings).at(-1) ?? readings.at(-1) ?? null;
@@ -39,7 +42,7 @@ function findDayWeather(readings: Weather[]): Weather | null {
 function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: string; detail: string }): ReactElement {
   return (
     <Row accessible gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
-      <Icon icon={icon} size={28} />
+      <Icon icon={icon} size={CELL_ICON_SIZE} />
       <Column style={{ flexShrink: 1 }}>
         <Text variant="label">{value}</Text>
         <Text variant="detail" color="textSecondary">
@@ -111,9 +114,14 @@ export function DaySummaryView({ content, isProjectClosed }: DaySummaryViewProps
         </Row>
       </Container>
       {crewDetail !== '' && (
-        <Text variant="detail" color="textSecondary">
-          {crewDetail}
-        </Text>
+        <Row gap="sm">
+          <Column align="center" style={{ width: CELL_ICON_SIZE }}>
+            <Icon icon={Users} size={isLargeText ? CELL_ICON_SIZE : 20} />
+          </Column>
+          <Text variant="detail" color="textSecondary">
+            {crewDetail}
+          </Text>
+        </Row>
       )}
       <WeatherAttribution readings={[...weatherReadings, ...entryReadings]} />
     </Column>

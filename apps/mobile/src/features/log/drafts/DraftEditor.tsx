@@ -4,13 +4,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
-import { useAction, useErrorToast } from '../../../data/use-action';
+import { useErrorToast } from '../../../data/use-action';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { FormBody } from '../../../ui/layout/FormBody';
 import { ListGroup } from '../../../ui/layout/ListGroup';
-import { reopenProject } from '../../projects/lifecycle/lifecycle-actions';
+import { ReopenProjectButton } from '../../projects/lifecycle/ReopenProjectButton';
 import { useProject } from '../../projects/project-queries';
 import type { EntryForm } from '../editor/entry-form';
 import { EntryFields } from '../editor/EntryFields';
@@ -55,8 +55,6 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     if (navigation.isFocused()) navigation.goBack();
   });
 
-  const submitReopening = useAction(() => reopenProject(runtime, draft.projectId));
-
   const projectRow = <DraftProjectRow draft={{ ...draft, form }} />;
   const actions = (
     <ControlRow weights={[0, 1]}>
@@ -75,7 +73,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     <FormBody actions={actions}>
       {isProjectClosed && (
         <Notice tone="warning" icon={Lock} text={t('log.closedProjectHint')}>
-          <Button label={t('projects.reopen')} variant="onNotice" size="small" onPress={submitReopening.mutate} />
+          <ReopenProjectButton projectId={draft.projectId} />
         </Notice>
       )}
       {isProjectClosed && <ListGroup>{projectRow}</ListGroup>}

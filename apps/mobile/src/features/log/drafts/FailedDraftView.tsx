@@ -25,8 +25,8 @@ export function FailedDraftView({ draft, failure }: { draft: LogDraft; failure: 
           title={t('processing.failed')}
           hint={t(`processing.failures.${failure}`)}
         />
-        <PlaybackButton draft={draft} />
         <TranscriptSection draft={draft} />
+        <PlaybackButton draft={draft} />
       </ScrollContent>
       <ActionBar>
         <ControlRow weights={[0, 1]}>

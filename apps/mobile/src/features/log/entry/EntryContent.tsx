@@ -5,7 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { applyLogTextSpacing } from '../../../i18n/slovak-spacing';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { useLanguage } from '../../../i18n/use-language';
 import { SignatureView } from '../../../ui/feedback/SignatureView';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
@@ -43,7 +43,7 @@ function VisitorSignature({ visitor }: { visitor: Visitor }): ReactElement {
 /** The text, materials and machines of one version of an entry. A deleted text is struck through but legible. */
 export function EntryContent({
   entry,
-  text = <Text>{applyLogTextSpacing(entry.formalText)}</Text>,
+  text = <Text>{applyDisplaySpacing(entry.formalText)}</Text>,
 }: {
   entry: LogEntry;
   text?: ReactElement;
@@ -52,7 +52,7 @@ export function EntryContent({
   if (entry.isDeleted) {
     return (
       <Text color="textSecondary" style={{ textDecorationLine: 'line-through' }}>
-        {applyLogTextSpacing(entry.formalText)}
+        {applyDisplaySpacing(entry.formalText)}
       </Text>
     );
   }

@@ -11,10 +11,13 @@ import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 
 const ICON_BY_KIND = { created: NotebookPen, edited: Pencil, deleted: Trash };
 
+/** The number of characters that fit beside the icon on a narrow phone. */
+const MAX_LINE_LENGTH = 42;
+
 /** When a version of an entry was written, and who edited or deleted it. */
 export function RevisionLabel({ version, isAddendum }: { version: LogEntry; isAddendum?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
+  const joinDetails = useDetailJoin(MAX_LINE_LENGTH);
   const getMemberName = useMemberNameLookup();
   const kind = getRevisionKind(version);
   const revisedAt = getRevisionTime(version);

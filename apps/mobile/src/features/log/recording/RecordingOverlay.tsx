@@ -56,7 +56,7 @@ function RecordingView({ recording }: { recording: Recording }): ReactElement {
           isAudioOnly={recording.isAudioOnly}
         />
         <LevelMeter levels={recording.levels} height={isCompact ? 28 : 76} />
-        <RecordingTimer elapsedSeconds={recording.elapsedSeconds} hasProgressBar={!isCompact} />
+        <RecordingTimer elapsedSeconds={recording.elapsedSeconds} isCompact={isCompact} />
         <EnterTransition key={isStopping ? 'stopping' : mode} kind="spring">
           {recording.isLocked ? (
             <LockedControls isStopping={isStopping} isCompact={isCompact} />

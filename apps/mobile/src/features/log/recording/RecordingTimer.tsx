@@ -16,10 +16,10 @@ function formatTickLabel(seconds: number): string {
 
 export const RecordingTimer = memo(function RecordingTimer({
   elapsedSeconds,
-  hasProgressBar,
+  isCompact,
 }: {
   elapsedSeconds: number;
-  hasProgressBar: boolean;
+  isCompact: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const remainingSeconds = Math.max(0, MAX_DICTATION_SECONDS - elapsedSeconds);
@@ -32,10 +32,10 @@ export const RecordingTimer = memo(function RecordingTimer({
     <Column gap="xs">
       <Row gap="xs" justify="space-between" isWrapping>
         <Row accessible role="timer" align="baseline" gap="sm">
-          <Text variant="timer" color={isNearLimit ? 'warning' : 'text'} isTabular>
+          <Text variant={isCompact ? 'largeTitle' : 'timer'} color={isNearLimit ? 'warning' : 'text'} isTabular>
             {formatSexagesimal(MAX_DICTATION_SECONDS - remainingSeconds)}
           </Text>
-          <Text variant="title" weight="medium" color="textSecondary">
+          <Text variant={isCompact ? 'headline' : 'title'} weight="medium" color="textSecondary">
             {t('dictation.ofLimit', { limit: formatSexagesimal(MAX_DICTATION_SECONDS) })}
           </Text>
         </Row>
@@ -49,7 +49,7 @@ export const RecordingTimer = memo(function RecordingTimer({
           </EnterTransition>
         )}
       </Row>
-      {hasProgressBar && (
+      {!isCompact && (
         <TickProgressBar
           value={elapsedSeconds}
           maximum={MAX_DICTATION_SECONDS}

@@ -1,7 +1,7 @@
 import { capitalizeText, formatDay, type LogEntry, normalizeText } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { applyLogTextSpacing } from '../../../i18n/slovak-spacing';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { useLanguage } from '../../../i18n/use-language';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -53,7 +53,7 @@ export function SearchResult({ entry, query }: { entry: LogEntry; query: string 
         </Row>
         <EntryContent
           entry={entry}
-          text={<HighlightedText text={applyLogTextSpacing(entry.formalText)} query={query} />}
+          text={<HighlightedText text={applyDisplaySpacing(entry.formalText)} query={query} />}
         />
         {entry.editedAt !== null && <RevisionLabel version={entry} />}
       </Column>

@@ -1,4 +1,4 @@
-import { formatDay, formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
+import { formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
-import { useLanguage } from '../../../i18n/use-language';
+import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
@@ -51,7 +51,7 @@ export function SignOffSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { day, entries, photos, summary, drafts } = dayLog;
-  const dayText = formatDay(day, 'weekdayDayMonth', useLanguage());
+  const dayText = useHeaderDayText(day);
   const runtime = useRuntime();
   const { member } = useCurrentMember();
   const showSuccess = useSuccessFeedback();
@@ -84,8 +84,8 @@ export function SignOffSheet({
   return (
     <BottomSheet
       title={t('signing.title')}
-      subtitle={dayText}
-      caption={project.name}
+      subtitle={project.name}
+      subtitleDetail={dayText}
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>

@@ -11,6 +11,8 @@ import { IconButton } from '../../../ui/input/IconButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../../ui/theme/metrics';
+import { MaxFontScaleContext, useIsLargeText } from '../../../ui/theme/theme-context';
 import { SKY_ICONS } from './weather-icons';
 
 interface ObservedWeatherSheetProps {
@@ -29,6 +31,7 @@ const MAX_TEMPERATURE_FONT_SCALE = 1.1;
 /** Records what the author sees. Only saving makes the weather `observed`; closing the sheet changes nothing. */
 export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeatherSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const language = useLanguage();
   const [code, setCode] = useState(weather?.code ?? null);
   const [tempC, setTempC] = useState(Math.round(weather?.tempC ?? DEFAULT_TEMP_C));
@@ -64,21 +67,24 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
           onPress={() => setTempC(tempC + 1)}
         />
       </Row>
-      <ChoiceGrid>
-        {SKY_CODES.map((skyCode) => {
-          const sky = getSkyCondition(skyCode);
-          const isSelected = code !== null && getSkyCondition(code) === sky;
-          return (
-            <ChoiceChip
-              key={sky}
-              label={capitalizeText(t(`weather.sky.${sky}`))}
-              icon={SKY_ICONS[sky]}
-              isSelected={isSelected}
-              onPress={() => setCode(skyCode)}
-            />
-          );
-        })}
-      </ChoiceGrid>
+      {/* At a large font size, one column would hide rain and snow. */}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <ChoiceGrid hasShortLabels={isLargeText}>
+          {SKY_CODES.map((skyCode) => {
+            const sky = getSkyCondition(skyCode);
+            const isSelected = code !== null && getSkyCondition(code) === sky;
+            return (
+              <ChoiceChip
+                key={sky}
+                label={capitalizeText(t(`weather.sky.${sky}`))}
+                icon={isLargeText ? undefined : SKY_ICONS[sky]}
+                isSelected={isSelected}
+                onPress={() => setCode(skyCode)}
+              />
+            );
+          })}
+        </ChoiceGrid>
+      </MaxFontScaleContext>
     </BottomSheet>
   );
 }

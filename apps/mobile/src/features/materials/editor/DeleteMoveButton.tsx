@@ -22,14 +22,14 @@ export function DeleteMoveButton({ move, onDeleted }: { move: MaterialMove; onDe
       <IconButton
         icon={Trash}
         color="danger"
-        label={t('materials.deleteMove')}
+        label={t(`materials.deleteMove.${move.direction}`)}
         onPress={() => setIsConfirmOpen(true)}
       />
       {isConfirmOpen && (
         <ConfirmSheet
-          title={t('materials.deleteMoveTitle')}
+          title={t(`materials.deleteMoveTitle.${move.direction}`)}
           text={t('materials.deleteMoveText', { name: move.name, quantity: formatMoveQuantity(move, language) })}
-          confirmLabel={t('materials.deleteMove')}
+          confirmLabel={t(`materials.deleteMove.${move.direction}`)}
           onConfirm={deleteMove.mutate}
           onClose={() => setIsConfirmOpen(false)}
         />

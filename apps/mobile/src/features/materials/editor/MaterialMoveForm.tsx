@@ -70,7 +70,7 @@ export function MaterialMoveForm({ project, initialValues, storedMove }: Materia
   return (
     <>
       <NavigationBar
-        title={storedMove ? t('materials.correctMove') : t(`materials.newMove.${direction}`)}
+        title={t(`materials.${storedMove ? 'correctMove' : 'newMove'}.${direction}`)}
         subtitle={project.name}
         leaveAction="close"
         trailing={storedMove && <DeleteMoveButton move={storedMove} onDeleted={closeForm} />}

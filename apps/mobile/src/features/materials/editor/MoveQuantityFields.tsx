@@ -7,7 +7,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { PickerField } from '../../../ui/input/PickerField';
 import { TextField } from '../../../ui/input/TextField';
 import { ControlRow } from '../../../ui/layout/ControlRow';
-import { findQuantityError } from '../quantity-value';
+import { convertSeparators, findQuantityError } from '../quantity-value';
 import { UnitSheet } from '../UnitSheet';
 import type { MoveFormValues } from './move-form';
 
@@ -30,9 +30,9 @@ export function MoveQuantityFields({ control }: { control: Control<MoveFormValue
           variant="headline"
           inputMode="decimal"
           selectTextOnFocus
-          value={value.qtyText}
+          value={convertSeparators(value.qtyText, language)}
           error={qty === null ? error : undefined}
-          onChangeText={(qtyText) => onChange({ ...value, qtyText })}
+          onChangeText={(text) => onChange({ ...value, qtyText: convertSeparators(text, language) })}
         />
         <PickerField
           label={t('materials.unit')}

@@ -1,11 +1,13 @@
 import { MAX_SHAPE_COUNT, MAX_SHAPE_TEXT_LENGTH, type Photo, type Point, type Shape } from '@logbook/domain';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
+import { Icon } from '../../../ui/Icon';
 import { ActionBar } from '../../../ui/layout/ActionBar';
-import { Column } from '../../../ui/layout/Box';
+import { Column, Row } from '../../../ui/layout/Box';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
 import { TextSheet } from '../../../ui/sheets/TextSheet';
 import { Text } from '../../../ui/Text';
@@ -76,9 +78,12 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
       </Column>
       <ActionBar>
         {photo.caption !== null && (
-          <Text variant="detail" color="textSecondary" align="center" numberOfLines={1}>
-            {photo.caption}
-          </Text>
+          <Row gap="sm" style={styles.caption}>
+            <Icon icon={MessageSquareText} size={20} color="textSecondary" />
+            <Text variant="label" numberOfLines={1}>
+              {photo.caption}
+            </Text>
+          </Row>
         )}
         <AnnotationToolbar
           brush={brush}
@@ -101,5 +106,6 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
 }
 
 const styles = StyleSheet.create({
+  caption: { paddingBottom: SPACING.xs },
   hint: { position: 'absolute', top: SPACING.sm, alignSelf: 'center', pointerEvents: 'none' },
 });

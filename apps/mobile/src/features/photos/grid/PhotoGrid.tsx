@@ -18,7 +18,7 @@ import { PhotoTile } from '../PhotoTile';
 import { type GridRow, listGridRows } from './grid-rows';
 
 const TILE_GAP = 3;
-const SKELETON_TILE_COUNT = 9;
+const SKELETON_TILE_COUNT = 12;
 
 /** A large font size needs wider tiles for their upload status. */
 function useColumnCount(): number {

@@ -3,10 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { isRetryable } from '../../../data/is-retryable';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useInstantFormat } from '../../../data/use-instant-format';
@@ -15,12 +14,14 @@ import { useLanguage } from '../../../i18n/use-language';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
+import { Separator } from '../../../ui/layout/Separator';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { TYPOGRAPHY } from '../../../ui/theme/typography';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMember } from '../../members/member-queries';
+import { isUploadRejected } from '../is-upload-rejected';
 import { retryUpload } from '../photo-actions';
 import { useUploadStatus } from '../use-upload-status';
 
@@ -52,8 +53,8 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
   if (!upload && photo.uploadState === 'queued')
     return <StatusLabel color="info" icon={Clock} text={t('photos.notUploaded')} />;
   if (!status) return null;
-  if (upload?.errorCode && !isRetryable(upload.errorCode)) {
-    return <StatusLabel color={status.tone} icon={status.icon} text={t(`errors.${upload.errorCode}`)} />;
+  if (isUploadRejected(upload)) {
+    return <StatusLabel color={status.tone} icon={status.icon} text={t('photos.invalid')} />;
   }
   if (!status.canRetry) return <StatusLabel color={status.tone} icon={status.icon} text={status.text} />;
   return <Button label={status.text} icon={status.icon} variant="danger" size="small" onPress={submitRetry.mutate} />;
@@ -63,6 +64,8 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
 export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight, fontScale } = useWindowDimensions();
+  const maxCaptionHeight = calculateMaxCaptionHeight(windowHeight, fontScale);
+  const [captionHeight, setCaptionHeight] = useState(0);
   const formatInstant = useInstantFormat();
   const joinDetails = useDetailJoin();
   const authorName = useMember(photo.uid)?.displayName;
@@ -71,15 +74,19 @@ export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   return (
     <Column gap="sm" justify="flex-end" style={styles.content}>
       {photo.caption !== null && (
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={{ flexGrow: 0, maxHeight: calculateMaxCaptionHeight(windowHeight, fontScale) }}
-        >
-          <Text variant="label" selectable>
-            {photo.caption}
-          </Text>
-        </ScrollView>
+        <Column>
+          <ScrollView
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            style={{ flexGrow: 0, maxHeight: maxCaptionHeight }}
+            onContentSizeChange={(_width, height) => setCaptionHeight(height)}
+          >
+            <Text variant="label" selectable>
+              {photo.caption}
+            </Text>
+          </ScrollView>
+          {captionHeight > maxCaptionHeight && <Separator />}
+        </Column>
       )}
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="detail" color="textSecondary">

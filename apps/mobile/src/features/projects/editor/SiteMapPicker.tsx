@@ -1,12 +1,12 @@
 import { type Coordinates, formatDistance, formatSiteAddress } from '@logbook/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Move from 'lucide-react-native/icons/move';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../../i18n/use-language';
 import { usePlatform } from '../../../platform/platform-context';
+import { Notice } from '../../../ui/feedback/Notice';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
@@ -37,19 +37,15 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
   return (
     <Column fill="surface" radius="button" style={styles.card}>
       {hasLoadFailed && (
-        <Column gap="xs" paddingX="gutter" paddingY="md">
-          <StatusLabel
-            color="text"
-            icon={CloudOff}
-            text={t(pin ? 'projects.mapUnavailableWithPin' : 'projects.mapUnavailable')}
-          />
-          {pin && (
-            <StatusLabel
-              icon={MapPin}
-              text={t('projects.coordinates', { coordinates: formatSiteAddress({ ...pin, address: '' }) })}
-            />
-          )}
-        </Column>
+        <Notice
+          icon={CloudOff}
+          title={t('projects.mapUnavailable')}
+          text={
+            pin
+              ? `${t('projects.pinKept')}\n${t('projects.coordinates', { coordinates: formatSiteAddress({ ...pin, address: '' }) })}`
+              : t('projects.locationHint')
+          }
+        />
       )}
       <Column fill="surfaceMuted" style={{ height: MAP_HEIGHT }}>
         <SiteMap

@@ -1,12 +1,12 @@
 import { capitalizeText, formatTime, getLocalDay, type Instant, isTaskOverdue, type Task } from '@logbook/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { useWeekdayFormat } from '../../../data/use-weekday-format';
+import { Avatar } from '../../../ui/feedback/Avatar';
 import { ICON_TILE_SIZE, IconTile } from '../../../ui/feedback/IconTile';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
@@ -52,7 +52,7 @@ export function TaskFacts({ task }: { task: Task }): ReactElement {
         <ListRow
           title={creator.displayName}
           subtitle={t('tasks.createdOn', formatInstantParts(task.createdAt))}
-          leading={<IconTile icon={PenLine} />}
+          leading={<Avatar member={creator} size={ICON_TILE_SIZE} />}
         />
       )}
     </ListGroup>

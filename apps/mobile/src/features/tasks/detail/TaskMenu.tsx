@@ -24,7 +24,7 @@ export function TaskMenu({ task }: { task: Task }): ReactElement {
   return (
     <>
       <MenuButton
-        title={t('tasks.task')}
+        title={task.title}
         items={[
           { icon: Pencil, label: t('tasks.edit'), onPress: openEditor },
           { icon: Trash, label: t('tasks.delete'), color: 'danger', onPress: () => setIsConfirmOpen(true) },

@@ -1,5 +1,4 @@
 import { addDays, capitalizeText, formatDay, type Task } from '@logbook/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
@@ -8,6 +7,7 @@ import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import type { Local } from '../../../database/record-queries';
 import { useLanguage } from '../../../i18n/use-language';
 import { Column } from '../../../ui/layout/Box';
+import { ScrollList } from '../../../ui/layout/ScrollList';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { Separator } from '../../../ui/layout/Separator';
 import { useBottomPadding } from '../../../ui/layout/use-bottom-padding';
@@ -66,7 +66,7 @@ export function TaskList({ tasks, isProjectActive, onEndReached }: TaskListProps
   }
 
   return (
-    <FlashList
+    <ScrollList
       {...refresh}
       data={items}
       renderItem={renderItem}

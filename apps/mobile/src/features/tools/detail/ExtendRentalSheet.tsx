@@ -9,6 +9,7 @@ import { ChoiceChip } from '../../../ui/input/ChoiceChip';
 import { ChoiceGrid } from '../../../ui/input/ChoiceGrid';
 import { DayField } from '../../../ui/input/DayField';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
+import { Text } from '../../../ui/Text';
 import { updateTool } from '../tool-actions';
 
 const PRESET_DAY_COUNTS = [1, 3, 7, 30];
@@ -37,6 +38,11 @@ export function ExtendRentalSheet({ tool, onClose }: { tool: Tool; onClose: () =
       }
       onClose={onClose}
     >
+      {baseDay === today && (
+        <Text variant="detail" color="textSecondary">
+          {t('tools.countedFromToday')}
+        </Text>
+      )}
       <ChoiceGrid hasShortLabels>
         {PRESET_DAY_COUNTS.map((count) => (
           <ChoiceChip

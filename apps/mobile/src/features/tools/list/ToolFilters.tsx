@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../../ui/input/SegmentedControl';
 import { Column } from '../../../ui/layout/Box';
 import { SPACING } from '../../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
 
 const FILTERS = ['all', 'mine', 'inStore'] as const;
+/** Fits the three labels on a narrow phone. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 export type ToolFilter = (typeof FILTERS)[number];
 
@@ -25,7 +28,9 @@ export function ToolFilters({ filter, toolsByFilter, onChange }: ToolFiltersProp
 
   return (
     <Column paddingX="gutter" style={{ paddingBottom: SPACING.sm }}>
-      <SegmentedControl options={options} value={filter} onChange={onChange} />
+      <MaxFontScaleContext value={MAX_LABEL_FONT_SCALE}>
+        <SegmentedControl options={options} value={filter} onChange={onChange} />
+      </MaxFontScaleContext>
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { matchesQuery, type Member, type Tool } from '@logbook/domain';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
@@ -8,6 +7,7 @@ import type { Local } from '../../../database/record-queries';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Button } from '../../../ui/input/Button';
 import { Column } from '../../../ui/layout/Box';
+import { ScrollList } from '../../../ui/layout/ScrollList';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
 import { Separator } from '../../../ui/layout/Separator';
 import { SPACING } from '../../../ui/theme/metrics';
@@ -18,7 +18,7 @@ import { HandoverSheet } from '../HandoverSheet';
 import { MOVE_ICONS } from '../tool-icons';
 import { useMemberTools } from '../tool-queries';
 import { getDisplayStatus } from '../tool-status';
-import { ToolConflicts } from '../ToolConflicts';
+import { ToolConflictNotice } from '../ToolConflictNotice';
 import { useRentalLabel } from '../use-rental-label';
 import { listSectionItems, type ToolListItem } from './tool-sections';
 import { type ToolFilter, ToolFilters } from './ToolFilters';
@@ -92,7 +92,8 @@ export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps
   return (
     <>
       <ToolFilters filter={filter} toolsByFilter={toolsByFilter} onChange={onFilterChange} />
-      <FlashList
+      <ToolConflictNotice isFixed />
+      <ScrollList
         {...refresh}
         key={filter}
         data={listSectionItems(toolsByFilter[filter])}
@@ -103,11 +104,7 @@ export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={ItemSeparator}
-        ListHeaderComponent={
-          <Column gap="sm" paddingX="gutter">
-            <ToolConflicts />
-          </Column>
-        }
+
         ListEmptyComponent={
           <StateMessage
             illustration="empty"

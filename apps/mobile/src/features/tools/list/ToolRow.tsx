@@ -1,6 +1,5 @@
 import type { Member, Tool } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,9 +8,9 @@ import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
-import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
+import { Chevron } from '../../../ui/layout/Chevron';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
@@ -33,12 +32,13 @@ interface ToolRowProps {
 
 export const TOOL_TILE_SIZE = 44;
 /** The number of characters that fit on one line between the tile and the handover button. */
-const STATUS_LINE_LENGTHS = { regular: 32, narrow: 27 };
+const STATUS_LINE_LENGTHS = { regular: 32, narrow: 31 };
 const MAX_HOLDER_NAME_LENGTH = 24;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin(useIsNarrow() ? STATUS_LINE_LENGTHS.narrow : STATUS_LINE_LENGTHS.regular);
+  const isNarrow = useIsNarrow();
+  const joinDetails = useDetailJoin(isNarrow ? STATUS_LINE_LENGTHS.narrow : STATUS_LINE_LENGTHS.regular);
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { canMove, submitMove } = useToolMover(tool);
@@ -52,15 +52,14 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const directKind = holder ? 'return' : 'take';
   const hasDirectButton = canMove(directKind) && (!holder || !hasHandoverButton);
   const hasButton = hasDirectButton || hasHandoverButton;
+  const hasAvatar = !isLargeText && !isNarrow;
   const areButtonsBelow = isLargeText && hasDirectButton;
   const buttons = hasButton && (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       {hasDirectButton && (
         <DirectMoveButton tool={tool} kind={directKind} onPress={() => submitMove({ kind: directKind })} />
       )}
-      {hasHandoverButton && (
-        <HandoverButton tool={tool} holder={isLargeText ? undefined : holder} onPress={onHandover} />
-      )}
+      {hasHandoverButton && <HandoverButton tool={tool} holder={hasAvatar ? holder : undefined} onPress={onHandover} />}
     </Row>
   );
 
@@ -87,8 +86,8 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
             {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
             {tool.isPending && <UnsentLabel />}
           </Column>
-          {holder && !hasButton && !isLargeText && <Avatar member={holder} size={36} />}
-          {!hasButton && <Icon icon={ChevronRight} size={20} color="textSecondary" />}
+          {holder && !hasButton && hasAvatar && <Avatar member={holder} size={36} />}
+          {!hasButton && <Chevron />}
         </Touchable>
         {!areButtonsBelow && buttons}
       </Row>

@@ -25,7 +25,9 @@ export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kin
       style={styles.button}
       onPress={onPress}
     >
-      <Text variant="label">{t(`tools.rowActions.${kind}`)}</Text>
+      <Text variant="label" style={styles.label}>
+        {t(`tools.rowActions.${kind}`)}
+      </Text>
     </Touchable>
   );
 }
@@ -65,5 +67,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     borderRadius: RADIUS.field,
   },
+  label: { paddingVertical: SPACING.sm },
   avatarButton: { gap: SPACING.xs, paddingLeft: 5, paddingRight: 7 },
 });

@@ -4,12 +4,12 @@ export const DELETION_PAGE_STYLESHEET = `
   @font-face { font-family: Barlow; font-weight: 700; font-display: swap; src: url(fonts/barlow-bold.ttf); }
   :root { color-scheme: light dark; --background: #f2f0ea; --surface: #fff; --surface-muted: #e6e3da; --panel: #14181d;
     --on-panel: #f6f4ee; --text: #14181d; --text-secondary: #55554f; --border: #878275;
-    --danger: #b01e17; --danger-muted: #fde5e1; --info: #1a529f; --info-muted: #e1ebfa;
+    --danger: #b01e17; --danger-muted: #fde5e1; --warning: #8f4300; --warning-muted: #ffe9d0;
     --success: #12653a; --success-muted: #ddf1e2; }
   @media (prefers-color-scheme: dark) {
     :root { --background: #0e1114; --surface: #1a1e23; --surface-muted: #2a2f36; --panel: #242930;
       --text: #f6f4ee; --text-secondary: #b4b6b5; --border: #7b818a;
-      --danger: #ff988e; --danger-muted: #451d1a; --info: #93beff; --info-muted: #182c4a;
+      --danger: #ff988e; --danger-muted: #451d1a; --warning: #ffb36b; --warning-muted: #3e2810;
       --success: #72db9c; --success-muted: #153624; }
   }
 
@@ -35,7 +35,7 @@ export const DELETION_PAGE_STYLESHEET = `
     background: var(--surface); font-size: 0.9375rem; line-height: 1.33; }
   .notice strong { display: block; font-size: 1.0625rem; }
   @container (max-width: 16rem) { .notice .icon { display: none; } }
-  .info { background: var(--info-muted); color: var(--info); }
+  .warning { background: var(--warning-muted); color: var(--warning); }
   .danger { background: var(--danger-muted); color: var(--danger); }
   .success { background: var(--success-muted); color: var(--success); }
 

@@ -42,11 +42,11 @@ function renderSuccess({ deletedText }: DeletionPageTexts): string {
 function renderForm(texts: DeletionPageTexts, { email = '', errorCode }: DeletionPageState): string {
   return `
     ${errorCode ? renderError(texts, errorCode) : ''}
-    <div class="notice info">${renderIcon('archive')}
-      <p><strong>${escapeHtml(texts.retainedTitle)}</strong>${escapeHtml(texts.retained)}</p>
-    </div>
-    <div class="notice">${renderIcon('trash')}
+    <div class="notice warning">${renderIcon('trash')}
       <p><strong>${escapeHtml(texts.erasedTitle)}</strong>${escapeHtml(texts.erased)}</p>
+    </div>
+    <div class="notice">${renderIcon('archive')}
+      <p><strong>${escapeHtml(texts.retainedTitle)}</strong>${escapeHtml(texts.retained)}</p>
     </div>
     <form method="post">
       <label class="field">${escapeHtml(texts.email)}

@@ -1,0 +1,56 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../data/runtime-context';
+import { useAction } from '../../data/use-action';
+import { discardOutboxEntry } from '../../sync/outbox-actions';
+import { Notice } from '../../ui/feedback/Notice';
+import { Button } from '../../ui/input/Button';
+import { Column } from '../../ui/layout/Box';
+import { shortenName } from '../../ui/shorten-name';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../ui/theme/theme-context';
+import { type ToolMoveEntry, useTool, useToolConflicts } from './tool-queries';
+import { useStatusText } from './use-status-text';
+
+function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | null {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { data: tool } = useTool(entry.input.toolId);
+  const statusText = useStatusText(tool);
+  const discardEntry = useAction(() => discardOutboxEntry(runtime, entry));
+  if (!tool) return null;
+
+  return (
+    <Notice
+      tone="danger"
+      icon={CircleAlert}
+      title={t('tools.conflictTitle', { name: shortenName(tool.name) })}
+      text={statusText}
+    >
+      <Button label={t('common.understood')} variant="onNotice" size="small" onPress={discardEntry.mutate} />
+    </Notice>
+  );
+}
+
+interface ToolConflictNoticeProps {
+  /** Limits the notice to this tool. */
+  toolId?: string;
+  /** For use above a list: adds the gutters and limits the font scale. */
+  isFixed?: boolean;
+}
+
+/** Tells the member who has a tool whose move lost to another phone's, one tool at a time. */
+export function ToolConflictNotice({ toolId, isFixed = false }: ToolConflictNoticeProps): ReactElement | null {
+  const entry = useToolConflicts().data?.find(({ input }) => toolId === undefined || input.toolId === toolId);
+  if (!entry) return null;
+
+  const notice = <ConflictNotice key={entry.idempotencyKey} entry={entry} />;
+  if (!isFixed) return notice;
+
+  return (
+    <Column paddingX="gutter" style={{ paddingBottom: SPACING.sm }}>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{notice}</MaxFontScaleContext>
+    </Column>
+  );
+}
