@@ -4,12 +4,14 @@ import { updateDemoDatabase } from './update-demo-database';
 
 const PROJECT_NAME_PADDING = ', druhá etapa rekonštrukcie s prístavbou podzemných garáží';
 const SENTENCE_PADDING = ' Pred betonážou treba skontrolovať hydroizoláciu a zavolať stavebný dozor.';
+/** The word that the length limit can cut, with a comma or a preposition before it. */
+const LAST_WORD_PATTERN = /,?( \S{1,2})? \S*$/;
 
 function padColumn(columnName: string, length: number, padding: string): RawBuilder<string> {
-  return sql`rpad(${sql.ref(columnName)}, ${length}, ${padding})`;
+  return sql`regexp_replace(rpad(${sql.ref(columnName)}, ${length}, ${padding}), ${LAST_WORD_PATTERN.source}, '')`;
 }
 
-/** Pads the demo's names, titles and captions to their length limits. Call it before `openPhone`. */
+/** Pads the demo's names, titles and captions to the last whole word within their length limits. Call it before `openPhone`. */
 export function lengthenDemoTexts(demo: Demo): Promise<void> {
   const displayName = padColumn('displayName', 80, ' Hviezdoslav Podhradský-Belohorský');
   const project = {

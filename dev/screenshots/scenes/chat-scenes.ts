@@ -42,8 +42,9 @@ export const chatScenes: Record<string, Scene> = {
     await fillField(phone, 'Napíšte správu', 'Takto to vyzerá od vjazdu, zajtra pokračujeme.');
     await getControl(phone, 'Odobrať fotku').waitFor();
     await captureScreen(phone, 'chat--composing');
+    await fillField(phone, 'Napíšte správu', 'Od vjazdu.');
     await pressButton(phone, /^Odoslať$/);
-    await getControl(phone, 'Takto to vyzerá').waitFor();
+    await getControl(phone, 'Od vjazdu.').waitFor();
     await captureScreen(phone, 'chat--photo-pending');
     await phone.mouse.move(100, 300);
     await phone.mouse.wheel(0, -2000);

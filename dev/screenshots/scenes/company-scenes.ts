@@ -50,7 +50,7 @@ export const companyScenes: Record<string, Scene> = {
     await getControl(phone, 'Upraviť člena').waitFor();
     await phone.restartApp();
     await waitForText(phone, 'Nový člen nemá zákazku');
-    await captureScreen(phone, 'home--new-member');
+    await captureScreen(phone, 'home--new-member', getControl(phone, 'Nový člen'));
     await pressButton(phone, 'Nový člen nemá zákazku');
     await getControl(phone, 'Bytový dom Lipová', 'checkbox').click();
     await phone.getByRole('checkbox', { name: 'Bytový dom Lipová', checked: true }).waitFor();

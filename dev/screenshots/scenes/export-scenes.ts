@@ -41,7 +41,7 @@ export const exportScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť do denníka');
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Export výkazu');
-    await waitForText(phone, 'Časť denníka ešte čaká');
+    await waitForText(phone, 'Neodoslaná časť denníka');
     await waitForText(phone, 'nepodpísaný deň');
     await captureScreen(phone, 'export--unsent');
   },

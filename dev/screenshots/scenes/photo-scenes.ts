@@ -55,7 +55,7 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Fotiť');
     await drawStroke(phone, [0.3, 0.82], [0.48, 0.52]);
     await getControl(phone, 'Žltá', 'radio').click();
-    await getControl(phone, 'Obdĺžnik', 'radio').click();
+    await getControl(phone, 'Rámik', 'radio').click();
     await beginStroke(phone, [0.2, 0.3], [0.8, 0.48]);
     await captureScreen(phone, 'photo-annotator--drawing');
     await phone.mouse.up();
@@ -88,7 +88,7 @@ export const photoScenes: Record<string, Scene> = {
     await openProject(phone);
     await openTab(phone, 'Fotky');
     await rejectRequests(phone, UPLOAD_URL_PATTERN, 'invalid_image');
-    await phone.updateSettings({ isAirplaneMode: true });
+    await phone.updateSettings({ isAirplaneMode: true, position: 'no_fix' });
     await pressButton(phone, 'Odfotiť');
     await pressButton(phone, 'Uložiť do denníka');
     await pressButton(phone, 'Čaká na odoslanie');

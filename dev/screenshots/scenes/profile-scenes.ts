@@ -17,10 +17,10 @@ export const profileScenes: Record<string, Scene> = {
     await pressButton(phone, 'Odhlásiť sa');
     await captureScreen(phone, 'profile--sign-out');
     await phone.keyboard.press('Escape');
+    await captureScreen(phone, 'profile--scrolled', getControl(phone, 'Odhlásiť sa'));
     await pressButton(phone, 'Povolenia');
     await captureScreen(phone, 'profile-permissions--missing', phone.getByText(/^(Zakázané|Nenastavené)$/).first());
     await pressButton(phone, 'Späť');
-    await captureScreen(phone, 'profile--scrolled', getControl(phone, 'Odhlásiť sa'));
     await pressButton(phone, 'Zmeniť heslo');
     await fillField(phone, 'Súčasné heslo', 'nespravne-heslo');
     await fillField(phone, 'Nové heslo', 'tajne-heslo-123');

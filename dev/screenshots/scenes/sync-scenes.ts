@@ -54,7 +54,7 @@ export const syncScenes: Record<string, Scene> = {
     await waitForText(phone, /sa (ne)?načíta/);
     await captureScreen(phone, 'attendance--error');
     await openTab(phone, 'Domov');
-    await captureScreen(phone, 'home--error');
+    await captureScreen(phone, 'home--error', getControl(phone, 'Skúsiť znova'));
   },
 
   async 'sync-no-project'(demo, captureScreen) {

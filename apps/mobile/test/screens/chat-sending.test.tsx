@@ -87,7 +87,7 @@ describe('sending', () => {
     await openChat([], REJECTION);
     await sendText('Došla malta');
 
-    await pressButton('Discard');
+    await pressButton('Discard message');
     await pressButton(/^Discard /);
 
     expect(screen.getByText('No messages yet')).toBeOnTheScreen();

@@ -20,7 +20,6 @@ export function CheckInButton({
     <Button
       {...buttonProps}
       label={t(isLocating ? 'common.locating' : 'attendance.checkIn')}
-      largeTextLabel={isLocating ? t('common.locatingShort') : undefined}
       icon={LogIn}
       isBusy={isLocating}
       onPress={() => startCheckIn(project)}

@@ -37,7 +37,7 @@ export function CurrentProjectRow({
   );
 
   return (
-    <Row gap="sm" style={{ paddingTop: 6, paddingBottom: 2, paddingLeft: SPACING.md, paddingRight: SPACING.xs }}>
+    <Row gap="sm" style={{ paddingTop: 6, paddingBottom: 2, paddingLeft: SPACING.md }}>
       <Touchable
         label={project.name}
         style={{ flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}

@@ -29,7 +29,6 @@ interface MaterialNameSheetProps {
 }
 
 const MAX_SUGGESTION_COUNT = 20;
-const ROW_ICON_SIZE = 24;
 const formSchema = Joi.object<{ name: string }, true>({ name: materialFieldSchemas.name });
 
 /** Takes a material's name, and suggests the names that the project's stock already has. */
@@ -67,14 +66,14 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
         />
       </Column>
       {suggestions.length > 0 && <StockHeader />}
-      <ListGroup leadingWidth={ROW_ICON_SIZE}>
+      <ListGroup>
         {suggestions.map(({ key, name, unit, remainingQty }) => (
           <ListRow
             key={key}
             title={name}
             value={formatQuantity(remainingQty, unit, language)}
             valueColor={remainingQty < 0 ? 'danger' : undefined}
-            leading={<Icon icon={Plus} size={ROW_ICON_SIZE} />}
+            trailing={<Icon icon={Plus} />}
             hasChevron={false}
             onPress={() => selectChoice({ name, unit })}
           />

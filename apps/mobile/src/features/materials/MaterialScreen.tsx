@@ -14,6 +14,7 @@ import { Separator } from '../../ui/layout/Separator';
 import { StatRow } from '../../ui/layout/StatRow';
 import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ProjectGate } from '../projects/ProjectGate';
 import { MaterialActionBar } from './MaterialActionBar';
 import { MaterialMoveRow } from './MaterialMoveRow';
@@ -23,12 +24,13 @@ import { StockLevel } from './StockLevel';
 const PAGE_SIZE = 100;
 /** The number of characters that fit half of the summary on a narrow phone. */
 const MAX_COLUMN_VALUE_LENGTH = 13;
-/** The number of characters that the navigation bar shows on a narrow phone at a large font size. */
-const MAX_TITLE_LENGTH = 17;
+/** The number of characters that the navigation bar shows on a narrow phone. */
+const MAX_TITLE_LENGTHS = { regular: 24, largeText: 17 };
 
 function StockSummary({ item }: { item: StockItem }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const maxTitleLength = MAX_TITLE_LENGTHS[useIsLargeText() ? 'largeText' : 'regular'];
   const formatQty = (qty: number): string => formatQuantity(qty, item.unit, language);
 
   return (
@@ -50,7 +52,17 @@ function StockSummary({ item }: { item: StockItem }): ReactElement {
             { label: t('materials.used'), value: formatQty(item.usedQty) },
           ]}
         />
-        {item.name.length > MAX_TITLE_LENGTH && <Text variant="label">{item.name}</Text>}
+        {item.name.length > maxTitleLength && (
+          <>
+            <Separator />
+            <Column>
+              <Text variant="caption" color="textSecondary">
+                {t('materials.name')}
+              </Text>
+              <Text>{item.name}</Text>
+            </Column>
+          </>
+        )}
       </Column>
       <SectionHeader title={t('materials.history')} />
     </Column>

@@ -15,6 +15,7 @@ import { SelectionMark } from '../../ui/input/SelectionMark';
 import { Touchable } from '../../ui/input/Touchable';
 import { Column } from '../../ui/layout/Box';
 import { RADIUS } from '../../ui/theme/metrics';
+import { ColorSchemeContext } from '../../ui/theme/theme-context';
 import { retryUpload } from './photo-actions';
 import { ShapeLayer } from './ShapeLayer';
 import { TileBadge, UploadOverlay } from './TileOverlays';
@@ -73,9 +74,11 @@ export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPres
         {status && <UploadOverlay status={status} tileSize={size} />}
         {!status && isAnnotated && size >= MIN_BADGED_TILE_SIZE && <TileBadge icon={PenLine} />}
         {isCheckbox && (
-          <Column fill="surface" style={styles.selectionMark}>
-            <SelectionMark role="checkbox" isSelected={isSelected} />
-          </Column>
+          <ColorSchemeContext value="light">
+            <Column fill="surface" radius="badge" style={styles.selectionMark}>
+              <SelectionMark role="checkbox" isSelected={isSelected} />
+            </Column>
+          </ColorSchemeContext>
         )}
       </Column>
     </Touchable>
@@ -83,5 +86,5 @@ export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPres
 }
 
 const styles = StyleSheet.create({
-  selectionMark: { position: 'absolute', top: 4, right: 4, padding: 2, borderRadius: RADIUS.badge + 2 },
+  selectionMark: { position: 'absolute', top: 4, right: 4 },
 });

@@ -13,6 +13,7 @@ import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
+import { Text } from '../../ui/Text';
 import { NewPasswordField } from '../auth/NewPasswordField';
 import { usePasswordSubmission } from '../auth/use-password-submission';
 import { changePassword } from './profile-actions';
@@ -55,6 +56,9 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           label={t('auth.newPassword')}
           onSubmitEditing={() => submission.mutate()}
         />
+        <Text variant="detail" color="textSecondary">
+          {t('profile.password.forgottenHint')}
+        </Text>
       </FormBody>
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { type ErrorCode, hasRole, type Instant } from '@logbook/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../data/is-retryable';
@@ -27,6 +26,7 @@ export interface FailureDetailsProps {
   errorText?: string;
   /** The next step, shown under the error. */
   hint?: string;
+  discardLabel?: string;
   onRetry: () => Promise<void>;
   onDiscard: () => Promise<void>;
 }
@@ -52,7 +52,12 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
   const discardButton = (
-    <Button label={t('common.discard')} variant="danger" size="small" onPress={() => setIsConfirmOpen(true)} />
+    <Button
+      label={props.discardLabel ?? t('common.discard')}
+      variant="danger"
+      size="small"
+      onPress={() => setIsConfirmOpen(true)}
+    />
   );
 
   return (
@@ -65,10 +70,10 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
         {closedProject && canReopenProject && <ReopenProjectButton projectId={closedProject.id} />}
       </Notice>
       {isReopened && project.isPending && <StatusLabel color="info" icon={Clock} text={t('sync.reopeningPending')} />}
-      <ControlRow weights={[2, 3]}>
+      <ControlRow>
         {!isLargeText && discardButton}
         {isRetryable(errorCode) && !isReopeningNeeded && (
-          <Button label={t('common.retry')} icon={RefreshCw} variant="solid" size="small" onPress={retryItem.mutate} />
+          <Button label={t('common.retry')} variant="solid" size="small" onPress={retryItem.mutate} />
         )}
         {isLargeText && discardButton}
       </ControlRow>

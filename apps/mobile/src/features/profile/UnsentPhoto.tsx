@@ -43,7 +43,7 @@ export function UnsentPhoto({
     <Column gap="sm">
       {isLargeText && <Row>{projectText}</Row>}
       <Row gap="md">
-        <ImageTile size={72} source={{ filePath: upload.filePath }} contentFit="cover" />
+        <ImageTile size={isLargeText ? 60 : 72} source={{ filePath: upload.filePath }} contentFit="cover" />
         {!isLargeText && projectText}
         {isLargeText ? (
           <Column isFlexible>

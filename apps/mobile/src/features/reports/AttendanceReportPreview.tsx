@@ -9,7 +9,8 @@ import type { ReportRequest } from './share-report';
 export function AttendanceReportPreview({
   project,
   range,
-}: Pick<ReportRequest, 'project' | 'range'>): ReactElement | null {
+  format,
+}: Pick<ReportRequest, 'project' | 'range' | 'format'>): ReactElement | null {
   const { t } = useTranslation();
   const joinDetails = useDetailJoin();
   const { data: summary } = useAttendanceSummary({ project, range });
@@ -19,6 +20,7 @@ export function AttendanceReportPreview({
   return (
     <ReportPreview
       type="attendance"
+      format={format}
       range={range}
       summary={joinDetails([t('members.count', { count: summary.memberCount }), formatDuration(summary.workedMin)])}
     />

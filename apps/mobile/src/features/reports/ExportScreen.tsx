@@ -117,7 +117,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       />
       <FormatField type={type} value={format} onChange={setChosenFormat} />
       {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
-      {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} />}
+      {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} format={format} />}
     </FormBody>
   );
 }

@@ -31,7 +31,7 @@ export function LogReportPreview({ projectId, range, format }: LogReportPreviewP
   ];
   return (
     <>
-      <ReportPreview type="log" range={range} summary={joinDetails(counts)} />
+      <ReportPreview type="log" format={format} range={range} summary={joinDetails(counts)} />
       {format === 'pdf' && (
         <ListGroup>
           <ListRow

@@ -24,7 +24,7 @@ const PAGE_SIZE = 100;
 
 const SKELETON = (
   <Column paddingY="sm">
-    <ListSkeleton leadingSize={TASK_MARK_SIZE} />
+    <ListSkeleton leadingSize={TASK_MARK_SIZE} isLeadingRequired />
   </Column>
 );
 

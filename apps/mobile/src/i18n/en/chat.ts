@@ -3,6 +3,8 @@ export const chat = {
   newMessages: 'New messages',
   unreadCount_one: '{{count}} new message',
   unreadCount_other: '{{count}} new messages',
+  notSent: 'Not sent',
+  discardMessage: 'Discard message',
   newest: 'Latest',
   emptyTitle: 'No messages yet',
   emptyHint: 'Write to the crew or send a photo. Everyone in this project sees it.',

@@ -9,7 +9,7 @@ export const tools = {
   serialValue: 'serial no. {{serial}}',
   noProject: 'No project',
   ownership: 'Ownership',
-  hasRentalEnd: 'A return date is agreed',
+  hasRentalEnd: 'Return date agreed',
   rentalEnd: 'Rental end',
   closeSearch: 'Close search',
   search: 'Name, serial, holder or project',
@@ -80,7 +80,7 @@ export const tools = {
   extendRental: 'Extend rental',
   addedDays_one: '+{{count}} day',
   addedDays_other: '+{{count}} days',
-  countedFromToday: 'The days count from today.',
+  countedFromToday: 'Counted from today.',
   notAnExtension: 'Choose a day after the current rental end.',
   actions: {
     take: 'Take',

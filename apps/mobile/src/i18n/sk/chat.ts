@@ -5,6 +5,8 @@ export const chat = {
   unreadCount_few: '{{count}}\u00a0nové správy',
   unreadCount_many: '{{count}}\u00a0novej správy',
   unreadCount_other: '{{count}}\u00a0nových správ',
+  notSent: 'Neodoslané',
+  discardMessage: 'Zahodiť správu',
   newest: 'Najnovšie',
   emptyTitle: 'Zatiaľ žiadne správy',
   emptyHint: 'Napíšte partii alebo pošlite fotku. Uvidí to každý v tejto zákazke.',

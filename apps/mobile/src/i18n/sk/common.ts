@@ -23,7 +23,6 @@ export const common = {
   hidePassword: 'Skryť heslo',
   loading: 'Načítava sa',
   locating: 'Zisťujeme polohu…',
-  locatingShort: 'Poloha…',
   loadFailed: 'Nepodarilo sa načítať',
   loadFailedHint: 'Skontrolujte pripojenie a skúste to znova. O nič z toho, čo ste zapísali, neprídete.',
   noAccess: 'Nemáte prístup',

@@ -7,8 +7,8 @@ export const log = {
   chooseDay: 'Vyberte deň',
   inAttendance: 'v dochádzke',
   dayStatuses: {
-    signed: 'podpísaný',
-    unsigned: 'nepodpísaný',
+    signed: 'podpísané',
+    unsigned: 'nepodpísané',
     missing: 'chýba záznam',
     empty: 'bez záznamu',
   },

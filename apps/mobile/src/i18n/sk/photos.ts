@@ -51,7 +51,7 @@ export const photos = {
   deleteTitle: 'Vymazať fotku?',
   deleteText: 'Zmizne všetkým na zákazke a nebude sa dať obnoviť.',
   deleteConfirm: 'Vymazať fotku',
-  invalid: 'Túto fotku sa nedá odoslať. Vymažte ju a odfoťte znova.',
+  invalid: 'Táto fotka sa nedá odoslať. Vymažte ju a odfoťte znova.',
   notUploaded: 'Čaká na odoslanie z telefónu autora',
   unavailable: 'Fotka nie je dostupná',
   unavailableHint: 'Niekto ju vymazal alebo sa ju nepodarilo odoslať.',
@@ -68,7 +68,7 @@ export const photos = {
 export const annotator = {
   title: 'Označiť na fotke',
   canvas: 'Plocha na kreslenie, počet značiek: {{shapeCount}}',
-  tools: { pen: 'Pero', arrow: 'Šípka', rectangle: 'Obdĺžnik', text: 'Text' },
+  tools: { pen: 'Pero', arrow: 'Šípka', rectangle: 'Rámik', text: 'Text' },
   colors: { red: 'Červená', yellow: 'Žltá', white: 'Biela' },
   undo: 'Krok späť',
   textHint: 'Ťuknite tam, kam patrí text',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Export výkazu',
-  description: 'Denník a dochádzka',
+  description: 'Denník alebo dochádzka',
   period: 'Obdobie',
   thisWeek: 'Tento týždeň',
   previousWeek: 'Minulý týždeň',
@@ -23,7 +23,7 @@ export const reports = {
   unsignedDays_many: '{{count}}\u00a0nepodpísaného dňa',
   unsignedDays_other: '{{count}}\u00a0nepodpísaných dní',
   needsConnection: 'Výkaz sa dá vytvoriť až po pripojení',
-  unsentWarning: 'Časť denníka ešte čaká na odoslanie a vo výkaze nebude',
+  unsentWarning: 'Neodoslaná časť denníka vo výkaze nebude',
   rejectedWarning: 'Časť denníka sa neodoslala a vo výkaze nebude',
   type: 'Typ výkazu',
   format: 'Formát',

@@ -6,6 +6,7 @@ import { Chevron } from '../layout/Chevron';
 import { Separator } from '../layout/Separator';
 import { Text } from '../Text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import type { Status } from './StatusBadge';
 
 interface BannerProps extends Status {
@@ -25,6 +26,8 @@ export function Banner({
   isInset = false,
   onPress,
 }: BannerProps): ReactElement {
+  const hasIcon = !(useIsLargeText() && isInset);
+
   return (
     <Touchable
       label={text}
@@ -34,7 +37,7 @@ export function Banner({
       onPress={onPress}
     >
       <Row gap="md" paddingX="gutter" paddingY="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
-        <Icon icon={icon} size={20} color={tone} />
+        {hasIcon && <Icon icon={icon} size={20} color={tone} />}
         <Text variant="detail" weight="semiBold" color={tone} isFlexible maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {text}
         </Text>

@@ -60,12 +60,18 @@ export function Skeleton({ fill, children }: { fill?: ColorName; children: React
 interface ListSkeletonProps {
   /** The size of a row's picture, which a large font size leaves out. */
   leadingSize?: number;
+  /** Keeps the picture at a large font size. */
+  isLeadingRequired?: boolean;
   hasStatusLine?: boolean;
 }
 
-export function ListSkeleton({ leadingSize = 44, hasStatusLine = false }: ListSkeletonProps): ReactElement {
+export function ListSkeleton({
+  leadingSize = 44,
+  isLeadingRequired = false,
+  hasStatusLine = false,
+}: ListSkeletonProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const hasLeading = !useIsLargeText() && leadingSize > 0;
+  const hasLeading = !useIsLargeText() || isLeadingRequired;
   return (
     <Skeleton fill="surface">
       {TITLE_WIDTHS.map((titleWidth, index) => (

@@ -66,8 +66,8 @@ export function Button({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { minHeight, iconSize } = SIZES[size];
-  // Beside the spinner, a larger label would wrap. A huge button passes a short `largeTextLabel` instead.
-  const { textVariant } = SIZES[isBusy && isLargeText && size !== 'huge' ? 'small' : size];
+  // Beside the spinner, a larger label would wrap.
+  const { textVariant } = SIZES[isBusy && isLargeText ? 'small' : size];
   const disabledColors = variant === 'panel' ? DISABLED_PANEL_COLORS : DISABLED_COLORS;
   const { fill, color } = isDisabled ? disabledColors : VARIANTS[variant];
   const enabledWeight = variant === 'primary' || variant === 'panelInverse' ? 'bold' : 'semiBold';

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../Text';
-import { SPACING } from '../theme/metrics';
 import { Column, Row } from './Box';
 
 interface MonthGridProps<Item> {
@@ -22,7 +21,7 @@ export function MonthGrid<Item extends { day: Day }>({ items, renderCell }: Mont
   const firstWeek = items[0] ? listDays(getWeekRange(items[0].day)) : [];
 
   return (
-    <Column gap="xs" style={{ marginHorizontal: -SPACING.xs }}>
+    <Column gap="xs" style={{ marginHorizontal: -MONTH_CELL_PADDING }}>
       <Row aria-hidden>
         {firstWeek.map((day) => (
           <Text key={day} variant="caption" color="textSecondary" align="center" isFlexible>

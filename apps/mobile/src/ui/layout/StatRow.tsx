@@ -20,7 +20,7 @@ interface StatRowProps {
   isInset?: boolean;
   /** The fill of an inset row. Pass `surface` on the screen's background. */
   fill?: 'surfaceInset' | 'surface';
-  /** Gives each stat a line of its own, as a large font size does. */
+  /** Gives each stat a line of its own, and two at a large font size. */
   hasLongValues?: boolean;
 }
 
@@ -36,7 +36,8 @@ export function StatRow({
 }: StatRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const isStacked = isLargeText || hasLongValues;
-  const areValuesBelow = isLargeText && stats.some(({ label, value }) => label.length + value.length > MAX_LINE_LENGTH);
+  const hasLongLine = stats.some(({ label, value }) => label.length + value.length > MAX_LINE_LENGTH);
+  const areValuesBelow = isLargeText && (hasLongValues || hasLongLine);
   const isOneLineEach = isStacked && !areValuesBelow;
   const stackedVariant = isLargeText ? 'label' : 'headline';
   const Container = isStacked ? Column : Row;

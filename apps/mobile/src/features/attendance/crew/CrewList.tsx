@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toggleId } from '../../../data/toggle-id';
 import { Avatar } from '../../../ui/feedback/Avatar';
+import { Button } from '../../../ui/input/Button';
 import { TextButton } from '../../../ui/input/TextButton';
 import { ListGroup } from '../../../ui/layout/ListGroup';
 import { ListRow } from '../../../ui/layout/ListRow';
 import { SectionHeader } from '../../../ui/layout/SectionHeader';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import type { CrewCandidate } from './crew-candidates';
 
 interface CrewListProps {
@@ -18,7 +20,13 @@ interface CrewListProps {
 
 export function CrewList({ candidates, selectedUids, onChange }: CrewListProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isEveryoneSelected = selectedUids.length === candidates.length;
+  const toggleProps = {
+    icon: ListChecks,
+    label: t(isEveryoneSelected ? 'attendance.crew.selectNone' : 'attendance.crew.selectAll'),
+    onPress: () => onChange(isEveryoneSelected ? [] : candidates.map(({ member }) => member.uid)),
+  };
 
   function formatSubtitle({ member, shift, absence }: CrewCandidate): string {
     if (shift) return t('attendance.crew.since', { time: formatTime(shift.inAt) });
@@ -28,13 +36,8 @@ export function CrewList({ candidates, selectedUids, onChange }: CrewListProps):
 
   return (
     <>
-      <SectionHeader title={t('attendance.people')}>
-        <TextButton
-          icon={ListChecks}
-          label={t(isEveryoneSelected ? 'attendance.crew.selectNone' : 'attendance.crew.selectAll')}
-          onPress={() => onChange(isEveryoneSelected ? [] : candidates.map(({ member }) => member.uid))}
-        />
-      </SectionHeader>
+      <SectionHeader title={t('attendance.people')}>{!isLargeText && <TextButton {...toggleProps} />}</SectionHeader>
+      {isLargeText && <Button {...toggleProps} variant="neutral" size="small" />}
       <ListGroup leadingWidth={40}>
         {candidates.map((candidate) => (
           <ListRow

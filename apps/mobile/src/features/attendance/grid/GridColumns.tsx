@@ -8,6 +8,8 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 
 interface GridColumnsProps extends Record<'member' | 'times' | 'breakTime' | 'worked', ReactNode> {
+  /** A full-width line under the cells. */
+  footer?: ReactNode;
   isHeader?: boolean;
 }
 
@@ -33,7 +35,7 @@ export function OvertimeLine({ text }: { text: string }): ReactElement {
 }
 
 /** Lays out the four cells of a row, and stacks them where they do not fit. */
-export function GridColumns({ member, times, breakTime, worked, isHeader }: GridColumnsProps): ReactElement {
+export function GridColumns({ member, times, breakTime, worked, footer, isHeader }: GridColumnsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   if (useIsStacked()) {
     return (
@@ -48,22 +50,26 @@ export function GridColumns({ member, times, breakTime, worked, isHeader }: Grid
             {worked}
           </Row>
         )}
+        {footer}
       </Column>
     );
   }
   return (
-    <Row paddingX="gutter" paddingY={isHeader ? 'sm' : 'md'} align={isHeader ? 'center' : 'flex-start'}>
-      <Column isFlexible>{member}</Column>
-      <Column align="flex-end" style={{ minWidth: COLUMN_WIDTHS.times * fontScale }}>
-        {times}
-      </Column>
-      <Column align="flex-end" style={{ width: COLUMN_WIDTHS.breakTime * fontScale }}>
-        {breakTime}
-      </Column>
-      <Column align="flex-end" style={{ width: COLUMN_WIDTHS.worked * fontScale }}>
-        {worked}
-      </Column>
-    </Row>
+    <Column paddingX="gutter" paddingY={isHeader ? 'sm' : 'md'}>
+      <Row align={isHeader ? 'center' : 'flex-start'}>
+        <Column isFlexible>{member}</Column>
+        <Column align="flex-end" style={{ minWidth: COLUMN_WIDTHS.times * fontScale }}>
+          {times}
+        </Column>
+        <Column align="flex-end" style={{ width: COLUMN_WIDTHS.breakTime * fontScale }}>
+          {breakTime}
+        </Column>
+        <Column align="flex-end" style={{ width: COLUMN_WIDTHS.worked * fontScale }}>
+          {worked}
+        </Column>
+      </Row>
+      {footer}
+    </Column>
   );
 }
 

@@ -44,7 +44,7 @@ function GridTotals({ grid }: { grid: DayGrid }): ReactElement {
     .map(({ label, durationMin }) => ({ label, value: formatOptionalDuration(durationMin) }));
   const stats = [{ label: t('attendance.people'), value: String(grid.memberCount) }, ...durationStats];
 
-  return <StatRow valueVariant="title" stats={stats} />;
+  return <StatRow valueVariant="title" stats={stats} hasLongValues={isLargeText} />;
 }
 
 export function GridList(props: GridListProps): ReactElement {

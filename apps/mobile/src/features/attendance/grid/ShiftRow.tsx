@@ -118,7 +118,6 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
             <Row style={styles.secondLineOffset}>
               <StatusLabel color={status.tone} icon={status.icon} text={status.text} />
             </Row>
-            {shift.isPending && <PendingLabel />}
           </>
         }
         times={
@@ -144,6 +143,7 @@ export function ShiftRow({ shift, now, onPress }: ShiftRowProps): ReactElement {
             </Text>
           )
         }
+        footer={shift.isPending && <PendingLabel />}
         worked={isUnresolved ? <ResolveMark /> : !isRunningLabelInline && <WorkedCell shift={shift} />}
       />
     </Touchable>

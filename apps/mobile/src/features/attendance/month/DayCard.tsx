@@ -13,6 +13,7 @@ import { useLanguage } from '../../../i18n/use-language';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
+import { StatRow } from '../../../ui/layout/StatRow';
 import { Text } from '../../../ui/Text';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
@@ -54,6 +55,7 @@ function AbsenceDetail({ absence, cardRange }: { absence: Absence; cardRange: Da
 export function DayCard({ calendarDay, lastDay = calendarDay.day, now }: DayCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { day, shifts, absence, workedMin } = calendarDay;
   const range = { from: day, to: lastDay };
 
@@ -63,8 +65,11 @@ export function DayCard({ calendarDay, lastDay = calendarDay.day, now }: DayCard
         <Text variant="headline" role="heading">
           {day === lastDay ? formatDay(day, 'weekdayDayMonth', language) : formatDayRange(range, language)}
         </Text>
-        {workedMin > 0 && <Text variant="headline">{formatDuration(workedMin)}</Text>}
+        {workedMin > 0 && !isLargeText && <Text variant="headline">{formatDuration(workedMin)}</Text>}
       </Row>
+      {workedMin > 0 && isLargeText && (
+        <StatRow hasLongValues stats={[{ label: t('attendance.worked'), value: formatDuration(workedMin) }]} />
+      )}
       <Column gap="md">
         {shifts.map((shift, index) => (
           <Fragment key={shift.id}>

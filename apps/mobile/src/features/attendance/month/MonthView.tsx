@@ -52,7 +52,7 @@ function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): Reac
 
   return (
     <Column gap="sm" paddingY="xs">
-      <StatRow stats={stats} hasLongValues={isNarrow && totalsLength > MAX_TOTALS_LENGTH} />
+      <StatRow stats={stats} hasLongValues={isLargeText || (isNarrow && totalsLength > MAX_TOTALS_LENGTH)} />
       {unresolvedCount > 0 && (
         <StatusLabel
           color="danger"

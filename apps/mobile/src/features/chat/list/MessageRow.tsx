@@ -1,10 +1,12 @@
 import { capitalizeText, type Day, getLocalDay } from '@logbook/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../../data/runtime-context';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
 import { Avatar } from '../../../ui/feedback/Avatar';
+import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
@@ -52,12 +54,16 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactElement {
         </Row>
       )}
       {row.delivery === 'failed' && (
-        <Column gap="sm" paddingY="xs">
+        <Column gap="sm" style={styles.status}>
+          <Row justify="flex-end">
+            <StatusLabel color="danger" icon={CircleAlert} text={t('chat.notSent')} />
+          </Row>
           <FailureDetails
             key={row.id}
             title={t('commands.sendMessage')}
             recordedAt={row.sentAt}
             projectId={row.projectId}
+            discardLabel={t('chat.discardMessage')}
             errorCode={row.errorCode}
             onRetry={() => retryMessage(runtime, row)}
             onDiscard={() => discardMessage(runtime, row)}

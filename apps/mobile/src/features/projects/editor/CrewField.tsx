@@ -1,10 +1,8 @@
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../../ui/feedback/IconTile';
 import { Button } from '../../../ui/input/Button';
-import { ListGroup } from '../../../ui/layout/ListGroup';
-import { ListRow } from '../../../ui/layout/ListRow';
+import { PickerField } from '../../../ui/input/PickerField';
 import { getFirstName } from '../../members/first-name';
 import { useMembers } from '../../members/member-queries';
 import { MemberPickerSheet } from '../../members/MemberPickerSheet';
@@ -26,14 +24,13 @@ export function CrewField({
   const crew = members.filter((member) => memberUids.includes(member.uid));
   return (
     <>
-      <ListGroup>
-        <ListRow
-          title={t('projects.crew')}
-          subtitle={crew.length > 0 ? crew.map(getFirstName).join(', ') : t('projects.crewEmpty')}
-          leading={<IconTile icon={Users} />}
-          onPress={() => setIsOpen(true)}
-        />
-      </ListGroup>
+      <PickerField
+        label={t('projects.crew')}
+        valueText={crew.length > 0 ? crew.map(getFirstName).join(', ') : t('projects.crewEmpty')}
+        icon={Users}
+        isOpen={isOpen}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <MemberPickerSheet
           title={t('projects.crew')}

@@ -1,4 +1,4 @@
-import { getLocalDay, type Tool, type ToolMove } from '@logbook/domain';
+import { type Day, getLocalDay, type Tool, type ToolMove } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
@@ -24,12 +24,16 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const holder = useMember(tool.holderUid);
   const project = useProjects().data?.find(({ id }) => id === tool.projectId);
   const status = getDisplayStatus(tool);
+
+  function formatMoveDay(day: Day): string {
+    if (status === 'lost' || status === 'archived') return formatRelativeDay(day);
+    return day === today ? t('tools.sinceToday') : t('tools.since', { day: formatRelativeDay(day) });
+  }
+
   const caption = t(holder ? 'tools.holder' : 'tools.status');
   const title = holder?.displayName ?? t(`tools.statuses.${status}`);
   const moveDay = latestMove && getLocalDay(latestMove.at);
-  const sinceText =
-    moveDay === today ? t('tools.sinceToday') : moveDay && t('tools.since', { day: formatRelativeDay(moveDay) });
-  const detail = joinDetails([project?.name, sinceText]);
+  const detail = joinDetails([project?.name, moveDay && formatMoveDay(moveDay)]);
   const picture = holder ? (
     <Avatar member={holder} size={CARD_LEADING_SIZE} />
   ) : (

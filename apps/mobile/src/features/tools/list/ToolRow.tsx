@@ -32,7 +32,7 @@ interface ToolRowProps {
 
 export const TOOL_TILE_SIZE = 44;
 /** The number of characters that fit on one line between the tile and the handover button. */
-const STATUS_LINE_LENGTHS = { regular: 32, narrow: 31 };
+const STATUS_LINE_LENGTHS = { regular: 35, narrow: 31 };
 const MAX_HOLDER_NAME_LENGTH = 24;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
@@ -52,14 +52,14 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const directKind = holder ? 'return' : 'take';
   const hasDirectButton = canMove(directKind) && (!holder || !hasHandoverButton);
   const hasButton = hasDirectButton || hasHandoverButton;
-  const hasAvatar = !isLargeText && !isNarrow;
+  const hasAvatar = !hasButton && !isLargeText && !isNarrow;
   const areButtonsBelow = isLargeText && hasDirectButton;
   const buttons = hasButton && (
     <Row gap="sm" align="stretch">
       {hasDirectButton && (
         <DirectMoveButton tool={tool} kind={directKind} onPress={() => submitMove({ kind: directKind })} />
       )}
-      {hasHandoverButton && <HandoverButton tool={tool} holder={hasAvatar ? holder : undefined} onPress={onHandover} />}
+      {hasHandoverButton && <HandoverButton tool={tool} onPress={onHandover} />}
     </Row>
   );
 
@@ -86,7 +86,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
             {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
             {tool.isPending && <UnsentLabel />}
           </Column>
-          {holder && !hasButton && hasAvatar && <Avatar member={holder} size={36} />}
+          {holder && hasAvatar && <Avatar member={holder} size={36} />}
           {!hasButton && <Chevron />}
         </Touchable>
         {!areButtonsBelow && buttons}

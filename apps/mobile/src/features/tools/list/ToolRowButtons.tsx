@@ -1,11 +1,9 @@
-import type { Member, Tool } from '@logbook/domain';
+import type { Tool } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../ui/feedback/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
-import { Square } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { MOVE_ICONS } from '../tool-icons';
@@ -32,26 +30,16 @@ export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kin
   );
 }
 
-export function HandoverButton({
-  tool,
-  holder,
-  onPress,
-}: RowButtonProps & { holder: Member | undefined }): ReactElement {
+export function HandoverButton({ tool, onPress }: RowButtonProps): ReactElement {
   const { t } = useTranslation();
-
   return (
     <Touchable
       label={t('tools.handOverNamed', { name: tool.name })}
       fill="surfaceMuted"
-      style={[styles.button, holder && styles.avatarButton]}
+      style={styles.button}
       onPress={onPress}
     >
-      {holder && (
-        <Square size={38} fill="surface" radius="round">
-          <Avatar member={holder} size={34} />
-        </Square>
-      )}
-      <Icon icon={MOVE_ICONS.handover} size={holder ? 18 : 22} />
+      <Icon icon={MOVE_ICONS.handover} size={22} />
     </Touchable>
   );
 }
@@ -63,10 +51,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.md,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
   },
   label: { paddingVertical: SPACING.sm },
-  avatarButton: { gap: SPACING.xs, paddingLeft: 5, paddingRight: 7 },
 });
