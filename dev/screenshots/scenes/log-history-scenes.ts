@@ -29,7 +29,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await fillField(phone, 'Meno a priezvisko', 'Ing. Jana Horváthová');
     await drawSignature(phone, 'Ing. Jana Horváthová');
     await captureScreen(phone, 'log-countersign--drawn', getSignaturePad(phone));
-    await pressButton(phone, 'Podpísať za dozor');
+    await pressButton(phone, 'Podpísať ako dozor');
     await waitForText(phone, 'Vráťte telefón');
     await captureScreen(phone, 'log-countersign--saved');
     await pressButton(phone, 'Som vedúci');
@@ -39,7 +39,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await captureScreen(phone, 'log-day--addendum', phone.getByText('Po skončení prác'));
     await pressButton(phone, 'Vyberte deň');
     await pressButton(phone, 'Predchádzajúci mesiac');
-    await getControl(phone, /1\. decembra, .*podpísaný/, 'radio').waitFor();
+    await getControl(phone, /1\. decembra, .*podpísané/, 'radio').waitFor();
     await captureScreen(phone, 'log-calendar--month', getControl(phone, 'Predchádzajúci mesiac'));
   },
 
@@ -79,6 +79,8 @@ export const logHistoryScenes: Record<string, Scene> = {
         .last(),
     );
     await pressButton(phone, 'Hľadať v denníku');
+    // Only in a browser, the tab pager blurs the field when its hidden screen loses its width.
+    await phone.getByRole('textbox', { name: 'Text, materiál alebo stroj' }).click();
     await captureScreen(phone, 'log-search--empty');
     await fillField(phone, 'Text, materiál alebo stroj', 'azbest');
     await waitForText(phone, 'Nič sme nenašli');
@@ -94,7 +96,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await openProject(phone);
     await pressButton(phone, 'Zápis návštevy');
-    await pressButton(phone, 'Podpísať a zapísať');
+    await pressButton(phone, 'Podpísať a uložiť');
     await captureScreen(phone, 'log-visitor--errors');
     await getControl(phone, 'Geodet', 'radio').click();
     await fillField(phone, 'Meno a priezvisko', 'Ing. Pavol Malý');

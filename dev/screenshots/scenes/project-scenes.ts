@@ -24,7 +24,7 @@ export const projectScenes: Record<string, Scene> = {
     await captureScreen(phone, 'project-editor--radius', getControl(phone, 'Zväčšiť okruh'));
     await pressButton(phone, 'Partia');
     await getControl(phone, 'Andrej Vlček', 'checkbox').click();
-    await captureScreen(phone, 'project-editor--crew');
+    await captureScreen(phone, 'project-editor--crew', phone.getByRole('textbox', { name: 'Hľadať meno' }));
     await pressButton(phone, 'Hotovo');
     await pressButton(phone, 'Začiatok');
     await captureScreen(phone, 'project-editor--date');

@@ -38,6 +38,12 @@ describe('a member', () => {
     expect(api.listInputs('changeMemberRole')).toEqual([{ ...WORKER_KEY, role: 'manager' }]);
   });
 
+  test('is offered removal instead of an end of access without an account', async () => {
+    await openWorker({ records: { member: [{ ...WORKER, hasAccount: false }] } });
+
+    expect(screen.getByRole('button', { name: 'Remove from company' })).toBeOnTheScreen();
+  });
+
   test.each(['Role, Worker', 'End access'])('needs a connection for "%s"', async (name) => {
     await openWorker({ settings: { isAirplaneMode: true } });
 

@@ -61,6 +61,7 @@ export function ProjectList({ projects, filter, onFilterChange }: ProjectListPro
   const refresh = usePullToRefresh();
   const runningShifts = useRunningShifts();
   const filters = <ProjectFilters projects={projects} filter={filter} onChange={onFilterChange} />;
+  const matchingProjects = listMatchingProjects(projects, filter);
   const emptyCause = filter.query.trim() === '' ? filter.status : 'search';
 
   return (
@@ -68,7 +69,7 @@ export function ProjectList({ projects, filter, onFilterChange }: ProjectListPro
       {!isCompactHeight && filters}
       <ScrollList
         {...refresh}
-        data={listMatchingProjects(projects, filter)}
+        data={matchingProjects}
         renderItem={({ item }) => (
           <ProjectRow
             project={item}
@@ -82,6 +83,7 @@ export function ProjectList({ projects, filter, onFilterChange }: ProjectListPro
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={isCompactHeight ? filters : null}
+        ListFooterComponent={matchingProjects.length > 0 ? <Separator /> : null}
         ListEmptyComponent={
           <StateMessage
             illustration="empty"

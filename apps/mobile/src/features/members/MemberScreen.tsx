@@ -17,6 +17,7 @@ import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
+import { getDeactivationTextKey } from './detail/deactivation-text-key';
 import { DeactivationRow } from './detail/DeactivationRow';
 import { MemberDetailRows } from './detail/MemberDetailRows';
 import { PersonalInviteCard } from './detail/PersonalInviteCard';
@@ -70,7 +71,7 @@ export function MemberScreen({ navigation, route }: ScreenProps<'Member'>): Reac
             <Notice
               tone="warning"
               icon={UserX}
-              title={t('members.deactivation.doneTitle')}
+              title={t(`${getDeactivationTextKey(member)}.doneTitle`)}
               text={t('members.deactivation.doneText')}
             />
           )}

@@ -10,7 +10,8 @@ import { TileButton } from '../../ui/input/TileButton';
 import { Column, Row } from '../../ui/layout/Box';
 import { ShareIcon } from '../../ui/platform-icons';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
+import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
 
 /** The local file of an unsent photo. Sharing it is a way to keep a photo that the server refuses. */
 export function UnsentPhoto({
@@ -47,7 +48,9 @@ export function UnsentPhoto({
         {!isLargeText && projectText}
         {isLargeText ? (
           <Column isFlexible>
-            <Button {...shareProps} variant="neutral" size="small" />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <Button {...shareProps} variant="neutral" />
+            </MaxFontScaleContext>
           </Column>
         ) : (
           <TileButton {...shareProps} />

@@ -121,7 +121,7 @@ export const attendance = {
     acknowledge: 'I understand',
     content: {
       title: 'What is recorded',
-      text: 'The time and the GPS distance from the site. At check-in, also the coordinates.',
+      text: 'The time and the GPS distance from the site. For a check-in, an entry or a photo, also the coordinates.',
     },
     audience: {
       title: 'Who sees it',

@@ -40,7 +40,7 @@ export const profile = {
   password: {
     title: 'Change password',
     intro: 'Your other phones will be signed out. You stay signed in on this one.',
-    forgottenHint: 'If you have forgotten your password, sign out and reset it on the sign-in screen.',
+    forgottenHint: 'If you have forgotten your current password, sign out and reset it on the sign-in screen.',
     current: 'Current password',
     confirm: 'Confirm with your password',
     wrong: 'The password is wrong. Try again.',

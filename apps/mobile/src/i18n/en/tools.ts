@@ -53,7 +53,7 @@ export const tools = {
   holder: 'Held by',
   heldBy: 'Held by {{name}}',
   since: 'since {{day}}',
-  sinceToday: 'since today',
+  sinceToday: 'as of today',
   status: 'Status',
   statuses: {
     in_store: 'In store',

@@ -122,7 +122,7 @@ export const attendance = {
     acknowledge: 'Beriem na vedomie',
     content: {
       title: 'Čo sa zapíše',
-      text: 'Čas a vzdialenosť od stavby podľa GPS. Pri príchode aj súradnice.',
+      text: 'Čas a vzdialenosť od stavby podľa GPS. Pri príchode, zázname a fotke aj súradnice.',
     },
     audience: {
       title: 'Kto to vidí',

@@ -42,7 +42,7 @@ export const visitor = {
   textPlaceholder: 'Čo ste skontrolovali, zistili alebo nariadili',
   yourSignature: 'Váš podpis',
   lockHint: 'Po podpise zápis nikto nezmení ani nevymaže.',
-  signAndSave: 'Podpísať a zapísať',
+  signAndSave: 'Podpísať a uložiť',
   returnPhone: 'Vráťte telefón vedúcemu',
   savedHint: 'Ďakujeme. Všetko je uložené v denníku aj s vaším podpisom.',
   unsavedHint: 'Nič nie je podpísané. Návratom do denníka sa to, čo ste vyplnili, zahodí.',

@@ -36,5 +36,5 @@ export const signing = {
   countersign: 'Podpis dozoru',
   countersignHint: 'Dozor si deň prečíta a podpíše',
   countersignIntro: 'Prečítajte si záznamy dňa a podpíšte sa pod nimi.',
-  countersignConfirm: 'Podpísať za dozor',
+  countersignConfirm: 'Podpísať ako dozor',
 };

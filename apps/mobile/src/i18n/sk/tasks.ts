@@ -27,7 +27,7 @@ export const tasks = {
     done: { title: 'Zatiaľ nič hotové', hint: 'Tu uvidíte, kto a kedy úlohu dokončil.' },
   },
   newStatus: 'Nový stav: {{status}}',
-  createHint: 'Napíšte, čo treba urobiť, a vyberte, kto to urobí.',
+  createHint: 'Napíšte, čo treba urobiť, a vyberte, kto\u00a0to\u00a0urobí.',
   unassigned: 'Nepridelená',
   wasDue: 'Termín bol {{day}}',
   doneAtDetail: 'hotová o {{time}}',

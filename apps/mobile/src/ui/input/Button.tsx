@@ -9,11 +9,6 @@ import { useColors, useIsLargeText } from '../theme/theme-context';
 import type { TextVariant } from '../theme/typography';
 import { Touchable } from './Touchable';
 
-interface ButtonColors {
-  fill: ColorName;
-  color: ColorName;
-}
-
 const VARIANTS = {
   primary: { fill: 'accent', color: 'onAccent' },
   neutral: { fill: 'surfaceMuted', color: 'text' },
@@ -22,10 +17,11 @@ const VARIANTS = {
   danger: { fill: 'surfaceMuted', color: 'danger' },
   panel: { fill: 'panelMuted', color: 'onPanel' },
   panelInverse: { fill: 'onPanel', color: 'onAccent' },
-} satisfies Record<string, ButtonColors>;
+} satisfies Record<string, { fill: ColorName; color: ColorName }>;
 
-const DISABLED_COLORS: ButtonColors = { fill: 'surfaceMuted', color: 'textSecondary' };
-const DISABLED_PANEL_COLORS: ButtonColors = { fill: 'panelMuted', color: 'onPanelSecondary' };
+/** A disabled button has an outline instead of a fill, which tells it from a neutral one. */
+const DISABLED_COLORS = { outline: 'strongSeparator', color: 'textSecondary' } as const;
+const DISABLED_PANEL_COLORS = { outline: 'panelMuted', color: 'onPanelSecondary' } as const;
 
 const SIZES = {
   small: { minHeight: 48, iconSize: 20, textVariant: 'label' },
@@ -66,19 +62,28 @@ export function Button({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { minHeight, iconSize } = SIZES[size];
-  // Beside the spinner, a larger label would wrap.
-  const { textVariant } = SIZES[isBusy && isLargeText ? 'small' : size];
+  // Beside the spinner, a larger label would wrap. A huge label stays unscaled, and the others take the small type.
+  const isLabelUnscaled = isBusy && size === 'huge';
+  const { textVariant } = SIZES[isBusy && isLargeText && !isLabelUnscaled ? 'small' : size];
   const disabledColors = variant === 'panel' ? DISABLED_PANEL_COLORS : DISABLED_COLORS;
-  const { fill, color } = isDisabled ? disabledColors : VARIANTS[variant];
+  const { color } = isDisabled ? disabledColors : VARIANTS[variant];
   const enabledWeight = variant === 'primary' || variant === 'panelInverse' ? 'bold' : 'semiBold';
 
   return (
     <Touchable
       label={label}
-      fill={fill}
+      fill={isDisabled ? 'transparent' : VARIANTS[variant].fill}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      style={{ borderRadius: size === 'small' ? RADIUS.field : RADIUS.button }}
+      style={[
+        { borderRadius: size === 'small' ? RADIUS.field : RADIUS.button },
+        isDisabled && {
+          outlineWidth: 2,
+          outlineOffset: -2,
+          outlineStyle: 'solid',
+          outlineColor: colors[disabledColors.outline],
+        },
+      ]}
       onPress={() => onPress()}
     >
       <Row gap="sm" justify="center" paddingY="sm" style={{ minHeight, paddingHorizontal: 14 }}>
@@ -93,6 +98,7 @@ export function Button({
           color={color}
           align="center"
           numberOfLines={MAX_LINE_COUNT}
+          {...(isLabelUnscaled && { maxFontSizeMultiplier: 1 })}
         >
           {isLargeText ? largeTextLabel : label}
         </Text>

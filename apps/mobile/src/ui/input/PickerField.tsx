@@ -9,8 +9,9 @@ import { Touchable } from './Touchable';
 
 interface PickerFieldProps {
   label: string;
-  /** Without it, the field shows a prompt to choose. */
+  /** Without it, the field shows `placeholder`. */
   valueText: string | undefined;
+  placeholder?: string;
   valueVariant?: TextVariant;
   icon: IconComponent;
   isOpen: boolean;
@@ -25,6 +26,7 @@ const CONTENT_WIDTH_STYLE = { flexGrow: 1, flexShrink: 1 };
 export function PickerField({
   label,
   valueText,
+  placeholder,
   valueVariant,
   icon,
   isOpen,
@@ -32,7 +34,7 @@ export function PickerField({
   onPress,
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
-  const text = valueText ?? t('common.choose');
+  const text = valueText ?? placeholder ?? t('common.choose');
 
   return (
     <Column gap="xs">

@@ -43,7 +43,11 @@ export function DetailHeader({ leading, title, subtitle, children, trailing }: D
         )}
         {children}
       </Column>
-      {trailing && <Column style={{ marginHorizontal: -SPACING.md }}>{trailing}</Column>}
+      {trailing && (
+        <Column paddingY="sm" style={{ marginHorizontal: -SPACING.md }}>
+          {trailing}
+        </Column>
+      )}
     </Row>
   );
 }

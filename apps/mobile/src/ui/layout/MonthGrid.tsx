@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../Text';
+import { SPACING } from '../theme/metrics';
+import { useIsNarrow } from '../theme/theme-context';
 import { Column, Row } from './Box';
 
 interface MonthGridProps<Item> {
@@ -18,10 +20,12 @@ export const MONTH_CELL_PADDING = 1.5;
 /** The weekday names, and under them a month in rows from Monday to Sunday. */
 export function MonthGrid<Item extends { day: Day }>({ items, renderCell }: MonthGridProps<Item>): ReactElement {
   const language = useLanguage();
+  // A narrow window needs a part of its gutters for seven touch targets.
+  const overhang = useIsNarrow() ? SPACING.xs : MONTH_CELL_PADDING;
   const firstWeek = items[0] ? listDays(getWeekRange(items[0].day)) : [];
 
   return (
-    <Column gap="xs" style={{ marginHorizontal: -MONTH_CELL_PADDING }}>
+    <Column gap="xs" style={{ marginHorizontal: -overhang }}>
       <Row aria-hidden>
         {firstWeek.map((day) => (
           <Text key={day} variant="caption" color="textSecondary" align="center" isFlexible>

@@ -8,6 +8,9 @@ import { Column, Row } from './Box';
 import { SelectionScrollView } from './SelectionScrollView';
 import { Separator } from './Separator';
 
+/** More tabs fit only when each takes the width of its label. */
+const MAX_EQUAL_TAB_COUNT = 3;
+
 /** The tabs share the width, and scroll when a large font makes them wider than the screen. */
 export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
   return (
@@ -27,7 +30,7 @@ export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarP
               role="tab"
               label={title}
               aria-selected={isSelected}
-              style={styles.tab}
+              style={[styles.tab, state.routes.length <= MAX_EQUAL_TAB_COUNT && styles.equalTab]}
               onPress={() => navigation.navigate(route.name)}
             >
               <Row gap="xs" style={styles.label}>
@@ -54,6 +57,7 @@ export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarP
 const styles = StyleSheet.create({
   tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 6 },
+  equalTab: { flexBasis: 110 },
   label: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
   indicator: {
     position: 'absolute',

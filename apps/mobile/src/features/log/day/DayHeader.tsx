@@ -14,7 +14,7 @@ import { Touchable } from '../../../ui/input/Touchable';
 import { Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { LogCalendarSheet } from '../calendar/LogCalendarSheet';
 import type { DayLog } from '../log-queries';
 import { SignOffSheet } from '../signing/SignOffSheet';
@@ -29,7 +29,7 @@ export interface DayViewProps {
 const TITLE_CHARACTER_WIDTH = 10.5;
 
 const GUTTERS_AND_CHEVRON_WIDTH = 58;
-const SIGNING_CONTROL_WIDTH = 132;
+const SIGNING_CONTROL_WIDTHS = { regular: 132, narrow: 118 };
 
 /** The day's name, which opens the calendar, and its lock or the button that signs it. */
 export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): ReactElement {
@@ -38,13 +38,15 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const isThisYear = isSameYear(day, useToday());
   const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', useLanguage());
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   // A snapshot, so that an entry which syncs while the sheet covers the list is not signed unseen.
   const [dayLogToSign, setDayLogToSign] = useState<DayLog | null>(null);
   const isSigned = signatures.length > 0;
   const canSign = !isSigned && project.status === 'active' && omitDeletedEntries(entries).length > 0;
-  const availableWidth = width - GUTTERS_AND_CHEVRON_WIDTH - (isSigned || canSign ? SIGNING_CONTROL_WIDTH : 0);
+  const controlWidth = SIGNING_CONTROL_WIDTHS[isNarrow ? 'narrow' : 'regular'];
+  const availableWidth = width - GUTTERS_AND_CHEVRON_WIDTH - (isSigned || canSign ? controlWidth : 0);
   const fitsAsTitle = !isLargeText && dayText.length * TITLE_CHARACTER_WIDTH <= availableWidth;
 
   return (
@@ -64,7 +66,7 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
         {canSign && (
           <Button
             label={t('signing.sign')}
-            icon={Signature}
+            icon={isNarrow ? undefined : Signature}
             variant="neutral"
             size="small"
             onPress={() => setDayLogToSign(dayLog)}

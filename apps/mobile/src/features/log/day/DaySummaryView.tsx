@@ -101,7 +101,7 @@ export function DaySummaryView({ content, isProjectClosed }: DaySummaryViewProps
   const entryReadings = [...entries, ...addenda.entries].map((entry) => entry.weather);
 
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <Container gap="md" align="stretch">
         <WeatherCell content={content} isProjectClosed={isProjectClosed} />
         {!isLargeText && <VerticalSeparator />}

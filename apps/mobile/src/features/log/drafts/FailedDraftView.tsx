@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../ui/feedback/StateView';
 import { Button } from '../../../ui/input/Button';
 import { ActionBar } from '../../../ui/layout/ActionBar';
+import { Column } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
 import { DiscardDraftButton } from './DiscardDraftButton';
@@ -26,7 +27,9 @@ export function FailedDraftView({ draft, failure }: { draft: LogDraft; failure: 
           hint={t(`processing.failures.${failure}`)}
         />
         <TranscriptSection draft={draft} />
-        <PlaybackButton draft={draft} />
+        <Column paddingY="sm">
+          <PlaybackButton draft={draft} />
+        </Column>
       </ScrollContent>
       <ActionBar>
         <ControlRow weights={[0, 1]}>

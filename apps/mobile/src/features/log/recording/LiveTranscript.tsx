@@ -31,7 +31,7 @@ export const LiveTranscript = memo(function LiveTranscript({
   const text = capitalizeText(joinTranscripts([finalText, partialText]));
   const unstableLength = partialText.trim().split(' ').slice(-UNSTABLE_WORD_COUNT).join(' ').length;
   const stableText = text.slice(0, text.length - unstableLength);
-  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd();
+  const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
     <Column isFlexible gap="sm">

@@ -10,15 +10,15 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/layout/Box';
 import { EnterTransition } from '../../../ui/motion/EnterTransition';
 import { Text } from '../../../ui/Text';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 
 /** The number of characters that fit on one line beside the signature. */
-const SIGNER_LINE_LENGTH = 24;
+const SIGNER_LINE_LENGTHS = { regular: 28, narrow: 24 };
 
 function SignatureRow({ signature }: { signature: Local<DaySignature> }): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin(SIGNER_LINE_LENGTH);
+  const joinDetails = useDetailJoin(SIGNER_LINE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular']);
   const isLargeText = useIsLargeText();
   const { day, signedAt, signerName, signerRole, strokes, isPending } = signature;
   const signingDay = getLocalDay(signedAt);

@@ -12,6 +12,7 @@ import { ListGroup } from '../../../ui/layout/ListGroup';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
 import { deactivateMember } from '../membership-actions';
+import { getDeactivationTextKey } from './deactivation-text-key';
 import { DeactivationChecklist } from './DeactivationChecklist';
 
 export function DeactivationRow({ member }: { member: Member }): ReactElement {
@@ -20,7 +21,7 @@ export function DeactivationRow({ member }: { member: Member }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
   const confirmDeactivation = useAction(() => deactivateMember(runtime, member.uid).then(closeSheet));
-  const label = t('members.deactivation.submit');
+  const label = t(`${getDeactivationTextKey(member)}.submit`);
 
   const actions = (
     <>
@@ -42,14 +43,14 @@ export function DeactivationRow({ member }: { member: Member }): ReactElement {
       </ListGroup>
       {isOpen && (
         <BottomSheet
-          title={t('members.deactivation.title')}
+          title={t(`${getDeactivationTextKey(member)}.title`)}
           subtitle={member.displayName}
           isList
           actions={actions}
           onClose={closeSheet}
         >
           <Column paddingX="gutter" paddingY="sm">
-            <Text color="textSecondary">{t('members.deactivation.text')}</Text>
+            <Text color="textSecondary">{t(`${getDeactivationTextKey(member)}.text`)}</Text>
           </Column>
           <DeactivationChecklist member={member} onNavigate={closeSheet} />
         </BottomSheet>

@@ -7,6 +7,7 @@ import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
 import { ActionBar } from '../../../ui/layout/ActionBar';
 import { reactivateMember } from '../membership-actions';
+import { getDeactivationTextKey } from './deactivation-text-key';
 
 export function ReactivationBar({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
@@ -14,9 +15,9 @@ export function ReactivationBar({ member }: { member: Member }): ReactElement {
   const submitReactivation = useAction(() => reactivateMember(runtime, member.uid));
 
   return (
-    <ActionBar>
+    <ActionBar isUnderLongContent>
       <Button
-        label={t('members.deactivation.undo')}
+        label={t(`${getDeactivationTextKey(member)}.undo`)}
         icon={UserCheck}
         isBusy={submitReactivation.isPending}
         onPress={submitReactivation.mutate}

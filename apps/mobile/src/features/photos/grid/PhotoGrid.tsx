@@ -49,11 +49,12 @@ function GridDayHeader({ day, photoCount }: { day: Day; photoCount: number }): R
 }
 
 export function PhotoGridSkeleton(): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const size = Math.floor(useTileSize());
   return (
     <Skeleton>
       <Column padding="gutter">
-        <SkeletonBlock width="55%" height={18} />
+        <SkeletonBlock width="55%" height={18 * fontScale} />
       </Column>
       <Row isWrapping style={styles.row}>
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (

@@ -25,7 +25,7 @@ import { isUploadRejected } from '../is-upload-rejected';
 import { retryUpload } from '../photo-actions';
 import { useUploadStatus } from '../use-upload-status';
 
-const MAX_CAPTION_HEIGHT_FRACTION = 0.117;
+const MAX_CAPTION_HEIGHT_FRACTION = 0.09;
 
 /** Ends in the middle of a line, which shows that the caption continues. */
 function calculateMaxCaptionHeight(windowHeight: number, fontScale: number): number {

@@ -26,7 +26,8 @@ export function CrewField({
     <>
       <PickerField
         label={t('projects.crew')}
-        valueText={crew.length > 0 ? crew.map(getFirstName).join(', ') : t('projects.crewEmpty')}
+        valueText={crew.length > 0 ? crew.map(getFirstName).join(', ') : undefined}
+        placeholder={t('projects.crewEmpty')}
         icon={Users}
         isOpen={isOpen}
         onPress={() => setIsOpen(true)}

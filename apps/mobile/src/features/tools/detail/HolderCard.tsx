@@ -26,7 +26,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const status = getDisplayStatus(tool);
 
   function formatMoveDay(day: Day): string {
-    if (status === 'lost' || status === 'archived') return formatRelativeDay(day);
+    if (status === 'lost') return formatRelativeDay(day);
     return day === today ? t('tools.sinceToday') : t('tools.since', { day: formatRelativeDay(day) });
   }
 

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Button } from '../../../ui/input/Button';
 import { ActionBar } from '../../../ui/layout/ActionBar';
-import { ControlRow } from '../../../ui/layout/ControlRow';
+import { Column, Row } from '../../../ui/layout/Box';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { HandoverSheet } from '../HandoverSheet';
 import { MOVE_ICONS } from '../tool-icons';
 import { useToolMover } from '../use-tool-mover';
@@ -15,6 +16,7 @@ const BUTTON_KINDS = ['return', 'take', 'handover', 'found', 'restore'] as const
 
 export function ToolActionBar({ tool }: { tool: Tool }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { canMove, submitMove } = useToolMover(tool);
   const [isHandoverOpen, setIsHandoverOpen] = useState(false);
   const [primaryKind, ...secondaryKinds] = BUTTON_KINDS.filter(canMove);
@@ -22,7 +24,6 @@ export function ToolActionBar({ tool }: { tool: Tool }): ReactElement {
   function renderButton(kind: ToolMoveKind): ReactElement {
     return (
       <Button
-        key={kind}
         label={t(`tools.actions.${kind}`)}
         icon={MOVE_ICONS[kind]}
         variant={kind === primaryKind ? 'primary' : 'neutral'}
@@ -34,7 +35,15 @@ export function ToolActionBar({ tool }: { tool: Tool }): ReactElement {
   return (
     <>
       <ActionBar isUnderLongContent>
-        {secondaryKinds.length > 0 && <ControlRow>{secondaryKinds.map(renderButton)}</ControlRow>}
+        {secondaryKinds.length > 0 && (
+          <Row gap="sm">
+            {secondaryKinds.map((kind) => (
+              <Column key={kind} style={isLargeText ? { flexGrow: 1 } : { flex: 1 }}>
+                {renderButton(kind)}
+              </Column>
+            ))}
+          </Row>
+        )}
         {primaryKind ? (
           renderButton(primaryKind)
         ) : (

@@ -114,17 +114,20 @@ export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps
           />
         }
         ListFooterComponent={
-          <Column padding="gutter">
-            {hasArchiveButton && (
-              <Button
-                label={t(isArchiveOpen ? 'tools.hideArchive' : 'tools.showArchive')}
-                icon={MOVE_ICONS.archive}
-                variant="neutral"
-                size="small"
-                onPress={() => setIsArchiveOpen(!isArchiveOpen)}
-              />
-            )}
-          </Column>
+          <>
+            {toolsByFilter[filter].length > 0 && <Separator />}
+            <Column padding="gutter">
+              {hasArchiveButton && (
+                <Button
+                  label={t(isArchiveOpen ? 'tools.hideArchive' : 'tools.showArchive')}
+                  icon={MOVE_ICONS.archive}
+                  variant="neutral"
+                  size="small"
+                  onPress={() => setIsArchiveOpen(!isArchiveOpen)}
+                />
+              )}
+            </Column>
+          </>
         }
       />
       {handoverTool && <HandoverSheet tool={handoverTool} onClose={() => setHandoverTool(null)} />}
