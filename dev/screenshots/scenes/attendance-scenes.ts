@@ -86,7 +86,9 @@ export const attendanceScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zapísať neprítomnosť');
     await pressButton(phone, 'Milan Šimko, Zlé počasie');
     await captureScreen(phone, 'attendance--absence');
-    await pressButton(phone, 'Zavrieť');
+    await pressButton(phone, 'Vymazať neprítomnosť');
+    await captureScreen(phone, 'attendance--absence-deletion');
+    await pressButton(phone, 'Ponechať');
     await pressButton(phone, 'Doplniť zmenu');
     await pressButton(phone, 'Pracovník, ');
     await getControl(phone, 'Tomáš Ďurica', 'radio').click();

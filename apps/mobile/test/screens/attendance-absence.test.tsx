@@ -55,12 +55,16 @@ describe('absence', () => {
     expect(screen.getByText('Already absent in this period: Jozef Baláž.')).toBeOnTheScreen();
   });
 
-  test('deletes an absence', async () => {
+  test.each([
+    { choice: 'Delete absence', expected: 'No attendance yet' },
+    { choice: 'Keep', expected: 'Annual leave' },
+  ])('asks before deleting an absence, and "$choice" leads to "$expected"', async ({ choice, expected }) => {
     await openDayGrid({ absence: [buildAbsence({ uid: JOZEF.uid })] });
     await pressButton('Jozef Baláž, Annual leave');
-
     await pressButton('Delete absence');
 
-    expect(screen.getByText('No attendance yet')).toBeOnTheScreen();
+    await pressButton(choice);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 });

@@ -15,8 +15,8 @@ import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { ScrollList } from '../../ui/layout/ScrollList';
 import { Separator } from '../../ui/layout/Separator';
-import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
+import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 import { ProjectFilters } from './ProjectFilters';
 import { PROJECT_THUMBNAIL_SIZE, ProjectRow } from './ProjectRow';
@@ -41,7 +41,7 @@ function NewProjectButton(): ReactElement {
     <Column align="flex-end" paddingX="gutter" style={styles.floatingBar}>
       <ToastAnchor />
       <Column radius="button" style={styles.floatingButton}>
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{button}</MaxFontScaleContext>
+        {button}
       </Column>
     </Column>
   );

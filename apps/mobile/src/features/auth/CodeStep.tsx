@@ -11,6 +11,7 @@ import { Row } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { EmailText } from './EmailText';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -46,6 +47,7 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
       {t('auth.codeLifetime', { minutes: VERIFICATION_CODE_LIFETIME_MIN })}
     </>
   );
+  const changeEmailProps = { label: t('auth.changeEmail'), onPress: onChangeEmail };
   const spamHint = (
     <Text variant="detail" color="textSecondary" align={isCompactHeight ? undefined : 'center'}>
       {t('auth.checkSpam')}
@@ -73,11 +75,16 @@ export function CodeStep({ email, verifyCode, resendCode, onChangeEmail }: CodeS
         error={verification.error ? t(getErrorTextKey(verification.error)) : undefined}
         onChange={handleCodeChange}
       />
-      {isLargeText && <Text color="textSecondary">{explanation}</Text>}
+      {isLargeText && (
+        <Text color="textSecondary" style={{ marginTop: SPACING.sm }}>
+          {explanation}
+        </Text>
+      )}
       <Row gap="lg" paddingY="gutter" justify="space-between" isWrapping>
         <ResendCodeButton resendCode={resendCode} onSent={() => handleCodeChange('')} />
-        <TextButton label={t('auth.changeEmail')} onPress={onChangeEmail} />
+        {!isLargeText && <TextButton {...changeEmailProps} />}
       </Row>
+      {isLargeText && <Button {...changeEmailProps} variant="neutral" size="small" />}
       {isCompactHeight && spamHint}
     </FormBody>
   );

@@ -10,6 +10,7 @@ import { Icon } from '../../ui/Icon';
 import { TextButton } from '../../ui/input/TextButton';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 
 const RESEND_DELAY_SECONDS = 60;
@@ -43,8 +44,8 @@ export function ResendCodeButton({
 
   return (
     <Row gap="xs">
-      {!isLargeText && <Icon icon={Timer} size={20} color="textSecondary" />}
-      <Text color="textSecondary" isTabular>
+      <Icon icon={Timer} size={isLargeText ? 26 : 20} color="textSecondary" />
+      <Text color="textSecondary" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {requestNewCode.isPending ? t('auth.sendingCode') : t('auth.resendCodeIn', { seconds: remainingSeconds })}
       </Text>
     </Row>

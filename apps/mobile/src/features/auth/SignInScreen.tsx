@@ -14,8 +14,7 @@ import { TextButton } from '../../ui/input/TextButton';
 import { useSchemaForm } from '../../ui/input/use-schema-form';
 import { Column, Row } from '../../ui/layout/Box';
 import { FormBody } from '../../ui/layout/FormBody';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../ui/theme/theme-context';
+import { SPACING } from '../../ui/theme/metrics';
 import { EmailField } from './EmailField';
 import { useSessionManager } from './session-context';
 import { SignInHero } from './SignInHero';
@@ -67,12 +66,10 @@ export function SignInScreen(): ReactElement {
             onSubmitEditing={submitForm}
           />
           <Row justify="flex-end" paddingY="md">
-            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-              <TextButton
-                label={t('auth.forgotPassword')}
-                onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
-              />
-            </MaxFontScaleContext>
+            <TextButton
+              label={t('auth.forgotPassword')}
+              onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
+            />
           </Row>
         </Column>
       </FormBody>

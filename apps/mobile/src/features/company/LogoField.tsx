@@ -42,12 +42,14 @@ export function LogoField({
           {t('company.logoHint')}
         </Text>
       </Column>
-      <Button
-        label={t(source ? 'common.change' : 'common.choose')}
-        variant="neutral"
-        size="small"
-        onPress={pickLogo.mutate}
-      />
+      <Column style={isLargeText && { width: '100%' }}>
+        <Button
+          label={t(source ? 'common.change' : 'common.choose')}
+          variant="neutral"
+          size="small"
+          onPress={pickLogo.mutate}
+        />
+      </Column>
     </Row>
   );
 }

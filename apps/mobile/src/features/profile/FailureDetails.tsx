@@ -11,8 +11,7 @@ import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Button } from '../../ui/input/Button';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { CurrentMemberContext } from '../members/current-member';
 import { ReopenProjectButton } from '../projects/lifecycle/ReopenProjectButton';
 import { useProjects } from '../projects/project-queries';
@@ -71,15 +70,15 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
         {closedProject && canReopenProject && <ReopenProjectButton projectId={closedProject.id} />}
       </Notice>
       {isReopened && project.isPending && <StatusLabel color="info" icon={Clock} text={t('sync.reopeningPending')} />}
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        <ControlRow>
-          {!isLargeText && discardButton}
-          {isRetryable(errorCode) && !isReopeningNeeded && (
-            <Button label={t('common.retry')} variant="solid" size="small" onPress={retryItem.mutate} />
-          )}
-          {isLargeText && discardButton}
-        </ControlRow>
-      </MaxFontScaleContext>
+
+      <ControlRow>
+        {!isLargeText && discardButton}
+        {isRetryable(errorCode) && !isReopeningNeeded && (
+          <Button label={t('common.retry')} variant="solid" size="small" onPress={retryItem.mutate} />
+        )}
+        {isLargeText && discardButton}
+      </ControlRow>
+
       {isConfirmOpen && (
         <ConfirmSheet
           title={t('sync.discardTitle')}

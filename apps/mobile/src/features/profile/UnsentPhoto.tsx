@@ -10,8 +10,8 @@ import { TileButton } from '../../ui/input/TileButton';
 import { Column, Row } from '../../ui/layout/Box';
 import { ShareIcon } from '../../ui/platform-icons';
 import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
+import { MIN_TOUCH_SIZE } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 
 /** The local file of an unsent photo. Sharing it is a way to keep a photo that the server refuses. */
 export function UnsentPhoto({
@@ -44,13 +44,11 @@ export function UnsentPhoto({
     <Column gap="sm">
       {isLargeText && <Row>{projectText}</Row>}
       <Row gap="md">
-        <ImageTile size={isLargeText ? 60 : 72} source={{ filePath: upload.filePath }} contentFit="cover" />
+        <ImageTile size={isLargeText ? MIN_TOUCH_SIZE : 72} source={{ filePath: upload.filePath }} contentFit="cover" />
         {!isLargeText && projectText}
         {isLargeText ? (
           <Column isFlexible>
-            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-              <Button {...shareProps} variant="neutral" />
-            </MaxFontScaleContext>
+            <Button {...shareProps} variant="neutral" size="small" />
           </Column>
         ) : (
           <TileButton {...shareProps} />

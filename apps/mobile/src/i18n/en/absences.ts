@@ -8,6 +8,7 @@ export const absences = {
   save: 'Save absence',
   saved: 'Absence saved',
   delete: 'Delete absence',
+  deleteTitle: 'Delete this absence?',
   deleted: 'Absence deleted',
   conflict: 'Already absent in this period: {{names}}.',
   kinds: {

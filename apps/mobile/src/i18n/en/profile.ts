@@ -34,7 +34,7 @@ export const profile = {
       title: 'Camera',
       missing: 'Camera off',
       allow: 'Allow the camera',
-      reason: 'It takes photos of the site, for tasks and for messages.',
+      reason: 'Used for site photos and for photos in tasks and messages.',
     },
   },
   password: {

@@ -20,7 +20,7 @@ export const tasks = {
   empty: {
     open: { title: 'No open tasks', hint: 'New tasks from your manager appear here.' },
     in_progress: { title: 'Nothing in progress', hint: 'A task moves here when someone starts it.' },
-    done: { title: 'Nothing done yet', hint: 'You will see here who finished each task, and when.' },
+    done: { title: 'Nothing done yet', hint: 'Here you will see who finished each task, and when.' },
   },
   newStatus: 'New status: {{status}}',
   createHint: 'Write what needs doing, and choose who does it.',

@@ -8,6 +8,7 @@ export const absences = {
   save: 'Zapísať neprítomnosť',
   saved: 'Neprítomnosť je zapísaná',
   delete: 'Vymazať neprítomnosť',
+  deleteTitle: 'Vymazať neprítomnosť?',
   deleted: 'Neprítomnosť je vymazaná',
   conflict: 'V tomto období už je zapísaná neprítomnosť: {{names}}.',
   kinds: {

@@ -31,7 +31,7 @@ export const company = {
   invite: 'Pozvať',
   renewal: {
     title: 'Zmeniť pozývací kód?',
-    text: 'Doterajší kód prestane platiť. Kto už vo firme je, v nej zostane.',
+    text: 'Doterajší kód prestane platiť. Kto už je vo firme, zostane v nej.',
     submit: 'Vytvoriť nový kód',
   },
   rules: {

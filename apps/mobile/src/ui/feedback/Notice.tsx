@@ -3,8 +3,8 @@ import { Icon, type IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { Tone } from '../theme/colors';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
+import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
@@ -37,7 +37,7 @@ export function Notice({ tone, icon, title, text, children }: NoticeProps): Reac
       </Row>
       {children && (
         <Column paddingX="sm" style={{ paddingBottom: SPACING.sm }}>
-          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
+          {children}
         </Column>
       )}
     </Column>

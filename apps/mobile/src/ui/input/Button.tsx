@@ -4,10 +4,11 @@ import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { RADIUS } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, RADIUS } from '../theme/metrics';
 import { useColors, useIsLargeText } from '../theme/theme-context';
 import type { TextVariant } from '../theme/typography';
 import { Touchable } from './Touchable';
+import { useDisabledStyle } from './use-disabled-style';
 
 const VARIANTS = {
   primary: { fill: 'accent', color: 'onAccent' },
@@ -18,10 +19,6 @@ const VARIANTS = {
   panel: { fill: 'panelMuted', color: 'onPanel' },
   panelInverse: { fill: 'onPanel', color: 'onAccent' },
 } satisfies Record<string, { fill: ColorName; color: ColorName }>;
-
-/** A disabled button has an outline instead of a fill, which tells it from a neutral one. */
-const DISABLED_COLORS = { outline: 'strongSeparator', color: 'textSecondary' } as const;
-const DISABLED_PANEL_COLORS = { outline: 'panelMuted', color: 'onPanelSecondary' } as const;
 
 const SIZES = {
   small: { minHeight: 48, iconSize: 20, textVariant: 'label' },
@@ -65,25 +62,18 @@ export function Button({
   // Beside the spinner, a larger label would wrap. A huge label stays unscaled, and the others take the small type.
   const isLabelUnscaled = isBusy && size === 'huge';
   const { textVariant } = SIZES[isBusy && isLargeText && !isLabelUnscaled ? 'small' : size];
-  const disabledColors = variant === 'panel' ? DISABLED_PANEL_COLORS : DISABLED_COLORS;
-  const { color } = isDisabled ? disabledColors : VARIANTS[variant];
+  const disabledStyle = useDisabledStyle(variant === 'panel' ? 'panelMuted' : undefined);
+  const disabledColor = variant === 'panel' ? 'onPanelSecondary' : 'textSecondary';
+  const color = isDisabled ? disabledColor : VARIANTS[variant].color;
   const enabledWeight = variant === 'primary' || variant === 'panelInverse' ? 'bold' : 'semiBold';
 
   return (
     <Touchable
       label={label}
-      fill={isDisabled ? 'transparent' : VARIANTS[variant].fill}
+      fill={VARIANTS[variant].fill}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      style={[
-        { borderRadius: size === 'small' ? RADIUS.field : RADIUS.button },
-        isDisabled && {
-          outlineWidth: 2,
-          outlineOffset: -2,
-          outlineStyle: 'solid',
-          outlineColor: colors[disabledColors.outline],
-        },
-      ]}
+      style={[{ borderRadius: size === 'small' ? RADIUS.field : RADIUS.button }, isDisabled && disabledStyle]}
       onPress={() => onPress()}
     >
       <Row gap="sm" justify="center" paddingY="sm" style={{ minHeight, paddingHorizontal: 14 }}>
@@ -98,7 +88,7 @@ export function Button({
           color={color}
           align="center"
           numberOfLines={MAX_LINE_COUNT}
-          {...(isLabelUnscaled && { maxFontSizeMultiplier: 1 })}
+          maxFontSizeMultiplier={isLabelUnscaled ? 1 : MAX_BAR_FONT_SCALE}
         >
           {isLargeText ? largeTextLabel : label}
         </Text>

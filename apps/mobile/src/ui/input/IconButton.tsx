@@ -4,6 +4,7 @@ import { Square } from '../layout/Box';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { Touchable } from './Touchable';
+import { useDisabledStyle } from './use-disabled-style';
 
 interface IconButtonProps {
   icon: IconComponent;
@@ -22,12 +23,14 @@ export function IconButton({
   color,
   isDisabled,
 }: IconButtonProps): ReactElement {
+  const disabledStyle = useDisabledStyle();
+
   return (
     <Touchable
       label={label}
       fill={fill}
       disabled={isDisabled}
-      style={{ borderRadius: RADIUS.round }}
+      style={[{ borderRadius: RADIUS.round }, isDisabled && fill !== 'transparent' && disabledStyle]}
       onPress={() => onPress()}
     >
       <Square size={MIN_TOUCH_SIZE}>

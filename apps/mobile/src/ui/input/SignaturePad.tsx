@@ -15,8 +15,8 @@ import Svg, { G, Path } from 'react-native-svg';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
 import { COLORS_BY_SCHEME } from '../theme/colors';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
-import { ColorSchemeContext, MaxFontScaleContext, useColors } from '../theme/theme-context';
+import { SPACING } from '../theme/metrics';
+import { ColorSchemeContext, useColors } from '../theme/theme-context';
 import { TextButton } from './TextButton';
 import { useDrawingGesture } from './use-drawing-gesture';
 
@@ -59,9 +59,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
         </Text>
         {/* The hidden button keeps its width, so that the first stroke does not truncate `label`. */}
         <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>
-          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-            <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />
-          </MaxFontScaleContext>
+          <TextButton icon={Eraser} label={t('common.clear')} onPress={() => onChange([])} />
         </Row>
       </Row>
       <ColorSchemeContext value="light">

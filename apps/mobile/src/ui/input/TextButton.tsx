@@ -3,7 +3,7 @@ import { Icon } from '../Icon';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
 import type { ButtonProps } from './Button';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ export function TextButton({ label, onPress, icon, color }: TextButtonProps): Re
     >
       <Row gap={isLargeText ? 'sm' : 'xs'} paddingX="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
         {icon && <Icon icon={icon} size={isLargeText ? 26 : 20} color={color} />}
-        <Text variant="label" color={color}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color={color}>
           {label}
         </Text>
       </Row>

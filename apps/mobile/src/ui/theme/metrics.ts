@@ -8,7 +8,7 @@ export const MIN_TOUCH_SIZE = 48;
 
 export const MAX_FONT_SCALE = 2;
 
-/** Limits the text of bars and panels that do not scroll, so that a large font leaves room for the content. */
+/** Limits buttons, and the bars and panels that do not scroll, so that a large font leaves room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
 /** Only floating elements have a shadow. */

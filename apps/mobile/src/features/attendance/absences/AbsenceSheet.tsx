@@ -1,5 +1,6 @@
 import { type Absence, formatDayRange } from '@logbook/domain';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
@@ -11,7 +12,7 @@ import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { deleteAbsence } from './absence-actions';
 import { ICON_BY_ABSENCE_KIND } from './absence-icons';
 
-/** Shows `absence` to a manager, who can delete it. */
+/** Shows `absence` to a manager, who can delete it after a confirmation. */
 export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const joinDetails = useDetailJoin();
@@ -19,7 +20,10 @@ export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: 
   const runtime = useRuntime();
   const getMemberName = useMemberNameLookup();
   const showSuccess = useSuccessFeedback();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const kindText = t(`absences.kinds.${absence.kind}`);
   const lines = [
+    isConfirming && kindText,
     joinDetails([getMemberName(absence.uid), formatDayRange(absence, language)]),
     absence.note,
     t('attendance.labels.in_entered', { name: getMemberName(absence.createdBy) }),
@@ -33,18 +37,18 @@ export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: 
 
   return (
     <MessageSheet
-      icon={ICON_BY_ABSENCE_KIND[absence.kind]}
-      tone="info"
-      title={t(`absences.kinds.${absence.kind}`)}
+      icon={isConfirming ? Trash : ICON_BY_ABSENCE_KIND[absence.kind]}
+      tone={isConfirming ? 'danger' : 'info'}
+      title={isConfirming ? t('absences.deleteTitle') : kindText}
       text={lines.filter(Boolean).join('\n')}
       buttons={[
         {
           label: t('absences.delete'),
           variant: 'danger',
           isBusy: saveDeletion.isPending,
-          onPress: saveDeletion.mutate,
+          onPress: isConfirming ? saveDeletion.mutate : () => setIsConfirming(true),
         },
-        { label: t('common.close'), variant: 'solid', onPress: onClose },
+        { label: t(isConfirming ? 'common.keep' : 'common.close'), variant: 'solid', onPress: onClose },
       ]}
       onClose={onClose}
     />

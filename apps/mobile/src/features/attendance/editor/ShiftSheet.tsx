@@ -10,8 +10,7 @@ import { TextButton } from '../../../ui/input/TextButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
 import { CorrectionHistory } from '../CorrectionHistory';
 import type { SheetPage } from './sheet-page';
@@ -78,23 +77,21 @@ export function ShiftSheet({ shift, onOpenMonth, onClose }: ShiftSheetProps): Re
     >
       {page.content}
       {page === correctionPage && (
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-          <Row gap="lg" justify="space-between" paddingY="md" isWrapping style={{ rowGap: SPACING.xl }}>
-            {onOpenMonth && (
-              <TextButton
-                label={t('attendance.wholeMonth')}
-                icon={CalendarDays}
-                onPress={hasUnsavedInput ? () => setIsMonthPromptShown(true) : onOpenMonth}
-              />
-            )}
+        <Row gap="lg" justify="space-between" paddingY="md" isWrapping style={{ rowGap: SPACING.xl }}>
+          {onOpenMonth && (
             <TextButton
-              label={t('corrections.discard.save')}
-              icon={Ban}
-              color="danger"
-              onPress={() => setChosenPageName('discard')}
+              label={t('attendance.wholeMonth')}
+              icon={CalendarDays}
+              onPress={hasUnsavedInput ? () => setIsMonthPromptShown(true) : onOpenMonth}
             />
-          </Row>
-        </MaxFontScaleContext>
+          )}
+          <TextButton
+            label={t('corrections.discard.save')}
+            icon={Ban}
+            color="danger"
+            onPress={() => setChosenPageName('discard')}
+          />
+        </Row>
       )}
     </BottomSheet>
   );

@@ -18,7 +18,7 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { useShiftStatuses } from '../use-shift-statuses';
 import type { GridEntry } from './day-grid';
 import { GridColumns, OvertimeLine, useIsStacked } from './GridColumns';
@@ -44,7 +44,7 @@ function ResolveMark(): ReactElement {
       justify="center"
       style={[styles.resolveMark, isStacked && styles.stackedResolveMark]}
     >
-      <Text variant="label" color="onSelected">
+      <Text variant="label" color="onSelected" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('attendance.resolve')}
       </Text>
     </Column>

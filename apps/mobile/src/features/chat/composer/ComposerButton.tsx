@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
+import { useDisabledStyle } from '../../../ui/input/use-disabled-style';
 import { Square } from '../../../ui/layout/Box';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { useColors } from '../../../ui/theme/theme-context';
@@ -24,6 +25,7 @@ export const COMPOSER_CONTROL_SIZE = 56;
 
 export function ComposerButton({ icon, label, variant, isBusy = false, onPress }: ComposerButtonProps): ReactElement {
   const colors = useColors();
+  const disabledStyle = useDisabledStyle();
   const { fill, color } = VARIANTS[variant];
   return (
     <Touchable
@@ -31,7 +33,7 @@ export function ComposerButton({ icon, label, variant, isBusy = false, onPress }
       fill={fill}
       aria-busy={isBusy}
       disabled={variant === 'disabled' || isBusy}
-      style={{ borderRadius: RADIUS.button }}
+      style={[{ borderRadius: RADIUS.button }, variant === 'disabled' && disabledStyle]}
       onPress={() => onPress()}
     >
       <Square size={COMPOSER_CONTROL_SIZE}>

@@ -60,7 +60,7 @@ export function RecordButton(props: RecordButtonProps): ReactElement {
           fill="accent"
           radius="button"
           gap="xs"
-          paddingY="xs"
+          paddingY="sm"
           justify="center"
           paddingX={hasIcon ? 'sm' : 'md'}
           style={{ minHeight, minWidth: hasIcon ? MIN_WIDTH_WITH_ICON : undefined }}

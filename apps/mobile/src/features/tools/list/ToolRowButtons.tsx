@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { MOVE_ICONS } from '../tool-icons';
 
 interface RowButtonProps {
@@ -23,7 +23,7 @@ export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kin
       style={styles.button}
       onPress={onPress}
     >
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         {t(`tools.rowActions.${kind}`)}
       </Text>
     </Touchable>
