@@ -12,18 +12,18 @@ import { useUnsentItems } from './use-unsent-items';
 
 interface SyncBannerProps {
   /** Excludes a failed `entry` that the screen explains itself. */
-  isExplained?: (entry: OutboxEntry) => boolean;
+  isEntryExcluded?: (entry: OutboxEntry) => boolean;
 }
 
 /** Sits under a screen's header while the phone is offline or a write has failed, and opens the Sync screen. */
-export function SyncBanner({ isExplained }: SyncBannerProps): ReactElement | null {
+export function SyncBanner({ isEntryExcluded }: SyncBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
   const isInitialDownload = useSyncState((state) => !state.hasCompletedInitialSync);
   const percent = useSyncState((state) => state.downloadPercent);
   const failedItems = useUnsentItems().data?.filter((item) => item.hasFailed) ?? [];
-  const failedCount = failedItems.filter((item) => item.type === 'upload' || !isExplained?.(item.entry)).length;
+  const failedCount = failedItems.filter((item) => item.type === 'upload' || !isEntryExcluded?.(item.entry)).length;
   const offlineText = t(useIsLargeText() ? 'sync.shortOfflineBanner' : 'sync.offlineBanner');
   const openSync = (): void => navigation.navigate('Sync');
 

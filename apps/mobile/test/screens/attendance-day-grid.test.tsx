@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { getInstant, YESTERDAY } from '../support/test-attendance';
 import { buildProject, buildShift } from '../support/test-entities';
 import { CLOSED_SHIFT, FORGOTTEN_SHIFT, openDayGrid, openYesterdayGrid } from './support/attendance-steps';
 import { openTab } from './support/navigation-steps';
@@ -26,12 +27,12 @@ describe('day grid', () => {
   });
 
   test.each([
-    { status: 'active', expectedCount: 1 },
-    { status: 'closed', expectedCount: 0 },
-  ] as const)(
-    'has $expectedCount button to add a shift on an empty day when the only project is $status',
-    async ({ status, expectedCount }) => {
-      await openDayGrid({ project: [buildProject({ status })] });
+    { closingDay: YESTERDAY, expectedCount: 1 },
+    { closingDay: '2027-01-06', expectedCount: 0 },
+  ])(
+    'has $expectedCount button to add a shift for yesterday to a project closed on $closingDay',
+    async ({ closingDay, expectedCount }) => {
+      await openDayGrid({ project: [buildProject({ status: 'closed', closedAt: getInstant('18:00', closingDay) })] });
 
       await pressButton('Previous day');
 

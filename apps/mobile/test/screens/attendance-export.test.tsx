@@ -52,6 +52,16 @@ describe('the attendance export', () => {
     expect(screen.getByRole('button', { name: 'Save correction' })).toBeOnTheScreen();
   });
 
+  test('keeps an open shift correction when the signal drops', async () => {
+    const { updateSettings } = await openAttendance({ shift: [buildShift({ inAt: getInstant('07:00', YESTERDAY) })] });
+    await pressButton('Export');
+    await pressButton('1 unresolved shift is not in the total');
+
+    await updateSettings({ isAirplaneMode: true });
+
+    expect(screen.getByRole('button', { name: 'Save correction' })).toBeOnTheScreen();
+  });
+
   test('says when the period has nothing to export', async () => {
     await openAttendance();
 

@@ -30,7 +30,9 @@ describe('location notice', () => {
     await renderApp({ role: 'worker' });
     await pressButton('Check in');
     await pressButton('I understand');
+    await advanceTime(1000);
     await pressButton('Check out');
+    await advanceTime(1000);
 
     await pressButton('Check in');
 

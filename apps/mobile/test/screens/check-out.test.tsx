@@ -73,6 +73,7 @@ describe('open shift', () => {
   test('removes the check-out toast when a sheet opens', async () => {
     await renderWorkerApp({ records, settings: { locationPermission: 'denied' } });
     await pressButton('Check out');
+    await advanceTime(500);
 
     await pressButton('Check in');
 

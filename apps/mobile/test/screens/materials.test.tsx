@@ -61,7 +61,7 @@ describe('a manual move', () => {
     await pressButton(/^Betón, /);
 
     await pressButton(/−2.5/);
-    await pressButton('Save correction');
+    await pressButton('Save changes');
 
     expect(screen.getByLabelText('Remaining: 7.5 m³')).toBeOnTheScreen();
   });

@@ -14,7 +14,7 @@ test('closing marks the project as read-only', async () => {
   await selectMenuItem('Close project');
   await pressButton('Close project');
 
-  expect(screen.getByText('Closed today, read-only')).toBeOnTheScreen();
+  expect(screen.getByText('Project closed today, read-only')).toBeOnTheScreen();
 });
 
 test('a closed project has no editor', async () => {

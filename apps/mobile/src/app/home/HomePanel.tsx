@@ -42,7 +42,7 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
   if (runningShift) {
     return (
       <Panel>
-        <CrossFade contentKey="running">
+        <CrossFade contentKey="running" isDoubleTapIgnored>
           {!isLargeText && <OpenShiftSummary shift={runningShift} />}
           <CheckOutActions
             shift={runningShift}
@@ -58,7 +58,7 @@ function ShiftPanel({ workStatus, runningShift, checkInFlow }: ShiftPanelProps):
 
   return (
     <Panel>
-      <CrossFade contentKey="idle">
+      <CrossFade contentKey="idle" isDoubleTapIgnored>
         <CurrentProjectRow project={project} activeProjects={activeProjects} />
         <FinishedDayLabel />
         <CheckInButton project={project} checkInFlow={checkInFlow} size={finishedDay ? 'regular' : 'huge'} />

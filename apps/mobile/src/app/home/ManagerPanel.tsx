@@ -110,7 +110,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
       )}
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
         {isCompact && <CompactTimer shift={openShift} />}
-        <CrossFade contentKey={shiftKey}>
+        <CrossFade contentKey={shiftKey} isDoubleTapIgnored>
           {openShift ? (
             <Row gap="sm" align="stretch">
               <Column style={{ flexGrow: 1 }}>

@@ -5,8 +5,7 @@ import { SearchField } from '../../ui/input/SearchField';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { Column } from '../../ui/layout/Box';
 import { Separator } from '../../ui/layout/Separator';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../ui/theme/theme-context';
+import { SPACING } from '../../ui/theme/metrics';
 import { listMatchingProjects, type ProjectFilter } from './project-filter';
 
 interface ProjectFiltersProps {
@@ -34,13 +33,11 @@ export function ProjectFilters({ projects, filter, onChange }: ProjectFiltersPro
           value={filter.query}
           onChangeText={(query) => onChange({ ...filter, query })}
         />
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-          <SegmentedControl
-            options={statusOptions}
-            value={filter.status}
-            onChange={(status) => onChange({ ...filter, status })}
-          />
-        </MaxFontScaleContext>
+        <SegmentedControl
+          options={statusOptions}
+          value={filter.status}
+          onChange={(status) => onChange({ ...filter, status })}
+        />
       </Column>
       <Separator />
     </>

@@ -13,6 +13,7 @@ import { IconTile } from '../../ui/feedback/IconTile';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { useMember } from '../members/member-queries';
 import { formatMoveQuantity } from './format-move-quantity';
 
@@ -28,14 +29,13 @@ function MoveIcon({ move }: { move: Local<MaterialMove> }): ReactElement {
 /** A move of a log entry opens that entry. A manual move opens its correction while the project is active. */
 export function MaterialMoveRow({ move, project }: { move: Local<MaterialMove>; project: Project }): ReactElement {
   const { t } = useTranslation();
+  const joinDetails = useDetailJoin(Infinity);
   const language = useLanguage();
   const navigation = useNavigation();
   const formatRelativeDay = useRelativeDayFormat();
   const isLargeText = useIsLargeText();
   const author = useMember(move.createdBy);
-  const sourceText = [t(`materials.sources.${move.source}`), author?.displayName]
-    .filter(Boolean)
-    .join(isLargeText ? ', ' : ' · ');
+  const sourceText = joinDetails([t(`materials.sources.${move.source}`), author?.displayName]);
   const canOpen = move.source === 'log' || project.status === 'active';
 
   const quantityText = formatMoveQuantity(move, language);

@@ -14,11 +14,7 @@ export function MemberRow({ member, isDetailed }: { member: Member; isDetailed?:
   const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const roleText = t(`members.roles.${member.role}`);
-  const detailsText = joinDetails([
-    roleText,
-    member.trade?.toLowerCase(),
-    !member.hasAccount && t('members.noAccount'),
-  ]);
+  const detailsText = joinDetails([roleText, member.trade, !member.hasAccount && t('members.noAccount')]);
 
   return (
     <ListRow

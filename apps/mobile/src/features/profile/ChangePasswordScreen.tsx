@@ -14,6 +14,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 import { NewPasswordField } from '../auth/NewPasswordField';
 import { usePasswordSubmission } from '../auth/use-password-submission';
 import { changePassword } from './profile-actions';
@@ -50,15 +51,15 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
+        <Text variant="detail" color="textSecondary" style={{ marginBottom: SPACING.sm }}>
+          {t('profile.password.forgottenHint')}
+        </Text>
         <NewPasswordField
           control={form.control}
           name="newPassword"
           label={t('auth.newPassword')}
           onSubmitEditing={() => submission.mutate()}
         />
-        <Text variant="detail" color="textSecondary">
-          {t('profile.password.forgottenHint')}
-        </Text>
       </FormBody>
     </Screen>
   );

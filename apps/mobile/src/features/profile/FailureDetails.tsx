@@ -1,7 +1,7 @@
-import { type ErrorCode, hasRole, type Instant } from '@logbook/domain';
+import type { ErrorCode, Instant } from '@logbook/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../data/is-retryable';
 import { useAction } from '../../data/use-action';
@@ -12,9 +12,8 @@ import { Button } from '../../ui/input/Button';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { useIsLargeText } from '../../ui/theme/theme-context';
-import { CurrentMemberContext } from '../members/current-member';
 import { ReopenProjectButton } from '../projects/lifecycle/ReopenProjectButton';
-import { useProjects } from '../projects/project-queries';
+import { useClosureState } from './use-closure-state';
 
 export interface FailureDetailsProps {
   /** With `recordedAt`, names the item in the question before it is discarded. */
@@ -34,19 +33,14 @@ export interface FailureDetailsProps {
 export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const { title, recordedAt, projectId, errorCode, errorText, hint, onRetry, onDiscard } = props;
   const { t } = useTranslation();
-  // The Sync screen also opens after access has ended, without a current member.
-  const currentMember = use(CurrentMemberContext);
-  const canReopenProject = currentMember !== null && hasRole(currentMember.member, 'manager');
   const formatInstant = useInstantFormat();
-  const project = useProjects().data?.find(({ id }) => id === projectId);
-  const wasProjectClosed = errorCode === 'project_closed';
-  const closedProject = wasProjectClosed && project?.status === 'closed' ? project : undefined;
-  const isReopened = wasProjectClosed && project?.status === 'active';
+  const projectState = useClosureState(projectId);
+  const closureState = errorCode === 'project_closed' ? projectState : undefined;
   // A retried entry keeps its position in the outbox, so it would be sent before a pending reopening.
-  const isReopeningNeeded = canReopenProject && (closedProject !== undefined || (isReopened && project.isPending));
+  const canRetry = isRetryable(errorCode) && closureState !== 'canReopen' && closureState !== 'reopeningPending';
   const causeText =
-    errorText ?? t(isReopened && !project.isPending ? 'sync.wasProjectClosed' : `errors.${errorCode ?? 'unexpected'}`);
-  const hintText = closedProject && !canReopenProject ? t('sync.askToReopenHint') : hint;
+    errorText ?? t(closureState === 'notClosed' ? 'sync.wasProjectClosed' : `errors.${errorCode ?? 'unexpected'}`);
+  const hintText = closureState === 'needsManager' ? t('sync.askToReopenHint') : hint;
   const isLargeText = useIsLargeText();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
@@ -67,15 +61,15 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
         icon={CircleAlert}
         {...(hintText === undefined ? { text: causeText } : { title: causeText, text: hintText })}
       >
-        {closedProject && canReopenProject && <ReopenProjectButton projectId={closedProject.id} />}
+        {closureState === 'canReopen' && projectId !== undefined && <ReopenProjectButton projectId={projectId} />}
       </Notice>
-      {isReopened && project.isPending && <StatusLabel color="info" icon={Clock} text={t('sync.reopeningPending')} />}
+      {closureState === 'reopeningPending' && (
+        <StatusLabel color="info" icon={Clock} text={t('sync.reopeningPending')} />
+      )}
 
       <ControlRow>
         {!isLargeText && discardButton}
-        {isRetryable(errorCode) && !isReopeningNeeded && (
-          <Button label={t('common.retry')} variant="solid" size="small" onPress={retryItem.mutate} />
-        )}
+        {canRetry && <Button label={t('common.retry')} variant="solid" size="small" onPress={retryItem.mutate} />}
         {isLargeText && discardButton}
       </ControlRow>
 

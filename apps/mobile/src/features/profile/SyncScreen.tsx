@@ -17,9 +17,10 @@ import { Screen } from '../../ui/layout/Screen';
 import { ScrollContent } from '../../ui/layout/ScrollContent';
 import { ScrollList } from '../../ui/layout/ScrollList';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { useBottomPadding } from '../../ui/layout/use-bottom-padding';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
-import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
+import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { OutboxItem } from './OutboxItem';
 import { UploadItem } from './UploadItem';
 import { useSyncSummary } from './use-sync-summary';
@@ -56,7 +57,9 @@ function SyncOverview({ hasIcon }: { hasIcon: boolean }): ReactElement {
         {!isLargeText && <LastSyncText />}
       </Column>
       {(status === 'offline' || status === 'error') && (
-        <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <Notice tone="warning" icon={CloudOff} text={t(`sync.${status}Banner`)} />
+        </MaxFontScaleContext>
       )}
     </>
   );
@@ -66,10 +69,12 @@ export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const isLargeText = useIsLargeText();
+  const paddingBottom = useBottomPadding();
   const itemsQuery = useUnsentItems();
   const failedItems = itemsQuery.data?.filter((item) => item.hasFailed) ?? [];
   const waitingItems = itemsQuery.data?.filter((item) => !item.hasFailed) ?? [];
   const hasFailedItem = failedItems.length > 0;
+  const hasOnlyFailedItems = hasFailedItem && waitingItems.length === 0;
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
     await sync.requestSync();
@@ -107,7 +112,7 @@ export function SyncScreen(): ReactElement {
               renderItem={renderItem}
               keyExtractor={(item) => item.key}
               getItemType={(item) => item.type}
-              contentContainerStyle={{ paddingHorizontal: SPACING.gutter }}
+              contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
               ListHeaderComponent={<SyncOverview hasIcon={!isCompactHeight} />}
               ListFooterComponent={isLargeText ? LastSyncText : null}
               ListFooterComponentStyle={{ paddingVertical: SPACING.gutter }}
@@ -115,16 +120,18 @@ export function SyncScreen(): ReactElement {
           )
         }
       </QueryView>
-      <ActionBar isUnderLongContent={Boolean(itemsQuery.data?.length)}>
-        {/* It is the main action only for `waitingItems`. A failed item is resent by its own button. */}
-        <Button
-          label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
-          icon={RefreshCw}
-          variant={waitingItems.length > 0 && !hasFailedItem ? 'primary' : 'neutral'}
-          isBusy={syncNow.isPending}
-          onPress={syncNow.mutate}
-        />
-      </ActionBar>
+      {!hasOnlyFailedItems && (
+        <ActionBar isUnderLongContent={Boolean(itemsQuery.data?.length)}>
+          {/* Syncing is the main action only for `waitingItems`. A failed item has its own retry button. */}
+          <Button
+            label={t(syncNow.isPending ? 'sync.syncing' : 'sync.syncNow')}
+            icon={RefreshCw}
+            variant={waitingItems.length > 0 && !hasFailedItem ? 'primary' : 'neutral'}
+            isBusy={syncNow.isPending}
+            onPress={syncNow.mutate}
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

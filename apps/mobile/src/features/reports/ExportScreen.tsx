@@ -24,6 +24,8 @@ import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
+import { ShiftSheet } from '../attendance/editor/ShiftSheet';
+import { useAttentionCandidates } from '../attendance/shift-queries';
 import { useProjects } from '../projects/project-queries';
 import { AttendanceReportPreview } from './AttendanceReportPreview';
 import { ExportActions } from './ExportActions';
@@ -52,6 +54,8 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
   const [range, setRange] = useState(initialRange ?? getReportWeek(today));
   const [projectId, setProjectId] = useState(initialProjectId);
   const [chosenFormat, setChosenFormat] = useState<ReportFormat>();
+  const [selectedShiftId, setSelectedShiftId] = useState<string>();
+  const selectedShift = useAttentionCandidates().find(({ id }) => id === selectedShiftId);
 
   const { formats, maxDayCount } = OPTIONS_BY_REPORT_TYPE[type];
   const format = formats.find((candidate) => candidate === chosenFormat) ?? formats[0];
@@ -93,7 +97,9 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
     <>
       {!rangeError && isLog && project && <UnsignedDaysNotice projectId={project.id} range={range} />}
       {isLog && project && <UnsentLogNotice projectId={project.id} />}
-      {!rangeError && !isLog && <UnresolvedShiftsNotice project={project} range={range} />}
+      {!rangeError && !isLog && (
+        <UnresolvedShiftsNotice project={project} range={range} onOpenShift={({ id }) => setSelectedShiftId(id)} />
+      )}
     </>
   );
   const actions = (
@@ -118,6 +124,7 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
       <FormatField type={type} value={format} onChange={setChosenFormat} />
       {!rangeError && isLog && project && <LogReportPreview projectId={project.id} range={range} format={format} />}
       {!rangeError && !isLog && <AttendanceReportPreview project={project} range={range} format={format} />}
+      {selectedShift && <ShiftSheet shift={selectedShift} onClose={() => setSelectedShiftId(undefined)} />}
     </FormBody>
   );
 }

@@ -12,8 +12,8 @@ import { Button } from '../../ui/input/Button';
 import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsNarrow } from '../../ui/theme/theme-context';
+import { SPACING } from '../../ui/theme/metrics';
+import { useIsNarrow } from '../../ui/theme/theme-context';
 import { useFirstPermissionRequest } from '../alerts/use-first-permission-request';
 import { useHasRole } from '../members/current-member';
 import { TaskList } from './list/TaskList';
@@ -74,13 +74,11 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
   return (
     <>
       <Column paddingX="gutter" style={{ paddingTop: SPACING.md, paddingBottom: SPACING.sm }}>
-        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-          <SegmentedControl
-            options={TASK_STATUSES.map((status) => ({ value: status, label: formatFilterLabel(status) }))}
-            value={filter.status}
-            onChange={selectStatus}
-          />
-        </MaxFontScaleContext>
+        <SegmentedControl
+          options={TASK_STATUSES.map((status) => ({ value: status, label: formatFilterLabel(status) }))}
+          value={filter.status}
+          onChange={selectStatus}
+        />
       </Column>
       <Column isFlexible>
         <QueryView query={listingQuery} skeleton={SKELETON} isErrorCompact>

@@ -40,7 +40,7 @@ interface ToolConflictNoticeProps {
   isFixed?: boolean;
 }
 
-/** Tells the member who has a tool whose move lost to another phone's, one tool at a time. */
+/** Shows the first conflicting tool move, with the tool's current holder. */
 export function ToolConflictNotice({ toolId, isFixed = false }: ToolConflictNoticeProps): ReactElement | null {
   const entry = useToolConflicts().data?.find(({ input }) => toolId === undefined || input.toolId === toolId);
   if (!entry) return null;

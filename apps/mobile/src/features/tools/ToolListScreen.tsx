@@ -88,7 +88,7 @@ export function ToolListScreen(): ReactElement {
         {hasTools && isManager && <AddToolButton />}
       </ScreenHeader>
       <Column isFlexible gap="sm">
-        <SyncBanner isExplained={isToolConflict} />
+        <SyncBanner isEntryExcluded={isToolConflict} />
         {isSearchOpen && (
           <Column paddingX="gutter">
             <SearchField

@@ -85,7 +85,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
         title={t('tools.tool')}
         trailing={isManager && toolQuery.data && <ToolMenu tool={toolQuery.data} onOpenSheet={setSheetName} />}
       />
-      <SyncBanner isExplained={(entry) => isToolConflict(entry) && entry.input.toolId === toolQuery.data?.id} />
+      <SyncBanner isEntryExcluded={(entry) => isToolConflict(entry) && entry.input.toolId === toolQuery.data?.id} />
       <QueryView query={toolQuery}>{renderTool}</QueryView>
     </Screen>
   );

@@ -9,6 +9,7 @@ export const absences = {
   saved: 'Absence saved',
   delete: 'Delete absence',
   deleteTitle: 'Delete this absence?',
+  recordedBy: 'Recorded by {{name}}',
   deleted: 'Absence deleted',
   conflict: 'Already absent in this period: {{names}}.',
   kinds: {

@@ -125,11 +125,11 @@ export const attendance = {
     },
     audience: {
       title: 'Who sees it',
-      text: 'You, the managers and the owner. If you are off site, they see only the distance, not the place.',
+      text: 'You, the managers and the owner, and for a photo also the crew. If you are off site, they see only the distance, or the town for an entry.',
     },
     retention: {
       title: 'For how long',
-      text: 'For as long as the company keeps its working time records.',
+      text: 'For as long as the company keeps its working time records and site log.',
     },
   },
   forgotten: {

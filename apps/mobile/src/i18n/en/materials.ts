@@ -48,7 +48,7 @@ export const materials = {
   day: 'Day',
   willRemain: 'Stock will be {{quantity}}',
   correctMove: { in: 'Edit delivery', used: 'Edit usage' },
-  saveCorrection: 'Save correction',
+  saveCorrection: 'Save changes',
   deleteMove: { in: 'Delete delivery', used: 'Delete usage' },
   deleteMoveTitle: { in: 'Delete this delivery?', used: 'Delete this usage?' },
   deleteMoveText: '{{name}} ({{quantity}}) will be removed from the history, and the stock recalculated.',

@@ -67,7 +67,7 @@ export const projects = {
   closeTitle: 'Close this project?',
   closeText:
     'It becomes read-only, and you can still export it. Anyone still on site can check out. You can reopen it at any time.',
-  closedBanner: 'Closed {{day}}, read-only',
+  closedBanner: 'Project closed {{day}}, read-only',
   reopen: 'Reopen project',
   delete: 'Delete project',
   cannotDelete: 'This project cannot be deleted',

@@ -9,6 +9,7 @@ export const absences = {
   saved: 'Neprítomnosť je zapísaná',
   delete: 'Vymazať neprítomnosť',
   deleteTitle: 'Vymazať neprítomnosť?',
+  recordedBy: 'Zápis: {{name}}',
   deleted: 'Neprítomnosť je vymazaná',
   conflict: 'V tomto období už je zapísaná neprítomnosť: {{names}}.',
   kinds: {

@@ -126,11 +126,11 @@ export const attendance = {
     },
     audience: {
       title: 'Kto to vidí',
-      text: 'Vy, vedúci a majiteľ firmy. Ak ste mimo stavby, vidia len vzdialenosť, nie miesto.',
+      text: 'Vy, vedúci a majiteľ firmy, pri fotke aj partia. Ak ste mimo stavby, vidia len vzdialenosť alebo pri zázname obec.',
     },
     retention: {
       title: 'Ako dlho',
-      text: 'Kým firma uchováva evidenciu pracovného času.',
+      text: 'Kým firma uchováva evidenciu pracovného času a stavebný denník.',
     },
   },
   forgotten: {

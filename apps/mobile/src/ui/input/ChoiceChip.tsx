@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { EnterTransition } from '../motion/EnterTransition';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
-import { useColors, useIsLargeText } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { Touchable } from './Touchable';
 
 interface ChoiceChipProps {
@@ -28,7 +28,7 @@ export function ChoiceChip({
   onPress,
 }: ChoiceChipProps): ReactElement {
   const colors = useColors();
-  const iconSize = useIsLargeText() ? 28 : 20;
+  const maxFontScale = Math.min(use(MaxFontScaleContext), MAX_BAR_FONT_SCALE);
   const color = isSelected ? 'text' : unselectedColor;
 
   return (
@@ -51,13 +51,14 @@ export function ChoiceChip({
         />
       )}
       <Row justify="center" style={styles.content}>
-        {icon && <Icon icon={icon} size={iconSize} color={color} />}
+        {icon && <Icon icon={icon} size={20} color={color} />}
         <Text
           variant="control"
           color={color}
           weight={isSelected ? 'bold' : 'semiBold'}
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
           {label}

@@ -1,10 +1,10 @@
-import { type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { SelectionScrollView } from '../layout/SelectionScrollView';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../theme/theme-context';
+import { SPACING } from '../theme/metrics';
+import { useIsLargeText } from '../theme/theme-context';
 import { ChoiceChip } from './ChoiceChip';
 
 interface SegmentedControlProps<Value extends string> {
@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** At a large font size two segments stack unless their font is limited, and more scroll into the gutters. */
+/** At a large font size more than two segments scroll sideways, into the gutters. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -24,8 +24,6 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
   const isScrolling = isLargeText && options.length > 2;
-  const isFontLimited = use(MaxFontScaleContext) <= MAX_BAR_FONT_SCALE;
-  const pairBasis = isLargeText && !isFontLimited ? '100%' : '50%';
   const hasEqualSegments = options.length === 2 && (isLargeText || !isCompact);
   const segments = (
     <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping={!isScrolling}>
@@ -35,7 +33,7 @@ export function SegmentedControl<Value extends string>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          style={hasEqualSegments && { flexBasis: pairBasis }}
+          style={hasEqualSegments && styles.equalSegment}
           unselectedColor="textSecondary"
           onPress={() => onChange(option.value)}
         />
@@ -57,6 +55,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  equalSegment: { flexBasis: '50%' },
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
   scrollContent: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: SPACING.gutter },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { applyDisplaySpacing } from '../../i18n/slovak-spacing';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
@@ -34,7 +35,7 @@ export function DetailHeader({ leading, title, subtitle, children, trailing }: D
       {!isLargeText && leading}
       <Column isFlexible>
         <Text variant={titleVariant} role="heading">
-          {title}
+          {applyDisplaySpacing(title)}
         </Text>
         {subtitle !== undefined && (
           <Text variant="detail" color="textSecondary">

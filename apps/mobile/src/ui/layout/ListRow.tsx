@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { applyDisplaySpacing } from '../../i18n/slovak-spacing';
 import { SelectionMark } from '../input/SelectionMark';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
@@ -76,7 +77,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           {...(isValueEmphasized ? SECONDARY_TEXT : { ...MAIN_TEXT, color: titleColor })}
           numberOfLines={maxLineCount}
         >
-          {title}
+          {applyDisplaySpacing(title)}
         </Text>
         {props.detail !== undefined && (
           <Text variant="detail" color="textSecondary">

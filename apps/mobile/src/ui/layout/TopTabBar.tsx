@@ -10,6 +10,7 @@ import { Separator } from './Separator';
 
 /** More tabs fit only when each takes the width of its label. */
 const MAX_EQUAL_TAB_COUNT = 3;
+const EQUAL_TAB_MIN_WIDTH = 110;
 
 /** The tabs share the width, and scroll when a large font makes them wider than the screen. */
 export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarProps): ReactElement {
@@ -57,7 +58,7 @@ export function TopTabBar({ state, descriptors, navigation }: MaterialTopTabBarP
 const styles = StyleSheet.create({
   tabs: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 6 },
-  equalTab: { flexBasis: 110 },
+  equalTab: { flexBasis: EQUAL_TAB_MIN_WIDTH },
   label: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2 },
   indicator: {
     position: 'absolute',

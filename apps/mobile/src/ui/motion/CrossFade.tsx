@@ -7,8 +7,13 @@ import { COMPLETION_DURATION_MS } from './durations';
 interface CrossFadeProps {
   /** A change replaces the content. */
   contentKey: string;
+  /** Set it when the new content's button reverses the previous one's action. */
+  isDoubleTapIgnored?: boolean;
   children: ReactNode;
 }
+
+/** The new content ignores touches this long, so that a double tap does not also press its button. */
+const DOUBLE_TAP_TIMEOUT_MS = 600;
 
 interface LayerProps {
   isExiting: boolean;
@@ -35,16 +40,25 @@ function Layer({ isExiting, onExitEnd, children }: LayerProps): ReactElement {
 export function CrossFade(props: CrossFadeProps): ReactElement {
   const [latestProps, setLatestProps] = useState(props);
   const [exitingProps, setExitingProps] = useState<CrossFadeProps | null>(null);
+  const [isBlockingTouches, setIsBlockingTouches] = useState(false);
   const removeExitingLayer = useCallback(() => setExitingProps(null), []);
 
   if (props !== latestProps) {
-    if (props.contentKey !== latestProps.contentKey) setExitingProps(latestProps);
+    if (props.contentKey !== latestProps.contentKey) {
+      setExitingProps(latestProps);
+      setIsBlockingTouches(props.isDoubleTapIgnored ?? false);
+    }
     setLatestProps(props);
   }
 
+  useEffect(() => {
+    const timer = setTimeout(() => setIsBlockingTouches(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [props.contentKey]);
+
   const layers = exitingProps ? [exitingProps, props] : [props];
   return (
-    <View style={exitingProps && styles.clippingFrame}>
+    <View style={[exitingProps && styles.clippingFrame, isBlockingTouches && styles.blockedFrame]}>
       {layers.map(({ contentKey, children }) => (
         <Layer key={contentKey} isExiting={contentKey !== props.contentKey} onExitEnd={removeExitingLayer}>
           {children}
@@ -57,6 +71,7 @@ export function CrossFade(props: CrossFadeProps): ReactElement {
 const styles = StyleSheet.create({
   // It also clips touches, so it applies only while a taller layer may be exiting.
   clippingFrame: { overflow: 'hidden' },
+  blockedFrame: { pointerEvents: 'none' },
   layer: { gap: SPACING.sm },
   exitingLayer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

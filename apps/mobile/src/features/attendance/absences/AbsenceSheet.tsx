@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
 import { useLanguage } from '../../../i18n/use-language';
+import { useAnnouncement } from '../../../ui/feedback/use-announcement';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
+import type { ButtonProps } from '../../../ui/input/Button';
 import { MessageSheet } from '../../../ui/sheets/MessageSheet';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMemberNameLookup } from '../../members/use-member-name-lookup';
@@ -26,7 +28,7 @@ export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: 
     isConfirming && kindText,
     joinDetails([getMemberName(absence.uid), formatDayRange(absence, language)]),
     absence.note,
-    t('attendance.labels.in_entered', { name: getMemberName(absence.createdBy) }),
+    t('absences.recordedBy', { name: getMemberName(absence.createdBy) }),
   ];
 
   const saveDeletion = useAction(async () => {
@@ -35,21 +37,27 @@ export function AbsenceSheet({ absence, onClose }: { absence: Absence; onClose: 
     onClose();
   });
 
+  const deleteButton: ButtonProps = {
+    label: t('absences.delete'),
+    variant: 'danger',
+    isBusy: saveDeletion.isPending,
+    onPress: isConfirming ? saveDeletion.mutate : () => setIsConfirming(true),
+  };
+  const closeButton: ButtonProps = {
+    label: t(isConfirming ? 'common.keep' : 'common.close'),
+    variant: 'solid',
+    onPress: onClose,
+  };
+  useAnnouncement(isConfirming ? t('absences.deleteTitle') : undefined);
+
   return (
     <MessageSheet
       icon={isConfirming ? Trash : ICON_BY_ABSENCE_KIND[absence.kind]}
       tone={isConfirming ? 'danger' : 'info'}
       title={isConfirming ? t('absences.deleteTitle') : kindText}
       text={lines.filter(Boolean).join('\n')}
-      buttons={[
-        {
-          label: t('absences.delete'),
-          variant: 'danger',
-          isBusy: saveDeletion.isPending,
-          onPress: isConfirming ? saveDeletion.mutate : () => setIsConfirming(true),
-        },
-        { label: t(isConfirming ? 'common.keep' : 'common.close'), variant: 'solid', onPress: onClose },
-      ]}
+      // The buttons swap, so that a double tap keeps the absence.
+      buttons={isConfirming ? [deleteButton, closeButton] : [closeButton, deleteButton]}
       onClose={onClose}
     />
   );

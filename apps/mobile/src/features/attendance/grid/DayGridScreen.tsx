@@ -39,7 +39,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const project = projects.find(({ id }) => id === projectId);
   const targetProject = project ?? currentProject ?? projects[0];
   const activeProjectId = targetProject?.status === 'active' ? targetProject.id : undefined;
-  const entryActions = useEntryActions(day, activeProjectId);
+  const entryActions = useEntryActions(day, targetProject);
   const selectShift = (id?: string): void => navigation.setParams({ shiftId: id });
   const selectDay = (newDay: Day): void => navigation.setParams({ day: newDay });
   const closePicker = (): void => setOpenPicker(undefined);

@@ -1,4 +1,4 @@
-import type { Day } from '@logbook/domain';
+import { type Day, getLocalDay, type Project } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import type { MenuItem } from '../../../ui/sheets/MenuButton';
 
-/** Returns the actions that add an entry to `day`. A shift needs an active project and cannot lie in the future. */
-export function useEntryActions(day: Day, projectId: string | undefined): MenuItem[] {
+/** Returns the actions that add an entry to `day`. A shift needs a `project`, and a `day` up to today or its closing. */
+export function useEntryActions(day: Day, project: Project | undefined): MenuItem[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -16,13 +16,14 @@ export function useEntryActions(day: Day, projectId: string | undefined): MenuIt
     label: t('absences.add'),
     onPress: () => navigation.navigate('NewAbsence', { day }),
   };
-  if (projectId === undefined || day > today) return [absenceAction];
+  const lastDay = project?.closedAt ? getLocalDay(project.closedAt) : today;
+  if (!project || day > lastDay) return [absenceAction];
 
   return [
     {
       icon: Plus,
       label: t('corrections.add.title'),
-      onPress: () => navigation.navigate('NewShift', { day, projectId }),
+      onPress: () => navigation.navigate('NewShift', { day, projectId: project.id }),
     },
     absenceAction,
   ];

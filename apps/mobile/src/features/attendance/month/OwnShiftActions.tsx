@@ -32,7 +32,7 @@ export function OwnShiftActions(): ReactElement | null {
     <>
       <ActionBar isUnderLongContent>
         {forgottenShift && <ForgottenCheckOutPrompt shift={forgottenShift} />}
-        <CrossFade contentKey={runningShift ? 'running' : 'idle'}>
+        <CrossFade contentKey={runningShift ? 'running' : 'idle'} isDoubleTapIgnored>
           {runningShift ? (
             <CheckOutActions
               shift={runningShift}

@@ -10,7 +10,7 @@ import { useColors } from '../../../ui/theme/theme-context';
 const VARIANTS = {
   neutral: { fill: 'surfaceMuted', color: 'text' },
   primary: { fill: 'accent', color: 'onAccent' },
-  disabled: { fill: 'surfaceMuted', color: 'textSecondary' },
+  disabled: { fill: 'transparent', color: 'textSecondary' },
 } as const;
 
 interface ComposerButtonProps {

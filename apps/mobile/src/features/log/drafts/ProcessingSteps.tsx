@@ -54,6 +54,7 @@ function TextSkeleton(): ReactElement {
 
 export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffline: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const joinDetails = useDetailJoin();
   const language = useLanguage();
   const addressText = useDraftAddress(draft);
@@ -95,7 +96,7 @@ export function ProcessingSteps({ draft, isOffline }: { draft: LogDraft; isOffli
             subtitle={t(isOffline ? 'processing.formattingQueuedHint' : 'processing.formattingHint')}
             mark={pendingMark}
           />
-          <SlowLoadContext value>{!isOffline && <TextSkeleton />}</SlowLoadContext>
+          <SlowLoadContext value>{!isOffline && !isLargeText && <TextSkeleton />}</SlowLoadContext>
         </Column>
       </ListGroup>
       <WeatherAttribution readings={[weather]} />

@@ -11,8 +11,7 @@ import { IconButton } from '../../../ui/input/IconButton';
 import { Row } from '../../../ui/layout/Box';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../../ui/theme/metrics';
-import { MaxFontScaleContext, useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { SKY_ICONS } from './weather-icons';
 
 interface ObservedWeatherSheetProps {
@@ -68,23 +67,21 @@ export function ObservedWeatherSheet({ weather, onSave, onClose }: ObservedWeath
         />
       </Row>
       {/* At a large font size, one column would hide rain and snow. */}
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        <ChoiceGrid hasShortLabels={isLargeText}>
-          {SKY_CODES.map((skyCode) => {
-            const sky = getSkyCondition(skyCode);
-            const isSelected = code !== null && getSkyCondition(code) === sky;
-            return (
-              <ChoiceChip
-                key={sky}
-                label={capitalizeText(t(`weather.sky.${sky}`))}
-                icon={isLargeText ? undefined : SKY_ICONS[sky]}
-                isSelected={isSelected}
-                onPress={() => setCode(skyCode)}
-              />
-            );
-          })}
-        </ChoiceGrid>
-      </MaxFontScaleContext>
+      <ChoiceGrid hasShortLabels={isLargeText}>
+        {SKY_CODES.map((skyCode) => {
+          const sky = getSkyCondition(skyCode);
+          const isSelected = code !== null && getSkyCondition(code) === sky;
+          return (
+            <ChoiceChip
+              key={sky}
+              label={capitalizeText(t(`weather.sky.${sky}`))}
+              icon={isLargeText ? undefined : SKY_ICONS[sky]}
+              isSelected={isSelected}
+              onPress={() => setCode(skyCode)}
+            />
+          );
+        })}
+      </ChoiceGrid>
     </BottomSheet>
   );
 }

@@ -33,6 +33,7 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
   const language = useLanguage();
   const { SiteMap } = usePlatform().views;
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const coordinates = pin && formatSiteAddress({ ...pin, address: '' });
 
   return (
     <Column fill="surface" radius="button" style={styles.card}>
@@ -41,9 +42,7 @@ export function SiteMapPicker({ pin, radiusM, onPinChange, onRadiusChange }: Sit
           icon={CloudOff}
           title={t('projects.mapUnavailable')}
           text={
-            pin
-              ? `${t('projects.pinKept')}\n${t('projects.coordinates', { coordinates: formatSiteAddress({ ...pin, address: '' }) })}`
-              : t('projects.locationHint')
+            pin ? `${t('projects.pinKept')}\n${t('projects.coordinates', { coordinates })}` : t('projects.locationHint')
           }
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
@@ -54,7 +55,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
         </Column>
         {detail !== '' && (
           <Text variant="detail" color="textSecondary">
-            {detail}
+            {applyDisplaySpacing(detail)}
           </Text>
         )}
       </Column>

@@ -104,7 +104,6 @@ export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={ItemSeparator}
-
         ListEmptyComponent={
           <StateMessage
             illustration="empty"

@@ -4,7 +4,7 @@ const SLOVAK_TEXTS = {
   title: 'Vymazať účet',
   retainedTitle: 'Čo zostane',
   retained:
-    'Vaše meno v\u00a0záznamoch zamestnávateľa: v\u00a0dochádzke, denníku, úlohách, správach a\u00a0pri fotkách.',
+    'Vaše meno zostane v\u00a0záznamoch zamestnávateľa: v\u00a0dochádzke, denníku, úlohách, správach a\u00a0pri fotkách.',
   erasedTitle: 'Čo natrvalo vymažeme',
   erased: 'Váš e-mail, heslo, všetky prihlásenia a\u00a0súradnice, ktoré zaznamenal váš telefón.',
   email: 'E-mail',
@@ -30,7 +30,7 @@ export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
   en: {
     title: 'Delete account',
     retainedTitle: 'What stays',
-    retained: "Your name on your employer's records: attendance, the log, tasks, messages and photos.",
+    retained: "Your name stays on your employer's records: attendance, the log, tasks, messages and photos.",
     erasedTitle: 'What we delete permanently',
     erased: 'Your e-mail, password, all sign-ins and the coordinates that your phone recorded.',
     email: 'E-mail',
