@@ -22,7 +22,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podpísať a uzamknúť');
     await waitForText(phone, 'Deň je podpísaný');
     await waitUntilToastCloses(phone);
-    await captureScreen(phone, 'log-day--signed');
+    await captureScreen(phone, 'log-day--signed', phone.getByText('Podpísané o').visible().last());
     await pressButton(phone, 'Podpis dozoru');
     await waitForText(phone, 'Prečítajte si');
     await captureScreen(phone, 'log-countersign--day');

@@ -21,7 +21,7 @@ export const syncScenes: Record<string, Scene> = {
 
     await rejectRequests(phone, '**/shifts/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Pri poslednom pokuse');
+    await waitForText(phone, 'Ak je už otvorená');
     await captureScreen(phone, 'sync--rejected', phone.getByRole('alert').last());
     await pressButton(phone, 'Zahodiť');
     await captureScreen(phone, 'sync--discard');

@@ -43,7 +43,7 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, 'Prideliť úlohu');
     await captureScreen(phone, 'tasks--pending', getControl(phone, 'Podložiť preklad'));
     await pressButton(phone, 'Podložiť preklad');
-    await waitForText(phone, 'Zadaná dnes');
+    await waitForText(phone, 'Zadané dnes');
     await captureScreen(phone, 'task--pending');
   },
 
@@ -68,7 +68,7 @@ export const taskScenes: Record<string, Scene> = {
   async 'tasks-worker'(demo, captureScreen) {
     const phone = await demo.openPhone('worker');
     await pressButton(phone, 'Skontrolovať debnenie venca');
-    await waitForText(phone, 'Dokončená dnes');
+    await waitForText(phone, 'Dokončené dnes');
     await captureScreen(phone, 'task--done');
     await pressButton(phone, 'Späť');
     await openProject(phone);

@@ -51,7 +51,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}
         />
-        <Text variant="detail" color="textSecondary" style={{ marginBottom: SPACING.sm }}>
+        <Text variant="detail" color="textSecondary" style={{ marginTop: -SPACING.xs, marginBottom: SPACING.gutter }}>
           {t('profile.password.forgottenHint')}
         </Text>
         <NewPasswordField

@@ -125,7 +125,7 @@ export const attendance = {
     },
     audience: {
       title: 'Who sees it',
-      text: 'You, the managers and the owner, and for a photo also the crew. If you are off site, they see only the distance, or the town for an entry.',
+      text: 'You, the managers and the owner. The crew also sees where a photo was taken. Off site, they see only your distance; an entry shows only the town.',
     },
     retention: {
       title: 'For how long',

@@ -17,7 +17,7 @@ export const sync = {
   automaticHint: 'Data is sent automatically whenever you have a signal.',
   syncNow: 'Sync now',
   syncing: 'Syncing…',
-  wasProjectClosed: 'The project was closed at the last attempt. Try again.',
+  wasProjectClosed: 'The project was closed. If it has been reopened, try again.',
   reopeningPending: 'Waiting to reopen the project',
   askToReopenHint: 'Ask a manager to reopen it, then try again.',
   discardTitle: 'Discard the item?',

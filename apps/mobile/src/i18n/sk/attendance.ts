@@ -126,7 +126,7 @@ export const attendance = {
     },
     audience: {
       title: 'Kto to vidí',
-      text: 'Vy, vedúci a majiteľ firmy, pri fotke aj partia. Ak ste mimo stavby, vidia len vzdialenosť alebo pri zázname obec.',
+      text: 'Vy, vedúci a majiteľ firmy. Polohu fotky vidí aj partia. Ak ste mimo stavby, vidia len vzdialenosť, pri zázname len obec.',
     },
     retention: {
       title: 'Ako dlho',

@@ -21,7 +21,7 @@ export const sync = {
   automaticHint: 'Údaje sa odosielajú samy, keď máte signál.',
   syncNow: 'Synchronizovať teraz',
   syncing: 'Synchronizujeme…',
-  wasProjectClosed: 'Pri poslednom pokuse bola zákazka uzavretá. Skúste to znova.',
+  wasProjectClosed: 'Zákazka bola uzavretá. Ak je už otvorená, skúste to znova.',
   reopeningPending: 'Otvorenie zákazky čaká na odoslanie',
   askToReopenHint: 'Požiadajte vedúceho, aby ju otvoril, a skúste to znova.',
   discardTitle: 'Zahodiť položku?',

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@logbook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -26,10 +27,11 @@ export function useIsStacked(): boolean {
 
 /** The second line of the `worked` cell, which also takes the empty space below the break. */
 export function OvertimeLine({ text }: { text: string }): ReactElement {
+  const isStacked = useIsStacked();
   const width = (COLUMN_WIDTHS.breakTime + COLUMN_WIDTHS.worked) * useWindowDimensions().fontScale;
   return (
-    <Text variant="detail" weight="semiBold" color="info" align="right" style={!useIsStacked() && { width }}>
-      {text}
+    <Text variant="detail" weight="semiBold" color="info" align="right" style={!isStacked && { width }}>
+      {isStacked ? capitalizeText(text) : text}
     </Text>
   );
 }

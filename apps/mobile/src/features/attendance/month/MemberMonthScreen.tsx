@@ -4,8 +4,10 @@ import { useRuntime } from '../../../data/runtime-context';
 import { SyncBanner } from '../../../data/SyncBanner';
 import type { ScreenProps } from '../../../navigation/routes';
 import { BottomInset } from '../../../ui/layout/BottomInset';
+import { Column } from '../../../ui/layout/Box';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
 import { Screen } from '../../../ui/layout/Screen';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useMember } from '../../members/member-queries';
 import { MonthView } from './MonthView';
 import { OwnShiftActions } from './OwnShiftActions';
@@ -21,7 +23,9 @@ export function MemberMonthScreen({ route }: ScreenProps<'MemberMonth'>): ReactE
     <Screen>
       <NavigationBar title={isOwnMonth ? t('attendance.myTitle') : member?.displayName} />
       <SyncBanner />
-      <MonthView uid={uid} initialDay={day} footer={!isOwnMonth && <BottomInset />} />
+      <Column isFlexible style={{ paddingTop: SPACING.md }}>
+        <MonthView uid={uid} initialDay={day} footer={!isOwnMonth && <BottomInset />} />
+      </Column>
       {isOwnMonth && <OwnShiftActions />}
     </Screen>
   );

@@ -11,7 +11,8 @@ import { SegmentedControl } from '../../../ui/input/SegmentedControl';
 import { TextButton } from '../../../ui/input/TextButton';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
 import { QuantityField } from '../../materials/QuantityField';
 import { findMaterialRowError, type MaterialRow } from './entry-form';
 
@@ -43,12 +44,14 @@ export function MaterialRowEditor({
       <Row justify="space-between" isWrapping style={styles.header}>
         <TextButton label={row.name} onPress={onRename} />
         {resultingStock && !isNameAmbiguous && (
-          <Text variant="detail" color="textSecondary">
-            {t('log.willRemain')}{' '}
-            <Text variant="detail" weight="bold" color={resultingStock.remainingQty < 0 ? 'danger' : 'text'}>
-              {formatQuantity(resultingStock.remainingQty, resultingStock.unit, language)}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <Text variant="detail" color="textSecondary">
+              {t('log.willRemain')}{' '}
+              <Text variant="detail" weight="bold" color={resultingStock.remainingQty < 0 ? 'danger' : 'text'}>
+                {formatQuantity(resultingStock.remainingQty, resultingStock.unit, language)}
+              </Text>
             </Text>
-          </Text>
+          </MaxFontScaleContext>
         )}
       </Row>
       {isNameAmbiguous && (

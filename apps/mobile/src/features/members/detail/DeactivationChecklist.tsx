@@ -69,8 +69,8 @@ export function DeactivationChecklist({
           key={shift.id}
           title={t('members.deactivation.openShift')}
           subtitle={joinDetails([
-            shift.projectName,
             t('members.deactivation.checkedIn', { day: formatRelativeDay(shift.day), time: formatTime(shift.inAt) }),
+            shift.projectName,
           ])}
           leading={<IconTile icon={ClockAlert} tone="warning" />}
           onPress={() => openShift(shift)}

@@ -37,7 +37,7 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
   const dayText = useHeaderDayText(photo.day);
   const [brush, setBrush] = useState<Brush>({ tool: 'arrow', color: 'red' });
   const [textCenter, setTextCenter] = useState<Point | null>(null);
-  const showsTextHint = brush.tool === 'text' && !shapes.some((shape) => shape.type === 'text');
+  const showsTextHint = brush.tool === 'text' && textCenter === null && !shapes.some((shape) => shape.type === 'text');
 
   function addShape(shape: Shape): void {
     if (shapes.length < MAX_SHAPE_COUNT) onChange([...shapes, shape]);
