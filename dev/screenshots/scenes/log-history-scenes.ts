@@ -69,6 +69,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await waitForText(phone, 'Záznam je vymazaný');
     await pressButton(phone, 'Otvoriť celý deň');
     await getControl(phone, 'vymazaný záznam').waitFor();
+    await phone.getByText('Čaká na odoslanie').visible().waitFor({ state: 'hidden' });
     await getControl(phone, 'Hľadať v denníku').hover();
     await captureScreen(
       phone,

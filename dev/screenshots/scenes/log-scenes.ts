@@ -75,6 +75,7 @@ export const logScenes: Record<string, Scene> = {
     await captureScreen(phone, 'log-draft--offline');
     await pressButton(phone, 'Späť do denníka');
     await captureScreen(phone, 'log-day--offline', phone.getByText('Čaká na signál', { exact: true }));
+    await captureScreen(phone, 'log-day--failed-draft', getControl(phone, 'Upraviť ručne'));
     await pressButton(phone, 'Podržte a diktujte');
     await waitForText(phone, 'Nahrávame zvuk');
     await captureScreen(phone, 'recording--offline');

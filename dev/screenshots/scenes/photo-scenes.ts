@@ -61,6 +61,7 @@ export const photoScenes: Record<string, Scene> = {
     await phone.mouse.up();
     await getControl(phone, 'Biela', 'radio').click();
     await getControl(phone, 'Text', 'radio').click();
+    await captureScreen(phone, 'photo-annotator--text-hint');
     await drawStroke(phone, [0.35, 0.9]);
     await fillField(phone, 'Text na fotke', 'Vľavo o 2 cm nižšie');
     await captureScreen(phone, 'photo-annotator--text');

@@ -23,6 +23,18 @@ describe('company setup', () => {
     expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
   });
 
+  test('joins a company at a large font size', async () => {
+    await renderApp({
+      session,
+      responses: { joinCompany: MEMBERSHIP, getIdentity: SESSION },
+      window: { fontScale: 2 },
+    });
+
+    await submitInviteCode('K7MP4XR9');
+
+    expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
+  });
+
   test('opens Home when the account already joined on another phone', async () => {
     const responses = { joinCompany: new ApiError('already_member', 'has a membership'), getIdentity: SESSION };
     await renderApp({ session, responses });

@@ -23,6 +23,14 @@ describe('an entry', () => {
     expect(screen.getByText('Stock after: 7 m³')).toBeOnTheScreen();
   });
 
+  test('shows its address with the town in the editor', async () => {
+    await openLog(UNSIGNED_DAY);
+
+    await openEntryEditor();
+
+    expect(screen.getByText('Lipová 14, Trnava')).toBeOnTheScreen();
+  });
+
   test('gets no revision when it is saved unchanged', async () => {
     const { api } = await openLog(UNSIGNED_DAY);
 

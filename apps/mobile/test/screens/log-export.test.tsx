@@ -98,6 +98,15 @@ describe('the log export', () => {
     expect(screen.getByRole('button', { name: 'Create and share' })).toBeEnabled();
   });
 
+  test('tries the connection at once on a retry while offline', async () => {
+    const { platform } = await openExport({ settings: { isAirplaneMode: true } });
+    const sendRequest = jest.spyOn(platform.network, 'sendRequest');
+
+    await pressButton('Try again');
+
+    expect(sendRequest).toHaveBeenCalled();
+  });
+
   test('can be cancelled without an error', async () => {
     await openExport();
     await pressButton('Create and share');

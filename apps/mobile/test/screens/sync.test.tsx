@@ -45,6 +45,14 @@ describe('the Sync screen', () => {
     expect(screen.getByText('Last synced at 10:00')).toBeOnTheScreen();
   });
 
+  test('offers "Sync now" for a pending item', async () => {
+    await renderApp({ queueActions: queueCheckIn });
+
+    await openSyncScreen();
+
+    expect(screen.getByRole('button', { name: 'Sync now' })).toBeOnTheScreen();
+  });
+
   test('lists a pending item, which cannot be discarded', async () => {
     await renderApp({ queueActions: queueCheckIn });
 
@@ -76,6 +84,12 @@ describe('a rejected item', () => {
     await pressButton('Discard');
 
     expect(screen.getByText(/^Check-in, today 10:00\. It will not be sent/)).toBeOnTheScreen();
+  });
+
+  test('hides "Sync now" when no other item is waiting', async () => {
+    await openRejectedItem();
+
+    expect(screen.queryByRole('button', { name: 'Sync now' })).toBeNull();
   });
 
   test('is sent again on a retry', async () => {

@@ -24,7 +24,11 @@ export function formatSiteAddress(site: Pick<Project, 'address' | 'lat' | 'lng'>
   return site.address || `${site.lat.toFixed(5)}, ${site.lng.toFixed(5)}`;
 }
 
+export function removePostalCode(address: string): string {
+  return address.replace(/, \d{3} ?\d{2} /, ', ');
+}
+
 /** Like `formatSiteAddress`, without the postal code, for a single line of a list. */
 export function formatShortSiteAddress(site: Pick<Project, 'address' | 'lat' | 'lng'>): string {
-  return formatSiteAddress(site).replace(/, \d{3} ?\d{2} /, ', ');
+  return removePostalCode(formatSiteAddress(site));
 }

@@ -19,7 +19,7 @@ import { FormBody } from '../../ui/layout/FormBody';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenIntro } from '../../ui/layout/ScreenIntro';
-import { useIsCompactHeight } from '../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText } from '../../ui/theme/theme-context';
 import { useSessionManager } from '../auth/session-context';
 import { SignOutSheet } from '../auth/SignOutSheet';
 import { createCompany, joinCompany, type SetupIds } from './company-setup-actions';
@@ -34,6 +34,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const platform = usePlatform();
   const sessionManager = useSessionManager();
   const isCompactHeight = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
   const [ids] = useState<SetupIds>(() => ({ companyId: platform.createId(), uid: platform.createId() }));
   const [option, setOption] = useState<'create' | 'join'>('create');
   const [logo, setLogo] = useState<PickedImage | null>(null);
@@ -63,6 +64,35 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
   const setup = useMutation({ mutationFn: (submittedOption: typeof option) => submitHandlers[submittedOption]() });
   const submitForm = (): void => setup.mutate(option);
 
+  const fields = {
+    create: (
+      <>
+        <FormTextField
+          control={companyForm.control}
+          name="name"
+          label={t('company.name')}
+          isWrapping
+          autoComplete="organization"
+          autoCapitalize="words"
+          onFocus={() => selectOption('create')}
+        />
+        <LogoField source={logo} onPick={setLogo} />
+      </>
+    ),
+    join: (
+      <FormTextField
+        control={inviteForm.control}
+        name="inviteCode"
+        label={t('company.inviteCode')}
+        placeholder={t('company.inviteCodeHint', { length: INVITE_CODE_LENGTH })}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onFocus={() => selectOption('join')}
+        onSubmitEditing={submitForm}
+      />
+    ),
+  };
   const actions = (
     <>
       <ErrorNotice error={setup.variables === option ? setup.error : null} />
@@ -92,16 +122,7 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
           isSelected={option === 'create'}
           onSelect={() => selectOption('create')}
         >
-          <FormTextField
-            control={companyForm.control}
-            name="name"
-            label={t('company.name')}
-            isWrapping
-            autoComplete="organization"
-            autoCapitalize="words"
-            onFocus={() => selectOption('create')}
-          />
-          <LogoField source={logo} onPick={setLogo} />
+          {!isLargeText && fields.create}
         </OptionCard>
         <OptionCard
           icon={HardHat}
@@ -110,18 +131,14 @@ export function CompanySetupScreen({ navigation }: ScreenProps<'CompanySetup'>):
           isSelected={option === 'join'}
           onSelect={() => selectOption('join')}
         >
-          <FormTextField
-            control={inviteForm.control}
-            name="inviteCode"
-            label={t('company.inviteCode')}
-            placeholder={t('company.inviteCodeHint', { length: INVITE_CODE_LENGTH })}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            enterKeyHint="go"
-            onFocus={() => selectOption('join')}
-            onSubmitEditing={submitForm}
-          />
+          {!isLargeText && fields.join}
         </OptionCard>
+        {/* Inside the first card, large fields would push the second card out of view. */}
+        {isLargeText && (
+          <Column key={option} gap="gutter" paddingY="sm">
+            {fields[option]}
+          </Column>
+        )}
         <Column align="center" paddingY="md">
           <TextButton
             label={t('profile.deletion.title')}

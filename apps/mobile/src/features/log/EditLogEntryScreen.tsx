@@ -14,7 +14,7 @@ import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { Screen } from '../../ui/layout/Screen';
 import { useLeaveGuard } from '../../ui/sheets/use-leave-guard';
 import { Text } from '../../ui/Text';
-import { formatShortAddress } from './day/entry-context';
+import { formatEntryAddress } from './day/entry-context';
 import { createEntryForm, getEntryChanges } from './editor/entry-form';
 import { EntryFields } from './editor/EntryFields';
 import { useEntrySubmit } from './editor/use-entry-submit';
@@ -50,7 +50,7 @@ function EntryEditor({ entry, photos }: EntryDetail): ReactElement {
           form={form}
           savedMoves={listMaterialMoves(entry)}
           rawTranscript={entry.rawTranscript}
-          addressText={formatShortAddress(entry, t) ?? t('weather.unavailable')}
+          addressText={formatEntryAddress(entry, t) ?? t('weather.unavailable')}
           showsErrors={showsErrors}
           onChange={(changes) => setForm((currentForm) => ({ ...currentForm, ...changes }))}
         />

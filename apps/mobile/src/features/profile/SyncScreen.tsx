@@ -69,12 +69,13 @@ export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const isCompactHeight = useIsCompactHeight();
   const isLargeText = useIsLargeText();
-  const paddingBottom = useBottomPadding();
+  const screenBottomPadding = useBottomPadding();
   const itemsQuery = useUnsentItems();
   const failedItems = itemsQuery.data?.filter((item) => item.hasFailed) ?? [];
   const waitingItems = itemsQuery.data?.filter((item) => !item.hasFailed) ?? [];
   const hasFailedItem = failedItems.length > 0;
   const hasOnlyFailedItems = hasFailedItem && waitingItems.length === 0;
+  const paddingBottom = hasOnlyFailedItems ? screenBottomPadding : SPACING.md;
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
     await sync.requestSync();

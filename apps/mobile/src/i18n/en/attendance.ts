@@ -49,6 +49,7 @@ export const attendance = {
   running: 'at work',
   missing: 'missing',
   resolve: 'Fix',
+  correctShift: 'Correct the shift',
   wholeMonth: 'Whole month',
   enteredByManager: 'Entered by manager',
   columns: {

@@ -47,6 +47,7 @@ export const attendance = {
   running: 'v práci',
   missing: 'chýba',
   resolve: 'Opraviť',
+  correctShift: 'Opraviť zmenu',
   wholeMonth: 'Celý mesiac',
   enteredByManager: 'Zápis: vedúci',
   columns: {

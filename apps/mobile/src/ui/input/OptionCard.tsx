@@ -3,6 +3,7 @@ import { IconTile } from '../feedback/IconTile';
 import type { IconComponent } from '../Icon';
 import { Column, Row } from '../layout/Box';
 import { Text } from '../Text';
+import { MAX_BAR_FONT_SCALE } from '../theme/metrics';
 import { useColors, useIsCompactHeight, useIsLargeText } from '../theme/theme-context';
 import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
@@ -37,8 +38,10 @@ export function OptionCard({
         <Row gap="md">
           {!isLargeText && <IconTile icon={icon} size={52} />}
           <Column isFlexible>
-            <Text variant="headline">{title}</Text>
-            <Text variant="detail" color="textSecondary">
+            <Text variant="headline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {title}
+            </Text>
+            <Text variant="detail" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {description}
             </Text>
           </Column>

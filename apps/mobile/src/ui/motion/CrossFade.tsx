@@ -40,25 +40,26 @@ function Layer({ isExiting, onExitEnd, children }: LayerProps): ReactElement {
 export function CrossFade(props: CrossFadeProps): ReactElement {
   const [latestProps, setLatestProps] = useState(props);
   const [exitingProps, setExitingProps] = useState<CrossFadeProps | null>(null);
-  const [isBlockingTouches, setIsBlockingTouches] = useState(false);
+  const [blockedKey, setBlockedKey] = useState<string | null>(null);
   const removeExitingLayer = useCallback(() => setExitingProps(null), []);
 
   if (props !== latestProps) {
     if (props.contentKey !== latestProps.contentKey) {
       setExitingProps(latestProps);
-      setIsBlockingTouches(props.isDoubleTapIgnored ?? false);
+      setBlockedKey(props.isDoubleTapIgnored ? props.contentKey : null);
     }
     setLatestProps(props);
   }
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsBlockingTouches(false), DOUBLE_TAP_TIMEOUT_MS);
+    if (blockedKey === null) return undefined;
+    const timer = setTimeout(() => setBlockedKey(null), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [props.contentKey]);
+  }, [blockedKey]);
 
   const layers = exitingProps ? [exitingProps, props] : [props];
   return (
-    <View style={[exitingProps && styles.clippingFrame, isBlockingTouches && styles.blockedFrame]}>
+    <View style={[exitingProps && styles.clippingFrame, blockedKey !== null && styles.blockedFrame]}>
       {layers.map(({ contentKey, children }) => (
         <Layer key={contentKey} isExiting={contentKey !== props.contentKey} onExitEnd={removeExitingLayer}>
           {children}

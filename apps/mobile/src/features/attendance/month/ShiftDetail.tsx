@@ -56,7 +56,7 @@ export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant 
       <CorrectionHistory corrections={shift.corrections} />
       {canEdit && (
         <Button
-          label={t('attendance.resolve')}
+          label={t('attendance.correctShift')}
           icon={Pencil}
           variant="neutral"
           size="small"

@@ -1,4 +1,11 @@
-import { formatSiteAddress, formatTemperature, type Language, type LogEntry, type Weather } from '@logbook/domain';
+import {
+  formatSiteAddress,
+  formatTemperature,
+  type Language,
+  type LogEntry,
+  removePostalCode,
+  type Weather,
+} from '@logbook/domain';
 import type { TFunction } from 'i18next';
 
 /** A long-term average is left to the day summary, which has room to say what it is. */
@@ -7,8 +14,13 @@ export function formatShortWeather(weather: Weather | null, t: TFunction, langua
   return weather.source === 'climate' ? null : formatTemperature(weather.tempC, language);
 }
 
-export function formatShortAddress({ address, lat, lng, isOffSite }: LogEntry, t: TFunction): string | undefined {
+export function formatEntryAddress({ address, lat, lng, isOffSite }: LogEntry, t: TFunction): string | undefined {
   if (isOffSite) return [address, t('log.recordedOffSite')].filter(Boolean).join(', ');
-  if (address !== null) return address.split(',')[0];
+  if (address !== null) return removePostalCode(address);
   return lat === null || lng === null ? undefined : formatSiteAddress({ address: '', lat, lng });
+}
+
+/** Like `formatEntryAddress`, without the town of an entry recorded on site. */
+export function formatShortAddress(entry: LogEntry, t: TFunction): string | undefined {
+  return entry.address === null || entry.isOffSite ? formatEntryAddress(entry, t) : entry.address.split(',')[0];
 }

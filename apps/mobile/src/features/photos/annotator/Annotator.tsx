@@ -69,7 +69,7 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
           onTextPoint={setTextCenter}
         />
         {showsTextHint && (
-          <Column fill="panel" radius="field" paddingX="md" paddingY="sm" style={styles.hint}>
+          <Column fill="panel" paddingX="gutter" paddingY="sm" style={styles.hint}>
             <Text variant="control" align="center" maxFontSizeMultiplier={1.3}>
               {t('annotator.textHint')}
             </Text>
@@ -107,5 +107,5 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
 
 const styles = StyleSheet.create({
   caption: { paddingBottom: SPACING.xs },
-  hint: { position: 'absolute', top: SPACING.sm, alignSelf: 'center', pointerEvents: 'none' },
+  hint: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });
