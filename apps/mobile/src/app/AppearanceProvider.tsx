@@ -1,14 +1,15 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { StatusBar, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../features/profile/use-preferences';
 import { createI18n } from '../i18n/create-i18n';
 import { usePlatform } from '../platform/platform-context';
 import { Column } from '../ui/layout/Box';
-import { ColorSchemeContext } from '../ui/theme/theme-context';
+import { ColorSchemeContext, FontScaleContext } from '../ui/theme/theme-context';
 
 /** Provides the language and the colour scheme: the user's choice, or else the phone's. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   const { appearance } = usePlatform();
   const { preferences, isLoaded } = usePreferences();
   const systemColorScheme = useSyncExternalStore(appearance.subscribeToColorScheme, appearance.getColorScheme);
@@ -23,7 +24,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
       <ColorSchemeContext value={colorScheme}>
         <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
         <Column isFlexible fill="background">
-          {children}
+          <FontScaleContext value={fontScale}>{children}</FontScaleContext>
         </Column>
       </ColorSchemeContext>
     </I18nextProvider>

@@ -2,7 +2,7 @@ import { Dimensions } from 'react-native';
 
 /** The part of React's fiber node that leads from a DOM element to the props of its `Text` or `TextInput`. */
 interface Fiber {
-  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
   return: Fiber | null;
 }
 
@@ -10,7 +10,8 @@ interface Fiber {
 function getMaxMultiplier(element: HTMLElement): number {
   let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as Fiber | null | undefined;
   while (fiber && fiber.memoizedProps?.maxFontSizeMultiplier === undefined) fiber = fiber.return;
-  return fiber?.memoizedProps?.maxFontSizeMultiplier ?? 1;
+  const { maxFontSizeMultiplier = 1, allowFontScaling = true } = fiber?.memoizedProps ?? {};
+  return allowFontScaling ? maxFontSizeMultiplier : 1;
 }
 
 function scaleTextElements(fontScale: number): void {

@@ -36,7 +36,7 @@ export function MembersPreview(): ReactElement {
           leading={
             <Square size={MEMBER_AVATAR_SIZE} fill="surfaceMuted" radius="round">
               {hiddenCount > 0 ? (
-                <Text variant="caption" allowFontScaling={false}>
+                <Text variant="caption" maxFontSizeMultiplier={1}>
                   +{hiddenCount}
                 </Text>
               ) : (

@@ -11,6 +11,9 @@ const MIN_REGULAR_WINDOW_WIDTH = 390;
 /** Provide `dark` around content that is dark in both themes. */
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
+/** The system's font scale. It saves every `Text` its own subscription to the window's dimensions. */
+export const FontScaleContext = createContext(1);
+
 /** Limits the font scale of every `Text` below it. A sheet restores the default. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Local } from '../../../database/record-queries';
-import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
@@ -75,7 +74,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
           {!isLargeText && <IconTile icon={getToolIcon(tool.name)} tone={tone} size={TOOL_TILE_SIZE} />}
           <Column isFlexible>
             <Text variant="label" color={tone} numberOfLines={isLargeText ? 4 : 2}>
-              {applyDisplaySpacing(tool.name)}
+              {tool.name}
             </Text>
             {holder ? (
               <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
