@@ -23,7 +23,7 @@ describe('createCompany', () => {
         ico: null,
         address: null,
         logoUrl: null,
-        inviteCode: expect.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/),
+        inviteCode: expect.stringMatching(/^[2-9A-HJKMNPR-Z]{8}$/),
         standardDayMinutes: 480,
         breakAfterMinutes: 360,
         breakMinutes: 30,

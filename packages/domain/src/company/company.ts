@@ -23,8 +23,8 @@ export const WORK_RULE_RANGES: Record<keyof WorkRules, { minimum: number; maximu
 
 export const INVITE_CODE_LENGTH = 8;
 
-/** Omits the look-alike characters 0, O, 1, I and L. */
-export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+/** Omits the look-alike characters 0, O, Q, 1, I and L. */
+export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPRSTUVWXYZ';
 
 /** Formats `inviteCode` in two groups of four, such as `K7MP 4XR9`. */
 export function formatInviteCode(inviteCode: string): string {
