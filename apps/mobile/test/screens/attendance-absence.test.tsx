@@ -55,6 +55,16 @@ describe('absence', () => {
     expect(screen.getByText('Already absent in this period: Jozef Baláž.')).toBeOnTheScreen();
   });
 
+  test('keeps an absence after a double tap on the last button, which starts its deletion', async () => {
+    await openDayGrid({ absence: [buildAbsence({ uid: JOZEF.uid })] });
+    await pressButton('Jozef Baláž, Annual leave');
+
+    await pressButton(/^(Delete absence|Keep)$/);
+    await pressButton(/^(Delete absence|Keep)$/);
+
+    expect(screen.getByRole('button', { name: 'Jozef Baláž, Annual leave' })).toBeOnTheScreen();
+  });
+
   test.each([
     { choice: 'Delete absence', expected: 'No attendance yet' },
     { choice: 'Keep', expected: 'Annual leave' },

@@ -26,6 +26,14 @@ describe('day grid', () => {
     expect(screen.getByText('No attendance')).toBeOnTheScreen();
   });
 
+  test('has a button to add a shift on an empty day of an active project', async () => {
+    await openDayGrid({ project: [buildProject()] });
+
+    await pressButton('Previous day');
+
+    expect(screen.getByRole('button', { name: 'Add shift' })).toBeOnTheScreen();
+  });
+
   test.each([
     { closingDay: YESTERDAY, expectedCount: 1 },
     { closingDay: '2027-01-06', expectedCount: 0 },

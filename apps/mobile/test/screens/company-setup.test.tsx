@@ -35,6 +35,24 @@ describe('company setup', () => {
     expect(screen.getByText('Hello, Peter')).toBeOnTheScreen();
   });
 
+  test('keeps the company name while its field is hidden at a large font size', async () => {
+    await renderApp({ session, window: { fontScale: 2 } });
+    await fillField('Company name', 'Stavby Kováč');
+
+    await pressControl('radio', /^Join a company/);
+    await pressControl('radio', /^Create a company/);
+
+    expect(screen.getByLabelText('Company name')).toHaveDisplayValue('Stavby Kováč');
+  });
+
+  test('shows both options before the fields at a large font size', async () => {
+    await renderApp({ session, window: { fontScale: 2 } });
+
+    const [firstElement] = screen.getAllByLabelText(/^(Join a company,|Company name)/);
+
+    expect(firstElement).toHaveAccessibleName(/^Join a company/);
+  });
+
   test('opens Home when the account already joined on another phone', async () => {
     const responses = { joinCompany: new ApiError('already_member', 'has a membership'), getIdentity: SESSION };
     await renderApp({ session, responses });

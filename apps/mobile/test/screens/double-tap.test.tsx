@@ -1,9 +1,9 @@
-import { describe, expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
 import { buildShift } from '../support/test-entities';
 import { openTab } from './support/navigation-steps';
 import { renderWorkerApp } from './support/render-worker-app';
-import { pressButton } from './support/user-steps';
+import { advanceTimers, pressButton } from './support/user-steps';
 
 const CHECK_IN = /^Check in/;
 const CHECK_OUT = /^Check out/;
@@ -17,11 +17,12 @@ describe.each([
     { action: 'check-in', shift: [], firstButton: CHECK_IN, secondButton: CHECK_OUT },
     { action: 'check-out', shift: [buildShift()], firstButton: CHECK_OUT, secondButton: CHECK_IN },
   ])('a $action', ({ shift, firstButton, secondButton }) => {
-    async function pressBothButtons(delayMs: number) {
+    /** `extraDelayMs` adds to the 400 ms in which the first press settles. */
+    async function pressBothButtons(extraDelayMs: number) {
       await renderWorkerApp({ role, records: { shift } });
       await openTab(tab);
       await pressButton(firstButton);
-      await act(() => jest.advanceTimersByTimeAsync(delayMs));
+      await advanceTimers(extraDelayMs);
       await pressButton(secondButton);
     }
 

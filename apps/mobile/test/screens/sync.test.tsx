@@ -1,12 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
-import { ApiError, type ErrorCode } from '@logbook/domain';
+import { ApiError, type ErrorCode, MINUTE_MS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { queueCheckIn } from '../support/queue-check-in';
 import { buildProject } from '../support/test-entities';
 import { openTab } from './support/navigation-steps';
 import { CLOSED_PROJECT } from './support/project-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
-import { pressButton } from './support/user-steps';
+import { advanceTime, pressButton } from './support/user-steps';
 
 async function openSyncScreen(): Promise<void> {
   await openTab('Profile');
@@ -92,6 +92,14 @@ describe('a rejected item', () => {
     expect(screen.queryByRole('button', { name: 'Sync now' })).toBeNull();
   });
 
+  test('does not hide "Sync now" while the phone is offline', async () => {
+    const { updateSettings } = await openRejectedItem();
+
+    await updateSettings({ isAirplaneMode: true });
+
+    expect(screen.getByRole('button', { name: 'Sync now' })).toBeOnTheScreen();
+  });
+
   test('is sent again on a retry', async () => {
     const { api } = await openRejectedItem();
 
@@ -137,6 +145,16 @@ describe('an item rejected by a closed project', () => {
 
     expect(screen.getByText('Waiting to reopen the project')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  test('keeps waiting for a reopening that the server fails to process', async () => {
+    const { api } = await openRejectedItem('project_closed', { records });
+    api.responses.reopenProject = new ApiError('internal_error', 'injected');
+    await pressButton('Reopen project');
+
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(screen.getByText('Waiting to reopen the project')).toBeOnTheScreen();
   });
 
   test('can be retried once the project is active again', async () => {

@@ -11,6 +11,7 @@ import { useUnreadCount } from '../../features/chat/chat-queries';
 import { useHasRole } from '../../features/members/current-member';
 import { ProjectThumbnail } from '../../features/projects/ProjectThumbnail';
 import { useUnfinishedTaskCount } from '../../features/tasks/task-queries';
+import { applyDisplaySpacing } from '../../i18n/slovak-spacing';
 import { useLanguage } from '../../i18n/use-language';
 import { CountBadge } from '../../ui/feedback/CountBadge';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
@@ -71,7 +72,7 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
         {!isLargeText && <ProjectThumbnail projectId={project.id} size={PROJECT_THUMBNAIL_SIZE} />}
         <Column isFlexible style={{ gap: 2 }}>
           <Text variant="headline" numberOfLines={2}>
-            {project.name}
+            {applyDisplaySpacing(project.name)}
           </Text>
           <Text variant="detail" color="textSecondary" numberOfLines={1}>
             {address}

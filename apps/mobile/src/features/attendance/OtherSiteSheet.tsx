@@ -28,7 +28,7 @@ export function OtherSiteSheet({ chosenProject, otherProject, onSelect, onClose 
       buttons={[
         { label: shortenName(otherProject.name, MAX_BUTTON_NAME_LENGTH), onPress: () => onSelect(otherProject) },
         {
-          label: t('attendance.keepChosenSite', { name: shortenName(chosenProject.name, MAX_BUTTON_NAME_LENGTH) }),
+          label: shortenName(chosenProject.name, MAX_BUTTON_NAME_LENGTH),
           variant: 'neutral',
           onPress: () => onSelect(chosenProject),
         },

@@ -51,6 +51,7 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
             key={project.id}
             title={project.name}
             subtitle={formatShortSiteAddress(project)}
+            isSubtitlePreview
             leading={<ProjectThumbnail projectId={project.id} size={44} />}
             selection={{ role: 'radio', isSelected: project.id === target?.id }}
             onPress={() => setTarget(project)}

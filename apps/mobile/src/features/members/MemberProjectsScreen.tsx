@@ -41,6 +41,7 @@ function ProjectChecklist({ uid, projects }: { uid: string; projects: Project[] 
             key={project.id}
             title={project.name}
             subtitle={formatShortSiteAddress(project)}
+            isSubtitlePreview
             leading={<ProjectThumbnail projectId={project.id} size={44} />}
             selection={{ role: 'checkbox', isSelected: project.memberUids.includes(uid) }}
             onPress={() => toggleProject.mutate(project)}

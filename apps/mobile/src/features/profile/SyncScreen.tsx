@@ -74,8 +74,9 @@ export function SyncScreen(): ReactElement {
   const failedItems = itemsQuery.data?.filter((item) => item.hasFailed) ?? [];
   const waitingItems = itemsQuery.data?.filter((item) => !item.hasFailed) ?? [];
   const hasFailedItem = failedItems.length > 0;
-  const hasOnlyFailedItems = hasFailedItem && waitingItems.length === 0;
-  const paddingBottom = hasOnlyFailedItems ? screenBottomPadding : SPACING.md;
+  const hasSyncProblem = useSyncState(({ status }) => ['offline', 'error', 'storageFull'].includes(status));
+  const hasSyncButton = !hasFailedItem || waitingItems.length > 0 || hasSyncProblem;
+  const paddingBottom = hasSyncButton ? SPACING.md : screenBottomPadding;
   const { sync, uploads } = useRuntime();
   const syncNow = useAction(async () => {
     await sync.requestSync();
@@ -121,7 +122,7 @@ export function SyncScreen(): ReactElement {
           )
         }
       </QueryView>
-      {!hasOnlyFailedItems && (
+      {hasSyncButton && (
         <ActionBar isUnderLongContent={Boolean(itemsQuery.data?.length)}>
           {/* Syncing is the main action only for `waitingItems`. A failed item has its own retry button. */}
           <Button

@@ -14,7 +14,7 @@ export function useClosureState(projectId: string | undefined): ClosureState {
   const isReopeningPending = useUnsentItems().data?.some(
     (item) =>
       item.type === 'command' &&
-      !item.hasFailed &&
+      item.entry.status === 'pending' &&
       item.entry.name === 'reopenProject' &&
       item.entry.input.id === projectId,
   );

@@ -11,7 +11,6 @@ import { useWindowDimensions } from 'react-native';
 import { SyncBanner } from '../../data/SyncBanner';
 import { useToday } from '../../data/use-now';
 import type { Local } from '../../database/record-queries';
-import { applyDisplaySpacing } from '../../i18n/slovak-spacing';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../platform/platform-context';
 import { Notice } from '../../ui/feedback/Notice';
@@ -63,9 +62,9 @@ function TaskDetail({ task, project }: { task: Local<Task>; project: Project }):
             {task.isPending && <StatusBadge tone="info" icon={Clock} text={t('sync.pending')} />}
           </Row>
           <Text variant={task.title.length > MAX_TITLE_VARIANT_LENGTH ? 'headline' : 'title'} role="heading" selectable>
-            {applyDisplaySpacing(task.title)}
+            {task.title}
           </Text>
-          {task.description !== null && <Text selectable>{applyDisplaySpacing(task.description)}</Text>}
+          {task.description !== null && <Text selectable>{task.description}</Text>}
         </Column>
         <TaskFacts task={task} />
         {task.photoId !== null && (

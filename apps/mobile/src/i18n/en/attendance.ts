@@ -84,7 +84,6 @@ export const attendance = {
   otherSite: 'Other site',
   otherSiteTitle: 'You are on another site',
   otherSiteText: 'Where should we check you in? You seem to be at “{{other}}”.',
-  keepChosenSite: 'Keep {{name}}',
   switchSite: 'Switch site',
   switchSiteText:
     'Your shift at {{project}} has been running since {{time}}. We will check you out of it first, and check you in at the selected site.',
@@ -126,7 +125,7 @@ export const attendance = {
     },
     audience: {
       title: 'Who sees it',
-      text: 'You, the managers and the owner. The crew also sees where a photo was taken. Off site, they see only your distance; an entry shows only the town.',
+      text: 'You, the managers and the owner. The crew also sees where a photo was taken. Off site, only you see the exact location. Others see the distance, or the town for an entry.',
     },
     retention: {
       title: 'For how long',

@@ -86,7 +86,6 @@ export const attendance = {
   otherSite: 'Iná stavba',
   otherSiteTitle: 'Ste na inej stavbe',
   otherSiteText: 'Kam máme zapísať príchod? Podľa polohy ste na stavbe „{{other}}“.',
-  keepChosenSite: 'Ponechať {{name}}',
   switchSite: 'Prejsť na inú stavbu',
   switchSiteText: 'Na stavbe {{project}} vám od {{time}} beží zmena. Ukončíme ju a zapíšeme príchod na vybranú stavbu.',
   switchSiteConfirm: 'Zapísať odchod aj príchod',
@@ -127,7 +126,7 @@ export const attendance = {
     },
     audience: {
       title: 'Kto to vidí',
-      text: 'Vy, vedúci a majiteľ firmy. Polohu fotky vidí aj partia. Ak ste mimo stavby, vidia len vzdialenosť, pri zázname len obec.',
+      text: 'Vy, vedúci a majiteľ firmy. Polohu fotky vidí aj partia. Presnú polohu mimo stavby vidíte iba vy. Ostatní vidia vzdialenosť, pri zázname obec.',
     },
     retention: {
       title: 'Ako dlho',

@@ -63,12 +63,14 @@ interface ListSkeletonProps {
   /** Keeps the picture at a large font size. */
   isLeadingRequired?: boolean;
   hasStatusLine?: boolean;
+  paddingY?: 'md' | 'gutter';
 }
 
 export function ListSkeleton({
   leadingSize = 44,
   isLeadingRequired = false,
   hasStatusLine = false,
+  paddingY = 'gutter',
 }: ListSkeletonProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const hasLeading = !useIsLargeText() || isLeadingRequired;
@@ -77,7 +79,7 @@ export function ListSkeleton({
       {TITLE_WIDTHS.map((titleWidth, index) => (
         <Column key={titleWidth}>
           {index > 0 && <Separator inset={SPACING.gutter + (hasLeading ? leadingSize + SPACING.md : 0)} />}
-          <Row gap="md" padding="gutter">
+          <Row gap="md" paddingX="gutter" paddingY={paddingY}>
             {hasLeading && <SkeletonBlock width={leadingSize} height={leadingSize} />}
             <Column isFlexible gap="sm">
               <SkeletonBlock width={titleWidth} height={16 * fontScale} />

@@ -4,6 +4,7 @@ import { SelectionMark } from '../input/SelectionMark';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
+import { ROW_PADDING_Y } from '../theme/metrics';
 import { useIsLargeText } from '../theme/theme-context';
 import { Column, Row } from './Box';
 import { Chevron } from './Chevron';
@@ -70,7 +71,11 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 
   const content = (
-    <Row gap="md" paddingX="gutter" style={{ minHeight: subtitle === undefined ? 56 : 64, paddingVertical: 10 }}>
+    <Row
+      gap="md"
+      paddingX="gutter"
+      style={{ minHeight: subtitle === undefined ? 56 : 64, paddingVertical: ROW_PADDING_Y }}
+    >
       {!isLargeText && leading}
       <Column style={{ flexGrow: 1, flexShrink: isValueEmphasized && !isLargeText ? 0 : 1 }}>
         <Text

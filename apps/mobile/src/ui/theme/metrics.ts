@@ -13,3 +13,6 @@ export const MAX_BAR_FONT_SCALE = 1.4;
 
 /** Only floating elements have a shadow. */
 export const FLOATING_SHADOW = '0 6px 16px rgba(14, 17, 20, 0.22)';
+
+/** The padding above and below the content of a list row, and of a card that stands beside one. */
+export const ROW_PADDING_Y = 10;

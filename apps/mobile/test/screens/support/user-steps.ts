@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 const SETTLE_STEP_COUNT = 16;
 const SETTLE_STEP_MS = 25;
 
-async function advanceTimers(durationMs: number): Promise<void> {
+export async function advanceTimers(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

@@ -11,6 +11,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../../data/PendingLabel';
 import type { Local } from '../../../database/record-queries';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { Button } from '../../../ui/input/Button';
 import { Column, Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
@@ -31,7 +32,7 @@ export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant 
     <Column gap="sm">
       <Row justify="space-between" isWrapping style={{ columnGap: SPACING.md }}>
         <Text variant="detail" color="textSecondary" numberOfLines={2}>
-          {shift.projectName}
+          {applyDisplaySpacing(shift.projectName)}
         </Text>
         <ShiftStatusList shift={shift} />
       </Row>

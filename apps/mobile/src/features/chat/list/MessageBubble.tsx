@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../../data/use-action';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { usePlatform } from '../../../platform/platform-context';
 import { useToast } from '../../../ui/feedback/toast-store';
 import { Icon } from '../../../ui/Icon';
@@ -87,7 +88,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
           isWrapping
           style={[styles.content, hasHeader && (photoId === null || text === '') && styles.contentBelowHeader]}
         >
-          {text !== '' && <Text color={colors.text}>{text}</Text>}
+          {text !== '' && <Text color={colors.text}>{applyDisplaySpacing(text)}</Text>}
           {!isTimeInHeader && delivery === 'sent' && timeLabel}
         </Row>
       </Touchable>

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance } from 'react-native';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { usePlatform } from '../../../platform/platform-context';
 import { Notice } from '../../../ui/feedback/Notice';
 import { Column } from '../../../ui/layout/Box';
@@ -56,9 +57,9 @@ export const LiveTranscript = memo(function LiveTranscript({
           onContentSizeChange={scrollToEnd}
         >
           <Text variant={variant} weight="semiBold">
-            {stableText}
+            {applyDisplaySpacing(stableText)}
             <Text variant={variant} weight="medium" color="textSecondary">
-              {text === '' && !isAudioOnly ? t('dictation.prompt') : text.slice(stableText.length)}
+              {text === '' && !isAudioOnly ? t('dictation.prompt') : applyDisplaySpacing(text.slice(stableText.length))}
             </Text>
             {!isAudioOnly && (
               <Text variant={variant} weight="bold" color="accent">

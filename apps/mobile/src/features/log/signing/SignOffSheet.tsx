@@ -12,12 +12,12 @@ import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
 import { SignaturePad } from '../../../ui/input/SignaturePad';
-import { Row } from '../../../ui/layout/Box';
+import { Column, Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../../ui/theme/metrics';
+import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
 import { useCurrentMember } from '../../members/current-member';
 import type { DayLog } from '../log-queries';
@@ -89,7 +89,11 @@ export function SignOffSheet({
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>
-          {isCompactHeight && <SignOffNote icon={Lock} text={t('signing.shortLockHint')} />}
+          {isCompactHeight && (
+            <Column style={{ paddingBottom: SPACING.xs }}>
+              <SignOffNote icon={Lock} text={t('signing.shortLockHint')} />
+            </Column>
+          )}
           <Button
             label={t('signing.signAndLock')}
             isBusy={submitSignature.isPending}

@@ -59,23 +59,21 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
         trailing={trailing}
       />
       {header}
-      <Column isFlexible>
-        <AnnotationCanvas
-          {...brush}
-          size={photo}
-          image={image}
-          shapes={shapes}
-          onStroke={addShape}
-          onTextPoint={setTextCenter}
-        />
-        {showsTextHint && (
-          <Column fill="panel" paddingX="gutter" paddingY="sm" style={styles.hint}>
-            <Text variant="control" align="center" maxFontSizeMultiplier={1.3}>
-              {t('annotator.textHint')}
-            </Text>
-          </Column>
-        )}
-      </Column>
+      {showsTextHint && (
+        <Column fill="panel" paddingX="gutter" paddingY="sm">
+          <Text variant="control" align="center" maxFontSizeMultiplier={1.3}>
+            {t('annotator.textHint')}
+          </Text>
+        </Column>
+      )}
+      <AnnotationCanvas
+        {...brush}
+        size={photo}
+        image={image}
+        shapes={shapes}
+        onStroke={addShape}
+        onTextPoint={setTextCenter}
+      />
       <ActionBar>
         {photo.caption !== null && (
           <Row gap="sm" style={styles.caption}>
@@ -107,5 +105,4 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
 
 const styles = StyleSheet.create({
   caption: { paddingBottom: SPACING.xs },
-  hint: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

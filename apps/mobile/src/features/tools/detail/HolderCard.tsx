@@ -8,6 +8,7 @@ import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
+import { ROW_PADDING_Y } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMember } from '../../members/member-queries';
@@ -42,7 +43,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   );
 
   return (
-    <Row fill="surface" radius="button" gap="md" paddingX="gutter" paddingY="md">
+    <Row fill="surface" radius="button" gap="md" paddingX="gutter" style={{ paddingVertical: ROW_PADDING_Y }}>
       {!isLargeText && picture}
       <Column isFlexible>
         <Column accessible aria-label={`${caption}: ${title}`}>

@@ -36,7 +36,7 @@ export function HandoverButton({ tool, onPress }: RowButtonProps): ReactElement 
     <Touchable
       label={t('tools.handOverNamed', { name: tool.name })}
       fill="surfaceMuted"
-      style={styles.button}
+      style={[styles.button, { borderRadius: RADIUS.round }]}
       onPress={onPress}
     >
       <Icon icon={MOVE_ICONS.handover} size={22} />
