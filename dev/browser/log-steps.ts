@@ -7,6 +7,11 @@ export function getSignaturePad(phone: Phone): Locator {
   return phone.getByRole('img', { name: 'Pole na podpis' });
 }
 
+/** Returns the saved signatures on the screen, from the top. */
+export function getSavedSignatures(phone: Phone): Locator {
+  return phone.getByTestId('signature').visible();
+}
+
 export async function drawSignature(phone: Phone, signerName: string): Promise<void> {
   const pad = getSignaturePad(phone);
   await pad.evaluate((element) => element.scrollIntoView({ block: 'center' }));

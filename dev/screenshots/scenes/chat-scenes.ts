@@ -1,12 +1,6 @@
 import { openChat, sendChatMessage } from '../../browser/chat-steps';
-import {
-  fillField,
-  getControl,
-  openProject,
-  pressButton,
-  waitForText,
-  waitUntilToastCloses,
-} from '../../browser/phone-steps';
+import { fillField, getControl, pressButton, waitForText, waitUntilToastCloses } from '../../browser/phone-steps';
+import { closeProject } from '../../browser/project-steps';
 import type { Scene } from '../scene';
 
 const LONG_PRESS_DURATION_MS = 1000;
@@ -58,11 +52,7 @@ export const chatScenes: Record<string, Scene> = {
     const ownerPhone = await demo.openPhone('owner');
     await phone.updateSettings({ isAirplaneMode: true });
 
-    await openProject(ownerPhone);
-    await pressButton(ownerPhone, 'Ďalšie možnosti');
-    await pressButton(ownerPhone, 'Uzavrieť zákazku');
-    await waitForText(ownerPhone, 'Uzavrieť zákazku?');
-    await Promise.all([ownerPhone.waitForResponse('**/close'), pressButton(ownerPhone, 'Uzavrieť zákazku')]);
+    await closeProject(ownerPhone);
 
     // The server accepts a message that was recorded before the project closed.
     await sendChatMessage(phone, 'Malta je objednaná.');

@@ -1,4 +1,4 @@
-import { drawSignature, getSignaturePad } from '../../browser/log-steps';
+import { drawSignature, getSavedSignatures, getSignaturePad } from '../../browser/log-steps';
 import {
   fillField,
   getControl,
@@ -22,7 +22,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podpísať a uzamknúť');
     await waitForText(phone, 'Deň je podpísaný');
     await waitUntilToastCloses(phone);
-    await captureScreen(phone, 'log-day--signed', phone.getByText('Podpísané o').visible().last());
+    await captureScreen(phone, 'log-day--signed', getSavedSignatures(phone).first());
     await pressButton(phone, 'Podpis dozoru');
     await waitForText(phone, 'Prečítajte si');
     await captureScreen(phone, 'log-countersign--day');
@@ -117,11 +117,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podpísať a uzamknúť');
     await waitForText(phone, 'Deň je podpísaný');
     await waitUntilToastCloses(phone);
-    await captureScreen(
-      phone,
-      'log-day--signed-offline',
-      phone.getByText('Čaká na odoslanie', { exact: true }).first(),
-    );
+    await captureScreen(phone, 'log-day--signed-offline', getSavedSignatures(phone).first());
     await pressButton(phone, 'Ďalšie možnosti');
     await pressButton(phone, 'Export výkazu');
     await pressButton(phone, 'Titulný list');
@@ -133,6 +129,6 @@ export const logHistoryScenes: Record<string, Scene> = {
     await openProject(phone);
     await getControl(phone, 'štvrtok 7.', 'radio').click();
     await waitForText(phone, /Horváthová\W+dozor/);
-    await captureScreen(phone, 'log-day--countersigned', phone.getByText(/Horváthová\W+dozor/).last());
+    await captureScreen(phone, 'log-day--countersigned', getSavedSignatures(phone).nth(1));
   },
 };

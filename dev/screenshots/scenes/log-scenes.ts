@@ -7,6 +7,7 @@ import {
   pressButton,
   waitForText,
 } from '../../browser/phone-steps';
+import { closeProject } from '../../browser/project-steps';
 import type { Scene } from '../scene';
 
 const SENTENCE =
@@ -100,11 +101,7 @@ export const logScenes: Record<string, Scene> = {
     await openProject(phone);
     await dictateSentence(phone);
     await waitForText(phone, 'Zostane');
-    await openProject(ownerPhone);
-    await pressButton(ownerPhone, 'Ďalšie možnosti');
-    await pressButton(ownerPhone, 'Uzavrieť zákazku');
-    await waitForText(ownerPhone, 'Uzavrieť zákazku?');
-    await pressButton(ownerPhone, 'Uzavrieť zákazku');
+    await closeProject(ownerPhone);
     await waitForText(phone, 'Zákazka je uzavretá. Znova');
     await captureScreen(phone, 'log-draft--closed-project');
   },

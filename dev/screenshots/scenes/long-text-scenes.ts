@@ -61,8 +61,16 @@ export const longTextScenes: Record<string, Scene> = {
     await pressButton(phone, /^Podpísať$/);
     await captureScreen(phone, 'log-sign-off--long-texts');
     await pressButton(phone, 'Zavrieť');
-    await pressButton(phone, /^\d+:\d\d, /);
+    await pressButton(phone, /^\d+:\d\d, Bolo dodaných/);
     await captureScreen(phone, 'log-entry--long-texts');
+    await captureScreen(
+      phone,
+      'log-entry--tags-long-texts',
+      phone
+        .getByText(/^Žeriav s.výložníkom/)
+        .visible()
+        .last(),
+    );
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Ďalšie možnosti');
     await captureScreen(phone, 'project--menu-long-texts');

@@ -7,6 +7,7 @@ import {
   submitProjectForm,
   waitForText,
 } from '../../browser/phone-steps';
+import { closeProject } from '../../browser/project-steps';
 import { rejectRequests } from '../network-faults';
 import type { Scene } from '../scene';
 
@@ -42,10 +43,14 @@ export const materialScenes: Record<string, Scene> = {
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Späť');
     await captureScreen(phone, 'materials--offline', phone.getByText('Čaká na odoslanie').visible().last());
+    await closeProject(await demo.openPhone('owner'));
     await rejectRequests(phone, '**/materials/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await pressButton(phone, '1 položka sa neodoslala');
-    await captureScreen(phone, 'sync--rejected-material', phone.getByRole('alert').last());
+    await captureScreen(phone, 'sync--rejected-material', getControl(phone, 'Zahodiť'));
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Znova otvoriť');
+    await captureScreen(phone, 'sync--reopening', phone.getByText('Otvorenie zákazky čaká'));
   },
 
   async 'materials-empty'(demo, captureScreen) {

@@ -1,5 +1,6 @@
 import { checkIn } from '../../browser/attendance-steps';
 import { getControl, openTab, pressButton, waitForText } from '../../browser/phone-steps';
+import { closeProject } from '../../browser/project-steps';
 import { disconnectAfterPrefetch, rejectRequests, signInWithStalledRequests } from '../network-faults';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
@@ -19,10 +20,11 @@ export const syncScenes: Record<string, Scene> = {
     await pressButton(phone, 'Synchronizácia');
     await captureScreen(phone, 'sync--pending');
 
+    await closeProject(await demo.openPhone('owner'));
     await rejectRequests(phone, '**/shifts/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Ak je už otvorená');
-    await captureScreen(phone, 'sync--rejected', phone.getByRole('alert').last());
+    await waitForText(phone, 'Požiadajte vedúceho');
+    await captureScreen(phone, 'sync--rejected', getControl(phone, 'Zahodiť'));
     await pressButton(phone, 'Zahodiť');
     await captureScreen(phone, 'sync--discard');
     await pressButton(phone, 'Ponechať');

@@ -82,7 +82,7 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, /^Začať$/);
     await pressButton(phone, '1 položka sa neodoslala');
     await waitUntilToastCloses(phone);
-    await captureScreen(phone, 'sync--rejected-task', phone.getByRole('alert').last());
+    await captureScreen(phone, 'sync--rejected-task', getControl(phone, 'Zahodiť'));
   },
 
   async 'tasks-empty'(demo, captureScreen) {

@@ -147,6 +147,14 @@ describe('an item rejected by a closed project', () => {
     expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
+  test('names the project in the queued reopening', async () => {
+    await openRejectedItem('project_closed', { records });
+
+    await pressButton('Reopen project');
+
+    expect(screen.getByText(CLOSED_PROJECT.name)).toBeOnTheScreen();
+  });
+
   test('keeps waiting for a reopening that the server fails to process', async () => {
     const { api } = await openRejectedItem('project_closed', { records });
     api.responses.reopenProject = new ApiError('internal_error', 'injected');

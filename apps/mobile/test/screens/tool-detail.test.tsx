@@ -55,14 +55,14 @@ describe('the tool detail', () => {
   });
 
   test.each([
-    { button: 'Return to store', tool: buildTool({ holderUid: CREW_MEMBER.uid }) },
+    { button: 'Return to storage', tool: buildTool({ holderUid: CREW_MEMBER.uid }) },
     { button: 'Mark as found', tool: buildTool({ status: 'lost' }) },
   ])('"$button" puts the tool in the store', async ({ button, tool }) => {
     await openTool(tool);
 
     await pressButton(button);
 
-    expect(screen.getByLabelText('Status: In store')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Status: In storage')).toBeOnTheScreen();
   });
 
   test.each([

@@ -15,6 +15,8 @@ const DAY_STYLES = {
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   /** piatok 8. januára */
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** pi 8. januára */
+  shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'long' },
   /** piatok 8. januára 2027 */
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** piatok */

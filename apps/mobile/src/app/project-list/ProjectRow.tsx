@@ -71,10 +71,10 @@ export function ProjectRow({ project, onSiteCount }: ProjectRowProps): ReactElem
       <Row gap="md" paddingX="gutter" style={{ paddingVertical: 14 }}>
         {!isLargeText && <ProjectThumbnail projectId={project.id} size={PROJECT_THUMBNAIL_SIZE} />}
         <Column isFlexible style={{ gap: 2 }}>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" numberOfLines={isLargeText ? 4 : 2}>
             {applyDisplaySpacing(project.name)}
           </Text>
-          <Text variant="detail" color="textSecondary" numberOfLines={1}>
+          <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
             {address}
           </Text>
           <Row isWrapping style={{ columnGap: SPACING.md }}>

@@ -18,6 +18,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { useSuccessFeedback } from '../../ui/feedback/use-feedback';
 import { TimeField } from '../../ui/input/TimeField';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
+import { shortenName } from '../../ui/shorten-name';
 import { useDetailJoin } from '../../ui/use-detail-join';
 import { useHasRole } from '../members/current-member';
 import { correctShift } from './editor/correction-actions';
@@ -60,7 +61,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
       tone="warning"
       title={t('attendance.forgotten.title')}
       text={t(`attendance.forgotten.${role}.text`, {
-        project: shift.projectName,
+        project: shortenName(shift.projectName),
         day: formatRelativeDay(shift.day),
         time: formatTime(shift.inAt),
       })}

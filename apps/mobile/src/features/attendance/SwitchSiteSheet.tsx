@@ -8,6 +8,7 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Separator } from '../../ui/layout/Separator';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { shortenName } from '../../ui/shorten-name';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ProjectThumbnail } from '../projects/ProjectThumbnail';
@@ -28,7 +29,10 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
   const explanation = (
     <Column paddingX="gutter" paddingY={isLargeText ? 'md' : 'xs'}>
       <Text color="textSecondary">
-        {t('attendance.switchSiteText', { project: runningShift.projectName, time: formatTime(runningShift.inAt) })}
+        {t('attendance.switchSiteText', {
+          project: shortenName(runningShift.projectName),
+          time: formatTime(runningShift.inAt),
+        })}
       </Text>
     </Column>
   );

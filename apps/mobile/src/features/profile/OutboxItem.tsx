@@ -19,7 +19,7 @@ import { UnsentItemCard } from './UnsentItemCard';
 import { UnsentPhoto } from './UnsentPhoto';
 
 function findProjectId({ name, input }: OutboxEntry): string | undefined {
-  if (name === 'updateProject') return input.id;
+  if (name === 'updateProject' || name === 'closeProject' || name === 'reopenProject') return input.id;
   return 'projectId' in input && input.projectId ? input.projectId : undefined;
 }
 

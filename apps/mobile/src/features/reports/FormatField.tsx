@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/Icon';
+import { OptionCard } from '../../ui/input/OptionCard';
 import { SelectionMark } from '../../ui/input/SelectionMark';
 import { Touchable } from '../../ui/input/Touchable';
 import { Row } from '../../ui/layout/Box';
@@ -11,7 +12,7 @@ import { ControlRow } from '../../ui/layout/ControlRow';
 import { SectionHeader } from '../../ui/layout/SectionHeader';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
-import { useColors } from '../../ui/theme/theme-context';
+import { useColors, useIsLargeText } from '../../ui/theme/theme-context';
 
 interface FormatFieldProps {
   type: ReportType;
@@ -26,6 +27,7 @@ const FORMAT_CARDS = [
 
 export function FormatField({ type, value, onChange }: FormatFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const colors = useColors();
   const cards = FORMAT_CARDS.filter(({ format }) => OPTIONS_BY_REPORT_TYPE[type].formats.includes(format));
 
@@ -37,6 +39,19 @@ export function FormatField({ type, value, onChange }: FormatFieldProps): ReactE
           const isSelected = format === value;
           const name = t(`reports.formats.${format}`);
           const purpose = t(`reports.types.${type}.${format}`);
+          if (isLargeText) {
+            return (
+              <OptionCard
+                key={format}
+                icon={icon}
+                title={name}
+                description={purpose}
+                isSelected={isSelected}
+                onSelect={() => onChange(format)}
+              />
+            );
+          }
+
           const borderColor = isSelected ? colors.selected : colors.surface;
           return (
             <Touchable

@@ -86,7 +86,7 @@ export const attendance = {
   otherSiteText: 'Where should we check you in? You seem to be at “{{other}}”.',
   switchSite: 'Switch site',
   switchSiteText:
-    'Your shift at {{project}} has been running since {{time}}. We will check you out of it first, and check you in at the selected site.',
+    'Your shift at “{{project}}” has been running since {{time}}. We will check you out of it first, and check you in at the selected site.',
   switchSiteConfirm: 'Check out and check in',
   reminderTitle: 'Still at work?',
   reminderText: 'Your shift at {{project}} has been running since {{time}}. Remember to check out.',
@@ -137,12 +137,12 @@ export const attendance = {
     since: 'since\u00a0{{day}}\u00a0{{time}}',
     title: 'When did you leave?',
     worker: {
-      text: 'You checked in at {{project}} ({{day}}, {{time}}) but did not check out. The hours count once a manager confirms them.',
+      text: 'You checked in at “{{project}}” ({{day}}, {{time}}) but did not check out. The hours count once a manager confirms them.',
       save: 'Send for confirmation',
       saved: 'The check-out awaits confirmation',
     },
     manager: {
-      text: 'You checked in at {{project}} ({{day}}, {{time}}) but did not check out. The time is saved as your correction.',
+      text: 'You checked in at “{{project}}” ({{day}}, {{time}}) but did not check out. The time is saved as your correction.',
       save: 'Save check-out',
       saved: 'The check-out is saved',
     },

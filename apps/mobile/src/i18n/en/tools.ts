@@ -16,7 +16,7 @@ export const tools = {
   filters: {
     all: 'All',
     mine: 'Mine',
-    inStore: 'In store',
+    inStore: 'In storage',
   },
   sections: {
     rented: 'Rented',
@@ -40,10 +40,10 @@ export const tools = {
     },
     mine: {
       title: 'You have no tools',
-      hint: 'Take one from the store.',
+      hint: 'Take one from storage.',
     },
     inStore: {
-      title: 'The store is empty',
+      title: 'Storage is empty',
       hint: 'The All list shows who has what.',
     },
   },
@@ -56,20 +56,20 @@ export const tools = {
   sinceToday: 'as of today',
   status: 'Status',
   statuses: {
-    in_store: 'In store',
+    in_store: 'In storage',
     issued: 'Issued',
     lost: 'Reported lost',
     archived: 'Archived',
   },
   currentStatus: {
-    in_store: 'This tool is in the store now.',
+    in_store: 'This tool is in storage now.',
     issued: '{{name}} has this tool now.',
     lost: 'This tool is reported lost.',
     archived: 'This tool has been archived.',
   },
   conflictTitle: '{{name}}: your change was not saved',
   askHolder: 'If you need it, its holder or a manager can hand it to you.',
-  askManager: 'Only a manager can put it back in the store.',
+  askManager: 'Only a manager can put it back in storage.',
   rentalEnds: 'Rental ends {{day}}',
   rentalEnded: 'Rental ended {{day}}',
   remainingDays_one: '{{count}} day left',
@@ -85,7 +85,7 @@ export const tools = {
   actions: {
     take: 'Take',
     handover: 'Hand to…',
-    return: 'Return to store',
+    return: 'Return to storage',
     lost: 'Report lost',
     found: 'Mark as found',
     archive: 'Move to archive',
@@ -101,7 +101,7 @@ export const tools = {
   confirmations: {
     lost: {
       title: 'Report it lost?',
-      text: 'The history will show who had it last. If it turns up, you can put it back in the store.',
+      text: 'The history will show who had it last. If it turns up, you can put it back in storage.',
     },
     archive: {
       title: 'Archive this tool?',
@@ -116,7 +116,7 @@ export const tools = {
   noHistory: 'Nobody has taken this tool yet.',
   showOlder: 'Show older',
   locations: {
-    store: 'Store',
+    store: 'Storage',
     lost: 'Lost',
     archive: 'Archive',
   },

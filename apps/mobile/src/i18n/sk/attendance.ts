@@ -87,7 +87,8 @@ export const attendance = {
   otherSiteTitle: 'Ste na inej stavbe',
   otherSiteText: 'Kam máme zapísať príchod? Podľa polohy ste na stavbe „{{other}}“.',
   switchSite: 'Prejsť na inú stavbu',
-  switchSiteText: 'Na stavbe {{project}} vám od {{time}} beží zmena. Ukončíme ju a zapíšeme príchod na vybranú stavbu.',
+  switchSiteText:
+    'Na stavbe „{{project}}“ vám od {{time}} beží zmena. Ukončíme ju a zapíšeme príchod na vybranú stavbu.',
   switchSiteConfirm: 'Zapísať odchod aj príchod',
   reminderTitle: 'Ste ešte v práci?',
   reminderText: 'Zmena na stavbe {{project}} vám beží od {{time}}. Nezabudnite zapísať odchod.',
@@ -138,12 +139,12 @@ export const attendance = {
     since: 'od\u00a0{{day}}\u00a0{{time}}',
     title: 'Kedy ste odišli?',
     worker: {
-      text: 'Na stavbe {{project}} máte príchod {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
+      text: 'Na stavbe „{{project}}“ máte príchod {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
       save: 'Poslať na potvrdenie',
       saved: 'Odchod čaká na potvrdenie',
     },
     manager: {
-      text: 'Na stavbe {{project}} máte príchod {{day}} o {{time}}, ale odchod chýba. Uložíme ho ako vašu opravu.',
+      text: 'Na stavbe „{{project}}“ máte príchod {{day}} o {{time}}, ale odchod chýba. Uložíme ho ako vašu opravu.',
       save: 'Uložiť odchod',
       saved: 'Odchod je doplnený',
     },

@@ -20,7 +20,7 @@ export const entry = {
     deleted: 'Vymazané {{day}} o {{time}}',
   },
   missingTitle: 'Záznam sa nenašiel',
-  missingHint: 'Ak sa ho nepodarilo odoslať, jeho text nájdete medzi neodoslanými.',
+  missingHint: 'Ak sa ho nepodarilo odoslať, jeho text nájdete medzi neodoslanými položkami.',
 };
 
 export const visitor = {

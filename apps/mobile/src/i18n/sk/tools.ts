@@ -49,7 +49,7 @@ export const tools = {
   },
   conflictHint: 'Skúste to znova, keď bude náradie späť, alebo položku zahoďte.',
   missingTitle: 'Toto náradie už nie je v zozname',
-  missingHint: 'Ak sa ho nepodarilo uložiť, dôvod nájdete medzi neodoslanými.',
+  missingHint: 'Ak sa ho nepodarilo uložiť, dôvod nájdete medzi neodoslanými položkami.',
   holder: 'Má pri sebe',
   heldBy: 'Má pri sebe: {{name}}',
   since: 'od\u00a0{{day}}',

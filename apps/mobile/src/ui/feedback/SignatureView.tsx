@@ -20,6 +20,7 @@ export function SignatureView({ strokes, fill }: SignatureViewProps): ReactEleme
   const scale = Math.min(SIZE.width / width, SIZE.height / height);
   return (
     <View
+      testID="signature"
       aria-hidden
       style={{ backgroundColor: COLORS_BY_SCHEME.light[fill], borderRadius: RADIUS.badge, padding: SPACING.xs }}
     >

@@ -36,7 +36,9 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const { t } = useTranslation();
   const { day, entries, signatures } = dayLog;
   const isThisYear = isSameYear(day, useToday());
-  const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', useLanguage());
+  const language = useLanguage();
+  const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', language);
+  const shortDayText = formatDay(day, isThisYear ? 'shortWeekdayDayMonth' : 'numeric', language);
   const { width } = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
@@ -47,7 +49,8 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const canSign = !isSigned && project.status === 'active' && omitDeletedEntries(entries).length > 0;
   const controlWidth = SIGNING_CONTROL_WIDTHS[isNarrow ? 'narrow' : 'regular'];
   const availableWidth = width - GUTTERS_AND_CHEVRON_WIDTH - (isSigned || canSign ? controlWidth : 0);
-  const fitsAsTitle = !isLargeText && dayText.length * TITLE_CHARACTER_WIDTH <= availableWidth;
+  // At a large font size the row wraps instead.
+  const isShortened = !isLargeText && dayText.length * TITLE_CHARACTER_WIDTH > availableWidth;
 
   return (
     <>
@@ -58,7 +61,7 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
           onPress={() => setIsCalendarOpen(true)}
         >
           <Row gap="xs" style={{ minHeight: MIN_TOUCH_SIZE }}>
-            <Text variant={fitsAsTitle ? 'title' : 'headline'}>{dayText}</Text>
+            <Text variant={isLargeText ? 'headline' : 'title'}>{isShortened ? shortDayText : dayText}</Text>
             <Icon icon={ChevronDown} size={22} color="textSecondary" />
           </Row>
         </Touchable>

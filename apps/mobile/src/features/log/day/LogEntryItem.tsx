@@ -25,7 +25,8 @@ interface LogEntryItemProps {
 
 export function LogEntryItem({ entry, photos, isAddendum, isReadOnly }: LogEntryItemProps): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
+  // A long address wraps by itself, so that the temperature does not take a line of its own.
+  const joinDetails = useDetailJoin(Infinity);
   const language = useLanguage();
   const navigation = useNavigation();
   const labelParts = [

@@ -7,7 +7,7 @@ import { useHeaderDayText } from '../../../data/use-header-day-text';
 import { useFailureFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon } from '../../../ui/Icon';
 import { ActionBar } from '../../../ui/layout/ActionBar';
-import { Column, Row } from '../../../ui/layout/Box';
+import { Row } from '../../../ui/layout/Box';
 import { NavigationBar } from '../../../ui/layout/NavigationBar';
 import { TextSheet } from '../../../ui/sheets/TextSheet';
 import { Text } from '../../../ui/Text';
@@ -38,6 +38,8 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
   const [brush, setBrush] = useState<Brush>({ tool: 'arrow', color: 'red' });
   const [textCenter, setTextCenter] = useState<Point | null>(null);
   const showsTextHint = brush.tool === 'text' && textCenter === null && !shapes.some((shape) => shape.type === 'text');
+  // In the navigation bar, the hint neither covers nor moves the photo.
+  const textHint = showsTextHint ? t('annotator.textHint') : undefined;
 
   function addShape(shape: Shape): void {
     if (shapes.length < MAX_SHAPE_COUNT) onChange([...shapes, shape]);
@@ -53,19 +55,12 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
     <>
       <NavigationBar
         title={t('annotator.title')}
-        subtitle={projectName}
-        subtitleDetail={dayText}
+        subtitle={textHint ?? projectName}
+        subtitleDetail={showsTextHint ? undefined : dayText}
         leaveAction="close"
         trailing={trailing}
       />
       {header}
-      {showsTextHint && (
-        <Column fill="panel" paddingX="gutter" paddingY="sm">
-          <Text variant="control" align="center" maxFontSizeMultiplier={1.3}>
-            {t('annotator.textHint')}
-          </Text>
-        </Column>
-      )}
       <AnnotationCanvas
         {...brush}
         size={photo}

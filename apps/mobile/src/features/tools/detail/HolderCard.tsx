@@ -50,7 +50,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" color={isLargeText ? STATUS_STYLES[status].tone : undefined} numberOfLines={2}>
             {title}
           </Text>
         </Column>
