@@ -124,7 +124,7 @@ export const homeScenes: Record<string, Scene> = {
     const phone = await demo.openPhone('manager');
     await runManagerShift(demo, phone);
     await pressButton(phone, /^Odchod$/);
-    await waitForText(phone, 'Partia nemá zapísaný odchod');
+    await waitForText(phone, 'Odchod je zapísaný');
     await waitUntilToastCloses(phone);
     await captureScreen(phone, 'home--crew-not-checked-out', phone.getByText('Partia nemá zapísaný odchod'));
   },

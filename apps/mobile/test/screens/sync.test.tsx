@@ -147,6 +147,14 @@ describe('an item rejected by a closed project', () => {
     expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });
 
+  test('says that a retry must follow the reopening', async () => {
+    await openRejectedItem('project_closed', { records });
+
+    await pressButton('Reopen project');
+
+    expect(screen.getByText(/^Once it has reopened, tap/)).toBeOnTheScreen();
+  });
+
   test('names the project in the queued reopening', async () => {
     await openRejectedItem('project_closed', { records });
 

@@ -25,6 +25,8 @@ const UNIT_FORMS: Partial<Record<MaterialUnit, UnitForms>> = {
   fúra: { sk: ['fúra', 'fúry', 'fúr', 'fúry'], en: ['load', 'loads'] },
 };
 
+export const SLOVAK_UNIT_WORDS: string[] = Object.values(UNIT_FORMS).flatMap((forms) => forms.sk);
+
 /** Returns the form of `unit` that agrees with `qty`. */
 export function formatUnit(unit: MaterialUnit, qty: number, language: Language): string {
   const forms = UNIT_FORMS[unit];

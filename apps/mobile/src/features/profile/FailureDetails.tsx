@@ -40,7 +40,8 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const canRetry = isRetryable(errorCode) && closureState !== 'canReopen' && closureState !== 'reopeningPending';
   const causeText =
     errorText ?? t(closureState === 'notClosed' ? 'sync.wasProjectClosed' : `errors.${errorCode ?? 'unexpected'}`);
-  const hintText = closureState === 'needsManager' ? t('sync.askToReopenHint') : hint;
+  const hasClosureHint = closureState === 'needsManager' || closureState === 'reopeningPending';
+  const hintText = hasClosureHint ? t(`sync.closureHints.${closureState}`) : hint;
   const isLargeText = useIsLargeText();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
@@ -60,9 +61,10 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
         tone="danger"
         icon={CircleAlert}
         {...(hintText === undefined ? { text: causeText } : { title: causeText, text: hintText })}
-      >
-        {closureState === 'canReopen' && projectId !== undefined && <ReopenProjectButton projectId={projectId} />}
-      </Notice>
+      />
+      {closureState === 'canReopen' && projectId !== undefined && (
+        <ReopenProjectButton projectId={projectId} variant="solid" />
+      )}
       {closureState === 'reopeningPending' && (
         <StatusLabel color="info" icon={Clock} text={t('sync.reopeningPending')} />
       )}

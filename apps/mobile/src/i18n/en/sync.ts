@@ -19,7 +19,10 @@ export const sync = {
   syncing: 'Syncing…',
   wasProjectClosed: 'The project was closed. If it has been reopened, try again.',
   reopeningPending: 'Waiting to reopen the project',
-  askToReopenHint: 'Ask a manager to reopen it, then try again.',
+  closureHints: {
+    needsManager: 'Ask a manager to reopen it, then try again.',
+    reopeningPending: 'Once it has reopened, tap “Try again” here.',
+  },
   discardTitle: 'Discard the item?',
   discardText: '{{title}}, {{time}}. It will not be sent, and will be deleted from this phone for good.',
   discardConfirm: 'Discard item',

@@ -23,7 +23,10 @@ export const sync = {
   syncing: 'Synchronizujeme…',
   wasProjectClosed: 'Zákazka bola uzavretá. Ak je už otvorená, skúste to znova.',
   reopeningPending: 'Otvorenie zákazky čaká na odoslanie',
-  askToReopenHint: 'Požiadajte vedúceho, aby ju otvoril, a skúste to znova.',
+  closureHints: {
+    needsManager: 'Požiadajte vedúceho, aby ju otvoril, a skúste to znova.',
+    reopeningPending: 'Keď sa otvorí, ťuknite tu na „Skúsiť znova“.',
+  },
   discardTitle: 'Zahodiť položku?',
   discardText: '{{title}}, {{time}}. Neodošle sa a z telefónu sa natrvalo vymaže.',
   discardConfirm: 'Zahodiť položku',

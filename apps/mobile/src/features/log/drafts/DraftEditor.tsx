@@ -73,7 +73,7 @@ export function DraftEditor({ draft }: { draft: LogDraft }): ReactElement {
     <FormBody actions={actions}>
       {isProjectClosed && (
         <Notice tone="warning" icon={Lock} text={t('log.closedProjectHint')}>
-          <ReopenProjectButton projectId={draft.projectId} />
+          <ReopenProjectButton projectId={draft.projectId} variant="onNotice" />
         </Notice>
       )}
       {isProjectClosed && <ListGroup>{projectRow}</ListGroup>}

@@ -5,11 +5,15 @@ import { useAction } from '../../../data/use-action';
 import { Button } from '../../../ui/input/Button';
 import { reopenProject } from './lifecycle-actions';
 
-/** The action of a `Notice` about a closed project. */
-export function ReopenProjectButton({ projectId }: { projectId: string }): ReactElement {
+interface ReopenProjectButtonProps {
+  projectId: string;
+  variant: 'onNotice' | 'solid';
+}
+
+export function ReopenProjectButton({ projectId, variant }: ReopenProjectButtonProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const submitReopening = useAction(() => reopenProject(runtime, projectId));
 
-  return <Button label={t('projects.reopen')} variant="onNotice" size="small" onPress={submitReopening.mutate} />;
+  return <Button label={t('projects.reopen')} variant={variant} size="small" onPress={submitReopening.mutate} />;
 }
