@@ -1,8 +1,9 @@
 import { type ReactElement, use } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors';
-import { FontScaleContext, MaxFontScaleContext, useColors } from './theme/theme-context';
+import { MaxFontScaleContext, useColors } from './theme/theme-context';
 import { FONT_FAMILIES, type FontWeight, type TextVariant, TYPOGRAPHY } from './theme/typography';
+import { useScaledFont } from './theme/use-scaled-font';
 
 interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant;
@@ -22,10 +23,6 @@ function getMaxFontScale(fontSize: number): number {
   return Math.max(1.3, MAX_SCALED_FONT_SIZE / fontSize);
 }
 
-function scaleFont({ fontSize, lineHeight }: TextStyle, multiplier: number): TextStyle {
-  return { fontSize: fontSize && fontSize * multiplier, lineHeight: lineHeight && lineHeight * multiplier };
-}
-
 export function Text(props: TextProps): ReactElement {
   const { variant = 'body', color = 'text', weight, align, isTabular, isFlexible, style, ...nativeProps } = props;
   const colors = useColors();
@@ -33,13 +30,11 @@ export function Text(props: TextProps): ReactElement {
   const typography = TYPOGRAPHY[variant];
   const maxFontScale =
     props.maxFontSizeMultiplier ?? Math.min(inheritedMaxFontScale, getMaxFontScale(typography.fontSize));
-  // Android does not apply `maxFontSizeMultiplier` to `lineHeight`, so text at its limit gets fixed sizes.
-  const isAtMaxFontScale = use(FontScaleContext) > maxFontScale;
+  const scaledFont = useScaledFont({ ...typography, ...StyleSheet.flatten(style) }, maxFontScale);
 
   return (
     <NativeText
-      allowFontScaling={!isAtMaxFontScale}
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
       style={[
         typography,
         { color: colors[color], textAlign: align, flexShrink: 1 },
@@ -47,7 +42,7 @@ export function Text(props: TextProps): ReactElement {
         isTabular && { fontVariant: ['tabular-nums'] },
         isFlexible && { flex: 1 },
         style,
-        isAtMaxFontScale && scaleFont({ ...typography, ...StyleSheet.flatten(style) }, maxFontScale),
+        scaledFont,
       ]}
       {...nativeProps}
     />

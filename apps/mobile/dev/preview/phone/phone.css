@@ -102,11 +102,6 @@ div:has(> input[role='switch']:checked) > :nth-child(2) {
   border-radius: 3px;
 }
 
-[style*='--scaled-size'] {
-  font-size: var(--scaled-size) !important;
-  line-height: var(--scaled-line-height) !important;
-}
-
 .alert-banners {
   position: fixed;
   z-index: 99999;

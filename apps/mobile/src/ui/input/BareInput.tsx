@@ -1,8 +1,9 @@
 import { type ReactElement, type Ref, use } from 'react';
-import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE } from '../theme/metrics';
 import { ColorSchemeContext, useColors } from '../theme/theme-context';
 import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
+import { useScaledFont } from '../theme/use-scaled-font';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
@@ -11,21 +12,21 @@ export interface BareInputProps extends TextInputProps {
 
 /** A `TextInput` in the app's type and colours, without an outline. */
 export function BareInput({ variant = 'body', style, ...inputProps }: BareInputProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const colors = useColors();
+  const scaledFont = useScaledFont(TYPOGRAPHY[variant], inputProps.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   // A line height misplaces the text of a single-line input on iOS.
-  const { lineHeight, ...font } = TYPOGRAPHY[variant];
+  const { lineHeight, ...font } = { ...TYPOGRAPHY[variant], ...scaledFont };
 
   return (
     <TextInput
       keyboardAppearance={use(ColorSchemeContext)}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.text}
       style={[
         styles.reset,
         font,
-        { color: colors.text, minHeight: lineHeight * Math.min(fontScale, MAX_FONT_SCALE) },
+        { color: colors.text, minHeight: lineHeight },
         inputProps.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}

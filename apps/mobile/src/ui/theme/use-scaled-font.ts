@@ -1,0 +1,14 @@
+import { use } from 'react';
+import type { TextStyle } from 'react-native';
+import { FontScaleContext } from './theme-context';
+
+type FontSizes = Pick<TextStyle, 'fontSize' | 'lineHeight'>;
+
+/**
+ * Multiplies both sizes by the system's font scale, up to `maxFontScale`. Use it with `allowFontScaling={false}`.
+ * It replaces `maxFontSizeMultiplier`, which Android does not apply to `lineHeight`.
+ */
+export function useScaledFont({ fontSize, lineHeight }: FontSizes, maxFontScale: number): FontSizes {
+  const fontScale = Math.min(use(FontScaleContext), maxFontScale);
+  return { fontSize: fontSize && fontSize * fontScale, lineHeight: lineHeight && lineHeight * fontScale };
+}
