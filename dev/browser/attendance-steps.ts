@@ -1,10 +1,19 @@
 import type { Phone } from './open-phone';
 import { getControl, pressButton } from './phone-steps';
+import type { Demo } from './start-demo';
 
 /** Performs the member's first check-in on this phone, from Home. */
 export async function checkIn(phone: Phone): Promise<void> {
   await pressButton(phone, 'Zapísať príchod');
   await pressButton(phone, 'Beriem na vedomie');
+}
+
+/** Checks the manager in, and advances the time by more than three hours. */
+export async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
+  await checkIn(phone);
+  await getControl(phone, /^Odchod$/).waitFor();
+  await demo.setTime('2027-01-08T15:25:00Z');
+  await phone.getByLabel(/^(Moja zmena, )?3\sh/).waitFor();
 }
 
 /** Sets the time field whose label matches `fieldName` to a `time` such as `16:30`. */

@@ -1,17 +1,8 @@
-import { checkIn, pickCurrentProject, pickTime } from '../../browser/attendance-steps';
-import type { Phone } from '../../browser/open-phone';
+import { checkIn, pickCurrentProject, pickTime, runManagerShift } from '../../browser/attendance-steps';
 import { getControl, openTab, pressButton, waitForText, waitUntilToastCloses } from '../../browser/phone-steps';
 import type { Demo } from '../../browser/start-demo';
 import type { Scene } from '../scene';
 import { updateDemoDatabase } from '../update-demo-database';
-
-/** Checks the manager in, and advances the time by more than three hours. */
-async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
-  await checkIn(phone);
-  await getControl(phone, /^Odchod$/).waitFor();
-  await demo.setTime('2027-01-08T15:25:00Z');
-  await phone.getByLabel(/^(Moja zmena, )?3\sh/).waitFor();
-}
 
 /** Sets the time to 6:58, and resets the demo's later task completions and message times. */
 async function rewindToMorning(demo: Demo): Promise<void> {

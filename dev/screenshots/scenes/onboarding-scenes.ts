@@ -1,3 +1,4 @@
+import { runManagerShift } from '../../browser/attendance-steps';
 import {
   fillField,
   getControl,
@@ -6,6 +7,7 @@ import {
   submitProjectForm,
   submitRegistrationForm,
   waitForText,
+  waitUntilToastCloses,
 } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
@@ -57,7 +59,7 @@ export const onboardingScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--empty');
     await pressButton(phone, 'Pozvite partiu');
     await captureScreen(phone, 'home--invite');
-    await pressButton(phone, 'Poslať pozvánku');
+    await pressButton(phone, 'Pracujem bez partie');
     await openTab(phone, 'Profil');
     await pressButton(phone, 'Export výkazu');
     await captureScreen(phone, 'export--empty');
@@ -70,5 +72,8 @@ export const onboardingScenes: Record<string, Scene> = {
     await pressButton(phone, 'Späť');
     await openTab(phone, 'Domov');
     await captureScreen(phone, 'home--sole-trader');
+    await runManagerShift(demo, phone);
+    await waitUntilToastCloses(phone);
+    await captureScreen(phone, 'home--sole-trader-during-shift');
   },
 };

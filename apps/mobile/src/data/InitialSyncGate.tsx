@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasSyncFailed } from '../sync/sync-engine';
 import { QueryView } from '../ui/feedback/QueryView';
 import { SlowLoadContext } from '../ui/feedback/Skeleton';
 import { useRuntime, useSyncState } from './runtime-context';
@@ -17,7 +18,7 @@ export function InitialSyncGate({ subject, skeleton, isErrorCompact, children }:
   const { t } = useTranslation();
   const { sync } = useRuntime();
   const hasSynced = useSyncState((state) => state.hasCompletedInitialSync);
-  const isError = useSyncState((state) => ['offline', 'error', 'storageFull'].includes(state.status));
+  const isError = useSyncState(hasSyncFailed);
 
   return (
     <SlowLoadContext value>

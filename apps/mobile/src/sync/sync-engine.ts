@@ -13,6 +13,10 @@ import { createRetryLoop, type RetryLoop } from './retry-loop';
 import { archiveAcceptedEntries, pruneSentCommands } from './sent-commands';
 import type { SyncContext } from './sync-context';
 
+export function hasSyncFailed({ status }: SyncState): boolean {
+  return status === 'offline' || status === 'error' || status === 'storageFull';
+}
+
 export interface SyncState {
   /** The outcome of the last pass. `revoked` means that the member was deactivated. */
   status: 'connecting' | 'online' | 'offline' | 'error' | 'storageFull' | 'revoked';

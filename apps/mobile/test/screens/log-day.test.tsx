@@ -15,6 +15,15 @@ describe('the log day', () => {
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });
 
+  test.each([
+    { width: 390, expected: 'Friday 8 January' },
+    { width: 320, expected: 'Fri 8 January' },
+  ])('has the title "$expected" at width $width', async ({ width, expected }) => {
+    await openLog(UNSIGNED_DAY, { window: { width } });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
   test('shows no empty state before the first download completes', async () => {
     await openLog({}, { queueActions: markInitialSyncIncomplete, settings: { isAirplaneMode: true } });
 

@@ -117,8 +117,8 @@ describe('the log export', () => {
     expect(screen.queryByText(/^This needs a connection/)).toBeNull();
   });
 
-  test('requests the XLSX format', async () => {
-    const { api } = await renderApp({ records: SIGNED_DAY });
+  test.each([1, 2])('requests the XLSX format at font scale %d', async (fontScale) => {
+    const { api } = await renderApp({ records: SIGNED_DAY, window: { fontScale } });
     await openProjectMenuItem('Export report');
     await pressControl('radio', /^Excel/);
 

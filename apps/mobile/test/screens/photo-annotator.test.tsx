@@ -35,6 +35,17 @@ describe('the annotator', () => {
     ]);
   });
 
+  test.each([
+    { tool: 'Text', expectedCount: 1 },
+    { tool: 'Pen', expectedCount: 0 },
+  ])('shows $expectedCount text hint with the $tool tool', async ({ tool, expectedCount }) => {
+    await openAnnotator();
+
+    await pressControl('radio', tool);
+
+    expect(screen.queryAllByText('Tap where the text belongs')).toHaveLength(expectedCount);
+  });
+
   test('does not render during a stroke', async () => {
     await openAnnotator();
     await pressControl('radio', 'Pen');

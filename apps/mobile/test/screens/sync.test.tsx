@@ -152,7 +152,7 @@ describe('an item rejected by a closed project', () => {
 
     await pressButton('Reopen project');
 
-    expect(screen.getByText(/^Once it has reopened, tap/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Once it has reopened/)).toBeOnTheScreen();
   });
 
   test('names the project in the queued reopening', async () => {

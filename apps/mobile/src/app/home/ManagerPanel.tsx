@@ -1,5 +1,4 @@
-import { formatDuration, type Project, type Shift } from '@logbook/domain';
-import { useNavigation } from '@react-navigation/native';
+import type { Project, Shift } from '@logbook/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,19 +12,16 @@ import { ShiftProjectRow } from '../../features/attendance/ShiftProjectRow';
 import { SwitchSiteTile } from '../../features/attendance/SwitchSiteTile';
 import type { CheckInFlow } from '../../features/attendance/use-check-in';
 import { useCheckOut } from '../../features/attendance/use-check-out';
-import { useElapsedMin } from '../../features/attendance/use-elapsed-min';
 import type { WorkStatus } from '../../features/attendance/work-status';
 import { RecordButton } from '../../features/log/recording/RecordButton';
 import { useIsSoleTrader } from '../../features/members/member-queries';
 import { Button } from '../../ui/input/Button';
-import { Touchable } from '../../ui/input/Touchable';
 import { Column, Row } from '../../ui/layout/Box';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { Panel } from '../../ui/layout/Panel';
 import { CrossFade } from '../../ui/motion/CrossFade';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
 import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
+import { CompactTimer } from './CompactTimer';
 
 interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
   openShift: Local<Shift> | undefined;
@@ -34,34 +30,6 @@ interface ManagerPanelProps extends Pick<WorkStatus, 'activeProjects'> {
 }
 
 const CONTROL_HEIGHT = 60;
-const TWO_DIGIT_HOURS_MIN = 600;
-
-function CompactTimer({ shift }: { shift: Shift }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const elapsedMin = useElapsedMin(shift);
-  const fontSize = useIsNarrow() || elapsedMin >= TWO_DIGIT_HOURS_MIN ? 17 : 21;
-
-  return (
-    <Touchable
-      label={`${t('attendance.myShift')}, ${formatDuration(elapsedMin)}`}
-      style={{
-        minHeight: CONTROL_HEIGHT,
-        justifyContent: 'center',
-        paddingLeft: SPACING.md,
-        paddingVertical: SPACING.xs,
-      }}
-      onPress={() => navigation.navigate('MemberMonth', { uid: shift.uid })}
-    >
-      <Text variant="caption" color="onPanelSecondary">
-        {t('attendance.myShift')}
-      </Text>
-      <Text variant="title" color="onPanel" style={{ fontSize }}>
-        {formatDuration(elapsedMin)}
-      </Text>
-    </Touchable>
-  );
-}
 
 function SwitchSiteButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactElement | null {
   const { t } = useTranslation();
@@ -109,7 +77,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
         </CrossFade>
       )}
       <ControlRow weights={isCompact ? [1, 0, 0] : [0, 3, 2]}>
-        {isCompact && <CompactTimer shift={openShift} />}
+        {isCompact && <CompactTimer shift={openShift} minHeight={CONTROL_HEIGHT} />}
         <CrossFade contentKey={shiftKey} isDoubleTapIgnored>
           {openShift ? (
             <Row gap="sm" align="stretch">

@@ -18,7 +18,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { useSuccessFeedback } from '../../ui/feedback/use-feedback';
 import { TimeField } from '../../ui/input/TimeField';
 import { MessageSheet } from '../../ui/sheets/MessageSheet';
-import { shortenName } from '../../ui/shorten-name';
+import { MAX_QUOTED_NAME_LENGTH, shortenName } from '../../ui/shorten-name';
 import { useDetailJoin } from '../../ui/use-detail-join';
 import { useHasRole } from '../members/current-member';
 import { correctShift } from './editor/correction-actions';
@@ -61,7 +61,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
       tone="warning"
       title={t('attendance.forgotten.title')}
       text={t(`attendance.forgotten.${role}.text`, {
-        project: shortenName(shift.projectName),
+        project: shortenName(shift.projectName, MAX_QUOTED_NAME_LENGTH),
         day: formatRelativeDay(shift.day),
         time: formatTime(shift.inAt),
       })}

@@ -8,7 +8,7 @@ import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { Separator } from '../../ui/layout/Separator';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
-import { shortenName } from '../../ui/shorten-name';
+import { MAX_QUOTED_NAME_LENGTH, shortenName } from '../../ui/shorten-name';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ProjectThumbnail } from '../projects/ProjectThumbnail';
@@ -30,7 +30,7 @@ export function SwitchSiteSheet({ runningShift, projects, onSelect, onClose }: S
     <Column paddingX="gutter" paddingY={isLargeText ? 'md' : 'xs'}>
       <Text color="textSecondary">
         {t('attendance.switchSiteText', {
-          project: shortenName(runningShift.projectName),
+          project: shortenName(runningShift.projectName, MAX_QUOTED_NAME_LENGTH),
           time: formatTime(runningShift.inAt),
         })}
       </Text>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { type UnsentItem, useUnsentItems } from '../../data/use-unsent-items';
+import { hasSyncFailed } from '../../sync/sync-engine';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { Notice } from '../../ui/feedback/Notice';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -74,7 +75,7 @@ export function SyncScreen(): ReactElement {
   const failedItems = itemsQuery.data?.filter((item) => item.hasFailed) ?? [];
   const waitingItems = itemsQuery.data?.filter((item) => !item.hasFailed) ?? [];
   const hasFailedItem = failedItems.length > 0;
-  const hasSyncProblem = useSyncState(({ status }) => ['offline', 'error', 'storageFull'].includes(status));
+  const hasSyncProblem = useSyncState(hasSyncFailed);
   const hasSyncButton = !hasFailedItem || waitingItems.length > 0 || hasSyncProblem;
   const paddingBottom = hasSyncButton ? SPACING.md : screenBottomPadding;
   const { sync, uploads } = useRuntime();

@@ -8,7 +8,7 @@ export const dictation = {
   remaining: '{{seconds}}\u00a0s left',
   slideToLock: 'Slide up to lock',
   releaseToFinish: 'Release to finish',
-  lockedHint: 'Recording is locked, so you can let go. It stops automatically after 5 minutes.',
+  lockedHint: 'Recording is locked, so you can let go. It stops automatically after 5\u00a0minutes.',
   shortLockedHint: 'No need to hold the button',
   finish: 'Finish and process',
   stopping: 'Finishing…',

@@ -30,7 +30,7 @@ export const errors = {
   tool_recipient_inactive: 'That person has left the company. Hand the tool to someone else.',
   shift_ends_before_start: 'The check-out cannot be before the check-in.',
   shift_in_future: 'That time is in the future.',
-  shift_too_long: 'A shift can last at most 24 hours.',
+  shift_too_long: 'A shift can last at most 24\u00a0hours.',
   shift_overlap: 'The worker has another shift at that time.',
   shift_discarded: 'A manager has already discarded this shift.',
   absence_overlap: 'The worker has another absence in that period.',

@@ -12,7 +12,7 @@ export const sync = {
   failedCount_one: '{{count}} item was not sent',
   failedCount_other: '{{count}} items were not sent',
   allSent: 'Everything has been sent',
-  storageFull: 'Storage is full',
+  storageFull: 'Phone storage is full',
   lastSyncedAt: 'Last synced at {{time}}',
   automaticHint: 'Data is sent automatically whenever you have a signal.',
   syncNow: 'Sync now',
@@ -21,7 +21,7 @@ export const sync = {
   reopeningPending: 'Waiting to reopen the project',
   closureHints: {
     needsManager: 'Ask a manager to reopen it, then try again.',
-    reopeningPending: 'Once it has reopened, tap “Try again” here.',
+    reopeningPending: 'Once it has reopened, a “Try\u00a0again” button will appear here.',
   },
   discardTitle: 'Discard the item?',
   discardText: '{{title}}, {{time}}. It will not be sent, and will be deleted from this phone for good.',

@@ -43,7 +43,7 @@ export const tools = {
       hint: 'Take one from storage.',
     },
     inStore: {
-      title: 'Storage is empty',
+      title: 'No tools in storage',
       hint: 'The All list shows who has what.',
     },
   },

@@ -8,7 +8,7 @@ export const dictation = {
   remaining: 'Ešte {{seconds}}\u00a0s',
   slideToLock: 'Potiahnutím nahor zamknete',
   releaseToFinish: 'Pustením nahrávanie ukončíte',
-  lockedHint: 'Nahrávanie je zamknuté, tlačidlo nemusíte držať. Po 5 minútach sa ukončí samo.',
+  lockedHint: 'Nahrávanie je zamknuté, tlačidlo nemusíte držať. Po 5\u00a0minútach sa ukončí samo.',
   shortLockedHint: 'Tlačidlo nemusíte držať',
   finish: 'Ukončiť a spracovať',
   stopping: 'Ukončujeme…',

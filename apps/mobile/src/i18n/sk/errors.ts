@@ -30,7 +30,7 @@ export const errors = {
   tool_recipient_inactive: 'Tento človek už vo firme nie je. Odovzdajte náradie niekomu inému.',
   shift_ends_before_start: 'Odchod nemôže byť skôr ako príchod.',
   shift_in_future: 'Tento čas ešte nenastal.',
-  shift_too_long: 'Zmena môže trvať najviac 24 hodín.',
+  shift_too_long: 'Zmena môže trvať najviac 24\u00a0hodín.',
   shift_overlap: 'V tomto čase už má pracovník inú zmenu.',
   shift_discarded: 'Túto zmenu už vedúci vyradil.',
   absence_overlap: 'V tomto období už má pracovník inú neprítomnosť.',

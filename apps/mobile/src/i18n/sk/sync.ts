@@ -25,7 +25,7 @@ export const sync = {
   reopeningPending: 'Otvorenie zákazky čaká na odoslanie',
   closureHints: {
     needsManager: 'Požiadajte vedúceho, aby ju otvoril, a skúste to znova.',
-    reopeningPending: 'Keď sa otvorí, ťuknite tu na „Skúsiť znova“.',
+    reopeningPending: 'Po jej otvorení sa tu zobrazí tlačidlo „Skúsiť\u00a0znova“.',
   },
   discardTitle: 'Zahodiť položku?',
   discardText: '{{title}}, {{time}}. Neodošle sa a z telefónu sa natrvalo vymaže.',

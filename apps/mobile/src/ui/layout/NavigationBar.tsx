@@ -16,6 +16,8 @@ interface NavigationBarProps {
   subtitle?: string;
   /** Follows `subtitle`, and is never truncated. */
   subtitleDetail?: string;
+  /** Replaces the subtitle's line. It is yellow, so it is only for a `DarkScreen`. */
+  instruction?: string;
   /** `close` is for editors that slide up. */
   leaveAction?: 'back' | 'close';
   /** Replaces going back in the stack. */
@@ -27,6 +29,7 @@ export function NavigationBar({
   title,
   subtitle,
   subtitleDetail,
+  instruction,
   leaveAction = 'back',
   onLeave,
   trailing,
@@ -52,7 +55,13 @@ export function NavigationBar({
               {title}
             </Text>
           )}
-          <NameWithDetail variant="caption" name={subtitle} detail={subtitleDetail} />
+          {instruction === undefined ? (
+            <NameWithDetail variant="caption" name={subtitle} detail={subtitleDetail} />
+          ) : (
+            <Text variant="caption" weight="bold" color="accent">
+              {instruction}
+            </Text>
+          )}
         </MaxFontScaleContext>
       </Column>
       <Row justify="flex-end" style={{ minWidth: MIN_TOUCH_SIZE }}>

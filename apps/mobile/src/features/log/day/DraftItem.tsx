@@ -5,6 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime, useSyncState } from '../../../data/runtime-context';
+import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { type Status, StatusBadge } from '../../../ui/feedback/StatusBadge';
 import { Button } from '../../../ui/input/Button';
 import { Touchable } from '../../../ui/input/Touchable';
@@ -38,7 +39,12 @@ function DraftSummary({ draft, status, hint, children }: DraftSummaryProps): Rea
           <EntryHeader entry={{ ...draft, authorUid: uid }}>
             <StatusBadge {...status} />
           </EntryHeader>
-          {text !== '' && (draft.status === 'draft' ? <Text>{text}</Text> : <TranscriptQuote transcript={text} />)}
+          {text !== '' &&
+            (draft.status === 'draft' ? (
+              <Text>{applyDisplaySpacing(text)}</Text>
+            ) : (
+              <TranscriptQuote transcript={text} />
+            ))}
           <Text variant="detail" color="textSecondary">
             {hint}
           </Text>

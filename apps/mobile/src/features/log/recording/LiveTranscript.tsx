@@ -29,9 +29,9 @@ export const LiveTranscript = memo(function LiveTranscript({
   const isCompactHeight = useIsCompactHeight();
   const variant = isCompactHeight ? 'title' : 'transcript';
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const text = capitalizeText(joinTranscripts([finalText, partialText]));
-  const unstableLength = partialText.trim().split(' ').slice(-UNSTABLE_WORD_COUNT).join(' ').length;
-  const stableText = text.slice(0, text.length - unstableLength);
+  const text = applyDisplaySpacing(capitalizeText(joinTranscripts([finalText, partialText])));
+  const unstableText = applyDisplaySpacing(partialText.trim().split(' ').slice(-UNSTABLE_WORD_COUNT).join(' '));
+  const stableText = text.slice(0, text.length - unstableText.length);
   const scrollToEnd = (): void => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
@@ -57,9 +57,9 @@ export const LiveTranscript = memo(function LiveTranscript({
           onContentSizeChange={scrollToEnd}
         >
           <Text variant={variant} weight="semiBold">
-            {applyDisplaySpacing(stableText)}
+            {stableText}
             <Text variant={variant} weight="medium" color="textSecondary">
-              {text === '' && !isAudioOnly ? t('dictation.prompt') : applyDisplaySpacing(text.slice(stableText.length))}
+              {text === '' && !isAudioOnly ? t('dictation.prompt') : text.slice(stableText.length)}
             </Text>
             {!isAudioOnly && (
               <Text variant={variant} weight="bold" color="accent">

@@ -55,8 +55,9 @@ export function Annotator({ photo, image, onChange, trailing, header, children }
     <>
       <NavigationBar
         title={t('annotator.title')}
-        subtitle={textHint ?? projectName}
-        subtitleDetail={showsTextHint ? undefined : dayText}
+        subtitle={projectName}
+        subtitleDetail={dayText}
+        instruction={textHint}
         leaveAction="close"
         trailing={trailing}
       />
