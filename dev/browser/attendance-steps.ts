@@ -2,6 +2,9 @@ import type { Phone } from './open-phone';
 import { getControl, pressButton } from './phone-steps';
 import type { Demo } from './start-demo';
 
+/** A manager's panel shortens the label beside the compact timer. */
+export const CHECK_OUT_LABEL_PATTERN = /^(Odchod|Zapísať odchod)$/;
+
 /** Performs the member's first check-in on this phone, from Home. */
 export async function checkIn(phone: Phone): Promise<void> {
   await pressButton(phone, 'Zapísať príchod');
@@ -11,7 +14,7 @@ export async function checkIn(phone: Phone): Promise<void> {
 /** Checks the manager in, and advances the time by more than three hours. */
 export async function runManagerShift(demo: Demo, phone: Phone): Promise<void> {
   await checkIn(phone);
-  await getControl(phone, /^Odchod$/).waitFor();
+  await getControl(phone, CHECK_OUT_LABEL_PATTERN).waitFor();
   await demo.setTime('2027-01-08T15:25:00Z');
   await phone.getByLabel(/^(Moja zmena, )?3\sh/).waitFor();
 }

@@ -91,3 +91,8 @@ export async function submitProjectForm(phone: Phone, name: string): Promise<voi
 export async function waitUntilToastCloses(phone: Phone): Promise<void> {
   await phone.getByRole('status').waitFor({ state: 'hidden' });
 }
+
+/** Waits until no write on the screen is marked as pending. */
+export function waitUntilSent(phone: Phone): Promise<void> {
+  return phone.getByText('Čaká na odoslanie').visible().first().waitFor({ state: 'hidden' });
+}

@@ -1,4 +1,10 @@
-import { checkIn, pickCurrentProject, pickTime, runManagerShift } from '../../browser/attendance-steps';
+import {
+  CHECK_OUT_LABEL_PATTERN,
+  checkIn,
+  pickCurrentProject,
+  pickTime,
+  runManagerShift,
+} from '../../browser/attendance-steps';
 import { getControl, openTab, pressButton, waitForText, waitUntilToastCloses } from '../../browser/phone-steps';
 import type { Demo } from '../../browser/start-demo';
 import type { Scene } from '../scene';
@@ -114,7 +120,7 @@ export const homeScenes: Record<string, Scene> = {
     });
     const phone = await demo.openPhone('manager');
     await runManagerShift(demo, phone);
-    await pressButton(phone, /^Odchod$/);
+    await pressButton(phone, CHECK_OUT_LABEL_PATTERN);
     await waitForText(phone, 'Odchod je zapísaný');
     await waitUntilToastCloses(phone);
     await captureScreen(phone, 'home--crew-not-checked-out', phone.getByText('Partia nemá zapísaný odchod'));

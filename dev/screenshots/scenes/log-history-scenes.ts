@@ -5,6 +5,7 @@ import {
   openProject,
   pressButton,
   waitForText,
+  waitUntilSent,
   waitUntilToastCloses,
 } from '../../browser/phone-steps';
 import { disconnectAfterPrefetch } from '../network-faults';
@@ -69,7 +70,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await waitForText(phone, 'Záznam je vymazaný');
     await pressButton(phone, 'Otvoriť celý deň');
     await getControl(phone, 'vymazaný záznam').waitFor();
-    await phone.getByText('Čaká na odoslanie').visible().waitFor({ state: 'hidden' });
+    await waitUntilSent(phone);
     await getControl(phone, 'Hľadať v denníku').hover();
     await captureScreen(
       phone,
@@ -90,7 +91,7 @@ export const logHistoryScenes: Record<string, Scene> = {
     await waitForText(phone, 'Horváthová');
     await captureScreen(phone, 'log-search--results');
     await pressButton(phone, 'Skontrolovala som');
-    await captureScreen(phone, 'log-entry--visitor');
+    await captureScreen(phone, 'log-entry--visitor', getSavedSignatures(phone).last());
   },
 
   async 'log-visitor'(demo, captureScreen) {

@@ -33,7 +33,7 @@ export const logScenes: Record<string, Scene> = {
     // The formatter answers only after the processing state is captured.
     await phone.route('**/formatter', async (route) => {
       await waitForText(phone, 'Spracúvame záznam');
-      await captureScreen(phone, 'log-draft--processing');
+      await captureScreen(phone, 'log-draft--processing', phone.getByRole('progressbar').visible().last());
       await route.continue();
     });
     await pressButton(phone, 'Ukončiť a spracovať');

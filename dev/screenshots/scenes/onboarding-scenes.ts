@@ -2,6 +2,7 @@ import { runManagerShift } from '../../browser/attendance-steps';
 import {
   fillField,
   getControl,
+  getField,
   openTab,
   pressButton,
   submitProjectForm,
@@ -24,7 +25,7 @@ export const onboardingScenes: Record<string, Scene> = {
     await captureScreen(phone, 'sign-in--error');
     await pressButton(phone, 'Zabudli ste heslo?');
     await fillField(phone, 'Nové heslo', 'tajne-heslo-123');
-    await captureScreen(phone, 'password-reset--filled');
+    await captureScreen(phone, 'password-reset--filled', getField(phone, 'Nové heslo'));
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Poslať kód');
     await captureScreen(phone, 'password-reset--offline');

@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   waitForText,
+  waitUntilSent,
   waitUntilToastCloses,
 } from '../../browser/phone-steps';
 import { rejectRequests } from '../network-faults';
@@ -24,6 +25,7 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, /^Späť$/);
     await getControl(phone, 'Hotové', 'radio').click();
     await waitForText(phone, /hotová o\s12:5\d/);
+    await waitUntilSent(phone);
     await captureScreen(phone, 'tasks--done');
     await pressButton(phone, 'Nová úloha');
     await pressButton(phone, 'Uložiť úlohu');

@@ -1,4 +1,12 @@
-import { fillField, getControl, openTab, pressButton, registerOwner, waitForText } from '../../browser/phone-steps';
+import {
+  fillField,
+  getControl,
+  openTab,
+  pressButton,
+  registerOwner,
+  waitForText,
+  waitUntilSent,
+} from '../../browser/phone-steps';
 import type { Scene } from '../scene';
 
 export const toolScenes: Record<string, Scene> = {
@@ -25,7 +33,7 @@ export const toolScenes: Record<string, Scene> = {
     await captureScreen(phone, 'tool--report-loss');
     await pressButton(phone, 'Nahlásiť stratu');
     await waitForText(phone, 'Našlo sa');
-    await phone.getByText('Čaká na odoslanie').visible().first().waitFor({ state: 'hidden' });
+    await waitUntilSent(phone);
     await captureScreen(phone, 'tool--lost');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Hľadať');
@@ -76,7 +84,7 @@ export const toolScenes: Record<string, Scene> = {
     await waitForText(phone, 'Vyradiť náradie?');
     await pressButton(phone, 'Vyradiť do archívu');
     await getControl(phone, 'Obnoviť z archívu').waitFor();
-    await phone.getByText('Čaká na odoslanie').first().waitFor({ state: 'detached' });
+    await waitUntilSent(phone);
     await captureScreen(phone, 'tool--archived');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Zobraziť archív');
@@ -93,7 +101,7 @@ export const toolScenes: Record<string, Scene> = {
     await pressButton(phone, 'Uložiť náradie');
     await pressButton(phone, /^Prevziať$/);
     await getControl(phone, 'Vrátiť do skladu').waitFor();
-    await phone.getByText('Čaká na odoslanie').first().waitFor({ state: 'detached' });
+    await waitUntilSent(phone);
     await captureScreen(phone, 'tool--sole-trader');
     await pressButton(phone, 'Späť');
     await captureScreen(phone, 'tool-list--sole-trader');

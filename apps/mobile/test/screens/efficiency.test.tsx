@@ -32,7 +32,7 @@ test("a minute renders only the shift timer on a manager's Home", async () => {
 
   const texts = await listRenderedTexts(() => advanceTime(MINUTE_MS));
 
-  expect(texts).toEqual(['My shift', '3 h 1 min']);
+  expect(texts).toEqual(['My shift', '3', 'h', '1', 'min']);
 });
 
 test('an idle app makes one request a minute', async () => {

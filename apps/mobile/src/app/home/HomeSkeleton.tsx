@@ -6,7 +6,7 @@ import { SPACING } from '../../ui/theme/metrics';
 export function HomeSkeleton(): ReactElement {
   return (
     <Column radius="button" style={{ overflow: 'hidden', marginTop: SPACING.sm }}>
-      <ListSkeleton leadingSize={40} paddingY="md" />
+      <ListSkeleton leadingSize={40} isInCard />
     </Column>
   );
 }

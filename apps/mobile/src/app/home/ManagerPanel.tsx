@@ -1,5 +1,6 @@
 import type { Project, Shift } from '@logbook/domain';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../data/use-now';
@@ -83,7 +84,8 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
             <Row gap="sm" align="stretch">
               <Column style={{ flexGrow: 1 }}>
                 <Button
-                  label={t('attendance.checkOutShort')}
+                  label={t(isCompact ? 'attendance.checkOutShort' : 'attendance.checkOut')}
+                  icon={isCompact ? undefined : LogOut}
                   variant="panel"
                   isBusy={isBusy}
                   onPress={checkOut.mutate}

@@ -20,6 +20,7 @@ export function CheckInButton({
     <Button
       {...buttonProps}
       label={t(isLocating ? 'common.locating' : 'attendance.checkIn')}
+      largeTextLabel={isLocating ? t('common.locatingShort') : undefined}
       icon={LogIn}
       isBusy={isLocating}
       onPress={() => startCheckIn(project)}

@@ -13,6 +13,7 @@ import { Column } from '../../ui/layout/Box';
 import { ListGroup } from '../../ui/layout/ListGroup';
 import { ListRow } from '../../ui/layout/ListRow';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { StockHeader } from './StockHeader';
 
 /** A suggestion from the stock also brings its unit. */
@@ -34,6 +35,8 @@ const formSchema = Joi.object<{ name: string }, true>({ name: materialFieldSchem
 /** Takes a material's name, and suggests the names that the project's stock already has. */
 export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: MaterialNameSheetProps): ReactElement {
   const { t } = useTranslation();
+  // At a large font size, `StockHeader` omits this label.
+  const quantityPrefix = useIsLargeText() ? `${t('materials.remaining')} ` : '';
   const language = useLanguage();
   const form = useSchemaForm(formSchema, { name: initialName });
   const typedName = useWatch({ control: form.control, name: 'name' });
@@ -71,7 +74,7 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
           <ListRow
             key={key}
             title={name}
-            value={formatQuantity(remainingQty, unit, language)}
+            value={quantityPrefix + formatQuantity(remainingQty, unit, language)}
             valueColor={remainingQty < 0 ? 'danger' : undefined}
             trailing={<Icon icon={Plus} />}
             hasChevron={false}

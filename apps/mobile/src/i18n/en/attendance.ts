@@ -24,10 +24,10 @@ export const attendance = {
     'You are on the clock. If you are standing on the site, its pin is misplaced. Move it under “Edit project”.',
   noFixTitle: 'Could not find your location',
   noFixText:
-    'Step outside and try again, or check in without a location. The shift is then marked “location unverified”.',
+    'Step outside and try again, or check in without a location. The shift is then marked “Location unverified”.',
   locationOffTitle: 'Location is off',
   locationOffText:
-    'Switch it on and try again, or check in without it. The shift is then marked “location unverified”.',
+    'Switch it on and try again, or check in without it. The shift is then marked “Location unverified”.',
   checkInUnverified: 'Check in without location',
   whoIsAtWork: 'Who is at work',
   nobodyOnSite: 'Nobody right now',

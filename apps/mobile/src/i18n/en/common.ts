@@ -23,6 +23,7 @@ export const common = {
   hidePassword: 'Hide password',
   loading: 'Loading',
   locating: 'Finding location…',
+  locatingShort: 'Locating…',
   loadFailed: 'Could not load',
   loadFailedHint: 'Check your connection and try again. Nothing you have recorded is lost.',
   noAccess: "You don't have access",

@@ -23,9 +23,9 @@ export const attendance = {
   offSiteManagerText:
     'Čas vám už beží. Ak na stavbe stojíte, má zákazka zle označené miesto. Opravíte ho cez „Upraviť zákazku“.',
   noFixTitle: 'Polohu sa nepodarilo zistiť',
-  noFixText: 'Vyjdite pod holé nebo a skúste to znova. Alebo zapíšte príchod s označením „poloha neoverená“.',
+  noFixText: 'Vyjdite pod holé nebo a skúste to znova. Alebo zapíšte príchod s označením „Poloha neoverená“.',
   locationOffTitle: 'Poloha je v telefóne vypnutá',
-  locationOffText: 'Zapnite ju a skúste to znova. Alebo zapíšte príchod s označením „poloha neoverená“.',
+  locationOffText: 'Zapnite ju a skúste to znova. Alebo zapíšte príchod s označením „Poloha neoverená“.',
   checkInUnverified: 'Zapísať bez polohy',
   whoIsAtWork: 'Kto je v práci',
   nobodyOnSite: 'Teraz nikto',
@@ -139,12 +139,12 @@ export const attendance = {
     since: 'od\u00a0{{day}}\u00a0{{time}}',
     title: 'Kedy ste odišli?',
     worker: {
-      text: 'Na stavbe „{{project}}“ máte príchod {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
+      text: 'Na stavbu „{{project}}“ ste prišli {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',
       save: 'Poslať na potvrdenie',
       saved: 'Odchod čaká na potvrdenie',
     },
     manager: {
-      text: 'Na stavbe „{{project}}“ máte príchod {{day}} o {{time}}, ale odchod chýba. Uložíme ho ako vašu opravu.',
+      text: 'Na stavbu „{{project}}“ ste prišli {{day}} o {{time}}, ale odchod chýba. Uložíme ho ako vašu opravu.',
       save: 'Uložiť odchod',
       saved: 'Odchod je doplnený',
     },

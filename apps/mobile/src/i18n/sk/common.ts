@@ -23,6 +23,7 @@ export const common = {
   hidePassword: 'Skryť heslo',
   loading: 'Načítava sa',
   locating: 'Zisťujeme polohu…',
+  locatingShort: 'Zisťujeme…',
   loadFailed: 'Nepodarilo sa načítať',
   loadFailedHint: 'Skontrolujte pripojenie a skúste to znova. O nič z toho, čo ste zapísali, neprídete.',
   noAccess: 'Nemáte prístup',

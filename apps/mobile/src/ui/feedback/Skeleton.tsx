@@ -63,14 +63,15 @@ interface ListSkeletonProps {
   /** Keeps the picture at a large font size. */
   isLeadingRequired?: boolean;
   hasStatusLine?: boolean;
-  paddingY?: 'md' | 'gutter';
+  /** Matches the rows of a rounded card, which are lower and end without a separator. */
+  isInCard?: boolean;
 }
 
 export function ListSkeleton({
   leadingSize = 44,
   isLeadingRequired = false,
   hasStatusLine = false,
-  paddingY = 'gutter',
+  isInCard = false,
 }: ListSkeletonProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const hasLeading = !useIsLargeText() || isLeadingRequired;
@@ -79,7 +80,7 @@ export function ListSkeleton({
       {TITLE_WIDTHS.map((titleWidth, index) => (
         <Column key={titleWidth}>
           {index > 0 && <Separator inset={SPACING.gutter + (hasLeading ? leadingSize + SPACING.md : 0)} />}
-          <Row gap="md" paddingX="gutter" paddingY={paddingY}>
+          <Row gap="md" paddingX="gutter" paddingY={isInCard ? 'md' : 'gutter'}>
             {hasLeading && <SkeletonBlock width={leadingSize} height={leadingSize} />}
             <Column isFlexible gap="sm">
               <SkeletonBlock width={titleWidth} height={16 * fontScale} />
@@ -89,7 +90,7 @@ export function ListSkeleton({
           </Row>
         </Column>
       ))}
-      <Separator />
+      {!isInCard && <Separator />}
     </Skeleton>
   );
 }

@@ -59,9 +59,8 @@ export function Button({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { minHeight, iconSize } = SIZES[size];
-  // Beside the spinner, a larger label would wrap. A huge label stays unscaled, and the others take the small type.
-  const isLabelUnscaled = isBusy && size === 'huge';
-  const { textVariant } = SIZES[isBusy && isLargeText && !isLabelUnscaled ? 'small' : size];
+  // Beside the spinner, a larger label would wrap. Only a huge button has room for that.
+  const { textVariant } = SIZES[isBusy && isLargeText && size !== 'huge' ? 'small' : size];
   const disabledStyle = useDisabledStyle(variant === 'panel' ? 'panelMuted' : undefined);
   const disabledColor = variant === 'panel' ? 'onPanelSecondary' : 'textSecondary';
   const color = isDisabled ? disabledColor : VARIANTS[variant].color;
@@ -88,7 +87,7 @@ export function Button({
           color={color}
           align="center"
           numberOfLines={MAX_LINE_COUNT}
-          maxFontSizeMultiplier={isLabelUnscaled ? 1 : MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {isLargeText ? largeTextLabel : label}
         </Text>

@@ -10,10 +10,18 @@ import { Touchable } from './Touchable';
 
 interface TextButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'icon'> {
   color?: ColorName;
+  /** Raise it where `label` is also a row's title. */
+  maxFontScale?: number;
 }
 
 /** A button without a fill. Its touch target extends beyond the line of text that it occupies. */
-export function TextButton({ label, onPress, icon, color }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  color,
+  maxFontScale = MAX_BAR_FONT_SCALE,
+}: TextButtonProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <Touchable
@@ -23,7 +31,7 @@ export function TextButton({ label, onPress, icon, color }: TextButtonProps): Re
     >
       <Row gap={isLargeText ? 'sm' : 'xs'} paddingX="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
         {icon && <Icon icon={icon} size={isLargeText ? 26 : 20} color={color} />}
-        <Text variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color={color}>
+        <Text variant="label" maxFontSizeMultiplier={maxFontScale} color={color}>
           {label}
         </Text>
       </Row>

@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../../ui/input/SegmentedControl';
 import { TextButton } from '../../../ui/input/TextButton';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { MaxFontScaleContext } from '../../../ui/theme/theme-context';
 import { QuantityField } from '../../materials/QuantityField';
 import { findMaterialRowError, type MaterialRow } from './entry-form';
@@ -42,7 +42,7 @@ export function MaterialRowEditor({
   return (
     <Column gap="sm" paddingX="gutter" paddingY="md">
       <Row justify="space-between" isWrapping style={styles.header}>
-        <TextButton label={row.name} onPress={onRename} />
+        <TextButton label={row.name} maxFontScale={MAX_FONT_SCALE} onPress={onRename} />
         {resultingStock && !isNameAmbiguous && (
           <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
             <Text variant="detail" color="textSecondary">
