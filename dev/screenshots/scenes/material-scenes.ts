@@ -50,7 +50,7 @@ export const materialScenes: Record<string, Scene> = {
     await captureScreen(phone, 'sync--rejected-material', getControl(phone, 'Zahodiť'));
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Znova otvoriť');
-    await captureScreen(phone, 'sync--reopening', phone.getByText('Otvorenie zákazky čaká'));
+    await captureScreen(phone, 'sync--reopening', phone.getByText('Zákazka čaká na otvorenie'));
   },
 
   async 'materials-empty'(demo, captureScreen) {

@@ -70,6 +70,9 @@ export const toolScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');
     await captureScreen(phone, 'tool-list--conflict');
+    await pressButton(phone, 'Zahodiť položku');
+    await captureScreen(phone, 'tool-list--discard-move');
+    await pressButton(phone, 'Ponechať');
     await openTab(phone, 'Domov');
     await pressButton(phone, '1 položka sa neodoslala');
     await captureScreen(phone, 'sync--tool-conflict', phone.getByRole('alert').last());

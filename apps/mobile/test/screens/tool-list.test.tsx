@@ -104,6 +104,23 @@ describe('a tool that another phone took first', () => {
     expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
   });
 
+  test('asks before the rejected move is discarded', async () => {
+    await takeConflictingTool();
+
+    await pressButton('Discard item');
+
+    expect(screen.getByText(/^Tool transfer, .*10:00/)).toBeOnTheScreen();
+  });
+
+  test('loses its notice when the rejected move is discarded', async () => {
+    await takeConflictingTool();
+    await pressButton('Discard item');
+
+    await pressButton('Discard item');
+
+    expect(screen.queryByText('Jozef Baláž has this tool now.')).toBeNull();
+  });
+
   test('is not counted again by the banner above the tool list', async () => {
     await takeConflictingTool();
 

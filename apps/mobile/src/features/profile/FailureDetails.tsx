@@ -5,14 +5,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../data/is-retryable';
 import { useAction } from '../../data/use-action';
-import { useInstantFormat } from '../../data/use-instant-format';
 import { Notice } from '../../ui/feedback/Notice';
-import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { Button } from '../../ui/input/Button';
 import { ControlRow } from '../../ui/layout/ControlRow';
-import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ReopenProjectButton } from '../projects/lifecycle/ReopenProjectButton';
+import { DiscardItemSheet } from './DiscardItemSheet';
 import { useClosureState } from './use-closure-state';
 
 export interface FailureDetailsProps {
@@ -33,14 +31,14 @@ export interface FailureDetailsProps {
 export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const { title, recordedAt, projectId, errorCode, errorText, hint, onRetry, onDiscard } = props;
   const { t } = useTranslation();
-  const formatInstant = useInstantFormat();
   const projectState = useClosureState(projectId);
   const closureState = errorCode === 'project_closed' ? projectState : undefined;
+  const isReopeningPending = closureState === 'reopeningPending';
   // A retried entry keeps its position in the outbox, so it would be sent before a pending reopening.
-  const canRetry = isRetryable(errorCode) && closureState !== 'canReopen' && closureState !== 'reopeningPending';
+  const canRetry = isRetryable(errorCode) && closureState !== 'canReopen' && !isReopeningPending;
   const causeText =
     errorText ?? t(closureState === 'notClosed' ? 'sync.wasProjectClosed' : `errors.${errorCode ?? 'unexpected'}`);
-  const hasClosureHint = closureState === 'needsManager' || closureState === 'reopeningPending';
+  const hasClosureHint = closureState === 'needsManager' || closureState === 'notClosed';
   const hintText = hasClosureHint ? t(`sync.closureHints.${closureState}`) : hint;
   const isLargeText = useIsLargeText();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
@@ -48,7 +46,7 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const discardItem = useAction(onDiscard);
   const discardButton = (
     <Button
-      label={props.discardLabel ?? t('common.discard')}
+      label={props.discardLabel ?? t(isReopeningPending ? 'sync.discardItem' : 'common.discard')}
       variant="danger"
       size="small"
       onPress={() => setIsConfirmOpen(true)}
@@ -57,16 +55,17 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
 
   return (
     <>
-      <Notice
-        tone="danger"
-        icon={CircleAlert}
-        {...(hintText === undefined ? { text: causeText } : { title: causeText, text: hintText })}
-      />
+      {isReopeningPending ? (
+        <Notice tone="info" icon={Clock} title={t('sync.reopeningPending')} text={t('sync.reopeningHint')} />
+      ) : (
+        <Notice
+          tone="danger"
+          icon={CircleAlert}
+          {...(hintText === undefined ? { text: causeText } : { title: causeText, text: hintText })}
+        />
+      )}
       {closureState === 'canReopen' && projectId !== undefined && (
         <ReopenProjectButton projectId={projectId} variant="solid" />
-      )}
-      {closureState === 'reopeningPending' && (
-        <StatusLabel color="info" icon={Clock} text={t('sync.reopeningPending')} />
       )}
 
       <ControlRow>
@@ -76,10 +75,9 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
       </ControlRow>
 
       {isConfirmOpen && (
-        <ConfirmSheet
-          title={t('sync.discardTitle')}
-          text={t('sync.discardText', { title, time: formatInstant(recordedAt) })}
-          confirmLabel={t('sync.discardConfirm')}
+        <DiscardItemSheet
+          title={title}
+          recordedAt={recordedAt}
           onConfirm={discardItem.mutate}
           onClose={() => setIsConfirmOpen(false)}
         />

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
@@ -10,6 +10,7 @@ import { Column } from '../../ui/layout/Box';
 import { shortenName } from '../../ui/shorten-name';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
 import { MaxFontScaleContext } from '../../ui/theme/theme-context';
+import { DiscardItemSheet } from '../profile/DiscardItemSheet';
 import { type ToolMoveEntry, useTool, useToolConflicts } from './tool-queries';
 import { useStatusText } from './use-status-text';
 
@@ -18,6 +19,7 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
   const runtime = useRuntime();
   const { data: tool } = useTool(entry.input.toolId);
   const statusText = useStatusText(tool);
+  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const discardEntry = useAction(() => discardOutboxEntry(runtime, entry));
   if (!tool) return null;
 
@@ -28,7 +30,15 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
       title={t('tools.conflictTitle', { name: shortenName(tool.name) })}
       text={statusText}
     >
-      <Button label={t('common.understood')} variant="onNotice" size="small" onPress={discardEntry.mutate} />
+      <Button label={t('sync.discardItem')} variant="onNotice" size="small" onPress={() => setIsConfirmOpen(true)} />
+      {isConfirmOpen && (
+        <DiscardItemSheet
+          title={t('commands.moveTool')}
+          recordedAt={entry.recordedAt}
+          onConfirm={discardEntry.mutate}
+          onClose={() => setIsConfirmOpen(false)}
+        />
+      )}
     </Notice>
   );
 }
