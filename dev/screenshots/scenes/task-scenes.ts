@@ -47,6 +47,10 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podložiť preklad');
     await waitForText(phone, 'Zadané dnes');
     await captureScreen(phone, 'task--pending');
+    await rejectRequests(phone, '**/tasks/**', 'forbidden');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Úloha sa neuložila');
+    await captureScreen(phone, 'task--rejected');
   },
 
   async 'tasks-deletion'(demo, captureScreen) {

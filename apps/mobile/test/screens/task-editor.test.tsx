@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { buildTask } from '../support/test-tasks';
 import type { RenderOptions } from './support/render-app';
@@ -33,6 +34,18 @@ describe('the task editor', () => {
     expect(api.listInputs('createTask')).toMatchObject([
       { title: 'Opraviť preklad', description: null, assigneeUid: COLLEAGUE.uid, dueDate: '2027-01-11' },
     ]);
+  });
+
+  test('says that an open task was rejected, not deleted', async () => {
+    const responses = { createTask: new ApiError('forbidden', 'injected') };
+    const { updateSettings } = await openNewTask({ responses, settings: { isAirplaneMode: true } });
+    await fillField('What needs doing', 'Opraviť preklad');
+    await pressButton('Save task');
+    await pressButton(/^Opraviť preklad/);
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.getByText('The task was not saved')).toBeOnTheScreen();
   });
 
   test('plays a haptic when an assignee is selected', async () => {

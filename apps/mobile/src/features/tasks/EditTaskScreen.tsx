@@ -14,7 +14,7 @@ export function EditTaskScreen({ route }: ScreenProps<'EditTask'>): ReactElement
   const taskQuery = useLocalSnapshot(async (database) => (await findRecord(database, 'task', taskId)) ?? null);
 
   return (
-    <TaskGate projectId={projectId} taskQuery={taskQuery}>
+    <TaskGate projectId={projectId} taskId={taskId} taskQuery={taskQuery}>
       {(task, project) => (
         <TaskForm
           project={project}

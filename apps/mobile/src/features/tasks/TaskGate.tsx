@@ -1,6 +1,7 @@
 import type { Project, Task } from '@logbook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnsentItems } from '../../data/use-unsent-items';
 import type { Local } from '../../database/record-queries';
 import { MissingItemView } from '../../ui/feedback/MissingItemView';
 import { type QueryState, QueryView } from '../../ui/feedback/QueryView';
@@ -9,28 +10,35 @@ import { ProjectGate } from '../projects/ProjectGate';
 
 interface TaskGateProps {
   projectId: string;
-  /** The data is `null` for a deleted task. */
+  taskId: string;
+  /** The data is `null` for a task that was deleted, or whose creation was rejected. */
   taskQuery: QueryState<Local<Task> | null>;
   children: (task: Local<Task>, project: Project) => ReactNode;
 }
 
-function DeletedTaskView(): ReactElement {
+function MissingTaskView({ taskId }: { taskId: string }): ReactElement {
   const { t } = useTranslation();
+  const isUnsent = useUnsentItems().data?.some(
+    (item) => item.type === 'command' && item.entry.name === 'createTask' && item.entry.input.id === taskId,
+  );
 
   return (
     <>
       <NavigationBar title={t('tasks.task')} />
-      <MissingItemView title={t('tasks.missingTitle')} hint={t('tasks.missingHint')} />
+      {isUnsent === true && <MissingItemView title={t('tasks.unsentTitle')} hint={t('tasks.unsentHint')} mayBeUnsent />}
+      {isUnsent === false && <MissingItemView title={t('tasks.missingTitle')} hint={t('tasks.missingHint')} />}
     </>
   );
 }
 
 /** The root of a screen that belongs to one task. */
-export function TaskGate({ projectId, taskQuery, children }: TaskGateProps): ReactElement {
+export function TaskGate({ projectId, taskId, taskQuery, children }: TaskGateProps): ReactElement {
   return (
     <ProjectGate projectId={projectId}>
       {(project) => (
-        <QueryView query={taskQuery}>{(task) => (task ? children(task, project) : <DeletedTaskView />)}</QueryView>
+        <QueryView query={taskQuery}>
+          {(task) => (task ? children(task, project) : <MissingTaskView taskId={taskId} />)}
+        </QueryView>
       )}
     </ProjectGate>
   );

@@ -32,7 +32,7 @@ import { useTask } from './task-queries';
 import { TaskGate } from './TaskGate';
 
 const STATUS_BADGES = {
-  open: { tone: 'warning', icon: CircleDashed },
+  open: { icon: CircleDashed },
   in_progress: { tone: 'info', icon: Play },
   done: { tone: 'success', icon: Check },
 } as const;
@@ -91,7 +91,7 @@ export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
   useEffect(() => notifications.muteAlerts({ kind: 'task', projectId, taskId }), [notifications, projectId, taskId]);
 
   return (
-    <TaskGate projectId={projectId} taskQuery={taskQuery}>
+    <TaskGate projectId={projectId} taskId={taskId} taskQuery={taskQuery}>
       {(task, project) => <TaskDetail task={task} project={project} />}
     </TaskGate>
   );

@@ -56,6 +56,8 @@ export const tasks = {
   delete: 'Delete task',
   deleteTitle: 'Delete the task?',
   deleteText: '“{{title}}” disappears for everyone in the project. This cannot be undone.',
+  unsentTitle: 'The task was not saved',
+  unsentHint: 'Your unsent items show the reason.',
   missingTitle: 'This task no longer exists',
   missingHint: 'A manager has deleted it.',
 };

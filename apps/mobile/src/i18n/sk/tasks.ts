@@ -60,6 +60,8 @@ export const tasks = {
   delete: 'Vymazať úlohu',
   deleteTitle: 'Vymazať úlohu?',
   deleteText: 'Úloha „{{title}}“ zmizne všetkým v zákazke. Nedá sa to vrátiť.',
+  unsentTitle: 'Úloha sa neuložila',
+  unsentHint: 'Dôvod nájdete medzi neodoslanými položkami.',
   missingTitle: 'Táto úloha už neexistuje',
   missingHint: 'Vedúci ju medzitým vymazal.',
 };

@@ -10,9 +10,10 @@ export interface Status {
   text: string;
 }
 
-export function StatusBadge({ tone, icon, text }: Status): ReactElement {
+/** Without `tone` the badge is neutral. */
+export function StatusBadge({ tone, icon, text }: Omit<Status, 'tone'> & { tone?: Tone }): ReactElement {
   return (
-    <Row fill={`${tone}Muted`} radius="badge" paddingX="sm" paddingY="xs">
+    <Row fill={tone ? `${tone}Muted` : 'surfaceMuted'} radius="badge" paddingX="sm" paddingY="xs">
       <StatusLabel color={tone} icon={icon} text={text} />
     </Row>
   );
