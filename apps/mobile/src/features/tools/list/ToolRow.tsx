@@ -20,7 +20,7 @@ import { getToolIcon } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 import type { RentalLabel } from '../use-rental-label';
 import { useToolMover } from '../use-tool-mover';
-import { DirectMoveButton, HandoverButton } from './ToolRowButtons';
+import { DirectMoveButton, HandoverButton, HOLDER_AVATAR_SIZE } from './ToolRowButtons';
 
 interface ToolRowProps {
   tool: Local<Tool>;
@@ -59,7 +59,9 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
       {hasDirectButton && (
         <DirectMoveButton tool={tool} kind={directKind} onPress={() => submitMove({ kind: directKind })} />
       )}
-      {hasHandoverButton && <HandoverButton tool={tool} onPress={onHandover} />}
+      {hasHandoverButton && (
+        <HandoverButton tool={tool} holder={isLargeText ? undefined : holder} onPress={onHandover} />
+      )}
     </Row>
   );
 
@@ -86,7 +88,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
             {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
             {tool.isPending && <UnsentLabel />}
           </Column>
-          {holder && hasAvatar && <Avatar member={holder} size={36} />}
+          {holder && hasAvatar && <Avatar member={holder} size={HOLDER_AVATAR_SIZE} />}
           {!hasButton && <Chevron />}
         </Touchable>
         {!areButtonsBelow && buttons}

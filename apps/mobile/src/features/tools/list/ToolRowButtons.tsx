@@ -1,9 +1,11 @@
-import type { Tool } from '@logbook/domain';
+import type { Member, Tool } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Avatar } from '../../../ui/feedback/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
+import { Square } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { MOVE_ICONS } from '../tool-icons';
@@ -12,6 +14,8 @@ interface RowButtonProps {
   tool: Tool;
   onPress: () => void;
 }
+
+export const HOLDER_AVATAR_SIZE = 36;
 
 export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kind: 'take' | 'return' }): ReactElement {
   const { t } = useTranslation();
@@ -30,11 +34,24 @@ export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kin
   );
 }
 
-export function HandoverButton({ tool, onPress }: RowButtonProps): ReactElement {
+/** With `holder`, the button is their avatar with a handover badge. */
+export function HandoverButton({ tool, holder, onPress }: RowButtonProps & { holder?: Member }): ReactElement {
   const { t } = useTranslation();
+  const label = t('tools.handOverNamed', { name: tool.name });
+
+  if (holder) {
+    return (
+      <Touchable label={label} style={styles.avatarButton} onPress={onPress}>
+        <Avatar member={holder} size={HOLDER_AVATAR_SIZE} />
+        <Square size={22} fill="selected" radius="round" style={styles.badge}>
+          <Icon icon={MOVE_ICONS.handover} size={14} color="onSelected" strokeWidth={2.5} />
+        </Square>
+      </Touchable>
+    );
+  }
   return (
     <Touchable
-      label={t('tools.handOverNamed', { name: tool.name })}
+      label={label}
       fill="surfaceMuted"
       style={[styles.button, { borderRadius: RADIUS.round }]}
       onPress={onPress}
@@ -54,5 +71,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
   },
+  avatarButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, paddingTop: SPACING.xs },
+  badge: { position: 'absolute', right: 0, bottom: 0 },
   label: { paddingVertical: SPACING.sm },
 });
