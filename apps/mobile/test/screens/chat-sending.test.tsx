@@ -34,6 +34,15 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: /^Photo 10:00/ })).toBeOnTheScreen();
   });
 
+  test('says only once that a photo message is waiting', async () => {
+    await openChat([], { settings: { isAirplaneMode: true } });
+
+    await pressButton('Take photo');
+    await pressButton('Send');
+
+    expect(screen.getAllByText(/^Waiting/)).toHaveLength(1);
+  });
+
   test.each([
     { name: 'blank text', text: '  ' },
     { name: '2,001 characters', text: 'ž'.repeat(2001) },

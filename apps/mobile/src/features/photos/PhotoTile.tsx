@@ -28,6 +28,8 @@ interface PhotoTileProps {
   /** Makes `size` the width, and takes the height from the photo's aspect ratio. */
   isUncropped?: boolean;
   radius?: keyof typeof RADIUS;
+  /** For a tile beside a label that already says that it is waiting. */
+  isQueuedBadgeHidden?: boolean;
   /** Makes the tile a checkbox. */
   isSelected?: boolean;
   onPress?: () => void;
@@ -36,12 +38,14 @@ interface PhotoTileProps {
 const MIN_BADGED_TILE_SIZE = 100;
 
 /** A thumbnail with its upload state. Unless the tile is a checkbox, pressing a failed upload retries it. */
-export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPress }: PhotoTileProps): ReactElement {
+export function PhotoTile(props: PhotoTileProps): ReactElement {
+  const { photo, size, isUncropped, radius, isQueuedBadgeHidden, isSelected, onPress } = props;
   const { t } = useTranslation();
   const runtime = useRuntime();
   const upload = useUpload(photo.id);
   const status = useUploadStatus(photo.id);
   const submitRetry = useAction(() => retryUpload(runtime, photo.id));
+  const isOverlayHidden = isQueuedBadgeHidden && status?.isQueued;
   const isCheckbox = isSelected !== undefined;
   const isAnnotated = photo.shapes.length > 0;
   const source = useThumbnailSource(photo.id, photo.thumbnailUrl);
@@ -71,7 +75,7 @@ export function PhotoTile({ photo, size, isUncropped, radius, isSelected, onPres
         {(upload !== undefined || photo.isPending) && (
           <ShapeLayer shapes={photo.shapes} size={photo} contentFit="cover" />
         )}
-        {status && <UploadOverlay status={status} tileSize={size} />}
+        {status && !isOverlayHidden && <UploadOverlay status={status} tileSize={size} />}
         {!status && isAnnotated && size >= MIN_BADGED_TILE_SIZE && <TileBadge icon={PenLine} />}
         {isCheckbox && (
           <ColorSchemeContext value="light">

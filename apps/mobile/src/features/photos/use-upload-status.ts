@@ -12,6 +12,7 @@ export interface UploadStatus extends Status {
   shortText: string;
   /** Set during the transfer. */
   percentage?: number;
+  isQueued?: boolean;
   canRetry?: boolean;
 }
 
@@ -36,7 +37,13 @@ export function useUploadStatus(photoId: string): UploadStatus | undefined {
   }
   if (upload?.status !== 'queued') return undefined;
   if (percentage === null) {
-    return { tone: 'info', icon: Clock, text: t('sync.pending'), shortText: t('photos.upload.queuedShort') };
+    return {
+      tone: 'info',
+      icon: Clock,
+      text: t('sync.pending'),
+      shortText: t('photos.upload.queuedShort'),
+      isQueued: true,
+    };
   }
   const text = t('photos.upload.progress', { percentage });
   return { tone: 'info', icon: CloudUpload, text, shortText: t('photos.upload.progressShort'), percentage };

@@ -70,7 +70,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
       {photoId !== null && header}
       {photoId !== null && (
         <Column style={styles.photo}>
-          <MessagePhoto photoId={photoId} />
+          <MessagePhoto photoId={photoId} isMessagePending={delivery === 'pending'} />
         </Column>
       )}
       <Touchable

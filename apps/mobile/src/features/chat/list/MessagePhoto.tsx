@@ -6,10 +6,18 @@ import { AttachedPhoto } from '../../photos/attachments/AttachedPhoto';
 
 export const MESSAGE_PHOTO_SIZE = 232;
 
-export function MessagePhoto({ photoId }: { photoId: string }): ReactElement {
+export function MessagePhoto({
+  photoId,
+  isMessagePending,
+}: {
+  photoId: string;
+  isMessagePending: boolean;
+}): ReactElement {
   const { Image } = usePlatform().views;
   const upload = useUpload(photoId);
-  if (upload?.creationStatus !== 'rejected') return <AttachedPhoto photoId={photoId} size={MESSAGE_PHOTO_SIZE} />;
+  if (upload?.creationStatus !== 'rejected') {
+    return <AttachedPhoto photoId={photoId} size={MESSAGE_PHOTO_SIZE} isQueuedBadgeHidden={isMessagePending} />;
+  }
 
   // A rejected photo has no record, but its file is still on the phone.
   return (

@@ -11,18 +11,18 @@ interface AttachedPhotoProps {
   photoId: string;
   size: number;
   isUncropped?: boolean;
+  isQueuedBadgeHidden?: boolean;
 }
 
 /** The thumbnail of a saved photo, with its upload state. A press opens the viewer. */
-export function AttachedPhoto({ photoId, size, isUncropped }: AttachedPhotoProps): ReactElement {
+export function AttachedPhoto({ photoId, size, ...tileProps }: AttachedPhotoProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: photos } = usePhotosByIds([photoId]);
   const photo = photos?.[0];
   const openViewer = (): void => navigation.navigate('PhotoViewer', { photoId, photoIds: [photoId] });
 
-  if (photo)
-    return <PhotoTile photo={photo} size={size} isUncropped={isUncropped} radius="field" onPress={openViewer} />;
+  if (photo) return <PhotoTile {...tileProps} photo={photo} size={size} radius="field" onPress={openViewer} />;
   return (
     <Square accessible aria-label={photos && t('photos.unavailable')} size={size} fill="surfaceMuted" radius="field">
       {photos && <Icon icon={ImageOff} color="textSecondary" />}
