@@ -58,6 +58,10 @@ export function formatDayRange({ from, to }: DayRange, language: Language): stri
   return `${formatDay(from, fromMonth === toMonth ? 'dayOfMonth' : 'dayMonth', language)} – ${end}`;
 }
 
+export function splitDuration(durationMin: number): { hours: number; minutes: number } {
+  return { hours: Math.floor(durationMin / 60), minutes: durationMin % 60 };
+}
+
 /** Formats minutes as `h:mm`, or seconds as `m:ss`. */
 export function formatSexagesimal(count: number): string {
   return `${Math.floor(count / 60)}:${String(count % 60).padStart(2, '0')}`;
@@ -70,10 +74,11 @@ export function formatTime(instant: Instant): string {
 
 /** Formats `durationMin` as `8 h 30 min`, `8 h` or `30 min`, with no-break spaces before the units. */
 export function formatDuration(durationMin: number): string {
-  const hours = `${Math.floor(durationMin / 60)}\u00a0h`;
-  const minutes = `${durationMin % 60}\u00a0min`;
-  if (durationMin < 60) return minutes;
-  return durationMin % 60 === 0 ? hours : `${hours} ${minutes}`;
+  const { hours, minutes } = splitDuration(durationMin);
+  const hoursText = `${hours}\u00a0h`;
+  const minutesText = `${minutes}\u00a0min`;
+  if (durationMin < 60) return minutesText;
+  return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
 }
 
 /** Like `formatDuration`, with a no-break space after the hours, which at a line's end would read as the total. */

@@ -1,4 +1,4 @@
-import { formatDuration, type Shift } from '@logbook/domain';
+import { formatDuration, type Shift, splitDuration } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +26,7 @@ export function CompactTimer({ shift, minHeight }: { shift: Shift; minHeight: nu
   const { t } = useTranslation();
   const navigation = useNavigation();
   const elapsedMin = useElapsedMin(shift);
+  const { hours, minutes } = splitDuration(elapsedMin);
 
   return (
     <Touchable
@@ -42,8 +43,8 @@ export function CompactTimer({ shift, minHeight }: { shift: Shift; minHeight: nu
         {t('attendance.myShift')}
       </Text>
       <Row align="baseline" isWrapping style={{ columnGap: SPACING.xs }}>
-        <CompactTimerPart value={Math.floor(elapsedMin / 60)} unit="h" />
-        <CompactTimerPart value={elapsedMin % 60} unit="min" />
+        <CompactTimerPart value={hours} unit="h" />
+        <CompactTimerPart value={minutes} unit="min" />
       </Row>
     </Touchable>
   );

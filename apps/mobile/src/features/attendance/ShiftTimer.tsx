@@ -1,4 +1,4 @@
-import { calculateMinutesBetween, formatDuration, formatTime, type Shift } from '@logbook/domain';
+import { calculateMinutesBetween, formatDuration, formatTime, type Shift, splitDuration } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -60,6 +60,7 @@ function CheckInTime({ shift }: { shift: Shift }): ReactElement {
 export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation();
   const elapsedMin = useElapsedMin(shift);
+  const { hours, minutes } = splitDuration(elapsedMin);
   const { breakMinutes, breakAfterMinutes } = shift.rules;
   const overtimeStart = useOvertimeStart(shift);
   const { height } = useWindowDimensions();
@@ -70,8 +71,8 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
     <Column gap="sm">
       <Row justify="space-between" align="flex-end" isWrapping>
         <Row accessible role="timer" aria-label={formatDuration(elapsedMin)} align="baseline" gap="xs">
-          <TimerPart value={Math.floor(elapsedMin / 60)} unit="h" />
-          <TimerPart value={elapsedMin % 60} unit="min" />
+          <TimerPart value={hours} unit="h" />
+          <TimerPart value={minutes} unit="min" />
         </Row>
         <CheckInTime shift={shift} />
       </Row>
