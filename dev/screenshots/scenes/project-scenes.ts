@@ -57,7 +57,7 @@ export const projectScenes: Record<string, Scene> = {
     await pressButton(phone, 'Vymazať zákazku');
     await waitForText(phone, 'Najprv si uložte denník');
     await captureScreen(phone, 'project-delete--export');
-    await pressButton(phone, 'Pokračovať vo vymazávaní');
+    await pressButton(phone, 'Aj tak vymazať…');
     await captureScreen(phone, 'project-delete--confirm');
     await pressButton(phone, 'Vymazať zákazku');
     await waitForText(phone, 'Zákazka je vymazaná');

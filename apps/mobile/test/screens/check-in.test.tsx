@@ -123,6 +123,14 @@ describe('check-in without a fix', () => {
     expect(screen.getByRole('button', { name: 'Finding location…' })).toBeBusy();
   });
 
+  test('shortens the locating label at font scale 2', async () => {
+    await renderWorkerApp({ settings: { position: 'no_fix' }, window: { fontScale: 2 } });
+
+    await pressButton('Check in');
+
+    expect(screen.getByText('Locating…')).toBeOnTheScreen();
+  });
+
   test('offers an unverified check-in after 20 s', async () => {
     await renderWorkerApp({ settings: { position: 'no_fix' } });
     await pressButton('Check in');

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import * as shiftQueries from '../../src/features/attendance/shift-queries';
 import { buildClosedShift, getInstant, YESTERDAY } from '../support/test-attendance';
-import { buildShift, TODAY } from '../support/test-entities';
+import { buildMember, buildShift, TODAY } from '../support/test-entities';
 import { renderWorkerApp } from './support/render-worker-app';
 import { advanceTime, pressButton } from './support/user-steps';
 
@@ -21,6 +21,15 @@ describe('open shift', () => {
     await renderWorkerApp({ role, records, window: { fontScale: 2 } });
 
     expect(screen.getByRole('timer', { name: '3 h' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    { team: 'no crew', members: [], expectedLabel: 'Zapísať odchod' },
+    { team: 'a crew', members: [buildMember()], expectedLabel: 'Odchod' },
+  ])('labels the check-out of an owner with $team "$expectedLabel"', async ({ members, expectedLabel }) => {
+    await renderWorkerApp({ role: 'owner', records: { ...records, member: members }, settings: { language: 'sk' } });
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
   test('unmounts the timer once it has faded out', async () => {

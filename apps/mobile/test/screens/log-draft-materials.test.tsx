@@ -45,6 +45,14 @@ describe('a material row', () => {
     expect(screen.getByRole('button', { name: 'Unit, m³' })).toBeOnTheScreen();
   });
 
+  test('labels the stock of each suggestion at font scale 2', async () => {
+    await openDraft({ form }, { records, window: { fontScale: 2 } });
+
+    await pressButton('Add');
+
+    expect(screen.getByRole('button', { name: 'Betón, Remaining 10 m³' })).toBeOnTheScreen();
+  });
+
   test('asks before a closing sheet discards a typed name', async () => {
     await openDraft({ form });
     await pressButton('Add');

@@ -21,7 +21,7 @@ describe('attendance', () => {
     await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
     await pressButton('Check out');
 
-    await pressButton(/^Your crew is not checked out/);
+    await pressButton(/^Crew not checked out/);
 
     expect(screen.getByRole('checkbox', { name: /^Jozef Baláž/ })).toBeChecked();
   });
@@ -60,7 +60,7 @@ describe('attendance', () => {
   test("omits the crew's check-out while the manager is at work", async () => {
     await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
 
-    expect(screen.queryByText('Your crew is not checked out')).toBeNull();
+    expect(screen.queryByText('Crew not checked out')).toBeNull();
   });
 
   test.each([

@@ -22,7 +22,7 @@ test('deleting an active project continues after closing it in the same sheet', 
 
   await pressButton('Close project');
 
-  expect(screen.getByRole('button', { name: 'Continue deleting' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete anyway…' })).toBeOnTheScreen();
 });
 
 test('deleting an active project with a signed day does not ask to close it', async () => {
@@ -57,7 +57,7 @@ test('a double tap on the lowest button keeps the project', async () => {
   await openProjectWithLog(CLOSED_PROJECT);
   await selectMenuItem('Delete project');
 
-  await pressButton(/^(Keep project|Continue deleting)$/);
+  await pressButton(/^(Keep project|Delete anyway…)$/);
   await pressButton(/^(Keep project|Delete project)$/);
 
   expect(screen.getByRole('heading', { name: CLOSED_PROJECT.name })).toBeOnTheScreen();
@@ -67,7 +67,7 @@ test('a confirmed deletion returns to the list without the project', async () =>
   await openProjectWithLog(CLOSED_PROJECT);
 
   await selectMenuItem('Delete project');
-  await pressButton('Continue deleting');
+  await pressButton('Delete anyway…');
   await pressButton('Delete project');
 
   expect(screen.getByText(/^No projects yet/)).toBeOnTheScreen();

@@ -63,6 +63,7 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
           control={form.control}
           name="name"
           label={t('materials.name')}
+          placeholder={t('materials.namePlaceholder')}
           autoFocus={stock.length === 0}
           enterKeyHint="done"
           onSubmitEditing={submitForm}

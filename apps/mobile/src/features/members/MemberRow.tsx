@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../ui/feedback/Avatar';
 import { ListRow } from '../../ui/layout/ListRow';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useDetailJoin } from '../../ui/use-detail-join';
 
 export const MEMBER_AVATAR_SIZE = 36;
@@ -14,12 +15,17 @@ export function MemberRow({ member, isDetailed }: { member: Member; isDetailed?:
   const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const roleText = t(`members.roles.${member.role}`);
-  const detailsText = joinDetails([roleText, member.trade, !member.hasAccount && t('members.noAccount')]);
+  const accountText = !member.hasAccount && t('members.noAccount');
+  const isLargeText = useIsLargeText();
+  // A trade keeps its typed case, so it gets its own line where a comma would precede it.
+  const details = isLargeText
+    ? { detail: member.trade ?? undefined, subtitle: joinDetails([roleText, accountText]) }
+    : { subtitle: joinDetails([roleText, member.trade, accountText]) };
 
   return (
     <ListRow
       title={member.displayName}
-      {...(isDetailed ? { subtitle: detailsText } : { value: roleText })}
+      {...(isDetailed ? details : { value: roleText })}
       leading={<Avatar member={member} size={MEMBER_AVATAR_SIZE} />}
       onPress={() => navigation.navigate('Member', { uid: member.uid })}
     />

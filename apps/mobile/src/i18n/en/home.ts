@@ -58,7 +58,7 @@ export const home = {
   attention: {
     memberWithoutProject: 'A new member has no project',
     memberWithoutActiveProject: 'A member has no active project',
-    crewNotCheckedOut: 'Your crew is not checked out',
+    crewNotCheckedOut: 'Crew not checked out',
     draftReady: 'A draft needs confirming',
     draftQueued: 'An entry is being processed',
   },

@@ -1,6 +1,7 @@
 export const materials = {
   title: 'Materials',
   name: 'Material name',
+  namePlaceholder: 'for example cement',
   litre: 'litre',
   unit: 'Unit',
   unitPlaceholder: 'unit',

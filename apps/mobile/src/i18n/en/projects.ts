@@ -75,7 +75,7 @@ export const projects = {
   exportFirstText: 'Once the project is deleted, its log can no longer be opened or exported.',
   exportLog: 'Export the log',
   keep: 'Keep project',
-  continueDeleting: 'Continue deleting',
+  continueDeleting: 'Delete anyway…',
   deleteTitle: 'Delete {{name}}?',
   deleteText:
     'Its log, photos, tasks, materials and chat disappear for everyone, and this cannot be undone. The hours worked stay in attendance.',

@@ -1,6 +1,7 @@
 export const materials = {
   title: 'Materiál',
   name: 'Názov materiálu',
+  namePlaceholder: 'napríklad cement',
   litre: 'liter',
   unit: 'Jednotka',
   unitPlaceholder: 'jedn.',

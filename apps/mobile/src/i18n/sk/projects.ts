@@ -75,7 +75,7 @@ export const projects = {
   exportFirstText: 'Po vymazaní zákazky sa jej denník už nebude dať otvoriť ani exportovať.',
   exportLog: 'Exportovať denník',
   keep: 'Ponechať zákazku',
-  continueDeleting: 'Pokračovať vo vymazávaní',
+  continueDeleting: 'Aj tak vymazať…',
   deleteTitle: 'Vymazať zákazku {{name}}?',
   deleteText:
     'Denník, fotky, úlohy, materiál a chat zmiznú všetkým a nedá sa to vrátiť. Odpracované hodiny zostanú v dochádzke.',

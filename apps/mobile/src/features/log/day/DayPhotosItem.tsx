@@ -11,7 +11,7 @@ import { PhotoStrip } from '../../photos/PhotoStrip';
 export function DayPhotosItem({ photos, isReadOnly }: { photos: Local<Photo>[]; isReadOnly?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap="sm" paddingX="gutter" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.gutter }}>
+    <Column gap="sm" paddingX="gutter" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.md }}>
       <SectionHeader title={t('photos.dayPhotos')} detail={t('photos.count', { count: photos.length })} />
       <PhotoStrip photos={photos} isReadOnly={isReadOnly} />
     </Column>

@@ -88,6 +88,7 @@ export function MaterialMoveForm({ project, initialValues, storedMove }: Materia
           control={control}
           name="name"
           label={t('materials.name')}
+          placeholder={t('materials.namePlaceholder')}
           isWrapping
           enterKeyHint="next"
           submitBehavior="submit"
