@@ -132,7 +132,7 @@ export const homeScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--manager');
     await runManagerShift(demo, phone);
     await captureScreen(phone, 'home--manager-during-shift');
-    await demo.setTime('2027-01-08T22:58:00Z');
+    await demo.setTime('2027-01-08T22:38:00Z');
     await phone.getByLabel(/^(Moja zmena, )?10\sh/).waitFor();
     await captureScreen(phone, 'home--manager-long-shift');
   },

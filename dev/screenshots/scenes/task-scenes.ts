@@ -47,10 +47,6 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(phone, 'Podložiť preklad');
     await waitForText(phone, 'Zadané dnes');
     await captureScreen(phone, 'task--pending');
-    await rejectRequests(phone, '**/tasks/**', 'forbidden');
-    await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Úloha sa neuložila');
-    await captureScreen(phone, 'task--rejected');
   },
 
   async 'tasks-deletion'(demo, captureScreen) {
@@ -69,6 +65,22 @@ export const taskScenes: Record<string, Scene> = {
     await pressButton(managerPhone, 'Vymazať úlohu');
     await waitForText(workerPhone, 'Táto úloha už neexistuje');
     await captureScreen(workerPhone, 'task--missing');
+  },
+
+  async 'tasks-rejected'(demo, captureScreen) {
+    const phone = await demo.openPhone('manager');
+    await openProject(phone);
+    await openTab(phone, 'Úlohy');
+    await phone.updateSettings({ isAirplaneMode: true });
+    await pressButton(phone, 'Nová úloha');
+    await fillField(phone, 'Čo treba urobiť', 'Podložiť preklad');
+    await getControl(phone, 'Dnes', 'radio').click();
+    await pressButton(phone, 'Uložiť úlohu');
+    await pressButton(phone, 'Podložiť preklad');
+    await rejectRequests(phone, '**/tasks/**', 'forbidden');
+    await phone.updateSettings({ isAirplaneMode: false });
+    await waitForText(phone, 'Úloha sa neuložila');
+    await captureScreen(phone, 'task--rejected');
   },
 
   async 'tasks-worker'(demo, captureScreen) {

@@ -70,7 +70,7 @@ export const toolScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');
     await captureScreen(phone, 'tool-list--conflict');
-    await pressButton(phone, 'Zahodiť položku');
+    await pressButton(phone, 'Zahodiť zápis');
     await captureScreen(phone, 'tool-list--discard-move');
     await pressButton(phone, 'Ponechať');
     await openTab(phone, 'Domov');

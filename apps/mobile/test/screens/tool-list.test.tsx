@@ -107,14 +107,14 @@ describe('a tool that another phone took first', () => {
   test('asks before the rejected move is discarded', async () => {
     await takeConflictingTool();
 
-    await pressButton('Discard item');
+    await pressButton('Discard the change');
 
     expect(screen.getByText(/^Tool transfer, .*10:00/)).toBeOnTheScreen();
   });
 
   test('loses its notice when the rejected move is discarded', async () => {
     await takeConflictingTool();
-    await pressButton('Discard item');
+    await pressButton('Discard the change');
 
     await pressButton('Discard item');
 

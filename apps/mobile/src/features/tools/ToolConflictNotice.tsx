@@ -30,7 +30,7 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
       title={t('tools.conflictTitle', { name: shortenName(tool.name) })}
       text={statusText}
     >
-      <Button label={t('sync.discardItem')} variant="onNotice" size="small" onPress={() => setIsConfirmOpen(true)} />
+      <Button label={t('tools.discardMove')} variant="onNotice" size="small" onPress={() => setIsConfirmOpen(true)} />
       {isConfirmOpen && (
         <DiscardItemSheet
           title={t('commands.moveTool')}

@@ -67,6 +67,7 @@ export const tools = {
     lost: 'This tool is reported lost.',
     archived: 'This tool has been archived.',
   },
+  discardMove: 'Discard the change',
   conflictTitle: '{{name}}: your change was not saved',
   askHolder: 'If you need it, its holder or a manager can hand it to you.',
   askManager: 'Only a manager can put it back in storage.',

@@ -67,6 +67,7 @@ export const tools = {
     lost: 'Toto náradie je nahlásené ako stratené.',
     archived: 'Toto náradie je už v archíve.',
   },
+  discardMove: 'Zahodiť zápis',
   conflictTitle: '{{name}}: váš zápis sa neuložil',
   askHolder: 'Toto náradie vám odovzdá ten, kto ho má, alebo vedúci.',
   askManager: 'Do skladu ho môže vrátiť iba vedúci.',
