@@ -8,6 +8,7 @@ import {
   waitUntilSent,
 } from '../../browser/phone-steps';
 import type { Scene } from '../scene';
+import { updateDemoDatabase } from '../update-demo-database';
 
 export const toolScenes: Record<string, Scene> = {
   async 'tools-manager'(demo, captureScreen) {
@@ -76,6 +77,16 @@ export const toolScenes: Record<string, Scene> = {
     await openTab(phone, 'Domov');
     await pressButton(phone, '1 položka sa neodoslala');
     await captureScreen(phone, 'sync--tool-conflict', phone.getByRole('alert').last());
+  },
+
+  async 'tools-long-word'(demo, captureScreen) {
+    await updateDemoDatabase(demo, (database) => [
+      database.updateTable('tools').set({ name: 'Elektropneumatické kladivo' }).where('name', '=', 'Rotačný laser'),
+    ]);
+    const phone = await demo.openPhone('manager');
+    await openTab(phone, 'Náradie');
+    await getControl(phone, 'V sklade', 'radio').click();
+    await captureScreen(phone, 'tool-list--long-word', getControl(phone, /^Prevziať: Elektro/));
   },
 
   async 'tools-archive'(demo, captureScreen) {

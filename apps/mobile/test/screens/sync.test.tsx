@@ -1,6 +1,7 @@
-import { describe, expect, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { ApiError, type ErrorCode, MINUTE_MS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { queueCheckIn } from '../support/queue-check-in';
 import { buildProject } from '../support/test-entities';
 import { openTab } from './support/navigation-steps';
@@ -153,6 +154,29 @@ describe('an item rejected by a closed project', () => {
     await pressButton('Reopen project');
 
     expect(screen.getByText(/^Once it has reopened/)).toBeOnTheScreen();
+  });
+
+  test('names what its button discards during the reopening', async () => {
+    await openRejectedItem('project_closed', { records });
+
+    await pressButton('Reopen project');
+
+    expect(screen.getByRole('button', { name: 'Discard item' })).toBeOnTheScreen();
+  });
+
+  test('announces the pending reopening to a screen reader', async () => {
+    await openRejectedItem('project_closed', { records });
+    const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await pressButton('Reopen project');
+
+    expect(announceText).toHaveBeenLastCalledWith('Waiting to reopen the project');
+  });
+
+  test('suggests a retry for a project that is active again', async () => {
+    await openRejectedItem('project_closed');
+
+    expect(screen.getByText('If it has been reopened, try again.')).toBeOnTheScreen();
   });
 
   test('names the project in the queued reopening', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 import { ApiError } from '@logbook/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { COLORS_BY_SCHEME } from '../../src/ui/theme/colors';
 import { MEMBERSHIP, PROJECT_ID } from '../support/test-entities';
 import { buildTool } from '../support/test-tools';
@@ -88,6 +88,13 @@ describe('the tool list', () => {
   });
 });
 
+test("the handover button shows the holder's initials", async () => {
+  await openToolList([buildTool({ holderUid: CREW_MEMBER.uid })]);
+
+  const button = screen.getByRole('button', { name: 'Hand over Vŕtačka' });
+  expect(within(button).getByText('JB', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 describe('a tool that another phone took first', () => {
   async function takeConflictingTool(): Promise<void> {
     const tool = buildTool();
@@ -109,14 +116,14 @@ describe('a tool that another phone took first', () => {
 
     await pressButton('Discard the change');
 
-    expect(screen.getByText(/^Tool transfer, .*10:00/)).toBeOnTheScreen();
+    expect(screen.getByText('Discard the change?')).toBeOnTheScreen();
   });
 
   test('loses its notice when the rejected move is discarded', async () => {
     await takeConflictingTool();
     await pressButton('Discard the change');
 
-    await pressButton('Discard item');
+    await pressButton('Discard the change');
 
     expect(screen.queryByText('Jozef Baláž has this tool now.')).toBeNull();
   });

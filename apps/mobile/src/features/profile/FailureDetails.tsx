@@ -5,12 +5,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRetryable } from '../../data/is-retryable';
 import { useAction } from '../../data/use-action';
+import { useInstantFormat } from '../../data/use-instant-format';
 import { Notice } from '../../ui/feedback/Notice';
+import { useAnnouncement } from '../../ui/feedback/use-announcement';
 import { Button } from '../../ui/input/Button';
 import { ControlRow } from '../../ui/layout/ControlRow';
+import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { useIsLargeText } from '../../ui/theme/theme-context';
 import { ReopenProjectButton } from '../projects/lifecycle/ReopenProjectButton';
-import { DiscardItemSheet } from './DiscardItemSheet';
 import { useClosureState } from './use-closure-state';
 
 export interface FailureDetailsProps {
@@ -31,6 +33,7 @@ export interface FailureDetailsProps {
 export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const { title, recordedAt, projectId, errorCode, errorText, hint, onRetry, onDiscard } = props;
   const { t } = useTranslation();
+  const formatInstant = useInstantFormat();
   const projectState = useClosureState(projectId);
   const closureState = errorCode === 'project_closed' ? projectState : undefined;
   const isReopeningPending = closureState === 'reopeningPending';
@@ -44,6 +47,7 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const retryItem = useAction(onRetry);
   const discardItem = useAction(onDiscard);
+  useAnnouncement(isReopeningPending ? t('sync.reopeningPending') : undefined);
   const discardButton = (
     <Button
       label={props.discardLabel ?? t(isReopeningPending ? 'sync.discardItem' : 'common.discard')}
@@ -75,9 +79,10 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
       </ControlRow>
 
       {isConfirmOpen && (
-        <DiscardItemSheet
-          title={title}
-          recordedAt={recordedAt}
+        <ConfirmSheet
+          title={t('sync.discardTitle')}
+          text={t('sync.discardText', { title, time: formatInstant(recordedAt) })}
+          confirmLabel={t('sync.discardItem')}
           onConfirm={discardItem.mutate}
           onClose={() => setIsConfirmOpen(false)}
         />

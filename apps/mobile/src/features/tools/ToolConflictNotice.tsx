@@ -7,10 +7,10 @@ import { discardOutboxEntry } from '../../sync/outbox-actions';
 import { Notice } from '../../ui/feedback/Notice';
 import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
+import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { shortenName } from '../../ui/shorten-name';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
 import { MaxFontScaleContext } from '../../ui/theme/theme-context';
-import { DiscardItemSheet } from '../profile/DiscardItemSheet';
 import { type ToolMoveEntry, useTool, useToolConflicts } from './tool-queries';
 import { useStatusText } from './use-status-text';
 
@@ -32,9 +32,10 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
     >
       <Button label={t('tools.discardMove')} variant="onNotice" size="small" onPress={() => setIsConfirmOpen(true)} />
       {isConfirmOpen && (
-        <DiscardItemSheet
-          title={t('commands.moveTool')}
-          recordedAt={entry.recordedAt}
+        <ConfirmSheet
+          title={t('tools.discardMoveTitle')}
+          text={t('tools.discardMoveText', { name: shortenName(tool.name) })}
+          confirmLabel={t('tools.discardMove')}
           onConfirm={discardEntry.mutate}
           onClose={() => setIsConfirmOpen(false)}
         />
@@ -46,17 +47,17 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
 interface ToolConflictNoticeProps {
   /** Limits the notice to this tool. */
   toolId?: string;
-  /** For use above a list: adds the gutters and limits the font scale. */
-  isFixed?: boolean;
+  /** For use with a list: adds the gutters and limits the font scale. */
+  isInList?: boolean;
 }
 
 /** Shows the first conflicting tool move, with the tool's current holder. */
-export function ToolConflictNotice({ toolId, isFixed = false }: ToolConflictNoticeProps): ReactElement | null {
+export function ToolConflictNotice({ toolId, isInList = false }: ToolConflictNoticeProps): ReactElement | null {
   const entry = useToolConflicts().data?.find(({ input }) => toolId === undefined || input.toolId === toolId);
   if (!entry) return null;
 
   const notice = <ConflictNotice key={entry.idempotencyKey} entry={entry} />;
-  if (!isFixed) return notice;
+  if (!isInList) return notice;
 
   return (
     <Column paddingX="gutter" style={{ paddingBottom: SPACING.sm }}>

@@ -3,7 +3,7 @@ export const sync = {
   offlineBanner: 'No signal. Everything is saved on this phone.',
   shortOfflineBanner: 'No signal. Everything is saved.',
   errorBanner: 'Sync is not working right now. Everything is saved on this phone.',
-  storageFullBanner: 'Storage is full. Free up some space.',
+  storageFullBanner: 'This phone is full. Free up space.',
   storageFullHint: 'Free up some space on this phone.\nUnsent items are kept.',
   downloadBanner: 'Downloading data… {{percent}}%',
   pending: 'Waiting to send',

@@ -68,6 +68,8 @@ export const tools = {
     archived: 'This tool has been archived.',
   },
   discardMove: 'Discard the change',
+  discardMoveTitle: 'Discard the change?',
+  discardMoveText: 'Only your unsaved change is deleted. The tool “{{name}}” stays listed.',
   conflictTitle: '{{name}}: your change was not saved',
   askHolder: 'If you need it, its holder or a manager can hand it to you.',
   askManager: 'Only a manager can put it back in storage.',

@@ -68,6 +68,8 @@ export const tools = {
     archived: 'Toto náradie je už v archíve.',
   },
   discardMove: 'Zahodiť zápis',
+  discardMoveTitle: 'Zahodiť zápis?',
+  discardMoveText: 'Vymaže sa iba váš neuložený zápis. Náradie „{{name}}“ zostane v zozname.',
   conflictTitle: '{{name}}: váš zápis sa neuložil',
   askHolder: 'Toto náradie vám odovzdá ten, kto ho má, alebo vedúci.',
   askManager: 'Do skladu ho môže vrátiť iba vedúci.',

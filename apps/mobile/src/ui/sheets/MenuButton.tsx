@@ -5,8 +5,6 @@ import { IconButton } from '../input/IconButton';
 import { ListGroup } from '../layout/ListGroup';
 import { ListRow } from '../layout/ListRow';
 import { MoreIcon } from '../platform-icons';
-import { MAX_BAR_FONT_SCALE } from '../theme/metrics';
-import { MaxFontScaleContext } from '../theme/theme-context';
 import { BottomSheet } from './BottomSheet';
 
 export interface MenuItem {
@@ -32,19 +30,17 @@ export function MenuButton({ title, items }: { title: string; items: MenuItem[] 
       <IconButton icon={MoreIcon} label={t('common.more')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <BottomSheet title={title} isList onClose={() => setIsOpen(false)}>
-          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-            <ListGroup leadingWidth={24}>
-              {items.map((item) => (
-                <ListRow
-                  key={item.label}
-                  title={item.label}
-                  titleColor={item.color}
-                  leading={<Icon icon={item.icon} color={item.color} />}
-                  onPress={() => selectItem(item)}
-                />
-              ))}
-            </ListGroup>
-          </MaxFontScaleContext>
+          <ListGroup leadingWidth={24}>
+            {items.map((item) => (
+              <ListRow
+                key={item.label}
+                title={item.label}
+                titleColor={item.color}
+                leading={<Icon icon={item.icon} color={item.color} />}
+                onPress={() => selectItem(item)}
+              />
+            ))}
+          </ListGroup>
         </BottomSheet>
       )}
     </>

@@ -7,7 +7,6 @@ import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
-import { MAX_QUOTED_NAME_LENGTH, shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { ROW_PADDING_Y } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
@@ -36,10 +35,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const caption = t(holder ? 'tools.holder' : 'tools.status');
   const title = holder?.displayName ?? t(`tools.statuses.${status}`);
   const moveDay = latestMove && getLocalDay(latestMove.at);
-  const detail = joinDetails([
-    project && shortenName(project.name, MAX_QUOTED_NAME_LENGTH),
-    moveDay && formatMoveDay(moveDay),
-  ]);
+  const detail = joinDetails([project?.name, moveDay && formatMoveDay(moveDay)]);
   const picture = holder ? (
     <Avatar member={holder} size={CARD_LEADING_SIZE} />
   ) : (

@@ -46,6 +46,7 @@ function ItemSeparator({
 
 export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const refresh = usePullToRefresh();
   const findRentalLabel = useRentalLabel();
   const { data: ownTools = [] } = useMemberTools(useRuntime().uid);
@@ -86,13 +87,14 @@ export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps
     mine: ownTools.filter(isMatch),
     inStore: matches.filter((tool) => getDisplayStatus(tool) === 'in_store'),
   };
+  const conflictNotice = <ToolConflictNotice isInList />;
   const emptyCause = hasQuery ? 'search' : filter;
   const hasArchiveButton = filter === 'all' && !hasQuery && tools.some((tool) => tool.archived);
 
   return (
     <>
       <ToolFilters filter={filter} toolsByFilter={toolsByFilter} onChange={onFilterChange} />
-      <ToolConflictNotice isFixed />
+      {!isLargeText && conflictNotice}
       <ScrollList
         {...refresh}
         key={filter}
@@ -104,6 +106,7 @@ export function ToolList({ tools, query, filter, onFilterChange }: ToolListProps
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={ItemSeparator}
+        ListHeaderComponent={isLargeText ? conflictNotice : null}
         ListEmptyComponent={
           <StateMessage
             illustration="empty"

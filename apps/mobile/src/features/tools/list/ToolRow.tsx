@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Local } from '../../../database/record-queries';
-import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
@@ -20,7 +19,7 @@ import { getToolIcon } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
 import type { RentalLabel } from '../use-rental-label';
 import { useToolMover } from '../use-tool-mover';
-import { DirectMoveButton, HandoverButton, HOLDER_AVATAR_SIZE } from './ToolRowButtons';
+import { DirectMoveButton, HandoverButton, HolderAvatar } from './ToolRowButtons';
 
 interface ToolRowProps {
   tool: Local<Tool>;
@@ -34,6 +33,8 @@ export const TOOL_TILE_SIZE = 44;
 /** The number of characters that fit on one line between the tile and the handover button. */
 const STATUS_LINE_LENGTHS = { regular: 35, narrow: 31 };
 const MAX_HOLDER_NAME_LENGTH = 24;
+/** A longer word of the tool's name would be split beside two buttons. */
+const MAX_WORD_LENGTH_BESIDE_BUTTONS = 14;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
   const { t } = useTranslation();
@@ -52,16 +53,15 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const directKind = holder ? 'return' : 'take';
   const hasDirectButton = canMove(directKind) && (!holder || !hasHandoverButton);
   const hasButton = hasDirectButton || hasHandoverButton;
-  const hasAvatar = !hasButton && !isLargeText && !isNarrow;
-  const areButtonsBelow = isLargeText && hasDirectButton;
+  const shownHolder = isLargeText ? undefined : holder;
+  const hasLongWord = tool.name.split(' ').some((word) => word.length > MAX_WORD_LENGTH_BESIDE_BUTTONS);
+  const areButtonsBelow = hasDirectButton && (isLargeText || (hasHandoverButton && hasLongWord));
   const buttons = hasButton && (
     <Row gap="sm" align="stretch">
       {hasDirectButton && (
         <DirectMoveButton tool={tool} kind={directKind} onPress={() => submitMove({ kind: directKind })} />
       )}
-      {hasHandoverButton && (
-        <HandoverButton tool={tool} holder={isLargeText ? undefined : holder} onPress={onHandover} />
-      )}
+      {hasHandoverButton && <HandoverButton tool={tool} holder={shownHolder} onPress={onHandover} />}
     </Row>
   );
 
@@ -88,12 +88,11 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
             {rental && <StatusLabel icon={rental.icon} color={rental.tone} text={rental.text} />}
             {tool.isPending && <UnsentLabel />}
           </Column>
-          {holder && hasAvatar && <Avatar member={holder} size={HOLDER_AVATAR_SIZE} />}
-          {!hasButton && <Chevron />}
+          {!hasButton && (shownHolder ? <HolderAvatar holder={shownHolder} /> : <Chevron />)}
         </Touchable>
         {!areButtonsBelow && buttons}
       </Row>
-      {areButtonsBelow && <Column style={styles.buttonsBelow}>{buttons}</Column>}
+      {areButtonsBelow && <Column style={[styles.buttonsBelow, !isLargeText && styles.besideTile]}>{buttons}</Column>}
     </Column>
   );
 }
@@ -109,5 +108,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     paddingLeft: SPACING.gutter,
   },
+  besideTile: { marginLeft: TOOL_TILE_SIZE + SPACING.md },
   buttonsBelow: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
-import { Square } from '../../../ui/layout/Box';
+import { Column, Square } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { MOVE_ICONS } from '../tool-icons';
@@ -15,7 +15,14 @@ interface RowButtonProps {
   onPress: () => void;
 }
 
-export const HOLDER_AVATAR_SIZE = 36;
+/** Has the size of `HandoverButton`, so that the avatars of all rows form one column. */
+export function HolderAvatar({ holder }: { holder: Member }): ReactElement {
+  return (
+    <Column style={styles.avatarFrame}>
+      <Avatar member={holder} size={36} />
+    </Column>
+  );
+}
 
 export function DirectMoveButton({ tool, kind, onPress }: RowButtonProps & { kind: 'take' | 'return' }): ReactElement {
   const { t } = useTranslation();
@@ -41,8 +48,8 @@ export function HandoverButton({ tool, holder, onPress }: RowButtonProps & { hol
 
   if (holder) {
     return (
-      <Touchable label={label} style={styles.avatarButton} onPress={onPress}>
-        <Avatar member={holder} size={HOLDER_AVATAR_SIZE} />
+      <Touchable label={label} fill="transparent" style={styles.avatarButton} onPress={onPress}>
+        <HolderAvatar holder={holder} />
         <Square size={22} fill="selected" radius="round" style={styles.badge}>
           <Icon icon={MOVE_ICONS.handover} size={14} color="onSelected" strokeWidth={2.5} />
         </Square>
@@ -71,7 +78,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
   },
-  avatarButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, paddingTop: SPACING.xs },
+  avatarButton: { borderRadius: RADIUS.badge },
+  avatarFrame: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   badge: { position: 'absolute', right: 0, bottom: 0 },
   label: { paddingVertical: SPACING.sm },
 });
