@@ -1,6 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
+import { pressButton } from './support/user-steps';
 
 test.each([
   { fontScale: 1.2, expectedScale: 1.2 },
@@ -9,6 +11,15 @@ test.each([
   await renderApp({ window: { fontScale } });
 
   expect(screen.getByText('Check in')).toHaveStyle({ fontSize: 19 * expectedScale, lineHeight: 24 * expectedScale });
+});
+
+test('the rows of a sheet with a title stop at font scale 1.6', async () => {
+  await renderApp({ window: { fontScale: 2 } });
+  await openTab('Profile');
+
+  await pressButton(/^Appearance/);
+
+  expect(screen.getByText('Dark')).toHaveStyle({ fontSize: 17 * 1.6 });
 });
 
 test('the system does not scale a text a second time', async () => {

@@ -1,11 +1,10 @@
 import { type ReactElement, type Ref, use } from 'react';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
-import { MAX_FONT_SCALE } from '../theme/metrics';
-import { ColorSchemeContext, useColors } from '../theme/theme-context';
+import { ColorSchemeContext, MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { type TextVariant, TYPOGRAPHY } from '../theme/typography';
 import { useScaledFont } from '../theme/use-scaled-font';
 
-export interface BareInputProps extends TextInputProps {
+export interface BareInputProps extends Omit<TextInputProps, 'allowFontScaling'> {
   ref?: Ref<TextInputInstance>;
   variant?: TextVariant;
 }
@@ -13,7 +12,8 @@ export interface BareInputProps extends TextInputProps {
 /** A `TextInput` in the app's type and colours, without an outline. */
 export function BareInput({ variant = 'body', style, ...inputProps }: BareInputProps): ReactElement {
   const colors = useColors();
-  const scaledFont = useScaledFont(TYPOGRAPHY[variant], inputProps.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const inheritedMaxFontScale = use(MaxFontScaleContext);
+  const scaledFont = useScaledFont(TYPOGRAPHY[variant], inputProps.maxFontSizeMultiplier ?? inheritedMaxFontScale);
   // A line height misplaces the text of a single-line input on iOS.
   const { lineHeight, ...font } = { ...TYPOGRAPHY[variant], ...scaledFont };
 

@@ -10,13 +10,13 @@ interface ScrollEdge {
 }
 
 /** Separates a fixed header from the content while it is scrolled. */
-export function useScrollEdge({ isAlwaysVisible = false } = {}): ScrollEdge {
+export function useScrollEdge(): ScrollEdge {
   const [isScrolled, setIsScrolled] = useState(false);
 
   return {
     // `marginTop: -1` cancels the line's height, and overlaps a separator at the end of the header.
     edgeLine: (
-      <View style={{ marginTop: -1, opacity: isAlwaysVisible || isScrolled ? 1 : 0 }}>
+      <View style={{ marginTop: -1, opacity: isScrolled ? 1 : 0 }}>
         <Separator />
       </View>
     ),

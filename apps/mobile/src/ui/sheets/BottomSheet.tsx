@@ -9,8 +9,8 @@ import { WindowFocusContext } from '../input/window-focus-context';
 import { Column } from '../layout/Box';
 import { useBottomPadding } from '../layout/use-bottom-padding';
 import { useSheetMotion } from '../motion/use-sheet-motion';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
-import { MaxFontScaleContext, useColors, useIsLargeText } from '../theme/theme-context';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, MAX_TITLED_SHEET_FONT_SCALE, RADIUS, SPACING } from '../theme/metrics';
+import { MaxFontScaleContext, useColors } from '../theme/theme-context';
 import { DiscardButtons, type DiscardHandlers, DiscardQuestion } from './DiscardPrompt';
 import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
@@ -43,8 +43,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
   const colors = useColors();
   // In the dark theme, the scrim alone does not separate the sheet from a panel behind it.
   const topEdgeShadow = `0 -1px 0 ${colors.separator}`;
-  // At a large font size, the title is no larger than the rows of a list.
-  const hasLineUnderTitle = useIsLargeText() && isList;
+  const maxBodyFontScale = title === undefined ? MAX_FONT_SCALE : MAX_TITLED_SHEET_FONT_SCALE;
   const marginTop = useSafeAreaInsets().top + SPACING.gutter;
   const paddingBottom = useBottomPadding();
   const [isClosePromptShown, setIsClosePromptShown] = useState(false);
@@ -101,8 +100,10 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
               </GestureDetector>
               {/* The hidden body stays mounted, so that it keeps its input. */}
               <Column style={prompt ? styles.hidden : styles.frame}>
-                <SheetBody key={props.pageName} style={!isList && styles.content} hasTopLine={hasLineUnderTitle}>
-                  <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
+                <SheetBody key={props.pageName} style={!isList && styles.content}>
+                  <MaxFontScaleContext value={maxBodyFontScale}>
+                    <WindowFocusContext value={isShown}>{children}</WindowFocusContext>
+                  </MaxFontScaleContext>
                 </SheetBody>
               </Column>
               {prompt && (

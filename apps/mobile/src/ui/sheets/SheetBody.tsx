@@ -15,12 +15,10 @@ import { SPACING } from '../theme/metrics';
 interface SheetBodyProps {
   children: ReactNode;
   style: ViewProps['style'];
-  /** Draws the line above the content even before it scrolls. */
-  hasTopLine?: boolean;
 }
 
 /** The scrolling part of a sheet. It keeps the focused field or a new error visible when the keyboard shrinks it. */
-export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProps): ReactElement {
+export function SheetBody({ children, style }: SheetBodyProps): ReactElement {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const viewportHeightRef = useRef(0);
@@ -28,7 +26,7 @@ export function SheetBody({ children, style, hasTopLine = false }: SheetBodyProp
   const latestTargetRef = useRef<ViewRef>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const { edgeLine, handleScroll } = useScrollEdge({ isAlwaysVisible: hasTopLine });
+  const { edgeLine, handleScroll } = useScrollEdge();
   const isOverflowing = contentHeight > viewportHeight + SPACING.sm;
 
   /** Scrolls no further than needed, so that a visible field does not move under the finger. */

@@ -11,6 +11,9 @@ export const MAX_FONT_SCALE = 2;
 /** Limits buttons, and the bars and panels that do not scroll, so that a large font leaves room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
+/** Keeps the headings and rows of a sheet smaller than its title, which stops at `MAX_BAR_FONT_SCALE`. */
+export const MAX_TITLED_SHEET_FONT_SCALE = 1.6;
+
 /** Only floating elements have a shadow. */
 export const FLOATING_SHADOW = '0 6px 16px rgba(14, 17, 20, 0.22)';
 

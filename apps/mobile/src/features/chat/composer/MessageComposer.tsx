@@ -13,6 +13,7 @@ import { Column, Row } from '../../../ui/layout/Box';
 import { MAX_FONT_SCALE } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { TYPOGRAPHY } from '../../../ui/theme/typography';
+import { useFontScale } from '../../../ui/theme/use-scaled-font';
 import { usePhotoAttachment } from '../../photos/attachments/use-photo-attachment';
 import { sendMessage, storeDraftText } from '../chat-actions';
 import { COMPOSER_CONTROL_SIZE, ComposerButton } from './ComposerButton';
@@ -26,8 +27,8 @@ const MIN_VISIBLE_LINE_COUNT = 2;
 
 /** Returns a height of whole lines. */
 function useMaxInputHeight(): number {
-  const { height, fontScale } = useWindowDimensions();
-  const lineHeight = TYPOGRAPHY.body.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const { height } = useWindowDimensions();
+  const lineHeight = TYPOGRAPHY.body.lineHeight * useFontScale(MAX_FONT_SCALE);
   const lineCount = Math.floor((height * MAX_INPUT_HEIGHT_FRACTION) / lineHeight);
   return Math.max(lineCount, MIN_VISIBLE_LINE_COUNT) * lineHeight;
 }
@@ -95,6 +96,7 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             isLabelHidden
             placeholder={t('chat.placeholder')}
             multiline
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             minHeight={COMPOSER_CONTROL_SIZE}
             style={{ maxHeight: maxInputHeight }}
             value={text}

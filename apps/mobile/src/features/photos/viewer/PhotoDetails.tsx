@@ -19,6 +19,7 @@ import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { TYPOGRAPHY } from '../../../ui/theme/typography';
+import { useFontScale } from '../../../ui/theme/use-scaled-font';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMember } from '../../members/member-queries';
 import { isUploadRejected } from '../is-upload-rejected';
@@ -28,8 +29,9 @@ import { useUploadStatus } from '../use-upload-status';
 const MAX_CAPTION_HEIGHT_FRACTION = 0.09;
 
 /** Ends in the middle of a line, which shows that the caption continues. */
-function calculateMaxCaptionHeight(windowHeight: number, fontScale: number): number {
-  const lineHeight = TYPOGRAPHY.label.lineHeight * Math.min(fontScale, MAX_BAR_FONT_SCALE);
+function useMaxCaptionHeight(): number {
+  const windowHeight = useWindowDimensions().height;
+  const lineHeight = TYPOGRAPHY.label.lineHeight * useFontScale(MAX_BAR_FONT_SCALE);
   return (Math.floor((windowHeight * MAX_CAPTION_HEIGHT_FRACTION) / lineHeight) + 0.6) * lineHeight;
 }
 
@@ -63,8 +65,7 @@ function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
 /** The caption, author, capture time, position and upload state. A long caption scrolls. */
 export function PhotoDetails({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
-  const maxCaptionHeight = calculateMaxCaptionHeight(windowHeight, fontScale);
+  const maxCaptionHeight = useMaxCaptionHeight();
   const [captionHeight, setCaptionHeight] = useState(0);
   const formatInstant = useInstantFormat();
   const joinDetails = useDetailJoin();
