@@ -15,8 +15,8 @@ describe('signing', () => {
 
     await pressButton('Sign');
 
-    expect(screen.getByRole('heading', { name: 'Sign the day' }).parent).toHaveTextContent(
-      /Bytový dom Lipová · Friday,? 8 January$/,
+    expect(screen.getByRole('heading', { name: 'Sign off 8 January' }).parent).toHaveTextContent(
+      /Bytový dom Lipová · Friday$/,
     );
   });
 

@@ -1,6 +1,6 @@
 export const signing = {
   sign: 'Sign',
-  title: 'Sign the day',
+  title: 'Sign off {{day}}',
   entries: 'Entries',
   people: 'People',
   hours: 'Hours',

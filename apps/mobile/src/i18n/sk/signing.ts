@@ -1,6 +1,6 @@
 export const signing = {
   sign: 'Podpísať',
-  title: 'Podpísať deň',
+  title: 'Podpísať deň {{day}}',
   entries: 'Záznamy',
   people: 'Ľudia',
   hours: 'Hodiny',

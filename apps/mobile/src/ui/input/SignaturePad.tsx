@@ -23,6 +23,8 @@ import { useDrawingGesture } from './use-drawing-gesture';
 export interface SignaturePadProps {
   /** Names the signer. */
   label: string;
+  /** Follows `label` in secondary type. */
+  labelDetail?: string;
   strokes: SignatureStrokes;
   /** Replaces the hint inside the pad, so that the pad stays in position when a stroke clears it. */
   error?: string;
@@ -34,7 +36,7 @@ const { widthPx, heightPx } = SIGNATURE_PAD_SIZE;
 const BASELINE_PATH = `M60 350H${widthPx - 60}`;
 
 /** A field to sign with a finger. It is light in both themes. */
-export function SignaturePad({ label, strokes, error, onChange }: SignaturePadProps): ReactElement {
+export function SignaturePad({ label, labelDetail, strokes, error, onChange }: SignaturePadProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [width, setWidth] = useState(widthPx);
@@ -56,6 +58,7 @@ export function SignaturePad({ label, strokes, error, onChange }: SignaturePadPr
       <Row gap="sm" justify="space-between" style={styles.header}>
         <Text variant="label" numberOfLines={1}>
           {label}
+          {labelDetail !== undefined && <Text variant="detail" color="textSecondary">{` · ${labelDetail}`}</Text>}
         </Text>
         {/* The hidden button keeps its width, so that the first stroke does not truncate `label`. */}
         <Row aria-hidden={isEmpty} style={[styles.clearButton, isEmpty && styles.hidden]}>

@@ -1,4 +1,4 @@
-import { formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
+import { formatDay, formatOptionalDuration, omitDeletedEntries, type Project, sumCrewMinutes } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../data/runtime-context';
 import { useAction } from '../../../data/use-action';
-import { useHeaderDayText } from '../../../data/use-header-day-text';
+import { useLanguage } from '../../../i18n/use-language';
 import { useSuccessFeedback } from '../../../ui/feedback/use-feedback';
 import { Icon, type IconComponent } from '../../../ui/Icon';
 import { Button } from '../../../ui/input/Button';
@@ -51,7 +51,7 @@ export function SignOffSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { day, entries, photos, summary, drafts } = dayLog;
-  const dayText = useHeaderDayText(day);
+  const language = useLanguage();
   const runtime = useRuntime();
   const { member } = useCurrentMember();
   const showSuccess = useSuccessFeedback();
@@ -83,9 +83,9 @@ export function SignOffSheet({
 
   return (
     <BottomSheet
-      title={t('signing.title')}
+      title={t('signing.title', { day: formatDay(day, isLargeText ? 'numericDayMonth' : 'dayMonth', language) })}
       subtitle={project.name}
-      subtitleDetail={dayText}
+      subtitleDetail={formatDay(day, 'weekday', language)}
       hasUnsavedInput={strokes.length > 0}
       actions={
         <>
@@ -111,11 +111,8 @@ export function SignOffSheet({
       )}
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
         <SignaturePad
-          label={
-            isLargeText
-              ? member.displayName
-              : `${shortenName(member.displayName, MAX_SIGNER_NAME_LENGTH)} · ${roleText}`
-          }
+          label={isLargeText ? member.displayName : shortenName(member.displayName, MAX_SIGNER_NAME_LENGTH)}
+          labelDetail={isLargeText ? undefined : roleText}
           {...padProps}
         />
         {isLargeText && statRow}
