@@ -17,7 +17,7 @@ export const exportScenes: Record<string, Scene> = {
     await pressButton(phone, 'Export výkazu');
     await waitForText(phone, /^Stavebný denník,?\s\d/);
     await captureScreen(phone, 'export--filled');
-    await pressButton(phone, 'Bytový dom Lipová, Zákazka');
+    await pressButton(phone, 'Bytový dom Lipová, Lipová 14, Trnava');
     await captureScreen(phone, 'export--project-picker');
     await pressButton(phone, 'Zavrieť');
     await phone.getByText('s logom firmy').scrollIntoViewIfNeeded();

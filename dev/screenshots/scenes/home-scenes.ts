@@ -134,6 +134,7 @@ export const homeScenes: Record<string, Scene> = {
     await captureScreen(phone, 'home--manager-during-shift');
     await demo.setTime('2027-01-08T22:38:00Z');
     await phone.getByLabel(/^(Moja zmena, )?10\sh/).waitFor();
+    await waitForText(phone, 'Dobrý večer');
     await captureScreen(phone, 'home--manager-long-shift');
   },
 };

@@ -1,12 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
-import { ApiError } from '@logbook/domain';
+import { ApiError, type BatchEntry, MINUTE_MS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { buildProject } from '../support/test-entities';
 import { buildMessages } from '../support/test-messages';
 import { openChat } from './support/chat-steps';
 import { openProject, openTab } from './support/navigation-steps';
 import { goBack } from './support/system-steps';
-import { fillField, pressButton } from './support/user-steps';
+import { advanceTime, fillField, pressButton } from './support/user-steps';
 
 const REJECTION = { responses: { sendMessage: new ApiError('forbidden', 'rejected') } };
 
@@ -41,6 +41,21 @@ describe('sending', () => {
     await pressButton('Send');
 
     expect(screen.getAllByText(/^Waiting/)).toHaveLength(1);
+  });
+
+  test('marks the photo of an accepted message until it is uploaded', async () => {
+    const { api, updateSettings } = await openChat([]);
+    await pressButton('Take photo');
+    await pressButton('Send');
+    const entries = api.listInputs('runBatch').flatMap((input) => input.entries as BatchEntry[]);
+    api.responses.runBatch = { results: entries.map(({ idempotencyKey }) => ({ idempotencyKey, error: null })) };
+    // A pull would drop the accepted entries, because the fake feed lacks their records.
+    api.responses.listScopes = new ApiError('internal_error', 'injected');
+    await advanceTime(MINUTE_MS);
+
+    await updateSettings({ isAirplaneMode: true });
+
+    expect(screen.getByText('Waiting')).toBeOnTheScreen();
   });
 
   test.each([

@@ -14,6 +14,14 @@ async function openWorker(options?: RenderOptions) {
   return app;
 }
 
+test('the member list gives a trade its own line at font scale 2', async () => {
+  await openCompanySettings({ records: { member: [{ ...WORKER, trade: 'BOZP technik' }] }, window: { fontScale: 2 } });
+
+  await pressButton('All members');
+
+  expect(screen.getByText('BOZP technik')).toBeOnTheScreen();
+});
+
 describe('a member', () => {
   test.each([
     { text: '13,5 €', hourlyRate: 13.5 },

@@ -90,6 +90,12 @@ describe('the log export', () => {
     expect(screen.getByRole('button', { name: 'Create and share' })).toBeDisabled();
   });
 
+  test('has no offline banner beside its own notice', async () => {
+    await openExport({ settings: { isAirplaneMode: true } });
+
+    expect(screen.queryByText('No signal. Everything is saved on this phone.')).toBeNull();
+  });
+
   test('can be created after reconnection', async () => {
     const { updateSettings } = await openExport({ settings: { isAirplaneMode: true } });
 

@@ -17,6 +17,14 @@ describe('attendance', () => {
   const worker = buildMember();
   const crewShift = buildShift({ uid: worker.uid, inEnteredBy: MEMBERSHIP.uid });
 
+  test('says since when a forgotten shift has been open', async () => {
+    const shift = buildShift({ uid: worker.uid, day: YESTERDAY, inAt: getInstant('06:45', YESTERDAY) });
+
+    await renderApp({ records: { member: [worker], shift: [shift] } });
+
+    expect(screen.getByText(/since yesterday 6:45$/)).toBeOnTheScreen();
+  });
+
   test("opens the crew's check-out after the manager's own", async () => {
     await renderApp({ records: { member: [worker], shift: [buildShift(), crewShift] } });
     await pressButton('Check out');

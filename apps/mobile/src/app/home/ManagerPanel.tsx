@@ -82,7 +82,7 @@ export function ManagerPanel({ project, activeProjects, openShift, checkInFlow }
         <CrossFade contentKey={shiftKey} isDoubleTapIgnored>
           {openShift ? (
             <Row gap="sm" align="stretch">
-              <Column style={{ flexGrow: 1 }}>
+              <Column style={{ flexGrow: 1, flexShrink: 1 }}>
                 <Button
                   label={t(isCompact ? 'attendance.checkOutShort' : 'attendance.checkOut')}
                   icon={isCompact ? undefined : LogOut}

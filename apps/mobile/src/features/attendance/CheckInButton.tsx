@@ -2,6 +2,7 @@ import type { Project } from '@logbook/domain';
 import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/input/Button';
 import type { CheckInFlow } from './use-check-in';
 
@@ -16,11 +17,12 @@ export function CheckInButton({
   ...buttonProps
 }: CheckInButtonProps): ReactElement {
   const { t } = useTranslation();
+  // In the huge button, the full label wraps soon above the default font size.
+  const locatingLabel = t(useWindowDimensions().fontScale > 1 ? 'common.locatingShort' : 'common.locating');
   return (
     <Button
       {...buttonProps}
-      label={t(isLocating ? 'common.locating' : 'attendance.checkIn')}
-      largeTextLabel={isLocating ? t('common.locatingShort') : undefined}
+      label={isLocating ? locatingLabel : t('attendance.checkIn')}
       icon={LogIn}
       isBusy={isLocating}
       onPress={() => startCheckIn(project)}

@@ -20,7 +20,7 @@ export function ForgottenCheckOutPrompt({
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
-  const startText = t('attendance.forgotten.since', {
+  const startText = t('attendance.sinceDayAndTime', {
     day: formatRelativeDay(shift.day),
     time: formatTime(shift.inAt),
   });

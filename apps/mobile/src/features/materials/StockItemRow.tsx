@@ -35,7 +35,7 @@ export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): R
       <Column gap="sm" padding="gutter">
         <Row gap="md" justify="space-between" isWrapping style={{ rowGap: SPACING.xs }}>
           <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : '45%' }}>
-            <Text variant="headline" weight="semiBold" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={isLargeText ? 4 : 2}>
               {item.name}
             </Text>
             <Text variant="detail" color="textSecondary">

@@ -19,7 +19,7 @@ export function MemberRow({ member, isDetailed }: { member: Member; isDetailed?:
   const isLargeText = useIsLargeText();
   // A trade keeps its typed case, so it gets its own line where a comma would precede it.
   const details = isLargeText
-    ? { detail: member.trade ?? undefined, subtitle: joinDetails([roleText, accountText]) }
+    ? { detail: joinDetails([roleText, accountText]), subtitle: member.trade ?? undefined }
     : { subtitle: joinDetails([roleText, member.trade, accountText]) };
 
   return (

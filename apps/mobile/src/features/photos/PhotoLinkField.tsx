@@ -37,7 +37,7 @@ export function PhotoLinkField({ entry, photoIds, onChange }: PhotoLinkFieldProp
     <>
       <SectionHeader
         title={t('photos.title')}
-        detail={selectedCount > 0 ? t('photos.selected', { selectedCount }) : t('common.optional')}
+        detail={selectedCount > 0 ? t('photos.selected', { count: selectedCount }) : t('common.optional')}
       />
       {photos.length > 0 && (
         <>

@@ -33,7 +33,13 @@ export function AccountSection({ unsentCount }: { unsentCount: number }): ReactE
           title={t('profile.password.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <IconRow icon={Power} title={t('auth.signOut')} hasChevron={false} onPress={() => setIsSignOutOpen(true)} />
+        <IconRow
+          icon={Power}
+          title={t('auth.signOut')}
+          titleColor="danger"
+          hasChevron={false}
+          onPress={() => setIsSignOutOpen(true)}
+        />
       </ListGroup>
       <SectionHeader title={t('profile.data')} />
       <ListGroup leadingWidth={24}>

@@ -1,4 +1,4 @@
-import type { Project } from '@logbook/domain';
+import { formatShortSiteAddress, type Project } from '@logbook/domain';
 import Layers from 'lucide-react-native/icons/layers';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,8 @@ export function ReportProjectRow({
       <ListGroup>
         <ListRow
           title={value?.name ?? t('attendance.allProjects')}
-          subtitle={t(value ? 'projects.project' : 'reports.wholeCompany')}
+          subtitle={value ? formatShortSiteAddress(value) : t('reports.wholeCompany')}
+          isSubtitlePreview
           leading={value ? <ProjectThumbnail projectId={value.id} size={44} /> : <IconTile icon={Layers} size={44} />}
           onPress={() => setIsPickerOpen(true)}
         />

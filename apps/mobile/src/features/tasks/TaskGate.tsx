@@ -1,7 +1,7 @@
 import type { Project, Task } from '@logbook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnsentItems } from '../../data/use-unsent-items';
+import { type UnsentItem, useUnsentItems } from '../../data/use-unsent-items';
 import type { Local } from '../../database/record-queries';
 import { MissingItemView } from '../../ui/feedback/MissingItemView';
 import { type QueryState, QueryView } from '../../ui/feedback/QueryView';
@@ -18,15 +18,29 @@ interface TaskGateProps {
 
 function MissingTaskView({ taskId }: { taskId: string }): ReactElement {
   const { t } = useTranslation();
-  const isUnsent = useUnsentItems().data?.some(
-    (item) => item.type === 'command' && item.entry.name === 'createTask' && item.entry.input.id === taskId,
-  );
+  const unsentItemsQuery = useUnsentItems();
+
+  function isTaskCreation(item: UnsentItem): boolean {
+    return item.type === 'command' && item.entry.name === 'createTask' && item.entry.input.id === taskId;
+  }
 
   return (
     <>
       <NavigationBar title={t('tasks.task')} />
-      {isUnsent === true && <MissingItemView title={t('tasks.unsentTitle')} hint={t('tasks.unsentHint')} mayBeUnsent />}
-      {isUnsent === false && <MissingItemView title={t('tasks.missingTitle')} hint={t('tasks.missingHint')} />}
+      <QueryView query={unsentItemsQuery}>
+        {(unsentItems) =>
+          unsentItems.some(isTaskCreation) ? (
+            <MissingItemView
+              illustration="error"
+              title={t('tasks.unsentTitle')}
+              hint={t('tasks.unsentHint')}
+              mayBeUnsent
+            />
+          ) : (
+            <MissingItemView title={t('tasks.missingTitle')} hint={t('tasks.missingHint')} />
+          )
+        }
+      </QueryView>
     </>
   );
 }

@@ -23,6 +23,8 @@ interface TaskRowProps {
   /** The pending or the overdue label replaces it, except with `isSubtitleKept`. */
   subtitle: string | null;
   isSubtitleKept?: boolean;
+  /** Limits `subtitle` to one line. */
+  isSubtitlePreview?: boolean;
   subtitleColor?: 'info';
   isReadOnly?: boolean;
   isStruckThrough?: boolean;
@@ -49,6 +51,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
     subtitle,
     subtitleColor,
     isSubtitleKept = false,
+    isSubtitlePreview = false,
     isReadOnly = false,
     isStruckThrough = false,
     trailing,
@@ -84,7 +87,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
                   variant="detail"
                   color={subtitleColor ?? 'textSecondary'}
                   weight={subtitleColor && 'semiBold'}
-                  numberOfLines={2}
+                  numberOfLines={isSubtitlePreview ? 1 : 2}
                 >
                   {subtitle}
                 </Text>

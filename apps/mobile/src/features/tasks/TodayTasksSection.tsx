@@ -31,6 +31,7 @@ function TodayTaskRow({ task }: { task: Local<Task> }): ReactElement {
     <TaskRow
       task={task}
       subtitle={formatSubtitle()}
+      isSubtitlePreview={task.status === 'open'}
       subtitleColor={isStarted ? 'info' : undefined}
       isStruckThrough={task.status === 'done'}
       trailing={!isLargeText && <Chevron />}

@@ -78,6 +78,8 @@ export const attendance = {
   unresolvedHint: 'It counts in the totals once a manager confirms or corrects it.',
   unresolvedCount_one: '{{count}} unresolved shift is not in the total',
   unresolvedCount_other: '{{count}} unresolved shifts are not in the total',
+  sinceDayAndTime: 'since\u00a0{{day}}\u00a0{{time}}',
+  sinceTime: 'since\u00a0{{time}}',
   withPosition: 'with location',
   withoutPosition: 'without location',
   shiftUntil: 'shift until {{time}}',
@@ -134,7 +136,6 @@ export const attendance = {
   },
   forgotten: {
     prompt: 'Add your missing check-out',
-    since: 'since\u00a0{{day}}\u00a0{{time}}',
     title: 'When did you leave?',
     worker: {
       text: 'You checked in at “{{project}}” ({{day}}, {{time}}) but did not check out. The hours count once a manager confirms them.',

@@ -80,6 +80,8 @@ export const attendance = {
   unresolvedCount_few: '{{count}}\u00a0nevyriešené zmeny nie sú v súčte',
   unresolvedCount_many: '{{count}}\u00a0nevyriešenej zmeny nie je v súčte',
   unresolvedCount_other: '{{count}}\u00a0nevyriešených zmien nie je v súčte',
+  sinceDayAndTime: 'od\u00a0{{day}}\u00a0{{time}}',
+  sinceTime: 'od\u00a0{{time}}',
   withPosition: 's polohou',
   withoutPosition: 'bez polohy',
   shiftUntil: 'zmena do {{time}}',
@@ -136,7 +138,6 @@ export const attendance = {
   },
   forgotten: {
     prompt: 'Doplňte zabudnutý odchod',
-    since: 'od\u00a0{{day}}\u00a0{{time}}',
     title: 'Kedy ste odišli?',
     worker: {
       text: 'Na stavbu „{{project}}“ ste prišli {{day}} o {{time}}, ale odchod chýba. Hodiny sa započítajú, keď ich vedúci potvrdí.',

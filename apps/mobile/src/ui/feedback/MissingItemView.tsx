@@ -6,6 +6,7 @@ import { ActionBar } from '../layout/ActionBar';
 import { StateView } from './StateView';
 
 interface MissingItemViewProps {
+  illustration?: 'empty' | 'error';
   title: string;
   hint: string;
   /** Adds a button that opens the Sync screen, which keeps an item that was not sent. */
@@ -13,13 +14,14 @@ interface MissingItemViewProps {
 }
 
 /** The body of a screen whose item no longer exists, with a button that leaves the screen. */
-export function MissingItemView({ title, hint, mayBeUnsent = false }: MissingItemViewProps): ReactElement {
+export function MissingItemView(props: MissingItemViewProps): ReactElement {
+  const { illustration = 'empty', title, hint, mayBeUnsent = false } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <>
-      <StateView illustration="empty" title={title} hint={hint} />
+      <StateView illustration={illustration} title={title} hint={hint} />
       <ActionBar>
         {mayBeUnsent && (
           <Button label={t('sync.showUnsent')} onPress={() => navigation.dispatch(StackActions.replace('Sync'))} />

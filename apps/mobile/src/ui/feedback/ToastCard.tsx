@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.gutter,
     right: SPACING.gutter,
-    marginBottom: SPACING.xs,
+    marginBottom: SPACING.sm,
   },
   card: { minHeight: 52, borderWidth: 1, boxShadow: FLOATING_SHADOW },
   passive: { pointerEvents: 'none' },

@@ -20,7 +20,8 @@ export function TimeField({ label, value, isEmpty, error, onChange }: TimeFieldP
     <>
       <PickerField
         label={label}
-        valueText={isEmpty ? '–:––' : formatTime(value)}
+        valueText={isEmpty ? undefined : formatTime(value)}
+        placeholder="–:––"
         valueVariant="largeTitle"
         icon={Clock}
         isOpen={isOpen}

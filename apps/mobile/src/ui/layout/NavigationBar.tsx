@@ -58,7 +58,7 @@ export function NavigationBar({
           {instruction === undefined ? (
             <NameWithDetail variant="caption" name={subtitle} detail={subtitleDetail} />
           ) : (
-            <Text variant="caption" weight="bold" color="accent">
+            <Text variant="caption" weight="bold" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {instruction}
             </Text>
           )}

@@ -3,6 +3,7 @@ import {
   formatDistance,
   formatShiftTimes,
   formatTime,
+  getLocalDay,
   getPrimaryShiftLabel,
   isResolutionNeeded,
   isReviewNeeded,
@@ -49,9 +50,13 @@ export function useShiftAttention(): AttentionItem[] {
     }
   }
 
-  function formatDetail(shift: Shift, label: ShiftLabel): string {
-    if (label === 'in_off_site') return formatDistance(shift.inDistanceM ?? 0, language);
-    return shift.outAt === null || label === 'overlap' ? formatTime(shift.inAt) : formatShiftTimes(shift, language);
+  function listDetails(shift: Shift, label: ShiftLabel): string[] {
+    const day = formatRelativeDay(shift.day);
+    const time = formatTime(shift.inAt);
+    if (label === 'in_off_site') return [day, formatDistance(shift.inDistanceM ?? 0, language)];
+    if (label === 'overlap') return [day, time];
+    if (shift.outAt !== null) return [day, formatShiftTimes(shift, language)];
+    return [t(shift.day === getLocalDay(now) ? 'attendance.sinceTime' : 'attendance.sinceDayAndTime', { day, time })];
   }
 
   function createItem(shift: Shift): AttentionItem {
@@ -64,7 +69,7 @@ export function useShiftAttention(): AttentionItem[] {
       icon: ICON_BY_SHIFT_LABEL[label],
       tone: SEVERITY_BY_SHIFT_LABEL[label],
       title: formatTitle(shift, label),
-      subtitle: joinDetails([memberName, formatRelativeDay(shift.day), formatDetail(shift, label)]),
+      subtitle: joinDetails([memberName, ...listDetails(shift, label)]),
       onPress: () =>
         navigation.navigate('Tabs', { screen: 'Attendance', params: { day: shift.day, shiftId: shift.id } }),
     };

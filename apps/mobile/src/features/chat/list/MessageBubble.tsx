@@ -11,7 +11,7 @@ import { Icon } from '../../../ui/Icon';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import type { ChatRow } from './chat-rows';
 import { MESSAGE_PHOTO_SIZE, MessagePhoto } from './MessagePhoto';
@@ -64,7 +64,6 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
   return (
     <Column
       fill={colors.fill}
-      radius="button"
       style={[isOwn ? styles.ownBubble : styles.receivedBubble, photoId !== null && styles.photoBubble]}
     >
       {photoId !== null && header}
@@ -97,8 +96,8 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
 }
 
 const styles = StyleSheet.create({
-  ownBubble: { flexShrink: 1, borderBottomRightRadius: 4 },
-  receivedBubble: { flexShrink: 1, borderTopLeftRadius: 4 },
+  ownBubble: { flexShrink: 1, borderRadius: RADIUS.button, borderBottomRightRadius: 4 },
+  receivedBubble: { flexShrink: 1, borderRadius: RADIUS.button, borderTopLeftRadius: 4 },
   photoBubble: { width: MESSAGE_PHOTO_SIZE + 2 * PHOTO_MARGIN, flexShrink: 0 },
   header: { paddingTop: SPACING.sm },
   photo: { paddingTop: PHOTO_MARGIN, paddingHorizontal: PHOTO_MARGIN },

@@ -30,7 +30,7 @@ export function EntryHeader({ entry, children }: EntryHeaderProps): ReactElement
         ) : (
           <Text variant="headline">{time}</Text>
         )}
-        <Text variant="detail" color="textSecondary" numberOfLines={2}>
+        <Text variant="detail" color="textSecondary">
           {entry.visitor?.name ?? author?.displayName}
         </Text>
       </Row>
