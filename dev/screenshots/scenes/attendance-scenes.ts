@@ -117,7 +117,7 @@ export const attendanceScenes: Record<string, Scene> = {
     await waitForText(phone, /Výkaz dochádzky/);
     await captureScreen(phone, 'export--attendance');
     await pressButton(phone, 'Zavrieť');
-    await pressButton(phone, /^Zákazka, /);
+    await pressButton(phone, /^Deň a\szákazka, /);
     await captureScreen(phone, 'attendance--project-filter');
     await pressButton(phone, 'Zavrieť');
     await pressButton(phone, 'Ďalšie možnosti');

@@ -50,7 +50,7 @@ describe('a deactivated member', () => {
 
     await pressButton('Show unsent items');
 
-    expect(screen.getByText(/without location$/)).toBeOnTheScreen();
+    expect(screen.getByText('No location was found')).toBeOnTheScreen();
   });
 
   test("still reads a draft's text without a signal", async () => {

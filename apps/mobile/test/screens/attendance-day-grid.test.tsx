@@ -6,6 +6,7 @@ import { CLOSED_SHIFT, FORGOTTEN_SHIFT, openDayGrid, openYesterdayGrid } from '.
 import { openTab } from './support/navigation-steps';
 import { renderApp } from './support/render-app';
 import { markInitialSyncIncomplete } from './support/seed-database';
+import { pickDay } from './support/system-steps';
 import { pressButton, pressControl } from './support/user-steps';
 
 describe('day grid', () => {
@@ -20,10 +21,20 @@ describe('day grid', () => {
   test('shows the empty state for a project without shifts', async () => {
     await openYesterdayGrid([CLOSED_SHIFT]);
 
-    await pressButton('Project, All projects');
+    await pressButton(/^Day and project, .*All projects$/);
     await pressControl('radio', /^Hala/);
 
     expect(screen.getByText('No attendance')).toBeOnTheScreen();
+  });
+
+  test('shows the day that is chosen in the picker', async () => {
+    await openDayGrid({ shift: [CLOSED_SHIFT] });
+    await pressButton(/^Day and project/);
+    await pressButton('Choose another day');
+
+    await pickDay(YESTERDAY);
+
+    expect(screen.getByRole('button', { name: /^Day and project, Thursday/ })).toBeOnTheScreen();
   });
 
   test('has a button to add a shift on an empty day of an active project', async () => {

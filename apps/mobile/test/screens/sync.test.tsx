@@ -75,7 +75,7 @@ describe('a rejected item', () => {
   test('shows its content, and a 403 as "You don\'t have access"', async () => {
     await openRejectedItem();
 
-    expect(screen.getByText('Bytový dom Lipová, without location')).toBeOnTheScreen();
+    expect(screen.getByText('No location was found')).toBeOnTheScreen();
     expect(screen.getByText("You don't have access")).toBeOnTheScreen();
   });
 
@@ -179,12 +179,12 @@ describe('an item rejected by a closed project', () => {
     expect(screen.getByText('If it has been reopened, try again.')).toBeOnTheScreen();
   });
 
-  test('names the project in the queued reopening', async () => {
+  test('names the project in both the item and the queued reopening', async () => {
     await openRejectedItem('project_closed', { records });
 
     await pressButton('Reopen project');
 
-    expect(screen.getByText(CLOSED_PROJECT.name)).toBeOnTheScreen();
+    expect(screen.getAllByText(CLOSED_PROJECT.name)).toHaveLength(2);
   });
 
   test('keeps waiting for a reopening that the server fails to process', async () => {

@@ -7,6 +7,7 @@ import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout/Box';
 import { ListRow } from '../../ui/layout/ListRow';
 import { shortenName } from '../../ui/shorten-name';
+import { useDetailJoin } from '../../ui/use-detail-join';
 import { ForgottenCheckOutSheet } from './ForgottenCheckOutSheet';
 
 /** A row that stays until the member states when they left. */
@@ -19,6 +20,7 @@ export function ForgottenCheckOutPrompt({
 }): ReactElement {
   const { t } = useTranslation();
   const formatRelativeDay = useRelativeDayFormat();
+  const joinDetails = useDetailJoin();
   const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
   const startText = t('attendance.sinceDayAndTime', {
     day: formatRelativeDay(shift.day),
@@ -31,7 +33,7 @@ export function ForgottenCheckOutPrompt({
         <ListRow
           title={t('attendance.forgotten.prompt')}
           titleColor="danger"
-          subtitle={`${shortenName(shift.projectName)}, ${startText}`}
+          subtitle={joinDetails([shortenName(shift.projectName), startText])}
           leading={<Icon icon={ClockAlert} color="danger" />}
           onPress={() => setIsSheetOpen(true)}
         />

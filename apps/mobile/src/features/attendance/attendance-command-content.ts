@@ -26,14 +26,9 @@ function formatCorrection(input: ShiftCorrectionInput, language: Language, conte
 }
 
 export const attendanceContentFormatters: ContentFormatters<typeof attendanceCommands & typeof absenceCommands> = {
-  checkIn: ({ projectId, fix }, _language, { t, findProjectName }) =>
-    joinContentParts([findProjectName(projectId), t(fix ? 'attendance.withPosition' : 'attendance.withoutPosition')]),
+  checkIn: ({ fix }, _language, { t }) => (fix ? '' : t('attendance.withoutPosition')),
   // A check-out without a fix can be a forgotten one, whose time differs from the time at which it was queued.
-  checkOut: ({ projectId, outAt, fix }, _language, { t, findProjectName }) =>
-    joinContentParts([
-      findProjectName(projectId),
-      fix ? t('attendance.withPosition') : t('attendance.shiftUntil', { time: formatTime(outAt) }),
-    ]),
+  checkOut: ({ outAt, fix }, _language, { t }) => (fix ? '' : t('attendance.shiftUntil', { time: formatTime(outAt) })),
   checkInMember: (input, _language, context) => formatMemberShift(input, context, [formatTime(input.inAt)]),
   checkOutMember: (input, _language, context) => formatMemberShift(input, context, [formatTime(input.outAt)]),
   addShift: formatCorrection,

@@ -1,6 +1,6 @@
 import type { Project } from '@logbook/domain';
 import Layers from 'lucide-react-native/icons/layers';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/feedback/IconTile';
 import { OPTION_LEADING_SIZE, OptionSheet } from '../../ui/sheets/OptionSheet';
@@ -12,12 +12,21 @@ interface ProjectFilterSheetProps {
   value: string | undefined;
   onSelect: (projectId: string | undefined) => void;
   onClose: () => void;
+  title?: string;
+  /** A related row above the projects. */
+  firstRow?: ReactNode;
 }
 
 const ALL_PROJECTS_VALUE = 'all';
 
 /** Chooses one project or all of them. */
-export function ProjectFilterSheet({ projects, value, onSelect, onClose }: ProjectFilterSheetProps): ReactElement {
+export function ProjectFilterSheet({
+  projects,
+  value,
+  onSelect,
+  title,
+  ...sheetProps
+}: ProjectFilterSheetProps): ReactElement {
   const { t } = useTranslation();
   const options = [
     {
@@ -30,11 +39,11 @@ export function ProjectFilterSheet({ projects, value, onSelect, onClose }: Proje
 
   return (
     <OptionSheet
-      title={t('projects.choose')}
+      {...sheetProps}
+      title={title ?? t('projects.choose')}
       options={options}
       value={value ?? ALL_PROJECTS_VALUE}
       onSelect={(selectedValue) => onSelect(selectedValue === ALL_PROJECTS_VALUE ? undefined : selectedValue)}
-      onClose={onClose}
     />
   );
 }

@@ -21,6 +21,8 @@ interface OptionSheetProps<Value extends string> {
   value: Value | undefined;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  /** A related row above the options. */
+  firstRow?: ReactNode;
 }
 
 /** Chooses one of `options` with one tap. */
@@ -30,6 +32,7 @@ export function OptionSheet<Value extends string>({
   value,
   onSelect,
   onClose,
+  firstRow,
 }: OptionSheetProps<Value>): ReactElement {
   function selectValue(selectedValue: Value): void {
     onClose();
@@ -39,6 +42,7 @@ export function OptionSheet<Value extends string>({
   return (
     <BottomSheet title={title} isList onClose={onClose}>
       <ListGroup leadingWidth={options[0]?.leading ? OPTION_LEADING_SIZE : undefined}>
+        {firstRow}
         {options.map(({ value: optionValue, ...row }) => (
           <ListRow
             key={optionValue}

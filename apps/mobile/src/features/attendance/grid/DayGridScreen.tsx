@@ -1,13 +1,17 @@
 import type { Absence, Day } from '@logbook/domain';
+import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncBanner } from '../../../data/SyncBanner';
 import { useDayParameter } from '../../../data/use-day-parameter';
 import { useCurrentMinute, useToday } from '../../../data/use-now';
 import type { BottomTabProps } from '../../../navigation/routes';
+import { IconTile } from '../../../ui/feedback/IconTile';
 import { QueryView } from '../../../ui/feedback/QueryView';
 import { DayPicker } from '../../../ui/input/SystemPicker';
+import { ListRow } from '../../../ui/layout/ListRow';
 import { Screen } from '../../../ui/layout/Screen';
+import { OPTION_LEADING_SIZE } from '../../../ui/sheets/OptionSheet';
 import { useIsSoleTrader } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { ProjectFilterSheet } from '../../projects/ProjectFilterSheet';
@@ -18,6 +22,7 @@ import { useWorkStatus } from '../work-status';
 import { createDayGrid, useDayEntries } from './day-grid';
 import { DayPager } from './DayPager';
 import { GridList } from './GridList';
+import { GridSkeleton } from './GridSkeleton';
 import { GridToolbar } from './GridToolbar';
 import { useEntryActions } from './use-entry-actions';
 
@@ -44,6 +49,12 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const selectDay = (newDay: Day): void => navigation.setParams({ day: newDay });
   const closePicker = (): void => setOpenPicker(undefined);
 
+  function openDayPicker(): void {
+    closePicker();
+    // iOS presents the picker only after the sheet is dismissed.
+    requestAnimationFrame(() => setOpenPicker('day'));
+  }
+
   function openMemberMonth(uid: string): void {
     selectShift();
     navigation.navigate('MemberMonth', { uid, day });
@@ -53,20 +64,14 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
     <Screen>
       <GridToolbar projectId={project?.id} entryActions={entryActions} />
       <SyncBanner />
-      <QueryView query={entriesQuery}>
+      <QueryView query={entriesQuery} skeleton={<GridSkeleton />}>
         {(entries) => (
           <GridList
             grid={createDayGrid(entries, project, now)}
             now={now}
             isPastDay={day < today}
             pager={
-              <DayPager
-                day={day}
-                project={project}
-                onDayChange={selectDay}
-                onDayPress={() => setOpenPicker('day')}
-                onProjectPress={() => setOpenPicker('project')}
-              />
+              <DayPager day={day} project={project} onDayChange={selectDay} onPress={() => setOpenPicker('project')} />
             }
             entryActions={entryActions}
             crewActions={
@@ -83,7 +88,20 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
         <DayPicker title={t('attendance.day')} value={day} onSelect={selectDay} onClose={closePicker} />
       )}
       {openPicker === 'project' && (
-        <ProjectFilterSheet projects={projects} value={project?.id} onSelect={setProjectId} onClose={closePicker} />
+        <ProjectFilterSheet
+          title={t('attendance.dayAndProject')}
+          firstRow={
+            <ListRow
+              title={t('attendance.otherDay')}
+              leading={<IconTile icon={Calendar} size={OPTION_LEADING_SIZE} />}
+              onPress={openDayPicker}
+            />
+          }
+          projects={projects}
+          value={project?.id}
+          onSelect={setProjectId}
+          onClose={closePicker}
+        />
       )}
       {selectedShift && (
         <ShiftSheet

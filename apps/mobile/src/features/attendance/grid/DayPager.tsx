@@ -16,11 +16,10 @@ interface DayPagerProps {
   /** `undefined` stands for all projects. */
   project: Project | undefined;
   onDayChange: (day: Day) => void;
-  onDayPress: () => void;
-  onProjectPress: () => void;
+  onPress: () => void;
 }
 
-export function DayPager({ day, project, onDayChange, onDayPress, onProjectPress }: DayPagerProps): ReactElement {
+export function DayPager({ day, project, onDayChange, onPress }: DayPagerProps): ReactElement {
   const { t } = useTranslation();
   const formatWithWeekday = useWeekdayFormat();
   const dayText = formatWithWeekday(day);
@@ -28,16 +27,14 @@ export function DayPager({ day, project, onDayChange, onDayPress, onProjectPress
 
   return (
     <PeriodPager unit="day" onStep={(offset) => onDayChange(addDays(day, offset))}>
-      <Touchable label={`${t('attendance.day')}, ${dayText}`} style={styles.dayButton} onPress={onDayPress}>
+      <Touchable
+        label={`${t('attendance.dayAndProject')}, ${dayText}, ${projectText}`}
+        style={styles.button}
+        onPress={onPress}
+      >
         <Text variant="headline" align="center">
           {dayText}
         </Text>
-      </Touchable>
-      <Touchable
-        label={`${t('projects.project')}, ${projectText}`}
-        style={styles.projectButton}
-        onPress={onProjectPress}
-      >
         <Row gap="xs" justify="center">
           <Text variant="detail" color="textSecondary" numberOfLines={1}>
             {projectText}
@@ -49,8 +46,6 @@ export function DayPager({ day, project, onDayChange, onDayPress, onProjectPress
   );
 }
 
-// The two texts touch, so each touch target extends away from the other.
 const styles = StyleSheet.create({
-  dayButton: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
-  projectButton: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE },
+  button: { alignSelf: 'stretch', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

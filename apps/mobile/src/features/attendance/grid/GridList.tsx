@@ -57,7 +57,7 @@ export function GridList(props: GridListProps): ReactElement {
   const areActionsDocked = entries.length === 0 && crewActions === null;
   const header = (
     <>
-      <Column paddingX="gutter" style={entries.length > 0 && { paddingBottom: SPACING.md }}>
+      <Column gap="md" paddingX="gutter" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.md }}>
         {pager}
         {entries.length > 0 && <GridTotals grid={grid} />}
       </Column>

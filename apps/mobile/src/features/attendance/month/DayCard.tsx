@@ -13,8 +13,8 @@ import { useLanguage } from '../../../i18n/use-language';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Separator } from '../../../ui/layout/Separator';
-import { StatRow } from '../../../ui/layout/StatRow';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { ICON_BY_ABSENCE_KIND } from '../absences/absence-icons';
@@ -57,19 +57,20 @@ export function DayCard({ calendarDay, lastDay = calendarDay.day, now }: DayCard
   const language = useLanguage();
   const isLargeText = useIsLargeText();
   const { day, shifts, absence, workedMin } = calendarDay;
+  const Heading = isLargeText ? Column : Row;
   const range = { from: day, to: lastDay };
 
   return (
     <Column fill="surface" radius="button" paddingX="gutter" paddingY="md" gap="xs">
-      <Row gap="sm" justify="space-between" isWrapping>
+      <Heading
+        justify="space-between"
+        style={isLargeText ? { paddingBottom: SPACING.sm } : { columnGap: SPACING.sm, flexWrap: 'wrap' }}
+      >
         <Text variant="headline" role="heading">
           {day === lastDay ? formatDay(day, 'weekdayDayMonth', language) : formatDayRange(range, language)}
         </Text>
-        {workedMin > 0 && !isLargeText && <Text variant="headline">{formatDuration(workedMin)}</Text>}
-      </Row>
-      {workedMin > 0 && isLargeText && (
-        <StatRow hasLongValues stats={[{ label: t('attendance.worked'), value: formatDuration(workedMin) }]} />
-      )}
+        {workedMin > 0 && <Text variant="headline">{formatDuration(workedMin)}</Text>}
+      </Heading>
       <Column gap="md">
         {shifts.map((shift, index) => (
           <Fragment key={shift.id}>
