@@ -71,8 +71,8 @@ export const failureScenes: Record<string, Scene> = {
     await waitForText(phone, 'zatiaľ nikto neprevzal');
     await rejectRequests(phone, '**/api/tools/**', 'forbidden');
     await phone.updateSettings({ isAirplaneMode: false });
-    await waitForText(phone, 'Toto náradie už nie je');
-    await captureScreen(phone, 'tool--missing');
+    await waitForText(phone, 'Náradie sa neuložilo');
+    await captureScreen(phone, 'tool--rejected');
   },
 
   async 'failure-missing-photo'(demo, captureScreen) {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { ApiError } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { COMPANY_ID } from '../support/test-entities';
 import { buildTool } from '../support/test-tools';
@@ -16,6 +17,18 @@ describe('the tool editor', () => {
     await pressButton('Save tool');
 
     expect(api.listInputs('createTool')).toMatchObject([{ name: 'Píla', serial: null, rentalEnd: '2027-01-15' }]);
+  });
+
+  test('says that a rejected tool was not saved', async () => {
+    const responses = { createTool: new ApiError('forbidden', 'injected') };
+    const { updateSettings } = await openToolList([], { responses, settings: { isAirplaneMode: true } });
+    await pressButton('Add the first tool');
+    await fillField('Tool name', 'Píla');
+    await pressButton('Save tool');
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.getByText('The tool was not saved')).toBeOnTheScreen();
   });
 
   test('replaces a pasted line break in the name with a space', async () => {

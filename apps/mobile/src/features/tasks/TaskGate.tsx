@@ -1,9 +1,8 @@
 import type { Project, Task } from '@logbook/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type UnsentItem, useUnsentItems } from '../../data/use-unsent-items';
+import { MissingRecordView } from '../../data/MissingRecordView';
 import type { Local } from '../../database/record-queries';
-import { MissingItemView } from '../../ui/feedback/MissingItemView';
 import { type QueryState, QueryView } from '../../ui/feedback/QueryView';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { ProjectGate } from '../projects/ProjectGate';
@@ -18,29 +17,14 @@ interface TaskGateProps {
 
 function MissingTaskView({ taskId }: { taskId: string }): ReactElement {
   const { t } = useTranslation();
-  const unsentItemsQuery = useUnsentItems();
-
-  function isTaskCreation(item: UnsentItem): boolean {
-    return item.type === 'command' && item.entry.name === 'createTask' && item.entry.input.id === taskId;
-  }
 
   return (
     <>
       <NavigationBar title={t('tasks.task')} />
-      <QueryView query={unsentItemsQuery}>
-        {(unsentItems) =>
-          unsentItems.some(isTaskCreation) ? (
-            <MissingItemView
-              illustration="error"
-              title={t('tasks.unsentTitle')}
-              hint={t('tasks.unsentHint')}
-              mayBeUnsent
-            />
-          ) : (
-            <MissingItemView title={t('tasks.missingTitle')} hint={t('tasks.missingHint')} />
-          )
-        }
-      </QueryView>
+      <MissingRecordView
+        feature="tasks"
+        isCreation={({ name, input }) => name === 'createTask' && input.id === taskId}
+      />
     </>
   );
 }

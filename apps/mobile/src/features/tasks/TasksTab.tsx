@@ -13,7 +13,6 @@ import { SegmentedControl } from '../../ui/input/SegmentedControl';
 import { ActionBar } from '../../ui/layout/ActionBar';
 import { Column } from '../../ui/layout/Box';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsNarrow } from '../../ui/theme/theme-context';
 import { useFirstPermissionRequest } from '../alerts/use-first-permission-request';
 import { useHasRole } from '../members/current-member';
 import { TaskList } from './list/TaskList';
@@ -30,7 +29,6 @@ const SKELETON = (
 
 export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const isProjectActive = project.status === 'active';
   const canCreate = useHasRole('manager') && isProjectActive;
   const [filter, setFilter] = useState<{ status: TaskStatus; limit: number }>({ status: 'open', limit: PAGE_SIZE });
@@ -41,9 +39,7 @@ export function TasksTab({ project, navigation }: ProjectTabProps<'Tasks'>): Rea
 
   function formatFilterLabel(status: TaskStatus): string {
     const name = t(`tasks.filters.${status}`);
-    // In a narrow window, a third count would wrap the filters onto two lines.
-    const hasRoomForCount = status !== 'done' || !isNarrow;
-    return hasSynced && counts && hasRoomForCount ? `${name} · ${counts[status]}` : name;
+    return hasSynced && counts && status !== 'done' ? `${name} · ${counts[status]}` : name;
   }
 
   function loadNextPage(): void {

@@ -9,8 +9,7 @@ import { Button } from '../../ui/input/Button';
 import { Column } from '../../ui/layout/Box';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
 import { shortenName } from '../../ui/shorten-name';
-import { MAX_BAR_FONT_SCALE, SPACING } from '../../ui/theme/metrics';
-import { MaxFontScaleContext } from '../../ui/theme/theme-context';
+import { SPACING } from '../../ui/theme/metrics';
 import { type ToolMoveEntry, useTool, useToolConflicts } from './tool-queries';
 import { useStatusText } from './use-status-text';
 
@@ -47,7 +46,7 @@ function ConflictNotice({ entry }: { entry: ToolMoveEntry }): ReactElement | nul
 interface ToolConflictNoticeProps {
   /** Limits the notice to this tool. */
   toolId?: string;
-  /** For use with a list: adds the gutters and limits the font scale. */
+  /** For use with a list: adds the gutters. */
   isInList?: boolean;
 }
 
@@ -61,7 +60,7 @@ export function ToolConflictNotice({ toolId, isInList = false }: ToolConflictNot
 
   return (
     <Column paddingX="gutter" style={{ paddingBottom: SPACING.sm }}>
-      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{notice}</MaxFontScaleContext>
+      {notice}
     </Column>
   );
 }

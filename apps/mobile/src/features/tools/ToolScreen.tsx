@@ -2,12 +2,13 @@ import type { Tool } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingLabel } from '../../data/PendingLabel';
+import { MissingRecordView } from '../../data/MissingRecordView';
 import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import type { Local } from '../../database/record-queries';
 import type { ScreenProps } from '../../navigation/routes';
 import { IconTile } from '../../ui/feedback/IconTile';
-import { MissingItemView } from '../../ui/feedback/MissingItemView';
+import type { OutboxEntry } from '../../sync/outbox';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
@@ -56,8 +57,16 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
   const latestMove = useToolMoves(toolId, 1).data?.[0];
   const [sheetName, setSheetName] = useState<ToolSheetName | null>(null);
 
+  function isCreation({ name, input }: OutboxEntry): boolean {
+    return name === 'createTool' && input.id === toolId;
+  }
+
+  function isExplainedOnScreen(entry: OutboxEntry): boolean {
+    return toolQuery.data ? isToolConflict(entry) && entry.input.toolId === toolId : isCreation(entry);
+  }
+
   function renderTool(tool: Local<Tool> | null): ReactElement {
-    if (!tool) return <MissingItemView title={t('tools.missingTitle')} hint={t('tools.missingHint')} mayBeUnsent />;
+    if (!tool) return <MissingRecordView feature="tools" isCreation={isCreation} />;
 
     const rentalNotice = <RentalNotice tool={tool} onOpenSheet={setSheetName} />;
     const isRentalUrgent = findRentalLabel(tool)?.tone !== undefined;
@@ -85,7 +94,7 @@ export function ToolScreen({ route }: ScreenProps<'Tool'>): ReactElement {
         title={t('tools.tool')}
         trailing={isManager && toolQuery.data && <ToolMenu tool={toolQuery.data} onOpenSheet={setSheetName} />}
       />
-      <SyncBanner isEntryExcluded={(entry) => isToolConflict(entry) && entry.input.toolId === toolQuery.data?.id} />
+      <SyncBanner isEntryExcluded={isExplainedOnScreen} />
       <QueryView query={toolQuery}>{renderTool}</QueryView>
     </Screen>
   );

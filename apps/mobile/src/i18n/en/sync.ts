@@ -42,5 +42,6 @@ export const sync = {
   loadingCompany: 'Loading company…',
   firstSyncHint: "The first sign-in needs a signal to download the company's data.",
   revokedHint: 'You are no longer a member of this company. If that is a mistake, contact its owner.',
+  unsentReasonHint: 'Your unsent items show the reason.',
   showUnsent: 'Show unsent items',
 };

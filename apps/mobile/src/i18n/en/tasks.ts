@@ -57,7 +57,6 @@ export const tasks = {
   deleteTitle: 'Delete the task?',
   deleteText: '“{{title}}” disappears for everyone in the project. This cannot be undone.',
   unsentTitle: 'The task was not saved',
-  unsentHint: 'Your unsent items show the reason.',
   missingTitle: 'This task no longer exists',
   missingHint: 'A manager has deleted it.',
 };

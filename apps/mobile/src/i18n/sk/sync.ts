@@ -46,5 +46,6 @@ export const sync = {
   loadingCompany: 'Načítavame firmu…',
   firstSyncHint: 'Pri prvom prihlásení treba signál, aby sme stiahli údaje firmy.',
   revokedHint: 'Už nie ste členom tejto firmy. Ak ide o omyl, ozvite sa jej majiteľovi.',
+  unsentReasonHint: 'Dôvod nájdete medzi neodoslanými položkami.',
   showUnsent: 'Zobraziť neodoslané',
 };

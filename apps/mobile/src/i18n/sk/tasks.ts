@@ -61,7 +61,6 @@ export const tasks = {
   deleteTitle: 'Vymazať úlohu?',
   deleteText: 'Úloha „{{title}}“ zmizne všetkým v zákazke. Nedá sa to vrátiť.',
   unsentTitle: 'Úloha sa neuložila',
-  unsentHint: 'Dôvod nájdete medzi neodoslanými položkami.',
   missingTitle: 'Táto úloha už neexistuje',
   missingHint: 'Vedúci ju medzitým vymazal.',
 };

@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** At a large font size more than two segments scroll sideways, into the gutters. */
+/** More than two segments scroll sideways, into the gutters, when they do not fit. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
-  const isScrolling = isLargeText && options.length > 2;
+  const isScrolling = options.length > 2;
   const hasEqualSegments = options.length === 2 && (isLargeText || !isCompact);
   const segments = (
     <Row role="radiogroup" fill="surfaceMuted" radius="field" align="stretch" isWrapping={!isScrolling}>

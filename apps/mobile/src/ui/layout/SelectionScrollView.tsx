@@ -31,6 +31,7 @@ export function SelectionScrollView({
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={(width) => setContentWidth(width)}

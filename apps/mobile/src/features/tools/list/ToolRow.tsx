@@ -13,7 +13,7 @@ import { Chevron } from '../../../ui/layout/Chevron';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
-import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
+import { useIsLargeText } from '../../../ui/theme/theme-context';
 import { useDetailJoin } from '../../../ui/use-detail-join';
 import { getToolIcon } from '../tool-icons';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
@@ -30,16 +30,13 @@ interface ToolRowProps {
 }
 
 export const TOOL_TILE_SIZE = 44;
-/** The number of characters that fit on one line between the tile and the handover button. */
-const STATUS_LINE_LENGTHS = { regular: 35, narrow: 31 };
 const MAX_HOLDER_NAME_LENGTH = 24;
 /** A longer word of the tool's name would be split beside two buttons. */
 const MAX_WORD_LENGTH_BESIDE_BUTTONS = 14;
 
 export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolRowProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  const joinDetails = useDetailJoin(isNarrow ? STATUS_LINE_LENGTHS.narrow : STATUS_LINE_LENGTHS.regular);
+  const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { canMove, submitMove } = useToolMover(tool);
@@ -92,7 +89,9 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
         </Touchable>
         {!areButtonsBelow && buttons}
       </Row>
-      {areButtonsBelow && <Column style={[styles.buttonsBelow, !isLargeText && styles.besideTile]}>{buttons}</Column>}
+      {areButtonsBelow && (
+        <Column style={[styles.buttonsBelow, !isLargeText && styles.trailingButtons]}>{buttons}</Column>
+      )}
     </Column>
   );
 }
@@ -108,6 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     paddingLeft: SPACING.gutter,
   },
-  besideTile: { marginLeft: TOOL_TILE_SIZE + SPACING.md },
+  trailingButtons: { alignItems: 'flex-end', marginTop: -SPACING.sm },
   buttonsBelow: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
 });

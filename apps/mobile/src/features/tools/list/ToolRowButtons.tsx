@@ -50,8 +50,10 @@ export function HandoverButton({ tool, holder, onPress }: RowButtonProps & { hol
     return (
       <Touchable label={label} fill="transparent" style={styles.avatarButton} onPress={onPress}>
         <HolderAvatar holder={holder} />
-        <Square size={22} fill="selected" radius="round" style={styles.badge}>
-          <Icon icon={MOVE_ICONS.handover} size={14} color="onSelected" strokeWidth={2.5} />
+        <Square size={24} fill="surface" radius="round" style={styles.badge}>
+          <Square size={20} fill="selected" radius="round">
+            <Icon icon={MOVE_ICONS.handover} size={13} color="onSelected" strokeWidth={2.5} />
+          </Square>
         </Square>
       </Touchable>
     );
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
   },
   avatarButton: { borderRadius: RADIUS.badge },
   avatarFrame: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  badge: { position: 'absolute', right: 0, bottom: 0 },
+  badge: { position: 'absolute', right: -2, bottom: -2 },
   label: { paddingVertical: SPACING.sm },
 });
