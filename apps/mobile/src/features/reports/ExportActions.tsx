@@ -4,6 +4,7 @@ import { useRuntime } from '../../data/runtime-context';
 import { useAction } from '../../data/use-action';
 import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
 import { Button } from '../../ui/input/Button';
+import { Column, Row } from '../../ui/layout/Box';
 import { ControlRow } from '../../ui/layout/ControlRow';
 import { ShareIcon } from '../../ui/platform-icons';
 import { type ReportRequest, shareReport } from './share-report';
@@ -14,7 +15,7 @@ interface ExportActionsProps {
   isDisabled?: boolean;
   /** Shown above the buttons until the progress bar replaces it. */
   notices?: ReactNode;
-  /** A second button, which the cancel button replaces during an export. */
+  /** A second button, hidden during an export. */
   children?: ReactNode;
 }
 
@@ -39,29 +40,36 @@ export function ExportActions({ label, request, isDisabled, notices, children }:
     }
   });
   const { isPending } = exportReport;
-  const isDownloading = isPending && downloadedPercent > 0;
-  const busyLabel = isDownloading ? t('reports.downloading', { percent: downloadedPercent }) : t('reports.creating');
+  const busyLabel =
+    downloadedPercent > 0 ? t('reports.downloading', { percent: downloadedPercent }) : t('reports.creating');
 
   return (
     <>
-      {!isDownloading && notices}
-      {isDownloading && (
-        <TickProgressBar
-          value={downloadedPercent}
-          maximum={100}
-          minorStep={2}
-          majorStep={10}
-          trackFill="surfaceMuted"
-          tickColor="border"
-          height={14}
-        />
+      {isPending ? (
+        <Row gap="gutter">
+          <Column isFlexible>
+            <TickProgressBar
+              value={downloadedPercent}
+              maximum={100}
+              minorStep={2}
+              majorStep={10}
+              trackFill="surfaceMuted"
+              tickColor="border"
+              height={14}
+            />
+          </Column>
+          <Button
+            label={t('common.cancel')}
+            variant="neutral"
+            size="small"
+            onPress={() => controllerRef.current?.abort()}
+          />
+        </Row>
+      ) : (
+        notices
       )}
       <ControlRow weights={[0, 1]}>
-        {isPending ? (
-          <Button label={t('common.cancel')} variant="neutral" onPress={() => controllerRef.current?.abort()} />
-        ) : (
-          children
-        )}
+        {!isPending && children}
         <Button
           label={isPending ? busyLabel : label}
           icon={ShareIcon}
