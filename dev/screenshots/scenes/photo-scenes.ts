@@ -32,7 +32,7 @@ export const photoScenes: Record<string, Scene> = {
     await pressButton(phone, 'Popis');
     await captureScreen(phone, 'photo-viewer--caption');
     await pressButton(phone, 'Hotovo');
-    await pressButton(phone, 'Zmeniť deň');
+    await pressButton(phone, 'Presunúť na iný deň');
     await captureScreen(phone, 'photo-viewer--day');
     await pressButton(phone, 'Hotovo');
     await pressButton(phone, 'Vymazať');

@@ -69,6 +69,14 @@ describe('sending', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('says by how much a message is too long', async () => {
+    await openChat([]);
+
+    await fillField('Write a message', 'ž'.repeat(2003));
+
+    expect(screen.getByText('Shorten the message by 3 characters.')).toBeOnTheScreen();
+  });
+
   test('keeps the field mounted when a long text expands the composer', async () => {
     await openChat([]);
     const field = screen.getByLabelText('Write a message');

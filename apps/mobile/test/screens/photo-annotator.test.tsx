@@ -82,7 +82,7 @@ describe('the annotator', () => {
   test('lets a manager choose another day', async () => {
     const { api } = await openAnnotator({ role: 'manager' });
 
-    await pressButton('Change day');
+    await pressButton('Move to another day');
     await pickDay('2027-01-05');
     await pressButton('Save to log');
 

@@ -1,5 +1,6 @@
 import type { Day } from '@logbook/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDayParameter } from '../../data/use-day-parameter';
 import type { ProjectTabProps } from '../../navigation/routes';
 import { QueryView } from '../../ui/feedback/QueryView';
@@ -9,9 +10,11 @@ import { useIsLargeText } from '../../ui/theme/theme-context';
 import { WeekStrip } from './calendar/WeekStrip';
 import { DayActionBar } from './day/DayActionBar';
 import { DayEntryList } from './day/DayEntryList';
+import { EntryListSkeleton } from './day/EntryListSkeleton';
 import { useDayLog } from './log-queries';
 
 export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): ReactElement {
+  const { t } = useTranslation();
   const day = useDayParameter({ route, navigation });
   const dayLogQuery = useDayLog({ projectId: project.id, day });
   const isLargeText = useIsLargeText();
@@ -28,7 +31,12 @@ export function LogTab({ project, route, navigation }: ProjectTabProps<'Log'>): 
     <>
       {!isLargeText && weekStrip}
       <Column isFlexible fill="surface">
-        <QueryView query={dayLogQuery}>
+        <QueryView
+          query={dayLogQuery}
+          skeleton={<EntryListSkeleton hasDayHeading />}
+          errorTitle={t('sync.loadFailures.log')}
+          isErrorCompact
+        >
           {(dayLog) => (
             <DayEntryList
               project={project}

@@ -12,7 +12,8 @@ export const chat = {
   emptyClosedHint: 'Nobody wrote anything in this project.',
   placeholder: 'Write a message',
   send: 'Send',
-  tooLong: 'Too long ({{length}}/{{limit}}). Shorten it.',
+  tooLong_one: 'Shorten the message by {{count}} character.',
+  tooLong_other: 'Shorten the message by {{count}} characters.',
   copy: 'Copy',
   copied: 'Message copied',
 };

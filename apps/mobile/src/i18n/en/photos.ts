@@ -20,7 +20,7 @@ export const photos = {
   caption: 'Caption',
   captionTitle: 'Photo caption',
   captionPlaceholder: 'for example Rebar before the pour',
-  changeDay: 'Change day',
+  changeDay: 'Move to another day',
   selected_one: '{{count}} selected',
   selected_other: '{{count}} selected',
   linkHint: "Select this day's photos that belong to the entry.",

@@ -14,7 +14,10 @@ export const chat = {
   emptyClosedHint: 'V tejto zákazke nikto nič nenapísal.',
   placeholder: 'Napíšte správu',
   send: 'Odoslať',
-  tooLong: 'Správa je pridlhá ({{length}}/{{limit}}). Skráťte ju.',
+  tooLong_one: 'Skráťte správu o {{count}}\u00a0znak.',
+  tooLong_few: 'Skráťte správu o {{count}}\u00a0znaky.',
+  tooLong_many: 'Skráťte správu o {{count}}\u00a0znaku.',
+  tooLong_other: 'Skráťte správu o {{count}}\u00a0znakov.',
   copy: 'Kopírovať',
   copied: 'Správa je skopírovaná',
 };

@@ -100,7 +100,7 @@ export function MessageComposer({ projectId, initialText }: { projectId: string;
             minHeight={COMPOSER_CONTROL_SIZE}
             style={{ maxHeight: maxInputHeight }}
             value={text}
-            error={isTooLong ? t('chat.tooLong', { length, limit: MAX_MESSAGE_LENGTH }) : undefined}
+            error={isTooLong ? t('chat.tooLong', { count: length - MAX_MESSAGE_LENGTH }) : undefined}
             onChangeText={handleTextChange}
             trailing={
               !isExpanded && (

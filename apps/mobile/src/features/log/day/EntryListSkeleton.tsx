@@ -6,11 +6,20 @@ import { Separator } from '../../../ui/layout/Separator';
 
 const LAST_LINE_WIDTHS = ['62%', '84%', '48%', '70%'] as const;
 
-export function EntryListSkeleton(): ReactElement {
+/** `hasDayHeading` adds a block of the height of `DayHeader`, for use where that is missing too. */
+export function EntryListSkeleton({ hasDayHeading = false }: { hasDayHeading?: boolean }): ReactElement {
   const { fontScale } = useWindowDimensions();
 
   return (
     <Skeleton fill="surface">
+      {hasDayHeading && (
+        <>
+          <Column paddingX="gutter" paddingY="lg">
+            <SkeletonBlock width="55%" height={24 * fontScale} />
+          </Column>
+          <Separator />
+        </>
+      )}
       {LAST_LINE_WIDTHS.map((lastLineWidth) => (
         <Column key={lastLineWidth}>
           <Column gap="sm" padding="gutter">

@@ -37,8 +37,8 @@ function listSectionItems(
     items.push({ type: 'entry', key: entry.revisionId, at, entry, photos: linkedPhotos, isAddendum });
   }
 
-  const otherPhotos = listUnlinkedPhotos(photos, omitDeletedEntries(entries)).reverse();
-  const [latestPhoto] = otherPhotos;
+  const otherPhotos = listUnlinkedPhotos(photos, omitDeletedEntries(entries));
+  const latestPhoto = otherPhotos.at(-1);
   if (latestPhoto) {
     items.push({
       type: 'photos',

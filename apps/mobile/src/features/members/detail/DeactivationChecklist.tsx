@@ -63,6 +63,7 @@ export function DeactivationChecklist({
 
   return (
     <ListGroup leadingWidth={ICON_TILE_SIZE}>
+      {member.hasAccount && <LastSyncRow member={member} />}
       {openShifts?.length === 0 && <ListRow title={t('members.deactivation.noShift')} leading={doneTile} />}
       {openShifts?.map((shift) => (
         <ListRow
@@ -86,7 +87,6 @@ export function DeactivationChecklist({
           onPress={() => openTool(tool.id)}
         />
       ))}
-      {member.hasAccount && <LastSyncRow member={member} />}
     </ListGroup>
   );
 }
