@@ -13,10 +13,12 @@ import { useUnsentItems } from './use-unsent-items';
 interface SyncBannerProps {
   /** Excludes a failed `entry` that the screen explains itself. */
   isEntryExcluded?: (entry: OutboxEntry) => boolean;
+  /** For a screen that has its own offline notice. */
+  isOfflineHidden?: boolean;
 }
 
 /** Sits under a screen's header while the phone is offline or a write has failed, and opens the Sync screen. */
-export function SyncBanner({ isEntryExcluded }: SyncBannerProps): ReactElement | null {
+export function SyncBanner({ isEntryExcluded, isOfflineHidden = false }: SyncBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useSyncState((state) => state.status);
@@ -39,6 +41,7 @@ export function SyncBanner({ isEntryExcluded }: SyncBannerProps): ReactElement |
       />
     );
   }
+  if (status === 'offline' && isOfflineHidden) return null;
   if (status === 'offline') return <Banner tone="warning" icon={CloudOff} text={offlineText} onPress={openSync} />;
   if (status === 'error')
     return <Banner tone="warning" icon={CloudOff} text={t('sync.errorBanner')} onPress={openSync} />;

@@ -4,15 +4,23 @@ import { usePlatform } from '../platform/platform-context';
 import { useFailureFeedback } from '../ui/feedback/use-feedback';
 import { getErrorTextKey } from './error-text';
 
+/** Returns a function that reports `error` if the app has no specific text for it. */
+export function useUnexpectedErrorReport(): (error: unknown) => void {
+  const { errorReporter } = usePlatform();
+
+  return (error) => {
+    if (getErrorTextKey(error) === 'errors.unexpected') errorReporter.reportError('storage', error);
+  };
+}
+
 export function useErrorToast(): (error: unknown) => void {
   const { t } = useTranslation();
-  const { errorReporter } = usePlatform();
+  const reportIfUnexpected = useUnexpectedErrorReport();
   const showFailure = useFailureFeedback();
 
   return (error) => {
-    const textKey = getErrorTextKey(error);
-    if (textKey === 'errors.unexpected') errorReporter.reportError('storage', error);
-    showFailure(t(textKey));
+    reportIfUnexpected(error);
+    showFailure(t(getErrorTextKey(error)));
   };
 }
 

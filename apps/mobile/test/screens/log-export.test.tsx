@@ -1,5 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { ApiError, DAY_MS } from '@logbook/domain';
+import { ApiError, DAY_MS, MINUTE_MS } from '@logbook/domain';
 import { screen } from '@testing-library/react-native';
 import { capturePhotos } from '../../src/features/photos/drafts/capture-photos';
 import { savePhotoDrafts } from '../../src/features/photos/drafts/photo-draft-actions';
@@ -9,7 +9,7 @@ import { editEntry, openLog, SIGNED_DAY, UNSIGNED_DAY } from './support/log-step
 import { openProjectMenuItem, openTab } from './support/navigation-steps';
 import { renderApp, type RenderOptions } from './support/render-app';
 import { goBack, pickDay } from './support/system-steps';
-import { fillField, pressButton, pressControl } from './support/user-steps';
+import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
 
 describe('the log export', () => {
   const logEntry = [buildLogEntry(), buildLogEntry(), buildLogEntry({ day: '2027-01-04' })];
@@ -111,6 +111,38 @@ describe('the log export', () => {
     await pressButton('Try again');
 
     expect(sendRequest).toHaveBeenCalled();
+  });
+
+  async function failExport() {
+    const app = await openExport();
+    jest.spyOn(app.platform.files, 'downloadFile').mockRejectedValue(new Error('connection reset'));
+    await pressButton('Create and share');
+    return app;
+  }
+
+  test('keeps a failure on screen', async () => {
+    await failExport();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
+  });
+
+  test('drops a failure when the request changes', async () => {
+    await failExport();
+
+    await pressControl('radio', /^Excel/);
+
+    expect(screen.queryByText(/^This needs a connection/)).toBeNull();
+  });
+
+  test('does not show an old failure after reconnection', async () => {
+    const { updateSettings } = await failExport();
+    await updateSettings({ isAirplaneMode: true });
+
+    await updateSettings({ isAirplaneMode: false });
+
+    expect(screen.queryByText(/^This needs a connection/)).toBeNull();
   });
 
   test('can be cancelled without an error', async () => {

@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../../data/ErrorNotice';
 import { useRuntime } from '../../data/runtime-context';
-import { useAction } from '../../data/use-action';
+import { useUnexpectedErrorReport } from '../../data/use-action';
 import { TickProgressBar } from '../../ui/feedback/TickProgressBar';
 import { Button } from '../../ui/input/Button';
 import { Column, Row } from '../../ui/layout/Box';
@@ -23,11 +25,12 @@ interface ExportActionsProps {
 export function ExportActions({ label, request, isDisabled, notices, children }: ExportActionsProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
+  const reportIfUnexpected = useUnexpectedErrorReport();
   const [downloadedPercent, setDownloadedPercent] = useState(0);
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const exportReport = useAction(async () => {
+  async function exportAndShare(): Promise<void> {
     const controller = new AbortController();
     controllerRef.current = controller;
     setDownloadedPercent(0);
@@ -35,10 +38,24 @@ export function ExportActions({ label, request, isDisabled, notices, children }:
       await shareReport(runtime, request, controller.signal, (fraction) =>
         setDownloadedPercent(Math.floor(fraction * 100)),
       );
-    } catch (error) {
-      if (!controller.signal.aborted) throw error;
+    } catch (exportError) {
+      if (!controller.signal.aborted) throw exportError;
     }
+  }
+
+  const exportReport = useMutation({
+    mutationFn: exportAndShare,
+    onError: (error: Error) => reportIfUnexpected(error),
   });
+
+  // An export takes long, so its failure stays on screen until the request changes or `notices` explain it.
+  const clearFailure = useEffectEvent(() => {
+    if (exportReport.isError) exportReport.reset();
+  });
+  const requestKey = [request.type, request.format, request.project?.id, request.range.from, request.range.to].join();
+  const isFailureExplained = isDisabled === true && exportReport.isError;
+  useEffect(() => clearFailure(), [requestKey, isFailureExplained]);
+
   const { isPending } = exportReport;
   const busyLabel =
     downloadedPercent > 0 ? t('reports.downloading', { percent: downloadedPercent }) : t('reports.creating');
@@ -68,6 +85,7 @@ export function ExportActions({ label, request, isDisabled, notices, children }:
       ) : (
         notices
       )}
+      <ErrorNotice error={isFailureExplained ? null : exportReport.error} />
       <ControlRow weights={[0, 1]}>
         {!isPending && children}
         <Button

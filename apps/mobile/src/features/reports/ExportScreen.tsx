@@ -132,14 +132,12 @@ function ExportForm({ projects, initialType, initialProjectId, initialRange }: E
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
   const projectsQuery = useProjects();
-  // Offline, the form has its own notice.
-  const isOffline = useSyncState((state) => state.status === 'offline');
   const { type = 'log', projectId, range } = route.params ?? {};
 
   return (
     <Screen>
       <NavigationBar title={t('reports.title')} leaveAction="close" />
-      {!isOffline && <SyncBanner />}
+      <SyncBanner isOfflineHidden />
       <QueryView query={projectsQuery}>
         {(projects) => (
           <ExportForm projects={projects} initialType={type} initialProjectId={projectId} initialRange={range} />
