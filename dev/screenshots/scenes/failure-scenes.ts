@@ -33,9 +33,9 @@ export const failureScenes: Record<string, Scene> = {
     await phone.updateSettings({ isStorageFull: true });
     await openChat(managerPhone);
     await sendChatMessage(managerPhone, 'Tehly sú zložené pri bráne.');
-    await waitForText(phone, 'Úložisko je plné');
+    await waitForText(phone, 'Telefón je plný');
     await captureScreen(phone, 'home--storage-full');
-    await pressButton(phone, 'Úložisko je plné');
+    await pressButton(phone, 'Telefón je plný');
     await captureScreen(phone, 'sync--storage-full');
     await pressButton(phone, 'Späť');
     await pressButton(phone, 'Martin: ');

@@ -176,7 +176,7 @@ describe('an item rejected by a closed project', () => {
   test('suggests a retry for a project that is active again', async () => {
     await openRejectedItem('project_closed');
 
-    expect(screen.getByText('If it has been reopened, try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Try sending it again.')).toBeOnTheScreen();
   });
 
   test('names the project in both the item and the queued reopening', async () => {

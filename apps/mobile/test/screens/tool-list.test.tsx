@@ -140,7 +140,7 @@ describe('a tool that another phone took first', () => {
 
     await pressButton('1 item was not sent');
 
-    expect(screen.getByText('Jozef Baláž has this tool now.')).toBeOnTheScreen();
+    expect(screen.getByText('Jozef Baláž has this tool now')).toBeOnTheScreen();
     expect(screen.queryByText(/^Someone else has taken/)).toBeNull();
   });
 });

@@ -65,7 +65,7 @@ export function FailureDetails(props: FailureDetailsProps): ReactElement {
         <Notice
           tone="danger"
           icon={CircleAlert}
-          {...(hintText === undefined ? { text: causeText } : { title: causeText, text: hintText })}
+          {...(hintText === undefined ? { text: causeText } : { title: causeText.replace(/\.$/, ''), text: hintText })}
         />
       )}
       {closureState === 'canReopen' && projectId !== undefined && (

@@ -45,7 +45,7 @@ export const visitor = {
   signAndSave: 'Podpísať a uložiť',
   returnPhone: 'Vráťte telefón vedúcemu',
   savedHint: 'Ďakujeme. Všetko je uložené v denníku aj s vaším podpisom.',
-  unsavedHint: 'Nič nie je podpísané. Návratom do denníka sa to, čo ste vyplnili, zahodí.',
+  unsavedHint: 'Nič nie je podpísané. Ak sa vrátite do denníka, vyplnené údaje sa zahodia.',
   continue: 'Pokračovať v zápise',
   backToLog: 'Som vedúci, späť do denníka',
 };

@@ -40,7 +40,7 @@ export const profile = {
   password: {
     title: 'Zmeniť heslo',
     intro: 'Na ostatných telefónoch vás odhlásime. Na tomto zostanete prihlásení.',
-    forgottenHint: 'Ak si súčasné heslo nepamätáte, odhláste sa a zvoľte „Zabudli ste heslo?“.',
+    forgottenHint: 'Ak si súčasné heslo nepamätáte, odhláste sa a obnovte si ho pri prihlásení.',
     current: 'Súčasné heslo',
     confirm: 'Potvrďte svojím heslom',
     wrong: 'Heslo nesedí. Skúste to znova.',

@@ -59,7 +59,7 @@ export const tasks = {
   save: 'Uložiť úlohu',
   delete: 'Vymazať úlohu',
   deleteTitle: 'Vymazať úlohu?',
-  deleteText: 'Úloha „{{title}}“ zmizne všetkým v zákazke. Nedá sa to vrátiť.',
+  deleteText: 'Úloha „{{title}}“ zmizne všetkým na zákazke. Nedá sa to vrátiť.',
   unsentTitle: 'Úloha sa neuložila',
   missingTitle: 'Táto úloha už neexistuje',
   missingHint: 'Vedúci ju medzitým vymazal.',
