@@ -108,10 +108,11 @@ export async function captureLargeText(phone: Phone, name: string, subject?: Loc
   await waitUntilLoaded(phone, name);
   const subjectElement = await findSubjectElement(phone, name, subject);
   await saveSettledFrame(phone, `${name}-large-text--light`, subjectElement);
+  const violations = await auditLineBreaks(phone);
 
   await phone.setViewportSize(SMALL_VIEWPORT);
   await saveSettledFrame(phone, `${name}-large-text-small--light`, subjectElement);
-  const violations = await auditLayout(phone);
+  violations.push(...(await auditLayout(phone)));
 
   await phone.setViewportSize(DEFAULT_VIEWPORT);
   await waitForIdleThread(phone);

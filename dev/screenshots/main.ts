@@ -16,7 +16,7 @@ import { writeContactSheet } from './write-contact-sheet';
 const CONCURRENT_SCENE_COUNT = Math.min(availableParallelism(), 4);
 
 const { values: options, positionals: namePrefixes } = parseArgs({
-  options: { 'large-text': { type: 'boolean' } },
+  options: { 'large-text': { type: 'boolean' }, 'font-scale': { type: 'string', default: '2' } },
   allowPositionals: true,
 });
 const queuedScenes = Object.entries(SCENES).filter(
@@ -29,11 +29,12 @@ if (queuedScenes.length === 0) {
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 const [bundleDirectory, demoTemplate] = await Promise.all([buildPreviewBundle(), seedDemoData()]);
 
+const fontScale = options['large-text'] ? Number(options['font-scale']) : 1;
 const captureScreen = options['large-text'] ? captureLargeText : captureThemesAndSizes;
 
 async function captureScene(name: string, runScene: Scene): Promise<void> {
   const browser = await launchChromium();
-  const demo = await startDemo(browser, bundleDirectory, { fontScale: options['large-text'] ? 2 : 1 }, demoTemplate);
+  const demo = await startDemo(browser, bundleDirectory, { fontScale }, demoTemplate);
   try {
     const violations: string[] = [];
     await runScene(addTimerControl(demo), async (phone, screenName, subject) => {

@@ -47,6 +47,7 @@ export const materialScenes: Record<string, Scene> = {
     await rejectRequests(phone, '**/materials/**', 'project_closed');
     await phone.updateSettings({ isAirplaneMode: false });
     await pressButton(phone, '1 položka sa neodoslala');
+    await getControl(phone, 'Znova otvoriť').waitFor();
     await captureScreen(phone, 'sync--rejected-material', getControl(phone, 'Zahodiť'));
     await phone.updateSettings({ isAirplaneMode: true });
     await pressButton(phone, 'Znova otvoriť');

@@ -71,12 +71,13 @@ export const toolScenes: Record<string, Scene> = {
     await phone.updateSettings({ isAirplaneMode: false });
     await waitForText(phone, 'Toto náradie má teraz Peter Hudák.');
     await captureScreen(phone, 'tool-list--conflict');
-    await pressButton(phone, 'Zahodiť zápis');
-    await captureScreen(phone, 'tool-list--discard-move');
-    await pressButton(phone, 'Ponechať');
     await openTab(phone, 'Domov');
     await pressButton(phone, '1 položka sa neodoslala');
     await captureScreen(phone, 'sync--tool-conflict', phone.getByRole('alert').last());
+    await pressButton(phone, 'Späť');
+    await openTab(phone, 'Náradie');
+    await pressButton(phone, 'Zahodiť zápis');
+    await captureScreen(phone, 'tool-list--discard-move');
   },
 
   async 'tools-long-word'(demo, captureScreen) {
@@ -87,6 +88,9 @@ export const toolScenes: Record<string, Scene> = {
     await openTab(phone, 'Náradie');
     await getControl(phone, 'V sklade', 'radio').click();
     await captureScreen(phone, 'tool-list--long-word', getControl(phone, /^Prevziať: Elektro/));
+    await pressButton(phone, /^Elektropneumatické kladivo, /);
+    await waitForText(phone, 'História');
+    await captureScreen(phone, 'tool--long-word');
   },
 
   async 'tools-archive'(demo, captureScreen) {

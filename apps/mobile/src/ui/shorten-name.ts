@@ -1,6 +1,6 @@
 import { truncateText } from '@logbook/domain';
 
-const MAX_NAME_LENGTH = 28;
+const MAX_NAME_LENGTH = 26;
 
 /** The `maxLength` of a name in a sentence. It tells similar sites apart and keeps the sentence's end in view. */
 export const MAX_QUOTED_NAME_LENGTH = 44;

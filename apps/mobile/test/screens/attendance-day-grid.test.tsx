@@ -69,15 +69,19 @@ describe('day grid', () => {
   });
 
   test.each([
-    { fontScale: 1, expectedCount: 1 },
-    { fontScale: 2, expectedCount: 0 },
-  ])('shows $expectedCount empty overtime total at font scale $fontScale', async ({ fontScale, expectedCount }) => {
-    await renderApp({ records: { shift: [buildShift()] }, window: { fontScale } });
+    { width: 390, fontScale: 1.15, expectedCount: 1 },
+    { width: 360, fontScale: 1.15, expectedCount: 0 },
+    { width: 430, fontScale: 1.2, expectedCount: 0 },
+  ])(
+    'shows $expectedCount empty overtime total at width $width and font scale $fontScale',
+    async ({ width, fontScale, expectedCount }) => {
+      await renderApp({ records: { shift: [buildShift()] }, window: { width, fontScale } });
 
-    await openTab('Attendance');
+      await openTab('Attendance');
 
-    expect(screen.queryAllByLabelText('Overtime: –')).toHaveLength(expectedCount);
-  });
+      expect(screen.queryAllByLabelText('Overtime: –')).toHaveLength(expectedCount);
+    },
+  );
 
   test("opens a worker's month from their shift", async () => {
     await openYesterdayGrid([CLOSED_SHIFT]);

@@ -123,8 +123,8 @@ describe('check-in without a fix', () => {
     expect(screen.getByRole('button', { name: 'Finding location…' })).toBeBusy();
   });
 
-  test('shortens the locating label at font scale 1.3', async () => {
-    await renderWorkerApp({ settings: { position: 'no_fix' }, window: { fontScale: 1.3 } });
+  test('shortens the locating label at font scale 1.15', async () => {
+    await renderWorkerApp({ settings: { position: 'no_fix' }, window: { fontScale: 1.15 } });
 
     await pressButton('Check in');
 

@@ -17,7 +17,7 @@ describe('the log day', () => {
 
   test.each([
     { width: 390, expected: 'Friday 8 January' },
-    { width: 320, expected: 'Fri 8 January' },
+    { width: 335, expected: 'Fri 8 January' },
   ])('has the title "$expected" at width $width', async ({ width, expected }) => {
     await openLog(UNSIGNED_DAY, { window: { width } });
 

@@ -23,7 +23,7 @@ describe('the task list', () => {
     expect(screen.queryByRole('button', { name: 'New task' })).toBeNull();
   });
 
-  test('counts the tasks of each filter', async () => {
+  test('counts the open and started tasks', async () => {
     await openTasks([buildTask(), buildTask(), buildDoneTask('2027-01-08T06:40:00.000Z')]);
 
     expect(screen.getAllByRole('radio', { name: /^(Open · 2|In progress · 0|Done)$/ })).toHaveLength(3);

@@ -28,6 +28,7 @@ const LANGUAGE_OPTIONS = [
 ] as const;
 const FONT_SCALE_OPTIONS = [
   [1, '100 %'],
+  [1.15, '115 %'],
   [1.3, '130 %'],
   [2, '200 %'],
 ] as const;

@@ -85,7 +85,7 @@ export function ShiftTimer({ shift }: { shift: Shift }): ReactElement {
           formatLabel={formatTickLabel}
         />
       )}
-      <Row justify="space-between" isWrapping>
+      <Row justify="space-between" isWrapping style={{ columnGap: SPACING.md }}>
         <Text variant="detail" color="onPanelSecondary">
           {breakMinutes > 0 &&
             t('attendance.breakRule', {

@@ -11,7 +11,6 @@ import { TextButton } from '../../ui/input/TextButton';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
 import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/theme/theme-context';
 
 const RESEND_DELAY_SECONDS = 60;
 
@@ -29,7 +28,6 @@ export function ResendCodeButton({
   onSent: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { clock } = usePlatform();
   const [sentAt, setSentAt] = useState(() => clock.getNow());
   const remainingSeconds = useClock((now) => calculateRemainingSeconds(sentAt, now));
@@ -44,7 +42,7 @@ export function ResendCodeButton({
 
   return (
     <Row gap="xs">
-      <Icon icon={Timer} size={isLargeText ? 26 : 20} color="textSecondary" />
+      <Icon icon={Timer} size={20} isInline color="textSecondary" />
       <Text color="textSecondary" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {requestNewCode.isPending ? t('auth.sendingCode') : t('auth.resendCodeIn', { seconds: remainingSeconds })}
       </Text>

@@ -31,6 +31,7 @@ const countersignSchema = Joi.object<{ supervisorName: string }, true>({ supervi
 function ReadOnlyDay({ dayLog }: { dayLog: DayLog }): ReactElement {
   return (
     <Column fill="surface" style={{ marginHorizontal: -SPACING.gutter }}>
+      <Separator />
       <Column paddingX="gutter" paddingY="md">
         <DaySummaryView content={dayLog} />
       </Column>

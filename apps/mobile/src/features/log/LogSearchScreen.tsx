@@ -9,6 +9,8 @@ import { Column } from '../../ui/layout/Box';
 import { NavigationBar } from '../../ui/layout/NavigationBar';
 import { ScrollList } from '../../ui/layout/ScrollList';
 import { Separator } from '../../ui/layout/Separator';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
+import { MaxFontScaleContext } from '../../ui/theme/theme-context';
 import { ProjectGate } from '../projects/ProjectGate';
 import { useEntrySearch } from './search/search-queries';
 import { SearchResult } from './search/SearchResult';
@@ -35,6 +37,7 @@ function SearchResults({ projectId, query }: { projectId: string; query: string 
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom: bottom }}
           ItemSeparatorComponent={Separator}
+          ListHeaderComponent={entries.length > 0 ? <Separator /> : null}
           ListEmptyComponent={
             <StateMessage
               illustration="empty"
@@ -60,7 +63,9 @@ export function LogSearchScreen({ route }: ScreenProps<'LogSearch'>): ReactEleme
         <>
           <NavigationBar title={t('log.search')} subtitle={project.name} />
           <Column paddingX="gutter" paddingY="sm">
-            <SearchField label={t('log.searchLabel')} value={query} autoFocus onChangeText={setQuery} />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <SearchField label={t('log.searchLabel')} value={query} autoFocus onChangeText={setQuery} />
+            </MaxFontScaleContext>
           </Column>
           <SearchResults projectId={project.id} query={deferredQuery} />
         </>

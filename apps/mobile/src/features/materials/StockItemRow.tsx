@@ -1,6 +1,7 @@
 import { formatNumber, formatQuantity, formatUnit, type StockItem } from '@logbook/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { PendingLabel } from '../../data/PendingLabel';
 import { useLanguage } from '../../i18n/use-language';
 import { Touchable } from '../../ui/input/Touchable';
@@ -19,11 +20,14 @@ interface StockItemRowProps {
 
 /** The number of characters of both totals that fit on one line with their labels. */
 const MAX_TOTALS_LENGTH = 10;
+/** At a font scale of 1. A quantity that leaves less moves below the name. */
+const MIN_NAME_WIDTH = 170;
 
 export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const inText = formatNumber(item.inQty, language);
   const usedText = formatNumber(item.usedQty, language);
   const isOneLine = !isLargeText && inText.length + usedText.length <= MAX_TOTALS_LENGTH;
@@ -34,7 +38,7 @@ export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): R
     <Touchable label={label} fill="surface" onPress={onPress}>
       <Column gap="sm" padding="gutter">
         <Row gap="md" justify="space-between" isWrapping style={{ rowGap: SPACING.xs }}>
-          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : '45%' }}>
+          <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '100%' : MIN_NAME_WIDTH * fontScale }}>
             <Text variant="headline" numberOfLines={isLargeText ? 4 : 2}>
               {item.name}
             </Text>

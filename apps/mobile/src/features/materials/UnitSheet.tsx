@@ -6,7 +6,7 @@ import { ChoiceChip } from '../../ui/input/ChoiceChip';
 import { Row } from '../../ui/layout/Box';
 import { BottomSheet } from '../../ui/sheets/BottomSheet';
 import { SPACING } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
 
 interface UnitSheetProps {
   value: MaterialUnit | null;
@@ -17,7 +17,8 @@ interface UnitSheetProps {
 export function UnitSheet({ value, onSelect, onClose }: UnitSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const cellWidth = useIsLargeText() ? '50%' : '25%';
+  const regularCellWidth = useIsNarrow() ? '33.33%' : '25%';
+  const cellWidth = useIsLargeText() ? '50%' : regularCellWidth;
 
   function selectUnit(unit: MaterialUnit): void {
     onClose();

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../../ui/feedback/StatusLabel';
 import { IconRow } from '../../ui/layout/IconRow';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../ui/theme/theme-context';
 import { usePermissionStates } from './use-permission-states';
 
 const MISSING_PERMISSION_ICONS = { location: MapPinOff, microphone: MicOff, camera: CameraOff };
@@ -16,6 +16,7 @@ export function PermissionsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const missingName = usePermissionStates().data?.find(
     ({ status }) => status === 'denied' || status === 'approximate',
   )?.name;
@@ -34,7 +35,7 @@ export function PermissionsRow(): ReactElement {
     <IconRow
       icon={ShieldCheck}
       title={t('profile.permissions.title')}
-      {...(isLargeText ? subtitleProps : trailingProps)}
+      {...(isLargeText || isNarrow ? subtitleProps : trailingProps)}
       onPress={() => navigation.navigate('Permissions')}
     />
   );

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
 interface MovePartiesProps {
@@ -16,7 +15,6 @@ interface MovePartiesProps {
 /** Shows from where and to where a move took the tool: a member, the store, the archive or a loss. */
 export function MoveParties({ move, variant = 'label' }: MovePartiesProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const getMemberName = useMemberNameLookup();
 
   function getHolderName(uid: string | null): string {
@@ -38,7 +36,7 @@ export function MoveParties({ move, variant = 'label' }: MovePartiesProps): Reac
         {source}
       </Text>
       <Row style={{ flexShrink: 1, columnGap: 6 }}>
-        <Icon icon={ArrowRight} size={isLargeText ? 28 : 18} color="textSecondary" />
+        <Icon icon={ArrowRight} size={18} isInline color="textSecondary" />
         <Text variant={variant} numberOfLines={1}>
           {target}
         </Text>

@@ -15,7 +15,8 @@ import { SearchField } from '../../ui/input/SearchField';
 import { Column } from '../../ui/layout/Box';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
-import { useIsLargeText } from '../../ui/theme/theme-context';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme/metrics';
+import { MaxFontScaleContext, useIsLargeText } from '../../ui/theme/theme-context';
 import { useHasRole } from '../members/current-member';
 import { type ToolFilter, ToolFilters } from './list/ToolFilters';
 import { ToolList } from './list/ToolList';
@@ -91,15 +92,17 @@ export function ToolListScreen(): ReactElement {
         <SyncBanner isEntryExcluded={isToolConflict} />
         {isSearchOpen && (
           <Column paddingX="gutter">
-            <SearchField
-              label={t('tools.search')}
-              value={query}
-              autoFocus
-              trailing={
-                <IconButton icon={X} color="textSecondary" label={t('tools.closeSearch')} onPress={closeSearch} />
-              }
-              onChangeText={setQuery}
-            />
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              <SearchField
+                label={t('tools.search')}
+                value={query}
+                autoFocus
+                trailing={
+                  <IconButton icon={X} color="textSecondary" label={t('tools.closeSearch')} onPress={closeSearch} />
+                }
+                onChangeText={setQuery}
+              />
+            </MaxFontScaleContext>
           </Column>
         )}
         <Column isFlexible>

@@ -1,14 +1,14 @@
 import type { Tool } from '@logbook/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingLabel } from '../../data/PendingLabel';
 import { MissingRecordView } from '../../data/MissingRecordView';
+import { PendingLabel } from '../../data/PendingLabel';
 import { SyncBanner } from '../../data/SyncBanner';
 import { usePullToRefresh } from '../../data/use-pull-to-refresh';
 import type { Local } from '../../database/record-queries';
 import type { ScreenProps } from '../../navigation/routes';
-import { IconTile } from '../../ui/feedback/IconTile';
 import type { OutboxEntry } from '../../sync/outbox';
+import { IconTile } from '../../ui/feedback/IconTile';
 import { QueryView } from '../../ui/feedback/QueryView';
 import { DetailHeader } from '../../ui/layout/DetailHeader';
 import { NavigationBar } from '../../ui/layout/NavigationBar';

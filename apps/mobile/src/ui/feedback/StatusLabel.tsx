@@ -21,7 +21,7 @@ export function StatusLabel({ icon, text, color = 'textSecondary' }: StatusLabel
   return (
     <Row align="flex-start" gap={isLargeText ? 'sm' : 'xs'} style={{ flexShrink: 1 }}>
       <Column justify="center" style={{ height: TYPOGRAPHY.detail.lineHeight * fontScale }}>
-        <Icon icon={icon} size={isLargeText ? 24 : 16} color={color} />
+        <Icon icon={icon} size={16} isInline color={color} />
       </Column>
       <Text variant="detail" weight="semiBold" color={color}>
         {text}

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { Icon, type IconComponent } from '../Icon';
 import { Row } from '../layout/Box';
 import { Text } from '../Text';
-import { useIsLargeText } from '../theme/theme-context';
 
 export function Tag({ icon, text, value }: { icon: IconComponent; text: string; value?: string }): ReactElement {
-  const isLargeText = useIsLargeText();
   return (
     <Row
       fill="surfaceInset"
@@ -14,7 +12,7 @@ export function Tag({ icon, text, value }: { icon: IconComponent; text: string; 
       paddingY="xs"
       style={{ minHeight: 32, maxWidth: '100%', gap: 6 }}
     >
-      <Icon icon={icon} size={isLargeText ? 26 : 18} color="textSecondary" />
+      <Icon icon={icon} size={18} isInline color="textSecondary" />
       <Text variant="detail" weight="semiBold">
         {text}
         {value !== undefined && <Text variant="detail" weight="bold">{` ${value}`}</Text>}

@@ -30,7 +30,7 @@ export function TextButton({
       onPress={() => onPress()}
     >
       <Row gap={isLargeText ? 'sm' : 'xs'} paddingX="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
-        {icon && <Icon icon={icon} size={isLargeText ? 26 : 20} color={color} />}
+        {icon && <Icon icon={icon} size={20} isInline color={color} />}
         <Text variant="label" maxFontSizeMultiplier={maxFontScale} color={color}>
           {label}
         </Text>

@@ -1,11 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconComponent } from '../Icon';
 import { Touchable } from '../input/Touchable';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
-import { useIsLargeText } from '../theme/theme-context';
 import { Column, Row } from './Box';
 import { Separator } from './Separator';
 
@@ -21,7 +20,8 @@ export function createTabOptions(
 }
 
 export function BottomTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  // Equal tabs would truncate the longest label as soon as the font grows.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? 'auto' : 0;
 
   return (
     <Column fill="surface" style={{ paddingBottom: Math.max(insets.bottom - SPACING.xs, SPACING.sm) }}>
@@ -36,7 +36,7 @@ export function BottomTabBar({ state, descriptors, navigation, insets }: BottomT
               role="tab"
               label={title}
               aria-selected={isSelected}
-              style={[styles.tab, { flexBasis: isLargeText ? 'auto' : 0 }]}
+              style={[styles.tab, { flexBasis }]}
               onPress={() => navigation.navigate(route.name)}
             >
               <Column

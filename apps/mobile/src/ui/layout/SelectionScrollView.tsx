@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewInstance, type ScrollViewProps, useWindowDimensions } from 'react-native';
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 
 interface SelectionScrollViewProps extends ScrollViewProps {
   selectedIndex: number;
@@ -7,23 +7,23 @@ interface SelectionScrollViewProps extends ScrollViewProps {
   itemCount: number;
 }
 
-/** Assumes that the items on each side of the middle one fit in one window. */
+/** Assumes that the items on each side of the middle one fit in the viewport. */
 function getScrollFraction(selectedIndex: number, itemCount: number): number {
   const middleIndex = (itemCount - 1) / 2;
   if (selectedIndex === middleIndex) return 0.5;
   return selectedIndex < middleIndex ? 0 : 1;
 }
 
-/** A horizontal list as wide as the window, which scrolls its selected item into view. */
+/** A horizontal list that scrolls its selected item into view. */
 export function SelectionScrollView({
   selectedIndex,
   itemCount,
   ...scrollViewProps
 }: SelectionScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const { width: windowWidth } = useWindowDimensions();
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
   const [contentWidth, setContentWidth] = useState(0);
-  const offset = Math.max(0, contentWidth - windowWidth) * getScrollFraction(selectedIndex, itemCount);
+  const offset = Math.max(0, contentWidth - viewportWidth) * getScrollFraction(selectedIndex, itemCount);
 
   useEffect(() => scrollViewRef.current?.scrollTo({ x: offset }), [offset, contentWidth]);
 
@@ -34,6 +34,7 @@ export function SelectionScrollView({
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       onContentSizeChange={(width) => setContentWidth(width)}
       {...scrollViewProps}
     />

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from '../Text';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
@@ -26,6 +26,12 @@ interface StatRowProps {
 
 /** The number of characters of a label and its value that fit on one line at a large font size. */
 const MAX_LINE_LENGTH = 17;
+
+/** Returns the number of characters in the values of `stats`, weighted by the font scale. */
+export function useValuesLength(stats: Stat[]): number {
+  const { fontScale } = useWindowDimensions();
+  return stats.map(({ value }) => value).join('').length * fontScale;
+}
 
 export function StatRow({
   stats,

@@ -22,7 +22,6 @@ import { useWorkStatus } from '../work-status';
 import { createDayGrid, useDayEntries } from './day-grid';
 import { DayPager } from './DayPager';
 import { GridList } from './GridList';
-import { GridSkeleton } from './GridSkeleton';
 import { GridToolbar } from './GridToolbar';
 import { useEntryActions } from './use-entry-actions';
 
@@ -36,7 +35,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
   const currentProject = useWorkStatus().data?.currentProject;
   const [projectId, setProjectId] = useState<string>();
   const [selectedAbsence, setSelectedAbsence] = useState<Absence>();
-  const [openPicker, setOpenPicker] = useState<'day' | 'project'>();
+  const [openPicker, setOpenPicker] = useState<'day' | 'dayAndProject'>();
 
   const day = useDayParameter({ route, navigation });
   const entriesQuery = useDayEntries(day);
@@ -64,14 +63,19 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
     <Screen>
       <GridToolbar projectId={project?.id} entryActions={entryActions} />
       <SyncBanner />
-      <QueryView query={entriesQuery} skeleton={<GridSkeleton />}>
+      <QueryView query={entriesQuery}>
         {(entries) => (
           <GridList
             grid={createDayGrid(entries, project, now)}
             now={now}
             isPastDay={day < today}
             pager={
-              <DayPager day={day} project={project} onDayChange={selectDay} onPress={() => setOpenPicker('project')} />
+              <DayPager
+                day={day}
+                project={project}
+                onDayChange={selectDay}
+                onPress={() => setOpenPicker('dayAndProject')}
+              />
             }
             entryActions={entryActions}
             crewActions={
@@ -87,7 +91,7 @@ export function DayGridScreen({ route, navigation }: BottomTabProps<'Attendance'
       {openPicker === 'day' && (
         <DayPicker title={t('attendance.day')} value={day} onSelect={selectDay} onClose={closePicker} />
       )}
-      {openPicker === 'project' && (
+      {openPicker === 'dayAndProject' && (
         <ProjectFilterSheet
           title={t('attendance.dayAndProject')}
           firstRow={

@@ -15,7 +15,7 @@ interface GridColumnsProps extends Record<'member' | 'times' | 'breakTime' | 'wo
 }
 
 /** The width that the columns need at a font scale of 1. */
-const MIN_GRID_WIDTH = 330;
+const MIN_GRID_WIDTH = 350;
 
 /** At a font scale of 1. */
 const COLUMN_WIDTHS = { times: 56, breakTime: 68, worked: 92 };

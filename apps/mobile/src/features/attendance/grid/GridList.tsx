@@ -8,10 +8,10 @@ import { StateMessage } from '../../../ui/feedback/StateView';
 import { Column } from '../../../ui/layout/Box';
 import { ScrollList } from '../../../ui/layout/ScrollList';
 import { Separator } from '../../../ui/layout/Separator';
-import { StatRow } from '../../../ui/layout/StatRow';
+import { StatRow, useValuesLength } from '../../../ui/layout/StatRow';
 import type { MenuItem } from '../../../ui/sheets/MenuButton';
 import { SPACING } from '../../../ui/theme/metrics';
-import { useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsCompactHeight, useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { AbsenceRow } from './AbsenceRow';
 import type { DayGrid, GridEntry } from './day-grid';
 import { DockedEntryButtons, InlineEntryButtons } from './EntryButtons';
@@ -32,10 +32,14 @@ interface GridListProps {
   onAbsencePress: (absence: Absence) => void;
 }
 
+/** The number of characters of three totals that fit in the title size on a narrow display. */
+const MAX_NARROW_TOTALS_LENGTH = 21;
+
 /** At a large font size each total takes a line, so it omits the durations that are zero. */
 function GridTotals({ grid }: { grid: DayGrid }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const durationStats = [
     { label: t('attendance.worked'), durationMin: grid.workedMin },
     { label: t('attendance.ofWhichOvertime'), durationMin: grid.overtimeMin },
@@ -44,7 +48,10 @@ function GridTotals({ grid }: { grid: DayGrid }): ReactElement {
     .map(({ label, durationMin }) => ({ label, value: formatOptionalDuration(durationMin) }));
   const stats = [{ label: t('attendance.people'), value: String(grid.memberCount) }, ...durationStats];
 
-  return <StatRow valueVariant="title" stats={stats} hasLongValues={isLargeText} />;
+  const totalsLength = useValuesLength(stats);
+  const valueVariant = isNarrow && totalsLength > MAX_NARROW_TOTALS_LENGTH ? 'headline' : 'title';
+
+  return <StatRow valueVariant={valueVariant} stats={stats} hasLongValues={isLargeText} />;
 }
 
 export function GridList(props: GridListProps): ReactElement {
@@ -57,7 +64,7 @@ export function GridList(props: GridListProps): ReactElement {
   const areActionsDocked = entries.length === 0 && crewActions === null;
   const header = (
     <>
-      <Column gap="md" paddingX="gutter" style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.md }}>
+      <Column gap="md" paddingX="gutter" style={{ paddingTop: SPACING.sm, paddingBottom: SPACING.md }}>
         {pager}
         {entries.length > 0 && <GridTotals grid={grid} />}
       </Column>

@@ -4,7 +4,7 @@ import {
   type DayRange,
   formatDay,
   formatDayRange,
-  formatDuration,
+  formatUnbrokenDuration,
   type Instant,
 } from '@logbook/domain';
 import { Fragment, type ReactElement } from 'react';
@@ -69,7 +69,12 @@ export function DayCard({ calendarDay, lastDay = calendarDay.day, now }: DayCard
         <Text variant="headline" role="heading">
           {day === lastDay ? formatDay(day, 'weekdayDayMonth', language) : formatDayRange(range, language)}
         </Text>
-        {workedMin > 0 && <Text variant="headline">{formatDuration(workedMin)}</Text>}
+        {workedMin > 0 && (
+          <Text variant={isLargeText ? 'label' : 'headline'}>
+            {isLargeText && <Text variant="detail" color="textSecondary">{`${t('attendance.worked')} `}</Text>}
+            {formatUnbrokenDuration(workedMin)}
+          </Text>
+        )}
       </Heading>
       <Column gap="md">
         {shifts.map((shift, index) => (

@@ -19,9 +19,8 @@ import { StatusLabel } from '../../../ui/feedback/StatusLabel';
 import { Column } from '../../../ui/layout/Box';
 import { PeriodPager } from '../../../ui/layout/PeriodPager';
 import { ScrollContent } from '../../../ui/layout/ScrollContent';
-import { StatRow } from '../../../ui/layout/StatRow';
+import { StatRow, useValuesLength } from '../../../ui/layout/StatRow';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
 import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { getOvertimeColor } from '../overtime-color';
 import { createDayListItems } from './day-list-items';
@@ -37,8 +36,6 @@ function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): Reac
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const unresolvedCount = month.shifts.filter((shift) => isResolutionNeeded(shift, now)).length;
-  if ((isLargeText || isNarrow) && month.shifts.length === 0) return null;
-
   const stats = [
     { label: t('attendance.worked'), value: formatOptionalDuration(month.workedMin) },
     {
@@ -48,7 +45,8 @@ function MonthTotals({ month, now }: { month: MemberMonth; now: Instant }): Reac
     },
     { label: t('attendance.breaks'), value: formatOptionalDuration(month.breakMin) },
   ];
-  const totalsLength = stats.map(({ value }) => value).join('').length;
+  const totalsLength = useValuesLength(stats);
+  if ((isLargeText || isNarrow) && month.shifts.length === 0) return null;
 
   return (
     <Column gap="sm" paddingY="xs">
@@ -123,16 +121,14 @@ export function MonthView({
     <QueryView query={monthQuery}>
       {(month) => (
         <ScrollContent refresh={refresh}>
-          <Column style={{ marginTop: -SPACING.xs }}>
-            <PeriodPager unit="month" onStep={stepMonth}>
-              <Text variant="headline" align="center">
-                {formatDay(selectedDay, 'monthYear', language)}
-              </Text>
-              <Text variant="detail" color="textSecondary" align="center">
-                {t('attendance.workedDayCount', { count: month.workedDayCount })}
-              </Text>
-            </PeriodPager>
-          </Column>
+          <PeriodPager unit="month" onStep={stepMonth}>
+            <Text variant="headline" align="center">
+              {formatDay(selectedDay, 'monthYear', language)}
+            </Text>
+            <Text variant="detail" color="textSecondary" align="center">
+              {t('attendance.workedDayCount', { count: month.workedDayCount })}
+            </Text>
+          </PeriodPager>
           <MonthTotals month={month} now={now} />
           {hasCalendar ? renderCalendar(month.days) : <DayList days={month.days} now={now} />}
           {footer}

@@ -48,7 +48,7 @@ export function MessageBubble({ row, senderName }: { row: ChatRow; senderName: s
       <Text variant="caption" color={colors.time}>
         {time}
       </Text>
-      {isOwn && <Icon icon={Check} size={isLargeText ? 22 : 14} color={colors.time} />}
+      {isOwn && <Icon icon={Check} size={14} isInline color={colors.time} />}
     </Row>
   );
 

@@ -39,7 +39,7 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const language = useLanguage();
   const dayText = formatDay(day, isThisYear ? 'weekdayDayMonth' : 'dayMonthYear', language);
   const shortDayText = formatDay(day, isThisYear ? 'shortWeekdayDayMonth' : 'numeric', language);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -47,10 +47,10 @@ export function DayHeader({ project, dayLog, onSelectDay }: DayViewProps): React
   const [dayLogToSign, setDayLogToSign] = useState<DayLog | null>(null);
   const isSigned = signatures.length > 0;
   const canSign = !isSigned && project.status === 'active' && omitDeletedEntries(entries).length > 0;
-  const controlWidth = SIGNING_CONTROL_WIDTHS[isNarrow ? 'narrow' : 'regular'];
+  const controlWidth = SIGNING_CONTROL_WIDTHS[isNarrow ? 'narrow' : 'regular'] * fontScale;
   const availableWidth = width - GUTTERS_AND_CHEVRON_WIDTH - (isSigned || canSign ? controlWidth : 0);
   // At a large font size the row wraps instead.
-  const isShortened = !isLargeText && dayText.length * TITLE_CHARACTER_WIDTH > availableWidth;
+  const isShortened = !isLargeText && dayText.length * TITLE_CHARACTER_WIDTH * fontScale > availableWidth;
 
   return (
     <>

@@ -40,9 +40,10 @@ function findDayWeather(readings: Weather[]): Weather | null {
 }
 
 function SummaryCell({ icon, value, detail }: { icon: IconComponent; value: string; detail: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row accessible gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
-      <Icon icon={icon} size={CELL_ICON_SIZE} />
+      {!isLargeText && <Icon icon={icon} size={CELL_ICON_SIZE} />}
       <Column style={{ flexShrink: 1 }}>
         <Text variant="label">{value}</Text>
         <Text variant="detail" color="textSecondary">
@@ -115,9 +116,11 @@ export function DaySummaryView({ content, isProjectClosed }: DaySummaryViewProps
       </Container>
       {crewDetail !== '' && (
         <Row gap="sm">
-          <Column align="center" style={{ width: CELL_ICON_SIZE }}>
-            <Icon icon={Users} size={isLargeText ? CELL_ICON_SIZE : 20} />
-          </Column>
+          {!isLargeText && (
+            <Column align="center" style={{ width: CELL_ICON_SIZE }}>
+              <Icon icon={Users} size={20} />
+            </Column>
+          )}
           <Text variant="detail" color="textSecondary">
             {crewDetail}
           </Text>

@@ -15,7 +15,6 @@ import { SignaturePad } from '../../../ui/input/SignaturePad';
 import { Column, Row } from '../../../ui/layout/Box';
 import { StatRow } from '../../../ui/layout/StatRow';
 import { BottomSheet } from '../../../ui/sheets/BottomSheet';
-import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, SPACING } from '../../../ui/theme/metrics';
 import { MaxFontScaleContext, useIsCompactHeight, useIsLargeText } from '../../../ui/theme/theme-context';
@@ -69,6 +68,7 @@ export function SignOffSheet({
   });
 
   const roleText = t(`members.roles.${member.role}`).toLowerCase();
+  const hasRoomForRole = !isLargeText && member.displayName.length <= MAX_SIGNER_NAME_LENGTH;
   const statRow = (
     <StatRow
       isInset
@@ -110,11 +110,7 @@ export function SignOffSheet({
         <SignOffNote icon={ClockAlert} color="warning" text={t('signing.unresolvedShiftWarning')} />
       )}
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        <SignaturePad
-          label={isLargeText ? member.displayName : shortenName(member.displayName, MAX_SIGNER_NAME_LENGTH)}
-          labelDetail={isLargeText ? undefined : roleText}
-          {...padProps}
-        />
+        <SignaturePad label={member.displayName} labelDetail={hasRoomForRole ? roleText : undefined} {...padProps} />
         {isLargeText && statRow}
       </MaxFontScaleContext>
       {!isCompactHeight && <SignOffNote icon={Lock} text={t('signing.lockHint')} />}

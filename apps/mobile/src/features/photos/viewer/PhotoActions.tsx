@@ -14,7 +14,7 @@ import { TileButton } from '../../../ui/input/TileButton';
 import { Column, Row } from '../../../ui/layout/Box';
 import { ControlRow } from '../../../ui/layout/ControlRow';
 import { ShareIcon } from '../../../ui/platform-icons';
-import { useIsLargeText } from '../../../ui/theme/theme-context';
+import { useIsLargeText, useIsNarrow } from '../../../ui/theme/theme-context';
 import { CaptionButton } from '../CaptionButton';
 import { DeletePhotoSheet } from './DeletePhotoSheet';
 import { sharePhoto } from './share-photo';
@@ -29,6 +29,7 @@ interface PhotoActionsProps {
 export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoActionsProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const runtime = useRuntime();
   const showFailure = useFailureFeedback();
@@ -63,7 +64,7 @@ export function PhotoActions({ photo, canChange, onEdit, onDelete }: PhotoAction
 
         <Button
           label={t('photos.share')}
-          icon={ShareIcon}
+          icon={isNarrow && canChange ? undefined : ShareIcon}
           isBusy={shareCurrentPhoto.isPending}
           onPress={shareCurrentPhoto.mutate}
         />

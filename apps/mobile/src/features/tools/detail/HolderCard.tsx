@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/use-now';
 import { useRelativeDayFormat } from '../../../data/use-relative-day-format';
-import { applyDisplaySpacing } from '../../../i18n/slovak-spacing';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { Column, Row } from '../../../ui/layout/Box';
+import { NameWithDetail } from '../../../ui/layout/NameWithDetail';
 import { Text } from '../../../ui/Text';
 import { ROW_PADDING_Y } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/theme-context';
-import { useDetailJoin } from '../../../ui/use-detail-join';
 import { useMember } from '../../members/member-queries';
 import { useProjects } from '../../projects/project-queries';
 import { getDisplayStatus, STATUS_STYLES } from '../tool-status';
@@ -19,7 +18,6 @@ export const CARD_LEADING_SIZE = 48;
 
 export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolMove | undefined }): ReactElement {
   const { t } = useTranslation();
-  const joinDetails = useDetailJoin();
   const formatRelativeDay = useRelativeDayFormat();
   const isLargeText = useIsLargeText();
   const today = useToday();
@@ -35,7 +33,7 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
   const caption = t(holder ? 'tools.holder' : 'tools.status');
   const title = holder?.displayName ?? t(`tools.statuses.${status}`);
   const moveDay = latestMove && getLocalDay(latestMove.at);
-  const detail = joinDetails([project?.name, moveDay && formatMoveDay(moveDay)]);
+  const moveText = moveDay && formatMoveDay(moveDay);
   const picture = holder ? (
     <Avatar member={holder} size={CARD_LEADING_SIZE} />
   ) : (
@@ -54,11 +52,12 @@ export function HolderCard({ tool, latestMove }: { tool: Tool; latestMove: ToolM
             {title}
           </Text>
         </Column>
-        {detail !== '' && (
-          <Text variant="detail" color="textSecondary">
-            {applyDisplaySpacing(detail)}
+        {isLargeText && project && (
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+            {project.name}
           </Text>
         )}
+        <NameWithDetail variant="detail" name={isLargeText ? undefined : project?.name} detail={moveText} />
       </Column>
     </Row>
   );

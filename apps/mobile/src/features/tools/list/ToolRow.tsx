@@ -2,7 +2,7 @@ import type { Member, Tool } from '@logbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Local } from '../../../database/record-queries';
 import { IconTile } from '../../../ui/feedback/IconTile';
 import { StatusLabel } from '../../../ui/feedback/StatusLabel';
@@ -10,6 +10,7 @@ import { UnsentLabel } from '../../../ui/feedback/UnsentLabel';
 import { Touchable } from '../../../ui/input/Touchable';
 import { Column, Row } from '../../../ui/layout/Box';
 import { Chevron } from '../../../ui/layout/Chevron';
+import { getLongestWordLength } from '../../../ui/longest-word';
 import { shortenName } from '../../../ui/shorten-name';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
@@ -39,6 +40,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const joinDetails = useDetailJoin();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const { canMove, submitMove } = useToolMover(tool);
   const status = getDisplayStatus(tool);
   const statusText = joinDetails([
@@ -51,7 +53,7 @@ export function ToolRow({ tool, holder, projectName, rental, onHandover }: ToolR
   const hasDirectButton = canMove(directKind) && (!holder || !hasHandoverButton);
   const hasButton = hasDirectButton || hasHandoverButton;
   const shownHolder = isLargeText ? undefined : holder;
-  const hasLongWord = tool.name.split(' ').some((word) => word.length > MAX_WORD_LENGTH_BESIDE_BUTTONS);
+  const hasLongWord = getLongestWordLength(tool.name) * fontScale > MAX_WORD_LENGTH_BESIDE_BUTTONS;
   const areButtonsBelow = hasDirectButton && (isLargeText || (hasHandoverButton && hasLongWord));
   const buttons = hasButton && (
     <Row gap="sm" align="stretch">
