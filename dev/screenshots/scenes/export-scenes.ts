@@ -29,7 +29,7 @@ export const exportScenes: Record<string, Scene> = {
     await phone.unrouteAll();
     await stallDownloads(phone, REPORT_URL_PATTERN);
     await pressButton(phone, 'Vytvoriť a zdieľať');
-    await getControl(phone, /Sťahujeme [2-9]\d/).waitFor();
+    await getControl(phone, /Sťahujeme… [2-9]\d/).waitFor();
     await captureScreen(phone, 'export--downloading');
   },
 

@@ -58,8 +58,7 @@ export const longTextSiteScenes: Record<string, Scene> = {
     await pressButton(phone, /^Búracie kladivo /);
     await waitForText(phone, 'Odovzdané');
     await captureScreen(phone, 'tool--long-texts');
-    await phone.getByText('Odovzdané').first().scrollIntoViewIfNeeded();
-    await captureScreen(phone, 'tool--history-long-texts');
+    await captureScreen(phone, 'tool--history-long-texts', phone.getByText(/^Prevzaté /).first());
     await pressButton(phone, 'Odovzdať…');
     await waitForText(phone, 'Komu odovzdať?');
     await captureScreen(phone, 'tool--handover-long-texts');

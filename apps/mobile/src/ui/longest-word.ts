@@ -1,3 +1,3 @@
 export function getLongestWordLength(text: string): number {
-  return Math.max(...text.split(' ').map((word) => word.length));
+  return Math.max(...text.split(/[ -]/).map((word) => word.length));
 }

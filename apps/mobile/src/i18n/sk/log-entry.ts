@@ -2,7 +2,7 @@ export const entry = {
   title: 'Záznam',
   openDay: 'Otvoriť celý deň',
   edit: 'Upraviť záznam',
-  editTitle: 'Úprava záznamu',
+  editTitle: 'Upraviť záznam',
   editHint: 'Pôvodné znenie zostane čitateľné v histórii aj vo výkaze.',
   save: 'Uložiť úpravy',
   saved: 'Úpravy sú uložené',

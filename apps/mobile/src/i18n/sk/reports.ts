@@ -17,7 +17,7 @@ export const reports = {
   noProjectHint: 'Výkaz vytvoríte, keď budete mať prvú zákazku.',
   createAndShare: 'Vytvoriť a zdieľať',
   creating: 'Vytvárame výkaz…',
-  downloading: 'Sťahujeme {{percent}}\u00a0%',
+  downloading: 'Sťahujeme… {{percent}}\u00a0%',
   unsignedDays_one: '{{count}}\u00a0nepodpísaný deň',
   unsignedDays_few: '{{count}}\u00a0nepodpísané dni',
   unsignedDays_many: '{{count}}\u00a0nepodpísaného dňa',
