@@ -53,6 +53,15 @@ describe('a material row', () => {
     expect(screen.getByRole('button', { name: 'Betón, Remaining 10 m³' })).toBeOnTheScreen();
   });
 
+  test('closes its sheet on "Done" without a name', async () => {
+    await openDraft({ form });
+    await pressButton('Add');
+
+    await pressButton('Done');
+
+    expect(screen.queryByLabelText('Material name')).toBeNull();
+  });
+
   test('asks before a closing sheet discards a typed name', async () => {
     await openDraft({ form });
     await pressButton('Add');

@@ -81,7 +81,7 @@ describe('the log export', () => {
 
     await pressButton('Create and share');
 
-    expect(screen.getByRole('button', { name: 'Downloading 42%' })).toBeBusy();
+    expect(screen.getByRole('button', { name: 'Downloading… 42%' })).toBeBusy();
   });
 
   test('cannot be created offline', async () => {

@@ -58,7 +58,7 @@ export function ForgottenCheckOutSheet({ shift, onClose }: { shift: Shift; onClo
   return (
     <MessageSheet
       icon={ClockAlert}
-      tone="warning"
+      tone="danger"
       title={t('attendance.forgotten.title')}
       text={t(`attendance.forgotten.${role}.text`, {
         project: shortenName(shift.projectName, MAX_QUOTED_NAME_LENGTH),

@@ -48,7 +48,10 @@ export function MaterialNameSheet({ initialName, stock, onSelect, onClose }: Mat
     onSelect(choice);
   }
 
-  const submitForm = (): void => void form.handleSubmit(selectChoice)();
+  function submitForm(): void {
+    if (typedName.trim() === '') onClose();
+    else void form.handleSubmit(selectChoice)();
+  }
 
   return (
     <BottomSheet

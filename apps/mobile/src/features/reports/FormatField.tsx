@@ -52,7 +52,8 @@ export function FormatField({ type, value, onChange }: FormatFieldProps): ReactE
             );
           }
 
-          const borderColor = isSelected ? colors.selected : colors.surface;
+          const borderColor = isSelected ? colors.selected : colors.separator;
+          const borderWidth = isSelected ? 2 : 1;
           return (
             <Touchable
               key={format}
@@ -60,7 +61,7 @@ export function FormatField({ type, value, onChange }: FormatFieldProps): ReactE
               label={`${name}, ${purpose}`}
               aria-checked={isSelected}
               fill="surface"
-              style={{ padding: SPACING.md, borderRadius: RADIUS.button, borderWidth: 2, borderColor }}
+              style={{ padding: 14 - borderWidth, borderRadius: RADIUS.button, borderWidth, borderColor }}
               onPress={() => onChange(format)}
             >
               <Row justify="space-between" style={{ marginBottom: SPACING.sm }}>

@@ -15,7 +15,7 @@ export const reports = {
   noProjectHint: 'You can export once you have a project.',
   createAndShare: 'Create and share',
   creating: 'Creating report…',
-  downloading: 'Downloading {{percent}}%',
+  downloading: 'Downloading… {{percent}}%',
   unsignedDays_one: '{{count}} unsigned day',
   unsignedDays_other: '{{count}} unsigned days',
   needsConnection: 'You need a signal to create a report',

@@ -9,7 +9,7 @@ export const signing = {
   missing: 'The signature is missing',
   required: 'Sign in the field with your finger.',
   lockHint: 'Signing locks the day. Its entries can no longer be changed, only followed by an addendum.',
-  shortLockHint: 'Signing locks the day.',
+  shortLockHint: 'Signing locks the day for good.',
   draftWarning: 'You have an unconfirmed draft. After signing it is saved as an addendum.',
   unresolvedShiftWarning:
     'The hours omit an unresolved shift. Resolve it in Attendance, or it will follow as an addendum.',

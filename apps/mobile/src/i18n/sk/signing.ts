@@ -9,7 +9,7 @@ export const signing = {
   missing: 'Chýba podpis',
   required: 'Podpíšte sa prstom do poľa.',
   lockHint: 'Podpisom sa deň uzamkne. Záznamy sa už nebudú dať meniť, iba doplniť dodatkom.',
-  shortLockHint: 'Podpisom sa deň uzamkne.',
+  shortLockHint: 'Podpis uzamkne deň natrvalo.',
   draftWarning: 'Máte nepotvrdený návrh. Po podpise sa uloží ako dodatok.',
   unresolvedShiftWarning: 'V hodinách chýba nevyriešená zmena. Vyriešte ju v Dochádzke, inak pribudne až ako dodatok.',
   openShiftWarning: 'Niektorí sú ešte v práci. Ich hodiny pribudnú ako dodatok.',

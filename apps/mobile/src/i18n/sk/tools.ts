@@ -52,7 +52,7 @@ export const tools = {
   missingHint: 'Ostatné náradie nájdete v zozname.',
   unsentTitle: 'Náradie sa neuložilo',
   holder: 'Má pri sebe',
-  heldBy: 'Má pri sebe {{name}}',
+  heldBy: 'Teraz má: {{name}}',
   since: 'od\u00a0{{day}}',
   sinceToday: 'od dneška',
   status: 'Stav',

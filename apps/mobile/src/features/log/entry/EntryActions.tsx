@@ -31,7 +31,7 @@ export function EntryActions({ entry }: { entry: LogEntry }): ReactElement {
       {isConfirmOpen && (
         <ConfirmSheet
           title={t('entry.deleteTitle')}
-          text={t('entry.deleteText')}
+          text={t(entry.materials.length > 0 ? 'entry.deleteTextWithMaterials' : 'entry.deleteText')}
           confirmLabel={t('entry.deleteConfirm')}
           onConfirm={deleteEntry.mutate}
           onClose={() => setIsConfirmOpen(false)}

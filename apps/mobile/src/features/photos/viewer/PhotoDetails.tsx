@@ -1,7 +1,7 @@
 import { formatDistance, type Photo } from '@logbook/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,7 @@ function PositionLabel({ photo }: { photo: Photo }): ReactElement | null {
     const distance = formatDistance(photo.offSiteDistanceM, language);
     return <StatusLabel color="warning" icon={MapPinOff} text={t('photos.offSite', { distance })} />;
   }
-  return photo.lat === null ? null : <StatusLabel color="success" icon={MapPin} text={t('photos.onSite')} />;
+  return photo.lat === null ? null : <StatusLabel color="success" icon={MapPinCheck} text={t('photos.onSite')} />;
 }
 
 function UploadLabel({ photo }: { photo: Photo }): ReactElement | null {
