@@ -34,3 +34,7 @@ async function listUnsentItems(database: Database): Promise<UnsentItem[]> {
 export function useUnsentItems(): UseQueryResult<UnsentItem[]> {
   return useLocalQuery({ key: ['unsentItems'], topics: ['outbox', 'upload'], read: listUnsentItems });
 }
+
+export function useHasFailedItems(): boolean {
+  return useUnsentItems().data?.some((item) => item.hasFailed) ?? false;
+}

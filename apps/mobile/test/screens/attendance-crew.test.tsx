@@ -1,8 +1,10 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildAbsence, getInstant } from '../support/test-attendance';
-import { buildShift } from '../support/test-entities';
+import { buildMember, buildShift } from '../support/test-entities';
 import { ONDREJ, openDayGrid, openYesterdayGrid } from './support/attendance-steps';
+import { openTab } from './support/navigation-steps';
+import { renderApp } from './support/render-app';
 import { pickTime } from './support/system-steps';
 import { advanceTime, fillField, pressButton, pressControl } from './support/user-steps';
 
@@ -54,6 +56,18 @@ describe('crew', () => {
     await pressButton('Add worker');
 
     expect(screen.getByRole('checkbox', { name: 'Štefan Lakatoš, Murár' })).toBeChecked();
+  });
+
+  test('marks a worker who was added offline as unsent', async () => {
+    await renderApp({ settings: { isAirplaneMode: true }, records: { member: [buildMember()] } });
+    await openTab('Attendance');
+    await pressButton('Crew in');
+    await pressButton('Add worker');
+    await fillField('Full name', 'Adam Adamec');
+
+    await pressButton('Add worker');
+
+    expect(screen.getByRole('checkbox', { name: 'Adam Adamec, Waiting to send' })).toBeOnTheScreen();
   });
 
   test('lists a newly added worker last', async () => {

@@ -17,6 +17,15 @@ async function openViewer(photos: Photo[], options?: RenderOptions) {
 }
 
 describe('the viewer', () => {
+  test('does not offer the unsent items for a photo that a colleague deleted', async () => {
+    const { syncRecords } = await openViewer([buildPhoto()]);
+
+    await syncRecords({ photo: [] });
+
+    expect(screen.getByText('The photo is unavailable')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Show unsent items' })).toBeNull();
+  });
+
   test('shows the next photo after a swipe', async () => {
     await openViewer([buildPhoto(), EARLIER_PHOTO]);
 

@@ -47,7 +47,7 @@ export function StockItemRow({ item, isPending, onPress }: StockItemRowProps): R
               <Text variant="detail" weight="semiBold">
                 {inText}
               </Text>
-              {`${isOneLine ? ' ·' : ','} ${t('materials.used').toLowerCase()}\u00a0`}
+              {isOneLine ? ` · ${t('materials.used').toLowerCase()}\u00a0` : `\n${t('materials.used')}\u00a0`}
               <Text variant="detail" weight="semiBold">
                 {usedText}
               </Text>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout/Box';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme/theme-context';
 import { useMemberNameLookup } from '../members/use-member-name-lookup';
 
 interface MovePartiesProps {
@@ -16,6 +17,7 @@ interface MovePartiesProps {
 export function MoveParties({ move, variant = 'label' }: MovePartiesProps): ReactElement {
   const { t } = useTranslation();
   const getMemberName = useMemberNameLookup();
+  const maxLineCount = useIsLargeText() ? 2 : 1;
 
   function getHolderName(uid: string | null): string {
     return uid === null ? t('tools.locations.store') : getMemberName(uid);
@@ -32,12 +34,12 @@ export function MoveParties({ move, variant = 'label' }: MovePartiesProps): Reac
 
   return (
     <Row accessible aria-label={`${source} → ${target}`} isWrapping style={{ columnGap: 6 }}>
-      <Text variant={variant} numberOfLines={1}>
+      <Text variant={variant} numberOfLines={maxLineCount}>
         {source}
       </Text>
       <Row style={{ flexShrink: 1, columnGap: 6 }}>
         <Icon icon={ArrowRight} size={18} isInline color="textSecondary" />
-        <Text variant={variant} numberOfLines={1}>
+        <Text variant={variant} numberOfLines={maxLineCount}>
           {target}
         </Text>
       </Row>

@@ -2,6 +2,7 @@ import { formatTime } from '@logbook/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSyncState } from '../../../data/runtime-context';
 import { toggleId } from '../../../data/toggle-id';
 import { Avatar } from '../../../ui/feedback/Avatar';
 import { Button } from '../../../ui/input/Button';
@@ -21,6 +22,7 @@ interface CrewListProps {
 export function CrewList({ candidates, selectedUids, onChange }: CrewListProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const isOnline = useSyncState((state) => state.status === 'online');
   const isEveryoneSelected = selectedUids.length === candidates.length;
   const toggleProps = {
     icon: ListChecks,
@@ -28,10 +30,14 @@ export function CrewList({ candidates, selectedUids, onChange }: CrewListProps):
     onPress: () => onChange(isEveryoneSelected ? [] : candidates.map(({ member }) => member.uid)),
   };
 
-  function formatSubtitle({ member, shift, absence }: CrewCandidate): string {
-    if (shift) return t('attendance.crew.since', { time: formatTime(shift.inAt) });
-    if (absence) return t(`absences.kinds.${absence.kind}`);
-    return member.trade ?? t(`members.roles.${member.role}`);
+  function getSubtitleProps({ member, shift, absence }: CrewCandidate): {
+    subtitle: string;
+    subtitleColor?: 'warning' | 'info';
+  } {
+    if (shift) return { subtitle: t('attendance.crew.since', { time: formatTime(shift.inAt) }) };
+    if (absence) return { subtitle: t(`absences.kinds.${absence.kind}`), subtitleColor: 'warning' };
+    if (member.isPending && !isOnline) return { subtitle: t('sync.pending'), subtitleColor: 'info' };
+    return { subtitle: member.trade ?? t(`members.roles.${member.role}`) };
   }
 
   return (
@@ -43,8 +49,7 @@ export function CrewList({ candidates, selectedUids, onChange }: CrewListProps):
           <ListRow
             key={candidate.member.uid}
             title={candidate.member.displayName}
-            subtitle={formatSubtitle(candidate)}
-            subtitleColor={candidate.absence && 'warning'}
+            {...getSubtitleProps(candidate)}
             leading={<Avatar member={candidate.member} />}
             selection={{ role: 'checkbox', isSelected: selectedUids.includes(candidate.member.uid) }}
             onPress={() => onChange(toggleId(selectedUids, candidate.member.uid))}

@@ -8,11 +8,12 @@ import {
   type Project,
   type Shift,
 } from '@logbook/domain';
+import type { Local } from '../../../database/record-queries';
 
 export type CrewDirection = 'in' | 'out';
 
 export interface CrewCandidate {
-  member: Member;
+  member: Local<Member>;
   /** Present for a check-out. */
   shift?: Shift;
   absence?: Absence;
@@ -22,7 +23,7 @@ export interface CrewCandidate {
 interface CrewState {
   project: Project;
   /** Without the signed-in manager, who checks in with their own position. */
-  members: Member[];
+  members: Local<Member>[];
   runningShifts: Shift[];
   absences: Absence[];
   /** The members created in this form. */

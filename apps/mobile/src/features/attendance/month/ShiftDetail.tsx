@@ -38,8 +38,8 @@ export function ShiftDetail({ shift, now }: { shift: Local<Shift>; now: Instant 
       </Row>
       <StatRow
         stats={[
-          { label: t('attendance.checkInLabel'), value: formatTime(shift.inAt) },
-          { label: t('attendance.checkOutLabel'), value: formatCheckOutTime(shift) ?? '–' },
+          { label: t('attendance.columns.in'), value: formatTime(shift.inAt) },
+          { label: t('attendance.columns.out'), value: formatCheckOutTime(shift) ?? '–' },
           { label: t('attendance.break'), value: formatOptionalDuration(shift.breakMin) },
           {
             label: t('attendance.overtime'),
